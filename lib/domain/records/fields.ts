@@ -1,0 +1,45 @@
+import { z } from 'zod';
+
+import { isKnownZone } from '../time/zones';
+
+const FIRST_YEAR = '2000';
+const YEAR_AFTER_LAST = '2100';
+const YEAR_RANGE = 'Choose a date between the years 2000 and 2099.';
+
+function inSupportedYears(isoText: string): boolean {
+  return isoText >= FIRST_YEAR && isoText < YEAR_AFTER_LAST;
+}
+
+export const idField = z.guid('The id must be a UUID.').toLowerCase();
+
+export const dateField = z.iso.date('Choose a real date.').refine(inSupportedYears, YEAR_RANGE);
+
+/** Always comes out in the one form that `toISOString` writes, so that instants order as their strings do. */
+export const instantField = z.iso
+  .datetime({ offset: true, error: 'The time must be an ISO instant, such as 2027-01-06T09:30:00Z.' })
+  .refine(inSupportedYears, { error: YEAR_RANGE, abort: true })
+  .overwrite((iso) => (iso.length === 24 || Number.isNaN(Date.parse(iso)) ? iso : new Date(iso).toISOString()));
+
+export const zoneField = z.string().max(64).refine(isKnownZone, 'That time zone is not known.');
+
+export interface Range {
+  min: number;
+  max: number;
+}
+
+export function wholeNumberField({ min, max }: Range, unit: string): z.ZodNumber {
+  const message = `Enter a whole number of ${unit} from ${min} to ${max}.`;
+  return z.number(message).int(message).min(min, message).max(max, message);
+}
+
+// PostgreSQL cannot store NUL or half a surrogate pair, and both databases must answer alike.
+const UNSTORABLE = /\0|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?:^|[^\uD800-\uDBFF])[\uDC00-\uDFFF]/;
+
+export function textField(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .max(maxLength, `Use at most ${maxLength} characters.`)
+    .refine((text) => !UNSTORABLE.test(text), 'The text holds a character that cannot be saved.');
+}
+
+export const base64Field = z.base64().max(256);

@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+import { dateField, idField, instantField, textField, wholeNumberField, zoneField } from './fields';
+
+export const ALIGNER_COUNT = { min: 1, max: 200 } as const;
+export const WEAR_DAYS = { min: 1, max: 60 } as const;
+export const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
+export const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
+
+export const DEFAULT_DAILY_GOAL_MIN = 1320;
+export const DEFAULT_OUT_LIMIT_MIN = 60;
+
+const GOAL_RANGE = 'Enter a goal from 1 to 24 hours.';
+const goalField = z
+  .number(GOAL_RANGE)
+  .int(GOAL_RANGE)
+  .min(DAILY_GOAL_MIN.min, GOAL_RANGE)
+  .max(DAILY_GOAL_MIN.max, GOAL_RANGE);
+
+export const wearDaysField = wholeNumberField(WEAR_DAYS, 'days');
+export const outLimitField = wholeNumberField(OUT_LIMIT_MIN, 'minutes');
+export const alignerNumberField = wholeNumberField(ALIGNER_COUNT, 'aligners');
+
+export const planSchema = z
+  .object({
+    brand: textField(80).min(1, 'Enter the brand.'),
+    startDate: dateField,
+    alignerCount: alignerNumberField,
+    defaultDays: wearDaysField,
+    dailyGoalMin: goalField.default(DEFAULT_DAILY_GOAL_MIN),
+    outLimitMin: outLimitField.default(DEFAULT_OUT_LIMIT_MIN),
+    tzMode: z.enum(['device', 'fixed']),
+    fixedTz: zoneField.nullish(),
+    /** Earlier goals, oldest first. Each held on the days before its `before` date. */
+    goalHistory: z
+      .array(z.object({ before: dateField, goalMin: goalField }))
+      .max(1000)
+      .nullish(),
+  })
+  .refine((plan) => plan.tzMode === 'device' || Boolean(plan.fixedTz), {
+    path: ['fixedTz'],
+    error: 'Choose a time zone.',
+  });
+
+export const stageSchema = z.object({
+  planId: idField.nullish(),
+  number: alignerNumberField,
+  wearDays: wearDaysField,
+  /** As it stood when the record was written. Readers work it out afresh, so a shift is never an edit. */
+  startDate: dateField.nullish(),
+  /** When the wearer marked leaving this stage. */
+  changedAt: instantField.nullish(),
+  /** The date that they marked, on which the next stage starts. */
+  changedOn: dateField.nullish(),
+  /** The wearer set this stage's days, so a new default leaves it alone. */
+  daysEdited: z.boolean().nullish(),
+  /** Event ids mean something on one device only, which keeps its own. */
+  calendarEventId: textField(200).nullish(),
+});
+
+export const profileSchema = z.object({
+  disclaimerAckAt: instantField.nullish(),
+  /** Where the app was last used, for the times of reminder mail. */
+  zone: zoneField.nullish(),
+});
+
+export type Plan = z.output<typeof planSchema>;
+export type Stage = z.output<typeof stageSchema>;
+export type Profile = z.output<typeof profileSchema>;

@@ -1,0 +1,83 @@
+import moment from 'moment';
+
+import type { LocalDate, Weekday } from './dates';
+import { HOUR, type Instant, MINUTE, SECOND, wholeMinutes } from './units';
+import { wallTimeAt, type Zone } from './zones';
+
+/** What the device says about writing dates and times. Every screen formats through one of these. */
+export interface Conventions {
+  uses24Hours: boolean;
+  monthFirst: boolean;
+  firstWeekday: Weekday;
+  /** Null where the device does not say. */
+  decimalSeparator: string | null;
+  currency: string | null;
+}
+
+/** For text written away from a device, such as mail. */
+export const NEUTRAL_CONVENTIONS: Conventions = {
+  uses24Hours: true,
+  monthFirst: false,
+  firstWeekday: 1,
+  decimalSeparator: null,
+  currency: null,
+};
+
+/** Each style's pattern with the day first, then with the month first. */
+const DATE_PATTERNS = {
+  short: ['D MMM', 'MMM D'],
+  withYear: ['D MMM YYYY', 'MMM D, YYYY'],
+  withWeekday: ['ddd D MMM', 'ddd, MMM D'],
+  long: ['dddd D MMMM', 'dddd, MMMM D'],
+  weekday: ['ddd', 'ddd'],
+  month: ['MMM', 'MMM'],
+  monthAndYear: ['MMMM YYYY', 'MMMM YYYY'],
+} as const;
+
+export type DateStyle = keyof typeof DATE_PATTERNS;
+
+export function formatDate(date: LocalDate, style: DateStyle, conventions: Conventions): string {
+  return moment.utc(Date.parse(date)).format(DATE_PATTERNS[style][conventions.monthFirst ? 1 : 0]);
+}
+
+/** `8 May`, with the year only when it is not this one. */
+export function formatNearDate(date: LocalDate, today: LocalDate, conventions: Conventions): string {
+  return formatDate(date, date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear', conventions);
+}
+
+export function formatMinuteOfDay(minuteOfDay: number, conventions: Conventions): string {
+  return moment.utc(minuteOfDay * MINUTE).format(conventions.uses24Hours ? 'HH:mm' : 'h:mm A');
+}
+
+export function formatTime(instant: Instant, zone: Zone, conventions: Conventions): string {
+  return formatMinuteOfDay(wallTimeAt(instant, zone).minuteOfDay, conventions);
+}
+
+/** `America/New_York` reads `New York`. */
+export function formatZone(zone: Zone): string {
+  return zone.startsWith('Etc/') ? zone : zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
+}
+
+function twoDigits(value: number): string {
+  return String(value).padStart(2, '0');
+}
+
+/** For figures: `20 h 00 m`, `0 h 02 m`. */
+export function formatDuration(ms: number): string {
+  const minutes = wholeMinutes(ms);
+  return `${Math.floor(minutes / 60)} h ${twoDigits(minutes % 60)} m`;
+}
+
+/** For sentences: `36 m`, `22 h`, `1 h 20 m`. */
+export function formatBriefDuration(ms: number): string {
+  const minutes = wholeMinutes(ms);
+  if (minutes < 60) return `${minutes} m`;
+  return minutes % 60 === 0 ? `${minutes / 60} h` : formatDuration(ms);
+}
+
+/** For running timers: `7:12`, `1:07:12`. */
+export function formatStopwatch(ms: number): string {
+  const seconds = twoDigits(Math.floor(ms / SECOND) % 60);
+  const minutes = wholeMinutes(ms) % 60;
+  return ms < HOUR ? `${minutes}:${seconds}` : `${Math.floor(ms / HOUR)}:${twoDigits(minutes)}:${seconds}`;
+}

@@ -1,0 +1,116 @@
+import moment from 'moment-timezone';
+
+import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from './dates';
+import { DAY, type Instant, MINUTE } from './units';
+
+/** An IANA name, or a fixed offset such as `GMT+06:00`, which some Android phones report. */
+export type Zone = string;
+
+/** A date and a time of day, in minutes after 00:00, as a clock on the wall shows them. */
+export interface WallTime {
+  date: LocalDate;
+  minuteOfDay: number;
+}
+
+interface ZoneRules {
+  offsetAt: (instant: Instant) => number;
+  dayStarts: Map<DayNumber, Instant>;
+}
+
+const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(0\d|1[0-4]):([0-5]\d)$/;
+const IANA_NAME = /^[A-Za-z][\w+/-]*$/;
+const rulesByZone = new Map<Zone, ZoneRules>();
+
+function offsetLookup(zone: Zone): ZoneRules['offsetAt'] | null {
+  const fixed = FIXED_OFFSET.exec(zone);
+  if (fixed) {
+    const offset = (fixed[1] === '-' ? -1 : 1) * (Number(fixed[2]) * 60 + Number(fixed[3])) * MINUTE;
+    return () => offset;
+  }
+  // moment-timezone keeps zones in a plain object, where these two names find something else.
+  const named = IANA_NAME.test(zone) && zone.toLowerCase() !== 'constructor' ? moment.tz.zone(zone) : null;
+  return named && ((instant) => 0 - Math.round(named.utcOffset(instant) * MINUTE));
+}
+
+function rulesOf(zone: Zone): ZoneRules {
+  let rules = rulesByZone.get(zone);
+  if (!rules) {
+    const offsetAt = offsetLookup(zone);
+    if (!offsetAt) throw new RangeError(`Unknown time zone: ${zone}`);
+    rules = { offsetAt, dayStarts: new Map() };
+    rulesByZone.set(zone, rules);
+  }
+  return rules;
+}
+
+export function isKnownZone(zone: string): boolean {
+  return rulesByZone.has(zone) || offsetLookup(zone) !== null;
+}
+
+export function zoneNames(): Zone[] {
+  return moment.tz.names();
+}
+
+/** How far the zone's clocks are ahead of UTC, in milliseconds. */
+export function offsetAt(instant: Instant, zone: Zone): number {
+  return rulesOf(zone).offsetAt(instant);
+}
+
+export function dayNumberAt(instant: Instant, zone: Zone): DayNumber {
+  return Math.floor((instant + offsetAt(instant, zone)) / DAY);
+}
+
+export function dateAt(instant: Instant, zone: Zone): LocalDate {
+  return fromDayNumber(dayNumberAt(instant, zone));
+}
+
+export function wallTimeAt(instant: Instant, zone: Zone): WallTime {
+  const wall = instant + offsetAt(instant, zone);
+  const day = Math.floor(wall / DAY);
+  return { date: fromDayNumber(day), minuteOfDay: Math.floor((wall - day * DAY) / MINUTE) };
+}
+
+function instantsShowing(wall: number, { offsetAt: offsetOf }: ZoneRules): Instant[] {
+  const before = offsetOf(wall - DAY);
+  const after = offsetOf(wall + DAY);
+  const candidates = before === after ? [wall - before] : [wall - before, wall - after];
+  return candidates.filter((instant) => instant + offsetOf(instant) === wall);
+}
+
+function firstInstantFrom(wall: number, rules: ZoneRules): Instant {
+  return instantsShowing(wall, rules)[0] ?? wall - rules.offsetAt(wall - DAY);
+}
+
+function wallMs({ date, minuteOfDay }: WallTime): number {
+  return toDayNumber(date) * DAY + minuteOfDay * MINUTE;
+}
+
+/** Earliest first. None when the clocks skipped that time, and two when they repeated it. */
+export function instantsAt(wall: WallTime, zone: Zone): Instant[] {
+  return instantsShowing(wallMs(wall), rulesOf(zone));
+}
+
+/** For times that nobody typed: the first of a repeated time, and a skipped one moved forward. */
+export function instantAt(wall: WallTime, zone: Zone): Instant {
+  return firstInstantFrom(wallMs(wall), rulesOf(zone));
+}
+
+export function startOfDayNumber(day: DayNumber, zone: Zone): Instant {
+  const rules = rulesOf(zone);
+  let start = rules.dayStarts.get(day);
+  if (start === undefined) {
+    start = firstInstantFrom(day * DAY, rules);
+    rules.dayStarts.set(day, start);
+  }
+  return start;
+}
+
+/** The half-open stretch of time that has this date in the zone: 23 or 25 hours on a clock change. */
+export function dayBounds(date: LocalDate, zone: Zone): { start: Instant; end: Instant } {
+  const day = toDayNumber(date);
+  return { start: startOfDayNumber(day, zone), end: startOfDayNumber(day + 1, zone) };
+}
+
+export function fixedOffsetZone(minutesAheadOfUtc: number): Zone {
+  return `GMT${moment.utc(0).utcOffset(minutesAheadOfUtc).format('Z')}`;
+}

@@ -1,0 +1,106 @@
+import { type LocalDate, toDayNumber } from '../time/dates';
+import { DAY, type Instant } from '../time/units';
+import { dateAt, dayBounds, instantsAt, type Zone } from '../time/zones';
+import { goalOn } from './goal';
+import { isOutMarker, type Session, sessionsWithin, wearState } from './history';
+import { type Break, breaksBetween, type DayTotal, eachWornPiece } from './totals';
+import type { WearView } from './view';
+
+export interface Stretch {
+  from: Instant;
+  to: Instant;
+}
+
+export interface DaySession {
+  session: Session;
+  /** Its share of this day's total. */
+  wornMs: number;
+  /** An earlier session that covers some of the same time. Only sync can bring that about. */
+  overlaps: Session | null;
+}
+
+export interface DayBreak extends Break {
+  /** The part that falls on this day. */
+  onDay: Stretch;
+}
+
+/** One date in full, for the log, the timelines and the Dashboard. */
+export interface WearDay extends DayTotal {
+  /** The day as it was lived, which travel or a clock change makes longer or shorter than 24 hours. */
+  start: Instant;
+  end: Instant;
+  startZone: Zone;
+  endZone: Zone;
+  oddLength: 'travel' | 'clock-change' | null;
+  worn: Stretch[];
+  sessions: DaySession[];
+  breaks: DayBreak[];
+  outMs: number;
+}
+
+function daySessions(view: WearView, date: LocalDate, shares: Map<Session, number>): DaySession[] {
+  const midnightUtc = toDayNumber(date) * DAY;
+  const nearby = sessionsWithin(view.history, midnightUtc - DAY, midnightUtc + 2 * DAY).filter((s) => !isOutMarker(s));
+  return nearby.flatMap((session, index) => {
+    const { start, end } = dayBounds(date, view.fixedZone ?? session.zone);
+    const until = session.end === Infinity ? Math.max(view.now, session.start + 1) : session.end;
+    if (session.start >= end || until <= start) return [];
+    const covered = session.countedFrom > session.start;
+    const overlaps = covered ? nearby.slice(0, index).find((other) => other.end > session.start) : undefined;
+    return [{ session, wornMs: shares.get(session) ?? 0, overlaps: overlaps ?? null }];
+  });
+}
+
+export function describeDay(view: WearView, date: LocalDate): WearDay {
+  const worn: Stretch[] = [];
+  const zones: (Stretch & { zone: Zone })[] = [];
+  const shares = new Map<Session, number>();
+  let wornMs = 0;
+  eachWornPiece(view, date, date, (_day, from, to, session) => {
+    worn.push({ from, to });
+    zones.push({ from, to, zone: view.fixedZone ?? session.zone });
+    shares.set(session, to - from);
+    wornMs += to - from;
+  });
+
+  let outMs = 0;
+  const breaks = breaksBetween(view, date, date).map((gap) => {
+    const { start, end } = dayBounds(date, gap.zone);
+    const onDay = { from: Math.max(gap.start, start), to: Math.min(gap.end, end) };
+    zones.push({ ...onDay, zone: gap.zone });
+    outMs += onDay.to - onDay.from;
+    return { ...gap, onDay };
+  });
+
+  zones.sort((a, b) => a.from - b.from);
+  const startZone = zones[0]?.zone ?? view.fixedZone ?? view.deviceZone;
+  const endZone = zones.at(-1)?.zone ?? startZone;
+  const { start, end: endInStartZone } = dayBounds(date, startZone);
+  const { end } = dayBounds(date, endZone);
+  const oddLength = end - start === DAY ? null : end === endInStartZone ? 'clock-change' : 'travel';
+  const goalMs = goalOn(view.plan, date);
+  const sessions = daySessions(view, date, shares);
+  const total = { date, wornMs, goalMs, met: wornMs >= goalMs };
+  return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs };
+}
+
+/** Where 0, 6, 12, 18 and 24 o'clock fall along the day, from 0 to 1. A travel day has only its ends. */
+export function hourMarks(day: WearDay): { hour: number; position: number }[] {
+  const inner = day.oddLength === 'travel' ? [] : [6, 12, 18];
+  const marks = inner.flatMap((hour) =>
+    instantsAt({ date: day.date, minuteOfDay: hour * 60 }, day.startZone)
+      .slice(0, 1)
+      .map((instant) => ({ hour, position: (instant - day.start) / (day.end - day.start) })),
+  );
+  return [{ hour: 0, position: 0 }, ...marks, { hour: 24, position: 1 }];
+}
+
+/** The date that wear is counting towards now, with the open session's zone when that is not today's date. */
+export function runningDate(view: WearView): { date: LocalDate; foreignZone: Zone | null } {
+  const state = wearState(view.history);
+  if (state.side === 'in' && !view.fixedZone) {
+    const date = dateAt(view.now, state.session.zone);
+    if (date !== view.today) return { date, foreignZone: state.session.zone };
+  }
+  return { date: view.today, foreignZone: null };
+}

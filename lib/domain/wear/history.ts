@@ -1,0 +1,102 @@
+import type { Row } from '../records/entities';
+import type { WearSession } from '../records/wear';
+import { fromIso, type Instant } from '../time/units';
+import type { Zone } from '../time/zones';
+
+/** A WearSession with its times read, and placed among the others. */
+export interface Session {
+  readonly id: string;
+  readonly data: WearSession;
+  readonly zone: Zone;
+  readonly start: Instant;
+  /** Infinity while still in. A session stored as open ends at the first tapped Out after its start. */
+  readonly end: Instant;
+  /** The part that no earlier session covers. Both only ever grow along the history, so it can be searched. */
+  readonly countedFrom: Instant;
+  readonly countedTo: Instant;
+}
+
+/** Every live session, in order of start. */
+export type WearHistory = readonly Session[];
+
+export const NO_HISTORY: WearHistory = [];
+
+type SessionRow = Pick<Row<'WearSession'>, 'id' | 'data'>;
+type Draft = { -readonly [Key in keyof Session]: Session[Key] };
+
+/** The first index whose item passes a test that, once passed, holds to the end of the list. */
+export function firstIndexWhere<Item>(items: readonly Item[], passes: (item: Item) => boolean): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (passes(items[middle])) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+function draftOf({ id, data }: SessionRow): Draft {
+  const start = fromIso(data.startUtc);
+  const end = data.endUtc ? fromIso(data.endUtc) : Infinity;
+  return { id, data, zone: data.startTz, start, end, countedFrom: start, countedTo: end };
+}
+
+function endOpenSessions(drafts: Draft[]): void {
+  const open = drafts.filter(({ end }) => end === Infinity);
+  if (open.length === 0) return;
+  const outs: Instant[] = [];
+  for (const { data, end } of drafts) if (end > open[0].start && data.source === 'toggle') outs.push(end);
+  outs.sort((a, b) => Number(a > b) - Number(a < b));
+  for (const draft of open) draft.end = outs[firstIndexWhere(outs, (out) => out > draft.start)] ?? Infinity;
+}
+
+export function buildHistory(rows: readonly SessionRow[]): WearHistory {
+  const drafts = rows.map(draftOf).sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+  endOpenSessions(drafts);
+  let reach = -Infinity;
+  for (const draft of drafts) {
+    draft.countedFrom = draft.start > reach ? draft.start : reach;
+    if (draft.end > reach) reach = draft.end;
+    draft.countedTo = reach;
+  }
+  return drafts;
+}
+
+/** Works out only the sessions from the earliest changed one on, so a tap costs the same on any history. */
+export function reviseHistory(history: WearHistory, removed: SessionRow[], added: SessionRow[]): WearHistory {
+  let earliest = Infinity;
+  for (const { data } of [...removed, ...added]) earliest = Math.min(earliest, fromIso(data.startUtc));
+  let cut = firstIndexWhere(history, ({ countedTo }) => countedTo >= earliest);
+  while (cut > 0 && cut < history.length && history[cut - 1].countedTo > history[cut].start) cut -= 1;
+
+  const removedIds = new Set(removed.map(({ id }) => id));
+  const kept = history.slice(cut).filter(({ id }) => !removedIds.has(id));
+  return history.slice(0, cut).concat(buildHistory([...kept, ...added]));
+}
+
+/** Sessions that share some time with the half-open stretch, zero-length ones inside it included. */
+export function sessionsWithin(history: WearHistory, from: Instant, to: Instant): Session[] {
+  const first = firstIndexWhere(history, ({ countedTo }) => countedTo > from);
+  const last = firstIndexWhere(history, ({ start }) => start >= to);
+  return history.slice(first, last).filter(({ end }) => end > from);
+}
+
+export type WearState =
+  | { side: 'none' }
+  /** `session` is the earliest that is still open. */
+  | { side: 'in'; since: Instant; session: Session }
+  /** `session` is the one that the removal ended. */
+  | { side: 'out'; since: Instant; session: Session };
+
+export function wearState(history: WearHistory): WearState {
+  const reach = history.at(-1)?.countedTo;
+  if (reach === undefined) return { side: 'none' };
+  const session = history[firstIndexWhere(history, ({ countedTo }) => countedTo === reach)];
+  return reach === Infinity ? { side: 'in', since: session.start, session } : { side: 'out', since: reach, session };
+}
+
+/** An Out from a new plan leaves one of these, only to mark when the break began. */
+export function isOutMarker(session: Session): boolean {
+  return session.end === session.start;
+}

@@ -1,0 +1,32 @@
+import type { Plan } from '../records/plan';
+import type { LocalDate } from '../time/dates';
+import type { Instant } from '../time/units';
+import { dateAt, type Zone } from '../time/zones';
+import type { WearHistory } from './history';
+
+export type WearPlan = Pick<Plan, 'startDate' | 'dailyGoalMin' | 'goalHistory' | 'tzMode' | 'fixedTz'>;
+
+/** A history as seen from one moment and one place: all that a wear calculation needs. */
+export interface WearView {
+  history: WearHistory;
+  plan: WearPlan;
+  now: Instant;
+  deviceZone: Zone;
+  /** Sets the edges of every day in fixed mode. Null in device mode, where each session's own zone does. */
+  fixedZone: Zone | null;
+  today: LocalDate;
+}
+
+type ZoneMode = Pick<Plan, 'tzMode' | 'fixedTz'>;
+
+function fixedZoneOf(plan: ZoneMode | null): Zone | null {
+  return (plan?.tzMode === 'fixed' && plan.fixedTz) || null;
+}
+
+export function todayFor(plan: ZoneMode | null, now: Instant, deviceZone: Zone): LocalDate {
+  return dateAt(now, fixedZoneOf(plan) ?? deviceZone);
+}
+
+export function wearView(history: WearHistory, plan: WearPlan, now: Instant, deviceZone: Zone): WearView {
+  return { history, plan, now, deviceZone, fixedZone: fixedZoneOf(plan), today: todayFor(plan, now, deviceZone) };
+}

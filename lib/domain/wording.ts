@@ -1,0 +1,7 @@
+/** `1 day`, `2 days`. */
+export function countOf(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export const NOT_MEDICAL_ADVICE =
+  'Aligner Tracker is for personal tracking only and is not medical advice. Follow the instructions of your orthodontist or dentist.';
