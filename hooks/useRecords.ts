@@ -1,0 +1,31 @@
+import type { Entity } from '@/lib/domain/records/entities';
+import type { LocalValue } from '@/lib/domain/records/local-value';
+import type { Plan } from '@/lib/domain/records/plan';
+import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '@/lib/domain/records/reminders';
+import { planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
+import type { Table } from '@/lib/domain/records/table';
+import { useTracker } from '@/lib/store/state';
+
+/** A screen can draw once more between a sign-out and the gate's closing. */
+const NO_ROWS: never[] = [];
+const EMPTY_TABLE = { get: () => undefined, rows: () => NO_ROWS };
+
+export function useTable<E extends Entity>(entity: E): Table<E> {
+  return useTracker(({ account }) => (account?.records[entity] ?? EMPTY_TABLE) as Table<E>);
+}
+
+export function useUserId(): string {
+  return useTracker(({ account }) => account?.user.id ?? '');
+}
+
+export function usePlan(): Plan | null {
+  return useTracker(({ account }) => account && planOf(account.records));
+}
+
+export function useReminderSettings(): ReminderSettings {
+  return useTracker(({ account }) => (account ? reminderSettingsOf(account.records) : DEFAULT_REMINDER_SETTINGS));
+}
+
+export function useLocalValue<Value>(local: LocalValue<Value>): Value | null {
+  return useTracker(({ account }) => account && local.read(account.records));
+}

@@ -1,0 +1,32 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import type { KeyValueStore } from './key-value-types';
+
+async function keysUnder(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export const keyValue: KeyValueStore = {
+  read: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
+
+  async readPrefix(prefix) {
+    const pairs = await AsyncStorage.multiGet(await keysUnder(prefix));
+    return new Map(pairs.flatMap(([key, value]) => (value === null ? [] : [[key, value] as const])));
+  },
+
+  // The app and its notification handler share one JavaScript runtime and one queue, so the guard needs no lock.
+  async write(entries, guard) {
+    if (guard && (await AsyncStorage.getItem(guard[0])) !== guard[1]) return false;
+    // multiSet is atomic only on Android, and keeps no order on iOS.
+    for (const [key, value] of entries)
+      await (value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value));
+    return true;
+  },
+
+  async removePrefix(prefix) {
+    const keys = await keysUnder(prefix);
+    if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  },
+
+  watch: () => () => undefined,
+};

@@ -1,0 +1,11 @@
+import { keyValue } from './key-value';
+import type { Secrets } from './secrets';
+
+// A browser has no keystore, so secrets sit in the site's own storage.
+const keyOf = (name: string): string => `secret.${name}`;
+
+export const secrets: Secrets = {
+  read: async (name) => (await keyValue.read([keyOf(name)]))[0],
+  write: async (name, value) => void (await keyValue.write([[keyOf(name), value]])),
+  remove: async (name) => void (await keyValue.write([[keyOf(name), null]])),
+};

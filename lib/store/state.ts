@@ -1,0 +1,55 @@
+import { create } from 'zustand';
+
+import { readConventions, readZone } from '@/lib/device/locale';
+import type { AccountUser } from '@/lib/domain/account';
+import type { Edit } from '@/lib/domain/records/context';
+import type { Conventions } from '@/lib/domain/time/format';
+import type { Instant } from '@/lib/domain/time/units';
+import type { Zone } from '@/lib/domain/time/zones';
+
+import type { RecordStore, StoreSnapshot } from './record-store';
+
+export interface OpenAccount extends StoreSnapshot {
+  user: AccountUser;
+  store: RecordStore;
+}
+
+export interface TrackerState {
+  /** `unreadable` means that storage failed at start; `problem` says how. */
+  phase: 'starting' | 'signed-out' | 'signed-in' | 'unreadable';
+  problem: string | null;
+  /** Why the wearer was signed out without asking. */
+  signedOutBecause: 'expired' | 'deleted' | null;
+  account: OpenAccount | null;
+  /** How the last attempt to sync went. */
+  connection: 'unknown' | 'online' | 'offline' | 'storage-failed';
+  /** Moves when a minute passes or a record changes. Every screen reads this one, so their figures agree. */
+  now: Instant;
+  deviceZone: Zone;
+  conventions: Conventions;
+}
+
+/** Screens, alerts and sync each follow this state, and none calls another. */
+export const useTracker = create<TrackerState>(() => ({
+  phase: 'starting',
+  problem: null,
+  signedOutBecause: null,
+  account: null,
+  connection: 'unknown',
+  now: Date.now(),
+  deviceZone: readZone(),
+  conventions: readConventions(),
+}));
+
+/** Saves an edit for the wearer who is signed in. Rejects with a `Refusal`, or with the storage error. */
+export async function perform(edit: Edit, author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+  const { account } = useTracker.getState();
+  if (!account) throw new Error('You are signed out, so this was not saved.');
+  await account.store.perform(edit, author);
+}
+
+export function dismissDamageNotice(): Promise<void> | undefined {
+  return useTracker.getState().account?.store.transact((draft) => {
+    draft.sync = { ...draft.sync, damaged: false };
+  });
+}

@@ -1,0 +1,66 @@
+import type { AccountUser, SignInReply } from '@/lib/domain/account';
+import { useTracker } from '@/lib/store/state';
+
+import { requeueRefused } from './merge';
+import { beginSignIn, endSignIn, rememberUser, sendSignedIn, sendSignedOut, syncNow, tokenVault } from './session';
+
+async function signInThrough(url: string, data: object): Promise<void> {
+  await beginSignIn(await sendSignedOut<SignInReply>({ method: 'POST', url, data }));
+}
+
+export function signUp(email: string, password: string): Promise<void> {
+  return signInThrough('/auth/signup', { email, password });
+}
+
+export function signInWithPassword(email: string, password: string): Promise<void> {
+  return signInThrough('/auth/login', { email, password });
+}
+
+export function signInWithCode(email: string, code: string): Promise<void> {
+  return signInThrough('/auth/otp/verify', { email, code });
+}
+
+export async function requestCode(email: string): Promise<void> {
+  await sendSignedOut({ method: 'POST', url: '/auth/otp/request', data: { email } });
+}
+
+/** Proves the address of the wearer who is signed in, who keeps their password. */
+export async function verifyAddress(email: string, code: string): Promise<void> {
+  await beginSignIn(
+    await sendSignedIn<SignInReply>({ method: 'POST', url: '/auth/otp/verify', data: { email, code } }),
+  );
+}
+
+/** Another device may have verified the address or set a password. */
+export async function refreshUser(): Promise<AccountUser> {
+  const user = await sendSignedIn<AccountUser>({ url: '/account' });
+  await rememberUser(user);
+  return user;
+}
+
+export async function setPassword(password: string): Promise<void> {
+  await beginSignIn(await sendSignedIn<SignInReply>({ method: 'POST', url: '/auth/password', data: { password } }));
+}
+
+export async function retryRefused(): Promise<void> {
+  await useTracker.getState().account?.store.transact(requeueRefused);
+  await syncNow();
+}
+
+/** Wipes the device. The caller syncs first and warns of anything that is still pending. */
+export async function signOut(): Promise<void> {
+  const tokens = await tokenVault.read().catch(() => null);
+  const userId = useTracker.getState().account?.user.id;
+  if (userId) await endSignIn(userId, 'chosen');
+  // Signing out works offline too. The token is gone from the device either way.
+  if (tokens)
+    sendSignedOut({ method: 'POST', url: '/auth/logout', data: { refreshToken: tokens.refreshToken } }).catch(
+      () => undefined,
+    );
+}
+
+export async function deleteAccount(): Promise<void> {
+  const userId = useTracker.getState().account?.user.id;
+  await sendSignedIn({ method: 'DELETE', url: '/account' });
+  if (userId) await endSignIn(userId, 'deleted');
+}

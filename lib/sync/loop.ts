@@ -1,0 +1,81 @@
+import { type Instant, SECOND } from '@/lib/domain/time/units';
+import type { RecordStore } from '@/lib/store/record-store';
+
+import { awaitingPush, exchange } from './exchange';
+import { ApiError, type Send } from './http';
+
+const POLL_INTERVAL = 20 * SECOND;
+const FIRST_RETRY = SECOND;
+
+export type SyncOutcome = 'online' | 'offline' | 'storage-failed';
+
+export interface SyncLoop {
+  /** Resolves after an exchange that began after this call. It never rejects. */
+  syncNow(): Promise<SyncOutcome>;
+  stop(): void;
+}
+
+export interface SyncLoopOptions {
+  store: RecordStore;
+  send: Send;
+  now(): Instant;
+  /** Polling pauses while this is false; a queue is still retried. */
+  isOpen(): boolean;
+  onOutcome(outcome: SyncOutcome): void;
+}
+
+/** Syncs at once, after each write and every 20 seconds, and retries a failure with backoff. */
+export function startSyncLoop({ store, send, now, isOpen, onOutcome }: SyncLoopOptions): SyncLoop {
+  let running: Promise<SyncOutcome> | null = null;
+  let queued: Promise<SyncOutcome> | null = null;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let failures = 0;
+  let stopped = false;
+
+  function waitForNextTurn(): void {
+    const backoff = FIRST_RETRY * 2 ** (failures - 1) * (0.75 + Math.random() / 2);
+    const delay = failures > 0 ? Math.min(backoff, POLL_INTERVAL) : POLL_INTERVAL;
+    timer = setTimeout(() => (isOpen() || awaitingPush(store).length > 0 ? void syncNow() : waitForNextTurn()), delay);
+  }
+
+  async function run(): Promise<SyncOutcome> {
+    clearTimeout(timer);
+    const outcome = await exchange(store, send, now).then(
+      (): SyncOutcome => 'online',
+      (error: unknown): SyncOutcome => (error instanceof ApiError ? 'offline' : 'storage-failed'),
+    );
+    running = null;
+    failures = outcome === 'online' ? 0 : failures + 1;
+    if (!stopped) {
+      onOutcome(outcome);
+      waitForNextTurn();
+    }
+    return outcome;
+  }
+
+  function syncNow(): Promise<SyncOutcome> {
+    if (stopped) return Promise.resolve('offline');
+    if (!running) return (running = run());
+    queued ??= running.then(() => {
+      queued = null;
+      return running ?? syncNow();
+    });
+    return queued;
+  }
+
+  let { records } = store.snapshot;
+  const unsubscribe = store.subscribe((snapshot) => {
+    if (snapshot.records !== records && awaitingPush(store).length > 0) void syncNow();
+    records = snapshot.records;
+  });
+  void syncNow();
+
+  return {
+    syncNow,
+    stop() {
+      stopped = true;
+      clearTimeout(timer);
+      unsubscribe();
+    },
+  };
+}
