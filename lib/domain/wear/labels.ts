@@ -1,0 +1,40 @@
+import { daysBetween, type LocalDate } from '../time/dates';
+import { type Conventions, formatBriefDuration, formatDate, formatTime, formatZone } from '../time/format';
+import { DAY, type Instant } from '../time/units';
+import { dateAt, offsetAt, type Zone } from '../time/zones';
+import type { WearDay } from './day';
+import type { Session } from './history';
+
+/** The time alone on `date`; with its weekday within a week of it, and with its date beyond that. */
+export function timeSeenFrom(date: LocalDate, instant: Instant, zone: Zone, conventions: Conventions): string {
+  const own = dateAt(instant, zone);
+  const time = formatTime(instant, zone, conventions);
+  if (own === date) return time;
+  return `${formatDate(own, Math.abs(daysBetween(date, own)) < 7 ? 'weekday' : 'short', conventions)} ${time}`;
+}
+
+/** `Sun 21:40 – 07:30`, in the zone that the session was recorded in. */
+export function sessionTimes({ start, end, zone }: Session, date: LocalDate, conventions: Conventions): string {
+  const until = end === Infinity ? 'still in' : timeSeenFrom(date, end, zone, conventions);
+  return `${timeSeenFrom(date, start, zone, conventions)} – ${until}`;
+}
+
+/** `Berlin time`, or null where the device is in the same zone. */
+export function foreignZoneName(zone: Zone, deviceZone: Zone): string | null {
+  return zone === deviceZone ? null : `${formatZone(zone)} time`;
+}
+
+export function sessionOrigin({ data }: Session): string {
+  if (data.source === 'manual') return 'Added by hand';
+  return data.editedAt ? 'Tapped, then edited' : 'Tapped';
+}
+
+/** Why a day is not 24 hours long, or null when it is. */
+export function oddLengthNote({ oddLength, start, end, startZone, endZone }: WearDay): string | null {
+  if (!oddLength) return null;
+  const length = `This day is ${formatBriefDuration(end - start)} long`;
+  if (oddLength === 'travel')
+    return `${length}, with travel from ${formatZone(startZone)} to ${formatZone(endZone)} time.`;
+  const wentBack = offsetAt(start - DAY, startZone) > offsetAt(end, startZone);
+  return `${length}, as the clocks go ${wentBack ? 'back' : 'forward'}.`;
+}

@@ -1,0 +1,51 @@
+import { type Conventions, formatDate } from '../time/format';
+import { DAY, type Instant, MINUTE } from '../time/units';
+import { dateAt, type Zone } from '../time/zones';
+import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
+import { foreignZoneName, sessionTimes } from './labels';
+
+export const LONG_SESSION = DAY;
+
+export interface SessionTimes {
+  /** Null for a new session. */
+  id: string | null;
+  start: Instant;
+  /** Infinity for "still in". */
+  end: Instant;
+}
+
+export interface CheckContext {
+  now: Instant;
+  deviceZone: Zone;
+  conventions: Conventions;
+}
+
+export type SessionCheck =
+  | { problem: 'overlap' | 'order' | 'future'; message: string }
+  /** The times to save, which may have snapped to a neighbour. A long one needs confirming. */
+  | { problem: null; start: Instant; end: Instant; isLong: boolean };
+
+function overlapMessage(other: Session, { deviceZone, conventions }: CheckContext): string {
+  const date = dateAt(other.start, other.zone);
+  const zone = foreignZoneName(other.zone, deviceZone);
+  const when = `${formatDate(date, 'withWeekday', conventions)}, ${sessionTimes(other, date, conventions)}`;
+  return `This overlaps the session on ${when}${zone ? ` (${zone})` : ''}. Change the times, or edit that session.`;
+}
+
+/** Checks overlap, then order, then the future, then length. */
+export function checkSession(history: WearHistory, times: SessionTimes, context: CheckContext): SessionCheck {
+  let { start, end } = times;
+  const others = start < end ? sessionsWithin(history, start, end) : [];
+  for (const other of others) {
+    if (other.id === times.id || isOutMarker(other)) continue;
+    // Forms show whole minutes and taps keep seconds, so edges that look alike may clash by less than a minute.
+    if (other.end - times.start < MINUTE) start = Math.max(start, other.end);
+    else if (times.end - other.start < MINUTE) end = Math.min(end, other.start);
+    else return { problem: 'overlap', message: overlapMessage(other, context) };
+  }
+  if (end <= start) return { problem: 'order', message: 'The end must be after the start.' };
+  if ((end === Infinity ? times.start : end) > context.now) {
+    return { problem: 'future', message: 'That time is in the future. Wear can be logged up to now.' };
+  }
+  return { problem: null, start, end, isLong: (end === Infinity ? context.now : end) - start > LONG_SESSION };
+}
