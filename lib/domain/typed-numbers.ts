@@ -31,6 +31,26 @@ export function readWholeNumber(text: string): number {
   return readDecimal(/^[1-9]\d{0,2}([,. ]\d{3})+$/.test(plain) ? plain.replace(/\D/g, '') : plain);
 }
 
+/** `21,5`, `21.5` and `21:30` are all 1290 sixtieths. */
+function readSixtieths(text: string): number {
+  const clock = /^(\d+):([0-5]\d)$/.exec(text);
+  return clock ? Number(clock[1]) * 60 + Number(clock[2]) : Math.round(readDecimal(text) * 60);
+}
+
+/** Also reads `22 h` and `21h30`. */
+export function readHoursAsMinutes(text: string): number {
+  return readSixtieths(
+    asciiDigits(text)
+      .replace(/ ?h(?:ours?|rs?)?$/i, '')
+      .replace(/ ?h ?(\d\d)(?: ?m)?$/i, ':$1'),
+  );
+}
+
+/** Also reads `5 min`. */
+export function readMinutesAsSeconds(text: string): number {
+  return readSixtieths(asciiDigits(text).replace(/ ?m(?:in(?:ute)?s?)?$/i, ''));
+}
+
 /** A form's text box for a record's number field, which gives the limits and their message. */
 export function typedNumber<Field extends z.ZodType<number, number>>(
   field: Field,

@@ -34,9 +34,9 @@ export const chewieSessionSchema = z.object({
 export const expenseSchema = z.object({
   amountMinor: z
     .number()
-    .int()
     .positive('The amount must be more than 0.')
-    .max(MAX_AMOUNT_MINOR, 'That amount is too large.'),
+    .max(MAX_AMOUNT_MINOR, 'That amount is too large.')
+    .int(),
   currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a three-letter currency code.'),
   category: z.enum(EXPENSE_CATEGORIES),
   date: dateField,
@@ -46,4 +46,5 @@ export const expenseSchema = z.object({
 export type CareEvent = z.output<typeof careEventSchema>;
 export type ChewiePlan = z.output<typeof chewiePlanSchema>;
 export type ChewieSession = z.output<typeof chewieSessionSchema>;
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
 export type Expense = z.output<typeof expenseSchema>;

@@ -1,0 +1,76 @@
+import type { ChewiePlan } from '../records/care';
+import type { Edit } from '../records/context';
+import type { Change } from '../records/entities';
+import { localValue } from '../records/local-value';
+import type { Records } from '../records/table';
+import { type Instant, SECOND, toIso } from '../time/units';
+import type { Zone } from '../time/zones';
+
+/** In force until the wearer saves their own. Never saved as it stands, or a new phone would overwrite the real one. */
+export const DEFAULT_CHEWIE_PLAN: ChewiePlan = { sessionsPerDay: 3, secondsPerSession: 300 };
+
+/** Timestamps and no ticks, so that it runs on in the background and through a restart. */
+export interface ChewieTimer {
+  /** Chosen at the start, so that logging it again would only write the same record. */
+  sessionId: string;
+  startedAt: Instant;
+  zone: Zone;
+  plannedMs: number;
+  /** Up to the last pause. */
+  elapsedMs: number;
+  /** Null while paused. */
+  resumedAt: Instant | null;
+}
+
+export const chewieTimer = localValue<ChewieTimer>('chewie-timer');
+
+export function chewiePlanOf(records: Pick<Records, 'ChewiePlan' | 'userId'>): ChewiePlan {
+  return records.ChewiePlan.get(records.userId)?.data ?? DEFAULT_CHEWIE_PLAN;
+}
+
+export function elapsedAt({ plannedMs, elapsedMs, resumedAt }: ChewieTimer, now: Instant): number {
+  return Math.min(plannedMs, elapsedMs + Math.max(0, now - (resumedAt ?? now)));
+}
+
+/** When a running timer reaches zero. Null while it is paused, or when there is none. */
+export function chewieTimerEnd(timer: ChewieTimer | null): Instant | null {
+  return timer && timer.resumedAt !== null ? timer.resumedAt + timer.plannedMs - timer.elapsedMs : null;
+}
+
+function logAndClear(timer: ChewieTimer, now: Instant): Change[] {
+  const durationSec = Math.floor(elapsedAt(timer, now) / SECOND);
+  if (durationSec === 0) return [chewieTimer.set(null)];
+  const data = { startUtc: toIso(timer.startedAt), startTz: timer.zone, durationSec, retroactive: false };
+  return [{ entity: 'ChewieSession', id: timer.sessionId, data }, chewieTimer.set(null)];
+}
+
+/** Starts a session, or resumes a paused one. */
+export const runChewieTimer: Edit = (records, { now, deviceZone, newId }) => {
+  const timer = chewieTimer.read(records);
+  if (timer) return [chewieTimer.set({ ...timer, resumedAt: timer.resumedAt ?? now })];
+  const plannedMs = chewiePlanOf(records).secondsPerSession * SECOND;
+  return [
+    chewieTimer.set({ sessionId: newId(), startedAt: now, zone: deviceZone, plannedMs, elapsedMs: 0, resumedAt: now }),
+  ];
+};
+
+/** Logs the planned length once the time is up, however long ago that was. Before then it does nothing. */
+export const finishChewieTimer: Edit = (records, { now }) => {
+  const timer = chewieTimer.read(records);
+  return timer && elapsedAt(timer, now) === timer.plannedMs ? logAndClear(timer, now) : [];
+};
+
+export const pauseChewieTimer: Edit = (records, { now }) => {
+  const timer = chewieTimer.read(records);
+  if (!timer) return [];
+  const elapsedMs = elapsedAt(timer, now);
+  return elapsedMs === timer.plannedMs
+    ? logAndClear(timer, now)
+    : [chewieTimer.set({ ...timer, elapsedMs, resumedAt: null })];
+};
+
+/** Logs the time done so far. */
+export const stopChewieTimer: Edit = (records, { now }) => {
+  const timer = chewieTimer.read(records);
+  return timer ? logAndClear(timer, now) : [];
+};

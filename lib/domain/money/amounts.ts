@@ -1,0 +1,106 @@
+import { expenseSchema } from '../records/care';
+import type { Conventions } from '../time/format';
+import { asciiDigits } from '../typed-numbers';
+import { type Currency, currencyOf } from './currencies';
+
+type NumberStyle = Pick<Conventions, 'decimalSeparator'>;
+
+export type AmountReading = { ok: true; amountMinor: number } | { ok: false; message: string };
+
+const MAX_TYPED_LENGTH = 60;
+/** What stands before the digits, the digits with their separators, and what follows. */
+const PARTS = /^(\D*?)([.,]?\d(?:[\d.,'’ ]*\d)?)(\D*)$/;
+/** Thousands, or the Indian lakhs and crores, with one kind of separator. */
+const GROUPED = /^(?:\d*|[1-9]\d{0,2}([.,'’ ])(?:\d{3}\1)*\d{3}|[1-9]\d?,(?:\d{2},)+\d{3})$/;
+/** `1.250`: a thousand and more, or one and a quarter. */
+const ONE_GROUP_OR_FRACTION = /^[1-9]\d{0,2}[.,]\d{3}$/;
+/** `14,-` and `14/-` say that there are no cents. */
+const NO_CENTS = /^[.,:/][-–—]+/;
+/** The stop in `Rs.500` is not a decimal point. */
+const ABBREVIATION_STOP = /^([a-z/]+)\.(?=\d)/i;
+
+const refused = (message: string): AmountReading => ({ ok: false, message });
+
+function decimalMarkOf({ decimalSeparator }: NumberStyle): string | null {
+  return decimalSeparator && asciiDigits(decimalSeparator);
+}
+
+function isSignOf(text: string, { code, signs }: Currency): boolean {
+  const sign = text.toLowerCase();
+  const name = code.toLowerCase();
+  if (sign === '' || sign === name) return true;
+  // `US$` and `A$` put the start of the code before the sign.
+  return signs.some((known) => sign.endsWith(known) && name.startsWith(sign.slice(0, -known.length)));
+}
+
+/** The digits before and after the decimal mark, or null when only the device could say which mark it is and does not. */
+function splitAtDecimalMark(digits: string, currency: Currency, style: NumberStyle): [string, string] | null {
+  const at = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
+  if (ONE_GROUP_OR_FRACTION.test(digits) && currency.decimals === 3) {
+    const mark = decimalMarkOf(style);
+    if (!mark) return null;
+    if (mark !== digits[at]) return [digits, ''];
+  } else if (at < 0 || GROUPED.test(digits)) {
+    return [digits, ''];
+  }
+  return [digits.slice(0, at), digits.slice(at + 1)];
+}
+
+function readDigits(digits: string, currency: Currency, style: NumberStyle): AmountReading {
+  const { code, decimals } = currency;
+  const split = splitAtDecimalMark(digits, currency, style);
+  if (!split) {
+    const larger = digits.replace(/\D/, '');
+    return refused(`${digits} could mean two amounts. Type ${larger} for the larger or ${digits}0 for the smaller.`);
+  }
+  const [whole, fraction] = split;
+  if (!GROUPED.test(whole) || /\D/.test(fraction) || (fraction && whole.includes(digits[whole.length])))
+    return refused('The separators in that amount are unclear. Type it without thousands separators.');
+  if (/[1-9]/.test(fraction.slice(decimals)))
+    return refused(decimals === 0 ? `${code} has no decimal places.` : `${code} has only ${decimals} decimal places.`);
+
+  // Joined as text, since 19.99 * 100 is not 1999 in floating point.
+  const minor = Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0').slice(0, decimals));
+  return checkedAmount(minor);
+}
+
+function checkedAmount(minor: number): AmountReading {
+  const checked = expenseSchema.shape.amountMinor.safeParse(minor);
+  return checked.success ? { ok: true, amountMinor: checked.data } : refused(checked.error.issues[0].message);
+}
+
+/** An amount as people type it, in the currency's smallest unit. */
+export function readAmount(text: string, code: string, style: NumberStyle): AmountReading {
+  if (text.length > MAX_TYPED_LENGTH) return refused('That is too long to be an amount.');
+  const parts = PARTS.exec(asciiDigits(text).replace(ABBREVIATION_STOP, '$1 '));
+  if (!parts) return refused(`Enter the amount as a number, such as ${amountAsTyped(1499, code, style)}.`);
+
+  const [before, digits, after] = [parts[1], parts[2], parts[3].replace(NO_CENTS, '')];
+  if (/[-−–(]/.test(before + after)) return checkedAmount(-1);
+  const currency = currencyOf(code);
+  const signs = [before.replace(/\.?\s*$/, ''), after.replace(/^[.,]?\s*|\.$/g, '')];
+  const stranger = signs.find((sign) => !isSignOf(sign, currency));
+  if (stranger)
+    return refused(`“${stranger}” does not stand for ${code}. Type only the number, or change the currency.`);
+  return readDigits(digits, currency, style);
+}
+
+function written(amountMinor: number, code: string, mark: string, groupMark: string): string {
+  const { decimals } = currencyOf(code);
+  const digits = String(amountMinor).padStart(decimals + 1, '0');
+  const whole = digits.slice(0, digits.length - decimals).replace(/\B(?=(\d{3})+$)/g, groupMark);
+  return decimals === 0 ? whole : `${whole}${mark}${digits.slice(-decimals)}`;
+}
+
+/** `3,000.00 USD`. The code and not the sign, since one list can hold several kinds of dollar. */
+export function formatAmount(amountMinor: number, code: string, style: NumberStyle): string {
+  const mark = decimalMarkOf(style) ?? '.';
+  return `${written(amountMinor, code, mark, mark === '.' ? ',' : '\u00a0')} ${code}`;
+}
+
+/** For a text box. `readAmount` gives the same amount back. */
+export function amountAsTyped(amountMinor: number, code: string, style: NumberStyle): string {
+  const mark = decimalMarkOf(style);
+  const text = written(amountMinor, code, mark ?? '.', '');
+  return !mark && ONE_GROUP_OR_FRACTION.test(text) ? `${text}0` : text;
+}
