@@ -1,0 +1,23 @@
+const MB = 1024 * 1024;
+
+/** The longer side of a stored photo, and of a time-lapse. */
+export const PHOTO_EDGE = 1440;
+
+export const MAX_MEDIA_BYTES = 15 * MB;
+
+export interface Quota {
+  bytes: number;
+  count: number;
+}
+
+/** A photo every day for five years takes about a quarter of this. */
+export const MEDIA_QUOTA: Quota = { bytes: 2048 * MB, count: 10_000 };
+
+export const FRAME_RATE = { min: 1, max: 30 } as const;
+export const MAX_FRAMES = 300;
+export const MAX_FRAME_PIXELS = 25_000_000;
+export const MAX_TIMELAPSE_BYTES = 128 * MB;
+
+export function formatMegabytes(bytes: number): string {
+  return `${Math.ceil(bytes / MB)} MB`;
+}
