@@ -1,0 +1,68 @@
+import {
+  calendarsNamed,
+  createCalendar,
+  createEvent,
+  deleteEvent,
+  eventById,
+  eventsBetween,
+  type SavedEvent,
+  updateEvent,
+} from '@/lib/device/calendar';
+import { CALENDAR_NAME, type ChangeEvent } from '@/lib/domain/plan/change-events';
+import { addDays, type LocalDate } from '@/lib/domain/time/dates';
+import type { Zone } from '@/lib/domain/time/zones';
+
+export interface CalendarWish {
+  userId: string;
+  /** In date order. None removes them all. */
+  events: readonly ChangeEvent[];
+  today: LocalDate;
+  deviceZone: Zone;
+}
+
+/** How far either side of today and of the wanted dates to look for events whose ids were lost, as in a reinstall. */
+const SEARCH_MARGIN_DAYS = 730;
+const MARK = /\[aligner-tracker (\w{8}) (\d+)\]/;
+
+/** An id can come to name another event, so only this mark in its notes says that one is ours, and whose. */
+function notesFor(userId: string, number: number): string {
+  return `Kept up to date by ${CALENDAR_NAME}. [aligner-tracker ${userId.slice(0, 8)} ${number}]`;
+}
+
+function markedNumber({ notes }: SavedEvent, userId: string): number | null {
+  const mark = MARK.exec(notes);
+  return mark && userId.startsWith(mark[1]) ? Number(mark[2]) : null;
+}
+
+/** The known ids come first, and reach events in a hidden calendar or moved to another one. */
+async function candidates(wish: CalendarWish, calendarIds: string[], knownIds: string[]): Promise<SavedEvent[]> {
+  const dates = [wish.today, ...wish.events.map(({ date }) => date)].sort();
+  const [first, last] = [addDays(dates[0], -SEARCH_MARGIN_DAYS), addDays(dates[dates.length - 1], SEARCH_MARGIN_DAYS)];
+  const listed = new Map((await eventsBetween(calendarIds, first, last, wish.deviceZone)).map((it) => [it.id, it]));
+  const known = await Promise.all(knownIds.map((id) => listed.get(id) ?? eventById(id, wish.deviceZone)));
+  return [...new Set([...known, ...listed.values()])].filter((event) => event !== null);
+}
+
+/** Leaves exactly one event for each change, and gives their ids. It writes nothing where all is as wanted. */
+export async function applyCalendarWish(wish: CalendarWish, knownIds: string[]): Promise<string[]> {
+  const { userId, events, deviceZone } = wish;
+  const calendarIds = await calendarsNamed(CALENDAR_NAME);
+  const missing = new Map(events.map((event) => [event.number, event]));
+  const ids: string[] = [];
+
+  for (const saved of await candidates(wish, calendarIds, knownIds)) {
+    const number = markedNumber(saved, userId);
+    if (number === null) continue;
+    const wanted = missing.get(number);
+    missing.delete(number);
+    if (!wanted) await deleteEvent(saved.id);
+    else if (saved.date === wanted.date && saved.allDay) ids.push(saved.id);
+    else ids.push(await updateEvent({ ...saved, date: wanted.date }, deviceZone));
+  }
+
+  for (const { number, date, title } of missing.values()) {
+    calendarIds[0] ??= await createCalendar(CALENDAR_NAME);
+    ids.push(await createEvent(calendarIds[0], { date, title, notes: notesFor(userId, number) }, deviceZone));
+  }
+  return ids;
+}
