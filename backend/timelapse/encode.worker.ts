@@ -1,8 +1,10 @@
+import { createRequire } from 'node:module';
 import { parentPort, workerData } from 'node:worker_threads';
 
-import h264 from 'h264-mp4-encoder';
-
 import type { VideoFormat } from './encoder';
+
+// The package is a webpack bundle, whose exports an `import` finds in one place when built and another from source.
+const h264: typeof import('h264-mp4-encoder') = createRequire(import.meta.url)('h264-mp4-encoder');
 
 /** From 10, the finest, to 51. The library's default of 33 smears the edges of teeth. */
 const QUANTISER = 24;

@@ -1,0 +1,41 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { MAX_MEDIA_BYTES } from '@/lib/domain/photos/limits';
+import { idField } from '@/lib/domain/records/fields';
+
+import { HttpError } from '../http/errors';
+import type { MediaLibrary } from './library';
+
+const BYTES = 'application/octet-stream';
+const params = z.object({ mediaKey: idField });
+
+export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async (app, { media }) => {
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser(BYTES, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+
+  app.put(
+    '/media/:mediaKey',
+    {
+      bodyLimit: MAX_MEDIA_BYTES,
+      schema: { summary: "Store a photo's ciphertext under the photo's id", consumes: [BYTES], params },
+    },
+    async ({ userId, params: { mediaKey }, body }, reply) => {
+      if (!Buffer.isBuffer(body) || body.length === 0) {
+        throw new HttpError(400, 'invalid_request', `Send the photo's ciphertext as ${BYTES}.`);
+      }
+      await media.save(userId, mediaKey, body);
+      return reply.code(204).send();
+    },
+  );
+
+  app.get(
+    '/media/:mediaKey',
+    { schema: { summary: "Fetch a photo's ciphertext", produces: [BYTES], params } },
+    async ({ userId, params: { mediaKey } }, reply) => {
+      const bytes = await media.load(userId, mediaKey);
+      if (!bytes) throw new HttpError(404, 'media_not_found', 'This photo has not been uploaded yet.');
+      return reply.type(BYTES).header('cache-control', 'no-store').send(bytes);
+    },
+  );
+};

@@ -1,0 +1,55 @@
+import type { FastifyRequest } from 'fastify';
+
+import { formatMegabytes, MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
+import type { Size } from '@/lib/domain/photos/size';
+
+import { HttpError } from '../http/errors';
+import { checkFrame } from './frames';
+
+function badForm(): HttpError {
+  const message = `Send 1 to ${MAX_FRAMES} JPEG files as multipart form data, each named "frame".`;
+  return new HttpError(400, 'invalid_request', message);
+}
+
+function tooLarge(): HttpError {
+  const limit = formatMegabytes(MAX_TIMELAPSE_BYTES);
+  return new HttpError(413, 'too_large', `The frames come to more than ${limit}. Choose fewer photos.`);
+}
+
+/** Refuses what the headers already show to be wrong, before the request waits for its turn. */
+export function checkHeaders(request: FastifyRequest): void {
+  if (!request.isMultipart()) throw badForm();
+  if (Number(request.headers['content-length']) > MAX_TIMELAPSE_BYTES) throw tooLarge();
+}
+
+/** Reads the frames into memory, and nowhere else, stopping at the first that is refused. */
+export async function readFrames(request: FastifyRequest): Promise<{ frames: Buffer[]; sizes: Size[] }> {
+  const [frames, sizes]: [Buffer[], Size[]] = [[], []];
+  let total = 0;
+  try {
+    // The parser's own limits sit just past these, so that the refusal names the cause.
+    const limits = { parts: MAX_FRAMES + 2, fileSize: MAX_TIMELAPSE_BYTES + 1, fieldSize: 1024 };
+    for await (const part of request.parts({ limits })) {
+      if (part.type !== 'file' || part.fieldname !== 'frame') throw badForm();
+      if (frames.length === MAX_FRAMES) {
+        throw new HttpError(413, 'too_many_frames', `A time-lapse can have at most ${MAX_FRAMES} frames.`);
+      }
+      const chunks: Buffer[] = [];
+      for await (const chunk of part.file) {
+        total += chunk.length;
+        if (total > MAX_TIMELAPSE_BYTES) throw tooLarge();
+        chunks.push(chunk);
+      }
+      const frame = Buffer.concat(chunks);
+      sizes.push(await checkFrame(frame, frames.length));
+      frames.push(frame);
+    }
+  } catch (error) {
+    // The rest is read and dropped, or a client that is still sending would never see the refusal.
+    request.raw.unpipe();
+    request.raw.resume();
+    throw error instanceof HttpError ? error : badForm();
+  }
+  if (frames.length === 0) throw badForm();
+  return { frames, sizes };
+}
