@@ -1,0 +1,117 @@
+import { randomUUID } from 'node:crypto';
+
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { saveSession } from '@/lib/domain/wear/edits';
+import { wearView } from '@/lib/domain/wear/view';
+import { pendingChangeCount, RecordStore } from '@/lib/store/record-store';
+
+export const PLAN = {
+  brand: 'Other',
+  startDate: '2026-01-01',
+  alignerCount: 24,
+  defaultDays: 7,
+  dailyGoalMin: 1320,
+  outLimitMin: 60,
+  tzMode: 'device',
+};
+
+/** Storage that, like an iPhone's, saves one entry at a time, and can stop after any of them. */
+export class MemoryStorage {
+  values = new Map();
+  entriesBeforeFailure = Infinity;
+  readsFail = false;
+  bytesWritten = 0;
+
+  async read(keys) {
+    if (this.readsFail) throw new Error('disk I/O error');
+    return keys.map((key) => this.values.get(key) ?? null);
+  }
+
+  async readPrefix(prefix) {
+    if (this.readsFail) throw new Error('disk I/O error');
+    return new Map([...this.values].filter(([key]) => key.startsWith(prefix)));
+  }
+
+  async write(entries, guard) {
+    if (guard && (this.values.get(guard[0]) ?? null) !== guard[1]) return false;
+    for (const [key, value] of entries) {
+      if (this.entriesBeforeFailure-- <= 0) throw new Error('database or disk is full');
+      this.bytesWritten += value?.length ?? 0;
+      if (value === null) this.values.delete(key);
+      else this.values.set(key, value);
+    }
+    return true;
+  }
+
+  async removePrefix(prefix) {
+    for (const key of this.values.keys()) if (key.startsWith(prefix)) this.values.delete(key);
+  }
+
+  watch() {
+    return () => undefined;
+  }
+}
+
+/** The real store on a device whose clock, zone and storage the test holds. */
+export class TestDevice {
+  store;
+
+  constructor({
+    userId = randomUUID(),
+    now = '2026-06-11T12:00Z',
+    zone = 'UTC',
+    storage = new MemoryStorage(),
+    newId = randomUUID,
+  } = {}) {
+    Object.assign(this, { userId, now: Date.parse(now), zone, storage, newId });
+  }
+
+  static async withPlan(options = {}) {
+    const device = await new TestDevice(options).restart();
+    await device.perform(() => [{ entity: 'Plan', id: device.userId, data: { ...PLAN, ...options.plan } }]);
+    return device;
+  }
+
+  async restart() {
+    await this.store?.close();
+    const { storage, newId } = this;
+    this.store = await RecordStore.open(this.userId, { storage, now: () => this.now, zone: () => this.zone, newId });
+    return this;
+  }
+
+  /** Takes a full instant, or `13:00` for that time in UTC on the clock's date. */
+  instant(time) {
+    return Date.parse(time.includes('T') ? time : `${new Date(this.now).toISOString().slice(0, 10)}T${time}Z`);
+  }
+
+  at(time) {
+    this.now = this.instant(time);
+    return this;
+  }
+
+  perform(edit) {
+    return this.store.perform(edit);
+  }
+
+  addSession(start, end, longIsConfirmed = false) {
+    const times = { id: null, start: this.instant(start), end: end ? this.instant(end) : Infinity };
+    return this.perform(saveSession(times, NEUTRAL_CONVENTIONS, longIsConfirmed));
+  }
+
+  get records() {
+    return this.store.snapshot.records;
+  }
+
+  get view() {
+    return wearView(this.records.history, this.records.Plan.get(this.userId).data, this.now, this.zone);
+  }
+
+  get pendingChanges() {
+    return pendingChangeCount(this.store.snapshot.pending);
+  }
+
+  /** The stored sessions, as `08:00-13:00` or `13:30-` in UTC. */
+  get times() {
+    return this.records.history.map(({ data }) => `${data.startUtc.slice(11, 16)}-${data.endUtc?.slice(11, 16) ?? ''}`);
+  }
+}

@@ -1,0 +1,190 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { HOUR, MINUTE } from '@/lib/domain/time/units';
+import { describeDay } from '@/lib/domain/wear/day';
+import { addBreak, closeBreak, deleteSession, fillWear, saveSession } from '@/lib/domain/wear/edits';
+import { wearState } from '@/lib/domain/wear/history';
+import { KEPT_LONG_SESSION, longSessionToAskAbout } from '@/lib/domain/wear/long-session';
+import { headlineOf, outlookOf, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
+import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+
+import { TestDevice } from './support/device';
+
+const evening = () => TestDevice.withPlan({ now: '2026-06-11T20:00Z' });
+const sideOf = (device) => wearState(device.records.history).side;
+const stretch = (device, from, to) => ({ from: device.instant(from), to: device.instant(to) });
+const toAskAbout = (device) => longSessionToAskAbout(device.view, KEPT_LONG_SESSION.read(device.records));
+
+async function tapped(...times) {
+  const device = await evening();
+  for (const [index, time] of times.entries()) await device.at(time).perform(index % 2 === 0 ? tapIn() : tapOut());
+  return device.at('20:00');
+}
+
+test('each tap writes an event, and tapping the chosen side again does nothing', async () => {
+  const device = await tapped('08:00', '13:00');
+  const before = device.records;
+  await device.perform(tapOut());
+  assert.equal(device.records, before);
+  assert.deepEqual(device.times, ['08:00-13:00']);
+  assert.deepEqual(
+    device.records.WearEvent.rows().map(({ data }) => data.kind),
+    ['in', 'out'],
+  );
+});
+
+test('a new plan is neither In nor Out, and an Out from there stays out of the log', async () => {
+  const device = await evening();
+  assert.equal(sideOf(device), 'none');
+  await device.at('12:00').perform(tapOut());
+  assert.equal(sideOf(device), 'out');
+  assert.deepEqual(describeDay(device.view, '2026-06-11').sessions, []);
+  await device.perform(undoLastTap);
+  assert.equal(sideOf(device), 'none');
+});
+
+test('taps in the same millisecond all count', async () => {
+  const device = await evening();
+  for (const side of ['in', 'out', 'in', 'out', 'in']) {
+    await device.perform(side === 'in' ? tapIn() : tapOut());
+    assert.equal(sideOf(device), side);
+  }
+});
+
+test('a clock set backwards never saves an end before its start, nor a start before the last end', async () => {
+  const device = await tapped('12:00', '11:00');
+  assert.deepEqual(device.times, ['12:00-12:00']);
+  await device.at('11:30').perform(tapIn());
+  assert.equal(wearState(device.records.history).since, device.instant('12:00'));
+});
+
+test('a session takes the device’s zone, even in fixed mode', async () => {
+  const device = await TestDevice.withPlan({ zone: 'Asia/Dhaka', plan: { tzMode: 'fixed', fixedTz: 'Europe/Berlin' } });
+  await device.perform(tapIn());
+  assert.equal(device.records.history[0].zone, 'Asia/Dhaka');
+});
+
+test('undo takes back one tap at a time', async () => {
+  const device = await tapped('08:00', '13:00', '13:30');
+  await device.perform(undoLastTap);
+  assert.deepEqual(device.times, ['08:00-13:00']);
+  await device.perform(undoLastTap);
+  assert.deepEqual(device.times, ['08:00-']);
+  assert.equal(device.records.WearEvent.rows().length, 1);
+});
+
+test('a tap can be back-dated, but not past the tap before it', async () => {
+  const device = await tapped('08:00');
+  await device.perform(tapOut(device.instant('19:30')));
+  await device.perform(tapIn(device.instant('19:00')));
+  assert.deepEqual(device.times, ['08:00-19:30', '19:30-']);
+});
+
+test('an overlap is refused with the other session named, and sessions that only meet are not', async () => {
+  const device = await evening();
+  await device.addSession('10:00', '12:00');
+  await assert.rejects(device.addSession('11:00', '13:00'), /overlaps the session on Thu 11 Jun, 10:00 – 12:00/);
+  await assert.rejects(device.addSession('09:00', null), /overlaps/);
+  await device.addSession('12:00', '13:00');
+  assert.deepEqual(device.times, ['10:00-12:00', '12:00-13:00']);
+});
+
+test('a clash of under a minute snaps to the neighbour’s edge', async () => {
+  const device = await tapped('08:00', '12:00:40', '12:59:20', '14:00');
+  await device.addSession('12:00', '13:00');
+  const { start, end } = device.records.history[1];
+  assert.deepEqual([start, end], [device.instant('12:00:40'), device.instant('12:59:20')]);
+});
+
+test('forms check overlap, then order, then the future, then 24 hours', async () => {
+  const device = await evening();
+  await device.addSession('18:00', '19:00');
+  await assert.rejects(device.addSession('18:30', '23:00'), /overlaps/);
+  await assert.rejects(device.addSession('23:00', '22:00'), /must be after the start/);
+  await assert.rejects(device.addSession('19:00', '2026-06-13T00:00Z'), /future/);
+  await assert.rejects(device.addSession('2026-06-09T08:00Z', '2026-06-10T08:01Z'), /over 24 hours/);
+  await device.addSession('2026-06-09T08:00Z', '2026-06-10T08:01Z', true);
+  assert.equal(device.times.length, 2);
+});
+
+test('the newest session can be made “still in”, over a hidden Out', async () => {
+  const device = await evening();
+  await device.at('12:00').perform(tapOut());
+  await device.at('13:00').addSession('10:00', null);
+  assert.deepEqual(device.times, ['10:00-']);
+  assert.equal(sideOf(device), 'in');
+});
+
+test('an edit keeps the session’s zone, and a delete keeps none of its times', async () => {
+  const device = await tapped('08:00', '13:00');
+  const [{ id, start }] = device.records.history;
+  device.zone = 'Asia/Dhaka';
+  await device.perform(saveSession({ id, start, end: device.instant('12:34') }, NEUTRAL_CONVENTIONS));
+  assert.deepEqual([device.times, device.records.history[0].zone], [['08:00-12:34'], 'UTC']);
+  await device.perform(deleteSession(id));
+  assert.doesNotMatch(JSON.stringify([device.records.WearSession.rows(), device.records.WearEvent.rows()]), /12:34/);
+});
+
+test('a break splits a session, and “I wore them” joins it again', async () => {
+  const device = await tapped('08:00');
+  await device.perform(addBreak(stretch(device, '12:00', '12:40')));
+  assert.deepEqual(device.times, ['08:00-12:00', '12:40-']);
+  await assert.rejects(device.perform(addBreak(stretch(device, '12:10', '12:20'))), /already a break/);
+  await assert.rejects(device.perform(addBreak(stretch(device, '19:50', '20:20'))), /future/);
+  await device.perform(closeBreak(device.records.history[0].id));
+  assert.deepEqual(device.times, ['08:00-']);
+});
+
+test('closing a break between two zones keeps each session’s own', async () => {
+  const device = await tapped('08:00', '13:00');
+  device.zone = 'America/New_York';
+  await device.at('14:00').perform(tapIn());
+  await device.perform(closeBreak(device.records.history[0].id));
+  assert.deepEqual(device.times, ['08:00-14:00', '14:00-']);
+});
+
+test('a missed day is filled in from its breaks, around the wear that it has', async () => {
+  const device = await evening();
+  await device.addSession('2026-06-09T22:00Z', '2026-06-10T07:00Z');
+  const breaks = [
+    stretch(device, '2026-06-10T19:00Z', '2026-06-10T20:00Z'),
+    stretch(device, '2026-06-10T07:00Z', '2026-06-10T07:30Z'),
+  ];
+  await device.perform(fillWear(stretch(device, '2026-06-10T00:00Z', '2026-06-11T00:00Z'), breaks));
+  assert.deepEqual(device.times, ['22:00-07:00', '07:30-19:00', '20:00-00:00']);
+  assert.equal(describeDay(device.view, '2026-06-10').wornMs, 22.5 * HOUR);
+});
+
+test('a session open past 24 hours keeps counting and is asked about once, also after its Out', async () => {
+  const device = await tapped('08:00');
+  assert.equal(toAskAbout(device.at('2026-06-12T08:00Z')), null);
+  assert.ok(toAskAbout(device.at('2026-06-12T08:01Z')));
+  assert.equal(describeDay(device.view, '2026-06-12').wornMs, 8 * HOUR + MINUTE);
+  await device.perform(tapOut());
+  const { id } = toAskAbout(device);
+  await device.perform(() => [KEPT_LONG_SESSION.set(id)]);
+  assert.equal(toAskAbout(await device.restart()), null);
+});
+
+test('the outlook gives the out time left and what the day can reach', async () => {
+  const device = await tapped('2026-06-10T22:00Z', '2026-06-11T07:30Z', '08:06', '12:30', '13:06');
+  const lines = (isOverLimit = false) => {
+    const outlook = outlookOf(device.view);
+    return [headlineOf(outlook, isOverLimit), spareTimeLine(outlook), reachLine(outlook)];
+  };
+  assert.deepEqual(lines(), [
+    'On course for your 22 hours.',
+    '48 m of out time left',
+    'Kept in, today reaches 22 h 48 m.',
+  ]);
+  await device.perform(tapOut());
+  device.at('21:07');
+  assert.deepEqual(lines(true), [
+    'Time to put them back in.',
+    'Today can still reach 21 h 41 m',
+    'Back in now, today reaches 21 h 41 m.',
+  ]);
+  assert.equal(headlineOf(outlookOf((await tapped('14:00')).view), false), 'Your first day is under way.');
+});
