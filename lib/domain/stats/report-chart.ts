@@ -1,0 +1,69 @@
+import { daysBetween } from '../time/dates';
+import { alignerSpans } from './aligners';
+import { barsIn, ROLLING_DAYS, rollingAverageOn } from './bars';
+import { layOutChart, tickMarkPath } from './chart-layout';
+import { html, type Markup } from './markup';
+import type { Grain } from './periods';
+import type { ReportSource } from './report';
+import { axisLabel, formatMonth } from './wording';
+
+const SIZE = { width: 680, height: 236 };
+const PLOT = { left: 34, top: 22, width: 626, height: 190 };
+const MOST_BARS = 62;
+const MOST_LABELS = 10;
+
+const CAPTIONS: Record<Grain, string> = {
+  day: 'Hours worn each day',
+  week: 'Average hours worn a day, by week',
+  month: 'Average hours worn a day, by month',
+};
+
+/** Met, missed and unfinished differ in fill and outline, so the chart survives a black and white printer. */
+export function reportChart({ view, range, schedule, conventions }: ReportSource): Markup {
+  const dayCount = daysBetween(range.first, range.last) + 1;
+  const grain = dayCount <= MOST_BARS ? 'day' : dayCount <= MOST_BARS * 7 ? 'week' : 'month';
+  const bars = barsIn(view, range, grain, conventions.firstWeekday);
+  const averages = grain === 'day' ? bars.map(({ first }) => rollingAverageOn(view, first)) : [];
+  const layout = layOutChart(bars, averages, PLOT);
+  const { barWidth, baseline, slotWidth } = layout;
+  const labelEvery = Math.ceil(bars.length / MOST_LABELS);
+
+  const grid = layout.ticks.map(
+    ({ hours, y }) =>
+      html`<path class="rule" d="M${PLOT.left} ${y}h${PLOT.width}" />
+        <text x="${PLOT.left - 6}" y="${y + 3}" text-anchor="end">${hours} h</text>`,
+  );
+  const columns = layout.columns.map((column, index) => {
+    const { bar, centre, top, height } = column;
+    const label = grain === 'month' ? formatMonth(bar.first, conventions) : axisLabel(bar, grain, conventions);
+    return html`<rect
+        class="${bar.standing}"
+        x="${centre - barWidth / 2}"
+        y="${top}"
+        width="${barWidth}"
+        height="${height}"
+        rx="2"
+      />
+      ${bar.standing === 'met' && html`<path class="tick" d="${tickMarkPath(column, layout)}" />`}
+      ${index % labelEvery === 0 && html`<text x="${centre}" y="${baseline + 16}" text-anchor="middle">${label}</text>`}`;
+  });
+  const changes = (grain === 'day' ? alignerSpans(schedule, range) : [])
+    .filter(({ startsHere }) => startsHere)
+    .map(({ first, number }) => {
+      const x = PLOT.left + daysBetween(range.first, first) * slotWidth;
+      return html`<path class="change" d="M${x} 4V${baseline}" /><text x="${x + 3}" y="13">${number}</text>`;
+    });
+
+  return html`<h2>${CAPTIONS[grain]}</h2>
+    <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${CAPTIONS[grain]}">
+      ${grid}${changes}${columns}
+      <path class="goal" d="${layout.goalPath}" />
+      <path class="halo" d="${layout.averagePath}" />
+      <path class="average" d="${layout.averagePath}" />
+    </svg>
+    <p class="note">
+      Solid bars with a tick met the goal, and pale ones were under it. A dashed bar is unfinished. The dashed line is
+      the goal. ${layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`}
+      ${changes.length > 0 && 'Numbers mark the start of each aligner.'}
+    </p>`;
+}

@@ -1,0 +1,148 @@
+import { html } from './markup';
+
+/** Ink on white whatever the app's theme, since this is for paper. */
+export const REPORT_STYLE = html`<style>
+  @page {
+    margin: 14mm;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  body {
+    max-width: 182mm;
+    margin: 0 auto;
+    color: #2c362a;
+    background: #fff;
+    font:
+      9.5pt/1.35 Inter,
+      system-ui,
+      sans-serif;
+  }
+  @media screen {
+    body {
+      padding: 24px 16px;
+    }
+  }
+  h1 {
+    font:
+      italic 500 26pt/1.15 'Cormorant Garamond',
+      Georgia,
+      serif;
+  }
+  h2 {
+    margin: 16pt 0 5pt;
+    font-size: 10.5pt;
+  }
+  header p {
+    overflow-wrap: anywhere;
+  }
+  .dates {
+    margin: 2pt 0;
+    font-size: 12pt;
+    font-weight: 600;
+  }
+  .note,
+  dt,
+  small {
+    color: #5e6858;
+    font-size: 8.5pt;
+  }
+  dl {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+    gap: 6pt;
+    margin-top: 12pt;
+  }
+  dl div {
+    padding: 7pt 9pt;
+    border: 1px solid #d5d7cf;
+    border-radius: 8pt;
+  }
+  dd b {
+    display: block;
+    font-size: 15pt;
+  }
+  svg {
+    display: block;
+    width: 100%;
+  }
+  text {
+    fill: #5e6858;
+    font-size: 10px;
+  }
+  path {
+    fill: none;
+    stroke-linejoin: round;
+  }
+  .rule {
+    stroke: #e4e5df;
+  }
+  .change {
+    stroke: #aab0a4;
+  }
+  .met {
+    fill: #5b7a3e;
+  }
+  .missed {
+    fill: #f0d9c8;
+    stroke: #9a5634;
+  }
+  .before-plan {
+    fill: #e4e5df;
+    stroke: #5e6858;
+  }
+  .running {
+    fill: #fff;
+    stroke: #5b7a3e;
+    stroke-dasharray: 3 2;
+  }
+  .tick {
+    stroke: #fff;
+    stroke-width: 1.4;
+    stroke-linecap: round;
+  }
+  .goal {
+    stroke: #2c362a;
+    stroke-width: 1.2;
+    stroke-dasharray: 5 4;
+  }
+  .halo {
+    stroke: #fff;
+    stroke-width: 3.6;
+  }
+  .average {
+    stroke: #2c362a;
+    stroke-width: 1.6;
+  }
+  ul {
+    columns: 150pt 3;
+    column-gap: 14pt;
+    padding: 0;
+    list-style: none;
+    font-size: 8.5pt;
+    font-variant-numeric: tabular-nums;
+  }
+  li {
+    display: flex;
+    gap: 6pt;
+    padding: 1.5pt 0;
+    border-bottom: 1px solid #e4e5df;
+    break-inside: avoid;
+    white-space: nowrap;
+  }
+  li b {
+    margin-left: auto;
+  }
+  li small {
+    min-width: 44pt;
+    text-align: right;
+  }
+  footer {
+    margin-top: 16pt;
+    padding-top: 7pt;
+    border-top: 1px solid #d5d7cf;
+  }
+</style>`;
