@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+
+import { LAUNCH_OPTIONS, PHONE } from './tests/browser/support/chromium';
+
+export default defineConfig({
+  testDir: 'tests/browser',
+  fullyParallel: true,
+  workers: 1,
+  forbidOnly: Boolean(process.env.CI),
+  timeout: 90_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    launchOptions: LAUNCH_OPTIONS,
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    // Each test has a new profile, so a service worker would fetch the whole app again. Tests of it allow it.
+    serviceWorkers: 'block',
+  },
+});

@@ -1,0 +1,43 @@
+<!doctype html>
+<html lang="en-GB">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="description" content="Track your clear-aligner wear, tray changes and care, online or off." />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#EFE8D9" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#1B241A" media="(prefers-color-scheme: dark)" />
+    <title>Aligner Tracker</title>
+    <link rel="manifest" href="/manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
+    <link rel="icon" href="/icons/icon-192.png" />
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      html {
+        background: #efe8d9;
+      }
+      body {
+        margin: 0;
+        overflow: hidden;
+        overscroll-behavior: none;
+        -webkit-font-smoothing: antialiased;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #1b241a;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Aligner Tracker needs JavaScript. Turn it on for this site, then reload.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,23 @@
+import { act, render } from '@testing-library/react-native';
+import { ExpoRoot } from 'expo-router';
+import { store } from 'expo-router/build/global-state/router-store';
+import { getMockContext } from 'expo-router/testing-library';
+
+import { afterThisTest } from './cleanup';
+
+/** Lets saves, syncs and renders finish, while the clock moves on by `ms`. */
+export function settle(ms = 0) {
+  return act(() => jest.advanceTimersByTimeAsync(ms));
+}
+
+/** Draws the whole app, layouts and gates included, at a route. The router's own `renderRouter` would reset the clock. */
+export async function openApp(route = '/') {
+  const view = render(<ExpoRoot context={getMockContext('./app')} location={route} />);
+  afterThisTest(view.unmount);
+  await settle();
+  return view;
+}
+
+export function currentPath() {
+  return store.getRouteInfo().pathname;
+}

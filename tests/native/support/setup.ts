@@ -1,0 +1,39 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import path from 'node:path';
+
+import { filesUnder } from '../../../scripts/project';
+import { resetAppState } from './app-state';
+import { runCleanups } from './cleanup';
+import { resetNetwork } from './network';
+
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+/**
+ * Each file in fakes/ stands in for the package that its path names, such as `@notifee/react-native.ts`.
+ * Its `reset` export, if it has one, runs before each test.
+ * A fake outlives `jest.resetModules()`, as a phone's storage outlives the app.
+ */
+const FAKES = path.join(__dirname, 'fakes');
+const fakes = new Map();
+const load = (file) => fakes.get(file) ?? fakes.set(file, jest.requireActual(file)).get(file);
+
+const files = filesUnder(FAKES);
+for (const file of files) jest.doMock(path.relative(FAKES, file).replace(/\.tsx?$/, ''), () => load(file));
+files.forEach(load);
+
+beforeEach(() => {
+  jest.useFakeTimers({
+    now: Date.parse('2027-01-06T12:00:00Z'),
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+  resetAppState();
+  resetNetwork();
+  for (const fake of fakes.values()) fake.reset?.();
+});
+
+afterEach(runCleanups);
