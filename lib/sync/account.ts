@@ -1,8 +1,12 @@
 import type { AccountUser, SignInReply } from '@/lib/domain/account';
+import { MINUTE } from '@/lib/domain/time/units';
 import { useTracker } from '@/lib/store/state';
 
 import { requeueRefused } from './merge';
 import { beginSignIn, endSignIn, rememberUser, sendSignedIn, sendSignedOut, syncNow, tokenVault } from './session';
+
+/** Years of wear are several megabytes. */
+const EXPORT_TIMEOUT = 2 * MINUTE;
 
 async function signInThrough(url: string, data: object): Promise<void> {
   await beginSignIn(await sendSignedOut<SignInReply>({ method: 'POST', url, data }));
@@ -45,6 +49,15 @@ export async function setPassword(password: string): Promise<void> {
 export async function retryRefused(): Promise<void> {
   await useTracker.getState().account?.store.transact(requeueRefused);
   await syncNow();
+}
+
+/** The server's copy as JSON text, once this device's changes have reached it. */
+export async function exportAccount(): Promise<string> {
+  if ((await syncNow()) !== 'online')
+    throw new Error(
+      'Your latest changes could not be synced, so the export would miss them. Check your connection and try again.',
+    );
+  return JSON.stringify(await sendSignedIn({ url: '/account/export', timeout: EXPORT_TIMEOUT }), null, 2);
 }
 
 /** Wipes the device. The caller syncs first and warns of anything that is still pending. */

@@ -1,0 +1,55 @@
+import type { Entity } from '@/lib/domain/records/entities';
+import { countOf } from '@/lib/domain/wording';
+import type { StoredRecord } from '@/lib/store/stored-record';
+
+/** What the wearer would call a record. */
+const NOUNS: Record<Entity, string> = {
+  Plan: 'treatment plan',
+  Stage: 'aligner stage',
+  Profile: 'profile setting',
+  WearSession: 'wear session',
+  WearEvent: 'In or Out tap',
+  CareEvent: 'care event',
+  ChewiePlan: 'chewie plan',
+  ChewieSession: 'chewie session',
+  Expense: 'expense',
+  Photo: 'photo',
+  PhotoKey: 'photo key',
+  ReminderSettings: 'reminder setting',
+  Notification: 'overrun alert setting',
+};
+
+/** Leaves out the app's own upkeep, and taps when a session already stands for them. */
+function worthNaming(pending: readonly StoredRecord[]): StoredRecord[] {
+  const hasSession = pending.some(({ entity }) => entity === 'WearSession');
+  return pending.filter(({ entity, pending: mark }) => {
+    if (entity === 'WearEvent') return !hasSession;
+    return (entity !== 'Profile' && entity !== 'Notification') || mark?.change !== 0;
+  });
+}
+
+/** What exists on this device alone, a line for each kind: `2 expenses`, `the deletion of 1 care event`. */
+export function describeUnsynced(pending: readonly StoredRecord[], photosNotUploaded: number): string[] {
+  const records = worthNaming(pending);
+  return Object.entries(NOUNS).flatMap(([entity, noun]) => {
+    const ofKind = records.filter((record) => record.entity === entity);
+    const deleted = ofKind.filter((record) => record.deleted).length;
+    // A photo's record syncs before its bytes do, so the photos with a waiting record are among those not uploaded.
+    const written = Math.max(ofKind.length - deleted, entity === 'Photo' ? photosNotUploaded : 0);
+    return [
+      ...(written > 0 ? [countOf(written, noun)] : []),
+      ...(deleted > 0 ? [`the deletion of ${countOf(deleted, noun)}`] : []),
+    ];
+  });
+}
+
+/** A line for each kind of record and reason, so that a thousand alike take one. */
+export function describeRefused(pending: readonly StoredRecord[]): string[] {
+  const groups = new Map<string, { count: number; noun: string; reason: string }>();
+  for (const { entity, pending: mark } of pending) {
+    if (!mark?.refusal || entity === 'Local') continue;
+    const key = `${entity} ${mark.refusal}`;
+    groups.set(key, { count: (groups.get(key)?.count ?? 0) + 1, noun: NOUNS[entity], reason: mark.refusal });
+  }
+  return [...groups.values()].map(({ count, noun, reason }) => `${countOf(count, noun)}: ${reason}`);
+}

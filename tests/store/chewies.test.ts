@@ -1,0 +1,154 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import fc from 'fast-check';
+
+import {
+  addPastChewieSession,
+  changeChewiePlan,
+  chewieDays,
+  deleteChewieSession,
+  formatChewieLength,
+} from '@/lib/domain/chewies/sessions';
+import {
+  chewieTimer,
+  chewieTimerEnd,
+  elapsedAt,
+  finishChewieTimer,
+  pauseChewieTimer,
+  runChewieTimer,
+  stopChewieTimer,
+} from '@/lib/domain/chewies/timer';
+import { SECOND } from '@/lib/domain/time/units';
+
+import { TestDevice } from './support/device';
+
+const openDevice = (options = {}) => new TestDevice({ now: '2026-06-11T12:00Z', ...options }).restart();
+const timerOf = (device) => chewieTimer.read(device.records);
+const lengths = (device) => device.records.ChewieSession.rows().map(({ data }) => data.durationSec);
+
+async function startedAtNoon() {
+  const device = await openDevice({ zone: 'Europe/Berlin' });
+  await device.perform(runChewieTimer);
+  return device;
+}
+
+test('a running timer is no change to sync, and the untouched plan is not saved', async () => {
+  const device = await startedAtNoon();
+  assert.equal(chewieTimerEnd(timerOf(device)), device.instant('12:05'));
+  assert.deepEqual(device.store.snapshot.pending, []);
+});
+
+test('reopened three hours later, it logs the planned length once', async () => {
+  const device = await startedAtNoon();
+  for (const time of ['15:00', '15:01']) await (await device.at(time).restart()).perform(finishChewieTimer);
+  assert.deepEqual(
+    device.records.ChewieSession.rows().map(({ data }) => data),
+    [{ startUtc: '2026-06-11T12:00:00.000Z', startTz: 'Europe/Berlin', durationSec: 300, retroactive: false }],
+  );
+  assert.equal(timerOf(device), null);
+  assert.equal(device.pendingChanges, 1);
+});
+
+test('it does not finish early, and a pause moves its end', async () => {
+  const device = await startedAtNoon();
+  await device.at('12:02').perform(pauseChewieTimer);
+  assert.equal(chewieTimerEnd(timerOf(device)), null);
+  await device.at('13:00').perform(finishChewieTimer);
+  await device.perform(runChewieTimer);
+  assert.equal(chewieTimerEnd(timerOf(device)), device.instant('13:03'));
+  await device.at('13:02:59.999').perform(finishChewieTimer);
+  assert.deepEqual(lengths(device), []);
+  await device.at('13:03').perform(finishChewieTimer);
+  assert.deepEqual(lengths(device), [300]);
+});
+
+test('two tabs that see the end together log one session', async () => {
+  const first = await startedAtNoon();
+  const second = await openDevice({ userId: first.userId, storage: first.storage });
+  await Promise.all([first, second].map((tab) => tab.at('12:05').perform(finishChewieTimer)));
+  assert.deepEqual(lengths(await first.restart()), [300]);
+});
+
+test('a write cut short at any point neither loses the session nor logs it twice', async () => {
+  for (let entries = 0; entries < 4; entries += 1) {
+    const device = await startedAtNoon();
+    device.storage.entriesBeforeFailure = entries;
+    await device
+      .at('12:06')
+      .perform(finishChewieTimer)
+      .catch(() => undefined);
+    device.storage.entriesBeforeFailure = Infinity;
+    await (await device.restart()).perform(finishChewieTimer);
+    assert.deepEqual(lengths(device), [300]);
+  }
+});
+
+test('stop logs the time done, and nothing for a slip of under a second', async () => {
+  const device = await startedAtNoon();
+  await device.at('12:00:00.900').perform(stopChewieTimer);
+  assert.deepEqual([lengths(device), timerOf(device)], [[], null]);
+  await device.at('12:10').perform(runChewieTimer);
+  await device.at('12:11:30').perform(stopChewieTimer);
+  assert.deepEqual(lengths(device), [90]);
+});
+
+test('a new plan applies from the next session', async () => {
+  const device = await startedAtNoon();
+  await device.perform(changeChewiePlan({ sessionsPerDay: 2, secondsPerSession: 30 }));
+  await device.at('12:05').perform(finishChewieTimer);
+  await device.perform(runChewieTimer);
+  assert.deepEqual([lengths(device), timerOf(device).plannedMs], [[300], 30 * SECOND]);
+});
+
+test('the plan takes 1 to 10 sessions of 30 to 1,800 seconds', async () => {
+  const device = await openDevice();
+  const plan = (sessionsPerDay, secondsPerSession) =>
+    device.perform(changeChewiePlan({ sessionsPerDay, secondsPerSession }));
+  await plan(1, 30);
+  await plan(10, 1800);
+  for (const sessions of [0, 11, 1.5]) await assert.rejects(plan(sessions, 60), /sessions from 1 to 10/);
+  for (const seconds of [29, 1801]) await assert.rejects(plan(3, seconds), /seconds from 30 to 1800/);
+});
+
+test('whatever is pressed and however the clock moves, times stay within the plan', async () => {
+  const edits = fc.constantFrom(runChewieTimer, pauseChewieTimer, stopChewieTimer, finishChewieTimer);
+  const steps = fc.array(fc.tuple(fc.integer({ min: -200_000, max: 400_000 }), edits), { maxLength: 20 });
+  await fc.assert(
+    fc.asyncProperty(steps, async (presses) => {
+      const device = await openDevice();
+      for (const [wait, edit] of presses) {
+        device.now += wait;
+        await device.perform(edit);
+        const elapsed = timerOf(device) ? elapsedAt(timerOf(device), device.now) : 0;
+        assert.ok(elapsed >= 0 && elapsed <= 300 * SECOND);
+      }
+      assert.ok(lengths(device).every((seconds) => seconds >= 1 && seconds <= 300));
+    }),
+    { seed: 300, numRuns: 50 },
+  );
+});
+
+test('a past session may end now, but neither start nor end later', async () => {
+  const device = await openDevice();
+  const add = (time, seconds) => device.perform(addPastChewieSession(device.instant(time), seconds));
+  await assert.rejects(add('12:01', 60), /That time is in the future/);
+  await assert.rejects(add('11:56', 300), /would end in the future/);
+  await add('11:55', 300);
+  const [{ id, data }] = device.records.ChewieSession.rows();
+  assert.equal(data.retroactive, true);
+  await device.perform(deleteChewieSession(id));
+  assert.deepEqual(lengths(device), []);
+});
+
+test('a session keeps the date of the zone that it was recorded in, unless the plan fixes one', async () => {
+  const device = await openDevice({ zone: 'America/New_York' });
+  await device.perform(addPastChewieSession(device.instant('02:00'), 60));
+  const dates = (plan) => [...chewieDays(device.records.ChewieSession.rows(), plan, 'Asia/Tokyo').keys()];
+  assert.deepEqual(dates({ tzMode: 'device' }), ['2026-06-10']);
+  assert.deepEqual(dates({ tzMode: 'fixed', fixedTz: 'Europe/Paris' }), ['2026-06-11']);
+});
+
+test('lengths read in minutes and seconds', () => {
+  assert.deepEqual([45, 300, 150].map(formatChewieLength), ['45 s', '5 m', '2 m 30 s']);
+});
