@@ -1,0 +1,48 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { Animated, StyleSheet, View } from 'react-native';
+
+import { useEased } from '@/hooks/useEased';
+import { themedStyles, useTheme } from '@/theme';
+import { GLOW_OPACITY } from '@/theme/tokens';
+
+export type BackdropTone = 'sage' | 'clay';
+
+const CROSS_FADE = 500;
+
+function Discs({ tone, shown }: { tone: BackdropTone; shown: boolean }): ReactNode {
+  const styles = useStyles();
+  const glow = useTheme().colors[`${tone}Glow`];
+  const opacity = useEased(shown ? GLOW_OPACITY : 0, CROSS_FADE);
+  const colors = [glow, `${glow}40`] as const;
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+      <LinearGradient colors={colors} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.upperDisc} />
+      <LinearGradient colors={colors} start={{ x: 0.3, y: 0.9 }} end={{ x: 0.9, y: 0 }} style={styles.lowerDisc} />
+    </Animated.View>
+  );
+}
+
+/** Soft discs in a tone, or without one the wash of an inner screen. */
+export function Backdrop({ tone }: { tone?: BackdropTone }): ReactNode {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.backdrop}>
+      {tone ? (
+        <>
+          <Discs tone="sage" shown={tone === 'sage'} />
+          <Discs tone="clay" shown={tone === 'clay'} />
+        </>
+      ) : (
+        <View style={styles.wash} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  backdrop: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'none' },
+  wash: { height: 280, backgroundColor: colors.wash, borderBottomLeftRadius: 90, borderBottomRightRadius: 90 },
+  upperDisc: { position: 'absolute', top: -170, right: -130, width: 400, height: 400, borderRadius: 200 },
+  lowerDisc: { position: 'absolute', top: 210, left: -170, width: 370, height: 370, borderRadius: 185 },
+}));

@@ -1,0 +1,136 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { haptic } from '@/lib/device/haptics';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { FieldFrame } from './FieldFrame';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Tappable, type TappableProps } from './Tappable';
+import { Text } from './Text';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+  testID?: string;
+}
+
+export interface ChoiceProps<Value> {
+  label: string;
+  options: readonly Choice<Value>[];
+  value: Value | null | undefined;
+  onChange(value: Value): void;
+}
+
+export interface ChipProps extends Omit<TappableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  /** Left out, the chip is a plain button. Given, it is a checkbox unless `role` says otherwise. */
+  selected?: boolean;
+}
+
+export function Chip({ label, icon, selected, style, ...rest }: ChipProps): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'onPrimary' : 'ink';
+  return (
+    <Tappable
+      {...(selected !== undefined && { role: 'checkbox', 'aria-checked': selected })}
+      {...rest}
+      style={[styles.chip, selected && styles.chosen, style]}
+    >
+      {icon && <Icon name={icon} size={18} color={ink} />}
+      <Text variant="caption" strong color={ink}>
+        {label}
+      </Text>
+    </Tappable>
+  );
+}
+
+function choose<Value>(value: Value, onChange: (value: Value) => void): void {
+  haptic('select');
+  onChange(value);
+}
+
+/** One of several, as chips that wrap. */
+export function ChoiceGroup<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  hideLabel,
+  hint,
+  error,
+}: ChoiceProps<Value> & { hideLabel?: boolean; hint?: string; error?: string }): ReactNode {
+  return (
+    <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <Row wrap role="radiogroup" aria-label={label}>
+        {options.map(({ value: option, ...chip }) => (
+          <Chip
+            key={option}
+            {...chip}
+            role="radio"
+            selected={option === value}
+            onPress={() => choose(option, onChange)}
+          />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+/** Two to four views of one thing. The label is for screen readers. */
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            testID={option.testID}
+            onPress={() => choose(option.value, onChange)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, selected && styles.chosen]}>
+              <Text variant="label" color={selected ? 'onPrimary' : 'ink'} align="center" maxFontSizeMultiplier={1.5}>
+                {option.label}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  chip: {
+    minHeight: size.target,
+    minWidth: size.target,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs + 2,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
+  track: { flexDirection: 'row', borderRadius: radius.sheet, backgroundColor: colors.track },
+  segment: { flex: 1, minHeight: size.target, padding: 3, borderRadius: radius.sheet },
+  thumb: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.sheet },
+}));

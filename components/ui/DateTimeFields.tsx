@@ -1,0 +1,114 @@
+import DateTimePicker, {
+  DateTimePickerAndroid,
+  type AndroidNativeProps,
+  type DateTimePickerEvent,
+} from '@react-native-community/datetimepicker';
+import { type ReactNode, useState } from 'react';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+
+import { useConventions } from '@/hooks/useClock';
+import { formatDate, formatMinuteOfDay } from '@/lib/domain/time/format';
+import { HOUR, MINUTE } from '@/lib/domain/time/units';
+import { type WallTime, wallTimeAt } from '@/lib/domain/time/zones';
+import { useTheme } from '@/theme';
+
+import { Button } from './Button';
+import type { DateFieldProps, TimeFieldProps } from './date-time-props';
+import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
+import { Sheet } from './Sheet';
+
+/** The pickers deal in instants. In UTC every wall time exists once, and the process's stale zone plays no part. */
+const PICKER_ZONE = 'UTC';
+const ANY_DAY = Date.UTC(2020, 0, 15);
+const NOON = 12 * HOUR;
+
+interface SystemPickerProps extends FieldProps {
+  mode: 'date' | 'time';
+  text: string;
+  value: Date;
+  minimumDate?: Date;
+  maximumDate?: Date;
+  onPick(wall: WallTime): void;
+}
+
+function SystemPicker({ mode, text, value, minimumDate, maximumDate, onPick, ...field }: SystemPickerProps): ReactNode {
+  const { uses24Hours, firstWeekday } = useConventions();
+  const { colors, scheme } = useTheme();
+  const [open, setOpen] = useState(false);
+  const { label, error, testID } = field;
+  const picker = {
+    mode,
+    value,
+    minimumDate,
+    maximumDate,
+    timeZoneName: PICKER_ZONE,
+    onChange({ type }: DateTimePickerEvent, picked?: Date): void {
+      if (type === 'set' && picked) onPick(wallTimeAt(picked.getTime(), PICKER_ZONE));
+    },
+  };
+  const show = (): void => {
+    Keyboard.dismiss();
+    if (Platform.OS === 'android')
+      DateTimePickerAndroid.open({
+        ...picker,
+        is24Hour: uses24Hours,
+        firstDayOfWeek: firstWeekday as AndroidNativeProps['firstDayOfWeek'],
+      });
+    else setOpen(true);
+  };
+  return (
+    <FieldFrame {...field}>
+      <FieldButton
+        label={label}
+        text={text}
+        icon={mode === 'date' ? 'event' : 'schedule'}
+        error={error}
+        testID={testID}
+        onPress={show}
+      />
+      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
+        <DateTimePicker
+          {...picker}
+          display={mode === 'date' ? 'inline' : 'spinner'}
+          themeVariant={scheme}
+          accentColor={colors.sage}
+          style={styles.centred}
+          testID="system-picker"
+        />
+        <Button label="Done" onPress={() => setOpen(false)} />
+      </Sheet>
+    </FieldFrame>
+  );
+}
+
+function noonOf(date: string): Date {
+  return new Date(Date.parse(date) + NOON);
+}
+
+export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
+  return (
+    <SystemPicker
+      {...field}
+      mode="date"
+      text={formatDate(value, 'withYear', useConventions())}
+      value={noonOf(value)}
+      minimumDate={min ? noonOf(min) : undefined}
+      maximumDate={max ? noonOf(max) : undefined}
+      onPick={({ date }) => onChange(date)}
+    />
+  );
+}
+
+export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactNode {
+  return (
+    <SystemPicker
+      {...field}
+      mode="time"
+      text={formatMinuteOfDay(value, useConventions())}
+      value={new Date(ANY_DAY + value * MINUTE)}
+      onPick={({ minuteOfDay }) => onChange(minuteOfDay)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centred: { alignSelf: 'center' } });

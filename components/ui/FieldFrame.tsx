@@ -1,0 +1,118 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { fonts, radius, size, space, themedStyles } from '@/theme';
+
+import { useAnnouncement } from './announce';
+import { Icon, type IconName } from './Icon';
+import { Row } from './Layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface FieldProps {
+  label: string;
+  hint?: string;
+  error?: string;
+  /** Shares the width of a wrapping row with its neighbours. */
+  grow?: boolean;
+  testID?: string;
+}
+
+/** A problem with a field or a whole form. Nothing is drawn without a message. */
+export function ErrorText({
+  message,
+  id,
+  testID,
+}: {
+  message?: string | null;
+  id?: string;
+  testID?: string;
+}): ReactNode {
+  useAnnouncement(message);
+  if (!message) return null;
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name="error-outline" size={18} color="danger" />
+      <Text role="alert" id={id} testID={testID} variant="caption" color="danger" grow>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+interface FieldFrameProps extends Partial<FieldProps> {
+  /** Given to the hint or error, for the control's `aria-describedby`. */
+  noteId?: string;
+  children: ReactNode;
+}
+
+/** A label above a control, with its error or else its hint below. */
+export function FieldFrame({ label, hint, error, grow, noteId, children }: FieldFrameProps): ReactNode {
+  const styles = useFieldStyles();
+  return (
+    <View style={[styles.frame, grow && styles.grow]}>
+      {label ? (
+        <Text variant="caption" strong color="ink">
+          {label}
+        </Text>
+      ) : null}
+      {children}
+      <ErrorText id={noteId} message={error} />
+      {hint && !error ? (
+        <Text id={noteId} variant="caption">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+interface FieldButtonProps extends Pick<FieldProps, 'label' | 'error' | 'testID'> {
+  text: string;
+  icon: IconName;
+  onPress(): void;
+}
+
+/** Looks like a text box, and opens a chooser. */
+export function FieldButton({ label, text, icon, error, ...rest }: FieldButtonProps): ReactNode {
+  const styles = useFieldStyles();
+  return (
+    <Tappable aria-label={`${label}: ${text}`} {...rest} style={[styles.box, styles.padded, !!error && styles.invalid]}>
+      <Text grow>{text}</Text>
+      <Icon name={icon} size={20} color="inkMuted" />
+    </Tappable>
+  );
+}
+
+export const useFieldStyles = themedStyles((colors) => ({
+  frame: { gap: space.xs + 2 },
+  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignSelf: 'flex-start' },
+  box: {
+    minHeight: size.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  padded: { gap: space.sm, paddingHorizontal: space.md + 2, paddingVertical: space.sm },
+  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
+  invalid: { borderColor: colors.danger },
+  // Under 16 points, Safari on a phone zooms the page to the field.
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.control - 2,
+    paddingHorizontal: space.md + 2,
+    paddingVertical: space.md,
+    borderRadius: radius.control,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    color: colors.ink,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  multiline: { minHeight: 2 * size.target, textAlignVertical: 'top' },
+  suffix: { paddingRight: space.md + 2 },
+}));

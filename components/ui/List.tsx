@@ -1,0 +1,157 @@
+import { Children, Fragment, isValidElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { haptic } from '@/lib/device/haptics';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Divider, Stack } from './Layout';
+import { SwitchMark } from './SwitchMark';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+
+export interface ListGroupProps {
+  title?: string;
+  footer?: string;
+  children: ReactNode;
+}
+
+/** Rows in one card, with a line between them. */
+export function ListGroup({ title, footer, children }: ListGroupProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Stack gap="sm">
+      {title ? (
+        <Text variant="eyebrow" level={2} style={styles.title}>
+          {title}
+        </Text>
+      ) : null}
+      <Card flush gap="none" style={styles.group}>
+        {Children.toArray(children).map((row, index) => (
+          <Fragment key={isValidElement(row) ? row.key : index}>
+            {index > 0 && <Divider />}
+            {row}
+          </Fragment>
+        ))}
+      </Card>
+      {footer ? (
+        <Text variant="caption" style={styles.footer}>
+          {footer}
+        </Text>
+      ) : null}
+    </Stack>
+  );
+}
+
+interface RowContent {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  danger?: boolean;
+  disabled?: boolean;
+  testID?: string;
+}
+
+function RowLead({ title, subtitle, icon, danger }: RowContent): ReactNode {
+  const styles = useStyles();
+  const ink = danger ? 'danger' : 'ink';
+  return (
+    <>
+      {icon && (
+        <View style={styles.iconTile}>
+          <Icon name={icon} size={20} color={ink} />
+        </View>
+      )}
+      <Stack gap="none" grow>
+        <Text variant="label" color={ink}>
+          {title}
+        </Text>
+        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+      </Stack>
+    </>
+  );
+}
+
+export interface ListRowProps extends RowContent {
+  /** A figure or a short state at the end of the row. */
+  value?: string;
+  /** Takes the chevron's place. */
+  trailing?: ReactNode;
+  onPress?(): void;
+  'aria-label'?: string;
+}
+
+export function ListRow({
+  value,
+  trailing,
+  onPress,
+  testID,
+  disabled,
+  'aria-label': label,
+  ...lead
+}: ListRowProps): ReactNode {
+  const styles = useStyles();
+  const content = (
+    <>
+      <RowLead {...lead} />
+      {value ? (
+        <Text variant="label" tabular align="right" style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+      {trailing ?? (onPress && <Icon name="chevron-right" size={20} color="inkMuted" />)}
+    </>
+  );
+  return onPress ? (
+    <Tappable onPress={onPress} disabled={disabled} aria-label={label} testID={testID} style={styles.row}>
+      {content}
+    </Tappable>
+  ) : (
+    <View
+      accessible={!trailing}
+      accessibilityLabel={label}
+      role={label ? 'group' : undefined}
+      testID={testID}
+      style={styles.row}
+    >
+      {content}
+    </View>
+  );
+}
+
+export interface SwitchRowProps extends RowContent {
+  value: boolean;
+  onChange(value: boolean): void;
+}
+
+/** The whole row is the switch. */
+export function SwitchRow({ value, onChange, testID, disabled, ...lead }: SwitchRowProps): ReactNode {
+  const styles = useStyles();
+  const flip = (): void => {
+    haptic('select');
+    onChange(!value);
+  };
+  return (
+    <Tappable role="switch" aria-checked={value} onPress={flip} disabled={disabled} testID={testID} style={styles.row}>
+      <RowLead {...lead} />
+      <SwitchMark on={value} />
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  title: { marginTop: space.sm, paddingHorizontal: space.xs },
+  footer: { paddingHorizontal: space.xs },
+  group: { paddingHorizontal: space.lg - 1, paddingVertical: 2 },
+  row: {
+    minHeight: size.control + space.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingVertical: space.md - 2,
+    borderRadius: radius.sm,
+  },
+  value: { maxWidth: '50%' },
+  iconTile: { padding: space.sm, borderRadius: radius.control - 2, backgroundColor: colors.track },
+}));

@@ -1,0 +1,105 @@
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
+
+import { radius, space, themedStyles } from '@/theme';
+
+import { Button } from './Button';
+import { Text } from './Text';
+
+export interface Question {
+  title: string;
+  message?: string;
+  /** Names the action: `Delete`, not `OK`. */
+  confirmLabel: string;
+  cancelLabel?: string;
+  destructive?: boolean;
+}
+
+const useAsking = create<{ open: (Question & { resolve(agreed: boolean): void }) | null }>(() => ({ open: null }));
+
+function answer(agreed: boolean): void {
+  const { open } = useAsking.getState();
+  useAsking.setState({ open: null });
+  open?.resolve(agreed);
+}
+
+/** True if the wearer agrees. Escape, Back and a newer question all count as no. */
+export function confirm(question: Question): Promise<boolean> {
+  answer(false);
+  Keyboard.dismiss();
+  return new Promise((resolve) => useAsking.setState({ open: { ...question, resolve } }));
+}
+
+export function confirmDiscard(): Promise<boolean> {
+  return confirm({
+    title: 'Discard your changes?',
+    message: 'What you entered has not been saved.',
+    confirmLabel: 'Discard',
+    cancelLabel: 'Keep editing',
+    destructive: true,
+  });
+}
+
+/** Draws the open question. The root layout holds the only one. */
+export function ConfirmHost(): ReactNode {
+  const styles = useStyles();
+  const open = useAsking((state) => state.open);
+  useEffect(() => () => answer(false), []);
+  if (!open) return null;
+
+  const dialog = (
+    <View style={styles.scrim} accessibilityViewIsModal onAccessibilityEscape={() => answer(false)}>
+      <ScrollView style={styles.dialog} contentContainerStyle={styles.content} testID="confirm">
+        <Text variant="heading" level={2}>
+          {open.title}
+        </Text>
+        {open.message ? <Text color="inkMuted">{open.message}</Text> : null}
+        <View style={styles.answers}>
+          <Button
+            grow
+            variant="secondary"
+            label={open.cancelLabel ?? 'Cancel'}
+            onPress={() => answer(false)}
+            testID="confirm-no"
+          />
+          <Button
+            grow
+            variant={open.destructive ? 'danger' : 'primary'}
+            label={open.confirmLabel}
+            onPress={() => answer(true)}
+            testID="confirm-yes"
+          />
+        </View>
+      </ScrollView>
+    </View>
+  );
+  // iOS will not present a second modal from a screen that already shows one, such as a sheet.
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={open.title}
+      onRequestClose={() => answer(false)}
+    >
+      {dialog}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  scrim: {
+    ...StyleSheet.absoluteFillObject,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.xl,
+    paddingVertical: space.xxxl + space.lg,
+    backgroundColor: colors.scrim,
+  },
+  dialog: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radius.sheet, backgroundColor: colors.sheet },
+  content: { gap: space.sm, padding: space.xl },
+  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
+}));
