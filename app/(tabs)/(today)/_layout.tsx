@@ -1,0 +1,3 @@
+export { TabStack as default } from '@/components/shell/TabStack';
+
+export const unstable_settings = { anchor: 'index' };

@@ -1,0 +1,84 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { type ReactNode, useEffect } from 'react';
+
+import { Gate } from '@/components/shell/Gate';
+import { Trouble } from '@/components/shell/Trouble';
+import { ConfirmHost } from '@/components/ui/confirm';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { forgetSharedFiles } from '@/lib/device/share-file';
+import { runClock } from '@/lib/store/clock';
+import { useTracker } from '@/lib/store/state';
+import { resumeSession } from '@/lib/sync/session';
+import { SystemTheme, useTheme } from '@/theme';
+import { useAppFonts } from '@/theme/useAppFonts';
+
+void SplashScreen.preventAutoHideAsync();
+// Storage is read while React is still starting.
+void resumeSession();
+
+// Offline, a call should fail with a message and not wait in silence for the network.
+const queryClient = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always', gcTime: 0 } },
+});
+
+function App(): ReactNode {
+  const { scheme, colors } = useTheme();
+  const phase = useTracker((state) => state.phase);
+  const problem = useTracker((state) => state.problem);
+  const ready = useAppFonts() && phase !== 'starting';
+
+  useEffect(() => runClock(), []);
+  useEffect(() => forgetSharedFiles(), []);
+  useEffect(() => void setBackgroundColorAsync(colors.canvas), [colors]);
+  useEffect(() => {
+    if (ready) void SplashScreen.hideAsync();
+  }, [ready]);
+
+  // A navigator mounted before the sign-in is known would send a direct link to Welcome.
+  if (!ready) return null;
+  const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  return (
+    <ThemeProvider value={{ ...base, colors: { ...base.colors, background: colors.canvas } }}>
+      <StatusBar style="auto" />
+      {phase === 'unreadable' ? (
+        <Trouble
+          title="Your data could not be opened"
+          message="Nothing has been changed or removed. If the device is short of storage, free some first."
+          detail={problem}
+          onRetry={resumeSession}
+        />
+      ) : (
+        <Gate />
+      )}
+      <ToastHost />
+      <ConfirmHost key={phase} />
+    </ThemeProvider>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <SystemTheme>
+      <QueryClientProvider client={queryClient}>
+        <App />
+      </QueryClientProvider>
+    </SystemTheme>
+  );
+}
+
+export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
+  return (
+    <SystemTheme>
+      <Trouble
+        title="Something went wrong"
+        message="Everything that you saved is safe."
+        detail={error.message}
+        onRetry={retry}
+      />
+    </SystemTheme>
+  );
+}

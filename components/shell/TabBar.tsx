@@ -1,0 +1,97 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BlurView } from 'expo-blur';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { haptic } from '@/lib/device/haptics';
+import { radius, size, space, themedStyles, useTheme } from '@/theme';
+
+export const TABS: { route: string; label: string; icon: IconName }[] = [
+  { route: '(today)', label: 'Today', icon: 'home' },
+  { route: 'stats', label: 'Stats', icon: 'bar-chart' },
+  { route: 'calendar', label: 'Calendar', icon: 'calendar-today' },
+  { route: 'more', label: 'More', icon: 'grid-view' },
+];
+
+/** How far above the screen's foot the bar floats. */
+export function useTabBarLift(): number {
+  return Math.max(useSafeAreaInsets().bottom, space.md);
+}
+
+export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  const { scheme } = useTheme();
+  const bottom = useTabBarLift();
+  return (
+    <View role="navigation" style={[styles.dock, { bottom }]}>
+      <View style={styles.bar}>
+        {/* Android blurs only by redrawing the screen behind, which costs more than it shows. */}
+        {Platform.OS !== 'android' && <BlurView tint={scheme} intensity={50} style={styles.frost} />}
+        <View role="tablist" style={styles.tabs}>
+          {state.routes.map(({ key, name }, index) => {
+            const tab = TABS.find(({ route }) => route === name);
+            if (!tab) return null;
+            const selected = state.index === index;
+            const ink = selected ? 'ink' : 'inkMuted';
+            const open = (): void => {
+              haptic('select');
+              // The stack in the open tab hears this, and returns to its first screen.
+              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+              if (!selected) navigation.navigate(name);
+            };
+            return (
+              <Tappable
+                key={key}
+                role="tab"
+                aria-label={tab.label}
+                aria-selected={selected}
+                testID={`tab-${tab.label.toLowerCase()}`}
+                onPress={open}
+                style={styles.tab}
+              >
+                <View style={[styles.tile, selected && styles.tileSelected]}>
+                  <Icon name={tab.icon} color={ink} />
+                </View>
+                <Text variant="small" strong={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                  {tab.label}
+                </Text>
+              </Tappable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  dock: {
+    position: 'absolute',
+    left: size.tabBarInset,
+    right: size.tabBarInset,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: 440,
+    borderRadius: radius.bar,
+    boxShadow: `0 8px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}`,
+  },
+  frost: { ...StyleSheet.absoluteFillObject, borderRadius: radius.bar, overflow: 'hidden' },
+  tabs: {
+    height: size.tabBar,
+    flexDirection: 'row',
+    borderRadius: radius.bar,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: Platform.OS === 'android' ? colors.surface : colors.bar,
+  },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 1, borderRadius: radius.bar },
+  tile: { padding: 7, borderRadius: radius.control - 2 },
+  tileSelected: { backgroundColor: colors.track },
+}));
