@@ -6,12 +6,13 @@ export const ALIGNER_COUNT = { min: 1, max: 200 } as const;
 export const WEAR_DAYS = { min: 1, max: 60 } as const;
 export const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
 export const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
+export const MAX_BRAND_LENGTH = 80;
 
 export const DEFAULT_DAILY_GOAL_MIN = 1320;
 export const DEFAULT_OUT_LIMIT_MIN = 60;
 
 const GOAL_RANGE = 'Enter a goal from 1 to 24 hours.';
-const goalField = z
+export const goalField = z
   .number(GOAL_RANGE)
   .int(GOAL_RANGE)
   .min(DAILY_GOAL_MIN.min, GOAL_RANGE)
@@ -23,7 +24,7 @@ export const alignerNumberField = wholeNumberField(ALIGNER_COUNT, 'aligners');
 
 export const planSchema = z
   .object({
-    brand: textField(80).min(1, 'Enter the brand.'),
+    brand: textField(MAX_BRAND_LENGTH).min(1, 'Enter the brand.'),
     startDate: dateField,
     alignerCount: alignerNumberField,
     defaultDays: wearDaysField,
