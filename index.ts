@@ -1,1 +1,8 @@
 import 'expo-router/entry';
+
+import { startCalendarSync } from '@/lib/alerts/calendar-sync';
+import { startAlerts } from '@/lib/alerts/start';
+
+// These follow the store and not a screen, as a notification can start the app without drawing one.
+startAlerts();
+startCalendarSync();

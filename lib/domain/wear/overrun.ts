@@ -1,12 +1,17 @@
 import { type Edit, type Occasion, Refusal } from '../records/context';
-import type { Change } from '../records/entities';
+import type { Change, Row } from '../records/entities';
+import type { Plan } from '../records/plan';
 import type { Notification } from '../records/reminders';
+import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
-import { dateAt } from '../time/zones';
 import { wearState } from './history';
+import { todayFor } from './view';
 
 type RemovalRecords = Pick<Records, 'userId' | 'history' | 'Plan' | 'Notification'>;
+
+/** Who alerts for a break, and what the wearer has chosen for that break alone. */
+type Terms = Pick<Notification, 'deviceId' | 'limitMin' | 'snoozedUntil'>;
 
 /** The break that is running now. */
 export interface Removal {
@@ -22,66 +27,98 @@ export interface Removal {
   notification: Notification | null;
 }
 
-/** Worked out from state alone: the end of the latest session plus the limit. Null while the aligners are in. */
-export function currentRemoval({ userId, history, Plan, Notification: notifications }: RemovalRecords): Removal | null {
-  const state = wearState(history);
-  const plan = Plan.get(userId)?.data;
-  if (state.side !== 'out' || !plan) return null;
-  const stored = notifications.get(state.session.id)?.data;
-  const notification = stored && stored.state !== 'cancelled' ? stored : null;
-  const limitMin = notification?.limitMin ?? plan.outLimitMin;
-  const limitAt = state.since + limitMin * MINUTE;
-  const alertAt = Math.max(limitAt, notification?.snoozedUntil ? fromIso(notification.snoozedUntil) : limitAt);
-  return { sessionId: state.session.id, outAt: state.since, limitMin, limitAt, alertAt, notification };
+function deadlines(outAt: Instant, plan: Plan, terms: Terms | null): Pick<Removal, 'limitMin' | 'limitAt' | 'alertAt'> {
+  const limitMin = terms?.limitMin ?? plan.outLimitMin;
+  const limitAt = outAt + limitMin * MINUTE;
+  return { limitMin, limitAt, alertAt: Math.max(limitAt, terms?.snoozedUntil ? fromIso(terms.snoozedUntil) : limitAt) };
 }
 
-/** Who is to alert for a removal that has no live Notification, if anyone. */
-function startOfAlert(
-  before: Removal | null,
-  after: Removal,
-  records: Records,
-  occasion: Occasion | null,
-): Pick<Notification, 'deviceId' | 'limitMin' | 'snoozedUntil'> | null {
-  const stored = records.Notification.get(after.sessionId)?.data;
-  // A mend can hand the running break to another session. The device that tapped Out keeps the alert.
-  if (before?.notification && before.outAt === after.outAt) return before.notification;
-  if (!occasion || (before?.sessionId === after.sessionId && before.outAt === after.outAt)) return null;
-
-  const { now, deviceZone, deviceId } = occasion;
+/** Worked out from state alone: the end of the latest session plus the limit. Null while the aligners are in. */
+export function currentRemoval(records: RemovalRecords): Removal | null {
   const state = wearState(records.history);
-  const tapped = state.side === 'out' && Boolean(state.session.data.outEventId);
-  const fillsInAnEarlierDay = !tapped && dateAt(after.outAt - 1, deviceZone) < dateAt(now, deviceZone);
-  if (fillsInAnEarlierDay) return null;
+  const plan = planOf(records);
+  if (state.side !== 'out' || !plan) return null;
+  const stored = records.Notification.get(state.session.id)?.data;
+  const notification = stored && stored.state !== 'cancelled' ? stored : null;
+  const { since: outAt, session } = state;
+  return { sessionId: session.id, outAt, ...deadlines(outAt, plan, notification), notification };
+}
+
+/** The record of this very Out, even if cancelled. An earlier Out that was undone had the same id. */
+function storedFor({ sessionId, outAt }: Removal, records: Records): Notification | null {
+  const stored = records.Notification.get(sessionId)?.data;
+  return stored?.outAtUtc === toIso(outAt) ? stored : null;
+}
+
+function isTapped({ sessionId }: Removal, records: Records): boolean {
+  return Boolean(records.WearSession.get(sessionId)?.data.outEventId);
+}
+
+function fillsInAnEarlierDay(removal: Removal, records: Records, { now, deviceZone }: Occasion): boolean {
+  if (isTapped(removal, records)) return false;
+  const plan = planOf(records);
+  return todayFor(plan, removal.outAt - 1, deviceZone) < todayFor(plan, now, deviceZone);
+}
+
+function termsAfterWrite(before: Removal | null, after: Removal, records: Records, occasion: Occasion): Terms | null {
+  const sameSession = before?.sessionId === after.sessionId;
+  // Splitting or merging sessions can hand the running break to another one.
+  if (before?.outAt === after.outAt) return sameSession ? after.notification : before.notification;
+
+  const corrected = sameSession ? after.notification : null;
+  if (fillsInAnEarlierDay(after, records, occasion)) {
+    // Correcting a running break across midnight keeps its alert. Only reviving one that is spent is filling in.
+    const revives = before !== null && before.alertAt <= occasion.now && after.outAt > before.outAt;
+    return revives ? null : corrected;
+  }
+  if (corrected) return corrected;
   // Undoing an In resumes the same break, with its snooze or its own limit. Any other Out is a new one.
-  const resumes = stored?.outAtUtc === toIso(after.outAt);
-  return { deviceId, limitMin: resumes ? stored.limitMin : null, snoozedUntil: resumes ? stored.snoozedUntil : null };
+  return { ...storedFor(after, records), deviceId: occasion.deviceId };
+}
+
+/** A mend can hand another device's Out to a later session than the one that device closed. It keeps the alert. */
+function strandedAlert({ outAt, notification }: Removal, records: Records): Row<'Notification'> | undefined {
+  if (notification) return undefined;
+  const outAtUtc = toIso(outAt);
+  return records.Notification.rows().find(({ data }) => data.state === 'scheduled' && data.outAtUtc === outAtUtc);
+}
+
+/** A tapped Out that still stands gets its alert back when the tap that cancelled it was undone on another device. */
+function termsAfterPull(before: Removal | null, after: Removal, records: Records): Terms | null {
+  if (after.notification || !isTapped(after, records)) return after.notification;
+  const isSameBreak = before?.sessionId === after.sessionId || before?.outAt === after.outAt;
+  return storedFor(after, records) ?? (isSameBreak ? before.notification : null);
 }
 
 /**
  * Keeps the overrun Notification, which the server mails from, in step with the records.
- * It follows every write. `occasion` is null for records that came from another device.
+ * It follows every write. `occasion` is null for records that came from another device, which never start an alert.
  */
 export function settleOverrun(before: Removal | null, records: Records, occasion: Occasion | null): Change[] {
+  const cancel = (id: string | undefined): Change[] => {
+    const row = id ? records.Notification.get(id) : undefined;
+    return row ? [{ entity: 'Notification', id: row.id, data: { ...row.data, state: 'cancelled' } }] : [];
+  };
   const after = currentRemoval(records);
-  const changes: Change[] = [];
-  const ended = before && before.sessionId !== after?.sessionId && records.Notification.get(before.sessionId);
-  if (ended && ended.data.state === 'scheduled') {
-    changes.push({ entity: 'Notification', id: ended.id, data: { ...ended.data, state: 'cancelled' } });
-  }
-  if (!after) return changes;
+  const ended = before?.sessionId === after?.sessionId ? [] : cancel(before?.sessionId);
+  if (!after) return ended;
 
-  const alert = after.notification ?? startOfAlert(before, after, records, occasion);
-  if (!alert) return changes;
-  const { deviceId, limitMin, snoozedUntil } = alert;
-  const limitAt = after.outAt + (limitMin ?? after.limitMin) * MINUTE;
-  const fireAtUtc = toIso(Math.max(limitAt, snoozedUntil ? fromIso(snoozedUntil) : limitAt));
-  if (after.notification?.fireAtUtc === fireAtUtc) return changes;
+  const stranded = occasion ? undefined : strandedAlert(after, records);
+  const terms = occasion
+    ? termsAfterWrite(before, after, records, occasion)
+    : (stranded?.data ?? termsAfterPull(before, after, records));
+  if (!terms) return [...ended, ...cancel(after.sessionId)];
+
+  const { deviceId, limitMin, snoozedUntil } = terms;
+  const fireAtUtc = toIso(deadlines(after.outAt, planOf(records)!, terms).alertAt);
   const outAtUtc = toIso(after.outAt);
+  const live = after.notification;
+  if (terms === live && live.fireAtUtc === fireAtUtc && (live.outAtUtc ?? outAtUtc) === outAtUtc) return ended;
   const data = { kind: 'overrun', state: 'scheduled', fireAtUtc, outAtUtc, deviceId, limitMin, snoozedUntil } as const;
-  return [...changes, { entity: 'Notification', id: after.sessionId, data }];
+  return [...ended, ...cancel(stranded?.id), { entity: 'Notification', id: after.sessionId, data }];
 }
 
-function changeRemoval(change: (now: Instant) => Pick<Notification, 'limitMin' | 'snoozedUntil'>): Edit {
+function changeRemoval(change: (now: Instant) => Terms): Edit {
   return (records, { now, deviceId }) => {
     const removal = currentRemoval(records);
     if (!removal) throw new Refusal('Your aligners are already in.');

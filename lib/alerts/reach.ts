@@ -1,0 +1,21 @@
+import { create } from 'zustand';
+
+import { notifications } from '@/lib/device/notifications';
+import { type AlertReach, askedForAlerts } from '@/lib/domain/alerts/reach';
+import { perform } from '@/lib/store/state';
+
+/** As last read from the system; null until then. The scheduler and the banners both follow it. */
+export const useAlertReach = create<AlertReach | null>(() => null);
+
+export async function refreshReach(): Promise<AlertReach> {
+  const reach = await notifications.readReach();
+  if (JSON.stringify(reach) !== JSON.stringify(useAlertReach.getState())) useAlertReach.setState(reach, true);
+  return reach;
+}
+
+/** Call it straight from a press, as browsers ask only then. */
+export async function askForAlerts(): Promise<void> {
+  await notifications.requestPermission();
+  await refreshReach();
+  await perform(() => [askedForAlerts.set(true)], 'app');
+}

@@ -1,0 +1,94 @@
+import { onForeground } from '@/lib/device/lifecycle';
+import { readZone } from '@/lib/device/locale';
+import { notifications } from '@/lib/device/notifications';
+import { wantedAlerts } from '@/lib/domain/alerts/wanted';
+import { serialQueue } from '@/lib/domain/serial-queue';
+import { HOUR, type Instant, SECOND } from '@/lib/domain/time/units';
+import { type TrackerState, useTracker } from '@/lib/store/state';
+import { syncNow } from '@/lib/sync/session';
+
+import { DeviceAlerts } from './device-alerts';
+import { useAlertReach } from './reach';
+
+/** A hidden tab does not poll, so just before an alert the server is asked about an In on another device. */
+const LAST_CHECK = 5 * SECOND;
+
+const inTurn = serialQueue();
+const device = new DeviceAlerts();
+let prepared = false;
+let needsReview = true;
+let waiting: Promise<void> | null = null;
+let timer: ReturnType<typeof setTimeout> | undefined;
+let lastCheck: { dueAt: Instant; answered: Promise<unknown> } | undefined;
+
+async function applyWanted(): Promise<void> {
+  const { phase, account, conventions } = useTracker.getState();
+  // A store that is not open yet, or cannot be read, says nothing about what is wanted.
+  if (phase === 'starting' || phase === 'unreadable') return;
+  if (!prepared) await notifications.prepare();
+  prepared = true;
+
+  const [now, zone] = [Date.now(), readZone()];
+  const wanted = account
+    ? wantedAlerts({ records: account.records, deviceId: account.sync.deviceId, now, zone, conventions })
+    : [];
+  if (needsReview) await device.review(wanted);
+  needsReview = false;
+  await device.apply(wanted, zone, now);
+}
+
+function setTimer(): void {
+  clearTimeout(timer);
+  const dueAt = device.nextDueAt();
+  const wait = dueAt - (lastCheck?.dueAt === dueAt ? 0 : LAST_CHECK) - Date.now();
+  // Anything further off gets its timer from a later turn, as the store's clock brings one each minute.
+  if (wait < HOUR) timer = setTimeout(() => void deliverAt(dueAt), Math.max(0, wait));
+}
+
+/** A failed native call must not fail the tap that led to it. The next turn starts from what the system holds. */
+function takeTurn(work: () => Promise<void>): Promise<void> {
+  return inTurn(() =>
+    work().then(setTimer, (error: unknown) => {
+      needsReview = true;
+      console.warn('The alerts could not be brought up to date.', error);
+    }),
+  );
+}
+
+async function deliverAt(dueAt: Instant): Promise<void> {
+  if (lastCheck?.dueAt !== dueAt) {
+    const patience = new Promise((resolve) => setTimeout(resolve, LAST_CHECK));
+    lastCheck = { dueAt, answered: Promise.race([syncNow(), patience]) };
+  }
+  await lastCheck.answered;
+  await takeTurn(async () => {
+    await applyWanted();
+    await device.deliverDue(Date.now());
+  });
+}
+
+/** Resolves once the device's notifications match the state as it is now. It never rejects. */
+export function settleAlerts(): Promise<void> {
+  return (waiting ??= takeTurn(() => {
+    waiting = null;
+    return applyWanted();
+  }));
+}
+
+function bearsOnAlerts({ phase, account, now, deviceZone, conventions }: TrackerState): unknown[] {
+  return [phase, account?.records, now, deviceZone, conventions];
+}
+
+/** Follows the store for the life of the process: its opening, each write and pull, the zone and the minute. */
+export function runScheduler(): void {
+  useTracker.subscribe((state, previous) => {
+    const before = bearsOnAlerts(previous);
+    if (bearsOnAlerts(state).some((value, index) => value !== before[index])) void settleAlerts();
+  });
+  useAlertReach.subscribe(() => void settleAlerts());
+  onForeground(() => {
+    void inTurn(async () => (needsReview = true));
+    void takeTurn(applyWanted);
+  });
+  void settleAlerts();
+}
