@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { BlankState } from '@/components/ui/BlankState';
 import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
-import { TitleBlock } from '@/components/ui/TitleBlock';
+import { Text } from '@/components/ui/Text';
+import { Greeting } from '@/components/welcome/Greeting';
 import { NewPasswordForm } from '@/components/welcome/NewPasswordForm';
 import { Notice } from '@/components/welcome/Notice';
 import { SignInForm } from '@/components/welcome/SignInForm';
@@ -21,16 +24,25 @@ export default function Welcome(): ReactNode {
   const reason = useTracker(({ signedOutBecause }) => signedOutBecause);
   return (
     <Screen backdrop="sage">
-      <TitleBlock eyebrow="Aligner Tracker" title="Every hour counts." pageTitle="Welcome" />
-      {reason && <Banner message={WHY_SIGNED_OUT[reason]} testID="signed-out-reason" />}
-      {step === 'sign-in' && <SignInForm />}
-      {step === 'new-password' && <NewPasswordForm />}
-      {step === 'notice' && <Notice />}
-      {step === 'fetching' && (
-        <Card>
-          <BlankState busy title="Fetching your data" />
-        </Card>
-      )}
+      <Stack justify="center" style={styles.column}>
+        <Greeting />
+        {reason && <Banner message={WHY_SIGNED_OUT[reason]} testID="signed-out-reason" />}
+        {step === 'sign-in' && <SignInForm />}
+        {step === 'new-password' && <NewPasswordForm />}
+        {step === 'notice' && <Notice />}
+        {step === 'fetching' && (
+          <Card>
+            <BlankState busy title="Fetching your data" />
+          </Card>
+        )}
+        {step === 'sign-in' && (
+          <Text variant="caption" align="center">
+            For personal tracking only. Not medical advice.
+          </Text>
+        )}
+      </Stack>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ column: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center' } });

@@ -1,4 +1,5 @@
 // Draws every icon from icon.svg. Run `node assets/render.mjs` after changing it, and commit the results.
+import { Buffer } from 'node:buffer';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 

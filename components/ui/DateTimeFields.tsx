@@ -94,7 +94,8 @@ export function DateField({ value, onChange, min, max, ...field }: DateFieldProp
       value={noonOf(value)}
       minimumDate={min ? noonOf(min) : undefined}
       maximumDate={max ? noonOf(max) : undefined}
-      onPick={({ date }) => onChange(date)}
+      // Android draws the limits in the phone's own zone, so it can offer one day too many.
+      onPick={({ date }) => onChange(min && date < min ? min : max && date > max ? max : date)}
     />
   );
 }

@@ -12,6 +12,13 @@ export function goBack(fallback: Href): void {
   else router.replace(fallback);
 }
 
+/** Names the browser's tab. */
+export function usePageTitle(pageTitle: string): void {
+  useEffect(() => {
+    if (Platform.OS === 'web') document.title = `${pageTitle} · Aligner Tracker`;
+  }, [pageTitle]);
+}
+
 export interface TitleBlockProps {
   title: string;
   eyebrow?: string;
@@ -35,9 +42,7 @@ export function TitleBlock({
   pageTitle = title,
   sentence,
 }: TitleBlockProps): ReactNode {
-  useEffect(() => {
-    if (Platform.OS === 'web') document.title = `${pageTitle} · Aligner Tracker`;
-  }, [pageTitle]);
+  usePageTitle(pageTitle);
 
   const leave = onBack ?? (back && (() => goBack(back)));
   const above = eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null;
