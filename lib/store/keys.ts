@@ -10,4 +10,6 @@ export const STORAGE_KEYS = {
 /** Every name in the keystore. */
 export const SECRET_NAMES = {
   tokens: 'tokens',
+  /** All of a wearer's photo keys in one entry, since a keystore cannot be listed for a wipe. */
+  photoKeys: (userId: string): string => `photo-keys.${userId}`,
 } as const;

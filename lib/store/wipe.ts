@@ -1,8 +1,15 @@
 import { keyValue } from '@/lib/device/key-value';
+import { photoFiles } from '@/lib/device/photo-files';
+import { secrets } from '@/lib/device/secrets';
 
-import { STORAGE_KEYS } from './keys';
+import { SECRET_NAMES, STORAGE_KEYS } from './keys';
 
-/** Removes all that this device holds for one wearer. */
+/** Removes all that this device holds for one wearer. A part that fails does not spare the others. */
 export async function wipeWearer(userId: string): Promise<void> {
-  await keyValue.removePrefix(STORAGE_KEYS.wearerPrefix(userId));
+  const outcomes = await Promise.allSettled([
+    secrets.remove(SECRET_NAMES.photoKeys(userId)),
+    photoFiles.removeAll(userId),
+    keyValue.removePrefix(STORAGE_KEYS.wearerPrefix(userId)),
+  ]);
+  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 }

@@ -31,5 +31,6 @@ export const photoKeySchema = z.object({
   lanes: wholeNumberField({ min: 1, max: 4 }, 'lanes'),
 });
 
+export type UploadState = (typeof UPLOAD_STATES)[number];
 export type Photo = z.output<typeof photoSchema>;
 export type PhotoKey = z.output<typeof photoKeySchema>;

@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export const PASSPHRASE_LENGTH = { min: 10, max: 256 } as const;
+
+/** What new keys are wrapped with. Each PhotoKey record names its own, so these can rise later. */
+export const KEY_DERIVATION = { memoryKiB: 65_536, passes: 3, lanes: 1 } as const;
+
+/** The same on every keyboard, also one that adds a space after a suggested word. */
+export function canonicalPassphrase(typed: string): string {
+  return typed.normalize('NFKC').trim();
+}
+
+const LENGTH_MESSAGE = `Use ${PASSPHRASE_LENGTH.min} to ${PASSPHRASE_LENGTH.max} characters. A few unrelated words work well.`;
+const typedField = z.string().overwrite(canonicalPassphrase);
+
+export const newPassphraseSchema = z
+  .object({
+    passphrase: typedField.min(PASSPHRASE_LENGTH.min, LENGTH_MESSAGE).max(PASSPHRASE_LENGTH.max, LENGTH_MESSAGE),
+    repeated: typedField,
+  })
+  .refine(({ passphrase, repeated }) => passphrase === repeated, {
+    path: ['repeated'],
+    error: 'The two passphrases differ. Type the same one twice.',
+  });
+
+export const unlockSchema = z.object({ passphrase: typedField.min(1, 'Enter your recovery passphrase.') });

@@ -1,0 +1,12 @@
+import { type LocalValue, localValue } from '../records/local-value';
+import type { Records } from '../records/table';
+
+/** The server's epoch when it was last known to hold this photo's bytes. A restore changes the epoch. */
+export function uploadedIn(photoId: string): LocalValue<string> {
+  return localValue(`uploaded.${photoId}`);
+}
+
+/** Of the photos whose bytes this device holds, those that the server may lack. */
+export function notUploaded(records: Records, heldIds: string[], epoch: string | null): string[] {
+  return heldIds.filter((id) => records.Photo.get(id) && (epoch === null || uploadedIn(id).read(records) !== epoch));
+}

@@ -1,0 +1,88 @@
+import { newId } from '@/lib/device/random';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { formatMegabytes, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
+import { Refusal } from '@/lib/domain/records/context';
+import { MINUTE } from '@/lib/domain/time/units';
+import type { RecordStore } from '@/lib/store/record-store';
+import { sendSignedIn } from '@/lib/sync/session';
+
+import type { Keyring } from './keyring';
+import { openAsJpeg, PhotoUnavailable } from './vault';
+
+const EXPORT_TIMEOUT = 15 * MINUTE;
+
+export interface ExportProgress {
+  step: 'decrypting' | 'sending' | 'encoding';
+  /** Of this step, from 0 to 1. */
+  done: number;
+}
+
+export interface TimelapseOrder {
+  photos: PhotoRow[];
+  frameRate: number;
+  signal: AbortSignal;
+  onProgress(progress: ExportProgress): void;
+}
+
+/** Built by hand because React Native's FormData takes only files, and a frame must never be one. */
+function multipartBody(frames: Uint8Array[], boundary: string): ArrayBuffer {
+  const text = (content: string): Uint8Array => new TextEncoder().encode(content);
+  const disposition = 'Content-Disposition: form-data; name="frame"; filename="frame.jpg"';
+  const [head, tail] = [text(`--${boundary}\r\n${disposition}\r\nContent-Type: image/jpeg\r\n\r\n`), text('\r\n')];
+  const pieces = [...frames.flatMap((frame) => [head, frame, tail]), text(`--${boundary}--\r\n`)];
+  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
+  if (length > MAX_TIMELAPSE_BYTES) {
+    throw new Refusal(`These photos come to more than ${formatMegabytes(MAX_TIMELAPSE_BYTES)}. Choose fewer of them.`);
+  }
+  const body = new Uint8Array(length);
+  let offset = 0;
+  for (const piece of pieces) {
+    body.set(piece, offset);
+    offset += piece.length;
+  }
+  return body.buffer;
+}
+
+async function decryptAll(store: RecordStore, keyring: Keyring, order: TimelapseOrder): Promise<Uint8Array[]> {
+  const frames: Uint8Array[] = [];
+  for (const photo of order.photos) {
+    if (order.signal.aborted) throw new Refusal('The export was cancelled.');
+    order.onProgress({ step: 'decrypting', done: frames.length / order.photos.length });
+    try {
+      frames.push(await openAsJpeg(store, keyring, photo));
+    } catch (error) {
+      if (!(error instanceof PhotoUnavailable)) throw error;
+      throw new Refusal(`Photo ${frames.length + 1} (aligner ${photo.data.stageNumber}): ${error.message}`);
+    }
+  }
+  return frames;
+}
+
+/** Sends the decrypted frames to the server and answers with its MP4. The caller has asked the wearer first. */
+export async function exportTimelapse(
+  store: RecordStore,
+  keyring: Keyring,
+  order: TimelapseOrder,
+): Promise<Uint8Array> {
+  const boundary = newId();
+  const data = multipartBody(await decryptAll(store, keyring, order), boundary);
+  order.onProgress({ step: 'sending', done: 0 });
+  const video = await sendSignedIn<ArrayBuffer>(
+    {
+      method: 'POST',
+      url: '/timelapse',
+      params: { fps: order.frameRate },
+      headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
+      data,
+      responseType: 'arraybuffer',
+      timeout: EXPORT_TIMEOUT,
+      signal: order.signal,
+      onUploadProgress: ({ loaded }) => {
+        const done = loaded / data.byteLength;
+        order.onProgress(done < 1 ? { step: 'sending', done } : { step: 'encoding', done: 0 });
+      },
+    },
+    store.snapshot.records.userId,
+  );
+  return new Uint8Array(video);
+}

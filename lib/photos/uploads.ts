@@ -1,0 +1,82 @@
+import { create } from 'zustand';
+
+import { photoFiles } from '@/lib/device/photo-files';
+import { notUploaded, uploadedIn } from '@/lib/domain/photos/uploads';
+import type { UploadState } from '@/lib/domain/records/photos';
+import type { RecordStore } from '@/lib/store/record-store';
+import { ApiError } from '@/lib/sync/http';
+
+import { uploadCiphertext } from './media';
+
+export interface Uploads {
+  /** The photos that the server may lack. Any other is synced. */
+  states: Readonly<Record<string, Exclude<UploadState, 'synced'>>>;
+  /** Why the last upload failed. */
+  problem: string | null;
+}
+
+export const NO_UPLOADS: Uploads = { states: {}, problem: null };
+export const useUploads = create<Uploads>(() => NO_UPLOADS);
+
+export async function photosToUpload(store: RecordStore): Promise<string[]> {
+  const held = await photoFiles.ids(store.snapshot.records.userId);
+  return notUploaded(store.snapshot.records, held, store.snapshot.sync.epoch);
+}
+
+/** Only a tombstone counts. A record that is merely missing may be on its way, or in a damaged shard. */
+export async function removeDeletedPhotos(store: RecordStore): Promise<void> {
+  const { userId } = store.snapshot.records;
+  const held = await photoFiles.ids(userId);
+  let deleted: string[] = [];
+  await store.transact((draft) => {
+    deleted = held.filter((id) => draft.stored('Photo', id)?.deleted);
+    draft.apply(
+      deleted.map((id) => uploadedIn(id).set(null)),
+      'app',
+    );
+  });
+  for (const id of deleted) await photoFiles.remove(userId, id);
+}
+
+/** Bytes follow their record, so the server never holds any that no tombstone could reach. */
+function isReady({ snapshot: { records, pending, sync } }: RecordStore, id: string): boolean {
+  return sync.epoch !== null && Boolean(records.Photo.get(id)) && !pending.some((record) => record.id === id);
+}
+
+async function upload(store: RecordStore, id: string): Promise<void> {
+  const { records, sync } = store.snapshot;
+  const version = records.Photo.get(id)?.updatedAt;
+  const ciphertext = await photoFiles.read(records.userId, id);
+  if (!ciphertext) return;
+  await uploadCiphertext(records.userId, id, ciphertext);
+  await store.perform(
+    ({ Photo }) => (Photo.get(id)?.updatedAt === version ? [uploadedIn(id).set(sync.epoch)] : []),
+    'app',
+  );
+}
+
+/** Tries each photo that is ready, once, and reports as it goes. */
+export async function uploadPhotos(store: RecordStore, before: Uploads, report: (now: Uploads) => void): Promise<void> {
+  const ids = await photosToUpload(store);
+  const states: Record<string, Uploads['states'][string]> = {};
+  for (const id of ids) states[id] = before.states[id] === 'failed' ? 'failed' : 'local';
+  let problem = Object.values(states).includes('failed') ? before.problem : null;
+  const publish = (): void => report({ states: { ...states }, problem });
+
+  for (const id of ids) {
+    if (!isReady(store, id)) continue;
+    states[id] = 'uploading';
+    publish();
+    try {
+      await upload(store, id);
+      delete states[id];
+    } catch (error) {
+      states[id] = 'failed';
+      problem = error instanceof ApiError ? error.message : 'The upload did not finish.';
+      // With no connection or no room, the rest would only fail in the same way.
+      if (error instanceof ApiError && (error.status === null || error.code === 'quota_exceeded')) break;
+    }
+  }
+  if (!Object.values(states).includes('failed')) problem = null;
+  publish();
+}

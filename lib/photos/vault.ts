@@ -1,0 +1,89 @@
+import { type Sealed, seal, unseal, unsealAsBase64 } from '@/lib/device/cipher';
+import { photoFiles } from '@/lib/device/photo-files';
+import type { PickedPhoto } from '@/lib/device/photo-picker';
+import { newId } from '@/lib/device/random';
+import { addPhoto } from '@/lib/domain/photos/edits';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { uploadedIn } from '@/lib/domain/photos/uploads';
+import { Refusal } from '@/lib/domain/records/context';
+import type { RecordStore } from '@/lib/store/record-store';
+import { ApiError } from '@/lib/sync/http';
+
+import { fromBase64, toBase64 } from './base64';
+import { type Keyring, sealingKeyId } from './keyring';
+import { downloadCiphertext } from './media';
+
+/** Why a photo cannot be shown. */
+export type Obstacle = 'locked' | 'not-uploaded' | 'offline' | 'damaged';
+
+export const OBSTACLE_MESSAGES: Record<Obstacle, string> = {
+  locked: 'This photo is locked. Enter your recovery passphrase in the gallery to see it.',
+  'not-uploaded': 'This photo has not been uploaded yet. Open the app on the device that took it.',
+  offline: 'This photo could not be downloaded. It will appear when the server can be reached.',
+  damaged: 'This photo has been damaged or altered, so it cannot be opened.',
+};
+
+export class PhotoUnavailable extends Error {
+  constructor(readonly obstacle: Obstacle) {
+    super(OBSTACLE_MESSAGES[obstacle]);
+  }
+}
+
+/** The bytes are stored before the record, so that no record ever names a photo that is not there. */
+export async function savePhoto(store: RecordStore, keyring: Keyring, photo: PickedPhoto): Promise<void> {
+  const { userId, PhotoKey } = store.snapshot.records;
+  const keyId = sealingKeyId(PhotoKey, keyring);
+  if (!keyId) throw new Refusal('Enter your recovery passphrase before adding photos.');
+  const { jpeg, width, height, clues } = photo;
+  const id = newId();
+  const { iv, ciphertext } = await seal(jpeg, fromBase64(keyring[keyId]), id);
+  await photoFiles.write(userId, id, ciphertext);
+  try {
+    await store.perform(addPhoto(id, { ivB64: toBase64(iv), keyId, width, height }, clues));
+  } catch (error) {
+    // A write that fails part-way may have stored the record after all, which only storage can say.
+    await store.refresh();
+    if (store.snapshot.records.Photo.get(id)) return;
+    await photoFiles.remove(userId, id);
+    throw error;
+  }
+}
+
+type Unseal<Plain> = (sealed: Sealed, key: Uint8Array, boundTo: string) => Promise<Plain | null>;
+
+/** Tries this device's copy and then the server's, so that either can stand in for the other. */
+async function open<Plain>(store: RecordStore, keyring: Keyring, photo: PhotoRow, as: Unseal<Plain>): Promise<Plain> {
+  const { id, data } = photo;
+  const { records, sync } = store.snapshot;
+  const key = data.keyId && keyring[data.keyId];
+  if (!key) throw new PhotoUnavailable('locked');
+  const decrypt = (ciphertext: Uint8Array): Promise<Plain | null> =>
+    as({ iv: fromBase64(data.ivB64), ciphertext }, fromBase64(key), id);
+
+  const own = await photoFiles.read(records.userId, id).catch(() => null);
+  const fromOwn = own && (await decrypt(own));
+  if (fromOwn) return fromOwn;
+
+  const fetched = await downloadCiphertext(records.userId, id).catch((error: unknown) => {
+    const isMissing = error instanceof ApiError && error.code === 'media_not_found';
+    throw new PhotoUnavailable(own ? 'damaged' : isMissing ? 'not-uploaded' : 'offline');
+  });
+  const fromServer = await decrypt(fetched);
+  if (!fromServer) throw new PhotoUnavailable('damaged');
+
+  // The mark goes first, or the copy would be sent straight back. A full device still shows the photo.
+  await store
+    .perform(() => [uploadedIn(id).set(sync.epoch)], 'app')
+    .then(() => store.snapshot.records.Photo.get(id) && photoFiles.write(records.userId, id, fetched))
+    .catch(() => undefined);
+  return fromServer;
+}
+
+export function openAsJpeg(store: RecordStore, keyring: Keyring, photo: PhotoRow): Promise<Uint8Array> {
+  return open(store, keyring, photo, unseal);
+}
+
+/** An address that holds the picture itself, so that showing it needs no file. */
+export async function openAsAddress(store: RecordStore, keyring: Keyring, photo: PhotoRow): Promise<string> {
+  return `data:image/jpeg;base64,${await open(store, keyring, photo, unsealAsBase64)}`;
+}

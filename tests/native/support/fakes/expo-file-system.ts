@@ -1,0 +1,118 @@
+const DOCUMENTS = 'file:///app/Documents';
+const CACHE = 'file:///app/Caches';
+
+/** The app's folders on the phone. Files are by URI. */
+export const fileSystem = { files: new Map(), folders: new Set(), isFull: false };
+
+const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
+
+function makeFolders(path) {
+  for (let at = path; at.startsWith('file:///app/'); at = parentOf(at)) fileSystem.folders.add(at);
+}
+
+function needFolder(path) {
+  if (!fileSystem.folders.has(path)) throw new Error(`The folder ${path} does not exist.`);
+}
+
+/** For the fakes of libraries that write files natively. */
+export function putFile(uri, bytes) {
+  makeFolders(parentOf(uri));
+  fileSystem.files.set(uri, new Uint8Array(bytes));
+  return uri;
+}
+
+class Entry {
+  constructor(...parts) {
+    this.path = parts.map((part) => part.path ?? part.replace(/\/$/, '')).join('/');
+  }
+
+  get name() {
+    return this.path.split('/').at(-1);
+  }
+
+  needExisting() {
+    if (!this.exists) throw new Error(`${this.path} does not exist.`);
+  }
+}
+
+export class File extends Entry {
+  get uri() {
+    return this.path;
+  }
+
+  get exists() {
+    return fileSystem.files.has(this.path);
+  }
+
+  create({ intermediates = false, overwrite = false } = {}) {
+    if (this.exists && !overwrite) throw new Error(`${this.path} already exists.`);
+    if (!intermediates) needFolder(parentOf(this.path));
+    putFile(this.path, []);
+  }
+
+  write(content) {
+    needFolder(parentOf(this.path));
+    const bytes = Buffer.from(content);
+    putFile(this.path, fileSystem.isFull ? bytes.subarray(0, bytes.length >> 1) : bytes);
+    if (fileSystem.isFull) throw new Error('No space left on device');
+  }
+
+  async bytes() {
+    this.needExisting();
+    return fileSystem.files.get(this.path).slice();
+  }
+
+  async text() {
+    return Buffer.from(await this.bytes()).toString();
+  }
+
+  move(destination) {
+    this.needExisting();
+    needFolder(parentOf(destination.path));
+    if (destination.exists) throw new Error(`${destination.path} already exists.`);
+    putFile(destination.path, fileSystem.files.get(this.path));
+    this.delete();
+    this.path = destination.path;
+  }
+
+  delete() {
+    this.needExisting();
+    fileSystem.files.delete(this.path);
+  }
+}
+
+export class Directory extends Entry {
+  get uri() {
+    return `${this.path}/`;
+  }
+
+  get exists() {
+    return fileSystem.folders.has(this.path);
+  }
+
+  create({ intermediates = false, idempotent = false } = {}) {
+    if (this.exists && !idempotent) throw new Error(`${this.path} already exists.`);
+    if (!intermediates) needFolder(parentOf(this.path));
+    makeFolders(this.path);
+  }
+
+  list() {
+    this.needExisting();
+    const inside = (paths) => [...paths].filter((path) => parentOf(path) === this.path);
+    return [
+      ...inside(fileSystem.folders).map((path) => new Directory(path)),
+      ...inside(fileSystem.files.keys()).map((path) => new File(path)),
+    ];
+  }
+
+  delete() {
+    for (const entry of this.list()) entry.delete();
+    fileSystem.folders.delete(this.path);
+  }
+}
+
+export const Paths = { document: new Directory(DOCUMENTS), cache: new Directory(CACHE) };
+
+export function reset() {
+  Object.assign(fileSystem, { files: new Map(), folders: new Set([DOCUMENTS, CACHE]), isFull: false });
+}
