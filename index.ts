@@ -2,7 +2,9 @@ import 'expo-router/entry';
 
 import { startCalendarSync } from '@/lib/alerts/calendar-sync';
 import { startAlerts } from '@/lib/alerts/start';
+import { runPhotoSync } from '@/lib/photos/sync';
 
 // These follow the store and not a screen, as a notification can start the app without drawing one.
 startAlerts();
 startCalendarSync();
+runPhotoSync();

@@ -136,3 +136,12 @@ export function snoozeOverrun(minutes: number): Edit {
 export function limitThisBreak(limitMin: number | null): Edit {
   return changeRemoval(() => ({ limitMin, snoozedUntil: null }));
 }
+
+/** The limit for every break that has none of its own, the running one included. */
+export function changeOutLimit(outLimitMin: number): Edit {
+  return (records) => {
+    const plan = planOf(records);
+    if (!plan) throw new Refusal('Set up your plan first.');
+    return [{ entity: 'Plan', id: records.userId, data: { ...plan, outLimitMin } }];
+  };
+}

@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { save } from '@/hooks/save';
+import { useNow } from '@/hooks/useClock';
+import { useReachProblem } from '@/hooks/useReachProblem';
+import { useLocalValue, useReminderSettings } from '@/hooks/useRecords';
+import { useRemoval } from '@/hooks/useRemoval';
+import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
+
+import { ReachNotice } from './ReachNotice';
+
+const USE_EMAIL = { label: 'Use email', onPress: () => router.navigate('/more/reminders', { withAnchor: true }) };
+
+/** For the Dashboard. It follows the store, so the ask comes only after the first Out is saved. */
+export function AlertReachBanner(): ReactNode {
+  const problem = useReachProblem();
+  const isOut = useRemoval() !== null;
+  const putOff = useLocalValue(reachPutOff);
+  const now = useNow();
+  const { emailOn } = useReminderSettings();
+  if (!problem || !isWorthRaising(problem, isOut, putOff, now)) return null;
+  return (
+    <ReachNotice
+      problem={problem}
+      alternative={emailOn ? undefined : USE_EMAIL}
+      onDismiss={() => save(putOffProblem(problem))}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import Toast from 'react-native-toast-message';
+
+import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
+import { save } from '@/hooks/save';
+import { useReachProblem } from '@/hooks/useReachProblem';
+import { useReminderSettings } from '@/hooks/useRecords';
+import { askForAlerts, useAlertReach } from '@/lib/alerts/reach';
+import { notifications } from '@/lib/device/notifications';
+import { sendTestAlert, TEST_ALERT_DELAY_SECONDS } from '@/lib/domain/alerts/edits';
+import { changeReminderSettings } from '@/lib/domain/records/settings';
+
+import { EmailRow } from './EmailRow';
+import { CLOSED_TAB_NOTE } from './ReachNotice';
+
+const EMAIL_NOTE = 'An email follows 5 minutes after your limit, unless your In has synced by then.';
+
+function TestAlertRow(): ReactNode {
+  const problem = useReachProblem();
+  const isBlocked = problem !== null && problem !== 'unasked' && problem !== 'inexact';
+  const send = async (): Promise<void> => {
+    if (problem === 'unasked') await askForAlerts();
+    if (useAlertReach.getState()?.permission !== 'granted' || !(await save(sendTestAlert))) return;
+    Toast.show({
+      type: 'info',
+      text1: `A test alert comes in ${TEST_ALERT_DELAY_SECONDS} seconds.`,
+      text2: notifications.worksWhenClosed ? 'Lock your phone to see it as you usually would.' : undefined,
+    });
+  };
+  return (
+    <ListRow
+      title="Send a test alert"
+      subtitle={isBlocked ? 'Notifications have to be allowed first' : undefined}
+      disabled={isBlocked}
+      onPress={send}
+      testID="test-alert"
+    />
+  );
+}
+
+/** How alerts and reminders get to the wearer. */
+export function DeliverySettings(): ReactNode {
+  const { pushOn } = useReminderSettings();
+  const batteryOptimised = useAlertReach((reach) => reach?.batteryOptimised);
+  return (
+    <ListGroup
+      title="How they reach you"
+      footer={notifications.worksWhenClosed ? EMAIL_NOTE : `${CLOSED_TAB_NOTE} ${EMAIL_NOTE}`}
+    >
+      <SwitchRow
+        title="Push notifications"
+        subtitle="On your devices, also offline"
+        value={pushOn}
+        onChange={(on) => save(changeReminderSettings({ pushOn: on }))}
+        testID="push-on"
+      />
+      <EmailRow />
+      {pushOn && <TestAlertRow />}
+      {pushOn && batteryOptimised && (
+        <ListRow
+          title="Battery optimisation is on"
+          subtitle="Some phones then hold alerts back. If one comes late, set Aligner Tracker to “Don’t optimise”."
+          onPress={() => notifications.openSetting('battery')}
+          testID="battery-help"
+        />
+      )}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,41 @@
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { SwitchRow } from '@/components/ui/List';
+import { save } from '@/hooks/save';
+import { useReminderSettings } from '@/hooks/useRecords';
+import { changeReminderSettings } from '@/lib/domain/records/settings';
+import { useTracker } from '@/lib/store/state';
+import { refreshUser } from '@/lib/sync/account';
+
+import { VerifyAddressSheet } from './VerifyAddressSheet';
+
+const setEmailOn = (emailOn: boolean): Promise<boolean> => save(changeReminderSettings({ emailOn }));
+
+/** The server mails only a verified address, so the switch is on only when mail would really be sent. */
+export function EmailRow(): ReactNode {
+  const user = useTracker(({ account }) => account?.user);
+  const { emailOn } = useReminderSettings();
+  const [isVerifying, setVerifying] = useState(false);
+  // Another device may have verified the address and switched email on.
+  useQuery({ queryKey: ['account', user?.id, emailOn], queryFn: refreshUser, enabled: user?.emailVerified === false });
+  if (!user) return null;
+  return (
+    <>
+      <SwitchRow
+        title="Email"
+        subtitle={`To ${user.email}`}
+        value={emailOn && user.emailVerified}
+        onChange={(on) => (on && !user.emailVerified ? setVerifying(true) : setEmailOn(on))}
+        testID="email-on"
+      />
+      {isVerifying && (
+        <VerifyAddressSheet
+          email={user.email}
+          onVerified={() => setEmailOn(true)}
+          onClose={() => setVerifying(false)}
+        />
+      )}
+    </>
+  );
+}
