@@ -10,7 +10,6 @@
     <title>Aligner Tracker</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/apple-touch-icon.png" />
-    <link rel="icon" href="/icons/icon-192.png" />
     <style>
       html,
       body,

@@ -1,11 +1,13 @@
-import { readFile, writeFile } from 'node:fs/promises';
+import { readFile, rm, writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { filesUnder, run } from '../project';
+import { addServiceWorker } from './offline';
 
 export const WEB_INPUTS = [
-  ...['index.ts', 'app', 'components', 'hooks', 'theme', 'lib', 'assets', 'public'],
+  ...['index.ts', 'app', 'components', 'hooks', 'theme', 'lib', 'assets', 'public', 'service-worker'],
   ...['app.json', 'babel.config.js', 'metro.config.js', 'scripts/build'],
 ];
 
@@ -21,6 +23,8 @@ async function writeCompressedCopies(file: string, quick: boolean): Promise<void
 
 export async function buildWeb(folder: string, quick: boolean): Promise<void> {
   run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
+  await rm(path.join(folder, 'metadata.json'));
+  await addServiceWorker(folder);
   const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map((file) => writeCompressedCopies(file, quick)));
 }

@@ -1,0 +1,62 @@
+import { releaseName } from '@/lib/device/release-name';
+
+declare const self: ServiceWorkerGlobalScope;
+
+/** Written in by the build. */
+declare const RELEASE: {
+  version: string;
+  /** Everything that the app can ask for, the page itself (`/`) included. */
+  files: string[];
+  /** The first part of each route's path. The server's own pages are not among them. */
+  sections: string[];
+};
+
+const CACHE = releaseName(RELEASE.version);
+/** These names hold a hash of the content, so a copy from any release will do. */
+const HASHED = /^\/(_expo|assets)\//;
+
+self.importScripts('/notification-click.js');
+
+async function download(file: string): Promise<Response> {
+  const kept = HASHED.test(file) && (await caches.match(file, { ignoreVary: true }));
+  const response = kept || (await fetch(file, { cache: HASHED.test(file) ? 'default' : 'no-cache' }));
+  if (!response.ok) throw new Error(`${file} answered ${response.status}`);
+  // A server that was updated a moment ago, or a hotel's portal, would give a page that these files do not belong to.
+  if (file === '/' && !(await response.clone().text()).includes(RELEASE.version))
+    throw new Error('The page is from another release.');
+  return response;
+}
+
+/** Any failure leaves the last release in charge, and the browser tries again later. */
+async function install(): Promise<void> {
+  const cache = await caches.open(CACHE);
+  await Promise.all(RELEASE.files.map(async (file) => cache.put(file, await download(file))));
+  await self.skipWaiting();
+}
+
+/** An open tab holds a lock named for its release, and may yet ask for one of that release's screens. */
+async function dropUnusedReleases(): Promise<void> {
+  const { held = [] } = await navigator.locks.query();
+  const inUse = new Set([CACHE, ...held.map(({ name }) => name)]);
+  await Promise.all((await caches.keys()).filter((name) => !inUse.has(name)).map((name) => caches.delete(name)));
+}
+
+async function fromCache(file: string, request: Request): Promise<Response> {
+  const cacheName = HASHED.test(file) ? undefined : CACHE;
+  return (await caches.match(file, { cacheName, ignoreVary: true })) ?? fetch(request);
+}
+
+self.addEventListener('install', (event) => event.waitUntil(install()));
+
+self.addEventListener('activate', (event) =>
+  event.waitUntil(Promise.all([dropUnusedReleases(), self.clients.claim()])),
+);
+
+self.addEventListener('fetch', (event) => {
+  const { request } = event;
+  const { origin, pathname } = new URL(request.url);
+  if (request.method !== 'GET' || origin !== self.location.origin) return;
+  const isRoute = request.mode === 'navigate' && RELEASE.sections.includes(pathname.split('/')[1]);
+  if (isRoute) event.respondWith(fromCache('/', request));
+  else if (HASHED.test(pathname) || RELEASE.files.includes(pathname)) event.respondWith(fromCache(pathname, request));
+});

@@ -1,0 +1,134 @@
+import assert from 'node:assert/strict';
+import { existsSync, readFileSync, symlinkSync } from 'node:fs';
+import path from 'node:path';
+import { before, describe, test } from 'node:test';
+
+import plist from '@expo/plist';
+import { AndroidConfig } from 'expo/config-plugins';
+
+import { dependencies, devDependencies } from '../../package.json';
+import { ROOT, run } from '../../scripts/project';
+import { copyProject } from '../support/copy-project';
+
+describe('the native projects that prebuild writes', () => {
+  const copy = copyProject();
+  const read = (file) => readFileSync(path.join(copy, file), 'utf8');
+  const gradleProperty = (name) => read('android/gradle.properties').match(`\n${name}=(.*)`)?.[1];
+  let manifest;
+
+  before(async () => {
+    symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'));
+    const template = path.join(ROOT, 'node_modules/expo/template.tgz');
+    run('expo', ['prebuild', '--no-install', '--template', template], {
+      cwd: copy,
+      stdio: ['ignore', 'ignore', 'inherit'],
+    });
+    const file = path.join(copy, 'android/app/src/main/AndroidManifest.xml');
+    ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(file));
+  });
+
+  const permissions = (isWanted) =>
+    manifest['uses-permission']
+      .filter(({ $ }) => isWanted($))
+      .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+      .sort();
+
+  test('Android asks for these permissions and no others', () => {
+    assert.deepEqual(
+      permissions((entry) => entry['tools:node'] !== 'remove' && !entry['android:maxSdkVersion']),
+      [
+        'CAMERA',
+        'INTERNET',
+        'POST_NOTIFICATIONS',
+        'READ_CALENDAR',
+        'SCHEDULE_EXACT_ALARM',
+        'VIBRATE',
+        'WRITE_CALENDAR',
+      ],
+    );
+  });
+
+  test('Android asks for storage only up to version 9, whose camera needs it', () => {
+    assert.deepEqual(
+      permissions((entry) => entry['android:maxSdkVersion'] === '28'),
+      ['WRITE_EXTERNAL_STORAGE'],
+    );
+  });
+
+  test('no library can bring back the microphone, reading storage or drawing over other apps', () => {
+    const removed = permissions((entry) => entry['tools:node'] === 'remove');
+    for (const name of ['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'])
+      assert.ok(removed.includes(name), name);
+  });
+
+  test('Android backs nothing up, and moves no keys to a new phone', () => {
+    const [{ $: application }] = manifest.application;
+    assert.equal(application['android:allowBackup'], 'false');
+    assert.equal(application['android:dataExtractionRules'], '@xml/secure_store_data_extraction_rules');
+  });
+
+  test('AsyncStorage has room for ten times the longest history', () => {
+    assert.ok(Number(gradleProperty('AsyncStorage_db_size_in_MB')) >= 300);
+  });
+
+  test("Gradle can find Notifee's core library", () => {
+    const [{ url }] = JSON.parse(gradleProperty('android.extraMavenRepos'));
+    assert.ok(existsSync(path.join(copy, 'android/app', url, 'app/notifee/core')));
+  });
+
+  test('the notification icon is a drawable that the shrinker keeps', () => {
+    for (const density of ['mdpi', 'hdpi', 'xhdpi', 'xxhdpi', 'xxxhdpi'])
+      assert.ok(existsSync(path.join(copy, `android/app/src/main/res/drawable-${density}/notification_icon.png`)));
+    assert.match(read('android/app/src/main/res/raw/notification_icon_keep.xml'), /@drawable\/notification_icon/);
+  });
+
+  test("iOS explains each permission in the app's own words, and has no microphone", () => {
+    const usage = Object.entries(plist.parse(read('ios/AlignerTracker/Info.plist'))).filter(([key]) =>
+      key.endsWith('UsageDescription'),
+    );
+    assert.deepEqual(usage.map(([key]) => key.slice('NS'.length, -'UsageDescription'.length)).sort(), [
+      'Calendars',
+      'CalendarsFullAccess',
+      'Camera',
+      'LocalNetwork',
+      'PhotoLibrary',
+      'PhotoLibraryAdd',
+      // expo-calendar crashes at start without these two.
+      'Reminders',
+      'RemindersFullAccess',
+    ]);
+    for (const [key, wording] of usage) assert.match(wording, /^Aligner Tracker /, key);
+  });
+
+  test('iOS may send time-sensitive alerts, and has no push entitlement', () => {
+    assert.deepEqual(
+      { ...plist.parse(read('ios/AlignerTracker/AlignerTracker.entitlements')) },
+      {
+        'com.apple.developer.usernotifications.time-sensitive': true,
+      },
+    );
+  });
+});
+
+for (const [platform, expoPlatform] of [
+  ['android', 'android'],
+  ['ios', 'apple'],
+]) {
+  test(`autolinking finds every library with native code for ${platform}, devDependencies included`, () => {
+    const ask = (...args) => JSON.parse(run('expo-modules-autolinking', [...args, '--json'], { stdio: 'pipe' }));
+    const linked = [
+      ...ask('resolve', '--platform', expoPlatform).modules.map(({ packageName }) => packageName),
+      ...Object.keys(ask('react-native-config', '--platform', platform).dependencies),
+    ];
+    const native = Object.keys({ ...dependencies, ...devDependencies }).filter((name) =>
+      ['build.gradle', 'build.gradle.kts'].some((file) =>
+        existsSync(path.join(ROOT, 'node_modules', name, 'android', file)),
+      ),
+    );
+    assert.ok(native.includes('@notifee/react-native'));
+    assert.deepEqual(
+      native.filter((name) => !linked.includes(name)),
+      [],
+    );
+  });
+}

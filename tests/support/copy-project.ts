@@ -1,0 +1,24 @@
+import { cpSync, mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { ROOT } from '../../scripts/project';
+
+const IGNORED = new Set([
+  '.git',
+  ...readFileSync(path.join(ROOT, '.gitignore'), 'utf8').replaceAll('/', '').split('\n'),
+]);
+
+/** A folder outside the checkout that is removed when the process ends. */
+export function scratchFolder() {
+  const folder = mkdtempSync(path.join(tmpdir(), 'aligner-scratch-'));
+  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+/** The project as a fresh clone has it, with any changes that are not committed yet. */
+export function copyProject() {
+  const copy = scratchFolder();
+  cpSync(ROOT, copy, { recursive: true, filter: (file) => file === ROOT || !IGNORED.has(path.relative(ROOT, file)) });
+  return copy;
+}
