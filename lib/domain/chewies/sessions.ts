@@ -2,9 +2,9 @@ import type { ChewiePlan } from '../records/care';
 import { type Edit, Refusal } from '../records/context';
 import type { Row } from '../records/entities';
 import type { Plan } from '../records/plan';
-import type { LocalDate } from '../time/dates';
-import { fromIso, type Instant, SECOND, toIso } from '../time/units';
-import type { Zone } from '../time/zones';
+import { addDays, type LocalDate } from '../time/dates';
+import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
+import { instantAt, wallTimeAt, type Zone } from '../time/zones';
 import { todayFor } from '../wear/view';
 
 export type ChewieRow = Row<'ChewieSession'>;
@@ -13,18 +13,11 @@ export function changeChewiePlan(plan: ChewiePlan): Edit {
   return ({ userId }) => [{ entity: 'ChewiePlan', id: userId, data: plan }];
 }
 
-/** Null when the whole session lies in the past. */
-export function futureProblem(start: Instant, durationSec: number, now: Instant): string | null {
-  if (start > now) return 'That time is in the future. Choose one that has passed.';
-  if (start + durationSec * SECOND > now)
-    return 'That session would end in the future. Choose an earlier time or a shorter length.';
-  return null;
-}
-
 export function addPastChewieSession(start: Instant, durationSec: number): Edit {
   return (_, { now, deviceZone, newId }) => {
-    const problem = futureProblem(start, durationSec, now);
-    if (problem) throw new Refusal(problem);
+    if (start > now) throw new Refusal('That time is in the future. Choose one that has passed.');
+    if (start + durationSec * SECOND > now)
+      throw new Refusal('That session would end in the future. Choose an earlier time or a shorter length.');
     const data = { startUtc: toIso(start), startTz: deviceZone, durationSec, retroactive: true };
     return [{ entity: 'ChewieSession', id: newId(), data }];
   };
@@ -52,4 +45,16 @@ export function chewieDays(
 export function formatChewieLength(seconds: number): string {
   const [minutes, rest] = [Math.floor(seconds / 60), seconds % 60];
   return [minutes > 0 && `${minutes} m`, rest > 0 && `${rest} s`].filter(Boolean).join(' ');
+}
+
+/** In minutes, to two places, which is enough to give the same seconds back. */
+export function chewieLengthAsTyped(seconds: number): string {
+  return String(Number((seconds / 60).toFixed(2)));
+}
+
+/** A whole minute for the form to open on: a session that ended about now, or at this time of day on an earlier date. */
+export function suggestedChewieStart(daysAgo: number, seconds: number, now: Instant, zone: Zone): Instant {
+  const start = wholeMinutes(now - (daysAgo > 0 ? 0 : seconds * SECOND)) * MINUTE;
+  const wall = wallTimeAt(start, zone);
+  return daysAgo > 0 ? instantAt({ ...wall, date: addDays(wall.date, -daysAgo) }, zone) : start;
 }

@@ -5,14 +5,6 @@ import { CURRENCY_CODES } from './currencies';
 
 export type ExpenseRow = Row<'Expense'>;
 
-export const CATEGORY_NAMES: Record<ExpenseCategory, string> = {
-  aligners: 'Aligners',
-  checkup: 'Checkup',
-  retainer: 'Retainer',
-  elastics: 'Elastics',
-  other: 'Other',
-};
-
 /** Shares are counted in tenths of a per cent. */
 export const WHOLE_SHARE = 1000;
 

@@ -11,6 +11,8 @@ export const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
 export const MAX_AMOUNT_MINOR = 1_000_000_000_000;
 export const MAX_NOTE_LENGTH = 2000;
 
+const SESSION_LENGTH = `Enter a length of more than 0 and at most ${CHEWIE_SESSION_SECONDS.max / 60} minutes.`;
+
 const noteField = textField(MAX_NOTE_LENGTH).nullish();
 
 export const careEventSchema = z.object({
@@ -26,7 +28,11 @@ export const chewiePlanSchema = z.object({
 
 export const chewieSessionSchema = z.object({
   startUtc: instantField,
-  durationSec: wholeNumberField(CHEWIE_SESSION_SECONDS, 'seconds'),
+  durationSec: z
+    .number(SESSION_LENGTH)
+    .int(SESSION_LENGTH)
+    .min(CHEWIE_SESSION_SECONDS.min, SESSION_LENGTH)
+    .max(CHEWIE_SESSION_SECONDS.max, SESSION_LENGTH),
   retroactive: z.boolean(),
   startTz: zoneField.nullish(),
 });

@@ -1,0 +1,63 @@
+import { type ReactNode, useState } from 'react';
+
+import { CurrencyTotals, ExpenseList } from '@/components/expenses/ExpenseList';
+import { ExpenseSheet } from '@/components/expenses/ExpenseSheet';
+import { SpendingCard } from '@/components/expenses/SpendingCard';
+import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { BlankState } from '@/components/ui/BlankState';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { TitleBlock } from '@/components/ui/TitleBlock';
+import { useConventions } from '@/hooks/useClock';
+import { useTable } from '@/hooks/useRecords';
+import { type ExpenseRow, sharesByCategory, startingCurrency, totalsByCurrency } from '@/lib/domain/money/expenses';
+
+export default function ExpensesScreen(): ReactNode {
+  const expenses = useTable('Expense').rows();
+  const deviceCurrency = useConventions().currency;
+  const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
+  const [sheet, setSheet] = useState<{ expense?: ExpenseRow } | null>(null);
+
+  const totals = totalsByCurrency(expenses);
+  const total = totals.find(({ currency }) => currency === chosenCurrency) ?? totals.at(0);
+  const add: ButtonProps = { icon: 'add', label: 'Add expense', onPress: () => setSheet({}) };
+
+  return (
+    <Screen>
+      <TitleBlock eyebrow="Costs" title="Expenses" back="/more" />
+      <NeedsPlan>
+        {total ? (
+          <>
+            <SpendingCard
+              total={total}
+              shares={sharesByCategory(expenses, total.currency)}
+              currencies={totals.map(({ currency }) => currency)}
+              onChooseCurrency={setChosenCurrency}
+            />
+            <Button {...add} />
+            {totals.length > 1 && <CurrencyTotals totals={totals} />}
+            <ExpenseList expenses={expenses} onOpen={(expense) => setSheet({ expense })} />
+          </>
+        ) : (
+          <BlankState
+            icon="payments"
+            title="No expenses yet"
+            message="Add what you pay for aligners, checkups and retainers, and see where it goes."
+            action={add}
+          />
+        )}
+      </NeedsPlan>
+      {sheet && (
+        <ExpenseSheet
+          expense={sheet.expense}
+          usualCurrency={total?.currency ?? startingCurrency(deviceCurrency)}
+          onSaved={(currency) => {
+            setChosenCurrency(currency);
+            setSheet(null);
+          }}
+          onClose={() => setSheet(null)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import Toast from 'react-native-toast-message';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
+import { setPassword } from '@/lib/sync/account';
+
+const schema = credentialsSchema.pick({ password: true });
+
+export function PasswordSheet({ title, onClose }: { title: string; onClose(): void }): ReactNode {
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { password: '' },
+  });
+  const saving = useMutation({
+    mutationFn: setPassword,
+    onSuccess() {
+      Toast.show({ type: 'success', text1: 'Password saved' });
+      onClose();
+    },
+  });
+  const submit = handleSubmit(({ password }) => saving.mutate(password));
+  return (
+    <Sheet
+      title={title}
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={<Button label="Save password" busy={saving.isPending} onPress={submit} />}
+    >
+      <FormTextField
+        control={control}
+        name="password"
+        label="New password"
+        keypad="password"
+        hint={`At least ${PASSWORD_LENGTH.min} characters.`}
+        autoComplete="new-password"
+        autoFocus
+      />
+      <ErrorText message={saving.error?.message} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,64 @@
+import { useMutation } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+import Toast from 'react-native-toast-message';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { useConventions } from '@/hooks/useClock';
+import { formatNearDate, formatTime } from '@/lib/domain/time/format';
+import { dateAt } from '@/lib/domain/time/zones';
+import { countOf } from '@/lib/domain/wording';
+import { pendingChangeCount } from '@/lib/store/record-store';
+import { type OpenAccount, type TrackerState, useTracker } from '@/lib/store/state';
+import { retryRefused } from '@/lib/sync/account';
+import { describeRefused } from '@/lib/sync/unsynced';
+
+const TROUBLE: Partial<Record<TrackerState['connection'], string>> = {
+  offline: 'The server cannot be reached. Changes are kept on this device until it can.',
+  'storage-failed': 'What the server sent could not be saved on this device. Free some storage.',
+};
+
+function useLastSync({ sync: { lastSyncAt } }: OpenAccount): string {
+  const conventions = useConventions();
+  const zone = useTracker(({ deviceZone }) => deviceZone);
+  const today = useTracker(({ now }) => dateAt(now, zone));
+  if (lastSyncAt === null) return 'This device has not synced yet';
+  const date = dateAt(lastSyncAt, zone);
+  const day = date === today ? 'today' : formatNearDate(date, today, conventions);
+  return `Last synced ${day} at ${formatTime(lastSyncAt, zone, conventions)}`;
+}
+
+export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
+  const trouble = useTracker(({ connection }) => TROUBLE[connection]);
+  const lastSync = useLastSync(account);
+  const syncing = useMutation({
+    mutationFn: retryRefused,
+    onError: () => Toast.show({ type: 'error', text1: TROUBLE['storage-failed'] }),
+  });
+  const pending = pendingChangeCount(account.pending);
+  const refused = describeRefused(account.pending);
+  return (
+    <>
+      <ListGroup title="Sync" footer={trouble}>
+        <ListRow
+          testID="sync-status"
+          icon={trouble ? 'cloud-off' : pending === 0 ? 'cloud-done' : 'cloud-upload'}
+          title={pending === 0 ? 'Synced' : countOf(pending, 'pending change')}
+          subtitle={lastSync}
+          trailing={
+            <Button variant="link" label="Sync now" busy={syncing.isPending} onPress={() => syncing.mutate()} />
+          }
+        />
+      </ListGroup>
+      {refused.length > 0 && (
+        <Banner
+          testID="refused-records"
+          tone="warning"
+          title="The server did not accept these"
+          message={[...refused, 'They are kept on this device. Edit them, or choose Sync now to try again.'].join('\n')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { Row, Stack } from '@/components/ui/Layout';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
+import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
+import { type ChewieRow, deleteChewieSession, formatChewieLength } from '@/lib/domain/chewies/sessions';
+import { addDays, type LocalDate } from '@/lib/domain/time/dates';
+import { formatDate, formatTime, formatZone } from '@/lib/domain/time/format';
+import { fromIso } from '@/lib/domain/time/units';
+import { countOf } from '@/lib/domain/wording';
+import { space } from '@/theme';
+
+function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNode {
+  const deviceZone = useDeviceZone();
+  const zone = data.startTz ?? deviceZone;
+  const time = formatTime(fromIso(data.startUtc), zone, useConventions());
+  const length = formatChewieLength(data.durationSec);
+  const askToDelete = async (): Promise<void> => {
+    const question = { title: 'Delete this session?', message: `It began at ${time} and lasted ${length}.` };
+    if (await confirm({ ...question, confirmLabel: 'Delete', destructive: true })) await save(deleteChewieSession(id));
+  };
+  return (
+    <ListRow
+      testID="chewie-row"
+      icon={data.retroactive ? 'history' : 'timer'}
+      title={zone === deviceZone ? time : `${time}, ${formatZone(zone)} time`}
+      subtitle={data.retroactive ? 'Past session' : 'Timed'}
+      value={length}
+      trailing={
+        <IconButton
+          icon="delete-outline"
+          color="inkMuted"
+          label={`Delete the session at ${time}`}
+          onPress={askToDelete}
+          style={styles.edge}
+        />
+      }
+    />
+  );
+}
+
+interface ChewieDayProps {
+  date: LocalDate;
+  /** Stepping forward stops here. */
+  lastDate: LocalDate;
+  sessions: ChewieRow[];
+  sessionsPerDay: number;
+  onStep(date: LocalDate): void;
+}
+
+export function ChewieDay({ date, lastDate, sessions, sessionsPerDay, onStep }: ChewieDayProps): ReactNode {
+  const today = useToday();
+  const conventions = useConventions();
+  const style = date.slice(0, 4) === today.slice(0, 4) ? 'withWeekday' : 'withYear';
+  const name = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }[date] ?? formatDate(date, style, conventions);
+  const done = sessions.length >= sessionsPerDay;
+  return (
+    <ListGroup>
+      <Row style={styles.stepper}>
+        <IconButton icon="chevron-left" label="Previous day" onPress={() => onStep(addDays(date, -1))} />
+        <Stack gap="none" align="center" grow aria-live="polite">
+          <Text variant="heading" level={2} align="center" testID="chewie-day">
+            {name}
+          </Text>
+          <Text variant="caption" color={done ? 'sageText' : 'inkMuted'} align="center" testID="chewie-count">
+            {sessions.length} of {countOf(sessionsPerDay, 'session')}
+            {done && ' · plan met'}
+          </Text>
+        </Stack>
+        <IconButton
+          icon="chevron-right"
+          label="Next day"
+          disabled={date >= lastDate}
+          onPress={() => onStep(addDays(date, 1))}
+        />
+      </Row>
+      {sessions.map((session) => (
+        <SessionRow key={session.id} session={session} />
+      ))}
+      {sessions.length === 0 && (
+        <Text color="inkMuted" align="center" style={styles.empty}>
+          {date === today
+            ? 'No sessions yet. Start the timer, or add one that you have done.'
+            : 'No sessions on this day.'}
+        </Text>
+      )}
+    </ListGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { marginHorizontal: -space.sm, paddingVertical: space.md },
+  edge: { marginHorizontal: -space.sm },
+  empty: { paddingVertical: space.lg },
+});

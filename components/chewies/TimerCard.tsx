@@ -1,0 +1,68 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
+import { useTickingNow } from '@/hooks/useClock';
+import { useLocalValue } from '@/hooks/useRecords';
+import { haptic } from '@/lib/device/haptics';
+import {
+  type ChewieTimer,
+  chewieTimer,
+  elapsedAt,
+  pauseChewieTimer,
+  runChewieTimer,
+  stopChewieTimer,
+} from '@/lib/domain/chewies/timer';
+import type { Edit } from '@/lib/domain/records/context';
+import { formatStopwatch } from '@/lib/domain/time/format';
+import { SECOND } from '@/lib/domain/time/units';
+
+/** Rounded up, so that it shows 0:00 only at the end. */
+function Countdown({ plannedMs, elapsedMs }: Pick<ChewieTimer, 'plannedMs' | 'elapsedMs'>): ReactNode {
+  return (
+    <Text variant="hero" role="timer" testID="chewie-countdown">
+      {formatStopwatch(Math.ceil((plannedMs - elapsedMs) / SECOND) * SECOND)}
+    </Text>
+  );
+}
+
+function RunningCountdown({ timer }: { timer: ChewieTimer }): ReactNode {
+  return <Countdown plannedMs={timer.plannedMs} elapsedMs={elapsedAt(timer, useTickingNow())} />;
+}
+
+function press(edit: Edit): void {
+  haptic('tap');
+  void save(edit);
+}
+
+export function TimerCard({ secondsPerSession }: { secondsPerSession: number }): ReactNode {
+  const timer = useLocalValue(chewieTimer);
+  const running = timer !== null && timer.resumedAt !== null;
+  return (
+    <Card gap="lg" tone={running ? 'sage' : undefined}>
+      <Stack gap="sm" align="center">
+        <Text variant="eyebrow">{running ? 'Time left' : timer ? 'Paused' : 'Next session'}</Text>
+        {running ? (
+          <RunningCountdown timer={timer} />
+        ) : (
+          <Countdown plannedMs={timer?.plannedMs ?? secondsPerSession * SECOND} elapsedMs={timer?.elapsedMs ?? 0} />
+        )}
+        <Text variant="caption" align="center">
+          {timer ? 'Stop logs the time done so far.' : 'The timer keeps running if you leave the app.'}
+        </Text>
+      </Stack>
+      <Row wrap>
+        <Button
+          grow
+          icon={running ? 'pause' : 'play-arrow'}
+          label={running ? 'Pause' : timer ? 'Resume' : 'Start'}
+          onPress={() => press(running ? pauseChewieTimer : runChewieTimer)}
+        />
+        {timer && <Button grow variant="secondary" icon="stop" label="Stop" onPress={() => press(stopChewieTimer)} />}
+      </Row>
+    </Card>
+  );
+}
