@@ -4,6 +4,7 @@ import { type DayNumber, daysBetween, fromDayNumber, type LocalDate, toDayNumber
 import { fromIso } from '../time/units';
 import type { Zone } from '../time/zones';
 import { todayFor } from '../wear/view';
+import { countOf } from '../wording';
 
 export type SchedulePlan = Pick<Plan, 'startDate' | 'alignerCount' | 'defaultDays' | 'tzMode' | 'fixedTz'>;
 
@@ -97,4 +98,21 @@ export function treatmentProgress(schedule: Schedule, today: LocalDate): Treatme
     percent: Math.floor((daysCompleted * 100) / totalDays),
     completion,
   };
+}
+
+/** How many aligners are behind the wearer, with the fraction of the current one. */
+export function alignersDone({ number, startDate, endDate }: ScheduledStage, today: LocalDate): number {
+  return number - 1 + Math.max(0, Math.min(1, daysBetween(startDate, today) / daysBetween(startDate, endDate)));
+}
+
+/** `today`, `tomorrow`, `in 3 days`. */
+export function daysAheadInWords(from: LocalDate, to: LocalDate): string {
+  const days = daysBetween(from, to);
+  return ['today', 'tomorrow'][days] ?? `in ${countOf(days, 'day')}`;
+}
+
+export function whatComesNext({ phase, current, next }: TreatmentProgress, today: LocalDate): string {
+  if (phase === 'finished') return 'Plan complete';
+  if (phase === 'upcoming') return `Starts ${daysAheadInWords(today, current.startDate)}`;
+  return `${next ? 'Next change' : 'Finishes'} ${daysAheadInWords(today, current.endDate)}`;
 }

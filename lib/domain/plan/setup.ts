@@ -70,7 +70,7 @@ export function savePlan(details: PlanDetails, touched: readonly (keyof PlanDeta
       const firstMarked = stageSchedule(before, saved, deviceZone).find(({ startMarked }) => startMarked);
       if (firstMarked && firstMarked.number <= plan.alignerCount && firstMarked.startDate <= plan.startDate) {
         throw new Refusal(
-          `The plan must start before the day you marked for aligner ${firstMarked.number}. Choose an earlier start, or undo that change in Aligners.`,
+          `The plan must start before the day you marked for aligner ${firstMarked.number}. Choose an earlier start, or undo that change in Stages.`,
         );
       }
     }

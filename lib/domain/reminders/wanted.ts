@@ -1,4 +1,4 @@
-import { type Schedule, type SchedulePlan, stageSchedule } from '../plan/schedule';
+import { daysAheadInWords, type Schedule, type SchedulePlan, stageSchedule } from '../plan/schedule';
 import type { CareEvent } from '../records/care';
 import type { Stage } from '../records/plan';
 import type { ReminderSettings } from '../records/reminders';
@@ -6,7 +6,6 @@ import { addDays, addMonths, daysBetween, type LocalDate } from '../time/dates';
 import { type Conventions, formatDate, NEUTRAL_CONVENTIONS } from '../time/format';
 import type { Instant } from '../time/units';
 import { dateAt, instantAt, type Zone } from '../time/zones';
-import { countOf } from '../wording';
 
 export const REMINDER_MINUTE_OF_DAY = 9 * 60;
 
@@ -49,8 +48,7 @@ function changeMornings(schedule: Schedule, leadDays: number, from: LocalDate): 
     kind: 'change_due',
     dueDate,
     wording(conventions) {
-      const daysAhead = daysBetween(dueDate, changes[0].startDate);
-      const when = ['today', 'tomorrow'][daysAhead] ?? `in ${countOf(daysAhead, 'day')}`;
+      const when = daysAheadInWords(dueDate, changes[0].startDate);
       const sentences = changes.map(
         ({ number, startDate }) =>
           `Aligner ${number} of ${schedule.length} starts on ${formatDate(startDate, 'long', conventions)}.`,

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { PlanForm } from '@/components/plan/PlanForm';
+import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { BlankState } from '@/components/ui/BlankState';
+import { IconButton } from '@/components/ui/Button';
+import { Screen } from '@/components/ui/Screen';
+import { goBack, TitleBlock } from '@/components/ui/TitleBlock';
+import { useTracker } from '@/lib/store/state';
+
+export default function SetupScreen(): ReactNode {
+  const pulledOnce = useTracker(({ account }) => account?.sync.pulledOnce);
+  return (
+    <Screen>
+      <TitleBlock
+        eyebrow="Plan setup"
+        title="Your plan"
+        trailing={
+          <IconButton icon="close" label="Close" variant="tile" onPress={() => goBack('/')} testID="close-setup" />
+        }
+      />
+      {pulledOnce ? (
+        <PlanForm />
+      ) : (
+        <NeedsPlan>
+          <BlankState busy title="Fetching your plan" message="You can edit it once all of it has arrived." />
+        </NeedsPlan>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { type CalendarDay, careTypesOn, describeCalendarDay } from '@/lib/domain/plan/calendar-days';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { formatDate } from '@/lib/domain/time/format';
+import { radius, themedStyles } from '@/theme';
+
+import { CARE_ICONS, CHANGE_ICON } from './care-icons';
+
+const ICON_SIZE = 13;
+const MOST_ICONS = 3;
+/** Seven columns leave no room for more. The day's sheet has the same facts at any size. */
+export const GRID_TEXT_SCALE = 1.25;
+
+export function DayCell({ day, onOpen }: { day: CalendarDay; onOpen(date: LocalDate): void }): ReactNode {
+  const styles = useStyles();
+  const { date, percent, met, wornMs, starts } = day;
+  const isToday = useToday() === date;
+  const label = [formatDate(date, 'long', useConventions()), ...describeCalendarDay(day)].join(', ');
+  const icons = [...(starts ? [CHANGE_ICON] : []), ...careTypesOn(day).map((type) => CARE_ICONS[type])];
+  const shown = icons.length > MOST_ICONS ? [...icons.slice(0, MOST_ICONS - 1), 'more-horiz' as const] : icons;
+  const fellShort = !met && !isToday && wornMs > 0;
+  return (
+    <Tappable
+      aria-label={isToday ? `Today, ${label}` : label}
+      onPress={() => onOpen(date)}
+      style={styles.target}
+      testID={`day-${date}`}
+    >
+      <View style={[styles.cell, met && styles.met, fellShort && styles.short, isToday && styles.today]}>
+        <Text variant="label" tabular maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+          {Number(date.slice(8))}
+        </Text>
+        {percent !== null && (
+          <Text
+            variant="small"
+            strong={met}
+            color={met ? 'sageText' : fellShort ? 'clayText' : 'inkMuted'}
+            maxFontSizeMultiplier={GRID_TEXT_SCALE}
+          >
+            {`${percent}%`}
+          </Text>
+        )}
+        <View style={styles.icons}>
+          {shown.map((name) => (
+            <Icon key={name} name={name} size={ICON_SIZE} />
+          ))}
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { flexGrow: 1, alignSelf: 'stretch', padding: 1.5 },
+  cell: {
+    flexGrow: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    paddingVertical: 3,
+    borderRadius: radius.control - 2,
+    borderWidth: 1.5,
+    borderColor: 'transparent',
+  },
+  met: { backgroundColor: colors.sageTint },
+  short: { backgroundColor: colors.clayTint },
+  today: { borderColor: colors.primary },
+  icons: { flexDirection: 'row', minHeight: ICON_SIZE, marginTop: 2 },
+}));

@@ -1,0 +1,85 @@
+import { createContext, type ReactNode, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+// The package's root would also bundle its agenda, timeline and list libraries.
+import Calendar from 'react-native-calendars/src/calendar';
+import type { DayProps } from 'react-native-calendars/src/calendar/day';
+
+import { IconButton } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
+import type { CalendarDay } from '@/lib/domain/plan/calendar-days';
+import { addDays, addMonths, eachDate, type LocalDate, startOfWeek } from '@/lib/domain/time/dates';
+import { formatDate } from '@/lib/domain/time/format';
+import { size, space } from '@/theme';
+
+import { DayCell, GRID_TEXT_SCALE } from './DayCell';
+
+const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
+/** On a narrower screen the card takes the gutters too, so that each day stays a full-sized target. */
+const ROOMY_WIDTH = 7 * size.target + 2 * (size.gutter + space.sm);
+
+const OpenDay = createContext<(date: LocalDate) => void>(() => undefined);
+
+/** The library works out a cell's own `date` in the process zone, but finds its marking in UTC. So the day rides there. */
+function GridDay({ marking }: Pick<DayProps, 'marking'>): ReactNode {
+  const onOpen = useContext(OpenDay);
+  return <DayCell day={marking as CalendarDay} onOpen={onOpen} />;
+}
+
+function NoHeader(): null {
+  return null;
+}
+
+interface MonthGridProps {
+  /** Its first day. */
+  month: LocalDate;
+  days: CalendarDay[];
+  onMonthChange(month: LocalDate): void;
+  onOpenDay(date: LocalDate): void;
+}
+
+export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridProps): ReactNode {
+  const conventions = useConventions();
+  const isNarrow = useWindowDimensions().width < ROOMY_WIDTH;
+  const weekStart = startOfWeek(month, conventions.firstWeekday);
+  return (
+    <Card flush gap="xs" style={[styles.card, isNarrow && styles.narrow]}>
+      <Row>
+        <IconButton icon="chevron-left" label="Previous month" onPress={() => onMonthChange(addMonths(month, -1))} />
+        <Text variant="heading" level={2} align="center" grow aria-live="polite">
+          {formatDate(month, 'monthAndYear', conventions)}
+        </Text>
+        <IconButton icon="chevron-right" label="Next month" onPress={() => onMonthChange(addMonths(month, 1))} />
+      </Row>
+      <Row gap="none" aria-hidden>
+        {eachDate(weekStart, addDays(weekStart, 6)).map((date) => (
+          <Text key={date} variant="small" strong align="center" grow maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+            {formatDate(date, 'weekday', conventions)}
+          </Text>
+        ))}
+      </Row>
+      <OpenDay value={onOpenDay}>
+        <Calendar
+          key={month}
+          current={month}
+          firstDay={conventions.firstWeekday}
+          markedDates={Object.fromEntries(days.map((day) => [day.date, day as object]))}
+          dayComponent={GridDay}
+          customHeader={NoHeader}
+          hideExtraDays
+          theme={THEME}
+          style={styles.grid}
+          testID="month-grid"
+        />
+      </OpenDay>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.sm - 1 },
+  narrow: { marginHorizontal: space.xs - size.gutter, paddingHorizontal: 0 },
+  grid: { paddingLeft: 0, paddingRight: 0 },
+});
