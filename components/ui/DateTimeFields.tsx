@@ -85,7 +85,9 @@ function noonOf(date: string): Date {
   return new Date(Date.parse(date) + NOON);
 }
 
-export function DateField({ value, onChange, min, max, ...field }: DateFieldProps): ReactNode {
+export function DateField({ value, onChange, min: earliest, max, ...field }: DateFieldProps): ReactNode {
+  // The library throws when its limits cross.
+  const min = earliest && max && earliest > max ? undefined : earliest;
   return (
     <SystemPicker
       {...field}

@@ -1,14 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CodeField } from '@/components/ui/CodeField';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { useCodeEntry } from '@/hooks/useCodeEntry';
 import { wantNewPassword } from '@/hooks/useEntryStep';
-import { codeField } from '@/lib/domain/account';
-import { requestCode, signInWithCode } from '@/lib/sync/account';
+import { signInWithCode } from '@/lib/sync/account';
 
 interface CodeFormProps {
   email: string;
@@ -18,19 +17,10 @@ interface CodeFormProps {
 }
 
 export function CodeForm({ email, forReset, onBack }: CodeFormProps): ReactNode {
-  const [code, setCode] = useState('');
-  const entry = useMutation({
-    async mutationFn(typed: string) {
-      const { data, error } = codeField.safeParse(typed);
-      if (error) throw new Error(error.issues[0].message);
-      wantNewPassword(forReset);
-      await signInWithCode(email, data);
-    },
+  const entry = useCodeEntry(email, (code) => {
+    wantNewPassword(forReset);
+    return signInWithCode(email, code);
   });
-  const resend = useMutation({ mutationFn: () => requestCode(email), onMutate: () => entry.reset() });
-  const submit = (typed: string): void => {
-    if (!entry.isPending) entry.mutate(typed);
-  };
 
   return (
     <Card gap="lg">
@@ -43,16 +33,11 @@ export function CodeForm({ email, forReset, onBack }: CodeFormProps): ReactNode 
           {forReset ? 'You can then choose a new password.' : 'It works for 10 minutes.'}
         </Text>
       </Stack>
-      <CodeField
-        onChange={setCode}
-        onComplete={submit}
-        error={(entry.error ?? resend.error)?.message}
-        hint={resend.isSuccess ? 'A new code is on its way.' : undefined}
-      />
+      <CodeField {...entry.field} />
       <Stack gap="xs">
-        <Button label="Continue" busy={entry.isPending} onPress={() => submit(code)} testID="verify-code" />
+        <Button label="Continue" busy={entry.isSubmitting} onPress={entry.submit} testID="verify-code" />
         <Row wrap justify="space-around" gap="none">
-          <Button variant="link" label="Send a new code" busy={resend.isPending} onPress={() => resend.mutate()} />
+          <Button variant="link" label="Send a new code" busy={entry.isResending} onPress={entry.resend} />
           <Button variant="link" label="Back to sign-in" onPress={onBack} />
         </Row>
       </Stack>

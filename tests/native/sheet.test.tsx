@@ -1,0 +1,107 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { Button } from '@/components/ui/Button';
+import { confirm, ConfirmHost } from '@/components/ui/confirm';
+import { PickerField } from '@/components/ui/PickerField';
+import { Sheet } from '@/components/ui/Sheet';
+import { TextField } from '@/components/ui/TextField';
+import { ToastHost } from '@/components/ui/ToastHost';
+import { zoneNames } from '@/lib/domain/time/zones';
+
+import { settle } from './support/screens';
+
+function NoteSheet() {
+  const [open, setOpen] = useState(true);
+  const [note, setNote] = useState('');
+  const save = () => {
+    Toast.show({ type: 'success', text1: 'Note saved' });
+    setTimeout(() => setOpen(false));
+  };
+  return (
+    <>
+      <ToastHost />
+      {open && (
+        <Sheet
+          title="Note"
+          dirty={note !== ''}
+          onClose={() => setOpen(false)}
+          footer={<Button label="Save" onPress={save} />}
+        >
+          <TextField label="Note" value={note} onChangeText={setNote} testID="note" />
+        </Sheet>
+      )}
+      <ConfirmHost />
+    </>
+  );
+}
+
+async function press(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await settle();
+}
+
+async function pressSystemBack() {
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  await settle();
+}
+
+test('an untouched sheet closes without a question', async () => {
+  render(<NoteSheet />);
+  await pressSystemBack();
+  expect(screen.queryByTestId('note')).toBeNull();
+});
+
+test('typed text is kept unless the wearer agrees to discard it', async () => {
+  render(<NoteSheet />);
+  fireEvent.changeText(screen.getByTestId('note'), 'New elastics');
+  await pressSystemBack();
+  // iOS refuses a second modal from the same screen.
+  expect(screen.UNSAFE_getAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 1 : 2);
+  await press('Keep editing');
+  expect(screen.getByTestId('note')).toHaveDisplayValue('New elastics');
+
+  await press('Close');
+  await press('Discard');
+  expect(screen.queryByTestId('note')).toBeNull();
+});
+
+test('a newer question answers the older one with no', async () => {
+  render(<ConfirmHost />);
+  let answers;
+  act(() => {
+    answers = Promise.all([
+      confirm({ title: 'First?', confirmLabel: 'One' }),
+      confirm({ title: 'Second?', confirmLabel: 'Two' }),
+    ]);
+  });
+  await press('Two');
+  expect(await answers).toEqual([false, true]);
+});
+
+test('a message is spoken, and outlives the sheet that showed it', async () => {
+  render(<NoteSheet />);
+  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+  await settle(1);
+  await settle(1);
+  expect(screen.queryByTestId('note')).toBeNull();
+  expect(screen.getByText('Note saved')).toBeOnTheScreen();
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Note saved');
+});
+
+test.each([
+  ['são paulo', 'America/Sao_Paulo'],
+  [' NEW  york', 'America/New_York'],
+  ['berlin europe', 'Europe/Berlin'],
+])('searching the zones for "%s" finds %s', async (typed, zone) => {
+  const onChange = jest.fn();
+  const options = zoneNames().map((value) => ({ value, label: value }));
+  render(<PickerField label="Zone" options={options} value="Europe/London" onChange={onChange} />);
+  await press('Zone: Europe/London');
+  fireEvent.changeText(screen.getByLabelText('Search'), typed);
+  await press(zone);
+  expect(onChange).toHaveBeenCalledWith(zone);
+  expect(screen.queryByLabelText('Search')).toBeNull();
+});
