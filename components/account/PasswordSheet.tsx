@@ -38,7 +38,7 @@ export function PasswordSheet({ title, onClose }: { title: string; onClose(): vo
         name="password"
         label="New password"
         keypad="password"
-        hint={`At least ${PASSWORD_LENGTH.min} characters.`}
+        hint={`At least ${PASSWORD_LENGTH.min} characters. Your other devices will ask you to sign in again.`}
         autoComplete="new-password"
         autoFocus
       />

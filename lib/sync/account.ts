@@ -57,7 +57,19 @@ export async function exportAccount(): Promise<string> {
     throw new Error(
       'Your latest changes could not be synced, so the export would miss them. Check your connection and try again.',
     );
-  return JSON.stringify(await sendSignedIn({ url: '/account/export', timeout: EXPORT_TIMEOUT }), null, 2);
+  const reply = await sendSignedIn<{ records?: unknown }>({ url: '/account/export', timeout: EXPORT_TIMEOUT });
+  // A reply that was cut short arrives as plain text.
+  if (!Array.isArray(reply.records)) throw new Error('The export did not arrive whole. Try again.');
+  // Records that the server refused are the wearer's data too.
+  const unsynced = useTracker.getState().account?.pending ?? [];
+  const unsyncedRecords = unsynced.map(({ entity, id, updatedAt, deleted, data }) => ({
+    entity,
+    id,
+    updatedAt,
+    deleted,
+    data,
+  }));
+  return JSON.stringify({ ...reply, ...(unsynced.length > 0 && { unsyncedRecords }) }, null, 2);
 }
 
 /** Wipes the device. The caller syncs first and warns of anything that is still pending. */
@@ -74,6 +86,8 @@ export async function signOut(): Promise<void> {
 
 export async function deleteAccount(): Promise<void> {
   const userId = useTracker.getState().account?.user.id;
-  await sendSignedIn({ method: 'DELETE', url: '/account' });
+  const reply = await sendSignedIn<{ deleted?: boolean }>({ method: 'DELETE', url: '/account' });
+  // A hotel's sign-in page answers 200 to anything.
+  if (!reply.deleted) throw new Error('The reply did not come from the server. Check your connection and try again.');
   if (userId) await endSignIn(userId, 'deleted');
 }

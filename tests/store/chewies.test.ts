@@ -7,8 +7,10 @@ import {
   addPastChewieSession,
   changeChewiePlan,
   chewieDays,
+  chewieLengthAsTyped,
   deleteChewieSession,
   formatChewieLength,
+  suggestedChewieStart,
 } from '@/lib/domain/chewies/sessions';
 import {
   chewieTimer,
@@ -19,7 +21,8 @@ import {
   runChewieTimer,
   stopChewieTimer,
 } from '@/lib/domain/chewies/timer';
-import { SECOND } from '@/lib/domain/time/units';
+import { SECOND, toIso } from '@/lib/domain/time/units';
+import { readMinutesAsSeconds } from '@/lib/domain/typed-numbers';
 
 import { TestDevice } from './support/device';
 
@@ -151,4 +154,12 @@ test('a session keeps the date of the zone that it was recorded in, unless the p
 
 test('lengths read in minutes and seconds', () => {
   assert.deepEqual([45, 300, 150].map(formatChewieLength), ['45 s', '5 m', '2 m 30 s']);
+});
+
+test('the form opens on a length that reads back, and a start that can be saved', () => {
+  for (let seconds = 30; seconds <= 1800; seconds += 1)
+    assert.equal(readMinutesAsSeconds(chewieLengthAsTyped(seconds)), seconds);
+  const now = Date.parse('2026-10-25T12:00:40Z');
+  assert.equal(toIso(suggestedChewieStart(0, 300, now, 'Europe/Berlin')), '2026-10-25T11:55:00.000Z');
+  assert.equal(toIso(suggestedChewieStart(1, 300, now, 'Europe/Berlin')), '2026-10-24T11:00:00.000Z');
 });
