@@ -1,0 +1,62 @@
+import { hash, verify } from '@node-rs/argon2';
+
+import type { SignInReply } from '@/lib/domain/account';
+import type { Context } from '../context';
+import { inTransaction } from '../db/database';
+import { createUser, findUser, lockUser } from '../db/users';
+import { HttpError } from '../http/errors';
+import { checkSignIn, endEverySignIn, startSignIn } from './sign-ins';
+import { refundTry, spendTry } from './throttle';
+import type { Bearer } from './tokens';
+
+/** Argon2id, at the cost that OWASP recommends. NFKC, because keyboards write the same accent in different ways. */
+function hashPassword(password: string): Promise<string> {
+  return hash(password.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
+}
+
+async function matches(passwordHash: string | null | undefined, password: string): Promise<boolean> {
+  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  // An unknown address takes as long to refuse as a known one.
+  await hashPassword(password);
+  return false;
+}
+
+export async function signUp(context: Context, email: string, password: string): Promise<SignInReply> {
+  const passwordHash = await hashPassword(password);
+  return inTransaction(context, async (transaction) => {
+    const user = await createUser(transaction, email, passwordHash, context.now());
+    if (!user) throw new HttpError(409, 'email_taken', 'That address already has an account. Sign in instead.');
+    return startSignIn(context, transaction, user);
+  });
+}
+
+export async function logIn(context: Context, email: string, password: string): Promise<SignInReply> {
+  const refusal = new HttpError(401, 'wrong_credentials', 'That email address and password do not match.');
+  await spendTry(context, 'wrongPasswords', email);
+  const found = await findUser(context, 'email', email);
+  if (!(await matches(found?.password_hash, password)) || !found) throw refusal;
+  await refundTry(context, 'wrongPasswords', email);
+  return inTransaction(context, async (transaction) => {
+    const user = await lockUser(transaction, found.id);
+    // The password may have been changed or cleared while it was being checked.
+    if (user?.password_hash !== found.password_hash) throw refusal;
+    return startSignIn(context, transaction, user);
+  });
+}
+
+/** Ends every sign-in, and starts a new one for the caller. */
+export async function setPassword(context: Context, bearer: Bearer, password: string): Promise<SignInReply> {
+  const passwordHash = await hashPassword(password);
+  return inTransaction(context, async (transaction) => {
+    await lockUser(transaction, bearer.userId);
+    await checkSignIn(transaction, bearer);
+    await endEverySignIn(transaction, bearer.userId);
+    const user = await transaction.db
+      .updateTable('users')
+      .set({ password_hash: passwordHash })
+      .where('id', '=', bearer.userId)
+      .returningAll()
+      .executeTakeFirstOrThrow();
+    return startSignIn(context, transaction, user);
+  });
+}

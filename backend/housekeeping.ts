@@ -1,0 +1,20 @@
+import { DAY } from '@/lib/domain/time/units';
+
+import type { Context } from './context';
+import { OVERRUN_KEY_PREFIX } from './mail/overrun-mail';
+
+/** Longer than a reminder can stay due, even across a move to the far side of the date line. */
+const REMINDER_LOG_LIFE = 4 * DAY;
+
+/** Removes what has expired, and photo bytes that an earlier sweep could not. */
+export async function tidy({ db, now, sweepMedia }: Context): Promise<void> {
+  await db.deleteFrom('codes').where('expires_at', '<', now()).execute();
+  await db.deleteFrom('throttles').where('resets_at', '<', now()).execute();
+  await db.deleteFrom('sign_ins').where('expires_at', '<', now()).execute();
+  await db
+    .deleteFrom('mail_log')
+    .where('at', '<', now() - REMINDER_LOG_LIFE)
+    .where((row) => row('key', 'not like', `${OVERRUN_KEY_PREFIX}%`).or('state', '!=', 'sent'))
+    .execute();
+  await sweepMedia();
+}

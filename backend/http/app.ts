@@ -1,0 +1,39 @@
+import Fastify, { type FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import { MINUTE } from '@/lib/domain/time/units';
+
+import type { Settings } from '../settings';
+import { replyWithError } from './errors';
+import { addSecurityHeaders } from './headers';
+
+/** For calls that set no limit of their own. */
+export const MAX_BODY_BYTES = 16 * 1024;
+
+/** Database errors carry the values of the row in other fields. */
+function describeError({ name, message, stack = '' }: Error): { type: string; message: string; stack: string } {
+  return { type: name, message, stack };
+}
+
+/** Requests are never logged, so no password, token or body can be. */
+export async function createApp(settings: Settings, print: (line: string) => void): Promise<FastifyInstance> {
+  const app = Fastify({
+    logger: { level: 'warn', serializers: { err: describeError }, stream: { write: (line) => print(line.trimEnd()) } },
+    trustProxy: settings.TRUST_PROXY ?? false,
+    bodyLimit: MAX_BODY_BYTES,
+    // Long enough to upload a time-lapse's frames from a phone.
+    requestTimeout: 10 * MINUTE,
+    frameworkErrors: replyWithError,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setErrorHandler(replyWithError);
+
+  // Many clients name JSON as the type of every call, even one with no body.
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null) : parseJson(request, body, done),
+  );
+  await addSecurityHeaders(app, settings);
+  return app;
+}

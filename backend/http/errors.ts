@@ -1,0 +1,52 @@
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+/** A refusal. The message is fit to show to the wearer. */
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function signedOut(): HttpError {
+  return new HttpError(401, 'signed_out', 'Your sign-in has ended. Sign in again to continue.', {
+    'www-authenticate': 'Bearer',
+  });
+}
+
+export function accountDeleted(): HttpError {
+  return new HttpError(410, 'account_deleted', 'This account has been deleted.');
+}
+
+export function notFound(): HttpError {
+  return new HttpError(404, 'not_found', 'There is nothing at this address.');
+}
+
+function refusalFor(error: FastifyError, request: FastifyRequest): HttpError | null {
+  if (error instanceof HttpError) return error;
+  if (error.validation) {
+    const [{ instancePath, message = 'The request is not valid.' }] = error.validation;
+    const field = instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
+    // The library's own wording does not say which field it means.
+    return new HttpError(400, 'invalid_request', message.endsWith('.') ? message : `${field}: ${message}.`);
+  }
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    return new HttpError(413, 'too_large', `The request is over the limit of ${request.routeOptions.bodyLimit} bytes.`);
+  }
+  if (statusCode === 415) return new HttpError(415, 'unsupported_type', 'This call does not take that content type.');
+  if (statusCode === 404) return notFound();
+  return statusCode >= 400 && statusCode < 500 ? new HttpError(statusCode, 'invalid_request', error.message) : null;
+}
+
+export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const refusal = refusalFor(error, request);
+  if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  const { status, code, message, headers } =
+    refusal ?? new HttpError(500, 'server_error', 'The server had a problem. Try again in a moment.');
+  reply.code(status).headers(headers).type('application/json').send(JSON.stringify({ code, message }));
+}

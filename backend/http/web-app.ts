@@ -1,0 +1,31 @@
+import path from 'node:path';
+
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+
+import { notFound } from './errors';
+
+const API_PATH = /^\/(auth|sync|media|timelapse|account|mail|health)(\/|$)/;
+const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
+
+/** Serves the web build. Any path that is neither the API's nor a file's is one of the app's routes. */
+export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
+  if (root) {
+    await app.register(fastifyStatic, {
+      root,
+      preCompressed: true,
+      cacheControl: false,
+      setHeaders(response, file) {
+        const neverChanges = HASHED_NAME.test(path.basename(file));
+        response.setHeader('cache-control', neverChanges ? 'public, max-age=31536000, immutable' : 'no-cache');
+        response.setHeader('vary', 'accept-encoding');
+      },
+    });
+  }
+  app.setNotFoundHandler((request, reply) => {
+    const [pathname] = request.url.split('?');
+    const isAppRoute = ['GET', 'HEAD'].includes(request.method) && !API_PATH.test(pathname) && !pathname.includes('.');
+    if (!root || !isAppRoute) throw notFound();
+    return reply.sendFile('index.html');
+  });
+}

@@ -1,0 +1,105 @@
+import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
+
+import type { Context } from '../context';
+import { type Database, inTransaction } from '../db/database';
+import type { Tables, User } from '../db/schema';
+import { lockUser, sha256 } from '../db/users';
+import { applyWrites } from '../sync/apply';
+import { readLive } from '../sync/record-rows';
+import type { Letter } from './letters';
+import type { Delivery } from './mailer';
+import { OVERRUN_KEY_PREFIX, wantedOverrunMail } from './overrun-mail';
+import { wantedReminderMail } from './reminder-mail';
+import { MAX_ATTEMPTS, retryDelay } from './timing';
+import { unsubscribeLink } from './unsubscribe';
+import type { Recipient, WantedMail } from './wanted-mail';
+
+interface Attempt {
+  email: string;
+  mail: WantedMail;
+  letter: Letter;
+  /** Counting this one. */
+  attempts: number;
+}
+
+async function readRecipient(database: Database, { id: userId, email_verified }: User): Promise<Recipient | null> {
+  const settings = (await readLive(database, userId, 'ReminderSettings')).at(0)?.data;
+  if (!email_verified || !settings?.emailOn) return null;
+  return {
+    userId,
+    settings,
+    plan: (await readLive(database, userId, 'Plan')).at(0)?.data ?? null,
+    zone: (await readLive(database, userId, 'Profile')).at(0)?.data.zone ?? null,
+    log: await database.db.selectFrom('mail_log').selectAll().where('user_id', '=', userId).execute(),
+  };
+}
+
+/** The mail to send now, or else when to look again. */
+async function review(database: Database, user: User, now: Instant): Promise<Attempt | Instant> {
+  const recipient = await readRecipient(database, user);
+  if (!recipient) return Infinity;
+  let nextLook = Infinity;
+  for (const wantedMail of [wantedOverrunMail, wantedReminderMail]) {
+    for (const mail of await wantedMail(database, recipient, now)) {
+      const logged = recipient.log.find(({ key }) => key === mail.key);
+      if (logged && logged.state !== 'retrying') continue;
+      const at = Math.max(mail.dueAt, logged ? logged.at + retryDelay(logged.attempts, mail.lateness) : 0);
+      const { letter } = mail;
+      if (letter && at <= now) return { email: user.email, mail, letter, attempts: (logged?.attempts ?? 0) + 1 };
+      nextLook = Math.min(nextLook, at);
+    }
+  }
+  return nextLook;
+}
+
+/** Under the user's lock, so a push either comes before this and is seen, or after it and brings the time forward. */
+function nextAttempt(context: Context, userId: string): Promise<Attempt | null> {
+  return inTransaction(context, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    const next = user ? await review(transaction, user, context.now()) : Infinity;
+    if (typeof next !== 'number') return next;
+    const release = { mail_due_at: next < Infinity ? next : null, mail_leased_until: 0 };
+    await transaction.db.updateTable('users').set(release).where('id', '=', userId).execute();
+    return null;
+  });
+}
+
+function stateAfter({ mail, attempts }: Attempt, delivery: Delivery, now: Instant): Tables['mail_log']['state'] {
+  if (delivery === 'sent') return 'sent';
+  const retryIsInTime = now + retryDelay(attempts, mail.lateness) < mail.dueAt + mail.lateness;
+  return delivery === 'deferred' && attempts < MAX_ATTEMPTS && retryIsInTime ? 'retrying' : 'failed';
+}
+
+/** Answers whether the account still exists. */
+function logAttempt(context: Context, userId: string, attempt: Attempt, delivery: Delivery): Promise<boolean> {
+  const { key, notification } = attempt.mail;
+  const at = context.now();
+  const state = stateAfter(attempt, delivery, at);
+  return inTransaction(context, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    if (!user) return false;
+    // Only the last overrun that was mailed decides whether the next is a new one.
+    const replaced = notification && state === 'sent' ? `${OVERRUN_KEY_PREFIX}%` : key;
+    await transaction.db.deleteFrom('mail_log').where('user_id', '=', userId).where('key', 'like', replaced).execute();
+    const entry = { user_id: userId, key, state, attempts: attempt.attempts, at };
+    await transaction.db.insertInto('mail_log').values(entry).execute();
+    if (notification && state !== 'retrying') {
+      // The smallest later stamp, so that whatever the wearer did meanwhile outranks it.
+      const { id, updatedAt, data } = notification;
+      const marked = { id, updatedAt: toIso(fromIso(updatedAt) + 1), deleted: false, data: { ...data, state } };
+      await applyWrites(context, transaction, [{ user, records: [{ entity: 'Notification', ...marked }] }]);
+    }
+    return true;
+  });
+}
+
+/** Sends what is due to a wearer whose lease the caller holds, judging each mail just before it goes. */
+export async function deliverTo(context: Context, userId: string): Promise<void> {
+  for (let attempt = await nextAttempt(context, userId); attempt; attempt = await nextAttempt(context, userId)) {
+    const { email, mail, letter } = attempt;
+    const links = { app: `${context.publicUrl()}/`, unsubscribe: unsubscribeLink(context, userId) };
+    const id = sha256(`${userId} ${mail.key}`).slice(0, 32);
+    const delivery = await context.mailer.send(email, { ...letter, links, id });
+    if (!(await logAttempt(context, userId, attempt, delivery))) await context.mailer.forget(email);
+  }
+}

@@ -1,0 +1,59 @@
+import { formatBriefDuration, formatTime, formatZone, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { type Instant, MINUTE } from '@/lib/domain/time/units';
+import type { Zone } from '@/lib/domain/time/zones';
+import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { BUTTON_STYLE, escapeHtml, htmlPage } from './html';
+
+export interface Letter {
+  subject: string;
+  paragraphs: string[];
+  /** Every mail but a code has these. */
+  links?: { app: string; unsubscribe: string };
+  /** The same on every attempt, so that a mailbox can drop a repeat. */
+  id?: string;
+}
+
+export function codeLetter(code: string, life: number): Letter {
+  return {
+    subject: `Your Aligner Tracker code is ${code}`,
+    paragraphs: [
+      `Enter ${code} in Aligner Tracker. It works once, for the next ${life / MINUTE} minutes.`,
+      'If you did not ask for it, you can ignore this email.',
+    ],
+  };
+}
+
+/** The server cannot see an In that was made offline, so this says only what it has heard. */
+export function overrunLetter(outAt: Instant | null, zone: Zone, now: Instant): Letter {
+  const since =
+    outAt === null || outAt > now
+      ? 'Your time limit for this break has passed'
+      : `Your last Out was at ${formatTime(outAt, zone, NEUTRAL_CONVENTIONS)} (${formatZone(zone)} time), ` +
+        `${formatBriefDuration(now - outAt)} ago`;
+  return {
+    subject: 'Are your aligners back in?',
+    paragraphs: [
+      `${since}, and we have not heard that your aligners are back in.`,
+      'If they are, open the app to record it. If you tapped In while offline, there is nothing to do.',
+    ],
+  };
+}
+
+export function letterText({ paragraphs, links }: Letter): string {
+  const closing = links
+    ? [`Open Aligner Tracker: ${links.app}`, NOT_MEDICAL_ADVICE, `Stop these emails: ${links.unsubscribe}`]
+    : [];
+  return `${[...paragraphs, ...closing].join('\n\n')}\n`;
+}
+
+export function letterHtml({ subject, paragraphs, links }: Letter): string {
+  const parts = paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`);
+  if (links) {
+    parts.push(
+      `<p><a href="${escapeHtml(links.app)}" style="${BUTTON_STYLE}">Open Aligner Tracker</a></p>`,
+      `<p style="color:#5E6858;font-size:13px">${NOT_MEDICAL_ADVICE}`,
+      `<a href="${escapeHtml(links.unsubscribe)}" style="color:#5E6858">Stop these emails</a></p>`,
+    );
+  }
+  return htmlPage(subject, parts.join('\n'));
+}

@@ -1,0 +1,100 @@
+import type { Row } from '@/lib/domain/records/entities';
+import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
+import type { SyncRecord } from '@/lib/domain/records/sync-record';
+import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
+import { buildHistory, type WearState, wearState } from '@/lib/domain/wear/history';
+
+import type { Database } from '../db/database';
+import { liveRecords, parsed, readBodies, readLatest, STILL_OPEN } from '../sync/record-rows';
+import { overrunLetter } from './letters';
+import { OVERRUN_GRACE, OVERRUN_LATENESS } from './timing';
+import type { Recipient, WantedMail } from './wanted-mail';
+
+export const OVERRUN_KEY_PREFIX = 'overrun ';
+
+/** The app keeps one scheduled at a time. */
+const MAX_CANDIDATES = 20;
+/** The session that an Out closed can arrive in a later push than its Notification. */
+const LOOK_AGAIN = 10 * SECOND;
+
+interface Removal {
+  sessionId: string;
+  /** When the aligners last went in before it. */
+  inAt: Instant;
+  outAt: Instant;
+}
+
+/** In or out follows from three sessions: the last to end, the last that a tap ended, and the open ones. */
+async function readWearState(database: Database, userId: string): Promise<WearState> {
+  const open = liveRecords(database, userId, 'WearSession').where('moment', '=', STILL_OPEN).orderBy('stamp', 'desc');
+  const rows = [
+    ...(await parsed<'WearSession'>(open.limit(1000))),
+    ...(await readLatest(database, userId, 'WearSession', 1)),
+  ];
+  if (rows.length > 1) rows.push(...(await readLatest(database, userId, 'WearSession', 1, { source: 'toggle' })));
+  return wearState(buildHistory(rows));
+}
+
+/** Whether this is a removal that has had its mail, however the records that describe it were rewritten since. */
+function wasMailed({ log }: Recipient, removal: Removal): boolean {
+  return log.some(({ key, state, at: sentAt }) => {
+    if (state !== 'sent' || !key.startsWith(OVERRUN_KEY_PREFIX)) return false;
+    const [, sessionId, outAtText] = key.split(' ');
+    const outAt = Number(outAtText);
+    const wentBackIn = removal.sessionId !== sessionId && removal.inAt >= outAt;
+    return removal.outAt <= outAt || (removal.outAt <= sentAt && !wentBackIn);
+  });
+}
+
+async function judge(
+  database: Database,
+  recipient: Recipient,
+  notification: Row<'Notification'>,
+  state: WearState,
+  now: Instant,
+): Promise<WantedMail | null> {
+  const { id, data } = notification;
+  const fireAt = fromIso(data.fireAtUtc);
+  const [body] = await readBodies(database, [{ user_id: recipient.userId, entity: 'WearSession', id }]);
+  const stored: SyncRecord | null = JSON.parse(body ?? 'null');
+  const [session] = stored && !stored.deleted ? buildHistory([stored as Row<'WearSession'>]) : [];
+
+  // Without the session, the Notification's own account of the removal has to do.
+  const statedOutAt = data.outAtUtc ? fromIso(data.outAtUtc) : null;
+  const outAt = session ? session.end : statedOutAt;
+  const stillOut = state.side === 'none' || (state.side === 'out' && state.since <= (outAt ?? fireAt));
+  if (!stillOut || stored?.deleted) return { key: id, dueAt: now + LOOK_AGAIN, lateness: 0, letter: null };
+
+  const guessedOutAt = fireAt - (recipient.plan?.outLimitMin ?? DEFAULT_OUT_LIMIT_MIN) * MINUTE;
+  const removedAt = outAt === Infinity && state.side === 'out' ? state.since : outAt;
+  const removal = {
+    sessionId: id,
+    inAt: session?.start ?? removedAt ?? guessedOutAt,
+    outAt: removedAt ?? guessedOutAt,
+  };
+  if (wasMailed(recipient, removal)) return null;
+  return {
+    key: `${OVERRUN_KEY_PREFIX}${id} ${removal.outAt}`,
+    dueAt: fireAt + OVERRUN_GRACE,
+    lateness: OVERRUN_LATENESS,
+    letter: overrunLetter(removedAt, recipient.zone ?? session?.zone ?? 'UTC', now),
+    notification,
+  };
+}
+
+/** Overruns that are due and not too late, and the next that is still to come. */
+export async function wantedOverrunMail(database: Database, recipient: Recipient, now: Instant): Promise<WantedMail[]> {
+  const scheduled = liveRecords(database, recipient.userId, 'Notification')
+    .where('moment', '>', now - OVERRUN_GRACE - OVERRUN_LATENESS)
+    .orderBy('moment');
+  const wanted: WantedMail[] = [];
+  let state: WearState | undefined;
+  for (const notification of await parsed<'Notification'>(scheduled.limit(MAX_CANDIDATES))) {
+    const dueAt = fromIso(notification.data.fireAtUtc) + OVERRUN_GRACE;
+    if (dueAt > now) return [...wanted, { key: notification.id, dueAt, lateness: 0, letter: null }];
+    state ??= await readWearState(database, recipient.userId);
+    const mail = await judge(database, recipient, notification, state, now);
+    if (mail) wanted.push(mail);
+  }
+  return wanted;
+}

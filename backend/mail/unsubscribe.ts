@@ -1,0 +1,80 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { fromIso, toIso } from '@/lib/domain/time/units';
+
+import type { Context } from '../context';
+import { inTransaction } from '../db/database';
+import { lockUser } from '../db/users';
+import { HttpError } from '../http/errors';
+import { applyWrites } from '../sync/apply';
+import { readLive } from '../sync/record-rows';
+import { BUTTON_STYLE, htmlPage } from './html';
+
+const PATH = '/mail/unsubscribe';
+const querystring = z.object({ token: z.string().max(200) });
+
+const QUESTION = htmlPage(
+  'Stop reminder emails?',
+  `<p>This stops overrun, change and care emails. Alerts on your phone are not affected.</p>
+<form method="post"><button style="${BUTTON_STYLE}">Stop these emails</button></form>`,
+);
+const DONE = htmlPage('Emails are off', '<p>You can turn them on again in the app, under More, then Reminders.</p>');
+
+export function unsubscribeLink({ publicUrl, tokens }: Context, userId: string): string {
+  return `${publicUrl()}${PATH}?token=${tokens.seal('unsubscribe', userId)}`;
+}
+
+/** An ordinary write, which the wearer's devices pull. */
+function turnEmailOff(context: Context, userId: string): Promise<void> {
+  return inTransaction(context, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    const settings = (await readLive(transaction, userId, 'ReminderSettings')).at(0);
+    if (!user || !settings?.data.emailOn) return;
+    const updatedAt = toIso(Math.max(context.now(), fromIso(settings.updatedAt) + 1));
+    const record = { id: userId, updatedAt, deleted: false, data: { ...settings.data, emailOn: false } };
+    await applyWrites(context, transaction, [{ user, records: [{ entity: 'ReminderSettings', ...record }] }]);
+  });
+}
+
+export const unsubscribeRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
+  // Mail programs post the one-click form in either form encoding, and the link alone says who is meant.
+  app.removeAllContentTypeParsers();
+  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));
+
+  function userIdIn(token: string): string {
+    const userId = context.tokens.unseal('unsubscribe', token);
+    if (userId) return userId;
+    throw new HttpError(400, 'invalid_link', 'This link is not complete. You can turn email off in the app instead.');
+  }
+
+  app.get(
+    PATH,
+    {
+      schema: {
+        summary: 'Ask whether to stop reminder mail',
+        description: 'A page with one button. It changes nothing, since mail scanners follow links.',
+        querystring,
+      },
+    },
+    ({ query }, reply) => {
+      userIdIn(query.token);
+      return reply.type('text/html; charset=utf-8').send(QUESTION);
+    },
+  );
+
+  app.post(
+    PATH,
+    {
+      schema: {
+        summary: 'Stop reminder mail',
+        description: 'One-click unsubscribe (RFC 8058). It turns `emailOn` off as a synced write.',
+        querystring,
+      },
+    },
+    async ({ query }, reply) => {
+      await turnEmailOff(context, userIdIn(query.token));
+      return reply.type('text/html; charset=utf-8').send(DONE);
+    },
+  );
+};

@@ -1,0 +1,49 @@
+import type {} from '@fastify/swagger';
+import type { FastifyPluginAsync } from 'fastify';
+
+import { accountRoutes } from './account/routes';
+import { authRoutes } from './auth/routes';
+import { authenticate } from './auth/sign-ins';
+import type { Context } from './context';
+import { unsubscribeRoutes } from './mail/unsubscribe';
+import type { MediaLibrary } from './media/library';
+import { mediaRoutes } from './media/routes';
+import { syncRoutes } from './sync/routes';
+import { timelapseRoutes } from './timelapse/routes';
+
+interface ApiOptions {
+  context: Context;
+  media: MediaLibrary;
+}
+
+const signedInRoutes: FastifyPluginAsync<ApiOptions> = async (app, { context, media }) => {
+  app.decorateRequest('userId', '');
+  app.addHook('onRoute', (route) => {
+    route.schema = { ...route.schema, security: [{ bearer: [] }] };
+  });
+  app.addHook('onRequest', async (request) => {
+    request.userId = (await authenticate(context, request)).userId;
+  });
+  await app.register(syncRoutes, { context });
+  await app.register(mediaRoutes, { media });
+  await app.register(timelapseRoutes);
+  await app.register(accountRoutes, { context });
+};
+
+export const apiRoutes: FastifyPluginAsync<ApiOptions> = async (app, { context, media }) => {
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.header('cache-control', 'no-store');
+    done();
+  });
+  app.get(
+    '/health',
+    { schema: { summary: 'Check the server', description: 'Replies `{status: "ok"}` while the database answers.' } },
+    async () => {
+      await context.db.selectFrom('server_values').select('name').limit(1).execute();
+      return { status: 'ok' };
+    },
+  );
+  await app.register(authRoutes, { context });
+  await app.register(signedInRoutes, { context, media });
+  await app.register(unsubscribeRoutes, { context });
+};

@@ -1,0 +1,105 @@
+import type { AddressInfo } from 'node:net';
+
+import type { FastifyInstance } from 'fastify';
+
+import { HOUR, type Instant, SECOND } from '@/lib/domain/time/units';
+
+import { createTokens } from './auth/tokens';
+import type { Context } from './context';
+import { readEpoch, readSigningSecret } from './db/identity';
+import { openDatabase } from './db/open';
+import { tidy } from './housekeeping';
+import { createApp } from './http/app';
+import { serveWebApp } from './http/web-app';
+import { type DueMail, dueMail } from './mail/due-mail';
+import { createMailer } from './mail/mailer';
+import { createMediaLibrary } from './media/library';
+import { openMediaStore } from './media/open';
+import type { MediaStore } from './media/store';
+import { apiRoutes } from './routes';
+import type { Settings } from './settings';
+
+const MAIL_POLL = SECOND;
+/** How long calls that are under way get to finish when the server stops. */
+const STOP_GRACE = 5 * SECOND;
+
+export interface ServerOptions {
+  settings: Settings;
+  print(line: string): void;
+  /** The folder of the web build. Without it, only the API is served. */
+  webRoot?: string;
+  now?(): Instant;
+  /** In place of the file in DATA_DIR: `:memory:` keeps nothing. */
+  sqliteFile?: string;
+  mediaStore?: MediaStore;
+}
+
+export interface Server {
+  app: FastifyInstance;
+  context: Context;
+  mail: DueMail;
+  /** Resolves with the address. */
+  listen(): Promise<string>;
+  /** Sends due mail and tidies up, from now until `close`. */
+  startBackgroundWork(): void;
+  close(): Promise<void>;
+}
+
+function addressOf({ server }: FastifyInstance, { HOST, PORT }: Settings): string {
+  const host = ['0.0.0.0', '::'].includes(HOST) ? 'localhost' : HOST.includes(':') ? `[${HOST}]` : HOST;
+  return `http://${host}:${(server.address() as AddressInfo | null)?.port ?? PORT}`;
+}
+
+function mediaStoreFor({ DATA_DIR, S3_URL: url, S3_KEY: key, S3_SECRET: secret }: Settings): MediaStore {
+  return openMediaStore({ dataDir: DATA_DIR, s3: url && key && secret ? { url, key, secret } : null });
+}
+
+export async function createServer(options: ServerOptions): Promise<Server> {
+  const { settings, print, now = Date.now } = options;
+  const app = await createApp(settings, print);
+  const report = (what: string) => (err: unknown) => app.log.error({ err }, what);
+  const database = await openDatabase(settings, report('A database connection was lost'), options.sqliteFile);
+  const media = createMediaLibrary({ db: database.db, store: options.mediaStore ?? mediaStoreFor(settings) });
+  const context: Context = {
+    ...database,
+    settings,
+    now,
+    startedAt: now(),
+    log: app.log,
+    epoch: await readEpoch(database),
+    tokens: await createTokens(await readSigningSecret(database, settings), now),
+    mailer: createMailer(settings, app.log, print),
+    publicUrl: () => settings.PUBLIC_URL ?? addressOf(app, settings),
+    sweepMedia: (userId) => media.sweep(userId).catch(report('Deleted photos could not be removed yet')),
+  };
+  await app.register(apiRoutes, { context, media });
+  await serveWebApp(app, options.webRoot);
+
+  const mail = dueMail(context);
+  const timers: ReturnType<typeof setInterval>[] = [];
+  let tidying = Promise.resolve();
+  const startTidying = (): void => void (tidying = tidy(context).catch(report('Expired rows could not be removed')));
+
+  return {
+    app,
+    context,
+    mail,
+    async listen() {
+      await app.listen({ port: settings.PORT, host: settings.HOST });
+      return addressOf(app, settings);
+    },
+    startBackgroundWork() {
+      startTidying();
+      timers.push(setInterval(startTidying, HOUR), setInterval(mail.poll, MAIL_POLL));
+    },
+    async close() {
+      // A connection that was busy when the stop began would otherwise be kept alive for a minute.
+      timers.push(setInterval(() => app.server.closeIdleConnections(), 50));
+      timers.push(setInterval(() => app.server.closeAllConnections(), STOP_GRACE));
+      await Promise.all([app.close(), mail.stop(), tidying]);
+      timers.forEach(clearInterval);
+      await mail.settled();
+      await database.db.destroy();
+    },
+  };
+}

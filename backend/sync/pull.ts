@@ -1,0 +1,53 @@
+import { type Instant, toIso } from '@/lib/domain/time/units';
+import { refusalFor } from '../auth/sign-ins';
+import type { Context } from '../context';
+import type { User } from '../db/schema';
+import { findUser } from '../db/users';
+
+export const MAX_PULL_RECORDS = 5000;
+/** Only records with long notes fill a page this way. */
+export const MAX_PULL_CHARACTERS = 2_000_000;
+
+/** A cursor from before this start that the database never issued: it has been put back to an earlier state. */
+function isFromLostHistory({ startedAt }: Context, user: User, since: Instant): boolean {
+  return (since > user.last_stamp && since < startedAt) || (since > user.gap_from && since < user.gap_to);
+}
+
+async function epochFor(context: Context, user: User, since: Instant): Promise<string> {
+  let noticedAt = user.restore_noticed_at;
+  if (isFromLostHistory(context, user, since)) {
+    noticedAt = Math.max(context.now(), noticedAt + 1);
+    await context.db.updateTable('users').set({ restore_noticed_at: noticedAt }).where('id', '=', user.id).execute();
+  }
+  return noticedAt ? `${context.epoch}-${noticedAt}` : context.epoch;
+}
+
+/** A PullReply, as JSON. */
+export async function pull(context: Context, userId: string, since: Instant): Promise<string> {
+  const user = await findUser(context, 'id', userId);
+  if (!user) throw await refusalFor(context, userId);
+  // Stamps follow commit order, so everything up to the last stamp is already there to be read.
+  const rows =
+    since >= user.last_stamp
+      ? []
+      : await context.db
+          .selectFrom('records')
+          .select(['stamp', 'body'])
+          .where('user_id', '=', userId)
+          .where('stamp', '>', since)
+          .where('stamp', '<=', user.last_stamp)
+          .orderBy('stamp')
+          .limit(MAX_PULL_RECORDS + 1)
+          .execute();
+
+  const bodies: string[] = [];
+  for (let characters = 0; bodies.length < Math.min(rows.length, MAX_PULL_RECORDS);) {
+    const { body } = rows[bodies.length];
+    bodies.push(body);
+    if ((characters += body.length) >= MAX_PULL_CHARACTERS) break;
+  }
+  const hasMore = bodies.length < rows.length;
+  const next = toIso(hasMore ? rows[bodies.length - 1].stamp : user.last_stamp);
+  const rest = { next, hasMore, epoch: await epochFor(context, user, since), serverTime: toIso(context.now()) };
+  return `{"records":[${bodies.join(',')}],${JSON.stringify(rest).slice(1)}`;
+}

@@ -1,0 +1,39 @@
+import { checkRecord, MAX_STAMP_AHEAD, type PushReply, type PushResult } from '@/lib/domain/records/sync-record';
+import type { RefusalCode, SyncRecord } from '@/lib/domain/records/sync-record';
+import { MINUTE, toIso } from '@/lib/domain/time/units';
+import { refusalFor } from '../auth/sign-ins';
+import type { Context } from '../context';
+import type { Commit } from './group-commit';
+
+const AHEAD_MESSAGE = `updatedAt is more than ${MAX_STAMP_AHEAD / MINUTE} minutes ahead of the server's clock.`;
+
+function namesIn(input: unknown): { entity: string; id: string } {
+  const { entity, id } = Object(input) as Record<string, unknown>;
+  const echo = (value: unknown): string => (typeof value === 'string' ? value.slice(0, 100) : '');
+  return { entity: echo(entity), id: echo(id) };
+}
+
+function rejection(input: unknown, code: RefusalCode, message: string): PushResult {
+  return { ...namesIn(input), status: 'rejected', code, message };
+}
+
+/** Answers for each record in turn. One that is refused never blocks the others. */
+export async function push(context: Context, commit: Commit, userId: string, inputs: unknown[]): Promise<PushReply> {
+  const latestStamp = toIso(context.now() + MAX_STAMP_AHEAD);
+  const accepted: SyncRecord[] = [];
+  const rejections = inputs.map((input) => {
+    const checked = checkRecord(input, userId);
+    if (!checked.ok) return rejection(input, 'invalid_record', checked.message);
+    if (checked.record.updatedAt > latestStamp) return rejection(input, 'stamp_ahead', AHEAD_MESSAGE);
+    accepted.push(checked.record);
+    return null;
+  });
+
+  const settled = await commit(userId, accepted);
+  if (!settled) throw await refusalFor(context, userId);
+  if (accepted.some(({ entity, deleted }) => entity === 'Photo' && deleted)) await context.sweepMedia(userId);
+
+  let next = 0;
+  const results = rejections.map((rejected, index) => rejected ?? { ...settled[next++], ...namesIn(inputs[index]) });
+  return { results, serverTime: toIso(context.now()) };
+}

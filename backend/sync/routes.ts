@@ -1,0 +1,60 @@
+import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+
+import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
+import { fromIso } from '@/lib/domain/time/units';
+import type { Context } from '../context';
+import { sendJsonText } from '../http/json-text';
+import { groupCommit } from './group-commit';
+import { pull } from './pull';
+import { push } from './push';
+
+/** Room for a full batch in which every note is as long as it may be. */
+export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+
+const pushBody = z.object({
+  records: z
+    .array(z.unknown(), 'The body must have a list named records.')
+    .max(MAX_PUSH_RECORDS, `Push at most ${MAX_PUSH_RECORDS} records at a time.`),
+});
+
+const sinceField = z.iso.datetime({
+  offset: true,
+  error: 'since must be an ISO instant, such as a pull gives as next.',
+});
+
+export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
+  const commit = groupCommit(context);
+
+  app.post(
+    '/sync/push',
+    {
+      bodyLimit: MAX_PUSH_BYTES,
+      schema: {
+        summary: 'Send changed records',
+        description:
+          'Replies `{results, serverTime}` once the records are on the disk, with one `{entity, id, status}` for ' +
+          'each record, in order. `applied`: this version is the current one, also on a repeat. `stale`: a later ' +
+          'version won, and is given as `record`. `rejected`: with a `message`, and the `code` `invalid_record`, ' +
+          '`stamp_ahead` or `too_many_records`.',
+        body: pushBody,
+      },
+    },
+    ({ userId, body }) => push(context, commit, userId, body.records),
+  );
+
+  app.get(
+    '/sync/pull',
+    {
+      schema: {
+        summary: 'Get records changed since a cursor',
+        description:
+          'Replies `{records, next, hasMore, epoch, serverTime}`. Send `next` as the next `since`; with none, the ' +
+          'pull starts at the beginning. When `epoch` changes the database was restored: pull and push everything.',
+        querystring: z.object({ since: sinceField.or(z.literal('')).optional() }),
+      },
+    },
+    async ({ userId, query: { since } }, reply) =>
+      sendJsonText(reply, await pull(context, userId, since ? fromIso(since) : 0)),
+  );
+};

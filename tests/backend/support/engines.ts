@@ -1,0 +1,59 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { after, describe, type TestContext } from 'node:test';
+
+import { type Postgres, postgresProgram, skipWithout, startPostgres } from './postgres';
+import { startServer, type TestServer, type TestServerOptions } from './server';
+
+export interface Engine {
+  name: 'SQLite' | 'PostgreSQL';
+  /** A server on a new database, closed when the test ends. */
+  start(test: TestContext, options?: TestServerOptions): Promise<TestServer>;
+  /** Settings for a new database and folder that outlast a server, to restart it or to run two. */
+  storage(): Promise<{ DATA_DIR: string; DATABASE_URL?: string }>;
+}
+
+export const skipWithoutPostgres = skipWithout('PostgreSQL', postgresProgram('initdb'));
+
+let cluster: Promise<Postgres> | undefined;
+const folders: string[] = [];
+
+/** One for each test file, started when first needed. */
+export function sharedPostgres(): Promise<Postgres> {
+  return (cluster ??= startPostgres());
+}
+
+/** Removed when the file's tests have ended. */
+export function temporaryFolder(): string {
+  folders.push(mkdtempSync(path.join(tmpdir(), 'aligner-test-')));
+  return folders.at(-1)!;
+}
+
+after(async () => {
+  await (await cluster)?.stop();
+  for (const folder of folders) rmSync(folder, { recursive: true, force: true });
+});
+
+function engineNamed(name: Engine['name']): Engine {
+  const newDatabase = async () => (name === 'PostgreSQL' ? (await sharedPostgres()).createDatabase() : undefined);
+  return {
+    name,
+    async start(test, { settings, ...options } = {}) {
+      const DATABASE_URL = settings?.DATABASE_URL ?? (await newDatabase());
+      const server = await startServer({ ...options, settings: { ...settings, DATABASE_URL } });
+      test.after(server.close);
+      return server;
+    },
+    storage: async () => ({ DATA_DIR: temporaryFolder(), DATABASE_URL: await newDatabase() }),
+  };
+}
+
+export const SQLITE = engineNamed('SQLite');
+export const POSTGRESQL = engineNamed('PostgreSQL');
+
+/** Declares the same tests once for each database. */
+export function onBothEngines(title: string, declareTests: (engine: Engine) => void): void {
+  describe(`${title}, on SQLite`, () => declareTests(SQLITE));
+  describe(`${title}, on PostgreSQL`, { skip: skipWithoutPostgres }, () => declareTests(POSTGRESQL));
+}

@@ -1,0 +1,3 @@
+export * from './engines';
+export { freePort, skipWithout } from './postgres';
+export * from './server';
