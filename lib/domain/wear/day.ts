@@ -104,3 +104,11 @@ export function runningDate(view: WearView): { date: LocalDate; foreignZone: Zon
   }
   return { date: view.today, foreignZone: null };
 }
+
+/** The latest date worth opening: today, or later where travel or a wrong clock has put wear there. */
+export function lastLogDate(view: WearView): LocalDate {
+  const last = view.history.at(-1);
+  if (!last) return view.today;
+  const date = dateAt(last.end === Infinity ? Math.max(view.now, last.start) : last.end, view.fixedZone ?? last.zone);
+  return date > view.today ? date : view.today;
+}

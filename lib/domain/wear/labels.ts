@@ -1,9 +1,18 @@
 import { daysBetween, type LocalDate } from '../time/dates';
-import { type Conventions, formatBriefDuration, formatDate, formatTime, formatZone } from '../time/format';
+import {
+  type Conventions,
+  formatBriefDuration,
+  formatDate,
+  formatMinuteOfDay,
+  formatTime,
+  formatZone,
+} from '../time/format';
 import { DAY, type Instant } from '../time/units';
 import { dateAt, offsetAt, type Zone } from '../time/zones';
+import { countOf } from '../wording';
 import type { WearDay } from './day';
 import type { Session } from './history';
+import { isUnloggedGap } from './totals';
 
 /** The time alone on `date`; with its weekday within a week of it, and with its date beyond that. */
 export function timeSeenFrom(date: LocalDate, instant: Instant, zone: Zone, conventions: Conventions): string {
@@ -37,4 +46,20 @@ export function oddLengthNote({ oddLength, start, end, startZone, endZone }: Wea
     return `${length}, with travel from ${formatZone(startZone)} to ${formatZone(endZone)} time.`;
   const wentBack = offsetAt(start - DAY, startZone) > offsetAt(end, startZone);
   return `${length}, as the clocks go ${wentBack ? 'back' : 'forward'}.`;
+}
+
+/** An axis label: `18`, or `6 PM`. */
+export function hourLabel(hour: number, conventions: Conventions): string {
+  return conventions.uses24Hours ? String(hour) : formatMinuteOfDay(hour * 60, conventions).replace(':00', '');
+}
+
+/** What a screen reader says for a day's timeline. */
+export function spokenTimeline({ wornMs, breaks }: WearDay, conventions: Conventions): string {
+  const spoken = breaks
+    .filter((gap) => !isUnloggedGap(gap))
+    .map(
+      ({ onDay, zone }) => `${formatTime(onDay.from, zone, conventions)} to ${formatTime(onDay.to, zone, conventions)}`,
+    );
+  const out = spoken.length === 0 ? 'No breaks.' : `${countOf(spoken.length, 'break')}: ${spoken.join(', ')}.`;
+  return `Timeline. Worn ${formatBriefDuration(wornMs)}. ${out}`;
 }

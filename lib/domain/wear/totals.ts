@@ -1,5 +1,6 @@
+import type { Table } from '../records/table';
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
-import { DAY, type Instant } from '../time/units';
+import { DAY, type Instant, MINUTE } from '../time/units';
 import { dayNumberAt, startOfDayNumber, type Zone } from '../time/zones';
 import { goalOn } from './goal';
 import { firstIndexWhere, isOutMarker, type Session } from './history';
@@ -114,4 +115,20 @@ export function breaksBetween(view: WearView, first: LocalDate, last: LocalDate)
     before = session;
   }
   return breaks;
+}
+
+/** A gap of a day or more is time that nobody logged. As a break it would swamp every real one. */
+export function isUnloggedGap({ start, end, zone }: Break): boolean {
+  const firstWholeDay = dayNumberAt(start - 1, zone) + 1;
+  return end - start >= DAY || end >= startOfDayNumber(firstWholeDay + 1, zone);
+}
+
+export interface OutLimits {
+  planLimitMin: number;
+  /** A break that was given a limit of its own is held to that one. */
+  notifications: Pick<Table<'Notification'>, 'get'>;
+}
+
+export function isOverLimit({ start, end, before }: Break, { planLimitMin, notifications }: OutLimits): boolean {
+  return end - start > (notifications.get(before.id)?.data.limitMin ?? planLimitMin) * MINUTE;
 }

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { SyncBadge } from '@/components/shell/SyncBadge';
+import { Screen } from '@/components/ui/Screen';
+import { TitleBlock } from '@/components/ui/TitleBlock';
+import { Dashboard } from '@/components/wear/Dashboard';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { useMinutesSince, useRemoval } from '@/hooks/useRemoval';
+import { useWearView } from '@/hooks/useWearView';
+import { formatDate } from '@/lib/domain/time/format';
+import { headlineOf, outlookOf } from '@/lib/domain/wear/outlook';
+
+export default function TodayScreen(): ReactNode {
+  const view = useWearView();
+  const today = formatDate(useToday(), 'long', useConventions());
+  const isOverLimit = useMinutesSince(useRemoval()?.limitAt ?? Infinity) >= 0;
+  const outlook = view && outlookOf(view);
+  return (
+    <Screen backdrop={outlook?.state.side === 'out' ? 'clay' : 'sage'}>
+      <TitleBlock
+        sentence
+        eyebrow={today}
+        title={outlook ? headlineOf(outlook, isOverLimit) : 'Welcome.'}
+        pageTitle="Today"
+        trailing={<SyncBadge />}
+      />
+      <NeedsPlan>{view && outlook && <Dashboard view={view} outlook={outlook} />}</NeedsPlan>
+    </Screen>
+  );
+}

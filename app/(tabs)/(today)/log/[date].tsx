@@ -1,0 +1,56 @@
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { Button, IconButton } from '@/components/ui/Button';
+import { DateField } from '@/components/ui/DateTimeFields';
+import { Row } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { TitleBlock } from '@/components/ui/TitleBlock';
+import { DayLog } from '@/components/wear/DayLog';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { useWearView } from '@/hooks/useWearView';
+import { dateField } from '@/lib/domain/records/fields';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { formatDate } from '@/lib/domain/time/format';
+
+function showDate(date: LocalDate): void {
+  if (dateField.safeParse(date).success) router.setParams({ date, edit: undefined });
+}
+
+export default function WearLogScreen(): ReactNode {
+  const { date, edit } = useLocalSearchParams<{ date: string; edit?: string }>();
+  const view = useWearView();
+  const today = useToday();
+  const conventions = useConventions();
+  const [isPicking, setPicking] = useState(false);
+  if (!dateField.safeParse(date).success) return <Redirect href={`/log/${today}`} />;
+
+  const year = date.slice(0, 4);
+  return (
+    <Screen>
+      <TitleBlock
+        eyebrow={today.startsWith(year) ? 'Wear log' : `Wear log · ${year}`}
+        title={formatDate(date, 'long', conventions)}
+        pageTitle="Wear log"
+        back="/"
+        trailing={
+          <IconButton
+            icon="event"
+            label="Choose a day"
+            aria-expanded={isPicking}
+            onPress={() => setPicking(!isPicking)}
+            testID="choose-day"
+          />
+        }
+      />
+      {isPicking && (
+        <Row wrap align="flex-end">
+          <DateField grow label="Day" value={date} max={today} onChange={showDate} testID="log-date" />
+          <Button variant="secondary" label="Today" onPress={() => showDate(today)} />
+        </Row>
+      )}
+      <NeedsPlan>{view && <DayLog view={view} date={date} editId={edit} onStep={showDate} />}</NeedsPlan>
+    </Screen>
+  );
+}

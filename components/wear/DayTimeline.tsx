@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { type DimensionValue, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
+import { hourMarks, type Stretch, type WearDay } from '@/lib/domain/wear/day';
+import { hourLabel, spokenTimeline } from '@/lib/domain/wear/labels';
+import { isUnloggedGap } from '@/lib/domain/wear/totals';
+import { space, themedStyles, typography } from '@/theme';
+
+const MARK_WIDTH = 56;
+const MARK_SCALE = 1.3;
+
+const percent = (share: number): DimensionValue => `${share * 100}%`;
+
+/** A day from midnight to midnight: wear in sage, breaks in clay, and the rest left empty. */
+export function DayTimeline({ day }: { day: WearDay }): ReactNode {
+  const styles = useStyles();
+  const conventions = useConventions();
+  const length = day.end - day.start;
+  const placed = ({ from, to }: Stretch): { left: DimensionValue; width: DimensionValue } => ({
+    left: percent((from - day.start) / length),
+    width: percent((to - from) / length),
+  });
+  const marks = hourMarks(day);
+  return (
+    <View role="img" aria-label={spokenTimeline(day, conventions)} accessible style={styles.timeline}>
+      <View style={styles.track}>
+        {day.worn.map((stretch) => (
+          <View key={stretch.from} style={[styles.piece, styles.worn, placed(stretch)]} />
+        ))}
+        {day.breaks.map(
+          (gap) =>
+            !isUnloggedGap(gap) && <View key={gap.start} style={[styles.piece, styles.out, placed(gap.onDay)]} />,
+        )}
+      </View>
+      <View aria-hidden style={styles.marks}>
+        {marks.map(({ hour, position }) => (
+          <Text
+            key={hour}
+            variant="small"
+            maxFontSizeMultiplier={MARK_SCALE}
+            style={
+              hour === 0 ? undefined : hour === 24 ? styles.lastMark : [styles.innerMark, { left: percent(position) }]
+            }
+          >
+            {hourLabel(hour, conventions)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  timeline: { gap: space.xs },
+  track: { height: 16, borderRadius: 5, overflow: 'hidden', backgroundColor: colors.track },
+  piece: { position: 'absolute', top: 0, bottom: 0, minWidth: 2 },
+  worn: { borderRadius: 4, backgroundColor: colors.sage },
+  out: { top: 3, bottom: 3, backgroundColor: colors.claySoft },
+  marks: { flexDirection: 'row', minHeight: typography.small.lineHeight },
+  innerMark: { position: 'absolute', width: MARK_WIDTH, marginLeft: -MARK_WIDTH / 2, textAlign: 'center' },
+  lastMark: { marginLeft: 'auto' },
+}));

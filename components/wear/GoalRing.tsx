@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { Text } from '@/components/ui/Text';
+import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { percentOfGoal } from '@/lib/domain/wear/goal';
+import type { DayTotal } from '@/lib/domain/wear/totals';
+import { useTheme } from '@/theme';
+
+const STROKE = 15;
+const MAX_TEXT_SCALE = 1.3;
+/** Below this height the ring shrinks, so that the toggle is in reach without scrolling. */
+const SHORT_SCREEN = 700;
+
+export interface GoalRingProps {
+  day: DayTotal;
+  isOut: boolean;
+  /** A line under the figures, such as the zone that the day belongs to. */
+  note?: string;
+}
+
+export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
+  const { colors } = useTheme();
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height < SHORT_SCREEN;
+  const diameter = (isShort ? 176 : 208) * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const centre = diameter / 2;
+  const radius = centre - STROKE / 2;
+  const circumference = 2 * Math.PI * radius;
+  const share = Math.min(1, day.wornMs / day.goalMs);
+  const percent = Math.min(100, percentOfGoal(day.wornMs, day.goalMs));
+  const [worn, goal] = [formatDuration(day.wornMs), formatBriefDuration(day.goalMs)];
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Worn today"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      aria-valuetext={`${worn} of ${goal}, ${percent}%${note ? `, ${note}` : ''}`}
+      style={[styles.ring, { width: diameter, height: diameter }]}
+    >
+      <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
+        <Circle cx={centre} cy={centre} r={radius - STROKE / 2} fill={colors.card} />
+        <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colors.track} strokeWidth={STROKE} />
+        {share > 0 && (
+          <Circle
+            cx={centre}
+            cy={centre}
+            r={radius}
+            fill="none"
+            stroke={isOut ? colors.clay : colors.sage}
+            strokeWidth={STROKE}
+            strokeLinecap="round"
+            strokeDasharray={[circumference * share, circumference]}
+            transform={`rotate(-90 ${centre} ${centre})`}
+          />
+        )}
+      </Svg>
+      <Text variant={isShort ? 'figure' : 'hero'} maxFontSizeMultiplier={MAX_TEXT_SCALE} testID="today-worn">
+        {worn}
+      </Text>
+      <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+        of {goal} · {percent}%
+      </Text>
+      {note ? (
+        <Text variant="small" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.note}>
+          {note}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  note: { maxWidth: '60%' },
+});

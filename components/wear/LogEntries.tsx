@@ -1,0 +1,148 @@
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Divider, Row, Stack } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
+import { useConventions } from '@/hooks/useClock';
+import { usePlan, useTable } from '@/hooks/useRecords';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import type { DayBreak, DaySession, WearDay } from '@/lib/domain/wear/day';
+import { addBreak, closeBreak, mergeSessions } from '@/lib/domain/wear/edits';
+import type { Session } from '@/lib/domain/wear/history';
+import { foreignZoneName, sessionOrigin, sessionTimes } from '@/lib/domain/wear/labels';
+import { isOverLimit, isUnloggedGap } from '@/lib/domain/wear/totals';
+import type { WearView } from '@/lib/domain/wear/view';
+import { size, space } from '@/theme';
+
+interface SessionRowProps {
+  entry: DaySession;
+  date: LocalDate;
+  view: WearView;
+  onEdit(session: Session): void;
+}
+
+function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }: SessionRowProps): ReactNode {
+  const conventions = useConventions();
+  const length = Math.max(0, (session.end === Infinity ? view.now : session.end) - session.start);
+  const share =
+    wornMs === length
+      ? sessionOrigin(session)
+      : `${formatBriefDuration(wornMs)} ${overlaps ? 'counted' : 'on this day'}`;
+  return (
+    <>
+      <Tappable
+        onPress={() => onEdit(session)}
+        accessibilityHint="Edits this session"
+        testID="session-row"
+        style={styles.session}
+      >
+        <Row wrap justify="space-between" style={styles.fill}>
+          <Stack gap="none" style={styles.shrink}>
+            <Text variant="label">{sessionTimes(session, date, conventions)}</Text>
+            <Text variant="caption">
+              {[share, foreignZoneName(session.zone, view.deviceZone)].filter(Boolean).join(' · ')}
+            </Text>
+          </Stack>
+          <Text variant="label" tabular>
+            {formatDuration(length)}
+          </Text>
+        </Row>
+        <Icon name="chevron-right" size={18} color="inkMuted" />
+      </Tappable>
+      {overlaps && (
+        <Stack style={styles.overlap}>
+          <Banner
+            tone="warning"
+            title={`This overlaps ${sessionTimes(overlaps, date, conventions)}`}
+            message="Two devices recorded the same time. It counts only once."
+            actions={[{ label: 'Merge them', onPress: () => save(mergeSessions(overlaps.id, session.id)) }]}
+            testID="overlap"
+          />
+        </Stack>
+      )}
+    </>
+  );
+}
+
+async function countAsWear({ before, after, start, end }: DayBreak): Promise<void> {
+  if (!(await save(closeBreak(before.id)))) return;
+  const action = { label: 'Undo', onPress: () => save(addBreak({ from: start, to: after ? end : Infinity })) };
+  Toast.show({ type: 'success', text1: `${formatBriefDuration(end - start)} now counts as wear.`, props: { action } });
+}
+
+function BreakRow({ gap, onFill }: { gap: DayBreak; onFill(): void }): ReactNode {
+  const limits = { planLimitMin: usePlan()?.outLimitMin ?? Infinity, notifications: useTable('Notification') };
+  const length = formatBriefDuration(gap.end - gap.start);
+  // Closing a gap of several days in one tap would claim far more than the day on screen.
+  if (isUnloggedGap(gap))
+    return (
+      <Row wrap justify="space-between" style={styles.gap} testID="break-row">
+        <Text variant="caption">Nothing logged for {formatBriefDuration(gap.onDay.to - gap.onDay.from)}</Text>
+        <Button variant="link" label="Fill it in" onPress={onFill} />
+      </Row>
+    );
+  const isOver = isOverLimit(gap, limits);
+  return (
+    <Row wrap justify="space-between" style={styles.gap} testID="break-row">
+      <Text variant="caption" color={isOver ? 'danger' : undefined}>
+        Out {length}
+        {gap.after ? '' : ' so far'}
+        {isOver ? ' · over limit' : ''}
+      </Text>
+      <Button
+        variant="link"
+        label="I wore them"
+        aria-label={`I wore them during this ${length} break`}
+        onPress={() => countAsWear(gap)}
+      />
+    </Row>
+  );
+}
+
+export interface LogEntriesProps extends Pick<SessionRowProps, 'view' | 'onEdit'> {
+  day: WearDay;
+  onFill(): void;
+}
+
+/** A day's sessions, and the breaks between them, in order. */
+export function LogEntries({ day, view, onEdit, onFill }: LogEntriesProps): ReactNode {
+  const rows = [
+    ...day.sessions.map((entry) => ({
+      key: entry.session.id,
+      start: entry.session.start,
+      row: <SessionRow entry={entry} date={day.date} view={view} onEdit={onEdit} />,
+    })),
+    ...day.breaks.map((gap) => ({
+      key: `after ${gap.before.id}`,
+      start: gap.start,
+      row: <BreakRow gap={gap} onFill={onFill} />,
+    })),
+  ].sort((a, b) => a.start - b.start);
+  return (
+    <Card flush gap="none" style={styles.card}>
+      {rows.map(({ key, row }, index) => (
+        <Fragment key={key}>
+          {index > 0 && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingHorizontal: space.lg - 1 },
+  session: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingVertical: space.md, marginRight: -space.xs },
+  fill: { flex: 1, rowGap: 0 },
+  shrink: { flexShrink: 1 },
+  overlap: { paddingBottom: space.md },
+  gap: { minHeight: size.target, paddingLeft: space.md, rowGap: 0 },
+});

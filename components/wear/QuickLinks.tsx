@@ -1,0 +1,58 @@
+import { type Href, router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { radius, size, space, themedStyles } from '@/theme';
+
+/** The screen width that six labels need at normal text size. */
+const ONE_ROW_WIDTH = 360;
+
+export function QuickLinks({ logDate }: { logDate: LocalDate }): ReactNode {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const links: [label: string, icon: IconName, href: Href][] = [
+    ['Wear log', 'list', `/log/${logDate}`],
+    ['Calendar', 'calendar-today', '/calendar'],
+    ['Stats', 'bar-chart', '/stats'],
+    ['Chewies', 'timer', '/more/chewies'],
+    ['Gallery', 'photo-camera', '/more/gallery'],
+    ['Expenses', 'payments', '/more/expenses'],
+  ];
+  return (
+    <View role="navigation" aria-label="Shortcuts" style={styles.links}>
+      {links.map(([label, icon, href]) => (
+        <Tappable
+          key={label}
+          role="link"
+          onPress={() => router.navigate(href, { withAnchor: true })}
+          style={[styles.link, width < ONE_ROW_WIDTH * fontScale && styles.third]}
+        >
+          <View style={styles.tile}>
+            <Icon name={icon} />
+          </View>
+          <Text variant="small">{label}</Text>
+        </Tappable>
+      ))}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  links: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.xs },
+  link: { flexGrow: 1, flexBasis: '16%', alignItems: 'center', gap: space.xs, borderRadius: radius.control },
+  third: { flexBasis: '33%' },
+  tile: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

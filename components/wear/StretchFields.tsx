@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { SwitchRow } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
+import { addDays } from '@/lib/domain/time/dates';
+import { formatDate, formatDuration } from '@/lib/domain/time/format';
+import { retyped } from '@/lib/domain/time/typed-moment';
+import { foreignZoneName } from '@/lib/domain/wear/labels';
+
+import { MomentField } from './MomentField';
+import type { StretchForm } from './useStretchForm';
+
+function Length({ form: { stretch, start, end, setEnd, zone } }: { form: StretchForm }): ReactNode {
+  const conventions = useConventions();
+  const now = useNow();
+  if (!stretch) return null;
+  if (stretch.to < stretch.from) {
+    const date = addDays(start.date, 1);
+    const label = `End the next day, ${formatDate(date, 'withWeekday', conventions)}`;
+    const action = { label, onPress: () => setEnd(retyped(end, { date }, zone)), testID: 'end-next-day' };
+    return (
+      <Banner icon="nightlight" message="The end is before the start. Did it run past midnight?" actions={[action]} />
+    );
+  }
+  const isOpen = stretch.to === Infinity;
+  return (
+    <Row justify="space-between" wrap aria-live="polite">
+      <Text color="inkMuted">{isOpen ? 'Length so far' : 'Length'}</Text>
+      <Text variant="heading" tabular testID="stretch-length">
+        {formatDuration(Math.max(0, (isOpen ? now : stretch.to) - stretch.from))}
+      </Text>
+    </Row>
+  );
+}
+
+export function StretchFields({ form, offerStillIn }: { form: StretchForm; offerStillIn?: boolean }): ReactNode {
+  const zoneName = foreignZoneName(form.zone, useDeviceZone());
+  return (
+    <>
+      {zoneName && <Text variant="caption">Times are in {zoneName}, where this was recorded.</Text>}
+      <MomentField label="Start" value={form.start} onChange={form.setStart} zone={form.zone} testID="start" />
+      {!form.isOpenEnded && (
+        <MomentField label="End" value={form.end} onChange={form.setEnd} zone={form.zone} testID="end" />
+      )}
+      {offerStillIn && (
+        <Card flush>
+          <SwitchRow title="Still in" value={form.isOpenEnded} onChange={form.setOpenEnded} testID="still-in" />
+        </Card>
+      )}
+      <Length form={form} />
+    </>
+  );
+}
