@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AlertReachBanner } from '@/components/alerts/AlertReachBanner';
 import { OutTimerCard } from '@/components/alerts/OutTimerCard';
+import { TreatmentCard } from '@/components/plan/TreatmentCard';
 import { StorageNotices } from '@/components/shell/StorageNotices';
 import { formatDate, formatZone } from '@/lib/domain/time/format';
 import { useConventions } from '@/hooks/useClock';
@@ -31,6 +32,7 @@ export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook 
       <AlertReachBanner />
       <LongSessionPrompt view={view} />
       <TodayCard outlook={outlook} />
+      <TreatmentCard />
       <QuickLinks logDate={day.date} />
       <WeekGlance view={view} />
     </>
