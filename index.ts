@@ -2,9 +2,11 @@ import 'expo-router/entry';
 
 import { startCalendarSync } from '@/lib/alerts/calendar-sync';
 import { startAlerts } from '@/lib/alerts/start';
+import { followReleases } from '@/lib/device/updates';
 import { runPhotoSync } from '@/lib/photos/sync';
 
 // These follow the store and not a screen, as a notification can start the app without drawing one.
 startAlerts();
 startCalendarSync();
 runPhotoSync();
+followReleases();

@@ -4,6 +4,7 @@ import { DeliverySettings } from '@/components/alerts/DeliverySettings';
 import { CHANGE_NOTICE, CLEANING_CYCLE, OUT_LIMIT, TOOTHBRUSH_CYCLE } from '@/components/alerts/number-settings';
 import { NumberSettingRow } from '@/components/alerts/NumberSettingRow';
 import { ReachNotice } from '@/components/alerts/ReachNotice';
+import { CalendarSyncRow } from '@/components/plan/CalendarSyncRow';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { ListGroup, SwitchRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -52,6 +53,9 @@ export default function RemindersScreen(): ReactNode {
           <NumberSettingRow setting={CHANGE_NOTICE} value={settings.changeLeadDays} />
           <NumberSettingRow setting={TOOTHBRUSH_CYCLE} value={settings.toothbrushCycleDays} />
           <NumberSettingRow setting={CLEANING_CYCLE} value={settings.cleaningCycleMonths} />
+        </ListGroup>
+        <ListGroup title="Calendar">
+          <CalendarSyncRow />
         </ListGroup>
       </NeedsPlan>
     </Screen>

@@ -1,0 +1,164 @@
+import { randomUUID } from 'node:crypto';
+
+import { SECOND, toIso } from '@/lib/domain/time/units';
+import { tapIn } from '@/lib/domain/wear/taps';
+
+import { asSyncRecords, HOME_ZONE, setUpChanges } from '../../support/records';
+import { afterThisTest } from '../support/cleanup';
+import { system } from '../support/fakes/@notifee/react-native';
+
+export const clockTime = (instant) => toIso(instant).slice(11, 16);
+export const today = (time) => Date.parse(`2027-01-06T${time}Z`);
+
+/** These hold nothing of the app's, and loading them again for each start would be most of a test's time. */
+for (const name of ['zod', 'moment', 'moment-timezone']) {
+  const library = jest.requireActual(name);
+  jest.doMock(name, () => library);
+}
+
+const finishPromises = () => new Promise(setImmediate);
+
+/** A server that keeps the latest version of each record. */
+class RecordKeeper {
+  log = [];
+  reachable = true;
+
+  accept(records) {
+    for (const record of records) {
+      const held = this.latest().find(({ entity, id }) => entity === record.entity && id === record.id);
+      if (!held || held.updatedAt < record.updatedAt) this.log.push(record);
+    }
+  }
+
+  latest(from = 0) {
+    return [...new Map(this.log.slice(from).map((record) => [record.entity + record.id, record])).values()];
+  }
+
+  /** The deadlines that it would mail for. */
+  get mailDue() {
+    return this.latest()
+      .filter(({ entity, data }) => entity === 'Notification' && data.state === 'scheduled')
+      .map(({ data }) => data.fireAtUtc.slice(11, 16));
+  }
+
+  answer = async ({ url, data, params }) => {
+    if (!this.reachable) return { status: 503, data: '' };
+    const serverTime = toIso(Date.now());
+    if (url !== '/sync/push') {
+      const records = this.latest(Number(params?.since ?? 0));
+      return { status: 200, data: { records, next: String(this.log.length), hasMore: false, epoch: '1', serverTime } };
+    }
+    const { records } = JSON.parse(data);
+    this.accept(records);
+    const results = records.map(({ entity, id }) => ({ entity, id, status: 'applied' }));
+    return { status: 200, data: { results, serverTime } };
+  };
+}
+
+/** The app as a process that can be killed and started again, on a phone whose storage and alarms outlive it. */
+export class Phone {
+  server = new RecordKeeper();
+  app = null;
+  onScreen = false;
+  routesOpened = [];
+
+  /** Signed in and on screen at 12:00, with the aligners in. */
+  static async wearing(plan = {}) {
+    const phone = new Phone();
+    afterThisTest(() => phone.kill());
+    system.wakeApp = async (toScreen) => {
+      if (toScreen) await phone.open();
+      else phone.app ??= phone.startProcess();
+      return phone.onScreen;
+    };
+    await phone.open();
+    await phone.signIn(plan);
+    await phone.perform(tapIn(today('08:00')));
+    return phone;
+  }
+
+  startProcess() {
+    jest.resetModules();
+    jest.doMock('expo-router', () => ({ router: { navigate: (route) => this.routesOpened.push(route) } }));
+    const appState = require('../support/app-state');
+    appState.resetAppState();
+    appState.setAppState('background');
+    require('../support/network').answerCallsWith(this.server.answer);
+    require('@/lib/alerts/start').startAlerts();
+    return {
+      ...appState,
+      ...require('@/lib/store/state'),
+      ...require('@/lib/store/clock'),
+      ...require('@/lib/sync/session'),
+      ...require('@/lib/sync/account'),
+    };
+  }
+
+  async signIn(plan = {}) {
+    const user = { id: randomUUID(), email: 'wearer@example.com', emailVerified: true, hasPassword: true };
+    this.server.log = asSyncRecords(setUpChanges(user.id, plan, Date.now(), HOME_ZONE), Date.now());
+    await this.app.beginSignIn({ user, accessToken: 'access', refreshToken: 'refresh' });
+    await finishPromises();
+  }
+
+  async open() {
+    this.app ??= this.startProcess();
+    this.onScreen = true;
+    this.app.setAppState('active');
+    this.app.stopClock ??= this.app.runClock();
+    await this.app.resumeSession();
+    await finishPromises();
+  }
+
+  /** As when the system reclaims the app. Its alarms stay. */
+  kill() {
+    const now = Date.now();
+    // This also winds the clock back.
+    jest.clearAllTimers();
+    jest.setSystemTime(now);
+    system.forgetApp();
+    [this.app, this.onScreen] = [null, false];
+  }
+
+  forceStop() {
+    this.kill();
+    system.forceStop();
+  }
+
+  async perform(edit) {
+    await this.app.perform(edit);
+    await finishPromises();
+  }
+
+  async waitUntil(time) {
+    const end = time.includes('T') ? Date.parse(time) : today(time);
+    while (Date.now() < end) {
+      jest.advanceTimersByTime(Math.min(end - Date.now(), this.onScreen ? SECOND : 30 * SECOND));
+      await system.fireDueAlarms();
+      await finishPromises();
+    }
+  }
+
+  async press(buttonTitle, notification = system.sounded.at(-1).notification) {
+    await system.press(notification, buttonTitle);
+    await finishPromises();
+  }
+
+  /** Saves changes on the server, as another device would. */
+  async changeElsewhere(changes) {
+    this.server.accept(asSyncRecords(changes, Date.now()));
+  }
+
+  get records() {
+    return this.app.useTracker.getState().account.records;
+  }
+
+  /** When each notification sounded, in UTC. */
+  get heard() {
+    return system.sounded.map(({ at }) => clockTime(at));
+  }
+
+  get sessions() {
+    return this.records.history.map(({ start, end }) => `${clockTime(start)}-${end < Infinity ? clockTime(end) : ''}`);
+  }
+}

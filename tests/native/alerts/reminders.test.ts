@@ -1,0 +1,83 @@
+import { randomUUID } from 'node:crypto';
+
+import { Platform } from 'react-native';
+
+import { localPushChannel } from '@/lib/alerts/push-channel';
+import { sendTestAlert } from '@/lib/domain/alerts/edits';
+import { runChewieTimer } from '@/lib/domain/chewies/timer';
+import { changeReminderSettings } from '@/lib/domain/records/settings';
+import { toIso } from '@/lib/domain/time/units';
+import { tapIn, tapOut } from '@/lib/domain/wear/taps';
+
+import { system } from '../support/fakes/@notifee/react-native';
+import { region } from '../support/fakes/expo-localization';
+import { Phone } from './phone';
+
+const sounded = () => system.sounded.map(({ at, notification }) => `${toIso(at).slice(5, 16)} ${notification.title}`);
+const pendingIds = (prefix) => [...system.triggers.keys()].filter((id) => id.startsWith(prefix));
+
+/** Aligner 2 starts on 8 January. */
+const CHANGE_ON_FRIDAY = { startDate: '2027-01-01', defaultDays: 7 };
+
+test('a change gives its notice and its due alert at 09:00, with the app closed', async () => {
+  const phone = await Phone.wearing(CHANGE_ON_FRIDAY);
+  phone.kill();
+  await phone.waitUntil('2027-01-08T10:00Z');
+  expect(sounded()).toEqual(['01-07T09:00 Change to aligner 2 tomorrow', '01-08T09:00 Change to aligner 2 today']);
+});
+
+test('acceptance 11: six hours east, the next change reminder comes at 09:00 there', async () => {
+  const phone = await Phone.wearing(CHANGE_ON_FRIDAY);
+  region.timeZone = 'Asia/Dhaka';
+  await phone.open();
+  phone.kill();
+  await phone.waitUntil('2027-01-07T10:00Z');
+  expect(sounded()).toEqual(['01-07T03:00 Change to aligner 2 tomorrow']);
+});
+
+test('a care event moves its reminder', async () => {
+  const phone = await Phone.wearing({ startDate: '2026-12-01' });
+  expect(pendingIds('toothbrush')[0]).toBe('toothbrush-2027-03-01');
+  await phone.perform(() => [
+    { entity: 'CareEvent', id: randomUUID(), data: { type: 'toothbrush', date: '2027-01-06' } },
+  ]);
+  expect(pendingIds('toothbrush')[0]).toBe('toothbrush-2027-04-06');
+});
+
+test('an 80-tray plan leaves room under the cap for everything else at once', async () => {
+  const phone = await Phone.wearing({ alignerCount: 80, defaultDays: 7 });
+  await phone.perform(changeReminderSettings({ toothbrushCycleDays: 1 }));
+  for (const edit of [tapOut(), runChewieTimer, sendTestAlert]) await phone.perform(edit);
+  expect(['overrun', 'chewie', 'test'].map((prefix) => pendingIds(prefix).length)).toEqual([4, 1, 1]);
+  expect(system.triggers.size).toBeGreaterThan(40);
+  expect(system.triggers.size).toBeLessThanOrEqual(50);
+});
+
+test('a tap touches only its own alerts, and an idle minute none', async () => {
+  const phone = await Phone.wearing({ alignerCount: 80, defaultDays: 7 });
+  const callsFor = async (action) => {
+    system.calls = [];
+    await action();
+    return system.calls.length;
+  };
+  expect(await callsFor(() => phone.perform(tapOut()))).toBe(Platform.OS === 'android' ? 7 : 5);
+  expect(await callsFor(() => phone.waitUntil('12:02'))).toBe(0);
+  expect(await callsFor(() => phone.perform(tapIn()))).toBe(1);
+});
+
+test('the local push channel has no token, and a real one follows the sign-in and prompts a pull', async () => {
+  expect(await localPushChannel.register()).toBeNull();
+
+  const phone = await Phone.wearing();
+  const channel = { register: jest.fn(), unregister: jest.fn(), onReceive: jest.fn() };
+  require('@/lib/alerts/push-channel').runPushChannel(channel);
+  await phone.app.signOut();
+  await phone.signIn();
+  expect([channel.unregister.mock.calls.length, channel.register.mock.calls.length]).toEqual([1, 1]);
+
+  const id = randomUUID();
+  await phone.changeElsewhere([{ entity: 'CareEvent', id, data: { type: 'checkup', date: '2027-01-06' } }]);
+  channel.onReceive.mock.calls[0][0]({});
+  await phone.waitUntil('12:00:01');
+  expect(phone.records.CareEvent.get(id)).toBeDefined();
+});
