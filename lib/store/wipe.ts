@@ -1,6 +1,7 @@
 import { keyValue } from '@/lib/device/key-value';
 import { photoFiles } from '@/lib/device/photo-files';
 import { secrets } from '@/lib/device/secrets';
+import { forgetSharedFiles } from '@/lib/device/share-file';
 
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';
 
@@ -10,6 +11,7 @@ export async function wipeWearer(userId: string): Promise<void> {
     secrets.remove(SECRET_NAMES.photoKeys(userId)),
     photoFiles.removeAll(userId),
     keyValue.removePrefix(STORAGE_KEYS.wearerPrefix(userId)),
+    Promise.resolve().then(forgetSharedFiles),
   ]);
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 }

@@ -39,9 +39,3 @@ export function galleryLines(photos: PhotoRow[], columns: number): GalleryLine[]
 export function dateTaken({ data }: PhotoRow, deviceZone: Zone): LocalDate {
   return dateAt(fromIso(data.takenAt), data.takenTz ?? deviceZone);
 }
-
-/** At most `limit` of them, evenly spaced, the first and the last included. */
-export function spreadOver<Item>(items: Item[], limit: number): Item[] {
-  if (items.length <= limit) return items;
-  return Array.from({ length: limit }, (_, i) => items[Math.round((i * (items.length - 1)) / (limit - 1))]);
-}

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Gallery } from '@/components/photos/Gallery';
+import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { BlankState } from '@/components/ui/BlankState';
+import { Screen } from '@/components/ui/Screen';
+import { TitleBlock } from '@/components/ui/TitleBlock';
+import { usePlan } from '@/hooks/useRecords';
+import { CAN_ENCRYPT } from '@/lib/device/cipher';
+
+export default function GalleryRoute(): ReactNode {
+  const title = <TitleBlock eyebrow="Your smile" title="Gallery" back="/more" />;
+  if (usePlan() && CAN_ENCRYPT) return <Gallery title={title} />;
+  return (
+    <Screen>
+      {title}
+      <NeedsPlan>
+        <BlankState
+          icon="no-encryption"
+          title="Photos need a secure connection"
+          message="This page came over plain HTTP, where the browser does not let it encrypt or open photos. Open the app at an https:// address, or at localhost. Everything else works here."
+          testID="cannot-encrypt"
+        />
+      </NeedsPlan>
+    </Screen>
+  );
+}

@@ -1,0 +1,142 @@
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useDeviceZone } from '@/hooks/useClock';
+import { usePhotoWords } from '@/hooks/usePhotos';
+import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
+import { daysBetween } from '@/lib/domain/time/dates';
+import { countOf } from '@/lib/domain/wording';
+import { radius, size, themedStyles } from '@/theme';
+
+import { PhotoImage } from './PhotoImage';
+import { RangeSlider } from './RangeSlider';
+import { StageFrame } from './StageFrame';
+
+interface Pair {
+  before: PhotoRow;
+  after: PhotoRow;
+}
+
+const PERCENT = { min: 0, max: 100 };
+const LAYOUTS = [
+  { value: 'beside', label: 'Side by side' },
+  { value: 'slider', label: 'Slider' },
+] as const;
+type Layout = (typeof LAYOUTS)[number]['value'];
+
+/** The earlier photo lies on top, cut off at `percent` of the width. */
+function Wipe({ before, after, percent, onChange }: Pair & { percent: number; onChange(to: number): void }): ReactNode {
+  const styles = useStyles();
+  const [width, setWidth] = useState(0);
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .minDistance(0)
+    .onUpdate(({ x }) => onChange(Math.round(Math.max(0, Math.min(1, x / width)) * 100)));
+  return (
+    <GestureDetector gesture={drag}>
+      <View style={styles.wipe} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID="wipe">
+        <PhotoImage photo={after} fit="contain" />
+        <View style={[styles.cut, { width: `${percent}%` }]} testID="wipe-before">
+          <View style={[styles.whole, { width }]}>
+            <PhotoImage photo={before} fit="contain" />
+          </View>
+        </View>
+        <View style={[styles.divider, { left: `${percent}%` }]}>
+          <View style={styles.handle}>
+            <Icon name="swap-horiz" color="onPrimary" />
+          </View>
+        </View>
+      </View>
+    </GestureDetector>
+  );
+}
+
+function Caption({ label, photo, align }: { label: string; photo: PhotoRow; align: 'left' | 'right' }): ReactNode {
+  return (
+    <Stack gap="none" grow>
+      <Text variant="label" align={align}>
+        {label}
+      </Text>
+      <Text variant="caption" align={align}>
+        {usePhotoWords(photo).name}
+      </Text>
+    </Stack>
+  );
+}
+
+export function Comparison({ before, after, onClose }: Pair & { onClose(): void }): ReactNode {
+  const zone = useDeviceZone();
+  const [layout, setLayout] = useState<Layout>('beside');
+  const [percent, setPercent] = useState(50);
+  const days = Math.abs(daysBetween(dateTaken(before, zone), dateTaken(after, zone)));
+
+  const controls = (
+    <>
+      <Row align="flex-start">
+        <Caption label="Before" photo={before} align="left" />
+        <Caption label="After" photo={after} align="right" />
+      </Row>
+      {layout === 'slider' && (
+        <RangeSlider
+          label="How much of the earlier photo shows"
+          range={PERCENT}
+          value={percent}
+          onChange={setPercent}
+        />
+      )}
+      <SegmentedControl<Layout> label="Layout" options={LAYOUTS} value={layout} onChange={setLayout} />
+    </>
+  );
+
+  return (
+    <StageFrame
+      eyebrow={days === 0 ? 'The same day' : `${countOf(days, 'day')} apart`}
+      title="Before and after"
+      controls={controls}
+      onClose={onClose}
+    >
+      {layout === 'slider' ? (
+        <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
+      ) : (
+        <Row grow gap="xs" align="stretch">
+          {[before, after].map((photo) => (
+            <Stack key={photo.id} grow>
+              <PhotoImage photo={photo} fit="contain" />
+            </Stack>
+          ))}
+        </Row>
+      )}
+    </StageFrame>
+  );
+}
+
+const DIVIDER = 2;
+
+const useStyles = themedStyles((colors) => ({
+  wipe: { flex: 1, overflow: 'hidden' },
+  cut: { height: '100%', overflow: 'hidden', backgroundColor: colors.canvas },
+  whole: { height: '100%' },
+  divider: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: DIVIDER,
+    marginLeft: -DIVIDER / 2,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.knob,
+  },
+  handle: {
+    width: size.target,
+    height: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+}));

@@ -1,0 +1,110 @@
+import { lazy, type ReactNode, Suspense, useState } from 'react';
+
+import { BlankState } from '@/components/ui/BlankState';
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Screen } from '@/components/ui/Screen';
+import { useTable } from '@/hooks/useRecords';
+import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
+import { inTreatmentOrder } from '@/lib/domain/photos/gallery';
+
+import { ChoosingBar } from './ChoosingBar';
+import { GalleryNotices } from './GalleryNotices';
+import { PhotoGrid } from './PhotoGrid';
+import type { Showing } from './PhotoStage';
+import { usePhotoIntake } from './usePhotoIntake';
+
+// The gesture and animation libraries outweigh the rest of the screen, and the grid needs neither.
+const PhotoStage = lazy(() => import('./PhotoStage'));
+
+export function Gallery({ title }: { title: ReactNode }): ReactNode {
+  const table = useTable('Photo');
+  const photos = inTreatmentOrder(table.rows());
+  const intake = usePhotoIntake();
+  const [choice, setChoosing] = useState<Choosing | null>(null);
+  const [showing, setShowing] = useState<Showing | null>(null);
+  // Another device may delete a photo while it is chosen.
+  const choosing = choice && { ...choice, ids: choice.ids.filter((id) => table.get(id)) };
+
+  const takeButton: ButtonProps = {
+    label: 'Take a photo',
+    icon: 'photo-camera',
+    busy: intake.busyWith === 'camera',
+    onPress: () => intake.add('camera'),
+    testID: 'take-photo',
+  };
+  const importButton: ButtonProps = {
+    label: 'Import',
+    icon: 'photo-library',
+    variant: 'secondary',
+    busy: intake.busyWith === 'library',
+    onPress: () => intake.add('library'),
+    testID: 'import-photos',
+  };
+  const choose = (purpose: Choosing['purpose']): void =>
+    setChoosing(
+      startChoosing(
+        purpose,
+        photos.map(({ id }) => id),
+      ),
+    );
+
+  const header = (
+    <Stack>
+      {title}
+      <GalleryNotices photos={photos} intake={intake} />
+      {photos.length > 0 && !choosing && (
+        <Row wrap>
+          <Button grow {...takeButton} />
+          <Button grow {...importButton} />
+        </Row>
+      )}
+      {photos.length > 1 && !choosing && (
+        <Row wrap>
+          <Button grow variant="secondary" icon="compare" label="Compare" onPress={() => choose('compare')} />
+          <Button grow variant="secondary" icon="movie" label="Time-lapse" onPress={() => choose('timelapse')} />
+        </Row>
+      )}
+    </Stack>
+  );
+
+  const empty = (
+    <BlankState
+      icon="photo-camera"
+      title="Take your first smile photo"
+      message="One for each aligner shows how far you have come. Photos are encrypted before they leave this device."
+      action={takeButton}
+      testID="gallery-empty"
+    >
+      <Button {...importButton} />
+    </BlankState>
+  );
+
+  return (
+    <Screen scroll={false}>
+      <PhotoGrid
+        photos={[...photos].reverse()}
+        chosenIds={choosing?.ids ?? null}
+        header={header}
+        empty={empty}
+        onPress={(id) =>
+          choosing ? setChoosing(toggleChosen(choosing, id)) : setShowing({ purpose: 'browse', ids: [id] })
+        }
+      />
+      {choosing && (
+        <ChoosingBar
+          choosing={choosing}
+          onClear={() => setChoosing({ ...choosing, ids: [] })}
+          onCancel={() => setChoosing(null)}
+          onDone={() => setShowing(choosing)}
+        />
+      )}
+      {intake.sheet}
+      {showing && (
+        <Suspense>
+          <PhotoStage showing={showing} photos={photos} onClose={() => setShowing(null)} />
+        </Suspense>
+      )}
+    </Screen>
+  );
+}

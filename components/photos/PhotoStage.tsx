@@ -1,0 +1,49 @@
+import { type ReactNode, useEffect } from 'react';
+import { Modal } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+
+import { ToastHost } from '@/components/ui/ToastHost';
+import type { Choosing } from '@/lib/domain/photos/choosing';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { themedStyles } from '@/theme';
+
+import { Comparison } from './Comparison';
+import { PhotoViewer } from './PhotoViewer';
+import { Timelapse } from './Timelapse';
+
+export type Showing = Choosing | { purpose: 'browse'; ids: [first: string] };
+
+export interface PhotoStageProps {
+  showing: Showing;
+  /** Every photo, in treatment order. */
+  photos: PhotoRow[];
+  onClose(): void;
+}
+
+const LABELS = { browse: 'Photo', compare: 'Before and after', timelapse: 'Time-lapse' } as const;
+
+/** The three full-screen views. A modal is a window of its own on Android, so it needs its own gesture root. */
+export default function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
+  const styles = useStyles();
+  const shown = purpose === 'browse' ? [...photos].reverse() : photos.filter(({ id }) => ids.includes(id));
+  const nothingLeft = shown.length < (purpose === 'browse' ? 1 : 2);
+  useEffect(() => {
+    if (nothingLeft) onClose();
+  }, [nothingLeft, onClose]);
+  if (nothingLeft) return null;
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent aria-label={LABELS[purpose]} onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.stage} onAccessibilityEscape={onClose}>
+        {purpose === 'browse' && <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />}
+        {purpose === 'compare' && <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />}
+        {purpose === 'timelapse' && <Timelapse photos={shown} onClose={onClose} />}
+      </GestureHandlerRootView>
+      <ToastHost inModal />
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+}));

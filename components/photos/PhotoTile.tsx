@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { usePhotoWords, usePicture, useUploadState } from '@/hooks/usePhotos';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { UploadState } from '@/lib/domain/records/photos';
+import { type ColorName, radius, space, themedStyles } from '@/theme';
+
+import { OBSTACLES, PhotoImage } from './PhotoImage';
+
+export const UPLOAD_MARKS: Record<UploadState, { icon: IconName; label: string; color: ColorName }> = {
+  local: { icon: 'schedule', label: 'Waiting to upload', color: 'inkMuted' },
+  uploading: { icon: 'file-upload', label: 'Uploading', color: 'inkMuted' },
+  synced: { icon: 'cloud-done', label: 'Synced', color: 'sageText' },
+  failed: { icon: 'error-outline', label: 'Upload failed', color: 'danger' },
+};
+
+export interface PhotoTileProps {
+  photo: PhotoRow;
+  /** Left out unless photos are being chosen. */
+  chosen?: boolean;
+  onPress(id: string): void;
+}
+
+export function PhotoTile({ photo, chosen, onPress }: PhotoTileProps): ReactNode {
+  const styles = useStyles();
+  const { date, name } = usePhotoWords(photo);
+  const { address, obstacle } = usePicture(photo);
+  const mark = UPLOAD_MARKS[useUploadState(photo.id)];
+  // Only a photo that has opened is known to be on this device or the server.
+  const status = obstacle ? OBSTACLES[obstacle].label : address && mark.label;
+  return (
+    <Tappable
+      {...(chosen !== undefined && { role: 'checkbox', 'aria-checked': chosen })}
+      aria-label={status ? `${name}, ${status}` : name}
+      onPress={() => onPress(photo.id)}
+      style={styles.tile}
+      testID="photo-tile"
+    >
+      <View style={styles.frame}>
+        <PhotoImage photo={photo} fit="cover" />
+        {chosen !== undefined && (
+          <View style={[styles.tick, chosen && styles.ticked]}>
+            {chosen && <Icon name="check" size={18} color="onPrimary" />}
+          </View>
+        )}
+      </View>
+      <Row justify="space-between" gap="xs" style={styles.caption}>
+        <Text variant="caption">{date}</Text>
+        {address && <Icon name={mark.icon} size={16} color={mark.color} />}
+      </Row>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  tile: { flex: 1, gap: space.xs, borderRadius: radius.control },
+  frame: { aspectRatio: 4 / 5, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.track },
+  caption: { paddingHorizontal: space.xs },
+  tick: {
+    position: 'absolute',
+    top: space.sm,
+    right: space.sm,
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  ticked: { borderColor: colors.surface, backgroundColor: colors.primary },
+}));

@@ -1,0 +1,74 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { usePhotoWords, usePicture } from '@/hooks/usePhotos';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { FRAME_RATE } from '@/lib/domain/photos/limits';
+import { SECOND } from '@/lib/domain/time/units';
+import { countOf } from '@/lib/domain/wording';
+
+import { PhotoImage } from './PhotoImage';
+import { RangeSlider } from './RangeSlider';
+import { StageFrame } from './StageFrame';
+import { TimelapseExport } from './TimelapseExport';
+
+const USUAL_FRAME_RATE = 3;
+/** The frame on show and those after it, which are decrypted out of sight. No more are ever in memory. */
+const FRAMES_MOUNTED = 6;
+
+export function Timelapse({ photos, onClose }: { photos: PhotoRow[]; onClose(): void }): ReactNode {
+  const [frameRate, setFrameRate] = useState(USUAL_FRAME_RATE);
+  const [isPlaying, setPlaying] = useState(!useReducedMotion());
+  const [step, setStep] = useState(0);
+  const frameAt = (ahead: number): PhotoRow => photos[(step + ahead) % photos.length];
+  const next = usePicture(frameAt(1));
+  const isMoving = isPlaying && Boolean(next.address ?? next.obstacle);
+
+  useEffect(() => {
+    if (!isMoving) return;
+    const timer = setInterval(() => setStep((current) => current + 1), SECOND / frameRate);
+    return () => clearInterval(timer);
+  }, [isMoving, frameRate]);
+
+  const upcoming = Array.from({ length: Math.min(FRAMES_MOUNTED, photos.length) }, (_, ahead) => frameAt(ahead));
+  const controls = (
+    <>
+      <Row gap="md">
+        <IconButton
+          variant="tile"
+          icon={isPlaying ? 'pause' : 'play-arrow'}
+          label={isPlaying ? 'Pause' : 'Play'}
+          onPress={() => setPlaying(!isPlaying)}
+        />
+        <Stack gap="none" grow>
+          <Text variant="label" tabular>
+            {countOf(frameRate, 'frame')} a second
+          </Text>
+          <Text variant="caption" tabular testID="timelapse-frame">
+            {(step % photos.length) + 1} of {photos.length} · {usePhotoWords(frameAt(0)).name}
+          </Text>
+        </Stack>
+      </Row>
+      <RangeSlider label="Frames a second" range={FRAME_RATE} value={frameRate} onChange={setFrameRate} />
+      <TimelapseExport photos={photos} frameRate={frameRate} onStart={() => setPlaying(false)} />
+    </>
+  );
+
+  return (
+    <StageFrame eyebrow={countOf(photos.length, 'photo')} title="Time-lapse" controls={controls} onClose={onClose}>
+      <Stack grow>
+        {upcoming.map((photo, ahead) => (
+          <View key={photo.id} aria-hidden={ahead > 0} style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}>
+            <PhotoImage photo={photo} fit="contain" />
+          </View>
+        ))}
+      </Stack>
+    </StageFrame>
+  );
+}
+
+const styles = StyleSheet.create({ unseen: { opacity: 0 } });

@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { Row } from '@/components/ui/Layout';
+import { useToday } from '@/hooks/useClock';
+import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
+import { shareFile } from '@/lib/device/share-file';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { countOf } from '@/lib/domain/wording';
+import { type ExportProgress, exportTimelapse } from '@/lib/photos/timelapse';
+
+import { messageOf } from './report-failure';
+
+export interface TimelapseExportProps {
+  photos: PhotoRow[];
+  frameRate: number;
+  onStart(): void;
+}
+
+function progressText({ step, done }: ExportProgress): string {
+  if (step === 'encoding') return 'Making the video';
+  return `${step === 'decrypting' ? 'Decrypting' : 'Sending'} ${Math.floor(done * 100)}%`;
+}
+
+export function TimelapseExport({ photos, frameRate, onStart }: TimelapseExportProps): ReactNode {
+  const store = useRecordStore();
+  const { data: keyring = {} } = useKeyring();
+  const today = useToday();
+  const [progress, onProgress] = useState<ExportProgress>({ step: 'decrypting', done: 0 });
+
+  const job = useMutation({
+    async mutationFn({ signal }: AbortController) {
+      const content = await exportTimelapse(store!, keyring, { photos, frameRate, signal, onProgress });
+      await shareFile({ name: `smile-time-lapse-${today}.mp4`, mimeType: 'video/mp4', content });
+    },
+  });
+  const stopper = job.variables;
+  useEffect(() => () => stopper?.abort(), [stopper]);
+
+  async function askAndExport(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Send these photos to the server?',
+      message: `To make the video, ${countOf(photos.length, 'photo')} are decrypted and sent to the server. It holds them in memory while it works and stores nothing. The video itself is not encrypted.`,
+      confirmLabel: 'Send and export',
+    });
+    if (!agreed) return;
+    onStart();
+    job.mutate(new AbortController());
+  }
+
+  return (
+    <>
+      {job.error && <ErrorText message={messageOf(job.error, 'The video could not be saved. Try again.')} />}
+      <Row wrap>
+        <Button
+          grow
+          icon="ios-share"
+          label={job.isPending ? progressText(progress) : 'Export as MP4'}
+          busy={job.isPending}
+          aria-live="polite"
+          onPress={askAndExport}
+          testID="export-timelapse"
+        />
+        {/* Forgetting the job also stops it, through the effect above. */}
+        {job.isPending && <Button variant="secondary" label="Cancel" onPress={job.reset} />}
+      </Row>
+    </>
+  );
+}

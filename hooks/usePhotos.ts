@@ -1,0 +1,73 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
+import type { UploadState } from '@/lib/domain/records/photos';
+import { formatNearDate } from '@/lib/domain/time/format';
+import { SECOND } from '@/lib/domain/time/units';
+import { type Keyring, readKeyring } from '@/lib/photos/keyring';
+import { useUploads } from '@/lib/photos/uploads';
+import { type Obstacle, openAsAddress, PhotoUnavailable } from '@/lib/photos/vault';
+import type { RecordStore } from '@/lib/store/record-store';
+import { useTracker } from '@/lib/store/state';
+
+import { useConventions, useDeviceZone, useToday } from './useClock';
+import { useUserId } from './useRecords';
+
+/** What a photo that is on its way from another device, or from the server, waits between tries. */
+const DOWNLOAD_RETRY = 5 * SECOND;
+
+/** Work that outlasts a tap holds on to this, so that it cannot write to the next account. */
+export function useRecordStore(): RecordStore | undefined {
+  return useTracker(({ account }) => account?.store);
+}
+
+/** Keys, like pictures, leave memory as soon as no screen needs them. */
+export function useKeyring(): UseQueryResult<Keyring> {
+  const userId = useUserId();
+  return useQuery({
+    queryKey: ['keyring', userId],
+    queryFn: () => readKeyring(userId),
+    gcTime: 0,
+    retry: false,
+    refetchOnMount: false,
+  });
+}
+
+/** Neither is set while the photo is being opened. */
+export interface Picture {
+  address?: string;
+  obstacle?: Obstacle;
+}
+
+/** Decrypts a photo for as long as it is on screen. */
+export function usePicture(photo: PhotoRow): Picture {
+  const store = useRecordStore();
+  const { data: keyring, isError: keysUnreadable } = useKeyring();
+  const isLocked = !keyring?.[photo.data.keyId ?? ''];
+  const { data } = useQuery({
+    queryKey: ['picture', useUserId(), photo.id],
+    // A failure is a result here, so that it stays on screen during the next try.
+    queryFn: (): Promise<Picture> =>
+      openAsAddress(store!, keyring!, photo).then(
+        (address) => ({ address }),
+        (error: Error) => ({ obstacle: error instanceof PhotoUnavailable ? error.obstacle : 'damaged' }),
+      ),
+    enabled: store !== undefined && !isLocked,
+    gcTime: 0,
+    staleTime: Infinity,
+    refetchInterval: ({ state }) =>
+      state.data?.obstacle === 'offline' || state.data?.obstacle === 'not-uploaded' ? DOWNLOAD_RETRY : false,
+  });
+  if (isLocked) return keyring || keysUnreadable ? { obstacle: 'locked' } : {};
+  return data ?? {};
+}
+
+export function useUploadState(photoId: string): UploadState {
+  return useUploads(({ states }) => states[photoId] ?? 'synced');
+}
+
+/** `6 Jan`, and `Aligner 3, 6 Jan`. */
+export function usePhotoWords(photo: PhotoRow): { date: string; name: string } {
+  const date = formatNearDate(dateTaken(photo, useDeviceZone()), useToday(), useConventions());
+  return { date, name: `Aligner ${photo.data.stageNumber}, ${date}` };
+}
