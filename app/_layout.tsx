@@ -37,6 +37,10 @@ function App(): ReactNode {
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
+  useEffect(() => {
+    // One wearer's cached replies must not greet the next.
+    if (phase === 'signed-out') queryClient.removeQueries();
+  }, [phase]);
 
   // A navigator mounted before the sign-in is known would send a direct link to Welcome.
   if (!ready) return null;

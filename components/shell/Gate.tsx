@@ -1,6 +1,7 @@
 import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect, useRef } from 'react';
 
+import { ChewieWatcher } from '@/components/chewies/ChewieWatcher';
 import { useEntryStep } from '@/hooks/useEntryStep';
 import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
@@ -23,14 +24,17 @@ export function Gate(): ReactNode {
   const admitted = useEntryStep() === 'admitted';
   useSetupOffer(admitted);
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      <Stack.Protected guard={admitted}>
-        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-        <Stack.Screen name="setup" />
-      </Stack.Protected>
-      <Stack.Protected guard={!admitted}>
-        <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
-      </Stack.Protected>
-    </Stack>
+    <>
+      <Stack screenOptions={{ headerShown: false }}>
+        <Stack.Protected guard={admitted}>
+          <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+          <Stack.Screen name="setup" />
+        </Stack.Protected>
+        <Stack.Protected guard={!admitted}>
+          <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
+        </Stack.Protected>
+      </Stack>
+      {admitted && <ChewieWatcher />}
+    </>
   );
 }
