@@ -1,0 +1,73 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { z } from 'zod';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { MomentField } from '@/components/wear/MomentField';
+import { trySave } from '@/hooks/save';
+import { useConventions, useDeviceZone } from '@/hooks/useClock';
+import { addPastChewieSession, chewieLengthAsTyped } from '@/lib/domain/chewies/sessions';
+import { chewieSessionSchema } from '@/lib/domain/records/care';
+import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
+import type { Instant } from '@/lib/domain/time/units';
+import { readMinutesAsSeconds, typedNumber } from '@/lib/domain/typed-numbers';
+
+const schema = z.object({
+  start: z.custom<TypedMoment>(),
+  length: typedNumber(chewieSessionSchema.shape.durationSec, readMinutesAsSeconds),
+});
+
+interface PastSessionSheetProps {
+  suggestedStart: Instant;
+  suggestedSeconds: number;
+  onAdded(start: Instant): void;
+  onClose(): void;
+}
+
+export function PastSessionSheet({
+  suggestedStart,
+  suggestedSeconds,
+  onAdded,
+  onClose,
+}: PastSessionSheetProps): ReactNode {
+  const zone = useDeviceZone();
+  const conventions = useConventions();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { start: momentAt(suggestedStart, zone), length: chewieLengthAsTyped(suggestedSeconds) },
+  });
+  const submit = handleSubmit(async ({ start, length }) => {
+    // The field itself explains a time that the clocks skipped or repeated.
+    const { instant } = readMoment(start, zone, conventions);
+    if (instant === undefined) return;
+    const message = await trySave(addPastChewieSession(instant, length));
+    if (message) setError('root', { message });
+    else onAdded(instant);
+  });
+  return (
+    <Sheet
+      title="Add past session"
+      onClose={onClose}
+      dirty={formState.isDirty}
+      footer={
+        <>
+          <ErrorText message={formState.errors.root?.message} />
+          <Button label="Save" busy={formState.isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <Controller
+        control={control}
+        name="start"
+        render={({ field }) => (
+          <MomentField label="Start" zone={zone} value={field.value} onChange={field.onChange} testID="chewie-start" />
+        )}
+      />
+      <FormTextField control={control} name="length" label="Length in minutes" keypad="decimal" />
+    </Sheet>
+  );
+}
