@@ -1,9 +1,9 @@
 import { addDays, type LocalDate, type Weekday } from '../time/dates';
-import { type Average, averageBetween, trailingAverage } from '../wear/averages';
+import { type Average, averageBetween, averageOf, trailingAverage } from '../wear/averages';
 import { goalOn } from '../wear/goal';
 import { type DayTotal, dayTotals } from '../wear/totals';
 import type { WearView } from '../wear/view';
-import { type DateRange, earlierOf, type Grain, periodsIn } from './periods';
+import { type DateRange, earlierOf, type Grain, includesDate, periodsIn } from './periods';
 
 /** Only `met` and `missed` are verdicts. A period that is unfinished, unlogged or outside the plan gets none. */
 export type Standing = 'met' | 'missed' | 'running' | 'unlogged' | 'before-plan' | 'ahead';
@@ -54,4 +54,27 @@ export function barsIn(view: WearView, range: DateRange, grain: Grain, firstWeek
 export function rollingAverageOn(view: WearView, date: LocalDate): number | null {
   if (date > addDays(view.today, -1)) return null;
   return trailingAverage(view, ROLLING_DAYS, date).averageMs || null;
+}
+
+export interface Chart {
+  bars: Bar[];
+  /** The rolling average at each day. Weeks and months have none. */
+  averages: (number | null)[];
+  /** Over every counted day of the range. */
+  overall: Average;
+}
+
+export function chartOf(view: WearView, range: DateRange, grain: Grain, firstWeekday: Weekday): Chart {
+  const bars = barsIn(view, range, grain, firstWeekday);
+  if (grain !== 'day')
+    return { bars, averages: [], overall: averageOf(bars.flatMap(({ average }) => average?.days ?? [])) };
+  const averages = bars.map(({ first }) => rollingAverageOn(view, first));
+  return { bars, averages, overall: averageBetween(view, range.first, range.last) };
+}
+
+/** The bar of the chosen date, or else the latest with something to read. */
+export function barToRead(bars: Bar[], chosen: LocalDate | null): Bar {
+  const latestFirst = bars.filter(({ standing }) => standing !== 'ahead').reverse();
+  const picked = chosen === null ? undefined : latestFirst.find((bar) => includesDate(bar, chosen));
+  return picked ?? latestFirst.find(({ wornMs }) => wornMs) ?? latestFirst[0] ?? bars[0];
 }

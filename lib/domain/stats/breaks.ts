@@ -1,15 +1,16 @@
-import type { Table } from '../records/table';
 import { fromDayNumber, type LocalDate, weekdayOf } from '../time/dates';
-import { DAY, HOUR, MINUTE } from '../time/units';
-import { dayNumberAt, offsetAt, startOfDayNumber } from '../time/zones';
-import { type Break, breaksBetween, type DayTotal, splitAtMidnights } from '../wear/totals';
+import { DAY, HOUR } from '../time/units';
+import { offsetAt } from '../time/zones';
+import {
+  type Break,
+  breaksBetween,
+  type DayTotal,
+  isOverLimit,
+  isUnloggedGap,
+  type OutLimits,
+  splitAtMidnights,
+} from '../wear/totals';
 import type { WearView } from '../wear/view';
-
-export interface OutLimits {
-  planLimitMin: number;
-  /** A break that was given a limit of its own is held to that one. */
-  notifications: Pick<Table<'Notification'>, 'get'>;
-}
 
 /** The breaks of the logged days in a range. Every daily figure is divided by those days alone. */
 export interface BreakHabits {
@@ -24,16 +25,6 @@ export interface BreakHabits {
   outByHour: number[];
   /** Average time out, from Sunday. Null for a weekday with no logged day. */
   outByWeekday: (number | null)[];
-}
-
-/** A gap of a day or more is time that nobody logged. As a break it would swamp every real one. */
-export function isUnloggedGap({ start, end, zone }: Break): boolean {
-  const firstWholeDay = dayNumberAt(start - 1, zone) + 1;
-  return end - start >= DAY || end >= startOfDayNumber(firstWholeDay + 1, zone);
-}
-
-function limitMsOf({ before }: Break, { planLimitMin, notifications }: OutLimits): number {
-  return (notifications.get(before.id)?.data.limitMin ?? planLimitMin) * MINUTE;
 }
 
 function medianOf(values: number[]): number | null {
@@ -68,7 +59,7 @@ export function breakHabits(view: WearView, days: DayTotal[], limits: OutLimits)
       addByHour(hourTotals, { start, end, zone: gap.zone });
       if (start > gap.start) return;
       lengths.push(gap.end - gap.start);
-      if (gap.end - gap.start > limitMsOf(gap, limits)) overLimit += 1;
+      if (isOverLimit(gap, limits)) overLimit += 1;
     });
   }
 

@@ -29,7 +29,7 @@ export interface ChartLayout {
 }
 
 const FULL_DAY_HOURS = 24;
-const TICK_HOURS = 6;
+const HIGHEST_FLOOR_HOURS = 20;
 const BAR_SHARE_OF_SLOT = 0.68;
 const WIDEST_BAR = 34;
 /** A few minutes of wear must not look like none. */
@@ -39,23 +39,34 @@ function rounded(value: number): number {
   return Math.round(value * 100) / 100;
 }
 
-/** Bars start at zero, and the axis grows past 24 hours for a day that travel or a clock change made longer. */
-export function layOutChart(bars: Bar[], averages: (number | null)[], plot: Plot): ChartLayout {
+/** A close-up starts a little under the lowest finished bar, since a good habit varies only in the last few hours. */
+function closeUpFloorHours(bars: Bar[], averages: (number | null)[]): number {
+  const finished = bars.map(({ wornMs, standing, average }) => (standing === 'running' && !average ? null : wornMs));
+  const shown = [...finished, ...averages, ...bars.map(({ goalMs }) => goalMs)];
+  const lowestMs = Math.min(...shown.map((ms) => ms || Infinity));
+  return Math.max(0, Math.min(HIGHEST_FLOOR_HOURS, 2 * Math.floor((lowestMs / HOUR - 1) / 2)));
+}
+
+/** The axis grows past 24 hours for a day that travel or a clock change made longer. */
+export function layOutChart(bars: Bar[], averages: (number | null)[], plot: Plot, closeUp = false): ChartLayout {
   const longestMs = Math.max(...bars.map(({ wornMs }) => wornMs ?? 0), ...averages.map((ms) => ms ?? 0));
   const topHours = Math.max(FULL_DAY_HOURS, Math.ceil(longestMs / HOUR));
+  const floorHours = closeUp ? closeUpFloorHours(bars, averages) : 0;
+  const spanHours = topHours - floorHours;
   const baseline = plot.top + plot.height;
   const slotWidth = plot.width / bars.length;
   const xAt = (slots: number): number => rounded(plot.left + slots * slotWidth);
-  const yAt = (ms: number): number => rounded(baseline - (ms / (topHours * HOUR)) * plot.height);
+  const yAt = (ms: number): number => rounded(baseline - ((ms / HOUR - floorHours) / spanHours) * plot.height);
 
   const columns = bars.map((bar, index) => {
     const height = bar.wornMs ? Math.max(SHORTEST_BAR, rounded(baseline - yAt(bar.wornMs))) : 0;
     return { bar, centre: xAt(index + 0.5), top: rounded(baseline - height), height };
   });
-  const ticks = Array.from({ length: Math.floor(topHours / TICK_HOURS) + 1 }, (_, index) => ({
-    hours: index * TICK_HOURS,
-    y: yAt(index * TICK_HOURS * HOUR),
-  }));
+  const tickHours = 2 * Math.ceil(spanHours / 10);
+  const ticks = Array.from({ length: Math.floor(spanHours / tickHours) + 1 }, (_, index) => {
+    const hours = floorHours + index * tickHours;
+    return { hours, y: yAt(hours * HOUR) };
+  });
 
   const steps = bars.map(({ goalMs }, index) =>
     index > 0 && goalMs !== bars[index - 1].goalMs ? `H${xAt(index)}V${yAt(goalMs)}` : '',
@@ -77,4 +88,13 @@ export function tickMarkPath({ centre }: Column, { baseline, barWidth }: ChartLa
   const unit = Math.min(1, barWidth / 13);
   const [dip, rise] = [rounded(2.4 * unit), rounded(4.8 * unit)];
   return `M${rounded(centre - 3.6 * unit)} ${baseline - 10}l${dip} ${dip}l${rise} -${rise}`;
+}
+
+/** A bar with rounded shoulders, standing on the baseline. */
+export function barPath({ centre, top, height }: Column, { baseline, barWidth }: ChartLayout): string {
+  if (height === 0) return '';
+  const radius = rounded(Math.min(5, barWidth / 2.5, height));
+  const [left, right] = [rounded(centre - barWidth / 2), rounded(centre + barWidth / 2)];
+  const shoulder = (rise: number): string => `a${radius} ${radius} 0 0 1 ${radius} ${rise}`;
+  return `M${left} ${baseline}V${rounded(top + radius)}${shoulder(-radius)}H${rounded(right - radius)}${shoulder(radius)}V${baseline}Z`;
 }

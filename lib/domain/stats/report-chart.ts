@@ -1,11 +1,12 @@
 import { daysBetween } from '../time/dates';
+import { formatDate } from '../time/format';
 import { alignerSpans } from './aligners';
-import { barsIn, ROLLING_DAYS, rollingAverageOn } from './bars';
-import { layOutChart, tickMarkPath } from './chart-layout';
+import { chartOf, ROLLING_DAYS } from './bars';
+import { barPath, layOutChart, tickMarkPath } from './chart-layout';
 import { html, type Markup } from './markup';
 import type { Grain } from './periods';
 import type { ReportSource } from './report';
-import { axisLabel, formatMonth } from './wording';
+import { formatMonth } from './wording';
 
 const SIZE = { width: 680, height: 236 };
 const PLOT = { left: 34, top: 22, width: 626, height: 190 };
@@ -22,10 +23,9 @@ const CAPTIONS: Record<Grain, string> = {
 export function reportChart({ view, range, schedule, conventions }: ReportSource): Markup {
   const dayCount = daysBetween(range.first, range.last) + 1;
   const grain = dayCount <= MOST_BARS ? 'day' : dayCount <= MOST_BARS * 7 ? 'week' : 'month';
-  const bars = barsIn(view, range, grain, conventions.firstWeekday);
-  const averages = grain === 'day' ? bars.map(({ first }) => rollingAverageOn(view, first)) : [];
+  const { bars, averages } = chartOf(view, range, grain, conventions.firstWeekday);
   const layout = layOutChart(bars, averages, PLOT);
-  const { barWidth, baseline, slotWidth } = layout;
+  const { baseline, slotWidth } = layout;
   const labelEvery = Math.ceil(bars.length / MOST_LABELS);
 
   const grid = layout.ticks.map(
@@ -34,16 +34,9 @@ export function reportChart({ view, range, schedule, conventions }: ReportSource
         <text x="${PLOT.left - 6}" y="${y + 3}" text-anchor="end">${hours} h</text>`,
   );
   const columns = layout.columns.map((column, index) => {
-    const { bar, centre, top, height } = column;
-    const label = grain === 'month' ? formatMonth(bar.first, conventions) : axisLabel(bar, grain, conventions);
-    return html`<rect
-        class="${bar.standing}"
-        x="${centre - barWidth / 2}"
-        y="${top}"
-        width="${barWidth}"
-        height="${height}"
-        rx="2"
-      />
+    const { bar, centre } = column;
+    const label = grain === 'month' ? formatMonth(bar.first, conventions) : formatDate(bar.first, 'short', conventions);
+    return html`<path class="bar ${bar.standing}" d="${barPath(column, layout)}" />
       ${bar.standing === 'met' && html`<path class="tick" d="${tickMarkPath(column, layout)}" />`}
       ${index % labelEvery === 0 && html`<text x="${centre}" y="${baseline + 16}" text-anchor="middle">${label}</text>`}`;
   });
@@ -58,7 +51,6 @@ export function reportChart({ view, range, schedule, conventions }: ReportSource
     <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${CAPTIONS[grain]}">
       ${grid}${changes}${columns}
       <path class="goal" d="${layout.goalPath}" />
-      <path class="halo" d="${layout.averagePath}" />
       <path class="average" d="${layout.averagePath}" />
     </svg>
     <p class="note">

@@ -3,6 +3,7 @@ import { MINUTE } from '../time/units';
 import { averageBetween } from '../wear/averages';
 import { countOf, NOT_MEDICAL_ADVICE } from '../wording';
 import { wearByAligner } from './aligners';
+import { breaksPerDay } from './break-wording';
 import { breakHabits } from './breaks';
 import { hitRate } from './comparison';
 import { html, type Markup } from './markup';
@@ -10,10 +11,10 @@ import type { ReportSource } from './report';
 import { reportChart } from './report-chart';
 import { REPORT_STYLE } from './report-style';
 import { streaksIn } from './streaks';
-import { breaksPerDay, formatFigure, goalMetLine, loggedDaysLine, NO_FIGURE } from './wording';
+import { formatFigure, formatRate, goalMetLine, loggedDaysLine } from './wording';
 
 /** As many as fit on one page of A4 or US Letter. */
-const MOST_ALIGNERS = 45;
+const MOST_ALIGNERS = 27;
 
 function figure(name: string, value: string, detail: string): Markup {
   return html`<div>
@@ -24,14 +25,13 @@ function figure(name: string, value: string, detail: string): Markup {
 
 function figures({ view, range, limits }: ReportSource): Markup {
   const average = averageBetween(view, range.first, range.last);
-  const rate = hitRate(average);
   const habits = breakHabits(view, average.days, limits);
   const counted = `Over ${countOf(average.days.length, 'complete day')}`;
   const limit = formatBriefDuration(limits.planLimitMin * MINUTE);
   const usual = habits.medianMs === null ? 'No break logged' : `Usually ${formatBriefDuration(habits.medianMs)} long`;
   return html`<dl>
     ${figure('Daily average', formatFigure(average.averageMs), loggedDaysLine(average) ?? counted)}
-    ${figure('Goal hit rate', rate === null ? NO_FIGURE : `${rate}%`, goalMetLine(average))}
+    ${figure('Goal hit rate', formatRate(hitRate(average)), goalMetLine(average))}
     ${figure('Best streak', countOf(streaksIn(average.days).best?.length ?? 0, 'day'), 'In a row with the goal met')}
     ${figure('Total wear', formatDuration(average.sumMs), counted)}
     ${figure('Breaks a day', breaksPerDay(habits), usual)}

@@ -109,10 +109,6 @@ export const REPORT_STYLE = html`<style>
     stroke-width: 1.2;
     stroke-dasharray: 5 4;
   }
-  .halo {
-    stroke: #fff;
-    stroke-width: 3.6;
-  }
   .average {
     stroke: #2c362a;
     stroke-width: 1.6;

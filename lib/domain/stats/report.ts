@@ -2,11 +2,12 @@ import { z } from 'zod';
 
 import type { Schedule } from '../plan/schedule';
 import { dateField } from '../records/fields';
-import type { LocalDate } from '../time/dates';
+import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
+import type { OutLimits } from '../wear/totals';
 import type { WearView } from '../wear/view';
-import type { OutLimits } from './breaks';
-import type { DateRange } from './periods';
+import { trackedRange } from './paging';
+import { type DateRange, earlierOf, laterOf } from './periods';
 
 /** All that the spreadsheet and the printable page are made from. */
 export interface ReportSource {
@@ -27,4 +28,11 @@ export function reportRangeSchema(today: LocalDate): z.ZodType<DateRange, DateRa
 
 export function reportName({ first, last }: DateRange): string {
   return `aligner-wear-${first}-to-${last}`;
+}
+
+/** The last so many complete days, as on the cards. On the first day of all there is only today. */
+export function recentRange(view: WearView, length: number): DateRange {
+  const first = earlierOf(trackedRange(view).first, view.today);
+  const last = laterOf(first, addDays(view.today, -1));
+  return { first: daysBetween(first, last) < length ? first : addDays(last, 1 - length), last };
 }

@@ -2,12 +2,11 @@ import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration, formatNearDate } from '../time/format';
 import { MINUTE, wholeMinutes } from '../time/units';
 import type { Average } from '../wear/averages';
-import type { WearDay } from '../wear/day';
 import { firstLoggedDate } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { countOf } from '../wording';
 import type { Bar, Standing } from './bars';
-import { type BreakHabits, isUnloggedGap } from './breaks';
+import type { ChartPage, ChartPlace } from './paging';
 import type { DateRange, Grain } from './periods';
 
 export const NO_FIGURE = '–';
@@ -20,6 +19,10 @@ export const STANDING_NAMES: Record<Standing, string> = {
   'before-plan': 'Before the plan',
   ahead: 'Still to come',
 };
+
+export function formatRate(percent: number | null): string {
+  return percent === null ? NO_FIGURE : `${percent}%`;
+}
 
 export function formatFigure(ms: number | null): string {
   return ms === null ? NO_FIGURE : formatDuration(ms);
@@ -45,24 +48,14 @@ export function periodName(period: DateRange, grain: Grain, today: LocalDate, co
 
 /** A shortfall rounds up, so that a missed goal never reads as 0 m short and the two figures add up to the goal. */
 export function distanceFromGoal({ wornMs, goalMs, met, standing, average }: Bar): string {
-  if (wornMs === null || standing === 'unlogged' || standing === 'ahead') return STANDING_NAMES[standing];
-  if (standing === 'before-plan') return 'Before your plan started';
+  if (standing === 'before-plan') return 'Before your plan started, so not in the averages';
+  if (wornMs === null) return 'No complete day yet';
+  if (standing === 'unlogged' || (average && wornMs === 0)) return STANDING_NAMES.unlogged;
   const minutes = Math.abs(wholeMinutes(wornMs) - wholeMinutes(goalMs));
   const goal = `the ${formatBriefDuration(goalMs)} goal`;
   if (met) return minutes === 0 ? `Met ${goal}` : `${formatBriefDuration(minutes * MINUTE)} over ${goal}`;
   const shortfall = formatBriefDuration(Math.max(1, minutes) * MINUTE);
   return standing === 'running' && !average ? `${shortfall} more to reach ${goal}` : `${shortfall} short of ${goal}`;
-}
-
-export function breaksLine({ breaks }: WearDay): string | null {
-  const lengths = breaks.filter((gap) => !isUnloggedGap(gap)).map(({ start, end }) => end - start);
-  if (lengths.length === 0) return null;
-  const longest = formatBriefDuration(Math.max(...lengths));
-  return lengths.length === 1 ? `1 break of ${longest}` : `${lengths.length} breaks, longest ${longest}`;
-}
-
-export function breaksPerDay({ count, loggedDays }: BreakHabits): string {
-  return loggedDays === 0 ? NO_FIGURE : String(Math.round((count * 10) / loggedDays) / 10);
 }
 
 export function goalMetLine({ metDays, days }: Average): string {
@@ -92,16 +85,33 @@ export function coverageLine(
 }
 
 /** What a screen reader says for a bar. The bar's own duration is always the first one in it. */
-export function spokenBar(bar: Bar, grain: Grain, conventions: Conventions): string {
+export function spokenBar(bar: Bar, grain: Grain, conventions: Conventions, startedAligner?: number): string {
   const { first, wornMs, standing, average } = bar;
   const date = formatDate(first, grain === 'month' ? 'monthAndYear' : 'long', conventions);
   const name = grain === 'week' ? `Week from ${date}` : date;
   if (wornMs === null) return `${name}: ${standing === 'running' ? 'no complete day yet' : 'before the plan'}`;
   const figure = `${formatDuration(wornMs)}${average ? ' a day' : ''}`;
   const verdict = standing === 'running' && bar.met ? 'goal met so far' : STANDING_NAMES[standing].toLowerCase();
-  return `${name}: ${figure}, ${verdict}`;
+  return `${name}: ${figure}, ${verdict}${startedAligner ? `, first day of aligner ${startedAligner}` : ''}`;
 }
 
-export function axisLabel({ first }: DateRange, grain: Grain, conventions: Conventions): string {
-  return formatDate(first, grain === 'month' ? 'month' : 'short', conventions);
+/** The heading over a page of bars. An opened week or month goes by its own name. */
+export function pageName(page: DateRange, place: ChartPlace, today: LocalDate, conventions: Conventions): string {
+  if (place.opened) return periodName(page, place.tab, today, conventions);
+  if (place.tab === 'month') return `${formatMonth(page.first, conventions)} – ${formatMonth(page.last, conventions)}`;
+  return formatRange(page, today, conventions);
+}
+
+/** Under the heading: the daily average of the page's counted days. */
+export function pageLine({ averageMs }: Average, { hasLater }: ChartPage): string {
+  if (averageMs) return `Average ${formatDuration(averageMs)} a day`;
+  if (!hasLater) return 'No complete day to average yet';
+  return averageMs === null ? STANDING_NAMES['before-plan'] : STANDING_NAMES.unlogged;
+}
+
+/** What a week's or month's average rests on. */
+export function periodLines({ average, last }: Bar, grain: Grain, today: LocalDate): (string | null)[] {
+  if (!average || average.loggedDays === 0) return [];
+  const unfinished = last >= today ? `This ${grain} is still running, and today is not counted yet` : null;
+  return [goalMetLine(average), loggedDaysLine(average), unfinished];
 }

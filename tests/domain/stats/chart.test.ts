@@ -140,3 +140,15 @@ test('a range names its year once it is no longer recent', () => {
   assert.equal(written('2026-01-01', '2026-01-14'), '1 Jan – 14 Jan 2026');
   assert.equal(written('2025-12-30', '2026-01-05'), '30 Dec 2025 – 5 Jan 2026');
 });
+
+test('bars start at zero, and a close-up starts under the lowest finished bar', () => {
+  const view = viewOf(days('2026-06-01', [22, 19.5, 0, 4]), '2026-06-04 12:00');
+  const axis = (closeUp) => layOutChart(bars(view, '2026-06-01', '2026-06-04'), [], PLOT, closeUp);
+  const hoursOf = ({ ticks }) => ticks.map(({ hours }) => hours);
+  assert.deepEqual(hoursOf(axis(false)), [0, 6, 12, 18, 24]);
+  assert.deepEqual(hoursOf(axis(true)), [18, 20, 22, 24]);
+  assert.deepEqual(
+    axis(true).columns.map(({ height }) => height),
+    [160, 60, 0, 3],
+  );
+});

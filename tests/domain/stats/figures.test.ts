@@ -3,10 +3,11 @@ import { test } from 'node:test';
 
 import { stageSchedule } from '@/lib/domain/plan/schedule';
 import { wearByAligner } from '@/lib/domain/stats/aligners';
+import { breaksLine } from '@/lib/domain/stats/break-wording';
 import { breakHabits } from '@/lib/domain/stats/breaks';
 import { averageChangeMs, comparisonOf, hitRate, hitRateChange } from '@/lib/domain/stats/comparison';
 import { streaksOf } from '@/lib/domain/stats/streaks';
-import { breaksLine, coverageLine } from '@/lib/domain/stats/wording';
+import { coverageLine } from '@/lib/domain/stats/wording';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { fromIso, HOUR, MINUTE, wholeMinutes } from '@/lib/domain/time/units';
 import { describeDay } from '@/lib/domain/wear/day';

@@ -54,7 +54,7 @@ test('the page holds the figures, the chart and the notice', () => {
   for (const text of ['31 May 2026 – 4 Jun 2026', '14 h 30 m', '33%', 'Goal met on 1 of 3 days', NOT_MEDICAL_ADVICE]) {
     assert.ok(page.includes(text), text);
   }
-  assert.equal(page.match(/<rect/g).length, 5);
+  assert.equal(page.match(/class="bar /g).length, 5);
 });
 
 test('a long range is charted by week, and a longer one by month', () => {

@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { DayTimeline } from '@/components/wear/DayTimeline';
+import { useConventions } from '@/hooks/useClock';
+import { type Bar, ROLLING_DAYS, rollingAverageOn } from '@/lib/domain/stats/bars';
+import { breaksLine } from '@/lib/domain/stats/break-wording';
+import type { Grain } from '@/lib/domain/stats/periods';
+import { distanceFromGoal, periodLines, periodName } from '@/lib/domain/stats/wording';
+import { formatDuration } from '@/lib/domain/time/format';
+import { describeDay } from '@/lib/domain/wear/day';
+import { oddLengthNote } from '@/lib/domain/wear/labels';
+import type { WearView } from '@/lib/domain/wear/view';
+import { space } from '@/theme';
+
+interface DetailProps {
+  view: WearView;
+  bar: Bar;
+}
+
+function Heading({ title, line, action }: { title: string; line: string; action: ButtonProps }): ReactNode {
+  return (
+    <Row align="flex-start">
+      <Stack gap="none" grow>
+        <Text variant="label" level={2} tabular>
+          {title}
+        </Text>
+        <Text variant="caption">{line}</Text>
+      </Stack>
+      <Button variant="link" {...action} style={styles.action} />
+    </Row>
+  );
+}
+
+function Facts({ lines }: { lines: (string | null | false)[] }): ReactNode {
+  const shown = lines.filter(Boolean);
+  return shown.length > 0 && <Text variant="caption">{shown.join('\n')}</Text>;
+}
+
+export function DayDetail({ view, bar }: DetailProps): ReactNode {
+  const conventions = useConventions();
+  const day = describeDay(view, bar.first);
+  const name = day.date === view.today ? 'Today' : periodName(bar, 'day', view.today, conventions);
+  const rollingMs = rollingAverageOn(view, day.date);
+  const verb = day.wornMs > 0 ? 'Edit' : 'Add';
+  return (
+    <Card testID="bar-detail">
+      <Heading
+        title={day.wornMs > 0 ? `${name} · ${formatDuration(day.wornMs)}` : name}
+        line={distanceFromGoal(bar)}
+        action={{
+          label: verb,
+          'aria-label': `${verb} wear in the Wear Log`,
+          onPress: () => router.navigate(`/log/${day.date}`, { withAnchor: true }),
+        }}
+      />
+      {day.wornMs > 0 && <DayTimeline day={day} />}
+      <Facts
+        lines={[
+          breaksLine(day),
+          rollingMs !== null && `${ROLLING_DAYS}-day average up to this day: ${formatDuration(rollingMs)}`,
+          oddLengthNote(day),
+        ]}
+      />
+    </Card>
+  );
+}
+
+export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain: Grain; onOpen(): void }): ReactNode {
+  const name = periodName(bar, grain, view.today, useConventions());
+  return (
+    <Card testID="bar-detail">
+      <Heading
+        title={bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)} a day` : name}
+        line={distanceFromGoal(bar)}
+        action={{ label: 'See days', onPress: onOpen }}
+      />
+      <Facts lines={periodLines(bar, grain, view.today)} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ action: { marginTop: -space.md + 1, maxWidth: '35%' } });

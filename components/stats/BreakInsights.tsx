@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { SegmentedControl } from '@/components/ui/Choices';
+import { Divider } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
+import { useOutLimits } from '@/hooks/useOutLimits';
+import { breakHabits } from '@/lib/domain/stats/breaks';
+import { breaksPerDay, habitsBasis, outByHourChart, outByWeekdayChart } from '@/lib/domain/stats/break-wording';
+import { formatBriefDuration } from '@/lib/domain/time/format';
+import { MINUTE } from '@/lib/domain/time/units';
+import { trailingAverage } from '@/lib/domain/wear/averages';
+import type { WearView } from '@/lib/domain/wear/view';
+
+import { OutTimeBars } from './OutTimeBars';
+import { Fact, FactRow, Section } from './Section';
+
+const LENGTHS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
+
+export function BreakInsights({ view }: { view: WearView }): ReactNode {
+  const conventions = useConventions();
+  const limits = useOutLimits();
+  const [length, setLength] = useState(30);
+  const habits = breakHabits(view, trailingAverage(view, length).days, limits);
+  return (
+    <Section title="Time out">
+      <Card gap="md" testID="break-habits">
+        <SegmentedControl<number> label="Breaks over the last" options={LENGTHS} value={length} onChange={setLength} />
+        {habits.medianMs !== null && (
+          <>
+            <FactRow>
+              <Fact name="Breaks a day" value={breaksPerDay(habits)} testID="breaks-per-day" />
+              <Fact name="Usual length" value={formatBriefDuration(habits.medianMs)} testID="usual-break" />
+              <Fact
+                name={`Over your ${formatBriefDuration(limits.planLimitMin * MINUTE)} limit`}
+                value={String(habits.overLimit)}
+                testID="breaks-over-limit"
+              />
+            </FactRow>
+            <Divider />
+            <OutTimeBars title="By hour of day" chart={outByHourChart(habits, conventions)} />
+            <Divider />
+            <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} showsValues />
+          </>
+        )}
+        <Text variant="caption">{habitsBasis(habits)}</Text>
+      </Card>
+    </Section>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { space } from '@/theme';
+
+const NARROWEST_FACT = 76;
+
+export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Stack gap="sm">
+      <Text variant="eyebrow" level={2} style={styles.title}>
+        {title}
+      </Text>
+      <Stack>{children}</Stack>
+    </Stack>
+  );
+}
+
+export function FactRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row wrap gap="md" align="flex-start">
+      {children}
+    </Row>
+  );
+}
+
+interface FactProps {
+  name: string;
+  value: string;
+  detail?: string;
+  testID: string;
+}
+
+/** A figure over its name. Facts share a row until larger text stacks them. */
+export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Stack gap="none" accessible style={[styles.fact, { flexBasis: NARROWEST_FACT * fontScale ** 2 }]}>
+      <Text variant="figure" testID={testID}>
+        {value}
+      </Text>
+      <Text variant="caption" color="ink">
+        {name}
+      </Text>
+      {detail && <Text variant="caption">{detail}</Text>}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginTop: space.sm, paddingHorizontal: space.xs },
+  fact: { flexGrow: 1, flexShrink: 1, minWidth: 'auto' },
+});

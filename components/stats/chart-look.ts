@@ -1,0 +1,21 @@
+import type { Standing } from '@/lib/domain/stats/bars';
+import type { ColorName } from '@/theme';
+
+export interface BarLook {
+  fill: ColorName;
+  stroke: ColorName;
+  dashes?: string;
+}
+
+/** Solid, outlined or dashed, so that no two differ by colour alone. The other standings have no height. */
+export const BAR_LOOKS = {
+  met: { fill: 'sage', stroke: 'sage' },
+  missed: { fill: 'claySoft', stroke: 'clay' },
+  running: { fill: 'sageTint', stroke: 'sage', dashes: '3 2.5' },
+  'before-plan': { fill: 'track', stroke: 'outline' },
+} satisfies Partial<Record<Standing, BarLook>>;
+
+export const GOAL_DASHES = '4 3';
+
+/** Text inside a chart grows this far. Every figure in it is also written out below, at any size. */
+export const LARGEST_CHART_TEXT = 1.4;

@@ -1,0 +1,42 @@
+import { weekdayOf } from '../time/dates';
+import { type Conventions, formatDate } from '../time/format';
+import type { Column } from './chart-layout';
+import type { Grain } from './periods';
+
+/** Two lines under a bar: the period itself, and what places it. */
+export interface AxisLabel {
+  x: number;
+  upper: string;
+  lower: string;
+}
+
+/** The room that a label needs, in multiples of its font size. */
+const TWO_DIGITS = 1.4;
+const THREE_LETTERS = 2.2;
+const FOUR_DIGITS = 2.8;
+
+/** Labels shorten and then thin out as the bars narrow or the text grows, so they never touch. */
+export function axisLabels(columns: Column[], grain: Grain, emsPerSlot: number, conventions: Conventions): AxisLabel[] {
+  const needed = grain === 'month' ? 1 : Math.ceil(TWO_DIGITS / emsPerSlot);
+  const isMonthOfDays = columns.length > 14;
+  const shown = columns.filter(({ bar }, index) =>
+    isMonthOfDays && needed > 1
+      ? weekdayOf(bar.first) === conventions.firstWeekday
+      : (columns.length - 1 - index) % needed === 0,
+  );
+
+  const labels = shown.map(({ bar: { first }, centre: x }) => {
+    const month = formatDate(first, 'month', conventions);
+    const day = String(Number(first.slice(8)));
+    if (grain === 'day') return { x, upper: day, lower: formatDate(first, 'weekday', conventions)[0] };
+    if (grain === 'week') return { x, upper: day, lower: month };
+    return { x, upper: emsPerSlot < THREE_LETTERS ? month[0] : month, lower: first.slice(0, 4) };
+  });
+  if (grain === 'day') return labels;
+
+  // A month or year is named where it begins. The first gives way if the next follows too closely.
+  const isCrowded = labels[1].lower !== labels[0].lower && emsPerSlot * needed < FOUR_DIGITS;
+  return labels.map((label, index) =>
+    (index === 0 ? isCrowded : label.lower === labels[index - 1].lower) ? { ...label, lower: '' } : label,
+  );
+}

@@ -1,0 +1,187 @@
+import { readFileSync } from 'node:fs';
+
+import { addDays } from '@/lib/domain/time/dates';
+import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+
+import { expect, expectAccessible, generateHistory, test, wornBetween } from './support';
+
+const NOW = '2026-12-16T12:00:00Z';
+const TODAY = '2026-12-16';
+const history = generateHistory({ days: 100, now: Date.parse(NOW), travel: false });
+
+const bar = (page, date) => page.getByTestId(`bar-${date}`);
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+
+async function addWear(page, [startDate, startTime], [endDate, endTime]) {
+  await page.getByTestId('add-wear').click();
+  await page.getByTestId('start-date').fill(startDate);
+  await page.getByTestId('start-time').fill(startTime);
+  await page.getByTestId('end-date').fill(endDate);
+  await page.getByTestId('end-time').fill(endTime);
+  await page.getByTestId('save-session').click();
+  await expect(page.getByTestId('save-session')).toBeHidden();
+}
+
+async function download(page, testId) {
+  const [file] = await Promise.all([page.waitForEvent('download'), page.getByTestId(testId).click()]);
+  return { name: file.suggestedFilename(), text: readFileSync(await file.path(), 'utf8') };
+}
+
+/** A real touch, so that the browser decides between scrolling and the page as it does on a phone. */
+async function finger(page) {
+  const session = await page.context().newCDPSession(page);
+  const send = (type, ...touchPoints) => session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let at;
+  return {
+    async press(locator) {
+      const { x, y, width, height } = await locator.boundingBox();
+      at = { x: x + width / 2, y: y + height / 2 };
+      await send('touchStart', at);
+    },
+    async slide(dx, dy) {
+      for (let step = 1; step <= 8; step += 1)
+        await send('touchMove', { x: at.x + (dx * step) / 8, y: at.y + (dy * step) / 8 });
+    },
+    lift: () => send('touchEnd'),
+  };
+}
+
+test.use({ now: NOW });
+
+test('acceptance 3: a session from 23:00 to 01:00 shows 60 minutes on each day', async ({ app, page }) => {
+  await app.open('/log/2026-12-15');
+  await addWear(page, ['2026-12-15', '23:00'], [TODAY, '01:00']);
+  await page.getByTestId('tab-stats').click();
+  await expect(bar(page, '2026-12-15')).toHaveAccessibleName(/^Tuesday 15 December: 1 h 00 m/);
+  await expect(bar(page, TODAY)).toHaveAccessibleName(/^Wednesday 16 December: 1 h 00 m/);
+});
+
+test('with no wear, Stats says so and shows no zero', async ({ app, page }) => {
+  await app.open('/stats');
+  await expect(page.getByText('No wear logged yet')).toBeVisible();
+  for (const id of ['average-7', 'average-30', 'hit-rate']) await expect(page.getByTestId(id)).toHaveText('–');
+  await expectAccessible(page);
+});
+
+test.describe('ten days into a plan', () => {
+  test.use({ plan: { startDate: '2026-12-06', brand: '=1+1 <i>Smile</i>' } });
+
+  test('acceptance 5: 20 h on each of the last 7 days averages 20 h 00 m', async ({ app, page }) => {
+    await app.open('/log/2026-12-15');
+    for (let back = 7; back >= 1; back -= 1) {
+      const date = addDays(TODAY, -back);
+      await addWear(page, [date, '02:00'], [date, '22:00']);
+    }
+    await page.getByTestId('tab-stats').click();
+    await expect(page.getByTestId('average-7')).toHaveText('20 h 00 m');
+    await expect(page.getByTestId('average-30')).toHaveText('14 h 00 m');
+    await expect(page.getByText('7 of 10 days logged · 20 h 00 m on logged days').first()).toBeVisible();
+
+    await page.getByTestId('average-7').click();
+    await expect(page.getByTestId('working')).toContainText(
+      /Total wear140 h 00 mDivided by7 daysDaily average20 h 00 m/,
+    );
+    await expectAccessible(page);
+  });
+
+  test('an edit in the log and a pull from another device both show at once', async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-12-15T00:00Z', '2026-12-15T14:00Z')]);
+    await app.open('/stats');
+    await expect(page.getByTestId('average-7')).toHaveText('2 h 00 m');
+
+    await bar(page, '2026-12-14').click();
+    await button(page, 'Add wear in the Wear Log').click();
+    await expect(page).toHaveURL('/log/2026-12-14');
+    await addWear(page, ['2026-12-14', '08:00'], ['2026-12-14', '15:00']);
+    await page.getByTestId('tab-stats').click();
+    await expect(page.getByTestId('average-7')).toHaveText('3 h 00 m');
+
+    await account.seed([wornBetween('2026-12-13T00:00Z', '2026-12-13T22:00Z')]);
+    await app.bringToForeground();
+    await expect(bar(page, '2026-12-13')).toHaveAccessibleName(/22 h 00 m, goal met/);
+    await expect(page.getByTestId('hit-rate')).toHaveText('10%');
+  });
+
+  test('the report downloads for a chosen range, with the brand as text', async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-12-14T00:00Z', '2026-12-14T22:30Z')]);
+    await app.open('/stats');
+    await page.getByTestId('open-report').click();
+    await page.getByTestId('report-first').fill(TODAY);
+    await page.getByTestId('report-csv').click();
+    await expect(page.getByText('The first day cannot be after the last.')).toBeVisible();
+    await expectAccessible(page);
+
+    await page.getByTestId('report-first').fill('2026-12-14');
+    const csv = await download(page, 'report-csv');
+    expect(csv.name).toBe('aligner-wear-2026-12-14-to-2026-12-15.csv');
+    expect(csv.text.split('\r\n')[1]).toBe("2026-12-14,Mon,22 h 30 m,1350,1320,102,Goal met,0,0,1,'=1+1 <i>Smile</i>");
+
+    const printed = await app.newTab();
+    await printed.setContent((await download(page, 'report-page')).text);
+    await expect(printed.getByText('=1+1 <i>Smile</i>')).toBeVisible();
+    await expect(printed.getByText(NOT_MEDICAL_ADVICE)).toBeVisible();
+  });
+});
+
+test.describe('with 100 days of wear', () => {
+  test.use({ plan: { ...history.plan, alignerCount: 60, defaultDays: 2 }, hasTouch: true });
+  test.beforeEach(async ({ app, account }) => {
+    await account.seed(history.changes);
+    await app.open('/stats');
+  });
+
+  test('a month opens its days, and a day shows its timeline', async ({ page }) => {
+    await expect(page.getByTestId('streak-best')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByTestId('by-month').click();
+    await expect(page.getByTestId(/^bar-\d/)).toHaveCount(12);
+    await bar(page, '2026-11-01').click();
+    await expect(page.getByTestId('bar-detail')).toContainText('November 2026');
+    await button(page, 'See days').click();
+    await expect(page.getByTestId(/^bar-\d/)).toHaveCount(30);
+
+    await bar(page, '2026-11-10').click();
+    const [worn] = /\d+ h \d\d m/.exec(await bar(page, '2026-11-10').getAttribute('aria-label'));
+    await expect(page.getByTestId('bar-detail')).toContainText(`Tue 10 Nov · ${worn}`);
+    await expect(page.getByTestId('bar-detail')).toContainText(/\d breaks, longest/);
+
+    await button(page, 'Back to months').click();
+    await expect(page.getByTestId('bar-detail')).toContainText('November 2026');
+    await expect(button(page, 'Earlier')).toBeDisabled();
+  });
+
+  test('a swipe turns the page, a held finger reads bars, and an upward drag scrolls', async ({ page }) => {
+    const range = page.getByTestId('chart-range');
+    const touch = await finger(page);
+    await expect(range).toHaveText('3 Dec – 16 Dec');
+    await touch.press(bar(page, '2026-12-05'));
+    await touch.slide(150, 10);
+    await touch.lift();
+    await expect(range).toHaveText('19 Nov – 2 Dec');
+    await button(page, 'Later').click();
+
+    await touch.press(bar(page, '2026-12-05'));
+    await expect(page.getByTestId('bar-detail')).toContainText('Sat 5 Dec');
+    await touch.slide(4 * (await bar(page, '2026-12-05').boundingBox()).width, 0);
+    await touch.lift();
+    await expect(page.getByTestId('bar-detail')).toContainText('Wed 9 Dec');
+
+    const top = async () => (await range.boundingBox()).y;
+    const before = await top();
+    await touch.press(bar(page, '2026-12-10'));
+    await touch.slide(20, -160);
+    await touch.lift();
+    await expect.poll(top).toBeLessThan(before - 100);
+    await expect(range).toHaveText('3 Dec – 16 Dec');
+  });
+
+  test('the fullest summary prints on one page', async ({ app, page }) => {
+    await page.getByTestId('open-report').click();
+    await page.getByRole('radio', { name: 'All' }).click();
+    const printed = await app.newTab();
+    await printed.setContent((await download(page, 'report-page')).text);
+    for (const format of ['A4', 'Letter']) {
+      expect((await printed.pdf({ format })).toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(1);
+    }
+  });
+});
