@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { describeDay } from '@/lib/domain/wear/day';
+import { happenedAt } from '@/lib/domain/wear/earlier';
+import { closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
+import { currentRemoval } from '@/lib/domain/wear/overrun';
+import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+
+import { household } from './support/phone';
+
+/** Both phones are In from 08:00, then go offline. The story must end the same way whichever syncs first. */
+function apart(name, story, expectedTimes, afterwards = (_phones) => undefined) {
+  for (const first of ['A', 'B']) {
+    test(`${name} (${first} syncs first)`, async (t) => {
+      const { phones, at, settle } = await household(t, 2);
+      const [a, b] = phones;
+      const does = async (time, phone, edit) => {
+        at(time);
+        await phone.perform(edit);
+      };
+      await does('08:00', a, tapIn());
+      await settle();
+      await story({ a, b, does, settle });
+      at('18:00');
+      await settle(first === 'A' ? [a, b] : [b, a]);
+      assert.deepEqual(a.times, expectedTimes);
+      assert.deepEqual(await a.contents(), await b.contents());
+      assert.deepEqual([a.store.snapshot.pending, b.store.snapshot.pending], [[], []]);
+      await afterwards({ a, b, settle });
+    });
+  }
+}
+
+apart(
+  'a break on one phone stands, and the other’s Out ends the second session',
+  async ({ a, b, does }) => {
+    await does('13:00', a, tapOut());
+    await does('13:30', a, tapIn());
+    await does('16:00', b, tapOut());
+  },
+  ['08:00-13:00', '13:30-16:00'],
+  ({ a, b }) => {
+    const { notification } = currentRemoval(a.records);
+    assert.deepEqual(
+      [notification.fireAtUtc, notification.deviceId],
+      ['2026-06-11T17:00:00.000Z', b.store.snapshot.sync.deviceId],
+    );
+  },
+);
+
+apart(
+  'an edit by hand outranks a tap made before it',
+  async ({ a, b, does }) => {
+    await does('13:00', b, tapOut());
+    const [{ id, start }] = a.records.history;
+    await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
+  },
+  ['08:00-14:00'],
+);
+
+apart(
+  'a later tap keeps an edit that its phone had not seen',
+  async ({ a, b, does }) => {
+    await does('09:00', a, happenedAt('in', a.instant('07:30'), NEUTRAL_CONVENTIONS));
+    await does('16:00', b, tapOut());
+  },
+  ['07:30-16:00'],
+);
+
+apart(
+  'a break that was closed by hand stays closed after a later Out elsewhere',
+  async ({ a, b, does }) => {
+    await does('13:00', a, tapOut());
+    await does('13:30', a, tapIn());
+    await does('14:00', a, closeBreak(a.records.history[0].id));
+    await does('16:00', b, tapOut());
+  },
+  ['08:00-16:00'],
+);
+
+apart(
+  'an undone Out ends nothing, though another phone had seen it',
+  async ({ a, does, settle }) => {
+    await does('13:00', a, tapOut());
+    await settle();
+    await does('13:01', a, undoLastTap);
+  },
+  ['08:00-'],
+);
+
+apart(
+  'an In on both phones gives an overlap that the log flags and can merge',
+  async ({ a, b, does, settle }) => {
+    await does('12:00', a, tapOut());
+    await settle();
+    await does('13:00', a, tapIn());
+    await does('13:05', b, tapIn());
+    await does('16:00', b, tapOut());
+  },
+  ['08:00-12:00', '13:00-16:00', '13:05-16:00'],
+  async ({ a, b, settle }) => {
+    const flagged = describeDay(a.view, '2026-06-11').sessions.filter(({ overlaps }) => overlaps);
+    assert.equal(flagged.length, 1);
+    await a.perform(mergeSessions(flagged[0].overlaps.id, flagged[0].session.id));
+    await settle();
+    assert.deepEqual(b.times, ['08:00-12:00', '13:00-16:00']);
+  },
+);
+
+test('a session with no events, or whose end another client changed, stands as it is', async (t) => {
+  const { phones, wearer, at, settle } = await household(t, 1);
+  const [phone] = phones;
+  at('08:00');
+  await phone.perform(tapIn());
+  at('13:00');
+  await phone.perform(tapOut());
+  await settle();
+  at('18:00');
+  const [{ id, data }] = phone.records.history;
+  const session = (sessionId, fields) => ({
+    entity: 'WearSession',
+    id: sessionId,
+    updatedAt: '2026-06-11T18:00:00Z',
+    data: fields,
+  });
+  const eventless = {
+    startUtc: '2026-06-11T12:00:00Z',
+    endUtc: '2026-06-11T17:00:00Z',
+    startTz: 'UTC',
+    source: 'toggle',
+  };
+  await wearer.push([
+    session(id, { ...data, endUtc: '2026-06-11T14:00:00Z' }),
+    session(crypto.randomUUID(), eventless),
+  ]);
+  await settle();
+  assert.deepEqual(phone.times, ['08:00-14:00', '12:00-17:00']);
+});
