@@ -1,3 +1,4 @@
+import { chmodSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -29,4 +30,5 @@ export async function buildServer(folder: string): Promise<void> {
     banner: { js: BANNER },
     logLevel: 'warning',
   });
+  chmodSync(path.join(folder, 'main.mjs'), 0o755);
 }
