@@ -1,0 +1,89 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { planOf } from '@/lib/domain/records/settings';
+import { useTracker } from '@/lib/store/state';
+
+import { region } from './support/fakes/expo-localization';
+import { currentPath, openApp, settle } from './support/screens';
+import { records, seed, signIn } from './support/wearer';
+
+const PLAN = { startDate: '2026-12-30', alignerCount: 3, defaultDays: 7 };
+
+async function press(element) {
+  fireEvent.press(typeof element === 'string' ? screen.getByTestId(element) : element);
+  await settle();
+}
+
+async function type(testID, text) {
+  fireEvent.changeText(screen.getByTestId(testID), text);
+  await settle();
+}
+
+test('Plan Setup creates the plan and its stages, then shows the Dashboard', async () => {
+  await signIn(null);
+  await openApp('/setup');
+  await type('aligner-count', '12');
+  await type('daily-goal', '21,5');
+  await press('save-plan');
+  expect(planOf(records())).toMatchObject({ startDate: '2027-01-06', alignerCount: 12, dailyGoalMin: 1290 });
+  expect(records().Stage.rows()).toHaveLength(12);
+  expect(currentPath()).toBe('/');
+});
+
+test('Plan Setup is not shown before a complete first pull', async () => {
+  await signIn(null);
+  await useTracker.getState().account.store.transact((draft) => {
+    draft.sync = { ...draft.sync, pulledOnce: false };
+  });
+  await openApp('/setup');
+  expect(screen.getByText('Your plan')).toBeOnTheScreen();
+  expect(screen.queryByTestId('save-plan')).toBeNull();
+});
+
+test('an edit keeps what another device changed while the form was open', async () => {
+  const id = await signIn(PLAN);
+  await openApp('/setup');
+  await type('aligner-count', '5');
+  await act(() => seed([{ entity: 'Plan', id, data: { ...planOf(records()), outLimitMin: 30 } }]));
+  await press('save-plan');
+  expect(planOf(records())).toMatchObject({ alignerCount: 5, outLimitMin: 30 });
+});
+
+test('the Stage Editor gives the range of wear days, then moves later dates', async () => {
+  await signIn(PLAN);
+  await openApp('/more/stages');
+  await press('stage-2');
+  await type('wear-days', '61');
+  await press('save-stage');
+  expect(screen.getByText('Enter a whole number of days from 1 to 60.')).toBeOnTheScreen();
+  expect(useTracker.getState().account.pending).toEqual([]);
+  await type('wear-days', '10');
+  await press('save-stage');
+  expect(screen.getByTestId('stage-3')).toHaveTextContent(/16 Jan 2027/);
+});
+
+test('the Dashboard marks a due change in one tap', async () => {
+  await signIn(PLAN);
+  await openApp('/');
+  await press('mark-due-change');
+  expect(
+    records()
+      .Stage.rows()
+      .filter(({ data }) => data.changedOn),
+  ).toMatchObject([{ data: { number: 1, changedOn: '2027-01-06' } }]);
+  expect(screen.queryByTestId('mark-due-change')).toBeNull();
+});
+
+test("the calendar's today is the wearer's, and its Day Sheet marks a change and adds care", async () => {
+  region.timeZone = 'Pacific/Kiritimati';
+  await signIn(PLAN);
+  await openApp('/calendar');
+  await press(screen.getByLabelText('Today, Thursday 7 January, 0% of goal'));
+  await press(screen.getByText('Started aligner 2'));
+  await press('add-care');
+  await press('care-cleaning');
+  await press('save-care');
+  await press('sheet-close');
+  expect(screen.getByTestId('day-2027-01-07')).toHaveAccessibleName(/Aligner 2 started, Dental cleaning$/);
+  expect(screen.getByTestId('day-2027-01-14')).toHaveAccessibleName(/Aligner 3 starts$/);
+});
