@@ -35,7 +35,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async
     async ({ userId, params: { mediaKey } }, reply) => {
       const bytes = await media.load(userId, mediaKey);
       if (!bytes) throw new HttpError(404, 'media_not_found', 'This photo has not been uploaded yet.');
-      return reply.type(BYTES).header('cache-control', 'no-store').send(bytes);
+      return reply.type(BYTES).send(bytes);
     },
   );
 };

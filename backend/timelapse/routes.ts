@@ -41,6 +41,6 @@ export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
       const size = videoSize(sizes);
       return encodeMp4(pixelsOf(frames, size), { ...size, frameRate: request.query.fps }, whenLeft);
     });
-    return reply.type('video/mp4').header('cache-control', 'no-store').send(video);
+    return reply.type('video/mp4').send(video);
   });
 };

@@ -14,8 +14,10 @@ import { PhotoGrid } from './PhotoGrid';
 import type { Showing } from './PhotoStage';
 import { usePhotoIntake } from './usePhotoIntake';
 
-// The gesture and animation libraries outweigh the rest of the screen, and the grid needs neither.
-const PhotoStage = lazy(() => import('./PhotoStage'));
+// The gesture and animation libraries are slow to start, and the grid needs neither. An `import()` would make a
+// second chunk, and Metro moves whatever two chunks share into the one that the Dashboard waits for.
+// eslint-disable-next-line @typescript-eslint/no-require-imports
+const PhotoStage = lazy(async (): Promise<typeof import('./PhotoStage')> => require('./PhotoStage'));
 
 export function Gallery({ title }: { title: ReactNode }): ReactNode {
   const table = useTable('Photo');
