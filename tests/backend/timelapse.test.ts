@@ -1,0 +1,145 @@
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { once } from 'node:events';
+import { readdirSync, writeFileSync } from 'node:fs';
+import { request } from 'node:http';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import sharp from 'sharp';
+
+import { EXPORTS, exportTurns } from '@/backend/timelapse/turns';
+import { MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
+
+import { plainJpeg } from '../support/pictures';
+import { findProgram } from '../support/programs';
+import { probeVideo } from '../support/video';
+import { skipWithout, SQLITE, temporaryFolder } from './support';
+
+const skip = skipWithout('ffprobe', findProgram('ffprobe') && findProgram('ffmpeg'));
+
+async function start(t) {
+  const server = await SQLITE.start(t);
+  const [url, wearer] = [await server.listen(), await server.signUp()];
+  const headers = { authorization: `Bearer ${wearer.accessToken}` };
+  function send(frames, query = '?fps=5', name = 'frame') {
+    const body = new FormData();
+    for (const frame of frames) body.append(name, new Blob([frame], { type: 'image/jpeg' }), 'frame.jpg');
+    return fetch(new URL(`/timelapse${query}`, url), { method: 'POST', headers, body });
+  }
+  /** Sends the headers and the start of a body, and then nothing. */
+  function begin(length) {
+    const type = { 'content-type': 'multipart/form-data; boundary=b', 'content-length': length };
+    const call = request(new URL('/timelapse?fps=5', url), { method: 'POST', headers: { ...headers, ...type } });
+    call.on('error', () => undefined);
+    call.write('--b\r\nContent-Disposition: form-data; name="frame"; filename="a.jpg"\r\n\r\nabc');
+    return call;
+  }
+  return { server, wearer, send, begin };
+}
+
+async function refusalOf(sending) {
+  const reply = await sending;
+  const { code, message } = await reply.json();
+  return `${reply.status} ${code}: ${message}`;
+}
+
+async function saved(reply) {
+  assert.deepEqual([reply.status, reply.headers.get('content-type')], [200, 'video/mp4']);
+  const file = path.join(temporaryFolder(), 'video.mp4');
+  writeFileSync(file, Buffer.from(await reply.arrayBuffer()));
+  return file;
+}
+
+test('frames of mixed and odd sizes become H.264 in order, and none is stored', { skip }, async (t) => {
+  const { server, send } = await start(t);
+  const frames = await Promise.all([
+    plainJpeg(640, 200, 'red'),
+    plainJpeg(301, 403, 'lime'),
+    sharp(await plainJpeg(403, 301, 'blue'))
+      .withMetadata({ orientation: 6 })
+      .toBuffer(),
+    sharp(await plainJpeg(1, 1, 'white'))
+      .toColourspace('b-w')
+      .toBuffer(),
+    sharp(await plainJpeg(77, 91, 'white'))
+      .toColourspace('cmyk')
+      .toBuffer(),
+  ]);
+  const filesBefore = readdirSync(server.dataDir, { recursive: true });
+  const file = await saved(await send(frames, '?fps=7'));
+  assert.deepEqual(probeVideo(file), { codec: 'h264', pixels: 'yuv420p', size: '300x402', frames: 5, rate: 7 });
+
+  const centres = ['-v', 'error', '-i', file, '-vf', 'crop=2:2,format=rgb24,crop=1:1', '-f', 'rawvideo', '-'];
+  const channels = [...execFileSync('ffmpeg', centres)].map((level) => Number(level > 127)).join('');
+  assert.deepEqual(channels.match(/.../g), ['100', '010', '001', '111', '111']);
+  assert.deepEqual(readdirSync(server.dataDir, { recursive: true }), filesBefore);
+});
+
+test('300 frames are taken, and 301 are refused', { skip }, async (t) => {
+  const { send } = await start(t);
+  const frames = Array(MAX_FRAMES).fill(await plainJpeg(9, 9));
+  const { frames: count, rate } = probeVideo(await saved(await send(frames, '?fps=30')));
+  assert.deepEqual([count, rate], [300, 30]);
+  assert.match(await refusalOf(send([...frames, frames[0]])), /^413 too_many_frames: .* at most 300 frames/);
+  assert.match(await refusalOf(send([...frames, ...frames])), /^413 too_many_frames/);
+});
+
+test('a frame that is not a whole JPEG, or has too many pixels, is refused by its number', async (t) => {
+  const { send } = await start(t);
+  const good = await plainJpeg(400, 400);
+  const bad = [Buffer.from('text'), Buffer.alloc(0), await sharp(good).png().toBuffer(), good.subarray(0, 20)];
+  for (const frame of [...bad, good.subarray(0, good.length - 300)]) {
+    assert.equal(await refusalOf(send([good, frame])), '400 invalid_frame: Frame 2 is not a readable JPEG image.');
+  }
+  assert.match(await refusalOf(send([await plainJpeg(5000, 5001)])), /^413 frame_too_large: Frame 1 .* 25 megapixels/);
+  assert.match(await refusalOf(send([bad[0], Buffer.alloc(20_000_000)])), /^400 invalid_frame: Frame 1/);
+});
+
+test('a bad rate, form or length is refused, and so is a stranger', async (t) => {
+  const { server, wearer, send, begin } = await start(t);
+  const frames = [await plainJpeg(16, 16)];
+  for (const query of ['', '?fps=0', '?fps=31', '?fps=2.5', '?fps=fast']) {
+    assert.match(await refusalOf(send(frames, query)), /^400 .* from 1 to 30/);
+  }
+  assert.match(await refusalOf(send([])), /^400 invalid_request: Send 1 to 300 JPEG files/);
+  assert.match(await refusalOf(send(frames, '?fps=5', 'photo')), /^400 invalid_request/);
+  assert.equal((await wearer.call('POST', '/timelapse?fps=5', {})).status, 400);
+  const unfinished = Buffer.from('--b\r\nContent-Disposition: form-data; name="frame"; filename="a"\r\n\r\nabc');
+  for (const type of ['multipart/form-data', 'multipart/form-data; boundary=b']) {
+    assert.equal((await wearer.call('POST', '/timelapse?fps=5', unfinished, { 'content-type': type })).status, 400);
+  }
+  assert.equal((await server.call('POST', '/timelapse?fps=5', {})).status, 401);
+
+  const tooLong = begin(MAX_TIMELAPSE_BYTES + 1);
+  assert.equal((await once(tooLong, 'response'))[0].statusCode, 413);
+  tooLong.destroy();
+});
+
+test('an upload that is abandoned gives up its turn', async (t) => {
+  const { server, send, begin } = await start(t);
+  const abandoned = begin(1000);
+  await once(server.app.server, 'request');
+  const waiting = send([await plainJpeg(16, 16)]);
+  await once(server.app.server, 'request');
+  abandoned.destroy();
+  assert.equal((await waiting).status, 200);
+});
+
+test('two exports run at once, one for each user, and a long queue is refused', async () => {
+  const takeTurn = exportTurns();
+  const started = [];
+  let finish;
+  const finished = new Promise((resolve) => (finish = resolve));
+  const ask = (user) => takeTurn(user, () => (started.push(user), finished));
+
+  const turns = Array.from({ length: EXPORTS.perUser }, () => ask('eager'));
+  await assert.rejects(ask('eager'), { status: 429 });
+  while (turns.length < EXPORTS.inAll) turns.push(ask(`user ${turns.length}`));
+  await assert.rejects(ask('late'), { status: 429 });
+  assert.deepEqual(started, ['eager', 'user 4']);
+  finish();
+  await Promise.all(turns);
+  await ask('late');
+  assert.equal(started.length, EXPORTS.inAll + 1);
+});
