@@ -13,7 +13,7 @@ import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { EmailRow } from './EmailRow';
 import { CLOSED_TAB_NOTE } from './ReachNotice';
 
-const EMAIL_NOTE = 'An email follows 5 minutes after your limit, unless your In has synced by then.';
+const EMAIL_NOTE = 'With email on, one is sent 5 minutes after your limit unless an In has synced by then.';
 
 function TestAlertRow(): ReactNode {
   const problem = useReachProblem();
@@ -45,7 +45,11 @@ export function DeliverySettings(): ReactNode {
   return (
     <ListGroup
       title="How they reach you"
-      footer={notifications.worksWhenClosed ? EMAIL_NOTE : `${CLOSED_TAB_NOTE} ${EMAIL_NOTE}`}
+      footer={
+        notifications.worksWhenClosed
+          ? EMAIL_NOTE
+          : `A browser alerts while a tab is open. ${CLOSED_TAB_NOTE} ${EMAIL_NOTE}`
+      }
     >
       <SwitchRow
         title="Push notifications"

@@ -47,6 +47,7 @@ function Snooze({ removal: { alertAt, limitAt } }: { removal: Removal }): ReactN
           <Button
             key={minutes}
             variant="secondary"
+            grow
             label={`Snooze ${inWords(minutes)}`}
             onPress={() => save(snoozeOverrun(minutes))}
             testID={`snooze-${minutes}`}

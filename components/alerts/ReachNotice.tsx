@@ -7,9 +7,9 @@ import { notifications } from '@/lib/device/notifications';
 import type { SystemSetting } from '@/lib/device/notifications-types';
 import type { ReachProblem } from '@/lib/domain/alerts/reach';
 
-export const CLOSED_TAB_NOTE = 'In a browser, alerts come while a tab is open. Only email reaches a closed tab.';
+export const CLOSED_TAB_NOTE = 'Only email reaches a closed tab.';
 
-const REASON = 'Allow notifications, and you will hear when your aligners stay out past your limit.';
+const REASON = 'Allow notifications to hear when your aligners stay out past your limit.';
 const { worksWhenClosed } = notifications;
 
 function opens(setting: SystemSetting, label: string): ButtonProps {
@@ -20,7 +20,7 @@ const NOTICES: Record<ReachProblem, BannerProps & { remedy?: ButtonProps }> = {
   unasked: {
     tone: 'info',
     icon: 'notifications-none',
-    title: 'Get an alert if a break runs long',
+    title: 'Get alerts on long breaks',
     message: worksWhenClosed ? REASON : `${REASON} ${CLOSED_TAB_NOTE}`,
     remedy: { label: 'Allow alerts', onPress: askForAlerts },
   },

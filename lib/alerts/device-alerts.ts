@@ -56,15 +56,16 @@ export class DeviceAlerts {
   }
 
   /** Shows what is due and has not come, as an inexact alarm can be many minutes late. */
-  async deliverDue(now: Instant): Promise<void> {
+  async deliverDue(now: Instant, overrunLateness: number): Promise<void> {
     const due = this.awaited().filter(({ alert }) => alert.fireAt + notifications.deliveryGrace <= now);
     if (due.length === 0) return;
-    const refused = new Set(due.filter(({ state }) => state === 'refused'));
-    for (const entry of due) entry.state = 'spent';
     const { pending, shown } = await notifications.list();
     for (const entry of due) {
-      const { id } = entry.alert;
-      if ((pending.includes(id) || refused.has(entry)) && !shown.includes(id)) await notifications.show(entry.alert);
+      const { alert } = entry;
+      const hasCome = shown.includes(alert.id) || (entry.state === 'scheduled' && !pending.includes(alert.id));
+      const isStale = alert.kind === 'overrun' && now - alert.fireAt > overrunLateness;
+      entry.state = 'spent';
+      if (!hasCome && !isStale) await notifications.show(alert);
     }
   }
 

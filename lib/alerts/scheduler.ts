@@ -3,7 +3,7 @@ import { readZone } from '@/lib/device/locale';
 import { notifications } from '@/lib/device/notifications';
 import { wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { serialQueue } from '@/lib/domain/serial-queue';
-import { HOUR, type Instant, SECOND } from '@/lib/domain/time/units';
+import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/session';
 
@@ -12,6 +12,8 @@ import { useAlertReach } from './reach';
 
 /** A hidden tab does not poll, so just before an alert the server is asked about an In on another device. */
 const LAST_CHECK = 5 * SECOND;
+/** A laptop that wakes hours later, before its network does, knows too little to alert. */
+const UNCHECKED_LATENESS = 30 * MINUTE;
 
 const inTurn = serialQueue();
 const device = new DeviceAlerts();
@@ -42,7 +44,9 @@ function setTimer(): void {
   const dueAt = device.nextDueAt();
   const wait = dueAt - (lastCheck?.dueAt === dueAt ? 0 : LAST_CHECK) - Date.now();
   // Anything further off gets its timer from a later turn, as the store's clock brings one each minute.
-  if (wait < HOUR) timer = setTimeout(() => void deliverAt(dueAt), Math.max(0, wait));
+  if (wait >= HOUR) return;
+  if (wait > 0) timer = setTimeout(() => void deliverAt(dueAt), wait);
+  else void deliverAt(dueAt);
 }
 
 /** A failed native call must not fail the tap that led to it. The next turn starts from what the system holds. */
@@ -60,10 +64,10 @@ async function deliverAt(dueAt: Instant): Promise<void> {
     const patience = new Promise((resolve) => setTimeout(resolve, LAST_CHECK));
     lastCheck = { dueAt, answered: Promise.race([syncNow(), patience]) };
   }
-  await lastCheck.answered;
+  const lateness = (await lastCheck.answered) === 'online' ? Infinity : UNCHECKED_LATENESS;
   await takeTurn(async () => {
     await applyWanted();
-    await device.deliverDue(Date.now());
+    await device.deliverDue(Date.now(), lateness);
   });
 }
 
