@@ -56,6 +56,14 @@ export function StageList({ schedule, title }: { schedule: ScheduleView; title: 
         <TreatmentSummary schedule={schedule} />
       </Card>
       <ListGroup>
+        {currentNumber && (
+          <ListRow
+            icon="today"
+            title="Current aligner"
+            value={countOf(current.wearDays, 'day')}
+            onPress={() => setOpenNumber(currentNumber)}
+          />
+        )}
         <ListRow
           icon="tune"
           title="Edit plan"

@@ -10,10 +10,13 @@ import { countOf } from '@/lib/domain/wording';
 
 import { StageStrip } from './StageStrip';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function TreatmentSummary({ schedule }: { schedule: ScheduleView }): ReactNode {
   const today = useToday();
   const conventions = useConventions();
   const { stages, current, phase, daysCompleted, daysRemaining, percent, completion } = schedule;
+  const end = `${phase === 'finished' ? 'ended' : 'ends'} ${formatNearDate(completion, today, conventions)}`;
   return (
     <Stack gap="sm">
       <Row justify="space-between" gap="xs" wrap>
@@ -32,7 +35,7 @@ export function TreatmentSummary({ schedule }: { schedule: ScheduleView }): Reac
         <Text variant="caption" testID="days-remaining">
           {daysRemaining}
         </Text>{' '}
-        left · {percent}% · {phase === 'finished' ? 'ended' : 'ends'} {formatNearDate(completion, today, conventions)}
+        left · {percent}% · {end.replaceAll(' ', NO_BREAK_SPACE)}
       </Text>
     </Stack>
   );
