@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -19,13 +20,20 @@ import {
 import type { Edit } from '@/lib/domain/records/context';
 import { formatStopwatch } from '@/lib/domain/time/format';
 import { SECOND } from '@/lib/domain/time/units';
+import { radius, space, themedStyles } from '@/theme';
 
 /** Rounded up, so that it shows 0:00 only at the end. */
 function Countdown({ plannedMs, elapsedMs }: Pick<ChewieTimer, 'plannedMs' | 'elapsedMs'>): ReactNode {
+  const styles = useStyles();
   return (
-    <Text variant="hero" role="timer" testID="chewie-countdown">
-      {formatStopwatch(Math.ceil((plannedMs - elapsedMs) / SECOND) * SECOND)}
-    </Text>
+    <>
+      <Text variant="hero" role="timer" testID="chewie-countdown">
+        {formatStopwatch(Math.ceil((plannedMs - elapsedMs) / SECOND) * SECOND)}
+      </Text>
+      <View style={styles.track}>
+        <View style={[styles.done, { width: `${(100 * elapsedMs) / plannedMs}%` }]} />
+      </View>
+    </>
   );
 }
 
@@ -66,3 +74,14 @@ export function TimerCard({ secondsPerSession }: { secondsPerSession: number }):
     </Card>
   );
 }
+
+const useStyles = themedStyles((colors) => ({
+  track: {
+    alignSelf: 'stretch',
+    marginBottom: space.xs,
+    borderRadius: radius.pill,
+    overflow: 'hidden',
+    backgroundColor: colors.track,
+  },
+  done: { height: space.sm, backgroundColor: colors.sage },
+}));

@@ -10,8 +10,8 @@ import { CATEGORY_LOOKS } from './categories';
 
 const RADIUS = 92;
 const DIAMETER = 2 * RADIUS;
-const ICON_SIZE = 18;
-const ICON_DISTANCE = 0.7 * RADIUS;
+const ICON_SIZE = 16;
+const ICON_DISTANCE = 0.78 * RADIUS;
 /** A thinner slice has no room for its icon. */
 const SHARE_FOR_ICON = 55;
 
