@@ -1,28 +1,42 @@
 import { router, Stack } from 'expo-router';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { ChewieWatcher } from '@/components/chewies/ChewieWatcher';
-import { useEntryStep } from '@/hooks/useEntryStep';
+import { BlankState } from '@/components/ui/BlankState';
+import { Screen } from '@/components/ui/Screen';
+import { type EntryStep, useEntryStep } from '@/hooks/useEntryStep';
 import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 
 /** Opens Plan Setup once after Welcome, when a complete pull has shown that the account has no plan. */
-function useSetupOffer(admitted: boolean): void {
+function useSetupOffer(step: EntryStep): void {
   const hasPlan = useTracker(({ account }) => (account?.sync.pulledOnce ? planOf(account.records) !== null : null));
   const owed = useRef(false);
   useEffect(() => {
-    if (!admitted) owed.current = true;
-    else if (owed.current && hasPlan !== null) {
+    if (step === 'sign-in' || step === 'notice') owed.current = true;
+    else if (step === 'admitted' && owed.current && hasPlan !== null) {
       owed.current = false;
       if (!hasPlan) router.push('/setup');
     }
-  }, [admitted, hasPlan]);
+  }, [step, hasPlan]);
 }
 
 /** Welcome until the wearer is signed in and has acknowledged the notice; everything else after that. */
 export function Gate(): ReactNode {
-  const admitted = useEntryStep() === 'admitted';
-  useSetupOffer(admitted);
+  const step = useEntryStep();
+  const admitted = step === 'admitted';
+  useSetupOffer(step);
+
+  // A sign-in that is resumed before its first pull may yet be admitted, and should then keep its direct link.
+  const [resuming, setResuming] = useState(step === 'fetching');
+  if (resuming && step !== 'fetching') setResuming(false);
+  if (resuming)
+    return (
+      <Screen>
+        <BlankState busy title="Fetching your data" />
+      </Screen>
+    );
+
   return (
     <>
       <Stack screenOptions={{ headerShown: false }}>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEased } from '@/hooks/useEased';
@@ -8,6 +8,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
 import { Row, Stack } from './Layout';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -36,7 +37,7 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
     if (!dirty || (await confirmDiscard())) onClose();
   };
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={close}>
+    <ModalLayer label={title} onRequestClose={close}>
       <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + space.xl }]}>
         <Animated.View
           aria-hidden
@@ -69,7 +70,7 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost inModal />
-    </Modal>
+    </ModalLayer>
   );
 }
 

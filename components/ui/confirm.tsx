@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 
 import { radius, space, themedStyles } from '@/theme';
 
 import { Button } from './Button';
+import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
 export interface Question {
@@ -78,15 +79,9 @@ export function ConfirmHost(): ReactNode {
   // iOS will not present a second modal from a screen that already shows one, such as a sheet.
   if (Platform.OS === 'ios') return <FullWindowOverlay>{dialog}</FullWindowOverlay>;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={open.title}
-      onRequestClose={() => answer(false)}
-    >
+    <ModalLayer label={open.title} onRequestClose={() => answer(false)}>
       {dialog}
-    </Modal>
+    </ModalLayer>
   );
 }
 
