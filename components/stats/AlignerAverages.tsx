@@ -17,6 +17,7 @@ import { radius, space, themedStyles } from '@/theme';
 
 import { BAR_LOOKS } from './chart-look';
 import { Section } from './Section';
+import { Sentence } from './Sentence';
 
 const SHOWN_AT_FIRST = 4;
 
@@ -49,7 +50,7 @@ function AlignerRow({ wear, scaleMs, today }: { wear: AlignerWear; scaleMs: numb
         <View style={[styles.fill, look, { width: share(wornMs) }]} />
         <View style={[styles.goal, { left: share(goalMs) }]} />
       </View>
-      <Text variant="caption">{detail}</Text>
+      <Sentence>{detail}</Sentence>
     </Stack>
   );
 }
@@ -67,6 +68,7 @@ export function AlignerAverages({ view }: { view: WearView }): ReactNode {
         {shown.map((wear) => (
           <AlignerRow key={wear.number} wear={wear} scaleMs={scaleMs} today={view.today} />
         ))}
+        <Text variant="small">The upright mark is your goal.</Text>
         {all.length > SHOWN_AT_FIRST && (
           <Button
             variant="secondary"

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { DayTimeline } from '@/components/wear/DayTimeline';
 import { useConventions } from '@/hooks/useClock';
 import { type Bar, ROLLING_DAYS, rollingAverageOn } from '@/lib/domain/stats/bars';
@@ -18,6 +17,8 @@ import { oddLengthNote } from '@/lib/domain/wear/labels';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
+import { Sentence } from './Sentence';
+
 interface DetailProps {
   view: WearView;
   bar: Bar;
@@ -27,10 +28,10 @@ function Heading({ title, line, action }: { title: string; line: string; action:
   return (
     <Row align="flex-start">
       <Stack gap="none" grow>
-        <Text variant="label" level={2} tabular>
+        <Sentence variant="label" level={2} tabular>
           {title}
-        </Text>
-        <Text variant="caption">{line}</Text>
+        </Sentence>
+        <Sentence>{line}</Sentence>
       </Stack>
       <Button variant="link" {...action} style={styles.action} />
     </Row>
@@ -39,7 +40,7 @@ function Heading({ title, line, action }: { title: string; line: string; action:
 
 function Facts({ lines }: { lines: (string | null | false)[] }): ReactNode {
   const shown = lines.filter(Boolean);
-  return shown.length > 0 && <Text variant="caption">{shown.join('\n')}</Text>;
+  return shown.length > 0 && <Sentence>{shown.join('\n')}</Sentence>;
 }
 
 export function DayDetail({ view, bar }: DetailProps): ReactNode {
@@ -76,8 +77,8 @@ export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain
   return (
     <Card testID="bar-detail">
       <Heading
-        title={bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)} a day` : name}
-        line={distanceFromGoal(bar)}
+        title={bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)}` : name}
+        line={bar.wornMs ? `Daily average, ${distanceFromGoal(bar).toLowerCase()}` : distanceFromGoal(bar)}
         action={{ label: 'See days', onPress: onOpen }}
       />
       <Facts lines={periodLines(bar, grain, view.today)} />
@@ -85,4 +86,4 @@ export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain
   );
 }
 
-const styles = StyleSheet.create({ action: { marginTop: -space.md + 1, maxWidth: '35%' } });
+const styles = StyleSheet.create({ action: { marginTop: -space.md + 1, maxWidth: '35%', justifyContent: 'flex-end' } });

@@ -3,18 +3,17 @@ import { type ReactNode, useState } from 'react';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Divider } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
 import { breakHabits } from '@/lib/domain/stats/breaks';
 import { breaksPerDay, habitsBasis, outByHourChart, outByWeekdayChart } from '@/lib/domain/stats/break-wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
-import { MINUTE } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/averages';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { OutTimeBars } from './OutTimeBars';
 import { Fact, FactRow, Section } from './Section';
+import { Sentence } from './Sentence';
 
 const LENGTHS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
 
@@ -32,11 +31,7 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
             <FactRow>
               <Fact name="Breaks a day" value={breaksPerDay(habits)} testID="breaks-per-day" />
               <Fact name="Usual length" value={formatBriefDuration(habits.medianMs)} testID="usual-break" />
-              <Fact
-                name={`Over your ${formatBriefDuration(limits.planLimitMin * MINUTE)} limit`}
-                value={String(habits.overLimit)}
-                testID="breaks-over-limit"
-              />
+              <Fact name="Over limit" value={String(habits.overLimit)} testID="breaks-over-limit" />
             </FactRow>
             <Divider />
             <OutTimeBars title="By hour of day" chart={outByHourChart(habits, conventions)} />
@@ -44,7 +39,7 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
             <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} showsValues />
           </>
         )}
-        <Text variant="caption">{habitsBasis(habits)}</Text>
+        <Sentence>{habitsBasis(habits, limits)}</Sentence>
       </Card>
     </Section>
   );

@@ -22,6 +22,7 @@ export function footHeights(textScale: number): { labels: number; aligners: numb
 interface DrawingProps {
   layout: ChartLayout;
   plot: Plot;
+  width: number;
   height: number;
   grain: Grain;
   aligners: AlignerSpan[] | null;
@@ -52,7 +53,7 @@ function AlignerBand({ layout, plot, aligners, textScale }: DrawingProps): React
 
 /** Bars of one standing share a path, which keeps a page turn to a handful of shapes. */
 export function ChartDrawing(props: DrawingProps): ReactNode {
-  const { layout, plot, height, grain, textScale } = props;
+  const { layout, plot, width, height, grain, textScale } = props;
   const { colors } = useTheme();
   const conventions = useConventions();
   const { columns, ticks, baseline, slotWidth, averageEnd } = layout;
@@ -63,7 +64,7 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
     column.bar.met && column.height >= TICK_ROOM ? tickMarkPath(column, layout) : '';
 
   return (
-    <Svg width={plot.left + plot.width} height={height}>
+    <Svg width={width} height={height}>
       <Path d={ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('')} stroke={colors.border} />
       <G fontFamily={fonts.regular} fontSize={fontSize} fill={colors.inkMuted} textAnchor="middle">
         <AlignerBand {...props} />
@@ -78,10 +79,7 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
               {upper}
             </SvgText>
             {lower !== '' && (
-              <SvgText
-                x={Math.min(x, plot.left + plot.width - lower.length * fontSize * 0.32)}
-                y={baseline + 29 * textScale}
-              >
+              <SvgText x={Math.min(x, width - lower.length * fontSize * 0.32)} y={baseline + 29 * textScale}>
                 {lower}
               </SvgText>
             )}

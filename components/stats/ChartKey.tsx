@@ -22,7 +22,7 @@ export function ChartKey({ bars, hasAverage }: { bars: Bar[]; hasAverage: boolea
   const styles = useStyles();
   const goals = [...new Set([bars[0], bars[bars.length - 1]].map(({ goalMs }) => formatBriefDuration(goalMs)))];
   return (
-    <Row wrap grow gap="none" aria-hidden style={styles.key}>
+    <View aria-hidden style={styles.key}>
       <Entry label={`Goal ${goals.join(', then ')}`}>
         <View style={styles.dashes} />
       </Entry>
@@ -39,12 +39,12 @@ export function ChartKey({ bars, hasAverage }: { bars: Bar[]; hasAverage: boolea
       <Entry label="Under">
         <View style={[styles.swatch, styles.missed]} />
       </Entry>
-    </Row>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  key: { columnGap: space.sm + 2, rowGap: 2 },
+  key: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm + 2, rowGap: 2 },
   dashes: { width: 13, height: 1.5, borderLeftWidth: 5, borderRightWidth: 5, borderColor: colors.ink },
   line: { width: 13, height: 2, borderRadius: 1, backgroundColor: colors.ink },
   swatch: { width: 11, height: 11, alignItems: 'center', borderRadius: 3, borderWidth: 1 },

@@ -13,12 +13,20 @@ import {
   hitRate,
   hitRateChange,
 } from '@/lib/domain/stats/comparison';
-import { coverageLine, formatFigure, formatRange, formatRate, goalMetLine } from '@/lib/domain/stats/wording';
+import {
+  coverageLine,
+  formatFigure,
+  formatRange,
+  formatRate,
+  goalMetLine,
+  loggedCount,
+} from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
 import { space, themedStyles } from '@/theme';
 
+import { Sentence } from './Sentence';
 import { type Working, WorkingSheet } from './WorkingSheet';
 
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */
@@ -52,7 +60,7 @@ function Change({ change, format, length }: ChangeProps): ReactNode {
         <Text variant="caption" strong color={change === 0 ? 'inkMuted' : isUp ? 'sageText' : 'clayText'}>
           {change === 0 ? 'Same' : format(Math.abs(change))}
         </Text>
-        {` ${change === 0 ? 'as' : 'vs'} prior ${length}`}
+        {` ${change === 0 ? 'as' : 'vs'} prior ${length === 7 ? 'week' : 'month'}`}
       </Text>
     </Row>
   );
@@ -90,7 +98,7 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
       </Text>
       {dates && <Text variant="caption">{dates}</Text>}
       {change && <Change {...change} />}
-      {coverage && <Text variant="caption">{coverage}</Text>}
+      {coverage && <Sentence>{coverage}</Sentence>}
     </Card>
   );
 }
@@ -102,21 +110,23 @@ function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
   const points = hitRateChange(comparison);
   const change = points !== null && { change: points, format: (size: number) => countOf(size, 'point'), length };
   const figure = formatRate(hitRate(current));
+  const logged = loggedCount(current);
   const title = range ? goalMetLine(current) : 'Goal hit rate';
   const detail = range ? formatRange(range, view.today, conventions) : coverageLine(view, current, length, conventions);
   return (
     <Card
       onPress={onPress}
-      aria-label={sentences(range && `Goal hit rate: ${figure}`, title, detail, change && changeLine(change))}
+      aria-label={sentences(range && `Goal hit rate: ${figure}`, title, detail, change && changeLine(change), logged)}
       accessibilityHint={SHOWS_WORKING}
     >
       <Row>
         <Stack gap="none" grow>
           <Text variant="label">{title}</Text>
-          <Row wrap gap="none" style={useStyles().spread}>
+          <View style={useStyles().spread}>
             <Text variant="caption">{detail}</Text>
             {change && <Change {...change} />}
-          </Row>
+            {logged && <Text variant="caption">{logged}</Text>}
+          </View>
         </Stack>
         <Text variant="figure" testID="hit-rate">
           {figure}
@@ -147,7 +157,7 @@ const useStyles = themedStyles((colors) => ({
   narrow: { paddingHorizontal: space.md },
   narrowName: { letterSpacing: 0.6 },
   narrowFigure: { fontSize: 22 },
-  spread: { columnGap: space.sm },
+  spread: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   arrow: { borderLeftWidth: 5, borderRightWidth: 5, borderLeftColor: 'transparent', borderRightColor: 'transparent' },
   up: { borderBottomWidth: 8, borderBottomColor: colors.sageText },
   down: { borderTopWidth: 8, borderTopColor: colors.clayText },

@@ -7,6 +7,7 @@ import type { OutChart } from '@/lib/domain/stats/break-wording';
 import { space, themedStyles } from '@/theme';
 
 import { LARGEST_CHART_TEXT } from './chart-look';
+import { Sentence } from './Sentence';
 
 const TALLEST = 64;
 const SHORTEST = 2;
@@ -28,7 +29,7 @@ export function OutTimeBars({ title, chart: { finding, columns, labels }, showsV
         <Text variant="label" level={3}>
           {title}
         </Text>
-        <Text variant="caption">{finding}</Text>
+        <Sentence>{finding}</Sentence>
       </Stack>
       <Stack gap="xs">
         <View style={styles.row}>

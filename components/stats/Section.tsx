@@ -5,7 +5,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 
-const NARROWEST_FACT = 76;
+const NARROWEST_FACT = 80;
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
@@ -20,7 +20,7 @@ export function Section({ title, children }: { title: string; children: ReactNod
 
 export function FactRow({ children }: { children: ReactNode }): ReactNode {
   return (
-    <Row wrap gap="md" align="flex-start">
+    <Row wrap align="flex-start">
       {children}
     </Row>
   );
@@ -33,16 +33,16 @@ interface FactProps {
   testID: string;
 }
 
-/** A figure over its name. Facts share a row until larger text stacks them. */
+/** A figure under its name. Facts share a row until larger text stacks them. */
 export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
-    <Stack gap="none" accessible style={[styles.fact, { flexBasis: NARROWEST_FACT * fontScale ** 2 }]}>
-      <Text variant="figure" testID={testID}>
-        {value}
-      </Text>
+    <Stack gap="none" accessible style={[styles.fact, { flexBasis: NARROWEST_FACT * fontScale }]}>
       <Text variant="caption" color="ink">
         {name}
+      </Text>
+      <Text variant="figure" testID={testID}>
+        {value}
       </Text>
       {detail && <Text variant="caption">{detail}</Text>}
     </Stack>
@@ -51,5 +51,5 @@ export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
 
 const styles = StyleSheet.create({
   title: { marginTop: space.sm, paddingHorizontal: space.xs },
-  fact: { flexGrow: 1, flexShrink: 1, minWidth: 'auto' },
+  fact: { flexGrow: 1, flexShrink: 1 },
 });

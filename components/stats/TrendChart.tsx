@@ -57,7 +57,12 @@ export function TrendChart({
 
   const left = AXIS_WIDTH * textScale;
   const readout = { width: READOUT.width * textScale, height: READOUT.height * textScale };
-  const plot = { left, top: readout.height + space.sm, width: width - left, height: width > 480 ? 220 : 148 };
+  const plot = {
+    left,
+    top: readout.height + space.sm,
+    width: width - left - space.xs,
+    height: width > 480 ? 220 : 148,
+  };
   const layout = layOutChart(bars, averages, plot, closeUp);
   const { slotWidth, baseline } = layout;
   const foot = footHeights(textScale);
@@ -95,6 +100,7 @@ export function TrendChart({
         <ChartDrawing
           layout={layout}
           plot={plot}
+          width={width}
           height={height}
           grain={page.grain}
           aligners={aligners}
@@ -143,7 +149,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.primary,
   },
-  buttons: { position: 'absolute', top: 0, right: 0, bottom: 0, flexDirection: 'row' },
+  buttons: { position: 'absolute', top: 0, right: space.xs, bottom: 0, flexDirection: 'row' },
   slot: { flex: 1, borderRadius: radius.sm, outlineOffset: -2 },
   pressed: { backgroundColor: colors.track },
 }));

@@ -2,7 +2,7 @@ import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatMinuteOfDay } from '../time/format';
 import { MINUTE } from '../time/units';
 import type { WearDay } from '../wear/day';
-import { isUnloggedGap } from '../wear/totals';
+import { isUnloggedGap, type OutLimits } from '../wear/totals';
 import { countOf } from '../wording';
 import type { BreakHabits } from './breaks';
 import { NO_FIGURE } from './wording';
@@ -31,10 +31,13 @@ export function breaksPerDay({ count, loggedDays }: BreakHabits): string {
 }
 
 /** What the figures rest on, or why there are none. */
-export function habitsBasis({ count, loggedDays, unloggedGaps }: BreakHabits): string {
+export function habitsBasis({ count, loggedDays, unloggedGaps }: BreakHabits, { planLimitMin }: OutLimits): string {
   if (loggedDays === 0) return 'Your breaks show here once a complete day in this range has some wear logged.';
   const days = countOf(loggedDays, 'logged day');
-  const basis = count === 0 ? `No break on ${days}.` : `From ${countOf(count, 'break')} on ${days}, up to yesterday.`;
+  const basis =
+    count === 0
+      ? `No break on ${days}.`
+      : `From ${countOf(count, 'break')} on ${days}, up to yesterday. Your limit is ${formatBriefDuration(planLimitMin * MINUTE)}.`;
   const gaps = `${countOf(unloggedGaps, 'gap')} of a day or more ${unloggedGaps === 1 ? 'is' : 'are'} left out as unlogged.`;
   return unloggedGaps === 0 ? basis : `${basis} ${gaps}`;
 }

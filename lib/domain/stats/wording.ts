@@ -63,10 +63,14 @@ export function goalMetLine({ metDays, days }: Average): string {
 }
 
 /** Null when every counted day has some wear. */
-export function loggedDaysLine({ days, loggedDays, sumMs }: Average): string | null {
-  if (loggedDays === days.length) return null;
-  const logged = `${loggedDays} of ${countOf(days.length, 'day')} logged`;
-  return loggedDays === 0 ? logged : `${logged} · ${formatDuration(sumMs / loggedDays)} on logged days`;
+export function loggedCount({ days, loggedDays }: Average): string | null {
+  return loggedDays === days.length ? null : `${loggedDays} of ${countOf(days.length, 'day')} logged`;
+}
+
+export function loggedDaysLine(average: Average): string | null {
+  const { loggedDays, sumMs } = average;
+  const logged = loggedCount(average);
+  return logged && loggedDays > 0 ? `${logged} · ${formatDuration(sumMs / loggedDays)} on logged days` : logged;
 }
 
 /** Why an average has no figure, or rests on fewer days than its name says. */
@@ -103,15 +107,17 @@ export function pageName(page: DateRange, place: ChartPlace, today: LocalDate, c
 }
 
 /** Under the heading: the daily average of the page's counted days. */
-export function pageLine({ averageMs }: Average, { hasLater }: ChartPage): string {
-  if (averageMs) return `Average ${formatDuration(averageMs)} a day`;
-  if (!hasLater) return 'No complete day to average yet';
+export function pageLine(average: Average, { hasLater }: ChartPage): string {
+  const { averageMs } = average;
+  const logged = loggedCount(average);
+  if (averageMs) return `Average ${formatDuration(averageMs)}${logged ? ` · ${logged}` : ' a day'}`;
+  if (!hasLater) return 'Nothing to average yet';
   return averageMs === null ? STANDING_NAMES['before-plan'] : STANDING_NAMES.unlogged;
 }
 
 /** What a week's or month's average rests on. */
 export function periodLines({ average, last }: Bar, grain: Grain, today: LocalDate): (string | null)[] {
   if (!average || average.loggedDays === 0) return [];
-  const unfinished = last >= today ? `This ${grain} is still running, and today is not counted yet` : null;
+  const unfinished = last >= today ? `This ${grain} is unfinished, so today is left out` : null;
   return [goalMetLine(average), loggedDaysLine(average), unfinished];
 }
