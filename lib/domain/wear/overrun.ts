@@ -92,7 +92,7 @@ function termsAfterPull(before: Removal | null, after: Removal, records: Records
 
 /**
  * Keeps the overrun Notification, which the server mails from, in step with the records.
- * It follows every write. `occasion` is null for records that came from another device, which never start an alert.
+ * It follows every write. `occasion` is null for records that came from another device.
  */
 export function settleOverrun(before: Removal | null, records: Records, occasion: Occasion | null): Change[] {
   const cancel = (id: string | undefined): Change[] => {

@@ -80,17 +80,17 @@ export class Phone {
   startProcess() {
     jest.resetModules();
     jest.doMock('expo-router', () => ({ router: { navigate: (route) => this.routesOpened.push(route) } }));
-    const appState = require('../support/app-state');
+    const appState = jest.requireActual('../support/app-state');
     appState.resetAppState();
     appState.setAppState('background');
-    require('../support/network').answerCallsWith(this.server.answer);
-    require('@/lib/alerts/start').startAlerts();
+    jest.requireActual('../support/network').answerCallsWith(this.server.answer);
+    jest.requireActual('@/lib/alerts/start').startAlerts();
     return {
       ...appState,
-      ...require('@/lib/store/state'),
-      ...require('@/lib/store/clock'),
-      ...require('@/lib/sync/session'),
-      ...require('@/lib/sync/account'),
+      ...jest.requireActual('@/lib/store/state'),
+      ...jest.requireActual('@/lib/store/clock'),
+      ...jest.requireActual('@/lib/sync/session'),
+      ...jest.requireActual('@/lib/sync/account'),
     };
   }
 

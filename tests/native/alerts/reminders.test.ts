@@ -70,7 +70,7 @@ test('the local push channel has no token, and a real one follows the sign-in an
 
   const phone = await Phone.wearing();
   const channel = { register: jest.fn(), unregister: jest.fn(), onReceive: jest.fn() };
-  require('@/lib/alerts/push-channel').runPushChannel(channel);
+  jest.requireActual('@/lib/alerts/push-channel').runPushChannel(channel);
   await phone.app.signOut();
   await phone.signIn();
   expect([channel.unregister.mock.calls.length, channel.register.mock.calls.length]).toEqual([1, 1]);
