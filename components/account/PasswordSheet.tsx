@@ -4,9 +4,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
 import { setPassword } from '@/lib/sync/account';
@@ -31,7 +30,7 @@ export function PasswordSheet({ title, onClose }: { title: string; onClose(): vo
       title={title}
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={<Button label="Save password" busy={saving.isPending} onPress={submit} />}
+      footer={<SaveFooter problem={saving.error?.message} busy={saving.isPending} onSave={submit} />}
     >
       <FormTextField
         control={control}
@@ -42,7 +41,6 @@ export function PasswordSheet({ title, onClose }: { title: string; onClose(): vo
         autoComplete="new-password"
         autoFocus
       />
-      <ErrorText message={saving.error?.message} />
     </Sheet>
   );
 }

@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import Toast from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { formatNearDate, formatTime } from '@/lib/domain/time/format';
@@ -13,6 +10,8 @@ import { pendingChangeCount } from '@/lib/store/record-store';
 import { type OpenAccount, type TrackerState, useTracker } from '@/lib/store/state';
 import { retryRefused } from '@/lib/sync/account';
 import { describeRefused } from '@/lib/sync/unsynced';
+
+import { ActionRow } from './ActionRow';
 
 const TROUBLE: Partial<Record<TrackerState['connection'], string>> = {
   offline: 'The server cannot be reached. Changes are kept on this device until it can.',
@@ -32,10 +31,6 @@ function useLastSync({ sync: { lastSyncAt } }: OpenAccount): string {
 export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
   const trouble = useTracker(({ connection }) => TROUBLE[connection]);
   const lastSync = useLastSync(account);
-  const syncing = useMutation({
-    mutationFn: retryRefused,
-    onError: () => Toast.show({ type: 'error', text1: TROUBLE['storage-failed'] }),
-  });
   const pending = pendingChangeCount(account.pending);
   const refused = describeRefused(account.pending);
   return (
@@ -46,9 +41,13 @@ export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
           icon={trouble ? 'cloud-off' : pending === 0 ? 'cloud-done' : 'cloud-upload'}
           title={pending === 0 ? 'Synced' : countOf(pending, 'pending change')}
           subtitle={lastSync}
-          trailing={
-            <Button variant="link" label="Sync now" busy={syncing.isPending} onPress={() => syncing.mutate()} />
-          }
+        />
+        <ActionRow
+          icon="sync"
+          title="Sync now"
+          action={retryRefused}
+          busyText="Syncing…"
+          failureTitle="Nothing was synced"
         />
       </ListGroup>
       {refused.length > 0 && (

@@ -20,6 +20,7 @@ function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNod
   const zone = data.startTz ?? deviceZone;
   const time = formatTime(fromIso(data.startUtc), zone, useConventions());
   const length = formatChewieLength(data.durationSec);
+  const kind = data.retroactive ? 'Past session' : 'Timed';
   const askToDelete = async (): Promise<void> => {
     const question = { title: 'Delete this session?', message: `It began at ${time} and lasted ${length}.` };
     if (await confirm({ ...question, confirmLabel: 'Delete', destructive: true })) await save(deleteChewieSession(id));
@@ -28,9 +29,8 @@ function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNod
     <ListRow
       testID="chewie-row"
       icon={data.retroactive ? 'history' : 'timer'}
-      title={zone === deviceZone ? time : `${time}, ${formatZone(zone)} time`}
-      subtitle={data.retroactive ? 'Past session' : 'Timed'}
-      value={length}
+      title={`${time} · ${length}`}
+      subtitle={zone === deviceZone ? kind : `${kind} · ${formatZone(zone)} time`}
       trailing={
         <IconButton
           icon="delete-outline"

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { trySave } from '@/hooks/save';
 import { changeChewiePlan } from '@/lib/domain/chewies/sessions';
@@ -37,12 +36,7 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
       title="Chewie plan"
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={
-        <>
-          <ErrorText message={formState.errors.root?.message} />
-          <Button label="Save" busy={formState.isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SaveFooter problem={formState.errors.root?.message} busy={formState.isSubmitting} onSave={submit} />}
     >
       <FormTextField
         control={control}

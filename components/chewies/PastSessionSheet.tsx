@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { MomentField } from '@/components/wear/MomentField';
 import { trySave } from '@/hooks/save';
@@ -53,12 +52,7 @@ export function PastSessionSheet({
       title="Add past session"
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={
-        <>
-          <ErrorText message={formState.errors.root?.message} />
-          <Button label="Save" busy={formState.isSubmitting} onPress={submit} />
-        </>
-      }
+      footer={<SaveFooter problem={formState.errors.root?.message} busy={formState.isSubmitting} onSave={submit} />}
     >
       <Controller
         control={control}

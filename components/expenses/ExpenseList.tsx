@@ -1,13 +1,20 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { formatAmount } from '@/lib/domain/money/amounts';
 import { currencyOf } from '@/lib/domain/money/currencies';
 import { type CurrencyTotal, type ExpenseRow, newestFirst } from '@/lib/domain/money/expenses';
+import type { Expense } from '@/lib/domain/records/care';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { countOf } from '@/lib/domain/wording';
+import { space } from '@/theme';
 
 import { CATEGORY_LOOKS } from './categories';
 
@@ -21,12 +28,37 @@ export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }): ReactNo
         <ListRow
           key={currency}
           testID={`total-${currency}`}
-          title={currencyOf(currency).name}
-          subtitle={countOf(count, 'expense')}
-          value={formatAmount(totalMinor, currency, conventions)}
+          title={formatAmount(totalMinor, currency, conventions)}
+          subtitle={`${currencyOf(currency).name} · ${countOf(count, 'expense')}`}
         />
       ))}
     </ListGroup>
+  );
+}
+
+/** The note has the row's whole width, and a line of its own so that right-to-left text keeps its direction. */
+function Item({ expense, onPress }: { expense: Expense; onPress(): void }): ReactNode {
+  const { category, date, note, amountMinor, currency } = expense;
+  const conventions = useConventions();
+  const today = useToday();
+  return (
+    <Tappable testID="expense-row" accessibilityHint="Edits this expense" onPress={onPress} style={styles.item}>
+      <Stack gap="none" grow>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="label">{CATEGORY_LOOKS[category].label}</Text>
+          <Text variant="label" tabular>
+            {formatAmount(amountMinor, currency, conventions)}
+          </Text>
+        </Row>
+        <Text variant="caption">{formatNearDate(date, today, conventions)}</Text>
+        {note ? (
+          <Text variant="caption" color="ink" numberOfLines={4}>
+            {note}
+          </Text>
+        ) : null}
+      </Stack>
+      <Icon name="chevron-right" size={20} color="inkMuted" />
+    </Tappable>
   );
 }
 
@@ -36,28 +68,15 @@ interface ExpenseListProps {
 }
 
 export function ExpenseList({ expenses, onOpen }: ExpenseListProps): ReactNode {
-  const conventions = useConventions();
-  const today = useToday();
   const [shown, setShown] = useState(PAGE);
   return (
     <>
       <ListGroup title="Itemised">
         {newestFirst(expenses)
           .slice(0, shown)
-          .map((expense) => {
-            const { category, date, note, amountMinor, currency } = expense.data;
-            return (
-              <ListRow
-                key={expense.id}
-                testID="expense-row"
-                title={`${CATEGORY_LOOKS[category].label} · ${formatNearDate(date, today, conventions)}`}
-                // Alone in its line, so that right-to-left text keeps its direction.
-                subtitle={note ?? undefined}
-                value={formatAmount(amountMinor, currency, conventions)}
-                onPress={() => onOpen(expense)}
-              />
-            );
-          })}
+          .map((expense) => (
+            <Item key={expense.id} expense={expense.data} onPress={() => onOpen(expense)} />
+          ))}
       </ListGroup>
       {expenses.length > shown && (
         <Button variant="secondary" label="Show earlier expenses" onPress={() => setShown(shown + PAGE)} />
@@ -65,3 +84,7 @@ export function ExpenseList({ expenses, onOpen }: ExpenseListProps): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
+});

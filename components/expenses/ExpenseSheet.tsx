@@ -6,10 +6,10 @@ import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
 import { DateField } from '@/components/ui/DateTimeFields';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { save, trySave } from '@/hooks/save';
 import { useConventions, useToday } from '@/hooks/useClock';
@@ -61,13 +61,9 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
       onClose={onClose}
       dirty={formState.isDirty}
       footer={
-        <>
-          <ErrorText message={formState.errors.root?.message} />
-          <Row wrap>
-            {expense && <Button grow variant="secondary" label="Delete" onPress={() => askToDelete(expense.id)} />}
-            <Button grow label="Save" busy={formState.isSubmitting} onPress={submit} />
-          </Row>
-        </>
+        <SaveFooter problem={formState.errors.root?.message} busy={formState.isSubmitting} onSave={submit}>
+          {expense && <Button grow variant="secondary" label="Delete" onPress={() => askToDelete(expense.id)} />}
+        </SaveFooter>
       }
     >
       <FormTextField

@@ -23,12 +23,14 @@ function KeyRow({ category, share, amount }: CategoryShare & { amount: string })
         <Icon name={icon} size={18} color="surface" />
       </View>
       <Stack gap="none" grow>
-        <Text variant="label">{label}</Text>
+        <Row wrap gap="xs" justify="space-between">
+          <Text variant="label">{label}</Text>
+          <Text variant="label" tabular>
+            {formatShare(share)}
+          </Text>
+        </Row>
         <Text variant="caption">{amount}</Text>
       </Stack>
-      <Text variant="label" tabular>
-        {formatShare(share)}
-      </Text>
     </Row>
   );
 }

@@ -33,8 +33,8 @@ export default function AccountScreen(): ReactNode {
         <ListRow
           testID="account-address"
           icon={emailVerified ? 'mark-email-read' : 'mail'}
-          title={email}
-          subtitle={emailVerified ? 'Verified' : 'Not verified. Confirm it with a code.'}
+          title={emailVerified ? 'Address verified' : 'Address not verified'}
+          subtitle={email}
           onPress={emailVerified ? undefined : () => setSheet('verify')}
         />
         <ListRow

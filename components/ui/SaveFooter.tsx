@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { Button } from './Button';
+import { ErrorText } from './FieldFrame';
+import { Row } from './Layout';
+
+interface SaveFooterProps {
+  /** Why the last save failed. */
+  problem?: string;
+  busy: boolean;
+  onSave(): void;
+  /** Buttons that go before Save. */
+  children?: ReactNode;
+}
+
+/** The foot of a sheet that holds a form. */
+export function SaveFooter({ problem, busy, onSave, children }: SaveFooterProps): ReactNode {
+  return (
+    <>
+      <ErrorText message={problem} />
+      <Row wrap>
+        {children}
+        <Button grow label="Save" busy={busy} onPress={onSave} />
+      </Row>
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import { randomUUID } from 'node:crypto';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { photoFiles } from '@/lib/device/photo-files';
+import { saveExpense } from '@/lib/domain/money/expenses';
+import { perform } from '@/lib/store/state';
+
+import { disk } from './support/fakes/@react-native-async-storage/async-storage';
+import { connectivity } from './support/fakes/@react-native-community/netinfo';
+import { fileSystem } from './support/fakes/expo-file-system';
+import { keystore } from './support/fakes/expo-secure-store';
+import { shareSheet } from './support/fakes/expo-sharing';
+import { answerCallsWith } from './support/network';
+import { currentPath, openApp, settle } from './support/screens';
+import { server, signInOnline } from './support/server';
+import { records, seed, signIn } from './support/wearer';
+
+const EXPENSE = { amountMinor: 1250, currency: 'GBP', category: 'other', date: '2027-01-06', note: '🦷 “שלום” <b>' };
+const addExpense = () => act(() => perform(saveExpense(EXPENSE)));
+const exported = () => JSON.parse(shareSheet.shared[0].bytes.toString());
+
+async function press(testID) {
+  fireEvent.press(screen.getByTestId(testID));
+  await settle();
+}
+
+/** A photo that this phone took. The bytes stand in for its ciphertext. */
+async function addPhoto(userId) {
+  const [id, keyId, takenAt] = [randomUUID(), randomUUID(), '2027-01-06T11:00:00.000Z'];
+  const key = { wrappedB64: 'AAAA', ivB64: 'AAAA', saltB64: 'AAAA', memoryKiB: 19_456, passes: 2, lanes: 1 };
+  const photo = { stageNumber: 1, takenAt, mediaKey: id, ivB64: 'AAAA', width: 4, height: 3, keyId };
+  await photoFiles.write(userId, id, new Uint8Array(64).fill(7));
+  await perform(() => [
+    { entity: 'PhotoKey', id: keyId, data: key },
+    { entity: 'Photo', id, data: photo },
+  ]);
+  return id;
+}
+
+function expectWiped() {
+  expect(currentPath()).toBe('/welcome');
+  expect([...disk.values.keys(), ...keystore.entries.keys(), ...fileSystem.files.keys()]).toEqual([]);
+}
+
+/** A server that takes nothing that it is sent. */
+function refuseEveryRecord() {
+  const serverTime = new Date().toISOString();
+  const refusal = { status: 'rejected', code: 'too_many_records', message: 'The account is full.' };
+  const replies = {
+    '/sync/push': (body) => ({
+      serverTime,
+      results: JSON.parse(body).records.map((sent) => ({ ...sent, ...refusal })),
+    }),
+    '/sync/pull': () => ({ serverTime, records: [], next: serverTime, hasMore: false, epoch: 'first' }),
+    '/account/export': () => ({ records: [] }),
+  };
+  answerCallsWith(({ url, data }) => ({ status: 200, data: replies[url]?.(data) ?? {} }));
+}
+
+test('More opens Account with no plan', async () => {
+  await signIn(null);
+  await openApp('/more');
+  expect(screen.getByText('Set up your plan')).toBeOnTheScreen();
+  expect(screen.queryByText('Chewies')).toBeNull();
+  fireEvent.press(screen.getByText('Account'));
+  await settle();
+  expect(screen.getByTestId('account-address')).toHaveTextContent(/Address not verifiedwearer@example.com/);
+});
+
+test('the export is shared as a file, and deletion then leaves nothing on the phone', async () => {
+  const { id } = await signInOnline();
+  await addPhoto(id);
+  await addExpense();
+  await openApp('/more/account');
+  await press('export');
+  expect(shareSheet.shared).toMatchObject([{ name: 'aligner-tracker-2027-01-06.json', mimeType: 'application/json' }]);
+  expect(exported().records.find(({ entity }) => entity === 'Expense').data).toEqual(EXPENSE);
+
+  await press('delete-account');
+  await press('confirm-yes');
+  expectWiped();
+});
+
+test('signing out uploads a waiting photo first', async () => {
+  const { id } = await signInOnline();
+  const photoId = await addPhoto(id);
+  await openApp('/more/account');
+  await press('sign-out');
+  expect(screen.getByTestId('confirm')).toHaveTextContent(/Everything is synced.*recovery passphrase/);
+  expect((await server.call('GET', `/media/${photoId}`)).status).toBe(200);
+  await press('confirm-yes');
+  expectWiped();
+});
+
+test('offline, signing out names what would be lost, and asks again when that grows', async () => {
+  const { id } = await signInOnline();
+  connectivity.set(false);
+  await addPhoto(id);
+  await openApp('/more/account');
+  await press('sign-out');
+  expect(screen.getByTestId('confirm')).toHaveTextContent(/would be lost: • 1 photo • 1 photo key/);
+
+  await addExpense();
+  await press('confirm-yes');
+  expect(screen.getByTestId('confirm')).toHaveTextContent(/would be lost: • 1 expense • 1 photo/);
+  await press('confirm-yes');
+  expectWiped();
+});
+
+test('a refused record is shown with its reason, and is in the export', async () => {
+  await signIn();
+  refuseEveryRecord();
+  await addExpense();
+  await openApp('/more/account');
+  await press('export');
+  expect(screen.getByTestId('refused-records')).toHaveTextContent(/1 expense: The account is full\./);
+  expect(screen.getByTestId('sync-status')).toHaveTextContent(/1 pending change/);
+  expect(exported().unsyncedRecords).toContainEqual(expect.objectContaining({ entity: 'Expense', data: EXPENSE }));
+});
+
+test("a portal's page does not pass for a deletion", async () => {
+  await signIn();
+  await seed([{ entity: 'Expense', id: randomUUID(), data: EXPENSE }]);
+  answerCallsWith(() => ({ status: 200, data: '<html>Welcome to the hotel</html>' }));
+  await openApp('/more/account');
+  await press('delete-account');
+  await press('confirm-yes');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/did not come from the server/);
+  expect(records().Expense.rows()).toHaveLength(1);
+});
