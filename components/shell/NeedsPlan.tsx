@@ -36,7 +36,7 @@ export function NeedsPlan({ children }: { children?: ReactNode }): ReactNode {
       testID="needs-plan"
       icon="event-note"
       title="Set up your plan"
-      message="Add your aligners and your daily goal, and tracking starts from there. It takes about a minute."
+      message="Add your aligners and your daily goal, and tracking starts from there."
       action={{ label: 'Get started', onPress: () => router.push('/setup'), testID: 'open-setup' }}
     />
   );

@@ -36,7 +36,7 @@ const useStyles = themedStyles((colors) => ({
   // The target is a thumb high, though the pill takes no more room than it shows.
   target: {
     minHeight: size.target,
-    maxWidth: '100%',
+    maxWidth: '60%',
     justifyContent: 'center',
     marginVertical: -space.sm,
     borderRadius: radius.pill,

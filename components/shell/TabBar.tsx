@@ -39,9 +39,8 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
             const ink = selected ? 'ink' : 'inkMuted';
             const open = (): void => {
               haptic('select');
-              // The stack in the open tab hears this, and returns to its first screen.
-              navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-              if (!selected) navigation.navigate(name);
+              // A second press returns to a tab's first screen, and Today always opens on the toggle.
+              navigation.navigate(name, selected || tab === TABS[0] ? { screen: 'index', pop: true } : undefined);
             };
             return (
               <Tappable

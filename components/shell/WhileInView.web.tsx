@@ -1,12 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
-import { Activity, type ReactNode, useLayoutEffect, useRef, useState } from 'react';
+import { type NavigationProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { Activity, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 const FILL = 'display:flex;flex:1;flex-direction:column;min-height:0';
 const TRANSPARENT = { display: 'contents' };
 
+/** A link `withAnchor` leaves its flag among the route's parameters, where it would show in the address bar. */
+function useTidyAddress(): void {
+  const navigation = useNavigation<NavigationProp<Record<string, { initial?: unknown }>>>();
+  const { initial }: { initial?: unknown } = useRoute().params ?? {};
+  useEffect(() => {
+    if (initial === undefined) return;
+    // A stack that has just mounted has yet to store its state, and would drop the change.
+    const timer = setTimeout(() => navigation.setParams({ initial: undefined }));
+    return () => clearTimeout(timer);
+  }, [initial, navigation]);
+}
+
 /** A covered screen keeps its state and scroll position, but leaves the page and stops following the store. */
 export function WhileInView({ children }: { children: ReactNode }): ReactNode {
+  useTidyAddress();
   const inView = useIsFocused();
   const [content] = useState(() => Object.assign(document.createElement('div'), { style: FILL }));
   const scrolled = useRef(new Map<Element, number>());
@@ -16,7 +29,7 @@ export function WhileInView({ children }: { children: ReactNode }): ReactNode {
     const offsets = scrolled.current;
     const remember = ({ target }: Event): void => void offsets.set(target as Element, (target as Element).scrollTop);
     for (const [element, top] of offsets) {
-      if (element.isConnected) element.scrollTo({ top });
+      if (element.isConnected) Object.assign(element, { scrollTop: top });
       else offsets.delete(element);
     }
     content.addEventListener('scroll', remember, { capture: true, passive: true });

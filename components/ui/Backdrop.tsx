@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 
 import { useEased } from '@/hooks/useEased';
-import { themedStyles, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import { GLOW_OPACITY } from '@/theme/tokens';
 
 export type BackdropTone = 'sage' | 'clay';
@@ -11,7 +11,6 @@ export type BackdropTone = 'sage' | 'clay';
 const CROSS_FADE = 500;
 
 function Discs({ tone, shown }: { tone: BackdropTone; shown: boolean }): ReactNode {
-  const styles = useStyles();
   const glow = useTheme().colors[`${tone}Glow`];
   const opacity = useEased(shown ? GLOW_OPACITY : 0, CROSS_FADE);
   const colors = [glow, `${glow}40`] as const;
@@ -25,7 +24,7 @@ function Discs({ tone, shown }: { tone: BackdropTone; shown: boolean }): ReactNo
 
 /** Soft discs in a tone, or without one the wash of an inner screen. */
 export function Backdrop({ tone }: { tone?: BackdropTone }): ReactNode {
-  const styles = useStyles();
+  const { wash, canvas } = useTheme().colors;
   return (
     <View aria-hidden style={styles.backdrop}>
       {tone ? (
@@ -34,15 +33,15 @@ export function Backdrop({ tone }: { tone?: BackdropTone }): ReactNode {
           <Discs tone="clay" shown={tone === 'clay'} />
         </>
       ) : (
-        <View style={styles.wash} />
+        <LinearGradient colors={[wash, wash, canvas]} style={styles.wash} />
       )}
     </View>
   );
 }
 
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'none' },
-  wash: { height: 280, backgroundColor: colors.wash, borderBottomLeftRadius: 90, borderBottomRightRadius: 90 },
+  wash: { height: 340 },
   upperDisc: { position: 'absolute', top: -170, right: -130, width: 400, height: 400, borderRadius: 200 },
   lowerDisc: { position: 'absolute', top: 210, left: -170, width: 370, height: 370, borderRadius: 185 },
-}));
+});

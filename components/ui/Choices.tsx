@@ -21,7 +21,7 @@ export interface ChoiceProps<Value> {
   label: string;
   options: readonly Choice<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
 }
 
 export interface ChipProps extends Omit<TappableProps, 'children'> {

@@ -17,7 +17,7 @@ export type { PickerOption };
 export interface PickerFieldProps<Value extends string> extends FieldProps {
   options: readonly PickerOption<Value>[];
   value: Value | null | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   placeholder?: string;
 }
 

@@ -1,6 +1,8 @@
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { Platform } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+
+import { size, typography } from '@/theme';
 
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
@@ -33,6 +35,28 @@ export interface TitleBlockProps {
   sentence?: boolean;
 }
 
+/** About 30 characters of the title's type span this many times its size. */
+const SENTENCE_EMS = 11;
+
+/** Keeps one height while its words change, so that nothing below it moves under a finger. */
+function SentenceTitle({ title, eyebrow, trailing }: TitleBlockProps): ReactNode {
+  const room = useWindowDimensions().width - 2 * size.gutter;
+  const fontSize = Math.min(typography.title.fontSize, Math.floor(room / SENTENCE_EMS));
+  return (
+    <Stack gap="xs">
+      <Row style={styles.twoLinesHigh}>
+        <Text variant="eyebrow" grow>
+          {eyebrow}
+        </Text>
+        {trailing}
+      </Row>
+      <Text variant="title" level={1} style={{ fontSize }}>
+        {title}
+      </Text>
+    </Stack>
+  );
+}
+
 export function TitleBlock({
   title,
   eyebrow,
@@ -45,31 +69,19 @@ export function TitleBlock({
   usePageTitle(pageTitle);
 
   const leave = onBack ?? (back && (() => goBack(back)));
-  const above = eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null;
-  const heading = (
-    <Text variant={leave || sentence ? 'title' : 'display'} level={1}>
-      {title}
-    </Text>
-  );
-
-  if (sentence)
-    return (
-      <Stack gap="xs">
-        <Row justify="space-between" wrap>
-          {above}
-          {trailing}
-        </Row>
-        {heading}
-      </Stack>
-    );
+  if (sentence) return <SentenceTitle title={title} eyebrow={eyebrow} trailing={trailing} />;
   return (
     <Row gap="md">
       {leave ? <IconButton icon="chevron-left" label="Back" variant="tile" onPress={leave} testID="back" /> : null}
       <Stack gap="none" grow>
-        {above}
-        {heading}
+        {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
+        <Text variant={leave ? 'title' : 'display'} level={1}>
+          {title}
+        </Text>
       </Stack>
       {trailing}
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ twoLinesHigh: { minHeight: 2 * typography.eyebrow.lineHeight } });

@@ -1,7 +1,8 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 
 import { SECOND } from '@/lib/domain/time/units';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -17,35 +18,27 @@ export interface ToastExtras {
   action?: { label: string; onPress(): void };
 }
 
-type MessageProps = ToastConfigParams<ToastExtras | undefined> & { inModal: boolean };
+type Message = Pick<ToastConfigParams<ToastExtras | undefined>, 'type' | 'text1' | 'text2' | 'props'>;
 
-/** A modal takes its toast with it when it closes, which is just when a form says that it has saved. */
-function useHandOver({ inModal, isVisible, type, text1, text2, props }: MessageProps): void {
-  const showing = useRef<Parameters<typeof Toast.show>[0] | null>(null);
-  useEffect(() => {
-    showing.current = inModal && isVisible ? { type, text1, text2, props } : null;
-  });
-  useEffect(
-    () => () => {
-      const message = showing.current;
-      if (message) setTimeout(() => Toast.show(message));
-    },
-    [],
-  );
-}
+/**
+ * A modal covers the root's toast, so the topmost one draws the message in its place. The root still owns it,
+ * as a form says that it has saved just when its sheet closes.
+ */
+const useShown = create<{ message: Message | null; modals: string[] }>(() => ({ message: null, modals: [] }));
 
-function Message(message: MessageProps): ReactNode {
-  const { type, text1, text2, isVisible, props, hide } = message;
+/** A tap puts it away, as it lies over the back button. */
+function MessageCard({ type, text1, text2, props }: Message): ReactNode {
   const styles = useStyles();
-  useAnnouncement(isVisible ? [text1, text2].filter(Boolean).join(' ') : null);
-  useHandOver(message);
-  if (!isVisible) return null;
-
   const failed = type === 'error';
   const ink = failed ? 'onDanger' : 'onPrimary';
   const action = props?.action;
   return (
-    <View testID="toast" style={[styles.toast, failed && styles.failed]}>
+    <View
+      testID="toast"
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={() => Toast.hide()}
+      style={[styles.toast, failed && styles.failed]}
+    >
       <Icon name={failed ? 'error-outline' : type === 'success' ? 'check-circle' : 'info-outline'} color={ink} />
       <Stack role="alert" gap="none" grow style={styles.words}>
         <Text variant="label" color={ink}>
@@ -61,7 +54,7 @@ function Message(message: MessageProps): ReactNode {
         <Tappable
           style={styles.action}
           onPress={() => {
-            hide();
+            Toast.hide();
             action.onPress();
           }}
         >
@@ -74,15 +67,41 @@ function Message(message: MessageProps): ReactNode {
   );
 }
 
-function configFor(inModal: boolean): ToastConfig {
-  const draw = (params: ToastConfigParams<ToastExtras>): ReactNode => <Message {...params} inModal={inModal} />;
-  return { success: draw, error: draw, info: draw };
+function RootMessage({ isVisible, type, text1, text2, props }: Message & { isVisible: boolean }): ReactNode {
+  const covered = useShown(({ modals }) => modals.length > 0);
+  useAnnouncement(isVisible ? [text1, text2].filter(Boolean).join(' ') : null);
+  useEffect(() => {
+    if (!isVisible) return;
+    useShown.setState({ message: { type, text1, text2, props } });
+    return () => useShown.setState({ message: null });
+  }, [isVisible, type, text1, text2, props]);
+  return isVisible && !covered ? <MessageCard type={type} text1={text1} text2={text2} props={props} /> : null;
 }
 
-/** Where `Toast.show` draws. A modal covers the root's, so each holds its own. */
-export function ToastHost({ inModal = false }: { inModal?: boolean }): ReactNode {
-  const { top } = useSafeAreaInsets();
-  return <Toast config={configFor(inModal)} topOffset={top + space.md} visibilityTime={5 * SECOND} />;
+function ModalMessage({ top }: { top: number }): ReactNode {
+  const styles = useStyles();
+  const id = useId();
+  const message = useShown((shown) => (shown.modals.at(-1) === id ? shown.message : null));
+  useEffect(() => {
+    useShown.setState(({ modals }) => ({ modals: [...modals, id] }));
+    return () => useShown.setState(({ modals }) => ({ modals: modals.filter((other) => other !== id) }));
+  }, [id]);
+  return (
+    message && (
+      <View style={[styles.overModal, { top }]}>
+        <MessageCard {...message} />
+      </View>
+    )
+  );
+}
+
+const draw: ToastConfig[string] = (params) => <RootMessage {...params} />;
+const CONFIG: ToastConfig = { success: draw, error: draw, info: draw };
+
+/** Where `Toast.show` draws: once in the root layout, and with `inModal` in each modal. */
+export function ToastHost({ inModal }: { inModal?: boolean }): ReactNode {
+  const top = useSafeAreaInsets().top + space.md;
+  return inModal ? <ModalMessage top={top} /> : <Toast config={CONFIG} topOffset={top} visibilityTime={5 * SECOND} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -97,6 +116,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  overModal: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
   failed: { backgroundColor: colors.danger },
   words: { paddingVertical: space.md + 2 },
   action: { minHeight: size.target, minWidth: size.target, alignItems: 'center', justifyContent: 'center' },

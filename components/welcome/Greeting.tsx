@@ -10,27 +10,33 @@ import { space, useTheme } from '@/theme';
 /** The outline in assets/icon.svg, which is centred on 512, 512. */
 const TOOTH =
   'M512 378c-26 0-46-20-80-20-48 0-78 40-78 92 0 44 20 72 30 112 11 44 16 118 56 118 44 0 26-112 72-112s28 112 72 112c40 0 45-74 56-118 10-40 30-68 30-112 0-52-30-92-78-92-34 0-54 20-80 20z';
-const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
-const MEAL_HOURS = [13, 19];
+const RADIUS = 90;
+const STROKE = 13;
+const HOUR = (2 * Math.PI * RADIUS) / 24;
+/** Hours of wear and the gaps between them, from midnight. Each gap leaves room for a dot and two round ends. */
+const WORN_DASHES = [7.25, 1.5, 3.5, 1.5, 4.5, 1.5, 4.25].map((hours) => hours * HOUR);
+const MEAL_HOURS = [8, 13, 19];
 
-/** A day as a dial: 22 hours in, and two out for meals. */
+/** A day as a ring: worn all round, but for three meals. */
 function DayDial({ side }: { side: number }): ReactNode {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Svg width={side} height={side} viewBox="-100 -100 200 200">
-        {HOURS.map((hour) => (
-          <Path
-            key={hour}
-            d="M0 -94V-79"
-            transform={`rotate(${hour * 15})`}
-            stroke={MEAL_HOURS.includes(hour) ? colors.claySoft : colors.sage}
-            strokeWidth={9}
-            strokeLinecap="round"
-          />
+        <Circle
+          r={RADIUS}
+          fill="none"
+          stroke={colors.sage}
+          strokeWidth={STROKE}
+          strokeLinecap="round"
+          strokeDasharray={[...WORN_DASHES, 0]}
+          transform="rotate(-90)"
+        />
+        {MEAL_HOURS.map((hour) => (
+          <Circle key={hour} cy={-RADIUS} r={STROKE / 2} fill={colors.claySoft} transform={`rotate(${hour * 15})`} />
         ))}
-        <Circle r={62} fill={colors.primary} />
-        <G transform="scale(0.2) translate(-512 -512)">
+        <Circle r={68} fill={colors.primary} />
+        <G transform="scale(0.21) translate(-512 -512)">
           <Path d={TOOTH} fill={colors.onPrimary} />
         </G>
       </Svg>
@@ -52,7 +58,7 @@ export function Greeting(): ReactNode {
         Every hour counts.
       </Text>
       <Text color="inkMuted" align="center">
-        One tap in, one tap out. The sums are done for you.
+        One tap in, one tap out. Nothing to add up.
       </Text>
     </Stack>
   );

@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import { AccessibilityInfo, Modal, Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
@@ -18,7 +18,7 @@ function NoteSheet() {
   const [note, setNote] = useState('');
   const save = () => {
     Toast.show({ type: 'success', text1: 'Note saved' });
-    setTimeout(() => setOpen(false));
+    setOpen(false);
   };
   return (
     <>
@@ -83,12 +83,20 @@ test('a newer question answers the older one with no', async () => {
 
 test('a message is spoken, and outlives the sheet that showed it', async () => {
   render(<NoteSheet />);
-  fireEvent.press(screen.getByRole('button', { name: 'Save' }));
-  await settle(1);
-  await settle(1);
+  await press('Save');
   expect(screen.queryByTestId('note')).toBeNull();
   expect(screen.getByText('Note saved')).toBeOnTheScreen();
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Note saved');
+});
+
+test('a message shown under an open sheet is drawn once, in the sheet', async () => {
+  render(<NoteSheet />);
+  act(() => Toast.show({ type: 'error', text1: 'Not saved' }));
+  await settle();
+  expect(screen.getAllByText('Not saved')).toHaveLength(1);
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Not saved')).toBeOnTheScreen();
+  await settle(5000);
+  expect(screen.queryByText('Not saved')).toBeNull();
 });
 
 test.each([
