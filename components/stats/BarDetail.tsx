@@ -26,15 +26,15 @@ interface DetailProps {
 
 function Heading({ title, line, action }: { title: string; line: string; action: ButtonProps }): ReactNode {
   return (
-    <Row align="flex-start">
-      <Stack gap="none" grow>
-        <Sentence variant="label" level={2} tabular>
+    <Stack gap="none">
+      <Row align="flex-start">
+        <Sentence variant="label" level={2} tabular grow>
           {title}
         </Sentence>
-        <Sentence>{line}</Sentence>
-      </Stack>
-      <Button variant="link" {...action} style={styles.action} />
-    </Row>
+        <Button variant="link" {...action} style={styles.action} />
+      </Row>
+      <Sentence style={styles.line}>{line}</Sentence>
+    </Stack>
   );
 }
 
@@ -86,4 +86,7 @@ export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain
   );
 }
 
-const styles = StyleSheet.create({ action: { marginTop: -space.md + 1, maxWidth: '35%', justifyContent: 'flex-end' } });
+const styles = StyleSheet.create({
+  action: { marginVertical: -space.md + 1, maxWidth: '35%', justifyContent: 'flex-end' },
+  line: { pointerEvents: 'none' },
+});

@@ -1,4 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 
 import { useConventions } from '@/hooks/useClock';
@@ -9,7 +10,7 @@ import type { Grain } from '@/lib/domain/stats/periods';
 import { daysBetween } from '@/lib/domain/time/dates';
 import { fonts, typography, useTheme } from '@/theme';
 
-import { BAR_LOOKS, type BarLook, GOAL_DASHES } from './chart-look';
+import { AVERAGE_INK, BAR_LOOKS, type BarLook, GOAL_DASHES } from './chart-look';
 
 /** A bar needs this much height to hold its tick. */
 const TICK_ROOM = 16;
@@ -64,7 +65,7 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
     column.bar.met && column.height >= TICK_ROOM ? tickMarkPath(column, layout) : '';
 
   return (
-    <Svg width={width} height={height}>
+    <Svg width={width} height={height} style={styles.drawing}>
       <Path d={ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('')} stroke={colors.border} />
       <G fontFamily={fonts.regular} fontSize={fontSize} fill={colors.inkMuted} textAnchor="middle">
         <AlignerBand {...props} />
@@ -99,6 +100,8 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
         <Path d={pathOf('met', tickOf)} stroke={colors.onSage} />
         <Path d={pathOf('running', tickOf)} stroke={colors.sageText} />
         <Path d={pathOf('unlogged', ({ centre }) => `M${centre - 2} ${baseline - 3}h4`)} stroke={colors.outline} />
+        <Path d={layout.averagePath} stroke={colors.surface} strokeWidth={3.6} strokeOpacity={0.7} />
+        <Path d={layout.averagePath} stroke={colors[AVERAGE_INK]} strokeWidth={2.2} />
         <Path
           d={layout.goalPath}
           stroke={colors.ink}
@@ -106,9 +109,13 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
           strokeLinecap="butt"
           strokeDasharray={GOAL_DASHES}
         />
-        <Path d={layout.averagePath} stroke={colors.ink} strokeWidth={2} />
-        {averageEnd && <Circle cx={averageEnd.x} cy={averageEnd.y} r={3.5} fill={colors.ink} stroke={colors.surface} />}
+
+        {averageEnd && (
+          <Circle cx={averageEnd.x} cy={averageEnd.y} r={4} fill={colors[AVERAGE_INK]} stroke={colors.surface} />
+        )}
       </G>
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({ drawing: { position: 'absolute' } });

@@ -7,7 +7,7 @@ import { type Bar, ROLLING_DAYS } from '@/lib/domain/stats/bars';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { space, themedStyles } from '@/theme';
 
-import { BAR_LOOKS } from './chart-look';
+import { AVERAGE_INK, BAR_LOOKS } from './chart-look';
 
 function Entry({ label, children }: { label: string; children: ReactNode }): ReactNode {
   return (
@@ -46,7 +46,7 @@ export function ChartKey({ bars, hasAverage }: { bars: Bar[]; hasAverage: boolea
 const useStyles = themedStyles((colors) => ({
   key: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm + 2, rowGap: 2 },
   dashes: { width: 13, height: 1.5, borderLeftWidth: 5, borderRightWidth: 5, borderColor: colors.ink },
-  line: { width: 13, height: 2, borderRadius: 1, backgroundColor: colors.ink },
+  line: { width: 13, height: 2, borderRadius: 1, backgroundColor: colors[AVERAGE_INK] },
   swatch: { width: 11, height: 11, alignItems: 'center', borderRadius: 3, borderWidth: 1 },
   met: { backgroundColor: colors[BAR_LOOKS.met.fill], borderColor: colors[BAR_LOOKS.met.stroke] },
   missed: { backgroundColor: colors[BAR_LOOKS.missed.fill], borderColor: colors[BAR_LOOKS.missed.stroke] },

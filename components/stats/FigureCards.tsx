@@ -54,7 +54,7 @@ function Change({ change, format, length }: ChangeProps): ReactNode {
   const styles = useStyles();
   const isUp = change > 0;
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={styles.change}>
       {change !== 0 && <View style={[styles.arrow, isUp ? styles.up : styles.down]} />}
       <Text variant="caption">
         <Text variant="caption" strong color={change === 0 ? 'inkMuted' : isUp ? 'sageText' : 'clayText'}>
@@ -154,6 +154,7 @@ export function FigureCards({ view }: { view: WearView }): ReactNode {
 const useStyles = themedStyles((colors) => ({
   half: { flexGrow: 1, flexShrink: 1 },
   figure: { marginVertical: 2 },
+  change: { maxWidth: '100%' },
   narrow: { paddingHorizontal: space.md },
   narrowName: { letterSpacing: 0.6 },
   narrowFigure: { fontSize: 22 },

@@ -3,24 +3,24 @@ import { Text as NativeText, Platform, type TextStyle } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui/Text';
 
-const DURATION = /(\d+ h(?: \d+ m)?\b|\d+ m\b)/;
+const DURATION_OR_DATE = /(\d+ h(?: \d+ m)?\b|\d+ m\b|\b\d\d? [A-Z][a-z]{2}\b|[A-Z][a-z]{2} \d\d?\b(?! [A-Z]))/;
 const ONE_LINE = { whiteSpace: 'nowrap' } as TextStyle;
 
 /** A browser keeps ordinary spaces, so that find-in-page and copying still work. */
-function unbroken(duration: string, key: number): ReactNode {
-  if (Platform.OS !== 'web') return duration.replaceAll(' ', '\u00A0');
+function unbroken(phrase: string, key: number): ReactNode {
+  if (Platform.OS !== 'web') return phrase.replaceAll(' ', '\u00A0');
   return (
     <NativeText key={key} style={ONE_LINE}>
-      {duration}
+      {phrase}
     </NativeText>
   );
 }
 
-/** A caption that never wraps in the middle of a duration. */
+/** A caption that never wraps in the middle of a duration or a date. */
 export function Sentence({ children, ...rest }: Omit<TextProps, 'children'> & { children: string }): ReactNode {
   return (
     <Text variant="caption" {...rest}>
-      {children.split(DURATION).map((part, index) => (index % 2 === 1 ? unbroken(part, index) : part))}
+      {children.split(DURATION_OR_DATE).map((part, index) => (index % 2 === 1 ? unbroken(part, index) : part))}
     </Text>
   );
 }

@@ -7,7 +7,6 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { type Choice, SegmentedControl } from '@/components/ui/Choices';
 import { Row, Stack } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useSchedule } from '@/hooks/useSchedule';
 import { alignerSpans } from '@/lib/domain/stats/aligners';
@@ -22,6 +21,7 @@ import { space } from '@/theme';
 
 import { DayDetail, PeriodDetail } from './BarDetail';
 import { ChartKey } from './ChartKey';
+import { Sentence } from './Sentence';
 import { TrendChart } from './TrendChart';
 
 const TABS: Choice<Grain>[] = [
@@ -82,12 +82,10 @@ export function Trend({ view }: { view: WearView }): ReactNode {
         <Row gap="none" style={styles.pager}>
           <IconButton icon="chevron-left" label="Earlier" disabled={!page.hasEarlier} onPress={() => turn(1)} />
           <Stack gap="none" grow role="status" accessibilityLiveRegion="polite" accessible>
-            <Text variant="label" align="center" testID="chart-range">
+            <Sentence variant="label" align="center" testID="chart-range">
               {pageName(page, place, view.today, conventions)}
-            </Text>
-            <Text variant="caption" align="center">
-              {pageLine(overall, page)}
-            </Text>
+            </Sentence>
+            <Sentence align="center">{pageLine(overall, page)}</Sentence>
           </Stack>
           <IconButton icon="chevron-right" label="Later" disabled={!page.hasLater} onPress={() => turn(-1)} />
         </Row>

@@ -15,6 +15,8 @@ export const BAR_LOOKS = {
   'before-plan': { fill: 'track', stroke: 'outline' },
 } satisfies Partial<Record<Standing, BarLook>>;
 
+/** A hue of its own, since a good habit keeps this line right on top of the goal's. */
+export const AVERAGE_INK: ColorName = 'chart5';
 export const GOAL_DASHES = '4 3';
 
 /** Text inside a chart grows this far. Every figure in it is also written out below, at any size. */

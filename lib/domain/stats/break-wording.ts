@@ -2,6 +2,7 @@ import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatMinuteOfDay } from '../time/format';
 import { MINUTE } from '../time/units';
 import type { WearDay } from '../wear/day';
+import { hourLabel } from '../wear/labels';
 import { isUnloggedGap, type OutLimits } from '../wear/totals';
 import { countOf } from '../wording';
 import type { BreakHabits } from './breaks';
@@ -59,7 +60,10 @@ function outChart(entries: { when: string; ms: number | null }[], labels: string
 export function outByHourChart({ outByHour }: BreakHabits, conventions: Conventions): OutChart {
   const clock = (hour: number): string => formatMinuteOfDay(hour * 60, conventions);
   const entries = outByHour.map((ms, hour) => ({ when: `from ${clock(hour)} to ${clock(hour + 1)}`, ms }));
-  return outChart(entries, [0, 6, 12, 18].map(clock));
+  return outChart(
+    entries,
+    [0, 6, 12, 18].map((hour) => hourLabel(hour, conventions)),
+  );
 }
 
 export function outByWeekdayChart({ outByWeekday }: BreakHabits, conventions: Conventions): OutChart {

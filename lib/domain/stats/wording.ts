@@ -28,12 +28,17 @@ export function formatFigure(ms: number | null): string {
   return ms === null ? NO_FIGURE : formatDuration(ms);
 }
 
-/** `30 Dec – 5 Jan`. The year is left out only where the range can mean nothing but the months just gone. */
+/** Within half a year, a date can mean only one day and needs no year. */
+function isRecent(date: LocalDate, today: LocalDate): boolean {
+  return date > addDays(today, -183);
+}
+
+/** `30 Dec – 5 Jan`, or `1 Jan – 14 Jan 2026`. */
 export function formatRange({ first, last }: DateRange, today: LocalDate, conventions: Conventions): string {
-  const isRecent = first > addDays(today, -183);
-  const end = formatDate(last, isRecent ? 'short' : 'withYear', conventions);
+  const recent = isRecent(first, today);
+  const end = formatDate(last, recent ? 'short' : 'withYear', conventions);
   if (first === last) return end;
-  return `${isRecent ? formatDate(first, 'short', conventions) : formatNearDate(first, last, conventions)} – ${end}`;
+  return `${recent ? formatDate(first, 'short', conventions) : formatNearDate(first, last, conventions)} – ${end}`;
 }
 
 export function formatMonth(date: LocalDate, conventions: Conventions): string {
@@ -42,8 +47,9 @@ export function formatMonth(date: LocalDate, conventions: Conventions): string {
 
 export function periodName(period: DateRange, grain: Grain, today: LocalDate, conventions: Conventions): string {
   if (grain === 'month') return formatDate(period.first, 'monthAndYear', conventions);
-  const dates = formatRange(period, today, conventions);
-  return grain === 'week' ? dates : `${formatDate(period.first, 'weekday', conventions)} ${dates}`;
+  if (grain === 'week') return formatRange(period, today, conventions);
+  const day = formatDate(period.first, 'withWeekday', conventions);
+  return isRecent(period.first, today) ? day : `${day} ${period.first.slice(0, 4)}`;
 }
 
 /** A shortfall rounds up, so that a missed goal never reads as 0 m short and the two figures add up to the goal. */
