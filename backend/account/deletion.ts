@@ -1,7 +1,7 @@
 import { endEverySignIn } from '../auth/sign-ins';
 import { ADDRESS_LIMITS, addressKey } from '../auth/throttle';
 import type { Context } from '../context';
-import { inTransaction } from '../db/database';
+import { eraseDeleted, inTransaction } from '../db/database';
 import { lockUser, sha256 } from '../db/users';
 
 /** Leaves only a hash of the id, by which the wearer's other devices learn that the account has gone. */
@@ -26,4 +26,5 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   });
   if (email) await context.mailer.forget(email);
   await context.sweepMedia(userId);
+  await eraseDeleted(context);
 }

@@ -1,7 +1,8 @@
+import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
 import { SECOND } from '@/lib/domain/time/units';
@@ -14,6 +15,8 @@ export interface Database {
 }
 
 const MAX_PREPARED_STATEMENTS = 500;
+/** Rewriting a larger file would hold up every other wearer for seconds. */
+const MAX_REWRITTEN_BYTES = 64 * 1024 * 1024;
 
 export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'aligner-tracker.db');
@@ -64,4 +67,11 @@ export function inTransaction<Result>(
   work: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute((transaction) => work({ db: transaction, sqlite }));
+}
+
+/** Old copies of deleted rows linger in SQLite's journal, and in the spare room of pages that other rows still use. */
+export async function eraseDeleted({ db, sqlite }: Database): Promise<void> {
+  if (!sqlite || sqlite.memory) return;
+  if (statSync(sqlite.name).size <= MAX_REWRITTEN_BYTES) await sql`vacuum`.execute(db);
+  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { notFound } from './errors';
 
-const API_PATH = /^\/(auth|sync|media|timelapse|account|mail|health)(\/|$)/;
+const NOT_A_ROUTE = /^\/(auth|sync|media|timelapse|account|mail|health|assets|_expo)(\/|$)|\./;
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
 
 /** Serves the web build. Any path that is neither the API's nor a file's is one of the app's routes. */
@@ -24,7 +24,7 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
   }
   app.setNotFoundHandler((request, reply) => {
     const [pathname] = request.url.split('?');
-    const isAppRoute = ['GET', 'HEAD'].includes(request.method) && !API_PATH.test(pathname) && !pathname.includes('.');
+    const isAppRoute = ['GET', 'HEAD'].includes(request.method) && !NOT_A_ROUTE.test(pathname);
     if (!root || !isAppRoute) throw notFound();
     return reply.sendFile('index.html');
   });

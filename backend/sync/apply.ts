@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
 import { mailDueAfter } from '../mail/timing';
-import { readBodies, rowOf, writeRows } from './record-rows';
+import { readBodies, type RecordKey, rowOf, writeRows } from './record-rows';
 
 /** Tombstones count too. Three years of diligent use make about 25,000. */
 export const MAX_RECORDS_PER_ACCOUNT = 500_000;
@@ -17,7 +17,7 @@ export interface Write {
 /** One record's place, with the best version so far. */
 interface Slot {
   user: User;
-  key: Pick<RecordRow, 'user_id' | 'entity' | 'id'>;
+  key: RecordKey;
   winner: SyncRecord | null;
   changed: boolean;
 }

@@ -1,5 +1,11 @@
-import { checkRecord, MAX_STAMP_AHEAD, type PushReply, type PushResult } from '@/lib/domain/records/sync-record';
-import type { RefusalCode, SyncRecord } from '@/lib/domain/records/sync-record';
+import {
+  checkRecord,
+  MAX_STAMP_AHEAD,
+  type PushReply,
+  type PushResult,
+  type RefusalCode,
+  type SyncRecord,
+} from '@/lib/domain/records/sync-record';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { refusalFor } from '../auth/sign-ins';
 import type { Context } from '../context';

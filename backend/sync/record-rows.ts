@@ -1,14 +1,15 @@
-import { CompiledQuery, sql } from 'kysely';
+import { CompiledQuery, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Entity, EntityData, Row } from '@/lib/domain/records/entities';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
 import type { Database } from '../db/database';
-import type { RecordRow, User } from '../db/schema';
+import type { RecordRow, Tables, User } from '../db/schema';
 
 export const STILL_OPEN = Number.MAX_SAFE_INTEGER;
 
 export type RecordKey = Pick<RecordRow, 'user_id' | 'entity' | 'id'>;
+type BodyQuery = SelectQueryBuilder<Tables, 'records', { body: string }>;
 
 function momentOf({ entity, deleted, data }: SyncRecord): Instant | null {
   if (deleted) return null;
@@ -29,14 +30,14 @@ export function rowOf(userId: string, record: SyncRecord, stamp: Instant): Recor
 }
 
 /** The query for a wearer's records of one entity that are not deleted. */
-export function liveRecords({ db }: Database, userId: string, entity: Entity) {
+export function liveRecords({ db }: Database, userId: string, entity: Entity): BodyQuery {
   return db
     .selectFrom('records')
     .select('body')
     .where((row) => row.and({ user_id: userId, entity, deleted: 0 }));
 }
 
-export async function parsed<E extends Entity>(query: { execute(): Promise<{ body: string }[]> }): Promise<Row<E>[]> {
+export async function parsed<E extends Entity>(query: BodyQuery): Promise<Row<E>[]> {
   return (await query.execute()).map(({ body }) => JSON.parse(body));
 }
 

@@ -176,7 +176,7 @@ onBothEngines('sync', (engine) => {
     // Two SQLite connections in one process would wait on each other, so there both sides are one server.
     servers.push(engine.name === 'PostgreSQL' ? await engine.start(t, { settings }) : servers[0]);
     const first = await servers[0].signUp();
-    const devices = servers.map((server) => server.wearerFrom({ ...first, user: first } as any));
+    const devices = servers.map((server) => server.adopt(first));
     const events = many(400).map((event) => ({ ...event, updatedAt: toIso(Date.now()) }));
 
     let pushing = true;

@@ -4,8 +4,9 @@ import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { freePort } from '../../support/ports';
 import { findProgram } from '../../support/programs';
-import { freePort, skipWithout } from './postgres';
+import { skipWithout } from './postgres';
 
 export const skipWithoutS3 = skipWithout('rclone', findProgram('rclone'));
 

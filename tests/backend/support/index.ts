@@ -1,3 +1,4 @@
+export { freePort } from '../../support/ports';
 export * from './engines';
-export { freePort, skipWithout } from './postgres';
+export { skipWithout } from './postgres';
 export * from './server';

@@ -1,12 +1,12 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import pg from 'pg';
 
+import { freePort } from '../../support/ports';
 import { findProgram } from '../../support/programs';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
@@ -21,14 +21,6 @@ export function postgresProgram(name: string): string | null {
 /** A `skip` option for node:test. With REQUIRE_ALL_TESTS=1 nothing is skipped, so a missing program fails. */
 export function skipWithout(name: string, program: string | null | undefined): string | false {
   return !program && process.env.REQUIRE_ALL_TESTS !== '1' && `${name} is not installed`;
-}
-
-export async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as { port: number };
-  await once(probe.close(), 'close');
-  return port;
 }
 
 export interface Postgres {

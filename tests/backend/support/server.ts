@@ -48,7 +48,8 @@ export interface TestServer extends Server {
   printed: string[];
   call: Call;
   signUp(email?: string): Promise<Wearer>;
-  wearerFrom(reply: SignInReply): Wearer;
+  /** A wearer who signed in to another server on the same database. */
+  adopt(wearer: Wearer): Wearer;
   /** The outbox's files for an address, oldest first. */
   outbox(email: string): string[];
   /** Asks for a code and reads it from the outbox. */
@@ -57,7 +58,9 @@ export interface TestServer extends Server {
   deliverMail(): Promise<void>;
 }
 
-export function wearerOf(call: Call, { user, accessToken, refreshToken }: SignInReply): Wearer {
+type SignIn = Omit<SignInReply, 'user'> & { user: { id: string; email: string } };
+
+export function wearerOf(call: Call, { user, accessToken, refreshToken }: SignIn): Wearer {
   async function succeed(method: Method, url: string, body?: unknown) {
     const reply = await wearer.call(method, url, body);
     assert.equal(reply.status, 200, `${url}: ${reply.status === 200 || reply.bytes}`);
@@ -86,6 +89,10 @@ export function wearerOf(call: Call, { user, accessToken, refreshToken }: SignIn
     },
   };
   return wearer;
+}
+
+export function moveTo(call: Call, wearer: Wearer): Wearer {
+  return wearerOf(call, { ...wearer, user: wearer });
 }
 
 export async function signUpThrough(call: Call, email = `${randomUUID()}@example.com`): Promise<Wearer> {
@@ -143,7 +150,7 @@ export async function startServer({ settings = {}, ...options }: TestServerOptio
     call,
     outbox,
     signUp: (email) => signUpThrough(call, email),
-    wearerFrom: (reply) => wearerOf(call, reply),
+    adopt: (wearer) => moveTo(call, wearer),
     async codeFor(email) {
       const earlier = outbox(email);
       assert.equal((await call('POST', '/auth/otp/request', { email })).status, 200);

@@ -1,0 +1,175 @@
+import path from 'node:path';
+
+import { format, resolveConfig } from 'prettier';
+import { z } from 'zod';
+
+import { CODE_LIFE } from '@/backend/auth/codes';
+import { SIGN_IN_LIFE } from '@/backend/auth/sign-ins';
+import { ADDRESS_LIMITS } from '@/backend/auth/throttle';
+import { ACCESS_TOKEN_LIFE } from '@/backend/auth/tokens';
+import { MAX_BODY_BYTES } from '@/backend/http/app';
+import { readSettings } from '@/backend/settings';
+import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/apply';
+import { MAX_PULL_CHARACTERS, MAX_PULL_RECORDS } from '@/backend/sync/pull';
+import { MAX_PUSH_BYTES } from '@/backend/sync/routes';
+import * as photos from '@/lib/domain/photos/limits';
+import { ENTITY_SCHEMAS, SINGLETONS } from '@/lib/domain/records/entities';
+import { MAX_PUSH_RECORDS, MAX_STAMP_AHEAD } from '@/lib/domain/records/sync-record';
+import { DAY, MINUTE } from '@/lib/domain/time/units';
+
+import { ROOT } from '../project';
+import { describeApi, type Endpoint, type JsonSchema } from './describe';
+
+export const API_PAGE = path.join(ROOT, 'docs', 'api.md');
+
+const FORMATS: Record<string, string> = { 'date-time': 'instant', date: 'date', uuid: 'UUID', base64: 'base64' };
+
+const code = (text: unknown): string => `\`${text}\``;
+const figure = (count: number): string => count.toLocaleString('en-GB');
+const minutes = (ms: number): string => `${ms / MINUTE} minutes`;
+const { formatMegabytes: megabytes } = photos;
+
+function table(heading: string[], rows: string[][]): string {
+  return [heading, heading.map(() => '-'), ...rows].map((cells) => `| ${cells.join(' | ')} |`).join('\n');
+}
+
+function range(min: number | undefined, max: number | undefined, unit = ''): string {
+  if (max === undefined) return '';
+  return `, ${min === undefined ? 'up' : figure(min)} to ${figure(max)}${unit}`;
+}
+
+function kindOf(schema: JsonSchema): string {
+  const choices = schema.anyOf?.filter(({ type }) => type !== 'null');
+  if (choices) return kindOf(choices[0]);
+  const values = schema.enum ?? (schema.const === undefined ? null : [schema.const]);
+  if (values) return values.map(code).join(', ');
+  if (schema.format && schema.format in FORMATS) return FORMATS[schema.format];
+  if (schema.type === 'array') {
+    const fields = Object.keys((schema.items as JsonSchema).properties ?? {});
+    return `list${fields.length > 0 ? ` of ${code(`{${fields.join(', ')}}`)}` : ''}${range(undefined, schema.maxItems)}`;
+  }
+  if (schema.type === 'string') {
+    const pattern = schema.pattern && schema.maxLength === undefined ? ` matching ${code(schema.pattern)}` : '';
+    return `text${pattern}${range(schema.minLength, schema.maxLength, ' characters')}`;
+  }
+  const least = typeof schema.exclusiveMinimum === 'number' ? schema.exclusiveMinimum + 1 : schema.minimum;
+  return `${[schema.type].flat()[0]}${range(least, schema.maximum)}`;
+}
+
+function fieldRow(name: string, schema: JsonSchema, required: boolean): string[] {
+  const fallback = schema.default === undefined ? 'optional' : `default ${code(schema.default)}`;
+  return [name, kindOf(schema), required ? 'required' : fallback];
+}
+
+function fieldRows({ properties = {}, required = [] }: JsonSchema): string[][] {
+  return Object.entries(properties).map(([name, field]) =>
+    fieldRow(code(name), field as JsonSchema, required.includes(name)),
+  );
+}
+
+function fieldTable(rows: string[][]): string {
+  return rows.length > 0 ? table(['Field', 'Value', 'Presence'], rows) : '';
+}
+
+function endpointSection({
+  method,
+  path: url,
+  summary,
+  description,
+  security,
+  parameters,
+  requestBody,
+}: Endpoint): string {
+  const rows = [
+    ...parameters.map(({ name, in: place, schema, required }) =>
+      fieldRow(`${code(name)} (${place})`, schema, !!required),
+    ),
+    ...fieldRows(requestBody?.content['application/json']?.schema ?? {}),
+  ];
+  const sentences = [`${summary}.`, security && 'Needs a bearer token.', description].filter(Boolean);
+  return `### ${code(`${method} ${url}`)}\n\n${sentences.join(' ')}\n\n${fieldTable(rows)}`;
+}
+
+function entitySection([name, schema]: [string, z.ZodType]): string {
+  const described = z.toJSONSchema(schema, { io: 'input' });
+  const forms = described.oneOf ?? described.anyOf ?? [described];
+  return `### ${name}\n\n${forms.map((form) => fieldTable(fieldRows(form))).join('\n\nor\n\n')}`;
+}
+
+function limitRows(): string[][] {
+  const perAddress = ({ most, window }: { most: number; window: number }): string => `${most} in ${minutes(window)}`;
+  const limited = '429 `rate_limited`';
+  const { bytes, count } = photos.MEDIA_QUOTA;
+  return [
+    [
+      'Calls to `/auth` from one IP address',
+      `${readSettings({}).AUTH_REQUESTS_PER_MINUTE} a minute, by default`,
+      limited,
+    ],
+    ['Wrong passwords for one address', perAddress(ADDRESS_LIMITS.wrongPasswords), limited],
+    ['Wrong codes for one address', perAddress(ADDRESS_LIMITS.wrongCodes), limited],
+    ['Codes sent to one address', perAddress(ADDRESS_LIMITS.codeRequests), limited],
+    ['Life of a code', minutes(CODE_LIFE), '401 `wrong_code`'],
+    ['Life of an access token', minutes(ACCESS_TOKEN_LIFE), '401 `signed_out`'],
+    ['Life of a sign-in', `${SIGN_IN_LIFE / DAY} days from its last refresh`, '401 `signed_out`'],
+    ['Records in a push', figure(MAX_PUSH_RECORDS), '400 `invalid_request`'],
+    ['Size of a push', megabytes(MAX_PUSH_BYTES), '413 `too_large`'],
+    ["`updatedAt` ahead of the server's clock", minutes(MAX_STAMP_AHEAD), 'that record: `stamp_ahead`'],
+    ['Records in an account, with tombstones', figure(MAX_RECORDS_PER_ACCOUNT), 'that record: `too_many_records`'],
+    [
+      'A page of a pull',
+      `${figure(MAX_PULL_RECORDS)} records, or about ${figure(MAX_PULL_CHARACTERS)} characters`,
+      '`hasMore`',
+    ],
+    ['One photo', megabytes(photos.MAX_MEDIA_BYTES), '413 `too_large`'],
+    ["An account's photos", `${megabytes(bytes)}, or ${figure(count)} photos`, '413 `quota_exceeded`'],
+    ['A time-lapse', `${photos.MAX_FRAMES} frames, or ${megabytes(photos.MAX_TIMELAPSE_BYTES)}`, '413'],
+    ['Any other body', `${MAX_BODY_BYTES / 1024} KB`, '413 `too_large`'],
+  ];
+}
+
+const ERRORS = [
+  ['400', '`invalid_request`', 'The body or a parameter is malformed. Nothing changed.'],
+  ['401', '`signed_out`', 'The token is missing, expired or ended. Refresh once; if that gets a 401, sign in again.'],
+  ['404', '`not_found`', 'There is no such call.'],
+  ['410', '`account_deleted`', 'The account was deleted. A device wipes itself on this reply and on no other.'],
+  ['413', '`too_large`', 'The body is over its limit.'],
+  ['415', '`unsupported_type`', 'The call does not take that `Content-Type`.'],
+  ['429', '`rate_limited`', '`Retry-After` gives the wait in seconds.'],
+  ['500', '`server_error`', 'The database or the bucket failed. Pushes and uploads are safe to repeat.'],
+];
+
+export async function apiPage(): Promise<string> {
+  const page = `# HTTP API
+
+This page is generated from the server's schemas by \`npm run docs:api\`.
+
+Bodies are JSON unless a call says otherwise. A bearer token goes in \`Authorization: Bearer <accessToken>\`.
+Instants are ISO 8601 and come back in UTC with milliseconds; dates are \`YYYY-MM-DD\`. In records, both lie in the years 2000 to 2099.
+
+## Calls
+
+${(await describeApi()).map(endpointSection).join('\n\n')}
+
+## Errors
+
+An error is \`{code, message}\`, and the message is fit to show to the wearer. These can follow any call.
+
+${table(['Status', 'Code', 'Meaning'], ERRORS)}
+
+## Limits
+
+${table(['What', 'Limit', 'Past it'], limitRows())}
+
+## Records
+
+A record is \`{entity, id, updatedAt, deleted, data}\`, and belongs to the token's user. The later \`updatedAt\` wins; a tie goes
+to the tombstone, and then by content. A tombstone's \`data\` is \`{}\`. Fields that are not listed here are dropped, and an optional one may be null.
+
+An id is a UUID. ${SINGLETONS.map(code).join(', ')} take the user's id. A \`Stage\` takes the UUIDv5 of its number in the plan id's
+namespace. An overrun \`Notification\` takes the id of the session that the removal ended.
+
+${Object.entries(ENTITY_SCHEMAS).map(entitySection).join('\n\n')}
+`;
+  return format(page, { ...(await resolveConfig(API_PAGE)), parser: 'markdown' });
+}

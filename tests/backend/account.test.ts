@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { test } from 'node:test';
+
+import { ENTITIES } from '@/lib/domain/records/entities';
+import { HOUR, toIso } from '@/lib/domain/time/units';
+
+import { onBothEngines } from './support';
+import { syncingDevice } from './support/device';
+import { careEvent, NOON, oneOfEach, record, steppedClock } from './support/records';
+import { everyFile, everyRow } from './support/stored';
+
+const byKey = (a, b) => `${a.entity} ${a.id}`.localeCompare(`${b.entity} ${b.id}`);
+
+onBothEngines('the account', (engine) => {
+  test('the export holds every live record of every entity, and nothing secret', async (t) => {
+    const server = await engine.start(t, { now: () => NOON });
+    const [wearer, other] = [await server.signUp(), await server.signUp()];
+    assert.deepEqual((await wearer.call('GET', '/account/export')).body.records, []);
+    await other.push([careEvent("someone else's")]);
+    await wearer.push([...oneOfEach(wearer.id), record('Expense', randomUUID(), NOON, null)]);
+    for (const page of [1, 2, 3]) await wearer.push(Array.from({ length: 700 }, () => careEvent(`😁 "${page}" <i>`)));
+
+    const { body } = await wearer.call('GET', '/account/export');
+    const live = (await wearer.records()).filter(({ deleted }) => !deleted);
+    assert.deepEqual(body.records.toSorted(byKey), live.toSorted(byKey));
+    assert.deepEqual([...new Set(body.records.map(({ entity }) => entity))], ENTITIES);
+    const user = {
+      id: wearer.id,
+      email: wearer.email,
+      emailVerified: false,
+      hasPassword: true,
+      createdAt: toIso(NOON),
+    };
+    assert.deepEqual({ ...body, records: [] }, { exportedAt: toIso(NOON), user, records: [] });
+  });
+
+  test("deletion leaves none of the wearer's data in any row or file, and all of a neighbour's", async (t) => {
+    const server = await engine.start(t, { now: () => NOON, settings: await engine.storage() });
+    const [wearer, neighbour] = [await server.signUp(), await server.signUp()];
+    await wearer.call('POST', '/auth/otp/verify', { email: wearer.email, code: await server.codeFor(wearer.email) });
+    await wearer.push(oneOfEach(wearer.id));
+    // Interleaved and rewritten, so that the two share pages that have been split and merged.
+    for (let round = 0; round < 30; round += 1) {
+      const events = Array.from({ length: 40 }, () => careEvent('a private note'));
+      await wearer.push(events);
+      await neighbour.push(Array.from({ length: 40 }, () => careEvent('next door')));
+      await wearer.push(events.slice(round).map(({ id }) => careEvent('a private note'.repeat(round), NOON + 1, id)));
+    }
+    await wearer.call('PUT', `/media/${randomUUID()}`, Buffer.from('private ciphertext'));
+    await server.deliverMail();
+    await server.codeFor(wearer.email);
+    await server.codeFor(neighbour.email);
+
+    const traces = [wearer.id, wearer.email, 'a private note', 'private ciphertext'];
+    async function tracesLeft() {
+      const stored = (await everyRow(server)) + everyFile(server.dataDir);
+      return traces.filter((trace) => stored.includes(trace));
+    }
+    assert.deepEqual(await tracesLeft(), traces);
+    assert.equal(
+      (await wearer.call('DELETE', '/account', undefined, { 'content-type': 'application/json' })).status,
+      200,
+    );
+    assert.deepEqual(await tracesLeft(), []);
+    assert.deepEqual([(await neighbour.records()).length, server.outbox(neighbour.email).length], [1200, 1]);
+  });
+
+  test('a second device is told, however old its token, and cannot bring the data back', async (t) => {
+    const clock = steppedClock();
+    const server = await engine.start(t, { now: clock.now });
+    const wearer = await server.signUp();
+    const device = await syncingDevice(wearer, server.call, clock.now);
+    await device.perform(() => [careEvent('pending')]);
+    await wearer.call('DELETE', '/account');
+    assert.equal((await wearer.call('DELETE', '/account')).body.code, 'account_deleted');
+
+    const again = await server.signUp(wearer.email);
+    for (const wait of [0, HOUR]) {
+      clock.advance(wait);
+      await assert.rejects(device.sync(), { status: 410, code: 'account_deleted' });
+    }
+    assert.deepEqual(device.ends, ['deleted', 'deleted']);
+    assert.deepEqual(await again.records(), []);
+  });
+
+  test('pushes that race a deletion leave nothing', async (t) => {
+    const server = await engine.start(t, { now: () => NOON });
+    const wearer = await server.signUp();
+    const push = () => wearer.call('POST', '/sync/push', { records: [careEvent('racing')] });
+    const replies = await Promise.all([push(), push(), wearer.call('DELETE', '/account'), push(), push()]);
+    for (const { status } of replies) assert.ok([200, 410].includes(status));
+    assert.ok(!(await everyRow(server)).includes(wearer.id));
+  });
+});

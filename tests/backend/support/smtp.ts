@@ -1,0 +1,42 @@
+import { EventEmitter, once } from 'node:events';
+import type { TestContext } from 'node:test';
+
+import { simpleParser } from 'mailparser';
+import { SMTPServer } from 'smtp-server';
+
+/** A real SMTP server on loopback. `hold` takes a mail's recipient and then never answers. */
+export async function startSmtp(test: Pick<TestContext, 'after'>) {
+  const events = new EventEmitter();
+  const smtp = {
+    url: '',
+    mode: 'accept' as 'accept' | 'down' | 'refuse' | 'hold',
+    connections: 0,
+    received: [] as any[],
+    next: (event: 'mail' | 'held') => once(events, event),
+    subjects: () => smtp.received.map(({ subject }) => subject),
+  };
+  const failure = (responseCode: number) => Object.assign(new Error('Not now'), { responseCode });
+  const server = new SMTPServer({
+    authOptional: true,
+    disabledCommands: ['STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 1,
+    onConnect(_session, done) {
+      smtp.connections += 1;
+      done(smtp.mode === 'down' ? failure(421) : undefined);
+    },
+    onRcptTo: (_address, _session, done) =>
+      smtp.mode === 'hold' ? events.emit('held') : done(smtp.mode === 'refuse' ? failure(550) : undefined),
+    async onData(stream, _session, done) {
+      smtp.received.push(await simpleParser(stream));
+      done();
+      events.emit('mail');
+    },
+  });
+  // A sender that is killed resets its connection.
+  server.on('error', () => undefined);
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  smtp.url = `smtp://127.0.0.1:${server.server.address().port}`;
+  test.after(() => new Promise((closed) => server.close(closed)));
+  return smtp;
+}
