@@ -32,7 +32,13 @@ function App(): ReactNode {
   const ready = useAppFonts() && phase !== 'starting';
 
   useEffect(() => runClock(), []);
-  useEffect(() => forgetSharedFiles(), []);
+  useEffect(() => {
+    try {
+      forgetSharedFiles();
+    } catch {
+      // A cache that cannot be tidied is no reason to keep the wearer out. The next start tries again.
+    }
+  }, []);
   useEffect(() => void setBackgroundColorAsync(colors.canvas), [colors]);
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();

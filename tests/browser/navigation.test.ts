@@ -1,0 +1,119 @@
+import { expect, expectAccessible, test } from './support';
+
+test('a direct link opens, survives a reload, and has a way back', async ({ app, page }) => {
+  await app.open('/more/reminders');
+  await page.reload();
+  await expect(page).toHaveTitle('Reminders · Aligner Tracker');
+  await expect(page.getByTestId('tab-more')).toHaveAttribute('aria-selected', 'true');
+  await page.getByTestId('back').click();
+  await expect(page).toHaveURL('/more');
+  await expect(page).toHaveTitle('More · Aligner Tracker');
+});
+
+test('only the screen in view is in the page, and a covered one keeps its state and place', async ({ app, page }) => {
+  await page.setViewportSize({ width: 390, height: 420 });
+  await app.open('/more');
+  const lastRow = page.getByRole('main').getByRole('button').last();
+  await lastRow.scrollIntoViewIfNeeded();
+  await expect(page.getByRole('heading', { level: 1 })).not.toBeInViewport();
+  await page.getByTestId('tab-calendar').click();
+  await expect(page).toHaveTitle('Calendar · Aligner Tracker');
+  await expect(page.locator('main, [role=main]')).toHaveCount(1);
+
+  await page.getByTestId('tab-more').click();
+  await expect(page).toHaveTitle('More · Aligner Tracker');
+  await expect(page.locator('main, [role=main]')).toHaveCount(1);
+  await expect(lastRow).toBeInViewport();
+});
+
+test('a link into another tab lands above its first screen, and the covered Dashboard works on return', async ({
+  app,
+  page,
+}) => {
+  await app.open('/');
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await page.getByTestId('sync-badge').click();
+  await expect(page).toHaveURL('/more/account');
+  await page.getByTestId('tab-more').press('Space');
+  await expect(page).toHaveURL('/more');
+  await page.getByTestId('tab-today').click();
+  await page.route(/\/sync\//, (route) => route.abort());
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByTestId('sync-badge')).toHaveText('1 pending change');
+});
+
+test('an unknown address offers a way into the app', async ({ app, page }) => {
+  await app.open('/no/such/page');
+  await expect(page.getByText('There is no page here')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Open the app' }).click();
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+});
+
+test('before the first pull, a missing plan is not taken for no plan', async ({ app, page }) => {
+  await page.route(/\/sync\//, (route) => route.abort());
+  await app.open('/');
+  await page.getByTestId('disclaimer-accept').click();
+  await expect(page.getByText('Your data has not arrived yet')).toBeVisible();
+  await page.unrouteAll();
+  await app.bringToForeground();
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('the Today tab opens on the toggle, wherever it was left', async ({ app, page }) => {
+  await app.open('/log/2026-01-05');
+  await expect(page.getByTestId('day-worn')).toBeVisible();
+  await page.getByTestId('tab-more').click();
+  await expect(page).toHaveURL('/more');
+  await page.getByTestId('tab-today').click();
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await expect(page).toHaveURL('/');
+});
+
+test('a direct link waits for a slow first pull', async ({ app, page }) => {
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  await page.route(/\/sync\//, (route) => held.then(() => route.continue()));
+  await app.open('/calendar');
+  await expect(page.getByText('Fetching your data')).toBeVisible();
+  release();
+  await expect(page).toHaveTitle('Calendar · Aligner Tracker');
+});
+
+test.describe('on a narrow phone, on the day with the longest name', () => {
+  test.use({ viewport: { width: 320, height: 640 }, now: '2026-09-30T12:00Z' });
+
+  test('the toggle holds still while the badge and the headline change', async ({ app, page }) => {
+    await app.open('/');
+    await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
+    await page.evaluate(() => document.fonts.ready);
+    const before = await page.getByTestId('wear-in').boundingBox();
+    await page.route(/\/sync\//, (route) => route.abort());
+    for (const [side, status] of [
+      ['wear-in', '1 pending change'],
+      ['wear-out', '2 pending changes'],
+    ]) {
+      await page.getByTestId(side).click();
+      await expect(page.getByTestId('sync-badge')).toHaveText(status);
+      expect(await page.getByTestId('wear-in').boundingBox()).toEqual(before);
+    }
+  });
+});
+
+test("a sheet leaves with its screen at the browser's Back, and works again at Forward", async ({ app, page }) => {
+  await app.open('/more');
+  await page.getByRole('button', { name: /Expenses/ }).click();
+  await page.getByTestId('tab-calendar').click();
+  await page.getByTestId('tab-more').click();
+  await page.getByRole('button', { name: /^Add/ }).first().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page).toHaveURL('/calendar');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.goForward();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});

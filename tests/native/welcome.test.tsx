@@ -1,0 +1,136 @@
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+
+import { useTracker } from '@/lib/store/state';
+import { signOut } from '@/lib/sync/account';
+import { endSignIn, resumeSession, syncNow, tokenVault } from '@/lib/sync/session';
+
+import { disk } from './support/fakes/@react-native-async-storage/async-storage';
+import { attemptedCalls } from './support/network';
+import { currentPath, openApp, settle } from './support/screens';
+import { connectToServer, server, signInOnline } from './support/server';
+import { signIn } from './support/wearer';
+
+const PASSWORD = 'clear trays all day';
+
+async function press(testID) {
+  fireEvent.press(screen.getByTestId(testID));
+  await settle(1);
+}
+
+async function enter(email, password, button = 'sign-in') {
+  fireEvent.changeText(screen.getByTestId('email'), email);
+  fireEvent.changeText(screen.getByTestId('password'), password);
+  await press(button);
+}
+
+async function openSignedOut(route = '/') {
+  connectToServer();
+  await resumeSession();
+  await openApp(route);
+}
+
+/** An account that has a plan and has acknowledged the notice, and of which this phone holds nothing. */
+async function accountFromAnotherPhone() {
+  const { email } = await signInOnline();
+  await signOut();
+  return email;
+}
+
+test('a new wearer passes the notice once, and is then offered Plan Setup', async () => {
+  await openSignedOut('/stats');
+  expect(currentPath()).toBe('/welcome');
+  await press('mode-sign-up');
+  await enter(' New.Wearer@Example.com ', PASSWORD, 'sign-up');
+  expect(currentPath()).toBe('/welcome');
+  await press('disclaimer-accept');
+  expect(currentPath()).toBe('/setup');
+  expect((await server.records('Profile'))[0].data.disclaimerAckAt).toMatch(/^2027-01-06T12:00/);
+
+  await press('close-setup');
+  await settle(60_000);
+  expect(currentPath()).toBe('/');
+  expect(screen.getByText('Set up your plan')).toBeOnTheScreen();
+});
+
+test('a wrong password keeps what was typed, and the right one skips the notice and Plan Setup', async () => {
+  const email = await accountFromAnotherPhone();
+  await openSignedOut();
+  await enter(email, 'not the password');
+  expect(screen.getByTestId('sign-in-error')).toHaveTextContent(/do not match/);
+  expect(screen.getByTestId('email')).toHaveDisplayValue(email);
+  expect(screen.getByTestId('password')).toHaveDisplayValue('not the password');
+
+  await enter(email, PASSWORD);
+  expect(currentPath()).toBe('/');
+  expect(screen.getByTestId('wear-in')).toBeOnTheScreen();
+});
+
+test.each([
+  ['autofilled', (code) => [code]],
+  ['pasted with a space', (code) => [`${code.slice(0, 3)} ${code.slice(3)}`]],
+  ['typed in Arabic-Indic digits', (code) => [...code].map((digit) => String.fromCharCode(0x660 + Number(digit)))],
+])('a forgotten password is replaced after a code that is %s', async (_, entriesFor) => {
+  const email = await accountFromAnotherPhone();
+  await openSignedOut();
+  fireEvent.changeText(screen.getByTestId('email'), email);
+  await press('forgot-password');
+  const [, code] = server
+    .mailTo(email)
+    .at(-1)
+    .match(/^Subject: .*?(\d{6})/m);
+  // A phone would cut an autofilled code down to the cell's limit.
+  expect(screen.getByTestId('code-0').props.maxLength).toBeUndefined();
+  for (const [cell, text] of entriesFor(code).entries()) fireEvent.changeText(screen.getByTestId(`code-${cell}`), text);
+  await settle(1);
+
+  fireEvent.changeText(screen.getByTestId('new-password'), 'a fresh password');
+  await press('save-password');
+  expect(currentPath()).toBe('/');
+  expect((await server.call('POST', '/auth/login', { email, password: 'a fresh password' })).status).toBe(200);
+});
+
+test('a refused sign-in gets one refresh, and then Welcome says why', async () => {
+  const { id } = await signInOnline();
+  await openApp('/more');
+  await tokenVault.write({ userId: id, accessToken: 'expired', refreshToken: 'revoked' });
+  await act(syncNow);
+  await settle(1);
+  expect(attemptedCalls.filter((call) => call === 'POST /auth/refresh')).toHaveLength(1);
+  expect(currentPath()).toBe('/welcome');
+  expect(screen.getByText(/everything on this device has been kept/)).toBeOnTheScreen();
+});
+
+test('an unreachable server leaves the wearer working', async () => {
+  await signIn();
+  await openApp('/');
+  await press('wear-in');
+  await settle(60_000);
+  expect(screen.getByTestId('sync-badge')).toHaveTextContent('1 pending change');
+});
+
+test('storage that cannot be read is not taken for a sign-out, and Retry opens it', async () => {
+  const userId = await signIn();
+  const saved = disk.values.get('account');
+  await endSignIn(userId, 'expired');
+  disk.overwrite('account', saved);
+  await tokenVault.write({ userId, accessToken: 'access', refreshToken: 'refresh' });
+  disk.readsFail = true;
+  await resumeSession();
+  await openApp('/');
+  expect(screen.getByText('Your data could not be opened')).toBeOnTheScreen();
+
+  disk.readsFail = false;
+  await press('retry');
+  expect(screen.getByTestId('wear-in')).toBeOnTheScreen();
+});
+
+test('the notice about damaged storage stays until it is dismissed', async () => {
+  await signIn();
+  await useTracker.getState().account.store.transact((draft) => {
+    draft.sync = { ...draft.sync, damaged: true };
+  });
+  await openApp('/');
+  fireEvent.press(within(screen.getByTestId('storage-damaged')).getByRole('button', { name: 'Dismiss' }));
+  await settle(1);
+  expect(screen.queryByTestId('storage-damaged')).toBeNull();
+});
