@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { type Streak, streaksOf } from '@/lib/domain/stats/streaks';
@@ -34,7 +35,7 @@ function Streaks({ view }: { view: WearView }): ReactNode {
 /** What lies behind the trend. It states facts and gives no advice. */
 export function Insights({ view, onReport }: { view: WearView; onReport(): void }): ReactNode {
   return (
-    <>
+    <Stack>
       <Streaks view={view} />
       <AlignerAverages view={view} />
       <BreakInsights view={view} />
@@ -46,6 +47,6 @@ export function Insights({ view, onReport }: { view: WearView; onReport(): void 
           onPress={onReport}
         />
       </ListGroup>
-    </>
+    </Stack>
   );
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
@@ -53,6 +53,14 @@ export function Trend({ view }: { view: WearView }): ReactNode {
   const close = (): void =>
     show(placeOf(page.first, { tab: place.tab, opened: false }, tracked, firstWeekday), page.first);
 
+  // Deferred, so that the chart answers a tab, a page turn or a scrub first.
+  const detail = useDeferredValue(
+    page.grain === 'day' ? (
+      <DayDetail view={view} bar={selected} />
+    ) : (
+      <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
+    ),
+  );
   const tabs = (
     <SegmentedControl
       label="Chart by"
@@ -119,11 +127,7 @@ export function Trend({ view }: { view: WearView }): ReactNode {
           />
         )}
       </Card>
-      {page.grain === 'day' ? (
-        <DayDetail view={view} bar={selected} />
-      ) : (
-        <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
-      )}
+      {detail}
     </>
   );
 }

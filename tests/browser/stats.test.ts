@@ -91,7 +91,7 @@ test.describe('ten days into a plan', () => {
 
     await bar(page, '2026-12-14').click();
     await button(page, 'Add wear in the Wear Log').click();
-    await expect(page).toHaveURL(/\/log\/2026-12-14/);
+    await expect(page).toHaveURL('/log/2026-12-14');
     await addWear(page, ['2026-12-14', '08:00'], ['2026-12-14', '15:00']);
     await page.getByTestId('tab-stats').click();
     await expect(page.getByTestId('average-7')).toHaveText('3 h 00 m');

@@ -1,6 +1,7 @@
 import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { BelowTheFold } from '@/components/stats/BelowTheFold';
 import { FigureCards } from '@/components/stats/FigureCards';
 import { Insights } from '@/components/stats/Insights';
 import { ReportSheet } from '@/components/stats/ReportSheet';
@@ -13,8 +14,8 @@ import { firstLoggedDate } from '@/lib/domain/wear/totals';
 
 export default function StatsScreen(): ReactNode {
   const view = useWearView();
-  // What lies below the fold reads the whole history, so it is drawn once the chart is up.
-  const laterView = useDeferredValue(view, null);
+  // The insights read the whole history, so a change reaches the chart first.
+  const laterView = useDeferredValue(view);
   const [isReporting, setIsReporting] = useState(false);
   const hasWear = view !== null && firstLoggedDate(view) !== null;
   const openReport = (): void => setIsReporting(true);
@@ -33,7 +34,11 @@ export default function StatsScreen(): ReactNode {
       <NeedsPlan>
         {view && <FigureCards view={view} />}
         {view && <Trend view={view} />}
-        {hasWear && laterView && <Insights view={laterView} onReport={openReport} />}
+        {hasWear && (
+          <BelowTheFold>
+            <Insights view={laterView ?? view} onReport={openReport} />
+          </BelowTheFold>
+        )}
         {view && isReporting && <ReportSheet view={view} onClose={() => setIsReporting(false)} />}
       </NeedsPlan>
     </Screen>
