@@ -123,9 +123,8 @@ function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
         <Stack gap="none" grow>
           <Text variant="label">{title}</Text>
           <View style={useStyles().spread}>
-            <Text variant="caption">{detail}</Text>
+            <Text variant="caption">{logged ? `${detail} · ${logged}` : detail}</Text>
             {change && <Change {...change} />}
-            {logged && <Text variant="caption">{logged}</Text>}
           </View>
         </Stack>
         <Text variant="figure" testID="hit-rate">

@@ -185,3 +185,25 @@ test.describe('with 100 days of wear', () => {
     }
   });
 });
+
+test('losing the network before Stats has been fetched leaves the Dashboard working', async ({ app, page }) => {
+  await app.open('/');
+  await page.getByTestId('wear-in').waitFor();
+  await app.context.setOffline(true);
+  await page.clock.fastForward(5000);
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByTestId('sync-badge')).toContainText('1 pending change');
+});
+
+test('Stats that was readied out of sight opens on what has been logged since', async ({ app, page, account }) => {
+  await app.open('/');
+  await page.getByTestId('wear-in').waitFor();
+  await page.clock.fastForward(5000);
+  await account.seed([wornBetween('2026-12-16T08:00Z', '2026-12-16T10:00Z')]);
+  await app.bringToForeground();
+  await expect(page.getByTestId('today-worn')).toHaveText('2 h 00 m');
+  await page.getByTestId('tab-stats').click();
+  await expect(page).toHaveURL('/stats');
+  await expect(bar(page, TODAY)).toHaveAccessibleName(/: 2 h 00 m/);
+  await expect(page.getByTestId('streak-best')).toBeVisible();
+});

@@ -117,8 +117,7 @@ export function pageLine(average: Average, { hasLater }: ChartPage): string {
   const { averageMs } = average;
   const logged = loggedCount(average);
   if (averageMs) return `Average ${formatDuration(averageMs)}${logged ? ` · ${logged}` : ' a day'}`;
-  if (!hasLater) return 'Nothing to average yet';
-  return averageMs === null ? STANDING_NAMES['before-plan'] : STANDING_NAMES.unlogged;
+  return logged ?? (hasLater ? STANDING_NAMES['before-plan'] : 'Nothing to average yet');
 }
 
 /** What a week's or month's average rests on. */

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { barsIn, rollingAverageOn } from '@/lib/domain/stats/bars';
+import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/bars';
 import { layOutChart } from '@/lib/domain/stats/chart-layout';
 import { pageAt, placeOf, trackedRange } from '@/lib/domain/stats/paging';
-import { distanceFromGoal, formatRange, spokenBar } from '@/lib/domain/stats/wording';
+import { distanceFromGoal, formatRange, pageLine, spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
@@ -151,4 +151,16 @@ test('bars start at zero, and a close-up starts under the lowest finished bar', 
     axis(true).columns.map(({ height }) => height),
     [160, 60, 0, 3],
   );
+});
+
+test('a page says what its average rests on', () => {
+  const line = (hours, now) => {
+    const view = viewOf(days('2026-06-01', hours), now);
+    const page = pageAt({ tab: 'day', opened: false, pagesBack: 0 }, trackedRange(view), MONDAY);
+    return pageLine(chartOf(view, page, 'day', MONDAY).overall, page);
+  };
+  assert.equal(line([4], '2026-06-01 12:00'), 'Nothing to average yet');
+  assert.equal(line([22, 21], '2026-06-03 12:00'), 'Average 21 h 30 m a day');
+  assert.equal(line([22], '2026-06-03 12:00'), 'Average 11 h 00 m · 1 of 2 days logged');
+  assert.equal(line([22], '2026-07-03 12:00'), '0 of 13 days logged');
 });
