@@ -1,5 +1,6 @@
 import { Tabs } from 'expo-router';
 import type { ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { TabBar, TABS, useTabBarLift } from '@/components/shell/TabBar';
 import { FootClearance } from '@/components/ui/Screen';
@@ -9,7 +10,8 @@ export default function TabsLayout(): ReactNode {
   return (
     <FootClearance value={useTabBarLift() + size.tabBar}>
       <Tabs
-        backBehavior="history"
+        // A browser's Back retraces every step, while a phone's visits each tab once.
+        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}
         tabBar={(props) => <TabBar {...props} />}
       >

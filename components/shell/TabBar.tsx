@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
+import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,10 +25,16 @@ export function useTabBarLift(): number {
 
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
-  const { scheme } = useTheme();
+  const { scheme, colors } = useTheme();
   const bottom = useTabBarLift();
   return (
-    <View role="navigation" style={[styles.dock, { bottom }]}>
+    <View role="navigation" style={[styles.dock, { paddingBottom: bottom }]}>
+      {/* Content fades out behind the bar, whose edge would be lost against a card. */}
+      <LinearGradient
+        colors={[`${colors.canvas}00`, `${colors.canvas}CC`, colors.canvas]}
+        locations={[0, 0.35, 0.9]}
+        style={styles.fade}
+      />
       <View style={styles.bar}>
         {/* Android blurs only by redrawing the screen behind, which costs more than it shows. */}
         {Platform.OS !== 'android' && <BlurView tint={scheme} intensity={50} style={styles.frost} />}
@@ -70,8 +77,11 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 const useStyles = themedStyles((colors) => ({
   dock: {
     position: 'absolute',
-    left: size.tabBarInset,
-    right: size.tabBarInset,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: space.lg,
+    paddingHorizontal: size.tabBarInset,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -81,6 +91,7 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.bar,
     boxShadow: `0 8px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}`,
   },
+  fade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   frost: { ...StyleSheet.absoluteFillObject, borderRadius: radius.bar, overflow: 'hidden' },
   tabs: {
     height: size.tabBar,

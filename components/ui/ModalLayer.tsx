@@ -1,8 +1,18 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect, useId, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { create } from 'zustand';
 
 const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
+
+/** False while the screen around it is covered. react-native-web's modal lies outside that screen, and would stay. */
+function useIsAwake(): boolean {
+  const [awake, setAwake] = useState(true);
+  useEffect(() => {
+    setAwake(true);
+    return () => setAwake(false);
+  }, []);
+  return awake;
+}
 
 export interface ModalLayerProps {
   label: string;
@@ -14,11 +24,13 @@ export interface ModalLayerProps {
 /** A see-through modal over the whole window. Screen readers meet only the topmost. */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
   const id = useId();
+  const awake = useIsAwake();
   const covered = useLayers(({ open }) => open.includes(id) && open.at(-1) !== id);
   useEffect(() => {
     useLayers.setState(({ open }) => ({ open: [...open, id] }));
     return () => useLayers.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
   }, [id]);
+  if (!awake) return null;
   return (
     <Modal
       transparent

@@ -67,6 +67,7 @@ export function TitleBlock({
   sentence,
 }: TitleBlockProps): ReactNode {
   usePageTitle(pageTitle);
+  const narrow = useWindowDimensions().width < 360;
 
   const leave = onBack ?? (back && (() => goBack(back)));
   if (sentence) return <SentenceTitle title={title} eyebrow={eyebrow} trailing={trailing} />;
@@ -75,7 +76,7 @@ export function TitleBlock({
       {leave ? <IconButton icon="chevron-left" label="Back" variant="tile" onPress={leave} testID="back" /> : null}
       <Stack gap="none" grow>
         {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
-        <Text variant={leave ? 'title' : 'display'} level={1}>
+        <Text variant={leave ? 'title' : 'display'} level={1} style={narrow && leave && styles.narrow}>
           {title}
         </Text>
       </Stack>
@@ -84,4 +85,7 @@ export function TitleBlock({
   );
 }
 
-const styles = StyleSheet.create({ twoLinesHigh: { minHeight: 2 * typography.eyebrow.lineHeight } });
+const styles = StyleSheet.create({
+  twoLinesHigh: { minHeight: 2 * typography.eyebrow.lineHeight },
+  narrow: { fontSize: 25, lineHeight: 30 },
+});

@@ -101,18 +101,26 @@ test.describe('on a narrow phone, on the day with the longest name', () => {
   });
 });
 
-test("a sheet leaves with its screen at the browser's Back, and works again at Forward", async ({ app, page }) => {
+test("the browser's Back retraces each tab that was visited", async ({ app, page }) => {
   await app.open('/more');
-  await page.getByRole('button', { name: /Expenses/ }).click();
-  await page.getByTestId('tab-calendar').click();
-  await page.getByTestId('tab-more').click();
-  await page.getByRole('button', { name: /^Add/ }).first().click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  for (const tab of ['calendar', 'more']) {
+    await page.getByTestId(`tab-${tab}`).click();
+    await expect(page).toHaveURL(`/${tab}`);
+  }
   await page.goBack();
   await expect(page).toHaveURL('/calendar');
+});
+
+test('an open sheet leaves with its screen, and works again when that returns', async ({ app, page }) => {
+  await app.open('/more/expenses');
+  await page.getByRole('button', { name: 'Add expense' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  // As when a tapped alert opens the Dashboard.
+  await page.getByTestId('tab-today').dispatchEvent('click');
+  await expect(page.getByTestId('wear-in')).toBeVisible();
   await expect(page.getByRole('dialog')).toHaveCount(0);
 
-  await page.goForward();
+  await page.getByTestId('tab-more').click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
