@@ -1,5 +1,7 @@
-import { Activity, type ReactNode, startTransition, useEffect, useState } from 'react';
+import { Activity, type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
+
+import { afterPaint } from './after-paint';
 
 /** Shows its children a frame after the screen, each time that the screen comes into view. */
 export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
@@ -7,11 +9,9 @@ export function BelowTheFold({ children }: { children: ReactNode }): ReactNode {
   // Holding the last height keeps the scroll position of a screen that is returned to.
   const [height, setHeight] = useState(0);
   useEffect(() => {
-    let frame = requestAnimationFrame(() => {
-      frame = requestAnimationFrame(() => startTransition(() => setIsShown(true)));
-    });
+    const cancel = afterPaint(() => setIsShown(true));
     return () => {
-      cancelAnimationFrame(frame);
+      cancel();
       setIsShown(false);
     };
   }, []);

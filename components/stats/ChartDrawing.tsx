@@ -1,6 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
 
 import { useConventions } from '@/hooks/useClock';
 import type { AlignerSpan } from '@/lib/domain/stats/aligners';
@@ -30,6 +30,15 @@ interface DrawingProps {
   textScale: number;
 }
 
+/** A component of its own, so that a label which has not changed is not drawn again. */
+function Label({ x, y, fill, textAnchor, children }: TextProps): ReactNode {
+  return (
+    <SvgText x={x} y={y} fill={fill} textAnchor={textAnchor}>
+      {children}
+    </SvgText>
+  );
+}
+
 /** A band that names the aligner under its days, with a line up through the plot at each change. */
 function AlignerBand({ layout, plot, aligners, textScale }: DrawingProps): ReactNode {
   const { colors } = useTheme();
@@ -44,9 +53,9 @@ function AlignerBand({ layout, plot, aligners, textScale }: DrawingProps): React
       <Fragment key={index}>
         {startsHere && <Path d={`M${x} ${plot.top}V${top + height}`} stroke={colors.outline} strokeWidth={1} />}
         <Rect x={x + 2} y={top} width={width - 4} height={height} rx={6} fill={colors.track} />
-        <SvgText x={x + width / 2} y={top + height * 0.71} fill={colors.ink}>
+        <Label x={x + width / 2} y={top + height * 0.71} fill={colors.ink}>
           {[`Aligner ${number}`, String(number)].find(fits)}
-        </SvgText>
+        </Label>
       </Fragment>
     );
   });
@@ -70,19 +79,19 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
       <G fontFamily={fonts.regular} fontSize={fontSize} fill={colors.inkMuted} textAnchor="middle">
         <AlignerBand {...props} />
         {ticks.map(({ hours, y }, index) => (
-          <SvgText key={index} x={plot.left - 4} y={y + fontSize * 0.35} textAnchor="end">
+          <Label key={index} x={plot.left - 4} y={y + fontSize * 0.35} textAnchor="end">
             {`${hours} h`}
-          </SvgText>
+          </Label>
         ))}
         {axisLabels(columns, grain, slotWidth / fontSize, conventions).map(({ x, upper, lower }, index) => (
           <Fragment key={index}>
-            <SvgText x={x} y={baseline + 15 * textScale} fill={colors.ink}>
+            <Label x={x} y={baseline + 15 * textScale} fill={colors.ink}>
               {upper}
-            </SvgText>
+            </Label>
             {lower !== '' && (
-              <SvgText x={Math.min(x, width - lower.length * fontSize * 0.32)} y={baseline + 29 * textScale}>
+              <Label x={Math.min(x, width - lower.length * fontSize * 0.32)} y={baseline + 29 * textScale}>
                 {lower}
-              </SvgText>
+              </Label>
             )}
           </Fragment>
         ))}

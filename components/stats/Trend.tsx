@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
@@ -19,6 +19,7 @@ import { firstLoggedDate } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
+import { FrameLate } from './after-paint';
 import { DayDetail, PeriodDetail } from './BarDetail';
 import { ChartKey } from './ChartKey';
 import { Sentence } from './Sentence';
@@ -53,14 +54,6 @@ export function Trend({ view }: { view: WearView }): ReactNode {
   const close = (): void =>
     show(placeOf(page.first, { tab: place.tab, opened: false }, tracked, firstWeekday), page.first);
 
-  // Deferred, so that the chart answers a tab, a page turn or a scrub first.
-  const detail = useDeferredValue(
-    page.grain === 'day' ? (
-      <DayDetail view={view} bar={selected} />
-    ) : (
-      <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
-    ),
-  );
   const tabs = (
     <SegmentedControl
       label="Chart by"
@@ -127,7 +120,13 @@ export function Trend({ view }: { view: WearView }): ReactNode {
           />
         )}
       </Card>
-      {detail}
+      <FrameLate>
+        {page.grain === 'day' ? (
+          <DayDetail view={view} bar={selected} />
+        ) : (
+          <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
+        )}
+      </FrameLate>
     </>
   );
 }

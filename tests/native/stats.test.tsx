@@ -10,6 +10,7 @@ import { currentPath, openApp, settle } from './support/screens';
 import { seed, signIn } from './support/wearer';
 
 const TODAY = '2027-01-06';
+const A_FEW_FRAMES = 100;
 
 /** Twenty days of 20 h up to yesterday. */
 async function openWithWear() {
@@ -21,7 +22,7 @@ async function openWithWear() {
 
 async function press(testID) {
   fireEvent.press(screen.getByTestId(testID));
-  await settle();
+  await settle(A_FEW_FRAMES);
 }
 
 /** Offers a drag to the chart as the responder system would, and answers whether the chart took it. */
@@ -50,6 +51,7 @@ test('the cards and bars follow the records, and a week opens down to the Wear L
   await act(() => seed([wornBetween('2027-01-05T22:00Z', '2027-01-06T01:00Z')]));
   expect(screen.getByTestId('average-7')).toHaveTextContent('20 h 17 m');
   expect(screen.getByTestId('hit-rate')).toHaveTextContent('5%');
+  await settle(A_FEW_FRAMES);
   expect(screen.getByTestId('streak-current')).toHaveTextContent('1 day');
   expect(screen.getByTestId('bar-2027-01-05')).toHaveAccessibleName('Tuesday 5 January: 22 h 00 m, goal met');
 
@@ -58,7 +60,7 @@ test('the cards and bars follow the records, and a week opens down to the Wear L
   await press('bar-2026-12-28');
   expect(screen.getAllByTestId(/^bar-\d/)).toHaveLength(7);
   await press('bar-2026-12-30');
-  expect(screen.getByText('2 h short of the 22 h goal')).toBeOnTheScreen();
+  expect(screen.getByTestId('bar-detail')).toHaveTextContent(/Wed 30 Dec · 20 h 00 m.*2 h short of the 22 h goal/);
   fireEvent.press(screen.getByLabelText('Edit wear in the Wear Log'));
   await settle();
   expect(currentPath()).toBe('/log/2026-12-30');
