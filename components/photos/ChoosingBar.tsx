@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { type Choosing, isComplete } from '@/lib/domain/photos/choosing';
@@ -21,11 +21,12 @@ export function ChoosingBar({ choosing, onClear, onCancel, onDone }: ChoosingBar
   const comparing = choosing.purpose === 'compare';
   return (
     <View style={[useScreenColumn(), styles.bar]}>
-      <Card gap="xs">
+      <Card>
         <Row justify="space-between">
-          <Text variant="label" role="status" grow>
-            {comparing ? 'Choose 2 photos' : `Choose 2 to ${MAX_FRAMES} photos`} · {choosing.ids.length} chosen
-          </Text>
+          <Stack gap="none" grow role="status">
+            <Text variant="label">{choosing.ids.length} chosen</Text>
+            <Text variant="caption">{comparing ? 'Choose 2 photos' : `Choose 2 to ${MAX_FRAMES} photos`}</Text>
+          </Stack>
           <Button variant="link" label="Clear" onPress={onClear} />
         </Row>
         <Row wrap>

@@ -39,7 +39,11 @@ function Wipe({ before, after, percent, onChange }: Pair & { percent: number; on
     .onUpdate(({ x }) => onChange(Math.round(Math.max(0, Math.min(1, x / width)) * 100)));
   return (
     <GestureDetector gesture={drag}>
-      <View style={styles.wipe} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)} testID="wipe">
+      <View
+        style={[styles.wipe, { height: (width * after.data.height) / after.data.width }]}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+        testID="wipe"
+      >
         <PhotoImage photo={after} fit="contain" />
         <View style={[styles.cut, { width: `${percent}%` }]} testID="wipe-before">
           <View style={[styles.whole, { width }]}>
@@ -101,7 +105,9 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
       onClose={onClose}
     >
       {layout === 'slider' ? (
-        <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
+        <Stack grow justify="center">
+          <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
+        </Stack>
       ) : (
         <Row grow gap="xs" align="stretch">
           {[before, after].map((photo) => (
@@ -118,7 +124,7 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
 const DIVIDER = 2;
 
 const useStyles = themedStyles((colors) => ({
-  wipe: { flex: 1, overflow: 'hidden' },
+  wipe: { maxHeight: '100%', overflow: 'hidden' },
   cut: { height: '100%', overflow: 'hidden', backgroundColor: colors.canvas },
   whole: { height: '100%' },
   divider: {

@@ -1,4 +1,5 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useTable } from '@/hooks/useRecords';
 import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
 import { inTreatmentOrder } from '@/lib/domain/photos/gallery';
+import { space } from '@/theme';
 
 import { ChoosingBar } from './ChoosingBar';
 import { GalleryNotices } from './GalleryNotices';
@@ -57,14 +59,28 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
       <GalleryNotices photos={photos} intake={intake} />
       {photos.length > 0 && !choosing && (
         <Row wrap>
-          <Button grow {...takeButton} />
-          <Button grow {...importButton} />
+          <Button grow style={styles.half} {...takeButton} />
+          <Button grow style={styles.half} {...importButton} />
         </Row>
       )}
       {photos.length > 1 && !choosing && (
         <Row wrap>
-          <Button grow variant="secondary" icon="compare" label="Compare" onPress={() => choose('compare')} />
-          <Button grow variant="secondary" icon="movie" label="Time-lapse" onPress={() => choose('timelapse')} />
+          <Button
+            grow
+            style={styles.half}
+            variant="secondary"
+            icon="compare"
+            label="Compare"
+            onPress={() => choose('compare')}
+          />
+          <Button
+            grow
+            style={styles.half}
+            variant="secondary"
+            icon="movie"
+            label="Time-lapse"
+            onPress={() => choose('timelapse')}
+          />
         </Row>
       )}
     </Stack>
@@ -110,3 +126,6 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
     </Screen>
   );
 }
+
+// Two to a line and of equal width, unless a label needs more.
+const styles = StyleSheet.create({ half: { minWidth: '48%', paddingHorizontal: space.sm } });

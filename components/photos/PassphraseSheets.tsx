@@ -37,8 +37,8 @@ export function NewPassphraseSheet({ hasWaitingPhotos, onKeyReady, onClose }: Pa
   return (
     <Sheet
       title="Recovery passphrase"
-      dirty={hasWaitingPhotos || formState.isDirty}
-      onClose={onClose}
+      dirty={!busy && (hasWaitingPhotos || formState.isDirty)}
+      onClose={() => !busy && onClose()}
       footer={<Button label="Set passphrase" busy={busy} onPress={submit} testID="set-passphrase" />}
     >
       <Text>Photos are encrypted on this device. You need this passphrase to see them on any other.</Text>
@@ -90,12 +90,12 @@ export function UnlockSheet({
   return (
     <Sheet
       title="Unlock your photos"
-      dirty={hasWaitingPhotos}
-      onClose={onClose}
+      dirty={!busy && hasWaitingPhotos}
+      onClose={() => !busy && onClose()}
       footer={
         <>
           <Button label="Unlock" busy={busy} onPress={submit} testID="unlock" />
-          {hasWaitingPhotos && <Button variant="link" label="I have forgotten it" onPress={onForgotten} />}
+          {hasWaitingPhotos && !busy && <Button variant="link" label="I have forgotten it" onPress={onForgotten} />}
         </>
       }
     >

@@ -3,7 +3,7 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
-import { decrypt, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
+import { decrypt, FIXTURE, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
 import { smile } from '../support/pictures';
 import { findProgram } from '../support/programs';
 import { probeVideo } from '../support/video';
@@ -175,6 +175,17 @@ test('a failed upload is shown, and goes when the connection returns', async ({ 
   await expect(tiles(page, 'Synced')).toHaveCount(1);
   await expect(page.getByTestId('upload-problem')).toBeHidden();
   expect((await callMedia(account, (await account.records('Photo'))[0].id)).status).toBe(200);
+});
+
+test('the photo that release 1.0 encrypted still opens', async ({ app, page, account }) => {
+  await account.seed([FIXTURE.photoKey]);
+  await seedPhotos(account, [FIXTURE.photo]);
+  await unlockGallery(await app.open(GALLERY), FIXTURE.passphrase);
+  await expect.poll(() => shownWidths(page)).toEqual([60]);
+  await page.getByTestId('tab-today').click();
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await page.getByTestId('tab-more').click();
+  await expect.poll(() => shownWidths(page)).toEqual([60]);
 });
 
 test('altered ciphertext gives a message', async ({ app, page, account }) => {

@@ -5,6 +5,8 @@ import { hashRaw } from '@node-rs/argon2';
 import type { Change } from '@/lib/domain/records/entities';
 import type { Photo, PhotoKey } from '@/lib/domain/records/photos';
 
+import fixture from '../fixtures/encrypted-photo-1.json';
+
 // The photo format, written again with Node's own crypto, so that the app is checked against more than itself.
 
 export const PASSPHRASE = 'seven quiet herons';
@@ -67,3 +69,11 @@ export function sealedPhoto(jpeg: Buffer, { id: keyId, key }: TestKey, fields: P
   const data = { ...usual, mediaKey: id, ivB64, keyId, ...fields };
   return { id, ciphertext, change: { entity: 'Photo', id, data } };
 }
+
+/** What release 1.0 wrote. Its passphrase changes under NFKC. */
+export const FIXTURE = {
+  passphrase: fixture.passphrase,
+  jpegSha256: fixture.jpegSha256,
+  photoKey: fixture.photoKey as Change & { data: PhotoKey },
+  photo: { id: fixture.photo.id, change: fixture.photo as Change, ciphertext: bytesOf(fixture.ciphertextB64) },
+};

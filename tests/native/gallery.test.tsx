@@ -1,0 +1,135 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { photoFiles } from '@/lib/device/photo-files';
+import { unlockKeys } from '@/lib/photos/keyring';
+import { useTracker } from '@/lib/store/state';
+
+import { newPhotoKey, PASSPHRASE, sealedPhoto } from '../support/photos';
+import { cipherLog } from './support/fakes/expo-crypto';
+import { fileSystem } from './support/fakes/expo-file-system';
+import { picker } from './support/fakes/expo-image-picker';
+import { keystore } from './support/fakes/expo-secure-store';
+import { derivations } from './support/fakes/react-native-quick-crypto';
+import { openApp, settle } from './support/screens';
+import { records, seed, signIn } from './support/wearer';
+
+const textOf = (image) => Buffer.from(image.props.source.uri.split(',')[1], 'base64').toString();
+const pictures = () => screen.UNSAFE_queryAllByType(Image);
+
+async function press(element) {
+  fireEvent.press(element);
+  await settle(10);
+  await act(() => Promise.all(derivations));
+  await settle(10);
+}
+
+async function shoot() {
+  picker.chosen = [{ pixels: 'a smile', width: 300, height: 400 }];
+  await press(screen.getByTestId('take-photo'));
+}
+
+async function setPassphrase(repeated = PASSPHRASE) {
+  fireEvent.changeText(screen.getByTestId('passphrase'), PASSPHRASE);
+  fireEvent.changeText(screen.getByTestId('passphrase-again'), repeated);
+  await press(screen.getByTestId('set-passphrase'));
+}
+
+async function openGallery({ count = 0, unlocked = true } = {}) {
+  const userId = await signIn();
+  if (count > 0) {
+    const key = await newPhotoKey('an earlier passphrase');
+    const photos = Array.from({ length: count }, (_, index) =>
+      sealedPhoto(Buffer.from(`photo ${index + 1}`), key, {
+        stageNumber: 1 + Math.floor(index / 15),
+        takenAt: new Date(Date.UTC(2026, 0, 1 + index)).toISOString(),
+      }),
+    );
+    await seed([key.change, ...photos.map(({ change }) => change)]);
+    for (const { id, ciphertext } of photos) await photoFiles.write(userId, id, ciphertext);
+    if (unlocked) await unlockKeys(useTracker.getState().account.store, 'an earlier passphrase');
+  }
+  await openApp('/more/gallery');
+  await settle(100);
+}
+
+test('the first photo waits for a passphrase typed twice, and is then shown without a cache', async () => {
+  await openGallery();
+  await shoot();
+  await setPassphrase('seven quiet heroes');
+  expect(screen.getByText(/The two passphrases differ/)).toBeTruthy();
+  expect(fileSystem.files.size).toBe(0);
+  await setPassphrase();
+  await waitFor(() => expect(pictures()).toHaveLength(1));
+  expect(textOf(pictures()[0])).toContain('a smile');
+  expect(pictures()[0].props.cachePolicy).toBe('none');
+  expect(screen.getByText('Aligner 1')).toBeTruthy();
+});
+
+test('closing the passphrase sheet asks before the photo is dropped', async () => {
+  await openGallery();
+  await shoot();
+  await press(screen.getByTestId('sheet-close'));
+  await press(screen.getByTestId('confirm-yes'));
+  expect([screen.queryByTestId('passphrase'), records().PhotoKey.rows(), fileSystem.files.size]).toEqual([null, [], 0]);
+});
+
+test('with a forgotten passphrase, new photos get a new key and the old ones are kept', async () => {
+  await openGallery({ count: 1, unlocked: false });
+  await shoot();
+  await press(screen.getByText('I have forgotten it'));
+  await press(screen.getByTestId('confirm-yes'));
+  await setPassphrase();
+  await waitFor(() => expect(records().Photo.rows()).toHaveLength(2));
+  expect(records().PhotoKey.rows()).toHaveLength(2);
+  expect(screen.getByText('1 photo is locked')).toBeTruthy();
+});
+
+test.each([
+  ['a full disk', fileSystem, 'isFull'],
+  ['a keystore that cannot be read', keystore, 'broken'],
+])('a photo that %s kept from being saved can be saved again', async (_, part, fault) => {
+  await openGallery({ count: 1 });
+  part[fault] = true;
+  await shoot();
+  expect([screen.queryByTestId('passphrase'), screen.getByText('1 photo not saved')]).toEqual([
+    null,
+    expect.anything(),
+  ]);
+  part[fault] = false;
+  await press(screen.getByText('Save again'));
+  expect([records().Photo.rows().length, records().PhotoKey.rows().length]).toEqual([2, 1]);
+});
+
+test('of 300 photos only the first screen is decrypted, newest first', async () => {
+  await openGallery({ count: 300 });
+  expect(pictures().slice(0, 2).map(textOf)).toEqual(['photo 300', 'photo 299']);
+  expect(pictures().length).toBeLessThanOrEqual(16);
+  expect(cipherLog.decrypted.filter((id) => records().Photo.get(id))).toHaveLength(pictures().length);
+});
+
+test('a swipe moves one photo on, and a nudge does not', async () => {
+  await openGallery({ count: 3 });
+  await press(screen.getAllByTestId('photo-tile')[0]);
+  for (const [translationX, position] of [
+    [-20, /^1 of 3/],
+    [-2000, /^2 of 3/],
+  ]) {
+    fireGestureHandler(getByGestureTestId('photo-swipe'), [{ state: State.END, translationX, velocityX: 0 }]);
+    await settle(500);
+    expect(screen.getByTestId('photo-position')).toHaveTextContent(position);
+  }
+});
+
+test('a time-lapse plays at the chosen rate', async () => {
+  await openGallery({ count: 8 });
+  await press(screen.getByText('Time-lapse'));
+  await press(screen.getByTestId('choosing-done'));
+  fireEvent(screen.getByLabelText('Frames a second'), 'valueChange', 5);
+  for (const frame of [1, 2, 3, 4, 5, 6, 7, 8, 1]) {
+    expect(screen.getByTestId('timelapse-frame')).toHaveTextContent(new RegExp(`^${frame} of 8`));
+    await settle(200);
+  }
+});
