@@ -26,6 +26,7 @@ export async function buildServer(folder: string): Promise<void> {
     platform: 'node',
     target: 'node20',
     format: 'esm',
+    // The rest are bundled, since `overrides` would not reach them in an installed package.
     external: Object.keys(dependencies),
     banner: { js: BANNER },
     logLevel: 'warning',

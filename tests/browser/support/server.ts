@@ -1,20 +1,13 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
-import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 
-export const BUILT_SERVER = path.resolve(__dirname, '../../../dist/server/main.mjs');
+import { freePort } from '../../support/ports';
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
+export const BUILT_SERVER = path.resolve(__dirname, '../../../dist/server/main.mjs');
 
 /** The built server in a process of its own. It keeps its port and its data across a stop and a start. */
 export class BuiltServer {
