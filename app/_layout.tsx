@@ -1,5 +1,4 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -20,11 +19,6 @@ void SplashScreen.preventAutoHideAsync();
 // Storage is read while React is still starting.
 void resumeSession();
 
-// Offline, a call should fail with a message and not wait in silence for the network.
-const queryClient = new QueryClient({
-  defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always', gcTime: 0 } },
-});
-
 function App(): ReactNode {
   const { scheme, colors } = useTheme();
   const phase = useTracker((state) => state.phase);
@@ -43,10 +37,6 @@ function App(): ReactNode {
   useEffect(() => {
     if (ready) void SplashScreen.hideAsync();
   }, [ready]);
-  useEffect(() => {
-    // One wearer's cached replies must not greet the next.
-    if (phase === 'signed-out') queryClient.removeQueries();
-  }, [phase]);
 
   // A navigator mounted before the sign-in is known would send a direct link to Welcome.
   if (!ready) return null;
@@ -73,9 +63,7 @@ function App(): ReactNode {
 export default function RootLayout(): ReactNode {
   return (
     <SystemTheme>
-      <QueryClientProvider client={queryClient}>
-        <App />
-      </QueryClientProvider>
+      <App />
     </SystemTheme>
   );
 }

@@ -1,8 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { codeField } from '@/lib/domain/account';
 import { requestCode } from '@/lib/sync/account';
+
+import { useMutation } from './useServerCall';
 
 export interface CodeEntry {
   /** For a `CodeField`. */

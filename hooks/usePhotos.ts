@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { UseQueryResult } from '@tanstack/react-query';
 
 import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
 import type { UploadState } from '@/lib/domain/records/photos';
@@ -12,6 +12,7 @@ import { useTracker } from '@/lib/store/state';
 
 import { useConventions, useDeviceZone, useToday } from './useClock';
 import { useUserId } from './useRecords';
+import { useQuery } from './useServerCall';
 
 /** What a photo that is on its way from another device, or from the server, waits between tries. */
 const DOWNLOAD_RETRY = 5 * SECOND;

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { ListRow, type ListRowProps } from '@/components/ui/List';
+import { useMutation } from '@/hooks/useServerCall';
 
 interface ActionRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'danger' | 'testID'> {
   action(): Promise<void>;

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
@@ -7,6 +6,7 @@ import Toast from 'react-native-toast-message';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
+import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
 import { setPassword } from '@/lib/sync/account';
 

@@ -1,9 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
 import { useReminderSettings } from '@/hooks/useRecords';
+import { useQuery } from '@/hooks/useServerCall';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';

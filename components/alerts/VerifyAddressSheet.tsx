@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useCodeEntry } from '@/hooks/useCodeEntry';
+import { useMutation } from '@/hooks/useServerCall';
 import { requestCode, verifyAddress } from '@/lib/sync/account';
 
 interface VerifyAddressSheetProps {

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -7,6 +6,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
+import { useMutation } from '@/hooks/useServerCall';
 import { shareFile } from '@/lib/device/share-file';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import { countOf } from '@/lib/domain/wording';

@@ -1,9 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { confirm } from '@/components/ui/confirm';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
+import { useMutation } from '@/hooks/useServerCall';
 import { type PhotoSource, type PickedPhoto, pickPhotos } from '@/lib/device/photo-picker';
 import { countOf } from '@/lib/domain/wording';
 import { readKeyring, sealingKeyId } from '@/lib/photos/keyring';

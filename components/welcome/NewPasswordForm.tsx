@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
@@ -10,6 +9,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { wantNewPassword } from '@/hooks/useEntryStep';
+import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
 import { setPassword } from '@/lib/sync/account';
 

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
@@ -11,6 +10,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
 import { wantNewPassword } from '@/hooks/useEntryStep';
+import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, emailField, PASSWORD_LENGTH } from '@/lib/domain/account';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';
 

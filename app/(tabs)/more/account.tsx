@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { ActionRow } from '@/components/account/ActionRow';
@@ -11,6 +10,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useToday } from '@/hooks/useClock';
+import { useQuery } from '@/hooks/useServerCall';
 import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';

@@ -1,0 +1,23 @@
+import {
+  QueryClient,
+  useMutation as useMutationWith,
+  useQuery as useQueryWith,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
+
+import { useTracker } from '@/lib/store/state';
+
+// Offline, a call should fail with a message and not wait in silence for the network.
+const client = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always', gcTime: 0 } },
+});
+client.mount();
+
+// One wearer's cached replies must not greet the next.
+useTracker.subscribe(({ phase }, before) => {
+  if (phase === 'signed-out' && before.phase !== phase) client.removeQueries();
+});
+
+// These name their client, as a provider at the root would make the Dashboard load a library that it does not use.
+export const useMutation: typeof useMutationWith = (options) => useMutationWith(options, client);
+export const useQuery = ((options: UseQueryOptions) => useQueryWith(options, client)) as typeof useQueryWith;
