@@ -1,5 +1,6 @@
 import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 
 import { ChewieWatcher } from '@/components/chewies/ChewieWatcher';
 import { BlankState } from '@/components/ui/BlankState';
@@ -30,6 +31,12 @@ export function Gate(): ReactNode {
   // A sign-in that is resumed before its first pull may yet be admitted, and should then keep its direct link.
   const [resuming, setResuming] = useState(step === 'fetching');
   if (resuming && step !== 'fetching') setResuming(false);
+
+  // A navigator that starts on a guarded link shows Welcome, but leaves that link in the address bar.
+  useEffect(() => {
+    if (Platform.OS === 'web' && !resuming && !admitted) router.replace('/welcome');
+  }, [resuming, admitted]);
+
   if (resuming)
     return (
       <Screen>

@@ -4,22 +4,30 @@ import { onForeground } from './lifecycle';
 import { releaseName } from './release-name';
 
 const LEFT_ALONE = 30 * SECOND;
-const ACTIVITY = ['pointerdown', 'keydown', 'wheel', 'focus', 'visibilitychange'];
-/** Screens that are out of sight stay in the document, so this finds their forms too. */
-const WORK_IN_PROGRESS = 'input:not([type=checkbox]), textarea, [aria-modal=true]';
+const ACTIVITY = ['pointerdown', 'click', 'keydown', 'wheel', 'input'];
+const LISTENING = { capture: true, passive: true };
 
-/** Reloads once the Dashboard has been left alone with no form open. Until then the tab runs on as it is. */
-function reloadWhenIdle(): void {
+let wasUsed = false;
+let wasTypedIn = false;
+
+/** A screen that is out of sight keeps its form, so a tab that has been typed in runs on until it is next opened. */
+function hasNothingToLose(): boolean {
+  return !wasTypedIn && location.pathname === '/' && !document.querySelector('[aria-modal=true]');
+}
+
+function reloadWhenLeftAlone(): void {
   let timer: ReturnType<typeof setTimeout> | undefined;
   const wait = (): void => {
     clearTimeout(timer);
-    timer = setTimeout(() => {
-      if (location.pathname === '/' && !document.querySelector(WORK_IN_PROGRESS)) location.reload();
-      else wait();
-    }, LEFT_ALONE);
+    timer = setTimeout(() => (hasNothingToLose() ? location.reload() : wait()), LEFT_ALONE);
   };
-  for (const type of ACTIVITY) window.addEventListener(type, wait, { capture: true, passive: true });
+  for (const type of [...ACTIVITY, 'visibilitychange']) window.addEventListener(type, wait, LISTENING);
   wait();
+}
+
+function noteUse({ type }: Event): void {
+  wasUsed = true;
+  wasTypedIn ||= type === 'input';
 }
 
 /** Installs the service worker, which opens the app with no network, and moves to each new release. */
@@ -30,9 +38,11 @@ export function followReleases(): void {
   const { serviceWorker, locks } = navigator;
   void locks.request(releaseName(version), { mode: 'shared' }, () => new Promise(() => undefined));
 
+  for (const type of ACTIVITY) window.addEventListener(type, noteUse, LISTENING);
   let hasWorker = Boolean(serviceWorker.controller);
   serviceWorker.addEventListener('controllerchange', () => {
-    if (hasWorker) reloadWhenIdle();
+    if (hasWorker && wasUsed) reloadWhenLeftAlone();
+    else if (hasWorker) location.reload();
     hasWorker = true;
   });
 

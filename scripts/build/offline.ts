@@ -32,7 +32,7 @@ export async function addServiceWorker(folder: string): Promise<void> {
   const files = paths.map((file) => (file === page ? '/' : `/${path.relative(folder, file)}`));
   await build({
     absWorkingDir: ROOT,
-    entryPoints: ['service-worker/index.ts'],
+    entryPoints: ['web/service-worker/index.ts'],
     outfile: path.join(folder, 'sw.js'),
     bundle: true,
     minify: true,

@@ -51,7 +51,7 @@ export const STEPS: Record<string, () => void> = {
     // This writes the types of the routes.
     run('expo', ['customize', 'tsconfig.json']);
     run('tsc', ['--noEmit']);
-    run('tsc', ['--noEmit', '--project', 'service-worker']);
+    run('tsc', ['--noEmit', '--project', 'web/service-worker']);
   },
 
   node() {
