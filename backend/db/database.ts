@@ -8,10 +8,15 @@ import pg from 'pg';
 import { SECOND } from '@/lib/domain/time/units';
 import type { Db } from './schema';
 
+type SqliteConnection = Sqlite.Database & {
+  /** Like `prepare`, but compiles each text only once. */
+  statement(text: string): Sqlite.Statement;
+};
+
 export interface Database {
   db: Db;
   /** The connection under `db`, or null on PostgreSQL. */
-  sqlite: Sqlite.Database | null;
+  sqlite: SqliteConnection | null;
 }
 
 const MAX_PREPARED_STATEMENTS = 500;
@@ -28,6 +33,8 @@ export function openSqlite(file: string): Database {
   // A write is on the disk before it is acknowledged, and a deleted one is overwritten.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  // One large push fills the default journal of 1,000 pages, and would then wait for it to be copied back.
+  sqlite.pragma('wal_autocheckpoint = 4000');
 
   const prepared = new Map<string, Sqlite.Statement>();
   function prepare(text: string): Sqlite.Statement {
@@ -41,7 +48,7 @@ export function openSqlite(file: string): Database {
     return statement;
   }
   const dialect = new SqliteDialect({ database: { prepare, close: () => sqlite.close() } });
-  return { db: new Kysely({ dialect }), sqlite };
+  return { db: new Kysely({ dialect }), sqlite: Object.assign(sqlite, { statement: prepare }) };
 }
 
 export function openPostgres(connectionString: string, onError: (error: Error) => void): Database {

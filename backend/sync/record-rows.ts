@@ -65,7 +65,7 @@ export function readLatest<E extends Entity>(
 /** The stored JSON for each key, in the keys' order. */
 export async function readBodies({ db, sqlite }: Database, keys: RecordKey[]): Promise<(string | null)[]> {
   if (sqlite) {
-    const read = sqlite.prepare('select body from records where user_id = ? and entity = ? and id = ?').pluck();
+    const read = sqlite.statement('select body from records where user_id = ? and entity = ? and id = ?').pluck();
     return keys.map((key) => (read.get(key.user_id, key.entity, key.id) as string | undefined) ?? null);
   }
   const { rows } = await sql<{ body: string | null }>`
@@ -86,9 +86,9 @@ const UPDATE_USERS = 'update users set (last_stamp, gap_from, gap_to, record_cou
 /** Saves rows, no two with one key, and what writing them changed about their users. */
 export async function writeRows({ db, sqlite }: Database, rows: RecordRow[], users: User[]): Promise<void> {
   if (sqlite) {
-    const write = sqlite.prepare(`${INSERT} values (?, ?, ?, ?, ?, ?, ?) ${OR_REPLACE}`);
+    const write = sqlite.statement(`${INSERT} values (?, ?, ?, ?, ?, ?, ?) ${OR_REPLACE}`);
     for (const row of rows) write.run(RECORD_COLUMNS.map((column) => row[column]));
-    const update = sqlite.prepare(`${UPDATE_USERS} (?, ?, ?, ?, ?) where id = ?`);
+    const update = sqlite.statement(`${UPDATE_USERS} (?, ?, ?, ?, ?) where id = ?`);
     for (const user of users) update.run(USER_COLUMNS.map((column) => user[column]));
     return;
   }

@@ -112,7 +112,7 @@ export function callOver(
 ): Call {
   return async (method, url, body, headers) => {
     const isBytes = Buffer.isBuffer(body);
-    const type =
+    const type: Record<string, string> =
       body === undefined ? {} : { 'content-type': isBytes ? 'application/octet-stream' : 'application/json' };
     const reply = await send(method, url, isBytes ? body : JSON.stringify(body), { ...type, ...headers });
     const isJson = reply.headers['content-type']?.startsWith('application/json') && !reply.headers['content-encoding'];
