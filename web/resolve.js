@@ -12,19 +12,24 @@ const REPLACED = {
  */
 const LEFT_OUT = [
   // Messages in other languages, and ways to convert or compile a schema.
-  /zod\/v4\/(locales\/index|core\/(compile|serialize|json-schema-generator)|classic\/(from-json-schema|deserialize))\.js$/,
+  /zod\/v4\/(locales\/index|core\/(compile|serialize|json-schema-generator)|classic\/(from-json-schema|deserialize|deep-partial))\.js$/,
   // Browsers have XMLHttpRequest, which axios prefers.
   /axios\/lib\/adapters\/fetch\.js$/,
   // The app draws its own titles and tab bar.
-  /@react-navigation\/.*\/(Header|HeaderSearchBar|HeaderBackButton|Badge|Button|BottomTabItem)\.js$/,
-  // The site map is off, screens link with `router`, and the toolbar exists only on iOS.
-  /expo-router\/build\/(views\/Sitemap|link\/ExpoLink|layouts\/stack-utils\/toolbar\/index)\.js$/,
+  /@react-navigation\/.*\/(Header|HeaderSearchBar|HeaderBackButton|Badge|Button|PlatformPressable|HeaderButton|HeaderTitle|HeaderBackground|MissingIcon|TabBarIcon|BottomTabItem)\.js$/,
+  // The site map is off, the app has its own error screen and links with `router`, and the toolbar is for iOS.
+  /expo-router\/build\/(views\/(Sitemap|ErrorBoundary)|link\/(ExpoLink|elements|zoom\/link-apple-zoom)|ui\/Slot|layouts\/stack-utils\/toolbar\/index)\.js$/,
   // SVG from text, shapes that take presses, and transform parsers that only phones call.
   /react-native-svg\/.*\/(xml|xmlTags|SvgTouchableMixin|transform|transformToRn)\.js$/,
   // Every hook but useQuery and useMutation.
   /@tanstack\/.*\/(use(Suspense|Prefetch|Infinite|Queries|IsFetching|MutationState)\w*|(queries|infiniteQuery)Observer|[Hh]ydration\w*|streamedQuery)\.js$/,
   // Ids are of versions 4 and 5.
   /^uuid\/.*\/(v(1|3|6|7|1ToV6|6ToV1)|md5)\.js$/,
+  // Checks of styles that run only in development, and stacks that only phones draw.
+  /react-native-web\/.*\/StyleSheet\/validate\.js$/,
+  /react-native-screens\/.*\/ScreenStackItem\.js$/,
+  // The app draws its own toasts.
+  /react-native-toast-message\/.*\/(Base|Success|Error|Info)Toast\.js$/,
   // Animated.FlatList and Animated.SectionList.
   /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
 ];

@@ -7,10 +7,9 @@ import everyYear from 'moment-timezone/data/packed/latest.json';
 const YEARS = { first: 1999, last: 2101 };
 
 /** Every zone, without the clock changes of other years. The full data runs from the 1800s to 2499. */
-export function trimmedZoneData(): typeof everyYear {
-  const zones = everyYear.zones.map((packed) => {
-    const zone = moment.tz.unpack(packed) as Parameters<typeof moment.tz.filterYears>[0];
-    return moment.tz.pack(moment.tz.filterYears(zone, YEARS.first, YEARS.last));
-  });
-  return { ...everyYear, zones };
+export function trimmedZoneData(): { version: string; zones: string[]; links: string[] } {
+  // Each alias goes in as a zone, as moment cannot follow a link to a zone that has itself become a link.
+  const zones = moment.tz.names().map((name) => moment.tz.zone(name));
+  const bundle = { version: everyYear.version, zones, links: [] } as unknown as moment.UnpackedZoneBundle;
+  return moment.tz.filterLinkPack(bundle, YEARS.first, YEARS.last);
 }
