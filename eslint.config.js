@@ -96,5 +96,7 @@ module.exports = defineConfig([
     files: ['*.js', 'backend/**', 'bench/**', 'plugins/**', 'scripts/**', 'tests/**'],
     languageOptions: { globals: globals.node },
   },
+  // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
+  { files: ['tests/browser/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['tests/native/**'], languageOptions: { globals: globals.jest } },
 ]);

@@ -3,9 +3,9 @@
 import { execSync } from 'node:child_process';
 import { realpathSync } from 'node:fs';
 
-const { npm_command: command, npm_config_local_prefix: project, npm_config_global: isGlobal } = process.env;
-const isPacking = command === 'pack' || command === 'publish';
-const isDependency = isGlobal === 'true' || realpathSync(project) !== process.cwd();
+const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
+const isDependency =
+  process.env.npm_config_global === 'true' || realpathSync(process.env.npm_config_local_prefix) !== process.cwd();
 
 // The output goes to stderr, as callers of `npm pack` read the tarball's name from stdout.
 if (isPacking || isDependency) execSync('npm run build', { stdio: ['ignore', 2, 2] });

@@ -30,6 +30,8 @@ const LEFT_OUT = [
   /react-native-screens\/.*\/ScreenStackItem\.js$/,
   // The app draws its own toasts.
   /react-native-toast-message\/.*\/(Base|Success|Error|Info)Toast\.js$/,
+  // Native tabs, and the phones' own palettes.
+  /expo-router\/build\/(native-tabs\/(utils\/icon|common\/elements)|color\/index)\.js$/,
   // Animated.FlatList and Animated.SectionList.
   /react-native-web\/.*\/Animated(Flat|Section)List\.js$/,
 ];
