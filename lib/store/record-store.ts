@@ -24,6 +24,8 @@ export interface StoreSnapshot {
   sync: SyncState;
   /** Versions that the server has not acknowledged, refused ones included. */
   pending: readonly StoredRecord[];
+  /** Counts the writes that have been saved. */
+  revision: number;
 }
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
@@ -38,7 +40,7 @@ export class RecordStore {
     private readonly device: StoreDevice,
     records: Records,
   ) {
-    this.current = { records, sync: repository.sync, pending: [...repository.pending] };
+    this.current = this.snapshotWith(records);
   }
 
   /** Throws if storage cannot be read, which is not the same as its being empty. */
@@ -115,8 +117,13 @@ export class RecordStore {
     return Object.fromEntries(tables);
   }
 
+  private snapshotWith(records: Records): StoreSnapshot {
+    const { sync, pending, revision } = this.repository;
+    return { records, sync, pending: [...pending], revision };
+  }
+
   private publish(records: Records): void {
-    this.current = { records, sync: this.repository.sync, pending: [...this.repository.pending] };
+    this.current = this.snapshotWith(records);
     for (const listener of this.listeners) listener(this.current);
   }
 }

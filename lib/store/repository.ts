@@ -85,7 +85,9 @@ export class Repository {
     if (this.headerText === undefined) return this.loadAll();
     const [text] = await this.storage.read([STORAGE_KEYS.header(this.userId)]);
     if (text === this.headerText) return [];
-    const header = text === null ? null : parseStored<Header>(text);
+    // Another tab has wiped this wearer, and a write now would leave their data behind.
+    if (text === null) throw new Error('You have been signed out in another tab.');
+    const header = parseStored<Header>(text);
     const behind = header ? header.revision - this.header.revision : 0;
     if (!header || behind <= 0 || behind > header.written.length) return this.loadAll();
 

@@ -63,10 +63,12 @@ export function startSyncLoop({ store, send, now, isOpen, onOutcome }: SyncLoopO
     return queued;
   }
 
-  let { records } = store.snapshot;
+  let seen = store.snapshot;
   const unsubscribe = store.subscribe((snapshot) => {
-    if (snapshot.records !== records && awaitingPush(store).length > 0) void syncNow();
-    records = snapshot.records;
+    // The reload after a failed write also gives new records, and syncing on that would spin while the disk is full.
+    const wasWritten = snapshot.records !== seen.records && snapshot.revision !== seen.revision;
+    seen = snapshot;
+    if (wasWritten && awaitingPush(store).length > 0) void syncNow();
   });
   void syncNow();
 

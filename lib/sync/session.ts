@@ -119,10 +119,10 @@ export function endSignIn(userId: string, reason: SignInEnd | 'chosen'): Promise
     if (connection?.user.id !== userId) return;
     await disconnect();
     try {
-      await keyValue.write([[STORAGE_KEYS.account, null]]);
+      // The wipe goes first: if it is cut short, the wearer is still signed in and can finish it.
       if (reason !== 'expired') await wipeWearer(userId);
-      await secrets.remove(SECRET_NAMES.tokens);
     } finally {
+      await Promise.allSettled([keyValue.write([[STORAGE_KEYS.account, null]]), secrets.remove(SECRET_NAMES.tokens)]);
       useTracker.setState({
         phase: 'signed-out',
         account: null,

@@ -129,3 +129,10 @@ test('one wearer’s records are not another’s', async () => {
   const other = await new TestDevice({ storage: device.storage }).restart();
   assert.deepEqual([notesOf(other), other.pendingChanges], [[], 0]);
 });
+
+test('a tab writes nothing after another has wiped the wearer', async () => {
+  const device = await TestDevice.withPlan();
+  await device.storage.removePrefix(STORAGE_KEYS.wearerPrefix(device.userId));
+  await assert.rejects(device.perform(tapIn()), /signed out/);
+  assert.equal(everythingStored(device), '');
+});

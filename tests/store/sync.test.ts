@@ -151,6 +151,28 @@ test('the loop pushes after a write, backs off while offline, and polls every 20
   assert.deepEqual([await outcome, phone.pendingChanges], ['online', 0]);
 });
 
+test('the loop waits, and does not spin, while the disk is full', async (t) => {
+  const [phone] = (await household(t, 1)).phones;
+  await phone.perform(care(randomUUID(), 'waiting'));
+  phone.storage.entriesBeforeFailure = 0;
+  const { store, send } = phone;
+  const outcomes = [];
+  const loop = startSyncLoop({
+    store,
+    send,
+    now: () => phone.now,
+    isOpen: () => true,
+    onOutcome: (outcome) => outcomes.push(outcome),
+  });
+  t.after(loop.stop);
+  await loop.syncNow();
+  let requests = 0;
+  phone.network = async () => void (requests += 1);
+  await loop.syncNow();
+  await new Promise(setImmediate);
+  assert.deepEqual([requests, new Set(outcomes), phone.pendingChanges], [1, new Set(['storage-failed']), 1]);
+});
+
 function signedIn(refresh) {
   const log = { refreshes: 0, ended: [], tokens: { userId: 'me', accessToken: 'old', refreshToken: 'first' } };
   const server = async ({ url, headers }) => {

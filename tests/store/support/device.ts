@@ -5,6 +5,8 @@ import { saveSession } from '@/lib/domain/wear/edits';
 import { wearView } from '@/lib/domain/wear/view';
 import { pendingChangeCount, RecordStore } from '@/lib/store/record-store';
 
+import { MemoryStorage } from '../../support/memory-storage';
+
 export const PLAN = {
   brand: 'Other',
   startDate: '2026-01-01',
@@ -14,43 +16,6 @@ export const PLAN = {
   outLimitMin: 60,
   tzMode: 'device',
 };
-
-/** Storage that, like an iPhone's, saves one entry at a time, and can stop after any of them. */
-export class MemoryStorage {
-  values = new Map();
-  entriesBeforeFailure = Infinity;
-  readsFail = false;
-  bytesWritten = 0;
-
-  async read(keys) {
-    if (this.readsFail) throw new Error('disk I/O error');
-    return keys.map((key) => this.values.get(key) ?? null);
-  }
-
-  async readPrefix(prefix) {
-    if (this.readsFail) throw new Error('disk I/O error');
-    return new Map([...this.values].filter(([key]) => key.startsWith(prefix)));
-  }
-
-  async write(entries, guard) {
-    if (guard && (this.values.get(guard[0]) ?? null) !== guard[1]) return false;
-    for (const [key, value] of entries) {
-      if (this.entriesBeforeFailure-- <= 0) throw new Error('database or disk is full');
-      this.bytesWritten += value?.length ?? 0;
-      if (value === null) this.values.delete(key);
-      else this.values.set(key, value);
-    }
-    return true;
-  }
-
-  async removePrefix(prefix) {
-    for (const key of this.values.keys()) if (key.startsWith(prefix)) this.values.delete(key);
-  }
-
-  watch() {
-    return () => undefined;
-  }
-}
 
 /** The real store on a device whose clock, zone and storage the test holds. */
 export class TestDevice {

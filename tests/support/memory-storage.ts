@@ -1,0 +1,38 @@
+import type { Entry, KeyValueStore } from '@/lib/device/key-value-types';
+
+/** Storage that, like an iPhone's, saves one entry at a time, and can stop after any of them. */
+export class MemoryStorage implements KeyValueStore {
+  values = new Map<string, string>();
+  entriesBeforeFailure = Infinity;
+  readsFail = false;
+  bytesWritten = 0;
+
+  async read(keys: string[]) {
+    if (this.readsFail) throw new Error('disk I/O error');
+    return keys.map((key) => this.values.get(key) ?? null);
+  }
+
+  async readPrefix(prefix: string) {
+    if (this.readsFail) throw new Error('disk I/O error');
+    return new Map([...this.values].filter(([key]) => key.startsWith(prefix)));
+  }
+
+  async write(entries: Entry[], guard?: Entry) {
+    if (guard && (this.values.get(guard[0]) ?? null) !== guard[1]) return false;
+    for (const [key, value] of entries) {
+      if (this.entriesBeforeFailure-- <= 0) throw new Error('database or disk is full');
+      this.bytesWritten += value?.length ?? 0;
+      if (value === null) this.values.delete(key);
+      else this.values.set(key, value);
+    }
+    return true;
+  }
+
+  async removePrefix(prefix: string) {
+    for (const key of this.values.keys()) if (key.startsWith(prefix)) this.values.delete(key);
+  }
+
+  watch() {
+    return () => undefined;
+  }
+}
