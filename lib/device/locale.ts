@@ -1,29 +1,22 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
 import type { Conventions } from '@/lib/domain/time/format';
-import { fixedOffsetZone, isKnownZone, type Zone } from '@/lib/domain/time/zones';
+import type { Zone } from '@/lib/domain/time/zones';
+
+import { habitsOf, zoneNamed } from './locale-shared';
 
 /** Asks the system each time: Hermes and moment both remember the zone that the app started in. */
 export function readZone(): Zone {
-  const { timeZone } = getCalendars()[0];
-  if (timeZone && isKnownZone(timeZone)) return timeZone;
-  // eslint-disable-next-line no-restricted-syntax -- for a zone newer than our data, its offset is all that is known
-  return fixedOffsetZone(-new Date().getTimezoneOffset());
+  return zoneNamed(getCalendars()[0].timeZone);
 }
 
 export function readConventions(): Conventions {
   const { languageTag, decimalSeparator, currencyCode } = getLocales()[0];
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
-  const sample = new Intl.DateTimeFormat(languageTag, {
-    month: 'numeric',
-    day: 'numeric',
-    hour: 'numeric',
-    timeZone: 'UTC',
-  });
-  const order = sample.formatToParts(0).map(({ type }) => type);
+  const { uses24Hours, monthFirst } = habitsOf(languageTag);
   return {
-    uses24Hours: uses24hourClock ?? !order.includes('dayPeriod'),
-    monthFirst: order.indexOf('month') < order.indexOf('day'),
+    uses24Hours: uses24hourClock ?? uses24Hours,
+    monthFirst,
     // The library counts from 1 for Sunday.
     firstWeekday: firstWeekday ? firstWeekday - 1 : 1,
     decimalSeparator,
