@@ -48,7 +48,7 @@ export function DayLog({ view, date, editId, onStep }: DayLogProps): ReactNode {
       ) : (
         <BlankState
           icon="schedule"
-          title={hasBegun ? 'No wear logged on this day' : 'This day has not begun'}
+          title={hasBegun ? 'No wear logged' : 'This day has not begun'}
           message={
             hasBegun ? 'If you wore your aligners, add the time, or fill in the whole day from its breaks.' : undefined
           }

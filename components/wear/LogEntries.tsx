@@ -11,7 +11,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { usePlan, useTable } from '@/hooks/useRecords';
+import { useOutLimits } from '@/hooks/useOutLimits';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import type { DayBreak, DaySession, WearDay } from '@/lib/domain/wear/day';
@@ -79,7 +79,7 @@ async function countAsWear({ before, after, start, end }: DayBreak): Promise<voi
 }
 
 function BreakRow({ gap, onFill }: { gap: DayBreak; onFill(): void }): ReactNode {
-  const limits = { planLimitMin: usePlan()?.outLimitMin ?? Infinity, notifications: useTable('Notification') };
+  const limits = useOutLimits();
   const length = formatBriefDuration(gap.end - gap.start);
   // Closing a gap of several days in one tap would claim far more than the day on screen.
   if (isUnloggedGap(gap))

@@ -72,7 +72,8 @@ function EarlierSection({ side, view, state, onClose }: SectionProps & { side: S
         ))}
         {!typed && (
           <Chip
-            label="Other time"
+            label="Other"
+            aria-label="Other time"
             onPress={() => setTyped(momentAt(tappedAt ?? now, zone))}
             testID={`${side}-other-time`}
           />

@@ -28,6 +28,7 @@ const DATE_PATTERNS = {
   short: ['D MMM', 'MMM D'],
   withYear: ['D MMM YYYY', 'MMM D, YYYY'],
   withWeekday: ['ddd D MMM', 'ddd, MMM D'],
+  withFullWeekday: ['dddd D MMM', 'dddd, MMM D'],
   long: ['dddd D MMMM', 'dddd, MMMM D'],
   weekday: ['ddd', 'ddd'],
   month: ['MMM', 'MMM'],

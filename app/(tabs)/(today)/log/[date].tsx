@@ -1,5 +1,6 @@
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { Button, IconButton } from '@/components/ui/Button';
@@ -14,6 +15,9 @@ import { dateField } from '@/lib/domain/records/fields';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
 
+/** A title that wrapped on some days would move the arrows from under a thumb. */
+const FULL_WEEKDAY_WIDTH = 375;
+
 function showDate(date: LocalDate): void {
   if (dateField.safeParse(date).success) router.setParams({ date, edit: undefined });
 }
@@ -23,6 +27,8 @@ export default function WearLogScreen(): ReactNode {
   const view = useWearView();
   const today = useToday();
   const conventions = useConventions();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width < FULL_WEEKDAY_WIDTH * fontScale;
   const [isPicking, setPicking] = useState(false);
   if (!dateField.safeParse(date).success) return <Redirect href={`/log/${today}`} />;
 
@@ -31,7 +37,7 @@ export default function WearLogScreen(): ReactNode {
     <Screen>
       <TitleBlock
         eyebrow={today.startsWith(year) ? 'Wear log' : `Wear log · ${year}`}
-        title={formatDate(date, 'long', conventions)}
+        title={formatDate(date, isNarrow ? 'withWeekday' : 'withFullWeekday', conventions)}
         pageTitle="Wear log"
         back="/"
         trailing={

@@ -1,0 +1,135 @@
+import { expect, expectAccessible, test, wornBetween } from './support';
+
+test.use({ now: '2026-11-02T15:00Z', plan: { startDate: '2026-01-01' } });
+
+async function typeTimes(page, start, end) {
+  await page.getByTestId('start-time').fill(start);
+  await page.getByTestId('end-time').fill(end);
+}
+
+test('acceptance 2: a session that overlaps another is refused, and the form keeps what was typed', async ({
+  app,
+  page,
+}) => {
+  await app.open('/log/2026-11-01');
+  for (const [start, end] of [
+    ['10:00', '12:00'],
+    ['11:00', '13:00'],
+  ]) {
+    await page.getByTestId('add-wear').click();
+    await typeTimes(page, start, end);
+    await expect(page.getByTestId('stretch-length')).toHaveText('2 h 00 m');
+    await page.getByTestId('save-session').click();
+  }
+  await expect(page.getByText('This overlaps the session on Sun 1 Nov, 10:00 – 12:00.')).toBeVisible();
+  await expect(page.getByTestId('start-time')).toHaveValue('11:00');
+  await expectAccessible(page);
+
+  await page.getByTestId('sheet-close').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('session-row')).toHaveCount(1);
+  await expectAccessible(page);
+});
+
+test('an end before the start offers the next day, and over 24 hours needs confirming', async ({ app, page }) => {
+  await app.open('/log/2026-10-30');
+  await page.getByTestId('add-wear').click();
+  await typeTimes(page, '23:00', '01:00');
+  await page.getByTestId('end-next-day').click();
+  await page.getByTestId('save-session').click();
+  await expect(page.getByTestId('session-row')).toHaveText([/23:00 – Sat 01:00.*1 h on this day.*2 h 00 m/]);
+
+  await page.getByTestId('session-row').click();
+  await page.getByTestId('end-date').fill('2026-11-01');
+  await page.getByTestId('save-session').click();
+  await expect(page.getByText('This session is 26 h long')).toBeVisible();
+  await page.getByTestId('confirm-yes').click();
+  await page.getByTestId('next-day').click();
+  await expect(page.getByTestId('day-worn')).toHaveText('24 h 00 m');
+  await expect(page).toHaveURL(/\/log\/2026-10-31$/);
+});
+
+test('a break splits a session, “I wore them” closes it, and a delete asks first', async ({ app, page, account }) => {
+  await account.seed([wornBetween('2026-11-02T08:00Z', null)]);
+  await app.open('/log/2026-11-02');
+  await page.getByTestId('add-break').click();
+  await typeTimes(page, '12:00', '13:20');
+  await page.getByTestId('save-break').click();
+  await expect(page.getByTestId('session-row')).toHaveText([/08:00 – 12:00/, /13:20 – still in/]);
+  await expect(page.getByTestId('break-row')).toContainText('Out 1 h 20 m · over limit');
+
+  await page.getByRole('button', { name: 'I wore them' }).click();
+  await expect(page.getByTestId('day-worn')).toHaveText('7 h 00 m');
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByTestId('day-worn')).toHaveText('5 h 40 m');
+
+  await page.getByTestId('session-row').first().click();
+  await page.getByTestId('delete-session').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('day-worn')).toHaveText('1 h 40 m');
+});
+
+test('a missed day, reached by the picker, is filled in from its breaks', async ({ app, page }) => {
+  await app.open('/log/2026-11-02');
+  await page.getByTestId('choose-day').click();
+  await page.getByTestId('log-date').fill('2026-10-25');
+  await expect(page.getByText('This day is 25 h long, as the clocks go back.')).toBeVisible();
+  await page.getByTestId('fill-day').click();
+  await page.getByTestId('break-2-minutes').fill('٦٠');
+  await expect(page.getByTestId('filled-total')).toHaveText('23 h 00 m');
+  await expectAccessible(page);
+  await page.getByTestId('save-filled-day').click();
+  await expect(page.getByTestId('day-worn')).toHaveText('23 h 00 m');
+  await expect(page.getByTestId('session-row')).toHaveCount(4);
+});
+
+test('a session is shown and edited in its own zone, and an untouched start keeps its instant', async ({
+  app,
+  page,
+  account,
+}) => {
+  await account.seed([wornBetween('2026-10-25T00:05Z', '2026-10-25T05:00Z', 'Europe/Helsinki')]);
+  await app.open('/log/2026-10-25');
+  await expect(page.getByTestId('session-row')).toHaveText([/03:05 – 07:00.*Helsinki time/]);
+  await page.getByTestId('session-row').click();
+  await expect(page.getByRole('radio', { name: 'Before the clocks went back' })).toBeChecked();
+  await page.getByTestId('end-time').fill('06:00');
+  await page.getByTestId('save-session').click();
+  await expect(page.getByTestId('day-worn')).toHaveText('3 h 55 m');
+});
+
+test('a time that the clocks skipped is explained and not saved', async ({ app, page }) => {
+  await app.changeZone('America/New_York');
+  await app.open('/log/2026-03-08');
+  await page.getByTestId('add-wear').click();
+  await typeTimes(page, '02:30', '08:00');
+  await page.getByTestId('save-session').click();
+  await expect(page.getByText('02:30 does not exist on 8 Mar in New York')).toBeVisible();
+  await expect(page.getByTestId('session-row')).toHaveCount(0);
+});
+
+test('an overlap from two devices is flagged and merged, and a link to no real date opens today', async ({
+  app,
+  page,
+  account,
+}) => {
+  await account.seed([
+    wornBetween('2026-11-02T08:00Z', '2026-11-02T12:00Z'),
+    wornBetween('2026-11-02T11:00Z', '2026-11-02T15:00Z'),
+  ]);
+  await app.open('/log/2026-02-30');
+  await expect(page.getByTestId('day-worn')).toHaveText('7 h 00 m');
+  await page.getByRole('button', { name: 'Merge them' }).click();
+  await expect(page.getByTestId('session-row')).toHaveText([/08:00 – 15:00/]);
+});
+
+test.describe('on an American device', () => {
+  test.use({ locale: 'en-US' });
+
+  test('times and dates follow the device', async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-11-01T08:00Z', '2026-11-01T13:05Z')]);
+    await app.open('/log/2026-11-01');
+    await expect(page.getByRole('heading', { level: 1 })).toHaveText('Sunday, Nov 1');
+    await expect(page.getByTestId('session-row')).toContainText('8:00 AM – 1:05 PM');
+  });
+});
