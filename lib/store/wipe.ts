@@ -10,7 +10,10 @@ export async function wipeWearer(userId: string): Promise<void> {
   const outcomes = await Promise.allSettled([
     secrets.remove(SECRET_NAMES.photoKeys(userId)),
     photoFiles.removeAll(userId),
-    keyValue.removePrefix(STORAGE_KEYS.wearerPrefix(userId)),
+    // The header goes first, so that a wipe cut short leaves no cursor that outlives its records.
+    keyValue
+      .removePrefix(STORAGE_KEYS.header(userId))
+      .then(() => keyValue.removePrefix(STORAGE_KEYS.wearerPrefix(userId))),
     Promise.resolve().then(forgetSharedFiles),
   ]);
   for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
