@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
@@ -14,7 +14,7 @@ import { lastTap, undoLastTap } from '@/lib/domain/wear/taps';
 import type { WearView } from '@/lib/domain/wear/view';
 import { size, space } from '@/theme';
 
-import { TapRepairSheet } from './TapRepairSheet';
+import { RepairLink } from './RepairLink';
 
 /** How long a slip of the thumb can be undone from here. After that, the repair sheet still offers it. */
 const QUICK_UNDO = 2 * MINUTE;
@@ -23,23 +23,16 @@ const QUICK_UNDO = 2 * MINUTE;
 export function SinceLine({ view, state }: { view: WearView; state: WearState }): ReactNode {
   const conventions = useConventions();
   const tap = lastTap({ history: view.history, WearEvent: useTable('WearEvent') });
-  const [isRepairing, setRepairing] = useState(false);
   const since = state.side !== 'none' && timeSeenFrom(view.today, state.since, view.deviceZone, conventions);
   return (
     <Row wrap justify="center" style={styles.line}>
       <Text variant="caption" align="center" aria-live="polite">
         {since ? `${state.side === 'in' ? 'In' : 'Out'} since ${since}` : 'Tap In when your aligners go in.'}
       </Text>
-      <Button
-        variant="link"
-        label={state.side === 'in' ? 'Change time' : 'I put them in earlier'}
-        onPress={() => setRepairing(true)}
-        testID="repair-tap"
-      />
+      <RepairLink view={view} state={state} tap={tap} />
       {tap && view.now - tap.madeAt < QUICK_UNDO && (
         <Button variant="link" label="Undo" onPress={() => save(undoLastTap)} testID="undo-tap" />
       )}
-      {isRepairing && <TapRepairSheet view={view} state={state} tap={tap} onClose={() => setRepairing(false)} />}
     </Row>
   );
 }
