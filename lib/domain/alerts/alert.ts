@@ -10,6 +10,15 @@ export interface BreakMark {
   alertAt: Instant;
 }
 
+const ALERT_ROUTES = ['/', '/calendar', '/more/chewies'] as const;
+
+export type AlertRoute = (typeof ALERT_ROUTES)[number];
+
+/** What a tapped notification opens. One that names no screen, or one that this version lacks, opens the Dashboard. */
+export function routeNamed(name: unknown): AlertRoute {
+  return ALERT_ROUTES.find((route) => route === name) ?? '/';
+}
+
 /** One notification on the device. */
 export interface Alert {
   id: string;
@@ -19,6 +28,7 @@ export interface Alert {
   body: string;
   /** Only an alert with a mark has buttons. */
   mark?: BreakMark;
+  route?: AlertRoute;
 }
 
 export const SNOOZE_MINUTES = { short: 10, long: 30 } as const;
