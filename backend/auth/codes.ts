@@ -3,7 +3,6 @@ import { randomInt } from 'node:crypto';
 import { CODE_LENGTH, type SignInReply } from '@/lib/domain/account';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import { inTransaction } from '../db/database';
 import { createUser, lockUsers } from '../db/users';
 import { HttpError } from '../http/errors';
 import { codeLetter } from '../mail/letters';
@@ -44,7 +43,7 @@ export async function signInWithCode(
 ): Promise<SignInReply> {
   await spendTry(context, 'wrongCodes', email);
   const now = context.now();
-  const reply = await inTransaction(context, async (transaction) => {
+  const reply = await startSignIn(context, async (transaction) => {
     const { db } = transaction;
     const { numDeletedRows } = await db
       .deleteFrom('codes')
@@ -56,7 +55,7 @@ export async function signInWithCode(
     }
     await createUser(transaction, email, null, now);
     const [user] = await lockUsers(transaction, 'email', [email]);
-    if (user.email_verified) return startSignIn(context, transaction, user);
+    if (user.email_verified) return user;
 
     // Whoever set the password may not own the address, unless they are the one proving it.
     const keepsPassword = bearer?.userId === user.id;
@@ -64,7 +63,7 @@ export async function signInWithCode(
     const passwordHash = keepsPassword ? user.password_hash : null;
     const proved = { email_verified: 1, password_hash: passwordHash, mail_due_at: now } as const;
     await db.updateTable('users').set(proved).where('id', '=', user.id).execute();
-    return startSignIn(context, transaction, { ...user, ...proved });
+    return { ...user, ...proved };
   });
   await refundTry(context, 'wrongCodes', email);
   return reply;

@@ -2,7 +2,8 @@ import { hash, verify } from '@node-rs/argon2';
 
 import type { SignInReply } from '@/lib/domain/account';
 import type { Context } from '../context';
-import { inTransaction } from '../db/database';
+import type { Database } from '../db/database';
+import type { User } from '../db/schema';
 import { createUser, findUser, lockUser } from '../db/users';
 import { HttpError } from '../http/errors';
 import { checkSignIn, endEverySignIn, startSignIn } from './sign-ins';
@@ -23,10 +24,10 @@ async function matches(passwordHash: string | null | undefined, password: string
 
 export async function signUp(context: Context, email: string, password: string): Promise<SignInReply> {
   const passwordHash = await hashPassword(password);
-  return inTransaction(context, async (transaction) => {
+  return startSignIn(context, async (transaction) => {
     const user = await createUser(transaction, email, passwordHash, context.now());
     if (!user) throw new HttpError(409, 'email_taken', 'That address already has an account. Sign in instead.');
-    return startSignIn(context, transaction, user);
+    return user;
   });
 }
 
@@ -36,27 +37,27 @@ export async function logIn(context: Context, email: string, password: string): 
   const found = await findUser(context, 'email', email);
   if (!(await matches(found?.password_hash, password)) || !found) throw refusal;
   await refundTry(context, 'wrongPasswords', email);
-  return inTransaction(context, async (transaction) => {
+  return startSignIn(context, async (transaction) => {
     const user = await lockUser(transaction, found.id);
     // The password may have been changed or cleared while it was being checked.
     if (user?.password_hash !== found.password_hash) throw refusal;
-    return startSignIn(context, transaction, user);
+    return user;
   });
 }
 
-/** Ends every sign-in, and starts a new one for the caller. */
+/** Ends every other sign-in, and replaces the caller's. */
 export async function setPassword(context: Context, bearer: Bearer, password: string): Promise<SignInReply> {
   const passwordHash = await hashPassword(password);
-  return inTransaction(context, async (transaction) => {
+  async function change(transaction: Database): Promise<User> {
     await lockUser(transaction, bearer.userId);
     await checkSignIn(transaction, bearer);
-    await endEverySignIn(transaction, bearer.userId);
-    const user = await transaction.db
+    await endEverySignIn(transaction, bearer.userId, bearer.signInId);
+    return transaction.db
       .updateTable('users')
       .set({ password_hash: passwordHash })
       .where('id', '=', bearer.userId)
       .returningAll()
       .executeTakeFirstOrThrow();
-    return startSignIn(context, transaction, user);
-  });
+  }
+  return startSignIn(context, change, bearer.signInId);
 }

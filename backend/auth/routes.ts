@@ -103,7 +103,7 @@ export const authRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (ap
     {
       schema: {
         summary: 'Set a password',
-        description: `${SIGN_IN_REPLY} Every earlier sign-in ends.`,
+        description: `${SIGN_IN_REPLY} Every other sign-in ends at once, and the caller's old tokens when a new one is first used.`,
         security: [{ bearer: [] }],
         body: z.object({ password: passwordField }),
       },

@@ -3,8 +3,8 @@ import type { FastifyRequest } from 'fastify';
 import type { SignInReply } from '@/lib/domain/account';
 import { DAY } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
-import type { User } from '../db/schema';
+import { type Database, inTransaction } from '../db/database';
+import type { SignIn, User } from '../db/schema';
 import { accountUser, findUser, sha256, wasDeleted } from '../db/users';
 import { accountDeleted, type HttpError, signedOut } from '../http/errors';
 import { type Bearer, newSeed, type RefreshClaims } from './tokens';
@@ -32,12 +32,33 @@ async function replyFor({ tokens }: Context, user: User, claims: RefreshClaims):
   };
 }
 
-/** The transaction holds the user's lock, so nothing that ends their sign-ins can miss this one. */
-export async function startSignIn(context: Context, { db }: Database, user: User): Promise<SignInReply> {
+/**
+ * `admit` locks the user in the transaction that adds the sign-in, so nothing that ends their sign-ins can miss it.
+ * The sign-in that it `replaces` lasts until the new one is first used, so the device is never without one.
+ */
+export async function startSignIn(
+  context: Context,
+  admit: (transaction: Database) => Promise<User>,
+  replaces: string | null = null,
+): Promise<SignInReply> {
   const seed = newSeed();
-  const row = { id: sha256(seed), user_id: user.id, generation: 0, expires_at: context.now() + SIGN_IN_LIFE };
-  await db.insertInto('sign_ins').values(row).execute();
+  const user = await inTransaction(context, async (transaction) => {
+    const admitted = await admit(transaction);
+    const row = { id: sha256(seed), user_id: admitted.id, generation: 0, replaces };
+    await transaction.db
+      .insertInto('sign_ins')
+      .values({ ...row, expires_at: context.now() + SIGN_IN_LIFE })
+      .execute();
+    return admitted;
+  });
+  // Signing waits for a thread behind any password hashes, which a transaction must not do.
   return replyFor(context, user, { userId: user.id, seed, generation: 0 });
+}
+
+async function endReplaced({ db }: Database, { id, replaces }: Pick<SignIn, 'id' | 'replaces'>): Promise<void> {
+  if (!replaces) return;
+  await db.deleteFrom('sign_ins').where('id', '=', replaces).execute();
+  await db.updateTable('sign_ins').set({ replaces: null }).where('id', '=', id).execute();
 }
 
 /** A token works until a later one has been used, so a reply that never arrives costs nothing. */
@@ -45,30 +66,36 @@ export async function refreshSignIn(context: Context, refreshToken: string): Pro
   const { db, tokens, now } = context;
   const claims = tokens.readRefresh(refreshToken);
   if (!claims) throw signedOut();
-  const { numUpdatedRows } = await db
+  const signIn = await db
     .updateTable('sign_ins')
     .set({ generation: claims.generation, expires_at: now() + SIGN_IN_LIFE })
     .where('id', '=', sha256(claims.seed))
     .where('generation', '<=', claims.generation)
     .where('expires_at', '>', now())
+    .returning(['id', 'replaces'])
     .executeTakeFirst();
-  const user = numUpdatedRows > 0 && (await findUser(context, 'id', claims.userId));
+  const user = signIn && (await findUser(context, 'id', claims.userId));
   if (!user) throw await refusalFor(context, claims.userId);
+  await endReplaced(context, signIn);
   return replyFor(context, user, { ...claims, generation: claims.generation + 1 });
 }
 
-export async function endSignIn({ db, tokens }: Context, refreshToken: string): Promise<void> {
-  const claims = tokens.readRefresh(refreshToken);
-  if (claims) await db.deleteFrom('sign_ins').where('id', '=', sha256(claims.seed)).execute();
+export async function endSignIn(context: Context, refreshToken: string): Promise<void> {
+  const claims = context.tokens.readRefresh(refreshToken);
+  if (!claims) return;
+  const ending = context.db.deleteFrom('sign_ins').where('id', '=', sha256(claims.seed));
+  for (const signIn of await ending.returning(['id', 'replaces']).execute()) await endReplaced(context, signIn);
 }
 
-export async function endEverySignIn({ db }: Database, userId: string): Promise<void> {
-  await db.deleteFrom('sign_ins').where('user_id', '=', userId).execute();
+export async function endEverySignIn({ db }: Database, userId: string, except = ''): Promise<void> {
+  await db.deleteFrom('sign_ins').where('user_id', '=', userId).where('id', '!=', except).execute();
 }
 
 export async function checkSignIn(database: Database, { userId, signInId }: Bearer): Promise<void> {
-  const signIn = await database.db.selectFrom('sign_ins').select('id').where('id', '=', signInId).executeTakeFirst();
+  const query = database.db.selectFrom('sign_ins').select(['id', 'replaces']).where('id', '=', signInId);
+  const signIn = await query.executeTakeFirst();
   if (!signIn) throw await refusalFor(database, userId);
+  await endReplaced(database, signIn);
 }
 
 /** The sign-in is looked up on every call, so one that has ended stops working at once, on every server. */

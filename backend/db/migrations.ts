@@ -87,6 +87,9 @@ function migrationsFor({ sqlite }: Database): Record<string, Migration> {
         for (const statement of statements) await statement.execute();
       },
     },
+    '002-replaced-sign-ins': {
+      up: ({ schema }: Kysely<unknown>) => schema.alterTable('sign_ins').addColumn('replaces', key).execute(),
+    },
   };
 }
 

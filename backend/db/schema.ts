@@ -42,6 +42,8 @@ export interface Tables {
     user_id: string;
     /** Of the newest refresh token that has been used. */
     generation: number;
+    /** The sign-in that ends when this one is first used. */
+    replaces: string | null;
     expires_at: Instant;
   };
   codes: { address_hash: string; code_hash: string; expires_at: Instant };
@@ -62,4 +64,5 @@ export interface Tables {
 
 export type Db = Kysely<Tables>;
 export type User = Selectable<Tables['users']>;
+export type SignIn = Tables['sign_ins'];
 export type RecordRow = Tables['records'];

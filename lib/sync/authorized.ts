@@ -43,7 +43,9 @@ export function authorizedSender(
     try {
       const data = { refreshToken: current.refreshToken };
       const { accessToken, refreshToken } = await send<Tokens>({ method: 'POST', url: '/auth/refresh', data });
-      await ownTokens();
+      const latest = await ownTokens();
+      // A password change brought a new sign-in meanwhile, and the one that was refreshed is about to end.
+      if (latest.refreshToken !== current.refreshToken) return latest;
       await vault.write({ userId, accessToken, refreshToken });
       return { userId, accessToken, refreshToken };
     } catch (error) {

@@ -154,6 +154,18 @@ onBothEngines('signing in', (engine) => {
     assert.equal(outcome(await post('login', { email, password: 'a new password' })), 'ok');
   });
 
+  for (const use of ['a call', 'refresh', 'logout']) {
+    test(`the device that sets a password keeps its old tokens until it uses the new ones for ${use}`, async (t) => {
+      const { post, server, refresh, tryToken } = await start(t);
+      const old = await server.signUp(email);
+      const { body } = await old.call('POST', '/auth/password', { password: 'a new password' });
+      const oldTokens = async () => [await tryToken(old.accessToken), outcome(await refresh(old.refreshToken))];
+      assert.deepEqual(await oldTokens(), ['ok', 'ok']);
+      await (use === 'a call' ? tryToken(body.accessToken) : post(use, { refreshToken: body.refreshToken }));
+      assert.deepEqual(await oldTokens(), ['401 signed_out', '401 signed_out']);
+    });
+  }
+
   test('a refresh token works, for two tabs at once, until its successor is used', async (t) => {
     const { server, refresh, tryToken } = await start(t);
     const { refreshToken } = await server.signUp();
