@@ -70,19 +70,56 @@ function stateAfter({ mail, attempts }: Attempt, delivery: Delivery, now: Instan
   return delivery === 'deferred' && attempts < MAX_ATTEMPTS && retryIsInTime ? 'retrying' : 'failed';
 }
 
+async function writeLog({ db }: Database, entry: Tables['mail_log']): Promise<void> {
+  await db
+    .insertInto('mail_log')
+    .values(entry)
+    .onConflict((conflict) => conflict.columns(['user_id', 'key']).doUpdateSet(entry))
+    .execute();
+}
+
+/**
+ * Judges the mail once more, as reaching the mail server can take seconds, and answers whether it is to go.
+ * It is logged as sent before it is, so that neither a crash nor a second server can send it again.
+ */
+function commitTo(context: Context, userId: string, { mail: { key }, attempts }: Attempt): Promise<boolean> {
+  return inTransaction(context, async (transaction) => {
+    const user = await lockUser(transaction, userId);
+    const at = context.now();
+    const next = user ? await review(transaction, user, at) : Infinity;
+    if (typeof next === 'number' || next.mail.key !== key) return false;
+    await writeLog(transaction, { user_id: userId, key, state: 'sent', attempts, at });
+    return true;
+  });
+}
+
 /** Answers whether the account still exists. */
-function logAttempt(context: Context, userId: string, attempt: Attempt, delivery: Delivery): Promise<boolean> {
+function logAttempt(
+  context: Context,
+  userId: string,
+  attempt: Attempt,
+  delivery: Delivery,
+  committed: boolean,
+): Promise<boolean> {
   const { key, notification } = attempt.mail;
   const at = context.now();
   const state = stateAfter(attempt, delivery, at);
   return inTransaction(context, async (transaction) => {
     const user = await lockUser(transaction, userId);
     if (!user) return false;
-    // Only the last overrun that was mailed decides whether the next is a new one.
-    const replaced = notification && state === 'sent' ? `${OVERRUN_KEY_PREFIX}%` : key;
-    await transaction.db.deleteFrom('mail_log').where('user_id', '=', userId).where('key', 'like', replaced).execute();
-    const entry = { user_id: userId, key, state, attempts: attempt.attempts, at };
-    await transaction.db.insertInto('mail_log').values(entry).execute();
+    const logged = await transaction.db
+      .selectFrom('mail_log')
+      .select('state')
+      .where((row) => row.and({ user_id: userId, key }))
+      .executeTakeFirst();
+    // Another server took the mail over while this one was stalled.
+    if (logged?.state === 'sent' && !committed) return true;
+    if (notification && state === 'sent') {
+      // Only the last overrun that was mailed decides whether the next is a new one.
+      const overruns = transaction.db.deleteFrom('mail_log').where('key', 'like', `${OVERRUN_KEY_PREFIX}%`);
+      await overruns.where('user_id', '=', userId).execute();
+    }
+    await writeLog(transaction, { user_id: userId, key, state, attempts: attempt.attempts, at });
     if (notification && state !== 'retrying') {
       // The smallest later stamp, so that whatever the wearer did meanwhile outranks it.
       const { id, updatedAt, data } = notification;
@@ -93,13 +130,22 @@ function logAttempt(context: Context, userId: string, attempt: Attempt, delivery
   });
 }
 
-/** Sends what is due to a wearer whose lease the caller holds, judging each mail just before it goes. */
+async function send(context: Context, userId: string, attempt: Attempt): Promise<void> {
+  const { email, mail, letter } = attempt;
+  const links = { app: `${context.publicUrl()}/`, unsubscribe: unsubscribeLink(context, userId) };
+  const id = sha256(`${userId} ${mail.key}`).slice(0, 32);
+  let committing: Promise<boolean> | undefined;
+  const delivery = await context.mailer.send(email, { ...letter, links, id }, async () => {
+    if (!(await (committing = commitTo(context, userId, attempt)))) throw new Error('The mail is no longer wanted.');
+  });
+  const committed = await committing;
+  if (committed === false) return;
+  if (!(await logAttempt(context, userId, attempt, delivery, committed ?? false))) await context.mailer.forget(email);
+}
+
+/** Sends what is due to a wearer whose lease the caller holds. */
 export async function deliverTo(context: Context, userId: string): Promise<void> {
   for (let attempt = await nextAttempt(context, userId); attempt; attempt = await nextAttempt(context, userId)) {
-    const { email, mail, letter } = attempt;
-    const links = { app: `${context.publicUrl()}/`, unsubscribe: unsubscribeLink(context, userId) };
-    const id = sha256(`${userId} ${mail.key}`).slice(0, 32);
-    const delivery = await context.mailer.send(email, { ...letter, links, id });
-    if (!(await logAttempt(context, userId, attempt, delivery))) await context.mailer.forget(email);
+    await send(context, userId, attempt);
   }
 }

@@ -70,22 +70,27 @@ onBothEngines('a server that is killed', (engine) => {
     );
   });
 
-  test('while sending a mail sends it once after the restart', async (t) => {
-    const options = { settings: await engine.storage(), from: Date.now(), plan: { startDate: '2099-01-01' } };
-    const { server, save, smtp, settings } = await startMailing(t, engine, options);
-    const [outAtUtc, fireAtUtc] = [toIso(Date.now() - HOUR), toIso(Date.now() - 6 * MINUTE)];
-    await save('Notification', { kind: 'overrun', state: 'scheduled', outAtUtc, fireAtUtc }, randomUUID());
-    await server.close();
+  for (const [moment, mode, event] of [
+    ['before', 'hold', 'held'],
+    ['after', 'mute', 'mail'],
+  ] as const) {
+    test(`just ${moment} the mail server has a mail sends it once in all`, async (t) => {
+      const options = { settings: await engine.storage(), from: Date.now(), plan: { startDate: '2099-01-01' } };
+      const { server, save, smtp, settings } = await startMailing(t, engine, options);
+      const [outAtUtc, fireAtUtc] = [toIso(Date.now() - HOUR), toIso(Date.now() - 6 * MINUTE)];
+      await save('Notification', { kind: 'overrun', state: 'scheduled', outAtUtc, fireAtUtc }, randomUUID());
+      await server.close();
 
-    smtp.mode = 'hold';
-    const [doomed] = await Promise.all([spawnServer(settings as any), smtp.next('held')]);
-    await doomed.stop('SIGKILL');
-    smtp.mode = 'accept';
-    const restarted = await engine.start(t, { settings, now: () => Date.now() + LEASE + 1 });
-    await restarted.deliverMail();
-    await restarted.deliverMail();
-    assert.deepEqual(smtp.subjects(), ['Are your aligners back in?']);
-  });
+      smtp.mode = mode;
+      const [doomed] = await Promise.all([spawnServer(settings as any), smtp.next(event)]);
+      await doomed.stop('SIGKILL');
+      smtp.mode = 'accept';
+      const restarted = await engine.start(t, { settings, now: () => Date.now() + LEASE + 1 });
+      await restarted.deliverMail();
+      await restarted.deliverMail();
+      assert.deepEqual(smtp.subjects(), ['Are your aligners back in?']);
+    });
+  }
 });
 
 test(

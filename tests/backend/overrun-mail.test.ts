@@ -153,6 +153,32 @@ onBothEngines('overrun mail', (engine) => {
     assert.equal(await mailsAt('13:10'), 0);
   });
 
+  test('is withdrawn if the aligners go in while the SMTP server is being reached', async (t) => {
+    const { mailsAt, smtp, act, states } = await atLunch(t);
+    smtp.mode = 'hold';
+    const [held, mails] = [smtp.next('held'), mailsAt('13:05')];
+    const [carryOn] = await held;
+    await act('13:05:03', tapIn());
+    carryOn();
+    assert.deepEqual([await mails, await states()], [0, ['cancelled']]);
+  });
+
+  test('is not repeated when the SMTP server takes it and hangs up without a word', async (t) => {
+    const { mailsAt, smtp } = await atLunch(t);
+    smtp.mode = 'mute';
+    await Promise.all([smtp.next('mail').then(smtp.hangUp), mailsAt('13:05')]);
+    smtp.mode = 'accept';
+    assert.equal(await mailsAt('13:10'), 1);
+  });
+
+  test('is sent again when the SMTP server turns its text down for now', async (t) => {
+    const { mailsAt, smtp } = await atLunch(t);
+    smtp.mode = 'busy';
+    assert.equal(await mailsAt('13:05'), 0);
+    smtp.mode = 'accept';
+    assert.deepEqual([await mailsAt('13:06'), await mailsAt('13:10')], [1, 1]);
+  });
+
   for (const [mode, attempts] of [
     ['down', MAX_ATTEMPTS],
     ['refuse', 1],

@@ -4,15 +4,19 @@ import type { TestContext } from 'node:test';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. `hold` takes a mail's recipient and then never answers. */
+/**
+ * A real SMTP server on loopback. `hold` takes a mail's recipient and waits for the function that `held` gives.
+ * `busy` takes the text and then turns it down. `mute` keeps the mail and never says so.
+ */
 export async function startSmtp(test: Pick<TestContext, 'after'>) {
   const events = new EventEmitter();
   const smtp = {
     url: '',
-    mode: 'accept' as 'accept' | 'down' | 'refuse' | 'hold',
+    mode: 'accept' as 'accept' | 'down' | 'refuse' | 'hold' | 'busy' | 'mute',
     connections: 0,
     received: [] as any[],
     next: (event: 'mail' | 'held') => once(events, event),
+    hangUp: () => server.connections.forEach((connection) => connection.close()),
     subjects: () => smtp.received.map(({ subject }) => subject),
   };
   const failure = (responseCode: number) => Object.assign(new Error('Not now'), { responseCode });
@@ -26,10 +30,13 @@ export async function startSmtp(test: Pick<TestContext, 'after'>) {
       done(smtp.mode === 'down' ? failure(421) : undefined);
     },
     onRcptTo: (_address, _session, done) =>
-      smtp.mode === 'hold' ? events.emit('held') : done(smtp.mode === 'refuse' ? failure(550) : undefined),
+      smtp.mode === 'hold' ? events.emit('held', done) : done(smtp.mode === 'refuse' ? failure(550) : undefined),
     async onData(stream, _session, done) {
-      smtp.received.push(await simpleParser(stream));
-      done();
+      // The text of a mail that is withdrawn never ends.
+      const mail = await simpleParser(stream).catch(() => null);
+      if (!mail || smtp.mode === 'busy') return done(failure(451));
+      smtp.received.push(mail);
+      if (smtp.mode !== 'mute') done();
       events.emit('mail');
     },
   });
