@@ -6,8 +6,8 @@ import { OVERRUN_KEY_PREFIX } from './mail/overrun-mail';
 /** Longer than a reminder can stay due, even across a move to the far side of the date line. */
 const REMINDER_LOG_LIFE = 4 * DAY;
 
-/** Removes what has expired, and photo bytes that an earlier sweep could not. */
-export async function tidy({ db, now, sweepMedia }: Context): Promise<void> {
+/** Removes what has expired, and what an earlier deletion could not finish. */
+export async function tidy({ db, now, sweepMedia, eraser }: Context): Promise<void> {
   await db.deleteFrom('codes').where('expires_at', '<', now()).execute();
   await db.deleteFrom('throttles').where('resets_at', '<', now()).execute();
   await db.deleteFrom('sign_ins').where('expires_at', '<', now()).execute();
@@ -17,4 +17,5 @@ export async function tidy({ db, now, sweepMedia }: Context): Promise<void> {
     .where((row) => row('key', 'not like', `${OVERRUN_KEY_PREFIX}%`).or('state', '!=', 'sent'))
     .execute();
   await sweepMedia();
+  await eraser.erase();
 }

@@ -4,6 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 import { HOUR, type Instant, SECOND } from '@/lib/domain/time/units';
 
+import { createEraser } from './account/erasure';
 import { createTokens } from './auth/tokens';
 import type { Context } from './context';
 import { readEpoch, readSigningSecret } from './db/identity';
@@ -69,6 +70,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     epoch: await readEpoch(database),
     tokens: await createTokens(await readSigningSecret(database, settings), now),
     mailer: createMailer(settings, app.log, print),
+    eraser: createEraser(database, report('A deleted account could not be erased yet')),
     publicUrl: () => settings.PUBLIC_URL ?? addressOf(app, settings),
     sweepMedia: (userId) => media.sweep(userId).catch(report('Deleted photos could not be removed yet')),
   };
@@ -96,7 +98,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       // A connection that was busy when the stop began would otherwise be kept alive for a minute.
       timers.push(setInterval(() => app.server.closeIdleConnections(), 50));
       timers.push(setInterval(() => app.server.closeAllConnections(), STOP_GRACE));
-      await Promise.all([app.close(), mail.stop(), tidying]);
+      await Promise.all([app.close(), mail.stop(), context.eraser.stop(), tidying]);
       timers.forEach(clearInterval);
       await mail.settled();
       await database.db.destroy();

@@ -1,11 +1,18 @@
+import { setTimeout } from 'node:timers/promises';
+
+import { SECOND } from '@/lib/domain/time/units';
 import { endEverySignIn } from '../auth/sign-ins';
 import { ADDRESS_LIMITS, addressKey } from '../auth/throttle';
 import type { Context } from '../context';
-import { eraseDeleted, inTransaction } from '../db/database';
+import { inTransaction } from '../db/database';
 import { lockUser, sha256 } from '../db/users';
+
+/** Enough for a household's database. In a larger one the erasing goes on after the reply. */
+const ERASURE_WAIT = 5 * SECOND;
 
 /** Leaves only a hash of the id, by which the wearer's other devices learn that the account has gone. */
 export async function deleteAccount(context: Context, userId: string): Promise<void> {
+  const { eraser } = context;
   const email = await inTransaction(context, async (transaction) => {
     const { db } = transaction;
     const user = await lockUser(transaction, userId);
@@ -13,7 +20,7 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
     const limits = Object.keys(ADDRESS_LIMITS) as (keyof typeof ADDRESS_LIMITS)[];
     const throttleKeys = limits.map((limit) => addressKey(context, limit, user.email));
     await endEverySignIn(transaction, userId);
-    await db.deleteFrom('records').where('user_id', '=', userId).execute();
+    await eraser.mark(transaction, userId);
     await db.deleteFrom('mail_log').where('user_id', '=', userId).execute();
     await db.deleteFrom('codes').where('address_hash', '=', context.tokens.digest('address', user.email)).execute();
     await db.deleteFrom('throttles').where('key', 'in', throttleKeys).execute();
@@ -26,5 +33,6 @@ export async function deleteAccount(context: Context, userId: string): Promise<v
   });
   if (email) await context.mailer.forget(email);
   await context.sweepMedia(userId);
-  await eraseDeleted(context);
+  const erased = eraser.removeRecords(userId).then(eraser.erase, eraser.erase);
+  await Promise.race([erased, setTimeout(ERASURE_WAIT, undefined, { ref: false })]);
 }

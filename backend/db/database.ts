@@ -1,14 +1,13 @@
-import { statSync } from 'node:fs';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
 import { SECOND } from '@/lib/domain/time/units';
 import type { Db } from './schema';
 
-type SqliteConnection = Sqlite.Database & {
+export type SqliteConnection = Sqlite.Database & {
   /** Like `prepare`, but compiles each text only once. */
   statement(text: string): Sqlite.Statement;
 };
@@ -20,8 +19,6 @@ export interface Database {
 }
 
 const MAX_PREPARED_STATEMENTS = 500;
-/** Rewriting a larger file would hold up every other wearer for seconds. */
-const MAX_REWRITTEN_BYTES = 64 * 1024 * 1024;
 
 export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'aligner-tracker.db');
@@ -74,11 +71,4 @@ export function inTransaction<Result>(
   work: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute((transaction) => work({ db: transaction, sqlite }));
-}
-
-/** Old copies of deleted rows linger in SQLite's journal, and in the spare room of pages that other rows still use. */
-export async function eraseDeleted({ db, sqlite }: Database): Promise<void> {
-  if (!sqlite || sqlite.memory) return;
-  if (statSync(sqlite.name).size <= MAX_REWRITTEN_BYTES) await sql`vacuum`.execute(db);
-  await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }

@@ -7,7 +7,10 @@ const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => c
 const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().primaryKey();
 const fromZero = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().defaultTo(0);
 
-/** A released migration is never edited: add another after it. */
+/**
+ * A released migration is never edited: add another after it.
+ * On SQLite, `rewriteTable` may have given an index's name a suffix, so drop one by both names.
+ */
 function migrationsFor({ sqlite }: Database): Record<string, Migration> {
   // Keys compare byte by byte on both engines, which is also the quickest order.
   const key = sqlite ? sql`text` : sql`text collate "C"`;

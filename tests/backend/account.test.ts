@@ -62,6 +62,8 @@ onBothEngines('the account', (engine) => {
       (await wearer.call('DELETE', '/account', undefined, { 'content-type': 'application/json' })).status,
       200,
     );
+    // The reply waits only a few seconds for this, which a busy machine can need.
+    await server.context.eraser.erase();
     assert.deepEqual(await tracesLeft(), []);
     assert.deepEqual([(await neighbour.records()).length, server.outbox(neighbour.email).length], [1200, 1]);
   });
