@@ -6,7 +6,7 @@ self.addEventListener('notificationclick', (event) => {
   async function handToPage() {
     const [openTab] = await self.clients.matchAll({ type: 'window' });
     const tab = openTab ?? (await self.clients.openWindow('/'));
-    tab?.postMessage({ type: 'notification-click', action, mark: notification.data?.mark });
+    tab?.postMessage({ type: 'notification-click', action, ...notification.data });
     if (openTab && !action) await openTab.focus();
   }
   event.waitUntil(handToPage());

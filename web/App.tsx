@@ -1,5 +1,6 @@
+/// <reference types="expo/types" />
 import { ExpoRoot } from 'expo-router';
-import { type ComponentType, type ReactNode, useEffect, useState } from 'react';
+import { type ComponentType, type ReactNode, useInsertionEffect, useState } from 'react';
 
 type ScreenModule = { default: ComponentType };
 
@@ -11,7 +12,8 @@ function screenFetchedOnDemand(file: string): ScreenModule {
   let fetched: ScreenModule | null = null;
   function OnDemand(): ReactNode {
     const [screen, setScreen] = useState(fetched);
-    useEffect(() => {
+    // No other kind of effect runs in a screen that is preloaded out of sight.
+    useInsertionEffect(() => {
       // Throwing from a state update takes the failure to the error boundary, which offers another try.
       const fail = (error: unknown): void =>
         setScreen(() => {

@@ -2,6 +2,7 @@ import { router, Stack } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { TappedAlertOpener } from '@/components/alerts/TappedAlertOpener';
 import { ChewieWatcher } from '@/components/chewies/ChewieWatcher';
 import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
@@ -56,6 +57,7 @@ export function Gate(): ReactNode {
         </Stack.Protected>
       </Stack>
       {admitted && <ChewieWatcher />}
+      {admitted && <TappedAlertOpener />}
     </>
   );
 }

@@ -2,7 +2,12 @@
 export const STORAGE_KEYS = {
   /** Who is signed in. */
   account: 'account',
+  /** Whose events are in the phone's calendar. It outlasts a wipe until they are removed, which a restart may finish. */
+  calendarEvents: 'calendar-events',
+  everyWearer: 'wearer.',
   wearerPrefix: (userId: string): string => `wearer.${userId}.`,
+  /** The account's email address, which outlasts a forced sign-out. */
+  address: (userId: string): string => `wearer.${userId}.address`,
   header: (userId: string): string => `wearer.${userId}.header`,
   shardPrefix: (userId: string): string => `wearer.${userId}.shard.`,
 } as const;
