@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { type Href, router, Stack } from 'expo-router';
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
@@ -10,16 +10,23 @@ import { type EntryStep, useEntryStep } from '@/hooks/useEntryStep';
 import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 
-/** Opens Plan Setup once after Welcome, when a complete pull has shown that the account has no plan. */
-function useSetupOffer(step: EntryStep): void {
+/** The page that a browser was sent to, read before the navigator can turn it into Welcome. */
+function linkedPage(): string | null {
+  const isLink = Platform.OS === 'web' && !['/', '/welcome'].includes(location.pathname);
+  return isLink ? location.pathname + location.search : null;
+}
+
+/** Once after Welcome, when a complete pull has told whether there is a plan: Plan Setup, or the link that led here. */
+function useFirstScreen(step: EntryStep): void {
   const hasPlan = useTracker(({ account }) => (account?.sync.pulledOnce ? planOf(account.records) !== null : null));
   const owed = useRef(false);
+  const link = useRef(linkedPage());
   useEffect(() => {
     if (step === 'sign-in' || step === 'notice') owed.current = true;
-    else if (step === 'admitted' && owed.current && hasPlan !== null) {
-      owed.current = false;
-      if (!hasPlan) router.push('/setup');
-    }
+    if (step !== 'admitted' || hasPlan === null) return;
+    if (owed.current && !hasPlan) router.push('/setup');
+    else if (owed.current && link.current) router.navigate(link.current as Href, { withAnchor: true });
+    [owed.current, link.current] = [false, null];
   }, [step, hasPlan]);
 }
 
@@ -27,7 +34,7 @@ function useSetupOffer(step: EntryStep): void {
 export function Gate(): ReactNode {
   const step = useEntryStep();
   const admitted = step === 'admitted';
-  useSetupOffer(step);
+  useFirstScreen(step);
 
   // A sign-in that is resumed before its first pull may yet be admitted, and should then keep its direct link.
   const [resuming, setResuming] = useState(step === 'fetching');
