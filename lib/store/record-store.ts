@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/lib/device/key-value-types';
-import type { Edit } from '@/lib/domain/records/context';
+import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Instant } from '@/lib/domain/time/units';
@@ -73,7 +73,7 @@ export class RecordStore {
   /** Runs `work` on what storage holds now, and again if another tab writes before the result is saved. */
   transact(work: (draft: Draft) => void): Promise<void> {
     return this.queue(async () => {
-      if (this.closed) throw new Error('You are signed out, so this was not saved.');
+      if (this.closed) throw new Refusal('You are signed out, so this was not saved.');
       for (;;) {
         await this.readOthersWrites();
         const draft = new Draft(this.repository, this.current.records, this.device.now());

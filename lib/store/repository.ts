@@ -1,4 +1,5 @@
 import type { Entry, KeyValueStore } from '@/lib/device/key-value-types';
+import { Refusal } from '@/lib/domain/records/context';
 
 import { STORAGE_KEYS } from './keys';
 import { packShard, parseStored, STORE_FORMAT, type StoredRecord, unpackShard } from './stored-record';
@@ -86,7 +87,7 @@ export class Repository {
     const [text] = await this.storage.read([STORAGE_KEYS.header(this.userId)]);
     if (text === this.headerText) return [];
     // Another tab has wiped this wearer, and a write now would leave their data behind.
-    if (text === null) throw new Error('You have been signed out in another tab.');
+    if (text === null) throw new Refusal('You have been signed out in another tab, so this was not saved.');
     const header = parseStored<Header>(text);
     const behind = header ? header.revision - this.header.revision : 0;
     if (!header || behind <= 0 || behind > header.written.length) return this.loadAll();

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { readConventions, readZone } from '@/lib/device/locale';
 import type { AccountUser } from '@/lib/domain/account';
-import type { Edit } from '@/lib/domain/records/context';
+import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Conventions } from '@/lib/domain/time/format';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
@@ -44,7 +44,7 @@ export const useTracker = create<TrackerState>(() => ({
 /** Saves an edit for the wearer who is signed in. Rejects with a `Refusal`, or with the storage error. */
 export async function perform(edit: Edit, author: 'wearer' | 'app' = 'wearer'): Promise<void> {
   const { account } = useTracker.getState();
-  if (!account) throw new Error('You are signed out, so this was not saved.');
+  if (!account) throw new Refusal('You are signed out, so this was not saved.');
   await account.store.perform(edit, author);
 }
 
