@@ -23,4 +23,8 @@ config.transformer.getTransformOptions = async (_, { platform }) => ({
   transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' },
 });
 
+// A stack trace that reaches a script's top level makes V8 parse the whole script again, so a web release starts apart.
+if (process.env.WEB_TRIMMED_FILES)
+  config.serializer.getRunModuleStatement = (id) => `queueMicrotask(() => __r(${JSON.stringify(id)}));`;
+
 module.exports = config;

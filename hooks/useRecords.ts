@@ -1,8 +1,8 @@
 import type { Entity } from '@/lib/domain/records/entities';
 import type { LocalValue } from '@/lib/domain/records/local-value';
 import type { Plan } from '@/lib/domain/records/plan';
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from '@/lib/domain/records/reminders';
-import { planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
+import type { ReminderSettings } from '@/lib/domain/records/reminders';
+import { DEFAULT_REMINDER_SETTINGS, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Table } from '@/lib/domain/records/table';
 import { useTracker } from '@/lib/store/state';
 

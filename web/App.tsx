@@ -1,4 +1,5 @@
 /// <reference types="expo/types" />
+import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { type ComponentType, type ReactNode, useInsertionEffect, useState } from 'react';
 
@@ -33,6 +34,9 @@ const routes = Object.assign((file: string): unknown => screens.get(file) ?? atS
 });
 
 /** The router's root in a web release. The layouts and the Dashboard come with the page, and other screens when opened. */
-export function App(): ReactNode {
+function App(): ReactNode {
   return <ExpoRoot context={routes} />;
 }
+
+// Expo Router's own entry draws in a transition, which lets syncing and alerts go ahead of the first screen.
+registerRootComponent(App);

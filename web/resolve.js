@@ -1,8 +1,9 @@
 const { existsSync } = require('node:fs');
 const path = require('node:path');
 
+const KEY_VALUE = require.resolve('../lib/device/key-value.web.ts');
 const REPLACED = {
-  'expo-router/build/qualified-entry': require.resolve('./App.tsx'),
+  'expo-router/entry': require.resolve('./App.tsx'),
   'expo/internal/async-require-module': require.resolve('./async-require.js'),
 };
 
@@ -42,6 +43,7 @@ module.exports = function resolveForWeb(context, name) {
   if (replacement && context.originModulePath !== replacement) return { type: 'sourceFile', filePath: replacement };
 
   const resolution = context.resolveRequest(context, name, 'web');
+  if (resolution.filePath === KEY_VALUE) return { ...resolution, filePath: require.resolve('./key-value.ts') };
   const [, inPackages] = (resolution.filePath ?? resolution.filePaths?.[0] ?? '').split(/.*node_modules\//);
   if (!inPackages) return resolution;
   if (LEFT_OUT.some((pattern) => pattern.test(inPackages))) return { type: 'empty' };

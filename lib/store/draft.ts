@@ -1,5 +1,6 @@
 import { Refusal } from '@/lib/domain/records/context';
-import { type Change, ENTITY_SCHEMAS } from '@/lib/domain/records/entities';
+import type { Change } from '@/lib/domain/records/entities';
+import { ENTITY_SCHEMAS } from '@/lib/domain/records/schemas';
 import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';

@@ -1,3 +1,4 @@
+import { askToKeepStorage } from '@/lib/device/keep-storage';
 import { keyValue } from '@/lib/device/key-value';
 import { isInForeground, onForeground } from '@/lib/device/lifecycle';
 import { readZone } from '@/lib/device/locale';
@@ -24,7 +25,10 @@ interface Connection {
   close(): Promise<void>;
 }
 
-export const sendSignedOut: Send = senderOver(createHttp(SERVER_ADDRESS));
+let sender: Send | undefined;
+
+/** The HTTP client is made at the first call, so that it does not hold up the first screen. */
+export const sendSignedOut: Send = (request) => (sender ??= senderOver(createHttp(SERVER_ADDRESS)))(request);
 
 export const tokenVault: TokenVault = {
   read: async () => JSON.parse((await secrets.read(SECRET_NAMES.tokens)) ?? 'null'),
@@ -99,6 +103,7 @@ keyValue.watch(resumeSession);
 /** Keeps the tokens and the user from a reply, and opens that user's records. */
 export function beginSignIn({ user, accessToken, refreshToken }: SignInReply): Promise<void> {
   return inTurn(async () => {
+    askToKeepStorage();
     await tokenVault.write({ userId: user.id, accessToken, refreshToken });
     await keyValue.write([[STORAGE_KEYS.account, JSON.stringify(user)]]);
     await followStorage();

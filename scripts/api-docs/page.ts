@@ -13,7 +13,8 @@ import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/apply';
 import { MAX_PULL_CHARACTERS, MAX_PULL_RECORDS } from '@/backend/sync/pull';
 import { MAX_PUSH_BYTES } from '@/backend/sync/routes';
 import * as photos from '@/lib/domain/photos/limits';
-import { ENTITY_SCHEMAS, SINGLETONS } from '@/lib/domain/records/entities';
+import { SINGLETONS } from '@/lib/domain/records/entities';
+import { ENTITY_SCHEMAS } from '@/lib/domain/records/schemas';
 import { MAX_PUSH_RECORDS, MAX_STAMP_AHEAD } from '@/lib/domain/records/sync-record';
 import { DAY, MINUTE } from '@/lib/domain/time/units';
 

@@ -5,6 +5,7 @@ import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { filesUnder, ROOT, run } from '../project';
 import { addServiceWorker } from './offline';
+import { arrangeScripts } from './page';
 import { writeTrimmedFiles } from './trim';
 
 export const WEB_INPUTS = [
@@ -23,21 +24,11 @@ async function writeCompressedCopies(file: string, quick: boolean): Promise<void
   await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: quick ? 1 : constants.Z_BEST_COMPRESSION }));
 }
 
-/** Expo has the page load all that the other screens share. web/async-require.js loads it with the first of them. */
-async function postponeSharedChunk(page: string): Promise<void> {
-  const html = await readFile(page, 'utf8');
-  const [script, address] = html.match(/<script src="([^"]*__common[^"]*)" defer><\/script>/)!;
-  await writeFile(
-    page,
-    html.replace(script, '').replace('</head>', `<meta name="shared-chunk" content="${address}" /></head>`),
-  );
-}
-
 export async function buildWeb(folder: string, quick: boolean): Promise<void> {
   await writeTrimmedFiles(TRIMMED);
   const env = { ...process.env, WEB_TRIMMED_FILES: TRIMMED };
   run('expo', ['export', '--platform', 'web', '--output-dir', folder], { env });
-  await postponeSharedChunk(path.join(folder, 'index.html'));
+  await arrangeScripts(folder);
   await rm(path.join(folder, 'metadata.json'));
   await addServiceWorker(folder);
   const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));

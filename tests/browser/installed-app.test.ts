@@ -143,8 +143,8 @@ withOwnCopy('an open Dashboard moves to a new release once it is left alone', as
   await install(app);
   await page.getByTestId('wear-in').click();
   await upgradeServer(server, web);
-  await app.bringToForeground();
   await expect(async () => {
+    await app.bringToForeground();
     await page.clock.fastForward('01:00');
     expect(await releaseOf(page)).toBe('next-release');
   }).toPass();

@@ -1,32 +1,26 @@
 import type { z } from 'zod';
 
-import { careEventSchema, chewiePlanSchema, chewieSessionSchema, expenseSchema } from './care';
-import { photoKeySchema, photoSchema } from './photos';
-import { planSchema, profileSchema, stageSchema } from './plan';
-import { notificationSchema, reminderSettingsSchema } from './reminders';
-import { wearEventSchema, wearSessionSchema } from './wear';
+import type { ENTITY_SCHEMAS } from './schemas';
 
-/** Every kind of record, with its shape and limits. The forms, the store and the server all check against these. */
-export const ENTITY_SCHEMAS = {
-  Plan: planSchema,
-  Stage: stageSchema,
-  Profile: profileSchema,
-  WearSession: wearSessionSchema,
-  WearEvent: wearEventSchema,
-  CareEvent: careEventSchema,
-  ChewiePlan: chewiePlanSchema,
-  ChewieSession: chewieSessionSchema,
-  Expense: expenseSchema,
-  Photo: photoSchema,
-  PhotoKey: photoKeySchema,
-  ReminderSettings: reminderSettingsSchema,
-  Notification: notificationSchema,
-} as const;
+/** Every kind of record. It stands apart from the schemas, which opening the app has no need to build. */
+export const ENTITIES = [
+  'Plan',
+  'Stage',
+  'Profile',
+  'WearSession',
+  'WearEvent',
+  'CareEvent',
+  'ChewiePlan',
+  'ChewieSession',
+  'Expense',
+  'Photo',
+  'PhotoKey',
+  'ReminderSettings',
+  'Notification',
+] as const;
 
-export type Entity = keyof typeof ENTITY_SCHEMAS;
+export type Entity = (typeof ENTITIES)[number];
 export type EntityData<E extends Entity> = z.output<(typeof ENTITY_SCHEMAS)[E]>;
-
-export const ENTITIES = Object.keys(ENTITY_SCHEMAS) as Entity[];
 
 /** A wearer has one of each, under their own id. */
 export const SINGLETONS = ['Plan', 'Profile', 'ChewiePlan', 'ReminderSettings'] as const satisfies Entity[];

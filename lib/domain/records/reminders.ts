@@ -2,28 +2,28 @@ import { z } from 'zod';
 
 import { idField, instantField, wholeNumberField } from './fields';
 import { outLimitField } from './plan';
+import { DEFAULT_REMINDER_SETTINGS as DEFAULTS } from './settings';
 
 export const CHANGE_LEAD_DAYS = { min: 0, max: 7 } as const;
 export const TOOTHBRUSH_CYCLE_DAYS = { min: 1, max: 365 } as const;
 export const CLEANING_CYCLE_MONTHS = { min: 1, max: 24 } as const;
 
 export const reminderSettingsSchema = z.object({
-  changeLeadDays: wholeNumberField(CHANGE_LEAD_DAYS, 'days').default(1),
-  toothbrushCycleDays: wholeNumberField(TOOTHBRUSH_CYCLE_DAYS, 'days').default(90),
-  cleaningCycleMonths: wholeNumberField(CLEANING_CYCLE_MONTHS, 'months').default(6),
-  pushOn: z.boolean().default(true),
-  emailOn: z.boolean().default(false),
-  calendarSync: z.boolean().default(false),
+  changeLeadDays: wholeNumberField(CHANGE_LEAD_DAYS, 'days').default(DEFAULTS.changeLeadDays),
+  toothbrushCycleDays: wholeNumberField(TOOTHBRUSH_CYCLE_DAYS, 'days').default(DEFAULTS.toothbrushCycleDays),
+  cleaningCycleMonths: wholeNumberField(CLEANING_CYCLE_MONTHS, 'months').default(DEFAULTS.cleaningCycleMonths),
+  pushOn: z.boolean().default(DEFAULTS.pushOn),
+  emailOn: z.boolean().default(DEFAULTS.emailOn),
+  calendarSync: z.boolean().default(DEFAULTS.calendarSync),
   /** Repeat an overrun alert that goes unanswered. */
-  followUpsOn: z.boolean().default(true),
+  followUpsOn: z.boolean().default(DEFAULTS.followUpsOn),
   /** Show a running out timer in Android's notification shade. */
-  shadeTimerOn: z.boolean().default(false),
+  shadeTimerOn: z.boolean().default(DEFAULTS.shadeTimerOn),
 });
 
 export type ReminderSettings = z.output<typeof reminderSettingsSchema>;
 
-/** In force until the wearer changes a setting. Never saved as it stands, or a new phone would overwrite the real ones. */
-export const DEFAULT_REMINDER_SETTINGS: ReminderSettings = reminderSettingsSchema.parse({});
+export { DEFAULTS as DEFAULT_REMINDER_SETTINGS };
 
 /** An overrun takes the id of the session that the removal ended; the optional fields are for that kind alone. */
 export const notificationSchema = z.object({

@@ -1,7 +1,19 @@
 import type { Edit } from './context';
 import type { Plan, Profile } from './plan';
-import { DEFAULT_REMINDER_SETTINGS, type ReminderSettings } from './reminders';
+import type { ReminderSettings } from './reminders';
 import type { Records } from './table';
+
+/** In force until the wearer changes a setting. Never saved as it stands, or a new phone would overwrite the real ones. */
+export const DEFAULT_REMINDER_SETTINGS = {
+  changeLeadDays: 1,
+  toothbrushCycleDays: 90,
+  cleaningCycleMonths: 6,
+  pushOn: true,
+  emailOn: false,
+  calendarSync: false,
+  followUpsOn: true,
+  shadeTimerOn: false,
+};
 
 export function planOf({ Plan: plans, userId }: Pick<Records, 'Plan' | 'userId'>): Plan | null {
   return plans.get(userId)?.data ?? null;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
 import { MINUTE } from '../time/units';
-import { ENTITIES, type Entity, ENTITY_SCHEMAS, type EntityData, SINGLETONS } from './entities';
+import { ENTITIES, type Entity, type EntityData, SINGLETONS } from './entities';
 import { idField, instantField } from './fields';
 import { stageId } from './ids';
+import { ENTITY_SCHEMAS } from './schemas';
 
 export const MAX_PUSH_RECORDS = 1000;
 export const MAX_STAMP_AHEAD = 5 * MINUTE;

@@ -1,0 +1,25 @@
+import type { z } from 'zod';
+
+import { careEventSchema, chewiePlanSchema, chewieSessionSchema, expenseSchema } from './care';
+import type { Entity } from './entities';
+import { photoKeySchema, photoSchema } from './photos';
+import { planSchema, profileSchema, stageSchema } from './plan';
+import { notificationSchema, reminderSettingsSchema } from './reminders';
+import { wearEventSchema, wearSessionSchema } from './wear';
+
+/** Each kind of record's shape and limits. The forms, the store and the server all check against these. */
+export const ENTITY_SCHEMAS = {
+  Plan: planSchema,
+  Stage: stageSchema,
+  Profile: profileSchema,
+  WearSession: wearSessionSchema,
+  WearEvent: wearEventSchema,
+  CareEvent: careEventSchema,
+  ChewiePlan: chewiePlanSchema,
+  ChewieSession: chewieSessionSchema,
+  Expense: expenseSchema,
+  Photo: photoSchema,
+  PhotoKey: photoKeySchema,
+  ReminderSettings: reminderSettingsSchema,
+  Notification: notificationSchema,
+} as const satisfies Record<Entity, z.ZodType>;
