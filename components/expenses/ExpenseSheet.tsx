@@ -113,7 +113,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
           <ChoiceGroup label="Category" options={CATEGORY_OPTIONS} value={field.value} onChange={field.onChange} />
         )}
       />
-      <FormTextField control={control} name="note" label="Note" hint="Optional." multiline />
+      <FormTextField control={control} name="note" label="Note (optional)" multiline />
     </Sheet>
   );
 }

@@ -22,15 +22,15 @@ function KeyRow({ category, share, amount }: CategoryShare & { amount: string })
       <View style={[styles.swatch, { backgroundColor: useTheme().colors[color] }]}>
         <Icon name={icon} size={18} color="surface" />
       </View>
-      <Stack gap="none" grow>
-        <Row wrap gap="xs" justify="space-between">
+      <Row wrap grow gap="xs" justify="space-between">
+        <Stack gap="none" style={styles.name}>
           <Text variant="label">{label}</Text>
-          <Text variant="label" tabular>
-            {formatShare(share)}
-          </Text>
-        </Row>
-        <Text variant="caption">{amount}</Text>
-      </Stack>
+          <Text variant="caption">{amount}</Text>
+        </Stack>
+        <Text variant="label" tabular>
+          {formatShare(share)}
+        </Text>
+      </Row>
     </Row>
   );
 }
@@ -72,4 +72,7 @@ export function SpendingCard({ total, shares, currencies, onChooseCurrency }: Sp
   );
 }
 
-const styles = StyleSheet.create({ swatch: { padding: space.sm - 1, borderRadius: radius.pill } });
+const styles = StyleSheet.create({
+  name: { flexShrink: 1 },
+  swatch: { padding: space.sm - 1, borderRadius: radius.pill },
+});

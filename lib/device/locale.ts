@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import type { Conventions } from '@/lib/domain/time/format';
+import { type Conventions, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import type { Zone } from '@/lib/domain/time/zones';
 
 import { habitsOf, zoneNamed } from './locale-shared';
@@ -11,15 +11,15 @@ export function readZone(): Zone {
 }
 
 export function readConventions(): Conventions {
-  const { languageTag, decimalSeparator, currencyCode } = getLocales()[0];
+  const { languageTag, decimalSeparator } = getLocales()[0];
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
   const { uses24Hours, monthFirst } = habitsOf(languageTag);
   return {
+    ...NEUTRAL_CONVENTIONS,
     uses24Hours: uses24hourClock ?? uses24Hours,
     monthFirst,
     // The library counts from 1 for Sunday.
     firstWeekday: firstWeekday ? firstWeekday - 1 : 1,
     decimalSeparator,
-    currency: currencyCode,
   };
 }

@@ -27,17 +27,30 @@ test('acceptance 8: the expense pie shows 85.7%, 5.7% and 8.6%', async ({ app, p
   await addExpense(page, '200', 'Checkup');
   await addExpense(page, '300', 'Retainer');
 
-  await expect(page.getByTestId('share-aligners')).toContainText('85.7%3,000.00 USD');
-  await expect(page.getByTestId('share-checkup')).toContainText('5.7%200.00 USD');
-  await expect(page.getByTestId('share-retainer')).toContainText('8.6%300.00 USD');
+  await expect(page.getByTestId('share-aligners')).toContainText('3,000.00 GBP85.7%');
+  await expect(page.getByTestId('share-checkup')).toContainText('200.00 GBP5.7%');
+  await expect(page.getByTestId('share-retainer')).toContainText('300.00 GBP8.6%');
   await expect(page.getByTestId('expense-pie')).toHaveAccessibleName(
     'Pie chart: Aligners 85.7%, Checkup 5.7%, Retainer 8.6%',
   );
   await expect(page.getByTestId('expense-pie').locator('path')).toHaveCount(3);
-  await expect(page.getByTestId('expense-total')).toHaveText('3,500.00 USD');
+  await expect(page.getByTestId('expense-total')).toHaveText('3,500.00 GBP');
   await expect(page.getByTestId('expense-row')).toHaveCount(3);
   await screenshot(page, 'expenses');
   await expectAccessible(page);
+});
+
+test("the first expense starts in the currency of the browser's region", async ({ app, page }) => {
+  await app.open('/more/expenses');
+  for (const [language, code] of Object.entries({ 'en-AU': 'AUD', 'de-CH': 'CHF', fr: 'EUR', 'en-US@posix': 'USD' })) {
+    await page.evaluate(
+      (value) => Object.defineProperty(navigator, 'language', { value, configurable: true }),
+      language,
+    );
+    await button(page, 'Add expense').click();
+    await expect(page.getByTestId('currency')).toContainText(code);
+    await page.getByTestId('sheet-close').click();
+  }
 });
 
 test('a refused amount names the cause and keeps what was typed', async ({ app, page, account }) => {
@@ -46,7 +59,7 @@ test('a refused amount names the cause and keeps what was typed', async ({ app, 
   await noteBox(page).fill('Second instalment');
   await amountBox(page).fill('€1.234,56');
   await button(page, 'Save').click();
-  await expect(page.getByText('“€” does not stand for USD')).toBeVisible();
+  await expect(page.getByText('“€” does not stand for GBP')).toBeVisible();
   await expect(amountBox(page)).toHaveValue('€1.234,56');
 
   await page.getByTestId('sheet-close').click();
@@ -81,7 +94,7 @@ test('each currency has its own total and pie, and both follow an edit and a del
   await expect(page.getByTestId('share-aligners')).toContainText('75.0%');
   await page.getByTestId('pie-currency').click();
   await page.getByTestId('pie-currency-JPY').click();
-  await expect(page.getByTestId('share-checkup')).toContainText('100.0%3,000 JPY');
+  await expect(page.getByTestId('share-checkup')).toContainText('3,000 JPY100.0%');
 
   const checkup = page.getByTestId('expense-row').filter({ hasText: 'Checkup' });
   await checkup.click();
@@ -113,7 +126,7 @@ test('notes come back exactly as typed, on another device too', async ({ app, pa
     await expect(other.getByTestId('expense-row')).toHaveCount(notes.length, { timeout: 2000 });
   }).toPass();
   for (const [index, note] of notes.entries()) {
-    const row = other.getByTestId('expense-row').filter({ hasText: `${index + 1}.11 USD` });
+    const row = other.getByTestId('expense-row').filter({ hasText: `${index + 1}.11 GBP` });
     expect(await row.textContent()).toContain(note);
     await row.click();
     await expect(noteBox(other)).toHaveValue(note);

@@ -10,6 +10,7 @@ import {
   startingCurrency,
   totalsByCurrency,
 } from '@/lib/domain/money/expenses';
+import { currencyOfRegion } from '@/lib/domain/money/regions';
 import { EXPENSE_CATEGORIES, MAX_AMOUNT_MINOR } from '@/lib/domain/records/care';
 
 const row = (category, amountMinor, currency = 'EUR', date = '2027-01-05') => ({
@@ -75,4 +76,19 @@ test('the list starts with the latest date', () => {
 
 test("the first expense starts in the device's currency, when it has a known one", () => {
   assert.deepEqual(['JPY', 'XXX', null].map(startingCurrency), ['JPY', 'USD', 'USD']);
+});
+
+test('a region has its own currency or a shared one, and a continent has none', () => {
+  const expected = {
+    GB: 'GBP',
+    JP: 'JPY',
+    CH: 'CHF',
+    LI: 'CHF',
+    DE: 'EUR',
+    BG: 'EUR',
+    EC: 'USD',
+    SN: 'XOF',
+    419: null,
+  };
+  for (const [region, code] of Object.entries(expected)) assert.equal(currencyOfRegion(region), code);
 });

@@ -5,26 +5,30 @@ import { ExpenseSheet } from '@/components/expenses/ExpenseSheet';
 import { SpendingCard } from '@/components/expenses/SpendingCard';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { BlankState } from '@/components/ui/BlankState';
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useConventions } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
+import { readCurrency } from '@/lib/device/currency';
 import { type ExpenseRow, sharesByCategory, startingCurrency, totalsByCurrency } from '@/lib/domain/money/expenses';
 
 export default function ExpensesScreen(): ReactNode {
   const expenses = useTable('Expense').rows();
-  const deviceCurrency = useConventions().currency;
   const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ expense?: ExpenseRow } | null>(null);
 
   const totals = totalsByCurrency(expenses);
   const total = totals.find(({ currency }) => currency === chosenCurrency) ?? totals.at(0);
-  const add: ButtonProps = { icon: 'add', label: 'Add expense', onPress: () => setSheet({}) };
+  const add = { icon: 'add', label: 'Add expense', onPress: () => setSheet({}) } as const;
 
   return (
     <Screen>
-      <TitleBlock eyebrow="Costs" title="Expenses" back="/more" />
+      <TitleBlock
+        eyebrow="Costs"
+        title="Expenses"
+        back="/more"
+        trailing={total && <IconButton {...add} variant="tile" />}
+      />
       <NeedsPlan>
         {total ? (
           <>
@@ -34,7 +38,6 @@ export default function ExpensesScreen(): ReactNode {
               currencies={totals.map(({ currency }) => currency)}
               onChooseCurrency={setChosenCurrency}
             />
-            <Button {...add} />
             {totals.length > 1 && <CurrencyTotals totals={totals} />}
             <ExpenseList expenses={expenses} onOpen={(expense) => setSheet({ expense })} />
           </>
@@ -50,7 +53,7 @@ export default function ExpensesScreen(): ReactNode {
       {sheet && (
         <ExpenseSheet
           expense={sheet.expense}
-          usualCurrency={total?.currency ?? startingCurrency(deviceCurrency)}
+          usualCurrency={total?.currency ?? startingCurrency(readCurrency())}
           onSaved={(currency) => {
             setChosenCurrency(currency);
             setSheet(null);
