@@ -1,17 +1,18 @@
 import { create } from 'zustand';
 
 import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/calendar';
+import { keyValue } from '@/lib/device/key-value';
 import { onForeground } from '@/lib/device/lifecycle';
 import { changeEvents } from '@/lib/domain/plan/change-events';
 import { stageSchedule, stagesIn } from '@/lib/domain/plan/schedule';
-import { localValue } from '@/lib/domain/records/local-value';
 import { planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { dateAt } from '@/lib/domain/time/zones';
-import { perform, type TrackerState, useTracker } from '@/lib/store/state';
+import { STORAGE_KEYS } from '@/lib/store/keys';
+import { type TrackerState, useTracker } from '@/lib/store/state';
 
-import { applyCalendarWish } from './calendar-events';
+import { applyCalendarWish, type CalendarWish } from './calendar-events';
 
 export interface CalendarStatus {
   /** This device's own answer, which is never saved with the settings. Null until it has been read. */
@@ -21,11 +22,31 @@ export interface CalendarStatus {
 
 export const useCalendarStatus = create<CalendarStatus>(() => ({ access: null, failed: false }));
 
-const calendarEventIds = localValue<string[]>('calendar-event-ids');
 const inTurn = serialQueue();
 
-/** Whose events are in the calendar. It outlasts their records, so that signing out can remove them. */
-let shown: { userId: string; ids: string[] } | null = null;
+/** Whose events may be in the calendar. It is stored apart from their records, so that it outlasts a sign-out. */
+interface Claim {
+  userId: string;
+  ids: string[];
+}
+
+async function readClaim(): Promise<Claim | null> {
+  const [saved] = await keyValue.read([STORAGE_KEYS.calendarEvents]);
+  return JSON.parse(saved ?? 'null');
+}
+
+async function writeClaim(claim: Claim | null): Promise<void> {
+  await keyValue.write([[STORAGE_KEYS.calendarEvents, claim && JSON.stringify(claim)]]);
+}
+
+/** The claim is saved before the first event and dropped after the last, so that a kill in between strands none. */
+async function showEvents(wish: CalendarWish, claim: Claim | null): Promise<void> {
+  const { userId, events } = wish;
+  if (!claim && events.length > 0) await writeClaim({ userId, ids: [] });
+  const ids = await applyCalendarWish(wish, claim?.ids ?? []);
+  const next = ids.length > 0 ? { userId, ids } : null;
+  if (JSON.stringify(next) !== JSON.stringify(claim)) await writeClaim(next);
+}
 
 /** Before the first pull the settings are only defaults, and acting on them would remove events that are wanted. */
 function settledRecords({ account }: TrackerState): Records | null {
@@ -37,24 +58,22 @@ async function matchStore(): Promise<void> {
   useCalendarStatus.setState({ access });
   if (access !== 'granted') return;
 
+  let claim = await readClaim();
   const state = useTracker.getState();
+  // A store that is not open yet, or cannot be read, is no sign-out.
+  if (state.phase === 'starting' || state.phase === 'unreadable') return;
   const { deviceZone } = state;
   const today = dateAt(state.now, deviceZone);
-  if (shown && shown.userId !== state.account?.user.id) {
-    await applyCalendarWish({ userId: shown.userId, events: [], today, deviceZone }, shown.ids);
-    shown = null;
+  if (claim && claim.userId !== state.account?.user.id) {
+    await showEvents({ userId: claim.userId, events: [], today, deviceZone }, claim);
+    claim = null;
   }
 
   const records = settledRecords(state);
   if (!records) return;
-  const { userId } = records;
   const plan = reminderSettingsOf(records).calendarSync ? planOf(records) : null;
   const events = plan ? changeEvents(stageSchedule(plan, stagesIn(records.Stage), deviceZone)) : [];
-  shown ??= { userId, ids: calendarEventIds.read(records) ?? [] };
-  const ids = await applyCalendarWish({ userId, events, today, deviceZone }, shown.ids);
-  shown = { userId, ids };
-  if (useTracker.getState().account?.user.id !== userId) return;
-  await perform(() => [calendarEventIds.set(ids.length > 0 ? ids : null)], 'app');
+  await showEvents({ userId: records.userId, events, today, deviceZone }, claim);
 }
 
 /** Resolves once the calendar matches the store, or the failure has been noted. */
@@ -75,7 +94,14 @@ export async function allowCalendar(): Promise<boolean> {
 
 function inputsOf(state: TrackerState): unknown[] {
   const records = settledRecords(state);
-  return [state.account?.user.id, state.deviceZone, records?.Plan, records?.Stage, records?.ReminderSettings];
+  return [
+    state.phase,
+    state.account?.user.id,
+    state.deviceZone,
+    records?.Plan,
+    records?.Stage,
+    records?.ReminderSettings,
+  ];
 }
 
 /** Keeps the device calendar in step with the store. Permission can change in Settings, so each return checks again. */

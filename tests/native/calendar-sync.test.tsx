@@ -8,6 +8,7 @@ import { endSignIn } from '@/lib/sync/session';
 
 import { setAppState } from './support/app-state';
 import { afterThisTest } from './support/cleanup';
+import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { deviceCalendar } from './support/fakes/expo-calendar';
 import { region } from './support/fakes/expo-localization';
 import { openApp, settle } from './support/screens';
@@ -147,4 +148,47 @@ test('signing out removes our events and no other, even one in our calendar unde
   await act(() => endSignIn(userId, 'chosen'));
   await settle();
   expect(shown()).toEqual(['2027-01-08 Dinner', '2027-01-15 Theirs']);
+});
+
+describe('when the app is killed', () => {
+  const PROCESS_START = { phase: 'starting', account: null };
+
+  async function syncThenKill() {
+    deviceCalendar.status = 'granted';
+    const userId = await signIn(PLAN);
+    const kill = startCalendarSync();
+    await apply(changeReminderSettings({ calendarSync: true }));
+    kill();
+    return userId;
+  }
+
+  test.each([
+    ['all', Infinity, 2],
+    ['only some', 2, 1],
+  ])('between a sign-out and its clean-up, the next start removes them, with %s written', async (_, writes, count) => {
+    deviceCalendar.writesBeforeFailure = writes;
+    await endSignIn(await syncThenKill(), 'chosen');
+    expect(shown()).toHaveLength(count);
+
+    deviceCalendar.writesBeforeFailure = Infinity;
+    useTracker.setState(PROCESS_START);
+    jest.isolateModules(() => {
+      afterThisTest(jest.requireActual('@/lib/alerts/calendar-sync').startCalendarSync());
+      void jest.requireActual('@/lib/sync/session').resumeSession();
+    });
+    await settle();
+    expect([shown(), [...disk.values.keys()]]).toEqual([[], []]);
+  });
+
+  test('while signed in, the events stay through a start at which the store is slow or unreadable', async () => {
+    await syncThenKill();
+    const signedIn = useTracker.getState();
+    useTracker.setState(PROCESS_START);
+    afterThisTest(startCalendarSync());
+    await settle();
+    useTracker.setState({ phase: 'unreadable' });
+    await settle();
+    expect(shown()).toEqual(PLANNED);
+    useTracker.setState(signedIn);
+  });
 });
