@@ -10,7 +10,8 @@ import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
 import { radius, themedStyles } from '@/theme';
 
-import { CARE_ICONS, CHANGE_ICON } from './care-icons';
+import { CARE_ICONS } from './care-icons';
+import { ChangeBadge } from './ChangeBadge';
 
 const ICON_SIZE = 13;
 const MOST_ICONS = 3;
@@ -22,7 +23,7 @@ export function DayCell({ day, onOpen }: { day: CalendarDay; onOpen(date: LocalD
   const { date, percent, met, wornMs, starts } = day;
   const isToday = useToday() === date;
   const label = [formatDate(date, 'long', useConventions()), ...describeCalendarDay(day)].join(', ');
-  const icons = [...(starts ? [CHANGE_ICON] : []), ...careTypesOn(day).map((type) => CARE_ICONS[type])];
+  const icons = careTypesOn(day).map((type) => CARE_ICONS[type]);
   const shown = icons.length > MOST_ICONS ? [...icons.slice(0, MOST_ICONS - 1), 'more-horiz' as const] : icons;
   const fellShort = !met && !isToday && wornMs > 0;
   return (
@@ -46,11 +47,14 @@ export function DayCell({ day, onOpen }: { day: CalendarDay; onOpen(date: LocalD
             {`${percent}%`}
           </Text>
         )}
-        <View style={styles.icons}>
-          {shown.map((name) => (
-            <Icon key={name} name={name} size={ICON_SIZE} />
-          ))}
-        </View>
+        {starts && <ChangeBadge number={starts.number} />}
+        {shown.length > 0 && (
+          <View style={styles.icons}>
+            {shown.map((name) => (
+              <Icon key={name} name={name} size={ICON_SIZE} />
+            ))}
+          </View>
+        )}
       </View>
     </Tappable>
   );
@@ -60,7 +64,7 @@ const useStyles = themedStyles((colors) => ({
   target: { flexGrow: 1, alignSelf: 'stretch', padding: 1.5 },
   cell: {
     flexGrow: 1,
-    minHeight: 60,
+    minHeight: 62,
     alignItems: 'center',
     paddingVertical: 3,
     borderRadius: radius.control - 2,
@@ -70,5 +74,5 @@ const useStyles = themedStyles((colors) => ({
   met: { backgroundColor: colors.sageTint },
   short: { backgroundColor: colors.clayTint },
   today: { borderColor: colors.primary },
-  icons: { flexDirection: 'row', minHeight: ICON_SIZE, marginTop: 2 },
+  icons: { flexDirection: 'row', marginTop: 2 },
 }));

@@ -7,25 +7,32 @@ import { Text } from '@/components/ui/Text';
 import { CARE_LABELS } from '@/lib/domain/plan/care-events';
 import { CARE_TYPES } from '@/lib/domain/records/care';
 
-import { CARE_ICONS, CHANGE_ICON } from './care-icons';
+import { CARE_ICONS } from './care-icons';
+import { ChangeBadge } from './ChangeBadge';
 
-const ENTRIES = [
-  { icon: CHANGE_ICON, label: 'Aligner change' },
-  ...CARE_TYPES.map((type) => ({ icon: CARE_ICONS[type], label: CARE_LABELS[type] })),
-];
+function Entry({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <Row gap="xs">
+      {children}
+      <Text variant="caption">{label}</Text>
+    </Row>
+  );
+}
 
 export function Legend(): ReactNode {
   return (
     <Card gap="md">
       <Text variant="caption">
-        Each day shows how much of your goal you wore. Tap one to mark a change or add care.
+        Each day shows how much of your goal you wore, in green when you met it. Tap one to mark a change or add care.
       </Text>
       <Row wrap gap="md">
-        {ENTRIES.map(({ icon, label }) => (
-          <Row key={icon} gap="xs">
-            <Icon name={icon} size={15} />
-            <Text variant="caption">{label}</Text>
-          </Row>
+        <Entry label="Aligner change">
+          <ChangeBadge />
+        </Entry>
+        {CARE_TYPES.map((type) => (
+          <Entry key={type} label={CARE_LABELS[type]}>
+            <Icon name={CARE_ICONS[type]} size={15} />
+          </Entry>
         ))}
       </Row>
     </Card>

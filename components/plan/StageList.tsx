@@ -20,17 +20,17 @@ import { StageSheet } from './StageSheet';
 import { TreatmentSummary } from './TreatmentSummary';
 
 interface StageRowProps extends ScheduledStage {
-  isCurrent: boolean;
+  status: 'done' | 'now' | null;
   onOpen(number: number): void;
 }
 
-function StageRow({ number, startDate, startMarked, wearDays, isCurrent, onOpen }: StageRowProps): ReactNode {
+function StageRow({ number, startDate, startMarked, wearDays, status, onOpen }: StageRowProps): ReactNode {
   const styles = useStyles();
   const start = formatDate(startDate, 'withYear', useConventions());
   return (
-    <View style={[styles.row, isCurrent && styles.current]}>
+    <View style={[styles.row, status === 'now' && styles.current]}>
       <ListRow
-        title={`Aligner ${number}${isCurrent ? ' · now' : ''}`}
+        title={status ? `Aligner ${number} · ${status}` : `Aligner ${number}`}
         subtitle={`${startMarked ? 'Started' : 'From'} ${start}`}
         value={countOf(wearDays, 'day')}
         onPress={() => onOpen(number)}
@@ -48,6 +48,8 @@ export function StageList({ schedule, title }: { schedule: ScheduleView; title: 
   const { stages, current, phase } = schedule;
   const open = stages[openNumber - 1];
   const currentNumber = phase === 'under-way' ? current.number : null;
+  const statusOf = ({ number }: ScheduledStage): StageRowProps['status'] =>
+    number === currentNumber ? 'now' : phase === 'finished' || number < current.number ? 'done' : null;
 
   const header = (
     <Stack>
@@ -60,6 +62,7 @@ export function StageList({ schedule, title }: { schedule: ScheduleView; title: 
           <ListRow
             icon="today"
             title="Current aligner"
+            subtitle={`Aligner ${currentNumber}`}
             value={countOf(current.wearDays, 'day')}
             onPress={() => setOpenNumber(currentNumber)}
           />
@@ -83,12 +86,11 @@ export function StageList({ schedule, title }: { schedule: ScheduleView; title: 
       <FlatList
         data={stages}
         keyExtractor={({ number }) => String(number)}
-        renderItem={({ item }) => (
-          <StageRow {...item} isCurrent={item.number === currentNumber} onOpen={setOpenNumber} />
-        )}
+        renderItem={({ item }) => <StageRow {...item} status={statusOf(item)} onOpen={setOpenNumber} />}
         ListHeaderComponent={header}
         initialNumToRender={12}
-        windowSize={7}
+        // New days move every later date, so each row that is mounted is drawn again.
+        windowSize={3}
         contentContainerStyle={column}
       />
       {open && <StageSheet stage={open} next={stages[openNumber]} onClose={() => setOpenNumber(0)} />}

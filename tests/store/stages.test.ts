@@ -224,7 +224,7 @@ test('calendar days carry wear, changes and care events', async () => {
   assert.deepEqual(described(january(7), january(9)), [
     ['99% of goal'],
     ['0% of goal', 'Aligner 2 starts'],
-    ['Check-up'],
+    ['Checkup'],
   ]);
   assert.deepEqual(described('2026-12-31', '2026-12-31'), [[]]);
 

@@ -5,14 +5,14 @@ export const CARE_LABELS: Record<CareEvent['type'], string> = {
   elastics: 'Elastics',
   toothbrush: 'New toothbrush',
   cleaning: 'Dental cleaning',
-  checkup: 'Check-up',
+  checkup: 'Checkup',
   other: 'Other',
 };
 
-/** A null id adds a new one. */
+/** A null id adds a new one. A note is kept exactly as typed, unless it is blank. */
 export function saveCareEvent(id: string | null, event: CareEvent): Edit {
   return (_, { newId }) => [
-    { entity: 'CareEvent', id: id ?? newId(), data: { ...event, note: event.note?.trim() || null } },
+    { entity: 'CareEvent', id: id ?? newId(), data: { ...event, note: event.note?.trim() ? event.note : null } },
   ];
 }
 
