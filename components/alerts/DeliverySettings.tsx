@@ -11,7 +11,6 @@ import { sendTestAlert, TEST_ALERT_DELAY_SECONDS } from '@/lib/domain/alerts/edi
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 
 import { EmailRow } from './EmailRow';
-import { CLOSED_TAB_NOTE } from './ReachNotice';
 
 const EMAIL_NOTE = 'With email on, one is sent 5 minutes after your limit unless an In has synced by then.';
 
@@ -48,7 +47,7 @@ export function DeliverySettings(): ReactNode {
       footer={
         notifications.worksWhenClosed
           ? EMAIL_NOTE
-          : `A browser alerts while a tab is open. ${CLOSED_TAB_NOTE} ${EMAIL_NOTE}`
+          : `A browser alerts while a tab is open, and only email reaches a closed one. ${EMAIL_NOTE}`
       }
     >
       <SwitchRow

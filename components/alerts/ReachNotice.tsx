@@ -7,7 +7,7 @@ import { notifications } from '@/lib/device/notifications';
 import type { SystemSetting } from '@/lib/device/notifications-types';
 import type { ReachProblem } from '@/lib/domain/alerts/reach';
 
-export const CLOSED_TAB_NOTE = 'Only email reaches a closed tab.';
+const CLOSED_TAB_NOTE = 'Only email reaches a closed tab.';
 
 const REASON = 'Allow notifications to hear when your aligners stay out past your limit.';
 const { worksWhenClosed } = notifications;

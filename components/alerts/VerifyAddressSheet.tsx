@@ -38,7 +38,7 @@ export function VerifyAddressSheet({ email, onVerified, onClose }: VerifyAddress
       <Text color="inkMuted">
         {request.isSuccess
           ? `Enter the code sent to ${email}. It works for 10 minutes.`
-          : `Reminders go only to an address that is known to be yours. A six-digit code will be sent to ${email}.`}
+          : `To confirm that this address is yours, a six-digit code will be sent to ${email}.`}
       </Text>
       {request.isSuccess && <CodeField {...entry.field} />}
       {request.error && <ErrorText message={request.error.message} />}

@@ -27,7 +27,8 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
     defaultValues: { sessionsPerDay: String(plan.sessionsPerDay), secondsPerSession: String(plan.secondsPerSession) },
   });
   const submit = handleSubmit(async (values) => {
-    const message = await trySave(changeChewiePlan(values));
+    // Untouched defaults are not saved, or they would overwrite a plan that is still on its way from another device.
+    const message = formState.isDirty ? await trySave(changeChewiePlan(values)) : null;
     if (message) setError('root', { message });
     else onClose();
   });

@@ -7,8 +7,11 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useTickingNow } from '@/hooks/useClock';
+import { useReachProblem } from '@/hooks/useReachProblem';
 import { useLocalValue } from '@/hooks/useRecords';
+import { askForAlerts } from '@/lib/alerts/reach';
 import { haptic } from '@/lib/device/haptics';
+import { askedForAlerts, type ReachProblem } from '@/lib/domain/alerts/reach';
 import {
   type ChewieTimer,
   chewieTimer,
@@ -27,7 +30,7 @@ function Countdown({ plannedMs, elapsedMs }: Pick<ChewieTimer, 'plannedMs' | 'el
   const styles = useStyles();
   return (
     <>
-      <Text variant="hero" role="timer" testID="chewie-countdown">
+      <Text variant="hero" role="timer" style={styles.countdown} testID="chewie-countdown">
         {formatStopwatch(Math.ceil((plannedMs - elapsedMs) / SECOND) * SECOND)}
       </Text>
       <View style={styles.track}>
@@ -46,9 +49,25 @@ function press(edit: Edit): void {
   void save(edit);
 }
 
+function hintBeforeStart(problem: ReachProblem | null): string {
+  const keepsRunning = 'The timer keeps running if you leave the app';
+  if (problem === 'unasked') return `${keepsRunning}. Allow notifications to hear when it ends.`;
+  const isSilent = problem === 'denied' || problem === 'unsupported';
+  return isSilent
+    ? `${keepsRunning}, but notifications are off, so it cannot tell you when it ends.`
+    : `${keepsRunning}.`;
+}
+
 export function TimerCard({ secondsPerSession }: { secondsPerSession: number }): ReactNode {
   const timer = useLocalValue(chewieTimer);
   const running = timer !== null && timer.resumedAt !== null;
+  const problem = useReachProblem();
+  const hasAsked = useLocalValue(askedForAlerts);
+  const run = (): void => {
+    press(runChewieTimer);
+    // Only once: a browser whose question was waved away would put it again at every session.
+    if (problem === 'unasked' && !hasAsked) void askForAlerts();
+  };
   return (
     <Card gap="lg" tone={running ? 'sage' : undefined}>
       <Stack gap="sm" align="center">
@@ -59,7 +78,7 @@ export function TimerCard({ secondsPerSession }: { secondsPerSession: number }):
           <Countdown plannedMs={timer?.plannedMs ?? secondsPerSession * SECOND} elapsedMs={timer?.elapsedMs ?? 0} />
         )}
         <Text variant="caption" align="center">
-          {timer ? 'Stop logs the time done so far.' : 'The timer keeps running if you leave the app.'}
+          {timer ? 'Stop logs the time done so far.' : hintBeforeStart(problem)}
         </Text>
       </Stack>
       <Row wrap>
@@ -67,7 +86,7 @@ export function TimerCard({ secondsPerSession }: { secondsPerSession: number }):
           grow
           icon={running ? 'pause' : 'play-arrow'}
           label={running ? 'Pause' : timer ? 'Resume' : 'Start'}
-          onPress={() => press(running ? pauseChewieTimer : runChewieTimer)}
+          onPress={running ? () => press(pauseChewieTimer) : run}
         />
         {timer && <Button grow variant="secondary" icon="stop" label="Stop" onPress={() => press(stopChewieTimer)} />}
       </Row>
@@ -76,6 +95,7 @@ export function TimerCard({ secondsPerSession }: { secondsPerSession: number }):
 }
 
 const useStyles = themedStyles((colors) => ({
+  countdown: { fontSize: 56, lineHeight: 66, letterSpacing: -1.5 },
   track: {
     alignSelf: 'stretch',
     marginBottom: space.xs,

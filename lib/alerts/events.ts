@@ -1,5 +1,3 @@
-import { router } from 'expo-router';
-
 import { notifications } from '@/lib/device/notifications';
 import type { AlertEvent } from '@/lib/device/notifications-types';
 import type { AlertButton, BreakMark } from '@/lib/domain/alerts/alert';
@@ -8,6 +6,7 @@ import { perform, useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/session';
 
 import { settleAlerts } from './scheduler';
+import { useTappedRoute } from './tapped';
 
 /** With the app closed, another notification is the only way to say so. */
 function reportUnsaved(): Promise<void> {
@@ -27,7 +26,7 @@ async function saveButton(button: AlertButton, mark: BreakMark): Promise<void> {
 
 /** Runs with the app open or closed, and through the app's own store, so neither can overwrite the other. */
 export async function handleAlertEvent(event: AlertEvent): Promise<void> {
-  if (event.type === 'opened') return router.navigate('/');
+  if (event.type === 'opened') return useTappedRoute.setState(event.route, true);
   await resumeSession();
   if (event.type === 'pressed') await saveButton(event.button, event.mark);
   // This stops the server's mail after a button. After a delivery, an In on another device stops the follow-ups.

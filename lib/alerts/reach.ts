@@ -17,5 +17,6 @@ export async function refreshReach(): Promise<AlertReach> {
 export async function askForAlerts(): Promise<void> {
   await notifications.requestPermission();
   await refreshReach();
-  await perform(() => [askedForAlerts.set(true)], 'app');
+  // Should this not be saved, the wearer is only asked once more.
+  await perform(() => [askedForAlerts.set(true)], 'app').catch(() => undefined);
 }

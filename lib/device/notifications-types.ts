@@ -1,8 +1,8 @@
-import type { Alert, AlertButton, BreakMark } from '@/lib/domain/alerts/alert';
+import type { Alert, AlertButton, AlertRoute, BreakMark } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
 
 export type AlertEvent =
-  | { type: 'opened' }
+  | { type: 'opened'; route: AlertRoute }
   | { type: 'pressed'; button: AlertButton; mark: BreakMark }
   /** The system showed an alert while the app was closed. Only Android tells. */
   | { type: 'delivered' };

@@ -4,6 +4,7 @@ import notifee, {
   type AndroidChannel,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   type Event,
@@ -14,7 +15,7 @@ import notifee, {
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { type Alert, type AlertKind, buttonsFor, isAlertButton } from '@/lib/domain/alerts/alert';
+import { type Alert, type AlertKind, buttonsFor, isAlertButton, routeNamed } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
 import { SECOND } from '@/lib/domain/time/units';
 
@@ -29,7 +30,7 @@ const CHANNELS: Record<AlertKind, AndroidChannel> = {
   timer: { id: 'timer', name: 'Out timer', importance: AndroidImportance.LOW, vibration: false, badge: false },
 };
 
-function androidOptions({ kind, fireAt, mark }: Alert): NotificationAndroid {
+function androidOptions({ kind, fireAt, body, mark }: Alert): NotificationAndroid {
   const common: NotificationAndroid = {
     channelId: CHANNELS[kind].id,
     // Before Android 8 there are no channels, and each notification has its own importance.
@@ -44,16 +45,22 @@ function androidOptions({ kind, fireAt, mark }: Alert): NotificationAndroid {
   };
   return kind === 'timer'
     ? { ...common, ongoing: true, autoCancel: false, showChronometer: true, timestamp: fireAt }
-    : { ...common, category: AndroidCategory.REMINDER };
+    : {
+        ...common,
+        category: AndroidCategory.REMINDER,
+        // Without these the text is cut short, and nothing says when it came.
+        style: { type: AndroidStyle.BIGTEXT, text: body },
+        showTimestamp: true,
+      };
 }
 
 function notificationOf(alert: Alert): Notification {
-  const { id, kind, title, body, mark } = alert;
+  const { id, kind, title, body, mark, route = '/' } = alert;
   return {
     id,
     title,
     body,
-    data: mark ? { mark: JSON.stringify(mark) } : {},
+    data: { route, ...(mark && { mark: JSON.stringify(mark) }) },
     android: androidOptions(alert),
     ios: {
       sound: 'default',
@@ -71,7 +78,7 @@ function permissionOf(status: AuthorizationStatus): AlertReach['permission'] {
 }
 
 function eventOf({ type, detail: { notification, pressAction } }: Event): AlertEvent | null {
-  if (type === EventType.PRESS) return { type: 'opened' };
+  if (type === EventType.PRESS) return { type: 'opened', route: routeNamed(notification?.data?.route) };
   const mark = notification?.data?.mark;
   if (type !== EventType.ACTION_PRESS || !isAlertButton(pressAction?.id) || typeof mark !== 'string') return null;
   return { type: 'pressed', button: pressAction.id, mark: JSON.parse(mark) };
@@ -114,7 +121,8 @@ export const notifications: Notifications = {
   async schedule(alert, { exactAlarms }) {
     // Without the permission an exact alarm is dropped, and nothing says so.
     const type = exactAlarms ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-    // iOS drops the milliseconds, which would be early, or even in the past and so never.
+    // On iOS this is a time on the wall clock. Notifee's other trigger there, the interval, repeats for ever.
+    // iOS also drops the milliseconds, which would be early, or even in the past and so never.
     const timestamp = Math.ceil(alert.fireAt / SECOND) * SECOND;
     await notifee.createTriggerNotification(notificationOf(alert), {
       type: TriggerType.TIMESTAMP,

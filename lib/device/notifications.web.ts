@@ -1,4 +1,4 @@
-import { type Alert, buttonsFor, isAlertButton } from '@/lib/domain/alerts/alert';
+import { type Alert, buttonsFor, isAlertButton, routeNamed } from '@/lib/domain/alerts/alert';
 
 import type { AlertEvent, Notifications } from './notifications-types';
 
@@ -33,8 +33,14 @@ function claim(id: string): Promise<(() => void) | null> {
   });
 }
 
-async function display({ id, kind, title, body, mark }: Alert): Promise<Notification | void> {
-  const options = { body, tag: id, icon: '/icons/icon-192.png', requireInteraction: Boolean(mark), data: { mark } };
+async function display({ id, kind, title, body, mark, route }: Alert): Promise<Notification | void> {
+  const options = {
+    body,
+    tag: id,
+    icon: '/icons/icon-192.png',
+    requireInteraction: Boolean(mark),
+    data: { mark, route },
+  };
   // Phone browsers show a notification only through a service worker, and only those can have buttons.
   const worker = await activeWorker();
   const actions = mark ? buttonsFor(kind).map((button) => ({ action: button.id, title: button.title })) : [];
@@ -44,7 +50,7 @@ async function display({ id, kind, title, body, mark }: Alert): Promise<Notifica
   notification.onclick = () => {
     window.focus();
     notification.close();
-    void handle({ type: 'opened' });
+    void handle({ type: 'opened', route: routeNamed(route) });
   };
   return notification;
 }
@@ -94,8 +100,9 @@ export const notifications: Notifications = {
     handle = handler;
     navigator.serviceWorker?.addEventListener('message', ({ data }) => {
       if (data?.type !== 'notification-click') return;
-      const { action, mark } = data;
-      void handler(isAlertButton(action) && mark ? { type: 'pressed', button: action, mark } : { type: 'opened' });
+      const { action, mark, route } = data;
+      if (isAlertButton(action) && mark) void handler({ type: 'pressed', button: action, mark });
+      else void handler({ type: 'opened', route: routeNamed(route) });
     });
   },
 };

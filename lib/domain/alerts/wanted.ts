@@ -2,10 +2,10 @@ import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
 import { stagesIn } from '../plan/schedule';
 import { planOf, reminderSettingsOf } from '../records/settings';
 import type { Records } from '../records/table';
-import { wantedReminders } from '../reminders/wanted';
+import { type Reminder, wantedReminders } from '../reminders/wanted';
 import { type Conventions, formatBriefDuration, formatTime } from '../time/format';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
-import type { Zone } from '../time/zones';
+import { dateAt, type Zone } from '../time/zones';
 import { currentRemoval, type Removal } from '../wear/overrun';
 import type { Alert } from './alert';
 import { testAlertAt } from './edits';
@@ -50,7 +50,12 @@ function chewieAlerts({ records }: AlertSituation): Alert[] {
   const fireAt = chewieTimerEnd(chewieTimer.read(records));
   if (fireAt === null) return [];
   const [title, body] = ['Chewie session finished', 'Your timer has ended.'];
-  return [{ id: `chewie-${fireAt}`, kind: 'reminder', fireAt, title, body }];
+  return [{ id: `chewie-${fireAt}`, kind: 'reminder', fireAt, title, body, route: '/more/chewies' }];
+}
+
+/** A change is marked on the Dashboard, and care is added in the calendar. */
+function alertOf({ id, kind, fireAt, title, body }: Reminder): Alert {
+  return { id, kind: 'reminder', fireAt, title, body, route: kind === 'change_due' ? '/' : '/calendar' };
 }
 
 let remembered: { inputs: unknown[]; alerts: Alert[] } | undefined;
@@ -61,13 +66,15 @@ function reminderAlerts({ records, now, zone, conventions }: AlertSituation): Al
   if (!plan) return [];
   const settings = reminderSettingsOf(records);
   const after = now - (now % HOUR) - DAY;
-  const inputs = [plan, settings, records.Stage, records.CareEvent, zone, conventions, after];
+  const today = dateAt(now, zone);
+  const inputs = [plan, settings, records.Stage, records.CareEvent, zone, conventions, after, today];
   if (!remembered?.inputs.every((input, index) => input === inputs[index])) {
     const careEvents = records.CareEvent.rows().map(({ data }) => data);
     const sources = { plan, settings, stages: stagesIn(records.Stage), careEvents };
-    const alerts = wantedReminders(sources, zone, after, MAX_REMINDERS, conventions).map(
-      ({ id, fireAt, title, body }): Alert => ({ id, kind: 'reminder', fireAt, title, body }),
-    );
+    const alerts = wantedReminders(sources, zone, after, MAX_REMINDERS, conventions)
+      // A change's title says "today" or "tomorrow", which is wrong once its morning's date is over.
+      .filter(({ kind, dueDate }) => kind !== 'change_due' || dueDate >= today)
+      .map(alertOf);
     remembered = { inputs, alerts };
   }
   return remembered.alerts;

@@ -37,6 +37,7 @@ describe('the alert', () => {
     expect(await heardWhileClosed(phone)).toEqual(WHOLE_SERIES);
     const { body, android, ios } = system.sounded[0].notification;
     expect(body).toBe('Out since 12:00. Your limit is 1 h.');
+    if (IS_ANDROID) expect(android).toMatchObject({ style: { text: body }, showTimestamp: true });
     if (IS_ANDROID) expect(system.channels.get(android.channelId)).toMatchObject({ id: 'overrun', importance: 4 });
     else expect(ios).toMatchObject({ sound: 'default', interruptionLevel: 'timeSensitive' });
   });
@@ -274,6 +275,6 @@ describe('from the alert, with the app closed', () => {
   test('a tap opens the Dashboard', async () => {
     const phone = await alerted();
     await phone.press();
-    expect(phone.routesOpened).toEqual(['/']);
+    expect(phone.app.useTappedRoute.getState()).toBe('/');
   });
 });

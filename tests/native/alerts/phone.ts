@@ -60,7 +60,6 @@ export class Phone {
   server = new RecordKeeper();
   app = null;
   onScreen = false;
-  routesOpened = [];
 
   /** Signed in and on screen at 12:00, with the aligners in. */
   static async wearing(plan = {}) {
@@ -79,7 +78,6 @@ export class Phone {
 
   startProcess() {
     jest.resetModules();
-    jest.doMock('expo-router', () => ({ router: { navigate: (route) => this.routesOpened.push(route) } }));
     const appState = jest.requireActual('../support/app-state');
     appState.resetAppState();
     appState.setAppState('background');
@@ -87,6 +85,7 @@ export class Phone {
     jest.requireActual('@/lib/alerts/start').startAlerts();
     return {
       ...appState,
+      ...jest.requireActual('@/lib/alerts/tapped'),
       ...jest.requireActual('@/lib/store/state'),
       ...jest.requireActual('@/lib/store/clock'),
       ...jest.requireActual('@/lib/sync/session'),

@@ -35,6 +35,31 @@ test('acceptance 11: six hours east, the next change reminder comes at 09:00 the
   expect(sounded()).toEqual(['01-07T03:00 Change to aligner 2 tomorrow']);
 });
 
+test('a notice that says "tomorrow" leaves at midnight', async () => {
+  const phone = await Phone.wearing(CHANGE_ON_FRIDAY);
+  for (const [time, shown] of [
+    ['2027-01-07T23:50Z', ['change_due-2027-01-07']],
+    ['2027-01-08T00:10Z', []],
+  ]) {
+    phone.kill();
+    await phone.waitUntil(time);
+    await phone.open();
+    expect([...system.shown.keys()]).toEqual(shown);
+  }
+});
+
+test('a tap opens the screen where the reminder is dealt with', async () => {
+  const phone = await Phone.wearing({ alignerCount: 2 });
+  await phone.perform(runChewieTimer);
+  const opened = [];
+  for (const kind of ['change_due', 'toothbrush', 'cleaning', 'chewie']) {
+    phone.kill();
+    await system.press(system.triggers.get(pendingIds(kind)[0]).notification);
+    opened.push(phone.app.useTappedRoute.getState());
+  }
+  expect(opened).toEqual(['/', '/calendar', '/calendar', '/more/chewies']);
+});
+
 test('a care event moves its reminder', async () => {
   const phone = await Phone.wearing({ startDate: '2026-12-01' });
   expect(pendingIds('toothbrush')[0]).toBe('toothbrush-2027-03-01');

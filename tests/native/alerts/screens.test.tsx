@@ -19,9 +19,10 @@ async function openSignedIn(route) {
   if (channels) Object.assign(system, { channels, categories });
   else startAlerts();
   await signIn();
-  await openApp(route);
+  const view = await openApp(route);
   await comeBack();
   ({ channels, categories } = system);
+  return view;
 }
 
 async function comeBack() {
@@ -100,6 +101,31 @@ test('a refusal is explained, opens the right setting and offers email', async (
   system.permission = 'granted';
   await comeBack();
   expect(screen.queryByTestId('alert-reach')).toBeNull();
+});
+
+test('the first chewie timer asks for permission, and a tap on its end that starts the app opens Chewies', async () => {
+  system.permission = 'unasked';
+  const view = await openSignedIn('/more/chewies');
+  await press(screen.getByText('Start'));
+  expect(system.permission).toBe('granted');
+  view.unmount();
+  jest.setSystemTime(Date.now() + 5 * MINUTE);
+  await system.fireDueAlarms();
+
+  await system.press(system.sounded[0].notification);
+  await openApp('/');
+  expect(currentPath()).toBe('/more/chewies');
+  expect(screen.getByTestId('chewie-count')).toHaveTextContent('1 of 3 sessions');
+  await press(screen.getByTestId('back'));
+  expect(currentPath()).toBe('/more');
+});
+
+test('after a refusal the chewie timer still runs, asks no more, and says that it will be silent', async () => {
+  Object.assign(system, { permission: 'unasked', answer: 'denied' });
+  await openSignedIn('/more/chewies');
+  for (const button of ['Start', 'Stop', 'Start', 'Stop']) await press(screen.getByText(button));
+  expect(system.calls.filter((name) => name === 'requestPermission')).toHaveLength(1);
+  expect(screen.getByText(/cannot tell you when it ends/)).toBeOnTheScreen();
 });
 
 if (IS_ANDROID) {

@@ -158,6 +158,7 @@ export const {
   AndroidCategory,
   AndroidImportance,
   AndroidNotificationSetting,
+  AndroidStyle,
   AndroidVisibility,
   AuthorizationStatus,
   EventType,

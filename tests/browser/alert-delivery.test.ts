@@ -1,0 +1,102 @@
+import { expect, test, wornBetween } from './support';
+import { OVERRUN_TITLE, tap, titles } from './support/alerts';
+import { watchNotifications } from './support/notifications';
+
+test.use({ permissions: ['notifications'], now: '2026-06-11T11:00:00Z' });
+
+test('two tabs alert once, and another device shows the banner alone', async ({ app, page, secondDevice }) => {
+  await secondDevice.context.grantPermissions(['notifications']);
+  const [made, madeElsewhere] = await Promise.all(
+    [app, secondDevice].map(({ context }) => watchNotifications(context)),
+  );
+  await app.open('/');
+  await tap(page, 'out');
+  const otherTab = await app.newTab();
+  await otherTab.goto('/');
+  await expect(otherTab.getByTestId('out-timer')).toBeVisible();
+  const tablet = await secondDevice.open('/');
+  await expect(tablet.getByText('The alert is set on the device that recorded the Out.')).toBeVisible();
+
+  for (const [wait, expected] of [
+    ['01:01:00', [OVERRUN_TITLE]],
+    ['15:00', [OVERRUN_TITLE, 'Are your aligners still out?']],
+  ]) {
+    await Promise.all([page, tablet].map(({ clock }) => clock.fastForward(wait)));
+    for (const open of [page, otherTab, tablet]) await expect(open.getByTestId('overrun-banner')).toBeVisible();
+    await expect.poll(() => titles(made)).toEqual(expected);
+  }
+  expect(madeElsewhere).toEqual([]);
+});
+
+test('a hidden tab, which does not poll, hears of an In elsewhere before it alerts', async ({ app, page, account }) => {
+  const made = await watchNotifications(app.context);
+  await app.open('/');
+  await tap(page, 'out');
+  await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+  await account.seed([wornBetween('2026-06-11T11:30Z', null)]);
+  await page.clock.fastForward('01:01:00');
+  await expect(page.getByTestId('out-timer')).toHaveCount(0);
+  expect(made).toEqual([]);
+});
+
+test('offline it alerts, but not hours late as when a laptop wakes', async ({ app, page }) => {
+  const made = await watchNotifications(app.context);
+  await app.open('/');
+  await tap(page, 'out');
+  await app.context.setOffline(true);
+  await page.clock.fastForward('05:00:00');
+  await expect(page.getByTestId('overrun-banner')).toHaveText(/^4 h/);
+  await page.getByRole('button', { name: 'Snooze 10 m' }).click();
+  await expect(page.getByText(/Snoozed until/)).toBeVisible();
+  await page.clock.fastForward('10:00');
+  await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE]);
+});
+
+for (const route of ['/more/reminders', '/log/2026-06-11']) {
+  test(`a click on the alert leads from ${route} to the Dashboard`, async ({ app, page }) => {
+    const made = await watchNotifications(app.context);
+    await app.open('/');
+    await tap(page, 'out');
+    await app.open(route);
+    await expect(page.getByTestId('back')).toBeVisible();
+    await page.clock.fastForward('01:01:00');
+    await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE]);
+    await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+    await expect(page.getByTestId('overrun-banner')).toBeVisible();
+  });
+}
+
+test('the test alert arrives', async ({ app, page }) => {
+  const made = await watchNotifications(app.context);
+  await app.open('/more/reminders');
+  await page.getByTestId('test-alert').click();
+  await expect(page.getByText('A test alert comes in 5 seconds.')).toBeVisible();
+  await page.clock.fastForward('00:05');
+  await expect.poll(() => titles(made)).toEqual(['Test alert']);
+});
+
+test.describe('with a service worker, as on a phone', () => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('the alert has buttons, and "Back in" ends the break', async ({ app, page }) => {
+    await app.open('/');
+    await app.waitUntilInstalled();
+    await tap(page, 'out');
+    await page.clock.fastForward('01:01:00');
+    const [worker] = app.context.serviceWorkers();
+    const buttons = () =>
+      worker.evaluate(async () =>
+        (await self.registration.getNotifications()).map(({ actions }) => actions.map(({ title }) => title)),
+      );
+    await expect.poll(buttons).toEqual([['Back in', 'Snooze 10 m']]);
+
+    await worker.evaluate(async () => {
+      const [notification] = await self.registration.getNotifications();
+      const click = new NotificationEvent('notificationclick', { notification, action: 'back-in' });
+      // Only an event from the browser itself may be prolonged.
+      self.dispatchEvent(Object.assign(click, { waitUntil() {} }));
+    });
+    await expect(page.getByTestId('out-timer')).toHaveCount(0);
+    await expect.poll(buttons).toEqual([]);
+  });
+});
