@@ -23,8 +23,7 @@ export function* deleteInSteps(sqlite: SqliteConnection, table: string, where = 
   while (remove.run(values).changes === ROWS_PER_STEP) yield;
 }
 
-/** Also clears up after a rewrite that was cut short. */
-export function* dropSpare(sqlite: SqliteConnection): Steps {
+function* emptyAndDropSpare(sqlite: SqliteConnection): Steps {
   dropTriggers(sqlite);
   if (!sqlite.prepare('select 1 from sqlite_schema where name = ?').get(SPARE)) return;
   yield* deleteInSteps(sqlite, SPARE);
@@ -54,9 +53,8 @@ function mirrorWrites(sqlite: SqliteConnection, table: string, keys: string[], c
   }
 }
 
-/** Moves the rows that `keep` selects to fresh pages, and frees every page that the table had. Its key must be text. */
-export function* rewriteTable(sqlite: SqliteConnection, table: string, keep = 'true'): Steps {
-  yield* dropSpare(sqlite);
+function* copyAndSwap(sqlite: SqliteConnection, table: string, keep: string): Steps {
+  yield* emptyAndDropSpare(sqlite);
   const names = (where: string): string[] =>
     sqlite.prepare(`select '"' || name || '"' from pragma_table_info(?) ${where}`).pluck().all(table) as string[];
   const keys = names('where pk > 0 order by pk');
@@ -80,7 +78,27 @@ export function* rewriteTable(sqlite: SqliteConnection, table: string, keep = 't
     alter table ${table} rename to rewrite_original;
     alter table ${SPARE} rename to ${table};
     alter table rewrite_original rename to ${SPARE}`);
-  yield* dropSpare(sqlite);
+  yield* emptyAndDropSpare(sqlite);
+}
+
+/** A second server on the same file could be using the spare table for a copy of its own. */
+function* whileAlone(sqlite: SqliteConnection, steps: Steps): Steps {
+  const version = (): unknown => sqlite.pragma('schema_version', { simple: true });
+  while (!steps.next().done) {
+    const left = version();
+    yield;
+    if (version() !== left) throw new Error('Another process has changed the tables.');
+  }
+}
+
+/** Moves the rows that `keep` selects to fresh pages, and frees every page that the table had. Its key must be text. */
+export function rewriteTable(sqlite: SqliteConnection, table: string, keep = 'true'): Steps {
+  return whileAlone(sqlite, copyAndSwap(sqlite, table, keep));
+}
+
+/** Clears up after a rewrite that failed. */
+export function dropSpare(sqlite: SqliteConnection): Steps {
+  return whileAlone(sqlite, emptyAndDropSpare(sqlite));
 }
 
 /** The journal holds old copies of pages too. False while a backup is reading it, which is not waited for. */

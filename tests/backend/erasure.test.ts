@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { openSqlite } from '@/backend/db/database';
+import { openSqlite, sqliteFileIn } from '@/backend/db/database';
 import { dropSpare, rewriteTable } from '@/backend/db/rewrite';
 import { tidy } from '@/backend/housekeeping';
 
@@ -87,7 +87,8 @@ test('a table ends as it would have, whatever is written between the steps and w
 
       const abandoned = rewriteTable(sqlite, 'notes');
       for (let step = 0; step < firstStop; step += 1) abandoned.next();
-      for (const _ of rewriteTable(sqlite, 'notes')) writesBetweenSteps.pop()?.forEach(apply);
+      const steps = rewriteTable(sqlite, 'notes');
+      while (!steps.next().done) writesBetweenSteps.pop()?.forEach(apply);
 
       assert.deepEqual(new Map(sqlite.prepare('select * from notes').raw().all() as any), expected);
       assert.equal(dropSpare(sqlite).next().done, true);
@@ -101,4 +102,21 @@ test('a table ends as it would have, whatever is written between the steps and w
     }),
     { seed: 2027, numRuns: 30 },
   );
+});
+
+test('two servers that erase one file at the same time lose nothing', async (t) => {
+  const { settings, server, leaver, stayer, traces } = await neighbours(t);
+  await server.context.eraser.stop();
+  await leaver.call('DELETE', '/account');
+  await server.close();
+  const files = [0, 1].map(() => openSqlite(sqliteFileIn(settings.DATA_DIR)).sqlite);
+  const [first, second] = files.map((sqlite) => rewriteTable(sqlite, 'records'));
+  first.next();
+  second.next();
+  assert.throws(() => first.next(), /Another process/);
+  files.forEach((sqlite) => sqlite.close());
+
+  const restarted = await SQLITE.start(t, { now: () => NOON, settings });
+  await tidy(restarted.context);
+  assert.deepEqual([(await restarted.adopt(stayer).records()).length, traces()], [1200, []]);
 });
