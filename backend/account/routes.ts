@@ -1,11 +1,13 @@
 import { Readable } from 'node:stream';
 
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 
+import { idField } from '@/lib/domain/records/fields';
 import { refusalFor } from '../auth/sign-ins';
 import type { Context } from '../context';
 import type { User } from '../db/schema';
-import { accountUser, findUser } from '../db/users';
+import { accountUser, findUser, wasDeleted } from '../db/users';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 
@@ -20,6 +22,23 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async 
     '/account',
     { schema: { summary: 'Get the account', description: 'Replies `{id, email, emailVerified, hasPassword}`.' } },
     async ({ userId }) => accountUser(await userWith(userId)),
+  );
+
+  app.get(
+    '/account/earlier/:id',
+    {
+      schema: {
+        summary: 'Ask what became of an earlier account',
+        description:
+          'Replies `{state}`: `deleted`, `live`, or `lost` when the database has never heard of it, as after a restore. ' +
+          "A device then moves a lost account's records to the account that has proved the same address.",
+        params: z.object({ id: idField }),
+      },
+    },
+    async ({ params: { id } }) => {
+      if (await findUser(context, 'id', id)) return { state: 'live' };
+      return { state: (await wasDeleted(context, id)) ? 'deleted' : 'lost' };
+    },
   );
 
   app.get(

@@ -2,22 +2,40 @@ import type { AccountUser, SignInReply } from '@/lib/domain/account';
 import { MINUTE } from '@/lib/domain/time/units';
 import { useTracker } from '@/lib/store/state';
 
+import { ApiError } from './http';
+import { accountsHeldFor, takeOverLostAccounts } from './lost-account';
 import { requeueRefused } from './merge';
 import { beginSignIn, endSignIn, rememberUser, sendSignedIn, sendSignedOut, syncNow, tokenVault } from './session';
 
 /** Years of wear are several megabytes. */
 const EXPORT_TIMEOUT = 2 * MINUTE;
 
+const RECORDS_ARE_HELD =
+  'This device still has the records for that address. Sign in with a code to carry on with them.';
+
+async function signInWith(reply: SignInReply): Promise<void> {
+  await takeOverLostAccounts(reply);
+  await beginSignIn(reply);
+}
+
 async function signInThrough(url: string, data: object): Promise<void> {
-  await beginSignIn(await sendSignedOut<SignInReply>({ method: 'POST', url, data }));
+  await signInWith(await sendSignedOut<SignInReply>({ method: 'POST', url, data }));
 }
 
-export function signUp(email: string, password: string): Promise<void> {
-  return signInThrough('/auth/signup', { email, password });
+export async function signUp(email: string, password: string): Promise<void> {
+  // A password proves nothing about the address, so the new account would start without them.
+  if ((await accountsHeldFor(email)).length > 0) throw new Error(RECORDS_ARE_HELD);
+  await signInThrough('/auth/signup', { email, password });
 }
 
-export function signInWithPassword(email: string, password: string): Promise<void> {
-  return signInThrough('/auth/login', { email, password });
+export async function signInWithPassword(email: string, password: string): Promise<void> {
+  try {
+    await signInThrough('/auth/login', { email, password });
+  } catch (error) {
+    const isWrong = error instanceof ApiError && error.code === 'wrong_credentials';
+    if (!isWrong || (await accountsHeldFor(email)).length === 0) throw error;
+    throw new ApiError(error.status, error.code, `${error.message} ${RECORDS_ARE_HELD}`);
+  }
 }
 
 export function signInWithCode(email: string, code: string): Promise<void> {
@@ -30,9 +48,7 @@ export async function requestCode(email: string): Promise<void> {
 
 /** Proves the address of the wearer who is signed in, who keeps their password. */
 export async function verifyAddress(email: string, code: string): Promise<void> {
-  await beginSignIn(
-    await sendSignedIn<SignInReply>({ method: 'POST', url: '/auth/otp/verify', data: { email, code } }),
-  );
+  await signInWith(await sendSignedIn<SignInReply>({ method: 'POST', url: '/auth/otp/verify', data: { email, code } }));
 }
 
 /** Another device may have verified the address or set a password. */
