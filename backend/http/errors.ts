@@ -1,4 +1,13 @@
+import type { IncomingMessage } from 'node:http';
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { SECOND } from '@/lib/domain/time/units';
+
+/** How long the rest of a refused upload is read and thrown away. */
+const LINGER = 5 * SECOND;
 
 /** A refusal. The message is fit to show to the wearer. */
 export class HttpError extends Error {
@@ -43,10 +52,18 @@ function refusalFor(error: FastifyError, request: FastifyRequest): HttpError | n
   return statusCode >= 400 && statusCode < 500 ? new HttpError(statusCode, 'invalid_request', error.message) : null;
 }
 
+/** Closing on a sender who is still sending resets the connection, and a proxy then answers 502 in place of the refusal. */
+async function* lingeringAfter(body: Buffer, upload: IncomingMessage): AsyncGenerator<Buffer> {
+  yield body;
+  await finished(upload.unpipe().resume(), { signal: AbortSignal.timeout(LINGER) }).catch(() => undefined);
+}
+
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const refusal = refusalFor(error, request);
   if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
   const { status, code, message, headers } =
     refusal ?? new HttpError(500, 'server_error', 'The server had a problem. Try again in a moment.');
-  reply.code(status).headers(headers).type('application/json').send(JSON.stringify({ code, message }));
+  const body = Buffer.from(JSON.stringify({ code, message }));
+  reply.code(status).headers(headers).type('application/json; charset=utf-8').header('content-length', body.length);
+  reply.send(request.raw.complete === false ? Readable.from(lingeringAfter(body, request.raw)) : body);
 }

@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { connect } from 'node:net';
 import { test } from 'node:test';
 
 import fc from 'fast-check';
 
 import { MAX_BODY_BYTES } from '@/backend/http/app';
+import { MAX_MEDIA_BYTES } from '@/lib/domain/photos/limits';
 
 import { describeApi } from '../../scripts/api-docs/describe';
-import { type Call, PASSWORD, POSTGRESQL, skipWithoutPostgres, SQLITE } from './support';
+import { type Call, PASSWORD, POSTGRESQL, signUpThrough, skipWithoutPostgres, SQLITE } from './support';
+import { spawnServer } from './support/process';
 import { NOON, oneOfEach } from './support/records';
 
 const SEED = 20_270_106;
@@ -149,4 +153,38 @@ test('a body just past the limit is refused', async (t) => {
     code: 'too_large',
     message: 'The request is over the limit of 16384 bytes.',
   });
+});
+
+test('an upload that is refused early can still be sent to its end, as a proxy may insist', async (t) => {
+  const server = await SQLITE.start(t);
+  const [{ port }, wearer] = [new URL(await server.listen()), await server.signUp()];
+  const body = Buffer.alloc(MAX_MEDIA_BYTES + 1);
+  for (const [token, code] of [
+    ['expired', 'signed_out'],
+    [wearer.accessToken, 'too_large'],
+  ]) {
+    const socket = connect({ port: Number(port), host: '127.0.0.1', allowHalfOpen: true });
+    t.after(() => socket.destroy());
+    socket.write(
+      `PUT /media/${ID} HTTP/1.1\r\nHost: localhost\r\nConnection: close\r\nAuthorization: Bearer ${token}\r\n` +
+        `Content-Type: application/octet-stream\r\nContent-Length: ${body.length}\r\n\r\n`,
+    );
+    assert.match(String(await once(socket, 'data')), new RegExp(`"code":"${code}"`));
+    await Promise.all([once(socket, 'close'), socket.end(body)]);
+  }
+});
+
+test('the built server, whose checks are compiled, judges damaged records in the same way', async (t) => {
+  const built = await spawnServer(await SQLITE.storage());
+  t.after(() => built.stop());
+  const past = RECORDS.map((record) => ({ ...record, updatedAt: '2020-01-01T01:00:00+01:00' }));
+  const text = JSON.stringify(fc.sample(fc.oneof(...past.map(damaged)), { seed: SEED, numRuns: 1000 }));
+  const outcomes = [await signUpThrough(built.call), await (await SQLITE.start(t)).signUp()].map(async (wearer) => {
+    const stageId = oneOfEach(wearer.id)[0].id;
+    const results = await wearer.push(JSON.parse(text.replaceAll(OWN_ID, wearer.id).replaceAll(OWN_STAGE, stageId)));
+    return JSON.stringify([results, await wearer.records()])
+      .replaceAll(wearer.id, OWN_ID)
+      .replaceAll(stageId, OWN_STAGE);
+  });
+  assert.equal(await outcomes[0], await outcomes[1]);
 });
