@@ -2,6 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 
 import type { Instant } from '@/lib/domain/time/units';
 import type { Eraser } from './account/erasure';
+import type { FindSignIn } from './auth/sign-ins';
 import type { Tokens } from './auth/tokens';
 import type { Database } from './db/database';
 import type { Mailer } from './mail/mailer';
@@ -11,6 +12,7 @@ import type { Settings } from './settings';
 export interface Context extends Database {
   settings: Settings;
   tokens: Tokens;
+  findSignIn: FindSignIn;
   mailer: Mailer;
   eraser: Eraser;
   log: FastifyBaseLogger;

@@ -1,3 +1,6 @@
+// First, so that every schema below checks with generated code.
+import 'zod/compile';
+
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';

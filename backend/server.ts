@@ -5,6 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { HOUR, type Instant, SECOND } from '@/lib/domain/time/units';
 
 import { createEraser } from './account/erasure';
+import { signInFinder } from './auth/sign-ins';
 import { createTokens } from './auth/tokens';
 import type { Context } from './context';
 import { readEpoch, readSigningSecret } from './db/identity';
@@ -69,6 +70,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     log: app.log,
     epoch: await readEpoch(database),
     tokens: await createTokens(await readSigningSecret(database, settings), now),
+    findSignIn: signInFinder(database),
     mailer: createMailer(settings, app.log, print),
     eraser: createEraser(database, report('A deleted account could not be erased yet')),
     publicUrl: () => settings.PUBLIC_URL ?? addressOf(app, settings),

@@ -1,6 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 
 import type { SignInReply } from '@/lib/domain/account';
+import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { User } from '../db/schema';
@@ -10,13 +11,21 @@ import { checkSignIn, endEverySignIn, startSignIn } from './sign-ins';
 import { refundTry, spendTry } from './throttle';
 import type { Bearer } from './tokens';
 
+/** Each hash takes 19 MB and one of Node's four threads, which files and compression need too. */
+const LANES = [serialQueue(), serialQueue()];
+let turns = 0;
+
+function inLane<Result>(work: () => Promise<Result>): Promise<Result> {
+  return LANES[(turns += 1) % LANES.length](work);
+}
+
 /** Argon2id, at the cost that OWASP recommends. NFKC, because keyboards write the same accent in different ways. */
 function hashPassword(password: string): Promise<string> {
-  return hash(password.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
+  return inLane(() => hash(password.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 }));
 }
 
 async function matches(passwordHash: string | null | undefined, password: string): Promise<boolean> {
-  if (passwordHash) return verify(passwordHash, password.normalize('NFKC'));
+  if (passwordHash) return inLane(() => verify(passwordHash, password.normalize('NFKC')));
   // An unknown address takes as long to refuse as a known one.
   await hashPassword(password);
   return false;

@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import type { SignInReply } from '@/lib/domain/account';
 import { DAY } from '@/lib/domain/time/units';
 import type { Context } from '../context';
+import { batched } from '../db/batched';
 import { type Database, inTransaction } from '../db/database';
 import type { SignIn, User } from '../db/schema';
 import { accountUser, findUser, sha256, wasDeleted } from '../db/users';
@@ -11,6 +12,11 @@ import { type Bearer, newSeed, type RefreshClaims } from './tokens';
 
 /** Counted from the last refresh. */
 export const SIGN_IN_LIFE = 365 * DAY;
+
+const MAX_LOOKUPS_AT_ONCE = 200;
+
+type SignInRow = Pick<SignIn, 'id' | 'replaces'>;
+export type FindSignIn = (id: string) => Promise<SignInRow | undefined>;
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -55,7 +61,7 @@ export async function startSignIn(
   return replyFor(context, user, { userId: user.id, seed, generation: 0 });
 }
 
-async function endReplaced({ db }: Database, { id, replaces }: Pick<SignIn, 'id' | 'replaces'>): Promise<void> {
+async function endReplaced({ db }: Database, { id, replaces }: SignInRow): Promise<void> {
   if (!replaces) return;
   await db.deleteFrom('sign_ins').where('id', '=', replaces).execute();
   await db.updateTable('sign_ins').set({ replaces: null }).where('id', '=', id).execute();
@@ -91,9 +97,19 @@ export async function endEverySignIn({ db }: Database, userId: string, except = 
   await db.deleteFrom('sign_ins').where('user_id', '=', userId).where('id', '!=', except).execute();
 }
 
-export async function checkSignIn(database: Database, { userId, signInId }: Bearer): Promise<void> {
-  const query = database.db.selectFrom('sign_ins').select(['id', 'replaces']).where('id', '=', signInId);
-  const signIn = await query.executeTakeFirst();
+export function signInFinder({ db }: Database): FindSignIn {
+  return batched(async (ids: string[]) => {
+    const found = await db.selectFrom('sign_ins').select(['id', 'replaces']).where('id', 'in', ids).execute();
+    return ids.map((id) => found.find((signIn) => signIn.id === id));
+  }, MAX_LOOKUPS_AT_ONCE);
+}
+
+export async function checkSignIn(
+  database: Database,
+  { userId, signInId }: Bearer,
+  find = signInFinder(database),
+): Promise<void> {
+  const signIn = await find(signInId);
   if (!signIn) throw await refusalFor(database, userId);
   await endReplaced(database, signIn);
 }
@@ -103,6 +119,6 @@ export async function authenticate(context: Context, request: FastifyRequest): P
   const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   const bearer = token && (await context.tokens.readAccess(token));
   if (!bearer) throw signedOut();
-  await checkSignIn(context, bearer);
+  await checkSignIn(context, bearer, context.findSignIn);
   return bearer;
 }

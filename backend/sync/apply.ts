@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
 import { mailDueAfter } from '../mail/timing';
-import { readBodies, type RecordKey, rowOf, writeRows } from './record-rows';
+import { readBodies, type RecordKey, rowOf, writeRows, type Written } from './record-rows';
 
 /** Tombstones count too. Three years of diligent use make about 25,000. */
 export const MAX_RECORDS_PER_ACCOUNT = 500_000;
@@ -19,6 +19,7 @@ interface Slot {
   user: User;
   key: RecordKey;
   winner: SyncRecord | null;
+  wasEmpty: boolean;
   changed: boolean;
 }
 
@@ -38,6 +39,7 @@ function offer(slot: Slot, record: SyncRecord): void {
   } else {
     if (slot.user.record_count >= MAX_RECORDS_PER_ACCOUNT) return;
     slot.user.record_count += 1;
+    slot.wasEmpty = true;
   }
   slot.winner = record;
   slot.changed = true;
@@ -63,6 +65,7 @@ export async function applyWrites(context: Context, transaction: Database, write
         user,
         key: { user_id: user.id, entity, id },
         winner: null,
+        wasEmpty: false,
         changed: false,
       };
       slotsByName.set(name, slot);
@@ -78,7 +81,9 @@ export async function applyWrites(context: Context, transaction: Database, write
   writes.forEach(({ records }, write) => records.forEach((record, at) => offer(slotsOfWrites[write][at], record)));
 
   const changed = slots.filter((slot) => slot.changed);
-  const rows = changed.map(({ user, winner }) => stampRow(context, user, winner!));
-  if (rows.length > 0) await writeRows(transaction, rows, [...new Set(changed.map(({ user }) => user))]);
+  const written: Written = { added: [], replaced: [], users: [...new Set(changed.map(({ user }) => user))] };
+  for (const { user, winner, wasEmpty } of changed)
+    written[wasEmpty ? 'added' : 'replaced'].push(stampRow(context, user, winner!));
+  if (changed.length > 0) await writeRows(transaction, written);
   return writes.map(({ records }, write) => records.map((record, at) => resultOf(slotsOfWrites[write][at], record)));
 }

@@ -35,7 +35,7 @@ export async function push(context: Context, commit: Commit, userId: string, inp
     return null;
   });
 
-  const settled = await commit(userId, accepted);
+  const settled = accepted.length > 0 ? await commit({ userId, records: accepted }) : [];
   if (!settled) throw await refusalFor(context, userId);
   if (accepted.some(({ entity, deleted }) => entity === 'Photo' && deleted)) await context.sweepMedia(userId);
 

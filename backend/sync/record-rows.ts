@@ -1,4 +1,4 @@
-import { CompiledQuery, type SelectQueryBuilder, sql } from 'kysely';
+import { type RawBuilder, type SelectQueryBuilder, sql } from 'kysely';
 
 import type { Entity, EntityData, Row } from '@/lib/domain/records/entities';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
@@ -60,7 +60,20 @@ export function readLatest<E extends Entity>(
 }
 
 // Pushes are the hot path, so each engine gets its quickest form: SQLite runs one prepared statement in a loop,
-// and PostgreSQL takes each column as an array, in one round trip.
+// and PostgreSQL takes each column as one text, in one round trip.
+
+type Columns<Item> = { [Name in keyof Item]?: 'text' | 'int8' };
+
+/** Items as a PostgreSQL table. A line break parts the values and needs no escaping, as JSON and ids have none. */
+function tableOf<Item>(items: Item[], columns: Columns<Item>): RawBuilder<unknown> {
+  const arrays = Object.entries(columns).map(([name, type]) => {
+    const lines = items.map((item) => item[name as keyof Item]).join('\n');
+    return sql`string_to_array(${lines}, e'\n', '')::${sql.raw(`${type}[]`)}`;
+  });
+  return sql`unnest(${sql.join(arrays)})`;
+}
+
+const KEY_COLUMNS = { user_id: 'text', entity: 'text', id: 'text' } as const;
 
 /** The stored JSON for each key, in the keys' order. */
 export async function readBodies({ db, sqlite }: Database, keys: RecordKey[]): Promise<(string | null)[]> {
@@ -68,40 +81,55 @@ export async function readBodies({ db, sqlite }: Database, keys: RecordKey[]): P
     const read = sqlite.statement('select body from records where user_id = ? and entity = ? and id = ?').pluck();
     return keys.map((key) => (read.get(key.user_id, key.entity, key.id) as string | undefined) ?? null);
   }
-  const { rows } = await sql<{ body: string | null }>`
-    select (select body from records where (user_id, entity, id) = (k.user_id, k.entity, k.id)) as body
-    from unnest(${keys.map((key) => key.user_id)}::text[], ${keys.map((key) => key.entity)}::text[],
-      ${keys.map((key) => key.id)}::text[]) with ordinality as k(user_id, entity, id, place)
-    order by place`.execute(db);
-  return rows.map(({ body }) => body);
+  // The limit keeps it a look-up for each key, whatever the planner believes of the table's size.
+  const { rows } = await sql<{ place: number; body: string }>`
+    select place, body
+    from ${tableOf(keys, KEY_COLUMNS)} with ordinality as k(user_id, entity, id, place),
+      lateral (select body from records where (user_id, entity, id) = (k.user_id, k.entity, k.id) limit 1) as found`.execute(
+    db,
+  );
+  const bodies = Array<string | null>(keys.length).fill(null);
+  for (const { place, body } of rows) bodies[place - 1] = body;
+  return bodies;
 }
 
-const RECORD_COLUMNS = ['user_id', 'entity', 'id', 'stamp', 'deleted', 'moment', 'body'] as const;
-const INSERT = `insert into records (${RECORD_COLUMNS})`;
+const RECORD_COLUMNS = { ...KEY_COLUMNS, stamp: 'int8', deleted: 'int8', moment: 'int8', body: 'text' } as const;
+const INSERT = `insert into records (${Object.keys(RECORD_COLUMNS)})`;
 const OR_REPLACE = `on conflict (user_id, entity, id) do update
   set stamp = excluded.stamp, deleted = excluded.deleted, moment = excluded.moment, body = excluded.body`;
-const USER_COLUMNS = ['last_stamp', 'gap_from', 'gap_to', 'record_count', 'mail_due_at', 'id'] as const;
+const USER_COLUMNS = {
+  last_stamp: 'int8',
+  gap_from: 'int8',
+  gap_to: 'int8',
+  record_count: 'int8',
+  mail_due_at: 'int8',
+  id: 'text',
+} as const;
 const UPDATE_USERS = 'update users set (last_stamp, gap_from, gap_to, record_count, mail_due_at) =';
 
-/** Saves rows, no two with one key, and what writing them changed about their users. */
-export async function writeRows({ db, sqlite }: Database, rows: RecordRow[], users: User[]): Promise<void> {
+/** No two rows have one key. `users` are their owners, as writing them has changed them. */
+export interface Written {
+  added: RecordRow[];
+  replaced: RecordRow[];
+  users: User[];
+}
+
+export async function writeRows({ db, sqlite }: Database, { added, replaced, users }: Written): Promise<void> {
   if (sqlite) {
     const write = sqlite.statement(`${INSERT} values (?, ?, ?, ?, ?, ?, ?) ${OR_REPLACE}`);
-    for (const row of rows) write.run(RECORD_COLUMNS.map((column) => row[column]));
+    for (const { user_id, entity, id, stamp, deleted, moment, body } of [...added, ...replaced]) {
+      write.run(user_id, entity, id, stamp, deleted, moment, body);
+    }
     const update = sqlite.statement(`${UPDATE_USERS} (?, ?, ?, ?, ?) where id = ?`);
-    for (const user of users) update.run(USER_COLUMNS.map((column) => user[column]));
+    for (const { last_stamp, gap_from, gap_to, record_count, mail_due_at, id } of users) {
+      update.run(last_stamp, gap_from, gap_to, record_count, mail_due_at, id);
+    }
     return;
   }
-  const statement = `
-    with written as (
-      ${INSERT} select * from unnest($1::text[], $2::text[], $3::text[], $4::int8[], $5::int[], $6::int8[], $7::text[])
-      ${OR_REPLACE})
-    ${UPDATE_USERS} (u.last_stamp, u.gap_from, u.gap_to, u.record_count, u.mail_due_at)
-    from unnest($8::int8[], $9::int8[], $10::int8[], $11::int[], $12::int8[], $13::text[]) as u(${USER_COLUMNS})
-    where users.id = u.id`;
-  const columns = [
-    ...RECORD_COLUMNS.map((column) => rows.map((row) => row[column])),
-    ...USER_COLUMNS.map((column) => users.map((user) => user[column])),
-  ];
-  await db.executeQuery(CompiledQuery.raw(statement, columns));
+  await sql`
+    with added as (${sql.raw(INSERT)} select * from ${tableOf(added, RECORD_COLUMNS)}),
+      replaced as (${sql.raw(INSERT)} select * from ${tableOf(replaced, RECORD_COLUMNS)} ${sql.raw(OR_REPLACE)})
+    ${sql.raw(UPDATE_USERS)} (u.last_stamp, u.gap_from, u.gap_to, u.record_count, u.mail_due_at)
+    from ${tableOf(users, USER_COLUMNS)} as u(${sql.raw(Object.keys(USER_COLUMNS).join())})
+    where users.id = u.id`.execute(db);
 }
