@@ -18,13 +18,19 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async
     '/media/:mediaKey',
     {
       bodyLimit: MAX_MEDIA_BYTES,
-      schema: { summary: "Store a photo's ciphertext under the photo's id", consumes: [BYTES], params },
+      schema: {
+        summary: "Store a photo's ciphertext under the photo's id",
+        description: 'With `keep=true`, bytes that the server already holds stay as they are.',
+        consumes: [BYTES],
+        params,
+        querystring: z.object({ keep: z.stringbool().optional() }),
+      },
     },
-    async ({ userId, params: { mediaKey }, body }, reply) => {
+    async ({ userId, params: { mediaKey }, query, body }, reply) => {
       if (!Buffer.isBuffer(body) || body.length === 0) {
         throw new HttpError(400, 'invalid_request', `Send the photo's ciphertext as ${BYTES}.`);
       }
-      await media.save(userId, mediaKey, body);
+      if (!query.keep || !(await media.load(userId, mediaKey))) await media.save(userId, mediaKey, body);
       return reply.code(204).send();
     },
   );

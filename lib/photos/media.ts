@@ -9,7 +9,8 @@ export async function uploadCiphertext(userId: string, id: string, ciphertext: U
   // axios sends the whole buffer behind a view, so the view is copied to one of its own.
   const data = new Uint8Array(ciphertext).buffer;
   const reply = await sendSignedIn<unknown>(
-    { method: 'PUT', url: `/media/${id}`, data, headers, timeout: TRANSFER_TIMEOUT },
+    // A photo's bytes never change, so a copy that differs has decayed here and must not replace the server's.
+    { method: 'PUT', url: `/media/${id}`, params: { keep: true }, data, headers, timeout: TRANSFER_TIMEOUT },
     userId,
   );
   // The server's reply is empty. A page in its place is a hotel's sign-in portal, which has stored nothing.

@@ -31,6 +31,14 @@ onBothEngines('media', (engine) => {
     }
   });
 
+  test('with `keep`, stores what it lacks and replaces nothing', async (t) => {
+    const { wearer, url } = await start(t);
+    for (const text of ['first', 'second']) {
+      assert.equal((await wearer.call('PUT', `${url}?keep=true`, Buffer.from(text))).status, 204);
+      assert.equal((await wearer.call('GET', url)).body, 'first');
+    }
+  });
+
   test("one user cannot read, overwrite or delete another's", async (t) => {
     const { server, wearer, id, url } = await start(t);
     const other = await server.signUp();
