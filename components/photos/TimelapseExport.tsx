@@ -21,7 +21,7 @@ export interface TimelapseExportProps {
 }
 
 function progressText({ step, done }: ExportProgress): string {
-  if (step === 'encoding') return 'Making the video';
+  if (done === undefined) return 'Making the video';
   return `${step === 'decrypting' ? 'Decrypting' : 'Sending'} ${Math.floor(done * 100)}%`;
 }
 

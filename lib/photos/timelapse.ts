@@ -1,4 +1,6 @@
+import { transportFor } from '@/lib/device/large-body';
 import { newId } from '@/lib/device/random';
+import { joinBytes, totalLength } from '@/lib/domain/photos/bytes';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import { formatMegabytes, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
@@ -13,8 +15,8 @@ const EXPORT_TIMEOUT = 15 * MINUTE;
 
 export interface ExportProgress {
   step: 'decrypting' | 'sending' | 'encoding';
-  /** Of this step, from 0 to 1. */
-  done: number;
+  /** Of this step, from 0 to 1, where that is known. */
+  done?: number;
 }
 
 export interface TimelapseOrder {
@@ -30,17 +32,10 @@ function multipartBody(frames: Uint8Array[], boundary: string): ArrayBuffer {
   const disposition = 'Content-Disposition: form-data; name="frame"; filename="frame.jpg"';
   const [head, tail] = [text(`--${boundary}\r\n${disposition}\r\nContent-Type: image/jpeg\r\n\r\n`), text('\r\n')];
   const pieces = [...frames.flatMap((frame) => [head, frame, tail]), text(`--${boundary}--\r\n`)];
-  const length = pieces.reduce((sum, piece) => sum + piece.length, 0);
-  if (length > MAX_TIMELAPSE_BYTES) {
+  if (totalLength(pieces) > MAX_TIMELAPSE_BYTES) {
     throw new Refusal(`These photos come to more than ${formatMegabytes(MAX_TIMELAPSE_BYTES)}. Choose fewer of them.`);
   }
-  const body = new Uint8Array(length);
-  let offset = 0;
-  for (const piece of pieces) {
-    body.set(piece, offset);
-    offset += piece.length;
-  }
-  return body.buffer;
+  return joinBytes(pieces);
 }
 
 async function decryptAll(store: RecordStore, keyring: Keyring, order: TimelapseOrder): Promise<Uint8Array[]> {
@@ -66,7 +61,7 @@ export async function exportTimelapse(
 ): Promise<Uint8Array> {
   const boundary = newId();
   const data = multipartBody(await decryptAll(store, keyring, order), boundary);
-  order.onProgress({ step: 'sending', done: 0 });
+  order.onProgress({ step: 'sending' });
   const video = await sendSignedIn<ArrayBuffer>(
     {
       method: 'POST',
@@ -74,12 +69,13 @@ export async function exportTimelapse(
       params: { fps: order.frameRate },
       headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
       data,
+      ...transportFor(data),
       responseType: 'arraybuffer',
       timeout: EXPORT_TIMEOUT,
       signal: order.signal,
       onUploadProgress: ({ loaded }) => {
         const done = loaded / data.byteLength;
-        order.onProgress(done < 1 ? { step: 'sending', done } : { step: 'encoding', done: 0 });
+        order.onProgress(done < 1 ? { step: 'sending', done } : { step: 'encoding' });
       },
     },
     store.snapshot.records.userId,
