@@ -1,6 +1,8 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
@@ -9,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useDeviceZone } from '@/hooks/useClock';
 import { usePhotoWords } from '@/hooks/usePhotos';
 import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
+import type { Size } from '@/lib/domain/photos/size';
 import { daysBetween } from '@/lib/domain/time/dates';
 import { countOf } from '@/lib/domain/wording';
 import { radius, size, themedStyles } from '@/theme';
@@ -32,31 +35,36 @@ type Layout = (typeof LAYOUTS)[number]['value'];
 /** The earlier photo lies on top, cut off at `percent` of the width. */
 function Wipe({ before, after, percent, onChange }: Pair & { percent: number; onChange(to: number): void }): ReactNode {
   const styles = useStyles();
-  const [width, setWidth] = useState(0);
+  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  // The frame is the later photo's own shape, so that the whole of the drag is over the picture.
+  const shape = after.data.width / after.data.height;
+  const width = Math.min(room.width, room.height * shape);
+  const share = useSharedValue(percent / 100);
+  useEffect(() => share.set(percent / 100), [percent, share]);
   const drag = Gesture.Pan()
-    .runOnJS(true)
     .minDistance(0)
-    .onUpdate(({ x }) => onChange(Math.round(Math.max(0, Math.min(1, x / width)) * 100)));
+    .onUpdate(({ x }) => share.set(Math.max(0, Math.min(1, x / width))))
+    .onFinalize(() => scheduleOnRN(onChange, Math.round(share.get() * 100)));
+  const cutAt = useAnimatedStyle(() => ({ width: share.get() * width }));
+  const dividerAt = useAnimatedStyle(() => ({ transform: [{ translateX: share.get() * width }] }));
   return (
-    <GestureDetector gesture={drag}>
-      <View
-        style={[styles.wipe, { height: (width * after.data.height) / after.data.width }]}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-        testID="wipe"
-      >
-        <PhotoImage photo={after} fit="contain" />
-        <View style={[styles.cut, { width: `${percent}%` }]} testID="wipe-before">
-          <View style={[styles.whole, { width }]}>
-            <PhotoImage photo={before} fit="contain" />
-          </View>
+    <Stack grow align="center" justify="center" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <GestureDetector gesture={drag}>
+        <View style={[styles.wipe, { width, height: width / shape }]} testID="wipe">
+          <PhotoImage photo={after} fit="contain" />
+          <Animated.View style={[styles.cut, cutAt]} testID="wipe-before">
+            <View style={[styles.whole, { width }]}>
+              <PhotoImage photo={before} fit="contain" />
+            </View>
+          </Animated.View>
+          <Animated.View style={[styles.divider, dividerAt]}>
+            <View style={styles.handle}>
+              <Icon name="swap-horiz" color="onPrimary" />
+            </View>
+          </Animated.View>
         </View>
-        <View style={[styles.divider, { left: `${percent}%` }]}>
-          <View style={styles.handle}>
-            <Icon name="swap-horiz" color="onPrimary" />
-          </View>
-        </View>
-      </View>
-    </GestureDetector>
+      </GestureDetector>
+    </Stack>
   );
 }
 
@@ -105,9 +113,7 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
       onClose={onClose}
     >
       {layout === 'slider' ? (
-        <Stack grow justify="center">
-          <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
-        </Stack>
+        <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
       ) : (
         <Row grow gap="xs" align="stretch">
           {[before, after].map((photo) => (
@@ -124,13 +130,14 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
 const DIVIDER = 2;
 
 const useStyles = themedStyles((colors) => ({
-  wipe: { maxHeight: '100%', overflow: 'hidden' },
+  wipe: { overflow: 'hidden' },
   cut: { height: '100%', overflow: 'hidden', backgroundColor: colors.canvas },
   whole: { height: '100%' },
   divider: {
     position: 'absolute',
     top: 0,
     bottom: 0,
+    left: 0,
     width: DIVIDER,
     marginLeft: -DIVIDER / 2,
     alignItems: 'center',

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
-import { Modal } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { ToastHost } from '@/components/ui/ToastHost';
 import type { Choosing } from '@/lib/domain/photos/choosing';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
@@ -33,14 +33,14 @@ export default function PhotoStage({ showing: { purpose, ids }, photos, onClose 
   if (nothingLeft) return null;
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent aria-label={LABELS[purpose]} onRequestClose={onClose}>
+    <ModalLayer label={LABELS[purpose]} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.stage} onAccessibilityEscape={onClose}>
         {purpose === 'browse' && <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />}
         {purpose === 'compare' && <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />}
         {purpose === 'timelapse' && <Timelapse photos={shown} onClose={onClose} />}
       </GestureHandlerRootView>
       <ToastHost inModal />
-    </Modal>
+    </ModalLayer>
   );
 }
 
