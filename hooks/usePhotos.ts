@@ -1,12 +1,13 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import type { Picture } from '@/lib/device/picture';
 import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
 import type { UploadState } from '@/lib/domain/records/photos';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { SECOND } from '@/lib/domain/time/units';
 import { type Keyring, readKeyring } from '@/lib/photos/keyring';
 import { useUploads } from '@/lib/photos/uploads';
-import { type Obstacle, openAsAddress, PhotoUnavailable } from '@/lib/photos/vault';
+import { type Obstacle, openAsPicture, PhotoUnavailable } from '@/lib/photos/vault';
 import type { RecordStore } from '@/lib/store/record-store';
 import { useTracker } from '@/lib/store/state';
 
@@ -35,25 +36,25 @@ export function useKeyring(): UseQueryResult<Keyring> {
 }
 
 /** Neither is set while the photo is being opened. */
-export interface Picture {
-  address?: string;
+export interface Opened {
+  picture?: Picture;
   obstacle?: Obstacle;
 }
 
-/** Decrypts a photo for as long as it is on screen. */
-export function usePicture(photo: PhotoRow): Picture {
+/** Decrypts a photo once it is in view, and keeps it for as long as the caller is mounted. */
+export function usePicture(photo: PhotoRow, inView = true): Opened {
   const store = useRecordStore();
   const { data: keyring, isError: keysUnreadable } = useKeyring();
   const isLocked = !keyring?.[photo.data.keyId ?? ''];
   const { data } = useQuery({
     queryKey: ['picture', useUserId(), photo.id],
     // A failure is a result here, so that it stays on screen during the next try.
-    queryFn: (): Promise<Picture> =>
-      openAsAddress(store!, keyring!, photo).then(
-        (address) => ({ address }),
+    queryFn: (): Promise<Opened> =>
+      openAsPicture(store!, keyring!, photo).then(
+        (picture) => ({ picture }),
         (error: Error) => ({ obstacle: error instanceof PhotoUnavailable ? error.obstacle : 'damaged' }),
       ),
-    enabled: store !== undefined && !isLocked,
+    enabled: inView && store !== undefined && !isLocked,
     gcTime: 0,
     staleTime: Infinity,
     refetchInterval: ({ state }) =>

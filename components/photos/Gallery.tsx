@@ -1,5 +1,5 @@
 import { lazy, type ReactNode, Suspense, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -21,6 +21,8 @@ import { usePhotoIntake } from './usePhotoIntake';
 // eslint-disable-next-line @typescript-eslint/no-require-imports
 const PhotoStage = lazy(async (): Promise<typeof import('./PhotoStage')> => require('./PhotoStage'));
 
+const NARROWEST_BUTTON = 140;
+
 export function Gallery({ title }: { title: ReactNode }): ReactNode {
   const table = useTable('Photo');
   const photos = inTreatmentOrder(table.rows());
@@ -30,6 +32,8 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
   // Another device may delete a photo while it is chosen.
   const choosing = choice && { ...choice, ids: choice.ids.filter((id) => table.get(id)) };
 
+  // Two to a line and of equal width, unless large text needs more.
+  const half = [styles.half, { flexBasis: NARROWEST_BUTTON * useWindowDimensions().fontScale }];
   const takeButton: ButtonProps = {
     label: 'Take a photo',
     icon: 'photo-camera',
@@ -59,15 +63,15 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
       <GalleryNotices photos={photos} intake={intake} />
       {photos.length > 0 && !choosing && (
         <Row wrap>
-          <Button grow style={styles.half} {...takeButton} />
-          <Button grow style={styles.half} {...importButton} />
+          <Button grow style={half} {...takeButton} />
+          <Button grow style={half} {...importButton} />
         </Row>
       )}
       {photos.length > 1 && !choosing && (
         <Row wrap>
           <Button
             grow
-            style={styles.half}
+            style={half}
             variant="secondary"
             icon="compare"
             label="Compare"
@@ -75,7 +79,7 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
           />
           <Button
             grow
-            style={styles.half}
+            style={half}
             variant="secondary"
             icon="movie"
             label="Time-lapse"
@@ -91,10 +95,12 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
       icon="photo-camera"
       title="Take your first smile photo"
       message="One for each aligner shows how far you have come. Photos are encrypted before they leave this device."
-      action={takeButton}
       testID="gallery-empty"
     >
-      <Button {...importButton} />
+      <Stack gap="sm" style={styles.firstSteps}>
+        <Button {...takeButton} />
+        <Button {...importButton} />
+      </Stack>
     </BlankState>
   );
 
@@ -127,5 +133,7 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
   );
 }
 
-// Two to a line and of equal width, unless a label needs more.
-const styles = StyleSheet.create({ half: { minWidth: '48%', paddingHorizontal: space.sm } });
+const styles = StyleSheet.create({
+  half: { paddingHorizontal: space.sm },
+  firstSteps: { minWidth: 200, maxWidth: '100%', marginTop: space.md },
+});

@@ -28,8 +28,8 @@ export function GalleryNotices({ photos, intake }: { photos: PhotoRow[]; intake:
         <Banner
           tone="danger"
           title={`${countOf(intake.unsavedCount, 'photo')} not saved`}
-          message="Stay on this screen, free some storage if it is short, and try again."
-          actions={[{ label: 'Save again', onPress: intake.retrySaving }]}
+          message="Unsaved photos are lost when the app closes. If storage is short, free some first."
+          actions={[{ label: 'Save now', onPress: intake.retrySaving }]}
         />
       )}
       {locked > 0 && (

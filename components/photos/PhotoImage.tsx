@@ -1,10 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { type ReactNode, useSyncExternalStore } from 'react';
+import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePhotoWords, usePicture } from '@/hooks/usePhotos';
+import { useAddressOf } from '@/lib/device/picture';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
@@ -20,13 +21,27 @@ export interface PhotoImageProps {
   photo: PhotoRow;
   /** `cover` is for small frames, so it also gives the short reason when there is no picture. */
   fit: 'cover' | 'contain';
+  /** False puts off decrypting. */
+  inView?: boolean;
+}
+
+function watchAppState(listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', listener);
+  return () => subscription.remove();
+}
+
+/** iOS writes a picture of the screen to disk for its app switcher, just after the app turns inactive. */
+function isLeaving(): boolean {
+  return AppState.currentState === 'inactive' || AppState.currentState === 'background';
 }
 
 /** Fills its parent. */
-export function PhotoImage({ photo, fit }: PhotoImageProps): ReactNode {
+export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
   const { colors } = useTheme();
-  const { address, obstacle } = usePicture(photo);
+  const { picture, obstacle } = usePicture(photo, inView);
+  const address = useAddressOf(picture);
   const { name } = usePhotoWords(photo);
+  const hidden = useSyncExternalStore(watchAppState, isLeaving);
   if (address) {
     return (
       <Image
@@ -36,7 +51,7 @@ export function PhotoImage({ photo, fit }: PhotoImageProps): ReactNode {
         contentFit={fit}
         accessibilityLabel={name}
         draggable={false}
-        style={StyleSheet.absoluteFill}
+        style={[StyleSheet.absoluteFill, hidden && styles.hidden]}
         testID="photo-image"
       />
     );
@@ -58,6 +73,7 @@ export function PhotoImage({ photo, fit }: PhotoImageProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
   blank: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',

@@ -19,20 +19,23 @@ export const UPLOAD_MARKS: Record<UploadState, { icon: IconName; label: string; 
   failed: { icon: 'error-outline', label: 'Upload failed', color: 'danger' },
 };
 
+export const TILE_SHAPE = 4 / 5;
+
 export interface PhotoTileProps {
   photo: PhotoRow;
   /** Left out unless photos are being chosen. */
   chosen?: boolean;
+  inView: boolean;
   onPress(id: string): void;
 }
 
-export function PhotoTile({ photo, chosen, onPress }: PhotoTileProps): ReactNode {
+export function PhotoTile({ photo, chosen, inView, onPress }: PhotoTileProps): ReactNode {
   const styles = useStyles();
   const { date, name } = usePhotoWords(photo);
-  const { address, obstacle } = usePicture(photo);
+  const { picture, obstacle } = usePicture(photo, inView);
   const mark = UPLOAD_MARKS[useUploadState(photo.id)];
   // Only a photo that has opened is known to be on this device or the server.
-  const status = obstacle ? OBSTACLES[obstacle].label : address && mark.label;
+  const status = obstacle ? OBSTACLES[obstacle].label : picture && mark.label;
   return (
     <Tappable
       {...(chosen !== undefined && { role: 'checkbox', 'aria-checked': chosen })}
@@ -42,7 +45,7 @@ export function PhotoTile({ photo, chosen, onPress }: PhotoTileProps): ReactNode
       testID="photo-tile"
     >
       <View style={styles.frame}>
-        <PhotoImage photo={photo} fit="cover" />
+        <PhotoImage photo={photo} fit="cover" inView={inView} />
         {chosen !== undefined && (
           <View style={[styles.tick, chosen && styles.ticked]}>
             {chosen && <Icon name="check" size={18} color="onPrimary" />}
@@ -51,7 +54,7 @@ export function PhotoTile({ photo, chosen, onPress }: PhotoTileProps): ReactNode
       </View>
       <Row justify="space-between" gap="xs" style={styles.caption}>
         <Text variant="caption">{date}</Text>
-        {address && <Icon name={mark.icon} size={16} color={mark.color} />}
+        {picture && <Icon name={mark.icon} size={16} color={mark.color} />}
       </Row>
     </Tappable>
   );
@@ -59,7 +62,7 @@ export function PhotoTile({ photo, chosen, onPress }: PhotoTileProps): ReactNode
 
 const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, gap: space.xs, borderRadius: radius.control },
-  frame: { aspectRatio: 4 / 5, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.track },
+  frame: { aspectRatio: TILE_SHAPE, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.track },
   caption: { paddingHorizontal: space.xs },
   tick: {
     position: 'absolute',

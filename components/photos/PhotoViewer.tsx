@@ -59,7 +59,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
 
   const [clear, setClear] = useState({ top: 0, height: 0 });
   const { date } = usePhotoWords(photo);
-  const { address } = usePicture(photo);
+  const { picture } = usePicture(photo);
   const upload = UPLOAD_MARKS[useUploadState(photo.id)];
 
   const controls = (
@@ -68,7 +68,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
         <IconButton icon="chevron-left" label="Previous photo" disabled={index === 0} onPress={() => goTo(index - 1)} />
         <Text variant="caption" align="center" grow tabular role="status" testID="photo-position">
           {index + 1} of {photos.length}
-          {address ? ` · ${upload.label}` : ''}
+          {picture ? ` · ${upload.label}` : ''}
         </Text>
         <IconButton
           icon="chevron-right"

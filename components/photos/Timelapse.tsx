@@ -26,7 +26,7 @@ export function Timelapse({ photos, onClose }: { photos: PhotoRow[]; onClose(): 
   const [step, setStep] = useState(0);
   const frameAt = (ahead: number): PhotoRow => photos[(step + ahead) % photos.length];
   const next = usePicture(frameAt(1));
-  const isMoving = isPlaying && Boolean(next.address ?? next.obstacle);
+  const isMoving = isPlaying && Boolean(next.picture ?? next.obstacle);
 
   useEffect(() => {
     if (!isMoving) return;

@@ -4,22 +4,24 @@ import Toast from 'react-native-toast-message';
 import { confirm } from '@/components/ui/confirm';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useMutation } from '@/hooks/useServerCall';
-import { type PhotoSource, type PickedPhoto, pickPhotos } from '@/lib/device/photo-picker';
+import { type PhotoSource, pickPhotos } from '@/lib/device/photo-picker';
+import { UNREADABLE_HINT } from '@/lib/device/picked-image';
 import { countOf } from '@/lib/domain/wording';
-import { readKeyring, sealingKeyId } from '@/lib/photos/keyring';
-import { savePhoto } from '@/lib/photos/vault';
+import { forgetUnsaved, holdUnsaved, useUnsaved } from '@/lib/photos/unsaved';
+import { saveUnsaved } from '@/lib/photos/vault';
+import { useTracker } from '@/lib/store/state';
 
 import { NewPassphraseSheet, UnlockSheet } from './PassphraseSheets';
 import { reportFailure } from './report-failure';
 
-const NOT_PICKED = 'That could not be opened as a photo. Choose a JPEG or PNG image.';
+const NOT_PICKED = 'The camera or the photo library gave no photo. Try again.';
 const NOT_SAVED = 'The photo could not be saved on this device. Free some storage and try again.';
 
 export interface PhotoIntake {
   add(source: PhotoSource): void;
   /** The source that is being read, if any. */
   busyWith: PhotoSource | null;
-  /** Photos that could not be saved. They are kept in memory for another try. */
+  /** Photos that are only in memory, with nothing under way to save them. */
   unsavedCount: number;
   retrySaving(): void;
   askToUnlock(): void;
@@ -31,19 +33,13 @@ export interface PhotoIntake {
 export function usePhotoIntake(): PhotoIntake {
   const store = useRecordStore();
   const { refetch: rereadKeyring } = useKeyring();
-  const [waiting, setWaiting] = useState<PickedPhoto[]>([]);
+  const waitingCount = useUnsaved(({ photos }) => photos.length);
   const [asking, setAsking] = useState<'new' | 'unlock' | null>(null);
 
   const saving = useMutation({
-    async mutationFn(photos: PickedPhoto[]) {
-      setWaiting(photos);
-      const { userId, PhotoKey } = store!.snapshot.records;
-      const keyring = await readKeyring(userId);
-      if (!sealingKeyId(PhotoKey, keyring)) return setAsking(PhotoKey.rows().length > 0 ? 'unlock' : 'new');
-      for (const [index, photo] of photos.entries()) {
-        await savePhoto(store!, keyring, photo);
-        setWaiting(photos.slice(index + 1));
-      }
+    async mutationFn() {
+      if (!(await saveUnsaved(store!)))
+        setAsking(store!.snapshot.records.PhotoKey.rows().length > 0 ? 'unlock' : 'new');
     },
     onError: (error) => reportFailure(error, NOT_SAVED),
   });
@@ -51,26 +47,29 @@ export function usePhotoIntake(): PhotoIntake {
   const picking = useMutation({
     mutationFn: pickPhotos,
     onSuccess(picked) {
+      // A long import can outlast the sign-in.
+      if (useTracker.getState().account?.store !== store) return;
       const photos = picked.filter((photo) => photo !== null);
       const skipped = picked.length - photos.length;
-      if (photos.length > 0) saving.mutate([...waiting, ...photos]);
+      holdUnsaved(photos);
+      if (photos.length > 0) saving.mutate();
       if (skipped === 0) return;
-      const text1 = picked.length > 1 ? `${countOf(skipped, 'file')} could not be opened as a photo.` : NOT_PICKED;
-      Toast.show({ type: 'error', text1 });
+      const text1 = `${picked.length > 1 ? countOf(skipped, 'file') : 'That'} could not be opened as a photo.`;
+      Toast.show({ type: 'error', text1, text2: UNREADABLE_HINT });
     },
     onError: (error) => reportFailure(error, NOT_PICKED),
   });
 
   const sheetProps = {
-    hasWaitingPhotos: waiting.length > 0,
+    hasWaitingPhotos: waitingCount > 0,
     async onKeyReady(): Promise<void> {
       await rereadKeyring();
+      saving.mutate();
       setAsking(null);
-      if (waiting.length > 0) saving.mutate(waiting);
     },
     onClose(): void {
       setAsking(null);
-      setWaiting([]);
+      forgetUnsaved();
     },
   };
 
@@ -88,8 +87,8 @@ export function usePhotoIntake(): PhotoIntake {
   return {
     add: (source) => !isBusy && picking.mutate(source),
     busyWith: isBusy ? (picking.variables ?? null) : null,
-    unsavedCount: saving.isError ? waiting.length : 0,
-    retrySaving: () => saving.mutate(waiting),
+    unsavedCount: isBusy || asking ? 0 : waitingCount,
+    retrySaving: () => saving.mutate(),
     askToUnlock: () => setAsking('unlock'),
     sheet:
       asking === 'new' ? (

@@ -1,12 +1,10 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import * as ImagePicker from 'expo-image-picker';
-
-import { shrunkToFit, type Size } from '@/lib/domain/photos/size';
+import { MAX_IMPORT } from '@/lib/domain/photos/limits';
+import type { Size } from '@/lib/domain/photos/size';
 import type { DateClues } from '@/lib/domain/photos/taken';
 import { Refusal } from '@/lib/domain/records/context';
 
 import { photoFiles } from './photo-files';
-import { dateCluesOf, releaseImage, takeBytes } from './picked-image';
+import { chooseImages } from './picked-image';
 
 export type PhotoSource = 'camera' | 'library';
 
@@ -16,51 +14,24 @@ export interface PickedPhoto extends Size {
   clues: DateClues;
 }
 
-/** They are all held in memory until they are encrypted. */
-export const MAX_IMPORT = 50;
-const JPEG_QUALITY = 0.82;
+/** Draws a chosen image afresh, which turns it upright, shrinks it and leaves all its metadata behind. */
+export type Redraw = () => Promise<PickedPhoto>;
 
-// The system's library picker needs no permission: it hands over only what was chosen.
-async function launch(source: PhotoSource): Promise<ImagePicker.ImagePickerResult> {
-  if (source === 'library') {
-    return ImagePicker.launchImageLibraryAsync({
-      allowsMultipleSelection: true,
-      selectionLimit: MAX_IMPORT,
-      exif: true,
-    });
-  }
-  if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new Refusal("The camera is switched off for this app. Allow it in your phone's settings, or import a photo.");
-  }
-  return ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.front });
-}
-
-/** Drawing the pixels afresh turns the photo upright and leaves all its metadata behind. */
-async function redraw(asset: ImagePicker.ImagePickerAsset): Promise<PickedPhoto> {
-  const context = ImageManipulator.manipulate(asset.uri);
-  const inUse: { release(): void }[] = [context];
+/** Null for each file that is not a readable image. No plain copy is left on disk. */
+export async function readChosen(choice: Promise<Redraw[]>): Promise<(PickedPhoto | null)[]> {
   try {
-    // The picker's width and height can be those from before the turn.
-    const upright = await context.renderAsync();
-    inUse.push(upright);
-    const resized = await context.resize(shrunkToFit(upright)).renderAsync();
-    inUse.push(resized);
-    const { uri, width, height } = await resized.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    return { jpeg: await takeBytes(uri), width, height, clues: await dateCluesOf(asset) };
-  } finally {
-    inUse.forEach(releaseImage);
-  }
-}
-
-/** Null for each file that is not a readable image, and empty when the wearer backs out. No plain copy is left on disk. */
-export async function pickPhotos(source: PhotoSource): Promise<(PickedPhoto | null)[]> {
-  try {
-    const assets = (await launch(source)).assets ?? [];
-    if (assets.length > MAX_IMPORT) throw new Refusal(`Choose at most ${MAX_IMPORT} photos at a time.`);
+    const redraws = await choice;
+    if (redraws.length > MAX_IMPORT) throw new Refusal(`Choose at most ${MAX_IMPORT} photos at a time.`);
     const photos: (PickedPhoto | null)[] = [];
-    for (const asset of assets) photos.push(await redraw(asset).catch(() => null));
+    for (const redraw of redraws) photos.push(await redraw().catch(() => null));
     return photos;
   } finally {
-    await photoFiles.removePlainCopies();
+    // A failure here must not cost the photos. The next pick, or the next start, tries again.
+    await photoFiles.removePlainCopies().catch(() => undefined);
   }
+}
+
+/** Empty when the wearer backs out. */
+export function pickPhotos(source: PhotoSource): Promise<(PickedPhoto | null)[]> {
+  return readChosen(chooseImages(source));
 }

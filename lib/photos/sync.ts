@@ -1,9 +1,11 @@
 import { onForeground } from '@/lib/device/lifecycle';
 import { onReconnect } from '@/lib/device/network';
 import { photoFiles } from '@/lib/device/photo-files';
+import { rescuePhotos } from '@/lib/device/photo-rescue';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 
+import { forgetUnsaved, holdUnsaved, useUnsaved } from './unsaved';
 import { NO_UPLOADS, photosToUpload, removeDeletedPhotos, uploadPhotos, useUploads } from './uploads';
 
 const FIRST_RETRY = 2 * SECOND;
@@ -42,7 +44,7 @@ export function flushPhotoUploads(): Promise<void> {
 /** The photos that a sign-out could lose, because the server is not known to hold them. */
 export async function countPhotosNotUploaded(): Promise<number> {
   const { account } = useTracker.getState();
-  return account ? (await photosToUpload(account.store)).length : 0;
+  return account ? (await photosToUpload(account.store)).length + useUnsaved.getState().photos.length : 0;
 }
 
 /** A pass is due when any of these changes. */
@@ -51,20 +53,28 @@ function triggersOf({ account, connection }: TrackerState): unknown[] {
   return [account?.records.Photo, account?.sync.epoch, unacknowledged, connection];
 }
 
+function holdRescuedPhotos(): Promise<void> {
+  return rescuePhotos().then(holdUnsaved, () => undefined);
+}
+
 /** Keeps photos' bytes in step with their records: uploads what the server lacks, and removes what was deleted. */
 export function runPhotoSync(): () => void {
   // The app may have been closed between picking a photo and encrypting it. The next pick tries again.
-  photoFiles.removePlainCopies().catch(() => undefined);
+  holdRescuedPhotos()
+    .then(photoFiles.removePlainCopies)
+    .catch(() => undefined);
   let triggers = triggersOf(useTracker.getState());
   const stops = [
     useTracker.subscribe((state, before) => {
       if (state.account?.store !== before.account?.store) useUploads.setState(NO_UPLOADS);
+      if (before.account && state.account?.user.id !== before.account.user.id) forgetUnsaved();
       const latest = triggersOf(state);
       if (latest.some((value, index) => value !== triggers[index])) void flushPhotoUploads();
       triggers = latest;
     }),
     onReconnect(flushPhotoUploads),
     onForeground(flushPhotoUploads),
+    onForeground(holdRescuedPhotos),
   ];
   void flushPhotoUploads();
   return () => {

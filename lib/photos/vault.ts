@@ -1,17 +1,20 @@
-import { type Sealed, seal, unseal, unsealAsBase64 } from '@/lib/device/cipher';
+import { type Sealed, seal, unseal } from '@/lib/device/cipher';
 import { photoFiles } from '@/lib/device/photo-files';
 import type { PickedPhoto } from '@/lib/device/photo-picker';
+import { type Picture, unsealPicture } from '@/lib/device/picture';
 import { newId } from '@/lib/device/random';
 import { addPhoto } from '@/lib/domain/photos/edits';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
 import { Refusal } from '@/lib/domain/records/context';
+import { serialQueue } from '@/lib/domain/serial-queue';
 import type { RecordStore } from '@/lib/store/record-store';
 import { ApiError } from '@/lib/sync/http';
 
 import { fromBase64, toBase64 } from './base64';
-import { type Keyring, sealingKeyId } from './keyring';
+import { type Keyring, readKeyring, sealingKeyId } from './keyring';
 import { downloadCiphertext } from './media';
+import { useUnsaved } from './unsaved';
 
 /** Why a photo cannot be shown. */
 export type Obstacle = 'locked' | 'not-uploaded' | 'offline' | 'damaged';
@@ -49,6 +52,24 @@ export async function savePhoto(store: RecordStore, keyring: Keyring, photo: Pic
   }
 }
 
+const inTurn = serialQueue();
+
+/** Saves the photos that are waiting, each once. Answers false, and keeps them, if this device has no key yet. */
+export function saveUnsaved(store: RecordStore): Promise<boolean> {
+  return inTurn(async () => {
+    const { photos: waiting } = useUnsaved.getState();
+    if (waiting.length === 0) return true;
+    const { userId, PhotoKey } = store.snapshot.records;
+    const keyring = await readKeyring(userId);
+    if (!sealingKeyId(PhotoKey, keyring)) return false;
+    for (const photo of waiting) {
+      await savePhoto(store, keyring, photo);
+      useUnsaved.setState(({ photos }) => ({ photos: photos.filter((other) => other !== photo) }));
+    }
+    return true;
+  });
+}
+
 type Unseal<Plain> = (sealed: Sealed, key: Uint8Array, boundTo: string) => Promise<Plain | null>;
 
 /** Tries this device's copy and then the server's, so that either can stand in for the other. */
@@ -83,7 +104,6 @@ export function openAsJpeg(store: RecordStore, keyring: Keyring, photo: PhotoRow
   return open(store, keyring, photo, unseal);
 }
 
-/** An address that holds the picture itself, so that showing it needs no file. */
-export async function openAsAddress(store: RecordStore, keyring: Keyring, photo: PhotoRow): Promise<string> {
-  return `data:image/jpeg;base64,${await open(store, keyring, photo, unsealAsBase64)}`;
+export function openAsPicture(store: RecordStore, keyring: Keyring, photo: PhotoRow): Promise<Picture> {
+  return open(store, keyring, photo, unsealPicture);
 }

@@ -121,6 +121,35 @@ test.describe('an import', () => {
     expect({ width, height, exif }).toEqual({ width: 1080, height: 1440, exif: undefined });
   });
 
+  test('of mixed files keeps each one that is a whole image, whatever its name', async ({ app, page, account }) => {
+    const photo = await smile(0, 300, 400).jpeg().toBuffer();
+    const blank = (create) =>
+      sharp({ create: { width: 600, height: 600, channels: 4, background: '#0000', ...create } });
+    const largeWebp = blank({ channels: 3, noise: { type: 'gaussian', mean: 128, sigma: 60 } })
+      .withExif({ IFD2: { DateTimeOriginal: '2026:02:03 10:30:00' } })
+      .webp({ quality: 100 });
+    const files = [
+      ['clear.jpg', 'image/jpeg', await blank({ width: 1, height: 1 }).png().toBuffer()],
+      ['download', 'application/octet-stream', photo],
+      ['large.webp', 'image/webp', await largeWebp.toBuffer()],
+      ['cut.jpg', 'image/jpeg', photo.subarray(0, photo.length >> 1)],
+      ['list.txt', 'text/plain', Buffer.from('a shopping list')],
+    ];
+    await app.open(GALLERY);
+    const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByTestId('import-photos').click()]);
+    await chooser.setFiles(files.map(([name, mimeType, buffer]) => ({ name, mimeType, buffer })));
+    await expect(page.getByTestId('toast')).toContainText('2 files could not be opened');
+    await setPassphrase(page);
+    await expect(tiles(page, 'Synced')).toHaveCount(3);
+
+    const [photoKey] = await account.records('PhotoKey');
+    const [clear, unnamed, webp] = (await account.records('Photo')).sort((a, b) => a.data.width - b.data.width);
+    expect([unnamed.data.width, webp.data.takenAt]).toEqual([300, '2026-02-03T10:30:00.000Z']);
+    const stored = new Uint8Array(await (await callMedia(account, clear.id)).arrayBuffer());
+    const jpeg = decrypt(stored, await unwrapKey(photoKey, PASSPHRASE), clear.data.ivB64, clear.id);
+    expect([...(await sharp(jpeg).raw().toBuffer())]).toEqual([255, 255, 255]);
+  });
+
   test('of something that is not an image is refused', async ({ app, page }) => {
     await app.open(GALLERY);
     for (const mimeType of ['image/jpeg', 'text/plain']) {
@@ -186,6 +215,22 @@ test('the photo that release 1.0 encrypted still opens', async ({ app, page, acc
   await expect(page.getByTestId('wear-in')).toBeVisible();
   await page.getByTestId('tab-more').click();
   await expect.poll(() => shownWidths(page)).toEqual([60]);
+});
+
+test('a photo is fetched and decrypted only once it is in view', async ({ app, page, account }) => {
+  const key = await newPhotoKey();
+  const jpeg = await smile(0, 30, 40).jpeg().toBuffer();
+  await account.seed([key.change]);
+  await seedPhotos(
+    account,
+    Array.from({ length: 24 }, () => sealedPhoto(jpeg, key)),
+  );
+  await unlockGallery(await app.open(GALLERY));
+  await expect(tiles(page, 'Synced')).toHaveCount(12);
+  await expect(tiles(page).nth(12)).not.toBeInViewport();
+  await expect.poll(async () => (await deviceCopies(page)).length).toBe(12);
+  await tiles(page).nth(12).scrollIntoViewIfNeeded();
+  await expect(tiles(page).nth(12)).toHaveAccessibleName(/Synced/);
 });
 
 test('altered ciphertext gives a message', async ({ app, page, account }) => {

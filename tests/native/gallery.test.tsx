@@ -1,16 +1,21 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import { photoFiles } from '@/lib/device/photo-files';
 import { unlockKeys } from '@/lib/photos/keyring';
+import { runPhotoSync } from '@/lib/photos/sync';
+import { forgetUnsaved } from '@/lib/photos/unsaved';
 import { useTracker } from '@/lib/store/state';
 
 import { newPhotoKey, PASSPHRASE, sealedPhoto } from '../support/photos';
+import { setAppState } from './support/app-state';
+import { afterThisTest } from './support/cleanup';
 import { cipherLog } from './support/fakes/expo-crypto';
 import { fileSystem } from './support/fakes/expo-file-system';
-import { picker } from './support/fakes/expo-image-picker';
+import { picker, shootWhileClosed } from './support/fakes/expo-image-picker';
 import { keystore } from './support/fakes/expo-secure-store';
 import { derivations } from './support/fakes/react-native-quick-crypto';
 import { openApp, settle } from './support/screens';
@@ -18,6 +23,8 @@ import { records, seed, signIn } from './support/wearer';
 
 const textOf = (image) => Buffer.from(image.props.source.uri.split(',')[1], 'base64').toString();
 const pictures = () => screen.UNSAFE_queryAllByType(Image);
+
+afterEach(() => act(forgetUnsaved));
 
 async function press(element) {
   fireEvent.press(element);
@@ -99,8 +106,28 @@ test.each([
     expect.anything(),
   ]);
   part[fault] = false;
-  await press(screen.getByText('Save again'));
+  await press(screen.getByText('Save now'));
   expect([records().Photo.rows().length, records().PhotoKey.rows().length]).toEqual([2, 1]);
+});
+
+test('a photo taken while Android had closed the app leaves the disk, and can be saved', async () => {
+  shootWhileClosed({ pixels: 'a rescued smile', width: 300, height: 400 });
+  afterThisTest(runPhotoSync());
+  await openGallery();
+  expect(fileSystem.files.size).toBe(0);
+  await press(screen.getByText('Save now'));
+  await setPassphrase();
+  await waitFor(() => expect(pictures().map(textOf)).toEqual([expect.stringContaining('a rescued smile')]));
+  expect(screen.queryByText('Save now')).toBeNull();
+});
+
+test('photos are hidden while the system takes its picture for the app switcher', async () => {
+  await openGallery({ count: 1 });
+  const opacities = ['inactive', 'background', 'active'].map((state) => {
+    act(() => setAppState(state));
+    return StyleSheet.flatten(pictures()[0].props.style).opacity ?? 1;
+  });
+  expect(opacities).toEqual([0, 0, 1]);
 });
 
 test('of 300 photos only the first screen is decrypted, newest first', async () => {

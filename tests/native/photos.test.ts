@@ -1,10 +1,12 @@
 import { createHash } from 'node:crypto';
 
 import { pickPhotos } from '@/lib/device/photo-picker';
+import { SERVER_ADDRESS } from '@/lib/device/server-address';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
 import { createKey, readKeyring, unlockKeys } from '@/lib/photos/keyring';
 import { countPhotosNotUploaded, flushPhotoUploads, runPhotoSync } from '@/lib/photos/sync';
 import { exportTimelapse } from '@/lib/photos/timelapse';
+import { holdUnsaved, useUnsaved } from '@/lib/photos/unsaved';
 import { useUploads } from '@/lib/photos/uploads';
 import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
 import { perform, useTracker } from '@/lib/store/state';
@@ -14,6 +16,7 @@ import { endSignIn, syncNow } from '@/lib/sync/session';
 import { decrypt, FIXTURE, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
 import { afterThisTest } from './support/cleanup';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
+import { expoFetch } from './support/fakes/expo/fetch';
 import { fileSystem, Paths, putFile } from './support/fakes/expo-file-system';
 import { unreleased } from './support/fakes/expo-image-manipulator';
 import { picker } from './support/fakes/expo-image-picker';
@@ -49,6 +52,7 @@ async function addPhoto(pixels = 'a smile', image = {}) {
 async function startOnline() {
   const user = await signInOnline();
   afterThisTest(runPhotoSync());
+  await pass();
   return user;
 }
 
@@ -77,6 +81,20 @@ describe('taking a photo', () => {
     expect([storedFiles(), unreleased.size]).toEqual([[], 0]);
   });
 
+  test('in 10-bit HEIC, as an iPhone keeps some, is taken in', async () => {
+    picker.chosen = [{ pixels: 'a smile', width: 10, height: 10, bits: 10 }];
+    expect(await pickPhotos('library')).toEqual([expect.objectContaining({ width: 10 })]);
+  });
+
+  test('that is not yet saved counts against signing out, and never reaches the next wearer', async () => {
+    await startOnline();
+    picker.chosen = [{ pixels: 'a smile', width: 10, height: 10 }];
+    holdUnsaved(await pickPhotos('camera'));
+    expect(await countPhotosNotUploaded()).toBe(1);
+    await signOut();
+    expect(useUnsaved.getState().photos).toEqual([]);
+  });
+
   test('with the camera refused says what to do', async () => {
     picker.cameraAllowed = false;
     await expect(pickPhotos('camera')).rejects.toThrow("Allow it in your phone's settings");
@@ -94,6 +112,7 @@ describe('taking a photo', () => {
   test('cut short by the app closing leaves no copy after the next start', async () => {
     putFile(`${Paths.cache.uri}ImagePicker/left.jpg`, Buffer.from('a smile'));
     afterThisTest(runPhotoSync());
+    await pass();
     expect(storedFiles()).toEqual([]);
   });
 });
@@ -173,6 +192,16 @@ describe('uploads', () => {
     await syncNow();
     await pass();
     expect([uploadCount(), await countPhotosNotUploaded()]).toEqual([1, 0]);
+  });
+
+  test("of a copy that has decayed here never replace the server's", async () => {
+    await startOnline();
+    const { id } = await addPhoto();
+    const sound = await onServer(id);
+    [...fileSystem.files.values()][0][3] ^= 1;
+    await perform(movePhoto(id, 3));
+    await pass();
+    expect([uploadCount(), await onServer(id)]).toEqual([2, sound]);
   });
 
   test("another device's deletion removes the bytes here, and a missing record does not", async () => {
@@ -256,4 +285,34 @@ test('a time-lapse is sent from memory, as frames in order', async () => {
   const [, ...parts] = Buffer.from(sent.data).toString().split(`--${boundary}`);
   expect(parts.pop()).toBe('--\r\n');
   expect(parts.map((part) => JSON.parse(part.split('\r\n\r\n')[1]).pixels)).toEqual(['first', 'second']);
+});
+
+describe('a time-lapse too large for base64', () => {
+  async function exportLarge(reply) {
+    await signIn();
+    const photo = await addPhoto('x'.repeat(1024 * 1024));
+    expoFetch.reply = reply;
+    const order = { photos: Array(17).fill(photo), frameRate: 6, signal: new AbortController().signal };
+    return exportTimelapse(store(), await keyring(), { ...order, onProgress: () => undefined });
+  }
+
+  test('goes as plain bytes, signed in, and comes back in pieces', async () => {
+    expect([...(await exportLarge({ status: 200, pieces: [[1, 2], [3]] }))]).toEqual([1, 2, 3]);
+    const [{ url, method, headers, body }] = expoFetch.calls;
+    expect([method, url, Math.floor(body.byteLength / 2 ** 20)]).toEqual([
+      'POST',
+      `${SERVER_ADDRESS}/timelapse?fps=6`,
+      17,
+    ]);
+    expect(headers).toMatchObject({
+      Authorization: expect.stringMatching(/^Bearer ./),
+      'Content-Type': expect.stringMatching(/^multipart\/form-data; boundary=./),
+    });
+  });
+
+  test.each([
+    ['no connection', null, 'cannot be reached'],
+    ['a video cut short', { status: 200, pieces: [[1, 2], new Error('reset')] }, 'cannot be reached'],
+    ['a refusal', { status: 429, pieces: [Buffer.from('{"code":"timelapse_busy","message":"Busy."}')] }, 'Busy.'],
+  ])('fails with a message on %s', (_, reply, message) => expect(exportLarge(reply)).rejects.toThrow(message));
 });

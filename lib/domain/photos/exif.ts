@@ -32,11 +32,11 @@ function datesIn(block: Uint8Array): ExifDates {
   return Object.fromEntries(fields);
 }
 
-/** Reads when an image was taken from the start of its file, for browsers, whose picker gives no metadata. */
-export function readExifDates(fileStart: Uint8Array): ExifDates {
-  const marker = EXIF_START.exec(textOf(fileStart));
+/** Reads when an image was taken from its file's bytes, for browsers, whose picker gives no metadata. */
+export function readExifDates(file: Uint8Array): ExifDates {
+  const marker = EXIF_START.exec(textOf(file));
   try {
-    return marker ? datesIn(fileStart.subarray(marker.index + marker[0].length)) : {};
+    return marker ? datesIn(file.subarray(marker.index + marker[0].length)) : {};
   } catch {
     // An offset points outside the file. The picture itself may still be sound.
     return {};

@@ -2,6 +2,10 @@ const MB = 1024 * 1024;
 
 /** The longer side of a stored photo, and of a time-lapse. */
 export const PHOTO_EDGE = 1440;
+export const JPEG_QUALITY = 0.82;
+
+/** The photos of one import are all held in memory until they are encrypted. */
+export const MAX_IMPORT = 50;
 
 export const MAX_MEDIA_BYTES = 15 * MB;
 

@@ -14,8 +14,9 @@ function tracked(object) {
 
 /** An image file here is JSON: `{ pixels, width, height, exif }`, where `pixels` is any text that stands for them. */
 async function load(uri) {
-  const { pixels, width, height, exif } = JSON.parse(await new File(uri).text());
+  const { pixels, width, height, exif, bits } = JSON.parse(await new File(uri).text());
   if (!pixels) throw new Error('Could not load the image');
+  if (bits === 10) throw new Error('Image context has been lost');
   return exif?.Orientation >= 5 ? { pixels, width: height, height: width } : { pixels, width, height };
 }
 

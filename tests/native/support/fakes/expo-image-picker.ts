@@ -3,9 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { Paths, putFile } from './expo-file-system';
 
 export const CameraType = { back: 'back', front: 'front' };
+export const UIImagePickerPreferredAssetRepresentationMode = { Compatible: 'compatible', Current: 'current' };
 
 /** `chosen` is what the wearer picks or shoots next: images as the manipulator's fake reads them. Empty backs out. */
-export const picker = { chosen: [], cameraAllowed: true, cameraGranted: false };
+export const picker = { chosen: [], cameraAllowed: true, cameraGranted: false, pending: null };
 
 export async function requestCameraPermissionsAsync() {
   picker.cameraGranted = picker.cameraAllowed;
@@ -13,10 +14,11 @@ export async function requestCameraPermissionsAsync() {
 }
 
 /** Each is copied into the cache, metadata and all, and left there. Its size is the one before any turn. */
-function handOver(limit, { exif }) {
+function handOver(limit, { exif, preferredAssetRepresentationMode }) {
   const assets = picker.chosen
     .splice(0)
     .slice(0, limit)
+    .map((image) => (preferredAssetRepresentationMode === 'compatible' ? { ...image, bits: 8 } : image))
     .map((image) => ({
       uri: putFile(`${Paths.cache.uri}ImagePicker/${randomUUID()}.jpg`, Buffer.from(JSON.stringify(image))),
       width: image.width,
@@ -35,6 +37,18 @@ export async function launchImageLibraryAsync(options) {
   return handOver(options.allowsMultipleSelection ? options.selectionLimit || Infinity : 1, options);
 }
 
+/** Android has closed the app while the camera was open, and keeps its photo for the next start. */
+export function shootWhileClosed(image) {
+  picker.chosen = [image];
+  picker.pending = handOver(1, {});
+}
+
+export async function getPendingResultAsync() {
+  const { pending } = picker;
+  picker.pending = null;
+  return pending;
+}
+
 export function reset() {
-  Object.assign(picker, { chosen: [], cameraAllowed: true, cameraGranted: false });
+  Object.assign(picker, { chosen: [], cameraAllowed: true, cameraGranted: false, pending: null });
 }
