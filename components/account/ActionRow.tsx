@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { ListRow, type ListRowProps } from '@/components/ui/List';
 import { useMutation } from '@/hooks/useServerCall';
+import { useTheme } from '@/theme';
 
 interface ActionRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle' | 'danger' | 'testID'> {
   action(): Promise<void>;
@@ -17,5 +19,14 @@ export function ActionRow({ action, busyText, failureTitle, subtitle, ...row }: 
     mutationFn: action,
     onError: ({ message }) => Toast.show({ type: 'error', text1: failureTitle, text2: message }),
   });
-  return <ListRow {...row} subtitle={isPending ? busyText : subtitle} onPress={() => isPending || mutate()} />;
+  const { colors } = useTheme();
+  const spinner = isPending && <ActivityIndicator aria-hidden color={colors.inkMuted} />;
+  return (
+    <ListRow
+      {...row}
+      trailing={spinner}
+      subtitle={isPending ? busyText : subtitle}
+      onPress={() => isPending || mutate()}
+    />
+  );
 }

@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { useSyncSummary } from '@/components/shell/sync-summary';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { formatNearDate, formatTime } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
-import { countOf } from '@/lib/domain/wording';
-import { pendingChangeCount } from '@/lib/store/record-store';
 import { type OpenAccount, type TrackerState, useTracker } from '@/lib/store/state';
 import { retryRefused } from '@/lib/sync/account';
 import { describeRefused } from '@/lib/sync/unsynced';
@@ -31,17 +30,12 @@ function useLastSync({ sync: { lastSyncAt } }: OpenAccount): string {
 export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
   const trouble = useTracker(({ connection }) => TROUBLE[connection]);
   const lastSync = useLastSync(account);
-  const pending = pendingChangeCount(account.pending);
+  const { status, icon } = useSyncSummary();
   const refused = describeRefused(account.pending);
   return (
     <>
       <ListGroup title="Sync" footer={trouble}>
-        <ListRow
-          testID="sync-status"
-          icon={trouble ? 'cloud-off' : pending === 0 ? 'cloud-done' : 'cloud-upload'}
-          title={pending === 0 ? 'Synced' : countOf(pending, 'pending change')}
-          subtitle={lastSync}
-        />
+        <ListRow testID="sync-status" icon={icon} title={status} subtitle={lastSync} />
         <ActionRow
           icon="sync"
           title="Sync now"

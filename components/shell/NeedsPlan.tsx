@@ -6,6 +6,8 @@ import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/session';
 
+import { DamageNotice } from './StorageNotices';
+
 /** Until a pull has finished, a missing plan may only be on its way, and a new one would overwrite it. */
 function FirstPull(): ReactNode {
   const connection = useTracker((state) => state.connection);
@@ -30,7 +32,13 @@ export function NeedsPlan({ children }: { children?: ReactNode }): ReactNode {
   const hasPlan = useTracker(({ account }) => account !== null && planOf(account.records) !== null);
   const pulledOnce = useTracker(({ account }) => account?.sync.pulledOnce);
   if (hasPlan) return children;
-  if (!pulledOnce) return <FirstPull />;
+  if (!pulledOnce)
+    return (
+      <>
+        <DamageNotice />
+        <FirstPull />
+      </>
+    );
   return (
     <BlankState
       testID="needs-plan"

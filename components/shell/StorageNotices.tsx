@@ -6,23 +6,49 @@ import { countOf } from '@/lib/domain/wording';
 import { dismissDamageNotice, useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/session';
 
+import { isPullCutShort } from './sync-summary';
+
+export function DamageNotice(): ReactNode {
+  const damaged = useTracker(({ account }) => account?.sync.damaged);
+  return (
+    damaged && (
+      <Banner
+        testID="storage-damaged"
+        tone="warning"
+        title="Some data on this device could not be read"
+        message="Everything that had synced comes back from the server. A change that had not synced yet may be missing, so check your latest entries."
+        // If even this cannot be saved, the notice stays.
+        onDismiss={() => dismissDamageNotice()?.catch(() => undefined)}
+      />
+    )
+  );
+}
+
+/** Without it, totals worked out from part of a history would pass for the real ones. */
+export function PartialDataNotice(): ReactNode {
+  const cutShort = useTracker((state) => isPullCutShort(state) && state.connection === 'offline');
+  return (
+    cutShort && (
+      <Banner
+        testID="pull-cut-short"
+        tone="warning"
+        icon="cloud-off"
+        title="Some of your data has not arrived yet"
+        message="Figures may be incomplete until the server can be reached. What you log meanwhile is kept."
+        actions={[{ label: 'Try again', onPress: syncNow }]}
+      />
+    )
+  );
+}
+
 /** Anything that stands between the wearer's records and their being safe. Usually nothing. */
 export function StorageNotices(): ReactNode {
-  const damaged = useTracker(({ account }) => account?.sync.damaged);
   const storageFailed = useTracker(({ connection }) => connection === 'storage-failed');
   const refused = useTracker(({ account }) => account?.pending.filter(({ pending }) => pending?.refusal).length ?? 0);
   return (
     <>
-      {damaged && (
-        <Banner
-          testID="storage-damaged"
-          tone="warning"
-          title="Some data on this device could not be read"
-          message="Everything that had synced comes back from the server. A change that had not synced yet may be missing, so check your latest entries."
-          // If even this cannot be saved, the notice stays.
-          onDismiss={() => dismissDamageNotice()?.catch(() => undefined)}
-        />
-      )}
+      <DamageNotice />
+      <PartialDataNotice />
       {storageFailed && (
         <Banner
           testID="storage-failed"

@@ -5,16 +5,13 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { countOf } from '@/lib/domain/wording';
-import { pendingChangeCount } from '@/lib/store/record-store';
-import { useTracker } from '@/lib/store/state';
 import { radius, size, space, themedStyles } from '@/theme';
+
+import { useSyncSummary } from './sync-summary';
 
 export function SyncBadge(): ReactNode {
   const styles = useStyles();
-  const pending = useTracker(({ account }) => (account ? pendingChangeCount(account.pending) : 0));
-  const offline = useTracker(({ connection }) => connection === 'offline');
-  const status = pending === 0 ? 'Synced' : countOf(pending, 'pending change');
+  const { status, icon, offline } = useSyncSummary();
   return (
     <Tappable
       aria-label={offline ? `${status}, offline` : status}
@@ -23,8 +20,8 @@ export function SyncBadge(): ReactNode {
       style={styles.target}
     >
       <View style={styles.pill}>
-        <Icon name={offline ? 'cloud-off' : pending === 0 ? 'cloud-done' : 'cloud-upload'} size={16} />
-        <Text testID="sync-badge" variant="caption" color="ink">
+        <Icon name={icon} size={16} />
+        <Text testID="sync-badge" variant="caption" color="ink" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {status}
         </Text>
       </View>
