@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { BlankState } from '@/components/ui/BlankState';
@@ -19,12 +19,18 @@ const WHY_SIGNED_OUT = {
   deleted: 'This account has been deleted, and its data has been removed from this device.',
 };
 
+/** About what the greeting and the sign-in form take. */
+const USUAL_HEIGHT = 760;
+
 export default function Welcome(): ReactNode {
   const step = useEntryStep();
   const reason = useTracker(({ signedOutBecause }) => signedOutBecause);
+  // Not centred by the layout, or the form would slide under a finger whenever a hint or error appeared.
+  const { height, fontScale } = useWindowDimensions();
+  const paddingTop = Math.max(0, (height - USUAL_HEIGHT * fontScale) / 2.5);
   return (
     <Screen backdrop="sage">
-      <Stack justify="center" style={styles.column}>
+      <Stack style={[styles.column, { paddingTop }]}>
         <Greeting />
         {reason && <Banner message={WHY_SIGNED_OUT[reason]} testID="signed-out-reason" />}
         {step === 'sign-in' && <SignInForm />}
@@ -37,7 +43,7 @@ export default function Welcome(): ReactNode {
         )}
         {step === 'sign-in' && (
           <Text variant="caption" align="center">
-            For personal tracking only. Not medical advice.
+            {'For personal tracking only. Not\u00a0medical\u00a0advice.'}
           </Text>
         )}
       </Stack>
@@ -45,4 +51,4 @@ export default function Welcome(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ column: { flexGrow: 1, width: '100%', maxWidth: 420, alignSelf: 'center' } });
+const styles = StyleSheet.create({ column: { width: '100%', maxWidth: 420, alignSelf: 'center' } });

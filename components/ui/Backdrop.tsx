@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { Animated, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useEased } from '@/hooks/useEased';
 import { useTheme } from '@/theme';
@@ -9,15 +9,29 @@ import { GLOW_OPACITY } from '@/theme/tokens';
 export type BackdropTone = 'sage' | 'clay';
 
 const CROSS_FADE = 500;
+/** The discs are drawn for a screen of this width, and grow with a wider one. */
+const DRAWN_WIDTH = 440;
 
 function Discs({ tone, shown }: { tone: BackdropTone; shown: boolean }): ReactNode {
   const glow = useTheme().colors[`${tone}Glow`];
   const opacity = useEased(shown ? GLOW_OPACITY : 0, CROSS_FADE);
+  const scale = Math.max(1, useWindowDimensions().width / DRAWN_WIDTH) ** 0.75;
+  const disc = { transform: [{ scale }] };
   const colors = [glow, `${glow}40`] as const;
   return (
     <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
-      <LinearGradient colors={colors} start={{ x: 0.2, y: 0 }} end={{ x: 0.8, y: 1 }} style={styles.upperDisc} />
-      <LinearGradient colors={colors} start={{ x: 0.3, y: 0.9 }} end={{ x: 0.9, y: 0 }} style={styles.lowerDisc} />
+      <LinearGradient
+        colors={colors}
+        start={{ x: 0.2, y: 0 }}
+        end={{ x: 0.8, y: 1 }}
+        style={[styles.upperDisc, disc]}
+      />
+      <LinearGradient
+        colors={colors}
+        start={{ x: 0.3, y: 0.9 }}
+        end={{ x: 0.9, y: 0 }}
+        style={[styles.lowerDisc, disc, { top: 210 * scale }]}
+      />
     </Animated.View>
   );
 }
@@ -43,5 +57,5 @@ const styles = StyleSheet.create({
   backdrop: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'none' },
   wash: { height: 340 },
   upperDisc: { position: 'absolute', top: -170, right: -130, width: 400, height: 400, borderRadius: 200 },
-  lowerDisc: { position: 'absolute', top: 210, left: -170, width: 370, height: 370, borderRadius: 185 },
+  lowerDisc: { position: 'absolute', left: -170, width: 370, height: 370, borderRadius: 185 },
 });

@@ -44,7 +44,13 @@ function BrowserInput({ type, whole, value, min, max, onWhole, ...field }: Brows
   const [focused, setFocused] = useState(false);
   return (
     <FieldFrame {...field} noteId={noteId}>
-      <View style={[styles.box, !!field.error && styles.invalid, focused && styles.focused]}>
+      <View
+        style={[
+          styles.box,
+          !!field.error && styles.invalid,
+          focused && (field.error ? styles.focusedInvalid : styles.focused),
+        ]}
+      >
         <input
           type={type}
           required

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { fonts, radius, size, space, themedStyles } from '@/theme';
 
@@ -46,11 +46,15 @@ interface FieldFrameProps extends Partial<FieldProps> {
   children: ReactNode;
 }
 
+/** The least width of a field that shares a row, at the usual size of text. */
+const SHARED_WIDTH = 140;
+
 /** A label above a control, with its error or else its hint below. */
 export function FieldFrame({ label, hint, error, grow, noteId, children }: FieldFrameProps): ReactNode {
   const styles = useFieldStyles();
+  const flexBasis = SHARED_WIDTH * useWindowDimensions().fontScale;
   return (
-    <View style={[styles.frame, grow && styles.grow]}>
+    <View style={[styles.frame, grow && [styles.grow, { flexBasis }]]}>
       {label ? (
         <Text variant="caption" strong color="ink">
           {label}
@@ -86,7 +90,7 @@ export function FieldButton({ label, text, icon, error, ...rest }: FieldButtonPr
 
 export const useFieldStyles = themedStyles((colors) => ({
   frame: { gap: space.xs + 2 },
-  grow: { flexGrow: 1, flexShrink: 1, flexBasis: 140, alignSelf: 'flex-start' },
+  grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
   box: {
     minHeight: size.control,
     flexDirection: 'row',
@@ -99,6 +103,7 @@ export const useFieldStyles = themedStyles((colors) => ({
   padded: { gap: space.sm, paddingHorizontal: space.md + 2, paddingVertical: space.sm },
   focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
   invalid: { borderColor: colors.danger },
+  focusedInvalid: { boxShadow: `0 0 0 1px ${colors.danger}` },
   // Under 16 points, Safari on a phone zooms the page to the field.
   input: {
     flex: 1,

@@ -1,5 +1,5 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { haptic } from '@/lib/device/haptics';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -53,12 +53,21 @@ interface RowContent {
   testID?: string;
 }
 
-function RowLead({ title, subtitle, icon, danger }: RowContent): ReactNode {
+/** Past this, a row has no room for its icon, and its value moves under the title. */
+const LARGE_TEXT = 1.3;
+
+function RowWords({ title, subtitle, icon, danger, value }: RowContent & { value?: string }): ReactNode {
   const styles = useStyles();
+  const large = useWindowDimensions().fontScale > LARGE_TEXT;
+  const figure = value ? (
+    <Text variant="label" tabular style={!large && styles.value}>
+      {value}
+    </Text>
+  ) : null;
   const ink = danger ? 'danger' : 'ink';
   return (
     <>
-      {icon && (
+      {icon && !large && (
         <View style={styles.iconTile}>
           <Icon name={icon} size={20} color={ink} />
         </View>
@@ -68,7 +77,9 @@ function RowLead({ title, subtitle, icon, danger }: RowContent): ReactNode {
           {title}
         </Text>
         {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        {large && figure}
       </Stack>
+      {!large && figure}
     </>
   );
 }
@@ -76,14 +87,13 @@ function RowLead({ title, subtitle, icon, danger }: RowContent): ReactNode {
 export interface ListRowProps extends RowContent {
   /** A figure or a short state at the end of the row. */
   value?: string;
-  /** Takes the chevron's place. */
+  /** Takes the chevron's place. False leaves it empty. */
   trailing?: ReactNode;
   onPress?(): void;
   'aria-label'?: string;
 }
 
 export function ListRow({
-  value,
   trailing,
   onPress,
   testID,
@@ -94,12 +104,7 @@ export function ListRow({
   const styles = useStyles();
   const content = (
     <>
-      <RowLead {...lead} />
-      {value ? (
-        <Text variant="label" tabular align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
+      <RowWords {...lead} />
       {trailing ?? (onPress && <Icon name="chevron-right" size={20} color="inkMuted" />)}
     </>
   );
@@ -134,7 +139,7 @@ export function SwitchRow({ value, onChange, testID, disabled, ...lead }: Switch
   };
   return (
     <Tappable role="switch" aria-checked={value} onPress={flip} disabled={disabled} testID={testID} style={styles.row}>
-      <RowLead {...lead} />
+      <RowWords {...lead} />
       <SwitchMark on={value} />
     </Tappable>
   );
@@ -152,6 +157,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md - 2,
     borderRadius: radius.sm,
   },
-  value: { maxWidth: '50%' },
+  value: { maxWidth: '50%', textAlign: 'right' },
   iconTile: { padding: space.sm, borderRadius: radius.control - 2, backgroundColor: colors.track },
 }));

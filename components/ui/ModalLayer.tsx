@@ -1,6 +1,9 @@
-import { type ReactNode, useEffect, useId, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
 import { Modal, Platform } from 'react-native';
 import { create } from 'zustand';
+
+import { useBrowserBack } from './browser-back';
 
 const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
 
@@ -14,9 +17,19 @@ function useIsAwake(): boolean {
   return awake;
 }
 
+/** Android dismisses a modal whose screen is covered, as by a tapped alert, and only a new one will show again. */
+function useReturnCount(): number {
+  const screen = useContext(NavigationContext);
+  const [count, setCount] = useState(0);
+  useEffect(() => {
+    if (Platform.OS === 'android') return screen?.addListener('focus', () => setCount((before) => before + 1));
+  }, [screen]);
+  return count;
+}
+
 export interface ModalLayerProps {
   label: string;
-  /** Escape, or Android's Back. */
+  /** Escape, or Back on Android or in a browser. */
   onRequestClose(): void;
   children: ReactNode;
 }
@@ -25,6 +38,8 @@ export interface ModalLayerProps {
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
   const id = useId();
   const awake = useIsAwake();
+  const returns = useReturnCount();
+  useBrowserBack(onRequestClose);
   const covered = useLayers(({ open }) => open.includes(id) && open.at(-1) !== id);
   useEffect(() => {
     useLayers.setState(({ open }) => ({ open: [...open, id] }));
@@ -33,6 +48,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   if (!awake) return null;
   return (
     <Modal
+      key={returns}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -11,16 +11,17 @@ interface SaveFooterProps {
   onSave(): void;
   /** Buttons that go before Save. */
   children?: ReactNode;
+  testID?: string;
 }
 
 /** The foot of a sheet that holds a form. */
-export function SaveFooter({ problem, busy, onSave, children }: SaveFooterProps): ReactNode {
+export function SaveFooter({ problem, busy, onSave, children, testID }: SaveFooterProps): ReactNode {
   return (
     <>
       <ErrorText message={problem} />
       <Row wrap>
         {children}
-        <Button grow label="Save" busy={busy} onPress={onSave} />
+        <Button grow label="Save" busy={busy} onPress={onSave} testID={testID} />
       </Row>
     </>
   );

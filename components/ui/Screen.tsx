@@ -1,10 +1,11 @@
 import { createContext, type ReactNode, type Ref, useContext } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, View, type ViewStyle } from 'react-native';
+import { Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { size, space, themedStyles } from '@/theme';
 
 import { Backdrop, type BackdropTone } from './Backdrop';
+import { AboveKeyboard } from './keyboard';
 
 /** The height of whatever floats over the foot of the screens below it. */
 export const FootClearance = createContext(0);
@@ -43,7 +44,7 @@ export function Screen({ children, backdrop, scroll = true, scrollRef, testID }:
   return (
     <View role="main" testID={testID} style={[styles.screen, { paddingTop: top }]}>
       <Backdrop tone={backdrop} />
-      <KeyboardAvoidingView behavior="padding" enabled={!scrollViewAvoidsKeyboard} style={styles.fill}>
+      <AboveKeyboard enabled={!scrollViewAvoidsKeyboard} style={styles.fill}>
         {scroll ? (
           <ScrollView
             ref={scrollRef}
@@ -56,7 +57,7 @@ export function Screen({ children, backdrop, scroll = true, scrollRef, testID }:
         ) : (
           children
         )}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </View>
   );
 }

@@ -1,14 +1,17 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEased } from '@/hooks/useEased';
 import { radius, size, space, themedStyles } from '@/theme';
 
+import { useUnloadWarning } from './browser-back';
 import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
+import { AboveKeyboard, useIsKeyboardUp } from './keyboard';
 import { Row, Stack } from './Layout';
 import { ModalLayer } from './ModalLayer';
+import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -31,6 +34,10 @@ export interface SheetProps {
 function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, children, testID }: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  // On a tablet it floats in the middle, near what was tapped.
+  const floats = useWindowDimensions().width > size.column;
+  const homeBar = useIsKeyboardUp() || floats ? 0 : bottom;
+  useUnloadWarning(dirty);
   const arrival = useEased(1, 220, 0);
   const translateY = arrival.interpolate({ inputRange: [0, 1], outputRange: [96, 0] });
   const close = async (): Promise<void> => {
@@ -38,7 +45,7 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
   };
   return (
     <ModalLayer label={title} onRequestClose={close}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: top + space.xl }]}>
+      <AboveKeyboard style={[styles.stage, floats && styles.centred, { paddingTop: top + space.xl }]}>
         <Animated.View
           aria-hidden
           onStartShouldSetResponder={() => true}
@@ -48,7 +55,11 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
         <Animated.View
           testID={testID}
           onAccessibilityEscape={close}
-          style={[styles.sheet, { paddingBottom: bottom + space.md, transform: [{ translateY }] }]}
+          style={[
+            styles.sheet,
+            floats && styles.floating,
+            { paddingBottom: homeBar + space.md, transform: [{ translateY }] },
+          ]}
         >
           <Row style={styles.header}>
             <Stack gap="none" grow>
@@ -60,15 +71,13 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
             <IconButton icon="close" label="Close" onPress={close} testID="sheet-close" />
           </Row>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" style={styles.body} contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetBody style={styles.content}>{children}</SheetBody>
           ) : (
             <View style={[styles.body, styles.content]}>{children}</View>
           )}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
       <ToastHost inModal />
     </ModalLayer>
   );
@@ -82,15 +91,16 @@ const SIDE = size.gutter + space.xs;
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
+  centred: { justifyContent: 'center' },
   scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     width: '100%',
-    maxWidth: size.column,
     borderTopLeftRadius: radius.sheet,
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.sheet,
   },
+  floating: { maxWidth: 520, marginBottom: space.xxl, borderRadius: radius.sheet },
   header: { paddingLeft: SIDE, paddingRight: space.sm, paddingTop: space.lg, paddingBottom: space.xs },
   body: { flexGrow: 0, flexShrink: 1 },
   content: { gap: space.lg, paddingHorizontal: SIDE, paddingVertical: space.sm },

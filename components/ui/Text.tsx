@@ -20,6 +20,7 @@ export interface TextProps extends NativeTextProps {
 const MUTED: TextVariant[] = ['caption', 'small', 'eyebrow'];
 /** Large type is already easy to read, and at double size one word would overrun a narrow screen. */
 const LARGE: TextVariant[] = ['display', 'title', 'hero', 'figure'];
+export const LARGE_TYPE_SCALE = 1.4;
 
 export function Text({
   variant = 'body',
@@ -35,7 +36,7 @@ export function Text({
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGE.includes(variant) ? 1.4 : undefined}
+      maxFontSizeMultiplier={LARGE.includes(variant) ? LARGE_TYPE_SCALE : undefined}
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
       style={[

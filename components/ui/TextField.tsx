@@ -47,7 +47,9 @@ export function TextField({
   const note = error ?? hint;
   return (
     <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error} grow={grow} noteId={noteId}>
-      <View style={[styles.box, !!error && styles.invalid, focused && styles.focused]}>
+      <View
+        style={[styles.box, !!error && styles.invalid, focused && (error ? styles.focusedInvalid : styles.focused)]}
+      >
         <TextInput
           aria-label={label}
           aria-invalid={!!error}

@@ -6,7 +6,7 @@ import { size, typography } from '@/theme';
 
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
-import { Text } from './Text';
+import { LARGE_TYPE_SCALE, Text } from './Text';
 
 /** After a direct link there is nothing to go back to, so this goes to `fallback`. */
 export function goBack(fallback: Href): void {
@@ -37,20 +37,25 @@ export interface TitleBlockProps {
 
 /** About 30 characters of the title's type span this many times its size. */
 const SENTENCE_EMS = 11;
+const EYEBROW_SCALE = 1.3;
 
 /** Keeps one height while its words change, so that nothing below it moves under a finger. */
 function SentenceTitle({ title, eyebrow, trailing }: TitleBlockProps): ReactNode {
-  const room = useWindowDimensions().width - 2 * size.gutter;
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - 2 * size.gutter;
   const fontSize = Math.min(typography.title.fontSize, Math.floor(room / SENTENCE_EMS));
+  const eyebrowRoom = 2 * typography.eyebrow.lineHeight * Math.min(fontScale, EYEBROW_SCALE);
+  // Enlarged, a long sentence takes two lines and a short one does not.
+  const minHeight = fontScale > 1 ? 2 * typography.title.lineHeight * Math.min(fontScale, LARGE_TYPE_SCALE) : 0;
   return (
     <Stack gap="xs">
-      <Row style={styles.twoLinesHigh}>
-        <Text variant="eyebrow" grow>
+      <Row style={{ minHeight: eyebrowRoom }}>
+        <Text variant="eyebrow" grow maxFontSizeMultiplier={EYEBROW_SCALE}>
           {eyebrow}
         </Text>
         {trailing}
       </Row>
-      <Text variant="title" level={1} style={{ fontSize }}>
+      <Text variant="title" level={1} style={{ fontSize, minHeight }}>
         {title}
       </Text>
     </Stack>
@@ -86,6 +91,5 @@ export function TitleBlock({
 }
 
 const styles = StyleSheet.create({
-  twoLinesHigh: { minHeight: 2 * typography.eyebrow.lineHeight },
   narrow: { fontSize: 25, lineHeight: 30 },
 });

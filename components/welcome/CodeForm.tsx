@@ -1,5 +1,7 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
+import { BackHandler, Platform } from 'react-native';
 
+import { useBrowserBack } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { CodeField } from '@/components/ui/CodeField';
@@ -21,6 +23,15 @@ export function CodeForm({ email, forReset, onBack }: CodeFormProps): ReactNode 
     wantNewPassword(forReset);
     return signInWithCode(email, code);
   });
+  useBrowserBack(onBack);
+  useEffect(() => {
+    if (Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [onBack]);
 
   return (
     <Card gap="lg">

@@ -47,7 +47,8 @@ function DayDial({ side }: { side: number }): ReactNode {
 export function Greeting(): ReactNode {
   usePageTitle('Welcome');
   // On a short screen the dial gives way, so that the form is in view.
-  const side = Math.min(148, useWindowDimensions().height - 600);
+  const { height, fontScale } = useWindowDimensions();
+  const side = Math.min(148, height - 600 * fontScale);
   return (
     <Stack align="center" gap="xs" style={styles.greeting}>
       <DayDial side={Math.max(side, 64)} />
@@ -58,7 +59,7 @@ export function Greeting(): ReactNode {
         Every hour counts.
       </Text>
       <Text color="inkMuted" align="center">
-        One tap in, one tap out. Nothing to add up.
+        {'One tap in, one tap out. Nothing\u00a0to\u00a0add\u00a0up.'}
       </Text>
     </Stack>
   );

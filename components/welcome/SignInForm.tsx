@@ -25,11 +25,14 @@ type Mode = (typeof MODES)[number]['value'];
 type Credentials = z.output<typeof credentialsSchema>;
 type CodePurpose = 'sign-in' | 'reset';
 
+/** The rule on length is for choosing a password. Here a short one is simply wrong. */
+const signInSchema = credentialsSchema.extend({ password: z.string().min(1, 'Enter your password.') });
+
 export function SignInForm(): ReactNode {
   const [mode, setMode] = useState<Mode>('sign-in');
   const isNew = mode === 'sign-up';
   const { control, handleSubmit, setFocus, trigger, getValues, clearErrors } = useForm({
-    resolver: zodResolver(credentialsSchema),
+    resolver: zodResolver(isNew ? credentialsSchema : signInSchema),
     defaultValues: { email: '', password: '' },
   });
   const entry = useMutation({

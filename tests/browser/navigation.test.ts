@@ -125,3 +125,26 @@ test('an open sheet leaves with its screen, and works again when that returns', 
   await page.keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
+
+test('links from the Dashboard leave plain addresses, also when they are retraced', async ({ app, page }) => {
+  const today = new Date().toLocaleDateString('sv', { timeZone: 'Europe/London' });
+  const links = { 'Wear log': `/log/${today}`, Calendar: '/calendar', Stats: '/stats', Chewies: '/more/chewies' };
+  await app.open('/');
+  for (const [name, address] of Object.entries(links)) {
+    await page.getByRole('link', { name, exact: true }).click();
+    await expect(page).toHaveTitle(new RegExp(name, 'i'));
+    await expect(page).toHaveURL(address);
+    await page.goBack();
+    await expect(page).toHaveURL('/');
+    await page.goForward();
+    await expect(page).toHaveURL(address);
+    await page.getByTestId('tab-today').click();
+    await expect(page).toHaveURL('/');
+  }
+  await page.getByTestId('tab-more').click();
+  await expect(page).toHaveURL('/more/chewies');
+  await page.getByTestId('tab-more').click();
+  await expect(page).toHaveURL('/more');
+  await page.getByTestId('tab-calendar').click();
+  await expect(page).toHaveURL('/calendar');
+});

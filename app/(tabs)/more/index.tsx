@@ -24,12 +24,12 @@ export default function MoreScreen(): ReactNode {
       <NeedsPlan>
         <ListGroup title="Plan">
           <LinkRow to="/setup" icon="event-note" title="Treatment plan" subtitle={planSummary} />
-          <LinkRow to="/more/stages" icon="layers" title="Stages" subtitle="Days and dates for each aligner" />
+          <LinkRow to="/more/stages" icon="layers" title="Stages" subtitle="Days for each aligner" />
         </ListGroup>
         <ListGroup title="Care">
           <LinkRow to="/more/chewies" icon="timer" title="Chewies" subtitle="Timer and daily sessions" />
           <LinkRow to="/more/gallery" icon="photo-camera" title="Gallery" subtitle="Your smile, stage by stage" />
-          <LinkRow to="/more/expenses" icon="payments" title="Expenses" subtitle="What your treatment has cost" />
+          <LinkRow to="/more/expenses" icon="payments" title="Expenses" subtitle="What it has all cost" />
         </ListGroup>
       </NeedsPlan>
       <ListGroup title="Settings" footer={NOT_MEDICAL_ADVICE}>

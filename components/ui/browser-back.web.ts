@@ -1,0 +1,73 @@
+import { useEffect, useEffectEvent } from 'react';
+
+interface Entry {
+  index: number;
+  url: string;
+  sameDocument: boolean;
+}
+
+/** The part of the Navigation API that is used here. Safari has it from 26.2. */
+interface Navigation {
+  currentEntry: Entry;
+  entries(): Entry[];
+  addEventListener(type: 'currententrychange', listener: (event: { from: Entry }) => void): void;
+}
+
+const { navigation } = window as { navigation?: Navigation };
+
+/** Innermost last. */
+const holders: (() => void)[] = [];
+let returningTo: number | null = null;
+/** The first entry of a visit, once it has been doubled. */
+let spareIndex: number | null = null;
+
+/** A browser lets a page refuse only one step in a row, so the step is hidden from the router and undone. */
+function undoStep(event: PopStateEvent, from: Entry, { index, url }: Entry): void {
+  if (holders.length > 0) returningTo ??= from.index;
+  if (returningTo === null) {
+    if (index !== spareIndex || from.index !== index + 1 || from.url !== url) return;
+    // Landing on the spare entry would look like a press that did nothing.
+    event.stopImmediatePropagation();
+    return history.back();
+  }
+  event.stopImmediatePropagation();
+  if (index !== returningTo) return history.go(returningTo - index);
+  returningTo = null;
+  holders.at(-1)?.();
+}
+
+/** Called before the router starts, as only an earlier listener can hide a step from it. */
+export function watchBrowserBack(): void {
+  if (!navigation) return;
+  let left = navigation.currentEntry;
+  navigation.addEventListener('currententrychange', ({ from }) => (left = from));
+  window.addEventListener('popstate', (event) => undoStep(event, left, navigation.currentEntry));
+}
+
+/** With no earlier entry, Back would leave the app without a word to it. */
+function ensureEarlierEntry(): void {
+  if (!navigation || navigation.entries()[navigation.currentEntry.index - 1]?.sameDocument) return;
+  spareIndex = navigation.currentEntry.index;
+  history.pushState(history.state, '');
+}
+
+export function useBrowserBack(onBack: (() => void) | null): void {
+  const wanted = onBack !== null;
+  const call = useEffectEvent(() => onBack?.());
+  useEffect(() => {
+    if (!wanted) return;
+    const holder = (): void => call();
+    holders.push(holder);
+    ensureEarlierEntry();
+    return () => void holders.splice(holders.indexOf(holder), 1);
+  }, [wanted]);
+}
+
+export function useUnloadWarning(unsaved: boolean | undefined): void {
+  useEffect(() => {
+    if (!unsaved) return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [unsaved]);
+}
