@@ -1,7 +1,7 @@
 import { onForeground } from '@/lib/device/lifecycle';
 import { readZone } from '@/lib/device/locale';
 import { notifications } from '@/lib/device/notifications';
-import { wantedAlerts } from '@/lib/domain/alerts/wanted';
+import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
@@ -14,6 +14,7 @@ import { useAlertReach } from './reach';
 const LAST_CHECK = 5 * SECOND;
 /** A laptop that wakes hours later, before its network does, knows too little to alert. */
 const UNCHECKED_LATENESS = 30 * MINUTE;
+const REMINDER_COUNT = notifications.worksWhenClosed ? undefined : REMINDERS_WHILE_OPEN;
 
 const inTurn = serialQueue();
 const device = new DeviceAlerts();
@@ -32,7 +33,10 @@ async function applyWanted(): Promise<void> {
 
   const [now, zone] = [Date.now(), readZone()];
   const wanted = account
-    ? wantedAlerts({ records: account.records, deviceId: account.sync.deviceId, now, zone, conventions })
+    ? wantedAlerts(
+        { records: account.records, deviceId: account.sync.deviceId, now, zone, conventions },
+        REMINDER_COUNT,
+      )
     : [];
   if (needsReview) await device.review(wanted);
   needsReview = false;

@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { changeEvents, changeEventsFile } from '@/lib/domain/plan/change-events';
 import { stageSchedule } from '@/lib/domain/plan/schedule';
-import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/reminders';
+import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/settings';
 import { wantedReminders } from '@/lib/domain/reminders/wanted';
 import { DAY, toIso } from '@/lib/domain/time/units';
 import { wallTimeAt } from '@/lib/domain/time/zones';

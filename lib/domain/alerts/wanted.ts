@@ -12,7 +12,9 @@ import { testAlertAt } from './edits';
 
 export const FOLLOW_UPS = { count: 3, minutesApart: 15 } as const;
 /** With an overrun, its follow-ups, a chewie timer and a test alert, this stays under Android's 50 pending triggers and iOS's 64. */
-export const MAX_REMINDERS = 40;
+const MAX_REMINDERS = 40;
+/** An open page renews its list each hour, so it needs only those from yesterday to the next few mornings. */
+export const REMINDERS_WHILE_OPEN = 10;
 
 export interface AlertSituation {
   records: Records;
@@ -61,17 +63,17 @@ function alertOf({ id, kind, fireAt, title, body }: Reminder): Alert {
 let remembered: { inputs: unknown[]; alerts: Alert[] } | undefined;
 
 /** A tap changes none of the inputs, so it does not pay for forty reminders' dates and wording again. */
-function reminderAlerts({ records, now, zone, conventions }: AlertSituation): Alert[] {
+function reminderAlerts({ records, now, zone, conventions }: AlertSituation, count: number): Alert[] {
   const plan = planOf(records);
   if (!plan) return [];
   const settings = reminderSettingsOf(records);
   const after = now - (now % HOUR) - DAY;
   const today = dateAt(now, zone);
-  const inputs = [plan, settings, records.Stage, records.CareEvent, zone, conventions, after, today];
+  const inputs = [plan, settings, records.Stage, records.CareEvent, zone, conventions, after, today, count];
   if (!remembered?.inputs.every((input, index) => input === inputs[index])) {
     const careEvents = records.CareEvent.rows().map(({ data }) => data);
     const sources = { plan, settings, stages: stagesIn(records.Stage), careEvents };
-    const alerts = wantedReminders(sources, zone, after, MAX_REMINDERS, conventions)
+    const alerts = wantedReminders(sources, zone, after, count, conventions)
       // A change's title says "today" or "tomorrow", which is wrong once its morning's date is over.
       .filter(({ kind, dueDate }) => kind !== 'change_due' || dueDate >= today)
       .map(alertOf);
@@ -85,10 +87,15 @@ function reminderAlerts({ records, now, zone, conventions }: AlertSituation): Al
  * The running break's latest alert and the last day's reminders stay in the list after their time:
  * they may be on show, or still on their way.
  */
-export function wantedAlerts(situation: AlertSituation): Alert[] {
+export function wantedAlerts(situation: AlertSituation, reminderCount = MAX_REMINDERS): Alert[] {
   const { records, deviceId } = situation;
   if (!reminderSettingsOf(records).pushOn) return [];
   const removal = currentRemoval(records);
   const overrun = removal?.notification?.deviceId === deviceId ? breakAlerts(removal, situation) : [];
-  return [...overrun, ...testAlerts(situation), ...chewieAlerts(situation), ...reminderAlerts(situation)];
+  return [
+    ...overrun,
+    ...testAlerts(situation),
+    ...chewieAlerts(situation),
+    ...reminderAlerts(situation, reminderCount),
+  ];
 }
