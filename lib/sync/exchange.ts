@@ -6,7 +6,7 @@ import type { RecordStore } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
 import { ApiError, type Send } from './http';
-import { mergePullReply, mergePushReply, noteServerClock } from './merge';
+import { mergePullReply, mergePushReply, noteServerClock, type OffsetBounds } from './merge';
 
 /** Mends and restamps each need another push. A queue that is still not empty after this many waits for the next exchange. */
 const MAX_ROUNDS = 4;
@@ -32,11 +32,15 @@ function* batchesOf(records: StoredRecord[]): Generator<StoredRecord[]> {
 
 /** Pushes the queue and pulls what is new, until the device and the server agree. */
 export async function exchange(store: RecordStore, send: Send, now: () => Instant): Promise<void> {
-  async function call<Reply extends { serverTime: string }>(request: AxiosRequestConfig): Promise<[Reply, number]> {
+  async function call<Reply extends { serverTime: string }>(
+    request: AxiosRequestConfig,
+  ): Promise<[Reply, OffsetBounds]> {
+    const sentAt = now();
     const reply = await send<Reply>(request);
     if (typeof reply?.serverTime !== 'string')
       throw new ApiError(200, 'unexpected_reply', 'The reply did not come from the server.');
-    return [reply, fromIso(reply.serverTime) - now()];
+    const serverTime = fromIso(reply.serverTime);
+    return [reply, { least: serverTime - now(), most: serverTime - sentAt }];
   }
 
   async function push(): Promise<void> {
@@ -48,9 +52,9 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
         deleted,
         data,
       }));
-      const [reply, clockOffset] = await call<PushReply>({ method: 'POST', url: '/sync/push', data: { records } });
+      const [reply, offset] = await call<PushReply>({ method: 'POST', url: '/sync/push', data: { records } });
       await store.transact((draft) => {
-        noteServerClock(draft, clockOffset);
+        noteServerClock(draft, offset);
         mergePushReply(draft, batch, reply);
       });
     }
@@ -59,10 +63,9 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
   async function pull(): Promise<void> {
     for (let hasMore = true; hasMore;) {
       const since = store.snapshot.sync.cursor;
-      const [reply, clockOffset] = await call<PullReply>({ url: '/sync/pull', params: since ? { since } : {} });
+      const [reply, offset] = await call<PullReply>({ url: '/sync/pull', params: since ? { since } : {} });
       await store.transact((draft) => {
-        // A long page takes long enough to arrive that it says little about the clock.
-        if (reply.records.length < MAX_PUSH_RECORDS) noteServerClock(draft, clockOffset);
+        noteServerClock(draft, offset);
         hasMore = mergePullReply(draft, since, reply);
       });
     }

@@ -36,7 +36,14 @@ function takeWinners(draft: Draft, incoming: SyncRecord[]): void {
   draft.apply(settleOverrun(removal, draft.records, null), 'mend');
 }
 
-export function noteServerClock(draft: Draft, clockOffset: number): void {
+/** The server read its clock somewhere between request and reply, so a slow reply only bounds the offset loosely. */
+export interface OffsetBounds {
+  least: number;
+  most: number;
+}
+
+export function noteServerClock(draft: Draft, { least, most }: OffsetBounds): void {
+  const clockOffset = Math.min(Math.max(draft.sync.clockOffset, least), most);
   if (Math.abs(clockOffset - draft.sync.clockOffset) > OFFSET_NOISE) draft.sync = { ...draft.sync, clockOffset };
 }
 

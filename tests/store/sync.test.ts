@@ -68,6 +68,15 @@ test('a slow clock does not lose the later edit', async (t) => {
   assert.equal(noteOf(phones[0], id), 'later');
 });
 
+test('a reply that is read an hour late is not taken for a wrong clock', async (t) => {
+  const { phones } = await household(t, 1);
+  const [phone] = phones;
+  const { send } = phone;
+  phone.send = (request) => send(request).finally(() => (phone.now += 60 * 60_000));
+  await phone.sync();
+  assert.equal(phone.store.snapshot.sync.clockOffset, 0);
+});
+
 test('a refused record stays visible and blocks no other', async (t) => {
   const { phones, settle } = await household(t, 2);
   const [bad, good] = [randomUUID(), randomUUID()];
