@@ -7,6 +7,7 @@ import { MINUTE } from '@/lib/domain/time/units';
 import { happenedAt } from '@/lib/domain/wear/earlier';
 import { addBreak, closeBreak, deleteSession } from '@/lib/domain/wear/edits';
 import { buildHistory, wearState } from '@/lib/domain/wear/history';
+import { mendSessions } from '@/lib/domain/wear/mend';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 import { startSyncLoop } from '@/lib/sync/loop';
 
@@ -28,6 +29,8 @@ function anyRepair(phone, random) {
   ];
   return random.pick(session ? [...repairs, closeBreak(session.id), deleteSession(session.id)] : repairs);
 }
+
+const mendsDue = (phone) => mendSessions(phone.records, 0, () => false);
 
 /** Three phones tap through offline spells, skewed clocks, spoilt requests and restarts in the middle of a write. */
 async function simulate(t, seed, withRepairs) {
@@ -67,6 +70,7 @@ async function simulate(t, seed, withRepairs) {
         () => taps.push(...changes.filter(({ entity }) => entity === 'WearEvent')),
         (error) => assert.ok(error instanceof Refusal || /disk is full/.test(error.message), error),
       );
+    if (!crashes) assert.deepEqual(mendsDue(phone), [], 'a later pull would alter what the wearer just did');
     await loops.get(phone).syncNow();
     if (crashes) {
       loops.get(phone).stop();
@@ -84,6 +88,7 @@ async function simulate(t, seed, withRepairs) {
   const onServer = comparable(await wearer.records());
   for (const phone of phones) {
     assert.deepEqual(phone.store.snapshot.pending, []);
+    assert.deepEqual(mendsDue(phone), []);
     assert.deepEqual(phone.records.history, buildHistory(phone.records.WearSession.rows()));
     assert.deepEqual(await (await phone.restart()).contents(), onServer);
   }

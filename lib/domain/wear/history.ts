@@ -9,7 +9,7 @@ export interface Session {
   readonly data: WearSession;
   readonly zone: Zone;
   readonly start: Instant;
-  /** Infinity while still in. A session stored as open ends at the first tapped Out after its start. */
+  /** Infinity while still in. A session stored as open ends at the first tapped Out after its start or edit. */
   readonly end: Instant;
   /** The part that no earlier session covers. Both only ever grow along the history, so it can be searched. */
   readonly countedFrom: Instant;
@@ -48,7 +48,11 @@ function endOpenSessions(drafts: Draft[]): void {
   const outs: Instant[] = [];
   for (const { data, end } of drafts) if (end > open[0].start && data.source === 'toggle') outs.push(end);
   outs.sort((a, b) => Number(a > b) - Number(a < b));
-  for (const draft of open) draft.end = outs[firstIndexWhere(outs, (out) => out > draft.start)] ?? Infinity;
+  for (const draft of open) {
+    // "Still in", said by hand, outranks the Outs before it.
+    const settledAt = Math.max(draft.start, draft.data.editedAt ? fromIso(draft.data.editedAt) : -Infinity);
+    draft.end = outs[firstIndexWhere(outs, (out) => out > settledAt)] ?? Infinity;
+  }
 }
 
 export function buildHistory(rows: readonly SessionRow[]): WearHistory {

@@ -36,12 +36,11 @@ function withLatestEdit({ WearEvent }: Records, { id, data }: Session): WearSess
 }
 
 /**
- * Makes the tapped sessions that reach `since` agree with the taps of every device: each ends at the first Out
+ * Makes the tapped sessions that are open or reach `since` agree with the taps of every device: each ends at the first Out
  * after its start and after its last edit by hand. The result depends on the records alone, so devices mend alike.
  */
 export function mendSessions(records: Records, since: Instant, wasUndone: (eventId: string) => boolean): Change[] {
-  const { history } = records;
-  const recent = history.slice(firstIndexWhere(history, ({ countedTo }) => countedTo >= since));
+  const recent = records.history.filter(({ countedTo, data }) => countedTo >= since || !data.endUtc);
   const tapped = recent
     .filter((session) => followsTaps(records, session, wasUndone))
     .map((session) => ({ session, edited: withLatestEdit(records, session) }));

@@ -81,18 +81,20 @@ export function lastTap({ history, WearEvent }: Pick<Records, 'history' | 'WearE
 export const undoLastTap: Edit = (records) => {
   const tap = lastTap(records);
   if (!tap) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
-  const forget: Change = { entity: 'WearEvent', id: tap.event.id, data: null };
-  if (tap.side === 'in') return [forget, ...removalOf(records, tap.event.id)];
+  const forget = ({ id }: Row<'WearEvent'>): Change => ({ entity: 'WearEvent', id, data: null });
+  if (tap.side === 'in') return [forget(tap.event), ...removalOf(records, tap.event.id)];
 
-  const outAt = fromIso(tap.event.data.atUtc);
+  // Another device may have tapped Out for the same break, and the next mend would end the session there instead.
+  const { atUtc } = tap.event.data;
+  const outs = records.WearEvent.rows().filter(({ data }) => data.kind === 'out' && data.atUtc >= atUtc);
   const { history } = records;
   const reopened = history
-    .slice(firstIndexWhere(history, ({ countedTo }) => countedTo >= outAt))
-    .filter(({ data }) => data.outEventId === tap.event.id)
+    .slice(firstIndexWhere(history, ({ countedTo }) => countedTo >= fromIso(atUtc)))
+    .filter(({ data }) => outs.some(({ id }) => id === data.outEventId))
     .map((session): Change => {
       const onlyMarksTheOut = isOutMarker(session) && !records.WearEvent.get(session.id);
       const data = onlyMarksTheOut ? null : { ...session.data, endUtc: null, outEventId: null };
       return { entity: 'WearSession', id: session.id, data };
     });
-  return [forget, ...reopened];
+  return [...outs.map(forget), ...reopened];
 };
