@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/FieldFrame';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import type { WearDay } from '@/lib/domain/wear/day';
@@ -22,7 +21,7 @@ export interface BreakSheetProps {
 
 export function BreakSheet({ view, day, within, onClose }: BreakSheetProps): ReactNode {
   const [initial] = useState(() => suggestedBreak(view, day, within));
-  const form = useStretchForm(initial, initial.zone, view.now, true);
+  const form = useStretchForm(initial, initial.zone, view.now, 'length');
   const submit = async (): Promise<void> => {
     if (form.stretch && (await form.submit(addBreak(form.stretch)))) onClose();
   };
@@ -31,12 +30,7 @@ export function BreakSheet({ view, day, within, onClose }: BreakSheetProps): Rea
       title="Add a break"
       onClose={onClose}
       dirty={form.isDirty}
-      footer={
-        <>
-          <ErrorText message={form.problem} />
-          <Button label="Save" onPress={submit} testID="save-break" />
-        </>
-      }
+      footer={<SaveFooter problem={form.problem} busy={form.isSaving} onSave={submit} />}
     >
       <Text color="inkMuted">When were your aligners out?</Text>
       <StretchFields form={form} />

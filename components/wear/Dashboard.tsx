@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { AlertReachBanner } from '@/components/alerts/AlertReachBanner';
 import { OutTimerCard } from '@/components/alerts/OutTimerCard';
@@ -6,9 +6,10 @@ import { TreatmentCard } from '@/components/plan/TreatmentCard';
 import { StorageNotices } from '@/components/shell/StorageNotices';
 import { formatDate, formatZone } from '@/lib/domain/time/format';
 import { useConventions } from '@/hooks/useClock';
-import { type Outlook, reachLine } from '@/lib/domain/wear/outlook';
+import { type Outlook, outlookOf, reachLine } from '@/lib/domain/wear/outlook';
 import type { WearView } from '@/lib/domain/wear/view';
 
+import { FutureTapNotice } from './FutureTapNotice';
 import { GoalRing } from './GoalRing';
 import { LongSessionPrompt } from './LongSessionPrompt';
 import { QuickLinks } from './QuickLinks';
@@ -17,9 +18,23 @@ import { TodayCard } from './TodayCard';
 import { WearToggle } from './WearToggle';
 import { WeekGlance } from './WeekGlance';
 
+function LowerCards({ view }: { view: WearView }): ReactNode {
+  const outlook = outlookOf(view);
+  return (
+    <>
+      <TodayCard outlook={outlook} />
+      <TreatmentCard />
+      <QuickLinks logDate={outlook.day.date} />
+      <WeekGlance view={view} />
+    </>
+  );
+}
+
 /** Whatever comes and goes sits below the toggle, so that the toggle never moves under a thumb. */
 export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook }): ReactNode {
   const conventions = useConventions();
+  // The cards further down follow a frame later, so that the toggle is drawn first at start and after a tap.
+  const laterView = useDeferredValue<WearView | null>(view, null);
   const { day, state, foreignZone } = outlook;
   const zoneNote = foreignZone && `${formatDate(day.date, 'withWeekday', conventions)} in ${formatZone(foreignZone)}`;
   return (
@@ -30,11 +45,9 @@ export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook 
       <StorageNotices />
       <OutTimerCard note={reachLine(outlook)} />
       <AlertReachBanner />
+      <FutureTapNotice view={view} state={state} />
       <LongSessionPrompt view={view} />
-      <TodayCard outlook={outlook} />
-      <TreatmentCard />
-      <QuickLinks logDate={day.date} />
-      <WeekGlance view={view} />
+      {laterView && <LowerCards view={laterView} />}
     </>
   );
 }

@@ -4,8 +4,9 @@ import { BlankState } from '@/components/ui/BlankState';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { HOUR } from '@/lib/domain/time/units';
+import { dayBounds } from '@/lib/domain/time/zones';
 import { describeDay, lastLogDate } from '@/lib/domain/wear/day';
+import { missedOn } from '@/lib/domain/wear/fill';
 import type { Session } from '@/lib/domain/wear/history';
 import type { WearView } from '@/lib/domain/wear/view';
 
@@ -15,30 +16,36 @@ import { FillDaySheet } from './FillDaySheet';
 import { LogEntries } from './LogEntries';
 import { SessionSheet } from './SessionSheet';
 
-/** More than this much of a day without wear looks like missed taps rather than meals. */
-const MISSED_DAY = 6 * HOUR;
-
-type OpenForm = { kind: 'session'; session: Session | null } | { kind: 'break'; within?: Session } | { kind: 'fill' };
+type OpenForm =
+  | { kind: 'session'; session: Session | null; asksForEnd?: boolean }
+  | { kind: 'break'; within?: Session }
+  | { kind: 'fill' };
 
 export interface DayLogProps {
   view: WearView;
   date: LocalDate;
-  /** Opens with this session's form showing. */
-  editId?: string;
+  /** Opens with the form that ends this session, or with the one that adds a break to it. */
+  endId?: string;
+  breakId?: string;
   onStep(date: LocalDate): void;
 }
 
-export function DayLog({ view, date, editId, onStep }: DayLogProps): ReactNode {
+export function DayLog({ view, date, endId, breakId, onStep }: DayLogProps): ReactNode {
   const day = describeDay(view, date);
   const [form, setForm] = useState<OpenForm | null>(() => {
-    const session = day.sessions.find((entry) => entry.session.id === editId)?.session;
-    return session ? { kind: 'session', session } : null;
+    const session = day.sessions.find((entry) => entry.session.id === (endId ?? breakId))?.session;
+    if (!session) return null;
+    return endId ? { kind: 'session', session, asksForEnd: true } : { kind: 'break', within: session };
   });
-  const close = (): void => setForm(null);
+  const close = (): void => {
+    setForm(null);
+    // Takes the request out of the address, or a reload would open the form again.
+    if (endId ?? breakId) onStep(date);
+  };
   const fill = (): void => setForm({ kind: 'fill' });
   const hasBegun = day.start <= view.now;
   const hasSessions = day.sessions.length > 0;
-  const looksMissed = Math.min(day.end, view.now) - day.start - day.wornMs > MISSED_DAY;
+  const looksMissed = missedOn(view, dayBounds(date, view.fixedZone ?? view.deviceZone), view.now).length > 0;
 
   return (
     <>
@@ -56,19 +63,23 @@ export function DayLog({ view, date, editId, onStep }: DayLogProps): ReactNode {
       )}
       {hasBegun && (
         <Row wrap>
+          {looksMissed && <Button grow label="Fill in this day" onPress={fill} testID="fill-day" />}
           {hasSessions && (
-            <Button grow label="Add a break" onPress={() => setForm({ kind: 'break' })} testID="add-break" />
+            <Button
+              grow
+              variant={looksMissed ? 'secondary' : 'primary'}
+              label="Add a break"
+              onPress={() => setForm({ kind: 'break' })}
+              testID="add-break"
+            />
           )}
           <Button
             grow
-            variant={hasSessions ? 'secondary' : 'primary'}
+            variant={hasSessions || looksMissed ? 'secondary' : 'primary'}
             label="Add wear time"
             onPress={() => setForm({ kind: 'session', session: null })}
             testID="add-wear"
           />
-          {(looksMissed || !hasSessions) && (
-            <Button grow variant="secondary" label="Fill in this day" onPress={fill} testID="fill-day" />
-          )}
         </Row>
       )}
       {form?.kind === 'session' && (
@@ -76,6 +87,7 @@ export function DayLog({ view, date, editId, onStep }: DayLogProps): ReactNode {
           view={view}
           date={date}
           session={form.session}
+          asksForEnd={form.asksForEnd}
           onAddBreak={(within) => setForm({ kind: 'break', within })}
           onClose={close}
         />

@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
 import { Button, IconButton } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { trySave } from '@/hooks/save';
@@ -15,19 +15,20 @@ import { useConventions } from '@/hooks/useClock';
 import { wholeNumberField } from '@/lib/domain/records/fields';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
 import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
-import { MINUTE } from '@/lib/domain/time/units';
+import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import { dayBounds, instantAt } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 import type { Stretch, WearDay } from '@/lib/domain/wear/day';
-import { fillWear, wearToFill } from '@/lib/domain/wear/edits';
+import { fillWear, wearToFill } from '@/lib/domain/wear/fill';
 import { foreignZoneName } from '@/lib/domain/wear/labels';
+import { suggestedMeals, USUAL_BREAK } from '@/lib/domain/wear/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
 import { MomentField } from './MomentField';
 
-const MEALS = [8 * 60, 12 * 60 + 30, 19 * 60];
 const ANOTHER_BREAK = 16 * 60;
+const [TIME_WIDTH, MINUTES_WIDTH] = [140, 80];
 
 const formSchema = z.object({
   breaks: z.array(
@@ -39,19 +40,20 @@ const formSchema = z.object({
 });
 type TypedBreak = z.input<typeof formSchema>['breaks'][number];
 
-/** For a day with no taps: the wearer gives its breaks, and the rest becomes wear. */
+/** For a day with missed taps: the wearer gives its breaks, and the rest becomes wear. */
 export function FillDaySheet({ view, day, onClose }: { view: WearView; day: WearDay; onClose(): void }): ReactNode {
   const conventions = useConventions();
+  const { fontScale } = useWindowDimensions();
   const zone = view.fixedZone ?? view.deviceZone;
-  const { start: from, end: to } = dayBounds(day.date, zone);
-  const breakAt = (minuteOfDay: number): TypedBreak => ({
-    start: momentAt(instantAt({ date: day.date, minuteOfDay }, zone), zone),
-    minutes: '30',
+  const bounds = dayBounds(day.date, zone);
+  const breakAt = (start: Instant): TypedBreak => ({
+    start: momentAt(start, zone),
+    minutes: String(USUAL_BREAK / MINUTE),
   });
-  const defaultValues = { breaks: MEALS.map(breakAt).filter(({ start }) => start.original < view.now) };
+  const [defaultValues] = useState(() => ({ breaks: suggestedMeals(view, day, zone).map(breakAt) }));
   const { control, handleSubmit, formState } = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   const { fields, append, remove } = useFieldArray({ control, name: 'breaks' });
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useState<string>();
 
   const typed = formSchema.safeParse(useWatch({ control })).data?.breaks;
   const read = typed?.flatMap(({ start, minutes }): Stretch[] => {
@@ -60,11 +62,11 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   });
   const breaks = read?.length === typed?.length ? read : undefined;
   const added =
-    breaks && wearToFill(view, { from, to }, breaks, view.now).reduce((sum, part) => sum + part.to - part.from, 0);
+    breaks && wearToFill(view, bounds, breaks, view.now).reduce((sum, part) => sum + part.to - part.from, 0);
 
   const submit = handleSubmit(async () => {
     if (!breaks) return;
-    const refusal = await trySave(fillWear({ from, to }, breaks));
+    const refusal = await trySave(fillWear(bounds, breaks));
     if (refusal) setProblem(refusal);
     else onClose();
   });
@@ -84,19 +86,18 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
               {added === undefined ? '–' : formatDuration(day.wornMs + added)}
             </Text>
           </Row>
-          <ErrorText message={problem ?? undefined} />
-          <Button label="Save" onPress={submit} testID="save-filled-day" />
+          <SaveFooter problem={problem} busy={formState.isSubmitting} onSave={submit} />
         </>
       }
     >
       <Text color="inkMuted">
-        Say when your aligners were out{zoneName ? `, in ${zoneName}` : ''}. The rest counts as worn, and wear that is
-        already logged stays as it is.
+        Say when your aligners were out{zoneName ? `, in ${zoneName}` : ''}. The rest counts as worn. Wear and short
+        breaks that are already logged stay as they are.
       </Text>
       {fields.map(({ id }, index) => (
         <Row key={id} align="flex-start" gap="xs">
           <Row wrap grow align="flex-start">
-            <Stack style={styles.time}>
+            <Stack style={[styles.time, { flexBasis: TIME_WIDTH * fontScale }]}>
               <Controller
                 control={control}
                 name={`breaks.${index}.start`}
@@ -112,7 +113,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
                 )}
               />
             </Stack>
-            <Stack style={styles.minutes}>
+            <Stack style={[styles.minutes, { flexBasis: MINUTES_WIDTH * fontScale }]}>
               <FormTextField
                 control={control}
                 name={`breaks.${index}.minutes`}
@@ -130,13 +131,18 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
           />
         </Row>
       ))}
-      <Button variant="secondary" icon="add" label="Another break" onPress={() => append(breakAt(ANOTHER_BREAK))} />
+      <Button
+        variant="secondary"
+        icon="add"
+        label="Another break"
+        onPress={() => append(breakAt(instantAt({ date: day.date, minuteOfDay: ANOTHER_BREAK }, zone)))}
+      />
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  time: { flexGrow: 3, flexBasis: 140 },
-  minutes: { flexGrow: 1, flexBasis: 80 },
+  time: { flexGrow: 3, flexShrink: 1 },
+  minutes: { flexGrow: 1, flexShrink: 1 },
   remove: { marginTop: space.xl },
 });

@@ -1,5 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui/Banner';
@@ -22,6 +22,11 @@ import { isOverLimit, isUnloggedGap } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 import { size, space } from '@/theme';
 
+/** With less room than this for its times, a session's length goes on a line of its own. */
+const TIMES_WIDTH = 130;
+const BEFORE_AM_OR_PM = / (?=[AP]M)/g;
+const NO_BREAK_SPACE = '\u00a0';
+
 interface SessionRowProps {
   entry: DaySession;
   date: LocalDate;
@@ -31,6 +36,7 @@ interface SessionRowProps {
 
 function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }: SessionRowProps): ReactNode {
   const conventions = useConventions();
+  const flexBasis = TIMES_WIDTH * useWindowDimensions().fontScale;
   const length = Math.max(0, (session.end === Infinity ? view.now : session.end) - session.start);
   const share =
     wornMs === length
@@ -45,8 +51,10 @@ function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }
         style={styles.session}
       >
         <Row wrap justify="space-between" style={styles.fill}>
-          <Stack gap="none" style={styles.shrink}>
-            <Text variant="label">{sessionTimes(session, date, conventions)}</Text>
+          <Stack gap="none" style={[styles.times, { flexBasis }]}>
+            <Text variant="label">
+              {sessionTimes(session, date, conventions).replace(BEFORE_AM_OR_PM, NO_BREAK_SPACE)}
+            </Text>
             <Text variant="caption">
               {[share, foreignZoneName(session.zone, view.deviceZone)].filter(Boolean).join(' · ')}
             </Text>
@@ -142,7 +150,7 @@ const styles = StyleSheet.create({
   card: { paddingHorizontal: space.lg - 1 },
   session: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingVertical: space.md, marginRight: -space.xs },
   fill: { flex: 1, rowGap: 0 },
-  shrink: { flexShrink: 1 },
+  times: { flexGrow: 1, flexShrink: 1 },
   overlap: { paddingBottom: space.md },
   gap: { minHeight: size.target, paddingLeft: space.md, rowGap: 0 },
 });

@@ -24,7 +24,11 @@ export function LongSessionPrompt({ view }: { view: WearView }): ReactNode {
         {
           label: 'Fix it',
           variant: 'primary',
-          onPress: () => router.push({ pathname: '/log/[date]', params: { date, edit: session.id } }),
+          onPress: () => router.push({ pathname: '/log/[date]', params: { date, end: session.id } }),
+        },
+        {
+          label: 'Add a break',
+          onPress: () => router.push({ pathname: '/log/[date]', params: { date, split: session.id } }),
         },
         { label: 'Keep it', onPress: () => save(() => [KEPT_LONG_SESSION.set(session.id)]) },
       ]}

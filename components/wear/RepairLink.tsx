@@ -1,11 +1,13 @@
-import { type ComponentProps, type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/Button';
 import { SECOND } from '@/lib/domain/time/units';
 
+import type { TapRepairSheetProps } from './TapRepairSheet';
+
 type SheetModule = typeof import('./TapRepairSheet');
-type RepairLinkProps = Omit<ComponentProps<SheetModule['TapRepairSheet']>, 'onClose'>;
+type RepairLinkProps = Omit<TapRepairSheetProps, 'onClose'>;
 
 /** Long enough for start-up to pay nothing, and short enough for the code to be here before a thumb is. */
 const FETCH_DELAY = 1.5 * SECOND;
@@ -29,7 +31,7 @@ export function RepairLink(props: RepairLinkProps): ReactNode {
     <>
       <Button
         variant="link"
-        label={props.state.side === 'in' ? 'Change time' : 'I put them in earlier'}
+        label={props.state.side === props.first ? 'Change time' : 'I put them in earlier'}
         onPress={() => fetchSheet().then(setOpened, reportFailure)}
         testID="repair-tap"
       />

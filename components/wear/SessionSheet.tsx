@@ -2,8 +2,8 @@ import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { confirm, confirmDiscard } from '@/components/ui/confirm';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import type { LocalDate } from '@/lib/domain/time/dates';
@@ -11,7 +11,7 @@ import { formatBriefDuration } from '@/lib/domain/time/format';
 import { deleteSession, saveSession } from '@/lib/domain/wear/edits';
 import { isOutMarker, type Session } from '@/lib/domain/wear/history';
 import { sessionTimes } from '@/lib/domain/wear/labels';
-import { checkSession } from '@/lib/domain/wear/session-check';
+import { checkSession, keepingUntouched } from '@/lib/domain/wear/session-check';
 import { suggestedSession } from '@/lib/domain/wear/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
@@ -23,23 +23,30 @@ export interface SessionSheetProps {
   date: LocalDate;
   /** Null to add one. */
   session: Session | null;
+  /** Opens a session that is still in with its end showing. */
+  asksForEnd?: boolean;
   onAddBreak(session: Session): void;
   onClose(): void;
 }
 
-export function SessionSheet({ view, date, session, onAddBreak, onClose }: SessionSheetProps): ReactNode {
+export function SessionSheet({ view, date, session, asksForEnd, onAddBreak, onClose }: SessionSheetProps): ReactNode {
   const conventions = useConventions();
-  const [initial] = useState(() => (session ? { from: session.start, to: session.end } : suggestedSession(view, date)));
+  const [initial] = useState(() =>
+    session
+      ? { from: session.start, to: asksForEnd ? Math.min(session.end, view.now) : session.end }
+      : suggestedSession(view, date),
+  );
   const [zone] = useState(session?.zone ?? view.deviceZone);
-  const form = useStretchForm(initial, zone, view.now, !session);
+  const form = useStretchForm(initial, zone, view.now, session ? 'nothing' : 'date');
   const newestOther = view.history.findLast((other) => other.id !== session?.id && !isOutMarker(other));
   const isNewest =
     !newestOther || (newestOther.end !== Infinity && newestOther.start < (form.stretch?.from ?? Infinity));
 
   async function submit(): Promise<void> {
     if (!form.stretch) return;
-    if (session && !form.isDirty) return onClose();
-    const times = { id: session?.id ?? null, start: form.stretch.from, end: form.stretch.to };
+    const typed = { id: session?.id ?? null, start: form.stretch.from, end: form.stretch.to };
+    if (typed.start === session?.start && typed.end === session.end) return onClose();
+    const times = session ? keepingUntouched(view.history, session, typed) : typed;
     const check = checkSession(view.history, times, { ...view, conventions });
     const isLong = !check.problem && check.isLong;
     if (isLong) {
@@ -68,12 +75,7 @@ export function SessionSheet({ view, date, session, onAddBreak, onClose }: Sessi
       title={session ? 'Edit session' : 'Add wear time'}
       onClose={onClose}
       dirty={form.isDirty}
-      footer={
-        <>
-          <ErrorText message={form.problem} />
-          <Button label="Save" onPress={submit} testID="save-session" />
-        </>
-      }
+      footer={<SaveFooter problem={form.problem} busy={form.isSaving} onSave={submit} />}
     >
       <StretchFields form={form} offerStillIn={isNewest || form.isOpenEnded} />
       {session && (

@@ -23,16 +23,15 @@ const QUICK_UNDO = 2 * MINUTE;
 export function SinceLine({ view, state }: { view: WearView; state: WearState }): ReactNode {
   const conventions = useConventions();
   const tap = lastTap({ history: view.history, WearEvent: useTable('WearEvent') });
+  const isJustTapped = tap !== null && view.now - tap.madeAt < QUICK_UNDO;
   const since = state.side !== 'none' && timeSeenFrom(view.today, state.since, view.deviceZone, conventions);
   return (
     <Row wrap justify="center" style={styles.line}>
       <Text variant="caption" align="center" aria-live="polite">
-        {since ? `${state.side === 'in' ? 'In' : 'Out'} since ${since}` : 'Tap In when your aligners go in.'}
+        {since ? `${state.side === 'in' ? 'In' : 'Out'} since ${since}` : 'Tap In to begin.'}
       </Text>
-      <RepairLink view={view} state={state} tap={tap} />
-      {tap && view.now - tap.madeAt < QUICK_UNDO && (
-        <Button variant="link" label="Undo" onPress={() => save(undoLastTap)} testID="undo-tap" />
-      )}
+      <RepairLink view={view} state={state} tap={tap} first={isJustTapped ? tap.side : 'in'} />
+      {isJustTapped && <Button variant="link" label="Undo" onPress={() => save(undoLastTap)} testID="undo-tap" />}
     </Row>
   );
 }

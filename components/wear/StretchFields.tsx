@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { SwitchRow } from '@/components/ui/List';
+import { ListGroup, SwitchRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
 import { addDays } from '@/lib/domain/time/dates';
@@ -47,9 +46,9 @@ export function StretchFields({ form, offerStillIn }: { form: StretchForm; offer
         <MomentField label="End" value={form.end} onChange={form.setEnd} zone={form.zone} testID="end" />
       )}
       {offerStillIn && (
-        <Card flush>
+        <ListGroup>
           <SwitchRow title="Still in" value={form.isOpenEnded} onChange={form.setOpenEnded} testID="still-in" />
-        </Card>
+        </ListGroup>
       )}
       <Length form={form} />
     </>

@@ -1,7 +1,9 @@
 import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
+import { DateField } from '@/components/ui/DateTimeFields';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
@@ -10,8 +12,10 @@ import { trySave } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { haptic } from '@/lib/device/haptics';
 import type { Edit } from '@/lib/domain/records/context';
-import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { momentAt, readMoment, retimed, retyped, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import { MINUTE } from '@/lib/domain/time/units';
+import { dateAt } from '@/lib/domain/time/zones';
 import { happenedAt, type Side } from '@/lib/domain/wear/earlier';
 import type { WearState } from '@/lib/domain/wear/history';
 import { timeSeenFrom } from '@/lib/domain/wear/labels';
@@ -22,8 +26,9 @@ import { MomentField } from './MomentField';
 
 const MINUTES_EARLIER = [5, 15, 30];
 const HEADINGS = { in: 'I put them in earlier', out: 'I took them out earlier' };
+const TAP_NAMES = { in: 'In', out: 'Out' };
 
-interface SectionProps {
+interface RepairProps {
   view: WearView;
   state: WearState;
   onClose(): void;
@@ -31,25 +36,48 @@ interface SectionProps {
 
 function useRepair(onDone: () => void): [problem: string | undefined, repair: (edit: Edit) => Promise<void>] {
   const [problem, setProblem] = useState<string>();
+  const [isSaving, setSaving] = useState(false);
   const repair = async (edit: Edit): Promise<void> => {
+    if (isSaving) return;
+    setSaving(true);
     const refusal = await trySave(edit);
-    if (refusal) return setProblem(refusal);
-    haptic('success');
-    onDone();
+    setSaving(false);
+    haptic(refusal ? 'warning' : 'success');
+    if (refusal) setProblem(refusal);
+    else onDone();
   };
   return [problem, repair];
 }
 
-function EarlierSection({ side, view, state, onClose }: SectionProps & { side: Side }): ReactNode {
+function EarlierSection({
+  side,
+  view,
+  state,
+  onType,
+  onClose,
+}: RepairProps & { side: Side; onType(): void }): ReactNode {
   const conventions = useConventions();
   const [problem, repair] = useRepair(onClose);
   const [typed, setTyped] = useState<TypedMoment | null>(null);
+  const [isDateChosen, setDateChosen] = useState(false);
   const { deviceZone: zone, today, now } = view;
   const tappedAt = state.side === side ? state.since : null;
+  const shown = typed ?? momentAt(tappedAt ?? now, zone);
   const earlierBy =
     (minutes: number): Edit =>
     (records, occasion) =>
       happenedAt(side, (tappedAt ?? occasion.now) - minutes * MINUTE, conventions)(records, occasion);
+
+  // In the morning, 23:00 means last night, so the date follows the time until the wearer chooses one.
+  const changeTime = (changed: TypedMoment): void => {
+    const follows = !isDateChosen && changed.minuteOfDay !== shown.minuteOfDay;
+    setTyped(follows ? retimed(shown, changed.minuteOfDay, zone, now) : changed);
+    onType();
+  };
+  const changeDate = (date: LocalDate): void => {
+    setDateChosen(true);
+    setTyped(retyped(shown, { date }, zone));
+  };
   const typedInstant = typed && readMoment(typed, zone, conventions).instant;
   return (
     <Stack gap="sm" role="group" aria-label={HEADINGS[side]}>
@@ -66,61 +94,82 @@ function EarlierSection({ side, view, state, onClose }: SectionProps & { side: S
           <Chip
             key={minutes}
             label={`${minutes} m`}
+            aria-label={`${minutes} minutes`}
             onPress={() => repair(earlierBy(minutes))}
             testID={`${side}-earlier-${minutes}`}
+            style={styles.choice}
           />
         ))}
-        {!typed && (
-          <Chip
-            label="Other"
-            aria-label="Other time"
-            onPress={() => setTyped(momentAt(tappedAt ?? now, zone))}
-            testID={`${side}-other-time`}
-          />
-        )}
       </Row>
+      <MomentField
+        timeOnly
+        label={`Exact ${TAP_NAMES[side]}`}
+        value={shown}
+        onChange={changeTime}
+        zone={zone}
+        testID={side}
+      />
       {typed && (
-        <>
-          <MomentField
-            label={side === 'in' ? 'In' : 'Out'}
-            value={typed}
-            onChange={setTyped}
-            zone={zone}
-            testID={side}
+        <Row wrap align="flex-end">
+          <DateField
+            grow
+            label="Date"
+            value={typed.date}
+            max={dateAt(now, zone)}
+            onChange={changeDate}
+            testID={`${side}-date`}
           />
           <Button
-            label="Save this time"
+            grow
+            label="Save"
             onPress={() => typedInstant && repair(happenedAt(side, typedInstant, conventions))}
             testID={`save-${side}-time`}
           />
-        </>
+        </Row>
       )}
       <ErrorText message={problem} />
     </Stack>
   );
 }
 
-/** For a tap that came late, never came, or was a mistake. */
-export function TapRepairSheet({ tap, ...section }: SectionProps & { tap: LastTap | null }): ReactNode {
-  const [problem, repair] = useRepair(section.onClose);
+function UndoSection({ tap, view, state, onClose }: RepairProps & { tap: LastTap }): ReactNode {
+  const conventions = useConventions();
+  const [problem, repair] = useRepair(onClose);
+  if (state.side === 'none') return null;
+  const time = timeSeenFrom(view.today, state.since, view.deviceZone, conventions);
   return (
-    <Sheet title="Fix the time" onClose={section.onClose}>
-      <EarlierSection side="in" {...section} />
+    <>
       <Divider />
-      <EarlierSection side="out" {...section} />
-      {tap && (
-        <>
-          <Divider />
-          <Button
-            variant="secondary"
-            icon="undo"
-            label={`Undo the last tap (${tap.side === 'in' ? 'In' : 'Out'})`}
-            onPress={() => repair(undoLastTap)}
-            testID="undo-last-tap"
-          />
-          <ErrorText message={problem} />
-        </>
-      )}
+      <Button
+        variant="secondary"
+        icon="undo"
+        label={`Undo the ${TAP_NAMES[tap.side]} at ${time}`}
+        onPress={() => repair(undoLastTap)}
+        testID="undo-last-tap"
+      />
+      <ErrorText message={problem} />
+    </>
+  );
+}
+
+export interface TapRepairSheetProps extends RepairProps {
+  tap: LastTap | null;
+  /** The likelier repair, which goes on top. */
+  first: Side;
+}
+
+/** For a tap that came late, never came, or was a mistake. */
+export function TapRepairSheet({ tap, first, ...repair }: TapRepairSheetProps): ReactNode {
+  const [sides] = useState<Side[]>(first === 'in' ? ['in', 'out'] : ['out', 'in']);
+  const [isDirty, setDirty] = useState(false);
+  return (
+    <Sheet title="Fix the time" dirty={isDirty} onClose={repair.onClose}>
+      <EarlierSection side={sides[0]} onType={() => setDirty(true)} {...repair} />
+      <Divider />
+      <EarlierSection side={sides[1]} onType={() => setDirty(true)} {...repair} />
+      {tap && <UndoSection tap={tap} {...repair} />}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

@@ -16,8 +16,10 @@ export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
   const note = [reach, oddLengthNote(day)].filter(Boolean).join(' ');
   return (
     <Card onPress={() => router.push(`/log/${day.date}`)} testID="today-card">
-      <Row justify="space-between" wrap>
-        <Text variant="label">{spareTimeLine(outlook)}</Text>
+      <Row align="baseline">
+        <Text variant="label" grow>
+          {spareTimeLine(outlook)}
+        </Text>
         <Text variant="caption">Wear log ›</Text>
       </Row>
       <DayTimeline day={day} />

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, startTransition, useOptimistic } from 'react';
 import { View } from 'react-native';
 
 import { Tappable } from '@/components/ui/Tappable';
@@ -14,21 +14,25 @@ const SIDES = {
   out: { label: 'Out', tap: tapOut, chosenInk: 'onClay' },
 } as const;
 
-function Side({ side, chosen }: { side: keyof typeof SIDES; chosen: boolean }): ReactNode {
+interface SideProps {
+  side: keyof typeof SIDES;
+  saved: WearState['side'];
+  shown: WearState['side'];
+  onPress(side: keyof typeof SIDES): void;
+}
+
+function Side({ side, saved, shown, onPress }: SideProps): ReactNode {
   const styles = useStyles();
-  const { label, tap, chosenInk } = SIDES[side];
-  // The store decides whether a tap changes anything: another tab may be ahead of this screen.
-  const press = (): void => {
-    if (!chosen) haptic('tap');
-    void save(tap());
-  };
+  const { label, chosenInk } = SIDES[side];
+  const chosen = side === shown;
   return (
     <Tappable
       role="radio"
-      aria-checked={chosen}
-      onPress={press}
+      aria-checked={side === saved}
+      aria-busy={chosen && side !== saved}
+      onPress={() => onPress(side)}
       testID={`wear-${side}`}
-      style={[styles.side, chosen && styles[side]]}
+      style={[styles.side, chosen && styles[side], shown === 'none' && styles.waiting]}
     >
       <Text variant="heading" color={chosen ? chosenInk : 'ink'} style={styles.label}>
         {label}
@@ -37,11 +41,21 @@ function Side({ side, chosen }: { side: keyof typeof SIDES; chosen: boolean }): 
   );
 }
 
-export function WearToggle({ side }: { side: WearState['side'] }): ReactNode {
+/** Moves under the thumb without waiting for the disk, and moves back if the tap could not be saved. */
+export function WearToggle({ side: saved }: { side: WearState['side'] }): ReactNode {
+  const [shown, show] = useOptimistic(saved);
+  // The store decides whether a tap changes anything: another tab may be ahead of this screen.
+  const press = (side: keyof typeof SIDES): void => {
+    if (side !== shown) haptic('tap');
+    startTransition(async () => {
+      show(side);
+      await save(SIDES[side].tap());
+    });
+  };
   return (
     <View role="radiogroup" aria-label="Your aligners are" style={useStyles().toggle}>
-      <Side side="in" chosen={side === 'in'} />
-      <Side side="out" chosen={side === 'out'} />
+      <Side side="in" saved={saved} shown={shown} onPress={press} />
+      <Side side="out" saved={saved} shown={shown} onPress={press} />
     </View>
   );
 }
@@ -51,13 +65,22 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     marginTop: space.sm,
     padding: 5,
+    gap: 5,
     borderRadius: radius.pill,
     borderWidth: 1,
     borderColor: colors.borderStrong,
     backgroundColor: colors.card,
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
-  side: { flex: 1, minHeight: 60, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
+  side: {
+    flex: 1,
+    minHeight: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    outlineOffset: 2,
+  },
+  waiting: { borderWidth: 1, borderColor: colors.outline, backgroundColor: colors.surface },
   in: { backgroundColor: colors.primary },
   out: { backgroundColor: colors.clay },
   label: { fontSize: 21, lineHeight: 28 },

@@ -65,8 +65,9 @@ export function WeekGlance({ view }: { view: WearView }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   mark: {
-    width: 34,
-    height: 34,
+    width: '86%',
+    maxWidth: 36,
+    aspectRatio: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,

@@ -21,16 +21,20 @@ export interface StretchForm {
   /** Null while a field has a problem, which that field shows. */
   stretch: Stretch | null;
   isDirty: boolean;
+  isSaving: boolean;
   /** Why the last save was refused, until a field changes. */
   problem: string | undefined;
   submit(edit: Edit): Promise<boolean>;
 }
 
+/** How the end moves with the start: onto its date, or by as much as it until the end itself is set. */
+export type EndFollows = 'date' | 'length' | 'nothing';
+
 /**
  * The start and end that the session form and the break form share. An `initial.to` of Infinity opens as "still in".
- * For a new entry the end's date can follow the start's; an edit leaves an untouched field exactly as it was.
+ * An untouched field keeps its instant exactly.
  */
-export function useStretchForm(initial: Stretch, zone: Zone, now: Instant, endFollowsStart: boolean): StretchForm {
+export function useStretchForm(initial: Stretch, zone: Zone, now: Instant, endFollows: EndFollows): StretchForm {
   const conventions = useConventions();
   const isOpen = initial.to === Infinity;
   const defaultValues = {
@@ -40,8 +44,10 @@ export function useStretchForm(initial: Stretch, zone: Zone, now: Instant, endFo
   };
   const { control, formState } = useForm({ defaultValues });
   const { value: start, onChange: changeStart } = useController({ control, name: 'start' }).field;
-  const { value: end, onChange: setEnd } = useController({ control, name: 'end' }).field;
+  const { value: end, onChange: changeEnd } = useController({ control, name: 'end' }).field;
   const { value: isOpenEnded, onChange: setOpenEnded } = useController({ control, name: 'isOpenEnded' }).field;
+  const [isEndSet, setEndSet] = useState(false);
+  const [isSaving, setSaving] = useState(false);
   const [refused, setRefused] = useState<{ times: string; problem: string }>();
 
   const from = readMoment(start, zone, conventions).instant;
@@ -54,16 +60,25 @@ export function useStretchForm(initial: Stretch, zone: Zone, now: Instant, endFo
     isOpenEnded,
     setStart(changed) {
       changeStart(changed);
-      if (endFollowsStart && end.date === start.date && changed.date !== start.date)
-        setEnd(retyped(end, { date: changed.date }, zone));
+      const { instant } = readMoment(changed, zone, conventions);
+      if (endFollows === 'length' && !isEndSet && instant !== undefined)
+        changeEnd(momentAt(instant + initial.to - initial.from, zone));
+      else if (endFollows !== 'nothing' && end.date === start.date && changed.date !== start.date)
+        changeEnd(retyped(end, { date: changed.date }, zone));
     },
-    setEnd,
+    setEnd(changed) {
+      changeEnd(changed);
+      setEndSet(true);
+    },
     setOpenEnded,
     stretch: from === undefined || to === undefined ? null : { from, to },
     isDirty: formState.isDirty,
+    isSaving,
     problem: refused?.times === times ? refused.problem : undefined,
     async submit(edit) {
+      setSaving(true);
       const problem = await trySave(edit);
+      setSaving(false);
       haptic(problem ? 'warning' : 'success');
       if (problem) setRefused({ times, problem });
       return !problem;

@@ -44,6 +44,9 @@ test.describe('with the app installed', () => {
 
     await page.reload();
     await expect(page.getByTestId('wear-out')).toBeChecked();
+    await page.getByTestId('repair-tap').click();
+    await expect(page.getByTestId('undo-last-tap')).toBeVisible();
+    await page.getByTestId('sheet-close').click();
     await expect(page.getByTestId('sync-badge')).toHaveText('2 pending changes');
     await server.start();
     await page.clock.fastForward('00:21');
@@ -80,10 +83,57 @@ test('“Fix it” opens the long session’s form', async ({ app, page, account
   await account.seed([wornBetween('2026-06-10T08:00+01:00', null)]);
   await app.open('/');
   await page.getByRole('button', { name: 'Fix it' }).click();
-  await page.getByTestId('still-in').click();
   await page.getByTestId('end-date').fill('2026-06-10');
-  await page.getByTestId('save-session').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByTestId('session-row')).toHaveText([/08:00 – 14:00/]);
+  await expect(page).toHaveURL(/\/log\/2026-06-10$/);
+});
+
+test('a long session takes a forgotten break in two taps and a time', async ({ app, page, account }) => {
+  await account.seed([wornBetween('2026-06-10T08:00+01:00', null)]);
+  await app.open('/');
+  await page.getByRole('button', { name: 'Add a break' }).click();
+  await page.getByTestId('start-time').fill('19:00');
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await expect(page.getByTestId('session-row')).toHaveText([/08:00 – 19:00/, /19:30 – still in/]);
+});
+
+test('an In forgotten last night takes two taps and a time', async ({ app, page, account }) => {
+  await account.seed([wornBetween('2026-06-10T14:00+01:00', '2026-06-10T22:30+01:00')]);
+  await app.open('/');
+  await page.getByTestId('repair-tap').click();
+  await page.getByTestId('in-time').fill('23:00');
+  await expect(page.getByTestId('in-date')).toHaveValue('2026-06-10');
+  await expectAccessible(page);
+  await page.getByTestId('save-in-time').click();
+  await expect(page.getByText('In since Wed 23:00')).toBeVisible();
+});
+
+test('a session from a clock that ran ahead is pointed out', async ({ app, page, account }) => {
+  await account.seed([wornBetween('2026-07-11T10:00+01:00', '2026-07-11T12:00+01:00')]);
+  await app.open('/');
+  await page.getByTestId('future-tap').getByRole('button').click();
+  await expect(page.getByTestId('session-row')).toHaveText([/10:00 – 12:00/]);
+});
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 }, now: '2026-09-30T14:00+01:00' });
+
+  test('the toggle is in view and holds still as the headline and the badge change', async ({ app, page }) => {
+    await app.open('/');
+    const toggle = page.getByRole('radiogroup', { name: 'Your aligners are' });
+    await expect(toggle).toBeInViewport({ ratio: 1 });
+    const place = await toggle.boundingBox();
+    await app.context.setOffline(true);
+    for (const [side, badge] of [
+      ['in', '1 pending change'],
+      ['out', '2 pending changes'],
+    ]) {
+      await page.getByTestId(`wear-${side}`).click();
+      await expect(page.getByTestId('sync-badge')).toHaveText(badge);
+      expect(await toggle.boundingBox()).toEqual(place);
+    }
+  });
 });
 
 test('a late, forgotten or mistaken tap is fixed in two taps', async ({ app, page, account }) => {
@@ -100,7 +150,6 @@ test('a late, forgotten or mistaken tap is fixed in two taps', async ({ app, pag
 
   await repair('in-earlier-30');
   await expect(page.getByText('Choose a time after 13:45, when you took them out.')).toBeVisible();
-  await page.getByTestId('in-other-time').click();
   await page.getByTestId('in-time').fill('13:52');
   await page.getByTestId('save-in-time').click();
   await expect(page.getByText('In since 13:52')).toBeVisible();

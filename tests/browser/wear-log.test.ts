@@ -19,7 +19,7 @@ test('acceptance 2: a session that overlaps another is refused, and the form kee
     await page.getByTestId('add-wear').click();
     await typeTimes(page, start, end);
     await expect(page.getByTestId('stretch-length')).toHaveText('2 h 00 m');
-    await page.getByTestId('save-session').click();
+    await page.getByRole('button', { name: 'Save', exact: true }).click();
   }
   await expect(page.getByText('This overlaps the session on Sun 1 Nov, 10:00 – 12:00.')).toBeVisible();
   await expect(page.getByTestId('start-time')).toHaveValue('11:00');
@@ -36,12 +36,12 @@ test('an end before the start offers the next day, and over 24 hours needs confi
   await page.getByTestId('add-wear').click();
   await typeTimes(page, '23:00', '01:00');
   await page.getByTestId('end-next-day').click();
-  await page.getByTestId('save-session').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByTestId('session-row')).toHaveText([/23:00 – Sat 01:00.*1 h on this day.*2 h 00 m/]);
 
   await page.getByTestId('session-row').click();
   await page.getByTestId('end-date').fill('2026-11-01');
-  await page.getByTestId('save-session').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('This session is 26 h long')).toBeVisible();
   await page.getByTestId('confirm-yes').click();
   await page.getByTestId('next-day').click();
@@ -54,7 +54,7 @@ test('a break splits a session, “I wore them” closes it, and a delete asks f
   await app.open('/log/2026-11-02');
   await page.getByTestId('add-break').click();
   await typeTimes(page, '12:00', '13:20');
-  await page.getByTestId('save-break').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByTestId('session-row')).toHaveText([/08:00 – 12:00/, /13:20 – still in/]);
   await expect(page.getByTestId('break-row')).toContainText('Out 1 h 20 m · over limit');
 
@@ -78,7 +78,7 @@ test('a missed day, reached by the picker, is filled in from its breaks', async 
   await page.getByTestId('break-2-minutes').fill('٦٠');
   await expect(page.getByTestId('filled-total')).toHaveText('23 h 00 m');
   await expectAccessible(page);
-  await page.getByTestId('save-filled-day').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByTestId('day-worn')).toHaveText('23 h 00 m');
   await expect(page.getByTestId('session-row')).toHaveCount(4);
 });
@@ -94,7 +94,7 @@ test('a session is shown and edited in its own zone, and an untouched start keep
   await page.getByTestId('session-row').click();
   await expect(page.getByRole('radio', { name: 'Before the clocks went back' })).toBeChecked();
   await page.getByTestId('end-time').fill('06:00');
-  await page.getByTestId('save-session').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByTestId('day-worn')).toHaveText('3 h 55 m');
 });
 
@@ -103,7 +103,7 @@ test('a time that the clocks skipped is explained and not saved', async ({ app, 
   await app.open('/log/2026-03-08');
   await page.getByTestId('add-wear').click();
   await typeTimes(page, '02:30', '08:00');
-  await page.getByTestId('save-session').click();
+  await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByText('02:30 does not exist on 8 Mar in New York')).toBeVisible();
   await expect(page.getByTestId('session-row')).toHaveCount(0);
 });

@@ -10,7 +10,7 @@ import {
   formatTime,
   NEUTRAL_CONVENTIONS,
 } from '@/lib/domain/time/format';
-import { happensTwice, momentAt, readMoment, retyped } from '@/lib/domain/time/typed-moment';
+import { happensTwice, momentAt, readMoment, retimed, retyped } from '@/lib/domain/time/typed-moment';
 import { HOUR, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import { dateAt, dayBounds, fixedOffsetZone, isKnownZone } from '@/lib/domain/time/zones';
 
@@ -82,4 +82,13 @@ test('an untouched field keeps its stored instant, even in a repeated hour', () 
   const tapped = momentAt(Date.parse('2026-10-25T01:05:42.123Z'), zone);
   const changedBack = retyped(retyped(tapped, { minuteOfDay: 600 }, zone), { minuteOfDay: tapped.minuteOfDay }, zone);
   assert.equal(toIso(read(changedBack)), '2026-10-25T01:05:42.123Z');
+});
+
+test('a time on its own takes the nearest date that is not in the future', () => {
+  const dateOf = (opened, now, hour) =>
+    retimed(momentAt(Date.parse(opened), 'UTC'), hour * 60, 'UTC', Date.parse(now)).date;
+  assert.equal(dateOf('2026-06-11T07:00Z', '2026-06-11T07:00Z', 23), '2026-06-10');
+  assert.equal(dateOf('2026-06-11T07:00Z', '2026-06-11T07:00Z', 6), '2026-06-11');
+  assert.equal(dateOf('2026-06-11T07:00Z', '2026-06-11T07:00Z', 8), '2026-06-10');
+  assert.equal(dateOf('2026-06-09T23:30Z', '2026-06-11T07:00Z', 1), '2026-06-10');
 });

@@ -8,7 +8,7 @@ import { addDays } from '@/lib/domain/time/dates';
 import { formatDuration } from '@/lib/domain/time/format';
 import { HOUR, MINUTE, toIso, wholeMinutes } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/averages';
-import { describeDay, hourMarks, runningDate } from '@/lib/domain/wear/day';
+import { describeDay, hourMarks, lastLogDate, runningDate } from '@/lib/domain/wear/day';
 import { goalOn, percentOfGoal, withGoal } from '@/lib/domain/wear/goal';
 import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
@@ -65,6 +65,17 @@ test('the running day is the open session’s while its zone is on another date'
   assert.deepEqual(runningDate(viewOf({ ...landed, plan: fixed })), { date: '2026-06-10', foreignZone: null });
 });
 
+test('after a late flight west, the log reaches the date that the old zone had begun, and says so', () => {
+  const sessions = [
+    { startUtc: '2026-06-10T12:00:00.000Z', endUtc: '2026-06-11T01:00:00.000Z', startTz: 'Europe/London' },
+    { startUtc: '2026-06-11T01:20:00.000Z', endUtc: null, startTz: 'America/New_York' },
+  ];
+  const plan = { startDate: '2026-06-01', dailyGoalMin: 1320, tzMode: 'device' };
+  const view = viewOf({ sessions, plan, now: '2026-06-11T02:00Z', deviceTz: 'America/New_York' });
+  assert.deepEqual([view.today, lastLogDate(view)], ['2026-06-10', '2026-06-11']);
+  assert.match(oddLengthNote(describeDay(view, '2026-06-10')), /New York time\. 2 h of it counts on another date\.$/);
+});
+
 test('a new goal applies from today, however often it changes that day', () => {
   let goals = withGoal({ dailyGoalMin: 1320 }, 1200, '2026-06-10');
   goals = withGoal(goals, 1260, '2026-06-10');
@@ -101,6 +112,7 @@ const anyCase = fc
         length: fc.option(fc.oneof(fc.integer({ min: 0, max: 30 * HOUR }), fc.constantFrom(0, HOUR, 4 * HOUR)), {
           freq: 12,
         }),
+        editedAfter: fc.option(fc.integer({ min: 0, max: 30 * HOUR }), { freq: 2 }),
         startTz: anyZone,
         source: fc.constantFrom('toggle', 'manual'),
       }),
@@ -113,9 +125,10 @@ const anyCase = fc
     now: toIso(Date.parse(origin) + nowAfter * MINUTE),
     deviceTz,
     plan: { startDate: origin, dailyGoalMin: 1320, tzMode: fixedTz ? 'fixed' : 'device', fixedTz },
-    sessions: spans.map(({ after, length, startTz, source }) => {
+    sessions: spans.map(({ after, length, editedAfter, startTz, source }) => {
       const start = Date.parse(origin) + after;
-      return { startUtc: toIso(start), endUtc: length === null ? null : toIso(start + length), startTz, source };
+      const [endUtc, editedAt] = [length, editedAfter].map((ms) => (ms === null ? null : toIso(start + ms)));
+      return { startUtc: toIso(start), endUtc, editedAt, startTz, source };
     }),
   }));
 
@@ -129,7 +142,9 @@ function slowTotals({ sessions, now, plan }) {
   const spans = rowsOf(sessions)
     .map(({ id, data }) => {
       const start = Date.parse(data.startUtc);
-      const end = data.endUtc ? Date.parse(data.endUtc) : Math.min(...outs.filter((out) => out > start));
+      const end = data.endUtc
+        ? Date.parse(data.endUtc)
+        : Math.min(...outs.filter((out) => out > Date.parse(data.editedAt ?? data.startUtc)));
       return { id, start, end: Math.min(end, Date.parse(now)), zone: plan.fixedTz ?? data.startTz };
     })
     .sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));

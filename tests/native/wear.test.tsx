@@ -51,10 +51,21 @@ test('the log adds a session by the phone’s pickers, and refuses one that over
     await press('add-wear');
     await pick('Start time', start);
     await pick('End time', end);
-    await press('save-session');
+    fireEvent.press(screen.getByRole('button', { name: 'Save' }));
+    await settle();
   }
   expect(screen.getByText(/overlaps the session on Tue 5 Jan, 10:00 – 12:00/)).toBeOnTheScreen();
   expect(records().history).toHaveLength(1);
+});
+
+test('an In forgotten last night is put right by the phone’s time picker', async () => {
+  await signIn();
+  await seed([wornBetween('2027-01-05T14:00Z', '2027-01-05T22:30Z')]);
+  await openApp('/');
+  await press('repair-tap');
+  await pick('Exact In time', '23:00');
+  await press('save-in-time');
+  expect(screen.getByText('In since Tue 23:00')).toBeOnTheScreen();
 });
 
 test('the Dashboard is right after days in the background', async () => {

@@ -6,6 +6,7 @@ import { describeDay } from '@/lib/domain/wear/day';
 import { happenedAt } from '@/lib/domain/wear/earlier';
 import { closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
 import { currentRemoval } from '@/lib/domain/wear/overrun';
+import { keepingUntouched } from '@/lib/domain/wear/session-check';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 
 import { household } from './support/phone';
@@ -88,6 +89,53 @@ apart(
     await does('13:01', a, undoLastTap);
   },
   ['08:00-'],
+);
+
+apart(
+  'undoing an Out that both phones tapped takes back both, so no later mend ends the session',
+  async ({ a, b, does, settle }) => {
+    await does('13:00', a, tapOut());
+    await does('13:05', b, tapOut());
+    await settle();
+    await does('13:10', a, undoLastTap);
+    await does('13:11', b, undoLastTap);
+  },
+  ['08:00-'],
+);
+
+apart(
+  'an undo leaves an Out that its phone had not seen',
+  async ({ a, b, does }) => {
+    await does('13:00', a, tapOut());
+    await does('13:01', a, undoLastTap);
+    await does('13:05', b, tapOut());
+  },
+  ['08:00-13:05'],
+);
+
+apart(
+  'a form that changes the start keeps an Out that arrived while it was open',
+  async ({ a, b, does, settle }) => {
+    const [opened] = a.records.history;
+    await does('13:00', b, tapOut());
+    await settle();
+    const typed = { id: opened.id, start: a.instant('07:30'), end: opened.end };
+    await does('13:01', a, saveSession(keepingUntouched(a.records.history, opened, typed), NEUTRAL_CONVENTIONS));
+  },
+  ['07:30-13:00'],
+);
+
+apart(
+  '“I wore them” leaves the aligners in, though another phone had tapped Out before it',
+  async ({ a, b, does, settle }) => {
+    await does('12:00', a, tapOut());
+    await settle();
+    await does('12:30', b, tapIn());
+    await does('13:00', b, tapOut());
+    await does('14:00', a, closeBreak(a.records.history[0].id));
+  },
+  ['08:00-', '12:30-13:00'],
+  ({ b }) => assert.equal(currentRemoval(b.records), null),
 );
 
 apart(

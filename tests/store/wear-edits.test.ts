@@ -3,11 +3,15 @@ import { test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
+import { dayBounds } from '@/lib/domain/time/zones';
 import { describeDay } from '@/lib/domain/wear/day';
-import { addBreak, closeBreak, deleteSession, fillWear, saveSession } from '@/lib/domain/wear/edits';
+import { happenedAt } from '@/lib/domain/wear/earlier';
+import { addBreak, closeBreak, deleteSession, saveSession } from '@/lib/domain/wear/edits';
+import { fillWear, missedOn } from '@/lib/domain/wear/fill';
 import { wearState } from '@/lib/domain/wear/history';
 import { KEPT_LONG_SESSION, longSessionToAskAbout } from '@/lib/domain/wear/long-session';
 import { headlineOf, outlookOf, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
+import { suggestedMeals } from '@/lib/domain/wear/suggestions';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 
 import { TestDevice } from './support/device';
@@ -152,9 +156,34 @@ test('a missed day is filled in from its breaks, around the wear that it has', a
     stretch(device, '2026-06-10T19:00Z', '2026-06-10T20:00Z'),
     stretch(device, '2026-06-10T07:00Z', '2026-06-10T07:30Z'),
   ];
-  await device.perform(fillWear(stretch(device, '2026-06-10T00:00Z', '2026-06-11T00:00Z'), breaks));
+  await device.perform(fillWear(dayBounds('2026-06-10', 'UTC'), breaks));
   assert.deepEqual(device.times, ['22:00-07:00', '07:30-19:00', '20:00-00:00']);
   assert.equal(describeDay(device.view, '2026-06-10').wornMs, 22.5 * HOUR);
+});
+
+test('filling in keeps a tapped break, starts from the Out that no In followed, and ends still in', async () => {
+  const device = await tapped('00:00', '07:30', '08:05', '12:10');
+  const meals = suggestedMeals(device.view, describeDay(device.view, '2026-06-11'), 'UTC');
+  assert.deepEqual(meals, [device.instant('12:10'), device.instant('19:00')]);
+  const breaks = meals.map((from) => ({ from, to: from + 30 * MINUTE }));
+  await device.perform(fillWear(dayBounds('2026-06-11', 'UTC'), breaks));
+  assert.deepEqual(device.times, ['00:00-07:30', '08:05-12:10', '12:40-19:00', '19:30-']);
+});
+
+test('filling in the morning leaves the running break alone', async () => {
+  const device = await tapped('12:00', '19:45');
+  const today = dayBounds('2026-06-11', 'UTC');
+  await device.perform(fillWear(today, []));
+  assert.deepEqual(device.times, ['00:00-12:00', '12:00-19:45']);
+  assert.deepEqual(missedOn(device.records, today, device.now), []);
+});
+
+test('moving an In back past the Out before it says how far it can go', async () => {
+  const device = await tapped('08:00', '13:00:30', '13:20');
+  const putInAt = (time) => device.perform(happenedAt('in', device.instant(time), NEUTRAL_CONVENTIONS));
+  await assert.rejects(putInAt('12:50'), /Choose a time after 13:00, when you took them out/);
+  await putInAt('13:00');
+  assert.deepEqual(device.times, ['08:00-13:00', '13:00-']);
 });
 
 test('a session open past 24 hours keeps counting and is asked about once, also after its Out', async () => {
@@ -183,8 +212,10 @@ test('the outlook gives the out time left and what the day can reach', async () 
   device.at('21:07');
   assert.deepEqual(lines(true), [
     'Time to put them back in.',
-    'Today can still reach 21 h 41 m',
+    'No out time left today',
     'Back in now, today reaches 21 h 41 m.',
   ]);
+  await device.perform(tapIn());
+  assert.deepEqual(lines().slice(0, 2), ['Every hour still counts.', '21 h 41 m still possible today']);
   assert.equal(headlineOf(outlookOf((await tapped('14:00')).view), false), 'Your first day is under way.');
 });

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { SyncBadge } from '@/components/shell/SyncBadge';
@@ -11,9 +12,13 @@ import { useWearView } from '@/hooks/useWearView';
 import { formatDate } from '@/lib/domain/time/format';
 import { headlineOf, outlookOf } from '@/lib/domain/wear/outlook';
 
+/** On a narrower screen the date would wrap whenever the badge beside it grew. */
+const LONG_DATE_WIDTH = 375;
+
 export default function TodayScreen(): ReactNode {
   const view = useWearView();
-  const today = formatDate(useToday(), 'long', useConventions());
+  const { width, fontScale } = useWindowDimensions();
+  const today = formatDate(useToday(), width < LONG_DATE_WIDTH * fontScale ? 'withWeekday' : 'long', useConventions());
   const isOverLimit = useMinutesSince(useRemoval()?.limitAt ?? Infinity) >= 0;
   const outlook = view && outlookOf(view);
   return (

@@ -11,7 +11,6 @@ export interface Conventions {
   firstWeekday: Weekday;
   /** Null where the device does not say. */
   decimalSeparator: string | null;
-  currency: string | null;
 }
 
 /** For text written away from a device, such as mail. */
@@ -20,7 +19,6 @@ export const NEUTRAL_CONVENTIONS: Conventions = {
   monthFirst: false,
   firstWeekday: 1,
   decimalSeparator: null,
-  currency: null,
 };
 
 /** Each style's pattern with the day first, then with the month first. */

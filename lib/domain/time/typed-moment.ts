@@ -1,6 +1,7 @@
+import { addDays, type LocalDate } from './dates';
 import { type Conventions, formatDate, formatMinuteOfDay, formatZone } from './format';
 import type { Instant } from './units';
-import { instantsAt, type WallTime, wallTimeAt, type Zone } from './zones';
+import { instantAt, instantsAt, type WallTime, wallTimeAt, type Zone } from './zones';
 
 /** A date and time in a form. */
 export interface TypedMoment extends WallTime {
@@ -23,6 +24,18 @@ export function retyped(moment: TypedMoment, change: Partial<WallTime>, zone: Zo
   const changed = { ...moment, ...change, occurrence: null };
   const opened = momentAt(moment.original, zone);
   return changed.date === opened.date && changed.minuteOfDay === opened.minuteOfDay ? opened : changed;
+}
+
+/** A new time, on whichever date puts it nearest to what the form opened with and not after `latest`. */
+export function retimed(moment: TypedMoment, minuteOfDay: number, zone: Zone, latest: Instant): TypedMoment {
+  const opened = wallTimeAt(Math.min(moment.original, latest), zone).date;
+  const distance = (date: LocalDate): number => {
+    const instant = instantAt({ date, minuteOfDay }, zone);
+    return instant > latest ? Infinity : Math.abs(instant - moment.original);
+  };
+  const dates = [-1, 0, 1].map((days) => addDays(opened, days));
+  const date = dates.reduce((best, other) => (distance(other) < distance(best) ? other : best));
+  return retyped(moment, { date, minuteOfDay }, zone);
 }
 
 export function happensTwice(moment: WallTime, zone: Zone): boolean {

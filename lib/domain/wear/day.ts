@@ -36,6 +36,8 @@ export interface WearDay extends DayTotal {
   sessions: DaySession[];
   breaks: DayBreak[];
   outMs: number;
+  /** Time in the midst of a travel day that another zone puts on another date. */
+  elsewhereMs: number;
 }
 
 function daySessions(view: WearView, date: LocalDate, shares: Map<Session, number>): DaySession[] {
@@ -73,6 +75,7 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   });
 
   zones.sort((a, b) => a.from - b.from);
+  const elsewhereMs = zones.slice(1).reduce((sum, { from }, index) => sum + Math.max(0, from - zones[index].to), 0);
   const startZone = zones[0]?.zone ?? view.fixedZone ?? view.deviceZone;
   const endZone = zones.at(-1)?.zone ?? startZone;
   const { start, end: endInStartZone } = dayBounds(date, startZone);
@@ -81,7 +84,7 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   const goalMs = goalOn(view.plan, date);
   const sessions = daySessions(view, date, shares);
   const total = { date, wornMs, goalMs, met: wornMs >= goalMs };
-  return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs };
+  return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs, elsewhereMs };
 }
 
 /** Where 0, 6, 12, 18 and 24 o'clock fall along the day, from 0 to 1. A travel day has only its ends. */
@@ -106,9 +109,9 @@ export function runningDate(view: WearView): { date: LocalDate; foreignZone: Zon
 }
 
 /** The latest date worth opening: today, or later where travel or a wrong clock has put wear there. */
-export function lastLogDate(view: WearView): LocalDate {
-  const last = view.history.at(-1);
-  if (!last) return view.today;
-  const date = dateAt(last.end === Infinity ? Math.max(view.now, last.start) : last.end, view.fixedZone ?? last.zone);
-  return date > view.today ? date : view.today;
+export function lastLogDate({ history, now, fixedZone, today }: WearView): LocalDate {
+  // After a flight west, an earlier session can reach a later date than the newest does.
+  return sessionsWithin(history, now - 2 * DAY, Infinity)
+    .map(({ start, end, zone }) => dateAt(end === Infinity ? Math.max(now, start) : end, fixedZone ?? zone))
+    .reduce((latest, date) => (date > latest ? date : latest), today);
 }

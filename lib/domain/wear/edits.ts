@@ -3,7 +3,7 @@ import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { WearSession } from '../records/wear';
 import type { Conventions } from '../time/format';
-import { fromIso, type Instant, toIso } from '../time/units';
+import { fromIso, toIso } from '../time/units';
 import type { Stretch } from './day';
 import { isOutMarker, type Session, sessionsWithin } from './history';
 import { KEPT_LONG_SESSION } from './long-session';
@@ -48,7 +48,7 @@ function setByHand(
   return [...changes, ...markers.flatMap((marker) => removalOf(records, marker.id))];
 }
 
-function addByHand(records: Records, occasion: Occasion, id: string, stretch: Stretch): Change[] {
+export function addByHand(records: Records, occasion: Occasion, id: string, stretch: Stretch): Change[] {
   const base = { startUtc: toIso(stretch.from), startTz: occasion.deviceZone, source: 'manual' } as const;
   return setByHand(records, occasion, id, base, stretch);
 }
@@ -124,36 +124,5 @@ export function closeBreak(beforeId: string): Edit {
     const staysShort = after && Math.min(after.end, occasion.now) - before.start <= LONG_SESSION;
     if (after?.zone === before.zone && staysShort) return joined(records, occasion, before, after);
     return setByHand(records, occasion, beforeId, before.data, { from: before.start, to: after?.start ?? Infinity });
-  };
-}
-
-/** The parts of a stretch that are left without the others, in order. */
-export function stretchesLeft(whole: Stretch, removed: Stretch[]): Stretch[] {
-  const left: Stretch[] = [];
-  let from: Instant = whole.from;
-  for (const gap of [...removed].sort((a, b) => a.from - b.from)) {
-    left.push({ from, to: Math.min(gap.from, whole.to) });
-    from = Math.max(from, gap.to);
-  }
-  return [...left, { from, to: whole.to }].filter((stretch) => stretch.from < stretch.to);
-}
-
-/** What filling in a stretch would add: all of it up to now, but for these breaks and the wear already logged. */
-export function wearToFill(
-  { history }: Pick<Records, 'history'>,
-  whole: Stretch,
-  breaks: Stretch[],
-  now: Instant,
-): Stretch[] {
-  const logged = sessionsWithin(history, whole.from, whole.to).filter((session) => !isOutMarker(session));
-  const taken = logged.map(({ start, end }) => ({ from: start, to: end }));
-  return stretchesLeft({ from: whole.from, to: Math.min(whole.to, now) }, [...breaks, ...taken]);
-}
-
-export function fillWear(whole: Stretch, breaks: Stretch[]): Edit {
-  return (records, occasion) => {
-    const stretches = wearToFill(records, whole, breaks, occasion.now);
-    if (stretches.length === 0) throw new Refusal('There is no time left to fill in on this day.');
-    return stretches.flatMap((stretch) => addByHand(records, occasion, occasion.newId(), stretch));
   };
 }

@@ -7,7 +7,7 @@ import {
   formatTime,
   formatZone,
 } from '../time/format';
-import { DAY, type Instant } from '../time/units';
+import { DAY, type Instant, MINUTE } from '../time/units';
 import { dateAt, offsetAt, type Zone } from '../time/zones';
 import { countOf } from '../wording';
 import type { WearDay } from './day';
@@ -39,11 +39,13 @@ export function sessionOrigin({ data }: Session): string {
 }
 
 /** Why a day is not 24 hours long, or null when it is. */
-export function oddLengthNote({ oddLength, start, end, startZone, endZone }: WearDay): string | null {
+export function oddLengthNote({ oddLength, start, end, startZone, endZone, elsewhereMs }: WearDay): string | null {
   if (!oddLength) return null;
   const length = `This day is ${formatBriefDuration(end - start)} long`;
-  if (oddLength === 'travel')
-    return `${length}, with travel from ${formatZone(startZone)} to ${formatZone(endZone)} time.`;
+  if (oddLength === 'travel') {
+    const elsewhere = elsewhereMs >= MINUTE ? ` ${formatBriefDuration(elsewhereMs)} of it counts on another date.` : '';
+    return `${length}, with travel from ${formatZone(startZone)} to ${formatZone(endZone)} time.${elsewhere}`;
+  }
   const wentBack = offsetAt(start - DAY, startZone) > offsetAt(end, startZone);
   return `${length}, as the clocks go ${wentBack ? 'back' : 'forward'}.`;
 }

@@ -45,9 +45,10 @@ export function headlineOf({ state, day, spareMs, isFirstDay }: Outlook, isOverL
   return `On course for your ${goal}.`;
 }
 
-export function spareTimeLine({ day, spareMs, reachableMs }: Outlook): string {
+export function spareTimeLine({ state, day, spareMs, reachableMs }: Outlook): string {
   if (day.met) return 'Goal met for today';
-  if (spareMs < 0) return `Today can still reach ${formatBriefDuration(reachableMs)}`;
+  // While they are out, the timer's card says what today can reach.
+  if (spareMs < 0 && state.side !== 'out') return `${formatBriefDuration(reachableMs)} still possible today`;
   return spareMs < MINUTE ? 'No out time left today' : `${formatBriefDuration(spareMs)} of out time left`;
 }
 

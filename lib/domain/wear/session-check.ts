@@ -5,6 +5,7 @@ import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './h
 import { foreignZoneName, sessionTimes } from './labels';
 
 export const LONG_SESSION = DAY;
+export const IN_THE_FUTURE = 'That time is in the future. Wear can be logged up to now.';
 
 export interface SessionTimes {
   /** Null for a new session. */
@@ -45,7 +46,17 @@ export function checkSession(history: WearHistory, times: SessionTimes, context:
   }
   if (end <= start) return { problem: 'order', message: 'The end must be after the start.' };
   if ((end === Infinity ? times.start : end) > context.now) {
-    return { problem: 'future', message: 'That time is in the future. Wear can be logged up to now.' };
+    return { problem: 'future', message: IN_THE_FUTURE };
   }
   return { problem: null, start, end, isLong: (end === Infinity ? context.now : end) - start > LONG_SESSION };
+}
+
+/** A time that the form left alone takes whatever another device has made of it since the form opened. */
+export function keepingUntouched(history: WearHistory, opened: Session, typed: SessionTimes): SessionTimes {
+  const current = history.findLast(({ id }) => id === opened.id) ?? opened;
+  return {
+    id: opened.id,
+    start: typed.start === opened.start ? current.start : typed.start,
+    end: typed.end === opened.end ? current.end : typed.end,
+  };
 }

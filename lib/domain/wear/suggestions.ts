@@ -2,11 +2,14 @@ import type { LocalDate } from '../time/dates';
 import { HOUR, type Instant, MINUTE } from '../time/units';
 import { dayBounds, instantAt, type Zone } from '../time/zones';
 import type { Stretch, WearDay } from './day';
-import { wearToFill } from './edits';
+import { missedOn, withoutWear } from './fill';
 import type { Session } from './history';
 import type { WearView } from './view';
 
-const USUAL_BREAK = 30 * MINUTE;
+export const USUAL_BREAK = 30 * MINUTE;
+const MEALS = [8 * 60, 12 * 60 + 30, 19 * 60];
+/** A mealtime this soon after a tapped Out is the meal that the tap was for. */
+const SAME_MEAL = 2 * HOUR;
 
 function longest<Item extends Stretch>(stretches: Item[]): Item | undefined {
   return [...stretches].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
@@ -18,7 +21,7 @@ const wholeMinuteOf = (instant: Instant): Instant => Math.floor(instant / MINUTE
 export function suggestedSession(view: WearView, date: LocalDate): Stretch {
   const { start, end } = dayBounds(date, view.deviceZone);
   const noon = instantAt({ date, minuteOfDay: 12 * 60 }, view.deviceZone);
-  const free = longest(wearToFill(view, { from: start, to: end - MINUTE }, [], view.now)) ?? {
+  const free = longest(withoutWear(view, { from: start, to: end - MINUTE }, view.now)) ?? {
     from: noon,
     to: noon + HOUR,
   };
@@ -38,4 +41,14 @@ export function suggestedBreak(view: WearView, day: WearDay, within?: Session): 
   const length = Math.max(MINUTE, wholeMinuteOf(Math.min(USUAL_BREAK, (part.to - part.from) / 3)));
   const from = wholeMinuteOf((part.from + part.to - length) / 2);
   return { from, to: from + length, zone: part.zone };
+}
+
+/** When the breaks of a day to fill in begin: at each tapped Out that no In followed, and at the mealtimes missed. */
+export function suggestedMeals(view: WearView, day: WearDay, zone: Zone): Instant[] {
+  const meals = MEALS.map((minuteOfDay) => instantAt({ date: day.date, minuteOfDay }, zone));
+  return missedOn(view, dayBounds(day.date, zone), view.now).flatMap(({ from, to }) => {
+    const tapped = day.breaks.some(({ start, before }) => start === from && before.data.outEventId) ? [from] : [];
+    const earliest = tapped.length > 0 ? from + SAME_MEAL : from;
+    return [...tapped, ...meals.filter((meal) => meal >= earliest && meal + USUAL_BREAK <= to)];
+  });
 }

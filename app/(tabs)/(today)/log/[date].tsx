@@ -14,16 +14,17 @@ import { useWearView } from '@/hooks/useWearView';
 import { dateField } from '@/lib/domain/records/fields';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
+import { lastLogDate } from '@/lib/domain/wear/day';
 
 /** A title that wrapped on some days would move the arrows from under a thumb. */
 const FULL_WEEKDAY_WIDTH = 375;
 
 function showDate(date: LocalDate): void {
-  if (dateField.safeParse(date).success) router.setParams({ date, edit: undefined });
+  if (dateField.safeParse(date).success) router.setParams({ date, end: undefined, split: undefined });
 }
 
 export default function WearLogScreen(): ReactNode {
-  const { date, edit } = useLocalSearchParams<{ date: string; edit?: string }>();
+  const { date, end, split } = useLocalSearchParams<{ date: string; end?: string; split?: string }>();
   const view = useWearView();
   const today = useToday();
   const conventions = useConventions();
@@ -52,11 +53,18 @@ export default function WearLogScreen(): ReactNode {
       />
       {isPicking && (
         <Row wrap align="flex-end">
-          <DateField grow label="Day" value={date} max={today} onChange={showDate} testID="log-date" />
+          <DateField
+            grow
+            label="Day"
+            value={date}
+            max={view ? lastLogDate(view) : today}
+            onChange={showDate}
+            testID="log-date"
+          />
           <Button variant="secondary" label="Today" onPress={() => showDate(today)} />
         </Row>
       )}
-      <NeedsPlan>{view && <DayLog view={view} date={date} editId={edit} onStep={showDate} />}</NeedsPlan>
+      <NeedsPlan>{view && <DayLog view={view} date={date} endId={end} breakId={split} onStep={showDate} />}</NeedsPlan>
     </Screen>
   );
 }
