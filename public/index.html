@@ -2,7 +2,10 @@
 <html lang="en-GB">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <meta name="description" content="Track your clear-aligner wear, tray changes and care, online or off." />
     <meta name="color-scheme" content="light dark" />
     <meta name="theme-color" content="#EFE8D9" media="(prefers-color-scheme: light)" />

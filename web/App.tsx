@@ -3,6 +3,8 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { type ComponentType, type ReactNode, useInsertionEffect, useState } from 'react';
 
+import { watchBrowserBack } from '@/components/ui/browser-back.web';
+
 type ScreenModule = { default: ComponentType };
 
 const atStart = require.context('../app', true, /(_layout|\(today\)\/index)\.tsx$/);
@@ -38,5 +40,7 @@ function App(): ReactNode {
   return <ExpoRoot context={routes} />;
 }
 
+// Before the router adds its own listener, so that an open sheet hears of Back first.
+watchBrowserBack();
 // Expo Router's own entry draws in a transition, which lets syncing and alerts go ahead of the first screen.
 registerRootComponent(App);

@@ -23,8 +23,6 @@ export const reminderSettingsSchema = z.object({
 
 export type ReminderSettings = z.output<typeof reminderSettingsSchema>;
 
-export { DEFAULTS as DEFAULT_REMINDER_SETTINGS };
-
 /** An overrun takes the id of the session that the removal ended; the optional fields are for that kind alone. */
 export const notificationSchema = z.object({
   kind: z.enum(['change_due', 'overrun', 'toothbrush', 'cleaning']),
