@@ -1,7 +1,7 @@
 import { daysBetween } from '../time/dates';
 import { formatDate } from '../time/format';
 import { alignerSpans } from './aligners';
-import { chartOf, ROLLING_DAYS } from './bars';
+import { chartOf, ROLLING_DAYS, type Standing } from './bars';
 import { barPath, layOutChart, tickMarkPath } from './chart-layout';
 import { html, type Markup } from './markup';
 import type { Grain } from './periods';
@@ -27,6 +27,7 @@ export function reportChart({ view, range, schedule, conventions }: ReportSource
   const layout = layOutChart(bars, averages, PLOT);
   const { baseline, slotWidth } = layout;
   const labelEvery = Math.ceil(bars.length / MOST_LABELS);
+  const has = (kind: Standing): boolean => bars.some(({ standing, wornMs }) => standing === kind && wornMs);
 
   const grid = layout.ticks.map(
     ({ hours, y }) =>
@@ -50,12 +51,14 @@ export function reportChart({ view, range, schedule, conventions }: ReportSource
   return html`<h2>${CAPTIONS[grain]}</h2>
     <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${CAPTIONS[grain]}">
       ${grid}${changes}${columns}
+      <path class="edge" d="${layout.goalPath}${layout.averagePath}" />
       <path class="goal" d="${layout.goalPath}" />
       <path class="average" d="${layout.averagePath}" />
     </svg>
     <p class="note">
-      Solid bars with a tick met the goal, and pale ones were under it. A dashed bar is unfinished. The dashed line is
-      the goal. ${layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`}
+      Solid bars with a tick met the goal, and pale ones were under it.
+      ${has('running') && 'A dashed bar is unfinished.'} ${has('before-plan') && 'Grey bars are from before the plan.'}
+      The dashed line is the goal. ${layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`}
       ${changes.length > 0 && 'Numbers mark the start of each aligner.'}
     </p>`;
 }

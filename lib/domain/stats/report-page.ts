@@ -1,17 +1,18 @@
 import { formatBriefDuration, formatDate, formatDuration } from '../time/format';
 import { MINUTE } from '../time/units';
-import { averageBetween } from '../wear/averages';
+import { averageBetween, averageOf } from '../wear/averages';
 import { countOf, NOT_MEDICAL_ADVICE } from '../wording';
 import { wearByAligner } from './aligners';
+import { ROLLING_DAYS } from './bars';
 import { breaksPerDay } from './break-wording';
 import { breakHabits } from './breaks';
-import { hitRate } from './comparison';
+import { countedRange, hitRate } from './comparison';
 import { html, type Markup } from './markup';
 import type { ReportSource } from './report';
 import { reportChart } from './report-chart';
 import { REPORT_STYLE } from './report-style';
 import { streaksIn } from './streaks';
-import { formatFigure, formatRate, goalMetLine, loggedDaysLine } from './wording';
+import { formatFigure, formatRange, formatRate, goalMetLine, loggedCount, loggedDaysLine } from './wording';
 
 /** As many as fit on one page of A4 or US Letter. */
 const MOST_ALIGNERS = 27;
@@ -23,17 +24,28 @@ function figure(name: string, value: string, detail: string): Markup {
   </div>`;
 }
 
-function figures({ view, range, limits }: ReportSource): Markup {
+function figures({ view, range, limits, conventions }: ReportSource): Markup {
   const average = averageBetween(view, range.first, range.last);
   const habits = breakHabits(view, average.days, limits);
+  const lastWeek = averageOf(average.days.slice(-ROLLING_DAYS));
+  const weekDates = countedRange(lastWeek);
+  if (!weekDates) return html`<p class="none">This range has no complete day of the plan, so it has no averages.</p>`;
   const counted = `Over ${countOf(average.days.length, 'complete day')}`;
   const limit = formatBriefDuration(limits.planLimitMin * MINUTE);
   const usual = habits.medianMs === null ? 'No break logged' : `Usually ${formatBriefDuration(habits.medianMs)} long`;
   return html`<dl>
     ${figure('Daily average', formatFigure(average.averageMs), loggedDaysLine(average) ?? counted)}
+    ${
+      average.days.length > ROLLING_DAYS
+        ? figure(
+            `Latest ${ROLLING_DAYS}-day average`,
+            formatFigure(lastWeek.averageMs),
+            loggedCount(lastWeek) ?? formatRange(weekDates, view.today, conventions),
+          )
+        : figure('Total wear', formatDuration(average.sumMs), counted)
+    }
     ${figure('Goal hit rate', formatRate(hitRate(average)), goalMetLine(average))}
     ${figure('Best streak', countOf(streaksIn(average.days).best?.length ?? 0, 'day'), 'In a row with the goal met')}
-    ${figure('Total wear', formatDuration(average.sumMs), counted)}
     ${figure('Breaks a day', breaksPerDay(habits), usual)}
     ${figure('Breaks over the limit', `${habits.overLimit} of ${habits.count}`, `The limit is ${limit}`)}
   </dl>`;

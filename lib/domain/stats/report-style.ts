@@ -50,6 +50,9 @@ export const REPORT_STYLE = html`<style>
     color: #5e6858;
     font-size: 8.5pt;
   }
+  .none {
+    margin-top: 12pt;
+  }
   dl {
     display: grid;
     grid-template-columns: repeat(3, 1fr);
@@ -103,6 +106,11 @@ export const REPORT_STYLE = html`<style>
     stroke: #fff;
     stroke-width: 1.4;
     stroke-linecap: round;
+  }
+  .edge {
+    stroke: #fff;
+    stroke-width: 3;
+    stroke-opacity: 0.75;
   }
   .goal {
     stroke: #2c362a;

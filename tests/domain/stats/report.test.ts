@@ -63,10 +63,15 @@ test('a long range is charted by week, and a longer one by month', () => {
 });
 
 test('a range with nothing to count still makes a true page', () => {
-  assert.doesNotMatch(
-    reportPage(reportOf(viewOf([], '2026-06-01 09:00'), '2026-06-01', '2026-06-01')),
-    /NaN|null|undefined|Infinity/,
-  );
+  const page = reportPage(reportOf(viewOf([], '2026-06-01 09:00'), '2026-06-01', '2026-06-01'));
+  assert.match(page, /no complete day of the plan/);
+  assert.doesNotMatch(page, /NaN|null|undefined|Infinity|0 of 0/);
+});
+
+test('a range longer than a week also gives the average of its last seven days', () => {
+  const improving = viewOf(days('2026-06-01', [10, 10, ...Array(7).fill(22.5)]), '2026-06-10 09:00');
+  const page = reportPage(reportOf(improving, '2026-06-01', '2026-06-10'));
+  assert.match(page, /Latest 7-day average<\/dt>\s*<dd><b>22 h 30 m<\/b><small>3 Jun – 9 Jun/);
 });
 
 test('a range that is reversed or in the future is refused by name', () => {
