@@ -9,13 +9,14 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useSchedule } from '@/hooks/useSchedule';
 import { type AlignerWear, wearByAligner } from '@/lib/domain/stats/aligners';
+import { countedRange } from '@/lib/domain/stats/comparison';
 import { formatFigure, formatRange, goalMetLine, loggedDaysLine, STANDING_NAMES } from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { DAY } from '@/lib/domain/time/units';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, space, themedStyles } from '@/theme';
 
-import { BAR_LOOKS } from './chart-look';
+import { barStyles } from './chart-look';
 import { Section } from './Section';
 import { Sentence } from './Sentence';
 
@@ -26,7 +27,7 @@ function AlignerRow({ wear, scaleMs, today }: { wear: AlignerWear; scaleMs: numb
   const { number, wornMs, goalMs, standing, average } = wear;
   const share = (ms: number | null): DimensionValue => `${((ms ?? 0) * 100) / scaleMs}%`;
   const look = standing === 'met' || standing === 'running' ? styles[standing] : styles.missed;
-  const dates = formatRange(wear, today, useConventions());
+  const dates = formatRange(countedRange(average) ?? wear, today, useConventions());
   const [name, figure] = [`Aligner ${number}`, formatFigure(wornMs)];
   const detail = `${dates} · ${loggedDaysLine(average) ?? goalMetLine(average)}`;
   return (
@@ -81,17 +82,9 @@ export function AlignerAverages({ view }: { view: WearView }): ReactNode {
   );
 }
 
-const useStyles = themedStyles((colors) => {
-  const look = ({ fill, stroke }: (typeof BAR_LOOKS)[keyof typeof BAR_LOOKS]) => ({
-    backgroundColor: colors[fill],
-    borderColor: colors[stroke],
-  });
-  return {
-    track: { height: 10, marginVertical: 2, borderRadius: radius.sm, backgroundColor: colors.track },
-    fill: { height: '100%', borderRadius: radius.sm, borderWidth: 1 },
-    met: look(BAR_LOOKS.met),
-    missed: look(BAR_LOOKS.missed),
-    running: { ...look(BAR_LOOKS.running), borderStyle: 'dashed' },
-    goal: { position: 'absolute', top: -3, width: 2, height: space.lg, marginLeft: -1, backgroundColor: colors.ink },
-  };
-});
+const useStyles = themedStyles((colors) => ({
+  ...barStyles(colors),
+  track: { height: 10, marginVertical: 2, borderRadius: radius.sm, backgroundColor: colors.track },
+  fill: { height: '100%', borderRadius: radius.sm, borderWidth: 1 },
+  goal: { position: 'absolute', top: -3, width: 2, height: space.lg, marginLeft: -1, backgroundColor: colors.ink },
+}));

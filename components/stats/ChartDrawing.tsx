@@ -1,16 +1,18 @@
-import { Fragment, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Circle, G, Path, Rect, Text as SvgText, type TextProps } from 'react-native-svg';
+import Svg, { Circle, G, Path, type PathProps } from 'react-native-svg';
 
 import { useConventions } from '@/hooks/useClock';
+import { layOutBand } from '@/lib/domain/stats/aligner-band';
 import type { AlignerSpan } from '@/lib/domain/stats/aligners';
 import { axisLabels } from '@/lib/domain/stats/axis';
 import { barPath, type ChartLayout, type Column, type Plot, tickMarkPath } from '@/lib/domain/stats/chart-layout';
 import type { Grain } from '@/lib/domain/stats/periods';
-import { daysBetween } from '@/lib/domain/time/dates';
 import { fonts, typography, useTheme } from '@/theme';
+import type { Colors } from '@/theme/tokens';
 
 import { AVERAGE_INK, BAR_LOOKS, type BarLook, GOAL_DASHES } from './chart-look';
+import { ChartLabel } from './ChartLabel';
 
 /** A bar needs this much height to hold its tick. */
 const TICK_ROOM = 16;
@@ -30,44 +32,46 @@ interface DrawingProps {
   textScale: number;
 }
 
-/** A component of its own, so that a label which has not changed is not drawn again. */
-function Label({ x, y, fill, textAnchor, children }: TextProps): ReactNode {
-  return (
-    <SvgText x={x} y={y} fill={fill} textAnchor={textAnchor}>
-      {children}
-    </SvgText>
-  );
+/** A component of its own, so that a shape which has not changed is not drawn again. */
+function Shape({ d, look }: { d: string; look: PathProps }): ReactNode {
+  return d !== '' && <Path d={d} {...look} />;
 }
 
-/** A band that names the aligner under its days, with a line up through the plot at each change. */
-function AlignerBand({ layout, plot, aligners, textScale }: DrawingProps): ReactNode {
-  const { colors } = useTheme();
-  const { slotWidth, baseline, columns } = layout;
-  const foot = footHeights(textScale);
-  const [top, height] = [baseline + foot.labels + 3, foot.aligners - 3];
-  return aligners?.map(({ number, first, last, startsHere }, index) => {
-    const x = plot.left + daysBetween(columns[0].bar.first, first) * slotWidth;
-    const width = (daysBetween(first, last) + 1) * slotWidth;
-    const fits = (label: string): boolean => label.length * 6.4 * textScale + 4 <= width;
-    return (
-      <Fragment key={index}>
-        {startsHere && <Path d={`M${x} ${plot.top}V${top + height}`} stroke={colors.outline} strokeWidth={1} />}
-        <Rect x={x + 2} y={top} width={width - 4} height={height} rx={6} fill={colors.track} />
-        <Label x={x + width / 2} y={top + height * 0.71} fill={colors.ink}>
-          {[`Aligner ${number}`, String(number)].find(fits)}
-        </Label>
-      </Fragment>
-    );
-  });
+type ShapeName = 'grid' | 'change' | 'band' | 'metTick' | 'runningTick' | 'unlogged' | 'paleEdge' | 'average' | 'goal';
+type ShapeLooks = Record<ShapeName, PathProps> & { bars: { standing: string; look: PathProps }[] };
+
+function shapeLooks(colors: Colors): ShapeLooks {
+  const line = (stroke: string, strokeWidth: number): PathProps => ({ fill: 'none', stroke, strokeWidth });
+  const bars = Object.entries<BarLook>(BAR_LOOKS).map(([standing, { fill, stroke, dashes }]) => ({
+    standing,
+    look: { fill: colors[fill], stroke: colors[stroke], strokeDasharray: dashes },
+  }));
+  return {
+    bars,
+    grid: line(colors.border, 1),
+    change: line(colors.outline, 1),
+    band: { fill: colors.track },
+    metTick: line(colors.onSage, 1.6),
+    runningTick: line(colors.sageText, 1.6),
+    unlogged: line(colors.outline, 1.6),
+    /** Keeps both lines clear where they cross a solid bar. */
+    paleEdge: { ...line(colors.surface, 3.2), strokeOpacity: 0.7 },
+    average: line(colors[AVERAGE_INK], 2.2),
+    goal: { ...line(colors.ink, 1.2), strokeLinecap: 'butt', strokeDasharray: GOAL_DASHES },
+  };
 }
 
 /** Bars of one standing share a path, which keeps a page turn to a handful of shapes. */
-export function ChartDrawing(props: DrawingProps): ReactNode {
-  const { layout, plot, width, height, grain, textScale } = props;
+export function ChartDrawing({ layout, plot, width, height, grain, aligners, textScale }: DrawingProps): ReactNode {
   const { colors } = useTheme();
   const conventions = useConventions();
+  const looks = shapeLooks(colors);
   const { columns, ticks, baseline, slotWidth, averageEnd } = layout;
   const fontSize = typography.small.fontSize * textScale;
+  const foot = footHeights(textScale);
+  const bandPlace = { top: baseline + foot.labels + 3, height: foot.aligners - 3, fontSize };
+  const band = layOutBand(aligners ?? [], layout, plot, bandPlace);
+  const labels = axisLabels(columns, grain, slotWidth / fontSize, conventions);
   const pathOf = (standing: string, shape: (column: Column) => string): string =>
     columns.map((column) => (column.bar.standing === standing ? shape(column) : '')).join('');
   const tickOf = (column: Column): string =>
@@ -75,54 +79,63 @@ export function ChartDrawing(props: DrawingProps): ReactNode {
 
   return (
     <Svg width={width} height={height} style={styles.drawing}>
-      <Path d={ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('')} stroke={colors.border} />
+      <Shape d={ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('')} look={looks.grid} />
+      <Shape d={band.changesPath} look={looks.change} />
+      <Shape d={band.path} look={looks.band} />
       <G fontFamily={fonts.regular} fontSize={fontSize} fill={colors.inkMuted} textAnchor="middle">
-        <AlignerBand {...props} />
-        {ticks.map(({ hours, y }, index) => (
-          <Label key={index} x={plot.left - 4} y={y + fontSize * 0.35} textAnchor="end">
-            {`${hours} h`}
-          </Label>
-        ))}
-        {axisLabels(columns, grain, slotWidth / fontSize, conventions).map(({ x, upper, lower }, index) => (
-          <Fragment key={index}>
-            <Label x={x} y={baseline + 15 * textScale} fill={colors.ink}>
-              {upper}
-            </Label>
-            {lower !== '' && (
-              <Label x={Math.min(x, width - lower.length * fontSize * 0.32)} y={baseline + 29 * textScale}>
+        <G textAnchor="end">
+          {ticks.map(({ hours, y }, index) => (
+            <ChartLabel key={index} x={plot.left - 4} y={y + fontSize * 0.35}>
+              {`${hours} h`}
+            </ChartLabel>
+          ))}
+        </G>
+        {labels.map(
+          ({ x, lower }, index) =>
+            lower !== '' && (
+              <ChartLabel
+                key={index}
+                x={Math.min(x, width - lower.length * fontSize * 0.32)}
+                y={baseline + 29 * textScale}
+              >
                 {lower}
-              </Label>
-            )}
-          </Fragment>
-        ))}
-      </G>
-      {Object.entries<BarLook>(BAR_LOOKS).map(([standing, { fill, stroke, dashes }]) => (
-        <Path
-          key={standing}
-          d={pathOf(standing, (column) => barPath(column, layout))}
-          fill={colors[fill]}
-          stroke={colors[stroke]}
-          strokeDasharray={dashes}
-        />
-      ))}
-      <G fill="none" strokeWidth={1.6} strokeLinecap="round" strokeLinejoin="round">
-        <Path d={pathOf('met', tickOf)} stroke={colors.onSage} />
-        <Path d={pathOf('running', tickOf)} stroke={colors.sageText} />
-        <Path d={pathOf('unlogged', ({ centre }) => `M${centre - 2} ${baseline - 3}h4`)} stroke={colors.outline} />
-        <Path d={layout.averagePath} stroke={colors.surface} strokeWidth={3.6} strokeOpacity={0.7} />
-        <Path d={layout.averagePath} stroke={colors[AVERAGE_INK]} strokeWidth={2.2} />
-        <Path
-          d={layout.goalPath}
-          stroke={colors.ink}
-          strokeWidth={1.2}
-          strokeLinecap="butt"
-          strokeDasharray={GOAL_DASHES}
-        />
-
-        {averageEnd && (
-          <Circle cx={averageEnd.x} cy={averageEnd.y} r={4} fill={colors[AVERAGE_INK]} stroke={colors.surface} />
+              </ChartLabel>
+            ),
         )}
+        <G fill={colors.ink}>
+          {labels.map(({ x, upper }, index) => (
+            <ChartLabel key={index} x={x} y={baseline + 15 * textScale}>
+              {upper}
+            </ChartLabel>
+          ))}
+          {band.names.map(({ x, y, name }, index) => (
+            <ChartLabel key={index} x={x} y={y}>
+              {name}
+            </ChartLabel>
+          ))}
+        </G>
       </G>
+      {looks.bars.map(({ standing, look }) => (
+        <Shape key={standing} d={pathOf(standing, (column) => barPath(column, layout))} look={look} />
+      ))}
+      <G strokeLinecap="round" strokeLinejoin="round">
+        <Shape d={pathOf('met', tickOf)} look={looks.metTick} />
+        <Shape d={pathOf('running', tickOf)} look={looks.runningTick} />
+        <Shape d={pathOf('unlogged', ({ centre }) => `M${centre - 2} ${baseline - 3}h4`)} look={looks.unlogged} />
+        <Shape d={layout.averagePath + layout.goalPath} look={looks.paleEdge} />
+        <Shape d={layout.averagePath} look={looks.average} />
+        <Shape d={layout.goalPath} look={looks.goal} />
+      </G>
+      {averageEnd && (
+        <Circle
+          cx={averageEnd.x}
+          cy={averageEnd.y}
+          r={4}
+          fill={colors[AVERAGE_INK]}
+          stroke={colors.surface}
+          strokeWidth={1.6}
+        />
+      )}
     </Svg>
   );
 }

@@ -24,13 +24,14 @@ import {
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
-import { space, themedStyles } from '@/theme';
+import { space, themedStyles, typography } from '@/theme';
 
 import { Sentence } from './Sentence';
 import { type Working, WorkingSheet } from './WorkingSheet';
 
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */
 const NARROWEST_CARD = 136;
+const ARROW_HEIGHT = 8;
 const SHOWS_WORKING = 'Shows how this is worked out';
 
 interface CardProps {
@@ -45,17 +46,20 @@ interface ChangeProps {
   length: number;
 }
 
-function changeLine({ change, format, length }: ChangeProps): string {
-  const before = `the ${length} days before`;
+function changeLine({ change, format }: ChangeProps, { previous }: Comparison): string {
+  const before = `the ${countOf(previous?.days.length ?? 0, 'day')} before`;
   return change === 0 ? `Same as ${before}` : `${change > 0 ? 'Up' : 'Down'} ${format(Math.abs(change))} on ${before}`;
 }
 
 function Change({ change, format, length }: ChangeProps): ReactNode {
   const styles = useStyles();
   const isUp = change > 0;
+  const onFirstLine = {
+    marginTop: (typography.caption.lineHeight * useWindowDimensions().fontScale - ARROW_HEIGHT) / 2,
+  };
   return (
-    <Row gap="xs" style={styles.change}>
-      {change !== 0 && <View style={[styles.arrow, isUp ? styles.up : styles.down]} />}
+    <Row gap="xs" align="flex-start" style={styles.change}>
+      {change !== 0 && <View style={[styles.arrow, isUp ? styles.up : styles.down, onFirstLine]} />}
       <Text variant="caption">
         <Text variant="caption" strong color={change === 0 ? 'inkMuted' : isUp ? 'sageText' : 'clayText'}>
           {change === 0 ? 'Same' : format(Math.abs(change))}
@@ -86,7 +90,12 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
     <Card
       gap="none"
       onPress={onPress}
-      aria-label={sentences(range ? `${name}: ${figure}` : name, dates, change && changeLine(change), coverage)}
+      aria-label={sentences(
+        range ? `${name}: ${figure}` : name,
+        dates,
+        change && changeLine(change, comparison),
+        coverage,
+      )}
       accessibilityHint={SHOWS_WORKING}
       style={[styles.half, isNarrow && styles.narrow, { flexBasis: NARROWEST_CARD * fontScale }]}
     >
@@ -116,7 +125,13 @@ function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
   return (
     <Card
       onPress={onPress}
-      aria-label={sentences(range && `Goal hit rate: ${figure}`, title, detail, change && changeLine(change), logged)}
+      aria-label={sentences(
+        range && `Goal hit rate: ${figure}`,
+        title,
+        detail,
+        change && changeLine(change, comparison),
+        logged,
+      )}
       accessibilityHint={SHOWS_WORKING}
     >
       <Row>
@@ -159,6 +174,6 @@ const useStyles = themedStyles((colors) => ({
   narrowFigure: { fontSize: 22 },
   spread: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
   arrow: { borderLeftWidth: 5, borderRightWidth: 5, borderLeftColor: 'transparent', borderRightColor: 'transparent' },
-  up: { borderBottomWidth: 8, borderBottomColor: colors.sageText },
-  down: { borderTopWidth: 8, borderTopColor: colors.clayText },
+  up: { borderBottomWidth: ARROW_HEIGHT, borderBottomColor: colors.sageText },
+  down: { borderTopWidth: ARROW_HEIGHT, borderTopColor: colors.clayText },
 }));

@@ -1,12 +1,13 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { type Choice, SegmentedControl } from '@/components/ui/Choices';
 import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useSchedule } from '@/hooks/useSchedule';
 import { alignerSpans } from '@/lib/domain/stats/aligners';
@@ -21,8 +22,9 @@ import { space } from '@/theme';
 
 import { FrameLate } from './after-paint';
 import { DayDetail, PeriodDetail } from './BarDetail';
+import { BelowTheFold } from './BelowTheFold';
 import { ChartKey } from './ChartKey';
-import { Sentence } from './Sentence';
+import { ScrollToFit } from './ScrollToFit';
 import { TrendChart } from './TrendChart';
 
 const TABS: Choice<Grain>[] = [
@@ -31,12 +33,23 @@ const TABS: Choice<Grain>[] = [
   { value: 'month', label: 'Month', testID: 'by-month' },
 ];
 
+interface Reading {
+  place: ChartPlace;
+  /** A date in the bar that the wearer picked. */
+  chosen: LocalDate | null;
+}
+
+function latestPage(tab: Grain): ChartPlace {
+  return { tab, opened: false, pagesBack: 0 };
+}
+
 /** The chart with its tabs and pages, and under it the bar that is being read. */
-export function Trend({ view }: { view: WearView }): ReactNode {
+export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObject<ScrollView | null> }): ReactNode {
   const conventions = useConventions();
   const stages = useSchedule()?.stages;
-  const [place, setPlace] = useState<ChartPlace>({ tab: 'day', opened: false, pagesBack: 0 });
-  const [chosen, setChosen] = useState<LocalDate | null>(null);
+  const [{ place, chosen }, setReading] = useState<Reading>({ place: latestPage('day'), chosen: null });
+  const [presses, setPresses] = useState(0);
+  const block = useRef<View>(null);
   const [closeUp, setCloseUp] = useState(false);
 
   const { firstWeekday } = conventions;
@@ -45,22 +58,21 @@ export function Trend({ view }: { view: WearView }): ReactNode {
   const { bars, averages, overall } = chartOf(view, page, page.grain, firstWeekday);
   const selected = barToRead(bars, chosen);
 
-  const show = (next: ChartPlace, date: LocalDate | null = null): void => {
-    setPlace(next);
-    setChosen(date);
-  };
-  const turn = (pages: 1 | -1): void => show({ ...place, pagesBack: place.pagesBack + pages });
+  const show = (next: ChartPlace, date: LocalDate | null = null): void => setReading({ place: next, chosen: date });
+  const read = ({ first }: Bar): void => setReading((now) => ({ ...now, chosen: first }));
+  const turn = (pages: 1 | -1): void =>
+    setReading((now) => ({ place: { ...now.place, pagesBack: now.place.pagesBack + pages }, chosen: null }));
   const open = ({ first }: Bar): void => show(placeOf(first, { tab: place.tab, opened: true }, tracked, firstWeekday));
   const close = (): void =>
     show(placeOf(page.first, { tab: place.tab, opened: false }, tracked, firstWeekday), page.first);
+  const press = (bar: Bar): void => {
+    if (bar.average && bar.first === chosen) open(bar);
+    else read(bar);
+    setPresses((count) => count + 1);
+  };
 
   const tabs = (
-    <SegmentedControl
-      label="Chart by"
-      options={TABS}
-      value={place.tab}
-      onChange={(tab) => show({ tab, opened: false, pagesBack: 0 })}
-    />
+    <SegmentedControl label="Chart by" options={TABS} value={place.tab} onChange={(tab) => show(latestPage(tab))} />
   );
   if (firstLoggedDate(view) === null) {
     return (
@@ -77,16 +89,18 @@ export function Trend({ view }: { view: WearView }): ReactNode {
   }
 
   return (
-    <>
+    <View ref={block} style={styles.block}>
       <Card gap="xs" style={styles.card}>
         {tabs}
         <Row gap="none" style={styles.pager}>
           <IconButton icon="chevron-left" label="Earlier" disabled={!page.hasEarlier} onPress={() => turn(1)} />
           <Stack gap="none" grow role="status" accessibilityLiveRegion="polite" accessible>
-            <Sentence variant="label" align="center" testID="chart-range">
+            <Text variant="label" align="center" testID="chart-range">
               {pageName(page, place, view.today, conventions)}
-            </Sentence>
-            <Sentence align="center">{pageLine(overall, page)}</Sentence>
+            </Text>
+            <Text variant="caption" align="center">
+              {pageLine(view, overall, page, conventions)}
+            </Text>
           </Stack>
           <IconButton icon="chevron-right" label="Later" disabled={!page.hasLater} onPress={() => turn(-1)} />
         </Row>
@@ -97,8 +111,8 @@ export function Trend({ view }: { view: WearView }): ReactNode {
           aligners={page.grain === 'day' && stages ? alignerSpans(stages, page) : null}
           selected={selected}
           closeUp={closeUp}
-          onRead={({ first }) => setChosen(first)}
-          onPress={(bar) => (bar.average && bar.first === chosen ? open(bar) : setChosen(bar.first))}
+          onRead={read}
+          onPress={press}
           onTurn={turn}
         />
         <Row justify="space-between" style={styles.foot}>
@@ -106,7 +120,7 @@ export function Trend({ view }: { view: WearView }): ReactNode {
           <IconButton
             icon={closeUp ? 'zoom-out' : 'zoom-in'}
             label={closeUp ? 'Show the whole axis' : 'Zoom in on the top of the bars'}
-            onPress={() => setCloseUp(!closeUp)}
+            onPress={() => setCloseUp((was) => !was)}
             testID="chart-zoom"
           />
         </Row>
@@ -121,17 +135,22 @@ export function Trend({ view }: { view: WearView }): ReactNode {
         )}
       </Card>
       <FrameLate>
-        {page.grain === 'day' ? (
-          <DayDetail view={view} bar={selected} />
-        ) : (
-          <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
-        )}
+        <BelowTheFold>
+          {' '}
+          {page.grain === 'day' ? (
+            <DayDetail view={view} bar={selected} />
+          ) : (
+            <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
+          )}
+        </BelowTheFold>
+        <ScrollToFit block={block} scrollRef={scrollRef} requests={presses} />
       </FrameLate>
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  block: { gap: space.md },
   card: { paddingBottom: space.xs },
   pager: { marginHorizontal: -space.sm, marginTop: space.xs },
   foot: { marginRight: -space.sm },

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Animated, Platform, Pressable, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { Animated, Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
@@ -12,11 +12,11 @@ import { spokenBar } from '@/lib/domain/stats/wording';
 import { formatDuration } from '@/lib/domain/time/format';
 import { radius, size, space, themedStyles } from '@/theme';
 
+import { BarButtons } from './BarButtons';
 import { LARGEST_CHART_TEXT } from './chart-look';
 import { ChartDrawing, footHeights } from './ChartDrawing';
 import { useChartGestures } from './useChartGestures';
 
-const HOLD_MS = 220;
 const AXIS_WIDTH = 28;
 const READOUT = { width: 76, height: 20 };
 /** A browser keeps vertical drags for scrolling, and leaves sideways ones to the chart. */
@@ -57,15 +57,16 @@ export function TrendChart({
 
   const left = AXIS_WIDTH * textScale;
   const readout = { width: READOUT.width * textScale, height: READOUT.height * textScale };
+  const foot = footHeights(textScale);
   const plot = {
     left,
     top: readout.height + space.sm,
     width: width - left - space.xs,
-    height: width > 480 ? 220 : 148,
+    // Without the aligners' band the bars take its room, so that a change of tab moves nothing else on the screen.
+    height: (width > 480 ? 220 : 148) + (aligners ? 0 : foot.aligners),
   };
   const layout = layOutChart(bars, averages, plot, closeUp);
   const { slotWidth, baseline } = layout;
-  const foot = footHeights(textScale);
   const height = baseline + foot.labels + (aligners ? foot.aligners : 0);
 
   const { responder, holdBar, shift } = useChartGestures({
@@ -81,11 +82,17 @@ export function TrendChart({
     },
   });
 
-  const { centre } = layout.columns[bars.indexOf(selected)];
+  const selectedIndex = bars.indexOf(selected);
+  const { centre } = layout.columns[selectedIndex];
   const highlight = { left: centre - slotWidth / 2, width: slotWidth, height: baseline + foot.labels };
   const readoutLeft = Math.max(0, Math.min(width - readout.width, centre - readout.width / 2));
   const startedOn = new Map(
     aligners?.filter(({ startsHere }) => startsHere).map(({ first, number }) => [first, number]),
+  );
+  const buttons = bars.map((bar) =>
+    bar.standing === 'ahead'
+      ? null
+      : { testID: `bar-${bar.first}`, label: spokenBar(bar, page.grain, conventions, startedOn.get(bar.first)) },
   );
 
   return (
@@ -95,7 +102,11 @@ export function TrendChart({
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
       style={[styles.frame, SIDEWAYS_DRAGS, { height }]}
     >
-      <Animated.View aria-hidden style={[styles.picture, { transform: [{ translateX: shift }] }]}>
+      <Animated.View
+        aria-hidden
+        testID="chart-picture"
+        style={[styles.picture, { transform: [{ translateX: shift }] }]}
+      >
         <View style={[styles.highlight, highlight]} />
         <ChartDrawing
           layout={layout}
@@ -114,26 +125,14 @@ export function TrendChart({
           </View>
         )}
       </Animated.View>
-      <View style={[styles.buttons, { left }]}>
-        {bars.map((bar, index) =>
-          bar.standing === 'ahead' ? (
-            <View key={index} style={styles.slot} />
-          ) : (
-            <Pressable
-              // Keyed by place, so that turning a page relabels the buttons and does not rebuild them.
-              key={index}
-              role="button"
-              testID={`bar-${bar.first}`}
-              aria-label={spokenBar(bar, page.grain, conventions, startedOn.get(bar.first))}
-              accessibilityState={{ selected: bar === selected }}
-              delayLongPress={HOLD_MS}
-              onPress={() => onPress(bar)}
-              onLongPress={(event) => holdBar(index, event)}
-              style={({ pressed }) => [styles.slot, pressed && styles.pressed]}
-            />
-          ),
-        )}
-      </View>
+      <BarButtons
+        buttons={buttons}
+        selectedIndex={selectedIndex}
+        style={[styles.buttons, { left, top: readout.height + 2 }]}
+        onPress={(index) => onPress(bars[index])}
+        onHold={holdBar}
+        onStep={(index) => onRead(bars[index])}
+      />
     </View>
   );
 }
@@ -149,7 +148,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.sm,
     backgroundColor: colors.primary,
   },
-  buttons: { position: 'absolute', top: 0, right: space.xs, bottom: 0, flexDirection: 'row' },
-  slot: { flex: 1, borderRadius: radius.sm, outlineOffset: -2 },
-  pressed: { backgroundColor: colors.track },
+  buttons: { position: 'absolute', right: space.xs, bottom: 0, flexDirection: 'row' },
 }));

@@ -1,9 +1,10 @@
 import { useRef, useState } from 'react';
-import { Animated, Easing, type GestureResponderEvent, Platform, type ViewProps } from 'react-native';
+import { Animated, Easing, Platform, type ViewProps } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
-const DRAG_SLOP = 8;
+import { DRAG_SLOP } from './bar-buttons';
+
 const SWIPE_DISTANCE = 40;
 /** How far the bars follow a finger, and how far they give where there is no page to turn to. */
 const FOLLOW = { page: 0.4, end: 0.1 };
@@ -21,7 +22,7 @@ interface ChartGestures {
   /** For the view that holds the bars. */
   responder: ViewProps;
   /** For a long press on a bar. Until the finger lifts, a drag then reads bars instead of turning the page. */
-  holdBar(index: number, event: GestureResponderEvent): void;
+  holdBar(index: number, left: number): void;
   /** How far a swipe has pulled the bars aside. */
   shift: Animated.Value;
 }
@@ -69,8 +70,8 @@ export function useChartGestures({ slotWidth, hasEarlier, hasLater, onScrub, onT
     onResponderTerminate: settle,
   };
 
-  const holdBar = (index: number, { nativeEvent: { pageX, locationX } }: GestureResponderEvent): void => {
-    scrubOrigin.current = pageX - locationX - index * slotWidth;
+  const holdBar = (index: number, left: number): void => {
+    scrubOrigin.current = left - index * slotWidth;
     onScrub(index);
   };
 

@@ -46,6 +46,36 @@ async function finger(page) {
   };
 }
 
+/** How far the chart's drawing lies from where it rests. */
+function drawingShift(page) {
+  return page
+    .getByTestId('chart')
+    .evaluate((chart) => chart.querySelector('svg').getBoundingClientRect().x - chart.getBoundingClientRect().x);
+}
+
+/** From now on, notes each place that the chart's drawing is seen in. Answers a function that lists them. */
+async function watchDrawing(page) {
+  const places = await page.getByTestId('chart').evaluateHandle((chart) => {
+    const seen = new Set();
+    const look = () => {
+      const { x, y } = chart.querySelector('svg').getBoundingClientRect();
+      seen.add(`${x},${y}`);
+      requestAnimationFrame(look);
+    };
+    look();
+    return seen;
+  });
+  return () => places.evaluate((seen) => [...seen]);
+}
+
+async function isClearOfTabBar(page) {
+  const [detail, tab] = [
+    await page.getByTestId('bar-detail').boundingBox(),
+    await page.getByTestId('tab-stats').boundingBox(),
+  ];
+  return detail.y + detail.height < tab.y;
+}
+
 test.use({ now: NOW });
 
 test('acceptance 3: a session from 23:00 to 01:00 shows 60 minutes on each day', async ({ app, page }) => {
@@ -156,6 +186,7 @@ test.describe('with 100 days of wear', () => {
     await expect(range).toHaveText('3 Dec – 16 Dec');
     await touch.press(bar(page, '2026-12-05'));
     await touch.slide(150, 10);
+    await expect.poll(() => drawingShift(page)).toBeGreaterThan(30);
     await touch.lift();
     await expect(range).toHaveText('19 Nov – 2 Dec');
     await button(page, 'Later').click();
@@ -173,6 +204,42 @@ test.describe('with 100 days of wear', () => {
     await touch.lift();
     await expect.poll(top).toBeLessThan(before - 100);
     await expect(range).toHaveText('3 Dec – 16 Dec');
+  });
+
+  test('a tapped bar brings its detail out from under the tab bar', async ({ page }) => {
+    await bar(page, '2026-12-10').waitFor();
+    expect(await isClearOfTabBar(page)).toBe(false);
+    await bar(page, '2026-12-10').tap();
+    await expect(page.getByTestId('bar-detail')).toContainText('Thu 10 Dec');
+    await expect.poll(() => isClearOfTabBar(page)).toBe(true);
+    await expect(page.getByTestId('by-day')).toBeInViewport({ ratio: 1 });
+  });
+
+  test('with motion reduced, a swipe moves nothing and the screen scrolls in one step', async ({ page }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' });
+    await expect(page.getByTestId('streak-best')).toBeVisible();
+    const places = await watchDrawing(page);
+    const touch = await finger(page);
+    await touch.press(bar(page, '2026-12-05'));
+    await touch.slide(150, 0);
+    await touch.lift();
+    await expect(page.getByTestId('bar-detail')).toContainText('Wed 2 Dec');
+    expect(await places()).toHaveLength(1);
+
+    await bar(page, '2026-11-25').tap();
+    await expect.poll(() => isClearOfTabBar(page)).toBe(true);
+    await expect.poll(places).toHaveLength(2);
+  });
+
+  test('the bars are one stop for the keyboard, and arrow keys read along them', async ({ page }) => {
+    await page.getByTestId('by-week').press('Enter');
+    await button(page, 'Earlier').focus();
+    for (const key of ['Tab', 'ArrowRight', 'ArrowLeft']) await page.keyboard.press(key);
+    await expect(bar(page, '2026-12-07')).toBeFocused();
+    await expect(page.getByTestId('bar-detail')).toContainText('7 Dec – 13 Dec');
+    await page.keyboard.press('Enter');
+    await expect(page.getByTestId(/^bar-\d/)).toHaveCount(7);
+    await expect(page.locator('[data-testid^="bar-2026-12"]:focus')).toHaveCount(1);
   });
 
   test('the fullest summary prints on one page', async ({ app, page }) => {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { addDays } from '@/lib/domain/time/dates';
 import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
@@ -77,6 +78,22 @@ test('a swipe turns pages as far as the history goes, a held drag reads bars, an
   await drag(-2000, 0, (event) => fireEvent(screen.getByTestId('bar-2026-12-30'), 'longPress', event));
   expect(screen.getByTestId('chart-range')).toHaveTextContent('24 Dec – 6 Jan');
   expect(screen.getByTestId('bar-2026-12-24')).toBeSelected();
+});
+
+test.each([
+  [false, 48],
+  [true, 0],
+])('with motion reduced: %s, a swipe pulls the bars %d pt aside', async (isReduced, shift) => {
+  await openWithWear();
+  const [, follow] = AccessibilityInfo.addEventListener.mock.calls.find(([name]) => name === 'reduceMotionChanged');
+  act(() => follow(isReduced));
+  const chart = screen.getByTestId('chart');
+  chart.props.onStartShouldSetResponderCapture({ nativeEvent: { pageX: 100, pageY: 300 } });
+  act(() => chart.props.onResponderMove({ nativeEvent: { pageX: 220, pageY: 300 } }));
+  expect(screen.getByTestId('chart-picture', { includeHiddenElements: true })).toHaveStyle({
+    transform: [{ translateX: shift }],
+  });
+  act(() => follow(false));
 });
 
 test('the report is shared as a PDF or a spreadsheet, and no copy stays behind', async () => {

@@ -1,4 +1,5 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { BelowTheFold } from '@/components/stats/BelowTheFold';
@@ -17,11 +18,12 @@ export default function StatsScreen(): ReactNode {
   // The insights read the whole history, so a change reaches the chart first.
   const laterView = useDeferredValue(view);
   const [isReporting, setIsReporting] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
   const hasWear = view !== null && firstLoggedDate(view) !== null;
   const openReport = (): void => setIsReporting(true);
 
   return (
-    <Screen>
+    <Screen scrollRef={scrollRef}>
       <TitleBlock
         eyebrow="Your wear"
         title="Stats"
@@ -33,7 +35,7 @@ export default function StatsScreen(): ReactNode {
       />
       <NeedsPlan>
         {view && <FigureCards view={view} />}
-        {view && <Trend view={view} />}
+        {view && <Trend view={view} scrollRef={scrollRef} />}
         {hasWear && (
           <BelowTheFold>
             <Insights view={laterView ?? view} onReport={openReport} />

@@ -26,12 +26,11 @@ export function axisLabels(columns: Column[], grain: Grain, emsPerSlot: number, 
   );
 
   const labels = shown.map(({ bar: { first }, centre: x }) => {
-    const month = formatDate(first, 'month', conventions);
+    const name = formatDate(first, grain === 'day' ? 'weekday' : 'month', conventions);
     const day = String(Number(first.slice(8)));
-    const weekday = formatDate(first, 'weekday', conventions);
-    if (grain === 'day') return { x, upper: day, lower: emsPerSlot * spacing < FOUR_DIGITS ? weekday[0] : weekday };
-    if (grain === 'week') return { x, upper: day, lower: month };
-    return { x, upper: emsPerSlot < THREE_LETTERS ? month[0] : month, lower: first.slice(0, 4) };
+    if (grain === 'day') return { x, upper: day, lower: emsPerSlot * spacing < FOUR_DIGITS ? name[0] : name };
+    if (grain === 'week') return { x, upper: day, lower: name };
+    return { x, upper: emsPerSlot < THREE_LETTERS ? name[0] : name, lower: first.slice(0, 4) };
   });
   if (grain === 'day') return labels;
 

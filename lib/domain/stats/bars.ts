@@ -68,8 +68,13 @@ export function chartOf(view: WearView, range: DateRange, grain: Grain, firstWee
   const bars = barsIn(view, range, grain, firstWeekday);
   if (grain !== 'day')
     return { bars, averages: [], overall: averageOf(bars.flatMap(({ average }) => average?.days ?? [])) };
-  const averages = bars.map(({ first }) => rollingAverageOn(view, first));
-  return { bars, averages, overall: averageBetween(view, range.first, range.last) };
+  // One pass over the sessions serves every window of seven days.
+  const counted = averageBetween(view, addDays(range.first, 1 - ROLLING_DAYS), range.last).days;
+  const averages = bars.map(({ first }) => {
+    const end = counted.findIndex(({ date }) => date === first) + 1;
+    return averageOf(counted.slice(Math.max(0, end - ROLLING_DAYS), end)).averageMs || null;
+  });
+  return { bars, averages, overall: averageOf(counted.filter(({ date }) => date >= range.first)) };
 }
 
 /** The bar of the chosen date, or else the latest with something to read. */

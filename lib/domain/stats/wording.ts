@@ -61,7 +61,7 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average }: Bar
   const goal = `the ${formatBriefDuration(goalMs)} goal`;
   if (met) return minutes === 0 ? `Met ${goal}` : `${formatBriefDuration(minutes * MINUTE)} over ${goal}`;
   const shortfall = formatBriefDuration(Math.max(1, minutes) * MINUTE);
-  return standing === 'running' && !average ? `${shortfall} more to reach ${goal}` : `${shortfall} short of ${goal}`;
+  return standing === 'running' && !average ? `${shortfall} under ${goal} so far` : `${shortfall} short of ${goal}`;
 }
 
 export function goalMetLine({ metDays, days }: Average): string {
@@ -91,7 +91,8 @@ export function coverageLine(
   if (average.days.length === 0) return 'Starts tomorrow, once today is complete';
   const logged = loggedDaysLine(average);
   if (average.loggedDays === 0 && firstLoggedDate(view) === today) return `${logged} · today counts from tomorrow`;
-  return logged ?? (average.days.length < length ? `${countOf(average.days.length, 'day')} of your plan so far` : null);
+  const counted = average.days.length;
+  return logged ?? (counted < length ? `Your first ${counted === 1 ? 'day' : `${counted} days`}` : null);
 }
 
 /** What a screen reader says for a bar. The bar's own duration is always the first one in it. */
@@ -113,9 +114,14 @@ export function pageName(page: DateRange, place: ChartPlace, today: LocalDate, c
 }
 
 /** Under the heading: the daily average of the page's counted days. */
-export function pageLine(average: Average, { hasLater }: ChartPage): string {
-  const { averageMs } = average;
+export function pageLine(view: WearView, average: Average, { hasLater }: ChartPage, conventions: Conventions): string {
+  const { averageMs, days, sumMs, loggedDays } = average;
   const logged = loggedCount(average);
+  // For someone who joined mid-treatment, months from before they began logging would bury the figure.
+  const began = days[days.length - loggedDays]?.date;
+  if (logged && began === firstLoggedDate(view)) {
+    return `Average ${formatDuration(sumMs / loggedDays)} from ${formatDate(began, 'short', conventions)}`;
+  }
   if (averageMs) return `Average ${formatDuration(averageMs)}${logged ? ` · ${logged}` : ' a day'}`;
   return logged ?? (hasLater ? STANDING_NAMES['before-plan'] : 'Nothing to average yet');
 }

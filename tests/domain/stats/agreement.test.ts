@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { barsIn } from '@/lib/domain/stats/bars';
+import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/bars';
 import { breakHabits } from '@/lib/domain/stats/breaks';
 import { trackedRange } from '@/lib/domain/stats/paging';
 import { reportCsv } from '@/lib/domain/stats/report-csv';
@@ -11,6 +11,7 @@ import { spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDuration, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, toIso } from '@/lib/domain/time/units';
+import { averageBetween } from '@/lib/domain/wear/averages';
 import { describeDay } from '@/lib/domain/wear/day';
 import { outlookOf } from '@/lib/domain/wear/outlook';
 import { dayTotals } from '@/lib/domain/wear/totals';
@@ -91,6 +92,19 @@ test('each week and month bar agrees with its days', () => {
       assert.equal(period.wornMs, counted.length > 0 ? wornMs / counted.length : null);
       assert.equal(period.met, counted.length > 0 && wornMs >= sum(counted.map(({ goalMs }) => goalMs)));
     });
+  });
+  fc.assert(property, RUNS);
+});
+
+test('the average line reads as the 7-day card did on the morning after each day', () => {
+  const property = fc.property(views, fc.integer({ min: -10, max: 30 }), (view, offset) => {
+    const range = { first: addDays('2026-10-15', offset), last: addDays('2026-10-28', offset) };
+    const { bars, averages, overall } = chartOf(view, range, 'day', 1);
+    assert.deepEqual(
+      averages,
+      bars.map(({ first }) => rollingAverageOn(view, first)),
+    );
+    assert.deepEqual(overall, averageBetween(view, range.first, range.last));
   });
   fc.assert(property, RUNS);
 });

@@ -130,7 +130,7 @@ test('a day that misses by seconds is a minute short', () => {
     '1 m short of the 22 h goal',
     'Met the 22 h goal',
     '30 m over the 22 h goal',
-    '12 h more to reach the 22 h goal',
+    '12 h under the 22 h goal so far',
   ]);
 });
 
@@ -154,13 +154,16 @@ test('bars start at zero, and a close-up starts under the lowest finished bar', 
 });
 
 test('a page says what its average rests on', () => {
-  const line = (hours, now) => {
-    const view = viewOf(days('2026-06-01', hours), now);
+  const line = (hours, now, plan) => {
+    const view = viewOf(days('2026-06-01', hours), now, plan);
     const page = pageAt({ tab: 'day', opened: false, pagesBack: 0 }, trackedRange(view), MONDAY);
-    return pageLine(chartOf(view, page, 'day', MONDAY).overall, page);
+    return pageLine(view, chartOf(view, page, 'day', MONDAY).overall, page, NEUTRAL_CONVENTIONS);
   };
   assert.equal(line([4], '2026-06-01 12:00'), 'Nothing to average yet');
   assert.equal(line([22, 21], '2026-06-03 12:00'), 'Average 21 h 30 m a day');
   assert.equal(line([22], '2026-06-03 12:00'), 'Average 11 h 00 m · 1 of 2 days logged');
   assert.equal(line([22], '2026-07-03 12:00'), '0 of 13 days logged');
+  const joinedLate = { startDate: '2026-01-01' };
+  assert.equal(line([22, 21], '2026-06-03 12:00', joinedLate), 'Average 21 h 30 m from 1 Jun');
+  assert.equal(line([13, 0, 13], '2026-06-04 12:00', joinedLate), 'Average 2 h 00 m · 2 of 13 days logged');
 });

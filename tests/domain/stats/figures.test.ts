@@ -54,7 +54,7 @@ test('a figure that is missing or rests on few days says why', () => {
     coverage(viewOf(days('2026-06-01', [4]), '2026-06-01 09:00')),
     'Starts tomorrow, once today is complete',
   );
-  assert.equal(coverage(viewOf(days('2026-06-01', [22, 22]), '2026-06-03 09:00')), '2 days of your plan so far');
+  assert.equal(coverage(viewOf(days('2026-06-01', [22, 22]), '2026-06-03 09:00')), 'Your first 2 days');
   assert.equal(
     coverage(viewOf(days('2026-07-01', [4]), '2026-07-01 09:00')),
     '0 of 7 days logged · today counts from tomorrow',
