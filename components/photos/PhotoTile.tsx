@@ -52,7 +52,7 @@ export function PhotoTile({ photo, chosen, inView, onPress }: PhotoTileProps): R
           </View>
         )}
       </View>
-      <Row justify="space-between" gap="xs" style={styles.caption}>
+      <Row justify="space-between" gap="xs">
         <Text variant="caption">{date}</Text>
         {picture && <Icon name={mark.icon} size={16} color={mark.color} />}
       </Row>
@@ -63,7 +63,6 @@ export function PhotoTile({ photo, chosen, inView, onPress }: PhotoTileProps): R
 const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, gap: space.xs, borderRadius: radius.control },
   frame: { aspectRatio: TILE_SHAPE, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.track },
-  caption: { paddingHorizontal: space.xs },
   tick: {
     position: 'absolute',
     top: space.sm,
