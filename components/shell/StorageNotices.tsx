@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { countOf } from '@/lib/domain/wording';
 import { dismissDamageNotice, useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/session';
 
@@ -44,7 +43,7 @@ export function PartialDataNotice(): ReactNode {
 /** Anything that stands between the wearer's records and their being safe. Usually nothing. */
 export function StorageNotices(): ReactNode {
   const storageFailed = useTracker(({ connection }) => connection === 'storage-failed');
-  const refused = useTracker(({ account }) => account?.pending.filter(({ pending }) => pending?.refusal).length ?? 0);
+  const refused = useTracker(({ account }) => account?.pending.some(({ pending }) => pending?.refusal));
   return (
     <>
       <DamageNotice />
@@ -58,11 +57,11 @@ export function StorageNotices(): ReactNode {
           actions={[{ label: 'Try again', onPress: syncNow }]}
         />
       )}
-      {refused > 0 && (
+      {refused && (
         <Banner
           testID="records-refused"
           tone="warning"
-          title={`The server did not accept ${countOf(refused, 'record')}`}
+          title="The server did not accept a change"
           message="Nothing is lost from this device, and your other changes still sync."
           actions={[{ label: 'See why', onPress: () => router.navigate('/more/account', { withAnchor: true }) }]}
         />

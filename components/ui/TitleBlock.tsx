@@ -80,7 +80,11 @@ export function TitleBlock({
     <Row gap="md">
       {leave ? <IconButton icon="chevron-left" label="Back" variant="tile" onPress={leave} testID="back" /> : null}
       <Stack gap="none" grow>
-        {eyebrow ? <Text variant="eyebrow">{eyebrow}</Text> : null}
+        {eyebrow ? (
+          <Text variant="eyebrow" maxFontSizeMultiplier={EYEBROW_SCALE}>
+            {eyebrow}
+          </Text>
+        ) : null}
         <Text variant={leave ? 'title' : 'display'} level={1} style={narrow && leave && styles.narrow}>
           {title}
         </Text>

@@ -17,6 +17,7 @@ const { navigation } = window as { navigation?: Navigation };
 
 /** Innermost last. */
 const holders: (() => void)[] = [];
+let place: { state: unknown; url: string };
 let returningTo: number | null = null;
 /** The first entry of a visit, once it has been doubled. */
 let spareIndex: number | null = null;
@@ -36,9 +37,17 @@ function undoStep(event: PopStateEvent, from: Entry, { index, url }: Entry): voi
   holders.at(-1)?.();
 }
 
+/** An older browser does not tell which way the step went, so the place is added to the history again. */
+function undoUnknownStep(event: PopStateEvent): void {
+  if (holders.length === 0) return;
+  event.stopImmediatePropagation();
+  history.pushState(place.state, '', place.url);
+  holders.at(-1)?.();
+}
+
 /** Called before the router starts, as only an earlier listener can hide a step from it. */
 export function watchBrowserBack(): void {
-  if (!navigation) return;
+  if (!navigation) return window.addEventListener('popstate', undoUnknownStep);
   let left = navigation.currentEntry;
   navigation.addEventListener('currententrychange', ({ from }) => (left = from));
   window.addEventListener('popstate', (event) => undoStep(event, left, navigation.currentEntry));
@@ -59,6 +68,7 @@ export function useBrowserBack(onBack: (() => void) | null): void {
     const holder = (): void => call();
     holders.push(holder);
     ensureEarlierEntry();
+    place = { state: history.state, url: location.href };
     return () => void holders.splice(holders.indexOf(holder), 1);
   }, [wanted]);
 }

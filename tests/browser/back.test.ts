@@ -14,28 +14,31 @@ async function openExpenses(app) {
 
 const addExpense = (page) => page.getByRole('button', { name: 'Add expense' }).first().click();
 
-test('Back closes the innermost sheet, asks about typed text, and then leaves the screen', async ({ app, page }) => {
-  await openExpenses(app);
-  await addExpense(page);
-  await note(page).fill('New elastics');
-  await page.getByRole('button', { name: /^Currency/ }).click();
-  await expect(page.getByLabel('Search')).toBeVisible();
-  await step(page, -1);
-  await expect(page.getByLabel('Search')).toHaveCount(0);
+for (const browser of ['a current browser', 'an older browser']) {
+  test(`in ${browser}, Back closes the innermost sheet, asks about typed text, then leaves`, async ({ app, page }) => {
+    if (browser === 'an older browser') await page.addInitScript(() => (window.navigation = undefined));
+    await openExpenses(app);
+    await addExpense(page);
+    await note(page).fill('New elastics');
+    await page.getByRole('button', { name: /^Currency/ }).click();
+    await expect(page.getByLabel('Search')).toBeVisible();
+    await step(page, -1);
+    await expect(page.getByLabel('Search')).toHaveCount(0);
 
-  await step(page, -1);
-  await expect(page.getByTestId('confirm')).toContainText('Discard your changes?');
-  await step(page, -1);
-  await expect(page.getByTestId('confirm')).toHaveCount(0);
-  await expect(note(page)).toHaveValue('New elastics');
+    await step(page, -1);
+    await expect(page.getByTestId('confirm')).toContainText('Discard your changes?');
+    await step(page, -1);
+    await expect(page.getByTestId('confirm')).toHaveCount(0);
+    await expect(note(page)).toHaveValue('New elastics');
 
-  await step(page, -1);
-  await page.getByTestId('confirm-yes').click();
-  await expect(note(page)).toHaveCount(0);
-  await expect(page).toHaveURL('/more/expenses');
-  await step(page, -1);
-  await expect(page).toHaveTitle('More · Aligner Tracker');
-});
+    await step(page, -1);
+    await page.getByTestId('confirm-yes').click();
+    await expect(note(page)).toHaveCount(0);
+    await expect(page).toHaveURL('/more/expenses');
+    await step(page, -1);
+    await expect(page).toHaveTitle('More · Aligner Tracker');
+  });
+}
 
 test('Forward asks too, and still leads on afterwards', async ({ app, page }) => {
   await openExpenses(app);

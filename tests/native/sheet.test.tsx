@@ -1,6 +1,15 @@
+import { NavigationContext } from '@react-navigation/native';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
-import { AccessibilityInfo, Modal, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  DeviceEventEmitter,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  ScrollView,
+  TextInput,
+} from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/Button';
@@ -66,6 +75,52 @@ test('typed text is kept unless the wearer agrees to discard it', async () => {
   await press('Close');
   await press('Discard');
   expect(screen.queryByTestId('note')).toBeNull();
+});
+
+/** Sends what React Native does. Android gives a hidden keyboard the height between the system bars as its top. */
+async function setKeyboard(height) {
+  const screenY = height > 0 ? 800 - height : Platform.OS === 'android' ? 800 - 24 - 48 : 800;
+  const name = `keyboard${Platform.OS === 'ios' ? 'Will' : 'Did'}${height > 0 ? 'Show' : 'Hide'}`;
+  act(() => DeviceEventEmitter.emit(name, { endCoordinates: { screenX: 0, screenY, width: 390, height } }));
+  await settle();
+}
+
+const layOut = (element, height) =>
+  fireEvent(element, 'layout', { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height } } });
+
+test('a sheet rises above the keyboard, and leaves no gap once that has gone', async () => {
+  render(<NoteSheet />);
+  const stage = () => screen.UNSAFE_getByType(KeyboardAvoidingView).findByType('View');
+  layOut(stage(), 800);
+  await setKeyboard(300);
+  expect(stage()).toHaveStyle({ paddingBottom: 300 });
+  await setKeyboard(0);
+  expect(stage()).toHaveStyle({ paddingBottom: 0 });
+});
+
+test('on iOS, a sheet that the keyboard has shrunk scrolls to the field being typed in', () => {
+  render(<NoteSheet />);
+  const { scrollTo } = screen.UNSAFE_getByType(ScrollView).instance;
+  layOut(screen.getByTestId('sheet-body'), 600);
+  const field = { measureLayout: (_content, report) => report(0, 400, 350, 88) };
+  jest.spyOn(TextInput.State, 'currentlyFocusedInput').mockReturnValueOnce(field);
+  layOut(screen.getByTestId('sheet-body'), 300);
+  expect(scrollTo.mock.calls).toEqual(Platform.OS === 'ios' ? [[{ y: 220 }]] : []);
+});
+
+test('on Android, a sheet is shown anew when its screen returns, with what was typed', () => {
+  const listeners = {};
+  const navigation = { addListener: (type, listener) => void (listeners[type] = listener) };
+  render(
+    <NavigationContext value={navigation}>
+      <NoteSheet />
+    </NavigationContext>,
+  );
+  fireEvent.changeText(screen.getByTestId('note'), 'New elastics');
+  const before = screen.UNSAFE_getByType(Modal).instance;
+  act(() => listeners.focus?.());
+  expect(screen.UNSAFE_getByType(Modal).instance !== before).toBe(Platform.OS === 'android');
+  expect(screen.getByTestId('note')).toHaveDisplayValue('New elastics');
 });
 
 test('a newer question answers the older one with no', async () => {
