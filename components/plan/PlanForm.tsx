@@ -4,6 +4,7 @@ import { router, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
+import { useBrowserBack, useUnloadWarning } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/FieldFrame';
@@ -33,7 +34,10 @@ export function PlanForm(): ReactNode {
     formState: { errors, isDirty, isSubmitting },
   } = useForm({ resolver: zodResolver(planFormSchema), defaultValues: opened });
 
-  usePreventRemove(isDirty && !saved, async ({ data }) => {
+  const unsaved = isDirty && !saved;
+  useUnloadWarning(unsaved);
+  useBrowserBack(unsaved ? () => goBack('/') : null);
+  usePreventRemove(unsaved, async ({ data }) => {
     if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 

@@ -67,6 +67,19 @@ test.describe('on the first day of three weeks', () => {
     await expect(page.getByTestId('treatment-card')).toContainText('24 left · 0% · ends 25 Jun');
   });
 
+  test("the browser's Back asks before dropping an edit to the plan", async ({ app, page }) => {
+    await app.open('/more/stages');
+    await page.getByTestId('edit-plan').click();
+    await page.getByTestId('aligner-count').fill('9');
+    await page.evaluate(() => history.back());
+    await page.getByTestId('confirm-no').click();
+    await expect(page).toHaveURL('/setup');
+    await expect(page.getByTestId('aligner-count')).toHaveValue('9');
+    await page.evaluate(() => history.back());
+    await page.getByTestId('confirm-yes').click();
+    await expect(page).toHaveURL('/more/stages');
+  });
+
   test('an edited plan returns to the Stage Editor, whose dates download as a calendar file', async ({ app, page }) => {
     await app.open('/more/stages');
     await page.getByTestId('edit-plan').click();
