@@ -30,8 +30,6 @@ export function openSqlite(file: string): Database {
   // A write is on the disk before it is acknowledged, and a deleted one is overwritten.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
-  // One large push fills the default journal of 1,000 pages, and would then wait for it to be copied back.
-  sqlite.pragma('wal_autocheckpoint = 4000');
 
   const prepared = new Map<string, Sqlite.Statement>();
   function prepare(text: string): Sqlite.Statement {

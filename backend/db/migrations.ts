@@ -7,6 +7,20 @@ const required = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => c
 const primary = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().primaryKey();
 const fromZero = (column: ColumnDefinitionBuilder): ColumnDefinitionBuilder => column.notNull().defaultTo(0);
 
+// Ids are random, so a push writes a page of their index for nearly every record. As bytes, three times as many fit.
+// The few kinds that the server looks up by name keep an index like the one that PostgreSQL has for them all.
+const SHORT_RECORD_KEYS = `
+  alter table records rename to records_001;
+  create table "records" (
+    user_id text not null, entity text not null, id text not null, stamp bigint not null, deleted integer not null,
+    moment bigint, body text not null, primary key (user_id, stamp));
+  insert into records select * from records_001 order by user_id, stamp;
+  drop table records_001;
+  create index "records_by_id" on "records" (unhex(substr(user_id, 1, 8)), unhex(id, '-'));
+  create index "records_by_entity" on "records" (user_id, entity, id)
+    where entity = 'Photo' or entity = 'Stage' or entity = 'Plan' or entity = 'Profile' or entity = 'ReminderSettings';
+  create index "records_by_moment" on "records" (user_id, entity, moment) where moment is not null`;
+
 /**
  * A released migration is never edited: add another after it.
  * On SQLite, `rewriteTable` may have given an index's name a suffix, so drop one by both names.
@@ -92,6 +106,9 @@ function migrationsFor({ sqlite }: Database): Record<string, Migration> {
     },
     '002-replaced-sign-ins': {
       up: ({ schema }: Kysely<unknown>) => schema.alterTable('sign_ins').addColumn('replaces', key).execute(),
+    },
+    '003-short-record-keys': {
+      up: async () => void sqlite?.exec(SHORT_RECORD_KEYS),
     },
   };
 }

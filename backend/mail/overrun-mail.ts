@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { Row } from '@/lib/domain/records/entities';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
@@ -5,7 +7,8 @@ import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { buildHistory, type WearState, wearState } from '@/lib/domain/wear/history';
 
 import type { Database } from '../db/database';
-import { liveRecords, parsed, readBodies, readLatest, STILL_OPEN } from '../sync/record-rows';
+import { readBodies } from '../sync/keyed-rows';
+import { liveRecords, parsed, readLatest, STILL_OPEN } from '../sync/record-rows';
 import { overrunLetter } from './letters';
 import { OVERRUN_GRACE, OVERRUN_LATENESS } from './timing';
 import type { Recipient, WantedMail } from './wanted-mail';
@@ -26,7 +29,10 @@ interface Removal {
 
 /** In or out follows from three sessions: the last to end, the last that a tap ended, and the open ones. */
 async function readWearState(database: Database, userId: string): Promise<WearState> {
-  const open = liveRecords(database, userId, 'WearSession').where('moment', '=', STILL_OPEN).orderBy('stamp', 'desc');
+  const open = liveRecords(database, userId, 'WearSession')
+    .where('moment', '=', STILL_OPEN)
+    // As a sum, or the planner would walk all of the wearer's records in this order.
+    .orderBy(sql`stamp + 0 desc`);
   const rows = [
     ...(await parsed<'WearSession'>(open.limit(1000))),
     ...(await readLatest(database, userId, 'WearSession', 1)),

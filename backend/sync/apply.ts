@@ -3,7 +3,8 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
 import { mailDueAfter } from '../mail/timing';
-import { readBodies, type RecordKey, rowOf, writeRows, type Written } from './record-rows';
+import { readBodies, type RecordKey, writeRows, type Written } from './keyed-rows';
+import { rowOf } from './record-rows';
 
 /** Tombstones count too. Three years of diligent use make about 25,000. */
 export const MAX_RECORDS_PER_ACCOUNT = 500_000;

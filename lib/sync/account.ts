@@ -1,4 +1,5 @@
 import type { AccountUser, SignInReply } from '@/lib/domain/account';
+import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import { MINUTE } from '@/lib/domain/time/units';
 import { useTracker } from '@/lib/store/state';
 
@@ -73,9 +74,11 @@ export async function exportAccount(): Promise<string> {
     throw new Error(
       'Your latest changes could not be synced, so the export would miss them. Check your connection and try again.',
     );
-  const reply = await sendSignedIn<{ records?: unknown }>({ url: '/account/export', timeout: EXPORT_TIMEOUT });
+  const reply = await sendSignedIn<{ records?: SyncRecord[] }>({ url: '/account/export', timeout: EXPORT_TIMEOUT });
   // A reply that was cut short arrives as plain text.
   if (!Array.isArray(reply.records)) throw new Error('The export did not arrive whole. Try again.');
+  // Kind by kind and oldest first, for a person to read.
+  reply.records.sort((a, b) => ((a.entity === b.entity ? a.updatedAt < b.updatedAt : a.entity < b.entity) ? -1 : 1));
   // Records that the server refused are the wearer's data too.
   const unsynced = useTracker.getState().account?.pending ?? [];
   const unsyncedRecords = unsynced.map(({ entity, id, updatedAt, deleted, data }) => ({

@@ -24,7 +24,7 @@ onBothEngines('the account', (engine) => {
     const { body } = await wearer.call('GET', '/account/export');
     const live = (await wearer.records()).filter(({ deleted }) => !deleted);
     assert.deepEqual(body.records.toSorted(byKey), live.toSorted(byKey));
-    assert.deepEqual([...new Set(body.records.map(({ entity }) => entity))], ENTITIES);
+    assert.deepEqual(new Set(body.records.map(({ entity }) => entity)), new Set(ENTITIES));
     const user = {
       id: wearer.id,
       email: wearer.email,
