@@ -36,7 +36,8 @@ export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook 
   // The cards further down follow a frame later, so that the toggle is drawn first at start and after a tap.
   const laterView = useDeferredValue<WearView | null>(view, null);
   const { day, state, foreignZone } = outlook;
-  const zoneNote = foreignZone && `${formatDate(day.date, 'withWeekday', conventions)} in ${formatZone(foreignZone)}`;
+  const zone = foreignZone ?? (view.fixedZone === view.deviceZone ? null : view.fixedZone);
+  const zoneNote = zone && `${formatDate(day.date, 'withWeekday', conventions)} in ${formatZone(zone)}`;
   return (
     <>
       <GoalRing day={day} isOut={state.side === 'out'} note={zoneNote ?? undefined} />

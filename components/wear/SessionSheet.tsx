@@ -75,7 +75,7 @@ export function SessionSheet({ view, date, session, asksForEnd, onAddBreak, onCl
       title={session ? 'Edit session' : 'Add wear time'}
       onClose={onClose}
       dirty={form.isDirty}
-      footer={<SaveFooter problem={form.problem} busy={form.isSaving} onSave={submit} />}
+      footer={<SaveFooter problem={form.problem} busy={form.isSaving} onSave={submit} testID="save-session" />}
     >
       <StretchFields form={form} offerStillIn={isNewest || form.isOpenEnded} />
       {session && (

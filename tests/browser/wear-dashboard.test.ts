@@ -170,6 +170,17 @@ test('the ring shows the open session’s day, and names its zone, after a fligh
   await expect(page.getByTestId('today-worn')).toHaveText('4 h 00 m');
 });
 
+test.describe('with a fixed zone', () => {
+  test.use({ plan: { startDate: '2026-06-01', tzMode: 'fixed', fixedTz: 'America/New_York' } });
+
+  test('the day starts at that zone’s midnight, and the ring names it', async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-06-11T00:00+01:00', null)]);
+    await app.open('/');
+    await expect(page.getByTestId('today-worn')).toHaveText('9 h 00 m');
+    await expect(page.getByText('Thu 11 Jun in New York')).toBeVisible();
+  });
+});
+
 test('two tabs follow each other offline and lose nothing', async ({ app, page }) => {
   await app.open('/');
   const other = await app.newTab();
@@ -196,6 +207,7 @@ test('a tap that cannot be saved says so, and works once there is room', async (
   await page.getByTestId('wear-in').click();
   await expect(page.getByText('That could not be saved on this device.')).toBeVisible();
   await expect(page.getByTestId('wear-in')).not.toBeChecked();
+  await expect(page.getByTestId('wear-in')).toHaveAttribute('aria-busy', 'false');
   await page.evaluate(() => void window.freeStorage());
   await page.getByTestId('wear-in').click();
   await expect(page.getByTestId('wear-in')).toBeChecked();
