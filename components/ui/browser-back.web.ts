@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useRef } from 'react';
 
 interface Entry {
   index: number;
@@ -62,10 +62,13 @@ function ensureEarlierEntry(): void {
 
 export function useBrowserBack(onBack: (() => void) | null): void {
   const wanted = onBack !== null;
-  const call = useEffectEvent(() => onBack?.());
+  const latest = useRef(onBack);
+  useEffect(() => {
+    latest.current = onBack;
+  });
   useEffect(() => {
     if (!wanted) return;
-    const holder = (): void => call();
+    const holder = (): void => latest.current?.();
     holders.push(holder);
     ensureEarlierEntry();
     place = { state: history.state, url: location.href };

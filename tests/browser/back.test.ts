@@ -84,3 +84,17 @@ test('Back from the code returns to sign-in, with the address kept', async ({ pa
   await step(page, -1);
   await expect(page.getByTestId('email')).toHaveValue('wearer@example.com');
 });
+
+test('Back asks before an edited plan is dropped', async ({ app, page }) => {
+  await app.open('/more');
+  await page.getByRole('button', { name: 'Treatment plan' }).click();
+  await page.getByTestId('aligner-count').fill('9');
+  await step(page, -1);
+  await page.getByTestId('confirm-no').click();
+  await expect(page).toHaveURL('/setup');
+  await expect(page.getByTestId('aligner-count')).toHaveValue('9');
+  await step(page, -1);
+  await page.getByTestId('confirm-yes').click();
+  await expect(page).toHaveTitle('More · Aligner Tracker');
+  await expect(page).toHaveURL('/more');
+});

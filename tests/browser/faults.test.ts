@@ -165,7 +165,7 @@ test('a record that the server refuses is shown with the reason, and can be sent
   await page.unrouteAll();
   await page.getByRole('button', { name: 'Sync now' }).click();
   await expect(page.getByTestId('refused-records')).toHaveCount(0);
-  expect(await account.records('WearSession')).toHaveLength(1);
+  await expect.poll(() => account.records('WearSession')).toHaveLength(1);
 });
 
 test('a screen that fails shows the error page, and Retry returns with everything kept', async ({ app, page }) => {
