@@ -3,11 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { ENTITIES } from '@/lib/domain/records/entities';
+import { stageId } from '@/lib/domain/records/ids';
 import { HOUR, toIso } from '@/lib/domain/time/units';
 
 import { onBothEngines } from './support';
 import { syncingDevice } from './support/device';
-import { careEvent, NOON, oneOfEach, record, steppedClock } from './support/records';
+import { careEvent, NOON, oneOfEach, PLAN, record, steppedClock } from './support/records';
 import { everyFile, everyRow } from './support/stored';
 
 const byKey = (a, b) => `${a.entity} ${a.id}`.localeCompare(`${b.entity} ${b.id}`);
@@ -23,6 +24,7 @@ onBothEngines('the account', (engine) => {
 
     const { body } = await wearer.call('GET', '/account/export');
     const live = (await wearer.records()).filter(({ deleted }) => !deleted);
+    Object.assign(live.find(({ entity }) => entity === 'Stage').data, { startDate: PLAN.startDate });
     assert.deepEqual(body.records.toSorted(byKey), live.toSorted(byKey));
     assert.deepEqual(new Set(body.records.map(({ entity }) => entity)), new Set(ENTITIES));
     const user = {
@@ -33,6 +35,19 @@ onBothEngines('the account', (engine) => {
       createdAt: toIso(NOON),
     };
     assert.deepEqual({ ...body, records: [] }, { exportedAt: toIso(NOON), user, records: [] });
+  });
+
+  test('the export dates each stage as the app does, after an earlier one was made longer', async (t) => {
+    const wearer = await (await engine.start(t, { now: () => NOON })).signUp();
+    const stages = [7, 10, 7, 7].map((wearDays, index) =>
+      record('Stage', stageId(wearer.id, index + 1), NOON, { number: index + 1, wearDays, startDate: '2027-01-15' }),
+    );
+    await wearer.push([record('Plan', wearer.id, NOON, PLAN), ...stages]);
+    const { records } = (await wearer.call('GET', '/account/export')).body;
+    assert.deepEqual(
+      stages.map(({ id }) => records.find((exported) => exported.id === id).data.startDate),
+      ['2027-01-01', '2027-01-08', '2027-01-18', null],
+    );
   });
 
   test("deletion leaves none of the wearer's data in any row or file, and all of a neighbour's", async (t) => {
