@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 
-import { type Conventions, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import type { Conventions } from '@/lib/domain/time/format';
 import type { Zone } from '@/lib/domain/time/zones';
 
 import { habitsOf, zoneNamed } from './locale-shared';
@@ -15,7 +15,6 @@ export function readConventions(): Conventions {
   const { uses24hourClock, firstWeekday } = getCalendars()[0];
   const { uses24Hours, monthFirst } = habitsOf(languageTag);
   return {
-    ...NEUTRAL_CONVENTIONS,
     uses24Hours: uses24hourClock ?? uses24Hours,
     monthFirst,
     // The library counts from 1 for Sunday.

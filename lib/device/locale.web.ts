@@ -1,4 +1,4 @@
-import { type Conventions, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import type { Conventions } from '@/lib/domain/time/format';
 import type { Zone } from '@/lib/domain/time/zones';
 
 import { habitsOf, zoneNamed } from './locale-shared';
@@ -15,7 +15,6 @@ export function readConventions(): Conventions {
   const { locale: languageTag } = new Intl.DateTimeFormat().resolvedOptions();
   const locale: LocaleWithWeek = new Intl.Locale(languageTag);
   return {
-    ...NEUTRAL_CONVENTIONS,
     ...habitsOf(languageTag),
     firstWeekday: ((locale.getWeekInfo?.() ?? locale.weekInfo)?.firstDay ?? 1) % 7,
     decimalSeparator: (1.1).toLocaleString(languageTag, { numberingSystem: 'latn' })[1],
