@@ -115,15 +115,18 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
           onPress={press}
           onTurn={turn}
         />
-        <Row justify="space-between" style={styles.foot}>
-          <ChartKey bars={bars} hasAverage={averages.some((ms) => ms !== null)} />
-          <IconButton
-            icon={closeUp ? 'zoom-out' : 'zoom-in'}
-            label={closeUp ? 'Show the whole axis' : 'Zoom in on the top of the bars'}
-            onPress={() => setCloseUp((was) => !was)}
-            testID="chart-zoom"
-          />
-        </Row>
+        <FrameLate>
+          {' '}
+          <Row justify="space-between" style={styles.foot}>
+            <ChartKey bars={bars} hasAverage={averages.some((ms) => ms !== null)} />
+            <IconButton
+              icon={closeUp ? 'zoom-out' : 'zoom-in'}
+              label={closeUp ? 'Show the whole axis' : 'Zoom in on the top of the bars'}
+              onPress={() => setCloseUp((was) => !was)}
+              testID="chart-zoom"
+            />
+          </Row>
+        </FrameLate>
         {place.opened && (
           <Button
             variant="secondary"

@@ -18,8 +18,8 @@ async function addWear(page, [startDate, startTime], [endDate, endTime]) {
   await page.getByTestId('start-time').fill(startTime);
   await page.getByTestId('end-date').fill(endDate);
   await page.getByTestId('end-time').fill(endTime);
-  await page.getByTestId('save-session').click();
-  await expect(page.getByTestId('save-session')).toBeHidden();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Save')).toBeHidden();
 }
 
 async function download(page, testId) {

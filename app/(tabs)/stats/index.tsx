@@ -2,6 +2,7 @@ import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { PartialDataNotice } from '@/components/shell/StorageNotices';
 import { BelowTheFold } from '@/components/stats/BelowTheFold';
 import { FigureCards } from '@/components/stats/FigureCards';
 import { Insights } from '@/components/stats/Insights';
@@ -34,6 +35,7 @@ export default function StatsScreen(): ReactNode {
         }
       />
       <NeedsPlan>
+        <PartialDataNotice />
         {view && <FigureCards view={view} />}
         {view && <Trend view={view} scrollRef={scrollRef} />}
         {hasWear && (
