@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
+import { useUnloadWarning } from '@/components/ui/browser-back';
 import { confirm } from '@/components/ui/confirm';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useMutation } from '@/hooks/useServerCall';
@@ -34,6 +35,7 @@ export function usePhotoIntake(): PhotoIntake {
   const store = useRecordStore();
   const { refetch: rereadKeyring } = useKeyring();
   const waitingCount = useUnsaved(({ photos }) => photos.length);
+  useUnloadWarning(waitingCount > 0);
   const [asking, setAsking] = useState<'new' | 'unlock' | null>(null);
 
   const saving = useMutation({

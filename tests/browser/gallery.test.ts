@@ -283,6 +283,10 @@ test('the viewer swipes, zooms, moves a photo to another aligner and deletes it'
   await expect(position).toContainText('1 of 4');
   await expect.poll(async () => (await callMedia(account, id)).status).toBe(404);
   await expect.poll(async () => (await deviceCopies(page)).length).toBe(4);
+
+  await page.goBack();
+  await expect(position).toBeHidden();
+  await expect(tiles(page)).toHaveCount(4);
 });
 
 test('two photos are compared side by side and with a slider', async ({ app, page, account }) => {
