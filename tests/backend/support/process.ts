@@ -3,7 +3,6 @@ import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
 import { Agent, request } from 'node:http';
 import path from 'node:path';
-import { buffer } from 'node:stream/consumers';
 
 import { buildServer } from '../../../scripts/build/server';
 import { ROOT } from '../../../scripts/project';
@@ -41,7 +40,13 @@ export function callTo(origin: string): Call {
     (method, url, payload, headers) =>
       new Promise((resolve, reject) => {
         request(origin + url, { method, headers, agent }, (reply) => {
-          buffer(reply).then((bytes) => resolve({ status: reply.statusCode!, headers: reply.headers, bytes }), reject);
+          const chunks: Buffer[] = [];
+          reply
+            .on('data', (chunk: Buffer) => chunks.push(chunk))
+            .on('error', reject)
+            .on('end', () =>
+              resolve({ status: reply.statusCode!, headers: reply.headers, bytes: Buffer.concat(chunks) }),
+            );
         })
           .on('error', reject)
           .end(payload);
