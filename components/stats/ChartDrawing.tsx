@@ -55,7 +55,7 @@ function shapeLooks(colors: Colors): ShapeLooks {
     runningTick: line(colors.sageText, 1.6),
     unlogged: line(colors.outline, 1.6),
     /** Keeps both lines clear where they cross a solid bar. */
-    paleEdge: { ...line(colors.surface, 3.2), strokeOpacity: 0.7 },
+    paleEdge: { ...line(colors.surface, 3), strokeOpacity: 0.55 },
     average: line(colors[AVERAGE_INK], 2.2),
     goal: { ...line(colors.ink, 1.2), strokeLinecap: 'butt', strokeDasharray: GOAL_DASHES },
   };
@@ -74,6 +74,7 @@ export function ChartDrawing({ layout, plot, width, height, grain, aligners, tex
   const labels = axisLabels(columns, grain, slotWidth / fontSize, conventions);
   const pathOf = (standing: string, shape: (column: Column) => string): string =>
     columns.map((column) => (column.bar.standing === standing ? shape(column) : '')).join('');
+  const dashOf = ({ centre }: Column): string => `M${centre - 2} ${baseline - 3}h4`;
   const tickOf = (column: Column): string =>
     column.bar.met && column.height >= TICK_ROOM ? tickMarkPath(column, layout) : '';
 
@@ -120,8 +121,11 @@ export function ChartDrawing({ layout, plot, width, height, grain, aligners, tex
       ))}
       <G strokeLinecap="round" strokeLinejoin="round">
         <Shape d={pathOf('met', tickOf)} look={looks.metTick} />
-        <Shape d={pathOf('running', tickOf)} look={looks.runningTick} />
-        <Shape d={pathOf('unlogged', ({ centre }) => `M${centre - 2} ${baseline - 3}h4`)} look={looks.unlogged} />
+        <Shape
+          d={pathOf('running', (column) => (column.height > 0 ? tickOf(column) : dashOf(column)))}
+          look={looks.runningTick}
+        />
+        <Shape d={pathOf('unlogged', dashOf)} look={looks.unlogged} />
         <Shape d={layout.averagePath + layout.goalPath} look={looks.paleEdge} />
         <Shape d={layout.averagePath} look={looks.average} />
         <Shape d={layout.goalPath} look={looks.goal} />

@@ -33,6 +33,8 @@ const TABS: Choice<Grain>[] = [
   { value: 'month', label: 'Month', testID: 'by-month' },
 ];
 
+const HOW_TO_START = 'Tap In on Today when your aligners go in, and your chart starts from there.';
+
 interface Reading {
   place: ChartPlace;
   /** A date in the bar that the wearer picked. */
@@ -81,7 +83,11 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
         <BlankState
           icon="bar-chart"
           title="No wear logged yet"
-          message="Tap In on Today when your aligners go in, and your chart starts from there."
+          message={
+            view.plan.startDate < view.today
+              ? `${HOW_TO_START} Earlier days can be added in the Wear Log.`
+              : HOW_TO_START
+          }
           action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
         />
       </Card>

@@ -8,6 +8,7 @@ import { FigureCards } from '@/components/stats/FigureCards';
 import { Insights } from '@/components/stats/Insights';
 import { ReportSheet } from '@/components/stats/ReportSheet';
 import { Trend } from '@/components/stats/Trend';
+import { useKeptFresh } from '@/components/stats/useKeptFresh';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
@@ -15,6 +16,7 @@ import { useWearView } from '@/hooks/useWearView';
 import { firstLoggedDate } from '@/lib/domain/wear/totals';
 
 export default function StatsScreen(): ReactNode {
+  useKeptFresh();
   const view = useWearView();
   // The insights read the whole history, so a change reaches the chart first.
   const laterView = useDeferredValue(view);
