@@ -30,6 +30,8 @@ export function openSqlite(file: string): Database {
   // A write is on the disk before it is acknowledged, and a deleted one is overwritten.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('secure_delete = ON');
+  // Every call waits while the journal is copied back: too often at the default of 1,000 pages, too long at many more.
+  sqlite.pragma('wal_autocheckpoint = 2000');
 
   const prepared = new Map<string, Sqlite.Statement>();
   function prepare(text: string): Sqlite.Statement {
