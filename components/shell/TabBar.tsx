@@ -23,6 +23,39 @@ export function useTabBarLift(): number {
   return Math.max(useSafeAreaInsets().bottom, space.md);
 }
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+}
+
+/** A component of its own, so that a change of tab draws only the two that changed. */
+function Tab({ tab, selected, navigation }: TabProps): ReactNode {
+  const styles = useStyles();
+  const ink = selected ? 'ink' : 'inkMuted';
+  const open = (): void => {
+    haptic('select');
+    // A second press returns to a tab's first screen, and Today always opens on the toggle.
+    navigation.navigate(tab.route, selected || tab === TABS[0] ? { screen: 'index', pop: true } : undefined);
+  };
+  return (
+    <Tappable
+      role="tab"
+      aria-label={tab.label}
+      aria-selected={selected}
+      testID={`tab-${tab.label.toLowerCase()}`}
+      onPress={open}
+      style={styles.tab}
+    >
+      <View style={[styles.tile, selected && styles.tileSelected]}>
+        <Icon name={tab.icon} color={ink} />
+      </View>
+      <Text variant="small" strong={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        {tab.label}
+      </Text>
+    </Tappable>
+  );
+}
+
 export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   const { scheme, colors } = useTheme();
@@ -42,31 +75,7 @@ export function TabBar({ state, navigation }: BottomTabBarProps): ReactNode {
           {state.routes.map(({ key, name }, index) => {
             const tab = TABS.find(({ route }) => route === name);
             if (!tab) return null;
-            const selected = state.index === index;
-            const ink = selected ? 'ink' : 'inkMuted';
-            const open = (): void => {
-              haptic('select');
-              // A second press returns to a tab's first screen, and Today always opens on the toggle.
-              navigation.navigate(name, selected || tab === TABS[0] ? { screen: 'index', pop: true } : undefined);
-            };
-            return (
-              <Tappable
-                key={key}
-                role="tab"
-                aria-label={tab.label}
-                aria-selected={selected}
-                testID={`tab-${tab.label.toLowerCase()}`}
-                onPress={open}
-                style={styles.tab}
-              >
-                <View style={[styles.tile, selected && styles.tileSelected]}>
-                  <Icon name={tab.icon} color={ink} />
-                </View>
-                <Text variant="small" strong={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                  {tab.label}
-                </Text>
-              </Tappable>
-            );
+            return <Tab key={key} tab={tab} selected={state.index === index} navigation={navigation} />;
           })}
         </View>
       </View>
