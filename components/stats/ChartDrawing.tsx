@@ -1,38 +1,29 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, G, Path, type PathProps } from 'react-native-svg';
 
 import { useConventions } from '@/hooks/useClock';
 import { layOutBand } from '@/lib/domain/stats/aligner-band';
-import type { AlignerSpan } from '@/lib/domain/stats/aligners';
 import { axisLabels } from '@/lib/domain/stats/axis';
-import { barPath, type ChartLayout, type Column, type Plot, tickMarkPath } from '@/lib/domain/stats/chart-layout';
-import type { Grain } from '@/lib/domain/stats/periods';
+import { barPath, type Column, layOutChart, tickMarkPath } from '@/lib/domain/stats/chart-layout';
+import type { PreparedPage } from '@/lib/domain/stats/pages';
 import { fonts, typography, useTheme } from '@/theme';
 import type { Colors } from '@/theme/tokens';
 
+import { chartFrame } from './chart-frame';
 import { AVERAGE_INK, BAR_LOOKS, type BarLook, GOAL_DASHES } from './chart-look';
 import { ChartLabel } from './ChartLabel';
 
 /** A bar needs this much height to hold its tick. */
 const TICK_ROOM = 16;
 
-/** The bands under the plot. */
-export function footHeights(textScale: number): { labels: number; aligners: number } {
-  return { labels: 34 * textScale, aligners: 22 * textScale };
-}
-
 interface DrawingProps {
-  layout: ChartLayout;
-  plot: Plot;
+  page: PreparedPage;
   width: number;
-  height: number;
-  grain: Grain;
-  aligners: AlignerSpan[] | null;
   textScale: number;
+  closeUp: boolean;
 }
 
-/** A component of its own, so that a shape which has not changed is not drawn again. */
 function Shape({ d, look }: { d: string; look: PathProps }): ReactNode {
   return d !== '' && <Path d={d} {...look} />;
 }
@@ -62,13 +53,15 @@ function shapeLooks(colors: Colors): ShapeLooks {
 }
 
 /** Bars of one standing share a path, which keeps a page turn to a handful of shapes. */
-export function ChartDrawing({ layout, plot, width, height, grain, aligners, textScale }: DrawingProps): ReactNode {
+function ChartDrawing({ page, width, textScale, closeUp }: DrawingProps): ReactNode {
+  const { bars, averages, grain, aligners } = page;
+  const { plot, height, foot } = chartFrame(width, textScale, aligners !== null);
+  const layout = layOutChart(bars, averages, plot, closeUp);
   const { colors } = useTheme();
   const conventions = useConventions();
   const looks = shapeLooks(colors);
   const { columns, ticks, baseline, slotWidth, averageEnd } = layout;
   const fontSize = typography.small.fontSize * textScale;
-  const foot = footHeights(textScale);
   const bandPlace = { top: baseline + foot.labels + 3, height: foot.aligners - 3, fontSize };
   const band = layOutBand(aligners ?? [], layout, plot, bandPlace);
   const labels = axisLabels(columns, grain, slotWidth / fontSize, conventions);
@@ -79,7 +72,7 @@ export function ChartDrawing({ layout, plot, width, height, grain, aligners, tex
     column.bar.met && column.height >= TICK_ROOM ? tickMarkPath(column, layout) : '';
 
   return (
-    <Svg width={width} height={height} style={styles.drawing}>
+    <Svg width={width} height={height}>
       <Shape d={ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('')} look={looks.grid} />
       <Shape d={band.changesPath} look={looks.change} />
       <Shape d={band.path} look={looks.band} />
@@ -144,4 +137,26 @@ export function ChartDrawing({ layout, plot, width, height, grain, aligners, tex
   );
 }
 
-const styles = StyleSheet.create({ drawing: { position: 'absolute' } });
+/** A page's drawing. One that is not shown is laid out all the same, so showing it takes only paint. */
+export function DrawingLayer({
+  isShown,
+  page,
+  width,
+  textScale,
+  closeUp,
+}: DrawingProps & { isShown: boolean }): ReactNode {
+  return (
+    <View
+      collapsable={false}
+      testID={isShown ? 'chart-drawing' : undefined}
+      style={isShown ? styles.shown : styles.ready}
+    >
+      <ChartDrawing page={page} width={width} textScale={textScale} closeUp={closeUp} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  shown: { position: 'absolute' },
+  ready: { position: 'absolute', opacity: 0 },
+});

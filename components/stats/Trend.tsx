@@ -9,12 +9,9 @@ import { type Choice, SegmentedControl } from '@/components/ui/Choices';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { useSchedule } from '@/hooks/useSchedule';
-import { alignerSpans } from '@/lib/domain/stats/aligners';
-import { type Bar, barToRead, chartOf } from '@/lib/domain/stats/bars';
-import { type ChartPlace, pageAt, placeOf, trackedRange } from '@/lib/domain/stats/paging';
+import { type Bar, barToRead } from '@/lib/domain/stats/bars';
+import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/paging';
 import type { Grain } from '@/lib/domain/stats/periods';
-import { pageLine, pageName } from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { firstLoggedDate } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -26,6 +23,7 @@ import { BelowTheFold } from './BelowTheFold';
 import { ChartKey } from './ChartKey';
 import { ScrollToFit } from './ScrollToFit';
 import { TrendChart } from './TrendChart';
+import { useChartPages } from './useChartPages';
 
 const TABS: Choice<Grain>[] = [
   { value: 'day', label: 'Day', testID: 'by-day' },
@@ -41,23 +39,17 @@ interface Reading {
   chosen: LocalDate | null;
 }
 
-function latestPage(tab: Grain): ChartPlace {
-  return { tab, opened: false, pagesBack: 0 };
-}
-
 /** The chart with its tabs and pages, and under it the bar that is being read. */
 export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObject<ScrollView | null> }): ReactNode {
-  const conventions = useConventions();
-  const stages = useSchedule()?.stages;
-  const [{ place, chosen }, setReading] = useState<Reading>({ place: latestPage('day'), chosen: null });
+  const { firstWeekday } = useConventions();
+  const [{ place, chosen }, setReading] = useState<Reading>({ place: latestPlace('day'), chosen: null });
   const [presses, setPresses] = useState(0);
   const block = useRef<View>(null);
   const [closeUp, setCloseUp] = useState(false);
 
-  const { firstWeekday } = conventions;
   const tracked = trackedRange(view);
-  const page = pageAt(place, tracked, firstWeekday);
-  const { bars, averages, overall } = chartOf(view, page, page.grain, firstWeekday);
+  const { page, nearby } = useChartPages(view, place);
+  const { bars, averages } = page;
   const selected = barToRead(bars, chosen);
 
   const show = (next: ChartPlace, date: LocalDate | null = null): void => setReading({ place: next, chosen: date });
@@ -74,7 +66,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
   };
 
   const tabs = (
-    <SegmentedControl label="Chart by" options={TABS} value={place.tab} onChange={(tab) => show(latestPage(tab))} />
+    <SegmentedControl label="Chart by" options={TABS} value={place.tab} onChange={(tab) => show(latestPlace(tab))} />
   );
   if (firstLoggedDate(view) === null) {
     return (
@@ -102,19 +94,17 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
           <IconButton icon="chevron-left" label="Earlier" disabled={!page.hasEarlier} onPress={() => turn(1)} />
           <Stack gap="none" grow role="status" accessibilityLiveRegion="polite" accessible>
             <Text variant="label" align="center" testID="chart-range">
-              {pageName(page, place, view.today, conventions)}
+              {page.name}
             </Text>
             <Text variant="caption" align="center">
-              {pageLine(view, overall, page, conventions)}
+              {page.line}
             </Text>
           </Stack>
           <IconButton icon="chevron-right" label="Later" disabled={!page.hasLater} onPress={() => turn(-1)} />
         </Row>
         <TrendChart
           page={page}
-          bars={bars}
-          averages={averages}
-          aligners={page.grain === 'day' && stages ? alignerSpans(stages, page) : null}
+          nearby={nearby}
           selected={selected}
           closeUp={closeUp}
           onRead={read}

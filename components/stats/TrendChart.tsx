@@ -1,34 +1,26 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { Animated, Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { useConventions } from '@/hooks/useClock';
 import { haptic } from '@/lib/device/haptics';
-import type { AlignerSpan } from '@/lib/domain/stats/aligners';
 import type { Bar } from '@/lib/domain/stats/bars';
-import { layOutChart } from '@/lib/domain/stats/chart-layout';
-import type { ChartPage } from '@/lib/domain/stats/paging';
-import { spokenBar } from '@/lib/domain/stats/wording';
+import type { PreparedPage } from '@/lib/domain/stats/pages';
 import { formatDuration } from '@/lib/domain/time/format';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { BarButtons } from './BarButtons';
+import { chartFrame } from './chart-frame';
 import { LARGEST_CHART_TEXT } from './chart-look';
-import { ChartDrawing, footHeights } from './ChartDrawing';
+import { DrawingLayer } from './ChartDrawing';
 import { useChartGestures } from './useChartGestures';
 
-const AXIS_WIDTH = 28;
-const READOUT = { width: 76, height: 20 };
 /** A browser keeps vertical drags for scrolling, and leaves sideways ones to the chart. */
 const SIDEWAYS_DRAGS = Platform.select({ web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' } as ViewStyle });
 
 export interface TrendChartProps {
-  page: ChartPage;
-  bars: Bar[];
-  /** The rolling average at each bar, or none. */
-  averages: (number | null)[];
-  /** Null where bars are too long to show a change of aligner. */
-  aligners: AlignerSpan[] | null;
+  page: PreparedPage;
+  /** Pages to draw out of sight, so that showing one is quick. */
+  nearby: PreparedPage[];
   selected: Bar;
   closeUp: boolean;
   onPress(bar: Bar): void;
@@ -37,37 +29,21 @@ export interface TrendChartProps {
 }
 
 /** The one chart, for days, weeks and months. The drawing lies under a row of buttons, one for each bar. */
-export function TrendChart({
-  page,
-  bars,
-  averages,
-  aligners,
-  selected,
-  closeUp,
-  onPress,
-  onRead,
-  onTurn,
-}: TrendChartProps): ReactNode {
+export function TrendChart({ page, nearby, selected, closeUp, onPress, onRead, onTurn }: TrendChartProps): ReactNode {
   const styles = useStyles();
-  const conventions = useConventions();
   const window = useWindowDimensions();
   // The card's usual width lets the first frame be drawn without waiting for a measurement.
   const [width, setWidth] = useState(Math.min(window.width, size.column) - 2 * (size.gutter + space.lg));
   const textScale = Math.min(window.fontScale, LARGEST_CHART_TEXT);
 
-  const left = AXIS_WIDTH * textScale;
-  const readout = { width: READOUT.width * textScale, height: READOUT.height * textScale };
-  const foot = footHeights(textScale);
-  const plot = {
-    left,
-    top: readout.height + space.sm,
-    width: width - left - space.xs,
-    // Without the aligners' band the bars take its room, so that a change of tab moves nothing else on the screen.
-    height: (width > 480 ? 220 : 148) + (aligners ? 0 : foot.aligners),
-  };
-  const layout = layOutChart(bars, averages, plot, closeUp);
-  const { slotWidth, baseline } = layout;
-  const height = baseline + foot.labels + (aligners ? foot.aligners : 0);
+  const { bars } = page;
+  const { plot, height, foot, readout } = chartFrame(width, textScale, page.aligners !== null);
+  const slotWidth = plot.width / bars.length;
+  const laterCloseUp = useDeferredValue(closeUp);
+  // In a steady order, so that no drawing is moved when another is shown.
+  const drawn = [...new Map([...nearby, page].map((each) => [each.key, each])).values()].sort((a, b) =>
+    a.key < b.key ? -1 : 1,
+  );
 
   const { responder, holdBar, shift } = useChartGestures({
     slotWidth,
@@ -83,16 +59,11 @@ export function TrendChart({
   });
 
   const selectedIndex = bars.indexOf(selected);
-  const { centre } = layout.columns[selectedIndex];
-  const highlight = { left: centre - slotWidth / 2, width: slotWidth, height: baseline + foot.labels };
+  const centre = plot.left + (selectedIndex + 0.5) * slotWidth;
+  const highlight = { left: centre - slotWidth / 2, width: slotWidth, height: plot.top + plot.height + foot.labels };
   const readoutLeft = Math.max(0, Math.min(width - readout.width, centre - readout.width / 2));
-  const startedOn = new Map(
-    aligners?.filter(({ startsHere }) => startsHere).map(({ first, number }) => [first, number]),
-  );
-  const buttons = bars.map((bar) =>
-    bar.standing === 'ahead'
-      ? null
-      : { testID: `bar-${bar.first}`, label: spokenBar(bar, page.grain, conventions, startedOn.get(bar.first)) },
+  const buttons = bars.map(({ standing, first }, index) =>
+    standing === 'ahead' ? null : { testID: `bar-${first}`, label: page.spoken[index] },
   );
 
   return (
@@ -108,15 +79,16 @@ export function TrendChart({
         style={[styles.picture, { transform: [{ translateX: shift }] }]}
       >
         <View style={[styles.highlight, highlight]} />
-        <ChartDrawing
-          layout={layout}
-          plot={plot}
-          width={width}
-          height={height}
-          grain={page.grain}
-          aligners={aligners}
-          textScale={textScale}
-        />
+        {drawn.map((each) => (
+          <DrawingLayer
+            key={each.key}
+            page={each}
+            isShown={each === page}
+            width={width}
+            textScale={textScale}
+            closeUp={each === page ? closeUp : laterCloseUp}
+          />
+        ))}
         {selected.wornMs !== null && (
           <View style={[styles.readout, readout, { left: readoutLeft }]}>
             <Text variant="small" strong tabular color="onPrimary" maxFontSizeMultiplier={LARGEST_CHART_TEXT}>
@@ -128,7 +100,7 @@ export function TrendChart({
       <BarButtons
         buttons={buttons}
         selectedIndex={selectedIndex}
-        style={[styles.buttons, { left, top: readout.height + 2 }]}
+        style={[styles.buttons, { left: plot.left, top: readout.height + 2 }]}
         onPress={(index) => onPress(bars[index])}
         onHold={holdBar}
         onStep={(index) => onRead(bars[index])}

@@ -189,6 +189,7 @@ test.describe('with 100 days of wear', () => {
     await expect.poll(() => drawingShift(page)).toBeGreaterThan(30);
     await touch.lift();
     await expect(range).toHaveText('19 Nov – 2 Dec');
+    await expect(page.getByTestId('chart-drawing').locator('text').filter({ hasText: /^19$/ })).not.toHaveCount(0);
     await button(page, 'Later').click();
 
     await touch.press(bar(page, '2026-12-05'));

@@ -45,3 +45,14 @@ export function placeOf(
   while (pageAt(place, tracked, firstWeekday).first > date) place.pagesBack += 1;
   return place;
 }
+
+export function latestPlace(tab: Grain): ChartPlace {
+  return { tab, opened: false, pagesBack: 0 };
+}
+
+/** The place itself, the pages on either side of it and the latest of each tab. One can be listed twice. */
+export function placesAround(place: ChartPlace, hasEarlier: boolean): ChartPlace[] {
+  const steps = [0, ...(hasEarlier ? [1] : []), ...(place.pagesBack > 0 ? [-1] : [])];
+  const tabs = Object.keys(BARS_PER_PAGE) as Grain[];
+  return [...steps.map((step) => ({ ...place, pagesBack: place.pagesBack + step })), ...tabs.map(latestPlace)];
+}
