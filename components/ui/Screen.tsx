@@ -25,6 +25,11 @@ export function useScreenColumn(): ViewStyle {
   };
 }
 
+/** As a flex item the column is laid out twice, in full, whenever any text in it changes. */
+const BLOCK_FLOW = Platform.select<Record<'scroller' | 'column', ViewStyle>>({
+  web: { scroller: { display: 'block' as 'flex' }, column: { minHeight: '100%', marginHorizontal: 'auto' } },
+});
+
 export interface ScreenProps {
   children: ReactNode;
   /** Soft discs in this tone, in place of the wash. */
@@ -50,7 +55,8 @@ export function Screen({ children, backdrop, scroll = true, scrollRef, testID }:
             ref={scrollRef}
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[column, styles.spaced]}
+            style={BLOCK_FLOW?.scroller}
+            contentContainerStyle={[column, styles.spaced, BLOCK_FLOW?.column]}
           >
             {children}
           </ScrollView>
