@@ -227,7 +227,8 @@ test.describe('with 100 days of wear', () => {
     await expect(page.getByTestId('bar-detail')).toContainText('Wed 2 Dec');
     expect(await places()).toHaveLength(1);
 
-    await bar(page, '2026-11-25').tap();
+    // Chromium spends a tap this soon after a swipe on stopping its fling.
+    await bar(page, '2026-11-25').click();
     await expect.poll(() => isClearOfTabBar(page)).toBe(true);
     await expect.poll(places).toHaveLength(2);
   });
