@@ -30,7 +30,9 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async
       if (!Buffer.isBuffer(body) || body.length === 0) {
         throw new HttpError(400, 'invalid_request', `Send the photo's ciphertext as ${BYTES}.`);
       }
-      if (!query.keep || !(await media.load(userId, mediaKey))) await media.save(userId, mediaKey, body);
+      // Bytes that are kept are saved again: a restored database may not list them, and could then never delete them.
+      const kept = query.keep ? await media.load(userId, mediaKey) : null;
+      await media.save(userId, mediaKey, kept ?? body);
       return reply.code(204).send();
     },
   );

@@ -39,6 +39,16 @@ onBothEngines('media', (engine) => {
     }
   });
 
+  test('bytes that outlived a restored database, and are kept, still go when their photo does', async (t) => {
+    const { server, objects, wearer, id, url } = await start(t);
+    await wearer.call('PUT', url, Buffer.from('newer than the backup'));
+    await server.context.db.deleteFrom('media').execute();
+    await wearer.call('PUT', `${url}?keep=true`, Buffer.from('sent again'));
+    assert.equal((await wearer.call('GET', url)).body, 'newer than the backup');
+    await wearer.push([tombstone(id)]);
+    assert.equal(objects.size, 0);
+  });
+
   test("one user cannot read, overwrite or delete another's", async (t) => {
     const { server, wearer, id, url } = await start(t);
     const other = await server.signUp();
