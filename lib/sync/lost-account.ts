@@ -10,6 +10,7 @@ import { ALIGNER_COUNT } from '@/lib/domain/records/plan';
 import { compareVersions } from '@/lib/domain/records/sync-record';
 import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
 import { RecordStore } from '@/lib/store/record-store';
+import { useTracker } from '@/lib/store/state';
 import type { StoredRecord } from '@/lib/store/stored-record';
 import { wipeWearer } from '@/lib/store/wipe';
 
@@ -55,15 +56,18 @@ async function movePhotos(from: string, to: string): Promise<void> {
   }
 }
 
+/** A phone keeps writes apart only within one store, so an account that is open is never opened again. */
+async function storeOf(userId: string): Promise<RecordStore> {
+  const { account } = useTracker.getState();
+  if (account?.user.id === userId) return account.store;
+  return RecordStore.open(userId, { storage: keyValue, now: Date.now, zone: readZone, newId });
+}
+
 async function copyRecords(from: string, to: string): Promise<void> {
-  const device = { storage: keyValue, now: Date.now, zone: readZone, newId };
+  const [source, target] = [await storeOf(from), await storeOf(to)];
   let records: StoredRecord[] = [];
-  await (
-    await RecordStore.open(from, device)
-  ).transact((draft) => (records = reassigned(draft.everySyncedRecord(), from, to)));
-  await (
-    await RecordStore.open(to, device)
-  ).transact((draft) => {
+  await source.transact((draft) => (records = reassigned(draft.everySyncedRecord(), from, to)));
+  await target.transact((draft) => {
     draft.put(
       records.filter((record) => {
         const own = draft.stored(record.entity, record.id);

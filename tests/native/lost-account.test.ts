@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
 import { keyValue } from '@/lib/device/key-value';
 import { photoFiles } from '@/lib/device/photo-files';
 import { stageId } from '@/lib/domain/records/ids';
@@ -90,6 +92,27 @@ test('a new account at that address gets them only once it has proved the addres
   await syncNow();
   expect(await server.records('WearSession')).toHaveLength(1);
   expect(records().Plan.get(records().userId).data.brand).toBe('Later');
+});
+
+test('what is saved while they are being moved to the open account is kept too', async () => {
+  const { email } = await loseAccount();
+  await sendSignedOut({ method: 'POST', url: '/auth/signup', data: { email, password: PASSWORD } });
+  await signInWithPassword(email, PASSWORD);
+  await syncNow();
+
+  let saving;
+  const { setItem } = AsyncStorage;
+  const slowDisk = jest.spyOn(AsyncStorage, 'setItem').mockImplementation(async (key, value) => {
+    if (!saving && value.includes('Lost')) {
+      saving = seed([wornBetween('2027-01-06T11:00Z', '2027-01-06T11:30Z')]);
+      await jest.advanceTimersByTimeAsync(0);
+    }
+    return setItem(key, value);
+  });
+  await verifyAddress(email, await codeFor(email));
+  await saving;
+  slowDisk.mockRestore();
+  expect(records().WearSession.rows()).toHaveLength(2);
 });
 
 test('the records of an account that was deleted meanwhile are wiped, and never come back', async () => {
