@@ -20,20 +20,40 @@ const MARK = 'erasure_due';
 export interface Eraser {
   /** Within the transaction that deletes the account, so that a crash cannot lose the work that is left. */
   mark(transaction: Database, userId: string): Promise<void>;
+  /** After that transaction, as a push that waits for the account's row holds up every push behind it. */
   removeRecords(userId: string): Promise<void>;
-  /** Clears the file of what deleted accounts left in it. It never rejects: what fails is tried again later. */
+  /** Clears the database of what deleted accounts left. It never rejects: what fails is tried again later. */
   erase(): Promise<void>;
   /** Leaves the rest for the next start. */
   stop(): Promise<void>;
 }
 
-/** Its deletions hold nobody else up, and it reuses the space in its own time. */
-const postgresEraser: Eraser = {
-  mark: async ({ db }, userId) => void (await db.deleteFrom('records').where('user_id', '=', userId).execute()),
-  removeRecords: async () => undefined,
-  erase: async () => undefined,
-  stop: async () => undefined,
-};
+/** PostgreSQL reuses the space in its own time, so only the records are left to do. Each account has its own mark. */
+function postgresEraser({ db }: Database, onError: (error: unknown) => void): Eraser {
+  const markOf = (userId: string) => `${MARK} ${userId}` as const;
+
+  async function removeRecords(userId: string): Promise<void> {
+    await db.deleteFrom('records').where('user_id', '=', userId).execute();
+    await db.deleteFrom('server_values').where('name', '=', markOf(userId)).execute();
+  }
+
+  async function removeMarked(): Promise<void> {
+    const marks = await db.selectFrom('server_values').select('value').where('name', 'like', markOf('%')).execute();
+    for (const { value: userId } of marks) await removeRecords(userId);
+  }
+
+  return {
+    async mark(transaction, userId) {
+      await transaction.db
+        .insertInto('server_values')
+        .values({ name: markOf(userId), value: userId })
+        .execute();
+    },
+    removeRecords,
+    erase: () => removeMarked().catch(onError),
+    stop: async () => undefined,
+  };
+}
 
 function* rewriteEverything(sqlite: SqliteConnection): Steps {
   for (const table of PERSONAL_TABLES) {
@@ -44,7 +64,7 @@ function* rewriteEverything(sqlite: SqliteConnection): Steps {
 
 export function createEraser(database: Database, onError: (error: unknown) => void): Eraser {
   const { db, sqlite } = database;
-  if (!sqlite) return postgresEraser;
+  if (!sqlite) return postgresEraser(database, onError);
   let stopped = false;
   let erasing = Promise.resolve();
 

@@ -59,7 +59,7 @@ export interface Tables {
     at: Instant;
   };
   media: { user_id: string; media_key: string; size: number };
-  server_values: { name: 'epoch' | 'signing_secret' | 'erasure_due'; value: string };
+  server_values: { name: 'epoch' | 'signing_secret' | 'erasure_due' | `erasure_due ${string}`; value: string };
 }
 
 export type Db = Kysely<Tables>;

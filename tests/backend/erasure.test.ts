@@ -2,12 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import fc from 'fast-check';
+import { sql } from 'kysely';
 
 import { openSqlite, sqliteFileIn } from '@/backend/db/database';
 import { dropSpare, rewriteTable } from '@/backend/db/rewrite';
 import { tidy } from '@/backend/housekeeping';
 
-import { SQLITE } from './support';
+import { POSTGRESQL, skipWithoutPostgres, SQLITE } from './support';
 import { careEvent, NOON } from './support/records';
 import { everyFile, everyRow } from './support/stored';
 
@@ -126,4 +127,36 @@ test('two servers that erase one file at the same time lose nothing', async (t) 
   const restarted = await SQLITE.start(t, { now: () => NOON, settings });
   await tidy(restarted.context);
   assert.deepEqual([(await restarted.adopt(stayer).records()).length, traces()], [1201, []]);
+});
+
+test('on PostgreSQL, a slow deletion that is cut short holds up no push', { skip: skipWithoutPostgres }, async (t) => {
+  const server = await POSTGRESQL.start(t, { now: () => NOON });
+  const [leaver, stayer, { db }] = [await server.signUp(), await server.signUp(), server.context];
+  await leaver.push([careEvent(NOTE)]);
+  await sql`
+    create function stall() returns trigger language plpgsql as 'begin perform pg_sleep(20); return old; end';
+    create trigger stall before delete on records for each row execute function stall()`.execute(db);
+  const stalled = sql`from pg_stat_activity where datname = current_database() and wait_event = 'PgSleep'`;
+
+  const deletion = leaver.call('DELETE', '/account');
+  while ((await sql`select ${stalled}`.execute(db)).rows.length === 0);
+  const pushes = [leaver, stayer].map((wearer) => wearer.call('POST', '/sync/push', { records: [careEvent('now')] }));
+  assert.deepEqual(
+    (await Promise.all(pushes)).map(({ status }) => status),
+    [410, 200],
+  );
+
+  assert.equal((await sql`select ${stalled}`.execute(db)).rows.length, 1);
+
+  await sql`create or replace function stall() returns trigger language plpgsql as 'begin raise division_by_zero; end'`.execute(
+    db,
+  );
+  await sql`select pg_cancel_backend(pid) ${stalled}`.execute(db);
+  assert.equal((await deletion).status, 200);
+  await server.context.eraser.erase();
+  assert.ok((await everyRow(server)).includes(NOTE));
+
+  await sql`drop trigger stall on records`.execute(db);
+  await tidy(server.context);
+  assert.ok(!(await everyRow(server)).includes(leaver.id));
 });
