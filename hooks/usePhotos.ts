@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 
 import type { Picture } from '@/lib/device/picture';
 import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
+import { isUploaded } from '@/lib/domain/photos/uploads';
 import type { UploadState } from '@/lib/domain/records/photos';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { SECOND } from '@/lib/domain/time/units';
@@ -64,8 +65,10 @@ export function usePicture(photo: PhotoRow, inView = true): Opened {
   return data ?? {};
 }
 
+/** For a photo that has opened. One that the upload queue has yet to reach is waiting, not synced. */
 export function useUploadState(photoId: string): UploadState {
-  return useUploads(({ states }) => states[photoId] ?? 'synced');
+  const isSynced = useTracker(({ account }) => account && isUploaded(account.records, photoId, account.sync.epoch));
+  return useUploads(({ states }) => (isSynced ? 'synced' : (states[photoId] ?? 'local')));
 }
 
 /** `6 Jan`, and `Aligner 3, 6 Jan`. */

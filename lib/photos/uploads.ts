@@ -9,7 +9,7 @@ import { ApiError } from '@/lib/sync/http';
 import { uploadCiphertext } from './media';
 
 export interface Uploads {
-  /** The photos that the server may lack. Any other is synced. */
+  /** The photos that the server may lack, as of the last pass. */
   states: Readonly<Record<string, Exclude<UploadState, 'synced'>>>;
   /** Why the last upload failed. */
   problem: string | null;

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import { act, renderHook } from '@testing-library/react-native';
+
+import { useUploadState } from '@/hooks/usePhotos';
 import { pickPhotos } from '@/lib/device/photo-picker';
 import { SERVER_ADDRESS } from '@/lib/device/server-address';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
@@ -55,6 +58,16 @@ async function startOnline() {
   await pass();
   return user;
 }
+
+test('a photo is not called synced before the upload queue has sent it', async () => {
+  await signInOnline();
+  const { id } = await addPhoto();
+  await syncNow();
+  const { result } = renderHook(() => useUploadState(id));
+  expect([result.current, await onServer(id)]).toEqual(['local', null]);
+  await act(flushPhotoUploads);
+  expect([result.current, await onServer(id)]).toEqual(['synced', storedFiles()[0]]);
+});
 
 describe('taking a photo', () => {
   test('leaves one file, of ciphertext, upright and with its date but not its place', async () => {
