@@ -1,5 +1,5 @@
 import { type NavigationProp, useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { Activity, type ReactNode, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { Activity, type ReactNode, useDeferredValue, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { createPortal } from 'react-dom';
 
 const FILL = 'display:flex;flex:1;flex-direction:column;min-height:0';
@@ -21,6 +21,8 @@ function useTidyAddress(): void {
 export function WhileInView({ children }: { children: ReactNode }): ReactNode {
   useTidyAddress();
   const inView = useIsFocused();
+  // A screen leaves the page at once, but React puts it to sleep only after the next one is drawn.
+  const isAwake = useDeferredValue(inView) || inView;
   const [content] = useState(() => Object.assign(document.createElement('div'), { style: FILL }));
   const scrolled = useRef(new Map<Element, number>());
 
@@ -39,7 +41,7 @@ export function WhileInView({ children }: { children: ReactNode }): ReactNode {
   return (
     <>
       {inView && <div ref={(element) => void element?.append(content)} style={TRANSPARENT} />}
-      {createPortal(<Activity mode={inView ? 'visible' : 'hidden'}>{children}</Activity>, content)}
+      {createPortal(<Activity mode={isAwake ? 'visible' : 'hidden'}>{children}</Activity>, content)}
     </>
   );
 }
