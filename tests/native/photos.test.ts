@@ -4,22 +4,19 @@ import { act, renderHook } from '@testing-library/react-native';
 
 import { useUploadState } from '@/hooks/usePhotos';
 import { pickPhotos } from '@/lib/device/photo-picker';
-import { SERVER_ADDRESS } from '@/lib/device/server-address';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
-import { createKey, readKeyring, unlockKeys } from '@/lib/photos/keyring';
+import { createKey, unlockKeys } from '@/lib/photos/keyring';
 import { countPhotosNotUploaded, flushPhotoUploads, runPhotoSync } from '@/lib/photos/sync';
-import { exportTimelapse } from '@/lib/photos/timelapse';
 import { holdUnsaved, useUnsaved } from '@/lib/photos/unsaved';
 import { useUploads } from '@/lib/photos/uploads';
-import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
-import { perform, useTracker } from '@/lib/store/state';
+import { openAsJpeg } from '@/lib/photos/vault';
+import { perform } from '@/lib/store/state';
 import { signOut } from '@/lib/sync/account';
 import { endSignIn, syncNow } from '@/lib/sync/session';
 
 import { decrypt, FIXTURE, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
 import { afterThisTest } from './support/cleanup';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
-import { expoFetch } from './support/fakes/expo/fetch';
 import { fileSystem, Paths, putFile } from './support/fakes/expo-file-system';
 import { unreleased } from './support/fakes/expo-image-manipulator';
 import { picker } from './support/fakes/expo-image-picker';
@@ -27,36 +24,14 @@ import { keystore } from './support/fakes/expo-secure-store';
 import { answerCallsWith, attemptedCalls } from './support/network';
 import { connectToServer, server, signInOnline } from './support/server';
 import { records, seed, signIn } from './support/wearer';
+import { addPhoto, keyring, pass, startOnline, store, storedFiles } from './support/photos';
 
-const store = () => useTracker.getState().account.store;
-const keyring = () => readKeyring(records().userId);
 const open = async (id) => Buffer.from(await openAsJpeg(store(), await keyring(), records().Photo.get(id)));
-const storedFiles = () => [...fileSystem.files.values()].map((bytes) => Buffer.from(bytes));
 const uploadCount = () => attemptedCalls.filter((call) => call.startsWith('PUT /media/')).length;
-const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 async function onServer(id) {
   const { status, bytes } = await server.call('GET', `/media/${id}`);
   return status === 200 ? Buffer.from(bytes) : null;
-}
-
-async function addPhoto(pixels = 'a smile', image = {}) {
-  picker.chosen = [{ pixels, width: 4032, height: 3024, ...image }];
-  const [picked] = await pickPhotos('library');
-  if (records().PhotoKey.rows().length === 0) await createKey(store(), PASSPHRASE);
-  const earlier = records().Photo.rows();
-  await savePhoto(store(), await keyring(), picked);
-  await pass();
-  return records()
-    .Photo.rows()
-    .find((row) => !earlier.includes(row));
-}
-
-async function startOnline() {
-  const user = await signInOnline();
-  afterThisTest(runPhotoSync());
-  await pass();
-  return user;
 }
 
 test('a photo is not called synced before the upload queue has sent it', async () => {
@@ -279,53 +254,4 @@ describe('opening a photo', () => {
     await unlockKeys(store(), PASSPHRASE);
     await expect(open(one.id)).rejects.toMatchObject({ obstacle: 'damaged' });
   });
-});
-
-test('a time-lapse is sent from memory, as frames in order', async () => {
-  await signIn();
-  const photos = [await addPhoto('first'), await addPhoto('second')];
-  const filesBefore = storedFiles();
-  let sent;
-  answerCallsWith((request) => {
-    sent = { ...request, files: storedFiles() };
-    return { status: 200, data: Uint8Array.from([1, 2, 3]).buffer };
-  });
-  const order = { photos, frameRate: 6, signal: new AbortController().signal, onProgress: () => undefined };
-  expect([...(await exportTimelapse(store(), await keyring(), order))]).toEqual([1, 2, 3]);
-
-  expect(sent).toMatchObject({ url: '/timelapse', params: { fps: 6 }, files: filesBefore });
-  const [, boundary] = /^multipart\/form-data; boundary=(.+)/.exec(sent.headers['Content-Type']);
-  const [, ...parts] = Buffer.from(sent.data).toString().split(`--${boundary}`);
-  expect(parts.pop()).toBe('--\r\n');
-  expect(parts.map((part) => JSON.parse(part.split('\r\n\r\n')[1]).pixels)).toEqual(['first', 'second']);
-});
-
-describe('a time-lapse too large for base64', () => {
-  async function exportLarge(reply) {
-    await signIn();
-    const photo = await addPhoto('x'.repeat(1024 * 1024));
-    expoFetch.reply = reply;
-    const order = { photos: Array(17).fill(photo), frameRate: 6, signal: new AbortController().signal };
-    return exportTimelapse(store(), await keyring(), { ...order, onProgress: () => undefined });
-  }
-
-  test('goes as plain bytes, signed in, and comes back in pieces', async () => {
-    expect([...(await exportLarge({ status: 200, pieces: [[1, 2], [3]] }))]).toEqual([1, 2, 3]);
-    const [{ url, method, headers, body }] = expoFetch.calls;
-    expect([method, url, Math.floor(body.byteLength / 2 ** 20)]).toEqual([
-      'POST',
-      `${SERVER_ADDRESS}/timelapse?fps=6`,
-      17,
-    ]);
-    expect(headers).toMatchObject({
-      Authorization: expect.stringMatching(/^Bearer ./),
-      'Content-Type': expect.stringMatching(/^multipart\/form-data; boundary=./),
-    });
-  });
-
-  test.each([
-    ['no connection', null, 'cannot be reached'],
-    ['a video cut short', { status: 200, pieces: [[1, 2], new Error('reset')] }, 'cannot be reached'],
-    ['a refusal', { status: 429, pieces: [Buffer.from('{"code":"timelapse_busy","message":"Busy."}')] }, 'Busy.'],
-  ])('fails with a message on %s', (_, reply, message) => expect(exportLarge(reply)).rejects.toThrow(message));
 });
