@@ -112,7 +112,6 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
           onTurn={turn}
         />
         <FrameLate>
-          {' '}
           <Row justify="space-between" style={styles.foot}>
             <ChartKey bars={bars} hasAverage={averages.some((ms) => ms !== null)} />
             <IconButton
@@ -135,7 +134,6 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
       </Card>
       <FrameLate>
         <BelowTheFold>
-          {' '}
           {page.grain === 'day' ? (
             <DayDetail view={view} bar={selected} />
           ) : (
