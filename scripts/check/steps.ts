@@ -7,6 +7,8 @@ import { findProgram } from '../../tests/support/programs';
 import { filesUnder, ROOT, run } from '../project';
 
 const WORKERS = String(Math.min(4, availableParallelism()));
+/** A test that fails with a server still running would otherwise keep its file, and the whole run, waiting. */
+const FILE_TIMEOUT_MS = 20 * 60_000;
 
 /** Has a runner write its report to a file. Under REQUIRE_ALL_TESTS, a skip in that report is a failure. */
 function withoutSkips(runTests: (reportFile: string) => void, countSkips: (report: string) => number): void {
@@ -25,7 +27,8 @@ function nodeTests(...folders: string[]): void {
     `--test-reporter=${name}`,
     `--test-reporter-destination=${to}`,
   ];
-  const command = ['--import', 'tsx', '--test', `--test-concurrency=${WORKERS}`, ...reporter('spec', 'stdout')];
+  const limits = [`--test-concurrency=${WORKERS}`, `--test-timeout=${FILE_TIMEOUT_MS}`];
+  const command = ['--import', 'tsx', '--test', ...limits, ...reporter('spec', 'stdout')];
   withoutSkips(
     (reportFile) => run('node', [...command, ...reporter('tap', reportFile), ...files]),
     (report) => report.match(/^\s*ok .* # (SKIP|TODO)/gm)?.length ?? 0,
