@@ -5,16 +5,22 @@ import { createPortal } from 'react-dom';
 const FILL = 'display:flex;flex:1;flex-direction:column;min-height:0';
 const TRANSPARENT = { display: 'contents' };
 
-/** A link `withAnchor` leaves its flag among the route's parameters, where it would show in the address bar. */
+/**
+ * A link `withAnchor` leaves its flag among the route's parameters, and a direct link lends its own to the tab's
+ * first screen, which takes none. Both would show in the address bar.
+ */
 function useTidyAddress(): void {
-  const navigation = useNavigation<NavigationProp<Record<string, { initial?: unknown }>>>();
-  const { initial }: { initial?: unknown } = useRoute().params ?? {};
+  const navigation = useNavigation<NavigationProp<Record<string, object>>>();
+  const { name, params } = useRoute();
   useEffect(() => {
-    if (initial === undefined) return;
+    const stray = Object.entries(params ?? {})
+      .filter(([key, value]) => value !== undefined && (key === 'initial' || name === 'index'))
+      .map(([key]) => [key, undefined]);
+    if (stray.length === 0) return;
     // A stack that has just mounted has yet to store its state, and would drop the change.
-    const timer = setTimeout(() => navigation.setParams({ initial: undefined }));
+    const timer = setTimeout(() => navigation.setParams(Object.fromEntries(stray)));
     return () => clearTimeout(timer);
-  }, [initial, navigation]);
+  }, [name, params, navigation]);
 }
 
 /** A covered screen keeps its state and scroll position, but leaves the page and stops following the store. */

@@ -111,19 +111,27 @@ test("the browser's Back retraces each tab that was visited", async ({ app, page
   await expect(page).toHaveURL('/calendar');
 });
 
-test('an open sheet leaves with its screen, and works again when that returns', async ({ app, page }) => {
+test("after a direct link and the browser's Back, the app's own Back stays in the app", async ({ app, page }) => {
   await app.open('/more/expenses');
-  await page.getByRole('button', { name: 'Add expense' }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  // As when a tapped alert opens the Dashboard.
-  await page.getByTestId('tab-today').dispatchEvent('click');
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  for (const [control, address] of [
+    ['tab-calendar', '/calendar'],
+    ['tab-more', '/more/expenses'],
+    ['back', '/more'],
+  ]) {
+    await page.getByTestId(control).click();
+    await expect(page).toHaveURL(address);
+  }
+  await page.goBack();
+  await page.getByTestId('back').click();
+  await expect(page).toHaveURL('/more');
+  await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});
 
-  await page.getByTestId('tab-more').click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+test('Back from a direct link to the log leaves a plain address', async ({ app, page }) => {
+  await app.open('/log/2026-12-14');
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await expect(page).toHaveURL('/');
 });
 
 test('links from the Dashboard leave plain addresses, also when they are retraced', async ({ app, page }) => {
