@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { Controller, useForm, type UseFormReturn, useFormState } from 'react-hook-form';
+import type { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/Choices';
@@ -24,19 +25,21 @@ const TYPES = CARE_TYPES.map((type) => ({
   testID: `care-${type}`,
 }));
 
-export interface CareDraft {
+interface CareDraft {
   /** Null for a new event. */
   id: string | null;
   data: CareEvent;
 }
 
-export function CareEventSheet({ draft: { id, data }, onClose }: { draft: CareDraft; onClose(): void }): ReactNode {
-  const {
-    control,
-    handleSubmit,
-    setError,
-    formState: { errors, isDirty, isSubmitting },
-  } = useForm({ resolver: zodResolver(careEventSchema), defaultValues: { ...data, note: data.note ?? '' } });
+interface CareEventSheetProps {
+  id: CareDraft['id'];
+  form: UseFormReturn<z.input<typeof careEventSchema>, unknown, CareEvent>;
+  onClose(): void;
+}
+
+function CareEventSheet({ id, form, onClose }: CareEventSheetProps): ReactNode {
+  const { control, handleSubmit, setError } = form;
+  const { errors, isDirty, isSubmitting } = useFormState({ control });
 
   const finishWith = async (edit: Edit): Promise<void> => {
     const message = await trySave(edit);
@@ -75,4 +78,17 @@ export function CareEventSheet({ draft: { id, data }, onClose }: { draft: CareDr
       <ErrorText message={errors.root?.message} />
     </Sheet>
   );
+}
+
+/** The form stays with the caller, so that it outlasts the sheet that `sheet` is drawn in. */
+export function useCareEventSheet(): { sheet: ReactNode; open(draft: CareDraft): void } {
+  const form = useForm({ resolver: zodResolver(careEventSchema) });
+  const [editing, setEditing] = useState<Pick<CareDraft, 'id'> | null>(null);
+  return {
+    sheet: editing && <CareEventSheet id={editing.id} form={form} onClose={() => setEditing(null)} />,
+    open({ id, data }) {
+      form.reset({ ...data, note: data.note ?? '' });
+      setEditing({ id });
+    },
+  };
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { markChange, undoChange } from '@/components/plan/mark-change';
 import { Button } from '@/components/ui/Button';
@@ -15,7 +15,7 @@ import { markableOn } from '@/lib/domain/plan/stages';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';
 
 import { CARE_ICONS, CHANGE_ICON } from './care-icons';
-import { type CareDraft, CareEventSheet } from './CareEventSheet';
+import { useCareEventSheet } from './CareEventSheet';
 
 interface DaySheetProps {
   day: CalendarDay;
@@ -27,7 +27,7 @@ export function DaySheet({ day, stages, onClose }: DaySheetProps): ReactNode {
   const { date, percent, wornMs, goalMs, starts, care } = day;
   const today = useToday();
   const conventions = useConventions();
-  const [draft, setDraft] = useState<CareDraft | null>(null);
+  const careEditor = useCareEventSheet();
   const stage = stageOn(stages, date);
   const markable = markableOn(stages, date, today);
   const hasLog = date <= today || wornMs > 0;
@@ -48,7 +48,7 @@ export function DaySheet({ day, stages, onClose }: DaySheetProps): ReactNode {
         <Button
           icon="add"
           label="Add care event"
-          onPress={() => setDraft({ id: null, data: { type: 'elastics', date } })}
+          onPress={() => careEditor.open({ id: null, data: { type: 'elastics', date } })}
           testID="add-care"
         />
       }
@@ -83,7 +83,7 @@ export function DaySheet({ day, stages, onClose }: DaySheetProps): ReactNode {
               icon={CARE_ICONS[event.data.type]}
               title={CARE_LABELS[event.data.type]}
               subtitle={event.data.note ?? undefined}
-              onPress={() => setDraft(event)}
+              onPress={() => careEditor.open(event)}
               testID="care-row"
             />
           ))}
@@ -107,7 +107,7 @@ export function DaySheet({ day, stages, onClose }: DaySheetProps): ReactNode {
           </Row>
         </Stack>
       )}
-      {draft && <CareEventSheet draft={draft} onClose={() => setDraft(null)} />}
+      {careEditor.sheet}
     </Sheet>
   );
 }

@@ -27,6 +27,7 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls itself. */
   scroll?: boolean;
+  /** They are unmounted while the screen is covered, so what is typed must be held outside the sheet. */
   children: ReactNode;
   testID?: string;
 }

@@ -49,17 +49,21 @@ function useRepair(onDone: () => void): [problem: string | undefined, repair: (e
   return [problem, repair];
 }
 
-function EarlierSection({
-  side,
-  view,
-  state,
-  onType,
-  onClose,
-}: RepairProps & { side: Side; onType(): void }): ReactNode {
+interface ExactTime {
+  typed: TypedMoment;
+  isDateChosen: boolean;
+}
+
+interface EarlierSectionProps extends RepairProps {
+  side: Side;
+  exact: ExactTime | undefined;
+  onType(exact: ExactTime): void;
+}
+
+function EarlierSection({ side, view, state, exact, onType, onClose }: EarlierSectionProps): ReactNode {
   const conventions = useConventions();
   const [problem, repair] = useRepair(onClose);
-  const [typed, setTyped] = useState<TypedMoment | null>(null);
-  const [isDateChosen, setDateChosen] = useState(false);
+  const { typed, isDateChosen = false } = exact ?? {};
   const { deviceZone: zone, today, now } = view;
   const tappedAt = state.side === side ? state.since : null;
   const shown = typed ?? momentAt(tappedAt ?? now, zone);
@@ -71,13 +75,9 @@ function EarlierSection({
   // In the morning, 23:00 means last night, so the date follows the time until the wearer chooses one.
   const changeTime = (changed: TypedMoment): void => {
     const follows = !isDateChosen && changed.minuteOfDay !== shown.minuteOfDay;
-    setTyped(follows ? retimed(shown, changed.minuteOfDay, zone, now) : changed);
-    onType();
+    onType({ typed: follows ? retimed(shown, changed.minuteOfDay, zone, now) : changed, isDateChosen });
   };
-  const changeDate = (date: LocalDate): void => {
-    setDateChosen(true);
-    setTyped(retyped(shown, { date }, zone));
-  };
+  const changeDate = (date: LocalDate): void => onType({ typed: retyped(shown, { date }, zone), isDateChosen: true });
   const typedInstant = typed && readMoment(typed, zone, conventions).instant;
   return (
     <Stack gap="sm" role="group" aria-label={HEADINGS[side]}>
@@ -161,12 +161,20 @@ export interface TapRepairSheetProps extends RepairProps {
 /** For a tap that came late, never came, or was a mistake. */
 export function TapRepairSheet({ tap, first, ...repair }: TapRepairSheetProps): ReactNode {
   const [sides] = useState<Side[]>(first === 'in' ? ['in', 'out'] : ['out', 'in']);
-  const [isDirty, setDirty] = useState(false);
+  const [exactTimes, setExactTimes] = useState<Partial<Record<Side, ExactTime>>>({});
+  const section = (side: Side): ReactNode => (
+    <EarlierSection
+      side={side}
+      exact={exactTimes[side]}
+      onType={(exact) => setExactTimes({ ...exactTimes, [side]: exact })}
+      {...repair}
+    />
+  );
   return (
-    <Sheet title="Fix the time" dirty={isDirty} onClose={repair.onClose}>
-      <EarlierSection side={sides[0]} onType={() => setDirty(true)} {...repair} />
+    <Sheet title="Fix the time" dirty={Object.keys(exactTimes).length > 0} onClose={repair.onClose}>
+      {section(sides[0])}
       <Divider />
-      <EarlierSection side={sides[1]} onType={() => setDirty(true)} {...repair} />
+      {section(sides[1])}
       {tap && <UndoSection tap={tap} {...repair} />}
     </Sheet>
   );
