@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 
 import { planOf } from '@/lib/domain/records/settings';
 import type { LocalDate } from '@/lib/domain/time/dates';
@@ -16,12 +16,15 @@ export function useNow(): Instant {
 /** The present, each second. Only a running timer's own small component should use it. */
 export function useTickingNow(): Instant {
   const coarse = useNow();
-  const [tick, setTick] = useState(() => ({ coarse, now: Date.now() }));
-  useEffect(() => {
-    const timer = setInterval(() => setTick({ coarse, now: Date.now() }), SECOND);
+  const [now, setNow] = useState(Date.now);
+  useLayoutEffect(() => {
+    const tick = (): void => setNow(Date.now());
+    // At once, since a screen that was covered or in the background has missed its ticks.
+    tick();
+    const timer = setInterval(tick, SECOND);
     return () => clearInterval(timer);
   }, [coarse]);
-  return tick.coarse === coarse ? tick.now : coarse;
+  return now;
 }
 
 export function useToday(): LocalDate {

@@ -1,10 +1,9 @@
-import { create } from 'zustand';
-
+import { sharedState } from '@/lib/device/shared-state';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 
 export type EntryStep = 'sign-in' | 'new-password' | 'fetching' | 'notice' | 'admitted';
 
-const useReset = create(() => ({ wanted: false }));
+const useReset = sharedState(() => ({ wanted: false }));
 
 /** Holds Welcome open after a code sign-in, for a wearer who has forgotten their password. */
 export function wantNewPassword(wanted: boolean): void {

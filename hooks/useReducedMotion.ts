@@ -1,7 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
 
-const useMotionSetting = create<{ reduced: boolean }>((set) => {
+import { sharedState } from '@/lib/device/shared-state';
+
+const useMotionSetting = sharedState<{ reduced: boolean }>((set) => {
   const follow = (reduced: boolean): void => set({ reduced });
   void AccessibilityInfo.isReduceMotionEnabled().then(follow);
   AccessibilityInfo.addEventListener('reduceMotionChanged', follow);

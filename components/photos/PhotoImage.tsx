@@ -1,11 +1,12 @@
 import { Image } from 'expo-image';
-import { type ReactNode, useSyncExternalStore } from 'react';
+import type { ReactNode } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePhotoWords, usePicture } from '@/hooks/usePhotos';
 import { useAddressOf } from '@/lib/device/picture';
+import { useLiveValue } from '@/lib/device/shared-state';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
@@ -41,7 +42,7 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
   const { picture, obstacle } = usePicture(photo, inView);
   const address = useAddressOf(picture);
   const { name } = usePhotoWords(photo);
-  const hidden = useSyncExternalStore(watchAppState, isLeaving);
+  const hidden = useLiveValue(watchAppState, isLeaving);
   if (address) {
     return (
       <Image

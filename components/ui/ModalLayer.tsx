@@ -1,15 +1,17 @@
 import { NavigationContext } from '@react-navigation/native';
 import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
 import { Modal, Platform } from 'react-native';
-import { create } from 'zustand';
+
+import { sharedState } from '@/lib/device/shared-state';
 
 import { useBrowserBack } from './browser-back';
 
-const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
+const useLayers = sharedState<{ open: string[] }>(() => ({ open: [] }));
 
 /** False while the screen around it is covered. react-native-web's modal lies outside that screen, and would stay. */
 function useIsAwake(): boolean {
-  const [awake, setAwake] = useState(true);
+  // Of two modals that mount together, it would give Escape to the outer one, so each waits for the one around it.
+  const [awake, setAwake] = useState(Platform.OS !== 'web');
   useEffect(() => {
     setAwake(true);
     return () => setAwake(false);

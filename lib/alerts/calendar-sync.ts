@@ -1,8 +1,7 @@
-import { create } from 'zustand';
-
 import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/calendar';
 import { keyValue } from '@/lib/device/key-value';
 import { onForeground } from '@/lib/device/lifecycle';
+import { sharedState } from '@/lib/device/shared-state';
 import { changeEvents } from '@/lib/domain/plan/change-events';
 import { stageSchedule, stagesIn } from '@/lib/domain/plan/schedule';
 import { planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
@@ -20,7 +19,7 @@ export interface CalendarStatus {
   failed: boolean;
 }
 
-export const useCalendarStatus = create<CalendarStatus>(() => ({ access: null, failed: false }));
+export const useCalendarStatus = sharedState<CalendarStatus>(() => ({ access: null, failed: false }));
 
 const inTurn = serialQueue();
 

@@ -1,6 +1,5 @@
-import { create } from 'zustand';
-
 import { readConventions, readZone } from '@/lib/device/locale';
+import { sharedState } from '@/lib/device/shared-state';
 import type { AccountUser } from '@/lib/domain/account';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Conventions } from '@/lib/domain/time/format';
@@ -30,7 +29,7 @@ export interface TrackerState {
 }
 
 /** Screens, alerts and sync each follow this state, and none calls another. */
-export const useTracker = create<TrackerState>(() => ({
+export const useTracker = sharedState<TrackerState>(() => ({
   phase: 'starting',
   problem: null,
   signedOutBecause: null,

@@ -1,0 +1,92 @@
+import { randomUUID } from 'node:crypto';
+
+import { expect, test } from './support';
+
+// Just past a whole minute, so that no tick of the clock redraws a stale screen in time to pass.
+test.use({ now: '2026-12-16T12:00:01Z', plan: { startDate: '2026-12-10' } });
+
+/** React puts a covered screen to sleep in an idle moment. */
+const untilAsleep = (page) => page.waitForTimeout(1000);
+
+/** Reaches a tab from under a sheet too, as a tapped alert does. */
+async function switchTo(page, tab) {
+  await page.getByTestId(`tab-${tab}`).dispatchEvent('click');
+  await expect(page.getByTestId(`tab-${tab}`)).toHaveAttribute('aria-selected', 'true');
+  await untilAsleep(page);
+}
+
+test('a list shows what was pulled while it was covered', async ({ app, page, account }) => {
+  await app.open('/more/expenses');
+  await page.getByRole('button', { name: 'Add expense' }).click();
+  await page.getByTestId('sheet-close').click();
+  await switchTo(page, 'today');
+  const data = { amountMinor: 100, currency: 'GBP', category: 'other', date: '2026-12-15' };
+  await account.seed([{ entity: 'Expense', id: randomUUID(), data }]);
+  await Promise.all([page.waitForResponse(/sync\/pull/), app.bringToForeground()]);
+  await untilAsleep(page);
+  await switchTo(page, 'more');
+  await expect(page.getByTestId('expense-row')).toHaveCount(1);
+});
+
+test('Today rolls over at a midnight that passes under the log', async ({ app, page }) => {
+  await app.open('/');
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
+  for (const tab of ['more', 'today']) await switchTo(page, tab);
+  await page.getByRole('link', { name: 'Wear log', exact: true }).click();
+  await untilAsleep(page);
+  await page.clock.fastForward('12:15:00');
+  await untilAsleep(page);
+  await page.getByTestId('back').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('0 h 15 m');
+});
+
+test('the out-timer is right from the moment that it returns', async ({ app, page }) => {
+  await app.open('/');
+  await page.getByTestId('wear-out').click();
+  await expect(page.getByTestId('out-timer')).toBeVisible();
+  await switchTo(page, 'more');
+  await page.clock.fastForward(20_000);
+  await page.getByTestId('tab-today').click();
+  expect(await page.getByTestId('out-timer').innerText()).toMatch(/^0:[2-5]\d$/);
+});
+
+test('an open sheet leaves with its screen, and works again when that returns', async ({ app, page }) => {
+  await app.open('/more/expenses');
+  await page.getByRole('button', { name: 'Add expense' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  // As when a tapped alert opens the Dashboard.
+  await page.getByTestId('tab-today').dispatchEvent('click');
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await page.getByTestId('tab-more').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a note typed in a sheet within a sheet is kept, and still guarded', async ({ app, page }) => {
+  await app.open('/calendar');
+  await page.getByRole('button', { name: /14 December/ }).click();
+  await page.getByTestId('add-care').click();
+  await page.getByTestId('care-note').fill('Ask about the attachment');
+  for (const tab of ['today', 'calendar']) await switchTo(page, tab);
+  await expect(page.getByTestId('care-note')).toHaveValue('Ask about the attachment');
+
+  await page.keyboard.press('Escape');
+  await page.getByTestId('confirm-yes').click();
+  await page.getByTestId('add-care').click();
+  await expect(page.getByTestId('care-note')).toHaveValue('');
+});
+
+test('a time typed for a repair is kept', async ({ app, page }) => {
+  await app.open('/');
+  await page.getByTestId('wear-in').click();
+  await page.getByTestId('repair-tap').click();
+  await page.getByTestId('in-time').fill('09:30');
+  for (const tab of ['more', 'today']) await switchTo(page, tab);
+  await expect(page.getByTestId('in-time')).toHaveValue('09:30');
+  await page.getByTestId('save-in-time').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('2 h 30 m');
+});
