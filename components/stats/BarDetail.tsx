@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -33,7 +33,9 @@ function Heading({ title, line, action }: { title: string; line: string; action:
         </Sentence>
         <Button variant="link" {...action} style={styles.action} />
       </Row>
-      <Sentence style={styles.line}>{line}</Sentence>
+      <View style={styles.line}>
+        <Sentence>{line}</Sentence>
+      </View>
     </Stack>
   );
 }
@@ -88,5 +90,6 @@ export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain
 
 const styles = StyleSheet.create({
   action: { marginVertical: -space.md + 1, maxWidth: '35%', justifyContent: 'flex-end' },
+  // It lies over the foot of the link. Android ignores `pointerEvents` on text, so a view carries it.
   line: { pointerEvents: 'none' },
 });

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { addDays } from '@/lib/domain/time/dates';
 import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
@@ -65,6 +65,17 @@ test('the cards and bars follow the records, and a week opens down to the Wear L
   fireEvent.press(screen.getByLabelText('Edit wear in the Wear Log'));
   await settle();
   expect(currentPath()).toBe('/log/2026-12-30');
+});
+
+test("the line under a bar's title lets touches through to the link that it overlaps", async () => {
+  await openWithWear();
+  await press('bar-2026-12-30');
+  // Android heeds `pointerEvents` on a view alone.
+  const inert = screen
+    .getByTestId('bar-detail')
+    .findAll(({ type, props }) => type === 'View' && StyleSheet.flatten(props.style)?.pointerEvents === 'none');
+  expect(inert).toHaveLength(1);
+  expect(inert[0]).toHaveTextContent('2 h short of the 22 h goal');
 });
 
 test('a swipe turns pages as far as the history goes, a held drag reads bars, and scrolling is left alone', async () => {
