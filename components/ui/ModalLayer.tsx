@@ -8,15 +8,28 @@ import { useBrowserBack } from './browser-back';
 
 const useLayers = sharedState<{ open: string[] }>(() => ({ open: [] }));
 
-/** False while the screen around it is covered. react-native-web's modal lies outside that screen, and would stay. */
-function useIsAwake(): boolean {
-  // Of two modals that mount together, it would give Escape to the outer one, so each waits for the one around it.
-  const [awake, setAwake] = useState(Platform.OS !== 'web');
+const openLayers = (): string[] => useLayers.getState().open;
+
+/** iOS does not present a modal while it is dismissing another, and does not try again. */
+const DISMISSAL_MS = 100;
+
+/**
+ * False while the screen around it is covered, as react-native-web's modal lies outside that screen and would stay.
+ * False at first too: of two modals that mount together, react-native-web would give Escape to the outer one.
+ */
+function useIsShown(): boolean {
+  const [isShown, setShown] = useState(false);
+  const [openBefore] = useState(openLayers);
   useEffect(() => {
-    setAwake(true);
-    return () => setAwake(false);
-  }, []);
-  return awake;
+    const mustWait = Platform.OS === 'ios' && openBefore.some((other) => !openLayers().includes(other));
+    const timer = mustWait ? setTimeout(() => setShown(true), DISMISSAL_MS) : undefined;
+    setShown(!mustWait);
+    return () => {
+      clearTimeout(timer);
+      setShown(false);
+    };
+  }, [openBefore]);
+  return isShown;
 }
 
 /** Android dismisses a modal whose screen is covered, as by a tapped alert, and only a new one will show again. */
@@ -39,7 +52,7 @@ export interface ModalLayerProps {
 /** A see-through modal over the whole window. Screen readers meet only the topmost. */
 export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps): ReactNode {
   const id = useId();
-  const awake = useIsAwake();
+  const isShown = useIsShown();
   const returns = useReturnCount();
   useBrowserBack(onRequestClose);
   const covered = useLayers(({ open }) => open.includes(id) && open.at(-1) !== id);
@@ -47,7 +60,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
     useLayers.setState(({ open }) => ({ open: [...open, id] }));
     return () => useLayers.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
   }, [id]);
-  if (!awake) return null;
+  if (!isShown) return null;
   return (
     <Modal
       key={returns}

@@ -88,6 +88,7 @@ test('with a forgotten passphrase, new photos get a new key and the old ones are
   await shoot();
   await press(screen.getByText('I have forgotten it'));
   await press(screen.getByTestId('confirm-yes'));
+  await screen.findByTestId('passphrase');
   await setPassphrase();
   await waitFor(() => expect(records().Photo.rows()).toHaveLength(2));
   expect(records().PhotoKey.rows()).toHaveLength(2);

@@ -9,6 +9,7 @@ import {
   Platform,
   ScrollView,
   TextInput,
+  View,
 } from 'react-native';
 import Toast from 'react-native-toast-message';
 
@@ -121,6 +122,22 @@ test('on Android, a sheet is shown anew when its screen returns, with what was t
   act(() => listeners.focus?.());
   expect(screen.UNSAFE_getByType(Modal).instance !== before).toBe(Platform.OS === 'android');
   expect(screen.getByTestId('note')).toHaveDisplayValue('New elastics');
+});
+
+test("on iOS, a sheet that takes another's place waits for it to be dismissed", async () => {
+  const sheet = (title) => (
+    <View>
+      <Sheet key={title} title={title} onClose={jest.fn()}>
+        {null}
+      </Sheet>
+    </View>
+  );
+  render(sheet('Edit session'));
+  expect(screen.getByText('Edit session')).toBeOnTheScreen();
+  screen.rerender(sheet('Add a break'));
+  expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
+  await settle(100);
+  expect(screen.getByText('Add a break')).toBeOnTheScreen();
 });
 
 test('a newer question answers the older one with no', async () => {
