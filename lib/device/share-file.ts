@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { MINUTE } from '@/lib/domain/time/units';
+import { MINUTE, SECOND } from '@/lib/domain/time/units';
 
 import { newId } from './random';
 
@@ -14,6 +14,9 @@ export interface SharedFile {
 
 /** Android's chooser returns as soon as an app is picked, and that app reads the file afterwards. */
 const RECEIVER_GRACE = 5 * MINUTE;
+
+/** iOS never answers if the wearer picks an app and backs out of it. A sheet that cannot open says so at once. */
+const IOS_OPENING = SECOND;
 
 function sharedFolder(): Directory {
   return new Directory(Paths.cache, 'shared');
@@ -28,8 +31,7 @@ export function forgetSharedFiles(): void {
   remove(sharedFolder());
 }
 
-/** Opens the share sheet on a short-lived copy in the cache. */
-export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+async function shareCopy({ name, mimeType, content }: SharedFile): Promise<void> {
   const folder = new Directory(sharedFolder(), newId());
   let received = false;
   try {
@@ -43,4 +45,11 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
     if (received && Platform.OS === 'android') setTimeout(() => remove(folder), RECEIVER_GRACE);
     else remove(folder);
   }
+}
+
+/** Opens the share sheet on a short-lived copy in the cache. On iOS the sheet may still be open when this ends. */
+export function shareFile(file: SharedFile): Promise<void> {
+  const shared = shareCopy(file);
+  if (Platform.OS !== 'ios') return shared;
+  return Promise.race([shared, new Promise<void>((resolve) => setTimeout(resolve, IOS_OPENING))]);
 }

@@ -15,6 +15,16 @@ test('the receiver gets the file, and the copy lasts only while it may still be 
   expect(fileSystem.files.size).toBe(0);
 });
 
+test('a share ends even if the wearer picks an app and backs out of it', async () => {
+  shareSheet.backsOutOfApp = true;
+  const ended = jest.fn();
+  void shareFile(REPORT).then(ended);
+  await jest.advanceTimersByTimeAsync(2000);
+  expect(ended).toHaveBeenCalled();
+  // The sheet may as well be open still, with the file yet to be read.
+  expect(fileSystem.files.size).toBe(1);
+});
+
 test('a copy that outlived the app is removed at the next start', async () => {
   await shareFile({ ...REPORT, content: Uint8Array.of(1, 2, 3) });
   jest.clearAllTimers();
