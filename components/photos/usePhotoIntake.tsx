@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { Platform } from 'react-native';
 import Toast from 'react-native-toast-message';
 
 import { useUnloadWarning } from '@/components/ui/browser-back';
@@ -17,6 +18,9 @@ import { reportFailure } from './report-failure';
 
 const NOT_PICKED = 'The camera or the photo library gave no photo. Try again.';
 const NOT_SAVED = 'The photo could not be saved on this device. Free some storage and try again.';
+
+/** On iOS the picker answers as it starts to slide away, and a sheet that is refused meanwhile is not tried again. */
+const PICKER_EXIT_MS = 700;
 
 export interface PhotoIntake {
   add(source: PhotoSource): void;
@@ -40,8 +44,9 @@ export function usePhotoIntake(): PhotoIntake {
 
   const saving = useMutation({
     async mutationFn() {
-      if (!(await saveUnsaved(store!)))
-        setAsking(store!.snapshot.records.PhotoKey.rows().length > 0 ? 'unlock' : 'new');
+      if (await saveUnsaved(store!)) return;
+      if (Platform.OS === 'ios') await new Promise<void>((resolve) => setTimeout(resolve, PICKER_EXIT_MS));
+      setAsking(store!.snapshot.records.PhotoKey.rows().length > 0 ? 'unlock' : 'new');
     },
     onError: (error) => reportFailure(error, NOT_SAVED),
   });

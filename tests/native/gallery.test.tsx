@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
@@ -36,6 +36,7 @@ async function press(element) {
 async function shoot() {
   picker.chosen = [{ pixels: 'a smile', width: 300, height: 400 }];
   await press(screen.getByTestId('take-photo'));
+  await settle(1000);
 }
 
 async function setPassphrase(repeated = PASSPHRASE) {
@@ -73,6 +74,16 @@ test('the first photo waits for a passphrase typed twice, and is then shown with
   expect(textOf(pictures()[0])).toContain('a smile');
   expect(pictures()[0].props.cachePolicy).toBe('none');
   expect(screen.getByText('Aligner 1')).toBeTruthy();
+});
+
+test('on iOS, the passphrase sheet waits for the picker to slide away', async () => {
+  await openGallery();
+  picker.chosen = [{ pixels: 'a smile', width: 300, height: 400 }];
+  await press(screen.getByTestId('import-photos'));
+  await settle(480);
+  expect(screen.queryByTestId('passphrase') === null).toBe(Platform.OS === 'ios');
+  await settle(500);
+  expect(screen.getByTestId('passphrase')).toBeOnTheScreen();
 });
 
 test('closing the passphrase sheet asks before the photo is dropped', async () => {
@@ -117,6 +128,7 @@ test('a photo taken while Android had closed the app leaves the disk, and can be
   await openGallery();
   expect(fileSystem.files.size).toBe(0);
   await press(screen.getByText('Save now'));
+  await settle(1000);
   await setPassphrase();
   await waitFor(() => expect(pictures().map(textOf)).toEqual([expect.stringContaining('a rescued smile')]));
   expect(screen.queryByText('Save now')).toBeNull();
