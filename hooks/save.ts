@@ -6,7 +6,7 @@ import { perform } from '@/lib/store/state';
 const NOT_SAVED = 'That could not be saved on this device. Free some storage and try again.';
 
 /** For a form, which shows the problem itself and keeps what was typed. Null means that it is saved. */
-export async function trySave(edit: Edit): Promise<string | null> {
+export async function trySave(edit: Edit | Edit[]): Promise<string | null> {
   try {
     await perform(edit);
     return null;

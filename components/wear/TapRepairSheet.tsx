@@ -14,9 +14,9 @@ import { haptic } from '@/lib/device/haptics';
 import type { Edit } from '@/lib/domain/records/context';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { momentAt, readMoment, retimed, retyped, type TypedMoment } from '@/lib/domain/time/typed-moment';
-import { MINUTE } from '@/lib/domain/time/units';
+import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import { dateAt } from '@/lib/domain/time/zones';
-import { happenedAt, type Side } from '@/lib/domain/wear/earlier';
+import { happenedInTurn, type Side } from '@/lib/domain/wear/earlier';
 import type { WearState } from '@/lib/domain/wear/history';
 import { timeSeenFrom } from '@/lib/domain/wear/labels';
 import { type LastTap, undoLastTap } from '@/lib/domain/wear/taps';
@@ -34,10 +34,10 @@ interface RepairProps {
   onClose(): void;
 }
 
-function useRepair(onDone: () => void): [problem: string | undefined, repair: (edit: Edit) => Promise<void>] {
+function useRepair(onDone: () => void): [problem: string | undefined, repair: (edit: Edit | Edit[]) => Promise<void>] {
   const [problem, setProblem] = useState<string>();
   const [isSaving, setSaving] = useState(false);
-  const repair = async (edit: Edit): Promise<void> => {
+  const repair = async (edit: Edit | Edit[]): Promise<void> => {
     if (isSaving) return;
     setSaving(true);
     const refusal = await trySave(edit);
@@ -56,21 +56,26 @@ interface ExactTime {
 
 interface EarlierSectionProps extends RepairProps {
   side: Side;
-  exact: ExactTime | undefined;
+  exactTimes: Partial<Record<Side, ExactTime>>;
   onType(exact: ExactTime): void;
 }
 
-function EarlierSection({ side, view, state, exact, onType, onClose }: EarlierSectionProps): ReactNode {
+function EarlierSection({ side, view, state, exactTimes, onType, onClose }: EarlierSectionProps): ReactNode {
   const conventions = useConventions();
   const [problem, repair] = useRepair(onClose);
-  const { typed, isDateChosen = false } = exact ?? {};
+  const { typed, isDateChosen = false } = exactTimes[side] ?? {};
   const { deviceZone: zone, today, now } = view;
   const tappedAt = state.side === side ? state.since : null;
   const shown = typed ?? momentAt(tappedAt ?? now, zone);
-  const earlierBy =
-    (minutes: number): Edit =>
-    (records, occasion) =>
-      happenedAt(side, (tappedAt ?? occasion.now) - minutes * MINUTE, conventions)(records, occasion);
+  const instantOf = (moment: TypedMoment): Instant | undefined => readMoment(moment, zone, conventions).instant;
+
+  // A time typed in the other section is saved too. One that cannot be read shows its own message.
+  const saveAt = (at: Instant | undefined): void => {
+    const otherSide = side === 'in' ? 'out' : 'in';
+    const other = exactTimes[otherSide];
+    const times = { [side]: at, ...(other && { [otherSide]: instantOf(other.typed) }) };
+    if (!Object.values(times).includes(undefined)) void repair(happenedInTurn(times, conventions));
+  };
 
   // In the morning, 23:00 means last night, so the date follows the time until the wearer chooses one.
   const changeTime = (changed: TypedMoment): void => {
@@ -78,7 +83,6 @@ function EarlierSection({ side, view, state, exact, onType, onClose }: EarlierSe
     onType({ typed: follows ? retimed(shown, changed.minuteOfDay, zone, now) : changed, isDateChosen });
   };
   const changeDate = (date: LocalDate): void => onType({ typed: retyped(shown, { date }, zone), isDateChosen: true });
-  const typedInstant = typed && readMoment(typed, zone, conventions).instant;
   return (
     <Stack gap="sm" role="group" aria-label={HEADINGS[side]}>
       <Stack gap="none">
@@ -95,7 +99,7 @@ function EarlierSection({ side, view, state, exact, onType, onClose }: EarlierSe
             key={minutes}
             label={`${minutes} m`}
             aria-label={`${minutes} minutes`}
-            onPress={() => repair(earlierBy(minutes))}
+            onPress={() => saveAt((tappedAt ?? Date.now()) - minutes * MINUTE)}
             testID={`${side}-earlier-${minutes}`}
             style={styles.choice}
           />
@@ -119,12 +123,7 @@ function EarlierSection({ side, view, state, exact, onType, onClose }: EarlierSe
             onChange={changeDate}
             testID={`${side}-date`}
           />
-          <Button
-            grow
-            label="Save"
-            onPress={() => typedInstant && repair(happenedAt(side, typedInstant, conventions))}
-            testID={`save-${side}-time`}
-          />
+          <Button grow label="Save" onPress={() => saveAt(instantOf(typed))} testID={`save-${side}-time`} />
         </Row>
       )}
       <ErrorText message={problem} />
@@ -165,7 +164,7 @@ export function TapRepairSheet({ tap, first, ...repair }: TapRepairSheetProps): 
   const section = (side: Side): ReactNode => (
     <EarlierSection
       side={side}
-      exact={exactTimes[side]}
+      exactTimes={exactTimes}
       onType={(exact) => setExactTimes({ ...exactTimes, [side]: exact })}
       {...repair}
     />

@@ -59,14 +59,19 @@ export class RecordStore {
     return () => this.listeners.delete(listener);
   }
 
-  /** Saves an edit. The badge counts it as one change unless the app, and not the wearer, is its author. */
-  perform(edit: Edit, author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+  /**
+   * Saves an edit, or several in turn, all or none.
+   * The badge counts that as one change unless the app, and not the wearer, is its author.
+   */
+  perform(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
     const [now, deviceZone] = [this.device.now(), this.device.zone()];
     return this.transact((draft) => {
       const occasion = { now, deviceZone, deviceId: draft.sync.deviceId, newId: this.device.newId };
-      const removal = currentRemoval(draft.records);
-      draft.apply(edit(draft.records, occasion), author);
-      draft.apply(settleOverrun(removal, draft.records, occasion), 'app');
+      for (const edit of [edits].flat()) {
+        const removal = currentRemoval(draft.records);
+        draft.apply(edit(draft.records, occasion), author);
+        draft.apply(settleOverrun(removal, draft.records, occasion), 'app');
+      }
     });
   }
 

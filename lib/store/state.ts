@@ -41,7 +41,7 @@ export const useTracker = sharedState<TrackerState>(() => ({
 }));
 
 /** Saves an edit for the wearer who is signed in. Rejects with a `Refusal`, or with the storage error. */
-export async function perform(edit: Edit, author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+export async function perform(edit: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
   const { account } = useTracker.getState();
   if (!account) throw new Refusal('You are signed out, so this was not saved.');
   await account.store.perform(edit, author);

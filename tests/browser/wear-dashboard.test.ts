@@ -109,6 +109,20 @@ test('an In forgotten last night takes two taps and a time', async ({ app, page,
   await expect(page.getByText('In since Wed 23:00')).toBeVisible();
 });
 
+for (const side of ['in', 'out']) {
+  test(`a typed Out and In make a break, when saved under ${side}`, async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-06-11T01:00+01:00', null)]);
+    await app.open('/');
+    await page.getByTestId('repair-tap').click();
+    await page.getByTestId('out-time').fill('06:00');
+    await page.getByTestId('in-time').fill('06:30');
+    await page.getByTestId(`save-${side}-time`).click();
+    await expect(page.getByText('In since 06:30')).toBeVisible();
+    await page.getByRole('link', { name: 'Wear log', exact: true }).click();
+    await expect(page.getByTestId('session-row')).toHaveText([/01:00 – 06:00/, /06:30 – still in/]);
+  });
+}
+
 test('a session from a clock that ran ahead is pointed out', async ({ app, page, account }) => {
   await account.seed([wornBetween('2026-07-11T10:00+01:00', '2026-07-11T12:00+01:00')]);
   await app.open('/');

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/day';
-import { happenedAt } from '@/lib/domain/wear/earlier';
+import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
 import { closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
 import { currentRemoval } from '@/lib/domain/wear/overrun';
 import { keepingUntouched } from '@/lib/domain/wear/session-check';
@@ -68,6 +68,15 @@ apart(
     await does('16:00', b, tapOut());
   },
   ['07:30-16:00'],
+);
+
+apart(
+  'a break that was entered as two forgotten taps stays after a later Out elsewhere',
+  async ({ a, b, does }) => {
+    await does('13:00', a, happenedInTurn({ in: a.instant('12:30'), out: a.instant('12:00') }, NEUTRAL_CONVENTIONS));
+    await does('16:00', b, tapOut());
+  },
+  ['08:00-12:00', '12:30-16:00'],
 );
 
 apart(

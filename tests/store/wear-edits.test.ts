@@ -5,7 +5,7 @@ import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { dayBounds } from '@/lib/domain/time/zones';
 import { describeDay } from '@/lib/domain/wear/day';
-import { happenedAt } from '@/lib/domain/wear/earlier';
+import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
 import { addBreak, closeBreak, deleteSession, saveSession } from '@/lib/domain/wear/edits';
 import { fillWear, missedOn } from '@/lib/domain/wear/fill';
 import { wearState } from '@/lib/domain/wear/history';
@@ -184,6 +184,18 @@ test('moving an In back past the Out before it says how far it can go', async ()
   await assert.rejects(putInAt('12:50'), /Choose a time after 13:00, when you took them out/);
   await putInAt('13:00');
   assert.deepEqual(device.times, ['08:00-13:00', '13:00-']);
+});
+
+test('an In and an Out are repaired in the order that they happened, both or neither', async () => {
+  const device = (await tapped('12:00')).at('18:00');
+  const repair = (inAt, outAt) =>
+    device.perform(happenedInTurn({ in: device.instant(inAt), out: device.instant(outAt) }, NEUTRAL_CONVENTIONS));
+  await assert.rejects(repair('19:00', '16:00'), /future/);
+  assert.deepEqual(device.times, ['12:00-']);
+  await repair('16:30', '16:00');
+  assert.deepEqual(device.times, ['12:00-16:00', '16:30-']);
+  await repair('16:20', '17:45');
+  assert.deepEqual(device.times, ['12:00-16:00', '16:20-17:45']);
 });
 
 test('a session open past 24 hours keeps counting and is asked about once, also after its Out', async () => {

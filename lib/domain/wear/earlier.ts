@@ -45,3 +45,10 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
     return changes.filter(({ entity }) => entity !== 'Local');
   };
 }
+
+/** An In and an Out are repaired in the order that they happened, so that two forgotten taps make a break. */
+export function happenedInTurn(times: Partial<Record<Side, Instant>>, conventions: Conventions): Edit[] {
+  return Object.entries(times)
+    .sort(([, a], [, b]) => a - b)
+    .map(([side, at]) => happenedAt(side as Side, at, conventions));
+}
