@@ -5,9 +5,7 @@ const KEY_VALUE = require.resolve('../lib/device/key-value.web.ts');
 const REPLACED = {
   'expo-router/entry': require.resolve('./App.tsx'),
   'expo/internal/async-require-module': require.resolve('./async-require.js'),
-  // Expo Router's copy loses its place after the browser's Back, and can then step out of the app.
-  './createMemoryHistory':
-    require.resolve('../node_modules/@react-navigation/native/lib/module/createMemoryHistory.js'),
+  './createMemoryHistory': require.resolve('./history.js'),
 };
 
 /**

@@ -121,10 +121,23 @@ test("after a direct link and the browser's Back, the app's own Back stays in th
     await page.getByTestId(control).click();
     await expect(page).toHaveURL(address);
   }
-  await page.goBack();
+  for (const address of ['/calendar', '/more/expenses']) {
+    await page.goBack();
+    await expect(page).toHaveURL(address);
+  }
   await page.getByTestId('back').click();
   await expect(page).toHaveURL('/more');
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
+});
+
+test("the app's Back from a link into another tab leaves Today in the browser's history", async ({ app, page }) => {
+  await app.open('/');
+  await page.getByRole('link', { name: 'Chewies', exact: true }).click();
+  await expect(page).toHaveURL('/more/chewies');
+  await page.getByTestId('back').click();
+  await expect(page).toHaveURL('/more');
+  await page.goBack();
+  await expect(page.getByTestId('wear-in')).toBeVisible();
 });
 
 test('Back from a direct link to the log leaves a plain address', async ({ app, page }) => {
