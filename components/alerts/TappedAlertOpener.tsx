@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useTappedRoute } from '@/lib/alerts/tapped';
@@ -6,10 +6,12 @@ import { useTappedRoute } from '@/lib/alerts/tapped';
 /** Opens the screen of a tapped notification. Mount it beside the navigator, once the wearer is admitted. */
 export function TappedAlertOpener(): null {
   const route = useTappedRoute();
+  const areTabsCovered = useSegments()[0] === 'setup';
   useEffect(() => {
     if (!route) return;
     useTappedRoute.setState(null, true);
-    router.navigate(route, { withAnchor: true });
-  }, [route]);
+    // Navigating would stack a second set of tabs on Plan Setup. Closing it asks about any edits first.
+    router[areTabsCovered ? 'dismissTo' : 'navigate'](route, { withAnchor: true });
+  }, [route, areTabsCovered]);
   return null;
 }

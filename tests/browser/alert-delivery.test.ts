@@ -66,6 +66,29 @@ for (const route of ['/more/reminders', '/log/2026-06-11']) {
   });
 }
 
+test('a click on the alert asks before it closes an edited plan', async ({ app, page }) => {
+  const made = await watchNotifications(app.context);
+  const clickAlert = () => page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+  await app.open('/');
+  await tap(page, 'out');
+  await page.getByTestId('tab-more').click();
+  await page.getByRole('button', { name: 'Treatment plan' }).click();
+  await page.getByTestId('aligner-count').fill('9');
+  await page.clock.fastForward('01:01:00');
+  await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE]);
+
+  await clickAlert();
+  await page.getByTestId('confirm-no').click();
+  await expect(page.getByTestId('aligner-count')).toHaveValue('9');
+  await expect(page).toHaveURL('/setup');
+
+  await clickAlert();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('overrun-banner')).toBeVisible();
+  await expect(page).toHaveURL('/');
+  await expect(page.getByTestId('tab-today')).toHaveCount(1);
+});
+
 test('the test alert arrives', async ({ app, page }) => {
   const made = await watchNotifications(app.context);
   await app.open('/more/reminders');
