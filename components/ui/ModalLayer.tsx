@@ -42,6 +42,12 @@ function useReturnCount(): number {
   return count;
 }
 
+/** react-native-web looks for the opener too late when a field inside takes the focus at once. */
+function useFocusReturn(): void {
+  const [opener] = useState(() => (Platform.OS === 'web' ? (document.activeElement as HTMLElement | null) : null));
+  useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
+}
+
 export interface ModalLayerProps {
   label: string;
   /** Escape, or Back on Android or in a browser. */
@@ -54,6 +60,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   const id = useId();
   const isShown = useIsShown();
   const returns = useReturnCount();
+  useFocusReturn();
   useBrowserBack(onRequestClose);
   const covered = useLayers(({ open }) => open.includes(id) && open.at(-1) !== id);
   useEffect(() => {

@@ -98,3 +98,12 @@ test('Back asks before an edited plan is dropped', async ({ app, page }) => {
   await expect(page).toHaveTitle('More · Aligner Tracker');
   await expect(page).toHaveURL('/more');
 });
+
+test('closing a sheet returns the focus to its opener, also when a field took it at once', async ({ app, page }) => {
+  await app.open('/more/expenses');
+  const opener = page.getByRole('button', { name: 'Add expense' });
+  await opener.press('Enter');
+  await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(opener).toBeFocused();
+});
