@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
+import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
@@ -35,6 +36,10 @@ export function TimelapseExport({ photos, frameRate, onStart }: TimelapseExportP
     async mutationFn({ signal }: AbortController) {
       const content = await exportTimelapse(store!, keyring, { photos, frameRate, signal, onProgress });
       await shareFile({ name: `smile-time-lapse-${today}.mp4`, mimeType: 'video/mp4', content });
+    },
+    // Leaving the player stops the job too, as when a tapped alert covers it.
+    onError(_, { signal }) {
+      if (signal.aborted) Toast.show({ type: 'info', text1: 'The export was stopped' });
     },
   });
   const stopper = job.variables;

@@ -96,3 +96,14 @@ test('a time-lapse plays, asks before each export, and comes back as an MP4', as
   const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId('confirm-yes').click()]);
   expect(probeVideo(await download.path())).toMatchObject({ codec: 'h264', size: '540x720', frames: 3, rate: 4 });
 });
+
+test('an export that stops because its screen is covered says so', async ({ app, page, account }) => {
+  await page.route(/\/timelapse/, () => undefined);
+  await openWithPhotos(app, account, [1, 2]);
+  await page.getByRole('button', { name: 'Time-lapse' }).click();
+  await page.getByTestId('choosing-done').click();
+  await page.getByTestId('export-timelapse').click();
+  await Promise.all([page.waitForRequest(/\/timelapse/), page.getByTestId('confirm-yes').click()]);
+  await page.getByTestId('tab-today').dispatchEvent('click');
+  await expect(page.getByText('The export was stopped')).toBeVisible();
+});
