@@ -1,3 +1,5 @@
+import { onOwnEntry } from '@/components/ui/browser-back.web';
+
 import { createMemoryHistory as createHistory } from '../node_modules/@react-navigation/native/lib/module/createMemoryHistory.js';
 
 /**
@@ -7,10 +9,12 @@ import { createMemoryHistory as createHistory } from '../node_modules/@react-nav
  */
 export function createMemoryHistory() {
   const history = createHistory();
-  const { backIndex, go } = history;
+  const { backIndex, go, push, replace } = history;
   let shownAt = -1;
   return Object.assign(history, {
     backIndex: (shown) => (shownAt = backIndex(shown)),
     go: (steps) => (history.index + steps === shownAt ? go.call(history, steps) : undefined),
+    push: (entry) => onOwnEntry(() => push.call(history, entry)),
+    replace: (entry) => onOwnEntry(() => replace.call(history, entry)),
   });
 }

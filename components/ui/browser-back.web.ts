@@ -19,6 +19,7 @@ const { navigation } = window as { navigation?: Navigation };
 const holders: (() => void)[] = [];
 let place: { state: unknown; url: string };
 let returningTo: number | null = null;
+const afterReturn: (() => void)[] = [];
 /** The first entry of a visit, once it has been doubled. */
 let spareIndex: number | null = null;
 
@@ -34,7 +35,14 @@ function undoStep(event: PopStateEvent, from: Entry, { index, url }: Entry): voi
   event.stopImmediatePropagation();
   if (index !== returningTo) return history.go(returningTo - index);
   returningTo = null;
+  for (const write of afterReturn.splice(0)) write();
   holders.at(-1)?.();
+}
+
+/** While a step is being undone the browser is on another screen's entry, which a write would spoil. */
+export function onOwnEntry(write: () => void): void {
+  if (returningTo === null) write();
+  else afterReturn.push(write);
 }
 
 /** An older browser does not tell which way the step went, so the place is added to the history again. */
