@@ -11,7 +11,7 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { forgetSharedFiles } from '@/lib/device/share-file';
 import { runClock } from '@/lib/store/clock';
 import { useTracker } from '@/lib/store/state';
-import { resumeSession } from '@/lib/sync/session';
+import { resumeSession } from '@/lib/sync/signed-in';
 import { SystemTheme, useTheme } from '@/theme';
 import { useAppFonts } from '@/theme/useAppFonts';
 

@@ -20,7 +20,7 @@ const MAX_CANDIDATES = 20;
 /** The session that an Out closed can arrive in a later push than its Notification. */
 const LOOK_AGAIN = 10 * SECOND;
 
-interface Removal {
+interface RunningBreak {
   sessionId: string;
   /** When the aligners last went in before it. */
   inAt: Instant;
@@ -42,7 +42,7 @@ async function readWearState(database: Database, userId: string): Promise<WearSt
 }
 
 /** Whether this is a removal that has had its mail, however the records that describe it were rewritten since. */
-function wasMailed({ log }: Recipient, removal: Removal): boolean {
+function wasMailed({ log }: Recipient, removal: RunningBreak): boolean {
   return log.some(({ key, state, at: sentAt }) => {
     if (state !== 'sent' || !key.startsWith(OVERRUN_KEY_PREFIX)) return false;
     const [, sessionId, outAtText] = key.split(' ');

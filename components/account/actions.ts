@@ -5,7 +5,7 @@ import type { LocalDate } from '@/lib/domain/time/dates';
 import { countPhotosNotUploaded, flushPhotoUploads } from '@/lib/photos/sync';
 import { useTracker } from '@/lib/store/state';
 import { deleteAccount, exportAccount, signOut } from '@/lib/sync/account';
-import { syncNow } from '@/lib/sync/session';
+import { syncNow } from '@/lib/sync/signed-in';
 import { describeUnsynced } from '@/lib/sync/unsynced';
 
 const PASSPHRASE_NOTE = 'You will need your recovery passphrase to see your photos here again.';

@@ -5,7 +5,7 @@ import { save } from '@/hooks/save';
 import { useNow } from '@/hooks/useClock';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useLocalValue, useReminderSettings } from '@/hooks/useRecords';
-import { useRemoval } from '@/hooks/useRemoval';
+import { useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
 
 import { ReachNotice } from './ReachNotice';
@@ -15,7 +15,7 @@ const USE_EMAIL = { label: 'Use email', onPress: () => router.navigate('/more/re
 /** For the Dashboard. It follows the store, so the ask comes only after the first Out is saved. */
 export function AlertReachBanner(): ReactNode {
   const problem = useReachProblem();
-  const isOut = useRemoval() !== null;
+  const isOut = useCurrentBreak() !== null;
   const putOff = useLocalValue(reachPutOff);
   const now = useNow();
   const { emailOn } = useReminderSettings();

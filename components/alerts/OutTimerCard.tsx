@@ -9,12 +9,12 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions, useDeviceZone, useTickingNow } from '@/hooks/useClock';
 import { usePlan } from '@/hooks/useRecords';
-import { useMinutesSince, useRemoval } from '@/hooks/useRemoval';
+import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { SNOOZE_MINUTES } from '@/lib/domain/alerts/alert';
 import { breakLimitChoices } from '@/lib/domain/alerts/break-limits';
 import { formatBriefDuration, formatStopwatch, formatTime } from '@/lib/domain/time/format';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import { limitThisBreak, type Removal, snoozeOverrun } from '@/lib/domain/wear/overrun';
+import { limitThisBreak, type RunningBreak, snoozeOverrun } from '@/lib/domain/wear/overrun';
 import { useTracker } from '@/lib/store/state';
 
 const inWords = (minutes: number): string => formatBriefDuration(minutes * MINUTE);
@@ -37,7 +37,7 @@ function Overrun({ minutes }: { minutes: number }): ReactNode {
   );
 }
 
-function Snooze({ removal: { alertAt, limitAt } }: { removal: Removal }): ReactNode {
+function Snooze({ removal: { alertAt, limitAt } }: { removal: RunningBreak }): ReactNode {
   const [zone, conventions] = [useDeviceZone(), useConventions()];
   const isSnoozed = useMinutesSince(alertAt) < 0 && alertAt > limitAt;
   return (
@@ -82,7 +82,7 @@ function BreakLimits({ limitMin, minutesOut }: { limitMin: number; minutesOut: n
   );
 }
 
-function RunningBreak({ removal, note }: { removal: Removal; note: string }): ReactNode {
+function BreakTimer({ removal, note }: { removal: RunningBreak; note: string }): ReactNode {
   const { outAt, limitAt, limitMin, notification } = removal;
   const minutesOver = useMinutesSince(limitAt);
   const deviceId = useTracker(({ account }) => account?.sync.deviceId);
@@ -114,6 +114,6 @@ function RunningBreak({ removal, note }: { removal: Removal; note: string }): Re
 
 /** The running break: a countdown to its limit, then the overrun. Nothing while the aligners are in. */
 export function OutTimerCard({ note }: { note: string }): ReactNode {
-  const removal = useRemoval();
-  return removal && <RunningBreak removal={removal} note={note} />;
+  const removal = useCurrentBreak();
+  return removal && <BreakTimer removal={removal} note={note} />;
 }

@@ -13,7 +13,7 @@ import {
   CHEWIE_SESSIONS_PER_DAY,
   type ChewiePlan,
   chewiePlanSchema,
-} from '@/lib/domain/records/care';
+} from '@/lib/domain/records/chewies';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 
 const schema = z.object({

@@ -10,7 +10,7 @@ import { MomentField } from '@/components/wear/MomentField';
 import { trySave } from '@/hooks/save';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { addPastChewieSession, chewieLengthAsTyped } from '@/lib/domain/chewies/sessions';
-import { chewieSessionSchema } from '@/lib/domain/records/care';
+import { chewieSessionSchema } from '@/lib/domain/records/chewies';
 import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
 import { readMinutesAsSeconds, typedNumber } from '@/lib/domain/typed-numbers';

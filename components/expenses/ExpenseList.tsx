@@ -11,7 +11,7 @@ import { useConventions, useToday } from '@/hooks/useClock';
 import { formatAmount } from '@/lib/domain/money/amounts';
 import { currencyOf } from '@/lib/domain/money/currencies';
 import { type CurrencyTotal, type ExpenseRow, newestFirst } from '@/lib/domain/money/expenses';
-import type { Expense } from '@/lib/domain/records/care';
+import type { Expense } from '@/lib/domain/records/expenses';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { countOf } from '@/lib/domain/wording';
 import { space } from '@/theme';

@@ -17,7 +17,7 @@ import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
 import { expenseAsTyped, typedExpenseSchema } from '@/lib/domain/money/expense-form';
 import { deleteExpense, type ExpenseRow, saveExpense } from '@/lib/domain/money/expenses';
-import { EXPENSE_CATEGORIES } from '@/lib/domain/records/care';
+import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
 
 import { CATEGORY_LOOKS } from './categories';
 import { currencyOption } from './currency-option';

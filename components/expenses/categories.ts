@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import type { ExpenseCategory } from '@/lib/domain/records/care';
+import type { ExpenseCategory } from '@/lib/domain/records/expenses';
 import type { ColorName } from '@/theme';
 
 export const CATEGORY_LOOKS: Record<ExpenseCategory, { label: string; icon: IconName; color: ColorName }> = {

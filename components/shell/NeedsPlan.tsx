@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { BlankState } from '@/components/ui/BlankState';
 import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
-import { syncNow } from '@/lib/sync/session';
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { DamageNotice } from './StorageNotices';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { dismissDamageNotice, useTracker } from '@/lib/store/state';
-import { syncNow } from '@/lib/sync/session';
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { isPullCutShort } from './sync-summary';
 

@@ -3,7 +3,7 @@ import type { AlertEvent } from '@/lib/device/notifications-types';
 import type { AlertButton, BreakMark } from '@/lib/domain/alerts/alert';
 import { pressAlertButton } from '@/lib/domain/alerts/edits';
 import { perform, useTracker } from '@/lib/store/state';
-import { resumeSession, syncNow } from '@/lib/sync/session';
+import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { settleAlerts } from './scheduler';
 import { useTappedRoute } from './tapped';

@@ -1,5 +1,5 @@
 import { useTracker } from '@/lib/store/state';
-import { syncNow } from '@/lib/sync/session';
+import { syncNow } from '@/lib/sync/signed-in';
 
 /** Where a push vendor would plug in. */
 export interface PushChannel {

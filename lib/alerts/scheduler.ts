@@ -5,7 +5,7 @@ import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
-import { syncNow } from '@/lib/sync/session';
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { DeviceAlerts } from './device-alerts';
 import { useAlertReach } from './reach';

@@ -1,5 +1,5 @@
 import { MINUTE } from '@/lib/domain/time/units';
-import { sendSignedIn } from '@/lib/sync/session';
+import { sendSignedIn } from '@/lib/sync/signed-in';
 
 /** A photo on a weak signal takes longer than the usual call is given. */
 const TRANSFER_TIMEOUT = 2 * MINUTE;

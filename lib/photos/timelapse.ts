@@ -6,7 +6,7 @@ import { formatMegabytes, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits
 import { Refusal } from '@/lib/domain/records/context';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { RecordStore } from '@/lib/store/record-store';
-import { sendSignedIn } from '@/lib/sync/session';
+import { sendSignedIn } from '@/lib/sync/signed-in';
 
 import type { Keyring } from './keyring';
 import { openAsJpeg, PhotoUnavailable } from './vault';

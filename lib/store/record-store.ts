@@ -4,7 +4,7 @@ import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
-import { currentRemoval, settleOverrun } from '@/lib/domain/wear/overrun';
+import { currentBreak, settleOverrun } from '@/lib/domain/wear/overrun';
 
 import { Draft } from './draft';
 import { Repository, type SyncState } from './repository';
@@ -68,7 +68,7 @@ export class RecordStore {
     return this.transact((draft) => {
       const occasion = { now, deviceZone, deviceId: draft.sync.deviceId, newId: this.device.newId };
       for (const edit of [edits].flat()) {
-        const removal = currentRemoval(draft.records);
+        const removal = currentBreak(draft.records);
         draft.apply(edit(draft.records, occasion), author);
         draft.apply(settleOverrun(removal, draft.records, occasion), 'app');
       }

@@ -6,7 +6,7 @@ import { useTracker } from '@/lib/store/state';
 import { ApiError } from './http';
 import { accountsHeldFor, takeOverLostAccounts } from './lost-account';
 import { requeueRefused } from './merge';
-import { beginSignIn, endSignIn, rememberUser, sendSignedIn, sendSignedOut, syncNow, tokenVault } from './session';
+import { beginSignIn, endSignIn, rememberUser, sendSignedIn, sendSignedOut, syncNow, tokenVault } from './signed-in';
 
 /** Years of wear are several megabytes. */
 const EXPORT_TIMEOUT = 2 * MINUTE;

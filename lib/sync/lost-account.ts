@@ -14,7 +14,7 @@ import { useTracker } from '@/lib/store/state';
 import type { StoredRecord } from '@/lib/store/stored-record';
 import { wipeWearer } from '@/lib/store/wipe';
 
-import { sendSignedOut } from './session';
+import { sendSignedOut } from './signed-in';
 
 // A restore loses every account that is newer than the backup, and the address then gets a new one with another id.
 // Its devices still hold the records, under the old id.

@@ -2,7 +2,7 @@ import type { WearEvent, WearSession } from '@/lib/domain/records/wear';
 import { compareVersions, type PullReply, type PushReply, type SyncRecord } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import { mendSessions } from '@/lib/domain/wear/mend';
-import { currentRemoval, settleOverrun } from '@/lib/domain/wear/overrun';
+import { currentBreak, settleOverrun } from '@/lib/domain/wear/overrun';
 import type { Draft } from '@/lib/store/draft';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
@@ -17,7 +17,7 @@ function earliestWearTime(record: StoredRecord | undefined): Instant {
 
 /** Takes the server's versions that win, then mends what they disturb. */
 function takeWinners(draft: Draft, incoming: SyncRecord[]): void {
-  const removal = currentRemoval(draft.records);
+  const removal = currentBreak(draft.records);
   const taken: StoredRecord[] = [];
   let disturbedSince = Infinity;
   for (const record of incoming) {

@@ -11,7 +11,7 @@ import {
   totalsByCurrency,
 } from '@/lib/domain/money/expenses';
 import { currencyOfRegion } from '@/lib/domain/money/regions';
-import { EXPENSE_CATEGORIES, MAX_AMOUNT_MINOR } from '@/lib/domain/records/care';
+import { EXPENSE_CATEGORIES, MAX_AMOUNT_MINOR } from '@/lib/domain/records/expenses';
 
 const row = (category, amountMinor, currency = 'EUR', date = '2027-01-05') => ({
   id: `${category} ${amountMinor}`,

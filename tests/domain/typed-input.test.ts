@@ -6,7 +6,7 @@ import fc from 'fast-check';
 import { codeField } from '@/lib/domain/account';
 import { amountAsTyped, formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES, currencyOf } from '@/lib/domain/money/currencies';
-import { MAX_AMOUNT_MINOR } from '@/lib/domain/records/care';
+import { MAX_AMOUNT_MINOR } from '@/lib/domain/records/expenses';
 import { readDecimal, readHoursAsMinutes, readMinutesAsSeconds, readWholeNumber } from '@/lib/domain/typed-numbers';
 
 const SEPARATORS = [null, '.', ',', '٫'];

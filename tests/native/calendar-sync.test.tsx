@@ -4,7 +4,7 @@ import { startCalendarSync, useCalendarStatus } from '@/lib/alerts/calendar-sync
 import { markStarted, setWearDays } from '@/lib/domain/plan/stages';
 import { changeReminderSettings, reminderSettingsOf } from '@/lib/domain/records/settings';
 import { perform, useTracker } from '@/lib/store/state';
-import { endSignIn } from '@/lib/sync/session';
+import { endSignIn } from '@/lib/sync/signed-in';
 
 import { setAppState } from './support/app-state';
 import { afterThisTest } from './support/cleanup';
@@ -174,7 +174,7 @@ describe('when the app is killed', () => {
     useTracker.setState(PROCESS_START);
     jest.isolateModules(() => {
       afterThisTest(jest.requireActual('@/lib/alerts/calendar-sync').startCalendarSync());
-      void jest.requireActual('@/lib/sync/session').resumeSession();
+      void jest.requireActual('@/lib/sync/signed-in').resumeSession();
     });
     await settle();
     expect([shown(), [...disk.values.keys()]]).toEqual([[], []]);

@@ -12,7 +12,7 @@ import { STORAGE_KEYS } from '@/lib/store/keys';
 import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithCode, signInWithPassword, signOut, signUp, verifyAddress } from '@/lib/sync/account';
 import { takeOverLostAccounts } from '@/lib/sync/lost-account';
-import { beginSignIn, endSignIn, sendSignedOut, syncNow } from '@/lib/sync/session';
+import { beginSignIn, endSignIn, sendSignedOut, syncNow } from '@/lib/sync/signed-in';
 
 import { PASSPHRASE } from '../support/photos';
 import { setUpChanges, wornBetween } from '../support/records';

@@ -12,7 +12,7 @@ import { useUploads } from '@/lib/photos/uploads';
 import { openAsJpeg } from '@/lib/photos/vault';
 import { perform } from '@/lib/store/state';
 import { signOut } from '@/lib/sync/account';
-import { endSignIn, syncNow } from '@/lib/sync/session';
+import { endSignIn, syncNow } from '@/lib/sync/signed-in';
 
 import { decrypt, FIXTURE, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
 import { afterThisTest } from './support/cleanup';

@@ -4,7 +4,7 @@ import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { tapOut } from '@/lib/domain/wear/taps';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { perform, useTracker } from '@/lib/store/state';
-import { beginSignIn, endSignIn } from '@/lib/sync/session';
+import { beginSignIn, endSignIn } from '@/lib/sync/signed-in';
 
 import { generateHistory } from '../support/history';
 import { wornBetween } from '../support/records';

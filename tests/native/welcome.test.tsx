@@ -3,7 +3,7 @@ import { BackHandler, Platform } from 'react-native';
 
 import { useTracker } from '@/lib/store/state';
 import { signOut } from '@/lib/sync/account';
-import { endSignIn, resumeSession, syncNow, tokenVault } from '@/lib/sync/session';
+import { endSignIn, resumeSession, syncNow, tokenVault } from '@/lib/sync/signed-in';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { attemptedCalls } from './support/network';

@@ -10,7 +10,7 @@ import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits';
-import { currentRemoval, limitThisBreak, snoozeOverrun } from '@/lib/domain/wear/overrun';
+import { currentBreak, limitThisBreak, snoozeOverrun } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 import { mergePullReply } from '@/lib/sync/merge';
 
@@ -125,7 +125,7 @@ describe('one device', () => {
     await device.at('13:02').perform(snoozeOverrun(30));
     await endLastSessionAt(device, '11:50');
     assertDue(device, ['13:32']);
-    assert.equal(currentRemoval(device.records).notification.outAtUtc, toIso(device.instant('11:50')));
+    assert.equal(currentBreak(device.records).notification.outAtUtc, toIso(device.instant('11:50')));
   });
 
   test('splitting the last session keeps the break and its own limit, and "I wore them" ends it', async () => {
@@ -229,7 +229,7 @@ describe('two devices', () => {
       await b.at('16:00').perform(tapOut());
       const [first, second] = order === 'A' ? [a.at('16:01'), b] : [b, a.at('16:01')];
       await pull(first, second);
-      assert.equal(currentRemoval(first.records).notification.fireAtUtc, toIso(a.instant('17:00')));
+      assert.equal(currentBreak(first.records).notification.fireAtUtc, toIso(a.instant('17:00')));
       await pull(second, first);
       assertDue(b, ['17:00']);
       assert.deepEqual([alertTimes(a), mailTimes(a)], [[], ['17:00']]);
@@ -253,7 +253,7 @@ describe('two devices', () => {
       }
       for (const who of [0, 1, 0, 1, 0, 1]) await pull(devices[who], devices[1 - who]);
 
-      const [removal, other] = devices.map(({ records }) => currentRemoval(records));
+      const [removal, other] = devices.map(({ records }) => currentBreak(records));
       assert.deepEqual(removal, other);
       const alerting = devices.filter((device) => overrunsOn(device).length > 0);
       assert.equal(alerting.length, removal?.notification ? 1 : 0);

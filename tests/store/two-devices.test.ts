@@ -5,7 +5,7 @@ import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/day';
 import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
 import { closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
-import { currentRemoval } from '@/lib/domain/wear/overrun';
+import { currentBreak } from '@/lib/domain/wear/overrun';
 import { keepingUntouched } from '@/lib/domain/wear/session-check';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 
@@ -43,7 +43,7 @@ apart(
   },
   ['08:00-13:00', '13:30-16:00'],
   ({ a, b }) => {
-    const { notification } = currentRemoval(a.records);
+    const { notification } = currentBreak(a.records);
     assert.deepEqual(
       [notification.fireAtUtc, notification.deviceId],
       ['2026-06-11T17:00:00.000Z', b.store.snapshot.sync.deviceId],
@@ -144,7 +144,7 @@ apart(
     await does('14:00', a, closeBreak(a.records.history[0].id));
   },
   ['08:00-', '12:30-13:00'],
-  ({ b }) => assert.equal(currentRemoval(b.records), null),
+  ({ b }) => assert.equal(currentBreak(b.records), null),
 );
 
 apart(

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { useMinutesSince, useRemoval } from '@/hooks/useRemoval';
+import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { useWearView } from '@/hooks/useWearView';
 import { formatDate } from '@/lib/domain/time/format';
 import { headlineOf, outlookOf } from '@/lib/domain/wear/outlook';
@@ -19,7 +19,7 @@ export default function TodayScreen(): ReactNode {
   const view = useWearView();
   const { width, fontScale } = useWindowDimensions();
   const today = formatDate(useToday(), width < LONG_DATE_WIDTH * fontScale ? 'withWeekday' : 'long', useConventions());
-  const isOverLimit = useMinutesSince(useRemoval()?.limitAt ?? Infinity) >= 0;
+  const isOverLimit = useMinutesSince(useCurrentBreak()?.limitAt ?? Infinity) >= 0;
   const outlook = view && outlookOf(view);
   return (
     <Screen backdrop={outlook?.state.side === 'out' ? 'clay' : 'sage'}>

@@ -1,14 +1,14 @@
 import type { Edit } from '../records/context';
 import { localValue } from '../records/local-value';
 import { type Instant, SECOND } from '../time/units';
-import { currentRemoval, snoozeOverrun } from '../wear/overrun';
+import { currentBreak, snoozeOverrun } from '../wear/overrun';
 import { tapIn } from '../wear/taps';
 import { type AlertButton, type BreakMark, SNOOZE_MINUTES } from './alert';
 
 /** A button on an alert. It does nothing once its break is over or its snooze is saved, so it can run twice. */
 export function pressAlertButton(button: AlertButton, mark: BreakMark): Edit {
   return (records, occasion) => {
-    const removal = currentRemoval(records);
+    const removal = currentBreak(records);
     if (records.userId !== mark.userId || removal?.outAt !== mark.outAt) return [];
     if (button === 'back-in') return tapIn()(records, occasion);
     return removal.alertAt === mark.alertAt ? snoozeOverrun(SNOOZE_MINUTES.short)(records, occasion) : [];

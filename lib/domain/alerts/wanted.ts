@@ -6,7 +6,7 @@ import { type Reminder, wantedReminders } from '../reminders/wanted';
 import { type Conventions, formatBriefDuration, formatTime } from '../time/format';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { dateAt, type Zone } from '../time/zones';
-import { currentRemoval, type Removal } from '../wear/overrun';
+import { currentBreak, type RunningBreak } from '../wear/overrun';
 import type { Alert } from './alert';
 import { testAlertAt } from './edits';
 
@@ -24,7 +24,7 @@ export interface AlertSituation {
   conventions: Conventions;
 }
 
-function breakAlerts(removal: Removal, { records, now, zone, conventions }: AlertSituation): Alert[] {
+function breakAlerts(removal: RunningBreak, { records, now, zone, conventions }: AlertSituation): Alert[] {
   const { outAt, limitAt, alertAt } = removal;
   const { followUpsOn, shadeTimerOn } = reminderSettingsOf(records);
   const mark = { userId: records.userId, outAt, alertAt };
@@ -90,7 +90,7 @@ function reminderAlerts({ records, now, zone, conventions }: AlertSituation, cou
 export function wantedAlerts(situation: AlertSituation, reminderCount = MAX_REMINDERS): Alert[] {
   const { records, deviceId } = situation;
   if (!reminderSettingsOf(records).pushOn) return [];
-  const removal = currentRemoval(records);
+  const removal = currentBreak(records);
   const overrun = removal?.notification?.deviceId === deviceId ? breakAlerts(removal, situation) : [];
   return [
     ...overrun,

@@ -1,4 +1,4 @@
-import type { ChewiePlan } from '../records/care';
+import type { ChewiePlan } from '../records/chewies';
 import { type Edit, Refusal } from '../records/context';
 import type { Row } from '../records/entities';
 import type { Plan } from '../records/plan';

@@ -1,4 +1,4 @@
-import type { ChewiePlan } from '../records/care';
+import type { ChewiePlan } from '../records/chewies';
 import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import { localValue } from '../records/local-value';

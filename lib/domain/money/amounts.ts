@@ -1,4 +1,4 @@
-import { expenseSchema } from '../records/care';
+import { expenseSchema } from '../records/expenses';
 import type { Conventions } from '../time/format';
 import { asciiDigits } from '../typed-numbers';
 import { type Currency, currencyOf } from './currencies';

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { type Expense, expenseSchema } from '../records/care';
+import { type Expense, expenseSchema } from '../records/expenses';
 import type { Conventions } from '../time/format';
 import { amountAsTyped, readAmount } from './amounts';
 

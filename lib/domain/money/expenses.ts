@@ -1,4 +1,4 @@
-import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/care';
+import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expenses';
 import type { Edit } from '../records/context';
 import type { Row } from '../records/entities';
 import { CURRENCY_CODES } from './currencies';

@@ -43,3 +43,6 @@ export function textField(maxLength: number): z.ZodString {
 }
 
 export const base64Field = z.base64().max(256);
+
+export const MAX_NOTE_LENGTH = 2000;
+export const noteField = textField(MAX_NOTE_LENGTH).nullish();

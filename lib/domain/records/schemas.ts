@@ -1,6 +1,8 @@
 import type { z } from 'zod';
 
-import { careEventSchema, chewiePlanSchema, chewieSessionSchema, expenseSchema } from './care';
+import { careEventSchema } from './care';
+import { chewiePlanSchema, chewieSessionSchema } from './chewies';
+import { expenseSchema } from './expenses';
 import type { Entity } from './entities';
 import { photoKeySchema, photoSchema } from './photos';
 import { planSchema, profileSchema, stageSchema } from './plan';

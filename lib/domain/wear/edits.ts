@@ -8,7 +8,7 @@ import type { Stretch } from './day';
 import { isOutMarker, type Session, sessionsWithin } from './history';
 import { KEPT_LONG_SESSION } from './long-session';
 import { checkSession, LONG_SESSION, type SessionTimes } from './session-check';
-import { editEventId, removalOf } from './taps';
+import { editEventId, sessionDeletion } from './taps';
 
 function findSession({ history }: Records, id: string): Session {
   const session = history.findLast((candidate) => candidate.id === id);
@@ -45,7 +45,7 @@ function setByHand(
   const markers = sessionsWithin(records.history, from - 1, to).filter(
     (other) => isOutMarker(other) && other.id !== id,
   );
-  return [...changes, ...markers.flatMap((marker) => removalOf(records, marker.id))];
+  return [...changes, ...markers.flatMap((marker) => sessionDeletion(records, marker.id))];
 }
 
 export function addByHand(records: Records, occasion: Occasion, id: string, stretch: Stretch): Change[] {
@@ -73,7 +73,7 @@ export function saveSession(times: SessionTimes, conventions: Conventions, longI
 }
 
 export function deleteSession(id: string): Edit {
-  return (records) => removalOf(records, id);
+  return (records) => sessionDeletion(records, id);
 }
 
 /** Takes a stretch out of whatever sessions cover it, which splits one that covers it all. */
@@ -93,7 +93,7 @@ export function addBreak({ from, to }: Stretch): Edit {
         { from: start, to: from },
         { from: to, to: end },
       ].filter((piece) => piece.from < piece.to);
-      if (pieces.length === 0) return removalOf(records, id);
+      if (pieces.length === 0) return sessionDeletion(records, id);
       return pieces.flatMap((piece, index) =>
         setByHand(records, occasion, index === 0 ? id : occasion.newId(), data, piece),
       );
@@ -105,7 +105,7 @@ function joined(records: Records, occasion: Occasion, first: Session, second: Se
   const last = second.end > first.end ? second : first;
   const base = { ...first.data, endUtc: last.data.endUtc, outEventId: last.data.outEventId };
   const stretch = { from: Math.min(first.start, second.start), to: last.end };
-  return [...setByHand(records, occasion, first.id, base, stretch), ...removalOf(records, second.id)];
+  return [...setByHand(records, occasion, first.id, base, stretch), ...sessionDeletion(records, second.id)];
 }
 
 /** Makes one session of two that sync left overlapping. */

@@ -8,13 +8,13 @@ import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
 import { wearState } from './history';
 import { todayFor } from './view';
 
-type RemovalRecords = Pick<Records, 'userId' | 'history' | 'Plan' | 'Notification'>;
+type BreakRecords = Pick<Records, 'userId' | 'history' | 'Plan' | 'Notification'>;
 
 /** Who alerts for a break, and what the wearer has chosen for that break alone. */
 type Terms = Pick<Notification, 'deviceId' | 'limitMin' | 'snoozedUntil'>;
 
 /** The break that is running now. */
-export interface Removal {
+export interface RunningBreak {
   /** The session that it ended, which is also the id of its Notification. */
   sessionId: string;
   outAt: Instant;
@@ -27,14 +27,18 @@ export interface Removal {
   notification: Notification | null;
 }
 
-function deadlines(outAt: Instant, plan: Plan, terms: Terms | null): Pick<Removal, 'limitMin' | 'limitAt' | 'alertAt'> {
+function deadlines(
+  outAt: Instant,
+  plan: Plan,
+  terms: Terms | null,
+): Pick<RunningBreak, 'limitMin' | 'limitAt' | 'alertAt'> {
   const limitMin = terms?.limitMin ?? plan.outLimitMin;
   const limitAt = outAt + limitMin * MINUTE;
   return { limitMin, limitAt, alertAt: Math.max(limitAt, terms?.snoozedUntil ? fromIso(terms.snoozedUntil) : limitAt) };
 }
 
 /** Worked out from state alone: the end of the latest session plus the limit. Null while the aligners are in. */
-export function currentRemoval(records: RemovalRecords): Removal | null {
+export function currentBreak(records: BreakRecords): RunningBreak | null {
   const state = wearState(records.history);
   const plan = planOf(records);
   if (state.side !== 'out' || !plan) return null;
@@ -45,22 +49,27 @@ export function currentRemoval(records: RemovalRecords): Removal | null {
 }
 
 /** The record of this very Out, even if cancelled. An earlier Out that was undone had the same id. */
-function storedFor({ sessionId, outAt }: Removal, records: Records): Notification | null {
+function storedFor({ sessionId, outAt }: RunningBreak, records: Records): Notification | null {
   const stored = records.Notification.get(sessionId)?.data;
   return stored?.outAtUtc === toIso(outAt) ? stored : null;
 }
 
-function isTapped({ sessionId }: Removal, records: Records): boolean {
+function isTapped({ sessionId }: RunningBreak, records: Records): boolean {
   return Boolean(records.WearSession.get(sessionId)?.data.outEventId);
 }
 
-function fillsInAnEarlierDay(removal: Removal, records: Records, { now, deviceZone }: Occasion): boolean {
+function fillsInAnEarlierDay(removal: RunningBreak, records: Records, { now, deviceZone }: Occasion): boolean {
   if (isTapped(removal, records)) return false;
   const plan = planOf(records);
   return todayFor(plan, removal.outAt - 1, deviceZone) < todayFor(plan, now, deviceZone);
 }
 
-function termsAfterWrite(before: Removal | null, after: Removal, records: Records, occasion: Occasion): Terms | null {
+function termsAfterWrite(
+  before: RunningBreak | null,
+  after: RunningBreak,
+  records: Records,
+  occasion: Occasion,
+): Terms | null {
   const sameSession = before?.sessionId === after.sessionId;
   // Splitting or merging sessions can hand the running break to another one.
   if (before?.outAt === after.outAt) return sameSession ? after.notification : before.notification;
@@ -77,14 +86,14 @@ function termsAfterWrite(before: Removal | null, after: Removal, records: Record
 }
 
 /** A mend can hand another device's Out to a later session than the one that device closed. It keeps the alert. */
-function strandedAlert({ outAt, notification }: Removal, records: Records): Row<'Notification'> | undefined {
+function strandedAlert({ outAt, notification }: RunningBreak, records: Records): Row<'Notification'> | undefined {
   if (notification) return undefined;
   const outAtUtc = toIso(outAt);
   return records.Notification.rows().find(({ data }) => data.state === 'scheduled' && data.outAtUtc === outAtUtc);
 }
 
 /** A tapped Out that still stands gets its alert back when the tap that cancelled it was undone on another device. */
-function termsAfterPull(before: Removal | null, after: Removal, records: Records): Terms | null {
+function termsAfterPull(before: RunningBreak | null, after: RunningBreak, records: Records): Terms | null {
   if (after.notification || !isTapped(after, records)) return after.notification;
   const isSameBreak = before?.sessionId === after.sessionId || before?.outAt === after.outAt;
   return storedFor(after, records) ?? (isSameBreak ? before.notification : null);
@@ -94,12 +103,12 @@ function termsAfterPull(before: Removal | null, after: Removal, records: Records
  * Keeps the overrun Notification, which the server mails from, in step with the records.
  * It follows every write. `occasion` is null for records that came from another device.
  */
-export function settleOverrun(before: Removal | null, records: Records, occasion: Occasion | null): Change[] {
+export function settleOverrun(before: RunningBreak | null, records: Records, occasion: Occasion | null): Change[] {
   const cancel = (id: string | undefined): Change[] => {
     const row = id ? records.Notification.get(id) : undefined;
     return row ? [{ entity: 'Notification', id: row.id, data: { ...row.data, state: 'cancelled' } }] : [];
   };
-  const after = currentRemoval(records);
+  const after = currentBreak(records);
   const ended = before?.sessionId === after?.sessionId ? [] : cancel(before?.sessionId);
   if (!after) return ended;
 
@@ -118,9 +127,9 @@ export function settleOverrun(before: Removal | null, records: Records, occasion
   return [...ended, ...cancel(stranded?.id), { entity: 'Notification', id: after.sessionId, data }];
 }
 
-function changeRemoval(change: (now: Instant) => Terms): Edit {
+function changeCurrentBreak(change: (now: Instant) => Terms): Edit {
   return (records, { now, deviceId }) => {
-    const removal = currentRemoval(records);
+    const removal = currentBreak(records);
     if (!removal) throw new Refusal('Your aligners are already in.');
     const started = { kind: 'overrun', state: 'scheduled', fireAtUtc: toIso(removal.alertAt), deviceId } as const;
     const data = { ...(removal.notification ?? started), outAtUtc: toIso(removal.outAt), ...change(now) };
@@ -129,12 +138,12 @@ function changeRemoval(change: (now: Instant) => Terms): Edit {
 }
 
 export function snoozeOverrun(minutes: number): Edit {
-  return changeRemoval((now) => ({ snoozedUntil: toIso(now + minutes * MINUTE) }));
+  return changeCurrentBreak((now) => ({ snoozedUntil: toIso(now + minutes * MINUTE) }));
 }
 
 /** A limit for this break only; null goes back to the plan's. */
 export function limitThisBreak(limitMin: number | null): Edit {
-  return changeRemoval(() => ({ limitMin, snoozedUntil: null }));
+  return changeCurrentBreak(() => ({ limitMin, snoozedUntil: null }));
 }
 
 /** The limit for every break that has none of its own, the running one included. */

@@ -10,7 +10,7 @@ export function editEventId(sessionId: string): string {
 }
 
 /** Deletes a session, and with it the copy of its times that an edit by hand left. */
-export function removalOf(records: Records, sessionId: string): Change[] {
+export function sessionDeletion(records: Records, sessionId: string): Change[] {
   const editId = editEventId(sessionId);
   const changes: Change[] = [{ entity: 'WearSession', id: sessionId, data: null }];
   return records.WearEvent.get(editId) ? [...changes, { entity: 'WearEvent', id: editId, data: null }] : changes;
@@ -82,7 +82,7 @@ export const undoLastTap: Edit = (records) => {
   const tap = lastTap(records);
   if (!tap) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
   const forget = ({ id }: Row<'WearEvent'>): Change => ({ entity: 'WearEvent', id, data: null });
-  if (tap.side === 'in') return [forget(tap.event), ...removalOf(records, tap.event.id)];
+  if (tap.side === 'in') return [forget(tap.event), ...sessionDeletion(records, tap.event.id)];
 
   // Another device may have tapped Out for the same break, and the next mend would end the session there instead.
   const { atUtc } = tap.event.data;

@@ -3,7 +3,7 @@ import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { perform } from '@/lib/store/state';
 import { requestCode, verifyAddress } from '@/lib/sync/account';
-import { syncNow } from '@/lib/sync/session';
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { system } from '../support/fakes/@notifee/react-native';
 import { server, signInOnline } from '../support/server';

@@ -88,7 +88,7 @@ export class Phone {
       ...jest.requireActual('@/lib/alerts/tapped'),
       ...jest.requireActual('@/lib/store/state'),
       ...jest.requireActual('@/lib/store/clock'),
-      ...jest.requireActual('@/lib/sync/session'),
+      ...jest.requireActual('@/lib/sync/signed-in'),
       ...jest.requireActual('@/lib/sync/account'),
     };
   }

@@ -6,7 +6,7 @@ import type { Plan } from '@/lib/domain/records/plan';
 import { readZone } from '@/lib/device/locale';
 import { useTracker } from '@/lib/store/state';
 import { signUp } from '@/lib/sync/account';
-import { syncNow, tokenVault } from '@/lib/sync/session';
+import { syncNow, tokenVault } from '@/lib/sync/signed-in';
 
 import { asSyncRecords, setUpChanges } from '../../support/records';
 import { answerCallsWith } from './network';

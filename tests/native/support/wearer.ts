@@ -4,7 +4,7 @@ import type { Change } from '@/lib/domain/records/entities';
 import type { Plan } from '@/lib/domain/records/plan';
 import { readConventions, readZone } from '@/lib/device/locale';
 import { useTracker } from '@/lib/store/state';
-import { beginSignIn, endSignIn } from '@/lib/sync/session';
+import { beginSignIn, endSignIn } from '@/lib/sync/signed-in';
 
 import { asSyncRecords, setUpChanges } from '../../support/records';
 import { afterThisTest } from './cleanup';

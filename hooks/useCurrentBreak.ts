@@ -2,12 +2,12 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { useLiveValue } from '@/lib/device/shared-state';
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
-import { currentRemoval, type Removal } from '@/lib/domain/wear/overrun';
+import { currentBreak, type RunningBreak } from '@/lib/domain/wear/overrun';
 import { useTracker } from '@/lib/store/state';
 
 /** The running break, or null while the aligners are in. */
-export function useRemoval(): Removal | null {
-  return useTracker(useShallow(({ account }) => account && currentRemoval(account.records)));
+export function useCurrentBreak(): RunningBreak | null {
+  return useTracker(useShallow(({ account }) => account && currentBreak(account.records)));
 }
 
 function eachSecond(check: () => void): () => void {

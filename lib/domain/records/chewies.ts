@@ -1,0 +1,28 @@
+import { z } from 'zod';
+
+import { instantField, wholeNumberField, zoneField } from './fields';
+
+export const CHEWIE_SESSIONS_PER_DAY = { min: 1, max: 10 } as const;
+export const CHEWIE_PLAN_SECONDS = { min: 30, max: 1800 } as const;
+export const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
+
+const SESSION_LENGTH = `Enter a length of more than 0 and at most ${CHEWIE_SESSION_SECONDS.max / 60} minutes.`;
+
+export const chewiePlanSchema = z.object({
+  sessionsPerDay: wholeNumberField(CHEWIE_SESSIONS_PER_DAY, 'sessions'),
+  secondsPerSession: wholeNumberField(CHEWIE_PLAN_SECONDS, 'seconds'),
+});
+
+export const chewieSessionSchema = z.object({
+  startUtc: instantField,
+  durationSec: z
+    .number(SESSION_LENGTH)
+    .int(SESSION_LENGTH)
+    .min(CHEWIE_SESSION_SECONDS.min, SESSION_LENGTH)
+    .max(CHEWIE_SESSION_SECONDS.max, SESSION_LENGTH),
+  retroactive: z.boolean(),
+  startTz: zoneField.nullish(),
+});
+
+export type ChewiePlan = z.output<typeof chewiePlanSchema>;
+export type ChewieSession = z.output<typeof chewieSessionSchema>;

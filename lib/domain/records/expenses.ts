@@ -1,0 +1,21 @@
+import { z } from 'zod';
+
+import { dateField, noteField } from './fields';
+
+export const EXPENSE_CATEGORIES = ['aligners', 'checkup', 'retainer', 'elastics', 'other'] as const;
+export const MAX_AMOUNT_MINOR = 1_000_000_000_000;
+
+export const expenseSchema = z.object({
+  amountMinor: z
+    .number()
+    .positive('The amount must be more than 0.')
+    .max(MAX_AMOUNT_MINOR, 'That amount is too large.')
+    .int(),
+  currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a three-letter currency code.'),
+  category: z.enum(EXPENSE_CATEGORIES),
+  date: dateField,
+  note: noteField,
+});
+
+export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
+export type Expense = z.output<typeof expenseSchema>;
