@@ -3,7 +3,7 @@ import { formatDate } from '../time/format';
 import { alignerSpans } from './aligners';
 import { chartOf, ROLLING_DAYS, type Standing } from './bars';
 import { barPath, layOutChart, tickMarkPath } from './chart-layout';
-import { html, type Markup } from './markup';
+import { html, type Markup } from '../markup';
 import type { Grain } from './periods';
 import type { ReportSource } from './report';
 import { formatMonth } from './wording';

@@ -7,7 +7,7 @@ import { ROLLING_DAYS } from './bars';
 import { breaksPerDay } from './break-wording';
 import { breakHabits } from './breaks';
 import { countedRange, hitRate } from './comparison';
-import { html, type Markup } from './markup';
+import { html, type Markup } from '../markup';
 import type { ReportSource } from './report';
 import { reportChart } from './report-chart';
 import { REPORT_STYLE } from './report-style';

@@ -1,4 +1,4 @@
-import { html } from './markup';
+import { html } from '../markup';
 
 /** Ink on white whatever the app's theme, since this is for paper. */
 export const REPORT_STYLE = html`<style>
