@@ -1,7 +1,8 @@
 import type { Plan } from '../records/plan';
 import type { LocalDate } from '../time/dates';
+import { fixedZoneOf, todayFor } from '../time/today';
 import type { Instant } from '../time/units';
-import { dateAt, type Zone } from '../time/zones';
+import type { Zone } from '../time/zones';
 import type { WearHistory } from './history';
 
 export type WearPlan = Pick<Plan, 'startDate' | 'dailyGoalMin' | 'goalHistory' | 'tzMode' | 'fixedTz'>;
@@ -17,15 +18,7 @@ export interface WearView {
   today: LocalDate;
 }
 
-type ZoneMode = Pick<Plan, 'tzMode' | 'fixedTz'>;
-
-function fixedZoneOf(plan: ZoneMode | null): Zone | null {
-  return (plan?.tzMode === 'fixed' && plan.fixedTz) || null;
-}
-
-export function todayFor(plan: ZoneMode | null, now: Instant, deviceZone: Zone): LocalDate {
-  return dateAt(now, fixedZoneOf(plan) ?? deviceZone);
-}
+export { todayFor };
 
 export function wearView(history: WearHistory, plan: WearPlan, now: Instant, deviceZone: Zone): WearView {
   return { history, plan, now, deviceZone, fixedZone: fixedZoneOf(plan), today: todayFor(plan, now, deviceZone) };
