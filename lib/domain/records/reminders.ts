@@ -8,8 +8,14 @@ export const CHANGE_LEAD_DAYS = { min: 0, max: 7 } as const;
 export const TOOTHBRUSH_CYCLE_DAYS = { min: 1, max: 365 } as const;
 export const CLEANING_CYCLE_MONTHS = { min: 1, max: 24 } as const;
 
+const minuteOfDayField = wholeNumberField({ min: 0, max: 24 * 60 - 1 }, 'minutes');
+
 export const reminderSettingsSchema = z.object({
   changeLeadDays: wholeNumberField(CHANGE_LEAD_DAYS, 'days').default(DEFAULTS.changeLeadDays),
+  /** When the alert comes on the day of a change. The advance notice always comes in the morning. */
+  changeMinuteOfDay: minuteOfDayField.default(DEFAULTS.changeMinuteOfDay),
+  /** When a wearer of night retainers is reminded to put them in. */
+  bedtimeMinuteOfDay: minuteOfDayField.default(DEFAULTS.bedtimeMinuteOfDay),
   toothbrushCycleDays: wholeNumberField(TOOTHBRUSH_CYCLE_DAYS, 'days').default(DEFAULTS.toothbrushCycleDays),
   cleaningCycleMonths: wholeNumberField(CLEANING_CYCLE_MONTHS, 'months').default(DEFAULTS.cleaningCycleMonths),
   pushOn: z.boolean().default(DEFAULTS.pushOn),
@@ -23,7 +29,7 @@ export const reminderSettingsSchema = z.object({
 
 export type ReminderSettings = z.output<typeof reminderSettingsSchema>;
 
-/** An overrun takes the id of the session that the removal ended; the optional fields are for that kind alone. */
+/** An overrun takes the id of the session that the break ended; the optional fields are for that kind alone. */
 export const notificationSchema = z.object({
   kind: z.enum(['change_due', 'overrun', 'toothbrush', 'cleaning']),
   fireAtUtc: instantField,

@@ -6,6 +6,8 @@ import type { Records } from './table';
 /** In force until the wearer changes a setting. Never saved as it stands, or a new phone would overwrite the real ones. */
 export const DEFAULT_REMINDER_SETTINGS = {
   changeLeadDays: 1,
+  changeMinuteOfDay: 9 * 60,
+  bedtimeMinuteOfDay: 22 * 60,
   toothbrushCycleDays: 90,
   cleaningCycleMonths: 6,
   pushOn: true,
@@ -19,8 +21,18 @@ export function planOf({ Plan: plans, userId }: Pick<Records, 'Plan' | 'userId'>
   return plans.get(userId)?.data ?? null;
 }
 
+/** Screens and the scheduler compare settings by identity, so each stored version is completed only once. */
+const completedSettings = new WeakMap<ReminderSettings, ReminderSettings>();
+
+/** A record that an earlier release saved lacks the newer settings, which then have their defaults. */
+export function withDefaultSettings(stored: ReminderSettings): ReminderSettings {
+  if (!completedSettings.has(stored)) completedSettings.set(stored, { ...DEFAULT_REMINDER_SETTINGS, ...stored });
+  return completedSettings.get(stored)!;
+}
+
 export function reminderSettingsOf(records: Pick<Records, 'ReminderSettings' | 'userId'>): ReminderSettings {
-  return records.ReminderSettings.get(records.userId)?.data ?? DEFAULT_REMINDER_SETTINGS;
+  const stored = records.ReminderSettings.get(records.userId)?.data;
+  return stored ? withDefaultSettings(stored) : DEFAULT_REMINDER_SETTINGS;
 }
 
 export function changeReminderSettings(patch: Partial<ReminderSettings>): Edit {

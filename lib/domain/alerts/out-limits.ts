@@ -1,0 +1,44 @@
+/** Which out limit a break is held to. A finished break keeps the one that it had, whatever the plan says later. */
+import type { Plan } from '../records/plan';
+import type { Table } from '../records/table';
+import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
+import { firstIndexWhere } from '../wear/history';
+
+type PlanLimits = Pick<Plan, 'outLimitMin'> & { limitHistory?: { until: string; limitMin: number }[] | null };
+
+interface LimitedBreak {
+  start: Instant;
+  end: Instant;
+  /** The session that the break ended. */
+  before: { start: Instant };
+  /** The session that ended the break, or null while it is running. */
+  after: object | null;
+}
+
+export type LimitOfBreak = (gap: LimitedBreak) => number;
+
+/** The plan's fields after a change of its limit, which remember the old one for the breaks that are over. */
+export function withOutLimit({ outLimitMin, limitHistory }: PlanLimits, newLimitMin: number, now: Instant): PlanLimits {
+  if (newLimitMin === outLimitMin) return { outLimitMin, limitHistory };
+  const ended = { until: toIso(now), limitMin: outLimitMin };
+  return { outLimitMin: newLimitMin, limitHistory: [...(limitHistory ?? []), ended] };
+}
+
+/**
+ * Gives each break's limit in minutes: the one chosen for it alone, or else the plan's as the break ended.
+ * A chosen limit is found by its time and not by its id, since splitting or joining sessions changes their ids.
+ */
+export function breakLimits(plan: PlanLimits, notifications: Pick<Table<'Notification'>, 'rows'>): LimitOfBreak {
+  const earlier = (plan.limitHistory ?? []).map(({ until, limitMin }) => ({ until: fromIso(until), limitMin }));
+  const chosen = notifications
+    .rows()
+    .flatMap(({ data: { limitMin, outAtUtc } }) => (limitMin && outAtUtc ? { outAt: fromIso(outAtUtc), limitMin } : []))
+    .sort((a, b) => a.outAt - b.outAt);
+
+  return ({ start, end, before, after }) => {
+    const own = chosen[firstIndexWhere(chosen, ({ outAt }) => outAt >= end) - 1];
+    // The break's start may have been corrected since, to either side of the Out at which its limit was chosen.
+    if (own && own.outAt >= before.start && start < own.outAt + own.limitMin * MINUTE) return own.limitMin;
+    return (after && earlier.find(({ until }) => end <= until)?.limitMin) ?? plan.outLimitMin;
+  };
+}
