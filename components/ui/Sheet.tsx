@@ -8,6 +8,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 import { useUnloadWarning } from './browser-back';
 import { IconButton } from './Button';
 import { confirmDiscard } from './confirm';
+import { oncePerTap } from './double-tap';
 import { AboveKeyboard, useIsKeyboardUp } from './keyboard';
 import { Row, Stack } from './Layout';
 import { ModalLayer } from './ModalLayer';
@@ -50,7 +51,7 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
         <Animated.View
           aria-hidden
           onStartShouldSetResponder={() => true}
-          onResponderRelease={close}
+          onResponderRelease={oncePerTap(close)}
           style={[styles.scrim, { opacity: arrival }]}
         />
         <Animated.View

@@ -8,6 +8,7 @@ import { SECOND } from '@/lib/domain/time/units';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { useAnnouncement } from './announce';
+import { oncePerTap } from './double-tap';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
 import { Tappable } from './Tappable';
@@ -36,7 +37,7 @@ function MessageCard({ type, text1, text2, props }: Message): ReactNode {
     <View
       testID="toast"
       onStartShouldSetResponder={() => true}
-      onResponderRelease={() => Toast.hide()}
+      onResponderRelease={oncePerTap(() => Toast.hide())}
       style={[styles.toast, failed && styles.failed]}
     >
       <Icon name={failed ? 'error-outline' : type === 'success' ? 'check-circle' : 'info-outline'} color={ink} />
