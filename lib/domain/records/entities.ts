@@ -6,6 +6,8 @@ import type { ENTITY_SCHEMAS } from './schemas';
 export const ENTITIES = [
   'Plan',
   'Stage',
+  'Series',
+  'TimeOff',
   'Profile',
   'WearSession',
   'WearEvent',

@@ -7,6 +7,7 @@ export const WEAR_DAYS = { min: 1, max: 60 } as const;
 export const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
 export const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
 export const MAX_BRAND_LENGTH = 80;
+export const COUNT_FROM = ['plan-start', 'first-log'] as const;
 
 export const DEFAULT_DAILY_GOAL_MIN = 1320;
 export const DEFAULT_OUT_LIMIT_MIN = 60;
@@ -22,6 +23,14 @@ export const wearDaysField = wholeNumberField(WEAR_DAYS, 'days');
 export const outLimitField = wholeNumberField(OUT_LIMIT_MIN, 'minutes');
 export const alignerNumberField = wholeNumberField(ALIGNER_COUNT, 'aligners');
 
+/** Earlier goals, oldest first. Each held on the days before its `before` date. */
+export const goalHistoryField = z
+  .array(z.object({ before: dateField, goalMin: goalField }))
+  .max(1000)
+  .nullish();
+
+const datesField = z.array(dateField).max(100).nullish();
+
 export const planSchema = z
   .object({
     brand: textField(MAX_BRAND_LENGTH).min(1, 'Enter the brand.'),
@@ -32,11 +41,16 @@ export const planSchema = z
     outLimitMin: outLimitField.default(DEFAULT_OUT_LIMIT_MIN),
     tzMode: z.enum(['device', 'fixed']),
     fixedTz: zoneField.nullish(),
-    /** Earlier goals, oldest first. Each held on the days before its `before` date. */
-    goalHistory: z
-      .array(z.object({ before: dateField, goalMin: goalField }))
+    goalHistory: goalHistoryField,
+    /** Earlier out limits, oldest first. Each held for the breaks that ended by its time. */
+    limitHistory: z
+      .array(z.object({ until: instantField, limitMin: outLimitField }))
       .max(1000)
       .nullish(),
+    /** Where the averages begin. Missing means `plan-start`. */
+    countFrom: z.enum(COUNT_FROM).nullish(),
+    /** The aligner that a wearer who joined under way was on. The dates of those before it are estimates. */
+    joinedNumber: alignerNumberField.nullish(),
   })
   .refine((plan) => plan.tzMode === 'device' || Boolean(plan.fixedTz), {
     path: ['fixedTz'],
@@ -44,6 +58,7 @@ export const planSchema = z
   });
 
 export const stageSchema = z.object({
+  /** The Plan or the Series that it belongs to. Missing means the Plan. */
   planId: idField.nullish(),
   number: alignerNumberField,
   wearDays: wearDaysField,
@@ -55,6 +70,12 @@ export const stageSchema = z.object({
   changedOn: dateField.nullish(),
   /** The wearer set this stage's days, so a new default leaves it alone. */
   daysEdited: z.boolean().nullish(),
+  /** The wearer passes over this aligner, so it has no days. */
+  skipped: z.boolean().nullish(),
+  /** The dates that the wearer chose to keep it until: at most one for each time that it was started. */
+  keptUntil: datesField,
+  /** The dates on which it was started again, by going back to it or to one before it. */
+  restartedOn: datesField,
   /** Event ids mean something on one device only, which keeps its own. */
   calendarEventId: textField(200).nullish(),
 });
@@ -65,6 +86,7 @@ export const profileSchema = z.object({
   zone: zoneField.nullish(),
 });
 
+export type CountFrom = (typeof COUNT_FROM)[number];
 export type Plan = z.output<typeof planSchema>;
 export type Stage = z.output<typeof stageSchema>;
 export type Profile = z.output<typeof profileSchema>;

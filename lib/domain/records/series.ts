@@ -1,0 +1,25 @@
+import { z } from 'zod';
+
+import { dateField } from './fields';
+import { alignerNumberField, goalField, goalHistoryField, wearDaysField } from './plan';
+
+export const SERIES_KINDS = ['aligners', 'retainer', 'night-retainer'] as const;
+
+/** What is worn after the Plan's own aligners. It runs from its start until the next series begins. */
+export const seriesSchema = z
+  .object({
+    kind: z.enum(SERIES_KINDS),
+    startDate: dateField,
+    /** Missing means the Plan's goal, or the usual one for a night. */
+    dailyGoalMin: goalField.nullish(),
+    goalHistory: goalHistoryField,
+    alignerCount: alignerNumberField.nullish(),
+    defaultDays: wearDaysField.nullish(),
+  })
+  .refine(({ kind, alignerCount, defaultDays }) => kind !== 'aligners' || Boolean(alignerCount && defaultDays), {
+    path: ['alignerCount'],
+    error: 'Enter the number of aligners and the days for each.',
+  });
+
+export type SeriesKind = (typeof SERIES_KINDS)[number];
+export type Series = z.output<typeof seriesSchema>;

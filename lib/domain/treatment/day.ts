@@ -1,0 +1,69 @@
+/** The one place that says what the treatment is on a date. Screens, figures, alerts and mail all ask here. */
+import type { TimeOff, TimeOffKind } from '../records/time-off';
+import type { LocalDate } from '../time/dates';
+import { MINUTE } from '../time/units';
+import { goalMinOn } from './goals';
+import type { Stretch } from './stretches';
+import type { Treatment, TreatmentSeries } from './treatment';
+
+export type NotCounted = 'before-start' | 'before-first-log' | TimeOffKind;
+
+export interface TreatmentDay {
+  /** The first series for a date before the treatment starts. */
+  series: TreatmentSeries;
+  /** Null before the treatment starts, and with retainers. */
+  aligner: Stretch | null;
+  /** Why the day is in no figure, or null if it counts. */
+  notCounted: NotCounted | null;
+  goalMs: number;
+  /** Wear goes by the night that runs from this date's noon to the next. */
+  byNight: boolean;
+  /** No alert, reminder or mail of any kind is given. */
+  paused: boolean;
+  overrunAlerts: boolean;
+}
+
+export function covers({ from, to }: TimeOff, date: LocalDate): boolean {
+  return from <= date && date <= (to ?? date);
+}
+
+function workOut(treatment: Treatment, date: LocalDate): TreatmentDay {
+  const series = treatment.series.findLast(({ startDate }) => startDate <= date) ?? treatment.series[0];
+  const timeOff = treatment.timeOff.filter((entry) => covers(entry, date));
+  const paused = timeOff.some(({ kind }) => kind === 'pause');
+  const byNight = series.kind === 'night-retainer';
+  const dayOff = paused ? 'pause' : timeOff.length > 0 ? 'untracked' : null;
+  return {
+    series,
+    aligner: series.stretches.findLast(({ startDate }) => startDate <= date) ?? null,
+    notCounted: date < treatment.startDate ? 'before-start' : dayOff,
+    goalMs: goalMinOn(series.goals, date) * MINUTE,
+    byNight,
+    paused,
+    overrunAlerts: !paused && !byNight,
+  };
+}
+
+function turnsUpTo({ turningDates }: Treatment, date: LocalDate): number {
+  let low = 0;
+  let high = turningDates.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (turningDates[middle] <= date) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Charts ask about years of dates, and all those between two turning dates share one answer. */
+const answersByTreatment = new WeakMap<Treatment, Map<number, TreatmentDay>>();
+
+/** `countedFrom` is the day on which the wearer's figures begin. It depends on their wear, so the caller gives it. */
+export function treatmentOn(treatment: Treatment, date: LocalDate, countedFrom = treatment.startDate): TreatmentDay {
+  let answers = answersByTreatment.get(treatment);
+  if (!answers) answersByTreatment.set(treatment, (answers = new Map()));
+  const turns = turnsUpTo(treatment, date);
+  let day = answers.get(turns);
+  if (!day) answers.set(turns, (day = workOut(treatment, date)));
+  return date < countedFrom && !day.notCounted ? { ...day, notCounted: 'before-first-log' } : day;
+}

@@ -1,0 +1,146 @@
+/**
+ * Builds the whole treatment from its records: the Plan, which is the first series, then each Series and TimeOff.
+ * It reads no wear, and the order of the records makes no difference. Ask it about a date with `treatmentOn`.
+ */
+import type { Occasion } from '../records/context';
+import type { Plan, Stage } from '../records/plan';
+import type { Series, SeriesKind } from '../records/series';
+import { planOf } from '../records/settings';
+import type { Records } from '../records/table';
+import type { TimeOff } from '../records/time-off';
+import { addDays, type LocalDate } from '../time/dates';
+import { fixedZoneOf, todayFor } from '../time/today';
+import type { Zone } from '../time/zones';
+import { DEFAULT_NIGHT_GOAL_MIN, type Goals } from './goals';
+import { pausedDaysOf } from './pauses';
+import { type Stretch, stretchesOf, type StretchSources } from './stretches';
+
+/** A series runs from `startDate` up to but not including `until`, which is null for the last. */
+export interface TreatmentSeries extends StretchSources {
+  /** The Series' id, or the Plan's for the first. */
+  id: string;
+  kind: SeriesKind;
+  /** `Aligners`, `Refinements`, `Refinements 2`, `Retainers`, `Night retainers`. No two share one. */
+  name: string;
+  isPlan: boolean;
+  goals: Goals;
+  /** Retainers have none, and an `alignerCount` of 0. */
+  stretches: readonly Stretch[];
+}
+
+export type TimeOffEntry = TimeOff & { id: string };
+
+export interface Treatment {
+  plan: Plan;
+  startDate: LocalDate;
+  today: LocalDate;
+  /** The zone that `today` is in. */
+  zone: Zone;
+  /** In order, beginning with the Plan. */
+  series: readonly TreatmentSeries[];
+  /** In order of their first days. */
+  timeOff: readonly TimeOffEntry[];
+  /** In order, the only dates on which the answer of `treatmentOn` can differ from the day before's. */
+  turningDates: readonly LocalDate[];
+}
+
+export interface TreatmentSources {
+  planId: string;
+  plan: Plan;
+  stages?: readonly { data: Stage }[];
+  series?: readonly { id: string; data: Series }[];
+  timeOff?: readonly { id: string; data: TimeOff }[];
+}
+
+export type TreatmentRecords = Pick<Records, 'userId' | 'Plan' | 'Stage' | 'Series' | 'TimeOff'>;
+type Moment = Pick<Occasion, 'now' | 'deviceZone'>;
+
+export const SERIES_NAMES: Record<SeriesKind, string> = {
+  aligners: 'Refinements',
+  retainer: 'Retainers',
+  'night-retainer': 'Night retainers',
+};
+
+/** Records with the same date go by id, so that every device orders them alike. */
+function inDateOrder<Data>(
+  rows: readonly { id: string; data: Data }[],
+  dateOf: (data: Data) => LocalDate,
+): (Data & { id: string })[] {
+  return rows.map(({ id, data }) => ({ ...data, id })).sort((a, b) => (dateOf(a) + a.id < dateOf(b) + b.id ? -1 : 1));
+}
+
+/** A kind from a newer release gets a name too. */
+function namesOf(series: readonly Series[]): string[] {
+  return series
+    .map(({ kind }) => SERIES_NAMES[kind] ?? 'Further treatment')
+    .map((name, index, names) => {
+      const earlier = names.slice(0, index).filter((other) => other === name).length;
+      return earlier === 0 ? name : `${name} ${earlier + 1}`;
+    });
+}
+
+function goalsOf({ kind, dailyGoalMin, goalHistory }: Series, plan: Plan): Goals {
+  if (dailyGoalMin) return { dailyGoalMin, goalHistory };
+  if (kind === 'night-retainer') return { dailyGoalMin: DEFAULT_NIGHT_GOAL_MIN };
+  return { dailyGoalMin: plan.dailyGoalMin, goalHistory: plan.goalHistory };
+}
+
+function turningDatesOf(series: readonly TreatmentSeries[], timeOff: readonly TimeOff[]): LocalDate[] {
+  const dates = new Set<LocalDate>();
+  for (const { startDate, stretches, goals } of series) {
+    dates.add(startDate);
+    for (const stretch of stretches) dates.add(stretch.startDate);
+    for (const { before } of goals.goalHistory ?? []) dates.add(before);
+  }
+  for (const { from, to } of timeOff) {
+    dates.add(from);
+    if (to) dates.add(addDays(to, 1));
+  }
+  return [...dates].sort();
+}
+
+export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: Moment): Treatment {
+  const { planId, plan, stages = [] } = sources;
+  const today = todayFor(plan, now, deviceZone);
+  const zone = fixedZoneOf(plan) ?? deviceZone;
+  const timeOff = inDateOrder(sources.timeOff ?? [], ({ from }) => from);
+  const pauses = pausedDaysOf(timeOff, today);
+  // One device can move the plan's start past a series that another added. Nothing begins before the plan.
+  const later = inDateOrder(sources.series ?? [], ({ startDate }) => startDate).map((entry) =>
+    entry.startDate < plan.startDate ? { ...entry, startDate: plan.startDate } : entry,
+  );
+  const names = ['Aligners', ...namesOf(later)];
+
+  const series = [{ ...plan, id: planId, kind: 'aligners' as const }, ...later].map((entry, index): TreatmentSeries => {
+    const { id, kind, startDate } = entry;
+    const isPlan = index === 0;
+    const own = stages.filter(({ data }) => (data.planId ?? planId) === id);
+    const outline: StretchSources = {
+      startDate,
+      until: later[index]?.startDate ?? null,
+      alignerCount: kind === 'aligners' ? (entry.alignerCount ?? 1) : 0,
+      defaultDays: entry.defaultDays ?? plan.defaultDays,
+      joinedNumber: (isPlan && plan.joinedNumber) || 1,
+      stages: new Map(own.map(({ data }) => [data.number, data])),
+    };
+    const stretches = kind === 'aligners' ? stretchesOf(outline, pauses, zone) : [];
+    return { ...outline, id, kind, name: names[index], isPlan, goals: goalsOf(entry, plan), stretches };
+  });
+  const turningDates = turningDatesOf(series, timeOff);
+  return { plan, startDate: plan.startDate, today, zone, series, timeOff, turningDates };
+}
+
+let latest: { inputs: unknown[]; treatment: Treatment } | undefined;
+
+/** Null until there is a plan. It is the same object until one of its records, the date or the zone changes. */
+export function treatmentOf(records: TreatmentRecords, moment: Moment): Treatment | null {
+  const plan = planOf(records);
+  if (!plan) return null;
+  const { userId, Stage: stages, Series: series, TimeOff: timeOff } = records;
+  const inputs = [plan, stages, series, timeOff, moment.deviceZone, todayFor(plan, moment.now, moment.deviceZone)];
+  if (!latest?.inputs.every((input, index) => input === inputs[index])) {
+    const sources = { planId: userId, plan, stages: stages.rows(), series: series.rows(), timeOff: timeOff.rows() };
+    latest = { inputs, treatment: buildTreatment(sources, moment) };
+  }
+  return latest.treatment;
+}

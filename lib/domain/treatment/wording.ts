@@ -1,0 +1,32 @@
+import { daysBetween, type LocalDate } from '../time/dates';
+import { countOf } from '../wording';
+import type { NotCounted, TreatmentDay } from './day';
+import type { TreatmentSeries } from './treatment';
+
+export const NOT_COUNTED_LABELS: Record<NotCounted, string> = {
+  'before-start': 'Before your plan',
+  'before-first-log': 'Before you began logging',
+  pause: 'Paused',
+  untracked: 'Not counted',
+};
+
+/** `Aligner 3`, `Refinement aligner 3`. */
+export function alignerName({ isPlan }: TreatmentSeries, number: number): string {
+  return `${isPlan ? 'Aligner' : 'Refinement aligner'} ${number}`;
+}
+
+/** `Aligner 14 of 36`, `Refinement aligner 3 of 18`, `Night retainers`. */
+export function whatIsWorn({ series, aligner }: Pick<TreatmentDay, 'series' | 'aligner'>): string {
+  return aligner ? `${alignerName(series, aligner.number)} of ${series.alignerCount}` : series.name;
+}
+
+/** For sentences such as "Your aligners are out". */
+export function wornNoun({ kind }: TreatmentSeries): 'aligners' | 'retainers' {
+  return kind === 'aligners' ? 'aligners' : 'retainers';
+}
+
+/** `today`, `tomorrow`, `in 3 days`. */
+export function daysAheadInWords(from: LocalDate, to: LocalDate): string {
+  const days = daysBetween(from, to);
+  return ['today', 'tomorrow'][days] ?? `in ${countOf(days, 'day')}`;
+}
