@@ -1,9 +1,10 @@
-import { sharedState } from '@/lib/device/shared-state';
+import { create } from 'zustand';
+
 import { type TrackerState, useTracker } from '@/lib/store/state';
 
 export type EntryStep = 'sign-in' | 'new-password' | 'fetching' | 'notice' | 'admitted';
 
-const useReset = sharedState(() => ({ wanted: false }));
+const useReset = create(() => ({ wanted: false }));
 
 /** Holds Welcome open after a code sign-in, for a wearer who has forgotten their password. */
 export function wantNewPassword(wanted: boolean): void {
@@ -12,7 +13,7 @@ export function wantNewPassword(wanted: boolean): void {
 
 function stepOf({ account, connection }: TrackerState): EntryStep {
   if (!account) return 'sign-in';
-  if (account.records.Profile.get(account.user.id)?.data.disclaimerAckAt) return 'admitted';
+  if (account.records.Profile.get(account.records.userId)?.data.disclaimerAckAt) return 'admitted';
   // Another device may have acknowledged the notice, which only a pull can tell.
   return account.sync.pulledOnce || connection !== 'unknown' ? 'notice' : 'fetching';
 }

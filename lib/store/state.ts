@@ -1,5 +1,6 @@
+import { create } from 'zustand';
+
 import { readConventions, readZone } from '@/lib/device/locale';
-import { sharedState } from '@/lib/device/shared-state';
 import type { AccountUser } from '@/lib/domain/account';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Conventions } from '@/lib/domain/time/format';
@@ -29,7 +30,7 @@ export interface TrackerState {
 }
 
 /** Screens, alerts and sync each follow this state, and none calls another. */
-export const useTracker = sharedState<TrackerState>(() => ({
+export const useTracker = create<TrackerState>(() => ({
   phase: 'starting',
   problem: null,
   signedOutBecause: null,
@@ -40,7 +41,12 @@ export const useTracker = sharedState<TrackerState>(() => ({
   conventions: readConventions(),
 }));
 
-/** Saves an edit for the wearer who is signed in. Rejects with a `Refusal`, or with the storage error. */
+/** The wearer has no account: their records are on this device alone, and nothing may call the network. */
+export function isDeviceOnly({ account }: TrackerState): boolean {
+  return account !== null && !account.user;
+}
+
+/** Saves an edit to the records that are open. Rejects with a `Refusal`, or with the storage error. */
 export async function perform(edit: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
   const { account } = useTracker.getState();
   if (!account) throw new Refusal('You are signed out, so this was not saved.');

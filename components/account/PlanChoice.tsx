@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
+import type { Plan } from '@/lib/domain/records/plan';
+import { formatBriefDuration, formatDate } from '@/lib/domain/time/format';
+import { MINUTE } from '@/lib/domain/time/units';
+import { countOf } from '@/lib/domain/wording';
+import type { PlanToKeep } from '@/lib/store/adopt';
+
+export interface PlanOption {
+  /** Where it is now, such as `On this device`. */
+  place: string;
+  plan: Plan;
+}
+
+interface PlanChoiceProps extends Record<PlanToKeep, PlanOption> {
+  onChoose(keep: PlanToKeep): void;
+}
+
+/** Two plans side by side, of which the wearer keeps one. */
+export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode {
+  const conventions = useConventions();
+  return (
+    <Stack testID="plan-choice">
+      <Text color="inkMuted">Only one plan can stay. Wear, photos and everything else from both are kept.</Text>
+      {(['incoming', 'own'] as const).map((side) => {
+        const { place, plan } = options[side];
+        return (
+          <Card key={side}>
+            <Text variant="eyebrow">{place}</Text>
+            <Stack gap="none">
+              <Text variant="label">
+                {plan.brand}, {countOf(plan.alignerCount, 'aligner')}
+              </Text>
+              <Text variant="caption">
+                From {formatDate(plan.startDate, 'withYear', conventions)} · {countOf(plan.defaultDays, 'day')} each ·
+                goal {formatBriefDuration(plan.dailyGoalMin * MINUTE)}
+              </Text>
+            </Stack>
+            <Button
+              variant="secondary"
+              label="Keep this plan"
+              aria-label={`Keep this plan: ${place}`}
+              onPress={() => onChoose(side)}
+              testID={`keep-${side}-plan`}
+            />
+          </Card>
+        );
+      })}
+    </Stack>
+  );
+}

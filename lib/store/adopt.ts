@@ -1,0 +1,95 @@
+/**
+ * The one way that records move from one owner to another: at a sign-in after use without an account, in a restore,
+ * and from an account that the server has lost. Some ids follow from the owner's, so those are worked out again.
+ */
+import { stageId } from '@/lib/domain/records/ids';
+import { ALIGNER_COUNT } from '@/lib/domain/records/plan';
+import { compareVersions, contentKey } from '@/lib/domain/records/sync-record';
+import type { Records } from '@/lib/domain/records/table';
+import { fromIso, toIso } from '@/lib/domain/time/units';
+
+import type { Draft } from './draft';
+import type { RecordStore } from './record-store';
+import type { StoredRecord } from './stored-record';
+
+/** What one owner hands to another. */
+export interface Belongings {
+  ownerId: string;
+  /** Of any kind, tombstones included, each at most once. */
+  records: readonly StoredRecord[];
+  /** The id that this device had under that owner, which a running break's alert is addressed to. */
+  deviceId?: string;
+}
+
+/** Whose plan, with its stages, stays when both owners have one. */
+export type PlanToKeep = 'own' | 'incoming';
+
+function stageIdsOf(planId: string): string[] {
+  return Array.from({ length: ALIGNER_COUNT.max }, (_, index) => stageId(planId, index + 1));
+}
+
+/** Replaces ids wherever they stand, so that a kind of record that this release does not know moves too. */
+function reassigned({ ownerId, records, deviceId }: Belongings, userId: string, newDeviceId?: string): StoredRecord[] {
+  const newStageIds = stageIdsOf(userId);
+  const newIds = new Map<unknown, string>(stageIdsOf(ownerId).map((id, index) => [id, newStageIds[index]]));
+  newIds.set(ownerId, userId);
+  if (deviceId && newDeviceId) newIds.set(deviceId, newDeviceId);
+  return records.map(({ pending: _pending, ...record }) => {
+    const fields = Object.entries(record.data).map(([name, value]) => [name, newIds.get(value) ?? value]);
+    return { ...record, id: newIds.get(record.id) ?? record.id, data: Object.fromEntries(fields) };
+  });
+}
+
+/** The Plan and its own stages. A later series has stages under its own id, and those merge like any other record. */
+function planPartOf(records: StoredRecord[], userId: string): StoredRecord[] {
+  const stageIds = new Set(stageIdsOf(userId));
+  return records.filter(({ entity, id }) => entity === 'Plan' || (entity === 'Stage' && stageIds.has(id)));
+}
+
+function hasPlan(records: readonly StoredRecord[]): boolean {
+  return records.some(({ entity, deleted }) => entity === 'Plan' && !deleted);
+}
+
+/** Whether the wearer must choose: two owners each have a plan, and keeping one would lose something of the other. */
+export function plansClash(own: Records, incoming: Belongings): boolean {
+  if (incoming.ownerId === own.userId || !own.Plan.get(own.userId) || !hasPlan(incoming.records)) return false;
+  return planPartOf(reassigned(incoming, own.userId), own.userId).some(({ entity, id, deleted, data }) => {
+    const counterpart = (entity === 'Plan' ? own.Plan : own.Stage).get(id);
+    return !deleted && contentKey(data) !== contentKey(counterpart?.data ?? {});
+  });
+}
+
+/** The incoming plan, stamped to outrank the one that it replaces, whose other stages are deleted. */
+function replacingPlan(draft: Draft, plan: StoredRecord[]): StoredRecord[] {
+  const incomingIds = new Set(plan.map(({ id }) => id));
+  const tombstones = planPartOf(draft.everySyncedRecord(), draft.records.userId)
+    .filter(({ id, deleted }) => !deleted && !incomingIds.has(id))
+    .map(({ entity, id, updatedAt }) => ({ entity, id, updatedAt, deleted: true, data: {} }));
+  return [...tombstones, ...plan].flatMap((record) => {
+    const own = draft.stored(record.entity, record.id);
+    if (!own) return record;
+    if (contentKey(own.data) === contentKey(record.data)) return [];
+    return { ...record, updatedAt: toIso(Math.max(draft.now + draft.sync.clockOffset, fromIso(own.updatedAt) + 1)) };
+  });
+}
+
+function offeredRecords(draft: Draft, incoming: Belongings, keepPlan: PlanToKeep): StoredRecord[] {
+  const { userId, Plan } = draft.records;
+  const records = reassigned(incoming, userId, draft.sync.deviceId);
+  if (incoming.ownerId === userId) return records;
+  const plan = new Set(planPartOf(records, userId));
+  const takesPlan = hasPlan(records) && (keepPlan === 'incoming' || !Plan.get(userId));
+  return [...records.filter((record) => !plan.has(record)), ...(takesPlan ? replacingPlan(draft, [...plan]) : [])];
+}
+
+/** Merges the records into the store and queues them for the server. Doing it twice is the same as doing it once. */
+export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan: PlanToKeep): Promise<void> {
+  return target.transact((draft) => {
+    const winners = offeredRecords(draft, incoming, keepPlan).filter((record) => {
+      const own = draft.stored(record.entity, record.id);
+      return !own || compareVersions(record, own) > 0;
+    });
+    const pending = { change: target.snapshot.revision + 1 };
+    draft.put(winners.map((record) => (record.entity === 'Local' ? record : { ...record, pending })));
+  });
+}
