@@ -10,7 +10,7 @@ import type { Letter } from './letters';
 import type { Delivery } from './mailer';
 import { OVERRUN_KEY_PREFIX, wantedOverrunMail } from './overrun-mail';
 import { wantedReminderMail } from './reminder-mail';
-import { MAX_ATTEMPTS, retryDelay } from './timing';
+import { MAX_ATTEMPTS, MAX_UNCONFIRMED_ATTEMPTS, retryDelay } from './timing';
 import { unsubscribeLink } from './unsubscribe';
 import type { Recipient, WantedMail } from './wanted-mail';
 
@@ -67,7 +67,8 @@ function nextAttempt(context: Context, userId: string): Promise<Attempt | null> 
 function stateAfter({ mail, attempts }: Attempt, delivery: Delivery, now: Instant): Tables['mail_log']['state'] {
   if (delivery === 'sent') return 'sent';
   const retryIsInTime = now + retryDelay(attempts, mail.lateness) < mail.dueAt + mail.lateness;
-  return delivery === 'deferred' && attempts < MAX_ATTEMPTS && retryIsInTime ? 'retrying' : 'failed';
+  const allowed = { deferred: MAX_ATTEMPTS, unconfirmed: MAX_UNCONFIRMED_ATTEMPTS, refused: 1 }[delivery];
+  return attempts < allowed && retryIsInTime ? 'retrying' : 'failed';
 }
 
 async function writeLog({ db }: Database, entry: Tables['mail_log']): Promise<void> {

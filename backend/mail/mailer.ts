@@ -1,30 +1,36 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
-import path from 'node:path';
 import { Readable } from 'node:stream';
 
 import type { FastifyBaseLogger } from 'fastify';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 
-import { SECOND, toIso } from '@/lib/domain/time/units';
-import { sha256 } from '../db/users';
+import { SECOND } from '@/lib/domain/time/units';
 import type { Settings } from '../settings';
 import { type Letter, letterHtml, letterText } from './letters';
+import { type Outbox, outboxIn } from './outbox';
+import { blamesTheAddress, enhancedStatusOf, type SmtpError } from './smtp-faults';
 
-/** `refused` is the mail server's final word on the address; `deferred` is worth another try. */
-export type Delivery = 'sent' | 'deferred' | 'refused';
+/**
+ * `refused` is the mail server's final word on the address, and `deferred` is worth another try.
+ * `unconfirmed` means that it took the whole mail and never answered, so it may or may not have it.
+ */
+export type Delivery = 'sent' | 'unconfirmed' | 'deferred' | 'refused';
 
 /** Awaited when only the mail's last line is left to send. If it rejects, the mail is withdrawn. */
 type HandOver = () => Promise<void>;
 type Message = SendMailOptions & { handOver: HandOver };
 
-export interface Mailer {
+export interface Mailer extends Pick<Outbox, 'forget' | 'prune'> {
   send(email: string, letter: Letter, handOver?: HandOver): Promise<Delivery>;
-  /** Deletes the address's mail from the outbox. */
-  forget(email: string): Promise<void>;
 }
 
 const SMTP_TIMEOUTS = { connectionTimeout: 8 * SECOND, greetingTimeout: 8 * SECOND, socketTimeout: 30 * SECOND };
+
+const LOG_LINES = {
+  unconfirmed: 'The mail server took a mail and never confirmed it',
+  refused: 'The mail server refused an address',
+  deferred: 'A mail could not be sent. If this lasts, check SMTP_URL and MAIL_FROM',
+} as const;
 
 function messageFor({ MAIL_FROM, PUBLIC_URL }: Settings, email: string, letter: Letter): SendMailOptions {
   const host = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost';
@@ -53,7 +59,7 @@ async function* endingAfter(handOver: HandOver, text: Readable): AsyncGenerator<
 }
 
 export function createMailer(settings: Settings, log: FastifyBaseLogger, print: (line: string) => void): Mailer {
-  const outbox = path.join(settings.DATA_DIR, 'outbox');
+  const outbox = outboxIn(settings.DATA_DIR);
   const smtp = settings.SMTP_URL ? createTransport({ url: settings.SMTP_URL, ...SMTP_TIMEOUTS }) : null;
   const composer = createTransport({ streamTransport: true, buffer: true, newline: 'windows' });
   for (const transport of [smtp, composer]) {
@@ -62,15 +68,9 @@ export function createMailer(settings: Settings, log: FastifyBaseLogger, print: 
       done();
     });
   }
-  const tagOf = (email: string): string => sha256(email).slice(0, 16);
 
   async function saveToOutbox(email: string, message: SendMailOptions): Promise<void> {
-    const name = `${toIso(Date.now()).replace(/[:.]/g, '-')}-${tagOf(email)}-${randomUUID().slice(0, 4)}`;
-    const file = path.join(outbox, `${name}.eml`);
-    const unfinished = path.join(outbox, `.${name}`);
-    await mkdir(outbox, { recursive: true, mode: 0o700 });
-    await writeFile(unfinished, (await composer.sendMail(message)).message);
-    await rename(unfinished, file);
+    const file = await outbox.save(email, (await composer.sendMail(message)).message as Buffer);
     print(`Mail saved as ${file}`);
   }
 
@@ -88,19 +88,15 @@ export function createMailer(settings: Settings, log: FastifyBaseLogger, print: 
         await (smtp ? smtp.sendMail(message) : saveToOutbox(email, message));
         return 'sent';
       } catch (error) {
-        // The error's own text can quote the address.
-        const { code, command, responseCode = 0 } = error as { code?: string; command?: string; responseCode?: number };
-        // A mail server that took the whole mail and gave no answer may well have it.
+        const fault = error as SmtpError;
+        const { code, command, responseCode } = fault;
         const unanswered = smtp && handedOver && !responseCode;
-        log.warn({ code, command, responseCode }, unanswered ? 'A mail went unconfirmed' : 'A mail could not be sent');
-        if (unanswered) return 'sent';
-        return command === 'RCPT TO' && responseCode >= 500 ? 'refused' : 'deferred';
+        const delivery = unanswered ? 'unconfirmed' : blamesTheAddress(fault) ? 'refused' : 'deferred';
+        log.warn({ code, command, responseCode, status: enhancedStatusOf(fault) }, LOG_LINES[delivery]);
+        return delivery;
       }
     },
-    async forget(email) {
-      await mkdir(outbox, { recursive: true, mode: 0o700 });
-      const names = (await readdir(outbox)).filter((name) => name.includes(tagOf(email)));
-      await Promise.all(names.map((name) => rm(path.join(outbox, name), { force: true })));
-    },
+    forget: outbox.forget,
+    prune: outbox.prune,
   };
 }

@@ -5,6 +5,8 @@ export const OVERRUN_GRACE = 5 * MINUTE;
 export const OVERRUN_LATENESS = 30 * MINUTE;
 export const REMINDER_LATENESS = DAY;
 export const MAX_ATTEMPTS = 15;
+/** Each attempt that goes unconfirmed may have arrived, and not every mailbox drops a repeat. */
+export const MAX_UNCONFIRMED_ATTEMPTS = 3;
 
 /** Five seconds, doubling, up to a tenth of how late the mail may be. */
 export function retryDelay(attempts: number, lateness: number): number {
