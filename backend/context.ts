@@ -1,7 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
 
 import type { Instant } from '@/lib/domain/time/units';
-import type { Eraser } from './account/erasure';
 import type { FindSignIn } from './auth/sign-ins';
 import type { Tokens } from './auth/tokens';
 import type { Database } from './db/database';
@@ -14,7 +13,6 @@ export interface Context extends Database {
   tokens: Tokens;
   findSignIn: FindSignIn;
   mailer: Mailer;
-  eraser: Eraser;
   log: FastifyBaseLogger;
   now(): Instant;
   startedAt: Instant;

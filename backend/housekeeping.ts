@@ -1,5 +1,6 @@
 import { DAY } from '@/lib/domain/time/units';
 
+import { finishErasures } from './account/erasure';
 import type { Context } from './context';
 import { OVERRUN_KEY_PREFIX } from './mail/overrun-mail';
 
@@ -7,7 +8,8 @@ import { OVERRUN_KEY_PREFIX } from './mail/overrun-mail';
 const REMINDER_LOG_LIFE = 4 * DAY;
 
 /** Removes what has expired, and what an earlier deletion could not finish. */
-export async function tidy({ db, now, sweepMedia, eraser }: Context): Promise<void> {
+export async function tidy(context: Context): Promise<void> {
+  const { db, now, sweepMedia, mailer } = context;
   await db.deleteFrom('codes').where('expires_at', '<', now()).execute();
   await db.deleteFrom('throttles').where('resets_at', '<', now()).execute();
   await db.deleteFrom('sign_ins').where('expires_at', '<', now()).execute();
@@ -17,5 +19,6 @@ export async function tidy({ db, now, sweepMedia, eraser }: Context): Promise<vo
     .where((row) => row('key', 'not like', `${OVERRUN_KEY_PREFIX}%`).or('state', '!=', 'sent'))
     .execute();
   await sweepMedia();
-  await eraser.erase();
+  await mailer.prune();
+  await finishErasures(context);
 }

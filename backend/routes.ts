@@ -5,6 +5,7 @@ import { accountRoutes } from './account/routes';
 import { authRoutes } from './auth/routes';
 import { authenticate } from './auth/sign-ins';
 import type { Context } from './context';
+import { healthRoutes } from './health';
 import { unsubscribeRoutes } from './mail/unsubscribe';
 import type { MediaLibrary } from './media/library';
 import { mediaRoutes } from './media/routes';
@@ -35,14 +36,7 @@ export const apiRoutes: FastifyPluginAsync<ApiOptions> = async (app, { context, 
     reply.header('cache-control', 'no-store');
     done();
   });
-  app.get(
-    '/health',
-    { schema: { summary: 'Check the server', description: 'Replies `{status: "ok"}` while the database answers.' } },
-    async () => {
-      await context.db.selectFrom('server_values').select('name').limit(1).execute();
-      return { status: 'ok' };
-    },
-  );
+  await app.register(healthRoutes, { context });
   await app.register(authRoutes, { context });
   await app.register(signedInRoutes, { context, media });
   await app.register(unsubscribeRoutes, { context });

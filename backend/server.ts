@@ -4,7 +4,6 @@ import type { FastifyInstance } from 'fastify';
 
 import { HOUR, type Instant, SECOND } from '@/lib/domain/time/units';
 
-import { createEraser } from './account/erasure';
 import { signInFinder } from './auth/sign-ins';
 import { createTokens } from './auth/tokens';
 import type { Context } from './context';
@@ -52,16 +51,13 @@ function addressOf({ server }: FastifyInstance, { HOST, PORT }: Settings): strin
   return `http://${host}:${(server.address() as AddressInfo | null)?.port ?? PORT}`;
 }
 
-function mediaStoreFor({ DATA_DIR, S3_URL: url, S3_KEY: key, S3_SECRET: secret }: Settings): MediaStore {
-  return openMediaStore({ dataDir: DATA_DIR, s3: url && key && secret ? { url, key, secret } : null });
-}
-
 export async function createServer(options: ServerOptions): Promise<Server> {
   const { settings, print, now = Date.now } = options;
   const app = await createApp(settings, print);
   const report = (what: string) => (err: unknown) => app.log.error({ err }, what);
   const database = await openDatabase(settings, report('A database connection was lost'), options.sqliteFile);
-  const media = createMediaLibrary({ db: database.db, store: options.mediaStore ?? mediaStoreFor(settings) });
+  const store = options.mediaStore ?? (await openMediaStore(settings));
+  const media = createMediaLibrary({ db: database.db, store });
   const context: Context = {
     ...database,
     settings,
@@ -72,7 +68,6 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     tokens: await createTokens(await readSigningSecret(database, settings), now),
     findSignIn: signInFinder(database),
     mailer: createMailer(settings, app.log, print),
-    eraser: createEraser(database, report('A deleted account could not be erased yet')),
     publicUrl: () => settings.PUBLIC_URL ?? addressOf(app, settings),
     sweepMedia: (userId) => media.sweep(userId).catch(report('Deleted photos could not be removed yet')),
   };
@@ -82,7 +77,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const mail = dueMail(context);
   const timers: ReturnType<typeof setInterval>[] = [];
   let tidying = Promise.resolve();
-  const startTidying = (): void => void (tidying = tidy(context).catch(report('Expired rows could not be removed')));
+  const startTidying = (): void => void (tidying = tidy(context).catch(report('Housekeeping could not be finished')));
 
   return {
     app,
@@ -100,7 +95,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       // A connection that was busy when the stop began would otherwise be kept alive for a minute.
       timers.push(setInterval(() => app.server.closeIdleConnections(), 50));
       timers.push(setInterval(() => app.server.closeAllConnections(), STOP_GRACE));
-      await Promise.all([app.close(), mail.stop(), context.eraser.stop(), tidying]);
+      await Promise.all([app.close(), mail.stop(), tidying]);
       timers.forEach(clearInterval);
       await mail.settled();
       await database.db.destroy();

@@ -1,6 +1,6 @@
-import { isIP } from 'node:net';
 import path from 'node:path';
 
+import ipaddr from 'ipaddr.js';
 import { z } from 'zod';
 
 function wholeNumber(min: number, max: number) {
@@ -13,10 +13,14 @@ function address(protocol: RegExp, example: string) {
 }
 
 function isProxy(entry: string): boolean {
-  const [ip, bits = '1', extra] = entry.split('/');
-  const widest = isIP(ip) === 4 ? 32 : 128;
-  const isRange = isIP(ip) > 0 && !extra && /^[1-9]\d*$/.test(bits) && Number(bits) <= widest;
-  return isRange || ['loopback', 'linklocal', 'uniquelocal'].includes(entry);
+  if (ipaddr.isValidCIDR(entry)) return ipaddr.parseCIDR(entry)[1] > 0;
+  const isAddress = ipaddr.IPv4.isValidFourPartDecimal(entry) || ipaddr.IPv6.isValid(entry);
+  return isAddress || ['loopback', 'linklocal', 'uniquelocal'].includes(entry);
+}
+
+function isLoopback(host: string): boolean {
+  const bare = host.replace(/^\[|\]$/g, '');
+  return bare === 'localhost' || (ipaddr.isValid(bare) && ipaddr.process(bare).range() === 'loopback');
 }
 
 const S3_NAMES = ['S3_URL', 'S3_KEY', 'S3_SECRET'] as const;
@@ -31,10 +35,17 @@ const environmentSchema = z.object({
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/database')
     .optional()
     .describe('A postgres:// address. Unset, the database is a SQLite file.'),
+  DATABASE_TIMEOUT_SECONDS: wholeNumber(1, 3600)
+    .default(20)
+    .describe('How long PostgreSQL may stay silent before its connection is replaced. Default 20.'),
   PUBLIC_URL: address(/^https?$/, 'https://aligners.example.org')
     .refine((url) => /^https?:\/\/[^/?#@]+\/?$/i.test(url), 'must be a scheme and a host, with no path')
     .optional()
-    .describe('Where wearers reach this server, for links in mail. Default http://HOST:PORT.'),
+    .describe('Where wearers reach this server, for invites and links in mail. Default http://HOST:PORT.'),
+  SIGN_UP: z
+    .enum(['open', 'invite'], 'must be open or invite')
+    .optional()
+    .describe('open or invite. Default invite once HOST or PUBLIC_URL lets others in.'),
   SMTP_URL: address(/^smtps?$/, 'smtps://user:password@host')
     .optional()
     .describe('An smtp:// or smtps:// address. Unset, mail is saved in DATA_DIR/outbox.'),
@@ -64,7 +75,13 @@ const environmentSchema = z.object({
     .describe('Calls to /auth that one IP address may make in a minute. Default 120.'),
 });
 
-export type Settings = z.output<typeof environmentSchema>;
+type Environment = z.output<typeof environmentSchema>;
+export type Settings = Omit<Environment, 'SIGN_UP'> & { signUp: 'open' | 'invite' };
+
+function letsOthersIn({ HOST, PUBLIC_URL }: Environment): boolean {
+  const hosts = PUBLIC_URL ? [HOST, new URL(PUBLIC_URL).hostname] : [HOST];
+  return !hosts.every(isLoopback);
+}
 
 export const SETTING_HELP = Object.entries(environmentSchema.shape).map(([name, { description }]) => ({
   name,
@@ -84,5 +101,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
     problems.push(`${missing.join(' and ')} must be set too: a bucket needs ${S3_NAMES.join(', ')}.`);
   }
   if (!data || problems.length > 0) throw new SetupError(problems.join('\n'));
-  return { ...data, DATA_DIR: path.resolve(data.DATA_DIR), PUBLIC_URL: data.PUBLIC_URL?.replace(/\/$/, '') };
+  const signUp = data.SIGN_UP ?? (letsOthersIn(data) ? 'invite' : 'open');
+  return { ...data, signUp, DATA_DIR: path.resolve(data.DATA_DIR), PUBLIC_URL: data.PUBLIC_URL?.replace(/\/$/, '') };
 }

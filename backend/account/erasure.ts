@@ -1,105 +1,62 @@
+// Clears the database of a deleted account. Its records go at once, and SQLite overwrites each with zeros. Stale
+// copies can stay in the spare room of pages that are still in use, so a VACUUM follows within the hour.
 import { randomUUID } from 'node:crypto';
-import { setTimeout } from 'node:timers/promises';
+import { setImmediate } from 'node:timers/promises';
 
-import { type Database, inTransaction, type SqliteConnection } from '../db/database';
-import { deleteInSteps, dropSpare, emptyJournal, rewriteTable, type Steps } from '../db/rewrite';
-import type { Tables } from '../db/schema';
+import type Sqlite from 'better-sqlite3';
+import { sql } from 'kysely';
 
-/** Those that say something about a person, with the address first, since a large `records` takes a while. */
-const PERSONAL_TABLES = [
-  'users',
-  'sign_ins',
-  'codes',
-  'throttles',
-  'mail_log',
-  'media',
-  'records',
-] as const satisfies (keyof Tables)[];
-const MARK = 'erasure_due';
+import type { Database } from '../db/database';
 
-export interface Eraser {
-  /** Within the transaction that deletes the account, so that a crash cannot lose the work that is left. */
-  mark(transaction: Database, userId: string): Promise<void>;
-  /** After that transaction, as a push that waits for the account's row holds up every push behind it. */
-  removeRecords(userId: string): Promise<void>;
-  /** Clears the database of what deleted accounts left. It never rejects: what fails is tried again later. */
-  erase(): Promise<void>;
-  /** Leaves the rest for the next start. */
-  stop(): Promise<void>;
+const VACUUM_MARK = 'erasure_due';
+const markOf = (userId: string) => `erasure_due ${userId}` as const;
+const RECORDS_PER_STEP = 1000;
+
+/** Within the transaction that deletes the account, so that a crash cannot lose the work that is left. */
+export async function markForErasure({ db }: Database, userId: string): Promise<void> {
+  await db
+    .insertInto('server_values')
+    .values({ name: markOf(userId), value: userId })
+    .execute();
 }
 
-/** PostgreSQL reuses the space in its own time, so only the records are left to do. Each account has its own mark. */
-function postgresEraser({ db }: Database, onError: (error: unknown) => void): Eraser {
-  const markOf = (userId: string) => `${MARK} ${userId}` as const;
-
-  async function removeRecords(userId: string): Promise<void> {
-    await db.deleteFrom('records').where('user_id', '=', userId).execute();
-    await db.deleteFrom('server_values').where('name', '=', markOf(userId)).execute();
-  }
-
-  async function removeMarked(): Promise<void> {
-    const marks = await db.selectFrom('server_values').select('value').where('name', 'like', markOf('%')).execute();
-    for (const { value: userId } of marks) await removeRecords(userId);
-  }
-
-  return {
-    async mark(transaction, userId) {
-      await transaction.db
-        .insertInto('server_values')
-        .values({ name: markOf(userId), value: userId })
-        .execute();
-    },
-    removeRecords,
-    erase: () => removeMarked().catch(onError),
-    stop: async () => undefined,
-  };
-}
-
-function* rewriteEverything(sqlite: SqliteConnection): Steps {
-  for (const table of PERSONAL_TABLES) {
-    // A crash can have cut `removeRecords` short.
-    yield* rewriteTable(sqlite, table, table === 'records' ? 'user_id in (select id from users)' : undefined);
-  }
-}
-
-export function createEraser(database: Database, onError: (error: unknown) => void): Eraser {
-  const { db, sqlite } = database;
-  if (!sqlite) return postgresEraser(database, onError);
-  let stopped = false;
-  let erasing = Promise.resolve();
-
-  /** Rests after each step for as long as it took, so that other calls always have half of the time. */
-  async function finish(steps: Steps): Promise<boolean> {
-    while (!stopped) {
-      const start = performance.now();
-      if (await inTransaction(database, async () => steps.next().done)) return true;
-      await setTimeout(performance.now() - start);
+/** The journal holds old copies of pages too. False while a backup is reading it, which is not waited for. */
+function emptyJournal({ db }: Database, sqlite: Sqlite.Database): Promise<boolean> {
+  return db.connection().execute(async () => {
+    const patience = sqlite.pragma('busy_timeout', { simple: true });
+    sqlite.pragma('busy_timeout = 0');
+    try {
+      return sqlite.pragma('wal_checkpoint(truncate)', { simple: true }) === 0;
+    } finally {
+      sqlite.pragma(`busy_timeout = ${patience}`);
     }
-    return false;
-  }
+  });
+}
 
-  /** One pass serves every deletion before it. One that comes during it changes the mark, and gets the next. */
-  async function eraseIfMarked(connection: SqliteConnection): Promise<void> {
-    const mark = await db.selectFrom('server_values').select('value').where('name', '=', MARK).executeTakeFirst();
-    if (!mark) return;
-    const rewritten = await finish(rewriteEverything(connection)).catch(async (error: unknown) => {
-      // On a full disk, the half-made copy has the room that wearers need.
-      await finish(dropSpare(connection));
-      throw error;
-    });
-    if (!rewritten || !(await db.connection().execute(async () => emptyJournal(connection)))) return;
-    await db.deleteFrom('server_values').where('name', '=', MARK).where('value', '=', mark.value).execute();
-  }
+/** In steps, and after the account's own row has gone, so that other wearers' pushes are not held up. */
+export async function eraseRecords(database: Database, userId: string): Promise<void> {
+  const { db, sqlite } = database;
+  const someStamps = db.selectFrom('records').select('stamp').where('user_id', '=', userId).limit(RECORDS_PER_STEP);
+  const step = db.deleteFrom('records').where('user_id', '=', userId).where('stamp', 'in', someStamps);
+  while ((await step.executeTakeFirst()).numDeletedRows > 0n) await setImmediate();
+  if (sqlite) await db.replaceInto('server_values').values({ name: VACUUM_MARK, value: randomUUID() }).execute();
+  await db.deleteFrom('server_values').where('name', '=', markOf(userId)).execute();
+  if (sqlite) await emptyJournal(database, sqlite);
+}
 
-  return {
-    async mark(transaction) {
-      await transaction.db.replaceInto('server_values').values({ name: MARK, value: randomUUID() }).execute();
-    },
-    removeRecords: async (userId) => void (await finish(deleteInSteps(sqlite, 'records', 'user_id = ?', userId))),
-    erase: () => (erasing = erasing.then(() => (stopped ? undefined : eraseIfMarked(sqlite))).catch(onError)),
-    stop() {
-      stopped = true;
-      return erasing;
-    },
-  };
+/** Finishes any erasure that was cut short. Then one VACUUM serves every deletion before it. */
+export async function finishErasures(database: Database): Promise<void> {
+  const { db, sqlite } = database;
+  const marks = db.selectFrom('server_values').selectAll();
+  for (const { value } of await marks.where('name', 'like', markOf('%')).execute()) await eraseRecords(database, value);
+
+  const mark = await marks.where('name', '=', VACUUM_MARK).executeTakeFirst();
+  if (!sqlite || !mark) return;
+  await sql`vacuum`.execute(db);
+  // A deletion in the meantime has changed the mark's value, and gets the next VACUUM.
+  if (await emptyJournal(database, sqlite))
+    await db
+      .deleteFrom('server_values')
+      .where((row) => row.and(mark))
+      .execute();
 }

@@ -3,12 +3,26 @@ import { setImmediate } from 'node:timers/promises';
 import { stageSchedule } from '@/lib/domain/plan/schedule';
 import { toIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import type { User } from '../db/schema';
+import type { RecordRow, User } from '../db/schema';
 import { accountUser } from '../db/users';
-import { readLivePage } from '../sync/keyed-rows';
 import { readLive } from '../sync/record-rows';
 
 const PAGE_RECORDS = 2000;
+
+type PageRow = Pick<RecordRow, 'entity' | 'id' | 'body'>;
+
+/** The next records that are not deleted, in an order that no edit changes. */
+function pageAfter({ db }: Context, userId: string, last?: PageRow): Promise<PageRow[]> {
+  const page = db
+    .selectFrom('records')
+    .select(['entity', 'id', 'body'])
+    .where((row) => row.and({ user_id: userId, deleted: 0 }))
+    .orderBy('entity')
+    .orderBy('id')
+    .limit(PAGE_RECORDS);
+  if (!last) return page.execute();
+  return page.where((row) => row(row.refTuple('entity', 'id'), '>', row.tuple(last.entity, last.id))).execute();
+}
 
 /** A stage's record keeps the start that it was written with, which an edit to an earlier stage may have shifted. */
 async function stageRedater(context: Context, userId: string): Promise<(body: string) => string> {
@@ -35,12 +49,12 @@ export async function* exportAccount(context: Context, user: User): AsyncGenerat
   const head = { exportedAt: toIso(context.now()), user: { ...accountUser(user), createdAt: toIso(user.created_at) } };
   yield `${JSON.stringify(head).slice(0, -1)},"records":[`;
   const redated = await stageRedater(context, user.id);
-  let rows = await readLivePage(context, { user_id: user.id }, PAGE_RECORDS);
+  let rows = await pageAfter(context, user.id);
   for (let separator = '\n'; rows.length > 0; separator = ',\n') {
     yield separator + rows.map(({ entity, body }) => (entity === 'Stage' ? redated(body) : body)).join(',\n');
     // SQLite answers at once, so nothing else would get a turn.
     await setImmediate();
-    rows = await readLivePage(context, rows[rows.length - 1], PAGE_RECORDS);
+    rows = await pageAfter(context, user.id, rows.at(-1));
   }
   yield '\n]}\n';
 }

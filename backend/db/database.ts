@@ -1,24 +1,22 @@
+import { Socket } from 'node:net';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
 import { SECOND } from '@/lib/domain/time/units';
 import type { Db } from './schema';
 
-export type SqliteConnection = Sqlite.Database & {
-  /** Like `prepare`, but compiles each text only once. */
-  statement(text: string): Sqlite.Statement;
-};
-
 export interface Database {
   db: Db;
   /** The connection under `db`, or null on PostgreSQL. */
-  sqlite: SqliteConnection | null;
+  sqlite: Sqlite.Database | null;
 }
 
 const MAX_PREPARED_STATEMENTS = 500;
+/** A longer statement lists many rows. It is seldom run twice, and takes much memory to keep. */
+const MAX_PREPARED_LENGTH = 2000;
 
 export function sqliteFileIn(dataDir: string): string {
   return path.join(dataDir, 'aligner-tracker.db');
@@ -40,15 +38,22 @@ export function openSqlite(file: string): Database {
       if (prepared.size >= MAX_PREPARED_STATEMENTS) prepared.clear();
       // Transactions here read and then write, which a plain `begin` cannot do once another process has written.
       statement = sqlite.prepare(text === 'begin' ? 'begin immediate' : text);
-      prepared.set(text, statement);
+      if (text.length <= MAX_PREPARED_LENGTH) prepared.set(text, statement);
     }
     return statement;
   }
   const dialect = new SqliteDialect({ database: { prepare, close: () => sqlite.close() } });
-  return { db: new Kysely({ dialect }), sqlite: Object.assign(sqlite, { statement: prepare }) };
+  return { db: new Kysely({ dialect }), sqlite };
 }
 
-export function openPostgres(connectionString: string, onError: (error: Error) => void): Database {
+/** A connection that a firewall drops is never closed, so without a limit its query would wait for ever. */
+function socketThatGivesUp(patience: number): Socket {
+  const socket = new Socket();
+  return socket.setTimeout(patience, () => socket.destroy(new Error('The database did not answer in time.')));
+}
+
+/** `patience` is how long a connection may stay silent, in milliseconds. */
+export function openPostgres(connectionString: string, patience: number, onError: (error: Error) => void): Database {
   // Instants and counts are far below 2^53.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -56,8 +61,9 @@ export function openPostgres(connectionString: string, onError: (error: Error) =
     connectionString,
     types,
     connectionTimeoutMillis: 10 * SECOND,
-    // A server that vanishes in a transaction must not keep its wearers' rows locked.
-    idle_in_transaction_session_timeout: 30 * SECOND,
+    stream: () => socketThatGivesUp(patience),
+    // An unused connection is silent too, so it is closed before that would count as a fault.
+    idleTimeoutMillis: patience / 2,
   });
   // A dropped connection, idle or in use, is an event that would otherwise end the process.
   pool.on('error', onError);
@@ -70,5 +76,9 @@ export function inTransaction<Result>(
   { db, sqlite }: Database,
   work: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
-  return db.transaction().execute((transaction) => work({ db: transaction, sqlite }));
+  return db.transaction().execute(async (transaction) => {
+    // A server that vanishes must not keep its wearers' rows locked. PgBouncer refuses this as a connection setting.
+    if (!sqlite) await sql`set local idle_in_transaction_session_timeout = '30s'`.execute(transaction);
+    return work({ db: transaction, sqlite });
+  });
 }

@@ -21,6 +21,7 @@ export interface Tables {
     /** This wearer's part of the epoch. */
     restore_noticed_at: Generated<Instant>;
     record_count: Generated<number>;
+    record_bytes: Generated<number>;
     /** When to look at this wearer's mail next. */
     mail_due_at: Instant | null;
     mail_leased_until: Generated<Instant>;
@@ -59,7 +60,10 @@ export interface Tables {
     at: Instant;
   };
   media: { user_id: string; media_key: string; size: number };
-  server_values: { name: 'epoch' | 'signing_secret' | 'erasure_due' | `erasure_due ${string}`; value: string };
+  server_values: {
+    name: 'epoch' | 'signing_secret' | 'health_probe' | 'erasure_due' | `erasure_due ${string}`;
+    value: string;
+  };
 }
 
 export type Db = Kysely<Tables>;

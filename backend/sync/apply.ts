@@ -3,11 +3,9 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
 import { mailDueAfter } from '../mail/timing';
-import { readBodies, type RecordKey, writeRows, type Written } from './keyed-rows';
+import { nameOf, readBodies, type RecordKey, upsertRows } from './keyed-rows';
+import { whyNoRoom } from './quota';
 import { rowOf } from './record-rows';
-
-/** Tombstones count too. Three years of diligent use make about 25,000. */
-export const MAX_RECORDS_PER_ACCOUNT = 500_000;
 
 /** Checked records for a user whose row the transaction has locked. Writes for one user share one `user` object. */
 export interface Write {
@@ -20,40 +18,45 @@ interface Slot {
   user: User;
   key: RecordKey;
   winner: SyncRecord | null;
-  wasEmpty: boolean;
+  /** The winner as JSON, and empty without one. */
+  body: string;
   changed: boolean;
 }
 
-function stampRow({ now, startedAt }: Context, user: User, record: SyncRecord): RecordRow {
+function stampRow({ now, startedAt }: Context, { user, winner, body }: Slot): RecordRow {
   if (user.last_stamp < startedAt) Object.assign(user, { gap_from: user.last_stamp, gap_to: startedAt });
   const at = now();
   user.last_stamp = Math.max(at, startedAt, user.last_stamp + 1);
-  const row = rowOf(user.id, record, user.last_stamp);
+  const row = rowOf(user.id, winner!, body, user.last_stamp);
   const mailDue = mailDueAfter(row.entity, row.moment, at);
   if (user.email_verified && mailDue < (user.mail_due_at ?? Infinity)) user.mail_due_at = mailDue;
   return row;
 }
 
-function offer(slot: Slot, record: SyncRecord): void {
-  if (slot.winner) {
-    if (compareVersions(record, slot.winner) <= 0) return;
-  } else {
-    if (slot.user.record_count >= MAX_RECORDS_PER_ACCOUNT) return;
-    slot.user.record_count += 1;
-    slot.wasEmpty = true;
-  }
-  slot.winner = record;
-  slot.changed = true;
+/** Makes the record its slot's winner if it is the later one. Answers with a message when there is no room for it. */
+function offer(slot: Slot, record: SyncRecord): string | null {
+  if (slot.winner && compareVersions(record, slot.winner) <= 0) return null;
+  const body = JSON.stringify(record);
+  const [addedRecords, addedBytes] = [slot.winner ? 0 : 1, Buffer.byteLength(body) - Buffer.byteLength(slot.body)];
+  const noRoom = whyNoRoom(slot.user, addedRecords, addedBytes);
+  if (noRoom) return noRoom;
+  slot.user.record_count += addedRecords;
+  slot.user.record_bytes += addedBytes;
+  Object.assign(slot, { winner: record, body, changed: true });
+  return null;
 }
 
-function resultOf({ winner }: Slot, record: SyncRecord): PushResult {
+function resultOf({ winner }: Slot, record: SyncRecord, noRoom: string | null): PushResult {
   const { entity, id } = record;
-  if (!winner) {
-    const message = `An account holds at most ${MAX_RECORDS_PER_ACCOUNT} records.`;
-    return { entity, id, status: 'rejected', code: 'too_many_records', message };
-  }
-  const won = winner === record || compareVersions(record, winner) === 0;
-  return won ? { entity, id, status: 'applied' } : { entity, id, status: 'stale', record: winner };
+  if (noRoom) return { entity, id, status: 'rejected', code: 'too_many_records', message: noRoom };
+  const won = winner === record || compareVersions(record, winner!) === 0;
+  return won ? { entity, id, status: 'applied' } : { entity, id, status: 'stale', record: winner! };
+}
+
+async function saveCounters({ db }: Database, user: User): Promise<void> {
+  const { last_stamp, gap_from, gap_to, record_count, record_bytes, mail_due_at } = user;
+  const counters = { last_stamp, gap_from, gap_to, record_count, record_bytes, mail_due_at };
+  await db.updateTable('users').set(counters).where('id', '=', user.id).execute();
 }
 
 /** Last write wins. Gives each write's results, in the order of its records. */
@@ -61,14 +64,9 @@ export async function applyWrites(context: Context, transaction: Database, write
   const slotsByName = new Map<string, Slot>();
   const slotsOfWrites = writes.map(({ user, records }) =>
     records.map(({ entity, id }) => {
-      const name = `${user.id} ${entity} ${id}`;
-      const slot = slotsByName.get(name) ?? {
-        user,
-        key: { user_id: user.id, entity, id },
-        winner: null,
-        wasEmpty: false,
-        changed: false,
-      };
+      const key = { user_id: user.id, entity, id };
+      const name = nameOf(key);
+      const slot = slotsByName.get(name) ?? { user, key, winner: null, body: '', changed: false };
       slotsByName.set(name, slot);
       return slot;
     }),
@@ -78,13 +76,18 @@ export async function applyWrites(context: Context, transaction: Database, write
     transaction,
     slots.map(({ key }) => key),
   );
-  bodies.forEach((body, index) => (slots[index].winner = body === null ? null : JSON.parse(body)));
-  writes.forEach(({ records }, write) => records.forEach((record, at) => offer(slotsOfWrites[write][at], record)));
+  bodies.forEach((body, index) => body && Object.assign(slots[index], { body, winner: JSON.parse(body) }));
+  const noRoom = writes.map(({ records }, write) =>
+    records.map((record, at) => offer(slotsOfWrites[write][at], record)),
+  );
 
   const changed = slots.filter((slot) => slot.changed);
-  const written: Written = { added: [], replaced: [], users: [...new Set(changed.map(({ user }) => user))] };
-  for (const { user, winner, wasEmpty } of changed)
-    written[wasEmpty ? 'added' : 'replaced'].push(stampRow(context, user, winner!));
-  if (changed.length > 0) await writeRows(transaction, written);
-  return writes.map(({ records }, write) => records.map((record, at) => resultOf(slotsOfWrites[write][at], record)));
+  await upsertRows(
+    transaction,
+    changed.map((slot) => stampRow(context, slot)),
+  );
+  for (const user of new Set(changed.map((slot) => slot.user))) await saveCounters(transaction, user);
+  return writes.map(({ records }, write) =>
+    records.map((record, at) => resultOf(slotsOfWrites[write][at], record, noRoom[write][at])),
+  );
 }

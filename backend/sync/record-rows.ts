@@ -22,9 +22,8 @@ function momentOf({ entity, deleted, data }: SyncRecord): Instant | null {
   return kind === 'overrun' && state === 'scheduled' ? fromIso(fireAtUtc) : null;
 }
 
-export function rowOf(userId: string, record: SyncRecord, stamp: Instant): RecordRow {
+export function rowOf(userId: string, record: SyncRecord, body: string, stamp: Instant): RecordRow {
   const { entity, id, deleted } = record;
-  const body = JSON.stringify(record);
   return { user_id: userId, entity, id, stamp, deleted: deleted ? 1 : 0, moment: momentOf(record), body };
 }
 

@@ -1,10 +1,12 @@
+import { constants } from 'node:zlib';
+
+import compress from '@fastify/compress';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
 import { fromIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import { sendJsonText } from '../http/json-text';
 import { groupCommit } from './group-commit';
 import { pull } from './pull';
 import { push } from './push';
@@ -25,6 +27,12 @@ const sinceField = z.iso.datetime({
 
 export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
   const commit = groupCommit(context);
+  await app.register(compress, {
+    encodings: ['gzip'],
+    threshold: 16_384,
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 },
+    globalDecompression: false,
+  });
 
   app.post(
     '/sync/push',
@@ -55,6 +63,6 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (ap
       },
     },
     async ({ userId, query: { since } }, reply) =>
-      sendJsonText(reply, await pull(context, userId, since ? fromIso(since) : 0)),
+      reply.type('application/json; charset=utf-8').send(await pull(context, userId, since ? fromIso(since) : 0)),
   );
 };
