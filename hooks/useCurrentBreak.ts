@@ -1,6 +1,6 @@
+import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { useLiveValue } from '@/lib/device/shared-state';
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
 import { currentBreak, type RunningBreak } from '@/lib/domain/wear/overrun';
 import { useTracker } from '@/lib/store/state';
@@ -17,5 +17,5 @@ function eachSecond(check: () => void): () => void {
 
 /** Negative before the instant. It turns on the instant's own second, and redraws only then. */
 export function useMinutesSince(instant: Instant): number {
-  return useLiveValue(eachSecond, () => wholeMinutes(Date.now() - instant));
+  return useSyncExternalStore(eachSecond, () => wholeMinutes(Date.now() - instant));
 }

@@ -11,10 +11,11 @@ import { useConventions, useDeviceZone, useTickingNow } from '@/hooks/useClock';
 import { usePlan } from '@/hooks/useRecords';
 import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { SNOOZE_MINUTES } from '@/lib/domain/alerts/alert';
+import { limitThisBreak, snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { breakLimitChoices } from '@/lib/domain/alerts/break-limits';
 import { formatBriefDuration, formatStopwatch, formatTime } from '@/lib/domain/time/format';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import { limitThisBreak, type RunningBreak, snoozeOverrun } from '@/lib/domain/wear/overrun';
+import { type RunningBreak } from '@/lib/domain/wear/overrun';
 import { useTracker } from '@/lib/store/state';
 
 const inWords = (minutes: number): string => formatBriefDuration(minutes * MINUTE);

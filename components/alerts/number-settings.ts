@@ -1,9 +1,9 @@
+import { changeOutLimit } from '@/lib/domain/alerts/break-edits';
 import { outLimitField } from '@/lib/domain/records/plan';
 import { reminderSettingsSchema } from '@/lib/domain/records/reminders';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
-import { changeOutLimit } from '@/lib/domain/wear/overrun';
 import { countOf } from '@/lib/domain/wording';
 
 import type { NumberSetting } from './NumberSettingRow';

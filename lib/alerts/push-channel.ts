@@ -21,8 +21,8 @@ export const localPushChannel: PushChannel = {
 export function runPushChannel(channel: PushChannel): void {
   channel.onReceive(() => void syncNow());
   useTracker.subscribe(async ({ account }, previous) => {
-    if (account?.user.id === previous.account?.user.id) return;
-    if (previous.account) await channel.unregister();
-    if (account) await channel.register();
+    if (account?.user?.id === previous.account?.user?.id) return;
+    if (previous.account?.user) await channel.unregister();
+    if (account?.user) await channel.register();
   });
 }

@@ -1,10 +1,11 @@
+import { create } from 'zustand';
+
 import { notifications } from '@/lib/device/notifications';
-import { sharedState } from '@/lib/device/shared-state';
 import { type AlertReach, askedForAlerts } from '@/lib/domain/alerts/reach';
 import { perform } from '@/lib/store/state';
 
 /** As last read from the system; null until then. The scheduler and the banners both follow it. */
-export const useAlertReach = sharedState<AlertReach | null>(() => null);
+export const useAlertReach = create<AlertReach | null>(() => null);
 
 export async function refreshReach(): Promise<AlertReach> {
   const reach = await notifications.readReach();

@@ -4,9 +4,9 @@ import { test } from 'node:test';
 
 import { tidy } from '@/backend/housekeeping';
 import { MAX_ATTEMPTS } from '@/backend/mail/timing';
+import { snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
-import { snoozeOverrun } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 
 import { onBothEngines } from './support';

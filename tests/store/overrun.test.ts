@@ -4,13 +4,14 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { limitThisBreak, snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { pressAlertButton } from '@/lib/domain/alerts/edits';
 import { wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits';
-import { currentBreak, limitThisBreak, snoozeOverrun } from '@/lib/domain/wear/overrun';
+import { currentBreak } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 import { mergePullReply } from '@/lib/sync/merge';
 

@@ -16,7 +16,7 @@ function LinkRow({ to, ...row }: { to: Href; icon: IconName; title: string; subt
 
 export default function MoreScreen(): ReactNode {
   const plan = usePlan();
-  const email = useTracker(({ account }) => account?.user.email);
+  const email = useTracker(({ account }) => account?.user?.email ?? 'On this device only');
   const planSummary = plan ? `${plan.brand} · ${countOf(plan.alignerCount, 'aligner')}` : undefined;
   return (
     <Screen>

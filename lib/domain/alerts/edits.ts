@@ -1,9 +1,10 @@
 import type { Edit } from '../records/context';
 import { localValue } from '../records/local-value';
 import { type Instant, SECOND } from '../time/units';
-import { currentBreak, snoozeOverrun } from '../wear/overrun';
+import { currentBreak } from '../wear/overrun';
 import { tapIn } from '../wear/taps';
 import { type AlertButton, type BreakMark, SNOOZE_MINUTES } from './alert';
+import { snoozeOverrun } from './break-edits';
 
 /** A button on an alert. It does nothing once its break is over or its snooze is saved, so it can run twice. */
 export function pressAlertButton(button: AlertButton, mark: BreakMark): Edit {

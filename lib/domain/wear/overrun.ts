@@ -1,156 +1,162 @@
-import { type Edit, type Occasion, Refusal } from '../records/context';
+/**
+ * The break that is running now, and the `Notification` record that stands for its alert.
+ *
+ * The break itself is worked out from the sessions. The record adds what they cannot say: which device alerts, a snooze,
+ * and a limit chosen for this break alone. The server mails from it, so `settleOverrun` updates it after every write.
+ */
+import type { Edit, Occasion } from '../records/context';
 import type { Change, Row } from '../records/entities';
 import type { Plan } from '../records/plan';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
-import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
+import { todayFor } from '../time/today';
+import { DAY, fromIso, type Instant, MINUTE, toIso } from '../time/units';
 import { wearState } from './history';
-import { todayFor } from './view';
 
 type BreakRecords = Pick<Records, 'userId' | 'history' | 'Plan' | 'Notification'>;
 
-/** Who alerts for a break, and what the wearer has chosen for that break alone. */
-type Terms = Pick<Notification, 'deviceId' | 'limitMin' | 'snoozedUntil'>;
+/** The part of the record that cannot be worked out again. */
+type AlertChoices = Pick<Notification, 'deviceId' | 'limitMin' | 'snoozedUntil'>;
 
-/** The break that is running now. */
-export interface RunningBreak {
-  /** The session that it ended, which is also the id of its Notification. */
-  sessionId: string;
-  outAt: Instant;
+interface Deadlines {
   limitMin: number;
   /** When the limit runs out, whatever has been snoozed. */
   limitAt: Instant;
   /** When to alert: the limit, or the end of a snooze if that is later. */
   alertAt: Instant;
+}
+
+export interface RunningBreak extends Deadlines {
+  /** The session that it ended, which is also the id of its Notification. */
+  sessionId: string;
+  outAt: Instant;
   /** Null when nobody is to be alerted, as after filling in an earlier day. */
   notification: Notification | null;
 }
 
-function deadlines(
-  outAt: Instant,
-  plan: Plan,
-  terms: Terms | null,
-): Pick<RunningBreak, 'limitMin' | 'limitAt' | 'alertAt'> {
-  const limitMin = terms?.limitMin ?? plan.outLimitMin;
+/** Each deletion rewrites a stored shard, so a tap does only a few. */
+const DELETIONS_PER_OUT = 8;
+
+function deadlinesOf(outAt: Instant, plan: Plan, choices: AlertChoices | null): Deadlines {
+  const limitMin = choices?.limitMin ?? plan.outLimitMin;
   const limitAt = outAt + limitMin * MINUTE;
-  return { limitMin, limitAt, alertAt: Math.max(limitAt, terms?.snoozedUntil ? fromIso(terms.snoozedUntil) : limitAt) };
+  const snoozeEnd = choices?.snoozedUntil ? fromIso(choices.snoozedUntil) : limitAt;
+  return { limitMin, limitAt, alertAt: Math.max(limitAt, snoozeEnd) };
 }
 
-/** Worked out from state alone: the end of the latest session plus the limit. Null while the aligners are in. */
+/** Null while the aligners are in. */
 export function currentBreak(records: BreakRecords): RunningBreak | null {
   const state = wearState(records.history);
   const plan = planOf(records);
   if (state.side !== 'out' || !plan) return null;
-  const stored = records.Notification.get(state.session.id)?.data;
-  const notification = stored && stored.state !== 'cancelled' ? stored : null;
   const { since: outAt, session } = state;
-  return { sessionId: session.id, outAt, ...deadlines(outAt, plan, notification), notification };
+  const stored = records.Notification.get(session.id)?.data;
+  const notification = stored && stored.state !== 'cancelled' ? stored : null;
+  return { sessionId: session.id, outAt, ...deadlinesOf(outAt, plan, notification), notification };
 }
 
-/** The record of this very Out, even if cancelled. An earlier Out that was undone had the same id. */
-function storedFor({ sessionId, outAt }: RunningBreak, records: Records): Notification | null {
+function beganWithATap({ sessionId }: RunningBreak, records: Records): boolean {
+  return Boolean(records.WearSession.get(sessionId)?.data.outEventId);
+}
+
+/** What this break had before an In cancelled it. An Out that was undone leaves the same id with another time. */
+function choicesBeforeCancelling({ sessionId, outAt }: RunningBreak, records: Records): AlertChoices | null {
   const stored = records.Notification.get(sessionId)?.data;
   return stored?.outAtUtc === toIso(outAt) ? stored : null;
 }
 
-function isTapped({ sessionId }: RunningBreak, records: Records): boolean {
-  return Boolean(records.WearSession.get(sessionId)?.data.outEventId);
+/** The wearer is filling in the log for a past day, which says nothing about where the aligners are now. */
+function wasTypedForAnEarlierDay(running: RunningBreak, records: Records, { now, deviceZone }: Occasion): boolean {
+  const dateAt = (instant: Instant): string => todayFor(planOf(records), instant, deviceZone);
+  return !beganWithATap(running, records) && dateAt(running.outAt - 1) < dateAt(now);
 }
 
-function fillsInAnEarlierDay(removal: RunningBreak, records: Records, { now, deviceZone }: Occasion): boolean {
-  if (isTapped(removal, records)) return false;
-  const plan = planOf(records);
-  return todayFor(plan, removal.outAt - 1, deviceZone) < todayFor(plan, now, deviceZone);
-}
-
-function termsAfterWrite(
+/** The running break's choices after an edit on this device. Null when it is to alert nobody. */
+function choicesAfterEdit(
   before: RunningBreak | null,
   after: RunningBreak,
   records: Records,
   occasion: Occasion,
-): Terms | null {
-  const sameSession = before?.sessionId === after.sessionId;
-  // Splitting or merging sessions can hand the running break to another one.
-  if (before?.outAt === after.outAt) return sameSession ? after.notification : before.notification;
+): AlertChoices | null {
+  const isSameSession = before?.sessionId === after.sessionId;
 
-  const corrected = sameSession ? after.notification : null;
-  if (fillsInAnEarlierDay(after, records, occasion)) {
-    // Correcting a running break across midnight keeps its alert. Only reviving one that is spent is filling in.
-    const revives = before !== null && before.alertAt <= occasion.now && after.outAt > before.outAt;
-    return revives ? null : corrected;
+  // The same break. If sessions were split or joined, its record is still under the former session's id.
+  if (before?.outAt === after.outAt) return isSameSession ? after.notification : before.notification;
+
+  // The same break with its Out corrected. Adding wear to yesterday must not set off an alert that has already come.
+  if (before && isSameSession && after.notification) {
+    const wouldAlertAgain = before.alertAt <= occasion.now && after.outAt > before.outAt;
+    return wouldAlertAgain && wasTypedForAnEarlierDay(after, records, occasion) ? null : after.notification;
   }
-  if (corrected) return corrected;
-  // Undoing an In resumes the same break, with its snooze or its own limit. Any other Out is a new one.
-  return { ...storedFor(after, records), deviceId: occasion.deviceId };
+
+  // A new break, or one that goes on because its In was undone.
+  if (wasTypedForAnEarlierDay(after, records, occasion)) return null;
+  return { ...choicesBeforeCancelling(after, records), deviceId: occasion.deviceId };
 }
 
-/** A mend can hand another device's Out to a later session than the one that device closed. It keeps the alert. */
-function strandedAlert({ outAt, notification }: RunningBreak, records: Records): Row<'Notification'> | undefined {
+/** The running break's choices after a pull, which may have cancelled or deleted the record of an Out that still stands. */
+function choicesAfterPull(before: RunningBreak | null, after: RunningBreak, records: Records): AlertChoices | null {
+  if (after.notification || !beganWithATap(after, records)) return after.notification;
+  const isSameBreak = before?.sessionId === after.sessionId || before?.outAt === after.outAt;
+  return choicesBeforeCancelling(after, records) ?? (isSameBreak ? before.notification : null);
+}
+
+/** A device that had missed some taps files its alert under an earlier session than the one that its Out really ended. */
+function misfiledRecord({ outAt, notification }: RunningBreak, records: Records): Row<'Notification'> | undefined {
   if (notification) return undefined;
   const outAtUtc = toIso(outAt);
   return records.Notification.rows().find(({ data }) => data.state === 'scheduled' && data.outAtUtc === outAtUtc);
 }
 
-/** A tapped Out that still stands gets its alert back when the tap that cancelled it was undone on another device. */
-function termsAfterPull(before: RunningBreak | null, after: RunningBreak, records: Records): Terms | null {
-  if (after.notification || !isTapped(after, records)) return after.notification;
-  const isSameBreak = before?.sessionId === after.sessionId || before?.outAt === after.outAt;
-  return storedFor(after, records) ?? (isSameBreak ? before.notification : null);
+function cancellation(id: string, running: RunningBreak | null, records: Records): Change[] {
+  const stored = records.Notification.get(id)?.data;
+  if (!stored) return [];
+  // A break that goes on under another id takes its chosen limit along.
+  const limitMin = running && stored.outAtUtc === toIso(running.outAt) ? null : stored.limitMin;
+  return [{ entity: 'Notification', id, data: { ...stored, limitMin, state: 'cancelled' } }];
+}
+
+function scheduling(running: RunningBreak, choices: AlertChoices, records: Records): Change[] {
+  const { sessionId, outAt, notification: stored } = running;
+  const fireAtUtc = toIso(deadlinesOf(outAt, planOf(records)!, choices).alertAt);
+  const outAtUtc = toIso(outAt);
+  // Writing it again would turn the server's `sent` back into `scheduled`.
+  if (choices === stored && stored.fireAtUtc === fireAtUtc && (stored.outAtUtc ?? outAtUtc) === outAtUtc) return [];
+  const { deviceId, limitMin, snoozedUntil } = choices;
+  const data = { kind: 'overrun', state: 'scheduled', fireAtUtc, outAtUtc, deviceId, limitMin, snoozedUntil } as const;
+  return [{ entity: 'Notification', id: sessionId, data }];
 }
 
 /**
- * Keeps the overrun Notification, which the server mails from, in step with the records.
- * It follows every write. `occasion` is null for records that came from another device.
+ * Deletes the records of finished breaks after a day, when no Undo will want them back.
+ * One with a chosen limit stays, because that is the limit which its break is judged by.
+ */
+export const forgetFinishedAlerts: Edit = (records, { now }) => {
+  const runningId = currentBreak(records)?.sessionId;
+  const dayAgo = toIso(now - DAY);
+  return records.Notification.rows()
+    .filter(({ id, data }) => data.kind === 'overrun' && data.fireAtUtc < dayAgo && !data.limitMin && id !== runningId)
+    .map(({ id }) => ({ entity: 'Notification', id, data: null }));
+};
+
+/**
+ * The changes that make the Notifications agree with the sessions after a write.
+ * `before` is the break that was running until that write, and `occasion` is null when the write was a pull.
  */
 export function settleOverrun(before: RunningBreak | null, records: Records, occasion: Occasion | null): Change[] {
-  const cancel = (id: string | undefined): Change[] => {
-    const row = id ? records.Notification.get(id) : undefined;
-    return row ? [{ entity: 'Notification', id: row.id, data: { ...row.data, state: 'cancelled' } }] : [];
-  };
   const after = currentBreak(records);
-  const ended = before?.sessionId === after?.sessionId ? [] : cancel(before?.sessionId);
+  const ended = before && before.sessionId !== after?.sessionId ? cancellation(before.sessionId, after, records) : [];
   if (!after) return ended;
 
-  const stranded = occasion ? undefined : strandedAlert(after, records);
-  const terms = occasion
-    ? termsAfterWrite(before, after, records, occasion)
-    : (stranded?.data ?? termsAfterPull(before, after, records));
-  if (!terms) return [...ended, ...cancel(after.sessionId)];
-
-  const { deviceId, limitMin, snoozedUntil } = terms;
-  const fireAtUtc = toIso(deadlines(after.outAt, planOf(records)!, terms).alertAt);
-  const outAtUtc = toIso(after.outAt);
-  const live = after.notification;
-  if (terms === live && live.fireAtUtc === fireAtUtc && (live.outAtUtc ?? outAtUtc) === outAtUtc) return ended;
-  const data = { kind: 'overrun', state: 'scheduled', fireAtUtc, outAtUtc, deviceId, limitMin, snoozedUntil } as const;
-  return [...ended, ...cancel(stranded?.id), { entity: 'Notification', id: after.sessionId, data }];
-}
-
-function changeCurrentBreak(change: (now: Instant) => Terms): Edit {
-  return (records, { now, deviceId }) => {
-    const removal = currentBreak(records);
-    if (!removal) throw new Refusal('Your aligners are already in.');
-    const started = { kind: 'overrun', state: 'scheduled', fireAtUtc: toIso(removal.alertAt), deviceId } as const;
-    const data = { ...(removal.notification ?? started), outAtUtc: toIso(removal.outAt), ...change(now) };
-    return [{ entity: 'Notification', id: removal.sessionId, data }];
-  };
-}
-
-export function snoozeOverrun(minutes: number): Edit {
-  return changeCurrentBreak((now) => ({ snoozedUntil: toIso(now + minutes * MINUTE) }));
-}
-
-/** A limit for this break only; null goes back to the plan's. */
-export function limitThisBreak(limitMin: number | null): Edit {
-  return changeCurrentBreak(() => ({ limitMin, snoozedUntil: null }));
-}
-
-/** The limit for every break that has none of its own, the running one included. */
-export function changeOutLimit(outLimitMin: number): Edit {
-  return (records) => {
-    const plan = planOf(records);
-    if (!plan) throw new Refusal('Set up your plan first.');
-    return [{ entity: 'Plan', id: records.userId, data: { ...plan, outLimitMin } }];
-  };
+  const misfiled = occasion ? undefined : misfiledRecord(after, records);
+  const choices = occasion
+    ? choicesAfterEdit(before, after, records, occasion)
+    : (misfiled?.data ?? choicesAfterPull(before, after, records));
+  return [
+    ...ended,
+    ...(misfiled ? cancellation(misfiled.id, after, records) : []),
+    ...(choices ? scheduling(after, choices, records) : cancellation(after.sessionId, after, records)),
+    ...(occasion && !before ? forgetFinishedAlerts(records, occasion).slice(-DELETIONS_PER_OUT) : []),
+  ];
 }

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
 
+import { changeOutLimit, limitThisBreak } from '@/lib/domain/alerts/break-edits';
 import { sendTestAlert } from '@/lib/domain/alerts/edits';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
-import { changeOutLimit, limitThisBreak } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 
 import { wornBetween } from '../../support/records';

@@ -1,0 +1,35 @@
+import { type Edit, Refusal } from '../records/context';
+import type { Notification } from '../records/reminders';
+import { planOf } from '../records/settings';
+import { type Instant, MINUTE, toIso } from '../time/units';
+import { currentBreak } from '../wear/overrun';
+import { withOutLimit } from './out-limits';
+
+/** The store works out the alert's new time afterwards, through `settleOverrun`. */
+function changeRunningBreak(change: (now: Instant) => Pick<Notification, 'limitMin' | 'snoozedUntil'>): Edit {
+  return (records, { now, deviceId }) => {
+    const running = currentBreak(records);
+    if (!running) throw new Refusal('Your aligners are already in.');
+    const started = { kind: 'overrun', state: 'scheduled', fireAtUtc: toIso(running.alertAt), deviceId } as const;
+    const data = { ...(running.notification ?? started), outAtUtc: toIso(running.outAt), ...change(now) };
+    return [{ entity: 'Notification', id: running.sessionId, data }];
+  };
+}
+
+export function snoozeOverrun(minutes: number): Edit {
+  return changeRunningBreak((now) => ({ snoozedUntil: toIso(now + minutes * MINUTE) }));
+}
+
+/** A limit for this break only; null goes back to the plan's. */
+export function limitThisBreak(limitMin: number | null): Edit {
+  return changeRunningBreak(() => ({ limitMin, snoozedUntil: null }));
+}
+
+/** The limit for the running break and those to come, unless they are given one of their own. */
+export function changeOutLimit(limitMin: number): Edit {
+  return (records, { now }) => {
+    const plan = planOf(records);
+    if (!plan) throw new Refusal('Set up your plan first.');
+    return [{ entity: 'Plan', id: records.userId, data: { ...plan, ...withOutLimit(plan, limitMin, now) } }];
+  };
+}
