@@ -1,12 +1,11 @@
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { type ReactNode, useSyncExternalStore } from 'react';
 import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePhotoWords, usePicture } from '@/hooks/usePhotos';
 import { useAddressOf } from '@/lib/device/picture';
-import { useLiveValue } from '@/lib/device/shared-state';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
@@ -42,7 +41,7 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
   const { picture, obstacle } = usePicture(photo, inView);
   const address = useAddressOf(picture);
   const { name } = usePhotoWords(photo);
-  const hidden = useLiveValue(watchAppState, isLeaving);
+  const hidden = useSyncExternalStore(watchAppState, isLeaving);
   if (address) {
     return (
       <Image
@@ -76,7 +75,7 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
 const styles = StyleSheet.create({
   hidden: { opacity: 0 },
   blank: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.xs,

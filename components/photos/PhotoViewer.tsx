@@ -65,7 +65,13 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   const controls = (
     <>
       <Row>
-        <IconButton icon="chevron-left" label="Previous photo" disabled={index === 0} onPress={() => goTo(index - 1)} />
+        <IconButton
+          icon="chevron-left"
+          label="Previous photo"
+          repeatable
+          disabled={index === 0}
+          onPress={() => goTo(index - 1)}
+        />
         <Text variant="caption" align="center" grow tabular role="status" testID="photo-position">
           {index + 1} of {photos.length}
           {picture ? ` · ${upload.label}` : ''}
@@ -73,6 +79,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
         <IconButton
           icon="chevron-right"
           label="Next photo"
+          repeatable
           disabled={index === photos.length - 1}
           onPress={() => goTo(index + 1)}
         />

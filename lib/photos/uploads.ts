@@ -1,5 +1,6 @@
+import { create } from 'zustand';
+
 import { photoFiles } from '@/lib/device/photo-files';
-import { sharedState } from '@/lib/device/shared-state';
 import { notUploaded, uploadedIn } from '@/lib/domain/photos/uploads';
 import type { UploadState } from '@/lib/domain/records/photos';
 import type { RecordStore } from '@/lib/store/record-store';
@@ -15,7 +16,7 @@ export interface Uploads {
 }
 
 export const NO_UPLOADS: Uploads = { states: {}, problem: null };
-export const useUploads = sharedState<Uploads>(() => NO_UPLOADS);
+export const useUploads = create<Uploads>(() => NO_UPLOADS);
 
 export async function photosToUpload(store: RecordStore): Promise<string[]> {
   const held = await photoFiles.ids(store.snapshot.records.userId);
