@@ -1,6 +1,9 @@
+import { v5 as uuidv5 } from 'uuid';
+
 import { type Edit, Refusal } from '../records/context';
 import type { Change, Row } from '../records/entities';
 import type { Records } from '../records/table';
+import type { Side } from '../records/wear';
 import { fromIso, type Instant, toIso } from '../time/units';
 import { firstIndexWhere, isOutMarker, wearState } from './history';
 
@@ -74,7 +77,7 @@ export function lastTap({ history, WearEvent }: Pick<Records, 'history' | 'WearE
   const { id, data } = state.session;
   const eventId = state.side === 'in' ? !data.editedAt && id : data.outEventId;
   const event = eventId ? WearEvent.get(eventId) : undefined;
-  if (!event || event.data.kind === 'edit') return null;
+  if (event?.data.kind !== 'in' && event?.data.kind !== 'out') return null;
   return { side: state.side, madeAt: fromIso(event.data.madeAt ?? event.data.atUtc), event };
 }
 
@@ -98,3 +101,12 @@ export const undoLastTap: Edit = (records) => {
     });
   return [...outs.map(forget), ...reopened];
 };
+
+/** A press outside the app, at its own time however late it arrives. Delivered twice, it counts once. */
+export function pressedAt(side: Side, at: Instant): Edit {
+  return (records, occasion) => {
+    const id = uuidv5(`${side} ${at}`, records.userId);
+    if (records.WearEvent.get(id)) return [];
+    return (side === 'in' ? tapIn : tapOut)(at)(records, { ...occasion, newId: () => id });
+  };
+}

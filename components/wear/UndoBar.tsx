@@ -1,0 +1,95 @@
+import { type ReactNode, useContext, useEffect, useState } from 'react';
+import { View } from 'react-native';
+
+import { useAnnouncement } from '@/components/ui/announce';
+import { IconButton } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { FootClearance } from '@/components/ui/Screen';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
+import { offerUndo, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
+import { MINUTE } from '@/lib/domain/time/units';
+import { radius, size, space, themedStyles } from '@/theme';
+
+/** Long enough to look at the result on another screen before deciding. */
+const SHOWN_FOR = 2 * MINUTE;
+
+const dismiss = (): void => offerUndo(null);
+
+function Bar({ offer }: { offer: UndoOffer }): ReactNode {
+  const styles = useStyles();
+  const { message, detail, undo } = offer;
+  useAnnouncement([message, detail].filter(Boolean).join('. '));
+  useEffect(() => {
+    const timer = setTimeout(dismiss, SHOWN_FOR);
+    return () => clearTimeout(timer);
+  }, [offer]);
+  const takeBack = async (): Promise<void> => {
+    if (await save(undo)) dismiss();
+  };
+  return (
+    <View style={styles.bar} testID="undo-bar">
+      <Stack role="status" gap="none" grow>
+        <Text variant="label" color="onPrimary">
+          {message}
+        </Text>
+        {detail ? (
+          <Text variant="caption" color="onPrimary">
+            {detail}
+          </Text>
+        ) : null}
+      </Stack>
+      <Tappable onPress={takeBack} style={styles.undo} testID="undo-edit">
+        <Text variant="label" color="onPrimary" style={styles.underlined}>
+          Undo
+        </Text>
+      </Tappable>
+      <IconButton icon="close" label="Keep the change" color="onPrimary" onPress={dismiss} testID="keep-edit" />
+    </View>
+  );
+}
+
+/** Floats the offer to undo above the tab bar, and makes the screens inside leave room for it. */
+export function WithUndoBar({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const offer = useUndoOffer((state) => state.offer);
+  const bottom = useContext(FootClearance);
+  const [height, setHeight] = useState(0);
+  // An offer must not outlive a sign-out, or it would write one wearer's records into another's.
+  useEffect(() => dismiss, []);
+  return (
+    <FootClearance value={offer ? bottom + height : bottom}>
+      {children}
+      {offer && (
+        <View style={[styles.place, { bottom }]} onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+          <Bar offer={offer} />
+        </View>
+      )}
+    </FootClearance>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  place: {
+    position: 'absolute',
+    left: size.gutter,
+    right: size.gutter,
+    paddingBottom: space.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  bar: {
+    width: '100%',
+    maxWidth: size.column - 2 * size.gutter,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.lg,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+    boxShadow: `0 8px 24px ${colors.shadow}`,
+  },
+  undo: { minHeight: size.target, minWidth: size.target, paddingLeft: space.sm, justifyContent: 'center' },
+  underlined: { textDecorationLine: 'underline' },
+}));
