@@ -1,0 +1,72 @@
+const path = require('node:path');
+
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withPlugins,
+  withStringsXml,
+  XML,
+} = require('expo/config-plugins');
+
+const SHORTCUTS = [
+  { id: 'in', title: 'Put in', icon: 'symbol:checkmark.circle' },
+  { id: 'out', title: 'Take out', icon: 'symbol:pause.circle' },
+];
+
+function shortcutsXml({ scheme, android }) {
+  const shortcut = SHORTCUTS.map(({ id }) => ({
+    $: {
+      'android:shortcutId': id,
+      'android:icon': '@mipmap/ic_launcher',
+      'android:shortcutShortLabel': `@string/shortcut_${id}`,
+    },
+    intent: {
+      $: {
+        'android:action': 'android.intent.action.VIEW',
+        'android:data': `${scheme}://${id}`,
+        'android:targetPackage': android.package,
+        'android:targetClass': `${android.package}.MainActivity`,
+      },
+    },
+  }));
+  return { shortcuts: { $: { 'xmlns:android': 'http://schemas.android.com/apk/res/android' }, shortcut } };
+}
+
+const withShortcutsFile = (config) =>
+  withDangerousMod(config, [
+    'android',
+    async (android) => {
+      const file = path.join(android.modRequest.platformProjectRoot, 'app/src/main/res/xml/shortcuts.xml');
+      await XML.writeXMLAsync({ path: file, xml: shortcutsXml(android) });
+      return android;
+    },
+  ]);
+
+const withShortcutLabels = (config) =>
+  withStringsXml(config, (strings) => {
+    const labels = SHORTCUTS.map(({ id, title }) => ({ $: { name: `shortcut_${id}` }, _: title }));
+    strings.modResults = AndroidConfig.Strings.setStringItem(labels, strings.modResults);
+    return strings;
+  });
+
+const withShortcutsDeclared = (config) =>
+  withAndroidManifest(config, (android) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(android.modResults);
+    const $ = { 'android:name': 'android.app.shortcuts', 'android:resource': '@xml/shortcuts' };
+    const others = (activity['meta-data'] ?? []).filter((item) => item.$['android:name'] !== $['android:name']);
+    activity['meta-data'] = [...others, { $ }];
+    return android;
+  });
+
+/**
+ * In and Out on a long press of the app's icon. On Android they are plain links, because expo-quick-actions reads its
+ * action once, as JavaScript starts, and so would miss it whenever a widget or an alert had started the app first.
+ */
+module.exports = (config) =>
+  withPlugins(config, [
+    ['expo-quick-actions', { iosActions: SHORTCUTS }],
+    withShortcutsFile,
+    withShortcutLabels,
+    withShortcutsDeclared,
+  ]);
