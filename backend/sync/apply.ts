@@ -1,4 +1,11 @@
-import { compareVersions, type PushResult, type SyncRecord } from '@/lib/domain/records/sync-record';
+import {
+  compareVersions,
+  type PushedRecord,
+  type PushResult,
+  replaces,
+  type SyncRecord,
+  syncRecordOf,
+} from '@/lib/domain/records/sync-record';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
@@ -10,7 +17,7 @@ import { rowOf } from './record-rows';
 /** Checked records for a user whose row the transaction has locked. Writes for one user share one `user` object. */
 export interface Write {
   user: User;
-  records: SyncRecord[];
+  records: PushedRecord[];
 }
 
 /** One record's place, with the best version so far. */
@@ -33,9 +40,11 @@ function stampRow({ now, startedAt }: Context, { user, winner, body }: Slot): Re
   return row;
 }
 
-/** Makes the record its slot's winner if it is the later one. Answers with a message when there is no room for it. */
-function offer(slot: Slot, record: SyncRecord): string | null {
-  if (slot.winner && compareVersions(record, slot.winner) <= 0) return null;
+/** Makes the record its slot's winner if it replaces the last. Answers with a message when there is no room for it. */
+function offer(slot: Slot, pushed: PushedRecord): string | null {
+  if (slot.winner && !replaces(pushed, slot.winner)) return null;
+  // A plain write may carry edit times copied from the version that it changed, which no longer describe it.
+  const record = syncRecordOf(pushed.base === undefined ? { ...pushed, editTimes: undefined } : pushed);
   const body = JSON.stringify(record);
   const [addedRecords, addedBytes] = [slot.winner ? 0 : 1, Buffer.byteLength(body) - Buffer.byteLength(slot.body)];
   const noRoom = whyNoRoom(slot.user, addedRecords, addedBytes);
@@ -49,7 +58,7 @@ function offer(slot: Slot, record: SyncRecord): string | null {
 function resultOf({ winner }: Slot, record: SyncRecord, noRoom: string | null): PushResult {
   const { entity, id } = record;
   if (noRoom) return { entity, id, status: 'rejected', code: 'too_many_records', message: noRoom };
-  const won = winner === record || compareVersions(record, winner!) === 0;
+  const won = winner!.data === record.data || compareVersions(record, winner!) === 0;
   return won ? { entity, id, status: 'applied' } : { entity, id, status: 'stale', record: winner! };
 }
 

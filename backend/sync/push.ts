@@ -1,10 +1,10 @@
 import {
   checkRecord,
   MAX_STAMP_AHEAD,
+  type PushedRecord,
   type PushReply,
   type PushResult,
   type RefusalCode,
-  type SyncRecord,
 } from '@/lib/domain/records/sync-record';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { refusalFor } from '../auth/sign-ins';
@@ -26,7 +26,7 @@ function rejection(input: unknown, code: RefusalCode, message: string): PushResu
 /** Answers for each record in turn. One that is refused never blocks the others. */
 export async function push(context: Context, commit: Commit, userId: string, inputs: unknown[]): Promise<PushReply> {
   const latestStamp = toIso(context.now() + MAX_STAMP_AHEAD);
-  const accepted: SyncRecord[] = [];
+  const accepted: PushedRecord[] = [];
   const rejections = inputs.map((input) => {
     const checked = checkRecord(input, userId);
     if (!checked.ok) return rejection(input, 'invalid_record', checked.message);

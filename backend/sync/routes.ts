@@ -4,6 +4,7 @@ import compress from '@fastify/compress';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { MAX_UNKNOWN_CHARACTERS } from '@/lib/domain/records/content';
 import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
 import { fromIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
@@ -44,7 +45,10 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (ap
           'Replies `{results, serverTime}` once the records are on the disk, with one `{entity, id, status}` for ' +
           'each record, in order. `applied`: this version is the current one, also on a repeat. `stale`: a later ' +
           'version won, and is given as `record`. `rejected`: with a `message`, and the `code` `invalid_record`, ' +
-          '`stamp_ahead` or `too_many_records`.',
+          '`stamp_ahead` or `too_many_records`. A record may name as `base` the `updatedAt` that it was made from, or ' +
+          'null if it is new. It is then `stale` whenever the server holds another version, and its `editTimes`, by ' +
+          'which devices merge fields, are kept. Unknown entities, fields and choices are stored as they are, up to ' +
+          `${MAX_UNKNOWN_CHARACTERS} characters in a record.`,
         body: pushBody,
       },
     },

@@ -41,6 +41,10 @@ export class Draft {
     return this.unsaved.get(entity)?.get(id) ?? this.repository.table(entity).get(id);
   }
 
+  everyRecord(): StoredRecord[] {
+    return this.repository.all();
+  }
+
   everySyncedRecord(): StoredRecord[] {
     return this.repository.all().filter(({ entity }) => entity !== 'Local');
   }

@@ -26,6 +26,8 @@ export interface StoreSnapshot {
   pending: readonly StoredRecord[];
   /** Counts the writes that have been saved. */
   revision: number;
+  /** False while only the recent weeks have been read. */
+  isWhole: boolean;
 }
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
@@ -73,6 +75,16 @@ export class RecordStore {
         draft.apply(settleOverrun(removal, draft.records, occasion), 'app');
       }
     });
+  }
+
+  /** As `perform`, for an edit that looks only at the recent weeks and so need not wait for the rest. */
+  performOnRecent(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+    return this.perform(edits, author);
+  }
+
+  /** Resolves once the snapshot holds every record. */
+  whenWhole(): Promise<void> {
+    return this.refresh();
   }
 
   /** Runs `work` on what storage holds now, and again if another tab writes before the result is saved. */
@@ -124,7 +136,7 @@ export class RecordStore {
 
   private snapshotWith(records: Records): StoreSnapshot {
     const { sync, pending, revision } = this.repository;
-    return { records, sync, pending: [...pending], revision };
+    return { records, sync, pending: [...pending], revision, isWhole: true };
   }
 
   private publish(records: Records): void {

@@ -1,11 +1,13 @@
-import axios, { type AxiosInstance, type AxiosRequestConfig, isAxiosError } from 'axios';
+// The one place where requests leave the app, and where every reply is checked before anything uses it.
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+import { z } from 'zod';
 
 import { SECOND } from '@/lib/domain/time/units';
 
 /** A call that failed. The message is fit to show. */
 export class ApiError extends Error {
   constructor(
-    /** Null when no reply came. */
+    /** Null when no reply came from the server. */
     readonly status: number | null,
     readonly code: string,
     message: string,
@@ -14,7 +16,20 @@ export class ApiError extends Error {
   }
 }
 
-export type Send = <Reply>(request: AxiosRequestConfig) => Promise<Reply>;
+export interface ApiRequest<Reply> extends AxiosRequestConfig {
+  /** What the server answers. Anything else, such as a hotel's sign-in page, fails the call. */
+  reply?: z.ZodType<Reply>;
+  /** For a download: the content type that it must have. Its `reply` is `BYTES_REPLY`. */
+  download?: string;
+}
+
+// eslint-disable-next-line @typescript-eslint/no-explicit-any -- until every caller names its reply
+export type Send = <Reply>(request: ApiRequest<Reply>) => Promise<unknown extends Reply ? any : Reply>;
+
+export const EMPTY_REPLY = z.literal('').nullish();
+export const BYTES_REPLY = z.custom<ArrayBuffer>((data) => Boolean((data as ArrayBuffer | null)?.byteLength));
+
+const errorReplySchema = z.object({ code: z.string(), message: z.string() });
 
 export function createHttp(baseURL: string): AxiosInstance {
   // React Native's client would otherwise wait for ever.
@@ -22,26 +37,34 @@ export function createHttp(baseURL: string): AxiosInstance {
 }
 
 /** A download's error arrives as bytes, like its content. */
-function errorBody(data: unknown): { code?: unknown; message?: unknown } {
+function errorBody(data: unknown): unknown {
   try {
-    return (data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data) ?? {};
+    return data instanceof ArrayBuffer ? JSON.parse(new TextDecoder().decode(data)) : data;
   } catch {
-    return {};
+    return null;
   }
 }
 
+function failureOf(response: AxiosResponse | undefined): ApiError {
+  if (!response)
+    return new ApiError(null, 'unreachable', 'The server cannot be reached. Check your connection and try again.');
+  const { data: refusal } = errorReplySchema.safeParse(errorBody(response.data));
+  return refusal
+    ? new ApiError(response.status, refusal.code, refusal.message)
+    : new ApiError(response.status, 'unexpected_reply', 'The server had a problem. Try again in a moment.');
+}
+
 export function senderOver(http: AxiosInstance): Send {
-  return async (request) => {
-    try {
-      return (await http.request(request)).data;
-    } catch (error) {
-      if (!isAxiosError(error)) throw error;
-      if (!error.response)
-        throw new ApiError(null, 'unreachable', 'The server cannot be reached. Check your connection and try again.');
-      const { code, message } = errorBody(error.response.data);
-      if (typeof code === 'string' && typeof message === 'string')
-        throw new ApiError(error.response.status, code, message);
-      throw new ApiError(error.response.status, 'unexpected_reply', 'The server had a problem. Try again in a moment.');
-    }
+  return async ({ reply = z.any(), download, ...request }) => {
+    const { data, headers } = await http
+      .request(download ? { ...request, responseType: 'arraybuffer' } : request)
+      .catch((error: unknown) => Promise.reject(isAxiosError(error) ? failureOf(error.response) : error));
+    const checked = reply.safeParse(data);
+    if (checked.success && (!download || String(headers['content-type']).startsWith(download))) return checked.data;
+    throw new ApiError(
+      null,
+      'unexpected_reply',
+      'The reply did not come from the server. Check your connection and try again.',
+    );
   };
 }

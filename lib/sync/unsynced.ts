@@ -5,6 +5,8 @@ import type { StoredRecord } from '@/lib/store/stored-record';
 /** What the wearer would call a record. */
 const NOUNS: Record<Entity, string> = {
   Plan: 'treatment plan',
+  Series: 'refinement or retainer plan',
+  TimeOff: 'time-off period',
   Stage: 'aligner stage',
   Profile: 'profile setting',
   WearSession: 'wear session',

@@ -102,7 +102,7 @@ onBothEngines('sync', (engine) => {
       null,
       good,
       record('Profile', randomUUID(), NOON, {}),
-      record('Unknown', randomUUID(), NOON, {}),
+      record('not a name', randomUUID(), NOON, {}),
     ]);
     const invalid = 'invalid_record';
     assert.deepEqual(statuses(results), ['stamp_ahead', invalid, invalid, 'applied', invalid, invalid]);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { isKnownZone } from '../time/zones';
+import { isKnownZone, isZoneName } from '../time/zones';
+import type { UnknownValue } from './unknown-values';
 
 const FIRST_YEAR = '2000';
 const YEAR_AFTER_LAST = '2100';
@@ -20,7 +21,24 @@ export const instantField = z.iso
   .refine(inSupportedYears, { error: YEAR_RANGE, abort: true })
   .overwrite((iso) => (iso.length === 24 || Number.isNaN(Date.parse(iso)) ? iso : new Date(iso).toISOString()));
 
-export const zoneField = z.string().max(64).refine(isKnownZone, 'That time zone is not known.');
+const UNKNOWN_ZONE = 'That time zone is not known.';
+
+/** In a record, which may come from a release with newer zone data. */
+export const zoneField = z.string().max(64).refine(isZoneName, UNKNOWN_ZONE);
+
+/** In a form. */
+export const knownZoneField = z.string().refine(isKnownZone, UNKNOWN_ZONE);
+
+export const CHOICE_NAME = /^[A-Za-z][\w-]{0,39}$/;
+
+/** One of a record's fixed choices, or one that a later release added. Forms use `z.enum`. */
+export function choiceField<const Known extends string>(
+  known: readonly Known[],
+): z.ZodType<Known | UnknownValue, Known | UnknownValue> {
+  const message = `Choose one of: ${known.join(', ')}.`;
+  const field: z.ZodType = z.string(message).regex(CHOICE_NAME, message).meta({ enum: known });
+  return field as z.ZodType<Known | UnknownValue, Known | UnknownValue>;
+}
 
 export interface Range {
   min: number;

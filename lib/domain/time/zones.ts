@@ -13,12 +13,14 @@ export interface WallTime {
 }
 
 interface ZoneRules {
+  isKnown: boolean;
   offsetAt: (instant: Instant) => number;
   dayStarts: Map<DayNumber, Instant>;
 }
 
 const FIXED_OFFSET = /^(?:GMT|UTC)?([+-])(0\d|1[0-4]):([0-5]\d)$/;
 const IANA_NAME = /^[A-Za-z][\w+/-]*$/;
+const AREA_AND_PLACE = /^[A-Z][A-Za-z]+(\/[A-Z][\w+-]*){1,2}$/;
 const rulesByZone = new Map<Zone, ZoneRules>();
 
 function offsetLookup(zone: Zone): ZoneRules['offsetAt'] | null {
@@ -32,19 +34,24 @@ function offsetLookup(zone: Zone): ZoneRules['offsetAt'] | null {
   return named && ((instant) => 0 - Math.round(named.utcOffset(instant) * MINUTE));
 }
 
+/** A zone that is newer than this release's data is read as UTC, so its lengths of time stay right. */
 function rulesOf(zone: Zone): ZoneRules {
   let rules = rulesByZone.get(zone);
   if (!rules) {
     const offsetAt = offsetLookup(zone);
-    if (!offsetAt) throw new RangeError(`Unknown time zone: ${zone}`);
-    rules = { offsetAt, dayStarts: new Map() };
+    rules = { isKnown: offsetAt !== null, offsetAt: offsetAt ?? (() => 0), dayStarts: new Map() };
     rulesByZone.set(zone, rules);
   }
   return rules;
 }
 
 export function isKnownZone(zone: string): boolean {
-  return rulesByZone.has(zone) || offsetLookup(zone) !== null;
+  return rulesByZone.get(zone)?.isKnown ?? offsetLookup(zone) !== null;
+}
+
+/** Known, or named as a zone in newer data would be. */
+export function isZoneName(name: string): boolean {
+  return AREA_AND_PLACE.test(name) || isKnownZone(name);
 }
 
 export function zoneNames(): Zone[] {

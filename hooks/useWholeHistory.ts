@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+
+import { useTracker } from '@/lib/store/state';
+
+/**
+ * The app opens on its recent weeks alone. This asks for the rest, and answers whether it is there.
+ * Whatever looks back further than `RECENT_DAYS` must wait for it.
+ */
+export function useWholeHistory(): boolean {
+  const store = useTracker(({ account }) => account?.store);
+  // A failed read leaves the answer false, and `StorageNotices` offers another try.
+  useEffect(() => void store?.whenWhole().catch(() => undefined), [store]);
+  return useTracker(({ account }) => account?.isWhole ?? false);
+}
