@@ -1,10 +1,10 @@
+import { breakLimits, type LimitOfBreak } from '@/lib/domain/alerts/out-limits';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
-import type { OutLimits } from '@/lib/domain/wear/totals';
 
 import { usePlan, useTable } from './useRecords';
 
-export function useOutLimits(): OutLimits {
-  const planLimitMin = usePlan()?.outLimitMin ?? DEFAULT_OUT_LIMIT_MIN;
+export function useOutLimits(): LimitOfBreak {
+  const plan = usePlan();
   const notifications = useTable('Notification');
-  return { planLimitMin, notifications };
+  return breakLimits(plan ?? { outLimitMin: DEFAULT_OUT_LIMIT_MIN }, notifications);
 }

@@ -39,7 +39,7 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
             <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} showsValues />
           </>
         )}
-        <Sentence>{habitsBasis(habits, limits)}</Sentence>
+        <Sentence>{habitsBasis(habits, view.plan.outLimitMin)}</Sentence>
       </Card>
     </Section>
   );

@@ -13,7 +13,6 @@ import { type Bar, barToRead } from '@/lib/domain/stats/bars';
 import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/paging';
 import type { Grain } from '@/lib/domain/stats/periods';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { firstLoggedDate } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
@@ -68,7 +67,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
   const tabs = (
     <SegmentedControl label="Chart by" options={TABS} value={place.tab} onChange={(tab) => show(latestPlace(tab))} />
   );
-  if (firstLoggedDate(view) === null) {
+  if (view.firstLogged === null) {
     return (
       <Card>
         {tabs}

@@ -5,7 +5,6 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { hourMarks, type Stretch, type WearDay } from '@/lib/domain/wear/day';
 import { hourLabel, spokenTimeline } from '@/lib/domain/wear/labels';
-import { isUnloggedGap } from '@/lib/domain/wear/totals';
 import { space, themedStyles, typography } from '@/theme';
 
 const MARK_WIDTH = 56;
@@ -13,7 +12,7 @@ const MARK_SCALE = 1.3;
 
 const percent = (share: number): DimensionValue => `${share * 100}%`;
 
-/** A day from midnight to midnight: wear in sage, breaks in clay, and the rest left empty. */
+/** A whole day or night: wear in sage, breaks in clay, and the rest left empty. */
 export function DayTimeline({ day }: { day: WearDay }): ReactNode {
   const styles = useStyles();
   const conventions = useConventions();
@@ -31,17 +30,23 @@ export function DayTimeline({ day }: { day: WearDay }): ReactNode {
         ))}
         {day.breaks.map(
           (gap) =>
-            !isUnloggedGap(gap) && <View key={gap.start} style={[styles.piece, styles.out, placed(gap.onDay)]} />,
+            (gap.kind === 'break' || gap.kind === 'estimated') && (
+              <View key={gap.start} style={[styles.piece, styles.out, placed(gap.onDay)]} />
+            ),
         )}
       </View>
       <View aria-hidden style={styles.marks}>
         {marks.map(({ hour, position }) => (
           <Text
-            key={hour}
+            key={position}
             variant="small"
             maxFontSizeMultiplier={MARK_SCALE}
             style={
-              hour === 0 ? undefined : hour === 24 ? styles.lastMark : [styles.innerMark, { left: percent(position) }]
+              position === 0
+                ? undefined
+                : position === 1
+                  ? styles.lastMark
+                  : [styles.innerMark, { left: percent(position) }]
             }
           >
             {hourLabel(hour, conventions)}

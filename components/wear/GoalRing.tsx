@@ -35,7 +35,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
     <View
       accessible
       role="progressbar"
-      aria-label="Worn today"
+      aria-label={day.byNight ? 'Worn this night' : 'Worn today'}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}

@@ -10,9 +10,9 @@ import { type Outlook, reachLine, spareTimeLine } from '@/lib/domain/wear/outloo
 import { DayTimeline } from './DayTimeline';
 
 export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
-  const { day, state, spareMs } = outlook;
+  const { day, state, spareMs, foreignZone } = outlook;
   // While out, the timer's card says it; and once the goal is out of reach, the heading does.
-  const reach = state.side !== 'out' && spareMs >= 0 && reachLine(outlook);
+  const reach = state.side !== 'out' && (spareMs >= 0 || foreignZone !== null) && reachLine(outlook);
   const note = [reach, oddLengthNote(day)].filter(Boolean).join(' ');
   return (
     <Card onPress={() => router.push(`/log/${day.date}`)} testID="today-card">

@@ -13,7 +13,6 @@ import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useWearView } from '@/hooks/useWearView';
-import { firstLoggedDate } from '@/lib/domain/wear/totals';
 
 export default function StatsScreen(): ReactNode {
   useKeptFresh();
@@ -22,7 +21,7 @@ export default function StatsScreen(): ReactNode {
   const laterView = useDeferredValue(view);
   const [isReporting, setIsReporting] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  const hasWear = view !== null && firstLoggedDate(view) !== null;
+  const hasWear = view !== null && view.firstLogged !== null;
   const openReport = (): void => setIsReporting(true);
 
   return (

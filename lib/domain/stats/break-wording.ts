@@ -3,7 +3,7 @@ import { type Conventions, formatBriefDuration, formatDate, formatMinuteOfDay } 
 import { MINUTE } from '../time/units';
 import type { WearDay } from '../wear/day';
 import { hourLabel } from '../wear/labels';
-import { isUnloggedGap, type OutLimits } from '../wear/totals';
+import { isUnloggedGap } from '../wear/gaps';
 import { countOf } from '../wording';
 import type { BreakHabits } from './breaks';
 import { NO_FIGURE } from './wording';
@@ -32,7 +32,7 @@ export function breaksPerDay({ count, loggedDays }: BreakHabits): string {
 }
 
 /** What the figures rest on, or why there are none. */
-export function habitsBasis({ count, loggedDays, unloggedGaps }: BreakHabits, { planLimitMin }: OutLimits): string {
+export function habitsBasis({ count, loggedDays, unloggedGaps }: BreakHabits, planLimitMin: number): string {
   if (loggedDays === 0) return 'Your breaks show here once a complete day in this range has some wear logged.';
   const days = countOf(loggedDays, 'logged day');
   const basis =

@@ -1,15 +1,8 @@
-import { fromDayNumber, type LocalDate, weekdayOf } from '../time/dates';
+import type { LimitOfBreak } from '../alerts/out-limits';
+import { addDays, type LocalDate, weekdayOf } from '../time/dates';
 import { DAY, HOUR } from '../time/units';
-import { offsetAt } from '../time/zones';
-import {
-  type Break,
-  breaksBetween,
-  type DayTotal,
-  isOverLimit,
-  isUnloggedGap,
-  type OutLimits,
-  splitAtMidnights,
-} from '../wear/totals';
+import { dayBounds, offsetAt } from '../time/zones';
+import { type Break, breaksBetween, type DayTotal, isOverLimit, isUnloggedGap } from '../wear/totals';
 import type { WearView } from '../wear/view';
 
 /** The breaks of the logged days in a range. Every daily figure is divided by those days alone. */
@@ -42,7 +35,7 @@ function addByHour(totals: number[], { start, end, zone }: Pick<Break, 'start' |
   }
 }
 
-export function breakHabits(view: WearView, days: DayTotal[], limits: OutLimits): BreakHabits {
+export function breakHabits(view: WearView, days: DayTotal[], limits: LimitOfBreak): BreakHabits {
   const outByDate = new Map<LocalDate, number>(days.filter(({ wornMs }) => wornMs > 0).map(({ date }) => [date, 0]));
   const gaps = days.length > 0 ? breaksBetween(view, days[0].date, days[days.length - 1].date) : [];
   const breaks = gaps.filter((gap) => !isUnloggedGap(gap));
@@ -51,8 +44,10 @@ export function breakHabits(view: WearView, days: DayTotal[], limits: OutLimits)
   let overLimit = 0;
 
   for (const gap of breaks) {
-    splitAtMidnights(gap.start, gap.end, gap.zone, (day, start, end) => {
-      const date = fromDayNumber(day);
+    [gap.date, addDays(gap.date, 1)].forEach((date) => {
+      const day = dayBounds(date, gap.zone);
+      const [start, end] = [Math.max(gap.start, day.start), Math.min(gap.end, day.end)];
+      if (start >= end) return;
       const outMs = outByDate.get(date);
       if (outMs === undefined) return;
       outByDate.set(date, outMs + end - start);

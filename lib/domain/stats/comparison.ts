@@ -1,7 +1,6 @@
 import { addDays } from '../time/dates';
 import { MINUTE, wholeMinutes } from '../time/units';
 import { type Average, trailingAverage } from '../wear/averages';
-import { firstLoggedDate } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import type { DateRange } from './periods';
 
@@ -15,7 +14,7 @@ export interface Comparison {
 
 export function comparisonOf(view: WearView, length: number): Comparison {
   const before = trailingAverage(view, length, addDays(view.today, -1 - length));
-  const tracked = before.loggedDays > 0 && before.days[0].date >= (firstLoggedDate(view) ?? view.today);
+  const tracked = before.loggedDays > 0 && before.days[0].date >= (view.firstLogged ?? view.today);
   return { length, current: trailingAverage(view, length), previous: tracked ? before : null };
 }
 

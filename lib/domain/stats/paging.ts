@@ -1,6 +1,5 @@
 import { addDays, type LocalDate, type Weekday } from '../time/dates';
 import { runningDate } from '../wear/day';
-import { firstLoggedDate } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { addPeriods, type DateRange, earlierOf, type Grain, laterOf, periodOf } from './periods';
 
@@ -23,7 +22,7 @@ export interface ChartPage extends DateRange {
 /** From the plan start or the first wear, whichever came first, to the date that wear is counting towards. */
 export function trackedRange(view: WearView): DateRange {
   const last = laterOf(view.today, runningDate(view).date);
-  return { first: earlierOf(earlierOf(view.plan.startDate, last), firstLoggedDate(view) ?? last), last };
+  return { first: earlierOf(earlierOf(view.plan.startDate, last), view.firstLogged ?? last), last };
 }
 
 export function pageAt({ tab, opened, pagesBack }: ChartPlace, tracked: DateRange, firstWeekday: Weekday): ChartPage {

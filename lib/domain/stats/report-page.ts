@@ -31,7 +31,7 @@ function figures({ view, range, limits, conventions }: ReportSource): Markup {
   const weekDates = countedRange(lastWeek);
   if (!weekDates) return html`<p class="none">This range has no complete day of the plan, so it has no averages.</p>`;
   const counted = `Over ${countOf(average.days.length, 'complete day')}`;
-  const limit = formatBriefDuration(limits.planLimitMin * MINUTE);
+  const limit = formatBriefDuration(view.plan.outLimitMin * MINUTE);
   const usual = habits.medianMs === null ? 'No break logged' : `Usually ${formatBriefDuration(habits.medianMs)} long`;
   return html`<dl>
     ${figure('Daily average', formatFigure(average.averageMs), loggedDaysLine(average) ?? counted)}

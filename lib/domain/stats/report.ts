@@ -4,7 +4,7 @@ import type { Schedule } from '../plan/schedule';
 import { dateField } from '../records/fields';
 import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
-import type { OutLimits } from '../wear/totals';
+import type { LimitOfBreak } from '../alerts/out-limits';
 import type { WearView } from '../wear/view';
 import { trackedRange } from './paging';
 import { type DateRange, earlierOf, laterOf } from './periods';
@@ -16,7 +16,7 @@ export interface ReportSource {
   schedule: Schedule;
   /** The wearer's own text. */
   brand: string;
-  limits: OutLimits;
+  limits: LimitOfBreak;
   conventions: Conventions;
 }
 

@@ -2,7 +2,6 @@ import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration, formatNearDate } from '../time/format';
 import { MINUTE, wholeMinutes } from '../time/units';
 import type { Average } from '../wear/averages';
-import { firstLoggedDate } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { countOf } from '../wording';
 import type { Bar, Standing } from './bars';
@@ -90,7 +89,7 @@ export function coverageLine(
   if (plan.startDate > today) return `Your plan starts on ${formatNearDate(plan.startDate, today, conventions)}`;
   if (average.days.length === 0) return 'Starts tomorrow, once today is complete';
   const logged = loggedDaysLine(average);
-  if (average.loggedDays === 0 && firstLoggedDate(view) === today) return `${logged} · today counts from tomorrow`;
+  if (average.loggedDays === 0 && view.firstLogged === today) return `${logged} · today counts from tomorrow`;
   const counted = average.days.length;
   return logged ?? (counted < length ? `Your first ${counted === 1 ? 'day' : `${counted} days`}` : null);
 }
@@ -119,7 +118,7 @@ export function pageLine(view: WearView, average: Average, { hasLater }: ChartPa
   const logged = loggedCount(average);
   // For someone who joined mid-treatment, months from before they began logging would bury the figure.
   const began = days[days.length - loggedDays]?.date;
-  if (logged && began === firstLoggedDate(view)) {
+  if (logged && began === view.firstLogged) {
     return `Average ${formatDuration(sumMs / loggedDays)} from ${formatDate(began, 'short', conventions)}`;
   }
   if (averageMs) return `Average ${formatDuration(averageMs)}${logged ? ` · ${logged}` : ' a day'}`;

@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import type { LocalDate, Weekday } from './dates';
 import { HOUR, type Instant, MINUTE, SECOND, wholeMinutes } from './units';
-import { wallTimeAt, type Zone } from './zones';
+import { isKnownZone, wallTimeAt, type Zone } from './zones';
 
 /** What the device says about writing dates and times. Every screen formats through one of these. */
 export interface Conventions {
@@ -52,8 +52,9 @@ export function formatTime(instant: Instant, zone: Zone, conventions: Convention
   return formatMinuteOfDay(wallTimeAt(instant, zone).minuteOfDay, conventions);
 }
 
-/** `America/New_York` reads `New York`. */
+/** `America/New_York` reads `New York`. A zone that this release does not know is read as UTC, and named so. */
 export function formatZone(zone: Zone): string {
+  if (!isKnownZone(zone)) return 'UTC';
   return zone.startsWith('Etc/') ? zone : zone.slice(zone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
@@ -79,4 +80,12 @@ export function formatStopwatch(ms: number): string {
   const seconds = twoDigits(Math.floor(ms / SECOND) % 60);
   const minutes = wholeMinutes(ms) % 60;
   return ms < HOUR ? `${minutes}:${seconds}` : `${Math.floor(ms / HOUR)}:${twoDigits(minutes)}:${seconds}`;
+}
+
+/** Under this, a minute more or less is a large error, so a stretch keeps its exact length. */
+const SHORT_STRETCH = 10 * MINUTE;
+
+/** The length to show beside two clock times, which hide their seconds: 12:30 to 19:00 is always 6 h 30 m. */
+export function clockLength(from: Instant, to: Instant): number {
+  return to - from < SHORT_STRETCH ? to - from : (wholeMinutes(to) - wholeMinutes(from)) * MINUTE;
 }

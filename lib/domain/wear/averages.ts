@@ -4,33 +4,52 @@ import type { WearView } from './view';
 
 /** An average with everything that went into it. */
 export interface Average {
-  /** The counted days: complete, and not before the plan start. Their number is the divisor. */
+  /** The complete days that count. Their number is the divisor. */
   days: DayTotal[];
+  /** They are nights. An average never mixes nights with full days. */
+  byNight: boolean;
   sumMs: number;
   /** Null with no counted day. */
   averageMs: number | null;
   metDays: number;
-  /** Counted days that have some wear. */
+  /** Counted days that have some wear. The next two are among them. */
   loggedDays: number;
+  estimatedDays: number;
+  unconfirmedDays: number;
 }
 
-export function averageOf(days: DayTotal[]): Average {
-  let [sumMs, metDays, loggedDays] = [0, 0, 0];
-  for (const { wornMs, met } of days) {
+/** Of days that are partly nights, it takes those like the latest, unless `byNight` asks for the others. */
+export function averageOf(candidates: DayTotal[], byNight = candidates.at(-1)?.byNight ?? false): Average {
+  const days = candidates.filter((day) => day.byNight === byNight);
+  let [sumMs, metDays, loggedDays, estimatedDays, unconfirmedDays] = [0, 0, 0, 0, 0];
+  for (const { wornMs, met, kind } of days) {
     sumMs += wornMs;
     if (met) metDays += 1;
-    if (wornMs > 0) loggedDays += 1;
+    if (kind !== 'empty') loggedDays += 1;
+    if (kind === 'estimated') estimatedDays += 1;
+    if (kind === 'unconfirmed') unconfirmedDays += 1;
   }
-  return { days, sumMs, averageMs: days.length > 0 ? sumMs / days.length : null, metDays, loggedDays };
+  const averageMs = days.length > 0 ? sumMs / days.length : null;
+  return { days, byNight, sumMs, averageMs, metDays, loggedDays, estimatedDays, unconfirmedDays };
 }
 
-/** Over those of the dates that are complete and not before the plan start. */
+/** Yesterday, or the last night that is over. For a view of one finished series, its last day. */
+export function lastCompleteDate({ currentDate, onlySeries }: WearView): LocalDate {
+  return addDays(onlySeries?.until && onlySeries.until < currentDate ? onlySeries.until : currentDate, -1);
+}
+
+/** Those of the dates that are complete and count. */
+export function countedDays(view: WearView, first: LocalDate, last: LocalDate): DayTotal[] {
+  const [earliest, latest] = [view.onlySeries?.startDate ?? view.countedFrom, lastCompleteDate(view)];
+  const days = dayTotals(view, first < earliest ? earliest : first, last > latest ? latest : last);
+  return days.filter(({ notCounted }) => !notCounted);
+}
+
 export function averageBetween(view: WearView, first: LocalDate, last: LocalDate): Average {
-  const from = first < view.plan.startDate ? view.plan.startDate : first;
-  return averageOf(dayTotals(view, from, last < view.today ? last : addDays(view.today, -1)));
+  return averageOf(countedDays(view, first, last));
 }
 
-/** Over the `length` days that end on `last`, which is yesterday unless given. */
-export function trailingAverage(view: WearView, length: number, last = addDays(view.today, -1)): Average {
+/** Over the `length` days that end on `last`. Days that do not count shrink the divisor. */
+export function trailingAverage(view: WearView, length: number, last = lastCompleteDate(view)): Average {
   return averageBetween(view, addDays(last, 1 - length), last);
 }

@@ -1,9 +1,11 @@
-import { type LocalDate, toDayNumber } from '../time/dates';
+/** One date in full: its total with the sessions and breaks behind it, for the log, the timelines and Today. */
+import { addDays, type LocalDate, toDayNumber } from '../time/dates';
 import { DAY, type Instant } from '../time/units';
-import { dateAt, dayBounds, instantsAt, type Zone } from '../time/zones';
-import { goalOn } from './goal';
+import { dateAt, instantsAt, type Zone } from '../time/zones';
+import { edgesOf, reachOf, wearDateAt } from './day-edges';
+import { type Break, gapsBetween } from './gaps';
 import { isOutMarker, type Session, sessionsWithin, wearState } from './history';
-import { type Break, breaksBetween, type DayTotal, eachWornPiece } from './totals';
+import { type DayTotal, dayTotalOn, eachWornPiece } from './totals';
 import type { WearView } from './view';
 
 export interface Stretch {
@@ -24,7 +26,6 @@ export interface DayBreak extends Break {
   onDay: Stretch;
 }
 
-/** One date in full, for the log, the timelines and the Dashboard. */
 export interface WearDay extends DayTotal {
   /** The day as it was lived, which travel or a clock change makes longer or shorter than 24 hours. */
   start: Instant;
@@ -41,10 +42,13 @@ export interface WearDay extends DayTotal {
 }
 
 function daySessions(view: WearView, date: LocalDate, shares: Map<Session, number>): DaySession[] {
-  const midnightUtc = toDayNumber(date) * DAY;
-  const nearby = sessionsWithin(view.history, midnightUtc - DAY, midnightUtc + 2 * DAY).filter((s) => !isOutMarker(s));
+  const reach = reachOf(toDayNumber(date), toDayNumber(date));
+  const nearby = sessionsWithin(view.history, reach.start, reach.end).filter((s) => !isOutMarker(s));
   return nearby.flatMap((session, index) => {
-    const { start, end } = dayBounds(date, view.fixedZone ?? session.zone);
+    const zone = view.fixedZone ?? session.zone;
+    const { start: ownStart, end } = edgesOf(view.treatment, date, zone);
+    // The morning before a first night adds to no total, but its sessions must be listed somewhere.
+    const start = Math.min(ownStart, edgesOf(view.treatment, addDays(date, -1), zone).end);
     const until = session.end === Infinity ? Math.max(view.now, session.start + 1) : session.end;
     if (session.start >= end || until <= start) return [];
     const covered = session.countedFrom > session.start;
@@ -57,17 +61,15 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   const worn: Stretch[] = [];
   const zones: (Stretch & { zone: Zone })[] = [];
   const shares = new Map<Session, number>();
-  let wornMs = 0;
   eachWornPiece(view, date, date, (_day, from, to, session) => {
     worn.push({ from, to });
     zones.push({ from, to, zone: view.fixedZone ?? session.zone });
     shares.set(session, to - from);
-    wornMs += to - from;
   });
 
   let outMs = 0;
-  const breaks = breaksBetween(view, date, date).map((gap) => {
-    const { start, end } = dayBounds(date, gap.zone);
+  const gaps = gapsBetween(view, date, date).map((gap) => {
+    const { start, end } = edgesOf(view.treatment, date, gap.zone);
     const onDay = { from: Math.max(gap.start, start), to: Math.min(gap.end, end) };
     zones.push({ ...onDay, zone: gap.zone });
     outMs += onDay.to - onDay.from;
@@ -78,34 +80,36 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   const elsewhereMs = zones.slice(1).reduce((sum, { from }, index) => sum + Math.max(0, from - zones[index].to), 0);
   const startZone = zones[0]?.zone ?? view.fixedZone ?? view.deviceZone;
   const endZone = zones.at(-1)?.zone ?? startZone;
-  const { start, end: endInStartZone } = dayBounds(date, startZone);
-  const { end } = dayBounds(date, endZone);
+  const { start, end: endInStartZone } = edgesOf(view.treatment, date, startZone);
+  const { end } = edgesOf(view.treatment, date, endZone);
   const oddLength = end - start === DAY ? null : end === endInStartZone ? 'clock-change' : 'travel';
-  const goalMs = goalOn(view.plan, date);
+  const breaks = gaps.filter(({ kind }) => kind !== 'fumble');
   const sessions = daySessions(view, date, shares);
-  const total = { date, wornMs, goalMs, met: wornMs >= goalMs };
+  const total = dayTotalOn(view, date);
   return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs, elsewhereMs };
 }
 
-/** Where 0, 6, 12, 18 and 24 o'clock fall along the day, from 0 to 1. A travel day has only its ends. */
+/** Where every sixth hour falls along the day or night, from 0 to 1. A travel day has only its ends. */
 export function hourMarks(day: WearDay): { hour: number; position: number }[] {
-  const inner = day.oddLength === 'travel' ? [] : [6, 12, 18];
-  const marks = inner.flatMap((hour) =>
-    instantsAt({ date: day.date, minuteOfDay: hour * 60 }, day.startZone)
+  const firstHour = day.byNight ? 12 : 0;
+  const inner = day.oddLength === 'travel' ? [] : [6, 12, 18].map((hours) => firstHour + hours);
+  const marks = inner.flatMap((hours) => {
+    const [date, hour] = [addDays(day.date, Math.floor(hours / 24)), hours % 24];
+    return instantsAt({ date, minuteOfDay: hour * 60 }, day.startZone)
       .slice(0, 1)
-      .map((instant) => ({ hour, position: (instant - day.start) / (day.end - day.start) })),
-  );
-  return [{ hour: 0, position: 0 }, ...marks, { hour: 24, position: 1 }];
+      .map((instant) => ({ hour, position: (instant - day.start) / (day.end - day.start) }));
+  });
+  return [{ hour: firstHour, position: 0 }, ...marks, { hour: day.byNight ? 12 : 24, position: 1 }];
 }
 
 /** The date that wear is counting towards now, with the open session's zone when that is not today's date. */
 export function runningDate(view: WearView): { date: LocalDate; foreignZone: Zone | null } {
   const state = wearState(view.history);
   if (state.side === 'in' && !view.fixedZone) {
-    const date = dateAt(view.now, state.session.zone);
-    if (date !== view.today) return { date, foreignZone: state.session.zone };
+    const date = wearDateAt(view.treatment, view.now, state.session.zone);
+    if (date !== view.currentDate) return { date, foreignZone: state.session.zone };
   }
-  return { date: view.today, foreignZone: null };
+  return { date: view.currentDate, foreignZone: null };
 }
 
 /** The latest date worth opening: today, or later where travel or a wrong clock has put wear there. */

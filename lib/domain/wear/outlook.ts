@@ -1,18 +1,24 @@
-import { formatBriefDuration } from '../time/format';
+/** How today stands and how it can still end: the ring, the headline and the out time that is left. */
+import { formatBriefDuration, formatZone } from '../time/format';
 import { HOUR, MINUTE } from '../time/units';
 import type { Zone } from '../time/zones';
+import { treatmentOn } from '../treatment/day';
 import { countOf } from '../wording';
 import { describeDay, runningDate, type WearDay } from './day';
+import { edgesOf } from './day-edges';
 import { type WearState, wearState } from './history';
+import { type DayTotal, dayTotalOn } from './totals';
 import type { WearView } from './view';
 
-/** How the running day stands, and how it can still end. */
 export interface Outlook {
   state: WearState;
+  /** The day that wear is counting towards, which the ring shows. */
   day: WearDay;
   /** The open session's zone, while it is on another date than the device. */
   foreignZone: Zone | null;
-  /** The day's total if the aligners are in from now to midnight. */
+  /** The day that the forecast is for. It is `day`, unless there is a `foreignZone`. */
+  current: DayTotal;
+  /** Its total if the aligners are in from now to its end. */
   reachableMs: number;
   /** Out time that still leaves the goal in reach. Negative once it does not. */
   spareMs: number;
@@ -20,39 +26,88 @@ export interface Outlook {
   isFirstDay: boolean;
 }
 
+/**
+ * After a flight, the open session still counts by the old zone's clock, but the next tap will move to the device's.
+ * So the rest of the day is measured by the device's clock already, and that tap changes no forecast.
+ */
+function reachableOn({ treatment, now, fixedZone, deviceZone }: WearView, { date, wornMs }: DayTotal): number {
+  return wornMs + Math.max(0, edgesOf(treatment, date, fixedZone ?? deviceZone).end - now);
+}
+
+/**
+ * How much longer the aligners can be out today with the goal still in reach, which is negative once it is not.
+ * Null when there is nothing to run out of: the goal is met, wear goes by nights, or the day is off.
+ */
+export function outTimeLeftMs(view: WearView): number | null {
+  const current = dayTotalOn(view, view.currentDate);
+  if (current.met || current.byNight || treatmentOn(view.treatment, current.date).notCounted) return null;
+  return reachableOn(view, current) - current.goalMs;
+}
+
 export function outlookOf(view: WearView): Outlook {
   const { date, foreignZone } = runningDate(view);
   const day = describeDay(view, date);
-  const reachableMs = day.wornMs + Math.max(0, day.end - view.now);
-  const isFirstDay = (view.history[0]?.start ?? Infinity) > day.start;
+  const current = dayTotalOn(view, view.currentDate);
+  const reachableMs = reachableOn(view, current);
   return {
     state: wearState(view.history),
     day,
     foreignZone,
+    current,
     reachableMs,
-    spareMs: reachableMs - day.goalMs,
-    isFirstDay,
+    spareMs: reachableMs - current.goalMs,
+    isFirstDay: (view.history[0]?.start ?? Infinity) > day.start,
   };
 }
 
-export function headlineOf({ state, day, spareMs, isFirstDay }: Outlook, isOverLimit: boolean): string {
-  if (state.side === 'none') return 'Ready when you are.';
-  if (isOverLimit) return 'Time to put them back in.';
-  if (day.met) return 'Today’s goal is met.';
-  if (state.side === 'out') return 'Taking a break.';
-  if (spareMs < 0) return isFirstDay ? 'Your first day is under way.' : 'Every hour still counts.';
-  const goal = day.goalMs % HOUR === 0 ? countOf(day.goalMs / HOUR, 'hour') : formatBriefDuration(day.goalMs);
-  return `On course for your ${goal}.`;
+function goalInWords(goalMs: number): string {
+  return goalMs % HOUR === 0 ? countOf(goalMs / HOUR, 'hour') : formatBriefDuration(goalMs);
 }
 
-export function spareTimeLine({ state, day, spareMs, reachableMs }: Outlook): string {
-  if (day.met) return 'Goal met for today';
+function nightHeadline({ state, current, spareMs }: Outlook): string {
+  if (current.met) return 'The night’s goal is met.';
+  if (state.side === 'out') return 'Out until bedtime.';
+  return spareMs < 0 ? 'Every hour still counts.' : 'In for the night.';
+}
+
+export function headlineOf(outlook: Outlook, isOverLimit: boolean): string {
+  const { state, current, spareMs, isFirstDay } = outlook;
+  if (current.notCounted === 'pause') return 'Tracking is paused.';
+  if (state.side === 'none') return 'Ready when you are.';
+  if (current.byNight) return nightHeadline(outlook);
+  if (isOverLimit) return 'Time to put them back in.';
+  if (current.met) return 'Today’s goal is met.';
+  if (state.side === 'out') return 'Taking a break.';
+  if (spareMs < 0) return isFirstDay ? 'Your first day is under way.' : 'Every hour still counts.';
+  return `On course for your ${goalInWords(current.goalMs)}.`;
+}
+
+/** Nobody sleeps until noon to reach a goal, and a day off has none to reach. */
+function hasForecast({ byNight, notCounted }: DayTotal): boolean {
+  return !byNight && notCounted !== 'pause' && notCounted !== 'untracked';
+}
+
+export function spareTimeLine({ state, current, spareMs, reachableMs }: Outlook): string {
+  const { met, byNight, notCounted, goalMs, wornMs } = current;
+  if (notCounted === 'pause') return 'Paused days are not counted';
+  if (notCounted === 'untracked') return 'Today is not counted';
+  if (byNight) {
+    const leftMs = Math.ceil((goalMs - wornMs) / MINUTE) * MINUTE;
+    return met ? 'Goal met for the night' : `${formatBriefDuration(leftMs)} to the night’s goal`;
+  }
+  if (met) return 'Goal met for today';
   // While they are out, the timer's card says what today can reach.
   if (spareMs < 0 && state.side !== 'out') return `${formatBriefDuration(reachableMs)} still possible today`;
   return spareMs < MINUTE ? 'No out time left today' : `${formatBriefDuration(spareMs)} of out time left`;
 }
 
-export function reachLine({ state, reachableMs }: Outlook): string {
+/** Empty where there is no forecast to give. */
+export function reachLine({ state, current, reachableMs, foreignZone }: Outlook): string {
+  if (foreignZone) {
+    const here = `After it, the ring shows today here: ${formatBriefDuration(current.wornMs)} so far.`;
+    return `Wear counts by ${formatZone(foreignZone)} time until your next tap. ${here}`;
+  }
+  if (!hasForecast(current)) return '';
   const condition = state.side === 'in' ? 'Kept in' : state.side === 'out' ? 'Back in now' : 'In now';
   return `${condition}, today reaches ${formatBriefDuration(reachableMs)}.`;
 }
