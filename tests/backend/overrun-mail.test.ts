@@ -163,12 +163,13 @@ onBothEngines('overrun mail', (engine) => {
     assert.deepEqual([await mails, await states()], [0, ['cancelled']]);
   });
 
-  test('is not repeated when the SMTP server takes it and hangs up without a word', async (t) => {
+  test('is sent again, under the same Message-ID, when the SMTP server hangs up without confirming it', async (t) => {
     const { mailsAt, smtp } = await atLunch(t);
     smtp.mode = 'mute';
     await Promise.all([smtp.next('mail').then(smtp.hangUp), mailsAt('13:05')]);
     smtp.mode = 'accept';
-    assert.equal(await mailsAt('13:10'), 1);
+    assert.equal(await mailsAt('13:10'), 2);
+    assert.equal(new Set(smtp.received.map(({ messageId }) => messageId)).size, 1);
   });
 
   test('is sent again when the SMTP server turns its text down for now', async (t) => {

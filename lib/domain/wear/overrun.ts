@@ -57,7 +57,10 @@ export function currentBreak(records: BreakRecords): RunningBreak | null {
 }
 
 function beganWithATap({ sessionId }: RunningBreak, records: Records): boolean {
-  return Boolean(records.WearSession.get(sessionId)?.data.outEventId);
+  const eventId = records.WearSession.get(sessionId)?.data.outEventId;
+  if (!eventId) return false;
+  const event = records.WearEvent.get(eventId)?.data;
+  return !(event?.kind === 'out' && event.source === 'manual');
 }
 
 /** What this break had before an In cancelled it. An Out that was undone leaves the same id with another time. */
