@@ -1,37 +1,59 @@
-import { wantedReminders } from '@/lib/domain/reminders/wanted';
-import type { Instant } from '@/lib/domain/time/units';
+import type { CareEvent } from '@/lib/domain/records/care';
+import { withDefaultSettings } from '@/lib/domain/records/settings';
+import { RECURRING_CARE } from '@/lib/domain/reminders/care';
+import { upcomingReminders } from '@/lib/domain/reminders/upcoming';
+import { DAY, type Instant } from '@/lib/domain/time/units';
+import { treatmentOn } from '@/lib/domain/treatment/day';
 
 import type { Database } from '../db/database';
-import { readLatest, readLive } from '../sync/record-rows';
+import { liveRecords, parsed, readLatest } from '../sync/record-rows';
+import { readTreatment } from '../treatment';
 import { REMINDER_LATENESS } from './timing';
 import type { Recipient, WantedMail } from './wanted-mail';
 
-/** Three kinds on each of two mornings can be due together. One more says when to look again. */
-const REMINDERS_AHEAD = 7;
+/** Five reminders on each of two days can be due together. One more says when to look again. */
+const REMINDERS_AHEAD = 11;
+/** Reaches back past yesterday in every zone. */
+const RECENT = 3 * DAY;
 
-/** The same reminders that the device shows, from a day ago onwards. */
+/** The events from a few days ago onwards, and the latest earlier one of each kind that recurs. */
+async function readCareEvents(database: Database, userId: string, now: Instant): Promise<CareEvent[]> {
+  const events = await parsed<'CareEvent'>(
+    liveRecords(database, userId, 'CareEvent').where('moment', '>=', now - RECENT),
+  );
+  for (const type of RECURRING_CARE) {
+    const known = events.filter(({ data }) => data.type === type).length;
+    events.push(...(await readLatest(database, userId, 'CareEvent', known + 1, { type })).slice(known));
+  }
+  return events.map(({ data }) => data);
+}
+
+/** The same reminders that the device shows, for as long as their words are true. */
 export async function wantedReminderMail(
   database: Database,
   recipient: Recipient,
   now: Instant,
 ): Promise<WantedMail[]> {
-  const { userId, plan, settings } = recipient;
-  if (!plan) return [];
-  const stages = await readLive(database, userId, 'Stage');
-  const care = [
-    ...(await readLatest(database, userId, 'CareEvent', 1, { type: 'toothbrush' })),
-    ...(await readLatest(database, userId, 'CareEvent', 1, { type: 'cleaning' })),
-  ];
+  const { userId, plan } = recipient;
   // A client that sends no Profile still names a zone on each session.
   const zone =
-    recipient.zone ?? plan.fixedTz ?? (await readLatest(database, userId, 'WearSession', 1)).at(0)?.data.startTz;
-  const sources = { plan, settings, stages: stages.map(({ data }) => data), careEvents: care.map(({ data }) => data) };
-  return wantedReminders(sources, zone ?? 'UTC', now - REMINDER_LATENESS, REMINDERS_AHEAD).map(
-    ({ id, fireAt, title, body }) => ({
+    recipient.zone ??
+    plan?.fixedTz ??
+    (await readLatest(database, userId, 'WearSession', 1)).at(0)?.data.startTz ??
+    'UTC';
+  const treatment = await readTreatment(database, userId, { now, deviceZone: zone });
+  if (!treatment) return [];
+
+  const settings = withDefaultSettings(recipient.settings);
+  const careEvents = await readCareEvents(database, userId, now);
+  // Nothing late is caught up on during a pause.
+  const after = treatmentOn(treatment, treatment.today).paused ? now : now - REMINDER_LATENESS;
+  return upcomingReminders({ treatment, settings, careEvents }, zone, after, REMINDERS_AHEAD)
+    .filter(({ expiresAt }) => expiresAt > now)
+    .map(({ id, fireAt, expiresAt, title, body }) => ({
       key: id,
       dueAt: fireAt,
-      lateness: REMINDER_LATENESS,
+      lateness: expiresAt - fireAt,
       letter: { subject: title, paragraphs: [body] },
-    }),
-  );
+    }));
 }

@@ -7,6 +7,7 @@ export const WEAR_DAYS = { min: 1, max: 60 } as const;
 export const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
 export const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
 export const MAX_BRAND_LENGTH = 80;
+export const MAX_CALENDAR_FILE_KEYS = 1000;
 export const COUNT_FROM = ['plan-start', 'first-log'] as const;
 
 export const DEFAULT_DAILY_GOAL_MIN = 1320;
@@ -76,6 +77,8 @@ export const stageSchema = z.object({
   keptUntil: datesField,
   /** The dates on which it was started again, by going back to it or to one before it. */
   restartedOn: datesField,
+  /** When the wearer last said that they are still on this, the last aligner, and waiting for what comes next. */
+  stillWaitingOn: dateField.nullish(),
   /** Event ids mean something on one device only, which keeps its own. */
   calendarEventId: textField(200).nullish(),
 });
@@ -84,6 +87,8 @@ export const profileSchema = z.object({
   disclaimerAckAt: instantField.nullish(),
   /** Where the app was last used, for the times of reminder mail. */
   zone: zoneField.nullish(),
+  /** The events in every calendar file downloaded so far, so that the next file can cancel those that are gone. */
+  calendarFileKeys: z.array(textField(20)).max(MAX_CALENDAR_FILE_KEYS).nullish(),
 });
 
 export type CountFrom = (typeof COUNT_FROM)[number];

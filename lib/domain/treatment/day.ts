@@ -3,7 +3,7 @@ import type { TimeOff, TimeOffKind } from '../records/time-off';
 import type { LocalDate } from '../time/dates';
 import { MINUTE } from '../time/units';
 import { goalMinOn } from './goals';
-import type { Stretch } from './stretches';
+import { type Stretch, stretchOn } from './stretches';
 import type { Treatment, TreatmentSeries } from './treatment';
 
 export type NotCounted = 'before-start' | 'before-first-log' | TimeOffKind;
@@ -35,7 +35,7 @@ function workOut(treatment: Treatment, date: LocalDate): TreatmentDay {
   const dayOff = paused ? 'pause' : timeOff.length > 0 ? 'untracked' : null;
   return {
     series,
-    aligner: series.stretches.findLast(({ startDate }) => startDate <= date) ?? null,
+    aligner: stretchOn(series.stretches, date),
     notCounted: date < treatment.startDate ? 'before-start' : dayOff,
     goalMs: goalMinOn(series.goals, date) * MINUTE,
     byNight,

@@ -22,7 +22,7 @@ export interface Stretch {
   wearDays: number;
   /** The wearer marked this start, so it no longer moves. */
   startMarked: boolean;
-  /** The wearer chose to keep it until `endDate`. */
+  /** The wearer chose a date to keep it until, which takes the place of its days. */
   held: boolean;
   /** It lies before the wearer joined, so its dates are a guess. */
   estimated: boolean;
@@ -101,11 +101,16 @@ function stretchesFrom(
 
     const endDate = fromDayNumber(end);
     const startMarked = index === 0 && known.by !== 'series';
-    const held = endDate === keptUntil;
+    const held = keptUntil !== undefined;
     stretches.push({ number, startDate, endDate, until: endDate, wearDays, startMarked, held, estimated });
     start = end;
   });
   return stretches;
+}
+
+/** Null before the first. */
+export function stretchOn(stretches: readonly Stretch[], date: LocalDate): Stretch | null {
+  return stretches.findLast(({ startDate }) => startDate <= date) ?? null;
 }
 
 /** In order and with no gap, from the series' start to the next series. */

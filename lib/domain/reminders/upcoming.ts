@@ -1,0 +1,42 @@
+/** The change, care and appointment reminders that are wanted. The device and the server's mail both use this list. */
+import { type Conventions, NEUTRAL_CONVENTIONS } from '../time/format';
+import { DAY, type Instant } from '../time/units';
+import { dateAt, dayBounds, instantAt, type Zone } from '../time/zones';
+import { treatmentOn } from '../treatment/day';
+import { appointmentReminders, careReminders, type CareSources, RECURRING_CARE } from './care';
+import { changeReminders, type ChangeSettings } from './changes';
+import type { PlannedReminder, Reminder } from './reminder';
+
+export type ReminderSources = CareSources & { settings: ChangeSettings };
+
+function byTime(a: PlannedReminder, b: PlannedReminder): number {
+  return a.dueDate === b.dueDate ? a.minuteOfDay - b.minuteOfDay : a.dueDate < b.dueDate ? -1 : 1;
+}
+
+/** The next `limit` that fire later than `after`, earliest first, at their times of day in the zone. */
+export function upcomingReminders(
+  sources: ReminderSources,
+  zone: Zone,
+  after: Instant,
+  limit: number,
+  conventions: Conventions = NEUTRAL_CONVENTIONS,
+): Reminder[] {
+  const { treatment, settings, careEvents } = sources;
+  const from = dateAt(after, zone);
+  const planned = [
+    ...changeReminders(treatment, settings, from),
+    // One more than the limit, as the first may have fired earlier that day.
+    ...RECURRING_CARE.flatMap((kind) => careReminders(kind, sources, from, limit + 1)),
+    ...appointmentReminders(careEvents, from),
+  ].sort(byTime);
+
+  const reminders: Reminder[] = [];
+  for (const { minuteOfDay, namesTheDay, wording, ...reminder } of planned) {
+    if (reminders.length === limit) break;
+    const fireAt = instantAt({ date: reminder.dueDate, minuteOfDay }, zone);
+    if (fireAt <= after || treatmentOn(treatment, reminder.dueDate).paused) continue;
+    const expiresAt = namesTheDay ? dayBounds(reminder.dueDate, zone).end : fireAt + DAY;
+    reminders.push({ ...reminder, fireAt, expiresAt, ...wording(conventions) });
+  }
+  return reminders;
+}
