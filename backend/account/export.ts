@@ -1,11 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { stageSchedule } from '@/lib/domain/plan/schedule';
 import { toIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import type { RecordRow, User } from '../db/schema';
 import { accountUser } from '../db/users';
 import { readLive } from '../sync/record-rows';
+import { readTreatment } from '../treatment';
 
 const PAGE_RECORDS = 2000;
 
@@ -26,21 +26,16 @@ function pageAfter({ db }: Context, userId: string, last?: PageRow): Promise<Pag
 
 /** A stage's record keeps the start that it was written with, which an edit to an earlier stage may have shifted. */
 async function stageRedater(context: Context, userId: string): Promise<(body: string) => string> {
-  const [[plan], [profile], stages] = await Promise.all([
-    readLive(context, userId, 'Plan'),
-    readLive(context, userId, 'Profile'),
-    readLive(context, userId, 'Stage'),
-  ]);
-  const schedule = plan
-    ? stageSchedule(
-        plan.data,
-        stages.map(({ data }) => data),
-        profile?.data.zone ?? 'UTC',
-      )
-    : [];
+  const [profile] = await readLive(context, userId, 'Profile');
+  const treatment = await readTreatment(context, userId, {
+    now: context.now(),
+    deviceZone: profile?.data.zone ?? 'UTC',
+  });
   return (body) => {
     const { data, ...record } = JSON.parse(body);
-    return JSON.stringify({ ...record, data: { ...data, startDate: schedule[data.number - 1]?.startDate ?? null } });
+    const series = treatment?.series.find(({ id }) => id === (data.planId ?? userId));
+    const startDate = series?.stretches.find(({ number }) => number === data.number)?.startDate ?? null;
+    return JSON.stringify({ ...record, data: { ...data, startDate } });
   };
 }
 

@@ -13,7 +13,15 @@ export function retryDelay(attempts: number, lateness: number): number {
   return Math.min(5 * SECOND * 2 ** (attempts - 1), lateness / 10);
 }
 
-const REMINDER_SOURCES = new Set<SyncRecord['entity']>(['Plan', 'Stage', 'CareEvent', 'Profile', 'ReminderSettings']);
+const REMINDER_SOURCES = new Set<SyncRecord['entity']>([
+  'Plan',
+  'Stage',
+  'Series',
+  'TimeOff',
+  'CareEvent',
+  'Profile',
+  'ReminderSettings',
+]);
 
 /** The earliest that a write could make a mail due. Whether it does is judged then, from the records as they stand. */
 export function mailDueAfter(entity: SyncRecord['entity'], moment: Instant | null, now: Instant): Instant {

@@ -42,7 +42,7 @@ export function planFormValues(plan: PlanDetails, deviceZone: Zone, conventions:
     defaultDays: String(plan.defaultDays),
     dailyGoalMin: conventions.decimalSeparator === ',' ? hours.replace('.', ',') : hours,
     outLimitMin: String(plan.outLimitMin),
-    tzMode: plan.tzMode,
+    tzMode: plan.tzMode === 'fixed' ? 'fixed' : 'device',
     fixedTz: plan.fixedTz ?? deviceZone,
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateField, idField, instantField, textField, wholeNumberField, zoneField } from './fields';
+import { choiceField, dateField, idField, instantField, textField, wholeNumberField, zoneField } from './fields';
 
 export const ALIGNER_COUNT = { min: 1, max: 200 } as const;
 export const WEAR_DAYS = { min: 1, max: 60 } as const;
@@ -40,7 +40,7 @@ export const planSchema = z
     defaultDays: wearDaysField,
     dailyGoalMin: goalField.default(DEFAULT_DAILY_GOAL_MIN),
     outLimitMin: outLimitField.default(DEFAULT_OUT_LIMIT_MIN),
-    tzMode: z.enum(['device', 'fixed']),
+    tzMode: choiceField(['device', 'fixed']),
     fixedTz: zoneField.nullish(),
     goalHistory: goalHistoryField,
     /** Earlier out limits, oldest first. Each held for the breaks that ended by its time. */
@@ -49,11 +49,11 @@ export const planSchema = z
       .max(1000)
       .nullish(),
     /** Where the averages begin. Missing means `plan-start`. */
-    countFrom: z.enum(COUNT_FROM).nullish(),
+    countFrom: choiceField(COUNT_FROM).nullish(),
     /** The aligner that a wearer who joined under way was on. The dates of those before it are estimates. */
     joinedNumber: alignerNumberField.nullish(),
   })
-  .refine((plan) => plan.tzMode === 'device' || Boolean(plan.fixedTz), {
+  .refine((plan) => plan.tzMode !== 'fixed' || Boolean(plan.fixedTz), {
     path: ['fixedTz'],
     error: 'Choose a time zone.',
   });

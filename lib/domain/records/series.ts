@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateField } from './fields';
+import { choiceField, dateField } from './fields';
 import { alignerNumberField, goalField, goalHistoryField, wearDaysField } from './plan';
 
 export const SERIES_KINDS = ['aligners', 'retainer', 'night-retainer'] as const;
@@ -8,7 +8,7 @@ export const SERIES_KINDS = ['aligners', 'retainer', 'night-retainer'] as const;
 /** What is worn after the Plan's own aligners. It runs from its start until the next series begins. */
 export const seriesSchema = z
   .object({
-    kind: z.enum(SERIES_KINDS),
+    kind: choiceField(SERIES_KINDS),
     startDate: dateField,
     /** Missing means the Plan's goal, or the usual one for a night. */
     dailyGoalMin: goalField.nullish(),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateField } from './fields';
+import { choiceField, dateField } from './fields';
 
 /** Both take their days out of the figures. A pause also silences alerts and moves later changes. */
 export const TIME_OFF_KINDS = ['pause', 'untracked'] as const;
@@ -10,7 +10,7 @@ export const TIME_OFF_KINDS = ['pause', 'untracked'] as const;
  * accepted, so ends that have crossed are allowed here and cover no date.
  */
 export const timeOffSchema = z.object({
-  kind: z.enum(TIME_OFF_KINDS),
+  kind: choiceField(TIME_OFF_KINDS),
   from: dateField,
   /** Missing while it has no end. */
   to: dateField.nullish(),

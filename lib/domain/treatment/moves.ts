@@ -16,7 +16,7 @@ import { type Stretch, stretchOn } from './stretches';
 import type { TreatmentSeries } from './treatment';
 
 /** Each move sees the series as those before it left it. */
-export function inTurn(...moves: Move[]): Move {
+function chained(...moves: Move[]): Move {
   return (context) =>
     moves.reduce<StagePatch[]>(
       (patches, move) => [...patches, ...move({ ...context, series: patchedSeries(context, patches) })],
@@ -68,7 +68,7 @@ function makeWayFor(number: number, date: LocalDate): Move {
 
 /** The aligners gone back over get their starts marked, so that nothing done the second time round can move the first. */
 export function goBack(number: number, date: LocalDate): Move {
-  return inTurn(makeWayFor(number, date), (context) => {
+  return chained(makeWayFor(number, date), (context) => {
     const { series } = context;
     const marks = series.stretches
       .slice(1)
@@ -82,7 +82,7 @@ export function goBack(number: number, date: LocalDate): Move {
 }
 
 function jumpTo(number: number, date: LocalDate): Move {
-  return inTurn(makeWayFor(number, date), (context) => {
+  return chained(makeWayFor(number, date), (context) => {
     if (number <= fixedStarts(context.series).at(-1)!.number) return goBack(number, date)(context);
     const left = stretchOn(context.series.stretches, addDays(date, -1))!.number;
     const between = Array.from({ length: Math.max(0, number - left - 1) }, (_, index) => left + 1 + index);
@@ -107,7 +107,7 @@ export function nowOn(number: number, since: LocalDate): Move {
     if (!isLatestStretch) return jumpTo(number, since)(context);
     return latest.startMarked && latest.startDate !== since ? moveStart(latest, since)(context) : [];
   };
-  return inTurn(start, stayOnLatest);
+  return chained(start, stayOnLatest);
 }
 
 export const stillWaiting: Move = ({ series, treatment }) =>

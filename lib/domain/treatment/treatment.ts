@@ -4,10 +4,11 @@
  */
 import type { Occasion } from '../records/context';
 import type { Plan, Stage } from '../records/plan';
-import type { Series, SeriesKind } from '../records/series';
+import { type Series, SERIES_KINDS, type SeriesKind } from '../records/series';
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import type { TimeOff } from '../records/time-off';
+import { isKnown, knownOr } from '../records/unknown-values';
 import { addDays, type LocalDate } from '../time/dates';
 import { fixedZoneOf, todayFor } from '../time/today';
 import type { Zone } from '../time/zones';
@@ -69,10 +70,9 @@ function inDateOrder<Data>(
   return rows.map(({ id, data }) => ({ ...data, id })).sort((a, b) => (dateOf(a) + a.id < dateOf(b) + b.id ? -1 : 1));
 }
 
-/** A kind from a newer release gets a name too. */
 function namesOf(series: readonly Series[]): string[] {
   return series
-    .map(({ kind }) => SERIES_NAMES[kind] ?? 'Further treatment')
+    .map(({ kind }) => (isKnown(SERIES_KINDS, kind) ? SERIES_NAMES[kind] : 'Further treatment'))
     .map((name, index, names) => {
       const earlier = names.slice(0, index).filter((other) => other === name).length;
       return earlier === 0 ? name : `${name} ${earlier + 1}`;
@@ -112,7 +112,8 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
   const names = ['Aligners', ...namesOf(later)];
 
   const series = [{ ...plan, id: planId, kind: 'aligners' as const }, ...later].map((entry, index): TreatmentSeries => {
-    const { id, kind, startDate } = entry;
+    const { id, startDate } = entry;
+    const kind = knownOr(SERIES_KINDS, entry.kind, 'retainer');
     const isPlan = index === 0;
     const own = stages.filter(({ data }) => (data.planId ?? planId) === id);
     const outline: StretchSources = {

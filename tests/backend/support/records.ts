@@ -30,6 +30,8 @@ export function oneOfEach(userId: string, id: string = randomUUID()) {
     ReminderSettings: { emailOn: true, changeLeadDays: 2 },
   };
   const others = {
+    Series: { kind: 'retainer', startDate: '2027-03-01' },
+    TimeOff: { kind: 'untracked', from: '2027-01-02', to: '2027-01-03' },
     WearSession: { startUtc: '2027-01-06T08:00:00.000Z', endUtc: at, startTz: zone, source: 'toggle' },
     WearEvent: { kind: 'out', atUtc: at, zone },
     CareEvent: { type: 'toothbrush', date: '2027-01-02', note: '🦷 مرحبا' },
