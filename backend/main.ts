@@ -6,6 +6,7 @@ import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
 import { version } from '../package.json';
+import { inviteNotice } from './auth/invites';
 import { backUp } from './db/backup';
 import { type Database, sqliteFileIn } from './db/database';
 import { forgetEpoch } from './db/identity';
@@ -23,7 +24,7 @@ Usage:
   aligner-tracker --help | --version
 
 Settings are environment variables:
-${SETTING_HELP.map(({ name, description }) => `  ${name.padEnd(26)}${description}`).join('\n')}`;
+${SETTING_HELP.map(({ name, description }) => `  ${name.padEnd(28)}${description}`).join('\n')}`;
 
 async function serve(settings: Settings): Promise<void> {
   const webRoot = fileURLToPath(new URL('../web', import.meta.url));
@@ -41,6 +42,7 @@ async function serve(settings: Settings): Promise<void> {
   process.on('SIGINT', stop).on('SIGTERM', stop);
 
   console.log(`Aligner Tracker is running at ${address}`);
+  if (settings.signUp === 'invite') console.log(inviteNotice(server.context));
   if (!hasWebApp) console.log('The web app is not built, so only the API is served. Run "npm run build".');
   if (!settings.SMTP_URL)
     console.log(`SMTP_URL is not set, so mail is saved in ${path.join(settings.DATA_DIR, 'outbox')}`);

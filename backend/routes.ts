@@ -19,11 +19,13 @@ interface ApiOptions {
 
 const signedInRoutes: FastifyPluginAsync<ApiOptions> = async (app, { context, media }) => {
   app.decorateRequest('userId', '');
+  app.decorateRequest('signInId', '');
   app.addHook('onRoute', (route) => {
     route.schema = { ...route.schema, security: [{ bearer: [] }] };
   });
   app.addHook('onRequest', async (request) => {
-    request.userId = (await authenticate(context, request)).userId;
+    const { userId, signInId } = await authenticate(context, request);
+    Object.assign(request, { userId, signInId });
   });
   await app.register(syncRoutes, { context });
   await app.register(mediaRoutes, { media });

@@ -73,6 +73,9 @@ const environmentSchema = z.object({
   AUTH_REQUESTS_PER_MINUTE: wholeNumber(1, 1_000_000_000)
     .default(120)
     .describe('Calls to /auth that one IP address may make in a minute. Default 120.'),
+  NEW_ADDRESS_MAILS_PER_HOUR: wholeNumber(1, 1_000_000_000)
+    .default(100)
+    .describe('Codes mailed to unconfirmed addresses in an hour; one IP address gets half. Default 100.'),
 });
 
 type Environment = z.output<typeof environmentSchema>;

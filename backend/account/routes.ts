@@ -3,25 +3,70 @@ import { Readable } from 'node:stream';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { identityProofSchema, mailedCodeSchema } from '@/lib/domain/account';
 import { idField } from '@/lib/domain/records/fields';
-import { refusalFor } from '../auth/sign-ins';
+import { changeAddress } from '../auth/addresses';
+import { INVITE_DAYS, newInvite } from '../auth/invites';
+import { checkRecentProof, NEEDS_RECENT_PROOF, proveIdentity } from '../auth/recent-proof';
+import { signedInUser } from '../auth/sign-ins';
 import type { Context } from '../context';
-import type { User } from '../db/schema';
 import { accountUser, findUser, wasDeleted } from '../db/users';
 import { deleteAccount } from './deletion';
 import { exportAccount } from './export';
 
 export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
-  async function userWith(id: string): Promise<User> {
-    const user = await findUser(context, 'id', id);
-    if (!user) throw await refusalFor(context, id);
-    return user;
-  }
-
   app.get(
     '/account',
-    { schema: { summary: 'Get the account', description: 'Replies `{id, email, emailVerified, hasPassword}`.' } },
-    async ({ userId }) => accountUser(await userWith(userId)),
+    {
+      schema: {
+        summary: 'Get the account',
+        description:
+          'Replies `{id, email, emailVerified, hasPassword}`, ' +
+          'with `needsAddress: true` once someone else has proved to own that address.',
+      },
+    },
+    async ({ userId }) => accountUser(await signedInUser(context, userId)),
+  );
+
+  app.post(
+    '/account/proof',
+    {
+      schema: {
+        summary: 'Give the password, or a code, before a grave change',
+        description: 'Replies `{proved: true}`, 403 `wrong_password` or 401 `wrong_code`.',
+        body: identityProofSchema,
+      },
+    },
+    async (request) => {
+      await proveIdentity(context, request, request.body);
+      return { proved: true };
+    },
+  );
+
+  app.post(
+    '/account/address',
+    {
+      schema: {
+        summary: 'Change the address, with a code that was sent to the new one',
+        description: `Replies as \`GET /account\`. A confirmed account's address gets 409 \`email_taken\`. ${NEEDS_RECENT_PROOF}`,
+        body: mailedCodeSchema,
+      },
+    },
+    async (request) => {
+      await checkRecentProof(context, request);
+      return changeAddress(context, request, request.body);
+    },
+  );
+
+  app.get(
+    '/account/invite',
+    {
+      schema: {
+        summary: 'Get an invite',
+        description: 'Replies `{invite, days}`. For that many days, `/welcome?invite=…` lets anyone make an account.',
+      },
+    },
+    () => ({ invite: newInvite(context), days: INVITE_DAYS }),
   );
 
   app.get(
@@ -50,7 +95,7 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async 
       },
     },
     async ({ userId }, reply) => {
-      const text = Readable.from(exportAccount(context, await userWith(userId)), { objectMode: false });
+      const text = Readable.from(exportAccount(context, await signedInUser(context, userId)), { objectMode: false });
       return reply
         .type('application/json; charset=utf-8')
         .header('content-disposition', 'attachment; filename="aligner-tracker.json"')
@@ -65,11 +110,12 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async 
         summary: 'Delete the account',
         description:
           'Removes its records, photos, sign-ins and mail, and replies `{deleted: true}`. ' +
-          'From then on, its tokens get 410 `account_deleted`.',
+          `From then on, its tokens get 410 \`account_deleted\`. ${NEEDS_RECENT_PROOF}`,
       },
     },
-    async ({ userId }) => {
-      await deleteAccount(context, userId);
+    async (request) => {
+      await checkRecentProof(context, request);
+      await deleteAccount(context, request.userId);
       return { deleted: true };
     },
   );

@@ -1,70 +1,77 @@
 import { randomInt } from 'node:crypto';
 
-import { CODE_LENGTH, type SignInReply } from '@/lib/domain/account';
+import { CODE_LENGTH, type CodeReply } from '@/lib/domain/account';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import { createUser, lockUsers } from '../db/users';
+import type { Database } from '../db/database';
+import { findUser } from '../db/users';
 import { HttpError } from '../http/errors';
 import { codeLetter } from '../mail/letters';
-import { endEverySignIn, startSignIn } from './sign-ins';
-import { refundTry, spendTry } from './throttle';
-import type { Bearer } from './tokens';
+import { areNewAddressesPaused, refundTry, spendNewAddressMail, spendTry } from './throttle';
 
 export const CODE_LIFE = 10 * MINUTE;
 
-function hashesOf({ tokens }: Context, email: string, code: string): { address_hash: string; code_hash: string } {
+export interface MailedCode {
+  email: string;
+  code: string;
+}
+
+function hashesOf({ tokens }: Context, { email, code }: MailedCode): { address_hash: string; code_hash: string } {
   return { address_hash: tokens.digest('address', email), code_hash: tokens.digest('code', `${email} ${code}`) };
 }
 
 /** Replaces any earlier code. It is mailed at once and not queued, so that the database never holds it. */
-export async function sendCode(context: Context, email: string): Promise<void> {
-  await spendTry(context, 'codeRequests', email);
+async function mailCode(context: Context, email: string): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
-  const row = { ...hashesOf(context, email, code), expires_at: context.now() + CODE_LIFE };
+  const row = { ...hashesOf(context, { email, code }), expires_at: context.now() + CODE_LIFE };
   await context.db
     .insertInto('codes')
     .values(row)
     .onConflict((conflict) => conflict.column('address_hash').doUpdateSet(row))
     .execute();
   const delivery = await context.mailer.send(email, codeLetter(code, CODE_LIFE));
+  if (delivery === 'sent') return;
   if (delivery === 'refused') throw new HttpError(400, 'undeliverable', 'Mail cannot be sent to that address.');
-  if (delivery === 'deferred') {
-    await refundTry(context, 'codeRequests', email);
-    throw new HttpError(503, 'mail_unavailable', 'The code could not be sent. Try again in a moment.');
-  }
+  if (delivery === 'deferred') await refundTry(context, 'codeRequests', email);
+  throw new HttpError(503, 'mail_unavailable', 'The code could not be sent. Try again in a moment.');
 }
 
-/** A right code proves the address, and creates its account if there is none. */
-export async function signInWithCode(
+/**
+ * Past the cap, only confirmed addresses get their code. Every caller is then told of the pause,
+ * so that the reply never shows which addresses have an account.
+ */
+export async function sendCode(context: Context, email: string, ip: string): Promise<CodeReply> {
+  await spendTry(context, 'codeRequests', email);
+  const isConfirmed = (await findUser(context, 'email', email))?.email_verified === 1;
+  const isPaused = isConfirmed ? await areNewAddressesPaused(context, ip) : !(await spendNewAddressMail(context, ip));
+  if (isConfirmed || !isPaused) await mailCode(context, email);
+  return { sent: isPaused ? 'if-confirmed' : true };
+}
+
+/**
+ * Runs `work`, which calls `spend` within its transaction. A later refusal rolls that back, so the code stays valid,
+ * and only a wrong code counts against the address.
+ */
+export async function withCode<Result>(
   context: Context,
-  email: string,
-  code: string,
-  bearer: Bearer | null,
-): Promise<SignInReply> {
-  await spendTry(context, 'wrongCodes', email);
-  const now = context.now();
-  const reply = await startSignIn(context, async (transaction) => {
-    const { db } = transaction;
+  mailed: MailedCode,
+  work: (spend: (transaction: Database) => Promise<void>) => Promise<Result>,
+): Promise<Result> {
+  let wasRight = false;
+  async function spend({ db }: Database): Promise<void> {
     const { numDeletedRows } = await db
       .deleteFrom('codes')
-      .where((row) => row.and(hashesOf(context, email, code)))
-      .where('expires_at', '>', now)
+      .where((row) => row.and(hashesOf(context, mailed)))
+      .where('expires_at', '>', context.now())
       .executeTakeFirst();
-    if (numDeletedRows === 0n) {
+    wasRight = numDeletedRows > 0n;
+    if (!wasRight)
       throw new HttpError(401, 'wrong_code', 'That code is wrong or has expired. Check it, or ask for a new one.');
-    }
-    await createUser(transaction, email, null, now);
-    const [user] = await lockUsers(transaction, 'email', [email]);
-    if (user.email_verified) return user;
-
-    // Whoever set the password may not own the address, unless they are the one proving it.
-    const keepsPassword = bearer?.userId === user.id;
-    if (!keepsPassword) await endEverySignIn(transaction, user.id);
-    const passwordHash = keepsPassword ? user.password_hash : null;
-    const proved = { email_verified: 1, password_hash: passwordHash, mail_due_at: now } as const;
-    await db.updateTable('users').set(proved).where('id', '=', user.id).execute();
-    return { ...user, ...proved };
-  });
-  await refundTry(context, 'wrongCodes', email);
-  return reply;
+  }
+  await spendTry(context, 'wrongCodes', mailed.email);
+  try {
+    return await work(spend);
+  } finally {
+    if (wasRight) await refundTry(context, 'wrongCodes', mailed.email);
+  }
 }

@@ -1,13 +1,14 @@
 import { hash, verify } from '@node-rs/argon2';
 
-import type { SignInReply } from '@/lib/domain/account';
+import type { SignInReply, SignUp } from '@/lib/domain/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { User } from '../db/schema';
-import { createUser, findUser, lockUser } from '../db/users';
+import { createUser, findUsersKnownAs, lockUser, updateUser } from '../db/users';
 import { HttpError } from '../http/errors';
-import { checkSignIn, endEverySignIn, startSignIn } from './sign-ins';
+import { checkInvite } from './invites';
+import { endEverySignIn, lockSignedInUser, startSignIn } from './sign-ins';
 import { refundTry, spendTry } from './throttle';
 import type { Bearer } from './tokens';
 
@@ -24,31 +25,43 @@ function hashPassword(password: string): Promise<string> {
   return inLane(() => hash(password.normalize('NFKC'), { memoryCost: 19_456, timeCost: 2, parallelism: 1 }));
 }
 
-async function matches(passwordHash: string | null | undefined, password: string): Promise<boolean> {
-  if (passwordHash) return inLane(() => verify(passwordHash, password.normalize('NFKC')));
+/** The first of these accounts that has this password. A miss counts against the address. */
+export async function ownerOfPassword(
+  context: Context,
+  email: string,
+  password: string,
+  users: User[],
+): Promise<User | undefined> {
+  await spendTry(context, 'wrongPasswords', email);
+  const candidates = users.filter((user) => user.password_hash);
   // An unknown address takes as long to refuse as a known one.
-  await hashPassword(password);
-  return false;
+  if (candidates.length === 0) await hashPassword(password);
+  for (const user of candidates) {
+    if (!(await inLane(() => verify(user.password_hash!, password.normalize('NFKC'))))) continue;
+    await refundTry(context, 'wrongPasswords', email);
+    return user;
+  }
+  return undefined;
 }
 
-export async function signUp(context: Context, email: string, password: string): Promise<SignInReply> {
+export async function signUp(context: Context, { email, password, invite }: SignUp): Promise<SignInReply> {
+  checkInvite(context, invite);
   const passwordHash = await hashPassword(password);
   return startSignIn(context, async (transaction) => {
     const user = await createUser(transaction, email, passwordHash, context.now());
-    if (!user) throw new HttpError(409, 'email_taken', 'That address already has an account. Sign in instead.');
-    return user;
+    if (user) return user;
+    const message = 'That address already has an account. Sign in instead, with its password or an emailed code.';
+    throw new HttpError(409, 'email_taken', message);
   });
 }
 
 export async function logIn(context: Context, email: string, password: string): Promise<SignInReply> {
   const refusal = new HttpError(401, 'wrong_credentials', 'That email address and password do not match.');
-  await spendTry(context, 'wrongPasswords', email);
-  const found = await findUser(context, 'email', email);
-  if (!(await matches(found?.password_hash, password)) || !found) throw refusal;
-  await refundTry(context, 'wrongPasswords', email);
+  const found = await ownerOfPassword(context, email, password, await findUsersKnownAs(context, email));
+  if (!found) throw refusal;
   return startSignIn(context, async (transaction) => {
     const user = await lockUser(transaction, found.id);
-    // The password may have been changed or cleared while it was being checked.
+    // The password may have been changed while it was being checked.
     if (user?.password_hash !== found.password_hash) throw refusal;
     return user;
   });
@@ -58,15 +71,9 @@ export async function logIn(context: Context, email: string, password: string): 
 export async function setPassword(context: Context, bearer: Bearer, password: string): Promise<SignInReply> {
   const passwordHash = await hashPassword(password);
   async function change(transaction: Database): Promise<User> {
-    await lockUser(transaction, bearer.userId);
-    await checkSignIn(transaction, bearer);
+    await lockSignedInUser(transaction, bearer);
     await endEverySignIn(transaction, bearer.userId, bearer.signInId);
-    return transaction.db
-      .updateTable('users')
-      .set({ password_hash: passwordHash })
-      .where('id', '=', bearer.userId)
-      .returningAll()
-      .executeTakeFirstOrThrow();
+    return updateUser(transaction, bearer.userId, { password_hash: passwordHash });
   }
   return startSignIn(context, change, bearer.signInId);
 }

@@ -6,7 +6,7 @@ import type { Context } from '../context';
 import { batched } from '../db/batched';
 import { type Database, inTransaction } from '../db/database';
 import type { SignIn, User } from '../db/schema';
-import { accountUser, findUser, sha256, wasDeleted } from '../db/users';
+import { accountUser, findUser, lockUser, sha256, wasDeleted } from '../db/users';
 import { accountDeleted, type HttpError, signedOut } from '../http/errors';
 import { type Bearer, newSeed, type RefreshClaims } from './tokens';
 
@@ -20,8 +20,9 @@ export type FindSignIn = (id: string) => Promise<SignInRow | undefined>;
 
 declare module 'fastify' {
   interface FastifyRequest {
-    /** Set on routes that need a bearer token, before any body is read. */
+    /** Both are set on routes that need a bearer token, before any body is read. */
     userId: string;
+    signInId: string;
   }
 }
 
@@ -30,11 +31,18 @@ export async function refusalFor(database: Database, userId: string): Promise<Ht
   return (await wasDeleted(database, userId)) ? accountDeleted() : signedOut();
 }
 
+export async function signedInUser(database: Database, userId: string): Promise<User> {
+  const user = await findUser(database, 'id', userId);
+  if (!user) throw await refusalFor(database, userId);
+  return user;
+}
+
 async function replyFor({ tokens }: Context, user: User, claims: RefreshClaims): Promise<SignInReply> {
   return {
     accessToken: await tokens.signAccess({ userId: user.id, signInId: sha256(claims.seed) }),
     refreshToken: tokens.signRefresh(claims),
     user: accountUser(user),
+    deviceProof: user.email_verified ? undefined : tokens.digest('device', user.id),
   };
 }
 
@@ -50,7 +58,7 @@ export async function startSignIn(
   const seed = newSeed();
   const user = await inTransaction(context, async (transaction) => {
     const admitted = await admit(transaction);
-    const row = { id: sha256(seed), user_id: admitted.id, generation: 0, replaces };
+    const row = { id: sha256(seed), user_id: admitted.id, generation: 0, replaces, proved_at: context.now() };
     await transaction.db
       .insertInto('sign_ins')
       .values({ ...row, expires_at: context.now() + SIGN_IN_LIFE })
@@ -104,7 +112,7 @@ export function signInFinder({ db }: Database): FindSignIn {
   }, MAX_LOOKUPS_AT_ONCE);
 }
 
-export async function checkSignIn(
+async function checkSignIn(
   database: Database,
   { userId, signInId }: Bearer,
   find = signInFinder(database),
@@ -112,6 +120,14 @@ export async function checkSignIn(
   const signIn = await find(signInId);
   if (!signIn) throw await refusalFor(database, userId);
   await endReplaced(database, signIn);
+}
+
+/** Checks the sign-in again under the lock, as it may have ended since the call began. */
+export async function lockSignedInUser(transaction: Database, bearer: Bearer): Promise<User> {
+  const user = await lockUser(transaction, bearer.userId);
+  if (!user) throw await refusalFor(transaction, bearer.userId);
+  await checkSignIn(transaction, bearer);
+  return user;
 }
 
 /** The sign-in is looked up on every call, so one that has ended stops working at once, on every server. */

@@ -1,10 +1,10 @@
-import { isIPv6 } from 'node:net';
-
+import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 
-import { MINUTE, SECOND } from '@/lib/domain/time/units';
+import { HOUR, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { countOf } from '@/lib/domain/wording';
 import type { Context } from '../context';
+import type { Tables } from '../db/schema';
 import { HttpError } from '../http/errors';
 
 interface Limit {
@@ -22,10 +22,10 @@ export const ADDRESS_LIMITS = {
 type AddressLimit = keyof typeof ADDRESS_LIMITS;
 
 /** Counted in the database, in one statement, so parallel calls and other servers cannot slip past. */
-async function spend({ db, now }: Context, key: string, { most, window, reason }: Limit): Promise<void> {
+function countOne({ db, now }: Context, key: string, window: number): Promise<Tables['throttles']> {
   const at = now();
   const lapsed = sql`throttles.resets_at <= ${at}`;
-  const { count, resets_at } = await db
+  return db
     .insertInto('throttles')
     .values({ key, count: 1, resets_at: at + window })
     .onConflict((conflict) =>
@@ -34,29 +34,28 @@ async function spend({ db, now }: Context, key: string, { most, window, reason }
         resets_at: sql`case when ${lapsed} or throttles.count = 0 then excluded.resets_at else throttles.resets_at end`,
       }),
     )
-    .returning(['count', 'resets_at'])
+    .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+async function spend(context: Context, key: string, { most, window, reason }: Limit): Promise<void> {
+  const { count, resets_at } = await countOne(context, key, window);
   if (count <= most) return;
-  const wait = resets_at - at;
+  const wait = Math.max(resets_at - context.now(), SECOND);
   throw new HttpError(429, 'rate_limited', `${reason} Try again in ${countOf(Math.ceil(wait / MINUTE), 'minute')}.`, {
     'retry-after': String(Math.ceil(wait / SECOND)),
   });
 }
 
 /** One IPv6 customer has a whole /64, so its addresses count as one. */
-function networkOf(ip: string): string {
-  if (!isIPv6(ip) || ip.includes('.')) return ip.replace(/^::ffff:/i, '');
-  const [head, tail = []] = ip.split('::').map((part) => part.split(':').filter(Boolean));
-  const groups = [...head, ...Array<string>(8 - head.length - tail.length).fill('0'), ...tail];
-  return groups
-    .slice(0, 4)
-    .map((group) => parseInt(group, 16))
-    .join(':');
+function networkKey({ tokens }: Context, ip: string): string {
+  const address = ipaddr.isValid(ip) ? ipaddr.process(ip) : ip;
+  return tokens.digest('ip', String(address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4) : address));
 }
 
 export function spendIpCall(context: Context, ip: string): Promise<void> {
   const limit = { most: context.settings.AUTH_REQUESTS_PER_MINUTE, window: MINUTE, reason: 'Too many requests.' };
-  return spend(context, context.tokens.digest('ip', networkOf(ip)), limit);
+  return spend(context, networkKey(context, ip), limit);
 }
 
 export function addressKey({ tokens }: Context, limit: AddressLimit, email: string): string {
@@ -75,4 +74,34 @@ export async function refundTry(context: Context, limit: AddressLimit, email: st
     .where('key', '=', addressKey(context, limit, email))
     .where('count', '>', 0)
     .execute();
+}
+
+/** One network gets half of the server's mail to new addresses, so that it cannot shut the others out. */
+function newAddressCaps(context: Context, ip: string): { key: string; most: number }[] {
+  const most = context.settings.NEW_ADDRESS_MAILS_PER_HOUR;
+  return [
+    { key: `newAddresses ${networkKey(context, ip)}`, most: Math.ceil(most / 2) },
+    { key: 'newAddresses', most },
+  ];
+}
+
+/** False once a cap is reached. */
+export async function spendNewAddressMail(context: Context, ip: string): Promise<boolean> {
+  for (const { key, most } of newAddressCaps(context, ip)) {
+    const { count } = await countOne(context, key, HOUR);
+    if (count === most + 1) context.log.warn('Codes to new addresses are paused. See NEW_ADDRESS_MAILS_PER_HOUR.');
+    if (count > most) return false;
+  }
+  return true;
+}
+
+export async function areNewAddressesPaused(context: Context, ip: string): Promise<boolean> {
+  const caps = newAddressCaps(context, ip);
+  const reached = await context.db
+    .selectFrom('throttles')
+    .select('key')
+    .where((row) => row.or(caps.map(({ key, most }) => row('key', '=', key).and('count', '>=', most))))
+    .where('resets_at', '>', context.now())
+    .execute();
+  return reached.length > 0;
 }

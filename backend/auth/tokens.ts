@@ -22,7 +22,7 @@ export interface RefreshClaims {
   generation: number;
 }
 
-type Purpose = 'access' | 'refresh' | 'unsubscribe' | 'code' | 'address' | 'ip';
+type Purpose = 'access' | 'refresh' | 'unsubscribe' | 'code' | 'address' | 'ip' | 'invite' | 'device';
 
 export interface Tokens {
   /** A keyed hash, which cannot be checked against guesses without the server's secret. */

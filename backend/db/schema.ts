@@ -11,6 +11,8 @@ export interface Tables {
     id: string;
     email: string;
     email_verified: Flag;
+    /** The address that it had until someone else proved to own it. `email` then holds the id, which is no address. */
+    former_email: string | null;
     password_hash: string | null;
     created_at: Instant;
     /** The stamp of the latest accepted write. */
@@ -45,6 +47,8 @@ export interface Tables {
     generation: number;
     /** The sign-in that ends when this one is first used. */
     replaces: string | null;
+    /** When a password or a code was last given. */
+    proved_at: Instant;
     expires_at: Instant;
   };
   codes: { address_hash: string; code_hash: string; expires_at: Instant };

@@ -1,9 +1,11 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import type { Updateable } from 'kysely';
+
 import type { AccountUser } from '@/lib/domain/account';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Database } from './database';
-import type { User } from './schema';
+import type { Tables, User } from './schema';
 
 export function sha256(text: string): string {
   return createHash('sha256').update(text).digest('hex');
@@ -11,6 +13,16 @@ export function sha256(text: string): string {
 
 export function findUser({ db }: Database, by: 'id' | 'email', value: string): Promise<User | undefined> {
   return db.selectFrom('users').selectAll().where(by, '=', value).executeTakeFirst();
+}
+
+/** The address's account, and any that had the address until its owner proved it. */
+export function findUsersKnownAs({ db }: Database, email: string): Promise<User[]> {
+  return db
+    .selectFrom('users')
+    .selectAll()
+    .where((row) => row.or({ email, former_email: email }))
+    .orderBy('email_verified', 'desc')
+    .execute();
 }
 
 /**
@@ -48,11 +60,16 @@ export function createUser(
     .executeTakeFirst();
 }
 
+export function updateUser({ db }: Database, id: string, values: Updateable<Tables['users']>): Promise<User> {
+  return db.updateTable('users').set(values).where('id', '=', id).returningAll().executeTakeFirstOrThrow();
+}
+
 export async function wasDeleted({ db }: Database, userId: string): Promise<boolean> {
   const query = db.selectFrom('deleted_accounts').selectAll().where('id_hash', '=', sha256(userId));
   return (await query.executeTakeFirst()) !== undefined;
 }
 
-export function accountUser({ id, email, email_verified, password_hash }: User): AccountUser {
-  return { id, email, emailVerified: email_verified === 1, hasPassword: password_hash !== null };
+export function accountUser({ id, email, email_verified, password_hash, former_email }: User): AccountUser {
+  const user = { id, email, emailVerified: email_verified === 1, hasPassword: password_hash !== null };
+  return former_email ? { ...user, email: former_email, needsAddress: true } : user;
 }

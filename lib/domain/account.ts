@@ -4,6 +4,7 @@ import { asciiDigits } from './typed-numbers';
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const CODE_LENGTH = 6;
+export const MAX_DEVICE_PROOFS = 8;
 
 const ADDRESS_MESSAGE = 'Enter an email address, such as name@example.com.';
 const PASSWORD_MESSAGE = `Use ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.`;
@@ -26,17 +27,59 @@ export const codeField = z
   .overwrite((code) => asciiDigits(code).replace(/[\s-]/g, ''))
   .regex(/^\d{6}$/, CODE_MESSAGE);
 
+/** The rule on length is for choosing a password. One that is too short to be anyone's is simply wrong. */
+export const triedPasswordField = z
+  .string('Enter your password.')
+  .min(1, 'Enter your password.')
+  .max(PASSWORD_LENGTH.max, PASSWORD_MESSAGE);
+
+const inviteField = z.string().max(200).optional();
+
 export const credentialsSchema = z.object({ email: emailField, password: passwordField });
+export const signUpSchema = credentialsSchema.extend({ invite: inviteField });
+export const logInSchema = z.object({ email: emailField, password: triedPasswordField });
+export const mailedCodeSchema = z.object({ email: emailField, code: codeField });
 
-export interface AccountUser {
-  id: string;
-  email: string;
-  emailVerified: boolean;
-  hasPassword: boolean;
-}
+export const codeSignInSchema = mailedCodeSchema.extend({
+  /** This and the next show that an unconfirmed account at the address is the caller's own. */
+  password: triedPasswordField.optional(),
+  deviceProofs: z.array(z.string().max(100)).max(MAX_DEVICE_PROOFS).optional(),
+  /** Leaves an unconfirmed account to its author, and makes a new one. */
+  startEmpty: z.boolean().optional(),
+  /** Refuses to make an account for an address that has none. */
+  existingOnly: z.boolean().optional(),
+  invite: inviteField,
+});
 
-export interface SignInReply {
-  accessToken: string;
-  refreshToken: string;
-  user: AccountUser;
-}
+/** The account's password, or a code that was sent to its address. */
+export const identityProofSchema = z.object({ password: triedPasswordField.optional(), code: codeField.optional() });
+
+export const accountUserSchema = z.object({
+  id: z.guid(),
+  email: z.string(),
+  emailVerified: z.boolean(),
+  hasPassword: z.boolean(),
+  /** Someone else has proved to own `email`, so it only serves to sign in with the password. */
+  needsAddress: z.boolean().optional(),
+});
+
+export const signInReplySchema = z.object({
+  accessToken: z.string().min(1),
+  refreshToken: z.string().min(1),
+  user: accountUserSchema,
+  /** For an unconfirmed account: shows later that this device has been signed in to it. */
+  deviceProof: z.string().max(100).optional(),
+});
+
+/** `if-confirmed` means that the server has paused its mail to other addresses. */
+export const codeReplySchema = z.object({ sent: z.literal([true, 'if-confirmed']) });
+
+/** What a server answers to show that it is one of ours. */
+export const SERVER_PRODUCT = 'aligner-tracker';
+
+export type SignUp = z.output<typeof signUpSchema>;
+export type CodeSignIn = z.output<typeof codeSignInSchema>;
+export type IdentityProof = z.output<typeof identityProofSchema>;
+export type AccountUser = z.output<typeof accountUserSchema>;
+export type SignInReply = z.output<typeof signInReplySchema>;
+export type CodeReply = z.output<typeof codeReplySchema>;

@@ -7,6 +7,7 @@ import { replacedSignIns } from './002-replaced-sign-ins';
 import { shortRecordKeys } from './003-short-record-keys';
 import { uniqueRecordKeys } from './004-unique-record-keys';
 import { recordBytes } from './005-record-bytes';
+import { addressProofs } from './006-address-proofs';
 
 /** A released migration is never edited: add another after it. */
 const MIGRATIONS: Record<string, (database: Database) => Promise<void>> = {
@@ -15,6 +16,7 @@ const MIGRATIONS: Record<string, (database: Database) => Promise<void>> = {
   '003-short-record-keys': shortRecordKeys,
   '004-unique-record-keys': uniqueRecordKeys,
   '005-record-bytes': recordBytes,
+  '006-address-proofs': addressProofs,
 };
 
 export async function migrate({ db, sqlite }: Database): Promise<void> {
