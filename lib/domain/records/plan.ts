@@ -40,7 +40,7 @@ export const planSchema = z
     defaultDays: wearDaysField,
     dailyGoalMin: goalField.default(DEFAULT_DAILY_GOAL_MIN),
     outLimitMin: outLimitField.default(DEFAULT_OUT_LIMIT_MIN),
-    tzMode: choiceField(['device', 'fixed']),
+    tzMode: z.enum(['device', 'fixed']),
     fixedTz: zoneField.nullish(),
     goalHistory: goalHistoryField,
     /** Earlier out limits, oldest first. Each held for the breaks that ended by its time. */
