@@ -1,6 +1,6 @@
 import type { Generated, Kysely, Selectable } from 'kysely';
 
-import type { Entity } from '@/lib/domain/records/entities';
+import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { Instant } from '@/lib/domain/time/units';
 
 /** SQLite cannot bind a boolean. */
@@ -30,7 +30,7 @@ export interface Tables {
   };
   records: {
     user_id: string;
-    entity: Entity;
+    entity: SyncRecord['entity'];
     id: string;
     stamp: Instant;
     deleted: Flag;
