@@ -46,11 +46,20 @@ export function isDeviceOnly({ account }: TrackerState): boolean {
   return account !== null && !account.user;
 }
 
-/** Saves an edit to the records that are open. Rejects with a `Refusal`, or with the storage error. */
-export async function perform(edit: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+function storeToSaveIn(): RecordStore {
   const { account } = useTracker.getState();
   if (!account) throw new Refusal('You are signed out, so this was not saved.');
-  await account.store.perform(edit, author);
+  return account.store;
+}
+
+/** Saves an edit to the records that are open. Rejects with a `Refusal`, or with the storage error. */
+export async function perform(edit: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+  await storeToSaveIn().perform(edit, author);
+}
+
+/** As `perform`, for an edit such as a tap, which need not wait until the older history has been read. */
+export async function performOnRecent(edit: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+  await storeToSaveIn().performOnRecent(edit, author);
 }
 
 export function dismissDamageNotice(): Promise<void> | undefined {
