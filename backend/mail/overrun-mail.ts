@@ -1,14 +1,18 @@
+/** Decides, from the synced records alone, whether a break that has passed its limit gets its one mail. */
 import { sql } from 'kysely';
 
 import type { Row } from '@/lib/domain/records/entities';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
+import { todayFor } from '@/lib/domain/time/today';
 import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
+import { treatmentOn } from '@/lib/domain/treatment/day';
 import { buildHistory, type WearState, wearState } from '@/lib/domain/wear/history';
 
 import type { Database } from '../db/database';
 import { readBodies } from '../sync/keyed-rows';
 import { liveRecords, parsed, readLatest, STILL_OPEN } from '../sync/record-rows';
+import { readTreatment } from '../treatment';
 import { overrunLetter } from './letters';
 import { OVERRUN_GRACE, OVERRUN_LATENESS } from './timing';
 import type { Recipient, WantedMail } from './wanted-mail';
@@ -41,14 +45,14 @@ async function readWearState(database: Database, userId: string): Promise<WearSt
   return wearState(buildHistory(rows));
 }
 
-/** Whether this is a removal that has had its mail, however the records that describe it were rewritten since. */
-function wasMailed({ log }: Recipient, removal: RunningBreak): boolean {
+/** Whether this is a break that has had its mail, however the records that describe it were rewritten since. */
+function wasMailed({ log }: Recipient, running: RunningBreak): boolean {
   return log.some(({ key, state, at: sentAt }) => {
     if (state !== 'sent' || !key.startsWith(OVERRUN_KEY_PREFIX)) return false;
     const [, sessionId, outAtText] = key.split(' ');
     const outAt = Number(outAtText);
-    const wentBackIn = removal.sessionId !== sessionId && removal.inAt >= outAt;
-    return removal.outAt <= outAt || (removal.outAt <= sentAt && !wentBackIn);
+    const wentBackIn = running.sessionId !== sessionId && running.inAt >= outAt;
+    return running.outAt <= outAt || (running.outAt <= sentAt && !wentBackIn);
   });
 }
 
@@ -65,25 +69,32 @@ async function judge(
   const stored: SyncRecord | null = JSON.parse(body ?? 'null');
   const [session] = stored && !stored.deleted ? buildHistory([stored as Row<'WearSession'>]) : [];
 
-  // Without the session, the Notification's own account of the removal has to do.
+  // Without the session, the Notification's own account of the break has to do.
   const statedOutAt = data.outAtUtc ? fromIso(data.outAtUtc) : null;
   const outAt = session ? session.end : statedOutAt;
   const stillOut = state.side === 'none' || (state.side === 'out' && state.since <= (outAt ?? fireAt));
   if (!stillOut || stored?.deleted) return { key: id, dueAt: now + LOOK_AGAIN, lateness: 0, letter: null };
 
   const guessedOutAt = fireAt - (recipient.plan?.outLimitMin ?? DEFAULT_OUT_LIMIT_MIN) * MINUTE;
-  const removedAt = outAt === Infinity && state.side === 'out' ? state.since : outAt;
-  const removal = {
+  const knownOutAt = outAt === Infinity && state.side === 'out' ? state.since : outAt;
+  const running = {
     sessionId: id,
-    inAt: session?.start ?? removedAt ?? guessedOutAt,
-    outAt: removedAt ?? guessedOutAt,
+    inAt: session?.start ?? knownOutAt ?? guessedOutAt,
+    outAt: knownOutAt ?? guessedOutAt,
   };
-  if (wasMailed(recipient, removal)) return null;
+  if (wasMailed(recipient, running)) return null;
+
+  const deviceZone = recipient.zone ?? session?.zone ?? 'UTC';
+  const treatment = await readTreatment(database, recipient.userId, { now, deviceZone });
+  const days = treatment
+    ? [fireAt, now].map((at) => treatmentOn(treatment, todayFor(treatment.plan, at, deviceZone)))
+    : [];
+  if (days.some(({ overrunAlerts }) => !overrunAlerts)) return null;
   return {
-    key: `${OVERRUN_KEY_PREFIX}${id} ${removal.outAt}`,
+    key: `${OVERRUN_KEY_PREFIX}${id} ${running.outAt}`,
     dueAt: fireAt + OVERRUN_GRACE,
     lateness: OVERRUN_LATENESS,
-    letter: overrunLetter(removedAt, recipient.zone ?? session?.zone ?? 'UTC', now),
+    letter: overrunLetter(knownOutAt, deviceZone, now),
     notification,
   };
 }
