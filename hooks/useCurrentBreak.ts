@@ -2,12 +2,17 @@ import { useSyncExternalStore } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
+import { treatmentOn } from '@/lib/domain/treatment/day';
 import { currentBreak, type RunningBreak } from '@/lib/domain/wear/overrun';
 import { useTracker } from '@/lib/store/state';
 
-/** The running break, or null while the aligners are in. */
+import { useTreatment } from './useTreatment';
+
+/** Null while the aligners are in, and when time out has no limit: in a pause, or with night retainers. */
 export function useCurrentBreak(): RunningBreak | null {
-  return useTracker(useShallow(({ account }) => account && currentBreak(account.records)));
+  const running = useTracker(useShallow(({ account }) => account && currentBreak(account.records)));
+  const treatment = useTreatment();
+  return treatment && treatmentOn(treatment, treatment.today).overrunAlerts ? running : null;
 }
 
 function eachSecond(check: () => void): () => void {

@@ -3,11 +3,11 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
-import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { ListRow } from '@/components/ui/List';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import { trySave } from '@/hooks/save';
+import { useFormSave } from '@/hooks/useFormSave';
 import type { Edit } from '@/lib/domain/records/context';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 
@@ -29,21 +29,19 @@ interface RowProps {
 }
 
 function NumberSheet({ setting, value, onClose }: RowProps & { onClose(): void }): ReactNode {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(z.object({ typed: typedNumber(setting.field) })),
     defaultValues: { typed: String(value) },
   });
-  const submit = handleSubmit(async ({ typed }) => {
-    const problem = typed === value ? null : await trySave(setting.change(typed));
-    if (problem) setError('typed', { message: problem });
-    else onClose();
-  });
+  const [opened] = useState(value);
+  const { save, busy, problem } = useFormSave(onClose);
+  const submit = handleSubmit(({ typed }) => save(typed === opened ? null : setting.change(typed)));
   return (
     <Sheet
       title={setting.title}
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={<Button label="Save" onPress={() => submit()} testID="save-setting" />}
+      footer={<SaveFooter problem={problem} busy={busy} onSave={() => submit()} testID="save-setting" />}
     >
       <FormTextField
         control={control}

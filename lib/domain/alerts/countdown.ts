@@ -1,0 +1,38 @@
+/** What a running break counts down to: its limit, or the end of the day's out time if that comes first. */
+import { HOUR, type Instant } from '../time/units';
+import { outTimeLeftMs } from '../wear/outlook';
+import type { RunningBreak } from '../wear/overrun';
+import { buildWearView, type WearView } from '../wear/view';
+
+/** This long after its alert, a break is most likely a forgotten tap, and is no longer called an overrun. */
+const FORGOTTEN_AFTER = 6 * HOUR;
+
+export const UNTIL_LIMIT = 'until your limit';
+export const OVER_LIMIT = 'over your limit';
+
+export interface Countdown {
+  endsAt: Instant;
+  /** Follows the time that is left: `26 m until your limit`. */
+  label: string;
+}
+
+/** The first moment between `after` and the break's limit at which a day's goal goes out of reach, if there is one. */
+export function outTimeEnd(view: WearView, { limitAt }: RunningBreak, after: Instant): Instant | null {
+  // A break across midnight draws on two days' out time, so both of its ends are asked.
+  for (const at of [after, limitAt]) {
+    const left = outTimeLeftMs(buildWearView(view.history, view.treatment, at, view.deviceZone));
+    if (left !== null && at + left > after && at + left < limitAt) return at + left;
+  }
+  return null;
+}
+
+export function countdownOf(view: WearView, running: RunningBreak, now: Instant): Countdown {
+  const endsAt = outTimeEnd(view, running, Math.max(now, running.outAt));
+  return endsAt === null
+    ? { endsAt: running.limitAt, label: UNTIL_LIMIT }
+    : { endsAt, label: 'of out time left today' };
+}
+
+export function looksForgotten({ alertAt }: RunningBreak, now: Instant): boolean {
+  return now - alertAt >= FORGOTTEN_AFTER;
+}
