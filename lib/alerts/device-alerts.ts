@@ -1,3 +1,4 @@
+/** Hands the wanted alerts to the system, takes back the rest, and shows any that the system is late with. */
 import { notifications } from '@/lib/device/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
@@ -15,8 +16,8 @@ interface Entry {
 }
 
 /** The zone counts because iOS keeps a trigger as a time on the wall clock, which travel would move. */
-function versionOf({ fireAt, title, body, mark }: Alert, zone: Zone, reach: AlertReach | null): string {
-  return [fireAt, title, body, mark?.userId, mark?.alertAt, zone, reach?.permission, reach?.exactAlarms].join('|');
+function versionOf(alert: Alert, zone: Zone, reach: AlertReach | null): string {
+  return JSON.stringify([alert, zone, reach?.permission, reach?.exactAlarms]);
 }
 
 /**
@@ -70,7 +71,7 @@ export class DeviceAlerts {
   }
 
   private awaited(): Entry[] {
-    return [...this.entries.values()].filter(({ state, alert }) => state !== 'spent' && alert.kind !== 'timer');
+    return [...this.entries.values()].filter(({ state, alert }) => state !== 'spent' && alert.kind !== 'wake');
   }
 
   private async handOver(alert: Alert, reach: AlertReach, now: Instant): Promise<Entry['state']> {

@@ -1,14 +1,18 @@
+/** Decides when the device's notifications are brought up to date, one turn at a time. */
 import { onForeground } from '@/lib/device/lifecycle';
 import { readZone } from '@/lib/device/locale';
 import { notifications } from '@/lib/device/notifications';
+import type { Alert } from '@/lib/domain/alerts/alert';
 import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
-import { type TrackerState, useTracker } from '@/lib/store/state';
+import { useTracker } from '@/lib/store/state';
+import { whenChanged } from '@/lib/store/when-changed';
 import { syncNow } from '@/lib/sync/signed-in';
 
 import { DeviceAlerts } from './device-alerts';
 import { useAlertReach } from './reach';
+import { situationNow } from './situation';
 
 /** A hidden tab does not poll, so just before an alert the server is asked about an In on another device. */
 const LAST_CHECK = 5 * SECOND;
@@ -20,27 +24,23 @@ const inTurn = serialQueue();
 const device = new DeviceAlerts();
 let prepared = false;
 let needsReview = true;
+let wakeUps: Alert[] = [];
 let waiting: Promise<void> | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let lastCheck: { dueAt: Instant; answered: Promise<unknown> } | undefined;
 
 async function applyWanted(): Promise<void> {
-  const { phase, account, conventions } = useTracker.getState();
+  const { phase } = useTracker.getState();
   // A store that is not open yet, or cannot be read, says nothing about what is wanted.
   if (phase === 'starting' || phase === 'unreadable') return;
   if (!prepared) await notifications.prepare();
   prepared = true;
 
-  const [now, zone] = [Date.now(), readZone()];
-  const wanted = account
-    ? wantedAlerts(
-        { records: account.records, deviceId: account.sync.deviceId, now, zone, conventions },
-        REMINDER_COUNT,
-      )
-    : [];
+  const situation = situationNow();
+  const wanted = situation ? [...wantedAlerts(situation, REMINDER_COUNT), ...wakeUps] : [];
   if (needsReview) await device.review(wanted);
   needsReview = false;
-  await device.apply(wanted, zone, now);
+  await device.apply(wanted, readZone(), Date.now());
 }
 
 function setTimer(): void {
@@ -83,16 +83,18 @@ export function settleAlerts(): Promise<void> {
   }));
 }
 
-function bearsOnAlerts({ phase, account, now, deviceZone, conventions }: TrackerState): unknown[] {
-  return [phase, account?.records, now, deviceZone, conventions];
+/** Has Android start the app at this time even if it is closed, in place of any time asked for before. Null asks for none. */
+export function wakeAppAt(fireAt: Instant | null): Promise<void> {
+  wakeUps = fireAt === null ? [] : [{ id: `wake-${fireAt}`, kind: 'wake', fireAt, title: 'A new day', body: '' }];
+  return settleAlerts();
 }
 
 /** Follows the store for the life of the process: its opening, each write and pull, the zone and the minute. */
 export function runScheduler(): void {
-  useTracker.subscribe((state, previous) => {
-    const before = bearsOnAlerts(previous);
-    if (bearsOnAlerts(state).some((value, index) => value !== before[index])) void settleAlerts();
-  });
+  whenChanged(
+    ({ phase, account, now, deviceZone, conventions }) => [phase, account?.records, now, deviceZone, conventions],
+    settleAlerts,
+  );
   useAlertReach.subscribe(() => void settleAlerts());
   onForeground(() => {
     void inTurn(async () => (needsReview = true));

@@ -1,9 +1,10 @@
-import type { Alert, AlertButton, AlertRoute, BreakMark } from '@/lib/domain/alerts/alert';
+import type { Alert, AlertRoute } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
+import type { Press } from '@/lib/domain/outside/press';
 
 export type AlertEvent =
   | { type: 'opened'; route: AlertRoute }
-  | { type: 'pressed'; button: AlertButton; mark: BreakMark }
+  | { type: 'pressed'; press: Press }
   /** The system showed an alert while the app was closed. Only Android tells. */
   | { type: 'delivered' };
 
@@ -22,7 +23,7 @@ export interface Notifications {
   openSetting(setting: SystemSetting): Promise<void>;
   /** Replaces any pending alert of that id. Rejects if its time has passed. */
   schedule(alert: Alert, reach: AlertReach): Promise<void>;
-  /** Shows it now, in place of any pending alert of that id. */
+  /** Shows it now, in place of any pending alert of that id. A `timer` then stays until it is withdrawn. */
   show(alert: Alert): Promise<void>;
   /** Both pending and on show. */
   withdraw(ids: string[]): Promise<void>;

@@ -9,53 +9,64 @@ import notifee, {
   AuthorizationStatus,
   type Event,
   EventType,
+  type IOSNotificationCategory,
   type Notification,
   type NotificationAndroid,
+  TimeUnit,
   TriggerType,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { type Alert, type AlertKind, buttonsFor, isAlertButton, routeNamed } from '@/lib/domain/alerts/alert';
+import {
+  type Alert,
+  type AlertKind,
+  BUTTON_SETS,
+  type ButtonSet,
+  buttonsOf,
+  isAlertButton,
+  routeNamed,
+} from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
 import { SECOND } from '@/lib/domain/time/units';
 
 import type { AlertEvent, Notifications, SystemSetting } from './notifications-types';
 
 const IS_ANDROID = Platform.OS === 'android';
-const OVERRUN_CATEGORY = 'overrun';
+/** A restart clears the shade but not WorkManager's list, so this brings the timer back. Android allows no shorter interval. */
+const KEEP_SHOWING = { type: TriggerType.INTERVAL, interval: 15, timeUnit: TimeUnit.MINUTES } as const;
 
 const CHANNELS: Record<AlertKind, AndroidChannel> = {
   overrun: { id: 'overrun', name: 'Out too long', importance: AndroidImportance.HIGH, sound: 'default' },
   reminder: { id: 'reminder', name: 'Changes and care', importance: AndroidImportance.DEFAULT, sound: 'default' },
-  timer: { id: 'timer', name: 'Out timer', importance: AndroidImportance.LOW, vibration: false, badge: false },
+  notice: { id: 'notice', name: 'Out time used up', importance: AndroidImportance.DEFAULT },
+  timer: { id: 'timer', name: 'In and Out timer', importance: AndroidImportance.LOW, vibration: false, badge: false },
+  wake: { id: 'wake', name: 'Widget’s new day', importance: AndroidImportance.MIN, vibration: false, badge: false },
 };
 
-function androidOptions({ kind, fireAt, body, mark }: Alert): NotificationAndroid {
+function androidOptions({ kind, fireAt, body, buttons }: Alert): NotificationAndroid {
   const common: NotificationAndroid = {
     channelId: CHANNELS[kind].id,
     // Before Android 8 there are no channels, and each notification has its own importance.
     importance: CHANNELS[kind].importance,
     smallIcon: 'notification_icon',
     // The buttons are of use on the lock screen only if the text is shown there.
-    visibility: mark ? AndroidVisibility.PUBLIC : AndroidVisibility.PRIVATE,
+    visibility: buttons ? AndroidVisibility.PUBLIC : AndroidVisibility.PRIVATE,
     // Should the alarm and the open app both deliver it, it still sounds once.
     onlyAlertOnce: true,
     pressAction: { id: 'default' },
-    actions: mark && buttonsFor(kind).map(({ id, title }) => ({ title, pressAction: { id } })),
+    actions: buttonsOf(buttons).map(({ id, title }) => ({ title, pressAction: { id } })),
   };
-  return kind === 'timer'
-    ? { ...common, ongoing: true, autoCancel: false, showChronometer: true, timestamp: fireAt }
-    : {
-        ...common,
-        category: AndroidCategory.REMINDER,
-        // Without these the text is cut short, and nothing says when it came.
-        style: { type: AndroidStyle.BIGTEXT, text: body },
-        showTimestamp: true,
-      };
+  if (kind === 'timer')
+    return { ...common, ongoing: true, autoCancel: false, showChronometer: true, timestamp: fireAt };
+  // Notifee starts the app after showing it, and does so even if its channel is switched off.
+  if (kind === 'wake') return { ...common, timeoutAfter: 1 };
+  // Without the style the text is cut short, and without the timestamp nothing says when it came.
+  const style = { type: AndroidStyle.BIGTEXT, text: body } as const;
+  return { ...common, category: AndroidCategory.REMINDER, style, showTimestamp: true };
 }
 
 function notificationOf(alert: Alert): Notification {
-  const { id, kind, title, body, mark, route = '/' } = alert;
+  const { id, kind, title, body, buttons, mark, route = '/' } = alert;
   return {
     id,
     title,
@@ -63,12 +74,17 @@ function notificationOf(alert: Alert): Notification {
     data: { route, ...(mark && { mark: JSON.stringify(mark) }) },
     android: androidOptions(alert),
     ios: {
-      sound: 'default',
+      ...(CHANNELS[kind].sound && { sound: 'default' }),
       threadId: kind,
       interruptionLevel: kind === 'overrun' ? 'timeSensitive' : 'active',
-      ...(mark && { categoryId: OVERRUN_CATEGORY }),
+      ...(buttons && { categoryId: buttons }),
     },
   };
+}
+
+/** React Native starts only once a scene connects, so on a closed app a button that stayed in the background would run nothing. */
+function iosCategoryOf(set: ButtonSet): IOSNotificationCategory {
+  return { id: set, actions: buttonsOf(set).map((button) => ({ ...button, foreground: true })) };
 }
 
 function permissionOf(status: AuthorizationStatus): AlertReach['permission'] {
@@ -81,7 +97,8 @@ function eventOf({ type, detail: { notification, pressAction } }: Event): AlertE
   if (type === EventType.PRESS) return { type: 'opened', route: routeNamed(notification?.data?.route) };
   const mark = notification?.data?.mark;
   if (type !== EventType.ACTION_PRESS || !isAlertButton(pressAction?.id) || typeof mark !== 'string') return null;
-  return { type: 'pressed', button: pressAction.id, mark: JSON.parse(mark) };
+  // Neither system says when the button was pressed, so the time is taken here, before storage is opened.
+  return { type: 'pressed', press: { action: pressAction.id, at: Date.now(), mark: JSON.parse(mark) } };
 }
 
 const SETTINGS_PAGES: Record<SystemSetting, () => Promise<void>> = {
@@ -99,7 +116,7 @@ export const notifications: Notifications = {
 
   async prepare() {
     await notifee.createChannels(Object.values(CHANNELS));
-    await notifee.setNotificationCategories([{ id: OVERRUN_CATEGORY, actions: buttonsFor('overrun') }]);
+    await notifee.setNotificationCategories((Object.keys(BUTTON_SETS) as ButtonSet[]).map(iosCategoryOf));
   },
 
   async readReach() {
@@ -127,13 +144,16 @@ export const notifications: Notifications = {
     await notifee.createTriggerNotification(notificationOf(alert), {
       type: TriggerType.TIMESTAMP,
       timestamp,
-      alarmManager: { type },
+      // Notifee's alarm receiver holds no wake lock, and can miss. A trigger with no alarm goes by WorkManager, which holds one.
+      ...(!alert.isBackstop && { alarmManager: { type } }),
     });
   },
 
   async show(alert) {
-    await notifee.cancelTriggerNotification(alert.id);
-    await notifee.displayNotification(notificationOf(alert));
+    const notification = notificationOf(alert);
+    if (alert.kind === 'timer') await notifee.createTriggerNotification(notification, KEEP_SHOWING);
+    else await notifee.cancelTriggerNotification(alert.id);
+    await notifee.displayNotification(notification);
   },
 
   withdraw: (ids) => notifee.cancelAllNotifications(ids),

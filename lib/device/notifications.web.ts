@@ -1,4 +1,4 @@
-import { type Alert, buttonsFor, isAlertButton, routeNamed } from '@/lib/domain/alerts/alert';
+import { type Alert, buttonsOf, isAlertButton, routeNamed } from '@/lib/domain/alerts/alert';
 
 import type { AlertEvent, Notifications } from './notifications-types';
 
@@ -33,17 +33,18 @@ function claim(id: string): Promise<(() => void) | null> {
   });
 }
 
-async function display({ id, kind, title, body, mark, route }: Alert): Promise<Notification | void> {
+async function display({ id, kind, title, body, buttons, mark, route }: Alert): Promise<Notification | void> {
   const options = {
     body,
     tag: id,
     icon: '/icons/icon-192.png',
-    requireInteraction: Boolean(mark),
+    requireInteraction: buttons === 'overrun',
+    silent: kind === 'notice',
     data: { mark, route },
   };
   // Phone browsers show a notification only through a service worker, and only those can have buttons.
   const worker = await activeWorker();
-  const actions = mark ? buttonsFor(kind).map((button) => ({ action: button.id, title: button.title })) : [];
+  const actions = buttonsOf(buttons).map((button) => ({ action: button.id, title: button.title }));
   if (worker) return worker.showNotification(title, { ...options, actions } as NotificationOptions);
 
   const notification = new Notification(title, options);
@@ -100,8 +101,8 @@ export const notifications: Notifications = {
     handle = handler;
     navigator.serviceWorker?.addEventListener('message', ({ data }) => {
       if (data?.type !== 'notification-click') return;
-      const { action, mark, route } = data;
-      if (isAlertButton(action) && mark) void handler({ type: 'pressed', button: action, mark });
+      const { action, at, mark, route } = data;
+      if (isAlertButton(action) && mark) void handler({ type: 'pressed', press: { action, at, mark } });
       else void handler({ type: 'opened', route: routeNamed(route) });
     });
   },

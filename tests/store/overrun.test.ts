@@ -5,8 +5,8 @@ import { describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { limitThisBreak, snoozeOverrun } from '@/lib/domain/alerts/break-edits';
-import { pressAlertButton } from '@/lib/domain/alerts/edits';
 import { wantedAlerts } from '@/lib/domain/alerts/wanted';
+import { pressEdit } from '@/lib/domain/outside/press';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
@@ -18,6 +18,9 @@ import { mergePullReply } from '@/lib/sync/merge';
 import { PLAN, TestDevice } from './support/device';
 
 const clock = (instant) => toIso(instant).slice(11, 16);
+
+const pressAlertButton = (action, mark) => (records, occasion) =>
+  pressEdit({ action, at: occasion.now, mark })(records, occasion);
 
 function alertsOn(device) {
   const { records, sync } = device.store.snapshot;

@@ -24,17 +24,25 @@ export default function MoreScreen(): ReactNode {
       <NeedsPlan>
         <ListGroup title="Plan">
           <LinkRow to="/setup" icon="event-note" title="Treatment plan" subtitle={planSummary} />
-          <LinkRow to="/more/stages" icon="layers" title="Stages" subtitle="Days for each aligner" />
+          <LinkRow to="/more/stages" icon="layers" title="Treatment" subtitle="Aligners, retainers and pauses" />
         </ListGroup>
         <ListGroup title="Care">
           <LinkRow to="/more/chewies" icon="timer" title="Chewies" subtitle="Timer and daily sessions" />
-          <LinkRow to="/more/gallery" icon="photo-camera" title="Gallery" subtitle="Your smile, stage by stage" />
+          <LinkRow to="/more/gallery" icon="photo-camera" title="Gallery" subtitle="Your smile, aligner by aligner" />
           <LinkRow to="/more/expenses" icon="payments" title="Expenses" subtitle="What it has all cost" />
         </ListGroup>
       </NeedsPlan>
       <ListGroup title="Settings" footer={NOT_MEDICAL_ADVICE}>
         {plan && (
           <LinkRow to="/more/reminders" icon="notifications" title="Reminders" subtitle="Alerts, email and calendar" />
+        )}
+        {plan && (
+          <LinkRow
+            to="/more/quick-taps"
+            icon="touch-app"
+            title="Quick taps"
+            subtitle="In and Out from outside the app"
+          />
         )}
         <LinkRow to="/more/account" icon="person" title="Account" subtitle={email} />
       </ListGroup>

@@ -4,7 +4,7 @@ import type { Table } from '../records/table';
 import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
 import { firstIndexWhere } from '../wear/history';
 
-type PlanLimits = Pick<Plan, 'outLimitMin'> & { limitHistory?: { until: string; limitMin: number }[] | null };
+type PlanLimits = Pick<Plan, 'outLimitMin' | 'limitHistory'>;
 
 interface LimitedBreak {
   start: Instant;

@@ -1,45 +1,20 @@
+/** Every notification that a device should have, worked out afresh from its records. */
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
-import { stagesIn } from '../plan/schedule';
-import { planOf, reminderSettingsOf } from '../records/settings';
-import type { Records } from '../records/table';
-import { type Reminder, wantedReminders } from '../reminders/wanted';
-import { type Conventions, formatBriefDuration, formatTime } from '../time/format';
+import { reminderSettingsOf } from '../records/settings';
+import type { Reminder } from '../reminders/reminder';
+import { upcomingReminders } from '../reminders/upcoming';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
-import { dateAt, type Zone } from '../time/zones';
-import { currentBreak, type RunningBreak } from '../wear/overrun';
+import { type WearView, wearViewOf } from '../wear/view';
 import type { Alert } from './alert';
-import { testAlertAt } from './edits';
+import type { AlertSituation } from './situation';
+import { testAlertAt } from './test-alert';
+import { bedtimeReminders, breakAlertedHere, outTimeNotice, overrunAlerts, shadeTimer } from './wear-alerts';
 
-export const FOLLOW_UPS = { count: 3, minutesApart: 15 } as const;
-/** With an overrun, its follow-ups, a chewie timer and a test alert, this stays under Android's 50 pending triggers and iOS's 64. */
+/** Android allows 50 pending triggers, of which the widget takes one. iOS allows 64. */
+const MAX_ALERTS = 49;
 const MAX_REMINDERS = 40;
 /** An open page renews its list each hour, so it needs only those from yesterday to the next few mornings. */
 export const REMINDERS_WHILE_OPEN = 10;
-
-export interface AlertSituation {
-  records: Records;
-  deviceId: string;
-  now: Instant;
-  zone: Zone;
-  conventions: Conventions;
-}
-
-function breakAlerts(removal: RunningBreak, { records, now, zone, conventions }: AlertSituation): Alert[] {
-  const { outAt, limitAt, alertAt } = removal;
-  const { followUpsOn, shadeTimerOn } = reminderSettingsOf(records);
-  const mark = { userId: records.userId, outAt, alertAt };
-  // Times of day and not "for 1 h", which an alert that the system delivers late would get wrong.
-  const body = `Out since ${formatTime(outAt, zone, conventions)}. Your limit is ${formatBriefDuration(limitAt - outAt)}.`;
-
-  const series = Array.from({ length: followUpsOn ? 1 + FOLLOW_UPS.count : 1 }, (_, step): Alert => {
-    const fireAt = alertAt + step * FOLLOW_UPS.minutesApart * MINUTE;
-    const title = step === 0 ? 'Time to put your aligners back in' : 'Are your aligners still out?';
-    return { id: `overrun-${outAt}-${fireAt}`, kind: 'overrun', fireAt, title, body, mark };
-  });
-  const notOvertaken = series.filter((_, step) => (series[step + 1]?.fireAt ?? Infinity) > now);
-  const timer: Alert = { id: 'out-timer', kind: 'timer', fireAt: outAt, title: 'Aligners out', body, mark };
-  return shadeTimerOn ? [...notOvertaken, timer] : notOvertaken;
-}
 
 function testAlerts({ records, now }: AlertSituation): Alert[] {
   const fireAt = testAlertAt.read(records);
@@ -55,31 +30,25 @@ function chewieAlerts({ records }: AlertSituation): Alert[] {
   return [{ id: `chewie-${fireAt}`, kind: 'reminder', fireAt, title, body, route: '/more/chewies' }];
 }
 
-/** A change is marked on the Dashboard, and care is added in the calendar. */
-function alertOf({ id, kind, fireAt, title, body }: Reminder): Alert {
-  return { id, kind: 'reminder', fireAt, title, body, route: kind === 'change_due' ? '/' : '/calendar' };
+/** A change is marked on Today, and care is added in the calendar. */
+function alertOf({ id, kind, fireAt, title, body, change }: Reminder, userId: string): Alert {
+  const alert: Alert = { id, kind: 'reminder', fireAt, title, body, route: kind === 'change_due' ? '/' : '/calendar' };
+  return change ? { ...alert, buttons: 'change', mark: { userId, change } } : alert;
 }
 
-let remembered: { inputs: unknown[]; alerts: Alert[] } | undefined;
+let remembered: { inputs: unknown[]; reminders: Reminder[] } | undefined;
 
 /** A tap changes none of the inputs, so it does not pay for forty reminders' dates and wording again. */
-function reminderAlerts({ records, now, zone, conventions }: AlertSituation, count: number): Alert[] {
-  const plan = planOf(records);
-  if (!plan) return [];
+function reminderAlerts({ treatment }: WearView, situation: AlertSituation, count: number): Alert[] {
+  const { records, now, zone, conventions } = situation;
   const settings = reminderSettingsOf(records);
   const after = now - (now % HOUR) - DAY;
-  const today = dateAt(now, zone);
-  const inputs = [plan, settings, records.Stage, records.CareEvent, zone, conventions, after, today, count];
+  const inputs = [treatment, settings, records.CareEvent, zone, conventions, after, count];
   if (!remembered?.inputs.every((input, index) => input === inputs[index])) {
-    const careEvents = records.CareEvent.rows().map(({ data }) => data);
-    const sources = { plan, settings, stages: stagesIn(records.Stage), careEvents };
-    const alerts = wantedReminders(sources, zone, after, count, conventions)
-      // A change's title says "today" or "tomorrow", which is wrong once its morning's date is over.
-      .filter(({ kind, dueDate }) => kind !== 'change_due' || dueDate >= today)
-      .map(alertOf);
-    remembered = { inputs, alerts };
+    const sources = { treatment, settings, careEvents: records.CareEvent.rows().map(({ data }) => data) };
+    remembered = { inputs, reminders: upcomingReminders(sources, zone, after, count, conventions) };
   }
-  return remembered.alerts;
+  return remembered.reminders.filter(({ expiresAt }) => expiresAt > now).map((due) => alertOf(due, records.userId));
 }
 
 /**
@@ -88,14 +57,16 @@ function reminderAlerts({ records, now, zone, conventions }: AlertSituation, cou
  * they may be on show, or still on their way.
  */
 export function wantedAlerts(situation: AlertSituation, reminderCount = MAX_REMINDERS): Alert[] {
-  const { records, deviceId } = situation;
-  if (!reminderSettingsOf(records).pushOn) return [];
-  const removal = currentBreak(records);
-  const overrun = removal?.notification?.deviceId === deviceId ? breakAlerts(removal, situation) : [];
+  const { records, now, zone } = situation;
+  const view = wearViewOf(records, now, zone);
+  if (!view || !reminderSettingsOf(records).pushOn) return [];
+  const running = breakAlertedHere(situation);
   return [
-    ...overrun,
+    ...(running ? [...overrunAlerts(running, view, situation), ...outTimeNotice(running, view, situation)] : []),
+    ...shadeTimer(view, situation),
     ...testAlerts(situation),
     ...chewieAlerts(situation),
-    ...reminderAlerts(situation, reminderCount),
-  ];
+    ...bedtimeReminders(view, situation),
+    ...reminderAlerts(view, situation, reminderCount),
+  ].slice(0, MAX_ALERTS);
 }

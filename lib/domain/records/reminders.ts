@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idField, instantField, wholeNumberField } from './fields';
+import { choiceField, idField, instantField, wholeNumberField } from './fields';
 import { outLimitField } from './plan';
 import { DEFAULT_REMINDER_SETTINGS as DEFAULTS } from './settings';
 
@@ -23,7 +23,7 @@ export const reminderSettingsSchema = z.object({
   calendarSync: z.boolean().default(DEFAULTS.calendarSync),
   /** Repeat an overrun alert that goes unanswered. */
   followUpsOn: z.boolean().default(DEFAULTS.followUpsOn),
-  /** Show a running out timer in Android's notification shade. */
+  /** Keep a running timer, with In or Out, in Android's notification shade. */
   shadeTimerOn: z.boolean().default(DEFAULTS.shadeTimerOn),
 });
 
@@ -31,9 +31,9 @@ export type ReminderSettings = z.output<typeof reminderSettingsSchema>;
 
 /** An overrun takes the id of the session that the break ended; the optional fields are for that kind alone. */
 export const notificationSchema = z.object({
-  kind: z.enum(['change_due', 'overrun', 'toothbrush', 'cleaning']),
+  kind: choiceField(['change_due', 'overrun', 'toothbrush', 'cleaning']),
   fireAtUtc: instantField,
-  state: z.enum(['scheduled', 'sent', 'cancelled', 'failed']),
+  state: choiceField(['scheduled', 'sent', 'cancelled', 'failed']),
   /** When the break began. */
   outAtUtc: instantField.nullish(),
   /** The device that recorded the Out, and so the only one that alerts. */

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { changeOutLimit, limitThisBreak } from '@/lib/domain/alerts/break-edits';
-import { sendTestAlert } from '@/lib/domain/alerts/edits';
+import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';

@@ -83,6 +83,7 @@ export class Phone {
     appState.setAppState('background');
     jest.requireActual('../support/network').answerCallsWith(this.server.answer);
     jest.requireActual('@/lib/alerts/start').startAlerts();
+    jest.requireActual('@/lib/outside/start').startOutsideTaps(null);
     return {
       ...appState,
       ...jest.requireActual('@/lib/alerts/tapped'),

@@ -3,6 +3,7 @@ import { Linking, Platform } from 'react-native';
 
 import { startAlerts } from '@/lib/alerts/start';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
+import { startOutsideTaps } from '@/lib/outside/start';
 
 import { setAppState } from '../support/app-state';
 import { system } from '../support/fakes/@notifee/react-native';
@@ -17,7 +18,10 @@ let categories;
 /** The scheduler lasts as long as the process, and with it what it has told the system. */
 async function openSignedIn(route) {
   if (channels) Object.assign(system, { channels, categories });
-  else startAlerts();
+  else {
+    startAlerts();
+    startOutsideTaps(null);
+  }
   await signIn();
   const view = await openApp(route);
   await comeBack();

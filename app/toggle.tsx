@@ -1,0 +1,1 @@
+export { AfterTapLink as default } from '@/components/alerts/AfterTapLink';

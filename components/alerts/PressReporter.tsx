@@ -1,0 +1,37 @@
+import { useEffect } from 'react';
+import Toast from 'react-native-toast-message';
+
+import { confirm } from '@/components/ui/confirm';
+import { offerUndo } from '@/hooks/useUndo';
+import type { LinkAction } from '@/lib/domain/outside/links';
+import { sideOf } from '@/lib/domain/outside/press';
+import { SECOND } from '@/lib/domain/time/units';
+import { NO_HISTORY } from '@/lib/domain/wear/history';
+import { usePressReport } from '@/lib/outside/reports';
+import { followLink } from '@/lib/outside/start';
+import { useTracker } from '@/lib/store/state';
+
+async function askAboutLink(action: LinkAction): Promise<void> {
+  const history = useTracker.getState().account?.records.history ?? NO_HISTORY;
+  const side = sideOf({ action, at: Date.now() }, history)!;
+  const name = side === 'in' ? 'In' : 'Out';
+  const isAgreed = await confirm({
+    title: `Record an ${name} now?`,
+    message: 'A link on another site brought you here, so nothing has been recorded yet.',
+    confirmLabel: `Record ${name}`,
+  });
+  if (isAgreed) await followLink({ action: side, at: Date.now(), isForeign: false });
+}
+
+/** Says what became of a link or a notification's button. Mount it after the hosts of toasts and questions. */
+export function PressReporter(): null {
+  const report = usePressReport();
+  useEffect(() => {
+    if (!report) return;
+    usePressReport.setState(null, true);
+    if (report.kind === 'foreign-link') void askAboutLink(report.action);
+    else if (report.kind === 'saved') offerUndo(report);
+    else Toast.show({ type: 'info', text1: report.title, text2: report.body, visibilityTime: 10 * SECOND });
+  }, [report]);
+  return null;
+}

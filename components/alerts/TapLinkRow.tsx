@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { tapLinks } from '@/lib/device/links';
+import type { LinkAction } from '@/lib/domain/outside/links';
+import { space } from '@/theme/tokens';
+
+const PURPOSES: Record<LinkAction, string> = { in: 'In', out: 'Out', toggle: 'Toggle: whichever is next' };
+
+/** A link to copy. It is no button, since following it would record a tap. */
+export function TapLinkRow({ action }: { action: LinkAction }): ReactNode {
+  return (
+    <View style={styles.row}>
+      <Text variant="caption">{PURPOSES[action]}</Text>
+      <Text variant="label" selectable testID={`link-${action}`}>
+        {tapLinks.root + action}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingVertical: space.md } });

@@ -1,0 +1,112 @@
+/** The notifications that follow from the aligners being in or out. */
+import { stateInWords } from '../outside/wording';
+import { reminderSettingsOf } from '../records/settings';
+import { addDays } from '../time/dates';
+import { formatBriefDuration, formatTime } from '../time/format';
+import { DAY, MINUTE } from '../time/units';
+import { dateAt, instantAt } from '../time/zones';
+import { treatmentOn } from '../treatment/day';
+import { wornNoun } from '../treatment/wording';
+import { wearDateAt } from '../wear/day-edges';
+import { wearState } from '../wear/history';
+import { currentBreak, type RunningBreak } from '../wear/overrun';
+import type { WearView } from '../wear/view';
+import type { Alert } from './alert';
+import { outTimeEnd } from './countdown';
+import { type AlertSituation, treatmentAt } from './situation';
+
+export const FOLLOW_UPS = { count: 3, minutesApart: 15 } as const;
+/** Nearer than this to the Out or to the limit, a notice would only repeat what the wearer sees then. */
+const NOTICE_MARGIN = 5 * MINUTE;
+/** Every start of the app sets them again, so this is how long they go on for a wearer who never answers one. */
+const BEDTIMES_AHEAD = 14;
+
+/** The running break, if its Out was recorded here. Another device may be asleep, and would never hear of the In. */
+export function breakAlertedHere({ records, deviceId }: AlertSituation): RunningBreak | null {
+  const running = currentBreak(records);
+  return running?.notification?.deviceId === deviceId ? running : null;
+}
+
+/** It gives a time of day and not "for 1 h", which an alert that the system delivers late would get wrong. */
+function limitSentence({ outAt, limitAt }: RunningBreak, { zone, conventions }: AlertSituation): string {
+  return `Out since ${formatTime(outAt, zone, conventions)}. Your limit is ${formatBriefDuration(limitAt - outAt)}.`;
+}
+
+export function overrunAlerts(running: RunningBreak, view: WearView, situation: AlertSituation): Alert[] {
+  const { records, now } = situation;
+  const { outAt, alertAt } = running;
+  const count = reminderSettingsOf(records).followUpsOn ? 1 + FOLLOW_UPS.count : 1;
+  const noun = wornNoun(treatmentAt(view, alertAt).series);
+  const body = limitSentence(running, situation);
+  const series = Array.from({ length: count }, (_, step): Alert => {
+    const fireAt = alertAt + step * FOLLOW_UPS.minutesApart * MINUTE;
+    return {
+      id: `overrun-${outAt}-${fireAt}`,
+      kind: 'overrun',
+      fireAt,
+      title: step === 0 ? `Time to put your ${noun} back in` : `Are your ${noun} still out?`,
+      body,
+      buttons: 'overrun',
+      mark: { userId: records.userId, outAt, alertAt },
+      isBackstop: step === 1,
+    };
+  }).filter(({ fireAt }) => treatmentAt(view, Math.max(fireAt, now)).overrunAlerts);
+  // Each is taken down once the next is due, so that they do not pile up.
+  return series.filter((_, step) => (series[step + 1]?.fireAt ?? Infinity) > now);
+}
+
+/** One quiet notice, if the day's out time runs out well within the break. The overrun alert takes its place. */
+export function outTimeNotice(running: RunningBreak, view: WearView, situation: AlertSituation): Alert[] {
+  const { records, now, zone, conventions } = situation;
+  const { outAt, limitAt } = running;
+  const fireAt = now < limitAt ? outTimeEnd(view, running, outAt + NOTICE_MARGIN - 1) : null;
+  if (fireAt === null || fireAt > limitAt - NOTICE_MARGIN) return [];
+  const goal = formatBriefDuration(treatmentAt(view, fireAt).goalMs);
+  return [
+    {
+      id: `out-time-${outAt}`,
+      kind: 'notice',
+      fireAt,
+      title: 'Today’s out time is used up',
+      body: `Time out after ${formatTime(fireAt, zone, conventions)} comes off your ${goal} goal.`,
+      buttons: 'on-a-break',
+      mark: { userId: records.userId, outAt },
+    },
+  ];
+}
+
+/** With night retainers, one reminder at each bedtime for as long as they are not in. */
+export function bedtimeReminders(view: WearView, { records, now, zone }: AlertSituation): Alert[] {
+  const { treatment, history, fixedZone, currentDate } = view;
+  const hasNights = treatment.series.some(({ kind }) => kind === 'night-retainer');
+  if (!hasNights || wearState(history).side === 'in') return [];
+  const minuteOfDay = reminderSettingsOf(records).bedtimeMinuteOfDay;
+  const yesterday = dateAt(now - DAY, zone);
+  return Array.from({ length: 1 + BEDTIMES_AHEAD }, (_, index) => addDays(yesterday, index)).flatMap(
+    (date): Alert[] => {
+      const fireAt = instantAt({ date, minuteOfDay }, zone);
+      const night = wearDateAt(treatment, fireAt, fixedZone ?? zone);
+      const { byNight, paused, goalMs } = treatmentOn(treatment, night);
+      if (!byNight || paused || night < currentDate) return [];
+      const [title, body] = ['Time for your retainers', `Tonight’s goal is ${formatBriefDuration(goalMs)}.`];
+      const mark = { userId: records.userId };
+      return [{ id: `bedtime-${date}`, kind: 'reminder', fireAt, title, body, buttons: 'put-in', mark }];
+    },
+  );
+}
+
+/** Android's lasting notification. It can stay for days with the app closed, so its words are true at any hour. */
+export function shadeTimer(view: WearView, situation: AlertSituation): Alert[] {
+  const { records, conventions } = situation;
+  const state = wearState(view.history);
+  if (state.side === 'none' || !reminderSettingsOf(records).shadeTimerOn) return [];
+  const day = treatmentAt(view, view.now);
+  if (day.paused) return [];
+  const { title, since } = stateInWords(view, conventions, 'always');
+  const timer = { id: 'out-timer', kind: 'timer', fireAt: state.since, title, body: since } as const;
+  const { userId } = records;
+  const running = day.overrunAlerts ? currentBreak(records) : null;
+  if (!running) return [{ ...timer, buttons: state.side === 'in' ? 'take-out' : 'put-in', mark: { userId } }];
+  const mark = { userId, outAt: running.outAt };
+  return [{ ...timer, body: limitSentence(running, situation), buttons: 'on-a-break', mark }];
+}

@@ -1,0 +1,117 @@
+/** What a widget shows, in words and figures. Both phones draw from this, and add nothing of their own. */
+import { BUTTON_TITLES } from '../alerts/alert';
+import { type Countdown, countdownOf, looksForgotten, OVER_LIMIT, UNTIL_LIMIT } from '../alerts/countdown';
+import { type AlertSituation, treatmentAt } from '../alerts/situation';
+import { breakAlertedHere } from '../alerts/wear-alerts';
+import type { Side } from '../records/wear';
+import { formatBriefDuration, formatDate, formatDuration, formatTime } from '../time/format';
+import { DAY, type Instant, MINUTE } from '../time/units';
+import { dateAt, dayBounds } from '../time/zones';
+import { treatmentOn } from '../treatment/day';
+import { NOT_COUNTED_LABELS } from '../treatment/wording';
+import { runningDate } from '../wear/day';
+import { edgesOf } from '../wear/day-edges';
+import { wearState } from '../wear/history';
+import { dayTotalOn } from '../wear/totals';
+import { buildWearView, type WearView } from '../wear/view';
+import { APP_LINK_ROOT } from './links';
+import { stateInWords } from './wording';
+
+export interface WornSoFar {
+  ms: number;
+  /** `14 h 48 m` */
+  text: string;
+  /** `of 22 h`, or why the day has no goal. */
+  goal: string;
+  /** How full the ring is, from 0 to 1. */
+  share: number;
+  /** `at Wed 14:05`, for a widget that cannot keep its figure running. */
+  asOf: string;
+}
+
+/** No field is ever null or undefined, which would crash the store that iOS shares with its widgets. */
+export interface Glance {
+  at: Instant;
+  /** When the date or the ring's day next turns. */
+  turnsAt: Instant;
+  title: string;
+  since: string;
+  isOut: boolean;
+  /** The side that the button records. */
+  next: Side;
+  button: string;
+  link: string;
+  /** Left out of the last glance of a timeline, which stays up until the app next runs. */
+  worn?: WornSoFar;
+}
+
+/** A Live Activity is drawn again only once without the app: when its first countdown ends. */
+export interface BreakGlance extends Pick<Glance, 'title' | 'since' | 'button' | 'link'> {
+  outAt: Instant;
+  first: Countdown;
+  /** What follows: a countdown to the limit, or the time over it. */
+  second: Countdown;
+}
+
+/** iOS draws a whole timeline at once, in little memory. The figure runs by itself, so a step moves only the ring. */
+const TIMELINE_STEP = 30 * MINUTE;
+
+export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, 'conventions'>): Required<Glance> {
+  const { treatment, history, now, deviceZone, fixedZone } = view;
+  const { side } = wearState(history);
+  const next = side === 'in' ? 'out' : 'in';
+  const { date, foreignZone } = runningDate(view);
+  const { wornMs, goalMs } = dayTotalOn(view, date);
+  const { notCounted } = treatmentOn(treatment, date);
+  const localDate = dateAt(now, deviceZone);
+  const turns = [
+    edgesOf(treatment, date, foreignZone ?? fixedZone ?? deviceZone).end,
+    dayBounds(localDate, deviceZone).end,
+  ];
+  return {
+    at: now,
+    turnsAt: Math.min(...turns.filter((turn) => turn > now)),
+    ...stateInWords(view, conventions),
+    isOut: side === 'out',
+    next,
+    button: BUTTON_TITLES[next],
+    link: APP_LINK_ROOT + next,
+    worn: {
+      ms: wornMs,
+      text: formatDuration(wornMs),
+      goal: notCounted ? NOT_COUNTED_LABELS[notCounted] : `of ${formatBriefDuration(goalMs)}`,
+      share: notCounted ? 0 : Math.min(1, wornMs / goalMs),
+      asOf: `at ${formatDate(localDate, 'weekday', conventions)} ${formatTime(now, deviceZone, conventions)}`,
+    },
+  };
+}
+
+/** The glances of the next 24 hours if no tap comes, with one at each turn of the day. */
+export function glanceTimeline(view: WearView, situation: Pick<AlertSituation, 'conventions'>): Glance[] {
+  const glanceAt = (at: Instant): Glance =>
+    glanceOf(buildWearView(view.history, view.treatment, at, view.deviceZone), situation);
+  const glances: Glance[] = [];
+  for (let at = view.now; at < view.now + DAY;) {
+    const glance = glanceAt(at);
+    glances.push(glance);
+    at = Math.min(at + TIMELINE_STEP, glance.turnsAt);
+  }
+  const { worn: _worn, ...last } = glanceAt(view.now + DAY);
+  return [...glances, last];
+}
+
+/** Null unless a break is running that this device will alert for. */
+export function breakGlanceOf(view: WearView, situation: AlertSituation): BreakGlance | null {
+  const running = breakAlertedHere(situation);
+  if (!running || looksForgotten(running, view.now) || !treatmentAt(view, view.now).overrunAlerts) return null;
+  const { outAt, limitAt } = running;
+  const first = countdownOf(view, running, view.now);
+  return {
+    ...stateInWords(view, situation.conventions),
+    button: BUTTON_TITLES['back-in'],
+    link: `${APP_LINK_ROOT}in`,
+    outAt,
+    first,
+    second: { endsAt: limitAt, label: first.endsAt < limitAt ? UNTIL_LIMIT : OVER_LIMIT },
+  };
+}

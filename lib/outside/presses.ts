@@ -1,0 +1,69 @@
+/** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
+import { type Press, pressEdit, sideOf } from '@/lib/domain/outside/press';
+import { type Edit, Refusal } from '@/lib/domain/records/context';
+import { planOf } from '@/lib/domain/records/settings';
+import type { Side } from '@/lib/domain/records/wear';
+import { serialQueue } from '@/lib/domain/serial-queue';
+import { wearState } from '@/lib/domain/wear/history';
+import { undoable } from '@/lib/domain/wear/undo';
+import { useTracker } from '@/lib/store/state';
+import { resumeSession } from '@/lib/sync/signed-in';
+
+import { setWaitingPresses, waitingPresses } from './waiting';
+
+export interface SavedPress {
+  side: Side | null;
+  /** The aligners were already on that side. */
+  isRepeat: boolean;
+  undo: Edit;
+}
+
+export interface UnsavedPress {
+  /** What the wearer can do about it. */
+  advice: string;
+  /** It will be saved, with its own time, as soon as it can be. */
+  isKept: boolean;
+}
+
+const SIGNED_OUT = { advice: 'Sign in, or start without an account, then tap again.', isKept: false };
+const NO_PLAN = { advice: 'It will be added when you have set up your plan.', isKept: true };
+const NO_STORAGE = { advice: 'Free some storage and open Aligner Tracker, and it will be added.', isKept: true };
+
+const inTurn = serialQueue();
+
+async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
+  const { phase, account } = useTracker.getState();
+  if (!account) return phase === 'signed-out' ? SIGNED_OUT : NO_STORAGE;
+  if (!planOf(account.records)) return NO_PLAN;
+  const { history } = account.records;
+  const side = sideOf(press, history);
+  const { edit, undo } = undoable(pressEdit(press));
+  try {
+    await account.store.performOnRecent(edit);
+    return { side, isRepeat: side === wearState(history).side, undo };
+  } catch (error) {
+    return error instanceof Refusal ? { advice: error.message, isKept: false } : NO_STORAGE;
+  }
+}
+
+export function savePress(press: Press): Promise<SavedPress | UnsavedPress> {
+  return inTurn(async () => {
+    await resumeSession();
+    const outcome = await trySaving(press);
+    if ('isKept' in outcome && outcome.isKept) await setWaitingPresses([...(await waitingPresses()), press]);
+    return outcome;
+  });
+}
+
+/** Signing out drops them, so that they never reach the next account. */
+export function saveWaitingPresses(): Promise<void> {
+  return inTurn(async () => {
+    const presses = await waitingPresses();
+    const left: Press[] = [];
+    for (const press of presses) {
+      const outcome = await trySaving(press);
+      if ('isKept' in outcome && outcome.isKept) left.push(press);
+    }
+    if (left.length < presses.length) await setWaitingPresses(left);
+  });
+}

@@ -1,0 +1,42 @@
+/** Tells the wearer what became of a press: on screen if the app is showing, and else by a notification if it failed. */
+import { create } from 'zustand';
+
+import { readZone } from '@/lib/device/locale';
+import { notifications } from '@/lib/device/notifications';
+import type { LinkAction } from '@/lib/domain/outside/links';
+import type { Press } from '@/lib/domain/outside/press';
+import type { Edit } from '@/lib/domain/records/context';
+import { formatTime } from '@/lib/domain/time/format';
+import { useTracker } from '@/lib/store/state';
+
+import type { SavedPress, UnsavedPress } from './presses';
+
+export type PressReport =
+  | { kind: 'saved'; message: string; detail?: string; undo: Edit }
+  | { kind: 'unsaved'; title: string; body: string }
+  /** Nothing is saved until the wearer agrees. */
+  | { kind: 'foreign-link'; action: LinkAction };
+
+/** Waits here until it has been shown. A press can start the app, long before it has a screen. */
+export const usePressReport = create<PressReport | null>(() => null);
+
+function timeOf({ at }: Press): string {
+  return formatTime(at, readZone(), useTracker.getState().conventions);
+}
+
+function unsavedWords(press: Press, { advice, isKept }: UnsavedPress): { title: string; body: string } {
+  return { title: `Your tap at ${timeOf(press)} ${isKept ? 'is not saved yet' : 'was not saved'}`, body: advice };
+}
+
+export function reportOnScreen(press: Press, outcome: SavedPress | UnsavedPress): void {
+  if ('advice' in outcome) return usePressReport.setState({ kind: 'unsaved', ...unsavedWords(press, outcome) }, true);
+  const { side, isRepeat, undo } = outcome;
+  if (!side) return;
+  const message = `${side === 'in' ? 'In' : 'Out'} recorded at ${timeOf(press)}`;
+  const detail = isRepeat ? `They were already marked as ${side}.` : undefined;
+  usePressReport.setState({ kind: 'saved', message, detail, undo }, true);
+}
+
+export async function reportByNotification(press: Press, outcome: UnsavedPress): Promise<void> {
+  await notifications.show({ id: 'not-saved', kind: 'overrun', fireAt: Date.now(), ...unsavedWords(press, outcome) });
+}

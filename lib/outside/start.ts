@@ -1,0 +1,68 @@
+/** Listens to everything that can tap In or Out from outside the app: notifications, links, icon shortcuts and widgets. */
+import { settleAlerts } from '@/lib/alerts/scheduler';
+import { useTappedRoute } from '@/lib/alerts/tapped';
+import { isInForeground, onForeground } from '@/lib/device/lifecycle';
+import { tapLinks } from '@/lib/device/links';
+import type { FollowedLink } from '@/lib/device/links-types';
+import { notifications } from '@/lib/device/notifications';
+import type { AlertEvent } from '@/lib/device/notifications-types';
+import type { Press } from '@/lib/domain/outside/press';
+import { useTracker } from '@/lib/store/state';
+import { whenChanged } from '@/lib/store/when-changed';
+import { resumeSession, syncNow } from '@/lib/sync/signed-in';
+
+import { savePress, saveWaitingPresses } from './presses';
+import { reportByNotification, reportOnScreen, usePressReport } from './reports';
+import { type PhoneWidgets, runWidgets } from './widgets';
+
+let settleWidgets: (() => Promise<void>) | undefined;
+
+async function settleDevice(): Promise<void> {
+  await Promise.all([settleAlerts(), settleWidgets?.()]);
+}
+
+/** All of this follows the store by itself, but the system keeps a closed app running only while its handler waits. */
+async function catchUp(): Promise<void> {
+  await resumeSession();
+  await saveWaitingPresses();
+  await settleDevice();
+  // After a press, this stops the server's mail. Otherwise it brings in a tap made on another device.
+  await syncNow();
+  await settleDevice();
+}
+
+async function pressButton(press: Press): Promise<void> {
+  const outcome = await savePress(press);
+  if (isInForeground()) reportOnScreen(press, outcome);
+  else if ('advice' in outcome) {
+    // The scheduler's first turn takes down every notification that it does not know.
+    await settleAlerts();
+    await reportByNotification(press, outcome);
+  }
+  await catchUp();
+}
+
+/** A link has opened the app, so it leads to Today, which says what was recorded. */
+export async function followLink({ action, at, isForeign }: FollowedLink): Promise<void> {
+  if (isForeign) return usePressReport.setState({ kind: 'foreign-link', action }, true);
+  const press = { action, at };
+  const outcome = await savePress(press);
+  if ('undo' in outcome) useTappedRoute.setState('/', true);
+  reportOnScreen(press, outcome);
+}
+
+async function handleAlertEvent(event: AlertEvent): Promise<void> {
+  if (event.type === 'opened') return useTappedRoute.setState(event.route, true);
+  return event.type === 'pressed' ? pressButton(event.press) : catchUp();
+}
+
+/** Once, as the bundle loads: when a button starts a closed app, no screen is ever drawn. */
+export function startOutsideTaps(widgets: PhoneWidgets | null): void {
+  notifications.listen(handleAlertEvent);
+  tapLinks.listen(followLink);
+  whenChanged(({ phase, account }) => [phase, account?.records.Plan], saveWaitingPresses);
+  onForeground(saveWaitingPresses);
+  if (!widgets) return;
+  settleWidgets = runWidgets(widgets);
+  widgets.listen?.((press) => (press ? pressButton(press) : catchUp()));
+}
