@@ -1,19 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import type { Picture } from '@/lib/device/picture';
-import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
+import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { Keyring } from '@/lib/domain/photos/keys';
 import { isUploaded } from '@/lib/domain/photos/uploads';
 import type { UploadState } from '@/lib/domain/records/photos';
-import { formatNearDate } from '@/lib/domain/time/format';
 import { SECOND } from '@/lib/domain/time/units';
-import { type Keyring, readKeyring } from '@/lib/photos/keyring';
+import { onKeyringChange, readKeyring } from '@/lib/photos/keyring';
 import { useUploads } from '@/lib/photos/uploads';
-import { type Obstacle, openAsPicture, PhotoUnavailable } from '@/lib/photos/vault';
+import { type Obstacle, obstacleWithoutKey, openAsPicture, PhotoUnavailable } from '@/lib/photos/vault';
 import type { RecordStore } from '@/lib/store/record-store';
 import { useTracker } from '@/lib/store/state';
 
-import { useConventions, useDeviceZone, useToday } from './useClock';
-import { useUserId } from './useRecords';
+import { useTable, useUserId } from './useRecords';
 import { useQuery } from './useServerCall';
 
 /** What a photo that is on its way from another device, or from the server, waits between tries. */
@@ -27,13 +27,16 @@ export function useRecordStore(): RecordStore | undefined {
 /** Keys, like pictures, leave memory as soon as no screen needs them. */
 export function useKeyring(): UseQueryResult<Keyring> {
   const userId = useUserId();
-  return useQuery({
+  const query = useQuery({
     queryKey: ['keyring', userId],
     queryFn: () => readKeyring(userId),
     gcTime: 0,
     retry: false,
     refetchOnMount: false,
   });
+  const { refetch } = query;
+  useEffect(() => onKeyringChange(() => void refetch({ cancelRefetch: false })), [refetch]);
+  return query;
 }
 
 /** Neither is set while the photo is being opened. */
@@ -46,6 +49,7 @@ export interface Opened {
 export function usePicture(photo: PhotoRow, inView = true): Opened {
   const store = useRecordStore();
   const { data: keyring, isError: keysUnreadable } = useKeyring();
+  const photoKeys = useTable('PhotoKey');
   const isLocked = !keyring?.[photo.data.keyId ?? ''];
   const { data } = useQuery({
     queryKey: ['picture', useUserId(), photo.id],
@@ -61,7 +65,7 @@ export function usePicture(photo: PhotoRow, inView = true): Opened {
     refetchInterval: ({ state }) =>
       state.data?.obstacle === 'offline' || state.data?.obstacle === 'not-uploaded' ? DOWNLOAD_RETRY : false,
   });
-  if (isLocked) return keyring || keysUnreadable ? { obstacle: 'locked' } : {};
+  if (isLocked) return keyring || keysUnreadable ? { obstacle: obstacleWithoutKey(photoKeys, photo) } : {};
   return data ?? {};
 }
 
@@ -69,10 +73,4 @@ export function usePicture(photo: PhotoRow, inView = true): Opened {
 export function useUploadState(photoId: string): UploadState {
   const isSynced = useTracker(({ account }) => account && isUploaded(account.records, photoId, account.sync.epoch));
   return useUploads(({ states }) => (isSynced ? 'synced' : (states[photoId] ?? 'local')));
-}
-
-/** `6 Jan`, and `Aligner 3, 6 Jan`. */
-export function usePhotoWords(photo: PhotoRow): { date: string; name: string } {
-  const date = formatNearDate(dateTaken(photo, useDeviceZone()), useToday(), useConventions());
-  return { date, name: `Aligner ${photo.data.stageNumber}, ${date}` };
 }

@@ -1,5 +1,5 @@
-import { type ReactNode, useEffect, useState } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -8,36 +8,37 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useDeviceZone } from '@/hooks/useClock';
-import { usePhotoWords } from '@/hooks/usePhotos';
-import { dateTaken, type PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Size } from '@/lib/domain/photos/size';
 import { daysBetween } from '@/lib/domain/time/dates';
 import { countOf } from '@/lib/domain/wording';
-import { radius, size, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles } from '@/theme';
 
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
 import { StageFrame } from './StageFrame';
 
 interface Pair {
-  before: PhotoRow;
-  after: PhotoRow;
+  before: GalleryPhoto;
+  after: GalleryPhoto;
 }
 
 const PERCENT = { min: 0, max: 100 };
 const LAYOUTS = [
+  { value: 'stacked', label: 'Stacked' },
   { value: 'beside', label: 'Side by side' },
   { value: 'slider', label: 'Slider' },
 ] as const;
 type Layout = (typeof LAYOUTS)[number]['value'];
+
+const shapeOf = ({ data }: GalleryPhoto): number => data.width / data.height;
 
 /** The earlier photo lies on top, cut off at `percent` of the width. */
 function Wipe({ before, after, percent, onChange }: Pair & { percent: number; onChange(to: number): void }): ReactNode {
   const styles = useStyles();
   const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
   // The frame is the later photo's own shape, so that the whole of the drag is over the picture.
-  const shape = after.data.width / after.data.height;
+  const shape = shapeOf(after);
   const width = Math.min(room.width, room.height * shape);
   const share = useSharedValue(percent / 100);
   useEffect(() => share.set(percent / 100), [percent, share]);
@@ -68,30 +69,34 @@ function Wipe({ before, after, percent, onChange }: Pair & { percent: number; on
   );
 }
 
-function Caption({ label, photo, align }: { label: string; photo: PhotoRow; align: 'left' | 'right' }): ReactNode {
+function Caption({ label, photo, align }: { label: string; photo: GalleryPhoto; align: 'left' | 'right' }): ReactNode {
   return (
     <Stack gap="none" grow>
       <Text variant="label" align={align}>
         {label}
       </Text>
       <Text variant="caption" align={align}>
-        {usePhotoWords(photo).name}
+        {photo.name}
       </Text>
     </Stack>
   );
 }
 
 export function Comparison({ before, after, onClose }: Pair & { onClose(): void }): ReactNode {
-  const zone = useDeviceZone();
-  const [layout, setLayout] = useState<Layout>('beside');
+  const styles = useStyles();
+  const window = useWindowDimensions();
+  // Two whole photos side by side leave most of an upright screen empty.
+  const [layout, setLayout] = useState<Layout>(window.height > window.width ? 'stacked' : 'beside');
   const [percent, setPercent] = useState(50);
-  const days = Math.abs(daysBetween(dateTaken(before, zone), dateTaken(after, zone)));
+  const pair = useRef<View>(null);
+  const days = Math.abs(daysBetween(before.date, after.date));
+  const isStacked = layout === 'stacked';
 
   const controls = (
     <>
       <Row align="flex-start">
-        <Caption label="Before" photo={before} align="left" />
-        <Caption label="After" photo={after} align="right" />
+        <Caption label={isStacked ? 'Above' : 'Before'} photo={before} align="left" />
+        <Caption label={isStacked ? 'Below' : 'After'} photo={after} align="right" />
       </Row>
       {layout === 'slider' && (
         <RangeSlider
@@ -115,13 +120,20 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
       {layout === 'slider' ? (
         <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
       ) : (
-        <Row grow gap="xs" align="stretch">
-          {[before, after].map((photo) => (
-            <Stack key={photo.id} grow>
-              <PhotoImage photo={photo} fit="contain" />
-            </Stack>
-          ))}
-        </Row>
+        <Stack grow justify="center">
+          <View
+            ref={pair}
+            collapsable={false}
+            style={[styles.pair, isStacked ? styles.stacked : [styles.beside, { aspectRatio: 2 * shapeOf(after) }]]}
+            testID="compared-pair"
+          >
+            {[before, after].map((photo) => (
+              <Stack key={photo.id} grow>
+                <PhotoImage photo={photo} fit={isStacked ? 'cover' : 'contain'} />
+              </Stack>
+            ))}
+          </View>
+        </Stack>
       )}
     </StageFrame>
   );
@@ -130,6 +142,9 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
 const DIVIDER = 2;
 
 const useStyles = themedStyles((colors) => ({
+  pair: { gap: space.xs, backgroundColor: colors.canvas },
+  stacked: { flex: 1 },
+  beside: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxHeight: '100%' },
   wipe: { overflow: 'hidden' },
   cut: { height: '100%', overflow: 'hidden', backgroundColor: colors.canvas },
   whole: { height: '100%' },

@@ -1,32 +1,36 @@
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
+import { useConventions } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
+import { hideFromRecentApps } from '@/lib/device/screen-privacy';
 import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
 import { inTreatmentOrder } from '@/lib/domain/photos/gallery';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { space } from '@/theme';
 
 import { ChoosingBar } from './ChoosingBar';
 import { GalleryNotices } from './GalleryNotices';
+import { PassphraseSheet } from './PassphraseSheet';
 import { PhotoGrid } from './PhotoGrid';
-import type { Showing } from './PhotoStage';
+import { PhotoStage, type Showing } from './PhotoStage';
 import { usePhotoIntake } from './usePhotoIntake';
-
-// The gesture and animation libraries are slow to start, and the grid needs neither. An `import()` would make a
-// second chunk, and Metro moves whatever two chunks share into the one that the Dashboard waits for.
-// eslint-disable-next-line @typescript-eslint/no-require-imports
-const PhotoStage = lazy(async (): Promise<typeof import('./PhotoStage')> => require('./PhotoStage'));
 
 const NARROWEST_BUTTON = 140;
 
-export function Gallery({ title }: { title: ReactNode }): ReactNode {
+export function Gallery({ title, treatment }: { title: ReactNode; treatment: Treatment }): ReactNode {
+  useFocusEffect(hideFromRecentApps);
+  const conventions = useConventions();
   const table = useTable('Photo');
-  const photos = inTreatmentOrder(table.rows());
-  const intake = usePhotoIntake();
+  const photos = inTreatmentOrder(table.rows(), treatment, conventions);
+  const [isAsking, setAsking] = useState(false);
+  const askForPassphrase = (): void => setAsking(true);
+  const intake = usePhotoIntake(askForPassphrase);
   const [choice, setChoosing] = useState<Choosing | null>(null);
   const [showing, setShowing] = useState<Showing | null>(null);
   // Another device may delete a photo while it is chosen.
@@ -60,7 +64,7 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
   const header = (
     <Stack>
       {title}
-      <GalleryNotices photos={photos} intake={intake} />
+      <GalleryNotices intake={intake} askForPassphrase={askForPassphrase} />
       {photos.length > 0 && !choosing && (
         <Row wrap>
           <Button grow style={half} {...takeButton} />
@@ -123,12 +127,8 @@ export function Gallery({ title }: { title: ReactNode }): ReactNode {
           onDone={() => setShowing(choosing)}
         />
       )}
-      {intake.sheet}
-      {showing && (
-        <Suspense>
-          <PhotoStage showing={showing} photos={photos} onClose={() => setShowing(null)} />
-        </Suspense>
-      )}
+      {isAsking && <PassphraseSheet onClose={() => setAsking(false)} />}
+      {showing && <PhotoStage showing={showing} photos={photos} onClose={() => setShowing(null)} />}
     </Screen>
   );
 }

@@ -2,18 +2,26 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useKeyring } from '@/hooks/usePhotos';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { useTable } from '@/hooks/useRecords';
+import { lockedPhotos, photosWithoutPassphrase } from '@/lib/domain/photos/keys';
 import { countOf } from '@/lib/domain/wording';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { useUploads } from '@/lib/photos/uploads';
 
 import type { PhotoIntake } from './usePhotoIntake';
 
-export function GalleryNotices({ photos, intake }: { photos: PhotoRow[]; intake: PhotoIntake }): ReactNode {
-  const { data: keyring, isError: keysUnreadable, refetch } = useKeyring();
+interface GalleryNoticesProps {
+  intake: PhotoIntake;
+  askForPassphrase(): void;
+}
+
+export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps): ReactNode {
+  const records = { Photo: useTable('Photo'), PhotoKey: useTable('PhotoKey') };
+  const { data: keyring = {}, isSuccess, isError: keysUnreadable, refetch } = useKeyring();
   const uploadProblem = useUploads(({ problem }) => problem);
   const notUploaded = useUploads(({ states }) => Object.keys(states).length);
-  const locked = keyring ? photos.filter(({ data }) => !keyring[data.keyId ?? '']).length : 0;
+  const locked = isSuccess ? lockedPhotos(records, keyring).length : 0;
+  const unprotected = intake.busyWith ? 0 : photosWithoutPassphrase(records, keyring).length;
   return (
     <>
       {keysUnreadable && (
@@ -37,8 +45,17 @@ export function GalleryNotices({ photos, intake }: { photos: PhotoRow[]; intake:
           icon="lock-outline"
           title={`${countOf(locked, 'photo is', 'photos are')} locked`}
           message="This device needs your recovery passphrase once."
-          actions={[{ label: 'Enter passphrase', variant: 'primary', onPress: intake.askToUnlock }]}
+          actions={[{ label: 'Enter passphrase', variant: 'primary', onPress: askForPassphrase }]}
           testID="photos-locked"
+        />
+      )}
+      {unprotected > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countOf(unprotected, 'photo has', 'photos have')} no recovery passphrase`}
+          message="Until you add one, no other device can open them, not even from a backup."
+          actions={[{ label: 'Add passphrase', onPress: askForPassphrase }]}
+          testID="photos-unprotected"
         />
       )}
       {uploadProblem && (

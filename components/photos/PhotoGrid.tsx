@@ -11,14 +11,14 @@ import {
 import { Row } from '@/components/ui/Layout';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type GalleryLine, galleryLines, type PhotoRow } from '@/lib/domain/photos/gallery';
+import { type GalleryLine, galleryLines, type GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { countOf } from '@/lib/domain/wording';
 import { size, space } from '@/theme';
 
 import { PhotoTile, TILE_SHAPE } from './PhotoTile';
 
 export interface PhotoGridProps {
-  photos: PhotoRow[];
+  photos: GalleryPhoto[];
   /** Null unless photos are being chosen. */
   chosenIds: readonly string[] | null;
   header: ReactElement;
@@ -68,7 +68,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
     line.kind === 'heading' ? (
       <Row justify="space-between" align="baseline" wrap style={styles.heading}>
         <Text variant="heading" level={2}>
-          Aligner {line.stageNumber}
+          {line.title}
         </Text>
         <Text variant="caption">{countOf(line.count, 'photo')}</Text>
       </Row>

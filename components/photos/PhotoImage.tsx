@@ -4,21 +4,23 @@ import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { usePhotoWords, usePicture } from '@/hooks/usePhotos';
+import { usePicture } from '@/hooks/usePhotos';
 import { useAddressOf } from '@/lib/device/picture';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
 
 export const OBSTACLES: Record<Obstacle, { icon: IconName; label: string }> = {
   locked: { icon: 'lock-outline', label: 'Locked' },
+  'no-passphrase': { icon: 'lock-outline', label: 'No passphrase yet' },
   'not-uploaded': { icon: 'hourglass-empty', label: 'Not uploaded yet' },
   offline: { icon: 'cloud-off', label: 'Not downloaded' },
+  elsewhere: { icon: 'cloud-off', label: 'Not on this device' },
   damaged: { icon: 'broken-image', label: 'Damaged' },
 };
 
 export interface PhotoImageProps {
-  photo: PhotoRow;
+  photo: GalleryPhoto;
   /** `cover` is for small frames, so it also gives the short reason when there is no picture. */
   fit: 'cover' | 'contain';
   /** False puts off decrypting. */
@@ -40,7 +42,6 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
   const { colors } = useTheme();
   const { picture, obstacle } = usePicture(photo, inView);
   const address = useAddressOf(picture);
-  const { name } = usePhotoWords(photo);
   const hidden = useSyncExternalStore(watchAppState, isLeaving);
   if (address) {
     return (
@@ -49,7 +50,7 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
         // Any other policy would let the decrypted picture outlive this view.
         cachePolicy="none"
         contentFit={fit}
-        accessibilityLabel={name}
+        accessibilityLabel={photo.name}
         draggable={false}
         style={[StyleSheet.absoluteFill, hidden && styles.hidden]}
         testID="photo-image"

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { ToastHost } from '@/components/ui/ToastHost';
 import type { Choosing } from '@/lib/domain/photos/choosing';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { themedStyles } from '@/theme';
 
 import { Comparison } from './Comparison';
@@ -16,14 +16,14 @@ export type Showing = Choosing | { purpose: 'browse'; ids: [first: string] };
 export interface PhotoStageProps {
   showing: Showing;
   /** Every photo, in treatment order. */
-  photos: PhotoRow[];
+  photos: GalleryPhoto[];
   onClose(): void;
 }
 
 const LABELS = { browse: 'Photo', compare: 'Before and after', timelapse: 'Time-lapse' } as const;
 
 /** The three full-screen views. A modal is a window of its own on Android, so it needs its own gesture root. */
-export default function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
+export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
   const styles = useStyles();
   const shown = purpose === 'browse' ? [...photos].reverse() : photos.filter(({ id }) => ids.includes(id));
   const nothingLeft = shown.length < (purpose === 'browse' ? 1 : 2);

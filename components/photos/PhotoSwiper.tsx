@@ -5,7 +5,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 
 import { PhotoImage } from './PhotoImage';
 
@@ -13,7 +13,7 @@ import { PhotoImage } from './PhotoImage';
 const FLICK = 0.2;
 
 export interface PhotoSwiperProps {
-  photos: PhotoRow[];
+  photos: GalleryPhoto[];
   index: number;
   /** The part of the screen that the bars leave clear. */
   clear: { top: number; height: number };
@@ -21,7 +21,7 @@ export interface PhotoSwiperProps {
 }
 
 interface PageProps {
-  photo: PhotoRow;
+  photo: GalleryPhoto;
   isCurrent: boolean;
   clear: PhotoSwiperProps['clear'];
   onZoomChange(isZoomed: boolean): void;

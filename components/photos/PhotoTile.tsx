@@ -1,39 +1,55 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { usePhotoWords, usePicture, useUploadState } from '@/hooks/usePhotos';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import { usePicture, useUploadState } from '@/hooks/usePhotos';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { UploadState } from '@/lib/domain/records/photos';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { type ColorName, radius, space, themedStyles } from '@/theme';
 
 import { OBSTACLES, PhotoImage } from './PhotoImage';
+import { useInView } from './useInView';
 
-export const UPLOAD_MARKS: Record<UploadState, { icon: IconName; label: string; color: ColorName }> = {
+interface UploadMark {
+  icon: IconName;
+  label: string;
+  color: ColorName;
+}
+
+const NO_ACCOUNT: UploadMark = { icon: 'smartphone', label: 'On this device', color: 'inkMuted' };
+const UPLOAD_MARKS: Record<UploadState, UploadMark> = {
   local: { icon: 'schedule', label: 'Waiting to upload', color: 'inkMuted' },
   uploading: { icon: 'file-upload', label: 'Uploading', color: 'inkMuted' },
   synced: { icon: 'cloud-done', label: 'Synced', color: 'sageText' },
   failed: { icon: 'error-outline', label: 'Upload failed', color: 'danger' },
 };
 
+export function useUploadMark(photoId: string): UploadMark {
+  const state = useUploadState(photoId);
+  return useTracker(isDeviceOnly) ? NO_ACCOUNT : UPLOAD_MARKS[state];
+}
+
 export const TILE_SHAPE = 4 / 5;
 
 export interface PhotoTileProps {
-  photo: PhotoRow;
+  photo: GalleryPhoto;
   /** Left out unless photos are being chosen. */
   chosen?: boolean;
   inView: boolean;
   onPress(id: string): void;
 }
 
-export function PhotoTile({ photo, chosen, inView, onPress }: PhotoTileProps): ReactNode {
+export function PhotoTile({ photo, chosen, inView: saidByList, onPress }: PhotoTileProps): ReactNode {
   const styles = useStyles();
-  const { date, name } = usePhotoWords(photo);
+  const frame = useRef<View>(null);
+  const inView = useInView(frame, saidByList);
+  const { dateName, name } = photo;
   const { picture, obstacle } = usePicture(photo, inView);
-  const mark = UPLOAD_MARKS[useUploadState(photo.id)];
+  const mark = useUploadMark(photo.id);
   // Only a photo that has opened is known to be on this device or the server.
   const status = obstacle ? OBSTACLES[obstacle].label : picture && mark.label;
   return (
@@ -44,7 +60,7 @@ export function PhotoTile({ photo, chosen, inView, onPress }: PhotoTileProps): R
       style={styles.tile}
       testID="photo-tile"
     >
-      <View style={styles.frame}>
+      <View ref={frame} style={styles.frame}>
         <PhotoImage photo={photo} fit="cover" inView={inView} />
         {chosen !== undefined && (
           <View style={[styles.tick, chosen && styles.ticked]}>
@@ -53,7 +69,7 @@ export function PhotoTile({ photo, chosen, inView, onPress }: PhotoTileProps): R
         )}
       </View>
       <Row justify="space-between" gap="xs">
-        <Text variant="caption">{date}</Text>
+        <Text variant="caption">{dateName}</Text>
         {picture && <Icon name={mark.icon} size={16} color={mark.color} />}
       </Row>
     </Tappable>

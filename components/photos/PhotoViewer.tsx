@@ -1,23 +1,27 @@
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, IconButton } from '@/components/ui/Button';
+import { IconButton } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
-import { usePhotoWords, usePicture, useUploadState } from '@/hooks/usePhotos';
-import { usePlan } from '@/hooks/useRecords';
+import { useKeyring, usePicture, useRecordStore } from '@/hooks/usePhotos';
+import { useTreatment } from '@/hooks/useTreatment';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
+import { everyPlace, placeKey, placeName } from '@/lib/domain/photos/place';
+import { openAsJpeg } from '@/lib/photos/vault';
 
+import { PhotoDateSheet } from './PhotoDateSheet';
 import { PhotoSwiper } from './PhotoSwiper';
-import { UPLOAD_MARKS } from './PhotoTile';
+import { useUploadMark } from './PhotoTile';
+import { SharePicture } from './SharePicture';
 import { StageFrame } from './StageFrame';
 
 export interface PhotoViewerProps {
-  photos: PhotoRow[];
+  photos: GalleryPhoto[];
   firstId: string;
   onClose(): void;
 }
@@ -25,24 +29,24 @@ export interface PhotoViewerProps {
 async function askAndDelete(id: string): Promise<void> {
   const agreed = await confirm({
     title: 'Delete this photo?',
-    message: 'It is removed from all your devices and from the server. This cannot be undone.',
+    message: 'It is removed wherever it has synced to. This cannot be undone.',
     confirmLabel: 'Delete',
     destructive: true,
   });
   if (agreed) await save(deletePhoto(id));
 }
 
-function StagePicker({ photo: { id, data } }: { photo: PhotoRow }): ReactNode {
-  // A photo keeps its aligner when the plan is shortened.
-  const count = Math.max(usePlan()?.alignerCount ?? 0, data.stageNumber);
-  const options = Array.from({ length: count }, (_, i) => ({ value: String(i + 1), label: `Aligner ${i + 1}` }));
+function PlacePicker({ photo }: { photo: GalleryPhoto }): ReactNode {
+  const treatment = useTreatment();
+  if (!treatment) return null;
+  const places = new Map(everyPlace(treatment, photo.place).map((place) => [placeKey(place), place]));
   return (
     <PickerField
       grow
       label="Taken with"
-      options={options}
-      value={String(data.stageNumber)}
-      onChange={(value) => save(movePhoto(id, Number(value)))}
+      options={[...places].map(([value, place]) => ({ value, label: placeName(treatment, place) }))}
+      value={placeKey(photo.place)}
+      onChange={(value) => save(movePhoto(photo.id, places.get(value)!))}
       testID="photo-stage"
     />
   );
@@ -58,10 +62,19 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   const goTo = (target: number): void => photos[target] && setPlace({ id: photos[target].id, index: target });
 
   const [clear, setClear] = useState({ top: 0, height: 0 });
-  const { date } = usePhotoWords(photo);
+  const [redating, setRedating] = useState<GalleryPhoto | null>(null);
+  const store = useRecordStore();
+  const { data: keyring = {} } = useKeyring();
   const { picture } = usePicture(photo);
-  const upload = UPLOAD_MARKS[useUploadState(photo.id)];
+  const upload = useUploadMark(photo.id);
 
+  const share = picture && (
+    <SharePicture
+      name={`smile-${photo.date}`}
+      label="Share this photo"
+      readJpeg={() => openAsJpeg(store!, keyring, photo)}
+    />
+  );
   const controls = (
     <>
       <Row>
@@ -85,8 +98,15 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
         />
       </Row>
       <Row wrap align="flex-end">
-        <StagePicker photo={photo} />
-        <Button variant="secondary" icon="delete-outline" label="Delete" onPress={() => askAndDelete(photo.id)} />
+        <PlacePicker photo={photo} />
+        <IconButton
+          variant="tile"
+          icon="event"
+          label="Change the date"
+          onPress={() => setRedating(photo)}
+          testID="change-photo-date"
+        />
+        <IconButton variant="tile" icon="delete-outline" label="Delete" onPress={() => askAndDelete(photo.id)} />
       </Row>
     </>
   );
@@ -94,12 +114,13 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   return (
     <>
       <PhotoSwiper photos={photos} index={index} clear={clear} onIndexChange={goTo} />
-      <StageFrame eyebrow={`Aligner ${photo.data.stageNumber}`} title={date} controls={controls} onClose={onClose}>
+      <StageFrame eyebrow={photo.placeName} title={photo.dateName} action={share} controls={controls} onClose={onClose}>
         <View
           style={styles.opening}
           onLayout={({ nativeEvent: { layout } }) => setClear({ top: layout.y, height: layout.height })}
         />
       </StageFrame>
+      {redating && <PhotoDateSheet photo={redating} onClose={() => setRedating(null)} />}
     </>
   );
 }

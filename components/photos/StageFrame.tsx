@@ -11,13 +11,15 @@ export interface StageFrameProps {
   eyebrow: string;
   title: string;
   onClose(): void;
+  /** A button beside Close. */
+  action?: ReactNode;
   controls: ReactNode;
   /** Fills the room between the title and the controls. */
   children: ReactNode;
 }
 
 /** Touches pass through its middle, so it can also lie over a picture that fills the screen. */
-export function StageFrame({ eyebrow, title, onClose, controls, children }: StageFrameProps): ReactNode {
+export function StageFrame({ eyebrow, title, onClose, action, controls, children }: StageFrameProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   return (
@@ -30,6 +32,7 @@ export function StageFrame({ eyebrow, title, onClose, controls, children }: Stag
               {title}
             </Text>
           </Stack>
+          {action}
           <IconButton icon="close" label="Close" variant="tile" onPress={onClose} testID="stage-close" />
         </Row>
       </View>

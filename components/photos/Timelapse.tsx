@@ -1,12 +1,13 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NeedsServer } from '@/components/account/NeedsServer';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { usePhotoWords, usePicture } from '@/hooks/usePhotos';
+import { usePicture } from '@/hooks/usePhotos';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { FRAME_RATE } from '@/lib/domain/photos/limits';
 import { SECOND } from '@/lib/domain/time/units';
 import { countOf } from '@/lib/domain/wording';
@@ -20,11 +21,11 @@ const USUAL_FRAME_RATE = 3;
 /** The frame on show and those after it, which are decrypted out of sight. No more are ever in memory. */
 const FRAMES_MOUNTED = 6;
 
-export function Timelapse({ photos, onClose }: { photos: PhotoRow[]; onClose(): void }): ReactNode {
+export function Timelapse({ photos, onClose }: { photos: GalleryPhoto[]; onClose(): void }): ReactNode {
   const [frameRate, setFrameRate] = useState(USUAL_FRAME_RATE);
   const [isPlaying, setPlaying] = useState(!useReducedMotion());
   const [step, setStep] = useState(0);
-  const frameAt = (ahead: number): PhotoRow => photos[(step + ahead) % photos.length];
+  const frameAt = (ahead: number): GalleryPhoto => photos[(step + ahead) % photos.length];
   const next = usePicture(frameAt(1));
   const isMoving = isPlaying && Boolean(next.picture ?? next.obstacle);
 
@@ -49,12 +50,14 @@ export function Timelapse({ photos, onClose }: { photos: PhotoRow[]; onClose(): 
             {countOf(frameRate, 'frame')} a second
           </Text>
           <Text variant="caption" tabular testID="timelapse-frame">
-            {(step % photos.length) + 1} of {photos.length} · {usePhotoWords(frameAt(0)).name}
+            {(step % photos.length) + 1} of {photos.length} · {frameAt(0).name}
           </Text>
         </Stack>
       </Row>
       <RangeSlider label="Frames a second" range={FRAME_RATE} value={frameRate} onChange={setFrameRate} />
-      <TimelapseExport photos={photos} frameRate={frameRate} onStart={() => setPlaying(false)} />
+      <NeedsServer reason="The MP4 is made by a server." onLeave={onClose}>
+        <TimelapseExport photos={photos} frameRate={frameRate} onStart={() => setPlaying(false)} />
+      </NeedsServer>
     </>
   );
 

@@ -9,14 +9,14 @@ import { useToday } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useMutation } from '@/hooks/useServerCall';
 import { shareFile } from '@/lib/device/share-file';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { countOf } from '@/lib/domain/wording';
 import { type ExportProgress, exportTimelapse } from '@/lib/photos/timelapse';
 
 import { messageOf } from './report-failure';
 
 export interface TimelapseExportProps {
-  photos: PhotoRow[];
+  photos: GalleryPhoto[];
   frameRate: number;
   onStart(): void;
 }

@@ -14,7 +14,8 @@ export interface PhotoFiles {
 }
 
 const UNFINISHED = 'unfinished';
-const PLAIN_FOLDERS = ['ImagePicker', 'ImageManipulator'];
+export const PICKER_FOLDER = 'ImagePicker';
+const PLAIN_FOLDERS = [PICKER_FOLDER, 'ImageManipulator'];
 
 // Worked out at each use: iOS moves the app's folders when it is updated.
 const folderOf = (userId: string): Directory => new Directory(Paths.document, 'photos', userId);

@@ -6,10 +6,21 @@ import { MINUTE, SECOND } from '@/lib/domain/time/units';
 
 import { newId } from './random';
 
-export interface SharedFile {
+export interface FileLabel {
   name: string;
   mimeType: string;
+}
+
+export interface SharedFile extends FileLabel {
   content: string | Uint8Array;
+}
+
+/** A file that is written piece by piece, and then either shared or discarded. */
+export interface GrowingFile {
+  append(piece: string | Uint8Array): void;
+  /** On iOS the share sheet may still be open when this ends. */
+  share(): Promise<void>;
+  discard(): void;
 }
 
 /** Android's chooser returns as soon as an app is picked, and that app reads the file afterwards. */
@@ -31,25 +42,41 @@ export function forgetSharedFiles(): void {
   remove(sharedFolder());
 }
 
-async function shareCopy({ name, mimeType, content }: SharedFile): Promise<void> {
+/** The file is a short-lived one in the cache. */
+export function startSharedFile({ name, mimeType }: FileLabel): GrowingFile {
   const folder = new Directory(sharedFolder(), newId());
-  let received = false;
-  try {
-    folder.create({ intermediates: true });
-    const file = new File(folder, name);
-    file.create();
-    file.write(content);
-    await shareAsync(file.uri, { mimeType, dialogTitle: name });
-    received = true;
-  } finally {
-    if (received && Platform.OS === 'android') setTimeout(() => remove(folder), RECEIVER_GRACE);
-    else remove(folder);
+  const file = new File(folder, name);
+  file.create({ intermediates: true });
+  const discard = (): void => remove(folder);
+
+  async function handOver(): Promise<void> {
+    let received = false;
+    try {
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      received = true;
+    } finally {
+      if (received && Platform.OS === 'android') setTimeout(discard, RECEIVER_GRACE);
+      else discard();
+    }
   }
+
+  return {
+    append: (piece) => file.write(piece, { append: true }),
+    discard,
+    share() {
+      if (Platform.OS !== 'ios') return handOver();
+      return Promise.race([handOver(), new Promise<void>((resolve) => setTimeout(resolve, IOS_OPENING))]);
+    },
+  };
 }
 
-/** Opens the share sheet on a short-lived copy in the cache. On iOS the sheet may still be open when this ends. */
-export function shareFile(file: SharedFile): Promise<void> {
-  const shared = shareCopy(file);
-  if (Platform.OS !== 'ios') return shared;
-  return Promise.race([shared, new Promise<void>((resolve) => setTimeout(resolve, IOS_OPENING))]);
+export async function shareFile({ content, ...label }: SharedFile): Promise<void> {
+  const file = startSharedFile(label);
+  try {
+    file.append(content);
+  } catch (error) {
+    file.discard();
+    throw error;
+  }
+  await file.share();
 }

@@ -1,78 +1,123 @@
+// Keeps photo keys in the keystore, and wraps and unwraps them with the recovery passphrase.
 import { argon2id } from '@/lib/device/argon2';
 import { randomBytes, seal, unseal } from '@/lib/device/cipher';
 import { newId } from '@/lib/device/random';
 import { secrets } from '@/lib/device/secrets';
+import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
+import {
+  type Keyring,
+  newestKeysFirst,
+  passphraseSetAt,
+  photosWithoutPassphrase,
+  sealingKeyId,
+} from '@/lib/domain/photos/keys';
 import { canonicalPassphrase, KEY_DERIVATION } from '@/lib/domain/photos/passphrase';
 import { Refusal } from '@/lib/domain/records/context';
+import type { Change, Row } from '@/lib/domain/records/entities';
 import type { PhotoKey } from '@/lib/domain/records/photos';
-import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
+import { toIso } from '@/lib/domain/time/units';
 import { SECRET_NAMES } from '@/lib/store/keys';
 import type { RecordStore } from '@/lib/store/record-store';
-
-import { fromBase64, toBase64 } from './base64';
 
 const KEY_BYTES = 32;
 const SALT_BYTES = 16;
 
-/** The keys that this device holds, in base64, by the id of their PhotoKey record. */
-export type Keyring = Readonly<Record<string, string>>;
+type Costs = Pick<PhotoKey, 'saltB64' | 'memoryKiB' | 'passes' | 'lanes'>;
 
 const inTurn = serialQueue();
+const listeners = new Set<() => void>();
+
+export function onKeyringChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => void listeners.delete(listener);
+}
 
 /** A keystore that cannot be read throws, so it is never taken for an empty one. */
 export async function readKeyring(userId: string): Promise<Keyring> {
   return JSON.parse((await secrets.read(SECRET_NAMES.photoKeys(userId))) ?? '{}');
 }
 
-function hold(store: RecordStore, keys: Keyring): Promise<void> {
+/** Whether there are photos that no other device could open. */
+export async function needsPassphrase(store: RecordStore): Promise<boolean> {
+  const keyring = await readKeyring(store.snapshot.records.userId);
+  return photosWithoutPassphrase(store.snapshot.records, keyring).length > 0;
+}
+
+/** Adds the keys that `choose` gives, and answers all that are then held. */
+function addKeys(store: RecordStore, choose: (held: Keyring) => Keyring): Promise<Keyring> {
   const { userId } = store.snapshot.records;
   return inTurn(async () => {
     const held = await readKeyring(userId);
-    // Throws if the wearer signed out while the key was being derived, so that none outlives the wipe.
+    // Throws if the wearer has signed out meanwhile, so that no key is written after the wipe.
     await store.transact(() => undefined);
-    await secrets.write(SECRET_NAMES.photoKeys(userId), JSON.stringify({ ...held, ...keys }));
+    const added = choose(held);
+    if (Object.keys(added).length === 0) return held;
+    const keyring = { ...held, ...added };
+    await secrets.write(SECRET_NAMES.photoKeys(userId), JSON.stringify(keyring));
+    for (const listener of listeners) listener();
+    return keyring;
   });
 }
 
-function wrappingKey(passphrase: string, costs: Omit<PhotoKey, 'wrappedB64' | 'ivB64'>): Promise<Uint8Array> {
-  const { saltB64, memoryKiB, passes, lanes } = costs;
+const freshKey = (): Keyring => ({ [newId()]: toBase64(randomBytes(KEY_BYTES)) });
+
+/** A device that holds no key makes one, so a photo never waits for a passphrase to be encrypted. */
+export async function keyForNewPhoto(store: RecordStore): Promise<{ keyId: string; key: Uint8Array }> {
+  const keyring = await addKeys(store, (held) => (Object.keys(held).length > 0 ? {} : freshKey()));
+  const keyId = sealingKeyId(store.snapshot.records, keyring)!;
+  return { keyId, key: fromBase64(keyring[keyId]) };
+}
+
+function wrappingKey(passphrase: string, { saltB64, memoryKiB, passes, lanes }: Costs): Promise<Uint8Array> {
   const secret = new TextEncoder().encode(canonicalPassphrase(passphrase));
   return argon2id({ secret, salt: fromBase64(saltB64), memoryKiB, passes, lanes, length: KEY_BYTES });
 }
 
-/**
- * The key for new photos, which must have a record or they could not be recovered.
- * Of several it is the newest, as the passphrase of an older one may have been forgotten.
- */
-export function sealingKeyId(photoKeys: Records['PhotoKey'], keyring: Keyring): string | null {
-  const usable = photoKeys.rows().filter(({ id }) => keyring[id]);
-  return usable.sort((a, b) => (a.updatedAt < b.updatedAt ? 1 : -1))[0]?.id ?? null;
+function idsWithoutRecord(store: RecordStore, keyring: Keyring): string[] {
+  return Object.keys(keyring).filter((id) => !store.snapshot.records.PhotoKey.get(id));
 }
 
-/** Adds a key with a record of its own. Earlier keys, and their photos, stay as they are. */
-export async function createKey(store: RecordStore, passphrase: string): Promise<void> {
-  const [id, key] = [newId(), randomBytes(KEY_BYTES)];
-  const costs = { ...KEY_DERIVATION, saltB64: toBase64(randomBytes(SALT_BYTES)) };
-  const { iv, ciphertext } = await seal(key, await wrappingKey(passphrase, costs), id);
-  await hold(store, { [id]: toBase64(key) });
-  const data = { ...costs, ivB64: toBase64(iv), wrappedB64: toBase64(ciphertext) };
-  await store.perform(() => [{ entity: 'PhotoKey', id, data }], 'app');
+async function wrapUnrecorded(store: RecordStore, keyring: Keyring, passphrase: string, setAt: string): Promise<void> {
+  const changes: Change[] = [];
+  for (const id of idsWithoutRecord(store, keyring)) {
+    const costs = { ...KEY_DERIVATION, saltB64: toBase64(randomBytes(SALT_BYTES)) };
+    const { iv, ciphertext } = await seal(fromBase64(keyring[id]), await wrappingKey(passphrase, costs), id);
+    const data = { ...costs, ivB64: toBase64(iv), wrappedB64: toBase64(ciphertext), passphraseSetAt: setAt };
+    changes.push({ entity: 'PhotoKey', id, data });
+  }
+  await store.perform(() => changes);
 }
 
-/** Takes up every locked key that this passphrase opens, and refuses if it opens none. */
-export async function unlockKeys(store: RecordStore, passphrase: string): Promise<void> {
-  const { PhotoKey: photoKeys, userId } = store.snapshot.records;
-  const held = await readKeyring(userId);
-  const locked = photoKeys.rows().filter(({ id }) => !held[id]);
+/** Covers the photos here that have no passphrase yet, and all later ones. Earlier keys stay as they are. */
+export async function setPassphrase(store: RecordStore, passphrase: string): Promise<void> {
+  const keyring = await addKeys(store, (held) => (idsWithoutRecord(store, held).length > 0 ? {} : freshKey()));
+  await wrapUnrecorded(store, keyring, passphrase, toIso(Date.now()));
+}
+
+async function unwrapAll(photoKeys: Row<'PhotoKey'>[], passphrase: string): Promise<Keyring> {
   const opened: Record<string, string> = {};
-  for (const { id, data } of locked) {
+  for (const { id, data } of photoKeys) {
     const wrapped = { iv: fromBase64(data.ivB64), ciphertext: fromBase64(data.wrappedB64) };
     const key = await unseal(wrapped, await wrappingKey(passphrase, data), id);
     if (key) opened[id] = toBase64(key);
   }
-  if (locked.length > 0 && Object.keys(opened).length === 0) {
-    throw new Refusal('That passphrase does not unlock these photos. Check the spelling and capitals, and try again.');
-  }
-  await hold(store, opened);
+  return opened;
+}
+
+/** Takes up every locked key that this passphrase opens, and covers this device's own key with it too. */
+export async function unlockKeys(store: RecordStore, passphrase: string): Promise<void> {
+  const held = await readKeyring(store.snapshot.records.userId);
+  const photoKeys = newestKeysFirst(store.snapshot.records);
+  const [locked, unlocked] = [photoKeys.filter(({ id }) => !held[id]), photoKeys.filter(({ id }) => held[id])];
+  if (locked.length === 0) return;
+  const opened = await unwrapAll(locked, passphrase);
+  const newest = locked.find(({ id }) => opened[id]);
+  if (newest) return wrapUnrecorded(store, await addKeys(store, () => opened), passphrase, passphraseSetAt(newest));
+
+  const isAnotherOfTheirs = Object.keys(await unwrapAll(unlocked, passphrase)).length > 0;
+  const advice = isAnotherOfTheirs
+    ? 'It is the one for the photos that you can already see. These need the other one.'
+    : 'Check the spelling and capitals, and try again.';
+  throw new Refusal(`That passphrase does not unlock these photos. ${advice}`);
 }

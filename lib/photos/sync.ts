@@ -1,11 +1,13 @@
+// Decides when photos are uploaded: after each change to them, on reconnecting, and after a growing wait if one fails.
 import { onForeground } from '@/lib/device/lifecycle';
 import { onReconnect } from '@/lib/device/network';
-import { photoFiles } from '@/lib/device/photo-files';
-import { rescuePhotos } from '@/lib/device/photo-rescue';
+import { photosWithoutPassphrase } from '@/lib/domain/photos/keys';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
+import { whenChanged } from '@/lib/store/when-changed';
 
-import { forgetUnsaved, holdUnsaved, useUnsaved } from './unsaved';
+import { runPhotoRescue, useUnsaved } from './intake';
+import { readKeyring } from './keyring';
 import { NO_UPLOADS, photosToUpload, removeDeletedPhotos, uploadPhotos, useUploads } from './uploads';
 
 const FIRST_RETRY = 2 * SECOND;
@@ -19,8 +21,7 @@ let failures = 0;
 /** Answers whether anything failed. It works on the account that is open as it starts, and on no later one. */
 async function pass(): Promise<boolean> {
   const { account } = useTracker.getState();
-  // Without a key there has never been a photo.
-  if (!account || account.records.PhotoKey.rows().length === 0) return false;
+  if (!account) return false;
   const { store } = account;
   await removeDeletedPhotos(store);
   await uploadPhotos(store, useUploads.getState(), (uploads) => {
@@ -41,10 +42,15 @@ export function flushPhotoUploads(): Promise<void> {
   return nextPass;
 }
 
-/** The photos that a sign-out could lose, because the server is not known to hold them. */
+/** The photos that a sign-out would lose, because the server is not known to hold them or has no copy of their key. */
 export async function countPhotosNotUploaded(): Promise<number> {
   const { account } = useTracker.getState();
-  return account ? (await photosToUpload(account.store)).length + useUnsaved.getState().photos.length : 0;
+  if (!account) return 0;
+  const { store } = account;
+  const waiting = await photosToUpload(store);
+  const keyring = await readKeyring(account.records.userId).catch(() => ({}));
+  const keyless = photosWithoutPassphrase(store.snapshot.records, keyring).map(({ id }) => id);
+  return new Set([...waiting, ...keyless]).size + useUnsaved.getState().photos.length;
 }
 
 /** A pass is due when any of these changes. */
@@ -53,28 +59,17 @@ function triggersOf({ account, connection }: TrackerState): unknown[] {
   return [account?.records.Photo, account?.sync.epoch, unacknowledged, connection];
 }
 
-function holdRescuedPhotos(): Promise<void> {
-  return rescuePhotos().then(holdUnsaved, () => undefined);
-}
-
 /** Keeps photos' bytes in step with their records: uploads what the server lacks, and removes what was deleted. */
 export function runPhotoSync(): () => void {
-  // The app may have been closed between picking a photo and encrypting it. The next pick tries again.
-  holdRescuedPhotos()
-    .then(photoFiles.removePlainCopies)
-    .catch(() => undefined);
-  let triggers = triggersOf(useTracker.getState());
   const stops = [
-    useTracker.subscribe((state, before) => {
-      if (state.account?.store !== before.account?.store) useUploads.setState(NO_UPLOADS);
-      if (before.account && state.account?.user.id !== before.account.user.id) forgetUnsaved();
-      const latest = triggersOf(state);
-      if (latest.some((value, index) => value !== triggers[index])) void flushPhotoUploads();
-      triggers = latest;
-    }),
+    runPhotoRescue(),
+    whenChanged(
+      ({ account }) => [account?.store],
+      () => useUploads.setState(NO_UPLOADS),
+    ),
+    whenChanged(triggersOf, flushPhotoUploads),
     onReconnect(flushPhotoUploads),
     onForeground(flushPhotoUploads),
-    onForeground(holdRescuedPhotos),
   ];
   void flushPhotoUploads();
   return () => {

@@ -1,14 +1,15 @@
 import { transportFor } from '@/lib/device/large-body';
 import { newId } from '@/lib/device/random';
 import { joinBytes, totalLength } from '@/lib/domain/photos/bytes';
-import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
+import type { Keyring } from '@/lib/domain/photos/keys';
 import { formatMegabytes, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { RecordStore } from '@/lib/store/record-store';
+import { BYTES_REPLY } from '@/lib/sync/http';
 import { sendSignedIn } from '@/lib/sync/signed-in';
 
-import type { Keyring } from './keyring';
 import { openAsJpeg, PhotoUnavailable } from './vault';
 
 const EXPORT_TIMEOUT = 15 * MINUTE;
@@ -20,7 +21,7 @@ export interface ExportProgress {
 }
 
 export interface TimelapseOrder {
-  photos: PhotoRow[];
+  photos: GalleryPhoto[];
   frameRate: number;
   signal: AbortSignal;
   onProgress(progress: ExportProgress): void;
@@ -47,7 +48,7 @@ async function decryptAll(store: RecordStore, keyring: Keyring, order: Timelapse
       frames.push(await openAsJpeg(store, keyring, photo));
     } catch (error) {
       if (!(error instanceof PhotoUnavailable)) throw error;
-      throw new Refusal(`Photo ${frames.length + 1} (aligner ${photo.data.stageNumber}): ${error.message}`);
+      throw new Refusal(`Photo ${frames.length + 1} (${photo.placeName}): ${error.message}`);
     }
   }
   return frames;
@@ -70,7 +71,8 @@ export async function exportTimelapse(
       headers: { 'Content-Type': `multipart/form-data; boundary=${boundary}` },
       data,
       ...transportFor(data),
-      responseType: 'arraybuffer',
+      reply: BYTES_REPLY,
+      download: 'video/mp4',
       timeout: EXPORT_TIMEOUT,
       signal: order.signal,
       onUploadProgress: ({ loaded }) => {

@@ -1,28 +1,31 @@
+// Encrypts photos into this device's files, and decrypts them from there or from the server.
 import { type Sealed, seal, unseal } from '@/lib/device/cipher';
 import { photoFiles } from '@/lib/device/photo-files';
-import type { PickedPhoto } from '@/lib/device/photo-picker';
+import type { PickedPhoto } from '@/lib/device/picked-image-types';
 import { type Picture, unsealPicture } from '@/lib/device/picture';
 import { newId } from '@/lib/device/random';
+import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
 import { addPhoto } from '@/lib/domain/photos/edits';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
+import type { Keyring } from '@/lib/domain/photos/keys';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
-import { Refusal } from '@/lib/domain/records/context';
-import { serialQueue } from '@/lib/domain/serial-queue';
+import type { Table } from '@/lib/domain/records/table';
 import type { RecordStore } from '@/lib/store/record-store';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { ApiError } from '@/lib/sync/http';
 
-import { fromBase64, toBase64 } from './base64';
-import { type Keyring, readKeyring, sealingKeyId } from './keyring';
+import { keyForNewPhoto } from './keyring';
 import { downloadCiphertext } from './media';
-import { useUnsaved } from './unsaved';
 
 /** Why a photo cannot be shown. */
-export type Obstacle = 'locked' | 'not-uploaded' | 'offline' | 'damaged';
+export type Obstacle = 'locked' | 'no-passphrase' | 'not-uploaded' | 'offline' | 'elsewhere' | 'damaged';
 
 export const OBSTACLE_MESSAGES: Record<Obstacle, string> = {
   locked: 'This photo is locked. Enter your recovery passphrase in the gallery to see it.',
+  'no-passphrase': 'Only the device that took this photo can open it. Set a recovery passphrase in its gallery.',
   'not-uploaded': 'This photo has not been uploaded yet. Open the app on the device that took it.',
   offline: 'This photo could not be downloaded. It will appear when the server can be reached.',
+  elsewhere: 'This photo is not on this device. Restore a backup that has it, or sign in to its account.',
   damaged: 'This photo has been damaged or altered, so it cannot be opened.',
 };
 
@@ -32,14 +35,17 @@ export class PhotoUnavailable extends Error {
   }
 }
 
+export function obstacleWithoutKey(photoKeys: Table<'PhotoKey'>, { data }: PhotoRow): Obstacle {
+  return photoKeys.get(data.keyId ?? '') ? 'locked' : 'no-passphrase';
+}
+
 /** The bytes are stored before the record, so that no record ever names a photo that is not there. */
-export async function savePhoto(store: RecordStore, keyring: Keyring, photo: PickedPhoto): Promise<void> {
-  const { userId, PhotoKey } = store.snapshot.records;
-  const keyId = sealingKeyId(PhotoKey, keyring);
-  if (!keyId) throw new Refusal('Enter your recovery passphrase before adding photos.');
+export async function savePhoto(store: RecordStore, photo: PickedPhoto): Promise<void> {
+  const { userId } = store.snapshot.records;
+  const { keyId, key } = await keyForNewPhoto(store);
   const { jpeg, width, height, clues } = photo;
   const id = newId();
-  const { iv, ciphertext } = await seal(jpeg, fromBase64(keyring[keyId]), id);
+  const { iv, ciphertext } = await seal(jpeg, key, id);
   await photoFiles.write(userId, id, ciphertext);
   try {
     await store.perform(addPhoto(id, { ivB64: toBase64(iv), keyId, width, height }, clues));
@@ -52,24 +58,6 @@ export async function savePhoto(store: RecordStore, keyring: Keyring, photo: Pic
   }
 }
 
-const inTurn = serialQueue();
-
-/** Saves the photos that are waiting, each once. Answers false, and keeps them, if this device has no key yet. */
-export function saveUnsaved(store: RecordStore): Promise<boolean> {
-  return inTurn(async () => {
-    const { photos: waiting } = useUnsaved.getState();
-    if (waiting.length === 0) return true;
-    const { userId, PhotoKey } = store.snapshot.records;
-    const keyring = await readKeyring(userId);
-    if (!sealingKeyId(PhotoKey, keyring)) return false;
-    for (const photo of waiting) {
-      await savePhoto(store, keyring, photo);
-      useUnsaved.setState(({ photos }) => ({ photos: photos.filter((other) => other !== photo) }));
-    }
-    return true;
-  });
-}
-
 type Unseal<Plain> = (sealed: Sealed, key: Uint8Array, boundTo: string) => Promise<Plain | null>;
 
 /** Tries this device's copy and then the server's, so that either can stand in for the other. */
@@ -77,13 +65,14 @@ async function open<Plain>(store: RecordStore, keyring: Keyring, photo: PhotoRow
   const { id, data } = photo;
   const { records, sync } = store.snapshot;
   const key = data.keyId && keyring[data.keyId];
-  if (!key) throw new PhotoUnavailable('locked');
+  if (!key) throw new PhotoUnavailable(obstacleWithoutKey(records.PhotoKey, photo));
   const decrypt = (ciphertext: Uint8Array): Promise<Plain | null> =>
     as({ iv: fromBase64(data.ivB64), ciphertext }, fromBase64(key), id);
 
   const own = await photoFiles.read(records.userId, id).catch(() => null);
   const fromOwn = own && (await decrypt(own));
   if (fromOwn) return fromOwn;
+  if (isDeviceOnly(useTracker.getState())) throw new PhotoUnavailable(own ? 'damaged' : 'elsewhere');
 
   const fetched = await downloadCiphertext(records.userId, id).catch((error: unknown) => {
     const isMissing = error instanceof ApiError && error.code === 'media_not_found';

@@ -5,12 +5,13 @@ import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { usePlan } from '@/hooks/useRecords';
+import { useTreatment } from '@/hooks/useTreatment';
 import { CAN_ENCRYPT } from '@/lib/device/cipher';
 
 export default function GalleryRoute(): ReactNode {
   const title = <TitleBlock eyebrow="Your smile" title="Gallery" back="/more" />;
-  if (usePlan() && CAN_ENCRYPT) return <Gallery title={title} />;
+  const treatment = useTreatment();
+  if (treatment && CAN_ENCRYPT) return <Gallery title={title} treatment={treatment} />;
   return (
     <Screen>
       {title}

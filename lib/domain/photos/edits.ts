@@ -1,33 +1,52 @@
-import { stageOn, stageSchedule, stagesIn } from '../plan/schedule';
 import { type Edit, Refusal } from '../records/context';
 import type { Photo } from '../records/photos';
-import { planOf } from '../records/settings';
-import { toIso } from '../time/units';
-import { todayFor } from '../wear/view';
-import { type DateClues, whenTaken } from './taken';
-import { uploadedIn } from './uploads';
+import type { Records } from '../records/table';
+import type { LocalDate } from '../time/dates';
+import { fromIso, toIso } from '../time/units';
+import { dateAt, instantAt, wallTimeAt } from '../time/zones';
+import { type Treatment, treatmentOf } from '../treatment/treatment';
+import { dateTaken, type PhotoPlace, placeFields, placeKey, placeOn, zoneTaken } from './place';
+import { type DateClues, type Taken, whenTaken } from './taken';
 
 type Sealed = Pick<Photo, 'ivB64' | 'keyId' | 'width' | 'height'>;
+type Filing = Pick<Photo, 'takenAt' | 'takenTz' | 'filed' | 'seriesId' | 'stageNumber'>;
 
-/** Files the photo under the aligner that was worn when it was taken. */
+function filedByDate(treatment: Treatment | null, { at, zone }: Taken): Filing {
+  if (!treatment) throw new Refusal('Set up your plan before adding photos.');
+  return { takenAt: toIso(at), takenTz: zone, filed: 'by-date', ...placeFields(placeOn(treatment, dateAt(at, zone))) };
+}
+
+function findPhoto({ Photo: photos }: Records, id: string): Photo {
+  const photo = photos.get(id);
+  if (!photo) throw new Refusal('This photo has been deleted.');
+  return photo.data;
+}
+
 export function addPhoto(id: string, sealed: Sealed, clues: DateClues): Edit {
-  return (records, { now, deviceZone }) => {
-    const plan = planOf(records);
-    if (!plan) throw new Refusal('Set up your plan before adding photos.');
-    const { at, zone } = whenTaken(clues, now, deviceZone);
-    const stage = stageOn(stageSchedule(plan, stagesIn(records.Stage), deviceZone), todayFor(plan, at, zone));
-    const data = { ...sealed, stageNumber: stage.number, takenAt: toIso(at), takenTz: zone, mediaKey: id };
-    return [{ entity: 'Photo', id, data }];
+  return (records, occasion) => {
+    const filing = filedByDate(treatmentOf(records, occasion), whenTaken(clues, occasion.now, occasion.deviceZone));
+    return [{ entity: 'Photo', id, data: { ...sealed, ...filing, mediaKey: id } }];
   };
 }
 
-export function movePhoto(id: string, stageNumber: number): Edit {
-  return ({ Photo: photos }) => {
-    const photo = photos.get(id);
-    if (!photo) throw new Refusal('This photo has been deleted.');
-    if (photo.data.stageNumber === stageNumber) return [];
-    // This edit may outrank a deletion made elsewhere, which took the server's bytes with it.
-    return [{ entity: 'Photo', id, data: { ...photo.data, stageNumber } }, uploadedIn(id).set(null)];
+/** Keeps the time of day, and files the photo under what was worn on the new date. */
+export function redatePhoto(id: string, date: LocalDate): Edit {
+  return (records, occasion) => {
+    const photo = findPhoto(records, id);
+    const zone = zoneTaken(photo, occasion.deviceZone);
+    if (date > dateAt(occasion.now, zone)) throw new Refusal('Choose today or an earlier date.');
+    const at = Math.min(occasion.now, instantAt({ ...wallTimeAt(fromIso(photo.takenAt), zone), date }, zone));
+    return [{ entity: 'Photo', id, data: { ...photo, ...filedByDate(treatmentOf(records, occasion), { at, zone }) } }];
+  };
+}
+
+/** A photo that is moved back to where its date puts it follows its date again. */
+export function movePhoto(id: string, place: PhotoPlace): Edit {
+  return (records, occasion) => {
+    const [photo, treatment] = [findPhoto(records, id), treatmentOf(records, occasion)];
+    const fitsDate = treatment && placeKey(placeOn(treatment, dateTaken(photo, treatment.zone))) === placeKey(place);
+    const byHand = place.series.isPlan && place.number === 0 ? 'as-before' : 'by-hand';
+    return [{ entity: 'Photo', id, data: { ...photo, ...placeFields(place), filed: fitsDate ? 'by-date' : byHand } }];
   };
 }
 

@@ -5,6 +5,9 @@ const TEXT_TAGS = { DateTimeOriginal: 0x9003, OffsetTimeOriginal: 0x9011 } as co
 const ENTRY_BYTES = 12;
 const MAX_TEXT_BYTES = 32;
 
+/** Metadata lies within this much of a file's start, or in a WebP of its end. */
+export const METADATA_BYTES = 128 * 1024;
+
 /** What comes just before the metadata: a JPEG's or HEIC's marker, a PNG's chunk name, or a WebP's with its length. */
 const EXIF_START = /(?:Exif\0\0|eXIf|EXIF[^]{4})(?=II\*\0|MM\0\*)/;
 
@@ -32,7 +35,7 @@ function datesIn(block: Uint8Array): ExifDates {
   return Object.fromEntries(fields);
 }
 
-/** Reads when an image was taken from its file's bytes, for browsers, whose picker gives no metadata. */
+/** Reads when an image was taken from its file's bytes, for when no picker gives its metadata. */
 export function readExifDates(file: Uint8Array): ExifDates {
   const marker = EXIF_START.exec(textOf(file));
   try {

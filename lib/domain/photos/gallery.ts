@@ -1,41 +1,70 @@
 import type { Row } from '../records/entities';
 import type { LocalDate } from '../time/dates';
-import { fromIso } from '../time/units';
-import { dateAt, type Zone } from '../time/zones';
+import { type Conventions, formatNearDate } from '../time/format';
+import type { Treatment } from '../treatment/treatment';
+import { dateTaken, type PhotoPlace, placeName, placeOf } from './place';
 
 export type PhotoRow = Row<'Photo'>;
 
+/** A photo with its place in the treatment, and the words for it. */
+export interface GalleryPhoto extends PhotoRow {
+  place: PhotoPlace;
+  date: LocalDate;
+  /** `Aligner 3`. */
+  placeName: string;
+  /** `6 Jan`. */
+  dateName: string;
+  /** `Aligner 3, 6 Jan`, followed by `photo 2` where that alone would fit several. */
+  name: string;
+}
+
 export type GalleryLine =
-  | { kind: 'heading'; key: string; stageNumber: number; count: number }
-  | { kind: 'photos'; key: string; photos: PhotoRow[] };
+  | { kind: 'heading'; key: string; title: string; count: number }
+  | { kind: 'photos'; key: string; photos: GalleryPhoto[] };
 
-/** By aligner and then by time, which is the order of a time-lapse. */
-export function inTreatmentOrder(photos: readonly PhotoRow[]): PhotoRow[] {
-  const timeKey = ({ id, data }: PhotoRow): string => data.takenAt + id;
-  return [...photos].sort((a, b) => a.data.stageNumber - b.data.stageNumber || (timeKey(a) < timeKey(b) ? -1 : 1));
-}
-
-/** A heading for each aligner, then its photos in lines of `columns`. Keeps the order given. */
-export function galleryLines(photos: PhotoRow[], columns: number): GalleryLine[] {
-  const byStage = new Map<number, PhotoRow[]>();
-  for (const photo of photos) {
-    const { stageNumber } = photo.data;
-    if (!byStage.has(stageNumber)) byStage.set(stageNumber, []);
-    byStage.get(stageNumber)!.push(photo);
+function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string): [string, Item[]][] {
+  const groups = new Map<string, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(item);
   }
-  return [...byStage].flatMap(([stageNumber, group]): GalleryLine[] => [
-    { kind: 'heading', key: `${stageNumber}`, stageNumber, count: group.length },
-    ...Array.from({ length: Math.ceil(group.length / columns) }, (_, line): GalleryLine => {
-      return {
-        kind: 'photos',
-        key: `${stageNumber}.${line}`,
-        photos: group.slice(line * columns, (line + 1) * columns),
-      };
-    }),
-  ]);
+  return [...groups];
 }
 
-/** The date where it was taken. */
-export function dateTaken({ data }: PhotoRow, deviceZone: Zone): LocalDate {
-  return dateAt(fromIso(data.takenAt), data.takenTz ?? deviceZone);
+/** By series, then aligner, then time, which is the order of a time-lapse. */
+export function inTreatmentOrder(
+  rows: readonly PhotoRow[],
+  treatment: Treatment,
+  conventions: Conventions,
+): GalleryPhoto[] {
+  const timeKey = ({ id, data }: PhotoRow): string => data.takenAt + id;
+  const photos = rows
+    .map(({ id, updatedAt, data }): GalleryPhoto => {
+      const [place, date] = [placeOf(treatment, data), dateTaken(data, treatment.zone)];
+      const [where, when] = [placeName(treatment, place), formatNearDate(date, treatment.today, conventions)];
+      return { id, updatedAt, data, place, date, placeName: where, dateName: when, name: `${where}, ${when}` };
+    })
+    .sort(
+      (a, b) =>
+        treatment.series.indexOf(a.place.series) - treatment.series.indexOf(b.place.series) ||
+        a.place.number - b.place.number ||
+        (timeKey(a) < timeKey(b) ? -1 : 1),
+    );
+  for (const [name, namesakes] of groupedBy(photos, (photo) => photo.name)) {
+    if (namesakes.length > 1) namesakes.forEach((photo, index) => (photo.name = `${name}, photo ${index + 1}`));
+  }
+  return photos;
+}
+
+/** A heading for each place, then its photos in lines of `columns`. Keeps the order given. */
+export function galleryLines(photos: GalleryPhoto[], columns: number): GalleryLine[] {
+  return groupedBy(photos, (photo) => photo.placeName).flatMap(([title, group]): GalleryLine[] => [
+    { kind: 'heading', key: title, title, count: group.length },
+    ...Array.from({ length: Math.ceil(group.length / columns) }, (_, line): GalleryLine => ({
+      kind: 'photos',
+      key: `${title}.${line}`,
+      photos: group.slice(line * columns, (line + 1) * columns),
+    })),
+  ]);
 }

@@ -9,6 +9,10 @@ const pixelsField = wholeNumberField({ min: 1, max: 20_000 }, 'pixels');
 
 export const photoSchema = z.object({
   stageNumber: alignerNumberField,
+  /** The Series that `stageNumber` counts in. Missing for the Plan. */
+  seriesId: idField.nullish(),
+  /** A photo filed by its date follows later corrections to the treatment, so readers work out its place afresh. */
+  filed: z.enum(['by-date', 'by-hand', 'as-before']).nullish(),
   takenAt: instantField,
   takenTz: zoneField.nullish(),
   mediaKey: idField,
@@ -29,6 +33,8 @@ export const photoKeySchema = z.object({
   memoryKiB: wholeNumberField({ min: 19_456, max: 262_144 }, 'KiB'),
   passes: wholeNumberField({ min: 2, max: 10 }, 'passes'),
   lanes: wholeNumberField({ min: 1, max: 4 }, 'lanes'),
+  /** When the wearer chose the passphrase, by which the app names it if they have had several. */
+  passphraseSetAt: instantField.nullish(),
 });
 
 export type UploadState = (typeof UPLOAD_STATES)[number];

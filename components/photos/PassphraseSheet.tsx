@@ -4,26 +4,31 @@ import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useRecordStore } from '@/hooks/usePhotos';
+import { useConventions, useDeviceZone } from '@/hooks/useClock';
+import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
+import { useTable } from '@/hooks/useRecords';
+import { type Keyring, keyToAskFor, passphraseSetAt } from '@/lib/domain/photos/keys';
 import { newPassphraseSchema, PASSPHRASE_LENGTH, unlockSchema } from '@/lib/domain/photos/passphrase';
-import { createKey, unlockKeys } from '@/lib/photos/keyring';
+import type { Row } from '@/lib/domain/records/entities';
+import { formatDate, formatTime } from '@/lib/domain/time/format';
+import { fromIso } from '@/lib/domain/time/units';
+import { dateAt } from '@/lib/domain/time/zones';
+import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 
 import { messageOf } from './report-failure';
 
 const KEY_NOT_SAVED = 'The key could not be saved on this device. Try again.';
 
-export interface PassphraseSheetProps {
-  /** Photos are waiting for the key, and closing would drop them. */
-  hasWaitingPhotos: boolean;
-  onKeyReady(): Promise<void>;
+interface FormProps {
   onClose(): void;
 }
 
-export function NewPassphraseSheet({ hasWaitingPhotos, onKeyReady, onClose }: PassphraseSheetProps): ReactNode {
+function NewPassphraseSheet({ onClose }: FormProps): ReactNode {
   const store = useRecordStore();
   const [problem, setProblem] = useState<string | null>(null);
   const { control, handleSubmit, formState } = useForm({
@@ -31,13 +36,13 @@ export function NewPassphraseSheet({ hasWaitingPhotos, onKeyReady, onClose }: Pa
     defaultValues: { passphrase: '', repeated: '' },
   });
   const submit = handleSubmit(({ passphrase }) =>
-    createKey(store!, passphrase).then(onKeyReady, (error) => setProblem(messageOf(error, KEY_NOT_SAVED))),
+    setPassphrase(store!, passphrase).then(onClose, (error) => setProblem(messageOf(error, KEY_NOT_SAVED))),
   );
   const busy = formState.isSubmitting;
   return (
     <Sheet
       title="Recovery passphrase"
-      dirty={!busy && (hasWaitingPhotos || formState.isDirty)}
+      dirty={!busy && formState.isDirty}
       onClose={() => !busy && onClose()}
       footer={<Button label="Set passphrase" busy={busy} onPress={submit} testID="set-passphrase" />}
     >
@@ -70,19 +75,36 @@ export function NewPassphraseSheet({ hasWaitingPhotos, onKeyReady, onClose }: Pa
   );
 }
 
-export function UnlockSheet({
-  hasWaitingPhotos,
-  onKeyReady,
+/** A wearer may have set several, so the one that is needed is named by when it was set. */
+function WhichPassphrase({ photoKey }: { photoKey: Row<'PhotoKey'> }): ReactNode {
+  const [zone, conventions] = [useDeviceZone(), useConventions()];
+  const hasOthers = useTable('PhotoKey')
+    .rows()
+    .some((other) => passphraseSetAt(other) !== passphraseSetAt(photoKey));
+  const at = fromIso(passphraseSetAt(photoKey));
+  const date = formatDate(dateAt(at, zone), 'withYear', conventions);
+  return (
+    <Text>
+      {hasOthers
+        ? `You have set more than one recovery passphrase. Enter the one from ${date}, ${formatTime(at, zone, conventions)}.`
+        : `Enter the recovery passphrase that you set on ${date}.`}{' '}
+      Without it, the photos cannot be read.
+    </Text>
+  );
+}
+
+function UnlockSheet({
+  photoKey,
   onForgotten,
   onClose,
-}: PassphraseSheetProps & { onForgotten(): void }): ReactNode {
+}: FormProps & { photoKey: Row<'PhotoKey'>; onForgotten(): void }): ReactNode {
   const store = useRecordStore();
   const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(unlockSchema),
     defaultValues: { passphrase: '' },
   });
   const submit = handleSubmit(({ passphrase }) =>
-    unlockKeys(store!, passphrase).then(onKeyReady, (error) =>
+    unlockKeys(store!, passphrase).then(onClose, (error) =>
       setError('passphrase', { message: messageOf(error, KEY_NOT_SAVED) }),
     ),
   );
@@ -90,18 +112,15 @@ export function UnlockSheet({
   return (
     <Sheet
       title="Unlock your photos"
-      dirty={!busy && hasWaitingPhotos}
       onClose={() => !busy && onClose()}
       footer={
         <>
           <Button label="Unlock" busy={busy} onPress={submit} testID="unlock" />
-          {hasWaitingPhotos && !busy && <Button variant="link" label="I have forgotten it" onPress={onForgotten} />}
+          {!busy && <Button variant="link" label="I have forgotten it" onPress={onForgotten} />}
         </>
       }
     >
-      <Text>
-        Enter the recovery passphrase that you set with your first photo. Without it, the photos cannot be read.
-      </Text>
+      <WhichPassphrase photoKey={photoKey} />
       <FormTextField
         control={control}
         name="passphrase"
@@ -113,4 +132,31 @@ export function UnlockSheet({
       />
     </Sheet>
   );
+}
+
+function UnlockOrSet({ keyring, onClose }: FormProps & { keyring: Keyring }): ReactNode {
+  const records = { Photo: useTable('Photo'), PhotoKey: useTable('PhotoKey') };
+  // Chosen once, or the sheet would change its question in the moment between unlocking and closing.
+  const [wanted, setWanted] = useState(() => keyToAskFor(records, keyring));
+
+  async function startAfresh(): Promise<void> {
+    const agreed = await confirm({
+      title: 'Set a new passphrase?',
+      message: 'It covers new photos only. The locked ones are kept, and stay locked until you enter their passphrase.',
+      confirmLabel: 'Set a new one',
+    });
+    if (agreed) setWanted(undefined);
+  }
+
+  return wanted ? (
+    <UnlockSheet onClose={onClose} photoKey={wanted} onForgotten={startAfresh} />
+  ) : (
+    <NewPassphraseSheet onClose={onClose} />
+  );
+}
+
+/** Asks for the passphrase of a key that this device lacks. If it lacks none, it asks for a new passphrase. */
+export function PassphraseSheet({ onClose }: FormProps): ReactNode {
+  const { data: keyring } = useKeyring();
+  return keyring && <UnlockOrSet keyring={keyring} onClose={onClose} />;
 }

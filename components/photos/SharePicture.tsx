@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+
+import { IconButton } from '@/components/ui/Button';
+import { useMutation } from '@/hooks/useServerCall';
+import { shareFile } from '@/lib/device/share-file';
+
+import { reportFailure } from './report-failure';
+
+interface SharePictureProps {
+  /** The file's, without its extension. */
+  name: string;
+  label: string;
+  readJpeg(): Promise<Uint8Array>;
+}
+
+/** Hands an unencrypted copy to the share sheet, or in a browser downloads it. */
+export function SharePicture({ name, label, readJpeg }: SharePictureProps): ReactNode {
+  const { mutate, isPending } = useMutation({
+    mutationFn: async () => shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', content: await readJpeg() }),
+    onError: (error) => reportFailure(error, 'The picture could not be shared. Try again.'),
+  });
+  return (
+    <IconButton
+      icon="ios-share"
+      label={label}
+      variant="tile"
+      onPress={() => isPending || mutate()}
+      testID="share-picture"
+    />
+  );
+}
