@@ -1,0 +1,151 @@
+// Works out the wear that a sheet adds to a history. Whatever is already logged stays as it is.
+import { type Edit, Refusal } from '../records/context';
+import { addDays, type LocalDate } from '../time/dates';
+import { formatBriefDuration } from '../time/format';
+import { DAY, HOUR, type Instant, toIso } from '../time/units';
+import { dateAt, dayBounds } from '../time/zones';
+import { treatmentOn } from '../treatment/day';
+import { edgesOf, wearDateAt } from '../wear/day-edges';
+import { missedOn } from '../wear/fill';
+import { isOutMarker, sessionsWithin } from '../wear/history';
+import { dayTotalOn } from '../wear/totals';
+import { type WearView, wearViewOf } from '../wear/view';
+import type { Reading } from './reading';
+import { type BadRow, readTimes, readTotals } from './rows';
+import type { HistorySheet } from './sheet';
+
+interface Span {
+  from: Instant;
+  to: Instant;
+}
+
+export interface ImportedWear {
+  /** In order, and none overlaps another or anything logged. */
+  spans: Span[];
+  badRows: BadRow[];
+  /** Rows that are marked as untracked, or have nothing in them. */
+  skippedRows: number;
+  /** Some of the file's wear was left out, because that time is already logged. */
+  meetsLoggedTime: boolean;
+  /** In a file of breaks, the days that have none. They are left empty, as nobody goes a day without eating. */
+  daysWithoutBreaks: number;
+}
+
+function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear {
+  const { treatment, history, now } = view;
+  const { entries, badRows, skipped } = readTotals(sheet, reading, { zone: treatment.zone, now });
+  const byDate = new Map<LocalDate, typeof entries>();
+  for (const entry of entries) {
+    if (!byDate.has(entry.date)) byDate.set(entry.date, []);
+    byDate.get(entry.date)!.push(entry);
+  }
+
+  const spans: Span[] = [];
+  let meetsLoggedTime = false;
+  for (const [date, rows] of byDate) {
+    const { start, end } = edgesOf(treatment, date, treatment.zone);
+    // A sheet that ignores the clock change gives 24 hours to a day of 23.
+    const longest = Math.max(end - start, DAY);
+    const sum = rows.reduce((total, { ms }) => total + ms, 0);
+    const isRepeated = sum > longest && rows.every(({ ms }) => ms === rows[0].ms);
+    const given = isRepeated ? rows[0].ms : sum;
+    const elapsed = Math.min(end, now) - start;
+    const worn = reading.meaning === 'breaks' ? elapsed - given : Math.min(given, end - start);
+    const refuse = (reason: string): number => badRows.push({ row: rows.at(-1)!.row, reason });
+
+    if (given > longest) refuse(`It brings its day to ${formatBriefDuration(given)}, which is more than a day has.`);
+    else if (worn <= 0) continue;
+    else if (worn > elapsed) refuse('It reaches into the future.');
+    else if (
+      sessionsWithin(history, start, end).some((session) => !isOutMarker(session)) ||
+      dayTotalOn(view, date).wornMs > 0
+    )
+      meetsLoggedTime = true;
+    else {
+      // A total does not say when they were worn. A night's is put around 03:00, and a day's at its start.
+      const wanted = treatmentOn(treatment, date).byNight ? start + 15 * HOUR - Math.round(worn / 2) : start;
+      const from = Math.min(wanted, start + elapsed - worn);
+      spans.push({ from, to: from + worn });
+    }
+  }
+  spans.sort((a, b) => a.from - b.from);
+  badRows.sort((a, b) => a.row - b.row);
+  return { spans, badRows, skippedRows: skipped, meetsLoggedTime, daysWithoutBreaks: 0 };
+}
+
+/** `spans` are in order of their starts. */
+function withOverlapsJoined(spans: Span[]): Span[] {
+  const joined: Span[] = [];
+  for (const { from, to } of spans) {
+    const last = joined.at(-1);
+    if (last && from < last.to) last.to = Math.max(last.to, to);
+    else joined.push({ from, to });
+  }
+  return joined;
+}
+
+function wearBetween(breaks: Span[], { treatment: { zone } }: WearView): { worn: Span[]; daysWithoutBreaks: number } {
+  let daysWithoutBreaks = 0;
+  const worn = breaks.slice(1).flatMap(({ from: to }, index): Span[] => {
+    const from = breaks[index].to;
+    const [evening, morning] = [dayBounds(dateAt(from, zone), zone).end, dayBounds(dateAt(to, zone), zone).start];
+    if (morning <= evening) return [{ from, to }];
+    daysWithoutBreaks += Math.round((morning - evening) / DAY);
+    return [
+      { from, to: evening },
+      { from: morning, to },
+    ];
+  });
+  return { worn, daysWithoutBreaks };
+}
+
+function fromTimes(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear {
+  const { entries, badRows, skipped } = readTimes(sheet, reading, { zone: view.treatment.zone, now: view.now });
+  entries.sort((a, b) => a.from - b.from);
+  // Only the last row can still have been running when the file was made.
+  for (const { row, to } of entries.slice(0, -1)) if (to === null) badRows.push({ row, reason: 'It has no end.' });
+  badRows.sort((a, b) => a.row - b.row);
+
+  const listed = withOverlapsJoined(entries.map(({ from, to }) => ({ from, to: to ?? from })));
+  const { worn, daysWithoutBreaks } =
+    reading.meaning === 'breaks' ? wearBetween(listed, view) : { worn: listed, daysWithoutBreaks: 0 };
+  const spans = worn.flatMap(({ from, to }) => (from < to ? missedOn(view, { start: from, end: to }, view.now) : []));
+  const lengthOf = (parts: Span[]): number => parts.reduce((sum, { from, to }) => sum + to - from, 0);
+  return { spans, badRows, skippedRows: skipped, meetsLoggedTime: lengthOf(spans) < lengthOf(worn), daysWithoutBreaks };
+}
+
+/** Null while the reading leaves something to be asked. */
+export function importedWear(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear | null {
+  const { shape, total, start, end, meaning, dateOrder } = reading;
+  if ([meaning, dateOrder, ...(shape === 'totals' ? [total] : [start, end])].includes(null)) return null;
+  const wear = (shape === 'totals' ? fromTotals : fromTimes)(sheet, reading, view);
+  // A break that is left out would count as wear, so such a file goes in whole or not at all.
+  return meaning === 'breaks' && wear.badRows.length > 0 ? { ...wear, spans: [] } : wear;
+}
+
+/** How much wear the spans add to each date, in order. */
+export function addedByDate(spans: Span[], { treatment }: WearView): [LocalDate, number][] {
+  const added = new Map<LocalDate, number>();
+  for (const span of spans) {
+    let { from } = span;
+    for (let date = wearDateAt(treatment, from, treatment.zone); from < span.to; date = addDays(date, 1)) {
+      const to = Math.min(span.to, edgesOf(treatment, date, treatment.zone).end);
+      added.set(date, (added.get(date) ?? 0) + to - from);
+      from = to;
+    }
+  }
+  return [...added];
+}
+
+export function importWear(sheet: HistorySheet, reading: Reading): Edit {
+  return (records, { now, deviceZone, newId }) => {
+    const view = wearViewOf(records, now, deviceZone);
+    if (!view) throw new Refusal('Set up your plan before importing wear.');
+    const shared = { startTz: view.treatment.zone, source: 'manual', estimated: true } as const;
+    return (importedWear(sheet, reading, view)?.spans ?? []).map(({ from, to }) => ({
+      entity: 'WearSession',
+      id: newId(),
+      data: { startUtc: toIso(from), endUtc: toIso(to), ...shared },
+    }));
+  };
+}

@@ -1,0 +1,37 @@
+import { HOUR, MINUTE, SECOND } from '../time/units';
+import { readDecimal, readWholeNumber } from '../typed-numbers';
+
+export const UNIT_MS = { hours: HOUR, minutes: MINUTE, seconds: SECOND, milliseconds: 1 } as const;
+export type LengthUnit = keyof typeof UNIT_MS;
+export const LENGTH_UNITS = Object.keys(UNIT_MS) as LengthUnit[];
+
+const LONGEST_CELL = 40;
+const EXPONENT = /^\d+([.,]\d+)?e[+-]?\d+$/;
+const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?$/;
+/** `21 h 30 m`, `21h30`, `21.5 hours` and `PT21H30M`, with their spaces taken out. */
+const SPELLED =
+  /^(?:pt)?(?:([\d.,]+)(?:h[a-z]*|std|stunden?)[.,]?)?(?:([\d.,]+)(?:m|min[a-z]*\.?|$))?(?:([\d.]+)s(?:ec[a-z]*)?)?$/;
+
+function readNumber(text: string, unit: LengthUnit): number {
+  if (EXPONENT.test(text)) return Number(text.replace(',', '.'));
+  // Nobody wears them for a thousand hours a day, so `21.500` is a fraction there and `1.290` minutes is not.
+  return unit === 'hours' ? readDecimal(text) : readWholeNumber(text);
+}
+
+/** A spreadsheet shows 21 h 20 m as 21.33, so hours go to the nearest minute. */
+function toMs(amount: number, unit: LengthUnit): number {
+  return unit === 'hours' ? Math.round(amount * 60) * MINUTE : Math.round(amount * UNIT_MS[unit]);
+}
+
+/** A length of time in milliseconds, or NaN. `unit` is for a cell that does not name its own. */
+export function readLength(cell: string, unit: LengthUnit): number {
+  if (cell.length > LONGEST_CELL) return NaN;
+  const text = cell.toLowerCase();
+  const amount = readNumber(text, unit);
+  if (amount >= 0) return toMs(amount, unit);
+  const clock = CLOCK.exec(text);
+  const parts = (clock ?? SPELLED.exec(text.replaceAll(' ', '')))?.slice(1);
+  if (!parts?.some(Boolean)) return NaN;
+  const units = clock && !clock[3] && unit === 'minutes' ? LENGTH_UNITS.slice(1) : LENGTH_UNITS;
+  return parts.reduce((sum, part, index) => sum + (part ? toMs(readNumber(part, units[index]), units[index]) : 0), 0);
+}

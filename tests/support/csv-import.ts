@@ -1,0 +1,34 @@
+import { randomUUID } from 'node:crypto';
+
+import { addedByDate, importedWear } from '@/lib/domain/import/imported-wear';
+import { guessReading } from '@/lib/domain/import/reading';
+import { readSheet } from '@/lib/domain/import/sheet';
+import { formatDuration } from '@/lib/domain/time/format';
+import { buildTreatment } from '@/lib/domain/treatment/treatment';
+import { buildHistory } from '@/lib/domain/wear/history';
+import { buildWearView } from '@/lib/domain/wear/view';
+
+import { setUpChanges } from './records';
+
+const NOW = Date.parse('2027-01-06T12:00:00Z');
+const BERLIN = 'Europe/Berlin';
+
+export function viewInBerlin({ logged = [], series = [] } = {}) {
+  const planId = randomUUID();
+  const plan = setUpChanges(planId, { startDate: '2026-01-01' }, NOW, BERLIN)[1].data;
+  const treatment = buildTreatment({ planId, plan, series }, { now: NOW, deviceZone: BERLIN });
+  return buildWearView(buildHistory(logged), treatment, NOW, BERLIN);
+}
+
+/** Reads a CSV as the import sheet does. `answers` are the wearer's, and `days` is undefined while one is lacking. */
+export function previewOf(text, answers = {}, view = viewInBerlin()) {
+  const sheet = readSheet(new TextDecoder().decode(Buffer.from(text)));
+  const guess = guessReading(sheet);
+  const wear = importedWear(sheet, { ...guess, ...answers }, view);
+  return {
+    ...wear,
+    guess,
+    days: wear?.spans && addedByDate(wear.spans, view).map(([date, ms]) => `${date} ${formatDuration(ms)}`),
+    complaints: wear?.badRows.map(({ row, reason }) => `${row}: ${reason}`),
+  };
+}
