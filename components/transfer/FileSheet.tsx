@@ -1,0 +1,58 @@
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { type OpenedFile, openFile } from '@/lib/backup/open-file';
+import type { PickedFile } from '@/lib/device/pick-file';
+
+import { useImportStep } from './useImportStep';
+import { useLongWork } from './useLongWork';
+import { useRestoreStep } from './useRestoreStep';
+import { WorkProgress } from './WorkProgress';
+
+interface FileSheetProps {
+  file: PickedFile;
+  onSaved?(): void;
+  onClose(): void;
+}
+
+const NOT_READ = 'This file could not be read. If it is very large, close other apps and try again.';
+
+/** One sheet from reading a file to saving it, since iOS will not open a second while the first is closing. */
+export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode {
+  const { progress, problem, run } = useLongWork();
+  const [opened, setOpened] = useState<OpenedFile | null>(null);
+  const open = useEffectEvent(() =>
+    run((work) => openFile(file, work).then(setOpened).finally(file.discard), NOT_READ),
+  );
+  useEffect(() => void open(), []);
+
+  const finish = (): void => {
+    onClose();
+    onSaved?.();
+  };
+  const restoring = useRestoreStep(opened?.kind === 'backup' ? opened.backup : null, run, finish);
+  const importing = useImportStep(opened?.kind === 'csv' ? opened : null, finish);
+  const step = restoring ?? importing;
+  const isWorking = progress !== null;
+
+  const leave = (
+    <Button variant="secondary" label={isWorking ? 'Cancel' : 'Close'} onPress={onClose} testID="cancel-work" />
+  );
+  return (
+    <Sheet
+      title={step?.title ?? 'Restore or import'}
+      onClose={onClose}
+      footer={isWorking || !step ? leave : step.footer}
+      testID="file-sheet"
+    >
+      <Text variant="caption" numberOfLines={1}>
+        {file.name}
+      </Text>
+      {problem && <Banner tone="danger" title="Nothing was changed" message={problem} testID="file-problem" />}
+      {isWorking ? <WorkProgress label={opened ? 'Restoring' : 'Checking the file'} done={progress} /> : step?.children}
+    </Sheet>
+  );
+}

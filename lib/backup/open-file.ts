@@ -1,0 +1,40 @@
+import type { PickedFile } from '@/lib/device/pick-file';
+import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '@/lib/domain/backup/archive';
+import { readDocument } from '@/lib/domain/backup/document';
+import { guessReading, type Reading } from '@/lib/domain/import/reading';
+import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
+import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
+import { formatMegabytes } from '@/lib/domain/photos/limits';
+import { Refusal } from '@/lib/domain/records/context';
+
+import { type LongWork, stepsOf } from './steps';
+
+export type OpenedFile = { kind: 'backup'; backup: Backup } | { kind: 'csv'; sheet: HistorySheet; guess: Reading };
+
+const OPENING_BYTES = 64;
+
+function readUpTo(file: PickedFile, limit: number, kind: string): Promise<Uint8Array> {
+  if (file.size <= limit) return file.read(file.size);
+  throw new Refusal(`This file has ${formatMegabytes(file.size)}, and ${kind} can have ${formatMegabytes(limit)}.`);
+}
+
+/** Reads and checks a backup, a JSON export or a CSV, and saves nothing. Apps rename files, so its content says which. */
+export async function openFile(file: PickedFile, work: LongWork): Promise<OpenedFile> {
+  const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
+  const opening = textOf(await file.read(Math.min(file.size, OPENING_BYTES)));
+  if (opening.startsWith('PK\x03\x04')) {
+    return {
+      kind: 'backup',
+      backup: await openArchive(await readUpTo(file, MAX_BACKUP_BYTES, 'a backup'), stepsOf(work)),
+    };
+  }
+  if (/^\s*(\[\s*)?\{/.test(opening)) {
+    const document = await readDocument(
+      textOf(await readUpTo(file, MAX_DOCUMENT_BYTES, 'a JSON export')),
+      stepsOf(work),
+    );
+    return { kind: 'backup', backup: { ...document, photoIds: [], eachPhoto: async () => undefined } };
+  }
+  const sheet = readSheet(textOf(await readUpTo(file, MAX_CSV_BYTES, 'a CSV')));
+  return { kind: 'csv', sheet, guess: guessReading(sheet) };
+}
