@@ -63,7 +63,7 @@ async function matchStore(): Promise<void> {
   if (state.phase === 'starting' || state.phase === 'unreadable') return;
   const { deviceZone } = state;
   const today = dateAt(state.now, deviceZone);
-  if (claim && claim.userId !== state.account?.user.id) {
+  if (claim && claim.userId !== state.account?.records.userId) {
     await showEvents({ userId: claim.userId, events: [], today, deviceZone }, claim);
     claim = null;
   }
@@ -95,7 +95,7 @@ function inputsOf(state: TrackerState): unknown[] {
   const records = settledRecords(state);
   return [
     state.phase,
-    state.account?.user.id,
+    state.account?.records.userId,
     state.deviceZone,
     records?.Plan,
     records?.Stage,
