@@ -7,6 +7,7 @@ import { MAX_ATTEMPTS } from '@/backend/mail/timing';
 import { snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
+import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
 
 import { onBothEngines } from './support';
@@ -62,6 +63,11 @@ onBothEngines('overrun mail', (engine) => {
     'an In': ['13:04', tapIn()],
     'a back-dated In': ['13:04', tapIn(at('12:30'))],
     'undoing the Out': ['12:01', undoLastTap],
+    'a pause begins': ['13:04', addTimeOff({ kind: 'pause', from: '2027-01-06', to: null })],
+    'night retainers begin': [
+      '13:04',
+      () => [{ entity: 'Series', id: randomUUID(), data: { kind: 'night-retainer', startDate: '2027-01-06' } }],
+    ],
     'turning email off': ['13:04', changeReminderSettings({ emailOn: false })],
   };
   for (const [name, [time, edit]] of Object.entries(SILENCERS)) {

@@ -1,4 +1,5 @@
 import { releaseName } from '@/lib/device/release-name';
+import { linkActionOf } from '@/lib/domain/outside/links';
 
 declare const self: ServiceWorkerGlobalScope;
 
@@ -14,6 +15,8 @@ declare const RELEASE: {
 const CACHE = releaseName(RELEASE.version);
 /** These names hold a hash of the content, so a copy from any release will do. */
 const HASHED = /^\/(_expo|assets)\//;
+/** How long a tap's link waits for the server, in milliseconds. */
+const LINK_PATIENCE = 1500;
 
 self.importScripts('/notification-click.js');
 
@@ -46,6 +49,13 @@ async function fromCache(file: string, request: Request): Promise<Response> {
   return (await caches.match(file, { cacheName, ignoreVary: true })) ?? fetch(request);
 }
 
+/** Only the server can tell that a link with no referrer came from another site, and it then redirects to a question. */
+async function tapLinkPage(request: Request): Promise<Response> {
+  const tooSlow = new Promise<null>((resolve) => setTimeout(resolve, LINK_PATIENCE, null));
+  const answer = await Promise.race([fetch(request).catch(() => null), tooSlow]);
+  return answer?.type === 'opaqueredirect' ? answer : fromCache('/', request);
+}
+
 self.addEventListener('install', (event) => event.waitUntil(install()));
 
 self.addEventListener('activate', (event) =>
@@ -57,6 +67,7 @@ self.addEventListener('fetch', (event) => {
   const { origin, pathname } = new URL(request.url);
   if (request.method !== 'GET' || origin !== self.location.origin) return;
   const isRoute = request.mode === 'navigate' && RELEASE.sections.includes(pathname.split('/')[1]);
-  if (isRoute) event.respondWith(fromCache('/', request));
+  if (isRoute && linkActionOf(pathname)) event.respondWith(tapLinkPage(request));
+  else if (isRoute) event.respondWith(fromCache('/', request));
   else if (HASHED.test(pathname) || RELEASE.files.includes(pathname)) event.respondWith(fromCache(pathname, request));
 });

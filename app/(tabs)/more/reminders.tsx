@@ -19,7 +19,7 @@ import { useTreatment } from '@/hooks/useTreatment';
 import { notifications } from '@/lib/device/notifications';
 import { FOLLOW_UPS } from '@/lib/domain/alerts/wear-alerts';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
-import { REMINDER_MINUTE_OF_DAY } from '@/lib/domain/reminders/wanted';
+import { REMINDER_MINUTE_OF_DAY } from '@/lib/domain/reminders/reminder';
 import { formatMinuteOfDay } from '@/lib/domain/time/format';
 import { type TreatmentDay, treatmentOn } from '@/lib/domain/treatment/day';
 

@@ -1,13 +1,12 @@
 /** The notifications that follow from the aligners being in or out. */
 import { stateInWords } from '../outside/wording';
 import { reminderSettingsOf } from '../records/settings';
-import { addDays } from '../time/dates';
+import { addDays, eachDate } from '../time/dates';
 import { formatBriefDuration, formatTime } from '../time/format';
-import { DAY, MINUTE } from '../time/units';
-import { dateAt, instantAt } from '../time/zones';
+import { MINUTE } from '../time/units';
+import { instantAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
-import { wearDateAt } from '../wear/day-edges';
 import { wearState } from '../wear/history';
 import { currentBreak, type RunningBreak } from '../wear/overrun';
 import type { WearView } from '../wear/view';
@@ -20,6 +19,7 @@ export const FOLLOW_UPS = { count: 3, minutesApart: 15 } as const;
 const NOTICE_MARGIN = 5 * MINUTE;
 /** Every start of the app sets them again, so this is how long they go on for a wearer who never answers one. */
 const BEDTIMES_AHEAD = 14;
+const NOON = 12 * 60;
 
 /** The running break, if its Out was recorded here. Another device may be asleep, and would never hear of the In. */
 export function breakAlertedHere({ records, deviceId }: AlertSituation): RunningBreak | null {
@@ -76,23 +76,20 @@ export function outTimeNotice(running: RunningBreak, view: WearView, situation: 
 }
 
 /** With night retainers, one reminder at each bedtime for as long as they are not in. */
-export function bedtimeReminders(view: WearView, { records, now, zone }: AlertSituation): Alert[] {
-  const { treatment, history, fixedZone, currentDate } = view;
+export function bedtimeReminders(view: WearView, { records, zone }: AlertSituation): Alert[] {
+  const { treatment, history, currentDate } = view;
   const hasNights = treatment.series.some(({ kind }) => kind === 'night-retainer');
   if (!hasNights || wearState(history).side === 'in') return [];
   const minuteOfDay = reminderSettingsOf(records).bedtimeMinuteOfDay;
-  const yesterday = dateAt(now - DAY, zone);
-  return Array.from({ length: 1 + BEDTIMES_AHEAD }, (_, index) => addDays(yesterday, index)).flatMap(
-    (date): Alert[] => {
-      const fireAt = instantAt({ date, minuteOfDay }, zone);
-      const night = wearDateAt(treatment, fireAt, fixedZone ?? zone);
-      const { byNight, paused, goalMs } = treatmentOn(treatment, night);
-      if (!byNight || paused || night < currentDate) return [];
-      const [title, body] = ['Time for your retainers', `Tonight’s goal is ${formatBriefDuration(goalMs)}.`];
-      const mark = { userId: records.userId };
-      return [{ id: `bedtime-${date}`, kind: 'reminder', fireAt, title, body, buttons: 'put-in', mark }];
-    },
-  );
+  const [title, mark] = ['Time for your retainers', { userId: records.userId }];
+  return eachDate(currentDate, addDays(currentDate, BEDTIMES_AHEAD - 1)).flatMap((night): Alert[] => {
+    const { byNight, paused, goalMs } = treatmentOn(treatment, night);
+    if (!byNight || paused) return [];
+    // A night has the date of its evening, so a bedtime after midnight falls on the next.
+    const fireAt = instantAt({ date: addDays(night, minuteOfDay < NOON ? 1 : 0), minuteOfDay }, zone);
+    const body = `Tonight’s goal is ${formatBriefDuration(goalMs)}.`;
+    return [{ id: `bedtime-${night}`, kind: 'reminder', fireAt, title, body, buttons: 'put-in', mark }];
+  });
 }
 
 /** Android's lasting notification. It can stay for days with the app closed, so its words are true at any hour. */

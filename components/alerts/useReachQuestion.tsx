@@ -1,0 +1,30 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { save } from '@/hooks/save';
+import { useNow } from '@/hooks/useClock';
+import { useReachProblem } from '@/hooks/useReachProblem';
+import { useLocalValue, useReminderSettings } from '@/hooks/useRecords';
+import { useCurrentBreak } from '@/hooks/useCurrentBreak';
+import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
+
+import { ReachNotice } from './ReachNotice';
+
+const USE_EMAIL = { label: 'Use email', onPress: () => router.navigate('/more/reminders', { withAnchor: true }) };
+
+/** Asks on Today for what alerts need. It follows the store, so it comes only after the first Out is saved. */
+export function useReachQuestion(): ReactNode {
+  const problem = useReachProblem();
+  const isOut = useCurrentBreak() !== null;
+  const putOff = useLocalValue(reachPutOff);
+  const now = useNow();
+  const { emailOn } = useReminderSettings();
+  if (!problem || !isWorthRaising(problem, isOut, putOff, now)) return null;
+  return (
+    <ReachNotice
+      problem={problem}
+      alternative={emailOn ? undefined : USE_EMAIL}
+      onDismiss={() => save(putOffProblem(problem))}
+    />
+  );
+}
