@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { type DimensionValue, View } from 'react-native';
+import { View, type ViewStyle } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -7,29 +7,34 @@ import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { useSchedule } from '@/hooks/useSchedule';
-import { type AlignerWear, wearByAligner } from '@/lib/domain/stats/aligners';
-import { countedRange } from '@/lib/domain/stats/comparison';
-import { formatFigure, formatRange, goalMetLine, loggedDaysLine, STANDING_NAMES } from '@/lib/domain/stats/wording';
+import { type AlignerWear, leastWornLine, wearByAligner } from '@/lib/domain/stats/aligners';
+import { doubtLine, goalMetLine, loggedDaysLine } from '@/lib/domain/stats/basis';
+import { lookOf } from '@/lib/domain/stats/chart-shapes';
+import { dotted, formatFigure, formatRange, STANDING_NAMES } from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { DAY } from '@/lib/domain/time/units';
+import { HOUR } from '@/lib/domain/time/units';
 import type { WearView } from '@/lib/domain/wear/view';
-import { radius, space, themedStyles } from '@/theme';
+import { space, themedStyles, useTheme } from '@/theme';
 
-import { barStyles } from './chart-look';
+import { barStyle } from './chart-look';
 import { Section } from './Section';
 import { Sentence } from './Sentence';
 
 const SHOWN_AT_FIRST = 4;
+/** A bar starts at the goal and reaches at most this far either way, so that 20 minutes can be seen. */
+const REACH_HOURS = 2;
 
-function AlignerRow({ wear, scaleMs, today }: { wear: AlignerWear; scaleMs: number; today: LocalDate }): ReactNode {
+function AlignerRow({ wear, today }: { wear: AlignerWear; today: LocalDate }): ReactNode {
   const styles = useStyles();
-  const { number, wornMs, goalMs, standing, average } = wear;
-  const share = (ms: number | null): DimensionValue => `${((ms ?? 0) * 100) / scaleMs}%`;
-  const look = standing === 'met' || standing === 'running' ? styles[standing] : styles.missed;
-  const dates = formatRange(countedRange(average) ?? wear, today, useConventions());
-  const [name, figure] = [`Aligner ${number}`, formatFigure(wornMs)];
-  const detail = `${dates} · ${loggedDaysLine(average) ?? goalMetLine(average)}`;
+  const { colors } = useTheme();
+  const conventions = useConventions();
+  const { name, wornMs, goalMs, standing, average, stretches, datesEstimated } = wear;
+  const reach = 50 * Math.max(-1, Math.min(1, ((wornMs ?? 0) - goalMs) / (REACH_HOURS * HOUR)));
+  const placed: ViewStyle = { left: `${50 + Math.min(0, reach)}%`, width: `${Math.abs(reach)}%` };
+  const dates = stretches.map((stretch) => formatRange(stretch, today, conventions)).join(' and ');
+  const figure = formatFigure(wornMs);
+  const basis = dotted(loggedDaysLine(average) ?? goalMetLine(average), doubtLine(average.days));
+  const detail = `${datesEstimated ? 'About ' : ''}${dates} · ${basis}`;
   return (
     <Stack
       gap="xs"
@@ -40,7 +45,7 @@ function AlignerRow({ wear, scaleMs, today }: { wear: AlignerWear; scaleMs: numb
       <Row wrap gap="xs" justify="space-between">
         <Text variant="label">{name}</Text>
         <Row gap="xs">
-          {standing === 'met' && <Icon name="check" size={16} color="sageText" />}
+          {lookOf(wear) === 'met' && <Icon name="check" size={16} color="sageText" />}
           {standing === 'running' && <Text variant="caption">so far</Text>}
           <Text variant="label" tabular>
             {figure}
@@ -48,8 +53,8 @@ function AlignerRow({ wear, scaleMs, today }: { wear: AlignerWear; scaleMs: numb
         </Row>
       </Row>
       <View style={styles.track}>
-        <View style={[styles.fill, look, { width: share(wornMs) }]} />
-        <View style={[styles.goal, { left: share(goalMs) }]} />
+        <View style={[styles.fill, barStyle(lookOf(wear), colors), placed]} />
+        <View style={styles.goal} />
       </View>
       <Sentence>{detail}</Sentence>
     </Stack>
@@ -57,19 +62,23 @@ function AlignerRow({ wear, scaleMs, today }: { wear: AlignerWear; scaleMs: numb
 }
 
 export function AlignerAverages({ view }: { view: WearView }): ReactNode {
-  const stages = useSchedule()?.stages;
   const [showsAll, setShowsAll] = useState(false);
-  const all = stages ? wearByAligner(view, stages, { first: view.plan.startDate, last: view.today }) : [];
+  const all = wearByAligner(view, { first: view.countedFrom, last: view.today });
   if (all.length === 0) return null;
-  const shown = (showsAll ? [...all] : all.slice(-SHOWN_AT_FIRST)).reverse();
-  const scaleMs = Math.max(DAY, ...shown.map(({ wornMs }) => wornMs ?? 0));
+  const shown = all.slice(showsAll ? 0 : -SHOWN_AT_FIRST).reverse();
+  const least = leastWornLine(all);
   return (
     <Section title="Daily average for each aligner">
       <Card gap="lg" testID="aligner-averages">
+        {least && (
+          <Sentence color="ink" testID="least-worn">
+            {least}
+          </Sentence>
+        )}
         {shown.map((wear) => (
-          <AlignerRow key={wear.number} wear={wear} scaleMs={scaleMs} today={view.today} />
+          <AlignerRow key={wear.name} wear={wear} today={view.today} />
         ))}
-        <Text variant="small">The upright mark is your goal.</Text>
+        <Text variant="small">{`The upright mark is your goal. Bars show up to ${REACH_HOURS} h under or over it.`}</Text>
         {all.length > SHOWN_AT_FIRST && (
           <Button
             variant="secondary"
@@ -83,8 +92,15 @@ export function AlignerAverages({ view }: { view: WearView }): ReactNode {
 }
 
 const useStyles = themedStyles((colors) => ({
-  ...barStyles(colors),
-  track: { height: 10, marginVertical: 2, borderRadius: radius.sm, backgroundColor: colors.track },
-  fill: { height: '100%', borderRadius: radius.sm, borderWidth: 1 },
-  goal: { position: 'absolute', top: -3, width: 2, height: space.lg, marginLeft: -1, backgroundColor: colors.ink },
+  track: { height: 10, marginVertical: 2, borderRadius: 3, backgroundColor: colors.track },
+  fill: { position: 'absolute', height: '100%', borderRadius: 3, borderWidth: 1 },
+  goal: {
+    position: 'absolute',
+    top: -3,
+    left: '50%',
+    width: 2,
+    height: space.lg,
+    marginLeft: -1,
+    backgroundColor: colors.ink,
+  },
 }));

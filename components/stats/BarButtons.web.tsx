@@ -24,8 +24,7 @@ interface Touch {
 }
 
 /**
- * The browser's own buttons, since a Pressable for each bar is a third of the work of a page turn.
- * They are one stop for the Tab key, and the arrow keys move along them.
+ * The browser's own buttons, in a toolbar: they are one stop for the Tab key, and the arrow keys move along them.
  */
 export function BarButtons({ buttons, selectedIndex, style, onPress, onHold, onStep }: BarButtonsProps): ReactNode {
   const { colors } = useTheme();

@@ -8,9 +8,10 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { DayTimeline } from '@/components/wear/DayTimeline';
 import { useConventions } from '@/hooks/useClock';
 import { type Bar, ROLLING_DAYS, rollingAverageOn } from '@/lib/domain/stats/bars';
+import { dayKindLine, periodLines } from '@/lib/domain/stats/basis';
 import { breaksLine } from '@/lib/domain/stats/break-wording';
 import type { Grain } from '@/lib/domain/stats/periods';
-import { distanceFromGoal, periodLines, periodName } from '@/lib/domain/stats/wording';
+import { distanceFromGoal, periodName, unitOf } from '@/lib/domain/stats/wording';
 import { formatDuration } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/day';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
@@ -48,7 +49,8 @@ function Facts({ lines }: { lines: (string | null | false)[] }): ReactNode {
 export function DayDetail({ view, bar }: DetailProps): ReactNode {
   const conventions = useConventions();
   const day = describeDay(view, bar.first);
-  const name = day.date === view.today ? 'Today' : periodName(bar, 'day', view.today, conventions);
+  const date = periodName(bar, 'day', view.today, conventions);
+  const name = day.byNight ? `Night of ${date}` : day.date === view.today ? 'Today' : date;
   const rollingMs = rollingAverageOn(view, day.date);
   const verb = day.wornMs > 0 ? 'Edit' : 'Add';
   return (
@@ -59,14 +61,16 @@ export function DayDetail({ view, bar }: DetailProps): ReactNode {
         action={{
           label: verb,
           'aria-label': `${verb} wear in the Wear Log`,
-          onPress: () => router.navigate(`/log/${day.date}`, { withAnchor: true }),
+          onPress: () => router.push(`/stats/log/${day.date}`),
         }}
       />
       {day.wornMs > 0 && <DayTimeline day={day} />}
       <Facts
         lines={[
+          dayKindLine(bar),
           breaksLine(day),
-          rollingMs !== null && `${ROLLING_DAYS}-day average up to this day: ${formatDuration(rollingMs)}`,
+          rollingMs !== null &&
+            `${ROLLING_DAYS}-${unitOf(day)} average up to this ${unitOf(day)}: ${formatDuration(rollingMs)}`,
           oddLengthNote(day),
         ]}
       />
@@ -80,10 +84,14 @@ export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain
     <Card testID="bar-detail">
       <Heading
         title={bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)}` : name}
-        line={bar.wornMs ? `Daily average, ${distanceFromGoal(bar).toLowerCase()}` : distanceFromGoal(bar)}
+        line={
+          bar.wornMs
+            ? `${bar.byNight ? 'Nightly' : 'Daily'} average, ${distanceFromGoal(bar).toLowerCase()}`
+            : distanceFromGoal(bar)
+        }
         action={{ label: 'See days', onPress: onOpen }}
       />
-      <Facts lines={periodLines(bar, grain, view.today)} />
+      <Facts lines={periodLines(view, bar, grain)} />
     </Card>
   );
 }

@@ -1,14 +1,22 @@
 import { type ReactNode, useState } from 'react';
 
+import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Divider } from '@/components/ui/Layout';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
 import { breakHabits } from '@/lib/domain/stats/breaks';
-import { breaksPerDay, habitsBasis, outByHourChart, outByWeekdayChart } from '@/lib/domain/stats/break-wording';
+import {
+  breaksPerDay,
+  closingTheGapLine,
+  habitsBasis,
+  outByPartChart,
+  outByWeekdayChart,
+} from '@/lib/domain/stats/break-wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
-import { trailingAverage } from '@/lib/domain/wear/averages';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { OutTimeBars } from './OutTimeBars';
@@ -21,7 +29,10 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
   const conventions = useConventions();
   const limits = useOutLimits();
   const [length, setLength] = useState(30);
+  // Night retainers are out all day, which is no break.
+  if (treatmentOn(view.treatment, lastCompleteDate(view)).byNight) return null;
   const habits = breakHabits(view, trailingAverage(view, length).days, limits);
+  const closing = closingTheGapLine(habits);
   return (
     <Section title="Time out">
       <Card gap="md" testID="break-habits">
@@ -33,13 +44,14 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
               <Fact name="Usual length" value={formatBriefDuration(habits.medianMs)} testID="usual-break" />
               <Fact name="Over limit" value={String(habits.overLimit)} testID="breaks-over-limit" />
             </FactRow>
+            {closing && <Banner message={closing} testID="closing-the-gap" />}
             <Divider />
-            <OutTimeBars title="By hour of day" chart={outByHourChart(habits, conventions)} />
+            <OutTimeBars title="By time of day" chart={outByPartChart(habits)} />
             <Divider />
-            <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} showsValues />
+            <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} />
           </>
         )}
-        <Sentence>{habitsBasis(habits, view.plan.outLimitMin)}</Sentence>
+        <Sentence>{habitsBasis(habits)}</Sentence>
       </Card>
     </Section>
   );

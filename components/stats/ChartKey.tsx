@@ -1,68 +1,43 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
-import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { type Bar, ROLLING_DAYS } from '@/lib/domain/stats/bars';
+import { ROLLING_DAYS } from '@/lib/domain/stats/bars';
+import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart-shapes';
+import type { PreparedPage } from '@/lib/domain/stats/pages';
+import { drawnMs } from '@/lib/domain/stats/scale';
 import { formatBriefDuration } from '@/lib/domain/time/format';
-import { space, themedStyles } from '@/theme';
+import { useTheme } from '@/theme';
 
-import { AVERAGE_INK, barStyles } from './chart-look';
+import { AVERAGE_INK, barPaint, goalPaint, linePaint, stripePaint } from './chart-look';
+import { Key, type KeyEntry } from './Key';
 
-function Entry({ label, children }: { label: string; children: ReactNode }): ReactNode {
-  return (
-    <Row gap="xs">
-      {children}
-      <Text variant="small">{label}</Text>
-    </Row>
-  );
-}
-
-export function ChartKey({ bars, hasAverage }: { bars: Bar[]; hasAverage: boolean }): ReactNode {
-  const styles = useStyles();
+/** Lists only what this page of the chart shows. */
+export function ChartKey({ page: { bars, averages, spans } }: { page: PreparedPage }): ReactNode {
+  const { colors } = useTheme();
   const goals = [...new Set([bars[0], bars[bars.length - 1]].map(({ goalMs }) => formatBriefDuration(goalMs)))];
+  const looks = bars.filter(drawnMs).map(lookOf);
+  const swatch = (label: string, look: BarLook, ...over: KeyEntry['marks']): KeyEntry => ({
+    label,
+    marks: [['swatch', barPaint(look, colors)], ...over],
+  });
   return (
-    <View aria-hidden style={styles.key}>
-      <View style={styles.group}>
-        <Entry label={`Goal ${goals.join(', then ')}`}>
-          <View style={styles.dashes} />
-        </Entry>
-        {hasAverage && (
-          <Entry label={`${ROLLING_DAYS}-day average`}>
-            <View style={styles.line} />
-          </Entry>
-        )}
-      </View>
-      <View style={styles.group}>
-        <Entry label="Met">
-          <View style={[styles.swatch, styles.met]}>
-            <View style={styles.tick} />
-          </View>
-        </Entry>
-        <Entry label="Under">
-          <View style={[styles.swatch, styles.missed]} />
-        </Entry>
-        <Entry label="In progress">
-          <View style={[styles.swatch, styles.running]} />
-        </Entry>
-      </View>
-    </View>
+    <Key
+      entries={[
+        { label: `Goal ${goals.join(', then ')}`, marks: [['line', goalPaint(colors)]] },
+        averages.some((ms) => ms !== null) && {
+          label: `${ROLLING_DAYS}-day average`,
+          marks: [['line', linePaint(colors[AVERAGE_INK], 2.2)]],
+        },
+        looks.includes('met') && swatch('Met', 'met', ['tick', linePaint(colors.onSage, 1.4)]),
+        looks.includes('missed') && swatch('Under', 'missed'),
+        looks.includes('running') && swatch('In progress', 'running'),
+        bars.some(isStriped) && swatch('Estimated', 'met', ['stripes', stripePaint(colors)]),
+        bars.some(isInQuestion) && swatch('Unconfirmed (?)', 'unconfirmed'),
+        looks.includes('not-counted') && swatch('Not counted', 'not-counted'),
+        spans.some(({ begins }) => begins === 'series') && {
+          label: 'New series',
+          marks: [['flag', { fill: colors.ink, stroke: colors.ink }]],
+        },
+      ]}
+    />
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  key: { flex: 1, gap: 2 },
-  group: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md, rowGap: 2 },
-  dashes: { width: 13, height: 1.5, borderLeftWidth: 5, borderRightWidth: 5, borderColor: colors.ink },
-  line: { width: 13, height: 2, borderRadius: 1, backgroundColor: colors[AVERAGE_INK] },
-  swatch: { width: 11, height: 11, alignItems: 'center', borderRadius: 3, borderWidth: 1 },
-  ...barStyles(colors),
-  tick: {
-    width: 4,
-    height: 7,
-    borderRightWidth: 1.5,
-    borderBottomWidth: 1.5,
-    borderColor: colors.onSage,
-    transform: [{ rotate: '45deg' }],
-  },
-}));

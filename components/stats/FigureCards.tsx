@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { coverageLine, divisorOf, doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
 import {
   averageChangeMs,
   type Comparison,
@@ -13,14 +14,7 @@ import {
   hitRate,
   hitRateChange,
 } from '@/lib/domain/stats/comparison';
-import {
-  coverageLine,
-  formatFigure,
-  formatRange,
-  formatRate,
-  goalMetLine,
-  loggedCount,
-} from '@/lib/domain/stats/wording';
+import { dotted, formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
@@ -47,7 +41,7 @@ interface ChangeProps {
 }
 
 function changeLine({ change, format }: ChangeProps, { previous }: Comparison): string {
-  const before = `the ${countOf(previous?.days.length ?? 0, 'day')} before`;
+  const before = `the ${previous ? divisorOf(previous) : 'days'} before`;
   return change === 0 ? `Same as ${before}` : `${change > 0 ? 'Up' : 'Down'} ${format(Math.abs(change))} on ${before}`;
 }
 
@@ -82,7 +76,7 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
   const range = countedRange(current);
   const changeMs = averageChangeMs(comparison);
   const change = changeMs !== null && { change: changeMs, format: formatBriefDuration, length };
-  const [name, figure] = [`${length}-day average`, formatFigure(current.averageMs)];
+  const [name, figure] = [`${length}-${unitOf(current)} average`, formatFigure(current.averageMs)];
   const dates = range && formatRange(range, view.today, conventions);
   const coverage = coverageLine(view, current, length, conventions);
   const isNarrow = width < 360;
@@ -119,7 +113,7 @@ function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
   const points = hitRateChange(comparison);
   const change = points !== null && { change: points, format: (size: number) => countOf(size, 'point'), length };
   const figure = formatRate(hitRate(current));
-  const logged = loggedCount(current);
+  const logged = dotted(loggedCount(current), doubtLine(current.days));
   const title = range ? goalMetLine(current) : 'Goal hit rate';
   const detail = range ? formatRange(range, view.today, conventions) : coverageLine(view, current, length, conventions);
   return (

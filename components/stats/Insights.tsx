@@ -4,10 +4,12 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
-import { type Streak, streaksOf } from '@/lib/domain/stats/streaks';
-import { formatRange } from '@/lib/domain/stats/wording';
+import { doubtLine } from '@/lib/domain/stats/basis';
+import { countedRange } from '@/lib/domain/stats/comparison';
+import { streaksOf } from '@/lib/domain/stats/streaks';
+import { dotted, formatRange, streakLength } from '@/lib/domain/stats/wording';
+import type { DayTotal } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
-import { countOf } from '@/lib/domain/wording';
 
 import { AlignerAverages } from './AlignerAverages';
 import { BreakInsights } from './BreakInsights';
@@ -16,10 +18,11 @@ import { Fact, FactRow, Section } from './Section';
 function Streaks({ view }: { view: WearView }): ReactNode {
   const conventions = useConventions();
   const { current, best } = streaksOf(view);
-  const describe = (streak: Streak | null, without: string): { value: string; detail: string } =>
-    streak
-      ? { value: countOf(streak.length, 'day'), detail: formatRange(streak, view.today, conventions) }
-      : { value: 'None', detail: without };
+  const describe = (days: DayTotal[], without: string): { value: string; detail: string | null } => {
+    const range = countedRange({ days });
+    if (!range) return { value: 'None', detail: without };
+    return { value: streakLength(days), detail: dotted(formatRange(range, view.today, conventions), doubtLine(days)) };
+  };
   return (
     <Section title="Days in a row at your goal">
       <Card>
@@ -37,8 +40,8 @@ export function Insights({ view, onReport }: { view: WearView; onReport(): void 
   return (
     <Stack>
       <Streaks view={view} />
-      <AlignerAverages view={view} />
       <BreakInsights view={view} />
+      <AlignerAverages view={view} />
       <ListGroup title="For your orthodontist">
         <ListRow
           icon="description"

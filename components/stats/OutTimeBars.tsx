@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
-import { Stack } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { OutChart } from '@/lib/domain/stats/break-wording';
 import { space, themedStyles } from '@/theme';
@@ -9,20 +9,14 @@ import { space, themedStyles } from '@/theme';
 import { LARGEST_CHART_TEXT } from './chart-look';
 import { Sentence } from './Sentence';
 
-const TALLEST = 64;
-const SHORTEST = 2;
+const WIDTH = { label: 66, value: 58 };
 
-interface OutTimeBarsProps {
-  title: string;
-  chart: OutChart;
-  /** For a few wide bars, each with its value above and its name centred below. */
-  showsValues?: boolean;
-}
-
-/** Small bars under a sentence that says what they show. The tallest is the one that the sentence names. */
-export function OutTimeBars({ title, chart: { finding, columns, labels }, showsValues }: OutTimeBarsProps): ReactNode {
+/** A bar for each entry, under a sentence that says what they show. Those that the sentence names are darker. */
+export function OutTimeBars({ title, chart: { finding, entries } }: { title: string; chart: OutChart }): ReactNode {
   const styles = useStyles();
-  const peakMs = Math.max(1, ...columns.map(({ ms }) => ms));
+  const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_CHART_TEXT);
+  const longestMs = Math.max(1, ...entries.map(({ ms }) => ms));
+  const words = { variant: 'caption', maxFontSizeMultiplier: LARGEST_CHART_TEXT } as const;
   return (
     <Stack gap="sm">
       <Stack gap="none">
@@ -32,47 +26,34 @@ export function OutTimeBars({ title, chart: { finding, columns, labels }, showsV
         <Sentence>{finding}</Sentence>
       </Stack>
       <Stack gap="xs">
-        <View style={styles.row}>
-          {columns.map(({ ms, value, spoken }, index) => (
-            <View key={index} accessible role="img" aria-label={spoken} style={styles.column}>
-              {showsValues && (
-                <Text variant="small" tabular align="center" maxFontSizeMultiplier={LARGEST_CHART_TEXT}>
-                  {value}
-                </Text>
-              )}
-              <View
-                style={[
-                  styles.bar,
-                  ms === 0 ? styles.none : ms === peakMs ? styles.peak : styles.some,
-                  { height: Math.max(SHORTEST, (ms / peakMs) * TALLEST) },
-                ]}
-              />
-            </View>
-          ))}
-        </View>
-        <View aria-hidden style={styles.row}>
-          {labels.map((label) => (
-            <Text
-              key={label}
-              variant="small"
-              grow
-              align={showsValues ? 'center' : 'left'}
-              maxFontSizeMultiplier={LARGEST_CHART_TEXT}
-            >
+        {entries.map(({ label, ms, value, spoken, standsOut }) => (
+          <Row key={label} gap="xs" accessible role="img" aria-label={spoken}>
+            <Text {...words} style={{ width: WIDTH.label * textScale }}>
               {label}
             </Text>
-          ))}
-        </View>
+            <View style={styles.track}>
+              {ms > 0 && (
+                <View style={[styles.bar, standsOut && styles.peak, { width: `${(ms * 100) / longestMs}%` }]} />
+              )}
+            </View>
+            <Text {...words} tabular color="ink" align="right" style={{ minWidth: WIDTH.value * textScale }}>
+              {value}
+            </Text>
+          </Row>
+        ))}
       </Stack>
     </Stack>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'flex-end' },
-  column: { flex: 1, alignItems: 'center', gap: 2 },
-  bar: { width: '72%', maxWidth: 34, borderTopLeftRadius: space.xs, borderTopRightRadius: space.xs },
-  none: { backgroundColor: colors.borderStrong },
-  some: { backgroundColor: colors.claySoft, borderWidth: 1, borderColor: colors.clay },
+  track: { flex: 1 },
+  bar: {
+    height: 12,
+    borderRadius: space.xs,
+    borderWidth: 1,
+    borderColor: colors.clay,
+    backgroundColor: colors.claySoft,
+  },
   peak: { backgroundColor: colors.clay },
 }));

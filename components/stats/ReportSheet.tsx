@@ -5,27 +5,32 @@ import { Controller, useForm, useWatch } from 'react-hook-form';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/Choices';
+import { confirm } from '@/components/ui/confirm';
 import { DateField } from '@/components/ui/DateTimeFields';
+import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
-import { usePlan } from '@/hooks/useRecords';
-import { useSchedule } from '@/hooks/useSchedule';
+import { useLocalValue, useTable } from '@/hooks/useRecords';
 import { shareFile } from '@/lib/device/share-file';
 import { sharePage } from '@/lib/device/share-page';
-import { recentRange, reportName, reportRangeSchema, type ReportSource } from '@/lib/domain/stats/report';
+import type { DateRange } from '@/lib/domain/stats/periods';
+import {
+  NAME_ON_REPORT,
+  reportFileName,
+  reportFormSchema,
+  reportPresets,
+  type ReportSource,
+} from '@/lib/domain/stats/report';
 import { reportCsv } from '@/lib/domain/stats/report-csv';
 import { reportPage } from '@/lib/domain/stats/report-page';
+import { countedDays } from '@/lib/domain/wear/averages';
 import type { WearView } from '@/lib/domain/wear/view';
+import { countOf } from '@/lib/domain/wording';
 
-const PRESETS = [
-  { value: 7, label: '7 days' },
-  { value: 30, label: '30 days' },
-  { value: 90, label: '90 days' },
-  { value: Infinity, label: 'All' },
-];
-const USUAL_LENGTH = 30;
+const USUAL_PRESET = '30';
 
 const ENDS = [
   { name: 'first', label: 'First day' },
@@ -33,37 +38,62 @@ const ENDS = [
 ] as const;
 
 const FORMATS = {
-  page: (source: ReportSource) => sharePage(reportName(source.range), reportPage(source)),
+  page: (source: ReportSource) => sharePage(reportFileName(source.range), reportPage(source)),
   csv: (source: ReportSource) =>
-    shareFile({ name: `${reportName(source.range)}.csv`, mimeType: 'text/csv', content: reportCsv(source) }),
+    shareFile({ name: `${reportFileName(source.range)}.csv`, mimeType: 'text/csv', content: reportCsv(source) }),
 };
 type Format = keyof typeof FORMATS;
 
-export function ReportSheet({ view, onClose }: { view: WearView; onClose(): void }): ReactNode {
+/** The sheet asks about unconfirmed days at its top. This makes sure that none is shared by oversight. */
+async function agreesToShare(view: WearView, { first, last }: DateRange): Promise<boolean> {
+  const { length } = countedDays(view, first, last).filter(({ kind }) => kind === 'unconfirmed');
+  return (
+    length === 0 ||
+    confirm({
+      title: `Share with ${countOf(length, 'unconfirmed day')}?`,
+      message: 'There was no tap for over 24 hours. The report counts that time as worn, and marks it as unconfirmed.',
+      confirmLabel: 'Share as it is',
+      cancelLabel: 'Answer first',
+    })
+  );
+}
+
+interface ReportSheetProps {
+  view: WearView;
+  /** The series that the screen is narrowed to, which the range then starts as. */
+  seriesId?: string;
+  onClose(): void;
+}
+
+export function ReportSheet({ view, seriesId, onClose }: ReportSheetProps): ReactNode {
   const conventions = useConventions();
   const limits = useOutLimits();
-  const brand = usePlan()?.brand ?? '';
-  const schedule = useSchedule()?.stages ?? [];
-  const [preset, setPreset] = useState(USUAL_LENGTH);
+  const savedName = useLocalValue(NAME_ON_REPORT) ?? '';
+  const presets = reportPresets(view, useTable('CareEvent'));
+  const rangeOf = (chosen: string): DateRange => (presets.find(({ value }) => value === chosen) ?? presets[0]).range;
+  const [preset, setPreset] = useState(seriesId ?? USUAL_PRESET);
   const [making, setMaking] = useState<Format | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const schema = reportFormSchema(view.today);
   const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(reportRangeSchema(view.today)),
-    defaultValues: recentRange(view, USUAL_LENGTH),
+    resolver: zodResolver(schema),
+    defaultValues: { ...rangeOf(preset), name: savedName },
   });
-  const { first, last } = useWatch({ control });
-  const presetRange = recentRange(view, preset);
+  const [first, last] = useWatch({ control, name: ['first', 'last'] });
+  const presetRange = rangeOf(preset);
 
-  const choosePreset = (length: number): void => {
-    setPreset(length);
-    reset(recentRange(view, length));
+  const choosePreset = (chosen: string): void => {
+    setPreset(chosen);
+    reset((values) => ({ ...values, ...rangeOf(chosen) }));
   };
   const share = (format: Format): Promise<void> =>
-    handleSubmit(async (range) => {
-      if (making) return;
+    handleSubmit(async ({ name: typedName, ...range }) => {
+      if (making || !(await agreesToShare(view, range))) return;
+      const name = typedName.trim();
       setMaking(format);
       setHasFailed(false);
-      await FORMATS[format]({ view, range, schedule, brand, limits, conventions }).catch(() => setHasFailed(true));
+      await FORMATS[format]({ view, range, name, limits, conventions }).catch(() => setHasFailed(true));
+      if (name !== savedName) await save(() => [NAME_ON_REPORT.set(name || null)]);
       setMaking(null);
     })();
 
@@ -94,13 +124,14 @@ export function ReportSheet({ view, onClose }: { view: WearView; onClose(): void
         </>
       }
     >
-      <Text variant="caption">
-        The summary is one page with your chart and averages. The spreadsheet has a row for each day. Both are made on
-        this device.
-      </Text>
       <ChoiceGroup
         label="Range"
-        options={PRESETS}
+        options={presets.map(({ value, label }) => ({ value, label }))}
+        hint={
+          presets.some(({ value }) => value === 'checkup')
+            ? undefined
+            : 'Add a past checkup in Calendar to report on the time since.'
+        }
         value={first === presetRange.first && last === presetRange.last ? preset : null}
         onChange={choosePreset}
       />
@@ -122,6 +153,18 @@ export function ReportSheet({ view, onClose }: { view: WearView; onClose(): void
           )}
         />
       ))}
+      <FormTextField
+        control={control}
+        name="name"
+        label="Name on the report (optional)"
+        autoComplete="name"
+        autoCapitalize="words"
+        testID="report-name"
+      />
+      <Text variant="caption">
+        The summary is one page with your chart and averages. The spreadsheet has a row for each day. Both are made on
+        this device.
+      </Text>
     </Sheet>
   );
 }

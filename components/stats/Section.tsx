@@ -29,7 +29,7 @@ export function FactRow({ children }: { children: ReactNode }): ReactNode {
 interface FactProps {
   name: string;
   value: string;
-  detail?: string;
+  detail?: string | null;
   testID: string;
 }
 

@@ -10,19 +10,20 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { type Bar, barToRead } from '@/lib/domain/stats/bars';
+import { type PreparedPage, preparePage } from '@/lib/domain/stats/pages';
 import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/paging';
-import type { Grain } from '@/lib/domain/stats/periods';
+import { type Grain, laterOf } from '@/lib/domain/stats/periods';
+import { hourScale } from '@/lib/domain/stats/scale';
+import { foldLine } from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
-import { FrameLate } from './after-paint';
 import { DayDetail, PeriodDetail } from './BarDetail';
-import { BelowTheFold } from './BelowTheFold';
 import { ChartKey } from './ChartKey';
+import { Rhythm } from './Rhythm';
 import { ScrollToFit } from './ScrollToFit';
 import { TrendChart } from './TrendChart';
-import { useChartPages } from './useChartPages';
 
 const TABS: Choice<Grain>[] = [
   { value: 'day', label: 'Day', testID: 'by-day' },
@@ -36,26 +37,41 @@ interface Reading {
   place: ChartPlace;
   /** A date in the bar that the wearer picked. */
   chosen: LocalDate | null;
+  /** The series that the place was chosen in. Another series opens on its own latest page. */
+  seriesId?: string;
 }
 
-/** The chart with its tabs and pages, and under it the bar that is being read. */
+/** A hook of its own, so that React Compiler keeps the page while only the bar being read changes. */
+function usePage(view: WearView, place: ChartPlace): PreparedPage {
+  return preparePage(view, place, useConventions());
+}
+
+/** The chart with its tabs and pages, and under it the bar that is being read and the rhythm of its days. */
 export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObject<ScrollView | null> }): ReactNode {
-  const { firstWeekday } = useConventions();
-  const [{ place, chosen }, setReading] = useState<Reading>({ place: latestPlace('day'), chosen: null });
+  const conventions = useConventions();
+  const { firstWeekday } = conventions;
+  const seriesId = view.onlySeries?.id;
+  const [reading, setReading] = useState<Reading>({ place: latestPlace('day'), chosen: null });
+  const { place, chosen } =
+    reading.seriesId === seriesId ? reading : { place: latestPlace(reading.place.tab), chosen: null };
   const [presses, setPresses] = useState(0);
   const block = useRef<View>(null);
-  const [closeUp, setCloseUp] = useState(false);
+  const [closeUp, setCloseUp] = useState(true);
 
   const tracked = trackedRange(view);
-  const { page, nearby } = useChartPages(view, place);
-  const { bars, averages } = page;
-  const selected = barToRead(bars, chosen);
+  const page = usePage(view, place);
+  const selected = barToRead(page.bars, chosen);
+  const { lowerFold, upperFold } = hourScale(page.bars, page.averages, true);
+  const folds = foldLine(lowerFold, upperFold);
+  const isByDay = page.grain === 'day';
+  const rhythm = isByDay ? page : selected;
 
-  const show = (next: ChartPlace, date: LocalDate | null = null): void => setReading({ place: next, chosen: date });
-  const read = ({ first }: Bar): void => setReading((now) => ({ ...now, chosen: first }));
-  const turn = (pages: 1 | -1): void =>
-    setReading((now) => ({ place: { ...now.place, pagesBack: now.place.pagesBack + pages }, chosen: null }));
-  const open = ({ first }: Bar): void => show(placeOf(first, { tab: place.tab, opened: true }, tracked, firstWeekday));
+  const show = (next: ChartPlace, date: LocalDate | null = null): void =>
+    setReading({ place: next, chosen: date, seriesId });
+  const read = ({ first }: Bar): void => show(place, first);
+  const turn = (pages: 1 | -1): void => show({ ...place, pagesBack: place.pagesBack + pages });
+  const open = ({ first }: Bar): void =>
+    show(placeOf(laterOf(first, tracked.first), { tab: place.tab, opened: true }, tracked, firstWeekday));
   const close = (): void =>
     show(placeOf(page.first, { tab: place.tab, opened: false }, tracked, firstWeekday), page.first);
   const press = (bar: Bar): void => {
@@ -75,7 +91,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
           icon="bar-chart"
           title="No wear logged yet"
           message={
-            view.plan.startDate < view.today
+            view.treatment.startDate < view.today
               ? `${HOW_TO_START} Earlier days can be added in the Wear Log.`
               : HOW_TO_START
           }
@@ -86,69 +102,78 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
   }
 
   return (
-    <View ref={block} style={styles.block}>
-      <Card gap="xs" style={styles.card}>
-        {tabs}
-        <Row gap="none" style={styles.pager}>
-          <IconButton icon="chevron-left" label="Earlier" disabled={!page.hasEarlier} onPress={() => turn(1)} />
-          <Stack gap="none" grow role="status" accessibilityLiveRegion="polite" accessible>
-            <Text variant="label" align="center" testID="chart-range">
-              {page.name}
-            </Text>
-            <Text variant="caption" align="center">
-              {page.line}
-            </Text>
-          </Stack>
-          <IconButton icon="chevron-right" label="Later" disabled={!page.hasLater} onPress={() => turn(-1)} />
-        </Row>
-        <TrendChart
-          page={page}
-          nearby={nearby}
-          selected={selected}
-          closeUp={closeUp}
-          onRead={read}
-          onPress={press}
-          onTurn={turn}
-        />
-        <FrameLate>
-          <Row justify="space-between" style={styles.foot}>
-            <ChartKey bars={bars} hasAverage={averages.some((ms) => ms !== null)} />
+    <>
+      <View ref={block} style={styles.block}>
+        <Card gap="xs">
+          {tabs}
+          <Row gap="none" style={styles.pager}>
             <IconButton
-              icon={closeUp ? 'zoom-out' : 'zoom-in'}
-              label={closeUp ? 'Show the whole axis' : 'Zoom in on the top of the bars'}
-              onPress={() => setCloseUp((was) => !was)}
-              testID="chart-zoom"
+              repeatable
+              icon="chevron-left"
+              label="Earlier"
+              disabled={!page.hasEarlier}
+              onPress={() => turn(1)}
+            />
+            <Stack gap="none" grow role="status" accessibilityLiveRegion="polite" accessible>
+              <Text variant="label" align="center" testID="chart-range">
+                {page.name}
+              </Text>
+              <Text variant="caption" align="center">
+                {page.line}
+              </Text>
+            </Stack>
+            <IconButton
+              repeatable
+              icon="chevron-right"
+              label="Later"
+              disabled={!page.hasLater}
+              onPress={() => turn(-1)}
             />
           </Row>
-        </FrameLate>
-        {place.opened && (
-          <Button
-            variant="secondary"
-            icon="arrow-back"
-            label={`Back to ${place.tab}s`}
-            onPress={close}
-            style={styles.back}
-          />
-        )}
-      </Card>
-      <FrameLate>
-        <BelowTheFold>
-          {page.grain === 'day' ? (
-            <DayDetail view={view} bar={selected} />
-          ) : (
-            <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
+          <TrendChart page={page} selected={selected} closeUp={closeUp} onRead={read} onPress={press} onTurn={turn} />
+          <View style={styles.key}>
+            <ChartKey page={page} />
+          </View>
+          {folds && (
+            <Row style={styles.scale}>
+              <Text variant="small" grow testID="chart-scale">
+                {closeUp ? folds : 'Even axis from 0 h'}
+              </Text>
+              <Button
+                variant="link"
+                icon={closeUp ? 'zoom-out' : 'zoom-in'}
+                label={closeUp ? 'Even axis' : 'Close-up'}
+                onPress={() => setCloseUp(!closeUp)}
+                testID="chart-zoom"
+              />
+            </Row>
           )}
-        </BelowTheFold>
+          {place.opened && (
+            <Button
+              variant="secondary"
+              icon="arrow-back"
+              label={`Back to ${place.tab}s`}
+              onPress={close}
+              style={styles.back}
+            />
+          )}
+        </Card>
+        {isByDay ? (
+          <DayDetail view={view} bar={selected} />
+        ) : (
+          <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
+        )}
         <ScrollToFit block={block} scrollRef={scrollRef} requests={presses} />
-      </FrameLate>
-    </View>
+      </View>
+      <Rhythm view={view} first={rhythm.first} last={rhythm.last} chosen={isByDay ? selected.first : null} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   block: { gap: space.md },
-  card: { paddingBottom: space.xs },
   pager: { marginHorizontal: -space.sm, marginTop: space.xs },
-  foot: { marginRight: -space.sm },
-  back: { marginBottom: space.md },
+  key: { marginTop: space.sm },
+  scale: { marginBottom: -space.md, marginTop: -space.xs },
+  back: { marginTop: space.sm },
 });

@@ -1,26 +1,26 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
-import { Animated, Platform, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import type { ReactNode } from 'react';
+import { Animated, Platform, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { haptic } from '@/lib/device/haptics';
 import type { Bar } from '@/lib/domain/stats/bars';
 import type { PreparedPage } from '@/lib/domain/stats/pages';
+import { drawnMs } from '@/lib/domain/stats/scale';
 import { formatDuration } from '@/lib/domain/time/format';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, space, themedStyles } from '@/theme';
 
 import { BarButtons } from './BarButtons';
 import { chartFrame } from './chart-frame';
 import { LARGEST_CHART_TEXT } from './chart-look';
-import { DrawingLayer } from './ChartDrawing';
+import { ChartDrawing } from './ChartDrawing';
 import { useChartGestures } from './useChartGestures';
+import { useChartSize } from './useChartSize';
 
 /** A browser keeps vertical drags for scrolling, and leaves sideways ones to the chart. */
 const SIDEWAYS_DRAGS = Platform.select({ web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' } as ViewStyle });
 
 export interface TrendChartProps {
   page: PreparedPage;
-  /** Pages to draw out of sight, so that showing one is quick. */
-  nearby: PreparedPage[];
   selected: Bar;
   closeUp: boolean;
   onPress(bar: Bar): void;
@@ -29,21 +29,12 @@ export interface TrendChartProps {
 }
 
 /** The one chart, for days, weeks and months. The drawing lies under a row of buttons, one for each bar. */
-export function TrendChart({ page, nearby, selected, closeUp, onPress, onRead, onTurn }: TrendChartProps): ReactNode {
+export function TrendChart({ page, selected, closeUp, onPress, onRead, onTurn }: TrendChartProps): ReactNode {
   const styles = useStyles();
-  const window = useWindowDimensions();
-  // The card's usual width lets the first frame be drawn without waiting for a measurement.
-  const [width, setWidth] = useState(Math.min(window.width, size.column) - 2 * (size.gutter + space.lg));
-  const textScale = Math.min(window.fontScale, LARGEST_CHART_TEXT);
-
+  const { width, textScale, onLayout } = useChartSize();
   const { bars } = page;
-  const { plot, height, foot, readout } = chartFrame(width, textScale, page.aligners !== null);
+  const { plot, height, foot, readout } = chartFrame(width, textScale, page.spans.length > 0);
   const slotWidth = plot.width / bars.length;
-  const laterCloseUp = useDeferredValue(closeUp);
-  // In a steady order, so that no drawing is moved when another is shown.
-  const drawn = [...new Map([...nearby, page].map((each) => [each.key, each])).values()].sort((a, b) =>
-    a.key < b.key ? -1 : 1,
-  );
 
   const { responder, holdBar, shift } = useChartGestures({
     slotWidth,
@@ -67,29 +58,15 @@ export function TrendChart({ page, nearby, selected, closeUp, onPress, onRead, o
   );
 
   return (
-    <View
-      {...responder}
-      testID="chart"
-      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}
-      style={[styles.frame, SIDEWAYS_DRAGS, { height }]}
-    >
+    <View {...responder} testID="chart" onLayout={onLayout} style={[styles.frame, SIDEWAYS_DRAGS, { height }]}>
       <Animated.View
         aria-hidden
         testID="chart-picture"
         style={[styles.picture, { transform: [{ translateX: shift }] }]}
       >
         <View style={[styles.highlight, highlight]} />
-        {drawn.map((each) => (
-          <DrawingLayer
-            key={each.key}
-            page={each}
-            isShown={each === page}
-            width={width}
-            textScale={textScale}
-            closeUp={each === page ? closeUp : laterCloseUp}
-          />
-        ))}
-        {selected.wornMs !== null && (
+        <ChartDrawing page={page} width={width} textScale={textScale} closeUp={closeUp} />
+        {selected.wornMs !== null && (selected.standing !== 'not-counted' || drawnMs(selected) > 0) && (
           <View style={[styles.readout, readout, { left: readoutLeft }]}>
             <Text variant="small" strong tabular color="onPrimary" maxFontSizeMultiplier={LARGEST_CHART_TEXT}>
               {formatDuration(selected.wornMs)}

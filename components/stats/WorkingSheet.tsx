@@ -8,13 +8,17 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { dayBar } from '@/lib/domain/stats/bars';
+import { coverageLine, divisorOf } from '@/lib/domain/stats/basis';
 import { comparisonOf, countedRange, hitRate } from '@/lib/domain/stats/comparison';
-import { coverageLine, distanceFromGoal, formatFigure, formatRange, formatRate } from '@/lib/domain/stats/wording';
-import type { LocalDate } from '@/lib/domain/time/dates';
+import { distanceFromGoal, dotted, formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
+import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
-import type { Average } from '@/lib/domain/wear/averages';
+import { type Average, lastCompleteDate } from '@/lib/domain/wear/averages';
+import { dayTotals } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
+
+import { CountFromCard } from './CountFromCard';
 
 export interface Working {
   figure: 'average' | 'hit-rate';
@@ -25,16 +29,16 @@ const FIGURES = {
   average: {
     sumName: 'Total wear',
     sum: ({ sumMs }: Average) => formatDuration(sumMs),
-    resultName: 'Daily average',
+    resultName: ({ byNight }: Average) => `${byNight ? 'Nightly' : 'Daily'} average`,
     result: ({ averageMs }: Average) => formatFigure(averageMs),
-    rule: 'A day with no wear logged counts as zero.',
+    rule: 'One with no wear logged counts as zero.',
   },
   'hit-rate': {
     sumName: 'Goal met on',
-    sum: ({ metDays }: Average) => countOf(metDays, 'day'),
-    resultName: 'Hit rate',
+    sum: (average: Average) => countOf(average.metDays, unitOf(average)),
+    resultName: () => 'Hit rate',
     result: (average: Average) => formatRate(hitRate(average)),
-    rule: 'Each day is held to the goal that it had at the time.',
+    rule: 'Each is held to the goal that it had at the time.',
   },
 };
 
@@ -60,14 +64,27 @@ export function WorkingSheet({
   const { current, previous } = comparisonOf(view, length);
   const { sumName, sum, resultName, result, rule } = FIGURES[figure];
   const earlier = previous && countedRange(previous);
+  const unit = unitOf(current);
+  const last = lastCompleteDate(view);
+  const daysOff = dayTotals(view, addDays(last, 1 - length), last)
+    .map((day) => dayBar(view, day))
+    .filter(({ leftOut }) => leftOut === 'pause' || leftOut === 'untracked');
+  const notes = [
+    `This takes the ${length} ${unit}s up to ${formatDate(last, 'withWeekday', conventions)}, apart from any before your figures begin.`,
+    daysOff.length > 0 && `${countOf(daysOff.length, `${unit} off is`, `${unit}s off are`)} left out too.`,
+    current.byNight && 'A night runs from noon to noon, and is never averaged with full days.',
+    rule,
+    'The result is rounded down.',
+    previous && earlier && `For ${formatRange(earlier, view.today, conventions)} it was ${result(previous)}.`,
+  ];
   const openLog = (date: LocalDate): void => {
     onClose();
-    router.navigate(`/log/${date}`, { withAnchor: true });
+    router.push(`/stats/log/${date}`);
   };
   return (
     <Sheet
       eyebrow="How it is worked out"
-      title={figure === 'average' ? `${length}-day average` : 'Goal hit rate'}
+      title={figure === 'average' ? `${length}-${unit} average` : 'Goal hit rate'}
       onClose={onClose}
       testID="working"
     >
@@ -76,22 +93,25 @@ export function WorkingSheet({
       ) : (
         <Card>
           <Step name={sumName} value={sum(current)} />
-          <Step name="Divided by" value={countOf(current.days.length, 'day')} />
+          <Step name="Divided by" value={divisorOf(current)} />
           <Divider />
-          <Step name={resultName} value={result(current)} isResult />
+          <Step name={resultName(current)} value={result(current)} isResult />
         </Card>
       )}
-      <Text variant="caption">
-        {`The last ${length} complete days count, up to yesterday, apart from any before your plan started. ${rule} The result is rounded down.`}
-        {previous && earlier && ` For ${formatRange(earlier, view.today, conventions)} it was ${result(previous)}.`}
-      </Text>
+      <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
+      <CountFromCard view={view} length={length} result={result} />
       {current.days.length > 0 && (
-        <ListGroup title="Days counted">
+        <ListGroup title={current.byNight ? 'Nights counted' : 'Days counted'}>
           {[...current.days].reverse().map((day) => (
             <ListRow
               key={day.date}
               title={formatDate(day.date, 'withWeekday', conventions)}
-              subtitle={distanceFromGoal(dayBar(view, day))}
+              subtitle={
+                dotted(
+                  distanceFromGoal(dayBar(view, day)),
+                  (day.kind === 'estimated' || day.kind === 'unconfirmed') && day.kind,
+                ) ?? undefined
+              }
               value={formatDuration(day.wornMs)}
               onPress={() => openLog(day.date)}
             />

@@ -8,16 +8,16 @@ export interface ChartFrame {
   /** The selected bar's figure, above the plot. */
   readout: { width: number; height: number };
   /** The heights of the bands under the plot. */
-  foot: { labels: number; aligners: number };
+  foot: { labels: number; band: number };
 }
 
 const AXIS_WIDTH = 28;
 
-export function chartFrame(width: number, textScale: number, namesAligners: boolean): ChartFrame {
+export function chartFrame(width: number, textScale: number, hasBand: boolean): ChartFrame {
   const readout = { width: 76 * textScale, height: 20 * textScale };
-  const foot = { labels: 34 * textScale, aligners: 22 * textScale };
+  const foot = { labels: 34 * textScale, band: 22 * textScale };
   const [left, top] = [AXIS_WIDTH * textScale, readout.height + space.sm];
-  const height = top + (width > 480 ? 220 : 148) + foot.labels + foot.aligners;
-  const plotHeight = height - top - foot.labels - (namesAligners ? foot.aligners : 0);
+  const height = top + (width > 480 ? 240 : 176) + foot.labels + foot.band;
+  const plotHeight = height - top - foot.labels - (hasBand ? foot.band : 0);
   return { height, plot: { left, top, width: width - left - space.xs, height: plotHeight }, readout, foot };
 }

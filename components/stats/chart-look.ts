@@ -1,35 +1,49 @@
 import type { ViewStyle } from 'react-native';
+import type { PathProps } from 'react-native-svg';
 
-import type { Standing } from '@/lib/domain/stats/bars';
+import type { BarLook } from '@/lib/domain/stats/chart-shapes';
 import type { ColorName, Colors } from '@/theme/tokens';
 
-export interface BarLook {
-  fill: ColorName;
-  stroke: ColorName;
-  dashes?: string;
-}
-
-/** Solid, outlined or dashed, so that no two differ by colour alone. The other standings have no height. */
-export const BAR_LOOKS = {
+/** Solid, pale, dashed or empty, so that no two differ by colour alone. */
+const BAR_INKS: Record<BarLook, { fill: ColorName | null; stroke: ColorName; dashes?: string }> = {
   met: { fill: 'sage', stroke: 'sage' },
   missed: { fill: 'claySoft', stroke: 'clay' },
   running: { fill: 'sageTint', stroke: 'sage', dashes: '3 2.5' },
-  'before-plan': { fill: 'track', stroke: 'outline' },
-} satisfies Partial<Record<Standing, BarLook>>;
+  unconfirmed: { fill: 'borderStrong', stroke: 'outline' },
+  'not-counted': { fill: null, stroke: 'outline', dashes: '1 2' },
+};
 
-/** The same looks, for a bar or a swatch that is a view. */
-export function barStyles(colors: Colors): Record<'met' | 'missed' | 'running', ViewStyle> {
-  const styleOf = ({ fill, stroke, dashes }: BarLook): ViewStyle => ({
-    backgroundColor: colors[fill],
+export const BAR_LOOKS = Object.keys(BAR_INKS) as BarLook[];
+
+export function barPaint(look: BarLook, colors: Colors): PathProps {
+  const { fill, stroke, dashes } = BAR_INKS[look];
+  return { fill: fill ? colors[fill] : 'none', stroke: colors[stroke], strokeDasharray: dashes };
+}
+
+/** The same, for a bar that is a view. */
+export function barStyle(look: BarLook, colors: Colors): ViewStyle {
+  const { fill, stroke, dashes } = BAR_INKS[look];
+  return {
+    backgroundColor: fill ? colors[fill] : undefined,
     borderColor: colors[stroke],
     borderStyle: dashes ? 'dashed' : 'solid',
-  });
-  return { met: styleOf(BAR_LOOKS.met), missed: styleOf(BAR_LOOKS.missed), running: styleOf(BAR_LOOKS.running) };
+  };
+}
+
+export function linePaint(stroke: string, strokeWidth = 1): PathProps {
+  return { fill: 'none', stroke, strokeWidth };
+}
+
+export function goalPaint(colors: Colors): PathProps {
+  return { ...linePaint(colors.ink, 1.2), strokeLinecap: 'butt', strokeDasharray: '4 3' };
+}
+
+export function stripePaint(colors: Colors): PathProps {
+  return { ...linePaint(colors.surface, 1.6), strokeOpacity: 0.8 };
 }
 
 /** A hue of its own, since a good habit keeps this line right on top of the goal's. */
 export const AVERAGE_INK: ColorName = 'chart5';
-export const GOAL_DASHES = '4 3';
 
 /** Text inside a chart grows this far. Every figure in it is also written out below, at any size. */
 export const LARGEST_CHART_TEXT = 1.4;

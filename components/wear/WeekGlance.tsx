@@ -7,30 +7,44 @@ import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { type Bar, barsIn, isBlank } from '@/lib/domain/stats/bars';
+import { doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
+import { dotted, spokenBar, unitOf } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
-import { trailingAverage } from '@/lib/domain/wear/averages';
+import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
 import { percentOfGoal } from '@/lib/domain/wear/goal';
-import { type DayTotal, dayTotals } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
-import { countOf } from '@/lib/domain/wording';
 import { radius, themedStyles } from '@/theme';
 
 const DAYS = 7;
 const MARK_SCALE = 1.2;
 
-function DayMark({ date, wornMs, goalMs, met }: DayTotal): ReactNode {
+function DayMark({ bar }: { bar: Bar }): ReactNode {
   const styles = useStyles();
-  const weekday = formatDate(date, 'weekday', useConventions());
-  const spoken = `${weekday}: ${formatDuration(wornMs)}${met ? ', goal met' : ''}`;
+  const conventions = useConventions();
+  const { first, wornMs, goalMs, standing, kind } = bar;
+  const isAsked = standing !== 'not-counted' && kind === 'unconfirmed';
+  const [met, missed] = [!isAsked && standing === 'met', !isAsked && standing === 'missed'];
+  const sign = isAsked ? '?' : missed ? `${percentOfGoal(wornMs ?? 0, goalMs)}%` : standing === 'unlogged' ? '–' : '';
+  const isEstimate = standing !== 'not-counted' && kind === 'estimated';
+  const weekday = formatDate(first, 'weekday', conventions);
   return (
-    <Stack gap="xs" align="center" grow role="img" aria-label={spoken}>
-      <View style={[styles.mark, wornMs > 0 && styles.short, met && styles.met]}>
+    <Stack gap="xs" align="center" grow role="img" aria-label={spokenBar(bar, 'day', conventions)}>
+      <View
+        style={[
+          styles.mark,
+          missed && styles.short,
+          met && (isEstimate ? styles.metByEstimate : styles.met),
+          isEstimate && styles.estimate,
+          standing === 'not-counted' && styles.blank,
+        ]}
+      >
         {met ? (
-          <Icon name="check" size={18} color="onSage" />
+          <Icon name="check" size={18} color={isEstimate ? 'sageText' : 'onSage'} />
         ) : (
-          <Text variant="small" strong color={wornMs > 0 ? 'clayText' : 'inkMuted'} maxFontSizeMultiplier={1}>
-            {wornMs > 0 ? `${percentOfGoal(wornMs, goalMs)}%` : '–'}
+          <Text variant="small" strong color={missed ? 'clayText' : 'inkMuted'} maxFontSizeMultiplier={1}>
+            {sign}
           </Text>
         )}
       </View>
@@ -42,22 +56,32 @@ function DayMark({ date, wornMs, goalMs, met }: DayTotal): ReactNode {
 }
 
 export function WeekGlance({ view }: { view: WearView }): ReactNode {
-  const { days, averageMs, metDays, loggedDays } = trailingAverage(view, DAYS);
+  const average = trailingAverage(view, DAYS);
+  const { days, averageMs, loggedDays } = average;
+  const last = lastCompleteDate(view);
+  const bars = barsIn(view, { first: addDays(last, 1 - DAYS), last }, 'day', 0);
+  const nothing =
+    loggedCount(average) ??
+    (bars.every(isBlank) ? 'None of these days is counted.' : 'Each day appears here once it is over.');
   return (
     <Card onPress={() => router.navigate('/stats')} testID="week-glance">
       <Row justify="space-between" wrap>
-        <Text variant="label">Last 7 days</Text>
+        <Text variant="label">{`Last ${DAYS} ${unitOf(average)}s`}</Text>
         <Text variant="caption">Stats ›</Text>
       </Row>
       <Row gap="none">
-        {dayTotals(view, addDays(view.today, -DAYS), addDays(view.today, -1)).map((day) => (
-          <DayMark key={day.date} {...day} />
+        {bars.map((bar) => (
+          <DayMark key={bar.first} bar={bar} />
         ))}
       </Row>
       <Text variant="caption">
         {averageMs === null || loggedDays === 0
-          ? 'Each day appears here once it is over.'
-          : `${formatDuration(averageMs)} a day · goal met on ${metDays} of ${countOf(days.length, 'day')}`}
+          ? nothing
+          : dotted(
+              `${formatDuration(averageMs)} a ${unitOf(average)}`,
+              goalMetLine(average).toLowerCase(),
+              doubtLine(days),
+            )}
       </Text>
     </Card>
   );
@@ -75,4 +99,7 @@ const useStyles = themedStyles((colors) => ({
   },
   short: { backgroundColor: colors.clayTint, borderWidth: 1.5, borderColor: colors.claySoft },
   met: { backgroundColor: colors.sage, borderWidth: 0 },
+  metByEstimate: { backgroundColor: colors.sageTint, borderWidth: 1.5, borderColor: colors.sage },
+  estimate: { borderStyle: 'dashed' },
+  blank: { backgroundColor: 'transparent', borderWidth: 1, borderColor: colors.border },
 }));

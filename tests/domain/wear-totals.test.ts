@@ -5,25 +5,25 @@ import fc from 'fast-check';
 import moment from 'moment-timezone';
 
 import { addDays } from '@/lib/domain/time/dates';
-import { formatDuration } from '@/lib/domain/time/format';
+import { clockLength, formatDuration } from '@/lib/domain/time/format';
 import { HOUR, MINUTE, toIso, wholeMinutes } from '@/lib/domain/time/units';
+import { goalMinOn, withGoal } from '@/lib/domain/treatment/goals';
 import { trailingAverage } from '@/lib/domain/wear/averages';
 import { describeDay, hourMarks, lastLogDate, runningDate } from '@/lib/domain/wear/day';
-import { goalOn, percentOfGoal, withGoal } from '@/lib/domain/wear/goal';
+import { percentOfGoal } from '@/lib/domain/wear/goal';
 import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
 import { dayTotals } from '@/lib/domain/wear/totals';
-import { wearView } from '@/lib/domain/wear/view';
 
+import countedCases from '../fixtures/counted-days.json';
 import cases from '../fixtures/wear.json';
+import { viewOfCase as viewOf } from './stats/histories';
 
 const rowsOf = (sessions) =>
   sessions.filter(({ deleted }) => !deleted).map((data, index) => ({ id: `s${index}`, data }));
-const viewOf = ({ sessions, plan, now, deviceTz }) =>
-  wearView(buildHistory(rowsOf(sessions)), plan, Date.parse(now), deviceTz);
 const caseNamed = (name) => viewOf(cases.find((candidate) => candidate.name === name));
 
-for (const { name, expected, ...history } of cases) {
+for (const { name, expected, ...history } of [...cases, ...countedCases]) {
   test(`worked history: ${name}`, () => {
     const view = viewOf(history);
     const days = dayTotals(view, addDays(view.today, -60), addDays(view.today, 2)).filter(({ wornMs }) => wornMs > 0);
@@ -51,9 +51,17 @@ test('a day is as long as it really is, and says why', () => {
   assert.equal(flight.outMs, 30 * MINUTE);
 });
 
-test('the percentage rounds down, so a minute short is 99%', () => {
+test('the percentage rounds down, so a minute short is 99%, and stops at 100', () => {
   assert.equal(percentOfGoal(22 * HOUR - MINUTE, 22 * HOUR), 99);
   assert.equal(percentOfGoal(22 * HOUR, 22 * HOUR), 100);
+  assert.equal(percentOfGoal(23 * HOUR, 22 * HOUR), 100);
+});
+
+test('a length agrees with the clock times beside it, unless it is very short', () => {
+  const length = (from, to) =>
+    formatDuration(clockLength(...[from, to].map((time) => Date.parse(`2026-06-01T${time}Z`))));
+  assert.equal(length('12:30:40', '19:00:10'), '6 h 30 m');
+  assert.equal(length('12:00:50', '12:03:05'), '0 h 02 m');
 });
 
 test('the running day is the open session’s while its zone is on another date', () => {
@@ -80,7 +88,7 @@ test('a new goal applies from today, however often it changes that day', () => {
   let goals = withGoal({ dailyGoalMin: 1320 }, 1200, '2026-06-10');
   goals = withGoal(goals, 1260, '2026-06-10');
   goals = withGoal(goals, 1380, '2026-06-20');
-  const hours = ['2026-06-09', '2026-06-10', '2026-06-19', '2026-06-20'].map((date) => goalOn(goals, date) / HOUR);
+  const hours = ['2026-06-09', '2026-06-10', '2026-06-19', '2026-06-20'].map((date) => goalMinOn(goals, date) / 60);
   assert.deepEqual(hours, [22, 21, 21, 23]);
   assert.equal(withGoal(goals, 1260, '2026-06-20').goalHistory.length, 1);
 });

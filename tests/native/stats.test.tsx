@@ -64,7 +64,7 @@ test('the cards and bars follow the records, and a week opens down to the Wear L
   expect(screen.getByTestId('bar-detail')).toHaveTextContent(/Wed 30 Dec · 20 h 00 m.*2 h short of the 22 h goal/);
   fireEvent.press(screen.getByLabelText('Edit wear in the Wear Log'));
   await settle();
-  expect(currentPath()).toBe('/log/2026-12-30');
+  expect(currentPath()).toBe('/stats/log/2026-12-30');
 });
 
 test("the line under a bar's title lets touches through to the link that it overlaps", async () => {

@@ -3,25 +3,28 @@ import type { ScrollView } from 'react-native';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { PartialDataNotice } from '@/components/shell/StorageNotices';
-import { BelowTheFold } from '@/components/stats/BelowTheFold';
 import { FigureCards } from '@/components/stats/FigureCards';
 import { Insights } from '@/components/stats/Insights';
 import { ReportSheet } from '@/components/stats/ReportSheet';
+import { SeriesChoice } from '@/components/stats/SeriesChoice';
 import { Trend } from '@/components/stats/Trend';
-import { useKeptFresh } from '@/components/stats/useKeptFresh';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useWearView } from '@/hooks/useWearView';
+import { seriesToChoose } from '@/lib/domain/stats/paging';
 
 export default function StatsScreen(): ReactNode {
-  useKeptFresh();
-  const view = useWearView();
-  // The insights read the whole history, so a change reaches the chart first.
-  const laterView = useDeferredValue(view);
+  const whole = useWearView();
+  const [seriesId, setSeriesId] = useState<string>();
   const [isReporting, setIsReporting] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
-  const hasWear = view !== null && view.firstLogged !== null;
+  const series = whole ? seriesToChoose(whole) : [];
+  const onlySeries = series.find(({ id }) => id === seriesId) ?? null;
+  const view = whole && onlySeries ? { ...whole, onlySeries } : whole;
+  // The insights read the whole history, so the chart is drawn first.
+  const laterView = useDeferredValue(view, null);
+  const hasWear = Boolean(whole?.firstLogged);
   const openReport = (): void => setIsReporting(true);
 
   return (
@@ -37,14 +40,13 @@ export default function StatsScreen(): ReactNode {
       />
       <NeedsPlan>
         <PartialDataNotice />
+        <SeriesChoice series={series} chosen={onlySeries} onChoose={setSeriesId} />
         {view && <FigureCards view={view} />}
         {view && <Trend view={view} scrollRef={scrollRef} />}
-        {hasWear && (
-          <BelowTheFold>
-            <Insights view={laterView ?? view} onReport={openReport} />
-          </BelowTheFold>
+        {hasWear && laterView && <Insights view={laterView} onReport={openReport} />}
+        {whole && isReporting && (
+          <ReportSheet view={whole} seriesId={onlySeries?.id} onClose={() => setIsReporting(false)} />
         )}
-        {view && isReporting && <ReportSheet view={view} onClose={() => setIsReporting(false)} />}
       </NeedsPlan>
     </Screen>
   );

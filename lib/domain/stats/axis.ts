@@ -1,7 +1,5 @@
-import { weekdayOf } from '../time/dates';
 import { type Conventions, formatDate } from '../time/format';
 import type { Column } from './chart-layout';
-import { BARS_PER_PAGE } from './paging';
 import type { Grain } from './periods';
 
 /** Two lines under a bar: the period itself, and what places it. */
@@ -19,16 +17,12 @@ const FOUR_DIGITS = 2.8;
 /** Labels shorten and then thin out as the bars narrow or the text grows, so they never touch. */
 export function axisLabels(columns: Column[], grain: Grain, emsPerSlot: number, conventions: Conventions): AxisLabel[] {
   const needed = grain === 'month' ? 1 : Math.ceil(TWO_DIGITS / emsPerSlot);
-  const isWeekly = columns.length > BARS_PER_PAGE.day && needed > 1;
-  const spacing = isWeekly ? 7 : needed;
-  const shown = columns.filter(({ bar }, index) =>
-    isWeekly ? weekdayOf(bar.first) === conventions.firstWeekday : (columns.length - 1 - index) % needed === 0,
-  );
+  const shown = columns.filter((_, index) => (columns.length - 1 - index) % needed === 0);
 
   const labels = shown.map(({ bar: { first }, centre: x }) => {
     const name = formatDate(first, grain === 'day' ? 'weekday' : 'month', conventions);
     const day = String(Number(first.slice(8)));
-    if (grain === 'day') return { x, upper: day, lower: emsPerSlot * spacing < FOUR_DIGITS ? name[0] : name };
+    if (grain === 'day') return { x, upper: day, lower: emsPerSlot * needed < FOUR_DIGITS ? name[0] : name };
     if (grain === 'week') return { x, upper: day, lower: name };
     return { x, upper: emsPerSlot < THREE_LETTERS ? name[0] : name, lower: first.slice(0, 4) };
   });

@@ -1,6 +1,6 @@
 import { addDays } from '../time/dates';
 import { MINUTE, wholeMinutes } from '../time/units';
-import { type Average, trailingAverage } from '../wear/averages';
+import { type Average, lastCompleteDate, trailingAverage } from '../wear/averages';
 import type { WearView } from '../wear/view';
 import type { DateRange } from './periods';
 
@@ -8,17 +8,18 @@ import type { DateRange } from './periods';
 export interface Comparison {
   length: number;
   current: Average;
-  /** Null when tracking had not begun by then, since a rise from days that nobody logged is no rise. */
+  /** Null unless at least half of those days count and have wear, and are full days or nights as the latest are. */
   previous: Average | null;
 }
 
 export function comparisonOf(view: WearView, length: number): Comparison {
-  const before = trailingAverage(view, length, addDays(view.today, -1 - length));
-  const tracked = before.loggedDays > 0 && before.days[0].date >= (view.firstLogged ?? view.today);
-  return { length, current: trailingAverage(view, length), previous: tracked ? before : null };
+  const current = trailingAverage(view, length);
+  const before = trailingAverage(view, length, addDays(lastCompleteDate(view), -length));
+  const isFair = before.loggedDays * 2 >= length && before.byNight === current.byNight;
+  return { length, current, previous: isFair ? before : null };
 }
 
-export function countedRange({ days }: Average): DateRange | null {
+export function countedRange({ days }: Pick<Average, 'days'>): DateRange | null {
   return days.length > 0 ? { first: days[0].date, last: days[days.length - 1].date } : null;
 }
 

@@ -1,14 +1,17 @@
-import { addDays, type LocalDate, type Weekday } from '../time/dates';
+/** Which dates a page of the chart holds. */
+import { addDays, addMonths, type LocalDate, startOfMonth, type Weekday } from '../time/dates';
+import type { TreatmentSeries } from '../treatment/treatment';
 import { runningDate } from '../wear/day';
 import type { WearView } from '../wear/view';
-import { addPeriods, type DateRange, earlierOf, type Grain, laterOf, periodOf } from './periods';
+import { addPeriods, type DateRange, earlierOf, type Grain, laterOf, periodOf, rangeUntil } from './periods';
 
-export const BARS_PER_PAGE: Record<Grain, number> = { day: 14, week: 12, month: 12 };
+const BARS_PER_PAGE: Record<Grain, number> = { day: 14, week: 12, month: 12 };
+const FIRST_HALF_DAYS = 15;
 
 /** What the chart is showing. It counts back from the present, so the latest page stays the latest past midnight. */
 export interface ChartPlace {
   tab: Grain;
-  /** One week or month is open to show its days, and pages are then single weeks or months. */
+  /** One week or month is open to show its days, and pages are then single weeks or half months. */
   opened: boolean;
   pagesBack: number;
 }
@@ -19,18 +22,43 @@ export interface ChartPage extends DateRange {
   hasLater: boolean;
 }
 
-/** From the plan start or the first wear, whichever came first, to the date that wear is counting towards. */
+/** From the first day that counts or has wear to the date that wear is counting towards, within the view's series. */
 export function trackedRange(view: WearView): DateRange {
-  const last = laterOf(view.today, runningDate(view).date);
-  return { first: earlierOf(earlierOf(view.plan.startDate, last), view.firstLogged ?? last), last };
+  const { currentDate, countedFrom, firstLogged, onlySeries } = view;
+  const latest = laterOf(currentDate, runningDate(view).date);
+  const earliest = earlierOf(earlierOf(countedFrom, latest), firstLogged ?? latest);
+  const series = onlySeries && rangeUntil(onlySeries, latest);
+  return series ? { first: laterOf(earliest, series.first), last: series.last } : { first: earliest, last: latest };
 }
 
-export function pageAt({ tab, opened, pagesBack }: ChartPlace, tracked: DateRange, firstWeekday: Weekday): ChartPage {
+/** The series that the figures can be narrowed to: those with tracked days, when there are several. */
+export function seriesToChoose(view: WearView): TreatmentSeries[] {
+  const tracked = view.treatment.series.filter((onlySeries) => {
+    const { first, last } = trackedRange({ ...view, onlySeries });
+    return first <= last;
+  });
+  return tracked.length > 1 ? tracked : [];
+}
+
+/** A month opens in halves, as 31 bars would each be too narrow to tap. */
+function halfMonthBefore(date: LocalDate, halves: number): DateRange {
+  const back = halves + (Number(date.slice(8)) <= FIRST_HALF_DAYS ? 1 : 0);
+  const month = periodOf(addMonths(startOfMonth(date), -Math.floor(back / 2)), 'month', 0);
+  const middle = addDays(month.first, FIRST_HALF_DAYS);
+  return back % 2 === 1 ? { ...month, last: addDays(middle, -1) } : { ...month, first: middle };
+}
+
+function datesAt({ tab, opened, pagesBack }: ChartPlace, latest: LocalDate, firstWeekday: Weekday): DateRange {
+  if (opened && tab === 'month') return halfMonthBefore(latest, pagesBack);
   const length = opened ? 1 : BARS_PER_PAGE[tab];
-  const latest = periodOf(tracked.last, tab, firstWeekday).first;
-  const first = addPeriods(latest, tab, 1 - length * (pagesBack + 1));
-  const last = addDays(addPeriods(first, tab, length), -1);
-  return { first, last, grain: opened ? 'day' : tab, hasEarlier: first > tracked.first, hasLater: pagesBack > 0 };
+  const first = addPeriods(periodOf(latest, tab, firstWeekday).first, tab, 1 - length * (pagesBack + 1));
+  return { first, last: addDays(addPeriods(first, tab, length), -1) };
+}
+
+export function pageAt(place: ChartPlace, tracked: DateRange, firstWeekday: Weekday): ChartPage {
+  const dates = datesAt(place, tracked.last, firstWeekday);
+  const grain = place.opened ? 'day' : place.tab;
+  return { ...dates, grain, hasEarlier: dates.first > tracked.first, hasLater: place.pagesBack > 0 };
 }
 
 /** The page of that kind which holds the date. */
@@ -47,11 +75,4 @@ export function placeOf(
 
 export function latestPlace(tab: Grain): ChartPlace {
   return { tab, opened: false, pagesBack: 0 };
-}
-
-/** The place itself, the pages on either side of it and the latest of each tab. One can be listed twice. */
-export function placesAround(place: ChartPlace, hasEarlier: boolean): ChartPlace[] {
-  const steps = [0, ...(hasEarlier ? [1] : []), ...(place.pagesBack > 0 ? [-1] : [])];
-  const tabs = Object.keys(BARS_PER_PAGE) as Grain[];
-  return [...steps.map((step) => ({ ...place, pagesBack: place.pagesBack + step })), ...tabs.map(latestPlace)];
 }

@@ -40,3 +40,26 @@ export function periodsIn(range: DateRange, grain: Grain, firstWeekday: Weekday)
   }
   return periods;
 }
+
+/** The dates of a series or of an aligner's stretch, up to `latest`. It is reversed if they all come later. */
+export function rangeUntil(
+  { startDate, until }: { startDate: LocalDate; until: LocalDate | null },
+  latest: LocalDate,
+): DateRange {
+  return { first: startDate, last: until ? earlierOf(addDays(until, -1), latest) : latest };
+}
+
+/** Cuts a list wherever the key changes. */
+export function runsOf<Item>(items: readonly Item[], keyOf: (item: Item) => unknown): Item[][] {
+  const runs: Item[][] = [];
+  for (const item of items) {
+    const run = runs.at(-1);
+    if (run && keyOf(run[0]) === keyOf(item)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
+export function isWeekend(weekday: Weekday): boolean {
+  return weekday === 0 || weekday === 6;
+}

@@ -1,64 +1,105 @@
+import { html, type Markup } from '../markup';
 import { daysBetween } from '../time/dates';
 import { formatDate } from '../time/format';
-import { alignerSpans } from './aligners';
-import { chartOf, ROLLING_DAYS, type Standing } from './bars';
-import { barPath, layOutChart, tickMarkPath } from './chart-layout';
-import { html, type Markup } from '../markup';
+import { bandSpans, layOutBand } from './band';
+import { type Bar, chartOf, isBlank, ROLLING_DAYS } from './bars';
+import { type Caption, type ChartLayout, layOutChart } from './chart-layout';
+import {
+  barCaptions,
+  barPath,
+  blankCaptions,
+  foldsPath,
+  gridPath,
+  isInQuestion,
+  isStriped,
+  lookOf,
+  stripesPath,
+  ticksPath,
+} from './chart-shapes';
 import type { Grain } from './periods';
 import type { ReportSource } from './report';
-import { formatMonth } from './wording';
+import { drawnMs } from './scale';
+import { foldLine, unitOf } from './wording';
 
-const SIZE = { width: 680, height: 236 };
-const PLOT = { left: 34, top: 22, width: 626, height: 190 };
+const SIZE = { width: 680, height: 228 };
+const PLOT = { left: 34, top: 14, width: 626, height: 164 };
+const FONT_SIZE = 10;
+const BAND = { top: 210, height: 16, fontSize: FONT_SIZE };
 const MOST_BARS = 62;
 const MOST_LABELS = 10;
 
-const CAPTIONS: Record<Grain, string> = {
-  day: 'Hours worn each day',
-  week: 'Average hours worn a day, by week',
-  month: 'Average hours worn a day, by month',
-};
+function captionOf(bars: Bar[], grain: Grain): string {
+  const unit = [...new Set(bars.map(unitOf))].join(' or ');
+  return grain === 'day' ? `Hours worn each ${unit}` : `Average hours worn a ${unit}, by ${grain}`;
+}
 
-/** Met, missed and unfinished differ in fill and outline, so the chart survives a black and white printer. */
-export function reportChart({ view, range, schedule, conventions }: ReportSource): Markup {
+/** The year stands under the first date, and under each that begins another. */
+function dateCaptions({ columns, baseline }: ChartLayout, grain: Grain, { conventions }: ReportSource): Caption[] {
+  const every = Math.ceil(columns.length / MOST_LABELS);
+  return columns
+    .filter((_, index) => index % every === 0)
+    .flatMap(({ bar: { first }, centre: x }, index, shown) => {
+      const year = first.slice(0, 4);
+      const date = { x, y: baseline + 14, text: formatDate(first, grain === 'month' ? 'month' : 'short', conventions) };
+      return shown[index - 1]?.bar.first.startsWith(year) ? [date] : [date, { x, y: baseline + 26, text: year }];
+    });
+}
+
+function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
+  const looks = bars.filter(drawnMs).map(lookOf);
+  const fold = foldLine(layout.lowerFold?.hours, layout.upperFold?.hours);
+  const lines = [
+    'Solid bars with a tick met the goal, and pale ones were under it.',
+    bars.some(isStriped) && 'Striped bars are estimated.',
+    bars.some(isInQuestion) && 'A question mark means unconfirmed wear.',
+    looks.includes('running') && 'A dashed bar is unfinished.',
+    (looks.includes('not-counted') || bars.some(isBlank)) && 'Blank days and empty outlines are not counted.',
+    'The dashed line is the goal.',
+    layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`,
+    hasFlag && 'A flag marks where refinements or retainers begin.',
+    fold && `${fold}, at the zigzag.`,
+  ];
+  return lines.filter(Boolean).join(' ');
+}
+
+/** Bars differ in fill and outline as well as colour, so the chart survives a black and white printer. */
+export function reportChart(source: ReportSource): Markup {
+  const { view, range, conventions } = source;
   const dayCount = daysBetween(range.first, range.last) + 1;
   const grain = dayCount <= MOST_BARS ? 'day' : dayCount <= MOST_BARS * 7 ? 'week' : 'month';
   const { bars, averages } = chartOf(view, range, grain, conventions.firstWeekday);
-  const layout = layOutChart(bars, averages, PLOT);
-  const { baseline, slotWidth } = layout;
-  const labelEvery = Math.ceil(bars.length / MOST_LABELS);
-  const has = (kind: Standing): boolean => bars.some(({ standing, wornMs }) => standing === kind && wornMs);
+  const layout = layOutChart(bars, averages, PLOT, true);
+  const band = layOutBand(bandSpans(view.treatment, range, grain), layout, BAND);
+  const caption = captionOf(bars, grain);
+  const words = [
+    ...dateCaptions(layout, grain, source),
+    ...band.captions,
+    ...barCaptions(layout, FONT_SIZE),
+    ...blankCaptions(layout, FONT_SIZE),
+  ];
+  const shape = (name: string, d: string): Markup => html`<path class="${name}" d="${d}" />`;
+  const shapes = [
+    shape('rule', gridPath(layout)),
+    shape('change', band.changesPath),
+    shape('band', band.path),
+    ...layout.columns.map((column) => shape(`bar ${lookOf(column.bar)}`, barPath(column, layout))),
+    shape('stripe', stripesPath(layout)),
+    shape('tick', ticksPath(layout, 'met')),
+    shape('fold-gap', foldsPath(layout)),
+    shape('fold', foldsPath(layout)),
+    shape('edge', layout.goalPath + layout.averagePath + band.flagsPath),
+    shape('goal', layout.goalPath),
+    shape('average', layout.averagePath),
+    shape('flag', band.flagsPath),
+  ];
 
-  const grid = layout.ticks.map(
-    ({ hours, y }) =>
-      html`<path class="rule" d="M${PLOT.left} ${y}h${PLOT.width}" />
-        <text x="${PLOT.left - 6}" y="${y + 3}" text-anchor="end">${hours} h</text>`,
-  );
-  const columns = layout.columns.map((column, index) => {
-    const { bar, centre } = column;
-    const label = grain === 'month' ? formatMonth(bar.first, conventions) : formatDate(bar.first, 'short', conventions);
-    return html`<path class="bar ${bar.standing}" d="${barPath(column, layout)}" />
-      ${bar.standing === 'met' && html`<path class="tick" d="${tickMarkPath(column, layout)}" />`}
-      ${index % labelEvery === 0 && html`<text x="${centre}" y="${baseline + 16}" text-anchor="middle">${label}</text>`}`;
-  });
-  const changes = (grain === 'day' ? alignerSpans(schedule, range) : [])
-    .filter(({ startsHere }) => startsHere)
-    .map(({ first, number }) => {
-      const x = PLOT.left + daysBetween(range.first, first) * slotWidth;
-      return html`<path class="change" d="M${x} 4V${baseline}" /><text x="${x + 3}" y="13">${number}</text>`;
-    });
-
-  return html`<h2>${CAPTIONS[grain]}</h2>
-    <svg viewBox="0 0 ${SIZE.width} ${SIZE.height}" role="img" aria-label="${CAPTIONS[grain]}">
-      ${grid}${changes}${columns}
-      <path class="edge" d="${layout.goalPath}${layout.averagePath}" />
-      <path class="goal" d="${layout.goalPath}" />
-      <path class="average" d="${layout.averagePath}" />
+  return html`<h2>${caption}</h2>
+    <svg viewBox="0 0 ${SIZE.width} ${band.path ? SIZE.height : BAND.top}" role="img" aria-label="${caption}">
+      ${shapes}
+      <g text-anchor="end">
+        ${layout.ticks.map(({ hours, y }) => html`<text x="${PLOT.left - 6}" y="${y + 3}">${hours} h</text>`)}
+      </g>
+      <g text-anchor="middle">${words.map(({ x, y, text }) => html`<text x="${x}" y="${y}">${text}</text>`)}</g>
     </svg>
-    <p class="note">
-      Solid bars with a tick met the goal, and pale ones were under it.
-      ${has('running') && 'A dashed bar is unfinished.'} ${has('before-plan') && 'Grey bars are from before the plan.'}
-      The dashed line is the goal. ${layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`}
-      ${changes.length > 0 && 'Numbers mark the start of each aligner.'}
-    </p>`;
+    <p class="note">${keyOf(bars, layout, band.flagsPath !== '')}</p>`;
 }

@@ -1,13 +1,13 @@
-import { eachDate, type LocalDate } from '../time/dates';
 import { formatDate, formatDuration } from '../time/format';
 import { wholeMinutes } from '../time/units';
+import { treatmentOn } from '../treatment/day';
+import { countedDays } from '../wear/averages';
 import { percentOfGoal } from '../wear/goal';
-import { dayTotals } from '../wear/totals';
-import { alignerSpans } from './aligners';
+import { type DayKind, dayTotals } from '../wear/totals';
 import { dayBar } from './bars';
 import { breakHabits } from './breaks';
 import type { ReportSource } from './report';
-import { STANDING_NAMES } from './wording';
+import { standingName } from './wording';
 
 type Cell = string | number | null;
 
@@ -23,7 +23,18 @@ const HEADINGS = [
   'Breaks over limit',
   'Aligner',
   'Brand',
+  'Counted',
+  'Logged as',
+  'Series',
+  'Measured',
 ];
+
+const LOGGED_AS: Record<DayKind, Cell> = {
+  tapped: 'Tapped',
+  estimated: 'Estimated',
+  unconfirmed: 'Unconfirmed',
+  empty: null,
+};
 
 /** Without it, Excel reads the file in a legacy encoding and garbles accents. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -37,30 +48,36 @@ function written(cell: Cell): string {
 }
 
 /** One row a day. Numbers are whole and dates are ISO, so no locale can misread them. */
-export function reportCsv({ view, range, schedule, brand, limits, conventions }: ReportSource): string {
-  const aligners = new Map<LocalDate, number>(
-    alignerSpans(schedule, range).flatMap(({ first, last, number }) =>
-      eachDate(first, last).map((date) => [date, number] as const),
-    ),
-  );
+export function reportCsv({ view, range, name, limits, conventions }: ReportSource): string {
+  const counted = countedDays(view, range.first, range.last);
+  const countedDates = new Set(counted.map(({ date }) => date));
+  const breaksByDate = new Map(breakHabits(view, counted, limits).days.map((own) => [own.day.date, own]));
   const rows = dayTotals(view, range.first, range.last).map((day): Cell[] => {
-    const { date, wornMs, goalMs } = day;
-    const breaks = wornMs > 0 ? breakHabits(view, [day], limits) : null;
+    const { date, wornMs, goalMs, notCounted } = day;
+    const { series, aligner } = treatmentOn(view.treatment, date);
+    const own = breaksByDate.get(date);
     return [
       date,
       formatDate(date, 'weekday', conventions),
-      formatDuration(wornMs),
-      wholeMinutes(wornMs),
-      wholeMinutes(goalMs),
-      percentOfGoal(wornMs, goalMs),
-      STANDING_NAMES[dayBar(view, day).standing],
-      breaks && breaks.count,
-      breaks && breaks.overLimit,
-      aligners.get(date) ?? null,
-      brand,
+      // A zero would pull down an average that the reader takes of the column.
+      ...(notCounted && wornMs === 0 ? [null, null] : [formatDuration(wornMs), wholeMinutes(wornMs)]),
+      ...(notCounted ? [null, null] : [wholeMinutes(goalMs), percentOfGoal(wornMs, goalMs)]),
+      standingName(dayBar(view, day)),
+      own?.breaks.length ?? null,
+      own?.overLimit ?? null,
+      aligner?.number ?? null,
+      view.plan.brand,
+      countedDates.has(date) ? 'Counted' : 'Not counted',
+      LOGGED_AS[day.kind],
+      series.name,
+      day.byNight ? 'Noon to noon' : 'Full day',
+      ...(name ? [name] : []),
     ];
   });
   // Where the comma is the decimal mark, Excel splits columns at semicolons.
   const separator = conventions.decimalSeparator === ',' ? ';' : ',';
-  return BYTE_ORDER_MARK + [HEADINGS, ...rows].map((row) => `${row.map(written).join(separator)}\r\n`).join('');
+  return (
+    BYTE_ORDER_MARK +
+    [name ? [...HEADINGS, 'Name'] : HEADINGS, ...rows].map((row) => `${row.map(written).join(separator)}\r\n`).join('')
+  );
 }

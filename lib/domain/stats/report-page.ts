@@ -1,79 +1,105 @@
+/** The printable report: one self-contained page, with no script and nothing to fetch. */
+import { html, type Markup } from '../markup';
 import { formatBriefDuration, formatDate, formatDuration } from '../time/format';
-import { MINUTE } from '../time/units';
-import { averageBetween, averageOf } from '../wear/averages';
+import { type Average, averageOf, countedDays, trailingAverage } from '../wear/averages';
+import type { DayTotal } from '../wear/totals';
 import { countOf, NOT_MEDICAL_ADVICE } from '../wording';
-import { wearByAligner } from './aligners';
+import { type AlignerWear, leastWornLine, wearByAligner } from './aligners';
 import { ROLLING_DAYS } from './bars';
-import { breaksPerDay } from './break-wording';
+import { divisorOf, doubtLine, goalMetLine, loggedCount, loggedDaysLine } from './basis';
+import { breaksPerDay, limitLine } from './break-wording';
 import { breakHabits } from './breaks';
 import { countedRange, hitRate } from './comparison';
-import { html, type Markup } from '../markup';
 import type { ReportSource } from './report';
+import { daysLine, goalsLine, treatmentLine } from './report-basis';
 import { reportChart } from './report-chart';
 import { REPORT_STYLE } from './report-style';
 import { streaksIn } from './streaks';
-import { formatFigure, formatRange, formatRate, goalMetLine, loggedCount, loggedDaysLine } from './wording';
+import { dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from './wording';
 
-/** As many as fit on one page of A4 or US Letter. */
-const MOST_ALIGNERS = 27;
+/** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
+const MOST_ALIGNERS = { usual: 27, withNights: 12 };
 
-function figure(name: string, value: string, detail: string): Markup {
+function figure(name: string, value: string, detail: string | null): Markup {
   return html`<div>
     <dt>${name}</dt>
     <dd><b>${value}</b><small>${detail}</small></dd>
   </div>`;
 }
 
-function figures({ view, range, limits, conventions }: ReportSource): Markup {
-  const average = averageBetween(view, range.first, range.last);
-  const habits = breakHabits(view, average.days, limits);
-  const lastWeek = averageOf(average.days.slice(-ROLLING_DAYS));
-  const weekDates = countedRange(lastWeek);
-  if (!weekDates) return html`<p class="none">This range has no complete day of the plan, so it has no averages.</p>`;
-  const counted = `Over ${countOf(average.days.length, 'complete day')}`;
-  const limit = formatBriefDuration(view.plan.outLimitMin * MINUTE);
-  const usual = habits.medianMs === null ? 'No break logged' : `Usually ${formatBriefDuration(habits.medianMs)} long`;
-  return html`<dl>
-    ${figure('Daily average', formatFigure(average.averageMs), loggedDaysLine(average) ?? counted)}
-    ${
-      average.days.length > ROLLING_DAYS
-        ? figure(
-            `Latest ${ROLLING_DAYS}-day average`,
-            formatFigure(lastWeek.averageMs),
-            loggedCount(lastWeek) ?? formatRange(weekDates, view.today, conventions),
-          )
-        : figure('Total wear', formatDuration(average.sumMs), counted)
-    }
-    ${figure('Goal hit rate', formatRate(hitRate(average)), goalMetLine(average))}
-    ${figure('Best streak', countOf(streaksIn(average.days).best?.length ?? 0, 'day'), 'In a row with the goal met')}
-    ${figure('Breaks a day', breaksPerDay(habits), usual)}
-    ${figure('Breaks over the limit', `${habits.overLimit} of ${habits.count}`, `The limit is ${limit}`)}
-  </dl>`;
+function wearFigures(average: Average, { view, conventions }: ReportSource): Markup[] {
+  const { days, byNight, averageMs, sumMs } = average;
+  const over = `Over ${countOf(days.length, `complete ${unitOf(average)}`)}`;
+  const week = trailingAverage(view, ROLLING_DAYS, days[days.length - 1].date);
+  const weekDates = countedRange(week);
+  return [
+    figure(
+      byNight ? 'Nightly average' : 'Daily average',
+      formatFigure(averageMs),
+      dotted(loggedDaysLine(average) ?? over, doubtLine(days)),
+    ),
+    days.length > ROLLING_DAYS && weekDates
+      ? figure(
+          `Latest ${ROLLING_DAYS}-${unitOf(week)} average`,
+          formatFigure(week.averageMs),
+          dotted(formatRange(weekDates, view.today, conventions), loggedCount(week), doubtLine(week.days)),
+        )
+      : figure('Total wear', formatDuration(sumMs), over),
+    figure(byNight ? 'Nightly goal hit rate' : 'Goal hit rate', formatRate(hitRate(average)), goalMetLine(average)),
+  ];
 }
 
-function aligners({ view, schedule, range }: ReportSource): Markup | null {
-  const all = wearByAligner(view, schedule, range);
-  const rows = all
-    .slice(-MOST_ALIGNERS)
-    .map(
-      ({ number, wornMs, average }) =>
-        html`<li>
-          Aligner ${number}<b>${formatFigure(wornMs)}</b><small>${average.metDays}/${average.days.length} met</small>
-        </li>`,
-    );
-  if (rows.length === 0) return null;
-  return html`<h2>Daily average for each aligner${all.length > rows.length && ` (the latest ${rows.length})`}</h2>
+function habitFigures(counted: DayTotal[], { view, limits }: ReportSource): Markup[] {
+  const { best } = streaksIn(counted);
+  const streak = figure('Best streak', streakLength(best), doubtLine(best) ?? 'In a row with the goal met');
+  const habits = breakHabits(view, counted, limits);
+  if (habits.days.length === 0) return [streak];
+  if (habits.medianMs === null) return [streak, figure('Breaks a day', breaksPerDay(habits), 'No break logged')];
+  return [
+    streak,
+    figure('Breaks a day', breaksPerDay(habits), `Usually ${formatBriefDuration(habits.medianMs)} long`),
+    figure('Breaks over the limit', `${habits.overLimit} of ${habits.count}`, limitLine(habits)),
+  ];
+}
+
+function alignerList({ view, range }: ReportSource, most: number): Markup | null {
+  const all = wearByAligner(view, range);
+  const shown = all.slice(-most);
+  if (shown.length === 0) return null;
+  const isPart = ({ average, allDays }: AlignerWear): boolean => average.days.length < allDays;
+  const rows = shown.map(
+    (aligner) =>
+      html`<li>
+        <span>${aligner.name}${isPart(aligner) && '*'}</span><b>${formatFigure(aligner.wornMs)}</b>
+        <small>${aligner.average.metDays}/${aligner.average.days.length} met</small>
+      </li>`,
+  );
+  const parts = shown
+    .filter(isPart)
+    .map(({ name, average, allDays }) => `${name}, ${average.days.length} of its ${allDays} days`);
+  const notes = [
+    leastWornLine(all),
+    parts.length > 0 && `* Only partly in this range: ${parts.join('; ')}.`,
+    shown.some(({ datesEstimated }) => datesEstimated) && 'Change dates from before the wearer joined are estimates.',
+  ];
+  return html`<h2>Daily average for each aligner${all.length > shown.length && ` (the latest ${shown.length})`}</h2>
     <ul>
       ${rows}
-    </ul>`;
+    </ul>
+    <p class="note">${notes.filter(Boolean).join(' ')}</p>`;
 }
 
-/** One self-contained page, with no script and nothing to fetch. */
 export function reportPage(source: ReportSource): string {
-  const { view, range, schedule, brand, conventions } = source;
+  const { view, range, name, conventions } = source;
   const dated = (date: string): string => formatDate(date, 'withYear', conventions);
   const dates = `${dated(range.first)} – ${dated(range.last)}`;
-  const goal = formatBriefDuration(view.plan.dailyGoalMin * MINUTE);
+  const counted = countedDays(view, range.first, range.last);
+  const averages = [false, true].map((byNight) => averageOf(counted, byNight)).filter(({ days }) => days.length > 0);
+  const figures =
+    counted.length > 0
+      ? html`<dl>${averages.flatMap((average) => wearFigures(average, source))}${habitFigures(counted, source)}</dl>`
+      : html`<p class="none">This range has no complete day of the plan that counts, so it has no averages.</p>`;
+  const aligners = alignerList(source, averages.length > 1 ? MOST_ALIGNERS.withNights : MOST_ALIGNERS.usual);
   return html`<!doctype html>
     <html lang="en-GB">
       <head>
@@ -85,17 +111,19 @@ export function reportPage(source: ReportSource): string {
       <body>
         <header>
           <h1>Wear report</h1>
-          <p class="dates">${dates}</p>
-          <p>
-            <bdi>${brand}</bdi> · ${countOf(schedule.length, 'aligner')} from ${dated(view.plan.startDate)} · current
-            goal ${goal} a day
-          </p>
+          <p class="dates">${name !== '' && html`<bdi>${name}</bdi> · `}${dates}</p>
+          <p><bdi>${view.plan.brand}</bdi> · ${treatmentLine(source)}</p>
+          <div class="basis">
+            ${counted.length > 0 && html`<p><b>Goal</b> ${goalsLine(counted, source)}</p>`}
+            <p><b>Days</b> ${daysLine(source)}</p>
+          </div>
         </header>
-        <main>${figures(source)}${reportChart(source)}${aligners(source)}</main>
+        <main>${figures}${reportChart(source)}${aligners}</main>
         <footer class="note">
           <p>
-            Made on ${dated(view.today)} from times that the wearer logged. Averages count complete days since the plan
-            start, with an unlogged day as zero. A gap of a day or more is not counted as a break.
+            Made on ${dated(view.today)} from the wearer’s own log. Tapped days have times that were tapped or typed.
+            Estimated days were mostly filled in or imported. Unconfirmed days are part of over 24 hours with no tap,
+            counted as worn. Averages count a day with no wear logged as zero.
           </p>
           <p><b>${NOT_MEDICAL_ADVICE}</b></p>
         </footer>

@@ -33,7 +33,7 @@ export const REPORT_STYLE = html`<style>
       serif;
   }
   h2 {
-    margin: 16pt 0 5pt;
+    margin: 12pt 0 4pt;
     font-size: 10.5pt;
   }
   header p {
@@ -50,6 +50,18 @@ export const REPORT_STYLE = html`<style>
     color: #5e6858;
     font-size: 8.5pt;
   }
+  p.note {
+    margin-top: 3pt;
+  }
+  .basis {
+    margin-top: 7pt;
+    padding-left: 8pt;
+    border-left: 2pt solid #5b7a3e;
+  }
+  .basis b {
+    display: inline-block;
+    min-width: 28pt;
+  }
   .none {
     margin-top: 12pt;
   }
@@ -60,7 +72,7 @@ export const REPORT_STYLE = html`<style>
     margin-top: 12pt;
   }
   dl div {
-    padding: 7pt 9pt;
+    padding: 5pt 9pt;
     border: 1px solid #d5d7cf;
     border-radius: 8pt;
   }
@@ -93,9 +105,31 @@ export const REPORT_STYLE = html`<style>
     fill: #f0d9c8;
     stroke: #9a5634;
   }
-  .before-plan {
+  .unconfirmed {
     fill: #e4e5df;
     stroke: #5e6858;
+  }
+  .not-counted {
+    stroke: #aab0a4;
+  }
+  .band {
+    fill: #eeefe9;
+  }
+  .flag {
+    fill: #2c362a;
+    stroke: #2c362a;
+  }
+  .stripe {
+    stroke: #fff;
+    stroke-width: 1.6;
+  }
+  .fold-gap {
+    stroke: #fff;
+    stroke-width: 4;
+  }
+  .fold {
+    stroke: #828878;
+    stroke-width: 0.7;
   }
   .running {
     fill: #fff;
@@ -131,21 +165,24 @@ export const REPORT_STYLE = html`<style>
   }
   li {
     display: flex;
-    gap: 6pt;
+    gap: 4pt;
     padding: 1.5pt 0;
     border-bottom: 1px solid #e4e5df;
     break-inside: avoid;
+  }
+  li b,
+  li small {
     white-space: nowrap;
   }
   li b {
     margin-left: auto;
   }
   li small {
-    min-width: 44pt;
+    min-width: 36pt;
     text-align: right;
   }
   footer {
-    margin-top: 16pt;
+    margin-top: 10pt;
     padding-top: 7pt;
     border-top: 1px solid #d5d7cf;
   }

@@ -1,36 +1,28 @@
-import type { LocalDate } from '../time/dates';
-import { type DayTotal, dayTotals } from '../wear/totals';
+import { countedDays } from '../wear/averages';
+import { type DayTotal, dayTotalOn } from '../wear/totals';
 import type { WearView } from '../wear/view';
-import type { DateRange } from './periods';
+import { dayBar } from './bars';
+import { runsOf } from './periods';
 
-/** Days in a row on which the goal was met. */
-export interface Streak extends DateRange {
-  length: number;
-}
-
+/** Each is a run of counted days with the goal met, and is empty when there is none. */
 export interface Streaks {
-  current: Streak | null;
+  current: DayTotal[];
   /** The latest of the longest. */
-  best: Streak | null;
+  best: DayTotal[];
 }
 
-export function streaksIn(days: DayTotal[]): Streaks {
-  let current: Streak | null = null;
-  let best: Streak | null = null;
-  for (const { date, met } of days) {
-    current = met ? extended(current, date) : null;
-    if (current && current.length >= (best?.length ?? 0)) best = current;
-  }
-  return { current, best };
+/** Days that do not count are not among `counted`, so they neither extend a streak nor break one. */
+export function streaksIn(counted: DayTotal[]): Streaks {
+  const runs = runsOf(counted, ({ met }) => met).filter(([{ met }]) => met);
+  return {
+    current: counted.at(-1)?.met ? runs[runs.length - 1] : [],
+    best: runs.reduce((best, run) => (run.length >= best.length ? run : best), []),
+  };
 }
 
-function extended(streak: Streak | null, last: LocalDate): Streak {
-  return { first: streak?.first ?? last, last, length: (streak?.length ?? 0) + 1 };
-}
-
-/** Since the plan start. Today adds to a streak once it is met, and cannot end one while it is running. */
+/** Today adds to a streak once it is met, and cannot end one while it is running. */
 export function streaksOf(view: WearView): Streaks {
-  return streaksIn(
-    dayTotals(view, view.plan.startDate, view.today).filter(({ date, met }) => met || date < view.today),
-  );
+  const counted = countedDays(view, view.countedFrom, view.today);
+  const running = dayTotalOn(view, view.currentDate);
+  return streaksIn(running.met && !dayBar(view, running).leftOut ? [...counted, running] : counted);
 }

@@ -1,11 +1,11 @@
 import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration, formatNearDate } from '../time/format';
 import { MINUTE, wholeMinutes } from '../time/units';
-import type { Average } from '../wear/averages';
-import type { WearView } from '../wear/view';
+import { NOT_COUNTED_LABELS } from '../treatment/wording';
+import type { DayTotal } from '../wear/totals';
 import { countOf } from '../wording';
-import type { Bar, Standing } from './bars';
-import type { ChartPage, ChartPlace } from './paging';
+import type { Bar, LeftOut, Standing } from './bars';
+import type { ChartPage } from './paging';
 import type { DateRange, Grain } from './periods';
 
 export const NO_FIGURE = '–';
@@ -15,9 +15,42 @@ export const STANDING_NAMES: Record<Standing, string> = {
   missed: 'Under goal',
   running: 'In progress',
   unlogged: 'No wear logged',
-  'before-plan': 'Before the plan',
+  'not-counted': 'Not counted',
   ahead: 'Still to come',
 };
+
+export const LEFT_OUT_NAMES: Record<LeftOut, string> = { ...NOT_COUNTED_LABELS, 'other-series': 'Not shown' };
+
+const LEFT_OUT_LINES: Record<LeftOut, string> = {
+  'before-start': 'Not counted: before your plan started',
+  'before-first-log': 'Not counted: before your first full day of logging',
+  pause: 'Not counted: your treatment was paused',
+  untracked: 'Not counted, as you chose',
+  'other-series': 'Not counted: outside the part of your treatment that is shown',
+};
+
+export function standingName({ standing, leftOut }: Bar): string {
+  return standing === 'not-counted' && leftOut ? LEFT_OUT_NAMES[leftOut] : STANDING_NAMES[standing];
+}
+
+export function unitOf({ byNight }: { byNight: boolean }): 'night' | 'day' {
+  return byNight ? 'night' : 'day';
+}
+
+/** Joins the parts that are there with dots. Null when none is. */
+export function dotted(...parts: (string | null | false)[]): string | null {
+  return parts.filter(Boolean).join(' · ') || null;
+}
+
+export function streakLength(days: DayTotal[]): string {
+  return countOf(days.length, unitOf({ byNight: days.length > 0 && days.every(({ byNight }) => byNight) }));
+}
+
+/** Says where a close-up's axis is not even. Null when all of it is. */
+export function foldLine(lowerHours?: number | null, upperHours?: number | null): string | null {
+  const parts = [lowerHours && `under ${lowerHours} h`, upperHours && `over ${upperHours} h`].filter(Boolean);
+  return parts.length > 0 ? `Axis squeezed ${parts.join(' and ')}` : null;
+}
 
 export function formatRate(percent: number | null): string {
   return percent === null ? NO_FIGURE : `${percent}%`;
@@ -40,7 +73,7 @@ export function formatRange({ first, last }: DateRange, today: LocalDate, conven
   return `${recent ? formatDate(first, 'short', conventions) : formatNearDate(first, last, conventions)} – ${end}`;
 }
 
-export function formatMonth(date: LocalDate, conventions: Conventions): string {
+function formatMonth(date: LocalDate, conventions: Conventions): string {
   return `${formatDate(date, 'month', conventions)} ${date.slice(0, 4)}`;
 }
 
@@ -52,8 +85,8 @@ export function periodName(period: DateRange, grain: Grain, today: LocalDate, co
 }
 
 /** A shortfall rounds up, so that a missed goal never reads as 0 m short and the two figures add up to the goal. */
-export function distanceFromGoal({ wornMs, goalMs, met, standing, average }: Bar): string {
-  if (standing === 'before-plan') return 'Before your plan started, so not in the averages';
+export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftOut }: Bar): string {
+  if (leftOut) return LEFT_OUT_LINES[leftOut];
   if (wornMs === null) return 'No complete day yet';
   if (standing === 'unlogged' || (average && wornMs === 0)) return STANDING_NAMES.unlogged;
   const minutes = Math.abs(wholeMinutes(wornMs) - wholeMinutes(goalMs));
@@ -63,71 +96,30 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average }: Bar
   return standing === 'running' && !average ? `${shortfall} under ${goal} so far` : `${shortfall} short of ${goal}`;
 }
 
-export function goalMetLine({ metDays, days }: Average): string {
-  return `Goal met on ${metDays} of ${countOf(days.length, 'day')}`;
-}
-
-/** Null when every counted day has some wear. */
-export function loggedCount({ days, loggedDays }: Average): string | null {
-  return loggedDays === days.length ? null : `${loggedDays} of ${countOf(days.length, 'day')} logged`;
-}
-
-export function loggedDaysLine(average: Average): string | null {
-  const { loggedDays, sumMs } = average;
-  const logged = loggedCount(average);
-  return logged && loggedDays > 0 ? `${logged} · ${formatDuration(sumMs / loggedDays)} on logged days` : logged;
-}
-
-/** Why an average has no figure, or rests on fewer days than its name says. */
-export function coverageLine(
-  view: WearView,
-  average: Average,
-  length: number,
-  conventions: Conventions,
-): string | null {
-  const { today, plan } = view;
-  if (plan.startDate > today) return `Your plan starts on ${formatNearDate(plan.startDate, today, conventions)}`;
-  if (average.days.length === 0) return 'Starts tomorrow, once today is complete';
-  const logged = loggedDaysLine(average);
-  if (average.loggedDays === 0 && view.firstLogged === today) return `${logged} · today counts from tomorrow`;
-  const counted = average.days.length;
-  return logged ?? (counted < length ? `Your first ${counted === 1 ? 'day' : `${counted} days`}` : null);
+function spokenVerdict({ standing, met, leftOut }: Bar): string {
+  if (standing === 'running' && met) return 'goal met so far';
+  const verdict = STANDING_NAMES[standing].toLowerCase();
+  const reason = standing === 'not-counted' && leftOut && leftOut !== 'untracked' && LEFT_OUT_NAMES[leftOut];
+  return reason ? `${reason.toLowerCase()}, ${verdict}` : verdict;
 }
 
 /** What a screen reader says for a bar. The bar's own duration is always the first one in it. */
-export function spokenBar(bar: Bar, grain: Grain, conventions: Conventions, startedAligner?: number): string {
-  const { first, wornMs, standing, average } = bar;
+export function spokenBar(bar: Bar, grain: Grain, conventions: Conventions, begun?: string): string {
+  const { first, wornMs, standing, average, kind } = bar;
   const date = formatDate(first, grain === 'month' ? 'monthAndYear' : 'long', conventions);
-  const name = grain === 'week' ? `Week from ${date}` : date;
-  if (wornMs === null) return `${name}: ${standing === 'running' ? 'no complete day yet' : 'before the plan'}`;
-  const figure = `${formatDuration(wornMs)}${average ? ' a day' : ''}`;
-  const verdict = standing === 'running' && bar.met ? 'goal met so far' : STANDING_NAMES[standing].toLowerCase();
-  return `${name}: ${figure}, ${verdict}${startedAligner ? `, first day of aligner ${startedAligner}` : ''}`;
+  const name = grain === 'week' ? `Week from ${date}` : grain === 'day' && bar.byNight ? `Night of ${date}` : date;
+  const parts = [
+    wornMs !== null && `${formatDuration(wornMs)}${average ? ` a ${unitOf(bar)}` : ''}`,
+    wornMs === null && standing === 'running' ? 'no complete day yet' : spokenVerdict(bar),
+    kind === 'estimated' && kind,
+    average ? average.unconfirmedDays > 0 && `${average.unconfirmedDays} unconfirmed` : kind === 'unconfirmed' && kind,
+    begun && `${average ? 'start' : 'first day'} of ${begun.toLowerCase()}`,
+  ];
+  return `${name}: ${parts.filter(Boolean).join(', ')}`;
 }
 
-/** The heading over a page of bars. An opened week or month goes by its own name. */
-export function pageName(page: DateRange, place: ChartPlace, today: LocalDate, conventions: Conventions): string {
-  if (place.opened) return periodName(page, place.tab, today, conventions);
-  if (place.tab === 'month') return `${formatMonth(page.first, conventions)} – ${formatMonth(page.last, conventions)}`;
+/** The heading over a page of bars. */
+export function pageName(page: ChartPage, today: LocalDate, conventions: Conventions): string {
+  if (page.grain === 'month') return `${formatMonth(page.first, conventions)} – ${formatMonth(page.last, conventions)}`;
   return formatRange(page, today, conventions);
-}
-
-/** Under the heading: the daily average of the page's counted days. */
-export function pageLine(view: WearView, average: Average, { hasLater }: ChartPage, conventions: Conventions): string {
-  const { averageMs, days, sumMs, loggedDays } = average;
-  const logged = loggedCount(average);
-  // For someone who joined mid-treatment, months from before they began logging would bury the figure.
-  const began = days[days.length - loggedDays]?.date;
-  if (logged && began === view.firstLogged) {
-    return `Average ${formatDuration(sumMs / loggedDays)} from ${formatDate(began, 'short', conventions)}`;
-  }
-  if (averageMs) return `Average ${formatDuration(averageMs)}${logged ? ` · ${logged}` : ' a day'}`;
-  return logged ?? (hasLater ? STANDING_NAMES['before-plan'] : 'Nothing to average yet');
-}
-
-/** What a week's or month's average rests on. */
-export function periodLines({ average, last }: Bar, grain: Grain, today: LocalDate): (string | null)[] {
-  if (!average || average.loggedDays === 0) return [];
-  const unfinished = last >= today ? `This ${grain} is unfinished, so today is left out` : null;
-  return [goalMetLine(average), loggedDaysLine(average), unfinished];
 }

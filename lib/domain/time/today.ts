@@ -4,7 +4,7 @@ import { dateAt, type Zone } from './zones';
 
 /** The part of a plan that says whose midnight ends a day. */
 export interface ZoneMode {
-  tzMode: 'device' | 'fixed';
+  tzMode: string;
   fixedTz?: Zone | null;
 }
 

@@ -87,7 +87,7 @@ function hasForecast({ byNight, notCounted }: DayTotal): boolean {
   return !byNight && notCounted !== 'pause' && notCounted !== 'untracked';
 }
 
-export function spareTimeLine({ state, current, spareMs, reachableMs }: Outlook): string {
+export function spareTimeLine({ state, day, current, spareMs, reachableMs }: Outlook): string {
   const { met, byNight, notCounted, goalMs, wornMs } = current;
   if (notCounted === 'pause') return 'Paused days are not counted';
   if (notCounted === 'untracked') return 'Today is not counted';
@@ -96,8 +96,9 @@ export function spareTimeLine({ state, current, spareMs, reachableMs }: Outlook)
     return met ? 'Goal met for the night' : `${formatBriefDuration(leftMs)} to the night’s goal`;
   }
   if (met) return 'Goal met for today';
-  // While they are out, the timer's card says what today can reach.
-  if (spareMs < 0 && state.side !== 'out') return `${formatBriefDuration(reachableMs)} still possible today`;
+  // During a break the timer's card holds the one countdown, so this counts up.
+  if (state.side === 'out') return `${formatBriefDuration(day.outMs)} out so far today`;
+  if (spareMs < 0) return `${formatBriefDuration(reachableMs)} still possible today`;
   return spareMs < MINUTE ? 'No out time left today' : `${formatBriefDuration(spareMs)} of out time left`;
 }
 

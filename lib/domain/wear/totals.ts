@@ -84,6 +84,12 @@ export function eachWornPiece(view: WearView, first: LocalDate, last: LocalDate,
   }
 }
 
+/** How the part of a session that ends at `to` is known. */
+export function kindOfPiece(session: Session, to: Instant, now: Instant): Exclude<DayKind, 'empty'> {
+  if (isUnconfirmed(session, now) && to > confirmedUntil(session)) return 'unconfirmed';
+  return isEstimated(session) ? 'estimated' : 'tapped';
+}
+
 function kindOf(wornMs: number, estimatedMs: number, unconfirmedMs: number): DayKind {
   if (wornMs === 0) return 'empty';
   if (unconfirmedMs > 0) return 'unconfirmed';
@@ -99,8 +105,8 @@ export function dayTotals(view: WearView, first: LocalDate, last: LocalDate): Da
   const unconfirmed = worn.slice();
   eachWornPiece(view, first, last, (day, from, to, session) => {
     worn[day - firstDay] += to - from;
-    if (isEstimated(session)) estimated[day - firstDay] += to - from;
-    if (isUnconfirmed(session, now) && to > confirmedUntil(session)) unconfirmed[day - firstDay] += to - from;
+    const kind = kindOfPiece(session, to, now);
+    if (kind !== 'tapped') (kind === 'estimated' ? estimated : unconfirmed)[day - firstDay] += to - from;
   });
   return worn.map((wornMs, index) => {
     const date = fromDayNumber(firstDay + index);

@@ -4,20 +4,23 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/bars';
+import { breaksLine, breaksPerDay } from '@/lib/domain/stats/break-wording';
 import { breakHabits } from '@/lib/domain/stats/breaks';
+import { comparisonOf, hitRate } from '@/lib/domain/stats/comparison';
 import { trackedRange } from '@/lib/domain/stats/paging';
 import { reportCsv } from '@/lib/domain/stats/report-csv';
+import { reportPage } from '@/lib/domain/stats/report-page';
+import { rhythmOf } from '@/lib/domain/stats/rhythm';
 import { spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDuration, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { DAY, HOUR, toIso } from '@/lib/domain/time/units';
-import { averageBetween } from '@/lib/domain/wear/averages';
+import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { averageBetween, lastCompleteDate } from '@/lib/domain/wear/averages';
 import { describeDay } from '@/lib/domain/wear/day';
 import { outlookOf } from '@/lib/domain/wear/outlook';
-import { dayTotals } from '@/lib/domain/wear/totals';
-import { wearView } from '@/lib/domain/wear/view';
 
-import { historyOf, LIMITS, reportOf } from './histories';
+import { LIMITS, reportOf, rowsOf, viewOfCase, wordsOf } from './histories';
 
 const RUNS = { seed: 4, numRuns: 80 };
 /** The histories run through the autumn clock changes of Europe and America. */
@@ -25,12 +28,22 @@ const ORIGIN = Date.parse('2026-10-15T00:00:00Z');
 const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 const zones = fc.constantFrom('Europe/Berlin', 'America/New_York', 'Asia/Kolkata', 'Pacific/Auckland');
+const dates = fc.nat(35).map((day) => addDays('2026-10-15', day));
+const daysOff = fc
+  .tuple(fc.constantFrom('pause', 'untracked'), dates, fc.option(fc.nat(5)))
+  .map(([kind, from, days]) => ({ kind, from, to: days === null ? null : addDays(from, days) }));
 const steps = fc.record({
   gapMs: fc.oneof(
     { arbitrary: fc.integer({ min: -HOUR, max: 2 * HOUR }), weight: 9 },
     { arbitrary: fc.nat(3 * DAY), weight: 1 },
+    { arbitrary: fc.nat(MINUTE), weight: 1 },
   ),
-  lengthMs: fc.nat(23 * HOUR),
+  lengthMs: fc.nat(25 * HOUR),
+  origin: fc.constantFrom(
+    { source: 'manual' },
+    { source: 'manual', estimated: true },
+    ...Array(3).fill({ source: 'toggle', outEventId: 'out' }),
+  ),
   zone: zones,
 });
 
@@ -42,14 +55,19 @@ const views = fc
     startDay: fc.integer({ min: -5, max: 10 }),
     deviceZone: zones,
     fixedTz: fc.option(zones, { freq: 2 }),
+    countFrom: fc.constantFrom('plan-start', 'first-log'),
+    series: fc.array(fc.record({ kind: fc.constantFrom('aligners', 'retainer', 'night-retainer'), startDate: dates }), {
+      maxLength: 2,
+    }),
+    timeOff: fc.array(daysOff, { maxLength: 2 }),
   })
-  .map(({ steps: list, isOpen, nowAfterMs, startDay, deviceZone, fixedTz }) => {
+  .map(({ steps: list, isOpen, nowAfterMs, startDay, deviceZone, fixedTz, countFrom, series, timeOff }) => {
     let end = ORIGIN;
-    const sessions = list.map(({ gapMs, lengthMs, zone }, index) => {
+    const sessions = list.map(({ gapMs, lengthMs, zone, origin }, index) => {
       const start = end + gapMs;
       end = start + lengthMs;
       const endUtc = isOpen && index === list.length - 1 ? null : toIso(end);
-      return { startUtc: toIso(start), endUtc, startTz: zone, source: 'manual' };
+      return { startUtc: toIso(start), endUtc, startTz: zone, ...origin };
     });
     const plan = {
       startDate: addDays('2026-10-15', startDay),
@@ -57,20 +75,19 @@ const views = fc
       goalHistory: [{ before: '2026-10-28', goalMin: 1080 }],
       tzMode: fixedTz ? 'fixed' : 'device',
       fixedTz,
+      countFrom,
     };
-    return wearView(historyOf(sessions), plan, end + nowAfterMs, deviceZone);
+    return viewOfCase({ sessions, plan, series, timeOff, now: toIso(end + nowAfterMs), deviceTz: deviceZone });
   });
 
 test('a day reads the same in the ring, the log, the chart and the report', () => {
   const property = fc.property(views, (view) => {
     const range = trackedRange(view);
-    const rows = reportCsv(reportOf(view, range.first, range.last))
-      .split('\r\n')
-      .slice(1);
+    const rows = rowsOf(reportCsv(reportOf(view, range.first, range.last)));
     const ring = outlookOf(view).day;
     barsIn(view, range, 'day', 1).forEach((bar, index) => {
       const log = describeDay(view, bar.first);
-      const [date, , worn] = rows[index].split(',');
+      const [date, worn] = [rows[index].Date, rows[index].Worn || (log.notCounted && formatDuration(0))];
       assert.deepEqual([date, worn], [log.date, formatDuration(log.wornMs)]);
       assert.ok(spokenBar(bar, 'day', NEUTRAL_CONVENTIONS).includes(`: ${worn},`));
       assert.deepEqual([bar.wornMs, bar.met], [sum(log.sessions.map(({ wornMs }) => wornMs)), log.met]);
@@ -87,7 +104,10 @@ test('each week and month bar agrees with its days', () => {
     const daysByPeriod = periods.map((period) => barsIn(view, period, 'day', firstWeekday));
     assert.deepEqual(daysByPeriod.flat(), barsIn(view, range, 'day', firstWeekday));
     periods.forEach((period, index) => {
-      const counted = daysByPeriod[index].filter(({ first }) => first >= view.plan.startDate && first < view.today);
+      const complete = daysByPeriod[index].filter(
+        ({ first }) => first < view.currentDate && !treatmentOn(view.treatment, first, view.countedFrom).notCounted,
+      );
+      const counted = complete.filter(({ byNight }) => byNight === complete.at(-1).byNight);
       const wornMs = sum(counted.map((day) => day.wornMs));
       assert.equal(period.wornMs, counted.length > 0 ? wornMs / counted.length : null);
       assert.equal(period.met, counted.length > 0 && wornMs >= sum(counted.map(({ goalMs }) => goalMs)));
@@ -109,17 +129,51 @@ test('the average line reads as the 7-day card did on the morning after each day
   fc.assert(property, RUNS);
 });
 
-test('the breaks of a range are those of its days, and its hours add up to theirs', () => {
-  const property = fc.property(views, (view) => {
-    const { first, last } = trackedRange(view);
-    const days = dayTotals(view, first, last);
-    const whole = breakHabits(view, days, LIMITS);
-    const parts = days.map((day) => breakHabits(view, [day], LIMITS));
-    assert.equal(whole.count, sum(parts.map(({ count }) => count)));
-    assert.equal(
-      Math.round(sum(whole.outByHour) * whole.loggedDays),
-      sum(parts.flatMap(({ outByWeekday }) => outByWeekday)),
+test('the cards, the printed report and the spreadsheet give the same figures', () => {
+  const property = fc.property(views, fc.constantFrom(7, 30), (view, length) => {
+    const card = comparisonOf(view, length).current;
+    const source = reportOf(view, addDays(lastCompleteDate(view), 1 - length), lastCompleteDate(view));
+    const page = reportPage(source);
+    const says = (text) => assert.ok(wordsOf(page).includes(text), `${text} in ${wordsOf(page)}`);
+    const counted = rowsOf(reportCsv(source)).filter((row) => row.Counted === 'Counted');
+    const rows = counted.filter((row) => (row.Measured === 'Noon to noon') === card.byNight);
+    const loggedAs = (kind) => counted.filter((row) => row['Logged as'] === kind).length;
+
+    assert.doesNotMatch(page, /NaN|undefined|Infinity|null/);
+    says(`${length} in all: ${loggedAs('Tapped')} tapped, ${loggedAs('Estimated')} estimated`);
+    says(`, ${length - counted.length} left out`);
+    assert.deepEqual(
+      rows.map((row) => row.Date),
+      card.days.map(({ date }) => date),
     );
+    if (rows.length === 0) return;
+
+    // Each row is rounded down by itself, so their average can be under a minute lower.
+    const lostMinutes = card.averageMs / MINUTE - sum(rows.map((row) => Number(row['Worn minutes']))) / rows.length;
+    assert.ok(lostMinutes > -1e-9 && lostMinutes < 1);
+    assert.equal(rows.filter((row) => row.Status === 'Goal met').length, card.metDays);
+    says(`${card.byNight ? 'Nightly' : 'Daily'} average ${formatDuration(card.averageMs)}`);
+    says(`hit rate ${hitRate(card)}% Goal met on ${card.metDays} of ${rows.length}`);
+
+    const habits = breakHabits(view, card.days, LIMITS);
+    const [count, overLimit] = ['Breaks', 'Breaks over limit'].map((name) => sum(rows.map((row) => Number(row[name]))));
+    assert.deepEqual([habits.count, habits.overLimit], [count, overLimit]);
+    if (count === 0) return;
+    says(`Breaks a day ${breaksPerDay(habits).replace('<', '&#60;')}`);
+    says(`Breaks over the limit ${overLimit} of ${count}`);
+    for (const row of rows) {
+      const onScreen = /^(\d+) break/.exec(breaksLine(describeDay(view, row.Date)) ?? '')?.[1] ?? 0;
+      assert.equal(Number(row.Breaks), Number(onScreen));
+    }
+  });
+  fc.assert(property, { ...RUNS, numRuns: 200 });
+});
+
+test('the rhythm view keeps every piece within its row', () => {
+  const property = fc.property(views, (view) => {
+    for (const { from, to } of rhythmOf(view, trackedRange(view)).flatMap(({ pieces }) => pieces)) {
+      assert.ok(from >= 0 && from <= to && to <= 1);
+    }
   });
   fc.assert(property, RUNS);
 });

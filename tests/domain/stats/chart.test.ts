@@ -2,9 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/bars';
+import { pageLine } from '@/lib/domain/stats/basis';
+import { barCaptions } from '@/lib/domain/stats/chart-shapes';
 import { layOutChart } from '@/lib/domain/stats/chart-layout';
 import { pageAt, placeOf, trackedRange } from '@/lib/domain/stats/paging';
-import { distanceFromGoal, formatRange, pageLine, spokenBar } from '@/lib/domain/stats/wording';
+import { distanceFromGoal, formatRange, spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
@@ -48,10 +50,17 @@ test('pages join up and reach back to the first tracked day', () => {
   }
 });
 
-test('an opened month shows its own days', () => {
+test('an opened month shows its days in two halves, so that no bar is too narrow to tap', () => {
   const tracked = { first: '2026-01-01', last: '2027-01-06' };
-  const page = pageAt(placeOf('2026-02-01', { tab: 'month', opened: true }, tracked, MONDAY), tracked, MONDAY);
-  assert.deepEqual([page.first, page.last, page.grain], ['2026-02-01', '2026-02-28', 'day']);
+  const place = placeOf('2026-02-01', { tab: 'month', opened: true }, tracked, MONDAY);
+  const halves = [0, 1].map((turns) => pageAt({ ...place, pagesBack: place.pagesBack - turns }, tracked, MONDAY));
+  assert.deepEqual(
+    halves.map(({ first, last, grain }) => [first, last, grain]),
+    [
+      ['2026-02-01', '2026-02-15', 'day'],
+      ['2026-02-16', '2026-02-28', 'day'],
+    ],
+  );
 });
 
 test('the history reaches wear from before the plan, and a session whose zone is already on tomorrow', () => {
@@ -64,7 +73,7 @@ test('only a finished, logged day of the plan gets a verdict', () => {
   assert.deepEqual(
     bars(view, '2026-05-31', '2026-06-05').map((bar) => spoken(bar, 'day')),
     [
-      'Sunday 31 May: 23 h 00 m, before the plan',
+      'Sunday 31 May: 23 h 00 m, before your plan, not counted',
       'Monday 1 June: 22 h 00 m, goal met',
       'Tuesday 2 June: 21 h 00 m, under goal',
       'Wednesday 3 June: 0 h 00 m, no wear logged',
@@ -81,7 +90,7 @@ test('a week averages its complete days since the plan start', () => {
   assert.deepEqual(
     bars(view, '2026-05-25', '2026-06-14', 'week').map((bar) => spoken(bar, 'week')),
     [
-      'Week from Monday 25 May: before the plan',
+      'Week from Monday 25 May: before your plan, not counted',
       'Week from Monday 1 June: 18 h 00 m a day, under goal',
       'Week from Monday 8 June: 20 h 00 m a day, in progress',
     ],
@@ -141,29 +150,51 @@ test('a range names its year once it is no longer recent', () => {
   assert.equal(written('2025-12-30', '2026-01-05'), '30 Dec 2025 – 5 Jan 2026');
 });
 
-test('bars start at zero, and a close-up starts under the lowest finished bar', () => {
-  const view = viewOf(days('2026-06-01', [22, 19.5, 0, 4]), '2026-06-04 12:00');
-  const axis = (closeUp) => layOutChart(bars(view, '2026-06-01', '2026-06-04'), [], PLOT, closeUp);
-  const hoursOf = ({ ticks }) => ticks.map(({ hours }) => hours);
-  assert.deepEqual(hoursOf(axis(false)), [0, 6, 12, 18, 24]);
-  assert.deepEqual(hoursOf(axis(true)), [18, 20, 22, 24]);
+const closeUpOf = (hours) => {
+  const view = viewOf(days('2026-06-01', hours), '2026-06-30 12:00');
+  return layOutChart(bars(view, '2026-06-01', addDays('2026-06-01', hours.length - 1)), [], PLOT, true);
+};
+const hoursOf = ({ ticks }) => ticks.map(({ hours }) => hours);
+
+test('the close-up makes 20 minutes plain, and keeps days far below in proportion and labelled', () => {
+  const layout = closeUpOf([22, 21.5, 22, 22.5, 21, 22, 14, 7, 0]);
+  const [met, under, , , , , low, lower, none] = layout.columns.map(({ height }) => height);
+  assert.deepEqual([hoursOf(layout), layout.lowerFold.hours], [[0, 10, 20, 21, 22, 23, 24], 20]);
+  assert.ok(((met - under) * 2) / 3 > PLOT.height * 0.05);
+  assert.deepEqual([low, none], [2 * lower, 0]);
   assert.deepEqual(
-    axis(true).columns.map(({ height }) => height),
-    [160, 60, 0, 3],
+    barCaptions(layout, 11).map(({ text }) => text),
+    ['14h', '7h', '0h'],
   );
+});
+
+test('the close-up reaches down to the usual days, and gives way to an even axis when they are far off', () => {
+  assert.equal(closeUpOf([18.5, 19, 19.5, 20]).lowerFold.hours, 18);
+  assert.deepEqual(hoursOf(closeUpOf([9, 10, 12, 22])), [0, 6, 12, 18, 24]);
+});
+
+test('a 30-hour travel day is drawn whole without flattening the others', () => {
+  const sessions = [
+    session('2026-06-01 02:00', '2026-06-02 20:00'),
+    session('2026-06-02 14:00', '2026-06-03 22:00', 'America/New_York'),
+    ...days('2026-06-05', [22, 22]),
+  ];
+  const layout = layOutChart(bars(viewOf(sessions, '2026-06-09 12:00'), '2026-06-01', '2026-06-06'), [], PLOT, true);
+  assert.deepEqual([layout.columns[1].bar.wornMs, layout.columns[1].top], [30 * HOUR, 0]);
+  assert.deepEqual(hoursOf(layout), [0, 10, 20, 21, 22, 23, 24, 30]);
 });
 
 test('a page says what its average rests on', () => {
   const line = (hours, now, plan) => {
     const view = viewOf(days('2026-06-01', hours), now, plan);
     const page = pageAt({ tab: 'day', opened: false, pagesBack: 0 }, trackedRange(view), MONDAY);
-    return pageLine(view, chartOf(view, page, 'day', MONDAY).overall, page, NEUTRAL_CONVENTIONS);
+    return pageLine(chartOf(view, page, 'day', MONDAY));
   };
   assert.equal(line([4], '2026-06-01 12:00'), 'Nothing to average yet');
   assert.equal(line([22, 21], '2026-06-03 12:00'), 'Average 21 h 30 m a day');
   assert.equal(line([22], '2026-06-03 12:00'), 'Average 11 h 00 m · 1 of 2 days logged');
   assert.equal(line([22], '2026-07-03 12:00'), '0 of 13 days logged');
-  const joinedLate = { startDate: '2026-01-01' };
-  assert.equal(line([22, 21], '2026-06-03 12:00', joinedLate), 'Average 21 h 30 m from 1 Jun');
-  assert.equal(line([13, 0, 13], '2026-06-04 12:00', joinedLate), 'Average 2 h 00 m · 2 of 13 days logged');
+  const joinedLate = { startDate: '2026-01-01', countFrom: 'first-log' };
+  assert.equal(line([22, 21], '2026-06-03 12:00', joinedLate), 'Average 21 h 30 m a day');
+  assert.equal(line([13, 0, 13], '2026-06-04 12:00', joinedLate), 'Average 8 h 40 m · 2 of 3 days logged');
 });

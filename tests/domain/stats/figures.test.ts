@@ -1,30 +1,28 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { stageSchedule } from '@/lib/domain/plan/schedule';
-import { wearByAligner } from '@/lib/domain/stats/aligners';
-import { breaksLine } from '@/lib/domain/stats/break-wording';
-import { breakHabits } from '@/lib/domain/stats/breaks';
+import { leastWornLine, wearByAligner } from '@/lib/domain/stats/aligners';
+import { coverageLine, doubtLine } from '@/lib/domain/stats/basis';
 import { averageChangeMs, comparisonOf, hitRate, hitRateChange } from '@/lib/domain/stats/comparison';
 import { streaksOf } from '@/lib/domain/stats/streaks';
-import { coverageLine } from '@/lib/domain/stats/wording';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { fromIso, HOUR, MINUTE, wholeMinutes } from '@/lib/domain/time/units';
-import { describeDay } from '@/lib/domain/wear/day';
+import { HOUR, MINUTE, wholeMinutes } from '@/lib/domain/time/units';
 import { dayTotals } from '@/lib/domain/wear/totals';
-import { wearView } from '@/lib/domain/wear/view';
 
+import countedCases from '../../fixtures/counted-days.json';
 import cases from '../../fixtures/wear.json';
-import { days, historyOf, LIMITS, PLAN, session, viewOf } from './histories';
+import { days, PLAN, session, viewOf, viewOfCase } from './histories';
 
+const FIRST_LOG = { startDate: '2026-01-01', countFrom: 'first-log' };
 const week = (hours) => Array(7).fill(hours);
+const tapped = (start, end) => ({ ...session(start, end), source: 'toggle' });
 const coverage = (view) => coverageLine(view, comparisonOf(view, 7).current, 7, NEUTRAL_CONVENTIONS);
-const habitsOf = (view, first, last, limits = LIMITS) => breakHabits(view, dayTotals(view, first, last), limits);
-const minutesByIndex = (list) => Object.fromEntries(list.flatMap((ms, index) => (ms ? [[index, ms / MINUTE]] : [])));
+const datesOf = (streak) => streak.map(({ date }) => date.slice(8));
+const alignersOf = (view) => wearByAligner(view, { first: PLAN.startDate, last: view.today });
 
 test('the cards match every worked history', () => {
-  for (const { name, sessions, plan, now, deviceTz, expected } of cases) {
-    const view = wearView(historyOf(sessions.filter(({ deleted }) => !deleted)), plan, fromIso(now), deviceTz);
+  for (const { name, expected, ...history } of [...cases, ...countedCases]) {
+    const view = viewOfCase(history);
     for (const length of [7, 30]) {
       const { days: counted, averageMs, metDays } = comparisonOf(view, length).current;
       const averageMin = averageMs === null ? null : wholeMinutes(averageMs);
@@ -54,7 +52,7 @@ test('a figure that is missing or rests on few days says why', () => {
     coverage(viewOf(days('2026-06-01', [4]), '2026-06-01 09:00')),
     'Starts tomorrow, once today is complete',
   );
-  assert.equal(coverage(viewOf(days('2026-06-01', [22, 22]), '2026-06-03 09:00')), 'Your first 2 days');
+  assert.equal(coverage(viewOf(days('2026-06-01', [22, 22]), '2026-06-03 09:00')), '2 days since you began');
   assert.equal(
     coverage(viewOf(days('2026-07-01', [4]), '2026-07-01 09:00')),
     '0 of 7 days logged · today counts from tomorrow',
@@ -69,15 +67,15 @@ test('a figure that is missing or rests on few days says why', () => {
 test('today extends a streak once met, and never ends one', () => {
   const history = days('2026-06-01', [22, 22, 22, 21, 22, 23]);
   const { current, best } = streaksOf(viewOf(history, '2026-06-06 09:00'));
-  assert.deepEqual(current, { first: '2026-06-05', last: '2026-06-05', length: 1 });
-  assert.deepEqual(best, { first: '2026-06-01', last: '2026-06-03', length: 3 });
+  assert.deepEqual(datesOf(current), ['05']);
+  assert.deepEqual(datesOf(best), ['01', '02', '03']);
   assert.equal(streaksOf(viewOf(history, '2026-06-06 22:30')).current.length, 2);
-  assert.equal(streaksOf(viewOf(history, '2026-06-08 09:00')).current, null);
+  assert.equal(streaksOf(viewOf(history, '2026-06-08 09:00')).current.length, 0);
 });
 
 test('each aligner averages its own complete days', () => {
-  const view = viewOf(days('2026-06-08', [...week(20), 23, 22, 5]), '2026-06-17 09:00');
-  const wear = wearByAligner(view, stageSchedule(PLAN, []), { first: PLAN.startDate, last: view.today });
+  const view = viewOf(days('2026-06-08', [...week(20), 23, 22, 5]), '2026-06-17 09:00', { countFrom: 'first-log' });
+  const wear = alignersOf(view);
   assert.deepEqual(
     wear.map(({ number, wornMs, standing }) => [number, wornMs / HOUR, standing]),
     [
@@ -87,42 +85,76 @@ test('each aligner averages its own complete days', () => {
   );
 });
 
-const MEALS = [
-  session('2026-06-01 00:00', '2026-06-01 07:45'),
-  session('2026-06-01 08:15', '2026-06-01 12:00'),
-  session('2026-06-01 13:00', '2026-06-01 23:00'),
-  session('2026-06-02 00:30', '2026-06-03 08:00'),
-];
-
-test('breaks are counted on the day they began, and timed by the hours they cover', () => {
-  const habits = habitsOf(viewOf(MEALS, '2026-06-03 08:00'), '2026-06-01', '2026-06-02');
-  assert.deepEqual([habits.count, habits.medianMs / MINUTE, habits.overLimit, habits.loggedDays], [3, 60, 1, 2]);
-  assert.deepEqual(minutesByIndex(habits.outByHour), { 0: 15, 7: 7.5, 8: 7.5, 12: 30, 23: 30 });
-  assert.deepEqual(minutesByIndex(habits.outByWeekday), { 1: 150, 2: 30 });
+test('the least-worn aligner is named, also when it has no wear, and none is among equals', () => {
+  const line = (hours) =>
+    leastWornLine(alignersOf(viewOf(days('2026-06-01', hours.flatMap(week)), '2026-06-22 09:00')));
+  assert.equal(line([22, 20.5, 21]), 'Least worn: Aligner 2, at 20 h 30 m a day.');
+  assert.equal(line([22, 0, 21]), 'Least worn: Aligner 2, with no wear logged.');
+  assert.equal(line([21, 22, 21]), 'Least worn: Aligner 1 and Aligner 3, at 21 h 00 m a day.');
+  assert.equal(line([22, 22, 22]), null);
 });
 
-test('a break with a limit of its own is held to that limit', () => {
-  const limits = { ...LIMITS, notifications: new Map([['s2', { data: { limitMin: 120 } }]]) };
-  assert.equal(habitsOf(viewOf(MEALS, '2026-06-03 08:00'), '2026-06-01', '2026-06-02', limits).overLimit, 0);
+test('an aligner that was gone back to averages both of its stretches, and the last keeps the days after the plan', () => {
+  const stages = [{ number: 1, wearDays: 7, changedAt: '2026-06-08T08:00:00.000Z', restartedOn: ['2026-06-15'] }];
+  const view = viewOf(days('2026-06-01', [22, 21, 20, 23, 19].flatMap(week)), '2026-07-06 09:00', {
+    stages,
+    alignerCount: 2,
+  });
+  assert.deepEqual(
+    alignersOf(view).map(({ number, wornMs, average }) => [number, wornMs / HOUR, average.days.length]),
+    [
+      [1, 21, 14],
+      [2, 21, 21],
+    ],
+  );
 });
 
-test('hours follow the clock of the place, in a half-hour zone too', () => {
-  const zone = 'Asia/Kolkata';
-  const sessions = [session('2026-06-01 00:00', '2026-06-01 12:40', zone), session('2026-06-01 13:10', null, zone)];
-  const { outByHour } = habitsOf(viewOf(sessions, '2026-06-02 08:00'), '2026-06-01', '2026-06-01');
-  assert.deepEqual(minutesByIndex(outByHour), { 12: 20, 13: 10 });
+test('a comparison needs at least half of the days of the period before', () => {
+  const changeAfter = (count) =>
+    hitRateChange(
+      comparisonOf(viewOf(days('2026-06-01', Array(46).fill(22)).slice(46 - count), '2026-07-17 09:00', FIRST_LOG), 30),
+    );
+  assert.deepEqual([31, 44, 45].map(changeAfter), [null, null, 0]);
 });
 
-test('a gap that spans unlogged days is missing data, not a break', () => {
-  const view = viewOf([...MEALS.slice(0, 3), session('2026-06-05 09:00', null)], '2026-06-06 08:00');
-  const habits = habitsOf(view, '2026-06-01', '2026-06-05');
-  assert.deepEqual([habits.count, habits.overLimit, habits.unloggedGaps, habits.loggedDays], [2, 0, 1, 2]);
-  assert.equal(breaksLine(describeDay(view, '2026-06-01')), '2 breaks, longest 1 h');
-  assert.equal(breaksLine(describeDay(view, '2026-06-03')), null);
+test('a first tap counts its day only if the goal was still in reach', () => {
+  const from = (time) => viewOf([tapped(`2026-06-01 ${time}`, null)], '2026-06-01 23:00', FIRST_LOG);
+  assert.deepEqual([from('02:00').countedFrom, from('02:01').countedFrom], ['2026-06-01', '2026-06-02']);
+  assert.equal(coverage(from('15:00')), 'Starts once your first full day is complete');
 });
 
-test('an unlogged day of 23 hours is missing data as well', () => {
-  const sessions = [session('2026-03-28 00:00', '2026-03-29 00:00'), session('2026-03-30 00:00', null)];
-  const habits = habitsOf(viewOf(sessions, '2026-03-31 08:00'), '2026-03-28', '2026-03-30');
-  assert.deepEqual([habits.count, habits.unloggedGaps], [0, 1]);
+test('counting from the first log never begins before the plan, and with no wear counts no day', () => {
+  assert.equal(viewOf(days('2025-12-01', [22]), '2026-06-01 09:00', FIRST_LOG).countedFrom, '2026-01-01');
+  assert.equal(comparisonOf(viewOf([], '2026-06-01 09:00', FIRST_LOG), 30).current.averageMs, null);
+});
+
+test('a day is tapped, estimated when most of it was filled in, unconfirmed or empty', () => {
+  const filled = (start, end) => ({ ...session(start, end), estimated: true });
+  const sessions = [
+    tapped('2026-06-01 00:00', '2026-06-01 14:00'),
+    filled('2026-06-01 15:00', '2026-06-02 14:00'),
+    tapped('2026-06-02 15:00', '2026-06-02 23:00'),
+    tapped('2026-06-04 01:00', null),
+  ];
+  const view = viewOf(sessions, '2026-06-05 09:00');
+  assert.deepEqual(
+    dayTotals(view, '2026-06-01', '2026-06-04').map(({ kind }) => kind),
+    ['tapped', 'estimated', 'empty', 'unconfirmed'],
+  );
+  assert.match(coverage(view), /^3 of 4 days logged .* 1 estimated · 1 unconfirmed$/);
+});
+
+test('a streak made by an In left running says that it is unconfirmed, up to the wearer’s answer', () => {
+  const left = tapped('2026-06-01 00:00', null);
+  const doubts = (data) => doubtLine(streaksOf(viewOf([data], '2026-06-22 09:00')).current);
+  assert.equal(doubts(left), '21 unconfirmed');
+  assert.equal(doubts({ ...left, wornUntilUtc: '2026-06-20T10:00:00.000Z' }), '2 unconfirmed');
+  assert.equal(doubts({ ...left, wornUntilUtc: '2026-06-22T06:00:00.000Z' }), null);
+});
+
+test('days off neither extend nor break a streak, and the card says how many days are left', () => {
+  const timeOff = [{ kind: 'untracked', from: '2026-06-05', to: '2026-06-06' }];
+  const view = viewOf(days('2026-06-01', [20, 20, 22, 22, 0, 23, 22, 22]), '2026-06-09 09:00', { timeOff });
+  assert.deepEqual(datesOf(streaksOf(view).current), ['03', '04', '07', '08']);
+  assert.equal(coverage(view), '5 of 7 days counted');
 });

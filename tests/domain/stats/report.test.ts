@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { reportRangeSchema } from '@/lib/domain/stats/report';
+import { reportFormSchema, reportPresets } from '@/lib/domain/stats/report';
 import { reportCsv } from '@/lib/domain/stats/report-csv';
 import { reportPage } from '@/lib/domain/stats/report-page';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
 
-import { days, reportOf, viewOf } from './histories';
+import { days, reportOf, session, viewOf, wordsOf } from './histories';
 
 const view = viewOf(days('2026-05-31', [8, 22.5, 21, 0, 9]), '2026-06-04 09:00');
 const report = (overrides) => reportOf(view, '2026-05-31', '2026-06-04', overrides);
@@ -15,22 +15,25 @@ const firstRow = (overrides) => reportCsv(report(overrides)).split('\r\n')[1];
 
 test('the spreadsheet has one row a day', () => {
   assert.deepEqual(reportCsv(report()).split('\r\n'), [
-    '\uFEFFDate,Day,Worn,Worn minutes,Goal minutes,Percent of goal,Status,Breaks,Breaks over limit,Aligner,Brand',
-    '2026-05-31,Sun,8 h 00 m,480,1320,36,Before the plan,1,1,,Spark',
-    '2026-06-01,Mon,22 h 30 m,1350,1320,102,Goal met,1,1,1,Spark',
-    '2026-06-02,Tue,21 h 00 m,1260,1320,95,Under goal,0,0,1,Spark',
-    '2026-06-03,Wed,0 h 00 m,0,1320,0,No wear logged,,,1,Spark',
-    '2026-06-04,Thu,9 h 00 m,540,1320,40,In progress,0,0,1,Spark',
+    '\uFEFFDate,Day,Worn,Worn minutes,Goal minutes,Percent of goal,Status,Breaks,Breaks over limit,Aligner,Brand,Counted,Logged as,Series,Measured',
+    '2026-05-31,Sun,8 h 00 m,480,,,Before your plan,,,,Spark,Not counted,Tapped,Aligners,Full day',
+    '2026-06-01,Mon,22 h 30 m,1350,1320,100,Goal met,1,1,1,Spark,Counted,Tapped,Aligners,Full day',
+    '2026-06-02,Tue,21 h 00 m,1260,1320,95,Under goal,0,0,1,Spark,Counted,Tapped,Aligners,Full day',
+    '2026-06-03,Wed,0 h 00 m,0,1320,0,No wear logged,,,1,Spark,Counted,,Aligners,Full day',
+    '2026-06-04,Thu,9 h 00 m,540,1320,40,In progress,,,1,Spark,Not counted,Tapped,Aligners,Full day',
     '',
   ]);
 });
 
 test('columns are split by semicolons where the comma is the decimal mark', () => {
   const conventions = { ...NEUTRAL_CONVENTIONS, decimalSeparator: ',' };
-  assert.equal(firstRow({ conventions }), '2026-05-31;Sun;8 h 00 m;480;1320;36;Before the plan;1;1;;Spark');
+  assert.equal(
+    firstRow({ conventions }),
+    '2026-05-31;Sun;8 h 00 m;480;;;Before your plan;;;;Spark;Not counted;Tapped;Aligners;Full day',
+  );
 });
 
-test('the brand stays text in a spreadsheet', () => {
+test('the brand and the name stay text in a spreadsheet', () => {
   const cells = {
     '=1+1': "'=1+1",
     ' +Smile': "' +Smile",
@@ -40,12 +43,16 @@ test('the brand stays text in a spreadsheet', () => {
     'a;=1+1': '"a;=1+1"',
     'two\nlines': '"two\nlines"',
   };
-  for (const [brand, cell] of Object.entries(cells)) assert.ok(firstRow({ brand }).endsWith(`,,${cell}`), brand);
+  for (const [brand, cell] of Object.entries(cells)) {
+    assert.ok(firstRow({ brand }).includes(`,,${cell},`), brand);
+    assert.ok(firstRow({ name: brand }).endsWith(`,${cell}`), brand);
+  }
 });
 
-test('the brand stays text on the page', () => {
-  const page = reportPage(report({ brand: '<img src="x"> & Co' }));
+test('the brand and the name stay text on the page', () => {
+  const page = reportPage(report({ brand: '<img src="x"> & Co', name: '<img> Zoë' }));
   assert.ok(page.includes('&#60;img src=&#34;x&#34;&#62; &#38; Co'));
+  assert.ok(page.includes('&#60;img&#62; Zoë'));
   assert.doesNotMatch(page, /<img/);
 });
 
@@ -75,8 +82,79 @@ test('a range longer than a week also gives the average of its last seven days',
 });
 
 test('a range that is reversed or in the future is refused by name', () => {
-  const problem = (first, last) => reportRangeSchema('2026-06-04').safeParse({ first, last }).error?.issues[0].message;
+  const problem = (first, last) =>
+    reportFormSchema('2026-06-04').safeParse({ first, last, name: '' }).error?.issues[0].message;
   assert.equal(problem('2026-06-03', '2026-06-02'), 'The first day cannot be after the last.');
   assert.equal(problem('2026-06-03', '2026-06-05'), 'Choose today or an earlier date.');
   assert.equal(problem('2026-06-04', '2026-06-04'), undefined);
+});
+
+const printed = (...source) => wordsOf(reportPage(reportOf(...source)));
+
+test('the report names each goal that it judged by, and not today’s', () => {
+  const changed = viewOf(days('2026-06-01', Array(10).fill(21)), '2026-06-11 09:00', {
+    goalHistory: [{ before: '2026-06-08', goalMin: 1200 }],
+  });
+  assert.match(printed(changed, '2026-06-01', '2026-06-07'), /Goal 20 h a day Days .* Goal hit rate 100%/);
+  assert.match(printed(changed, '2026-06-01', '2026-06-10'), /Goal 20 h a day, then 22 h a day from 8 Jun 2026 .* 70%/);
+});
+
+test('the report accounts for every day of its range', () => {
+  const [first, second, third] = days('2026-06-03', [22, 22, 22]);
+  const sessions = [
+    first,
+    second,
+    { ...third, estimated: true },
+    { ...session('2026-06-09 00:00', null), source: 'toggle' },
+  ];
+  const timeOff = [{ kind: 'pause', from: '2026-06-07', to: '2026-06-08' }];
+  const words = printed(
+    viewOf(sessions, '2026-06-11 09:00', { countFrom: 'first-log', timeOff }),
+    '2026-06-01',
+    '2026-06-11',
+  );
+  const counted = '2 tapped, 1 estimated, 2 unconfirmed, 1 with no wear logged';
+  assert.ok(
+    words.includes(
+      `11 in all: ${counted}, 5 left out (2 before the first full day of logging, 2 paused, 1 unfinished)`,
+    ),
+    words,
+  );
+});
+
+test('an aligner that the range cuts is marked as a part', () => {
+  const words = printed(viewOf(days('2026-06-01', Array(14).fill(22)), '2026-06-15 09:00'), '2026-06-05', '2026-06-14');
+  assert.match(words, /Aligner 1\* 22 h 00 m 3\/3 met Aligner 2 22 h 00 m 7\/7 met .*Aligner 1, 3 of its 7 days/);
+});
+
+test('a long report’s axis names each year', () => {
+  assert.deepEqual(reportPage(reportOf(view, '2025-09-01', '2026-06-04')).match(/>20\d\d<\/text/g), [
+    '>2025</text',
+    '>2026</text',
+  ]);
+});
+
+test('the full report of someone who joined late begins when they did', () => {
+  const joined = viewOf(days('2026-06-01', [22.5, 22.5, 22.5]), '2026-06-04 09:00', {
+    startDate: '2026-01-01',
+    countFrom: 'first-log',
+  });
+  const { range } = reportPresets(joined, { rows: () => [] }).find(({ label }) => label === 'All');
+  assert.match(printed(joined, range.first, range.last), /1 Jun 2026 – 3 Jun 2026.* Daily average 22 h 30 m .* 100%/);
+});
+
+test('the range since the last checkup passes over today’s, a booked one and other care', () => {
+  const events = [
+    ['checkup', '2026-05-02'],
+    ['checkup', '2026-06-01'],
+    ['cleaning', '2026-06-02'],
+    ['checkup', '2026-06-04'],
+    ['checkup', '2026-07-01'],
+  ];
+  const rangeFor = (list) =>
+    reportPresets(view, { rows: () => list.map(([type, date]) => ({ data: { type, date } })) }).find(
+      ({ value }) => value === 'checkup',
+    )?.range;
+  assert.deepEqual(rangeFor(events), { first: '2026-06-01', last: '2026-06-03' });
+  assert.equal(rangeFor(events.slice(2)), undefined);
 });

@@ -1,0 +1,142 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Svg, { G, type PathProps } from 'react-native-svg';
+
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
+import { isBlank } from '@/lib/domain/stats/bars';
+import { isWeekend } from '@/lib/domain/stats/periods';
+import { RHYTHM_KINDS, type RhythmKind, rhythmOf, type RhythmRow, spokenRow } from '@/lib/domain/stats/rhythm';
+import { layOutRhythm } from '@/lib/domain/stats/rhythm-layout';
+import { formatRange, NO_FIGURE } from '@/lib/domain/stats/wording';
+import { type LocalDate, weekdayOf } from '@/lib/domain/time/dates';
+import { formatDate, formatDuration } from '@/lib/domain/time/format';
+import type { WearView } from '@/lib/domain/wear/view';
+import { fonts, space, themedStyles, typography, useTheme } from '@/theme';
+import type { Colors } from '@/theme/tokens';
+
+import { LARGEST_CHART_TEXT, linePaint, stripePaint } from './chart-look';
+import { Key, type KeyEntry } from './Key';
+import { Captions, Shape } from './Shape';
+import { useChartSize } from './useChartSize';
+
+const ROW_HEIGHT = 19;
+const MARGIN = { date: 46, total: 58 };
+
+const LABELS: Record<RhythmKind, string> = {
+  tapped: 'Worn',
+  estimated: 'Estimated',
+  unconfirmed: 'Unconfirmed',
+  break: 'Break',
+};
+
+function paintsOf(colors: Colors): Record<RhythmKind, PathProps> {
+  return {
+    tapped: { fill: colors.sageSoft },
+    estimated: { fill: colors.sageSoft },
+    unconfirmed: { fill: colors.track, stroke: colors.outline, strokeWidth: 0.8, strokeDasharray: '3 2.5' },
+    break: { fill: colors.clay },
+  };
+}
+
+/** The words at either end of a row. Weekends are in bold, so that their pattern is easy to pick out. */
+function RowWords({ row, height, isChosen }: { row: RhythmRow; height: number; isChosen: boolean }): ReactNode {
+  const styles = useStyles();
+  const conventions = useConventions();
+  const { bar, day } = row;
+  const weekend = isWeekend(weekdayOf(day.date));
+  const words = { variant: 'small', tabular: true, maxFontSizeMultiplier: LARGEST_CHART_TEXT } as const;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={spokenRow(row, conventions)}
+      style={[styles.row, isChosen && styles.chosen, { height }]}
+    >
+      <Text {...words} strong={weekend} color={weekend ? 'ink' : 'inkMuted'}>
+        {formatDate(day.date, 'weekday', conventions)} {Number(day.date.slice(8))}
+      </Text>
+      <Text {...words} color={bar.standing === 'missed' ? 'clayText' : 'inkMuted'}>
+        {day.wornMs > 0 && !isBlank(bar) ? formatDuration(day.wornMs) : NO_FIGURE}
+      </Text>
+    </View>
+  );
+}
+
+interface RhythmProps {
+  view: WearView;
+  first: LocalDate;
+  last: LocalDate;
+  /** The day whose bar is being read. */
+  chosen: LocalDate | null;
+}
+
+export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const conventions = useConventions();
+  const { width, textScale, onLayout } = useChartSize();
+  const rows = rhythmOf(view, { first, last });
+  if (rows.every(({ pieces }) => pieces.length === 0)) return null;
+
+  const [rowHeight, fontSize] = [Math.round(ROW_HEIGHT * textScale), typography.small.fontSize * textScale];
+  const plot = {
+    left: MARGIN.date * textScale,
+    top: rowHeight,
+    width: width - (MARGIN.date + MARGIN.total) * textScale,
+    height: rows.length * rowHeight,
+  };
+  const layout = layOutRhythm(rows, plot, fontSize, conventions);
+  const paints = paintsOf(colors);
+  const entries = RHYTHM_KINDS.filter((kind) => layout.paths[kind] !== '').map((kind): KeyEntry => {
+    const stripes: KeyEntry['marks'] = kind === 'estimated' ? [['stripes', stripePaint(colors)]] : [];
+    return { label: LABELS[kind], marks: [['swatch', paints[kind]], ...stripes] };
+  });
+
+  return (
+    <Card testID="rhythm">
+      <Row wrap justify="space-between" align="baseline" gap="xs">
+        <Text variant="label" level={2}>
+          Daily rhythm
+        </Text>
+        <Text variant="caption">
+          {formatRange({ first: rows[0].day.date, last: rows[rows.length - 1].day.date }, view.today, conventions)}
+        </Text>
+      </Row>
+      <View onLayout={onLayout} style={{ paddingVertical: rowHeight }}>
+        {rows.map((row) => (
+          <RowWords key={row.day.date} row={row} height={rowHeight} isChosen={row.day.date === chosen} />
+        ))}
+        <View aria-hidden style={styles.picture}>
+          <Svg width={width} height={plot.height + 2 * rowHeight}>
+            <Shape d={layout.tracksPath} paint={linePaint(colors.border)} />
+            <Shape d={layout.paths.tapped + layout.paths.estimated} paint={paints.tapped} />
+            <Shape d={layout.stripesPath} paint={stripePaint(colors)} />
+            <Shape d={layout.paths.unconfirmed} paint={paints.unconfirmed} />
+            <Shape d={layout.gridPath} paint={linePaint(colors.borderStrong)} />
+            <Shape d={layout.paths.break} paint={paints.break} />
+            <G fontFamily={fonts.regular} fontSize={fontSize} fill={colors.inkMuted} textAnchor="middle">
+              <Captions captions={layout.captions} />
+            </G>
+          </Svg>
+        </View>
+      </View>
+      <Key entries={entries} />
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  picture: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginHorizontal: -space.xs,
+    paddingHorizontal: space.xs,
+    borderRadius: space.xs,
+  },
+  chosen: { backgroundColor: colors.track },
+}));

@@ -1,0 +1,143 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { breakLimits } from '@/lib/domain/alerts/out-limits';
+import { weekdaysThatStandOut } from '@/lib/domain/stats/break-patterns';
+import { breaksLine, closingTheGapLine, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/break-wording';
+import { breakHabits } from '@/lib/domain/stats/breaks';
+import { reportCsv } from '@/lib/domain/stats/report-csv';
+import { rhythmOf } from '@/lib/domain/stats/rhythm';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { MINUTE, toIso } from '@/lib/domain/time/units';
+import { countedDays } from '@/lib/domain/wear/averages';
+import { describeDay } from '@/lib/domain/wear/day';
+
+import { seededRandom } from '../../support/random';
+import { at, LIMITS, reportOf, rowsOf, session, viewOf, withBreaks } from './histories';
+
+const habitsOf = (view, limits = LIMITS) => breakHabits(view, countedDays(view, '2026-01-01', view.today), limits);
+/** The first of the days is a Monday. */
+const habitsOver = (length, breaksOn) =>
+  habitsOf(
+    viewOf(
+      withBreaks(
+        '2026-06-01',
+        Array.from({ length }, (_, day) => breaksOn(day)),
+      ),
+      '2026-09-01 09:00',
+    ),
+  );
+const weekdayFinding = (habits) => outByWeekdayChart(habits, NEUTRAL_CONVENTIONS).finding;
+const minutesByPart = (habits) => outByPartChart(habits).entries.map(({ ms }) => ms / MINUTE);
+
+const USUAL = ['08:00-08:35', '18:30-19:30'];
+const MEALS = [
+  session('2026-06-01 00:00', '2026-06-01 07:45'),
+  session('2026-06-01 08:15', '2026-06-01 12:00'),
+  session('2026-06-01 13:00', '2026-06-01 23:00'),
+  session('2026-06-02 00:30', '2026-06-03 08:00'),
+];
+const meals = viewOf(MEALS, '2026-06-03 08:00');
+
+test('a break is counted whole, on the day that it began and in the part of the day that holds its middle', () => {
+  const habits = habitsOf(meals);
+  assert.deepEqual([habits.count, habits.medianMs / MINUTE, habits.overLimit, habits.days.length], [3, 60, 1, 2]);
+  assert.deepEqual(minutesByPart(habits), [15, 30, 0, 0, 45]);
+});
+
+test('a break across midnight is one break on the screen and in the spreadsheet', () => {
+  const lines = ['2026-06-01', '2026-06-02'].map((date) => breaksLine(describeDay(meals, date)));
+  assert.deepEqual(lines, ['3 breaks, longest 1 h 30 m', '30 m out from the night before']);
+  assert.deepEqual(
+    rowsOf(reportCsv(reportOf(meals, '2026-06-01', '2026-06-02'))).map((row) => row.Breaks),
+    ['3', '0'],
+  );
+});
+
+test('a fumble of seconds is not worn time, and is no break', () => {
+  const sessions = withBreaks('2026-06-01', [['09:00-09:00', '10:00-10:00', '12:00-12:40']]);
+  for (const index of [1, 2]) sessions[index].startUtc = toIso(Date.parse(sessions[index].startUtc) + 2000);
+  const view = viewOf(sessions, '2026-06-02 00:00');
+  const [habits, day] = [habitsOf(view), describeDay(view, '2026-06-01')];
+  assert.deepEqual([habits.count, habits.medianMs, day.breaks.length], [1, 40 * MINUTE, 1]);
+  assert.deepEqual([breaksLine(day), day.wornMs], ['1 break of 40 m', 1400 * MINUTE - 4000]);
+});
+
+test('a break is held to a limit of its own, or else to the one that the plan had then', () => {
+  const own = { rows: () => [{ data: { limitMin: 120, outAtUtc: MEALS[2].endUtc } }] };
+  assert.equal(habitsOf(meals, breakLimits({ outLimitMin: 60 }, own)).overLimit, 0);
+  const lowered = { outLimitMin: 30, limitHistory: [{ until: toIso(at('2026-06-03 07:00')), limitMin: 60 }] };
+  assert.equal(habitsOf(meals, breakLimits(lowered, { rows: () => [] })).overLimit, 1);
+});
+
+test('the gaps of estimated days are no breaks, and those days are in no divisor', () => {
+  const sessions = withBreaks('2026-06-01', [USUAL, USUAL]).map((data, index) => ({ ...data, estimated: index > 2 }));
+  const habits = habitsOf(viewOf(sessions, '2026-06-03 00:00'));
+  assert.deepEqual([habits.count, habits.days.length], [2, 1]);
+});
+
+test('times of day follow the clock of the place, in the figures and in the rhythm view', () => {
+  const zone = 'Asia/Kolkata';
+  const sessions = [session('2026-06-01 00:00', '2026-06-01 12:00', zone), session('2026-06-01 12:45', null, zone)];
+  const view = viewOf(sessions, '2026-06-02 08:00');
+  assert.deepEqual(minutesByPart(habitsOf(view)), [0, 45, 0, 0, 0]);
+  const [{ pieces }] = rhythmOf(view, { first: '2026-05-20', last: '2026-06-01' });
+  assert.deepEqual(
+    pieces.map(({ kind, from, to }) => [kind, from * 24, to * 24]),
+    [
+      ['tapped', 0, 12],
+      ['tapped', 12.75, 24],
+      ['break', 12, 12.75],
+    ],
+  );
+});
+
+test('a gap that spans unlogged days is missing data, not a break', () => {
+  const view = viewOf([...MEALS.slice(0, 3), session('2026-06-05 09:00', null)], '2026-06-06 08:00');
+  const habits = habitsOf(view);
+  assert.deepEqual([habits.count, habits.overLimit, habits.unloggedGaps, habits.days.length], [2, 0, 1, 2]);
+  assert.equal(breaksLine(describeDay(view, '2026-06-01')), '2 breaks, longest 1 h');
+  assert.equal(breaksLine(describeDay(view, '2026-06-03')), null);
+});
+
+test('an unlogged day of 23 hours is missing data as well', () => {
+  const sessions = [session('2026-03-28 00:00', '2026-03-29 00:00'), session('2026-03-30 00:00', null)];
+  const habits = habitsOf(viewOf(sessions, '2026-03-31 08:00', { startDate: '2026-03-28' }));
+  assert.deepEqual([habits.count, habits.unloggedGaps], [0, 1]);
+});
+
+test('a dinner across two clock hours is the longest time out, and equal days make no claim about a weekday', () => {
+  const week = habitsOver(7, () => USUAL);
+  assert.equal(outByPartChart(week).finding, 'Out the most in the evening: 1 h a day on average.');
+  assert.equal(weekdayFinding(week), 'Too few days to compare weekdays.');
+  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No weekday stands out.');
+});
+
+test('one long evening is no habit', () => {
+  const habits = habitsOver(28, (day) => ['08:00-08:30', day === 9 ? '17:00-23:00' : '18:30-19:00']);
+  assert.equal(outByPartChart(habits).finding, 'No time of day stands out so far.');
+  assert.equal(weekdayFinding(habits), 'No weekday stands out.');
+});
+
+test('a weekday or a weekend that is longer every week is named', () => {
+  const longOn = (...weekdays) =>
+    weekdayFinding(habitsOver(28, (day) => [weekdays.includes(day % 7) ? '18:00-20:00' : '18:30-19:30']));
+  assert.equal(longOn(4), 'Out the most on Fridays: 2 h on average, against 1 h on other days.');
+  assert.equal(longOn(5, 6), 'Out the most at weekends: 2 h on average, against 1 h on other days.');
+});
+
+test('months of chance scatter seldom make a claim about a weekday', () => {
+  const random = seededRandom(12);
+  const month = () =>
+    Array.from({ length: 7 }, () => Array.from({ length: 4 }, () => random.between(60, 180) * MINUTE));
+  const claims = Array.from({ length: 1000 }, month).filter((samples) => weekdaysThatStandOut(samples).length > 0);
+  assert.ok(claims.length < 30, `${claims.length} of 1000`);
+});
+
+test('the cut that would close the gap is the smallest that wins half of the missed days', () => {
+  const dinners = ['19:00', '19:42', '19:44', '19:45', '21:30'];
+  const habits = habitsOver(15, (day) => ['08:00-08:30', `18:00-${dinners[day % 5]}`]);
+  assert.equal(closingTheGapLine(habits), '15 m less out in the evening would have met your goal on 9 more days.');
+  assert.equal(closingTheGapLine(habitsOver(7, () => USUAL)), null);
+  assert.equal(closingTheGapLine(habitsOver(7, () => ['12:00-18:00'])), null);
+});

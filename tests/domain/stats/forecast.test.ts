@@ -1,0 +1,40 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { HOUR, MINUTE } from '@/lib/domain/time/units';
+import { outlookOf, outTimeLeftMs, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
+
+import { session, viewOf } from './histories';
+
+const [BERLIN, NEW_YORK] = ['Europe/Berlin', 'America/New_York'];
+
+/** The view on landing with a session still open, and the views straight after an Out and after the In that follows. */
+function aroundTheNextTap(open, now, deviceTz) {
+  const next = session(now, null, deviceTz);
+  const ended = { ...open, endUtc: next.startUtc };
+  return [[open], [ended], [ended, next]].map((sessions) => viewOf(sessions, now, { deviceTz }));
+}
+
+test('after a flight east, the next tap does not overturn the forecast', () => {
+  const views = aroundTheNextTap(session('2026-06-10 19:30', null, NEW_YORK), '2026-06-11 08:00', BERLIN);
+  assert.deepEqual(views.map(outTimeLeftMs), Array(3).fill(-4 * HOUR));
+  assert.equal(spareTimeLine(outlookOf(views[0])), '18 h still possible today');
+});
+
+test('after a flight west, the forecast is for the device’s day, and says what the ring will show next', () => {
+  const views = aroundTheNextTap(session('2026-06-10 06:00', null, BERLIN), '2026-06-10 19:00', NEW_YORK);
+  const [before, after] = views.map(outlookOf);
+  assert.deepEqual(views.map(outTimeLeftMs), Array(3).fill(HOUR));
+  assert.deepEqual([before.day.date, before.foreignZone, after.day.wornMs], ['2026-06-11', BERLIN, 18 * HOUR]);
+  assert.equal(
+    reachLine(before),
+    'Wear counts by Berlin time until your next tap. After it, the ring shows today here: 18 h so far.',
+  );
+});
+
+test('out time falls minute for minute during a break, and there is none to count on a day off', () => {
+  const sessions = [session('2026-06-10 00:00', '2026-06-10 12:00')];
+  const left = (time, more) => outTimeLeftMs(viewOf(sessions, `2026-06-10 ${time}`, more));
+  assert.deepEqual([left('12:00'), left('12:25')], [120 * MINUTE, 95 * MINUTE]);
+  assert.equal(left('12:25', { timeOff: [{ kind: 'pause', from: '2026-06-10' }] }), null);
+});
