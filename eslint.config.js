@@ -8,7 +8,9 @@ const LAYERS = [
   'components',
   'hooks',
   'theme',
+  'lib/outside',
   'lib/alerts',
+  'lib/backup',
   'lib/photos',
   'lib/sync',
   'lib/store',
@@ -57,15 +59,10 @@ module.exports = defineConfig([
         { selector: "CallExpression[callee.name='moment']", message: PROCESS_ZONE },
         { selector: "CallExpression[callee.property.name='guess']", message: PROCESS_ZONE },
         { selector: "NewExpression[callee.name='Date'][arguments.length>1]", message: PROCESS_ZONE },
-        {
-          selector: 'ImportSpecifier[imported.name=/^(create|useStore|useSyncExternalStore)$/]',
-          message: 'This goes stale on a covered screen. Use lib/device/shared-state.ts.',
-        },
       ],
     },
   },
   { files: ['lib/device/notifications.ts'], rules: { 'no-restricted-imports': 'off' } },
-  { files: ['lib/device/shared-state.ts'], rules: { 'no-restricted-syntax': 'off' } },
   {
     files: ['lib/domain/**'],
     rules: {

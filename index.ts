@@ -1,12 +1,16 @@
 import 'expo-router/entry';
 
+import { watchBrowserBack } from '@/components/ui/browser-back';
 import { startCalendarSync } from '@/lib/alerts/calendar-sync';
 import { startAlerts } from '@/lib/alerts/start';
 import { followReleases } from '@/lib/device/updates';
+import { startOutsideTaps } from '@/lib/outside/start';
 import { runPhotoSync } from '@/lib/photos/sync';
 
 // These follow the store and not a screen, as a notification can start the app without drawing one.
 startAlerts();
+startOutsideTaps(null);
 startCalendarSync();
 runPhotoSync();
 followReleases();
+watchBrowserBack();

@@ -3,7 +3,7 @@ const UNCOMPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@react-navigation',
+  'standard-navigation',
   '@notifee',
   '@noble',
   '@likashefqet',

@@ -1,9 +1,9 @@
-import { DarkTheme, DefaultTheme, ThemeProvider } from '@react-navigation/native';
-import { type ErrorBoundaryProps, SplashScreen } from 'expo-router';
+import { DarkTheme, DefaultTheme, type ErrorBoundaryProps, SplashScreen, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 
+import { PressReporter } from '@/components/alerts/PressReporter';
 import { Gate } from '@/components/shell/Gate';
 import { Trouble } from '@/components/shell/Trouble';
 import { ConfirmHost } from '@/components/ui/confirm';
@@ -56,6 +56,7 @@ function App(): ReactNode {
       )}
       <ToastHost />
       <ConfirmHost key={phase} />
+      <PressReporter />
     </ThemeProvider>
   );
 }

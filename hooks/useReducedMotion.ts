@@ -1,8 +1,7 @@
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
-import { sharedState } from '@/lib/device/shared-state';
-
-const useMotionSetting = sharedState<{ reduced: boolean }>((set) => {
+const useMotionSetting = create<{ reduced: boolean }>((set) => {
   const follow = (reduced: boolean): void => set({ reduced });
   void AccessibilityInfo.isReduceMotionEnabled().then(follow);
   AccessibilityInfo.addEventListener('reduceMotionChanged', follow);

@@ -31,6 +31,10 @@
       #root {
         display: flex;
       }
+      /* A sheet leaves with its screen and keeps what was typed: see components/ui/ModalLayer.tsx. */
+      body > div:has([data-screen-covered]) {
+        display: none;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #1b241a;

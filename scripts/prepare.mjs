@@ -1,7 +1,7 @@
 // npm runs this when it packs the project or installs it from Git, and both need the build.
-// It also runs it after a plain install in a checkout, which does not.
+// It also runs it after a plain install in a checkout, which needs only the patches.
 import { execSync } from 'node:child_process';
-import { realpathSync } from 'node:fs';
+import { existsSync, realpathSync } from 'node:fs';
 
 const isPacking = ['pack', 'publish'].includes(process.env.npm_command);
 const isDependency =
@@ -9,3 +9,4 @@ const isDependency =
 
 // The output goes to stderr, as callers of `npm pack` read the tarball's name from stdout.
 if (isPacking || isDependency) execSync('npm run build', { stdio: ['ignore', 2, 2] });
+else if (existsSync('node_modules/patch-package')) await import('./patch.mjs');

@@ -1,34 +1,31 @@
-import { Tabs } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
+import { enableScreens } from 'react-native-screens';
 
 import { TabBar, TABS, useTabBarLift } from '@/components/shell/TabBar';
-import { StatsPreload } from '@/components/stats/StatsPreload';
 import { FootClearance } from '@/components/ui/Screen';
+import { WithUndoBar } from '@/components/wear/UndoBar';
 import { size } from '@/theme';
 
-function loadStats(): Promise<unknown> {
-  return Promise.all([import('./stats/_layout'), import('./stats/index')]);
-}
+// Phones do this by default. In a browser, a covered tab would otherwise stay within reach of the keyboard.
+if (Platform.OS === 'web') enableScreens();
 
 export default function TabsLayout(): ReactNode {
   return (
     <FootClearance value={useTabBarLift() + size.tabBar}>
-      <Tabs
-        // A browser's Back retraces every step, while a phone's visits each tab once.
-        backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-        screenOptions={{ headerShown: false, freezeOnBlur: true }}
-        tabBar={(props) => (
-          <>
-            <TabBar {...props} />
-            <StatsPreload navigation={props.navigation} load={loadStats} />
-          </>
-        )}
-      >
-        {TABS.map(({ route }) => (
-          <Tabs.Screen key={route} name={route} />
-        ))}
-      </Tabs>
+      <WithUndoBar>
+        <Tabs
+          // A browser's Back retraces every step, while a phone's visits each tab once.
+          backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
+          screenOptions={{ headerShown: false, freezeOnBlur: true }}
+          tabBar={(props) => <TabBar {...props} />}
+        >
+          {TABS.map(({ route }) => (
+            <Tabs.Screen key={route} name={route} />
+          ))}
+        </Tabs>
+      </WithUndoBar>
     </FootClearance>
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { usePreventRemove } from '@react-navigation/native';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import { router, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';

@@ -1,6 +1,6 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { LinearGradient } from 'expo-linear-gradient';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -100,8 +100,8 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.bar,
     boxShadow: `0 8px 24px ${colors.shadow}, 0 2px 6px ${colors.shadow}`,
   },
-  fade: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
-  frost: { ...StyleSheet.absoluteFillObject, borderRadius: radius.bar, overflow: 'hidden' },
+  fade: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
+  frost: { ...StyleSheet.absoluteFill, borderRadius: radius.bar, overflow: 'hidden' },
   tabs: {
     height: size.tabBar,
     flexDirection: 'row',

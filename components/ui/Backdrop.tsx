@@ -54,7 +54,7 @@ export function Backdrop({ tone }: { tone?: BackdropTone }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { ...StyleSheet.absoluteFillObject, overflow: 'hidden', pointerEvents: 'none' },
+  backdrop: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'none' },
   wash: { height: 340 },
   upperDisc: { position: 'absolute', top: -170, right: -130, width: 400, height: 400, borderRadius: 200 },
   lowerDisc: { position: 'absolute', left: -170, width: 370, height: 370, borderRadius: 185 },

@@ -1,12 +1,13 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext } from 'expo-router/react-navigation';
 import { type ReactNode, useContext, useEffect, useId, useState } from 'react';
 import { Modal, Platform } from 'react-native';
+import { create } from 'zustand';
 
-import { sharedState } from '@/lib/device/shared-state';
+import { useIsInView } from '@/hooks/useIsInView';
 
 import { useBrowserBack } from './browser-back';
 
-const useLayers = sharedState<{ open: string[] }>(() => ({ open: [] }));
+const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
 
 const openLayers = (): string[] => useLayers.getState().open;
 
@@ -14,8 +15,7 @@ const openLayers = (): string[] => useLayers.getState().open;
 const DISMISSAL_MS = 100;
 
 /**
- * False while the screen around it is covered, as react-native-web's modal lies outside that screen and would stay.
- * False at first too: of two modals that mount together, react-native-web would give Escape to the outer one.
+ * False at first: of two modals that mount together, react-native-web would give Escape to the outer one.
  */
 function useIsShown(): boolean {
   const [isShown, setShown] = useState(false);
@@ -24,15 +24,12 @@ function useIsShown(): boolean {
     const mustWait = Platform.OS === 'ios' && openBefore.some((other) => !openLayers().includes(other));
     const timer = mustWait ? setTimeout(() => setShown(true), DISMISSAL_MS) : undefined;
     setShown(!mustWait);
-    return () => {
-      clearTimeout(timer);
-      setShown(false);
-    };
+    return () => clearTimeout(timer);
   }, [openBefore]);
   return isShown;
 }
 
-/** Android dismisses a modal whose screen is covered, as by a tapped alert, and only a new one will show again. */
+/** Android dismisses a modal whose screen is covered, as by a tapped alert, and shows it again only when a prop changes. */
 function useReturnCount(): number {
   const screen = useContext(NavigationContext);
   const [count, setCount] = useState(0);
@@ -61,23 +58,27 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   const isShown = useIsShown();
   const returns = useReturnCount();
   useFocusReturn();
-  useBrowserBack(onRequestClose);
+  const inView = useIsInView();
+  useBrowserBack(inView ? onRequestClose : null);
   const covered = useLayers(({ open }) => open.includes(id) && open.at(-1) !== id);
   useEffect(() => {
+    if (!inView) return;
     useLayers.setState(({ open }) => ({ open: [...open, id] }));
     return () => useLayers.setState(({ open }) => ({ open: open.filter((other) => other !== id) }));
-  }, [id]);
+  }, [id, inView]);
   if (!isShown) return null;
   return (
     <Modal
-      key={returns}
+      testID={`modal-${returns}`}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={label}
       // A phone does this itself, and there an inner sheet would be hidden along with the one that holds it.
       aria-hidden={Platform.OS === 'web' && covered}
-      onRequestClose={onRequestClose}
+      onRequestClose={inView ? onRequestClose : undefined}
+      // A browser's modal lies outside its screen, so public/index.html hides it while that screen is covered.
+      {...(!inView && { dataSet: { screenCovered: true } })}
     >
       {children}
     </Modal>

@@ -28,7 +28,6 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls itself. */
   scroll?: boolean;
-  /** They are unmounted while the screen is covered, so what is typed must be held outside the sheet. */
   children: ReactNode;
   testID?: string;
 }
@@ -94,7 +93,7 @@ const SIDE = size.gutter + space.xs;
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', overflow: 'hidden' },
   centred: { justifyContent: 'center' },
-  scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   sheet: {
     flexShrink: 1,
     width: '100%',

@@ -2,23 +2,25 @@ import { type Href, router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
+import { useIsInView } from '@/hooks/useIsInView';
 import { size, typography } from '@/theme';
 
 import { IconButton } from './Button';
 import { Row, Stack } from './Layout';
 import { LARGE_TYPE_SCALE, Text } from './Text';
 
-/** After a direct link there is nothing to go back to, so this goes to `fallback`. */
+/** Closes the screen. After a direct link no screen lies under it, so `fallback` takes its place. */
 export function goBack(fallback: Href): void {
-  if (router.canGoBack()) router.back();
+  if (router.canDismiss()) router.back();
   else router.replace(fallback);
 }
 
 /** Names the browser's tab. */
 export function usePageTitle(pageTitle: string): void {
+  const inView = useIsInView();
   useEffect(() => {
-    if (Platform.OS === 'web') document.title = `${pageTitle} · Aligner Tracker`;
-  }, [pageTitle]);
+    if (Platform.OS === 'web' && inView) document.title = `${pageTitle} · Aligner Tracker`;
+  }, [pageTitle, inView]);
 }
 
 export interface TitleBlockProps {

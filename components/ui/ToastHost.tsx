@@ -2,8 +2,8 @@ import { type ReactNode, useEffect, useId } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { create } from 'zustand';
 
-import { sharedState } from '@/lib/device/shared-state';
 import { SECOND } from '@/lib/domain/time/units';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -25,7 +25,7 @@ type Message = Pick<ToastConfigParams<ToastExtras | undefined>, 'type' | 'text1'
  * A modal covers the root's toast, so the topmost one draws the message in its place. The root still owns it,
  * as a form says that it has saved just when its sheet closes.
  */
-const useShown = sharedState<{ message: Message | null; modals: string[] }>(() => ({ message: null, modals: [] }));
+const useShown = create<{ message: Message | null; modals: string[] }>(() => ({ message: null, modals: [] }));
 
 /** A tap puts it away, as it lies over the back button. */
 function MessageCard({ type, text1, text2, props }: Message): ReactNode {

@@ -1,3 +1,4 @@
+// Lets a browser's Back close a sheet, as Android's does. The browser takes the step, and this module takes it back.
 import { useEffect, useRef } from 'react';
 
 interface Entry {
@@ -15,12 +16,11 @@ interface Navigation {
 
 const { navigation } = window as { navigation?: Navigation };
 
-/** Innermost last. */
+/** What each open sheet or dialog does on Back, innermost last. */
 const holders: (() => void)[] = [];
 let place: { state: unknown; url: string };
 let returningTo: number | null = null;
-const afterReturn: (() => void)[] = [];
-/** The first entry of a visit, once it has been doubled. */
+/** The history entry that `ensureEarlierEntry` added, if it had to. */
 let spareIndex: number | null = null;
 
 /** A browser lets a page refuse only one step in a row, so the step is hidden from the router and undone. */
@@ -35,14 +35,7 @@ function undoStep(event: PopStateEvent, from: Entry, { index, url }: Entry): voi
   event.stopImmediatePropagation();
   if (index !== returningTo) return history.go(returningTo - index);
   returningTo = null;
-  for (const write of afterReturn.splice(0)) write();
   holders.at(-1)?.();
-}
-
-/** While a step is being undone the browser is on another screen's entry, which a write would spoil. */
-export function onOwnEntry(write: () => void): void {
-  if (returningTo === null) write();
-  else afterReturn.push(write);
 }
 
 /** An older browser does not tell which way the step went, so the place is added to the history again. */
@@ -53,7 +46,6 @@ function undoUnknownStep(event: PopStateEvent): void {
   holders.at(-1)?.();
 }
 
-/** Called before the router starts, as only an earlier listener can hide a step from it. */
 export function watchBrowserBack(): void {
   if (!navigation) return window.addEventListener('popstate', undoUnknownStep);
   let left = navigation.currentEntry;

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { create } from 'zustand';
 
-import { sharedState } from '@/lib/device/shared-state';
 import { radius, space, themedStyles } from '@/theme';
 
 import { Button } from './Button';
@@ -18,7 +18,7 @@ export interface Question {
   destructive?: boolean;
 }
 
-const useAsking = sharedState<{ open: (Question & { resolve(agreed: boolean): void }) | null }>(() => ({ open: null }));
+const useAsking = create<{ open: (Question & { resolve(agreed: boolean): void }) | null }>(() => ({ open: null }));
 
 function answer(agreed: boolean): void {
   const { open } = useAsking.getState();
@@ -87,7 +87,7 @@ export function ConfirmHost(): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   scrim: {
-    ...StyleSheet.absoluteFillObject,
+    ...StyleSheet.absoluteFill,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xl,

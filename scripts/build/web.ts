@@ -3,17 +3,14 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { filesUnder, ROOT, run } from '../project';
+import { filesUnder, run } from '../project';
 import { addServiceWorker } from './offline';
-import { arrangeScripts } from './page';
-import { writeTrimmedFiles } from './trim';
 
 export const WEB_INPUTS = [
   ...['index.ts', 'app', 'components', 'hooks', 'theme', 'lib', 'assets', 'public', 'web'],
-  ...['app.json', 'babel.config.js', 'metro.config.js', 'scripts/build'],
+  ...['app.json', 'babel.config.js', 'patches', 'scripts/build'],
 ];
 
-const TRIMMED = path.join(ROOT, 'dist/trimmed');
 const COMPRESSIBLE = /\.(js|css|html|json|webmanifest|svg|ttf|wasm|ico)$/;
 
 /** The server sends these as they are, so it spends no time compressing. */
@@ -25,10 +22,7 @@ async function writeCompressedCopies(file: string, quick: boolean): Promise<void
 }
 
 export async function buildWeb(folder: string, quick: boolean): Promise<void> {
-  await writeTrimmedFiles(TRIMMED);
-  const env = { ...process.env, WEB_TRIMMED_FILES: TRIMMED };
-  run('expo', ['export', '--platform', 'web', '--output-dir', folder], { env });
-  await arrangeScripts(folder);
+  run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
   await rm(path.join(folder, 'metadata.json'));
   await addServiceWorker(folder);
   const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));

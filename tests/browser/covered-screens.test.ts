@@ -5,14 +5,10 @@ import { expect, test } from './support';
 // Just past a whole minute, so that no tick of the clock redraws a stale screen in time to pass.
 test.use({ now: '2026-12-16T12:00:01Z', plan: { startDate: '2026-12-10' } });
 
-/** React puts a covered screen to sleep in an idle moment. */
-const untilAsleep = (page) => page.waitForTimeout(1000);
-
 /** Reaches a tab from under a sheet too, as a tapped alert does. */
 async function switchTo(page, tab) {
   await page.getByTestId(`tab-${tab}`).dispatchEvent('click');
   await expect(page.getByTestId(`tab-${tab}`)).toHaveAttribute('aria-selected', 'true');
-  await untilAsleep(page);
 }
 
 test('a list shows what was pulled while it was covered', async ({ app, page, account }) => {
@@ -23,7 +19,6 @@ test('a list shows what was pulled while it was covered', async ({ app, page, ac
   const data = { amountMinor: 100, currency: 'GBP', category: 'other', date: '2026-12-15' };
   await account.seed([{ entity: 'Expense', id: randomUUID(), data }]);
   await Promise.all([page.waitForResponse(/sync\/pull/), app.bringToForeground()]);
-  await untilAsleep(page);
   await switchTo(page, 'more');
   await expect(page.getByTestId('expense-row')).toHaveCount(1);
 });
@@ -34,9 +29,7 @@ test('Today rolls over at a midnight that passes under the log', async ({ app, p
   await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
   for (const tab of ['more', 'today']) await switchTo(page, tab);
   await page.getByRole('link', { name: 'Wear log', exact: true }).click();
-  await untilAsleep(page);
   await page.clock.fastForward('12:15:00');
-  await untilAsleep(page);
   await page.getByTestId('back').click();
   await expect(page.getByTestId('today-worn')).toHaveText('0 h 15 m');
 });

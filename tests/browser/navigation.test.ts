@@ -10,7 +10,7 @@ test('a direct link opens, survives a reload, and has a way back', async ({ app,
   await expect(page).toHaveTitle('More · Aligner Tracker');
 });
 
-test('only the screen in view is in the page, and a covered one keeps its state and place', async ({ app, page }) => {
+test('only the screen in view can be reached, and a covered one keeps its state and place', async ({ app, page }) => {
   await page.setViewportSize({ width: 390, height: 420 });
   await app.open('/more');
   const lastRow = page.getByRole('main').getByRole('button').last();
@@ -18,11 +18,11 @@ test('only the screen in view is in the page, and a covered one keeps its state 
   await expect(page.getByRole('heading', { level: 1 })).not.toBeInViewport();
   await page.getByTestId('tab-calendar').click();
   await expect(page).toHaveTitle('Calendar · Aligner Tracker');
-  await expect(page.locator('main, [role=main]')).toHaveCount(1);
+  await expect(page.getByRole('main')).toHaveCount(1);
 
   await page.getByTestId('tab-more').click();
   await expect(page).toHaveTitle('More · Aligner Tracker');
-  await expect(page.locator('main, [role=main]')).toHaveCount(1);
+  await expect(page.getByRole('main')).toHaveCount(1);
   await expect(lastRow).toBeInViewport();
 });
 

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext } from 'expo-router/react-navigation';
 import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
 import { useState } from 'react';
 import {
@@ -110,17 +110,20 @@ test('on iOS, a sheet that the keyboard has shrunk scrolls to the field being ty
 });
 
 test('on Android, a sheet is shown anew when its screen returns, with what was typed', () => {
-  const listeners = {};
-  const navigation = { addListener: (type, listener) => void (listeners[type] = listener) };
+  const onFocus = [];
+  const navigation = {
+    isFocused: () => true,
+    addListener: (type, listener) => void (type === 'focus' && onFocus.push(listener)),
+  };
   render(
     <NavigationContext value={navigation}>
       <NoteSheet />
     </NavigationContext>,
   );
   fireEvent.changeText(screen.getByTestId('note'), 'New elastics');
-  const before = screen.UNSAFE_getByType(Modal).instance;
-  act(() => listeners.focus?.());
-  expect(screen.UNSAFE_getByType(Modal).instance !== before).toBe(Platform.OS === 'android');
+  const before = screen.UNSAFE_getByType(Modal).props.testID;
+  act(() => onFocus.forEach((listener) => listener()));
+  expect(screen.UNSAFE_getByType(Modal).props.testID !== before).toBe(Platform.OS === 'android');
   expect(screen.getByTestId('note')).toHaveDisplayValue('New elastics');
 });
 
