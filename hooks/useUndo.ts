@@ -1,14 +1,20 @@
 import { create } from 'zustand';
 
 import type { Edit } from '@/lib/domain/records/context';
+import type { DayChange } from '@/lib/domain/wear/day-changes';
 import { undoable } from '@/lib/domain/wear/undo';
 
 import { save } from './save';
+
+/** More days than this are listed on Today, and only counted in the bar. */
+export const DAYS_IN_UNDO_BAR = 2;
 
 export interface UndoOffer {
   /** What was done: `Imported 90 days`. */
   message: string;
   detail?: string;
+  /** For a repair of the wear log. */
+  days?: DayChange[];
   undo: Edit;
 }
 
@@ -17,6 +23,10 @@ export const useUndoOffer = create<{ offer: UndoOffer | null }>(() => ({ offer: 
 
 export function offerUndo(offer: UndoOffer | null): void {
   useUndoOffer.setState({ offer });
+}
+
+export async function takeBack({ undo }: UndoOffer): Promise<void> {
+  if (await save(undo)) offerUndo(null);
 }
 
 /** For a button: saves as `save` does, then offers to undo it. */

@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
-import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useRepairForm } from '@/hooks/useRepair';
 import type { WearDay } from '@/lib/domain/wear/day';
 import { addBreak } from '@/lib/domain/wear/edits';
 import type { Session } from '@/lib/domain/wear/history';
 import { suggestedBreak } from '@/lib/domain/wear/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
+import { RepairFooter } from './RepairFooter';
 import { StretchFields } from './StretchFields';
 import { useStretchForm } from './useStretchForm';
 
@@ -21,18 +22,19 @@ export interface BreakSheetProps {
 
 export function BreakSheet({ view, day, within, onClose }: BreakSheetProps): ReactNode {
   const [initial] = useState(() => suggestedBreak(view, day, within));
-  const form = useStretchForm(initial, initial.zone, view.now, 'length');
-  const submit = async (): Promise<void> => {
-    if (form.stretch && (await form.submit(addBreak(form.stretch)))) onClose();
-  };
+  const saving = useRepairForm(onClose);
+  const form = useStretchForm({ initial, now: view.now, endFollows: 'length', onEdit: saving.clearProblem });
+  const repair = form.stretch && addBreak(form.stretch);
   return (
     <Sheet
       title="Add a break"
       onClose={onClose}
       dirty={form.isDirty}
-      footer={<SaveFooter problem={form.problem} busy={form.isSaving} onSave={submit} />}
+      footer={
+        <RepairFooter form={saving} repair={repair} onSave={() => repair && saving.submit(repair, 'Break added')} />
+      }
     >
-      <Text color="inkMuted">When were your aligners out?</Text>
+      <Text color="inkMuted">When were they out?</Text>
       <StretchFields form={form} />
     </Sheet>
   );

@@ -9,12 +9,11 @@ import { useConventions } from '@/hooks/useClock';
 import { type Outlook, outlookOf, reachLine } from '@/lib/domain/wear/outlook';
 import type { WearView } from '@/lib/domain/wear/view';
 
-import { FutureTapNotice } from './FutureTapNotice';
 import { GoalRing } from './GoalRing';
-import { LongSessionPrompt } from './LongSessionPrompt';
 import { QuickLinks } from './QuickLinks';
 import { SinceLine } from './SinceLine';
 import { TodayCard } from './TodayCard';
+import { useWearQuestion } from './useWearQuestion';
 import { WearToggle } from './WearToggle';
 import { WeekGlance } from './WeekGlance';
 
@@ -44,10 +43,9 @@ export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook 
       <WearToggle side={state.side} />
       <SinceLine view={view} state={state} />
       <StorageNotices />
+      {useWearQuestion(view)}
       <OutTimerCard note={reachLine(outlook)} />
       <AlertReachBanner />
-      <FutureTapNotice view={view} state={state} />
-      <LongSessionPrompt view={view} />
       {laterView && <LowerCards view={laterView} />}
     </>
   );

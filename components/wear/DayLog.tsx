@@ -3,53 +3,51 @@ import { type ReactNode, useState } from 'react';
 import { BlankState } from '@/components/ui/BlankState';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
+import { useAllRecords } from '@/hooks/useRepair';
 import type { LocalDate } from '@/lib/domain/time/dates';
+import { DAY } from '@/lib/domain/time/units';
 import { dayBounds } from '@/lib/domain/time/zones';
+import { treatmentOn } from '@/lib/domain/treatment/day';
 import { describeDay, lastLogDate } from '@/lib/domain/wear/day';
 import { missedOn } from '@/lib/domain/wear/fill';
+import { forgottenBetween } from '@/lib/domain/wear/forgotten';
 import type { Session } from '@/lib/domain/wear/history';
+import { zoneAround } from '@/lib/domain/wear/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { BreakSheet } from './BreakSheet';
 import { DaySummary } from './DaySummary';
 import { FillDaySheet } from './FillDaySheet';
+import { ForgottenQuestion } from './ForgottenQuestion';
 import { LogEntries } from './LogEntries';
 import { SessionSheet } from './SessionSheet';
 
-type OpenForm =
-  | { kind: 'session'; session: Session | null; asksForEnd?: boolean }
-  | { kind: 'break'; within?: Session }
-  | { kind: 'fill' };
+type OpenForm = { kind: 'session'; session: Session | null } | { kind: 'break'; within?: Session } | { kind: 'fill' };
 
 export interface DayLogProps {
   view: WearView;
   date: LocalDate;
-  /** Opens with the form that ends this session, or with the one that adds a break to it. */
-  endId?: string;
-  breakId?: string;
   onStep(date: LocalDate): void;
 }
 
-export function DayLog({ view, date, endId, breakId, onStep }: DayLogProps): ReactNode {
+export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
   const day = describeDay(view, date);
-  const [form, setForm] = useState<OpenForm | null>(() => {
-    const session = day.sessions.find((entry) => entry.session.id === (endId ?? breakId))?.session;
-    if (!session) return null;
-    return endId ? { kind: 'session', session, asksForEnd: true } : { kind: 'break', within: session };
-  });
-  const close = (): void => {
-    setForm(null);
-    // Takes the request out of the address, or a reload would open the form again.
-    if (endId ?? breakId) onStep(date);
-  };
-  const fill = (): void => setForm({ kind: 'fill' });
+  const records = useAllRecords();
+  const [form, setForm] = useState<OpenForm | null>(null);
+  const close = (): void => setForm(null);
   const hasBegun = day.start <= view.now;
   const hasSessions = day.sessions.length > 0;
-  const looksMissed = missedOn(view, dayBounds(date, view.fixedZone ?? view.deviceZone), view.now).length > 0;
+  const { byNight, paused } = treatmentOn(view.treatment, date);
+  const bounds = dayBounds(date, view.fixedZone ?? zoneAround(view, date));
+  const looksMissed = !byNight && !paused && missedOn(view, bounds, view.now).length > 0;
+  const fill = looksMissed ? () => setForm({ kind: 'fill' }) : undefined;
+  // A shorter gap is quicker to mend with this screen's own buttons.
+  const forgotten = records && forgottenBetween(records, view, date, date).find(({ from, to }) => to - from > DAY);
 
   return (
     <>
       <DaySummary day={day} lastDate={lastLogDate(view)} onStep={onStep} />
+      {forgotten && <ForgottenQuestion view={view} forgotten={forgotten} />}
       {hasSessions ? (
         <LogEntries day={day} view={view} onEdit={(session) => setForm({ kind: 'session', session })} onFill={fill} />
       ) : (
@@ -57,7 +55,9 @@ export function DayLog({ view, date, endId, breakId, onStep }: DayLogProps): Rea
           icon="schedule"
           title={hasBegun ? 'No wear logged' : 'This day has not begun'}
           message={
-            hasBegun ? 'If you wore your aligners, add the time, or fill in the whole day from its breaks.' : undefined
+            hasBegun
+              ? `If you wore them, add the time${looksMissed ? ', or fill in the whole day from its breaks' : ''}.`
+              : undefined
           }
         />
       )}
@@ -87,7 +87,6 @@ export function DayLog({ view, date, endId, breakId, onStep }: DayLogProps): Rea
           view={view}
           date={date}
           session={form.session}
-          asksForEnd={form.asksForEnd}
           onAddBreak={(within) => setForm({ kind: 'break', within })}
           onClose={close}
         />

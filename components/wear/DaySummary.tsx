@@ -6,6 +6,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { NOT_COUNTED_LABELS } from '@/lib/domain/treatment/wording';
 import type { WearDay } from '@/lib/domain/wear/day';
 import { percentOfGoal } from '@/lib/domain/wear/goal';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
@@ -18,6 +19,14 @@ export interface DaySummaryProps {
   onStep(date: LocalDate): void;
 }
 
+function standing({ wornMs, goalMs, met, kind, notCounted, byNight }: WearDay): string {
+  if (notCounted === 'before-first-log' && wornMs > 0) return 'A part day, so not counted';
+  if (notCounted) return NOT_COUNTED_LABELS[notCounted];
+  const share = `${percentOfGoal(wornMs, goalMs)}% of ${formatBriefDuration(goalMs)}${byNight ? ' that night' : ''}`;
+  const doubt = (kind === 'estimated' || kind === 'unconfirmed') && kind;
+  return [share, met && kind !== 'unconfirmed' && 'goal met', doubt].filter(Boolean).join(' · ');
+}
+
 export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNode {
   const note = oddLengthNote(day);
   return (
@@ -26,6 +35,7 @@ export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNod
         <IconButton
           icon="chevron-left"
           label="Previous day"
+          repeatable
           onPress={() => onStep(addDays(day.date, -1))}
           testID="previous-day"
         />
@@ -34,13 +44,13 @@ export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNod
             {formatDuration(day.wornMs)}
           </Text>
           <Text variant="caption" align="center">
-            {percentOfGoal(day.wornMs, day.goalMs)}% of {formatBriefDuration(day.goalMs)}
-            {day.met ? ' · goal met' : ''}
+            {standing(day)}
           </Text>
         </Stack>
         <IconButton
           icon="chevron-right"
           label="Next day"
+          repeatable
           disabled={day.date >= lastDate}
           onPress={() => onStep(addDays(day.date, 1))}
           testID="next-day"

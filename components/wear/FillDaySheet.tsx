@@ -7,25 +7,26 @@ import { z } from 'zod';
 import { Button, IconButton } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
-import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { trySave } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
+import { useRepairForm } from '@/hooks/useRepair';
 import { wholeNumberField } from '@/lib/domain/records/fields';
-import { formatDate, formatDuration } from '@/lib/domain/time/format';
+import { formatDate, formatZone } from '@/lib/domain/time/format';
 import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
-import { type Instant, MINUTE } from '@/lib/domain/time/units';
+import { MINUTE } from '@/lib/domain/time/units';
 import { dayBounds, instantAt } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 import type { Stretch, WearDay } from '@/lib/domain/wear/day';
-import { fillWear, wearToFill } from '@/lib/domain/wear/fill';
-import { foreignZoneName } from '@/lib/domain/wear/labels';
-import { suggestedMeals, USUAL_BREAK } from '@/lib/domain/wear/suggestions';
+import { fillWear } from '@/lib/domain/wear/fill';
+import { PLAIN_BREAK } from '@/lib/domain/wear/habits';
+import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
 import { MomentField } from './MomentField';
+import { RepairFooter } from './RepairFooter';
+import { ZoneChoice } from './StretchFields';
 
 const ANOTHER_BREAK = 16 * 60;
 const [TIME_WIDTH, MINUTES_WIDTH] = [140, 80];
@@ -44,16 +45,15 @@ type TypedBreak = z.input<typeof formSchema>['breaks'][number];
 export function FillDaySheet({ view, day, onClose }: { view: WearView; day: WearDay; onClose(): void }): ReactNode {
   const conventions = useConventions();
   const { fontScale } = useWindowDimensions();
-  const zone = view.fixedZone ?? view.deviceZone;
-  const bounds = dayBounds(day.date, zone);
-  const breakAt = (start: Instant): TypedBreak => ({
-    start: momentAt(start, zone),
-    minutes: String(USUAL_BREAK / MINUTE),
+  const [zone, setZone] = useState(() => view.fixedZone ?? zoneAround(view, day.date));
+  const asTyped = ({ from, to }: Stretch): TypedBreak => ({
+    start: momentAt(from, zone),
+    minutes: String(Math.round((to - from) / MINUTE)),
   });
-  const [defaultValues] = useState(() => ({ breaks: suggestedMeals(view, day, zone).map(breakAt) }));
+  const [defaultValues] = useState(() => ({ breaks: suggestedBreaks(view, day, zone).map(asTyped) }));
   const { control, handleSubmit, formState } = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   const { fields, append, remove } = useFieldArray({ control, name: 'breaks' });
-  const [problem, setProblem] = useState<string>();
+  const saving = useRepairForm(onClose);
 
   const typed = formSchema.safeParse(useWatch({ control })).data?.breaks;
   const read = typed?.flatMap(({ start, minutes }): Stretch[] => {
@@ -61,16 +61,12 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
     return instant === undefined ? [] : [{ from: instant, to: instant + minutes * MINUTE }];
   });
   const breaks = read?.length === typed?.length ? read : undefined;
-  const added =
-    breaks && wearToFill(view, bounds, breaks, view.now).reduce((sum, part) => sum + part.to - part.from, 0);
-
-  const submit = handleSubmit(async () => {
-    if (!breaks) return;
-    const refusal = await trySave(fillWear(bounds, breaks));
-    if (refusal) setProblem(refusal);
-    else onClose();
-  });
-  const zoneName = foreignZoneName(zone, view.deviceZone);
+  const repair = breaks ? fillWear(dayBounds(day.date, zone), breaks, zone) : null;
+  const submit = handleSubmit(() => repair && saving.submit(repair, 'Filled in as an estimate'));
+  const addAnother = (): void => {
+    const from = instantAt({ date: day.date, minuteOfDay: ANOTHER_BREAK }, zone);
+    append(asTyped({ from, to: from + PLAIN_BREAK }));
+  };
 
   return (
     <Sheet
@@ -78,22 +74,17 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
       title="Fill in this day"
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={
-        <>
-          <Row justify="space-between" wrap aria-live="polite">
-            <Text color="inkMuted">The day becomes</Text>
-            <Text variant="heading" tabular testID="filled-total">
-              {added === undefined ? '–' : formatDuration(day.wornMs + added)}
-            </Text>
-          </Row>
-          <SaveFooter problem={problem} busy={formState.isSubmitting} onSave={submit} />
-        </>
-      }
+      footer={<RepairFooter form={saving} repair={repair} onSave={submit} />}
     >
       <Text color="inkMuted">
-        Say when your aligners were out{zoneName ? `, in ${zoneName}` : ''}. The rest counts as worn. Wear and short
-        breaks that are already logged stay as they are.
+        Say when they were out. The rest counts as worn, and is marked as an estimate. Wear and short breaks that are
+        already logged stay as they are.
       </Text>
+      {view.fixedZone ? (
+        <Text variant="caption">Times are in {formatZone(zone)} time.</Text>
+      ) : (
+        <ZoneChoice zone={zone} onChange={setZone} />
+      )}
       {fields.map(({ id }, index) => (
         <Row key={id} align="flex-start" gap="xs">
           <Row wrap grow align="flex-start">
@@ -131,12 +122,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
           />
         </Row>
       ))}
-      <Button
-        variant="secondary"
-        icon="add"
-        label="Another break"
-        onPress={() => append(breakAt(instantAt({ date: day.date, minuteOfDay: ANOTHER_BREAK }, zone)))}
-      />
+      <Button variant="secondary" icon="add" label="Another break" onPress={addAnother} />
     </Sheet>
   );
 }

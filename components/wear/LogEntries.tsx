@@ -1,6 +1,5 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import Toast from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -9,16 +8,17 @@ import { Icon } from '@/components/ui/Icon';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
+import { saveRepair } from '@/hooks/useRepair';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { clockLength, formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { isEstimated } from '@/lib/domain/wear/certainty';
 import type { DayBreak, DaySession, WearDay } from '@/lib/domain/wear/day';
-import { addBreak, closeBreak, mergeSessions } from '@/lib/domain/wear/edits';
+import { closeBreak, mergeSessions } from '@/lib/domain/wear/edits';
+import { isOverLimit } from '@/lib/domain/wear/gaps';
 import type { Session } from '@/lib/domain/wear/history';
 import { foreignZoneName, sessionOrigin, sessionTimes } from '@/lib/domain/wear/labels';
-import { isOverLimit, isUnloggedGap } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 import { size, space } from '@/theme';
 
@@ -37,11 +37,13 @@ interface SessionRowProps {
 function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }: SessionRowProps): ReactNode {
   const conventions = useConventions();
   const flexBasis = TIMES_WIDTH * useWindowDimensions().fontScale;
-  const length = Math.max(0, (session.end === Infinity ? view.now : session.end) - session.start);
-  const share =
-    wornMs === length
-      ? sessionOrigin(session)
-      : `${formatBriefDuration(wornMs)} ${overlaps ? 'counted' : 'on this day'}`;
+  const end = Math.max(session.start, session.end === Infinity ? view.now : session.end);
+  const isWhole = wornMs === end - session.start;
+  const notes = [
+    !isWhole && `${formatBriefDuration(wornMs)} ${overlaps ? 'counted' : 'on this day'}`,
+    (isWhole || isEstimated(session)) && sessionOrigin(session),
+    foreignZoneName(session.zone, view.deviceZone),
+  ];
   return (
     <>
       <Tappable
@@ -55,12 +57,10 @@ function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }
             <Text variant="label">
               {sessionTimes(session, date, conventions).replace(BEFORE_AM_OR_PM, NO_BREAK_SPACE)}
             </Text>
-            <Text variant="caption">
-              {[share, foreignZoneName(session.zone, view.deviceZone)].filter(Boolean).join(' · ')}
-            </Text>
+            <Text variant="caption">{notes.filter(Boolean).join(' · ')}</Text>
           </Stack>
           <Text variant="label" tabular>
-            {formatDuration(length)}
+            {formatDuration(clockLength(session.start, end))}
           </Text>
         </Row>
         <Icon name="chevron-right" size={18} color="inkMuted" />
@@ -71,7 +71,12 @@ function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }
             tone="warning"
             title={`This overlaps ${sessionTimes(overlaps, date, conventions)}`}
             message="Two devices recorded the same time. It counts only once."
-            actions={[{ label: 'Merge them', onPress: () => save(mergeSessions(overlaps.id, session.id)) }]}
+            actions={[
+              {
+                label: 'Merge them',
+                onPress: () => saveRepair(mergeSessions(overlaps.id, session.id), 'Sessions merged'),
+              },
+            ]}
             testID="overlap"
           />
         </Stack>
@@ -80,21 +85,17 @@ function SessionRow({ entry: { session, wornMs, overlaps }, date, view, onEdit }
   );
 }
 
-async function countAsWear({ before, after, start, end }: DayBreak): Promise<void> {
-  if (!(await save(closeBreak(before.id)))) return;
-  const action = { label: 'Undo', onPress: () => save(addBreak({ from: start, to: after ? end : Infinity })) };
-  Toast.show({ type: 'success', text1: `${formatBriefDuration(end - start)} now counts as wear.`, props: { action } });
-}
-
-function BreakRow({ gap, onFill }: { gap: DayBreak; onFill(): void }): ReactNode {
+function BreakRow({ gap, onFill }: { gap: DayBreak; onFill?(): void }): ReactNode {
   const limits = useOutLimits();
-  const length = formatBriefDuration(gap.end - gap.start);
+  const length = formatBriefDuration(gap.lengthMs);
   // Closing a gap of several days in one tap would claim far more than the day on screen.
-  if (isUnloggedGap(gap))
+  if (gap.kind === 'unlogged' || gap.kind === 'off-hours')
     return (
       <Row wrap justify="space-between" style={styles.gap} testID="break-row">
-        <Text variant="caption">Nothing logged for {formatBriefDuration(gap.onDay.to - gap.onDay.from)}</Text>
-        <Button variant="link" label="Fill it in" onPress={onFill} />
+        <Text variant="caption">
+          {gap.kind === 'unlogged' ? 'Nothing logged for' : 'Out'} {formatBriefDuration(gap.onDay.to - gap.onDay.from)}
+        </Text>
+        {onFill && <Button variant="link" label="Fill it in" onPress={onFill} />}
       </Row>
     );
   const isOver = isOverLimit(gap, limits);
@@ -104,12 +105,13 @@ function BreakRow({ gap, onFill }: { gap: DayBreak; onFill(): void }): ReactNode
         Out {length}
         {gap.after ? '' : ' so far'}
         {isOver ? ' · over limit' : ''}
+        {gap.kind === 'estimated' ? ' · estimated' : ''}
       </Text>
       <Button
         variant="link"
         label="I wore them"
         aria-label={`I wore them during this ${length} break`}
-        onPress={() => countAsWear(gap)}
+        onPress={() => saveRepair(closeBreak(gap.before.id), `${length} now counts as wear`)}
       />
     </Row>
   );
@@ -117,7 +119,7 @@ function BreakRow({ gap, onFill }: { gap: DayBreak; onFill(): void }): ReactNode
 
 export interface LogEntriesProps extends Pick<SessionRowProps, 'view' | 'onEdit'> {
   day: WearDay;
-  onFill(): void;
+  onFill?(): void;
 }
 
 /** A day's sessions, and the breaks between them, in order. */

@@ -3,18 +3,19 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { confirm, confirmDiscard } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Layout';
-import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
+import { useRepairForm } from '@/hooks/useRepair';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { deleteSession, saveSession } from '@/lib/domain/wear/edits';
 import { isOutMarker, type Session } from '@/lib/domain/wear/history';
 import { sessionTimes } from '@/lib/domain/wear/labels';
 import { checkSession, keepingUntouched } from '@/lib/domain/wear/session-check';
-import { suggestedSession } from '@/lib/domain/wear/suggestions';
+import { suggestedSession, zoneAround } from '@/lib/domain/wear/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
+import { RepairFooter } from './RepairFooter';
 import { StretchFields } from './StretchFields';
 import { useStretchForm } from './useStretchForm';
 
@@ -23,30 +24,33 @@ export interface SessionSheetProps {
   date: LocalDate;
   /** Null to add one. */
   session: Session | null;
-  /** Opens a session that is still in with its end showing. */
-  asksForEnd?: boolean;
   onAddBreak(session: Session): void;
   onClose(): void;
 }
 
-export function SessionSheet({ view, date, session, asksForEnd, onAddBreak, onClose }: SessionSheetProps): ReactNode {
+export function SessionSheet({ view, date, session, onAddBreak, onClose }: SessionSheetProps): ReactNode {
   const conventions = useConventions();
-  const [initial] = useState(() =>
-    session
-      ? { from: session.start, to: asksForEnd ? Math.min(session.end, view.now) : session.end }
-      : suggestedSession(view, date),
-  );
-  const [zone] = useState(session?.zone ?? view.deviceZone);
-  const form = useStretchForm(initial, zone, view.now, session ? 'nothing' : 'date');
+  const [initial] = useState(() => {
+    const zone = session?.zone ?? zoneAround(view, date);
+    return { ...(session ? { from: session.start, to: session.end } : suggestedSession(view, date, zone)), zone };
+  });
+  const saving = useRepairForm(onClose);
+  const form = useStretchForm({
+    initial,
+    now: view.now,
+    endFollows: session ? 'nothing' : 'date',
+    onEdit: saving.clearProblem,
+  });
+  const zone = session?.zone === form.zone ? undefined : form.zone;
+  const typed = form.stretch && { id: session?.id ?? null, start: form.stretch.from, end: form.stretch.to, zone };
+  const times = session && typed ? keepingUntouched(view.history, session, typed) : typed;
   const newestOther = view.history.findLast((other) => other.id !== session?.id && !isOutMarker(other));
   const isNewest =
     !newestOther || (newestOther.end !== Infinity && newestOther.start < (form.stretch?.from ?? Infinity));
 
   async function submit(): Promise<void> {
-    if (!form.stretch) return;
-    const typed = { id: session?.id ?? null, start: form.stretch.from, end: form.stretch.to };
-    if (typed.start === session?.start && typed.end === session.end) return onClose();
-    const times = session ? keepingUntouched(view.history, session, typed) : typed;
+    if (!times) return;
+    if (session && !form.isDirty) return onClose();
     const check = checkSession(view.history, times, { ...view, conventions });
     const isLong = !check.problem && check.isLong;
     if (isLong) {
@@ -57,13 +61,13 @@ export function SessionSheet({ view, date, session, asksForEnd, onAddBreak, onCl
       )
         return;
     }
-    if (await form.submit(saveSession(times, conventions, isLong))) onClose();
+    await saving.submit(saveSession(times, conventions, isLong), session ? 'Session changed' : 'Wear added');
   }
 
   async function remove(existing: Session): Promise<void> {
     const message = `${sessionTimes(existing, date, conventions)} will no longer count as wear.`;
     if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
-    if (await form.submit(deleteSession(existing.id))) onClose();
+    await saving.submit(deleteSession(existing.id), 'Session deleted');
   }
 
   async function switchToBreak(existing: Session): Promise<void> {
@@ -75,9 +79,20 @@ export function SessionSheet({ view, date, session, asksForEnd, onAddBreak, onCl
       title={session ? 'Edit session' : 'Add wear time'}
       onClose={onClose}
       dirty={form.isDirty}
-      footer={<SaveFooter problem={form.problem} busy={form.isSaving} onSave={submit} testID="save-session" />}
+      footer={
+        <RepairFooter
+          form={saving}
+          repair={times && saveSession(times, conventions, true)}
+          onSave={submit}
+          testID="save-session"
+        />
+      }
     >
-      <StretchFields form={form} offerStillIn={isNewest || form.isOpenEnded} />
+      <StretchFields
+        form={form}
+        offerStillIn={isNewest || form.isOpenEnded}
+        offerZone={session?.data.source !== 'toggle'}
+      />
       {session && (
         <Row wrap>
           <Button

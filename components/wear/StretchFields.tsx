@@ -1,14 +1,18 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { ZoneField } from '@/components/plan/ZoneField';
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup, SwitchRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
 import { addDays } from '@/lib/domain/time/dates';
-import { formatDate, formatDuration } from '@/lib/domain/time/format';
+import { formatDate, formatDuration, formatZone } from '@/lib/domain/time/format';
 import { retyped } from '@/lib/domain/time/typed-moment';
+import type { Zone } from '@/lib/domain/time/zones';
 import { foreignZoneName } from '@/lib/domain/wear/labels';
+import { space } from '@/theme';
 
 import { MomentField } from './MomentField';
 import type { StretchForm } from './useStretchForm';
@@ -36,11 +40,29 @@ function Length({ form: { stretch, start, end, setEnd, zone } }: { form: Stretch
   );
 }
 
-export function StretchFields({ form, offerStillIn }: { form: StretchForm; offerStillIn?: boolean }): ReactNode {
+export function ZoneChoice({ zone, onChange }: { zone: Zone; onChange(zone: Zone): void }): ReactNode {
+  const [isChoosing, setChoosing] = useState(false);
+  if (isChoosing) return <ZoneField value={zone} onChange={onChange} />;
+  return (
+    <Row wrap justify="space-between" style={{ rowGap: 0, marginVertical: -space.md }}>
+      <Text variant="caption">Times are in {formatZone(zone)} time.</Text>
+      <Button variant="link" label="Change zone" onPress={() => setChoosing(true)} testID="change-zone" />
+    </Row>
+  );
+}
+
+interface StretchFieldsProps {
+  form: StretchForm;
+  offerStillIn?: boolean;
+  offerZone?: boolean;
+}
+
+export function StretchFields({ form, offerStillIn, offerZone }: StretchFieldsProps): ReactNode {
   const zoneName = foreignZoneName(form.zone, useDeviceZone());
   return (
     <>
-      {zoneName && <Text variant="caption">Times are in {zoneName}, where this was recorded.</Text>}
+      {offerZone && <ZoneChoice zone={form.zone} onChange={form.setZone} />}
+      {zoneName && !offerZone && <Text variant="caption">Times are in {zoneName}, where this was recorded.</Text>}
       <MomentField label="Start" value={form.start} onChange={form.setStart} zone={form.zone} testID="start" />
       {!form.isOpenEnded && (
         <MomentField label="End" value={form.end} onChange={form.setEnd} zone={form.zone} testID="end" />

@@ -3,30 +3,31 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Choices';
-import { DateField } from '@/components/ui/DateTimeFields';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { trySave } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { haptic } from '@/lib/device/haptics';
+import { useRepairForm } from '@/hooks/useRepair';
 import type { Edit } from '@/lib/domain/records/context';
-import type { LocalDate } from '@/lib/domain/time/dates';
-import { momentAt, readMoment, retimed, retyped, type TypedMoment } from '@/lib/domain/time/typed-moment';
+import type { Side } from '@/lib/domain/records/wear';
+import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import { dateAt } from '@/lib/domain/time/zones';
-import { happenedInTurn, type Side } from '@/lib/domain/wear/earlier';
+import { happenedInTurn, needsTapBetween, OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/earlier';
+import type { Tap } from '@/lib/domain/wear/events';
 import type { WearState } from '@/lib/domain/wear/history';
-import { timeSeenFrom } from '@/lib/domain/wear/labels';
-import { type LastTap, undoLastTap } from '@/lib/domain/wear/taps';
+import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/labels';
+import { likelyTime } from '@/lib/domain/wear/missing-tap';
+import { undoLastTap } from '@/lib/domain/wear/taps';
 import type { WearView } from '@/lib/domain/wear/view';
 
-import { MomentField } from './MomentField';
+import { type PastTime, PastTimeField } from './PastTimeField';
+import { RepairFooter } from './RepairFooter';
 
 const MINUTES_EARLIER = [5, 15, 30];
 const HEADINGS = { in: 'I put them in earlier', out: 'I took them out earlier' };
-const TAP_NAMES = { in: 'In', out: 'Out' };
+
+type TypedTimes = Partial<Record<Side, PastTime>>;
 
 interface RepairProps {
   view: WearView;
@@ -34,55 +35,36 @@ interface RepairProps {
   onClose(): void;
 }
 
-function useRepair(onDone: () => void): [problem: string | undefined, repair: (edit: Edit | Edit[]) => Promise<void>] {
-  const [problem, setProblem] = useState<string>();
-  const [isSaving, setSaving] = useState(false);
-  const repair = async (edit: Edit | Edit[]): Promise<void> => {
-    if (isSaving) return;
-    setSaving(true);
-    const refusal = await trySave(edit);
-    setSaving(false);
-    haptic(refusal ? 'warning' : 'success');
-    if (refusal) setProblem(refusal);
-    else onDone();
-  };
-  return [problem, repair];
-}
-
-interface ExactTime {
-  typed: TypedMoment;
-  isDateChosen: boolean;
-}
-
 interface EarlierSectionProps extends RepairProps {
   side: Side;
-  exactTimes: Partial<Record<Side, ExactTime>>;
-  onType(exact: ExactTime): void;
+  typedTimes: TypedTimes;
+  onType(time: PastTime): void;
 }
 
-function EarlierSection({ side, view, state, exactTimes, onType, onClose }: EarlierSectionProps): ReactNode {
+function EarlierSection({ side, view, state, typedTimes, onType, onClose }: EarlierSectionProps): ReactNode {
   const conventions = useConventions();
-  const [problem, repair] = useRepair(onClose);
-  const { typed, isDateChosen = false } = exactTimes[side] ?? {};
+  const form = useRepairForm(onClose);
+  const [typedBetween, setTypedBetween] = useState<PastTime>();
   const { deviceZone: zone, today, now } = view;
+  const otherSide = OTHER_SIDE[side];
+  const typed = typedTimes[side];
   const tappedAt = state.side === side ? state.since : null;
-  const shown = typed ?? momentAt(tappedAt ?? now, zone);
-  const instantOf = (moment: TypedMoment): Instant | undefined => readMoment(moment, zone, conventions).instant;
+  const instantOf = (time: PastTime): Instant | undefined => readMoment(time, zone, conventions).instant;
+  const typedAt = typed && instantOf(typed);
 
-  // A time typed in the other section is saved too. One that cannot be read shows its own message.
-  const saveAt = (at: Instant | undefined): void => {
-    const otherSide = side === 'in' ? 'out' : 'in';
-    const other = exactTimes[otherSide];
-    const times = { [side]: at, ...(other && { [otherSide]: instantOf(other.typed) }) };
-    if (!Object.values(times).includes(undefined)) void repair(happenedInTurn(times, conventions));
-  };
+  const asksForBetween = tappedAt && typedAt && !typedTimes[otherSide] && needsTapBetween(state, side, typedAt);
+  const between = asksForBetween
+    ? (typedBetween ?? momentAt(likelyTime(view, { side: otherSide, from: tappedAt, to: typedAt }), zone))
+    : undefined;
 
-  // In the morning, 23:00 means last night, so the date follows the time until the wearer chooses one.
-  const changeTime = (changed: TypedMoment): void => {
-    const follows = !isDateChosen && changed.minuteOfDay !== shown.minuteOfDay;
-    onType({ typed: follows ? retimed(shown, changed.minuteOfDay, zone, now) : changed, isDateChosen });
+  // A time typed for the other side is saved too. One that cannot be read shows its own message.
+  const repairAt = (at: Instant | undefined, other = typedTimes[otherSide]): Edit | null => {
+    const times = { [side]: at, ...(other && { [otherSide]: instantOf(other) }) };
+    return Object.values(times).includes(undefined) ? null : happenedInTurn(times, conventions);
   };
-  const changeDate = (date: LocalDate): void => onType({ typed: retyped(shown, { date }, zone), isDateChosen: true });
+  const submit = (repair: Edit | null): void => void (repair && form.submit(repair, 'Time changed'));
+  const typedRepair = repairAt(typedAt, between);
+
   return (
     <Stack gap="sm" role="group" aria-label={HEADINGS[side]}>
       <Stack gap="none">
@@ -99,51 +81,60 @@ function EarlierSection({ side, view, state, exactTimes, onType, onClose }: Earl
             key={minutes}
             label={`${minutes} m`}
             aria-label={`${minutes} minutes`}
-            onPress={() => saveAt((tappedAt ?? Date.now()) - minutes * MINUTE)}
+            onPress={() => submit(repairAt((tappedAt ?? now) - minutes * MINUTE))}
             testID={`${side}-earlier-${minutes}`}
             style={styles.choice}
           />
         ))}
       </Row>
-      <MomentField
-        timeOnly
+      <PastTimeField
         label={`Exact ${TAP_NAMES[side]}`}
-        value={shown}
-        onChange={changeTime}
-        zone={zone}
+        value={typed ?? momentAt(tappedAt ?? now, zone)}
+        onChange={onType}
+        latest={now}
+        showsDate={typed !== undefined}
         testID={side}
       />
-      {typed && (
-        <Row wrap align="flex-end">
-          <DateField
-            grow
-            label="Date"
-            value={typed.date}
-            max={dateAt(now, zone)}
-            onChange={changeDate}
-            testID={`${side}-date`}
+      {between && (
+        <>
+          <Text variant="label" role="status">
+            {WHEN_WAS[otherSide]}
+          </Text>
+          <PastTimeField
+            label={TAP_NAMES[otherSide]}
+            value={between}
+            onChange={setTypedBetween}
+            latest={typedAt ?? now}
+            showsDate={between.date !== typed?.date}
+            testID="between"
           />
-          <Button grow label="Save" onPress={() => saveAt(instantOf(typed))} testID={`save-${side}-time`} />
-        </Row>
+        </>
       )}
-      <ErrorText message={problem} />
+      {typed ? (
+        <RepairFooter
+          form={form}
+          repair={typedRepair}
+          onSave={() => submit(typedRepair)}
+          testID={`save-${side}-time`}
+        />
+      ) : (
+        <ErrorText message={form.problem} />
+      )}
     </Stack>
   );
 }
 
-function UndoSection({ tap, view, state, onClose }: RepairProps & { tap: LastTap }): ReactNode {
-  const conventions = useConventions();
-  const [problem, repair] = useRepair(onClose);
-  if (state.side === 'none') return null;
-  const time = timeSeenFrom(view.today, state.since, view.deviceZone, conventions);
+function UndoSection({ tap, view, onClose }: RepairProps & { tap: Tap }): ReactNode {
+  const { problem, submit } = useRepairForm(onClose);
+  const named = `the ${TAP_NAMES[tap.side]} at ${timeSeenFrom(view.today, tap.at, view.deviceZone, useConventions())}`;
   return (
     <>
       <Divider />
       <Button
         variant="secondary"
         icon="undo"
-        label={`Undo the ${TAP_NAMES[tap.side]} at ${time}`}
-        onPress={() => repair(undoLastTap)}
+        label={`Undo ${named}`}
+        onPress={() => submit(undoLastTap, `Removed ${named}`)}
         testID="undo-last-tap"
       />
       <ErrorText message={problem} />
@@ -152,28 +143,28 @@ function UndoSection({ tap, view, state, onClose }: RepairProps & { tap: LastTap
 }
 
 export interface TapRepairSheetProps extends RepairProps {
-  tap: LastTap | null;
+  tap: Tap | null;
   /** The likelier repair, which goes on top. */
   first: Side;
 }
 
 /** For a tap that came late, never came, or was a mistake. */
 export function TapRepairSheet({ tap, first, ...repair }: TapRepairSheetProps): ReactNode {
-  const [sides] = useState<Side[]>(first === 'in' ? ['in', 'out'] : ['out', 'in']);
-  const [exactTimes, setExactTimes] = useState<Partial<Record<Side, ExactTime>>>({});
+  const [top] = useState(first);
+  const [typedTimes, setTypedTimes] = useState<TypedTimes>({});
   const section = (side: Side): ReactNode => (
     <EarlierSection
       side={side}
-      exactTimes={exactTimes}
-      onType={(exact) => setExactTimes({ ...exactTimes, [side]: exact })}
+      typedTimes={typedTimes}
+      onType={(time) => setTypedTimes({ ...typedTimes, [side]: time })}
       {...repair}
     />
   );
   return (
-    <Sheet title="Fix the time" dirty={Object.keys(exactTimes).length > 0} onClose={repair.onClose}>
-      {section(sides[0])}
+    <Sheet title="Fix the time" dirty={Object.keys(typedTimes).length > 0} onClose={repair.onClose}>
+      {section(top)}
       <Divider />
-      {section(sides[1])}
+      {section(OTHER_SIDE[top])}
       {tap && <UndoSection tap={tap} {...repair} />}
     </Sheet>
   );

@@ -3,14 +3,15 @@ import { View } from 'react-native';
 
 import { useAnnouncement } from '@/components/ui/announce';
 import { IconButton } from '@/components/ui/Button';
-import { Stack } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { FootClearance } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { save } from '@/hooks/save';
-import { offerUndo, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
+import { DAYS_IN_UNDO_BAR, offerUndo, takeBack, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
 import { MINUTE } from '@/lib/domain/time/units';
 import { radius, size, space, themedStyles } from '@/theme';
+
+import { DayChanges } from './DayChanges';
 
 /** Long enough to look at the result on another screen before deciding. */
 const SHOWN_FOR = 2 * MINUTE;
@@ -19,33 +20,39 @@ const dismiss = (): void => offerUndo(null);
 
 function Bar({ offer }: { offer: UndoOffer }): ReactNode {
   const styles = useStyles();
-  const { message, detail, undo } = offer;
+  const { message, days = [] } = offer;
+  const listsDays = days.length > 0 && days.length <= DAYS_IN_UNDO_BAR;
+  const detail = days.length > DAYS_IN_UNDO_BAR ? `${days.length} days changed` : offer.detail;
   useAnnouncement([message, detail].filter(Boolean).join('. '));
   useEffect(() => {
     const timer = setTimeout(dismiss, SHOWN_FOR);
     return () => clearTimeout(timer);
   }, [offer]);
-  const takeBack = async (): Promise<void> => {
-    if (await save(undo)) dismiss();
-  };
   return (
     <View style={styles.bar} testID="undo-bar">
-      <Stack role="status" gap="none" grow>
-        <Text variant="label" color="onPrimary">
-          {message}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="onPrimary">
-            {detail}
+      <Row gap="none">
+        <Stack role="status" gap="none" grow>
+          <Text variant="label" color="onPrimary">
+            {message}
           </Text>
-        ) : null}
-      </Stack>
-      <Tappable onPress={takeBack} style={styles.undo} testID="undo-edit">
-        <Text variant="label" color="onPrimary" style={styles.underlined}>
-          Undo
-        </Text>
-      </Tappable>
-      <IconButton icon="close" label="Keep the change" color="onPrimary" onPress={dismiss} testID="keep-edit" />
+          {detail ? (
+            <Text variant="caption" color="onPrimary">
+              {detail}
+            </Text>
+          ) : null}
+        </Stack>
+        <Tappable onPress={() => takeBack(offer)} style={styles.undo} testID="undo-edit">
+          <Text variant="label" color="onPrimary" style={styles.underlined}>
+            Undo
+          </Text>
+        </Tappable>
+        <IconButton icon="close" label="Keep the change" color="onPrimary" onPress={dismiss} testID="keep-edit" />
+      </Row>
+      {listsDays && (
+        <View style={styles.days}>
+          <DayChanges days={days} color="onPrimary" />
+        </View>
+      )}
     </View>
   );
 }
@@ -82,14 +89,13 @@ const useStyles = themedStyles((colors) => ({
   bar: {
     width: '100%',
     maxWidth: size.column - 2 * size.gutter,
-    flexDirection: 'row',
-    alignItems: 'center',
     paddingLeft: space.lg,
-    paddingVertical: space.xs + 2,
+    paddingVertical: 2,
     borderRadius: radius.card,
     backgroundColor: colors.primary,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  days: { marginTop: -space.sm, paddingRight: space.md, paddingBottom: space.sm, pointerEvents: 'none' },
   undo: { minHeight: size.target, minWidth: size.target, paddingLeft: space.sm, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },
 }));

@@ -4,14 +4,15 @@ import { View } from 'react-native';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
+import { offerUndo } from '@/hooks/useUndo';
 import { haptic } from '@/lib/device/haptics';
 import type { WearState } from '@/lib/domain/wear/history';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
+import { tapSide } from '@/lib/domain/wear/taps';
 import { radius, space, themedStyles } from '@/theme';
 
 const SIDES = {
-  in: { label: 'In', tap: tapIn, chosenInk: 'highlight' },
-  out: { label: 'Out', tap: tapOut, chosenInk: 'onClay' },
+  in: { label: 'In', chosenInk: 'highlight' },
+  out: { label: 'Out', chosenInk: 'onClay' },
 } as const;
 
 interface SideProps {
@@ -46,10 +47,12 @@ export function WearToggle({ side: saved }: { side: WearState['side'] }): ReactN
   const [shown, show] = useOptimistic(saved);
   // The store decides whether a tap changes anything: another tab may be ahead of this screen.
   const press = (side: keyof typeof SIDES): void => {
-    if (side !== shown) haptic('tap');
+    haptic('tap');
+    // From here on, Undo would be taken to mean this tap.
+    offerUndo(null);
     startTransition(async () => {
       show(side);
-      await save(SIDES[side].tap());
+      await save(tapSide(side));
     });
   };
   return (

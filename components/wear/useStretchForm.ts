@@ -1,11 +1,9 @@
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 
-import { trySave } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { haptic } from '@/lib/device/haptics';
-import type { Edit } from '@/lib/domain/records/context';
-import { momentAt, readMoment, retyped, type TypedMoment } from '@/lib/domain/time/typed-moment';
+import { addDays } from '@/lib/domain/time/dates';
+import { momentAt, readMoment, retyped, startsLastNight, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 import type { Stretch } from '@/lib/domain/wear/day';
@@ -18,52 +16,58 @@ export interface StretchForm {
   setStart(start: TypedMoment): void;
   setEnd(end: TypedMoment): void;
   setOpenEnded(isOpenEnded: boolean): void;
+  /** The times stay as they read, and now mean that zone's. */
+  setZone(zone: Zone): void;
   /** Null while a field has a problem, which that field shows. */
   stretch: Stretch | null;
   isDirty: boolean;
-  isSaving: boolean;
-  /** Why the last save was refused, until a field changes. */
-  problem: string | undefined;
-  submit(edit: Edit): Promise<boolean>;
 }
 
-/** How the end moves with the start: onto its date, or by as much as it until the end itself is set. */
-export type EndFollows = 'date' | 'length' | 'nothing';
+interface StretchFormOptions {
+  /** A `to` of Infinity opens as "still in". */
+  initial: Stretch & { zone: Zone };
+  now: Instant;
+  /** How the end moves with the start: onto its date, or by as much as it until the end itself is set. */
+  endFollows: 'date' | 'length' | 'nothing';
+  onEdit(): void;
+}
 
-/**
- * The start and end that the session form and the break form share. An `initial.to` of Infinity opens as "still in".
- * An untouched field keeps its instant exactly.
- */
-export function useStretchForm(initial: Stretch, zone: Zone, now: Instant, endFollows: EndFollows): StretchForm {
+/** The start and end that the session form and the break form share. An untouched field keeps its instant exactly. */
+export function useStretchForm({ initial, now, endFollows, onEdit }: StretchFormOptions): StretchForm {
   const conventions = useConventions();
   const isOpen = initial.to === Infinity;
-  const defaultValues = {
-    start: momentAt(initial.from, zone),
-    end: momentAt(isOpen ? now : initial.to, zone),
+  const [defaultValues] = useState({
+    start: momentAt(initial.from, initial.zone),
+    end: momentAt(isOpen ? now : initial.to, initial.zone),
     isOpenEnded: isOpen,
-  };
+    zone: initial.zone,
+  });
   const { control, formState } = useForm({ defaultValues });
-  const { value: start, onChange: changeStart } = useController({ control, name: 'start' }).field;
-  const { value: end, onChange: changeEnd } = useController({ control, name: 'end' }).field;
-  const { value: isOpenEnded, onChange: setOpenEnded } = useController({ control, name: 'isOpenEnded' }).field;
+  const rules = { onChange: onEdit };
+  const { value: typedStart, onChange: changeStart } = useController({ control, rules, name: 'start' }).field;
+  const { value: end, onChange: changeEnd } = useController({ control, rules, name: 'end' }).field;
+  const { value: isOpenEnded, onChange: setOpenEnded } = useController({ control, rules, name: 'isOpenEnded' }).field;
+  const { value: zone, onChange: setZone } = useController({ control, rules, name: 'zone' }).field;
   const [isEndSet, setEndSet] = useState(false);
-  const [isSaving, setSaving] = useState(false);
-  const [refused, setRefused] = useState<{ times: string; problem: string }>();
+  const [isDateChosen, setDateChosen] = useState(false);
 
+  const isLastNight = endFollows === 'date' && !isDateChosen && startsLastNight(typedStart, end, zone, now);
+  const start = isLastNight ? { ...typedStart, date: addDays(typedStart.date, -1) } : typedStart;
   const from = readMoment(start, zone, conventions).instant;
   const to = isOpenEnded ? Infinity : readMoment(end, zone, conventions).instant;
-  const times = `${from} ${to}`;
   return {
     zone,
     start,
     end,
     isOpenEnded,
     setStart(changed) {
-      changeStart(changed);
+      const isNewDate = changed.date !== start.date;
+      changeStart(isNewDate ? changed : { ...changed, date: typedStart.date });
+      if (isNewDate) setDateChosen(true);
       const { instant } = readMoment(changed, zone, conventions);
       if (endFollows === 'length' && !isEndSet && instant !== undefined)
         changeEnd(momentAt(instant + initial.to - initial.from, zone));
-      else if (endFollows !== 'nothing' && end.date === start.date && changed.date !== start.date)
+      else if (endFollows !== 'nothing' && end.date === start.date && isNewDate)
         changeEnd(retyped(end, { date: changed.date }, zone));
     },
     setEnd(changed) {
@@ -71,17 +75,8 @@ export function useStretchForm(initial: Stretch, zone: Zone, now: Instant, endFo
       setEndSet(true);
     },
     setOpenEnded,
+    setZone,
     stretch: from === undefined || to === undefined ? null : { from, to },
     isDirty: formState.isDirty,
-    isSaving,
-    problem: refused?.times === times ? refused.problem : undefined,
-    async submit(edit) {
-      setSaving(true);
-      const problem = await trySave(edit);
-      setSaving(false);
-      haptic(problem ? 'warning' : 'success');
-      if (problem) setRefused({ times, problem });
-      return !problem;
-    },
   };
 }

@@ -1,13 +1,19 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { addDays } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { DAY, HOUR, MINUTE } from '@/lib/domain/time/units';
 import { describeDay } from '@/lib/domain/wear/day';
 import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
-import { closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
+import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
+import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
+import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
 import { currentBreak } from '@/lib/domain/wear/overrun';
 import { keepingUntouched } from '@/lib/domain/wear/session-check';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+import { dayTotals } from '@/lib/domain/wear/totals';
 
 import { household } from './support/phone';
 
@@ -52,14 +58,115 @@ apart(
 );
 
 apart(
-  'an edit by hand outranks a tap made before it',
+  'a tap survives an edit by hand that had not seen it',
   async ({ a, b, does }) => {
     await does('13:00', b, tapOut());
     const [{ id, start }] = a.records.history;
     await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
   },
+  ['08:00-13:00'],
+);
+
+apart(
+  'an edit by hand overrules a tap that it had seen',
+  async ({ a, b, does, settle }) => {
+    await does('13:00', b, tapOut());
+    await settle();
+    const [{ id, start }] = a.records.history;
+    await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
+  },
   ['08:00-14:00'],
 );
+
+apart(
+  'a corrected Out keeps its correction, and a break that its phone had not seen',
+  async ({ a, b, does }) => {
+    await does('13:00', b, tapOut());
+    await does('13:45', b, tapIn());
+    await does('15:00', a, tapOut());
+    await does('15:01', a, happenedAt('out', a.instant('14:55'), NEUTRAL_CONVENTIONS));
+    await does('15:20', a, tapIn());
+  },
+  ['08:00-13:00', '13:45-14:55', '15:20-'],
+);
+
+apart(
+  'an Out on a phone that already showed Out counts',
+  async ({ a, b, does, settle }) => {
+    await does('12:00', a, tapOut());
+    await settle();
+    await does('12:30', a, tapIn());
+    await does('14:00', b, tapOut());
+    await does('14:20', b, tapIn());
+  },
+  ['08:00-12:00', '12:30-14:00', '14:20-'],
+);
+
+apart(
+  'an In on a phone that already showed In counts',
+  async ({ a, b, does }) => {
+    await does('12:00', a, tapOut());
+    await does('12:30', b, tapIn());
+    await does('14:00', b, tapOut());
+    await does('14:20', b, tapIn());
+  },
+  ['08:00-12:00', '12:30-14:00', '14:20-'],
+  ({ b }) => assert.equal(missingTapToAskAbout(b.records, b.view), null),
+);
+
+apart(
+  'a break added by hand does not cut short the tapped one that it lies in',
+  async ({ a, b, does }) => {
+    await does('12:00', a, tapOut());
+    await does('14:00', a, tapIn());
+    await does('15:00', b, addBreak({ from: b.instant('12:30'), to: b.instant('13:00') }));
+  },
+  ['08:00-12:00', '14:00-'],
+);
+
+apart(
+  'wear added by hand gives way to a break that its phone had not seen',
+  async ({ a, b, does, settle }) => {
+    await does('09:00', a, tapOut());
+    await settle();
+    await does('13:00', a, tapOut());
+    await does('13:30', a, tapIn());
+    await b.at('17:00').addSession('09:30', '16:00');
+  },
+  ['08:00-09:00', '09:30-13:00', '13:30-'],
+);
+
+const STALE_EDITS = {
+  'adds a break': [(b) => addBreak({ from: b.now - 5 * DAY - 3 * HOUR, to: b.now - 5 * DAY - 2.5 * HOUR }), 1079],
+  'answers “My usual days”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'), 1080],
+  'answers “Not worn”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'not-worn'), 1080],
+  'answers “Worn throughout”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'worn'), 1080],
+};
+
+for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
+  test(`forty days of 18 hours and a running alert stand when a stale tablet ${name}`, async (t) => {
+    const { phones, clock, at, settle } = await household(t, 2);
+    const [a, b] = phones;
+    at('08:00');
+    await a.perform(tapIn());
+    await settle();
+    for (let tap = 0; tap < 79; tap += 1) {
+      at(clock.now + (tap % 2 ? 6 : 18) * HOUR);
+      await a.perform(tap % 2 ? tapIn() : tapOut());
+    }
+    await a.sync();
+    const { alertAt } = currentBreak(a.records);
+    at(clock.now + 10 * MINUTE);
+    await b.perform(editOn(b));
+    await settle([b, a]);
+    for (const { view } of phones) {
+      const days = dayTotals(view, addDays(view.today, -30), addDays(view.today, -1));
+      assert.equal(days.reduce((sum, { wornMs }) => sum + wornMs, 0) / 30 / MINUTE, averageMin);
+    }
+    const { fireAtUtc, deviceId } = currentBreak(a.records).notification;
+    assert.deepEqual([Date.parse(fireAtUtc), deviceId], [alertAt, a.store.snapshot.sync.deviceId]);
+  });
+}
 
 apart(
   'a later tap keeps an edit that its phone had not seen',
@@ -135,7 +242,7 @@ apart(
 );
 
 apart(
-  '“I wore them” leaves the aligners in, though another phone had tapped Out before it',
+  '“I wore them” covers the break that its phone had seen, and not a later Out elsewhere',
   async ({ a, b, does, settle }) => {
     await does('12:00', a, tapOut());
     await settle();
@@ -143,8 +250,8 @@ apart(
     await does('13:00', b, tapOut());
     await does('14:00', a, closeBreak(a.records.history[0].id));
   },
-  ['08:00-', '12:30-13:00'],
-  ({ b }) => assert.equal(currentBreak(b.records), null),
+  ['08:00-13:00', '12:30-13:00'],
+  ({ b }) => assert.equal(currentBreak(b.records).outAt, b.instant('13:00')),
 );
 
 apart(

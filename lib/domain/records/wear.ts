@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { idField, instantField, zoneField } from './fields';
+import { choiceField, idField, instantField, zoneField } from './fields';
 
 const sideField = z.enum(['in', 'out']);
-const sourceField = z.enum(['toggle', 'manual']);
+const sourceField = choiceField(['toggle', 'manual']);
 
 export const wearSessionSchema = z
   .object({

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from './dates';
+import { addDays } from './dates';
 import { type Conventions, formatDate, formatMinuteOfDay, formatZone } from './format';
 import type { Instant } from './units';
 import { instantAt, instantsAt, type WallTime, wallTimeAt, type Zone } from './zones';
@@ -26,16 +26,11 @@ export function retyped(moment: TypedMoment, change: Partial<WallTime>, zone: Zo
   return changed.date === opened.date && changed.minuteOfDay === opened.minuteOfDay ? opened : changed;
 }
 
-/** A new time, on whichever date puts it nearest to what the form opened with and not after `latest`. */
+/** A new time, on the last date that does not put it after `latest`. In the morning, 23:00 means last night. */
 export function retimed(moment: TypedMoment, minuteOfDay: number, zone: Zone, latest: Instant): TypedMoment {
-  const opened = wallTimeAt(Math.min(moment.original, latest), zone).date;
-  const distance = (date: LocalDate): number => {
-    const instant = instantAt({ date, minuteOfDay }, zone);
-    return instant > latest ? Infinity : Math.abs(instant - moment.original);
-  };
-  const dates = [-1, 0, 1].map((days) => addDays(opened, days));
-  const date = dates.reduce((best, other) => (distance(other) < distance(best) ? other : best));
-  return retyped(moment, { date, minuteOfDay }, zone);
+  const { date } = wallTimeAt(latest, zone);
+  const isPast = instantAt({ date, minuteOfDay }, zone) <= latest;
+  return retyped(moment, { date: isPast ? date : addDays(date, -1), minuteOfDay }, zone);
 }
 
 export function happensTwice(moment: WallTime, zone: Zone): boolean {
@@ -56,4 +51,11 @@ export function readMoment(moment: TypedMoment, zone: Zone, conventions: Convent
   return instants.length === 0
     ? { problem: `${time} does not exist on ${day} in ${formatZone(zone)}, because the clocks went forward.` }
     : { problem: `${time} happened twice on ${day}, because the clocks went back. Choose which one you mean.` };
+}
+
+/** From an evening to a morning, both typed with today's date, can only mean the night that has just ended. */
+export function startsLastNight(start: WallTime, end: WallTime, zone: Zone, now: Instant): boolean {
+  const { date: today, minuteOfDay } = wallTimeAt(now, zone);
+  const isEvening = start.minuteOfDay > minuteOfDay || start.minuteOfDay - end.minuteOfDay > 6 * 60;
+  return start.date === today && end.date === today && end.minuteOfDay < start.minuteOfDay && isEvening;
 }

@@ -1,54 +1,74 @@
+// "I put them in earlier" and "I took them out earlier": a tap that came late, or never came.
 import { type Edit, Refusal } from '../records/context';
+import type { Side } from '../records/wear';
 import type { Conventions } from '../time/format';
-import { type Instant, MINUTE, toIso } from '../time/units';
+import { type Instant, MINUTE } from '../time/units';
 import { dateAt } from '../time/zones';
-import { saveSession } from './edits';
-import { isOutMarker, wearState } from './history';
+import { replaceSessions, retimedSession } from './by-hand';
+import { overrule, tapsSince } from './events';
+import { isOutMarker, type Session, wearState, type WearState } from './history';
 import { timeSeenFrom } from './labels';
 import { IN_THE_FUTURE } from './session-check';
-import { tapIn, tapOut } from './taps';
+import { tapSide } from './taps';
+import { inTurn } from './with-changes';
 
-export type Side = 'in' | 'out';
+export const OTHER_SIDE = { in: 'out', out: 'in' } as const;
+export const WHEN_WAS = { in: 'When did they go back in?', out: 'When did they come out?' };
+const DID = { in: 'you put them in', out: 'you took them out' };
 
-/**
- * "I put them in" or "I took them out" at a time already past.
- * That moves the last tap if it was to the same side, and otherwise is the tap that was forgotten.
- */
+/** A later time for the side already shown is a second tap to that side, so there must have been one in between. */
+export function needsTapBetween(state: WearState, side: Side, at: Instant): boolean {
+  return state.side === side && at - state.since >= MINUTE;
+}
+
+function moveEdge(session: Session, side: Side, at: Instant): Edit {
+  const from = side === 'in' || isOutMarker(session) ? at : session.start;
+  return replaceSessions([session], [retimedSession(session, { from, to: side === 'out' ? at : session.end })]);
+}
+
+/** Adds the tap that never came. The state holds from then on, up to a tap that was made on the side already shown. */
+function forgottenTap(side: Side, at: Instant): Edit {
+  const clearTheWay: Edit = (records) =>
+    tapsSince(records, at)
+      .filter((tap) => tap.side !== side && !tap.data.repeat && !records.WearSession.get(tap.id))
+      .map(overrule);
+  return inTurn(clearTheWay, tapSide(side, at));
+}
+
+/** Moves the last tap to that side back to a time already past, or adds the tap if it was forgotten. */
 export function happenedAt(side: Side, at: Instant, conventions: Conventions): Edit {
   return (records, occasion) => {
     const state = wearState(records.history);
     const { now, deviceZone } = occasion;
-    const mustFollow = (instant: Instant, when: string): void => {
+    const mustFollow = (instant: Instant, tapped: Side): void => {
       if (at > instant) return;
       const time = timeSeenFrom(dateAt(now, deviceZone), instant, deviceZone, conventions);
-      throw new Refusal(`Choose a time after ${time}, when ${when}.`);
+      throw new Refusal(`Choose a time after ${time}, when ${DID[tapped]}.`);
     };
     if (at > now) throw new Refusal(IN_THE_FUTURE);
+    if (needsTapBetween(state, side, at)) throw new Refusal(WHEN_WAS[OTHER_SIDE[side]]);
+    if (state.side === 'none' || (state.side !== side && at > state.since)) {
+      return forgottenTap(side, at)(records, occasion);
+    }
 
-    if (state.side !== side) {
-      if (state.side !== 'none') mustFollow(state.since, state.side === 'in' ? 'you put them in' : 'you took them out');
-      return (side === 'in' ? tapIn : tapOut)(at)(records, occasion);
-    }
     const { session } = state;
-    const before = records.history.findLast(({ start, end }) => start < session.start && end > start);
-    if (isOutMarker(session)) {
-      if (before) mustFollow(before.end, 'your last session ended');
-      const moved = { ...session.data, startUtc: toIso(at), endUtc: toIso(at), outEventId: null };
-      return [{ entity: 'WearSession', id: session.id, data: moved }];
+    const before = records.history.findLast((other) => other !== session && other.end <= session.start);
+    if (side === 'out') {
+      const ended = state.side === 'out' ? session : (before ?? session);
+      if (!isOutMarker(ended)) mustFollow(ended.start, 'in');
+      else if (ended === session && before) mustFollow(before.end, 'out');
+      return moveEdge(ended, side, at)(records, occasion);
     }
-    if (side === 'out') mustFollow(session.start, 'you put them in');
+    if (state.side === 'out' && at >= session.start) mustFollow(state.since, 'out');
     // A clash of under a minute snaps to that edge.
-    else if (before && before.end - at >= MINUTE) mustFollow(before.end, 'you took them out');
-    const times = side === 'in' ? { start: at, end: Infinity } : { start: session.start, end: at };
-    // The Dashboard asks by itself about an open session that has passed 24 hours.
-    const changes = saveSession({ id: session.id, ...times }, conventions, true)(records, occasion);
-    return changes.filter(({ entity }) => entity !== 'Local');
+    const earliest = before && !isOutMarker(before) ? before.end : -Infinity;
+    if (earliest - at >= MINUTE) mustFollow(earliest, 'out');
+    return moveEdge(session, side, Math.max(at, earliest))(records, occasion);
   };
 }
 
 /** An In and an Out are repaired in the order that they happened, so that two forgotten taps make a break. */
-export function happenedInTurn(times: Partial<Record<Side, Instant>>, conventions: Conventions): Edit[] {
-  return Object.entries(times)
-    .sort(([, a], [, b]) => a - b)
-    .map(([side, at]) => happenedAt(side as Side, at, conventions));
+export function happenedInTurn(times: Partial<Record<Side, Instant>>, conventions: Conventions): Edit {
+  const inOrder = Object.entries(times).sort(([, a], [, b]) => a - b);
+  return inTurn(...inOrder.map(([side, at]) => happenedAt(side as Side, at, conventions)));
 }

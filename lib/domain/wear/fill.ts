@@ -1,16 +1,21 @@
+// Fills in wear for time that has none logged.
 import { type Edit, Refusal } from '../records/context';
-import { HOUR, type Instant } from '../time/units';
+import { HOUR, type Instant, toIso } from '../time/units';
+import type { Zone } from '../time/zones';
+import { manualSession, type Piece, replaceSessions } from './by-hand';
 import type { Stretch } from './day';
-import { addByHand } from './edits';
-import { isOutMarker, sessionsWithin, type WearHistory } from './history';
+import type { Edges } from './day-edges';
+import { CLOCK_SLACK, tapsSince } from './events';
+import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
+import { inTurn } from './with-changes';
 
 /** A gap up to this long is taken for a real break. A longer one looks like a missed tap. */
-const LONGEST_MEAL = 3 * HOUR;
+export const LONGEST_MEAL = 3 * HOUR;
 
 type WithHistory = { history: WearHistory };
 
 /** The parts of a stretch that are left without the others, in order. */
-function stretchesLeft(whole: Stretch, removed: Stretch[]): Stretch[] {
+export function stretchesLeft(whole: Stretch, removed: Stretch[]): Stretch[] {
   const left: Stretch[] = [];
   let from = whole.from;
   for (const gap of [...removed].sort((a, b) => a.from - b.from)) {
@@ -27,13 +32,8 @@ export function withoutWear({ history }: WithHistory, { from, to }: Stretch, now
   return stretchesLeft({ from, to: Math.min(to, now) }, taken);
 }
 
-export interface DayBounds {
-  start: Instant;
-  end: Instant;
-}
-
 /** The parts of a day that fall in a gap too long to be a break. */
-export function missedOn(records: WithHistory, { start, end }: DayBounds, now: Instant): Stretch[] {
+export function missedOn(records: WithHistory, { start, end }: Edges, now: Instant): Stretch[] {
   const margin = LONGEST_MEAL + 1;
   return withoutWear(records, { from: start - margin, to: end + margin }, now)
     .filter(({ from, to }) => to - from > LONGEST_MEAL && from < end && to > start)
@@ -41,19 +41,50 @@ export function missedOn(records: WithHistory, { start, end }: DayBounds, now: I
 }
 
 /** What filling in a day would add: its missed time, but for these breaks. The wear and breaks that it has stay. */
-export function wearToFill(records: WithHistory, day: DayBounds, breaks: Stretch[], now: Instant): Stretch[] {
+function wearToFill(records: WithHistory, day: Edges, breaks: Stretch[], now: Instant): Stretch[] {
   return missedOn(records, day, now).flatMap((missed) => stretchesLeft(missed, breaks));
 }
 
+/** Wear that nobody timed. Having asked for it, the wearer is not asked about its length. */
+export function estimatedPiece(id: string, stretch: Stretch, zone: Zone, now: Instant): Piece {
+  const wornUntilUtc = toIso(Math.min(stretch.to, now));
+  return { id, base: { ...manualSession(stretch.from, zone), estimated: true, wornUntilUtc }, ...stretch };
+}
+
+/**
+ * Saves pieces as a guess at a stretch, which gives way if another device turns out to have taps there.
+ * The repeated taps that this device has are kept, and each stretch between two of them is a guess of its own.
+ */
+export function saveGuess(whole: Stretch, replaced: Session[], pieces: Piece[]): Edit {
+  return (records, occasion) => {
+    const taps = tapsSince(records, whole.from + CLOCK_SLACK).filter(({ at }) => at < whole.to);
+    const cuts = taps.map(({ at }) => ({ from: at, to: at }));
+    const untapped = stretchesLeft(whole, cuts);
+    const guessed = pieces.flatMap((piece) =>
+      stretchesLeft(piece, cuts).map((part, index): Piece => {
+        const { from, to } = untapped.find((stretch) => part.from < stretch.to) ?? whole;
+        const base = { ...piece.base, guessFromUtc: toIso(from), guessToUtc: toIso(to) };
+        return { id: index === 0 ? piece.id : occasion.newId(), base, ...part };
+      }),
+    );
+    return replaceSessions(replaced, guessed)(records, occasion);
+  };
+}
+
 /** Wear that reaches the present is still in. */
-export function fillWear(day: DayBounds, breaks: Stretch[]): Edit {
+export function fillWear(day: Edges, breaks: Stretch[], zone: Zone): Edit {
   return (records, occasion) => {
     const { now, newId } = occasion;
-    const stretches = wearToFill(records, day, breaks, now);
-    if (stretches.length === 0) throw new Refusal('There is no time left to fill in on this day.');
+    if (wearToFill(records, day, breaks, now).length === 0) {
+      throw new Refusal('There is no time left to fill in on this day.');
+    }
     const isNewest = (records.history.at(-1)?.start ?? now) <= now;
-    return stretches.flatMap(({ from, to }) =>
-      addByHand(records, occasion, newId(), { from, to: to === now && isNewest ? Infinity : to }),
-    );
+    const guesses = missedOn(records, day, now).map((missed) => {
+      const pieces = stretchesLeft(missed, breaks).map(({ from, to }) =>
+        estimatedPiece(newId(), { from, to: to === now && isNewest ? Infinity : to }, zone, now),
+      );
+      return saveGuess(missed, [], pieces);
+    });
+    return inTurn(...guesses)(records, occasion);
   };
 }

@@ -1,7 +1,12 @@
+// The sessions in order of time, in a form that can be searched, and whether the aligners are in or out.
 import type { Row } from '../records/entities';
 import type { WearSession } from '../records/wear';
 import { fromIso, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
+import { firstOut, outsEnding } from './first-out';
+import { firstIndexWhere } from './search';
+
+export { firstIndexWhere };
 
 /** A WearSession with its times read, and placed among the others. */
 export interface Session {
@@ -9,7 +14,7 @@ export interface Session {
   readonly data: WearSession;
   readonly zone: Zone;
   readonly start: Instant;
-  /** Infinity while still in. A session stored as open ends at the first tapped Out after its start or edit. */
+  /** Infinity while still in. A session stored as open ends at the first Out after its start. */
   readonly end: Instant;
   /** The part that no earlier session covers. Both only ever grow along the history, so it can be searched. */
   readonly countedFrom: Instant;
@@ -24,35 +29,18 @@ export const NO_HISTORY: WearHistory = [];
 type SessionRow = Pick<Row<'WearSession'>, 'id' | 'data'>;
 type Draft = { -readonly [Key in keyof Session]: Session[Key] };
 
-/** The first index whose item passes a test that, once passed, holds to the end of the list. */
-export function firstIndexWhere<Item>(items: readonly Item[], passes: (item: Item) => boolean): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (passes(items[middle])) high = middle;
-    else low = middle + 1;
-  }
-  return low;
-}
-
 function draftOf({ id, data }: SessionRow): Draft {
   const start = fromIso(data.startUtc);
   const end = data.endUtc ? fromIso(data.endUtc) : Infinity;
   return { id, data, zone: data.startTz, start, end, countedFrom: start, countedTo: end };
 }
 
+/** Sessions can be read before they are mended, by the server too, so an open one is ended here by the same rule. */
 function endOpenSessions(drafts: Draft[]): void {
   const open = drafts.filter(({ end }) => end === Infinity);
   if (open.length === 0) return;
-  const outs: Instant[] = [];
-  for (const { data, end } of drafts) if (end > open[0].start && data.source === 'toggle') outs.push(end);
-  outs.sort((a, b) => Number(a > b) - Number(a < b));
-  for (const draft of open) {
-    // "Still in", said by hand, outranks the Outs before it.
-    const settledAt = Math.max(draft.start, draft.data.editedAt ? fromIso(draft.data.editedAt) : -Infinity);
-    draft.end = outs[firstIndexWhere(outs, (out) => out > settledAt)] ?? Infinity;
-  }
+  const outs = outsEnding(drafts.filter(({ end }) => end > open[0].start));
+  for (const draft of open) draft.end = firstOut(draft.data, outs)?.at ?? Infinity;
 }
 
 export function buildHistory(rows: readonly SessionRow[]): WearHistory {
@@ -90,7 +78,7 @@ export type WearState =
   | { side: 'none' }
   /** `session` is the earliest that is still open. */
   | { side: 'in'; since: Instant; session: Session }
-  /** `session` is the one that the removal ended. */
+  /** `session` is the one that the Out ended. */
   | { side: 'out'; since: Instant; session: Session };
 
 export function wearState(history: WearHistory): WearState {

@@ -12,7 +12,8 @@ import { dateAt, offsetAt, type Zone } from '../time/zones';
 import { countOf } from '../wording';
 import type { WearDay } from './day';
 import type { Session } from './history';
-import { isUnloggedGap } from './totals';
+
+export const TAP_NAMES = { in: 'In', out: 'Out' };
 
 /** The time alone on `date`; with its weekday within a week of it, and with its date beyond that. */
 export function timeSeenFrom(date: LocalDate, instant: Instant, zone: Zone, conventions: Conventions): string {
@@ -34,8 +35,9 @@ export function foreignZoneName(zone: Zone, deviceZone: Zone): string | null {
 }
 
 export function sessionOrigin({ data }: Session): string {
+  if (data.estimated) return 'Estimated';
   if (data.source === 'manual') return 'Added by hand';
-  return data.editedAt ? 'Tapped, then edited' : 'Tapped';
+  return data.edited || data.editedAt ? 'Tapped, then edited' : 'Tapped';
 }
 
 /** Why a day is not 24 hours long, or null when it is. */
@@ -58,7 +60,7 @@ export function hourLabel(hour: number, conventions: Conventions): string {
 /** What a screen reader says for a day's timeline. */
 export function spokenTimeline({ wornMs, breaks }: WearDay, conventions: Conventions): string {
   const spoken = breaks
-    .filter((gap) => !isUnloggedGap(gap))
+    .filter(({ kind }) => kind === 'break' || kind === 'estimated')
     .map(
       ({ onDay, zone }) => `${formatTime(onDay.from, zone, conventions)} to ${formatTime(onDay.to, zone, conventions)}`,
     );

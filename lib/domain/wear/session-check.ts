@@ -1,10 +1,10 @@
 import { type Conventions, formatDate } from '../time/format';
-import { DAY, type Instant, MINUTE } from '../time/units';
+import { type Instant, MINUTE } from '../time/units';
 import { dateAt, type Zone } from '../time/zones';
+import { LONG_SESSION } from './certainty';
 import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
 import { foreignZoneName, sessionTimes } from './labels';
 
-export const LONG_SESSION = DAY;
 export const IN_THE_FUTURE = 'That time is in the future. Wear can be logged up to now.';
 
 export interface SessionTimes {
@@ -13,6 +13,8 @@ export interface SessionTimes {
   start: Instant;
   /** Infinity for "still in". */
   end: Instant;
+  /** Left out, a session keeps its zone and a new one takes the device's. */
+  zone?: Zone;
 }
 
 export interface CheckContext {
@@ -55,7 +57,7 @@ export function checkSession(history: WearHistory, times: SessionTimes, context:
 export function keepingUntouched(history: WearHistory, opened: Session, typed: SessionTimes): SessionTimes {
   const current = history.findLast(({ id }) => id === opened.id) ?? opened;
   return {
-    id: opened.id,
+    ...typed,
     start: typed.start === opened.start ? current.start : typed.start,
     end: typed.end === opened.end ? current.end : typed.end,
   };

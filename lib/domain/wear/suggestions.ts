@@ -1,15 +1,15 @@
+// What the log's forms open with.
 import type { LocalDate } from '../time/dates';
-import { HOUR, type Instant, MINUTE } from '../time/units';
+import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { dayBounds, instantAt, type Zone } from '../time/zones';
+import { treatmentOn } from '../treatment/day';
 import type { Stretch, WearDay } from './day';
-import { missedOn, withoutWear } from './fill';
+import { edgesOf } from './day-edges';
+import { missedOn, stretchesLeft, withoutWear } from './fill';
+import { habitsAround, PLAIN_BREAK, usualBreaksIn } from './habits';
 import type { Session } from './history';
+import { firstIndexWhere } from './search';
 import type { WearView } from './view';
-
-export const USUAL_BREAK = 30 * MINUTE;
-const MEALS = [8 * 60, 12 * 60 + 30, 19 * 60];
-/** A mealtime this soon after a tapped Out is the meal that the tap was for. */
-const SAME_MEAL = 2 * HOUR;
 
 function longest<Item extends Stretch>(stretches: Item[]): Item | undefined {
   return [...stretches].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
@@ -17,14 +17,26 @@ function longest<Item extends Stretch>(stretches: Item[]): Item | undefined {
 
 const wholeMinuteOf = (instant: Instant): Instant => Math.floor(instant / MINUTE) * MINUTE;
 
-/** What a new session's form opens with: the longest stretch of the date with no wear, ending on that same date. */
-export function suggestedSession(view: WearView, date: LocalDate): Stretch {
-  const { start, end } = dayBounds(date, view.deviceZone);
-  const noon = instantAt({ date, minuteOfDay: 12 * 60 }, view.deviceZone);
-  const free = longest(withoutWear(view, { from: start, to: end - MINUTE }, view.now)) ?? {
-    from: noon,
-    to: noon + HOUR,
-  };
+/** Where the wearer most likely was on a date: where the sessions around it were recorded, and not where they are now. */
+export function zoneAround({ history, now, deviceZone, today }: WearView, date: LocalDate): Zone {
+  if (date >= today) return deviceZone;
+  const noon = instantAt({ date, minuteOfDay: 12 * 60 }, deviceZone);
+  const index = firstIndexWhere(history, ({ start }) => start > noon);
+  const [before, after]: (Session | undefined)[] = [history[index - 1], history[index]];
+  // People stay where they were until a tap says otherwise, so the session before is preferred unless it is much further off.
+  const isBeforeNearer = before && noon - before.end - 2 * DAY <= (after?.start ?? now) - noon;
+  return isBeforeNearer ? before.zone : (after?.zone ?? deviceZone);
+}
+
+/** What a new session's form opens with: the usual night, or the longest stretch of the date with no wear. */
+export function suggestedSession(view: WearView, date: LocalDate, zone: Zone): Stretch {
+  const { start, end } = edgesOf(view.treatment, date, zone);
+  const whole = { from: start, to: end - MINUTE };
+  const likely = treatmentOn(view.treatment, date).byNight
+    ? stretchesLeft(whole, habitsAround(view, date).outsOn(date, zone))
+    : [whole];
+  const noon = instantAt({ date, minuteOfDay: 12 * 60 }, zone);
+  const free = longest(likely.flatMap((part) => withoutWear(view, part, view.now))) ?? { from: noon, to: noon + HOUR };
   return { from: wholeMinuteOf(free.from), to: wholeMinuteOf(free.to) };
 }
 
@@ -38,17 +50,16 @@ export function suggestedBreak(view: WearView, day: WearDay, within?: Session): 
       zone: session.zone,
     }));
   const part = longest(parts) ?? { from: day.start, to: day.end, zone: view.deviceZone };
-  const length = Math.max(MINUTE, wholeMinuteOf(Math.min(USUAL_BREAK, (part.to - part.from) / 3)));
+  const length = Math.max(MINUTE, wholeMinuteOf(Math.min(PLAIN_BREAK, (part.to - part.from) / 3)));
   const from = wholeMinuteOf((part.from + part.to - length) / 2);
   return { from, to: from + length, zone: part.zone };
 }
 
-/** When the breaks of a day to fill in begin: at each tapped Out that no In followed, and at the mealtimes missed. */
-export function suggestedMeals(view: WearView, day: WearDay, zone: Zone): Instant[] {
-  const meals = MEALS.map((minuteOfDay) => instantAt({ date: day.date, minuteOfDay }, zone));
-  return missedOn(view, dayBounds(day.date, zone), view.now).flatMap(({ from, to }) => {
-    const tapped = day.breaks.some(({ start, before }) => start === from && before.data.outEventId) ? [from] : [];
-    const earliest = tapped.length > 0 ? from + SAME_MEAL : from;
-    return [...tapped, ...meals.filter((meal) => meal >= earliest && meal + USUAL_BREAK <= to)];
+/** The breaks that a day to fill in most likely had. */
+export function suggestedBreaks(view: WearView, day: WearDay, zone: Zone): Stretch[] {
+  const habits = habitsAround(view, day.date);
+  return missedOn(view, dayBounds(day.date, zone), view.now).flatMap((missed) => {
+    const beganWithOut = day.breaks.some(({ start, before }) => start === missed.from && before.data.outEventId);
+    return usualBreaksIn(habits, { ...missed, dates: [day.date], zone, beganWith: beganWithOut ? 'out' : null });
   });
 }

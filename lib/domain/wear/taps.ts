@@ -1,112 +1,149 @@
+// Records an In or an Out. Every tap is saved as an event, also on the side already shown, and the sessions follow from it.
 import { v5 as uuidv5 } from 'uuid';
 
 import { type Edit, Refusal } from '../records/context';
-import type { Change, Row } from '../records/entities';
+import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
-import type { Side } from '../records/wear';
-import { fromIso, type Instant, toIso } from '../time/units';
-import { firstIndexWhere, isOutMarker, wearState } from './history';
+import type { Side, TapEvent } from '../records/wear';
+import { type Instant, MINUTE, toIso } from '../time/units';
+import type { Zone } from '../time/zones';
+import { CLOCK_SLACK, eventChange, sessionChange, sessionStartedBy, type Tap, tapsSince, wasPressed } from './events';
+import { isOutMarker, sessionsWithin, wearState } from './history';
+import { withMends } from './mend';
+import { inTurn } from './with-changes';
+import { clearAhead, clockIsBehind, type MistimedTap, setAside, tapsAhead, tapsSetAside } from './wrong-clock';
 
-/** The session's own id as a version 8 UUID, which every device works out alike. */
-export function editEventId(sessionId: string): string {
-  return `${sessionId.slice(0, 14)}8${sessionId.slice(15)}`;
-}
+/** A second tap on the same side within this time is a slip of the thumb, and not a sign of a missing one. */
+const SLIP = 2 * MINUTE;
 
-/** Deletes a session, and with it the copy of its times that an edit by hand left. */
-export function sessionDeletion(records: Records, sessionId: string): Change[] {
-  const editId = editEventId(sessionId);
-  const changes: Change[] = [{ entity: 'WearSession', id: sessionId, data: null }];
-  return records.WearEvent.get(editId) ? [...changes, { entity: 'WearEvent', id: editId, data: null }] : changes;
-}
+type WearRecords = Pick<Records, 'history' | 'WearEvent'>;
 
-/** In, now or back-dated to `earlier`. It never starts before the last Out, even on a clock that runs behind. */
-export function tapIn(earlier?: Instant): Edit {
-  return ({ history }, { now, deviceZone, newId }) => {
-    const state = wearState(history);
-    if (state.side === 'in') return [];
-    const id = newId();
-    const startUtc = toIso(Math.max(Math.min(earlier ?? now, now), state.side === 'out' ? state.since : -Infinity));
-    const madeAt = earlier === undefined ? undefined : toIso(now);
-    return [
-      { entity: 'WearEvent', id, data: { kind: 'in', atUtc: startUtc, zone: deviceZone, madeAt } },
-      { entity: 'WearSession', id, data: { startUtc, endUtc: null, startTz: deviceZone, source: 'toggle' } },
-    ];
-  };
-}
-
-/** Out, now or back-dated to `earlier`. It closes every open session, and none before its own start. */
-export function tapOut(earlier?: Instant): Edit {
-  return (records, { now, deviceZone, newId }) => {
-    const state = wearState(records.history);
-    if (state.side === 'out') return [];
-    const at = Math.max(Math.min(earlier ?? now, now), state.side === 'in' ? state.since : -Infinity);
-    const atUtc = toIso(at);
-    const outEventId = newId();
-    const madeAt = earlier === undefined ? undefined : toIso(now);
-    const event: Change = {
-      entity: 'WearEvent',
-      id: outEventId,
-      data: { kind: 'out', atUtc, zone: deviceZone, madeAt },
-    };
-    if (state.side === 'none') {
-      const marker = { startUtc: atUtc, endUtc: atUtc, startTz: deviceZone, source: 'toggle', outEventId } as const;
-      return [event, { entity: 'WearSession', id: newId(), data: marker }];
-    }
-    const closed = records.history
-      .filter(({ data }) => !data.endUtc)
-      .map(({ id, data, start, end }): Change => {
-        const closesAt = Math.max(start, Math.min(end, at));
-        const ending = closesAt === at ? { endUtc: atUtc, outEventId } : { endUtc: toIso(closesAt) };
-        return { entity: 'WearSession', id, data: { ...data, ...ending } };
-      });
-    return [event, ...closed];
-  };
-}
-
-export interface LastTap {
-  side: 'in' | 'out';
-  /** When the tap was made, which for a back-dated one is later than when it took effect. */
+interface Press {
+  id: string;
+  side: Side;
+  at: Instant;
   madeAt: Instant;
-  event: Row<'WearEvent'>;
+  zone: Zone;
 }
 
-/** The tap that brought about the present state, unless an edit by hand has overtaken it. */
-export function lastTap({ history, WearEvent }: Pick<Records, 'history' | 'WearEvent'>): LastTap | null {
-  const state = wearState(history);
-  if (state.side === 'none') return null;
-  const { id, data } = state.session;
-  const eventId = state.side === 'in' ? !data.editedAt && id : data.outEventId;
-  const event = eventId ? WearEvent.get(eventId) : undefined;
-  if (event?.data.kind !== 'in' && event?.data.kind !== 'out') return null;
-  return { side: state.side, madeAt: fromIso(event.data.madeAt ?? event.data.atUtc), event };
+/** Puts a tap into the history at its own time, whatever has happened since. */
+function record({ id, side, at, madeAt, zone }: Press): Edit {
+  return (records, { newId }) => {
+    const atUtc = toIso(at);
+    const event: TapEvent = { kind: side, atUtc, zone, source: 'toggle' };
+    if (madeAt !== at) event.madeAt = toIso(madeAt);
+    const state = wearState(records.history);
+    const worn = sessionsWithin(records.history, at, at + 1);
+    let sessions: Change[] = [];
+
+    if (side === 'in' && worn.length === 0) {
+      sessions = [sessionChange(id, sessionStartedBy(event))];
+    } else if (side === 'out' && worn.length > 0) {
+      const open = worn.filter(({ end }) => end === Infinity);
+      sessions = open.map((session) => sessionChange(session.id, { ...session.data, endUtc: atUtc, outEventId: id }));
+    } else if (state.side === 'none') {
+      sessions = [sessionChange(newId(), { ...sessionStartedBy(event), endUtc: atUtc, outEventId: id })];
+    } else {
+      if (side === 'in') event.spare = true;
+      if (at - state.since > SLIP && tapsSince(records, at - SLIP).length === 0) event.repeat = true;
+    }
+    return withMends(records, [eventChange(id, event), ...sessions]);
+  };
 }
 
-export const undoLastTap: Edit = (records) => {
-  const tap = lastTap(records);
-  if (!tap) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
-  const forget = ({ id }: Row<'WearEvent'>): Change => ({ entity: 'WearEvent', id, data: null });
-  if (tap.side === 'in') return [forget(tap.event), ...sessionDeletion(records, tap.event.id)];
+/** A tap made just now goes after the latest one, which a clock that is a little fast may have put ahead of it. */
+function placed(records: Records, at: Instant, isBackDated: boolean, now: Instant): Instant {
+  const state = wearState(records.history);
+  if (state.side === 'none') return at;
+  if (isBackDated) return Math.max(at, state.since);
+  const latest = Math.max(state.since, tapsSince(records, now).at(-1)?.at ?? -Infinity);
+  return latest > now && now - at < CLOCK_SLACK ? latest : at;
+}
 
-  // Another device may have tapped Out for the same break, and the next mend would end the session there instead.
-  const { atUtc } = tap.event.data;
-  const outs = records.WearEvent.rows().filter(({ data }) => data.kind === 'out' && data.atUtc >= atUtc);
-  const { history } = records;
-  const reopened = history
-    .slice(firstIndexWhere(history, ({ countedTo }) => countedTo >= fromIso(atUtc)))
-    .filter(({ data }) => outs.some(({ id }) => id === data.outEventId))
-    .map((session): Change => {
-      const onlyMarksTheOut = isOutMarker(session) && !records.WearEvent.get(session.id);
-      const data = onlyMarksTheOut ? null : { ...session.data, endUtc: null, outEventId: null };
-      return { entity: 'WearSession', id: session.id, data };
-    });
-  return [...outs.map(forget), ...reopened];
-};
+function tap(side: Side, time: { id?: string; at?: Instant; isBackDated?: boolean }): Edit {
+  return (records, occasion) => {
+    const { now, deviceZone: zone } = occasion;
+    const { id = occasion.newId(), isBackDated = false } = time;
+    const at = Math.min(time.at ?? now, now);
+    const ahead = tapsAhead(records, now);
+    if (clockIsBehind(records, ahead, now)) return [setAside(id, { side, at, zone })];
+    const madeAt = isBackDated ? now : at;
+    return inTurn(
+      () => clearAhead(records, ahead, occasion),
+      (cleared) => record({ id, side, at: placed(cleared, at, isBackDated, now), madeAt, zone })(cleared, occasion),
+    )(records, occasion);
+  };
+}
+
+/** A tap now, or back-dated to `earlier` but not past the tap before it. */
+export function tapSide(side: Side, earlier?: Instant): Edit {
+  return tap(side, { at: earlier, isBackDated: earlier !== undefined });
+}
+
+export const tapIn = (earlier?: Instant): Edit => tapSide('in', earlier);
+export const tapOut = (earlier?: Instant): Edit => tapSide('out', earlier);
+
+/** A tap that should have been made at that time, between two that were. */
+export function insertTap(side: Side, at: Instant): Edit {
+  return (records, occasion) =>
+    record({ id: occasion.newId(), side, at, madeAt: occasion.now, zone: occasion.deviceZone })(records, occasion);
+}
 
 /** A press outside the app, at its own time however late it arrives. Delivered twice, it counts once. */
 export function pressedAt(side: Side, at: Instant): Edit {
   return (records, occasion) => {
     const id = uuidv5(`${side} ${at}`, records.userId);
-    if (records.WearEvent.get(id)) return [];
-    return (side === 'in' ? tapIn : tapOut)(at)(records, { ...occasion, newId: () => id });
+    return records.WearEvent.get(id) ? [] : tap(side, { id, at })(records, occasion);
   };
 }
+
+/** The taps that wait for the wearer to correct them: those in the future first, then those set aside. */
+export function mistimedTaps(records: WearRecords, now: Instant): MistimedTap[] {
+  const ahead = tapsAhead(records, now);
+  return ahead.length > 0 ? ahead : tapsSetAside(records);
+}
+
+/** Counts the mistimed taps after moving them all by `shiftMs`. Null leaves them out for good. */
+export function correctMistimedTaps(shiftMs: number | null): Edit {
+  return (records, occasion) => {
+    const { now, newId } = occasion;
+    const taps = mistimedTaps(records, now).map((wrong) => ({ ...wrong, id: wrong.id ?? newId() }));
+    const moved = shiftMs === null ? [] : taps.map((wrong) => ({ ...wrong, id: newId(), at: wrong.at + shiftMs }));
+    if (moved.some(({ at }) => at > now)) throw new Refusal('That time is in the future. Choose one up to now.');
+    const closed = taps.map(({ id, side, at, zone }) =>
+      eventChange(id, { kind: 'overruled', side, atUtc: toIso(at), zone }),
+    );
+    return inTurn(
+      () => withMends(records, [...clearAhead(records, [], occasion), ...closed]),
+      ...moved.map((press) => record({ ...press, madeAt: now })),
+    )(records, occasion);
+  };
+}
+
+/** The tap that brought about the present state, unless an edit by hand has overtaken it. */
+export function lastTap(records: WearRecords): Tap | null {
+  const state = wearState(records.history);
+  if (state.side === 'none') return null;
+  const id = state.side === 'in' ? state.session.id : state.session.data.outEventId;
+  const found = tapsSince(records, state.since).find((candidate) => candidate.id === id);
+  return found?.at === state.since && wasPressed(found) ? found : null;
+}
+
+export const undoLastTap: Edit = (records) => {
+  const last = lastTap(records);
+  if (!last) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
+  // A later tap on the same side, from this device or another, would only take the place of this one.
+  const repeats = tapsSince(records, last.at).filter(
+    ({ side, data }) => side === last.side && (side === 'out' || data.spare),
+  );
+  const undone = new Set([last, ...repeats].map(({ id }) => id));
+  const emptied = sessionsWithin(records.history, last.at - 1, Infinity).filter(
+    (session) =>
+      undone.has(session.id) ||
+      (isOutMarker(session) && undone.has(session.data.outEventId ?? '') && !records.WearEvent.get(session.id)),
+  );
+  return withMends(records, [
+    ...[...undone].map((id) => eventChange(id, null)),
+    ...emptied.map(({ id }) => sessionChange(id, null)),
+  ]);
+};

@@ -1,6 +1,7 @@
 import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
+import { withMends } from './mend';
 
 type Fields = Record<string, unknown>;
 
@@ -34,6 +35,10 @@ export function undoable(edit: Edit): Undoable {
       steps = changes.map((change) => ({ change, before: records[change.entity].get(change.id)?.data ?? null }));
       return changes;
     },
-    undo: (records) => steps.map((step) => reverted(step, records)),
+    undo: (records) =>
+      withMends(
+        records,
+        steps.map((step) => reverted(step, records)),
+      ),
   };
 }

@@ -20,11 +20,11 @@ import { lastLogDate } from '@/lib/domain/wear/day';
 const FULL_WEEKDAY_WIDTH = 375;
 
 function showDate(date: LocalDate): void {
-  if (dateField.safeParse(date).success) router.setParams({ date, end: undefined, split: undefined });
+  if (dateField.safeParse(date).success) router.setParams({ date });
 }
 
 export default function WearLogScreen(): ReactNode {
-  const { date, end, split } = useLocalSearchParams<{ date: string; end?: string; split?: string }>();
+  const { date } = useLocalSearchParams<{ date: string }>();
   const view = useWearView();
   const today = useToday();
   const conventions = useConventions();
@@ -64,7 +64,7 @@ export default function WearLogScreen(): ReactNode {
           <Button variant="secondary" label="Today" onPress={() => showDate(today)} />
         </Row>
       )}
-      <NeedsPlan>{view && <DayLog view={view} date={date} endId={end} breakId={split} onStep={showDate} />}</NeedsPlan>
+      <NeedsPlan>{view && <DayLog view={view} date={date} onStep={showDate} />}</NeedsPlan>
     </Screen>
   );
 }

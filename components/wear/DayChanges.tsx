@@ -1,0 +1,53 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Icon } from '@/components/ui/Icon';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { formatDate } from '@/lib/domain/time/format';
+import { beforeAndAfter, type DayChange } from '@/lib/domain/wear/day-changes';
+import type { ColorName } from '@/theme';
+
+const FIRST_DAYS = 7;
+
+function DayRow({ day, color }: { day: DayChange; color?: ColorName }): ReactNode {
+  const conventions = useConventions();
+  const name = day.date === useToday() ? 'Today' : formatDate(day.date, 'withWeekday', conventions);
+  const [before, after] = beforeAndAfter(day);
+  return (
+    <Row wrap justify="space-between" style={{ rowGap: 0 }} accessible testID="day-change">
+      <Text variant="caption" color={color}>
+        {name}
+      </Text>
+      <Row gap="xs">
+        <Text variant="caption" tabular color={color}>
+          {before}
+        </Text>
+        <Row role="img" aria-label="becomes">
+          <Icon name="chevron-right" size={16} color={color ?? 'inkMuted'} />
+        </Row>
+        <Text variant="caption" strong tabular color={color ?? 'ink'} testID="day-after">
+          {after}
+        </Text>
+      </Row>
+    </Row>
+  );
+}
+
+/** Each day's total before and after a repair. */
+export function DayChanges({ days, color }: { days: DayChange[]; color?: ColorName }): ReactNode {
+  const [showsAll, setShowsAll] = useState(false);
+  if (days.length === 0) return null;
+  const shown = showsAll ? days : days.slice(0, FIRST_DAYS);
+  return (
+    <Stack gap="xs" aria-live="polite">
+      {shown.map((day) => (
+        <DayRow key={day.date} day={day} color={color} />
+      ))}
+      {shown.length < days.length && (
+        <Button variant="link" label={`Show all ${days.length} days`} onPress={() => setShowsAll(true)} />
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,86 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Layout';
+import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
+import { saveRepair } from '@/hooks/useRepair';
+import type { Forgotten } from '@/lib/domain/wear/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
+import { wordForgotten } from '@/lib/domain/wear/forgotten-wording';
+import type { WearView } from '@/lib/domain/wear/view';
+import { radius, size, space, themedStyles } from '@/theme';
+
+/** With less room than this for each, the answers go one below another. */
+const ANSWER_WIDTH = 120;
+
+interface ForgottenQuestionProps {
+  view: WearView;
+  forgotten: Forgotten;
+  /** Offers the log, for a wearer who remembers the times. */
+  linksToLog?: boolean;
+}
+
+/** One question about a whole stretch without taps. Any of its answers mends the stretch at a tap. */
+export function ForgottenQuestion({ view, forgotten, linksToLog }: ForgottenQuestionProps): ReactNode {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  const flexBasis = width - 4 * size.gutter < 2 * ANSWER_WIDTH * fontScale ? '100%' : '45%';
+  const { title, answers } = wordForgotten(view, forgotten, useConventions());
+  return (
+    <Card tone="clay" role="group" aria-label={title} testID={forgotten.side === 'in' ? 'long-session' : 'long-gap'}>
+      <Text variant="label" role="status">
+        {title}
+      </Text>
+      <Row wrap align="stretch">
+        {answers.map(({ answer, label, effect, done }) => {
+          const ink = answer === 'usual' ? 'onPrimary' : undefined;
+          return (
+            <Tappable
+              key={answer}
+              onPress={() => saveRepair(answerForgotten(forgotten, answer), done)}
+              style={[styles.answer, { flexBasis }, answer === 'usual' && styles.likeliest]}
+              testID={`answer-${answer}`}
+            >
+              <Text variant="caption" strong color={ink ?? 'ink'}>
+                {label}
+              </Text>
+              <Text variant="small" color={ink}>
+                {effect}
+              </Text>
+            </Tappable>
+          );
+        })}
+      </Row>
+      {linksToLog && (
+        <Button
+          variant="link"
+          label="I know the times"
+          onPress={() => router.push(`/log/${forgotten.parts[0].date}`)}
+          style={styles.link}
+          testID="enter-times"
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  answer: {
+    flexGrow: 1,
+    minHeight: size.control,
+    justifyContent: 'center',
+    paddingHorizontal: space.md - 2,
+    paddingVertical: space.sm - 2,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.borderStrong,
+    backgroundColor: colors.surface,
+  },
+  likeliest: { backgroundColor: colors.primary, borderColor: colors.primary },
+  link: { marginVertical: -space.sm },
+}));

@@ -1,0 +1,55 @@
+import { type ReactNode, useState } from 'react';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useConventions, useDeviceZone } from '@/hooks/useClock';
+import { useRepairForm } from '@/hooks/useRepair';
+import type { Edit } from '@/lib/domain/records/context';
+import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
+import type { Instant } from '@/lib/domain/time/units';
+
+import { type PastTime, PastTimeField } from './PastTimeField';
+import { RepairFooter } from './RepairFooter';
+
+interface TapTimeSheetProps {
+  title: string;
+  hint: string;
+  suggested: Instant;
+  latest: Instant;
+  repairAt(at: Instant): Edit;
+  /** What is said once it is saved. */
+  done: string;
+  onClose(): void;
+}
+
+/** Asks for the time of one tap. */
+export function TapTimeSheet({
+  title,
+  hint,
+  suggested,
+  latest,
+  repairAt,
+  done,
+  onClose,
+}: TapTimeSheetProps): ReactNode {
+  const zone = useDeviceZone();
+  const form = useRepairForm(onClose);
+  const [typed, setTyped] = useState<PastTime>();
+  const time = typed ?? momentAt(suggested, zone);
+  const { instant } = readMoment(time, zone, useConventions());
+  const repair = instant === undefined ? null : repairAt(instant);
+  const footer = (
+    <RepairFooter
+      form={form}
+      repair={repair}
+      onSave={() => repair && form.submit(repair, done)}
+      testID="save-tap-time"
+    />
+  );
+  return (
+    <Sheet title={title} dirty={typed !== undefined} onClose={onClose} footer={footer}>
+      <Text color="inkMuted">{hint}</Text>
+      <PastTimeField label="Exact" value={time} onChange={setTyped} latest={latest} showsDate testID="tap" />
+    </Sheet>
+  );
+}

@@ -1,0 +1,27 @@
+import { type ReactNode, useState } from 'react';
+
+import { Text } from '@/components/ui/Text';
+import { useAllRecords } from '@/hooks/useRepair';
+import { useUndoOffer } from '@/hooks/useUndo';
+import { useWearView } from '@/hooks/useWearView';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { forgottenBetween } from '@/lib/domain/wear/forgotten';
+
+import { ForgottenQuestion } from './ForgottenQuestion';
+import { RepairReceipt } from './RepairReceipt';
+
+/** For a sheet: asks in turn about each session over 24 hours on these dates. It draws nothing when there are none. */
+export function UnconfirmedDays({ first, last }: { first: LocalDate; last: LocalDate }): ReactNode {
+  const [records, view] = [useAllRecords(), useWearView()];
+  const offer = useUndoOffer((state) => state.offer);
+  const [offerAtOpening] = useState(offer);
+  if (!records || !view) return null;
+  const [next, ...later] = forgottenBetween(records, view, first, last).filter(({ side }) => side === 'in');
+  return (
+    <>
+      {offer && offer !== offerAtOpening && <RepairReceipt offer={offer} withUndo />}
+      {next && <ForgottenQuestion view={view} forgotten={next} />}
+      {later.length > 0 && <Text variant="caption">{later.length} more to answer after this.</Text>}
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import type { ButtonProps } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { useConventions } from '@/hooks/useClock';
+import { saveRepair } from '@/hooks/useRepair';
+import { momentAt, readMoment, retimed } from '@/lib/domain/time/typed-moment';
+import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/labels';
+import { correctMistimedTaps } from '@/lib/domain/wear/taps';
+import type { WearView } from '@/lib/domain/wear/view';
+import type { MistimedTap } from '@/lib/domain/wear/wrong-clock';
+import { countOf } from '@/lib/domain/wording';
+
+import { TapTimeSheet } from './TapTimeSheet';
+
+/** Asks when taps made on a wrong clock really were. The clock was wrong by one amount, so the last one's time settles all. */
+export function WrongClockQuestion({ view, taps }: { view: WearView; taps: MistimedTap[] }): ReactNode {
+  const conventions = useConventions();
+  const [isTyping, setTyping] = useState(false);
+  const { now, today, deviceZone: zone } = view;
+  const last = taps[taps.length - 1];
+  const isAhead = last.at > now;
+  const count = countOf(taps.length, 'tap');
+  const named = `${TAP_NAMES[last.side]} dated ${timeSeenFrom(today, last.at, zone, conventions)}`;
+  // A wrong date is commoner than a wrong time of day.
+  const dated = momentAt(last.at, zone);
+  const suggested = readMoment(retimed(dated, dated.minuteOfDay, zone, now), zone, conventions).instant ?? now;
+
+  const remove = async (): Promise<void> => {
+    const message = 'Check this device’s date and time first. If those are wrong, the taps may be right.';
+    if (await confirm({ title: `Remove ${count}?`, message, confirmLabel: 'Remove', destructive: true })) {
+      await saveRepair(correctMistimedTaps(null), `Removed ${count}`);
+    }
+  };
+  const keep = { label: 'It is right', onPress: () => saveRepair(correctMistimedTaps(0), `Counted ${count}`) };
+  const actions: ButtonProps[] = [
+    { label: 'Set the time', variant: 'primary', onPress: () => setTyping(true), testID: 'retime-taps' },
+    ...(isAhead ? [] : [keep]),
+    { label: 'Remove', onPress: remove, testID: 'remove-taps' },
+  ];
+  const which = taps.length === 1 ? `The ${named} does` : `${count}, up to the ${named}, do`;
+  return (
+    <>
+      <Banner
+        tone="warning"
+        icon="schedule"
+        title={isAhead ? 'A tap is dated in the future' : 'A tap was set aside'}
+        message={`${which} not count yet. A device’s clock may have been wrong, so check this one’s.`}
+        actions={actions}
+        testID="future-tap"
+      />
+      {isTyping && (
+        <TapTimeSheet
+          title="When was it really?"
+          hint={`This is the ${named}.${taps.length > 1 ? ' The taps before it move by as much.' : ''}`}
+          suggested={suggested}
+          latest={now}
+          repairAt={(at) => correctMistimedTaps(at - last.at)}
+          done={`Moved ${count}`}
+          onClose={() => setTyping(false)}
+        />
+      )}
+    </>
+  );
+}

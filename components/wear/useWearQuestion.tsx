@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { useAllRecords } from '@/hooks/useRepair';
+import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
+import { useWholeHistory } from '@/hooks/useWholeHistory';
+import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
+import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
+import { mistimedTaps } from '@/lib/domain/wear/taps';
+import type { WearView } from '@/lib/domain/wear/view';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
+
+import { ForgottenQuestion } from './ForgottenQuestion';
+import { MissingTapQuestion } from './MissingTapQuestion';
+import { RepairReceipt } from './RepairReceipt';
+import { WrongClockQuestion } from './WrongClockQuestion';
+
+/** What the wear log needs to know before its figures are true, or null. */
+export function useWearQuestion(view: WearView): ReactNode {
+  const records = useAllRecords();
+  const offer = useUndoOffer((state) => state.offer);
+  const isWhole = useWholeHistory();
+  // On a device that has lain unused, the first pull usually brings the taps that seem to be missing.
+  const hasTriedSync = useTracker((state) => state.connection !== 'unknown' || isDeviceOnly(state));
+  if (!records || !isWhole) return null;
+
+  const mistimed = mistimedTaps(records, view.now);
+  if (mistimed.length > 0) return <WrongClockQuestion view={view} taps={mistimed} />;
+  const missing = missingTapToAskAbout(records, view);
+  if (missing) return <MissingTapQuestion key={missing.to} view={view} missing={missing} />;
+  if (offer?.days && offer.days.length > DAYS_IN_UNDO_BAR) return <RepairReceipt offer={offer} />;
+  const forgotten = hasTriedSync ? forgottenToAskAbout(records, view) : null;
+  return forgotten && <ForgottenQuestion view={view} forgotten={forgotten} linksToLog />;
+}

@@ -1,0 +1,60 @@
+// Every repair of the wear log is saved through here, so that each shows its days before and after and can be undone.
+import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
+import type { Records } from '@/lib/domain/records/table';
+import { type DayChange, dayChanges } from '@/lib/domain/wear/day-changes';
+import { undoable } from '@/lib/domain/wear/undo';
+import { useTracker } from '@/lib/store/state';
+
+import { save } from './save';
+import { useDeviceZone, useNow } from './useClock';
+import { type FormSave, useFormSave } from './useFormSave';
+import { offerUndo } from './useUndo';
+
+/** For a button. `message` says what was done. */
+export async function saveRepair(
+  repair: Edit,
+  message: string,
+  saveEdit: (edit: Edit) => Promise<boolean> = save,
+): Promise<boolean> {
+  const { edit, undo } = undoable(repair);
+  let days: DayChange[] | undefined;
+  const isSaved = await saveEdit((records, occasion) => {
+    const changes = edit(records, occasion);
+    days = changes.length > 0 ? dayChanges(records, changes, occasion) : undefined;
+    return changes;
+  });
+  if (isSaved && days) offerUndo({ message, days, undo });
+  return isSaved;
+}
+
+export interface RepairForm extends Omit<FormSave, 'save'> {
+  submit(repair: Edit, message: string): Promise<boolean>;
+}
+
+export function useRepairForm(onSaved: () => void): RepairForm {
+  const form = useFormSave(onSaved);
+  return { ...form, submit: (repair, message) => saveRepair(repair, message, form.save) };
+}
+
+export function useAllRecords(): Records | undefined {
+  return useTracker(({ account }) => account?.records);
+}
+
+function tryOut(repair: Edit, records: Records, moment: Pick<Occasion, 'now' | 'deviceZone'>): DayChange[] {
+  let ids = 0;
+  const occasion = { ...moment, deviceId: '', newId: () => `unsaved-${ids++}` };
+  try {
+    return dayChanges(records, repair(records, occasion), occasion);
+  } catch (error) {
+    // A form that is half filled in is often refused. Save says why.
+    if (error instanceof Refusal) return [];
+    throw error;
+  }
+}
+
+/** What a repair would do if it were saved now. */
+export function usePreview(repair: Edit | null): DayChange[] {
+  const records = useAllRecords();
+  const moment = { now: useNow(), deviceZone: useDeviceZone() };
+  return repair && records ? tryOut(repair, records, moment) : [];
+}

@@ -1,0 +1,51 @@
+import type { Change } from '../records/entities';
+import type { Records } from '../records/table';
+import type { Side, TapEvent, WearEvent, WearSession } from '../records/wear';
+import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
+
+/** Two devices' clocks may differ by this much without either being wrong. */
+export const CLOCK_SLACK = 5 * MINUTE;
+
+/** An In or an Out that still counts. */
+export interface Tap {
+  id: string;
+  side: Side;
+  at: Instant;
+  madeAt: Instant;
+  data: TapEvent;
+}
+
+/** In order of time, from `since` on. */
+export function tapsSince({ WearEvent: events }: Pick<Records, 'WearEvent'>, since: Instant): Tap[] {
+  const sinceUtc = toIso(Math.max(0, since));
+  const taps: Tap[] = [];
+  for (const { id, data } of events.rows()) {
+    if (data.atUtc >= sinceUtc && (data.kind === 'in' || data.kind === 'out')) {
+      taps.push({ id, side: data.kind, at: fromIso(data.atUtc), madeAt: fromIso(data.madeAt ?? data.atUtc), data });
+    }
+  }
+  return taps.sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+}
+
+/** False for an In or Out that only an edit by hand implies. */
+export function wasPressed({ data }: Tap): boolean {
+  return data.source !== 'manual';
+}
+
+export function eventChange(id: string, data: WearEvent | null): Change {
+  return { entity: 'WearEvent', id, data };
+}
+
+export function sessionChange(id: string, data: WearSession | null): Change {
+  return { entity: 'WearSession', id, data };
+}
+
+/** A tap that was pressed stays on record, though it no longer counts. */
+export function overrule(tap: Tap): Change {
+  const { atUtc, zone } = tap.data;
+  return eventChange(tap.id, wasPressed(tap) ? { kind: 'overruled', side: tap.side, atUtc, zone } : null);
+}
+
+export function sessionStartedBy({ atUtc, zone }: TapEvent): WearSession {
+  return { startUtc: atUtc, endUtc: null, startTz: zone, source: 'toggle' };
+}

@@ -1,0 +1,111 @@
+// The four answers to "what happened while nothing was tapped?", each as one edit.
+import { type Edit, Refusal } from '../records/context';
+import { HOUR, toIso } from '../time/units';
+import { addTimeOff } from '../treatment/counting-edits';
+import type { Piece } from './by-hand';
+import type { Stretch } from './day';
+import { sessionChange } from './events';
+import { estimatedPiece, saveGuess, stretchesLeft } from './fill';
+import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
+import { breakAround, type Habits, habitsAround, usualBreaksIn } from './habits';
+import { sessionsWithin } from './history';
+import { dismissRepeats } from './missing-tap';
+import { wearViewOf } from './view';
+import { inTurn } from './with-changes';
+
+export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
+
+/** The time that the wearer would usually have spent with the aligners out. */
+export function usualOuts(forgotten: Forgotten, habits: Habits): Stretch[] {
+  const { side, session, from, to, zone, parts, repeats, isRunning } = forgotten;
+  const isFromTap = side === 'in' ? from === session.start : from === session.end && !session.data.typedEndUtc;
+  const dates = parts.filter(({ byNight }) => !byNight).map(({ date }) => date);
+  const known = repeats.map((at) => breakAround(habits, side, at, zone)).filter((gap) => gap.from > from);
+  const taps = { known, beganWith: isFromTap ? side : null, endedWithOut: side === 'in' && !isRunning };
+  const daytimes = parts
+    .filter(({ byNight }) => byNight)
+    .flatMap(({ date }) => habits.outsOn(date, zone))
+    .filter((daytime) => side === 'out' || !isFromTap || daytime.from > from);
+  return [...usualBreaksIn(habits, { from, to, dates, zone, ...taps }), ...daytimes];
+}
+
+/** The wear that a long Out gains: all of the time when it was due, but for `outs`. */
+export function wearInGap(forgotten: Forgotten, outs: Stretch[]): Stretch[] {
+  return stretchesLeft(forgotten, [...stretchesLeft(forgotten, forgotten.parts), ...outs]);
+}
+
+/** The days to leave out. One that lost under an hour still gives a fair total. */
+export function partsToLeaveOut({ side, parts }: Forgotten): ForgottenPart[] {
+  return parts.filter(({ from, to }) => side === 'in' || to - from >= HOUR);
+}
+
+function stillInIfRunning({ isRunning, to }: Forgotten, stretch: Stretch): Stretch {
+  return isRunning && stretch.to === to ? { ...stretch, to: Infinity } : stretch;
+}
+
+function fillGap(forgotten: Forgotten, outs: Stretch[]): Edit {
+  return (records, occasion) => {
+    const pieces = wearInGap(forgotten, outs).map((stretch) =>
+      estimatedPiece(occasion.newId(), stillInIfRunning(forgotten, stretch), forgotten.session.zone, occasion.now),
+    );
+    return saveGuess(forgotten, [], pieces)(records, occasion);
+  };
+}
+
+/** The session keeps its tapped start up to the first of `outs`, and whatever wear follows is an estimate. */
+function cutSession(forgotten: Forgotten, outs: Stretch[]): Edit {
+  return (records, occasion) => {
+    const { session, to } = forgotten;
+    const pieces = stretchesLeft({ from: session.start, to }, outs).map((worn, index, all): Piece => {
+      const stretch = stillInIfRunning(forgotten, worn);
+      const own = { id: session.id, base: { ...session.data, wornUntilUtc: toIso(worn.to) }, ...stretch };
+      const piece = index === 0 ? own : estimatedPiece(occasion.newId(), stretch, session.zone, occasion.now);
+      const staysOut = index === all.length - 1 && worn.to < to;
+      return staysOut ? { ...piece, base: { ...piece.base, notWornUntilUtc: toIso(to) } } : piece;
+    });
+    // An In on two devices leaves two sessions over the same time, and the second would fill the breaks again.
+    const twins = sessionsWithin(records.history, session.start, to).filter(
+      ({ start, end }) => start >= session.start && end <= session.end,
+    );
+    return saveGuess(forgotten, twins, pieces)(records, occasion);
+  };
+}
+
+/** An In was tapped, so "Not worn" still keeps the wear up to the next usual break. */
+export function lastWornAt(forgotten: Forgotten, habits: Habits): number {
+  const { from, session } = forgotten;
+  return from > session.start ? from : (usualOuts(forgotten, habits)[0]?.from ?? from + HOUR);
+}
+
+function editFor(forgotten: Forgotten, answer: Answer, habits: Habits): Edit {
+  const { side, session, to } = forgotten;
+  const vouch = (field: 'wornUntilUtc' | 'notWornUntilUtc'): Edit => {
+    return () => [sessionChange(session.id, { ...session.data, [field]: toIso(to) })];
+  };
+  switch (answer) {
+    case 'usual':
+      return (side === 'in' ? cutSession : fillGap)(forgotten, usualOuts(forgotten, habits));
+    case 'worn':
+      return side === 'in' ? vouch('wornUntilUtc') : fillGap(forgotten, []);
+    case 'not-worn':
+      return side === 'out'
+        ? vouch('notWornUntilUtc')
+        : cutSession(forgotten, [{ from: lastWornAt(forgotten, habits), to }]);
+    case 'uncounted': {
+      const parts = partsToLeaveOut(forgotten);
+      return addTimeOff({ kind: 'untracked', from: parts[0].date, to: parts[parts.length - 1].date });
+    }
+  }
+}
+
+/** Answers for the stretch as it now stands, which is a little longer than when it was shown. */
+export function answerForgotten(shown: Forgotten, answer: Answer): Edit {
+  return (records, occasion) => {
+    const view = wearViewOf(records, occasion.now, occasion.deviceZone);
+    const { date } = shown.parts[0];
+    const isSame = ({ side, session }: Forgotten): boolean => side === shown.side && session.id === shown.session.id;
+    const forgotten = view && forgottenBetween(records, view, date, date).find(isSame);
+    if (!forgotten) throw new Refusal('That time has changed since, perhaps on another device.');
+    return inTurn(dismissRepeats(forgotten), editFor(forgotten, answer, habitsAround(view, date)))(records, occasion);
+  };
+}

@@ -1,0 +1,72 @@
+// Taps made while a clock was wrong. They keep their time, but are set aside until the wearer says when they really were.
+import type { Occasion } from '../records/context';
+import type { Change } from '../records/entities';
+import type { Records } from '../records/table';
+import type { Side } from '../records/wear';
+import { fromIso, type Instant, toIso } from '../time/units';
+import type { Zone } from '../time/zones';
+import { CLOCK_SLACK, eventChange, sessionChange, tapsSince } from './events';
+import { isOutMarker, type Session, sessionsWithin } from './history';
+
+type WearRecords = Pick<Records, 'history' | 'WearEvent'>;
+
+export interface MistimedTap {
+  /** Null for the start or end of a session that has no event. */
+  id: string | null;
+  side: Side;
+  at: Instant;
+  zone: Zone;
+}
+
+function sessionsAhead({ history }: WearRecords, limit: Instant): Session[] {
+  return sessionsWithin(history, limit, Infinity).filter(({ start, end }) => start > limit || end !== Infinity);
+}
+
+/** The Ins and Outs that are dated later than now, in order. */
+export function tapsAhead(records: WearRecords, now: Instant): MistimedTap[] {
+  const limit = now + CLOCK_SLACK;
+  const taps = tapsSince(records, limit + 1).map(({ id, side, at, data }) => ({ id, side, at, zone: data.zone }));
+  const tapped = new Set(taps.map(({ side, at }) => `${side} ${at}`));
+  const edges = sessionsAhead(records, limit).flatMap((session): MistimedTap[] => {
+    const { start, end, zone } = session;
+    const out = { id: null, side: 'out', at: end, zone } as const;
+    return isOutMarker(session) ? [out] : [{ id: null, side: 'in', at: start, zone }, out];
+  });
+  const untapped = edges.filter(({ side, at }) => at > limit && at !== Infinity && !tapped.has(`${side} ${at}`));
+  return [...taps, ...untapped].sort((a, b) => a.at - b.at);
+}
+
+export function tapsSetAside({ WearEvent }: WearRecords): MistimedTap[] {
+  return WearEvent.rows()
+    .flatMap(({ id, data }) =>
+      data.kind === 'set-aside' ? { id, side: data.side, at: fromIso(data.atUtc), zone: data.zone } : [],
+    )
+    .sort((a, b) => a.at - b.at);
+}
+
+/**
+ * With taps in the future, either they were made on a fast clock or this one is slow. It is slow if it reads earlier than
+ * the wearer ever began, or lands amid a run of taps. A clock that jumps ahead leaves a silence before its taps instead.
+ */
+export function clockIsBehind({ history, Plan, userId }: Records, ahead: MistimedTap[], now: Instant): boolean {
+  if (ahead.length === 0) return false;
+  const plan = Plan.get(userId);
+  if (plan && now < fromIso(plan.updatedAt) - CLOCK_SLACK && now < (history[0]?.start ?? Infinity)) return true;
+  const [first, last] = [ahead[0].at, ahead[ahead.length - 1].at];
+  return ahead.length > 2 && last - first > first - now;
+}
+
+export function setAside(id: string, { side, at, zone }: Omit<MistimedTap, 'id'>): Change {
+  return eventChange(id, { kind: 'set-aside', side, atUtc: toIso(at), zone });
+}
+
+/** Takes what lies in the future out of the sessions, so that it neither holds up a new tap nor cuts a session later. */
+export function clearAhead(records: Records, ahead: MistimedTap[], { now, newId }: Occasion): Change[] {
+  const limit = now + CLOCK_SLACK;
+  return [
+    ...ahead.map((tap) => setAside(tap.id ?? newId(), tap)),
+    ...sessionsAhead(records, limit).map(({ id, start, data }) =>
+      sessionChange(id, start > limit ? null : { ...data, endUtc: null, outEventId: null, typedEndUtc: null }),
+    ),
+  ];
+}
