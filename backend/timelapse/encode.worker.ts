@@ -1,24 +1,36 @@
 import { createRequire } from 'node:module';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { parentPort, workerData } from 'node:worker_threads';
 
-import type { VideoFormat } from './encoder';
+import type { EncoderJob, EncoderResult } from './encoder';
+import { pixelsOf } from './frames';
 
 // The package is a webpack bundle, whose exports an `import` finds in one place when built and another from source.
 const h264: typeof import('h264-mp4-encoder') = createRequire(import.meta.url)('h264-mp4-encoder');
 
-/** From 10, the finest, to 51. The library's default of 33 smears the edges of teeth. */
-const QUANTISER = 24;
+// Each frame's pixels take 6 MB outside the JavaScript heap. Left to itself, V8 lets 200 MB of them pile up.
+setFlagsFromString('--expose-gc');
+const collectGarbage: () => void = runInNewContext('gc');
 
-/** Answers each RGBA frame with null, and a null with the finished MP4. The encoder's files exist in memory only. */
-async function serve(port: NonNullable<typeof parentPort>, format: VideoFormat): Promise<void> {
+/** The encoder's files exist in memory only. */
+async function encode({ frames: { block, ends }, format }: EncoderJob, stop: AbortSignal): Promise<EncoderResult> {
   const encoder = await h264.createH264MP4Encoder();
-  Object.assign(encoder, format, { quantizationParameter: QUANTISER, speed: 5 });
+  Object.assign(encoder, format, { speed: 5 });
   encoder.initialize();
-  port.on('message', (pixels: Uint8Array | null) => {
-    if (pixels) encoder.addFrameRgba(pixels);
-    else encoder.finalize();
-    port.postMessage(pixels ? null : encoder.FS.readFile(encoder.outputFilename));
-  });
+  for (const [index, end] of ends.entries()) {
+    stop.throwIfAborted();
+    const pixels = await pixelsOf(Buffer.from(block).subarray(ends[index - 1], end), format);
+    if (!pixels) return { damagedFrame: index };
+    encoder.addFrameRgba(pixels);
+    collectGarbage();
+  }
+  encoder.finalize();
+  return { video: encoder.FS.readFile(encoder.outputFilename).buffer as ArrayBuffer };
 }
 
-void serve(parentPort!, workerData);
+const stopping = new AbortController();
+parentPort!.once('message', () => stopping.abort());
+void encode(workerData, stopping.signal).then((result) =>
+  parentPort!.postMessage(result, 'video' in result ? [result.video] : []),
+);

@@ -6,10 +6,12 @@ import { shrunkToFit, type Size } from '@/lib/domain/photos/size';
 import { HttpError } from '../http/errors';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
+/** A progressive JPEG is decoded whole, at up to 8 bytes a pixel. The app's own frames have 2 megapixels at most. */
+const MAX_PROGRESSIVE_PIXELS = 6_000_000;
 /** One H.264 macroblock. */
 const SMALLEST_SIDE = 16;
 
-function notAJpeg(index: number): HttpError {
+export function notAJpeg(index: number): HttpError {
   return new HttpError(400, 'invalid_frame', `Frame ${index + 1} is not a readable JPEG image.`);
 }
 
@@ -26,8 +28,9 @@ export async function checkFrame(frame: Buffer, index: number): Promise<Size> {
   if (!frame.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) throw notAJpeg(index);
   const header = await (await openFrame(frame)).metadata().catch(() => null);
   if (!header) throw notAJpeg(index);
-  if (header.width * header.height > MAX_FRAME_PIXELS) {
-    const limit = `${MAX_FRAME_PIXELS / 1e6} megapixels`;
+  const most = header.isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_FRAME_PIXELS;
+  if (header.width * header.height > most) {
+    const limit = `${most / 1e6} megapixels${header.isProgressive ? ' for a progressive JPEG' : ''}`;
     throw new HttpError(413, 'frame_too_large', `Frame ${index + 1} has too many pixels. The limit is ${limit}.`);
   }
   return header.autoOrient;
@@ -45,16 +48,12 @@ export function videoSize(sizes: Size[]): Size {
   return { width: even(width), height: even(height) };
 }
 
-/** RGBA pixels, one frame at a time. A frame of another shape gets black bars, so none is cropped. */
-export async function* pixelsOf(frames: Buffer[], { width, height }: Size): AsyncGenerator<Uint8Array> {
-  for (const [index, frame] of frames.entries()) {
-    const image = (await openFrame(frame)).resize(width, height, { fit: 'contain' }).toColourspace('srgb');
-    const pixels = await image
-      .ensureAlpha()
-      .raw()
-      .toBuffer()
-      .catch(() => null);
-    if (!pixels) throw notAJpeg(index);
-    yield pixels;
-  }
+/** RGBA pixels, or null if the frame is damaged. A frame of another shape gets black bars, so none is cropped. */
+export async function pixelsOf(frame: Buffer, { width, height }: Size): Promise<Uint8Array | null> {
+  const image = (await openFrame(frame)).resize(width, height, { fit: 'contain' }).toColourspace('srgb');
+  return image
+    .ensureAlpha()
+    .raw()
+    .toBuffer()
+    .catch(() => null);
 }

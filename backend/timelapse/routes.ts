@@ -1,19 +1,19 @@
+import { Readable } from 'node:stream';
+
 import multipart from '@fastify/multipart';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { FRAME_RATE, MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { wholeNumberField } from '@/lib/domain/records/fields';
-import { MINUTE } from '@/lib/domain/time/units';
 
-import { HttpError } from '../http/errors';
-import { encodeMp4 } from './encoder';
-import { pixelsOf, videoSize } from './frames';
+import { watchConnection } from './connection';
+import { bitRateFor, encodeMp4 } from './encoder';
+import { videoSize } from './frames';
 import { exportTurns } from './turns';
 import { checkHeaders, readFrames } from './upload';
 
-/** Others are waiting for the turn that an upload holds. */
-const UPLOAD_DEADLINE = 5 * MINUTE;
+const PIECE_BYTES = 32 * 1024;
 
 const schema = {
   summary: `Encode up to ${MAX_FRAMES} JPEG parts named "frame" as an H.264 MP4, storing none of them`,
@@ -22,25 +22,33 @@ const schema = {
   querystring: z.object({ fps: z.preprocess(Number, wholeNumberField(FRAME_RATE, 'frames a second')) }),
 };
 
+/** Sent whole, a video would count as written at once, and a slow download would look like a stalled one. */
+function* piecesOf(video: Buffer): Generator<Buffer> {
+  for (let start = 0; start < video.length; start += PIECE_BYTES) yield video.subarray(start, start + PIECE_BYTES);
+}
+
 export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(multipart);
   const takeTurn = exportTurns();
 
   app.post('/timelapse', { schema }, async (request, reply) => {
     checkHeaders(request);
-    const cancelled = new HttpError(400, 'cancelled', 'The connection closed before the time-lapse was ready.');
-    const whenLeft = new Promise<never>((_, reject) => reply.raw.once('close', () => reject(cancelled)));
-    // Every reply closes in the end, also those that nothing is waiting on by then.
-    whenLeft.catch(() => undefined);
-
-    const video = await takeTurn(request.userId, async () => {
-      if (request.raw.socket.destroyed) throw cancelled;
-      const deadline = setTimeout(() => request.raw.destroy(), UPLOAD_DEADLINE);
-      const upload = Promise.race([whenLeft, readFrames(request)]);
-      const { frames, sizes } = await upload.finally(() => clearTimeout(deadline));
-      const size = videoSize(sizes);
-      return encodeMp4(pixelsOf(frames, size), { ...size, frameRate: request.query.fps }, whenLeft);
+    await takeTurn(request.userId, async (turn) => {
+      const { signal, closed, whileWaitingFor } = watchConnection(reply, turn);
+      function becomeLarge(): Promise<void> {
+        signal.throwIfAborted();
+        return whileWaitingFor(Promise.race([closed, turn.becomeLarge()]));
+      }
+      const { frames, sizes } = await Promise.race([closed, readFrames(request, becomeLarge)]);
+      const [size, frameRate] = [videoSize(sizes), request.query.fps];
+      const format = { ...size, frameRate, kbps: bitRateFor(frames, frameRate) };
+      const video = await whileWaitingFor(turn.withEncoder(() => encodeMp4({ frames, format }, signal)));
+      reply
+        .type('video/mp4')
+        .header('content-length', video.length)
+        .send(Readable.from(piecesOf(video)));
+      await closed.catch(() => undefined);
     });
-    return reply.type('video/mp4').send(video);
+    return reply;
   });
 };

@@ -1,28 +1,49 @@
+// Keeps time-lapses within the server's memory, however many are asked for. Frames may not touch the disk, so each
+// export may hold a few megabytes, one export at a time may hold more, and one at a time is encoded.
 import { serialQueue } from '@/lib/domain/serial-queue';
 
 import { HttpError } from '../http/errors';
 
-export const EXPORTS = { running: 2, inAll: 12, perUser: 4 } as const;
+export const EXPORTS = { inAll: 12, perUser: 4, smallBytes: 2 * 1024 * 1024 } as const;
 
-export type TakeTurn = <Result>(userId: string, work: () => Promise<Result>) => Promise<Result>;
+/** One export's place among the others. */
+export interface Turn {
+  /** Resolves once this export may hold more than `smallBytes`, which it then may until it ends. */
+  becomeLarge(): Promise<void>;
+  /** Whether another export is waiting for the memory that this one holds. */
+  keepsOthersWaiting(): boolean;
+  withEncoder<Result>(work: () => Promise<Result>): Promise<Result>;
+}
 
-/** Bounds memory and processor use. One user's exports share a lane, so nobody can occupy them all. */
+export type TakeTurn = (userId: string, work: (turn: Turn) => Promise<void>) => Promise<void>;
+
 export function exportTurns(): TakeTurn {
-  const lanes = Array.from({ length: EXPORTS.running }, () => ({ inTurn: serialQueue(), users: [] as string[] }));
+  const users: string[] = [];
+  /** Those that have asked to be large, in order. The first one is. */
+  const large = new Map<Turn, () => void>();
+  const withEncoder = serialQueue();
+  const admitFirst = (): void => [...large.values()].at(0)?.();
 
   return async (userId, work) => {
-    const users = lanes.flatMap((lane) => lane.users);
     if (users.length >= EXPORTS.inAll || users.filter((user) => user === userId).length >= EXPORTS.perUser) {
       throw new HttpError(429, 'timelapse_busy', 'The server is busy with other time-lapses. Try again in a minute.');
     }
-    const lane =
-      lanes.find((candidate) => candidate.users.includes(userId)) ??
-      lanes.reduce((shortest, other) => (other.users.length < shortest.users.length ? other : shortest));
-    lane.users.push(userId);
+    const turn: Turn = {
+      becomeLarge: () =>
+        new Promise((admit) => {
+          large.set(turn, admit);
+          admitFirst();
+        }),
+      keepsOthersWaiting: () => large.size > 1 && [...large.keys()][0] === turn,
+      withEncoder,
+    };
+    users.push(userId);
     try {
-      return await lane.inTurn(work);
+      await work(turn);
     } finally {
-      lane.users.shift();
+      users.splice(users.indexOf(userId), 1);
+      large.delete(turn);
+      admitFirst();
     }
   };
 }

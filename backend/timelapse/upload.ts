@@ -5,6 +5,7 @@ import type { Size } from '@/lib/domain/photos/size';
 
 import { HttpError } from '../http/errors';
 import { checkFrame } from './frames';
+import { EXPORTS } from './turns';
 
 function badForm(): HttpError {
   const message = `Send 1 to ${MAX_FRAMES} JPEG files as multipart form data, each named "frame".`;
@@ -22,27 +23,39 @@ export function checkHeaders(request: FastifyRequest): void {
   if (Number(request.headers['content-length']) > MAX_TIMELAPSE_BYTES) throw tooLarge();
 }
 
+/** The JPEGs lie end to end in one block, which goes back to the system whole. Many small ones would stay with the process. */
+export interface Frames {
+  block: ArrayBuffer;
+  ends: number[];
+}
+
 /** Reads the frames into memory, and nowhere else, stopping at the first that is refused. */
-export async function readFrames(request: FastifyRequest): Promise<{ frames: Buffer[]; sizes: Size[] }> {
-  const [frames, sizes]: [Buffer[], Size[]] = [[], []];
+export async function readFrames(
+  request: FastifyRequest,
+  becomeLarge: () => Promise<void>,
+): Promise<{ frames: Frames; sizes: Size[] }> {
+  // The system supplies the memory only as it is written to.
+  const block = new ArrayBuffer(Number(request.headers['content-length'] ?? MAX_TIMELAPSE_BYTES));
+  const bytes = Buffer.from(block);
+  const [ends, sizes]: [number[], Size[]] = [[], []];
   let total = 0;
+  let roomForMore: Promise<void> | undefined;
   try {
     // The parser's own limits sit just past these, so that the refusal names the cause.
     const limits = { parts: MAX_FRAMES + 2, fileSize: MAX_TIMELAPSE_BYTES + 1, fieldSize: 1024 };
     for await (const part of request.parts({ limits })) {
       if (part.type !== 'file' || part.fieldname !== 'frame') throw badForm();
-      if (frames.length === MAX_FRAMES) {
+      if (ends.length === MAX_FRAMES) {
         throw new HttpError(413, 'too_many_frames', `A time-lapse can have at most ${MAX_FRAMES} frames.`);
       }
-      const chunks: Buffer[] = [];
       for await (const chunk of part.file) {
         total += chunk.length;
         if (total > MAX_TIMELAPSE_BYTES) throw tooLarge();
-        chunks.push(chunk);
+        if (total > EXPORTS.smallBytes) await (roomForMore ??= becomeLarge());
+        bytes.set(chunk, total - chunk.length);
       }
-      const frame = Buffer.concat(chunks);
-      sizes.push(await checkFrame(frame, frames.length));
-      frames.push(frame);
+      sizes.push(await checkFrame(bytes.subarray(ends.at(-1), total), ends.length));
+      ends.push(total);
     }
   } catch (error) {
     // The rest is read and dropped, or a client that is still sending would never see the refusal.
@@ -50,6 +63,6 @@ export async function readFrames(request: FastifyRequest): Promise<{ frames: Buf
     request.raw.resume();
     throw error instanceof HttpError ? error : badForm();
   }
-  if (frames.length === 0) throw badForm();
-  return { frames, sizes };
+  if (ends.length === 0) throw badForm();
+  return { frames: { block, ends }, sizes };
 }

@@ -116,30 +116,45 @@ test('a bad rate, form or length is refused, and so is a stranger', async (t) =>
   tooLong.destroy();
 });
 
-test('an upload that is abandoned gives up its turn', async (t) => {
-  const { server, send, begin } = await start(t);
-  const abandoned = begin(1000);
-  await once(server.app.server, 'request');
-  const waiting = send([await plainJpeg(16, 16)]);
-  await once(server.app.server, 'request');
-  abandoned.destroy();
-  assert.equal((await waiting).status, 200);
+/** A whole JPEG, with enough after its end to need the room that one export at a time may have. */
+const largeFrame = async () => Buffer.concat([await plainJpeg(16, 16), Buffer.alloc(2 * EXPORTS.smallBytes)]);
+
+test('stalled uploads hold up no small export, and give way to a large one', async (t) => {
+  const { send, begin } = await start(t);
+  const [small, large] = [begin(1000), begin(MAX_TIMELAPSE_BYTES)];
+  let dropped = false;
+  const closed = new Promise((resolve) => large.on('close', () => resolve((dropped = true))));
+  await new Promise((written) => large.write(Buffer.alloc(16 * EXPORTS.smallBytes), written));
+  assert.deepEqual([(await send([await plainJpeg(16, 16)])).status, dropped], [200, false]);
+  assert.equal((await send([await largeFrame()])).status, 200);
+  await closed;
+  small.destroy();
 });
 
-test('two exports run at once, one for each user, and a long queue is refused', async () => {
+test('an upload that is abandoned gives up its turn', async (t) => {
+  const { send, begin } = await start(t);
+  for (let count = 0; count <= EXPORTS.perUser; count += 1) {
+    const abandoned = begin(MAX_TIMELAPSE_BYTES);
+    await new Promise((written) => abandoned.write(Buffer.alloc(16 * EXPORTS.smallBytes), written));
+    abandoned.destroy();
+  }
+  assert.equal((await send([await largeFrame()])).status, 200);
+});
+
+test('one export at a time is large, and a long queue is refused', async () => {
   const takeTurn = exportTurns();
-  const started = [];
+  const admitted = [];
   let finish;
   const finished = new Promise((resolve) => (finish = resolve));
-  const ask = (user) => takeTurn(user, () => (started.push(user), finished));
+  const ask = (user) => takeTurn(user, (turn) => turn.becomeLarge().then(() => (admitted.push(user), finished)));
 
   const turns = Array.from({ length: EXPORTS.perUser }, () => ask('eager'));
   await assert.rejects(ask('eager'), { status: 429 });
   while (turns.length < EXPORTS.inAll) turns.push(ask(`user ${turns.length}`));
   await assert.rejects(ask('late'), { status: 429 });
-  assert.deepEqual(started, ['eager', 'user 4']);
+  assert.deepEqual(admitted, ['eager']);
   finish();
   await Promise.all(turns);
   await ask('late');
-  assert.equal(started.length, EXPORTS.inAll + 1);
+  assert.equal(admitted.length, EXPORTS.inAll + 1);
 });

@@ -1,0 +1,58 @@
+import type { FastifyReply } from 'fastify';
+
+import { MINUTE, SECOND } from '@/lib/domain/time/units';
+
+import { HttpError } from '../http/errors';
+import type { Turn } from './turns';
+
+/** A transfer has stalled while it moves less than this. */
+const PROGRESS_BYTES = 32 * 1024;
+const STALL_LIMIT = { alone: 30 * SECOND, withOthersWaiting: 3 * SECOND };
+const TRANSFER_LIMIT = 8 * MINUTE;
+const CHECK_EVERY = SECOND / 2;
+
+export interface WatchedConnection {
+  /** Aborts when the connection closes. */
+  signal: AbortSignal;
+  /** Rejects then too. */
+  closed: Promise<never>;
+  /** Time for which the server keeps the wearer waiting is no stall. */
+  whileWaitingFor<Result>(work: Promise<Result>): Promise<Result>;
+}
+
+/** Drops an upload or download that has stalled, since it holds memory that others need. */
+export function watchConnection({ raw, request }: FastifyReply, turn: Turn): WatchedConnection {
+  const { socket } = request.raw;
+  let [movedBefore, stalledFor, transferredFor, isWaiting] = [0, 0, 0, false];
+  const timer = setInterval(() => {
+    if (isWaiting) return;
+    const moved = socket.bytesRead + socket.bytesWritten;
+    if (moved - movedBefore >= PROGRESS_BYTES) [movedBefore, stalledFor] = [moved, 0];
+    else stalledFor += CHECK_EVERY;
+    transferredFor += CHECK_EVERY;
+    const stallLimit = STALL_LIMIT[turn.keepsOthersWaiting() ? 'withOthersWaiting' : 'alone'];
+    if (stalledFor >= stallLimit || transferredFor >= TRANSFER_LIMIT) socket.destroy();
+  }, CHECK_EVERY);
+
+  const closing = new AbortController();
+  const closed = new Promise<never>((_, reject) => {
+    function onClose(): void {
+      clearInterval(timer);
+      closing.abort(new HttpError(400, 'cancelled', 'The connection closed before the time-lapse was ready.'));
+      reject(closing.signal.reason);
+    }
+    if (socket.destroyed) onClose();
+    else raw.once('close', onClose);
+  });
+  // Every reply closes in the end, also those that nothing is waiting on by then.
+  closed.catch(() => undefined);
+
+  return {
+    signal: closing.signal,
+    closed,
+    whileWaitingFor(work) {
+      isWaiting = true;
+      return work.finally(() => ([isWaiting, stalledFor] = [false, 0]));
+    },
+  };
+}
