@@ -13,7 +13,11 @@ function wordsOf(text: string): string {
     .trim();
 }
 
-/** Options that hold every word typed, whatever the case and accents. Those that start with the query come first. */
+/**
+ * Options that hold every word typed, whatever the case and accents.
+ * Those that hold the query as whole words come first,
+ * so that India comes before Indianapolis, and then those with a line that starts with it.
+ */
 export function searchOptions<Option extends PickerOption>(
   options: readonly Option[],
   query: string,
@@ -21,11 +25,12 @@ export function searchOptions<Option extends PickerOption>(
   const wanted = wordsOf(query);
   if (wanted === '') return options;
   const words = wanted.split(' ');
-  const leading: Option[] = [];
-  const others: Option[] = [];
+  const ranks: Option[][] = [[], [], [], []];
   for (const option of options) {
     const text = wordsOf(`${option.label} ${option.value} ${option.detail ?? ''}`);
-    if (words.every((word) => text.includes(word))) (text.startsWith(wanted) ? leading : others).push(option);
+    const leads = text.startsWith(wanted) || wordsOf(option.detail ?? '').startsWith(wanted);
+    const rank = (` ${text} `.includes(` ${wanted} `) ? 0 : 2) + (leads ? 0 : 1);
+    if (words.every((word) => text.includes(word))) ranks[rank].push(option);
   }
-  return [...leading, ...others];
+  return ranks.flat();
 }
