@@ -11,17 +11,19 @@ const PAGE_RECORDS = 2000;
 
 type PageRow = Pick<RecordRow, 'entity' | 'id' | 'body'>;
 
+const BEFORE_ALL = { entity: '' as string, id: '' } as Omit<PageRow, 'body'>;
+
 /** The next records that are not deleted, in an order that no edit changes. */
-function pageAfter({ db }: Context, userId: string, last?: PageRow): Promise<PageRow[]> {
-  const page = db
+function pageAfter({ db }: Context, userId: string, last: Omit<PageRow, 'body'>): Promise<PageRow[]> {
+  return db
     .selectFrom('records')
     .select(['entity', 'id', 'body'])
     .where((row) => row.and({ user_id: userId, deleted: 0 }))
     .orderBy('entity')
     .orderBy('id')
-    .limit(PAGE_RECORDS);
-  if (!last) return page.execute();
-  return page.where((row) => row(row.refTuple('entity', 'id'), '>', row.tuple(last.entity, last.id))).execute();
+    .where((row) => row(row.refTuple('entity', 'id'), '>', row.tuple(last.entity, last.id)))
+    .limit(PAGE_RECORDS)
+    .execute();
 }
 
 /** A stage's record keeps the start that it was written with, which an edit to an earlier stage may have shifted. */
@@ -44,12 +46,12 @@ export async function* exportAccount(context: Context, user: User): AsyncGenerat
   const head = { exportedAt: toIso(context.now()), user: { ...accountUser(user), createdAt: toIso(user.created_at) } };
   yield `${JSON.stringify(head).slice(0, -1)},"records":[`;
   const redated = await stageRedater(context, user.id);
-  let rows = await pageAfter(context, user.id);
+  let rows = await pageAfter(context, user.id, BEFORE_ALL);
   for (let separator = '\n'; rows.length > 0; separator = ',\n') {
     yield separator + rows.map(({ entity, body }) => (entity === 'Stage' ? redated(body) : body)).join(',\n');
     // SQLite answers at once, so nothing else would get a turn.
     await setImmediate();
-    rows = await pageAfter(context, user.id, rows.at(-1));
+    rows = await pageAfter(context, user.id, rows.at(-1)!);
   }
   yield '\n]}\n';
 }

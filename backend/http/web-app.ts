@@ -4,6 +4,7 @@ import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 
 import { notFound } from './errors';
+import { questionForeignTapLinks } from './tap-links';
 
 const NOT_A_ROUTE = /^\/(auth|sync|media|timelapse|account|mail|health|assets|_expo)(\/|$)|\./;
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
@@ -11,6 +12,7 @@ const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
 /** Serves the web build. Any path that is neither the API's nor a file's is one of the app's routes. */
 export async function serveWebApp(app: FastifyInstance, root: string | undefined): Promise<void> {
   if (root) {
+    questionForeignTapLinks(app);
     await app.register(fastifyStatic, {
       root,
       preCompressed: true,

@@ -1,8 +1,9 @@
+import { html } from '@/lib/domain/markup';
 import { formatBriefDuration, formatTime, formatZone, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
-import { BUTTON_STYLE, escapeHtml, htmlPage } from './html';
+import { BUTTON_STYLE, htmlPage } from './html';
 
 export interface Letter {
   subject: string;
@@ -47,13 +48,11 @@ export function letterText({ paragraphs, links }: Letter): string {
 }
 
 export function letterHtml({ subject, paragraphs, links }: Letter): string {
-  const parts = paragraphs.map((paragraph) => `<p>${escapeHtml(paragraph)}</p>`);
-  if (links) {
-    parts.push(
-      `<p><a href="${escapeHtml(links.app)}" style="${BUTTON_STYLE}">Open Aligner Tracker</a></p>`,
-      `<p style="color:#5E6858;font-size:13px">${NOT_MEDICAL_ADVICE}`,
-      `<a href="${escapeHtml(links.unsubscribe)}" style="color:#5E6858">Stop these emails</a></p>`,
-    );
-  }
-  return htmlPage(subject, parts.join('\n'));
+  const closing =
+    links &&
+    html`<p><a href="${links.app}" style="${BUTTON_STYLE}">Open Aligner Tracker</a></p>
+      <p style="color:#5E6858;font-size:13px">
+        ${NOT_MEDICAL_ADVICE} <a href="${links.unsubscribe}" style="color:#5E6858">Stop these emails</a>
+      </p>`;
+  return htmlPage(subject, html`${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}${closing ?? null}`);
 }

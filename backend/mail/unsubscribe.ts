@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { html } from '@/lib/domain/markup';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
 import type { Context } from '../context';
@@ -16,10 +17,13 @@ const querystring = z.object({ token: z.string().max(200) });
 
 const QUESTION = htmlPage(
   'Stop reminder emails?',
-  `<p>This stops overrun, change and care emails. Alerts on your phone are not affected.</p>
-<form method="post"><button style="${BUTTON_STYLE}">Stop these emails</button></form>`,
+  html`<p>This stops overrun, change and care emails. Alerts on your phone are not affected.</p>
+    <form method="post"><button style="${BUTTON_STYLE}">Stop these emails</button></form>`,
 );
-const DONE = htmlPage('Emails are off', '<p>You can turn them on again in the app, under More, then Reminders.</p>');
+const DONE = htmlPage(
+  'Emails are off',
+  html`<p>You can turn them on again in the app, under More, then Reminders.</p>`,
+);
 
 export function unsubscribeLink({ publicUrl, tokens }: Context, userId: string): string {
   return `${publicUrl()}${PATH}?token=${tokens.seal('unsubscribe', userId)}`;

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
+import { tidy } from '@/backend/housekeeping';
 import { ENTITIES } from '@/lib/domain/records/entities';
 import { stageId } from '@/lib/domain/records/ids';
 import { HOUR, toIso } from '@/lib/domain/time/units';
@@ -77,8 +78,7 @@ onBothEngines('the account', (engine) => {
       (await wearer.call('DELETE', '/account', undefined, { 'content-type': 'application/json' })).status,
       200,
     );
-    // The reply waits only a few seconds for this, which a busy machine can need.
-    await server.context.eraser.erase();
+    await tidy(server.context);
     assert.deepEqual(await tracesLeft(), []);
     assert.deepEqual([(await neighbour.records()).length, server.outbox(neighbour.email).length], [1200, 1]);
   });

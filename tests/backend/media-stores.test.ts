@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
 import { readdirSync, statSync, writeFileSync } from 'node:fs';
+import { createServer } from 'node:http';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
@@ -60,6 +62,22 @@ describe('the store on disk', () => {
     await restarted.remove(user, key);
     assert.ok(!readdirSync(root, { recursive: true }).some((name) => name.includes(user)));
   });
+});
+
+test('a key that may only get, put and delete is refused at start, by the permission that it lacks', async (t) => {
+  // Without s3:ListBucket, S3 answers 403 for a missing object.
+  const objects = new Set();
+  const bucket = createServer(({ method, url }, reply) => {
+    if (method === 'PUT') objects.add(url);
+    if (method === 'DELETE') objects.delete(url);
+    if (method === 'GET' && !objects.has(url)) reply.writeHead(403).end('<Error><Code>AccessDenied</Code></Error>');
+    else reply.end();
+  });
+  await once(bucket.listen(0, '127.0.0.1'), 'listening');
+  t.after(() => bucket.close());
+  const settings = { S3_URL: `http://127.0.0.1:${bucket.address().port}/photos`, S3_KEY: 'key', S3_SECRET: 'secret' };
+  await assert.rejects(SQLITE.start(t, { settings }), /S3_KEY needs s3:ListBucket/);
+  assert.equal(objects.size, 0);
 });
 
 describe('the store in a bucket', { skip: skipWithoutS3 }, () => {

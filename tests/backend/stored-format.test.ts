@@ -3,13 +3,15 @@ import { copyFileSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 import pg from 'pg';
 
 import { sqliteFileIn } from '@/backend/db/database';
+import { shortRecordKeys } from '@/backend/db/migrations/003-short-record-keys';
 import { MINUTE } from '@/lib/domain/time/units';
 
-import { onBothEngines, PASSWORD, wearerOf } from './support';
+import { onBothEngines, PASSWORD, SQLITE, wearerOf } from './support';
 import { careEvent, NOON } from './support/records';
 
 // Written by release 1.0.0, and never to be written again: every later release has to open it as it is.
@@ -55,4 +57,37 @@ onBothEngines('the stored database', (engine) => {
     await server.close();
     await assert.rejects(engine.start(t, { settings }), /written by a newer release/);
   });
+});
+
+test('a file that 1.0.0 was rewriting after a deletion opens whole, without what was deleted', async (t) => {
+  const settings = await SQLITE.storage();
+  copyFileSync(sqliteFileIn(FIXTURE), sqliteFileIn(settings.DATA_DIR));
+  const sqlite = new Sqlite(sqliteFileIn(settings.DATA_DIR));
+  await shortRecordKeys({ sqlite });
+  sqlite.exec(`
+    alter table sign_ins add column replaces text;
+    insert into kysely_migration values ('002-replaced-sign-ins', (select max(timestamp) from kysely_migration));
+    insert into kysely_migration values ('003-short-record-keys', (select max(timestamp) from kysely_migration));
+    drop index records_by_moment;
+    create index records_by_moment_2 on records (user_id, entity, moment) where moment is not null;
+    insert into records values ('deleted', 'CareEvent', 'id', 1, 0, null, '{}');
+    create table rewrite_spare as select * from records;
+    create index records_by_moment on rewrite_spare (user_id, entity, moment);
+    create trigger rewrite_insert after insert on records begin delete from rewrite_spare; end`);
+  sqlite.close();
+
+  const server = await SQLITE.start(t, { now: () => NOON, settings: { ...settings, SIGNING_SECRET } });
+  const { refreshToken, records } = JSON.parse(read('contents.json')).SQLite;
+  const wearer = wearerOf(server.call, (await server.call('POST', '/auth/refresh', { refreshToken })).body);
+  const event = careEvent('new');
+  await wearer.push([event]);
+  assert.deepEqual(await wearer.records(), [...records, event]);
+  const column = (query) => server.context.sqlite.prepare(query).pluck().all();
+  assert.deepEqual(column('select distinct user_id from records'), [wearer.id]);
+  assert.deepEqual(column("select name from sqlite_schema where name like 're%' order by 1"), [
+    'records',
+    'records_by_moment',
+    'records_key',
+  ]);
+  assert.deepEqual(column('select record_bytes from users'), column('select sum(octet_length(body)) from records'));
 });

@@ -9,7 +9,7 @@ export const PUBLIC_URL = 'https://aligners.example.org';
 /** A server that mails by SMTP, and a wearer in Berlin with a plan, a verified address and email on. */
 export async function startMailing(test: TestContext, engine: Engine, { settings = {}, from = NOON, plan = {} } = {}) {
   const [smtp, clock] = [await startSmtp(test), steppedClock(from)];
-  const allSettings = { SMTP_URL: smtp.url, PUBLIC_URL, ...settings };
+  const allSettings = { SMTP_URL: smtp.url, PUBLIC_URL, SIGN_UP: 'open', ...settings };
   const server = await engine.start(test, { now: clock.now, settings: allSettings });
   const wearer = await server.signUp();
   await server.call('POST', '/auth/otp/request', { email: wearer.email });

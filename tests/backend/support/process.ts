@@ -25,7 +25,13 @@ function program(): Promise<string> {
 
 /** Nothing is inherited, so a developer's own DATABASE_URL or SMTP_URL is never used. */
 function environment(settings: Environment): NodeJS.ProcessEnv {
-  return { NODE_ENV: 'production', PORT: '0', AUTH_REQUESTS_PER_MINUTE: '1000000', ...settings };
+  return {
+    NODE_ENV: 'production',
+    PORT: '0',
+    AUTH_REQUESTS_PER_MINUTE: '1000000',
+    NEW_ADDRESS_MAILS_PER_HOUR: '100000',
+    ...settings,
+  };
 }
 
 export async function runCommand(args: string[], settings: Environment = {}) {

@@ -13,13 +13,15 @@ export async function startSmtp(test: Pick<TestContext, 'after'>) {
   const smtp = {
     url: '',
     mode: 'accept' as 'accept' | 'down' | 'refuse' | 'hold' | 'busy' | 'mute',
+    /** What `refuse` answers. */
+    refusal: '550 5.1.1 No such user',
     connections: 0,
     received: [] as any[],
     next: (event: 'mail' | 'held') => once(events, event),
     hangUp: () => server.connections.forEach((connection) => connection.close()),
     subjects: () => smtp.received.map(({ subject }) => subject),
   };
-  const failure = (responseCode: number) => Object.assign(new Error('Not now'), { responseCode });
+  const failure = (responseCode: number, text = 'Not now') => Object.assign(new Error(text), { responseCode });
   const server = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
@@ -30,7 +32,9 @@ export async function startSmtp(test: Pick<TestContext, 'after'>) {
       done(smtp.mode === 'down' ? failure(421) : undefined);
     },
     onRcptTo: (_address, _session, done) =>
-      smtp.mode === 'hold' ? events.emit('held', done) : done(smtp.mode === 'refuse' ? failure(550) : undefined),
+      smtp.mode === 'hold'
+        ? events.emit('held', done)
+        : done(smtp.mode === 'refuse' ? failure(parseInt(smtp.refusal), smtp.refusal.slice(4)) : undefined),
     async onData(stream, _session, done) {
       // The text of a mail that is withdrawn never ends.
       const mail = await simpleParser(stream).catch(() => null);
