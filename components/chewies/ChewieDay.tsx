@@ -8,11 +8,11 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
-import { type ChewieRow, deleteChewieSession, formatChewieLength } from '@/lib/domain/chewies/sessions';
+import { chewieProgress, type ChewieRow, deleteChewieSession, formatChewieLength } from '@/lib/domain/chewies/sessions';
+import type { ChewiePlan } from '@/lib/domain/records/chewies';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatTime, formatZone } from '@/lib/domain/time/format';
 import { fromIso } from '@/lib/domain/time/units';
-import { countOf } from '@/lib/domain/wording';
 import { space } from '@/theme';
 
 function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNode {
@@ -49,30 +49,30 @@ interface ChewieDayProps {
   /** Stepping forward stops here. */
   lastDate: LocalDate;
   sessions: ChewieRow[];
-  sessionsPerDay: number;
+  plan: ChewiePlan;
   onStep(date: LocalDate): void;
 }
 
-export function ChewieDay({ date, lastDate, sessions, sessionsPerDay, onStep }: ChewieDayProps): ReactNode {
+export function ChewieDay({ date, lastDate, sessions, plan, onStep }: ChewieDayProps): ReactNode {
   const today = useToday();
   const conventions = useConventions();
   const style = date.slice(0, 4) === today.slice(0, 4) ? 'withWeekday' : 'withYear';
   const name = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }[date] ?? formatDate(date, style, conventions);
-  const done = sessions.length >= sessionsPerDay;
+  const { met, summary } = chewieProgress(sessions, plan);
   return (
     <ListGroup>
       <Row style={styles.stepper}>
-        <IconButton icon="chevron-left" label="Previous day" onPress={() => onStep(addDays(date, -1))} />
+        <IconButton repeatable icon="chevron-left" label="Previous day" onPress={() => onStep(addDays(date, -1))} />
         <Stack gap="none" align="center" grow aria-live="polite">
           <Text variant="heading" level={2} align="center" testID="chewie-day">
             {name}
           </Text>
-          <Text variant="caption" color={done ? 'sageText' : 'inkMuted'} align="center" testID="chewie-count">
-            {sessions.length} of {countOf(sessionsPerDay, 'session')}
-            {done && ' · plan met'}
+          <Text variant="caption" color={met ? 'sageText' : 'inkMuted'} align="center" testID="chewie-count">
+            {summary}
           </Text>
         </Stack>
         <IconButton
+          repeatable
           icon="chevron-right"
           label="Next day"
           disabled={date >= lastDate}

@@ -1,13 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import { trySave } from '@/hooks/save';
+import { useFormSave } from '@/hooks/useFormSave';
 import { changeChewiePlan } from '@/lib/domain/chewies/sessions';
+import { changedFields } from '@/lib/domain/records/changed-fields';
 import {
   CHEWIE_PLAN_SECONDS,
   CHEWIE_SESSIONS_PER_DAY,
@@ -22,22 +23,22 @@ const schema = z.object({
 });
 
 export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose(): void }): ReactNode {
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { sessionsPerDay: String(plan.sessionsPerDay), secondsPerSession: String(plan.secondsPerSession) },
   });
-  const submit = handleSubmit(async (values) => {
-    // Untouched defaults are not saved, or they would overwrite a plan that is still on its way from another device.
-    const message = formState.isDirty ? await trySave(changeChewiePlan(values)) : null;
-    if (message) setError('root', { message });
-    else onClose();
-  });
+  const [opened] = useState(plan);
+  const { save, busy, problem } = useFormSave(onClose);
+  // Untouched defaults are not saved, or they would overwrite a plan that is still on its way from another device.
+  const submit = handleSubmit((values) =>
+    save(formState.isDirty ? changeChewiePlan(changedFields(opened, values)) : null),
+  );
   return (
     <Sheet
       title="Chewie plan"
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={<SaveFooter problem={formState.errors.root?.message} busy={formState.isSubmitting} onSave={submit} />}
+      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} />}
     >
       <FormTextField
         control={control}

@@ -7,7 +7,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { MomentField } from '@/components/wear/MomentField';
-import { trySave } from '@/hooks/save';
+import { useFormSave } from '@/hooks/useFormSave';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { addPastChewieSession, chewieLengthAsTyped } from '@/lib/domain/chewies/sessions';
 import { chewieSessionSchema } from '@/lib/domain/records/chewies';
@@ -35,24 +35,22 @@ export function PastSessionSheet({
 }: PastSessionSheetProps): ReactNode {
   const zone = useDeviceZone();
   const conventions = useConventions();
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { start: momentAt(suggestedStart, zone), length: chewieLengthAsTyped(suggestedSeconds) },
   });
+  const { save, busy, problem } = useFormSave();
   const submit = handleSubmit(async ({ start, length }) => {
     // The field itself explains a time that the clocks skipped or repeated.
     const { instant } = readMoment(start, zone, conventions);
-    if (instant === undefined) return;
-    const message = await trySave(addPastChewieSession(instant, length));
-    if (message) setError('root', { message });
-    else onAdded(instant);
+    if (instant !== undefined && (await save(addPastChewieSession(instant, length)))) onAdded(instant);
   });
   return (
     <Sheet
       title="Add past session"
       onClose={onClose}
       dirty={formState.isDirty}
-      footer={<SaveFooter problem={formState.errors.root?.message} busy={formState.isSubmitting} onSave={submit} />}
+      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} />}
     >
       <Controller
         control={control}

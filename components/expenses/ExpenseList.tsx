@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { formatAmount } from '@/lib/domain/money/amounts';
 import { currencyOf } from '@/lib/domain/money/currencies';
-import { type CurrencyTotal, type ExpenseRow, newestFirst } from '@/lib/domain/money/expenses';
+import { categoryOf, type CurrencyTotal, type ExpenseRow, isUpcoming, newestFirst } from '@/lib/domain/money/expenses';
 import type { Expense } from '@/lib/domain/records/expenses';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { countOf } from '@/lib/domain/wording';
@@ -38,19 +38,22 @@ export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }): ReactNo
 
 /** The note has the row's whole width, and a line of its own so that right-to-left text keeps its direction. */
 function Item({ expense, onPress }: { expense: Expense; onPress(): void }): ReactNode {
-  const { category, date, note, amountMinor, currency } = expense;
+  const { date, note, amountMinor, currency } = expense;
   const conventions = useConventions();
   const today = useToday();
   return (
     <Tappable testID="expense-row" accessibilityHint="Edits this expense" onPress={onPress} style={styles.item}>
       <Stack gap="none" grow>
         <Row wrap gap="xs" justify="space-between">
-          <Text variant="label">{CATEGORY_LOOKS[category].label}</Text>
+          <Text variant="label">{CATEGORY_LOOKS[categoryOf(expense)].label}</Text>
           <Text variant="label" tabular>
             {formatAmount(amountMinor, currency, conventions)}
           </Text>
         </Row>
-        <Text variant="caption">{formatNearDate(date, today, conventions)}</Text>
+        <Text variant="caption">
+          {formatNearDate(date, today, conventions)}
+          {isUpcoming(expense, today) && ' · Upcoming, not in the total yet'}
+        </Text>
         {note ? (
           <Text variant="caption" color="ink" numberOfLines={4}>
             {note}

@@ -11,12 +11,12 @@ import { Row } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import { save, trySave } from '@/hooks/save';
 import { useConventions, useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
 import { expenseAsTyped, typedExpenseSchema } from '@/lib/domain/money/expense-form';
-import { deleteExpense, type ExpenseRow, saveExpense } from '@/lib/domain/money/expenses';
+import { addExpense, changeExpense, deleteExpense, type ExpenseRow } from '@/lib/domain/money/expenses';
 import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
 
 import { CATEGORY_LOOKS } from './categories';
@@ -36,7 +36,7 @@ interface ExpenseSheetProps {
 export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: ExpenseSheetProps): ReactNode {
   const conventions = useConventions();
   const today = useToday();
-  const { control, handleSubmit, setError, clearErrors, formState } = useForm({
+  const { control, handleSubmit, clearErrors, formState } = useForm({
     resolver: zodResolver(typedExpenseSchema(conventions)),
     defaultValues: expense
       ? expenseAsTyped(expense.data, conventions)
@@ -45,10 +45,9 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
   const [amount, currency] = useWatch({ control, name: ['amount', 'currency'] });
   const reading = readAmount(amount, currency, conventions);
 
+  const { save, busy, problem } = useFormSave();
   const submit = handleSubmit(async (data) => {
-    const message = await trySave(saveExpense(data, expense?.id));
-    if (message) setError('root', { message });
-    else onSaved(data.currency);
+    if (await save(expense ? changeExpense(expense, data) : addExpense(data))) onSaved(data.currency);
   });
   const askToDelete = async (id: string): Promise<void> => {
     const agreed = await confirm({ title: 'Delete this expense?', confirmLabel: 'Delete', destructive: true });
@@ -61,7 +60,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
       onClose={onClose}
       dirty={formState.isDirty}
       footer={
-        <SaveFooter problem={formState.errors.root?.message} busy={formState.isSubmitting} onSave={submit}>
+        <SaveFooter problem={problem} busy={busy} onSave={submit}>
           {expense && <Button grow variant="secondary" label="Delete" onPress={() => askToDelete(expense.id)} />}
         </SaveFooter>
       }

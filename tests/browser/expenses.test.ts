@@ -133,3 +133,25 @@ test('notes come back exactly as typed, on another device too', async ({ app, pa
     await other.getByTestId('sheet-close').click();
   }
 });
+
+test('a later expense is upcoming, an unknown category is Other, and a form saves only what it changed', async ({
+  app,
+  page,
+  account,
+}) => {
+  const [known, later] = [expense('whitening', 5000, 'GBP'), expense('checkup', 9900, 'GBP')];
+  [known.data.date, later.data.date] = ['2026-01-05', '2098-01-05'];
+  await account.seed([known, later]);
+  await app.open('/more/expenses');
+  await expect(page.getByTestId('expense-total')).toHaveText('50.00 GBP');
+  await expect(page.getByTestId('share-other')).toContainText('100.0%');
+  await expect(page.getByTestId('expense-row').first()).toContainText('Upcoming');
+
+  await page.getByTestId('expense-row').last().click();
+  await noteBox(page).fill('From this phone');
+  await account.seed([{ ...known, data: { ...known.data, amountMinor: 6000 } }]);
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await account.records('Expense')).find(({ id }) => id === known.id).data)
+    .toMatchObject({ category: 'whitening', amountMinor: 6000, note: 'From this phone' });
+});

@@ -18,7 +18,7 @@ describe('an amount, in every locale', () => {
     ['EUR', ['1.234,56', '1,234.56', '1 234,56', '1\u202f234,56', '١٬٢٣٤٫٥٦', '1234.56'], 123456],
     ['EUR', ['14', '14.', '14,', '14,-', '14,– €', '014', '14.0'], 1400],
     ['EUR', ['.5', ',50', '0,5', '€.50', '0.500'], 50],
-    ['USD', ['3,000', '3.000', '3 000', '$3,000.00', 'US$ 3000'], 300000],
+    ['USD', ['3 000', '$3,000.00', 'US$ 3000'], 300000],
     ['USD', ['19.99'], 1999],
     ['USD', ['1,234,567', '1.234.567'], 123456700],
     ['CHF', ["1'234.50", 'Fr. 1’234.50'], 123450],
@@ -54,6 +54,19 @@ describe('an amount, in every locale', () => {
         for (const separator of SEPARATORS) assert.match(read(text, code, separator).message, cause);
       });
     }
+  }
+});
+
+test("three digits after the device's decimal mark get a question, and after the other mark they are thousands", () => {
+  assert.equal(read('19.999', 'USD', '.').message, 'Did you mean 19.99 or 19999? Type the one that you mean.');
+  assert.equal(read('3,000', 'EUR', ',').message, 'Did you mean 3,00 or 3000? Type the one that you mean.');
+  for (const [text, mark] of [
+    ['3,000', '.'],
+    ['3.000', ','],
+    ['3,000', null],
+    ['3.000', null],
+  ]) {
+    assert.equal(read(text, 'USD', mark).amountMinor, 300_000);
   }
 });
 

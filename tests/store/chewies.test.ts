@@ -8,6 +8,7 @@ import {
   changeChewiePlan,
   chewieDays,
   chewieLengthAsTyped,
+  chewieProgress,
   deleteChewieSession,
   formatChewieLength,
   suggestedChewieStart,
@@ -21,7 +22,7 @@ import {
   runChewieTimer,
   stopChewieTimer,
 } from '@/lib/domain/chewies/timer';
-import { SECOND, toIso } from '@/lib/domain/time/units';
+import { DAY, SECOND, toIso } from '@/lib/domain/time/units';
 import { readMinutesAsSeconds } from '@/lib/domain/typed-numbers';
 
 import { TestDevice } from './support/device';
@@ -150,6 +151,37 @@ test('a session keeps the date of the zone that it was recorded in, unless the p
   const dates = (plan) => [...chewieDays(device.records.ChewieSession.rows(), plan, 'Asia/Tokyo').keys()];
   assert.deepEqual(dates({ tzMode: 'device' }), ['2026-06-10']);
   assert.deepEqual(dates({ tzMode: 'fixed', fixedTz: 'Europe/Paris' }), ['2026-06-11']);
+});
+
+test('a past session cannot overlap another, but may follow it at once', async () => {
+  const device = await openDevice();
+  const add = (time) => device.perform(addPastChewieSession(device.instant(time), 300));
+  await add('08:00');
+  for (const time of ['08:00', '07:56', '08:04']) await assert.rejects(add(time), /overlaps a session/);
+  await add('08:05');
+  assert.deepEqual(lengths(device), [300, 300]);
+});
+
+test('the plan is met by its sessions and its time together', () => {
+  const progress = (...seconds) =>
+    chewieProgress(
+      seconds.map((durationSec) => ({ data: { durationSec } })),
+      { sessionsPerDay: 3, secondsPerSession: 300 },
+    );
+  assert.deepEqual(progress(1, 1, 1), { met: false, summary: '3 of 3 sessions · 3 s of 15 m' });
+  assert.deepEqual(progress(900), { met: false, summary: '1 of 3 sessions' });
+  assert.deepEqual(progress(300, 240, 360), { met: true, summary: '3 of 3 sessions · plan met' });
+});
+
+test('a session that is finished two days after its pause is logged on that day', async () => {
+  const device = await startedAtNoon();
+  await device.at('12:02').perform(pauseChewieTimer);
+  device.now += 2 * DAY;
+  await device.perform(runChewieTimer);
+  device.now += 180 * SECOND;
+  await device.perform(finishChewieTimer);
+  const days = chewieDays(device.records.ChewieSession.rows(), null, 'Europe/Berlin');
+  assert.deepEqual([[...days.keys()], lengths(device)], [['2026-06-13'], [300]]);
 });
 
 test('lengths read in minutes and seconds', () => {

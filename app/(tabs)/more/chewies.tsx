@@ -48,13 +48,7 @@ export default function ChewiesScreen(): ReactNode {
             onPress={() => setSheet('plan')}
           />
         </ListGroup>
-        <ChewieDay
-          date={date}
-          lastDate={lastDate}
-          sessions={days.get(date) ?? []}
-          sessionsPerDay={sessionsPerDay}
-          onStep={show}
-        />
+        <ChewieDay date={date} lastDate={lastDate} sessions={days.get(date) ?? []} plan={chewiePlan} onStep={show} />
         <Button variant="secondary" icon="add" label="Add past session" onPress={() => setSheet('past')} />
       </NeedsPlan>
       {sheet === 'plan' && <ChewiePlanSheet plan={chewiePlan} onClose={closeSheet} />}

@@ -8,16 +8,25 @@ import { BlankState } from '@/components/ui/BlankState';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
+import { useToday } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
 import { readCurrency } from '@/lib/device/currency';
-import { type ExpenseRow, sharesByCategory, startingCurrency, totalsByCurrency } from '@/lib/domain/money/expenses';
+import {
+  type ExpenseRow,
+  isUpcoming,
+  sharesByCategory,
+  startingCurrency,
+  totalsByCurrency,
+} from '@/lib/domain/money/expenses';
 
 export default function ExpensesScreen(): ReactNode {
   const expenses = useTable('Expense').rows();
   const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ expense?: ExpenseRow } | null>(null);
 
-  const totals = totalsByCurrency(expenses);
+  const today = useToday();
+  const spent = expenses.filter(({ data }) => !isUpcoming(data, today));
+  const totals = totalsByCurrency(spent);
   const total = totals.find(({ currency }) => currency === chosenCurrency) ?? totals.at(0);
   const add = { icon: 'add', label: 'Add expense', onPress: () => setSheet({}) } as const;
 
@@ -27,17 +36,19 @@ export default function ExpensesScreen(): ReactNode {
         eyebrow="Costs"
         title="Expenses"
         back="/more"
-        trailing={total && <IconButton {...add} variant="tile" />}
+        trailing={expenses.length > 0 && <IconButton {...add} variant="tile" />}
       />
       <NeedsPlan>
-        {total ? (
+        {expenses.length > 0 ? (
           <>
-            <SpendingCard
-              total={total}
-              shares={sharesByCategory(expenses, total.currency)}
-              currencies={totals.map(({ currency }) => currency)}
-              onChooseCurrency={setChosenCurrency}
-            />
+            {total && (
+              <SpendingCard
+                total={total}
+                shares={sharesByCategory(spent, total.currency)}
+                currencies={totals.map(({ currency }) => currency)}
+                onChooseCurrency={setChosenCurrency}
+              />
+            )}
             {totals.length > 1 && <CurrencyTotals totals={totals} />}
             <ExpenseList expenses={expenses} onOpen={(expense) => setSheet({ expense })} />
           </>
@@ -53,7 +64,7 @@ export default function ExpensesScreen(): ReactNode {
       {sheet && (
         <ExpenseSheet
           expense={sheet.expense}
-          usualCurrency={total?.currency ?? startingCurrency(readCurrency())}
+          usualCurrency={total?.currency ?? expenses.at(0)?.data.currency ?? startingCurrency(readCurrency())}
           onSaved={(currency) => {
             setChosenCurrency(currency);
             setSheet(null);

@@ -6,18 +6,28 @@ import { addDays, type LocalDate } from '../time/dates';
 import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
 import { instantAt, wallTimeAt, type Zone } from '../time/zones';
 import { todayFor } from '../wear/view';
+import { countOf } from '../wording';
+import { chewiePlanOf } from './timer';
 
 export type ChewieRow = Row<'ChewieSession'>;
 
-export function changeChewiePlan(plan: ChewiePlan): Edit {
-  return ({ userId }) => [{ entity: 'ChewiePlan', id: userId, data: plan }];
+export function changeChewiePlan(changed: Partial<ChewiePlan>): Edit {
+  return (records) => [{ entity: 'ChewiePlan', id: records.userId, data: { ...chewiePlanOf(records), ...changed } }];
+}
+
+function overlaps({ data }: ChewieRow, start: Instant, end: Instant): boolean {
+  const otherStart = fromIso(data.startUtc);
+  return otherStart < end && otherStart + data.durationSec * SECOND > start;
 }
 
 export function addPastChewieSession(start: Instant, durationSec: number): Edit {
-  return (_, { now, deviceZone, newId }) => {
+  return ({ ChewieSession }, { now, deviceZone, newId }) => {
+    const end = start + durationSec * SECOND;
     if (start > now) throw new Refusal('That time is in the future. Choose one that has passed.');
-    if (start + durationSec * SECOND > now)
+    if (end > now)
       throw new Refusal('That session would end in the future. Choose an earlier time or a shorter length.');
+    if (ChewieSession.rows().some((row) => overlaps(row, start, end)))
+      throw new Refusal('That overlaps a session that is already logged. Choose another time.');
     const data = { startUtc: toIso(start), startTz: deviceZone, durationSec, retroactive: true };
     return [{ entity: 'ChewieSession', id: newId(), data }];
   };
@@ -45,6 +55,19 @@ export function chewieDays(
 export function formatChewieLength(seconds: number): string {
   const [minutes, rest] = [Math.floor(seconds / 60), seconds % 60];
   return [minutes > 0 && `${minutes} m`, rest > 0 && `${rest} s`].filter(Boolean).join(' ');
+}
+
+/** The plan is met by its number of sessions and its whole time, so three sessions of a second do not meet it. */
+export function chewieProgress(sessions: readonly ChewieRow[], plan: ChewiePlan): { met: boolean; summary: string } {
+  const count = `${sessions.length} of ${countOf(plan.sessionsPerDay, 'session')}`;
+  if (sessions.length < plan.sessionsPerDay) return { met: false, summary: count };
+  const done = sessions.reduce((seconds, { data }) => seconds + data.durationSec, 0);
+  const planned = plan.sessionsPerDay * plan.secondsPerSession;
+  const met = done >= planned;
+  return {
+    met,
+    summary: `${count} · ${met ? 'plan met' : `${formatChewieLength(done)} of ${formatChewieLength(planned)}`}`,
+  };
 }
 
 /** In minutes, to two places, which is enough to give the same seconds back. */

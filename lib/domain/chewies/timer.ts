@@ -4,7 +4,7 @@ import type { Change } from '../records/entities';
 import { localValue } from '../records/local-value';
 import type { Records } from '../records/table';
 import { type Instant, SECOND, toIso } from '../time/units';
-import type { Zone } from '../time/zones';
+import { dateAt, type Zone } from '../time/zones';
 
 /** In force until the wearer saves their own. Never saved as it stands, or a new phone would overwrite the real one. */
 export const DEFAULT_CHEWIE_PLAN: ChewiePlan = { sessionsPerDay: 3, secondsPerSession: 300 };
@@ -44,10 +44,17 @@ function logAndClear(timer: ChewieTimer, now: Instant): Change[] {
   return [{ entity: 'ChewieSession', id: timer.sessionId, data }, chewieTimer.set(null)];
 }
 
+/** A session that is taken up again on another day is logged under that day. */
+function resumed(timer: ChewieTimer, now: Instant, zone: Zone): ChewieTimer {
+  if (timer.resumedAt !== null) return timer;
+  const isSameDay = dateAt(timer.startedAt, timer.zone) === dateAt(now, zone);
+  return { ...timer, resumedAt: now, ...(!isSameDay && { startedAt: now - timer.elapsedMs, zone }) };
+}
+
 /** Starts a session, or resumes a paused one. */
 export const runChewieTimer: Edit = (records, { now, deviceZone, newId }) => {
   const timer = chewieTimer.read(records);
-  if (timer) return [chewieTimer.set({ ...timer, resumedAt: timer.resumedAt ?? now })];
+  if (timer) return [chewieTimer.set(resumed(timer, now, deviceZone))];
   const plannedMs = chewiePlanOf(records).secondsPerSession * SECOND;
   return [
     chewieTimer.set({ sessionId: newId(), startedAt: now, zone: deviceZone, plannedMs, elapsedMs: 0, resumedAt: now }),

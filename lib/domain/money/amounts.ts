@@ -48,6 +48,10 @@ function splitAtDecimalMark(digits: string, currency: Currency, style: NumberSty
 
 function readDigits(digits: string, currency: Currency, style: NumberStyle): AmountReading {
   const { code, decimals } = currency;
+  // With the device's own decimal mark, `19.999` is as likely a slip for 19.99 as it is thousands.
+  if (decimals === 2 && ONE_GROUP_OR_FRACTION.test(digits) && digits.at(-4) === decimalMarkOf(style)) {
+    return refused(`Did you mean ${digits.slice(0, -1)} or ${digits.replace(/\D/, '')}? Type the one that you mean.`);
+  }
   const split = splitAtDecimalMark(digits, currency, style);
   if (!split) {
     const larger = digits.replace(/\D/, '');

@@ -1,6 +1,9 @@
-import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expenses';
+import { changeRecord } from '../records/changed-fields';
 import type { Edit } from '../records/context';
 import type { Row } from '../records/entities';
+import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expenses';
+import { knownOr } from '../records/unknown-values';
+import type { LocalDate } from '../time/dates';
 import { CURRENCY_CODES } from './currencies';
 
 export type ExpenseRow = Row<'Expense'>;
@@ -20,9 +23,23 @@ export interface CategoryShare {
   share: number;
 }
 
-/** Without an id, adds a new one. */
-export function saveExpense(expense: Expense, id?: string): Edit {
-  return (_, { newId }) => [{ entity: 'Expense', id: id ?? newId(), data: expense }];
+/** A category from a later release is shown as Other. */
+export function categoryOf({ category }: Expense): ExpenseCategory {
+  return knownOr(EXPENSE_CATEGORIES, category, 'other');
+}
+
+/** It is listed, but counts as spent only from its date. */
+export function isUpcoming({ date }: Expense, today: LocalDate): boolean {
+  return date > today;
+}
+
+export function addExpense(expense: Expense): Edit {
+  return (_, { newId }) => [{ entity: 'Expense', id: newId(), data: expense }];
+}
+
+/** `opened` is the expense as it was when the form opened. */
+export function changeExpense({ id, data: opened }: ExpenseRow, edited: Expense): Edit {
+  return changeRecord('Expense', id, { ...opened, category: categoryOf(opened) }, edited);
 }
 
 export function deleteExpense(id: string): Edit {
@@ -65,7 +82,7 @@ export function sharesByCategory(rows: readonly ExpenseRow[], currency: string):
   const spent = EXPENSE_CATEGORIES.map((category) => ({
     category,
     totalMinor: rows
-      .filter(({ data }) => data.currency === currency && data.category === category)
+      .filter(({ data }) => data.currency === currency && categoryOf(data) === category)
       .reduce((total, { data }) => total + data.amountMinor, 0),
   })).filter(({ totalMinor }) => totalMinor > 0);
   const shares = apportion(spent.map(({ totalMinor }) => totalMinor));

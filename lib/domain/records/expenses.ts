@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateField, noteField } from './fields';
+import { choiceField, dateField, noteField } from './fields';
 
 export const EXPENSE_CATEGORIES = ['aligners', 'checkup', 'retainer', 'elastics', 'other'] as const;
 export const MAX_AMOUNT_MINOR = 1_000_000_000_000;
@@ -12,7 +12,7 @@ export const expenseSchema = z.object({
     .max(MAX_AMOUNT_MINOR, 'That amount is too large.')
     .int(),
   currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a three-letter currency code.'),
-  category: z.enum(EXPENSE_CATEGORIES),
+  category: choiceField(EXPENSE_CATEGORIES),
   date: dateField,
   note: noteField,
 });
