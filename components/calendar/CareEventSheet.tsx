@@ -1,20 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm, type UseFormReturn, useFormState } from 'react-hook-form';
-import type { z } from 'zod';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
-import { DateField } from '@/components/ui/DateTimeFields';
-import { ErrorText } from '@/components/ui/FieldFrame';
+import { FormChoices, FormDateField } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Row } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import { trySave } from '@/hooks/save';
-import { CARE_LABELS, deleteCareEvent, saveCareEvent } from '@/lib/domain/plan/care-events';
+import { useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
+import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
 import { CARE_TYPES, type CareEvent, careEventSchema } from '@/lib/domain/records/care';
-import type { Edit } from '@/lib/domain/records/context';
 
 import { CARE_ICONS } from './care-icons';
 
@@ -25,70 +22,45 @@ const TYPES = CARE_TYPES.map((type) => ({
   testID: `care-${type}`,
 }));
 
-interface CareDraft {
-  /** Null for a new event. */
-  id: string | null;
-  data: CareEvent;
-}
-
 interface CareEventSheetProps {
-  id: CareDraft['id'];
-  form: UseFormReturn<z.input<typeof careEventSchema>, unknown, CareEvent>;
+  /** Missing for a new event. */
+  id?: string;
+  event: CareEvent;
   onClose(): void;
 }
 
-function CareEventSheet({ id, form, onClose }: CareEventSheetProps): ReactNode {
-  const { control, handleSubmit, setError } = form;
-  const { errors, isDirty, isSubmitting } = useFormState({ control });
+export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): ReactNode {
+  const [opened] = useState({ type: careTypeOf(event), date: event.date, note: event.note ?? '' });
+  const { save, busy, problem } = useFormSave(onClose);
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({ resolver: zodResolver(careEventSchema), defaultValues: opened });
+  const isAhead = useWatch({ control, name: 'date' }) > useToday();
 
-  const finishWith = async (edit: Edit): Promise<void> => {
-    const message = await trySave(edit);
-    if (message) setError('root', { message });
-    else onClose();
-  };
-  const submit = handleSubmit((event) => finishWith(saveCareEvent(id, event)));
+  const submit = handleSubmit((edited) => save(id ? changeCareEvent(id, opened, edited) : addCareEvent(edited)));
   const remove = async (savedId: string): Promise<void> => {
     const question = { title: 'Delete this care event?', confirmLabel: 'Delete', destructive: true };
-    if (await confirm(question)) await finishWith(deleteCareEvent(savedId));
+    if (await confirm(question)) await save(deleteCareEvent(savedId));
   };
 
   const footer = (
-    <Row wrap>
+    <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-care">
       {id && <Button grow variant="secondary" label="Delete" onPress={() => remove(id)} testID="delete-care" />}
-      <Button grow label="Save" busy={isSubmitting} onPress={submit} testID="save-care" />
-    </Row>
+    </SaveFooter>
   );
   return (
     <Sheet title={id ? 'Edit care event' : 'Add care event'} dirty={isDirty} onClose={onClose} footer={footer}>
-      <Controller
-        control={control}
-        name="type"
-        render={({ field: { value, onChange } }) => (
-          <ChoiceGroup label="Type" options={TYPES} value={value} onChange={onChange} />
-        )}
-      />
-      <Controller
+      <FormChoices control={control} name="type" label="Type" options={TYPES} />
+      <FormDateField
         control={control}
         name="date"
-        render={({ field: { value, onChange }, fieldState: { error } }) => (
-          <DateField label="Date" value={value} onChange={onChange} error={error?.message} testID="care-date" />
-        )}
+        label="Date"
+        hint={isAhead ? 'This is still to come, so Today shows it from the day before.' : undefined}
+        testID="care-date"
       />
       <FormTextField control={control} name="note" label="Note (optional)" multiline testID="care-note" />
-      <ErrorText message={errors.root?.message} />
     </Sheet>
   );
-}
-
-/** The form stays with the caller, so that it outlasts the sheet that `sheet` is drawn in. */
-export function useCareEventSheet(): { sheet: ReactNode; open(draft: CareDraft): void } {
-  const form = useForm({ resolver: zodResolver(careEventSchema) });
-  const [editing, setEditing] = useState<Pick<CareDraft, 'id'> | null>(null);
-  return {
-    sheet: editing && <CareEventSheet id={editing.id} form={form} onClose={() => setEditing(null)} />,
-    open({ id, data }) {
-      form.reset({ ...data, note: data.note ?? '' });
-      setEditing({ id });
-    },
-  };
 }

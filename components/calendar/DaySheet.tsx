@@ -1,89 +1,101 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { markChange, undoChange } from '@/components/plan/mark-change';
+import { markChange } from '@/components/plan/one-tap-edits';
+import { TimeOffSheet } from '@/components/plan/TimeOffSheet';
+import { useSheetSlot } from '@/components/plan/useSheetSlot';
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { useConventions, useToday } from '@/hooks/useClock';
-import { type CalendarDay, describeStart } from '@/lib/domain/plan/calendar-days';
-import { CARE_LABELS } from '@/lib/domain/plan/care-events';
-import { type Schedule, stageOn } from '@/lib/domain/plan/schedule';
-import { markableOn } from '@/lib/domain/plan/stages';
+import { save } from '@/hooks/save';
+import { useConventions } from '@/hooks/useClock';
+import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/plan/calendar-days';
+import { CARE_LABELS, careTypeOf } from '@/lib/domain/plan/care-events';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';
+import { covers } from '@/lib/domain/treatment/day';
+import { likelyStartsOn, unmarkStarted } from '@/lib/domain/treatment/marks';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
+import { whatIsWorn } from '@/lib/domain/treatment/wording';
 
 import { CARE_ICONS, CHANGE_ICON } from './care-icons';
-import { useCareEventSheet } from './CareEventSheet';
+import { CareEventSheet } from './CareEventSheet';
+import { TimeOffRow } from './TimeOffRow';
+
+function StartRow({ day }: { day: CalendarDay }): ReactNode {
+  const { series, aligner } = day;
+  const title = describeStart(day);
+  if (!aligner?.startMarked)
+    return <ListRow icon={CHANGE_ICON} title={title} subtitle={aligner?.estimated ? 'Estimated' : 'As planned'} />;
+  const undo = (
+    <Button
+      variant="link"
+      label="Undo"
+      onPress={() => save(saveMove(series.id, unmarkStarted(aligner)))}
+      testID="undo-change"
+    />
+  );
+  return <ListRow icon={CHANGE_ICON} title={title} subtitle="Marked by you" trailing={undo} />;
+}
 
 interface DaySheetProps {
   day: CalendarDay;
-  stages: Schedule;
+  treatment: Treatment;
   onClose(): void;
 }
 
-export function DaySheet({ day, stages, onClose }: DaySheetProps): ReactNode {
-  const { date, percent, wornMs, goalMs, starts, care } = day;
-  const today = useToday();
+export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode {
+  const { date, series, percent, wornMs, goalMs, isStart, care } = day;
   const conventions = useConventions();
-  const careEditor = useCareEventSheet();
-  const stage = stageOn(stages, date);
-  const markable = markableOn(stages, date, today);
-  const hasLog = date <= today || wornMs > 0;
+  const { sheet, open, close } = useSheetSlot();
+  const markable = likelyStartsOn(series, date, treatment.today);
+  const timeOff = treatment.timeOff.filter((entry) => covers(entry, date));
+  const hasLog = date <= treatment.today || wornMs > 0;
+  const share = percent !== null && `${percent}% of ${formatBriefDuration(goalMs)}`;
 
   const openLog = (): void => {
     onClose();
     router.navigate(`/log/${date}`, { withAnchor: true });
   };
+  const addCare = (): void =>
+    open(<CareEventSheet event={{ type: date > treatment.today ? 'checkup' : 'elastics', date }} onClose={close} />);
   return (
     <Sheet
-      eyebrow={
-        date >= stage.startDate && date < stage.endDate ? `Aligner ${stage.number} of ${stages.length}` : undefined
-      }
+      eyebrow={date >= treatment.startDate ? whatIsWorn(day) : undefined}
       title={formatDate(date, 'long', conventions)}
       onClose={onClose}
       testID="day-sheet"
-      footer={
-        <Button
-          icon="add"
-          label="Add care event"
-          onPress={() => careEditor.open({ id: null, data: { type: 'elastics', date } })}
-          testID="add-care"
-        />
-      }
+      footer={<Button icon="add" label="Add care event" onPress={addCare} testID="add-care" />}
     >
-      {hasLog || starts || care.length > 0 ? (
+      {hasLog || isStart || timeOff.length + care.length > 0 ? (
         <ListGroup>
           {hasLog && (
             <ListRow
               icon="list"
               title="Wear log"
-              subtitle={percent === null ? undefined : `${percent}% of ${formatBriefDuration(goalMs)}`}
+              subtitle={[share, wearNote(day)].filter(Boolean).join(' · ')}
               value={formatDuration(wornMs)}
               onPress={openLog}
               testID="open-log"
             />
           )}
-          {starts && (
-            <ListRow
-              icon={CHANGE_ICON}
-              title={describeStart(starts)}
-              subtitle={starts.startMarked ? 'Marked by you' : 'As planned'}
-              trailing={
-                starts.startMarked && (
-                  <Button variant="link" label="Undo" onPress={() => undoChange(starts.number)} testID="undo-change" />
-                )
-              }
+          {isStart && <StartRow day={day} />}
+          {timeOff.map((entry) => (
+            <TimeOffRow
+              key={entry.id}
+              entry={entry}
+              onPress={() => open(<TimeOffSheet entry={entry} onClose={close} />)}
             />
-          )}
-          {care.map((event) => (
+          ))}
+          {care.map(({ id, data }) => (
             <ListRow
-              key={event.id}
-              icon={CARE_ICONS[event.data.type]}
-              title={CARE_LABELS[event.data.type]}
-              subtitle={event.data.note ?? undefined}
-              onPress={() => careEditor.open(event)}
+              key={id}
+              icon={CARE_ICONS[careTypeOf(data)]}
+              title={CARE_LABELS[careTypeOf(data)]}
+              subtitle={data.note ?? undefined}
+              onPress={() => open(<CareEventSheet id={id} event={data} onClose={close} />)}
               testID="care-row"
             />
           ))}
@@ -95,19 +107,19 @@ export function DaySheet({ day, stages, onClose }: DaySheetProps): ReactNode {
         <Stack gap="sm">
           <Text variant="caption">Changed aligners on this day? Later dates will follow.</Text>
           <Row wrap>
-            {markable.map(({ number }) => (
+            {markable.map((number) => (
               <Button
                 key={number}
                 grow
                 variant="secondary"
                 label={`Started aligner ${number}`}
-                onPress={() => markChange(number, date)}
+                onPress={() => markChange(series.id, number, date)}
               />
             ))}
           </Row>
         </Stack>
       )}
-      {careEditor.sheet}
+      {sheet}
     </Sheet>
   );
 }

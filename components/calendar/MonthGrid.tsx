@@ -47,11 +47,21 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
   return (
     <Card flush gap="xs" style={[styles.card, isNarrow && styles.narrow]}>
       <Row>
-        <IconButton icon="chevron-left" label="Previous month" onPress={() => onMonthChange(addMonths(month, -1))} />
+        <IconButton
+          repeatable
+          icon="chevron-left"
+          label="Previous month"
+          onPress={() => onMonthChange(addMonths(month, -1))}
+        />
         <Text variant="heading" level={2} align="center" grow aria-live="polite">
           {formatDate(month, 'monthAndYear', conventions)}
         </Text>
-        <IconButton icon="chevron-right" label="Next month" onPress={() => onMonthChange(addMonths(month, 1))} />
+        <IconButton
+          repeatable
+          icon="chevron-right"
+          label="Next month"
+          onPress={() => onMonthChange(addMonths(month, 1))}
+        />
       </Row>
       <Row gap="none" aria-hidden>
         {eachDate(weekStart, addDays(weekStart, 6)).map((date) => (

@@ -2,24 +2,28 @@ import type { ReactNode } from 'react';
 
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/List';
-import { useNow } from '@/hooks/useClock';
-import { useUserId } from '@/hooks/useRecords';
-import { useSchedule } from '@/hooks/useSchedule';
+import { save } from '@/hooks/save';
+import { useTable, useUserId } from '@/hooks/useRecords';
+import { useTreatment } from '@/hooks/useTreatment';
 import { shareFile } from '@/lib/device/share-file';
-import { changeEvents, changeEventsFile } from '@/lib/domain/plan/change-events';
+import { calendarFile, type FiledEvents } from '@/lib/domain/plan/calendar-file';
+import { type ChangeEvent, changeEvents } from '@/lib/domain/plan/change-events';
+import { changeProfile } from '@/lib/domain/records/settings';
+
+async function downloadChanges(events: ChangeEvent[], earlier: FiledEvents, planId: string): Promise<void> {
+  const { content, filed } = calendarFile(events, earlier, planId, Date.now());
+  await shareFile({ name: 'aligner-changes.ics', mimeType: 'text/calendar', content });
+  await save(changeProfile({ calendarFileEvents: filed }));
+}
 
 /** A browser cannot write to a calendar, so this row offers the same events as a file. */
 export function CalendarSyncRow(): ReactNode {
-  const stages = useSchedule()?.stages ?? [];
-  const planId = useUserId();
-  const now = useNow();
-  const hasChanges = stages.length > 1;
-  const download = (): Promise<void> =>
-    shareFile({
-      name: 'aligner-changes.ics',
-      mimeType: 'text/calendar',
-      content: changeEventsFile(changeEvents(stages), planId, now),
-    });
+  const treatment = useTreatment();
+  const userId = useUserId();
+  const earlier = useTable('Profile').get(userId)?.data.calendarFileEvents ?? [];
+  const events = treatment ? changeEvents(treatment) : [];
+  const hasChanges = events.length + earlier.length > 0;
+  const download = (): Promise<void> => downloadChanges(events, earlier, userId);
   return (
     <ListRow
       icon="event"

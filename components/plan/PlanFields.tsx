@@ -1,70 +1,120 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller, useWatch } from 'react-hook-form';
+import { type Control, Controller, useController, useWatch } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
-import { ChoiceGroup } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DateTimeFields';
+import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
-import { BRAND_CHOICES, OTHER_BRAND, type PlanFormValues } from '@/lib/domain/plan/plan-form';
-import type { PlanDetails } from '@/lib/domain/plan/setup';
+import { useToday } from '@/hooks/useClock';
+import { useTreatment } from '@/hooks/useTreatment';
+import { BRAND_CHOICES, OTHER_BRAND, planFormSchema, type PlanFormValues } from '@/lib/domain/plan/plan-form';
+import { type PlanEntry, planStartOf, savePlan } from '@/lib/domain/plan/setup';
 
+import { NextChangePreview } from './NextChangePreview';
+import { DaysReachField, GoalFromField } from './ReachFields';
 import { ZoneField } from './ZoneField';
 
 const BRANDS = BRAND_CHOICES.map((brand) => ({ value: brand, label: brand }));
 
 const ZONE_MODES = [
-  { value: 'device', label: 'Follow this device', testID: 'zone-device' },
-  { value: 'fixed', label: 'Fixed zone', testID: 'zone-fixed' },
+  {
+    value: 'device',
+    label: 'Follow this device',
+    hint: 'Days begin at midnight wherever you are.',
+    testID: 'zone-device',
+  },
+  {
+    value: 'fixed',
+    label: 'Fixed zone',
+    hint: 'Days begin at midnight in one zone, even when you travel.',
+    testID: 'zone-fixed',
+  },
 ] as const;
 
-const ZONE_HINTS = {
-  device: 'Days begin at midnight wherever you are.',
-  fixed: 'Days begin at midnight in one zone, even when you travel.',
-};
+const COUNT_CHOICES = [
+  {
+    value: 'first-log',
+    label: 'My first log',
+    hint: 'Days before you began logging are in no figure.',
+    testID: 'count-first-log',
+  },
+  {
+    value: 'plan-start',
+    label: 'The start date',
+    hint: 'Days with nothing logged count as 0 hours.',
+    testID: 'count-plan-start',
+  },
+] as const;
 
 interface FieldsProps {
-  control: Control<PlanFormValues, unknown, PlanDetails>;
-  /** There is already a plan, so the fields say what a change affects. */
+  control: Control<PlanFormValues, unknown, PlanEntry>;
+  opened: PlanFormValues;
+  /** There is already a plan, so the fields ask how far back a change goes. */
   editing: boolean;
 }
 
-export function AlignerFields({ control, editing }: FieldsProps): ReactNode {
-  const brandChoice = useWatch({ control, name: 'brandChoice' });
+/** For a wearer who is under way it shows an estimate, until they pick the day themselves. */
+function StartDateField({ control, entry }: Pick<FieldsProps, 'control'> & { entry?: PlanEntry }): ReactNode {
+  const { field, fieldState } = useController({ control, name: 'startDate' });
+  const knowsStart = useController({ control, name: 'knowsStart' }).field;
+  const isEstimate = useWatch({ control, name: 'underWay' }) && !knowsStart.value;
+  return (
+    <DateField
+      grow
+      label="Start date"
+      hint={isEstimate ? 'Estimated for you.' : undefined}
+      value={entry ? planStartOf(entry) : field.value}
+      onChange={(date) => {
+        knowsStart.onChange(true);
+        field.onChange(date);
+      }}
+      error={fieldState.error?.message}
+      testID="start-date"
+    />
+  );
+}
+
+function UnderWayFields({ control }: Pick<FieldsProps, 'control'>): ReactNode {
+  const today = useToday();
+  const underWay = useWatch({ control, name: 'underWay' });
+  return (
+    <>
+      <FormSwitchRow
+        control={control}
+        name="underWay"
+        title="Already under way"
+        subtitle="Say which aligner you are on"
+        testID="under-way"
+      />
+      {underWay && (
+        <Row wrap gap="md" align="flex-start">
+          <FormTextField
+            grow
+            control={control}
+            name="currentNumber"
+            label="I am on aligner"
+            keypad="number"
+            testID="current-number"
+          />
+          <FormDateField grow control={control} name="currentSince" label="Since" max={today} testID="current-since" />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function AlignerFields({ control, opened, editing }: FieldsProps): ReactNode {
+  const typed = useWatch({ control });
+  const entry = planFormSchema.safeParse(typed).data;
   return (
     <Card gap="md">
       <Text variant="eyebrow" level={2}>
         Your aligners
       </Text>
-      <Row wrap gap="md">
-        <Controller
-          control={control}
-          name="brandChoice"
-          render={({ field: { value, onChange } }) => (
-            <PickerField grow label="Brand" options={BRANDS} value={value} onChange={onChange} testID="brand" />
-          )}
-        />
-        <Controller
-          control={control}
-          name="startDate"
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <DateField
-              grow
-              label="Start date"
-              value={value}
-              onChange={onChange}
-              error={error?.message}
-              testID="start-date"
-            />
-          )}
-        />
-      </Row>
-      {brandChoice === OTHER_BRAND && (
-        <FormTextField control={control} name="otherBrand" label="Brand name (optional)" testID="other-brand" />
-      )}
-      <Row wrap gap="md">
+      <Row wrap gap="md" align="flex-start">
         <FormTextField
           grow
           control={control}
@@ -82,29 +132,44 @@ export function AlignerFields({ control, editing }: FieldsProps): ReactNode {
           testID="default-days"
         />
       </Row>
-      <Text variant="caption">
-        {editing
-          ? 'New days apply to aligners that you have not begun or set yourself.'
-          : 'Already under way? Use the day you began aligner 1. Each aligner can have its own days later.'}
-      </Text>
+      {editing ? (
+        typed.defaultDays !== opened.defaultDays && <DaysReachField control={control} />
+      ) : (
+        <UnderWayFields control={control} />
+      )}
+      <Row wrap gap="md" align="flex-start">
+        <Controller
+          control={control}
+          name="brandChoice"
+          render={({ field: { value, onChange } }) => (
+            <PickerField grow label="Brand" options={BRANDS} value={value} onChange={onChange} testID="brand" />
+          )}
+        />
+        <StartDateField control={control} entry={entry} />
+      </Row>
+      {typed.brandChoice === OTHER_BRAND && (
+        <FormTextField control={control} name="otherBrand" label="Brand name (optional)" testID="other-brand" />
+      )}
+      {entry && <NextChangePreview edit={savePlan(planFormSchema.parse(opened).details, entry)} />}
     </Card>
   );
 }
 
-export function DailyFields({ control, editing }: FieldsProps): ReactNode {
-  const tzMode = useWatch({ control, name: 'tzMode' });
+export function DailyFields({ control, opened, editing }: FieldsProps): ReactNode {
+  const [tzMode, goal] = useWatch({ control, name: ['tzMode', 'dailyGoalMin'] });
+  const hasLaterSeries = Boolean(useTreatment()?.series[0].until);
   return (
     <Card gap="md">
       <Text variant="eyebrow" level={2}>
         Each day
       </Text>
-      <Row wrap gap="md">
+      <Row wrap gap="md" align="flex-start">
         <FormTextField
           grow
           control={control}
           name="dailyGoalMin"
           label="Daily goal in hours"
-          hint={editing ? 'Applies from today.' : 'As you were advised.'}
+          hint={hasLaterSeries ? 'For your first aligners. What follows them has its own.' : 'As you were advised.'}
           keypad="decimal"
           suffix="h"
           testID="daily-goal"
@@ -120,19 +185,9 @@ export function DailyFields({ control, editing }: FieldsProps): ReactNode {
           testID="out-limit"
         />
       </Row>
-      <Controller
-        control={control}
-        name="tzMode"
-        render={({ field: { value, onChange } }) => (
-          <ChoiceGroup
-            label="Time zone"
-            options={ZONE_MODES}
-            value={value}
-            onChange={onChange}
-            hint={ZONE_HINTS[value]}
-          />
-        )}
-      />
+      {editing && goal !== opened.dailyGoalMin && <GoalFromField control={control} startDate={opened.startDate} />}
+      <FormChoices control={control} name="countFrom" label="Count my averages from" options={COUNT_CHOICES} />
+      <FormChoices control={control} name="tzMode" label="Time zone" options={ZONE_MODES} />
       {tzMode === 'fixed' && (
         <Controller
           control={control}

@@ -1,99 +1,122 @@
-import { router } from 'expo-router';
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { ChoiceGroup } from '@/components/ui/Choices';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { usePlan } from '@/hooks/useRecords';
-import type { ScheduleView } from '@/hooks/useSchedule';
-import type { ScheduledStage } from '@/lib/domain/plan/schedule';
-import { formatDate } from '@/lib/domain/time/format';
+import { alignerList, type ListedAligner } from '@/lib/domain/treatment/aligner-list';
+import { setSkipped } from '@/lib/domain/treatment/moves';
+import { startInWords } from '@/lib/domain/treatment/progress-wording';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import type { Stretch } from '@/lib/domain/treatment/stretches';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { countOf } from '@/lib/domain/wording';
 import { radius, space, themedStyles } from '@/theme';
 
 import { CalendarSyncRow } from './CalendarSyncRow';
 import { StageSheet } from './StageSheet';
+import { TreatmentActions } from './TreatmentActions';
+import { TreatmentParts } from './TreatmentParts';
 import { TreatmentSummary } from './TreatmentSummary';
+import { useSheetSlot } from './useSheetSlot';
 
-interface StageRowProps extends ScheduledStage {
-  status: 'done' | 'now' | null;
-  onOpen(number: number): void;
+function rowId({ number, turn }: ListedAligner): string {
+  return turn === 1 ? `stage-${number}` : `stage-${number}-${turn}`;
 }
 
-function StageRow({ number, startDate, startMarked, wearDays, status, onOpen }: StageRowProps): ReactNode {
+interface StageRowProps {
+  seriesId: string;
+  aligner: ListedAligner;
+  onOpen(stretch: Stretch): void;
+}
+
+function StageRow({ seriesId, aligner, onOpen }: StageRowProps): ReactNode {
   const styles = useStyles();
-  const start = formatDate(startDate, 'withYear', useConventions());
+  const conventions = useConventions();
+  const { number, stretch, turn, status, days } = aligner;
+  const title = `Aligner ${number}${turn > 1 ? ' again' : ''}${status === 'ahead' ? '' : ` · ${status}`}`;
+  const putBack = (): Promise<boolean> => save(saveMove(seriesId, setSkipped(number, false)));
   return (
     <View style={[styles.row, status === 'now' && styles.current]}>
-      <ListRow
-        title={status ? `Aligner ${number} · ${status}` : `Aligner ${number}`}
-        subtitle={`${startMarked ? 'Started' : 'From'} ${start}`}
-        value={countOf(wearDays, 'day')}
-        onPress={() => onOpen(number)}
-        testID={`stage-${number}`}
-      />
+      {stretch ? (
+        <ListRow
+          title={title}
+          subtitle={startInWords(stretch, conventions)}
+          value={countOf(days, 'day')}
+          onPress={() => onOpen(stretch)}
+          testID={rowId(aligner)}
+        />
+      ) : (
+        <ListRow
+          title={title}
+          trailing={
+            status === 'skipped' && (
+              <Button variant="link" label="Put back" aria-label={`Put back aligner ${number}`} onPress={putBack} />
+            )
+          }
+          testID={rowId(aligner)}
+        />
+      )}
     </View>
   );
 }
 
-export function StageList({ schedule, title }: { schedule: ScheduleView; title: ReactElement }): ReactNode {
+export function StageList({ treatment, title }: { treatment: Treatment; title: ReactElement }): ReactNode {
   const styles = useStyles();
   const column = useScreenColumn();
-  const brand = usePlan()?.brand;
-  const [openNumber, setOpenNumber] = useState(0);
-  const { stages, current, phase } = schedule;
-  const open = stages[openNumber - 1];
-  const currentNumber = phase === 'under-way' ? current.number : null;
-  const statusOf = ({ number }: ScheduledStage): StageRowProps['status'] =>
-    number === currentNumber ? 'now' : phase === 'finished' || number < current.number ? 'done' : null;
+  const { sheet, open, close } = useSheetSlot();
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const withAligners = treatment.series.filter(({ kind }) => kind === 'aligners');
+  const series =
+    withAligners.find(({ id }) => id === chosenId) ??
+    withAligners.findLast(({ isPlan, startDate }) => isPlan || startDate <= treatment.today)!;
+  const openStage = (stretch: Stretch): void => open(<StageSheet series={series} stretch={stretch} onClose={close} />);
 
   const header = (
     <Stack>
       {title}
-      <Card>
-        <TreatmentSummary schedule={schedule} />
+      <Card gap="none">
+        <TreatmentSummary treatment={treatment} />
+        <TreatmentActions treatment={treatment} />
       </Card>
+      <TreatmentParts treatment={treatment} />
       <ListGroup>
-        {currentNumber && (
-          <ListRow
-            icon="today"
-            title="Current aligner"
-            subtitle={`Aligner ${currentNumber}`}
-            value={countOf(current.wearDays, 'day')}
-            onPress={() => setOpenNumber(currentNumber)}
-          />
-        )}
-        <ListRow
-          icon="tune"
-          title="Edit plan"
-          subtitle={brand}
-          onPress={() => router.push('/setup')}
-          testID="edit-plan"
-        />
         <CalendarSyncRow />
       </ListGroup>
       <Text variant="eyebrow" level={2} style={styles.heading}>
         Wear days
       </Text>
+      {withAligners.length > 1 && (
+        <ChoiceGroup
+          label="Set of aligners"
+          hideLabel
+          options={withAligners.map(({ id, name }) => ({ value: id, label: name }))}
+          value={series.id}
+          onChange={setChosenId}
+        />
+      )}
     </Stack>
   );
   return (
     <>
       <FlatList
-        data={stages}
-        keyExtractor={({ number }) => String(number)}
-        renderItem={({ item }) => <StageRow {...item} status={statusOf(item)} onOpen={setOpenNumber} />}
+        data={alignerList(treatment, series)}
+        keyExtractor={rowId}
+        renderItem={({ item }) => <StageRow seriesId={series.id} aligner={item} onOpen={openStage} />}
         ListHeaderComponent={header}
         initialNumToRender={12}
         // New days move every later date, so each row that is mounted is drawn again.
-        windowSize={3}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={column}
       />
-      {open && <StageSheet stage={open} next={stages[openNumber]} onClose={() => setOpenNumber(0)} />}
+      {sheet}
     </>
   );
 }

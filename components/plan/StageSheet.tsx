@@ -1,56 +1,72 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
-import { ErrorText } from '@/components/ui/FieldFrame';
+import { FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { Button } from '@/components/ui/Button';
+import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import { trySave } from '@/hooks/save';
-import { useConventions } from '@/hooks/useClock';
-import type { ScheduledStage } from '@/lib/domain/plan/schedule';
-import { setWearDays } from '@/lib/domain/plan/stages';
-import { WEAR_DAYS, wearDaysField } from '@/lib/domain/records/plan';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
+import { WEAR_DAYS } from '@/lib/domain/records/plan';
 import { formatDate } from '@/lib/domain/time/format';
-import { typedNumber } from '@/lib/domain/typed-numbers';
-
-import { undoChange } from './mark-change';
-
-const schema = z.object({ wearDays: typedNumber(wearDaysField) });
+import { fixedStarts } from '@/lib/domain/treatment/marks';
+import { keepUntil, setSkipped } from '@/lib/domain/treatment/moves';
+import { startInWords } from '@/lib/domain/treatment/progress-wording';
+import { reviseStretch, stageFormSchema, stageFormValues } from '@/lib/domain/treatment/stage-form';
+import { type Move, saveMove } from '@/lib/domain/treatment/stage-patches';
+import type { Stretch } from '@/lib/domain/treatment/stretches';
+import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
+import { alignerName } from '@/lib/domain/treatment/wording';
 
 interface StageSheetProps {
-  stage: ScheduledStage;
-  next: ScheduledStage | undefined;
+  series: TreatmentSeries;
+  stretch: Stretch;
   onClose(): void;
 }
 
-export function StageSheet({ stage, next, onClose }: StageSheetProps): ReactNode {
-  const { number, startDate, startMarked } = stage;
+export function StageSheet({ series, stretch, onClose }: StageSheetProps): ReactNode {
+  const { number, startDate, endDate, held } = stretch;
+  const today = useToday();
   const conventions = useConventions();
+  const [opened] = useState(() => stageFormValues(stretch, today));
+  const { save, busy, problem } = useFormSave(onClose);
   const {
     control,
     handleSubmit,
-    setError,
-    formState: { errors, isDirty, isSubmitting },
-  } = useForm({ resolver: zodResolver(schema), defaultValues: { wearDays: String(stage.wearDays) } });
+    formState: { isDirty },
+  } = useForm({ resolver: zodResolver(stageFormSchema), defaultValues: opened });
+  const startMarked = useWatch({ control, name: 'startMarked' });
 
-  const submit = handleSubmit(async ({ wearDays }) => {
-    const message = isDirty ? await trySave(setWearDays(number, wearDays)) : null;
-    if (message) setError('root', { message });
-    else onClose();
-  });
+  const make = (move: Move): Promise<boolean> => save(saveMove(series.id, move));
+  const submit = handleSubmit((edited) => make(reviseStretch(stretch, edited)));
 
-  const effect = next?.startMarked
-    ? `You marked the start of aligner ${next.number}, so that date stays.`
-    : 'Later dates move to match.';
+  const nextMark = fixedStarts(series).find((start) => start.startDate > startDate);
+  const isKept = held && endDate >= today && !nextMark;
+  let effect = 'Later dates move to match.';
+  if (nextMark?.startDate === endDate)
+    effect = `You marked the start of aligner ${nextMark.number}, so that date stays.`;
+  else if (isKept)
+    effect = `You are keeping it until ${formatDate(endDate, 'short', conventions)}. New days replace that.`;
+
+  const footer = (
+    <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-stage">
+      {startDate > today && (
+        <Button grow variant="secondary" label="Skip it" onPress={() => make(setSkipped(number, true))} />
+      )}
+      {isKept && (
+        <Button grow variant="secondary" label="Stop keeping it" onPress={() => make(keepUntil(stretch, null))} />
+      )}
+    </SaveFooter>
+  );
   return (
     <Sheet
-      eyebrow={`${startMarked ? 'Started' : 'From'} ${formatDate(startDate, 'withYear', conventions)}`}
-      title={`Aligner ${number}`}
+      eyebrow={startInWords(stretch, conventions)}
+      title={alignerName(series, number)}
       dirty={isDirty}
       onClose={onClose}
-      footer={<Button label="Save" busy={isSubmitting} onPress={submit} testID="save-stage" />}
+      footer={footer}
     >
       <FormTextField
         control={control}
@@ -63,9 +79,11 @@ export function StageSheet({ stage, next, onClose }: StageSheetProps): ReactNode
         onSubmitEditing={() => submit()}
         testID="wear-days"
       />
-      <ErrorText message={errors.root?.message} />
+      {startDate > series.startDate && series.startDate < today && (
+        <FormSwitchRow control={control} name="startMarked" title="Mark the day I started it" testID="start-marked" />
+      )}
       {startMarked && (
-        <Button variant="secondary" icon="undo" label="Undo the marked start" onPress={() => undoChange(number)} />
+        <FormDateField control={control} name="startDate" label="Started on" max={today} testID="started-on" />
       )}
     </Sheet>
   );

@@ -2,34 +2,26 @@ import type { ReactNode } from 'react';
 
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { useConventions, useToday } from '@/hooks/useClock';
-import type { ScheduleView } from '@/hooks/useSchedule';
-import { alignersDone, whatComesNext } from '@/lib/domain/plan/schedule';
+import { useConventions } from '@/hooks/useClock';
+import { daysBetween, type LocalDate } from '@/lib/domain/time/dates';
 import { formatNearDate } from '@/lib/domain/time/format';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { type AlignerProgress, alignerProgress, alignersDone } from '@/lib/domain/treatment/progress';
+import { whatComesNext, widerPicture } from '@/lib/domain/treatment/progress-wording';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
+import { alignerNoun } from '@/lib/domain/treatment/wording';
 import { countOf } from '@/lib/domain/wording';
 
 import { StageStrip } from './StageStrip';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-export function TreatmentSummary({ schedule }: { schedule: ScheduleView }): ReactNode {
-  const today = useToday();
-  const conventions = useConventions();
-  const { stages, current, phase, daysCompleted, daysRemaining, percent, completion } = schedule;
-  const end = `${phase === 'finished' ? 'ended' : 'ends'} ${formatNearDate(completion, today, conventions)}`;
+function SeriesProgress({ progress, today }: { progress: AlignerProgress; today: LocalDate }): ReactNode {
+  const { series, current, phase, daysCompleted, daysRemaining, percent, completion } = progress;
+  const end = `${phase === 'finished' ? 'ended' : 'ends'} ${formatNearDate(completion, today, useConventions())}`;
   return (
-    <Stack gap="sm">
-      <Row justify="space-between" gap="xs" wrap>
-        <Text variant="label">
-          Aligner{' '}
-          <Text variant="label" testID="current-aligner">
-            {current.number}
-          </Text>{' '}
-          of {stages.length}
-        </Text>
-        <Text variant="caption">{whatComesNext(schedule, today)}</Text>
-      </Row>
-      <StageStrip count={stages.length} done={alignersDone(current, today)} />
+    <>
+      <StageStrip count={series.alignerCount} done={alignersDone(current, today)} />
       <Text variant="caption">
         {countOf(daysCompleted, 'day')} done ·{' '}
         <Text variant="caption" testID="days-remaining">
@@ -37,6 +29,40 @@ export function TreatmentSummary({ schedule }: { schedule: ScheduleView }): Reac
         </Text>{' '}
         left · {percent}% · {end.replaceAll(' ', NO_BREAK_SPACE)}
       </Text>
+    </>
+  );
+}
+
+/** The current series, with the whole treatment beneath it. */
+export function TreatmentSummary({ treatment }: { treatment: Treatment }): ReactNode {
+  const conventions = useConventions();
+  const { today } = treatment;
+  const { series } = treatmentOn(treatment, today);
+  const progress = alignerProgress(treatment);
+  return (
+    <Stack gap="sm">
+      <Row justify="space-between" gap="xs" wrap>
+        {progress ? (
+          <Text variant="label">
+            {alignerNoun(series)}{' '}
+            <Text variant="label" testID="current-aligner">
+              {progress.current.number}
+            </Text>{' '}
+            of {series.alignerCount}
+          </Text>
+        ) : (
+          <Text variant="label">{series.name}</Text>
+        )}
+        <Text variant="caption">
+          {whatComesNext(treatment, progress, conventions) ?? `Day ${daysBetween(series.startDate, today) + 1}`}
+        </Text>
+      </Row>
+      {progress && <SeriesProgress progress={progress} today={today} />}
+      {widerPicture(treatment, series, conventions).map((line) => (
+        <Text key={line} variant="caption">
+          {line}
+        </Text>
+      ))}
     </Stack>
   );
 }

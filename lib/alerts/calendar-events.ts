@@ -22,16 +22,16 @@ export interface CalendarWish {
 
 /** How far either side of today and of the wanted dates to look for events whose ids were lost, as in a reinstall. */
 const SEARCH_MARGIN_DAYS = 730;
-const MARK = /\[aligner-tracker (\w{8}) (\d+)\]/;
+const MARK = /\[aligner-tracker (\w{8}) ([\w.]+)\]/;
 
 /** An id can come to name another event, so only this mark in its notes says that one is ours, and whose. */
-function notesFor(userId: string, number: number): string {
-  return `Kept up to date by ${CALENDAR_NAME}. [aligner-tracker ${userId.slice(0, 8)} ${number}]`;
+function notesFor(userId: string, key: string): string {
+  return `Kept up to date by ${CALENDAR_NAME}. [aligner-tracker ${userId.slice(0, 8)} ${key}]`;
 }
 
-function markedNumber({ notes }: SavedEvent, userId: string): number | null {
+function markedKey({ notes }: SavedEvent, userId: string): string | null {
   const mark = MARK.exec(notes);
-  return mark && userId.startsWith(mark[1]) ? Number(mark[2]) : null;
+  return mark && userId.startsWith(mark[1]) ? mark[2] : null;
 }
 
 /** The known ids come first, and reach events in a hidden calendar or moved to another one. */
@@ -47,22 +47,22 @@ async function candidates(wish: CalendarWish, calendarIds: string[], knownIds: s
 export async function applyCalendarWish(wish: CalendarWish, knownIds: string[]): Promise<string[]> {
   const { userId, events, deviceZone } = wish;
   const calendarIds = await calendarsNamed(CALENDAR_NAME);
-  const missing = new Map(events.map((event) => [event.number, event]));
+  const missing = new Map(events.map((event) => [event.key, event]));
   const ids: string[] = [];
 
   for (const saved of await candidates(wish, calendarIds, knownIds)) {
-    const number = markedNumber(saved, userId);
-    if (number === null) continue;
-    const wanted = missing.get(number);
-    missing.delete(number);
+    const key = markedKey(saved, userId);
+    if (key === null) continue;
+    const wanted = missing.get(key);
+    missing.delete(key);
     if (!wanted) await deleteEvent(saved.id);
     else if (saved.date === wanted.date && saved.allDay) ids.push(saved.id);
     else ids.push(await updateEvent({ ...saved, date: wanted.date }, deviceZone));
   }
 
-  for (const { number, date, title } of missing.values()) {
+  for (const { key, date, title } of missing.values()) {
     calendarIds[0] ??= await createCalendar(CALENDAR_NAME);
-    ids.push(await createEvent(calendarIds[0], { date, title, notes: notesFor(userId, number) }, deviceZone));
+    ids.push(await createEvent(calendarIds[0], { date, title, notes: notesFor(userId, key) }, deviceZone));
   }
   return ids;
 }

@@ -1,15 +1,17 @@
+import { create } from 'zustand';
+
 import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/calendar';
 import { keyValue } from '@/lib/device/key-value';
 import { onForeground } from '@/lib/device/lifecycle';
-import { sharedState } from '@/lib/device/shared-state';
 import { changeEvents } from '@/lib/domain/plan/change-events';
-import { stageSchedule, stagesIn } from '@/lib/domain/plan/schedule';
-import { planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
+import { reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { dateAt } from '@/lib/domain/time/zones';
+import { treatmentOf } from '@/lib/domain/treatment/treatment';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { type TrackerState, useTracker } from '@/lib/store/state';
+import { whenChanged } from '@/lib/store/when-changed';
 
 import { applyCalendarWish, type CalendarWish } from './calendar-events';
 
@@ -19,7 +21,7 @@ export interface CalendarStatus {
   failed: boolean;
 }
 
-export const useCalendarStatus = sharedState<CalendarStatus>(() => ({ access: null, failed: false }));
+export const useCalendarStatus = create<CalendarStatus>(() => ({ access: null, failed: false }));
 
 const inTurn = serialQueue();
 
@@ -70,8 +72,8 @@ async function matchStore(): Promise<void> {
 
   const records = settledRecords(state);
   if (!records) return;
-  const plan = reminderSettingsOf(records).calendarSync ? planOf(records) : null;
-  const events = plan ? changeEvents(stageSchedule(plan, stagesIn(records.Stage), deviceZone)) : [];
+  const treatment = reminderSettingsOf(records).calendarSync ? treatmentOf(records, state) : null;
+  const events = treatment ? changeEvents(treatment) : [];
   await showEvents({ userId: records.userId, events, today, deviceZone }, claim);
 }
 
@@ -97,21 +99,14 @@ function inputsOf(state: TrackerState): unknown[] {
     state.phase,
     state.account?.records.userId,
     state.deviceZone,
-    records?.Plan,
-    records?.Stage,
+    records && treatmentOf(records, state),
     records?.ReminderSettings,
   ];
 }
 
 /** Keeps the device calendar in step with the store. Permission can change in Settings, so each return checks again. */
 export function startCalendarSync(): () => void {
-  const stops = [
-    useTracker.subscribe((state, previous) => {
-      const before = inputsOf(previous);
-      if (inputsOf(state).some((input, index) => input !== before[index])) void syncCalendar();
-    }),
-    onForeground(syncCalendar),
-  ];
+  const stops = [whenChanged(inputsOf, syncCalendar), onForeground(syncCalendar)];
   void syncCalendar();
   return () => stops.forEach((stop) => stop());
 }

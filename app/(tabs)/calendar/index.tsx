@@ -3,29 +3,28 @@ import { type ReactNode, useState } from 'react';
 import { DaySheet } from '@/components/calendar/DaySheet';
 import { Legend } from '@/components/calendar/Legend';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { NextReminders } from '@/components/plan/NextReminders';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { SyncBadge } from '@/components/shell/SyncBadge';
 import { Button } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useTable } from '@/hooks/useRecords';
-import { useSchedule } from '@/hooks/useSchedule';
 import { useWearView } from '@/hooks/useWearView';
 import { calendarDays } from '@/lib/domain/plan/calendar-days';
 import { addDays, addMonths, type LocalDate, startOfMonth } from '@/lib/domain/time/dates';
 
 function TreatmentCalendar(): ReactNode {
   const view = useWearView();
-  const stages = useSchedule()?.stages;
   const careEvents = useTable('CareEvent');
   const [chosenMonth, setChosenMonth] = useState<LocalDate | null>(null);
   const [openDate, setOpenDate] = useState<LocalDate | null>(null);
-  if (!view || !stages) return null;
+  if (!view) return null;
 
   const thisMonth = startOfMonth(view.today);
   // An open day holds its month, so that midnight on the last of the month cannot close a form.
   const month = openDate ? startOfMonth(openDate) : (chosenMonth ?? thisMonth);
-  const days = calendarDays(view, stages, careEvents.rows(), month, addDays(addMonths(month, 1), -1));
+  const days = calendarDays(view, careEvents.rows(), month, addDays(addMonths(month, 1), -1));
   const openDay = days.find(({ date }) => date === openDate);
   return (
     <>
@@ -34,7 +33,8 @@ function TreatmentCalendar(): ReactNode {
         <Button variant="secondary" label="Back to this month" onPress={() => setChosenMonth(null)} />
       )}
       <Legend />
-      {openDay && <DaySheet day={openDay} stages={stages} onClose={() => setOpenDate(null)} />}
+      <NextReminders />
+      {openDay && <DaySheet day={openDay} treatment={view.treatment} onClose={() => setOpenDate(null)} />}
     </>
   );
 }

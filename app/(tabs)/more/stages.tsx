@@ -4,14 +4,14 @@ import { StageList } from '@/components/plan/StageList';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useSchedule } from '@/hooks/useSchedule';
+import { useTreatment } from '@/hooks/useTreatment';
 
 export default function StagesScreen(): ReactNode {
-  const schedule = useSchedule();
-  const title = <TitleBlock eyebrow="Your treatment" title="Stages" back="/more" />;
-  return schedule ? (
+  const treatment = useTreatment();
+  const title = <TitleBlock eyebrow="Aligners and retainers" title="Treatment" back="/more" />;
+  return treatment ? (
     <Screen scroll={false}>
-      <StageList schedule={schedule} title={title} />
+      <StageList treatment={treatment} title={title} />
     </Screen>
   ) : (
     <Screen>

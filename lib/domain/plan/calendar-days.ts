@@ -1,56 +1,78 @@
-import type { CareEvent } from '../records/care';
+import type { CareType } from '../records/care';
 import type { Row } from '../records/entities';
 import type { LocalDate } from '../time/dates';
+import { formatDuration } from '../time/format';
+import { type TreatmentDay, treatmentOn } from '../treatment/day';
+import { alignerName, NOT_COUNTED_LABELS } from '../treatment/wording';
 import { percentOfGoal } from '../wear/goal';
-import { type DayTotal, dayTotals } from '../wear/totals';
+import { type DayKind, type DayTotal, dayTotals } from '../wear/totals';
 import type { WearView } from '../wear/view';
-import { CARE_LABELS } from './care-events';
-import type { Schedule, ScheduledStage } from './schedule';
+import { CARE_LABELS, careTypeOf } from './care-events';
 
-export interface CalendarDay extends DayTotal {
-  /** Null for a day still to come, and for one before the plan with no wear. Never over 100. */
+export interface CalendarDay extends DayTotal, Pick<TreatmentDay, 'series' | 'aligner'> {
+  /** Null for a day still to come, and for one that is not counted. */
   percent: number | null;
-  /** The aligner that starts on this day. */
-  starts: ScheduledStage | null;
+  /** The day or night has ended, so its total is final. */
+  isOver: boolean;
+  /** Its aligner, or its retainers, start on this day. */
+  isStart: boolean;
   care: Row<'CareEvent'>[];
 }
 
 export function calendarDays(
   view: WearView,
-  schedule: Schedule,
   careEvents: readonly Row<'CareEvent'>[],
   first: LocalDate,
   last: LocalDate,
 ): CalendarDay[] {
-  const starts = new Map(schedule.map((stage) => [stage.startDate, stage]));
   const care = careEvents
     .filter(({ data }) => data.date >= first && data.date <= last)
     .sort((a, b) => a.data.type.localeCompare(b.data.type) || a.id.localeCompare(b.id));
   return dayTotals(view, first, last).map((total) => {
-    const { date, wornMs, goalMs } = total;
-    const counts = wornMs > 0 || (date >= view.plan.startDate && date <= view.today);
+    const { date, wornMs, goalMs, notCounted } = total;
+    const { series, aligner, paused } = treatmentOn(view.treatment, date);
+    const hasFigure = !notCounted && (wornMs > 0 || date <= view.currentDate);
     return {
       ...total,
-      percent: counts ? Math.min(100, percentOfGoal(wornMs, goalMs)) : null,
-      starts: starts.get(date) ?? null,
+      series,
+      aligner,
+      percent: hasFigure ? percentOfGoal(wornMs, goalMs) : null,
+      isOver: date < view.currentDate,
+      // An unmarked change can only fall in a pause that has no end, and so has no real date yet.
+      isStart: date === series.startDate || (date === aligner?.startDate && (aligner.startMarked || !paused)),
       care: care.filter(({ data }) => data.date === date),
     };
   });
 }
 
-export function careTypesOn({ care }: CalendarDay): CareEvent['type'][] {
-  return [...new Set(care.map(({ data }) => data.type))];
+export function careTypesOn({ care }: CalendarDay): CareType[] {
+  return [...new Set(care.map(({ data }) => careTypeOf(data)))];
 }
 
-export function describeStart({ number, startMarked }: ScheduledStage): string {
-  return `Aligner ${number} ${startMarked ? 'started' : 'starts'}`;
+export function describeStart({ series, aligner }: CalendarDay): string {
+  if (!aligner) return `${series.name} start`;
+  const verb = aligner.estimated ? 'started around this day' : aligner.startMarked ? 'started' : 'starts';
+  return `${alignerName(series, aligner.number)} ${verb}`;
+}
+
+export function isDayOff({ notCounted }: CalendarDay): boolean {
+  return notCounted === 'pause' || notCounted === 'untracked';
+}
+
+const KIND_NOTES: Partial<Record<DayKind, string>> = { estimated: 'Estimated', unconfirmed: 'Unconfirmed' };
+
+/** Why the day does not count, or how sure its figure is. */
+export function wearNote({ notCounted, kind }: CalendarDay): string | undefined {
+  return notCounted ? NOT_COUNTED_LABELS[notCounted] : KIND_NOTES[kind];
 }
 
 /** All that a day's cell shows, in words. */
 export function describeCalendarDay(day: CalendarDay): string[] {
   return [
-    ...(day.percent === null ? [] : [`${day.percent}% of goal`]),
-    ...(day.starts ? [describeStart(day.starts)] : []),
+    day.wornMs > 0 && formatDuration(day.wornMs),
+    day.percent !== null && `${day.percent}% of goal`,
+    (day.wornMs > 0 || isDayOff(day)) && wearNote(day),
+    day.isStart && describeStart(day),
     ...careTypesOn(day).map((type) => CARE_LABELS[type]),
-  ];
+  ].filter((words) => typeof words === 'string');
 }

@@ -1,8 +1,9 @@
-import type { CareEvent } from '../records/care';
-import { type Edit, Refusal } from '../records/context';
-import type { Change } from '../records/entities';
+import { CARE_TYPES, type CareEvent, type CareType } from '../records/care';
+import { changeRecord } from '../records/changed-fields';
+import type { Edit } from '../records/context';
+import { knownOr } from '../records/unknown-values';
 
-export const CARE_LABELS: Record<CareEvent['type'], string> = {
+export const CARE_LABELS: Record<CareType, string> = {
   elastics: 'Elastics',
   toothbrush: 'New toothbrush',
   cleaning: 'Dental cleaning',
@@ -10,30 +11,22 @@ export const CARE_LABELS: Record<CareEvent['type'], string> = {
   other: 'Other',
 };
 
-/** A type from a newer release reads as "Other". */
-export function careLabel(type: CareEvent['type']): string {
-  return Object.hasOwn(CARE_LABELS, type) ? CARE_LABELS[type] : CARE_LABELS.other;
+/** A type from a later release is shown as "Other". */
+export function careTypeOf({ type }: Pick<CareEvent, 'type'>): CareType {
+  return knownOr(CARE_TYPES, type, 'other');
 }
 
 /** A note is kept exactly as typed, unless it is blank. */
-function careChange(id: string, event: CareEvent): Change {
-  return { entity: 'CareEvent', id, data: { ...event, note: event.note?.trim() ? event.note : null } };
+function tidied(event: CareEvent): CareEvent {
+  return { ...event, note: event.note?.trim() ? event.note : null };
 }
 
 export function addCareEvent(event: CareEvent): Edit {
-  return (_, { newId }) => [careChange(newId(), event)];
+  return (_, { newId }) => [{ entity: 'CareEvent', id: newId(), data: tidied(event) }];
 }
 
-export function changeCareEvent(id: string, changed: Partial<CareEvent>): Edit {
-  return (records) => {
-    const saved = records.CareEvent.get(id);
-    if (!saved) throw new Refusal('This care event was deleted on another device.');
-    return [careChange(id, { ...saved.data, ...changed })];
-  };
-}
-
-export function saveCareEvent(id: string | null, event: CareEvent): Edit {
-  return id ? changeCareEvent(id, event) : addCareEvent(event);
+export function changeCareEvent(id: string, opened: CareEvent, edited: CareEvent): Edit {
+  return changeRecord('CareEvent', id, tidied(opened), tidied(edited));
 }
 
 export function deleteCareEvent(id: string): Edit {

@@ -1,40 +1,36 @@
-import { addDays, type LocalDate } from '../time/dates';
-import { type Instant, toIso, wholeMinutes } from '../time/units';
-import type { Schedule } from './schedule';
+import type { LocalDate } from '../time/dates';
+import { turnOf } from '../treatment/aligner-list';
+import { treatmentOn } from '../treatment/day';
+import type { Stretch } from '../treatment/stretches';
+import type { Treatment, TreatmentSeries } from '../treatment/treatment';
+import { alignerName } from '../treatment/wording';
 
 export const CALENDAR_NAME = 'Aligner Tracker';
 
 /** An all-day entry for another calendar. */
 export interface ChangeEvent {
-  /** The aligner that starts. */
-  number: number;
+  /** Stays the same when the date moves, and differs when the title does. */
+  key: string;
   date: LocalDate;
   title: string;
 }
 
-export function changeEvents(schedule: Schedule): ChangeEvent[] {
-  return schedule
-    .slice(1)
-    .map(({ number, startDate }) => ({ number, date: startDate, title: `Change to aligner ${number}` }));
+/** The bare number for the Plan's aligners, followed by the turn and the series where they are needed. */
+function keyOf(series: TreatmentSeries, stretch: Stretch): string {
+  const turn = turnOf(series, stretch);
+  return [stretch.number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
 }
 
-function compact(iso: string): string {
-  return iso.replace(/[-:]|\.\d+/g, '');
-}
-
-/** An RFC 5545 file. Ids are stable and the sequence grows, so importing a newer file moves the events it made before. */
-export function changeEventsFile(events: readonly ChangeEvent[], planId: string, now: Instant): string {
-  const entries = events.flatMap(({ number, date, title }) => [
-    'BEGIN:VEVENT',
-    `UID:${planId}-${number}@aligner-tracker`,
-    `DTSTAMP:${compact(toIso(now))}`,
-    `SEQUENCE:${wholeMinutes(now)}`,
-    `DTSTART;VALUE=DATE:${compact(date)}`,
-    `DTEND;VALUE=DATE:${compact(addDays(date, 1))}`,
-    `SUMMARY:${title}`,
-    'TRANSP:TRANSPARENT',
-    'END:VEVENT',
-  ]);
-  const header = ['BEGIN:VCALENDAR', 'VERSION:2.0', `PRODID:-//${CALENDAR_NAME}//Aligner changes//EN`];
-  return [...header, ...entries, 'END:VCALENDAR', ''].join('\r\n');
+/** Every change of aligner but those whose dates are guesses: from before joining, or behind a pause with no end. */
+export function changeEvents(treatment: Treatment): ChangeEvent[] {
+  return treatment.series.flatMap((series) =>
+    series.stretches
+      .filter(({ startDate, estimated }) => startDate > treatment.startDate && !estimated)
+      .filter(({ startDate, startMarked }) => startMarked || !treatmentOn(treatment, startDate).paused)
+      .map((stretch) => ({
+        key: keyOf(series, stretch),
+        date: stretch.startDate,
+        title: `Change to ${alignerName(series, stretch.number).toLowerCase()}`,
+      })),
+  );
 }

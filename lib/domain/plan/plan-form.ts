@@ -1,55 +1,90 @@
 import { z } from 'zod';
 
 import { dateField, textField, zoneField } from '../records/fields';
-import { alignerNumberField, goalField, MAX_BRAND_LENGTH, outLimitField, wearDaysField } from '../records/plan';
+import { alignerNumberField, COUNT_FROM, MAX_BRAND_LENGTH, outLimitField, wearDaysField } from '../records/plan';
+import { knownOr } from '../records/unknown-values';
+import { daysBetween, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import type { Zone } from '../time/zones';
-import { readHoursAsMinutes, typedNumber } from '../typed-numbers';
-import { type PlanDetails, PRESET_BRANDS } from './setup';
+import { goalAsTyped, reachFields, readShown, suggestedReach, typedGoal } from '../treatment/forms';
+import type { Treatment } from '../treatment/treatment';
+import { typedNumber } from '../typed-numbers';
+import { type PlanEntry, PRESET_BRANDS, suggestedPlan } from './setup';
 
 export const OTHER_BRAND = 'Other';
 export const BRAND_CHOICES = [...PRESET_BRANDS, OTHER_BRAND] as const;
 
-export const planFormSchema = z
-  .object({
-    brandChoice: z.enum(BRAND_CHOICES),
-    otherBrand: textField(MAX_BRAND_LENGTH).trim(),
-    startDate: dateField,
-    alignerCount: typedNumber(alignerNumberField),
-    defaultDays: typedNumber(wearDaysField),
-    dailyGoalMin: typedNumber(goalField, readHoursAsMinutes),
-    outLimitMin: typedNumber(outLimitField),
-    tzMode: z.enum(['device', 'fixed']),
-    fixedTz: zoneField,
-  })
-  .transform(({ brandChoice, otherBrand, fixedTz, ...rest }): PlanDetails => ({
-    ...rest,
-    brand: (brandChoice === OTHER_BRAND && otherBrand) || brandChoice,
-    fixedTz: rest.tzMode === 'fixed' ? fixedTz : null,
-  }));
+const planFields = z.object({
+  brandChoice: z.enum(BRAND_CHOICES),
+  otherBrand: textField(MAX_BRAND_LENGTH).trim(),
+  startDate: dateField,
+  alignerCount: typedNumber(alignerNumberField),
+  defaultDays: typedNumber(wearDaysField),
+  dailyGoalMin: typedGoal,
+  outLimitMin: typedNumber(outLimitField),
+  tzMode: z.enum(['device', 'fixed']),
+  fixedTz: zoneField,
+  countFrom: z.enum(COUNT_FROM),
+  underWay: z.boolean(),
+  currentNumber: z.string(),
+  currentSince: dateField,
+  knowsStart: z.boolean(),
+  ...reachFields,
+});
+
+function readJoining(values: z.output<typeof planFields>, context: z.RefinementCtx): PlanEntry['joining'] {
+  const { alignerCount, startDate, currentSince: since } = values;
+  const number = readShown(alignerNumberField, 'currentNumber', values.currentNumber, context);
+  const knowsStart = values.knowsStart && number > 1;
+  if (number > alignerCount) {
+    const message = `You are on aligner ${number}, so the plan needs at least that many.`;
+    context.addIssue({ code: 'custom', path: ['alignerCount'], message });
+  }
+  if (knowsStart && daysBetween(startDate, since) < number - 1) {
+    const message = `That leaves too few days for the aligners before number ${number}.`;
+    context.addIssue({ code: 'custom', path: ['startDate'], message });
+  }
+  return { number, since, knowsStart };
+}
+
+export const planFormSchema = planFields.transform((values, context): PlanEntry => {
+  const { brandChoice, startDate, alignerCount, defaultDays, dailyGoalMin, outLimitMin, tzMode, countFrom } = values;
+  const brand = (brandChoice === OTHER_BRAND && values.otherBrand) || brandChoice;
+  const fixedTz = tzMode === 'fixed' ? values.fixedTz : null;
+  return {
+    details: { brand, startDate, alignerCount, defaultDays, dailyGoalMin, outLimitMin, tzMode, fixedTz, countFrom },
+    joining: values.underWay ? readJoining(values, context) : null,
+    daysReach: values.daysReach,
+    goalFrom: values.goalFrom,
+  };
+});
 
 export type PlanFormValues = z.input<typeof planFormSchema>;
 
-export function planFormValues(plan: PlanDetails, deviceZone: Zone, conventions: Conventions): PlanFormValues {
+/** The saved plan, or the suggested one where there is none. */
+export function planFormValues(
+  treatment: Treatment | null,
+  today: LocalDate,
+  deviceZone: Zone,
+  conventions: Conventions,
+): PlanFormValues {
+  const plan = treatment?.plan ?? suggestedPlan(today);
   const choice = BRAND_CHOICES.find((brand) => brand === plan.brand);
-  // Two decimals of an hour are enough to read back as the same minute.
-  const hours = String(Number((plan.dailyGoalMin / 60).toFixed(2)));
   return {
     brandChoice: choice ?? OTHER_BRAND,
     otherBrand: choice ? '' : plan.brand,
     startDate: plan.startDate,
     alignerCount: String(plan.alignerCount),
     defaultDays: String(plan.defaultDays),
-    dailyGoalMin: conventions.decimalSeparator === ',' ? hours.replace('.', ',') : hours,
+    dailyGoalMin: goalAsTyped(plan.dailyGoalMin, conventions),
     outLimitMin: String(plan.outLimitMin),
     tzMode: plan.tzMode === 'fixed' ? 'fixed' : 'device',
     fixedTz: plan.fixedTz ?? deviceZone,
+    countFrom: knownOr(COUNT_FROM, plan.countFrom ?? '', 'plan-start'),
+    underWay: false,
+    currentNumber: '',
+    currentSince: today,
+    knowsStart: false,
+    ...(treatment ? suggestedReach(treatment, treatment.series[0]) : { daysReach: 'correction', goalFrom: today }),
   };
-}
-
-/** The fields that differ from what the form opened with. The zone and its mode only make sense together. */
-export function touchedFields(opened: PlanFormValues, details: PlanDetails): (keyof PlanDetails)[] {
-  const before = planFormSchema.parse(opened);
-  const touched = (Object.keys(details) as (keyof PlanDetails)[]).filter((key) => details[key] !== before[key]);
-  return touched.includes('fixedTz') ? [...touched, 'tzMode'] : touched;
 }

@@ -1,13 +1,14 @@
-import { type Edit, Refusal } from '../records/context';
-import type { Change } from '../records/entities';
-import { stageId } from '../records/ids';
-import { DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan, type Stage } from '../records/plan';
-import { planOf } from '../records/settings';
-import type { LocalDate } from '../time/dates';
-import type { Zone } from '../time/zones';
-import { withGoal } from '../wear/goal';
-import { todayFor } from '../wear/view';
-import { stageSchedule, stagesIn } from './schedule';
+import { withOutLimit } from '../alerts/out-limits';
+import { changedFields } from '../records/changed-fields';
+import type { Edit } from '../records/context';
+import { DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../records/plan';
+import { addDays, type LocalDate } from '../time/dates';
+import { markStarted, refuse } from '../treatment/marks';
+import { chained, stayOnLatest } from '../treatment/moves';
+import { type Reach, revisedGoals, startDateProblem, withStages } from '../treatment/series-edits';
+import { saveMove } from '../treatment/stage-patches';
+import { type Treatment, treatmentOf } from '../treatment/treatment';
+import { inTurn } from '../wear/with-changes';
 
 export const PRESET_BRANDS = [
   'Invisalign',
@@ -18,7 +19,7 @@ export const PRESET_BRANDS = [
   '3M Clarity',
 ] as const;
 
-export type PlanDetails = Omit<Plan, 'goalHistory'>;
+export type PlanDetails = Omit<Plan, 'goalHistory' | 'limitHistory' | 'joinedNumber'>;
 
 /** What the form holds as it first opens. */
 export function suggestedPlan(today: LocalDate): PlanDetails {
@@ -31,56 +32,61 @@ export function suggestedPlan(today: LocalDate): PlanDetails {
     outLimitMin: DEFAULT_OUT_LIMIT_MIN,
     tzMode: 'device',
     fixedTz: null,
+    countFrom: 'first-log',
   };
 }
 
-/** The stages that this version of the plan adds, or gives new days. The others are left alone, and so do not sync. */
-function stagesToWrite(before: Plan | null, plan: Plan, saved: Stage[], today: LocalDate, zone: Zone): Stage[] {
-  const savedByNumber = new Map(saved.map((stage) => [stage.number, stage]));
-  const formerDefault = before?.defaultDays ?? plan.defaultDays;
-  const written = stageSchedule({ ...plan, defaultDays: formerDefault }, saved, zone).flatMap(
-    ({ number, startDate, wearDays }): Stage[] => {
-      const isAdded = number > (before?.alignerCount ?? 0);
-      if (!isAdded && plan.defaultDays === formerDefault) return [];
-      const stage = savedByNumber.get(number);
-      // A record from a client without the flag shows an edit only by its days.
-      const daysEdited = stage?.daysEdited ?? wearDays !== formerDefault;
-      const hasBegun = startDate <= today && !(isAdded && !stage);
-      if (stage && (daysEdited || hasBegun || wearDays === plan.defaultDays)) return [];
-      return [{ ...stage, number, wearDays: hasBegun ? wearDays : plan.defaultDays, daysEdited }];
-    },
-  );
-  const schedule = stageSchedule(plan, [...saved, ...written], zone);
-  return written.map((stage) => ({ ...stage, startDate: schedule[stage.number - 1].startDate }));
+/** Where a wearer who is already under way stands. */
+export interface Joining {
+  number: number;
+  since: LocalDate;
+  /** They gave the day on which aligner 1 began. Otherwise it is estimated. */
+  knowsStart: boolean;
 }
 
-/**
- * Creates the plan and its stages from `details`. Where there is a plan, only the `touched` fields are saved over it,
- * so a form that stayed open cannot undo what another device changed meanwhile.
- */
-export function savePlan(details: PlanDetails, touched: readonly (keyof PlanDetails)[]): Edit {
-  return (records, { now, deviceZone }) => {
-    const before = planOf(records);
-    const saved = stagesIn(records.Stage);
-    let plan: Plan = before ? { ...before, ...Object.fromEntries(touched.map((key) => [key, details[key]])) } : details;
-    const today = todayFor(plan, now, deviceZone);
+export interface PlanEntry extends Reach {
+  details: PlanDetails;
+  joining: Joining | null;
+}
 
-    if (before) {
-      plan = { ...plan, ...withGoal(before, plan.dailyGoalMin, today) };
-      const firstMarked = stageSchedule(before, saved, deviceZone).find(({ startMarked }) => startMarked);
-      if (firstMarked && firstMarked.number <= plan.alignerCount && firstMarked.startDate <= plan.startDate) {
-        throw new Refusal(
-          `The plan must start before the day you marked for aligner ${firstMarked.number}. Choose an earlier start, or undo that change in Stages.`,
-        );
-      }
-    }
+export function planStartOf({ details, joining }: PlanEntry): LocalDate {
+  if (!joining || joining.knowsStart) return details.startDate;
+  return addDays(joining.since, (1 - joining.number) * details.defaultDays);
+}
 
-    const planId = records.userId;
-    const stages = stagesToWrite(before, plan, saved, today, deviceZone).map((stage): Change => ({
-      entity: 'Stage',
-      id: stageId(planId, stage.number),
-      data: { ...stage, planId },
-    }));
-    return [{ entity: 'Plan', id: planId, data: plan }, ...stages];
+function createPlan(id: string, entry: PlanEntry): Edit {
+  const { details, joining } = entry;
+  if (!joining) return withStages({ entity: 'Plan', id, data: details });
+  const { number, since } = joining;
+  return inTurn(
+    withStages({ entity: 'Plan', id, data: { ...details, startDate: planStartOf(entry), joinedNumber: number } }),
+    saveMove(id, number > 1 ? chained(markStarted(number, since), stayOnLatest) : stayOnLatest),
+  );
+}
+
+function revisePlan({ plan, series: [first] }: Treatment, opened: PlanDetails, entry: PlanEntry): Edit {
+  return (records, occasion) => {
+    const { details, daysReach, goalFrom } = entry;
+    const changed = changedFields(opened, details);
+    const { startDate, alignerCount = plan.alignerCount, dailyGoalMin, outLimitMin } = changed;
+    if (startDate) refuse(startDateProblem(first, startDate, alignerCount));
+    if (startDate && first.until && startDate >= first.until) refuse('The plan must start before what follows it.');
+    const data: Plan = {
+      ...plan,
+      ...changed,
+      // The zone and its mode only make sense together.
+      ...('fixedTz' in changed && { tzMode: details.tzMode }),
+      ...(dailyGoalMin && revisedGoals(first, dailyGoalMin, goalFrom)),
+      ...(outLimitMin && withOutLimit(plan, outLimitMin, occasion.now)),
+    };
+    return withStages({ entity: 'Plan', id: first.id, data }, daysReach)(records, occasion);
+  };
+}
+
+/** Creates the plan and its stages. Where there is a plan, only what differs from `opened` is saved over it. */
+export function savePlan(opened: PlanDetails, entry: PlanEntry): Edit {
+  return (records, occasion) => {
+    const treatment = treatmentOf(records, occasion);
+    return (treatment ? revisePlan(treatment, opened, entry) : createPlan(records.userId, entry))(records, occasion);
   };
 }

@@ -1,13 +1,14 @@
 import { z } from 'zod';
 
-import { dateField, noteField } from './fields';
+import { choiceField, dateField, noteField } from './fields';
 
 export const CARE_TYPES = ['elastics', 'toothbrush', 'cleaning', 'checkup', 'other'] as const;
 
 export const careEventSchema = z.object({
-  type: z.enum(CARE_TYPES),
+  type: choiceField(CARE_TYPES),
   date: dateField,
   note: noteField,
 });
 
+export type CareType = (typeof CARE_TYPES)[number];
 export type CareEvent = z.output<typeof careEventSchema>;

@@ -7,7 +7,7 @@ export const WEAR_DAYS = { min: 1, max: 60 } as const;
 export const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
 export const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
 export const MAX_BRAND_LENGTH = 80;
-export const MAX_CALENDAR_FILE_KEYS = 1000;
+export const MAX_CALENDAR_FILE_EVENTS = 1000;
 export const COUNT_FROM = ['plan-start', 'first-log'] as const;
 
 export const DEFAULT_DAILY_GOAL_MIN = 1320;
@@ -40,7 +40,7 @@ export const planSchema = z
     defaultDays: wearDaysField,
     dailyGoalMin: goalField.default(DEFAULT_DAILY_GOAL_MIN),
     outLimitMin: outLimitField.default(DEFAULT_OUT_LIMIT_MIN),
-    tzMode: z.enum(['device', 'fixed']),
+    tzMode: choiceField(['device', 'fixed']),
     fixedTz: zoneField.nullish(),
     goalHistory: goalHistoryField,
     /** Earlier out limits, oldest first. Each held for the breaks that ended by its time. */
@@ -88,7 +88,10 @@ export const profileSchema = z.object({
   /** Where the app was last used, for the times of reminder mail. */
   zone: zoneField.nullish(),
   /** The events in every calendar file downloaded so far, so that the next file can cancel those that are gone. */
-  calendarFileKeys: z.array(textField(20)).max(MAX_CALENDAR_FILE_KEYS).nullish(),
+  calendarFileEvents: z
+    .array(z.object({ key: z.string().regex(/^[\w.]{1,18}$/), date: dateField }))
+    .max(MAX_CALENDAR_FILE_EVENTS)
+    .nullish(),
 });
 
 export type CountFrom = (typeof COUNT_FROM)[number];

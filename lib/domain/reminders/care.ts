@@ -1,5 +1,5 @@
 /** When a toothbrush or a cleaning is next due, and the appointments ahead. An event anchors nothing before its date. */
-import { careLabel } from '../plan/care-events';
+import { CARE_LABELS, careTypeOf } from '../plan/care-events';
 import type { CareEvent } from '../records/care';
 import type { ReminderSettings } from '../records/reminders';
 import { addDays, addMonths, daysBetween, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
@@ -92,7 +92,7 @@ export function careReminders(
 
 /** `Checkup`, `Checkup and dental cleaning`. */
 export function appointmentName(events: readonly DatedCare[]): string {
-  const names = events.map(({ type }) => (type === 'other' ? 'Appointment' : careLabel(type)));
+  const names = events.map(careTypeOf).map((type) => (type === 'other' ? 'Appointment' : CARE_LABELS[type]));
   return [...new Set(names)]
     .sort()
     .map((name, index) => (index === 0 ? name : name.toLowerCase()))

@@ -31,3 +31,11 @@ export function afterWearing(start: DayNumber, days: number, pauses: readonly Pa
   }
   return day;
 }
+
+/** From `start` up to but not including `end`. */
+export function unpausedDays(start: DayNumber, end: DayNumber, pauses: readonly PausedDays[]): number {
+  return pauses.reduce(
+    (days, pause) => days - Math.max(0, Math.min(end, pause.end) - Math.max(start, pause.start)),
+    end - start,
+  );
+}

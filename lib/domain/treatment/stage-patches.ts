@@ -1,6 +1,6 @@
 /**
- * How a change to a series' aligners is tried out and saved. The change is a `Move`, which only names the fields of
- * stages to set. So a form can show the dates that it would give, and then save the very same move.
+ * How a change to a series' aligners becomes Stage records. The change is a `Move`, which names only the fields to
+ * set, so the others keep whatever another device gave them.
  */
 import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Change } from '../records/entities';

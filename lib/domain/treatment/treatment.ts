@@ -131,17 +131,21 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
   return { plan, startDate: plan.startDate, today, zone, series, timeOff, turningDates };
 }
 
+export function sourcesOf(records: TreatmentRecords, plan: Plan): TreatmentSources {
+  const { userId, Stage: stages, Series: series, TimeOff: timeOff } = records;
+  return { planId: userId, plan, stages: stages.rows(), series: series.rows(), timeOff: timeOff.rows() };
+}
+
 let latest: { inputs: unknown[]; treatment: Treatment } | undefined;
 
 /** Null until there is a plan. It is the same object until one of its records, the date or the zone changes. */
 export function treatmentOf(records: TreatmentRecords, moment: Moment): Treatment | null {
   const plan = planOf(records);
   if (!plan) return null;
-  const { userId, Stage: stages, Series: series, TimeOff: timeOff } = records;
-  const inputs = [plan, stages, series, timeOff, moment.deviceZone, todayFor(plan, moment.now, moment.deviceZone)];
+  const { now, deviceZone } = moment;
+  const inputs = [plan, records.Stage, records.Series, records.TimeOff, deviceZone, todayFor(plan, now, deviceZone)];
   if (!latest?.inputs.every((input, index) => input === inputs[index])) {
-    const sources = { planId: userId, plan, stages: stages.rows(), series: series.rows(), timeOff: timeOff.rows() };
-    latest = { inputs, treatment: buildTreatment(sources, moment) };
+    latest = { inputs, treatment: buildTreatment(sourcesOf(records, plan), moment) };
   }
   return latest.treatment;
 }

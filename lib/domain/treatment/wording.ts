@@ -10,9 +10,13 @@ export const NOT_COUNTED_LABELS: Record<NotCounted, string> = {
   untracked: 'Not counted',
 };
 
+export function alignerNoun({ isPlan }: TreatmentSeries): string {
+  return isPlan ? 'Aligner' : 'Refinement aligner';
+}
+
 /** `Aligner 3`, `Refinement aligner 3`. */
-export function alignerName({ isPlan }: TreatmentSeries, number: number): string {
-  return `${isPlan ? 'Aligner' : 'Refinement aligner'} ${number}`;
+export function alignerName(series: TreatmentSeries, number: number): string {
+  return `${alignerNoun(series)} ${number}`;
 }
 
 /** `Aligner 14 of 36`, `Refinement aligner 3 of 18`, `Night retainers`. */

@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { useToday } from '@/hooks/useClock';
+import { useTable } from '@/hooks/useRecords';
+import { careTypeOf } from '@/lib/domain/plan/care-events';
+import { appointmentName, isNearAppointment } from '@/lib/domain/reminders/care';
+import { daysAheadInWords } from '@/lib/domain/treatment/wording';
+
+import { CARE_ICONS } from './care-icons';
+
+/** A longer note would push the rest of Today out of sight. The calendar has it in full. */
+const LONGEST_NOTE = 120;
+
+/** Today's and tomorrow's appointments. Nothing is drawn when there are none. */
+export function AppointmentNotice(): ReactNode {
+  const today = useToday();
+  const near = useTable('CareEvent')
+    .rows()
+    .filter(({ data }) => isNearAppointment(data, today))
+    .sort((a, b) => (a.data.date + a.id < b.data.date + b.id ? -1 : 1));
+  if (near.length === 0) return null;
+  return (
+    <ListGroup>
+      {near.map(({ id, data }) => (
+        <ListRow
+          key={id}
+          icon={CARE_ICONS[careTypeOf(data)]}
+          title={`${appointmentName([data])} ${daysAheadInWords(today, data.date)}`}
+          subtitle={data.note && data.note.length <= LONGEST_NOTE ? data.note : undefined}
+          onPress={() => router.navigate('/calendar')}
+          testID="appointment"
+        />
+      ))}
+    </ListGroup>
+  );
+}

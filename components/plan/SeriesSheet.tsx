@@ -1,0 +1,138 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { FormChoices, FormDateField } from '@/components/ui/FormFields';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Row } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
+import { Sheet } from '@/components/ui/Sheet';
+import { useConventions } from '@/hooks/useClock';
+import type { SeriesKind } from '@/lib/domain/records/series';
+import {
+  goalAsTyped,
+  newSeriesFormValues,
+  seriesFormSchema,
+  seriesFormValues,
+  suggestedGoalMin,
+} from '@/lib/domain/treatment/forms';
+import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
+import { SERIES_NAMES, type Treatment, type TreatmentSeries } from '@/lib/domain/treatment/treatment';
+
+import { DaysReachField, GoalFromField } from './ReachFields';
+import { useUndoableSave } from './useUndoableSave';
+
+const KINDS = [
+  {
+    value: 'aligners',
+    label: 'Refinements',
+    hint: 'A new set of aligners, numbered from 1. Your history stays as it is.',
+    testID: 'series-aligners',
+  },
+  {
+    value: 'retainer',
+    label: 'Full-time retainers',
+    hint: 'Tracked by the day, with the same alert as aligners.',
+    testID: 'series-retainer',
+  },
+  {
+    value: 'night-retainer',
+    label: 'Night retainers',
+    hint: 'Tracked by the night, from noon to noon. A bedtime reminder replaces the out-too-long alert.',
+    testID: 'series-night-retainer',
+  },
+] as const;
+
+interface SeriesSheetProps {
+  treatment: Treatment;
+  /** The series to edit, or the kind to suggest for a new one. */
+  subject: TreatmentSeries | SeriesKind;
+  onClose(): void;
+}
+
+export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): ReactNode {
+  const conventions = useConventions();
+  const series = typeof subject === 'string' ? null : subject;
+  const [opened] = useState(() =>
+    typeof subject === 'string'
+      ? newSeriesFormValues(treatment, subject, conventions)
+      : seriesFormValues(treatment, subject, conventions),
+  );
+  const { save, busy, problem } = useUndoableSave(onClose);
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    formState: { isDirty, dirtyFields },
+  } = useForm({ resolver: zodResolver(seriesFormSchema), defaultValues: opened });
+  const [kind, days, goal] = useWatch({ control, name: ['kind', 'defaultDays', 'dailyGoalMin'] });
+  const isRevising = series !== null && kind === opened.kind;
+
+  const suggestGoal = (chosen: SeriesKind): void => {
+    if (dirtyFields.dailyGoalMin) return;
+    setValue(
+      'dailyGoalMin',
+      chosen === opened.kind ? opened.dailyGoalMin : goalAsTyped(suggestedGoalMin(treatment, chosen), conventions),
+    );
+  };
+  const submit = handleSubmit(({ details, reach }) =>
+    series
+      ? save(changeSeries(series.id, seriesFormSchema.parse(opened).details, details, reach), `${series.name} changed`)
+      : save(addSeries(details), `${SERIES_NAMES[kind]} added`),
+  );
+  const remove = async ({ id, name }: TreatmentSeries): Promise<void> => {
+    const message = 'Your wear stays, and those days go back to what came before.';
+    const question = { title: `Remove ${name.toLowerCase()}?`, message, confirmLabel: 'Remove', destructive: true };
+    if (await confirm(question)) await save(removeSeries(id), `${name} removed`);
+  };
+
+  const footer = (
+    <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-series">
+      {series && (
+        <Button grow variant="secondary" label="Remove" onPress={() => remove(series)} testID="remove-series" />
+      )}
+    </SaveFooter>
+  );
+  return (
+    <Sheet title={series?.name ?? 'What comes next'} dirty={isDirty} onClose={onClose} footer={footer}>
+      <FormChoices control={control} name="kind" label="Kind" hideLabel options={KINDS} onChosen={suggestGoal} />
+      {kind === 'aligners' && (
+        <Row wrap gap="md" align="flex-start">
+          <FormTextField
+            grow
+            control={control}
+            name="alignerCount"
+            label="Number of aligners"
+            keypad="number"
+            testID="series-count"
+          />
+          <FormTextField
+            grow
+            control={control}
+            name="defaultDays"
+            label="Days per aligner"
+            keypad="number"
+            testID="series-days"
+          />
+        </Row>
+      )}
+      {isRevising && kind === 'aligners' && days !== opened.defaultDays && <DaysReachField control={control} />}
+      <Row wrap gap="md" align="flex-start">
+        <FormDateField grow control={control} name="startDate" label="Start date" testID="series-start" />
+        <FormTextField
+          grow
+          control={control}
+          name="dailyGoalMin"
+          label={kind === 'night-retainer' ? 'Nightly goal in hours' : 'Daily goal in hours'}
+          hint="As you were advised."
+          keypad="decimal"
+          suffix="h"
+          testID="series-goal"
+        />
+      </Row>
+      {isRevising && goal !== opened.dailyGoalMin && <GoalFromField control={control} startDate={opened.startDate} />}
+    </Sheet>
+  );
+}

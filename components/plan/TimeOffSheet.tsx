@@ -1,0 +1,97 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { Button } from '@/components/ui/Button';
+import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
+import { Row } from '@/components/ui/Layout';
+import { SaveFooter } from '@/components/ui/SaveFooter';
+import { Sheet } from '@/components/ui/Sheet';
+import { useToday } from '@/hooks/useClock';
+import { changeRecord } from '@/lib/domain/records/changed-fields';
+import { TIME_OFF_KINDS } from '@/lib/domain/records/time-off';
+import { knownOr } from '@/lib/domain/records/unknown-values';
+import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
+import { keepPause } from '@/lib/domain/treatment/pause-question';
+import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
+import { inTurn } from '@/lib/domain/wear/with-changes';
+
+import { useUndoableSave } from './useUndoableSave';
+
+const KINDS = [
+  {
+    value: 'pause',
+    label: 'Pause treatment',
+    hint: 'These days are in no figure. Alerts, reminders and mail stop, and later changes move by as many days.',
+    testID: 'time-off-pause',
+  },
+  {
+    value: 'untracked',
+    label: 'Only leave days out',
+    hint: 'These days are in no figure. Changes, alerts and reminders carry on.',
+    testID: 'time-off-untracked',
+  },
+] as const;
+
+/** With no entry, it adds one. */
+export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose(): void }): ReactNode {
+  const today = useToday();
+  const [opened] = useState({
+    kind: knownOr(TIME_OFF_KINDS, entry?.kind ?? 'pause', 'untracked'),
+    from: entry?.from ?? today,
+    hasEnd: Boolean(entry?.to),
+    to: entry?.to ?? today,
+  });
+  const { save, busy, problem } = useUndoableSave(onClose);
+  const {
+    control,
+    handleSubmit,
+    setValue,
+    formState: { isDirty },
+  } = useForm({ resolver: zodResolver(timeOffFormSchema), defaultValues: opened });
+  const hasEnd = useWatch({ control, name: 'hasEnd' });
+
+  const submit = handleSubmit((timeOff) => {
+    const edit = entry
+      ? changeRecord('TimeOff', entry.id, timeOffFormSchema.parse(opened), timeOff)
+      : addTimeOff(timeOff);
+    return save(inTurn(edit, keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out');
+  });
+  const footer = (
+    <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-time-off">
+      {entry && (
+        <Button
+          grow
+          variant="secondary"
+          label="Remove"
+          onPress={() => save(removeTimeOff(entry.id), 'Time off removed')}
+          testID="remove-time-off"
+        />
+      )}
+    </SaveFooter>
+  );
+  return (
+    <Sheet title="Time off" dirty={isDirty} onClose={onClose} footer={footer}>
+      <FormChoices
+        control={control}
+        name="kind"
+        label="Kind"
+        hideLabel
+        options={KINDS}
+        onChosen={(kind) => kind === 'untracked' && setValue('hasEnd', true)}
+      />
+      <Row wrap gap="md" align="flex-start">
+        <FormDateField grow control={control} name="from" label="First day" testID="time-off-from" />
+        {hasEnd && <FormDateField grow control={control} name="to" label="Last day" testID="time-off-to" />}
+      </Row>
+      <FormSwitchRow
+        control={control}
+        name="hasEnd"
+        title="I know the last day"
+        subtitle="Otherwise it lasts until you end it"
+        testID="time-off-ends"
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,18 @@
+import { type FormSave, useFormSave } from '@/hooks/useFormSave';
+import { offerUndo } from '@/hooks/useUndo';
+import type { Edit } from '@/lib/domain/records/context';
+import { undoable } from '@/lib/domain/wear/undo';
+
+interface UndoableSave extends Omit<FormSave, 'save'> {
+  save(change: Edit, message: string): Promise<void>;
+}
+
+/** Saves a form, then offers to undo it. The message says what was done. */
+export function useUndoableSave(onSaved: () => void): UndoableSave {
+  const form = useFormSave(onSaved);
+  const save: UndoableSave['save'] = async (change, message) => {
+    const { edit, undo } = undoable(change);
+    if (await form.save(edit)) offerUndo({ message, undo });
+  };
+  return { ...form, save };
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+
+import { type Choice, ChoiceGroup } from './Choices';
+import type { DateFieldProps } from './date-time-props';
+import { DateField } from './DateTimeFields';
+import { SwitchRow, type SwitchRowProps } from './List';
+
+interface Bound<Values extends FieldValues, Output> {
+  control: Control<Values, unknown, Output>;
+  name: FieldPath<Values>;
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & Omit<DateFieldProps, 'value' | 'onChange' | 'error'>): ReactNode {
+  const { field, fieldState } = useController({ control, name });
+  return <DateField {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
+}
+
+interface FormChoicesProps<Value> {
+  label: string;
+  hideLabel?: boolean;
+  /** The chosen one's hint is shown below them. */
+  options: readonly (Choice<Value> & { hint?: string })[];
+  /** For a choice that also sets other fields. */
+  onChosen?(value: Value): void;
+}
+
+export function FormChoices<Values extends FieldValues, Output, Value extends string>({
+  control,
+  name,
+  options,
+  onChosen,
+  ...rest
+}: Bound<Values, Output> & FormChoicesProps<Value>): ReactNode {
+  const { field } = useController({ control, name });
+  const choose = (value: Value): void => {
+    if (value === field.value) return;
+    field.onChange(value);
+    onChosen?.(value);
+  };
+  return (
+    <ChoiceGroup<Value>
+      {...rest}
+      options={options.map(({ hint, ...choice }) => choice)}
+      value={field.value}
+      onChange={choose}
+      hint={options.find(({ value }) => value === field.value)?.hint}
+    />
+  );
+}
+
+export function FormSwitchRow<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...rest
+}: Bound<Values, Output> & Omit<SwitchRowProps, 'value' | 'onChange'>): ReactNode {
+  const { field } = useController({ control, name });
+  return <SwitchRow {...rest} value={field.value} onChange={field.onChange} />;
+}

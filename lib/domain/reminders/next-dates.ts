@@ -1,0 +1,51 @@
+import { CARE_LABELS } from '../plan/care-events';
+import { isKnown } from '../records/unknown-values';
+import type { LocalDate } from '../time/dates';
+import { type Conventions, formatNearDate } from '../time/format';
+import { alignerName } from '../treatment/wording';
+import { appointmentName, careOutlook, type CareSources, RECURRING_CARE } from './care';
+import { upcomingChanges } from './changes';
+import type { ReminderKind } from './reminder';
+
+export interface NextDate {
+  kind: ReminderKind;
+  title: string;
+  when: string;
+  overdue?: boolean;
+}
+
+/** At most one for each kind of reminder. */
+export function nextDates(sources: CareSources, conventions: Conventions): NextDate[] {
+  const { treatment, careEvents } = sources;
+  const { today } = treatment;
+  const named = (date: LocalDate): string => (date === today ? 'today' : formatNearDate(date, today, conventions));
+  const next: NextDate[] = [];
+
+  const change = upcomingChanges(treatment, today).at(0);
+  if (change)
+    next.push({
+      kind: 'change_due',
+      title: alignerName(change.series, change.number),
+      when: `Due ${named(change.date)}`,
+    });
+
+  for (const kind of RECURRING_CARE) {
+    const { dueDate, bookedFor } = careOutlook(kind, sources);
+    const overdue = dueDate < today;
+    const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}`;
+    next.push({
+      kind,
+      title: CARE_LABELS[kind],
+      when: bookedFor ? `${due} · planned for ${named(bookedFor)}` : due,
+      overdue,
+    });
+  }
+
+  const appointments = careEvents.filter(({ type, date }) => date > today && !isKnown(RECURRING_CARE, type));
+  const [soonest] = appointments.map(({ date }) => date).sort();
+  if (soonest) {
+    const title = appointmentName(appointments.filter(({ date }) => date === soonest));
+    next.push({ kind: 'appointment', title, when: `Planned for ${named(soonest)}` });
+  }
+  return next;
+}

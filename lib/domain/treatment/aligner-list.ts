@@ -1,0 +1,40 @@
+import { toDayNumber } from '../time/dates';
+import { pausedDaysOf, unpausedDays } from './pauses';
+import type { Stretch } from './stretches';
+import type { Treatment, TreatmentSeries } from './treatment';
+
+export interface ListedAligner {
+  number: number;
+  /** Null for an aligner that has no days. */
+  stretch: Stretch | null;
+  /** 1 for its first stretch, and 2 after going back to it once. */
+  turn: number;
+  status: 'done' | 'now' | 'ahead' | 'skipped' | 'not worn';
+  /** Without paused days. For one that is done, the days that it really had. */
+  days: number;
+}
+
+export function turnOf({ stretches }: TreatmentSeries, { number, startDate }: Stretch): number {
+  return stretches.filter((other) => other.number === number && other.startDate <= startDate).length;
+}
+
+/** A series' stretches in order, with the aligners that have no days in their places among them. */
+export function alignerList({ today, timeOff }: Treatment, series: TreatmentSeries): ListedAligner[] {
+  const pauses = pausedDaysOf(timeOff, today);
+  const list = series.stretches.map((stretch): ListedAligner => {
+    const { number, startDate, endDate, until } = stretch;
+    const isDone = until !== null && until <= today;
+    const end = isDone ? until : endDate > today ? endDate : today;
+    const days = unpausedDays(toDayNumber(startDate), toDayNumber(end), pauses);
+    const status = isDone ? 'done' : startDate <= today ? 'now' : 'ahead';
+    return { number, stretch, turn: turnOf(series, stretch), status, days };
+  });
+  const worn = new Set(list.map(({ number }) => number));
+  for (let number = 1; number <= series.alignerCount; number += 1) {
+    if (worn.has(number)) continue;
+    const status = series.stages.get(number)?.skipped ? 'skipped' : 'not worn';
+    const place = list.findLastIndex((listed) => listed.number < number) + 1;
+    list.splice(place, 0, { number, stretch: null, turn: 1, status, days: 0 });
+  }
+  return list;
+}

@@ -1,0 +1,112 @@
+/** What the treatment's sheets hold as it is typed, and how that is checked and read. */
+import { z } from 'zod';
+
+import { dateField } from '../records/fields';
+import { alignerNumberField, goalField, wearDaysField } from '../records/plan';
+import { SERIES_KINDS, type SeriesKind } from '../records/series';
+import { TIME_OFF_KINDS, type TimeOff } from '../records/time-off';
+import type { Conventions } from '../time/format';
+import { readHoursAsMinutes, typedNumber } from '../typed-numbers';
+import { ANSWER_KINDS } from './answers';
+import { DEFAULT_NIGHT_GOAL_MIN } from './goals';
+import { DAYS_REACHES, type Reach, type SeriesDetails } from './series-edits';
+import type { Treatment, TreatmentSeries } from './treatment';
+
+export const typedGoal = typedNumber(goalField, readHoursAsMinutes);
+export const reachFields = { daysReach: z.enum(DAYS_REACHES), goalFrom: dateField };
+
+/** Two decimals of an hour are enough to read back as the same minute. */
+export function goalAsTyped(goalMin: number, { decimalSeparator }: Conventions): string {
+  const hours = String(Number((goalMin / 60).toFixed(2)));
+  return decimalSeparator === ',' ? hours.replace('.', ',') : hours;
+}
+
+/** Reads a number field that is only sometimes on show, so that what it holds while hidden cannot block a save. */
+export function readShown(field: z.ZodNumber, name: string, text: string, context: z.RefinementCtx): number {
+  const { data, error } = typedNumber(field).safeParse(text);
+  if (error) context.addIssue({ code: 'custom', path: [name], message: error.issues[0].message });
+  return data ?? NaN;
+}
+
+/** New days most likely mend a slip until an aligner has been finished. A goal for a series that is over covers it all. */
+export function suggestedReach({ today }: Treatment, { stretches, startDate, until }: TreatmentSeries): Reach {
+  const hasFinishedOne = stretches.some(({ endDate, estimated }) => endDate <= today && !estimated);
+  return {
+    daysReach: hasFinishedOne ? 'from-now' : 'correction',
+    goalFrom: until && until <= today ? startDate : today,
+  };
+}
+
+export const answerFormSchema = z
+  .object({ kind: z.enum(ANSWER_KINDS), date: dateField, number: z.string() })
+  .transform(({ kind, date, number }, context) => ({
+    kind,
+    date,
+    number: kind === 'other' ? readShown(alignerNumberField, 'number', number, context) : NaN,
+  }));
+
+export const seriesFormSchema = z
+  .object({
+    kind: z.enum(SERIES_KINDS),
+    startDate: dateField,
+    dailyGoalMin: typedGoal,
+    alignerCount: z.string(),
+    defaultDays: z.string(),
+    ...reachFields,
+  })
+  .transform(({ alignerCount, defaultDays, daysReach, goalFrom, ...rest }, context) => {
+    const details: SeriesDetails = rest;
+    if (rest.kind === 'aligners') {
+      details.alignerCount = readShown(alignerNumberField, 'alignerCount', alignerCount, context);
+      details.defaultDays = readShown(wearDaysField, 'defaultDays', defaultDays, context);
+    }
+    return { details, reach: { daysReach, goalFrom } };
+  });
+
+export type SeriesFormValues = z.input<typeof seriesFormSchema>;
+
+/** The latest goal that the wearer had for whole days, or for nights. */
+export function suggestedGoalMin({ series }: Treatment, kind: SeriesKind): number {
+  const alike = series.findLast((other) => (other.kind === 'night-retainer') === (kind === 'night-retainer'));
+  return alike?.goals.dailyGoalMin ?? DEFAULT_NIGHT_GOAL_MIN;
+}
+
+export function seriesFormValues(
+  treatment: Treatment,
+  series: TreatmentSeries,
+  conventions: Conventions,
+): SeriesFormValues {
+  return {
+    kind: series.kind,
+    startDate: series.startDate,
+    dailyGoalMin: goalAsTyped(series.goals.dailyGoalMin, conventions),
+    alignerCount: String(series.alignerCount || ''),
+    defaultDays: String(series.defaultDays),
+    ...suggestedReach(treatment, series),
+  };
+}
+
+/** It starts when the last aligner is done, or today if that has passed. */
+export function newSeriesFormValues(
+  treatment: Treatment,
+  kind: SeriesKind,
+  conventions: Conventions,
+): SeriesFormValues {
+  const last = treatment.series[treatment.series.length - 1];
+  const completion = last.stretches.at(-1)?.endDate ?? treatment.today;
+  return {
+    ...seriesFormValues(treatment, last, conventions),
+    kind,
+    startDate: completion > treatment.today ? completion : treatment.today,
+    dailyGoalMin: goalAsTyped(suggestedGoalMin(treatment, kind), conventions),
+    alignerCount: '',
+  };
+}
+
+export const timeOffFormSchema = z
+  .object({ kind: z.enum(TIME_OFF_KINDS), from: dateField, hasEnd: z.boolean(), to: dateField })
+  .refine(({ from, hasEnd, to }) => !hasEnd || from <= to, {
+    path: ['to'],
+    error: 'The last day cannot be before the first.',
+  })
+  .transform(({ kind, from, hasEnd, to }): TimeOff => ({ kind, from, to: hasEnd ? to : null }));

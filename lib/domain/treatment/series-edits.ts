@@ -1,0 +1,112 @@
+/** Adding, changing and removing a series. The Plan is the first series, so Setup shares the rules for days and goals. */
+import { changedFields } from '../records/changed-fields';
+import type { Edit } from '../records/context';
+import type { Change } from '../records/entities';
+import type { Series } from '../records/series';
+import type { LocalDate } from '../time/dates';
+import { type Goals, withGoal } from './goals';
+import { refuse } from './marks';
+import { treatmentAfter } from './preview';
+import { type MoveContext, moveContext, stageChanges, type StagePatch } from './stage-patches';
+import type { Treatment, TreatmentSeries } from './treatment';
+
+/** New default days go to every aligner that is not marked as left, or only to those that have not begun. */
+export const DAYS_REACHES = ['correction', 'from-now'] as const;
+export type DaysReach = (typeof DAYS_REACHES)[number];
+
+/** How far back an edit goes. */
+export interface Reach {
+  daysReach: DaysReach;
+  goalFrom: LocalDate;
+}
+
+export type SeriesDetails = Omit<Series, 'goalHistory'>;
+
+/** The stages that a series' new version adds, or gives new days. Days that the wearer set themselves are left alone. */
+function defaultDaysPatches(
+  { series, treatment }: MoveContext,
+  before: TreatmentSeries | undefined,
+  reach: DaysReach,
+): StagePatch[] {
+  const formerDefault = before?.defaultDays ?? series.defaultDays;
+  const begun = before?.stretches.filter(({ startDate }) => startDate <= treatment.today).map(({ number }) => number);
+  return Array.from({ length: series.alignerCount }, (_, index) => index + 1).flatMap((number) => {
+    const isAdded = number > (before?.alignerCount ?? 0);
+    if (!isAdded && series.defaultDays === formerDefault) return [];
+    const stage = series.stages.get(number);
+    const keepsDays = Boolean(stage?.changedAt) || (reach === 'from-now' && begun?.includes(number));
+    if (!stage) return { number, wearDays: keepsDays ? formerDefault : series.defaultDays };
+    // A record from a client without the flag shows an edit only by its days.
+    const daysEdited = stage.daysEdited ?? stage.wearDays !== formerDefault;
+    return daysEdited || keepsDays ? [] : { number, wearDays: series.defaultDays, daysEdited };
+  });
+}
+
+/** Saves a Plan or a Series, with the stages that its count and default days call for. */
+export function withStages(change: Change, reach: DaysReach = 'from-now'): Edit {
+  return (records, occasion) => {
+    const isChanged = ({ id }: TreatmentSeries): boolean => id === change.id;
+    const before = treatmentAfter([], records, occasion)?.series.find(isChanged);
+    const treatment = treatmentAfter([change], records, occasion)!;
+    const context = { treatment, series: treatment.series.find(isChanged)!, now: occasion.now };
+    return [change, ...stageChanges(context, defaultDaysPatches(context, before, reach))];
+  };
+}
+
+export function revisedGoals({ goals, startDate }: TreatmentSeries, goalMin: number, from: LocalDate): Goals {
+  return from <= startDate ? { dailyGoalMin: goalMin, goalHistory: [] } : withGoal(goals, goalMin, from);
+}
+
+export function startDateProblem(
+  { stretches }: TreatmentSeries,
+  startDate: LocalDate,
+  alignerCount: number,
+): string | null {
+  const marked = stretches.find(({ startMarked }) => startMarked);
+  return marked && marked.number <= alignerCount && marked.startDate <= startDate
+    ? `The start must be before the day you marked for aligner ${marked.number}. Choose an earlier start, or undo that change first.`
+    : null;
+}
+
+function clashProblem(treatment: Treatment, id: string, startDate: LocalDate): string | null {
+  if (startDate <= treatment.startDate) return 'Choose a day after your first aligner began.';
+  const other = treatment.series.find((series) => series.id !== id && series.startDate === startDate);
+  return other ? `${other.name} already begin on that day. Choose another day, or edit them instead.` : null;
+}
+
+export function addSeries(details: SeriesDetails): Edit {
+  return (records, occasion) => {
+    const id = occasion.newId();
+    refuse(clashProblem(moveContext(records, occasion, records.userId).treatment, id, details.startDate));
+    return withStages({ entity: 'Series', id, data: details })(records, occasion);
+  };
+}
+
+/** Saves only what differs from `opened`. */
+export function changeSeries(id: string, opened: SeriesDetails, edited: SeriesDetails, reach: Reach): Edit {
+  return (records, occasion) => {
+    const { treatment, series } = moveContext(records, occasion, id);
+    const changed = changedFields(opened, edited);
+    const { startDate, alignerCount, dailyGoalMin } = changed;
+    if (startDate) {
+      refuse(
+        clashProblem(treatment, id, startDate) ??
+          startDateProblem(series, startDate, alignerCount ?? series.alignerCount),
+      );
+    }
+    // A goal for whole days says nothing about nights, so the goal of another kind holds from the start.
+    const goals = dailyGoalMin && revisedGoals(series, dailyGoalMin, changed.kind ? series.startDate : reach.goalFrom);
+    const data = { ...records.Series.get(id)!.data, ...changed, ...goals };
+    return withStages({ entity: 'Series', id, data }, reach.daysReach)(records, occasion);
+  };
+}
+
+/** Its days go back to the series before it. No wear is touched. */
+export function removeSeries(id: string): Edit {
+  return (records) => [
+    { entity: 'Series', id, data: null },
+    ...records.Stage.rows()
+      .filter(({ data }) => data.planId === id)
+      .map((stage): Change => ({ entity: 'Stage', id: stage.id, data: null })),
+  ];
+}
