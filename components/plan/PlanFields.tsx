@@ -157,7 +157,7 @@ export function AlignerFields({ control, opened, editing }: FieldsProps): ReactN
 
 export function DailyFields({ control, opened, editing }: FieldsProps): ReactNode {
   const [tzMode, goal] = useWatch({ control, name: ['tzMode', 'dailyGoalMin'] });
-  const hasLaterSeries = Boolean(useTreatment()?.series[0].until);
+  const series = useTreatment()?.series[0];
   return (
     <Card gap="md">
       <Text variant="eyebrow" level={2}>
@@ -169,7 +169,7 @@ export function DailyFields({ control, opened, editing }: FieldsProps): ReactNod
           control={control}
           name="dailyGoalMin"
           label="Daily goal in hours"
-          hint={hasLaterSeries ? 'For your first aligners. What follows them has its own.' : 'As you were advised.'}
+          hint={series?.until ? 'For your first aligners. What follows them has its own.' : 'As you were advised.'}
           keypad="decimal"
           suffix="h"
           testID="daily-goal"
@@ -185,7 +185,9 @@ export function DailyFields({ control, opened, editing }: FieldsProps): ReactNod
           testID="out-limit"
         />
       </Row>
-      {editing && goal !== opened.dailyGoalMin && <GoalFromField control={control} startDate={opened.startDate} />}
+      {editing && series && (
+        <GoalFromField control={control} series={series} isChanged={goal !== opened.dailyGoalMin} />
+      )}
       <FormChoices control={control} name="countFrom" label="Count my averages from" options={COUNT_CHOICES} />
       <FormChoices control={control} name="tzMode" label="Time zone" options={ZONE_MODES} />
       {tzMode === 'fixed' && (

@@ -6,8 +6,8 @@ import { Chip } from '@/components/ui/Choices';
 import { FormChoices, FormDateField } from '@/components/ui/FormFields';
 import { Row, Stack } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
-import type { LocalDate } from '@/lib/domain/time/dates';
 import type { Reach } from '@/lib/domain/treatment/series-edits';
+import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 const DAYS_CHOICES = [
   {
@@ -39,20 +39,22 @@ export function DaysReachField<Values extends Reach, Output>({ control }: ReachP
   );
 }
 
+/** Shown once the goal is changed, and for a goal that was changed before and may need to reach further back. */
 export function GoalFromField<Values extends Reach, Output>({
   control,
-  startDate,
-}: ReachProps<Values, Output> & { startDate: LocalDate }): ReactNode {
+  series: { startDate, goals },
+  isChanged,
+}: ReachProps<Values, Output> & { series: TreatmentSeries; isChanged: boolean }): ReactNode {
   const today = useToday();
   const name = 'goalFrom' as FieldPath<Values>;
   const { value, onChange } = useController({ control, name }).field;
-  if (startDate >= today) return null;
+  if (startDate >= today || !(isChanged || goals.goalHistory?.length)) return null;
   return (
     <Stack gap="sm">
       <FormDateField
         control={control}
         name={name}
-        label="The new goal applies from"
+        label="This goal applies from"
         hint="Earlier days keep the goal that they had."
         max={today}
         testID="goal-from"

@@ -132,7 +132,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
           testID="series-goal"
         />
       </Row>
-      {isRevising && goal !== opened.dailyGoalMin && <GoalFromField control={control} startDate={opened.startDate} />}
+      {isRevising && <GoalFromField control={control} series={series} isChanged={goal !== opened.dailyGoalMin} />}
     </Sheet>
   );
 }

@@ -53,10 +53,45 @@ onBothEngines('reminder mail', (engine) => {
     assert.deepEqual([await mailsAt('14:00'), await mailsAt('2027-01-08T13:59Z'), await mailsAt('14:00')], [1, 1, 2]);
   });
 
-  test('is never over a day late', async (t) => {
+  test('is never over a day late, and a change is not mailed once its "today" has passed', async (t) => {
     const { mailsAt, smtp } = await startMailing(t, engine);
-    await mailsAt('2027-01-16T07:59Z');
-    assert.deepEqual(smtp.subjects(), ['Change to aligner 3 today']);
+    for (const time of ['01-08T22:59', '01-15T23:00', '04-02T06:59', '07-02T07:00']) await mailsAt(`2027-${time}Z`);
+    assert.deepEqual(smtp.subjects(), ['Change to aligner 2 today', 'Time for a new toothbrush']);
+  });
+
+  test('turned on early on a change day, it does not speak of tomorrow', async (t) => {
+    const { mailsAt, smtp } = await startMailing(t, engine, { from: Date.parse('2027-01-08T05:19Z') });
+    assert.equal(await mailsAt('05:20'), 0);
+    await mailsAt('08:00');
+    assert.deepEqual(smtp.subjects(), ['Change to aligner 2 today']);
+  });
+
+  test('stops for a pause, starts again when it ends, and follows refinements', async (t) => {
+    const { mailsAt, save, smtp, clock } = await startMailing(t, engine, { from: Date.parse('2027-01-07T07:55Z') });
+    const [pause, from] = [randomUUID(), '2027-01-06'];
+    await save('TimeOff', { kind: 'pause', from }, pause);
+    assert.equal(await mailsAt('08:00'), 0);
+    await save('TimeOff', { kind: 'pause', from, to: '2027-01-08' }, pause);
+    await save('Series', { kind: 'aligners', startDate: '2027-01-13', alignerCount: 2, defaultDays: 4 }, randomUUID());
+    const arrivals = [];
+    while (clock.now() < Date.parse('2027-01-20')) {
+      await mailsAt(toIso(clock.now() + DAY));
+      arrivals.push(...smtp.received.splice(0).map(({ subject }) => `${toIso(clock.now()).slice(8, 10)} ${subject}`));
+    }
+    assert.deepEqual(arrivals, [
+      '10 Change to aligner 2 tomorrow',
+      '11 Change to aligner 2 today',
+      '16 Change to refinement aligner 2 tomorrow',
+      '17 Change to refinement aligner 2 today',
+    ]);
+  });
+
+  test('a care event in the future is an appointment, and the real reminder stands', async (t) => {
+    const { mailsAt, save, smtp } = await startMailing(t, engine, { plan: { alignerCount: 1 } });
+    for (const date of ['2026-10-10', '2027-01-20'])
+      await save('CareEvent', { type: 'toothbrush', date }, randomUUID());
+    for (const day of ['08', '19']) await mailsAt(`2027-01-${day}T08:00Z`);
+    assert.deepEqual(smtp.subjects(), ['Time for a new toothbrush', 'New toothbrush tomorrow']);
   });
 
   test('unsubscribing takes one POST, reaches the devices, and is never done by a GET', async (t) => {

@@ -3,31 +3,38 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { changeEvents, changeEventsFile } from '@/lib/domain/plan/change-events';
-import { stageSchedule } from '@/lib/domain/plan/schedule';
+import { calendarFile } from '@/lib/domain/plan/calendar-file';
+import { changeEvents } from '@/lib/domain/plan/change-events';
 import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/settings';
-import { wantedReminders } from '@/lib/domain/reminders/wanted';
+import { isNearAppointment } from '@/lib/domain/reminders/care';
+import { nextDates } from '@/lib/domain/reminders/next-dates';
+import { upcomingReminders } from '@/lib/domain/reminders/upcoming';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, toIso } from '@/lib/domain/time/units';
 import { wallTimeAt } from '@/lib/domain/time/zones';
+import { buildTreatment } from '@/lib/domain/treatment/treatment';
 
 const PLAN = { startDate: '2027-01-01', alignerCount: 3, defaultDays: 7, tzMode: 'device' };
+const PLAN_ID = '0b0e6f0c-55f1-4a55-9d3e-6a1f0c7e2b11';
+const NOON = Date.parse('2027-01-01T12:00Z');
 
-function wanted({
-  plan,
-  settings,
-  stages = [],
-  careEvents = [],
-  zone = 'UTC',
-  after = '2027-01-01T12:00Z',
-  limit = 40,
-}) {
-  const sources = {
+const rows = (all = []) => all.map((data, index) => ({ id: `${index}${PLAN_ID.slice(2)}0`, data }));
+
+function sourcesFor({ plan, settings, stages, series, timeOff, careEvents = [], zone = 'UTC', after = NOON }) {
+  const records = {
+    planId: PLAN_ID,
     plan: { ...PLAN, ...plan },
-    stages,
-    careEvents,
-    settings: { ...DEFAULT_REMINDER_SETTINGS, ...settings },
+    stages: rows(stages),
+    series: rows(series),
+    timeOff: rows(timeOff),
   };
-  return wantedReminders(sources, zone, new Date(after).getTime(), limit);
+  const treatment = buildTreatment(records, { now: new Date(after).getTime(), deviceZone: zone });
+  return { treatment, careEvents, settings: { ...DEFAULT_REMINDER_SETTINGS, ...settings } };
+}
+
+function wanted(options) {
+  const { zone = 'UTC', after = NOON, limit = 40 } = options;
+  return upcomingReminders(sourcesFor(options), zone, new Date(after).getTime(), limit);
 }
 
 const ofKind = (kind, options) => wanted(options).filter((reminder) => reminder.kind === kind);
@@ -105,11 +112,75 @@ test('asking again from any reminder gives exactly the rest, at 09:00, with no i
   fc.assert(property, { seed: 9, numRuns: 100 });
 });
 
+test('the due alert can come at bedtime, and it alone carries the change to mark', () => {
+  const reminders = ofKind('change_due', { settings: { changeLeadDays: 7, changeMinuteOfDay: 22 * 60 } }).slice(0, 2);
+  assert.deepEqual(
+    reminders.map(({ fireAt, title, change }) => [toIso(fireAt), title, change]),
+    [
+      ['2027-01-08T09:00:00.000Z', 'Change to aligner 3 in 7 days', undefined],
+      ['2027-01-08T22:00:00.000Z', 'Change to aligner 2 today', { seriesId: PLAN_ID, number: 2, date: '2027-01-08' }],
+    ],
+  );
+  assert.notEqual(reminders[0].id, reminders[1].id);
+});
+
+test('refinements end the changes of the series before them, and bring their own', () => {
+  const series = [{ kind: 'aligners', startDate: '2027-01-10', alignerCount: 2, defaultDays: 10 }];
+  assert.deepEqual(
+    ofKind('change_due', { series, settings: { changeLeadDays: 0 } }).map(({ body }) => body),
+    ['Aligner 2 of 3 starts on Friday 8 January.', 'Refinement aligner 2 of 2 starts on Wednesday 20 January.'],
+  );
+});
+
+test('a pause is silent, moves later changes and puts off the care that fell in it', () => {
+  const timeOff = [{ kind: 'pause', from: '2027-01-08', to: '2027-01-12' }];
+  const settings = { toothbrushCycleDays: 8 };
+  assert.deepEqual(datesOf('change_due', { timeOff }), ['2027-01-13', '2027-01-19', '2027-01-20']);
+  for (const after of [NOON, '2027-01-13T08:00Z']) {
+    assert.deepEqual(datesOf('toothbrush', { timeOff, settings, after }).slice(0, 2), ['2027-01-13', '2027-01-17']);
+  }
+  assert.deepEqual(wanted({ timeOff: [{ kind: 'pause', from: '2027-01-03' }], after: '2027-01-05T08:00Z' }), []);
+});
+
+test('an event in the future is reminded of the day before, and anchors nothing until its date', () => {
+  const careEvents = [
+    { type: 'toothbrush', date: '2026-12-20' },
+    { type: 'toothbrush', date: '2027-07-01' },
+    { type: 'checkup', date: '2027-07-01' },
+  ];
+  assert.deepEqual(datesOf('toothbrush', { careEvents }).slice(0, 3), ['2027-03-20', '2027-06-18', '2027-09-29']);
+  assert.deepEqual(
+    ofKind('appointment', { careEvents }).map(({ dueDate, title }) => [dueDate, title]),
+    [['2027-06-30', 'Checkup and new toothbrush tomorrow']],
+  );
+  assert.deepEqual(
+    ['06-29', '06-30', '07-01', '07-02'].map((day) => isNearAppointment(careEvents[2], `2027-${day}`)),
+    [false, true, true, false],
+  );
+});
+
+test('each reminder has a next date, and care that was not done shows as overdue', () => {
+  const careEvents = [
+    { type: 'cleaning', date: '2026-06-01' },
+    { type: 'toothbrush', date: '2028-01-01' },
+    { type: 'checkup', date: '2027-02-03' },
+  ];
+  assert.deepEqual(
+    nextDates(sourcesFor({ careEvents }), NEUTRAL_CONVENTIONS).map(({ title, when }) => `${title}: ${when}`),
+    [
+      'Aligner 2: Due 8 Jan',
+      'New toothbrush: Due 1 Apr · planned for 1 Jan 2028',
+      'Dental cleaning: Overdue since 1 Dec 2026',
+      'Checkup: Planned for 3 Feb',
+    ],
+  );
+});
+
+const fileFor = (options, earlier = [], now = Date.parse('2027-01-02')) =>
+  calendarFile(changeEvents(sourcesFor(options).treatment), earlier, PLAN_ID, now);
+
 test('the calendar file has one all-day event for each change, under ids that survive a shift', () => {
-  const planId = '0b0e6f0c-55f1-4a55-9d3e-6a1f0c7e2b11';
-  const fileFor = (stages) =>
-    changeEventsFile(changeEvents(stageSchedule(PLAN, stages)), planId, Date.parse('2027-01-02'));
-  const [before, after] = [fileFor([]), fileFor([{ number: 2, wearDays: 10 }])];
+  const [before, after] = [fileFor({}).content, fileFor({ stages: [{ number: 2, wearDays: 10 }] }).content];
   assert.deepEqual(after.match(/^DT.*/gm).slice(3), [
     'DTSTAMP:20270102T000000Z',
     'DTSTART;VALUE=DATE:20270118',
@@ -117,4 +188,13 @@ test('the calendar file has one all-day event for each change, under ids that su
   ]);
   assert.deepEqual(after.match(/^UID.*/gm), before.match(/^UID.*/gm));
   assert.ok(after.split('\r\n').every((line) => line.length <= 75 && !line.includes('\n')));
+});
+
+test('a later calendar file cancels the changes that the plan no longer has', () => {
+  const first = fileFor({ plan: { alignerCount: 6 } });
+  const { content } = fileFor({}, first.filed, Date.parse('2027-01-02T00:00:20Z'));
+  assert.deepEqual(content.match(/^UID.*/gm), first.content.match(/^UID.*/gm));
+  assert.equal(content.match(/(?<=^STATUS:).*/gm).join(), 'CONFIRMED,CONFIRMED,CANCELLED,CANCELLED,CANCELLED');
+  const sequenceOf = (file) => Number(/SEQUENCE:(\d+)/.exec(file)[1]);
+  assert.ok(sequenceOf(content) > sequenceOf(first.content));
 });

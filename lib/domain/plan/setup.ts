@@ -76,7 +76,7 @@ function revisePlan({ plan, series: [first] }: Treatment, opened: PlanDetails, e
       ...changed,
       // The zone and its mode only make sense together.
       ...('fixedTz' in changed && { tzMode: details.tzMode }),
-      ...(dailyGoalMin && revisedGoals(first, dailyGoalMin, goalFrom)),
+      ...revisedGoals(first, dailyGoalMin, goalFrom),
       ...(outLimitMin && withOutLimit(plan, outLimitMin, occasion.now)),
     };
     return withStages({ entity: 'Plan', id: first.id, data }, daysReach)(records, occasion);

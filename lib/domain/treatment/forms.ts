@@ -28,13 +28,11 @@ export function readShown(field: z.ZodNumber, name: string, text: string, contex
   return data ?? NaN;
 }
 
-/** New days most likely mend a slip until an aligner has been finished. A goal for a series that is over covers it all. */
-export function suggestedReach({ today }: Treatment, { stretches, startDate, until }: TreatmentSeries): Reach {
+/** New days most likely mend a slip until an aligner has been finished. The goal's date, left alone, rewrites no day. */
+export function suggestedReach({ today }: Treatment, { stretches, goals }: TreatmentSeries): Reach {
   const hasFinishedOne = stretches.some(({ endDate, estimated }) => endDate <= today && !estimated);
-  return {
-    daysReach: hasFinishedOne ? 'from-now' : 'correction',
-    goalFrom: until && until <= today ? startDate : today,
-  };
+  const goalSince = goals.goalHistory?.at(-1)?.before ?? today;
+  return { daysReach: hasFinishedOne ? 'from-now' : 'correction', goalFrom: goalSince > today ? goalSince : today };
 }
 
 export const answerFormSchema = z

@@ -16,7 +16,7 @@ import { type Stretch, stretchOn } from './stretches';
 import type { TreatmentSeries } from './treatment';
 
 /** Each move sees the series as those before it left it. */
-function chained(...moves: Move[]): Move {
+export function chained(...moves: Move[]): Move {
   return (context) =>
     moves.reduce<StagePatch[]>(
       (patches, move) => [...patches, ...move({ ...context, series: patchedSeries(context, patches) })],

@@ -53,8 +53,16 @@ export function withStages(change: Change, reach: DaysReach = 'from-now'): Edit 
   };
 }
 
-export function revisedGoals({ goals, startDate }: TreatmentSeries, goalMin: number, from: LocalDate): Goals {
-  return from <= startDate ? { dailyGoalMin: goalMin, goalHistory: [] } : withGoal(goals, goalMin, from);
+/** The fields to save for a new goal, or for the same one reaching further back. Null when neither was asked for. */
+export function revisedGoals(
+  { goals, startDate }: TreatmentSeries,
+  newGoalMin: number | null | undefined,
+  from: LocalDate,
+): Goals | null {
+  const heldSince = goals.goalHistory?.at(-1)?.before;
+  if (!newGoalMin && (!heldSince || from >= heldSince)) return null;
+  const dailyGoalMin = newGoalMin ?? goals.dailyGoalMin;
+  return from <= startDate ? { dailyGoalMin, goalHistory: [] } : withGoal(goals, dailyGoalMin, from);
 }
 
 export function startDateProblem(
@@ -95,7 +103,7 @@ export function changeSeries(id: string, opened: SeriesDetails, edited: SeriesDe
       );
     }
     // A goal for whole days says nothing about nights, so the goal of another kind holds from the start.
-    const goals = dailyGoalMin && revisedGoals(series, dailyGoalMin, changed.kind ? series.startDate : reach.goalFrom);
+    const goals = revisedGoals(series, dailyGoalMin, changed.kind ? series.startDate : reach.goalFrom);
     const data = { ...records.Series.get(id)!.data, ...changed, ...goals };
     return withStages({ entity: 'Series', id, data }, reach.daysReach)(records, occasion);
   };

@@ -1,0 +1,31 @@
+import { savePlan, suggestedPlan } from '@/lib/domain/plan/setup';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { alignerProgress } from '@/lib/domain/treatment/progress';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { treatmentOf } from '@/lib/domain/treatment/treatment';
+
+import { TestDevice } from './device';
+
+export const PLAN = { ...suggestedPlan('2027-01-01'), alignerCount: 3, defaultDays: 7 };
+export const january = (day) => `2027-01-${String(day).padStart(2, '0')}`;
+
+export async function setUp(today, details = {}, joining = null) {
+  const device = await new TestDevice({ now: `${january(today)}T12:00Z` }).restart();
+  await device.perform(savePlan(PLAN, { details: { ...PLAN, ...details }, joining }));
+  return device;
+}
+
+export const treatmentIn = ({ records, now, zone }) => treatmentOf(records, { now, deviceZone: zone });
+export const progressIn = (device) => alignerProgress(treatmentIn(device));
+export const dayIn = (device, date = treatmentIn(device).today) => treatmentOn(treatmentIn(device), date);
+export const onDate = (device, date) => device.at(`${date}T12:00Z`);
+
+/** Makes a move in the series of the device's today. */
+export const make = (device, move) => device.perform(saveMove(dayIn(device).series.id, move));
+
+export function editPlan(device, changed, reach = {}) {
+  const { plan, today } = treatmentIn(device);
+  return device.perform(
+    savePlan(plan, { details: { ...plan, ...changed }, daysReach: 'from-now', goalFrom: today, ...reach }),
+  );
+}

@@ -1,0 +1,215 @@
+import assert from 'node:assert/strict';
+import { describe, test } from 'node:test';
+
+import { eachDate } from '@/lib/domain/time/dates';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { HOUR } from '@/lib/domain/time/units';
+import { alignerList } from '@/lib/domain/treatment/aligner-list';
+import { alignerAnswers } from '@/lib/domain/treatment/answers';
+import { addTimeOff, endPause } from '@/lib/domain/treatment/counting-edits';
+import { markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
+import { goBack, keepUntil, nowOn, setSkipped, stillWaiting } from '@/lib/domain/treatment/moves';
+import { asksToEndPause, keepPause } from '@/lib/domain/treatment/pause-question';
+import { asksWhatIsNext } from '@/lib/domain/treatment/progress';
+import { nextChangeSentence, whatComesNext } from '@/lib/domain/treatment/progress-wording';
+import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
+import { whatIsWorn } from '@/lib/domain/treatment/wording';
+import { pressedAt } from '@/lib/domain/wear/taps';
+
+import { dayIn, january, make, onDate, progressIn, setUp, treatmentIn } from './support/treatment';
+
+/** The current series, as `number@MM-DD` for each stretch. */
+const runOf = (device) =>
+  dayIn(device)
+    .series.stretches.map(({ number, startDate }) => `${number}@${startDate.slice(5)}`)
+    .join(' ');
+const sentenceIn = (device) => nextChangeSentence(treatmentIn(device), NEUTRAL_CONVENTIONS);
+const wornIn = (device, first, last) =>
+  eachDate(first, last).map((date) => [whatIsWorn(dayIn(device, date)), dayIn(device, date).goalMs]);
+
+describe('joining under way', () => {
+  const joining = { number: 14, since: january(3), knowsStart: false };
+
+  test('on 14 of 36 since 3 January, aligner 15 is due on the 10th, and earlier dates are estimates', async () => {
+    const device = await setUp(6, { alignerCount: 36 }, joining);
+    assert.equal(sentenceIn(device), 'Aligner 14 of 36 is in. Aligner 15 is due on Sunday 10 January.');
+    assert.equal(treatmentIn(device).startDate, '2026-10-04');
+    assert.equal(
+      dayIn(device).series.stretches.findLastIndex(({ estimated }) => estimated),
+      12,
+    );
+    assert.equal(device.pendingChanges, 1);
+  });
+
+  test('a known start shares its days among the earlier aligners', async () => {
+    const device = await setUp(
+      6,
+      { alignerCount: 5, startDate: '2026-12-04' },
+      { ...joining, number: 4, knowsStart: true },
+    );
+    assert.equal(runOf(device), '1@12-04 2@12-14 3@12-24 4@01-03 5@01-10');
+  });
+
+  test('a wearer who is past the days of their aligner is still on it', async () => {
+    const device = await setUp(20, { alignerCount: 36 }, joining);
+    assert.equal(sentenceIn(device), 'Aligner 14 of 36 is in. Aligner 15 is due on Thursday 21 January.');
+  });
+});
+
+describe('saying which aligner is in', () => {
+  const setUpFive = (today) => setUp(today, { alignerCount: 5 });
+
+  test('on a change day the card speaks of that change alone, and the answers start from the aligner before', async () => {
+    const device = await setUpFive(15);
+    assert.equal(whatComesNext(treatmentIn(device), progressIn(device), NEUTRAL_CONVENTIONS), 'Due today');
+    assert.deepEqual(
+      alignerAnswers(progressIn(device), january(15)).map(({ label }) => label),
+      ['Started aligner 3', 'Keep 2 longer', 'Back to 1', 'Skip 3', 'I am on number…'],
+    );
+  });
+
+  test('keeping one moves the next change to that date, past 60 days too, and answers the question', async () => {
+    const device = await setUpFive(15);
+    await make(device, keepUntil(progressIn(device).previous, '2027-04-14'));
+    assert.equal(runOf(device), '1@01-01 2@01-08 3@04-14 4@04-21 5@04-28');
+    assert.equal(progressIn(device).changeIsDue, false);
+    await assert.rejects(make(device, keepUntil(progressIn(device).current, january(14))), /still to come/);
+  });
+
+  test('a skipped aligner has no days, and keeps its place in the list', async () => {
+    const device = await setUpFive(10);
+    await make(device, setSkipped(3, true));
+    assert.equal(runOf(device), '1@01-01 2@01-08 4@01-15 5@01-22');
+    assert.equal(alignerList(treatmentIn(device), dayIn(device).series)[2].status, 'skipped');
+  });
+
+  test('going back gives a second stretch, and nothing done in it moves the first', async () => {
+    const device = await setUpFive(10);
+    await make(device, keepUntil(progressIn(device).current, january(17)));
+    await make(onDate(device, january(19)), goBack(2, january(19)));
+    assert.equal(runOf(device), '1@01-01 2@01-08 3@01-17 2@01-19 3@01-26 4@02-02 5@02-09');
+
+    await make(device, keepUntil(progressIn(device).current, january(30)));
+    assert.match(runOf(device), /^1@01-01 2@01-08 3@01-17 2@01-19 3@01-30 /);
+    await make(onDate(device, january(28)), markStarted(3, january(28)));
+    assert.match(runOf(device), /^1@01-01 2@01-08 3@01-17 2@01-19 3@01-28 4@02-04/);
+    await make(device, unmarkStarted(progressIn(device).current));
+    await make(device, setSkipped(3, true));
+    assert.match(runOf(device), /^1@01-01 2@01-08 3@01-17 2@01-19 4@01-30/);
+  });
+
+  test('"I am on" marks, skips, goes back or keeps, whichever it takes', async () => {
+    const after = async (number, since) => {
+      const device = await setUpFive(20);
+      await make(device, markStarted(2, january(8)));
+      await make(device, nowOn(number, january(since)));
+      assert.equal(progressIn(device).current.number, number);
+      assert.equal(progressIn(device).changeIsDue, false);
+      return runOf(device).replace('1@01-01 ', '');
+    };
+    assert.equal(await after(3, 18), '2@01-08 3@01-18 4@01-25 5@02-01');
+    assert.equal(await after(5, 20), '2@01-08 3@01-15 5@01-20');
+    assert.equal(await after(2, 19), '2@01-08 3@01-15 2@01-19 3@01-26 4@02-02 5@02-09');
+    assert.equal(await after(2, 8), '2@01-08 3@01-21 4@01-28 5@02-04');
+    assert.match(await after(1, 20), /^2@01-08 3@01-15 1@01-20 2@01-27/);
+    await assert.rejects(after(6, 20), /not in your plan/);
+    await assert.rejects(after(3, 7), /after you started aligner 2/);
+  });
+});
+
+describe('what comes next', () => {
+  const REFINEMENTS = {
+    kind: 'aligners',
+    startDate: '2027-02-12',
+    alignerCount: 18,
+    defaultDays: 10,
+    dailyGoalMin: 1260,
+  };
+
+  test('wear past the end belongs to the last aligner, and Today asks again two weeks after "Still waiting"', async () => {
+    const device = await setUp(21);
+    const asksOn = (date) => asksWhatIsNext(treatmentIn(onDate(device, date)), progressIn(device));
+    assert.deepEqual([january(21), january(22)].map(asksOn), [false, true]);
+    await make(device, stillWaiting);
+    assert.deepEqual(['2027-02-04', '2027-02-05'].map(asksOn), [false, true]);
+    assert.equal(whatIsWorn(dayIn(device)), 'Aligner 3 of 3');
+    await device.perform(addSeries(REFINEMENTS));
+    assert.equal(asksOn('2027-02-05'), false);
+  });
+
+  test('refinements have their own numbers, days and goal, and change nothing before them', async () => {
+    const device = await setUp(9);
+    await make(device, markStarted(2, january(4)));
+    const before = wornIn(device, january(1), '2027-02-11');
+    await device.perform(addSeries(REFINEMENTS));
+    assert.deepEqual(wornIn(device, january(1), '2027-02-11'), before);
+    assert.deepEqual(wornIn(device, '2027-02-21', '2027-02-22'), [
+      ['Refinement aligner 1 of 18', 21 * HOUR],
+      ['Refinement aligner 2 of 18', 21 * HOUR],
+    ]);
+  });
+
+  test('a series can be back-dated and removed, and takes its stages with it', async () => {
+    const device = await setUp(30);
+    await device.perform(addSeries(REFINEMENTS));
+    await assert.rejects(device.perform(addSeries(REFINEMENTS)), /Refinements already begin on that day/);
+    const { id } = treatmentIn(device).series[1];
+    const startOn = (startDate) =>
+      device.perform(changeSeries(id, REFINEMENTS, { ...REFINEMENTS, startDate }, { goalFrom: january(30) }));
+    await assert.rejects(startOn(january(1)), /after your first aligner/);
+    await startOn(january(10));
+    assert.equal(whatIsWorn(dayIn(device)), 'Refinement aligner 3 of 18');
+    await device.perform(removeSeries(id));
+    assert.equal(runOf(device), '1@01-01 2@01-08 3@01-15');
+    assert.equal(device.records.Stage.rows().length, 3);
+  });
+
+  test('night retainers go by nights with no overrun alert, and full-time ones by days', async () => {
+    const device = await setUp(30);
+    await device.perform(addSeries({ kind: 'retainer', startDate: january(22) }));
+    await device.perform(addSeries({ kind: 'night-retainer', startDate: january(29) }));
+    const facts = (day) => [whatIsWorn(day), day.goalMs / HOUR, day.byNight, day.overrunAlerts];
+    assert.deepEqual(facts(dayIn(device, january(28))), ['Retainers', 22, false, true]);
+    assert.deepEqual(facts(dayIn(device)), ['Night retainers', 8, true, false]);
+    assert.equal(progressIn(device), null);
+  });
+});
+
+describe('time off', () => {
+  test('pauses move later changes by the days that they cover, and untracked days move nothing', async () => {
+    const device = await setUp(2);
+    for (const [kind, from, to] of [
+      ['untracked', 2, 3],
+      ['pause', 9, 11],
+      ['pause', 11, 12],
+    ]) {
+      await device.perform(addTimeOff({ kind, from: january(from), to: january(to) }));
+    }
+    assert.equal(runOf(device), '1@01-01 2@01-08 3@01-19');
+    assert.deepEqual(
+      [3, 4, 12, 13].map((day) => dayIn(device, january(day))).map((day) => [day.notCounted, day.overrunAlerts]),
+      [
+        ['untracked', true],
+        [null, true],
+        ['pause', false],
+        [null, true],
+      ],
+    );
+  });
+
+  test('a pause with no end holds the aligner, and each In offers to end it', async () => {
+    const device = await setUp(5);
+    const asks = () => asksToEndPause(treatmentIn(device), device.records);
+    await device.perform(pressedAt('in', device.now));
+    await device.at('13:00').perform([addTimeOff({ kind: 'pause', from: january(5) }), keepPause]);
+    assert.equal(asks(), false);
+    await device.perform(pressedAt('out', device.now));
+
+    assert.equal(sentenceIn(onDate(device, january(25))), 'Aligner 1 of 3 is in. Aligner 2 is due after the pause.');
+    await device.perform(pressedAt('in', device.now));
+    assert.equal(asks(), true);
+    await device.perform(endPause);
+    assert.equal(asks(), false);
+    assert.equal(runOf(device), '1@01-01 2@01-28 3@02-04');
+  });
+});
