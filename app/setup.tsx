@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { PlanForm } from '@/components/plan/PlanForm';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
+import { RestoreLink } from '@/components/transfer/RestoreLink';
 import { BlankState } from '@/components/ui/BlankState';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
@@ -19,6 +20,7 @@ export default function SetupScreen(): ReactNode {
           <IconButton icon="close" label="Close" variant="tile" onPress={() => goBack('/')} testID="close-setup" />
         }
       />
+      <RestoreLink onRestored={() => goBack('/')} />
       {pulledOnce ? (
         <PlanForm />
       ) : (

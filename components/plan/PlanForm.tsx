@@ -9,29 +9,28 @@ import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { goBack } from '@/components/ui/TitleBlock';
-import { trySave } from '@/hooks/save';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
-import { usePlan } from '@/hooks/useRecords';
-import { haptic } from '@/lib/device/haptics';
-import { planFormSchema, planFormValues, touchedFields } from '@/lib/domain/plan/plan-form';
-import { savePlan, suggestedPlan } from '@/lib/domain/plan/setup';
+import { useFormSave } from '@/hooks/useFormSave';
+import { useTreatment } from '@/hooks/useTreatment';
+import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
+import { savePlan } from '@/lib/domain/plan/setup';
 
 import { AlignerFields, DailyFields } from './PlanFields';
 
 export function PlanForm(): ReactNode {
-  const plan = usePlan();
+  const treatment = useTreatment();
   const today = useToday();
   const deviceZone = useDeviceZone();
   const conventions = useConventions();
   const navigation = useNavigation();
-  const [editing] = useState(plan !== null);
-  const [opened] = useState(() => planFormValues(plan ?? suggestedPlan(today), deviceZone, conventions));
+  const [editing] = useState(treatment !== null);
+  const [opened] = useState(() => planFormValues(treatment, today, deviceZone, conventions));
   const [saved, setSaved] = useState(false);
+  const { save, busy, problem } = useFormSave(() => setSaved(true));
   const {
     control,
     handleSubmit,
-    setError,
-    formState: { errors, isDirty, isSubmitting },
+    formState: { errors, isDirty },
   } = useForm({ resolver: zodResolver(planFormSchema), defaultValues: opened });
 
   const unsaved = isDirty && !saved;
@@ -48,19 +47,14 @@ export function PlanForm(): ReactNode {
     else router.dismissTo('/');
   }, [saved, editing]);
 
-  const submit = handleSubmit(async (details) => {
-    const message = await trySave(savePlan(details, touchedFields(opened, details)));
-    if (message) return setError('root', { message });
-    haptic('success');
-    setSaved(true);
-  });
+  const submit = handleSubmit((entry) => save(savePlan(planFormSchema.parse(opened).details, entry)));
 
   return (
     <>
-      <AlignerFields control={control} editing={editing} />
-      <DailyFields control={control} editing={editing} />
-      <ErrorText message={errors.root?.message} />
-      <Button label="Save plan" busy={isSubmitting || saved} onPress={submit} testID="save-plan" />
+      <AlignerFields control={control} opened={opened} editing={editing} />
+      <DailyFields control={control} opened={opened} editing={editing} />
+      <ErrorText message={Object.keys(errors).length > 0 ? 'Check the marked field above.' : problem} />
+      <Button label="Save plan" busy={busy || saved} onPress={submit} testID="save-plan" />
     </>
   );
 }

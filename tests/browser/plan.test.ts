@@ -84,6 +84,8 @@ test.describe('on the first day of three weeks', () => {
     await app.open('/more/stages');
     await page.getByTestId('edit-plan').click();
     await page.getByTestId('default-days').fill('10');
+    await expect(page.getByTestId('next-change')).toContainText('Aligner 2 is due on Thursday 11 June.');
+    await page.getByTestId('days-from-now').click();
     await page.getByTestId('save-plan').click();
     const [download] = await Promise.all([
       page.waitForEvent('download'),

@@ -1,15 +1,18 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startCalendarSync, useCalendarStatus } from '@/lib/alerts/calendar-sync';
-import { markStarted, setWearDays } from '@/lib/domain/plan/stages';
 import { changeReminderSettings, reminderSettingsOf } from '@/lib/domain/records/settings';
+import { markStarted } from '@/lib/domain/treatment/marks';
+import { setWearDays } from '@/lib/domain/treatment/moves';
+import { addSeries } from '@/lib/domain/treatment/series-edits';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import { perform, useTracker } from '@/lib/store/state';
 import { endSignIn } from '@/lib/sync/signed-in';
 
 import { setAppState } from './support/app-state';
 import { afterThisTest } from './support/cleanup';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
-import { deviceCalendar } from './support/fakes/expo-calendar';
+import { deviceCalendar } from './support/fakes/expo-calendar/legacy';
 import { region } from './support/fakes/expo-localization';
 import { openApp, settle } from './support/screens';
 import { records, seed, signIn } from './support/wearer';
@@ -71,6 +74,16 @@ test('the switch adds the events and takes them away again', async () => {
   expect(shown()).toEqual([]);
 });
 
+test('refinements get events of their own, beside those with the same numbers', async () => {
+  await startSyncing();
+  await apply(addSeries({ kind: 'aligners', startDate: '2027-02-01', alignerCount: 2, defaultDays: 7 }));
+  expect(shown()).toEqual([
+    ...PLANNED,
+    '2027-02-01 Change to refinement aligner 1',
+    '2027-02-08 Change to refinement aligner 2',
+  ]);
+});
+
 test('a refusal leaves the switch off with a note, and saves nothing', async () => {
   deviceCalendar.answer = 'denied';
   await start();
@@ -101,8 +114,8 @@ test('events move when dates shift, and keep what the wearer added to them', asy
   await startSyncing();
   const added = { alarms: [{ relativeOffset: -60 }], location: 'Bathroom' };
   const ids = deviceCalendar.events.map((event) => Object.assign(event, added).id);
-  await apply(setWearDays(2, 10));
-  await apply(markStarted(2, '2027-01-06'));
+  await apply(saveMove(records().userId, setWearDays({ number: 2 }, 10)));
+  await apply(saveMove(records().userId, markStarted(2, '2027-01-06')));
   expect(shown()).toEqual(['2027-01-06 Change to aligner 2', '2027-01-16 Change to aligner 3']);
   expect(deviceCalendar.events).toMatchObject(ids.map((id) => ({ id, ...added })));
 });
