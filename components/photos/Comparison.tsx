@@ -8,6 +8,8 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { usePicture } from '@/hooks/usePhotos';
+import { jpegOfView } from '@/lib/device/picture-of-view';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Size } from '@/lib/domain/photos/size';
 import { daysBetween } from '@/lib/domain/time/dates';
@@ -16,6 +18,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
+import { SharePicture } from './SharePicture';
 import { StageFrame } from './StageFrame';
 
 interface Pair {
@@ -89,9 +92,17 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
   const [layout, setLayout] = useState<Layout>(window.height > window.width ? 'stacked' : 'beside');
   const [percent, setPercent] = useState(50);
   const pair = useRef<View>(null);
+  const areOpen = [usePicture(before), usePicture(after)].every(({ picture }) => picture);
   const days = Math.abs(daysBetween(before.date, after.date));
   const isStacked = layout === 'stacked';
 
+  const share = areOpen && layout !== 'slider' && (
+    <SharePicture
+      name={`smile-${before.date}-and-${after.date}`}
+      label="Share this comparison"
+      readJpeg={() => jpegOfView(pair.current!)}
+    />
+  );
   const controls = (
     <>
       <Row align="flex-start">
@@ -114,6 +125,7 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
     <StageFrame
       eyebrow={days === 0 ? 'The same day' : `${countOf(days, 'day')} apart`}
       title="Before and after"
+      action={share}
       controls={controls}
       onClose={onClose}
     >

@@ -1,93 +1,11 @@
-import { type ReactNode, useState } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 
-import { PassphraseSheet } from '@/components/photos/PassphraseSheet';
-import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { ListGroup, ListRow } from '@/components/ui/List';
-import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
-import { useRecordStore } from '@/hooks/usePhotos';
-import { useLocalValue } from '@/hooks/useRecords';
-import { shareBackup } from '@/lib/backup/make';
-import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
-import { formatNearDate } from '@/lib/domain/time/format';
-import { dateAt } from '@/lib/domain/time/zones';
-import { countOf } from '@/lib/domain/wording';
-import { needsPassphrase } from '@/lib/photos/keyring';
+const BackupRows = lazy(async () => ({ default: (await import('./on-demand')).BackupRows }));
 
-import { useFileRestore } from './useFileRestore';
-import { useLongWork } from './useLongWork';
-import { WorkProgress } from './WorkProgress';
-
-const NOT_WRITTEN = 'The file could not be written. Free some storage and try again.';
-
-/** A backup's progress is shown in place and not in a sheet, since closing a sheet on iOS closes the share sheet too. */
 export function BackupGroup(): ReactNode {
-  const store = useRecordStore();
-  const today = useToday();
-  const zone = useDeviceZone();
-  const conventions = useConventions();
-  const lastMade = useLocalValue(LAST_BACKUP);
-  const { progress, problem, run, cancel } = useLongWork();
-  const restore = useFileRestore();
-  const [passphrase, setPassphrase] = useState<'missing' | 'asking' | null>(null);
-  const [photosLeftOut, setPhotosLeftOut] = useState(0);
-
-  const backUp = (): Promise<void> =>
-    run(async (work) => {
-      setPhotosLeftOut(0);
-      const isMissing = await needsPassphrase(store!).catch(() => false);
-      setPassphrase(isMissing ? 'missing' : null);
-      if (!isMissing) setPhotosLeftOut(await shareBackup(store!, today, work));
-    }, NOT_WRITTEN);
-
-  const made = lastMade && `. Last made ${formatNearDate(dateAt(lastMade, zone), today, conventions)}`;
   return (
-    <>
-      {progress === null ? (
-        <ListGroup title="Backup">
-          <ListRow
-            testID="backup"
-            icon="save-alt"
-            title="Make a backup"
-            subtitle={`Every record and photo in one file${made ?? ''}`}
-            onPress={backUp}
-          />
-          <ListRow
-            testID="restore"
-            icon="restore"
-            title="Restore or import"
-            subtitle="A backup, or wear from a CSV file"
-            onPress={restore.start}
-          />
-        </ListGroup>
-      ) : (
-        <Card>
-          <WorkProgress label="Making your backup" done={progress} />
-          <Button variant="secondary" label="Cancel" onPress={cancel} testID="cancel-work" />
-        </Card>
-      )}
-      {problem && <Banner tone="danger" title="No backup was made" message={problem} onDismiss={cancel} />}
-      {passphrase && (
-        <Banner
-          tone="warning"
-          title="Your photos need a passphrase first"
-          message="Without one, they could not be opened from a backup. Add it, then make the backup."
-          actions={[{ label: 'Add passphrase', onPress: () => setPassphrase('asking') }]}
-          testID="backup-needs-passphrase"
-        />
-      )}
-      {photosLeftOut > 0 && (
-        <Banner
-          tone="warning"
-          title={`${countOf(photosLeftOut, 'photo is', 'photos are')} not in that backup`}
-          message="They are not on this device and could not be downloaded. Everything else is in it."
-          onDismiss={() => setPhotosLeftOut(0)}
-          testID="backup-incomplete"
-        />
-      )}
-      {passphrase === 'asking' && <PassphraseSheet onClose={() => setPassphrase(null)} />}
-      {restore.sheet}
-    </>
+    <Suspense>
+      <BackupRows />
+    </Suspense>
   );
 }

@@ -1,18 +1,11 @@
-import type { ReactNode } from 'react';
+import { lazy, type ReactNode, Suspense } from 'react';
 
-import { Button } from '@/components/ui/Button';
-import { usePlan } from '@/hooks/useRecords';
+const RestoreButton = lazy(async () => ({ default: (await import('./on-demand')).RestoreButton }));
 
-import { useFileRestore } from './useFileRestore';
-
-/** For Setup, so that a wearer with a backup need not make a plan that it would replace. */
 export function RestoreLink({ onRestored }: { onRestored(): void }): ReactNode {
-  const { start, sheet } = useFileRestore(onRestored);
-  const hasPlan = usePlan() !== null;
   return (
-    <>
-      {!hasPlan && <Button variant="link" label="Restore a backup instead" onPress={start} testID="restore-instead" />}
-      {sheet}
-    </>
+    <Suspense>
+      <RestoreButton onRestored={onRestored} />
+    </Suspense>
   );
 }

@@ -22,7 +22,7 @@ import type { WorkState } from './useLongWork';
 
 const NOT_RESTORED = 'The backup could not be saved on this device. Free some storage and try again.';
 
-function contentsOf({ records, photoIds }: Backup): string[] {
+function contentsOf({ records, photoIds, faults }: Backup): string[] {
   const count = (kind: Entity): number => records.filter(({ entity, deleted }) => entity === kind && !deleted).length;
   const lines: [count: number, one: string, several?: string][] = [
     [count('Plan'), 'treatment plan'],
@@ -32,6 +32,7 @@ function contentsOf({ records, photoIds }: Backup): string[] {
     [count('CareEvent'), 'care event'],
     [count('ChewieSession'), 'chewie session'],
     [count('Expense'), 'expense'],
+    [faults.length, 'unreadable record, which is left out', 'unreadable records, which are left out'],
   ];
   return lines.filter(([number]) => number > 0).map((line) => countOf(...line));
 }

@@ -33,6 +33,8 @@ export async function openFile(file: PickedFile, work: LongWork): Promise<Opened
       textOf(await readUpTo(file, MAX_DOCUMENT_BYTES, 'a JSON export')),
       stepsOf(work),
     );
+    // With no checksum, a wrong record is the only sign of damage. In a ZIP it must not cost the wearer all the others.
+    if (document.faults.length > 0) throw new Refusal(document.faults[0]);
     return { kind: 'backup', backup: { ...document, photoIds: [], eachPhoto: async () => undefined } };
   }
   const sheet = readSheet(textOf(await readUpTo(file, MAX_CSV_BYTES, 'a CSV')));

@@ -9,9 +9,9 @@ import { expect, expectAccessible, screenshot, test } from './support';
 import { callMedia, seedPhotos, unlockGallery } from './support/gallery';
 import { deviceCopies, GALLERY, tiles } from './support/gallery-screen';
 
-async function choose(page, button, buffer, mimeType = 'image/jpeg') {
+async function choose(page, button, buffer, mimeType = 'image/jpeg', name = 'smile.jpg') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByTestId(button).click()]);
-  await chooser.setFiles({ name: 'smile.jpg', mimeType, buffer });
+  await chooser.setFiles({ name, mimeType, buffer });
 }
 
 async function setPassphrase(page, passphrase = PASSPHRASE) {
@@ -86,6 +86,29 @@ test.describe('an import', () => {
     expect({ width, height, exif }).toEqual({ width: 1080, height: 1440, exif: undefined });
   });
 
+  test('from a messenger is dated by its name, and its date can be changed to before the plan', async ({
+    app,
+    page,
+  }) => {
+    await app.open(GALLERY);
+    await choose(
+      page,
+      'import-photos',
+      await smile(0, 300, 400).jpeg().toBuffer(),
+      'image/jpeg',
+      'IMG-20260903-WA0001.jpg',
+    );
+    await setPassphrase(page);
+    await expect(tiles(page, 'Synced')).toHaveAccessibleName(/^Aligner 18, (3 Sep|Sep 3)/);
+    await tiles(page).click();
+    await page.getByTestId('change-photo-date').click();
+    await page.getByTestId('photo-date').fill('2025-12-24');
+    await page.getByTestId('save-photo-date').click();
+    await expect(page.getByTestId('photo-stage')).toContainText('Before');
+    await page.getByTestId('stage-close').click();
+    await expect(tiles(page)).toHaveAccessibleName(/^Before, (24 Dec|Dec 24)/);
+  });
+
   test('of mixed files keeps each one that is a whole image, whatever its name', async ({ app, page, account }) => {
     const photo = await smile(0, 300, 400).jpeg().toBuffer();
     const blank = (create) =>
@@ -124,6 +147,24 @@ test.describe('an import', () => {
     }
     await expect(page.getByTestId('gallery-empty')).toBeVisible();
   });
+});
+
+test('a first photo survives closing the app before its passphrase is set', async ({ app, page, secondDevice }) => {
+  await app.open(GALLERY);
+  await choose(page, 'take-photo', await smile(0, 300, 400).jpeg().toBuffer());
+  await expect(page.getByTestId('passphrase')).toBeVisible();
+  await page.reload();
+  await expect(tiles(page, 'Synced')).toHaveCount(1);
+  await screenshot(page, 'gallery-no-passphrase');
+  const other = await secondDevice.open(GALLERY);
+  await expect(tiles(other, 'No passphrase yet')).toHaveCount(1);
+
+  await page.getByRole('button', { name: 'Add passphrase' }).click();
+  await setPassphrase(page);
+  await page.waitForResponse('**/sync/push');
+  await secondDevice.bringToForeground();
+  await unlockGallery(other);
+  await expect.poll(() => shownWidths(other)).toEqual([300]);
 });
 
 test('two devices that each took a first photo offline lose neither', async ({ app, secondDevice }) => {

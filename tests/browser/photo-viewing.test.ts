@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { findProgram } from '../support/programs';
 import { probeVideo } from '../support/video';
 import { expect, expectAccessible, screenshot, test } from './support';
@@ -57,7 +59,21 @@ test('two photos are compared side by side and with a slider', async ({ app, pag
   const view = page.getByRole('dialog');
   await expect(view).toContainText('14 days apart');
   await expect(view.locator('img')).toHaveCount(2);
+  await screenshot(page, 'gallery-stacked');
+  const pair = await page.getByTestId('compared-pair').boundingBox();
+  expect(pair.height).toBeGreaterThan(page.viewportSize().height / 2);
+
+  await view.getByRole('tab', { name: 'Side by side' }).click();
   await screenshot(page, 'gallery-beside');
+  const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId('share-picture').click()]);
+  const { data, info } = await sharp(await download.path())
+    .raw()
+    .toBuffer({ resolveWithObject: true });
+  // The drawn skin lightens as the treatment goes on.
+  const [leftBlue, rightBlue] = [0.25, 0.75].map(
+    (across) => data[(100 * info.width + Math.round(across * info.width)) * 3 + 2],
+  );
+  expect([info.height, Math.round(leftBlue / 10), Math.round(rightBlue / 10)]).toEqual([1440, 11, 14]);
 
   await view.getByRole('tab', { name: 'Slider' }).click();
   const slider = view.getByRole('slider');

@@ -3,11 +3,11 @@ import { createHash } from 'node:crypto';
 import { act, renderHook } from '@testing-library/react-native';
 
 import { useUploadState } from '@/hooks/usePhotos';
-import { pickPhotos } from '@/lib/device/photo-picker';
-import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
-import { createKey, unlockKeys } from '@/lib/photos/keyring';
+import { deletePhoto, redatePhoto } from '@/lib/domain/photos/edits';
+import { uploadedIn } from '@/lib/domain/photos/uploads';
+import { addPhotosFrom, useUnsaved } from '@/lib/photos/intake';
+import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 import { countPhotosNotUploaded, flushPhotoUploads, runPhotoSync } from '@/lib/photos/sync';
-import { holdUnsaved, useUnsaved } from '@/lib/photos/unsaved';
 import { useUploads } from '@/lib/photos/uploads';
 import { openAsJpeg } from '@/lib/photos/vault';
 import { perform } from '@/lib/store/state';
@@ -15,19 +15,28 @@ import { signOut } from '@/lib/sync/account';
 import { endSignIn, syncNow } from '@/lib/sync/signed-in';
 
 import { decrypt, FIXTURE, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
+import { setAppState } from './support/app-state';
 import { afterThisTest } from './support/cleanup';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
 import { fileSystem, Paths, putFile } from './support/fakes/expo-file-system';
 import { unreleased } from './support/fakes/expo-image-manipulator';
-import { picker } from './support/fakes/expo-image-picker';
+import { picker, shootWhileClosed, shootWhileKilled } from './support/fakes/expo-image-picker';
 import { keystore } from './support/fakes/expo-secure-store';
 import { answerCallsWith, attemptedCalls } from './support/network';
 import { connectToServer, server, signInOnline } from './support/server';
 import { records, seed, signIn } from './support/wearer';
-import { addPhoto, keyring, pass, startOnline, store, storedFiles } from './support/photos';
+import { addPhoto, HOTEL_PAGE, keyring, pass, startOnline, store, storedFiles } from './support/photos';
 
+const SMILE = { pixels: 'a smile', width: 10, height: 10 };
 const open = async (id) => Buffer.from(await openAsJpeg(store(), await keyring(), records().Photo.get(id)));
 const uploadCount = () => attemptedCalls.filter((call) => call.startsWith('PUT /media/')).length;
+
+async function shoot() {
+  picker.chosen = [SMILE];
+  await addPhotosFrom(store(), 'camera');
+  await pass();
+  return records().Photo.rows()[0];
+}
 
 async function onServer(id) {
   const { status, bytes } = await server.call('GET', `/media/${id}`);
@@ -63,45 +72,59 @@ describe('taking a photo', () => {
     expect(JSON.parse(decrypt(file, key, data.ivB64, id))).toEqual({ pixels: 'a smile', width: 1080, height: 1440 });
   });
 
-  test('passes over a file that is no image, and leaves no copy of either', async () => {
-    picker.chosen = [{ text: 'a list' }, { pixels: 'a smile', width: 10, height: 10 }];
-    expect(await pickPhotos('library')).toEqual([null, expect.objectContaining({ width: 10 })]);
-    expect([storedFiles(), unreleased.size]).toEqual([[], 0]);
+  test('passes over a file that is no image, and leaves no plain copy of either', async () => {
+    await signIn();
+    picker.chosen = [{ text: 'a list' }, SMILE];
+    expect(await addPhotosFrom(store(), 'library')).toEqual({ chosen: 2, saved: 1, unreadable: 1 });
+    expect([storedFiles().map((file) => /a list|a smile/.test(file)), unreleased.size]).toEqual([[false], 0]);
   });
 
   test('in 10-bit HEIC, as an iPhone keeps some, is taken in', async () => {
-    picker.chosen = [{ pixels: 'a smile', width: 10, height: 10, bits: 10 }];
-    expect(await pickPhotos('library')).toEqual([expect.objectContaining({ width: 10 })]);
+    await signIn();
+    expect((await addPhoto('a smile', { bits: 10 })).data.width).toBe(1440);
   });
 
-  test('that is not yet saved counts against signing out, and never reaches the next wearer', async () => {
+  test('from a messenger takes the date in its name', async () => {
+    await signIn();
+    expect((await addPhoto('a smile', { fileName: 'IMG-20260903-WA0001.jpg' })).data.takenAt).toMatch(/^2026-09-03/);
+  });
+
+  test('with the camera refused says what to do', async () => {
+    await signIn();
+    picker.cameraAllowed = false;
+    await expect(addPhotosFrom(store(), 'camera')).rejects.toThrow("Allow it in your phone's settings");
+  });
+
+  test('on a full disk spoils no earlier photo, counts against signing out, and never reaches the next wearer', async () => {
     await startOnline();
-    picker.chosen = [{ pixels: 'a smile', width: 10, height: 10 }];
-    holdUnsaved(await pickPhotos('camera'));
-    expect(await countPhotosNotUploaded()).toBe(1);
+    const { id } = await addPhoto('first');
+    fileSystem.isFull = true;
+    await addPhoto('second');
+    expect([records().Photo.rows().length, await countPhotosNotUploaded()]).toEqual([1, 1]);
+    expect(String(await open(id))).toContain('first');
     await signOut();
     expect(useUnsaved.getState().photos).toEqual([]);
   });
 
-  test('with the camera refused says what to do', async () => {
-    picker.cameraAllowed = false;
-    await expect(pickPhotos('camera')).rejects.toThrow("Allow it in your phone's settings");
-  });
-
-  test('on a full disk records nothing, and spoils no earlier photo', async () => {
-    await signIn();
-    const { id } = await addPhoto('first');
-    fileSystem.isFull = true;
-    await expect(addPhoto('second')).rejects.toThrow('No space');
-    expect([records().Photo.rows().length, await countPhotosNotUploaded()]).toEqual([1, 1]);
-    expect(String(await open(id))).toContain('first');
-  });
-
-  test('cut short by the app closing leaves no copy after the next start', async () => {
-    putFile(`${Paths.cache.uri}ImagePicker/left.jpg`, Buffer.from('a smile'));
-    afterThisTest(runPhotoSync());
+  test.each([
+    ['closed', shootWhileClosed],
+    ['killed', shootWhileKilled],
+  ])('while Android had %s the app is saved once at the next start', async (_, shootMeanwhile) => {
+    setAppState('background');
+    shootMeanwhile(SMILE);
+    await startOnline();
+    expect(records().Photo.rows()).toEqual([]);
+    for (const state of ['active', 'background', 'active']) setAppState(state);
     await pass();
-    expect(storedFiles()).toEqual([]);
+    const [photo, ...others] = records().Photo.rows();
+    expect([others, storedFiles().map((file) => file.includes('a smile'))]).toEqual([[], [false]]);
+    expect(String(await open(photo.id))).toContain('a smile');
+  });
+
+  test('that was given up while the app was killed leaves nothing', async () => {
+    shootWhileKilled(null);
+    await startOnline();
+    expect([records().Photo.rows(), storedFiles()]).toEqual([[], []]);
   });
 });
 
@@ -124,16 +147,40 @@ describe('keys', () => {
     await signIn();
     const { id } = await addPhoto();
     keystore.broken = true;
-    await expect(createKey(store(), 'another passphrase')).rejects.toThrow();
+    await expect(setPassphrase(store(), 'another passphrase')).rejects.toThrow();
     keystore.broken = false;
     expect(records().PhotoKey.rows()).toHaveLength(1);
     expect(String(await open(id))).toContain('a smile');
   });
 
+  test('a first photo is encrypted and stored before any passphrase, which later wraps the same key', async () => {
+    await startOnline();
+    const { id, data } = await shoot();
+    expect([storedFiles().length, storedFiles()[0].includes('a smile'), records().PhotoKey.rows()]).toEqual([
+      1,
+      false,
+      [],
+    ]);
+    expect([await onServer(id), await countPhotosNotUploaded()]).toEqual([storedFiles()[0], 1]);
+    await setPassphrase(store(), PASSPHRASE);
+    const key = await unwrapKey(records().PhotoKey.get(data.keyId), PASSPHRASE);
+    expect(String(decrypt(storedFiles()[0], key, data.ivB64, id))).toContain('a smile');
+    expect(await countPhotosNotUploaded()).toBe(0);
+  });
+
+  test("a photo taken before unlocking comes under the account's passphrase", async () => {
+    await signIn();
+    await seed([(await newPhotoKey()).change]);
+    const { data } = await shoot();
+    await unlockKeys(store(), PASSPHRASE);
+    const key = await unwrapKey(records().PhotoKey.get(data.keyId), PASSPHRASE);
+    expect(key.toString('base64')).toBe((await keyring())[data.keyId]);
+  });
+
   test('signing out wipes photos and keys, also a key still being derived', async () => {
     await signIn();
     await addPhoto();
-    const late = createKey(store(), 'another passphrase').catch((error) => error.message);
+    const late = setPassphrase(store(), 'another passphrase').catch((error) => error.message);
     await signOut();
     expect(await late).toMatch(/signed out/);
     expect([storedFiles(), [...keystore.entries.keys()]]).toEqual([[], []]);
@@ -187,8 +234,8 @@ describe('uploads', () => {
     const { id } = await addPhoto();
     const sound = await onServer(id);
     [...fileSystem.files.values()][0][3] ^= 1;
-    await perform(movePhoto(id, 3));
-    await pass();
+    await perform(() => [uploadedIn(id).set(null)]);
+    await flushPhotoUploads();
     expect([uploadCount(), await onServer(id)]).toEqual([2, sound]);
   });
 
@@ -203,17 +250,22 @@ describe('uploads', () => {
     expect(storedFiles().map(String)).toEqual(['kept']);
   });
 
-  test('a later edit that outranks a deletion brings the bytes back with the record', async () => {
+  test('an edit that had not seen a deletion brings back neither the photo nor its bytes', async () => {
     await startOnline();
     const { id } = await addPhoto();
     connectivity.set(false);
     await pass(1000);
     await server.push([{ entity: 'Photo', id, data: null }]);
     await pass(1000);
-    await perform(movePhoto(id, 3));
+    await perform(redatePhoto(id, '2026-12-24'));
     connectivity.set(true);
     await pass();
-    expect(await onServer(id)).toEqual(storedFiles()[0]);
+    expect([records().Photo.rows(), await onServer(id), storedFiles()]).toEqual([[], null, []]);
+  });
+
+  test('deleting a photo deletes its bytes here and on the server', async () => {
+    await startOnline();
+    const { id } = await addPhoto();
     await perform(deletePhoto(id));
     await pass();
     expect([await onServer(id), storedFiles()]).toEqual([null, []]);
@@ -243,6 +295,16 @@ describe('opening a photo', () => {
     expect(String(await open(id))).toContain('a smile');
     await flushPhotoUploads();
     expect([storedFiles(), uploadCount()]).toEqual([[await onServer(id)], 1]);
+  });
+
+  test("takes a hotel's sign-in page for no connection, and not for damage", async () => {
+    await startOnline();
+    const { id } = await addPhoto();
+    fileSystem.files.clear();
+    answerCallsWith(() => HOTEL_PAGE);
+    await expect(open(id)).rejects.toMatchObject({ obstacle: 'offline' });
+    connectToServer();
+    expect(String(await open(id))).toContain('a smile');
   });
 
   test("refuses another photo's bytes and record under its id", async () => {

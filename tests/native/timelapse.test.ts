@@ -4,7 +4,7 @@ import { exportTimelapse } from '@/lib/photos/timelapse';
 import { expoFetch } from './support/fakes/expo/fetch';
 import { answerCallsWith } from './support/network';
 import { signIn } from './support/wearer';
-import { addPhoto, keyring, store, storedFiles } from './support/photos';
+import { addPhoto, HOTEL_PAGE, keyring, store, storedFiles } from './support/photos';
 
 test('a time-lapse is sent from memory, as frames in order', async () => {
   await signIn();
@@ -13,7 +13,7 @@ test('a time-lapse is sent from memory, as frames in order', async () => {
   let sent;
   answerCallsWith((request) => {
     sent = { ...request, files: storedFiles() };
-    return { status: 200, data: Uint8Array.from([1, 2, 3]).buffer };
+    return { status: 200, headers: { 'content-type': 'video/mp4' }, data: Uint8Array.from([1, 2, 3]).buffer };
   });
   const order = { photos, frameRate: 6, signal: new AbortController().signal, onProgress: () => undefined };
   expect([...(await exportTimelapse(store(), await keyring(), order))]).toEqual([1, 2, 3]);
@@ -23,6 +23,18 @@ test('a time-lapse is sent from memory, as frames in order', async () => {
   const [, ...parts] = Buffer.from(sent.data).toString().split(`--${boundary}`);
   expect(parts.pop()).toBe('--\r\n');
   expect(parts.map((part) => JSON.parse(part.split('\r\n\r\n')[1]).pixels)).toEqual(['first', 'second']);
+});
+
+test("a hotel's sign-in page is not taken for the video", async () => {
+  await signIn();
+  const order = {
+    photos: [await addPhoto()],
+    frameRate: 6,
+    signal: new AbortController().signal,
+    onProgress: () => undefined,
+  };
+  answerCallsWith(() => HOTEL_PAGE);
+  await expect(exportTimelapse(store(), await keyring(), order)).rejects.toThrow('Check your connection');
 });
 
 describe('a time-lapse too large for base64', () => {

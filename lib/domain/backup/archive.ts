@@ -5,7 +5,14 @@ import { z } from 'zod';
 
 import { formatMegabytes, MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
 import { Refusal } from '../records/context';
-import { type OnStep, parseJson, readDocument, type RecordsDocument, writeDocument } from './document';
+import {
+  type CheckedDocument,
+  type OnStep,
+  parseJson,
+  readDocument,
+  type RecordsDocument,
+  writeDocument,
+} from './document';
 
 export const BACKUP_FORMAT = 1;
 
@@ -76,7 +83,7 @@ export function startArchive(document: RecordsDocument, write: (piece: Uint8Arra
   };
 }
 
-export interface Backup extends RecordsDocument {
+export interface Backup extends CheckedDocument {
   /** The photos whose bytes it holds. */
   photoIds: string[];
   eachPhoto(ids: string[], visit: (id: string, ciphertext: Uint8Array) => unknown, onStep: OnStep): Promise<void>;

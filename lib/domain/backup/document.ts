@@ -12,6 +12,11 @@ export interface RecordsDocument {
   records: SyncRecord[];
 }
 
+export interface CheckedDocument extends RecordsDocument {
+  /** What is wrong with each record that the server would refuse. Those are not among `records`. */
+  faults: string[];
+}
+
 /** Called between the steps of long work with the share that is done. It rejects to stop the work. */
 export type OnStep = (done: number) => Promise<void>;
 
@@ -35,16 +40,16 @@ export function parseJson(text: string): unknown {
   }
 }
 
-/** Checks every record as the server would, and refuses the whole file for one that is wrong. */
-export async function readDocument(text: string, onStep: OnStep): Promise<RecordsDocument> {
+export async function readDocument(text: string, onStep: OnStep): Promise<CheckedDocument> {
   const { data: outline } = documentSchema.safeParse(parseJson(text));
   if (!outline) throw new Refusal('This JSON file is not an export of Aligner Tracker. From another app, bring a CSV.');
   const records = new Map<string, SyncRecord>();
+  const faults: string[] = [];
   for (const [index, input] of outline.records.entries()) {
     if (index % RECORDS_IN_A_STEP === 0) await onStep(index / outline.records.length);
     const checked = checkRecord(input, outline.user.id);
-    if (!checked.ok) throw new Refusal(`Record ${index + 1} of this file is damaged (${checked.message})`);
-    records.set(`${checked.record.entity} ${checked.record.id}`, syncRecordOf(checked.record));
+    if (!checked.ok) faults.push(`Record ${index + 1} of this file is damaged. ${checked.message}`);
+    else records.set(`${checked.record.entity} ${checked.record.id}`, syncRecordOf(checked.record));
   }
-  return { madeAt: fromIso(outline.exportedAt), ownerId: outline.user.id, records: [...records.values()] };
+  return { madeAt: fromIso(outline.exportedAt), ownerId: outline.user.id, records: [...records.values()], faults };
 }

@@ -5,7 +5,7 @@ import { seedPhotos, unlockGallery } from './gallery';
 
 export const GALLERY = '/more/gallery';
 
-export const tiles = (page, status = '') => page.getByTestId('photo-tile').and(page.getByLabel(status || 'Aligner'));
+export const tiles = (page, status = ',') => page.getByTestId('photo-tile').and(page.getByLabel(status));
 
 /** Opens the gallery, unlocked, on one photo for each of these aligners, a week apart. */
 export async function openWithPhotos(app, account, stageNumbers) {

@@ -1,7 +1,6 @@
-import { pickPhotos } from '@/lib/device/photo-picker';
-import { createKey, readKeyring } from '@/lib/photos/keyring';
+import { addPhotosFrom } from '@/lib/photos/intake';
+import { readKeyring, setPassphrase } from '@/lib/photos/keyring';
 import { runPhotoSync } from '@/lib/photos/sync';
-import { savePhoto } from '@/lib/photos/vault';
 import { useTracker } from '@/lib/store/state';
 
 import { PASSPHRASE } from '../../support/photos';
@@ -18,19 +17,24 @@ export const pass = (ms = 0) => jest.advanceTimersByTimeAsync(ms);
 
 export async function addPhoto(pixels = 'a smile', image = {}) {
   picker.chosen = [{ pixels, width: 4032, height: 3024, ...image }];
-  const [picked] = await pickPhotos('library');
-  if (records().PhotoKey.rows().length === 0) await createKey(store(), PASSPHRASE);
+  if (records().PhotoKey.rows().length === 0) await setPassphrase(store(), PASSPHRASE);
   const earlier = records().Photo.rows();
-  await savePhoto(store(), await keyring(), picked);
+  await addPhotosFrom(store(), 'library');
   await pass();
   return records()
     .Photo.rows()
     .find((row) => !earlier.includes(row));
 }
 
-export async function startOnline() {
-  const user = await signInOnline();
+export async function startOnline(plan = {}) {
+  const user = await signInOnline(plan);
   afterThisTest(runPhotoSync());
   await pass();
   return user;
 }
+
+export const HOTEL_PAGE = {
+  status: 200,
+  headers: { 'content-type': 'text/html' },
+  data: Uint8Array.from(Buffer.from('<html>Welcome</html>')).buffer,
+};

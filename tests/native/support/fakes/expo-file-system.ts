@@ -50,9 +50,9 @@ export class File extends Entry {
     putFile(this.path, []);
   }
 
-  write(content) {
+  write(content, { append = false } = {}) {
     needFolder(parentOf(this.path));
-    const bytes = Buffer.from(content);
+    const bytes = Buffer.concat([(append && fileSystem.files.get(this.path)) || Buffer.alloc(0), Buffer.from(content)]);
     putFile(this.path, fileSystem.isFull ? bytes.subarray(0, bytes.length >> 1) : bytes);
     if (fileSystem.isFull) throw new Error('No space left on device');
   }
@@ -60,6 +60,24 @@ export class File extends Entry {
   async bytes() {
     this.needExisting();
     return fileSystem.files.get(this.path).slice();
+  }
+
+  get size() {
+    return fileSystem.files.get(this.path)?.length ?? 0;
+  }
+
+  open() {
+    this.needExisting();
+    let rest = fileSystem.files.get(this.path);
+    return {
+      readBytes(length) {
+        if (!rest) throw new Error('The file handle is closed.');
+        const piece = rest.slice(0, length);
+        rest = rest.subarray(length);
+        return piece;
+      },
+      close: () => (rest = null),
+    };
   }
 
   async text() {

@@ -23,6 +23,7 @@ function handOver(limit, { exif, preferredAssetRepresentationMode }) {
       uri: putFile(`${Paths.cache.uri}ImagePicker/${randomUUID()}.jpg`, Buffer.from(JSON.stringify(image))),
       width: image.width,
       height: image.height,
+      fileName: image.fileName,
       exif: exif ? image.exif : null,
     }));
   return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
@@ -37,16 +38,26 @@ export async function launchImageLibraryAsync(options) {
   return handOver(options.allowsMultipleSelection ? options.selectionLimit || Infinity : 1, options);
 }
 
-/** Android has closed the app while the camera was open, and keeps its photo for the next start. */
+/**
+ * Android has killed the app while the camera was open. The picker saves its state only in `onHostDestroy`, which a
+ * kill skips, so there is no pending result. The camera still fills the file that the picker made, unless it backs out.
+ */
+export function shootWhileKilled(image) {
+  putFile(`${Paths.cache.uri}ImagePicker/${randomUUID()}.jpg`, Buffer.from(image ? JSON.stringify(image) : ''));
+}
+
+/** Android has closed the app's window in good order, so the picker keeps a copy of the camera's file for the next start. */
 export function shootWhileClosed(image) {
-  picker.chosen = [image];
-  picker.pending = handOver(1, {});
+  shootWhileKilled(image);
+  picker.pending = image;
 }
 
 export async function getPendingResultAsync() {
   const { pending } = picker;
   picker.pending = null;
-  return pending;
+  if (!pending) return null;
+  picker.chosen = [pending];
+  return handOver(1, {});
 }
 
 export function reset() {

@@ -16,7 +16,11 @@ export async function fetch(url, init) {
       else controller.close();
     },
   });
-  return { status: expoFetch.reply.status, headers: new Headers(), body };
+  return {
+    status: expoFetch.reply.status,
+    headers: new Headers({ 'content-type': expoFetch.reply.status === 200 ? 'video/mp4' : 'application/json' }),
+    body,
+  };
 }
 
 export function reset() {

@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { usePlan } from '@/hooks/useRecords';
+
+import { useFileRestore } from './useFileRestore';
+
+/** For Setup, so that a wearer with a backup need not make a plan that it would replace. */
+export function RestoreButton({ onRestored }: { onRestored(): void }): ReactNode {
+  const { start, sheet } = useFileRestore(onRestored);
+  const hasPlan = usePlan() !== null;
+  return (
+    <>
+      {!hasPlan && <Button variant="link" label="Restore a backup instead" onPress={start} testID="restore-instead" />}
+      {sheet}
+    </>
+  );
+}

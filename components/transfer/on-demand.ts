@@ -1,0 +1,4 @@
+// Account and Setup both load this one module with `import()`. On the web, whatever two routes import directly is
+// added to the script that Today waits for, and the ZIP and CSV libraries do not belong there.
+export { BackupRows } from './BackupRows';
+export { RestoreButton } from './RestoreButton';

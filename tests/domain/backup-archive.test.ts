@@ -1,0 +1,84 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { test } from 'node:test';
+
+import { strToU8, unzipSync, zipSync } from 'fflate';
+
+import { openArchive, startArchive } from '@/lib/domain/backup/archive';
+import { readDocument } from '@/lib/domain/backup/document';
+import { Refusal } from '@/lib/domain/records/context';
+
+import { FIXTURE } from '../support/photos';
+import { asSyncRecords } from '../support/records';
+
+const fixture = (name) => readFileSync(path.join(__dirname, '../fixtures', name));
+const BACKUP = new Uint8Array(fixture('backup-1.zip'));
+const carryOn = async () => undefined;
+
+async function contentsOf(bytes) {
+  const { eachPhoto, photoIds, ...document } = await openArchive(bytes, carryOn);
+  const photos = {};
+  await eachPhoto(photoIds, (id, ciphertext) => (photos[id] = Buffer.from(ciphertext)), carryOn);
+  return { ...document, photos };
+}
+
+test('records of any kind, tombstones and any bytes come back as they went in', async () => {
+  const changes = [
+    FIXTURE.photo.change,
+    { entity: 'Whitening', id: randomUUID(), data: { shade: '😁' } },
+    { entity: 'Expense', id: randomUUID(), data: null },
+  ];
+  const document = {
+    madeAt: Date.UTC(2027, 0, 6),
+    ownerId: randomUUID(),
+    records: asSyncRecords(changes, Date.UTC(2027, 0, 5)),
+  };
+  // Ciphertext now and then holds the bytes that mark the end of a ZIP's entry.
+  const ciphertext = Buffer.from('a smile PK\x07\x08 and PK\x03\x04 and PK\x01\x02 and PK\x05\x06 to end with');
+  const pieces = [];
+  const archive = startArchive(document, (piece) => pieces.push(piece));
+  archive.addPhoto(FIXTURE.photo.id, ciphertext);
+  archive.finish();
+  assert.deepEqual(await contentsOf(Buffer.concat(pieces)), {
+    ...document,
+    faults: [],
+    photos: { [FIXTURE.photo.id]: ciphertext },
+  });
+});
+
+test('a backup that is cut off anywhere is refused', async () => {
+  for (let length = 4; length < BACKUP.length; length += 7)
+    await assert.rejects(contentsOf(BACKUP.slice(0, length)), /damaged or was cut off/);
+});
+
+test('a backup with any one byte changed is refused, or holds just what it did', async () => {
+  const whole = await contentsOf(BACKUP);
+  for (let at = 0; at < BACKUP.length; at += 1) {
+    const outcome = await contentsOf(BACKUP.with(at, BACKUP[at] ^ (1 << (at % 8)))).catch((error) => error);
+    if (!(outcome instanceof Refusal)) assert.deepEqual(outcome, whole, `byte ${at}`);
+  }
+});
+
+test('a backup that a Mac has unpacked and zipped again still opens', async () => {
+  const again = zipSync({ 'my backup': unzipSync(BACKUP), '__MACOSX/my backup/._backup.json': new Uint8Array(9) });
+  assert.deepEqual(await contentsOf(again), await contentsOf(BACKUP));
+});
+
+test('another kind of ZIP, a newer format and an archive that unpacks far past its size are each named', async () => {
+  const withEntry = (name, content) => zipSync({ ...unzipSync(BACKUP), [name]: content }, { level: 1 });
+  await assert.rejects(contentsOf(zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })), /save it as CSV/);
+  await assert.rejects(contentsOf(withEntry('backup.json', strToU8('{"format":2}'))), /newer version/);
+  await assert.rejects(contentsOf(withEntry('photos/large', new Uint8Array(16 * 2 ** 20))), /unpacks to far more/);
+});
+
+test('a JSON export that is cut off or is not ours is refused, and a wrong record is named', async () => {
+  const text = String(fixture('export-1.0.0.json'));
+  await assert.rejects(readDocument(text.slice(0, -40), carryOn), /cut off/);
+  await assert.rejects(readDocument('{"events":[]}', carryOn), /not an export of Aligner Tracker/);
+  assert.match(
+    (await readDocument(text.replace('"startUtc":"', '"startUtc":"x'), carryOn)).faults[0],
+    /Record \d+ .*startUtc/,
+  );
+});
