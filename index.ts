@@ -1,5 +1,6 @@
 import 'expo-router/entry';
 
+import { phoneWidgets } from '@/components/widgets/phone-widgets';
 import { watchBrowserBack } from '@/components/ui/browser-back';
 import { startCalendarSync } from '@/lib/alerts/calendar-sync';
 import { startAlerts } from '@/lib/alerts/start';
@@ -9,7 +10,7 @@ import { runPhotoSync } from '@/lib/photos/sync';
 
 // These follow the store and not a screen, as a notification can start the app without drawing one.
 startAlerts();
-startOutsideTaps(null);
+startOutsideTaps(phoneWidgets);
 startCalendarSync();
 runPhotoSync();
 followReleases();

@@ -1,6 +1,7 @@
 /** Listens to everything that can tap In or Out from outside the app: notifications, links, icon shortcuts and widgets. */
 import { settleAlerts } from '@/lib/alerts/scheduler';
 import { useTappedRoute } from '@/lib/alerts/tapped';
+import { onIconShortcut } from '@/lib/device/icon-shortcuts';
 import { isInForeground, onForeground } from '@/lib/device/lifecycle';
 import { tapLinks } from '@/lib/device/links';
 import type { FollowedLink } from '@/lib/device/links-types';
@@ -60,6 +61,7 @@ async function handleAlertEvent(event: AlertEvent): Promise<void> {
 export function startOutsideTaps(widgets: PhoneWidgets | null): void {
   notifications.listen(handleAlertEvent);
   tapLinks.listen(followLink);
+  onIconShortcut(followLink);
   whenChanged(({ phase, account }) => [phase, account?.records.Plan], saveWaitingPresses);
   onForeground(saveWaitingPresses);
   if (!widgets) return;

@@ -58,6 +58,30 @@ test('a limit for one break, the overrun and a snooze', async ({ app, page, acco
   await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE, OVERRUN_TITLE]);
 });
 
+test('the card counts down the day’s out time when that ends before the limit', async ({ app, page, account }) => {
+  const made = await watchNotifications(app.context);
+  await account.seed([
+    wornBetween('2026-06-10T21:00Z', '2026-06-11T06:00Z'),
+    wornBetween('2026-06-11T07:39:30Z', null),
+  ]);
+  await app.open('/');
+  await tap(page, 'out');
+  await expect(page.getByText(/of out time left|until your limit/)).toHaveText(['20 m of out time left today']);
+  await screenshot(page, 'alerts-out-time');
+  await page.clock.fastForward('22:00');
+  await expect(page.getByTestId('out-countdown')).toHaveText('38 m until your limit');
+  await expect.poll(() => titles(made)).toEqual(['Today’s out time is used up']);
+});
+
+test('an Out that was left for days is not called an overrun, and offers no snooze', async ({ app, page }) => {
+  await app.open('/');
+  await tap(page, 'out');
+  await page.clock.fastForward('59:30:00');
+  await expect(page.getByTestId('out-card')).toHaveCount(0);
+  await expect(page.getByText(/over your limit|Snooze/)).toHaveCount(0);
+  await screenshot(page, 'alerts-forgotten');
+});
+
 test.describe('on a small, dark screen', () => {
   test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark', permissions: [] });
 

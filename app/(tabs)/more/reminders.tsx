@@ -7,6 +7,7 @@ import { ReachNotice } from '@/components/alerts/ReachNotice';
 import { ShadeTimerRow } from '@/components/alerts/ShadeTimerRow';
 import { TimeSettingRow } from '@/components/alerts/TimeSettingRow';
 import { CalendarSyncRow } from '@/components/plan/CalendarSyncRow';
+import { NextReminders } from '@/components/plan/NextReminders';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { ListGroup, SwitchRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
@@ -78,6 +79,7 @@ export default function RemindersScreen(): ReactNode {
           <NumberSettingRow setting={TOOTHBRUSH_CYCLE} value={settings.toothbrushCycleDays} />
           <NumberSettingRow setting={CLEANING_CYCLE} value={settings.cleaningCycleMonths} />
         </ListGroup>
+        <NextReminders />
         <ListGroup title="Calendar">
           <CalendarSyncRow />
         </ListGroup>

@@ -2,7 +2,7 @@
 import type { Plan } from '../records/plan';
 import type { Table } from '../records/table';
 import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
-import { firstIndexWhere } from '../wear/history';
+import { firstIndexWhere } from '../wear/search';
 
 type PlanLimits = Pick<Plan, 'outLimitMin' | 'limitHistory'>;
 

@@ -7,8 +7,9 @@ import type { Side } from '../records/wear';
 import { todayFor } from '../time/today';
 import type { Instant } from '../time/units';
 import { confirmChange } from '../treatment/marks';
-import { firstIndexWhere, type WearHistory, type WearState, wearState } from '../wear/history';
+import { type WearHistory, type WearState, wearState } from '../wear/history';
 import { currentBreak } from '../wear/overrun';
+import { firstIndexWhere } from '../wear/search';
 import { pressedAt } from '../wear/taps';
 import type { LinkAction } from './links';
 

@@ -63,7 +63,7 @@ test('the permission is read at each Out, as an exact alarm would be dropped wit
   expect(phone.heard).toEqual(['12:15']);
 });
 
-test('the running timer is off by default; switched on, it is silent and its button ends the break', async () => {
+test('the running timer is off by default; switched on, it is silent and its button is the next tap', async () => {
   const phone = await Phone.wearing();
   await phone.perform(tapOut());
   expect(system.shown.size).toBe(0);
@@ -74,5 +74,35 @@ test('the running timer is off by default; switched on, it is silent and its but
   phone.kill();
   await phone.waitUntil('12:20');
   await phone.press('Back in', timer);
-  expect([phone.sessions, system.shown.size, phone.heard]).toEqual([['08:00-12:00', '12:20-'], 0, []]);
+  const [whileIn] = system.shown.values();
+  expect(whileIn).toMatchObject({
+    title: 'Aligners in',
+    body: 'Since Wed 12:20',
+    android: { timestamp: today('12:20') },
+  });
+  phone.kill();
+  await phone.waitUntil('12:30');
+  await phone.press('Take out', whileIn);
+  expect([phone.sessions, system.shown.size, phone.heard]).toEqual([['08:00-12:00', '12:20-12:30'], 1, []]);
+});
+
+test('the running timer comes back after a restart, until it is switched off', async () => {
+  const phone = await Phone.wearing();
+  await phone.perform(changeReminderSettings({ shadeTimerOn: true }));
+  phone.restart();
+  await phone.waitUntil('12:15');
+  expect([...system.shown.values()].map(({ title }) => title)).toEqual(['Aligners in']);
+  await phone.perform(changeReminderSettings({ shadeTimerOn: false }));
+  phone.kill();
+  await phone.waitUntil('13:00');
+  expect(system.shown.size).toBe(0);
+});
+
+test('when every alarm is missed, one follow-up still comes', async () => {
+  system.missesAlarms = true;
+  const phone = await Phone.wearing();
+  await phone.perform(tapOut());
+  phone.kill();
+  await phone.waitUntil('13:20');
+  expect(phone.heard).toEqual(['13:15']);
 });

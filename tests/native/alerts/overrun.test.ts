@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { Platform } from 'react-native';
 
 import { changeOutLimit, limitThisBreak } from '@/lib/domain/alerts/break-edits';
@@ -268,8 +270,15 @@ describe('from the alert, with the app closed', () => {
     const phone = await alerted();
     disk.writesLeft = 0;
     await phone.press('Back in');
-    expect(system.sounded.at(-1).notification.title).toBe('That was not saved');
-    expect(await heardWhileClosed(phone, '13:20')).toEqual(['13:00', '13:02', '13:15']);
+    // On iOS the button has opened the app, which says it on screen.
+    const { title } = IS_ANDROID ? system.sounded.at(-1).notification : phone.report;
+    expect(title).toBe('Your tap at 13:02 is not saved yet');
+    expect(await heardWhileClosed(phone, '13:20')).toEqual(
+      IS_ANDROID ? ['13:00', '13:02', '13:15'] : ['13:00', '13:15'],
+    );
+    disk.writesLeft = Infinity;
+    await phone.open();
+    expect(phone.sessions).toEqual(['08:00-12:00', '13:02-']);
   });
 
   test('a tap opens the Dashboard', async () => {
@@ -277,4 +286,16 @@ describe('from the alert, with the app closed', () => {
     await phone.press();
     expect(phone.app.useTappedRoute.getState()).toBe('/');
   });
+});
+
+test('the Notifications that an earlier release left after each break are deleted here and on the server', async () => {
+  const phone = await Phone.wearing();
+  const data = { kind: 'overrun', state: 'cancelled', fireAtUtc: '2026-10-01T13:00:00.000Z' };
+  await phone.perform(() => Array.from({ length: 30 }, () => ({ entity: 'Notification', id: randomUUID(), data })));
+  phone.kill();
+  await phone.open();
+  await phone.app.useTracker.getState().account.store.whenWhole();
+  await phone.waitUntil('12:00:01');
+  const onServer = phone.server.latest().filter(({ entity, deleted }) => entity === 'Notification' && !deleted);
+  expect([phone.records.Notification.rows(), onServer]).toEqual([[], []]);
 });

@@ -6,6 +6,9 @@ import { tapIn } from '@/lib/domain/wear/taps';
 import { asSyncRecords, HOME_ZONE, setUpChanges } from '../../support/records';
 import { afterThisTest } from '../support/cleanup';
 import { system } from '../support/fakes/@notifee/react-native';
+import { iconMenu } from '../support/fakes/expo-quick-actions';
+import { widgetKit } from '../support/fakes/expo-widgets';
+import { launcher } from '../support/fakes/react-native-android-widget';
 
 export const clockTime = (instant) => toIso(instant).slice(11, 16);
 export const today = (time) => Date.parse(`2027-01-06T${time}Z`);
@@ -62,14 +65,17 @@ export class Phone {
   onScreen = false;
 
   /** Signed in and on screen at 12:00, with the aligners in. */
-  static async wearing(plan = {}) {
-    const phone = new Phone();
+  static async wearing(plan = {}, { hasWidgets = false } = {}) {
+    const phone = Object.assign(new Phone(), { hasWidgets });
     afterThisTest(() => phone.kill());
     system.wakeApp = async (toScreen) => {
       if (toScreen) await phone.open();
       else phone.app ??= phone.startProcess();
       return phone.onScreen;
     };
+    system.isAppRunning = () => phone.app !== null;
+    launcher.wakeApp = system.wakeApp;
+    widgetKit.isAppInFront = () => phone.onScreen;
     await phone.open();
     await phone.signIn(plan);
     await phone.perform(tapIn(today('08:00')));
@@ -83,8 +89,16 @@ export class Phone {
     appState.setAppState('background');
     jest.requireActual('../support/network').answerCallsWith(this.server.answer);
     jest.requireActual('@/lib/alerts/start').startAlerts();
-    jest.requireActual('@/lib/outside/start').startOutsideTaps(null);
+    const { Linking } = jest.requireActual('react-native');
+    const linkListeners = [];
+    Linking.addEventListener = (_type, listener) => linkListeners.push(listener);
+    const widgets = this.hasWidgets ? jest.requireActual('@/components/widgets/phone-widgets').phoneWidgets : null;
+    jest.requireActual('@/lib/outside/start').startOutsideTaps(widgets);
     return {
+      Linking,
+      linkListeners,
+      ...jest.requireActual('@/app/+native-intent'),
+      ...jest.requireActual('@/lib/outside/reports'),
       ...appState,
       ...jest.requireActual('@/lib/alerts/tapped'),
       ...jest.requireActual('@/lib/store/state'),
@@ -117,12 +131,35 @@ export class Phone {
     jest.clearAllTimers();
     jest.setSystemTime(now);
     system.forgetApp();
+    iconMenu.forgetApp();
     [this.app, this.onScreen] = [null, false];
   }
 
   forceStop() {
     this.kill();
     system.forceStop();
+  }
+
+  /** The shade is emptied, and the triggers stay. */
+  restart() {
+    this.kill();
+    system.shown.clear();
+  }
+
+  /** Answers where the router goes. A link that starts the app is told both as its opening link and as an event. */
+  async followLink(url) {
+    const initial = !this.onScreen;
+    await this.open();
+    this.app.Linking.getInitialURL = async () => url;
+    const route = this.app.redirectSystemPath({ path: url, initial });
+    for (const listener of this.app.linkListeners) listener({ url });
+    await finishPromises();
+    return route;
+  }
+
+  /** What the screen is to say about the last press. */
+  get report() {
+    return this.app.usePressReport.getState();
   }
 
   async perform(edit) {

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
 import { localPushChannel } from '@/lib/alerts/push-channel';
-import { sendTestAlert } from '@/lib/domain/alerts/edits';
+import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 
+import { wornBetween } from '../../support/records';
 import { system } from '../support/fakes/@notifee/react-native';
 import { region } from '../support/fakes/expo-localization';
 import { Phone } from './phone';
@@ -24,6 +25,32 @@ test('a change gives its notice and its due alert at 09:00, with the app closed'
   phone.kill();
   await phone.waitUntil('2027-01-08T10:00Z');
   expect(sounded()).toEqual(['01-07T09:00 Change to aligner 2 tomorrow', '01-08T09:00 Change to aligner 2 today']);
+});
+
+test('the due alert can come at bedtime, and its button marks the change once with the app closed', async () => {
+  const phone = await Phone.wearing(CHANGE_ON_FRIDAY);
+  await phone.perform(changeReminderSettings({ changeMinuteOfDay: 22 * 60 }));
+  phone.kill();
+  await phone.waitUntil('2027-01-08T22:05Z');
+  expect(sounded()).toEqual(['01-07T09:00 Change to aligner 2 tomorrow', '01-08T22:00 Change to aligner 2 today']);
+  for (const time of ['2027-01-08T22:06Z', '2027-01-09T00:30Z']) {
+    phone.kill();
+    await phone.waitUntil(time);
+    await phone.press('Changed');
+  }
+  expect(phone.records.Stage.rows().flatMap(({ data }) => data.changedOn ?? [])).toEqual(['2027-01-08']);
+});
+
+test('the notice that the out time is used up makes no sound, and its button ends the break', async () => {
+  const phone = await Phone.wearing();
+  await phone.perform(() => [wornBetween('2027-01-06T00:00Z', '2027-01-06T06:20Z')]);
+  await phone.perform(tapOut());
+  phone.kill();
+  await phone.waitUntil('12:21');
+  const [notice] = system.shown.values();
+  expect([notice.title, phone.heard]).toEqual(['Today’s out time is used up', []]);
+  await phone.press('Back in', notice);
+  expect(phone.sessions.at(-1)).toBe('12:21-');
 });
 
 test('acceptance 11: six hours east, the next change reminder comes at 09:00 there', async () => {

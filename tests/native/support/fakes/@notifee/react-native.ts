@@ -21,6 +21,8 @@ const freshState = () => ({
   blockedChannels: new Set(),
   /** How late Android delivers an alarm that is not exact. */
   inexactDelay: 10 * 60_000,
+  /** Android may kill the process before the alarm's receiver has shown anything. WorkManager is not affected. */
+  missesAlarms: false,
   channels: new Map(),
   categories: new Map(),
   /** Notifee's list. `alarm` is null where the system has none behind the entry. */
@@ -32,12 +34,15 @@ const freshState = () => ({
   openedSettings: [],
   /** Resolves once the app can take an event, having started it if need be. Answers whether it is on screen. */
   wakeApp: async () => true,
+  isAppRunning: () => true,
 });
 
 let backgroundHandler;
 
-async function tell(type, notification, pressAction) {
-  const onScreen = await system.wakeApp(type === PRESS);
+async function tell(type, notification, pressAction, opensApp = false) {
+  // With scenes, iOS starts JavaScript only for an app that comes to the front.
+  if (!IS_ANDROID && !opensApp && !system.isAppRunning()) return;
+  const onScreen = await system.wakeApp(opensApp);
   const event = { type, detail: { notification, pressAction } };
   if (onScreen) library.default.emitter.emit(FOREGROUND_EVENT, event);
   else await backgroundHandler(event);
@@ -50,18 +55,21 @@ function present(notification) {
   if (IS_ANDROID && (!channel || system.blockedChannels.has(channel.id))) return false;
   const sounds = IS_ANDROID ? channel.sound && !(android.onlyAlertOnce && system.shown.has(id)) : ios.sound;
   if (sounds) system.sounded.push({ at: Date.now(), notification });
-  system.shown.set(id, notification);
+  if (!android?.timeoutAfter) system.shown.set(id, notification);
   return true;
 }
 
-function alarmFor({ timestamp, alarmManager }) {
+function alarmFor({ timestamp, alarmManager, interval }) {
   if (!IS_ANDROID) {
     // iOS keeps the date and time on the wall clock, to the second, and never fires one that has gone by.
     const second = timestamp - (timestamp % 1000);
     const wallTime = second + offsetAt(second, region.timeZone);
     return second > Date.now() ? () => wallTime - offsetAt(Date.now(), region.timeZone) : null;
   }
-  if (!EXACT_ALARM_TYPES.includes(alarmManager?.type)) return () => timestamp + system.inexactDelay;
+  if (interval) timestamp = Date.now() + interval * 60_000;
+  if (!alarmManager) return () => timestamp;
+  if (system.missesAlarms) return null;
+  if (!EXACT_ALARM_TYPES.includes(alarmManager.type)) return () => timestamp + system.inexactDelay;
   return system.exactAlarms ? () => timestamp : null;
 }
 
@@ -113,8 +121,9 @@ export const system = {
 
   /** Fires the alarms that are due by the clock. Only Android wakes a closed app to say so. */
   async fireDueAlarms() {
-    for (const [id, { notification, alarm }] of [...system.triggers]) {
+    for (const [id, { notification, trigger, alarm }] of [...system.triggers]) {
       if (!alarm || alarm() > Date.now() || !system.triggers.delete(id)) continue;
+      if (trigger.interval) nativeMethods.createTriggerNotification(notification, trigger);
       if (present(notification) && IS_ANDROID) await tell(DELIVERED, notification);
     }
   },
@@ -124,7 +133,7 @@ export const system = {
     const button = buttonTitle ? buttonsOf(notification).find(({ title }) => title === buttonTitle) : { id: 'default' };
     if (!button) throw new Error(`The notification has no button "${buttonTitle}".`);
     if (!notification.android?.ongoing) system.shown.delete(notification.id);
-    await tell(buttonTitle ? ACTION_PRESS : PRESS, notification, { id: button.id });
+    await tell(buttonTitle ? ACTION_PRESS : PRESS, notification, { id: button.id }, !buttonTitle || button.foreground);
   },
 
   forgetApp() {
@@ -162,6 +171,7 @@ export const {
   AndroidVisibility,
   AuthorizationStatus,
   EventType,
+  TimeUnit,
   TriggerType,
 } = library;
 

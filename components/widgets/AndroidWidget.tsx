@@ -1,0 +1,133 @@
+// The library calls these components as plain functions, where the hook that React Compiler adds would throw.
+'use no memo';
+
+import type { JSX } from 'react';
+import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
+
+import type { WidgetSize } from '@/lib/device/android-widget';
+import type { Glance, WornSoFar } from '@/lib/domain/outside/glance';
+import { radius, size, space } from '@/theme/tokens';
+
+import { NOTHING_TO_SHOW, type WidgetColors } from './look';
+
+/** From this width the figures go inside the ring, with the rest beside it. */
+const WIDE = 240;
+/** Below this height a narrow widget has no room for the ring. */
+const TALL = 156;
+const SMALL_RING = 36;
+const LARGEST_RING = 132;
+const FILL = { width: 'match_parent', height: 'match_parent' } as const;
+const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
+
+interface PartProps {
+  glance: Glance;
+  colors: WidgetColors;
+}
+
+/** A widget cannot grow or scroll, so its text keeps one size. TalkBack reads all of it. */
+function Words(props: { text: string; color: WidgetColors['ink']; fontSize: number; strong?: boolean }): JSX.Element {
+  const { text, color, fontSize, strong } = props;
+  const style = { color, fontSize, fontFamily: strong ? 'Inter_600SemiBold' : 'Inter_400Regular' };
+  return <TextWidget text={text} style={style} maxLines={1} truncate="END" allowFontScaling={false} />;
+}
+
+function Ring({ share, across, colors }: { share: number; across: number; colors: WidgetColors }): JSX.Element {
+  const around = 2 * Math.PI * 45;
+  const circle = '<circle cx="50" cy="50" r="45" fill="none" stroke-width="9"';
+  const dash = `stroke-dasharray="${(share * around).toFixed(1)} ${Math.ceil(around)}"`;
+  const arc = `${circle} stroke="${colors.ring}" stroke-linecap="round" ${dash} transform="rotate(-90 50 50)"/>`;
+  const track = `${circle} stroke="${colors.track}" stroke-opacity="0.5"/>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 100 100">${track}${share > 0 ? arc : ''}</svg>`;
+  return <SvgWidget svg={svg} style={{ width: across, height: across }} />;
+}
+
+/** The widget is a picture that Android renews every half hour at best, so the figure says when it was true. */
+function Figures({
+  worn,
+  colors,
+  isInRing,
+}: {
+  worn: WornSoFar;
+  colors: WidgetColors;
+  isInRing?: boolean;
+}): JSX.Element {
+  return (
+    <FlexWidget style={isInRing ? { ...FILL, ...CENTRED } : { marginLeft: space.sm }}>
+      <Words text={worn.text} color={colors.ink} fontSize={15} strong />
+      {isInRing && <Words text={worn.goal} color={colors.muted} fontSize={11} />}
+      <Words text={worn.asOf} color={colors.muted} fontSize={10} />
+    </FlexWidget>
+  );
+}
+
+function State({ glance, colors }: PartProps): JSX.Element {
+  return (
+    <FlexWidget>
+      <Words text={glance.title} color={colors.state} fontSize={15} strong />
+      <Words text={glance.since} color={colors.muted} fontSize={12} />
+    </FlexWidget>
+  );
+}
+
+function NextTap({ glance, colors, userId }: PartProps & { userId: string }): JSX.Element {
+  const shape = { width: 'match_parent', height: size.control, borderRadius: size.control / 2 } as const;
+  return (
+    <FlexWidget
+      clickAction={glance.next}
+      clickActionData={{ userId }}
+      accessibilityLabel={glance.button}
+      style={{ ...shape, ...CENTRED, backgroundColor: colors.button }}
+    >
+      <Words text={glance.button} color={colors.onButton} fontSize={15} strong />
+    </FlexWidget>
+  );
+}
+
+export interface AndroidWidgetProps extends WidgetSize {
+  wearer: { userId: string; glance: Required<Glance> } | null;
+  colors: WidgetColors;
+}
+
+export function AndroidWidget({ wearer, colors, width, height }: AndroidWidgetProps): JSX.Element {
+  const card = { ...FILL, padding: space.md, borderRadius: radius.card, backgroundColor: colors.ground };
+  if (!wearer) {
+    return (
+      <FlexWidget clickAction="OPEN_APP" accessibilityLabel={NOTHING_TO_SHOW} style={{ ...card, ...CENTRED }}>
+        <TextWidget
+          text={NOTHING_TO_SHOW}
+          style={{ color: colors.ink, fontSize: 15, fontFamily: 'Inter_600SemiBold', textAlign: 'center' }}
+        />
+      </FlexWidget>
+    );
+  }
+
+  const { glance, userId } = wearer;
+  const { worn } = glance;
+  const spoken = `${glance.title}. ${glance.since}. Worn ${worn.text}, ${worn.goal}, ${worn.asOf}.`;
+  const isWide = width >= WIDE;
+  const across = Math.min(height - 2 * space.md, LARGEST_RING, width / 2 - space.md);
+  return (
+    <FlexWidget
+      clickAction="OPEN_APP"
+      accessibilityLabel={spoken}
+      style={{ ...card, flexDirection: 'row', alignItems: 'center' }}
+    >
+      {isWide && (
+        <OverlapWidget style={{ width: across, height: across, marginRight: space.md }}>
+          <Ring share={worn.share} across={across} colors={colors} />
+          <Figures worn={worn} colors={colors} isInRing />
+        </OverlapWidget>
+      )}
+      <FlexWidget style={{ flex: 1, height: isWide ? across : 'match_parent', justifyContent: 'space-between' }}>
+        <State glance={glance} colors={colors} />
+        {!isWide && height >= TALL && (
+          <FlexWidget style={{ flexDirection: 'row', alignItems: 'center' }}>
+            <Ring share={worn.share} across={SMALL_RING} colors={colors} />
+            <Figures worn={worn} colors={colors} />
+          </FlexWidget>
+        )}
+        <NextTap glance={glance} colors={colors} userId={userId} />
+      </FlexWidget>
+    </FlexWidget>
+  );
+}
