@@ -1,8 +1,4 @@
-import DateTimePicker, {
-  DateTimePickerAndroid,
-  type AndroidNativeProps,
-  type DateTimePickerEvent,
-} from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
@@ -42,9 +38,7 @@ function SystemPicker({ mode, text, value, minimumDate, maximumDate, onPick, ...
     minimumDate,
     maximumDate,
     timeZoneName: PICKER_ZONE,
-    onChange({ type }: DateTimePickerEvent, picked?: Date): void {
-      if (type === 'set' && picked) onPick(wallTimeAt(picked.getTime(), PICKER_ZONE));
-    },
+    onValueChange: (_event: unknown, picked: Date): void => onPick(wallTimeAt(picked.getTime(), PICKER_ZONE)),
   };
   const show = (): void => {
     Keyboard.dismiss();

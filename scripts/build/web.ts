@@ -4,6 +4,7 @@ import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
 import { filesUnder, run } from '../project';
+import { trimFonts } from './fonts';
 import { addServiceWorker } from './offline';
 
 export const WEB_INPUTS = [
@@ -24,6 +25,7 @@ async function writeCompressedCopies(file: string, quick: boolean): Promise<void
 export async function buildWeb(folder: string, quick: boolean): Promise<void> {
   run('expo', ['export', '--platform', 'web', '--output-dir', folder]);
   await rm(path.join(folder, 'metadata.json'));
+  await trimFonts(folder);
   await addServiceWorker(folder);
   const compressible = filesUnder(folder).filter((file) => COMPRESSIBLE.test(file));
   await Promise.all(compressible.map((file) => writeCompressedCopies(file, quick)));

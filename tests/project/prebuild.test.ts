@@ -6,14 +6,19 @@ import { before, describe, test } from 'node:test';
 import plist from '@expo/plist';
 import { AndroidConfig } from 'expo/config-plugins';
 
+import appConfig from '../../app.config';
+import { expo } from '../../app.json';
 import { dependencies, devDependencies } from '../../package.json';
 import { ROOT, run } from '../../scripts/project';
 import { copyProject } from '../support/copy-project';
+
+const APP_ID = 'app.alignertracker.builder';
 
 describe('the native projects that prebuild writes', () => {
   const copy = copyProject();
   const read = (file) => readFileSync(path.join(copy, file), 'utf8');
   const gradleProperty = (name) => read('android/gradle.properties').match(`\n${name}=(.*)`)?.[1];
+  const readPlist = (file) => JSON.parse(JSON.stringify(plist.parse(read(`ios/${file}`))));
   let manifest;
 
   before(async () => {
@@ -21,6 +26,7 @@ describe('the native projects that prebuild writes', () => {
     const template = path.join(ROOT, 'node_modules/expo/template.tgz');
     run('expo', ['prebuild', '--no-install', '--template', template], {
       cwd: copy,
+      env: { IOS_APP_ID: APP_ID, IOS_TIME_SENSITIVE: '' },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     const file = path.join(copy, 'android/app/src/main/AndroidManifest.xml');
@@ -57,7 +63,7 @@ describe('the native projects that prebuild writes', () => {
 
   test('no library can bring back the microphone, reading storage or drawing over other apps', () => {
     const removed = permissions((entry) => entry['tools:node'] === 'remove');
-    for (const name of ['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'])
+    for (const name of ['RECORD_AUDIO', 'READ_EXTERNAL_STORAGE', 'READ_MEDIA_IMAGES', 'SYSTEM_ALERT_WINDOW'])
       assert.ok(removed.includes(name), name);
   });
 
@@ -83,7 +89,7 @@ describe('the native projects that prebuild writes', () => {
   });
 
   test("iOS explains each permission in the app's own words, and has no microphone", () => {
-    const usage = Object.entries(plist.parse(read('ios/AlignerTracker/Info.plist'))).filter(([key]) =>
+    const usage = Object.entries(readPlist('AlignerTracker/Info.plist')).filter(([key]) =>
       key.endsWith('UsageDescription'),
     );
     assert.deepEqual(usage.map(([key]) => key.slice('NS'.length, -'UsageDescription'.length)).sort(), [
@@ -100,19 +106,48 @@ describe('the native projects that prebuild writes', () => {
     for (const [key, wording] of usage) assert.match(wording, /^Aligner Tracker /, key);
   });
 
-  test('iOS may send time-sensitive alerts, and has no push entitlement', () => {
-    assert.deepEqual(
-      { ...plist.parse(read('ios/AlignerTracker/AlignerTracker.entitlements')) },
-      {
-        'com.apple.developer.usernotifications.time-sensitive': true,
-      },
+  test('a free Apple ID can sign the app and its widgets, whose one entitlement is the group that they share', () => {
+    for (const target of ['AlignerTracker', 'ExpoWidgetsTarget']) {
+      assert.deepEqual(readPlist(`${target}/${target}.entitlements`), {
+        'com.apple.security.application-groups': [`group.${APP_ID}`],
+      });
+    }
+    const ids = read('ios/AlignerTracker.xcodeproj/project.pbxproj').match(
+      /(?<=PRODUCT_BUNDLE_IDENTIFIER = "?)[\w.]+/g,
     );
+    assert.deepEqual([...new Set(ids)].sort(), [APP_ID, `${APP_ID}.widgets`]);
+  });
+
+  test('iOS starts the app from a scene, which it requires from version 27', () => {
+    const { UISceneConfigurations } = readPlist('AlignerTracker/Info.plist').UIApplicationSceneManifest;
+    const [scene] = UISceneConfigurations.UIWindowSceneSessionRoleApplication;
+    assert.equal(scene.UISceneDelegateClassName, 'EXExpoAppSceneDelegate');
+    assert.doesNotMatch(read('ios/AlignerTracker/AppDelegate.swift'), /startReactNative/);
+  });
+
+  test("an Android release is signed with the builder's key", () => {
+    const gradle = read('android/app/build.gradle');
+    assert.equal(gradle.match(/(?<=signingConfig signingConfigs\.)\w+/g).at(-1), 'release');
+    assert.match(gradle, /release \{\s+storeFile file\(System.getenv\('ANDROID_KEYSTORE'\)/);
+  });
+
+  test('releases leave it to the app to say which servers may use plain HTTP', () => {
+    assert.equal(manifest.application[0].$['android:usesCleartextTraffic'], 'true');
+    // iOS ignores this key if NSAllowsLocalNetworking stands beside it.
+    assert.deepEqual(readPlist('AlignerTracker/Info.plist').NSAppTransportSecurity, { NSAllowsArbitraryLoads: true });
   });
 });
 
-for (const [platform, expoPlatform] of [
-  ['android', 'android'],
-  ['ios', 'apple'],
+test('a paid Apple account can ask for Time Sensitive alerts', () => {
+  process.env.IOS_TIME_SENSITIVE = '1';
+  assert.deepEqual(appConfig({ config: expo }).ios.entitlements, {
+    'com.apple.developer.usernotifications.time-sensitive': true,
+  });
+});
+
+for (const [platform, expoPlatform, notForIt] of [
+  ['android', 'android', []],
+  ['ios', 'apple', ['expo-status-bar', 'react-native-android-widget']],
 ]) {
   test(`autolinking finds every library with native code for ${platform}, devDependencies included`, () => {
     const ask = (...args) => JSON.parse(run('expo-modules-autolinking', [...args, '--json'], { stdio: 'pipe' }));
@@ -128,7 +163,7 @@ for (const [platform, expoPlatform] of [
     assert.ok(native.includes('@notifee/react-native'));
     assert.deepEqual(
       native.filter((name) => !linked.includes(name)),
-      [],
+      notForIt,
     );
   });
 }

@@ -20,10 +20,10 @@ function onFace() {
   return moment.tz(showing.value, showing.timeZoneName ?? PHONE_ZONE);
 }
 
-function report(type, date) {
-  const { onChange } = showing;
+function report(handlerName, date) {
+  const handler = showing[handlerName];
   if (Platform.OS === 'android') showing = null;
-  onChange({ type, nativeEvent: { timestamp: date.getTime() } }, date);
+  handler?.({ nativeEvent: { timestamp: date.getTime() } }, date);
 }
 
 /** The wearer's side of the picker. Dates read `2027-01-06` and times `14:30`. */
@@ -33,9 +33,9 @@ export const systemPicker = {
     const [first, second, third] = text.split(/[-:]/).map(Number);
     const parts =
       showing?.mode === 'date' ? { year: first, month: second - 1, date: third } : { hour: first, minute: second };
-    report('set', onFace().set(parts).toDate());
+    report('onValueChange', onFace().set(parts).toDate());
   },
-  cancel: () => report('dismissed', showing.value),
+  cancel: () => report('onDismiss', showing.value),
 };
 
 export const DateTimePickerAndroid = {
