@@ -1,11 +1,12 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-import { AlertReachBanner } from '@/components/alerts/AlertReachBanner';
-import { OutTimerCard } from '@/components/alerts/OutTimerCard';
+import { AppointmentNotice } from '@/components/calendar/AppointmentNotice';
 import { TreatmentCard } from '@/components/plan/TreatmentCard';
 import { StorageNotices } from '@/components/shell/StorageNotices';
-import { formatDate, formatZone } from '@/lib/domain/time/format';
 import { useConventions } from '@/hooks/useClock';
+import { formatDate, formatZone } from '@/lib/domain/time/format';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { wornNoun } from '@/lib/domain/treatment/wording';
 import { type Outlook, outlookOf, reachLine } from '@/lib/domain/wear/outlook';
 import type { WearView } from '@/lib/domain/wear/view';
 
@@ -13,7 +14,7 @@ import { GoalRing } from './GoalRing';
 import { QuickLinks } from './QuickLinks';
 import { SinceLine } from './SinceLine';
 import { TodayCard } from './TodayCard';
-import { useWearQuestion } from './useWearQuestion';
+import { UnderToggle } from './UnderToggle';
 import { WearToggle } from './WearToggle';
 import { WeekGlance } from './WeekGlance';
 
@@ -22,6 +23,7 @@ function LowerCards({ view }: { view: WearView }): ReactNode {
   return (
     <>
       <TodayCard outlook={outlook} />
+      <AppointmentNotice />
       <TreatmentCard />
       <QuickLinks logDate={outlook.day.date} />
       <WeekGlance view={view} />
@@ -40,12 +42,10 @@ export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook 
   return (
     <>
       <GoalRing day={day} isOut={state.side === 'out'} note={zoneNote ?? undefined} />
-      <WearToggle side={state.side} />
+      <WearToggle side={state.side} noun={wornNoun(treatmentOn(view.treatment, view.today).series)} />
       <SinceLine view={view} state={state} />
       <StorageNotices />
-      {useWearQuestion(view)}
-      <OutTimerCard note={reachLine(outlook)} />
-      <AlertReachBanner />
+      <UnderToggle view={view} timerNote={reachLine(outlook)} />
       {laterView && <LowerCards view={laterView} />}
     </>
   );

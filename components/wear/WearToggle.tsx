@@ -43,7 +43,7 @@ function Side({ side, saved, shown, onPress }: SideProps): ReactNode {
 }
 
 /** Moves under the thumb without waiting for the disk, and moves back if the tap could not be saved. */
-export function WearToggle({ side: saved }: { side: WearState['side'] }): ReactNode {
+export function WearToggle({ side: saved, noun }: { side: WearState['side']; noun: string }): ReactNode {
   const [shown, show] = useOptimistic(saved);
   // The store decides whether a tap changes anything: another tab may be ahead of this screen.
   const press = (side: keyof typeof SIDES): void => {
@@ -56,7 +56,7 @@ export function WearToggle({ side: saved }: { side: WearState['side'] }): ReactN
     });
   };
   return (
-    <View role="radiogroup" aria-label="Your aligners are" style={useStyles().toggle}>
+    <View role="radiogroup" aria-label={`Your ${noun} are`} style={useStyles().toggle}>
       <Side side="in" saved={saved} shown={shown} onPress={press} />
       <Side side="out" saved={saved} shown={shown} onPress={press} />
     </View>

@@ -60,13 +60,62 @@ test('a break splits a session, “I wore them” closes it, and a delete asks f
 
   await page.getByRole('button', { name: 'I wore them' }).click();
   await expect(page.getByTestId('day-worn')).toHaveText('7 h 00 m');
-  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.getByTestId('undo-edit').click();
   await expect(page.getByTestId('day-worn')).toHaveText('5 h 40 m');
 
   await page.getByTestId('session-row').first().click();
   await page.getByTestId('delete-session').click();
   await page.getByTestId('confirm-yes').click();
   await expect(page.getByTestId('day-worn')).toHaveText('1 h 40 m');
+});
+
+test('22:00 to 07:00 in today’s log is last night, and both days are shown before it is saved', async ({
+  app,
+  page,
+}) => {
+  await app.open('/log/2026-11-02');
+  await page.getByTestId('add-wear').click();
+  await typeTimes(page, '22:00', '07:00');
+  await expect(page.getByTestId('day-change')).toHaveText([/Sun 1 Nov0 h 00 m.*2 h 00 m/, /Today0 h 00 m.*7 h 00 m/]);
+  await page.getByTestId('save-session').click();
+  await expect(page.getByTestId('session-row')).toHaveText([/Sun 22:00 – 07:00/]);
+});
+
+test('a double tap on “I wore them” closes one break, and a fumble is listed as none', async ({
+  app,
+  page,
+  account,
+}) => {
+  const times = ['06:00', '07:00', '07:30', '09:00', '09:30', '11:00', '11:00:02', '14:50'].map(
+    (time) => `2026-11-02T${time}Z`,
+  );
+  await account.seed([0, 2, 4, 6].map((index) => wornBetween(times[index], times[index + 1])));
+  await app.open('/log/2026-11-02');
+  await expect(page.getByTestId('break-row')).toHaveText([/Out 30 m/, /Out 30 m/, /Out 10 m so far/]);
+  const { x, y } = await page.getByRole('button', { name: 'I wore them' }).first().boundingBox();
+  await page.mouse.click(x + 20, y + 20);
+  await page.waitForTimeout(100);
+  await page.mouse.click(x + 20, y + 20);
+  await expect(page.getByTestId('undo-bar')).toContainText(/7 h 49 m.*8 h 19 m/);
+  await expect(page.getByTestId('break-row')).toHaveCount(2);
+});
+
+test('wear added to a day spent elsewhere takes that zone, which the form names and can change', async ({
+  app,
+  page,
+  account,
+}) => {
+  await account.seed([wornBetween('2026-10-18T12:00Z', '2026-10-19T02:00Z', 'America/New_York')]);
+  await app.open('/log/2026-10-19');
+  await page.getByTestId('add-wear').click();
+  await expect(page.getByText('Times are in New York time.')).toBeVisible();
+  await typeTimes(page, '08:00', '12:00');
+  await page.getByTestId('change-zone').click();
+  await page.getByTestId('fixed-zone').click();
+  await page.getByTestId('fixed-zone-search').fill('Chicago');
+  await page.getByTestId('fixed-zone-America/Chicago').click();
+  await page.getByTestId('save-session').click();
+  await expect(page.getByTestId('session-row')).toHaveText([/08:00 – 12:00.*Chicago time/]);
 });
 
 test('a missed day, reached by the picker, is filled in from its breaks', async ({ app, page }) => {
@@ -76,7 +125,7 @@ test('a missed day, reached by the picker, is filled in from its breaks', async 
   await expect(page.getByText('This day is 25 h long, as the clocks go back.')).toBeVisible();
   await page.getByTestId('fill-day').click();
   await page.getByTestId('break-2-minutes').fill('٦٠');
-  await expect(page.getByTestId('filled-total')).toHaveText('23 h 00 m');
+  await expect(page.getByTestId('day-after')).toHaveText('23 h 00 m');
   await expectAccessible(page);
   await page.getByRole('button', { name: 'Save', exact: true }).click();
   await expect(page.getByTestId('day-worn')).toHaveText('23 h 00 m');

@@ -9,6 +9,7 @@ import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { useWearView } from '@/hooks/useWearView';
+import { looksForgotten } from '@/lib/domain/alerts/countdown';
 import { formatDate } from '@/lib/domain/time/format';
 import { headlineOf, outlookOf } from '@/lib/domain/wear/outlook';
 
@@ -19,17 +20,15 @@ export default function TodayScreen(): ReactNode {
   const view = useWearView();
   const { width, fontScale } = useWindowDimensions();
   const today = formatDate(useToday(), width < LONG_DATE_WIDTH * fontScale ? 'withWeekday' : 'long', useConventions());
-  const isOverLimit = useMinutesSince(useCurrentBreak()?.limitAt ?? Infinity) >= 0;
+  const running = useCurrentBreak();
+  const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
   const outlook = view && outlookOf(view);
+  // So long after an Out they are probably back in, and the question below will settle it.
+  const wasAway = view && running && looksForgotten(running, view.now);
+  const headline = wasAway ? 'Welcome back.' : outlook && headlineOf(outlook, isOverLimit);
   return (
     <Screen backdrop={outlook?.state.side === 'out' ? 'clay' : 'sage'}>
-      <TitleBlock
-        sentence
-        eyebrow={today}
-        title={outlook ? headlineOf(outlook, isOverLimit) : 'Welcome.'}
-        pageTitle="Today"
-        trailing={<SyncBadge />}
-      />
+      <TitleBlock sentence eyebrow={today} title={headline ?? 'Welcome.'} pageTitle="Today" trailing={<SyncBadge />} />
       <NeedsPlan>{view && outlook && <Dashboard view={view} outlook={outlook} />}</NeedsPlan>
     </Screen>
   );

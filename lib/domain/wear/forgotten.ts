@@ -8,7 +8,7 @@ import { treatmentOn } from '../treatment/day';
 import { confirmedUntil, isUnconfirmed, LONG_SESSION } from './certainty';
 import type { Stretch } from './day';
 import { edgesOf, reachOf, wearDateAt } from './day-edges';
-import { CLOCK_SLACK, tapsSince } from './events';
+import { CLOCK_SLACK, type Tap, tapsSince } from './events';
 import { LONGEST_MEAL } from './fill';
 import { type Break, gapsBetween } from './gaps';
 import { SUSPECT_GAP } from './habits';
@@ -42,8 +42,9 @@ export interface Forgotten extends Stretch {
 export const lengthOf = (stretches: Stretch[]): number => stretches.reduce((sum, { from, to }) => sum + to - from, 0);
 
 /** Leaves out pauses and time off, and the nights that had wear or have yet to pass. */
-function describe(view: WearView, side: Side, session: Session, { from, to }: Stretch): Forgotten {
-  const { treatment, now } = view;
+function describe(view: WearView, found: Pick<Forgotten, 'side' | 'session' | 'from' | 'to' | 'isRunning'>): Forgotten {
+  const { treatment } = view;
+  const { side, session, from, to } = found;
   const zone = view.fixedZone ?? session.zone;
   const dates = eachDate(wearDateAt(treatment, from, zone), wearDateAt(treatment, to - 1, zone));
   const parts = dates.flatMap((date): ForgottenPart[] => {
@@ -53,30 +54,32 @@ function describe(view: WearView, side: Side, session: Session, { from, to }: St
     const isOnlyDaytime = byNight && side === 'out' && (from > start || to < end - REST_OF_NIGHT);
     return notCounted || isOnlyDaytime || part.from >= part.to ? [] : [part];
   });
-  return { side, session, from, to, isRunning: to === now, zone, repeats: [], parts };
+  return { ...found, zone, repeats: [], parts };
 }
 
 function longIn(view: WearView, session: Session): Forgotten[] {
   const isCovered = session.countedFrom === session.countedTo;
   if (isCovered || !isUnconfirmed(session, view.now)) return [];
-  return [describe(view, 'in', session, { from: confirmedUntil(session), to: Math.min(session.end, view.now) })];
+  const stretch = { from: confirmedUntil(session), to: Math.min(session.end, view.now) };
+  return [describe(view, { side: 'in', session, ...stretch, isRunning: session.end === Infinity })];
 }
 
 function longOut(records: Records, view: WearView, { start, end, before, after }: Break): Forgotten[] {
   if (end - start < LONGEST_MEAL) return [];
   const { notWornUntilUtc, source, outEventId } = before.data;
   const from = Math.max(start, notWornUntilUtc ? fromIso(notWornUntilUtc) : start);
-  let to = end;
+  let freshOut: Tap | undefined;
   let shortest = (source === 'toggle' || outEventId) && from === start ? SUSPECT_GAP : DAY;
   if (!after) {
     // A longer limit or a snooze says that the wearer knows that they are out.
     if (view.now < (currentBreak(records)?.alertAt ?? start) + HOUR) return [];
     if (from === start) shortest = LONGEST_MEAL;
     // A fresh Out on top of the old one is where the present break really began.
-    to = tapsSince(records, end - LONGEST_MEAL).findLast(({ side, data }) => side === 'out' && data.repeat)?.at ?? end;
+    freshOut = tapsSince(records, end - LONGEST_MEAL).findLast(({ side, data }) => side === 'out' && data.repeat);
   }
+  const to = freshOut?.at ?? end;
   if (to - from < shortest) return [];
-  const forgotten = describe(view, 'out', before, { from, to });
+  const forgotten = describe(view, { side: 'out', session: before, from, to, isRunning: !after && !freshOut });
   return lengthOf(forgotten.parts) >= shortest ? [forgotten] : [];
 }
 

@@ -1,1 +1,0 @@
-export { useReachQuestion as AlertReachBanner } from './useReachQuestion';

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+
+import { OutTimerCard } from '@/components/alerts/OutTimerCard';
+import { useReachQuestion } from '@/components/alerts/useReachQuestion';
+import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
+import { useBackupQuestion } from '@/components/transfer/useBackupQuestion';
+import { useCurrentBreak } from '@/hooks/useCurrentBreak';
+import type { WearView } from '@/lib/domain/wear/view';
+
+import { useWearQuestion } from './useWearQuestion';
+
+/** The running break, and the one question that matters most just now. The others wait until it is answered. */
+export function UnderToggle({ view, timerNote }: { view: WearView; timerNote: string }): ReactNode {
+  const aboutWear = useWearQuestion(view);
+  const aboutTreatment = useTreatmentQuestion();
+  const aboutAlerts = useReachQuestion();
+  const aboutBackup = useBackupQuestion();
+  // During a break, an alert that cannot reach the wearer is the more pressing.
+  const others = useCurrentBreak() ? [aboutAlerts, aboutTreatment] : [aboutTreatment, aboutAlerts, aboutBackup];
+  return (
+    <>
+      {aboutWear}
+      <OutTimerCard note={timerNote} />
+      {aboutWear ? null : others.find(Boolean)}
+    </>
+  );
+}

@@ -1,0 +1,92 @@
+import { expect, expectAccessible, test, wornBetween } from './support';
+
+test.use({ now: '2026-06-15T10:00+01:00', plan: { startDate: '2026-06-08', countFrom: 'first-log' } });
+
+const at = (day, time) => `2026-06-${String(day).padStart(2, '0')}T${time}+01:00`;
+
+/** Out for 40 minutes at 12:30 and an hour at 19:00, from Monday to the Out on Friday evening. */
+const WORKING_WEEK = [8, 9, 10, 11, 12].flatMap((day) => [
+  wornBetween(day === 8 ? at(8, '00:00') : at(day - 1, '20:00'), at(day, '12:30')),
+  wornBetween(at(day, '13:10'), at(day, '19:00')),
+]);
+
+test('an Out left from Friday to Monday is mended by one answer, which syncs and can be undone elsewhere', async ({
+  app,
+  page,
+  account,
+  secondDevice,
+}) => {
+  await account.seed(WORKING_WEEK);
+  await app.open('/');
+  await expect(page.getByTestId('long-gap')).toContainText('No taps since Fri 19:00');
+  await expect(page.getByTestId('answer-usual')).toContainText('About 22 h 20 m a day');
+  await expect(page.getByRole('button', { name: /Snooze/ })).toHaveCount(0);
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'My usual days' }).click();
+  await expect(page.getByTestId('day-after')).toHaveText(['22 h 20 m', '22 h 20 m', '22 h 20 m', '10 h 00 m']);
+  await expect(page.getByTestId('wear-in')).toBeChecked();
+  await expectAccessible(page);
+  await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
+  const log = await secondDevice.open('/log/2026-06-13');
+  await expect(log.getByText('100% of 22 h · goal met · estimated')).toBeVisible();
+
+  await page.getByRole('link', { name: 'Wear log', exact: true }).click();
+  await page.getByTestId('undo-edit').click();
+  await expect(page.getByTestId('day-worn')).toHaveText('0 h 00 m');
+});
+
+test('a second In asks when they came out, and suggests the usual lunch', async ({ app, page, account }) => {
+  await account.seed([...WORKING_WEEK, wornBetween(at(15, '08:00'), null)]);
+  await page.clock.setSystemTime(at(15, '13:20'));
+  await app.open('/');
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByTestId('missing-tap')).toContainText('When did they come out?');
+  await expect(page.getByTestId('long-gap')).toBeHidden();
+  await expect(page.getByTestId('accept-likely-time')).toHaveText('12:40 · 40 m out');
+  await page.getByTestId('other-time').click();
+  await page.getByTestId('tap-time').fill('13:00');
+  await page.getByTestId('save-tap-time').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('5 h 00 m');
+  await expect(page.getByTestId('long-gap')).toBeVisible();
+});
+
+test('a morning time for last night’s In asks when they came out, and erases no night', async ({
+  app,
+  page,
+  account,
+}) => {
+  await account.seed([wornBetween(at(14, '22:00'), null)]);
+  await app.open('/');
+  await page.getByTestId('repair-tap').click();
+  await page.getByTestId('in-time').fill('08:00');
+  await expect(page.getByText('When did they come out?')).toBeVisible();
+  await page.getByTestId('between-time').fill('07:40');
+  await page.getByTestId('save-in-time').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('9 h 40 m');
+});
+
+test('an Out and an In typed the morning after make a break today', async ({ app, page, account }) => {
+  await account.seed([wornBetween(at(14, '19:30'), null)]);
+  await app.open('/');
+  await page.getByTestId('repair-tap').click();
+  await page.getByTestId('out-time').fill('07:30');
+  await page.getByTestId('in-time').fill('08:00');
+  await page.getByTestId('save-in-time').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('9 h 30 m');
+});
+
+test('a session from a clock that ran ahead holds up no tap, and is moved to its real time', async ({
+  app,
+  page,
+  account,
+}) => {
+  await account.seed([wornBetween('2026-07-15T07:00+01:00', '2026-07-15T09:00+01:00')]);
+  await app.open('/');
+  await expect(page.getByTestId('future-tap')).toBeVisible();
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByText('In since 10:00')).toBeVisible();
+  await page.getByTestId('retime-taps').click();
+  await page.getByTestId('save-tap-time').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('2 h 00 m');
+  await expect(page.getByTestId('future-tap')).toBeHidden();
+});

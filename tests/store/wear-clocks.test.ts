@@ -1,0 +1,77 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { DAY, MINUTE } from '@/lib/domain/time/units';
+import { wearState } from '@/lib/domain/wear/history';
+import { correctMistimedTaps, mistimedTaps, pressedAt, tapIn, tapOut } from '@/lib/domain/wear/taps';
+import { dayTotals } from '@/lib/domain/wear/totals';
+
+import { wornBetween } from '../support/records';
+import { TestDevice } from './support/device';
+
+const wornMinutes = ({ view }, first, last) => dayTotals(view, first, last).map(({ wornMs }) => wornMs / MINUTE);
+const waiting = (device) => mistimedTaps(device.records, device.now).map(({ side, at }) => [side, at]);
+
+async function lunchOn(device, ...days) {
+  for (const day of days) {
+    await device.at(`2026-06-${day}T13:00Z`).perform(tapOut());
+    assert.equal(wearState(device.records.history).since, device.now);
+    await device.at('14:00').perform(tapIn());
+  }
+}
+
+async function wearing() {
+  const device = await TestDevice.withPlan({ now: '2026-06-11T00:00Z' });
+  await device.perform(tapIn());
+  return device;
+}
+
+for (const [name, error] of [
+  ['ahead', 3 * DAY],
+  ['behind', -3 * DAY],
+]) {
+  test(`an Out on a clock three days ${name} is set aside, moves no later tap, and can be put right`, async () => {
+    const device = await wearing();
+    const trueTime = device.instant('08:00');
+    device.now = trueTime + error;
+    await device.perform(tapOut());
+    await device.at('2026-06-11T08:30Z').perform(tapIn());
+    await lunchOn(device, 11, 12, 13, 14, 15);
+    assert.deepEqual(wornMinutes(device, '2026-06-11', '2026-06-14'), [1380, 1380, 1380, 1380]);
+    assert.deepEqual(waiting(device), [['out', trueTime + error]]);
+
+    await device.perform(correctMistimedTaps(-error));
+    assert.deepEqual(wornMinutes(device, '2026-06-11', '2026-06-14'), [1350, 1380, 1380, 1380]);
+    assert.deepEqual(waiting(device), []);
+  });
+}
+
+test('a clock that falls days behind leaves the days that it lands in alone', async () => {
+  const device = await wearing();
+  await lunchOn(device, 11, 12, 13, 14, 15);
+  const { history } = device.records;
+  await device.at('2026-06-12T19:00Z').perform(tapOut());
+  assert.equal(device.records.history, history);
+  await device.at('2026-06-15T20:00Z').perform(correctMistimedTaps(null));
+  assert.deepEqual([device.records.history, waiting(device)], [history, []]);
+});
+
+test('a session in the future with no events holds up no tap, and can be moved to its real day', async () => {
+  const device = await TestDevice.withPlan();
+  await device.perform(() => [wornBetween('2026-07-11T08:00Z', '2026-07-11T10:00Z')]);
+  await device.perform(tapIn());
+  await device.at('13:00').perform(tapOut());
+  assert.deepEqual(device.times, ['12:00-13:00']);
+  await assert.rejects(device.perform(correctMistimedTaps(0)), /future/);
+  await device.perform(correctMistimedTaps(-30 * DAY));
+  assert.deepEqual(device.times, ['08:00-10:00', '12:00-13:00']);
+});
+
+test('presses that arrive late, twice and out of order each count once, at their own time', async () => {
+  const device = await wearing();
+  const [out, backIn] = [pressedAt('out', device.instant('08:00')), pressedAt('in', device.instant('08:30'))];
+  await lunchOn(device, 11);
+  for (const press of [backIn, out, out, backIn]) await device.perform(press);
+  assert.deepEqual(device.times, ['00:00-08:00', '08:30-13:00', '14:00-']);
+  assert.equal(device.records.WearEvent.rows().length, 5);
+});
