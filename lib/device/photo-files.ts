@@ -1,5 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { appendToFile } from './append-to-file';
+
 /** Each wearer's photos on this device, as ciphertext. */
 export interface PhotoFiles {
   ids(userId: string): Promise<string[]>;
@@ -38,10 +40,8 @@ export const photoFiles: PhotoFiles = {
   async write(userId, id, bytes) {
     const [draft, file] = [new File(folderOf(userId), UNFINISHED), new File(folderOf(userId), id)];
     draft.create({ intermediates: true, overwrite: true });
-    draft.write(bytes);
-    // A move refuses to replace a file.
-    discard(file);
-    draft.move(file);
+    appendToFile(draft, bytes);
+    draft.moveSync(file, { overwrite: true });
   },
 
   remove: async (userId, id) => discard(new File(folderOf(userId), id)),

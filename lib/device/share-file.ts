@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 
+import { appendToFile } from './append-to-file';
 import { newId } from './random';
 
 export interface FileLabel {
@@ -61,7 +62,7 @@ export function startSharedFile({ name, mimeType }: FileLabel): GrowingFile {
   }
 
   return {
-    append: (piece) => file.write(piece, { append: true }),
+    append: (piece) => appendToFile(file, piece),
     discard,
     share() {
       if (Platform.OS !== 'ios') return handOver();

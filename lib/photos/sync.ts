@@ -43,12 +43,10 @@ export function flushPhotoUploads(): Promise<void> {
 }
 
 /** The photos that a sign-out would lose, because the server is not known to hold them or has no copy of their key. */
-export async function countPhotosNotUploaded(): Promise<number> {
-  const { account } = useTracker.getState();
-  if (!account) return 0;
-  const { store } = account;
+export async function countPhotosNotUploaded(store = useTracker.getState().account?.store): Promise<number> {
+  if (!store) return 0;
   const waiting = await photosToUpload(store);
-  const keyring = await readKeyring(account.records.userId).catch(() => ({}));
+  const keyring = await readKeyring(store.snapshot.records.userId).catch(() => ({}));
   const keyless = photosWithoutPassphrase(store.snapshot.records, keyring).map(({ id }) => id);
   return new Set([...waiting, ...keyless]).size + useUnsaved.getState().photos.length;
 }

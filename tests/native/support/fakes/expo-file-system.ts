@@ -35,6 +35,44 @@ class Entry {
   }
 }
 
+class FileHandle {
+  offset = 0;
+
+  constructor(path) {
+    this.path = path;
+  }
+
+  get content() {
+    if (this.offset === null) throw new Error('The file handle is closed.');
+    return fileSystem.files.get(this.path);
+  }
+
+  get size() {
+    return this.content.length;
+  }
+
+  readBytes(length) {
+    const piece = this.content.slice(this.offset, this.offset + length);
+    this.offset += piece.length;
+    return piece;
+  }
+
+  writeBytes(bytes) {
+    const fitting = fileSystem.isFull ? bytes.subarray(0, bytes.length >> 1) : bytes;
+    const [before, after] = [
+      this.content.subarray(0, this.offset),
+      this.content.subarray(this.offset + fitting.length),
+    ];
+    putFile(this.path, Buffer.concat([before, fitting, after]));
+    this.offset += fitting.length;
+    if (fileSystem.isFull) throw new Error('No space left on device');
+  }
+
+  close() {
+    this.offset = null;
+  }
+}
+
 export class File extends Entry {
   get uri() {
     return this.path;
@@ -50,13 +88,6 @@ export class File extends Entry {
     putFile(this.path, []);
   }
 
-  write(content, { append = false } = {}) {
-    needFolder(parentOf(this.path));
-    const bytes = Buffer.concat([(append && fileSystem.files.get(this.path)) || Buffer.alloc(0), Buffer.from(content)]);
-    putFile(this.path, fileSystem.isFull ? bytes.subarray(0, bytes.length >> 1) : bytes);
-    if (fileSystem.isFull) throw new Error('No space left on device');
-  }
-
   async bytes() {
     this.needExisting();
     return fileSystem.files.get(this.path).slice();
@@ -68,26 +99,17 @@ export class File extends Entry {
 
   open() {
     this.needExisting();
-    let rest = fileSystem.files.get(this.path);
-    return {
-      readBytes(length) {
-        if (!rest) throw new Error('The file handle is closed.');
-        const piece = rest.slice(0, length);
-        rest = rest.subarray(length);
-        return piece;
-      },
-      close: () => (rest = null),
-    };
+    return new FileHandle(this.path);
   }
 
   async text() {
     return Buffer.from(await this.bytes()).toString();
   }
 
-  move(destination) {
+  moveSync(destination, { overwrite = false } = {}) {
     this.needExisting();
     needFolder(parentOf(destination.path));
-    if (destination.exists) throw new Error(`${destination.path} already exists.`);
+    if (destination.exists && !overwrite) throw new Error(`${destination.path} already exists.`);
     putFile(destination.path, fileSystem.files.get(this.path));
     this.delete();
     this.path = destination.path;
