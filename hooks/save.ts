@@ -1,14 +1,19 @@
 import Toast from 'react-native-toast-message';
 
 import { type Edit, Refusal } from '@/lib/domain/records/context';
-import { perform } from '@/lib/store/state';
+import { perform, performOnRecent } from '@/lib/store/state';
 
 const NOT_SAVED = 'That could not be saved on this device. Free some storage and try again.';
 
+interface SaveOptions {
+  /** The edit looks only at the recent days, as a tap does, and so need not wait for the rest of the history. */
+  recent?: boolean;
+}
+
 /** For a form, which shows the problem itself and keeps what was typed. Null means that it is saved. */
-export async function trySave(edit: Edit | Edit[]): Promise<string | null> {
+export async function trySave(edit: Edit | Edit[], { recent }: SaveOptions = {}): Promise<string | null> {
   try {
-    await perform(edit);
+    await (recent ? performOnRecent(edit) : perform(edit));
     return null;
   } catch (error) {
     return error instanceof Refusal ? error.message : NOT_SAVED;
@@ -16,8 +21,8 @@ export async function trySave(edit: Edit | Edit[]): Promise<string | null> {
 }
 
 /** For a button. A failure is shown as a message, and the answer says whether it was saved. */
-export async function save(edit: Edit): Promise<boolean> {
-  const problem = await trySave(edit);
+export async function save(edit: Edit, options?: SaveOptions): Promise<boolean> {
+  const problem = await trySave(edit, options);
   if (problem) Toast.show({ type: 'error', text1: problem });
   return problem === null;
 }

@@ -3,9 +3,9 @@ import { useLayoutEffect, useState } from 'react';
 import { planOf } from '@/lib/domain/records/settings';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import type { Conventions } from '@/lib/domain/time/format';
+import { todayFor } from '@/lib/domain/time/today';
 import { type Instant, SECOND } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
-import { todayFor } from '@/lib/domain/wear/view';
 import { useTracker } from '@/lib/store/state';
 
 /** The present, to within the minute that screens show. */
@@ -19,7 +19,7 @@ export function useTickingNow(): Instant {
   const [now, setNow] = useState(Date.now);
   useLayoutEffect(() => {
     const tick = (): void => setNow(Date.now());
-    // At once, since a screen that was covered or in the background has missed its ticks.
+    // At once, since an app that was in the background has missed its ticks.
     tick();
     const timer = setInterval(tick, SECOND);
     return () => clearInterval(timer);

@@ -15,7 +15,7 @@ export function useTable<E extends Entity>(entity: E): Table<E> {
 }
 
 export function useUserId(): string {
-  return useTracker(({ account }) => account?.user.id ?? '');
+  return useTracker(({ account }) => account?.records.userId ?? '');
 }
 
 export function usePlan(): Plan | null {

@@ -8,7 +8,7 @@ import { useTracker } from '@/lib/store/state';
  */
 export function useWholeHistory(): boolean {
   const store = useTracker(({ account }) => account?.store);
-  // A failed read leaves the answer false, and `StorageNotices` offers another try.
+  // A failed read leaves the answer false, and the next screen that needs the history says so.
   useEffect(() => void store?.whenWhole().catch(() => undefined), [store]);
   return useTracker(({ account }) => account?.isWhole ?? false);
 }

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { BlankState } from '@/components/ui/BlankState';
 import { planOf } from '@/lib/domain/records/settings';
@@ -27,11 +27,36 @@ function FirstPull(): ReactNode {
   );
 }
 
+/** Stands in for a screen while the archive is read, so that no figure is worked out from part of a history. */
+function ReadingHistory(): ReactNode {
+  const store = useTracker(({ account }) => account?.store);
+  const [failed, setFailed] = useState(false);
+  useEffect(() => {
+    if (!failed) store?.whenWhole().catch(() => setFailed(true));
+  }, [store, failed]);
+  if (!failed) return <BlankState busy title="Reading your history" />;
+  return (
+    <BlankState
+      icon="history"
+      title="Your older records could not be read"
+      message="Nothing has been changed, and you can still log on Today."
+      action={{ label: 'Try again', onPress: () => setFailed(false) }}
+    />
+  );
+}
+
+interface NeedsPlanProps {
+  /** The screen looks back no further than the recent days, and so need not wait for the rest of the history. */
+  recent?: boolean;
+  children?: ReactNode;
+}
+
 /** Shows its children once there is a plan, and until then what to do about it. */
-export function NeedsPlan({ children }: { children?: ReactNode }): ReactNode {
+export function NeedsPlan({ recent = false, children }: NeedsPlanProps): ReactNode {
   const hasPlan = useTracker(({ account }) => account !== null && planOf(account.records) !== null);
   const pulledOnce = useTracker(({ account }) => account?.sync.pulledOnce);
-  if (hasPlan) return children;
+  const isRead = useTracker(({ account }) => recent || account?.isWhole);
+  if (hasPlan) return isRead ? children : <ReadingHistory />;
   if (!pulledOnce)
     return (
       <>

@@ -2,20 +2,25 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { dismissDamageNotice, useTracker } from '@/lib/store/state';
+import { dismissDamageNotice, isDeviceOnly, useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
 import { isPullCutShort } from './sync-summary';
 
 export function DamageNotice(): ReactNode {
   const damaged = useTracker(({ account }) => account?.sync.damaged);
+  const deviceOnly = useTracker(isDeviceOnly);
   return (
     damaged && (
       <Banner
         testID="storage-damaged"
         tone="warning"
         title="Some data on this device could not be read"
-        message="Everything that had synced comes back from the server. A change that had not synced yet may be missing, so check your latest entries."
+        message={
+          deviceOnly
+            ? 'Some entries may be missing. If you have a backup, restore it from Account to bring them back.'
+            : 'Everything that had synced comes back from the server. A change that had not synced yet may be missing, so check your latest entries.'
+        }
         // If even this cannot be saved, the notice stays.
         onDismiss={() => dismissDamageNotice()?.catch(() => undefined)}
       />

@@ -1,21 +1,19 @@
 import { onForeground } from '@/lib/device/lifecycle';
 import { readConventions, readZone } from '@/lib/device/locale';
-import { planOf } from '@/lib/domain/records/settings';
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
 import { runningDate } from '@/lib/domain/wear/day';
-import { dayTotals } from '@/lib/domain/wear/totals';
-import { wearView } from '@/lib/domain/wear/view';
+import { dayTotalOn } from '@/lib/domain/wear/totals';
+import { wearViewOf } from '@/lib/domain/wear/view';
 
 import { useTracker } from './state';
 
 /** Worn time passes a whole minute at its own moment, which is rarely the wall clock's. */
 function minutesShownAt(now: Instant): string {
   const { account, deviceZone } = useTracker.getState();
-  const plan = account && planOf(account.records);
-  if (!account || !plan) return String(wholeMinutes(now));
-  const view = wearView(account.records.history, plan, now, deviceZone);
+  const view = account && wearViewOf(account.records, now, deviceZone);
+  if (!view) return String(wholeMinutes(now));
   const { date } = runningDate(view);
-  return `${wholeMinutes(now)} ${wholeMinutes(dayTotals(view, date, date)[0].wornMs)}`;
+  return `${wholeMinutes(now)} ${wholeMinutes(dayTotalOn(view, date).wornMs)}`;
 }
 
 function catchUpAfterBackground(): void {

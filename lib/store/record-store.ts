@@ -7,9 +7,16 @@ import type { Zone } from '@/lib/domain/time/zones';
 import { currentBreak, settleOverrun } from '@/lib/domain/wear/overrun';
 
 import { Draft } from './draft';
-import { Repository, type SyncState } from './repository';
+import type { SyncState } from './header';
+import { archiveTest, recentFrom } from './recent';
+import { type Archive, Repository } from './repository';
+import { SHARD_CAPACITY } from './shards';
 import { revisedSnapshot, snapshotOf, tableOver } from './snapshot';
-import type { StoredRecord } from './stored-record';
+import { STORE_FORMAT, type StoredRecord } from './stored-record';
+import { upgradeFrom } from './upgrade';
+
+/** After a first pull or an import, years of records move in turns this small, so that a tap never waits long. */
+const ARCHIVED_PER_TURN = 8 * SHARD_CAPACITY;
 
 /** What a store needs of the device. Tests run several stores side by side, each with its own. */
 export interface StoreDevice {
@@ -26,9 +33,13 @@ export interface StoreSnapshot {
   pending: readonly StoredRecord[];
   /** Counts the writes that have been saved. */
   revision: number;
-  /** False while only the recent weeks have been read. */
+  /** False while the archive is unread, when `records` is right only for the last `RECENT_DAYS`. */
   isWhole: boolean;
+  /** The unread archive holds more that belongs in `pending`. */
+  hasUnreadPending: boolean;
 }
+
+type Work = (draft: Draft) => void;
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
 export class RecordStore {
@@ -36,20 +47,26 @@ export class RecordStore {
   private readonly listeners = new Set<(snapshot: StoreSnapshot) => void>();
   private closed = false;
   private current: StoreSnapshot;
+  private readingArchive: Promise<void> | null = null;
+  private archiving: Promise<void> | null = null;
 
   private constructor(
     private readonly repository: Repository,
     private readonly device: StoreDevice,
-    records: Records,
+    userId: string,
   ) {
-    this.current = this.snapshotWith(records);
+    this.current = this.snapshotWith(snapshotOf(repository.shards, userId));
   }
 
-  /** Throws if storage cannot be read, which is not the same as its being empty. */
+  /** Reads the recent records. Throws if storage cannot be read, which is not the same as its being empty. */
   static async open(userId: string, device: StoreDevice): Promise<RecordStore> {
     const repository = new Repository(device.storage, userId, device.newId());
     await repository.refresh();
-    return new RecordStore(repository, device, snapshotOf(repository, userId));
+    const store = new RecordStore(repository, device, userId);
+    await store.coverRecentDays();
+    // On a full disk the records still open, and the upgrade goes with the first write that succeeds.
+    if (repository.header.format < STORE_FORMAT) await store.transact(() => undefined).catch(() => undefined);
+    return store;
   }
 
   get snapshot(): StoreSnapshot {
@@ -61,45 +78,60 @@ export class RecordStore {
     return () => this.listeners.delete(listener);
   }
 
+  /** Reads the archive, and resolves once the snapshot holds every record. Taps are saved meanwhile. */
+  whenWhole(): Promise<void> {
+    if (this.current.isWhole) return Promise.resolve();
+    return (this.readingArchive ??= this.repository
+      .readArchive()
+      .then((archive) => this.queue(() => this.readOthersWrites().then(() => this.addArchive(archive))))
+      .finally(() => (this.readingArchive = null)));
+  }
+
   /**
    * Saves an edit, or several in turn, all or none.
    * The badge counts that as one change unless the app, and not the wearer, is its author.
    */
   perform(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
-    const [now, deviceZone] = [this.device.now(), this.device.zone()];
-    return this.transact((draft) => {
-      const occasion = { now, deviceZone, deviceId: draft.sync.deviceId, newId: this.device.newId };
-      for (const edit of [edits].flat()) {
-        const removal = currentBreak(draft.records);
-        draft.apply(edit(draft.records, occasion), author);
-        draft.apply(settleOverrun(removal, draft.records, occasion), 'app');
-      }
-    });
+    return this.transact(this.workOf(edits, author));
   }
 
-  /** As `perform`, for an edit that looks only at the recent weeks and so need not wait for the rest. */
+  /** As `perform`, for an edit that looks only at the recent days and so need not wait for the archive. */
   performOnRecent(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
-    return this.perform(edits, author);
+    return this.transactOnRecent(this.workOf(edits, author));
   }
 
-  /** Resolves once the snapshot holds every record. */
-  whenWhole(): Promise<void> {
-    return this.refresh();
+  /** Runs `work` on all that storage holds now, and again if another tab writes before the result is saved. */
+  transact(work: Work): Promise<void> {
+    if (this.current.isWhole) return this.transactOnRecent(work);
+    return this.whenWhole().then(() => this.transactOnRecent(work));
   }
 
-  /** Runs `work` on what storage holds now, and again if another tab writes before the result is saved. */
-  transact(work: (draft: Draft) => void): Promise<void> {
+  /** As `transact`, for work that needs no archived record. */
+  transactOnRecent(work: Work): Promise<void> {
     return this.queue(async () => {
       if (this.closed) throw new Refusal('You are signed out, so this was not saved.');
       for (;;) {
         await this.readOthersWrites();
+        const { format, sync: savedSync } = this.repository.header;
         const draft = new Draft(this.repository, this.current.records, this.device.now());
+        upgradeFrom(format, draft);
         work(draft);
         const { written, sync, records } = draft;
-        if (written.length === 0 && sync === this.repository.sync) return;
-        if (await this.repository.write(written, sync)) return this.publish(this.withoutDraftLayer(records));
+        if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return;
+        if (!(await this.repository.write(written, sync))) continue;
+        this.publish(this.withoutDraftLayer(records));
+        return void this.archiveOldRecords();
       }
     });
+  }
+
+  /** Follows every write, and never rejects: if it fails, the records stay where they are until the next one. */
+  archiveOldRecords(): Promise<void> {
+    const takeTurns = async (): Promise<void> => {
+      while (await this.queue(() => this.archiveSome().catch(() => false)));
+      this.archiving = null;
+    };
+    return (this.archiving ??= takeTurns());
   }
 
   /** Picks up what another tab has written. */
@@ -108,35 +140,82 @@ export class RecordStore {
   }
 
   /** Resolves once the writes under way are done. None is accepted afterwards. */
-  close(): Promise<void> {
+  async close(): Promise<void> {
     this.listeners.clear();
-    return this.queue(async () => {
-      this.closed = true;
-    });
+    if (this.readingArchive) await this.readingArchive.catch(() => undefined);
+    await this.queue(async () => (this.closed = true));
+  }
+
+  private workOf(edits: Edit | Edit[], author: 'wearer' | 'app'): Work {
+    const [now, deviceZone] = [this.device.now(), this.device.zone()];
+    return (draft) => {
+      const occasion = { now, deviceZone, deviceId: draft.sync.deviceId, newId: this.device.newId };
+      for (const edit of [edits].flat()) {
+        const breakBefore = currentBreak(draft.records);
+        draft.apply(edit(draft.records, occasion), author);
+        draft.apply(settleOverrun(breakBefore, draft.records, occasion), 'app');
+      }
+    };
+  }
+
+  /** Answers whether any moved. They wait until they fill a shard. */
+  private async archiveSome(): Promise<boolean> {
+    if (this.closed) return false;
+    await this.readOthersWrites();
+    const now = this.device.now();
+    const from = recentFrom(this.current.records.history, now);
+    const old = this.repository.shards.findRecent(archiveTest(from, now), ARCHIVED_PER_TURN);
+    return old.length >= SHARD_CAPACITY && this.repository.moveToArchive(old, from);
   }
 
   private async readOthersWrites(): Promise<void> {
     const changed = await this.repository.refresh();
     const { records, sync } = this.current;
-    if (changed === 'all') this.publish(snapshotOf(this.repository, records.userId));
-    else if (changed.length > 0 || sync !== this.repository.sync)
+    if (changed === 'all') this.publishAfresh();
+    else if (changed.length > 0 || sync !== this.repository.header.sync)
       this.publish(revisedSnapshot(records, changed, this.savedTable));
+    await this.coverRecentDays();
   }
 
-  private savedTable = (entity: StoredRecord['entity']): unknown => tableOver(this.repository.table(entity));
+  /** The archive holds some of the recent days after the clock has been put back, or the wear before them deleted. */
+  private async coverRecentDays(): Promise<void> {
+    const { isWhole, records } = this.current;
+    if (isWhole || this.repository.header.archive.before <= recentFrom(records.history, this.device.now())) return;
+    await this.addArchive(await this.repository.readArchive());
+  }
+
+  private async addArchive(archive: Archive): Promise<void> {
+    if (this.current.isWhole) return;
+    await this.repository.addArchive(archive);
+    this.publishAfresh();
+  }
+
+  private savedTable = (entity: string): unknown => tableOver(this.repository.shards.table(entity));
 
   private withoutDraftLayer(drafted: Records): Records {
     if (drafted === this.current.records) return drafted;
     const tables = Object.entries(drafted).map(([name, value]) => {
       const isNewTable = name !== 'history' && value !== this.current.records[name as keyof Records];
-      return [name, isNewTable ? this.savedTable(name as StoredRecord['entity']) : value];
+      return [name, isNewTable ? this.savedTable(name) : value];
     });
     return Object.fromEntries(tables);
   }
 
   private snapshotWith(records: Records): StoreSnapshot {
-    const { sync, pending, revision } = this.repository;
-    return { records, sync, pending: [...pending], revision, isWhole: true };
+    const { header, shards, isWhole } = this.repository;
+    const hasUnreadPending = !isWhole && header.archive.withPending.length > 0;
+    return {
+      records,
+      sync: header.sync,
+      pending: [...shards.pending],
+      revision: header.revision,
+      isWhole,
+      hasUnreadPending,
+    };
+  }
+
+  private publishAfresh(): void {
+    this.publish(snapshotOf(this.repository.shards, this.current.records.userId));
   }
 
   private publish(records: Records): void {

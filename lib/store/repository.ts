@@ -1,120 +1,115 @@
+// Reads and writes one wearer's shards. It opens on the recent ones, and reads the archive when asked.
 import type { Entry, KeyValueStore } from '@/lib/device/key-value-types';
 import { Refusal } from '@/lib/domain/records/context';
+import type { Instant } from '@/lib/domain/time/units';
 
+import { firstHeader, type Header, noticingDamage, parseHeader, type SyncState } from './header';
 import { STORAGE_KEYS } from './keys';
-import { packShard, parseStored, STORE_FORMAT, type StoredRecord, unpackShard } from './stored-record';
+import { latestMomentOf } from './recent';
+import { inShards, isArchived, type ShardContents, Shards } from './shards';
+import type { Replacement } from './snapshot';
+import { packShard, STORE_FORMAT, type StoredRecord, unpackShard } from './stored-record';
 
-/** Even with the longest notes this keeps a shard under the 2 MB that Android can read. */
-const SHARD_CAPACITY = 128;
 const REMEMBERED_WRITES = 32;
+/** Few enough that a tap or a frame gets its turn between two reads. */
+const SHARDS_PER_READ = 8;
 
-/** What the device knows of its place in the sync. */
-export interface SyncState {
-  deviceId: string;
-  cursor: string | null;
-  epoch: string | null;
-  pulledOnce: boolean;
-  /** How far the server's clock is ahead of this one. It corrects stamps and nothing else. */
-  clockOffset: number;
-  lastSyncAt: number | null;
-  /** Part of the store could not be read, and the wearer has yet to dismiss the notice. */
-  damaged: boolean;
-}
-
-interface Header {
+/** Shard -1 first. Null stands for a damaged one. */
+export interface Archive {
   revision: number;
-  /** The shards that each of the latest revisions wrote, newest last, so that another tab rereads only those. */
-  written: number[][];
-  /** Unreadable shards that have already been fetched again. They are left as they are. */
-  abandoned: number[];
-  sync: SyncState;
+  shards: (StoredRecord[] | null)[];
 }
 
-type Placed = StoredRecord & { shard?: number };
-export type RecordMap = ReadonlyMap<string, StoredRecord>;
-
-/**
- * One wearer's records, in memory and in numbered shards. A write puts its records in the newest shard and then
- * drops their old copies, so one action is one atomic entry, and a later shard always outranks an earlier one.
- */
 export class Repository {
-  private tables = new Map<string, Map<string, Placed>>();
-  private shards = new Map<number, Placed[]>();
-  /** Shards that still hold an outranked copy, after an interrupted write. */
-  private untidy = new Set<number>();
-  private head = 0;
-  private header: Header;
+  header: Header;
+  shards = new Shards();
+  /** Whether `shards` includes the archive. Once it does, it always will. */
+  isWhole = false;
   /** Undefined until loaded, and again after a failed write, when the disk may differ from memory. */
   private headerText: string | null | undefined;
-  readonly pending = new Set<StoredRecord>();
+  private readonly keys: { header: string; recent: string; archive: string };
 
   constructor(
     private readonly storage: KeyValueStore,
-    private readonly userId: string,
+    userId: string,
     deviceId: string,
   ) {
-    const sync = {
-      deviceId,
-      cursor: null,
-      epoch: null,
-      pulledOnce: false,
-      clockOffset: 0,
-      lastSyncAt: null,
-      damaged: false,
+    this.header = firstHeader(deviceId);
+    this.keys = {
+      header: STORAGE_KEYS.header(userId),
+      recent: STORAGE_KEYS.shardPrefix(userId),
+      archive: `${STORAGE_KEYS.wearerPrefix(userId)}archive.`,
     };
-    this.header = { revision: 0, written: [], abandoned: [], sync };
   }
 
-  get sync(): SyncState {
-    return this.header.sync;
-  }
-
-  get revision(): number {
-    return this.header.revision;
-  }
-
-  table(entity: StoredRecord['entity']): RecordMap {
-    return this.mutableTable(entity);
-  }
-
-  all(): StoredRecord[] {
-    return [...this.tables.values()].flatMap((table) => [...table.values()]);
-  }
-
-  /** Reads what is new on disk. Answers `all` after a full load, or else the records that another tab changed. */
-  async refresh(): Promise<'all' | { before: StoredRecord | undefined; after: StoredRecord }[]> {
-    if (this.headerText === undefined) return this.loadAll();
-    const [text] = await this.storage.read([STORAGE_KEYS.header(this.userId)]);
+  /** Reads what is new on disk. Answers `all` after loading afresh, or else the records that another tab changed. */
+  async refresh(): Promise<'all' | Replacement[]> {
+    if (this.headerText === undefined) return this.load();
+    const text = await this.readHeader();
     if (text === this.headerText) return [];
     // Another tab has wiped this wearer, and a write now would leave their data behind.
     if (text === null) throw new Refusal('You have been signed out in another tab, so this was not saved.');
-    const header = parseStored<Header>(text);
+    const header = parseHeader(text);
     const behind = header ? header.revision - this.header.revision : 0;
-    if (!header || behind <= 0 || behind > header.written.length) return this.loadAll();
+    if (!header || behind <= 0 || behind > header.written.length) return this.load();
 
     const numbers = [...new Set(header.written.slice(-behind).flat())].sort((a, b) => a - b);
-    const [textNow, ...texts] = await this.storage.read([
-      STORAGE_KEYS.header(this.userId),
-      ...numbers.map(this.shardKey),
-    ]);
-    const shards = texts.map((shard) => (shard === null ? [] : unpackShard(shard)));
-    if (textNow !== text || shards.includes(null)) return this.loadAll();
+    const [textNow, ...texts] = await this.storage.read([this.keys.header, ...numbers.map(this.shardKey)]);
+    const shards = texts.map(unpackShard);
+    if (textNow !== text || shards.includes(null)) return this.load();
 
     const changed = shards.flatMap((records) =>
-      records!.map((after) => ({ before: this.table(after.entity).get(after.id), after })),
+      records!.map((after) => ({ before: this.shards.table(after.entity).get(after.id), after })),
     );
-    numbers.forEach((number, index) => this.adopt(number, shards[index]!));
-    [this.header, this.headerText] = [header, text];
+    numbers.forEach((number, index) => this.shards.adopt(number, shards[index]));
+    [this.header, this.headerText] = [noticingDamage(header, this.shards.unreadable), text];
     return changed;
   }
 
+  /** Changes nothing, so it may run beside writes. `addArchive` takes the result. */
+  async readArchive({ shardCount, revision } = this.header.archive): Promise<Archive> {
+    const keys = Array.from({ length: shardCount }, (_, index) => this.shardKey(-1 - index));
+    const shards: Archive['shards'] = [];
+    for (let from = 0; from < shardCount; from += SHARDS_PER_READ)
+      shards.push(...(await this.storage.read(keys.slice(from, from + SHARDS_PER_READ))).map(unpackShard));
+    return { revision, shards };
+  }
+
+  async addArchive(read: Archive): Promise<void> {
+    this.adoptArchive(read.revision === this.header.archive.revision ? read : await this.readArchive());
+  }
+
   /** False when another tab has written since the last refresh; nothing is saved then. */
-  async write(records: StoredRecord[], sync: SyncState): Promise<boolean> {
-    const shards = this.shardsAfter(records);
-    const written = [...this.header.written, [...shards.keys()]].slice(-REMEMBERED_WRITES);
-    const header = { ...this.header, revision: this.header.revision + 1, written, sync };
-    const text = JSON.stringify({ ...header, format: STORE_FORMAT });
-    const headerKey = STORAGE_KEYS.header(this.userId);
+  write(records: StoredRecord[], sync: SyncState): Promise<boolean> {
+    return this.save(this.shards.afterWriting(records), { ...this.header, sync });
+  }
+
+  /** The recent copies go only once the header names the new shards, so an interruption loses nothing. */
+  async moveToArchive(records: StoredRecord[], before: Instant): Promise<boolean> {
+    const held = this.header.archive;
+    const added = new Map(inShards(records).map((shard, index) => [-1 - held.shardCount - index, shard]));
+    const archive = { ...held, shardCount: held.shardCount + added.size, before: Math.max(held.before, before) };
+    if (!(await this.save(added, { ...this.header, archive }))) return false;
+    return this.save(this.shards.afterWriting(this.shards.leftBehind()), this.header, true);
+  }
+
+  private async save(
+    shards: ShardContents,
+    from: Header,
+    changesArchive = [...shards.keys()].some(isArchived),
+  ): Promise<boolean> {
+    const revision = from.revision + 1;
+    const written = [...from.written, [...shards.keys()]].slice(-REMEMBERED_WRITES);
+    const header = { ...from, format: STORE_FORMAT, revision, written };
+    if (changesArchive) {
+      const withPending = from.archive.withPending.filter((number) => !shards.has(number));
+      for (const [number, kept] of shards)
+        if (isArchived(number) && kept.some(({ pending }) => pending)) withPending.push(number);
+      header.archive = { ...from.archive, revision, withPending };
+      // Other tabs cannot follow this shard by shard, and so load afresh.
+      header.written = [];
+    }
+    const text = JSON.stringify(header);
     const entries = [...shards].map(([number, kept]): Entry => [
       this.shardKey(number),
       kept.length > 0 ? packShard(kept) : null,
@@ -123,86 +118,58 @@ export class Repository {
     const expected = this.headerText ?? null;
     this.headerText = undefined;
     // The header goes last, so its cursor never claims records that are not stored.
-    const saved = await this.storage.write([...entries, [headerKey, text]], [headerKey, expected]);
+    const saved = await this.storage.write([...entries, [this.keys.header, text]], [this.keys.header, expected]);
     this.headerText = saved ? text : expected;
     if (!saved) return false;
 
-    for (const [number, kept] of shards) this.adopt(number, kept);
-    this.untidy.clear();
+    for (const [number, kept] of shards) this.shards.adopt(number, kept);
     this.header = header;
     return true;
   }
 
-  /** The new content of each shard that a write touches, those that gain records first. */
-  private shardsAfter(records: StoredRecord[]): Map<number, Placed[]> {
-    const replaced = new Set(records.flatMap(({ entity, id }) => this.mutableTable(entity).get(id) ?? []));
-    const survivors = (number: number): Placed[] =>
-      (this.shards.get(number) ?? []).filter(
-        (record) => !replaced.has(record) && this.table(record.entity).get(record.id) === record,
-      );
+  private async load(): Promise<'all'> {
+    const text = await this.readHeader();
+    const recent = await this.readNumbered(this.keys.recent);
+    const header = parseHeader(text) ?? (await this.rebuiltHeader());
+    const archive = this.isWhole || header.archive.shardCount === 0 ? await this.readArchive(header.archive) : null;
+    // Another tab wrote in between, so these parts may not belong together.
+    if ((await this.readHeader()) !== text) return this.load();
 
-    const shards = new Map<number, Placed[]>();
-    const inHead = survivors(this.head);
-    if (
-      records.length > 0 &&
-      inHead.length + records.length <= SHARD_CAPACITY &&
-      !this.header.abandoned.includes(this.head)
-    ) {
-      shards.set(this.head, [...inHead, ...records]);
-    } else {
-      for (let from = 0; from < records.length; from += SHARD_CAPACITY) {
-        shards.set(this.head + shards.size + 1, records.slice(from, from + SHARD_CAPACITY));
-      }
-    }
-    for (const number of [...this.untidy, ...[...replaced].map(({ shard }) => shard!)]) {
-      if (!shards.has(number)) shards.set(number, survivors(number));
-    }
-    return shards;
-  }
-
-  private async loadAll(): Promise<'all'> {
-    const stored = await this.storage.readPrefix(STORAGE_KEYS.wearerPrefix(this.userId));
-    const prefix = STORAGE_KEYS.shardPrefix(this.userId);
-    const text = stored.get(STORAGE_KEYS.header(this.userId)) ?? null;
-    const saved = text === null ? null : parseStored<Header>(text);
-    const shards = [...stored]
-      .filter(([key]) => key.startsWith(prefix))
-      .map(([key, shard]) => ({ number: Number(key.slice(prefix.length)), records: unpackShard(shard) }))
-      .sort((a, b) => a.number - b.number);
-
-    [this.tables, this.shards, this.untidy] = [new Map(), new Map(), new Set()];
-    this.pending.clear();
-    this.head = shards.at(-1)?.number ?? 0;
-    for (const { number, records } of shards) if (records) this.adopt(number, records);
-
-    const header = saved?.sync ? saved : { ...this.header, sync: { ...this.header.sync, cursor: null } };
-    const abandoned = shards.filter(({ records }) => !records).map(({ number }) => number);
-    const newDamage = abandoned.some((number) => !header.abandoned.includes(number));
-    // Pulling from the beginning brings back whatever the server had of a damaged shard.
-    const sync = newDamage ? { ...header.sync, cursor: null, pulledOnce: false, damaged: true } : header.sync;
-    [this.header, this.headerText] = [{ ...header, abandoned, sync }, text];
+    this.shards = new Shards();
+    for (const { number, records } of recent) this.shards.adopt(number, records);
+    [this.header, this.headerText] = [noticingDamage(header, this.shards.unreadable), text];
+    if (archive) this.adoptArchive(archive);
     return 'all';
   }
 
-  private adopt(number: number, records: Placed[]): void {
-    for (const record of records) {
-      const table = this.mutableTable(record.entity);
-      const previous = table.get(record.id);
-      if (previous && previous.shard !== number) this.untidy.add(previous.shard!);
-      if (previous) this.pending.delete(previous);
-      if (record.pending) this.pending.add(record);
-      record.shard = number;
-      table.set(record.id, record);
-    }
-    this.shards.set(number, records);
-    this.head = Math.max(this.head, number);
+  private adoptArchive({ shards }: Archive): void {
+    shards.forEach((records, index) => this.shards.adopt(-1 - index, records));
+    this.header = noticingDamage(this.header, this.shards.unreadable);
+    this.isWhole = true;
   }
 
-  private mutableTable(entity: string): Map<string, Placed> {
-    let table = this.tables.get(entity);
-    if (!table) this.tables.set(entity, (table = new Map()));
-    return table;
+  /** For a store whose header is missing or damaged: the archive speaks for itself, and the pull starts over. */
+  private async rebuiltHeader(): Promise<Header> {
+    const found = await this.readNumbered(this.keys.archive);
+    const archive = {
+      shardCount: found.at(-1)?.number ?? 0,
+      before: latestMomentOf(found.flatMap(({ records }) => records ?? [])),
+      withPending: found.filter(({ records }) => records?.some(({ pending }) => pending)).map(({ number }) => -number),
+      revision: 0,
+    };
+    return { ...this.header, archive, sync: { ...this.header.sync, cursor: null } };
   }
 
-  private shardKey = (number: number): string => `${STORAGE_KEYS.shardPrefix(this.userId)}${number}`;
+  private async readNumbered(prefix: string): Promise<{ number: number; records: StoredRecord[] | null }[]> {
+    return [...(await this.storage.readPrefix(prefix))]
+      .map(([key, text]) => ({ number: Number(key.slice(prefix.length)), records: unpackShard(text) }))
+      .sort((a, b) => a.number - b.number);
+  }
+
+  private async readHeader(): Promise<string | null> {
+    return (await this.storage.read([this.keys.header]))[0];
+  }
+
+  private shardKey = (number: number): string =>
+    isArchived(number) ? `${this.keys.archive}${-number}` : `${this.keys.recent}${number}`;
 }

@@ -2,8 +2,8 @@ import { ENTITIES, type Row } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
 import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
 
-import type { RecordMap, Repository } from './repository';
-import type { StoredRecord } from './stored-record';
+import type { RecordMap, Shards } from './shards';
+import { isShown, type StoredRecord } from './stored-record';
 
 export interface Replacement {
   before: StoredRecord | undefined;
@@ -12,33 +12,33 @@ export interface Replacement {
 
 const NOTHING: RecordMap = new Map();
 
-/** A view of the repository's own map, so that a write copies no table. `unsaved` lies on top of it. */
+/** A view of the store's own map, so that a write copies no table. `unsaved` lies on top of it. */
 export function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unknown {
   let rows: StoredRecord[] | undefined;
   return {
     get(id: string) {
       const record = unsaved.get(id) ?? saved.get(id);
-      return record?.deleted ? undefined : record;
+      return record && isShown(record) ? record : undefined;
     },
     rows() {
       if (!rows) {
         rows = [];
-        for (const record of saved.values()) if (!record.deleted && !unsaved.has(record.id)) rows.push(record);
-        for (const record of unsaved.values()) if (!record.deleted) rows.push(record);
+        for (const record of saved.values()) if (isShown(record) && !unsaved.has(record.id)) rows.push(record);
+        for (const record of unsaved.values()) if (isShown(record)) rows.push(record);
       }
       return rows;
     },
   };
 }
 
-export function snapshotOf(repository: Repository, userId: string): Records {
-  const tables = [...ENTITIES, 'Local' as const].map((entity) => [entity, tableOver(repository.table(entity))]);
+export function snapshotOf(shards: Shards, userId: string): Records {
+  const tables = [...ENTITIES, 'Local' as const].map((entity) => [entity, tableOver(shards.table(entity))]);
   const records = { ...Object.fromEntries(tables), userId } as Records;
   return { ...records, history: buildHistory(records.WearSession.rows()) };
 }
 
 function liveSessions(records: (StoredRecord | undefined)[]): Row<'WearSession'>[] {
-  return records.filter((record) => record?.entity === 'WearSession' && !record.deleted) as Row<'WearSession'>[];
+  return records.filter((record) => record?.entity === 'WearSession' && isShown(record)) as Row<'WearSession'>[];
 }
 
 /** Gives a new table for each entity whose content changed, and keeps the others, so screens redraw only for their own. */

@@ -1,22 +1,36 @@
-import type { Entity } from '@/lib/domain/records/entities';
-import type { SyncRecord } from '@/lib/domain/records/sync-record';
+// A record as the device keeps it, and how a shard of them is written as text.
+import { isReadable } from '@/lib/domain/records/content';
+import type { EditTimes, SyncRecord } from '@/lib/domain/records/sync-record';
+
+import type { Fingerprints } from './fingerprints';
 
 /** Marks a version that the server has not acknowledged. It is stored with its record. */
 export interface Pending {
   /** Records of one wearer's action share a number, and the badge counts those. The app's own upkeep has 0. */
   change: number;
-  /** The stamp of the server's version that this one replaces. */
+  /** The stamp of the server's version that this one was made from. */
   base?: string;
+  /** That version's fields, which show what a writer that keeps no edit times has changed since. */
+  baseFields?: Fingerprints;
+  /** Nothing but a mend has changed it, which can be done again on any version that comes instead. */
+  onlyMended?: boolean;
   /** Why the server would not take it. */
   refusal?: string;
 }
 
 export interface StoredRecord extends Omit<SyncRecord, 'entity'> {
-  entity: Entity | 'Local';
+  entity: SyncRecord['entity'] | 'Local';
   pending?: Pending;
+  /** A later release wrote it. It is kept for an update to read, and no table shows it. */
+  unreadable?: boolean;
 }
 
-export const STORE_FORMAT = 1;
+export function isShown({ deleted, unreadable }: StoredRecord): boolean {
+  return !deleted && !unreadable;
+}
+
+/** Format 2 added edit times and the archive. Its reader also reads the shards of format 1. */
+export const STORE_FORMAT = 2;
 
 export class NewerFormatError extends Error {
   constructor() {
@@ -24,20 +38,30 @@ export class NewerFormatError extends Error {
   }
 }
 
-type Packed = [entity: StoredRecord['entity'], id: string, updatedAt: string, data: object | null, pending?: Pending];
+type Packed = [
+  entity: StoredRecord['entity'],
+  id: string,
+  updatedAt: string,
+  data: object | null,
+  pending?: Pending | null,
+  editTimes?: EditTimes | null,
+  unreadable?: boolean,
+];
+const REQUIRED_PARTS = 4;
 
-export function packShard(records: Iterable<StoredRecord>): string {
-  const packed: Packed[] = [];
-  for (const { entity, id, updatedAt, deleted, data, pending } of records) {
-    const content = deleted ? null : data;
-    packed.push(pending ? [entity, id, updatedAt, content, pending] : [entity, id, updatedAt, content]);
-  }
-  return JSON.stringify({ format: STORE_FORMAT, records: packed });
+function pack({ entity, id, updatedAt, deleted, data, pending, editTimes, unreadable }: StoredRecord): Packed {
+  const packed: Packed = [entity, id, updatedAt, deleted ? null : data, pending, editTimes, unreadable];
+  while (packed.length > REQUIRED_PARTS && !packed[packed.length - 1]) packed.pop();
+  return packed;
+}
+
+export function packShard(records: StoredRecord[]): string {
+  return JSON.stringify({ format: STORE_FORMAT, records: records.map(pack) });
 }
 
 /** Null when the text is not something that this app wrote. */
-export function parseStored<Stored extends object>(text: string): Stored | null {
-  let stored: (Stored & { format?: unknown }) | null;
+export function parseStored<Stored extends object>(text: string): (Stored & { format: number }) | null {
+  let stored: (Stored & { format: number }) | null;
   try {
     stored = JSON.parse(text);
   } catch {
@@ -57,16 +81,20 @@ function isWellFormed(packed: Packed): boolean {
   );
 }
 
-/** Null when the shard is damaged. */
-export function unpackShard(text: string): StoredRecord[] | null {
+/** Null when the shard is damaged. One that is not there has been emptied. */
+export function unpackShard(text: string | null): StoredRecord[] | null {
+  if (text === null) return [];
   const packed = parseStored<{ records: Packed[] }>(text)?.records;
   if (!Array.isArray(packed) || !packed.every(isWellFormed)) return null;
-  return packed.map((fields) => ({
-    entity: fields[0],
-    id: fields[1],
-    updatedAt: fields[2],
-    deleted: fields[3] === null,
-    data: fields[3] ?? {},
-    pending: fields[4],
+  return packed.map((parts) => ({
+    entity: parts[0],
+    id: parts[1],
+    updatedAt: parts[2],
+    deleted: parts[3] === null,
+    data: parts[3] ?? {},
+    pending: parts[4] ?? undefined,
+    editTimes: parts[5] ?? undefined,
+    // The app may have been updated since.
+    unreadable: parts[6] && !isReadable(parts[0], parts[3] ?? {}),
   }));
 }

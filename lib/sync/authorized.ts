@@ -1,6 +1,6 @@
-import type { AxiosRequestConfig } from 'axios';
+import { z } from 'zod';
 
-import { ApiError, type Send } from './http';
+import { ApiError, type ApiRequest, type Send } from './http';
 
 export interface Tokens {
   userId: string;
@@ -14,6 +14,8 @@ export interface TokenVault {
 }
 
 export type SignInEnd = 'expired' | 'deleted';
+
+const renewedTokensSchema = z.object({ accessToken: z.string().min(1), refreshToken: z.string().min(1) });
 
 /** Only our own server's 401 counts: a proxy's or a hotel portal's says nothing about the sign-in. */
 function isRefusedToken(error: unknown): boolean {
@@ -42,7 +44,12 @@ export function authorizedSender(
     if (current.accessToken !== refused.accessToken) return current;
     try {
       const data = { refreshToken: current.refreshToken };
-      const { accessToken, refreshToken } = await send<Tokens>({ method: 'POST', url: '/auth/refresh', data });
+      const { accessToken, refreshToken } = await send({
+        method: 'POST',
+        url: '/auth/refresh',
+        data,
+        reply: renewedTokensSchema,
+      });
       const latest = await ownTokens();
       // A password change brought a new sign-in meanwhile, and the one that was refreshed is about to end.
       if (latest.refreshToken !== current.refreshToken) return latest;
@@ -57,7 +64,7 @@ export function authorizedSender(
     }
   }
 
-  async function sendWithRefresh<Reply>(request: AxiosRequestConfig): Promise<Reply> {
+  async function sendWithRefresh<Reply>(request: ApiRequest<Reply>): Promise<Reply> {
     const sendAs = ({ accessToken }: Tokens): Promise<Reply> =>
       send({ ...request, headers: { ...request.headers, Authorization: `Bearer ${accessToken}` } });
     const tokens = await ownTokens();
@@ -71,7 +78,7 @@ export function authorizedSender(
   }
 
   return (request) =>
-    sendWithRefresh<never>(request).catch((error: unknown) => {
+    sendWithRefresh(request).catch((error: unknown) => {
       if (error instanceof ApiError && error.status === 410 && error.code === 'account_deleted') onEnd('deleted');
       throw error;
     });

@@ -1,14 +1,14 @@
-import type { AxiosRequestConfig } from 'axios';
-
-import { MAX_PUSH_RECORDS, type PullReply, type PushReply } from '@/lib/domain/records/sync-record';
+import { MAX_PUSH_RECORDS, type SyncRecord, syncRecordOf } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
+import type { Draft } from '@/lib/store/draft';
 import type { RecordStore } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
-import { ApiError, type Send } from './http';
-import { mergePullReply, mergePushReply, noteServerClock, type OffsetBounds } from './merge';
+import type { ApiRequest, Send } from './http';
+import { isQuietPull, isQuietPush, mergePullReply, mergePushReply, noteServerClock } from './merge';
+import { pullReplySchema, pushReplySchema } from './replies';
 
-/** Mends and restamps each need another push. A queue that is still not empty after this many waits for the next exchange. */
+/** Merges, mends and restamps each need another push. A queue that is still not empty after this many waits for the next exchange. */
 const MAX_ROUNDS = 4;
 /** Keeps a push small enough to finish on a slow connection, even when every record has a long note. */
 const MAX_PUSH_CHARACTERS = 500_000;
@@ -32,42 +32,52 @@ function* batchesOf(records: StoredRecord[]): Generator<StoredRecord[]> {
 
 /** Pushes the queue and pulls what is new, until the device and the server agree. */
 export async function exchange(store: RecordStore, send: Send, now: () => Instant): Promise<void> {
-  async function call<Reply extends { serverTime: string }>(
-    request: AxiosRequestConfig,
-  ): Promise<[Reply, OffsetBounds]> {
+  async function callAndSave<Reply extends { serverTime: string }>(
+    request: ApiRequest<Reply>,
+    isQuiet: (draft: Draft, reply: Reply) => boolean,
+    merge: (draft: Draft, reply: Reply) => void,
+  ): Promise<void> {
     const sentAt = now();
-    const reply = await send<Reply>(request);
-    if (typeof reply?.serverTime !== 'string')
-      throw new ApiError(200, 'unexpected_reply', 'The reply did not come from the server.');
+    const reply: Reply = await send(request);
     const serverTime = fromIso(reply.serverTime);
-    return [reply, { least: serverTime - now(), most: serverTime - sentAt }];
+    const offset = { least: serverTime - now(), most: serverTime - sentAt };
+    const save = (draft: Draft): void => {
+      noteServerClock(draft, offset);
+      merge(draft, reply);
+    };
+    // Most exchanges bring no news, so the one after a widget's tap leaves the archive unread.
+    let isSaved = false;
+    await store.transactOnRecent((draft) => {
+      isSaved = store.snapshot.isWhole || isQuiet(draft, reply);
+      if (isSaved) save(draft);
+    });
+    if (!isSaved) await store.transact(save);
   }
 
   async function push(): Promise<void> {
+    if (store.snapshot.hasUnreadPending) await store.whenWhole();
     for (const batch of batchesOf(awaitingPush(store))) {
-      const records = batch.map(({ entity, id, updatedAt, deleted, data }) => ({
-        entity,
-        id,
-        updatedAt,
-        deleted,
-        data,
-      }));
-      const [reply, offset] = await call<PushReply>({ method: 'POST', url: '/sync/push', data: { records } });
-      await store.transact((draft) => {
-        noteServerClock(draft, offset);
-        mergePushReply(draft, batch, reply);
-      });
+      const sent = (batch as SyncRecord[]).map(syncRecordOf);
+      const records = sent.map((record, index) => ({ ...record, base: batch[index].pending?.base ?? null }));
+      const schema = pushReplySchema.refine(({ results }) => results.length === sent.length);
+      await callAndSave(
+        { method: 'POST', url: '/sync/push', data: { records }, reply: schema },
+        (draft, reply) => isQuietPush(draft, sent, reply),
+        (draft, reply) => mergePushReply(draft, sent, reply),
+      );
     }
   }
 
   async function pull(): Promise<void> {
     for (let hasMore = true; hasMore;) {
       const since = store.snapshot.sync.cursor;
-      const [reply, offset] = await call<PullReply>({ url: '/sync/pull', params: since ? { since } : {} });
-      await store.transact((draft) => {
-        noteServerClock(draft, offset);
-        hasMore = mergePullReply(draft, since, reply);
-      });
+      await callAndSave(
+        { url: '/sync/pull', params: since ? { since } : {}, reply: pullReplySchema },
+        isQuietPull,
+        (draft, reply) => {
+          hasMore = mergePullReply(draft, since, reply);
+        },
+      );
     }
   }
 

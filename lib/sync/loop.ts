@@ -3,6 +3,7 @@ import type { RecordStore } from '@/lib/store/record-store';
 
 import { awaitingPush, exchange } from './exchange';
 import { ApiError, type Send } from './http';
+import { requeueRefused } from './merge';
 
 const POLL_INTERVAL = 20 * SECOND;
 const FIRST_RETRY = SECOND;
@@ -70,6 +71,9 @@ export function startSyncLoop({ store, send, now, isOpen, onOutcome }: SyncLoopO
     seen = snapshot;
     if (wasWritten && awaitingPush(store).length > 0) void syncNow();
   });
+  // The account may have more room by now, or the server may have been updated. If this fails, they stay refused.
+  if (seen.hasUnreadPending || seen.pending.length > awaitingPush(store).length)
+    store.transact(requeueRefused).then(syncNow, () => undefined);
   void syncNow();
 
   return {

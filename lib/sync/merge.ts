@@ -1,39 +1,35 @@
-import type { WearEvent, WearSession } from '@/lib/domain/records/wear';
-import { compareVersions, type PullReply, type PushReply, type SyncRecord } from '@/lib/domain/records/sync-record';
-import { fromIso, type Instant, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
-import { mendSessions } from '@/lib/domain/wear/mend';
-import { currentBreak, settleOverrun } from '@/lib/domain/wear/overrun';
+// Saves what the server answered to a push or a pull.
+import { isReadable } from '@/lib/domain/records/content';
+import {
+  compareVersions,
+  type PullReply,
+  type PushReply,
+  type PushResult,
+  type SyncRecord,
+} from '@/lib/domain/records/sync-record';
+import { fromIso, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
+import { putAndMend } from '@/lib/store/put-and-mend';
 import type { StoredRecord } from '@/lib/store/stored-record';
+
+import { mergeVersions } from './merge-versions';
 
 /** A smaller difference is the network's delay and not the clock's. */
 const OFFSET_NOISE = 2 * SECOND;
 
-function earliestWearTime(record: StoredRecord | undefined): Instant {
-  if (!record || record.deleted || (record.entity !== 'WearSession' && record.entity !== 'WearEvent')) return Infinity;
-  const data = record.data as WearSession | WearEvent;
-  return fromIso('startUtc' in data ? data.startUtc : data.atUtc);
+function isHeld(draft: Draft, version: SyncRecord): boolean {
+  const own = draft.stored(version.entity, version.id);
+  return own !== undefined && compareVersions(own, version) === 0;
 }
 
-/** Takes the server's versions that win, then mends what they disturb. */
-function takeWinners(draft: Draft, incoming: SyncRecord[]): void {
-  const removal = currentBreak(draft.records);
-  const taken: StoredRecord[] = [];
-  let disturbedSince = Infinity;
-  for (const record of incoming) {
-    const local = draft.stored(record.entity, record.id);
-    const order = local ? compareVersions(record, local) : 1;
-    if (order === 0 && local?.pending) taken.push({ ...local, pending: undefined });
-    if (order <= 0) continue;
-    taken.push(record);
-    disturbedSince = Math.min(disturbedSince, earliestWearTime(record), earliestWearTime(local));
-  }
-  draft.put(taken);
-  if (disturbedSince < Infinity) {
-    const wasUndone = (eventId: string): boolean => draft.stored('WearEvent', eventId)?.deleted === true;
-    draft.apply(mendSessions(draft.records, disturbedSince, wasUndone), 'mend');
-  }
-  draft.apply(settleOverrun(removal, draft.records, null), 'mend');
+function takeIn(draft: Draft, incoming: SyncRecord[]): void {
+  const changed = incoming.flatMap((record) => {
+    const own = draft.stored(record.entity, record.id);
+    const unreadable = !record.deleted && !isHeld(draft, record) && !isReadable(record.entity, record.data);
+    const kept = mergeVersions(own, unreadable ? { ...record, unreadable } : record);
+    return kept === own ? [] : kept;
+  });
+  putAndMend(draft, changed);
 }
 
 /** The server read its clock somewhere between request and reply, so a slow reply only bounds the offset loosely. */
@@ -47,30 +43,43 @@ export function noteServerClock(draft: Draft, { least, most }: OffsetBounds): vo
   if (Math.abs(clockOffset - draft.sync.clockOffset) > OFFSET_NOISE) draft.sync = { ...draft.sync, clockOffset };
 }
 
+/** For a version that a clock running ahead has stamped. */
+function restamped(record: StoredRecord, serverTime: string): StoredRecord {
+  const { pending, editTimes } = record;
+  const updatedAt = toIso(Math.max(fromIso(serverTime), pending?.base ? fromIso(pending.base) + 1 : 0));
+  if (!editTimes) return { ...record, updatedAt };
+  const notAhead = (at: string): string => (at > updatedAt ? updatedAt : at);
+  const fields = Object.fromEntries(Object.entries(editTimes.fields).map(([name, at]) => [name, notAhead(at)]));
+  return { ...record, updatedAt, editTimes: { ...editTimes, whole: notAhead(editTimes.whole), fields } };
+}
+
+/** The version of each pushed record that the server now holds. */
+function heldByServer(sent: SyncRecord[], results: PushResult[]): SyncRecord[] {
+  return results.flatMap((result, index) => {
+    if (result.status === 'rejected') return [];
+    return result.status === 'stale' ? result.record : sent[index];
+  });
+}
+
+/** Whether the reply only acknowledges what the device holds. Saving such a one needs no archived record. */
+export function isQuietPush(draft: Draft, sent: SyncRecord[], { results }: PushReply): boolean {
+  return heldByServer(sent, results).every((version) => isHeld(draft, version));
+}
+
+export function isQuietPull(draft: Draft, { records, epoch }: PullReply): boolean {
+  return epoch === draft.sync.epoch && records.every((version) => isHeld(draft, version));
+}
+
 /** A record stays pending unless the version that the server answered for is still its current one. */
-export function mergePushReply(draft: Draft, sent: StoredRecord[], { results, serverTime }: PushReply): void {
-  const resultOf = new Map(results.map((result) => [`${result.entity} ${result.id}`, result]));
-  const updated: StoredRecord[] = [];
-  const winners: SyncRecord[] = [];
-  for (const version of sent) {
-    const result = resultOf.get(`${version.entity} ${version.id}`);
-    const local = draft.stored(version.entity, version.id);
-    if (!result || !local?.pending) continue;
-    if (compareVersions(local, version) !== 0) {
-      if (result.status === 'applied')
-        updated.push({ ...local, pending: { ...local.pending, base: version.updatedAt } });
-    } else if (result.status !== 'rejected') {
-      updated.push({ ...local, pending: undefined });
-      if (result.status === 'stale') winners.push(result.record);
-    } else if (result.code === 'stamp_ahead') {
-      const { base } = local.pending;
-      updated.push({ ...local, updatedAt: toIso(Math.max(fromIso(serverTime), base ? fromIso(base) + 1 : 0)) });
-    } else {
-      updated.push({ ...local, pending: { ...local.pending, refusal: result.message } });
-    }
-  }
-  draft.put(updated);
-  takeWinners(draft, winners);
+export function mergePushReply(draft: Draft, sent: SyncRecord[], { results, serverTime }: PushReply): void {
+  const refused = results.flatMap((result, index) => {
+    const own = draft.stored(sent[index].entity, sent[index].id);
+    if (result.status !== 'rejected' || !own?.pending || !isHeld(draft, sent[index])) return [];
+    if (result.code === 'stamp_ahead') return restamped(own, serverTime);
+    return { ...own, pending: { ...own.pending, refusal: result.message } };
+  });
+  draft.put(refused);
+  takeIn(draft, heldByServer(sent, results));
 }
 
 /** The server was restored from a backup, so it may lack anything: offer it everything, and pull from the start. */
@@ -92,7 +101,7 @@ export function mergePullReply(
     startOver(draft, epoch);
     return true;
   }
-  takeWinners(draft, records);
+  takeIn(draft, records);
   const { sync, now } = draft;
   const pulledOnce = sync.pulledOnce || !hasMore;
   const lastSyncIsFresh = sync.lastSyncAt !== null && Math.abs(now - sync.lastSyncAt) < MINUTE;

@@ -1,6 +1,6 @@
 import { changeProfile, planOf } from '@/lib/domain/records/settings';
 import type { Zone } from '@/lib/domain/time/zones';
-import { perform, useTracker } from '@/lib/store/state';
+import { useTracker } from '@/lib/store/state';
 
 /**
  * Tells the server where the app was last used, which sets the time of reminder mail.
@@ -13,6 +13,6 @@ export function reportZone(): () => void {
     if (deviceZone === reported || connection !== 'online' || !account || !planOf(account.records)) return;
     reported = deviceZone;
     // A full disk is reported by the wearer's own next write, and the zone goes again at the next start.
-    perform(changeProfile({ zone: deviceZone }), 'app').catch(() => undefined);
+    account.store.performOnRecent(changeProfile({ zone: deviceZone }), 'app').catch(() => undefined);
   });
 }

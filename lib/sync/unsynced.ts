@@ -1,5 +1,6 @@
 import type { Entity } from '@/lib/domain/records/entities';
 import { countOf } from '@/lib/domain/wording';
+import { pendingChangeCount } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
 /** What the wearer would call a record. */
@@ -20,6 +21,14 @@ const NOUNS: Record<Entity, string> = {
   ReminderSettings: 'reminder setting',
   Notification: 'overrun alert setting',
 };
+
+/** A photo is one change, whether its record is waiting too or only its bytes are. */
+export function unsyncedChangeCount(pending: readonly StoredRecord[], photosNotUploaded: string[]): number {
+  const counted = new Set(
+    pending.flatMap(({ entity, id, pending: mark }) => (entity === 'Photo' && mark?.change ? id : [])),
+  );
+  return pendingChangeCount(pending) + photosNotUploaded.filter((id) => !counted.has(id)).length;
+}
 
 /** Leaves out the app's own upkeep, and taps when a session already stands for them. */
 function worthNaming(pending: readonly StoredRecord[]): StoredRecord[] {

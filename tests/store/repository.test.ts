@@ -107,7 +107,7 @@ test('a damaged shard is reported and never written over, and the rest opens', a
 
 test('a store from a newer release is left alone', async () => {
   const { device } = await withCareEvents(1);
-  device.storage.values.set(`${STORAGE_KEYS.shardPrefix(device.userId)}9`, '{"format":2}');
+  device.storage.values.set(`${STORAGE_KEYS.shardPrefix(device.userId)}9`, '{"format":99}');
   await assert.rejects(device.restart(), /newer version/);
 });
 

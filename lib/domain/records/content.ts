@@ -1,7 +1,8 @@
 // Checks a record's data against its schema, and keeps whatever a later release has added to it.
 import type { z } from 'zod';
 
-import { ENTITIES } from './entities';
+import { isSameValue } from './changed-fields';
+import { ENTITIES, type Entity } from './entities';
 import { CHOICE_NAME } from './fields';
 import { ENTITY_SCHEMAS } from './schemas';
 import { isKnown } from './unknown-values';
@@ -64,4 +65,28 @@ export function isReadable(entity: string, data: object): boolean {
   if (!isKnown(ENTITIES, entity)) return false;
   const { error } = ENTITY_SCHEMAS[entity].safeParse(data);
   return !error || error.issues.every(({ code }) => code === 'too_big');
+}
+
+/**
+ * Checks a record's new data. Unknown fields that the edit left out are kept, and so is a value past this release's
+ * limits that the edit did not touch. `before` is the old data in the same canonical form, to compare with.
+ */
+export function checkEdit(
+  entity: Entity,
+  held: Fields | undefined,
+  edited: Fields,
+): CheckedContent & { before: Fields } {
+  if (!held) return { ...checkContent(entity, edited), before: {} };
+  const schema = ENTITY_SCHEMAS[entity];
+  const known: Fields = schema.safeParse(held).data ?? held;
+  const unknown = Object.entries(held).filter(([name]) => !Object.hasOwn(known, name));
+  const [before, data] = [
+    { ...held, ...known },
+    { ...Object.fromEntries(unknown), ...edited },
+  ];
+  const checked = checkContent(entity, data);
+  if (checked.ok) return { ...checked, before };
+  const isInherited = ({ code, path }: z.core.$ZodIssue): boolean =>
+    code === 'too_big' && isSameValue(held[String(path[0])], data[String(path[0])]);
+  return schema.safeParse(data).error?.issues.every(isInherited) ? { ok: true, data, before } : { ...checked, before };
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { saveSession } from '@/lib/domain/wear/edits';
-import { wearView } from '@/lib/domain/wear/view';
+import { wearViewOf } from '@/lib/domain/wear/view';
 import { pendingChangeCount, RecordStore } from '@/lib/store/record-store';
 
 import { MemoryStorage } from '../../support/memory-storage';
@@ -37,7 +37,15 @@ export class TestDevice {
     return device;
   }
 
+  /** Opens the app and waits for the whole history. */
   async restart() {
+    await this.coldStart();
+    await this.store.whenWhole();
+    return this;
+  }
+
+  /** Opens only the recent records, as a widget's tap does. */
+  async coldStart() {
     await this.store?.close();
     const { storage, newId } = this;
     this.store = await RecordStore.open(this.userId, { storage, now: () => this.now, zone: () => this.zone, newId });
@@ -68,7 +76,7 @@ export class TestDevice {
   }
 
   get view() {
-    return wearView(this.records.history, this.records.Plan.get(this.userId).data, this.now, this.zone);
+    return wearViewOf(this.records, this.now, this.zone);
   }
 
   get pendingChanges() {

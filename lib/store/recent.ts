@@ -1,0 +1,49 @@
+// Says which records the app needs in order to start, and which are old enough to wait in the archive.
+import { DAY, fromIso, type Instant, MINUTE, toIso } from '@/lib/domain/time/units';
+import { firstIndexWhere, type WearHistory } from '@/lib/domain/wear/history';
+
+import type { StoredRecord } from './stored-record';
+
+/** Covers the 30-day average in any zone, by days or by nights. */
+export const RECENT_DAYS = 35;
+/** A session's taps may lie a little outside it. */
+const MARGIN = 2 * DAY;
+
+type Times = Partial<Record<'startUtc' | 'endUtc' | 'atUtc' | 'fireAtUtc', string | null>>;
+
+/** The kinds that grow by several records a day, and when each record is over. All others are always read. */
+const OVER_AT = new Map<string, (data: Times) => string | null | undefined>([
+  ['WearSession', ({ endUtc }) => endUtc],
+  ['WearEvent', ({ endUtc, atUtc }) => endUtc ?? atUtc],
+  ['Notification', ({ fireAtUtc }) => fireAtUtc],
+  ['ChewieSession', ({ startUtc }) => startUtc],
+]);
+
+/**
+ * Today and a tap need nothing that was over before this instant. It reaches back past the recent days to the wear
+ * before them, which shows that logging had begun, and to any session that is still open.
+ */
+export function recentFrom(history: WearHistory, now: Instant): Instant {
+  let index = firstIndexWhere(history, ({ start }) => start > now - RECENT_DAYS * DAY) - 1;
+  while (index >= 0 && history[index].end - history[index].start < MINUTE) index -= 1;
+  if (index < 0) return 0;
+  const open = history.find(({ data }) => !data.endUtc);
+  return Math.min(history[index].start, open?.start ?? Infinity) - MARGIN;
+}
+
+/** A tombstone shows nothing, so it stays only for as long as its deletion is likely to be undone. */
+export function archiveTest(from: Instant, now: Instant): (record: StoredRecord) => boolean {
+  const [overBy, deletedBy] = [toIso(from), toIso(now - DAY)];
+  return ({ entity, deleted, updatedAt, data }) => {
+    const overAt = OVER_AT.get(entity);
+    return overAt !== undefined && (deleted ? updatedAt < deletedBy : (overAt(data) ?? overBy) < overBy);
+  };
+}
+
+/** When the last of these archived records was over. */
+export function latestMomentOf(records: StoredRecord[]): Instant {
+  return records.reduce(
+    (latest, { entity, data }) => Math.max(latest, fromIso(OVER_AT.get(entity)?.(data) ?? '') || 0),
+    0,
+  );
+}

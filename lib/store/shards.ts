@@ -1,0 +1,116 @@
+// Which record lies in which shard, in memory. Recent shards are numbered from 0 up, and the archive's from -1 down.
+// A record may be found twice after an interrupted write. A recent copy then outranks an archived one, and otherwise
+// the shard that was made later wins.
+import type { StoredRecord } from './stored-record';
+
+export const SHARD_CAPACITY = 128;
+/** At three bytes a character, and with each record's own marks, this stays under the 2 MB that Android can read. */
+const SHARD_CHARACTERS = 350_000;
+
+export type RecordMap = ReadonlyMap<string, StoredRecord>;
+/** The new content of each shard that a write touches, in the order in which they must be saved. */
+export type ShardContents = Map<number, StoredRecord[]>;
+
+type Placed = StoredRecord & { shard?: number };
+
+export function isArchived(shard: number): boolean {
+  return shard < 0;
+}
+
+export function inShards(records: StoredRecord[]): StoredRecord[][] {
+  const shards: StoredRecord[][] = [];
+  let characters = Infinity;
+  for (const record of records) {
+    if (characters >= SHARD_CHARACTERS || shards[shards.length - 1].length === SHARD_CAPACITY) {
+      shards.push([]);
+      characters = 0;
+    }
+    shards[shards.length - 1].push(record);
+    characters += JSON.stringify(record.data).length;
+  }
+  return shards;
+}
+
+export class Shards {
+  private readonly tables = new Map<string, Map<string, Placed>>();
+  private readonly contents = new Map<number, Placed[]>();
+  /** Shards that still hold an outranked copy. The next write drops it. */
+  private readonly untidy = new Set<number>();
+  private newest = 0;
+  readonly unreadable: number[] = [];
+  readonly pending = new Set<StoredRecord>();
+
+  table(entity: string): RecordMap {
+    return this.placed(entity);
+  }
+
+  everyRecord(): StoredRecord[] {
+    return [...this.tables.values()].flatMap((table) => [...table.values()]);
+  }
+
+  /** Records in the recent shards that pass the test. It stops looking once it has enough. */
+  findRecent(passes: (record: StoredRecord) => boolean, enough: number): StoredRecord[] {
+    const found: StoredRecord[] = [];
+    for (const number of this.contents.keys()) {
+      if (!isArchived(number)) found.push(...this.currentIn(number).filter(passes));
+      if (found.length >= enough) break;
+    }
+    return found.slice(0, enough);
+  }
+
+  /** Takes in a shard as storage holds it, or null for a damaged one. Shards must come in the order of their making. */
+  adopt(number: number, records: Placed[] | null): void {
+    this.newest = Math.max(this.newest, number);
+    if (!records) return void this.unreadable.push(number);
+    this.untidy.delete(number);
+    for (const record of records) {
+      const table = this.placed(record.entity);
+      const previous = table.get(record.id);
+      if (previous && previous !== record && isArchived(number) && !isArchived(previous.shard!)) {
+        this.untidy.add(number);
+        continue;
+      }
+      if (previous && previous.shard !== number) this.untidy.add(previous.shard!);
+      if (previous) this.pending.delete(previous);
+      if (record.pending) this.pending.add(record);
+      record.shard = number;
+      table.set(record.id, record);
+    }
+    if (records.length > 0) this.contents.set(number, records);
+    else this.contents.delete(number);
+  }
+
+  /** A write puts its records in the newest shard, or in new ones, and only then drops their old copies. */
+  afterWriting(records: StoredRecord[]): ShardContents {
+    const replaced = new Set(records.flatMap(({ entity, id }) => this.placed(entity).get(id) ?? []));
+    const survivors = (number: number): Placed[] => this.currentIn(number).filter((record) => !replaced.has(record));
+
+    const shards: ShardContents = new Map();
+    const joined = [...survivors(this.newest), ...records];
+    const fits = joined.length <= SHARD_CAPACITY && inShards(joined).length === 1;
+    if (records.length > 0 && fits && !this.unreadable.includes(this.newest)) shards.set(this.newest, joined);
+    else inShards(records).forEach((shard, index) => shards.set(this.newest + index + 1, shard));
+    for (const number of [...this.untidy, ...[...replaced].map(({ shard }) => shard!)]) {
+      if (!shards.has(number)) shards.set(number, survivors(number));
+    }
+    return shards;
+  }
+
+  /** What is still current in the recent shards that have lost records. Writing it anew leaves none of them half empty. */
+  leftBehind(): StoredRecord[] {
+    return [...this.untidy].flatMap((number) => (isArchived(number) ? [] : this.currentIn(number)));
+  }
+
+  private currentIn(number: number): Placed[] {
+    const records = this.contents.get(number) ?? [];
+    return this.untidy.has(number)
+      ? records.filter((record) => this.table(record.entity).get(record.id) === record)
+      : records;
+  }
+
+  private placed(entity: string): Map<string, Placed> {
+    let table = this.tables.get(entity);
+    if (!table) this.tables.set(entity, (table = new Map()));
+    return table;
+  }
+}

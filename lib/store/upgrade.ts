@@ -1,0 +1,29 @@
+// Brings the records of an earlier format up to date, in the same write that marks the store as current.
+// Format 1's shards need no rewriting: they are all recent ones, and old records move to the archive by themselves.
+import type { Change } from '@/lib/domain/records/entities';
+import { localValue } from '@/lib/domain/records/local-value';
+import { planOf } from '@/lib/domain/records/settings';
+
+import type { Draft } from './draft';
+
+const KEPT_LONG_SESSION = 'keptLongSession';
+
+/** Format 1 counted the days before a wearer's first log as failed ones. */
+function countFromFirstLog({ records }: Draft): Change[] {
+  const plan = planOf(records);
+  if (!plan || plan.countFrom) return [];
+  return [{ entity: 'Plan', id: records.userId, data: { ...plan, countFrom: 'first-log' } }];
+}
+
+/** Format 1 kept "I wore them throughout" on the device alone. It now belongs to the session. */
+function confirmLongSession(draft: Draft): Change[] {
+  const kept = localValue<string>(KEPT_LONG_SESSION);
+  const session = draft.records.WearSession.get(kept.read(draft.records) ?? '');
+  if (!session) return [kept.set(null)];
+  const wornUntilUtc = session.data.endUtc ?? draft.stored('Local', KEPT_LONG_SESSION)!.updatedAt;
+  return [kept.set(null), { entity: 'WearSession', id: session.id, data: { ...session.data, wornUntilUtc } }];
+}
+
+export function upgradeFrom(format: number, draft: Draft): void {
+  if (format === 1) draft.apply([...countFromFirstLog(draft), ...confirmLongSession(draft)], 'upgrade');
+}

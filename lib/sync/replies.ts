@@ -1,0 +1,29 @@
+// What the server answers to a push and a pull. A record's data is checked later, one by one, so that a record from
+// a later release holds up no other.
+import { z } from 'zod';
+
+import { isFields } from '@/lib/domain/records/content';
+import { envelopeSchema, type PullReply, type PushReply } from '@/lib/domain/records/sync-record';
+
+const recordSchema = envelopeSchema.omit({ base: true }).extend({ data: z.custom<object>(isFields) });
+const names = z.object({ entity: z.string(), id: z.string() });
+const instant = z.iso.datetime();
+
+export const pushReplySchema = z.object({
+  results: z.array(
+    z.discriminatedUnion('status', [
+      names.extend({ status: z.literal('applied') }),
+      names.extend({ status: z.literal('stale'), record: recordSchema }),
+      names.extend({ status: z.literal('rejected'), code: z.string(), message: z.string() }),
+    ]),
+  ),
+  serverTime: instant,
+}) as z.ZodType<PushReply>;
+
+export const pullReplySchema = z.object({
+  records: z.array(recordSchema),
+  next: instant,
+  hasMore: z.boolean(),
+  epoch: z.string(),
+  serverTime: instant,
+}) as z.ZodType<PullReply>;
