@@ -78,7 +78,7 @@ export function AlignerAverages({ view }: { view: WearView }): ReactNode {
         {shown.map((wear) => (
           <AlignerRow key={wear.name} wear={wear} today={view.today} />
         ))}
-        <Text variant="small">{`The upright mark is your goal. Bars show up to ${REACH_HOURS} h under or over it.`}</Text>
+        <Text variant="small">{`The mark is your goal. Bars reach up to ${REACH_HOURS} h either side.`}</Text>
         {all.length > SHOWN_AT_FIRST && (
           <Button
             variant="secondary"

@@ -66,10 +66,7 @@ export function ChartDrawing({ page, width, textScale, closeUp }: DrawingProps):
         <Shape d={ticksPath(layout, 'met')} paint={linePaint(colors.onSage, 1.6)} />
         <Shape d={ticksPath(layout, 'running')} paint={linePaint(colors.sageText, 1.6)} />
         {/* A pale edge keeps the lines clear where they cross a solid bar. */}
-        <Shape
-          d={averagePath + goalPath + band.flagsPath}
-          paint={{ ...linePaint(colors.surface, 3.4), strokeOpacity: 0.6 }}
-        />
+        <Shape d={averagePath + band.flagsPath} paint={{ ...linePaint(colors.surface, 3.4), strokeOpacity: 0.6 }} />
         <Shape d={averagePath} paint={linePaint(colors[AVERAGE_INK], 2.2)} />
         <Shape d={goalPath} paint={goalPaint(colors)} />
         <Shape d={band.flagsPath} paint={{ fill: colors.ink, stroke: colors.ink }} />

@@ -4,6 +4,7 @@ import { ROLLING_DAYS } from '@/lib/domain/stats/bars';
 import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart-shapes';
 import type { PreparedPage } from '@/lib/domain/stats/pages';
 import { drawnMs } from '@/lib/domain/stats/scale';
+import { unitOf } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { useTheme } from '@/theme';
 
@@ -11,10 +12,11 @@ import { AVERAGE_INK, barPaint, goalPaint, linePaint, stripePaint } from './char
 import { Key, type KeyEntry } from './Key';
 
 /** Lists only what this page of the chart shows. */
-export function ChartKey({ page: { bars, averages, spans } }: { page: PreparedPage }): ReactNode {
+export function ChartKey({ page: { bars, averages, spans, overall } }: { page: PreparedPage }): ReactNode {
   const { colors } = useTheme();
   const goals = [...new Set([bars[0], bars[bars.length - 1]].map(({ goalMs }) => formatBriefDuration(goalMs)))];
   const looks = bars.filter(drawnMs).map(lookOf);
+  const striped = bars.find(isStriped);
   const swatch = (label: string, look: BarLook, ...over: KeyEntry['marks']): KeyEntry => ({
     label,
     marks: [['swatch', barPaint(look, colors)], ...over],
@@ -24,13 +26,13 @@ export function ChartKey({ page: { bars, averages, spans } }: { page: PreparedPa
       entries={[
         { label: `Goal ${goals.join(', then ')}`, marks: [['line', goalPaint(colors)]] },
         averages.some((ms) => ms !== null) && {
-          label: `${ROLLING_DAYS}-day average`,
+          label: `${ROLLING_DAYS}-${unitOf(overall)} average`,
           marks: [['line', linePaint(colors[AVERAGE_INK], 2.2)]],
         },
         looks.includes('met') && swatch('Met', 'met', ['tick', linePaint(colors.onSage, 1.4)]),
         looks.includes('missed') && swatch('Under', 'missed'),
         looks.includes('running') && swatch('In progress', 'running'),
-        bars.some(isStriped) && swatch('Estimated', 'met', ['stripes', stripePaint(colors)]),
+        striped !== undefined && swatch('Estimated', lookOf(striped), ['stripes', stripePaint(colors)]),
         bars.some(isInQuestion) && swatch('Unconfirmed (?)', 'unconfirmed'),
         looks.includes('not-counted') && swatch('Not counted', 'not-counted'),
         spans.some(({ begins }) => begins === 'series') && {

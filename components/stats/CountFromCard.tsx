@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { divisorOf } from '@/lib/domain/stats/basis';
@@ -14,7 +13,7 @@ import { buildWearView, type WearView } from '@/lib/domain/wear/view';
 
 import { Sentence } from './Sentence';
 
-const STARTS = { 'first-log': 'first full day logged', 'plan-start': 'plan start' };
+const STARTS = { 'first-log': 'first log', 'plan-start': 'plan start' };
 
 interface CountFromCardProps {
   view: WearView;
@@ -39,12 +38,12 @@ export function CountFromCard({ view, length, result }: CountFromCardProps): Rea
     average.days.length > 0 ? `it would be ${result(average)} over ${divisorOf(average)}` : 'no day would count yet';
   return (
     <Card testID="count-from">
-      <Text variant="label">{`Counting from your ${STARTS[chosen]}, ${formatNearDate(view.countedFrom, today, conventions)}`}</Text>
+      <Sentence variant="label">{`Counting from your ${STARTS[chosen]}, ${formatNearDate(view.countedFrom, today, conventions)}`}</Sentence>
       <Sentence>{`From your ${STARTS[other]}, ${formatNearDate(countedFrom, today, conventions)}, ${outcome}.`}</Sentence>
       {problem && <Banner tone="danger" message={problem} />}
       <Button
         variant="secondary"
-        label={`Count from my ${other === 'first-log' ? 'first log' : 'plan start'}`}
+        label={`Count from my ${STARTS[other]}`}
         busy={busy}
         onPress={() => save(setCountFrom(other))}
         testID="switch-count-from"

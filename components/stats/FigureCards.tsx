@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { coverageLine, divisorOf, doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
+import { coverageLine, divisorOf, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
 import {
   averageChangeMs,
   type Comparison,
@@ -14,7 +14,7 @@ import {
   hitRate,
   hitRateChange,
 } from '@/lib/domain/stats/comparison';
-import { dotted, formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
+import { formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
@@ -99,7 +99,7 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
       <Text variant="figure" testID={`average-${length}`} style={[styles.figure, isNarrow && styles.narrowFigure]}>
         {figure}
       </Text>
-      {dates && <Text variant="caption">{dates}</Text>}
+      {dates && !coverage && <Text variant="caption">{dates}</Text>}
       {change && <Change {...change} />}
       {coverage && <Sentence>{coverage}</Sentence>}
     </Card>
@@ -113,7 +113,7 @@ function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
   const points = hitRateChange(comparison);
   const change = points !== null && { change: points, format: (size: number) => countOf(size, 'point'), length };
   const figure = formatRate(hitRate(current));
-  const logged = dotted(loggedCount(current), doubtLine(current.days));
+  const logged = loggedCount(current);
   const title = range ? goalMetLine(current) : 'Goal hit rate';
   const detail = range ? formatRange(range, view.today, conventions) : coverageLine(view, current, length, conventions);
   return (

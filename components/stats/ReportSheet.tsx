@@ -10,6 +10,7 @@ import { DateField } from '@/components/ui/DateTimeFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { UnconfirmedDays } from '@/components/wear/UnconfirmedDays';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
@@ -124,6 +125,7 @@ export function ReportSheet({ view, seriesId, onClose }: ReportSheetProps): Reac
         </>
       }
     >
+      {schema.safeParse({ first, last, name: '' }).success && <UnconfirmedDays first={first} last={last} />}
       <ChoiceGroup
         label="Range"
         options={presets.map(({ value, label }) => ({ value, label }))}

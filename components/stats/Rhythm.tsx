@@ -23,7 +23,7 @@ import { Captions, Shape } from './Shape';
 import { useChartSize } from './useChartSize';
 
 const ROW_HEIGHT = 19;
-const MARGIN = { date: 46, total: 58 };
+const MARGIN = { date: 46, total: 62 };
 
 const LABELS: Record<RhythmKind, string> = {
   tapped: 'Worn',

@@ -5,6 +5,8 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/theme';
 
+import { Sentence } from './Sentence';
+
 const NARROWEST_FACT = 80;
 
 export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -44,7 +46,7 @@ export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
       <Text variant="figure" testID={testID}>
         {value}
       </Text>
-      {detail && <Text variant="caption">{detail}</Text>}
+      {detail && <Sentence>{detail}</Sentence>}
     </Stack>
   );
 }

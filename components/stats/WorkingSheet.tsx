@@ -31,14 +31,14 @@ const FIGURES = {
     sum: ({ sumMs }: Average) => formatDuration(sumMs),
     resultName: ({ byNight }: Average) => `${byNight ? 'Nightly' : 'Daily'} average`,
     result: ({ averageMs }: Average) => formatFigure(averageMs),
-    rule: 'One with no wear logged counts as zero.',
+    rule: 'A date with no wear logged counts as zero.',
   },
   'hit-rate': {
     sumName: 'Goal met on',
     sum: (average: Average) => countOf(average.metDays, unitOf(average)),
     resultName: () => 'Hit rate',
     result: (average: Average) => formatRate(hitRate(average)),
-    rule: 'Each is held to the goal that it had at the time.',
+    rule: 'Each date is held to the goal that it had at the time.',
   },
 };
 

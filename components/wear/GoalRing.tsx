@@ -29,8 +29,11 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
   const radius = centre - STROKE / 2;
   const circumference = 2 * Math.PI * radius;
   const share = Math.min(1, day.wornMs / day.goalMs);
-  const percent = Math.min(100, percentOfGoal(day.wornMs, day.goalMs));
+  const percent = percentOfGoal(day.wornMs, day.goalMs);
   const [worn, goal] = [formatDuration(day.wornMs), formatBriefDuration(day.goalMs)];
+  const isDayOff = day.notCounted === 'pause' || day.notCounted === 'untracked';
+  // Being out is only a break on a day that asks for them to be in.
+  const isOnBreak = isOut && !day.byNight && !isDayOff;
   return (
     <View
       accessible
@@ -39,7 +42,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      aria-valuetext={`${worn} of ${goal}, ${percent}%${note ? `, ${note}` : ''}`}
+      aria-valuetext={`${worn}${isDayOff ? ', not counted' : ` of ${goal}, ${percent}%`}${note ? `, ${note}` : ''}`}
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
@@ -51,7 +54,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
             cy={centre}
             r={radius}
             fill="none"
-            stroke={isOut ? colors.clay : colors.sage}
+            stroke={isOnBreak ? colors.clay : colors.sage}
             strokeWidth={STROKE}
             strokeLinecap="round"
             strokeDasharray={[circumference * share, circumference]}
@@ -63,7 +66,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
         {worn}
       </Text>
       <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        of {goal} · {percent}%
+        {isDayOff ? 'Not counted' : `of ${goal}${day.byNight ? ' a night' : ''} · ${percent}%`}
       </Text>
       {note ? (
         <Text variant="small" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.note}>

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { Sentence } from '@/components/stats/Sentence';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -9,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { type Bar, barsIn, isBlank } from '@/lib/domain/stats/bars';
 import { doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
-import { dotted, spokenBar, unitOf } from '@/lib/domain/stats/wording';
+import { spokenBar, unitOf } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
 import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
@@ -55,14 +56,22 @@ function DayMark({ bar }: { bar: Bar }): ReactNode {
   );
 }
 
+function summaryOf(average: Average, bars: Bar[]): string {
+  if (bars.every(isBlank)) return 'None of these days is counted.';
+  if (!average.averageMs)
+    return loggedCount(average) ?? `Each ${unitOf(bars[bars.length - 1])} appears here once it is over.`;
+  const parts = [
+    `${formatDuration(average.averageMs)} a ${unitOf(average)}`,
+    goalMetLine(average).toLowerCase(),
+    doubtLine(average.days),
+  ];
+  return parts.filter(Boolean).join(' · ');
+}
+
 export function WeekGlance({ view }: { view: WearView }): ReactNode {
   const average = trailingAverage(view, DAYS);
-  const { days, averageMs, loggedDays } = average;
   const last = lastCompleteDate(view);
   const bars = barsIn(view, { first: addDays(last, 1 - DAYS), last }, 'day', 0);
-  const nothing =
-    loggedCount(average) ??
-    (bars.every(isBlank) ? 'None of these days is counted.' : 'Each day appears here once it is over.');
   return (
     <Card onPress={() => router.navigate('/stats')} testID="week-glance">
       <Row justify="space-between" wrap>
@@ -74,15 +83,7 @@ export function WeekGlance({ view }: { view: WearView }): ReactNode {
           <DayMark key={bar.first} bar={bar} />
         ))}
       </Row>
-      <Text variant="caption">
-        {averageMs === null || loggedDays === 0
-          ? nothing
-          : dotted(
-              `${formatDuration(averageMs)} a ${unitOf(average)}`,
-              goalMetLine(average).toLowerCase(),
-              doubtLine(days),
-            )}
-      </Text>
+      <Sentence>{summaryOf(average, bars)}</Sentence>
     </Card>
   );
 }

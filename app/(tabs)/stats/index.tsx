@@ -6,13 +6,15 @@ import { PartialDataNotice } from '@/components/shell/StorageNotices';
 import { FigureCards } from '@/components/stats/FigureCards';
 import { Insights } from '@/components/stats/Insights';
 import { ReportSheet } from '@/components/stats/ReportSheet';
-import { SeriesChoice } from '@/components/stats/SeriesChoice';
 import { Trend } from '@/components/stats/Trend';
 import { IconButton } from '@/components/ui/Button';
+import { ChoiceGroup } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useWearView } from '@/hooks/useWearView';
 import { seriesToChoose } from '@/lib/domain/stats/paging';
+
+const ALL = { value: 'all', label: 'All' };
 
 export default function StatsScreen(): ReactNode {
   const whole = useWearView();
@@ -40,7 +42,15 @@ export default function StatsScreen(): ReactNode {
       />
       <NeedsPlan>
         <PartialDataNotice />
-        <SeriesChoice series={series} chosen={onlySeries} onChoose={setSeriesId} />
+        {series.length > 0 && (
+          <ChoiceGroup
+            label="Part of the treatment shown"
+            hideLabel
+            options={[ALL, ...series.map(({ id, name }) => ({ value: id, label: name }))]}
+            value={onlySeries?.id ?? ALL.value}
+            onChange={setSeriesId}
+          />
+        )}
         {view && <FigureCards view={view} />}
         {view && <Trend view={view} scrollRef={scrollRef} />}
         {hasWear && laterView && <Insights view={laterView} onReport={openReport} />}

@@ -1,7 +1,7 @@
 /** What each bar of a chart stands for: one day's total, or the average of a week's or month's counted days. */
 import { addDays, type LocalDate, type Weekday } from '../time/dates';
 import { type NotCounted, treatmentOn } from '../treatment/day';
-import { type Average, averageBetween, averageOf, countedDays, trailingAverage } from '../wear/averages';
+import { type Average, averageOf, countedDays, trailingAverage } from '../wear/averages';
 import { type DayKind, type DayTotal, dayTotals } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { type DateRange, earlierOf, type Grain, includesDate, laterOf, periodsIn, rangeUntil } from './periods';
@@ -67,11 +67,16 @@ function usualKind({ loggedDays, estimatedDays, unconfirmedDays }: Average): Day
   return unconfirmedDays > estimatedDays ? 'unconfirmed' : 'estimated';
 }
 
+/** A week or month that has both full days and nights goes by whichever it has more of. */
+function periodAverage(counted: DayTotal[]): Average {
+  return averageOf(counted, 2 * counted.filter(({ byNight }) => byNight).length > counted.length);
+}
+
 /** The average of the period's counted days, so that the goal line means what it does on a day. */
 export function averageBar(
   view: WearView,
   { first, last }: DateRange,
-  average = averageBetween(view, first, last),
+  average = periodAverage(countedDays(view, first, last)),
 ): Bar & { average: Average } {
   const { days, sumMs, averageMs, byNight } = average;
   const goalSumMs = days.reduce((sum, { goalMs }) => sum + goalMs, 0);
@@ -102,16 +107,23 @@ export interface Chart {
   averages: (number | null)[];
   /** Over the counted days of the range. */
   overall: Average;
+  /** In a range that has both full days and nights, over those that `overall` leaves out. */
+  unlike: Average;
 }
 
 export function chartOf(view: WearView, range: DateRange, grain: Grain, firstWeekday: Weekday): Chart {
   const bars = barsIn(view, range, grain, firstWeekday);
   const counted = countedDays(view, addDays(range.first, 1 - ROLLING_DAYS), range.last);
-  const averageOver = (part: DateRange): Average => averageOf(counted.filter(({ date }) => includesDate(part, date)));
+  const averageOver = (part: DateRange, byNight?: boolean): Average =>
+    averageOf(
+      counted.filter(({ date }) => includesDate(part, date)),
+      byNight,
+    );
   const averages = (grain === 'day' ? bars : []).map(({ last }) =>
     averageEndingOn(last, averageOver({ first: addDays(last, 1 - ROLLING_DAYS), last })),
   );
-  return { bars, averages, overall: averageOver(range) };
+  const overall = averageOver(range);
+  return { bars, averages, overall, unlike: averageOver(range, !overall.byNight) };
 }
 
 /** The bar of the chosen date, or else the latest with something to read. */

@@ -8,7 +8,7 @@ import type { WearView } from '../wear/view';
 import { countOf } from '../wording';
 import { type Bar, type Chart, isBlank } from './bars';
 import { type DateRange, type Grain, laterOf } from './periods';
-import { dotted, STANDING_NAMES, unitOf } from './wording';
+import { dotted, formatFigure, STANDING_NAMES, unitOf } from './wording';
 
 /** `7 days`, `1 night`. */
 export function divisorOf(average: Average): string {
@@ -40,6 +40,13 @@ export function doubtLine(days: DayTotal[]): string | null {
   return dotted(...counts);
 }
 
+/** A card has room for one doubt, so it gives the one that the wearer can still answer. */
+function mainDoubt(average: Average): string | null {
+  const { unconfirmedDays, estimatedDays } = average;
+  if (unconfirmedDays > 0) return `${countOf(unconfirmedDays, unitOf(average))} unconfirmed`;
+  return estimatedDays > 0 ? `${countOf(estimatedDays, unitOf(average))} estimated` : null;
+}
+
 function whyNoFigure(view: WearView, length: number, conventions: Conventions): string {
   const { today, currentDate, countedFrom, treatment } = view;
   if (treatment.startDate > today)
@@ -67,11 +74,14 @@ export function coverageLine(
   const few = isAllSoFar
     ? `${divisorOf(average)} since you began`
     : `${days.length} of ${length} ${unitOf(average)}s counted`;
-  return dotted(logged ?? (days.length < length && few), doubtLine(days));
+  const doubt = mainDoubt(average);
+  return dotted(logged ?? (days.length < length && (isAllSoFar || !doubt) && few), doubt);
 }
 
 /** Under a chart's heading: the average of the page's counted days. */
-export function pageLine({ overall, bars }: Chart): string {
+export function pageLine({ overall, unlike, bars }: Chart): string {
+  if (unlike.days.length > 0)
+    return [unlike, overall].map((each) => `${formatFigure(each.averageMs)} a ${unitOf(each)}`).join(' · ');
   const logged = loggedCount(overall);
   if (overall.averageMs)
     return `Average ${formatDuration(overall.averageMs)}${logged ? ` · ${logged}` : ` a ${unitOf(overall)}`}`;

@@ -110,7 +110,10 @@ export function outByWeekdayChart(habits: BreakHabits, conventions: Conventions)
     .map((weekday) => entryOf(named(weekday, 'weekday'), on(weekday), samples[weekday], peaks.includes(weekday)));
   if (peaks.length === 0) {
     const isEarly = habits.days.length < TWO_WEEKS;
-    return { finding: isEarly ? 'Too few days to compare weekdays.' : 'No weekday stands out.', entries };
+    return {
+      finding: isEarly ? 'Too few days to compare weekdays.' : 'No weekday stands out week after week.',
+      entries,
+    };
   }
   const [high, rest] = [true, false].map((isPeak) =>
     averageOut(samples.filter((_, weekday) => peaks.includes(weekday) === isPeak).flat()),

@@ -39,7 +39,7 @@ export function roundedBox(x: number, y: number, width: number, height: number, 
 /** A bar with rounded shoulders, standing on the baseline. */
 export function barPath({ centre, top, height }: Column, { baseline, barWidth }: ChartLayout): string {
   if (height === 0) return '';
-  const radius = rounded(Math.min(5, barWidth / 2.5, height));
+  const radius = rounded(Math.min(3.5, barWidth / 3, height));
   const [left, right] = [rounded(centre - barWidth / 2), rounded(centre + barWidth / 2)];
   const shoulder = (rise: number): string => `a${radius} ${radius} 0 0 1 ${radius} ${rise}`;
   return `M${left} ${baseline}V${rounded(top + radius)}${shoulder(-radius)}H${rounded(right - radius)}${shoulder(radius)}V${baseline}Z`;
@@ -80,10 +80,11 @@ export function gridPath({ plot, ticks }: ChartLayout): string {
   return ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('');
 }
 
-/** Over a bar: a question mark if it is unconfirmed, or its hours if it ends where the axis is squeezed. */
-export function barCaptions({ columns, lowerFold, slotWidth }: ChartLayout, fontSize: number): Caption[] {
-  return columns.flatMap(({ bar, centre: x, top }) => {
-    if (isInQuestion(bar)) return { x, y: top - 3, text: '?' };
+/** A question mark for a bar with unconfirmed wear, and the hours of one that ends where the axis is squeezed. */
+export function barCaptions({ columns, lowerFold, slotWidth, baseline }: ChartLayout, fontSize: number): Caption[] {
+  return columns.flatMap(({ bar, centre: x, top, height }) => {
+    const holdsMark = lookOf(bar) === 'unconfirmed' && height >= MARK_ROOM;
+    if (isInQuestion(bar)) return { x, y: holdsMark ? baseline - 5 : top - 3, text: '?' };
     const hours = Math.floor(drawnMs(bar) / HOUR);
     const isSqueezed = lowerFold !== null && bar.standing === 'missed' && hours < lowerFold.hours;
     const text =

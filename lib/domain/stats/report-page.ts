@@ -6,7 +6,7 @@ import type { DayTotal } from '../wear/totals';
 import { countOf, NOT_MEDICAL_ADVICE } from '../wording';
 import { type AlignerWear, leastWornLine, wearByAligner } from './aligners';
 import { ROLLING_DAYS } from './bars';
-import { divisorOf, doubtLine, goalMetLine, loggedCount, loggedDaysLine } from './basis';
+import { doubtLine, goalMetLine, loggedCount, loggedDaysLine } from './basis';
 import { breaksPerDay, limitLine } from './break-wording';
 import { breakHabits } from './breaks';
 import { countedRange, hitRate } from './comparison';
@@ -18,7 +18,7 @@ import { streaksIn } from './streaks';
 import { dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from './wording';
 
 /** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
-const MOST_ALIGNERS = { usual: 27, withNights: 12 };
+const MOST_ALIGNERS = { usual: 36, withNights: 15 };
 
 function figure(name: string, value: string, detail: string | null): Markup {
   return html`<div>
@@ -33,11 +33,7 @@ function wearFigures(average: Average, { view, conventions }: ReportSource): Mar
   const week = trailingAverage(view, ROLLING_DAYS, days[days.length - 1].date);
   const weekDates = countedRange(week);
   return [
-    figure(
-      byNight ? 'Nightly average' : 'Daily average',
-      formatFigure(averageMs),
-      dotted(loggedDaysLine(average) ?? over, doubtLine(days)),
-    ),
+    figure(byNight ? 'Nightly average' : 'Daily average', formatFigure(averageMs), loggedDaysLine(average) ?? over),
     days.length > ROLLING_DAYS && weekDates
       ? figure(
           `Latest ${ROLLING_DAYS}-${unitOf(week)} average`,
@@ -70,7 +66,8 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
   const rows = shown.map(
     (aligner) =>
       html`<li>
-        <span>${aligner.name}${isPart(aligner) && '*'}</span><b>${formatFigure(aligner.wornMs)}</b>
+        <span>${aligner.name.replace('Refinement aligner', 'Refinement')}${isPart(aligner) && '*'}</span
+        ><b>${formatFigure(aligner.wornMs)}</b>
         <small>${aligner.average.metDays}/${aligner.average.days.length} met</small>
       </li>`,
   );

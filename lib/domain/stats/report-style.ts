@@ -17,7 +17,7 @@ export const REPORT_STYLE = html`<style>
     color: #2c362a;
     background: #fff;
     font:
-      9.5pt/1.35 Inter,
+      9pt/1.3 Inter,
       system-ui,
       sans-serif;
   }
@@ -28,7 +28,7 @@ export const REPORT_STYLE = html`<style>
   }
   h1 {
     font:
-      italic 500 26pt/1.15 'Cormorant Garamond',
+      italic 500 24pt/1.15 'Cormorant Garamond',
       Georgia,
       serif;
   }
@@ -48,7 +48,7 @@ export const REPORT_STYLE = html`<style>
   dt,
   small {
     color: #5e6858;
-    font-size: 8.5pt;
+    font-size: 8pt;
   }
   p.note {
     margin-top: 3pt;
@@ -76,9 +76,12 @@ export const REPORT_STYLE = html`<style>
     border: 1px solid #d5d7cf;
     border-radius: 8pt;
   }
-  dd b {
+  dd b,
+  dd small {
     display: block;
-    font-size: 15pt;
+  }
+  dd b {
+    font-size: 14pt;
   }
   svg {
     display: block;
@@ -120,8 +123,12 @@ export const REPORT_STYLE = html`<style>
     stroke: #2c362a;
   }
   .stripe {
+    stroke: #5e6858;
+    stroke-width: 0.6;
+  }
+  .stripe-gap {
     stroke: #fff;
-    stroke-width: 1.6;
+    stroke-width: 2.4;
   }
   .fold-gap {
     stroke: #fff;
@@ -160,7 +167,7 @@ export const REPORT_STYLE = html`<style>
     column-gap: 14pt;
     padding: 0;
     list-style: none;
-    font-size: 8.5pt;
+    font-size: 8pt;
     font-variant-numeric: tabular-nums;
   }
   li {

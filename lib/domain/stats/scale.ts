@@ -15,7 +15,7 @@ export interface HourScale {
 }
 
 const FULL_DAY_HOURS = 24;
-/** The close-up reaches at least the first this far from the goal, and under it at most the second. */
+/** How far from the goal the close-up reaches. */
 const HOURS_FROM_GOAL = { least: 2, most: 6 };
 const SQUEEZED_SHARE = { lower: 0.27, upper: 0.12 };
 const MOST_STEPS = 6;
@@ -27,6 +27,12 @@ export function drawnMs(bar: Bar): number {
 function evenTicks(from: number, to: number): number[] {
   const step = [1, 2, 3, 6].find((hours) => (to - from) / hours <= MOST_STEPS) ?? 12;
   return Array.from({ length: Math.floor((to - from) / step) + 1 }, (_, index) => from + index * step);
+}
+
+/** No close-up suits both full days and nights, so it serves whichever there are more of. */
+function barsInFocus(bars: Bar[]): Bar[] {
+  const [nights, days] = [true, false].map((kind) => bars.filter(({ byNight }) => byNight === kind));
+  return days.length === 0 || nights.filter(drawnMs).length > days.filter(drawnMs).length ? nights : days;
 }
 
 /** The whole hours that hold the goal and the middle half of the finished bars. */
@@ -50,8 +56,9 @@ function hoursOfInterest(bars: Bar[]): { low: number; high: number } {
 
 /** The axis grows past 24 hours for a day that travel or a clock change made longer. */
 export function hourScale(bars: Bar[], averages: (number | null)[], closeUp: boolean): HourScale {
-  const { low, high } = hoursOfInterest(bars);
-  const top = Math.max(high, Math.ceil(Math.max(...bars.map(drawnMs), ...averages.map((ms) => ms ?? 0)) / HOUR));
+  const { low, high } = hoursOfInterest(barsInFocus(bars));
+  const drawn = [...bars.map((bar) => Math.max(drawnMs(bar), bar.goalMs)), ...averages.map((ms) => ms ?? 0)];
+  const top = Math.max(high, Math.ceil(Math.max(...drawn) / HOUR));
   const lowerFold = closeUp && low / high > SQUEEZED_SHARE.lower ? low : null;
   const upperFold = closeUp && top > high + 1 && (lowerFold !== null || top > 1.5 * high) ? high : null;
 

@@ -7,7 +7,8 @@ import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import type { Treatment } from '../treatment/treatment';
 import { edgesOf, reachOf, wearDateAt } from './day-edges';
-import { firstIndexWhere, type Session } from './history';
+import type { Session } from './history';
+import { firstIndexWhere } from './search';
 import { isEstimated } from './certainty';
 import type { WearView } from './view';
 
@@ -15,7 +16,7 @@ import type { WearView } from './view';
  * Only a `break` is counted or held to the out limit. The others are:
  * - `fumble`: under a minute, from a stray tap;
  * - `unlogged`: a day or more, which nobody logged and which would swamp every real break;
- * - `off-hours`: during a pause, or between the nights of night retainers;
+ * - `off-hours`: it begins or ends during a pause, or while retainers are worn only at night;
  * - `estimated`: beside wear that was filled in or imported, so its times are a guess.
  */
 export type GapKind = 'break' | 'fumble' | 'unlogged' | 'off-hours' | 'estimated';
@@ -48,7 +49,8 @@ function kindOf(treatment: Treatment, { start, end, date, zone, before, after }:
   if (end - start >= DAY || (end - start >= SHORTEST_DAY && [date, addDays(date, 1)].some(coversWhole))) {
     return 'unlogged';
   }
-  if (!treatmentOn(treatment, date).overrunAlerts) return 'off-hours';
+  const endDate = wearDateAt(treatment, end - 1, zone);
+  if (!treatmentOn(treatment, date).overrunAlerts || !treatmentOn(treatment, endDate).overrunAlerts) return 'off-hours';
   return after && (isEstimated(before) || isEstimated(after)) ? 'estimated' : 'break';
 }
 

@@ -4,7 +4,8 @@ import { DAY, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { type NotCounted, treatmentOn } from '../treatment/day';
 import { reachOf, startOfWearDay } from './day-edges';
-import { firstIndexWhere, type Session } from './history';
+import type { Session } from './history';
+import { firstIndexWhere } from './search';
 import { confirmedUntil, isEstimated, isUnconfirmed } from './certainty';
 import type { WearView } from './view';
 

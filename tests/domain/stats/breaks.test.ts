@@ -110,13 +110,13 @@ test('a dinner across two clock hours is the longest time out, and equal days ma
   const week = habitsOver(7, () => USUAL);
   assert.equal(outByPartChart(week).finding, 'Out the most in the evening: 1 h a day on average.');
   assert.equal(weekdayFinding(week), 'Too few days to compare weekdays.');
-  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No weekday stands out.');
+  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No weekday stands out week after week.');
 });
 
 test('one long evening is no habit', () => {
   const habits = habitsOver(28, (day) => ['08:00-08:30', day === 9 ? '17:00-23:00' : '18:30-19:00']);
   assert.equal(outByPartChart(habits).finding, 'No time of day stands out so far.');
-  assert.equal(weekdayFinding(habits), 'No weekday stands out.');
+  assert.equal(weekdayFinding(habits), 'No weekday stands out week after week.');
 });
 
 test('a weekday or a weekend that is longer every week is named', () => {
