@@ -13,7 +13,7 @@ import { doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
 import { spokenBar, unitOf } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
-import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
+import { type Average, lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
 import { percentOfGoal } from '@/lib/domain/wear/goal';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, themedStyles } from '@/theme';
