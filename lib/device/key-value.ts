@@ -6,6 +6,24 @@ async function keysUnder(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
+function put(key: string, value: string | null): Promise<void> {
+  return value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value);
+}
+
+/**
+ * On iOS, AsyncStorage remembers a value even when it could not be written, and reads give it back as though it were
+ * saved. Putting the old value back corrects that memory, and does so even if this write fails too.
+ */
+async function putOrRestore(key: string, value: string | null): Promise<void> {
+  const previous = await AsyncStorage.getItem(key);
+  try {
+    await put(key, value);
+  } catch (error) {
+    await put(key, previous).catch(() => undefined);
+    throw error;
+  }
+}
+
 export const keyValue: KeyValueStore = {
   read: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
 
@@ -18,8 +36,7 @@ export const keyValue: KeyValueStore = {
   async write(entries, guard) {
     if (guard && (await AsyncStorage.getItem(guard[0])) !== guard[1]) return false;
     // multiSet is atomic only on Android, and keeps no order on iOS.
-    for (const [key, value] of entries)
-      await (value === null ? AsyncStorage.removeItem(key) : AsyncStorage.setItem(key, value));
+    for (const [key, value] of entries) await putOrRestore(key, value);
     return true;
   },
 

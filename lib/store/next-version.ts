@@ -1,6 +1,6 @@
 // Turns a change into the record's next version: checked, stamped, and with a note of when each field was edited.
 import { isSameValue } from '@/lib/domain/records/changed-fields';
-import { checkEdit, type Fields } from '@/lib/domain/records/content';
+import { checkEdit, type Fields, withoutUndefined } from '@/lib/domain/records/content';
 import { Refusal } from '@/lib/domain/records/context';
 import type { Change, Entity } from '@/lib/domain/records/entities';
 import { impliedBefore } from '@/lib/domain/records/implied';
@@ -97,10 +97,10 @@ export function nextVersion(previous: StoredRecord | undefined, change: Change, 
 
   const edit = checkEdit(entity, live?.data as Fields | undefined, change.data);
   if (!edit.ok) throw new Refusal(edit.message);
-  const { before, data } = edit;
+  const data = withoutUndefined(edit.data);
   let editTimes: EditTimes | undefined;
   if (live) {
-    const edited = namesThatDiffer(before, data);
+    const edited = namesThatDiffer(edit.before, data);
     if (edited.length === 0) return null;
     editTimes = withEdited(editTimesOf(live), edited, writing);
   } else {

@@ -1,7 +1,7 @@
 // Decides what becomes of one record when the server holds another version of it than this device does.
 // Each field goes to whoever edited it last, and a deletion beats every edit that had not seen it.
 import { isSameValue } from '@/lib/domain/records/changed-fields';
-import { type Fields, isReadable } from '@/lib/domain/records/content';
+import { type Fields, isReadable, withoutUndefined } from '@/lib/domain/records/content';
 import { compareVersions, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 import { fingerprintOf, type Fingerprints, fingerprintsOf } from '@/lib/store/fingerprints';
@@ -41,10 +41,11 @@ function rebased(own: Unsynced, theirs: StoredRecord): StoredRecord {
 }
 
 function mergeFields(own: Unsynced, theirs: StoredRecord): StoredRecord {
-  const dataWith = (fields: [string, string][]): Fields => ({
-    ...theirs.data,
-    ...Object.fromEntries(fields.map(([name]) => [name, (own.data as Fields)[name]])),
-  });
+  const dataWith = (fields: [string, string][]): Fields =>
+    withoutUndefined({
+      ...theirs.data,
+      ...Object.fromEntries(fields.map(([name]) => [name, (own.data as Fields)[name]])),
+    });
   let won = ownFields(own, theirs);
   if (won.length > 0 && !theirs.unreadable && !isReadable(own.entity, dataWith(won))) {
     // The edits cannot both stand, such as a start moved past the other's end, so the later version stands whole.

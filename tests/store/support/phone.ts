@@ -22,7 +22,7 @@ export class Phone extends TestDevice {
     const { status, body } = await call();
     if (fate === 'lose-reply') throw unreachable();
     if (status !== 200) throw new ApiError(status, body.code, body.message);
-    return body;
+    return request.reply.parse(body);
   };
 
   sync() {

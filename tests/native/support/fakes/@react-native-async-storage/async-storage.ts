@@ -9,6 +9,8 @@ const raisedSize = expo.plugins.find(([name]) => name === './plugins/storage-siz
 const CAPACITY = Platform.OS === 'android' ? (raisedSize ?? 6) * MB : Infinity;
 
 const values = new Map();
+/** iOS keeps what it was asked to write in memory, and reads it back from there, even when the write failed. */
+const unsaved = new Map();
 const sizeOf = (key, value) => (value === undefined ? 0 : Buffer.byteLength(key) + Buffer.byteLength(value));
 
 /** The phone's side of AsyncStorage, for looking inside and for causing faults. */
@@ -22,9 +24,12 @@ export const disk = {
   /** Changes a value behind the app's back. Undefined removes it. */
   overwrite(key, value) {
     disk.usedBytes += sizeOf(key, value) - sizeOf(key, values.get(key));
+    unsaved.delete(key);
     if (value === undefined) values.delete(key);
     else values.set(key, value);
   },
+  /** The app's process ends, and only what reached the disk is left. */
+  forgetUnsaved: () => unsaved.clear(),
   fill() {
     disk.capacityBytes = disk.usedBytes;
   },
@@ -36,7 +41,7 @@ function checkReadable() {
 
 function read(key) {
   checkReadable();
-  const value = values.get(key);
+  const value = (unsaved.has(key) ? unsaved : values).get(key);
   if (Platform.OS === 'android' && sizeOf(key, value) > LARGEST_READABLE)
     throw new Error('Row too big to fit into CursorWindow requiredPos=0, totalRows=1');
   return value ?? null;
@@ -44,8 +49,10 @@ function read(key) {
 
 function write(key, value) {
   if (disk.writesLeft-- <= 0) throw new Error('disk I/O error');
-  if (disk.usedBytes + sizeOf(key, value) - sizeOf(key, values.get(key)) > disk.capacityBytes)
+  if (disk.usedBytes + sizeOf(key, value) - sizeOf(key, values.get(key)) > disk.capacityBytes) {
+    if (Platform.OS === 'ios') unsaved.set(key, value);
     throw new Error('database or disk is full (code 13 SQLITE_FULL)');
+  }
   disk.overwrite(key, value);
 }
 
@@ -71,7 +78,7 @@ export default {
   multiGet: async (keys) => keys.map((key) => [key, read(key)]),
   async getAllKeys() {
     checkReadable();
-    return [...values.keys()];
+    return [...new Set([...values.keys(), ...unsaved.keys()])];
   },
   setItem: async (key, value) => write(key, textOnly(value)),
   multiSet: async (entries) => writeMany(entries.map(([key, value]) => [key, textOnly(value)])),
@@ -81,5 +88,6 @@ export default {
 
 export function reset() {
   values.clear();
+  unsaved.clear();
   Object.assign(disk, { usedBytes: 0, capacityBytes: CAPACITY, readsFail: false, writesLeft: Infinity });
 }
