@@ -156,7 +156,9 @@ describe('what comes next', () => {
     const { id } = treatmentIn(device).series[1];
     const startOn = (startDate) =>
       device.perform(changeSeries(id, REFINEMENTS, { ...REFINEMENTS, startDate }, { goalFrom: january(30) }));
-    await assert.rejects(startOn(january(1)), /after your first aligner/);
+    await assert.rejects(startOn('2026-12-31'), /before your plan starts/);
+    await startOn(january(1));
+    assert.equal(whatIsWorn(dayIn(device, january(1))), 'Refinement aligner 1 of 18');
     await startOn(january(10));
     assert.equal(whatIsWorn(dayIn(device)), 'Refinement aligner 3 of 18');
     await device.perform(removeSeries(id));

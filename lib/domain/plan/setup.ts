@@ -70,7 +70,7 @@ function revisePlan({ plan, series: [first] }: Treatment, opened: PlanDetails, e
     const changed = changedFields(opened, details);
     const { startDate, alignerCount = plan.alignerCount, dailyGoalMin, outLimitMin } = changed;
     if (startDate) refuse(startDateProblem(first, startDate, alignerCount));
-    if (startDate && first.until && startDate >= first.until) refuse('The plan must start before what follows it.');
+    if (startDate && first.until && startDate > first.until) refuse('The plan cannot start after what follows it.');
     const data: Plan = {
       ...plan,
       ...changed,

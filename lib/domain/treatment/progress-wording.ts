@@ -16,10 +16,10 @@ export function whatComesNext(
   const { today } = treatment;
   const pause = currentPause(treatment);
   if (pause) return pause.to ? `Paused until ${formatNearDate(pause.to, today, conventions)}` : 'Paused';
+  if (today < treatment.startDate) return `Starts ${daysAheadInWords(today, treatment.startDate)}`;
   if (!progress) return null;
   const { phase, current, next, changeIsDue } = progress;
   if (phase === 'finished') return 'On the last aligner';
-  if (phase === 'upcoming') return `Starts ${daysAheadInWords(today, current.startDate)}`;
   if (changeIsDue && current.startDate === today) return 'Due today';
   return `${next ? 'Next change' : 'Finishes'} ${daysAheadInWords(today, current.endDate)}`;
 }

@@ -76,9 +76,10 @@ export function startDateProblem(
     : null;
 }
 
+/** A series may begin with the plan, for a wearer who has only retainers left. */
 function clashProblem(treatment: Treatment, id: string, startDate: LocalDate): string | null {
-  if (startDate <= treatment.startDate) return 'Choose a day after your first aligner began.';
-  const other = treatment.series.find((series) => series.id !== id && series.startDate === startDate);
+  if (startDate < treatment.startDate) return 'That day is before your plan starts. Move its start date first.';
+  const other = treatment.series.slice(1).find((series) => series.id !== id && series.startDate === startDate);
   return other ? `${other.name} already begin on that day. Choose another day, or edit them instead.` : null;
 }
 
