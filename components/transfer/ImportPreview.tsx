@@ -22,12 +22,13 @@ interface ImportPreviewProps {
 const SHOWN = 5;
 
 function notesOn({ wear, days, treatment }: ImportPreviewProps): string[] {
-  const { meetsLoggedTime, skippedRows, daysWithoutBreaks } = wear;
+  const { meetsLoggedTime, skippedRows, daysOff, daysWithoutBreaks } = wear;
   const early = days.filter(([date]) => date < treatment.startDate).length;
   return [
     days.length > 0 && `These days are saved as estimated, in ${formatZone(treatment.zone)} time.`,
     meetsLoggedTime && 'What you have already logged stays as it is.',
     skippedRows > 0 && `${countOf(skippedRows, 'row is', 'rows are')} untracked or blank, and skipped.`,
+    daysOff.length > 0 && `${countOf(daysOff.length, 'untracked day')} will count in no average.`,
     daysWithoutBreaks > 0 && `${countOf(daysWithoutBreaks, 'day')} with no break in the file will stay empty.`,
     early > 0 &&
       `${countOf(early, 'day is', 'days are')} before your plan’s start, and in no average unless you move it.`,

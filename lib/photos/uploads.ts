@@ -28,7 +28,7 @@ export async function removeDeletedPhotos(store: RecordStore): Promise<void> {
   const { userId } = store.snapshot.records;
   const held = await photoFiles.ids(userId);
   let deleted: string[] = [];
-  await store.transact((draft) => {
+  await store.transactOnRecent((draft) => {
     deleted = held.filter((id) => draft.stored('Photo', id)?.deleted);
     draft.apply(
       deleted.map((id) => uploadedIn(id).set(null)),
@@ -49,7 +49,7 @@ async function upload(store: RecordStore, id: string): Promise<void> {
   const ciphertext = await photoFiles.read(records.userId, id);
   if (!ciphertext) return;
   await uploadCiphertext(records.userId, id, ciphertext);
-  await store.perform(
+  await store.performOnRecent(
     ({ Photo }) => (Photo.get(id)?.updatedAt === version ? [uploadedIn(id).set(sync.epoch)] : []),
     'app',
   );

@@ -15,7 +15,7 @@ export default function GalleryRoute(): ReactNode {
   return (
     <Screen>
       {title}
-      <NeedsPlan>
+      <NeedsPlan recent>
         <BlankState
           icon="no-encryption"
           title="Photos need a secure connection"

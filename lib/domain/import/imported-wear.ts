@@ -1,15 +1,15 @@
 // Works out the wear that a sheet adds to a history. Whatever is already logged stays as it is.
-import { type Edit, Refusal } from '../records/context';
 import { addDays, type LocalDate } from '../time/dates';
 import { formatBriefDuration } from '../time/format';
-import { DAY, HOUR, type Instant, toIso } from '../time/units';
+import { DAY, HOUR, type Instant } from '../time/units';
 import { dateAt, dayBounds } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
+import { covers, treatmentOn } from '../treatment/day';
 import { edgesOf, wearDateAt } from '../wear/day-edges';
 import { missedOn } from '../wear/fill';
 import { isOutMarker, sessionsWithin } from '../wear/history';
 import { dayTotalOn } from '../wear/totals';
-import { type WearView, wearViewOf } from '../wear/view';
+import type { WearView } from '../wear/view';
+import { readMoment } from './moments';
 import type { Reading } from './reading';
 import { type BadRow, readTimes, readTotals } from './rows';
 import type { HistorySheet } from './sheet';
@@ -25,15 +25,26 @@ export interface ImportedWear {
   badRows: BadRow[];
   /** Rows that are marked as untracked, or have nothing in them. */
   skippedRows: number;
+  /** Days among the imported ones that are marked as untracked. Left merely empty, each would count as no wear. */
+  daysOff: LocalDate[];
   /** Some of the file's wear was left out, because that time is already logged. */
   meetsLoggedTime: boolean;
   /** In a file of breaks, the days that have none. They are left empty, as nobody goes a day without eating. */
   daysWithoutBreaks: number;
 }
 
+function isLogged(view: WearView, date: LocalDate): boolean {
+  const { start, end } = edgesOf(view.treatment, date, view.treatment.zone);
+  // Wear that was logged in another zone can have this date and yet lie outside these edges.
+  return (
+    sessionsWithin(view.history, start, end).some((session) => !isOutMarker(session)) ||
+    dayTotalOn(view, date).wornMs > 0
+  );
+}
+
 function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear {
   const { treatment, history, now } = view;
-  const { entries, badRows, skipped } = readTotals(sheet, reading, { zone: treatment.zone, now });
+  const { entries, badRows, skipped, untracked } = readTotals(sheet, reading, { zone: treatment.zone, now });
   const byDate = new Map<LocalDate, typeof entries>();
   for (const entry of entries) {
     if (!byDate.has(entry.date)) byDate.set(entry.date, []);
@@ -56,11 +67,7 @@ function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): Impo
     if (given > longest) refuse(`It brings its day to ${formatBriefDuration(given)}, which is more than a day has.`);
     else if (worn <= 0) continue;
     else if (worn > elapsed) refuse('It reaches into the future.');
-    else if (
-      sessionsWithin(history, start, end).some((session) => !isOutMarker(session)) ||
-      dayTotalOn(view, date).wornMs > 0
-    )
-      meetsLoggedTime = true;
+    else if (isLogged(view, date)) meetsLoggedTime = true;
     else {
       // A total does not say when they were worn. A night's is put around 03:00, and a day's at its start.
       const wanted = treatmentOn(treatment, date).byNight ? start + 15 * HOUR - Math.round(worn / 2) : start;
@@ -70,7 +77,17 @@ function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): Impo
   }
   spans.sort((a, b) => a.from - b.from);
   badRows.sort((a, b) => a.row - b.row);
-  return { spans, badRows, skippedRows: skipped, meetsLoggedTime, daysWithoutBreaks: 0 };
+  const [first, last] = [spans[0], spans.at(-1)].map((span) =>
+    span ? wearDateAt(treatment, span.from, treatment.zone) : '',
+  );
+  const marked = untracked.flatMap(
+    ({ cells }) => readMoment(cells[reading.date] ?? '')?.dates?.[reading.dateOrder!] ?? [],
+  );
+  const daysOff = [...new Set(marked)]
+    .filter((date) => first < date && date < last && !byDate.has(date))
+    .filter((date) => !isLogged(view, date) && !treatment.timeOff.some((entry) => covers(entry, date)))
+    .sort();
+  return { spans, badRows, skippedRows: skipped, daysOff, meetsLoggedTime, daysWithoutBreaks: 0 };
 }
 
 /** `spans` are in order of their starts. */
@@ -111,7 +128,14 @@ function fromTimes(sheet: HistorySheet, reading: Reading, view: WearView): Impor
     reading.meaning === 'breaks' ? wearBetween(listed, view) : { worn: listed, daysWithoutBreaks: 0 };
   const spans = worn.flatMap(({ from, to }) => (from < to ? missedOn(view, { start: from, end: to }, view.now) : []));
   const lengthOf = (parts: Span[]): number => parts.reduce((sum, { from, to }) => sum + to - from, 0);
-  return { spans, badRows, skippedRows: skipped, meetsLoggedTime: lengthOf(spans) < lengthOf(worn), daysWithoutBreaks };
+  return {
+    spans,
+    badRows,
+    skippedRows: skipped,
+    daysOff: [],
+    meetsLoggedTime: lengthOf(spans) < lengthOf(worn),
+    daysWithoutBreaks,
+  };
 }
 
 /** Null while the reading leaves something to be asked. */
@@ -135,17 +159,4 @@ export function addedByDate(spans: Span[], { treatment }: WearView): [LocalDate,
     }
   }
   return [...added];
-}
-
-export function importWear(sheet: HistorySheet, reading: Reading): Edit {
-  return (records, { now, deviceZone, newId }) => {
-    const view = wearViewOf(records, now, deviceZone);
-    if (!view) throw new Refusal('Set up your plan before importing wear.');
-    const shared = { startTz: view.treatment.zone, source: 'manual', estimated: true } as const;
-    return (importedWear(sheet, reading, view)?.spans ?? []).map(({ from, to }) => ({
-      entity: 'WearSession',
-      id: newId(),
-      data: { startUtc: toIso(from), endUtc: toIso(to), ...shared },
-    }));
-  };
 }

@@ -18,6 +18,7 @@ export interface RowsRead<Entry> {
   badRows: BadRow[];
   /** Rows that are marked as untracked, or have a date and nothing for it. */
   skipped: number;
+  untracked: TableRow[];
 }
 
 /** Where and when a file is read. Times without an offset are on this zone's clock. */
@@ -39,7 +40,7 @@ function unreadable(cell: string, complaint: string): Unreadable {
 }
 
 function readEach<Entry>(sheet: HistorySheet, read: (cell: (index: number) => string) => Entry[]): RowsRead<Entry> {
-  const result: RowsRead<Entry> = { entries: [], badRows: [], skipped: 0 };
+  const result: RowsRead<Entry> = { entries: [], badRows: [], skipped: 0, untracked: [] };
   const columnNamed = (name: RegExp): number => sheet.columns.findIndex((column) => name.test(column.name));
   const [tracked, untracked] = [columnNamed(/^(is.?)?(tracked|counted)$/i), columnNamed(/^(is.?)?untracked$/i)];
   const isUntracked = ({ cells }: TableRow): boolean =>
@@ -53,7 +54,9 @@ function readEach<Entry>(sheet: HistorySheet, read: (cell: (index: number) => st
     try {
       // An unquoted `21,5` in a file of commas would otherwise be read as 21.
       if (/^\d+$/.test(cells[sheet.headingCount])) throw new Unreadable('It has more cells than there are headings.');
-      const entries = isUntracked(row) ? [] : read((index) => (BLANK.test(cells[index] ?? '') ? '' : cells[index]));
+      const isMarked = isUntracked(row);
+      if (isMarked) result.untracked.push(row);
+      const entries = isMarked ? [] : read((index) => (BLANK.test(cells[index] ?? '') ? '' : cells[index]));
       if (entries.length === 0) result.skipped += 1;
       for (const entry of entries) result.entries.push({ ...entry, row: number });
     } catch (error) {
