@@ -9,9 +9,10 @@ import { ADDRESS_LIMITS } from '@/backend/auth/throttle';
 import { ACCESS_TOKEN_LIFE } from '@/backend/auth/tokens';
 import { MAX_BODY_BYTES } from '@/backend/http/app';
 import { readSettings } from '@/backend/settings';
-import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/quota';
+import { MAX_ACCOUNT_BYTES, MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/quota';
 import { MAX_PULL_CHARACTERS, MAX_PULL_RECORDS } from '@/backend/sync/pull';
 import { MAX_PUSH_BYTES } from '@/backend/sync/routes';
+import { EXPORTS } from '@/backend/timelapse/turns';
 import * as photos from '@/lib/domain/photos/limits';
 import { SINGLETONS } from '@/lib/domain/records/entities';
 import { ENTITY_SCHEMAS } from '@/lib/domain/records/schemas';
@@ -118,6 +119,11 @@ function limitRows(): string[][] {
     ["`updatedAt` ahead of the server's clock", minutes(MAX_STAMP_AHEAD), 'that record: `stamp_ahead`'],
     ['Records in an account, with tombstones', figure(MAX_RECORDS_PER_ACCOUNT), 'that record: `too_many_records`'],
     [
+      "An account's records",
+      `${megabytes(MAX_ACCOUNT_BYTES.confirmed)}, or ${megabytes(MAX_ACCOUNT_BYTES.unconfirmed)} until its address is confirmed`,
+      'that record: `too_many_records`',
+    ],
+    [
       'A page of a pull',
       `${figure(MAX_PULL_RECORDS)} records, or about ${figure(MAX_PULL_CHARACTERS)} characters`,
       '`hasMore`',
@@ -125,6 +131,7 @@ function limitRows(): string[][] {
     ['One photo', megabytes(photos.MAX_MEDIA_BYTES), '413 `too_large`'],
     ["An account's photos", `${megabytes(bytes)}, or ${figure(count)} photos`, '413 `quota_exceeded`'],
     ['A time-lapse', `${photos.MAX_FRAMES} frames, or ${megabytes(photos.MAX_TIMELAPSE_BYTES)}`, '413'],
+    ['Time-lapses at once', `${EXPORTS.inAll}, or ${EXPORTS.perUser} from one wearer`, '429 `timelapse_busy`'],
     ['Any other body', `${MAX_BODY_BYTES / 1024} KB`, '413 `too_large`'],
   ];
 }
