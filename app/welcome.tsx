@@ -1,30 +1,27 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
 import { BlankState } from '@/components/ui/BlankState';
 import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { Greeting } from '@/components/welcome/Greeting';
+import { Joining } from '@/components/welcome/Joining';
 import { NewPasswordForm } from '@/components/welcome/NewPasswordForm';
 import { Notice } from '@/components/welcome/Notice';
-import { SignInForm } from '@/components/welcome/SignInForm';
+import { VerifyAddressForm } from '@/components/welcome/VerifyAddressForm';
+import { WaysIn } from '@/components/welcome/WaysIn';
 import { useEntryStep } from '@/hooks/useEntryStep';
-import { useTracker } from '@/lib/store/state';
-
-const WHY_SIGNED_OUT = {
-  expired: 'Your sign-in has ended. Sign in again to carry on: everything on this device has been kept.',
-  deleted: 'This account has been deleted, and its data has been removed from this device.',
-};
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 /** About what the greeting and the sign-in form take. */
-const USUAL_HEIGHT = 760;
+const USUAL_HEIGHT = 800;
 
 export default function Welcome(): ReactNode {
   const step = useEntryStep();
-  const reason = useTracker(({ signedOutBecause }) => signedOutBecause);
+  const cameBackToSignIn = useTracker(isDeviceOnly) && step === 'admitted';
+  const showsWaysIn = step === 'sign-in' || cameBackToSignIn;
   // Not centred by the layout, or the form would slide under a finger whenever a hint or error appeared.
   const { height, fontScale } = useWindowDimensions();
   const paddingTop = Math.max(0, (height - USUAL_HEIGHT * fontScale) / 2.5);
@@ -32,8 +29,9 @@ export default function Welcome(): ReactNode {
     <Screen backdrop="sage">
       <Stack style={[styles.column, { paddingTop }]}>
         <Greeting />
-        {reason && <Banner message={WHY_SIGNED_OUT[reason]} testID="signed-out-reason" />}
-        {step === 'sign-in' && <SignInForm />}
+        {showsWaysIn && <WaysIn />}
+        {step === 'joining' && <Joining />}
+        {step === 'verify-address' && <VerifyAddressForm />}
         {step === 'new-password' && <NewPasswordForm />}
         {step === 'notice' && <Notice />}
         {step === 'fetching' && (
@@ -41,7 +39,7 @@ export default function Welcome(): ReactNode {
             <BlankState busy title="Fetching your data" />
           </Card>
         )}
-        {step === 'sign-in' && (
+        {showsWaysIn && (
           <Text variant="caption" align="center">
             {'For personal tracking only. Not\u00a0medical\u00a0advice.'}
           </Text>

@@ -1,18 +1,34 @@
+import { Platform } from 'react-native';
 import { create } from 'zustand';
 
+import { inviteIn } from '@/lib/domain/invite-link';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 
-export type EntryStep = 'sign-in' | 'new-password' | 'fetching' | 'notice' | 'admitted';
+/** A step that holds Welcome open once the wearer is signed in. */
+type FollowUp = 'new-password' | 'verify-address';
+export type EntryStep = 'sign-in' | 'joining' | FollowUp | 'fetching' | 'notice' | 'admitted';
 
-const useReset = create(() => ({ wanted: false }));
+const useEntry = create<{ followUp: FollowUp | null; invite?: string }>(() => ({
+  followUp: null,
+  invite: Platform.OS === 'web' ? inviteIn(location.search) : undefined,
+}));
 
-/** Holds Welcome open after a code sign-in, for a wearer who has forgotten their password. */
-export function wantNewPassword(wanted: boolean): void {
-  useReset.setState({ wanted });
+export function setFollowUp(followUp: FollowUp | null): void {
+  useEntry.setState({ followUp });
 }
 
-function stepOf({ account, connection }: TrackerState): EntryStep {
+export function setInvite(invite: string | undefined): void {
+  useEntry.setState({ invite });
+}
+
+export function useInvite(): string | undefined {
+  return useEntry(({ invite }) => invite);
+}
+
+function stepOf({ account, connection, isJoining }: TrackerState, followUp: FollowUp | null): EntryStep {
+  if (isJoining) return 'joining';
   if (!account) return 'sign-in';
+  if (account.user && followUp) return followUp;
   if (account.records.Profile.get(account.records.userId)?.data.disclaimerAckAt) return 'admitted';
   // Another device may have acknowledged the notice, which only a pull can tell.
   return account.sync.pulledOnce || connection !== 'unknown' ? 'notice' : 'fetching';
@@ -20,7 +36,6 @@ function stepOf({ account, connection }: TrackerState): EntryStep {
 
 /** How far the wearer is on the way into the app. */
 export function useEntryStep(): EntryStep {
-  const step = useTracker(stepOf);
-  const resetting = useReset(({ wanted }) => wanted);
-  return resetting && step !== 'sign-in' ? 'new-password' : step;
+  const followUp = useEntry((entry) => entry.followUp);
+  return useTracker((state) => stepOf(state, followUp));
 }

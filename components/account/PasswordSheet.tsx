@@ -1,12 +1,21 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
+import type { AccountUser } from '@/lib/domain/account';
 
+import { IdentityCheck } from './IdentityCheck';
 import { NewPasswordField, useNewPassword } from './NewPassword';
 
-export function PasswordSheet({ title, onClose }: { title: string; onClose(): void }): ReactNode {
+interface PasswordSheetProps {
+  user: AccountUser;
+  title: string;
+  onClose(): void;
+}
+
+export function PasswordSheet({ user, title, onClose }: PasswordSheetProps): ReactNode {
+  const [isProved, setProved] = useState(false);
   const form = useNewPassword(() => {
     Toast.show({ type: 'success', text1: 'Password saved' });
     onClose();
@@ -16,9 +25,9 @@ export function PasswordSheet({ title, onClose }: { title: string; onClose(): vo
       title={title}
       onClose={onClose}
       dirty={form.dirty}
-      footer={<SaveFooter problem={form.problem} busy={form.busy} onSave={form.submit} />}
+      footer={isProved && <SaveFooter problem={form.problem} busy={form.busy} onSave={form.submit} />}
     >
-      <NewPasswordField form={form} />
+      {isProved ? <NewPasswordField form={form} /> : <IdentityCheck user={user} onProved={() => setProved(true)} />}
     </Sheet>
   );
 }

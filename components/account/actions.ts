@@ -1,37 +1,52 @@
 import { confirm, type Question } from '@/components/ui/confirm';
+import { recordsDocument } from '@/lib/backup/document';
 import { shareFile } from '@/lib/device/share-file';
 import { chewieTimer } from '@/lib/domain/chewies/timer';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { countPhotosNotUploaded, flushPhotoUploads } from '@/lib/photos/sync';
-import { useTracker } from '@/lib/store/state';
-import { deleteAccount, exportAccount, signOut } from '@/lib/sync/account';
+import { type HeldAccount, withStore } from '@/lib/store/owners';
+import type { RecordStore } from '@/lib/store/record-store';
+import { type OpenAccount, useTracker } from '@/lib/store/state';
+import { wipeWearer } from '@/lib/store/wipe';
+import { signOut } from '@/lib/sync/account';
+import { exportAccount } from '@/lib/sync/account-export';
 import { syncNow } from '@/lib/sync/signed-in';
 import { describeUnsynced } from '@/lib/sync/unsynced';
 
 const PASSPHRASE_NOTE = 'You will need your recovery passphrase to see your photos here again.';
+const PASSWORD_NOTE = 'Until this account has an address of its own, only its password opens it.';
 
-export async function shareExport(today: LocalDate): Promise<void> {
-  const content = await exportAccount();
+export async function shareExport({ user, store }: OpenAccount, today: LocalDate): Promise<void> {
+  const content = await (user ? exportAccount() : recordsDocument(store));
   await shareFile({ name: `aligner-tracker-${today}.json`, mimeType: 'application/json', content });
+}
+
+async function unsyncedIn(store: RecordStore): Promise<string[]> {
+  await store.whenWhole();
+  const photosNotUploaded = await countPhotosNotUploaded(store);
+  return describeUnsynced(store.snapshot.pending, photosNotUploaded);
+}
+
+function lossWarning(losses: string[]): string {
+  return `These have not reached the server, and would be lost:\n\n${losses.map((loss) => `• ${loss}`).join('\n')}`;
 }
 
 /** Null once nobody is signed in. */
 async function signOutQuestion(): Promise<Question | null> {
-  const photosNotUploaded = await countPhotosNotUploaded();
   const { account } = useTracker.getState();
   if (!account) return null;
-  const losses = describeUnsynced(account.pending, photosNotUploaded);
+  const losses = await unsyncedIn(account.store);
   if (chewieTimer.read(account.records)) losses.push('the chewie session in progress');
   const notes = account.records.PhotoKey.rows().length > 0 ? [PASSPHRASE_NOTE] : [];
+  if (account.user?.needsAddress) notes.push(PASSWORD_NOTE);
 
   if (losses.length === 0) {
     const synced = 'Everything is synced. Your data is removed from this device, and returns when you sign in.';
     return { title: 'Sign out?', message: [synced, ...notes].join('\n\n'), confirmLabel: 'Sign out' };
   }
-  const list = losses.map((loss) => `• ${loss}`).join('\n');
   return {
     title: 'Sign out and lose changes?',
-    message: ['These have not reached the server, and would be lost:', list, ...notes].join('\n\n'),
+    message: [lossWarning(losses), ...notes].join('\n\n'),
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     destructive: true,
@@ -50,13 +65,36 @@ export async function syncAndAskToSignOut(): Promise<void> {
   }
 }
 
-export async function askToDeleteAccount(email: string): Promise<void> {
-  const agreed = await confirm({
+export function confirmDeletion(email: string): Promise<boolean> {
+  return confirm({
     title: 'Delete your account?',
     message: `This removes ${email} and all of its data, photos included, from the server and from your devices. It cannot be undone.`,
     confirmLabel: 'Delete everything',
     cancelLabel: 'Keep my account',
     destructive: true,
   });
-  if (agreed) await deleteAccount();
+}
+
+export async function askToEraseDevice(): Promise<void> {
+  const agreed = await confirm({
+    title: 'Erase everything?',
+    message: 'Your plan, wear and photos are on this device only. Without a backup, they cannot be brought back.',
+    confirmLabel: 'Erase',
+    cancelLabel: 'Keep my data',
+    destructive: true,
+  });
+  if (agreed) await signOut();
+}
+
+export async function askToRemoveHeld({ id, email }: HeldAccount): Promise<void> {
+  const losses = await withStore(id, unsyncedIn);
+  const effect = `The records, photos and photo key of ${email} leave this device. Only what its server still has would remain.`;
+  const agreed = await confirm({
+    title: 'Remove from this device?',
+    message: losses.length > 0 ? `${effect}\n\n${lossWarning(losses)}` : effect,
+    confirmLabel: 'Remove',
+    cancelLabel: 'Keep them',
+    destructive: true,
+  });
+  if (agreed) await wipeWearer(id);
 }

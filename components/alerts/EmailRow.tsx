@@ -1,14 +1,14 @@
+import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { SwitchRow } from '@/components/ui/List';
+import { VerifyAddressSheet } from '@/components/account/VerifyAddressSheet';
+import { ListRow, SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { useQuery } from '@/hooks/useServerCall';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
-
-import { VerifyAddressSheet } from './VerifyAddressSheet';
 
 const setEmailOn = (emailOn: boolean): Promise<boolean> => save(changeReminderSettings({ emailOn }));
 
@@ -19,7 +19,15 @@ export function EmailRow(): ReactNode {
   const [isVerifying, setVerifying] = useState(false);
   // Another device may have verified the address and switched email on.
   useQuery({ queryKey: ['account', user?.id, emailOn], queryFn: refreshUser, enabled: user?.emailVerified === false });
-  if (!user) return null;
+  if (!user)
+    return (
+      <ListRow
+        title="Email"
+        subtitle="Mail is sent by a server. Sign in to get it."
+        onPress={() => router.push('/welcome')}
+        testID="email-needs-server"
+      />
+    );
   return (
     <>
       <SwitchRow
@@ -30,11 +38,7 @@ export function EmailRow(): ReactNode {
         testID="email-on"
       />
       {isVerifying && (
-        <VerifyAddressSheet
-          email={user.email}
-          onVerified={() => setEmailOn(true)}
-          onClose={() => setVerifying(false)}
-        />
+        <VerifyAddressSheet user={user} onVerified={() => setEmailOn(true)} onClose={() => setVerifying(false)} />
       )}
     </>
   );

@@ -1,5 +1,5 @@
 import { type Href, router, Stack } from 'expo-router';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
 import { TappedAlertOpener } from '@/components/alerts/TappedAlertOpener';
@@ -8,7 +8,7 @@ import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
 import { type EntryStep, useEntryStep } from '@/hooks/useEntryStep';
 import { planOf } from '@/lib/domain/records/settings';
-import { useTracker } from '@/lib/store/state';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 /** The page that a browser was sent to, read before the navigator can turn it into Welcome. */
 function linkedPage(): string | null {
@@ -30,11 +30,15 @@ function useFirstScreen(step: EntryStep): void {
   }, [step, hasPlan]);
 }
 
-/** Welcome until the wearer is signed in and has acknowledged the notice; everything else after that. */
+/** Welcome until the wearer has signed in, or chosen not to, and has acknowledged the notice; everything else after that. */
 export function Gate(): ReactNode {
   const step = useEntryStep();
   const admitted = step === 'admitted';
   useFirstScreen(step);
+
+  // A wearer without an account may return to Welcome to sign in. That lags a render behind, so that it closes first.
+  const hasLeftWelcome = useDeferredValue(admitted);
+  const mayReturn = useTracker(isDeviceOnly) && hasLeftWelcome;
 
   // A sign-in that is resumed before its first pull may yet be admitted, and should then keep its direct link.
   const [resuming, setResuming] = useState(step === 'fetching');
@@ -42,7 +46,7 @@ export function Gate(): ReactNode {
 
   // A navigator that starts on a guarded link shows Welcome, but leaves that link in the address bar.
   useEffect(() => {
-    if (Platform.OS === 'web' && !resuming && !admitted) router.replace('/welcome');
+    if (Platform.OS === 'web' && !resuming && !admitted && location.pathname !== '/welcome') router.replace('/welcome');
   }, [resuming, admitted]);
 
   if (resuming)
@@ -59,7 +63,7 @@ export function Gate(): ReactNode {
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="setup" />
         </Stack.Protected>
-        <Stack.Protected guard={!admitted}>
+        <Stack.Protected guard={!admitted || mayReturn}>
           <Stack.Screen name="welcome" options={{ animation: 'fade' }} />
         </Stack.Protected>
       </Stack>

@@ -42,9 +42,12 @@ export function CodeField({ onChange, onComplete, hint, error }: CodeFieldProps)
   const latest = useRef('');
   const follow = (code: string): void => {
     if (code === latest.current) return;
+    // Typing over a full code changes it digit by digit, and each of those would use up one of the few tries.
+    const changed = [...code].filter((digit, cell) => digit !== latest.current[cell]).length;
+    const isTypedOver = latest.current.length === CODE_LENGTH && changed === 1;
     latest.current = code;
     onChange?.(code);
-    if (code.length === CODE_LENGTH) onComplete?.(code);
+    if (code.length === CODE_LENGTH && !isTypedOver) onComplete?.(code);
   };
   return (
     <FieldFrame label="Six-digit code" hint={hint} error={error}>

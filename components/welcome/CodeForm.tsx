@@ -1,28 +1,27 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
+import { CodeEntry } from '@/components/account/CodeEntry';
 import { useBrowserBack } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { CodeField } from '@/components/ui/CodeField';
-import { Row, Stack } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
-import { useCodeEntry } from '@/hooks/useCodeEntry';
-import { wantNewPassword } from '@/hooks/useEntryStep';
-import { signInWithCode } from '@/lib/sync/account';
+import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
+import type { CodeReply } from '@/lib/domain/account';
+import { type CodeOptions, signInWithCode } from '@/lib/sync/account';
+
+import { CodeQuestion, isOpenQuestion, type OpenQuestion } from './CodeQuestion';
+import { WelcomeCard } from './WelcomeCard';
 
 interface CodeFormProps {
   email: string;
+  mailing: CodeReply;
   /** A new password is asked for once the code is accepted. */
   forReset: boolean;
   onBack(): void;
 }
 
-export function CodeForm({ email, forReset, onBack }: CodeFormProps): ReactNode {
-  const entry = useCodeEntry(email, (code) => {
-    wantNewPassword(forReset);
-    return signInWithCode(email, code);
-  });
+export function CodeForm({ email, mailing, forReset, onBack }: CodeFormProps): ReactNode {
+  const invite = useInvite();
+  const [asked, setAsked] = useState<{ code: string; question: OpenQuestion } | null>(null);
   useBrowserBack(onBack);
   useEffect(() => {
     if (Platform.OS !== 'android') return;
@@ -33,25 +32,30 @@ export function CodeForm({ email, forReset, onBack }: CodeFormProps): ReactNode 
     return () => subscription.remove();
   }, [onBack]);
 
+  const signIn = (code: string, options: CodeOptions): Promise<void> => {
+    setFollowUp(forReset ? 'new-password' : null);
+    return signInWithCode(email, code, { invite, ...options });
+  };
+  const verify = (code: string): Promise<void> =>
+    signIn(code, { existingOnly: forReset }).catch((question: unknown) => {
+      if (!isOpenQuestion(question)) throw question;
+      setAsked({ code, question });
+    });
+
+  if (asked)
+    return (
+      <CodeQuestion
+        email={email}
+        question={asked.question}
+        onAnswer={(answer) => signIn(asked.code, answer)}
+        onBack={onBack}
+      />
+    );
   return (
-    <Card gap="lg">
-      <Stack gap="xs">
-        <Text variant="heading" level={2}>
-          Check your email
-        </Text>
-        <Text color="inkMuted">
-          Enter the code sent to {email}.{' '}
-          {forReset ? 'You can then choose a new password.' : 'It works for 10 minutes.'}
-        </Text>
-      </Stack>
-      <CodeField {...entry.field} />
-      <Stack gap="xs">
-        <Button label="Continue" busy={entry.isSubmitting} onPress={entry.submit} testID="verify-code" />
-        <Row wrap justify="space-around" gap="none">
-          <Button variant="link" label="Send a new code" busy={entry.isResending} onPress={entry.resend} />
-          <Button variant="link" label="Back to sign-in" onPress={onBack} />
-        </Row>
-      </Stack>
-    </Card>
+    <WelcomeCard title="Check your email">
+      <CodeEntry email={email} mailing={mailing} verify={verify}>
+        <Button variant="link" label="Back to sign-in" onPress={onBack} />
+      </CodeEntry>
+    </WelcomeCard>
   );
 }

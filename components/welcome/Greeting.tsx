@@ -48,7 +48,7 @@ export function Greeting(): ReactNode {
   usePageTitle('Welcome');
   // On a short screen the dial gives way, so that the form is in view.
   const { height, fontScale } = useWindowDimensions();
-  const side = Math.min(148, height - 600 * fontScale);
+  const side = Math.min(132, height - 700 * fontScale);
   return (
     <Stack align="center" gap="xs" style={styles.greeting}>
       <DayDial side={Math.max(side, 64)} />

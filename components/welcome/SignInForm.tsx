@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -9,34 +9,48 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
-import { wantNewPassword } from '@/hooks/useEntryStep';
+import { useAddressDoubt } from '@/hooks/useAddressDoubt';
+import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
-import { credentialsSchema, emailField, PASSWORD_LENGTH } from '@/lib/domain/account';
+import { CAN_CHOOSE_SERVER } from '@/lib/device/server-address';
+import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account';
+import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';
 
 import { CodeForm } from './CodeForm';
+import { asksForInvite, InviteField } from './InviteField';
 
 const MODES = [
   { value: 'sign-in', label: 'Sign in', testID: 'mode-sign-in' },
-  { value: 'sign-up', label: 'New here', testID: 'mode-sign-up' },
+  { value: 'sign-up', label: 'New account', testID: 'mode-sign-up' },
 ] as const;
 
 type Mode = (typeof MODES)[number]['value'];
 type Credentials = z.output<typeof credentialsSchema>;
 type CodePurpose = 'sign-in' | 'reset';
 
-/** The rule on length is for choosing a password. Here a short one is simply wrong. */
-const signInSchema = credentialsSchema.extend({ password: z.string().min(1, 'Enter your password.') });
+interface SignInFormProps {
+  /** Otherwise its button stays quiet until something is typed. */
+  isMainAction: boolean;
+  onChooseServer(): void;
+}
 
-export function SignInForm(): ReactNode {
-  const [mode, setMode] = useState<Mode>('sign-in');
+export function SignInForm({ isMainAction, onChooseServer }: SignInFormProps): ReactNode {
+  const server = useTracker((state) => state.server);
+  const invite = useInvite();
+  const [chosenMode, setMode] = useState<Mode | null>(null);
+  const mode = chosenMode ?? (invite ? 'sign-up' : 'sign-in');
   const isNew = mode === 'sign-up';
-  const { control, handleSubmit, setFocus, trigger, getValues, clearErrors } = useForm({
-    resolver: zodResolver(isNew ? credentialsSchema : signInSchema),
+  const [needsInvite, setNeedsInvite] = useState(false);
+  const doubtAbout = useAddressDoubt();
+  const { control, formState, handleSubmit, setFocus, setError, trigger, getValues, clearErrors } = useForm({
+    resolver: zodResolver(isNew ? credentialsSchema : logInSchema),
     defaultValues: { email: '', password: '' },
   });
   const entry = useMutation({
-    mutationFn: ({ email, password }: Credentials) => (isNew ? signUp : signInWithPassword)(email, password),
+    mutationFn: ({ email, password }: Credentials) =>
+      isNew ? signUp(email, password, invite) : signInWithPassword(email, password),
+    onError: (error) => asksForInvite(error) && setNeedsInvite(true),
   });
   const mailing = useMutation({
     mutationFn: ({ email }: { email: string; purpose: CodePurpose }) => requestCode(email),
@@ -47,16 +61,25 @@ export function SignInForm(): ReactNode {
     mailing.reset();
     clearErrors();
   };
+  const questionsAddress = (email: string): boolean => {
+    const message = doubtAbout(email);
+    if (message) setError('email', { message });
+    return message !== null;
+  };
   const submit = handleSubmit((credentials) => {
+    if (!server) return onChooseServer();
     if (entry.isPending) return;
     forgetProblems();
-    wantNewPassword(false);
+    if (isNew && questionsAddress(credentials.email)) return;
+    setFollowUp(isNew ? 'verify-address' : null);
     entry.mutate(credentials);
   });
   const mailCode = async (purpose: CodePurpose): Promise<void> => {
+    if (!server) return onChooseServer();
     forgetProblems();
-    if (await trigger('email', { shouldFocus: true }))
-      mailing.mutate({ email: emailField.parse(getValues('email')), purpose });
+    if (!(await trigger('email', { shouldFocus: true }))) return;
+    const email = emailField.parse(getValues('email'));
+    if (!questionsAddress(email)) mailing.mutate({ email, purpose });
   };
   const isMailing = (purpose: CodePurpose): boolean => mailing.isPending && mailing.variables.purpose === purpose;
 
@@ -64,13 +87,14 @@ export function SignInForm(): ReactNode {
     return (
       <CodeForm
         email={mailing.variables.email}
+        mailing={mailing.data}
         forReset={mailing.variables.purpose === 'reset'}
         onBack={forgetProblems}
       />
     );
 
   return (
-    <Card gap="lg">
+    <Card gap="md">
       <SegmentedControl
         label="Account"
         options={MODES}
@@ -80,6 +104,15 @@ export function SignInForm(): ReactNode {
           setMode(chosen);
         }}
       />
+      {CAN_CHOOSE_SERVER && (
+        <Button
+          variant="link"
+          icon="dns"
+          label={server ? `Server: ${serverName(server)}` : 'Choose your server'}
+          onPress={onChooseServer}
+          testID="choose-server"
+        />
+      )}
       <FormTextField
         control={control}
         name="email"
@@ -102,9 +135,16 @@ export function SignInForm(): ReactNode {
         onSubmitEditing={() => submit()}
         testID="password"
       />
+      {isNew && needsInvite && <InviteField />}
       <ErrorText message={(entry.error ?? mailing.error)?.message} testID="sign-in-error" />
       <Stack gap="xs">
-        <Button label={isNew ? 'Create account' : 'Sign in'} busy={entry.isPending} onPress={submit} testID={mode} />
+        <Button
+          variant={isMainAction || formState.isDirty ? 'primary' : 'secondary'}
+          label={isNew ? 'Create account' : 'Sign in'}
+          busy={entry.isPending}
+          onPress={submit}
+          testID={mode}
+        />
         <Row wrap justify="space-around" gap="none">
           <Button
             variant="link"

@@ -1,1 +1,6 @@
-export const SERVER_ADDRESS: string = process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3333';
+export { refuseExposed } from '@/lib/domain/server-address';
+
+/** The server that this build suggests until the wearer chooses one. */
+export const SUGGESTED_SERVER: string | null = process.env.EXPO_PUBLIC_API_URL?.replace(/\/$/, '') || null;
+
+export const CAN_CHOOSE_SERVER: boolean = true;

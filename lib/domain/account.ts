@@ -33,6 +33,13 @@ export const triedPasswordField = z
   .min(1, 'Enter your password.')
   .max(PASSWORD_LENGTH.max, PASSWORD_MESSAGE);
 
+/** The value of one typed field. Throws its message if there is none. */
+export function checked(field: z.ZodString, typed: string): string {
+  const { data, error } = field.safeParse(typed);
+  if (error) throw new Error(error.issues[0].message);
+  return data;
+}
+
 const inviteField = z.string().max(200).optional();
 
 export const credentialsSchema = z.object({ email: emailField, password: passwordField });
@@ -76,6 +83,11 @@ export const codeReplySchema = z.object({ sent: z.literal([true, 'if-confirmed']
 
 /** What a server answers to show that it is one of ours. */
 export const SERVER_PRODUCT = 'aligner-tracker';
+
+/** A server's origin without the scheme, as a browser shows it. */
+export function serverName(origin: string): string {
+  return origin.replace(/^https?:\/\//, '');
+}
 
 export type SignUp = z.output<typeof signUpSchema>;
 export type CodeSignIn = z.output<typeof codeSignInSchema>;

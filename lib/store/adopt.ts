@@ -2,13 +2,16 @@
  * The one way that records move from one owner to another: at a sign-in after use without an account, in a restore,
  * and from an account that the server has lost. Some ids follow from the owner's, so those are worked out again.
  */
+import { changedFields } from '@/lib/domain/records/changed-fields';
 import { stageId } from '@/lib/domain/records/ids';
 import { ALIGNER_COUNT } from '@/lib/domain/records/plan';
+import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/settings';
 import { compareVersions, contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
 import type { Draft } from './draft';
+import { putAndMend } from './put-and-mend';
 import type { RecordStore } from './record-store';
 import type { StoredRecord } from './stored-record';
 
@@ -23,6 +26,15 @@ export interface Belongings {
 
 /** Whose plan, with its stages, stays when both owners have one. */
 export type PlanToKeep = 'own' | 'incoming';
+
+export async function belongingsIn(store: RecordStore): Promise<Belongings> {
+  let records: Belongings['records'] = [];
+  await store.transact((draft) => {
+    // Once an owner has synced, its values for this device include which photos that account's server holds.
+    records = draft.sync.epoch === null ? draft.everyRecord() : draft.everySyncedRecord();
+  });
+  return { ownerId: store.snapshot.records.userId, records, deviceId: store.snapshot.sync.deviceId };
+}
 
 function stageIdsOf(planId: string): string[] {
   return Array.from({ length: ALIGNER_COUNT.max }, (_, index) => stageId(planId, index + 1));
@@ -59,18 +71,32 @@ export function plansClash(own: Records, incoming: Belongings): boolean {
   });
 }
 
-/** The incoming plan, stamped to outrank the one that it replaces, whose other stages are deleted. */
+/** Stamped to outrank the version that it replaces. Nothing, if it would change nothing. */
+function asReplacement(draft: Draft, record: StoredRecord): StoredRecord[] {
+  const { entity, id, deleted, data } = record;
+  const own = draft.stored(entity, id);
+  if (!own) return [record];
+  if (contentKey(own.data) === contentKey(data)) return [];
+  const updatedAt = toIso(Math.max(draft.now + draft.sync.clockOffset, fromIso(own.updatedAt) + 1));
+  return [{ entity, id, updatedAt, deleted, data }];
+}
+
+/** The incoming plan, and the deletion of the stages that only the replaced one had. */
 function replacingPlan(draft: Draft, plan: StoredRecord[]): StoredRecord[] {
   const incomingIds = new Set(plan.map(({ id }) => id));
   const tombstones = planPartOf(draft.everySyncedRecord(), draft.records.userId)
-    .filter(({ id, deleted }) => !deleted && !incomingIds.has(id))
-    .map(({ entity, id, updatedAt }) => ({ entity, id, updatedAt, deleted: true, data: {} }));
-  return [...tombstones, ...plan].flatMap((record) => {
-    const own = draft.stored(record.entity, record.id);
-    if (!own) return record;
-    if (contentKey(own.data) === contentKey(record.data)) return [];
-    return { ...record, updatedAt: toIso(Math.max(draft.now + draft.sync.clockOffset, fromIso(own.updatedAt) + 1)) };
-  });
+    .filter(({ id }) => !incomingIds.has(id))
+    .map((stage) => ({ ...stage, deleted: true, data: {} }));
+  return [...tombstones, ...plan].flatMap((record) => asReplacement(draft, record));
+}
+
+/** A setting that one owner left at its default must not undo what the other chose. */
+function withBothSettings(draft: Draft, record: StoredRecord): StoredRecord[] {
+  const own = draft.stored(record.entity, record.id);
+  if (record.entity !== 'ReminderSettings' || !own) return [record];
+  const [older, newer] = [own, record].sort(compareVersions);
+  const data = { ...older.data, ...changedFields<object>(DEFAULT_REMINDER_SETTINGS, newer.data) };
+  return asReplacement(draft, { ...record, data });
 }
 
 function offeredRecords(draft: Draft, incoming: Belongings, keepPlan: PlanToKeep): StoredRecord[] {
@@ -79,7 +105,8 @@ function offeredRecords(draft: Draft, incoming: Belongings, keepPlan: PlanToKeep
   if (incoming.ownerId === userId) return records;
   const plan = new Set(planPartOf(records, userId));
   const takesPlan = hasPlan(records) && (keepPlan === 'incoming' || !Plan.get(userId));
-  return [...records.filter((record) => !plan.has(record)), ...(takesPlan ? replacingPlan(draft, [...plan]) : [])];
+  const rest = records.filter((record) => !plan.has(record)).flatMap((record) => withBothSettings(draft, record));
+  return takesPlan ? [...rest, ...replacingPlan(draft, [...plan])] : rest;
 }
 
 /** Merges the records into the store and queues them for the server. Doing it twice is the same as doing it once. */
@@ -90,6 +117,9 @@ export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan
       return !own || compareVersions(record, own) > 0;
     });
     const pending = { change: target.snapshot.revision + 1 };
-    draft.put(winners.map((record) => (record.entity === 'Local' ? record : { ...record, pending })));
+    putAndMend(
+      draft,
+      winners.map((record) => (record.entity === 'Local' ? record : { ...record, pending })),
+    );
   });
 }

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { readConventions, readZone } from '@/lib/device/locale';
+import { SUGGESTED_SERVER } from '@/lib/device/server-address';
 import type { AccountUser } from '@/lib/domain/account';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Conventions } from '@/lib/domain/time/format';
@@ -10,7 +11,8 @@ import type { Zone } from '@/lib/domain/time/zones';
 import type { RecordStore, StoreSnapshot } from './record-store';
 
 export interface OpenAccount extends StoreSnapshot {
-  user: AccountUser;
+  /** Null for a wearer without an account. */
+  user: AccountUser | null;
   store: RecordStore;
 }
 
@@ -21,6 +23,10 @@ export interface TrackerState {
   /** Why the wearer was signed out without asking. */
   signedOutBecause: 'expired' | 'deleted' | null;
   account: OpenAccount | null;
+  /** A sign-in is bringing this device's records along. */
+  isJoining: boolean;
+  /** The open account's server, or else the one that a sign-in would go to. Null until a phone has one. */
+  server: string | null;
   /** How the last attempt to sync went. */
   connection: 'unknown' | 'online' | 'offline' | 'storage-failed';
   /** Moves when a minute passes or a record changes. Every screen reads this one, so their figures agree. */
@@ -35,6 +41,8 @@ export const useTracker = create<TrackerState>(() => ({
   problem: null,
   signedOutBecause: null,
   account: null,
+  isJoining: false,
+  server: SUGGESTED_SERVER,
   connection: 'unknown',
   now: Date.now(),
   deviceZone: readZone(),

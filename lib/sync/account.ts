@@ -1,32 +1,48 @@
-import type { AccountUser, SignInReply } from '@/lib/domain/account';
-import type { SyncRecord } from '@/lib/domain/records/sync-record';
-import { MINUTE } from '@/lib/domain/time/units';
+/** The calls behind Welcome and the Account screen. */
+import { z } from 'zod';
+
+import {
+  type AccountUser,
+  accountUserSchema,
+  type CodeReply,
+  codeReplySchema,
+  type CodeSignIn,
+  type IdentityProof,
+  signInReplySchema,
+} from '@/lib/domain/account';
+import { inviteLink } from '@/lib/domain/invite-link';
+import { deviceProofsFor } from '@/lib/store/device-proofs';
 import { useTracker } from '@/lib/store/state';
 
+import { accountsHeldFor } from './held-accounts';
 import { ApiError } from './http';
-import { accountsHeldFor, takeOverLostAccounts } from './lost-account';
 import { requeueRefused } from './merge';
-import { beginSignIn, endSignIn, rememberUser, sendSignedIn, sendSignedOut, syncNow, tokenVault } from './signed-in';
+import { currentServer, senderTo } from './senders';
+import { beginSignIn, endSignIn, rememberUser, sendSignedIn, syncNow, tokenVault } from './signed-in';
 
-/** Years of wear are several megabytes. */
-const EXPORT_TIMEOUT = 2 * MINUTE;
+export type CodeOptions = Omit<CodeSignIn, 'email' | 'code' | 'deviceProofs'>;
 
 const RECORDS_ARE_HELD =
   'This device still has the records for that address. Sign in with a code to carry on with them.';
 
-async function signInWith(reply: SignInReply): Promise<void> {
-  await takeOverLostAccounts(reply);
-  await beginSignIn(reply);
+async function holdsRecordsFor(email: string): Promise<boolean> {
+  return (await accountsHeldFor(email, currentServer())).length > 0;
 }
 
 async function signInThrough(url: string, data: object): Promise<void> {
-  await signInWith(await sendSignedOut<SignInReply>({ method: 'POST', url, data }));
+  const server = currentServer();
+  await beginSignIn(await senderTo(server)({ method: 'POST', url, data, reply: signInReplySchema }), server);
 }
 
-export async function signUp(email: string, password: string): Promise<void> {
-  // A password proves nothing about the address, so the new account would start without them.
-  if ((await accountsHeldFor(email)).length > 0) throw new Error(RECORDS_ARE_HELD);
-  await signInThrough('/auth/signup', { email, password });
+async function renewSignInThrough(url: string, data: object): Promise<void> {
+  const server = currentServer();
+  await beginSignIn(await sendSignedIn({ method: 'POST', url, data, reply: signInReplySchema }), server);
+}
+
+export async function signUp(email: string, password: string, invite?: string): Promise<void> {
+  // A password proves nothing about the address, so the new account would start without those records.
+  if (await holdsRecordsFor(email)) throw new Error(RECORDS_ARE_HELD);
+  await signInThrough('/auth/signup', { email, password, invite });
 }
 
 export async function signInWithPassword(email: string, password: string): Promise<void> {
@@ -34,33 +50,57 @@ export async function signInWithPassword(email: string, password: string): Promi
     await signInThrough('/auth/login', { email, password });
   } catch (error) {
     const isWrong = error instanceof ApiError && error.code === 'wrong_credentials';
-    if (!isWrong || (await accountsHeldFor(email)).length === 0) throw error;
+    if (!isWrong || !(await holdsRecordsFor(email))) throw error;
     throw new ApiError(error.status, error.code, `${error.message} ${RECORDS_ARE_HELD}`);
   }
 }
 
-export function signInWithCode(email: string, code: string): Promise<void> {
-  return signInThrough('/auth/otp/verify', { email, code });
+export async function signInWithCode(email: string, code: string, options: CodeOptions = {}): Promise<void> {
+  const deviceProofs = await deviceProofsFor(currentServer());
+  // An account that the server has lost needs a new one, for its records to move to.
+  const existingOnly = options.existingOnly && !(await holdsRecordsFor(email));
+  await signInThrough('/auth/otp/verify', { ...options, email, code, deviceProofs, existingOnly });
 }
 
-export async function requestCode(email: string): Promise<void> {
-  await sendSignedOut({ method: 'POST', url: '/auth/otp/request', data: { email } });
+export function requestCode(email: string): Promise<CodeReply> {
+  return senderTo(currentServer())({
+    method: 'POST',
+    url: '/auth/otp/request',
+    data: { email },
+    reply: codeReplySchema,
+  });
 }
 
-/** Proves the address of the wearer who is signed in, who keeps their password. */
-export async function verifyAddress(email: string, code: string): Promise<void> {
-  await signInWith(await sendSignedIn<SignInReply>({ method: 'POST', url: '/auth/otp/verify', data: { email, code } }));
+/** Proves the address of the wearer who is signed in. */
+export function verifyAddress(email: string, code: string): Promise<void> {
+  return renewSignInThrough('/auth/otp/verify', { email, code });
 }
 
-/** Another device may have verified the address or set a password. */
+/** The server then allows a new password or address, or deletion, for a few minutes. */
+export async function proveIdentity(data: IdentityProof): Promise<void> {
+  await sendSignedIn({ method: 'POST', url: '/account/proof', data, reply: z.object({ proved: z.literal(true) }) });
+}
+
+export async function changeAddress(email: string, code: string): Promise<void> {
+  const data = { email, code };
+  await rememberUser(await sendSignedIn({ method: 'POST', url: '/account/address', data, reply: accountUserSchema }));
+}
+
+export function setPassword(password: string): Promise<void> {
+  return renewSignInThrough('/auth/password', { password });
+}
+
+/** Another device may have changed the address or set a password. */
 export async function refreshUser(): Promise<AccountUser> {
-  const user = await sendSignedIn<AccountUser>({ url: '/account' });
+  const user = await sendSignedIn({ url: '/account', reply: accountUserSchema });
   await rememberUser(user);
   return user;
 }
 
-export async function setPassword(password: string): Promise<void> {
-  await beginSignIn(await sendSignedIn<SignInReply>({ method: 'POST', url: '/auth/password', data: { password } }));
+export async function fetchInvite(): Promise<{ link: string; days: number }> {
+  const reply = z.object({ invite: z.string(), days: z.number() });
+  const { invite, days } = await sendSignedIn({ url: '/account/invite', reply });
+  return { link: inviteLink(currentServer(), invite), days };
 }
 
 export async function retryRefused(): Promise<void> {
@@ -68,45 +108,26 @@ export async function retryRefused(): Promise<void> {
   await syncNow();
 }
 
-/** The server's copy as JSON text, once this device's changes have reached it. */
-export async function exportAccount(): Promise<string> {
-  if ((await syncNow()) !== 'online')
-    throw new Error(
-      'Your latest changes could not be synced, so the export would miss them. Check your connection and try again.',
-    );
-  const reply = await sendSignedIn<{ records?: SyncRecord[] }>({ url: '/account/export', timeout: EXPORT_TIMEOUT });
-  // A reply that was cut short arrives as plain text.
-  if (!Array.isArray(reply.records)) throw new Error('The export did not arrive whole. Try again.');
-  // Kind by kind and oldest first, for a person to read.
-  reply.records.sort((a, b) => ((a.entity === b.entity ? a.updatedAt < b.updatedAt : a.entity < b.entity) ? -1 : 1));
-  // Records that the server refused are the wearer's data too.
-  const unsynced = useTracker.getState().account?.pending ?? [];
-  const unsyncedRecords = unsynced.map(({ entity, id, updatedAt, deleted, data }) => ({
-    entity,
-    id,
-    updatedAt,
-    deleted,
-    data,
-  }));
-  return JSON.stringify({ ...reply, ...(unsynced.length > 0 && { unsyncedRecords }) }, null, 2);
-}
-
-/** Wipes the device. The caller syncs first and warns of anything that is still pending. */
+/** Wipes the records that are open, with or without an account. The caller warns of what would be lost. */
 export async function signOut(): Promise<void> {
-  const tokens = await tokenVault.read().catch(() => null);
-  const userId = useTracker.getState().account?.user.id;
-  if (userId) await endSignIn(userId, 'chosen');
+  const { account } = useTracker.getState();
+  if (!account) return;
+  const [server, tokens] = [currentServer(), await tokenVault.read().catch(() => null)];
+  await endSignIn(account.records.userId, 'chosen');
+  // An iPhone's keystore can still hold the tokens of an earlier installation.
+  if (tokens?.userId !== account.records.userId) return;
+  const request = {
+    method: 'POST',
+    url: '/auth/logout',
+    data: { refreshToken: tokens.refreshToken },
+    reply: z.unknown(),
+  };
   // Signing out works offline too. The token is gone from the device either way.
-  if (tokens)
-    sendSignedOut({ method: 'POST', url: '/auth/logout', data: { refreshToken: tokens.refreshToken } }).catch(
-      () => undefined,
-    );
+  senderTo(server)(request).catch(() => undefined);
 }
 
 export async function deleteAccount(): Promise<void> {
-  const userId = useTracker.getState().account?.user.id;
-  const reply = await sendSignedIn<{ deleted?: boolean }>({ method: 'DELETE', url: '/account' });
-  // A hotel's sign-in page answers 200 to anything.
-  if (!reply.deleted) throw new Error('The reply did not come from the server. Check your connection and try again.');
+  const userId = useTracker.getState().account?.user?.id;
+  await sendSignedIn({ method: 'DELETE', url: '/account', reply: z.object({ deleted: z.literal(true) }) });
   if (userId) await endSignIn(userId, 'deleted');
 }

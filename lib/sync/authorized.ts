@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { signInReplySchema } from '@/lib/domain/account';
 
 import { ApiError, type ApiRequest, type Send } from './http';
 
@@ -10,12 +10,12 @@ export interface Tokens {
 
 export interface TokenVault {
   read(): Promise<Tokens | null>;
-  write(tokens: Tokens): Promise<void>;
+  write(tokens: Tokens, deviceProof?: string): Promise<void>;
 }
 
 export type SignInEnd = 'expired' | 'deleted';
 
-const renewedTokensSchema = z.object({ accessToken: z.string().min(1), refreshToken: z.string().min(1) });
+const renewedTokensSchema = signInReplySchema.omit({ user: true });
 
 /** Only our own server's 401 counts: a proxy's or a hotel portal's says nothing about the sign-in. */
 function isRefusedToken(error: unknown): boolean {
@@ -44,7 +44,7 @@ export function authorizedSender(
     if (current.accessToken !== refused.accessToken) return current;
     try {
       const data = { refreshToken: current.refreshToken };
-      const { accessToken, refreshToken } = await send({
+      const { accessToken, refreshToken, deviceProof } = await send({
         method: 'POST',
         url: '/auth/refresh',
         data,
@@ -53,7 +53,7 @@ export function authorizedSender(
       const latest = await ownTokens();
       // A password change brought a new sign-in meanwhile, and the one that was refreshed is about to end.
       if (latest.refreshToken !== current.refreshToken) return latest;
-      await vault.write({ userId, accessToken, refreshToken });
+      await vault.write({ userId, accessToken, refreshToken }, deviceProof);
       return { userId, accessToken, refreshToken };
     } catch (error) {
       if (!isRefusedToken(error)) throw error;

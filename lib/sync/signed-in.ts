@@ -1,75 +1,56 @@
+/**
+ * Storage says whose records are open: an account's, those of a wearer without one, or nobody's. Each function here
+ * changes storage and then follows it, one at a time, so a restart or another tab arrives at the same state.
+ */
 import { askToKeepStorage } from '@/lib/device/keep-storage';
 import { keyValue } from '@/lib/device/key-value';
-import { isInForeground, onForeground } from '@/lib/device/lifecycle';
-import { readZone } from '@/lib/device/locale';
-import { onReconnect } from '@/lib/device/network';
 import { newId } from '@/lib/device/random';
 import { secrets } from '@/lib/device/secrets';
-import { SERVER_ADDRESS } from '@/lib/device/server-address';
 import type { AccountUser, SignInReply } from '@/lib/domain/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
+import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
-import { RecordStore } from '@/lib/store/record-store';
-import { useTracker } from '@/lib/store/state';
+import { moveIn } from '@/lib/store/move-in';
+import { homeOf, openStore, type SavedOwner, saveHome, saveOwner } from '@/lib/store/owners';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
 
 import { authorizedSender, type SignInEnd, type TokenVault } from './authorized';
-import { ApiError, createHttp, type Send, senderOver } from './http';
-import { startSyncLoop, type SyncLoop, type SyncOutcome } from './loop';
-import { reportZone } from './report-zone';
-
-interface Connection {
-  user: AccountUser;
-  send: Send;
-  loop: SyncLoop;
-  close(): Promise<void>;
-}
-
-let sender: Send | undefined;
-
-/** The HTTP client is made at the first call, so that it does not hold up the first screen. */
-export const sendSignedOut: Send = (request) => (sender ??= senderOver(createHttp(SERVER_ADDRESS)))(request);
+import { type Connection, connectToAccount, connectToDeviceOnly } from './connection';
+import { earlierAccountsOf } from './held-accounts';
+import { ApiError, type ApiRequest } from './http';
+import type { SyncOutcome } from './loop';
+import { requeueRefused } from './merge';
+import { currentServer, senderTo } from './senders';
 
 export const tokenVault: TokenVault = {
   read: async () => JSON.parse((await secrets.read(SECRET_NAMES.tokens)) ?? 'null'),
-  write: (tokens) => secrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens)),
+  async write(tokens, deviceProof) {
+    await secrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens));
+    // A sign-in from 1.0.0 gets its proof only with a refresh.
+    const user = useTracker.getState().account?.user;
+    if (deviceProof && user?.id === tokens.userId) {
+      const home = await homeOf(user);
+      if (!home.deviceProof) await saveHome(user, { ...home, deviceProof });
+    }
+  },
 };
 
 const inTurn = serialQueue();
 let connection: Connection | null = null;
 
-async function connect(user: AccountUser): Promise<Connection> {
-  const now = (): number => Date.now();
-  const store = await RecordStore.open(user.id, { storage: keyValue, now, zone: readZone, newId });
-  const send = authorizedSender(sendSignedOut, user.id, tokenVault, (reason) => void endSignIn(user.id, reason));
-  const account = { user, store, ...store.snapshot };
-  useTracker.setState({
-    phase: 'signed-in',
-    account,
-    now: now(),
-    connection: 'unknown',
-    problem: null,
-    signedOutBecause: null,
+async function connect(owner: SavedOwner): Promise<Connection> {
+  const store = await openStore(owner.id);
+  if ('deviceOnly' in owner) return connectToDeviceOnly(store);
+  const { arrivals = [], ...user } = owner;
+  await moveIn(store, user, arrivals).catch(async (error: unknown) => {
+    await store.close();
+    throw error;
   });
-
-  const unsubscribe = store.subscribe((snapshot) =>
-    useTracker.setState(({ account: open }) => ({
-      account: { ...open!, ...snapshot },
-      ...(snapshot.records !== open!.records && { now: now(), deviceZone: readZone() }),
-    })),
-  );
-  const onOutcome = (outcome: SyncOutcome): void => useTracker.setState({ connection: outcome });
-  const loop = startSyncLoop({ store, send, now, isOpen: isInForeground, onOutcome });
-  const stops = [unsubscribe, loop.stop, onForeground(loop.syncNow), onReconnect(loop.syncNow), reportZone()];
-  return {
-    user,
-    send,
-    loop,
-    close() {
-      for (const stop of stops) stop();
-      return store.close();
-    },
-  };
+  const { server } = await homeOf(user);
+  useTracker.setState({ server });
+  const onEnd = (reason: SignInEnd): void => void endSignIn(user.id, reason);
+  return connectToAccount(store, user, authorizedSender(senderTo(server), user.id, tokenVault, onEnd));
 }
 
 async function disconnect(): Promise<void> {
@@ -77,21 +58,32 @@ async function disconnect(): Promise<void> {
   connection = null;
 }
 
-/** Makes the state match who storage says is signed in, which another tab may have changed. */
-async function followStorage(): Promise<void> {
-  const [saved] = await keyValue.read([STORAGE_KEYS.account]);
-  const user: AccountUser | null = saved ? JSON.parse(saved) : null;
+async function followOwner(owner: SavedOwner | null): Promise<void> {
   const { account } = useTracker.getState();
-  if (connection && account && user?.id === connection.user.id) {
-    if (saved !== JSON.stringify(account.user)) useTracker.setState({ account: { ...account, user } });
+  if (owner && account && owner.id === connection?.ownerId && !('arrivals' in owner)) {
+    if ('email' in owner && JSON.stringify(owner) !== JSON.stringify(account.user))
+      useTracker.setState({ account: { ...account, user: owner } });
+    // A verified address has a larger quota, so what the server refused may now fit.
+    if ('email' in owner && owner.emailVerified && !account.user?.emailVerified)
+      await account.store.transact(requeueRefused);
     return account.store.refresh();
   }
   await disconnect();
-  if (user) connection = await connect(user);
+  if (owner) connection = await connect(owner);
   else useTracker.setState({ phase: 'signed-out', account: null });
 }
 
-/** Opens the saved account, if there is one. Safe to call again, as a notification handler does with the app closed. */
+async function followStorage(): Promise<void> {
+  const keys = [STORAGE_KEYS.account, STORAGE_KEYS.joining, STORAGE_KEYS.server];
+  const [owner, joining, server] = await keyValue.read(keys);
+  if (joining) useTracker.setState({ isJoining: true });
+  if (server && !connection?.send) useTracker.setState({ server });
+  await followOwner(JSON.parse(owner ?? 'null'));
+  // Only now, so that Welcome stays up until the records have moved.
+  if (!joining && useTracker.getState().isJoining) useTracker.setState({ isJoining: false });
+}
+
+/** Opens the saved records, if there are any. Safe to call again, as a notification handler does with the app closed. */
 export function resumeSession(): Promise<void> {
   return inTurn(followStorage).catch((error: Error) => {
     if (!connection) useTracker.setState({ phase: 'unreadable', account: null, problem: error.message });
@@ -100,34 +92,65 @@ export function resumeSession(): Promise<void> {
 
 keyValue.watch(resumeSession);
 
-/** Keeps the tokens and the user from a reply, and opens that user's records. */
-export function beginSignIn({ user, accessToken, refreshToken }: SignInReply): Promise<void> {
-  return inTurn(async () => {
-    askToKeepStorage();
+/** Runs `write`, which changes what storage says of the sign-in, and then makes the state match. */
+export async function changeSignIn(write: () => Promise<unknown>): Promise<void> {
+  await inTurn(write);
+  await resumeSession();
+}
+
+export function startWithoutAccount(): Promise<void> {
+  askToKeepStorage();
+  const owner: SavedOwner = { id: newId(), deviceOnly: true };
+  // Guarded, or a second tab would strand the records that the first has begun.
+  return changeSignIn(() =>
+    keyValue.write([[STORAGE_KEYS.account, JSON.stringify(owner)]], [STORAGE_KEYS.account, null]),
+  );
+}
+
+/** An account that may have records to take along is not opened yet: `joining.ts` carries on from here. */
+async function saveUser(user: AccountUser, server: string): Promise<void> {
+  const bringsRecords = isDeviceOnly(useTracker.getState()) || (await earlierAccountsOf(user, server)).length > 0;
+  await keyValue.write([[bringsRecords ? STORAGE_KEYS.joining : STORAGE_KEYS.account, JSON.stringify(user)]]);
+}
+
+/** Keeps the tokens and the user from a reply, with the server that gave them. */
+export function beginSignIn(reply: SignInReply, server = currentServer()): Promise<void> {
+  const { user, accessToken, refreshToken, deviceProof } = reply;
+  askToKeepStorage();
+  return changeSignIn(async () => {
+    await saveHome(user, { server, deviceProof });
     await tokenVault.write({ userId: user.id, accessToken, refreshToken });
-    await keyValue.write([[STORAGE_KEYS.account, JSON.stringify(user)]]);
-    await followStorage();
+    await saveUser(user, server);
   });
 }
 
+/** Keeps what the server now says of the account that is open. */
 export function rememberUser(user: AccountUser): Promise<void> {
-  return inTurn(async () => {
-    if (connection?.user.id !== user.id) return;
-    await keyValue.write([[STORAGE_KEYS.account, JSON.stringify(user)]]);
-    await followStorage();
+  return changeSignIn(async () => {
+    const known = useTracker.getState().account?.user;
+    if (connection?.ownerId !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
+    const home = await homeOf(user);
+    await saveHome(user, home);
+    await saveUser(user, home.server);
   });
 }
 
 /** An expired sign-in keeps the records for the wearer's return. Signing out, or deletion, wipes them. */
-export function endSignIn(userId: string, reason: SignInEnd | 'chosen'): Promise<void> {
+export function endSignIn(ownerId: string, reason: SignInEnd | 'chosen'): Promise<void> {
   return inTurn(async () => {
-    if (connection?.user.id !== userId) return;
+    if (connection?.ownerId !== ownerId) return;
+    const user = useTracker.getState().account?.user;
     await disconnect();
+    // Without its proof the device asks for the password with a first code, which is no reason to stay signed in.
+    if (user && reason === 'chosen')
+      await homeOf(user)
+        .then(keepDeviceProof)
+        .catch(() => undefined);
     try {
       // The wipe goes first: if it is cut short, the wearer is still signed in and can finish it.
-      if (reason !== 'expired') await wipeWearer(userId);
+      if (reason !== 'expired') await wipeWearer(ownerId);
     } finally {
-      await Promise.allSettled([keyValue.write([[STORAGE_KEYS.account, null]]), secrets.remove(SECRET_NAMES.tokens)]);
+      await Promise.allSettled([saveOwner(null), secrets.remove(SECRET_NAMES.tokens)]);
       useTracker.setState({
         phase: 'signed-out',
         account: null,
@@ -138,11 +161,11 @@ export function endSignIn(userId: string, reason: SignInEnd | 'chosen'): Promise
 }
 
 /** Sends as the wearer who is signed in. Work that outlasts a call passes `userId`, so it cannot reach the next account. */
-export function sendSignedIn<Reply>(request: Parameters<Send>[0], userId?: string): Promise<Reply> {
-  if (connection && (userId === undefined || userId === connection.user.id)) return connection.send(request);
-  return Promise.reject(new ApiError(null, 'signed_out', 'You are signed out. Sign in again to continue.'));
+export function sendSignedIn<Reply>(request: ApiRequest<Reply>, userId?: string): Promise<Reply> {
+  if (connection?.send && (userId === undefined || userId === connection.ownerId)) return connection.send(request);
+  return Promise.reject(new ApiError(null, 'signed_out', 'This needs a server. Sign in to continue.'));
 }
 
 export function syncNow(): Promise<SyncOutcome> {
-  return connection?.loop.syncNow() ?? Promise.resolve('offline');
+  return connection?.syncNow?.() ?? Promise.resolve('offline');
 }

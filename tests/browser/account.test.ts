@@ -55,6 +55,43 @@ async function signInAs(page, { email, password }) {
   await page.getByTestId('sign-in').click();
 }
 
+async function giveCurrentPassword(page, password) {
+  await page.getByTestId('current-password').fill(password);
+  await page.getByTestId('prove').click();
+}
+
+/** Another device changes the password, which sends this one to Welcome with an unsynced expense. */
+async function forceSignOut(app, account) {
+  await addUnsyncedExpense(app, 'left behind');
+  const { accessToken } = await account.call('/auth/password', { password: 'a better passphrase' });
+  await app.page.unrouteAll();
+  await app.bringToForeground();
+  await expect(app.page.getByTestId('signed-out-reason')).toContainText(account.email);
+  return accessToken;
+}
+
+test('a signed-out device says whose records it holds, and removes them after naming the loss', async ({
+  app,
+  page,
+  account,
+}) => {
+  await forceSignOut(app, account);
+  await page.reload();
+  await page.getByTestId('remove-held').click();
+  await expect(page.getByTestId('confirm')).toContainText('would be lost: • 1 expense');
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('remove-held')).toBeHidden();
+  await expectWiped(page, account, 'left behind');
+});
+
+test('a device whose sign-in had ended wipes itself when the account is deleted', async ({ app, page, account }) => {
+  const headers = { authorization: `Bearer ${await forceSignOut(app, account)}` };
+  await page.request.delete('/account', { headers });
+  await page.reload();
+  await expect(page.getByText('This account has been deleted')).toBeVisible();
+  await expectWiped(page, account, 'left behind');
+});
+
 test('the address is verified by code, and a new password signs in', async ({ app, page, account, server }) => {
   await app.open('/more/account');
   await expect(page.getByTestId('account-address')).toContainText(`Address not verified${account.email}`);
@@ -71,6 +108,9 @@ test('the address is verified by code, and a new password signs in', async ({ ap
   await expect(page.getByTestId('account-address')).toContainText(`Address verified${account.email}`);
 
   await page.getByRole('button', { name: 'Change password' }).click();
+  await giveCurrentPassword(page, 'a guess');
+  await expect(page.getByText('That is not your current password.')).toBeVisible();
+  await giveCurrentPassword(page, account.password);
   await page.getByLabel('New password').fill('short');
   await button(page, 'Save').click();
   await expect(page.getByText('Use 8 to 256 characters.')).toBeVisible();
@@ -160,6 +200,7 @@ test('deletion wipes this device, and a second one cannot bring the data back', 
   expect(await account.records('CareEvent')).toHaveLength(1);
   await page.getByTestId('delete-account').click();
   await button(page, 'Delete everything').click();
+  await giveCurrentPassword(page, account.password);
   await expectWiped(page, account, 'to be deleted');
   await expect(account.call('/account/export')).rejects.toThrow(/410.*account_deleted/);
 

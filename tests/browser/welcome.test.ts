@@ -15,7 +15,19 @@ async function askForCode(page, server, email, link) {
   await page.getByTestId('email').fill(email);
   await page.getByTestId(link).click();
   await expect(page.getByTestId('code-0')).toBeFocused();
+  return latestCode(server, email);
+}
+
+async function latestCode(server, email) {
   return (await mailTo(server, email)).at(-1).subject.match(/\d{6}/)[0];
+}
+
+/** A code alone opens only an account whose address is verified. */
+async function verifiedAddress(server, account) {
+  const { email } = account;
+  await account.call('/auth/otp/request', { email });
+  await account.call('/auth/otp/verify', { email, code: await latestCode(server, email) });
+  return email;
 }
 
 test('a new wearer creates an account, acknowledges the notice and is offered Plan Setup once', async ({ page }) => {
@@ -25,6 +37,7 @@ test('a new wearer creates an account, acknowledges the notice and is offered Pl
   await page.getByTestId('mode-sign-up').click();
   await expectAccessible(page);
   await enter(page, ` ${newAddress().toUpperCase()} `, 'clear trays all day', 'sign-up');
+  await page.getByTestId('verify-later').click();
 
   await expect(page.getByText('is not medical advice')).toBeVisible();
   await page.goto('/more');
@@ -82,12 +95,26 @@ test('each refusal is shown in place, and what was typed stays', async ({ page, 
 });
 
 test('a code pasted with a space signs in, even over a wrong one', async ({ page, server, account }) => {
-  const code = await askForCode(page, server, account.email, 'use-code');
+  const code = await askForCode(page, server, await verifiedAddress(server, account), 'use-code');
   await expectAccessible(page);
   await page.keyboard.type(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText('That code is wrong');
   await page.keyboard.insertText(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(page.getByTestId('wear-in')).toBeVisible();
+});
+
+test('a new code typed after a wrong one is sent once, whole', async ({ page, server, account }) => {
+  const first = await askForCode(page, server, await verifiedAddress(server, account), 'use-code');
+  let tries = 0;
+  page.on('request', (request) => (tries += Number(request.url().endsWith('/otp/verify'))));
+  await page.keyboard.type(first === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText('That code is wrong');
+  await page.getByRole('button', { name: 'Send a new code' }).click();
+  await expect(page.getByText('A new code is on its way.')).toBeVisible();
+  await page.getByTestId('code-0').click();
+  await page.keyboard.type(await latestCode(server, account.email), { delay: 50 });
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  expect(tries).toBe(2);
 });
 
 test('a code can be typed digit by digit, with a slip corrected on the way', async ({ page, server }) => {
@@ -99,7 +126,7 @@ test('a code can be typed digit by digit, with a slip corrected on the way', asy
 });
 
 test('a forgotten password is a code, then a new password', async ({ page, server, account }) => {
-  const code = await askForCode(page, server, account.email, 'forgot-password');
+  const code = await askForCode(page, server, await verifiedAddress(server, account), 'forgot-password');
   await page.getByTestId('code-0').fill(code);
   await page.getByTestId('new-password').fill('a fresh password');
   await page.getByTestId('save-password').click();

@@ -38,9 +38,18 @@ async function addPhoto(userId) {
   return id;
 }
 
-function expectWiped() {
+async function deleteAccount(password) {
+  await press('delete-account');
+  await press('confirm-yes');
+  fireEvent.changeText(screen.getByTestId('current-password'), password);
+  await press('prove');
+  await settle(1);
+}
+
+/** A sign-out leaves only the proof by which a code reopens an unverified account. */
+function expectWiped(except = ['device-proofs']) {
   expect(currentPath()).toBe('/welcome');
-  expect([...disk.values.keys(), ...keystore.entries.keys(), ...fileSystem.files.keys()]).toEqual([]);
+  expect([...disk.values.keys(), ...keystore.entries.keys(), ...fileSystem.files.keys()]).toEqual(except);
 }
 
 /** A server that takes nothing that it is sent. */
@@ -53,7 +62,7 @@ function refuseEveryRecord() {
       results: JSON.parse(body).records.map((sent) => ({ ...sent, ...refusal })),
     }),
     '/sync/pull': () => ({ serverTime, records: [], next: serverTime, hasMore: false, epoch: 'first' }),
-    '/account/export': () => ({ records: [] }),
+    '/account/export': () => ({ exportedAt: serverTime, user: { id: records().userId }, records: [] }),
   };
   answerCallsWith(({ url, data }) => ({ status: 200, data: replies[url]?.(data) ?? {} }));
 }
@@ -77,9 +86,8 @@ test('the export is shared as a file, and deletion then leaves nothing on the ph
   expect(shareSheet.shared).toMatchObject([{ name: 'aligner-tracker-2027-01-06.json', mimeType: 'application/json' }]);
   expect(exported().records.find(({ entity }) => entity === 'Expense').data).toEqual(EXPENSE);
 
-  await press('delete-account');
-  await press('confirm-yes');
-  expectWiped();
+  await deleteAccount('clear trays all day');
+  expectWiped([]);
 });
 
 test('signing out uploads a waiting photo first', async () => {
@@ -124,8 +132,7 @@ test("a portal's page does not pass for a deletion", async () => {
   await seed([{ entity: 'Expense', id: randomUUID(), data: EXPENSE }]);
   answerCallsWith(() => ({ status: 200, data: '<html>Welcome to the hotel</html>' }));
   await openApp('/more/account');
-  await press('delete-account');
-  await press('confirm-yes');
-  expect(screen.getByTestId('toast')).toHaveTextContent(/did not come from the server/);
+  await deleteAccount('clear trays all day');
+  expect(screen.getByText(/did not come from the server/)).toBeOnTheScreen();
   expect(records().Expense.rows()).toHaveLength(1);
 });

@@ -4,15 +4,17 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { keyValue } from '@/lib/device/key-value';
 import { photoFiles } from '@/lib/device/photo-files';
+import { signInReplySchema } from '@/lib/domain/account';
 import { stageId } from '@/lib/domain/records/ids';
-import { createKey, readKeyring } from '@/lib/photos/keyring';
+import { readKeyring, setPassphrase } from '@/lib/photos/keyring';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithCode, signInWithPassword, signOut, signUp, verifyAddress } from '@/lib/sync/account';
-import { takeOverLostAccounts } from '@/lib/sync/lost-account';
-import { beginSignIn, endSignIn, sendSignedOut, syncNow } from '@/lib/sync/signed-in';
+import { join } from '@/lib/sync/joining';
+import { currentServer, senderTo } from '@/lib/sync/senders';
+import { beginSignIn, endSignIn, syncNow } from '@/lib/sync/signed-in';
 
 import { PASSPHRASE } from '../support/photos';
 import { setUpChanges, wornBetween } from '../support/records';
@@ -29,19 +31,27 @@ async function codeFor(email) {
   return /^Subject: .*(\d{6})/m.exec(server.mailTo(email).at(-1))[1];
 }
 
+function signUpElsewhere(email) {
+  const request = {
+    method: 'POST',
+    url: '/auth/signup',
+    data: { email, password: PASSWORD },
+    reply: signInReplySchema,
+  };
+  return senderTo(currentServer())(request);
+}
+
 /** An account with a plan, a session and a photo, of which the server knows nothing. The device has found that out. */
 async function loseAccount() {
   const user = { id: randomUUID(), email: newAddress(), emailVerified: false, hasPassword: true };
-  const reply = { user, accessToken: 'access', refreshToken: 'refresh' };
-  await takeOverLostAccounts(reply);
-  await beginSignIn(reply);
+  await beginSignIn({ user, accessToken: 'access', refreshToken: 'refresh' });
   await seed([
     ...setUpChanges(user.id, { brand: 'Lost', alignerCount: 3 }, Date.now(), 'UTC'),
     wornBetween('2027-01-06T08:00Z', '2027-01-06T10:30Z'),
   ]);
-  await createKey(store(), PASSPHRASE);
+  await setPassphrase(store(), PASSPHRASE);
   const photo = { jpeg: Uint8Array.from(Buffer.from('a smile')), width: 3, height: 4, clues: { exif: {} } };
-  await savePhoto(store(), await readKeyring(user.id), photo);
+  await savePhoto(store(), photo);
   connectToServer();
   await syncNow();
   await jest.advanceTimersByTimeAsync(0);
@@ -55,6 +65,7 @@ test('a code for the same address puts every record and photo back on the server
   await expect(signUp(lost.email, PASSWORD)).rejects.toThrow(/Sign in with a code/);
 
   await signInWithCode(lost.email, await codeFor(lost.email));
+  await join();
   await syncNow();
   await flushPhotoUploads();
   const { userId } = records();
@@ -79,9 +90,9 @@ test('another address gets none of them, and they stay on the device', async () 
   expect(await isHeld(lost.id)).toBe(true);
 });
 
-test('a new account at that address gets them only once it has proved the address, and keeps its later edits', async () => {
+test('a new account at that address gets them only once it has proved the address, and the wearer chooses the plan', async () => {
   const { email } = await loseAccount();
-  await sendSignedOut({ method: 'POST', url: '/auth/signup', data: { email, password: PASSWORD } });
+  await signUpElsewhere(email);
   await signInWithPassword(email, PASSWORD);
   await jest.advanceTimersByTimeAsync(1000);
   await server.push(setUpChanges(records().userId, { brand: 'Later' }, Date.now(), 'UTC'));
@@ -89,27 +100,32 @@ test('a new account at that address gets them only once it has proved the addres
   expect([records().WearSession.rows(), await server.records('WearSession')]).toEqual([[], []]);
 
   await verifyAddress(email, await codeFor(email));
+  const { ownerId, own, incoming } = await join();
+  expect([own.brand, incoming.brand]).toEqual(['Later', 'Lost']);
+  await join([{ ownerId, keepPlan: 'incoming' }]);
   await syncNow();
   expect(await server.records('WearSession')).toHaveLength(1);
-  expect(records().Plan.get(records().userId).data.brand).toBe('Later');
+  expect(await server.records('Plan')).toMatchObject([{ data: { brand: 'Lost' } }]);
+  expect(await server.records('Stage')).toHaveLength(3);
 });
 
-test('what is saved while they are being moved to the open account is kept too', async () => {
+test('what is saved in the open account just before they move in is kept too', async () => {
   const { email } = await loseAccount();
-  await sendSignedOut({ method: 'POST', url: '/auth/signup', data: { email, password: PASSWORD } });
+  await signUpElsewhere(email);
   await signInWithPassword(email, PASSWORD);
   await syncNow();
 
   let saving;
   const { setItem } = AsyncStorage;
   const slowDisk = jest.spyOn(AsyncStorage, 'setItem').mockImplementation(async (key, value) => {
-    if (!saving && value.includes('Lost')) {
+    if (!saving && value.includes('arrivals')) {
       saving = seed([wornBetween('2027-01-06T11:00Z', '2027-01-06T11:30Z')]);
       await jest.advanceTimersByTimeAsync(0);
     }
     return setItem(key, value);
   });
   await verifyAddress(email, await codeFor(email));
+  await join();
   await saving;
   slowDisk.mockRestore();
   expect(records().WearSession.rows()).toHaveLength(2);
@@ -122,6 +138,7 @@ test('the records of an account that was deleted meanwhile are wiped, and never 
   expect(await isHeld(id)).toBe(true);
 
   await signInWithCode(email, await codeFor(email));
+  await join();
   await syncNow();
   expect([await server.records('Plan'), await isHeld(id)]).toEqual([[], false]);
 });

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { BUILT_IN_SERVER } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 import { signOut } from '@/lib/sync/account';
+import { chooseServer } from '@/lib/sync/choose-server';
 import { endSignIn, resumeSession, syncNow, tokenVault } from '@/lib/sync/signed-in';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
@@ -26,7 +28,7 @@ async function enter(email, password, button = 'sign-in') {
 
 async function openSignedOut(route = '/') {
   connectToServer();
-  await resumeSession();
+  await chooseServer(BUILT_IN_SERVER);
   await openApp(route);
 }
 
@@ -43,6 +45,8 @@ test('a new wearer passes the notice once, and is then offered Plan Setup', asyn
   await press('mode-sign-up');
   await enter(' New.Wearer@Example.com ', PASSWORD, 'sign-up');
   expect(currentPath()).toBe('/welcome');
+  expect(screen.getByText('new.wearer@example.com')).toBeOnTheScreen();
+  await press('verify-later');
   await press('disclaimer-accept');
   expect(currentPath()).toBe('/setup');
   expect((await server.records('Profile'))[0].data.disclaimerAckAt).toMatch(/^2027-01-06T12:00/);

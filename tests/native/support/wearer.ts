@@ -26,7 +26,7 @@ export function seed(changes: Change[]) {
 export function signOutAfterThisTest() {
   afterThisTest(async () => {
     const { account } = useTracker.getState();
-    if (account) await endSignIn(account.user.id, 'expired').catch(() => undefined);
+    if (account) await endSignIn(account.records.userId, 'expired').catch(() => undefined);
     useTracker.setState(useTracker.getInitialState(), true);
   });
 }

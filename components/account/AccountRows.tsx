@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { useQuery } from '@/hooks/useServerCall';
+import { CAN_CHOOSE_SERVER } from '@/lib/device/server-address';
+import { type AccountUser, serverName } from '@/lib/domain/account';
+import { useTracker } from '@/lib/store/state';
+import { refreshUser } from '@/lib/sync/account';
+
+import { ActionRow } from './ActionRow';
+import { syncAndAskToSignOut } from './actions';
+import { AddressSheet } from './AddressSheet';
+import { ChooseServerSheet } from './ChooseServerSheet';
+import { InviteSheet } from './InviteSheet';
+import { NeedsAddress } from './NeedsAddress';
+import { PasswordSheet } from './PasswordSheet';
+import { VerifyAddressSheet } from './VerifyAddressSheet';
+
+/** The address, password and server of a wearer who is signed in. */
+export function AccountRows({ user }: { user: AccountUser }): ReactNode {
+  const server = useTracker((state) => state.server);
+  const [sheet, setSheet] = useState<'verify' | 'address' | 'password' | 'invite' | 'server' | null>(null);
+  // The answer goes into the store, and none stays in the cache for the next wearer.
+  useQuery({ queryKey: ['account', user.id], queryFn: refreshUser, gcTime: 0, retry: false });
+
+  const { email, emailVerified, hasPassword, needsAddress } = user;
+  const passwordTitle = hasPassword ? 'Change password' : 'Set a password';
+  const closeSheet = (): void => setSheet(null);
+  return (
+    <>
+      {needsAddress && <NeedsAddress email={email} />}
+      <ListGroup>
+        {!needsAddress && (
+          <ListRow
+            testID="account-address"
+            icon={emailVerified ? 'mark-email-read' : 'mail'}
+            title={emailVerified ? 'Address verified' : 'Address not verified'}
+            subtitle={email}
+            onPress={emailVerified ? undefined : () => setSheet('verify')}
+          />
+        )}
+        <ListRow testID="change-address" icon="edit" title="Change address" onPress={() => setSheet('address')} />
+        <ListRow
+          icon="lock"
+          title={passwordTitle}
+          subtitle={hasPassword ? undefined : 'You sign in with an emailed code'}
+          onPress={() => setSheet('password')}
+        />
+        {CAN_CHOOSE_SERVER && server && (
+          <ListRow
+            testID="choose-server"
+            icon="dns"
+            title="Server"
+            subtitle={serverName(server)}
+            onPress={() => setSheet('server')}
+          />
+        )}
+        <ListRow testID="invite" icon="person-add" title="Invite someone" onPress={() => setSheet('invite')} />
+        <ActionRow
+          testID="sign-out"
+          icon="logout"
+          title="Sign out"
+          action={syncAndAskToSignOut}
+          busyText="Syncing first…"
+          failureTitle="Signing out did not finish"
+        />
+      </ListGroup>
+      {sheet === 'verify' && <VerifyAddressSheet user={user} onClose={closeSheet} />}
+      {sheet === 'address' && <AddressSheet user={user} onClose={closeSheet} />}
+      {sheet === 'password' && <PasswordSheet user={user} title={passwordTitle} onClose={closeSheet} />}
+      {sheet === 'invite' && <InviteSheet onClose={closeSheet} />}
+      {sheet === 'server' && <ChooseServerSheet onClose={closeSheet} />}
+    </>
+  );
+}

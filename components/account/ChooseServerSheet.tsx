@@ -1,0 +1,59 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { setInvite } from '@/hooks/useEntryStep';
+import { useMutation } from '@/hooks/useServerCall';
+import { inviteIn } from '@/lib/domain/invite-link';
+import { useTracker } from '@/lib/store/state';
+import { chooseServer, findServer } from '@/lib/sync/choose-server';
+
+const BEFORE_SIGN_IN = 'An account lives on a server that you, or someone you know, runs.';
+const WHILE_SIGNED_IN =
+  'If your server has a new address, enter it and sign in again. Your records stay on this phone. ' +
+  'To take them to a different server, back them up first and restore them there.';
+
+/** Takes a server's address or an invite link, and keeps it once that server has answered. */
+export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
+  const current = useTracker(({ server }) => server ?? '');
+  const isSignedIn = useTracker(({ account }) => Boolean(account?.user));
+  const [typed, setTyped] = useState(current);
+  const choice = useMutation({
+    async mutationFn() {
+      const [server, invite] = [await findServer(typed), inviteIn(typed)];
+      if (invite || server !== current) setInvite(invite);
+      await chooseServer(server);
+    },
+    onSuccess: onClose,
+  });
+  const submit = (): void => {
+    if (!choice.isPending) choice.mutate();
+  };
+  return (
+    <Sheet
+      title="Your server"
+      onClose={onClose}
+      dirty={typed !== current}
+      footer={<Button label="Check and use" busy={choice.isPending} onPress={submit} testID="use-server" />}
+    >
+      <Text color="inkMuted">{isSignedIn ? WHILE_SIGNED_IN : BEFORE_SIGN_IN}</Text>
+      <TextField
+        label="Address or invite link"
+        hint="Such as aligners.example.org or 192.168.1.20:3333"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        selectTextOnFocus
+        enterKeyHint="go"
+        value={typed}
+        onChangeText={setTyped}
+        onSubmitEditing={submit}
+        error={choice.error?.message}
+        testID="server-address"
+      />
+    </Sheet>
+  );
+}

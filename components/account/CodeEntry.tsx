@@ -1,0 +1,70 @@
+import { type ReactNode, useState } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { CodeField } from '@/components/ui/CodeField';
+import { Row, Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { useMutation } from '@/hooks/useServerCall';
+import { checked, codeField, type CodeReply } from '@/lib/domain/account';
+import { requestCode } from '@/lib/sync/account';
+import { ApiError } from '@/lib/sync/http';
+
+const MAIL_IS_PAUSED = 'This server has paused its mail to new addresses. If yours is new here, ask again in an hour.';
+
+interface CodeEntryProps {
+  email: string;
+  /** What the server answered when the code was asked for. */
+  mailing: CodeReply;
+  /** Its failure is shown beside the field. */
+  verify(code: string): Promise<void>;
+  /** Links that go beside "Send a new code". */
+  children?: ReactNode;
+}
+
+/** Takes a code that has just been mailed. */
+export function CodeEntry({ email, mailing, verify, children }: CodeEntryProps): ReactNode {
+  const [code, setCode] = useState('');
+  // A new key empties the cells, so that the next code is not mixed with the digits of the last.
+  const [round, setRound] = useState(0);
+  const startOver = (): void => {
+    setCode('');
+    setRound((count) => count + 1);
+  };
+  const entry = useMutation({
+    mutationFn: async (typed: string) => verify(checked(codeField, typed)),
+    onError: (error) => error instanceof ApiError && error.code === 'wrong_code' && startOver(),
+  });
+  const resend = useMutation({
+    mutationFn: () => requestCode(email),
+    onMutate() {
+      entry.reset();
+      startOver();
+    },
+  });
+  const submit = (typed: string): void => {
+    if (!entry.isPending) entry.mutate(typed);
+  };
+  const isPaused = (resend.data ?? mailing).sent !== true;
+
+  return (
+    <>
+      <Text color="inkMuted">Enter the code sent to {email}. It works for 10 minutes.</Text>
+      {isPaused && <Banner tone="warning" message={MAIL_IS_PAUSED} />}
+      <CodeField
+        key={round}
+        onChange={setCode}
+        onComplete={submit}
+        error={(entry.error ?? resend.error)?.message}
+        hint={resend.isSuccess && !isPaused ? 'A new code is on its way.' : undefined}
+      />
+      <Stack gap="xs">
+        <Button label="Continue" busy={entry.isPending} onPress={() => submit(code)} testID="verify-code" />
+        <Row wrap justify="space-around" gap="none">
+          <Button variant="link" label="Send a new code" busy={resend.isPending} onPress={() => resend.mutate()} />
+          {children}
+        </Row>
+      </Stack>
+    </>
+  );
+}

@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import type { AccountUser } from '@/lib/domain/account';
+import { deleteAccount } from '@/lib/sync/account';
+
+import { IdentityCheck } from './IdentityCheck';
+
+export function DeleteAccountSheet({ user, onClose }: { user: AccountUser; onClose(): void }): ReactNode {
+  return (
+    <Sheet title="Delete account" onClose={onClose}>
+      <Text>This is the last step. The account is deleted as soon as you have shown that it is yours.</Text>
+      <IdentityCheck user={user} button={{ label: 'Delete for good', variant: 'danger' }} onProved={deleteAccount} />
+    </Sheet>
+  );
+}

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+
+import { BlankState } from '@/components/ui/BlankState';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { Sheet } from '@/components/ui/Sheet';
+import { Text } from '@/components/ui/Text';
+import { useMutation, useQuery } from '@/hooks/useServerCall';
+import { linkSharing } from '@/lib/device/share-link';
+import { fetchInvite } from '@/lib/sync/account';
+
+export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
+  const { data: invite, error } = useQuery({
+    queryKey: ['invite'],
+    queryFn: fetchInvite,
+    gcTime: 0,
+    staleTime: Infinity,
+    retry: false,
+  });
+  const sharing = useMutation({ mutationFn: async (link: string) => linkSharing?.share(link) });
+  const footer = invite && linkSharing && (
+    <Button
+      label={(sharing.isSuccess && linkSharing.done) || linkSharing.label}
+      onPress={() => sharing.mutate(invite.link)}
+      testID="share-invite"
+    />
+  );
+  return (
+    <Sheet title="Invite someone" onClose={onClose} footer={footer}>
+      {!invite && !error && <BlankState busy title="Making a link" />}
+      {invite && (
+        <>
+          <Text color="inkMuted">
+            For {invite.days} days, anyone with this link can make their own account on this server. They see none of
+            your data.
+          </Text>
+          <Card>
+            <Text variant="caption" color="ink" selectable testID="invite-link">
+              {invite.link}
+            </Text>
+          </Card>
+        </>
+      )}
+      <ErrorText message={(error ?? sharing.error)?.message} />
+    </Sheet>
+  );
+}

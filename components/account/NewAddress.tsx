@@ -1,0 +1,67 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { TextField } from '@/components/ui/TextField';
+import { useAddressDoubt } from '@/hooks/useAddressDoubt';
+import { useMutation } from '@/hooks/useServerCall';
+import { checked, emailField } from '@/lib/domain/account';
+import { changeAddress, requestCode } from '@/lib/sync/account';
+
+import { CodeEntry } from './CodeEntry';
+
+interface NewAddressProps {
+  /** An address to correct. */
+  initial?: string;
+  onType?(): void;
+  onChanged(): void;
+  /** A link that leaves the address as it is. */
+  children?: ReactNode;
+}
+
+/** Changes the account's address, once a code has shown that the new one is the wearer's. */
+export function NewAddress({ initial = '', onType, onChanged, children }: NewAddressProps): ReactNode {
+  const [typed, setTyped] = useState(initial);
+  const doubtAbout = useAddressDoubt();
+  const request = useMutation({
+    async mutationFn() {
+      const email = checked(emailField, typed);
+      const doubt = doubtAbout(email);
+      if (doubt) throw new Error(doubt);
+      return { email, mailing: await requestCode(email) };
+    },
+  });
+  const submit = (): void => {
+    if (!request.isPending) request.mutate();
+  };
+
+  const sent = request.data;
+  if (sent)
+    return (
+      <CodeEntry {...sent} verify={(code) => changeAddress(sent.email, code).then(onChanged)}>
+        <Button variant="link" label="Edit the address" onPress={() => request.reset()} />
+      </CodeEntry>
+    );
+  return (
+    <>
+      <TextField
+        label="New email address"
+        hint="A code goes there, to check that it is yours."
+        keypad="email"
+        autoFocus
+        value={typed}
+        onChangeText={(text) => {
+          setTyped(text);
+          onType?.();
+        }}
+        onSubmitEditing={submit}
+        error={request.error?.message}
+        testID="new-address"
+      />
+      <Stack gap="xs">
+        <Button label="Send the code" busy={request.isPending} onPress={submit} testID="send-code" />
+        {children}
+      </Stack>
+    </>
+  );
+}

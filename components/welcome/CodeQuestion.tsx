@@ -1,0 +1,95 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import { useMutation } from '@/hooks/useServerCall';
+import { checked, triedPasswordField } from '@/lib/domain/account';
+import type { CodeOptions } from '@/lib/sync/account';
+import { ApiError } from '@/lib/sync/http';
+
+import { asksForInvite, InviteField } from './InviteField';
+import { WelcomeCard } from './WelcomeCard';
+
+/** The refusals after which a right code stays valid, and what to ask. */
+const QUESTIONS = {
+  unconfirmed_account: {
+    title: 'Is this account yours?',
+    explain: (email: string) =>
+      `An account was made with ${email}, but never verified. If you made it, enter its password, or use a code on a device that has been signed in to it. If not, someone mistyped their address, and you can start your own.`,
+  },
+  no_account: {
+    title: 'No account here',
+    explain: (email: string) =>
+      `There is no account for ${email}, so there is no password to replace. You may have signed up with another address.`,
+  },
+  invite_required: {
+    title: 'Do you have an invite?',
+    explain: (email: string) => `There is no account for ${email} yet.`,
+  },
+};
+
+export interface OpenQuestion extends ApiError {
+  code: keyof typeof QUESTIONS;
+}
+
+export function isOpenQuestion(error: unknown): error is OpenQuestion {
+  return error instanceof ApiError && error.code in QUESTIONS;
+}
+
+interface CodeQuestionProps {
+  email: string;
+  question: OpenQuestion;
+  /** Sends the same code again, with the answer. */
+  onAnswer(answer: CodeOptions): Promise<void>;
+  onBack(): void;
+}
+
+/** The code was right, but the server needs to know more before it opens or makes an account. */
+export function CodeQuestion({ email, question, onAnswer, onBack }: CodeQuestionProps): ReactNode {
+  const [password, setPassword] = useState('');
+  const [needsInvite, setNeedsInvite] = useState(asksForInvite(question));
+  const mayBeOwn = question.code === 'unconfirmed_account';
+  const answer = useMutation({
+    mutationFn: async (choice: 'own' | 'empty') =>
+      onAnswer(choice === 'own' ? { password: checked(triedPasswordField, password) } : { startEmpty: mayBeOwn }),
+    onError: (error) => asksForInvite(error) && setNeedsInvite(true),
+  });
+  const pending = answer.isPending ? answer.variables : null;
+  const send = (choice: 'own' | 'empty'): void => {
+    if (!pending) answer.mutate(choice);
+  };
+
+  const { title, explain } = QUESTIONS[question.code];
+  return (
+    <WelcomeCard title={title} testID="code-question">
+      <Text color="inkMuted">{explain(email)}</Text>
+      {mayBeOwn && (
+        <TextField
+          label="Password"
+          keypad="password"
+          autoComplete="current-password"
+          value={password}
+          onChangeText={setPassword}
+          onSubmitEditing={() => send('own')}
+          testID="password"
+        />
+      )}
+      {needsInvite && <InviteField />}
+      <ErrorText message={answer.isIdle && needsInvite ? question.message : answer.error?.message} />
+      <Stack gap="sm">
+        {mayBeOwn && <Button label="Sign in" busy={pending === 'own'} onPress={() => send('own')} testID="sign-in" />}
+        <Button
+          variant={asksForInvite(question) ? 'primary' : 'secondary'}
+          label="Start an empty account"
+          busy={pending === 'empty'}
+          onPress={() => send('empty')}
+          testID="start-empty"
+        />
+        <Button variant="link" label="Back to sign-in" onPress={onBack} />
+      </Stack>
+    </WelcomeCard>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+
+import { askToRemoveHeld } from '@/components/account/actions';
+import { Banner } from '@/components/ui/Banner';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { useMutation, useQuery } from '@/hooks/useServerCall';
+import { SECOND } from '@/lib/domain/time/units';
+import type { HeldAccount } from '@/lib/store/owners';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
+import { wipeIfDeleted } from '@/lib/sync/held-accounts';
+
+const CHECK_INTERVAL = 20 * SECOND;
+
+/** Says that an account's records outlasted its sign-in, until the wearer removes them or deletes the account elsewhere. */
+export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): void }): ReactNode {
+  useQuery({
+    queryKey: ['deleted', held.id],
+    async queryFn() {
+      const wasWiped = await wipeIfDeleted(held);
+      if (wasWiped) onGone();
+      return wasWiped;
+    },
+    enabled: !useTracker(isDeviceOnly),
+    refetchInterval: CHECK_INTERVAL,
+    gcTime: 0,
+  });
+  const wiping = useMutation({ mutationFn: () => askToRemoveHeld(held), onSuccess: onGone });
+  return (
+    <Banner
+      testID="signed-out-reason"
+      title={`Signed out of ${held.email}`}
+      message="Sign in again to carry on: everything on this device has been kept."
+      actions={[{ label: 'Remove from this device', onPress: () => wiping.mutate(), testID: 'remove-held' }]}
+    >
+      <ErrorText message={wiping.error?.message} />
+    </Banner>
+  );
+}

@@ -1,0 +1,30 @@
+import { type ReactNode, useState } from 'react';
+
+import { TextField } from '@/components/ui/TextField';
+import { setInvite } from '@/hooks/useEntryStep';
+import { inviteIn } from '@/lib/domain/invite-link';
+import { ApiError } from '@/lib/sync/http';
+
+export function asksForInvite(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'invite_required';
+}
+
+/** Shown once the server has asked for an invite. */
+export function InviteField(): ReactNode {
+  const [typed, setTyped] = useState('');
+  return (
+    <TextField
+      label="Invite link"
+      hint="Paste the whole link."
+      inputMode="url"
+      autoCapitalize="none"
+      autoCorrect={false}
+      value={typed}
+      onChangeText={(text) => {
+        setTyped(text);
+        setInvite(inviteIn(text));
+      }}
+      testID="invite-field"
+    />
+  );
+}

@@ -1,0 +1,60 @@
+import { type ReactNode, useState } from 'react';
+
+import { PlanChoice } from '@/components/account/PlanChoice';
+import { BlankState } from '@/components/ui/BlankState';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { Text } from '@/components/ui/Text';
+import { useMutation, useQuery } from '@/hooks/useServerCall';
+import type { Arrival } from '@/lib/store/owners';
+import { ApiError } from '@/lib/sync/http';
+import { giveUpJoining, join } from '@/lib/sync/joining';
+
+import { WelcomeCard } from './WelcomeCard';
+
+const NO_ROOM = 'Your account could not be saved on this device. Free some storage and try again.';
+
+/** Finishes a sign-in that brings this device's records along, also one that a restart cut short. */
+export function Joining(): ReactNode {
+  const [chosen, setChosen] = useState<Arrival[]>([]);
+  const {
+    data: clash,
+    error,
+    isFetching,
+    refetch,
+  } = useQuery({
+    queryKey: ['joining', chosen],
+    queryFn: () => join(chosen),
+    gcTime: 0,
+    staleTime: Infinity,
+    retry: false,
+  });
+  const givingUp = useMutation({ mutationFn: giveUpJoining });
+
+  if (isFetching || !(clash || error))
+    return (
+      <Card>
+        <BlankState busy title="Bringing your records along" />
+      </Card>
+    );
+  return (
+    <WelcomeCard title={clash ? 'Which plan stays?' : 'Signing in has not finished'}>
+      {clash ? (
+        <PlanChoice
+          incoming={{ place: 'On this device', plan: clash.incoming }}
+          own={{ place: 'In your account', plan: clash.own }}
+          onChoose={(keepPlan) => setChosen([...chosen, { ownerId: clash.ownerId, keepPlan }])}
+        />
+      ) : (
+        <>
+          <Text color="inkMuted">Your records are safe on this device.</Text>
+          <ErrorText message={error instanceof ApiError ? error.message : NO_ROOM} />
+          <Button label="Try again" onPress={() => refetch()} testID="retry-joining" />
+        </>
+      )}
+      <ErrorText message={givingUp.error?.message} />
+      <Button variant="link" label="Not now" onPress={() => givingUp.mutate()} testID="give-up-joining" />
+    </WelcomeCard>
+  );
+}

@@ -1,0 +1,44 @@
+/**
+ * Moves all that other owners have on this device to an account: records, photo keys and photos. The saved account
+ * lists them until they are gone, and every step can be repeated, so the next start finishes a move that was cut short.
+ */
+import { photoFiles } from '@/lib/device/photo-files';
+import { secrets } from '@/lib/device/secrets';
+import type { AccountUser } from '@/lib/domain/account';
+
+import { adoptRecords, belongingsIn } from './adopt';
+import { SECRET_NAMES } from './keys';
+import { type Arrival, openStore, saveOwner } from './owners';
+import type { RecordStore } from './record-store';
+import { wipeWearer } from './wipe';
+
+async function copyPhotoKeys(from: string, to: string): Promise<void> {
+  const [held, own] = await Promise.all([from, to].map((ownerId) => secrets.read(SECRET_NAMES.photoKeys(ownerId))));
+  if (!held) return;
+  await secrets.write(SECRET_NAMES.photoKeys(to), JSON.stringify({ ...JSON.parse(held), ...JSON.parse(own ?? '{}') }));
+}
+
+/** One at a time, so that a nearly full device has the room. */
+async function movePhotos(from: string, to: string): Promise<void> {
+  for (const id of await photoFiles.ids(from)) {
+    const ciphertext = await photoFiles.read(from, id);
+    if (ciphertext) await photoFiles.write(to, id, ciphertext);
+    await photoFiles.remove(from, id);
+  }
+}
+
+/** None of these owners' stores may be open elsewhere meanwhile. */
+export async function moveIn(target: RecordStore, user: AccountUser, arrivals: Arrival[]): Promise<void> {
+  for (const [index, { ownerId, keepPlan }] of arrivals.entries()) {
+    const source = await openStore(ownerId);
+    await adoptRecords(target, await belongingsIn(source).finally(() => source.close()), keepPlan);
+    await copyPhotoKeys(ownerId, user.id);
+    await movePhotos(ownerId, user.id);
+
+    const later = arrivals.slice(index + 1);
+    // A wipe that is cut short leaves part of a plan, which must not replace the whole one at the next start.
+    await saveOwner({ ...user, arrivals: [{ ownerId, keepPlan: 'own' }, ...later] });
+    await wipeWearer(ownerId);
+    await saveOwner(later.length > 0 ? { ...user, arrivals: later } : user);
+  }
+}

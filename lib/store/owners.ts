@@ -1,0 +1,82 @@
+/** What the device keeps about the owners of its records: whose are open, and where each account lives. */
+import { keyValue } from '@/lib/device/key-value';
+import { readZone } from '@/lib/device/locale';
+import { newId } from '@/lib/device/random';
+import { SUGGESTED_SERVER } from '@/lib/device/server-address';
+import type { AccountUser } from '@/lib/domain/account';
+
+import type { PlanToKeep } from './adopt';
+import { STORAGE_KEYS } from './keys';
+import { RecordStore } from './record-store';
+import { useTracker } from './state';
+
+/** Another owner on this device, whose records are to become the account's. */
+export interface Arrival {
+  ownerId: string;
+  keepPlan: PlanToKeep;
+}
+
+/** Whose records are open. `arrivals` is there only while they are being moved in. */
+export type SavedOwner = (AccountUser & { arrivals?: Arrival[] }) | { id: string; deviceOnly: true };
+
+export interface AccountHome {
+  /** The only server that is ever sent this account's tokens or id. */
+  server: string;
+  deviceProof?: string;
+}
+
+export interface HeldAccount extends AccountHome {
+  id: string;
+  email: string;
+}
+
+/** Release 1.0.0 kept no server with an account, and used this one. */
+export const BUILT_IN_SERVER = SUGGESTED_SERVER ?? 'http://localhost:3333';
+
+function homeFrom(saved: string | null | undefined): AccountHome {
+  return saved ? JSON.parse(saved) : { server: BUILT_IN_SERVER };
+}
+
+export async function saveOwner(owner: SavedOwner | null): Promise<void> {
+  await keyValue.write([[STORAGE_KEYS.account, owner && JSON.stringify(owner)]]);
+}
+
+export async function saveHome({ id, email }: AccountUser, home: AccountHome): Promise<void> {
+  await keyValue.write([
+    [STORAGE_KEYS.home(id), JSON.stringify(home)],
+    [STORAGE_KEYS.address(id), email],
+  ]);
+}
+
+/** An account from 1.0.0 is given its home here, so that a later build's suggestion cannot change it. */
+export async function homeOf(user: AccountUser): Promise<AccountHome> {
+  const [saved] = await keyValue.read([STORAGE_KEYS.home(user.id)]);
+  const home = homeFrom(saved);
+  // A full device must still open. The next start tries again.
+  if (!saved) await saveHome(user, home).catch(() => undefined);
+  return home;
+}
+
+/** Every account that has records on this device, as one has after a forced sign-out. */
+export async function heldAccounts(): Promise<HeldAccount[]> {
+  const stored = await keyValue.readPrefix(STORAGE_KEYS.everyWearer);
+  return [...stored].flatMap(([key, email]) => {
+    const [, id] = key.split('.');
+    return key === STORAGE_KEYS.address(id) ? { id, email, ...homeFrom(stored.get(STORAGE_KEYS.home(id))) } : [];
+  });
+}
+
+export function openStore(ownerId: string): Promise<RecordStore> {
+  return RecordStore.open(ownerId, { storage: keyValue, now: () => Date.now(), zone: readZone, newId });
+}
+
+/** A phone keeps writes apart only within one store, so the records that are open are never opened a second time. */
+export async function withStore<Result>(
+  ownerId: string,
+  work: (store: RecordStore) => Promise<Result>,
+): Promise<Result> {
+  const { account } = useTracker.getState();
+  if (account?.records.userId === ownerId) return work(account.store);
+  const store = await openStore(ownerId);
+  return work(store).finally(() => store.close());
+}

@@ -1,0 +1,49 @@
+/** A forced sign-out leaves an account's records on the device. This finds out what has become of such accounts. */
+import { z } from 'zod';
+
+import type { AccountUser } from '@/lib/domain/account';
+import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
+import { useTracker } from '@/lib/store/state';
+import { wipeWearer } from '@/lib/store/wipe';
+
+import { ApiError, type Send } from './http';
+import { senderTo } from './senders';
+
+const notDeletedSchema = z.object({ deleted: z.literal(false) });
+const fateSchema = z.object({ state: z.enum(['live', 'lost', 'deleted']) });
+
+export async function accountsHeldFor(email: string, server: string): Promise<HeldAccount[]> {
+  return (await heldAccounts()).filter((held) => held.email === email && held.server === server);
+}
+
+/** Only an account that has proved its address has a claim to the others that had it. */
+export async function earlierAccountsOf(user: AccountUser, server: string): Promise<HeldAccount[]> {
+  if (!user.emailVerified) return [];
+  return (await accountsHeldFor(user.email, server)).filter(({ id }) => id !== user.id);
+}
+
+/**
+ * Restoring a server loses every account that is newer than the backup, and the address then gets one with another id.
+ * Answers the ids of this user's lost accounts, and wipes any that was deleted instead.
+ */
+export async function lostAccountsOf(user: AccountUser, server: string, send: Send): Promise<string[]> {
+  const lost: string[] = [];
+  for (const { id } of await earlierAccountsOf(user, server)) {
+    const { state } = await send({ url: `/account/earlier/${id}`, reply: fateSchema });
+    if (state === 'lost') lost.push(id);
+    if (state === 'deleted') await wipeWearer(id);
+  }
+  return lost;
+}
+
+/** Only the server's own word that the account was deleted counts. Any other failure leaves the records alone. */
+export async function wipeIfDeleted({ id, server }: HeldAccount): Promise<boolean> {
+  const wasDeleted = await senderTo(server)({ url: `/auth/deleted/${id}`, reply: notDeletedSchema }).then(
+    () => false,
+    (error: unknown) => error instanceof ApiError && error.status === 410 && error.code === 'account_deleted',
+  );
+  if (!wasDeleted) return false;
+  await wipeWearer(id);
+  useTracker.setState({ signedOutBecause: 'deleted' });
+  return true;
+}
