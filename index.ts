@@ -7,6 +7,7 @@ import { startAlerts } from '@/lib/alerts/start';
 import { followReleases } from '@/lib/device/updates';
 import { startOutsideTaps } from '@/lib/outside/start';
 import { runPhotoSync } from '@/lib/photos/sync';
+import { fetchScreensAhead } from '@/web/screens';
 
 // These follow the store and not a screen, as a notification can start the app without drawing one.
 startAlerts();
@@ -15,3 +16,4 @@ startCalendarSync();
 runPhotoSync();
 followReleases();
 watchBrowserBack();
+fetchScreensAhead();

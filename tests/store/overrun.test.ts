@@ -13,9 +13,9 @@ import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits';
 import { currentBreak } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
-import { mergePullReply } from '@/lib/sync/merge';
 
 import { PLAN, TestDevice } from './support/device';
+import { MemoryServer } from './support/memory-server';
 
 const clock = (instant) => toIso(instant).slice(11, 16);
 
@@ -58,13 +58,9 @@ async function outAt(time) {
 }
 
 async function pull(device, from) {
-  let records;
-  await from.store.transact((draft) => {
-    records = draft.everySyncedRecord().map(({ pending, shard, ...record }) => record);
-  });
-  await device.store.transact((draft) =>
-    mergePullReply(draft, draft.sync.cursor, { records, next: 'cursor', hasMore: false, epoch: 'epoch' }),
-  );
+  device.server = from.server ??= new MemoryServer(from.userId);
+  await from.server.sync(from);
+  await from.server.sync(device);
 }
 
 async function secondDevice(first) {

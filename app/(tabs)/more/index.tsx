@@ -21,7 +21,7 @@ export default function MoreScreen(): ReactNode {
   return (
     <Screen>
       <TitleBlock eyebrow="Your treatment" title="More" />
-      <NeedsPlan>
+      <NeedsPlan recent>
         <ListGroup title="Plan">
           <LinkRow to="/setup" icon="event-note" title="Treatment plan" subtitle={planSummary} />
           <LinkRow to="/more/stages" icon="layers" title="Treatment" subtitle="Aligners, retainers and pauses" />

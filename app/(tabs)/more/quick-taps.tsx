@@ -14,7 +14,7 @@ export default function QuickTapsScreen(): ReactNode {
   return (
     <Screen>
       <TitleBlock eyebrow="Settings" title="Quick taps" back="/more" />
-      <NeedsPlan>
+      <NeedsPlan recent>
         <ListGroup title="Built in">
           {QUICK_TAP_WAYS.builtIn.map((way) => (
             <ListRow key={way.title} {...way} />

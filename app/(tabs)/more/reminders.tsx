@@ -38,7 +38,7 @@ export default function RemindersScreen(): ReactNode {
   return (
     <Screen>
       <TitleBlock eyebrow="Settings" title="Reminders" back="/more" />
-      <NeedsPlan>
+      <NeedsPlan recent>
         {problem && <ReachNotice problem={problem} />}
         <DeliverySettings />
         {hasNights && (
