@@ -23,6 +23,10 @@ const layerZones = [
   { target: 'backend', from: [...LAYERS.slice(0, -1), 'tests', 'bench'] },
 ];
 
+const REACT_RULES = expoConfig
+  .flatMap(({ rules = {} }) => Object.keys(rules))
+  .filter((rule) => rule.startsWith('react'));
+
 const NOTIFEE = { name: '@notifee/react-native', message: 'Only lib/device/notifications.ts may import Notifee.' };
 const PROCESS_ZONE = 'This reads the process zone, which goes stale on Hermes. Use lib/domain/time and name the zone.';
 const LOCAL_DATE_METHOD =
@@ -97,6 +101,11 @@ module.exports = defineConfig([
   {
     files: ['*.js', 'backend/**', 'bench/**', 'plugins/**', 'scripts/**', 'tests/**'],
     languageOptions: { globals: globals.node },
+  },
+  // These rules run the React Compiler over each file, which is slow, and there is no component here.
+  {
+    files: ['backend/**', 'bench/**', 'lib/domain/**', 'plugins/**', 'scripts/**', 'tests/**'],
+    rules: Object.fromEntries(REACT_RULES.map((rule) => [rule, 'off'])),
   },
   // Playwright reads a fixture's needs from its first parameter, which must be a pattern even when empty.
   { files: ['tests/browser/**'], rules: { 'no-empty-pattern': 'off' } },

@@ -23,6 +23,7 @@ function useIsShown(): boolean {
   useEffect(() => {
     const mustWait = Platform.OS === 'ios' && openBefore.some((other) => !openLayers().includes(other));
     const timer = mustWait ? setTimeout(() => setShown(true), DISMISSAL_MS) : undefined;
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- the second render is what puts the modals in order
     setShown(!mustWait);
     return () => clearTimeout(timer);
   }, [openBefore]);

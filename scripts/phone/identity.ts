@@ -26,8 +26,8 @@ export function androidIdentity(folder: string): Record<string, string> {
   const passwordFile = path.join(folder, 'android-password');
   const password = keptText(passwordFile, randomBytes(24).toString('hex'));
   if (!existsSync(keystore)) {
-    const { JAVA_HOME } = process.env;
-    run(JAVA_HOME ? path.join(JAVA_HOME, 'bin', 'keytool') : 'keytool', [
+    const jdk = process.env.JAVA_HOME;
+    run(jdk ? path.join(jdk, 'bin', 'keytool') : 'keytool', [
       ...['-genkeypair', '-keystore', keystore, '-storetype', 'PKCS12', '-storepass:file', passwordFile],
       ...['-alias', KEY_ALIAS, '-keyalg', 'RSA', '-keysize', '3072', '-validity', '36500'],
       ...['-dname', 'CN=Aligner Tracker'],

@@ -15,7 +15,7 @@ const SCREENS = {
   '/calendar': /Calendar/,
   '/setup': /plan/i,
   '/more': /More/,
-  '/more/stages': /Stages/,
+  '/more/stages': /Treatment/,
   '/more/chewies': /Chewies/,
   '/more/gallery': /Gallery/,
   '/more/expenses': /Expenses/,
