@@ -5,7 +5,7 @@ import type { Plan } from '../records/plan';
 import { addDays, type LocalDate } from '../time/dates';
 import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
 import { instantAt, wallTimeAt, type Zone } from '../time/zones';
-import { todayFor } from '../wear/view';
+import { todayFor } from '../time/today';
 import { countOf } from '../wording';
 import { chewiePlanOf } from './timer';
 
