@@ -14,6 +14,7 @@ import { CARE_ICONS, TIME_OFF_ICONS } from './care-icons';
 import { ChangeBadge } from './ChangeBadge';
 
 const ICON_SIZE = 13;
+const KIND_MARKS = { tapped: '', empty: '', estimated: '*', unconfirmed: '?' };
 const MOST_ICONS = 3;
 /** Seven columns leave no room for more. The day's sheet has the same facts at any size. */
 export const GRID_TEXT_SCALE = 1.25;
@@ -53,7 +54,7 @@ export function DayCell({ day, onOpen }: { day: CalendarDay; onOpen(date: LocalD
         )}
         {percent !== null && (
           <Text variant="small" color={ink} allowFontScaling={false}>
-            {`${kind === 'estimated' ? '~' : ''}${percent}%${kind === 'unconfirmed' ? '?' : ''}`}
+            {`${percent}%${KIND_MARKS[kind]}`}
           </Text>
         )}
         {isStart && <ChangeBadge number={aligner?.number} />}

@@ -57,7 +57,7 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
 
   const openLog = (): void => {
     onClose();
-    router.navigate(`/log/${date}`, { withAnchor: true });
+    router.push(`/calendar/log/${date}`);
   };
   const addCare = (): void =>
     open(<CareEventSheet event={{ type: date > treatment.today ? 'checkup' : 'elastics', date }} onClose={close} />);

@@ -25,7 +25,7 @@ export function Legend(): ReactNode {
   return (
     <Card gap="md">
       <Text variant="caption">
-        Each day shows your hours and their share of the goal, in green when you met it. ~ marks an estimate, and ? a
+        Each day shows your hours and their share of the goal, in green when you met it. * marks an estimate, and ? a
         day that you have not confirmed. Tap one to mark a change or add care.
       </Text>
       <Row wrap gap="md">

@@ -76,6 +76,8 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
   const series =
     withAligners.find(({ id }) => id === chosenId) ??
     withAligners.findLast(({ isPlan, startDate }) => isPlan || startDate <= treatment.today)!;
+  const aligners = alignerList(treatment, series);
+  const current = aligners.find(({ status }) => status === 'now');
   const openStage = (stretch: Stretch): void => open(<StageSheet series={series} stretch={stretch} onClose={close} />);
 
   const header = (
@@ -87,6 +89,15 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
       </Card>
       <TreatmentParts treatment={treatment} />
       <ListGroup>
+        {current && (
+          <ListRow
+            icon="today"
+            title="Current aligner"
+            subtitle={`Aligner ${current.number}`}
+            value={countOf(current.days, 'day')}
+            onPress={() => openStage(current.stretch!)}
+          />
+        )}
         <CalendarSyncRow />
       </ListGroup>
       <Text variant="eyebrow" level={2} style={styles.heading}>
@@ -106,7 +117,7 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
   return (
     <>
       <FlatList
-        data={alignerList(treatment, series)}
+        data={aligners}
         keyExtractor={rowId}
         renderItem={({ item }) => <StageRow seriesId={series.id} aligner={item} onOpen={openStage} />}
         ListHeaderComponent={header}

@@ -37,7 +37,7 @@ export function TreatmentParts({ treatment }: { treatment: Treatment }): ReactNo
         <ListRow
           icon="tune"
           title="Edit plan"
-          subtitle={`${treatment.plan.brand} · ${outline(plan)}`}
+          subtitle={`${treatment.plan.brand} · ${seriesDates(plan, today, conventions)}`}
           onPress={() => router.push('/setup')}
           testID="edit-plan"
         />

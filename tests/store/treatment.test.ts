@@ -81,6 +81,8 @@ describe('saying which aligner is in', () => {
     await make(device, setSkipped(3, true));
     assert.equal(runOf(device), '1@01-01 2@01-08 4@01-15 5@01-22');
     assert.equal(alignerList(treatmentIn(device), dayIn(device).series)[2].status, 'skipped');
+    await make(device, markStarted(4, january(10)));
+    assert.match(sentenceIn(device), /^Aligner 4 of 5 is in, with 3 skipped\./);
   });
 
   test('going back gives a second stretch, and nothing done in it moves the first', async () => {

@@ -43,14 +43,18 @@ function datesOf(kind: RecurringCare, careEvents: readonly DatedCare[]): LocalDa
 export interface CareOutlook {
   /** Before today when it is overdue. */
   dueDate: LocalDate;
+  /** Null when none is recorded, and the count runs from the plan start. */
+  lastDone: LocalDate | null;
   bookedFor: LocalDate | null;
 }
 
 export function careOutlook(kind: RecurringCare, { treatment, careEvents, settings }: CareSources): CareOutlook {
   const { add, setting } = RECURRING[kind];
   const dates = datesOf(kind, careEvents);
+  const lastDone = dates.findLast((date) => date <= treatment.today) ?? null;
   return {
-    dueDate: add(dates.findLast((date) => date <= treatment.today) ?? treatment.startDate, settings[setting]),
+    lastDone,
+    dueDate: add(lastDone ?? treatment.startDate, settings[setting]),
     bookedFor: dates.find((date) => date > treatment.today) ?? null,
   };
 }

@@ -30,9 +30,9 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
     });
 
   for (const kind of RECURRING_CARE) {
-    const { dueDate, bookedFor } = careOutlook(kind, sources);
+    const { dueDate, lastDone, bookedFor } = careOutlook(kind, sources);
     const overdue = dueDate < today;
-    const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}`;
+    const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}${overdue && !lastDone ? ', as none is recorded' : ''}`;
     next.push({
       kind,
       title: CARE_LABELS[kind],

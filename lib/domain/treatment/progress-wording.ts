@@ -37,6 +37,13 @@ export function widerPicture(treatment: Treatment, series: TreatmentSeries, conv
   ];
 }
 
+/** Names the aligners that were passed over on the way to the current one, or is empty. */
+function passedOver({ previous, current }: AlignerProgress): string {
+  const [first, last] = [(previous?.number ?? 0) + 1, current.number - 1];
+  if (first > last) return '';
+  return `, with ${first === last ? first : `${first} to ${last}`} skipped`;
+}
+
 /** What a form shows before it saves: `Aligner 14 of 36 is in. Aligner 15 is due on Sunday 10 January.` */
 export function nextChangeSentence(treatment: Treatment, conventions: Conventions): string | null {
   const progress = alignerProgress(treatment);
@@ -48,7 +55,7 @@ export function nextChangeSentence(treatment: Treatment, conventions: Convention
   if (changeIsDue) {
     return `Aligner ${current.number} ${current.startDate < treatment.today ? 'was' : 'is'} due ${on(current.startDate)}.`;
   }
-  const isIn = `${whatIsWorn({ series, aligner: current })} is in.`;
+  const isIn = `${whatIsWorn({ series, aligner: current })} is in${passedOver(progress)}.`;
   if (!next) return `${isIn} It is the last one.`;
   const pause = currentPause(treatment);
   return `${isIn} Aligner ${next.number} is due ${pause && !pause.to ? 'after the pause' : on(next.startDate)}.`;
