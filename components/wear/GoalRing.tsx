@@ -8,10 +8,13 @@ import { percentOfGoal } from '@/lib/domain/wear/goal';
 import type { DayTotal } from '@/lib/domain/wear/totals';
 import { useTheme } from '@/theme';
 
-const STROKE = 15;
 const MAX_TEXT_SCALE = 1.3;
-/** Below this height the ring shrinks, so that the toggle is in reach without scrolling. */
-const SHORT_SCREEN = 700;
+/** The ring shrinks on a short screen, so that the toggle and any question are in reach without scrolling. */
+const SIZES = {
+  usual: { across: 208, stroke: 15, figure: 'hero' },
+  short: { across: 176, stroke: 15, figure: 'figure' },
+  shortest: { across: 140, stroke: 11, figure: 'heading' },
+} as const;
 
 export interface GoalRingProps {
   day: DayTotal;
@@ -23,10 +26,10 @@ export interface GoalRingProps {
 export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
-  const isShort = height < SHORT_SCREEN;
-  const diameter = (isShort ? 176 : 208) * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const { across, stroke, figure } = SIZES[height < 600 ? 'shortest' : height < 700 ? 'short' : 'usual'];
+  const diameter = across * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
   const centre = diameter / 2;
-  const radius = centre - STROKE / 2;
+  const radius = centre - stroke / 2;
   const circumference = 2 * Math.PI * radius;
   const share = Math.min(1, day.wornMs / day.goalMs);
   const percent = percentOfGoal(day.wornMs, day.goalMs);
@@ -46,8 +49,8 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
       style={[styles.ring, { width: diameter, height: diameter }]}
     >
       <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
-        <Circle cx={centre} cy={centre} r={radius - STROKE / 2} fill={colors.card} />
-        <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colors.track} strokeWidth={STROKE} />
+        <Circle cx={centre} cy={centre} r={radius - stroke / 2} fill={colors.card} />
+        <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colors.track} strokeWidth={stroke} />
         {share > 0 && (
           <Circle
             cx={centre}
@@ -55,17 +58,17 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
             r={radius}
             fill="none"
             stroke={isOnBreak ? colors.clay : colors.sage}
-            strokeWidth={STROKE}
+            strokeWidth={stroke}
             strokeLinecap="round"
             strokeDasharray={[circumference * share, circumference]}
             transform={`rotate(-90 ${centre} ${centre})`}
           />
         )}
       </Svg>
-      <Text variant={isShort ? 'figure' : 'hero'} maxFontSizeMultiplier={MAX_TEXT_SCALE} testID="today-worn">
+      <Text variant={figure} maxFontSizeMultiplier={MAX_TEXT_SCALE} testID="today-worn">
         {worn}
       </Text>
-      <Text variant="caption" maxFontSizeMultiplier={MAX_TEXT_SCALE}>
+      <Text variant={figure === 'heading' ? 'small' : 'caption'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {isDayOff ? 'Not counted' : `of ${goal}${day.byNight ? ' a night' : ''} · ${percent}%`}
       </Text>
       {note ? (

@@ -51,7 +51,8 @@ function kindOf(treatment: Treatment, { start, end, date, zone, before, after }:
   }
   const endDate = wearDateAt(treatment, end - 1, zone);
   if (!treatmentOn(treatment, date).overrunAlerts || !treatmentOn(treatment, endDate).overrunAlerts) return 'off-hours';
-  return after && (isEstimated(before) || isEstimated(after)) ? 'estimated' : 'break';
+  const hasGuessedStart = isEstimated(before) && !before.data.outEventId;
+  return after && (hasGuessedStart || isEstimated(after)) ? 'estimated' : 'break';
 }
 
 /** Every whole gap, in order, that has some of its time on these dates. Time before the first session is no gap. */

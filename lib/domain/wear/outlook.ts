@@ -96,6 +96,7 @@ export function spareTimeLine({ state, day, current, spareMs, reachableMs }: Out
     return met ? 'Goal met for the night' : `${formatBriefDuration(leftMs)} to the night’s goal`;
   }
   if (met) return 'Goal met for today';
+  if (state.side === 'out' && day.wornMs === 0) return 'Nothing logged today';
   // During a break the timer's card holds the one countdown, so this counts up.
   if (state.side === 'out') return `${formatBriefDuration(day.outMs)} out so far today`;
   if (spareMs < 0) return `${formatBriefDuration(reachableMs)} still possible today`;

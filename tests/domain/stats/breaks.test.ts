@@ -76,6 +76,14 @@ test('the gaps of estimated days are no breaks, and those days are in no divisor
   assert.deepEqual([habits.count, habits.days.length], [2, 1]);
 });
 
+test('a tapped break that follows estimated wear is a real one', () => {
+  const [filled, tapped] = withBreaks('2026-06-01', [['08:00-08:35']]);
+  assert.equal(
+    habitsOf(viewOf([{ ...filled, estimated: true, outEventId: 'out' }, tapped], '2026-06-02 00:00')).count,
+    1,
+  );
+});
+
 test('times of day follow the clock of the place, in the figures and in the rhythm view', () => {
   const zone = 'Asia/Kolkata';
   const sessions = [session('2026-06-01 00:00', '2026-06-01 12:00', zone), session('2026-06-01 12:45', null, zone)];
