@@ -56,7 +56,9 @@ export function NeedsPlan({ recent = false, children }: NeedsPlanProps): ReactNo
   const hasPlan = useTracker(({ account }) => account !== null && planOf(account.records) !== null);
   const pulledOnce = useTracker(({ account }) => account?.sync.pulledOnce);
   const isRead = useTracker(({ account }) => recent || account?.isWhole);
-  if (hasPlan) return isRead ? children : <ReadingHistory />;
+  // After damage the wearer has been told what may be missing, and must be able to check it offline.
+  const damaged = useTracker(({ account }) => account?.sync.damaged);
+  if (hasPlan && (recent || pulledOnce || damaged)) return isRead ? children : <ReadingHistory />;
   if (!pulledOnce)
     return (
       <>

@@ -38,7 +38,7 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
     merge: (draft: Draft, reply: Reply) => void,
   ): Promise<void> {
     const sentAt = now();
-    const reply: Reply = await send(request);
+    const reply = await send(request);
     const serverTime = fromIso(reply.serverTime);
     const offset = { least: serverTime - now(), most: serverTime - sentAt };
     const save = (draft: Draft): void => {

@@ -18,13 +18,12 @@ export class ApiError extends Error {
 
 export interface ApiRequest<Reply> extends AxiosRequestConfig {
   /** What the server answers. Anything else, such as a hotel's sign-in page, fails the call. */
-  reply?: z.ZodType<Reply>;
+  reply: z.ZodType<Reply>;
   /** For a download: the content type that it must have. Its `reply` is `BYTES_REPLY`. */
   download?: string;
 }
 
-// eslint-disable-next-line @typescript-eslint/no-explicit-any -- until every caller names its reply
-export type Send = <Reply>(request: ApiRequest<Reply>) => Promise<unknown extends Reply ? any : Reply>;
+export type Send = <Reply>(request: ApiRequest<Reply>) => Promise<Reply>;
 
 export const EMPTY_REPLY = z.literal('').nullish();
 export const BYTES_REPLY = z.custom<ArrayBuffer>((data) => Boolean((data as ArrayBuffer | null)?.byteLength));
@@ -55,7 +54,7 @@ function failureOf(response: AxiosResponse | undefined): ApiError {
 }
 
 export function senderOver(http: AxiosInstance): Send {
-  return async ({ reply = z.any(), download, ...request }) => {
+  return async ({ reply, download, ...request }) => {
     const { data, headers } = await http
       .request(download ? { ...request, responseType: 'arraybuffer' } : request)
       .catch((error: unknown) => Promise.reject(isAxiosError(error) ? failureOf(error.response) : error));

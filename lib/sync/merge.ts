@@ -9,10 +9,9 @@ import {
 } from '@/lib/domain/records/sync-record';
 import { fromIso, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
+import { mergeVersions } from '@/lib/store/merge-versions';
 import { putAndMend } from '@/lib/store/put-and-mend';
 import type { StoredRecord } from '@/lib/store/stored-record';
-
-import { mergeVersions } from './merge-versions';
 
 /** A smaller difference is the network's delay and not the clock's. */
 const OFFSET_NOISE = 2 * SECOND;

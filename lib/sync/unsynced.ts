@@ -1,4 +1,5 @@
-import type { Entity } from '@/lib/domain/records/entities';
+import { ENTITIES, type Entity } from '@/lib/domain/records/entities';
+import { isKnown } from '@/lib/domain/records/unknown-values';
 import { countOf } from '@/lib/domain/wording';
 import { pendingChangeCount } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';
@@ -8,7 +9,7 @@ const NOUNS: Record<Entity, string> = {
   Plan: 'treatment plan',
   Series: 'refinement or retainer plan',
   TimeOff: 'time-off period',
-  Stage: 'aligner stage',
+  Stage: 'aligner',
   Profile: 'profile setting',
   WearSession: 'wear session',
   WearEvent: 'In or Out tap',
@@ -60,7 +61,8 @@ export function describeRefused(pending: readonly StoredRecord[]): string[] {
   for (const { entity, pending: mark } of pending) {
     if (!mark?.refusal || entity === 'Local') continue;
     const key = `${entity} ${mark.refusal}`;
-    groups.set(key, { count: (groups.get(key)?.count ?? 0) + 1, noun: NOUNS[entity], reason: mark.refusal });
+    const noun = isKnown(ENTITIES, entity) ? NOUNS[entity] : 'other record';
+    groups.set(key, { count: (groups.get(key)?.count ?? 0) + 1, noun, reason: mark.refusal });
   }
   return [...groups.values()].map(({ count, noun, reason }) => `${countOf(count, noun)}: ${reason}`);
 }

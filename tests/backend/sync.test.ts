@@ -46,6 +46,25 @@ onBothEngines('sync', (engine) => {
     assert.deepEqual((await wearer.pull(next)).records, []);
   });
 
+  test('a push that names its base replaces only that version, and only such a push keeps edit times', async (t) => {
+    const { wearer } = await start(t);
+    const first = careEvent('first');
+    const editTimes = { whole: first.updatedAt, fields: { note: toIso(NOON + 2) } };
+    const second = { ...careEvent('second', NOON + 2, first.id), editTimes };
+    assert.deepEqual(statuses(await wearer.push([{ ...first, base: null }])), ['applied']);
+    for (const base of [null, toIso(NOON - 1)])
+      assert.deepEqual(await wearer.push([{ ...second, base }]), [
+        { entity: 'CareEvent', id: first.id, status: 'stale', record: first },
+      ]);
+    for (let repeat = 0; repeat < 2; repeat += 1)
+      assert.deepEqual(statuses(await wearer.push([{ ...second, base: first.updatedAt }])), ['applied']);
+    assert.deepEqual(await wearer.records(), [second]);
+
+    const plain = careEvent('plain', NOON + 3, first.id);
+    await wearer.push([{ ...plain, editTimes }]);
+    assert.deepEqual(await wearer.records(), [plain]);
+  });
+
   test('a tie ends the same in either order, in one push or two', async (t) => {
     const { wearer } = await start(t);
     const pairs = Array.from({ length: 4 }, () => randomUUID()).map((id) => [

@@ -29,7 +29,7 @@ export type EditTimes = z.output<typeof editTimesSchema>;
 
 /** A tombstone's data is empty. */
 export interface SyncRecord {
-  entity: Entity;
+  entity: Entity | UnknownValue;
   id: string;
   updatedAt: string;
   deleted: boolean;
@@ -71,7 +71,8 @@ const ENTITY_NAME = 'An entity is a name such as CareEvent.';
 
 /** Everything about a record but its data. */
 export const envelopeSchema = z.object({
-  entity: z.string(ENTITY_NAME).regex(/^[A-Z][A-Za-z0-9]{0,39}$/, ENTITY_NAME),
+  // `Local` names the values that a device keeps to itself.
+  entity: z.string(ENTITY_NAME).regex(/^(?!Local$)[A-Z][A-Za-z0-9]{0,39}$/, ENTITY_NAME),
   id: idField,
   updatedAt: instantField,
   deleted: z.boolean().default(false),

@@ -88,3 +88,8 @@ export class TestDevice {
     return this.records.history.map(({ data }) => `${data.startUtc.slice(11, 16)}-${data.endUtc?.slice(11, 16) ?? ''}`);
   }
 }
+
+/** Writes some fields of a record, and keeps the others as the device has them. Null deletes it. */
+export const patch = (entity, id, fields) => (records) => [
+  { entity, id, data: fields && { ...records[entity].get(id)?.data, ...fields } },
+];

@@ -4,9 +4,10 @@ import { isSameValue } from '@/lib/domain/records/changed-fields';
 import { type Fields, isReadable, withoutUndefined } from '@/lib/domain/records/content';
 import { compareVersions, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, toIso } from '@/lib/domain/time/units';
-import { fingerprintOf, type Fingerprints, fingerprintsOf } from '@/lib/store/fingerprints';
-import { editTimesOf } from '@/lib/store/next-version';
-import type { Pending, StoredRecord } from '@/lib/store/stored-record';
+
+import { fingerprintOf, type Fingerprints, fingerprintsOf } from './fingerprints';
+import { editTimesOf } from './next-version';
+import type { Pending, StoredRecord } from './stored-record';
 
 type Unsynced = StoredRecord & { pending: Pending };
 
