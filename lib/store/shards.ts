@@ -104,7 +104,7 @@ export class Shards {
   private currentIn(number: number): Placed[] {
     const records = this.contents.get(number) ?? [];
     return this.untidy.has(number)
-      ? records.filter((record) => this.table(record.entity).get(record.id) === record)
+      ? records.filter((record) => record.shard === number && this.table(record.entity).get(record.id) === record)
       : records;
   }
 
