@@ -2,15 +2,15 @@
  * The one way that records move from one owner to another: at a sign-in after use without an account, in a restore,
  * and from an account that the server has lost. Some ids follow from the owner's, so those are worked out again.
  */
-import { changedFields } from '@/lib/domain/records/changed-fields';
+import { isReadable } from '@/lib/domain/records/content';
+import type { Change } from '@/lib/domain/records/entities';
 import { stageId } from '@/lib/domain/records/ids';
 import { ALIGNER_COUNT } from '@/lib/domain/records/plan';
-import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/settings';
-import { compareVersions, contentKey } from '@/lib/domain/records/sync-record';
+import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
-import { fromIso, toIso } from '@/lib/domain/time/units';
 
 import type { Draft } from './draft';
+import { mergeVersions } from './merge-versions';
 import { putAndMend } from './put-and-mend';
 import type { RecordStore } from './record-store';
 import type { StoredRecord } from './stored-record';
@@ -71,55 +71,41 @@ export function plansClash(own: Records, incoming: Belongings): boolean {
   });
 }
 
-/** Stamped to outrank the version that it replaces. Nothing, if it would change nothing. */
-function asReplacement(draft: Draft, record: StoredRecord): StoredRecord[] {
-  const { entity, id, deleted, data } = record;
-  const own = draft.stored(entity, id);
-  if (!own) return [record];
-  if (contentKey(own.data) === contentKey(data)) return [];
-  const updatedAt = toIso(Math.max(draft.now + draft.sync.clockOffset, fromIso(own.updatedAt) + 1));
-  return [{ entity, id, updatedAt, deleted, data }];
+/** The incoming plan as an edit of the one that it replaces, whose other stages are deleted. */
+function planReplacement(draft: Draft, incoming: StoredRecord[]): Change[] {
+  const replaced = planPartOf(draft.everySyncedRecord(), draft.records.userId);
+  return [
+    ...replaced.map(({ entity, id }) => ({ entity, id, data: null })),
+    ...incoming.map(({ entity, id, deleted, data }) => ({ entity, id, data: deleted ? null : data })),
+  ] as Change[];
 }
 
-/** The incoming plan, and the deletion of the stages that only the replaced one had. */
-function replacingPlan(draft: Draft, plan: StoredRecord[]): StoredRecord[] {
-  const incomingIds = new Set(plan.map(({ id }) => id));
-  const tombstones = planPartOf(draft.everySyncedRecord(), draft.records.userId)
-    .filter(({ id }) => !incomingIds.has(id))
-    .map((stage) => ({ ...stage, deleted: true, data: {} }));
-  return [...tombstones, ...plan].flatMap((record) => asReplacement(draft, record));
-}
-
-/** A setting that one owner left at its default must not undo what the other chose. */
-function withBothSettings(draft: Draft, record: StoredRecord): StoredRecord[] {
+/** Merges by field, as sync would if the record had come from an offline device. Nothing, if it adds nothing. */
+function mergedVersion(draft: Draft, record: StoredRecord, change: number): StoredRecord | [] {
   const own = draft.stored(record.entity, record.id);
-  if (record.entity !== 'ReminderSettings' || !own) return [record];
-  const [older, newer] = [own, record].sort(compareVersions);
-  const data = { ...older.data, ...changedFields<object>(DEFAULT_REMINDER_SETTINGS, newer.data) };
-  return asReplacement(draft, { ...record, data });
-}
-
-function offeredRecords(draft: Draft, incoming: Belongings, keepPlan: PlanToKeep): StoredRecord[] {
-  const { userId, Plan } = draft.records;
-  const records = reassigned(incoming, userId, draft.sync.deviceId);
-  if (incoming.ownerId === userId) return records;
-  const plan = new Set(planPartOf(records, userId));
-  const takesPlan = hasPlan(records) && (keepPlan === 'incoming' || !Plan.get(userId));
-  const rest = records.filter((record) => !plan.has(record)).flatMap((record) => withBothSettings(draft, record));
-  return takesPlan ? [...rest, ...replacingPlan(draft, [...plan])] : rest;
+  if (record.entity === 'Local') return own ? [] : record;
+  const addsNothing = ({ deleted, data }: StoredRecord): boolean =>
+    own?.deleted === deleted && contentKey(own.data) === contentKey(data);
+  if (addsNothing(record)) return [];
+  const unreadable = !record.deleted && !isReadable(record.entity, record.data);
+  const offered = { ...record, pending: { change }, ...(unreadable && { unreadable }) };
+  if (!own) return offered;
+  const merged = mergeVersions(offered, own);
+  // The next push must name the server's version, which is not this store's own while that is still pending.
+  const { base, baseFields } = own.pending ?? merged.pending ?? {};
+  return addsNothing(merged) ? [] : { ...merged, pending: { change, base, baseFields } };
 }
 
 /** Merges the records into the store and queues them for the server. Doing it twice is the same as doing it once. */
 export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan: PlanToKeep): Promise<void> {
   return target.transact((draft) => {
-    const winners = offeredRecords(draft, incoming, keepPlan).filter((record) => {
-      const own = draft.stored(record.entity, record.id);
-      return !own || compareVersions(record, own) > 0;
-    });
-    const pending = { change: target.snapshot.revision + 1 };
-    putAndMend(
-      draft,
-      winners.map((record) => (record.entity === 'Local' ? record : { ...record, pending })),
-    );
+    const { userId, Plan } = draft.records;
+    const records = reassigned(incoming, userId, draft.sync.deviceId);
+    // Two owners' plans describe different treatments, so one stays whole and they are never merged.
+    const rivalPlan = incoming.ownerId !== userId && Plan.get(userId) ? planPartOf(records, userId) : [];
+    if (keepPlan === 'incoming' && hasPlan(rivalPlan)) draft.apply(planReplacement(draft, rivalPlan), 'wearer');
+
+    const [settled, change] = [new Set(rivalPlan), target.snapshot.revision + 1];
+    putAndMend(draft, records.flatMap((record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))));
   });
 }

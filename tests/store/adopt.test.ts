@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { stageId } from '@/lib/domain/records/ids';
 import { changeReminderSettings, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
+import { deleteSession } from '@/lib/domain/wear/edits';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { adoptRecords, belongingsIn, plansClash } from '@/lib/store/adopt';
 
@@ -91,4 +92,19 @@ test("an incoming Out ends the other owner's open session, and this device still
     scheduled.map(({ data }) => data.deviceId),
     [to.store.snapshot.sync.deviceId],
   );
+});
+
+test("an owner's own older copy adds its edits by field, and brings nothing back that was deleted", async () => {
+  const phone = await ownerWith({});
+  await phone.addSession('08:00', '10:00');
+  const tablet = await new TestDevice({ userId: phone.userId }).restart();
+  await adoptRecords(tablet.store, await belongingsIn(phone.store), 'own');
+  const changePlan = (patch) => (records) => [{ entity: 'Plan', id: records.userId, data: { ...planOf(records), ...patch } }];
+  await tablet.at('13:00').perform(changePlan({ outLimitMin: 45 }));
+  await phone.at('14:00').perform(changePlan({ brand: 'Spark' }));
+  await phone.perform(deleteSession(phone.records.history[0].id));
+
+  await adoptRecords(phone.store, await belongingsIn(tablet.store), 'own');
+  const { outLimitMin, brand } = planOf(phone.records);
+  assert.deepEqual([outLimitMin, brand, phone.times], [45, 'Spark', []]);
 });
