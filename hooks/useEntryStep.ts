@@ -21,6 +21,11 @@ export function setInvite(invite: string | undefined): void {
   useEntry.setState({ invite });
 }
 
+// An invite opens Welcome on a new account, which is not what a wearer who signs out later wants.
+useTracker.subscribe(({ account }) => {
+  if (account?.user && useEntry.getState().invite) setInvite(undefined);
+});
+
 export function useInvite(): string | undefined {
   return useEntry(({ invite }) => invite);
 }

@@ -10,6 +10,8 @@ import { useMutation, useQuery } from '@/hooks/useServerCall';
 import { linkSharing } from '@/lib/device/share-link';
 import { fetchInvite } from '@/lib/sync/account';
 
+const LOOPBACK = /\/\/(localhost|127\.0\.0\.1|\[::1])[:/]/;
+
 export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
   const { data: invite, error } = useQuery({
     queryKey: ['invite'],
@@ -40,6 +42,11 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
               {invite.link}
             </Text>
           </Card>
+          {LOOPBACK.test(invite.link) && (
+            <Text variant="caption">
+              This address works only on the server itself. For others, begin the link with its address on the network.
+            </Text>
+          )}
         </>
       )}
       <ErrorText message={(error ?? sharing.error)?.message} />

@@ -15,20 +15,22 @@ export interface PlanOption {
   /** Where it is now, such as `On this device`. */
   place: string;
   plan: Plan;
+  /** What it has the wearer on today, which tells apart two plans that differ only in their stages. */
+  wornToday?: string;
 }
 
 interface PlanChoiceProps extends Record<PlanToKeep, PlanOption> {
   onChoose(keep: PlanToKeep): void;
 }
 
-/** Two plans side by side, of which the wearer keeps one. */
+/** Two plans, of which the wearer keeps one. */
 export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode {
   const conventions = useConventions();
   return (
     <Stack testID="plan-choice">
       <Text color="inkMuted">Only one plan can stay. Wear, photos and everything else from both are kept.</Text>
       {(['incoming', 'own'] as const).map((side) => {
-        const { place, plan } = options[side];
+        const { place, plan, wornToday } = options[side];
         return (
           <Card key={side}>
             <Text variant="eyebrow">{place}</Text>
@@ -38,8 +40,10 @@ export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode
               </Text>
               <Text variant="caption">
                 From {formatDate(plan.startDate, 'withYear', conventions)} · {countOf(plan.defaultDays, 'day')} each ·
-                goal {formatBriefDuration(plan.dailyGoalMin * MINUTE)}
+                goal {formatBriefDuration(plan.dailyGoalMin * MINUTE)} · out limit{' '}
+                {formatBriefDuration(plan.outLimitMin * MINUTE)}
               </Text>
+              {wornToday && <Text variant="caption">Today: {wornToday}</Text>}
             </Stack>
             <Button
               variant="secondary"

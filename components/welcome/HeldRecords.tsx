@@ -28,9 +28,11 @@ export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): voi
   return (
     <Banner
       testID="signed-out-reason"
-      title={`Signed out of ${held.email}`}
-      message="Sign in again to carry on: everything on this device has been kept."
-      actions={[{ label: 'Remove from this device', onPress: () => wiping.mutate(), testID: 'remove-held' }]}
+      title="Your sign-in has ended"
+      message={`Sign in again as ${held.email} to carry on: everything on this device has been kept.`}
+      actions={[
+        { variant: 'link', label: 'Remove from this device', onPress: () => wiping.mutate(), testID: 'remove-held' },
+      ]}
     >
       <ErrorText message={wiping.error?.message} />
     </Banner>

@@ -1,19 +1,29 @@
 import { type ReactNode, useState } from 'react';
 
-import { PlanChoice } from '@/components/account/PlanChoice';
+import { PlanChoice, type PlanOption } from '@/components/account/PlanChoice';
 import { BlankState } from '@/components/ui/BlankState';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
+import type { Records } from '@/lib/domain/records/table';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { treatmentOf } from '@/lib/domain/treatment/treatment';
+import { whatIsWorn } from '@/lib/domain/treatment/wording';
 import type { Arrival } from '@/lib/store/owners';
+import { useTracker } from '@/lib/store/state';
 import { ApiError } from '@/lib/sync/http';
 import { giveUpJoining, join } from '@/lib/sync/joining';
 
 import { WelcomeCard } from './WelcomeCard';
 
 const NO_ROOM = 'Your account could not be saved on this device. Free some storage and try again.';
+
+function optionFor(place: string, records: Records): PlanOption {
+  const treatment = treatmentOf(records, useTracker.getState())!;
+  return { place, plan: treatment.plan, wornToday: whatIsWorn(treatmentOn(treatment, treatment.today)) };
+}
 
 /** Finishes a sign-in that brings this device's records along, also one that a restart cut short. */
 export function Joining(): ReactNode {
@@ -42,8 +52,8 @@ export function Joining(): ReactNode {
     <WelcomeCard title={clash ? 'Which plan stays?' : 'Signing in has not finished'}>
       {clash ? (
         <PlanChoice
-          incoming={{ place: 'On this device', plan: clash.incoming }}
-          own={{ place: 'In your account', plan: clash.own }}
+          incoming={optionFor('On this device', clash.incoming)}
+          own={optionFor('In your account', clash.own)}
           onChoose={(keepPlan) => setChosen([...chosen, { ownerId: clash.ownerId, keepPlan }])}
         />
       ) : (

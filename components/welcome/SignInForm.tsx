@@ -33,9 +33,12 @@ interface SignInFormProps {
   /** Otherwise its button stays quiet until something is typed. */
   isMainAction: boolean;
   onChooseServer(): void;
+  /** Other ways on, which step aside while a code is being entered. */
+  above: ReactNode;
+  below: ReactNode;
 }
 
-export function SignInForm({ isMainAction, onChooseServer }: SignInFormProps): ReactNode {
+export function SignInForm({ isMainAction, onChooseServer, above, below }: SignInFormProps): ReactNode {
   const server = useTracker((state) => state.server);
   const invite = useInvite();
   const [chosenMode, setMode] = useState<Mode | null>(null);
@@ -94,76 +97,80 @@ export function SignInForm({ isMainAction, onChooseServer }: SignInFormProps): R
     );
 
   return (
-    <Card gap="md">
-      <SegmentedControl
-        label="Account"
-        options={MODES}
-        value={mode}
-        onChange={(chosen) => {
-          forgetProblems();
-          setMode(chosen);
-        }}
-      />
-      {CAN_CHOOSE_SERVER && (
-        <Button
-          variant="link"
-          icon="dns"
-          label={server ? `Server: ${serverName(server)}` : 'Choose your server'}
-          onPress={onChooseServer}
-          testID="choose-server"
+    <>
+      {above}
+      <Card gap="md">
+        <SegmentedControl
+          label="Account"
+          options={MODES}
+          value={mode}
+          onChange={(chosen) => {
+            forgetProblems();
+            setMode(chosen);
+          }}
         />
-      )}
-      <FormTextField
-        control={control}
-        name="email"
-        label="Email"
-        keypad="email"
-        textContentType="username"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => setFocus('password')}
-        testID="email"
-      />
-      <FormTextField
-        control={control}
-        name="password"
-        label="Password"
-        keypad="password"
-        hint={isNew ? `At least ${PASSWORD_LENGTH.min} characters.` : undefined}
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        enterKeyHint="go"
-        onSubmitEditing={() => submit()}
-        testID="password"
-      />
-      {isNew && needsInvite && <InviteField />}
-      <ErrorText message={(entry.error ?? mailing.error)?.message} testID="sign-in-error" />
-      <Stack gap="xs">
-        <Button
-          variant={isMainAction || formState.isDirty ? 'primary' : 'secondary'}
-          label={isNew ? 'Create account' : 'Sign in'}
-          busy={entry.isPending}
-          onPress={submit}
-          testID={mode}
-        />
-        <Row wrap justify="space-around" gap="none">
+        {CAN_CHOOSE_SERVER && (
           <Button
             variant="link"
-            label="Email me a code"
-            busy={isMailing('sign-in')}
-            onPress={() => mailCode('sign-in')}
-            testID="use-code"
+            icon="dns"
+            label={server ? `Server: ${serverName(server)}` : 'Choose your server'}
+            onPress={onChooseServer}
+            testID="choose-server"
           />
-          {!isNew && (
+        )}
+        <FormTextField
+          control={control}
+          name="email"
+          label="Email"
+          keypad="email"
+          textContentType="username"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('password')}
+          testID="email"
+        />
+        <FormTextField
+          control={control}
+          name="password"
+          label="Password"
+          keypad="password"
+          hint={isNew ? `At least ${PASSWORD_LENGTH.min} characters.` : undefined}
+          autoComplete={isNew ? 'new-password' : 'current-password'}
+          enterKeyHint="go"
+          onSubmitEditing={() => submit()}
+          testID="password"
+        />
+        {isNew && needsInvite && <InviteField />}
+        <ErrorText message={(entry.error ?? mailing.error)?.message} testID="sign-in-error" />
+        <Stack gap="xs">
+          <Button
+            variant={isMainAction || formState.isDirty ? 'primary' : 'secondary'}
+            label={isNew ? 'Create account' : 'Sign in'}
+            busy={entry.isPending}
+            onPress={submit}
+            testID={mode}
+          />
+          <Row wrap justify="space-around" gap="none">
             <Button
               variant="link"
-              label="Forgot password?"
-              busy={isMailing('reset')}
-              onPress={() => mailCode('reset')}
-              testID="forgot-password"
+              label="Email me a code"
+              busy={isMailing('sign-in')}
+              onPress={() => mailCode('sign-in')}
+              testID="use-code"
             />
-          )}
-        </Row>
-      </Stack>
-    </Card>
+            {!isNew && (
+              <Button
+                variant="link"
+                label="Forgot password?"
+                busy={isMailing('reset')}
+                onPress={() => mailCode('reset')}
+                testID="forgot-password"
+              />
+            )}
+          </Row>
+        </Stack>
+      </Card>
+      {below}
+    </>
   );
 }

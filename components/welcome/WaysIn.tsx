@@ -1,15 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 
 import { ChooseServerSheet } from '@/components/account/ChooseServerSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/FieldFrame';
-import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/components/ui/TitleBlock';
 import { useInvite } from '@/hooks/useEntryStep';
-import { useMutation, useQuery } from '@/hooks/useServerCall';
-import { heldAccounts } from '@/lib/store/owners';
+import { useMutation } from '@/hooks/useServerCall';
+import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { startWithoutAccount } from '@/lib/sync/signed-in';
 
@@ -19,37 +18,56 @@ import { SignInForm } from './SignInForm';
 const WAS_DELETED = 'This account has been deleted, and its data has been removed from this device.';
 const NOT_STARTED = 'Nothing can be saved on this device. Free some storage and try again.';
 
+/** Storage that cannot be read is reported when the wearer goes on. */
+const readHeld = (): Promise<HeldAccount[]> => heldAccounts().catch(() => []);
+
 /** The first choice on Welcome: to go on without an account, or to sign in to one. */
 export function WaysIn(): ReactNode {
   const hasBegun = useTracker(isDeviceOnly);
   const wasDeleted = useTracker(({ signedOutBecause }) => signedOutBecause === 'deleted');
-  const { data: held = [], refetch } = useQuery({ queryKey: ['held'], queryFn: heldAccounts, gcTime: 0 });
+  const [held, setHeld] = useState<HeldAccount[] | null>(null);
+  useEffect(() => void readHeld().then(setHeld), []);
+  const hasInvite = Boolean(useInvite());
   const start = useMutation({ mutationFn: startWithoutAccount });
   const [isChoosingServer, setChoosingServer] = useState(false);
-  const cameToSignIn = Boolean(useInvite()) || hasBegun || held.length > 0;
+  // Held records change the layout, which must not move under a finger.
+  if (!held) return null;
 
-  return (
+  const cameToSignIn = hasInvite || hasBegun || held.length > 0;
+  const withoutAccount = (
+    <>
+      <Button
+        variant={cameToSignIn ? 'secondary' : 'primary'}
+        label={hasBegun ? 'Carry on without an account' : 'Start without an account'}
+        busy={start.isPending}
+        onPress={() => (hasBegun ? goBack('/') : start.mutate())}
+        testID="start-local"
+      />
+      <ErrorText message={start.isError ? NOT_STARTED : undefined} />
+    </>
+  );
+  const above = (
     <>
       {wasDeleted && <Banner message={WAS_DELETED} testID="signed-out-reason" />}
       {held.map((account) => (
-        <HeldRecords key={account.id} held={account} onGone={() => void refetch()} />
+        <HeldRecords key={account.id} held={account} onGone={() => void readHeld().then(setHeld)} />
       ))}
-      <Stack>
-        <Button
-          variant={cameToSignIn ? 'secondary' : 'primary'}
-          label={hasBegun ? 'Carry on without an account' : 'Start without an account'}
-          busy={start.isPending}
-          onPress={() => (hasBegun ? goBack('/') : start.mutate())}
-          testID="start-local"
-        />
-        <ErrorText message={start.isError ? NOT_STARTED : undefined} />
+      {!cameToSignIn && withoutAccount}
+      {(hasBegun || !cameToSignIn) && (
         <Text variant="caption" align="center">
-          {hasBegun
-            ? 'Or sign in, and all that is on this device comes along.'
-            : 'Or sign in, now or later, for sync and email.'}
+          {hasBegun ? 'Everything on this device comes along.' : 'Or sign in, now or later, for sync and email.'}
         </Text>
-      </Stack>
-      <SignInForm isMainAction={cameToSignIn} onChooseServer={() => setChoosingServer(true)} />
+      )}
+    </>
+  );
+  return (
+    <>
+      <SignInForm
+        isMainAction={cameToSignIn}
+        onChooseServer={() => setChoosingServer(true)}
+        above={above}
+        below={cameToSignIn && withoutAccount}
+      />
       {isChoosingServer && <ChooseServerSheet onClose={() => setChoosingServer(false)} />}
     </>
   );

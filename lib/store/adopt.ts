@@ -106,6 +106,9 @@ export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan
     if (keepPlan === 'incoming' && hasPlan(rivalPlan)) draft.apply(planReplacement(draft, rivalPlan), 'wearer');
 
     const [settled, change] = [new Set(rivalPlan), target.snapshot.revision + 1];
-    putAndMend(draft, records.flatMap((record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))));
+    putAndMend(
+      draft,
+      records.flatMap((record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))),
+    );
   });
 }

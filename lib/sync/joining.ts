@@ -7,7 +7,6 @@ import { keyValue } from '@/lib/device/key-value';
 import { photoFiles } from '@/lib/device/photo-files';
 import { secrets } from '@/lib/device/secrets';
 import type { AccountUser } from '@/lib/domain/account';
-import type { Plan } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { belongingsIn, plansClash, type PlanToKeep } from '@/lib/store/adopt';
@@ -22,8 +21,8 @@ import { lostAccountsOf } from './held-accounts';
 import { senderTo } from './senders';
 import { changeSignIn, tokenVault } from './signed-in';
 
-/** Two plans, of which the wearer must choose one before the records of `ownerId` can move. */
-export type PlanClash = { ownerId: string } & Record<PlanToKeep, Plan>;
+/** Two owners with a plan each. The wearer must choose one before the records of `ownerId` can move. */
+export type PlanClash = { ownerId: string } & Record<PlanToKeep, Records>;
 
 async function arrivalsOrClash(
   account: Records,
@@ -37,10 +36,9 @@ async function arrivalsOrClash(
       belongings: await belongingsIn(store),
       records: store.snapshot.records,
     }));
-    const [own, incoming] = [planOf(planHolder), planOf(records)];
     const choice = chosen.find((arrival) => arrival.ownerId === ownerId)?.keepPlan;
-    if (!choice && own && incoming && plansClash(planHolder, belongings)) return { ownerId, own, incoming };
-    const keepPlan = choice ?? (own ? 'own' : 'incoming');
+    if (!choice && plansClash(planHolder, belongings)) return { ownerId, own: planHolder, incoming: records };
+    const keepPlan = choice ?? (planOf(planHolder) ? 'own' : 'incoming');
     if (keepPlan === 'incoming') planHolder = records;
     arrivals.push({ ownerId, keepPlan });
   }

@@ -3,7 +3,6 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { photoFiles } from '@/lib/device/photo-files';
-import { saveExpense } from '@/lib/domain/money/expenses';
 import { perform } from '@/lib/store/state';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
@@ -17,7 +16,7 @@ import { server, signInOnline } from './support/server';
 import { records, seed, signIn } from './support/wearer';
 
 const EXPENSE = { amountMinor: 1250, currency: 'GBP', category: 'other', date: '2027-01-06', note: '🦷 “שלום” <b>' };
-const addExpense = () => act(() => perform(saveExpense(EXPENSE)));
+const addExpense = () => act(() => perform(() => [{ entity: 'Expense', id: randomUUID(), data: EXPENSE }]));
 const exported = () => JSON.parse(shareSheet.shared[0].bytes.toString());
 
 async function press(testID) {

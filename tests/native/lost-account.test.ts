@@ -6,6 +6,7 @@ import { keyValue } from '@/lib/device/key-value';
 import { photoFiles } from '@/lib/device/photo-files';
 import { signInReplySchema } from '@/lib/domain/account';
 import { stageId } from '@/lib/domain/records/ids';
+import { planOf } from '@/lib/domain/records/settings';
 import { readKeyring, setPassphrase } from '@/lib/photos/keyring';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
@@ -101,7 +102,7 @@ test('a new account at that address gets them only once it has proved the addres
 
   await verifyAddress(email, await codeFor(email));
   const { ownerId, own, incoming } = await join();
-  expect([own.brand, incoming.brand]).toEqual(['Later', 'Lost']);
+  expect([planOf(own).brand, planOf(incoming).brand]).toEqual(['Later', 'Lost']);
   await join([{ ownerId, keepPlan: 'incoming' }]);
   await syncNow();
   expect(await server.records('WearSession')).toHaveLength(1);

@@ -99,7 +99,9 @@ test("an owner's own older copy adds its edits by field, and brings nothing back
   await phone.addSession('08:00', '10:00');
   const tablet = await new TestDevice({ userId: phone.userId }).restart();
   await adoptRecords(tablet.store, await belongingsIn(phone.store), 'own');
-  const changePlan = (patch) => (records) => [{ entity: 'Plan', id: records.userId, data: { ...planOf(records), ...patch } }];
+  const changePlan = (patch) => (records) => [
+    { entity: 'Plan', id: records.userId, data: { ...planOf(records), ...patch } },
+  ];
   await tablet.at('13:00').perform(changePlan({ outLimitMin: 45 }));
   await phone.at('14:00').perform(changePlan({ brand: 'Spark' }));
   await phone.perform(deleteSession(phone.records.history[0].id));
