@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SECOND, toIso } from '@/lib/domain/time/units';
 import { tapIn } from '@/lib/domain/wear/taps';
 
+import { MemoryServer } from '../../store/support/memory-server';
 import { asSyncRecords, HOME_ZONE, setUpChanges } from '../../support/records';
 import { afterThisTest } from '../support/cleanup';
 import { system } from '../support/fakes/@notifee/react-native';
@@ -21,20 +22,16 @@ for (const name of ['zod', 'moment', 'moment-timezone']) {
 
 const finishPromises = () => new Promise(setImmediate);
 
-/** A server that keeps the latest version of each record. */
-class RecordKeeper {
-  log = [];
+/** The server, as the app's HTTP client meets it. */
+class RecordKeeper extends MemoryServer {
   reachable = true;
 
-  accept(records) {
-    for (const record of records) {
-      const held = this.latest().find(({ entity, id }) => entity === record.entity && id === record.id);
-      if (!held || held.updatedAt < record.updatedAt) this.log.push(record);
-    }
+  accept(changes) {
+    for (const record of asSyncRecords(changes, Date.now())) this.push(record);
   }
 
-  latest(from = 0) {
-    return [...new Map(this.log.slice(from).map((record) => [record.entity + record.id, record])).values()];
+  latest() {
+    return [...this.held.values()];
   }
 
   /** The deadlines that it would mail for. */
@@ -44,23 +41,18 @@ class RecordKeeper {
       .map(({ data }) => data.fireAtUtc.slice(11, 16));
   }
 
-  answer = async ({ url, data, params }) => {
+  async respond({ data, params }) {
     if (!this.reachable) return { status: 503, data: '' };
-    const serverTime = toIso(Date.now());
-    if (url !== '/sync/push') {
-      const records = this.latest(Number(params?.since ?? 0));
-      return { status: 200, data: { records, next: String(this.log.length), hasMore: false, epoch: '1', serverTime } };
-    }
-    const { records } = JSON.parse(data);
-    this.accept(records);
-    const results = records.map(({ entity, id }) => ({ entity, id, status: 'applied' }));
-    return { status: 200, data: { results, serverTime } };
-  };
+    return {
+      status: 200,
+      data: this.answer({ data: data && { records: [], ...JSON.parse(data) }, params }, Date.now()),
+    };
+  }
 }
 
 /** The app as a process that can be killed and started again, on a phone whose storage and alarms outlive it. */
 export class Phone {
-  server = new RecordKeeper();
+  server = null;
   app = null;
   onScreen = false;
 
@@ -87,7 +79,7 @@ export class Phone {
     const appState = jest.requireActual('../support/app-state');
     appState.resetAppState();
     appState.setAppState('background');
-    jest.requireActual('../support/network').answerCallsWith(this.server.answer);
+    jest.requireActual('../support/network').answerCallsWith((request) => this.server.respond(request));
     jest.requireActual('@/lib/alerts/start').startAlerts();
     const { Linking } = jest.requireActual('react-native');
     const linkListeners = [];
@@ -110,7 +102,8 @@ export class Phone {
 
   async signIn(plan = {}) {
     const user = { id: randomUUID(), email: 'wearer@example.com', emailVerified: true, hasPassword: true };
-    this.server.log = asSyncRecords(setUpChanges(user.id, plan, Date.now(), HOME_ZONE), Date.now());
+    this.server = new RecordKeeper(user.id);
+    this.server.accept(setUpChanges(user.id, plan, Date.now(), HOME_ZONE));
     await this.app.beginSignIn({ user, accessToken: 'access', refreshToken: 'refresh' });
     await finishPromises();
   }
@@ -183,7 +176,7 @@ export class Phone {
 
   /** Saves changes on the server, as another device would. */
   async changeElsewhere(changes) {
-    this.server.accept(asSyncRecords(changes, Date.now()));
+    this.server.accept(changes);
   }
 
   get records() {
