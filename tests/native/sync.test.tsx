@@ -1,7 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { keyValue } from '@/lib/device/key-value';
+import { newId } from '@/lib/device/random';
+import { RecordStore } from '@/lib/store/record-store';
+import { syncNow } from '@/lib/sync/signed-in';
+
 import { wornBetween } from '../support/records';
 import { setAppState } from './support/app-state';
+import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
 import { openApp, settle } from './support/screens';
 import { server, signInOnline } from './support/server';
@@ -32,4 +38,17 @@ test("coming to the foreground brings in another device's session", async () => 
   setAppState('active');
   await settle();
   expect(screen.getByTestId('today-worn')).toHaveTextContent(/^2 h 30 m/);
+});
+
+test('a pull that a full phone could not save is not taken for saved, and arrives once there is room', async () => {
+  const { id } = await signInOnline();
+  await server.push([wornBetween('2027-01-06T08:00Z', '2027-01-06T10:30Z')]);
+  disk.fill();
+  expect([await syncNow(), await syncNow()]).toEqual(['storage-failed', 'storage-failed']);
+
+  disk.capacityBytes = Infinity;
+  await syncNow();
+  disk.forgetUnsaved();
+  const reopened = await RecordStore.open(id, { storage: keyValue, now: Date.now, zone: () => 'UTC', newId });
+  expect(reopened.snapshot.records.history).toHaveLength(1);
 });

@@ -1,28 +1,88 @@
+// Each fixture is what a released app wrote. None is ever regenerated: a new format adds a fixture and a migration.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { ENTITIES } from '@/lib/domain/records/entities';
-import { KEPT_LONG_SESSION } from '@/lib/domain/wear/long-session';
+import { toIso } from '@/lib/domain/time/units';
 import { tapOut } from '@/lib/domain/wear/taps';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 
-import { entries, records } from '../fixtures/device-store-1.json';
+import first from '../fixtures/device-store-1.json';
+import second from '../fixtures/device-store-2.json';
+import { generateHistory } from '../support/history';
 import { MemoryStorage } from '../support/memory-storage';
+import { patch } from './support/device';
+import { MemoryServer } from './support/memory-server';
 import { Phone } from './support/phone';
 
-// The fixture is what a released app wrote. It is never regenerated: a new format adds a fixture and a migration.
-test('a device store of format 1 opens whole, and can be written to', async () => {
-  const storage = new MemoryStorage();
-  storage.values = new Map(Object.entries(entries));
-  const userId = JSON.parse(storage.values.get(STORAGE_KEYS.account)).id;
-  const phone = await new Phone({ userId, storage, now: '2026-06-11T18:00Z' }).restart();
+const USER_ID = JSON.parse(first.entries.account).id;
+const PLAN_KEY = `Plan ${USER_ID}`;
 
-  assert.deepEqual(await phone.contents(), records);
-  for (const entity of ENTITIES) assert.ok(phone.records[entity].rows().length > 0, entity);
-  assert.equal(KEPT_LONG_SESSION.read(phone.records), phone.records.history[0].id);
+function phoneWith({ entries, userId = USER_ID }) {
+  const storage = Object.assign(new MemoryStorage(), { values: new Map(Object.entries(entries)) });
+  return new Phone({ userId, storage, now: '2026-06-11T18:00Z' });
+}
+
+const planOn = (phone) => phone.records.Plan.get(phone.userId).data;
+
+test('a device store of format 1 opens whole, counts from the first log, and can be written to', async () => {
+  const phone = await phoneWith(first).restart();
+  const { id, data } = phone.records.history[0];
+  const upgraded = (key, fields) => ({
+    [key]: { ...first.records[key], ...fields, updatedAt: toIso(Date.parse(first.records[key].updatedAt) + 1) },
+  });
+  assert.deepEqual(await phone.contents(), {
+    ...first.records,
+    ...upgraded(PLAN_KEY, { countFrom: 'first-log' }),
+    ...upgraded(`WearSession ${id}`, { wornUntilUtc: data.endUtc }),
+  });
+  for (const key of Object.keys(first.records)) assert.ok(phone.records[key.split(' ')[0]].rows().length > 0, key);
   const { pulledOnce, damaged, cursor } = phone.store.snapshot.sync;
   assert.deepEqual([phone.pendingChanges, pulledOnce, damaged, typeof cursor], [2, true, false, 'string']);
 
   await phone.perform(tapOut());
   assert.deepEqual((await phone.restart()).times, ['08:00-10:00', '10:15-13:00', '13:30-18:00']);
+});
+
+for (const edit of [{ outLimitMin: 30 }, { countFrom: 'plan-start' }]) {
+  test(`a device that upgrades late keeps another’s edit of ${Object.keys(edit)}`, async () => {
+    const server = new MemoryServer(USER_ID);
+    const { updatedAt, ...data } = first.records[PLAN_KEY];
+    server.push({ entity: 'Plan', id: USER_ID, updatedAt, data });
+    const other = await phoneWith({ entries: {} }).at('15:00').restart();
+    await server.sync(other);
+    await other.perform(patch('Plan', USER_ID, edit));
+    await server.sync(other);
+    const late = await phoneWith(first).restart();
+    for (const phone of [late, other]) {
+      await server.sync(phone);
+      assert.deepEqual(planOn(phone), { ...data, countFrom: 'first-log', ...edit });
+    }
+  });
+}
+
+test('format 1 opens on a full disk, and is upgraded with the first write that succeeds', async () => {
+  const phone = phoneWith(first);
+  phone.storage.entriesBeforeFailure = 0;
+  assert.deepEqual([(await phone.restart()).times.length, planOn(phone).countFrom], [3, undefined]);
+  phone.storage.entriesBeforeFailure = Infinity;
+  await phone.perform(tapOut());
+  assert.equal(planOn(await phone.restart()).countFrom, 'first-log');
+});
+
+test('a long history in format 1 moves to the archive', async () => {
+  const phone = phoneWith(first);
+  const { changes, sessionCount } = generateHistory({ days: 100, now: Date.parse('2026-06-01') });
+  const records = changes.slice(0, -2).map(({ entity, id, data }) => [entity, id, '2026-06-01T00:00:00.000Z', data]);
+  phone.storage.values.set(`${STORAGE_KEYS.shardPrefix(USER_ID)}5`, JSON.stringify({ format: 1, records }));
+  await (await phone.restart()).store.archiveOldRecords();
+  assert.equal((await phone.coldStart()).store.snapshot.isWhole, false);
+  assert.equal((await phone.restart()).times.length, sessionCount - 1 + 3);
+});
+
+test('a device store of format 2 opens whole, archive included, and can be written to', async () => {
+  const phone = await phoneWith(second).coldStart();
+  assert.deepEqual([phone.store.snapshot.isWhole, phone.pendingChanges], [false, 2]);
+  assert.deepEqual(await phone.contents(), second.records);
+  await phone.perform(tapOut());
+  assert.equal((await phone.restart()).times.at(-1), '08:00-18:00');
 });

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { deleteExpense, saveExpense } from '@/lib/domain/money/expenses';
 import { changeProfile } from '@/lib/domain/records/settings';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
-import { describeRefused, describeUnsynced } from '@/lib/sync/unsynced';
+import { describeRefused, describeUnsynced, unsyncedChangeCount } from '@/lib/sync/unsynced';
 
 import { TestDevice } from './support/device';
 
@@ -40,4 +40,10 @@ test('refusals with one reason share a line', () => {
   assert.deepEqual(describeRefused([expense('Too many.'), expense(undefined), expense('Too many.')]), [
     '2 expenses: Too many.',
   ]);
+});
+
+test('the badge counts a photo once until its bytes are uploaded', () => {
+  const pending = [{ entity: 'Photo', id: 'new', pending: { change: 4 } }];
+  assert.deepEqual([unsyncedChangeCount(pending, ['new']), unsyncedChangeCount(pending, ['new', 'failed'])], [1, 2]);
+  assert.deepEqual([unsyncedChangeCount([], ['failed']), unsyncedChangeCount([], [])], [1, 0]);
 });
