@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { deleteExpense, saveExpense } from '@/lib/domain/money/expenses';
+import { addExpense, deleteExpense } from '@/lib/domain/money/expenses';
 import { changeProfile } from '@/lib/domain/records/settings';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { describeRefused, describeUnsynced, unsyncedChangeCount } from '@/lib/sync/unsynced';
@@ -15,7 +15,7 @@ test('names each kind of unsynced record, and leaves out the upkeep that goes wi
   await device.at('08:00').perform(tapIn());
   await device.at('11:00').perform(tapOut());
   await device.store.perform(changeProfile({ zone: 'UTC' }), 'app');
-  for (let count = 0; count < 3; count += 1) await device.perform(saveExpense(EXPENSE));
+  for (let count = 0; count < 3; count += 1) await device.perform(addExpense(EXPENSE));
   await device.perform(deleteExpense(device.records.Expense.rows()[0].id));
   assert.deepEqual(describeUnsynced(device.store.snapshot.pending, 0), [
     '1 treatment plan',
