@@ -76,10 +76,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
       dirty={formState.isDirty}
       footer={<RepairFooter form={saving} repair={repair} onSave={submit} />}
     >
-      <Text color="inkMuted">
-        Say when they were out. The rest counts as worn, and is marked as an estimate. Wear and short breaks that are
-        already logged stay as they are.
-      </Text>
+      <Text color="inkMuted">Say when they were out. The rest of the missing time counts as worn.</Text>
       {view.fixedZone ? (
         <Text variant="caption">Times are in {formatZone(zone)} time.</Text>
       ) : (

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useAddressQuestion } from '@/components/account/NeedsAddress';
 import { OutTimerCard } from '@/components/alerts/OutTimerCard';
 import { useReachQuestion } from '@/components/alerts/useReachQuestion';
 import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
@@ -14,9 +15,12 @@ export function UnderToggle({ view, timerNote }: { view: WearView; timerNote: st
   const aboutWear = useWearQuestion(view);
   const aboutTreatment = useTreatmentQuestion();
   const aboutAlerts = useReachQuestion();
+  const aboutAddress = useAddressQuestion();
   const aboutBackup = useBackupQuestion();
   // During a break, an alert that cannot reach the wearer is the more pressing.
-  const others = useCurrentBreak() ? [aboutAlerts, aboutTreatment] : [aboutTreatment, aboutAlerts, aboutBackup];
+  const others = useCurrentBreak()
+    ? [aboutAlerts, aboutTreatment]
+    : [aboutTreatment, aboutAlerts, aboutAddress, aboutBackup];
   return (
     <>
       {aboutWear}

@@ -52,7 +52,7 @@ export function WearToggle({ side: saved, noun }: { side: WearState['side']; nou
     offerUndo(null);
     startTransition(async () => {
       show(side);
-      await save(tapSide(side));
+      await save(tapSide(side), { recent: true });
     });
   };
   return (

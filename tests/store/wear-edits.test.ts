@@ -280,7 +280,7 @@ test('the outlook gives the out time left and what the day can reach', async () 
   device.at('21:07');
   assert.deepEqual(lines(true), [
     'Time to put them back in.',
-    'No out time left today',
+    '2 h 19 m out so far today',
     'Back in now, today reaches 21 h 41 m.',
   ]);
   await device.perform(tapIn());

@@ -26,10 +26,11 @@ export default function TodayScreen(): ReactNode {
   // So long after an Out they are probably back in, and the question below will settle it.
   const wasAway = view && running && looksForgotten(running, view.now);
   const headline = wasAway ? 'Welcome back.' : outlook && headlineOf(outlook, isOverLimit);
+  const isOnBreak = outlook?.state.side === 'out' && !outlook.day.byNight && outlook.day.notCounted !== 'pause';
   return (
-    <Screen backdrop={outlook?.state.side === 'out' ? 'clay' : 'sage'}>
+    <Screen backdrop={isOnBreak ? 'clay' : 'sage'}>
       <TitleBlock sentence eyebrow={today} title={headline ?? 'Welcome.'} pageTitle="Today" trailing={<SyncBadge />} />
-      <NeedsPlan>{view && outlook && <Dashboard view={view} outlook={outlook} />}</NeedsPlan>
+      <NeedsPlan recent>{view && outlook && <Dashboard view={view} outlook={outlook} />}</NeedsPlan>
     </Screen>
   );
 }

@@ -15,6 +15,11 @@ export interface Tap {
   data: TapEvent;
 }
 
+type Timed = { id: string | null; at: Instant };
+
+/** By time. Ties go by id, and those with none last, so that every device has the same order. */
+export const inOrder = (a: Timed, b: Timed): number => a.at - b.at || ((a.id ?? '~') < (b.id ?? '~') ? -1 : 1);
+
 /** In order of time, from `since` on. */
 export function tapsSince({ WearEvent: events }: Pick<Records, 'WearEvent'>, since: Instant): Tap[] {
   const sinceUtc = toIso(Math.max(0, since));
@@ -24,7 +29,21 @@ export function tapsSince({ WearEvent: events }: Pick<Records, 'WearEvent'>, sin
       taps.push({ id, side: data.kind, at: fromIso(data.atUtc), madeAt: fromIso(data.madeAt ?? data.atUtc), data });
     }
   }
-  return taps.sort((a, b) => a.at - b.at || (a.id < b.id ? -1 : 1));
+  return taps.sort(inOrder);
+}
+
+/** Every press of a button from `since` on, in order, also those that no longer count. */
+export function pressesSince(
+  records: Pick<Records, 'WearEvent'>,
+  since: Instant,
+): { kind: WearEvent['kind']; at: Instant }[] {
+  const sinceUtc = toIso(since);
+  return records.WearEvent.rows()
+    .filter(
+      ({ data }) => data.atUtc >= sinceUtc && data.kind !== 'edit' && !('source' in data && data.source === 'manual'),
+    )
+    .map(({ id, data }) => ({ id, kind: data.kind, at: fromIso(data.atUtc) }))
+    .sort(inOrder);
 }
 
 /** False for an In or Out that only an edit by hand implies. */

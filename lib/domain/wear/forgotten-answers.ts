@@ -4,7 +4,7 @@ import { HOUR, toIso } from '../time/units';
 import { addTimeOff } from '../treatment/counting-edits';
 import type { Piece } from './by-hand';
 import type { Stretch } from './day';
-import { sessionChange } from './events';
+import { sessionChange, tapsSince } from './events';
 import { estimatedPiece, saveGuess, stretchesLeft } from './fill';
 import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
 import { breakAround, type Habits, habitsAround, usualBreaksIn } from './habits';
@@ -56,7 +56,13 @@ function fillGap(forgotten: Forgotten, outs: Stretch[]): Edit {
 function cutSession(forgotten: Forgotten, outs: Stretch[]): Edit {
   return (records, occasion) => {
     const { session, to } = forgotten;
-    const pieces = stretchesLeft({ from: session.start, to }, outs).map((worn, index, all): Piece => {
+    const ins = tapsSince(records, session.start).filter(({ side }) => side === 'in');
+    // A guessed break ends at any In that was tapped during it.
+    const breaks = outs.map((out) => {
+      const backIn = out.to < to ? ins.find(({ at }) => out.from <= at && at < out.to) : undefined;
+      return { from: out.from, to: backIn?.at ?? out.to };
+    });
+    const pieces = stretchesLeft({ from: session.start, to }, breaks).map((worn, index, all): Piece => {
       const stretch = stillInIfRunning(forgotten, worn);
       const own = { id: session.id, base: { ...session.data, wornUntilUtc: toIso(worn.to) }, ...stretch };
       const piece = index === 0 ? own : estimatedPiece(occasion.newId(), stretch, session.zone, occasion.now);

@@ -1,5 +1,6 @@
 import { type Conventions, formatBriefDuration, formatDate } from '../time/format';
 import { DAY, type Instant } from '../time/units';
+import { dateAt } from '../time/zones';
 import { countOf } from '../wording';
 import { type Forgotten, lengthOf } from './forgotten';
 import { type Answer, lastWornAt, partsToLeaveOut, usualOuts, wearInGap } from './forgotten-answers';
@@ -61,7 +62,8 @@ export function wordForgotten(view: WearView, forgotten: Forgotten, conventions:
       done: `${countOf(leftOut.length, unit)} left out`,
     },
   ];
-  const when = isRunning ? `since ${time(from)}` : `from ${time(from)} to ${time(to)}`;
+  const endsToday = dateAt(to, view.deviceZone) === view.today;
+  const when = isRunning ? `since ${time(from)}` : `from ${time(from)} to ${time(to)}${endsToday ? ' today' : ''}`;
   return {
     title: `No taps ${when}. What happened?`,
     answers: answers.filter(({ answer }) => !(byNight && side === 'out' && answer === 'worn')),

@@ -4,8 +4,8 @@ import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { WearSession } from '../records/wear';
 import { DAY, fromIso, type Instant, toIso } from '../time/units';
-import { CLOCK_SLACK, sessionChange, sessionStartedBy, type Tap, tapsSince, wasPressed } from './events';
-import { byTime, firstOut, outsEnding } from './first-out';
+import { CLOCK_SLACK, inOrder, pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
+import { firstOut, outsEnding } from './first-out';
 import { firstIndexWhere } from './search';
 import { withChanges } from './with-changes';
 
@@ -22,23 +22,32 @@ function followsTaps({ WearEvent }: Records, session: WearSession, wasDeleted: W
  * A guess assumes that nobody tapped. It stands up to the first tap that proves otherwise, or not at all if that came
  * within a day, as the stretch was then never forgotten. Null when nothing is left of the session.
  */
-function withoutWrongGuess(session: WearSession, pressedLive: Tap[]): WearSession | null {
+function withoutWrongGuess(session: WearSession, taps: Tap[]): WearSession | null {
   if (!session.guessFromUtc || !session.guessToUtc) return session;
-  const from = fromIso(session.guessFromUtc);
-  const proof = pressedLive[firstIndexWhere(pressedLive, ({ at }) => at > from + CLOCK_SLACK)];
-  if (!proof || proof.at >= fromIso(session.guessToUtc) - CLOCK_SLACK) return session;
+  const [from, to] = [fromIso(session.guessFromUtc), fromIso(session.guessToUtc) - CLOCK_SLACK];
+  const within = taps.slice(
+    firstIndexWhere(taps, ({ at }) => at > from + CLOCK_SLACK),
+    firstIndexWhere(taps, ({ at }) => at >= to),
+  );
+  // A tap that was back-dated afterwards is a correction of the guess.
+  const proof = within.find(({ madeAt }) => madeAt < to);
+  if (!proof) return session;
   if (proof.at - from > DAY && fromIso(session.startUtc) < proof.at) return session;
   if (session.estimated) return null;
   const endUtc = session.endUtc === session.typedEndUtc ? null : session.endUtc;
   return { ...session, endUtc, typedEndUtc: null, guessFromUtc: null, guessToUtc: null, notWornUntilUtc: null };
 }
 
-/** Whether a break added by hand ends in the midst of a tapped one that its device had not seen. */
-function cutsTappedBreak({ at, data: { resumesUtc } }: Tap, pressed: Tap[]): boolean {
-  if (!resumesUtc) return false;
-  const next = firstIndexWhere(pressed, (tap) => tap.at >= at);
-  const before = pressed[next - 1];
-  return before?.side === 'out' && before.at > fromIso(resumesUtc) && pressed[next]?.side === 'in';
+/** The Ins that end a break added by hand in the midst of a tapped break, which that device cannot have seen. */
+function insWithinTappedBreaks(records: Records, spareIns: Tap[]): Tap[] {
+  const resuming = spareIns.flatMap((tap) => (tap.data.resumesUtc ? { tap, from: fromIso(tap.data.resumesUtc) } : []));
+  if (resuming.length === 0) return [];
+  const presses = pressesSince(records, Math.min(...resuming.map(({ from }) => from)));
+  return resuming.flatMap(({ tap, from }) => {
+    const next = firstIndexWhere(presses, ({ at }) => at >= tap.at);
+    const before = presses[next - 1];
+    return before?.kind === 'out' && before.at > from && presses[next]?.kind === 'in' ? tap : [];
+  });
 }
 
 /** Mends the sessions that are open, or that a change at `disturbedAt` or later can affect. */
@@ -49,14 +58,10 @@ export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted:
     (earliest, { start, data }) => Math.min(earliest, data.guessFromUtc ? fromIso(data.guessFromUtc) : start, start),
     since,
   );
-  const nearTaps = tapsSince(records, reachesBackTo);
-  const spareIns = nearTaps.filter(({ at, data }) => data.spare && at >= since);
-  const resumed = spareIns.flatMap(({ data }) => (data.resumesUtc ? fromIso(data.resumesUtc) : []));
-  const taps = resumed.length > 0 ? tapsSince(records, Math.min(reachesBackTo, ...resumed)) : nearTaps;
-  const pressed = taps.filter(wasPressed);
-  const pressedLive = pressed.filter(({ at, madeAt }) => madeAt <= at);
+  const taps = tapsSince(records, reachesBackTo);
+  const spareIns = taps.filter(({ at, data }) => data.spare && at >= since);
   const outs = taps.filter(({ side }) => side === 'out');
-  const outsAndEnds = [...outs, ...outsEnding(sessions).filter(({ id }) => !id)].sort(byTime);
+  const outsAndEnds = [...outs, ...outsEnding(sessions).filter(({ id }) => !id)].sort(inOrder);
 
   function ended(id: string, session: WearSession): WearSession {
     if (!followsTaps(records, session, wasDeleted)) return session;
@@ -71,7 +76,7 @@ export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted:
       : { ...session, endUtc: typedEndUtc, outEventId: null };
   }
 
-  const outvoted = new Map(spareIns.filter((tap) => cutsTappedBreak(tap, pressed)).map(({ id, at }) => [id, at]));
+  const outvoted = new Map(insWithinTappedBreaks(records, spareIns).map(({ id, at }) => [id, at]));
   const candidates = [
     ...sessions.map(({ id, start, data }) => ({ id, start, data, isStored: true })),
     ...spareIns
@@ -82,13 +87,18 @@ export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted:
   const changes: Change[] = [];
   let coveredUntil = -Infinity;
   for (const { id, start, data, isStored } of candidates) {
-    if (!isStored && start <= coveredUntil) continue;
-    const standing = outvoted.get(id) === start ? null : withoutWrongGuess(data, pressedLive);
+    if (!isStored && start < coveredUntil) continue;
+    const standing = outvoted.get(id) === start ? null : withoutWrongGuess(data, taps);
     const mended = standing && ended(id, standing);
-    if (mended) coveredUntil = Math.max(coveredUntil, mended.endUtc ? fromIso(mended.endUtc) : Infinity);
+    if (mended) coveredUntil = Math.max(coveredUntil, coverEnd(mended));
     if (isStored ? !mended || !isSame(mended, data) : mended) changes.push(sessionChange(id, mended));
   }
   return changes;
+}
+
+/** A spare In in the very millisecond of an Out was made before it. */
+function coverEnd({ endUtc, outEventId }: WearSession): Instant {
+  return endUtc ? fromIso(endUtc) + (outEventId ? 1 : 0) : Infinity;
 }
 
 function isSame(a: WearSession, b: WearSession): boolean {

@@ -66,7 +66,7 @@ function tap(side: Side, time: { id?: string; at?: Instant; isBackDated?: boolea
     const { id = occasion.newId(), isBackDated = false } = time;
     const at = Math.min(time.at ?? now, now);
     const ahead = tapsAhead(records, now);
-    if (clockIsBehind(records, ahead, now)) return [setAside(id, { side, at, zone })];
+    if (clockIsBehind(records, ahead, side, now)) return [setAside(id, { side, at, zone })];
     const madeAt = isBackDated ? now : at;
     return inTurn(
       () => clearAhead(records, ahead, occasion),

@@ -45,13 +45,18 @@ export function tapsSetAside({ WearEvent }: WearRecords): MistimedTap[] {
 }
 
 /**
- * With taps in the future, either they were made on a fast clock or this one is slow. It is slow if it reads earlier than
- * the wearer ever began, or lands amid a run of taps. A clock that jumps ahead leaves a silence before its taps instead.
+ * With taps in the future, either they were made on a fast clock or this one is slow. It is slow if it puts an Out before
+ * the wearer ever began, or a tap amid a run of others. A clock that jumps ahead leaves a silence before its taps instead.
  */
-export function clockIsBehind({ history, Plan, userId }: Records, ahead: MistimedTap[], now: Instant): boolean {
+export function clockIsBehind(
+  { history, Plan, userId }: Records,
+  ahead: MistimedTap[],
+  side: Side,
+  now: Instant,
+): boolean {
   if (ahead.length === 0) return false;
   const plan = Plan.get(userId);
-  if (plan && now < fromIso(plan.updatedAt) - CLOCK_SLACK && now < (history[0]?.start ?? Infinity)) return true;
+  if (side === 'out' && plan && now < Math.min(fromIso(plan.updatedAt), history[0]?.start ?? Infinity)) return true;
   const [first, last] = [ahead[0].at, ahead[ahead.length - 1].at];
   return ahead.length > 2 && last - first > first - now;
 }
