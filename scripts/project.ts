@@ -10,7 +10,7 @@ const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 /** Runs a program in the project, showing its output, and throws unless it succeeds. */
 export function run(command: string, args: string[], options: SpawnSyncOptions = {}): string {
   const PATH = [path.join(ROOT, 'node_modules/.bin'), process.env.PATH].join(path.delimiter);
-  const env = { ...process.env, ...OFFLINE, PATH, ...options.env };
+  const env = { ...process.env, ...OFFLINE, ...options.env, PATH };
   const { status, error, stdout } = spawnSync(command, args, { cwd: ROOT, stdio: 'inherit', ...options, env });
   if (status !== 0) throw error ?? new Error(`Failed: ${command} ${args.join(' ')}`);
   return String(stdout ?? '');

@@ -46,9 +46,9 @@ function installBrowser(): void {
 }
 
 export const STEPS: Record<string, () => void> = {
-  lint: () => run('eslint', ['.', '--max-warnings=0']),
+  lint: () => run('eslint', ['.', '--max-warnings=0', '--concurrency=auto']),
 
-  format: () => run('prettier', ['--check', '.']),
+  format: () => run('prettier', ['--check', '--cache', '.']),
 
   types() {
     // This writes the types of the routes.
