@@ -4,6 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useRecordStore } from '@/hooks/usePhotos';
 import { type OpenedFile, openFile } from '@/lib/backup/open-file';
 import type { PickedFile } from '@/lib/device/pick-file';
 
@@ -24,8 +25,14 @@ const NOT_READ = 'This file could not be read. If it is very large, close other 
 export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode {
   const { progress, problem, run } = useLongWork();
   const [opened, setOpened] = useState<OpenedFile | null>(null);
+  const store = useRecordStore();
   const open = useEffectEvent(() =>
-    run((work) => openFile(file, work).then(setOpened).finally(file.discard), NOT_READ),
+    run(async (work) => {
+      const content = await openFile(file, work).finally(file.discard);
+      // What an import adds depends on all that is logged, and the store opens with only the recent weeks.
+      await store?.whenWhole();
+      setOpened(content);
+    }, NOT_READ),
   );
   useEffect(() => void open(), []);
 

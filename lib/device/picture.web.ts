@@ -16,6 +16,7 @@ export function useAddressOf(picture: Picture | undefined): string | undefined {
   useLayoutEffect(() => {
     if (!picture) return;
     const created = URL.createObjectURL(picture);
+    // eslint-disable-next-line react-hooks/set-state-in-effect -- one made while rendering might never be withdrawn
     setAddress(created);
     return () => URL.revokeObjectURL(created);
   }, [picture]);

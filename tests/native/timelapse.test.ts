@@ -1,5 +1,5 @@
-import { SERVER_ADDRESS } from '@/lib/device/server-address';
 import { exportTimelapse } from '@/lib/photos/timelapse';
+import { currentServer } from '@/lib/sync/senders';
 
 import { expoFetch } from './support/fakes/expo/fetch';
 import { answerCallsWith } from './support/network';
@@ -51,7 +51,7 @@ describe('a time-lapse too large for base64', () => {
     const [{ url, method, headers, body }] = expoFetch.calls;
     expect([method, url, Math.floor(body.byteLength / 2 ** 20)]).toEqual([
       'POST',
-      `${SERVER_ADDRESS}/timelapse?fps=6`,
+      `${currentServer()}/timelapse?fps=6`,
       17,
     ]);
     expect(headers).toMatchObject({
