@@ -64,7 +64,12 @@ export function Joining(): ReactNode {
         </>
       )}
       <ErrorText message={givingUp.error?.message} />
-      <Button variant="link" label="Not now" onPress={() => givingUp.mutate()} testID="give-up-joining" />
+      <Button
+        variant="link"
+        label="Not now"
+        onPress={() => givingUp.mutate({ hasSynced: Boolean(clash) })}
+        testID="give-up-joining"
+      />
     </WelcomeCard>
   );
 }

@@ -70,25 +70,24 @@ export async function join(chosen: Arrival[] = []): Promise<PlanClash | null> {
   return null;
 }
 
-/** What was fetched goes too, unless the device has more of that account than the server does. */
-async function forgetSignIn(userId: string): Promise<void> {
+/** What was fetched goes too, unless the device may have more of that account than the server does. */
+async function forgetSignIn(userId: string, hasSynced: boolean): Promise<void> {
   await secrets.remove(SECRET_NAMES.tokens);
-  const hasUnsynced = await withStore(
-    userId,
-    async ({ snapshot }) => snapshot.pending.length > 0 || snapshot.hasUnreadPending,
-  );
+  const { pending, hasUnreadPending, sync } = await withStore(userId, async ({ snapshot }) => snapshot);
+  // A server that was restored since an earlier sign-in here may lack records that count as synced.
+  if (pending.length > 0 || hasUnreadPending || (!hasSynced && sync.lastSyncAt !== null)) return;
   const hasPhotoKeys = (await secrets.read(SECRET_NAMES.photoKeys(userId))) !== null;
-  if (!hasUnsynced && !hasPhotoKeys && (await photoFiles.ids(userId)).length === 0) await wipeWearer(userId);
+  if (!hasPhotoKeys && (await photoFiles.ids(userId)).length === 0) await wipeWearer(userId);
 }
 
 /** Leaves every record with the owner that it had. An account that was open already stays signed in. */
-export function giveUpJoining(): Promise<void> {
+export function giveUpJoining({ hasSynced }: { hasSynced: boolean }): Promise<void> {
   return changeSignIn(async () => {
     const [joining] = await keyValue.read([STORAGE_KEYS.joining]);
     if (!joining) return;
     const user: AccountUser = JSON.parse(joining);
     const isOpen = useTracker.getState().account?.user?.id === user.id;
-    await (isOpen ? saveOwner(user) : forgetSignIn(user.id));
+    await (isOpen ? saveOwner(user) : forgetSignIn(user.id, hasSynced));
     await keyValue.write([[STORAGE_KEYS.joining, null]]);
   });
 }

@@ -29,7 +29,7 @@ export const tokenVault: TokenVault = {
     await secrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens));
     // A sign-in from 1.0.0 gets its proof only with a refresh.
     const user = useTracker.getState().account?.user;
-    if (deviceProof && user?.id === tokens.userId) {
+    if (deviceProof && user && connection?.ownerId === tokens.userId) {
       const home = await homeOf(user);
       if (!home.deviceProof) await saveHome(user, { ...home, deviceProof });
     }

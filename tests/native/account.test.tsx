@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { photoFiles } from '@/lib/device/photo-files';
+import { NO_UPLOADS, useUploads } from '@/lib/photos/uploads';
 import { perform } from '@/lib/store/state';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
@@ -65,6 +66,9 @@ function refuseEveryRecord() {
   };
   answerCallsWith(({ url, data }) => ({ status: 200, data: replies[url]?.(data) ?? {} }));
 }
+
+// The photo sync, which clears this at a sign-out, does not run here.
+beforeEach(() => useUploads.setState(NO_UPLOADS));
 
 test('More opens Account with no plan', async () => {
   await signIn(null);

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
+import { STORAGE_KEYS } from '@/lib/store/keys';
 import { BUILT_IN_SERVER } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
-import { signOut } from '@/lib/sync/account';
+import { requestCode, signInWithCode, signOut } from '@/lib/sync/account';
 import { chooseServer } from '@/lib/sync/choose-server';
 import { endSignIn, resumeSession, syncNow, tokenVault } from '@/lib/sync/signed-in';
 
@@ -92,6 +93,17 @@ test.each([
   await press('save-password');
   expect(currentPath()).toBe('/');
   expect((await server.call('POST', '/auth/login', { email, password: 'a fresh password' })).status).toBe(200);
+});
+
+test('a sign-in from before device proofs gets one by refreshing, so a code alone reopens it', async () => {
+  const { id, email } = await signInOnline();
+  disk.overwrite(STORAGE_KEYS.home(id), undefined);
+  await tokenVault.write({ ...(await tokenVault.read()), accessToken: 'expired' });
+  await syncNow();
+  await signOut();
+  await requestCode(email);
+  await signInWithCode(email, /^Subject: .*(\d{6})/m.exec(server.mailTo(email).at(-1))[1]);
+  expect(useTracker.getState().account.user).toMatchObject({ id, emailVerified: true, hasPassword: true });
 });
 
 test('a refused sign-in gets one refresh, and then Welcome says why', async () => {

@@ -6,10 +6,11 @@ import { photoFiles } from '@/lib/device/photo-files';
 import { secrets } from '@/lib/device/secrets';
 import { planOf } from '@/lib/domain/records/settings';
 import { SECRET_NAMES } from '@/lib/store/keys';
+import { heldAccounts } from '@/lib/store/owners';
 import { perform, useTracker } from '@/lib/store/state';
 import { signInWithPassword, signOut } from '@/lib/sync/account';
-import { join } from '@/lib/sync/joining';
-import { resumeSession, startWithoutAccount, syncNow } from '@/lib/sync/signed-in';
+import { giveUpJoining, join } from '@/lib/sync/joining';
+import { endSignIn, resumeSession, startWithoutAccount, syncNow } from '@/lib/sync/signed-in';
 
 import { setUpChanges, wornBetween } from '../support/records';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
@@ -127,4 +128,13 @@ test('a sign-in that loses the network can be tried again or given up, and moves
   expect([currentPath(), records().userId, planOf(records()).brand]).toEqual(['/', userId, 'Own']);
   expect([...disk.values].join()).not.toContain(email);
   expect(keystore.entries.has(SECRET_NAMES.tokens)).toBe(false);
+});
+
+test('giving up a sign-in keeps what a forced sign-out had left of that account', async () => {
+  const { id, email } = await signInOnline();
+  await endSignIn(id, 'expired');
+  await liveWithoutAccount();
+  await signInWithPassword(email, PASSWORD);
+  await giveUpJoining({ hasSynced: false });
+  expect(await heldAccounts()).toMatchObject([{ id }]);
 });
