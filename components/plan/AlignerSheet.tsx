@@ -75,6 +75,7 @@ export function AlignerSheet({ progress, onClose }: { progress: AlignerProgress;
               name="number"
               label="Aligner number"
               keypad="number"
+              onChange={clearProblem}
               testID="aligner-number"
             />
           )}

@@ -84,7 +84,7 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
     <Stack>
       {title}
       <Card gap="none">
-        <TreatmentSummary treatment={treatment} />
+        <TreatmentSummary treatment={treatment} idPrefix="summary-" />
         <TreatmentActions treatment={treatment} />
       </Card>
       <TreatmentParts treatment={treatment} />

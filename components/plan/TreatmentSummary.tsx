@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { daysBetween, type LocalDate } from '@/lib/domain/time/dates';
+import { daysBetween } from '@/lib/domain/time/dates';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { type AlignerProgress, alignerProgress, alignersDone } from '@/lib/domain/treatment/progress';
@@ -16,7 +16,17 @@ import { StageStrip } from './StageStrip';
 
 const NO_BREAK_SPACE = '\u00a0';
 
-function SeriesProgress({ progress, today }: { progress: AlignerProgress; today: LocalDate }): ReactNode {
+interface SummaryProps {
+  treatment: Treatment;
+  /** Keeps the figures' test ids apart from Today's, which stays mounted under other screens. */
+  idPrefix?: string;
+}
+
+function SeriesProgress({
+  progress,
+  treatment: { today },
+  idPrefix,
+}: SummaryProps & { progress: AlignerProgress }): ReactNode {
   const { series, current, phase, daysCompleted, daysRemaining, percent, completion } = progress;
   const end = `${phase === 'finished' ? 'ended' : 'ends'} ${formatNearDate(completion, today, useConventions())}`;
   return (
@@ -24,7 +34,7 @@ function SeriesProgress({ progress, today }: { progress: AlignerProgress; today:
       <StageStrip count={series.alignerCount} done={alignersDone(current, today)} />
       <Text variant="caption">
         {countOf(daysCompleted, 'day')} done ·{' '}
-        <Text variant="caption" testID="days-remaining">
+        <Text variant="caption" testID={`${idPrefix}days-remaining`}>
           {daysRemaining}
         </Text>{' '}
         left · {percent}% · {end.replaceAll(' ', NO_BREAK_SPACE)}
@@ -34,7 +44,7 @@ function SeriesProgress({ progress, today }: { progress: AlignerProgress; today:
 }
 
 /** The current series, with the whole treatment beneath it. */
-export function TreatmentSummary({ treatment }: { treatment: Treatment }): ReactNode {
+export function TreatmentSummary({ treatment, idPrefix = '' }: SummaryProps): ReactNode {
   const conventions = useConventions();
   const { today } = treatment;
   const { series } = treatmentOn(treatment, today);
@@ -45,7 +55,7 @@ export function TreatmentSummary({ treatment }: { treatment: Treatment }): React
         {progress ? (
           <Text variant="label">
             {alignerNoun(series)}{' '}
-            <Text variant="label" testID="current-aligner">
+            <Text variant="label" testID={`${idPrefix}current-aligner`}>
               {progress.current.number}
             </Text>{' '}
             of {series.alignerCount}
@@ -57,7 +67,7 @@ export function TreatmentSummary({ treatment }: { treatment: Treatment }): React
           {whatComesNext(treatment, progress, conventions) ?? `Day ${daysBetween(series.startDate, today) + 1}`}
         </Text>
       </Row>
-      {progress && <SeriesProgress progress={progress} today={today} />}
+      {progress && <SeriesProgress progress={progress} treatment={treatment} idPrefix={idPrefix} />}
       {widerPicture(treatment, series, conventions).map((line) => (
         <Text key={line} variant="caption">
           {line}

@@ -44,7 +44,7 @@ test.describe('with no plan', () => {
     await page.getByTestId('confirm-yes').click();
 
     await page.getByTestId('tab-calendar').click();
-    await page.getByTestId('open-setup').click();
+    await page.getByTestId('open-setup').filter({ visible: true }).click();
     await page.getByTestId('save-plan').click();
     await expect(page).toHaveURL('/');
     await expect(page.getByTestId('current-aligner')).toHaveText('1');
@@ -87,12 +87,19 @@ test.describe('on the first day of three weeks', () => {
     await expect(page.getByTestId('next-change')).toContainText('Aligner 2 is due on Thursday 11 June.');
     await page.getByTestId('days-from-now').click();
     await page.getByTestId('save-plan').click();
-    const [download] = await Promise.all([
-      page.waitForEvent('download'),
-      page.getByTestId('calendar-download').click(),
-    ]);
-    const starts = readFileSync(await download.path(), 'utf8').match(/(?<=DTSTART;VALUE=DATE:)\d+/g);
-    expect(starts).toEqual(['20260608', '20260618']);
+    const downloaded = async () => {
+      const [download] = await Promise.all([
+        page.waitForEvent('download'),
+        page.getByTestId('calendar-download').click(),
+      ]);
+      return readFileSync(await download.path(), 'utf8');
+    };
+    expect((await downloaded()).match(/(?<=DTSTART;VALUE=DATE:)\d+/g)).toEqual(['20260608', '20260618']);
+
+    await page.getByTestId('edit-plan').click();
+    await page.getByTestId('aligner-count').fill('2');
+    await page.getByTestId('save-plan').click();
+    expect((await downloaded()).match(/(?<=STATUS:)\w+/g)).toEqual(['CONFIRMED', 'CANCELLED']);
   });
 });
 
@@ -155,7 +162,7 @@ test.describe('on the day after a change was due', () => {
     await app.open('/');
     await page.getByTestId('mark-due-change').click();
     await expect(page.getByTestId('treatment-card')).toContainText('Next change in 7 days');
-    await page.getByTestId('toast').getByRole('button', { name: 'Undo' }).click();
+    await page.getByTestId('undo-edit').click();
     await expect(page.getByTestId('treatment-card')).toContainText('Next change in 6 days');
   });
 });

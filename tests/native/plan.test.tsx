@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { planOf } from '@/lib/domain/records/settings';
@@ -86,4 +88,55 @@ test("the calendar's today is the wearer's, and its Day Sheet marks a change and
   await press('sheet-close');
   expect(screen.getByTestId('day-2027-01-07')).toHaveAccessibleName(/Aligner 2 started, Dental cleaning$/);
   expect(screen.getByTestId('day-2027-01-14')).toHaveAccessibleName(/Aligner 3 starts$/);
+});
+
+test('a corrected goal can be back-dated to the start', async () => {
+  await signIn(PLAN);
+  await openApp('/setup');
+  await type('daily-goal', '20');
+  await press('goal-from-start');
+  await press('save-plan');
+  expect(planOf(records())).toMatchObject({ dailyGoalMin: 1200, goalHistory: [] });
+});
+
+test('the aligner sheet says why it refuses a number, then skips to one', async () => {
+  await signIn(PLAN);
+  await openApp('/');
+  await press('other-change');
+  await press('aligner-other');
+  await type('aligner-number', '4');
+  await press('save-aligner');
+  expect(screen.getByText('Aligner 4 is not in your plan, which has 3.')).toBeOnTheScreen();
+  await type('aligner-number', '3');
+  expect(screen.getByTestId('next-change')).toHaveTextContent(/Aligner 3 of 3 is in, with 2 skipped/);
+  await press('save-aligner');
+  expect(screen.getByTestId('current-aligner')).toHaveTextContent('3');
+});
+
+test('retainers and a pause are added, and removed again', async () => {
+  await signIn(PLAN);
+  await openApp('/more/stages');
+  for (const id of ['add-series', 'series-night-retainer', 'save-series', 'add-time-off', 'save-time-off'])
+    await press(id);
+  expect(records().Series.rows()[0].data).toEqual({
+    kind: 'night-retainer',
+    startDate: '2027-01-20',
+    dailyGoalMin: 480,
+  });
+  expect(screen.getByText('Paused')).toBeOnTheScreen();
+  for (const id of ['time-off-row', 'remove-time-off', 'series-row', 'remove-series', 'confirm-yes']) await press(id);
+  expect([...records().Series.rows(), ...records().TimeOff.rows()]).toEqual([]);
+});
+
+test('Today shows an appointment from the day before', async () => {
+  await signIn(PLAN);
+  await seed(
+    ['2027-01-07', '2027-01-08'].map((date) => ({
+      entity: 'CareEvent',
+      id: randomUUID(),
+      data: { type: 'checkup', date },
+    })),
+  );
+  await openApp('/');
+  expect(screen.getByTestId('appointment')).toHaveTextContent(/Checkup tomorrow/);
 });
