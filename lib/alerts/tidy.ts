@@ -1,12 +1,14 @@
 import { forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
-import { perform, useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import type { RecordStore } from '@/lib/store/record-store';
+import { useTracker } from '@/lib/store/state';
 
 /** Each Out deletes a few finished alerts. This deletes the rest, such as the one that 1.0.0 left for every break. */
 export function tidyFinishedAlerts(): void {
-  whenChanged(
-    ({ account }) => [account?.isWhole, account?.sync.pulledOnce],
+  const tidied = new WeakSet<RecordStore>();
+  useTracker.subscribe(({ account }) => {
+    if (!account?.isWhole || !account.sync.pulledOnce || tidied.has(account.store)) return;
+    tidied.add(account.store);
     // If it cannot be saved, the next opening tries again.
-    () => useTracker.getState().account?.isWhole && perform(forgetFinishedAlerts, 'app').catch(() => undefined),
-  );
+    account.store.perform(forgetFinishedAlerts, 'app').catch(() => undefined);
+  });
 }

@@ -8,6 +8,7 @@ import type { FollowedLink } from '@/lib/device/links-types';
 import { notifications } from '@/lib/device/notifications';
 import type { AlertEvent } from '@/lib/device/notifications-types';
 import type { Press } from '@/lib/domain/outside/press';
+import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
@@ -62,7 +63,8 @@ export function startOutsideTaps(widgets: PhoneWidgets | null): void {
   notifications.listen(handleAlertEvent);
   tapLinks.listen(followLink);
   onIconShortcut(followLink);
-  whenChanged(({ phase, account }) => [phase, account?.records.Plan], saveWaitingPresses);
+  // Not at each change of the records: a failed write reloads them, and would be tried again without end.
+  whenChanged(({ phase, account }) => [phase, Boolean(account && planOf(account.records))], saveWaitingPresses);
   onForeground(saveWaitingPresses);
   if (!widgets) return;
   settleWidgets = runWidgets(widgets);

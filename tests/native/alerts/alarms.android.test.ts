@@ -38,7 +38,7 @@ test('a start after the limit leaves an inexact alarm that is still on its way',
 });
 
 test('a clock set past several alerts gives only the latest', async () => {
-  system.inexactDelay = 3_600_000;
+  Object.assign(system, { inexactDelay: 3_600_000, workDelay: 3_600_000 });
   const phone = await outWithoutExactAlarms({ followUpsOn: true });
   jest.setSystemTime(today('12:40'));
   await phone.waitUntil('12:41');

@@ -21,6 +21,8 @@ const freshState = () => ({
   blockedChannels: new Set(),
   /** How late Android delivers an alarm that is not exact. */
   inexactDelay: 10 * 60_000,
+  /** How late WorkManager runs a trigger that has no alarm. */
+  workDelay: 0,
   /** Android may kill the process before the alarm's receiver has shown anything. WorkManager is not affected. */
   missesAlarms: false,
   channels: new Map(),
@@ -67,7 +69,7 @@ function alarmFor({ timestamp, alarmManager, interval }) {
     return second > Date.now() ? () => wallTime - offsetAt(Date.now(), region.timeZone) : null;
   }
   if (interval) timestamp = Date.now() + interval * 60_000;
-  if (!alarmManager) return () => timestamp;
+  if (!alarmManager) return () => timestamp + system.workDelay;
   if (system.missesAlarms) return null;
   if (!EXACT_ALARM_TYPES.includes(alarmManager.type)) return () => timestamp + system.inexactDelay;
   return system.exactAlarms ? () => timestamp : null;
