@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { useIsInView } from '@/hooks/useIsInView';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { useSyncSummary } from './sync-summary';
@@ -12,6 +13,8 @@ import { useSyncSummary } from './sync-summary';
 export function SyncBadge(): ReactNode {
   const styles = useStyles();
   const { status, icon, offline } = useSyncSummary();
+  // Covered screens stay mounted, and several have a badge.
+  const testID = useIsInView() ? 'sync-badge' : undefined;
   return (
     <Tappable
       aria-label={offline ? `${status}, offline` : status}
@@ -21,7 +24,7 @@ export function SyncBadge(): ReactNode {
     >
       <View style={styles.pill}>
         <Icon name={icon} size={16} />
-        <Text testID="sync-badge" variant="caption" color="ink" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+        <Text testID={testID} variant="caption" color="ink" numberOfLines={1} maxFontSizeMultiplier={1.3}>
           {status}
         </Text>
       </View>

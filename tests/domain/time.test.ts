@@ -84,11 +84,11 @@ test('an untouched field keeps its stored instant, even in a repeated hour', () 
   assert.equal(toIso(read(changedBack)), '2026-10-25T01:05:42.123Z');
 });
 
-test('a time on its own takes the nearest date that is not in the future', () => {
+test('a time on its own takes the latest date that does not put it past the limit', () => {
   const dateOf = (opened, now, hour) =>
     retimed(momentAt(Date.parse(opened), 'UTC'), hour * 60, 'UTC', Date.parse(now)).date;
   assert.equal(dateOf('2026-06-11T07:00Z', '2026-06-11T07:00Z', 23), '2026-06-10');
   assert.equal(dateOf('2026-06-11T07:00Z', '2026-06-11T07:00Z', 6), '2026-06-11');
   assert.equal(dateOf('2026-06-11T07:00Z', '2026-06-11T07:00Z', 8), '2026-06-10');
-  assert.equal(dateOf('2026-06-09T23:30Z', '2026-06-11T07:00Z', 1), '2026-06-10');
+  assert.equal(dateOf('2026-06-09T23:30Z', '2026-06-10T07:00Z', 1), '2026-06-10');
 });
