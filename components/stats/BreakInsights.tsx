@@ -23,6 +23,7 @@ import { OutTimeBars } from './OutTimeBars';
 import { Fact, FactRow, Section } from './Section';
 import { Sentence } from './Sentence';
 
+const A_WEEK = 7;
 const LENGTHS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
 
 export function BreakInsights({ view }: { view: WearView }): ReactNode {
@@ -47,8 +48,12 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
             {closing && <Banner message={closing} testID="closing-the-gap" />}
             <Divider />
             <OutTimeBars title="By time of day" chart={outByPartChart(habits)} />
-            <Divider />
-            <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} />
+            {habits.days.length >= A_WEEK && (
+              <>
+                <Divider />
+                <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} />
+              </>
+            )}
           </>
         )}
         <Sentence>{habitsBasis(habits)}</Sentence>

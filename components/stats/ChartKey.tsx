@@ -24,7 +24,7 @@ export function ChartKey({ page: { bars, averages, spans, overall } }: { page: P
   return (
     <Key
       entries={[
-        { label: `Goal ${goals.join(', then ')}`, marks: [['line', goalPaint(colors)]] },
+        { label: `Goal ${goals.join(' to ')}`, marks: [['line', goalPaint(colors)]] },
         averages.some((ms) => ms !== null) && {
           label: `${ROLLING_DAYS}-${unitOf(overall)} average`,
           marks: [['line', linePaint(colors[AVERAGE_INK], 2.2)]],

@@ -13,7 +13,7 @@ import { buildWearView, type WearView } from '@/lib/domain/wear/view';
 
 import { Sentence } from './Sentence';
 
-const STARTS = { 'first-log': 'first log', 'plan-start': 'plan start' };
+const STARTS = { 'first-log': 'first full day', 'plan-start': 'plan start' };
 
 interface CountFromCardProps {
   view: WearView;

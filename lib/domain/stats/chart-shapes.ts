@@ -86,9 +86,10 @@ export function barCaptions({ columns, lowerFold, slotWidth, baseline }: ChartLa
     const holdsMark = lookOf(bar) === 'unconfirmed' && height >= MARK_ROOM;
     if (isInQuestion(bar)) return { x, y: holdsMark ? baseline - 5 : top - 3, text: '?' };
     const hours = Math.floor(drawnMs(bar) / HOUR);
-    const isSqueezed = lowerFold !== null && bar.standing === 'missed' && hours < lowerFold.hours;
+    const isFarUnder =
+      lowerFold !== null && bar.standing === 'missed' && hours < lowerFold.hours && bar.goalMs > lowerFold.hours * HOUR;
     const text =
-      (isSqueezed || bar.standing === 'unlogged') && fittingText([`${hours}h`, `${hours}`], slotWidth, fontSize);
+      (isFarUnder || bar.standing === 'unlogged') && fittingText([`${hours}h`, `${hours}`], slotWidth, fontSize);
     const touchesFold = lowerFold !== null && top - fontSize - 2 * ZIGZAG.rise < lowerFold.y + 2;
     return text ? { x, y: (touchesFold ? lowerFold.y : top) - 3, text } : [];
   });

@@ -24,7 +24,7 @@ const STRIPE_SPACING = 6;
 
 /** Hours stand above the first row and under the last, which differ when days turn into nights between them. */
 function hourCaptions(rows: RhythmRow[], plot: Plot, fontSize: number, conventions: Conventions): Caption[] {
-  const hasRoom = fittingText([`${hourLabel(12, conventions)} `], plot.width / 4, fontSize);
+  const hasRoom = fittingText([hourLabel(12, conventions)], plot.width / 4 - fontSize, fontSize);
   const edges = [
     { row: rows[0], y: plot.top - fontSize * 0.5 },
     { row: rows[rows.length - 1], y: plot.top + plot.height + fontSize * 1.25 },

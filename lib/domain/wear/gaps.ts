@@ -89,10 +89,6 @@ export function breaksBetween(view: WearView, first: LocalDate, last: LocalDate)
   return gapsBetween(view, first, last).filter(({ kind }) => kind !== 'fumble');
 }
 
-export function isUnloggedGap({ kind }: Break): boolean {
-  return kind === 'unlogged';
-}
-
 export function isOverLimit(gap: Break, limitOf: LimitOfBreak): boolean {
   return gap.kind === 'break' && gap.end - gap.start > limitOf(gap) * MINUTE;
 }

@@ -9,9 +9,6 @@ import { firstIndexWhere } from './search';
 import { confirmedUntil, isEstimated, isUnconfirmed } from './certainty';
 import type { WearView } from './view';
 
-/** @deprecated Import these from `gaps`. */
-export { type Break, breaksBetween, isOverLimit, isUnloggedGap } from './gaps';
-
 /**
  * How a day's wear is known. It is `estimated` when most of it was filled in or imported, and `unconfirmed` when any
  * of it comes from a session over 24 hours that the wearer has not answered for.

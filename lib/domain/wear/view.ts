@@ -5,14 +5,8 @@ import { fixedZoneOf, todayFor } from '../time/today';
 import type { Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
-import {
-  buildTreatment,
-  type Treatment,
-  treatmentOf,
-  type TreatmentRecords,
-  type TreatmentSeries,
-} from '../treatment/treatment';
-import { edgesOf, wearDateAt } from './day-edges';
+import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from '../treatment/treatment';
+import { type Edges, edgesOf, wearDateAt } from './day-edges';
 import { isOutMarker, type WearHistory } from './history';
 
 /** A history as seen from one moment and one place: all that a wear calculation needs. */
@@ -44,7 +38,7 @@ function firstLoggedDate({ history, treatment, fixedZone }: Log): LocalDate | nu
 
 /** A first tap in the afternoon says nothing about that morning, so it must not make a missed day. */
 function firstFairDate({ history, treatment, fixedZone }: Log, firstLogged: LocalDate): LocalDate {
-  const edgesIn = (zone: Zone): { start: Instant; end: Instant } => edgesOf(treatment, firstLogged, fixedZone ?? zone);
+  const edgesIn = (zone: Zone): Edges => edgesOf(treatment, firstLogged, fixedZone ?? zone);
   const first = history.find(({ start, zone }) => start >= edgesIn(zone).start);
   const isTooLate =
     first?.data.source === 'toggle' &&
@@ -79,13 +73,4 @@ export function wearViewOf(
 ): WearView | null {
   const treatment = treatmentOf(records, { now, deviceZone });
   return treatment && buildWearView(records.history, treatment, now, deviceZone);
-}
-
-/** @deprecated Import it from `time/today`. */
-export { todayFor };
-
-/** @deprecated Use `wearViewOf` or `buildWearView`. */
-export function wearView(history: WearHistory, plan: Partial<Plan>, now: Instant, deviceZone: Zone): WearView {
-  const whole = { alignerCount: 1, defaultDays: 7, ...plan } as Plan;
-  return buildWearView(history, buildTreatment({ planId: '', plan: whole }, { now, deviceZone }), now, deviceZone);
 }
