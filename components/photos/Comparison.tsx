@@ -72,14 +72,22 @@ function Wipe({ before, after, percent, onChange }: Pair & { percent: number; on
   );
 }
 
-function Caption({ label, photo, align }: { label: string; photo: GalleryPhoto; align: 'left' | 'right' }): ReactNode {
+function Caption({
+  position,
+  photo,
+  align,
+}: {
+  position: string | false;
+  photo: GalleryPhoto;
+  align: 'left' | 'right';
+}): ReactNode {
   return (
     <Stack gap="none" grow>
       <Text variant="label" align={align}>
-        {label}
+        {photo.placeName}
       </Text>
       <Text variant="caption" align={align}>
-        {photo.name}
+        {position ? `${photo.dateName} · ${position}` : photo.dateName}
       </Text>
     </Stack>
   );
@@ -106,8 +114,8 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
   const controls = (
     <>
       <Row align="flex-start">
-        <Caption label={isStacked ? 'Above' : 'Before'} photo={before} align="left" />
-        <Caption label={isStacked ? 'Below' : 'After'} photo={after} align="right" />
+        <Caption position={isStacked && 'above'} photo={before} align="left" />
+        <Caption position={isStacked && 'below'} photo={after} align="right" />
       </Row>
       {layout === 'slider' && (
         <RangeSlider

@@ -7,6 +7,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useConventions } from '@/hooks/useClock';
+import { useIsInView } from '@/hooks/useIsInView';
 import { useTable } from '@/hooks/useRecords';
 import { hideFromRecentApps } from '@/lib/device/screen-privacy';
 import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
@@ -25,6 +26,7 @@ const NARROWEST_BUTTON = 140;
 
 export function Gallery({ title, treatment }: { title: ReactNode; treatment: Treatment }): ReactNode {
   useFocusEffect(hideFromRecentApps);
+  const isInView = useIsInView();
   const conventions = useConventions();
   const table = useTable('Photo');
   const photos = inTreatmentOrder(table.rows(), treatment, conventions);
@@ -128,7 +130,7 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
         />
       )}
       {isAsking && <PassphraseSheet onClose={() => setAsking(false)} />}
-      {showing && <PhotoStage showing={showing} photos={photos} onClose={() => setShowing(null)} />}
+      {showing && isInView && <PhotoStage showing={showing} photos={photos} onClose={() => setShowing(null)} />}
     </Screen>
   );
 }

@@ -53,7 +53,7 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
         <Banner
           tone="warning"
           title={`${countOf(unprotected, 'photo has', 'photos have')} no recovery passphrase`}
-          message="Until you add one, no other device can open them, not even from a backup."
+          message="Without one, a photo opens on no other device, not even from a backup."
           actions={[{ label: 'Add passphrase', onPress: askForPassphrase }]}
           testID="photos-unprotected"
         />

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePicture, useUploadState } from '@/hooks/usePhotos';
+import { useTable } from '@/hooks/useRecords';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { UploadState } from '@/lib/domain/records/photos';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
@@ -21,6 +22,7 @@ interface UploadMark {
 }
 
 const NO_ACCOUNT: UploadMark = { icon: 'smartphone', label: 'On this device', color: 'inkMuted' };
+const NO_PASSPHRASE: UploadMark = { icon: 'warning-amber', label: 'Needs a passphrase', color: 'clayText' };
 const UPLOAD_MARKS: Record<UploadState, UploadMark> = {
   local: { icon: 'schedule', label: 'Waiting to upload', color: 'inkMuted' },
   uploading: { icon: 'file-upload', label: 'Uploading', color: 'inkMuted' },
@@ -28,9 +30,17 @@ const UPLOAD_MARKS: Record<UploadState, UploadMark> = {
   failed: { icon: 'error-outline', label: 'Upload failed', color: 'danger' },
 };
 
-export function useUploadMark(photoId: string): UploadMark {
-  const state = useUploadState(photoId);
-  return useTracker(isDeviceOnly) ? NO_ACCOUNT : UPLOAD_MARKS[state];
+/** A photo is not called synced until the server also has its wrapped key, without which no other device can open it. */
+export function useUploadMark({ id, data: { keyId } }: GalleryPhoto): UploadMark {
+  const state = useUploadState(id);
+  const hasNoAccount = useTracker(isDeviceOnly);
+  const hasPassphrase = Boolean(useTable('PhotoKey').get(keyId ?? ''));
+  const isKeyPending = useTracker(
+    ({ account }) => state === 'synced' && account?.pending.some((record) => record.id === keyId),
+  );
+  if (hasNoAccount) return NO_ACCOUNT;
+  if (!hasPassphrase) return NO_PASSPHRASE;
+  return UPLOAD_MARKS[isKeyPending ? 'local' : state];
 }
 
 export const TILE_SHAPE = 4 / 5;
@@ -49,7 +59,7 @@ export function PhotoTile({ photo, chosen, inView: saidByList, onPress }: PhotoT
   const inView = useInView(frame, saidByList);
   const { dateName, name } = photo;
   const { picture, obstacle } = usePicture(photo, inView);
-  const mark = useUploadMark(photo.id);
+  const mark = useUploadMark(photo);
   // Only a photo that has opened is known to be on this device or the server.
   const status = obstacle ? OBSTACLES[obstacle].label : picture && mark.label;
   return (

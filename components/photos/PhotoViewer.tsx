@@ -66,7 +66,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   const store = useRecordStore();
   const { data: keyring = {} } = useKeyring();
   const { picture } = usePicture(photo);
-  const upload = useUploadMark(photo.id);
+  const upload = useUploadMark(photo);
 
   const share = picture && (
     <SharePicture

@@ -81,7 +81,7 @@ export function BackupRows(): ReactNode {
         <Banner
           tone="warning"
           title={`${countOf(photosLeftOut, 'photo is', 'photos are')} not in that backup`}
-          message="They are not on this device and could not be downloaded. Everything else is in it."
+          message="A photo that is not on this device must be downloaded first, and that failed. Everything else is in it."
           onDismiss={() => setPhotosLeftOut(0)}
           testID="backup-incomplete"
         />

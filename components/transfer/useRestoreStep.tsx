@@ -12,6 +12,7 @@ import type { Backup } from '@/lib/domain/backup/archive';
 import type { Entity } from '@/lib/domain/records/entities';
 import type { Plan } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
+import type { WearSession } from '@/lib/domain/records/wear';
 import { formatDate } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
 import { countOf } from '@/lib/domain/wording';
@@ -24,9 +25,12 @@ const NOT_RESTORED = 'The backup could not be saved on this device. Free some st
 
 function contentsOf({ records, photoIds, faults }: Backup): string[] {
   const count = (kind: Entity): number => records.filter(({ entity, deleted }) => entity === kind && !deleted).length;
+  const sessions = records.flatMap(({ entity, deleted, data }) =>
+    entity === 'WearSession' && !deleted ? (data as WearSession) : [],
+  );
   const lines: [count: number, one: string, several?: string][] = [
     [count('Plan'), 'treatment plan'],
-    [count('WearSession'), 'wear session'],
+    [sessions.filter(({ startUtc, endUtc }) => startUtc !== endUtc).length, 'wear session'],
     [photoIds.length, 'photo'],
     [count('Photo') - photoIds.length, 'photo without its picture', 'photos without their pictures'],
     [count('CareEvent'), 'care event'],

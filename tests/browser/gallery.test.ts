@@ -7,7 +7,7 @@ import { decrypt, FIXTURE, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } fro
 import { smile } from '../support/pictures';
 import { expect, expectAccessible, screenshot, test } from './support';
 import { callMedia, seedPhotos, unlockGallery } from './support/gallery';
-import { deviceCopies, GALLERY, tiles } from './support/gallery-screen';
+import { deviceCopies, GALLERY, openWithPhotos, tiles } from './support/gallery-screen';
 
 async function choose(page, button, buffer, mimeType = 'image/jpeg', name = 'smile.jpg') {
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), page.getByTestId(button).click()]);
@@ -154,14 +154,14 @@ test('a first photo survives closing the app before its passphrase is set', asyn
   await choose(page, 'take-photo', await smile(0, 300, 400).jpeg().toBuffer());
   await expect(page.getByTestId('passphrase')).toBeVisible();
   await page.reload();
-  await expect(tiles(page, 'Synced')).toHaveCount(1);
+  await expect(tiles(page, 'Needs a passphrase')).toHaveCount(1);
   await screenshot(page, 'gallery-no-passphrase');
   const other = await secondDevice.open(GALLERY);
   await expect(tiles(other, 'No passphrase yet')).toHaveCount(1);
 
   await page.getByRole('button', { name: 'Add passphrase' }).click();
   await setPassphrase(page);
-  await page.waitForResponse('**/sync/push');
+  await expect(tiles(page, 'Synced')).toHaveCount(1);
   await secondDevice.bringToForeground();
   await unlockGallery(other);
   await expect.poll(() => shownWidths(other)).toEqual([300]);
@@ -237,6 +237,16 @@ test('a photo is fetched and decrypted only once it is in view', async ({ app, p
   await expect.poll(async () => (await deviceCopies(page)).length).toBe(12);
   await tiles(page).nth(12).scrollIntoViewIfNeeded();
   await expect(tiles(page).nth(12)).toHaveAccessibleName(/Synced/);
+});
+
+test('a tile that slides into view when the notice above it goes is shown without scrolling', async ({
+  app,
+  page,
+  account,
+}) => {
+  await page.setViewportSize({ width: 390, height: 640 });
+  await openWithPhotos(app, account, Array(9).fill(2));
+  await expect.poll(() => shownWidths(page)).toEqual(Array(9).fill(540));
 });
 
 test('altered ciphertext gives a message', async ({ app, page, account }) => {

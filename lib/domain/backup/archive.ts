@@ -130,11 +130,11 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
   const extract = (names: string[]): Uint8Array[] => {
     const paths = names.map((name) => folder + name);
     const entries = unzip(bytes, (path) => paths.includes(path));
-    return names.map((name) => {
-      const content = entries[folder + name];
-      if (!content || checksumOf(content) !== manifest.checksums[name]) throw new Refusal(DAMAGED);
-      return content;
-    });
+    return paths.map((path) => entries[path]);
+  };
+  const checked = (name: string, content: Uint8Array | undefined): Uint8Array => {
+    if (!content || checksumOf(content) !== manifest.checksums[name]) throw new Refusal(DAMAGED);
+    return content;
   };
 
   const eachPhoto: Backup['eachPhoto'] = async (ids, visit, onPhotoStep) => {
@@ -146,13 +146,14 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
     }
   };
 
-  const document = await readDocument(new TextDecoder().decode(extract([RECORDS])[0]), (done) => onStep(done / 2));
+  const recordsText = new TextDecoder().decode(checked(RECORDS, extract([RECORDS])[0]));
+  const document = await readDocument(recordsText, (done) => onStep(done / 2));
   const photoIds = document.records
     .filter(({ entity, id, deleted }) => entity === 'Photo' && !deleted && PHOTOS + id in manifest.checksums)
     .map(({ id }) => id);
   await eachPhoto(
     photoIds,
-    () => undefined,
+    (id, ciphertext) => checked(PHOTOS + id, ciphertext),
     (done) => onStep((1 + done) / 2),
   );
   // The list has no checksum of its own. A name that has changed in it would pass for a photo that was left out.
