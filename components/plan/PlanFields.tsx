@@ -13,6 +13,7 @@ import { useTreatment } from '@/hooks/useTreatment';
 import { BRAND_CHOICES, OTHER_BRAND, planFormSchema, type PlanFormValues } from '@/lib/domain/plan/plan-form';
 import { type PlanEntry, planStartOf, savePlan } from '@/lib/domain/plan/setup';
 
+import { CountAndDaysFields } from './CountAndDaysFields';
 import { NextChangePreview } from './NextChangePreview';
 import { DaysReachField, GoalFromField } from './ReachFields';
 import { ZoneField } from './ZoneField';
@@ -114,24 +115,7 @@ export function AlignerFields({ control, opened, editing }: FieldsProps): ReactN
       <Text variant="eyebrow" level={2}>
         Your aligners
       </Text>
-      <Row wrap gap="md" align="flex-start">
-        <FormTextField
-          grow
-          control={control}
-          name="alignerCount"
-          label="Number of aligners"
-          keypad="number"
-          testID="aligner-count"
-        />
-        <FormTextField
-          grow
-          control={control}
-          name="defaultDays"
-          label="Days per aligner"
-          keypad="number"
-          testID="default-days"
-        />
-      </Row>
+      <CountAndDaysFields control={control} testIDs={{ alignerCount: 'aligner-count', defaultDays: 'default-days' }} />
       {editing ? (
         typed.defaultDays !== opened.defaultDays && <DaysReachField control={control} />
       ) : (

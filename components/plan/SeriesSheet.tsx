@@ -21,6 +21,7 @@ import {
 import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
 import { SERIES_NAMES, type Treatment, type TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
+import { CountAndDaysFields } from './CountAndDaysFields';
 import { DaysReachField, GoalFromField } from './ReachFields';
 import { useUndoableSave } from './useUndoableSave';
 
@@ -99,24 +100,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
     <Sheet title={series?.name ?? 'What comes next'} dirty={isDirty} onClose={onClose} footer={footer}>
       <FormChoices control={control} name="kind" label="Kind" hideLabel options={KINDS} onChosen={suggestGoal} />
       {kind === 'aligners' && (
-        <Row wrap gap="md" align="flex-start">
-          <FormTextField
-            grow
-            control={control}
-            name="alignerCount"
-            label="Number of aligners"
-            keypad="number"
-            testID="series-count"
-          />
-          <FormTextField
-            grow
-            control={control}
-            name="defaultDays"
-            label="Days per aligner"
-            keypad="number"
-            testID="series-days"
-          />
-        </Row>
+        <CountAndDaysFields control={control} testIDs={{ alignerCount: 'series-count', defaultDays: 'series-days' }} />
       )}
       {isRevising && kind === 'aligners' && days !== opened.defaultDays && <DaysReachField control={control} />}
       <Row wrap gap="md" align="flex-start">
