@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { useTable } from '@/hooks/useRecords';
+import { useAllRecords } from '@/hooks/useRepair';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { WearState } from '@/lib/domain/wear/history';
@@ -24,7 +24,8 @@ const QUICK_UNDO = 2 * MINUTE;
 export function SinceLine({ view, state }: { view: WearView; state: WearState }): ReactNode {
   const conventions = useConventions();
   const [isRepairing, setRepairing] = useState(false);
-  const tap = lastTap({ history: view.history, WearEvent: useTable('WearEvent') });
+  const records = useAllRecords();
+  const tap = records ? lastTap(records) : null;
   const isJustTapped = tap !== null && Math.abs(view.now - tap.madeAt) < QUICK_UNDO;
   const first = isJustTapped ? tap.side : 'in';
   // After a repair the undo bar takes back all of it, and a second Undo here would take back only a part.

@@ -195,7 +195,8 @@ export class RecordStore {
   private withoutDraftLayer(drafted: Records): Records {
     if (drafted === this.current.records) return drafted;
     const tables = Object.entries(drafted).map(([name, value]) => {
-      const isNewTable = name !== 'history' && value !== this.current.records[name as keyof Records];
+      const isNewTable =
+        name !== 'history' && name !== 'events' && value !== this.current.records[name as keyof Records];
       return [name, isNewTable ? this.savedTable(name) : value];
     });
     return Object.fromEntries(tables);

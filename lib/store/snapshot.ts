@@ -1,5 +1,6 @@
-import { ENTITIES, type Row } from '@/lib/domain/records/entities';
+import { ENTITIES, type Entity, type Row } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
+import { NO_EVENTS, reviseEventLog } from '@/lib/domain/wear/event-log';
 import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
 
 import type { RecordMap, Shards } from './shards';
@@ -34,11 +35,16 @@ export function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unkno
 export function snapshotOf(shards: Shards, userId: string): Records {
   const tables = [...ENTITIES, 'Local' as const].map((entity) => [entity, tableOver(shards.table(entity))]);
   const records = { ...Object.fromEntries(tables), userId } as Records;
-  return { ...records, history: buildHistory(records.WearSession.rows()) };
+  const events = reviseEventLog(NO_EVENTS, [], records.WearEvent.rows());
+  return { ...records, history: buildHistory(records.WearSession.rows()), events };
 }
 
-function liveSessions(records: (StoredRecord | undefined)[]): Row<'WearSession'>[] {
-  return records.filter((record) => record?.entity === 'WearSession' && isShown(record)) as Row<'WearSession'>[];
+function removedAndAdded<E extends Entity>(entity: E, changed: Replacement[]): [Row<E>[], Row<E>[]] {
+  const live = (side: keyof Replacement): Row<E>[] =>
+    changed
+      .map((each) => each[side])
+      .filter((record) => record?.entity === entity && isShown(record)) as unknown as Row<E>[];
+  return [live('before'), live('after')];
 }
 
 /** Gives a new table for each entity whose content changed, and keeps the others, so screens redraw only for their own. */
@@ -52,11 +58,10 @@ export function revisedSnapshot(
   const entities = new Set(changed.map(({ after }) => after.entity));
   const tables = Object.fromEntries([...entities].map((entity) => [entity, tableOf(entity)]));
   const history = entities.has('WearSession')
-    ? reviseHistory(
-        records.history,
-        liveSessions(changed.map(({ before }) => before)),
-        liveSessions(changed.map(({ after }) => after)),
-      )
+    ? reviseHistory(records.history, ...removedAndAdded('WearSession', changed))
     : records.history;
-  return { ...records, ...tables, history };
+  const events = entities.has('WearEvent')
+    ? reviseEventLog(records.events, ...removedAndAdded('WearEvent', changed))
+    : records.events;
+  return { ...records, ...tables, history, events };
 }

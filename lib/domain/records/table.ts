@@ -1,3 +1,4 @@
+import type { EventLog } from '../wear/event-log';
 import type { WearHistory } from '../wear/history';
 import type { Entity, Row } from './entities';
 
@@ -14,4 +15,5 @@ export type Records = { readonly [E in Entity]: Table<E> } & {
   readonly Local: { get(name: string): { data: { value: unknown } } | undefined };
   readonly userId: string;
   readonly history: WearHistory;
+  readonly events: EventLog;
 };

@@ -49,8 +49,10 @@ function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[]): Change[] {
   }
   const opened = replaced.find((session) => session.id === id);
   if (pieces.some(({ from, to }) => from <= at && at < to)) {
-    // If an Out from another device cuts the joined session, the wear goes on from this In.
-    return opened && !isKept(opened) ? [eventChange(id, { ...data, spare: true })] : [];
+    if (!opened || isKept(opened)) return [];
+    // If an Out from another device cuts the joined session, the wear goes on from where this one began.
+    const corrected = opened.start < at && { atUtc: opened.data.startUtc, madeAt: toIso(tap.madeAt) };
+    return [eventChange(id, { ...data, ...corrected, spare: true })];
   }
   return opened || (data.spare && replaced.some(({ start, end }) => start <= at && at <= end)) ? [overrule(tap)] : [];
 }

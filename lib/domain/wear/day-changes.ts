@@ -1,5 +1,6 @@
 import type { Occasion } from '../records/context';
 import type { Change } from '../records/entities';
+import { dateField } from '../records/fields';
 import type { Records } from '../records/table';
 import { addDays, type LocalDate } from '../time/dates';
 import { formatDuration } from '../time/format';
@@ -28,7 +29,7 @@ export function dayChanges(
 ): DayChange[] {
   const [before, after] = [records, withChanges(records, changes)].map((each) => wearViewOf(each, now, deviceZone));
   const [earliest] = changes.flatMap((change) => datesIn(records, change)).sort();
-  if (!before || !after || !earliest) return [];
+  if (!before || !after || !earliest || !dateField.safeParse(earliest).success) return [];
   // Those dates are in UTC, and a day or night in another zone can lie up to two dates off.
   const [first, last] = [addDays(earliest, -2), addDays(before.today, 2)];
   const totals = dayTotals(before, first, last);

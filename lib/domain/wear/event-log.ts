@@ -1,42 +1,47 @@
-// The WearEvents in order of time. It is revised with each write, so a tap costs the same on any history.
+// The WearEvents, filed by month. It is revised with each write, so a tap costs the same on any history.
 import type { Row } from '../records/entities';
 import { type Instant, toIso } from '../time/units';
-import { firstIndexWhere } from './search';
 
 export type EventRow = Pick<Row<'WearEvent'>, 'id' | 'data'>;
 
-export interface EventLog {
-  readonly placed: readonly EventRow[];
-  /** Kept apart, as their times mean nothing. */
-  readonly setAside: readonly EventRow[];
-}
+/** By `YYYY-MM` in UTC. Taps that were set aside are filed apart, as their times mean nothing. */
+export type EventLog = ReadonlyMap<string, readonly EventRow[]>;
 
-export const NO_EVENTS: EventLog = { placed: [], setAside: [] };
+export const NO_EVENTS: EventLog = new Map();
+
+/** It comes before every month. */
+const SET_ASIDE = '';
+
+const fileOf = ({ data }: EventRow): string => (data.kind === 'set-aside' ? SET_ASIDE : data.atUtc.slice(0, 7));
 
 /** Ties go by id, so that every device has the same order. */
 function inOrder(a: EventRow, b: EventRow): number {
   return a.data.atUtc < b.data.atUtc || (a.data.atUtc === b.data.atUtc && a.id < b.id) ? -1 : 1;
 }
 
-function revised(rows: readonly EventRow[], removed: EventRow[], added: EventRow[]): readonly EventRow[] {
-  if (removed.length + added.length === 0) return rows;
-  const earliest = removed.concat(added).reduce((first, row) => (inOrder(row, first) < 0 ? row : first));
-  const cut = firstIndexWhere(rows, ({ data }) => data.atUtc >= earliest.data.atUtc);
-  const removedIds = new Set(removed.map(({ id }) => id));
-  const kept = rows.slice(cut).filter(({ id }) => !removedIds.has(id));
-  return rows.slice(0, cut).concat(kept.concat(added).sort(inOrder));
-}
-
 export function reviseEventLog(log: EventLog, removed: readonly EventRow[], added: readonly EventRow[]): EventLog {
-  const isSetAside = ({ data }: EventRow): boolean => data.kind === 'set-aside';
-  const isPlaced = (row: EventRow): boolean => !isSetAside(row);
-  return {
-    placed: revised(log.placed, removed.filter(isPlaced), added.filter(isPlaced)),
-    setAside: revised(log.setAside, removed.filter(isSetAside), added.filter(isSetAside)),
+  const removedIds = new Set(removed.map(({ id }) => id));
+  const revised = new Map<string, EventRow[]>();
+  const open = (file: string): EventRow[] => {
+    if (!revised.has(file)) revised.set(file, log.get(file)?.filter(({ id }) => !removedIds.has(id)) ?? []);
+    return revised.get(file)!;
   };
+  for (const row of removed) open(fileOf(row));
+  for (const row of added) open(fileOf(row)).push(row);
+  return new Map([...log, ...revised]);
 }
 
-export function eventsSince({ placed }: EventLog, since: Instant): EventRow[] {
+/** In order of time, without those that were set aside. */
+export function eventsSince(log: EventLog, since: Instant): EventRow[] {
   const sinceUtc = toIso(Math.max(0, since));
-  return placed.slice(firstIndexWhere(placed, ({ data }) => data.atUtc >= sinceUtc));
+  const firstMonth = sinceUtc.slice(0, 7);
+  const found: EventRow[] = [];
+  log.forEach((rows, month) => {
+    if (month >= firstMonth) for (const row of rows) if (row.data.atUtc >= sinceUtc) found.push(row);
+  });
+  return found.sort(inOrder);
+}
+
+export function eventsSetAside(log: EventLog): EventRow[] {
+  return [...(log.get(SET_ASIDE) ?? [])].sort(inOrder);
 }

@@ -1,7 +1,8 @@
 import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { Side, TapEvent, WearEvent, WearSession } from '../records/wear';
-import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
+import { fromIso, type Instant, MINUTE } from '../time/units';
+import { eventsSince } from './event-log';
 
 /** Two devices' clocks may differ by this much without either being wrong. */
 export const CLOCK_SLACK = 5 * MINUTE;
@@ -15,35 +16,20 @@ export interface Tap {
   data: TapEvent;
 }
 
-type Timed = { id: string | null; at: Instant };
-
-/** By time. Ties go by id, and those with none last, so that every device has the same order. */
-export const inOrder = (a: Timed, b: Timed): number => a.at - b.at || ((a.id ?? '~') < (b.id ?? '~') ? -1 : 1);
-
 /** In order of time, from `since` on. */
-export function tapsSince({ WearEvent: events }: Pick<Records, 'WearEvent'>, since: Instant): Tap[] {
-  const sinceUtc = toIso(Math.max(0, since));
-  const taps: Tap[] = [];
-  for (const { id, data } of events.rows()) {
-    if (data.atUtc >= sinceUtc && (data.kind === 'in' || data.kind === 'out')) {
-      taps.push({ id, side: data.kind, at: fromIso(data.atUtc), madeAt: fromIso(data.madeAt ?? data.atUtc), data });
-    }
-  }
-  return taps.sort(inOrder);
+export function tapsSince({ events }: Pick<Records, 'events'>, since: Instant): Tap[] {
+  return eventsSince(events, since).flatMap(({ id, data }) => {
+    if (data.kind !== 'in' && data.kind !== 'out') return [];
+    const at = fromIso(data.atUtc);
+    return { id, side: data.kind, at, madeAt: data.madeAt ? fromIso(data.madeAt) : at, data };
+  });
 }
 
-/** Every press of a button from `since` on, in order, also those that no longer count. */
-export function pressesSince(
-  records: Pick<Records, 'WearEvent'>,
-  since: Instant,
-): { kind: WearEvent['kind']; at: Instant }[] {
-  const sinceUtc = toIso(since);
-  return records.WearEvent.rows()
-    .filter(
-      ({ data }) => data.atUtc >= sinceUtc && data.kind !== 'edit' && !('source' in data && data.source === 'manual'),
-    )
-    .map(({ id, data }) => ({ id, kind: data.kind, at: fromIso(data.atUtc) }))
-    .sort(inOrder);
+/** Every press of a button from `since` on, in order, also those that were overruled. */
+export function pressesSince({ events }: Pick<Records, 'events'>, since: Instant): { kind: string; at: Instant }[] {
+  return eventsSince(events, since)
+    .filter(({ data }) => data.kind !== 'edit' && !('source' in data && data.source === 'manual'))
+    .map(({ data }) => ({ kind: data.kind, at: fromIso(data.atUtc) }));
 }
 
 /** False for an In or Out that only an edit by hand implies. */

@@ -1,7 +1,6 @@
 // The one rule that ends a session: it ends at the first Out after its start, whichever device that came from.
 import type { WearSession } from '../records/wear';
 import { fromIso, type Instant } from '../time/units';
-import { inOrder } from './events';
 import { firstIndexWhere } from './search';
 
 export interface Out {
@@ -12,13 +11,16 @@ export interface Out {
   madeAt: Instant;
 }
 
+/** Ties go by id, and those with none last, so that every device has the same order. */
+export const byTime = (a: Out, b: Out): number => a.at - b.at || ((a.id ?? '~') < (b.id ?? '~') ? -1 : 1);
+
 /** The Outs that ended these sessions, in order. */
 export function outsEnding(sessions: readonly { data: WearSession }[]): Out[] {
   const outs = sessions.flatMap(({ data: { source, endUtc, typedEndUtc, outEventId } }): Out[] => {
     if (source !== 'toggle' || !endUtc || endUtc === typedEndUtc) return [];
     return [{ id: outEventId ?? null, at: fromIso(endUtc), madeAt: fromIso(endUtc) }];
   });
-  return outs.sort(inOrder);
+  return outs.sort(byTime);
 }
 
 /** The Out that ends a session, from a list in order of time. */

@@ -18,7 +18,8 @@ export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
 /** The time that the wearer would usually have spent with the aligners out. */
 export function usualOuts(forgotten: Forgotten, habits: Habits): Stretch[] {
   const { side, session, from, to, zone, parts, repeats, isRunning } = forgotten;
-  const isFromTap = side === 'in' ? from === session.start : from === session.end && !session.data.typedEndUtc;
+  const isFromTap =
+    side === 'in' ? from === session.start : from === session.end && session.data.endUtc !== session.data.typedEndUtc;
   const dates = parts.filter(({ byNight }) => !byNight).map(({ date }) => date);
   const known = repeats.map((at) => breakAround(habits, side, at, zone)).filter((gap) => gap.from > from);
   const taps = { known, beganWith: isFromTap ? side : null, endedWithOut: side === 'in' && !isRunning };

@@ -66,11 +66,17 @@ export function habitsAround(view: WearView, date: LocalDate): Habits {
     .filter(wasTappedInFull);
 
   // One real day stands for all, as an average of several would blur their breaks into ones that never happened.
-  const typicalDay = (like: LocalDate): WearDay | undefined => {
-    const sameKind = days.filter(({ byNight }) => byNight === treatmentOn(view.treatment, like).byNight);
-    const alike = sameKind.filter((day) => isWeekend(day.date) === isWeekend(like));
+  const typicalOf = (byNight: boolean, atWeekend: boolean): WearDay | undefined => {
+    const sameKind = days.filter((day) => day.byNight === byNight);
+    const alike = sameKind.filter((day) => isWeekend(day.date) === atWeekend);
     return middleOf(alike.length >= 2 ? alike : sameKind, ({ wornMs }) => -wornMs);
   };
+  const [byDay, byNight] = [false, true].map((night) => ({
+    weekday: typicalOf(night, false),
+    weekend: typicalOf(night, true),
+  }));
+  const typicalDay = (like: LocalDate): WearDay | undefined =>
+    (treatmentOn(view.treatment, like).byNight ? byNight : byDay)[isWeekend(like) ? 'weekend' : 'weekday'];
 
   return {
     areKnownFor: (like) => typicalDay(like) !== undefined,

@@ -6,8 +6,6 @@ import type { Zone } from '../time/zones';
 import { firstOut, outsEnding } from './first-out';
 import { firstIndexWhere } from './search';
 
-export { firstIndexWhere };
-
 /** A WearSession with its times read, and placed among the others. */
 export interface Session {
   readonly id: string;

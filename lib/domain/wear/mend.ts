@@ -4,8 +4,8 @@ import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { WearSession } from '../records/wear';
 import { DAY, fromIso, type Instant, toIso } from '../time/units';
-import { CLOCK_SLACK, inOrder, pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
-import { firstOut, outsEnding } from './first-out';
+import { CLOCK_SLACK, pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
+import { byTime, firstOut, outsEnding } from './first-out';
 import { firstIndexWhere } from './search';
 import { withChanges } from './with-changes';
 
@@ -50,10 +50,10 @@ function insWithinTappedBreaks(records: Records, spareIns: Tap[]): Tap[] {
   });
 }
 
-/** Mends the sessions that are open, or that a change at `disturbedAt` or later can affect. */
+/** Mends the sessions that a change at `disturbedAt` or later can affect. */
 export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted: WasDeleted): Change[] {
   const since = disturbedAt - DAY;
-  const sessions = records.history.filter(({ countedTo, data }) => countedTo >= since || !data.endUtc);
+  const sessions = records.history.slice(firstIndexWhere(records.history, ({ countedTo }) => countedTo >= since));
   const reachesBackTo = sessions.reduce(
     (earliest, { start, data }) => Math.min(earliest, data.guessFromUtc ? fromIso(data.guessFromUtc) : start, start),
     since,
@@ -61,7 +61,7 @@ export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted:
   const taps = tapsSince(records, reachesBackTo);
   const spareIns = taps.filter(({ at, data }) => data.spare && at >= since);
   const outs = taps.filter(({ side }) => side === 'out');
-  const outsAndEnds = [...outs, ...outsEnding(sessions).filter(({ id }) => !id)].sort(inOrder);
+  const outsAndEnds = [...outs, ...outsEnding(sessions).filter(({ id }) => !id)].sort(byTime);
 
   function ended(id: string, session: WearSession): WearSession {
     if (!followsTaps(records, session, wasDeleted)) return session;

@@ -54,7 +54,7 @@ export function likelyTime(view: WearView, missing: MissingTap): Instant {
 }
 
 /** The latest one that the wearer has not answered for, unless sync has supplied it since. */
-export function missingTapToAskAbout(records: Pick<Records, 'WearEvent'>, view: WearView): MissingTap | null {
+export function missingTapToAskAbout(records: Pick<Records, 'events'>, view: WearView): MissingTap | null {
   const { treatment, history, now } = view;
   const repeats = tapsSince(records, now - ASKED_FOR).filter(({ at, data }) => data.repeat && at <= now);
   const open = repeats.flatMap(({ side, at }, index): MissingTap[] => {

@@ -16,7 +16,7 @@ import { clearAhead, clockIsBehind, type MistimedTap, setAside, tapsAhead, tapsS
 /** A second tap on the same side within this time is a slip of the thumb, and not a sign of a missing one. */
 const SLIP = 2 * MINUTE;
 
-type WearRecords = Pick<Records, 'history' | 'WearEvent'>;
+type WearRecords = Pick<Records, 'history' | 'events'>;
 
 interface Press {
   id: string;

@@ -1,6 +1,7 @@
 import type { Edit } from '../records/context';
 import type { Change, Row } from '../records/entities';
 import type { Records } from '../records/table';
+import { reviseEventLog } from './event-log';
 import { reviseHistory } from './history';
 
 interface AnyRow {
@@ -28,11 +29,16 @@ export function withChanges(records: Records, changes: Change[]): Records {
     byEntity.set(change.entity, (byEntity.get(change.entity) ?? new Map()).set(change.id, change));
   }
   const tables = [...byEntity].map(([entity, changed]) => [entity, tableWith(records[entity] as AnyTable, changed)]);
-  const sessions = [...(byEntity.get('WearSession')?.values() ?? [])];
-  const removed = sessions.flatMap(({ id }) => records.WearSession.get(id) ?? []);
-  const added = sessions.filter(({ data }) => data) as Row<'WearSession'>[];
-  const history = sessions.length > 0 ? reviseHistory(records.history, removed, added) : records.history;
-  return { ...records, ...Object.fromEntries(tables), history };
+  const rowsOf = <E extends 'WearSession' | 'WearEvent'>(entity: E): [removed: Row<E>[], added: Row<E>[]] => {
+    const changed = [...(byEntity.get(entity)?.values() ?? [])];
+    const removed = changed.flatMap(({ id }) => records[entity].get(id) ?? []);
+    return [removed as Row<E>[], changed.filter(({ data }) => data) as Row<E>[]];
+  };
+  const history = byEntity.has('WearSession')
+    ? reviseHistory(records.history, ...rowsOf('WearSession'))
+    : records.history;
+  const events = reviseEventLog(records.events, ...rowsOf('WearEvent'));
+  return { ...records, ...Object.fromEntries(tables), history, events };
 }
 
 /** One edit made of several, each of which sees what the ones before it did. */

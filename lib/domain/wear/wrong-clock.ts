@@ -5,10 +5,11 @@ import type { Records } from '../records/table';
 import type { Side } from '../records/wear';
 import { fromIso, type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
+import { eventsSetAside } from './event-log';
 import { CLOCK_SLACK, eventChange, sessionChange, tapsSince } from './events';
 import { isOutMarker, type Session, sessionsWithin } from './history';
 
-type WearRecords = Pick<Records, 'history' | 'WearEvent'>;
+type WearRecords = Pick<Records, 'history' | 'events'>;
 
 export interface MistimedTap {
   /** Null for the start or end of a session that has no event. */
@@ -36,12 +37,10 @@ export function tapsAhead(records: WearRecords, now: Instant): MistimedTap[] {
   return [...taps, ...untapped].sort((a, b) => a.at - b.at);
 }
 
-export function tapsSetAside({ WearEvent }: WearRecords): MistimedTap[] {
-  return WearEvent.rows()
-    .flatMap(({ id, data }) =>
-      data.kind === 'set-aside' ? { id, side: data.side, at: fromIso(data.atUtc), zone: data.zone } : [],
-    )
-    .sort((a, b) => a.at - b.at);
+export function tapsSetAside({ events }: WearRecords): MistimedTap[] {
+  return eventsSetAside(events).flatMap(({ id, data }) =>
+    data.kind === 'set-aside' ? { id, side: data.side, at: fromIso(data.atUtc), zone: data.zone } : [],
+  );
 }
 
 /**
