@@ -27,7 +27,7 @@ test('acceptance 12: a fresh account shows every empty state and no sample data'
   await expect.poll(holdings).toEqual(['Profile']);
 
   await page.getByTestId('back').click();
-  await page.getByTestId('open-setup').click();
+  await page.getByTestId('open-setup').filter({ visible: true }).click();
   await page.getByTestId('save-plan').click();
   await expect(page.getByTestId('today-worn')).toHaveText(/^0 h 00 m/);
   await page.getByTestId('tab-stats').click();
