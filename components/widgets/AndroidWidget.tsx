@@ -10,13 +10,15 @@ import { radius, size, space } from '@/theme/tokens';
 
 import { NOTHING_TO_SHOW, type WidgetColors } from './look';
 
-/** From this width the figures go inside the ring, with the rest beside it. */
-const WIDE = 240;
-/** Below this height a narrow widget has no room for the ring. */
-const TALL = 156;
-const SMALL_RING = 36;
+/** From this width the day's wear goes beside the button. A narrower widget must be `TALL` to show it at all. */
+const WIDE = 270;
+const TALL = 148;
+/** Any narrower, and the figures need the ring's room. */
+const WIDTH_FOR_RING = 146;
+const SMALL_RING = 32;
 const LARGEST_RING = 132;
 const FILL = { width: 'match_parent', height: 'match_parent' } as const;
+const ROW = { flexDirection: 'row', alignItems: 'center' } as const;
 const CENTRED = { alignItems: 'center', justifyContent: 'center' } as const;
 
 interface PartProps {
@@ -52,7 +54,7 @@ function Figures({
   isInRing?: boolean;
 }): JSX.Element {
   return (
-    <FlexWidget style={isInRing ? { ...FILL, ...CENTRED } : { marginLeft: space.sm }}>
+    <FlexWidget style={isInRing ? { ...FILL, ...CENTRED } : undefined}>
       <Words text={worn.text} color={colors.ink} fontSize={15} strong />
       {isInRing && <Words text={worn.goal} color={colors.muted} fontSize={11} />}
       <Words text={worn.asOf} color={colors.muted} fontSize={10} />
@@ -105,27 +107,26 @@ export function AndroidWidget({ wearer, colors, width, height }: AndroidWidgetPr
   const { worn } = glance;
   const spoken = `${glance.title}. ${glance.since}. Worn ${worn.text}, ${worn.goal}, ${worn.asOf}.`;
   const isWide = width >= WIDE;
-  const across = Math.min(height - 2 * space.md, LARGEST_RING, width / 2 - space.md);
+  const isTall = height >= TALL;
+  const across = Math.min(height - 2 * space.md, LARGEST_RING);
+  const wear =
+    isWide && isTall ? (
+      <OverlapWidget style={{ width: across, height: across }}>
+        <Ring share={worn.share} across={across} colors={colors} />
+        <Figures worn={worn} colors={colors} isInRing />
+      </OverlapWidget>
+    ) : (
+      <FlexWidget style={{ ...ROW, flexGap: space.sm }}>
+        {width >= WIDTH_FOR_RING && <Ring share={worn.share} across={SMALL_RING} colors={colors} />}
+        <Figures worn={worn} colors={colors} />
+      </FlexWidget>
+    );
   return (
-    <FlexWidget
-      clickAction="OPEN_APP"
-      accessibilityLabel={spoken}
-      style={{ ...card, flexDirection: 'row', alignItems: 'center' }}
-    >
-      {isWide && (
-        <OverlapWidget style={{ width: across, height: across, marginRight: space.md }}>
-          <Ring share={worn.share} across={across} colors={colors} />
-          <Figures worn={worn} colors={colors} isInRing />
-        </OverlapWidget>
-      )}
+    <FlexWidget clickAction="OPEN_APP" accessibilityLabel={spoken} style={{ ...card, ...ROW, flexGap: space.md }}>
+      {isWide && wear}
       <FlexWidget style={{ flex: 1, height: isWide ? across : 'match_parent', justifyContent: 'space-between' }}>
         <State glance={glance} colors={colors} />
-        {!isWide && height >= TALL && (
-          <FlexWidget style={{ flexDirection: 'row', alignItems: 'center' }}>
-            <Ring share={worn.share} across={SMALL_RING} colors={colors} />
-            <Figures worn={worn} colors={colors} />
-          </FlexWidget>
-        )}
+        {!isWide && isTall && wear}
         <NextTap glance={glance} colors={colors} userId={userId} />
       </FlexWidget>
     </FlexWidget>

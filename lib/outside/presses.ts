@@ -1,4 +1,5 @@
 /** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
+import { onForeground } from '@/lib/device/lifecycle';
 import { type Press, pressEdit, sideOf } from '@/lib/domain/outside/press';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
@@ -7,7 +8,7 @@ import { serialQueue } from '@/lib/domain/serial-queue';
 import { wearState } from '@/lib/domain/wear/history';
 import { undoable } from '@/lib/domain/wear/undo';
 import { useTracker } from '@/lib/store/state';
-import { resumeSession } from '@/lib/sync/signed-in';
+import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { setWaitingPresses, waitingPresses } from './waiting';
 
@@ -31,6 +32,13 @@ const NO_STORAGE = { advice: 'Free some storage and open Aligner Tracker, and it
 
 const inTurn = serialQueue();
 
+/** A device that has only just signed in must pull before it knows the plan, or which side the aligners are on. */
+export async function openRecords(): Promise<void> {
+  await resumeSession();
+  const { account } = useTracker.getState();
+  if (account && !account.sync.pulledOnce && !planOf(account.records)) await syncNow();
+}
+
 async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
   const { phase, account } = useTracker.getState();
   if (!account) return phase === 'signed-out' ? SIGNED_OUT : NO_STORAGE;
@@ -48,7 +56,7 @@ async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
 
 export function savePress(press: Press): Promise<SavedPress | UnsavedPress> {
   return inTurn(async () => {
-    await resumeSession();
+    await openRecords();
     const outcome = await trySaving(press);
     if ('isKept' in outcome && outcome.isKept) await setWaitingPresses([...(await waitingPresses()), press]);
     return outcome;
@@ -66,4 +74,15 @@ export function saveWaitingPresses(): Promise<void> {
     }
     if (left.length < presses.length) await setWaitingPresses(left);
   });
+}
+
+/** Tries them when the records open or gain a plan. Not at each change: a failed write reloads them, which would never end. */
+export function retryWaitingPresses(): void {
+  let tried = 'starting';
+  useTracker.subscribe(({ phase, account }) => {
+    const readiness = account && planOf(account.records) ? 'planned' : phase;
+    if (readiness !== tried) void saveWaitingPresses();
+    tried = readiness;
+  });
+  onForeground(saveWaitingPresses);
 }

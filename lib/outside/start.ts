@@ -2,18 +2,15 @@
 import { settleAlerts } from '@/lib/alerts/scheduler';
 import { useTappedRoute } from '@/lib/alerts/tapped';
 import { onIconShortcut } from '@/lib/device/icon-shortcuts';
-import { isInForeground, onForeground } from '@/lib/device/lifecycle';
+import { isInForeground } from '@/lib/device/lifecycle';
 import { tapLinks } from '@/lib/device/links';
 import type { FollowedLink } from '@/lib/device/links-types';
 import { notifications } from '@/lib/device/notifications';
 import type { AlertEvent } from '@/lib/device/notifications-types';
 import type { Press } from '@/lib/domain/outside/press';
-import { planOf } from '@/lib/domain/records/settings';
-import { useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
-import { savePress, saveWaitingPresses } from './presses';
+import { openRecords, retryWaitingPresses, savePress, saveWaitingPresses } from './presses';
 import { reportByNotification, reportOnScreen, usePressReport } from './reports';
 import { type PhoneWidgets, runWidgets } from './widgets';
 
@@ -46,7 +43,10 @@ async function pressButton(press: Press): Promise<void> {
 
 /** A link has opened the app, so it leads to Today, which says what was recorded. */
 export async function followLink({ action, at, isForeign }: FollowedLink): Promise<void> {
-  if (isForeign) return usePressReport.setState({ kind: 'foreign-link', action }, true);
+  if (isForeign) {
+    await openRecords();
+    return usePressReport.setState({ kind: 'foreign-link', action }, true);
+  }
   const press = { action, at };
   const outcome = await savePress(press);
   if ('undo' in outcome) useTappedRoute.setState('/', true);
@@ -63,9 +63,7 @@ export function startOutsideTaps(widgets: PhoneWidgets | null): void {
   notifications.listen(handleAlertEvent);
   tapLinks.listen(followLink);
   onIconShortcut(followLink);
-  // Not at each change of the records: a failed write reloads them, and would be tried again without end.
-  whenChanged(({ phase, account }) => [phase, Boolean(account && planOf(account.records))], saveWaitingPresses);
-  onForeground(saveWaitingPresses);
+  retryWaitingPresses();
   if (!widgets) return;
   settleWidgets = runWidgets(widgets);
   widgets.listen?.((press) => (press ? pressButton(press) : catchUp()));

@@ -1,5 +1,6 @@
 import { expect, expectAccessible, mailTo, screenshot, test } from './support';
 import { tap, typeSetting } from './support/alerts';
+import { watchNotifications } from './support/notifications';
 
 test.use({ permissions: ['notifications'] });
 
@@ -57,4 +58,25 @@ test('email is switched on by a code, and an overrun is then mailed', async ({ a
   await expect
     .poll(async () => (await subjects()).slice(1), { timeout: 30_000 })
     .toEqual(['Are your aligners back in?']);
+});
+
+test.describe('with night retainers', () => {
+  test.use({ now: '2026-06-11T11:00:00Z', plan: { startDate: '2025-06-01' }, permissions: ['notifications'] });
+
+  test('a bedtime reminder comes at the chosen time, in place of the overrun alert', async ({ app, page, account }) => {
+    const made = await watchNotifications(app.context);
+    const nights = { kind: 'night-retainer', startDate: '2026-06-01', dailyGoalMin: 480 };
+    await account.seed([{ entity: 'Series', id: crypto.randomUUID(), data: nights }]);
+    await app.open('/out');
+    await expect(page.getByTestId('wear-out')).toBeChecked();
+    await expect(page.getByTestId('out-card')).toHaveCount(0);
+    await app.open('/more/reminders');
+    await page.getByTestId('bedtime').click();
+    await page.getByTestId('setting-time').fill('23:15');
+    await page.getByTestId('save-setting').click();
+    await expect(page.getByTestId('bedtime')).toContainText('23:15');
+    await screenshot(page, 'alerts-bedtime');
+    await page.clock.fastForward('11:16:00');
+    await expect.poll(() => made.map(({ title }) => title)).toEqual(['Time for your retainers']);
+  });
 });

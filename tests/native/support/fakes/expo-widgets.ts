@@ -8,6 +8,7 @@ const STUBS = {
   react: 'react',
   'react/jsx-runtime': 'jsx-runtime',
   'react-native': 'react-native',
+  'react-native/Libraries/Components/TextInput/TextInputState': 'react-native',
 };
 /** In a release, the extension draws nothing for any other view, and for the children of any other. */
 const CONTAINERS = ['HStackView', 'VStackView', 'ZStackView', 'LinkView', 'TextView'];
