@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, type ErrorBoundaryProps, SplashScreen, ThemePr
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
+import { Platform } from 'react-native';
 
 import { PressReporter } from '@/components/alerts/PressReporter';
 import { Gate } from '@/components/shell/Gate';
@@ -76,7 +77,8 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
         title="Something went wrong"
         message="Everything that you saved is safe."
         detail={error.message}
-        onRetry={retry}
+        // A route that a browser failed to fetch stays failed until the page is loaded again.
+        onRetry={Platform.OS === 'web' ? () => location.reload() : retry}
       />
     </SystemTheme>
   );

@@ -31,6 +31,8 @@ export interface TitleBlockProps {
   /** Replaces what the back button does, to ask first or to step back within the screen. */
   onBack?(): void;
   trailing?: ReactNode;
+  /** Sits beside the eyebrow. For a status whose words could crowd the title. */
+  badge?: ReactNode;
   /** The browser tab's title, where the heading would make a poor one. */
   pageTitle?: string;
   /** For a heading that is a sentence: smaller, and on a line of its own under the eyebrow and `trailing`. */
@@ -70,6 +72,7 @@ export function TitleBlock({
   back,
   onBack,
   trailing,
+  badge,
   pageTitle = title,
   sentence,
 }: TitleBlockProps): ReactNode {
@@ -83,9 +86,12 @@ export function TitleBlock({
       {leave ? <IconButton icon="chevron-left" label="Back" variant="tile" onPress={leave} testID="back" /> : null}
       <Stack gap="none" grow>
         {eyebrow ? (
-          <Text variant="eyebrow" maxFontSizeMultiplier={EYEBROW_SCALE}>
-            {eyebrow}
-          </Text>
+          <Row>
+            <Text variant="eyebrow" grow maxFontSizeMultiplier={EYEBROW_SCALE}>
+              {eyebrow}
+            </Text>
+            {badge}
+          </Row>
         ) : null}
         <Text variant={leave ? 'title' : 'display'} level={1} style={narrow && leave && styles.narrow}>
           {title}
