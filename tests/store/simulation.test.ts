@@ -22,11 +22,15 @@ const DAYS_LIVED = 21;
 const CLOCK_ERROR = 90_000;
 
 const mendsDue = (phone) => mendSessions(phone.records, 0, () => false);
+const runOnce = (jobs) => () => Promise.all(jobs.splice(0).map((job) => job()));
 const shownOn = (phone) => wearState(phone.records.history);
 
 /** Three phones with skewed clocks, spoilt requests and restarts in the middle of a write. */
 async function unreliablePhones(t, random, skews) {
-  const home = await household(t, 3, { newId: random.id });
+  // The runner keeps each test's hooks to the end, and a thousand servers would not fit in memory.
+  const cleanUps = [];
+  t.after(runOnce(cleanUps));
+  const home = await household({ after: (cleanUp) => cleanUps.push(cleanUp) }, 3, { newId: random.id });
   for (const phone of home.phones) {
     Object.assign(phone, { skew: random.pick(skews), offlineUntil: 0, network: async () => random.pick(FATES) });
   }

@@ -83,8 +83,11 @@ function longOut(records: Records, view: WearView, { start, end, before, after }
   return lengthOf(forgotten.parts) >= shortest ? [forgotten] : [];
 }
 
-function repeatsIn(records: Records, { from, to }: Stretch): Instant[] {
-  return tapsSince(records, from + CLOCK_SLACK).flatMap(({ at, data }) => (data.repeat && at < to ? at : []));
+function repeatsIn(records: Records, { side, from, to }: Forgotten): Instant[] {
+  // An In within a session may instead be what is left of a break that the wearer closed.
+  return tapsSince(records, from + CLOCK_SLACK)
+    .filter((tap) => tap.at < to && tap.side === side && (side === 'out' || tap.data.repeat))
+    .map(({ at }) => at);
 }
 
 /** Every forgotten stretch that the wearer has not answered for and that touches these dates, in order. */

@@ -4,6 +4,7 @@ import type { WearSession } from '../records/wear';
 import { fromIso, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { firstOut, outsEnding } from './first-out';
+import { mergeSorted } from './merge-sort';
 import { firstIndexWhere } from './search';
 
 /** A WearSession with its times read, and placed among the others. */
@@ -42,7 +43,7 @@ function endOpenSessions(drafts: Draft[]): void {
 }
 
 export function buildHistory(rows: readonly SessionRow[]): WearHistory {
-  const drafts = rows.map(draftOf).sort((a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+  const drafts = mergeSorted(rows.map(draftOf), (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
   endOpenSessions(drafts);
   let reach = -Infinity;
   for (const draft of drafts) {
