@@ -56,7 +56,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
   const column = useScreenColumn();
   const [measured, setMeasured] = useState<string[] | null>(null);
   const linesInView = measured ?? firstScreenOf(lines, window);
-  // The list refuses a new one once it has mounted.
+  // FlatList throws if this array changes after it has mounted.
   const [watchers] = useState<ViewabilityConfigCallbackPairs>([
     {
       viewabilityConfig: { itemVisiblePercentThreshold: 0 },

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
 import { useAddressOf } from '@/lib/device/picture';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
+import { CROP_FROM_TOP_PERCENT } from '@/lib/domain/photos/size';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
 
@@ -50,6 +51,7 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
         // Any other policy would let the decrypted picture outlive this view.
         cachePolicy="none"
         contentFit={fit}
+        contentPosition={fit === 'cover' ? { left: '50%', top: `${CROP_FROM_TOP_PERCENT}%` } : 'center'}
         accessibilityLabel={photo.name}
         draggable={false}
         style={[StyleSheet.absoluteFill, hidden && styles.hidden]}

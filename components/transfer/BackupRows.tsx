@@ -44,6 +44,25 @@ export function BackupRows(): ReactNode {
   const made = lastMade && `. Last made ${formatNearDate(dateAt(lastMade, zone), today, conventions)}`;
   return (
     <>
+      {problem && <Banner tone="danger" title="No backup was made" message={problem} onDismiss={cancel} />}
+      {passphrase && (
+        <Banner
+          tone="warning"
+          title="Your photos need a passphrase first"
+          message="Without one, they could not be opened from a backup. Add it, then make the backup."
+          actions={[{ label: 'Add passphrase', onPress: () => setPassphrase('asking') }]}
+          testID="backup-needs-passphrase"
+        />
+      )}
+      {photosLeftOut > 0 && (
+        <Banner
+          tone="warning"
+          title={`${countOf(photosLeftOut, 'photo is', 'photos are')} not in that backup`}
+          message="A photo that is not on this device must be downloaded first, and that failed. Everything else is in it."
+          onDismiss={() => setPhotosLeftOut(0)}
+          testID="backup-incomplete"
+        />
+      )}
       {progress === null ? (
         <ListGroup title="Backup">
           <ListRow
@@ -66,25 +85,6 @@ export function BackupRows(): ReactNode {
           <WorkProgress label="Making your backup" done={progress} />
           <Button variant="secondary" label="Cancel" onPress={cancel} testID="cancel-work" />
         </Card>
-      )}
-      {problem && <Banner tone="danger" title="No backup was made" message={problem} onDismiss={cancel} />}
-      {passphrase && (
-        <Banner
-          tone="warning"
-          title="Your photos need a passphrase first"
-          message="Without one, they could not be opened from a backup. Add it, then make the backup."
-          actions={[{ label: 'Add passphrase', onPress: () => setPassphrase('asking') }]}
-          testID="backup-needs-passphrase"
-        />
-      )}
-      {photosLeftOut > 0 && (
-        <Banner
-          tone="warning"
-          title={`${countOf(photosLeftOut, 'photo is', 'photos are')} not in that backup`}
-          message="A photo that is not on this device must be downloaded first, and that failed. Everything else is in it."
-          onDismiss={() => setPhotosLeftOut(0)}
-          testID="backup-incomplete"
-        />
       )}
       {passphrase === 'asking' && <PassphraseSheet onClose={() => setPassphrase(null)} />}
       {restore.sheet}

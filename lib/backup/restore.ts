@@ -30,7 +30,8 @@ export async function restoreBackup(
     // After a merge, a photo without a record is one that the wearer has deleted since the backup.
     for (const id of lacking) if (!store.snapshot.records.Photo.get(id)) await photoFiles.remove(userId, id);
   }
-  await store
-    .perform((records) => [LAST_BACKUP.set(LAST_BACKUP.read(records) ?? backup.madeAt)], 'app')
-    .catch(() => undefined);
+  // On a new phone, the file that holds everything is the last backup, so the wearer is not asked for one at once.
+  const { records } = store.snapshot;
+  if (LAST_BACKUP.read(records) === null && records.Photo.rows().length === backup.photoIds.length)
+    await store.perform(() => [LAST_BACKUP.set(backup.madeAt)], 'app').catch(() => undefined);
 }

@@ -20,8 +20,11 @@ export const photoFiles: PhotoFiles = {
 
   read: async (userId, id) => (await withDatabase((database) => database.get(FILES, [userId, id]))) ?? null,
 
-  // A copy, since a view would be stored with the whole buffer behind it.
-  write: async (userId, id, bytes) => void (await withDatabase((db) => db.put(FILES, bytes.slice(), [userId, id]))),
+  async write(userId, id, bytes) {
+    // A view of part of a buffer would be stored with all of that buffer.
+    const exact = bytes.length === bytes.buffer.byteLength ? bytes : bytes.slice();
+    await withDatabase((database) => database.put(FILES, exact, [userId, id]));
+  },
 
   remove: (userId, id) => withDatabase((database) => database.delete(FILES, [userId, id])),
   removeAll: (userId) => withDatabase((database) => database.delete(FILES, allOf(userId))),

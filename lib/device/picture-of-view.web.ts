@@ -1,6 +1,7 @@
 import type { View } from 'react-native';
 
 import { PHOTO_EDGE } from '@/lib/domain/photos/limits';
+import { CROP_FROM_TOP_PERCENT } from '@/lib/domain/photos/size';
 
 import { drawJpeg } from './canvas-jpeg';
 
@@ -14,14 +15,15 @@ export function jpegOfView(view: View): Promise<Uint8Array> {
     context.translate(-whole.x, -whole.y);
     for (const image of Array.from(element.querySelectorAll('img'))) {
       const { x, y, width, height } = image.getBoundingClientRect();
-      const fit = getComputedStyle(image).objectFit === 'cover' ? Math.max : Math.min;
-      const zoom = fit(width / image.naturalWidth, height / image.naturalHeight);
+      const isCropped = getComputedStyle(image).objectFit === 'cover';
+      const zoom = (isCropped ? Math.max : Math.min)(width / image.naturalWidth, height / image.naturalHeight);
       const [drawnWidth, drawnHeight] = [image.naturalWidth * zoom, image.naturalHeight * zoom];
+      const top = y + (height - drawnHeight) * (isCropped ? CROP_FROM_TOP_PERCENT / 100 : 0.5);
       context.save();
       context.beginPath();
       context.rect(x, y, width, height);
       context.clip();
-      context.drawImage(image, x + (width - drawnWidth) / 2, y + (height - drawnHeight) / 2, drawnWidth, drawnHeight);
+      context.drawImage(image, x + (width - drawnWidth) / 2, top, drawnWidth, drawnHeight);
       context.restore();
     }
   });

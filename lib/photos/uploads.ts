@@ -23,7 +23,7 @@ export async function photosToUpload(store: RecordStore): Promise<string[]> {
   return notUploaded(store.snapshot.records, held, store.snapshot.sync.epoch);
 }
 
-/** Only a tombstone counts. A record that is merely missing may be on its way, or in a damaged shard. */
+/** Removes the bytes of photos that have a tombstone. A record that is merely missing may be on its way, or in a damaged shard. */
 export async function removeDeletedPhotos(store: RecordStore): Promise<void> {
   const { userId } = store.snapshot.records;
   const held = await photoFiles.ids(userId);
@@ -38,7 +38,7 @@ export async function removeDeletedPhotos(store: RecordStore): Promise<void> {
   for (const id of deleted) await photoFiles.remove(userId, id);
 }
 
-/** Bytes follow their record, so the server never holds any that no tombstone could reach. */
+/** A photo's bytes are sent only after its record, since deleting the record is what deletes them on the server. */
 function isReady({ snapshot: { records, pending, sync } }: RecordStore, id: string): boolean {
   return sync.epoch !== null && Boolean(records.Photo.get(id)) && !pending.some((record) => record.id === id);
 }

@@ -81,7 +81,7 @@ async function open<Plain>(store: RecordStore, keyring: Keyring, photo: PhotoRow
   const fromServer = await decrypt(fetched);
   if (!fromServer) throw new PhotoUnavailable('damaged');
 
-  // The mark goes first, or the copy would be sent straight back. A full device still shows the photo.
+  // It is marked as uploaded before it is stored, or it would be sent straight back. A full device still shows it.
   await store
     .perform(() => [uploadedIn(id).set(sync.epoch)], 'app')
     .then(() => store.snapshot.records.Photo.get(id) && photoFiles.write(records.userId, id, fetched))

@@ -4,7 +4,7 @@ const MB = 1024 * 1024;
 export const PHOTO_EDGE = 1440;
 export const JPEG_QUALITY = 0.82;
 
-/** The photos of one import are all held in memory until they are encrypted. */
+/** The picker copies all the photos of one import to the cache, and any that cannot be saved wait in memory. */
 export const MAX_IMPORT = 50;
 
 export const MAX_MEDIA_BYTES = 15 * MB;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { base64Field, idField, instantField, wholeNumberField, zoneField } from './fields';
+import { base64Field, choiceField, idField, instantField, wholeNumberField, zoneField } from './fields';
 import { alignerNumberField } from './plan';
 
 export const UPLOAD_STATES = ['local', 'uploading', 'synced', 'failed'] as const;
@@ -12,7 +12,7 @@ export const photoSchema = z.object({
   /** The Series that `stageNumber` counts in. Missing for the Plan. */
   seriesId: idField.nullish(),
   /** A photo filed by its date follows later corrections to the treatment, so readers work out its place afresh. */
-  filed: z.enum(['by-date', 'by-hand', 'as-before']).nullish(),
+  filed: choiceField(['by-date', 'by-hand', 'as-before']).nullish(),
   takenAt: instantField,
   takenTz: zoneField.nullish(),
   mediaKey: idField,
@@ -22,7 +22,7 @@ export const photoSchema = z.object({
   /** The PhotoKey that encrypted it. */
   keyId: idField.nullish(),
   /** Each device follows its own uploads, so a change of state is never an edit. */
-  uploadState: z.enum(UPLOAD_STATES).nullish(),
+  uploadState: choiceField(UPLOAD_STATES).nullish(),
 });
 
 /** A photo key, wrapped under a key that Argon2id derives from the recovery passphrase. */
