@@ -8,16 +8,16 @@ import { STORAGE_KEYS } from './keys';
 import { latestMomentOf } from './recent';
 import { inShards, isArchived, type ShardContents, Shards } from './shards';
 import type { Replacement } from './snapshot';
-import { packShard, STORE_FORMAT, type StoredRecord, unpackShard } from './stored-record';
+import { packShard, STORE_FORMAT, type StoredRecord, storedText, unpackShard } from './stored-record';
 
 const REMEMBERED_WRITES = 32;
 /** Few enough that a tap or a frame gets its turn between two reads. */
 const SHARDS_PER_READ = 8;
 
-/** Shard -1 first. Null stands for a damaged one. */
+/** The archived shards alone, as they were at that revision. */
 export interface Archive {
   revision: number;
-  shards: (StoredRecord[] | null)[];
+  shards: Shards;
 }
 
 export class Repository {
@@ -68,15 +68,20 @@ export class Repository {
 
   /** Changes nothing, so it may run beside writes. `addArchive` takes the result. */
   async readArchive({ shardCount, revision } = this.header.archive): Promise<Archive> {
-    const keys = Array.from({ length: shardCount }, (_, index) => this.shardKey(-1 - index));
-    const shards: Archive['shards'] = [];
-    for (let from = 0; from < shardCount; from += SHARDS_PER_READ)
-      shards.push(...(await this.storage.read(keys.slice(from, from + SHARDS_PER_READ))).map(unpackShard));
+    const unread = Array.from({ length: shardCount }, (_, index) => -1 - index);
+    const shards = new Shards();
+    while (unread.length > 0) {
+      const numbers = unread.splice(0, SHARDS_PER_READ);
+      const texts = await this.storage.read(numbers.map(this.shardKey));
+      numbers.forEach((number, index) => shards.adopt(number, unpackShard(texts[index])));
+    }
     return { revision, shards };
   }
 
   async addArchive(read: Archive): Promise<void> {
-    this.adoptArchive(read.revision === this.header.archive.revision ? read : await this.readArchive());
+    const { shards } = read.revision === this.header.archive.revision ? read : await this.readArchive();
+    shards.adoptRecentOf(this.shards);
+    this.hold(shards, true);
   }
 
   /** False when another tab has written since the last refresh; nothing is saved then. */
@@ -109,7 +114,7 @@ export class Repository {
       // Other tabs cannot follow this shard by shard, and so load afresh.
       header.written = [];
     }
-    const text = JSON.stringify(header);
+    const text = storedText(header);
     const entries = [...shards].map(([number, kept]): Entry => [
       this.shardKey(number),
       kept.length > 0 ? packShard(kept) : null,
@@ -135,17 +140,19 @@ export class Repository {
     // Another tab wrote in between, so these parts may not belong together.
     if ((await this.readHeader()) !== text) return this.load();
 
-    this.shards = new Shards();
-    for (const { number, records } of recent) this.shards.adopt(number, records);
-    [this.header, this.headerText] = [noticingDamage(header, this.shards.unreadable), text];
-    if (archive) this.adoptArchive(archive);
+    const shards = archive?.shards ?? new Shards();
+    for (const { number, records } of recent) shards.adopt(number, records);
+    [this.header, this.headerText] = [header, text];
+    this.hold(shards, archive !== null);
     return 'all';
   }
 
-  private adoptArchive({ shards }: Archive): void {
-    shards.forEach((records, index) => this.shards.adopt(-1 - index, records));
-    this.header = noticingDamage(this.header, this.shards.unreadable);
-    this.isWhole = true;
+  private hold(shards: Shards, isWhole: boolean): void {
+    const { archive } = this.header;
+    // A write that was cut short before its header may have left a shard on this list.
+    const withPending = archive.withPending.filter((number) => !isWhole || shards.holdsPending(number));
+    this.header = noticingDamage({ ...this.header, archive: { ...archive, withPending } }, shards.unreadable);
+    [this.shards, this.isWhole] = [shards, isWhole];
   }
 
   /** For a store whose header is missing or damaged: the archive speaks for itself, and the pull starts over. */

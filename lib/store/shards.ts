@@ -58,7 +58,11 @@ export class Shards {
     return found.slice(0, enough);
   }
 
-  /** Takes in a shard as storage holds it, or null for a damaged one. Shards must come in the order of their making. */
+  holdsPending(number: number): boolean {
+    return this.currentIn(number).some(({ pending }) => pending);
+  }
+
+  /** Takes in a shard as storage holds it, or null for a damaged one. Its records outrank the copies held so far. */
   adopt(number: number, records: Placed[] | null): void {
     this.newest = Math.max(this.newest, number);
     if (!records) return void this.unreadable.push(number);
@@ -66,10 +70,6 @@ export class Shards {
     for (const record of records) {
       const table = this.placed(record.entity);
       const previous = table.get(record.id);
-      if (previous && previous !== record && isArchived(number) && !isArchived(previous.shard!)) {
-        this.untidy.add(number);
-        continue;
-      }
       if (previous && previous.shard !== number) this.untidy.add(previous.shard!);
       if (previous) this.pending.delete(previous);
       if (record.pending) this.pending.add(record);
@@ -78,6 +78,12 @@ export class Shards {
     }
     if (records.length > 0) this.contents.set(number, records);
     else this.contents.delete(number);
+  }
+
+  /** Lays another's recent shards over the archive that this one holds. */
+  adoptRecentOf({ contents, unreadable }: Shards): void {
+    const numbers = [...contents.keys(), ...unreadable].filter((number) => !isArchived(number));
+    for (const number of numbers.sort((a, b) => a - b)) this.adopt(number, contents.get(number) ?? null);
   }
 
   /** A write puts its records in the newest shard, or in new ones, and only then drops their old copies. */

@@ -55,8 +55,16 @@ function pack({ entity, id, updatedAt, deleted, data, pending, editTimes, unread
   return packed;
 }
 
+/** On iOS, AsyncStorage gives a value of this length or more a file of its own. */
+const OWN_FILE_LENGTH = 1025;
+
+/** Padded, because iOS deletes the file before it saves a shorter value, and a kill in between would lose both. */
+export function storedText(stored: object): string {
+  return JSON.stringify(stored).padEnd(OWN_FILE_LENGTH);
+}
+
 export function packShard(records: StoredRecord[]): string {
-  return JSON.stringify({ format: STORE_FORMAT, records: records.map(pack) });
+  return storedText({ format: STORE_FORMAT, records: records.map(pack) });
 }
 
 /** Null when the text is not something that this app wrote. */

@@ -84,6 +84,6 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
   for (let round = 0; round < MAX_ROUNDS; round += 1) {
     await push();
     await pull();
-    if (awaitingPush(store).length === 0) return;
+    if (awaitingPush(store).length === 0 && !store.snapshot.hasUnreadPending) return;
   }
 }

@@ -7,8 +7,10 @@ import { trailingAverage } from '@/lib/domain/wear/averages';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
 import { STORAGE_KEYS } from '@/lib/store/keys';
+import { SHARD_CAPACITY } from '@/lib/store/shards';
 
 import { generateHistory } from '../support/history';
+import { MemoryStorage } from '../support/memory-storage';
 import { asSyncRecords, wornBetween } from '../support/records';
 import { patch, TestDevice } from './support/device';
 import { MemoryServer } from './support/memory-server';
@@ -160,4 +162,31 @@ test('a tab keeps its whole history while another archives it', async () => {
   for (const tab of [first, second]) await tab.store.refresh();
   assert.deepEqual([second.times.length, archiveKeys(first).length > 0], [sessionCount, true]);
   assert.deepEqual([first.times, (await first.restart()).times], [second.times, second.times]);
+});
+
+test('a shard that is nearly emptied keeps its last records, wherever the write is cut', async () => {
+  for (const entries of [0, 1, 2]) {
+    const device = await TestDevice.withPlan();
+    const events = (note) =>
+      ids.map((id) => ({ entity: 'CareEvent', id, data: { type: 'other', date: '2026-06-11', note } }));
+    const ids = Array.from({ length: SHARD_CAPACITY }, device.newId);
+    await device.perform(() => events('first').slice(1));
+    device.storage.entriesBeforeFailure = entries;
+    await assert.rejects(device.perform(() => events('second')));
+    assert.ok((await device.restart()).records.Plan.get(device.userId), `cut after ${entries}`);
+  }
+});
+
+test('a push that is cut short does not make every later start read the archive', async () => {
+  const device = await withHistory(100);
+  const server = new MemoryServer(device.userId);
+  const { storage } = device;
+  storage.write = (entries) =>
+    MemoryStorage.prototype.write.call(storage, entries.slice(0, -1)).then(() => assert.fail('killed'));
+  await assert.rejects(server.sync(device), /killed/);
+  delete storage.write;
+  await server.sync(await device.coldStart());
+  await device.store.archiveOldRecords();
+  await server.sync(await device.coldStart());
+  assert.deepEqual([device.store.snapshot.isWhole, device.pendingChanges], [false, 0]);
 });

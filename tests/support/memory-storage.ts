@@ -1,5 +1,8 @@
 import type { Entry, KeyValueStore } from '@/lib/device/key-value-types';
 
+/** An iPhone keeps a longer value in a file, which it deletes before it saves a short value in its place. */
+const INLINE = 1024;
+
 /** Storage that, like an iPhone's, saves one entry at a time, and can stop after any of them. */
 export class MemoryStorage implements KeyValueStore {
   values = new Map<string, string>();
@@ -22,6 +25,8 @@ export class MemoryStorage implements KeyValueStore {
   async write(entries: Entry[], guard?: Entry) {
     if (guard && (this.values.get(guard[0]) ?? null) !== guard[1]) return false;
     for (const [key, value] of entries) {
+      const leavesItsFile = value !== null && value.length <= INLINE && (this.values.get(key)?.length ?? 0) > INLINE;
+      if (leavesItsFile && this.entriesBeforeFailure === 0) this.values.delete(key);
       if (this.entriesBeforeFailure-- <= 0) throw new Error('database or disk is full');
       this.bytesWritten += value?.length ?? 0;
       if (value === null) this.values.delete(key);
