@@ -1,5 +1,3 @@
-import moment from 'moment';
-
 import { DAY } from './units';
 
 /** A calendar date, `YYYY-MM-DD`, in no particular zone. Dates order as their strings do. */
@@ -43,7 +41,9 @@ export function eachDate(first: LocalDate, last: LocalDate): LocalDate[] {
 
 /** A day that the target month lacks becomes its last: 31 August plus 6 months is 28 February. */
 export function addMonths(date: LocalDate, months: number): LocalDate {
-  return moment.utc(Date.parse(date)).add(months, 'months').format('YYYY-MM-DD');
+  const [year, month, day] = date.split('-').map(Number);
+  const [sameDay, lastDay] = [Date.UTC(year, month - 1 + months, day), Date.UTC(year, month + months, 0)];
+  return fromDayNumber(Math.min(sameDay, lastDay) / DAY);
 }
 
 export function weekdayOf(date: LocalDate): Weekday {
