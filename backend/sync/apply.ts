@@ -4,7 +4,7 @@ import {
   type PushResult,
   replaces,
   type SyncRecord,
-  syncRecordOf,
+  versionToStore,
 } from '@/lib/domain/records/sync-record';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -43,8 +43,7 @@ function stampRow({ now, startedAt }: Context, { user, winner, body }: Slot): Re
 /** Makes the record its slot's winner if it replaces the last. Answers with a message when there is no room for it. */
 function offer(slot: Slot, pushed: PushedRecord): string | null {
   if (slot.winner && !replaces(pushed, slot.winner)) return null;
-  // A plain write may carry edit times copied from the version that it changed, which no longer describe it.
-  const record = syncRecordOf(pushed.base === undefined ? { ...pushed, editTimes: undefined } : pushed);
+  const record = versionToStore(pushed, slot.winner);
   const body = JSON.stringify(record);
   const [addedRecords, addedBytes] = [slot.winner ? 0 : 1, Buffer.byteLength(body) - Buffer.byteLength(slot.body)];
   const noRoom = whyNoRoom(slot.user, addedRecords, addedBytes);

@@ -6,7 +6,7 @@ import { compareVersions, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
 import { fingerprintOf, type Fingerprints, fingerprintsOf } from './fingerprints';
-import { editTimesOf } from './next-version';
+import { BEFORE_EVERY_EDIT, editTimesOf } from './next-version';
 import type { Pending, StoredRecord } from './stored-record';
 
 type Unsynced = StoredRecord & { pending: Pending };
@@ -28,7 +28,10 @@ function ownFields(own: Unsynced, theirs: StoredRecord): [name: string, at: stri
   const shared = base && theirs.updatedAt < base ? undefined : baseFields;
   const [ownData, theirData] = [own.data as Fields, theirs.data as Fields];
   return Object.keys({ ...theirData, ...ownData, ...own.editTimes?.fields }).flatMap((name) => {
-    const [ownAt, theirAt] = [editedAt(own, name, shared), editedAt(theirs, name, shared)];
+    // A field that an upgrade or a mend filled in began empty, so a version that still lacks it has not cleared it.
+    const wasFilledIn = [own, theirs].some(({ editTimes }) => editTimes?.fields[name] === BEFORE_EVERY_EDIT);
+    const before = shared ?? (wasFilledIn ? {} : undefined);
+    const [ownAt, theirAt] = [editedAt(own, name, before), editedAt(theirs, name, before)];
     const winsTie = !isSameValue(ownData[name], theirData[name]) && compareVersions(own, theirs) > 0;
     return ownAt > theirAt || (ownAt === theirAt && winsTie) ? [[name, ownAt]] : [];
   });

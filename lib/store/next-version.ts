@@ -1,5 +1,5 @@
 // Turns a change into the record's next version: checked, stamped, and with a note of when each field was edited.
-import { isSameValue } from '@/lib/domain/records/changed-fields';
+import { isSameValue, namesThatDiffer } from '@/lib/domain/records/changed-fields';
 import { checkEdit, type Fields, withoutUndefined } from '@/lib/domain/records/content';
 import { Refusal } from '@/lib/domain/records/context';
 import type { Change, Entity } from '@/lib/domain/records/entities';
@@ -24,14 +24,10 @@ export interface Writing {
   change: number;
 }
 
-const BEFORE_EVERY_EDIT = '2000-01-01T00:00:00.000Z';
+export const BEFORE_EVERY_EDIT = '2000-01-01T00:00:00.000Z';
 
 export function editTimesOf({ editTimes, updatedAt }: StoredRecord): EditTimes {
   return editTimes ?? { whole: updatedAt, fields: {} };
-}
-
-function namesThatDiffer(a: Fields, b: Fields): string[] {
-  return Object.keys({ ...a, ...b }).filter((name) => !isSameValue(a[name], b[name]));
 }
 
 function isEdit({ author }: Writing): boolean {

@@ -160,3 +160,18 @@ test('an undo stands though the reply to its deletion was lost', async (t) => {
   await settle();
   assertAll('Expense', ID, EXPENSE);
 });
+
+test('a plain write of another field does not make an earlier edit the later one', async (t) => {
+  const { phones, editAt, settle, assertAll, pushPlainly } = await withExpense(t);
+  await editAt('09:00', phones[0], expense({ note: 'earlier' }));
+  await phones[0].sync();
+  await editAt('10:00', phones[1], expense({ note: 'later' }));
+  await pushPlainly('11:00', { category: 'checkup' });
+  await settle();
+  assertAll('Expense', ID, { note: 'later', category: 'checkup' });
+
+  const longName = { ['x'.repeat(65)]: 1 };
+  await pushPlainly('12:00', longName);
+  await settle();
+  assertAll('Expense', ID, { note: 'later', ...longName });
+});

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { toIso } from '@/lib/domain/time/units';
 import { tapOut } from '@/lib/domain/wear/taps';
+import { adoptRecords } from '@/lib/store/adopt';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 
 import first from '../fixtures/device-store-1.json';
@@ -59,6 +60,20 @@ for (const edit of [{ outLimitMin: 30 }, { countFrom: 'plan-start' }]) {
     }
   });
 }
+
+test('what the upgrade filled in outlasts a server or an export from before it', async () => {
+  const { updatedAt, ...data } = first.records[PLAN_KEY];
+  const oldPlan = { entity: 'Plan', id: USER_ID, updatedAt, deleted: false, data };
+  const phone = await phoneWith(first).restart();
+  for (const epoch of ['first', 'restored']) {
+    const server = Object.assign(new MemoryServer(USER_ID), { epoch });
+    server.push(oldPlan);
+    await server.sync(phone);
+    assert.deepEqual([planOn(phone).countFrom, server.held.get(PLAN_KEY).data.countFrom], ['first-log', 'first-log']);
+  }
+  await adoptRecords(phone.store, { ownerId: USER_ID, records: [oldPlan] }, 'own');
+  assert.deepEqual([planOn(phone).countFrom, phone.pendingChanges], ['first-log', 0]);
+});
 
 test('format 1 opens on a full disk, and is upgraded with the first write that succeeds', async () => {
   const phone = phoneWith(first);

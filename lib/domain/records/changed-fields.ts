@@ -7,6 +7,10 @@ export function isSameValue(a: unknown, b: unknown): boolean {
   return a === b || JSON.stringify(a ?? null) === JSON.stringify(b ?? null);
 }
 
+export function namesThatDiffer(a: Record<string, unknown>, b: Record<string, unknown>): string[] {
+  return Object.keys({ ...a, ...b }).filter((name) => !isSameValue(a[name], b[name]));
+}
+
 /** The fields of `edited` that differ from what the form opened with. Spread them over the record as it is now. */
 export function changedFields<Data extends object>(opened: NoInfer<Partial<Data>>, edited: Data): Partial<Data> {
   const changed = Object.entries(edited).filter(([name, value]) => !isSameValue(value, opened[name as keyof Data]));

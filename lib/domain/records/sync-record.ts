@@ -2,7 +2,8 @@
 import { z } from 'zod';
 
 import { MINUTE } from '../time/units';
-import { checkContent } from './content';
+import { namesThatDiffer } from './changed-fields';
+import { checkContent, type Fields } from './content';
 import { type Entity, type EntityData, SINGLETONS } from './entities';
 import { idField, instantField } from './fields';
 import { stageId } from './ids';
@@ -24,7 +25,7 @@ const editTimesSchema = z.object({
   undid: z.array(instantField).max(MAX_UNDONE_DELETIONS).optional(),
 });
 
-/** What devices need to merge two versions by field. The server only keeps it. */
+/** What devices need to merge two versions by field. It plays no part in the server's own rule. */
 export type EditTimes = z.output<typeof editTimesSchema>;
 
 /** A tombstone's data is empty. */
@@ -138,4 +139,17 @@ export function compareVersions(a: Version, b: Version): number {
 /** The server's rule: the last write wins, unless it says that it was made from another version than the one held. */
 export function replaces(pushed: PushedRecord, held: SyncRecord): boolean {
   return (pushed.base === undefined || pushed.base === held.updatedAt) && compareVersions(pushed, held) > 0;
+}
+
+/**
+ * What the server stores of a push that wins. Any edit times in a plain write were only copied from an earlier version,
+ * so the held ones go on instead, with the fields that it changed dated by its stamp.
+ */
+export function versionToStore(pushed: PushedRecord, held: SyncRecord | null): SyncRecord {
+  if (pushed.base !== undefined) return syncRecordOf(pushed);
+  if (pushed.deleted || !held?.editTimes) return syncRecordOf({ ...pushed, editTimes: undefined });
+  const fields = { ...held.editTimes.fields };
+  for (const name of namesThatDiffer(held.data as Fields, pushed.data as Fields)) fields[name] = pushed.updatedAt;
+  // Devices would refuse times that are past their limits, and can do without any.
+  return syncRecordOf({ ...pushed, editTimes: editTimesSchema.safeParse({ ...held.editTimes, fields }).data });
 }

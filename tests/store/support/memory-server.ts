@@ -1,4 +1,4 @@
-import { checkRecord, compareVersions, replaces, syncRecordOf } from '@/lib/domain/records/sync-record';
+import { checkRecord, compareVersions, replaces, versionToStore } from '@/lib/domain/records/sync-record';
 import { toIso } from '@/lib/domain/time/units';
 import { exchange } from '@/lib/sync/exchange';
 
@@ -9,6 +9,7 @@ export class MemoryServer {
   /** Every accepted version, in order. A cursor is a place in it. */
   log = [];
   held = new Map();
+  epoch = 'epoch';
 
   constructor(readonly userId) {}
 
@@ -18,7 +19,7 @@ export class MemoryServer {
     if (!checked.ok) return { entity, id, status: 'rejected', code: 'invalid_record', message: checked.message };
     const key = `${entity} ${id}`;
     if (!this.held.has(key) || replaces(checked.record, this.held.get(key))) {
-      this.held.set(key, syncRecordOf(checked.record));
+      this.held.set(key, versionToStore(checked.record, this.held.get(key)));
       this.log.push(this.held.get(key));
     }
     const record = this.held.get(key);
@@ -33,7 +34,7 @@ export class MemoryServer {
     const records = this.log
       .slice(params.since ? Date.parse(params.since) : 0)
       .filter((record) => this.held.get(`${record.entity} ${record.id}`) === record);
-    return overTheWire({ records, next: toIso(this.log.length), hasMore: false, epoch: 'epoch', serverTime });
+    return overTheWire({ records, next: toIso(this.log.length), hasMore: false, epoch: this.epoch, serverTime });
   }
 
   sync(device) {
