@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { isKnownZone, isZoneName } from '../time/zones';
+import { isZoneName } from '../time/zones';
 import type { UnknownValue } from './unknown-values';
 
 const FIRST_YEAR = '2000';
@@ -23,11 +23,8 @@ export const instantField = z.iso
 
 const UNKNOWN_ZONE = 'That time zone is not known.';
 
-/** In a record, which may come from a release with newer zone data. */
+/** Any well-formed name, as a record may come from a release with newer zone data. */
 export const zoneField = z.string().max(64).refine(isZoneName, UNKNOWN_ZONE);
-
-/** In a form. */
-export const knownZoneField = z.string().refine(isKnownZone, UNKNOWN_ZONE);
 
 export const CHOICE_NAME = /^[A-Za-z][\w-]{0,39}$/;
 
