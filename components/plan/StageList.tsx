@@ -123,7 +123,7 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
         ListHeaderComponent={header}
         initialNumToRender={12}
         // New days move every later date, so each row that is mounted is drawn again.
-        windowSize={5}
+        windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={column}
       />
