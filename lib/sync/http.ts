@@ -25,7 +25,8 @@ export interface ApiRequest<Reply> extends AxiosRequestConfig {
 
 export type Send = <Reply>(request: ApiRequest<Reply>) => Promise<Reply>;
 
-export const EMPTY_REPLY = z.literal('').nullish();
+/** A 204. A proxy's blank 200 is no receipt. */
+export const EMPTY_REPLY = z.undefined();
 export const BYTES_REPLY = z.custom<ArrayBuffer>((data) => Boolean((data as ArrayBuffer | null)?.byteLength));
 
 const errorReplySchema = z.object({ code: z.string(), message: z.string() });
@@ -55,10 +56,10 @@ function failureOf(response: AxiosResponse | undefined): ApiError {
 
 export function senderOver(http: AxiosInstance): Send {
   return async ({ reply, download, ...request }) => {
-    const { data, headers } = await http
+    const { status, data, headers } = await http
       .request(download ? { ...request, responseType: 'arraybuffer' } : request)
       .catch((error: unknown) => Promise.reject(isAxiosError(error) ? failureOf(error.response) : error));
-    const checked = reply.safeParse(data);
+    const checked = reply.safeParse(status === 204 ? undefined : data);
     if (checked.success && (!download || String(headers['content-type']).startsWith(download))) return checked.data;
     throw new ApiError(
       null,

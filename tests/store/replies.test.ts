@@ -13,6 +13,7 @@ import { TestDevice } from './support/device';
 const JSON_TYPE = 'application/json';
 const WRONG_REPLIES = {
   'a hotel’s sign-in page': [200, 'text/html', '<html>Welcome</html>'],
+  'a blank page': [200, 'text/html', ''],
   'cut-off JSON': [200, JSON_TYPE, '{"accessToken":"new","refr'],
   'another program’s JSON': [200, JSON_TYPE, '{"serverTime":"2026-06-11T12:00:00Z","results":[],"records":[7]}'],
 };
