@@ -1,33 +1,9 @@
-import { execFileSync } from 'node:child_process';
-import { createContext, runInContext } from 'node:vm';
+import { renderInExtension as render } from '../widget-runtime';
 
-const BUNDLE = './node_modules/expo-widgets/bundle';
-const STUBS = {
-  expo: 'expo',
-  'expo-modules-core': 'expo-modules-core',
-  react: 'react',
-  'react/jsx-runtime': 'jsx-runtime',
-  'react-native': 'react-native',
-  'react-native/Libraries/Components/TextInput/TextInputState': 'react-native',
-};
 /** In a release, the extension draws nothing for any other view, and for the children of any other. */
 const CONTAINERS = ['HStackView', 'VStackView', 'ZStackView', 'LinkView', 'TextView'];
 const VIEWS = [...CONTAINERS, 'SpacerView', 'ImageView', 'GaugeView', 'ProgressView'];
 const LARGEST_ACTIVITY = 4096;
-
-let extension;
-
-/** Runs a layout as the widget extension does: from its text, in the library's own runtime, with nothing of the app's. */
-function render(layout, props, environment) {
-  if (!extension) {
-    const aliases = Object.entries(STUBS).map(([name, stub]) => `--alias:${name}=${BUNDLE}/${stub}-stub.ts`);
-    const options = [`${BUNDLE}/index.ts`, '--bundle', '--jsx=automatic', '--log-level=error', ...aliases];
-    extension = createContext({ __DEV__: false });
-    runInContext(execFileSync('node_modules/.bin/esbuild', options, { encoding: 'utf8' }), extension);
-  }
-  const call = `__expoWidgetRender(${JSON.stringify(props)}, ${JSON.stringify(environment)})`;
-  return JSON.parse(runInContext(`__expoWidgetLayout = (${layout}); JSON.stringify(${call})`, extension));
-}
 
 function flattened(node) {
   if (!VIEWS.includes(node.type)) throw new Error(`A widget cannot draw ${node.type}.`);
