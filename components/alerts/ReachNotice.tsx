@@ -6,10 +6,8 @@ import { askForAlerts } from '@/lib/alerts/reach';
 import { notifications } from '@/lib/device/notifications';
 import type { SystemSetting } from '@/lib/device/notifications-types';
 import type { ReachProblem } from '@/lib/domain/alerts/reach';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
-const CLOSED_TAB_NOTE = 'Only email reaches a closed tab.';
-
-const REASON = 'Allow notifications to hear when your aligners stay out past your limit.';
 const { worksWhenClosed } = notifications;
 
 function opens(setting: SystemSetting, label: string): ButtonProps {
@@ -21,23 +19,23 @@ const NOTICES: Record<ReachProblem, BannerProps & { remedy?: ButtonProps }> = {
     tone: 'info',
     icon: 'notifications-none',
     title: 'Get alerts on long breaks',
-    message: worksWhenClosed ? REASON : `${REASON} ${CLOSED_TAB_NOTE}`,
+    message: 'Allow notifications to hear when a break goes past your limit.',
     remedy: { label: 'Allow alerts', onPress: askForAlerts },
   },
   denied: {
     title: 'Notifications are off',
     message: worksWhenClosed
-      ? 'Alerts and reminders cannot reach this phone until you allow them in its settings. Email still works.'
-      : 'This browser blocks them for this site. Allow them in the site settings, beside the address. Email still works.',
+      ? 'Alerts and reminders cannot reach this phone until you allow them in its settings.'
+      : 'This browser blocks them for this site. Allow them in the site settings, beside the address.',
     remedy: worksWhenClosed ? opens('notifications', 'Open settings') : undefined,
   },
   unsupported: {
     title: 'This browser cannot show alerts',
-    message: 'They need an HTTPS address and, on an iPhone, the app on your Home Screen. Email still works.',
+    message: 'They need an HTTPS address and, on an iPhone, the app on your Home Screen.',
   },
   'channel-blocked': {
     title: '“Out too long” alerts are off',
-    message: 'They are switched off in this phone’s notification settings. Email still works.',
+    message: 'They are switched off in this phone’s notification settings.',
     remedy: opens('overrun-channel', 'Open settings'),
   },
   inexact: {
@@ -48,21 +46,36 @@ const NOTICES: Record<ReachProblem, BannerProps & { remedy?: ButtonProps }> = {
   },
 };
 
+const BEDTIME_ASK = {
+  title: 'Get a bedtime reminder',
+  message: 'Allow notifications to be reminded of your retainers each night.',
+};
+
+function emailNote(problem: ReachProblem): string {
+  if (problem === 'unasked') return worksWhenClosed ? '' : ' Only email reaches a closed tab.';
+  return problem === 'inexact' ? '' : ' Email still works.';
+}
+
 interface ReachNoticeProps {
   problem: ReachProblem;
+  /** With night retainers, the alert to ask for is the bedtime reminder. */
+  byNight?: boolean;
   alternative?: ButtonProps;
   onDismiss?(): void;
 }
 
 /** Says what keeps alerts from this device, with the button that mends it. */
-export function ReachNotice({ problem, alternative, onDismiss }: ReachNoticeProps): ReactNode {
+export function ReachNotice({ problem, byNight, alternative, onDismiss }: ReachNoticeProps): ReactNode {
   const { remedy, ...notice } = NOTICES[problem];
+  const hasNoEmail = useTracker(isDeviceOnly);
   const actions: ButtonProps[] = remedy ? [{ ...remedy, variant: 'primary', testID: 'reach-remedy' }] : [];
   return (
     <Banner
       tone="warning"
       icon="notifications-off"
       {...notice}
+      message={notice.message + (hasNoEmail ? '' : emailNote(problem))}
+      {...(byNight && problem === 'unasked' && BEDTIME_ASK)}
       actions={alternative ? [...actions, alternative] : actions}
       onDismiss={onDismiss}
       testID="alert-reach"

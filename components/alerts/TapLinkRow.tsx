@@ -20,4 +20,4 @@ export function TapLinkRow({ action }: { action: LinkAction }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingHorizontal: space.lg, paddingVertical: space.md } });
+const styles = StyleSheet.create({ row: { paddingVertical: space.md } });

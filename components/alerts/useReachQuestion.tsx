@@ -6,7 +6,10 @@ import { useNow } from '@/hooks/useClock';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useLocalValue, useReminderSettings } from '@/hooks/useRecords';
 import { useCurrentBreak } from '@/hooks/useCurrentBreak';
+import { useTreatment } from '@/hooks/useTreatment';
 import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
+import { treatmentOn } from '@/lib/domain/treatment/day';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 import { ReachNotice } from './ReachNotice';
 
@@ -16,14 +19,18 @@ const USE_EMAIL = { label: 'Use email', onPress: () => router.navigate('/more/re
 export function useReachQuestion(): ReactNode {
   const problem = useReachProblem();
   const isOut = useCurrentBreak() !== null;
+  const treatment = useTreatment();
+  const byNight = treatment !== null && treatmentOn(treatment, treatment.today).byNight;
+  const hasNoEmail = useTracker(isDeviceOnly);
   const putOff = useLocalValue(reachPutOff);
   const now = useNow();
   const { emailOn } = useReminderSettings();
-  if (!problem || !isWorthRaising(problem, isOut, putOff, now)) return null;
+  if (!problem || !isWorthRaising(problem, isOut || byNight, putOff, now)) return null;
   return (
     <ReachNotice
       problem={problem}
-      alternative={emailOn ? undefined : USE_EMAIL}
+      byNight={byNight}
+      alternative={emailOn || hasNoEmail ? undefined : USE_EMAIL}
       onDismiss={() => save(putOffProblem(problem))}
     />
   );

@@ -38,8 +38,13 @@ export function putOffProblem(problem: ReachProblem): Edit {
   return (_records, { now }) => [reachPutOff.set({ problem, until: now + PUT_OFF_FOR })];
 }
 
-/** A setting that was switched off is news at any time. The rest wait for a break, when the reason is plain. */
-export function isWorthRaising(problem: ReachProblem, isOut: boolean, putOff: PutOff | null, now: Instant): boolean {
+/** A setting that was switched off is news at any time. The rest wait until an alert is ahead, when the reason is plain. */
+export function isWorthRaising(
+  problem: ReachProblem,
+  isAlertAhead: boolean,
+  putOff: PutOff | null,
+  now: Instant,
+): boolean {
   if (putOff?.problem === problem && now < putOff.until) return false;
-  return isOut || problem === 'denied' || problem === 'channel-blocked';
+  return isAlertAhead || problem === 'denied' || problem === 'channel-blocked';
 }
