@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
@@ -28,7 +28,7 @@ const LENGTHS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
 
 export function BreakInsights({ view }: { view: WearView }): ReactNode {
   const conventions = useConventions();
-  const limits = useOutLimits();
+  const limits = useDeferredValue(useOutLimits());
   const [length, setLength] = useState(30);
   // Night retainers are out all day, which is no break.
   if (treatmentOn(view.treatment, lastCompleteDate(view)).byNight) return null;

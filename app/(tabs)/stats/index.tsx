@@ -17,7 +17,8 @@ import { seriesToChoose } from '@/lib/domain/stats/paging';
 const ALL = { value: 'all', label: 'All' };
 
 export default function StatsScreen(): ReactNode {
-  const whole = useWearView();
+  // This screen stays mounted behind Today, where a tap should be drawn first.
+  const whole = useDeferredValue(useWearView());
   const [seriesId, setSeriesId] = useState<string>();
   const [isReporting, setIsReporting] = useState(false);
   const scrollRef = useRef<ScrollView>(null);

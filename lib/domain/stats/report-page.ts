@@ -18,7 +18,7 @@ import { streaksIn } from './streaks';
 import { dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from './wording';
 
 /** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
-const MOST_ALIGNERS = { usual: 36, withNights: 15 };
+const MOST_ALIGNERS = { usual: 30, withNights: 12 };
 
 function figure(name: string, value: string, detail: string | null): Markup {
   return html`<div>
