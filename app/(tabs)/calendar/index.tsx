@@ -42,7 +42,7 @@ function TreatmentCalendar(): ReactNode {
 export default function CalendarScreen(): ReactNode {
   return (
     <Screen>
-      <TitleBlock eyebrow="Your treatment" title="Calendar" trailing={<SyncBadge />} />
+      <TitleBlock eyebrow="Treatment" title="Calendar" badge={<SyncBadge />} />
       <NeedsPlan>
         <TreatmentCalendar />
       </NeedsPlan>
