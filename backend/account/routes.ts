@@ -63,10 +63,11 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async 
     {
       schema: {
         summary: 'Get an invite',
-        description: 'Replies `{invite, days}`. For that many days, `/welcome?invite=…` lets anyone make an account.',
+        description:
+          'Replies `{invite, days, publicUrl?}`. For that many days, `/welcome?invite=…` lets anyone make an account.',
       },
     },
-    () => ({ invite: newInvite(context), days: INVITE_DAYS }),
+    () => ({ invite: newInvite(context), days: INVITE_DAYS, publicUrl: context.settings.PUBLIC_URL }),
   );
 
   app.get(

@@ -44,6 +44,9 @@ export function signInWithCode(context: Context, request: CodeSignIn, bearer: Be
 
   async function admit(transaction: Database, opened: User | undefined): Promise<User> {
     const [holder] = await lockUsers(transaction, 'email', [email]);
+    // Whoever means to verify their own account must not land in the one that has taken its address.
+    if (bearer && (await findUser(transaction, 'id', bearer.userId))?.former_email === email)
+      throw new HttpError(409, 'email_taken', 'Your account no longer has that address. Change it under Account.');
     if (holder?.email_verified) return holder;
     if (holder) {
       const isAuthor =

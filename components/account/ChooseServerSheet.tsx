@@ -12,8 +12,8 @@ import { chooseServer, findServer } from '@/lib/sync/choose-server';
 
 const BEFORE_SIGN_IN = 'An account lives on a server that you, or someone you know, runs.';
 const WHILE_SIGNED_IN =
-  'If your server has a new address, enter it and sign in again. Your records stay on this phone. ' +
-  'To take them to a different server, back them up first and restore them there.';
+  "Enter your server's new address, or a different server. " +
+  'Then sign in, or make an account there, with the same email address. Everything on this phone comes along.';
 
 /** Takes a server's address or an invite link, and keeps it once that server has answered. */
 export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {

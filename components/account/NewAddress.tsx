@@ -6,9 +6,12 @@ import { TextField } from '@/components/ui/TextField';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { useMutation } from '@/hooks/useServerCall';
 import { checked, emailField } from '@/lib/domain/account';
+import { useTracker } from '@/lib/store/state';
 import { changeAddress, requestCode } from '@/lib/sync/account';
+import { ApiError } from '@/lib/sync/http';
 
 import { CodeEntry } from './CodeEntry';
+import { IdentityCheck } from './IdentityCheck';
 
 interface NewAddressProps {
   /** An address to correct. */
@@ -21,7 +24,10 @@ interface NewAddressProps {
 
 /** Changes the account's address, once a code has shown that the new one is the wearer's. */
 export function NewAddress({ initial = '', onType, onChanged, children }: NewAddressProps): ReactNode {
+  const user = useTracker(({ account }) => account?.user);
   const [typed, setTyped] = useState(initial);
+  // Waiting for a mail can outlast the server's memory of the password. The code then waits for that.
+  const [waitingCode, setWaitingCode] = useState<string | null>(null);
   const doubtAbout = useAddressDoubt();
   const request = useMutation({
     async mutationFn() {
@@ -36,12 +42,28 @@ export function NewAddress({ initial = '', onType, onChanged, children }: NewAdd
   };
 
   const sent = request.data;
-  if (sent)
-    return (
-      <CodeEntry {...sent} verify={(code) => changeAddress(sent.email, code).then(onChanged)}>
-        <Button variant="link" label="Edit the address" onPress={() => request.reset()} />
+  if (sent) {
+    const change = (code: string): Promise<void> =>
+      changeAddress(sent.email, code).then(onChanged, (error: unknown) => {
+        if (!(error instanceof ApiError && error.code === 'proof_required')) throw error;
+        setWaitingCode(code);
+      });
+    const startOver = (): void => {
+      setWaitingCode(null);
+      request.reset();
+    };
+    const edit = <Button variant="link" label="Edit the address" onPress={startOver} />;
+    return waitingCode && user ? (
+      <>
+        <IdentityCheck user={user} onProved={() => change(waitingCode)} />
+        {edit}
+      </>
+    ) : (
+      <CodeEntry {...sent} verify={change}>
+        {edit}
       </CodeEntry>
     );
+  }
   return (
     <>
       <TextField

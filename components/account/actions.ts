@@ -4,6 +4,7 @@ import { shareFile } from '@/lib/device/share-file';
 import { chewieTimer } from '@/lib/domain/chewies/timer';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { countPhotosNotUploaded, flushPhotoUploads } from '@/lib/photos/sync';
+import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { type HeldAccount, withStore } from '@/lib/store/owners';
 import type { RecordStore } from '@/lib/store/record-store';
 import { type OpenAccount, useTracker } from '@/lib/store/state';
@@ -86,7 +87,7 @@ export async function askToEraseDevice(): Promise<void> {
   if (agreed) await signOut();
 }
 
-export async function askToRemoveHeld({ id, email }: HeldAccount): Promise<void> {
+export async function askToRemoveHeld({ id, email, ...home }: HeldAccount): Promise<void> {
   const losses = await withStore(id, unsyncedIn);
   const effect = `The records, photos and photo key of ${email} leave this device. Only what its server still has would remain.`;
   const agreed = await confirm({
@@ -96,5 +97,7 @@ export async function askToRemoveHeld({ id, email }: HeldAccount): Promise<void>
     cancelLabel: 'Keep them',
     destructive: true,
   });
-  if (agreed) await wipeWearer(id);
+  if (!agreed) return;
+  await keepDeviceProof(home);
+  await wipeWearer(id);
 }

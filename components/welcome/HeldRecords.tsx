@@ -25,11 +25,12 @@ export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): voi
     gcTime: 0,
   });
   const wiping = useMutation({ mutationFn: () => askToRemoveHeld(held), onSuccess: onGone });
+  const wayOn = held.isLeaving ? 'Sign in, or make an account,' : 'Sign in again';
   return (
     <Banner
       testID="signed-out-reason"
       title="Your sign-in has ended"
-      message={`Sign in again as ${held.email} to carry on: everything on this device has been kept.`}
+      message={`${wayOn} as ${held.email} to carry on: everything on this device has been kept.`}
       actions={[
         { variant: 'link', label: 'Remove from this device', onPress: () => wiping.mutate(), testID: 'remove-held' },
       ]}

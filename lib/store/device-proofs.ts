@@ -12,10 +12,17 @@ async function keptProofs(): Promise<AccountHome[]> {
   return JSON.parse((await secrets.read(SECRET_NAMES.deviceProofs)) ?? '[]');
 }
 
-export async function keepDeviceProof(home: AccountHome): Promise<void> {
-  if (!home.deviceProof) return;
-  const others = (await keptProofs()).filter(({ deviceProof }) => deviceProof !== home.deviceProof);
-  await secrets.write(SECRET_NAMES.deviceProofs, JSON.stringify([home, ...others].slice(0, MAX_DEVICE_PROOFS)));
+export async function keepDeviceProof({ server, deviceProof }: AccountHome): Promise<void> {
+  if (!deviceProof) return;
+  try {
+    const proofs = [
+      { server, deviceProof },
+      ...(await keptProofs()).filter((kept) => kept.deviceProof !== deviceProof),
+    ];
+    await secrets.write(SECRET_NAMES.deviceProofs, JSON.stringify(proofs.slice(0, MAX_DEVICE_PROOFS)));
+  } catch {
+    // A first code then needs the password too, which is no reason to leave the records on the device.
+  }
 }
 
 export async function deviceProofsFor(server: string): Promise<string[]> {

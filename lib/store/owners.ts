@@ -23,6 +23,8 @@ export interface AccountHome {
   /** The only server that is ever sent this account's tokens or id. */
   server: string;
   deviceProof?: string;
+  /** The wearer chose another server while signed in, so the records go to this address's account there. */
+  isLeaving?: true;
 }
 
 export interface HeldAccount extends AccountHome {
@@ -35,6 +37,11 @@ export const BUILT_IN_SERVER = SUGGESTED_SERVER ?? 'http://localhost:3333';
 
 function homeFrom(saved: string | null | undefined): AccountHome {
   return saved ? JSON.parse(saved) : { server: BUILT_IN_SERVER };
+}
+
+export async function savedOwner(): Promise<SavedOwner | null> {
+  const [saved] = await keyValue.read([STORAGE_KEYS.account]);
+  return JSON.parse(saved ?? 'null');
 }
 
 export async function saveOwner(owner: SavedOwner | null): Promise<void> {

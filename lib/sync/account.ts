@@ -26,7 +26,8 @@ const RECORDS_ARE_HELD =
   'This device still has the records for that address. Sign in with a code to carry on with them.';
 
 async function holdsRecordsFor(email: string): Promise<boolean> {
-  return (await accountsHeldFor(email, currentServer())).length > 0;
+  const server = currentServer();
+  return (await accountsHeldFor(email, server)).some((held) => held.server === server);
 }
 
 async function signInThrough(url: string, data: object): Promise<void> {
@@ -98,9 +99,9 @@ export async function refreshUser(): Promise<AccountUser> {
 }
 
 export async function fetchInvite(): Promise<{ link: string; days: number }> {
-  const reply = z.object({ invite: z.string(), days: z.number() });
-  const { invite, days } = await sendSignedIn({ url: '/account/invite', reply });
-  return { link: inviteLink(currentServer(), invite), days };
+  const reply = z.object({ invite: z.string(), days: z.number(), publicUrl: z.string().optional() });
+  const { invite, days, publicUrl } = await sendSignedIn({ url: '/account/invite', reply });
+  return { link: inviteLink(publicUrl ?? currentServer(), invite), days };
 }
 
 export async function retryRefused(): Promise<void> {

@@ -6,6 +6,7 @@ import { Refusal } from '@/lib/domain/records/context';
 import { originsFor } from '@/lib/domain/server-address';
 import { SECOND } from '@/lib/domain/time/units';
 import { STORAGE_KEYS } from '@/lib/store/keys';
+import { homeOf, saveHome } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 
 import type { ApiError } from './http';
@@ -48,9 +49,12 @@ export async function findServer(typed: string): Promise<string> {
   throw new Refusal(describeFaults(origins[origins.length - 1], faults));
 }
 
-/** Tokens stay with the server that gave them, so a wearer who is signed in signs in again. Their records are kept. */
+/** Tokens stay with the server that gave them, so a wearer who is signed in signs in again. Their records follow. */
 export async function chooseServer(origin: string): Promise<void> {
   const { account, server } = useTracker.getState();
-  if (account?.user && origin !== server) await endSignIn(account.user.id, 'expired');
+  if (account?.user && origin !== server) {
+    await saveHome(account.user, { ...(await homeOf(account.user)), isLeaving: true });
+    await endSignIn(account.user.id, 'expired');
+  }
   await changeSignIn(() => keyValue.write([[STORAGE_KEYS.server, origin]]));
 }

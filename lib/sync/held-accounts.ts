@@ -12,24 +12,25 @@ import { senderTo } from './senders';
 const notDeletedSchema = z.object({ deleted: z.literal(false) });
 const fateSchema = z.object({ state: z.enum(['live', 'lost', 'deleted']) });
 
+/** The accounts with this address that are from this server, or on their way to it. */
 export async function accountsHeldFor(email: string, server: string): Promise<HeldAccount[]> {
-  return (await heldAccounts()).filter((held) => held.email === email && held.server === server);
+  return (await heldAccounts()).filter((held) => held.email === email && (held.server === server || held.isLeaving));
 }
 
-/** Only an account that has proved its address has a claim to the others that had it. */
+/** Only an account that has proved its address has a claim to the others that had it on the same server. */
 export async function earlierAccountsOf(user: AccountUser, server: string): Promise<HeldAccount[]> {
-  if (!user.emailVerified) return [];
-  return (await accountsHeldFor(user.email, server)).filter(({ id }) => id !== user.id);
+  const sameAddress = await accountsHeldFor(user.email, server);
+  return sameAddress.filter((held) => held.id !== user.id && (user.emailVerified || held.server !== server));
 }
 
 /**
  * Restoring a server loses every account that is newer than the backup, and the address then gets one with another id.
- * Answers the ids of this user's lost accounts, and wipes any that was deleted instead.
+ * Answers the ids of this user's lost accounts and of those that left another server. Wipes any that was deleted.
  */
 export async function lostAccountsOf(user: AccountUser, server: string, send: Send): Promise<string[]> {
   const lost: string[] = [];
-  for (const { id } of await earlierAccountsOf(user, server)) {
-    const { state } = await send({ url: `/account/earlier/${id}`, reply: fateSchema });
+  for (const { id, server: home } of await earlierAccountsOf(user, server)) {
+    const state = home === server ? (await send({ url: `/account/earlier/${id}`, reply: fateSchema })).state : 'lost';
     if (state === 'lost') lost.push(id);
     if (state === 'deleted') await wipeWearer(id);
   }

@@ -11,8 +11,8 @@ import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
 import { moveIn } from '@/lib/store/move-in';
-import { homeOf, openStore, type SavedOwner, saveHome, saveOwner } from '@/lib/store/owners';
-import { isDeviceOnly, useTracker } from '@/lib/store/state';
+import { homeOf, openStore, type SavedOwner, savedOwner, saveHome, saveOwner } from '@/lib/store/owners';
+import { useTracker } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
 
 import { authorizedSender, type SignInEnd, type TokenVault } from './authorized';
@@ -109,7 +109,8 @@ export function startWithoutAccount(): Promise<void> {
 
 /** An account that may have records to take along is not opened yet: `joining.ts` carries on from here. */
 async function saveUser(user: AccountUser, server: string): Promise<void> {
-  const bringsRecords = isDeviceOnly(useTracker.getState()) || (await earlierAccountsOf(user, server)).length > 0;
+  const owner = await savedOwner();
+  const bringsRecords = (owner && 'deviceOnly' in owner) || (await earlierAccountsOf(user, server)).length > 0;
   await keyValue.write([[bringsRecords ? STORAGE_KEYS.joining : STORAGE_KEYS.account, JSON.stringify(user)]]);
 }
 
@@ -129,6 +130,7 @@ export function rememberUser(user: AccountUser): Promise<void> {
   return changeSignIn(async () => {
     const known = useTracker.getState().account?.user;
     if (connection?.ownerId !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
+    if ((await savedOwner())?.id !== user.id) return;
     const home = await homeOf(user);
     await saveHome(user, home);
     await saveUser(user, home.server);
@@ -141,16 +143,15 @@ export function endSignIn(ownerId: string, reason: SignInEnd | 'chosen'): Promis
     if (connection?.ownerId !== ownerId) return;
     const user = useTracker.getState().account?.user;
     await disconnect();
-    // Without its proof the device asks for the password with a first code, which is no reason to stay signed in.
-    if (user && reason === 'chosen')
-      await homeOf(user)
-        .then(keepDeviceProof)
-        .catch(() => undefined);
+    if (user && reason === 'chosen') await homeOf(user).then(keepDeviceProof, () => undefined);
     try {
       // The wipe goes first: if it is cut short, the wearer is still signed in and can finish it.
       if (reason !== 'expired') await wipeWearer(ownerId);
     } finally {
-      await Promise.allSettled([saveOwner(null), secrets.remove(SECRET_NAMES.tokens)]);
+      // A tab that slept may find someone else's records open. Nothing else leads to those of a wearer without an account.
+      const owner = await savedOwner().catch(() => null);
+      if (owner && owner.id !== ownerId) void resumeSession();
+      else await Promise.allSettled([saveOwner(null), secrets.remove(SECRET_NAMES.tokens)]);
       useTracker.setState({
         phase: 'signed-out',
         account: null,

@@ -45,6 +45,10 @@ onBothEngines('the first code for an unconfirmed account', (engine) => {
 
     const ownersCode = await server.codeFor(email);
     assert.equal(outcome(await author.call('POST', '/account/proof', { code: ownersCode })), '401 wrong_code');
+    assert.equal(
+      outcome(await author.call('POST', '/auth/otp/verify', { email, code: ownersCode })),
+      '409 email_taken',
+    );
     await author.call('DELETE', '/account');
     assert.equal((await post('otp/verify', { email, code: ownersCode })).body.user.id, owner.id);
   });
@@ -123,7 +127,8 @@ onBothEngines('a server that others can reach', (engine) => {
 
     clock.advance(INVITE_DAYS * DAY);
     assert.match((await signUp('late@example.com', printed)).body.message, /has expired/);
-    const { invite } = (await wearer.call('GET', '/account/invite')).body;
+    const { invite, publicUrl } = (await wearer.call('GET', '/account/invite')).body;
+    assert.equal(publicUrl, 'https://aligners.example.org');
     const guest = { email: 'guest@example.com', code: await server.codeFor('guest@example.com') };
     assert.equal(outcome(await post('otp/verify', guest)), '403 invite_required');
     assert.equal(outcome(await post('otp/verify', { ...guest, invite })), 'ok');

@@ -93,7 +93,11 @@ test.describe('on a server that needs invites', () => {
 
     await page.goto('/more/account');
     await page.getByTestId('invite').click();
-    const link = await page.getByTestId('invite-link').textContent();
+    await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+    await page.getByTestId('share-invite').click();
+    await expect(page.getByTestId('share-invite')).toHaveText('Link copied');
+    const link = await page.evaluate(() => navigator.clipboard.readText());
+    await expect(page.getByTestId('invite-link')).toHaveText(link);
     for (const testId of ['sheet-close', 'sign-out', 'confirm-yes']) await page.getByTestId(testId).click();
     await signInByCode(page, server, 'second@example.com');
     await expect(page.getByRole('alert')).toContainText('needs an invite link');

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Share } from 'react-native';
 
 import { photoFiles } from '@/lib/device/photo-files';
 import { NO_UPLOADS, useUploads } from '@/lib/photos/uploads';
@@ -138,4 +139,15 @@ test("a portal's page does not pass for a deletion", async () => {
   await deleteAccount('clear trays all day');
   expect(screen.getByText(/did not come from the server/)).toBeOnTheScreen();
   expect(records().Expense.rows()).toHaveLength(1);
+});
+
+test('an invite goes to the share sheet as the link that is shown', async () => {
+  const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  await signInOnline();
+  await openApp('/more/account');
+  await press('invite');
+  await settle(1000);
+  await press('share-invite');
+  expect(share.mock.calls).toEqual([[{ message: expect.stringMatching(/^http\S+\/welcome\?invite=\w+\.[\w-]{43}$/) }]]);
+  expect(screen.getByTestId('invite-link')).toHaveTextContent(share.mock.calls[0][0].message);
 });

@@ -7,7 +7,8 @@ import { heldAccounts } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 import { signInWithCode, signInWithPassword } from '@/lib/sync/account';
 import { chooseServer, findServer } from '@/lib/sync/choose-server';
-import { resumeSession, syncNow } from '@/lib/sync/signed-in';
+import { join } from '@/lib/sync/joining';
+import { resumeSession } from '@/lib/sync/signed-in';
 
 import { answerCallsWith } from './support/network';
 import { openApp, settle } from './support/screens';
@@ -71,14 +72,14 @@ test('with no server yet, signing in asks for one, and an invite link gives both
   expect(calls).toContainEqual({ to: HOME, text: expect.stringMatching(/^\/auth\/signup .*"invite":"abc.DEF"/) });
 });
 
-test("an account's tokens, proof and id never reach another server, and its records stay behind", async () => {
+test("an account's tokens, proof and id never reach another server", async () => {
   const { calls, ids } = standInHosts();
   await chooseServer(HOME);
   await signInWithPassword('ann@example.com', 'clear trays all day');
   await chooseServer(await findServer('other.example'));
   expect(useTracker.getState().phase).toBe('signed-out');
   await signInWithCode('ann@example.com', '123456');
-  await syncNow();
+  await expect(join()).rejects.toThrow(/cannot be reached/);
 
   const sentTo = (server) => calls.flatMap(({ to, text }) => (to === server ? text : [])).join();
   expect(sentTo(OTHER)).toContain(`Bearer a-${ids[OTHER]}`);

@@ -13,6 +13,7 @@ import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithCode, signInWithPassword, signOut, signUp, verifyAddress } from '@/lib/sync/account';
+import { chooseServer } from '@/lib/sync/choose-server';
 import { join } from '@/lib/sync/joining';
 import { currentServer, senderTo } from '@/lib/sync/senders';
 import { beginSignIn, endSignIn, syncNow } from '@/lib/sync/signed-in';
@@ -20,7 +21,7 @@ import { beginSignIn, endSignIn, syncNow } from '@/lib/sync/signed-in';
 import { PASSPHRASE } from '../support/photos';
 import { setUpChanges, wornBetween } from '../support/records';
 import { connectToServer, server, signInOnline } from './support/server';
-import { records, seed } from './support/wearer';
+import { records, seed, signIn } from './support/wearer';
 
 const PASSWORD = 'clear trays all day';
 const store = () => useTracker.getState().account.store;
@@ -142,4 +143,32 @@ test('the records of an account that was deleted meanwhile are wiped, and never 
   await join();
   await syncNow();
   expect([await server.records('Plan'), await isHeld(id)]).toEqual([[], false]);
+});
+
+test('a wearer whose server has gone for good chooses another, and their records come along', async () => {
+  const formerId = await signIn({ brand: 'Mine' });
+  await seed([wornBetween('2027-01-06T08:00Z', '2027-01-06T10:30Z')]);
+  await chooseServer('https://new.example');
+  connectToServer();
+
+  await signUp(newAddress(), PASSWORD);
+  await syncNow();
+  expect([planOf(records()), await server.records('WearSession')]).toEqual([null, []]);
+  await signOut();
+
+  await signUp('wearer@example.com', PASSWORD);
+  await join();
+  await syncNow();
+  expect(await server.records('Plan')).toMatchObject([{ data: { brand: 'Mine' } }]);
+  expect(await server.records('WearSession')).toHaveLength(1);
+  expect(await isHeld(formerId)).toBe(false);
+});
+
+test('choosing another server after the sign-in has ended opens nothing', async () => {
+  const { id, email } = await loseAccount();
+  await chooseServer('https://new.example');
+  await signInWithCode(email, await codeFor(email));
+  await join();
+  await syncNow();
+  expect([planOf(records()), await server.records('WearSession'), await isHeld(id)]).toEqual([null, [], true]);
 });

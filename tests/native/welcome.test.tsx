@@ -15,6 +15,7 @@ import { connectToServer, server, signInOnline } from './support/server';
 import { signIn } from './support/wearer';
 
 const PASSWORD = 'clear trays all day';
+const latestCodeTo = (email) => /^Subject: .*(\d{6})/m.exec(server.mailTo(email).at(-1))[1];
 
 async function press(testID) {
   fireEvent.press(screen.getByTestId(testID));
@@ -102,7 +103,7 @@ test('a sign-in from before device proofs gets one by refreshing, so a code alon
   await syncNow();
   await signOut();
   await requestCode(email);
-  await signInWithCode(email, /^Subject: .*(\d{6})/m.exec(server.mailTo(email).at(-1))[1]);
+  await signInWithCode(email, latestCodeTo(email));
   expect(useTracker.getState().account.user).toMatchObject({ id, emailVerified: true, hasPassword: true });
 });
 
@@ -164,4 +165,35 @@ test("Android's Back returns from the code to sign-in, and does not leave the ap
   act(() => expect(listen.mock.lastCall[1]()).toBe(true));
   await settle(1);
   expect(screen.getByTestId('email')).toHaveDisplayValue('wearer@example.com');
+});
+
+test('a mistyped address can still be corrected after a long wait for its mail', async () => {
+  await openSignedOut();
+  await press('mode-sign-up');
+  await enter('pateint@example.com', PASSWORD, 'sign-up');
+  jest.setSystemTime(Date.now() + 20 * 60_000);
+  await press('correct-address');
+  fireEvent.changeText(screen.getByTestId('new-address'), 'patient@example.com');
+  await press('send-code');
+  fireEvent.changeText(screen.getByTestId('code-0'), latestCodeTo('patient@example.com'));
+  await settle(1000);
+  fireEvent.changeText(screen.getByTestId('current-password'), PASSWORD);
+  await press('prove');
+  expect((await server.call('GET', '/account')).body).toMatchObject({
+    email: 'patient@example.com',
+    emailVerified: true,
+  });
+  expect(screen.getByTestId('disclaimer-accept')).toBeOnTheScreen();
+});
+
+test('a code still opens an unverified account on a phone that its records were removed from', async () => {
+  const { id, email } = await signInOnline();
+  await endSignIn(id, 'expired');
+  await openApp('/');
+  await press('remove-held');
+  await press('confirm-yes');
+  expect([...disk.values.keys()].join()).not.toContain(id);
+  await requestCode(email);
+  await act(() => signInWithCode(email, latestCodeTo(email)));
+  expect(useTracker.getState().account.user.id).toBe(id);
 });

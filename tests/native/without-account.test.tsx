@@ -138,3 +138,16 @@ test('giving up a sign-in keeps what a forced sign-out had left of that account'
   await giveUpJoining({ hasSynced: false });
   expect(await heldAccounts()).toMatchObject([{ id }]);
 });
+
+test('a tab that slept through a sign-out does not strand the records begun since', async () => {
+  const { userId } = await liveWithoutAccount();
+  const begunSince = disk.values.get('account');
+  disk.overwrite('account', undefined);
+  await resumeSession();
+  const { id } = await signInOnline();
+
+  disk.overwrite('account', begunSince);
+  await endSignIn(id, 'expired');
+  await resumeSession();
+  expect([records().userId, planOf(records()).brand]).toEqual([userId, 'Own']);
+});
