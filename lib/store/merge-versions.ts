@@ -2,6 +2,7 @@
 // Each field goes to whoever edited it last, and a deletion beats every edit that had not seen it.
 import { isSameValue } from '@/lib/domain/records/changed-fields';
 import { type Fields, isReadable, withoutUndefined } from '@/lib/domain/records/content';
+import { decidingField } from '@/lib/domain/records/deciding-field';
 import { compareVersions, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
@@ -31,9 +32,10 @@ function ownFields(own: Unsynced, theirs: StoredRecord): [name: string, at: stri
     // A field that an upgrade or a mend filled in began empty, so a version that still lacks it has not cleared it.
     const wasFilledIn = [own, theirs].some(({ editTimes }) => editTimes?.fields[name] === BEFORE_EVERY_EDIT);
     const before = shared ?? (wasFilledIn ? {} : undefined);
-    const [ownAt, theirAt] = [editedAt(own, name, before), editedAt(theirs, name, before)];
+    const deciding = decidingField(own.entity, name, ownData, theirData);
+    const [ownAt, theirAt] = [editedAt(own, deciding, before), editedAt(theirs, deciding, before)];
     const winsTie = !isSameValue(ownData[name], theirData[name]) && compareVersions(own, theirs) > 0;
-    return ownAt > theirAt || (ownAt === theirAt && winsTie) ? [[name, ownAt]] : [];
+    return ownAt > theirAt || (ownAt === theirAt && winsTie) ? [[name, editedAt(own, name, before) || ownAt]] : [];
   });
 }
 

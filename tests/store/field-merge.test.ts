@@ -6,8 +6,11 @@ import { changeRecord } from '@/lib/domain/records/changed-fields';
 import { stageId } from '@/lib/domain/records/ids';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { DAY, toIso } from '@/lib/domain/time/units';
+import { setWearDays } from '@/lib/domain/treatment/moves';
+import { withStages } from '@/lib/domain/treatment/series-edits';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
 
-import { patch } from './support/device';
+import { patch, PLAN } from './support/device';
 import { household } from './support/phone';
 
 const EXPENSE = { amountMinor: 1000, currency: 'EUR', category: 'other', date: '2026-06-11', note: 'first' };
@@ -64,10 +67,27 @@ for (const [first, order] of [
       await editAt('10:00', phones[0], changeReminderSettings({ pushOn: false }));
       await editAt('10:00', phones[0], patch('Stage', stage, { number: 1, wearDays: 10, daysEdited: true }));
       await editAt('11:00', phones[1], changeReminderSettings({ changeLeadDays: 3 }));
-      await editAt('11:00', phones[1], patch('Stage', stage, { number: 1, wearDays: 7, changedOn: '2026-01-09' }));
+      await editAt(
+        '11:00',
+        phones[1],
+        patch('Stage', stage, { number: 1, wearDays: 7, daysEdited: false, changedOn: '2026-01-09' }),
+      );
       await settle(order(phones));
       assertAll('ReminderSettings', wearer.id, { pushOn: false, changeLeadDays: 3 });
-      assertAll('Stage', stage, { wearDays: 10, changedOn: '2026-01-09' });
+      assertAll('Stage', stage, { wearDays: 10, daysEdited: true, changedOn: '2026-01-09' });
+    });
+
+    test('days set for one aligner outlast a later correction of the default', async (t) => {
+      const { phones, wearer, editAt, settle, assertAll } = await withExpense(t);
+      const withDefault = (defaultDays) =>
+        withStages({ entity: 'Plan', id: wearer.id, data: { ...PLAN, defaultDays } }, 'correction');
+      await phones[0].perform(withDefault(7));
+      await settle();
+      await editAt('10:00', phones[0], saveMove(wearer.id, setWearDays({ number: 2 }, 10)));
+      await editAt('11:00', phones[1], withDefault(14));
+      await settle(order(phones));
+      assertAll('Stage', stageId(wearer.id, 2), { wearDays: 10, daysEdited: true });
+      assertAll('Stage', stageId(wearer.id, 3), { wearDays: 14, daysEdited: false });
     });
 
     test('a deletion beats a later edit that had not seen it', async (t) => {

@@ -10,5 +10,6 @@ import { DEFAULT_REMINDER_SETTINGS } from './settings';
 export function impliedBefore(entity: Entity, written: Fields): Fields | null {
   if (entity === 'ReminderSettings') return DEFAULT_REMINDER_SETTINGS;
   if (entity === 'ChewiePlan') return DEFAULT_CHEWIE_PLAN;
-  return entity === 'Stage' && !written.daysEdited ? { wearDays: written.wearDays } : null;
+  const { wearDays, daysEdited, startDate } = written;
+  return entity === 'Stage' && !daysEdited ? { wearDays, daysEdited, startDate } : null;
 }
