@@ -39,9 +39,9 @@ export async function runCommand(args: string[], settings: Environment = {}) {
   return spawnSync(process.execPath, [await program(), ...args], options);
 }
 
-/** Calls over kept-alive connections. */
+/** Calls over kept-alive connections, no more of them than a busy server's backlog of 511 can hold. */
 export function callTo(origin: string): Call {
-  const agent = new Agent({ keepAlive: true, maxFreeSockets: 1000 });
+  const agent = new Agent({ keepAlive: true, maxSockets: 500, maxFreeSockets: 500 });
   return callOver(
     (method, url, payload, headers) =>
       new Promise((resolve, reject) => {
