@@ -32,6 +32,7 @@ const UNITS = [
   { value: 'minutes', label: 'Minutes' },
   { value: 'seconds', label: 'Seconds' },
   { value: 'milliseconds', label: 'Milliseconds' },
+  { value: 'days', label: 'Parts of a day' },
 ] as const;
 
 const COLUMN_LABELS = { date: 'Date', total: 'Length of time', start: 'Start', end: 'End' } as const;

@@ -63,7 +63,7 @@ test('a date is read however it is written', () => {
 
 test('a length is read in any unit, from its cell, its heading or its size', () => {
   const lengths =
-    '21:30|21:30:00|21 h 30 m|21h30|21 hrs, 30 mins|21.5 hours|PT21H30M|1290 min|2.15E+01|1290|1,290|77400|77400000';
+    '21:30|21:30:00|21 h 30 m|21h30|21 hrs, 30 mins|21.5 hours|PT21H30M|1290 min|2.15E+01|1290|1,290|77400|77400000|0.895833';
   assertAllRead(lengths.split('|').map((length) => `日付,装着\n2026-06-13,"${length}"`));
   assertAllRead(['Date,wornMinutes\n2026-06-13,20', 'Date,Worn\n,(min)\n2026-06-13,20'], ['2026-06-13 0 h 20 m']);
   assertAllRead(['Date,Hours\n2026-06-13,21.33'], ['2026-06-13 21 h 20 m']);
@@ -75,6 +75,8 @@ test('the column of wear is found among others', () => {
     '2026-06-13,21.5',
     'Tray,Day,Date,Goal (h),Hours out,Hours in,Notes\n14,20,2026-06-13,22,2.5,21.5,"sore, 2 days"',
     'Date,Time in,Time out\n2026-06-13,21:30,2:30',
+    'Date,Wear day,Hours\n2026-06-13,3,21.5',
+    'Date,Lunch,Dinner,Total out\n2026-06-13,1:00,1:30,2:30',
     'Date,Hours,Minutes\n2026-06-13,21,30',
     'Date,Minutes out\n2026-06-13,100\n2026-06-13,50',
     'Date,Out,In,Worn\n2026-06-13,12:00,13:00,21:30',
@@ -130,6 +132,8 @@ test('a file that cannot be used is refused with the cause', () => {
     ['', /empty/],
     ['Date,Hours', /no rows with a date/],
     ['Date,Hours\n1-Jun,21', /its year/],
+    ['Date,Hours\n26-06-01,21', /its year/],
+    ['At,Wearing\n2026-06-01 08:00,1', /no column with the time worn/],
     ['Date\n2026-06-01', /no column with the time worn/],
     ['Date,Hours,Note\n2026-06-01,21,"sore\n2026-06-02,22,', /Row 2 has a quotation mark/],
     [Buffer.from('\ufeffDate\tHours\n2026-06-01\t21', 'utf16le'), /CSV UTF-8/],

@@ -11,7 +11,7 @@ const WORDS = {
   length: /\b(total|duration|length|time|dauer|gesamt|duree|duracion|tiempo)\b/,
   /** Numbers and dates that are about something else. */
   other:
-    /\b(id|goal|target|ziel|soll|limit|percent|pct|count|number|no|streak|average|avg|remaining|left|longest|created|updated|modified|exported)\b|%|^(trays?|aligners?|set|stage|schiene|week|day|breaks|removals)$/,
+    /\b(id|goal|target|ziel|soll|limit|percent|pct|count|number|no|streak|average|avg|remaining|left|longest|created|updated|modified|exported)\b|%|^(trays?|aligners?|set|stage|schiene|week|((wear|tray|aligner|treatment) )?days?|breaks|removals)$/,
   hours: /\b(h|hh|hrs?|hours?|std|stunden|heures?|horas?|ore|uren)\b/,
   minutes: /\b(m|mins?|minut\w*)\b/,
   seconds: /\b(s|secs?|se[ck][ou]nd\w*)\b/,
@@ -33,5 +33,5 @@ export function cluesIn(heading: string): ReadonlySet<Clue> {
 }
 
 export function unitNamedBy(clues: ReadonlySet<Clue>): LengthUnit | undefined {
-  return LENGTH_UNITS.find((unit) => clues.has(unit));
+  return LENGTH_UNITS.find((unit) => unit !== 'days' && clues.has(unit));
 }

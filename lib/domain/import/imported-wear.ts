@@ -43,7 +43,7 @@ function isLogged(view: WearView, date: LocalDate): boolean {
 }
 
 function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear {
-  const { treatment, history, now } = view;
+  const { treatment, now } = view;
   const { entries, badRows, skipped, untracked } = readTotals(sheet, reading, { zone: treatment.zone, now });
   const byDate = new Map<LocalDate, typeof entries>();
   for (const entry of entries) {

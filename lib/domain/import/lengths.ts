@@ -1,7 +1,8 @@
-import { HOUR, MINUTE, SECOND } from '../time/units';
+import { DAY, HOUR, MINUTE, SECOND } from '../time/units';
 import { readDecimal, readWholeNumber } from '../typed-numbers';
 
-export const UNIT_MS = { hours: HOUR, minutes: MINUTE, seconds: SECOND, milliseconds: 1 } as const;
+/** A spreadsheet keeps 21:30 as 0.8958 of a day, and saves that if the cell has lost its format. */
+const UNIT_MS = { hours: HOUR, minutes: MINUTE, seconds: SECOND, milliseconds: 1, days: DAY } as const;
 export type LengthUnit = keyof typeof UNIT_MS;
 export const LENGTH_UNITS = Object.keys(UNIT_MS) as LengthUnit[];
 
@@ -15,12 +16,13 @@ const SPELLED =
 function readNumber(text: string, unit: LengthUnit): number {
   if (EXPONENT.test(text)) return Number(text.replace(',', '.'));
   // Nobody wears them for a thousand hours a day, so `21.500` is a fraction there and `1.290` minutes is not.
-  return unit === 'hours' ? readDecimal(text) : readWholeNumber(text);
+  return UNIT_MS[unit] >= HOUR ? readDecimal(text) : readWholeNumber(text);
 }
 
 /** A spreadsheet shows 21 h 20 m as 21.33, so hours go to the nearest minute. */
 function toMs(amount: number, unit: LengthUnit): number {
-  return unit === 'hours' ? Math.round(amount * 60) * MINUTE : Math.round(amount * UNIT_MS[unit]);
+  const step = UNIT_MS[unit] >= HOUR ? MINUTE : 1;
+  return Math.round((amount * UNIT_MS[unit]) / step) * step;
 }
 
 /** A length of time in milliseconds, or NaN. `unit` is for a cell that does not name its own. */

@@ -45,6 +45,8 @@ const DAY_THEN_NAME = /(?:^|\D)(\d{1,2})(?:st|nd|rd|th|er)?[-/. ]+(?:de )?([a-z�
 const NAME_THEN_DAY = /([a-zà-ÿ]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
 
 function realDate(yearText: string, month: number, day: number): LocalDate | null {
+  // `26-06-01` is far more likely to have its year first than to be from 2001.
+  if (/^0\d$/.test(yearText)) return null;
   const year = Number(yearText) + (yearText.length === 2 ? 2000 : 0);
   if (year < 2000 || year > 2099 || month < 1 || month > 12) return null;
   const date = fromDayNumber(Date.UTC(year, month - 1, day) / DAY);

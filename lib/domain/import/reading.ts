@@ -79,7 +79,9 @@ function startAndEnd(columns: Column[], total: Column | null): Column[] {
   const clocks = timed.filter(({ hasDates, clues }) => !hasDates && !clues.has('wear') && !unitNamedBy(clues));
   if (clocks.length < 2 || addUpToADay(clocks[0], clocks[1])) return [];
   // A sheet that works out each day's wear from its times has already done the sum that the wearer trusts.
-  return total?.clues.has('wear') ? [] : clocks;
+  if (total?.clues.has('wear')) return [];
+  // “Lunch” and “Dinner” beside a “Total” are lengths too.
+  return total?.clues.size && clocks[0].clues.size === 0 ? [] : clocks;
 }
 
 function meaningOf(column: Column | undefined, shape: ColumnChoice['shape']): RowMeaning | null {

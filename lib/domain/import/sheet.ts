@@ -51,6 +51,7 @@ function describeColumn(index: number, heading: string, rows: TableRow[]): Colum
   const clues = cluesIn(heading);
   // 46174 is a spreadsheet's date, but also nearly 13 hours in seconds.
   const countsTime = unitNamedBy(clues) && !clues.has('start') && !clues.has('end') && mostly(isCountedDate);
+  const isYesOrNo = !unitNamedBy(clues) && values.every((cell) => cell === '0' || cell === '1');
   return {
     index,
     name: heading || `Column ${index + 1}`,
@@ -58,7 +59,7 @@ function describeColumn(index: number, heading: string, rows: TableRow[]): Colum
     samples,
     hasDates: !countsTime && mostly((cell) => readMoment(cell)?.dates),
     hasTimes: !countsTime && mostly((cell) => readMoment(cell)?.timeMs !== undefined),
-    hasLengths: mostly((cell) => readLength(cell, 'minutes') >= 0),
+    hasLengths: !isYesOrNo && mostly((cell) => readLength(cell, 'minutes') >= 0),
   };
 }
 
