@@ -15,22 +15,19 @@ import { correctMistimedTaps, mistimedTaps, tapSide, undoLastTap } from '@/lib/d
 import { seededRandom } from '../support/random';
 import { comparable, household } from './support/phone';
 
-/** SIMULATION_RUNS=1000 searches further than the quick run does. */
+/** SIMULATION_RUNS=1000 searches further than the quick run does, and SIMULATION_FROM sets the first seed. */
+const FIRST_SEED = Number(process.env.SIMULATION_FROM ?? 1);
 const RUNS = Number(process.env.SIMULATION_RUNS ?? 5);
 const FATES = ['deliver', 'deliver', 'deliver', 'deliver', 'drop', 'lose-reply', 'repeat'];
 const DAYS_LIVED = 21;
 const CLOCK_ERROR = 90_000;
 
 const mendsDue = (phone) => mendSessions(phone.records, 0, () => false);
-const runOnce = (jobs) => () => Promise.all(jobs.splice(0).map((job) => job()));
 const shownOn = (phone) => wearState(phone.records.history);
 
 /** Three phones with skewed clocks, spoilt requests and restarts in the middle of a write. */
 async function unreliablePhones(t, random, skews) {
-  // The runner keeps each test's hooks to the end, and a thousand servers would not fit in memory.
-  const cleanUps = [];
-  t.after(runOnce(cleanUps));
-  const home = await household({ after: (cleanUp) => cleanUps.push(cleanUp) }, 3, { newId: random.id });
+  const home = await household(t, 3, { newId: random.id });
   for (const phone of home.phones) {
     Object.assign(phone, { skew: random.pick(skews), offlineUntil: 0, network: async () => random.pick(FATES) });
   }
@@ -191,7 +188,7 @@ function anyEdit(phone, random) {
   ]);
 }
 
-for (let seed = 1; seed <= RUNS; seed += 1) {
+for (let seed = FIRST_SEED; seed < FIRST_SEED + RUNS; seed += 1) {
   test(`three weeks logged across stale phones end as they really were (seed ${seed})`, (t) => liveTrueStory(t, seed));
 
   test(`three phones end identical after any taps, undos and edits by hand (seed ${seed})`, async (t) => {

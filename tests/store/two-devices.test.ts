@@ -1,19 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addDays } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { DAY, HOUR, MINUTE } from '@/lib/domain/time/units';
 import { describeDay } from '@/lib/domain/wear/day';
 import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
 import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
-import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
-import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
 import { currentBreak } from '@/lib/domain/wear/overrun';
 import { keepingUntouched } from '@/lib/domain/wear/session-check';
 import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
-import { dayTotals } from '@/lib/domain/wear/totals';
 
 import { household } from './support/phone';
 
@@ -135,38 +130,6 @@ apart(
   },
   ['08:00-09:00', '09:30-13:00', '13:30-'],
 );
-
-const STALE_EDITS = {
-  'adds a break': [(b) => addBreak({ from: b.now - 5 * DAY - 3 * HOUR, to: b.now - 5 * DAY - 2.5 * HOUR }), 1079],
-  'answers “My usual days”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'), 1080],
-  'answers “Not worn”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'not-worn'), 1080],
-  'answers “Worn throughout”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'worn'), 1080],
-};
-
-for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
-  test(`forty days of 18 hours and a running alert stand when a stale tablet ${name}`, async (t) => {
-    const { phones, clock, at, settle } = await household(t, 2);
-    const [a, b] = phones;
-    at('08:00');
-    await a.perform(tapIn());
-    await settle();
-    for (let tap = 0; tap < 79; tap += 1) {
-      at(clock.now + (tap % 2 ? 6 : 18) * HOUR);
-      await a.perform(tap % 2 ? tapIn() : tapOut());
-    }
-    await a.sync();
-    const { alertAt } = currentBreak(a.records);
-    at(clock.now + 10 * MINUTE);
-    await b.perform(editOn(b));
-    await settle([b, a]);
-    for (const { view } of phones) {
-      const days = dayTotals(view, addDays(view.today, -30), addDays(view.today, -1));
-      assert.equal(days.reduce((sum, { wornMs }) => sum + wornMs, 0) / 30 / MINUTE, averageMin);
-    }
-    const { fireAtUtc, deviceId } = currentBreak(a.records).notification;
-    assert.deepEqual([Date.parse(fireAtUtc), deviceId], [alertAt, a.store.snapshot.sync.deviceId]);
-  });
-}
 
 apart(
   'a later tap keeps an edit that its phone had not seen',

@@ -11,6 +11,7 @@ import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { useWearView } from '@/hooks/useWearView';
 import { looksForgotten } from '@/lib/domain/alerts/countdown';
 import { formatDate } from '@/lib/domain/time/format';
+import { isUnconfirmed } from '@/lib/domain/wear/certainty';
 import { headlineOf, outlookOf } from '@/lib/domain/wear/outlook';
 
 /** On a narrower screen the date would wrap whenever the badge beside it grew. */
@@ -23,8 +24,12 @@ export default function TodayScreen(): ReactNode {
   const running = useCurrentBreak();
   const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
   const outlook = view && outlookOf(view);
-  // So long after an Out they are probably back in, and the question below will settle it.
-  const wasAway = view && running && looksForgotten(running, view.now);
+  // So long after a tap the side shown means little, and the question below will settle it.
+  const wasAway =
+    view &&
+    (outlook?.state.side === 'in'
+      ? isUnconfirmed(outlook.state.session, view.now) && !outlook.day.notCounted
+      : running && looksForgotten(running, view.now));
   const headline = wasAway ? 'Welcome back.' : outlook && headlineOf(outlook, isOverLimit);
   const isOnBreak = outlook?.state.side === 'out' && !outlook.day.byNight && outlook.day.notCounted !== 'pause';
   return (

@@ -1,0 +1,45 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { addDays } from '@/lib/domain/time/dates';
+import { DAY, HOUR, MINUTE } from '@/lib/domain/time/units';
+import { addBreak } from '@/lib/domain/wear/edits';
+import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
+import { currentBreak } from '@/lib/domain/wear/overrun';
+import { tapIn, tapOut } from '@/lib/domain/wear/taps';
+import { dayTotals } from '@/lib/domain/wear/totals';
+
+import { household } from './support/phone';
+
+const STALE_EDITS = {
+  'adds a break': [(b) => addBreak({ from: b.now - 5 * DAY - 3 * HOUR, to: b.now - 5 * DAY - 2.5 * HOUR }), 1079],
+  'answers “My usual days”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'), 1080],
+  'answers “Not worn”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'not-worn'), 1080],
+  'answers “Worn throughout”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'worn'), 1080],
+};
+
+for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
+  test(`forty days of 18 hours and a running alert stand when a stale tablet ${name}`, async (t) => {
+    const { phones, clock, at, settle } = await household(t, 2);
+    const [a, b] = phones;
+    at('08:00');
+    await a.perform(tapIn());
+    await settle();
+    for (let tap = 0; tap < 79; tap += 1) {
+      at(clock.now + (tap % 2 ? 6 : 18) * HOUR);
+      await a.perform(tap % 2 ? tapIn() : tapOut());
+    }
+    await a.sync();
+    const { alertAt } = currentBreak(a.records);
+    at(clock.now + 10 * MINUTE);
+    await b.perform(editOn(b));
+    await settle([b, a]);
+    for (const { view } of phones) {
+      const days = dayTotals(view, addDays(view.today, -30), addDays(view.today, -1));
+      assert.equal(days.reduce((sum, { wornMs }) => sum + wornMs, 0) / 30 / MINUTE, averageMin);
+    }
+    const { fireAtUtc, deviceId } = currentBreak(a.records).notification;
+    assert.deepEqual([Date.parse(fireAtUtc), deviceId], [alertAt, a.store.snapshot.sync.deviceId]);
+  });
+}
