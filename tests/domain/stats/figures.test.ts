@@ -141,7 +141,8 @@ test('a day is tapped, estimated when most of it was filled in, unconfirmed or e
     dayTotals(view, '2026-06-01', '2026-06-04').map(({ kind }) => kind),
     ['tapped', 'estimated', 'empty', 'unconfirmed'],
   );
-  assert.match(coverage(view), /^3 of 4 days logged .* 1 estimated · 1 unconfirmed$/);
+  assert.equal(coverage(view), '3 of 4 days logged · 22 h 40 m on logged days · 1 day unconfirmed');
+  assert.equal(coverage(viewOf(sessions, '2026-06-03 09:00')), '2 days since you began · 1 day estimated');
 });
 
 test('a streak made by an In left running says that it is unconfirmed, up to the wearer’s answer', () => {
