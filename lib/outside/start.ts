@@ -8,6 +8,7 @@ import type { FollowedLink } from '@/lib/device/links-types';
 import { notifications } from '@/lib/device/notifications';
 import type { AlertEvent } from '@/lib/device/notifications-types';
 import type { Press } from '@/lib/domain/outside/press';
+import { useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { openRecords, retryWaitingPresses, savePress, saveWaitingPresses } from './presses';
@@ -33,7 +34,7 @@ async function catchUp(): Promise<void> {
 async function pressButton(press: Press): Promise<void> {
   const outcome = await savePress(press);
   if (isInForeground()) reportOnScreen(press, outcome);
-  else if ('advice' in outcome) {
+  else if ('advice' in outcome && useTracker.getState().phase !== 'signed-out') {
     // The scheduler's first turn takes down every notification that it does not know.
     await settleAlerts();
     await reportByNotification(press, outcome);

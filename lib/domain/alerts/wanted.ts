@@ -3,7 +3,7 @@ import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
 import { reminderSettingsOf } from '../records/settings';
 import type { Reminder } from '../reminders/reminder';
 import { upcomingReminders } from '../reminders/upcoming';
-import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
+import { DAY, HOUR } from '../time/units';
 import { type WearView, wearViewOf } from '../wear/view';
 import type { Alert } from './alert';
 import type { AlertSituation } from './situation';
