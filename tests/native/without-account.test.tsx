@@ -2,10 +2,12 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
+import { keyValue } from '@/lib/device/key-value';
 import { photoFiles } from '@/lib/device/photo-files';
 import { secrets } from '@/lib/device/secrets';
 import { planOf } from '@/lib/domain/records/settings';
 import { SECRET_NAMES } from '@/lib/store/keys';
+import { moveIn } from '@/lib/store/move-in';
 import { heldAccounts } from '@/lib/store/owners';
 import { perform, useTracker } from '@/lib/store/state';
 import { signInWithPassword, signOut } from '@/lib/sync/account';
@@ -150,4 +152,19 @@ test('a tab that slept through a sign-out does not strand the records begun sinc
   await endSignIn(id, 'expired');
   await resumeSession();
   expect([records().userId, planOf(records()).brand]).toEqual([userId, 'Own']);
+});
+
+test('a tab that comes late to a finished move writes nothing that would start it again', async () => {
+  const email = await accountWithPlan();
+  const arrivals = [{ ownerId: (await liveWithoutAccount()).userId, keepPlan: 'incoming' as const }];
+  await signInWithPassword(email, PASSWORD);
+  await join(arrivals);
+  await syncNow();
+
+  const { store, user } = useTracker.getState().account;
+  const write = jest.spyOn(keyValue, 'write');
+  await moveIn(store, user, arrivals);
+  expect(write).not.toHaveBeenCalled();
+  write.mockRestore();
+  expect(planOf(records()).brand).toBe('Own');
 });
