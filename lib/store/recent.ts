@@ -37,7 +37,9 @@ export function archiveTest(from: Instant, now: Instant): (record: StoredRecord)
   const [overBy, deletedBy] = [toIso(from), toIso(now - DAY)];
   return ({ entity, deleted, updatedAt, data }) => {
     const overAt = OVER_AT.get(entity);
-    return overAt !== undefined && (deleted ? updatedAt < deletedBy : (overAt(data) ?? overBy) < overBy);
+    if (!overAt) return false;
+    // Finished alerts are deleted for good, and by the thousand after an upgrade.
+    return deleted ? entity === 'Notification' || updatedAt < deletedBy : (overAt(data) ?? overBy) < overBy;
   };
 }
 

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { addDays } from '@/lib/domain/time/dates';
 import { DAY, HOUR } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/averages';
+import { forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
 import { STORAGE_KEYS } from '@/lib/store/keys';
@@ -43,6 +44,18 @@ test('a cold start and a tap read as much with two years as with three months', 
     assert.deepEqual([(await device.restart()).times.length, device.times.at(-1).slice(-6)], [sessions, '-12:00']);
   }
   assert.ok(read[1] < read[0] * 1.3, String(read));
+});
+
+test('deleting a year of finished alerts does not slow the next start', async () => {
+  const device = await withHistory(365);
+  const readAtStart = async () => {
+    await device.store.archiveOldRecords();
+    device.storage.bytesRead = 0;
+    return (await device.coldStart()).storage.bytesRead;
+  };
+  const before = await readAtStart();
+  await device.perform(forgetFinishedAlerts);
+  assert.ok((await readAtStart()) < before * 1.2);
 });
 
 test('the recent shards stay small for a wearer who only ever taps a widget', async () => {
