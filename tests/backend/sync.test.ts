@@ -46,7 +46,7 @@ onBothEngines('sync', (engine) => {
     assert.deepEqual((await wearer.pull(next)).records, []);
   });
 
-  test('a push that names its base replaces only that version, and only such a push keeps edit times', async (t) => {
+  test('a push that names its base replaces only that version, and a plain one dates only what it changed', async (t) => {
     const { wearer } = await start(t);
     const first = careEvent('first');
     const editTimes = { whole: first.updatedAt, fields: { note: toIso(NOON + 2) } };
@@ -62,7 +62,8 @@ onBothEngines('sync', (engine) => {
 
     const plain = careEvent('plain', NOON + 3, first.id);
     await wearer.push([{ ...plain, editTimes }]);
-    assert.deepEqual(await wearer.records(), [plain]);
+    const dated = { ...editTimes, fields: { note: plain.updatedAt } };
+    assert.deepEqual(await wearer.records(), [{ ...plain, editTimes: dated }]);
   });
 
   test('a tie ends the same in either order, in one push or two', async (t) => {
