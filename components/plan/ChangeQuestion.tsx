@@ -9,8 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
-import type { AlignerProgress } from '@/lib/domain/treatment/progress';
-import type { Stretch } from '@/lib/domain/treatment/stretches';
+import type { AlignerProgress, DueChange } from '@/lib/domain/treatment/progress';
 import { space } from '@/theme';
 
 import { AlignerSheet } from './AlignerSheet';
@@ -18,19 +17,19 @@ import { markChange } from './one-tap-edits';
 import { useSheetSlot } from './useSheetSlot';
 
 interface DueProps {
-  due: Stretch;
+  due: DueChange;
   today: LocalDate;
   onStarted(date: LocalDate): void;
   onOther(): void;
 }
 
 /** One row, so that its button clears the tab bar on the smallest phone. */
-function DueToday({ due: { number }, today, onStarted, onOther }: DueProps): ReactNode {
+function DueNow({ due: { number, date }, today, onStarted, onOther }: DueProps): ReactNode {
   return (
     <Card flush tone="sage" style={styles.card} testID="change-question">
       <Row wrap gap="xs">
         <Text variant="label" style={styles.words}>
-          Aligner {number} is due today
+          Aligner {number} is due{date === today && ' today'}
         </Text>
         <Button label={`Started ${number}`} onPress={() => onStarted(today)} testID="mark-due-change" />
         <IconButton icon="more-horiz" label="Other answers" onPress={onOther} testID="other-change" />
@@ -40,15 +39,15 @@ function DueToday({ due: { number }, today, onStarted, onOther }: DueProps): Rea
 }
 
 /** After the day itself, the wearer may have changed on time and not said so, or be changing now. */
-function DueEarlier({ due: { number, startDate }, today, onStarted, onOther }: DueProps): ReactNode {
-  const dueOn = formatDate(startDate, 'withWeekday', useConventions());
+function DueEarlier({ due: { number, date }, today, onStarted, onOther }: DueProps): ReactNode {
+  const dueOn = formatDate(date, 'withWeekday', useConventions());
   return (
     <Banner
       icon="autorenew"
       title={`When did you start aligner ${number}?`}
       message={`It was due on ${dueOn}.`}
       actions={[
-        { label: 'On that day', onPress: () => onStarted(startDate), testID: 'mark-change-on-time' },
+        { label: 'On that day', onPress: () => onStarted(date), testID: 'mark-change-on-time' },
         { label: 'Today', onPress: () => onStarted(today), testID: 'mark-due-change' },
         { label: 'Other…', onPress: onOther, testID: 'other-change' },
       ]}
@@ -57,16 +56,21 @@ function DueEarlier({ due: { number, startDate }, today, onStarted, onOther }: D
   );
 }
 
-export function ChangeQuestion({ progress, today }: { progress: AlignerProgress; today: LocalDate }): ReactNode {
+export function ChangeQuestion({
+  progress,
+  due,
+  today,
+}: Pick<DueProps, 'due' | 'today'> & { progress: AlignerProgress }): ReactNode {
   const { sheet, open, close } = useSheetSlot();
   const { series, current } = progress;
-  const Due = current.startDate < today ? DueEarlier : DueToday;
+  // A joiner has just said that the aligner before is still in, so they cannot have changed on an earlier day.
+  const Due = due.number === current.number && due.date < today ? DueEarlier : DueNow;
   return (
     <>
       <Due
-        due={current}
+        due={due}
         today={today}
-        onStarted={(date) => markChange(series.id, current.number, date)}
+        onStarted={(date) => markChange(series.id, due.number, date)}
         onOther={() => open(<AlignerSheet progress={progress} onClose={close} />)}
       />
       {sheet}

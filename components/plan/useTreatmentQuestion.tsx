@@ -6,7 +6,7 @@ import { useTreatment } from '@/hooks/useTreatment';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import { stillWaiting } from '@/lib/domain/treatment/moves';
 import { asksToEndPause, keepPause } from '@/lib/domain/treatment/pause-question';
-import { type AlignerProgress, alignerProgress, asksWhatIsNext } from '@/lib/domain/treatment/progress';
+import { type AlignerProgress, alignerProgress, asksWhatIsNext, dueChange } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { useTracker } from '@/lib/store/state';
@@ -70,6 +70,7 @@ export function useTreatmentQuestion(): ReactNode | null {
   if (isInDuringPause) return <PauseQuestion />;
   const progress = treatment && alignerProgress(treatment);
   if (!progress) return null;
-  if (progress.changeIsDue) return <ChangeQuestion today={treatment.today} progress={progress} />;
+  const due = dueChange(treatment, progress);
+  if (due) return <ChangeQuestion due={due} today={treatment.today} progress={progress} />;
   return asksWhatIsNext(treatment, progress) ? <WhatIsNextQuestion treatment={treatment} progress={progress} /> : null;
 }

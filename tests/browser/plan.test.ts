@@ -31,6 +31,23 @@ test.describe('with no plan', () => {
     expect(data).toMatchObject({ brand: 'In-house', dailyGoalMin: 1290, tzMode: 'fixed', fixedTz: 'America/New_York' });
   });
 
+  test('a joiner whose aligner has had its days stays on it, and Today asks about the change', async ({
+    app,
+    page,
+  }) => {
+    await app.open('/setup');
+    await page.getByTestId('under-way').click();
+    await page.getByTestId('current-number').fill('14');
+    await page.getByTestId('current-since').fill('2026-05-01');
+    await expect(page.getByTestId('next-change')).toContainText('Aligner 15 was due on Friday 15 May.');
+    await page.getByTestId('save-plan').click();
+    await expect(page.getByTestId('current-aligner')).toHaveText('14');
+    await expect(page.getByTestId('change-question')).toContainText('Aligner 15 is due');
+    await page.getByTestId('mark-due-change').click();
+    await expect(page.getByTestId('current-aligner')).toHaveText('15');
+    await expect(page.getByTestId('change-question')).toHaveCount(0);
+  });
+
   test('Plan Setup asks before dropping what was typed, and is valid as it opens from any tab', async ({
     app,
     page,

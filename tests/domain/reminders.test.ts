@@ -128,8 +128,27 @@ test('refinements end the changes of the series before them, and bring their own
   const series = [{ kind: 'aligners', startDate: '2027-01-10', alignerCount: 2, defaultDays: 10 }];
   assert.deepEqual(
     ofKind('change_due', { series, settings: { changeLeadDays: 0 } }).map(({ body }) => body),
-    ['Aligner 2 of 3 starts on Friday 8 January.', 'Refinement aligner 2 of 2 starts on Wednesday 20 January.'],
+    [
+      'Aligner 2 of 3 starts on Friday 8 January.',
+      'Refinement aligner 1 of 2 starts on Sunday 10 January.',
+      'Refinement aligner 2 of 2 starts on Wednesday 20 January.',
+    ],
   );
+});
+
+test('retainers added ahead are reminded of, with nothing to mark, and those that the wearer has begun are not', () => {
+  const retainers = { kind: 'night-retainer', startDate: '2027-02-01' };
+  const told = (entry) =>
+    ofKind('change_due', { series: [entry], after: '2027-01-25' }).map(({ title, body, change }) => [
+      title,
+      body,
+      change,
+    ]);
+  assert.deepEqual(told(retainers), [
+    ['Change to night retainers tomorrow', 'Night retainers start on Monday 1 February.', undefined],
+    ['Change to night retainers today', 'Night retainers start on Monday 1 February.', undefined],
+  ]);
+  assert.deepEqual(told({ ...retainers, startMarked: true }), []);
 });
 
 test('a pause is silent, moves later changes and puts off the care that fell in it', () => {

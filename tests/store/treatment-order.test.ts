@@ -12,6 +12,7 @@ import { SECOND } from '@/lib/domain/time/units';
 import { alignerAnswers } from '@/lib/domain/treatment/answers';
 import { addTimeOff, endPause } from '@/lib/domain/treatment/counting-edits';
 import { treatmentOn } from '@/lib/domain/treatment/day';
+import { setWearDays } from '@/lib/domain/treatment/moves';
 import { alignerProgress } from '@/lib/domain/treatment/progress';
 import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
 import { buildTreatment } from '@/lib/domain/treatment/treatment';
@@ -30,6 +31,7 @@ const anySeries = fc.record({
   alignerCount: small,
   defaultDays: small,
   dailyGoalMin: fc.constantFrom(null, 480, 1200),
+  startCanSlip: fc.boolean(),
 });
 const anyTimeOff = fc.record({
   kind: fc.constantFrom(...TIME_OFF_KINDS),
@@ -73,6 +75,7 @@ test('whatever records sync brings, in whatever order, every date has exactly on
     skipped: fc.boolean(),
     keptUntil: dates,
     restartedOn: dates,
+    stillInOn: fc.option(dateWithin(-60, 0), { freq: 2 }),
   });
   const rows = (all) => all.map((list) => list.map((data, index) => ({ id: String(index), data })));
   const anySources = fc.record({
@@ -163,4 +166,25 @@ test("two offline phones' edits give every date one answer, the same whichever s
     assert.deepEqual(await lived(steps, 0), await lived(steps, 1));
   });
   await fc.assert(property, { seed: 16, numRuns: 10, endOnFailure: true });
+});
+
+test('a later default leaves the days that another offline phone gave an aligner that had no record', async (t) => {
+  const stretchesIn = (phone) => treatmentIn(phone).series[0].stretches;
+  const correctDays = (phone, defaultDays) => editPlan(phone, { defaultDays }, { daysReach: 'correction' });
+  for (const firstToSync of [0, 1]) {
+    const { phones, settle, at } = await household(t, 2);
+    at('07:01');
+    await make(phones[0], setWearDays(stretchesIn(phones[0])[1], 5));
+    at('07:02');
+    await correctDays(phones[1], 10);
+    await settle([phones[firstToSync], phones[1 - firstToSync]]);
+    for (const phone of phones) {
+      assert.deepEqual(
+        stretchesIn(phone)
+          .slice(0, 3)
+          .map(({ wearDays }) => wearDays),
+        [10, 5, 10],
+      );
+    }
+  }
 });

@@ -10,13 +10,14 @@ import { addTimeOff, endPause } from '@/lib/domain/treatment/counting-edits';
 import { markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
 import { goBack, keepUntil, nowOn, setSkipped, stillWaiting } from '@/lib/domain/treatment/moves';
 import { asksToEndPause, keepPause } from '@/lib/domain/treatment/pause-question';
-import { asksWhatIsNext } from '@/lib/domain/treatment/progress';
-import { nextChangeSentence, whatComesNext } from '@/lib/domain/treatment/progress-wording';
+import { asksWhatIsNext, dueChange } from '@/lib/domain/treatment/progress';
+import { nextChangeSentence, whatComesNext, widerPicture } from '@/lib/domain/treatment/progress-wording';
 import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import { whatIsWorn } from '@/lib/domain/treatment/wording';
 import { pressedAt } from '@/lib/domain/wear/taps';
 
-import { dayIn, january, make, onDate, progressIn, setUp, treatmentIn } from './support/treatment';
+import { dayIn, editPlan, january, make, onDate, progressIn, setUp, treatmentIn } from './support/treatment';
 
 /** The current series, as `number@MM-DD` for each stretch. */
 const runOf = (device) =>
@@ -24,6 +25,7 @@ const runOf = (device) =>
     .series.stretches.map(({ number, startDate }) => `${number}@${startDate.slice(5)}`)
     .join(' ');
 const sentenceIn = (device) => nextChangeSentence(treatmentIn(device), NEUTRAL_CONVENTIONS);
+const askedIn = (device) => dueChange(treatmentIn(device), progressIn(device));
 const wornIn = (device, first, last) =>
   eachDate(first, last).map((date) => [whatIsWorn(dayIn(device, date)), dayIn(device, date).goalMs]);
 
@@ -50,9 +52,31 @@ describe('joining under way', () => {
     assert.equal(runOf(device), '1@12-04 2@12-14 3@12-24 4@01-03 5@01-10');
   });
 
-  test('a wearer who is past the days of their aligner is still on it', async () => {
+  test('a wearer who is past the days of their aligner is still on it, and is asked until they answer', async () => {
     const device = await setUp(20, { alignerCount: 36 }, joining);
-    assert.equal(sentenceIn(device), 'Aligner 14 of 36 is in. Aligner 15 is due on Thursday 21 January.');
+    assert.equal(sentenceIn(device), 'Aligner 14 of 36 is in. Aligner 15 was due on Sunday 10 January.');
+    assert.deepEqual(askedIn(device), { number: 15, date: january(10) });
+    assert.equal(askedIn(onDate(device, january(23))).number, 15);
+    assert.equal(dayIn(device, january(20)).aligner.number, 14);
+  });
+
+  test('joining on a change day asks about it, and leaves the wearer on the aligner that they named', async () => {
+    const device = await setUp(10, { alignerCount: 36 }, joining);
+    assert.equal(sentenceIn(device), 'Aligner 14 of 36 is in. Aligner 15 is due today.');
+  });
+
+  test('a late joiner can answer by starting the next, keeping theirs, naming it or correcting the days', async () => {
+    for (const [answer, sentence] of [
+      [(device) => make(device, markStarted(15, january(20))), /15 of 36 is in.* 27 January/],
+      [(device) => make(device, keepUntil(progressIn(device).current, january(25))), /14 of 36 is in.* 25 January/],
+      [(device) => make(device, nowOn(14, january(3))), /14 of 36 is in.* 21 January/],
+      [(device) => editPlan(device, { defaultDays: 21 }, { daysReach: 'correction' }), /14 of 36 is in.* 24 January/],
+    ]) {
+      const device = await setUp(20, { alignerCount: 36 }, joining);
+      await answer(device);
+      assert.match(sentenceIn(device), sentence);
+      assert.equal(askedIn(device), null);
+    }
   });
 });
 
@@ -117,6 +141,12 @@ describe('saying which aligner is in', () => {
     await assert.rejects(after(6, 20), /not in your plan/);
     await assert.rejects(after(3, 7), /after you started aligner 2/);
   });
+
+  test('"I am on" the aligner before, said on a change day, keeps the wearer on it', async () => {
+    const device = await setUpFive(15);
+    await make(device, nowOn(2, january(8)));
+    assert.equal(sentenceIn(device), 'Aligner 2 of 5 is in. Aligner 3 is due on Saturday 16 January.');
+  });
 });
 
 describe('what comes next', () => {
@@ -176,6 +206,59 @@ describe('what comes next', () => {
     assert.deepEqual(facts(dayIn(device, january(28))), ['Retainers', 22, false, true]);
     assert.deepEqual(facts(dayIn(device)), ['Night retainers', 8, true, false]);
     assert.equal(progressIn(device), null);
+  });
+});
+
+describe('a series added ahead', () => {
+  async function withRetainersOn(day) {
+    const device = await setUp(16);
+    await device.perform(addSeries({ kind: 'retainer', startDate: january(day) }));
+    return device;
+  }
+  const retainersStart = (device) => treatmentIn(device).series[1].startDate;
+  const pause = (from, to) => addTimeOff({ kind: 'pause', from: january(from), to: to && january(to) });
+
+  test('moves only as far as a pause or a hold makes the aligners run on', async () => {
+    for (const [planned, moved] of [
+      [22, 25],
+      [24, 25],
+      [28, 28],
+    ]) {
+      const device = await withRetainersOn(planned);
+      await device.perform(pause(17, 19));
+      assert.equal(retainersStart(device), january(moved));
+      await make(device, keepUntil(progressIn(device).current, january(30)));
+      assert.equal(retainersStart(device), january(30));
+    }
+  });
+
+  test('waits out a pause with no end', async () => {
+    const device = await withRetainersOn(22);
+    await device.perform(pause(20));
+    assert.equal(whatIsWorn(dayIn(onDate(device, january(28)))), 'Aligner 3 of 3');
+    assert.deepEqual(widerPicture(treatmentIn(device), dayIn(device).series, NEUTRAL_CONVENTIONS), [
+      'Retainers start after the pause',
+    ]);
+    await device.perform(endPause);
+    assert.equal(retainersStart(device), january(30));
+  });
+
+  test('keeps a date that was chosen to cut the aligners short', async () => {
+    const device = await withRetainersOn(20);
+    await device.perform(pause(17, 18));
+    assert.equal(retainersStart(device), january(20));
+  });
+
+  test('once begun, is not moved by a correction of the aligners before it', async () => {
+    for (const correct of [
+      (device) => editPlan(device, { alignerCount: 9 }),
+      (device) => device.perform(saveMove(device.userId, markStarted(3, january(21)))),
+    ]) {
+      const device = await withRetainersOn(22);
+      await device.perform(pause(17, 19));
+      await correct(onDate(device, january(30)));
+      assert.equal(retainersStart(device), january(25));
+    }
   });
 });
 

@@ -3,6 +3,7 @@ import type { Row } from '../records/entities';
 import type { LocalDate } from '../time/dates';
 import { formatDuration } from '../time/format';
 import { type TreatmentDay, treatmentOn } from '../treatment/day';
+import { waitsOutPause } from '../treatment/progress';
 import { alignerName, NOT_COUNTED_LABELS } from '../treatment/wording';
 import { percentOfGoal } from '../wear/goal';
 import { type DayKind, type DayTotal, dayTotals } from '../wear/totals';
@@ -39,7 +40,10 @@ export function calendarDays(
       percent: hasFigure ? percentOfGoal(wornMs, goalMs) : null,
       isOver: date < view.currentDate,
       // An unmarked change can only fall in a pause that has no end, and so has no real date yet.
-      isStart: date === series.startDate || (date === aligner?.startDate && (aligner.startMarked || !paused)),
+      isStart:
+        date === series.startDate
+          ? !waitsOutPause(view.treatment, series)
+          : date === aligner?.startDate && (aligner.startMarked || !paused),
       care: care.filter(({ data }) => data.date === date),
     };
   });

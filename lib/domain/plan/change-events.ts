@@ -1,5 +1,5 @@
 import type { LocalDate } from '../time/dates';
-import { turnOf } from '../treatment/aligner-list';
+import { withTurns } from '../treatment/aligner-list';
 import { treatmentOn } from '../treatment/day';
 import type { Stretch } from '../treatment/stretches';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
@@ -16,19 +16,18 @@ export interface ChangeEvent {
 }
 
 /** The bare number for the Plan's aligners, followed by the turn and the series where they are needed. */
-function keyOf(series: TreatmentSeries, stretch: Stretch): string {
-  const turn = turnOf(series, stretch);
+function keyOf(series: TreatmentSeries, stretch: Stretch, turn: number): string {
   return [stretch.number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
 }
 
 /** Every change of aligner but those whose dates are guesses: from before joining, or behind a pause with no end. */
 export function changeEvents(treatment: Treatment): ChangeEvent[] {
   return treatment.series.flatMap((series) =>
-    series.stretches
-      .filter(({ startDate, estimated }) => startDate > treatment.startDate && !estimated)
-      .filter(({ startDate, startMarked }) => startMarked || !treatmentOn(treatment, startDate).paused)
-      .map((stretch) => ({
-        key: keyOf(series, stretch),
+    withTurns(series)
+      .filter(({ stretch: { startDate, estimated } }) => startDate > treatment.startDate && !estimated)
+      .filter(({ stretch: { startDate, startMarked } }) => startMarked || !treatmentOn(treatment, startDate).paused)
+      .map(({ stretch, turn }) => ({
+        key: keyOf(series, stretch, turn),
         date: stretch.startDate,
         title: `Change to ${alignerName(series, stretch.number).toLowerCase()}`,
       })),

@@ -4,7 +4,7 @@ import type { Edit } from '../records/context';
 import { DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../records/plan';
 import { addDays, type LocalDate } from '../time/dates';
 import { markStarted, refuse } from '../treatment/marks';
-import { chained, stayOnLatest } from '../treatment/moves';
+import { chained, joinOnLatest } from '../treatment/moves';
 import { type Reach, revisedGoals, startDateProblem, withStages } from '../treatment/series-edits';
 import { saveMove } from '../treatment/stage-patches';
 import { type Treatment, treatmentOf } from '../treatment/treatment';
@@ -60,7 +60,7 @@ function createPlan(id: string, entry: PlanEntry): Edit {
   const { number, since } = joining;
   return inTurn(
     withStages({ entity: 'Plan', id, data: { ...details, startDate: planStartOf(entry), joinedNumber: number } }),
-    saveMove(id, number > 1 ? chained(markStarted(number, since), stayOnLatest) : stayOnLatest),
+    saveMove(id, number > 1 ? chained(markStarted(number, since), joinOnLatest) : joinOnLatest),
   );
 }
 

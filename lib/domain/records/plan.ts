@@ -77,6 +77,8 @@ export const stageSchema = z.object({
   keptUntil: datesField,
   /** The dates on which it was started again, by going back to it or to one before it. */
   restartedOn: datesField,
+  /** The day on which the wearer joined with this aligner in. It covers that day, even if its own days had run out. */
+  stillInOn: dateField.nullish(),
   /** When the wearer last said that they are still on this, the last aligner, and waiting for what comes next. */
   stillWaitingOn: dateField.nullish(),
   /** Event ids mean something on one device only, which keeps its own. */

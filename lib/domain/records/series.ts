@@ -10,6 +10,10 @@ export const seriesSchema = z
   .object({
     kind: choiceField(SERIES_KINDS),
     startDate: dateField,
+    /** The wearer gave a start that had already come, so it needs no reminder. */
+    startMarked: z.boolean().nullish(),
+    /** It was added ahead, to follow the series before it. It starts later if that one runs on, or after a pause. */
+    startCanSlip: z.boolean().nullish(),
     /** Missing means the Plan's goal, or the usual one for a night. */
     dailyGoalMin: goalField.nullish(),
     goalHistory: goalHistoryField,

@@ -10,19 +10,32 @@ export type ChangeSettings = Pick<ReminderSettings, 'changeLeadDays' | 'changeMi
 
 export interface UpcomingChange {
   series: TreatmentSeries;
-  number: number;
+  /** Null for the start of retainers. */
+  number: number | null;
   date: LocalDate;
+}
+
+/** A series that was added ahead begins with a change too. */
+function unmarkedChanges(series: TreatmentSeries): UpcomingChange[] {
+  const { isPlan, startMarked, startDate, until, stretches } = series;
+  const later = stretches
+    .slice(1)
+    .filter((stretch) => !stretch.startMarked)
+    .map((stretch) => ({ series, number: stretch.number, date: stretch.startDate }));
+  if (isPlan || startMarked || startDate === until) return later;
+  return [{ series, number: stretches.at(0)?.number ?? null, date: startDate }, ...later];
 }
 
 /** The unmarked changes from a date on, in order. Those behind a pause with no end have no date yet, and are left out. */
 export function upcomingChanges(treatment: Treatment, from: LocalDate): UpcomingChange[] {
-  return treatment.series.flatMap((series) =>
-    series.stretches
-      .slice(1)
-      .filter(({ startMarked, startDate }) => !startMarked && startDate >= from)
-      .filter(({ startDate }) => !treatmentOn(treatment, startDate).paused)
-      .map(({ number, startDate }) => ({ series, number, date: startDate })),
-  );
+  return treatment.series
+    .flatMap(unmarkedChanges)
+    .filter(({ date }) => date >= from && !treatmentOn(treatment, date).paused);
+}
+
+/** `Aligner 3`, `Night retainers`. */
+export function changeName({ series, number }: UpcomingChange): string {
+  return number === null ? series.name : alignerName(series, number);
 }
 
 function reminderOf(id: string, dueDate: LocalDate, minuteOfDay: number, changes: UpcomingChange[]): PlannedReminder {
@@ -33,13 +46,16 @@ function reminderOf(id: string, dueDate: LocalDate, minuteOfDay: number, changes
     dueDate,
     minuteOfDay,
     namesTheDay: true,
-    ...(date === dueDate && { change: { seriesId: series.id, number, date } }),
+    // A series begins by its date, so its first day has nothing to mark.
+    ...(date === dueDate &&
+      number !== null &&
+      date > series.startDate && { change: { seriesId: series.id, number, date } }),
     wording: (conventions) => ({
-      title: `Change to ${alignerName(series, number).toLowerCase()} ${daysAheadInWords(dueDate, date)}`,
+      title: `Change to ${changeName(changes[0]).toLowerCase()} ${daysAheadInWords(dueDate, date)}`,
       body: changes
         .map((change) => {
-          const aligner = `${alignerName(change.series, change.number)} of ${change.series.alignerCount}`;
-          return `${aligner} starts on ${formatDate(change.date, 'long', conventions)}.`;
+          const starts = change.number === null ? 'start' : `of ${change.series.alignerCount} starts`;
+          return `${changeName(change)} ${starts} on ${formatDate(change.date, 'long', conventions)}.`;
         })
         .join(' '),
     }),

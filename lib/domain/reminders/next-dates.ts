@@ -2,9 +2,8 @@ import { CARE_LABELS } from '../plan/care-events';
 import { isKnown } from '../records/unknown-values';
 import type { LocalDate } from '../time/dates';
 import { type Conventions, formatNearDate } from '../time/format';
-import { alignerName } from '../treatment/wording';
 import { appointmentName, careOutlook, type CareSources, RECURRING_CARE } from './care';
-import { upcomingChanges } from './changes';
+import { changeName, upcomingChanges } from './changes';
 import type { ReminderKind } from './reminder';
 
 export interface NextDate {
@@ -22,12 +21,7 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   const next: NextDate[] = [];
 
   const change = upcomingChanges(treatment, today).at(0);
-  if (change)
-    next.push({
-      kind: 'change_due',
-      title: alignerName(change.series, change.number),
-      when: `Due ${named(change.date)}`,
-    });
+  if (change) next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}` });
 
   for (const kind of RECURRING_CARE) {
     const { dueDate, lastDone, bookedFor } = careOutlook(kind, sources);

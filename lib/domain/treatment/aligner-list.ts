@@ -14,20 +14,25 @@ export interface ListedAligner {
   days: number;
 }
 
-export function turnOf({ stretches }: TreatmentSeries, { number, startDate }: Stretch): number {
-  return stretches.filter((other) => other.number === number && other.startDate <= startDate).length;
+export function withTurns({ stretches }: TreatmentSeries): { stretch: Stretch; turn: number }[] {
+  const turns = new Map<number, number>();
+  return stretches.map((stretch) => {
+    const turn = (turns.get(stretch.number) ?? 0) + 1;
+    turns.set(stretch.number, turn);
+    return { stretch, turn };
+  });
 }
 
 /** A series' stretches in order, with the aligners that have no days in their places among them. */
 export function alignerList({ today, timeOff }: Treatment, series: TreatmentSeries): ListedAligner[] {
   const pauses = pausedDaysOf(timeOff, today);
-  const list = series.stretches.map((stretch): ListedAligner => {
+  const list = withTurns(series).map(({ stretch, turn }): ListedAligner => {
     const { number, startDate, endDate, until } = stretch;
     const isDone = until !== null && until <= today;
     const end = isDone ? until : endDate > today ? endDate : today;
     const days = unpausedDays(toDayNumber(startDate), toDayNumber(end), pauses);
     const status = isDone ? 'done' : startDate <= today ? 'now' : 'ahead';
-    return { number, stretch, turn: turnOf(series, stretch), status, days };
+    return { number, stretch, turn, status, days };
   });
   const worn = new Set(list.map(({ number }) => number));
   for (let number = 1; number <= series.alignerCount; number += 1) {

@@ -90,11 +90,18 @@ function jumpTo(number: number, date: LocalDate): Move {
   });
 }
 
+/** A joiner stays on the aligner that they named, even if its days have run out. Today then asks about the change. */
+export const joinOnLatest: Move = ({ series, treatment: { today } }) => {
+  const latest = fixedStarts(series).at(-1)!;
+  const hasRunOut = latest !== series.stretches.at(-1) && latest.endDate <= today;
+  return hasRunOut ? [{ number: latest.number, stillInOn: today }] : [];
+};
+
 /** Where the days of the aligner last started have already run out, it is kept until tomorrow. */
-export const stayOnLatest: Move = (context) => {
+const stayOnLatest: Move = (context) => {
   const { series, treatment } = context;
   const latest = fixedStarts(series).at(-1)!;
-  const hasRunOut = latest !== series.stretches.at(-1) && latest.endDate < treatment.today;
+  const hasRunOut = latest !== series.stretches.at(-1) && (latest.overdueSince ?? latest.endDate) <= treatment.today;
   return hasRunOut ? keepUntil(latest, addDays(treatment.today, 1))(context) : [];
 };
 

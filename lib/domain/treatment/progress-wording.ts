@@ -2,7 +2,7 @@ import type { TimeOff } from '../records/time-off';
 import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import { type Conventions, formatDate, formatNearDate } from '../time/format';
 import { countOf } from '../wording';
-import { type AlignerProgress, alignerProgress, currentPause, seriesAfter } from './progress';
+import { type AlignerProgress, alignerProgress, currentPause, dueChange, seriesAfter, waitsOutPause } from './progress';
 import type { Stretch } from './stretches';
 import type { Treatment, TreatmentSeries } from './treatment';
 import { daysAheadInWords, whatIsWorn } from './wording';
@@ -18,9 +18,10 @@ export function whatComesNext(
   if (pause) return pause.to ? `Paused until ${formatNearDate(pause.to, today, conventions)}` : 'Paused';
   if (today < treatment.startDate) return `Starts ${daysAheadInWords(today, treatment.startDate)}`;
   if (!progress) return null;
-  const { phase, current, next, changeIsDue } = progress;
+  const { phase, current, next } = progress;
   if (phase === 'finished') return 'On the last aligner';
-  if (changeIsDue && current.startDate === today) return 'Due today';
+  if (next && current.overdueSince) return 'Change due';
+  if (dueChange(treatment, progress)?.date === today) return 'Due today';
   return `${next ? 'Next change' : 'Finishes'} ${daysAheadInWords(today, current.endDate)}`;
 }
 
@@ -33,7 +34,9 @@ export function widerPicture(treatment: Treatment, series: TreatmentSeries, conv
     ...(series.isPlan
       ? []
       : [`Whole treatment: ${countOf(daysBetween(startDate, today), 'day')} since ${near(startDate)}`]),
-    ...(next ? [`${next.name} start on ${near(next.startDate)}`] : []),
+    ...(next
+      ? [`${next.name} start ${waitsOutPause(treatment, next) ? 'after the pause' : `on ${near(next.startDate)}`}`]
+      : []),
   ];
 }
 
@@ -48,14 +51,16 @@ function passedOver({ previous, current }: AlignerProgress): string {
 export function nextChangeSentence(treatment: Treatment, conventions: Conventions): string | null {
   const progress = alignerProgress(treatment);
   if (!progress) return null;
-  const { series, current, next, phase, changeIsDue } = progress;
+  const { series, current, next, phase } = progress;
   const on = (date: LocalDate): string =>
     date === treatment.today ? 'today' : `on ${formatDate(date, 'long', conventions)}`;
   if (phase === 'upcoming') return `Aligner ${current.number} starts ${on(current.startDate)}.`;
-  if (changeIsDue) {
-    return `Aligner ${current.number} ${current.startDate < treatment.today ? 'was' : 'is'} due ${on(current.startDate)}.`;
-  }
   const isIn = `${whatIsWorn({ series, aligner: current })} is in${passedOver(progress)}.`;
+  const due = dueChange(treatment, progress);
+  if (due) {
+    const isDue = `Aligner ${due.number} ${due.date < treatment.today ? 'was' : 'is'} due ${on(due.date)}.`;
+    return due.number === current.number ? isDue : `${isIn} ${isDue}`;
+  }
   if (!next) return `${isIn} It is the last one.`;
   const pause = currentPause(treatment);
   return `${isIn} Aligner ${next.number} is due ${pause && !pause.to ? 'after the pause' : on(next.startDate)}.`;

@@ -52,6 +52,19 @@ export function alignerProgress(treatment: Treatment): AlignerProgress | null {
   };
 }
 
+export interface DueChange {
+  number: number;
+  date: LocalDate;
+}
+
+/** The change that Today asks about: to the current aligner or, for a joiner whose days had run out, to the next. */
+export function dueChange(treatment: Treatment, { current, next, changeIsDue }: AlignerProgress): DueChange | null {
+  if (changeIsDue) return { number: current.number, date: current.startDate };
+  return next && current.overdueSince && !currentPause(treatment)
+    ? { number: next.number, date: current.overdueSince }
+    : null;
+}
+
 /** How many aligners are behind the wearer, with the fraction of the current one. */
 export function alignersDone({ number, startDate, endDate }: Stretch, today: LocalDate): number {
   return number - 1 + Math.max(0, Math.min(1, daysBetween(startDate, today) / daysBetween(startDate, endDate)));
@@ -59,6 +72,11 @@ export function alignersDone({ number, startDate, endDate }: Stretch, today: Loc
 
 export function seriesAfter({ series }: Treatment, { id }: TreatmentSeries): TreatmentSeries | null {
   return series[series.findIndex((other) => other.id === id) + 1] ?? null;
+}
+
+/** It has slipped behind a pause with no end, so it has no real start date yet. */
+export function waitsOutPause(treatment: Treatment, { startCanSlip, startDate }: TreatmentSeries): boolean {
+  return startCanSlip && treatmentOn(treatment, startDate).paused;
 }
 
 /** Of the pauses that cover today, the one that lasts longest. */

@@ -1,9 +1,11 @@
 /** Adding, changing and removing a series. The Plan is the first series, so Setup shares the rules for days and goals. */
 import { changedFields } from '../records/changed-fields';
-import type { Edit } from '../records/context';
+import type { Edit, Occasion } from '../records/context';
 import type { Change } from '../records/entities';
 import type { Series } from '../records/series';
+import type { Records } from '../records/table';
 import type { LocalDate } from '../time/dates';
+import { fixBegunStarts } from './begun-series';
 import { type Goals, withGoal } from './goals';
 import { refuse } from './marks';
 import { treatmentAfter } from './preview';
@@ -20,7 +22,7 @@ export interface Reach {
   goalFrom: LocalDate;
 }
 
-export type SeriesDetails = Omit<Series, 'goalHistory'>;
+export type SeriesDetails = Omit<Series, 'goalHistory' | 'startMarked' | 'startCanSlip'>;
 
 /** The stages that a series' new version adds, or gives new days. Days that the wearer set themselves are left alone. */
 function defaultDaysPatches(
@@ -38,7 +40,7 @@ function defaultDaysPatches(
     if (!stage) return { number, wearDays: keepsDays ? formerDefault : series.defaultDays };
     // A record from a client without the flag shows an edit only by its days.
     const daysEdited = stage.daysEdited ?? stage.wearDays !== formerDefault;
-    return daysEdited || keepsDays ? [] : { number, wearDays: series.defaultDays, daysEdited };
+    return daysEdited || keepsDays ? [] : { number, wearDays: series.defaultDays };
   });
 }
 
@@ -46,10 +48,12 @@ function defaultDaysPatches(
 export function withStages(change: Change, reach: DaysReach = 'from-now'): Edit {
   return (records, occasion) => {
     const isChanged = ({ id }: TreatmentSeries): boolean => id === change.id;
-    const before = treatmentAfter([], records, occasion)?.series.find(isChanged);
-    const treatment = treatmentAfter([change], records, occasion)!;
+    const before = treatmentAfter([], records, occasion);
+    const fixed = before ? fixBegunStarts(before, records).filter(({ id }) => id !== change.id) : [];
+    const treatment = treatmentAfter([...fixed, change], records, occasion)!;
     const context = { treatment, series: treatment.series.find(isChanged)!, now: occasion.now };
-    return [change, ...stageChanges(context, defaultDaysPatches(context, before, reach))];
+    const patches = defaultDaysPatches(context, before?.series.find(isChanged), reach);
+    return [...fixed, change, ...stageChanges(context, patches)];
   };
 }
 
@@ -83,11 +87,21 @@ function clashProblem(treatment: Treatment, id: string, startDate: LocalDate): s
   return other ? `${other.name} already begin on that day. Choose another day, or edit them instead.` : null;
 }
 
+/** A start in the future can slip, unless the wearer chose a day that cuts the aligners short or lies in a pause. */
+function withNewStart(id: string, series: Series, records: Records, occasion: Occasion): Series {
+  const slipping: Change = { entity: 'Series', id, data: { ...series, startCanSlip: true } };
+  const treatment = treatmentAfter([slipping], records, occasion)!;
+  const keepsDate = treatment.series.some((other) => other.id === id && other.startDate === series.startDate);
+  const startMarked = series.startDate <= treatment.today;
+  return { ...series, startMarked, startCanSlip: keepsDate && !startMarked };
+}
+
 export function addSeries(details: SeriesDetails): Edit {
   return (records, occasion) => {
     const id = occasion.newId();
     refuse(clashProblem(moveContext(records, occasion, records.userId).treatment, id, details.startDate));
-    return withStages({ entity: 'Series', id, data: details })(records, occasion);
+    const data = withNewStart(id, details, records, occasion);
+    return withStages({ entity: 'Series', id, data })(records, occasion);
   };
 }
 
@@ -105,7 +119,8 @@ export function changeSeries(id: string, opened: SeriesDetails, edited: SeriesDe
     }
     // A goal for whole days says nothing about nights, so the goal of another kind holds from the start.
     const goals = revisedGoals(series, dailyGoalMin, changed.kind ? series.startDate : reach.goalFrom);
-    const data = { ...records.Series.get(id)!.data, ...changed, ...goals };
+    const revised = { ...records.Series.get(id)!.data, ...changed, ...goals };
+    const data = startDate ? withNewStart(id, revised, records, occasion) : revised;
     return withStages({ entity: 'Series', id, data }, reach.daysReach)(records, occasion);
   };
 }

@@ -7,8 +7,9 @@ import type { Change } from '../records/entities';
 import { stageId } from '../records/ids';
 import type { Stage } from '../records/plan';
 import type { Instant } from '../time/units';
+import { fixBegunStarts } from './begun-series';
 import { pausedDaysOf } from './pauses';
-import { stretchesOf } from './stretches';
+import { endingOn, stretchesOf } from './stretches';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from './treatment';
 
 export type StagePatch = Partial<Stage> & Pick<Stage, 'number'>;
@@ -28,7 +29,8 @@ export function patchedSeries({ treatment, series }: MoveContext, patches: reado
   const fresh = { planId: series.id, wearDays: series.defaultDays, daysEdited: false };
   for (const patch of patches) stages.set(patch.number, { ...(stages.get(patch.number) ?? fresh), ...patch });
   const pauses = pausedDaysOf(treatment.timeOff, treatment.today);
-  return { ...series, stages, stretches: stretchesOf({ ...series, stages }, pauses, treatment.zone) };
+  const planned = stretchesOf({ ...series, stages }, pauses, treatment.zone);
+  return { ...series, stages, stretches: endingOn(series.until, planned) };
 }
 
 export function stageChanges(context: MoveContext, patches: readonly StagePatch[]): Change[] {
@@ -49,6 +51,7 @@ export function moveContext(records: TreatmentRecords, occasion: Occasion, serie
 export function saveMove(seriesId: string, move: Move): Edit {
   return (records, occasion) => {
     const context = moveContext(records, occasion, seriesId);
-    return stageChanges(context, move(context));
+    const changes = stageChanges(context, move(context));
+    return changes.length > 0 ? [...fixBegunStarts(context.treatment, records), ...changes] : [];
   };
 }

@@ -24,13 +24,14 @@ export interface Stretch {
   startMarked: boolean;
   /** The wearer chose a date to keep it until, which takes the place of its days. */
   held: boolean;
+  /** The day on which its change came due, if the wearer joined on or after it with this one still in. */
+  overdueSince: LocalDate | null;
   /** It lies before the wearer joined, so its dates are a guess. */
   estimated: boolean;
 }
 
 export interface StretchSources {
   startDate: LocalDate;
-  until: LocalDate | null;
   alignerCount: number;
   defaultDays: number;
   joinedNumber: number;
@@ -94,6 +95,9 @@ function stretchesFrom(
     const following = numbers.length - 1 - index;
 
     let end = keptUntil ? afterWearing(toDayNumber(keptUntil), 0, pauses) : afterWearing(start, wearDays, pauses);
+    const stillIn = !keptUntil && stage?.stillInOn ? toDayNumber(stage.stillInOn) : -Infinity;
+    const overdueSince = end <= stillIn ? fromDayNumber(end) : null;
+    if (overdueSince) end = afterWearing(stillIn + 1, 0, pauses);
     if (estimated && !stage?.daysEdited) end = start + Math.round((next.day - start) / (following + 1));
     // The next known start cannot move: the aligner before it takes any spare days, and the others leave a day each.
     if (next) end = following === 0 ? next.day : Math.min(end, next.day - following);
@@ -102,7 +106,17 @@ function stretchesFrom(
     const endDate = fromDayNumber(end);
     const startMarked = index === 0 && known.by !== 'series';
     const held = keptUntil !== undefined;
-    stretches.push({ number, startDate, endDate, until: endDate, wearDays, startMarked, held, estimated });
+    stretches.push({
+      number,
+      startDate,
+      endDate,
+      until: endDate,
+      wearDays,
+      startMarked,
+      held,
+      overdueSince,
+      estimated,
+    });
     start = end;
   });
   return stretches;
@@ -113,12 +127,16 @@ export function stretchOn(stretches: readonly Stretch[], date: LocalDate): Stret
   return stretches.findLast(({ startDate }) => startDate <= date) ?? null;
 }
 
-/** In order and with no gap, from the series' start to the next series. */
+/** In order and with no gap, from the series' start until its last aligner has had its days. */
 export function stretchesOf(sources: StretchSources, pauses: readonly PausedDays[], zone: Zone): Stretch[] {
-  const { until } = sources;
-  const stretches = knownStarts(sources, zone)
-    .flatMap((known, index, starts) => stretchesFrom(known, starts[index + 1], sources, pauses))
-    .filter(({ startDate }) => until === null || startDate < until);
+  return knownStarts(sources, zone).flatMap((known, index, starts) =>
+    stretchesFrom(known, starts[index + 1], sources, pauses),
+  );
+}
+
+/** Leaves out those that the next series replaces, and keeps the last one in until that series begins. */
+export function endingOn(until: LocalDate | null, planned: readonly Stretch[]): Stretch[] {
+  const stretches = planned.filter(({ startDate }) => until === null || startDate < until);
   const last = stretches.pop();
   return last ? [...stretches, { ...last, until, endDate: until && until < last.endDate ? until : last.endDate }] : [];
 }

@@ -9,18 +9,21 @@ import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import type { TimeOff } from '../records/time-off';
 import { isKnown, knownOr } from '../records/unknown-values';
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
 import { fixedZoneOf, todayFor } from '../time/today';
 import type { Zone } from '../time/zones';
 import { DEFAULT_NIGHT_GOAL_MIN, type Goals } from './goals';
-import { pausedDaysOf } from './pauses';
-import { type Stretch, stretchesOf, type StretchSources } from './stretches';
+import { afterWearing, type PausedDays, pausedDaysOf } from './pauses';
+import { endingOn, type Stretch, stretchesOf, type StretchSources } from './stretches';
 
 /** A series runs from `startDate` up to but not including `until`, which is null for the last. */
 export interface TreatmentSeries extends StretchSources {
   /** The Series' id, or the Plan's for the first. */
   id: string;
   kind: SeriesKind;
+  until: LocalDate | null;
+  startMarked: boolean;
+  startCanSlip: boolean;
   /** `Aligners`, `Refinements`, `Refinements 2`, `Retainers`, `Night retainers`. No two share one. */
   name: string;
   isPlan: boolean;
@@ -99,6 +102,15 @@ function turningDatesOf(series: readonly TreatmentSeries[], timeOff: readonly Ti
   return [...dates].sort();
 }
 
+/** When the first of the `following` series begins. One that can slip waits for `ready`, but passes no fixed start. */
+function nextStart(following: readonly Series[], ready: LocalDate, pauses: readonly PausedDays[]): LocalDate | null {
+  const next = following.at(0);
+  if (!next?.startCanSlip) return next?.startDate ?? null;
+  const slipped = fromDayNumber(afterWearing(Math.max(toDayNumber(next.startDate), toDayNumber(ready)), 0, pauses));
+  const fixed = following.find(({ startCanSlip }) => !startCanSlip)?.startDate;
+  return fixed && fixed < slipped ? fixed : slipped;
+}
+
 export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: Moment): Treatment {
   const { planId, plan, stages = [] } = sources;
   const today = todayFor(plan, now, deviceZone);
@@ -110,23 +122,37 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
     entry.startDate < plan.startDate ? { ...entry, startDate: plan.startDate } : entry,
   );
   const names = ['Aligners', ...namesOf(later)];
+  const entries: typeof later = [{ ...plan, id: planId, kind: 'aligners' }, ...later];
 
-  const series = [{ ...plan, id: planId, kind: 'aligners' as const }, ...later].map((entry, index): TreatmentSeries => {
-    const { id, startDate } = entry;
+  const series: TreatmentSeries[] = [];
+  for (const [index, entry] of entries.entries()) {
+    const { id } = entry;
+    const startDate = series.at(-1)?.until ?? entry.startDate;
     const kind = knownOr(SERIES_KINDS, entry.kind, 'retainer');
     const isPlan = index === 0;
     const own = stages.filter(({ data }) => (data.planId ?? planId) === id);
     const outline: StretchSources = {
       startDate,
-      until: later[index]?.startDate ?? null,
       alignerCount: kind === 'aligners' ? (entry.alignerCount ?? 1) : 0,
       defaultDays: entry.defaultDays ?? plan.defaultDays,
       joinedNumber: (isPlan && plan.joinedNumber) || 1,
       stages: new Map(own.map(({ data }) => [data.number, data])),
     };
-    const stretches = kind === 'aligners' ? stretchesOf(outline, pauses, zone) : [];
-    return { ...outline, id, kind, name: names[index], isPlan, goals: goalsOf(entry, plan), stretches };
-  });
+    const planned = kind === 'aligners' ? stretchesOf(outline, pauses, zone) : [];
+    const until = nextStart(later.slice(index), planned.at(-1)?.endDate ?? startDate, pauses);
+    series.push({
+      ...outline,
+      id,
+      kind,
+      until,
+      isPlan,
+      name: names[index],
+      startMarked: Boolean(entry.startMarked),
+      startCanSlip: Boolean(entry.startCanSlip),
+      goals: goalsOf(entry, plan),
+      stretches: endingOn(until, planned),
+    });
+  }
   const turningDates = turningDatesOf(series, timeOff);
   return { plan, startDate: plan.startDate, today, zone, series, timeOff, turningDates };
 }
