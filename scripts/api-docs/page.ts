@@ -111,6 +111,11 @@ function limitRows(): string[][] {
     ['Wrong passwords for one address', perAddress(ADDRESS_LIMITS.wrongPasswords), limited],
     ['Wrong codes for one address', perAddress(ADDRESS_LIMITS.wrongCodes), limited],
     ['Codes sent to one address', perAddress(ADDRESS_LIMITS.codeRequests), limited],
+    [
+      'Codes to unconfirmed addresses',
+      `${readSettings({}).NEW_ADDRESS_MAILS_PER_HOUR} an hour by default, half from one IP address`,
+      '`{sent: "if-confirmed"}`',
+    ],
     ['Life of a code', minutes(CODE_LIFE), '401 `wrong_code`'],
     ['Life of an access token', minutes(ACCESS_TOKEN_LIFE), '401 `signed_out`'],
     ['Life of a sign-in', `${SIGN_IN_LIFE / DAY} days from its last refresh`, '401 `signed_out`'],
@@ -172,10 +177,14 @@ ${table(['What', 'Limit', 'Past it'], limitRows())}
 ## Records
 
 A record is \`{entity, id, updatedAt, deleted, data}\`, and belongs to the token's user. The later \`updatedAt\` wins; a tie goes
-to the tombstone, and then by content. A tombstone's \`data\` is \`{}\`. Fields that are not listed here are dropped, and an optional one may be null.
+to the tombstone, and then by content. A tombstone's \`data\` is \`{}\`. An optional field may be null. Fields, choices, zones and kinds of record that
+are not listed here are kept, up to 16,000 characters and 10 levels deep, since they may come from a later release.
+
+The app adds two optional parts, to [merge by field](architecture.md#merging). \`editTimes\` is stored with the record. \`base\` names the
+version that a push was made from, and the push is \`stale\` if the server holds another.
 
 An id is a UUID. ${SINGLETONS.map(code).join(', ')} take the user's id. A \`Stage\` takes the UUIDv5 of its number in the plan id's
-namespace. An overrun \`Notification\` takes the id of the session that the removal ended.
+namespace. An overrun \`Notification\` takes the id of the session that the Out ended.
 
 ${Object.entries(ENTITY_SCHEMAS).map(entitySection).join('\n\n')}
 `;
