@@ -33,6 +33,10 @@ describe('the native projects that prebuild writes', () => {
     ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(file));
   });
 
+  test('Gradle has room for the lint of a release', () => {
+    assert.equal(gradleProperty('org.gradle.jvmargs'), '-Xmx3072m -XX:MaxMetaspaceSize=1536m');
+  });
+
   const permissions = (isWanted) =>
     manifest['uses-permission']
       .filter(({ $ }) => isWanted($))
@@ -146,7 +150,8 @@ test('a paid Apple account can ask for Time Sensitive alerts', () => {
 });
 
 for (const [platform, expoPlatform, notForIt] of [
-  ['android', 'android', []],
+  // Android uses neither. expo-widgets would bring an old WorkManager, whose classes clash with Notifee's and fail the build.
+  ['android', 'android', ['expo-quick-actions', 'expo-widgets']],
   ['ios', 'apple', ['expo-status-bar', 'react-native-android-widget']],
 ]) {
   test(`autolinking finds every library with native code for ${platform}, devDependencies included`, () => {
