@@ -5,14 +5,25 @@ import path from 'node:path';
 
 import { ROOT, run } from '../project';
 import { runArguments } from './arguments';
+import { firstReleaseAppId, firstReleaseKeystore } from './first-release';
 import { androidIdentity, iosIdentity } from './identity';
 
 /** Outside the checkout, so that a new clone can still update the installed app. */
 const IDENTITY_FOLDER = path.join(homedir(), '.aligner-tracker');
 
 const [platform, ...options] = process.argv.slice(2);
-const identityOf = platform === 'ios' ? iosIdentity : androidIdentity;
-const env = { ...identityOf(IDENTITY_FOLDER), ...process.env };
+const inherited = platform === 'ios' ? firstReleaseAppId(ROOT) : firstReleaseKeystore(ROOT);
+if (inherited && !process.env.EXPO_PUBLIC_API_URL) {
+  console.error(
+    'This updates release 1.0.0, which did not store its server on the phone. Set EXPO_PUBLIC_API_URL to the address\n' +
+      'that you built it with (http://localhost:3333 if you gave none), and run this again.',
+  );
+  process.exit(1);
+}
+const env =
+  platform === 'ios'
+    ? { ...process.env, ...iosIdentity(IDENTITY_FOLDER, process.env.IOS_APP_ID || inherited) }
+    : { ...androidIdentity(IDENTITY_FOLDER, inherited), ...process.env };
 
 // Prebuild copies Expo and React Native into `dependencies`, from where everyone who installs the server would get them.
 const packageFile = path.join(ROOT, 'package.json');

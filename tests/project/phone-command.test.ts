@@ -1,9 +1,10 @@
 import assert from 'node:assert/strict';
-import { mkdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
 import { runArguments } from '../../scripts/phone/arguments';
+import { firstReleaseAppId, firstReleaseKeystore } from '../../scripts/phone/first-release';
 import { androidIdentity, iosIdentity } from '../../scripts/phone/identity';
 import { scratchFolder } from '../support/copy-project';
 
@@ -35,4 +36,43 @@ test('an Android key is made once, where only the builder can read it', () => {
   assert.equal(readFileSync(identity.ANDROID_KEYSTORE, 'utf8'), 'key\n');
   assert.match(identity.ANDROID_KEY_PASSWORD, /^\w{48}$/);
   assert.equal(statSync(folder).mode & 0o777, 0o700);
+});
+
+const projects = scratchFolder();
+
+function projectWith(files) {
+  const project = mkdtempSync(path.join(projects, 'project-'));
+  for (const [file, text] of Object.entries(files)) {
+    mkdirSync(path.dirname(path.join(project, file)), { recursive: true });
+    writeFileSync(path.join(project, file), text);
+  }
+  return project;
+}
+
+test('an iPhone build of 1.0.0 hands its app id to every later build', () => {
+  const idIn = (text) => firstReleaseAppId(projectWith({ 'ios/AlignerTracker.xcodeproj/project.pbxproj': text }));
+  assert.equal(idIn('PRODUCT_BUNDLE_IDENTIFIER = app.alignertracker;'), 'app.alignertracker');
+  assert.equal(idIn('PRODUCT_BUNDLE_IDENTIFIER = "org.my-own.id";'), 'org.my-own.id');
+  assert.equal(idIn('ExpoWidgetsTarget PRODUCT_BUNDLE_IDENTIFIER = "app.alignertracker";'), undefined);
+  assert.equal(firstReleaseAppId(scratchFolder()), undefined);
+
+  const folder = scratchFolder();
+  iosIdentity(folder);
+  iosIdentity(folder, 'app.alignertracker');
+  assert.deepEqual(iosIdentity(folder), { IOS_APP_ID: 'app.alignertracker' });
+});
+
+test('an Android build of 1.0.0 hands its key to every later build, each of which says that it is public', (context) => {
+  const warn = context.mock.method(console, 'warn', () => undefined);
+  const built = (gradle) => projectWith({ 'android/app/build.gradle': gradle, 'android/app/debug.keystore': 'old' });
+  assert.equal(firstReleaseKeystore(built("System.getenv('ANDROID_KEYSTORE')")), undefined);
+  assert.equal(firstReleaseKeystore(scratchFolder()), undefined);
+
+  const [project, folder] = [built('android {}'), scratchFolder()];
+  androidIdentity(folder, firstReleaseKeystore(project));
+  rmSync(project, { recursive: true });
+  const { ANDROID_KEYSTORE, ...access } = androidIdentity(folder);
+  assert.equal(readFileSync(ANDROID_KEYSTORE, 'utf8'), 'old');
+  assert.deepEqual(access, { ANDROID_KEY_ALIAS: 'androiddebugkey', ANDROID_KEY_PASSWORD: 'android' });
+  assert.equal(warn.mock.callCount(), 2);
 });
