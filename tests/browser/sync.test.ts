@@ -85,6 +85,13 @@ test.describe('with a long history', () => {
     const worn = await page.getByTestId('day-worn').innerText();
     await page.getByTestId('tab-today').click();
     await expect(badge(page)).toHaveText('Synced');
+    // The finished alerts that the app has just deleted come back in a pull, and only the archive shows that they are no news.
+    await Promise.all([
+      page.waitForResponse(
+        async (reply) => reply.url().includes('/sync/pull') && (await reply.json()).records.length === 0,
+      ),
+      app.bringToForeground(),
+    ]);
     const week = await page.getByTestId('week-glance').innerText();
 
     await page.addInitScript(() => {
