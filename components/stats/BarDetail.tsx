@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { Button, type ButtonProps } from '@/components/ui/Button';
+import { Button, type ButtonProps, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { DayTimeline } from '@/components/wear/DayTimeline';
@@ -20,19 +20,49 @@ import { space } from '@/theme';
 
 import { Sentence } from './Sentence';
 
+const NARROWEST_FACTS = 170;
+
+/** Each reads the neighbouring bar, and is missing where there is none. */
+interface Steps {
+  back?(): void;
+  forward?(): void;
+}
+
 interface DetailProps {
   view: WearView;
   bar: Bar;
+  steps: Steps;
 }
 
-function Heading({ title, line, action }: { title: string; line: string; action: ButtonProps }): ReactNode {
+/** A bar is narrower than a thumb, so these arrows reach each one too. At the card's top they hold still. */
+function Heading({
+  title,
+  line,
+  grain,
+  steps,
+}: {
+  title: string;
+  line: string;
+  grain: Grain;
+  steps: Steps;
+}): ReactNode {
+  const { back, forward } = steps;
   return (
     <Stack gap="none">
-      <Row align="flex-start">
-        <Sentence variant="label" level={2} tabular grow>
+      <Row gap="none" align="flex-start">
+        <Sentence variant="label" level={2} tabular grow accessibilityLiveRegion="polite">
           {title}
         </Sentence>
-        <Button variant="link" {...action} style={styles.action} />
+        <Row gap="none" style={styles.steps}>
+          <IconButton repeatable icon="arrow-back" label={`The ${grain} before`} disabled={!back} onPress={back} />
+          <IconButton
+            repeatable
+            icon="arrow-forward"
+            label={`The ${grain} after`}
+            disabled={!forward}
+            onPress={forward}
+          />
+        </Row>
       </Row>
       <View style={styles.line}>
         <Sentence>{line}</Sentence>
@@ -41,12 +71,19 @@ function Heading({ title, line, action }: { title: string; line: string; action:
   );
 }
 
-function Facts({ lines }: { lines: (string | null | false)[] }): ReactNode {
-  const shown = lines.filter(Boolean);
-  return shown.length > 0 && <Sentence>{shown.join('\n')}</Sentence>;
+function Facts({ lines, action }: { lines: (string | null | false)[]; action: ButtonProps }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  return (
+    <Row wrap gap="xs" align="flex-end" justify="flex-end">
+      <Sentence style={{ flexGrow: 1, flexBasis: NARROWEST_FACTS * fontScale }}>
+        {lines.filter(Boolean).join('\n')}
+      </Sentence>
+      <Button variant="link" {...action} style={styles.action} />
+    </Row>
+  );
 }
 
-export function DayDetail({ view, bar }: DetailProps): ReactNode {
+export function DayDetail({ view, bar, steps }: DetailProps): ReactNode {
   const conventions = useConventions();
   const day = describeDay(view, bar.first);
   const date = periodName(bar, 'day', view.today, conventions);
@@ -58,11 +95,8 @@ export function DayDetail({ view, bar }: DetailProps): ReactNode {
       <Heading
         title={day.wornMs > 0 ? `${name} · ${formatDuration(day.wornMs)}` : name}
         line={distanceFromGoal(bar)}
-        action={{
-          label: verb,
-          'aria-label': `${verb} wear in the Wear Log`,
-          onPress: () => router.push(`/stats/log/${day.date}`),
-        }}
+        grain="day"
+        steps={steps}
       />
       {day.wornMs > 0 && <DayTimeline day={day} />}
       <Facts
@@ -73,12 +107,23 @@ export function DayDetail({ view, bar }: DetailProps): ReactNode {
             `${ROLLING_DAYS}-${unitOf(day)} average up to this ${unitOf(day)}: ${formatDuration(rollingMs)}`,
           oddLengthNote(day),
         ]}
+        action={{
+          label: verb,
+          'aria-label': `${verb} wear in the Wear Log`,
+          onPress: () => router.push(`/stats/log/${day.date}`),
+        }}
       />
     </Card>
   );
 }
 
-export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain: Grain; onOpen(): void }): ReactNode {
+export function PeriodDetail({
+  view,
+  bar,
+  steps,
+  grain,
+  onOpen,
+}: DetailProps & { grain: Grain; onOpen(): void }): ReactNode {
   const name = periodName(bar, grain, view.today, useConventions());
   return (
     <Card testID="bar-detail">
@@ -89,15 +134,17 @@ export function PeriodDetail({ view, bar, grain, onOpen }: DetailProps & { grain
             ? `${bar.byNight ? 'Nightly' : 'Daily'} average, ${distanceFromGoal(bar).toLowerCase()}`
             : distanceFromGoal(bar)
         }
-        action={{ label: 'See days', onPress: onOpen }}
+        grain={grain}
+        steps={steps}
       />
-      <Facts lines={periodLines(view, bar, grain)} />
+      <Facts lines={periodLines(view, bar, grain)} action={{ label: 'See days', onPress: onOpen }} />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  action: { marginVertical: -space.md + 1, maxWidth: '35%', justifyContent: 'flex-end' },
-  // It lies over the foot of the link. Android ignores `pointerEvents` on text, so a view carries it.
+  steps: { marginVertical: -space.md + 1, marginRight: -space.md },
+  action: { marginVertical: -space.md, justifyContent: 'flex-end' },
+  // It lies over the foot of the arrows. Android ignores `pointerEvents` on text, so a view carries it.
   line: { pointerEvents: 'none' },
 });

@@ -12,10 +12,10 @@ import { useConventions } from '@/hooks/useClock';
 import { type Bar, barToRead } from '@/lib/domain/stats/bars';
 import { type PreparedPage, preparePage } from '@/lib/domain/stats/pages';
 import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/paging';
-import { type Grain, laterOf } from '@/lib/domain/stats/periods';
+import { earlierOf, type Grain, includesDate, laterOf } from '@/lib/domain/stats/periods';
 import { hourScale } from '@/lib/domain/stats/scale';
 import { foldLine } from '@/lib/domain/stats/wording';
-import type { LocalDate } from '@/lib/domain/time/dates';
+import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
@@ -64,6 +64,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
   const { lowerFold, upperFold } = hourScale(page.bars, page.averages, true);
   const folds = foldLine(lowerFold, upperFold);
   const isByDay = page.grain === 'day';
+  const reachable = { first: earlierOf(page.first, tracked.first), last: tracked.last };
   const rhythm = isByDay ? page : selected;
 
   const show = (next: ChartPlace, date: LocalDate | null = null): void =>
@@ -74,6 +75,11 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
     show(placeOf(laterOf(first, tracked.first), { tab: place.tab, opened: true }, tracked, firstWeekday));
   const close = (): void =>
     show(placeOf(page.first, { tab: place.tab, opened: false }, tracked, firstWeekday), page.first);
+  const stepTo = (date: LocalDate): (() => void) | undefined =>
+    includesDate(reachable, date)
+      ? () => show(includesDate(page, date) ? place : placeOf(date, place, tracked, firstWeekday), date)
+      : undefined;
+  const steps = { back: stepTo(addDays(selected.first, -1)), forward: stepTo(addDays(selected.last, 1)) };
   const press = (bar: Bar): void => {
     if (bar.average && bar.first === chosen) open(bar);
     else read(bar);
@@ -159,9 +165,9 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
           )}
         </Card>
         {isByDay ? (
-          <DayDetail view={view} bar={selected} />
+          <DayDetail view={view} bar={selected} steps={steps} />
         ) : (
-          <PeriodDetail view={view} bar={selected} grain={page.grain} onOpen={() => open(selected)} />
+          <PeriodDetail view={view} bar={selected} steps={steps} grain={page.grain} onOpen={() => open(selected)} />
         )}
         <ScrollToFit block={block} scrollRef={scrollRef} requests={presses} />
       </View>

@@ -185,6 +185,24 @@ test.describe('with 100 days of wear', () => {
     await expect(button(page, 'Earlier')).toBeDisabled();
   });
 
+  test('thumb-sized arrows step from bar to bar, across pages, and stop at today', async ({ page }) => {
+    const detail = page.getByTestId('bar-detail');
+    await expect(button(page, 'The day after')).toBeDisabled();
+    expect(await button(page, 'The day before').boundingBox()).toMatchObject({ width: 44, height: 44 });
+    await bar(page, '2026-12-04').click();
+    await button(page, 'The day before').click();
+    await expect(detail).toContainText('Thu 3 Dec');
+    await button(page, 'The day before').click();
+    await expect(detail).toContainText('Wed 2 Dec');
+    await expect(page.getByTestId('chart-range')).toHaveText('19 Nov – 2 Dec');
+
+    await page.getByTestId('by-month').click();
+    await button(page, 'The month before').click();
+    await button(page, 'See days').click();
+    await button(page, 'The day after').click();
+    await expect(detail).toContainText('Mon 16 Nov');
+  });
+
   test('a swipe turns the page, a held finger reads bars, and an upward drag scrolls', async ({ page }) => {
     const range = page.getByTestId('chart-range');
     const touch = await finger(page);

@@ -67,7 +67,7 @@ test('the cards and bars follow the records, and a week opens down to the Wear L
   expect(currentPath()).toBe('/stats/log/2026-12-30');
 });
 
-test("the line under a bar's title lets touches through to the link that it overlaps", async () => {
+test("the line under a bar's title lets touches through to the arrows that it overlaps", async () => {
   await openWithWear();
   await press('bar-2026-12-30');
   // Android heeds `pointerEvents` on a view alone.
