@@ -34,6 +34,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
   const share = Math.min(1, day.wornMs / day.goalMs);
   const percent = percentOfGoal(day.wornMs, day.goalMs);
   const [worn, goal] = [formatDuration(day.wornMs), formatBriefDuration(day.goalMs)];
+  const hasRoomForUnit = figure === 'hero';
   const isDayOff = day.notCounted === 'pause' || day.notCounted === 'untracked';
   // Being out is only a break on a day that asks for them to be in.
   const isOnBreak = isOut && !day.byNight && !isDayOff;
@@ -69,7 +70,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
         {worn}
       </Text>
       <Text variant={figure === 'heading' ? 'small' : 'caption'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {isDayOff ? 'Not counted' : `of ${goal}${day.byNight ? ' a night' : ''} · ${percent}%`}
+        {isDayOff ? 'Not counted' : `of ${goal}${day.byNight && hasRoomForUnit ? ' a night' : ''} · ${percent}%`}
       </Text>
       {note ? (
         <Text variant="small" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.note}>

@@ -22,6 +22,8 @@ export interface Outlook {
   reachableMs: number;
   /** Out time that still leaves the goal in reach. Negative once it does not. */
   spareMs: number;
+  /** After a flight: the open session's zone, and the total that its clock leaves `current` if no tap comes. */
+  withoutTap: { zone: Zone; wornMs: number } | null;
   /** Tracking began part of the way through this day. */
   isFirstDay: boolean;
 }
@@ -44,18 +46,28 @@ export function outTimeLeftMs(view: WearView): number | null {
   return reachableOn(view, current) - current.goalMs;
 }
 
+function totalWithoutTap(view: WearView, state: WearState, current: DayTotal): Outlook['withoutTap'] {
+  if (state.side !== 'in' || view.fixedZone) return null;
+  const { zone } = state.session;
+  const { start, end } = edgesOf(view.treatment, current.date, zone);
+  if (end === edgesOf(view.treatment, current.date, view.deviceZone).end) return null;
+  return { zone, wornMs: current.wornMs + Math.max(0, end - Math.max(start, view.now)) };
+}
+
 export function outlookOf(view: WearView): Outlook {
   const { date, foreignZone } = runningDate(view);
   const day = describeDay(view, date);
   const current = dayTotalOn(view, view.currentDate);
   const reachableMs = reachableOn(view, current);
+  const state = wearState(view.history);
   return {
-    state: wearState(view.history),
+    state,
     day,
     foreignZone,
     current,
     reachableMs,
     spareMs: reachableMs - current.goalMs,
+    withoutTap: totalWithoutTap(view, state, current),
     isFirstDay: (view.history[0]?.start ?? Infinity) > day.start,
   };
 }
@@ -71,14 +83,16 @@ function nightHeadline({ state, current, spareMs }: Outlook): string {
 }
 
 export function headlineOf(outlook: Outlook, isOverLimit: boolean): string {
-  const { state, current, spareMs, isFirstDay } = outlook;
+  const { state, current, spareMs, isFirstDay, withoutTap } = outlook;
   if (current.notCounted === 'pause') return 'Tracking is paused.';
   if (state.side === 'none') return 'Ready when you are.';
+  if (isOverLimit && !current.byNight) return 'Time to put them back in.';
+  if (current.notCounted === 'untracked') return 'A day off from the figures.';
   if (current.byNight) return nightHeadline(outlook);
-  if (isOverLimit) return 'Time to put them back in.';
   if (current.met) return 'Today’s goal is met.';
   if (state.side === 'out') return 'Taking a break.';
   if (spareMs < 0) return isFirstDay ? 'Your first day is under way.' : 'Every hour still counts.';
+  if (withoutTap && withoutTap.wornMs < current.goalMs) return 'Today’s goal is within reach.';
   return `On course for your ${goalInWords(current.goalMs)}.`;
 }
 
@@ -103,13 +117,20 @@ export function spareTimeLine({ state, day, current, spareMs, reachableMs }: Out
   return spareMs < MINUTE ? 'No out time left today' : `${formatBriefDuration(spareMs)} of out time left`;
 }
 
+function countsByLine(zone: Zone): string {
+  return `Wear counts by ${formatZone(zone)} time until your next tap.`;
+}
+
 /** Empty where there is no forecast to give. */
-export function reachLine({ state, current, reachableMs, foreignZone }: Outlook): string {
+export function reachLine({ state, current, reachableMs, foreignZone, withoutTap }: Outlook): string {
   if (foreignZone) {
     const here = `After it, the ring shows today here: ${formatBriefDuration(current.wornMs)} so far.`;
-    return `Wear counts by ${formatZone(foreignZone)} time until your next tap. ${here}`;
+    return `${countsByLine(foreignZone)} ${here}`;
   }
   if (!hasForecast(current)) return '';
+  if (withoutTap) {
+    return `${countsByLine(withoutTap.zone)} Without one, today reaches ${formatBriefDuration(withoutTap.wornMs)}.`;
+  }
   const condition = state.side === 'in' ? 'Kept in' : state.side === 'out' ? 'Back in now' : 'In now';
   return `${condition}, today reaches ${formatBriefDuration(reachableMs)}.`;
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
-import { outlookOf, outTimeLeftMs, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
+import { headlineOf, outlookOf, outTimeLeftMs, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
 
 import { session, viewOf } from './histories';
 
@@ -37,4 +37,18 @@ test('out time falls minute for minute during a break, and there is none to coun
   const left = (time, more) => outTimeLeftMs(viewOf(sessions, `2026-06-10 ${time}`, more));
   assert.deepEqual([left('12:00'), left('12:25')], [120 * MINUTE, 95 * MINUTE]);
   assert.equal(left('12:25', { timeOff: [{ kind: 'pause', from: '2026-06-10' }] }), null);
+});
+
+test('after a flight west, hours that need a tap to count are not promised for keeping them in', () => {
+  const open = [session('2026-06-10 04:00', null, BERLIN)];
+  const landed = outlookOf(viewOf(open, '2026-06-10 14:00', { deviceTz: NEW_YORK }));
+  assert.equal(reachLine(landed), 'Wear counts by Berlin time until your next tap. Without one, today reaches 20 h.');
+  assert.equal(headlineOf(landed, false), 'Today’s goal is within reach.');
+  assert.equal(outlookOf(viewOf(open, '2026-06-10 23:59', { deviceTz: NEW_YORK })).current.wornMs, 20 * HOUR);
+});
+
+test('the headline of a day that is not counted never says that its hours count', () => {
+  const timeOff = [{ kind: 'untracked', from: '2026-06-10', to: '2026-06-10' }];
+  const view = viewOf([session('2026-06-10 09:00', null)], '2026-06-10 14:00', { timeOff });
+  assert.equal(headlineOf(outlookOf(view), false), 'A day off from the figures.');
 });
