@@ -8,6 +8,7 @@ import { doubtLine } from '@/lib/domain/stats/basis';
 import { countedRange } from '@/lib/domain/stats/comparison';
 import { streaksOf } from '@/lib/domain/stats/streaks';
 import { dotted, formatRange, streakLength } from '@/lib/domain/stats/wording';
+import { isOfFinishedSeries } from '@/lib/domain/wear/averages';
 import type { DayTotal } from '@/lib/domain/wear/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 
@@ -18,16 +19,21 @@ import { Fact, FactRow, Section } from './Section';
 function Streaks({ view }: { view: WearView }): ReactNode {
   const conventions = useConventions();
   const { current, best } = streaksOf(view);
+  const isOver = isOfFinishedSeries(view);
   const describe = (days: DayTotal[], without: string): { value: string; detail: string | null } => {
     const range = countedRange({ days });
-    if (!range) return { value: 'None', detail: without };
+    if (!range) return { value: 'None', detail: isOver ? null : without };
     return { value: streakLength(days), detail: dotted(formatRange(range, view.today, conventions), doubtLine(days)) };
   };
   return (
     <Section title="Days in a row at your goal">
       <Card>
         <FactRow>
-          <Fact name="Current streak" testID="streak-current" {...describe(current, 'A met goal starts one')} />
+          <Fact
+            name={isOver ? 'Final streak' : 'Current streak'}
+            testID="streak-current"
+            {...describe(current, 'A met goal starts one')}
+          />
           <Fact name="Best streak" testID="streak-best" {...describe(best, 'Still to come')} />
         </FactRow>
       </Card>

@@ -56,6 +56,10 @@ export function wearByAligner(view: WearView, range: DateRange): AlignerWear[] {
   });
 }
 
+export function isCutByRange({ average, allDays }: AlignerWear): boolean {
+  return average.days.length < allDays;
+}
+
 const MOST_NAMED = 2;
 
 /** Null when there is nothing to compare, or when they all read the same. */
@@ -64,9 +68,11 @@ export function leastWornLine(aligners: AlignerWear[]): string | null {
   const fewest = Math.min(...aligners.map(minutesOf));
   const least = aligners.filter((aligner) => minutesOf(aligner) === fewest);
   if (least.length === aligners.length) return null;
-  const [{ name, wornMs, standing }] = least;
+  const [{ name, wornMs }] = least;
   const names =
     least.length > MOST_NAMED ? `${name} and ${least.length - 1} others` : least.map((each) => each.name).join(' and ');
   const figure = wornMs ? `at ${formatFigure(wornMs)} a day` : 'with no wear logged';
-  return `Least worn: ${names}, ${figure}${standing === 'running' ? ' so far' : ''}.`;
+  const isRunning = least.some(({ standing }) => standing === 'running');
+  const extent = least.some(isCutByRange) ? ' in this range' : isRunning ? ' so far' : '';
+  return `Least worn: ${names}, ${figure}${extent}.`;
 }

@@ -2,7 +2,7 @@
 import { addDays, daysBetween } from '../time/dates';
 import { type Conventions, formatDuration, formatNearDate } from '../time/format';
 import { treatmentOn } from '../treatment/day';
-import { type Average, countedDays, lastCompleteDate } from '../wear/averages';
+import { type Average, countedDays, isOfFinishedSeries, lastCompleteDate } from '../wear/averages';
 import type { DayTotal } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { countOf } from '../wording';
@@ -51,11 +51,22 @@ function whyNoFigure(view: WearView, length: number, conventions: Conventions): 
   const { today, currentDate, countedFrom, treatment } = view;
   if (treatment.startDate > today)
     return `Your plan starts on ${formatNearDate(treatment.startDate, today, conventions)}`;
-  if (countedFrom > currentDate) return 'Starts once your first full day is complete';
   const { notCounted, byNight } = treatmentOn(treatment, currentDate);
-  const isOver = addDays(lastCompleteDate(view), 1) < currentDate;
-  if (notCounted || isOver) return `None of the last ${length} days is counted`;
-  return byNight ? 'Starts at noon after your first night' : 'Starts tomorrow, once today is complete';
+  const awaitsFirstLog = view.firstLogged === null && view.plan.countFrom === 'first-log';
+  if (countedFrom > currentDate || awaitsFirstLog)
+    return `Starts once your first full ${unitOf({ byNight })} is complete`;
+  if (notCounted || isOfFinishedSeries(view)) return `None of the last ${length} days is counted`;
+  return byNight ? 'Starts at noon, once this night is complete' : 'Starts tomorrow, once today is complete';
+}
+
+/** `3 days since you began` or `3 nights from 18 Jun`, for an average that is short only because its days begin there. */
+function fewSoFarLine(view: WearView, average: Average, conventions: Conventions): string | null {
+  const [{ date: first }] = average.days;
+  const last = lastCompleteDate(view);
+  if (daysBetween(first, last) + 1 !== average.days.length) return null;
+  if (first === view.countedFrom && !isOfFinishedSeries(view)) return `${divisorOf(average)} since you began`;
+  const begins = first === laterOf(view.countedFrom, treatmentOn(view.treatment, first).series.startDate);
+  return begins ? `${divisorOf(average)} from ${formatNearDate(first, view.today, conventions)}` : null;
 }
 
 /** Why an average has no figure, or rests on something less than its name says. */
@@ -69,13 +80,10 @@ export function coverageLine(
   if (days.length === 0) return whyNoFigure(view, length, conventions);
   const logged = loggedDaysLine(average);
   if (average.loggedDays === 0 && view.firstLogged === view.today) return `${logged} · today counts from tomorrow`;
-  const began = laterOf(view.countedFrom, view.onlySeries?.startDate ?? view.countedFrom);
-  const isAllSoFar = daysBetween(began, lastCompleteDate(view)) + 1 === days.length;
-  const few = isAllSoFar
-    ? `${divisorOf(average)} since you began`
-    : `${days.length} of ${length} ${unitOf(average)}s counted`;
+  const counted = `${days.length} of ${length} ${unitOf(average)}s counted`;
   const doubt = mainDoubt(average);
-  return dotted(logged ?? (days.length < length && (isAllSoFar || !doubt) && few), doubt);
+  const few = days.length < length && (fewSoFarLine(view, average, conventions) ?? (!doubt && counted));
+  return dotted(logged ?? few, doubt);
 }
 
 /** Under a chart's heading: the average of the page's counted days. */

@@ -18,7 +18,8 @@ export const PARTS_OF_DAY = [
 
 export type PartOfDay = (typeof PARTS_OF_DAY)[number];
 
-const FEWEST_DAYS = 3;
+/** A pattern needs this many days on each side of a comparison. */
+export const FEWEST_DAYS = 3;
 const CUTS_MIN = [5, 10, 15, 20, 30, 45, 60];
 
 /** A break goes whole to the part that holds its middle, so a dinner from 18:30 to 19:30 is never halved. */

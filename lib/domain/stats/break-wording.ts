@@ -5,6 +5,7 @@ import type { WearDay } from '../wear/day';
 import { countOf } from '../wording';
 import {
   cutThatClosesTheGap,
+  FEWEST_DAYS,
   outByPart,
   outByWeekday,
   PARTS_OF_DAY,
@@ -31,7 +32,6 @@ export interface OutChart {
 }
 
 const A_SUNDAY: LocalDate = '2023-01-01';
-const TWO_WEEKS = 14;
 
 /** A break across midnight is counted by the day on which it began, and only mentioned by the next. */
 export function breaksLine({ breaks, date }: WearDay): string | null {
@@ -90,10 +90,12 @@ function entryOf(label: string, when: string, sample: number[], standsOut: boole
 export function outByPartChart(habits: BreakHabits): OutChart {
   const samples = outByPart(habits);
   const peak = partThatStandsOut(samples);
+  const noFinding =
+    habits.days.length < FEWEST_DAYS ? 'Too few days to compare times of day.' : 'No single time of day clearly leads.';
   return {
     finding:
       peak === null
-        ? 'No time of day stands out so far.'
+        ? noFinding
         : `Out the most ${PARTS_OF_DAY[peak].when}: ${averageOut(samples[peak])} a day on average.`,
     entries: PARTS_OF_DAY.map(({ name, when }, index) => entryOf(name, when, samples[index], index === peak)),
   };
@@ -109,9 +111,9 @@ export function outByWeekdayChart(habits: BreakHabits, conventions: Conventions)
     .map((_, index) => (conventions.firstWeekday + index) % 7)
     .map((weekday) => entryOf(named(weekday, 'weekday'), on(weekday), samples[weekday], peaks.includes(weekday)));
   if (peaks.length === 0) {
-    const isEarly = habits.days.length < TWO_WEEKS;
+    const isEarly = samples.some(({ length }) => length < FEWEST_DAYS);
     return {
-      finding: isEarly ? 'Too few days to compare weekdays.' : 'No weekday stands out week after week.',
+      finding: isEarly ? 'Too few days to compare weekdays.' : 'No single weekday clearly leads.',
       entries,
     };
   }

@@ -4,7 +4,7 @@ import { formatBriefDuration, formatDate, formatDuration } from '../time/format'
 import { type Average, averageOf, countedDays, trailingAverage } from '../wear/averages';
 import type { DayTotal } from '../wear/totals';
 import { countOf, NOT_MEDICAL_ADVICE } from '../wording';
-import { type AlignerWear, leastWornLine, wearByAligner } from './aligners';
+import { type AlignerWear, isCutByRange, leastWornLine, wearByAligner } from './aligners';
 import { ROLLING_DAYS } from './bars';
 import { doubtLine, goalMetLine, loggedCount, loggedDaysLine } from './basis';
 import { breaksPerDay, limitLine } from './break-wording';
@@ -62,21 +62,24 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
   const all = wearByAligner(view, range);
   const shown = all.slice(-most);
   if (shown.length === 0) return null;
-  const isPart = ({ average, allDays }: AlignerWear): boolean => average.days.length < allDays;
+  const isInDoubt = ({ average }: AlignerWear): boolean => average.estimatedDays + average.unconfirmedDays > 0;
+  const marksOf = (aligner: AlignerWear): string =>
+    `${isCutByRange(aligner) ? '*' : ''}${isInDoubt(aligner) ? '†' : ''}`;
   const rows = shown.map(
     (aligner) =>
       html`<li>
-        <span>${aligner.name.replace('Refinement aligner', 'Refinement')}${isPart(aligner) && '*'}</span
+        <span>${aligner.name.replace('Refinement aligner', 'Refinement')}${marksOf(aligner)}</span
         ><b>${formatFigure(aligner.wornMs)}</b>
         <small>${aligner.average.metDays}/${aligner.average.days.length} met</small>
       </li>`,
   );
   const parts = shown
-    .filter(isPart)
+    .filter(isCutByRange)
     .map(({ name, average, allDays }) => `${name}, ${average.days.length} of its ${allDays} days`);
   const notes = [
     leastWornLine(all),
     parts.length > 0 && `* Only partly in this range: ${parts.join('; ')}.`,
+    shown.some(isInDoubt) && '† Has estimated or unconfirmed days.',
     shown.some(({ datesEstimated }) => datesEstimated) && 'Change dates from before the wearer joined are estimates.',
   ];
   return html`<h2>Daily average for each aligner${all.length > shown.length && ` (the latest ${shown.length})`}</h2>

@@ -90,7 +90,8 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftO
   if (wornMs === null) return 'No complete day yet';
   if (standing === 'unlogged' || (average && wornMs === 0)) return STANDING_NAMES.unlogged;
   const minutes = Math.abs(wholeMinutes(wornMs) - wholeMinutes(goalMs));
-  const goal = `the ${formatBriefDuration(goalMs)} goal`;
+  const hadSeveralGoals = average?.days.some((day) => day.goalMs !== goalMs);
+  const goal = `the ${formatBriefDuration(goalMs)} ${hadSeveralGoals ? 'average goal' : 'goal'}`;
   if (met) return minutes === 0 ? `Met ${goal}` : `${formatBriefDuration(minutes * MINUTE)} over ${goal}`;
   const shortfall = formatBriefDuration(Math.max(1, minutes) * MINUTE);
   return standing === 'running' && !average ? `${shortfall} under ${goal} so far` : `${shortfall} short of ${goal}`;

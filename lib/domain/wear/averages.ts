@@ -38,6 +38,10 @@ export function lastCompleteDate({ currentDate, onlySeries }: WearView): LocalDa
   return addDays(onlySeries?.until && onlySeries.until < currentDate ? onlySeries.until : currentDate, -1);
 }
 
+export function isOfFinishedSeries({ currentDate, onlySeries }: WearView): boolean {
+  return Boolean(onlySeries?.until && onlySeries.until <= currentDate);
+}
+
 /** Those of the dates that are complete and count. */
 export function countedDays(view: WearView, first: LocalDate, last: LocalDate): DayTotal[] {
   const [earliest, latest] = [view.onlySeries?.startDate ?? view.countedFrom, lastCompleteDate(view)];

@@ -118,13 +118,13 @@ test('a dinner across two clock hours is the longest time out, and equal days ma
   const week = habitsOver(7, () => USUAL);
   assert.equal(outByPartChart(week).finding, 'Out the most in the evening: 1 h a day on average.');
   assert.equal(weekdayFinding(week), 'Too few days to compare weekdays.');
-  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No weekday stands out week after week.');
+  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No single weekday clearly leads.');
 });
 
 test('one long evening is no habit', () => {
   const habits = habitsOver(28, (day) => ['08:00-08:30', day === 9 ? '17:00-23:00' : '18:30-19:00']);
-  assert.equal(outByPartChart(habits).finding, 'No time of day stands out so far.');
-  assert.equal(weekdayFinding(habits), 'No weekday stands out week after week.');
+  assert.equal(outByPartChart(habits).finding, 'No single time of day clearly leads.');
+  assert.equal(weekdayFinding(habits), 'No single weekday clearly leads.');
 });
 
 test('a weekday or a weekend that is longer every week is named', () => {
@@ -148,4 +148,10 @@ test('the cut that would close the gap is the smallest that wins half of the mis
   assert.equal(closingTheGapLine(habits), '15 m less out in the evening would have met your goal on 9 more days.');
   assert.equal(closingTheGapLine(habitsOver(7, () => USUAL)), null);
   assert.equal(closingTheGapLine(habitsOver(7, () => ['12:00-18:00'])), null);
+});
+
+test('with too few days to find a pattern, none is denied either', () => {
+  const longMondays = habitsOver(14, (day) => [day % 7 === 0 ? '17:00-21:00' : '18:30-19:00']);
+  assert.equal(weekdayFinding(longMondays), 'Too few days to compare weekdays.');
+  assert.equal(outByPartChart(habitsOver(2, () => ['17:00-21:00'])).finding, 'Too few days to compare times of day.');
 });

@@ -159,3 +159,15 @@ test('days off neither extend nor break a streak, and the card says how many day
   assert.deepEqual(datesOf(streaksOf(view).current), ['03', '04', '07', '08']);
   assert.equal(coverage(view), '5 of 7 days counted');
 });
+
+test('before the first tap, the cards do not promise a figure for tomorrow', () => {
+  assert.equal(coverage(viewOf([], '2026-06-01 15:00', FIRST_LOG)), 'Starts once your first full day is complete');
+});
+
+test('an aligner that a range cuts is least worn only within that range', () => {
+  const view = viewOf(days('2026-06-01', [23, 23, 23, 23, 23, 23, 20, ...week(21)]), '2026-06-15 09:00');
+  assert.equal(
+    leastWornLine(wearByAligner(view, { first: '2026-06-07', last: '2026-06-14' })),
+    'Least worn: Aligner 1, at 20 h 00 m a day in this range.',
+  );
+});

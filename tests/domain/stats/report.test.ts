@@ -158,3 +158,11 @@ test('the range since the last checkup passes over today’s, a booked one and o
   assert.deepEqual(rangeFor(events), { first: '2026-06-01', last: '2026-06-03' });
   assert.equal(rangeFor(events.slice(2)), undefined);
 });
+
+test('an aligner whose average rests on an In left running is marked in the list', () => {
+  const running = viewOf([{ ...session('2026-06-01 00:00', null), source: 'toggle' }], '2026-06-08 09:00');
+  assert.match(
+    wordsOf(reportPage(reportOf(running, '2026-06-01', '2026-06-07'))),
+    /Aligner 1† 24 h 00 m 7\/7 met † Has estimated or unconfirmed days\./,
+  );
+});

@@ -3,14 +3,16 @@ import { test } from 'node:test';
 
 import { bandSpans } from '@/lib/domain/stats/band';
 import { barsIn } from '@/lib/domain/stats/bars';
-import { periodLines } from '@/lib/domain/stats/basis';
+import { coverageLine, periodLines } from '@/lib/domain/stats/basis';
 import { layOutChart } from '@/lib/domain/stats/chart-layout';
 import { blankCaptions } from '@/lib/domain/stats/chart-shapes';
 import { comparisonOf } from '@/lib/domain/stats/comparison';
 import { seriesToChoose, trackedRange } from '@/lib/domain/stats/paging';
 import { reportPage } from '@/lib/domain/stats/report-page';
 import { streaksOf } from '@/lib/domain/stats/streaks';
+import { distanceFromGoal } from '@/lib/domain/stats/wording';
 import { addDays, eachDate } from '@/lib/domain/time/dates';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/averages';
 import { describeDay } from '@/lib/domain/wear/day';
@@ -123,4 +125,18 @@ test('days off are drawn blank, whatever was logged on them, and say why', () =>
     [220, 0, 0, 220],
   );
   assert.deepEqual(blankCaptions(layout, 11), [{ x: 150, y: 233, text: 'Paused' }]);
+});
+
+test('a card that is short because of a series gives the date from which it runs', () => {
+  const coverage = (of) => coverageLine(of, trailingAverage(of, 30), 30, NEUTRAL_CONVENTIONS);
+  assert.equal(coverage(view), '4 nights from 18 Jun');
+  assert.deepEqual(
+    seriesToChoose(view).map((onlySeries) => coverage({ ...view, onlySeries })),
+    ['7 days from 1 Jun', '10 days from 8 Jun', '4 nights from 18 Jun'],
+  );
+});
+
+test('a month that had two goals calls their mean an average', () => {
+  const [month] = barsIn(viewAt('2026-06-15 09:00'), { first: '2026-06-01', last: '2026-06-30' }, 'month', 1);
+  assert.equal(distanceFromGoal(month), '30 m over the 21 h average goal');
 });
