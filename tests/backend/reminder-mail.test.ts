@@ -81,6 +81,8 @@ onBothEngines('reminder mail', (engine) => {
     assert.deepEqual(arrivals, [
       '10 Change to aligner 2 tomorrow',
       '11 Change to aligner 2 today',
+      '12 Change to refinement aligner 1 tomorrow',
+      '13 Change to refinement aligner 1 today',
       '16 Change to refinement aligner 2 tomorrow',
       '17 Change to refinement aligner 2 today',
     ]);
