@@ -121,6 +121,8 @@ test('retainers and a pause are added, and removed again', async () => {
   expect(records().Series.rows()[0].data).toEqual({
     kind: 'night-retainer',
     startDate: '2027-01-20',
+    startMarked: false,
+    startCanSlip: true,
     dailyGoalMin: 480,
   });
   expect(screen.getByText('Paused')).toBeOnTheScreen();
