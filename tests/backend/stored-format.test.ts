@@ -14,41 +14,45 @@ import { MINUTE } from '@/lib/domain/time/units';
 import { onBothEngines, PASSWORD, SQLITE, wearerOf } from './support';
 import { careEvent, NOON } from './support/records';
 
-// Written by release 1.0.0, and never to be written again: every later release has to open it as it is.
-const FIXTURE = path.join(__dirname, '../fixtures/server-1.0.0');
+// Each was written by its release, and is never written again: every later release has to open it as it is.
+const RELEASES = ['1.0.0', '2.0.0'];
+const fixtureOf = (release: string) => path.join(__dirname, `../fixtures/server-${release}`);
 const SIGNING_SECRET = 'a signing secret for this fixture only';
-const read = (name: string) => readFileSync(path.join(FIXTURE, name), 'utf8');
+const read = (release: string, name: string) => readFileSync(path.join(fixtureOf(release), name), 'utf8');
 
 onBothEngines('the stored database', (engine) => {
-  test('of release 1.0.0 opens with its records, sign-ins, deletions and mail as they were', async (t) => {
-    const settings = await engine.storage();
-    if (settings.DATABASE_URL) {
-      const client = new pg.Client(settings.DATABASE_URL);
-      await client.connect();
-      await client.query(read('postgres.sql')).finally(() => client.end());
-    } else {
-      copyFileSync(sqliteFileIn(FIXTURE), sqliteFileIn(settings.DATA_DIR));
-    }
-    const now = NOON + 65 * MINUTE;
-    const server = await engine.start(t, { now: () => now, settings: { ...settings, SIGNING_SECRET } });
-    const { refreshToken, deletedRefreshToken, cursor, records } = JSON.parse(read('contents.json'))[engine.name];
+  for (const release of RELEASES)
+    test(`of release ${release} opens with its records, sign-ins, deletions and mail as they were`, async (t) => {
+      const settings = await engine.storage();
+      if (settings.DATABASE_URL) {
+        const client = new pg.Client(settings.DATABASE_URL);
+        await client.connect();
+        await client.query(read(release, 'postgres.sql')).finally(() => client.end());
+      } else {
+        copyFileSync(sqliteFileIn(fixtureOf(release)), sqliteFileIn(settings.DATA_DIR));
+      }
+      const now = NOON + 65 * MINUTE;
+      const server = await engine.start(t, { now: () => now, settings: { ...settings, SIGNING_SECRET } });
+      const { refreshToken, deletedRefreshToken, cursor, records } = JSON.parse(read(release, 'contents.json'))[
+        engine.name
+      ];
 
-    const wearer = wearerOf(server.call, (await server.call('POST', '/auth/refresh', { refreshToken })).body);
-    assert.deepEqual(await wearer.records(), records);
-    assert.equal((await server.call('POST', '/auth/login', { email: wearer.email, password: PASSWORD })).status, 200);
-    assert.equal((await server.call('POST', '/auth/refresh', { refreshToken: deletedRefreshToken })).status, 410);
+      const wearer = wearerOf(server.call, (await server.call('POST', '/auth/refresh', { refreshToken })).body);
+      assert.deepEqual(await wearer.records(), records);
+      assert.equal((await server.call('POST', '/auth/login', { email: wearer.email, password: PASSWORD })).status, 200);
+      assert.equal((await server.call('POST', '/auth/refresh', { refreshToken: deletedRefreshToken })).status, 410);
 
-    const event = careEvent('new', now);
-    await wearer.push([event]);
-    assert.deepEqual((await wearer.pull(cursor)).records, [event]);
+      const event = careEvent('new', now);
+      await wearer.push([event]);
+      assert.deepEqual((await wearer.pull(cursor)).records, [event]);
 
-    // That morning's reminder had gone already, and the overrun was still to come.
-    await server.deliverMail();
-    assert.deepEqual(
-      server.outbox(wearer.email).map((mail) => /^Subject: (.*)/m.exec(mail)[1]),
-      ['Are your aligners back in?'],
-    );
-  });
+      // That morning's reminder had gone already, and the overrun was still to come.
+      await server.deliverMail();
+      assert.deepEqual(
+        server.outbox(wearer.email).map((mail) => /^Subject: (.*)/m.exec(mail)[1]),
+        ['Are your aligners back in?'],
+      );
+    });
 
   test('of a later release is refused', async (t) => {
     const settings = await engine.storage();
@@ -61,7 +65,7 @@ onBothEngines('the stored database', (engine) => {
 
 test('a file that 1.0.0 was rewriting after a deletion opens whole, without what was deleted', async (t) => {
   const settings = await SQLITE.storage();
-  copyFileSync(sqliteFileIn(FIXTURE), sqliteFileIn(settings.DATA_DIR));
+  copyFileSync(sqliteFileIn(fixtureOf('1.0.0')), sqliteFileIn(settings.DATA_DIR));
   const sqlite = new Sqlite(sqliteFileIn(settings.DATA_DIR));
   await shortRecordKeys({ sqlite });
   sqlite.exec(`
@@ -77,7 +81,7 @@ test('a file that 1.0.0 was rewriting after a deletion opens whole, without what
   sqlite.close();
 
   const server = await SQLITE.start(t, { now: () => NOON, settings: { ...settings, SIGNING_SECRET } });
-  const { refreshToken, records } = JSON.parse(read('contents.json')).SQLite;
+  const { refreshToken, records } = JSON.parse(read('1.0.0', 'contents.json')).SQLite;
   const wearer = wearerOf(server.call, (await server.call('POST', '/auth/refresh', { refreshToken })).body);
   const event = careEvent('new');
   await wearer.push([event]);
