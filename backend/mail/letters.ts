@@ -25,16 +25,16 @@ export function codeLetter(code: string, life: number): Letter {
 }
 
 /** The server cannot see an In that was made offline, so this says only what it has heard. */
-export function overrunLetter(outAt: Instant | null, zone: Zone, now: Instant): Letter {
+export function overrunLetter(worn: string, outAt: Instant | null, zone: Zone, now: Instant): Letter {
   const since =
     outAt === null || outAt > now
       ? 'Your time limit for this break has passed'
       : `Your last Out was at ${formatTime(outAt, zone, NEUTRAL_CONVENTIONS)} (${formatZone(zone)} time), ` +
         `${formatBriefDuration(now - outAt)} ago`;
   return {
-    subject: 'Are your aligners back in?',
+    subject: `Are your ${worn} back in?`,
     paragraphs: [
-      `${since}, and we have not heard that your aligners are back in.`,
+      `${since}, and we have not heard that your ${worn} are back in.`,
       'If they are, open the app to record it. If you tapped In while offline, there is nothing to do.',
     ],
   };

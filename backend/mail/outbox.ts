@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { mkdir, readdir, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
@@ -25,7 +26,7 @@ export function outboxIn(dataDir: string): Outbox {
   const folder = path.join(dataDir, 'outbox');
 
   async function removeWhere(isUnwanted: (name: string, newerFiles: number) => boolean): Promise<void> {
-    await mkdir(folder, { recursive: true, mode: 0o700 });
+    if (!existsSync(folder)) return;
     const names = (await readdir(folder)).sort().reverse().filter(isUnwanted);
     await Promise.all(names.map((name) => rm(path.join(folder, name), { force: true })));
   }
@@ -43,6 +44,7 @@ export function outboxIn(dataDir: string): Outbox {
       const stem = path.join(folder, `${timeInName(Date.now())}-${tagOf(email)}-${randomUUID().slice(0, 4)}`);
       const unfinished = path.join(folder, `.${path.basename(stem)}`);
       await prune();
+      await mkdir(folder, { recursive: true, mode: 0o700 });
       await writeFile(unfinished, text);
       await rename(unfinished, `${stem}.eml`);
       return `${stem}.eml`;

@@ -7,6 +7,7 @@ import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import { todayFor } from '@/lib/domain/time/today';
 import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
+import { wornNoun } from '@/lib/domain/treatment/wording';
 import { buildHistory, type WearState, wearState } from '@/lib/domain/wear/history';
 
 import type { Database } from '../db/database';
@@ -94,7 +95,7 @@ async function judge(
     key: `${OVERRUN_KEY_PREFIX}${id} ${running.outAt}`,
     dueAt: fireAt + OVERRUN_GRACE,
     lateness: OVERRUN_LATENESS,
-    letter: overrunLetter(knownOutAt, deviceZone, now),
+    letter: overrunLetter(treatment ? wornNoun(days[1].series) : 'aligners', knownOutAt, deviceZone, now),
     notification,
   };
 }

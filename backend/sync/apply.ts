@@ -61,10 +61,20 @@ function resultOf({ winner }: Slot, record: SyncRecord, noRoom: string | null): 
   return won ? { entity, id, status: 'applied' } : { entity, id, status: 'stale', record: winner! };
 }
 
-async function saveCounters({ db }: Database, user: User): Promise<void> {
-  const { last_stamp, gap_from, gap_to, record_count, record_bytes, mail_due_at } = user;
-  const counters = { last_stamp, gap_from, gap_to, record_count, record_bytes, mail_due_at };
-  await db.updateTable('users').set(counters).where('id', '=', user.id).execute();
+const COUNTERS = ['last_stamp', 'gap_from', 'gap_to', 'record_count', 'record_bytes', 'mail_due_at'] as const;
+
+/** The rows all exist. An upsert is how both databases update many in one statement. */
+async function saveCounters({ db }: Database, users: User[]): Promise<void> {
+  if (users.length === 0) return;
+  await db
+    .insertInto('users')
+    .values(users)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet(({ ref }) => Object.fromEntries(COUNTERS.map((name) => [name, ref(`excluded.${name}`)]))),
+    )
+    .execute();
 }
 
 /** Last write wins. Gives each write's results, in the order of its records. */
@@ -94,7 +104,7 @@ export async function applyWrites(context: Context, transaction: Database, write
     transaction,
     changed.map((slot) => stampRow(context, slot)),
   );
-  for (const user of new Set(changed.map((slot) => slot.user))) await saveCounters(transaction, user);
+  await saveCounters(transaction, [...new Set(changed.map(({ user }) => user))]);
   return writes.map(({ records }, write) =>
     records.map((record, at) => resultOf(slotsOfWrites[write][at], record, noRoom[write][at])),
   );

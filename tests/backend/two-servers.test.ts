@@ -23,7 +23,7 @@ describe('two processes on one PostgreSQL and one bucket', { skip: skipWithoutPo
     const settings = { DATABASE_URL, SMTP_URL: smtp.url, ...bucket.settings };
     endings.push(bucket.stop);
     servers = await Promise.all([1, 2].map(() => spawnServer({ ...settings, DATA_DIR: temporaryFolder() })));
-    ({ db } = openPostgres(DATABASE_URL, assert.fail));
+    ({ db } = openPostgres(DATABASE_URL, MINUTE, assert.fail));
     endings.unshift(...servers.map((server) => server.stop), () => db.destroy());
   });
   after(async () => {
