@@ -3,6 +3,8 @@ export interface PickerOption<Value extends string = string> {
   label: string;
   /** A second line, which is searched too. */
   detail?: string;
+  /** Other names, which are not shown. Typing one in full puts the option at the top. */
+  aliases?: string[];
 }
 
 function wordsOf(text: string): string {
@@ -25,12 +27,14 @@ export function searchOptions<Option extends PickerOption>(
   const wanted = wordsOf(query);
   if (wanted === '') return options;
   const words = wanted.split(' ');
+  const named: Option[] = [];
   const ranks: Option[][] = [[], [], [], []];
   for (const option of options) {
     const text = wordsOf(`${option.label} ${option.value} ${option.detail ?? ''}`);
     const leads = text.startsWith(wanted) || wordsOf(option.detail ?? '').startsWith(wanted);
     const rank = (` ${text} `.includes(` ${wanted} `) ? 0 : 2) + (leads ? 0 : 1);
-    if (words.every((word) => text.includes(word))) ranks[rank].push(option);
+    if (option.aliases?.some((alias) => wordsOf(alias) === wanted)) named.push(option);
+    else if (words.every((word) => text.includes(word))) ranks[rank].push(option);
   }
-  return ranks.flat();
+  return [...named, ...ranks.flat()];
 }
