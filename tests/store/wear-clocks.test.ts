@@ -2,12 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { DAY, MINUTE } from '@/lib/domain/time/units';
+import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { wearState } from '@/lib/domain/wear/history';
 import { correctMistimedTaps, mistimedTaps, pressedAt, tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
 
 import { wornBetween } from '../support/records';
 import { TestDevice } from './support/device';
+import { household } from './support/phone';
 
 const wornMinutes = ({ view }, first, last) => dayTotals(view, first, last).map(({ wornMs }) => wornMs / MINUTE);
 const waiting = (device) => mistimedTaps(device.records, device.now).map(({ side, at }) => [side, at]);
@@ -74,4 +77,38 @@ test('presses that arrive late, twice and out of order each count once, at their
   for (const press of [backIn, out, out, backIn]) await device.perform(press);
   assert.deepEqual(device.times, ['00:00-08:00', '08:30-13:00', '14:00-']);
   assert.equal(device.records.WearEvent.rows().length, 5);
+});
+
+test('an In on a clock that was reset to years ago leaves the whole history alone', async () => {
+  const device = await wearing();
+  await lunchOn(device, 11, 12, 13);
+  const { history } = device.records;
+  await device.at('2020-01-01T00:10Z').perform(tapIn());
+  assert.equal(device.records.history.length, history.length);
+  assert.deepEqual(waiting(device.at('2026-06-13T20:00Z')), [['in', Date.parse('2020-01-01T00:10Z')]]);
+});
+
+test('a day of taps from a phone whose date is a day ahead holds up no tap on another', async (t) => {
+  const { phones, at, settle } = await household(t, 2);
+  const [right, fast] = phones;
+  await right.perform(tapIn());
+  fast.skew = DAY;
+  for (const [index, time] of ['08:00', '08:30', '13:00', '13:30', '21:00', '21:30'].entries()) {
+    at(time);
+    await settle();
+    await fast.perform(index % 2 ? tapIn() : tapOut());
+  }
+  await settle();
+  at('22:00');
+  await right.perform(tapOut());
+  assert.deepEqual(right.times, ['07:00-22:00']);
+  await right.perform(correctMistimedTaps(-DAY));
+  assert.deepEqual(right.times, ['07:00-08:00', '08:30-13:00', '13:30-21:00', '21:30-22:00']);
+});
+
+test('days guessed while the clock was ahead hold up no tap, and leave none to fix', async () => {
+  const device = (await wearing()).at('2026-06-14T06:00Z');
+  await device.perform(answerForgotten(forgottenToAskAbout(device.records, device.view), 'usual'));
+  await device.at('2026-06-11T07:00Z').perform(tapOut());
+  assert.deepEqual([device.times, waiting(device)], [['00:00-07:00'], []]);
 });

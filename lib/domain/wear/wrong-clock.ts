@@ -3,11 +3,14 @@ import type { Occasion } from '../records/context';
 import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { Side } from '../records/wear';
-import { fromIso, type Instant, toIso } from '../time/units';
+import { DAY, fromIso, type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
 import { eventsSetAside } from './event-log';
 import { CLOCK_SLACK, eventChange, sessionChange, tapsSince } from './events';
 import { isOutMarker, type Session, sessionsWithin } from './history';
+
+/** A wearer would hardly tap for longer than this without noticing a wrong date. */
+const NOTICED_WITHIN = 2 * DAY;
 
 type WearRecords = Pick<Records, 'history' | 'events'>;
 
@@ -29,7 +32,8 @@ export function tapsAhead(records: WearRecords, now: Instant): MistimedTap[] {
   const taps = tapsSince(records, limit + 1).map(({ id, side, at, data }) => ({ id, side, at, zone: data.zone }));
   const tapped = new Set(taps.map(({ side, at }) => `${side} ${at}`));
   const edges = sessionsAhead(records, limit).flatMap((session): MistimedTap[] => {
-    const { start, end, zone } = session;
+    const { start, end, zone, data } = session;
+    if (data.guessFromUtc) return [];
     const out = { id: null, side: 'out', at: end, zone } as const;
     return isOutMarker(session) ? [out] : [{ id: null, side: 'in', at: start, zone }, out];
   });
@@ -43,21 +47,28 @@ export function tapsSetAside({ events }: WearRecords): MistimedTap[] {
   );
 }
 
+/** A device that syncs stamps its records by the server's clock, so an earlier stamp shows that its own ran fast. */
+function wereStampedAhead(records: Records, ahead: MistimedTap[], now: Instant): boolean {
+  const limit = now + CLOCK_SLACK;
+  const rows = [
+    ...ahead.map(({ id }) => id && records.WearEvent.get(id)),
+    ...sessionsAhead(records, limit).map(({ id }) => records.WearSession.get(id)),
+  ];
+  return rows.some((row) => row && fromIso(row.updatedAt) > limit);
+}
+
 /**
- * With taps in the future, either they were made on a fast clock or this one is slow. It is slow if it puts an Out before
- * the wearer ever began, or a tap amid a run of others. A clock that jumps ahead leaves a silence before its taps instead.
+ * With taps in the future, either they were made on a fast clock or this one is slow. It is slow if it puts a tap before
+ * the wearer ever began, amid a run of others, or before days of them. A clock that jumps ahead leaves a silence and then
+ * a few taps instead.
  */
-export function clockIsBehind(
-  { history, Plan, userId }: Records,
-  ahead: MistimedTap[],
-  side: Side,
-  now: Instant,
-): boolean {
-  if (ahead.length === 0) return false;
-  const plan = Plan.get(userId);
-  if (side === 'out' && plan && now < Math.min(fromIso(plan.updatedAt), history[0]?.start ?? Infinity)) return true;
+export function clockIsBehind(records: Records, ahead: MistimedTap[], side: Side, now: Instant): boolean {
+  if (ahead.length === 0 || !wereStampedAhead(records, ahead, now)) return false;
+  const plan = records.Plan.get(records.userId);
+  const began = Math.min(plan ? fromIso(plan.updatedAt) : -Infinity, records.history[0]?.start ?? Infinity);
+  if (ahead.length <= 2) return side === 'out' && now < began;
   const [first, last] = [ahead[0].at, ahead[ahead.length - 1].at];
-  return ahead.length > 2 && last - first > first - now;
+  return now < began || last - first > Math.min(first - now, NOTICED_WITHIN);
 }
 
 export function setAside(id: string, { side, at, zone }: Omit<MistimedTap, 'id'>): Change {
