@@ -110,17 +110,21 @@ async function liveTrueStory(t, seed) {
     if (random.chance(0.4)) await syncOrCrash(phone);
   };
 
-  async function tapOnFastClock(phone, side) {
-    phone.now += 3 * DAY;
+  /** The tap may reach the other phones before the wearer has said when it really was. */
+  async function tapOnWrongClock(phone, side) {
+    const wasReset = phone.records.history.length > 1 && random.chance(0.4);
+    const error = (wasReset ? -400 : 3) * DAY;
+    phone.now += error;
     await phone.perform(tapSide(side));
-    phone.now -= 3 * DAY;
-    await phone.perform(correctMistimedTaps(-3 * DAY));
+    phone.now -= error;
+    if (random.chance(0.5)) await trySync(phone);
+    await phone.perform(correctMistimedTaps(-error));
   }
 
   /** The wearer taps what they did, whatever side that phone shows. */
   async function logEdge(side, time) {
     const phone = await pickUp(time);
-    if (random.chance(0.04) && mistimedTaps(phone.records, phone.now).length === 0) return tapOnFastClock(phone, side);
+    if (random.chance(0.04) && mistimedTaps(phone.records, phone.now).length === 0) return tapOnWrongClock(phone, side);
     if (random.chance(0.12) && shownOn(phone).side !== side) {
       at(time + 8 * MINUTE);
       await phone.perform(tapSide(side));
@@ -159,10 +163,8 @@ async function liveTrueStory(t, seed) {
     at(gap.to + HOUR);
     const forgotten = forgottenToAskAbout(phone.records, phone.view);
     if (forgotten?.isRunning && forgotten.to - forgotten.from > 2 * DAY && random.chance(0.15)) {
-      // A stale device is wrong to think that nothing was tapped, and learns so at its next sync.
-      await phone.perform(answerForgotten(forgotten, 'usual'));
-      await reunite();
-      for (const each of phones) each.network = async () => random.pick(FATES);
+      // A stale device is wrong to think that nothing was tapped, and may be used for days before it learns so.
+      await act(phone, clock.now, answerForgotten(forgotten, random.pick(['usual', 'usual', 'worn', 'not-worn'])));
     } else if (showsInSince(phone, gap.from) && random.chance(0.15)) {
       await act(phone, clock.now, addBreak({ from: gap.from + 10 * MINUTE, to: gap.to }));
     } else if (shownOn(phone).side === 'in' && random.chance(0.1)) {

@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { addDays } from '@/lib/domain/time/dates';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, MINUTE } from '@/lib/domain/time/units';
+import { happenedAt } from '@/lib/domain/wear/earlier';
 import { addBreak } from '@/lib/domain/wear/edits';
 import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
+import { addMissingTap, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
 import { currentBreak } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
@@ -43,3 +46,36 @@ for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
     assert.deepEqual([Date.parse(fireAtUtc), deviceId], [alertAt, a.store.snapshot.sync.deviceId]);
   });
 }
+
+test('a time given for a missing In gives way to the In that another phone had', async (t) => {
+  const { phones, at, settle } = await household(t, 2);
+  const [a, b] = phones;
+  await a.perform(tapIn());
+  at('12:00');
+  await a.perform(tapOut());
+  await settle();
+  at('13:15');
+  await a.perform(tapIn());
+  at('18:00');
+  await b.perform(tapOut());
+  await b.perform(addMissingTap(missingTapToAskAbout(b.records, b.view), b.instant('12:30'), NEUTRAL_CONVENTIONS));
+  await settle();
+  for (const phone of phones) assert.deepEqual(phone.times, ['07:00-12:00', '13:15-18:00']);
+});
+
+test('a guess still gives way to a tapped break after the Out that ended it was moved', async (t) => {
+  const { phones, at, settle } = await household(t, 2);
+  const [a, b] = phones;
+  await a.perform(tapIn());
+  await settle();
+  for (const [index, time] of ['11T12:00', '11T13:00', '12T12:50', '12T14:00'].entries()) {
+    at(Date.parse(`2026-06-${time}Z`));
+    await a.perform(index % 2 ? tapIn() : tapOut());
+  }
+  at(Date.parse('2026-06-12T18:00Z'));
+  await b.perform(answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'));
+  await b.perform(tapOut());
+  await b.perform(happenedAt('out', b.instant('17:55'), NEUTRAL_CONVENTIONS));
+  await settle();
+  for (const phone of phones) assert.deepEqual(phone.times, ['07:00-12:00', '13:00-12:50', '14:00-17:55']);
+});

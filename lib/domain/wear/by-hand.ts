@@ -7,7 +7,7 @@ import { type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
 import type { Stretch } from './day';
 import { eventChange, overrule, sessionChange, type Tap, tapsSince, wasPressed } from './events';
-import { isOutMarker, type Session, sessionsWithin } from './history';
+import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
 import { withMends } from './mend';
 
 /** A session as it is to become. `to` is Infinity for one that is still in. */
@@ -25,10 +25,20 @@ export function manualSession(from: Instant, zone: Zone): WearSession {
   return { startUtc: toIso(from), startTz: zone, source: 'manual' };
 }
 
-/** A session with new times. It is no longer a guess, and if an Out ended it, one still does. */
-export function retimedSession({ id, data }: Session, stretch: Stretch): Piece {
-  const base = { ...data, guessFromUtc: null, guessToUtc: null };
+/**
+ * A session with new times. If an Out ended it, one still does. It stays a guess while it keeps the edge that was guessed:
+ * the start of an estimate, or the end given to a tapped session.
+ */
+export function retimedSession({ id, data, start, end }: Session, stretch: Stretch): Piece {
+  const staysGuess = data.estimated ? stretch.from === start : stretch.to === end;
+  const base = staysGuess ? data : { ...data, guessFromUtc: null, guessToUtc: null };
   return { id, base, ...stretch, endsWithOut: !data.endUtc || Boolean(data.outEventId) };
+}
+
+/** No Out cuts a closed session from the API, an import or 1.0.0's form, so none cuts a part of one either. */
+function standsAsItIs({ from, to, base }: Piece, replaced: Session[]): boolean {
+  const whole = replaced.find(({ start, end }) => start <= from && to <= end)?.data;
+  return Boolean(whole?.endUtc && !whole.outEventId && !whole.typedEndUtc && !base.guessFromUtc);
 }
 
 /** 1.0.0 kept a copy of edited times under the session's id, made into a version 8 UUID. */
@@ -57,6 +67,14 @@ function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[]): Change[] {
   return opened || (data.spare && replaced.some(({ start, end }) => start <= at && at <= end)) ? [overrule(tap)] : [];
 }
 
+/** An Out that a session runs past either ends one that overlaps it, or was overruled by 1.0.0, which marked none. */
+function stillEndsAnother(history: WearHistory, at: Instant, replaced: Session[], pieces: Piece[]): boolean {
+  const wouldCut = pieces.some((piece) => piece.from < at && at < piece.to && !standsAsItIs(piece, replaced));
+  return (
+    !wouldCut && sessionsWithin(history, at - 1, at).some((other) => other.end === at && !replaced.includes(other))
+  );
+}
+
 /** Puts `pieces` in the place of some sessions. One of those that no piece continues is deleted. */
 export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
   return (records, { now, newId }) => {
@@ -65,9 +83,14 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     const replaced = [...new Set([...sessions, ...markers])];
     const earliest = Math.min(now, ...replaced.map(({ start }) => start), ...pieces.map(({ from }) => from));
     const latest = Math.max(...replaced.map(({ end }) => end), ...pieces.map(({ to }) => to));
-    const taps = tapsSince(records, earliest).filter(({ at }) => at <= latest);
+    const seen = tapsSince(records, earliest).filter(({ at }) => at <= latest);
+    const passed = seen.filter(
+      ({ side, at }) => side === 'out' && replaced.some(({ start, end }) => start < at && at < end),
+    );
+    const taps = seen.filter((tap) => !passed.includes(tap));
 
-    const written = pieces.flatMap(({ id, base, from, to, endsWithOut, resumes }): Change[] => {
+    const written = pieces.flatMap((piece): Change[] => {
+      const { id, base, from, to, endsWithOut, resumes } = piece;
       const [startUtc, endUtc] = [toIso(from), to === Infinity ? null : toIso(to)];
       const implied = { zone: base.startTz, source: 'manual', madeAt: toIso(now) } as const;
       const sameEnd = replaced.find(({ end }) => end === to)?.data;
@@ -82,7 +105,8 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
           eventChange(id, { kind: 'in', atUtc: startUtc, ...implied, spare: true, resumesUtc: toIso(resumes) }),
         );
       }
-      const ending = { endUtc, outEventId, typedEndUtc: outEventId ? sameEnd?.typedEndUtc : endUtc };
+      const typedEndUtc = standsAsItIs(piece, replaced) ? null : endUtc;
+      const ending = { endUtc, outEventId, typedEndUtc: outEventId ? sameEnd?.typedEndUtc : typedEndUtc };
       return [...events, sessionChange(id, { ...base, startUtc, ...ending, edited: true, editedAt: null })];
     });
 
@@ -91,6 +115,7 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
       .filter((id) => records.WearEvent.get(id)?.data.kind === 'edit');
     const removed = replaced.filter(({ id }) => !pieces.some((piece) => piece.id === id));
     return withMends(records, [
+      ...passed.filter(({ at }) => !stillEndsAnother(records.history, at, replaced, pieces)).map(overrule),
       ...taps.flatMap((tap) => verdictOn(tap, replaced, pieces)),
       ...copies.map((id) => eventChange(id, null)),
       ...removed.map(({ id }) => sessionChange(id, null)),

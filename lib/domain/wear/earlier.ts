@@ -1,12 +1,14 @@
 // "I put them in earlier" and "I took them out earlier": a tap that came late, or never came.
-import { type Edit, Refusal } from '../records/context';
+import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Side } from '../records/wear';
 import type { Conventions } from '../time/format';
 import { type Instant, MINUTE } from '../time/units';
 import { dateAt } from '../time/zones';
 import { replaceSessions, retimedSession } from './by-hand';
+import type { Stretch } from './day';
+import { addBreak } from './edits';
 import { overrule, tapsSince } from './events';
-import { isOutMarker, type Session, wearState, type WearState } from './history';
+import { isOutMarker, type Session, type WearHistory, wearState, type WearState } from './history';
 import { timeSeenFrom } from './labels';
 import { IN_THE_FUTURE } from './session-check';
 import { tapSide } from './taps';
@@ -15,6 +17,13 @@ import { inTurn } from './with-changes';
 export const OTHER_SIDE = { in: 'out', out: 'in' } as const;
 export const WHEN_WAS = { in: 'When did they go back in?', out: 'When did they come out?' };
 const DID = { in: 'you put them in', out: 'you took them out' };
+/** An Out and an In this close together were both tapped after the meal. */
+const TAPPED_TOGETHER = 2 * MINUTE;
+
+/** A time as a refusal names it. */
+export function timeOf(instant: Instant, { now, deviceZone }: Occasion, conventions: Conventions): string {
+  return timeSeenFrom(dateAt(now, deviceZone), instant, deviceZone, conventions);
+}
 
 /** A later time for the side already shown is a second tap to that side, so there must have been one in between. */
 export function needsTapBetween(state: WearState, side: Side, at: Instant): boolean {
@@ -39,13 +48,11 @@ function forgottenTap(side: Side, at: Instant): Edit {
 export function happenedAt(side: Side, at: Instant, conventions: Conventions): Edit {
   return (records, occasion) => {
     const state = wearState(records.history);
-    const { now, deviceZone } = occasion;
     const mustFollow = (instant: Instant, tapped: Side): void => {
       if (at > instant) return;
-      const time = timeSeenFrom(dateAt(now, deviceZone), instant, deviceZone, conventions);
-      throw new Refusal(`Choose a time after ${time}, when ${DID[tapped]}.`);
+      throw new Refusal(`Choose a time after ${timeOf(instant, occasion, conventions)}, when ${DID[tapped]}.`);
     };
-    if (at > now) throw new Refusal(IN_THE_FUTURE);
+    if (at > occasion.now) throw new Refusal(IN_THE_FUTURE);
     if (needsTapBetween(state, side, at)) throw new Refusal(WHEN_WAS[OTHER_SIDE[side]]);
     if (state.side === 'none' || (state.side !== side && at > state.since)) {
       return forgottenTap(side, at)(records, occasion);
@@ -67,8 +74,28 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
   };
 }
 
+/** The break that the running session ended. */
+function lastBreak(history: WearHistory): Stretch | null {
+  const state = wearState(history);
+  if (state.side !== 'in') return null;
+  const before = history.findLast(({ end }) => end <= state.since);
+  return before ? { from: before.end, to: state.since } : null;
+}
+
 /** An In and an Out are repaired in the order that they happened, so that two forgotten taps make a break. */
 export function happenedInTurn(times: Partial<Record<Side, Instant>>, conventions: Conventions): Edit {
-  const inOrder = Object.entries(times).sort(([, a], [, b]) => a - b);
-  return inTurn(...inOrder.map(([side, at]) => happenedAt(side as Side, at, conventions)));
+  return (records, occasion) => {
+    const last = lastBreak(records.history);
+    if (last && times.out && last.to - last.from > TAPPED_TOGETHER) {
+      if (times.in && times.out < times.in && times.in <= last.from) {
+        return addBreak({ from: times.out, to: times.in })(records, occasion);
+      }
+      if (!times.in && last.from < times.out && times.out <= last.to) {
+        const [from, to] = [last.from, last.to].map((instant) => timeOf(instant, occasion, conventions));
+        throw new Refusal(`They were already out from ${from} to ${to}. Choose a time before or after that.`);
+      }
+    }
+    const inOrder = Object.entries(times).sort(([, a], [, b]) => a - b);
+    return inTurn(...inOrder.map(([side, at]) => happenedAt(side as Side, at, conventions)))(records, occasion);
+  };
 }

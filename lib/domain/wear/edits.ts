@@ -56,8 +56,14 @@ export function addBreak({ from, to }: Stretch): Edit {
       const before = retimedSession(session, { from: session.start, to: from });
       const after = retimedSession(session, { from: to, to: session.end });
       const left = [before, after].filter((piece) => piece.from < piece.to);
-      const resumes = after.endsWithOut ? session.start : undefined;
-      return left.length < 2 ? left : [before, { ...after, id: occasion.newId(), resumes }];
+      if (left.length < 2) return left;
+      // The break gets taps of its own, so that it outlasts a guess that is withdrawn.
+      const endsWithOut = after.endsWithOut || Boolean(session.data.guessFromUtc);
+      const resumes = endsWithOut ? session.start : undefined;
+      return [
+        { ...before, endsWithOut },
+        { ...after, base: session.data, id: occasion.newId(), resumes },
+      ];
     });
     return replaceSessions(covering, pieces)(records, occasion);
   };
@@ -66,8 +72,10 @@ export function addBreak({ from, to }: Stretch): Edit {
 function join(first: Session, second: Session): Edit {
   const last = second.end > first.end ? second : first;
   const { id, base, ...piece } = retimedSession(first, { from: Math.min(first.start, second.start), to: last.end });
-  const { notWornUntilUtc } = last.data;
-  return replaceSessions([first, second], [{ ...piece, id, base: { ...base, notWornUntilUtc }, endsWithOut: false }]);
+  const joined = { ...base, notWornUntilUtc: last.data.notWornUntilUtc };
+  // Wear that was no guess must not be withdrawn with one.
+  if (!second.data.guessFromUtc) joined.guessFromUtc = joined.guessToUtc = null;
+  return replaceSessions([first, second], [{ ...piece, id, base: joined, endsWithOut: false }]);
 }
 
 /** Makes one session of two that sync left overlapping. */

@@ -22,7 +22,7 @@ function followsTaps({ WearEvent }: Records, session: WearSession, wasDeleted: W
  * A guess assumes that nobody tapped. It stands up to the first tap that proves otherwise, or not at all if that came
  * within a day, as the stretch was then never forgotten. Null when nothing is left of the session.
  */
-function withoutWrongGuess(session: WearSession, taps: Tap[]): WearSession | null {
+function withoutWrongGuess(id: string, session: WearSession, taps: Tap[]): WearSession | null {
   if (!session.guessFromUtc || !session.guessToUtc) return session;
   const [from, to] = [fromIso(session.guessFromUtc), fromIso(session.guessToUtc) - CLOCK_SLACK];
   const within = taps.slice(
@@ -33,20 +33,21 @@ function withoutWrongGuess(session: WearSession, taps: Tap[]): WearSession | nul
   const proof = within.find(({ madeAt }) => madeAt < to);
   if (!proof) return session;
   if (proof.at - from > DAY && fromIso(session.startUtc) < proof.at) return session;
-  if (session.estimated) return null;
+  if (session.estimated && !taps.some((tap) => tap.id === id)) return null;
   const endUtc = session.endUtc === session.typedEndUtc ? null : session.endUtc;
-  return { ...session, endUtc, typedEndUtc: null, guessFromUtc: null, guessToUtc: null, notWornUntilUtc: null };
+  const unguessed = { estimated: null, guessFromUtc: null, guessToUtc: null, notWornUntilUtc: null };
+  return { ...session, ...unguessed, endUtc, typedEndUtc: null };
 }
 
-/** The Ins that end a break added by hand in the midst of a tapped break, which that device cannot have seen. */
+/** The Ins that were given by hand in the midst of a tapped break, which that device cannot have seen. */
 function insWithinTappedBreaks(records: Records, spareIns: Tap[]): Tap[] {
   const resuming = spareIns.flatMap((tap) => (tap.data.resumesUtc ? { tap, from: fromIso(tap.data.resumesUtc) } : []));
   if (resuming.length === 0) return [];
   const presses = pressesSince(records, Math.min(...resuming.map(({ from }) => from)));
   return resuming.flatMap(({ tap, from }) => {
     const next = firstIndexWhere(presses, ({ at }) => at >= tap.at);
-    const before = presses[next - 1];
-    return before?.kind === 'out' && before.at > from && presses[next]?.kind === 'in' ? tap : [];
+    const [before, after] = [presses[next - 1], presses[next]];
+    return before?.kind === 'out' && before.at > from && after?.kind === 'in' && after.at < tap.madeAt ? tap : [];
   });
 }
 
@@ -88,7 +89,7 @@ export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted:
   let coveredUntil = -Infinity;
   for (const { id, start, data, isStored } of candidates) {
     if (!isStored && start < coveredUntil) continue;
-    const standing = outvoted.get(id) === start ? null : withoutWrongGuess(data, taps);
+    const standing = outvoted.get(id) === start ? null : withoutWrongGuess(id, data, taps);
     const mended = standing && ended(id, standing);
     if (mended) coveredUntil = Math.max(coveredUntil, coverEnd(mended));
     if (isStored ? !mended || !isSame(mended, data) : mended) changes.push(sessionChange(id, mended));

@@ -5,16 +5,14 @@ import type { Side } from '../records/wear';
 import { addDays } from '../time/dates';
 import type { Conventions } from '../time/format';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
-import { dateAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import type { Stretch } from './day';
 import { edgesOf, wearDateAt } from './day-edges';
-import { OTHER_SIDE } from './earlier';
-import { eventChange, tapsSince } from './events';
+import { OTHER_SIDE, timeOf } from './earlier';
+import { eventChange, overrule, tapsSince } from './events';
 import { stretchesLeft, withoutWear } from './fill';
 import { habitsAround } from './habits';
 import { sessionsWithin } from './history';
-import { timeSeenFrom } from './labels';
 import { insertTap } from './taps';
 import type { WearView } from './view';
 import { inTurn } from './with-changes';
@@ -82,11 +80,13 @@ export function dismissRepeats({ from, to }: Stretch): Edit {
 
 export function addMissingTap(missing: MissingTap, at: Instant, conventions: Conventions): Edit {
   return (records, occasion) => {
-    const { now, deviceZone } = occasion;
-    const time = (instant: Instant): string => timeSeenFrom(dateAt(now, deviceZone), instant, deviceZone, conventions);
+    const time = (instant: Instant): string => timeOf(instant, occasion, conventions);
     if (at <= missing.from || at >= missing.to) {
       throw new Refusal(`Choose a time between ${time(missing.from)} and ${time(missing.to)}.`);
     }
-    return inTurn(dismissRepeats(missing), insertTap(missing.side, at))(records, occasion);
+    // An Out left from a deleted session, or from a double tap, would end the new wear too soon.
+    const strays = tapsSince(records, at).filter((tap) => tap.side === 'out' && tap.at < missing.to);
+    const clearTheWay: Edit = () => (missing.side === 'in' ? strays.map(overrule) : []);
+    return inTurn(dismissRepeats(missing), clearTheWay, insertTap(missing.side, at))(records, occasion);
   };
 }

@@ -83,10 +83,18 @@ export function tapSide(side: Side, earlier?: Instant): Edit {
 export const tapIn = (earlier?: Instant): Edit => tapSide('in', earlier);
 export const tapOut = (earlier?: Instant): Edit => tapSide('out', earlier);
 
-/** A tap that should have been made at that time, between two that were. */
+/**
+ * A tap that should have been made at that time, between two that were. It takes the zone of the session before it, and an
+ * In gives way if another device turns out to have the real one.
+ */
 export function insertTap(side: Side, at: Instant): Edit {
-  return (records, occasion) =>
-    record({ id: occasion.newId(), side, at, madeAt: occasion.now, zone: occasion.deviceZone })(records, occasion);
+  return (records, occasion) => {
+    const before = records.history.findLast(({ start }) => start < at);
+    const [id, zone] = [occasion.newId(), before?.zone ?? occasion.deviceZone];
+    if (side === 'out' || !before) return record({ id, side, at, madeAt: occasion.now, zone })(records, occasion);
+    const byHand = { source: 'manual', madeAt: toIso(occasion.now), resumesUtc: before.data.startUtc } as const;
+    return withMends(records, [eventChange(id, { kind: 'in', atUtc: toIso(at), zone, spare: true, ...byHand })]);
+  };
 }
 
 /** A press outside the app, at its own time however late it arrives. Delivered twice, it counts once. */
@@ -132,9 +140,9 @@ export function lastTap(records: WearRecords): Tap | null {
 export const undoLastTap: Edit = (records) => {
   const last = lastTap(records);
   if (!last) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
-  // A later tap on the same side, from this device or another, would only take the place of this one.
+  // The same slip made twice, on this device or another, goes too. A tap well after it is one of its own.
   const repeats = tapsSince(records, last.at).filter(
-    ({ side, data }) => side === last.side && (side === 'out' || data.spare),
+    ({ side, at, data }) => side === last.side && at - last.at <= CLOCK_SLACK && (side === 'out' || data.spare),
   );
   const undone = new Set([last, ...repeats].map(({ id }) => id));
   const emptied = sessionsWithin(records.history, last.at - 1, Infinity).filter(
