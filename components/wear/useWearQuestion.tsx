@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { isPullCutShort } from '@/components/shell/sync-summary';
 import { useAllRecords } from '@/hooks/useRepair';
 import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
@@ -20,7 +21,9 @@ export function useWearQuestion(view: WearView): ReactNode {
   const offer = useUndoOffer((state) => state.offer);
   const isWhole = useWholeHistory();
   // On a device that has lain unused, the first pull usually brings the taps that seem to be missing.
-  const hasTriedSync = useTracker((state) => state.connection !== 'unknown' || isDeviceOnly(state));
+  const hasTriedSync = useTracker(
+    (state) => isDeviceOnly(state) || (state.connection !== 'unknown' && !isPullCutShort(state)),
+  );
   if (!records || !isWhole) return null;
 
   const mistimed = mistimedTaps(records, view.now);

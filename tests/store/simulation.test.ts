@@ -164,7 +164,7 @@ async function liveTrueStory(t, seed) {
     const forgotten = forgottenToAskAbout(phone.records, phone.view);
     if (forgotten?.isRunning && forgotten.to - forgotten.from > 2 * DAY && random.chance(0.15)) {
       // A stale device is wrong to think that nothing was tapped, and may be used for days before it learns so.
-      await act(phone, clock.now, answerForgotten(forgotten, random.pick(['usual', 'usual', 'worn', 'not-worn'])));
+      await act(phone, clock.now, answerForgotten(forgotten, random.pick(['usual', 'worn', 'not-worn', 'uncounted'])));
     } else if (showsInSince(phone, gap.from) && random.chance(0.15)) {
       await act(phone, clock.now, addBreak({ from: gap.from + 10 * MINUTE, to: gap.to }));
     } else if (shownOn(phone).side === 'in' && random.chance(0.1)) {
@@ -172,7 +172,10 @@ async function liveTrueStory(t, seed) {
     }
   }
   at(firstMorning + DAYS_LIVED * DAY);
-  const untrue = untrueMinutes(await reunite(), breaks, firstMorning, clock.now);
+  const records = await reunite();
+  const daysLeftOut = records.filter(({ entity, deleted }) => entity === 'TimeOff' && !deleted);
+  assert.deepEqual(daysLeftOut, []);
+  const untrue = untrueMinutes(records, breaks, firstMorning, clock.now);
   assert.equal(untrue.length, 0, `${untrue.length} minutes are untrue, from ${untrue[0]} to ${untrue.at(-1)}`);
 }
 

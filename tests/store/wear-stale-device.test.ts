@@ -20,6 +20,7 @@ const STALE_EDITS = {
   'answers “My usual days”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'), 1080],
   'answers “Not worn”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'not-worn'), 1080],
   'answers “Worn throughout”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'worn'), 1080],
+  'leaves the days out': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'uncounted'), 1080],
 };
 
 for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
@@ -39,7 +40,7 @@ for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
     await b.perform(editOn(b));
     await settle([b, a]);
     for (const { view } of phones) {
-      const days = dayTotals(view, addDays(view.today, -30), addDays(view.today, -1));
+      const days = dayTotals(view, addDays(view.today, -30), addDays(view.today, -1)).filter((day) => !day.notCounted);
       assert.equal(days.reduce((sum, { wornMs }) => sum + wornMs, 0) / 30 / MINUTE, averageMin);
     }
     const { fireAtUtc, deviceId } = currentBreak(a.records).notification;
@@ -63,7 +64,7 @@ test('a time given for a missing In gives way to the In that another phone had',
   for (const phone of phones) assert.deepEqual(phone.times, ['07:00-12:00', '13:15-18:00']);
 });
 
-test('a guess still gives way to a tapped break after the Out that ended it was moved', async (t) => {
+test('a guess that was edited still gives way to tapped breaks, and the edits stand', async (t) => {
   const { phones, at, settle } = await household(t, 2);
   const [a, b] = phones;
   await a.perform(tapIn());
@@ -75,7 +76,9 @@ test('a guess still gives way to a tapped break after the Out that ended it was 
   at(Date.parse('2026-06-12T18:00Z'));
   await b.perform(answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'));
   await b.perform(tapOut());
+  await b.perform(addBreak({ from: b.instant('10:00'), to: b.instant('10:20') }));
   await b.perform(happenedAt('out', b.instant('17:55'), NEUTRAL_CONVENTIONS));
   await settle();
-  for (const phone of phones) assert.deepEqual(phone.times, ['07:00-12:00', '13:00-12:50', '14:00-17:55']);
+  for (const phone of phones)
+    assert.deepEqual(phone.times, ['07:00-12:00', '13:00-10:00', '10:20-12:50', '14:00-17:55']);
 });

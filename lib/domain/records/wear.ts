@@ -47,7 +47,7 @@ const tapSchema = z.object({
   repeat: z.boolean().nullish(),
   /** An In that starts a session whenever none covers it. */
   spare: z.boolean().nullish(),
-  /** For the In that ends a break added by hand: the start of the session that the break was cut from. */
+  /** For an In that was given by hand to end a break: the start of the session before that break. */
   resumesUtc: instantField.nullish(),
 });
 

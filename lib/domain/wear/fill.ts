@@ -1,5 +1,6 @@
 // Fills in wear for time that has none logged.
 import { type Edit, Refusal } from '../records/context';
+import type { Records } from '../records/table';
 import { HOUR, type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
 import { manualSession, type Piece, replaceSessions } from './by-hand';
@@ -23,6 +24,10 @@ export function stretchesLeft(whole: Stretch, removed: Stretch[]): Stretch[] {
     from = Math.max(from, gap.to);
   }
   return [...left, { from, to: whole.to }].filter((stretch) => stretch.from < stretch.to);
+}
+
+export function longest<Item extends Stretch>(stretches: Item[]): Item | undefined {
+  return [...stretches].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
 }
 
 /** The parts of a stretch, up to now, that no session covers. */
@@ -51,14 +56,18 @@ export function estimatedPiece(id: string, stretch: Stretch, zone: Zone, now: In
   return { id, base: { ...manualSession(stretch.from, zone), estimated: true, wornUntilUtc }, ...stretch };
 }
 
+/** The repeated taps that this device has in a stretch, as instants to cut it at. */
+export function tapsCutting(records: Records, { from, to }: Stretch): Stretch[] {
+  return tapsSince(records, from + CLOCK_SLACK).flatMap(({ at }) => (at < to ? { from: at, to: at } : []));
+}
+
 /**
  * Saves pieces as a guess at a stretch, which gives way if another device turns out to have taps there.
  * The repeated taps that this device has are kept, and each stretch between two of them is a guess of its own.
  */
 export function saveGuess(whole: Stretch, replaced: Session[], pieces: Piece[]): Edit {
   return (records, occasion) => {
-    const taps = tapsSince(records, whole.from + CLOCK_SLACK).filter(({ at }) => at < whole.to);
-    const cuts = taps.map(({ at }) => ({ from: at, to: at }));
+    const cuts = tapsCutting(records, whole);
     const untapped = stretchesLeft(whole, cuts);
     const guessed = pieces.flatMap((piece) =>
       stretchesLeft(piece, cuts).map((part, index): Piece => {

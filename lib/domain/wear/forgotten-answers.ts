@@ -5,7 +5,7 @@ import { addTimeOff } from '../treatment/counting-edits';
 import type { Piece } from './by-hand';
 import type { Stretch } from './day';
 import { sessionChange, tapsSince } from './events';
-import { estimatedPiece, saveGuess, stretchesLeft } from './fill';
+import { estimatedPiece, longest, saveGuess, stretchesLeft, tapsCutting } from './fill';
 import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
 import { breakAround, type Habits, habitsAround, usualBreaksIn } from './habits';
 import { sessionsWithin } from './history';
@@ -84,6 +84,18 @@ export function lastWornAt(forgotten: Forgotten, habits: Habits): number {
   return from > session.start ? from : (usualOuts(forgotten, habits)[0]?.from ?? from + HOUR);
 }
 
+function leaveOut(forgotten: Forgotten): Edit {
+  return (records, occasion) => {
+    const parts = partsToLeaveOut(forgotten);
+    const dates = { from: parts[0].date, to: parts[parts.length - 1].date };
+    const { from, to } = longest(stretchesLeft(forgotten, tapsCutting(records, forgotten))) ?? forgotten;
+    return addTimeOff({ kind: 'untracked', ...dates, guessFromUtc: toIso(from), guessToUtc: toIso(to) })(
+      records,
+      occasion,
+    );
+  };
+}
+
 function editFor(forgotten: Forgotten, answer: Answer, habits: Habits): Edit {
   const { side, session, to } = forgotten;
   const vouch = (field: 'wornUntilUtc' | 'notWornUntilUtc'): Edit => {
@@ -98,10 +110,8 @@ function editFor(forgotten: Forgotten, answer: Answer, habits: Habits): Edit {
       return side === 'out'
         ? vouch('notWornUntilUtc')
         : cutSession(forgotten, [{ from: lastWornAt(forgotten, habits), to }]);
-    case 'uncounted': {
-      const parts = partsToLeaveOut(forgotten);
-      return addTimeOff({ kind: 'untracked', from: parts[0].date, to: parts[parts.length - 1].date });
-    }
+    case 'uncounted':
+      return leaveOut(forgotten);
   }
 }
 

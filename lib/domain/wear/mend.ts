@@ -6,6 +6,7 @@ import type { WearSession } from '../records/wear';
 import { DAY, fromIso, type Instant, toIso } from '../time/units';
 import { CLOCK_SLACK, pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
 import { byTime, firstOut, outsEnding } from './first-out';
+import { recountTappedDays, withoutWrongGuess } from './guesses';
 import { firstIndexWhere } from './search';
 import { withChanges } from './with-changes';
 
@@ -16,27 +17,6 @@ function followsTaps({ WearEvent }: Records, session: WearSession, wasDeleted: W
   const { endUtc, typedEndUtc, outEventId } = session;
   if (!endUtc || endUtc === typedEndUtc) return true;
   return outEventId ? WearEvent.get(outEventId)?.data.atUtc === endUtc || wasDeleted(outEventId) : false;
-}
-
-/**
- * A guess assumes that nobody tapped. It stands up to the first tap that proves otherwise, or not at all if that came
- * within a day, as the stretch was then never forgotten. Null when nothing is left of the session.
- */
-function withoutWrongGuess(id: string, session: WearSession, taps: Tap[]): WearSession | null {
-  if (!session.guessFromUtc || !session.guessToUtc) return session;
-  const [from, to] = [fromIso(session.guessFromUtc), fromIso(session.guessToUtc) - CLOCK_SLACK];
-  const within = taps.slice(
-    firstIndexWhere(taps, ({ at }) => at > from + CLOCK_SLACK),
-    firstIndexWhere(taps, ({ at }) => at >= to),
-  );
-  // A tap that was back-dated afterwards is a correction of the guess.
-  const proof = within.find(({ madeAt }) => madeAt < to);
-  if (!proof) return session;
-  if (proof.at - from > DAY && fromIso(session.startUtc) < proof.at) return session;
-  if (session.estimated && !taps.some((tap) => tap.id === id)) return null;
-  const endUtc = session.endUtc === session.typedEndUtc ? null : session.endUtc;
-  const unguessed = { estimated: null, guessFromUtc: null, guessToUtc: null, notWornUntilUtc: null };
-  return { ...session, ...unguessed, endUtc, typedEndUtc: null };
 }
 
 /** The Ins that were given by hand in the midst of a tapped break, which that device cannot have seen. */
@@ -85,7 +65,7 @@ export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted:
       .map(({ id, at, data }) => ({ id, start: at, data: sessionStartedBy(data), isStored: false })),
   ].sort((a, b) => a.start - b.start || Number(b.isStored) - Number(a.isStored) || (a.id < b.id ? -1 : 1));
 
-  const changes: Change[] = [];
+  const changes = recountTappedDays(records, since);
   let coveredUntil = -Infinity;
   for (const { id, start, data, isStored } of candidates) {
     if (!isStored && start < coveredUntil) continue;

@@ -5,15 +5,11 @@ import { dayBounds, instantAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import type { Stretch, WearDay } from './day';
 import { edgesOf } from './day-edges';
-import { missedOn, stretchesLeft, withoutWear } from './fill';
+import { longest, missedOn, stretchesLeft, withoutWear } from './fill';
 import { habitsAround, PLAIN_BREAK, usualBreaksIn } from './habits';
 import type { Session } from './history';
 import { firstIndexWhere } from './search';
 import type { WearView } from './view';
-
-function longest<Item extends Stretch>(stretches: Item[]): Item | undefined {
-  return [...stretches].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
-}
 
 const wholeMinuteOf = (instant: Instant): Instant => Math.floor(instant / MINUTE) * MINUTE;
 
