@@ -95,6 +95,14 @@ describe('the question about a forgotten stretch', () => {
     assert.deepEqual(device.times.slice(-5), ['21:00-09:30', '10:30-19:00', '21:00-07:30', '07:50-10:00', '10:00-']);
   });
 
+  test('keeps the In that was tapped on coming back, when the answer is “Not worn”', async () => {
+    const device = await lastTappedAt('13:05');
+    await device.at(`${MONDAY}T10:00Z`).perform(tapIn());
+    await answer(device.at('10:01'), 'not-worn');
+    assert.deepEqual(device.times.slice(-2), ['13:05-19:00', '10:00-']);
+    assert.deepEqual([question(device), missingTap(device)], [null, null]);
+  });
+
   test('comes after 24 hours in, and again only after 24 more', async () => {
     const device = await lastTappedAt('13:05');
     assert.equal(question(device.at('2026-06-13T13:05Z')), null);

@@ -1,13 +1,13 @@
 // The four answers to "what happened while nothing was tapped?", each as one edit.
 import { type Edit, Refusal } from '../records/context';
-import { HOUR, toIso } from '../time/units';
+import { HOUR, type Instant, toIso } from '../time/units';
 import { addTimeOff } from '../treatment/counting-edits';
 import type { Piece } from './by-hand';
 import type { Stretch } from './day';
 import { sessionChange, tapsSince } from './events';
 import { estimatedPiece, longest, saveGuess, stretchesLeft, tapsCutting } from './fill';
 import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
-import { breakAround, type Habits, habitsAround, usualBreaksIn } from './habits';
+import { breakAround, type Habits, habitsAround, PLAIN_BREAK, usualBreaksIn } from './habits';
 import { sessionsWithin } from './history';
 import { dismissRepeats } from './missing-tap';
 import { wearViewOf } from './view';
@@ -32,7 +32,12 @@ export function usualOuts(forgotten: Forgotten, habits: Habits): Stretch[] {
 
 /** The wear that a long Out gains: all of the time when it was due, but for `outs`. */
 export function wearInGap(forgotten: Forgotten, outs: Stretch[]): Stretch[] {
-  return stretchesLeft(forgotten, [...stretchesLeft(forgotten, forgotten.parts), ...outs]);
+  const { from, repeats, parts } = forgotten;
+  // Two Outs in quick succession were for the same break.
+  const stillOut = repeats
+    .map((at, index) => ({ from: repeats[index - 1] ?? from, to: at }))
+    .filter((gap) => gap.to - gap.from < PLAIN_BREAK);
+  return stretchesLeft(forgotten, [...stretchesLeft(forgotten, parts), ...stillOut, ...outs]);
 }
 
 /** The days to leave out. One that lost under an hour still gives a fair total. */
@@ -60,15 +65,15 @@ function cutSession(forgotten: Forgotten, outs: Stretch[]): Edit {
     const ins = tapsSince(records, session.start).filter(({ side }) => side === 'in');
     // A guessed break ends at any In that was tapped during it.
     const breaks = outs.map((out) => {
-      const backIn = out.to < to ? ins.find(({ at }) => out.from <= at && at < out.to) : undefined;
+      const backIn = ins.find(({ at }) => out.from <= at && at < out.to);
       return { from: out.from, to: backIn?.at ?? out.to };
     });
     const pieces = stretchesLeft({ from: session.start, to }, breaks).map((worn, index, all): Piece => {
       const stretch = stillInIfRunning(forgotten, worn);
       const own = { id: session.id, base: { ...session.data, wornUntilUtc: toIso(worn.to) }, ...stretch };
       const piece = index === 0 ? own : estimatedPiece(occasion.newId(), stretch, session.zone, occasion.now);
-      const staysOut = index === all.length - 1 && worn.to < to;
-      return staysOut ? { ...piece, base: { ...piece.base, notWornUntilUtc: toIso(to) } } : piece;
+      const outUntil = all[index + 1]?.from ?? to;
+      return worn.to < outUntil ? { ...piece, base: { ...piece.base, notWornUntilUtc: toIso(outUntil) } } : piece;
     });
     // An In on two devices leaves two sessions over the same time, and the second would fill the breaks again.
     const twins = sessionsWithin(records.history, session.start, to).filter(
@@ -78,10 +83,27 @@ function cutSession(forgotten: Forgotten, outs: Stretch[]): Edit {
   };
 }
 
+function firstUsualOutAfter(inAt: Instant, forgotten: Forgotten, habits: Habits): Instant | undefined {
+  const session = { ...forgotten.session, start: inAt };
+  return usualOuts({ ...forgotten, session, from: inAt, repeats: [] }, habits)[0]?.from;
+}
+
 /** An In was tapped, so "Not worn" still keeps the wear up to the next usual break. */
-export function lastWornAt(forgotten: Forgotten, habits: Habits): number {
+export function lastWornAt(forgotten: Forgotten, habits: Habits): Instant {
   const { from, session } = forgotten;
-  return from > session.start ? from : (usualOuts(forgotten, habits)[0]?.from ?? from + HOUR);
+  return from > session.start ? from : (firstUsualOutAfter(from, forgotten, habits) ?? from + HOUR);
+}
+
+/** Each later In keeps its wear in the same way, such as the one that the wearer tapped on coming back. */
+function cutToTappedWear(forgotten: Forgotten, habits: Habits): Edit {
+  return (records, occasion) => {
+    const { from, to } = forgotten;
+    const laterOuts = tapsSince(records, from + 1)
+      .filter(({ side, at }) => side === 'in' && at < to)
+      .flatMap(({ at }) => firstUsualOutAfter(at, forgotten, habits) ?? []);
+    const outs = [lastWornAt(forgotten, habits), ...laterOuts].map((outAt) => ({ from: outAt, to }));
+    return cutSession(forgotten, outs)(records, occasion);
+  };
 }
 
 function leaveOut(forgotten: Forgotten): Edit {
@@ -107,9 +129,7 @@ function editFor(forgotten: Forgotten, answer: Answer, habits: Habits): Edit {
     case 'worn':
       return side === 'in' ? vouch('wornUntilUtc') : fillGap(forgotten, []);
     case 'not-worn':
-      return side === 'out'
-        ? vouch('notWornUntilUtc')
-        : cutSession(forgotten, [{ from: lastWornAt(forgotten, habits), to }]);
+      return side === 'out' ? vouch('notWornUntilUtc') : cutToTappedWear(forgotten, habits);
     case 'uncounted':
       return leaveOut(forgotten);
   }
