@@ -3,13 +3,14 @@ import { statfs } from 'node:fs/promises';
 
 import type { FastifyPluginAsync } from 'fastify';
 
+import { KB, MB } from '@/lib/domain/sizes';
 import { SECOND } from '@/lib/domain/time/units';
 import type { Context } from './context';
 import { HttpError } from './http/errors';
 
 /** More than fits in a page's spare room, so the database has to find space for it. */
-const PROBE_BYTES = 32 * 1024;
-const MIN_FREE_BYTES = 1024 * 1024;
+const PROBE_BYTES = 32 * KB;
+const MIN_FREE_BYTES = MB;
 /** Anyone may ask, so one probe answers for this long. */
 const PROBE_LIFE = SECOND;
 

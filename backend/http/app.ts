@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
+import { KB } from '@/lib/domain/sizes';
 import { MINUTE } from '@/lib/domain/time/units';
 
 import type { Settings } from '../settings';
@@ -8,7 +9,7 @@ import { replyWithError } from './errors';
 import { addSecurityHeaders } from './headers';
 
 /** For calls that set no limit of their own. */
-export const MAX_BODY_BYTES = 16 * 1024;
+export const MAX_BODY_BYTES = 16 * KB;
 
 /** Database errors carry the values of the row in other fields. */
 function describeError({ name, message, stack = '' }: Error): { type: string; message: string; stack: string } {

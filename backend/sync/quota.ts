@@ -1,7 +1,6 @@
 import { formatMegabytes } from '@/lib/domain/photos/limits';
+import { MB } from '@/lib/domain/sizes';
 import type { User } from '../db/schema';
-
-const MB = 1024 * 1024;
 
 /** Tombstones count too. Ten years of diligent use make about 80,000 records, in 20 MB. */
 export const MAX_RECORDS_PER_ACCOUNT = 500_000;

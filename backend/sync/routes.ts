@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { MAX_UNKNOWN_CHARACTERS } from '@/lib/domain/records/content';
 import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
+import { KB, MB } from '@/lib/domain/sizes';
 import { fromIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { groupCommit } from './group-commit';
@@ -13,7 +14,7 @@ import { pull } from './pull';
 import { push } from './push';
 
 /** Room for a full batch in which every note is as long as it may be. */
-export const MAX_PUSH_BYTES = 8 * 1024 * 1024;
+export const MAX_PUSH_BYTES = 8 * MB;
 
 const pushBody = z.object({
   records: z
@@ -31,7 +32,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (ap
   await app.register(compress, {
     encodings: ['gzip'],
     threshold: 16_384,
-    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 256 * 1024 },
+    zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 256 * KB },
     globalDecompression: false,
   });
 

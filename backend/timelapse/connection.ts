@@ -1,12 +1,13 @@
 import type { FastifyReply } from 'fastify';
 
+import { KB } from '@/lib/domain/sizes';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 
 import { HttpError } from '../http/errors';
 import type { Turn } from './turns';
 
 /** A transfer has stalled while it moves less than this. */
-const PROGRESS_BYTES = 32 * 1024;
+const PROGRESS_BYTES = 32 * KB;
 const STALL_LIMIT = { alone: 30 * SECOND, withOthersWaiting: 3 * SECOND };
 const TRANSFER_LIMIT = 8 * MINUTE;
 const CHECK_EVERY = SECOND / 2;

@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
 
 import type { Size } from '@/lib/domain/photos/size';
+import { KB, MB } from '@/lib/domain/sizes';
 
 import { notAJpeg } from './frames';
 import type { Frames } from './upload';
@@ -13,8 +14,8 @@ export interface VideoFormat extends Size {
 }
 
 /** The encoder holds the whole video in memory, in several copies at the end. */
-const MAX_VIDEO_BYTES = 24 * 1024 * 1024;
-const MIN_FRAME_BYTES = 16 * 1024;
+const MAX_VIDEO_BYTES = 24 * MB;
+const MIN_FRAME_BYTES = 16 * KB;
 
 /** As many bytes as the photos themselves have, as far as memory allows. */
 export function bitRateFor({ ends }: Frames, frameRate: number): number {

@@ -6,6 +6,7 @@ import { z } from 'zod';
 
 import { FRAME_RATE, MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { wholeNumberField } from '@/lib/domain/records/fields';
+import { KB } from '@/lib/domain/sizes';
 
 import { watchConnection } from './connection';
 import { bitRateFor, encodeMp4 } from './encoder';
@@ -13,7 +14,7 @@ import { videoSize } from './frames';
 import { exportTurns } from './turns';
 import { checkHeaders, readFrames } from './upload';
 
-const PIECE_BYTES = 32 * 1024;
+const PIECE_BYTES = 32 * KB;
 
 const schema = {
   summary: `Encode up to ${MAX_FRAMES} JPEG parts named "frame" as an H.264 MP4, storing none of them`,

@@ -1,10 +1,11 @@
 // Keeps time-lapses within the server's memory, however many are asked for. Frames may not touch the disk, so each
 // export may hold a few megabytes, one export at a time may hold more, and one at a time is encoded.
 import { serialQueue } from '@/lib/domain/serial-queue';
+import { MB } from '@/lib/domain/sizes';
 
 import { HttpError } from '../http/errors';
 
-export const EXPORTS = { inAll: 12, perUser: 4, smallBytes: 2 * 1024 * 1024 } as const;
+export const EXPORTS = { inAll: 12, perUser: 4, smallBytes: 2 * MB } as const;
 
 /** One export's place among the others. */
 export interface Turn {

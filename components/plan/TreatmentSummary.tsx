@@ -10,11 +10,9 @@ import { type AlignerProgress, alignerProgress, alignersDone } from '@/lib/domai
 import { whatComesNext, widerPicture } from '@/lib/domain/treatment/progress-wording';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { alignerNoun } from '@/lib/domain/treatment/wording';
-import { countOf } from '@/lib/domain/wording';
+import { countOf, NO_BREAK_SPACE } from '@/lib/domain/wording';
 
 import { StageStrip } from './StageStrip';
-
-const NO_BREAK_SPACE = '\u00a0';
 
 interface SummaryProps {
   treatment: Treatment;

@@ -20,12 +20,12 @@ import { isOverLimit } from '@/lib/domain/wear/gaps';
 import type { Session } from '@/lib/domain/wear/history';
 import { foreignZoneName, sessionOrigin, sessionTimes } from '@/lib/domain/wear/labels';
 import type { WearView } from '@/lib/domain/wear/view';
+import { NO_BREAK_SPACE } from '@/lib/domain/wording';
 import { size, space } from '@/theme';
 
 /** With less room than this for its times, a session's length goes on a line of its own. */
 const TIMES_WIDTH = 130;
 const BEFORE_AM_OR_PM = / (?=[AP]M)/g;
-const NO_BREAK_SPACE = '\u00a0';
 
 interface SessionRowProps {
   entry: DaySession;

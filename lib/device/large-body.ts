@@ -2,12 +2,13 @@ import type { AxiosRequestConfig } from 'axios';
 import { fetch, type FetchRequestInit } from 'expo/fetch';
 
 import { joinBytes } from '@/lib/domain/photos/bytes';
+import { MB } from '@/lib/domain/sizes';
 
 /**
  * React Native's XMLHttpRequest carries bodies as base64, which it builds on the JavaScript thread and which Android
  * decodes on a Java heap of some 200 MB. Above this size that is too slow, and then too large.
  */
-const LARGEST_FOR_XHR = 16 * 1024 * 1024;
+const LARGEST_FOR_XHR = 16 * MB;
 
 /** The library's own `arrayBuffer` holds the reply twice on that heap, and takes a broken one for whole. */
 async function fetchInPieces(url: string, init: FetchRequestInit): Promise<Partial<Response>> {

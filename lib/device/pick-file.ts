@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
+import { MB } from '@/lib/domain/sizes';
 import { untilPickerHasLeft } from './picker-exit';
 
 export interface PickedFile {
@@ -13,7 +14,7 @@ export interface PickedFile {
 }
 
 /** Android passes what is read through a Java heap of some 200 MB, so a large file is read in pieces. */
-const PIECE_BYTES = 4 * 1024 * 1024;
+const PIECE_BYTES = 4 * MB;
 
 async function readStart(file: File, length: number): Promise<Uint8Array> {
   const bytes = new Uint8Array(length);

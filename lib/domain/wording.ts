@@ -3,5 +3,7 @@ export function countOf(count: number, singular: string, plural = `${singular}s`
   return `${count} ${count === 1 ? singular : plural}`;
 }
 
+export const NO_BREAK_SPACE = '\u00a0';
+
 export const NOT_MEDICAL_ADVICE =
   'Aligner Tracker is for personal tracking only and is not medical advice. Follow the instructions of your orthodontist or dentist.';

@@ -7,11 +7,11 @@ import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
 import { diskStore } from '@/backend/media/disk-store';
-import { memoryStore } from '@/backend/media/memory-store';
 import { s3Store } from '@/backend/media/s3-store';
 
 import { SQLITE, temporaryFolder } from './support';
 import { skipWithoutS3, startBucket } from './support/bucket';
+import { memoryStore } from './support/memory-store';
 import { record } from './support/records';
 
 const filesIn = (folder) =>

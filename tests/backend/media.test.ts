@@ -3,10 +3,10 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { createMediaLibrary } from '@/backend/media/library';
-import { memoryStore } from '@/backend/media/memory-store';
 import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '@/lib/domain/photos/limits';
 
 import { onBothEngines } from './support';
+import { memoryStore } from './support/memory-store';
 import { record } from './support/records';
 
 const tombstone = (id) => record('Photo', id, Date.now(), null);

@@ -13,7 +13,7 @@ import { NEUTRAL_CONVENTIONS as conventions } from '@/lib/domain/time/format';
 import { HOUR, toIso } from '@/lib/domain/time/units';
 import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { addBreak } from '@/lib/domain/wear/edits';
-import { breaksBetween } from '@/lib/domain/wear/gaps';
+import { gapsBetween } from '@/lib/domain/wear/gaps';
 import { currentBreak, forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
 import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { wearViewOf } from '@/lib/domain/wear/view';
@@ -44,7 +44,7 @@ const startSeries = (kind, startDate) => () => [
 
 describe('finished breaks', () => {
   const limitsOn = (device) =>
-    breaksBetween(viewOf(device), '2026-06-11', '2026-06-11').map(
+    gapsBetween(viewOf(device), '2026-06-11', '2026-06-11').map(
       breakLimits(planOf(device.records), device.records.Notification),
     );
 

@@ -3,7 +3,7 @@ import { stateInWords } from '../outside/wording';
 import { reminderSettingsOf } from '../records/settings';
 import { addDays, eachDate } from '../time/dates';
 import { formatBriefDuration, formatTime } from '../time/format';
-import { MINUTE } from '../time/units';
+import { MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
@@ -19,7 +19,6 @@ export const FOLLOW_UPS = { count: 3, minutesApart: 15 } as const;
 const NOTICE_MARGIN = 5 * MINUTE;
 /** Every start of the app sets them again, so this is how long they go on for a wearer who never answers one. */
 const BEDTIMES_AHEAD = 14;
-const NOON = 12 * 60;
 
 /** The running break, if its Out was recorded here. Another device may be asleep, and would never hear of the In. */
 export function breakAlertedHere({ records, deviceId }: AlertSituation): RunningBreak | null {
@@ -86,7 +85,7 @@ export function bedtimeReminders(view: WearView, { records, zone }: AlertSituati
     const { byNight, paused, goalMs } = treatmentOn(treatment, night);
     if (!byNight || paused) return [];
     // A night has the date of its evening, so a bedtime after midnight falls on the next.
-    const fireAt = instantAt({ date: addDays(night, minuteOfDay < NOON ? 1 : 0), minuteOfDay }, zone);
+    const fireAt = instantAt({ date: addDays(night, minuteOfDay < NOON_MINUTE ? 1 : 0), minuteOfDay }, zone);
     const body = `Tonight’s goal is ${formatBriefDuration(goalMs)}.`;
     return [{ id: `bedtime-${night}`, kind: 'reminder', fireAt, title, body, buttons: 'put-in', mark }];
   });

@@ -1,3 +1,4 @@
+import { KB } from '../sizes';
 import type { ExifDates } from './taken';
 
 const SUB_DIRECTORY_TAG = 0x8769;
@@ -6,7 +7,7 @@ const ENTRY_BYTES = 12;
 const MAX_TEXT_BYTES = 32;
 
 /** Metadata lies within this much of a file's start, or in a WebP of its end. */
-export const METADATA_BYTES = 128 * 1024;
+export const METADATA_BYTES = 128 * KB;
 
 /** What comes just before the metadata: a JPEG's or HEIC's marker, a PNG's chunk name, or a WebP's with its length. */
 const EXIF_START = /(?:Exif\0\0|eXIf|EXIF[^]{4})(?=II\*\0|MM\0\*)/;

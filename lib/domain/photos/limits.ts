@@ -1,4 +1,4 @@
-const MB = 1024 * 1024;
+import { MB } from '../sizes';
 
 /** The longer side of a stored photo, and of a time-lapse. */
 export const PHOTO_EDGE = 1440;

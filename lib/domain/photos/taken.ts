@@ -1,5 +1,5 @@
 import { dateField, instantField } from '../records/fields';
-import { type Instant, SECOND, toIso } from '../time/units';
+import { type Instant, NOON_MINUTE, SECOND, toIso } from '../time/units';
 import { dateAt, instantAt, isKnownZone, offsetAt, type Zone } from '../time/zones';
 
 /** `2026:10:25 14:03:59` and `+02:00`. Cameras also write blanks and zeros. */
@@ -29,7 +29,6 @@ const NAMED_TIME =
 const NAMED_INSTANT = /(?:^|\D)(1\d{12})(?!\d)/;
 /** Random names now and then hold digits that look like a date. */
 const RANDOM_NAME = /[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-|[\da-f]{24}/i;
-const NOON = 12 * 60;
 
 function onTheClock(date: string, minuteOfDay: number, second: number, zone: Zone): Instant | null {
   return dateField.safeParse(date).success ? instantAt({ date, minuteOfDay }, zone) + second * SECOND : null;
@@ -52,7 +51,7 @@ function fromFileName(name: string, now: Instant, deviceZone: Zone): Instant | n
   // Pixel phones name their photos in UTC.
   const zone = name.startsWith('PXL_') ? 'UTC' : deviceZone;
   if (hour < 24) return onTheClock(date, hour * 60 + Number(minute), Number(second), zone);
-  return date === dateAt(now, deviceZone) ? now : onTheClock(date, NOON, 0, deviceZone);
+  return date === dateAt(now, deviceZone) ? now : onTheClock(date, NOON_MINUTE, 0, deviceZone);
 }
 
 /** The camera's own time, or else the one in the file's name, the file's own, or now. An impossible one is passed over. */

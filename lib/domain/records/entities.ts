@@ -26,7 +26,6 @@ export type EntityData<E extends Entity> = z.output<(typeof ENTITY_SCHEMAS)[E]>;
 
 /** A wearer has one of each, under their own id. */
 export const SINGLETONS = ['Plan', 'Profile', 'ChewiePlan', 'ReminderSettings'] as const satisfies Entity[];
-export type Singleton = (typeof SINGLETONS)[number];
 
 /** A record that has not been deleted. */
 export interface Row<E extends Entity> {

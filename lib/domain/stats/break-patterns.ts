@@ -1,11 +1,10 @@
 /** Looks for patterns in a wearer's breaks, and finds none unless the days really show one. */
-import { type Weekday, weekdayOf } from '../time/dates';
+import { isWeekend, type Weekday, weekdayOf } from '../time/dates';
 import { MINUTE } from '../time/units';
 import { dayBounds, wallTimeAt } from '../time/zones';
 import type { Break } from '../wear/gaps';
 import type { BreakHabits, DayOfBreaks } from './breaks';
 import { meanOf, medianOf, sumOf } from './numbers';
-import { isWeekend } from './periods';
 
 /** Each runs until the next begins. */
 export const PARTS_OF_DAY = [

@@ -59,7 +59,3 @@ export function runsOf<Item>(items: readonly Item[], keyOf: (item: Item) => unkn
   }
   return runs;
 }
-
-export function isWeekend(weekday: Weekday): boolean {
-  return weekday === 0 || weekday === 6;
-}

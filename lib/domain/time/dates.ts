@@ -50,6 +50,10 @@ export function weekdayOf(date: LocalDate): Weekday {
   return new Date(date).getUTCDay();
 }
 
+export function isWeekend(weekday: Weekday): boolean {
+  return weekday === 0 || weekday === 6;
+}
+
 export function startOfWeek(date: LocalDate, firstWeekday: Weekday): LocalDate {
   return addDays(date, -((weekdayOf(date) - firstWeekday + 7) % 7));
 }

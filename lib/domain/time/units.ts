@@ -6,6 +6,9 @@ export const MINUTE = 60 * SECOND;
 export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
+/** Noon, in minutes after midnight. */
+export const NOON_MINUTE = 12 * 60;
+
 export function toIso(instant: Instant): string {
   return new Date(instant).toISOString();
 }

@@ -2,6 +2,7 @@
 import type { TimeOff, TimeOffKind } from '../records/time-off';
 import type { LocalDate } from '../time/dates';
 import { MINUTE } from '../time/units';
+import { firstIndexWhere } from '../wear/search';
 import { goalMinOn } from './goals';
 import { type Stretch, stretchOn } from './stretches';
 import type { Treatment, TreatmentSeries } from './treatment';
@@ -44,17 +45,6 @@ function workOut(treatment: Treatment, date: LocalDate): TreatmentDay {
   };
 }
 
-function turnsUpTo({ turningDates }: Treatment, date: LocalDate): number {
-  let low = 0;
-  let high = turningDates.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (turningDates[middle] <= date) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 /** Charts ask about years of dates, and all those between two turning dates share one answer. */
 const answersByTreatment = new WeakMap<Treatment, Map<number, TreatmentDay>>();
 
@@ -62,7 +52,7 @@ const answersByTreatment = new WeakMap<Treatment, Map<number, TreatmentDay>>();
 export function treatmentOn(treatment: Treatment, date: LocalDate, countedFrom = treatment.startDate): TreatmentDay {
   let answers = answersByTreatment.get(treatment);
   if (!answers) answersByTreatment.set(treatment, (answers = new Map()));
-  const turns = turnsUpTo(treatment, date);
+  const turns = firstIndexWhere(treatment.turningDates, (turning) => turning > date);
   let day = answers.get(turns);
   if (!day) answers.set(turns, (day = workOut(treatment, date)));
   return date < countedFrom && !day.notCounted ? { ...day, notCounted: 'before-first-log' } : day;

@@ -1,11 +1,9 @@
 /** Where a date's wear begins and ends: midnight to midnight, or with night retainers from its noon to the next. */
 import { addDays, type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
-import { DAY, type Instant, MINUTE } from '../time/units';
+import { DAY, type Instant, MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt, startOfDayNumber, wallTimeAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import type { Treatment } from '../treatment/treatment';
-
-export const NOON_MINUTE = 720;
 
 export interface Edges {
   start: Instant;

@@ -84,11 +84,6 @@ export function gapsBetween(view: WearView, first: LocalDate, last: LocalDate): 
   return gaps;
 }
 
-/** The gaps that are long enough to show. */
-export function breaksBetween(view: WearView, first: LocalDate, last: LocalDate): Break[] {
-  return gapsBetween(view, first, last).filter(({ kind }) => kind !== 'fumble');
-}
-
 export function isOverLimit(gap: Break, limitOf: LimitOfBreak): boolean {
   return gap.kind === 'break' && gap.end - gap.start > limitOf(gap) * MINUTE;
 }

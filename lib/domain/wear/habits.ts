@@ -1,11 +1,10 @@
 // What this wearer usually does, learnt from the days that they tapped in full. Every guess at a forgotten tap comes from here.
 import type { Side } from '../records/wear';
-import { addDays, type LocalDate, weekdayOf } from '../time/dates';
-import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
+import { addDays, isWeekend, type LocalDate, weekdayOf } from '../time/dates';
+import { DAY, HOUR, type Instant, MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt, wallTimeAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { describeDay, type Stretch, type WearDay } from './day';
-import { NOON_MINUTE } from './day-edges';
 import { stretchesLeft } from './fill';
 import { dayTotals } from './totals';
 import type { WearView } from './view';
@@ -44,8 +43,6 @@ function middleOf<Item>(items: Item[], size: (item: Item) => number): Item | und
   return [...items].sort((a, b) => size(a) - size(b))[items.length >> 1];
 }
 
-const isWeekend = (date: LocalDate): boolean => weekdayOf(date) % 6 === 0;
-
 function wasTappedInFull({ byNight, oddLength, wornMs, outMs, breaks }: WearDay): boolean {
   if (oddLength) return false;
   if (byNight) return wornMs < LONGEST_NIGHT;
@@ -68,7 +65,7 @@ export function habitsAround(view: WearView, date: LocalDate): Habits {
   // One real day stands for all, as an average of several would blur their breaks into ones that never happened.
   const typicalOf = (byNight: boolean, atWeekend: boolean): WearDay | undefined => {
     const sameKind = days.filter((day) => day.byNight === byNight);
-    const alike = sameKind.filter((day) => isWeekend(day.date) === atWeekend);
+    const alike = sameKind.filter((day) => isWeekend(weekdayOf(day.date)) === atWeekend);
     return middleOf(alike.length >= 2 ? alike : sameKind, ({ wornMs }) => -wornMs);
   };
   const [byDay, byNight] = [false, true].map((night) => ({
@@ -76,7 +73,7 @@ export function habitsAround(view: WearView, date: LocalDate): Habits {
     weekend: typicalOf(night, true),
   }));
   const typicalDay = (like: LocalDate): WearDay | undefined =>
-    (treatmentOn(view.treatment, like).byNight ? byNight : byDay)[isWeekend(like) ? 'weekend' : 'weekday'];
+    (treatmentOn(view.treatment, like).byNight ? byNight : byDay)[isWeekend(weekdayOf(like)) ? 'weekend' : 'weekday'];
 
   return {
     areKnownFor: (like) => typicalDay(like) !== undefined,

@@ -4,11 +4,11 @@ import { existsSync, mkdtempSync, readdirSync, readFileSync, rmSync } from 'node
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
-import { memoryStore } from '@/backend/media/memory-store';
 import { createServer, type Server, type ServerOptions } from '@/backend/server';
 import { readSettings } from '@/backend/settings';
 import type { SignInReply } from '@/lib/domain/account';
 import type { PullReply, PushResult, SyncRecord } from '@/lib/domain/records/sync-record';
+import { memoryStore } from './memory-store';
 
 export const PASSWORD = 'correct horse battery';
 

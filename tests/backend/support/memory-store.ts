@@ -1,6 +1,5 @@
-import { type MediaStore, objectName } from './store';
+import { type MediaStore, objectName } from '@/backend/media/store';
 
-/** The stand-in for tests. */
 export function memoryStore(objects = new Map<string, Buffer>()): MediaStore {
   return {
     put: async (userId, key, bytes) => void objects.set(objectName(userId, key), Buffer.from(bytes)),
