@@ -1,3 +1,4 @@
+// Starts, refreshes, checks and ends sign-ins. Each is one device's access to an account.
 import type { FastifyRequest } from 'fastify';
 
 import type { SignInReply } from '@/lib/domain/account';

@@ -56,7 +56,7 @@ export interface Tables {
   deleted_accounts: { id_hash: string };
   mail_log: {
     user_id: string;
-    /** A reminder's id, or an overrun's session and removal time. */
+    /** A reminder's id, or an overrun's session and the start of its break. */
     key: string;
     state: 'sent' | 'retrying' | 'failed';
     attempts: number;

@@ -1,3 +1,4 @@
+// Sends one wearer's due mail, and logs each attempt so that no mail goes twice.
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
 
 import type { Context } from '../context';

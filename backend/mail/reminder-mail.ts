@@ -46,7 +46,7 @@ export async function wantedReminderMail(
 
   const settings = withDefaultSettings(recipient.settings);
   const careEvents = await readCareEvents(database, userId, now);
-  // Nothing late is caught up on during a pause.
+  // During a pause, not even a reminder that came due before it is mailed.
   const after = treatmentOn(treatment, treatment.today).paused ? now : now - REMINDER_LATENESS;
   return upcomingReminders({ treatment, settings, careEvents }, zone, after, REMINDERS_AHEAD)
     .filter(({ expiresAt }) => expiresAt > now)

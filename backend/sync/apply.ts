@@ -1,3 +1,4 @@
+// Decides which pushed records replace the stored ones, and saves those.
 import {
   compareVersions,
   type PushedRecord,

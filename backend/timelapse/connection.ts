@@ -15,9 +15,9 @@ const CHECK_EVERY = SECOND / 2;
 export interface WatchedConnection {
   /** Aborts when the connection closes. */
   signal: AbortSignal;
-  /** Rejects then too. */
+  /** Rejects when the connection closes. */
   closed: Promise<never>;
-  /** Time for which the server keeps the wearer waiting is no stall. */
+  /** Suspends the check for a stall during `work`, since that delay is the server's own. */
   whileWaitingFor<Result>(work: Promise<Result>): Promise<Result>;
 }
 

@@ -79,7 +79,7 @@ export class DeviceAlerts {
       if (notifications.hasShadeTimer) await notifications.show(alert);
       return 'spent';
     }
-    // Already past when worked out, it is not shown late. Nor is it withdrawn: an inexact one may be on its way.
+    // An alert whose time has passed is not scheduled. If it already was, it stays: an inexact alarm may still come.
     if (alert.fireAt <= now) return this.entries.get(alert.id)?.state ?? 'spent';
     await notifications.schedule(alert, reach);
     return 'scheduled';

@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 
 import { MB } from '@/lib/domain/sizes';
+
 import { untilPickerHasLeft } from './picker-exit';
 
 export interface PickedFile {

@@ -70,7 +70,10 @@ function mergeFields(own: Unsynced, theirs: StoredRecord): StoredRecord {
   return rebased({ ...own, data: dataWith(won), editTimes, unreadable: theirs.unreadable }, theirs);
 }
 
-/** It undid that very deletion, or the two have no version in common and it was made afterwards. */
+/**
+ * Whether a live version survives a deletion. It does if it undid that very deletion, or if it was written afterwards
+ * and the two have no version in common.
+ */
 function outlives(live: StoredRecord, tombstone: StoredRecord, { base }: Pending): boolean {
   const { whole, undid = [] } = editTimesOf(live);
   return undid.includes(tombstone.updatedAt) || (!base && whole > tombstone.updatedAt);

@@ -81,7 +81,7 @@ export function nextVersion(previous: StoredRecord | undefined, change: Change, 
   const { entity, id } = change;
   const live = previous?.deleted ? undefined : previous;
   if (!live && !change.data) return null;
-  // What is no edit takes the earliest stamp that works, so that a plain write made meanwhile still wins on the server.
+  // A mend or an upgrade is stamped just after the version that it replaces, so that any edit made meanwhile still wins.
   const updatedAt =
     previous && !isEdit(writing) ? toIso(fromIso(previous.updatedAt) + 1) : stampAfter(previous?.updatedAt, writing);
   if (entity === 'Local') {

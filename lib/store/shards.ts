@@ -80,7 +80,7 @@ export class Shards {
     else this.contents.delete(number);
   }
 
-  /** Lays another's recent shards over the archive that this one holds. */
+  /** Adds the recent shards of another `Shards`. Their records outrank the archived copies held here. */
   adoptRecentOf({ contents, unreadable }: Shards): void {
     const numbers = [...contents.keys(), ...unreadable].filter((number) => !isArchived(number));
     for (const number of numbers.sort((a, b) => a - b)) this.adopt(number, contents.get(number) ?? null);

@@ -28,7 +28,10 @@ export function readShown(field: z.ZodNumber, name: string, text: string, contex
   return data ?? NaN;
 }
 
-/** New days most likely mend a slip until an aligner has been finished. The goal's date, left alone, rewrites no day. */
+/**
+ * What the edit form opens with. Until an aligner has been finished, a change of days is most likely a correction. A new
+ * goal applies from today at the earliest, so past days keep theirs.
+ */
 export function suggestedReach({ today }: Treatment, { stretches, goals }: TreatmentSeries): Reach {
   const hasFinishedOne = stretches.some(({ endDate, estimated }) => endDate <= today && !estimated);
   const goalSince = goals.goalHistory?.at(-1)?.before ?? today;

@@ -18,7 +18,7 @@ export interface Average {
   unconfirmedDays: number;
 }
 
-/** Of days that are partly nights, it takes those like the latest, unless `byNight` asks for the others. */
+/** Averages either the nights or the full days among the candidates: by default, whichever the latest one is. */
 export function averageOf(candidates: DayTotal[], byNight = candidates.at(-1)?.byNight ?? false): Average {
   const days = candidates.filter((day) => day.byNight === byNight);
   let [sumMs, metDays, loggedDays, estimatedDays, unconfirmedDays] = [0, 0, 0, 0, 0];

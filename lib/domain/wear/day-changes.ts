@@ -30,7 +30,7 @@ export function dayChanges(
   const [before, after] = [records, withChanges(records, changes)].map((each) => wearViewOf(each, now, deviceZone));
   const [earliest] = changes.flatMap((change) => datesIn(records, change)).sort();
   if (!before || !after || !earliest || !dateField.safeParse(earliest).success) return [];
-  // Those dates are in UTC, and a day or night in another zone can lie up to two dates off.
+  // `earliest` is a date in UTC, and a day or night in another zone can lie up to two dates off.
   const [first, last] = [addDays(earliest, -2), addDays(before.today, 2)];
   const totals = dayTotals(before, first, last);
   return dayTotals(after, first, last)

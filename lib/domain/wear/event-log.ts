@@ -9,7 +9,7 @@ export type EventLog = ReadonlyMap<string, readonly EventRow[]>;
 
 export const NO_EVENTS: EventLog = new Map();
 
-/** It comes before every month. */
+/** The key for taps that were set aside. It sorts before every month. */
 const SET_ASIDE = '';
 
 const fileOf = ({ data }: EventRow): string => (data.kind === 'set-aside' ? SET_ASIDE : data.atUtc.slice(0, 7));

@@ -84,7 +84,7 @@ function longOut(records: Records, view: WearView, { start, end, before, after }
 }
 
 function repeatsIn(records: Records, { side, from, to }: Forgotten): Instant[] {
-  // An In within a session may instead be what is left of a break that the wearer closed.
+  // "I wore them" also leaves an In inside a session, so only an In that is marked as a repeat counts.
   return tapsSince(records, from + CLOCK_SLACK)
     .filter((tap) => tap.at < to && tap.side === side && (side === 'out' || tap.data.repeat))
     .map(({ at }) => at);

@@ -96,14 +96,14 @@ export function habitsAround(view: WearView, date: LocalDate): Habits {
 }
 
 export interface Untapped extends Stretch {
-  /** Those that go by days. */
+  /** The dates in this time on which wear is measured by the day, and not by the night. */
   dates: LocalDate[];
   zone: Zone;
   /** The tap at `from`, if there was one. It was for a meal, which is not guessed a second time. */
   beganWith: Side | null;
   /** Likewise for an Out at `to`. */
   endedWithOut?: boolean;
-  /** Breaks that a lone tap gives away, which likewise take the place of a usual one. */
+  /** Breaks for which only the Out or only the In was tapped. Each replaces the usual break at that hour. */
   known?: Stretch[];
 }
 

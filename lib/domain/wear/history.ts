@@ -15,7 +15,7 @@ export interface Session {
   readonly start: Instant;
   /** Infinity while still in. A session stored as open ends at the first Out after its start. */
   readonly end: Instant;
-  /** The part that no earlier session covers. Both only ever grow along the history, so it can be searched. */
+  /** The part that no earlier session covers. Neither time decreases along the history, which allows a binary search. */
   readonly countedFrom: Instant;
   readonly countedTo: Instant;
 }
@@ -87,7 +87,7 @@ export function wearState(history: WearHistory): WearState {
   return reach === Infinity ? { side: 'in', since: session.start, session } : { side: 'out', since: reach, session };
 }
 
-/** An Out from a new plan leaves one of these, only to mark when the break began. */
+/** An Out with no wear before it leaves a session of no length, only to mark when the break began. */
 export function isOutMarker(session: Session): boolean {
   return session.end === session.start;
 }

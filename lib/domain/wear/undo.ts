@@ -1,3 +1,4 @@
+// Makes any edit undoable, by remembering what each record that it changes held before.
 import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
