@@ -4,7 +4,7 @@ import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { WearSession } from '../records/wear';
 import { DAY, fromIso, type Instant, toIso } from '../time/units';
-import { CLOCK_SLACK, pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
+import { pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
 import { byTime, firstOut, outsEnding } from './first-out';
 import { recountTappedDays, withoutWrongGuess } from './guesses';
 import { firstIndexWhere } from './search';
