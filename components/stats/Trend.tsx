@@ -12,10 +12,10 @@ import { useConventions } from '@/hooks/useClock';
 import { type Bar, barToRead } from '@/lib/domain/stats/bars';
 import { type PreparedPage, preparePage } from '@/lib/domain/stats/pages';
 import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/paging';
-import { earlierOf, type Grain, includesDate, laterOf } from '@/lib/domain/stats/periods';
+import { type Grain, includesDate } from '@/lib/domain/stats/periods';
 import { hourScale } from '@/lib/domain/stats/scale';
 import { foldLine } from '@/lib/domain/stats/wording';
-import { addDays, type LocalDate } from '@/lib/domain/time/dates';
+import { addDays, earlierOf, laterOf, type LocalDate } from '@/lib/domain/time/dates';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 

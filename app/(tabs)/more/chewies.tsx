@@ -13,7 +13,7 @@ import { useDeviceZone, useNow, useToday } from '@/hooks/useClock';
 import { usePlan, useTable, useUserId } from '@/hooks/useRecords';
 import { chewieDays, formatChewieLength, suggestedChewieStart } from '@/lib/domain/chewies/sessions';
 import { chewiePlanOf } from '@/lib/domain/chewies/timer';
-import { daysBetween, type LocalDate } from '@/lib/domain/time/dates';
+import { daysBetween, laterOf, type LocalDate } from '@/lib/domain/time/dates';
 import { todayFor } from '@/lib/domain/time/today';
 import { countOf } from '@/lib/domain/wording';
 
@@ -31,7 +31,7 @@ export default function ChewiesScreen(): ReactNode {
   const { sessionsPerDay, secondsPerSession } = chewiePlan;
   const date = otherDate ?? today;
   // After a flight west, a session can be dated tomorrow.
-  const lastDate = [...days.keys()].reduce((last, day) => (day > last ? day : last), today);
+  const lastDate = [...days.keys()].reduce(laterOf, today);
   const show = (day: LocalDate): void => setOtherDate(day === today ? null : day);
   const closeSheet = (): void => setSheet(null);
 

@@ -1,12 +1,12 @@
 /** The strip under a chart that names what was worn: each aligner under days, and each series under weeks and months. */
-import { addDays, daysBetween, type LocalDate } from '../time/dates';
+import { addDays, daysBetween, laterOf, type LocalDate } from '../time/dates';
 import type { Stretch } from '../treatment/stretches';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
 import { alignerName } from '../treatment/wording';
 import { type Caption, type ChartLayout, fittingText } from './chart-layout';
 import { roundedBox } from './chart-shapes';
 import { rounded } from './numbers';
-import { type DateRange, type Grain, laterOf, rangeUntil } from './periods';
+import { type DateRange, type Grain, rangeUntil } from './periods';
 
 export interface BandSpan extends DateRange {
   /** Its name in full, then ever shorter. */

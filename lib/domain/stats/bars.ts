@@ -1,10 +1,10 @@
 /** What each bar of a chart stands for: one day's total, or the average of a week's or month's counted days. */
-import { addDays, type LocalDate, type Weekday } from '../time/dates';
+import { addDays, earlierOf, laterOf, type LocalDate, type Weekday } from '../time/dates';
 import { type NotCounted, treatmentOn } from '../treatment/day';
 import { type Average, averageOf, countedDays, trailingAverage } from '../wear/averages';
 import { type DayKind, type DayTotal, dayTotals } from '../wear/totals';
 import type { WearView } from '../wear/view';
-import { type DateRange, earlierOf, type Grain, includesDate, laterOf, periodsIn, rangeUntil } from './periods';
+import { type DateRange, type Grain, includesDate, periodsIn, rangeUntil } from './periods';
 
 /** Only `met` and `missed` are verdicts. A period that is unfinished, unlogged or not counted gets none. */
 export type Standing = 'met' | 'missed' | 'running' | 'unlogged' | 'not-counted' | 'ahead';

@@ -1,5 +1,5 @@
 /** The words that say what a figure rests on: how many days, and how many of them are estimates or in question. */
-import { addDays, daysBetween } from '../time/dates';
+import { addDays, daysBetween, laterOf } from '../time/dates';
 import { type Conventions, formatDuration, formatNearDate } from '../time/format';
 import { treatmentOn } from '../treatment/day';
 import { type Average, countedDays, isOfFinishedSeries, lastCompleteDate } from '../wear/averages';
@@ -7,7 +7,7 @@ import type { DayTotal } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { countOf } from '../wording';
 import { type Bar, type Chart, isBlank } from './bars';
-import { type DateRange, type Grain, laterOf } from './periods';
+import type { DateRange, Grain } from './periods';
 import { dotted, formatFigure, STANDING_NAMES, unitOf } from './wording';
 
 /** `7 days`, `1 night`. */

@@ -1,9 +1,9 @@
 /** Which dates a page of the chart holds. */
-import { addDays, addMonths, type LocalDate, startOfMonth, type Weekday } from '../time/dates';
+import { addDays, addMonths, earlierOf, laterOf, type LocalDate, startOfMonth, type Weekday } from '../time/dates';
 import type { TreatmentSeries } from '../treatment/treatment';
 import { runningDate } from '../wear/day';
 import type { WearView } from '../wear/view';
-import { addPeriods, type DateRange, earlierOf, type Grain, laterOf, periodOf, rangeUntil } from './periods';
+import { addPeriods, type DateRange, type Grain, periodOf, rangeUntil } from './periods';
 
 const BARS_PER_PAGE: Record<Grain, number> = { day: 14, week: 12, month: 12 };
 const FIRST_HALF_DAYS = 15;

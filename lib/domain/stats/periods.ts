@@ -1,4 +1,4 @@
-import { addDays, addMonths, type LocalDate, startOfMonth, startOfWeek, type Weekday } from '../time/dates';
+import { addDays, addMonths, earlierOf, type LocalDate, startOfMonth, startOfWeek, type Weekday } from '../time/dates';
 
 /** How much time one bar stands for. */
 export type Grain = 'day' | 'week' | 'month';
@@ -7,14 +7,6 @@ export type Grain = 'day' | 'week' | 'month';
 export interface DateRange {
   first: LocalDate;
   last: LocalDate;
-}
-
-export function earlierOf(a: LocalDate, b: LocalDate): LocalDate {
-  return a < b ? a : b;
-}
-
-export function laterOf(a: LocalDate, b: LocalDate): LocalDate {
-  return a > b ? a : b;
 }
 
 export function includesDate({ first, last }: DateRange, date: LocalDate): boolean {

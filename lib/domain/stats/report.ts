@@ -5,12 +5,12 @@ import type { LimitOfBreak } from '../alerts/out-limits';
 import { dateField, textField } from '../records/fields';
 import { localValue } from '../records/local-value';
 import type { Table } from '../records/table';
-import { addDays, daysBetween, type LocalDate } from '../time/dates';
+import { addDays, daysBetween, earlierOf, laterOf, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import { lastCompleteDate } from '../wear/averages';
 import type { WearView } from '../wear/view';
 import { seriesToChoose, trackedRange } from './paging';
-import { type DateRange, earlierOf, laterOf } from './periods';
+import type { DateRange } from './periods';
 
 export interface ReportSource {
   view: WearView;

@@ -1,5 +1,5 @@
 /** The rhythm view: a row for each day across its 24 hours, so that breaks at the same time of day line up. */
-import { toDayNumber } from '../time/dates';
+import { earlierOf, laterOf, toDayNumber } from '../time/dates';
 import { type Conventions, formatTime } from '../time/format';
 import { DAY, type Instant } from '../time/units';
 import { offsetAt, type Zone } from '../time/zones';
@@ -8,7 +8,7 @@ import { eachWornPiece, kindOfPiece } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { type Bar, barsIn, isBlank } from './bars';
 import { trackedRange } from './paging';
-import { type DateRange, earlierOf, laterOf } from './periods';
+import type { DateRange } from './periods';
 import { spokenBar } from './wording';
 
 export const RHYTHM_KINDS = ['tapped', 'estimated', 'unconfirmed', 'break'] as const;

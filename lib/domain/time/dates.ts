@@ -33,6 +33,14 @@ export function daysBetween(from: LocalDate, to: LocalDate): number {
   return toDayNumber(to) - toDayNumber(from);
 }
 
+export function earlierOf(a: LocalDate, b: LocalDate): LocalDate {
+  return a < b ? a : b;
+}
+
+export function laterOf(a: LocalDate, b: LocalDate): LocalDate {
+  return a > b ? a : b;
+}
+
 /** Every date from `first` to `last`, both included. */
 export function eachDate(first: LocalDate, last: LocalDate): LocalDate[] {
   const start = toDayNumber(first);

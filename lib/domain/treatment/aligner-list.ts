@@ -1,4 +1,4 @@
-import { toDayNumber } from '../time/dates';
+import { laterOf, toDayNumber } from '../time/dates';
 import { pausedDaysOf, unpausedDays } from './pauses';
 import type { Stretch } from './stretches';
 import type { Treatment, TreatmentSeries } from './treatment';
@@ -29,7 +29,7 @@ export function alignerList({ today, timeOff }: Treatment, series: TreatmentSeri
   const list = withTurns(series).map(({ stretch, turn }): ListedAligner => {
     const { number, startDate, endDate, until } = stretch;
     const isDone = until !== null && until <= today;
-    const end = isDone ? until : endDate > today ? endDate : today;
+    const end = isDone ? until : laterOf(endDate, today);
     const days = unpausedDays(toDayNumber(startDate), toDayNumber(end), pauses);
     const status = isDone ? 'done' : startDate <= today ? 'now' : 'ahead';
     return { number, stretch, turn, status, days };

@@ -1,5 +1,5 @@
 /** The answers to "Which aligner is in?". Each names its aligner, so that none can be mistaken for another. */
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, laterOf, type LocalDate } from '../time/dates';
 import { markStarted } from './marks';
 import { goBack, keepUntil, nowOn, setSkipped } from './moves';
 import type { AlignerProgress } from './progress';
@@ -49,7 +49,7 @@ export function alignerAnswers(
       dateLabel: 'Keep it until',
       move: (date) => keepUntil(worn, date),
     },
-    addDays(worn.endDate > today ? worn.endDate : today, SUGGESTED_EXTRA_DAYS),
+    addDays(laterOf(worn.endDate, today), SUGGESTED_EXTRA_DAYS),
   );
   if (earlier) {
     const { number } = earlier;

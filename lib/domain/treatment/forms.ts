@@ -5,6 +5,7 @@ import { dateField } from '../records/fields';
 import { alignerNumberField, goalField, wearDaysField } from '../records/plan';
 import { SERIES_KINDS, type SeriesKind } from '../records/series';
 import { TIME_OFF_KINDS, type TimeOff } from '../records/time-off';
+import { laterOf } from '../time/dates';
 import type { Conventions } from '../time/format';
 import { readHoursAsMinutes, typedNumber } from '../typed-numbers';
 import { ANSWER_KINDS } from './answers';
@@ -35,7 +36,7 @@ export function readShown(field: z.ZodNumber, name: string, text: string, contex
 export function suggestedReach({ today }: Treatment, { stretches, goals }: TreatmentSeries): Reach {
   const hasFinishedOne = stretches.some(({ endDate, estimated }) => endDate <= today && !estimated);
   const goalSince = goals.goalHistory?.at(-1)?.before ?? today;
-  return { daysReach: hasFinishedOne ? 'from-now' : 'correction', goalFrom: goalSince > today ? goalSince : today };
+  return { daysReach: hasFinishedOne ? 'from-now' : 'correction', goalFrom: laterOf(goalSince, today) };
 }
 
 export const answerFormSchema = z
@@ -98,7 +99,7 @@ export function newSeriesFormValues(
   return {
     ...seriesFormValues(treatment, last, conventions),
     kind,
-    startDate: completion > treatment.today ? completion : treatment.today,
+    startDate: laterOf(completion, treatment.today),
     dailyGoalMin: goalAsTyped(suggestedGoalMin(treatment, kind), conventions),
     alignerCount: '',
   };

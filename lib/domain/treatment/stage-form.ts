@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { dateField } from '../records/fields';
 import { wearDaysField } from '../records/plan';
-import type { LocalDate } from '../time/dates';
+import { earlierOf, type LocalDate } from '../time/dates';
 import { typedNumber } from '../typed-numbers';
 import { markStarted, moveStart, unmarkStarted } from './marks';
 import { chained, setWearDays } from './moves';
@@ -19,7 +19,7 @@ export function stageFormValues(
   { wearDays, startMarked, startDate }: Stretch,
   today: LocalDate,
 ): z.input<typeof stageFormSchema> {
-  return { wearDays: String(wearDays), startMarked, startDate: startDate < today ? startDate : today };
+  return { wearDays: String(wearDays), startMarked, startDate: earlierOf(startDate, today) };
 }
 
 /** Saves only what differs from the stretch that the form opened on. */

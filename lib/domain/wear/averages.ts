@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../time/dates';
+import { addDays, earlierOf, laterOf, type LocalDate } from '../time/dates';
 import { type DayTotal, dayTotals } from './totals';
 import type { WearView } from './view';
 
@@ -45,7 +45,7 @@ export function isOfFinishedSeries({ currentDate, onlySeries }: WearView): boole
 /** Those of the dates that are complete and count. */
 export function countedDays(view: WearView, first: LocalDate, last: LocalDate): DayTotal[] {
   const [earliest, latest] = [view.onlySeries?.startDate ?? view.countedFrom, lastCompleteDate(view)];
-  const days = dayTotals(view, first < earliest ? earliest : first, last > latest ? latest : last);
+  const days = dayTotals(view, laterOf(first, earliest), earlierOf(last, latest));
   return days.filter(({ notCounted }) => !notCounted);
 }
 

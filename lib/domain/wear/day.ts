@@ -1,5 +1,5 @@
 /** One date in full: its total with the sessions and breaks behind it, for the log, the timelines and Today. */
-import { addDays, type LocalDate, toDayNumber } from '../time/dates';
+import { addDays, laterOf, type LocalDate, toDayNumber } from '../time/dates';
 import { DAY, type Instant } from '../time/units';
 import { dateAt, instantsAt, type Zone } from '../time/zones';
 import { edgesOf, reachOf, wearDateAt } from './day-edges';
@@ -117,5 +117,5 @@ export function lastLogDate({ history, now, fixedZone, today }: WearView): Local
   // After a flight west, an earlier session can reach a later date than the newest does.
   return sessionsWithin(history, now - 2 * DAY, Infinity)
     .map(({ start, end, zone }) => dateAt(end === Infinity ? Math.max(now, start) : end, fixedZone ?? zone))
-    .reduce((latest, date) => (date > latest ? date : latest), today);
+    .reduce(laterOf, today);
 }
