@@ -36,7 +36,7 @@ export function BackupRows(): ReactNode {
   const backUp = (): Promise<void> =>
     run(async (work) => {
       setPhotosLeftOut(0);
-      const isMissing = await needsPassphrase(store!).catch(() => false);
+      const isMissing = await needsPassphrase(store!);
       setPassphrase(isMissing ? 'missing' : null);
       if (!isMissing) setPhotosLeftOut(await shareBackup(store!, today, work));
     }, NOT_WRITTEN);

@@ -38,10 +38,16 @@ export async function readKeyring(userId: string): Promise<Keyring> {
   return JSON.parse((await secrets.read(SECRET_NAMES.photoKeys(userId))) ?? '{}');
 }
 
-/** Whether there are photos that no other device could open. */
+/** Photos that no other device could open. While the keystore cannot be read, any key without a record may be in it. */
+export async function photosOpenOnlyHere(store: RecordStore): Promise<Row<'Photo'>[]> {
+  const keyring = await readKeyring(store.snapshot.records.userId).catch(() => null);
+  const { records } = store.snapshot;
+  if (keyring) return photosWithoutPassphrase(records, keyring);
+  return records.Photo.rows().filter(({ data: { keyId } }) => keyId && !records.PhotoKey.get(keyId));
+}
+
 export async function needsPassphrase(store: RecordStore): Promise<boolean> {
-  const keyring = await readKeyring(store.snapshot.records.userId);
-  return photosWithoutPassphrase(store.snapshot.records, keyring).length > 0;
+  return (await photosOpenOnlyHere(store)).length > 0;
 }
 
 /** Adds the keys that `choose` gives, and answers all that are then held. */

@@ -1,13 +1,12 @@
 // Decides when photos are uploaded: after each change to them, on reconnecting, and after a growing wait if one fails.
 import { onForeground } from '@/lib/device/lifecycle';
 import { onReconnect } from '@/lib/device/network';
-import { photosWithoutPassphrase } from '@/lib/domain/photos/keys';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';
 
 import { runPhotoRescue, useUnsaved } from './intake';
-import { readKeyring } from './keyring';
+import { photosOpenOnlyHere } from './keyring';
 import { NO_UPLOADS, photosToUpload, removeDeletedPhotos, uploadPhotos, useUploads } from './uploads';
 
 const FIRST_RETRY = 2 * SECOND;
@@ -46,8 +45,7 @@ export function flushPhotoUploads(): Promise<void> {
 export async function countPhotosNotUploaded(store = useTracker.getState().account?.store): Promise<number> {
   if (!store) return 0;
   const waiting = await photosToUpload(store);
-  const keyring = await readKeyring(store.snapshot.records.userId).catch(() => ({}));
-  const keyless = photosWithoutPassphrase(store.snapshot.records, keyring).map(({ id }) => id);
+  const keyless = (await photosOpenOnlyHere(store)).map(({ id }) => id);
   return new Set([...waiting, ...keyless]).size + useUnsaved.getState().photos.length;
 }
 

@@ -168,6 +168,14 @@ describe('keys', () => {
     expect(await countPhotosNotUploaded()).toBe(0);
   });
 
+  test('a photo with no passphrase counts against signing out while the keystore cannot be read', async () => {
+    await startOnline();
+    await shoot();
+    keystore.broken = true;
+    expect(await countPhotosNotUploaded()).toBe(1);
+    keystore.broken = false;
+  });
+
   test("a photo taken before unlocking comes under the account's passphrase", async () => {
     await signIn();
     await seed([(await newPhotoKey()).change]);
