@@ -48,6 +48,18 @@ test('records of any kind, tombstones and any bytes come back as they went in', 
   });
 });
 
+test('one unreadable photo record does not cost the rest of a backup', async () => {
+  const unreadable = { entity: 'Photo', id: randomUUID(), data: { takenAt: 'never' } };
+  const madeAt = Date.UTC(2027, 0, 6);
+  const records = asSyncRecords([unreadable, FIXTURE.photo.change], madeAt);
+  const pieces = [];
+  const archive = startArchive({ madeAt, ownerId: randomUUID(), records }, (piece) => pieces.push(piece));
+  for (const { id } of records) archive.addPhoto(id, Buffer.from('a smile'));
+  archive.finish();
+  const { photos, faults } = await contentsOf(Buffer.concat(pieces));
+  assert.deepEqual([Object.keys(photos), faults.length], [[FIXTURE.photo.id], 1]);
+});
+
 test('a backup that is cut off anywhere is refused', async () => {
   for (let length = 4; length < BACKUP.length; length += 7)
     await assert.rejects(contentsOf(BACKUP.slice(0, length)), /damaged or was cut off/);

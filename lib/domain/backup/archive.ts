@@ -86,6 +86,7 @@ export function startArchive(document: RecordsDocument, write: (piece: Uint8Arra
 export interface Backup extends CheckedDocument {
   /** The photos whose bytes it holds. */
   photoIds: string[];
+  /** The bytes last only until `visit` has finished. */
   eachPhoto(ids: string[], visit: (id: string, ciphertext: Uint8Array) => unknown, onStep: OnStep): Promise<void>;
 }
 
@@ -143,20 +144,22 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
       const some = ids.slice(done, done + PHOTOS_IN_A_STEP);
       const contents = extract(some.map((id) => PHOTOS + id));
       for (const [index, id] of some.entries()) await visit(id, contents[index]);
+      // Left to the collector, these copies pile up by the tens of megabytes. Not every engine can free one early.
+      for (const { buffer } of contents) (buffer as ArrayBuffer).transfer?.(0);
     }
   };
 
   const recordsText = new TextDecoder().decode(checked(RECORDS, extract([RECORDS])[0]));
   const document = await readDocument(recordsText, (done) => onStep(done / 2));
-  const photoIds = document.records
-    .filter(({ entity, id, deleted }) => entity === 'Photo' && !deleted && PHOTOS + id in manifest.checksums)
-    .map(({ id }) => id);
+  // The list has no checksum of its own, so a name that has changed in it is found by looking for every entry.
+  const listed = Object.keys(manifest.checksums).filter((name) => name !== RECORDS);
   await eachPhoto(
-    photoIds,
+    listed.map((name) => name.slice(PHOTOS.length)),
     (id, ciphertext) => checked(PHOTOS + id, ciphertext),
     (done) => onStep((1 + done) / 2),
   );
-  // The list has no checksum of its own. A name that has changed in it would pass for a photo that was left out.
-  if (Object.keys(manifest.checksums).length !== photoIds.length + 1) throw new Refusal(DAMAGED);
+  const photoIds = document.records
+    .filter(({ entity, id, deleted }) => entity === 'Photo' && !deleted && PHOTOS + id in manifest.checksums)
+    .map(({ id }) => id);
   return { ...document, photoIds, eachPhoto };
 }
