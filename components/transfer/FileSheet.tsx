@@ -41,7 +41,7 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
     onSaved?.();
   };
   const restoring = useRestoreStep(opened?.kind === 'backup' ? opened.backup : null, run, finish);
-  const importing = useImportStep(opened?.kind === 'csv' ? opened : null, finish);
+  const importing = useImportStep(opened?.kind === 'csv' ? opened : null, finish, onClose);
   const step = restoring ?? importing;
   const isWorking = progress !== null;
 

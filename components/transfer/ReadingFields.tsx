@@ -29,6 +29,7 @@ const SHAPES = [
 
 const UNITS = [
   { value: 'hours', label: 'Hours' },
+  { value: 'clock', label: 'Hours and minutes' },
   { value: 'minutes', label: 'Minutes' },
   { value: 'seconds', label: 'Seconds' },
   { value: 'milliseconds', label: 'Milliseconds' },
@@ -71,7 +72,7 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
   const startsAreDated = sheet.columns[reading.start ?? -1]?.hasDates;
   const timeRoles: ColumnRole[] = startsAreDated ? ['start', 'end'] : ['date', 'start', 'end'];
   const roles: ColumnRole[] = reading.shape === 'totals' ? ['date', 'total'] : timeRoles;
-  const [isOpen, setOpen] = useState(roles.some((role) => reading[role] === null));
+  const [isOpen, setOpen] = useState(reading.unit === null || roles.some((role) => reading[role] === null));
   if (!isOpen) {
     return (
       <Row>
@@ -94,6 +95,7 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
     const dateOrder = next.twoWayDate && next.twoWayDate === reading.twoWayDate ? reading.dateOrder : next.dateOrder;
     onChange({ ...next, dateOrder, meaning: next.meaning ?? reading.meaning });
   };
+  const example = sheet.columns[reading.total ?? -1]?.samples.find((cell) => /^[\d.,]{1,12}$/.test(cell));
   const options = sheet.columns
     .filter(({ samples }) => samples.length > 0)
     .map(({ index, name, samples }) => ({ value: String(index), label: name, detail: samples[0].slice(0, 40) }));
@@ -118,7 +120,7 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
       ))}
       {reading.shape === 'totals' && (
         <ChoiceGroup
-          label="Plain numbers are"
+          label={example ? `Numbers such as ${example} are` : 'Plain numbers are'}
           options={UNITS}
           value={reading.unit}
           onChange={(unit) => onChange({ ...reading, unit })}

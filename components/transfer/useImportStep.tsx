@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/FieldFrame';
@@ -7,52 +7,94 @@ import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
 import { offerUndo } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
+import { stepsOf } from '@/lib/backup/steps';
 import { importWear } from '@/lib/domain/import/edit';
-import { addedByDate, importedWear } from '@/lib/domain/import/imported-wear';
+import { addedByDate, type ImportedWear, importedWear } from '@/lib/domain/import/imported-wear';
 import type { Reading } from '@/lib/domain/import/reading';
+import { readRows, type SheetRows } from '@/lib/domain/import/rows';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
+import type { LocalDate } from '@/lib/domain/time/dates';
 import { undoable } from '@/lib/domain/wear/undo';
 import { countOf } from '@/lib/domain/wording';
 
 import { ColumnFields, ReadingQuestions } from './ReadingFields';
 import { ImportPreview } from './ImportPreview';
+import { useLongWork } from './useLongWork';
+import { WorkProgress } from './WorkProgress';
+
+interface Preview {
+  reading: Reading;
+  rows: SheetRows;
+  wear: ImportedWear;
+  days: [LocalDate, number][];
+}
+
+const NOT_READ = 'These columns could not be read. Choose others.';
 
 /** What the file sheet shows for a CSV: any questions, the days as they will be saved, and the columns used. */
 export function useImportStep(
   csv: { sheet: HistorySheet; guess: Reading } | null,
   onSaved: () => void,
+  onCancel: () => void,
 ): Pick<SheetProps, 'title' | 'children' | 'footer'> | null {
   const view = useWearView();
   const { save, busy, problem } = useFormSave(onSaved);
   const [corrected, setReading] = useState<Reading | null>(null);
   const reading = corrected ?? csv?.guess;
-  const preview = useMemo(() => {
-    const wear = csv && reading && view && importedWear(csv.sheet, reading, view);
-    return wear && { wear, days: addedByDate(wear.spans, view) };
-  }, [csv, reading, view]);
+  const { progress, problem: readProblem, run } = useLongWork();
+  const [latest, setPreview] = useState<Preview | null>(null);
+  const makePreview = useEffectEvent(() => {
+    if (!csv || !reading || !view) return;
+    void run(async (work) => {
+      const rows = await readRows(csv.sheet, reading, {
+        zone: view.treatment.zone,
+        now: view.now,
+        onStep: stepsOf(work),
+      });
+      if (!rows || work.signal.aborted) return;
+      const wear = importedWear(rows, view);
+      setPreview({ reading, rows, wear, days: addedByDate(wear.spans, view) });
+    }, NOT_READ);
+  });
+  const hasPlan = view !== null;
+  useEffect(() => makePreview(), [reading, hasPlan]);
   if (!csv || !reading) return null;
   const title = 'Import wear';
   if (!view) return { title, children: <Text>Set up your plan first, then choose this file again.</Text> };
 
   const { sheet } = csv;
+  const preview = latest?.reading === reading ? latest : null;
   const dayCount = preview?.days.length ?? 0;
   const agree = async (): Promise<void> => {
-    const { edit, undo } = undoable(importWear(sheet, reading));
+    if (!preview) return;
+    const { edit, undo } = undoable(importWear(preview.rows));
     if (await save(edit)) offerUndo({ message: `Imported ${countOf(dayCount, 'day')}`, undo });
   };
   return {
     title,
-    footer: dayCount > 0 && (
-      <>
-        <ErrorText message={problem} />
-        <Button label={`Import ${countOf(dayCount, 'day')}`} busy={busy} onPress={agree} testID="import-confirm" />
-      </>
-    ),
+    footer:
+      progress !== null ? (
+        <Button variant="secondary" label="Cancel" onPress={onCancel} testID="cancel-work" />
+      ) : (
+        dayCount > 0 && (
+          <>
+            <ErrorText message={problem} />
+            <Button label={`Import ${countOf(dayCount, 'day')}`} busy={busy} onPress={agree} testID="import-confirm" />
+          </>
+        )
+      ),
     children: (
       <>
         <ReadingQuestions reading={reading} onChange={setReading} />
+        {progress !== null && <WorkProgress label="Reading the rows" done={progress} />}
+        {readProblem && <ErrorText message={readProblem} />}
         {preview && (
-          <ImportPreview {...preview} treatment={view.treatment} rowsAreBreaks={reading.meaning === 'breaks'} />
+          <ImportPreview
+            wear={preview.wear}
+            days={preview.days}
+            treatment={view.treatment}
+            rowsAreBreaks={reading.meaning === 'breaks'}
+          />
         )}
         <ColumnFields sheet={sheet} reading={reading} onChange={setReading} />
       </>

@@ -13,16 +13,21 @@ import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { dayTotals } from '@/lib/domain/wear/totals';
 import { undoable } from '@/lib/domain/wear/undo';
 
+import { rowsOf } from '../support/csv-import';
 import { generateHistory } from '../support/history';
 import { HOME_ZONE } from '../support/records';
 import { TestDevice } from './support/device';
 
 const newDevice = () => TestDevice.withPlan({ zone: HOME_ZONE });
-const importOf = (text) => importWear(readSheet(text), guessReading(readSheet(text)));
+const importOf = async (text, { view }) =>
+  importWear(await rowsOf(readSheet(text), guessReading(readSheet(text)), view));
 
 test("release 1.0's report reads back as estimated days, and a second import adds nothing", async () => {
   const device = await newDevice();
-  const edit = importOf(readFileSync(path.join(__dirname, '../fixtures/import/report-1.0.0.csv'), 'utf8'));
+  const edit = await importOf(
+    readFileSync(path.join(__dirname, '../fixtures/import/report-1.0.0.csv'), 'utf8'),
+    device,
+  );
   await device.perform(edit);
   await device.perform(edit);
   const days = dayTotals(device.view, '2026-06-01', '2026-06-03').map(
@@ -40,7 +45,7 @@ for (const decimalSeparator of ['.', ',']) {
     const conventions = { ...NEUTRAL_CONVENTIONS, decimalSeparator };
     const csv = reportCsv({ view: source.view, range, name: 'Ann, "22"', limits: () => 60, conventions });
 
-    const { edit, undo } = undoable(importOf(csv));
+    const { edit, undo } = undoable(await importOf(csv, target));
     await target.perform(edit);
     const figures = ({ view }) =>
       dayTotals(view, range.first, range.last).map((day) => day.notCounted ?? wholeMinutes(day.wornMs));

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { addedByDate, importedWear } from '@/lib/domain/import/imported-wear';
 import { guessReading } from '@/lib/domain/import/reading';
+import { readRows } from '@/lib/domain/import/rows';
 import { readSheet } from '@/lib/domain/import/sheet';
 import { formatDuration } from '@/lib/domain/time/format';
 import { buildTreatment } from '@/lib/domain/treatment/treatment';
@@ -20,11 +21,15 @@ export function viewInBerlin({ logged = [], series = [] } = {}) {
   return buildWearView(buildHistory(logged), treatment, NOW, BERLIN);
 }
 
+export const rowsOf = (sheet, reading, { treatment, now }, onStep = async () => undefined) =>
+  readRows(sheet, reading, { zone: treatment.zone, now, onStep });
+
 /** Reads a CSV as the import sheet does. `answers` are the wearer's, and `days` is undefined while one is lacking. */
-export function previewOf(text, answers = {}, view = viewInBerlin()) {
+export async function previewOf(text, answers = {}, view = viewInBerlin()) {
   const sheet = readSheet(new TextDecoder().decode(Buffer.from(text)));
   const guess = guessReading(sheet);
-  const wear = importedWear(sheet, { ...guess, ...answers }, view);
+  const rows = await rowsOf(sheet, { ...guess, ...answers }, view);
+  const wear = rows && importedWear(rows, view);
   return {
     ...wear,
     guess,

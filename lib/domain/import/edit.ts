@@ -4,8 +4,7 @@ import { addDays, type LocalDate } from '../time/dates';
 import { toIso } from '../time/units';
 import { wearViewOf } from '../wear/view';
 import { importedWear } from './imported-wear';
-import type { Reading } from './reading';
-import type { HistorySheet } from './sheet';
+import type { SheetRows } from './rows';
 
 function runsOf(dates: LocalDate[]): { from: LocalDate; to: LocalDate }[] {
   const ends = dates.filter((date, index) => dates[index + 1] !== addDays(date, 1));
@@ -14,11 +13,11 @@ function runsOf(dates: LocalDate[]): { from: LocalDate; to: LocalDate }[] {
 }
 
 /** Works the import out afresh, since a tap or a sync may have logged something while the preview was open. */
-export function importWear(sheet: HistorySheet, reading: Reading): Edit {
+export function importWear(rows: SheetRows): Edit {
   return (records, { now, deviceZone, newId }) => {
     const view = wearViewOf(records, now, deviceZone);
     if (!view) throw new Refusal('Set up your plan before importing wear.');
-    const { spans = [], daysOff = [] } = importedWear(sheet, reading, view) ?? {};
+    const { spans, daysOff } = importedWear(rows, view);
     const shared = { startTz: view.treatment.zone, source: 'manual', estimated: true } as const;
     return [
       ...spans.map(({ from, to }): Change => ({

@@ -7,16 +7,23 @@ const WORDS = {
   end: /\b(end|ended|endtime|stop\w*|finish\w*|to|until|bis|ende|fin|fine|fim|hasta)\b/,
   wear: /\b(wear\w*|worn|trage\w*|getragen|port|porte|uso)\b/,
   in: /\b(in|on|back|inserted|reinserted|rein|eingesetzt)\b(?! (h|hours?|min\w*|sec\w*|ms|milli\w*)\b)/,
-  out: /\b(out|off|breaks?|remov\w*|paus\w*|raus|unworn|not worn|non wear)\b/,
+  out: /\b(out|off|breaks?|remov\w*|paus\w*|raus)\b/,
   length: /\b(total|duration|length|time|dauer|gesamt|duree|duracion|tiempo)\b/,
   /** Numbers and dates that are about something else. */
   other:
-    /\b(id|goal|target|ziel|soll|limit|percent|pct|count|number|no|streak|average|avg|remaining|left|longest|created|updated|modified|exported)\b|%|^(trays?|aligners?|set|stage|schiene|week|((wear|tray|aligner|treatment) )?days?|breaks|removals)$/,
+    /\b(id|goal|target|ziel|soll|limit|percent|pct|count|number|no|streak|average|avg|remaining|left|longest|created|updated|modified|exported|days (in|on|worn))\b|%|^(trays?|aligners?|set|stage|schiene|week|((wear|tray|aligner|treatment) )?days?|breaks|removals)$/,
   hours: /\b(h|hh|hrs?|hours?|std|stunden|heures?|horas?|ore|uren)\b/,
   minutes: /\b(m|mins?|minut\w*)\b/,
   seconds: /\b(s|secs?|se[ck][ou]nd\w*)\b/,
   milliseconds: /\b(ms|milli\w*)\b/,
+  clock: /\bhh? ?mm\b/,
+  utc: /\butc$/,
 } as const;
+
+/** These only qualify a heading, as in “Hours worn (goal 22)” and “Wear excluding breaks”. */
+const ASIDE =
+  /\((goal|target|ziel)\W*\d[^)]*\)|\bout of \d+|\butc ?[+-]\d+|\b(excl\w*\.?|minus|less|without|ohne) (breaks|pausen)\b/g;
+const NOT_WORN = /\b((not|non|nicht) (wear\w*|worn|in|getragen|porte)|unworn|without|ohne|tragepaus\w*)\b/g;
 
 export type Clue = keyof typeof WORDS;
 
@@ -27,11 +34,13 @@ export function cluesIn(heading: string): ReadonlySet<Clue> {
     .replace(/[\u0300-\u036f]|['’]s\b/g, '')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
+    .replace(ASIDE, '')
     .replace(/[^a-z%]+/g, ' ')
+    .replace(NOT_WORN, 'out')
     .trim();
   return new Set((Object.keys(WORDS) as Clue[]).filter((clue) => WORDS[clue].test(words)));
 }
 
 export function unitNamedBy(clues: ReadonlySet<Clue>): LengthUnit | undefined {
-  return LENGTH_UNITS.find((unit) => unit !== 'days' && clues.has(unit));
+  return clues.has('clock') ? 'clock' : LENGTH_UNITS.find((unit) => unit !== 'days' && clues.has(unit));
 }

@@ -2,17 +2,15 @@
 import { addDays, type LocalDate } from '../time/dates';
 import { formatBriefDuration } from '../time/format';
 import { DAY, HOUR, type Instant } from '../time/units';
-import { dateAt, dayBounds } from '../time/zones';
+import { dayNumberAt, startOfDayNumber } from '../time/zones';
 import { covers, treatmentOn } from '../treatment/day';
 import { edgesOf, wearDateAt } from '../wear/day-edges';
 import { missedOn } from '../wear/fill';
 import { isOutMarker, sessionsWithin } from '../wear/history';
 import { dayTotalOn } from '../wear/totals';
 import type { WearView } from '../wear/view';
-import { readMoment } from './moments';
-import type { Reading } from './reading';
-import { type BadRow, readTimes, readTotals } from './rows';
-import type { HistorySheet } from './sheet';
+import { LEAST_LIKELY_WEAR } from './reading';
+import type { BadRow, SheetRows, TimeRows, TotalRows } from './rows';
 
 interface Span {
   from: Instant;
@@ -42,9 +40,10 @@ function isLogged(view: WearView, date: LocalDate): boolean {
   );
 }
 
-function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear {
+function fromTotals(read: TotalRows, view: WearView): ImportedWear {
   const { treatment, now } = view;
-  const { entries, badRows, skipped, untracked } = readTotals(sheet, reading, { zone: treatment.zone, now });
+  const { meaning, entries, skipped, untrackedDates } = read;
+  const badRows = [...read.badRows];
   const byDate = new Map<LocalDate, typeof entries>();
   for (const entry of entries) {
     if (!byDate.has(entry.date)) byDate.set(entry.date, []);
@@ -59,12 +58,15 @@ function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): Impo
     const longest = Math.max(end - start, DAY);
     const sum = rows.reduce((total, { ms }) => total + ms, 0);
     const isRepeated = sum > longest && rows.every(({ ms }) => ms === rows[0].ms);
+    const mayBeRepeated =
+      meaning === 'wear' && rows.length === 2 && sum === 2 * rows[0].ms && rows[0].ms >= LEAST_LIKELY_WEAR;
     const given = isRepeated ? rows[0].ms : sum;
     const elapsed = Math.min(end, now) - start;
-    const worn = reading.meaning === 'breaks' ? elapsed - given : Math.min(given, end - start);
+    const worn = meaning === 'breaks' ? elapsed - given : Math.min(given, end - start);
     const refuse = (reason: string): number => badRows.push({ row: rows.at(-1)!.row, reason });
 
     if (given > longest) refuse(`It brings its day to ${formatBriefDuration(given)}, which is more than a day has.`);
+    else if (mayBeRepeated && !isRepeated) refuse(`It repeats row ${rows[0].row}. Remove one, or add them up.`);
     else if (worn <= 0) continue;
     else if (worn > elapsed) refuse('It reaches into the future.');
     else if (isLogged(view, date)) meetsLoggedTime = true;
@@ -80,10 +82,7 @@ function fromTotals(sheet: HistorySheet, reading: Reading, view: WearView): Impo
   const [first, last] = [spans[0], spans.at(-1)].map((span) =>
     span ? wearDateAt(treatment, span.from, treatment.zone) : '',
   );
-  const marked = untracked.flatMap(
-    ({ cells }) => readMoment(cells[reading.date] ?? '')?.dates?.[reading.dateOrder!] ?? [],
-  );
-  const daysOff = [...new Set(marked)]
+  const daysOff = [...new Set(untrackedDates)]
     .filter((date) => first < date && date < last && !byDate.has(date))
     .filter((date) => !isLogged(view, date) && !treatment.timeOff.some((entry) => covers(entry, date)))
     .sort();
@@ -105,7 +104,9 @@ function wearBetween(breaks: Span[], { treatment: { zone } }: WearView): { worn:
   let daysWithoutBreaks = 0;
   const worn = breaks.slice(1).flatMap(({ from: to }, index): Span[] => {
     const from = breaks[index].to;
-    const [evening, morning] = [dayBounds(dateAt(from, zone), zone).end, dayBounds(dateAt(to, zone), zone).start];
+    const [evening, morning] = [dayNumberAt(from, zone) + 1, dayNumberAt(to, zone)].map((day) =>
+      startOfDayNumber(day, zone),
+    );
     if (morning <= evening) return [{ from, to }];
     daysWithoutBreaks += Math.round((morning - evening) / DAY);
     return [
@@ -116,16 +117,17 @@ function wearBetween(breaks: Span[], { treatment: { zone } }: WearView): { worn:
   return { worn, daysWithoutBreaks };
 }
 
-function fromTimes(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear {
-  const { entries, badRows, skipped } = readTimes(sheet, reading, { zone: view.treatment.zone, now: view.now });
-  entries.sort((a, b) => a.from - b.from);
+function fromTimes(read: TimeRows, view: WearView): ImportedWear {
+  const { meaning, skipped } = read;
+  const entries = [...read.entries].sort((a, b) => a.from - b.from);
+  const badRows = [...read.badRows];
   // Only the last row can still have been running when the file was made.
   for (const { row, to } of entries.slice(0, -1)) if (to === null) badRows.push({ row, reason: 'It has no end.' });
   badRows.sort((a, b) => a.row - b.row);
 
   const listed = withOverlapsJoined(entries.map(({ from, to }) => ({ from, to: to ?? from })));
   const { worn, daysWithoutBreaks } =
-    reading.meaning === 'breaks' ? wearBetween(listed, view) : { worn: listed, daysWithoutBreaks: 0 };
+    meaning === 'breaks' ? wearBetween(listed, view) : { worn: listed, daysWithoutBreaks: 0 };
   const spans = worn.flatMap(({ from, to }) => (from < to ? missedOn(view, { start: from, end: to }, view.now) : []));
   const lengthOf = (parts: Span[]): number => parts.reduce((sum, { from, to }) => sum + to - from, 0);
   return {
@@ -138,11 +140,9 @@ function fromTimes(sheet: HistorySheet, reading: Reading, view: WearView): Impor
   };
 }
 
-/** Null while the reading leaves something to be asked. */
-export function importedWear(sheet: HistorySheet, reading: Reading, view: WearView): ImportedWear | null {
-  const { shape, total, start, end, meaning, dateOrder } = reading;
-  if ([meaning, dateOrder, ...(shape === 'totals' ? [total] : [start, end])].includes(null)) return null;
-  const wear = (shape === 'totals' ? fromTotals : fromTimes)(sheet, reading, view);
+export function importedWear(rows: SheetRows, view: WearView): ImportedWear {
+  const { meaning } = 'totals' in rows ? rows.totals : rows.times;
+  const wear = 'totals' in rows ? fromTotals(rows.totals, view) : fromTimes(rows.times, view);
   // A break that is left out would count as wear, so such a file goes in whole or not at all.
   return meaning === 'breaks' && wear.badRows.length > 0 ? { ...wear, spans: [] } : wear;
 }

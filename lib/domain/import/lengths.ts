@@ -3,8 +3,10 @@ import { readDecimal, readWholeNumber } from '../typed-numbers';
 
 /** A spreadsheet keeps 21:30 as 0.8958 of a day, and saves that if the cell has lost its format. */
 const UNIT_MS = { hours: HOUR, minutes: MINUTE, seconds: SECOND, milliseconds: 1, days: DAY } as const;
-export type LengthUnit = keyof typeof UNIT_MS;
-export const LENGTH_UNITS = Object.keys(UNIT_MS) as LengthUnit[];
+type CountedUnit = keyof typeof UNIT_MS;
+export const LENGTH_UNITS = Object.keys(UNIT_MS) as CountedUnit[];
+/** As a `clock`, `21.30` and `2130` are 21 h 30 m. */
+export type LengthUnit = CountedUnit | 'clock';
 
 const LONGEST_CELL = 40;
 const EXPONENT = /^\d+([.,]\d+)?e[+-]?\d+$/;
@@ -13,21 +15,27 @@ const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?$/;
 const SPELLED =
   /^(?:pt)?(?:([\d.,]+)(?:h[a-z]*|std|stunden?)[.,]?)?(?:([\d.,]+)(?:m|min[a-z]*\.?|$))?(?:([\d.]+)s(?:ec[a-z]*)?)?$/;
 
-function readNumber(text: string, unit: LengthUnit): number {
+function readNumber(text: string, unit: CountedUnit): number {
   if (EXPONENT.test(text)) return Number(text.replace(',', '.'));
   // Nobody wears them for a thousand hours a day, so `21.500` is a fraction there and `1.290` minutes is not.
   return UNIT_MS[unit] >= HOUR ? readDecimal(text) : readWholeNumber(text);
 }
 
 /** A spreadsheet shows 21 h 20 m as 21.33, so hours go to the nearest minute. */
-function toMs(amount: number, unit: LengthUnit): number {
+function toMs(amount: number, unit: CountedUnit): number {
   const step = UNIT_MS[unit] >= HOUR ? MINUTE : 1;
   return Math.round((amount * UNIT_MS[unit]) / step) * step;
+}
+
+/** `8.30`, `830` and `8h30` become `8:30`. So does `8.3`, as a spreadsheet drops the last zero. */
+export function withColon(cell: string): string {
+  return cell.replace(/^\d\d?[.,]\d$/, '$&0').replace(/^(\d\d?)[.,h]?(\d\d)$/, '$1:$2');
 }
 
 /** A length of time in milliseconds, or NaN. `unit` is for a cell that does not name its own. */
 export function readLength(cell: string, unit: LengthUnit): number {
   if (cell.length > LONGEST_CELL) return NaN;
+  if (unit === 'clock') return readLength(withColon(cell), 'hours');
   const text = cell.toLowerCase();
   const amount = readNumber(text, unit);
   if (amount >= 0) return toMs(amount, unit);
