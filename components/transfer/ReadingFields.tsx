@@ -67,26 +67,43 @@ export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'shee
   );
 }
 
+function UnitQuestion({ sheet, reading, onChange }: ReadingProps): ReactNode {
+  const example = sheet.columns[reading.total ?? -1]?.samples.find((cell) => /^[\d.,]{1,12}$/.test(cell));
+  return (
+    <ChoiceGroup
+      label={example ? `What are numbers such as ${example}?` : 'What are plain numbers?'}
+      options={UNITS}
+      value={reading.unit}
+      onChange={(unit) => onChange({ ...reading, unit })}
+    />
+  );
+}
+
 /** Names the columns that were read, and lets the wearer choose others. It starts open if one could not be told. */
 export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactNode {
   const startsAreDated = sheet.columns[reading.start ?? -1]?.hasDates;
   const timeRoles: ColumnRole[] = startsAreDated ? ['start', 'end'] : ['date', 'start', 'end'];
   const roles: ColumnRole[] = reading.shape === 'totals' ? ['date', 'total'] : timeRoles;
-  const [isOpen, setOpen] = useState(reading.unit === null || roles.some((role) => reading[role] === null));
+  const [isOpen, setOpen] = useState(roles.some((role) => reading[role] === null));
+  const [isUnitAsked] = useState(reading.unit === null);
+  const unitQuestion = <UnitQuestion sheet={sheet} reading={reading} onChange={onChange} />;
   if (!isOpen) {
     return (
-      <Row>
-        <Text variant="caption" grow>
-          Columns: {roles.map((role) => `“${sheet.columns[reading[role]!].name}”`).join(', ')}
-        </Text>
-        <Button
-          variant="link"
-          label="Change"
-          aria-label="Change the columns"
-          onPress={() => setOpen(true)}
-          testID="import-columns"
-        />
-      </Row>
+      <>
+        {isUnitAsked && unitQuestion}
+        <Row>
+          <Text variant="caption" grow>
+            Columns: {roles.map((role) => `“${sheet.columns[reading[role]!].name}”`).join(', ')}
+          </Text>
+          <Button
+            variant="link"
+            label="Change"
+            aria-label="Change the columns"
+            onPress={() => setOpen(true)}
+            testID="import-columns"
+          />
+        </Row>
+      </>
     );
   }
 
@@ -95,7 +112,6 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
     const dateOrder = next.twoWayDate && next.twoWayDate === reading.twoWayDate ? reading.dateOrder : next.dateOrder;
     onChange({ ...next, dateOrder, meaning: next.meaning ?? reading.meaning });
   };
-  const example = sheet.columns[reading.total ?? -1]?.samples.find((cell) => /^[\d.,]{1,12}$/.test(cell));
   const options = sheet.columns
     .filter(({ samples }) => samples.length > 0)
     .map(({ index, name, samples }) => ({ value: String(index), label: name, detail: samples[0].slice(0, 40) }));
@@ -118,14 +134,7 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
           testID={`import-${role}-column`}
         />
       ))}
-      {reading.shape === 'totals' && (
-        <ChoiceGroup
-          label={example ? `Numbers such as ${example} are` : 'Plain numbers are'}
-          options={UNITS}
-          value={reading.unit}
-          onChange={(unit) => onChange({ ...reading, unit })}
-        />
-      )}
+      {reading.shape === 'totals' && unitQuestion}
     </>
   );
 }

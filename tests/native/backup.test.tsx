@@ -162,3 +162,16 @@ test('a CSV is shown before it is saved, and no copy of it stays on the phone', 
   await settle(10);
   expect(records().history.map(({ data }) => data.estimated)).toEqual([true, true, true]);
 });
+
+test('a CSV whose numbers could be hours or hours and minutes waits for the answer', async () => {
+  await signIn({ startDate: '2026-06-01' });
+  await openApp('/more/account');
+  documentPicker.chosen = { name: 'days.csv', bytes: Buffer.from('Date,Hours\n2026-06-13,21.30') };
+  fireEvent.press(screen.getByTestId('restore'));
+  await settle(1000);
+  await settle(10);
+  expect(screen.queryByTestId('import-confirm')).toBeNull();
+  fireEvent.press(screen.getByText('Hours and minutes'));
+  await settle(10);
+  expect(screen.getByTestId('import-day')).toHaveTextContent(/21 h 30 m/);
+});
