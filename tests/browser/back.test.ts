@@ -87,7 +87,7 @@ test('Back from the code returns to sign-in, with the address kept', async ({ pa
 
 test('Back asks before an edited plan is dropped', async ({ app, page }) => {
   await app.open('/more');
-  await page.getByRole('button', { name: 'Treatment plan' }).click();
+  await page.getByRole('button', { name: 'Plan setup' }).click();
   await page.getByTestId('aligner-count').fill('9');
   await step(page, -1);
   await page.getByTestId('confirm-no').click();

@@ -23,7 +23,7 @@ export default function MoreScreen(): ReactNode {
       <TitleBlock eyebrow="Your treatment" title="More" />
       <NeedsPlan recent>
         <ListGroup title="Plan">
-          <LinkRow to="/setup" icon="event-note" title="Treatment plan" subtitle={planSummary} />
+          <LinkRow to="/setup" icon="event-note" title="Plan setup" subtitle={planSummary} />
           <LinkRow to="/more/stages" icon="layers" title="Treatment" subtitle="Aligners, retainers and pauses" />
         </ListGroup>
         <ListGroup title="Care">
