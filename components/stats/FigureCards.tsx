@@ -107,6 +107,7 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
 }
 
 function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const conventions = useConventions();
   const { length, current } = comparison;
   const range = countedRange(current);
@@ -128,8 +129,8 @@ function HitRateCard({ view, comparison, onPress }: CardProps): ReactNode {
       )}
       accessibilityHint={SHOWS_WORKING}
     >
-      <Row>
-        <Stack gap="none" grow>
+      <Row wrap>
+        <Stack gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: NARROWEST_CARD * fontScale }}>
           <Text variant="label">{title}</Text>
           <View style={useStyles().spread}>
             <Text variant="caption">{logged ? `${detail} · ${logged}` : detail}</Text>

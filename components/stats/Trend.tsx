@@ -141,8 +141,8 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             <ChartKey page={page} />
           </View>
           {folds && (
-            <Row style={styles.scale}>
-              <Text variant="small" grow testID="chart-scale">
+            <Row wrap gap="none" justify="space-between" style={styles.scale}>
+              <Text variant="small" testID="chart-scale">
                 {closeUp ? folds : 'Even axis from 0 h'}
               </Text>
               <Button

@@ -31,7 +31,7 @@ export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNod
   const note = oddLengthNote(day);
   return (
     <Card>
-      <Row>
+      <Row gap="none">
         <IconButton
           icon="chevron-left"
           label="Previous day"

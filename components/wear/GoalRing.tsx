@@ -27,7 +27,7 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
   const { across, stroke, figure } = SIZES[height < 600 ? 'shortest' : height < 700 ? 'short' : 'usual'];
-  const diameter = across * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE);
+  const diameter = Math.round(across * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE));
   const centre = diameter / 2;
   const radius = centre - stroke / 2;
   const circumference = 2 * Math.PI * radius;

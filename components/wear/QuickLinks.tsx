@@ -8,12 +8,13 @@ import { Text } from '@/components/ui/Text';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { radius, size, space, themedStyles } from '@/theme';
 
-/** The screen width that six labels need at normal text size. */
-const ONE_ROW_WIDTH = 360;
+/** The screen width that each label needs at normal text size. */
+const LINK_WIDTH = 60;
 
 export function QuickLinks({ logDate }: { logDate: LocalDate }): ReactNode {
   const styles = useStyles();
   const { width, fontScale } = useWindowDimensions();
+  const columns = [6, 3].find((count) => count * LINK_WIDTH * fontScale <= width) ?? 2;
   const links: [label: string, icon: IconName, href: Href][] = [
     ['Wear log', 'list', `/log/${logDate}`],
     ['Calendar', 'calendar-today', '/calendar'],
@@ -29,7 +30,7 @@ export function QuickLinks({ logDate }: { logDate: LocalDate }): ReactNode {
           key={label}
           role="link"
           onPress={() => router.navigate(href, { withAnchor: true })}
-          style={[styles.link, width < ONE_ROW_WIDTH * fontScale && styles.third]}
+          style={[styles.link, { flexBasis: `${Math.floor(100 / columns)}%` }]}
         >
           <View style={styles.tile}>
             <Icon name={icon} />
@@ -43,8 +44,7 @@ export function QuickLinks({ logDate }: { logDate: LocalDate }): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   links: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.xs },
-  link: { flexGrow: 1, flexBasis: '16%', alignItems: 'center', gap: space.xs, borderRadius: radius.control },
-  third: { flexBasis: '33%' },
+  link: { flexGrow: 1, alignItems: 'center', gap: space.xs, borderRadius: radius.control },
   tile: {
     width: size.target,
     height: size.target,

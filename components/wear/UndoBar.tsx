@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { FootClearance } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
-import { Text } from '@/components/ui/Text';
+import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { DAYS_IN_UNDO_BAR, offerUndo, takeBack, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
 import { MINUTE } from '@/lib/domain/time/units';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -15,6 +15,9 @@ import { DayChanges } from './DayChanges';
 
 /** Long enough to look at the result on another screen before deciding. */
 const SHOWN_FOR = 2 * MINUTE;
+
+/** At double size the bar would cover the toggle on a small phone. */
+const WORDS = { color: 'onPrimary', maxFontSizeMultiplier: LARGE_TYPE_SCALE } as const;
 
 const dismiss = (): void => offerUndo(null);
 
@@ -32,17 +35,17 @@ function Bar({ offer }: { offer: UndoOffer }): ReactNode {
     <View style={styles.bar} testID="undo-bar">
       <Row gap="none">
         <Stack role="status" gap="none" grow>
-          <Text variant="label" color="onPrimary">
+          <Text variant="label" {...WORDS}>
             {message}
           </Text>
           {detail ? (
-            <Text variant="caption" color="onPrimary">
+            <Text variant="caption" {...WORDS}>
               {detail}
             </Text>
           ) : null}
         </Stack>
         <Tappable onPress={() => takeBack(offer)} style={styles.undo} testID="undo-edit">
-          <Text variant="label" color="onPrimary" style={styles.underlined}>
+          <Text variant="label" {...WORDS} style={styles.underlined}>
             Undo
           </Text>
         </Tappable>
