@@ -39,7 +39,7 @@ const COUNT_CHOICES = [
   {
     value: 'first-log',
     label: 'My first log',
-    hint: 'Days before you began logging are in no figure.',
+    hint: 'Days before you began logging are left out.',
     testID: 'count-first-log',
   },
   {

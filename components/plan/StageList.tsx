@@ -93,8 +93,7 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
           <ListRow
             icon="today"
             title="Current aligner"
-            subtitle={`Aligner ${current.number}`}
-            value={countOf(current.days, 'day')}
+            subtitle={`Aligner ${current.number} · ${countOf(current.days, 'day')}`}
             onPress={() => openStage(current.stretch!)}
           />
         )}

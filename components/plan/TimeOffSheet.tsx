@@ -23,13 +23,13 @@ const KINDS = [
   {
     value: 'pause',
     label: 'Pause treatment',
-    hint: 'These days are in no figure. Alerts, reminders and mail stop, and later changes move by as many days.',
+    hint: 'These days are left out of your averages. Alerts, reminders and mail stop, and later changes move by as many days.',
     testID: 'time-off-pause',
   },
   {
     value: 'untracked',
     label: 'Only leave days out',
-    hint: 'These days are in no figure. Changes, alerts and reminders carry on.',
+    hint: 'These days are left out of your averages. Changes, alerts and reminders carry on.',
     testID: 'time-off-untracked',
   },
 ] as const;

@@ -88,7 +88,7 @@ describe('saying which aligner is in', () => {
     assert.equal(whatComesNext(treatmentIn(device), progressIn(device), NEUTRAL_CONVENTIONS), 'Due today');
     assert.deepEqual(
       alignerAnswers(progressIn(device), january(15)).map(({ label }) => label),
-      ['Started aligner 3', 'Keep 2 longer', 'Back to 1', 'Skip 3', 'I am on number…'],
+      ['Started aligner 3', 'Keep aligner 2 longer', 'Back to 1', 'Skip 3', 'I am on number…'],
     );
   });
 

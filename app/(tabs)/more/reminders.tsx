@@ -67,7 +67,7 @@ export default function RemindersScreen(): ReactNode {
         </ListGroup>
         <ListGroup
           title="Changes and care"
-          footer={`All but the change-day alert come at ${morning}, wherever you are.`}
+          footer={`The change notice and care reminders come at ${morning}, wherever you are.`}
         >
           <TimeSettingRow
             name="changeMinuteOfDay"

@@ -45,7 +45,7 @@ export function alignerAnswers(
   offer(
     {
       kind: 'keep',
-      label: `Keep ${worn.number} longer`,
+      label: `Keep aligner ${worn.number} longer`,
       dateLabel: 'Keep it until',
       move: (date) => keepUntil(worn, date),
     },
