@@ -13,6 +13,9 @@ import { oddLengthNote } from '@/lib/domain/wear/labels';
 
 import { DayTimeline } from './DayTimeline';
 
+/** Keeps the total on one line between the arrows, on the narrowest phone. */
+const FIGURE_SCALE = 1.2;
+
 export interface DaySummaryProps {
   day: WearDay;
   lastDate: LocalDate;
@@ -40,7 +43,7 @@ export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNod
           testID="previous-day"
         />
         <Stack gap="none" align="center" grow>
-          <Text variant="figure" align="center" testID="day-worn">
+          <Text variant="figure" align="center" maxFontSizeMultiplier={FIGURE_SCALE} testID="day-worn">
             {formatDuration(day.wornMs)}
           </Text>
           <Text variant="caption" align="center">
