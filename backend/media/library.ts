@@ -1,4 +1,5 @@
-import { formatMegabytes, MEDIA_QUOTA, type Quota } from '@/lib/domain/photos/limits';
+import { MEDIA_QUOTA, type Quota } from '@/lib/domain/photos/limits';
+import { formatMegabytes } from '@/lib/domain/sizes';
 
 import type { Db } from '../db/schema';
 import { accountDeleted, HttpError } from '../http/errors';

@@ -1,5 +1,4 @@
-import { formatMegabytes } from '@/lib/domain/photos/limits';
-import { MB } from '@/lib/domain/sizes';
+import { formatMegabytes, MB } from '@/lib/domain/sizes';
 import type { User } from '../db/schema';
 
 /** Tombstones count too. Ten years of diligent use make about 80,000 records, in 20 MB. */

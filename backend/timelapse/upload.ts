@@ -1,7 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 
-import { formatMegabytes, MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
+import { MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 import type { Size } from '@/lib/domain/photos/size';
+import { formatMegabytes } from '@/lib/domain/sizes';
 
 import { HttpError } from '../http/errors';
 import { checkFrame } from './frames';

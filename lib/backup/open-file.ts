@@ -4,8 +4,8 @@ import { readDocument } from '@/lib/domain/backup/document';
 import { guessReading, type Reading } from '@/lib/domain/import/reading';
 import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
 import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
-import { formatMegabytes } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
+import { formatMegabytes } from '@/lib/domain/sizes';
 
 import { type LongWork, stepsOf } from './steps';
 

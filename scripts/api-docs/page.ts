@@ -17,6 +17,7 @@ import * as photos from '@/lib/domain/photos/limits';
 import { SINGLETONS } from '@/lib/domain/records/entities';
 import { ENTITY_SCHEMAS } from '@/lib/domain/records/schemas';
 import { MAX_PUSH_RECORDS, MAX_STAMP_AHEAD } from '@/lib/domain/records/sync-record';
+import { formatMegabytes as megabytes } from '@/lib/domain/sizes';
 import { DAY, MINUTE } from '@/lib/domain/time/units';
 
 import { ROOT } from '../project';
@@ -29,7 +30,6 @@ const FORMATS: Record<string, string> = { 'date-time': 'instant', date: 'date', 
 const code = (text: unknown): string => `\`${text}\``;
 const figure = (count: number): string => count.toLocaleString('en-GB');
 const minutes = (ms: number): string => `${ms / MINUTE} minutes`;
-const { formatMegabytes: megabytes } = photos;
 
 function table(heading: string[], rows: string[][]): string {
   return [heading, heading.map(() => '-'), ...rows].map((cells) => `| ${cells.join(' | ')} |`).join('\n');

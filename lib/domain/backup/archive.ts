@@ -3,8 +3,9 @@
 import { unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
 import { z } from 'zod';
 
-import { formatMegabytes, MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
+import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
 import { Refusal } from '../records/context';
+import { formatMegabytes, MB } from '../sizes';
 import {
   type CheckedDocument,
   type OnStep,
@@ -17,9 +18,9 @@ import {
 export const BACKUP_FORMAT = 1;
 
 /** A restore holds the file in memory. A photo every day for five years takes about half of this. */
-export const MAX_BACKUP_BYTES = 1024 * 1024 * 1024;
+export const MAX_BACKUP_BYTES = 1024 * MB;
 /** Ten years of taps take about a seventh of this. */
-export const MAX_DOCUMENT_BYTES = 100 * 1024 * 1024;
+export const MAX_DOCUMENT_BYTES = 100 * MB;
 
 const MANIFEST = 'backup.json';
 const RECORDS = 'records.json';

@@ -1,10 +1,11 @@
 import Papa from 'papaparse';
 
 import { Refusal } from '../records/context';
+import { MB } from '../sizes';
 import { asciiDigits } from '../typed-numbers';
 
 /** Ten breaks a day for ten years take about a third of each. */
-export const MAX_CSV_BYTES = 10 * 1024 * 1024;
+export const MAX_CSV_BYTES = 10 * MB;
 export const MAX_CSV_ROWS = 100_000;
 export const MAX_CSV_COLUMNS = 200;
 

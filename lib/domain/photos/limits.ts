@@ -21,7 +21,3 @@ export const FRAME_RATE = { min: 1, max: 30 } as const;
 export const MAX_FRAMES = 300;
 export const MAX_FRAME_PIXELS = 25_000_000;
 export const MAX_TIMELAPSE_BYTES = 128 * MB;
-
-export function formatMegabytes(bytes: number): string {
-  return `${Math.ceil(bytes / MB)} MB`;
-}
