@@ -3,12 +3,16 @@ import type { LocalValue } from '@/lib/domain/records/local-value';
 import type { Plan } from '@/lib/domain/records/plan';
 import type { ReminderSettings } from '@/lib/domain/records/reminders';
 import { DEFAULT_REMINDER_SETTINGS, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
-import type { Table } from '@/lib/domain/records/table';
+import type { Records, Table } from '@/lib/domain/records/table';
 import { useTracker } from '@/lib/store/state';
 
 /** A screen can draw once more between a sign-out and the gate's closing. */
 const NO_ROWS: never[] = [];
 const EMPTY_TABLE = { get: () => undefined, rows: () => NO_ROWS };
+
+export function useAllRecords(): Records | undefined {
+  return useTracker(({ account }) => account?.records);
+}
 
 export function useTable<E extends Entity>(entity: E): Table<E> {
   return useTracker(({ account }) => (account?.records[entity] ?? EMPTY_TABLE) as Table<E>);

@@ -3,11 +3,11 @@ import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context'
 import type { Records } from '@/lib/domain/records/table';
 import { type DayChange, dayChanges } from '@/lib/domain/wear/day-changes';
 import { undoable } from '@/lib/domain/wear/undo';
-import { useTracker } from '@/lib/store/state';
 
 import { save } from './save';
 import { useDeviceZone, useNow } from './useClock';
 import { type FormSave, useFormSave } from './useFormSave';
+import { useAllRecords } from './useRecords';
 import { offerUndo } from './useUndo';
 
 /** For a button. `message` says what was done. */
@@ -34,10 +34,6 @@ export interface RepairForm extends Omit<FormSave, 'save'> {
 export function useRepairForm(onSaved: () => void): RepairForm {
   const form = useFormSave(onSaved);
   return { ...form, submit: (repair, message) => saveRepair(repair, message, form.save) };
-}
-
-export function useAllRecords(): Records | undefined {
-  return useTracker(({ account }) => account?.records);
 }
 
 function tryOut(repair: Edit, records: Records, moment: Pick<Occasion, 'now' | 'deviceZone'>): DayChange[] {

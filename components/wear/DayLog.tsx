@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { BlankState } from '@/components/ui/BlankState';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useAllRecords } from '@/hooks/useRepair';
+import { useAllRecords } from '@/hooks/useRecords';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { DAY } from '@/lib/domain/time/units';
 import { dayBounds } from '@/lib/domain/time/zones';

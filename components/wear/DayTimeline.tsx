@@ -3,7 +3,8 @@ import { type DimensionValue, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { hourMarks, type Stretch, type WearDay } from '@/lib/domain/wear/day';
+import type { Span } from '@/lib/domain/time/spans';
+import { hourMarks, type WearDay } from '@/lib/domain/wear/day';
 import { hourLabel, spokenTimeline } from '@/lib/domain/wear/labels';
 import { space, themedStyles, typography } from '@/theme';
 
@@ -17,7 +18,7 @@ export function DayTimeline({ day }: { day: WearDay }): ReactNode {
   const styles = useStyles();
   const conventions = useConventions();
   const length = day.end - day.start;
-  const placed = ({ from, to }: Stretch): { left: DimensionValue; width: DimensionValue } => ({
+  const placed = ({ from, to }: Span): { left: DimensionValue; width: DimensionValue } => ({
     left: percent((from - day.start) / length),
     width: percent((to - from) / length),
   });

@@ -13,11 +13,12 @@ import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
 import { wholeNumberField } from '@/lib/domain/records/fields';
 import { formatDate, formatZone } from '@/lib/domain/time/format';
+import type { Span } from '@/lib/domain/time/spans';
 import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import { MINUTE } from '@/lib/domain/time/units';
 import { dayBounds, instantAt } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
-import type { Stretch, WearDay } from '@/lib/domain/wear/day';
+import type { WearDay } from '@/lib/domain/wear/day';
 import { fillWear } from '@/lib/domain/wear/fill';
 import { PLAIN_BREAK } from '@/lib/domain/wear/habits';
 import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/suggestions';
@@ -46,7 +47,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   const conventions = useConventions();
   const { fontScale } = useWindowDimensions();
   const [zone, setZone] = useState(() => view.fixedZone ?? zoneAround(view, day.date));
-  const asTyped = ({ from, to }: Stretch): TypedBreak => ({
+  const asTyped = ({ from, to }: Span): TypedBreak => ({
     start: momentAt(from, zone),
     minutes: String(Math.round((to - from) / MINUTE)),
   });
@@ -56,7 +57,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   const saving = useRepairForm(onClose);
 
   const typed = formSchema.safeParse(useWatch({ control })).data?.breaks;
-  const read = typed?.flatMap(({ start, minutes }): Stretch[] => {
+  const read = typed?.flatMap(({ start, minutes }): Span[] => {
     const { instant } = readMoment(start, zone, conventions);
     return instant === undefined ? [] : [{ from: instant, to: instant + minutes * MINUTE }];
   });

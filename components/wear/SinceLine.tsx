@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { useAllRecords } from '@/hooks/useRepair';
+import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { WearState } from '@/lib/domain/wear/history';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useAllRecords } from '@/hooks/useRepair';
+import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import type { LocalDate } from '@/lib/domain/time/dates';

@@ -3,10 +3,10 @@ import { useController, useForm } from 'react-hook-form';
 
 import { useConventions } from '@/hooks/useClock';
 import { addDays } from '@/lib/domain/time/dates';
+import type { Span } from '@/lib/domain/time/spans';
 import { momentAt, readMoment, retyped, startsLastNight, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
-import type { Stretch } from '@/lib/domain/wear/day';
 
 export interface StretchForm {
   zone: Zone;
@@ -19,13 +19,13 @@ export interface StretchForm {
   /** The times stay as they read, and now mean that zone's. */
   setZone(zone: Zone): void;
   /** Null while a field has a problem, which that field shows. */
-  stretch: Stretch | null;
+  stretch: Span | null;
   isDirty: boolean;
 }
 
 interface StretchFormOptions {
   /** A `to` of Infinity opens as "still in". */
-  initial: Stretch & { zone: Zone };
+  initial: Span & { zone: Zone };
   now: Instant;
   /** How the end moves with the start: onto its date, or by as much as it until the end itself is set. */
   endFollows: 'date' | 'length' | 'nothing';

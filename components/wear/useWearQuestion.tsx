@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { isPullCutShort } from '@/components/shell/sync-summary';
-import { useAllRecords } from '@/hooks/useRepair';
+import { useAllRecords } from '@/hooks/useRecords';
 import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';

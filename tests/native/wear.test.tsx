@@ -1,13 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
-import { tapOut } from '@/lib/domain/wear/taps';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { perform, useTracker } from '@/lib/store/state';
 import { beginSignIn, endSignIn } from '@/lib/sync/signed-in';
 
 import { generateHistory } from '../support/history';
 import { wornBetween } from '../support/records';
+import { tapOut } from '../support/taps';
 import { setAppState } from './support/app-state';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { pick } from './support/pick';

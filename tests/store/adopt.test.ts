@@ -5,10 +5,10 @@ import { test } from 'node:test';
 import { stageId } from '@/lib/domain/records/ids';
 import { changeReminderSettings, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
 import { deleteSession } from '@/lib/domain/wear/edits';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { adoptRecords, belongingsIn, plansClash } from '@/lib/store/adopt';
 
 import { setUpChanges } from '../support/records';
+import { tapIn, tapOut } from '../support/taps';
 import { TestDevice } from './support/device';
 
 async function ownerWith(plan, now = '2026-06-11T12:00Z') {

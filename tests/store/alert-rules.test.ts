@@ -15,8 +15,8 @@ import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { addBreak } from '@/lib/domain/wear/edits';
 import { gapsBetween } from '@/lib/domain/wear/gaps';
 import { currentBreak, forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { wearViewOf } from '@/lib/domain/wear/view';
+import { tapIn, tapOut } from '../support/taps';
 
 import { TestDevice } from './support/device';
 

@@ -5,7 +5,6 @@ import { addDays } from '@/lib/domain/time/dates';
 import { DAY, HOUR } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/averages';
 import { forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { SHARD_CAPACITY } from '@/lib/store/shards';
@@ -13,6 +12,7 @@ import { SHARD_CAPACITY } from '@/lib/store/shards';
 import { generateHistory } from '../support/history';
 import { MemoryStorage } from '../support/memory-storage';
 import { asSyncRecords, wornBetween } from '../support/records';
+import { tapIn, tapOut } from '../support/taps';
 import { patch, TestDevice } from './support/device';
 import { MemoryServer } from './support/memory-server';
 

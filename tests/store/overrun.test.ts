@@ -12,7 +12,8 @@ import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits';
 import { currentBreak } from '@/lib/domain/wear/overrun';
-import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps';
+import { tapIn, tapOut } from '../support/taps';
 
 import { PLAN, TestDevice } from './support/device';
 import { MemoryServer } from './support/memory-server';

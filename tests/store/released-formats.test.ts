@@ -3,7 +3,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { toIso } from '@/lib/domain/time/units';
-import { tapOut } from '@/lib/domain/wear/taps';
 import { adoptRecords } from '@/lib/store/adopt';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 
@@ -11,6 +10,7 @@ import first from '../fixtures/device-store-1.json';
 import second from '../fixtures/device-store-2.json';
 import { generateHistory } from '../support/history';
 import { MemoryStorage } from '../support/memory-storage';
+import { tapOut } from '../support/taps';
 import { patch } from './support/device';
 import { MemoryServer } from './support/memory-server';
 import { Phone } from './support/phone';

@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { test } from 'node:test';
 
-import { tapIn } from '@/lib/domain/wear/taps';
 import { authorizedSender } from '@/lib/sync/authorized';
 import { exchange } from '@/lib/sync/exchange';
 import { BYTES_REPLY, createHttp, EMPTY_REPLY, senderOver } from '@/lib/sync/http';
+import { tapIn } from '../support/taps';
 
 import { TestDevice } from './support/device';
 

@@ -3,8 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { MINUTE } from '@/lib/domain/time/units';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { STORAGE_KEYS } from '@/lib/store/keys';
+import { tapIn, tapOut } from '../support/taps';
 
 import { TestDevice } from './support/device';
 

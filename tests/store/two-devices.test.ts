@@ -8,7 +8,8 @@ import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/w
 import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
 import { currentBreak } from '@/lib/domain/wear/overrun';
 import { keepingUntouched } from '@/lib/domain/wear/session-check';
-import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps';
+import { tapIn, tapOut } from '../support/taps';
 
 import { household } from './support/phone';
 

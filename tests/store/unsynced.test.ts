@@ -3,8 +3,8 @@ import { test } from 'node:test';
 
 import { addExpense, deleteExpense } from '@/lib/domain/money/expenses';
 import { changeProfile } from '@/lib/domain/records/settings';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { describeRefused, describeUnsynced, unsyncedChangeCount } from '@/lib/sync/unsynced';
+import { tapIn, tapOut } from '../support/taps';
 
 import { TestDevice } from './support/device';
 

@@ -5,10 +5,11 @@ import { DAY, MINUTE } from '@/lib/domain/time/units';
 import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { wearState } from '@/lib/domain/wear/history';
-import { correctMistimedTaps, mistimedTaps, pressedAt, tapIn, tapOut } from '@/lib/domain/wear/taps';
+import { correctMistimedTaps, mistimedTaps, pressedAt } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
 
 import { wornBetween } from '../support/records';
+import { tapIn, tapOut } from '../support/taps';
 import { TestDevice } from './support/device';
 import { household } from './support/phone';
 

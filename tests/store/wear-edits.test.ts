@@ -12,8 +12,9 @@ import { fillWear, missedOn } from '@/lib/domain/wear/fill';
 import { wearState } from '@/lib/domain/wear/history';
 import { headlineOf, outlookOf, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
 import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/suggestions';
-import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps';
 import { undoable } from '@/lib/domain/wear/undo';
+import { tapIn, tapOut } from '../support/taps';
 
 import { TestDevice } from './support/device';
 

@@ -12,9 +12,9 @@ import { wordForgotten } from '@/lib/domain/wear/forgotten-wording';
 import { wearState } from '@/lib/domain/wear/history';
 import { addMissingTap, dismissRepeats, likelyTime, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
 import { currentBreak } from '@/lib/domain/wear/overrun';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
 import { undoable } from '@/lib/domain/wear/undo';
+import { tapIn, tapOut } from '../support/taps';
 
 import { TestDevice } from './support/device';
 

@@ -10,8 +10,8 @@ import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { addMissingTap, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
 import { currentBreak } from '@/lib/domain/wear/overrun';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { dayTotals } from '@/lib/domain/wear/totals';
+import { tapIn, tapOut } from '../support/taps';
 
 import { household } from './support/phone';
 

@@ -1,7 +1,8 @@
 // Works out the wear that a sheet adds to a history. Whatever is already logged stays as it is.
 import { addDays, type LocalDate } from '../time/dates';
 import { formatBriefDuration } from '../time/format';
-import { DAY, HOUR, type Instant } from '../time/units';
+import { lengthOf, type Span } from '../time/spans';
+import { DAY, HOUR } from '../time/units';
 import { dayNumberAt, startOfDayNumber } from '../time/zones';
 import { covers, treatmentOn } from '../treatment/day';
 import { edgesOf, wearDateAt } from '../wear/day-edges';
@@ -11,11 +12,6 @@ import { dayTotalOn } from '../wear/totals';
 import type { WearView } from '../wear/view';
 import { LEAST_LIKELY_WEAR } from './reading';
 import type { BadRow, SheetRows, TimeRows, TotalRows } from './rows';
-
-interface Span {
-  from: Instant;
-  to: Instant;
-}
 
 export interface ImportedWear {
   /** In order, and none overlaps another or anything logged. */
@@ -129,7 +125,6 @@ function fromTimes(read: TimeRows, view: WearView): ImportedWear {
   const { worn, daysWithoutBreaks } =
     meaning === 'breaks' ? wearBetween(listed, view) : { worn: listed, daysWithoutBreaks: 0 };
   const spans = worn.flatMap(({ from, to }) => (from < to ? missedOn(view, { start: from, end: to }, view.now) : []));
-  const lengthOf = (parts: Span[]): number => parts.reduce((sum, { from, to }) => sum + to - from, 0);
   return {
     spans,
     badRows,

@@ -4,12 +4,12 @@ import { snoozeOverrun } from '../alerts/break-edits';
 import type { Edit } from '../records/context';
 import { planOf } from '../records/settings';
 import type { Side } from '../records/wear';
+import { firstIndexWhere } from '../search';
 import { todayFor } from '../time/today';
 import type { Instant } from '../time/units';
 import { confirmChange } from '../treatment/marks';
 import { type WearHistory, type WearState, wearState } from '../wear/history';
 import { currentBreak } from '../wear/overrun';
-import { firstIndexWhere } from '../wear/search';
 import { pressedAt } from '../wear/taps';
 import type { LinkAction } from './links';
 

@@ -1,8 +1,8 @@
 /** The one place that says what the treatment is on a date. Screens, figures, alerts and mail all ask here. */
 import type { TimeOff, TimeOffKind } from '../records/time-off';
+import { firstIndexWhere } from '../search';
 import type { LocalDate } from '../time/dates';
 import { MINUTE } from '../time/units';
-import { firstIndexWhere } from '../wear/search';
 import { goalMinOn } from './goals';
 import { type Stretch, stretchOn } from './stretches';
 import type { Treatment, TreatmentSeries } from './treatment';

@@ -3,15 +3,15 @@
 import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import type { WearSession } from '../records/wear';
+import type { Span } from '../time/spans';
 import { type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
-import type { Stretch } from './day';
 import { eventChange, overrule, sessionChange, type Tap, tapsSince, wasPressed } from './events';
 import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
 import { withMends } from './mend';
 
 /** A session as it is to become. `to` is Infinity for one that is still in. */
-export interface Piece extends Stretch {
+export interface Piece extends Span {
   id: string;
   /** Its fields other than the times. */
   base: WearSession;
@@ -29,7 +29,7 @@ export function manualSession(from: Instant, zone: Zone): WearSession {
  * A session with new times. If an Out ended it, one still does. It stays a guess while it keeps the edge that was guessed:
  * the start of an estimate, or the end given to a tapped session.
  */
-export function retimedSession({ id, data, start, end }: Session, stretch: Stretch): Piece {
+export function retimedSession({ id, data, start, end }: Session, stretch: Span): Piece {
   const staysGuess = data.estimated ? stretch.from === start : stretch.to === end;
   const base = staysGuess ? data : { ...data, guessFromUtc: null, guessToUtc: null };
   return { id, base, ...stretch, endsWithOut: !data.endUtc || Boolean(data.outEventId) };

@@ -1,5 +1,6 @@
 /** One date in full: its total with the sessions and breaks behind it, for the log, the timelines and Today. */
 import { addDays, laterOf, type LocalDate, toDayNumber } from '../time/dates';
+import type { Span } from '../time/spans';
 import { DAY, type Instant } from '../time/units';
 import { dateAt, instantsAt, type Zone } from '../time/zones';
 import { edgesOf, reachOf, wearDateAt } from './day-edges';
@@ -7,11 +8,6 @@ import { type Break, gapsBetween } from './gaps';
 import { isOutMarker, type Session, sessionsWithin, wearState } from './history';
 import { type DayTotal, dayTotalOn, eachWornPiece } from './totals';
 import type { WearView } from './view';
-
-export interface Stretch {
-  from: Instant;
-  to: Instant;
-}
 
 export interface DaySession {
   session: Session;
@@ -23,7 +19,7 @@ export interface DaySession {
 
 export interface DayBreak extends Break {
   /** The part that falls on this day. */
-  onDay: Stretch;
+  onDay: Span;
 }
 
 export interface WearDay extends DayTotal {
@@ -33,7 +29,7 @@ export interface WearDay extends DayTotal {
   startZone: Zone;
   endZone: Zone;
   oddLength: 'travel' | 'clock-change' | null;
-  worn: Stretch[];
+  worn: Span[];
   sessions: DaySession[];
   breaks: DayBreak[];
   outMs: number;
@@ -58,8 +54,8 @@ function daySessions(view: WearView, date: LocalDate, shares: Map<Session, numbe
 }
 
 export function describeDay(view: WearView, date: LocalDate): WearDay {
-  const worn: Stretch[] = [];
-  const zones: (Stretch & { zone: Zone })[] = [];
+  const worn: Span[] = [];
+  const zones: (Span & { zone: Zone })[] = [];
   const shares = new Map<Session, number>();
   eachWornPiece(view, date, date, (_day, from, to, session) => {
     worn.push({ from, to });

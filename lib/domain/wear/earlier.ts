@@ -2,10 +2,10 @@
 import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Side } from '../records/wear';
 import type { Conventions } from '../time/format';
+import type { Span } from '../time/spans';
 import { type Instant, MINUTE } from '../time/units';
 import { dateAt } from '../time/zones';
 import { replaceSessions, retimedSession } from './by-hand';
-import type { Stretch } from './day';
 import { addBreak } from './edits';
 import { overrule, tapsSince } from './events';
 import { isOutMarker, type Session, type WearHistory, wearState, type WearState } from './history';
@@ -75,7 +75,7 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
 }
 
 /** The break that the running session ended. */
-function lastBreak(history: WearHistory): Stretch | null {
+function lastBreak(history: WearHistory): Span | null {
   const state = wearState(history);
   if (state.side !== 'in') return null;
   const before = history.findLast(({ end }) => end <= state.since);

@@ -2,10 +2,10 @@
 import { type Edit, Refusal } from '../records/context';
 import type { Records } from '../records/table';
 import type { Conventions } from '../time/format';
+import type { Span } from '../time/spans';
 import { toIso } from '../time/units';
 import { manualSession, type Piece, replaceSessions, retimedSession } from './by-hand';
 import { isEstimated, LONG_SESSION } from './certainty';
-import type { Stretch } from './day';
 import { isOutMarker, type Session, sessionsWithin } from './history';
 import { checkSession, type SessionTimes } from './session-check';
 
@@ -41,7 +41,7 @@ export function deleteSession(id: string): Edit {
 }
 
 /** Takes a stretch out of whatever sessions cover it, which splits one that covers it all. */
-export function addBreak({ from, to }: Stretch): Edit {
+export function addBreak({ from, to }: Span): Edit {
   return (records, occasion) => {
     if (to <= from) throw new Refusal('The break must end after it starts.');
     if (to > occasion.now) {

@@ -1,10 +1,10 @@
 // Fills in wear for time that has none logged.
 import { type Edit, Refusal } from '../records/context';
 import type { Records } from '../records/table';
+import type { Span } from '../time/spans';
 import { HOUR, type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
 import { manualSession, type Piece, replaceSessions } from './by-hand';
-import type { Stretch } from './day';
 import type { Edges } from './day-edges';
 import { CLOCK_SLACK, tapsSince } from './events';
 import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
@@ -16,8 +16,8 @@ export const LONGEST_MEAL = 3 * HOUR;
 type WithHistory = { history: WearHistory };
 
 /** The parts of a stretch that are left without the others, in order. */
-export function stretchesLeft(whole: Stretch, removed: Stretch[]): Stretch[] {
-  const left: Stretch[] = [];
+export function stretchesLeft(whole: Span, removed: Span[]): Span[] {
+  const left: Span[] = [];
   let from = whole.from;
   for (const gap of [...removed].sort((a, b) => a.from - b.from)) {
     left.push({ from, to: Math.min(gap.from, whole.to) });
@@ -26,19 +26,19 @@ export function stretchesLeft(whole: Stretch, removed: Stretch[]): Stretch[] {
   return [...left, { from, to: whole.to }].filter((stretch) => stretch.from < stretch.to);
 }
 
-export function longest<Item extends Stretch>(stretches: Item[]): Item | undefined {
+export function longest<Item extends Span>(stretches: Item[]): Item | undefined {
   return [...stretches].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
 }
 
 /** The parts of a stretch, up to now, that no session covers. */
-export function withoutWear({ history }: WithHistory, { from, to }: Stretch, now: Instant): Stretch[] {
+export function withoutWear({ history }: WithHistory, { from, to }: Span, now: Instant): Span[] {
   const logged = sessionsWithin(history, from, to).filter((session) => !isOutMarker(session));
   const taken = logged.map(({ start, end }) => ({ from: start, to: end }));
   return stretchesLeft({ from, to: Math.min(to, now) }, taken);
 }
 
 /** The parts of a day that fall in a gap too long to be a break. */
-export function missedOn(records: WithHistory, { start, end }: Edges, now: Instant): Stretch[] {
+export function missedOn(records: WithHistory, { start, end }: Edges, now: Instant): Span[] {
   const margin = LONGEST_MEAL + 1;
   return withoutWear(records, { from: start - margin, to: end + margin }, now)
     .filter(({ from, to }) => to - from > LONGEST_MEAL && from < end && to > start)
@@ -46,18 +46,18 @@ export function missedOn(records: WithHistory, { start, end }: Edges, now: Insta
 }
 
 /** What filling in a day would add: its missed time, but for these breaks. The wear and breaks that it has stay. */
-function wearToFill(records: WithHistory, day: Edges, breaks: Stretch[], now: Instant): Stretch[] {
+function wearToFill(records: WithHistory, day: Edges, breaks: Span[], now: Instant): Span[] {
   return missedOn(records, day, now).flatMap((missed) => stretchesLeft(missed, breaks));
 }
 
 /** Wear that nobody timed. Having asked for it, the wearer is not asked about its length. */
-export function estimatedPiece(id: string, stretch: Stretch, zone: Zone, now: Instant): Piece {
+export function estimatedPiece(id: string, stretch: Span, zone: Zone, now: Instant): Piece {
   const wornUntilUtc = toIso(Math.min(stretch.to, now));
   return { id, base: { ...manualSession(stretch.from, zone), estimated: true, wornUntilUtc }, ...stretch };
 }
 
 /** The repeated taps that this device has in a stretch, as instants to cut it at. */
-export function tapsCutting(records: Records, { from, to }: Stretch): Stretch[] {
+export function tapsCutting(records: Records, { from, to }: Span): Span[] {
   return tapsSince(records, from + CLOCK_SLACK).flatMap(({ at }) => (at < to ? { from: at, to: at } : []));
 }
 
@@ -65,7 +65,7 @@ export function tapsCutting(records: Records, { from, to }: Stretch): Stretch[] 
  * Saves pieces as a guess at a stretch, which gives way if another device turns out to have taps there.
  * The repeated taps that this device has are kept, and each stretch between two of them is a guess of its own.
  */
-export function saveGuess(whole: Stretch, replaced: Session[], pieces: Piece[]): Edit {
+export function saveGuess(whole: Span, replaced: Session[], pieces: Piece[]): Edit {
   return (records, occasion) => {
     const cuts = tapsCutting(records, whole);
     const untapped = stretchesLeft(whole, cuts);
@@ -81,7 +81,7 @@ export function saveGuess(whole: Stretch, replaced: Session[], pieces: Piece[]):
 }
 
 /** Wear that reaches the present is still in. */
-export function fillWear(day: Edges, breaks: Stretch[], zone: Zone): Edit {
+export function fillWear(day: Edges, breaks: Span[], zone: Zone): Edit {
   return (records, occasion) => {
     const { now, newId } = occasion;
     if (wearToFill(records, day, breaks, now).length === 0) {

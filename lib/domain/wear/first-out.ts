@@ -1,7 +1,7 @@
 // The one rule that ends a session: it ends at the first Out after its start, whichever device that came from.
 import type { WearSession } from '../records/wear';
+import { firstIndexWhere } from '../search';
 import { fromIso, type Instant } from '../time/units';
-import { firstIndexWhere } from './search';
 
 export interface Out {
   /** Its WearEvent. Null for an Out that is known only as the end of a session, as the API may deliver it. */

@@ -1,9 +1,9 @@
 // The four answers to "what happened while nothing was tapped?", each as one edit.
 import { type Edit, Refusal } from '../records/context';
+import type { Span } from '../time/spans';
 import { HOUR, type Instant, toIso } from '../time/units';
 import { addTimeOff } from '../treatment/counting-edits';
 import type { Piece } from './by-hand';
-import type { Stretch } from './day';
 import { sessionChange, tapsSince } from './events';
 import { estimatedPiece, longest, saveGuess, stretchesLeft, tapsCutting } from './fill';
 import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
@@ -16,7 +16,7 @@ import { inTurn } from './with-changes';
 export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
 
 /** The time that the wearer would usually have spent with the aligners out. */
-export function usualOuts(forgotten: Forgotten, habits: Habits): Stretch[] {
+export function usualOuts(forgotten: Forgotten, habits: Habits): Span[] {
   const { side, session, from, to, zone, parts, repeats, isRunning } = forgotten;
   const isFromTap =
     side === 'in' ? from === session.start : from === session.end && session.data.endUtc !== session.data.typedEndUtc;
@@ -31,7 +31,7 @@ export function usualOuts(forgotten: Forgotten, habits: Habits): Stretch[] {
 }
 
 /** The wear that a long Out gains: all of the time when it was due, but for `outs`. */
-export function wearInGap(forgotten: Forgotten, outs: Stretch[]): Stretch[] {
+export function wearInGap(forgotten: Forgotten, outs: Span[]): Span[] {
   const { from, repeats, parts } = forgotten;
   // Two Outs in quick succession were for the same break.
   const stillOut = repeats
@@ -45,11 +45,11 @@ export function partsToLeaveOut({ side, parts }: Forgotten): ForgottenPart[] {
   return parts.filter(({ from, to }) => side === 'in' || to - from >= HOUR);
 }
 
-function stillInIfRunning({ isRunning, to }: Forgotten, stretch: Stretch): Stretch {
+function stillInIfRunning({ isRunning, to }: Forgotten, stretch: Span): Span {
   return isRunning && stretch.to === to ? { ...stretch, to: Infinity } : stretch;
 }
 
-function fillGap(forgotten: Forgotten, outs: Stretch[]): Edit {
+function fillGap(forgotten: Forgotten, outs: Span[]): Edit {
   return (records, occasion) => {
     const pieces = wearInGap(forgotten, outs).map((stretch) =>
       estimatedPiece(occasion.newId(), stillInIfRunning(forgotten, stretch), forgotten.session.zone, occasion.now),
@@ -59,7 +59,7 @@ function fillGap(forgotten: Forgotten, outs: Stretch[]): Edit {
 }
 
 /** The session keeps its tapped start up to the first of `outs`, and whatever wear follows is an estimate. */
-function cutSession(forgotten: Forgotten, outs: Stretch[]): Edit {
+function cutSession(forgotten: Forgotten, outs: Span[]): Edit {
   return (records, occasion) => {
     const { session, to } = forgotten;
     const ins = tapsSince(records, session.start).filter(({ side }) => side === 'in');

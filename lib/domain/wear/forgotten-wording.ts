@@ -1,8 +1,9 @@
 import { type Conventions, formatBriefDuration, formatDate } from '../time/format';
+import { lengthOf } from '../time/spans';
 import { DAY, type Instant } from '../time/units';
 import { dateAt } from '../time/zones';
 import { countOf } from '../wording';
-import { type Forgotten, lengthOf } from './forgotten';
+import type { Forgotten } from './forgotten';
 import { type Answer, lastWornAt, partsToLeaveOut, usualOuts, wearInGap } from './forgotten-answers';
 import { habitsAround } from './habits';
 import { timeSeenFrom } from './labels';

@@ -2,11 +2,11 @@
 import type { Records } from '../records/table';
 import type { Side } from '../records/wear';
 import { addDays, eachDate, type LocalDate, toDayNumber } from '../time/dates';
+import { lengthOf, type Span } from '../time/spans';
 import { DAY, fromIso, HOUR, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { confirmedUntil, isUnconfirmed, LONG_SESSION } from './certainty';
-import type { Stretch } from './day';
 import { edgesOf, reachOf, wearDateAt } from './day-edges';
 import { CLOCK_SLACK, type Tap, tapsSince } from './events';
 import { LONGEST_MEAL } from './fill';
@@ -19,12 +19,12 @@ import type { WearView } from './view';
 /** A night with no wear is asked about once this little of it is left, which is at six in the morning. */
 const REST_OF_NIGHT = 6 * HOUR;
 
-export interface ForgottenPart extends Stretch {
+export interface ForgottenPart extends Span {
   date: LocalDate;
   byNight: boolean;
 }
 
-export interface Forgotten extends Stretch {
+export interface Forgotten extends Span {
   /** The side that the app showed throughout. */
   side: Side;
   /** The long session, or the one before the gap. */
@@ -38,8 +38,6 @@ export interface Forgotten extends Stretch {
   /** Its share of each date on which wear was due. Never empty. */
   parts: ForgottenPart[];
 }
-
-export const lengthOf = (stretches: Stretch[]): number => stretches.reduce((sum, { from, to }) => sum + to - from, 0);
 
 /** Leaves out pauses and time off, and the nights that had wear or have yet to pass. */
 function describe(view: WearView, found: Pick<Forgotten, 'side' | 'session' | 'from' | 'to' | 'isRunning'>): Forgotten {

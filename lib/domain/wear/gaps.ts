@@ -1,5 +1,6 @@
 /** The time between sessions, and the one rule for which of it is a break. */
 import type { LimitOfBreak } from '../alerts/out-limits';
+import { firstIndexWhere } from '../search';
 import { addDays, type LocalDate, toDayNumber } from '../time/dates';
 import { clockLength } from '../time/format';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
@@ -8,7 +9,6 @@ import { treatmentOn } from '../treatment/day';
 import type { Treatment } from '../treatment/treatment';
 import { edgesOf, reachOf, wearDateAt } from './day-edges';
 import type { Session } from './history';
-import { firstIndexWhere } from './search';
 import { isEstimated } from './certainty';
 import type { WearView } from './view';
 

@@ -3,10 +3,10 @@
 import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { WearSession } from '../records/wear';
+import { firstIndexWhere } from '../search';
 import { DAY, fromIso, type Instant } from '../time/units';
 import { dateAt } from '../time/zones';
 import { CLOCK_SLACK, type Tap, tapsSince } from './events';
-import { firstIndexWhere } from './search';
 
 type Guess = Pick<WearSession, 'guessFromUtc' | 'guessToUtc'>;
 

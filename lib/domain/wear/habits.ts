@@ -1,10 +1,11 @@
 // What this wearer usually does, learnt from the days that they tapped in full. Every guess at a forgotten tap comes from here.
 import type { Side } from '../records/wear';
 import { addDays, isWeekend, type LocalDate, weekdayOf } from '../time/dates';
+import type { Span } from '../time/spans';
 import { DAY, HOUR, type Instant, MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt, wallTimeAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
-import { describeDay, type Stretch, type WearDay } from './day';
+import { describeDay, type WearDay } from './day';
 import { stretchesLeft } from './fill';
 import { dayTotals } from './totals';
 import type { WearView } from './view';
@@ -33,7 +34,7 @@ export interface Habits {
   /** Whether a date's usual times are the wearer's own, and not plain mealtimes. */
   areKnownFor(date: LocalDate): boolean;
   /** When the aligners would usually be out on a date. */
-  outsOn(date: LocalDate, zone: Zone): Stretch[];
+  outsOn(date: LocalDate, zone: Zone): Span[];
   /** How long a break usually lasts that starts, or ends, at about this time of day. */
   breakLength(edge: 'start' | 'end', at: Instant, zone: Zone): number;
 }
@@ -95,7 +96,7 @@ export function habitsAround(view: WearView, date: LocalDate): Habits {
   };
 }
 
-export interface Untapped extends Stretch {
+export interface Untapped extends Span {
   /** The dates in this time on which wear is measured by the day, and not by the night. */
   dates: LocalDate[];
   zone: Zone;
@@ -104,11 +105,11 @@ export interface Untapped extends Stretch {
   /** Likewise for an Out at `to`. */
   endedWithOut?: boolean;
   /** Breaks for which only the Out or only the In was tapped. Each replaces the usual break at that hour. */
-  known?: Stretch[];
+  known?: Span[];
 }
 
 /** The breaks that a stretch without taps most likely had. */
-export function usualBreaksIn(habits: Habits, untapped: Untapped): Stretch[] {
+export function usualBreaksIn(habits: Habits, untapped: Untapped): Span[] {
   const { from, to, dates, zone, beganWith, endedWithOut, known = [] } = untapped;
   const first = beganWith === 'out' ? [breakAround(habits, 'out', from, zone)] : [];
   const others = dates
@@ -120,7 +121,7 @@ export function usualBreaksIn(habits: Habits, untapped: Untapped): Stretch[] {
 }
 
 /** A break of the usual length that an Out begins, or that an In ends. */
-export function breakAround({ breakLength }: Habits, side: Side, at: Instant, zone: Zone): Stretch {
+export function breakAround({ breakLength }: Habits, side: Side, at: Instant, zone: Zone): Span {
   return side === 'out'
     ? { from: at, to: at + breakLength('start', at, zone) }
     : { from: at - breakLength('end', at, zone), to: at };

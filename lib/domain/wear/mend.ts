@@ -3,11 +3,11 @@
 import type { Change } from '../records/entities';
 import type { Records } from '../records/table';
 import type { WearSession } from '../records/wear';
+import { firstIndexWhere } from '../search';
 import { DAY, fromIso, type Instant, toIso } from '../time/units';
 import { pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
 import { byTime, firstOut, outsEnding } from './first-out';
 import { recountTappedDays, withoutWrongGuess } from './guesses';
-import { firstIndexWhere } from './search';
 import { withChanges } from './with-changes';
 
 type WasDeleted = (eventId: string) => boolean;

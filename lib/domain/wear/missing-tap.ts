@@ -4,9 +4,9 @@ import type { Records } from '../records/table';
 import type { Side } from '../records/wear';
 import { addDays } from '../time/dates';
 import type { Conventions } from '../time/format';
+import type { Span } from '../time/spans';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { treatmentOn } from '../treatment/day';
-import type { Stretch } from './day';
 import { edgesOf, wearDateAt } from './day-edges';
 import { OTHER_SIDE, timeOf } from './earlier';
 import { eventChange, overrule, tapsSince } from './events';
@@ -22,7 +22,7 @@ const FURTHEST_APART = { byDay: DAY, byNight: 30 * HOUR };
 const ASKED_FOR = 2 * DAY;
 
 /** `side` is the tap that is missing. `from` and `to` are the two taps to the other side that it lies between. */
-export interface MissingTap extends Stretch {
+export interface MissingTap extends Span {
   side: Side;
 }
 
@@ -71,7 +71,7 @@ export function missingTapToAskAbout(records: Pick<Records, 'events'>, view: Wea
 }
 
 /** Stops asking about the repeated taps of a stretch. They still count if sync shows that they were no repeats. */
-export function dismissRepeats({ from, to }: Stretch): Edit {
+export function dismissRepeats({ from, to }: Span): Edit {
   return (records) =>
     tapsSince(records, from + 1)
       .filter(({ at, data }) => data.repeat && at <= to)

@@ -1,14 +1,15 @@
 // What the log's forms open with.
+import { firstIndexWhere } from '../search';
 import type { LocalDate } from '../time/dates';
+import type { Span } from '../time/spans';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { dayBounds, instantAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
-import type { Stretch, WearDay } from './day';
+import type { WearDay } from './day';
 import { edgesOf } from './day-edges';
 import { longest, missedOn, stretchesLeft, withoutWear } from './fill';
 import { habitsAround, PLAIN_BREAK, usualBreaksIn } from './habits';
 import type { Session } from './history';
-import { firstIndexWhere } from './search';
 import type { WearView } from './view';
 
 const wholeMinuteOf = (instant: Instant): Instant => Math.floor(instant / MINUTE) * MINUTE;
@@ -25,7 +26,7 @@ export function zoneAround({ history, now, deviceZone, today }: WearView, date: 
 }
 
 /** What a new session's form opens with: the usual night, or the longest stretch of the date with no wear. */
-export function suggestedSession(view: WearView, date: LocalDate, zone: Zone): Stretch {
+export function suggestedSession(view: WearView, date: LocalDate, zone: Zone): Span {
   const { start, end } = edgesOf(view.treatment, date, zone);
   const whole = { from: start, to: end - MINUTE };
   const likely = treatmentOn(view.treatment, date).byNight
@@ -37,7 +38,7 @@ export function suggestedSession(view: WearView, date: LocalDate, zone: Zone): S
 }
 
 /** What a new break's form opens with: half an hour in the middle of a session's time on the day, or of the longest one's. */
-export function suggestedBreak(view: WearView, day: WearDay, within?: Session): Stretch & { zone: Zone } {
+export function suggestedBreak(view: WearView, day: WearDay, within?: Session): Span & { zone: Zone } {
   const parts = day.sessions
     .filter(({ session }) => !within || session.id === within.id)
     .map(({ session }) => ({
@@ -52,7 +53,7 @@ export function suggestedBreak(view: WearView, day: WearDay, within?: Session): 
 }
 
 /** The breaks that a day to fill in most likely had. */
-export function suggestedBreaks(view: WearView, day: WearDay, zone: Zone): Stretch[] {
+export function suggestedBreaks(view: WearView, day: WearDay, zone: Zone): Span[] {
   const habits = habitsAround(view, day.date);
   return missedOn(view, dayBounds(day.date, zone), view.now).flatMap((missed) => {
     const beganWithOut = day.breaks.some(({ start, before }) => start === missed.from && before.data.outEventId);

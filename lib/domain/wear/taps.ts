@@ -80,9 +80,6 @@ export function tapSide(side: Side, earlier?: Instant): Edit {
   return tap(side, { at: earlier, isBackDated: earlier !== undefined });
 }
 
-export const tapIn = (earlier?: Instant): Edit => tapSide('in', earlier);
-export const tapOut = (earlier?: Instant): Edit => tapSide('out', earlier);
-
 /**
  * A tap that should have been made at that time, between two that were. It takes the zone of the session before it, and an
  * In gives way if another device turns out to have the real one.

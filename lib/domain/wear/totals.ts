@@ -1,11 +1,11 @@
 /** Turns sessions into one total a day. Every card, chart, calendar cell and report reads its days from here. */
+import { firstIndexWhere } from '../search';
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
 import { DAY, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { type NotCounted, treatmentOn } from '../treatment/day';
 import { reachOf, startOfWearDay } from './day-edges';
 import type { Session } from './history';
-import { firstIndexWhere } from './search';
 import { confirmedUntil, isEstimated, isUnconfirmed } from './certainty';
 import type { WearView } from './view';
 

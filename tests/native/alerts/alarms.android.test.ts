@@ -1,5 +1,5 @@
 import { changeReminderSettings } from '@/lib/domain/records/settings';
-import { tapOut } from '@/lib/domain/wear/taps';
+import { tapOut } from '../../support/taps';
 
 import { system } from '../support/fakes/@notifee/react-native';
 import { Phone, today } from './phone';

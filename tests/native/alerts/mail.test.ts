@@ -1,10 +1,10 @@
 import { startAlerts } from '@/lib/alerts/start';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { startOutsideTaps } from '@/lib/outside/start';
 import { perform } from '@/lib/store/state';
 import { requestCode, verifyAddress } from '@/lib/sync/account';
 import { syncNow } from '@/lib/sync/signed-in';
+import { tapIn, tapOut } from '../../support/taps';
 
 import { system } from '../support/fakes/@notifee/react-native';
 import { server, signInOnline } from '../support/server';

@@ -7,9 +7,10 @@ import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
-import { tapIn, tapOut, undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps';
 
 import { wornBetween } from '../../support/records';
+import { tapIn, tapOut } from '../../support/taps';
 import { system } from '../support/fakes/@notifee/react-native';
 import { disk } from '../support/fakes/@react-native-async-storage/async-storage';
 import { region } from '../support/fakes/expo-localization';

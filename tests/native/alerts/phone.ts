@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { SECOND, toIso } from '@/lib/domain/time/units';
-import { tapIn } from '@/lib/domain/wear/taps';
 
 import { MemoryServer } from '../../store/support/memory-server';
 import { asSyncRecords, HOME_ZONE, setUpChanges } from '../../support/records';
+import { tapIn } from '../../support/taps';
 import { afterThisTest } from '../support/cleanup';
 import { system } from '../support/fakes/@notifee/react-native';
 import { iconMenu } from '../support/fakes/expo-quick-actions';

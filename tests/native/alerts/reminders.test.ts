@@ -7,9 +7,9 @@ import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 
 import { wornBetween } from '../../support/records';
+import { tapIn, tapOut } from '../../support/taps';
 import { system } from '../support/fakes/@notifee/react-native';
 import { region } from '../support/fakes/expo-localization';
 import { Phone } from './phone';

@@ -1,8 +1,8 @@
 import { toIso } from '@/lib/domain/time/units';
-import { tapIn, tapOut } from '@/lib/domain/wear/taps';
 import { PALETTES } from '@/theme/tokens';
 
 import { wornBetween } from '../../support/records';
+import { tapIn, tapOut } from '../../support/taps';
 import { system } from '../support/fakes/@notifee/react-native';
 import { disk } from '../support/fakes/@react-native-async-storage/async-storage';
 import { launcher } from '../support/fakes/react-native-android-widget';

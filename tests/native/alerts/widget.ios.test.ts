@@ -1,9 +1,9 @@
 import { limitThisBreak } from '@/lib/domain/alerts/break-edits';
 import { toIso } from '@/lib/domain/time/units';
-import { tapOut } from '@/lib/domain/wear/taps';
 import { PALETTES } from '@/theme/tokens';
 
 import { wornBetween } from '../../support/records';
+import { tapOut } from '../../support/taps';
 import { widgetKit } from '../support/fakes/expo-widgets';
 import { Phone } from './phone';
 
