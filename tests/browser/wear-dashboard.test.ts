@@ -145,6 +145,7 @@ test('a late, forgotten or mistaken tap is fixed in two taps', async ({ app, pag
   await page.getByTestId('undo-edit').click();
   await expect(page.getByText('Out since 13:45')).toBeVisible();
   await page.getByTestId('wear-in').click();
+  await expect(page.getByText(/In since 14:0\d/)).toBeVisible();
   await page.getByTestId('undo-tap').click();
   await expect(page.getByText('Out since 13:45')).toBeVisible();
   await repair('undo-last-tap');
