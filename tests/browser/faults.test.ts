@@ -127,6 +127,8 @@ test('on a full device a tap and a form say that they were not saved, and work o
   await screenshot(page, 'storage-failed');
   await expectAccessible(page);
 
+  // The tap's message has the same words as the form's.
+  await expect(page.getByTestId('toast')).toBeHidden();
   await page.getByRole('link', { name: 'Expenses' }).click();
   await page.getByRole('button', { name: 'Add expense' }).first().click();
   await page.getByRole('textbox', { name: 'Amount' }).fill('12.50');

@@ -92,6 +92,9 @@ const withOwnCopy = test.extend({
   },
 });
 
+/** A new release is fetched whole before it takes over, which is slow beside other tests. */
+const WHILE_INSTALLING = { timeout: 60_000 };
+
 const releaseOf = (page) => page.locator('meta[name=release]').getAttribute('content');
 
 async function upgradeServer(server, web) {
@@ -105,7 +108,7 @@ withOwnCopy('an app that is opened after a new release moves to it by itself', a
   await page.goto('about:blank');
   await upgradeServer(server, web);
   await page.goto('/', { waitUntil: 'commit' });
-  await expect(page.locator('meta[name=release]')).toHaveAttribute('content', 'next-release');
+  await expect(page.locator('meta[name=release]')).toHaveAttribute('content', 'next-release', WHILE_INSTALLING);
   await expect(page.getByTestId('wear-in')).toBeVisible();
 });
 
@@ -124,7 +127,7 @@ withOwnCopy(
     );
     await app.bringToForeground();
     await expect
-      .poll(() => page.evaluate(() => window.updated && navigator.serviceWorker.controller.state))
+      .poll(() => page.evaluate(() => window.updated && navigator.serviceWorker.controller.state), WHILE_INSTALLING)
       .toBe('activated');
 
     // This screen's script is no longer on the server, nor in the browser's own cache.
