@@ -8,7 +8,12 @@ import { useTracker } from '@/lib/store/state';
  */
 export function useWholeHistory(): boolean {
   const store = useTracker(({ account }) => account?.store);
-  // A failed read leaves the answer false, and the next screen that needs the history says so.
-  useEffect(() => void store?.whenWhole().catch(() => undefined), [store]);
+  useEffect(() => {
+    // A failed read leaves the answer false, and the next screen that needs the history says so.
+    const read = (): void => void store?.whenWhole().catch(() => undefined);
+    // Once the screen is painted, or reading years of history would hold that up.
+    const frame = requestAnimationFrame(() => setTimeout(read, 0));
+    return () => cancelAnimationFrame(frame);
+  }, [store]);
   return useTracker(({ account }) => account?.isWhole ?? false);
 }
