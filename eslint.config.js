@@ -27,7 +27,10 @@ const REACT_RULES = expoConfig
   .flatMap(({ rules = {} }) => Object.keys(rules))
   .filter((rule) => rule.startsWith('react'));
 
-const NOTIFEE = { name: '@notifee/react-native', message: 'Only lib/device/notifications.ts may import Notifee.' };
+const NOTIFEE = {
+  name: '@notifee/react-native',
+  message: 'Only lib/device/alerts/notifications.ts may import Notifee.',
+};
 const PROCESS_ZONE = 'This reads the process zone, which goes stale on Hermes. Use lib/domain/time and name the zone.';
 const LOCAL_DATE_METHOD =
   '/^((get|set)(FullYear|Month|Date|Day|Hours|Minutes)|getTimezoneOffset|toLocale(Date|Time)String|to(Date|Time)String)$/';
@@ -66,7 +69,7 @@ module.exports = defineConfig([
       ],
     },
   },
-  { files: ['lib/device/notifications.ts'], rules: { 'no-restricted-imports': 'off' } },
+  { files: ['lib/device/alerts/notifications.ts'], rules: { 'no-restricted-imports': 'off' } },
   {
     files: ['lib/domain/**'],
     rules: {

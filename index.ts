@@ -4,7 +4,7 @@ import { phoneWidgets } from '@/components/widgets/phone-widgets';
 import { watchBrowserBack } from '@/components/ui/browser-back';
 import { startCalendarSync } from '@/lib/alerts/calendar-sync';
 import { startAlerts } from '@/lib/alerts/start';
-import { followReleases } from '@/lib/device/updates';
+import { followReleases } from '@/lib/device/lifecycle/updates';
 import { startOutsideTaps } from '@/lib/outside/start';
 import { runPhotoSync } from '@/lib/photos/sync';
 import { fetchScreensAhead } from '@/web/screens';

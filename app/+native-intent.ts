@@ -1,4 +1,4 @@
-import { tapLinks } from '@/lib/device/links';
+import { tapLinks } from '@/lib/device/outside/links';
 import { linkActionOf } from '@/lib/domain/outside/links';
 
 /** The router asks this about each link on a phone. A tap's link is no screen there, so the router is kept from following it. */

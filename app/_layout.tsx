@@ -9,7 +9,7 @@ import { Gate } from '@/components/shell/Gate';
 import { Trouble } from '@/components/shell/Trouble';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { forgetSharedFiles } from '@/lib/device/share-file';
+import { forgetSharedFiles } from '@/lib/device/files/share-file';
 import { runClock } from '@/lib/store/clock';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession } from '@/lib/sync/signed-in';

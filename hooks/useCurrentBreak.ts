@@ -3,7 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
-import { currentBreak, type RunningBreak } from '@/lib/domain/wear/overrun';
+import { currentBreak, type RunningBreak } from '@/lib/domain/alerts/overrun';
 import { useTracker } from '@/lib/store/state';
 
 import { useTreatment } from './useTreatment';

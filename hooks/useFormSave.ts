@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import type { Edit } from '@/lib/domain/records/context';
 
 import { trySave } from './save';

@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import type { Picture } from '@/lib/device/picture';
+import type { Picture } from '@/lib/device/images/picture';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import type { Keyring } from '@/lib/domain/photos/keys';
 import { isUploaded } from '@/lib/domain/photos/uploads';

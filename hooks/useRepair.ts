@@ -1,8 +1,8 @@
 // Every repair of the wear log is saved through here, so that each shows its days before and after and can be undone.
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
-import { type DayChange, dayChanges } from '@/lib/domain/wear/day-changes';
-import { undoable } from '@/lib/domain/wear/undo';
+import { type DayChange, dayChanges } from '@/lib/domain/wear/days/changes';
+import { undoable } from '@/lib/domain/records/undo';
 
 import { save } from './save';
 import { useDeviceZone, useNow } from './useClock';

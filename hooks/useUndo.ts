@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
 import type { Edit } from '@/lib/domain/records/context';
-import type { DayChange } from '@/lib/domain/wear/day-changes';
-import { undoable } from '@/lib/domain/wear/undo';
+import type { DayChange } from '@/lib/domain/wear/days/changes';
+import { undoable } from '@/lib/domain/records/undo';
 
 import { save } from './save';
 

@@ -1,6 +1,6 @@
 const { withEntitlementsPlist, withPlugins } = require('expo/config-plugins');
 
-/** As in lib/device/widget-name.ts. */
+/** As in lib/device/outside/widget-name.ts. */
 const NAME = 'WearWidget';
 const TITLE = 'In and Out';
 const DESCRIPTION = 'Today’s wear, and one button for your next tap.';

@@ -7,7 +7,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
-import { linkSharing } from '@/lib/device/share-link';
+import { linkSharing } from '@/lib/device/files/share-link';
 import { fetchInvite } from '@/lib/sync/account';
 
 const LOOPBACK = /\/\/(localhost|127\.0\.0\.1|\[::1])[:/]/;

@@ -1,6 +1,6 @@
 import { confirm, type Question } from '@/components/ui/confirm';
 import { recordsDocument } from '@/lib/backup/document';
-import { shareFile } from '@/lib/device/share-file';
+import { shareFile } from '@/lib/device/files/share-file';
 import { chewieTimer } from '@/lib/domain/chewies/timer';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { countPhotosNotUploaded, flushPhotoUploads } from '@/lib/photos/sync';

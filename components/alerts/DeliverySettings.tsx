@@ -6,7 +6,7 @@ import { save } from '@/hooks/save';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { askForAlerts, useAlertReach } from '@/lib/alerts/reach';
-import { notifications } from '@/lib/device/notifications';
+import { notifications } from '@/lib/device/alerts/notifications';
 import { sendTestAlert, TEST_ALERT_DELAY_SECONDS } from '@/lib/domain/alerts/test-alert';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 

@@ -17,7 +17,7 @@ import { breakLimitChoices } from '@/lib/domain/alerts/break-limits';
 import { countdownOf, looksForgotten, OVER_LIMIT } from '@/lib/domain/alerts/countdown';
 import { formatBriefDuration, formatStopwatch, formatTime } from '@/lib/domain/time/format';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import type { RunningBreak } from '@/lib/domain/wear/overrun';
+import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import type { WearView } from '@/lib/domain/wear/view';
 import { useTracker } from '@/lib/store/state';
 

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Banner, type BannerProps } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
 import { askForAlerts } from '@/lib/alerts/reach';
-import { notifications } from '@/lib/device/notifications';
-import type { SystemSetting } from '@/lib/device/notifications-types';
+import { notifications } from '@/lib/device/alerts/notifications';
+import type { SystemSetting } from '@/lib/device/alerts/notifications-types';
 import type { ReachProblem } from '@/lib/domain/alerts/reach';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { tapLinks } from '@/lib/device/links';
+import { tapLinks } from '@/lib/device/outside/links';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import { space } from '@/theme/tokens';
 

@@ -4,8 +4,8 @@ import Toast from 'react-native-toast-message';
 import { save } from '@/hooks/save';
 import { useNow } from '@/hooks/useClock';
 import { useLocalValue } from '@/hooks/useRecords';
-import { haptic } from '@/lib/device/haptics';
-import { isInForeground } from '@/lib/device/lifecycle';
+import { haptic } from '@/lib/device/alerts/haptics';
+import { isInForeground } from '@/lib/device/lifecycle/lifecycle';
 import { chewieTimer, chewieTimerEnd, finishChewieTimer } from '@/lib/domain/chewies/timer';
 import type { Instant } from '@/lib/domain/time/units';
 

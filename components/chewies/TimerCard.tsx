@@ -10,7 +10,7 @@ import { useTickingNow } from '@/hooks/useClock';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useLocalValue } from '@/hooks/useRecords';
 import { askForAlerts } from '@/lib/alerts/reach';
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import { askedForAlerts, type ReachProblem } from '@/lib/domain/alerts/reach';
 import {
   type ChewieTimer,

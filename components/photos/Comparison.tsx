@@ -9,7 +9,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
-import { jpegOfView } from '@/lib/device/picture-of-view';
+import { jpegOfView } from '@/lib/device/images/picture-of-view';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Size } from '@/lib/domain/photos/size';
 import { daysBetween } from '@/lib/domain/time/dates';

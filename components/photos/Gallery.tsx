@@ -9,7 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { useConventions } from '@/hooks/useClock';
 import { useIsInView } from '@/hooks/useIsInView';
 import { useTable } from '@/hooks/useRecords';
-import { hideFromRecentApps } from '@/lib/device/screen-privacy';
+import { hideFromRecentApps } from '@/lib/device/images/screen-privacy';
 import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
 import { inTreatmentOrder } from '@/lib/domain/photos/gallery';
 import type { Treatment } from '@/lib/domain/treatment/treatment';

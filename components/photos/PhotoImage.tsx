@@ -5,7 +5,7 @@ import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
-import { useAddressOf } from '@/lib/device/picture';
+import { useAddressOf } from '@/lib/device/images/picture';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { CROP_FROM_TOP_PERCENT } from '@/lib/domain/photos/size';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';

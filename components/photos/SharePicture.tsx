@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
 import { useMutation } from '@/hooks/useServerCall';
-import { shareFile } from '@/lib/device/share-file';
+import { shareFile } from '@/lib/device/files/share-file';
 
 import { reportFailure } from './report-failure';
 

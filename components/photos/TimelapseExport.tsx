@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useMutation } from '@/hooks/useServerCall';
-import { shareFile } from '@/lib/device/share-file';
+import { shareFile } from '@/lib/device/files/share-file';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { countOf } from '@/lib/domain/wording';
 import { type ExportProgress, exportTimelapse } from '@/lib/photos/timelapse';

@@ -5,7 +5,7 @@ import { ListRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
 import { useTable, useUserId } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
-import { shareFile } from '@/lib/device/share-file';
+import { shareFile } from '@/lib/device/files/share-file';
 import { calendarFile, type FiledEvents } from '@/lib/domain/plan/calendar-file';
 import { type ChangeEvent, changeEvents } from '@/lib/domain/plan/change-events';
 import { changeProfile } from '@/lib/domain/records/settings';

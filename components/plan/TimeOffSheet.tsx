@@ -15,7 +15,7 @@ import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits
 import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
 import { keepPause } from '@/lib/domain/treatment/pause-question';
 import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
-import { inTurn } from '@/lib/domain/wear/with-changes';
+import { inTurn } from '@/lib/domain/records/with-changes';
 
 import { useUndoableSave } from './useUndoableSave';
 

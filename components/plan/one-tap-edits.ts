@@ -1,5 +1,5 @@
 import { saveUndoable } from '@/hooks/useUndo';
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { endPause } from '@/lib/domain/treatment/counting-edits';
 import { markStarted } from '@/lib/domain/treatment/marks';

@@ -1,7 +1,7 @@
 import { type FormSave, useFormSave } from '@/hooks/useFormSave';
 import { offerUndo } from '@/hooks/useUndo';
 import type { Edit } from '@/lib/domain/records/context';
-import { undoable } from '@/lib/domain/wear/undo';
+import { undoable } from '@/lib/domain/records/undo';
 
 interface UndoableSave extends Omit<FormSave, 'save'> {
   save(change: Edit, message: string): Promise<void>;

@@ -8,7 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import { radius, size, space, themedStyles, useTheme } from '@/theme';
 
 export const TABS: { route: string; label: string; icon: IconName }[] = [

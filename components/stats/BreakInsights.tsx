@@ -6,17 +6,17 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Divider } from '@/components/ui/Layout';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
-import { breakHabits } from '@/lib/domain/stats/breaks';
+import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import {
   breaksPerDay,
   closingTheGapLine,
   habitsBasis,
   outByPartChart,
   outByWeekdayChart,
-} from '@/lib/domain/stats/break-wording';
+} from '@/lib/domain/stats/breaks/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { treatmentOn } from '@/lib/domain/treatment/day';
-import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
+import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { OutTimeBars } from './OutTimeBars';

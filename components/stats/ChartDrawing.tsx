@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import Svg, { Circle, G } from 'react-native-svg';
 
 import { useConventions } from '@/hooks/useClock';
-import { axisLabels } from '@/lib/domain/stats/axis';
-import { layOutBand } from '@/lib/domain/stats/band';
-import { layOutChart } from '@/lib/domain/stats/chart-layout';
+import { axisLabels } from '@/lib/domain/stats/chart/axis';
+import { layOutBand } from '@/lib/domain/stats/chart/band';
+import { layOutChart } from '@/lib/domain/stats/chart/layout';
 import {
   barCaptions,
   barPath,
@@ -14,8 +14,8 @@ import {
   lookOf,
   stripesPath,
   ticksPath,
-} from '@/lib/domain/stats/chart-shapes';
-import type { PreparedPage } from '@/lib/domain/stats/pages';
+} from '@/lib/domain/stats/chart/shapes';
+import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { fonts, typography, useTheme } from '@/theme';
 
 import { chartFrame } from './chart-frame';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { ROLLING_DAYS } from '@/lib/domain/stats/bars';
-import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart-shapes';
-import type { PreparedPage } from '@/lib/domain/stats/pages';
-import { drawnMs } from '@/lib/domain/stats/scale';
+import { ROLLING_DAYS } from '@/lib/domain/stats/periods/bars';
+import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart/shapes';
+import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
+import { drawnMs } from '@/lib/domain/stats/chart/scale';
 import { unitOf } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { useTheme } from '@/theme';

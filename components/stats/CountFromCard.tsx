@@ -5,10 +5,10 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { useConventions } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
-import { divisorOf } from '@/lib/domain/stats/basis';
+import { divisorOf } from '@/lib/domain/stats/figures/basis';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { setCountFrom } from '@/lib/domain/treatment/counting-edits';
-import { type Average, trailingAverage } from '@/lib/domain/wear/averages';
+import { type Average, trailingAverage } from '@/lib/domain/wear/days/averages';
 import { buildWearView, type WearView } from '@/lib/domain/wear/view';
 
 import { Sentence } from './Sentence';

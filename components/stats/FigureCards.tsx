@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { coverageLine, divisorOf, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
+import { coverageLine, divisorOf, goalMetLine, loggedCount } from '@/lib/domain/stats/figures/basis';
 import {
   averageChangeMs,
   type Comparison,
@@ -13,7 +13,7 @@ import {
   countedRange,
   hitRate,
   hitRateChange,
-} from '@/lib/domain/stats/comparison';
+} from '@/lib/domain/stats/figures/comparison';
 import { formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';

@@ -4,12 +4,12 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
-import { doubtLine } from '@/lib/domain/stats/basis';
-import { countedRange } from '@/lib/domain/stats/comparison';
-import { streaksOf } from '@/lib/domain/stats/streaks';
+import { doubtLine } from '@/lib/domain/stats/figures/basis';
+import { countedRange } from '@/lib/domain/stats/figures/comparison';
+import { streaksOf } from '@/lib/domain/stats/figures/streaks';
 import { dotted, formatRange, streakLength } from '@/lib/domain/stats/wording';
-import { isOfFinishedSeries } from '@/lib/domain/wear/averages';
-import type { DayTotal } from '@/lib/domain/wear/totals';
+import { isOfFinishedSeries } from '@/lib/domain/wear/days/averages';
+import type { DayTotal } from '@/lib/domain/wear/days/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { AlignerAverages } from './AlignerAverages';

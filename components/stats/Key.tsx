@@ -4,7 +4,7 @@ import Svg, { type PathProps } from 'react-native-svg';
 
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { roundedBox } from '@/lib/domain/stats/chart-shapes';
+import { roundedBox } from '@/lib/domain/stats/chart/shapes';
 import { space } from '@/theme';
 
 import { Shape } from './Shape';

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import type { OutChart } from '@/lib/domain/stats/break-wording';
+import type { OutChart } from '@/lib/domain/stats/breaks/wording';
 import { space, themedStyles } from '@/theme';
 
 import { LARGEST_CHART_TEXT } from './chart-look';

@@ -15,19 +15,19 @@ import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
 import { useLocalValue, useTable } from '@/hooks/useRecords';
-import { shareFile } from '@/lib/device/share-file';
-import { sharePage } from '@/lib/device/share-page';
-import type { DateRange } from '@/lib/domain/stats/periods';
+import { shareFile } from '@/lib/device/files/share-file';
+import { sharePage } from '@/lib/device/files/share-page';
+import type { DateRange } from '@/lib/domain/stats/periods/periods';
 import {
   NAME_ON_REPORT,
   reportFileName,
   reportFormSchema,
   reportPresets,
   type ReportSource,
-} from '@/lib/domain/stats/report';
-import { reportCsv } from '@/lib/domain/stats/report-csv';
-import { reportPage } from '@/lib/domain/stats/report-page';
-import { countedDays } from '@/lib/domain/wear/averages';
+} from '@/lib/domain/stats/report/report';
+import { reportCsv } from '@/lib/domain/stats/report/csv';
+import { reportPage } from '@/lib/domain/stats/report/page';
+import { countedDays } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
 

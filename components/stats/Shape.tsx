@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Path, type PathProps, Text } from 'react-native-svg';
 
-import type { Caption } from '@/lib/domain/stats/chart-layout';
+import type { Caption } from '@/lib/domain/stats/chart/layout';
 
 /** A path that is left out when there is nothing to draw. */
 export function Shape({ d, paint }: { d: string; paint: PathProps }): ReactNode {

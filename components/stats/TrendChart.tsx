@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { Animated, Platform, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
-import { haptic } from '@/lib/device/haptics';
-import type { Bar } from '@/lib/domain/stats/bars';
-import type { PreparedPage } from '@/lib/domain/stats/pages';
-import { drawnMs } from '@/lib/domain/stats/scale';
+import { haptic } from '@/lib/device/alerts/haptics';
+import type { Bar } from '@/lib/domain/stats/periods/bars';
+import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
+import { drawnMs } from '@/lib/domain/stats/chart/scale';
 import { formatDuration } from '@/lib/domain/time/format';
 import { radius, space, themedStyles } from '@/theme';
 

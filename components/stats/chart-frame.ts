@@ -1,4 +1,4 @@
-import type { Plot } from '@/lib/domain/stats/chart-layout';
+import type { Plot } from '@/lib/domain/stats/chart/layout';
 import { space } from '@/theme';
 
 export interface ChartFrame {

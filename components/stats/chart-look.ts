@@ -1,7 +1,7 @@
 import type { ViewStyle } from 'react-native';
 import type { PathProps } from 'react-native-svg';
 
-import type { BarLook } from '@/lib/domain/stats/chart-shapes';
+import type { BarLook } from '@/lib/domain/stats/chart/shapes';
 import type { ColorName, Colors } from '@/theme/tokens';
 
 /** Solid, pale, dashed or empty, so that no two differ by colour alone. */

@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useRecordStore } from '@/hooks/usePhotos';
 import { type OpenedFile, openFile } from '@/lib/backup/open-file';
-import type { PickedFile } from '@/lib/device/pick-file';
+import type { PickedFile } from '@/lib/device/files/pick-file';
 
 import { useImportStep } from './useImportStep';
 import { useLongWork } from './useLongWork';

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
-import { type PickedFile, pickFile } from '@/lib/device/pick-file';
+import { type PickedFile, pickFile } from '@/lib/device/files/pick-file';
 
 import { FileSheet } from './FileSheet';
 

@@ -14,7 +14,7 @@ import type { Reading } from '@/lib/domain/import/reading';
 import { readRows, type SheetRows } from '@/lib/domain/import/rows';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { undoable } from '@/lib/domain/wear/undo';
+import { undoable } from '@/lib/domain/records/undo';
 import { countOf } from '@/lib/domain/wording';
 
 import { ColumnFields, ReadingQuestions } from './ReadingFields';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { FieldFrame } from './FieldFrame';

@@ -1,7 +1,7 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { Card } from './Card';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useRepairForm } from '@/hooks/useRepair';
-import type { WearDay } from '@/lib/domain/wear/day';
+import type { WearDay } from '@/lib/domain/wear/days/day';
 import { addBreak } from '@/lib/domain/wear/edits';
 import type { Session } from '@/lib/domain/wear/history';
 import { suggestedBreak } from '@/lib/domain/wear/suggestions';

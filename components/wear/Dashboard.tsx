@@ -7,7 +7,7 @@ import { useConventions } from '@/hooks/useClock';
 import { formatDate, formatZone } from '@/lib/domain/time/format';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';
-import { type Outlook, outlookOf, reachLine } from '@/lib/domain/wear/outlook';
+import { type Outlook, outlookOf, reachLine } from '@/lib/domain/wear/days/outlook';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { GoalRing } from './GoalRing';

@@ -6,7 +6,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { formatDate } from '@/lib/domain/time/format';
-import { beforeAndAfter, type DayChange } from '@/lib/domain/wear/day-changes';
+import { beforeAndAfter, type DayChange } from '@/lib/domain/wear/days/changes';
 import type { ColorName } from '@/theme';
 
 const FIRST_DAYS = 7;

@@ -8,7 +8,7 @@ import type { LocalDate } from '@/lib/domain/time/dates';
 import { DAY } from '@/lib/domain/time/units';
 import { dayBounds } from '@/lib/domain/time/zones';
 import { treatmentOn } from '@/lib/domain/treatment/day';
-import { describeDay, lastLogDate } from '@/lib/domain/wear/day';
+import { describeDay, lastLogDate } from '@/lib/domain/wear/days/day';
 import { missedOn } from '@/lib/domain/wear/fill';
 import { forgottenBetween } from '@/lib/domain/wear/forgotten';
 import type { Session } from '@/lib/domain/wear/history';

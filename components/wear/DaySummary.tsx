@@ -7,8 +7,8 @@ import { Text } from '@/components/ui/Text';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { NOT_COUNTED_LABELS } from '@/lib/domain/treatment/wording';
-import type { WearDay } from '@/lib/domain/wear/day';
-import { percentOfGoal } from '@/lib/domain/wear/goal';
+import type { WearDay } from '@/lib/domain/wear/days/day';
+import { percentOfGoal } from '@/lib/domain/wear/days/goal';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
 
 import { DayTimeline } from './DayTimeline';

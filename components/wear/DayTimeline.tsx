@@ -4,7 +4,7 @@ import { type DimensionValue, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { Span } from '@/lib/domain/time/spans';
-import { hourMarks, type WearDay } from '@/lib/domain/wear/day';
+import { hourMarks, type WearDay } from '@/lib/domain/wear/days/day';
 import { hourLabel, spokenTimeline } from '@/lib/domain/wear/labels';
 import { space, themedStyles, typography } from '@/theme';
 

@@ -18,7 +18,7 @@ import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-
 import { MINUTE } from '@/lib/domain/time/units';
 import { dayBounds, instantAt } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
-import type { WearDay } from '@/lib/domain/wear/day';
+import type { WearDay } from '@/lib/domain/wear/days/day';
 import { fillWear } from '@/lib/domain/wear/fill';
 import { PLAIN_BREAK } from '@/lib/domain/wear/habits';
 import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/suggestions';

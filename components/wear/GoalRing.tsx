@@ -4,8 +4,8 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { Text } from '@/components/ui/Text';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
-import { percentOfGoal } from '@/lib/domain/wear/goal';
-import type { DayTotal } from '@/lib/domain/wear/totals';
+import { percentOfGoal } from '@/lib/domain/wear/days/goal';
+import type { DayTotal } from '@/lib/domain/wear/days/totals';
 import { useTheme } from '@/theme';
 
 const MAX_TEXT_SCALE = 1.3;

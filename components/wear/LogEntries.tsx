@@ -14,7 +14,7 @@ import { saveRepair } from '@/hooks/useRepair';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { clockLength, formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { isEstimated } from '@/lib/domain/wear/certainty';
-import type { DayBreak, DaySession, WearDay } from '@/lib/domain/wear/day';
+import type { DayBreak, DaySession, WearDay } from '@/lib/domain/wear/days/day';
 import { closeBreak, mergeSessions } from '@/lib/domain/wear/edits';
 import { isOverLimit } from '@/lib/domain/wear/gaps';
 import type { Session } from '@/lib/domain/wear/history';

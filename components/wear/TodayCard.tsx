@@ -6,7 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
-import { type Outlook, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
+import { type Outlook, reachLine, spareTimeLine } from '@/lib/domain/wear/days/outlook';
 
 import { DayTimeline } from './DayTimeline';
 

@@ -5,7 +5,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { offerUndo } from '@/hooks/useUndo';
-import { haptic } from '@/lib/device/haptics';
+import { haptic } from '@/lib/device/alerts/haptics';
 import type { WearState } from '@/lib/domain/wear/history';
 import { tapSide } from '@/lib/domain/wear/taps';
 import { radius, space, themedStyles } from '@/theme';

@@ -8,13 +8,13 @@ import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { type Bar, barsIn, isBlank } from '@/lib/domain/stats/bars';
-import { doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/basis';
+import { type Bar, barsIn, isBlank } from '@/lib/domain/stats/periods/bars';
+import { doubtLine, goalMetLine, loggedCount } from '@/lib/domain/stats/figures/basis';
 import { spokenBar, unitOf } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
-import { type Average, lastCompleteDate, trailingAverage } from '@/lib/domain/wear/averages';
-import { percentOfGoal } from '@/lib/domain/wear/goal';
+import { type Average, lastCompleteDate, trailingAverage } from '@/lib/domain/wear/days/averages';
+import { percentOfGoal } from '@/lib/domain/wear/days/goal';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, themedStyles } from '@/theme';
 

@@ -12,7 +12,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
-import { CAN_CHOOSE_SERVER } from '@/lib/device/server-address';
+import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
 import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account';
 import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';

@@ -4,7 +4,7 @@
 import type { JSX } from 'react';
 import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
-import type { WidgetSize } from '@/lib/device/android-widget';
+import type { WidgetSize } from '@/lib/device/outside/android-widget';
 import type { Glance, WornSoFar } from '@/lib/domain/outside/glance';
 import { radius, size, space } from '@/theme/tokens';
 

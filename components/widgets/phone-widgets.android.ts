@@ -1,7 +1,7 @@
 import { createElement } from 'react';
 
 import { wakeAppAt } from '@/lib/alerts/scheduler';
-import { drawAndroidWidgets, listenToAndroidWidgets } from '@/lib/device/android-widget';
+import { drawAndroidWidgets, listenToAndroidWidgets } from '@/lib/device/outside/android-widget';
 import { glanceOf } from '@/lib/domain/outside/glance';
 import type { PhoneWidgets } from '@/lib/outside/widgets';
 

@@ -1,4 +1,4 @@
-import { iosLiveActivity, iosWidget } from '@/lib/device/ios-widgets';
+import { iosLiveActivity, iosWidget } from '@/lib/device/outside/ios-widgets';
 import { breakGlanceOf, glanceTimeline } from '@/lib/domain/outside/glance';
 import type { PhoneWidgets } from '@/lib/outside/widgets';
 

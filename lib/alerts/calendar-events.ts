@@ -7,7 +7,7 @@ import {
   eventsBetween,
   type SavedEvent,
   updateEvent,
-} from '@/lib/device/calendar';
+} from '@/lib/device/alerts/calendar';
 import { CALENDAR_NAME, type ChangeEvent } from '@/lib/domain/plan/change-events';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import type { Zone } from '@/lib/domain/time/zones';

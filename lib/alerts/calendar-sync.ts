@@ -1,8 +1,8 @@
 import { create } from 'zustand';
 
-import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/calendar';
-import { keyValue } from '@/lib/device/key-value';
-import { onForeground } from '@/lib/device/lifecycle';
+import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/alerts/calendar';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { changeEvents } from '@/lib/domain/plan/change-events';
 import { reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';

@@ -1,5 +1,5 @@
 /** Hands the wanted alerts to the system, takes back the rest, and shows any that the system is late with. */
-import { notifications } from '@/lib/device/notifications';
+import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
 import type { Instant } from '@/lib/domain/time/units';

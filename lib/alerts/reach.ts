@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { notifications } from '@/lib/device/notifications';
+import { notifications } from '@/lib/device/alerts/notifications';
 import { type AlertReach, askedForAlerts } from '@/lib/domain/alerts/reach';
 import { perform } from '@/lib/store/state';
 

@@ -1,7 +1,7 @@
 /** Decides when the device's notifications are brought up to date, one turn at a time. */
-import { onForeground } from '@/lib/device/lifecycle';
-import { readZone } from '@/lib/device/locale';
-import { notifications } from '@/lib/device/notifications';
+import { onForeground } from '@/lib/device/lifecycle/lifecycle';
+import { readZone } from '@/lib/device/region/locale';
+import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { serialQueue } from '@/lib/domain/serial-queue';

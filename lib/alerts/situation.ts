@@ -1,4 +1,4 @@
-import { readZone } from '@/lib/device/locale';
+import { readZone } from '@/lib/device/region/locale';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import { useTracker } from '@/lib/store/state';
 

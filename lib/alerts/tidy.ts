@@ -1,4 +1,4 @@
-import { forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
+import { forgetFinishedAlerts } from '@/lib/domain/alerts/overrun';
 import type { RecordStore } from '@/lib/store/record-store';
 import { useTracker } from '@/lib/store/state';
 

@@ -1,5 +1,5 @@
-import { photoFiles } from '@/lib/device/photo-files';
-import { startSharedFile } from '@/lib/device/share-file';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { startSharedFile } from '@/lib/device/files/share-file';
 import { startArchive } from '@/lib/domain/backup/archive';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import type { LocalDate } from '@/lib/domain/time/dates';

@@ -1,4 +1,4 @@
-import type { PickedFile } from '@/lib/device/pick-file';
+import type { PickedFile } from '@/lib/device/files/pick-file';
 import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '@/lib/domain/backup/archive';
 import { readDocument } from '@/lib/domain/backup/document';
 import { guessReading, type Reading } from '@/lib/domain/import/reading';

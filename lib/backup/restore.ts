@@ -1,4 +1,4 @@
-import { photoFiles } from '@/lib/device/photo-files';
+import { photoFiles } from '@/lib/device/storage/photo-files';
 import type { Backup } from '@/lib/domain/backup/archive';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { adoptRecords, type PlanToKeep } from '@/lib/store/adopt';

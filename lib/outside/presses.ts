@@ -1,12 +1,12 @@
 /** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
-import { onForeground } from '@/lib/device/lifecycle';
+import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { type Press, pressEdit, sideOf } from '@/lib/domain/outside/press';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Side } from '@/lib/domain/records/wear';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { wearState } from '@/lib/domain/wear/history';
-import { undoable } from '@/lib/domain/wear/undo';
+import { undoable } from '@/lib/domain/records/undo';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 

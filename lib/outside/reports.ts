@@ -1,8 +1,8 @@
 /** Tells the wearer what became of a press: on screen if the app is showing, and else by a notification if it failed. */
 import { create } from 'zustand';
 
-import { readZone } from '@/lib/device/locale';
-import { notifications } from '@/lib/device/notifications';
+import { readZone } from '@/lib/device/region/locale';
+import { notifications } from '@/lib/device/alerts/notifications';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import type { Press } from '@/lib/domain/outside/press';
 import type { Edit } from '@/lib/domain/records/context';

@@ -1,12 +1,12 @@
 /** Listens to everything that can tap In or Out from outside the app: notifications, links, icon shortcuts and widgets. */
 import { settleAlerts } from '@/lib/alerts/scheduler';
 import { useTappedRoute } from '@/lib/alerts/tapped';
-import { onIconShortcut } from '@/lib/device/icon-shortcuts';
-import { isInForeground } from '@/lib/device/lifecycle';
-import { tapLinks } from '@/lib/device/links';
-import type { FollowedLink } from '@/lib/device/links-types';
-import { notifications } from '@/lib/device/notifications';
-import type { AlertEvent } from '@/lib/device/notifications-types';
+import { onIconShortcut } from '@/lib/device/outside/icon-shortcuts';
+import { isInForeground } from '@/lib/device/lifecycle/lifecycle';
+import { tapLinks } from '@/lib/device/outside/links';
+import type { FollowedLink } from '@/lib/device/outside/links-types';
+import { notifications } from '@/lib/device/alerts/notifications';
+import type { AlertEvent } from '@/lib/device/alerts/notifications-types';
 import type { Press } from '@/lib/domain/outside/press';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';

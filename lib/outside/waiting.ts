@@ -1,5 +1,5 @@
 /** Presses that could not be saved yet, as there is no plan or storage has failed. They outlast the process. */
-import { spareSlot } from '@/lib/device/spare-slot';
+import { spareSlot } from '@/lib/device/storage/spare-slot';
 import type { Press } from '@/lib/domain/outside/press';
 
 /** A phone's keystore takes 2 KB, which is about twenty presses. */

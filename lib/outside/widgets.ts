@@ -1,6 +1,6 @@
 /** Keeps the phone's widgets in step with the store. */
 import { situationNow } from '@/lib/alerts/situation';
-import { onForeground } from '@/lib/device/lifecycle';
+import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import type { Press } from '@/lib/domain/outside/press';
 import { serialQueue } from '@/lib/domain/serial-queue';

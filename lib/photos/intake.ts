@@ -1,10 +1,10 @@
 // Takes photos from the camera or the library into the encrypted store, each as soon as it has been read.
 import { create } from 'zustand';
 
-import { isInForeground, onForeground } from '@/lib/device/lifecycle';
-import { photoFiles } from '@/lib/device/photo-files';
-import { chooseImages, imagesLeftBehind, imagesNeverDelivered } from '@/lib/device/picked-image';
-import type { ChosenImage, PhotoSource, PickedPhoto } from '@/lib/device/picked-image-types';
+import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { chooseImages, imagesLeftBehind, imagesNeverDelivered } from '@/lib/device/images/picked-image';
+import type { ChosenImage, PhotoSource, PickedPhoto } from '@/lib/device/images/picked-image-types';
 import { MAX_IMPORT } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
 import { serialQueue } from '@/lib/domain/serial-queue';

@@ -1,8 +1,8 @@
 // Keeps photo keys in the keystore, and wraps and unwraps them with the recovery passphrase.
-import { argon2id } from '@/lib/device/argon2';
-import { randomBytes, seal, unseal } from '@/lib/device/cipher';
-import { newId } from '@/lib/device/random';
-import { secrets } from '@/lib/device/secrets';
+import { argon2id } from '@/lib/device/crypto/argon2';
+import { randomBytes, seal, unseal } from '@/lib/device/crypto/cipher';
+import { newId } from '@/lib/device/crypto/random';
+import { secrets } from '@/lib/device/storage/secrets';
 import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
 import {
   type Keyring,

@@ -1,6 +1,6 @@
 // Decides when photos are uploaded: after each change to them, on reconnecting, and after a growing wait if one fails.
-import { onForeground } from '@/lib/device/lifecycle';
-import { onReconnect } from '@/lib/device/network';
+import { onForeground } from '@/lib/device/lifecycle/lifecycle';
+import { onReconnect } from '@/lib/device/network/network';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';

@@ -1,5 +1,5 @@
-import { transportFor } from '@/lib/device/large-body';
-import { newId } from '@/lib/device/random';
+import { transportFor } from '@/lib/device/network/large-body';
+import { newId } from '@/lib/device/crypto/random';
 import { joinBytes, totalLength } from '@/lib/domain/photos/bytes';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Keyring } from '@/lib/domain/photos/keys';

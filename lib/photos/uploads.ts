@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-import { photoFiles } from '@/lib/device/photo-files';
+import { photoFiles } from '@/lib/device/storage/photo-files';
 import { notUploaded, uploadedIn } from '@/lib/domain/photos/uploads';
 import type { UploadState } from '@/lib/domain/records/photos';
 import type { RecordStore } from '@/lib/store/record-store';

@@ -1,9 +1,9 @@
 // Encrypts photos into this device's files, and decrypts them from there or from the server.
-import { type Sealed, seal, unseal } from '@/lib/device/cipher';
-import { photoFiles } from '@/lib/device/photo-files';
-import type { PickedPhoto } from '@/lib/device/picked-image-types';
-import { type Picture, unsealPicture } from '@/lib/device/picture';
-import { newId } from '@/lib/device/random';
+import { type Sealed, seal, unseal } from '@/lib/device/crypto/cipher';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import type { PickedPhoto } from '@/lib/device/images/picked-image-types';
+import { type Picture, unsealPicture } from '@/lib/device/images/picture';
+import { newId } from '@/lib/device/crypto/random';
 import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
 import { addPhoto } from '@/lib/domain/photos/edits';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';

@@ -1,8 +1,8 @@
-import { onForeground } from '@/lib/device/lifecycle';
-import { readConventions, readZone } from '@/lib/device/locale';
+import { onForeground } from '@/lib/device/lifecycle/lifecycle';
+import { readConventions, readZone } from '@/lib/device/region/locale';
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
-import { runningDate } from '@/lib/domain/wear/day';
-import { dayTotalOn } from '@/lib/domain/wear/totals';
+import { runningDate } from '@/lib/domain/wear/days/day';
+import { dayTotalOn } from '@/lib/domain/wear/days/totals';
 import { wearViewOf } from '@/lib/domain/wear/view';
 
 import { useTracker } from './state';

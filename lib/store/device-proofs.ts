@@ -2,7 +2,7 @@
  * A proof shows its server that this device has been signed in to an unconfirmed account, so that a first code keeps
  * that account. It names nobody and opens nothing without the code, so it may outlast a sign-out.
  */
-import { secrets } from '@/lib/device/secrets';
+import { secrets } from '@/lib/device/storage/secrets';
 import { MAX_DEVICE_PROOFS } from '@/lib/domain/account';
 
 import { SECRET_NAMES } from './keys';

@@ -2,9 +2,9 @@
  * Moves all that other owners have on this device to an account: records, photo keys and photos. The saved account
  * lists them until they are gone, and every step can be repeated, so the next start finishes a move that was cut short.
  */
-import { keyValue } from '@/lib/device/key-value';
-import { photoFiles } from '@/lib/device/photo-files';
-import { secrets } from '@/lib/device/secrets';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { secrets } from '@/lib/device/storage/secrets';
 import type { AccountUser } from '@/lib/domain/account';
 
 import { adoptRecords, belongingsIn } from './adopt';

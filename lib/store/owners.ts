@@ -1,8 +1,8 @@
 /** What the device keeps about the owners of its records: whose are open, and where each account lives. */
-import { keyValue } from '@/lib/device/key-value';
-import { readZone } from '@/lib/device/locale';
-import { newId } from '@/lib/device/random';
-import { SUGGESTED_SERVER } from '@/lib/device/server-address';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { readZone } from '@/lib/device/region/locale';
+import { newId } from '@/lib/device/crypto/random';
+import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
 import type { AccountUser } from '@/lib/domain/account';
 
 import type { PlanToKeep } from './adopt';

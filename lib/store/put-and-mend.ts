@@ -1,7 +1,7 @@
 import type { WearEvent, WearSession } from '@/lib/domain/records/wear';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
 import { mendSessions } from '@/lib/domain/wear/mend';
-import { currentBreak, settleOverrun } from '@/lib/domain/wear/overrun';
+import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 
 import type { Draft } from './draft';
 import { isShown, type StoredRecord } from './stored-record';

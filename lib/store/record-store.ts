@@ -1,10 +1,10 @@
-import type { KeyValueStore } from '@/lib/device/key-value-types';
+import type { KeyValueStore } from '@/lib/device/storage/key-value-types';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
-import { currentBreak, settleOverrun } from '@/lib/domain/wear/overrun';
+import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 
 import { Draft } from './draft';
 import type { SyncState } from './header';

@@ -1,7 +1,7 @@
-import { keyValue } from '@/lib/device/key-value';
-import { photoFiles } from '@/lib/device/photo-files';
-import { secrets } from '@/lib/device/secrets';
-import { forgetSharedFiles } from '@/lib/device/share-file';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { secrets } from '@/lib/device/storage/secrets';
+import { forgetSharedFiles } from '@/lib/device/files/share-file';
 
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { keyValue } from '@/lib/device/key-value';
+import { keyValue } from '@/lib/device/storage/key-value';
 import { SERVER_PRODUCT, serverName } from '@/lib/domain/account';
 import { Refusal } from '@/lib/domain/records/context';
 import { originsFor } from '@/lib/domain/server-address';

@@ -1,7 +1,7 @@
 /** Shows one owner's store in the app's state and, if they have an account, keeps it in sync. */
-import { isInForeground, onForeground } from '@/lib/device/lifecycle';
-import { readZone } from '@/lib/device/locale';
-import { onReconnect } from '@/lib/device/network';
+import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
+import { readZone } from '@/lib/device/region/locale';
+import { onReconnect } from '@/lib/device/network/network';
 import type { AccountUser } from '@/lib/domain/account';
 import type { RecordStore } from '@/lib/store/record-store';
 import { useTracker } from '@/lib/store/state';

@@ -3,9 +3,9 @@
  * It first fetches the account, to learn whether that has a plan too. Nothing has moved until then, so it can be given
  * up. One write then opens the account and lists what is to move in.
  */
-import { keyValue } from '@/lib/device/key-value';
-import { photoFiles } from '@/lib/device/photo-files';
-import { secrets } from '@/lib/device/secrets';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { secrets } from '@/lib/device/storage/secrets';
 import type { AccountUser } from '@/lib/domain/account';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';

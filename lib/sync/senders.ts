@@ -1,4 +1,4 @@
-import { refuseExposed } from '@/lib/device/server-address';
+import { refuseExposed } from '@/lib/device/network/server-address';
 import { BUILT_IN_SERVER } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 

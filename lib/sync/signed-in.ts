@@ -2,10 +2,10 @@
  * Storage says whose records are open: an account's, those of a wearer without one, or nobody's. Each function here
  * changes storage and then follows it, one at a time, so a restart or another tab arrives at the same state.
  */
-import { askToKeepStorage } from '@/lib/device/keep-storage';
-import { keyValue } from '@/lib/device/key-value';
-import { newId } from '@/lib/device/random';
-import { secrets } from '@/lib/device/secrets';
+import { askToKeepStorage } from '@/lib/device/storage/keep-storage';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { newId } from '@/lib/device/crypto/random';
+import { secrets } from '@/lib/device/storage/secrets';
 import type { AccountUser, SignInReply } from '@/lib/domain/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';

@@ -8,12 +8,12 @@ import { addDays } from '@/lib/domain/time/dates';
 import { clockLength, formatDuration } from '@/lib/domain/time/format';
 import { HOUR, MINUTE, toIso, wholeMinutes } from '@/lib/domain/time/units';
 import { goalMinOn, withGoal } from '@/lib/domain/treatment/goals';
-import { trailingAverage } from '@/lib/domain/wear/averages';
-import { describeDay, hourMarks, lastLogDate, runningDate } from '@/lib/domain/wear/day';
-import { percentOfGoal } from '@/lib/domain/wear/goal';
+import { trailingAverage } from '@/lib/domain/wear/days/averages';
+import { describeDay, hourMarks, lastLogDate, runningDate } from '@/lib/domain/wear/days/day';
+import { percentOfGoal } from '@/lib/domain/wear/days/goal';
 import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
 import { oddLengthNote } from '@/lib/domain/wear/labels';
-import { dayTotals } from '@/lib/domain/wear/totals';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import countedCases from '../fixtures/counted-days.json';
 import cases from '../fixtures/wear.json';

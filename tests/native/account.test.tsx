@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
-import { photoFiles } from '@/lib/device/photo-files';
+import { photoFiles } from '@/lib/device/storage/photo-files';
 import { NO_UPLOADS, useUploads } from '@/lib/photos/uploads';
 import { perform } from '@/lib/store/state';
 

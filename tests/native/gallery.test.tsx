@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { photoFiles } from '@/lib/device/photo-files';
+import { photoFiles } from '@/lib/device/storage/photo-files';
 import { unlockKeys } from '@/lib/photos/keyring';
 import { useTracker } from '@/lib/store/state';
 

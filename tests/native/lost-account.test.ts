@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { keyValue } from '@/lib/device/key-value';
-import { photoFiles } from '@/lib/device/photo-files';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { photoFiles } from '@/lib/device/storage/photo-files';
 import { signInReplySchema } from '@/lib/domain/account';
 import { stageId } from '@/lib/domain/records/ids';
 import { planOf } from '@/lib/domain/records/settings';

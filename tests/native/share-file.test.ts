@@ -1,6 +1,6 @@
 import { Platform } from 'react-native';
 
-import { forgetSharedFiles, shareFile } from '@/lib/device/share-file';
+import { forgetSharedFiles, shareFile } from '@/lib/device/files/share-file';
 
 import { fileSystem } from './support/fakes/expo-file-system';
 import { shareSheet } from './support/fakes/expo-sharing';

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { keyValue } from '@/lib/device/key-value';
-import { newId } from '@/lib/device/random';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { newId } from '@/lib/device/crypto/random';
 import { RecordStore } from '@/lib/store/record-store';
 import { syncNow } from '@/lib/sync/signed-in';
 

@@ -2,9 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { keyValue } from '@/lib/device/key-value';
-import { photoFiles } from '@/lib/device/photo-files';
-import { secrets } from '@/lib/device/secrets';
+import { keyValue } from '@/lib/device/storage/key-value';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { secrets } from '@/lib/device/storage/secrets';
 import { planOf } from '@/lib/domain/records/settings';
 import { SECRET_NAMES } from '@/lib/store/keys';
 import { moveIn } from '@/lib/store/move-in';

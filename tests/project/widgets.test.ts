@@ -6,7 +6,7 @@ import { before, describe, test } from 'node:test';
 import { parseSync, transformFileSync, traverse } from '@babel/core';
 import plist from '@expo/plist';
 
-import { WIDGET_NAME } from '@/lib/device/widget-name';
+import { WIDGET_NAME } from '@/lib/device/outside/widget-name';
 import { APP_LINK_ROOT, linkActionOf } from '@/lib/domain/outside/links';
 
 import { ROOT } from '../../scripts/project';

@@ -14,7 +14,7 @@ import { HOUR, toIso } from '@/lib/domain/time/units';
 import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { addBreak } from '@/lib/domain/wear/edits';
 import { gapsBetween } from '@/lib/domain/wear/gaps';
-import { currentBreak, forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
+import { currentBreak, forgetFinishedAlerts } from '@/lib/domain/alerts/overrun';
 import { wearViewOf } from '@/lib/domain/wear/view';
 import { tapIn, tapOut } from '../support/taps';
 

@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { addDays } from '@/lib/domain/time/dates';
 import { DAY, HOUR } from '@/lib/domain/time/units';
-import { trailingAverage } from '@/lib/domain/wear/averages';
-import { forgetFinishedAlerts } from '@/lib/domain/wear/overrun';
-import { dayTotals } from '@/lib/domain/wear/totals';
+import { trailingAverage } from '@/lib/domain/wear/days/averages';
+import { forgetFinishedAlerts } from '@/lib/domain/alerts/overrun';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { SHARD_CAPACITY } from '@/lib/store/shards';
 

@@ -6,12 +6,12 @@ import { test } from 'node:test';
 import { importWear } from '@/lib/domain/import/edit';
 import { guessReading } from '@/lib/domain/import/reading';
 import { readSheet } from '@/lib/domain/import/sheet';
-import { reportCsv } from '@/lib/domain/stats/report-csv';
+import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { wholeMinutes } from '@/lib/domain/time/units';
 import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { dayTotals } from '@/lib/domain/wear/totals';
-import { undoable } from '@/lib/domain/wear/undo';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
+import { undoable } from '@/lib/domain/records/undo';
 
 import { rowsOf } from '../support/csv-import';
 import { generateHistory } from '../support/history';

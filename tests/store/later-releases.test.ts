@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { MAX_UNKNOWN_CHARACTERS } from '@/lib/domain/records/content';
 import { checkRecord } from '@/lib/domain/records/sync-record';
 import { HOUR } from '@/lib/domain/time/units';
-import { dayTotalOn } from '@/lib/domain/wear/totals';
+import { dayTotalOn } from '@/lib/domain/wear/days/totals';
 import { packShard, unpackShard } from '@/lib/store/stored-record';
 
 import { patch, PLAN } from './support/device';

@@ -11,7 +11,7 @@ import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits';
-import { currentBreak } from '@/lib/domain/wear/overrun';
+import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { undoLastTap } from '@/lib/domain/wear/taps';
 import { tapIn, tapOut } from '../support/taps';
 

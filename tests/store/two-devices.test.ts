@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { describeDay } from '@/lib/domain/wear/day';
+import { describeDay } from '@/lib/domain/wear/days/day';
 import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
 import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
 import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
-import { currentBreak } from '@/lib/domain/wear/overrun';
+import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { keepingUntouched } from '@/lib/domain/wear/session-check';
 import { undoLastTap } from '@/lib/domain/wear/taps';
 import { tapIn, tapOut } from '../support/taps';

@@ -6,7 +6,7 @@ import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { wearState } from '@/lib/domain/wear/history';
 import { correctMistimedTaps, mistimedTaps, pressedAt } from '@/lib/domain/wear/taps';
-import { dayTotals } from '@/lib/domain/wear/totals';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import { wornBetween } from '../support/records';
 import { tapIn, tapOut } from '../support/taps';

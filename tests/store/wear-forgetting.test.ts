@@ -11,9 +11,9 @@ import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { wordForgotten } from '@/lib/domain/wear/forgotten-wording';
 import { wearState } from '@/lib/domain/wear/history';
 import { addMissingTap, dismissRepeats, likelyTime, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
-import { currentBreak } from '@/lib/domain/wear/overrun';
-import { dayTotals } from '@/lib/domain/wear/totals';
-import { undoable } from '@/lib/domain/wear/undo';
+import { currentBreak } from '@/lib/domain/alerts/overrun';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
+import { undoable } from '@/lib/domain/records/undo';
 import { tapIn, tapOut } from '../support/taps';
 
 import { TestDevice } from './support/device';

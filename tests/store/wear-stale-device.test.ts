@@ -9,8 +9,8 @@ import { addBreak } from '@/lib/domain/wear/edits';
 import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
 import { addMissingTap, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
-import { currentBreak } from '@/lib/domain/wear/overrun';
-import { dayTotals } from '@/lib/domain/wear/totals';
+import { currentBreak } from '@/lib/domain/alerts/overrun';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { tapIn, tapOut } from '../support/taps';
 
 import { household } from './support/phone';

@@ -1,4 +1,4 @@
-import { releaseName } from '@/lib/device/release-name';
+import { releaseName } from '@/lib/device/lifecycle/release-name';
 import { linkActionOf } from '@/lib/domain/outside/links';
 
 declare const self: ServiceWorkerGlobalScope;

@@ -12,7 +12,7 @@ import { useWearView } from '@/hooks/useWearView';
 import { looksForgotten } from '@/lib/domain/alerts/countdown';
 import { formatDate } from '@/lib/domain/time/format';
 import { isUnconfirmed } from '@/lib/domain/wear/certainty';
-import { headlineOf, outlookOf } from '@/lib/domain/wear/outlook';
+import { headlineOf, outlookOf } from '@/lib/domain/wear/days/outlook';
 
 /** On a narrower screen the date would wrap whenever the badge beside it grew. */
 const LONG_DATE_WIDTH = 375;

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useToday } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
-import { readCurrency } from '@/lib/device/currency';
+import { readCurrency } from '@/lib/device/region/currency';
 import {
   type ExpenseRow,
   isUpcoming,

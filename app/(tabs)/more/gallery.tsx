@@ -6,7 +6,7 @@ import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useTreatment } from '@/hooks/useTreatment';
-import { CAN_ENCRYPT } from '@/lib/device/cipher';
+import { CAN_ENCRYPT } from '@/lib/device/crypto/cipher';
 
 export default function GalleryRoute(): ReactNode {
   const title = <TitleBlock eyebrow="Your smile" title="Gallery" back="/more" />;

@@ -7,7 +7,7 @@ import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { notifications } from '@/lib/device/notifications';
+import { notifications } from '@/lib/device/alerts/notifications';
 import { LINK_ACTIONS } from '@/lib/domain/outside/links';
 
 export default function QuickTapsScreen(): ReactNode {

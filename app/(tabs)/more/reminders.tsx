@@ -17,7 +17,7 @@ import { useConventions } from '@/hooks/useClock';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
-import { notifications } from '@/lib/device/notifications';
+import { notifications } from '@/lib/device/alerts/notifications';
 import { FOLLOW_UPS } from '@/lib/domain/alerts/wear-alerts';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { REMINDER_MINUTE_OF_DAY } from '@/lib/domain/reminders/reminder';

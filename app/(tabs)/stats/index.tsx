@@ -12,7 +12,7 @@ import { ChoiceGroup } from '@/components/ui/Choices';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useWearView } from '@/hooks/useWearView';
-import { seriesToChoose } from '@/lib/domain/stats/paging';
+import { seriesToChoose } from '@/lib/domain/stats/periods/paging';
 
 const ALL = { value: 'all', label: 'All' };
 

@@ -2,7 +2,7 @@ import { type Edit, Refusal } from '../records/context';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
 import { type Instant, MINUTE, toIso } from '../time/units';
-import { currentBreak } from '../wear/overrun';
+import { currentBreak } from './overrun';
 import { withOutLimit } from './out-limits';
 
 /** The store works out the alert's new time afterwards, through `settleOverrun`. */

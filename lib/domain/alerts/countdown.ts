@@ -1,7 +1,7 @@
 /** What a running break counts down to: its limit, or the end of the day's out time if that comes first. */
 import { HOUR, type Instant } from '../time/units';
-import { outTimeLeftMs } from '../wear/outlook';
-import type { RunningBreak } from '../wear/overrun';
+import { outTimeLeftMs } from '../wear/days/outlook';
+import type { RunningBreak } from './overrun';
 import { buildWearView, type WearView } from '../wear/view';
 
 /** This long after its alert, a break is most likely a forgotten tap, and is no longer called an overrun. */

@@ -8,7 +8,7 @@ import { instantAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
 import { wearState } from '../wear/history';
-import { currentBreak, type RunningBreak } from '../wear/overrun';
+import { currentBreak, type RunningBreak } from './overrun';
 import type { WearView } from '../wear/view';
 import type { Alert } from './alert';
 import { outTimeEnd } from './countdown';

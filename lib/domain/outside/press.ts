@@ -9,7 +9,7 @@ import { todayFor } from '../time/today';
 import type { Instant } from '../time/units';
 import { confirmChange } from '../treatment/marks';
 import { type WearHistory, type WearState, wearState } from '../wear/history';
-import { currentBreak } from '../wear/overrun';
+import { currentBreak } from '../alerts/overrun';
 import { pressedAt } from '../wear/taps';
 import type { LinkAction } from './links';
 

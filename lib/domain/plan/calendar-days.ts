@@ -5,8 +5,8 @@ import { formatDuration } from '../time/format';
 import { type TreatmentDay, treatmentOn } from '../treatment/day';
 import { waitsOutPause } from '../treatment/progress';
 import { alignerName, NOT_COUNTED_LABELS } from '../treatment/wording';
-import { percentOfGoal } from '../wear/goal';
-import { type DayKind, type DayTotal, dayTotals } from '../wear/totals';
+import { percentOfGoal } from '../wear/days/goal';
+import { type DayKind, type DayTotal, dayTotals } from '../wear/days/totals';
 import type { WearView } from '../wear/view';
 import { CARE_LABELS, careTypeOf } from './care-events';
 

@@ -8,7 +8,7 @@ import { chained, joinOnLatest } from '../treatment/moves';
 import { type Reach, revisedGoals, startDateProblem, withStages } from '../treatment/series-edits';
 import { saveMove } from '../treatment/stage-patches';
 import { type Treatment, treatmentOf } from '../treatment/treatment';
-import { inTurn } from '../wear/with-changes';
+import { inTurn } from '../records/with-changes';
 
 export const PRESET_BRANDS = [
   'Invisalign',

@@ -2,11 +2,11 @@ import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration, formatNearDate } from '../time/format';
 import { MINUTE, wholeMinutes } from '../time/units';
 import { NOT_COUNTED_LABELS } from '../treatment/wording';
-import type { DayTotal } from '../wear/totals';
+import type { DayTotal } from '../wear/days/totals';
 import { countOf } from '../wording';
-import type { Bar, LeftOut, Standing } from './bars';
-import type { ChartPage } from './paging';
-import type { DateRange, Grain } from './periods';
+import type { Bar, LeftOut, Standing } from './periods/bars';
+import type { ChartPage } from './periods/paging';
+import type { DateRange, Grain } from './periods/periods';
 
 export const NO_FIGURE = '–';
 

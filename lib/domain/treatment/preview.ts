@@ -2,7 +2,7 @@ import type { Occasion } from '../records/context';
 import type { Change } from '../records/entities';
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
-import { withChanges } from '../wear/with-changes';
+import { withChanges } from '../records/with-changes';
 import { buildTreatment, sourcesOf, type Treatment } from './treatment';
 
 /** The treatment as it would be once the changes were saved. */

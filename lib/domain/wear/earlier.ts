@@ -12,7 +12,7 @@ import { isOutMarker, type Session, type WearHistory, wearState, type WearState 
 import { timeSeenFrom } from './labels';
 import { IN_THE_FUTURE } from './session-check';
 import { tapSide } from './taps';
-import { inTurn } from './with-changes';
+import { inTurn } from '../records/with-changes';
 
 export const OTHER_SIDE = { in: 'out', out: 'in' } as const;
 export const WHEN_WAS = { in: 'When did they go back in?', out: 'When did they come out?' };

@@ -5,10 +5,10 @@ import type { Span } from '../time/spans';
 import { HOUR, type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
 import { manualSession, type Piece, replaceSessions } from './by-hand';
-import type { Edges } from './day-edges';
+import type { Edges } from './days/edges';
 import { CLOCK_SLACK, tapsSince } from './events';
 import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
-import { inTurn } from './with-changes';
+import { inTurn } from '../records/with-changes';
 
 /** A gap up to this long is taken for a real break. A longer one looks like a missed tap. */
 export const LONGEST_MEAL = 3 * HOUR;

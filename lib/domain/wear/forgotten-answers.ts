@@ -11,7 +11,7 @@ import { breakAround, type Habits, habitsAround, PLAIN_BREAK, usualBreaksIn } fr
 import { sessionsWithin } from './history';
 import { dismissRepeats } from './missing-tap';
 import { wearViewOf } from './view';
-import { inTurn } from './with-changes';
+import { inTurn } from '../records/with-changes';
 
 export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
 

@@ -7,13 +7,13 @@ import { DAY, fromIso, HOUR, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { confirmedUntil, isUnconfirmed, LONG_SESSION } from './certainty';
-import { edgesOf, reachOf, wearDateAt } from './day-edges';
+import { edgesOf, reachOf, wearDateAt } from './days/edges';
 import { CLOCK_SLACK, type Tap, tapsSince } from './events';
 import { LONGEST_MEAL } from './fill';
 import { type Break, gapsBetween } from './gaps';
 import { SUSPECT_GAP } from './habits';
 import { type Session, sessionsWithin } from './history';
-import { currentBreak } from './overrun';
+import { currentBreak } from '../alerts/overrun';
 import type { WearView } from './view';
 
 /** A night with no wear is asked about once this little of it is left, which is at six in the morning. */

@@ -7,7 +7,7 @@ import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import type { Treatment } from '../treatment/treatment';
-import { edgesOf, reachOf, wearDateAt } from './day-edges';
+import { edgesOf, reachOf, wearDateAt } from './days/edges';
 import type { Session } from './history';
 import { isEstimated } from './certainty';
 import type { WearView } from './view';

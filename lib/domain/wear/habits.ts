@@ -5,9 +5,9 @@ import type { Span } from '../time/spans';
 import { DAY, HOUR, type Instant, MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt, wallTimeAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
-import { describeDay, type WearDay } from './day';
+import { describeDay, type WearDay } from './days/day';
 import { stretchesLeft } from './fill';
-import { dayTotals } from './totals';
+import { dayTotals } from './days/totals';
 import type { WearView } from './view';
 
 /** For a wearer with no habits on record yet. */

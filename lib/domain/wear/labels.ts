@@ -10,7 +10,7 @@ import {
 import { DAY, type Instant, MINUTE } from '../time/units';
 import { dateAt, offsetAt, type Zone } from '../time/zones';
 import { countOf } from '../wording';
-import type { WearDay } from './day';
+import type { WearDay } from './days/day';
 import type { Session } from './history';
 
 export const TAP_NAMES = { in: 'In', out: 'Out' };

@@ -8,7 +8,7 @@ import { DAY, fromIso, type Instant, toIso } from '../time/units';
 import { pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
 import { byTime, firstOut, outsEnding } from './first-out';
 import { recountTappedDays, withoutWrongGuess } from './guesses';
-import { withChanges } from './with-changes';
+import { withChanges } from '../records/with-changes';
 
 type WasDeleted = (eventId: string) => boolean;
 

@@ -7,7 +7,7 @@ import type { Conventions } from '../time/format';
 import type { Span } from '../time/spans';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { treatmentOn } from '../treatment/day';
-import { edgesOf, wearDateAt } from './day-edges';
+import { edgesOf, wearDateAt } from './days/edges';
 import { OTHER_SIDE, timeOf } from './earlier';
 import { eventChange, overrule, tapsSince } from './events';
 import { stretchesLeft, withoutWear } from './fill';
@@ -15,7 +15,7 @@ import { habitsAround } from './habits';
 import { sessionsWithin } from './history';
 import { insertTap } from './taps';
 import type { WearView } from './view';
-import { inTurn } from './with-changes';
+import { inTurn } from '../records/with-changes';
 
 /** Two taps further apart than this have more than one missing between them. Bedtimes are about a day apart. */
 const FURTHEST_APART = { byDay: DAY, byNight: 30 * HOUR };

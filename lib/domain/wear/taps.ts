@@ -10,7 +10,7 @@ import type { Zone } from '../time/zones';
 import { CLOCK_SLACK, eventChange, sessionChange, sessionStartedBy, type Tap, tapsSince, wasPressed } from './events';
 import { isOutMarker, sessionsWithin, wearState } from './history';
 import { withMends } from './mend';
-import { inTurn } from './with-changes';
+import { inTurn } from '../records/with-changes';
 import { clearAhead, clockIsBehind, type MistimedTap, setAside, tapsAhead, tapsSetAside } from './wrong-clock';
 
 /** A second tap on the same side within this time is a slip of the thumb, and not a sign of a missing one. */

@@ -6,7 +6,7 @@ import type { Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from '../treatment/treatment';
-import { type Edges, edgesOf, wearDateAt } from './day-edges';
+import { type Edges, edgesOf, wearDateAt } from './days/edges';
 import { isOutMarker, type WearHistory } from './history';
 
 /** A history as seen from one moment and one place: all that a wear calculation needs. */

@@ -3,22 +3,22 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/bars';
-import { breaksLine, breaksPerDay } from '@/lib/domain/stats/break-wording';
-import { breakHabits } from '@/lib/domain/stats/breaks';
-import { comparisonOf, hitRate } from '@/lib/domain/stats/comparison';
-import { trackedRange } from '@/lib/domain/stats/paging';
-import { reportCsv } from '@/lib/domain/stats/report-csv';
-import { reportPage } from '@/lib/domain/stats/report-page';
-import { rhythmOf } from '@/lib/domain/stats/rhythm';
+import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/periods/bars';
+import { breaksLine, breaksPerDay } from '@/lib/domain/stats/breaks/wording';
+import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
+import { comparisonOf, hitRate } from '@/lib/domain/stats/figures/comparison';
+import { trackedRange } from '@/lib/domain/stats/periods/paging';
+import { reportCsv } from '@/lib/domain/stats/report/csv';
+import { reportPage } from '@/lib/domain/stats/report/page';
+import { rhythmOf } from '@/lib/domain/stats/breaks/rhythm';
 import { spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDuration, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
-import { averageBetween, lastCompleteDate } from '@/lib/domain/wear/averages';
-import { describeDay } from '@/lib/domain/wear/day';
-import { outlookOf } from '@/lib/domain/wear/outlook';
+import { averageBetween, lastCompleteDate } from '@/lib/domain/wear/days/averages';
+import { describeDay } from '@/lib/domain/wear/days/day';
+import { outlookOf } from '@/lib/domain/wear/days/outlook';
 
 import { LIMITS, reportOf, rowsOf, viewOfCase, wordsOf } from './histories';
 

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { axisLabels } from '@/lib/domain/stats/axis';
-import { periodsIn } from '@/lib/domain/stats/periods';
+import { axisLabels } from '@/lib/domain/stats/chart/axis';
+import { periodsIn } from '@/lib/domain/stats/periods/periods';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 
 function labels(first, last, grain, emsPerSlot) {

@@ -2,15 +2,15 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { breakLimits } from '@/lib/domain/alerts/out-limits';
-import { weekdaysThatStandOut } from '@/lib/domain/stats/break-patterns';
-import { breaksLine, closingTheGapLine, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/break-wording';
-import { breakHabits } from '@/lib/domain/stats/breaks';
-import { reportCsv } from '@/lib/domain/stats/report-csv';
-import { rhythmOf } from '@/lib/domain/stats/rhythm';
+import { weekdaysThatStandOut } from '@/lib/domain/stats/breaks/patterns';
+import { breaksLine, closingTheGapLine, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
+import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
+import { reportCsv } from '@/lib/domain/stats/report/csv';
+import { rhythmOf } from '@/lib/domain/stats/breaks/rhythm';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
-import { countedDays } from '@/lib/domain/wear/averages';
-import { describeDay } from '@/lib/domain/wear/day';
+import { countedDays } from '@/lib/domain/wear/days/averages';
+import { describeDay } from '@/lib/domain/wear/days/day';
 
 import { seededRandom } from '../../support/random';
 import { at, LIMITS, reportOf, rowsOf, session, viewOf, withBreaks } from './histories';

@@ -1,11 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/bars';
-import { pageLine } from '@/lib/domain/stats/basis';
-import { barCaptions } from '@/lib/domain/stats/chart-shapes';
-import { layOutChart } from '@/lib/domain/stats/chart-layout';
-import { pageAt, placeOf, trackedRange } from '@/lib/domain/stats/paging';
+import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/periods/bars';
+import { pageLine } from '@/lib/domain/stats/figures/basis';
+import { barCaptions } from '@/lib/domain/stats/chart/shapes';
+import { layOutChart } from '@/lib/domain/stats/chart/layout';
+import { pageAt, placeOf, trackedRange } from '@/lib/domain/stats/periods/paging';
 import { distanceFromGoal, formatRange, spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';

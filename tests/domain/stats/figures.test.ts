@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { leastWornLine, wearByAligner } from '@/lib/domain/stats/aligners';
-import { coverageLine, doubtLine } from '@/lib/domain/stats/basis';
-import { averageChangeMs, comparisonOf, hitRate, hitRateChange } from '@/lib/domain/stats/comparison';
-import { streaksOf } from '@/lib/domain/stats/streaks';
+import { leastWornLine, wearByAligner } from '@/lib/domain/stats/figures/aligners';
+import { coverageLine, doubtLine } from '@/lib/domain/stats/figures/basis';
+import { averageChangeMs, comparisonOf, hitRate, hitRateChange } from '@/lib/domain/stats/figures/comparison';
+import { streaksOf } from '@/lib/domain/stats/figures/streaks';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR, MINUTE, wholeMinutes } from '@/lib/domain/time/units';
-import { dayTotals } from '@/lib/domain/wear/totals';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import countedCases from '../../fixtures/counted-days.json';
 import cases from '../../fixtures/wear.json';

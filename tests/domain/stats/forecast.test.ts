@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
-import { headlineOf, outlookOf, outTimeLeftMs, reachLine, spareTimeLine } from '@/lib/domain/wear/outlook';
+import { headlineOf, outlookOf, outTimeLeftMs, reachLine, spareTimeLine } from '@/lib/domain/wear/days/outlook';
 
 import { session, viewOf } from './histories';
 

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { reportFormSchema, reportPresets } from '@/lib/domain/stats/report';
-import { reportCsv } from '@/lib/domain/stats/report-csv';
-import { reportPage } from '@/lib/domain/stats/report-page';
+import { reportFormSchema, reportPresets } from '@/lib/domain/stats/report/report';
+import { reportCsv } from '@/lib/domain/stats/report/csv';
+import { reportPage } from '@/lib/domain/stats/report/page';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
 

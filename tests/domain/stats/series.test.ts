@@ -1,23 +1,23 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { bandSpans } from '@/lib/domain/stats/band';
-import { barsIn } from '@/lib/domain/stats/bars';
-import { coverageLine, periodLines } from '@/lib/domain/stats/basis';
-import { layOutChart } from '@/lib/domain/stats/chart-layout';
-import { blankCaptions } from '@/lib/domain/stats/chart-shapes';
-import { comparisonOf } from '@/lib/domain/stats/comparison';
-import { seriesToChoose, trackedRange } from '@/lib/domain/stats/paging';
-import { reportPage } from '@/lib/domain/stats/report-page';
-import { streaksOf } from '@/lib/domain/stats/streaks';
+import { bandSpans } from '@/lib/domain/stats/chart/band';
+import { barsIn } from '@/lib/domain/stats/periods/bars';
+import { coverageLine, periodLines } from '@/lib/domain/stats/figures/basis';
+import { layOutChart } from '@/lib/domain/stats/chart/layout';
+import { blankCaptions } from '@/lib/domain/stats/chart/shapes';
+import { comparisonOf } from '@/lib/domain/stats/figures/comparison';
+import { seriesToChoose, trackedRange } from '@/lib/domain/stats/periods/paging';
+import { reportPage } from '@/lib/domain/stats/report/page';
+import { streaksOf } from '@/lib/domain/stats/figures/streaks';
 import { distanceFromGoal } from '@/lib/domain/stats/wording';
 import { addDays, eachDate } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
-import { trailingAverage } from '@/lib/domain/wear/averages';
-import { describeDay } from '@/lib/domain/wear/day';
-import { headlineOf, outlookOf, outTimeLeftMs, spareTimeLine } from '@/lib/domain/wear/outlook';
-import { dayTotals } from '@/lib/domain/wear/totals';
+import { trailingAverage } from '@/lib/domain/wear/days/averages';
+import { describeDay } from '@/lib/domain/wear/days/day';
+import { headlineOf, outlookOf, outTimeLeftMs, spareTimeLine } from '@/lib/domain/wear/days/outlook';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import { days, reportOf, session, viewOf, wordsOf } from './histories';
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { MessageChannel, receiveMessageOnPort, Worker } from 'node:worker_threads';
 
 import type { Plan } from '@/lib/domain/records/plan';
-import { readZone } from '@/lib/device/locale';
+import { readZone } from '@/lib/device/region/locale';
 import { useTracker } from '@/lib/store/state';
 import { signUp } from '@/lib/sync/account';
 import { syncNow, tokenVault } from '@/lib/sync/signed-in';

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Change } from '@/lib/domain/records/entities';
 import type { Plan } from '@/lib/domain/records/plan';
-import { readConventions, readZone } from '@/lib/device/locale';
+import { readConventions, readZone } from '@/lib/device/region/locale';
 import { useTracker } from '@/lib/store/state';
 import { beginSignIn, endSignIn } from '@/lib/sync/signed-in';
 

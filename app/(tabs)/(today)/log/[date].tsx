@@ -14,7 +14,7 @@ import { useWearView } from '@/hooks/useWearView';
 import { dateField } from '@/lib/domain/records/fields';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
-import { lastLogDate } from '@/lib/domain/wear/day';
+import { lastLogDate } from '@/lib/domain/wear/days/day';
 
 /** A title that wrapped on some days would move the arrows from under a thumb. */
 const FULL_WEEKDAY_WIDTH = 375;

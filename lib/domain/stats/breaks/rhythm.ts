@@ -1,0 +1,63 @@
+/** The rhythm view: a row for each day across its 24 hours, so that breaks at the same time of day line up. */
+import { earlierOf, laterOf, toDayNumber } from '../../time/dates';
+import { type Conventions, formatTime } from '../../time/format';
+import { DAY, type Instant } from '../../time/units';
+import { offsetAt, type Zone } from '../../time/zones';
+import { describeDay, type WearDay } from '../../wear/days/day';
+import { eachWornPiece, kindOfPiece } from '../../wear/days/totals';
+import type { WearView } from '../../wear/view';
+import { type Bar, barsIn, isBlank } from '../periods/bars';
+import { trackedRange } from '../periods/paging';
+import type { DateRange } from '../periods/periods';
+import { spokenBar } from '../wording';
+
+export const RHYTHM_KINDS = ['tapped', 'estimated', 'unconfirmed', 'break'] as const;
+export type RhythmKind = (typeof RHYTHM_KINDS)[number];
+
+/** `from` and `to` run from 0 to 1 along the row. */
+export interface RhythmPiece {
+  kind: RhythmKind;
+  from: number;
+  to: number;
+}
+
+export interface RhythmRow {
+  bar: Bar;
+  day: WearDay;
+  /** A day off has none. */
+  pieces: RhythmPiece[];
+}
+
+/** Times go by the clock of the place, so that dinner abroad lies under dinner at home. */
+function piecesOf(view: WearView, { date, byNight, breaks }: WearDay): RhythmPiece[] {
+  const rowStart = toDayNumber(date) + (byNight ? 0.5 : 0);
+  const pieces: RhythmPiece[] = [];
+  const add = (kind: RhythmKind, start: Instant, end: Instant, zone: Zone): void => {
+    const from = (start + offsetAt(start, zone)) / DAY - rowStart;
+    const to = (end + offsetAt(end - 1, zone)) / DAY - rowStart;
+    // In the hour that the clocks repeat, a piece can end at an earlier time than it began.
+    pieces.push({ kind, from: Math.max(0, Math.min(from, to)), to: Math.min(1, Math.max(from, to)) });
+  };
+  eachWornPiece(view, date, date, (_day, from, to, session) =>
+    add(kindOfPiece(session, to, view.now), from, to, view.fixedZone ?? session.zone),
+  );
+  for (const { kind, onDay, zone } of breaks) if (kind === 'break') add(kind, onDay.from, onDay.to, zone);
+  return pieces;
+}
+
+/** Oldest first, without the days before tracking began or still to come. */
+export function rhythmOf(view: WearView, period: DateRange): RhythmRow[] {
+  const tracked = trackedRange(view);
+  const range = { first: laterOf(period.first, tracked.first), last: earlierOf(period.last, tracked.last) };
+  return barsIn(view, range, 'day', 0).map((bar) => {
+    const day = describeDay(view, bar.first);
+    return { bar, day, pieces: isBlank(bar) ? [] : piecesOf(view, day) };
+  });
+}
+
+export function spokenRow({ bar, day }: RhythmRow, conventions: Conventions): string {
+  const times = (isBlank(bar) ? [] : day.breaks)
+    .filter(({ kind }) => kind === 'break')
+    .map(({ onDay, zone }) => [onDay.from, onDay.to].map((at) => formatTime(at, zone, conventions)).join(' to '));
+  return `${spokenBar(bar, 'day', conventions)}${times.length > 0 ? `. Out ${times.join(', ')}` : ''}`;
+}

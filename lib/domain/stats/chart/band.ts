@@ -1,0 +1,75 @@
+/** The strip under a chart that names what was worn: each aligner under days, and each series under weeks and months. */
+import { addDays, daysBetween, laterOf, type LocalDate } from '../../time/dates';
+import type { Stretch } from '../../treatment/stretches';
+import type { Treatment, TreatmentSeries } from '../../treatment/treatment';
+import { alignerName } from '../../treatment/wording';
+import { type Caption, type ChartLayout, fittingText } from './layout';
+import { roundedBox } from './shapes';
+import { rounded } from '../numbers';
+import { type DateRange, type Grain, rangeUntil } from '../periods/periods';
+
+export interface BandSpan extends DateRange {
+  /** Its name in full, then ever shorter. */
+  names: string[];
+  /** What begins on `first`. Null when it began before the range. */
+  begins: 'series' | 'aligner' | null;
+}
+
+export interface Band {
+  path: string;
+  /** A line up through the plot at each change of aligner. */
+  changesPath: string;
+  /** A flag on a pole where each later series begins. */
+  flagsPath: string;
+  captions: Caption[];
+}
+
+const INSET = 2;
+const CORNER = 6;
+
+function namesOf(series: TreatmentSeries, stretch: Stretch | null): string[] {
+  if (!stretch) return [series.name, series.kind === 'night-retainer' ? 'Nights' : `${series.name.slice(0, 3)}.`];
+  const { number } = stretch;
+  return [alignerName(series, number), ...(series.isPlan ? [`${number}`] : [`Refinement ${number}`, `R${number}`])];
+}
+
+/** In order, each cut to fit the range. Weeks and months have none until a second series has begun. */
+export function bandSpans({ series: all, today }: Treatment, range: DateRange, grain: Grain): BandSpan[] {
+  if (grain !== 'day' && !(all.length > 1 && all[1].startDate <= today)) return [];
+  return all.flatMap((series) =>
+    (grain === 'day' && series.stretches.length > 0 ? series.stretches : [null]).flatMap((stretch) => {
+      const { startDate, until } = stretch ?? series;
+      const first = laterOf(startDate, range.first);
+      if (first > range.last || (until && until <= first)) return [];
+      const what = startDate === series.startDate && !series.isPlan ? 'series' : stretch && 'aligner';
+      const { last } = rangeUntil({ startDate, until }, range.last);
+      return { first, last, names: namesOf(series, stretch), begins: first === startDate ? what : null } as BandSpan;
+    }),
+  );
+}
+
+/** Where a date begins, which in a week or month is part of the way across its bar. */
+function xOf(date: LocalDate, { columns, plot, slotWidth }: ChartLayout): number {
+  const index = columns.findLastIndex(({ bar }) => bar.first <= date);
+  const { first, last } = columns[index].bar;
+  return rounded(plot.left + (index + daysBetween(first, date) / (daysBetween(first, last) + 1)) * slotWidth);
+}
+
+export function layOutBand(
+  spans: BandSpan[],
+  layout: ChartLayout,
+  { top, height, fontSize }: { top: number; height: number; fontSize: number },
+): Band {
+  const { plot, baseline } = layout;
+  const band: Band = { path: '', changesPath: '', flagsPath: '', captions: [] };
+  for (const { names, first, last, begins } of spans) {
+    const x = xOf(first, layout);
+    const width = xOf(addDays(last, 1), layout) - x - 2 * INSET;
+    const text = fittingText(names, width - INSET, fontSize);
+    if (width > 0) band.path += roundedBox(x + INSET, top, width, height, CORNER);
+    if (begins === 'aligner') band.changesPath += `M${x} ${plot.top}V${baseline}`;
+    if (begins === 'series') band.flagsPath += `M${x} ${baseline}V${plot.top - 9}l7 3.5l-7 3.5Z`;
+    if (text) band.captions.push({ x: rounded(x + INSET + width / 2), y: rounded(top + height * 0.71), text });
+  }
+  return band;
+}

@@ -1,0 +1,93 @@
+/** Where a chart's bars and lines go. The screen and the printed report both draw from this. */
+import { HOUR } from '../../time/units';
+import type { Bar } from '../periods/bars';
+import { rounded } from '../numbers';
+import { drawnMs, hourScale } from './scale';
+
+export interface Plot {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface Column {
+  bar: Bar;
+  centre: number;
+  top: number;
+  height: number;
+}
+
+export interface Level {
+  hours: number;
+  y: number;
+}
+
+/** Words centred on `x`, standing on `y`. */
+export interface Caption {
+  x: number;
+  y: number;
+  text: string;
+}
+
+export interface ChartLayout {
+  plot: Plot;
+  slotWidth: number;
+  barWidth: number;
+  baseline: number;
+  columns: Column[];
+  ticks: Level[];
+  lowerFold: Level | null;
+  upperFold: Level | null;
+  goalPath: string;
+  averagePath: string;
+  /** The last point of the average line, which also shows a line of one point. */
+  averageEnd: { x: number; y: number } | null;
+}
+
+const BAR_SHARE_OF_SLOT = 0.68;
+const WIDEST_BAR = 34;
+/** A few minutes of wear must not look like none. */
+const SHORTEST_BAR = 3;
+/** Of the font size. */
+const LETTER_WIDTH = 0.56;
+
+/** The first of the wordings that has room. */
+export function fittingText(wordings: string[], width: number, fontSize: number): string | undefined {
+  return wordings.find((text) => text.length * LETTER_WIDTH * fontSize <= width);
+}
+
+export function layOutChart(bars: Bar[], averages: (number | null)[], plot: Plot, closeUp = false): ChartLayout {
+  const scale = hourScale(bars, averages, closeUp);
+  const baseline = plot.top + plot.height;
+  const slotWidth = plot.width / bars.length;
+  const xAt = (slots: number): number => rounded(plot.left + slots * slotWidth);
+  const yAt = (ms: number): number => rounded(baseline - scale.shareAt(ms) * plot.height);
+  const levelAt = (hours: number): Level => ({ hours, y: yAt(hours * HOUR) });
+
+  const columns = bars.map((bar, index) => {
+    const ms = drawnMs(bar);
+    const height = ms > 0 ? Math.max(SHORTEST_BAR, rounded(baseline - yAt(ms))) : 0;
+    return { bar, centre: xAt(index + 0.5), top: rounded(baseline - height), height };
+  });
+
+  const steps = bars.map(({ goalMs }, index) =>
+    index > 0 && goalMs !== bars[index - 1].goalMs ? `H${xAt(index)}V${yAt(goalMs)}` : '',
+  );
+  const points = averages.map((ms, index) => (ms === null ? null : { x: xAt(index + 0.5), y: yAt(ms) }));
+  const joinsLast = (index: number): boolean => !!points[index - 1] && bars[index - 1].byNight === bars[index].byNight;
+
+  return {
+    plot,
+    slotWidth,
+    barWidth: rounded(Math.min(WIDEST_BAR, slotWidth * BAR_SHARE_OF_SLOT)),
+    baseline,
+    columns,
+    ticks: scale.ticks.map(levelAt),
+    lowerFold: scale.lowerFold === null ? null : levelAt(scale.lowerFold),
+    upperFold: scale.upperFold === null ? null : levelAt(scale.upperFold),
+    goalPath: `M${xAt(0)} ${yAt(bars[0].goalMs)}${steps.join('')}H${xAt(bars.length)}`,
+    averagePath: points.map((at, index) => (at ? `${joinsLast(index) ? 'L' : 'M'}${at.x} ${at.y}` : '')).join(''),
+    averageEnd: points.findLast((point) => point !== null) ?? null,
+  };
+}

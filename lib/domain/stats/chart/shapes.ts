@@ -1,0 +1,109 @@
+/** The outlines that make up a laid-out chart, as SVG paths. The screen and the report each give them their own inks. */
+import { HOUR } from '../../time/units';
+import { type Bar, isBlank } from '../periods/bars';
+import { type Caption, type ChartLayout, type Column, fittingText } from './layout';
+import { rounded } from '../numbers';
+import { runsOf } from '../periods/periods';
+import { drawnMs } from './scale';
+import { LEFT_OUT_NAMES } from '../wording';
+
+export type BarLook = 'met' | 'missed' | 'running' | 'unconfirmed' | 'not-counted';
+
+/** A bar needs this much height to hold a tick or a question mark. */
+const MARK_ROOM = 16;
+const STRIPE_SPACING = 6;
+const ZIGZAG = { step: 4, rise: 3 };
+
+export function lookOf({ standing, kind }: Bar): BarLook {
+  if (standing === 'not-counted' || standing === 'running') return standing;
+  if (kind === 'unconfirmed') return kind;
+  return standing === 'met' ? 'met' : 'missed';
+}
+
+export function isStriped(bar: Bar): boolean {
+  return bar.kind === 'estimated' && bar.standing !== 'not-counted';
+}
+
+/** A week or month is in question if any of its days is. */
+export function isInQuestion({ kind, average, standing }: Bar): boolean {
+  return standing !== 'not-counted' && (kind === 'unconfirmed' || Boolean(average?.unconfirmedDays));
+}
+
+export function roundedBox(x: number, y: number, width: number, height: number, corner: number): string {
+  const r = rounded(Math.min(corner, width / 2));
+  const turn = (dx: number, dy: number): string => `a${r} ${r} 0 0 1 ${dx} ${dy}`;
+  const [across, down] = [rounded(width - 2 * r), rounded(height - 2 * r)];
+  return `M${rounded(x + r)} ${rounded(y)}h${across}${turn(r, r)}v${down}${turn(-r, r)}h${-across}${turn(-r, -r)}v${-down}${turn(r, -r)}Z`;
+}
+
+/** A bar with rounded shoulders, standing on the baseline. */
+export function barPath({ centre, top, height }: Column, { baseline, barWidth }: ChartLayout): string {
+  if (height === 0) return '';
+  const radius = rounded(Math.min(3.5, barWidth / 3, height));
+  const [left, right] = [rounded(centre - barWidth / 2), rounded(centre + barWidth / 2)];
+  const shoulder = (rise: number): string => `a${radius} ${radius} 0 0 1 ${radius} ${rise}`;
+  return `M${left} ${baseline}V${rounded(top + radius)}${shoulder(-radius)}H${rounded(right - radius)}${shoulder(radius)}V${baseline}Z`;
+}
+
+/** The ticks that mark a met goal by shape as well as colour, near the foot of their bars. */
+export function ticksPath({ columns, baseline, barWidth }: ChartLayout, look: BarLook): string {
+  const unit = Math.min(1, barWidth / 13);
+  const [dip, rise] = [rounded(2.4 * unit), rounded(4.8 * unit)];
+  return columns
+    .filter(({ bar, height }) => bar.met && lookOf(bar) === look && height >= MARK_ROOM)
+    .map(({ centre }) => `M${rounded(centre - 3.6 * unit)} ${baseline - 9}l${dip} ${dip}l${rise} -${rise}`)
+    .join('');
+}
+
+/** Slanted lines across each estimated bar, which leave its tick clear. */
+export function stripesPath({ columns, baseline, barWidth }: ChartLayout): string {
+  const rise = rounded(Math.min(barWidth * 0.6, 10));
+  let path = '';
+  for (const { bar, centre, top } of columns.filter((column) => isStriped(column.bar))) {
+    for (let y = baseline - (bar.met ? MARK_ROOM : 2); y - rise > top + 1; y -= STRIPE_SPACING) {
+      path += `M${rounded(centre - barWidth / 2 + 1)} ${rounded(y)}l${rounded(barWidth - 2)} -${rise}`;
+    }
+  }
+  return path;
+}
+
+/** A zigzag across the plot wherever the axis changes its scale, just inside the squeezed part. */
+export function foldsPath({ plot, lowerFold, upperFold }: ChartLayout): string {
+  const { step, rise } = ZIGZAG;
+  const teeth = `l${step} ${rise}l${step} -${rise}`.repeat(Math.floor(plot.width / (2 * step)));
+  return [lowerFold && lowerFold.y + rise, upperFold && upperFold.y - 2 * rise]
+    .map((y) => (y === null ? '' : `M${plot.left} ${rounded(y)}${teeth}`))
+    .join('');
+}
+
+export function gridPath({ plot, ticks }: ChartLayout): string {
+  return ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('');
+}
+
+/** A question mark for a bar with unconfirmed wear, and the hours of one that ends where the axis is squeezed. */
+export function barCaptions({ columns, lowerFold, slotWidth, baseline }: ChartLayout, fontSize: number): Caption[] {
+  return columns.flatMap(({ bar, centre: x, top, height }) => {
+    const holdsMark = lookOf(bar) === 'unconfirmed' && height >= MARK_ROOM;
+    if (isInQuestion(bar)) return { x, y: holdsMark ? baseline - 5 : top - 3, text: '?' };
+    const hours = Math.floor(drawnMs(bar) / HOUR);
+    const isFarUnder =
+      lowerFold !== null && bar.standing === 'missed' && hours < lowerFold.hours && bar.goalMs > lowerFold.hours * HOUR;
+    const text =
+      (isFarUnder || bar.standing === 'unlogged') && fittingText([`${hours}h`, `${hours}`], slotWidth, fontSize);
+    const touchesFold = lowerFold !== null && top - fontSize - 2 * ZIGZAG.rise < lowerFold.y + 2;
+    return text ? { x, y: (touchesFold ? lowerFold.y : top) - 3, text } : [];
+  });
+}
+
+/** Says why a run of days is blank, where there is room. */
+export function blankCaptions({ columns, slotWidth, baseline }: ChartLayout, fontSize: number): Caption[] {
+  const reasonOf = ({ bar, height }: Column): Bar['leftOut'] =>
+    bar.standing === 'not-counted' && height === 0 ? bar.leftOut : null;
+  return runsOf(columns, reasonOf).flatMap((run) => {
+    const reason = reasonOf(run[0]);
+    if (!reason) return [];
+    const wordings = [LEFT_OUT_NAMES[reason], ...(isBlank(run[0].bar) && reason !== 'other-series' ? ['Off'] : [])];
+    const text = fittingText(wordings, run.length * slotWidth, fontSize);
+    return text ? { x: rounded((run[0].centre + run[run.length - 1].centre) / 2), y: baseline - 7, text } : [];
+  });
+}

@@ -1,0 +1,78 @@
+/** Wear for each aligner. One that the wearer went back to has one average over all of its days. */
+import { treatmentOn } from '../../treatment/day';
+import type { Stretch } from '../../treatment/stretches';
+import type { TreatmentSeries } from '../../treatment/treatment';
+import { alignerName } from '../../treatment/wording';
+import { wholeMinutes } from '../../time/units';
+import { type Average, averageOf, countedDays } from '../../wear/days/averages';
+import type { DayTotal } from '../../wear/days/totals';
+import type { WearView } from '../../wear/view';
+import { averageBar, type Bar } from '../periods/bars';
+import { type DateRange, includesDate, rangeUntil } from '../periods/periods';
+import { formatFigure } from '../wording';
+
+export interface AlignerWear extends Bar {
+  name: string;
+  number: number;
+  average: Average;
+  /** Its counted days in all, which is more than the average's when the range cuts it. */
+  allDays: number;
+  /** Each run of days on it. */
+  stretches: DateRange[];
+  /** It lies before the wearer joined, so which days were its own is a guess. */
+  datesEstimated: boolean;
+}
+
+function fullName({ treatment }: WearView, series: TreatmentSeries, number: number): string {
+  const hasSeveralRefinements = treatment.series.filter(({ kind }) => kind === 'aligners').length > 2;
+  return hasSeveralRefinements && !series.isPlan ? `${series.name}, aligner ${number}` : alignerName(series, number);
+}
+
+/** Every aligner that has a counted day in the range, in the order in which they were first worn. */
+export function wearByAligner(view: WearView, range: DateRange): AlignerWear[] {
+  const daysOn = new Map<Stretch | null, DayTotal[]>();
+  for (const day of countedDays(view, view.countedFrom, view.today)) {
+    const { aligner } = treatmentOn(view.treatment, day.date);
+    if (!daysOn.has(aligner)) daysOn.set(aligner, []);
+    daysOn.get(aligner)?.push(day);
+  }
+  return view.treatment.series.flatMap((series) => {
+    const begun = series.stretches.filter(({ startDate }) => startDate <= view.today);
+    return [...new Set(begun.map(({ number }) => number))].flatMap((number) => {
+      const own = begun.filter((stretch) => stretch.number === number);
+      const days = own.flatMap((stretch) => daysOn.get(stretch) ?? []);
+      const average = averageOf(days.filter(({ date }) => includesDate(range, date)));
+      if (average.days.length === 0) return [];
+      const stretches = own.map((stretch) => rangeUntil(stretch, view.today));
+      return {
+        ...averageBar(view, { first: stretches[0].first, last: stretches[stretches.length - 1].last }, average),
+        name: fullName(view, series, number),
+        number,
+        allDays: days.length,
+        stretches,
+        datesEstimated: own.some(({ estimated }) => estimated),
+      };
+    });
+  });
+}
+
+export function isCutByRange({ average, allDays }: AlignerWear): boolean {
+  return average.days.length < allDays;
+}
+
+const MOST_NAMED = 2;
+
+/** Null when there is nothing to compare, or when they all read the same. */
+export function leastWornLine(aligners: AlignerWear[]): string | null {
+  const minutesOf = ({ wornMs }: AlignerWear): number => wholeMinutes(wornMs ?? 0);
+  const fewest = Math.min(...aligners.map(minutesOf));
+  const least = aligners.filter((aligner) => minutesOf(aligner) === fewest);
+  if (least.length === aligners.length) return null;
+  const [{ name, wornMs }] = least;
+  const names =
+    least.length > MOST_NAMED ? `${name} and ${least.length - 1} others` : least.map((each) => each.name).join(' and ');
+  const figure = wornMs ? `at ${formatFigure(wornMs)} a day` : 'with no wear logged';
+  const isRunning = least.some(({ standing }) => standing === 'running');
+  const extent = least.some(isCutByRange) ? ' in this range' : isRunning ? ' so far' : '';
+  return `Least worn: ${names}, ${figure}${extent}.`;
+}

@@ -1,0 +1,40 @@
+import { addDays } from '../../time/dates';
+import { MINUTE, wholeMinutes } from '../../time/units';
+import { type Average, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
+import type { WearView } from '../../wear/view';
+import type { DateRange } from '../periods/periods';
+
+/** The last so many complete days, beside the same number before them. */
+export interface Comparison {
+  length: number;
+  current: Average;
+  /** Null unless at least half of those days count and have wear, and are full days or nights as the latest are. */
+  previous: Average | null;
+}
+
+export function comparisonOf(view: WearView, length: number): Comparison {
+  const current = trailingAverage(view, length);
+  const before = trailingAverage(view, length, addDays(lastCompleteDate(view), -length));
+  const isFair = before.loggedDays * 2 >= length && before.byNight === current.byNight;
+  return { length, current, previous: isFair ? before : null };
+}
+
+export function countedRange({ days }: Pick<Average, 'days'>): DateRange | null {
+  return days.length > 0 ? { first: days[0].date, last: days[days.length - 1].date } : null;
+}
+
+/** A whole percentage, rounded down so that 100% means every day. */
+export function hitRate({ days, metDays }: Average): number | null {
+  return days.length > 0 ? Math.floor((metDays * 100) / days.length) : null;
+}
+
+/** The difference between the two averages as they are shown, so that the figures add up. */
+export function averageChangeMs({ current, previous }: Comparison): number | null {
+  if (current.averageMs === null || !previous?.averageMs) return null;
+  return (wholeMinutes(current.averageMs) - wholeMinutes(previous.averageMs)) * MINUTE;
+}
+
+export function hitRateChange({ current, previous }: Comparison): number | null {
+  const [now, before] = [hitRate(current), previous && hitRate(previous)];
+  return now === null || before === null ? null : now - before;
+}

@@ -1,0 +1,106 @@
+import { html, type Markup } from '../../markup';
+import { daysBetween } from '../../time/dates';
+import { formatDate } from '../../time/format';
+import { bandSpans, layOutBand } from '../chart/band';
+import { type Bar, chartOf, isBlank, ROLLING_DAYS } from '../periods/bars';
+import { type Caption, type ChartLayout, layOutChart } from '../chart/layout';
+import {
+  barCaptions,
+  barPath,
+  blankCaptions,
+  foldsPath,
+  gridPath,
+  isInQuestion,
+  isStriped,
+  lookOf,
+  stripesPath,
+  ticksPath,
+} from '../chart/shapes';
+import type { Grain } from '../periods/periods';
+import type { ReportSource } from './report';
+import { drawnMs } from '../chart/scale';
+import { foldLine, unitOf } from '../wording';
+
+const SIZE = { width: 680, height: 228 };
+const PLOT = { left: 34, top: 14, width: 626, height: 164 };
+const FONT_SIZE = 10;
+const BAND = { top: 210, height: 16, fontSize: FONT_SIZE };
+const MOST_BARS = 62;
+const MOST_LABELS = 10;
+
+function captionOf(bars: Bar[], grain: Grain): string {
+  const unit = [...new Set(bars.map(unitOf))].join(' or ');
+  return grain === 'day' ? `Hours worn each ${unit}` : `Average hours worn a ${unit}, by ${grain}`;
+}
+
+/** The year stands under the first date, and under each that begins another. */
+function dateCaptions({ columns, baseline }: ChartLayout, grain: Grain, { conventions }: ReportSource): Caption[] {
+  const every = Math.ceil(columns.length / MOST_LABELS);
+  return columns
+    .filter((_, index) => index % every === 0)
+    .flatMap(({ bar: { first }, centre: x }, index, shown) => {
+      const year = first.slice(0, 4);
+      const date = { x, y: baseline + 14, text: formatDate(first, grain === 'month' ? 'month' : 'short', conventions) };
+      return shown[index - 1]?.bar.first.startsWith(year) ? [date] : [date, { x, y: baseline + 26, text: year }];
+    });
+}
+
+function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
+  const looks = bars.filter(drawnMs).map(lookOf);
+  const fold = foldLine(layout.lowerFold?.hours, layout.upperFold?.hours);
+  const lines = [
+    'Solid bars with a tick met the goal, and pale ones were under it.',
+    bars.some(isStriped) && 'Striped bars are estimated.',
+    bars.some(isInQuestion) && 'A question mark means unconfirmed wear.',
+    looks.includes('running') && 'A dashed bar is unfinished.',
+    (looks.includes('not-counted') || bars.some(isBlank)) && 'Blanks and empty outlines are not counted.',
+    'The dashed line is the goal.',
+    layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`,
+    hasFlag && 'A flag marks a new series.',
+    fold && `${fold}, at the zigzag.`,
+  ];
+  return lines.filter(Boolean).join(' ');
+}
+
+/** Bars differ in fill and outline as well as colour, so the chart survives a black and white printer. */
+export function reportChart(source: ReportSource): Markup {
+  const { view, range, conventions } = source;
+  const dayCount = daysBetween(range.first, range.last) + 1;
+  const grain = dayCount <= MOST_BARS ? 'day' : dayCount <= MOST_BARS * 7 ? 'week' : 'month';
+  const { bars, averages } = chartOf(view, range, grain, conventions.firstWeekday);
+  const layout = layOutChart(bars, averages, PLOT, true);
+  const band = layOutBand(bandSpans(view.treatment, range, grain), layout, BAND);
+  const caption = captionOf(bars, grain);
+  const words = [
+    ...dateCaptions(layout, grain, source),
+    ...band.captions,
+    ...barCaptions(layout, FONT_SIZE),
+    ...blankCaptions(layout, FONT_SIZE),
+  ];
+  const shape = (name: string, d: string): Markup => html`<path class="${name}" d="${d}" />`;
+  const shapes = [
+    shape('rule', gridPath(layout)),
+    shape('change', band.changesPath),
+    shape('band', band.path),
+    ...layout.columns.map((column) => shape(`bar ${lookOf(column.bar)}`, barPath(column, layout))),
+    shape('stripe-gap', stripesPath(layout)),
+    shape('stripe', stripesPath(layout)),
+    shape('tick', ticksPath(layout, 'met')),
+    shape('fold-gap', foldsPath(layout)),
+    shape('fold', foldsPath(layout)),
+    shape('edge', layout.averagePath + band.flagsPath),
+    shape('goal', layout.goalPath),
+    shape('average', layout.averagePath),
+    shape('flag', band.flagsPath),
+  ];
+
+  return html`<h2>${caption}</h2>
+    <svg viewBox="0 0 ${SIZE.width} ${band.path ? SIZE.height : BAND.top}" role="img" aria-label="${caption}">
+      ${shapes}
+      <g text-anchor="end">
+        ${layout.ticks.map(({ hours, y }) => html`<text x="${PLOT.left - 6}" y="${y + 3}">${hours} h</text>`)}
+      </g>
+      <g text-anchor="middle">${words.map(({ x, y, text }) => html`<text x="${x}" y="${y}">${text}</text>`)}</g>
+    </svg>
+    <p class="note">${keyOf(bars, layout, band.flagsPath !== '')}</p>`;
+}

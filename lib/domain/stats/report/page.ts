@@ -1,0 +1,132 @@
+/** The printable report: one self-contained page, with no script and nothing to fetch. */
+import { html, type Markup } from '../../markup';
+import { formatBriefDuration, formatDate, formatDuration } from '../../time/format';
+import { type Average, averageOf, countedDays, trailingAverage } from '../../wear/days/averages';
+import type { DayTotal } from '../../wear/days/totals';
+import { countOf, NOT_MEDICAL_ADVICE } from '../../wording';
+import { type AlignerWear, isCutByRange, leastWornLine, wearByAligner } from '../figures/aligners';
+import { ROLLING_DAYS } from '../periods/bars';
+import { doubtLine, goalMetLine, loggedCount, loggedDaysLine } from '../figures/basis';
+import { breaksPerDay, limitLine } from '../breaks/wording';
+import { breakHabits } from '../breaks/breaks';
+import { countedRange, hitRate } from '../figures/comparison';
+import type { ReportSource } from './report';
+import { daysLine, goalsLine, treatmentLine } from './basis';
+import { reportChart } from './chart';
+import { REPORT_STYLE } from './style';
+import { streaksIn } from '../figures/streaks';
+import { dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from '../wording';
+
+/** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
+const MOST_ALIGNERS = { usual: 30, withNights: 12 };
+
+function figure(name: string, value: string, detail: string | null): Markup {
+  return html`<div>
+    <dt>${name}</dt>
+    <dd><b>${value}</b><small>${detail}</small></dd>
+  </div>`;
+}
+
+function wearFigures(average: Average, { view, conventions }: ReportSource): Markup[] {
+  const { days, byNight, averageMs, sumMs } = average;
+  const over = `Over ${countOf(days.length, `complete ${unitOf(average)}`)}`;
+  const week = trailingAverage(view, ROLLING_DAYS, days[days.length - 1].date);
+  const weekDates = countedRange(week);
+  return [
+    figure(byNight ? 'Nightly average' : 'Daily average', formatFigure(averageMs), loggedDaysLine(average) ?? over),
+    days.length > ROLLING_DAYS && weekDates
+      ? figure(
+          `Latest ${ROLLING_DAYS}-${unitOf(week)} average`,
+          formatFigure(week.averageMs),
+          dotted(formatRange(weekDates, view.today, conventions), loggedCount(week), doubtLine(week.days)),
+        )
+      : figure('Total wear', formatDuration(sumMs), over),
+    figure(byNight ? 'Nightly goal hit rate' : 'Goal hit rate', formatRate(hitRate(average)), goalMetLine(average)),
+  ];
+}
+
+function habitFigures(counted: DayTotal[], { view, limits }: ReportSource): Markup[] {
+  const { best } = streaksIn(counted);
+  const streak = figure('Best streak', streakLength(best), doubtLine(best) ?? 'In a row with the goal met');
+  const habits = breakHabits(view, counted, limits);
+  if (habits.days.length === 0) return [streak];
+  if (habits.medianMs === null) return [streak, figure('Breaks a day', breaksPerDay(habits), 'No break logged')];
+  return [
+    streak,
+    figure('Breaks a day', breaksPerDay(habits), `Usually ${formatBriefDuration(habits.medianMs)} long`),
+    figure('Breaks over the limit', `${habits.overLimit} of ${habits.count}`, limitLine(habits)),
+  ];
+}
+
+function alignerList({ view, range }: ReportSource, most: number): Markup | null {
+  const all = wearByAligner(view, range);
+  const shown = all.slice(-most);
+  if (shown.length === 0) return null;
+  const isInDoubt = ({ average }: AlignerWear): boolean => average.estimatedDays + average.unconfirmedDays > 0;
+  const marksOf = (aligner: AlignerWear): string =>
+    `${isCutByRange(aligner) ? '*' : ''}${isInDoubt(aligner) ? '†' : ''}`;
+  const rows = shown.map(
+    (aligner) =>
+      html`<li>
+        <span>${aligner.name.replace('Refinement aligner', 'Refinement')}${marksOf(aligner)}</span
+        ><b>${formatFigure(aligner.wornMs)}</b>
+        <small>${aligner.average.metDays}/${aligner.average.days.length} met</small>
+      </li>`,
+  );
+  const parts = shown
+    .filter(isCutByRange)
+    .map(({ name, average, allDays }) => `${name}, ${average.days.length} of its ${allDays} days`);
+  const notes = [
+    leastWornLine(all),
+    parts.length > 0 && `* Only partly in this range: ${parts.join('; ')}.`,
+    shown.some(isInDoubt) && '† Has estimated or unconfirmed days.',
+    shown.some(({ datesEstimated }) => datesEstimated) && 'Change dates from before the wearer joined are estimates.',
+  ];
+  return html`<h2>Daily average for each aligner${all.length > shown.length && ` (the latest ${shown.length})`}</h2>
+    <ul>
+      ${rows}
+    </ul>
+    <p class="note">${notes.filter(Boolean).join(' ')}</p>`;
+}
+
+export function reportPage(source: ReportSource): string {
+  const { view, range, name, conventions } = source;
+  const dated = (date: string): string => formatDate(date, 'withYear', conventions);
+  const dates = `${dated(range.first)} – ${dated(range.last)}`;
+  const counted = countedDays(view, range.first, range.last);
+  const averages = [false, true].map((byNight) => averageOf(counted, byNight)).filter(({ days }) => days.length > 0);
+  const figures =
+    counted.length > 0
+      ? html`<dl>${averages.flatMap((average) => wearFigures(average, source))}${habitFigures(counted, source)}</dl>`
+      : html`<p class="none">This range has no complete day of the plan that counts, so it has no averages.</p>`;
+  const aligners = alignerList(source, averages.length > 1 ? MOST_ALIGNERS.withNights : MOST_ALIGNERS.usual);
+  return html`<!doctype html>
+    <html lang="en-GB">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>Wear report, ${dates}</title>
+        ${REPORT_STYLE}
+      </head>
+      <body>
+        <header>
+          <h1>Wear report</h1>
+          <p class="dates">${name !== '' && html`<bdi>${name}</bdi> · `}${dates}</p>
+          <p><bdi>${view.plan.brand}</bdi> · ${treatmentLine(source)}</p>
+          <div class="basis">
+            ${counted.length > 0 && html`<p><b>Goal</b> ${goalsLine(counted, source)}</p>`}
+            <p><b>Days</b> ${daysLine(source)}</p>
+          </div>
+        </header>
+        <main>${figures}${reportChart(source)}${aligners}</main>
+        <footer class="note">
+          <p>
+            Made on ${dated(view.today)} from the wearer’s own log. Tapped days have times that were tapped or typed.
+            Estimated days were mostly filled in or imported. Unconfirmed days are part of over 24 hours with no tap,
+            counted as worn. Averages count a day with no wear logged as zero.
+          </p>
+          <p><b>${NOT_MEDICAL_ADVICE}</b></p>
+        </footer>
+      </body>
+    </html>`.source;
+}

@@ -1,0 +1,86 @@
+/** What a report is made from, and the ranges that the wearer can pick for one. */
+import { z } from 'zod';
+
+import type { LimitOfBreak } from '../../alerts/out-limits';
+import { dateField, textField } from '../../records/fields';
+import { localValue } from '../../records/local-value';
+import type { Table } from '../../records/table';
+import { addDays, daysBetween, earlierOf, laterOf, type LocalDate } from '../../time/dates';
+import type { Conventions } from '../../time/format';
+import { lastCompleteDate } from '../../wear/days/averages';
+import type { WearView } from '../../wear/view';
+import { seriesToChoose, trackedRange } from '../periods/paging';
+import type { DateRange } from '../periods/periods';
+
+export interface ReportSource {
+  view: WearView;
+  range: DateRange;
+  /** The wearer's own text. Empty for a report with no name on it. */
+  name: string;
+  limits: LimitOfBreak;
+  conventions: Conventions;
+}
+
+export type ReportForm = DateRange & { name: string };
+
+export interface ReportPreset {
+  value: string;
+  label: string;
+  range: DateRange;
+}
+
+const MAX_NAME_LENGTH = 80;
+
+/** The name that was last put on a report. It stays on this device. */
+export const NAME_ON_REPORT = localValue<string>('nameOnReport');
+
+export function reportFormSchema(today: LocalDate): z.ZodType<ReportForm, ReportForm> {
+  return z
+    .object({
+      first: dateField,
+      last: dateField.refine((date) => date <= today, 'Choose today or an earlier date.'),
+      name: textField(MAX_NAME_LENGTH),
+    })
+    .refine(({ first, last }) => first <= last, { path: ['first'], error: 'The first day cannot be after the last.' });
+}
+
+export function reportFileName({ first, last }: DateRange): string {
+  return `aligner-wear-${first}-to-${last}`;
+}
+
+/** The last so many complete days, as on the cards. On the first day of all there is only today. */
+function recentRange(view: WearView, length: number): DateRange {
+  const first = earlierOf(trackedRange(view).first, view.today);
+  const last = laterOf(first, lastCompleteDate(view));
+  return { first: daysBetween(first, last) < length ? first : addDays(last, 1 - length), last };
+}
+
+/** A checkup dated today is the one that the report is for, so the range goes back to the one before. */
+function sinceLastCheckup(view: WearView, careEvents: Pick<Table<'CareEvent'>, 'rows'>): ReportPreset[] {
+  const dates = careEvents
+    .rows()
+    .flatMap(({ data }) => (data.type === 'checkup' && data.date < view.today ? data.date : []));
+  if (dates.length === 0) return [];
+  const first = dates.reduce(laterOf);
+  return [
+    {
+      value: 'checkup',
+      label: 'Since my last checkup',
+      range: { first, last: laterOf(first, lastCompleteDate(view)) },
+    },
+  ];
+}
+
+/** A series goes by its id. */
+export function reportPresets(view: WearView, careEvents: Pick<Table<'CareEvent'>, 'rows'>): ReportPreset[] {
+  return [
+    ...[7, 30, 90].map((length) => ({ value: `${length}`, label: `${length} days`, range: recentRange(view, length) })),
+    { value: 'all', label: 'All', range: recentRange(view, Infinity) },
+    ...sinceLastCheckup(view, careEvents),
+    ...seriesToChoose(view).map((onlySeries) => ({
+      value: onlySeries.id,
+      label: onlySeries.name,
+      range: recentRange({ ...view, onlySeries }, Infinity),
+    })),
+  ];
+}

@@ -1,0 +1,196 @@
+import { html } from '../../markup';
+
+/** Ink on white whatever the app's theme, since this is for paper. */
+export const REPORT_STYLE = html`<style>
+  @page {
+    margin: 14mm;
+  }
+  * {
+    box-sizing: border-box;
+    margin: 0;
+    -webkit-print-color-adjust: exact;
+    print-color-adjust: exact;
+  }
+  body {
+    max-width: 182mm;
+    margin: 0 auto;
+    color: #2c362a;
+    background: #fff;
+    font:
+      9pt/1.3 Inter,
+      system-ui,
+      sans-serif;
+  }
+  @media screen {
+    body {
+      padding: 24px 16px;
+    }
+  }
+  h1 {
+    font:
+      italic 500 24pt/1.15 'Cormorant Garamond',
+      Georgia,
+      serif;
+  }
+  h2 {
+    margin: 12pt 0 4pt;
+    font-size: 10.5pt;
+  }
+  header p {
+    overflow-wrap: anywhere;
+  }
+  .dates {
+    margin: 2pt 0;
+    font-size: 12pt;
+    font-weight: 600;
+  }
+  .note,
+  dt,
+  small {
+    color: #5e6858;
+    font-size: 8pt;
+  }
+  p.note {
+    margin-top: 3pt;
+  }
+  .basis {
+    margin-top: 7pt;
+    padding-left: 8pt;
+    border-left: 2pt solid #5b7a3e;
+  }
+  .basis b {
+    display: inline-block;
+    min-width: 28pt;
+  }
+  .none {
+    margin-top: 12pt;
+  }
+  dl {
+    display: grid;
+    grid-template-columns: repeat(3, 1fr);
+    gap: 6pt;
+    margin-top: 12pt;
+  }
+  dl div {
+    padding: 5pt 9pt;
+    border: 1px solid #d5d7cf;
+    border-radius: 8pt;
+  }
+  dd b,
+  dd small {
+    display: block;
+  }
+  dd b {
+    font-size: 14pt;
+  }
+  svg {
+    display: block;
+    width: 100%;
+  }
+  text {
+    fill: #5e6858;
+    font-size: 10px;
+  }
+  path {
+    fill: none;
+    stroke-linejoin: round;
+  }
+  .rule {
+    stroke: #e4e5df;
+  }
+  .change {
+    stroke: #aab0a4;
+  }
+  .met {
+    fill: #5b7a3e;
+  }
+  .missed {
+    fill: #f0d9c8;
+    stroke: #9a5634;
+  }
+  .unconfirmed {
+    fill: #e4e5df;
+    stroke: #5e6858;
+  }
+  .not-counted {
+    stroke: #aab0a4;
+  }
+  .band {
+    fill: #eeefe9;
+  }
+  .flag {
+    fill: #2c362a;
+    stroke: #2c362a;
+  }
+  .stripe {
+    stroke: #5e6858;
+    stroke-width: 0.6;
+  }
+  .stripe-gap {
+    stroke: #fff;
+    stroke-width: 2.4;
+  }
+  .fold-gap {
+    stroke: #fff;
+    stroke-width: 4;
+  }
+  .fold {
+    stroke: #828878;
+    stroke-width: 0.7;
+  }
+  .running {
+    fill: #fff;
+    stroke: #5b7a3e;
+    stroke-dasharray: 3 2;
+  }
+  .tick {
+    stroke: #fff;
+    stroke-width: 1.4;
+    stroke-linecap: round;
+  }
+  .edge {
+    stroke: #fff;
+    stroke-width: 3;
+    stroke-opacity: 0.75;
+  }
+  .goal {
+    stroke: #2c362a;
+    stroke-width: 1.2;
+    stroke-dasharray: 5 4;
+  }
+  .average {
+    stroke: #2c362a;
+    stroke-width: 1.6;
+  }
+  ul {
+    columns: 150pt 3;
+    column-gap: 14pt;
+    padding: 0;
+    list-style: none;
+    font-size: 8pt;
+    font-variant-numeric: tabular-nums;
+  }
+  li {
+    display: flex;
+    gap: 4pt;
+    padding: 1.5pt 0;
+    border-bottom: 1px solid #e4e5df;
+    break-inside: avoid;
+  }
+  li b,
+  li small {
+    white-space: nowrap;
+  }
+  li b {
+    margin-left: auto;
+  }
+  li small {
+    min-width: 36pt;
+    text-align: right;
+  }
+  footer {
+    margin-top: 10pt;
+    padding-top: 7pt;
+    border-top: 1px solid #d5d7cf;
+  }
+</style>`;
