@@ -3,7 +3,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { type Colors, PALETTES, type Scheme } from './tokens';
 
-export { type ColorName, type Colors, radius, size, type Space, space } from './tokens';
+export { type ColorName, type Colors, radius, size, type Space, space, TONE_COLORS } from './tokens';
 export { fonts, type TextVariant, typography } from './typography';
 
 export interface Theme {

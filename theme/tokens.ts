@@ -33,6 +33,9 @@ const LIGHT = {
   claySoft: '#D9A988',
   clayTint: '#F6E6D6',
   clayGlow: '#D39B79',
+  /** Inside a sage or clay outline, for wear that is close to its goal or under it. Ink is readable on both. */
+  closeFill: '#D0DDB8',
+  underFill: '#E4B595',
   danger: '#A63A33',
   onDanger: '#FFFCF4',
   dangerTint: '#FAE7DF',
@@ -78,6 +81,8 @@ const DARK: Colors = {
   claySoft: '#A56E4C',
   clayTint: '#3B3224',
   clayGlow: '#7A4A2E',
+  closeFill: '#435734',
+  underFill: '#7A4A2E',
   danger: '#F4A198',
   onDanger: '#1B241A',
   dangerTint: '#402B25',
@@ -92,6 +97,13 @@ const DARK: Colors = {
 
 export const PALETTES = { light: LIGHT, dark: DARK } as const;
 export type Scheme = keyof typeof PALETTES;
+
+/** Met, close and under, wherever they are drawn. `ink` is for a sign or a number on the fill. */
+export const TONE_COLORS = {
+  met: { fill: 'sage', edge: 'sage', ink: 'onSage' },
+  close: { fill: 'closeFill', edge: 'sage', ink: 'ink' },
+  under: { fill: 'underFill', edge: 'clay', ink: 'ink' },
+} as const satisfies Record<string, Record<string, ColorName>>;
 
 /** How much of its glow a backdrop disc shows at its strongest. Text stays readable on top. */
 export const GLOW_OPACITY = 0.42;

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { GLOW_OPACITY, PALETTES } from '@/theme/tokens';
+import { GLOW_OPACITY, PALETTES, TONE_COLORS } from '@/theme/tokens';
 
 function channels(colour) {
   if (!colour.startsWith('#')) return colour.match(/[\d.]+/g).map(Number);
@@ -70,6 +70,13 @@ for (const [scheme, colors] of Object.entries(PALETTES)) {
     const pairs = { onPrimary: 'primary', highlight: 'primary', onSage: 'sage', onClay: 'clay', onDanger: 'danger' };
     assert.deepEqual(
       Object.entries(pairs).flatMap(([ink, fill]) => shortfalls([ink], solid(fill), 4.5)),
+      [],
+    );
+  });
+
+  test(`${scheme}: a number on a met, close or under mark meets AA`, () => {
+    assert.deepEqual(
+      Object.values(TONE_COLORS).flatMap(({ ink, fill }) => shortfalls([ink], solid(fill), 4.5)),
       [],
     );
   });
