@@ -36,7 +36,7 @@ async function stageRedater(context: Context, userId: string): Promise<(body: st
   return (body) => {
     const { data, ...record } = JSON.parse(body);
     const series = treatment?.series.find(({ id }) => id === (data.planId ?? userId));
-    const startDate = series?.stretches.find(({ number }) => number === data.number)?.startDate ?? null;
+    const startDate = series?.stints.find(({ number }) => number === data.number)?.startDate ?? null;
     return JSON.stringify({ ...record, data: { ...data, startDate } });
   };
 }

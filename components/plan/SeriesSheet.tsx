@@ -41,7 +41,7 @@ const KINDS = [
   {
     value: 'night-retainer',
     label: 'Night retainers',
-    hint: 'Tracked by the night, from noon to noon. A bedtime reminder replaces the out-too-long alert.',
+    hint: 'Tracked by the night. A bedtime reminder replaces the out-too-long alert.',
     testID: 'series-night-retainer',
   },
 ] as const;
@@ -116,6 +116,16 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
           testID="series-goal"
         />
       </Row>
+      {kind === 'night-retainer' && (
+        <FormTextField
+          control={control}
+          name="nightsPerWeek"
+          label="Nights a week"
+          hint="The other nights do not count against you."
+          keypad="number"
+          testID="series-nights"
+        />
+      )}
       {isRevising && <GoalFromField control={control} series={series} isChanged={goal !== opened.dailyGoalMin} />}
     </Sheet>
   );

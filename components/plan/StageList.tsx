@@ -14,7 +14,7 @@ import { alignerList, type ListedAligner } from '@/lib/domain/treatment/aligner-
 import { setSkipped } from '@/lib/domain/treatment/moves';
 import { startInWords } from '@/lib/domain/treatment/progress-wording';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
-import type { Stretch } from '@/lib/domain/treatment/stretches';
+import type { Stint } from '@/lib/domain/treatment/stints';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { countOf } from '@/lib/domain/wording';
 import { radius, space, themedStyles } from '@/theme';
@@ -33,23 +33,23 @@ function rowId({ number, turn }: ListedAligner): string {
 interface StageRowProps {
   seriesId: string;
   aligner: ListedAligner;
-  onOpen(stretch: Stretch): void;
+  onOpen(stint: Stint): void;
 }
 
 function StageRow({ seriesId, aligner, onOpen }: StageRowProps): ReactNode {
   const styles = useStyles();
   const conventions = useConventions();
-  const { number, stretch, turn, status, days } = aligner;
+  const { number, stint, turn, status, days } = aligner;
   const title = `Aligner ${number}${turn > 1 ? ' again' : ''}${status === 'ahead' ? '' : ` · ${status}`}`;
   const putBack = (): Promise<boolean> => save(saveMove(seriesId, setSkipped(number, false)));
   return (
     <View style={[styles.row, status === 'now' && styles.current]}>
-      {stretch ? (
+      {stint ? (
         <ListRow
           title={title}
-          subtitle={startInWords(stretch, conventions)}
+          subtitle={startInWords(stint, conventions)}
           value={countOf(days, 'day')}
-          onPress={() => onOpen(stretch)}
+          onPress={() => onOpen(stint)}
           testID={rowId(aligner)}
         />
       ) : (
@@ -78,7 +78,7 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
     withAligners.findLast(({ isPlan, startDate }) => isPlan || startDate <= treatment.today)!;
   const aligners = alignerList(treatment, series);
   const current = aligners.find(({ status }) => status === 'now');
-  const openStage = (stretch: Stretch): void => open(<StageSheet series={series} stretch={stretch} onClose={close} />);
+  const openStage = (stint: Stint): void => open(<StageSheet series={series} stint={stint} onClose={close} />);
 
   const header = (
     <Stack>
@@ -94,7 +94,7 @@ export function StageList({ treatment, title }: { treatment: Treatment; title: R
             icon="today"
             title="Current aligner"
             subtitle={`Aligner ${current.number} · ${countOf(current.days, 'day')}`}
-            onPress={() => openStage(current.stretch!)}
+            onPress={() => openStage(current.stint!)}
           />
         )}
         <CalendarSyncRow />

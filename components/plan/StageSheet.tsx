@@ -14,23 +14,23 @@ import { formatDate } from '@/lib/domain/time/format';
 import { fixedStarts } from '@/lib/domain/treatment/marks';
 import { keepUntil, setSkipped } from '@/lib/domain/treatment/moves';
 import { startInWords } from '@/lib/domain/treatment/progress-wording';
-import { reviseStretch, stageFormSchema, stageFormValues } from '@/lib/domain/treatment/stage-form';
+import { reviseStint, stageFormSchema, stageFormValues } from '@/lib/domain/treatment/stage-form';
 import { type Move, saveMove } from '@/lib/domain/treatment/stage-patches';
-import type { Stretch } from '@/lib/domain/treatment/stretches';
+import type { Stint } from '@/lib/domain/treatment/stints';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 import { alignerName } from '@/lib/domain/treatment/wording';
 
 interface StageSheetProps {
   series: TreatmentSeries;
-  stretch: Stretch;
+  stint: Stint;
   onClose(): void;
 }
 
-export function StageSheet({ series, stretch, onClose }: StageSheetProps): ReactNode {
-  const { number, startDate, endDate, held } = stretch;
+export function StageSheet({ series, stint, onClose }: StageSheetProps): ReactNode {
+  const { number, startDate, endDate, held } = stint;
   const today = useToday();
   const conventions = useConventions();
-  const [opened] = useState(() => stageFormValues(stretch, today));
+  const [opened] = useState(() => stageFormValues(stint, today));
   const { save, busy, problem } = useFormSave(onClose);
   const {
     control,
@@ -40,7 +40,7 @@ export function StageSheet({ series, stretch, onClose }: StageSheetProps): React
   const startMarked = useWatch({ control, name: 'startMarked' });
 
   const make = (move: Move): Promise<boolean> => save(saveMove(series.id, move));
-  const submit = handleSubmit((edited) => make(reviseStretch(stretch, edited)));
+  const submit = handleSubmit((edited) => make(reviseStint(stint, edited)));
 
   const nextMark = fixedStarts(series).find((start) => start.startDate > startDate);
   const isKept = held && endDate >= today && !nextMark;
@@ -56,13 +56,13 @@ export function StageSheet({ series, stretch, onClose }: StageSheetProps): React
         <Button grow variant="secondary" label="Skip it" onPress={() => make(setSkipped(number, true))} />
       )}
       {isKept && (
-        <Button grow variant="secondary" label="Stop keeping it" onPress={() => make(keepUntil(stretch, null))} />
+        <Button grow variant="secondary" label="Stop keeping it" onPress={() => make(keepUntil(stint, null))} />
       )}
     </SaveFooter>
   );
   return (
     <Sheet
-      eyebrow={startInWords(stretch, conventions)}
+      eyebrow={startInWords(stint, conventions)}
       title={alignerName(series, number)}
       dirty={isDirty}
       onClose={onClose}

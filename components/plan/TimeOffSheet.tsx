@@ -13,7 +13,7 @@ import { TIME_OFF_KINDS } from '@/lib/domain/records/time-off';
 import { knownOr } from '@/lib/domain/records/unknown-values';
 import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
-import { keepPause } from '@/lib/domain/treatment/pause-question';
+import { keepPause } from '@/lib/domain/plan/pause-question';
 import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
 import { inTurn } from '@/lib/domain/records/with-changes';
 

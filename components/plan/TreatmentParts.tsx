@@ -17,7 +17,7 @@ import { useSheetSlot } from './useSheetSlot';
 const SERIES_ICONS = { aligners: 'layers', retainer: 'wb-sunny', 'night-retainer': 'bedtime' } as const;
 const LATEST_TIME_OFF = 3;
 
-/** Each series and each stretch of time off, to edit or add to. */
+/** Each series and each time off, to edit or add to. */
 export function TreatmentParts({ treatment }: { treatment: Treatment }): ReactNode {
   const { today, timeOff } = treatment;
   const conventions = useConventions();

@@ -5,7 +5,7 @@ import { save } from '@/hooks/save';
 import { useTreatment } from '@/hooks/useTreatment';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import { stillWaiting } from '@/lib/domain/treatment/moves';
-import { asksToEndPause, keepPause } from '@/lib/domain/treatment/pause-question';
+import { asksToEndPause, keepPause } from '@/lib/domain/plan/pause-question';
 import { type AlignerProgress, alignerProgress, asksWhatIsNext, dueChange } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import type { Treatment } from '@/lib/domain/treatment/treatment';

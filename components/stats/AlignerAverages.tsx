@@ -28,10 +28,10 @@ function AlignerRow({ wear, today }: { wear: AlignerWear; today: LocalDate }): R
   const styles = useStyles();
   const { colors } = useTheme();
   const conventions = useConventions();
-  const { name, wornMs, goalMs, standing, average, stretches, datesEstimated } = wear;
+  const { name, wornMs, goalMs, standing, average, stints, datesEstimated } = wear;
   const reach = 50 * Math.max(-1, Math.min(1, ((wornMs ?? 0) - goalMs) / (REACH_HOURS * HOUR)));
   const placed: ViewStyle = { left: `${50 + Math.min(0, reach)}%`, width: `${Math.abs(reach)}%` };
-  const dates = stretches.map((stretch) => formatRange(stretch, today, conventions)).join(' and ');
+  const dates = stints.map((stint) => formatRange(stint, today, conventions)).join(' and ');
   const figure = formatFigure(wornMs);
   const basis = dotted(loggedDaysLine(average) ?? goalMetLine(average), doubtLine(average.days));
   const detail = `${datesEstimated ? 'About ' : ''}${dates} · ${basis}`;

@@ -124,6 +124,7 @@ test('retainers and a pause are added, and removed again', async () => {
     startMarked: false,
     startCanSlip: true,
     dailyGoalMin: 480,
+    nightsPerWeek: 7,
   });
   expect(screen.getByText('Paused')).toBeOnTheScreen();
   for (const id of ['time-off-row', 'remove-time-off', 'series-row', 'remove-series', 'confirm-yes']) await press(id);

@@ -21,9 +21,9 @@ import { TestDevice } from './support/device';
 import { dayIn, editPlan, january, make, onDate, PLAN, progressIn, setUp, treatmentIn } from './support/treatment';
 
 const firstSeries = (device) => treatmentIn(device).series[0];
-const daysOf = (device) => firstSeries(device).stretches.map(({ wearDays }) => wearDays);
-const startsOf = (device) => firstSeries(device).stretches.map(({ startDate }) => startDate);
-const aligner = (device, number) => firstSeries(device).stretches[number - 1];
+const daysOf = (device) => firstSeries(device).stints.map(({ wearDays }) => wearDays);
+const startsOf = (device) => firstSeries(device).stints.map(({ startDate }) => startDate);
+const aligner = (device, number) => firstSeries(device).stints[number - 1];
 const setDays = (device, number, days) => make(device, setWearDays(aligner(device, number), days));
 const offers = (device, day, today = day) => likelyStartsOn(firstSeries(device), january(day), january(today));
 
@@ -232,8 +232,8 @@ describe('stages', () => {
   test("a mark that holds only an instant is dated in the plan's zone, or else the device's", () => {
     const stages = [{ data: { number: 1, wearDays: 7, changedAt: '2027-01-12T02:00:00.000Z' } }];
     const secondStart = (plan) =>
-      buildTreatment({ planId: 'plan', plan, stages }, { now: 0, deviceZone: 'America/New_York' }).series[0]
-        .stretches[1].startDate;
+      buildTreatment({ planId: 'plan', plan, stages }, { now: 0, deviceZone: 'America/New_York' }).series[0].stints[1]
+        .startDate;
     assert.equal(secondStart(PLAN), january(11));
     assert.equal(secondStart({ ...PLAN, tzMode: 'fixed', fixedTz: 'Asia/Tokyo' }), january(12));
   });

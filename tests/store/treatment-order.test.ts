@@ -39,7 +39,7 @@ const anyTimeOff = fc.record({
   to: fc.option(dateWithin(-30, 40)),
 });
 
-/** Checks by a plain search that one series and one stretch hold each date, and gives the answers. */
+/** Checks by a plain search that one series and one stint hold each date, and gives the answers. */
 function answersOf(treatment) {
   const progress = alignerProgress(treatment);
   assert.ok(!progress || (progress.percent >= 0 && progress.percent <= 100));
@@ -52,7 +52,7 @@ function answersOf(treatment) {
       [series.id],
     );
     assert.deepEqual(
-      holding(treatment.series.flatMap(({ stretches }) => stretches)),
+      holding(treatment.series.flatMap(({ stints }) => stints)),
       series.kind === 'aligners' ? [aligner] : [],
     );
     assert.ok((aligner?.number ?? 0) <= series.alignerCount);
@@ -169,18 +169,18 @@ test("two offline phones' edits give every date one answer, the same whichever s
 });
 
 test('a later default leaves the days that another offline phone gave an aligner that had no record', async (t) => {
-  const stretchesIn = (phone) => treatmentIn(phone).series[0].stretches;
+  const stintsIn = (phone) => treatmentIn(phone).series[0].stints;
   const correctDays = (phone, defaultDays) => editPlan(phone, { defaultDays }, { daysReach: 'correction' });
   for (const firstToSync of [0, 1]) {
     const { phones, settle, at } = await household(t, 2);
     at('07:01');
-    await make(phones[0], setWearDays(stretchesIn(phones[0])[1], 5));
+    await make(phones[0], setWearDays(stintsIn(phones[0])[1], 5));
     at('07:02');
     await correctDays(phones[1], 10);
     await settle([phones[firstToSync], phones[1 - firstToSync]]);
     for (const phone of phones) {
       assert.deepEqual(
-        stretchesIn(phone)
+        stintsIn(phone)
           .slice(0, 3)
           .map(({ wearDays }) => wearDays),
         [10, 5, 10],

@@ -9,7 +9,7 @@ import { alignerAnswers } from '@/lib/domain/treatment/answers';
 import { addTimeOff, endPause } from '@/lib/domain/treatment/counting-edits';
 import { markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
 import { goBack, keepUntil, nowOn, setSkipped, stillWaiting } from '@/lib/domain/treatment/moves';
-import { asksToEndPause, keepPause } from '@/lib/domain/treatment/pause-question';
+import { asksToEndPause, keepPause } from '@/lib/domain/plan/pause-question';
 import { asksWhatIsNext, dueChange } from '@/lib/domain/treatment/progress';
 import { nextChangeSentence, whatComesNext, widerPicture } from '@/lib/domain/treatment/progress-wording';
 import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
@@ -19,10 +19,10 @@ import { pressedAt } from '@/lib/domain/wear/taps';
 
 import { dayIn, editPlan, january, make, onDate, progressIn, setUp, treatmentIn } from './support/treatment';
 
-/** The current series, as `number@MM-DD` for each stretch. */
+/** The current series, as `number@MM-DD` for each stint. */
 const runOf = (device) =>
   dayIn(device)
-    .series.stretches.map(({ number, startDate }) => `${number}@${startDate.slice(5)}`)
+    .series.stints.map(({ number, startDate }) => `${number}@${startDate.slice(5)}`)
     .join(' ');
 const sentenceIn = (device) => nextChangeSentence(treatmentIn(device), NEUTRAL_CONVENTIONS);
 const askedIn = (device) => dueChange(treatmentIn(device), progressIn(device));
@@ -37,7 +37,7 @@ describe('joining under way', () => {
     assert.equal(sentenceIn(device), 'Aligner 14 of 36 is in. Aligner 15 is due on Sunday 10 January.');
     assert.equal(treatmentIn(device).startDate, '2026-10-04');
     assert.equal(
-      dayIn(device).series.stretches.findLastIndex(({ estimated }) => estimated),
+      dayIn(device).series.stints.findLastIndex(({ estimated }) => estimated),
       12,
     );
     assert.equal(device.pendingChanges, 1);
@@ -109,7 +109,7 @@ describe('saying which aligner is in', () => {
     assert.match(sentenceIn(device), /^Aligner 4 of 5 is in, with 3 skipped\./);
   });
 
-  test('going back gives a second stretch, and nothing done in it moves the first', async () => {
+  test('going back gives a second stint, and nothing done in it moves the first', async () => {
     const device = await setUpFive(10);
     await make(device, keepUntil(progressIn(device).current, january(17)));
     await make(onDate(device, january(19)), goBack(2, january(19)));
@@ -201,10 +201,10 @@ describe('what comes next', () => {
   test('night retainers go by nights with no overrun alert, and full-time ones by days', async () => {
     const device = await setUp(30);
     await device.perform(addSeries({ kind: 'retainer', startDate: january(22) }));
-    await device.perform(addSeries({ kind: 'night-retainer', startDate: january(29) }));
-    const facts = (day) => [whatIsWorn(day), day.goalMs / HOUR, day.byNight, day.overrunAlerts];
-    assert.deepEqual(facts(dayIn(device, january(28))), ['Retainers', 22, false, true]);
-    assert.deepEqual(facts(dayIn(device)), ['Night retainers', 8, true, false]);
+    await device.perform(addSeries({ kind: 'night-retainer', startDate: january(29), nightsPerWeek: 3 }));
+    const facts = (day) => [whatIsWorn(day), day.goalMs / HOUR, day.byNight, day.overrunAlerts, day.nightsPerWeek];
+    assert.deepEqual(facts(dayIn(device, january(28))), ['Retainers', 22, false, true, 7]);
+    assert.deepEqual(facts(dayIn(device)), ['Night retainers', 8, true, false, 3]);
     assert.equal(progressIn(device), null);
   });
 });

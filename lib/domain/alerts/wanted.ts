@@ -1,6 +1,7 @@
 /** Every notification that a device should have, worked out afresh from its records. */
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
 import { reminderSettingsOf } from '../records/settings';
+import { rememberLast } from '../remember-last';
 import type { Reminder } from '../reminders/reminder';
 import { upcomingReminders } from '../reminders/upcoming';
 import { DAY, HOUR } from '../time/units';
@@ -36,7 +37,7 @@ function alertOf({ id, kind, fireAt, title, body, change }: Reminder, userId: st
   return change ? { ...alert, buttons: 'change', mark: { userId, change } } : alert;
 }
 
-let remembered: { inputs: unknown[]; reminders: Reminder[] } | undefined;
+const remembered = rememberLast<Reminder[]>();
 
 /** A tap changes none of the inputs, so it does not pay for forty reminders' dates and wording again. */
 function reminderAlerts({ treatment }: WearView, situation: AlertSituation, count: number): Alert[] {
@@ -44,11 +45,11 @@ function reminderAlerts({ treatment }: WearView, situation: AlertSituation, coun
   const settings = reminderSettingsOf(records);
   const after = now - (now % HOUR) - DAY;
   const inputs = [treatment, settings, records.CareEvent, zone, conventions, after, count];
-  if (!remembered?.inputs.every((input, index) => input === inputs[index])) {
+  const reminders = remembered(inputs, () => {
     const sources = { treatment, settings, careEvents: records.CareEvent.rows().map(({ data }) => data) };
-    remembered = { inputs, reminders: upcomingReminders(sources, zone, after, count, conventions) };
-  }
-  return remembered.reminders.filter(({ expiresAt }) => expiresAt > now).map((due) => alertOf(due, records.userId));
+    return upcomingReminders(sources, zone, after, count, conventions);
+  });
+  return reminders.filter(({ expiresAt }) => expiresAt > now).map((due) => alertOf(due, records.userId));
 }
 
 /**

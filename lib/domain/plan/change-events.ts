@@ -1,7 +1,7 @@
 import type { LocalDate } from '../time/dates';
 import { withTurns } from '../treatment/aligner-list';
 import { treatmentOn } from '../treatment/day';
-import type { Stretch } from '../treatment/stretches';
+import type { Stint } from '../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
 import { alignerName } from '../treatment/wording';
 
@@ -16,20 +16,20 @@ export interface ChangeEvent {
 }
 
 /** The bare number for the Plan's aligners, followed by the turn and the series where they are needed. */
-function keyOf(series: TreatmentSeries, stretch: Stretch, turn: number): string {
-  return [stretch.number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
+function keyOf(series: TreatmentSeries, stint: Stint, turn: number): string {
+  return [stint.number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
 }
 
 /** Every change of aligner but those whose dates are guesses: from before joining, or behind a pause with no end. */
 export function changeEvents(treatment: Treatment): ChangeEvent[] {
   return treatment.series.flatMap((series) =>
     withTurns(series)
-      .filter(({ stretch: { startDate, estimated } }) => startDate > treatment.startDate && !estimated)
-      .filter(({ stretch: { startDate, startMarked } }) => startMarked || !treatmentOn(treatment, startDate).paused)
-      .map(({ stretch, turn }) => ({
-        key: keyOf(series, stretch, turn),
-        date: stretch.startDate,
-        title: `Change to ${alignerName(series, stretch.number).toLowerCase()}`,
+      .filter(({ stint: { startDate, estimated } }) => startDate > treatment.startDate && !estimated)
+      .filter(({ stint: { startDate, startMarked } }) => startMarked || !treatmentOn(treatment, startDate).paused)
+      .map(({ stint, turn }) => ({
+        key: keyOf(series, stint, turn),
+        date: stint.startDate,
+        title: `Change to ${alignerName(series, stint.number).toLowerCase()}`,
       })),
   );
 }

@@ -1,9 +1,11 @@
 import { z } from 'zod';
 
-import { choiceField, dateField } from './fields';
+import { choiceField, dateField, wholeNumberField } from './fields';
 import { alignerNumberField, goalField, goalHistoryField, wearDaysField } from './plan';
 
 export const SERIES_KINDS = ['aligners', 'retainer', 'night-retainer'] as const;
+export const EVERY_NIGHT = 7;
+export const nightsPerWeekField = wholeNumberField({ min: 1, max: EVERY_NIGHT }, 'nights');
 
 /** What is worn after the Plan's own aligners. It runs from its start until the next series begins. */
 export const seriesSchema = z
@@ -19,6 +21,8 @@ export const seriesSchema = z
     goalHistory: goalHistoryField,
     alignerCount: alignerNumberField.nullish(),
     defaultDays: wearDaysField.nullish(),
+    /** How many nights a week the wearer was told to wear night retainers. Missing means every night. */
+    nightsPerWeek: nightsPerWeekField.nullish(),
   })
   .refine(({ kind, alignerCount, defaultDays }) => kind !== 'aligners' || Boolean(alignerCount && defaultDays), {
     path: ['alignerCount'],

@@ -17,13 +17,13 @@ export interface UpcomingChange {
 
 /** A series that was added ahead begins with a change too. */
 function unmarkedChanges(series: TreatmentSeries): UpcomingChange[] {
-  const { isPlan, startMarked, startDate, until, stretches } = series;
-  const later = stretches
+  const { isPlan, startMarked, startDate, until, stints } = series;
+  const later = stints
     .slice(1)
-    .filter((stretch) => !stretch.startMarked)
-    .map((stretch) => ({ series, number: stretch.number, date: stretch.startDate }));
+    .filter((stint) => !stint.startMarked)
+    .map((stint) => ({ series, number: stint.number, date: stint.startDate }));
   if (isPlan || startMarked || startDate === until) return later;
-  return [{ series, number: stretches.at(0)?.number ?? null, date: startDate }, ...later];
+  return [{ series, number: stints.at(0)?.number ?? null, date: startDate }, ...later];
 }
 
 /** The unmarked changes from a date on, in order. Those behind a pause with no end have no date yet, and are left out. */

@@ -25,9 +25,7 @@ export function alignerAnswers(
 ): AlignerAnswer[] {
   // Until a change that is due has been confirmed, the aligner before it may well still be in.
   const [worn, coming] = changeIsDue && previous ? [previous, current] : [current, next];
-  const earlier = series.stretches.findLast(
-    ({ number, startDate }) => number < worn.number && startDate < worn.startDate,
-  );
+  const earlier = series.stints.findLast(({ number, startDate }) => number < worn.number && startDate < worn.startDate);
   const answers: AlignerAnswer[] = [];
   const offer = (answer: Omit<AlignerAnswer, 'suggestedDate'>, suggestedDate = today): void => {
     answers.push({ ...answer, suggestedDate });

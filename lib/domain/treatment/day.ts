@@ -4,7 +4,7 @@ import { firstIndexWhere } from '../search';
 import type { LocalDate } from '../time/dates';
 import { MINUTE } from '../time/units';
 import { goalMinOn } from './goals';
-import { type Stretch, stretchOn } from './stretches';
+import { type Stint, stintOn } from './stints';
 import type { Treatment, TreatmentSeries } from './treatment';
 
 export type NotCounted = 'before-start' | 'before-first-log' | TimeOffKind;
@@ -13,12 +13,14 @@ export interface TreatmentDay {
   /** The first series for a date before the treatment starts. */
   series: TreatmentSeries;
   /** Null before the treatment starts, and with retainers. */
-  aligner: Stretch | null;
+  aligner: Stint | null;
   /** Why the day is in no figure, or null if it counts. */
   notCounted: NotCounted | null;
   goalMs: number;
   /** Wear goes by the night that runs from this date's noon to the next. */
   byNight: boolean;
+  /** 7, unless night retainers are to be worn on fewer nights. Its weeks run from the series' start. */
+  nightsPerWeek: number;
   /** No alert, reminder or mail of any kind is given. */
   paused: boolean;
   overrunAlerts: boolean;
@@ -36,10 +38,11 @@ function workOut(treatment: Treatment, date: LocalDate): TreatmentDay {
   const dayOff = paused ? 'pause' : timeOff.length > 0 ? 'untracked' : null;
   return {
     series,
-    aligner: stretchOn(series.stretches, date),
+    aligner: stintOn(series.stints, date),
     notCounted: date < treatment.startDate ? 'before-start' : dayOff,
     goalMs: goalMinOn(series.goals, date) * MINUTE,
     byNight,
+    nightsPerWeek: series.nightsPerWeek,
     paused,
     overrunAlerts: !paused && !byNight,
   };

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { dateField } from '../records/fields';
 import { alignerNumberField, goalField, wearDaysField } from '../records/plan';
-import { SERIES_KINDS, type SeriesKind } from '../records/series';
+import { nightsPerWeekField, SERIES_KINDS, type SeriesKind } from '../records/series';
 import { TIME_OFF_KINDS, type TimeOff } from '../records/time-off';
 import { laterOf } from '../time/dates';
 import type { Conventions } from '../time/format';
@@ -33,8 +33,8 @@ export function readShown(field: z.ZodNumber, name: string, text: string, contex
  * What the edit form opens with. Until an aligner has been finished, a change of days is most likely a correction. A new
  * goal applies from today at the earliest, so past days keep theirs.
  */
-export function suggestedReach({ today }: Treatment, { stretches, goals }: TreatmentSeries): Reach {
-  const hasFinishedOne = stretches.some(({ endDate, estimated }) => endDate <= today && !estimated);
+export function suggestedReach({ today }: Treatment, { stints, goals }: TreatmentSeries): Reach {
+  const hasFinishedOne = stints.some(({ endDate, estimated }) => endDate <= today && !estimated);
   const goalSince = goals.goalHistory?.at(-1)?.before ?? today;
   return { daysReach: hasFinishedOne ? 'from-now' : 'correction', goalFrom: laterOf(goalSince, today) };
 }
@@ -54,13 +54,17 @@ export const seriesFormSchema = z
     dailyGoalMin: typedGoal,
     alignerCount: z.string(),
     defaultDays: z.string(),
+    nightsPerWeek: z.string(),
     ...reachFields,
   })
-  .transform(({ alignerCount, defaultDays, daysReach, goalFrom, ...rest }, context) => {
+  .transform(({ alignerCount, defaultDays, nightsPerWeek, daysReach, goalFrom, ...rest }, context) => {
     const details: SeriesDetails = rest;
     if (rest.kind === 'aligners') {
       details.alignerCount = readShown(alignerNumberField, 'alignerCount', alignerCount, context);
       details.defaultDays = readShown(wearDaysField, 'defaultDays', defaultDays, context);
+    }
+    if (rest.kind === 'night-retainer') {
+      details.nightsPerWeek = readShown(nightsPerWeekField, 'nightsPerWeek', nightsPerWeek, context);
     }
     return { details, reach: { daysReach, goalFrom } };
   });
@@ -84,6 +88,7 @@ export function seriesFormValues(
     dailyGoalMin: goalAsTyped(series.goals.dailyGoalMin, conventions),
     alignerCount: String(series.alignerCount || ''),
     defaultDays: String(series.defaultDays),
+    nightsPerWeek: String(series.nightsPerWeek),
     ...suggestedReach(treatment, series),
   };
 }
@@ -95,7 +100,7 @@ export function newSeriesFormValues(
   conventions: Conventions,
 ): SeriesFormValues {
   const last = treatment.series[treatment.series.length - 1];
-  const completion = last.stretches.at(-1)?.endDate ?? treatment.today;
+  const completion = last.stints.at(-1)?.endDate ?? treatment.today;
   return {
     ...seriesFormValues(treatment, last, conventions),
     kind,

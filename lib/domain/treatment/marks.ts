@@ -6,7 +6,7 @@ import { type Edit, Refusal } from '../records/context';
 import type { LocalDate } from '../time/dates';
 import { toIso } from '../time/units';
 import { type Move, type MoveContext, saveMove, type StagePatch } from './stage-patches';
-import { leftOn, type Stretch, stretchOn } from './stretches';
+import { leftOn, type Stint, stintOn } from './stints';
 import type { TreatmentSeries } from './treatment';
 
 /** A change that a reminder speaks of. It is plain JSON, so that a notification can carry it. */
@@ -16,9 +16,9 @@ export interface PlannedChange {
   date: LocalDate;
 }
 
-/** The stretches whose starts do not move: the series' first, and those that were marked. */
-export function fixedStarts({ stretches }: TreatmentSeries): Stretch[] {
-  return stretches.filter(({ startMarked }, index) => startMarked || index === 0);
+/** The stints whose starts do not move: the series' first, and those that were marked. */
+export function fixedStarts({ stints }: TreatmentSeries): Stint[] {
+  return stints.filter(({ startMarked }, index) => startMarked || index === 0);
 }
 
 export function refuse(problem: string | null): void {
@@ -38,13 +38,13 @@ export function startProblem(
   return series.until && date >= series.until ? 'By that day the next part of your treatment had begun.' : null;
 }
 
-function isRestart({ stages }: TreatmentSeries, { number, startDate }: Stretch): boolean {
+function isRestart({ stages }: TreatmentSeries, { number, startDate }: Stint): boolean {
   return stages.get(number)?.restartedOn?.includes(startDate) ?? false;
 }
 
 function orderProblem(series: TreatmentSeries, number: number, date: LocalDate): string | null {
   const starts = fixedStarts(series);
-  const before = stretchOn(starts, date);
+  const before = stintOn(starts, date);
   if (before && (before.number >= number || before.startDate === date)) {
     return before.number < number
       ? `Aligner ${number} must start after aligner ${before.number}.`
@@ -76,18 +76,18 @@ export function markStarted(number: number, date: LocalDate): Move {
   };
 }
 
-export function unmarkStarted(stretch: Stretch): Move {
-  const { number, startDate } = stretch;
+export function unmarkStarted(stint: Stint): Move {
+  const { number, startDate } = stint;
   return ({ series }) => [
-    isRestart(series, stretch)
+    isRestart(series, stint)
       ? { number, restartedOn: series.stages.get(number)?.restartedOn?.filter((date) => date !== startDate) }
       : { number: number - 1, changedAt: null, changedOn: null },
   ];
 }
 
 /** A marked start can move anywhere between the fixed starts on either side of it. */
-export function moveStart(stretch: Stretch, date: LocalDate): Move {
-  const { number, startDate } = stretch;
+export function moveStart(stint: Stint, date: LocalDate): Move {
+  const { number, startDate } = stint;
   return ({ series, treatment, now }) => {
     refuse(startProblem(series, number, date, treatment.today));
     const before = fixedStarts(series).findLast((start) => start.startDate < startDate);
@@ -96,7 +96,7 @@ export function moveStart(stretch: Stretch, date: LocalDate): Move {
     if (after && date >= after.startDate) refuse(`Aligner ${number} must start before aligner ${after.number}.`);
     const restartedOn = series.stages.get(number)?.restartedOn?.map((old) => (old === startDate ? date : old));
     return [
-      isRestart(series, stretch)
+      isRestart(series, stint)
         ? { number, restartedOn }
         : { number: number - 1, changedAt: toIso(now), changedOn: date },
     ];
@@ -105,8 +105,8 @@ export function moveStart(stretch: Stretch, date: LocalDate): Move {
 
 /** The aligners most likely to have been started on a date: the one planned for it, and its unmarked neighbours. */
 export function likelyStartsOn(series: TreatmentSeries, date: LocalDate, today: LocalDate): number[] {
-  const index = series.stretches.findLastIndex(({ startDate }) => startDate <= date);
-  const near = series.stretches.slice(Math.max(0, index - 1), index + 2).filter(({ startMarked }) => !startMarked);
+  const index = series.stints.findLastIndex(({ startDate }) => startDate <= date);
+  const near = series.stints.slice(Math.max(0, index - 1), index + 2).filter(({ startMarked }) => !startMarked);
   return [...new Set(near.map(({ number }) => number))].filter(
     (number) => !startProblem(series, number, date, today) && !orderProblem(series, number, date),
   );

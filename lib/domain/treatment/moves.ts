@@ -12,7 +12,7 @@ import {
   unmarkStarted,
 } from './marks';
 import { type Move, patchedSeries, type StagePatch } from './stage-patches';
-import { type Stretch, stretchOn } from './stretches';
+import { type Stint, stintOn } from './stints';
 import type { TreatmentSeries } from './treatment';
 
 /** Each move sees the series as those before it left it. */
@@ -28,15 +28,15 @@ function holdsUpTo({ stages }: TreatmentSeries, number: number, date: LocalDate)
   return stages.get(number)?.keptUntil?.filter((until) => until <= date) ?? [];
 }
 
-/** The days take the place of a date that this stretch was being kept until. */
-export function setWearDays({ number, startDate, held }: Stretch, wearDays: number): Move {
+/** The days take the place of a date that this stint was being kept until. */
+export function setWearDays({ number, startDate, held }: Stint, wearDays: number): Move {
   return ({ series }) => [
     { number, wearDays, daysEdited: true, ...(held && { keptUntil: holdsUpTo(series, number, startDate) }) },
   ];
 }
 
 /** Null goes back to the aligner's days. */
-export function keepUntil({ number, startDate }: Stretch, until: LocalDate | null): Move {
+export function keepUntil({ number, startDate }: Stint, until: LocalDate | null): Move {
   return ({ series, treatment }) => {
     const earlier = holdsUpTo(series, number, startDate);
     if (!until) return [{ number, keptUntil: earlier }];
@@ -70,7 +70,7 @@ function makeWayFor(number: number, date: LocalDate): Move {
 export function goBack(number: number, date: LocalDate): Move {
   return chained(makeWayFor(number, date), (context) => {
     const { series } = context;
-    const marks = series.stretches
+    const marks = series.stints
       .slice(1)
       .filter((worn) => worn.number > number && worn.startDate < date && !worn.startMarked && !worn.estimated)
       .map((worn) => startPatch(context, worn.number, worn.startDate));
@@ -84,7 +84,7 @@ export function goBack(number: number, date: LocalDate): Move {
 function jumpTo(number: number, date: LocalDate): Move {
   return chained(makeWayFor(number, date), (context) => {
     if (number <= fixedStarts(context.series).at(-1)!.number) return goBack(number, date)(context);
-    const left = stretchOn(context.series.stretches, addDays(date, -1))!.number;
+    const left = stintOn(context.series.stints, addDays(date, -1))!.number;
     const between = Array.from({ length: Math.max(0, number - left - 1) }, (_, index) => left + 1 + index);
     return [...between.map((passed) => ({ number: passed, skipped: true })), ...markStarted(number, date)(context)];
   });
@@ -93,7 +93,7 @@ function jumpTo(number: number, date: LocalDate): Move {
 /** A joiner stays on the aligner that they named, even if its days have run out. Today then asks about the change. */
 export const joinOnLatest: Move = ({ series, treatment: { today } }) => {
   const latest = fixedStarts(series).at(-1)!;
-  const hasRunOut = latest !== series.stretches.at(-1) && latest.endDate <= today;
+  const hasRunOut = latest !== series.stints.at(-1) && latest.endDate <= today;
   return hasRunOut ? [{ number: latest.number, stillInOn: today }] : [];
 };
 
@@ -101,7 +101,7 @@ export const joinOnLatest: Move = ({ series, treatment: { today } }) => {
 const stayOnLatest: Move = (context) => {
   const { series, treatment } = context;
   const latest = fixedStarts(series).at(-1)!;
-  const hasRunOut = latest !== series.stretches.at(-1) && (latest.overdueSince ?? latest.endDate) <= treatment.today;
+  const hasRunOut = latest !== series.stints.at(-1) && (latest.overdueSince ?? latest.endDate) <= treatment.today;
   return hasRunOut ? keepUntil(latest, addDays(treatment.today, 1))(context) : [];
 };
 
@@ -109,13 +109,13 @@ const stayOnLatest: Move = (context) => {
 export function nowOn(number: number, since: LocalDate): Move {
   const start: Move = (context) => {
     const latest = fixedStarts(context.series).at(-1);
-    const dayBefore = stretchOn(context.series.stretches, addDays(since, -1));
-    const isLatestStretch = latest?.number === number && (!dayBefore || dayBefore.startDate <= latest.startDate);
-    if (!isLatestStretch) return jumpTo(number, since)(context);
+    const dayBefore = stintOn(context.series.stints, addDays(since, -1));
+    const isLatestStint = latest?.number === number && (!dayBefore || dayBefore.startDate <= latest.startDate);
+    if (!isLatestStint) return jumpTo(number, since)(context);
     return latest.startMarked && latest.startDate !== since ? moveStart(latest, since)(context) : [];
   };
   return chained(start, stayOnLatest);
 }
 
 export const stillWaiting: Move = ({ series, treatment }) =>
-  series.stretches.slice(-1).map(({ number }) => ({ number, stillWaitingOn: treatment.today }));
+  series.stints.slice(-1).map(({ number }) => ({ number, stillWaitingOn: treatment.today }));

@@ -3,7 +3,7 @@ import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import { type Conventions, formatDate, formatNearDate } from '../time/format';
 import { countOf } from '../wording';
 import { type AlignerProgress, alignerProgress, currentPause, dueChange, seriesAfter, waitsOutPause } from './progress';
-import type { Stretch } from './stretches';
+import type { Stint } from './stints';
 import type { Treatment, TreatmentSeries } from './treatment';
 import { daysAheadInWords, whatIsWorn } from './wording';
 
@@ -82,7 +82,7 @@ export function seriesDates({ startDate, until }: TreatmentSeries, today: LocalD
   return datesInWords({ from: startDate, to: until && addDays(until, -1) }, today, conventions);
 }
 
-export function startInWords({ startDate, startMarked, estimated }: Stretch, conventions: Conventions): string {
+export function startInWords({ startDate, startMarked, estimated }: Stint, conventions: Conventions): string {
   const date = formatDate(startDate, 'withYear', conventions);
   return estimated ? `From ${date}, estimated` : `${startMarked ? 'Started' : 'From'} ${date}`;
 }

@@ -1,7 +1,7 @@
 /** Where the wearer stands today in their series of aligners, and what Today has to ask them about it. */
 import { daysBetween, type LocalDate } from '../time/dates';
 import { covers, treatmentOn } from './day';
-import type { Stretch } from './stretches';
+import type { Stint } from './stints';
 import type { TimeOffEntry, Treatment, TreatmentSeries } from './treatment';
 
 /** After "Still waiting", Today asks again when this many days have passed. */
@@ -10,9 +10,9 @@ const WAITING_QUIET_DAYS = 14;
 export interface AlignerProgress {
   series: TreatmentSeries;
   /** The first aligner before the plan starts, and the last after the series is complete. */
-  current: Stretch;
-  previous: Stretch | null;
-  next: Stretch | null;
+  current: Stint;
+  previous: Stint | null;
+  next: Stint | null;
   phase: 'upcoming' | 'under-way' | 'finished';
   /** The change to `current` has come due, and the wearer has not said whether they made it. */
   changeIsDue: boolean;
@@ -28,20 +28,20 @@ export interface AlignerProgress {
 export function alignerProgress(treatment: Treatment): AlignerProgress | null {
   const { today } = treatment;
   const { series, aligner, paused } = treatmentOn(treatment, today);
-  const { stretches, startDate } = series;
-  if (stretches.length === 0) return null;
+  const { stints, startDate } = series;
+  if (stints.length === 0) return null;
 
-  const current = aligner ?? stretches[0];
-  const index = stretches.indexOf(current);
-  const completion = stretches[stretches.length - 1].endDate;
+  const current = aligner ?? stints[0];
+  const index = stints.indexOf(current);
+  const completion = stints[stints.length - 1].endDate;
   const totalDays = daysBetween(startDate, completion);
   const daysCompleted = Math.max(0, Math.min(totalDays, daysBetween(startDate, today)));
   const phase = today < startDate ? 'upcoming' : today < completion ? 'under-way' : 'finished';
   return {
     series,
     current,
-    previous: stretches[index - 1] ?? null,
-    next: stretches[index + 1] ?? null,
+    previous: stints[index - 1] ?? null,
+    next: stints[index + 1] ?? null,
     phase,
     changeIsDue: phase === 'under-way' && index > 0 && !current.startMarked && !current.held && !paused,
     totalDays,
@@ -66,7 +66,7 @@ export function dueChange(treatment: Treatment, { current, next, changeIsDue }: 
 }
 
 /** How many aligners are behind the wearer, with the fraction of the current one. */
-export function alignersDone({ number, startDate, endDate }: Stretch, today: LocalDate): number {
+export function alignersDone({ number, startDate, endDate }: Stint, today: LocalDate): number {
   return number - 1 + Math.max(0, Math.min(1, daysBetween(startDate, today) / daysBetween(startDate, endDate)));
 }
 

@@ -31,7 +31,7 @@ function defaultDaysPatches(
   reach: DaysReach,
 ): StagePatch[] {
   const formerDefault = before?.defaultDays ?? series.defaultDays;
-  const begun = before?.stretches.filter(({ startDate }) => startDate <= treatment.today).map(({ number }) => number);
+  const begun = before?.stints.filter(({ startDate }) => startDate <= treatment.today).map(({ number }) => number);
   return Array.from({ length: series.alignerCount }, (_, index) => index + 1).flatMap((number) => {
     const isAdded = number > (before?.alignerCount ?? 0);
     if (!isAdded && series.defaultDays === formerDefault) return [];
@@ -70,11 +70,11 @@ export function revisedGoals(
 }
 
 export function startDateProblem(
-  { stretches }: TreatmentSeries,
+  { stints }: TreatmentSeries,
   startDate: LocalDate,
   alignerCount: number,
 ): string | null {
-  const marked = stretches.find(({ startMarked }) => startMarked);
+  const marked = stints.find(({ startMarked }) => startMarked);
   return marked && marked.number <= alignerCount && marked.startDate <= startDate
     ? `The start must be before the day you marked for aligner ${marked.number}. Choose an earlier start, or undo that change first.`
     : null;

@@ -7,7 +7,7 @@ import { typedNumber } from '../typed-numbers';
 import { markStarted, moveStart, unmarkStarted } from './marks';
 import { chained, setWearDays } from './moves';
 import type { Move } from './stage-patches';
-import type { Stretch } from './stretches';
+import type { Stint } from './stints';
 
 export const stageFormSchema = z.object({
   wearDays: typedNumber(wearDaysField),
@@ -16,15 +16,15 @@ export const stageFormSchema = z.object({
 });
 
 export function stageFormValues(
-  { wearDays, startMarked, startDate }: Stretch,
+  { wearDays, startMarked, startDate }: Stint,
   today: LocalDate,
 ): z.input<typeof stageFormSchema> {
   return { wearDays: String(wearDays), startMarked, startDate: earlierOf(startDate, today) };
 }
 
-/** Saves only what differs from the stretch that the form opened on. */
-export function reviseStretch(
-  opened: Stretch,
+/** Saves only what differs from the stint that the form opened on. */
+export function reviseStint(
+  opened: Stint,
   { wearDays, startMarked, startDate }: z.output<typeof stageFormSchema>,
 ): Move {
   const moves = wearDays === opened.wearDays ? [] : [setWearDays(opened, wearDays)];

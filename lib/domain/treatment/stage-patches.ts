@@ -9,7 +9,7 @@ import type { Stage } from '../records/plan';
 import type { Instant } from '../time/units';
 import { fixBegunStarts } from './begun-series';
 import { pausedDaysOf } from './pauses';
-import { endingOn, stretchesOf } from './stretches';
+import { endingOn, stintsOf } from './stints';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from './treatment';
 
 export type StagePatch = Partial<Stage> & Pick<Stage, 'number'>;
@@ -29,14 +29,14 @@ export function patchedSeries({ treatment, series }: MoveContext, patches: reado
   const fresh = { planId: series.id, wearDays: series.defaultDays, daysEdited: false };
   for (const patch of patches) stages.set(patch.number, { ...(stages.get(patch.number) ?? fresh), ...patch });
   const pauses = pausedDaysOf(treatment.timeOff, treatment.today);
-  const planned = stretchesOf({ ...series, stages }, pauses, treatment.zone);
-  return { ...series, stages, stretches: endingOn(series.until, planned) };
+  const planned = stintsOf({ ...series, stages }, pauses, treatment.zone);
+  return { ...series, stages, stints: endingOn(series.until, planned) };
 }
 
 export function stageChanges(context: MoveContext, patches: readonly StagePatch[]): Change[] {
-  const { id, stages, stretches } = patchedSeries(context, patches);
+  const { id, stages, stints } = patchedSeries(context, patches);
   return [...new Set(patches.map(({ number }) => number))].map((number) => {
-    const startDate = stretches.find((stretch) => stretch.number === number)?.startDate;
+    const startDate = stints.find((stint) => stint.number === number)?.startDate;
     return { entity: 'Stage', id: stageId(id, number), data: { startDate, ...stages.get(number)! } };
   });
 }

@@ -4,20 +4,21 @@
  */
 import type { Occasion } from '../records/context';
 import type { Plan, Stage } from '../records/plan';
-import { type Series, SERIES_KINDS, type SeriesKind } from '../records/series';
+import { EVERY_NIGHT, type Series, SERIES_KINDS, type SeriesKind } from '../records/series';
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import type { TimeOff } from '../records/time-off';
 import { isKnown, knownOr } from '../records/unknown-values';
+import { rememberLast } from '../remember-last';
 import { addDays, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
 import { fixedZoneOf, todayFor } from '../time/today';
 import type { Zone } from '../time/zones';
 import { DEFAULT_NIGHT_GOAL_MIN, type Goals } from './goals';
 import { afterWearing, type PausedDays, pausedDaysOf } from './pauses';
-import { endingOn, type Stretch, stretchesOf, type StretchSources } from './stretches';
+import { endingOn, type Stint, stintsOf, type StintSources } from './stints';
 
 /** A series runs from `startDate` up to but not including `until`, which is null for the last. */
-export interface TreatmentSeries extends StretchSources {
+export interface TreatmentSeries extends StintSources {
   /** The Series' id, or the Plan's for the first. */
   id: string;
   kind: SeriesKind;
@@ -28,8 +29,10 @@ export interface TreatmentSeries extends StretchSources {
   name: string;
   isPlan: boolean;
   goals: Goals;
+  /** How many nights in seven night retainers are to be worn. It is 7 for every other kind. */
+  nightsPerWeek: number;
   /** Retainers have none, and an `alignerCount` of 0. */
-  stretches: readonly Stretch[];
+  stints: readonly Stint[];
 }
 
 export type TimeOffEntry = TimeOff & { id: string };
@@ -90,9 +93,9 @@ function goalsOf({ kind, dailyGoalMin, goalHistory }: Series, plan: Plan): Goals
 
 function turningDatesOf(series: readonly TreatmentSeries[], timeOff: readonly TimeOff[]): LocalDate[] {
   const dates = new Set<LocalDate>();
-  for (const { startDate, stretches, goals } of series) {
+  for (const { startDate, stints, goals } of series) {
     dates.add(startDate);
-    for (const stretch of stretches) dates.add(stretch.startDate);
+    for (const stint of stints) dates.add(stint.startDate);
     for (const { before } of goals.goalHistory ?? []) dates.add(before);
   }
   for (const { from, to } of timeOff) {
@@ -131,14 +134,14 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
     const kind = knownOr(SERIES_KINDS, entry.kind, 'retainer');
     const isPlan = index === 0;
     const own = stages.filter(({ data }) => (data.planId ?? planId) === id);
-    const outline: StretchSources = {
+    const outline: StintSources = {
       startDate,
       alignerCount: kind === 'aligners' ? (entry.alignerCount ?? 1) : 0,
       defaultDays: entry.defaultDays ?? plan.defaultDays,
       joinedNumber: (isPlan && plan.joinedNumber) || 1,
       stages: new Map(own.map(({ data }) => [data.number, data])),
     };
-    const planned = kind === 'aligners' ? stretchesOf(outline, pauses, zone) : [];
+    const planned = kind === 'aligners' ? stintsOf(outline, pauses, zone) : [];
     const until = nextStart(later.slice(index), planned.at(-1)?.endDate ?? startDate, pauses);
     series.push({
       ...outline,
@@ -150,7 +153,8 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
       startMarked: Boolean(entry.startMarked),
       startCanSlip: Boolean(entry.startCanSlip),
       goals: goalsOf(entry, plan),
-      stretches: endingOn(until, planned),
+      nightsPerWeek: (kind === 'night-retainer' && entry.nightsPerWeek) || EVERY_NIGHT,
+      stints: endingOn(until, planned),
     });
   }
   const turningDates = turningDatesOf(series, timeOff);
@@ -162,7 +166,7 @@ export function sourcesOf(records: TreatmentRecords, plan: Plan): TreatmentSourc
   return { planId: userId, plan, stages: stages.rows(), series: series.rows(), timeOff: timeOff.rows() };
 }
 
-let latest: { inputs: unknown[]; treatment: Treatment } | undefined;
+const remembered = rememberLast<Treatment>();
 
 /** Null until there is a plan. It is the same object until one of its records, the date or the zone changes. */
 export function treatmentOf(records: TreatmentRecords, moment: Moment): Treatment | null {
@@ -170,8 +174,5 @@ export function treatmentOf(records: TreatmentRecords, moment: Moment): Treatmen
   if (!plan) return null;
   const { now, deviceZone } = moment;
   const inputs = [plan, records.Stage, records.Series, records.TimeOff, deviceZone, todayFor(plan, now, deviceZone)];
-  if (!latest?.inputs.every((input, index) => input === inputs[index])) {
-    latest = { inputs, treatment: buildTreatment(sourcesOf(records, plan), moment) };
-  }
-  return latest.treatment;
+  return remembered(inputs, () => buildTreatment(sourcesOf(records, plan), moment));
 }

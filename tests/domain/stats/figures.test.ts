@@ -94,7 +94,7 @@ test('the least-worn aligner is named, also when it has no wear, and none is amo
   assert.equal(line([22, 22, 22]), null);
 });
 
-test('an aligner that was gone back to averages both of its stretches, and the last keeps the days after the plan', () => {
+test('an aligner that was gone back to averages both of its stints, and the last keeps the days after the plan', () => {
   const stages = [{ number: 1, wearDays: 7, changedAt: '2026-06-08T08:00:00.000Z', restartedOn: ['2026-06-15'] }];
   const view = viewOf(days('2026-06-01', [22, 21, 20, 23, 19].flatMap(week)), '2026-07-06 09:00', {
     stages,

@@ -1,6 +1,6 @@
 /** The strip under a chart that names what was worn: each aligner under days, and each series under weeks and months. */
 import { addDays, daysBetween, laterOf, type LocalDate } from '../../time/dates';
-import type { Stretch } from '../../treatment/stretches';
+import type { Stint } from '../../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../../treatment/treatment';
 import { alignerName } from '../../treatment/wording';
 import { type Caption, type ChartLayout, fittingText } from './layout';
@@ -27,9 +27,9 @@ export interface Band {
 const INSET = 2;
 const CORNER = 6;
 
-function namesOf(series: TreatmentSeries, stretch: Stretch | null): string[] {
-  if (!stretch) return [series.name, series.kind === 'night-retainer' ? 'Nights' : `${series.name.slice(0, 3)}.`];
-  const { number } = stretch;
+function namesOf(series: TreatmentSeries, stint: Stint | null): string[] {
+  if (!stint) return [series.name, series.kind === 'night-retainer' ? 'Nights' : `${series.name.slice(0, 3)}.`];
+  const { number } = stint;
   return [alignerName(series, number), ...(series.isPlan ? [`${number}`] : [`Refinement ${number}`, `R${number}`])];
 }
 
@@ -37,13 +37,13 @@ function namesOf(series: TreatmentSeries, stretch: Stretch | null): string[] {
 export function bandSpans({ series: all, today }: Treatment, range: DateRange, grain: Grain): BandSpan[] {
   if (grain !== 'day' && !(all.length > 1 && all[1].startDate <= today)) return [];
   return all.flatMap((series) =>
-    (grain === 'day' && series.stretches.length > 0 ? series.stretches : [null]).flatMap((stretch) => {
-      const { startDate, until } = stretch ?? series;
+    (grain === 'day' && series.stints.length > 0 ? series.stints : [null]).flatMap((stint) => {
+      const { startDate, until } = stint ?? series;
       const first = laterOf(startDate, range.first);
       if (first > range.last || (until && until <= first)) return [];
-      const what = startDate === series.startDate && !series.isPlan ? 'series' : stretch && 'aligner';
+      const what = startDate === series.startDate && !series.isPlan ? 'series' : stint && 'aligner';
       const { last } = rangeUntil({ startDate, until }, range.last);
-      return { first, last, names: namesOf(series, stretch), begins: first === startDate ? what : null } as BandSpan;
+      return { first, last, names: namesOf(series, stint), begins: first === startDate ? what : null } as BandSpan;
     }),
   );
 }

@@ -1,6 +1,6 @@
 /** Wear for each aligner. One that the wearer went back to has one average over all of its days. */
 import { treatmentOn } from '../../treatment/day';
-import type { Stretch } from '../../treatment/stretches';
+import type { Stint } from '../../treatment/stints';
 import type { TreatmentSeries } from '../../treatment/treatment';
 import { alignerName } from '../../treatment/wording';
 import { wholeMinutes } from '../../time/units';
@@ -18,7 +18,7 @@ export interface AlignerWear extends Bar {
   /** Its counted days in all, which is more than the average's when the range cuts it. */
   allDays: number;
   /** Each run of days on it. */
-  stretches: DateRange[];
+  stints: DateRange[];
   /** It lies before the wearer joined, so which days were its own is a guess. */
   datesEstimated: boolean;
 }
@@ -30,26 +30,26 @@ function fullName({ treatment }: WearView, series: TreatmentSeries, number: numb
 
 /** Every aligner that has a counted day in the range, in the order in which they were first worn. */
 export function wearByAligner(view: WearView, range: DateRange): AlignerWear[] {
-  const daysOn = new Map<Stretch | null, DayTotal[]>();
+  const daysOn = new Map<Stint | null, DayTotal[]>();
   for (const day of countedDays(view, view.countedFrom, view.today)) {
     const { aligner } = treatmentOn(view.treatment, day.date);
     if (!daysOn.has(aligner)) daysOn.set(aligner, []);
     daysOn.get(aligner)?.push(day);
   }
   return view.treatment.series.flatMap((series) => {
-    const begun = series.stretches.filter(({ startDate }) => startDate <= view.today);
+    const begun = series.stints.filter(({ startDate }) => startDate <= view.today);
     return [...new Set(begun.map(({ number }) => number))].flatMap((number) => {
-      const own = begun.filter((stretch) => stretch.number === number);
-      const days = own.flatMap((stretch) => daysOn.get(stretch) ?? []);
+      const own = begun.filter((stint) => stint.number === number);
+      const days = own.flatMap((stint) => daysOn.get(stint) ?? []);
       const average = averageOf(days.filter(({ date }) => includesDate(range, date)));
       if (average.days.length === 0) return [];
-      const stretches = own.map((stretch) => rangeUntil(stretch, view.today));
+      const stints = own.map((stint) => rangeUntil(stint, view.today));
       return {
-        ...averageBar(view, { first: stretches[0].first, last: stretches[stretches.length - 1].last }, average),
+        ...averageBar(view, { first: stints[0].first, last: stints[stints.length - 1].last }, average),
         name: fullName(view, series, number),
         number,
         allDays: days.length,
-        stretches,
+        stints,
         datesEstimated: own.some(({ estimated }) => estimated),
       };
     });

@@ -41,7 +41,7 @@ export function periodsIn(range: DateRange, grain: Grain, firstWeekday: Weekday)
   return periods;
 }
 
-/** The dates of a series or of an aligner's stretch, up to `latest`. It is reversed if they all come later. */
+/** The dates of a series or of an aligner's stint, up to `latest`. It is reversed if they all come later. */
 export function rangeUntil(
   { startDate, until }: { startDate: LocalDate; until: LocalDate | null },
   latest: LocalDate,

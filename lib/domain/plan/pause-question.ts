@@ -5,8 +5,8 @@ import type { Records } from '../records/table';
 import type { Instant } from '../time/units';
 import { dateAt } from '../time/zones';
 import { wearState } from '../wear/history';
-import { currentPause } from './progress';
-import type { Treatment } from './treatment';
+import { currentPause } from '../treatment/progress';
+import type { Treatment } from '../treatment/treatment';
 
 const pauseKeptAt = localValue<Instant>('pauseKeptAt');
 

@@ -2,7 +2,7 @@
  * Works out when each aligner of one series is worn.
  *
  * The starts that the wearer marked are facts. After each of them the aligners follow in order, each for its days,
- * until the next fact. Going back is one more such fact, which is how an aligner comes to have a second stretch.
+ * until the next fact. Going back is one more such fact, which is how an aligner comes to have a second stint.
  */
 import type { Stage } from '../records/plan';
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
@@ -11,14 +11,14 @@ import { dateAt, type Zone } from '../time/zones';
 import { afterWearing, type PausedDays } from './pauses';
 
 /** One unbroken run of days on one aligner. It has at least one day. */
-export interface Stretch {
+export interface Stint {
   number: number;
   startDate: LocalDate;
   /** The day of the next change or, for the last aligner, the day on which the series is complete. */
   endDate: LocalDate;
   /** The first day on something else. That is `endDate`, but the last aligner stays in until a next series, if any. */
   until: LocalDate | null;
-  /** As planned. Marks, holds and pauses can make the stretch itself longer or shorter. */
+  /** As planned. Marks, holds and pauses can make the stint itself longer or shorter. */
   wearDays: number;
   /** The wearer marked this start, so it no longer moves. */
   startMarked: boolean;
@@ -30,7 +30,7 @@ export interface Stretch {
   estimated: boolean;
 }
 
-export interface StretchSources {
+export interface StintSources {
   startDate: LocalDate;
   alignerCount: number;
   defaultDays: number;
@@ -50,7 +50,7 @@ export function leftOn(stage: Stage | undefined, zone: Zone): LocalDate | null {
 }
 
 /** In date order. Sync can bring marks that contradict each other, and then the one with the earlier date stands. */
-function knownStarts({ startDate, alignerCount, stages }: StretchSources, zone: Zone): KnownStart[] {
+function knownStarts({ startDate, alignerCount, stages }: StintSources, zone: Zone): KnownStart[] {
   const claimed: KnownStart[] = [];
   for (const [number, stage] of stages) {
     const left = leftOn(stage, zone);
@@ -69,7 +69,7 @@ function knownStarts({ startDate, alignerCount, stages }: StretchSources, zone: 
 }
 
 /** The aligners worn from a known start up to `last`. One that was marked as started is worn, even if also skipped. */
-function numbersFrom({ number: first, by }: KnownStart, last: number, { stages }: StretchSources): number[] {
+function numbersFrom({ number: first, by }: KnownStart, last: number, { stages }: StintSources): number[] {
   const numbers: number[] = [];
   for (let number = first; number <= last; number += 1) {
     if (!stages.get(number)?.skipped || (number === first && by !== 'series')) numbers.push(number);
@@ -77,15 +77,15 @@ function numbersFrom({ number: first, by }: KnownStart, last: number, { stages }
   return numbers.length > 0 ? numbers : [first];
 }
 
-function stretchesFrom(
+function stintsFrom(
   known: KnownStart,
   next: KnownStart | undefined,
-  sources: StretchSources,
+  sources: StintSources,
   pauses: readonly PausedDays[],
-): Stretch[] {
+): Stint[] {
   const numbers = numbersFrom(known, next ? next.number - 1 : sources.alignerCount, sources);
   const estimated = next !== undefined && known.by === 'series' && next.number <= sources.joinedNumber;
-  const stretches: Stretch[] = [];
+  const stints: Stint[] = [];
   let start = known.day;
   numbers.forEach((number, index) => {
     const stage = sources.stages.get(number);
@@ -106,7 +106,7 @@ function stretchesFrom(
     const endDate = fromDayNumber(end);
     const startMarked = index === 0 && known.by !== 'series';
     const held = keptUntil !== undefined;
-    stretches.push({
+    stints.push({
       number,
       startDate,
       endDate,
@@ -119,24 +119,24 @@ function stretchesFrom(
     });
     start = end;
   });
-  return stretches;
+  return stints;
 }
 
 /** Null before the first. */
-export function stretchOn(stretches: readonly Stretch[], date: LocalDate): Stretch | null {
-  return stretches.findLast(({ startDate }) => startDate <= date) ?? null;
+export function stintOn(stints: readonly Stint[], date: LocalDate): Stint | null {
+  return stints.findLast(({ startDate }) => startDate <= date) ?? null;
 }
 
 /** In order and with no gap, from the series' start until its last aligner has had its days. */
-export function stretchesOf(sources: StretchSources, pauses: readonly PausedDays[], zone: Zone): Stretch[] {
+export function stintsOf(sources: StintSources, pauses: readonly PausedDays[], zone: Zone): Stint[] {
   return knownStarts(sources, zone).flatMap((known, index, starts) =>
-    stretchesFrom(known, starts[index + 1], sources, pauses),
+    stintsFrom(known, starts[index + 1], sources, pauses),
   );
 }
 
 /** Leaves out those that the next series replaces, and keeps the last one in until that series begins. */
-export function endingOn(until: LocalDate | null, planned: readonly Stretch[]): Stretch[] {
-  const stretches = planned.filter(({ startDate }) => until === null || startDate < until);
-  const last = stretches.pop();
-  return last ? [...stretches, { ...last, until, endDate: until && until < last.endDate ? until : last.endDate }] : [];
+export function endingOn(until: LocalDate | null, planned: readonly Stint[]): Stint[] {
+  const stints = planned.filter(({ startDate }) => until === null || startDate < until);
+  const last = stints.pop();
+  return last ? [...stints, { ...last, until, endDate: until && until < last.endDate ? until : last.endDate }] : [];
 }
