@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { NO_HISTORY } from '@/lib/domain/wear/history';
+import { NO_HISTORY } from '@/lib/domain/records/history/history';
 import { buildWearView, type WearView } from '@/lib/domain/wear/view';
 import { useTracker } from '@/lib/store/state';
 

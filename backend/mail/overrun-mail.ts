@@ -8,7 +8,7 @@ import { todayFor } from '@/lib/domain/time/today';
 import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';
-import { buildHistory, type WearState, wearState } from '@/lib/domain/wear/history';
+import { buildHistory, type WearState, wearState } from '@/lib/domain/records/history/history';
 
 import type { Database } from '../db/database';
 import { readBodies } from '../sync/keyed-rows';

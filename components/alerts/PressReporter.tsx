@@ -6,7 +6,7 @@ import { offerUndo } from '@/hooks/useUndo';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import { sideOf } from '@/lib/domain/outside/press';
 import { SECOND } from '@/lib/domain/time/units';
-import { NO_HISTORY } from '@/lib/domain/wear/history';
+import { NO_HISTORY } from '@/lib/domain/records/history/history';
 import { usePressReport } from '@/lib/outside/reports';
 import { followLink } from '@/lib/outside/start';
 import { useTracker } from '@/lib/store/state';

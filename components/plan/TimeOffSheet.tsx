@@ -15,7 +15,7 @@ import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits
 import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
 import { keepPause } from '@/lib/domain/plan/pause-question';
 import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
-import { inTurn } from '@/lib/domain/records/with-changes';
+import { inSequence } from '@/lib/domain/records/with-changes';
 
 import { useUndoableSave } from './useUndoableSave';
 
@@ -56,7 +56,7 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
     const edit = entry
       ? changeRecord('TimeOff', entry.id, timeOffFormSchema.parse(opened), timeOff)
       : addTimeOff(timeOff);
-    return save(inTurn(edit, keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out');
+    return save(inSequence(edit, keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out');
   });
   const footer = (
     <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-time-off">

@@ -14,7 +14,7 @@ import type { Grain } from '@/lib/domain/stats/periods/periods';
 import { distanceFromGoal, periodName, unitOf } from '@/lib/domain/stats/wording';
 import { formatDuration } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/days/day';
-import { oddLengthNote } from '@/lib/domain/wear/labels';
+import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 

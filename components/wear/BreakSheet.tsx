@@ -4,9 +4,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useRepairForm } from '@/hooks/useRepair';
 import type { WearDay } from '@/lib/domain/wear/days/day';
-import { addBreak } from '@/lib/domain/wear/edits';
-import type { Session } from '@/lib/domain/wear/history';
-import { suggestedBreak } from '@/lib/domain/wear/suggestions';
+import { addBreak } from '@/lib/domain/wear/edits/log-edits';
+import type { Session } from '@/lib/domain/records/history/history';
+import { suggestedBreak } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { RepairFooter } from './RepairFooter';

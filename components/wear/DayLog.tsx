@@ -10,9 +10,9 @@ import { dayBounds } from '@/lib/domain/time/zones';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { describeDay, lastLogDate } from '@/lib/domain/wear/days/day';
 import { missedOn } from '@/lib/domain/wear/fill';
-import { forgottenBetween } from '@/lib/domain/wear/forgotten';
-import type { Session } from '@/lib/domain/wear/history';
-import { zoneAround } from '@/lib/domain/wear/suggestions';
+import { forgottenBetween } from '@/lib/domain/wear/questions/forgotten';
+import type { Session } from '@/lib/domain/records/history/history';
+import { zoneAround } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { BreakSheet } from './BreakSheet';

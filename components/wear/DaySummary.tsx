@@ -9,7 +9,7 @@ import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { NOT_COUNTED_LABELS } from '@/lib/domain/treatment/wording';
 import type { WearDay } from '@/lib/domain/wear/days/day';
 import { percentOfGoal } from '@/lib/domain/wear/days/goal';
-import { oddLengthNote } from '@/lib/domain/wear/labels';
+import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 
 import { DayTimeline } from './DayTimeline';
 

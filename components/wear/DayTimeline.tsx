@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { Span } from '@/lib/domain/time/spans';
 import { hourMarks, type WearDay } from '@/lib/domain/wear/days/day';
-import { hourLabel, spokenTimeline } from '@/lib/domain/wear/labels';
+import { hourLabel, spokenTimeline } from '@/lib/domain/wear/days/labels';
 import { space, themedStyles, typography } from '@/theme';
 
 const MARK_WIDTH = 56;

@@ -20,8 +20,8 @@ import { dayBounds, instantAt } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 import type { WearDay } from '@/lib/domain/wear/days/day';
 import { fillWear } from '@/lib/domain/wear/fill';
-import { PLAIN_BREAK } from '@/lib/domain/wear/habits';
-import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/suggestions';
+import { PLAIN_BREAK } from '@/lib/domain/wear/timeline/habits';
+import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 

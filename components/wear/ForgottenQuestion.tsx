@@ -9,9 +9,9 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
-import type { Forgotten } from '@/lib/domain/wear/forgotten';
-import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
-import { wordForgotten } from '@/lib/domain/wear/forgotten-wording';
+import type { Forgotten } from '@/lib/domain/wear/questions/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/questions/answers';
+import { wordForgotten } from '@/lib/domain/wear/questions/wording';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, size, space, themedStyles } from '@/theme';
 

@@ -7,10 +7,10 @@ import { saveRepair } from '@/hooks/useRepair';
 import type { Edit } from '@/lib/domain/records/context';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import type { Instant } from '@/lib/domain/time/units';
-import { OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/earlier';
-import { SUSPECT_GAP } from '@/lib/domain/wear/habits';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/labels';
-import { addMissingTap, dismissRepeats, likelyTime, type MissingTap } from '@/lib/domain/wear/missing-tap';
+import { OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
+import { SUSPECT_GAP } from '@/lib/domain/wear/timeline/habits';
+import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { addMissingTap, dismissRepeats, likelyTime, type MissingTap } from '@/lib/domain/wear/questions/missing-tap';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { TapTimeSheet } from './TapTimeSheet';

@@ -8,11 +8,11 @@ import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration } from '@/lib/domain/time/format';
-import { deleteSession, saveSession } from '@/lib/domain/wear/edits';
-import { isOutMarker, type Session } from '@/lib/domain/wear/history';
-import { sessionTimes } from '@/lib/domain/wear/labels';
-import { checkSession, keepingUntouched } from '@/lib/domain/wear/session-check';
-import { suggestedSession, zoneAround } from '@/lib/domain/wear/suggestions';
+import { deleteSession, saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { isOutMarker, type Session } from '@/lib/domain/records/history/history';
+import { sessionTimes } from '@/lib/domain/wear/days/labels';
+import { checkSession, keepingUntouched } from '@/lib/domain/wear/edits/session-check';
+import { suggestedSession, zoneAround } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { RepairFooter } from './RepairFooter';

@@ -9,9 +9,9 @@ import { useConventions } from '@/hooks/useClock';
 import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { MINUTE } from '@/lib/domain/time/units';
-import type { WearState } from '@/lib/domain/wear/history';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/labels';
-import { lastTap, undoLastTap } from '@/lib/domain/wear/taps';
+import type { WearState } from '@/lib/domain/records/history/history';
+import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { lastTap, undoLastTap } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
 import { size, space } from '@/theme';
 

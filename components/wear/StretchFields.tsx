@@ -11,7 +11,7 @@ import { addDays } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration, formatZone } from '@/lib/domain/time/format';
 import { retyped } from '@/lib/domain/time/typed-moment';
 import type { Zone } from '@/lib/domain/time/zones';
-import { foreignZoneName } from '@/lib/domain/wear/labels';
+import { foreignZoneName } from '@/lib/domain/wear/days/labels';
 import { space } from '@/theme';
 
 import { MomentField } from './MomentField';

@@ -13,12 +13,12 @@ import type { Edit } from '@/lib/domain/records/context';
 import type { Side } from '@/lib/domain/records/wear';
 import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import { happenedInTurn, needsTapBetween, OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/earlier';
-import type { Tap } from '@/lib/domain/wear/events';
-import type { WearState } from '@/lib/domain/wear/history';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/labels';
-import { likelyTime } from '@/lib/domain/wear/missing-tap';
-import { undoLastTap } from '@/lib/domain/wear/taps';
+import { happenedInTurn, needsTapBetween, OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
+import type { Tap } from '@/lib/domain/wear/taps/standing';
+import type { WearState } from '@/lib/domain/records/history/history';
+import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { likelyTime } from '@/lib/domain/wear/questions/missing-tap';
+import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { type PastTime, PastTimeField } from './PastTimeField';

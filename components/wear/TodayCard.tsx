@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { oddLengthNote } from '@/lib/domain/wear/labels';
+import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import { type Outlook, reachLine, spareTimeLine } from '@/lib/domain/wear/days/outlook';
 
 import { DayTimeline } from './DayTimeline';

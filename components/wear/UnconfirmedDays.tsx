@@ -5,7 +5,7 @@ import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { forgottenBetween } from '@/lib/domain/wear/forgotten';
+import { forgottenBetween } from '@/lib/domain/wear/questions/forgotten';
 
 import { ForgottenQuestion } from './ForgottenQuestion';
 import { RepairReceipt } from './RepairReceipt';

@@ -6,10 +6,10 @@ import { confirm } from '@/components/ui/confirm';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
 import { momentAt, readMoment, retimed } from '@/lib/domain/time/typed-moment';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/labels';
-import { correctMistimedTaps } from '@/lib/domain/wear/taps';
+import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { correctMistimedTaps } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
-import type { MistimedTap } from '@/lib/domain/wear/wrong-clock';
+import type { MistimedTap } from '@/lib/domain/wear/taps/wrong-clock';
 import { countOf } from '@/lib/domain/wording';
 
 import { TapTimeSheet } from './TapTimeSheet';

@@ -4,9 +4,9 @@ import { isPullCutShort } from '@/components/shell/sync-summary';
 import { useAllRecords } from '@/hooks/useRecords';
 import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
-import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
-import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
-import { mistimedTaps } from '@/lib/domain/wear/taps';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
+import { missingTapToAskAbout } from '@/lib/domain/wear/questions/missing-tap';
+import { mistimedTaps } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 

@@ -5,7 +5,7 @@ import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Side } from '@/lib/domain/records/wear';
 import { serialQueue } from '@/lib/domain/serial-queue';
-import { wearState } from '@/lib/domain/wear/history';
+import { wearState } from '@/lib/domain/records/history/history';
 import { undoable } from '@/lib/domain/records/undo';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';

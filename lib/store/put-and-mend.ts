@@ -1,6 +1,6 @@
 import type { WearEvent, WearSession } from '@/lib/domain/records/wear';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
-import { mendSessions } from '@/lib/domain/wear/mend';
+import { mendSessions } from '@/lib/domain/wear/taps/mend';
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 
 import type { Draft } from './draft';

@@ -1,7 +1,7 @@
 // Says which records the app needs in order to start, and which are old enough to wait in the archive.
 import { firstIndexWhere } from '@/lib/domain/search';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '@/lib/domain/time/units';
-import type { WearHistory } from '@/lib/domain/wear/history';
+import type { WearHistory } from '@/lib/domain/records/history/history';
 
 import type { StoredRecord } from './stored-record';
 

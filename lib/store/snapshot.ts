@@ -1,7 +1,7 @@
 import { ENTITIES, type Entity, type Row } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
-import { NO_EVENTS, reviseEventLog } from '@/lib/domain/wear/event-log';
-import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
+import { NO_EVENTS, reviseEventLog } from '@/lib/domain/records/history/events';
+import { buildHistory, reviseHistory } from '@/lib/domain/records/history/history';
 
 import type { RecordMap, Shards } from './shards';
 import { isShown, type StoredRecord } from './stored-record';

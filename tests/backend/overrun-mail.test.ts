@@ -8,7 +8,7 @@ import { snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { tapIn, tapOut } from '../support/taps';
 
 import { onBothEngines } from './support';

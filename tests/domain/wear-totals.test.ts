@@ -11,8 +11,8 @@ import { goalMinOn, withGoal } from '@/lib/domain/treatment/goals';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { describeDay, hourMarks, lastLogDate, runningDate } from '@/lib/domain/wear/days/day';
 import { percentOfGoal } from '@/lib/domain/wear/days/goal';
-import { buildHistory, reviseHistory } from '@/lib/domain/wear/history';
-import { oddLengthNote } from '@/lib/domain/wear/labels';
+import { buildHistory, reviseHistory } from '@/lib/domain/records/history/history';
+import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import countedCases from '../fixtures/counted-days.json';

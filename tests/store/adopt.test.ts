@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { stageId } from '@/lib/domain/records/ids';
 import { changeReminderSettings, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
-import { deleteSession } from '@/lib/domain/wear/edits';
+import { deleteSession } from '@/lib/domain/wear/edits/log-edits';
 import { adoptRecords, belongingsIn, plansClash } from '@/lib/store/adopt';
 
 import { setUpChanges } from '../support/records';

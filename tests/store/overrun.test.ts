@@ -10,9 +10,9 @@ import { pressEdit } from '@/lib/domain/outside/press';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
-import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits';
+import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
-import { undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { tapIn, tapOut } from '../support/taps';
 
 import { PLAN, TestDevice } from './support/device';

@@ -15,7 +15,7 @@ import { nextChangeSentence, whatComesNext, widerPicture } from '@/lib/domain/tr
 import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import { whatIsWorn } from '@/lib/domain/treatment/wording';
-import { pressedAt } from '@/lib/domain/wear/taps';
+import { pressedAt } from '@/lib/domain/wear/taps/taps';
 
 import { dayIn, editPlan, january, make, onDate, progressIn, setUp, treatmentIn } from './support/treatment';
 

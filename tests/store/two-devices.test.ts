@@ -3,12 +3,12 @@ import { test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/days/day';
-import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
-import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits';
-import { missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
+import { happenedAt, happenedInTurn } from '@/lib/domain/wear/edits/earlier';
+import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { missingTapToAskAbout } from '@/lib/domain/wear/questions/missing-tap';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
-import { keepingUntouched } from '@/lib/domain/wear/session-check';
-import { undoLastTap } from '@/lib/domain/wear/taps';
+import { keepingUntouched } from '@/lib/domain/wear/edits/session-check';
+import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { tapIn, tapOut } from '../support/taps';
 
 import { household } from './support/phone';

@@ -2,10 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { DAY, MINUTE } from '@/lib/domain/time/units';
-import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
-import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
-import { wearState } from '@/lib/domain/wear/history';
-import { correctMistimedTaps, mistimedTaps, pressedAt } from '@/lib/domain/wear/taps';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/questions/answers';
+import { wearState } from '@/lib/domain/records/history/history';
+import { correctMistimedTaps, mistimedTaps, pressedAt } from '@/lib/domain/wear/taps/taps';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import { wornBetween } from '../support/records';

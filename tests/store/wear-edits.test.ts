@@ -6,13 +6,13 @@ import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { dayBounds } from '@/lib/domain/time/zones';
 import { describeDay } from '@/lib/domain/wear/days/day';
 import { dayChanges } from '@/lib/domain/wear/days/changes';
-import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
-import { addBreak, closeBreak, deleteSession, saveSession } from '@/lib/domain/wear/edits';
+import { happenedAt, happenedInTurn } from '@/lib/domain/wear/edits/earlier';
+import { addBreak, closeBreak, deleteSession, saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { fillWear, missedOn } from '@/lib/domain/wear/fill';
-import { wearState } from '@/lib/domain/wear/history';
+import { wearState } from '@/lib/domain/records/history/history';
 import { headlineOf, outlookOf, reachLine, spareTimeLine } from '@/lib/domain/wear/days/outlook';
-import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/suggestions';
-import { undoLastTap } from '@/lib/domain/wear/taps';
+import { suggestedBreaks, zoneAround } from '@/lib/domain/wear/edits/suggestions';
+import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { undoable } from '@/lib/domain/records/undo';
 import { tapIn, tapOut } from '../support/taps';
 

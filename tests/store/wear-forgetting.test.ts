@@ -6,11 +6,16 @@ import { eachDate, weekdayOf } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
 import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { forgottenToAskAbout } from '@/lib/domain/wear/forgotten';
-import { answerForgotten } from '@/lib/domain/wear/forgotten-answers';
-import { wordForgotten } from '@/lib/domain/wear/forgotten-wording';
-import { wearState } from '@/lib/domain/wear/history';
-import { addMissingTap, dismissRepeats, likelyTime, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
+import { answerForgotten } from '@/lib/domain/wear/questions/answers';
+import { wordForgotten } from '@/lib/domain/wear/questions/wording';
+import { wearState } from '@/lib/domain/records/history/history';
+import {
+  addMissingTap,
+  dismissRepeats,
+  likelyTime,
+  missingTapToAskAbout,
+} from '@/lib/domain/wear/questions/missing-tap';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { undoable } from '@/lib/domain/records/undo';

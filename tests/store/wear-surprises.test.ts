@@ -3,10 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { happenedAt, happenedInTurn } from '@/lib/domain/wear/earlier';
-import { addBreak, deleteSession } from '@/lib/domain/wear/edits';
-import { addMissingTap, missingTapToAskAbout } from '@/lib/domain/wear/missing-tap';
-import { tapSide, undoLastTap } from '@/lib/domain/wear/taps';
+import { happenedAt, happenedInTurn } from '@/lib/domain/wear/edits/earlier';
+import { addBreak, deleteSession } from '@/lib/domain/wear/edits/log-edits';
+import { addMissingTap, missingTapToAskAbout } from '@/lib/domain/wear/questions/missing-tap';
+import { tapSide, undoLastTap } from '@/lib/domain/wear/taps/taps';
 
 import { TestDevice } from './support/device';
 

@@ -6,7 +6,7 @@ import { readRows } from '@/lib/domain/import/rows';
 import { readSheet } from '@/lib/domain/import/sheet';
 import { formatDuration } from '@/lib/domain/time/format';
 import { buildTreatment } from '@/lib/domain/treatment/treatment';
-import { buildHistory } from '@/lib/domain/wear/history';
+import { buildHistory } from '@/lib/domain/records/history/history';
 import { buildWearView } from '@/lib/domain/wear/view';
 
 import { setUpChanges } from './records';

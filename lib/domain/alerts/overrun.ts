@@ -12,7 +12,7 @@ import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import { todayFor } from '../time/today';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '../time/units';
-import { wearState } from '../wear/history';
+import { wearState } from '../records/history/history';
 
 type BreakRecords = Pick<Records, 'userId' | 'history' | 'Plan' | 'Notification'>;
 

@@ -7,7 +7,7 @@ import { MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
-import { wearState } from '../wear/history';
+import { wearState } from '../records/history/history';
 import { currentBreak, type RunningBreak } from './overrun';
 import type { WearView } from '../wear/view';
 import type { Alert } from './alert';

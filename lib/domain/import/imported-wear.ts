@@ -7,7 +7,7 @@ import { dayNumberAt, startOfDayNumber } from '../time/zones';
 import { covers, treatmentOn } from '../treatment/day';
 import { edgesOf, wearDateAt } from '../wear/days/edges';
 import { missedOn } from '../wear/fill';
-import { isOutMarker, sessionsWithin } from '../wear/history';
+import { isOutMarker, sessionsWithin } from '../records/history/history';
 import { dayTotalOn } from '../wear/days/totals';
 import type { WearView } from '../wear/view';
 import { LEAST_LIKELY_WEAR } from './reading';

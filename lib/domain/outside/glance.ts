@@ -11,7 +11,7 @@ import { treatmentOn } from '../treatment/day';
 import { NOT_COUNTED_LABELS } from '../treatment/wording';
 import { runningDate } from '../wear/days/day';
 import { edgesOf } from '../wear/days/edges';
-import { wearState } from '../wear/history';
+import { wearState } from '../records/history/history';
 import { dayTotalOn } from '../wear/days/totals';
 import { buildWearView, type WearView } from '../wear/view';
 import { APP_LINK_ROOT } from './links';

@@ -8,9 +8,9 @@ import { firstIndexWhere } from '../search';
 import { todayFor } from '../time/today';
 import type { Instant } from '../time/units';
 import { confirmChange } from '../treatment/marks';
-import { type WearHistory, type WearState, wearState } from '../wear/history';
+import { type WearHistory, type WearState, wearState } from '../records/history/history';
 import { currentBreak } from '../alerts/overrun';
-import { pressedAt } from '../wear/taps';
+import { pressedAt } from '../wear/taps/taps';
 import type { LinkAction } from './links';
 
 export interface Press {

@@ -3,7 +3,7 @@ import { type Conventions, formatDate, formatTime } from '../time/format';
 import { dateAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
-import { wearState } from '../wear/history';
+import { wearState } from '../records/history/history';
 import type { WearView } from '../wear/view';
 
 const TITLES = { aligners: 'Aligners', retainers: 'Retainers' } as const;

@@ -8,7 +8,7 @@ import { chained, joinOnLatest } from '../treatment/moves';
 import { type Reach, revisedGoals, startDateProblem, withStages } from '../treatment/series-edits';
 import { saveMove } from '../treatment/stage-patches';
 import { type Treatment, treatmentOf } from '../treatment/treatment';
-import { inTurn } from '../records/with-changes';
+import { inSequence } from '../records/with-changes';
 
 export const PRESET_BRANDS = [
   'Invisalign',
@@ -58,7 +58,7 @@ function createPlan(id: string, entry: PlanEntry): Edit {
   const { details, joining } = entry;
   if (!joining) return withStages({ entity: 'Plan', id, data: details });
   const { number, since } = joining;
-  return inTurn(
+  return inSequence(
     withStages({ entity: 'Plan', id, data: { ...details, startDate: planStartOf(entry), joinedNumber: number } }),
     saveMove(id, number > 1 ? chained(markStarted(number, since), joinOnLatest) : joinOnLatest),
   );

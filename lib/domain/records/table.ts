@@ -1,5 +1,5 @@
-import type { EventLog } from '../wear/event-log';
-import type { WearHistory } from '../wear/history';
+import type { EventLog } from './history/events';
+import type { WearHistory } from './history/history';
 import type { Entity, Row } from './entities';
 
 /** The live records of one entity. Its identity changes when, and only when, one of them does. */

@@ -2,7 +2,7 @@
 import type { Edit } from './context';
 import type { Change } from './entities';
 import type { Records } from './table';
-import { withMends } from '../wear/mend';
+import { withMends } from '../wear/taps/mend';
 
 type Fields = Record<string, unknown>;
 

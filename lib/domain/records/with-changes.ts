@@ -1,8 +1,8 @@
 import type { Edit } from './context';
 import type { Change, Row } from './entities';
 import type { Records } from './table';
-import { reviseEventLog } from '../wear/event-log';
-import { reviseHistory } from '../wear/history';
+import { reviseEventLog } from './history/events';
+import { reviseHistory } from './history/history';
 
 interface AnyRow {
   id: string;
@@ -42,7 +42,7 @@ export function withChanges(records: Records, changes: Change[]): Records {
 }
 
 /** One edit made of several, each of which sees what the ones before it did. */
-export function inTurn(...edits: Edit[]): Edit {
+export function inSequence(...edits: Edit[]): Edit {
   return (records, occasion) =>
     edits.reduce<Change[]>((changes, edit) => changes.concat(edit(withChanges(records, changes), occasion)), []);
 }

@@ -1,5 +1,5 @@
 import { DAY, fromIso, type Instant } from '../time/units';
-import type { Session } from './history';
+import type { Session } from '../records/history/history';
 
 export const LONG_SESSION = DAY;
 

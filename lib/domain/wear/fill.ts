@@ -4,11 +4,11 @@ import type { Records } from '../records/table';
 import type { Span } from '../time/spans';
 import { HOUR, type Instant, toIso } from '../time/units';
 import type { Zone } from '../time/zones';
-import { manualSession, type Piece, replaceSessions } from './by-hand';
+import { manualSession, type Piece, replaceSessions } from './edits/by-hand';
 import type { Edges } from './days/edges';
-import { CLOCK_SLACK, tapsSince } from './events';
-import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
-import { inTurn } from '../records/with-changes';
+import { CLOCK_SLACK, tapsSince } from './taps/standing';
+import { isOutMarker, type Session, sessionsWithin, type WearHistory } from '../records/history/history';
+import { inSequence } from '../records/with-changes';
 
 /** A gap up to this long is taken for a real break. A longer one looks like a missed tap. */
 export const LONGEST_MEAL = 3 * HOUR;
@@ -94,6 +94,6 @@ export function fillWear(day: Edges, breaks: Span[], zone: Zone): Edit {
       );
       return saveGuess(missed, [], pieces);
     });
-    return inTurn(...guesses)(records, occasion);
+    return inSequence(...guesses)(records, occasion);
   };
 }

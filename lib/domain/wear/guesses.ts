@@ -6,7 +6,7 @@ import type { WearSession } from '../records/wear';
 import { firstIndexWhere } from '../search';
 import { DAY, fromIso, type Instant } from '../time/units';
 import { dateAt } from '../time/zones';
-import { CLOCK_SLACK, type Tap, tapsSince } from './events';
+import { CLOCK_SLACK, type Tap, tapsSince } from './taps/standing';
 
 type Guess = Pick<WearSession, 'guessFromUtc' | 'guessToUtc'>;
 

@@ -7,7 +7,7 @@ import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from '../treatment/treatment';
 import { type Edges, edgesOf, wearDateAt } from './days/edges';
-import { isOutMarker, type WearHistory } from './history';
+import { isOutMarker, type WearHistory } from '../records/history/history';
 
 /** A history as seen from one moment and one place: all that a wear calculation needs. */
 export interface WearView {

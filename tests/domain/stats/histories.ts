@@ -3,7 +3,7 @@ import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { toIso } from '@/lib/domain/time/units';
 import { instantAt } from '@/lib/domain/time/zones';
 import { buildTreatment } from '@/lib/domain/treatment/treatment';
-import { buildHistory } from '@/lib/domain/wear/history';
+import { buildHistory } from '@/lib/domain/records/history/history';
 import { buildWearView } from '@/lib/domain/wear/view';
 
 export const ZONE = 'Europe/Berlin';

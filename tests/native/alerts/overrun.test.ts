@@ -7,7 +7,7 @@ import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
-import { undoLastTap } from '@/lib/domain/wear/taps';
+import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 
 import { wornBetween } from '../../support/records';
 import { tapIn, tapOut } from '../../support/taps';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { saveSession } from '@/lib/domain/wear/edits';
+import { saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { wearViewOf } from '@/lib/domain/wear/view';
 import { pendingChangeCount, RecordStore } from '@/lib/store/record-store';
 

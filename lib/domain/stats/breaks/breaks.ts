@@ -1,6 +1,6 @@
 /** A wearer's breaks, day by day and in sum. The screen, the report and the spreadsheet all count them here. */
 import type { LimitOfBreak } from '../../alerts/out-limits';
-import { type Break, gapsBetween, isOverLimit } from '../../wear/gaps';
+import { type Break, gapsBetween, isOverLimit } from '../../wear/days/breaks';
 import type { DayTotal } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
 import { medianOf } from '../numbers';

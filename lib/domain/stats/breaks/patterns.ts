@@ -2,7 +2,7 @@
 import { isWeekend, type Weekday, weekdayOf } from '../../time/dates';
 import { MINUTE } from '../../time/units';
 import { dayBounds, wallTimeAt } from '../../time/zones';
-import type { Break } from '../../wear/gaps';
+import type { Break } from '../../wear/days/breaks';
 import type { BreakHabits, DayOfBreaks } from './breaks';
 import { meanOf, medianOf, sumOf } from '../numbers';
 

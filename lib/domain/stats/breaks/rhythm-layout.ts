@@ -1,6 +1,6 @@
 /** Where the rows of the rhythm view go, as SVG paths. */
 import type { Conventions } from '../../time/format';
-import { hourLabel } from '../../wear/labels';
+import { hourLabel } from '../../wear/days/labels';
 import { type Caption, fittingText, type Plot } from '../chart/layout';
 import { roundedBox } from '../chart/shapes';
 import { rounded } from '../numbers';

@@ -4,8 +4,8 @@ import type { Span } from '../../time/spans';
 import { DAY, type Instant } from '../../time/units';
 import { dateAt, instantsAt, type Zone } from '../../time/zones';
 import { edgesOf, reachOf, wearDateAt } from './edges';
-import { type Break, gapsBetween } from '../gaps';
-import { isOutMarker, type Session, sessionsWithin, wearState } from '../history';
+import { type Break, gapsBetween } from './breaks';
+import { isOutMarker, type Session, sessionsWithin, wearState } from '../../records/history/history';
 import { type DayTotal, dayTotalOn, eachWornPiece } from './totals';
 import type { WearView } from '../view';
 

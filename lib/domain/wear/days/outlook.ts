@@ -6,7 +6,7 @@ import { treatmentOn } from '../../treatment/day';
 import { countOf } from '../../wording';
 import { describeDay, runningDate, type WearDay } from './day';
 import { edgesOf } from './edges';
-import { type WearState, wearState } from '../history';
+import { type WearState, wearState } from '../../records/history/history';
 import { type DayTotal, dayTotalOn } from './totals';
 import type { WearView } from '../view';
 

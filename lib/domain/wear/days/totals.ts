@@ -5,7 +5,7 @@ import { DAY, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { type NotCounted, treatmentOn } from '../../treatment/day';
 import { reachOf, startOfWearDay } from './edges';
-import type { Session } from '../history';
+import type { Session } from '../../records/history/history';
 import { confirmedUntil, isEstimated, isUnconfirmed } from '../certainty';
 import type { WearView } from '../view';
 

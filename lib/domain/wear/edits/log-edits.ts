@@ -1,12 +1,12 @@
 // What the wear log can do to sessions and breaks.
-import { type Edit, Refusal } from '../records/context';
-import type { Records } from '../records/table';
-import type { Conventions } from '../time/format';
-import type { Span } from '../time/spans';
-import { toIso } from '../time/units';
+import { type Edit, Refusal } from '../../records/context';
+import type { Records } from '../../records/table';
+import type { Conventions } from '../../time/format';
+import type { Span } from '../../time/spans';
+import { toIso } from '../../time/units';
 import { manualSession, type Piece, replaceSessions, retimedSession } from './by-hand';
-import { isEstimated, LONG_SESSION } from './certainty';
-import { isOutMarker, type Session, sessionsWithin } from './history';
+import { isEstimated, LONG_SESSION } from '../certainty';
+import { isOutMarker, type Session, sessionsWithin } from '../../records/history/history';
 import { checkSession, type SessionTimes } from './session-check';
 
 function findSession({ history }: Records, id: string): Session {

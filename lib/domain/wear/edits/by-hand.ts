@@ -1,14 +1,14 @@
 // Writes sessions whose times were set by hand. It overrules the taps on this device that disagree with them, and no
 // others, so a tap that arrives later from another device still counts.
-import type { Edit } from '../records/context';
-import type { Change } from '../records/entities';
-import type { WearSession } from '../records/wear';
-import type { Span } from '../time/spans';
-import { type Instant, toIso } from '../time/units';
-import type { Zone } from '../time/zones';
-import { eventChange, overrule, sessionChange, type Tap, tapsSince, wasPressed } from './events';
-import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
-import { withMends } from './mend';
+import type { Edit } from '../../records/context';
+import type { Change } from '../../records/entities';
+import type { WearSession } from '../../records/wear';
+import type { Span } from '../../time/spans';
+import { type Instant, toIso } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { eventChange, overrule, sessionChange, type Tap, tapsSince, wasPressed } from '../taps/standing';
+import { isOutMarker, type Session, sessionsWithin, type WearHistory } from '../../records/history/history';
+import { withMends } from '../taps/mend';
 
 /** A session as it is to become. `to` is Infinity for one that is still in. */
 export interface Piece extends Span {

@@ -1,13 +1,13 @@
-import { type Conventions, formatBriefDuration, formatDate } from '../time/format';
-import { lengthOf } from '../time/spans';
-import { DAY, type Instant } from '../time/units';
-import { dateAt } from '../time/zones';
-import { countOf } from '../wording';
+import { type Conventions, formatBriefDuration, formatDate } from '../../time/format';
+import { lengthOf } from '../../time/spans';
+import { DAY, type Instant } from '../../time/units';
+import { dateAt } from '../../time/zones';
+import { countOf } from '../../wording';
 import type { Forgotten } from './forgotten';
-import { type Answer, lastWornAt, partsToLeaveOut, usualOuts, wearInGap } from './forgotten-answers';
-import { habitsAround } from './habits';
-import { timeSeenFrom } from './labels';
-import type { WearView } from './view';
+import { type Answer, lastWornAt, partsToLeaveOut, usualOuts, wearInGap } from './answers';
+import { habitsAround } from '../timeline/habits';
+import { timeSeenFrom } from '../days/labels';
+import type { WearView } from '../view';
 
 export interface AnswerWording {
   answer: Answer;

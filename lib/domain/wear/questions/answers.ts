@@ -1,17 +1,17 @@
 // The four answers to "what happened while nothing was tapped?", each as one edit.
-import { type Edit, Refusal } from '../records/context';
-import type { Span } from '../time/spans';
-import { HOUR, type Instant, toIso } from '../time/units';
-import { addTimeOff } from '../treatment/counting-edits';
-import type { Piece } from './by-hand';
-import { sessionChange, tapsSince } from './events';
-import { estimatedPiece, longest, saveGuess, stretchesLeft, tapsCutting } from './fill';
+import { type Edit, Refusal } from '../../records/context';
+import type { Span } from '../../time/spans';
+import { HOUR, type Instant, toIso } from '../../time/units';
+import { addTimeOff } from '../../treatment/counting-edits';
+import type { Piece } from '../edits/by-hand';
+import { sessionChange, tapsSince } from '../taps/standing';
+import { estimatedPiece, longest, saveGuess, stretchesLeft, tapsCutting } from '../fill';
 import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
-import { breakAround, type Habits, habitsAround, PLAIN_BREAK, usualBreaksIn } from './habits';
-import { sessionsWithin } from './history';
+import { breakAround, type Habits, habitsAround, PLAIN_BREAK, usualBreaksIn } from '../timeline/habits';
+import { sessionsWithin } from '../../records/history/history';
 import { dismissRepeats } from './missing-tap';
-import { wearViewOf } from './view';
-import { inTurn } from '../records/with-changes';
+import { wearViewOf } from '../view';
+import { inSequence } from '../../records/with-changes';
 
 export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
 
@@ -143,6 +143,9 @@ export function answerForgotten(shown: Forgotten, answer: Answer): Edit {
     const isSame = ({ side, session }: Forgotten): boolean => side === shown.side && session.id === shown.session.id;
     const forgotten = view && forgottenBetween(records, view, date, date).find(isSame);
     if (!forgotten) throw new Refusal('That time has changed since, perhaps on another device.');
-    return inTurn(dismissRepeats(forgotten), editFor(forgotten, answer, habitsAround(view, date)))(records, occasion);
+    return inSequence(dismissRepeats(forgotten), editFor(forgotten, answer, habitsAround(view, date)))(
+      records,
+      occasion,
+    );
   };
 }

@@ -1,16 +1,16 @@
 // Records an In or an Out. Every tap is saved as an event, also on the side already shown, and the sessions follow from it.
 import { v5 as uuidv5 } from 'uuid';
 
-import { type Edit, Refusal } from '../records/context';
-import type { Change } from '../records/entities';
-import type { Records } from '../records/table';
-import type { Side, TapEvent } from '../records/wear';
-import { type Instant, MINUTE, toIso } from '../time/units';
-import type { Zone } from '../time/zones';
-import { CLOCK_SLACK, eventChange, sessionChange, sessionStartedBy, type Tap, tapsSince, wasPressed } from './events';
-import { isOutMarker, sessionsWithin, wearState } from './history';
+import { type Edit, Refusal } from '../../records/context';
+import type { Change } from '../../records/entities';
+import type { Records } from '../../records/table';
+import type { Side, TapEvent } from '../../records/wear';
+import { type Instant, MINUTE, toIso } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { CLOCK_SLACK, eventChange, sessionChange, sessionStartedBy, type Tap, tapsSince, wasPressed } from './standing';
+import { isOutMarker, sessionsWithin, wearState } from '../../records/history/history';
 import { withMends } from './mend';
-import { inTurn } from '../records/with-changes';
+import { inSequence } from '../../records/with-changes';
 import { clearAhead, clockIsBehind, type MistimedTap, setAside, tapsAhead, tapsSetAside } from './wrong-clock';
 
 /** A second tap on the same side within this time is a slip of the thumb, and not a sign of a missing one. */
@@ -68,7 +68,7 @@ function tap(side: Side, time: { id?: string; at?: Instant; isBackDated?: boolea
     const ahead = tapsAhead(records, now);
     if (clockIsBehind(records, ahead, side, now)) return [setAside(id, { side, at, zone })];
     const madeAt = isBackDated ? now : at;
-    return inTurn(
+    return inSequence(
       () => clearAhead(records, ahead, occasion),
       (cleared) => record({ id, side, at: placed(cleared, at, isBackDated, now), madeAt, zone })(cleared, occasion),
     )(records, occasion);
@@ -118,7 +118,7 @@ export function correctMistimedTaps(shiftMs: number | null): Edit {
     const closed = taps.map(({ id, side, at, zone }) =>
       eventChange(id, { kind: 'overruled', side, atUtc: toIso(at), zone }),
     );
-    return inTurn(
+    return inSequence(
       () => withMends(records, [...clearAhead(records, [], occasion), ...closed]),
       ...moved.map((press) => record({ ...press, madeAt: now })),
     )(records, occasion);

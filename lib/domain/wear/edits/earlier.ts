@@ -1,18 +1,18 @@
 // "I put them in earlier" and "I took them out earlier": a tap that came late, or never came.
-import { type Edit, type Occasion, Refusal } from '../records/context';
-import type { Side } from '../records/wear';
-import type { Conventions } from '../time/format';
-import type { Span } from '../time/spans';
-import { type Instant, MINUTE } from '../time/units';
-import { dateAt } from '../time/zones';
+import { type Edit, type Occasion, Refusal } from '../../records/context';
+import type { Side } from '../../records/wear';
+import type { Conventions } from '../../time/format';
+import type { Span } from '../../time/spans';
+import { type Instant, MINUTE } from '../../time/units';
+import { dateAt } from '../../time/zones';
 import { replaceSessions, retimedSession } from './by-hand';
-import { addBreak } from './edits';
-import { overrule, tapsSince } from './events';
-import { isOutMarker, type Session, type WearHistory, wearState, type WearState } from './history';
-import { timeSeenFrom } from './labels';
+import { addBreak } from './log-edits';
+import { overrule, tapsSince } from '../taps/standing';
+import { isOutMarker, type Session, type WearHistory, wearState, type WearState } from '../../records/history/history';
+import { timeSeenFrom } from '../days/labels';
 import { IN_THE_FUTURE } from './session-check';
-import { tapSide } from './taps';
-import { inTurn } from '../records/with-changes';
+import { tapSide } from '../taps/taps';
+import { inSequence } from '../../records/with-changes';
 
 export const OTHER_SIDE = { in: 'out', out: 'in' } as const;
 export const WHEN_WAS = { in: 'When did they go back in?', out: 'When did they come out?' };
@@ -41,7 +41,7 @@ function forgottenTap(side: Side, at: Instant): Edit {
     tapsSince(records, at)
       .filter((tap) => tap.side !== side && !tap.data.repeat && !records.WearSession.get(tap.id))
       .map(overrule);
-  return inTurn(clearTheWay, tapSide(side, at));
+  return inSequence(clearTheWay, tapSide(side, at));
 }
 
 /** Moves the last tap to that side back to a time already past, or adds the tap if it was forgotten. */
@@ -96,6 +96,6 @@ export function happenedInTurn(times: Partial<Record<Side, Instant>>, convention
       }
     }
     const inOrder = Object.entries(times).sort(([, a], [, b]) => a - b);
-    return inTurn(...inOrder.map(([side, at]) => happenedAt(side as Side, at, conventions)))(records, occasion);
+    return inSequence(...inOrder.map(([side, at]) => happenedAt(side as Side, at, conventions)))(records, occasion);
   };
 }

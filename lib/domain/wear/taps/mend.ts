@@ -1,14 +1,14 @@
 // Brings sessions into line with the taps of every device. Each session ends at the first Out after its start, and an In
 // that no session covers starts one. The result depends on the records alone, so every device mends alike.
-import type { Change } from '../records/entities';
-import type { Records } from '../records/table';
-import type { WearSession } from '../records/wear';
-import { firstIndexWhere } from '../search';
-import { DAY, fromIso, type Instant, toIso } from '../time/units';
-import { pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './events';
-import { byTime, firstOut, outsEnding } from './first-out';
-import { recountTappedDays, withoutWrongGuess } from './guesses';
-import { withChanges } from '../records/with-changes';
+import type { Change } from '../../records/entities';
+import type { Records } from '../../records/table';
+import type { WearSession } from '../../records/wear';
+import { firstIndexWhere } from '../../search';
+import { DAY, fromIso, type Instant, toIso } from '../../time/units';
+import { pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './standing';
+import { byTime, firstOut, outsEnding } from '../first-out';
+import { recountTappedDays, withoutWrongGuess } from '../guesses';
+import { withChanges } from '../../records/with-changes';
 
 type WasDeleted = (eventId: string) => boolean;
 

@@ -1,14 +1,14 @@
 // What this wearer usually does, learnt from the days that they tapped in full. Every guess at a forgotten tap comes from here.
-import type { Side } from '../records/wear';
-import { addDays, isWeekend, type LocalDate, weekdayOf } from '../time/dates';
-import type { Span } from '../time/spans';
-import { DAY, HOUR, type Instant, MINUTE, NOON_MINUTE } from '../time/units';
-import { instantAt, wallTimeAt, type Zone } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
-import { describeDay, type WearDay } from './days/day';
-import { stretchesLeft } from './fill';
-import { dayTotals } from './days/totals';
-import type { WearView } from './view';
+import type { Side } from '../../records/wear';
+import { addDays, isWeekend, type LocalDate, weekdayOf } from '../../time/dates';
+import type { Span } from '../../time/spans';
+import { DAY, HOUR, type Instant, MINUTE, NOON_MINUTE } from '../../time/units';
+import { instantAt, wallTimeAt, type Zone } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import { describeDay, type WearDay } from '../days/day';
+import { stretchesLeft } from '../fill';
+import { dayTotals } from '../days/totals';
+import type { WearView } from '../view';
 
 /** For a wearer with no habits on record yet. */
 export const PLAIN_BREAK = 30 * MINUTE;

@@ -1,4 +1,4 @@
-import { daysBetween, type LocalDate } from '../time/dates';
+import { daysBetween, type LocalDate } from '../../time/dates';
 import {
   type Conventions,
   formatBriefDuration,
@@ -6,12 +6,12 @@ import {
   formatMinuteOfDay,
   formatTime,
   formatZone,
-} from '../time/format';
-import { DAY, type Instant, MINUTE } from '../time/units';
-import { dateAt, offsetAt, type Zone } from '../time/zones';
-import { countOf } from '../wording';
-import type { WearDay } from './days/day';
-import type { Session } from './history';
+} from '../../time/format';
+import { DAY, type Instant, MINUTE } from '../../time/units';
+import { dateAt, offsetAt, type Zone } from '../../time/zones';
+import { countOf } from '../../wording';
+import type { WearDay } from './day';
+import type { Session } from '../../records/history/history';
 
 export const TAP_NAMES = { in: 'In', out: 'Out' };
 

@@ -1,20 +1,20 @@
 // Finds the stretches in which the wearer has most likely forgotten to tap: a long In, a long Out, or days away.
-import type { Records } from '../records/table';
-import type { Side } from '../records/wear';
-import { addDays, eachDate, type LocalDate, toDayNumber } from '../time/dates';
-import { lengthOf, type Span } from '../time/spans';
-import { DAY, fromIso, HOUR, type Instant } from '../time/units';
-import type { Zone } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
-import { confirmedUntil, isUnconfirmed, LONG_SESSION } from './certainty';
-import { edgesOf, reachOf, wearDateAt } from './days/edges';
-import { CLOCK_SLACK, type Tap, tapsSince } from './events';
-import { LONGEST_MEAL } from './fill';
-import { type Break, gapsBetween } from './gaps';
-import { SUSPECT_GAP } from './habits';
-import { type Session, sessionsWithin } from './history';
-import { currentBreak } from '../alerts/overrun';
-import type { WearView } from './view';
+import type { Records } from '../../records/table';
+import type { Side } from '../../records/wear';
+import { addDays, eachDate, type LocalDate, toDayNumber } from '../../time/dates';
+import { lengthOf, type Span } from '../../time/spans';
+import { DAY, fromIso, HOUR, type Instant } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import { confirmedUntil, isUnconfirmed, LONG_SESSION } from '../certainty';
+import { edgesOf, reachOf, wearDateAt } from '../days/edges';
+import { CLOCK_SLACK, type Tap, tapsSince } from '../taps/standing';
+import { LONGEST_MEAL } from '../fill';
+import { type Break, gapsBetween } from '../days/breaks';
+import { SUSPECT_GAP } from '../timeline/habits';
+import { type Session, sessionsWithin } from '../../records/history/history';
+import { currentBreak } from '../../alerts/overrun';
+import type { WearView } from '../view';
 
 /** A night with no wear is asked about once this little of it is left, which is at six in the morning. */
 const REST_OF_NIGHT = 6 * HOUR;

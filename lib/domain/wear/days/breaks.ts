@@ -1,16 +1,16 @@
 /** The time between sessions, and the one rule for which of it is a break. */
-import type { LimitOfBreak } from '../alerts/out-limits';
-import { firstIndexWhere } from '../search';
-import { addDays, type LocalDate, toDayNumber } from '../time/dates';
-import { clockLength } from '../time/format';
-import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
-import type { Zone } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
-import type { Treatment } from '../treatment/treatment';
-import { edgesOf, reachOf, wearDateAt } from './days/edges';
-import type { Session } from './history';
-import { isEstimated } from './certainty';
-import type { WearView } from './view';
+import type { LimitOfBreak } from '../../alerts/out-limits';
+import { firstIndexWhere } from '../../search';
+import { addDays, type LocalDate, toDayNumber } from '../../time/dates';
+import { clockLength } from '../../time/format';
+import { DAY, HOUR, type Instant, MINUTE } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import type { Treatment } from '../../treatment/treatment';
+import { edgesOf, reachOf, wearDateAt } from './edges';
+import type { Session } from '../../records/history/history';
+import { isEstimated } from '../certainty';
+import type { WearView } from '../view';
 
 /**
  * Only a `break` is counted or held to the out limit. The others are:

@@ -1,16 +1,16 @@
 // What the log's forms open with.
-import { firstIndexWhere } from '../search';
-import type { LocalDate } from '../time/dates';
-import type { Span } from '../time/spans';
-import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
-import { dayBounds, instantAt, type Zone } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
-import type { WearDay } from './days/day';
-import { edgesOf } from './days/edges';
-import { longest, missedOn, stretchesLeft, withoutWear } from './fill';
-import { habitsAround, PLAIN_BREAK, usualBreaksIn } from './habits';
-import type { Session } from './history';
-import type { WearView } from './view';
+import { firstIndexWhere } from '../../search';
+import type { LocalDate } from '../../time/dates';
+import type { Span } from '../../time/spans';
+import { DAY, HOUR, type Instant, MINUTE } from '../../time/units';
+import { dayBounds, instantAt, type Zone } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import type { WearDay } from '../days/day';
+import { edgesOf } from '../days/edges';
+import { longest, missedOn, stretchesLeft, withoutWear } from '../fill';
+import { habitsAround, PLAIN_BREAK, usualBreaksIn } from '../timeline/habits';
+import type { Session } from '../../records/history/history';
+import type { WearView } from '../view';
 
 const wholeMinuteOf = (instant: Instant): Instant => Math.floor(instant / MINUTE) * MINUTE;
 

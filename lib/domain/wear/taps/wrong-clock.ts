@@ -1,13 +1,13 @@
 // Taps made while a clock was wrong. They keep their time, but are set aside until the wearer says when they really were.
-import type { Occasion } from '../records/context';
-import type { Change } from '../records/entities';
-import type { Records } from '../records/table';
-import type { Side } from '../records/wear';
-import { DAY, fromIso, type Instant, toIso } from '../time/units';
-import type { Zone } from '../time/zones';
-import { eventsSetAside } from './event-log';
-import { CLOCK_SLACK, eventChange, sessionChange, tapsSince } from './events';
-import { isOutMarker, type Session, sessionsWithin } from './history';
+import type { Occasion } from '../../records/context';
+import type { Change } from '../../records/entities';
+import type { Records } from '../../records/table';
+import type { Side } from '../../records/wear';
+import { DAY, fromIso, type Instant, toIso } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { eventsSetAside } from '../../records/history/events';
+import { CLOCK_SLACK, eventChange, sessionChange, tapsSince } from './standing';
+import { isOutMarker, type Session, sessionsWithin } from '../../records/history/history';
 
 /** A wearer would hardly tap for longer than this without noticing a wrong date. */
 const NOTICED_WITHIN = 2 * DAY;

@@ -1,21 +1,21 @@
 // A tap on the side already shown means that the tap to the other side is missing. This finds it a likely time.
-import { type Edit, Refusal } from '../records/context';
-import type { Records } from '../records/table';
-import type { Side } from '../records/wear';
-import { addDays } from '../time/dates';
-import type { Conventions } from '../time/format';
-import type { Span } from '../time/spans';
-import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
-import { treatmentOn } from '../treatment/day';
-import { edgesOf, wearDateAt } from './days/edges';
-import { OTHER_SIDE, timeOf } from './earlier';
-import { eventChange, overrule, tapsSince } from './events';
-import { stretchesLeft, withoutWear } from './fill';
-import { habitsAround } from './habits';
-import { sessionsWithin } from './history';
-import { insertTap } from './taps';
-import type { WearView } from './view';
-import { inTurn } from '../records/with-changes';
+import { type Edit, Refusal } from '../../records/context';
+import type { Records } from '../../records/table';
+import type { Side } from '../../records/wear';
+import { addDays } from '../../time/dates';
+import type { Conventions } from '../../time/format';
+import type { Span } from '../../time/spans';
+import { DAY, HOUR, type Instant, MINUTE } from '../../time/units';
+import { treatmentOn } from '../../treatment/day';
+import { edgesOf, wearDateAt } from '../days/edges';
+import { OTHER_SIDE, timeOf } from '../edits/earlier';
+import { eventChange, overrule, tapsSince } from '../taps/standing';
+import { stretchesLeft, withoutWear } from '../fill';
+import { habitsAround } from '../timeline/habits';
+import { sessionsWithin } from '../../records/history/history';
+import { insertTap } from '../taps/taps';
+import type { WearView } from '../view';
+import { inSequence } from '../../records/with-changes';
 
 /** Two taps further apart than this have more than one missing between them. Bedtimes are about a day apart. */
 const FURTHEST_APART = { byDay: DAY, byNight: 30 * HOUR };
@@ -87,6 +87,6 @@ export function addMissingTap(missing: MissingTap, at: Instant, conventions: Con
     // An Out left from a deleted session, or from a double tap, would end the new wear too soon.
     const strays = tapsSince(records, at).filter((tap) => tap.side === 'out' && tap.at < missing.to);
     const clearTheWay: Edit = () => (missing.side === 'in' ? strays.map(overrule) : []);
-    return inTurn(dismissRepeats(missing), clearTheWay, insertTap(missing.side, at))(records, occasion);
+    return inSequence(dismissRepeats(missing), clearTheWay, insertTap(missing.side, at))(records, occasion);
   };
 }

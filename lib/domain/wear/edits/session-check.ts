@@ -1,9 +1,9 @@
-import { type Conventions, formatDate } from '../time/format';
-import { type Instant, MINUTE } from '../time/units';
-import { dateAt, type Zone } from '../time/zones';
-import { LONG_SESSION } from './certainty';
-import { isOutMarker, type Session, sessionsWithin, type WearHistory } from './history';
-import { foreignZoneName, sessionTimes } from './labels';
+import { type Conventions, formatDate } from '../../time/format';
+import { type Instant, MINUTE } from '../../time/units';
+import { dateAt, type Zone } from '../../time/zones';
+import { LONG_SESSION } from '../certainty';
+import { isOutMarker, type Session, sessionsWithin, type WearHistory } from '../../records/history/history';
+import { foreignZoneName, sessionTimes } from '../days/labels';
 
 export const IN_THE_FUTURE = 'That time is in the future. Wear can be logged up to now.';
 

@@ -1,10 +1,10 @@
 // The sessions in order of time, in a form that can be searched, and whether the aligners are in or out.
-import type { Row } from '../records/entities';
-import type { WearSession } from '../records/wear';
-import { firstIndexWhere } from '../search';
-import { fromIso, type Instant } from '../time/units';
-import type { Zone } from '../time/zones';
-import { firstOut, outsEnding } from './first-out';
+import type { Row } from '../entities';
+import type { WearSession } from '../wear';
+import { firstIndexWhere } from '../../search';
+import { fromIso, type Instant } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { firstOut, outsEnding } from '../../wear/first-out';
 import { mergeSorted } from './merge-sort';
 
 /** A WearSession with its times read, and placed among the others. */

@@ -1,6 +1,6 @@
 // The WearEvents, filed by month. It is revised with each write, so a tap costs the same on any history.
-import type { Row } from '../records/entities';
-import { type Instant, toIso } from '../time/units';
+import type { Row } from '../entities';
+import { type Instant, toIso } from '../../time/units';
 
 export type EventRow = Pick<Row<'WearEvent'>, 'id' | 'data'>;
 

@@ -1,8 +1,8 @@
-import type { Change } from '../records/entities';
-import type { Records } from '../records/table';
-import type { Side, TapEvent, WearEvent, WearSession } from '../records/wear';
-import { fromIso, type Instant, MINUTE } from '../time/units';
-import { eventsSince } from './event-log';
+import type { Change } from '../../records/entities';
+import type { Records } from '../../records/table';
+import type { Side, TapEvent, WearEvent, WearSession } from '../../records/wear';
+import { fromIso, type Instant, MINUTE } from '../../time/units';
+import { eventsSince } from '../../records/history/events';
 
 /** Two devices' clocks may differ by this much without either being wrong. */
 export const CLOCK_SLACK = 5 * MINUTE;
