@@ -7,6 +7,23 @@ export const UPLOAD_STATES = ['local', 'uploading', 'synced', 'failed'] as const
 
 const pixelsField = wholeNumberField({ min: 1, max: 20_000 }, 'pixels');
 
+export const FRAMING_ZOOM = { min: 0.25, max: 6 } as const;
+export const MAX_FRAMING_SHIFT = 20;
+
+const shiftField = z.number().min(-MAX_FRAMING_SHIFT).max(MAX_FRAMING_SHIFT);
+
+/** Where a photo lies behind the square frame. Lengths are in sides of the frame, so they hold at any size. */
+export const framingSchema = z.object({
+  /** How far the photo's centre is to the right of the frame's. */
+  x: shiftField,
+  /** How far the photo's centre is below the frame's. */
+  y: shiftField,
+  /** The length of the photo's shorter side. */
+  zoom: z.number().min(FRAMING_ZOOM.min).max(FRAMING_ZOOM.max),
+  /** Degrees clockwise, about the photo's centre. */
+  turn: z.number().min(-180).max(180),
+});
+
 export const photoSchema = z.object({
   stageNumber: alignerNumberField,
   /** The Series that `stageNumber` counts in. Missing for the Plan. */
@@ -19,6 +36,8 @@ export const photoSchema = z.object({
   ivB64: base64Field,
   width: pixelsField,
   height: pixelsField,
+  /** Missing until the wearer lines it up. One field, so that halves of two devices' framings never mix. */
+  framing: framingSchema.nullish(),
   /** The PhotoKey that encrypted it. */
   keyId: idField.nullish(),
   /** Each device follows its own uploads, so a change of state is never an edit. */
@@ -38,5 +57,6 @@ export const photoKeySchema = z.object({
 });
 
 export type UploadState = (typeof UPLOAD_STATES)[number];
+export type Framing = z.output<typeof framingSchema>;
 export type Photo = z.output<typeof photoSchema>;
 export type PhotoKey = z.output<typeof photoKeySchema>;
