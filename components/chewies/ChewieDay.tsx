@@ -8,7 +8,13 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
-import { chewieProgress, type ChewieRow, deleteChewieSession, formatChewieLength } from '@/lib/domain/chewies/sessions';
+import {
+  chewieProgress,
+  type ChewieRow,
+  chewieTargetOn,
+  deleteChewieSession,
+  formatChewieLength,
+} from '@/lib/domain/chewies/sessions';
 import type { ChewiePlan } from '@/lib/domain/records/chewies';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatTime, formatZone } from '@/lib/domain/time/format';
@@ -58,7 +64,7 @@ export function ChewieDay({ date, lastDate, sessions, plan, onStep }: ChewieDayP
   const conventions = useConventions();
   const style = date.slice(0, 4) === today.slice(0, 4) ? 'withWeekday' : 'withYear';
   const name = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }[date] ?? formatDate(date, style, conventions);
-  const { met, summary } = chewieProgress(sessions, plan);
+  const { met, summary } = chewieProgress(sessions, chewieTargetOn(plan, date));
   return (
     <ListGroup>
       <Row style={styles.stepper}>

@@ -44,7 +44,7 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
         control={control}
         name="sessionsPerDay"
         label="Sessions a day"
-        hint={`From ${CHEWIE_SESSIONS_PER_DAY.min} to ${CHEWIE_SESSIONS_PER_DAY.max}.`}
+        hint={`From ${CHEWIE_SESSIONS_PER_DAY.min} to ${CHEWIE_SESSIONS_PER_DAY.max}. Earlier days keep the plan that they had.`}
         keypad="number"
       />
       <FormTextField

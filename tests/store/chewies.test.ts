@@ -9,11 +9,13 @@ import {
   chewieDays,
   chewieLengthAsTyped,
   chewieProgress,
+  chewieTargetOn,
   deleteChewieSession,
   formatChewieLength,
   suggestedChewieStart,
 } from '@/lib/domain/chewies/sessions';
 import {
+  chewiePlanOf,
   chewieTimer,
   chewieTimerEnd,
   elapsedAt,
@@ -165,12 +167,56 @@ test('a past session cannot overlap another, but may follow it at once', async (
 test('the plan is met by its sessions and its time together', () => {
   const progress = (...seconds) =>
     chewieProgress(
-      seconds.map((durationSec) => ({ data: { durationSec } })),
+      seconds.map((durationSec, hour) => ({ data: { startUtc: `2026-06-11T0${hour}:00:00.000Z`, durationSec } })),
       { sessionsPerDay: 3, secondsPerSession: 300 },
     );
   assert.deepEqual(progress(1, 1, 1), { met: false, summary: '3 of 3 sessions · 3 s of 15 m' });
   assert.deepEqual(progress(900), { met: false, summary: '1 of 3 sessions' });
   assert.deepEqual(progress(300, 240, 360), { met: true, summary: '3 of 3 sessions · plan met' });
+});
+
+test('a past session cannot take time that the timer is counting', async () => {
+  const device = await startedAtNoon();
+  const add = (time, seconds) => device.perform(addPastChewieSession(device.instant(time), seconds));
+  device.at('12:03');
+  await assert.rejects(add('11:58', 300), /session on the timer/);
+  await add('11:55', 300);
+  await device.perform(pauseChewieTimer);
+  await device.at('12:30').perform(runChewieTimer);
+  device.at('12:31');
+  await assert.rejects(add('12:26', 300), /session on the timer/);
+  await add('12:20', 300);
+  assert.deepEqual(lengths(device), [300, 300]);
+});
+
+test('minutes that two devices both logged count once', () => {
+  const summary = (...times) =>
+    chewieProgress(
+      times.map((time) => ({ data: { startUtc: `2026-06-11T${time}:00.000Z`, durationSec: 300 } })),
+      { sessionsPerDay: 2, secondsPerSession: 300 },
+    ).summary;
+  assert.equal(summary('08:00', '08:00'), '1 of 2 sessions');
+  assert.equal(summary('08:00', '08:03'), '2 of 2 sessions · 8 m of 10 m');
+  assert.equal(summary('08:00', '08:05'), '2 of 2 sessions · plan met');
+});
+
+test('a past day keeps the plan that it had, however often the plan changes', async () => {
+  const device = await openDevice();
+  await device.perform(addPastChewieSession(device.instant('08:00'), 300));
+  device.now += DAY;
+  for (const sessionsPerDay of [4, 5]) await device.perform(changeChewiePlan({ sessionsPerDay }));
+  device.now += 2 * DAY;
+  await device.perform(changeChewiePlan({ secondsPerSession: 60 }));
+  assert.deepEqual(
+    [11, 12, 13, 14].map((day) => Object.values(chewieTargetOn(chewiePlanOf(device.records), `2026-06-${day}`)).join()),
+    ['3,300', '5,300', '5,300', '5,60'],
+  );
+});
+
+test('a first plan also holds for sessions that are entered for earlier days', async () => {
+  const device = await openDevice();
+  await device.perform(changeChewiePlan({ sessionsPerDay: 2 }));
+  assert.equal(chewieTargetOn(chewiePlanOf(device.records), '2026-06-10').sessionsPerDay, 2);
 });
 
 test('a session that is finished two days after its pause is logged on that day', async () => {

@@ -1,33 +1,52 @@
-import type { ChewiePlan } from '../records/chewies';
+import type { ChewiePlan, ChewieTarget } from '../records/chewies';
 import { type Edit, Refusal } from '../records/context';
 import type { Row } from '../records/entities';
 import type { Plan } from '../records/plan';
 import { addDays, type LocalDate } from '../time/dates';
+import type { Span } from '../time/spans';
 import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
 import { instantAt, wallTimeAt, type Zone } from '../time/zones';
 import { todayFor } from '../time/today';
 import { countOf } from '../wording';
-import { chewiePlanOf } from './timer';
+import { chewiePlanOf, chewieTimer, timedSpans } from './timer';
 
 export type ChewieRow = Row<'ChewieSession'>;
 
-export function changeChewiePlan(changed: Partial<ChewiePlan>): Edit {
-  return (records) => [{ entity: 'ChewiePlan', id: records.userId, data: { ...chewiePlanOf(records), ...changed } }];
+export function chewieTargetOn(plan: ChewiePlan, date: LocalDate): ChewieTarget {
+  const { sessionsPerDay, secondsPerSession } = plan.history?.find(({ before }) => date < before) ?? plan;
+  return { sessionsPerDay, secondsPerSession };
 }
 
-function overlaps({ data }: ChewieRow, start: Instant, end: Instant): boolean {
-  const otherStart = fromIso(data.startUtc);
-  return otherStart < end && otherStart + data.durationSec * SECOND > start;
+/** The change applies from today, and earlier days keep the plan that they had. */
+export function changeChewiePlan(changed: Partial<ChewieTarget>): Edit {
+  return (records, { now, deviceZone }) => {
+    const { userId, Plan, ChewiePlan, ChewieSession } = records;
+    const plan = chewiePlanOf(records);
+    const today = todayFor(Plan.get(userId)?.data ?? null, now, deviceZone);
+    const earlier = (plan.history ?? []).filter(({ before }) => before < today);
+    // A default that was never used is no past plan. On a new phone, it would hide the real one that has yet to sync.
+    const hasPast = ChewiePlan.get(userId) || ChewieSession.rows().length > 0;
+    const history = hasPast ? [...earlier, { ...chewieTargetOn(plan, addDays(today, -1)), before: today }] : undefined;
+    return [{ entity: 'ChewiePlan', id: userId, data: { ...plan, ...changed, history } }];
+  };
+}
+
+function spanOf({ data }: ChewieRow): Span {
+  const from = fromIso(data.startUtc);
+  return { from, to: from + data.durationSec * SECOND };
 }
 
 export function addPastChewieSession(start: Instant, durationSec: number): Edit {
-  return ({ ChewieSession }, { now, deviceZone, newId }) => {
+  return (records, { now, deviceZone, newId }) => {
     const end = start + durationSec * SECOND;
+    const overlaps = ({ from, to }: Span): boolean => from < end && to > start;
     if (start > now) throw new Refusal('That time is in the future. Choose one that has passed.');
     if (end > now)
       throw new Refusal('That session would end in the future. Choose an earlier time or a shorter length.');
-    if (ChewieSession.rows().some((row) => overlaps(row, start, end)))
+    if (records.ChewieSession.rows().map(spanOf).some(overlaps))
       throw new Refusal('That overlaps a session that is already logged. Choose another time.');
+    if (timedSpans(chewieTimer.read(records)).some(overlaps))
+      throw new Refusal('That overlaps the session on the timer. Choose an earlier time.');
     const data = { startUtc: toIso(start), startTz: deviceZone, durationSec, retroactive: true };
     return [{ entity: 'ChewieSession', id: newId(), data }];
   };
@@ -57,11 +76,25 @@ export function formatChewieLength(seconds: number): string {
   return [minutes > 0 && `${minutes} m`, rest > 0 && `${rest} s`].filter(Boolean).join(' ');
 }
 
+/**
+ * The seconds that each session adds to those before it, leaving out any that adds none. Two devices can log the same
+ * minutes before they sync: 08:00 to 08:05 and 08:03 to 08:08 add 5 m and 3 m.
+ */
+function addedSeconds(earliestFirst: readonly ChewieRow[]): number[] {
+  let countedTo = -Infinity;
+  return earliestFirst.map(spanOf).flatMap(({ from, to }) => {
+    const added = to - Math.max(from, countedTo);
+    countedTo = Math.max(countedTo, to);
+    return added > 0 ? Math.round(added / SECOND) : [];
+  });
+}
+
 /** The plan is met by its number of sessions and its whole time, so three sessions of a second do not meet it. */
-export function chewieProgress(sessions: readonly ChewieRow[], plan: ChewiePlan): { met: boolean; summary: string } {
-  const count = `${sessions.length} of ${countOf(plan.sessionsPerDay, 'session')}`;
-  if (sessions.length < plan.sessionsPerDay) return { met: false, summary: count };
-  const done = sessions.reduce((seconds, { data }) => seconds + data.durationSec, 0);
+export function chewieProgress(sessions: readonly ChewieRow[], plan: ChewieTarget): { met: boolean; summary: string } {
+  const lengths = addedSeconds(sessions);
+  const count = `${lengths.length} of ${countOf(plan.sessionsPerDay, 'session')}`;
+  if (lengths.length < plan.sessionsPerDay) return { met: false, summary: count };
+  const done = lengths.reduce((sum, seconds) => sum + seconds, 0);
   const planned = plan.sessionsPerDay * plan.secondsPerSession;
   const met = done >= planned;
   return {

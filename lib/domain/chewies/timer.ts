@@ -3,6 +3,7 @@ import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import { localValue } from '../records/local-value';
 import type { Records } from '../records/table';
+import type { Span } from '../time/spans';
 import { type Instant, SECOND, toIso } from '../time/units';
 import { dateAt, type Zone } from '../time/zones';
 
@@ -35,6 +36,16 @@ export function elapsedAt({ plannedMs, elapsedMs, resumedAt }: ChewieTimer, now:
 /** When a running timer reaches zero. Null while it is paused, or when there is none. */
 export function chewieTimerEnd(timer: ChewieTimer | null): Instant | null {
   return timer && timer.resumedAt !== null ? timer.resumedAt + timer.plannedMs - timer.elapsedMs : null;
+}
+
+/**
+ * The time that the timer's session takes up. It is logged as one stretch from its start, pauses or not, so that is
+ * its own, and so is the stretch that is running now.
+ */
+export function timedSpans(timer: ChewieTimer | null): Span[] {
+  if (!timer) return [];
+  const asLogged = { from: timer.startedAt, to: timer.startedAt + timer.plannedMs };
+  return timer.resumedAt === null ? [asLogged] : [asLogged, { from: timer.resumedAt, to: chewieTimerEnd(timer)! }];
 }
 
 function logAndClear(timer: ChewieTimer, now: Instant): Change[] {

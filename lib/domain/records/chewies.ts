@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { instantField, wholeNumberField, zoneField } from './fields';
+import { dateField, instantField, wholeNumberField, zoneField } from './fields';
 
 export const CHEWIE_SESSIONS_PER_DAY = { min: 1, max: 10 } as const;
 export const CHEWIE_PLAN_SECONDS = { min: 30, max: 1800 } as const;
@@ -8,9 +8,17 @@ export const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
 
 const SESSION_LENGTH = `Enter a length of more than 0 and at most ${CHEWIE_SESSION_SECONDS.max / 60} minutes.`;
 
-export const chewiePlanSchema = z.object({
+const chewieTargetSchema = z.object({
   sessionsPerDay: wholeNumberField(CHEWIE_SESSIONS_PER_DAY, 'sessions'),
   secondsPerSession: wholeNumberField(CHEWIE_PLAN_SECONDS, 'seconds'),
+});
+
+export const chewiePlanSchema = chewieTargetSchema.extend({
+  /** Earlier plans, oldest first. Each held on the days before its `before` date. */
+  history: z
+    .array(chewieTargetSchema.extend({ before: dateField }))
+    .max(1000)
+    .nullish(),
 });
 
 export const chewieSessionSchema = z.object({
@@ -24,5 +32,6 @@ export const chewieSessionSchema = z.object({
   startTz: zoneField.nullish(),
 });
 
+export type ChewieTarget = z.output<typeof chewieTargetSchema>;
 export type ChewiePlan = z.output<typeof chewiePlanSchema>;
 export type ChewieSession = z.output<typeof chewieSessionSchema>;
