@@ -31,12 +31,13 @@ function wedge(from: number, share: number): string {
 export function CategoryPie({ shares }: { shares: CategoryShare[] }): ReactNode {
   const { colors } = useTheme();
   const slices = shares
-    .filter(({ share }) => share > 0)
+    .flatMap(({ category, share }) => (share ? { category, share } : []))
     .map(({ category, share }, index, drawn) => ({
       ...CATEGORY_LOOKS[category],
       share,
       from: drawn.slice(0, index).reduce((sum, earlier) => sum + earlier.share, 0),
     }));
+  if (slices.length === 0) return null;
   const description = slices.map(({ label, share }) => `${label} ${formatShare(share)}`).join(', ');
   return (
     <View accessible role="img" aria-label={`Pie chart: ${description}`} testID="expense-pie" style={styles.pie}>

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { formatAmount } from '@/lib/domain/money/amounts';
 import { currencyOf } from '@/lib/domain/money/currencies';
-import { categoryOf, type CurrencyTotal, type ExpenseRow, isUpcoming, newestFirst } from '@/lib/domain/money/expenses';
+import { categoryOf, type CurrencyTotal, type ExpenseRow, isUpcoming, signedAmount } from '@/lib/domain/money/expenses';
 import type { Expense } from '@/lib/domain/records/expenses';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { countOf } from '@/lib/domain/wording';
@@ -38,7 +38,7 @@ export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }): ReactNo
 
 /** The note has the row's whole width, and a line of its own so that right-to-left text keeps its direction. */
 function Item({ expense, onPress }: { expense: Expense; onPress(): void }): ReactNode {
-  const { date, note, amountMinor, currency } = expense;
+  const { date, note, currency, refund } = expense;
   const conventions = useConventions();
   const today = useToday();
   return (
@@ -47,12 +47,13 @@ function Item({ expense, onPress }: { expense: Expense; onPress(): void }): Reac
         <Row wrap gap="xs" justify="space-between">
           <Text variant="label">{CATEGORY_LOOKS[categoryOf(expense)].label}</Text>
           <Text variant="label" tabular>
-            {formatAmount(amountMinor, currency, conventions)}
+            {formatAmount(signedAmount(expense), currency, conventions)}
           </Text>
         </Row>
         <Text variant="caption">
           {formatNearDate(date, today, conventions)}
-          {isUpcoming(expense, today) && ' · Upcoming, not in the total yet'}
+          {refund && ' · Refund'}
+          {isUpcoming(expense, today) && ' · Upcoming'}
         </Text>
         {note ? (
           <Text variant="caption" color="ink" numberOfLines={4}>
@@ -66,23 +67,34 @@ function Item({ expense, onPress }: { expense: Expense; onPress(): void }): Reac
 }
 
 interface ExpenseListProps {
+  title: string;
+  footer?: string;
+  /** In the order to show them. */
   expenses: readonly ExpenseRow[];
+  /** How many show before the button that brings more. */
+  shownAtFirst?: number;
+  moreLabel: string;
   onOpen(expense: ExpenseRow): void;
 }
 
-export function ExpenseList({ expenses, onOpen }: ExpenseListProps): ReactNode {
-  const [shown, setShown] = useState(PAGE);
+export function ExpenseList({
+  expenses,
+  shownAtFirst = PAGE,
+  moreLabel,
+  onOpen,
+  ...group
+}: ExpenseListProps): ReactNode {
+  const [shown, setShown] = useState(shownAtFirst);
+  if (expenses.length === 0) return null;
   return (
     <>
-      <ListGroup title="Itemised">
-        {newestFirst(expenses)
-          .slice(0, shown)
-          .map((expense) => (
-            <Item key={expense.id} expense={expense.data} onPress={() => onOpen(expense)} />
-          ))}
+      <ListGroup {...group}>
+        {expenses.slice(0, shown).map((expense) => (
+          <Item key={expense.id} expense={expense.data} onPress={() => onOpen(expense)} />
+        ))}
       </ListGroup>
       {expenses.length > shown && (
-        <Button variant="secondary" label="Show earlier expenses" onPress={() => setShown(shown + PAGE)} />
+        <Button variant="secondary" label={moreLabel} onPress={() => setShown(shown + PAGE)} />
       )}
     </>
   );

@@ -3,21 +3,24 @@ import type { ReactNode } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
-import { DateField } from '@/components/ui/DateTimeFields';
+import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { Row } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { offerUndo } from '@/hooks/useUndo';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
-import { expenseAsTyped, typedExpenseSchema } from '@/lib/domain/money/expense-form';
+import { blankExpense, expenseAsTyped, instalmentsField, typedExpenseSchema } from '@/lib/domain/money/expense-form';
 import { addExpense, changeExpense, deleteExpense, type ExpenseRow } from '@/lib/domain/money/expenses';
 import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
+import { undoable } from '@/lib/domain/records/undo';
+import { addMonths } from '@/lib/domain/time/dates';
+import { formatDate } from '@/lib/domain/time/format';
 
 import { CATEGORY_LOOKS } from './categories';
 import { currencyOption } from './currency-option';
@@ -38,16 +41,25 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
   const today = useToday();
   const { control, handleSubmit, clearErrors, formState } = useForm({
     resolver: zodResolver(typedExpenseSchema(conventions)),
-    defaultValues: expense
-      ? expenseAsTyped(expense.data, conventions)
-      : { amount: '', currency: usualCurrency, category: 'aligners', date: today, note: '' },
+    defaultValues: expense ? expenseAsTyped(expense.data, conventions) : blankExpense(usualCurrency, today),
   });
-  const [amount, currency] = useWatch({ control, name: ['amount', 'currency'] });
+  const [amount, currency, date, refund, repeats, typedCount] = useWatch({
+    control,
+    name: ['amount', 'currency', 'date', 'refund', 'repeats', 'instalments'],
+  });
   const reading = readAmount(amount, currency, conventions);
+  const written = (times: number): string | null =>
+    reading.ok ? formatAmount(times * reading.amountMinor, currency, conventions) : null;
+  const count = instalmentsField.safeParse(typedCount).data;
+  const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
 
   const { save, busy, problem } = useFormSave();
-  const submit = handleSubmit(async (data) => {
-    if (await save(expense ? changeExpense(expense, data) : addExpense(data))) onSaved(data.currency);
+  const submit = handleSubmit(async ({ data, instalments }) => {
+    const { edit, undo } = undoable(expense ? changeExpense(expense, data) : addExpense(data, instalments));
+    if (!(await save(edit))) return;
+    // A slip in 24 instalments would otherwise take 24 deletions.
+    if (instalments > 1) offerUndo({ message: `Added ${instalments} monthly payments`, undo });
+    onSaved(data.currency);
   });
   const askToDelete = async (id: string): Promise<void> => {
     const agreed = await confirm({ title: 'Delete this expense?', confirmLabel: 'Delete', destructive: true });
@@ -71,7 +83,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
         label="Amount"
         keypad="decimal"
         autoFocus={!expense}
-        hint={reading.ok ? `Saves as ${formatAmount(reading.amountMinor, currency, conventions)}` : 'What you paid.'}
+        hint={reading.ok ? `Saves as ${written(1)}` : refund ? 'What you got back.' : 'What you paid.'}
       />
       <Row wrap gap="md">
         <Controller
@@ -91,27 +103,29 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
             />
           )}
         />
-        <Controller
-          control={control}
-          name="date"
-          render={({ field, fieldState }) => (
-            <DateField
-              grow
-              label="Date"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDateField grow control={control} name="date" label="Date" />
       </Row>
-      <Controller
-        control={control}
-        name="category"
-        render={({ field }) => (
-          <ChoiceGroup label="Category" options={CATEGORY_OPTIONS} value={field.value} onChange={field.onChange} />
-        )}
-      />
+      <FormChoices control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <Stack gap="none">
+        <FormSwitchRow
+          control={control}
+          name="refund"
+          title="Refund"
+          subtitle="Money that came back to you"
+          testID="expense-refund"
+        />
+        {!expense && <FormSwitchRow control={control} name="repeats" title="Repeat monthly" testID="expense-repeats" />}
+      </Stack>
+      {repeats && (
+        <FormTextField
+          control={control}
+          name="instalments"
+          label="Number of payments"
+          keypad="number"
+          hint={count && reading.ok ? `${written(count)} in all. The last is on ${lastDate}.` : 'Count this one too.'}
+          testID="expense-instalments"
+        />
+      )}
       <FormTextField control={control} name="note" label="Note (optional)" multiline />
     </Sheet>
   );

@@ -27,9 +27,11 @@ function KeyRow({ category, share, amount }: CategoryShare & { amount: string })
           <Text variant="label">{label}</Text>
           <Text variant="caption">{amount}</Text>
         </Stack>
-        <Text variant="label" tabular>
-          {formatShare(share)}
-        </Text>
+        {share !== null && (
+          <Text variant="label" tabular>
+            {formatShare(share)}
+          </Text>
+        )}
       </Row>
     </Row>
   );
@@ -61,13 +63,15 @@ export function SpendingCard({ total, shares, currencies, onChooseCurrency }: Sp
           <KeyRow key={entry.category} {...entry} amount={written(entry.totalMinor)} />
         ))}
       </Stack>
-      <PickerField
-        label="Chart currency"
-        options={currencies.map(currencyOption)}
-        value={total.currency}
-        onChange={onChooseCurrency}
-        testID="pie-currency"
-      />
+      {currencies.length > 1 && (
+        <PickerField
+          label="Chart currency"
+          options={currencies.map(currencyOption)}
+          value={total.currency}
+          onChange={onChooseCurrency}
+          testID="pie-currency"
+        />
+      )}
     </Card>
   );
 }

@@ -3,7 +3,10 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { formatAmount } from '@/lib/domain/money/amounts';
+import { blankExpense, typedExpenseSchema } from '@/lib/domain/money/expense-form';
 import {
+  addExpense,
   formatShare,
   newestFirst,
   sharesByCategory,
@@ -12,6 +15,7 @@ import {
 } from '@/lib/domain/money/expenses';
 import { currencyOfRegion } from '@/lib/domain/money/regions';
 import { EXPENSE_CATEGORIES, MAX_AMOUNT_MINOR } from '@/lib/domain/records/expenses';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 
 const row = (category, amountMinor, currency = 'EUR', date = '2027-01-05') => ({
   id: `${category} ${amountMinor}`,
@@ -64,6 +68,44 @@ test('currencies are never added together', () => {
     { currency: 'IDR', totalMinor: 3_000_000_000, count: 1 },
   ]);
   assert.deepEqual(shown(rows, 'USD'), ['25.0%', '75.0%']);
+});
+
+const refund = (category, amountMinor) => ({ data: { ...row(category, amountMinor).data, refund: true } });
+
+test('a refund is taken off its category and the total, and shares are of the categories above 0', () => {
+  const rows = [row('aligners', 3000), refund('aligners', 1500), row('checkup', 500), refund('other', 200)];
+  assert.equal(totalsByCurrency(rows)[0].totalMinor, 1800);
+  assert.deepEqual(sharesByCategory(rows, 'EUR'), [
+    { category: 'aligners', totalMinor: 1500, share: 750 },
+    { category: 'checkup', totalMinor: 500, share: 250 },
+    { category: 'other', totalMinor: -200, share: null },
+  ]);
+});
+
+test('refunds alone have no shares, and a total below 0', () => {
+  const rows = [refund('aligners', 5)];
+  assert.equal(sharesByCategory(rows, 'EUR')[0].share, null);
+  assert.equal(formatAmount(totalsByCurrency(rows)[0].totalMinor, 'EUR', NEUTRAL_CONVENTIONS), '−0.05 EUR');
+});
+
+test("instalments keep the first one's day of the month wherever a month has it", () => {
+  const changes = addExpense(row('aligners', 100, 'EUR', '2027-01-31').data, 4)(null, { newId: () => 'id' });
+  assert.deepEqual(
+    changes.map(({ data }) => data.date.slice(5)),
+    ['01-31', '02-28', '03-31', '04-30'],
+  );
+});
+
+test('the number of payments is read only while the expense repeats', () => {
+  const read = (repeats, instalments) =>
+    typedExpenseSchema(NEUTRAL_CONVENTIONS).safeParse({
+      ...blankExpense('EUR', '2027-01-05'),
+      amount: '1',
+      repeats,
+      instalments,
+    });
+  assert.deepEqual([read(true, '５').data.instalments, read(false, 'x').data.instalments], [5, 1]);
+  for (const typed of ['', '1', '61', '2.5']) assert.match(read(true, typed).error.issues[0].message, /from 2 to 60/);
 });
 
 test('the list starts with the latest date', () => {

@@ -34,6 +34,31 @@ test("an amount is read in the phone's currency, with its decimal mark", async (
   expect(screen.getByLabelText('Pie chart: Elastics 100.0%')).toBeOnTheScreen();
 });
 
+test('a refund lowers the total until it is switched off again, and one currency has no picker', async () => {
+  await startExpense('50');
+  fireEvent.press(screen.getByTestId('expense-refund'));
+  await press('Save');
+  expect(screen.getByTestId('expense-total')).toHaveTextContent('−50.00 GBP');
+  expect(screen.queryByTestId('pie-currency')).toBeNull();
+  fireEvent.press(screen.getByTestId('expense-row'));
+  await settle();
+  fireEvent.press(screen.getByTestId('expense-refund'));
+  await press('Save');
+  expect(screen.getByTestId('expense-total')).toHaveTextContent('50.00 GBP');
+});
+
+test('one form adds five instalments, of which four are upcoming, and Undo removes them all', async () => {
+  await startExpense('200');
+  fireEvent.press(screen.getByTestId('expense-repeats'));
+  fireEvent.changeText(screen.getByLabelText('Number of payments'), '5');
+  await press('Save');
+  expect(screen.getByTestId('expense-total')).toHaveTextContent('200.00 GBP');
+  expect([expenses().length, screen.getAllByText(/Upcoming/).length]).toEqual([5, 4]);
+  fireEvent.press(screen.getByTestId('undo-edit'));
+  await settle();
+  expect(expenses()).toEqual([]);
+});
+
 test('a full disk is reported, and the form keeps what was typed', async () => {
   await startExpense('14.99');
   disk.fill();

@@ -14,20 +14,26 @@ import { readCurrency } from '@/lib/device/region/currency';
 import {
   type ExpenseRow,
   isUpcoming,
+  newestFirst,
   sharesByCategory,
   startingCurrency,
   totalsByCurrency,
 } from '@/lib/domain/money/expenses';
 
+/** Two years of instalments would otherwise bury what has been paid. */
+const NEXT_PAYMENTS = 5;
+
 export default function ExpensesScreen(): ReactNode {
-  const expenses = useTable('Expense').rows();
+  const expenses = newestFirst(useTable('Expense').rows());
   const [chosenCurrency, setChosenCurrency] = useState<string | null>(null);
   const [sheet, setSheet] = useState<{ expense?: ExpenseRow } | null>(null);
 
   const today = useToday();
   const spent = expenses.filter(({ data }) => !isUpcoming(data, today));
+  const upcoming = expenses.filter(({ data }) => isUpcoming(data, today)).reverse();
   const totals = totalsByCurrency(spent);
   const total = totals.find(({ currency }) => currency === chosenCurrency) ?? totals.at(0);
+  const edit = (expense: ExpenseRow): void => setSheet({ expense });
   const add = { icon: 'add', label: 'Add expense', onPress: () => setSheet({}) } as const;
 
   return (
@@ -50,7 +56,15 @@ export default function ExpensesScreen(): ReactNode {
               />
             )}
             {totals.length > 1 && <CurrencyTotals totals={totals} />}
-            <ExpenseList expenses={expenses} onOpen={(expense) => setSheet({ expense })} />
+            <ExpenseList
+              title="Still to come"
+              footer="Each joins the total on its date."
+              expenses={upcoming}
+              shownAtFirst={NEXT_PAYMENTS}
+              moreLabel="Show later payments"
+              onOpen={edit}
+            />
+            <ExpenseList title="Itemised" expenses={spent} moreLabel="Show earlier expenses" onOpen={edit} />
           </>
         ) : (
           <BlankState

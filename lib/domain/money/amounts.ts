@@ -80,7 +80,8 @@ export function readAmount(text: string, code: string, style: NumberStyle): Amou
   if (!parts) return refused(`Enter the amount as a number, such as ${amountAsTyped(1499, code, style)}.`);
 
   const [before, digits, after] = [parts[1], parts[2], parts[3].replace(NO_CENTS, '')];
-  if (/[-−–(]/.test(before + after)) return checkedAmount(-1);
+  if (/[-−–(]/.test(before + after))
+    return refused('The amount must be more than 0. For money that came back, switch on Refund.');
   const currency = currencyOf(code);
   const signs = [before.replace(/\.?\s*$/, ''), after.replace(/^[.,]?\s*|\.$/g, '')];
   const stranger = signs.find((sign) => !isSignOf(sign, currency));
@@ -99,7 +100,8 @@ function written(amountMinor: number, code: string, mark: string, groupMark: str
 /** `3,000.00 USD`. The code and not the sign, since one list can hold several kinds of dollar. */
 export function formatAmount(amountMinor: number, code: string, style: NumberStyle): string {
   const mark = decimalMarkOf(style) ?? '.';
-  return `${written(amountMinor, code, mark, mark === '.' ? ',' : '\u00a0')} ${code}`;
+  const digits = written(Math.abs(amountMinor), code, mark, mark === '.' ? ',' : '\u00a0');
+  return `${amountMinor < 0 ? '−' : ''}${digits} ${code}`;
 }
 
 /** For a text box. `readAmount` gives the same amount back. */

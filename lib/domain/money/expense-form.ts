@@ -1,27 +1,51 @@
 import { z } from 'zod';
 
 import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory, expenseSchema } from '../records/expenses';
+import { wholeNumberField } from '../records/fields';
+import type { LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
+import { typedNumber } from '../typed-numbers';
 import { amountAsTyped, readAmount } from './amounts';
 import { categoryOf } from './expenses';
 
-export type TypedExpense = Pick<Expense, 'currency' | 'date' | 'note'> & { amount: string; category: ExpenseCategory };
+export const instalmentsField = typedNumber(wholeNumberField({ min: 2, max: 60 }, 'payments'));
+
+export interface TypedExpense extends Pick<Expense, 'currency' | 'date' | 'note' | 'refund'> {
+  amount: string;
+  category: ExpenseCategory;
+  repeats: boolean;
+  instalments: string;
+}
+
+export function blankExpense(currency: string, date: LocalDate): TypedExpense {
+  return { amount: '', currency, category: 'aligners', date, note: '', refund: false, repeats: false, instalments: '' };
+}
 
 export function expenseAsTyped(expense: Expense, conventions: Conventions): TypedExpense {
-  const { amountMinor, currency, date, note } = expense;
-  const amount = amountAsTyped(amountMinor, currency, conventions);
-  return { amount, currency, category: categoryOf(expense), date, note: note ?? '' };
+  const { amountMinor, currency, date, note, refund } = expense;
+  return {
+    ...blankExpense(currency, date),
+    amount: amountAsTyped(amountMinor, currency, conventions),
+    category: categoryOf(expense),
+    note: note ?? '',
+    refund: Boolean(refund),
+  };
 }
 
 /** The amount is read last, as its meaning depends on the currency. The note is kept exactly as typed. */
-export function typedExpenseSchema(conventions: Conventions): z.ZodType<Expense, TypedExpense> {
+export function typedExpenseSchema(
+  conventions: Conventions,
+): z.ZodType<{ data: Expense; instalments: number }, TypedExpense> {
   return expenseSchema
     .omit({ amountMinor: true })
-    .extend({ amount: z.string(), category: z.enum(EXPENSE_CATEGORIES) })
-    .transform(({ amount, note, ...rest }, context) => {
+    .extend({ amount: z.string(), category: z.enum(EXPENSE_CATEGORIES), repeats: z.boolean(), instalments: z.string() })
+    .transform(({ amount, note, refund, repeats, instalments, ...rest }, context) => {
       const reading = readAmount(amount, rest.currency, conventions);
-      if (reading.ok) return { ...rest, amountMinor: reading.amountMinor, note: note || null };
-      context.addIssue({ code: 'custom', path: ['amount'], message: reading.message });
-      return z.NEVER;
+      const { data: count = 1, error } = repeats ? instalmentsField.safeParse(instalments) : {};
+      if (!reading.ok) context.addIssue({ code: 'custom', path: ['amount'], message: reading.message });
+      if (error) context.addIssue({ code: 'custom', path: ['instalments'], message: error.issues[0].message });
+      if (!reading.ok || error) return z.NEVER;
+      const data = { ...rest, amountMinor: reading.amountMinor, note: note || null, refund: refund || undefined };
+      return { data, instalments: count };
     });
 }

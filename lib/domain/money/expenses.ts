@@ -3,7 +3,7 @@ import type { Edit } from '../records/context';
 import type { Row } from '../records/entities';
 import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expenses';
 import { knownOr } from '../records/unknown-values';
-import type { LocalDate } from '../time/dates';
+import { addMonths, type LocalDate } from '../time/dates';
 import { CURRENCY_CODES } from './currencies';
 
 export type ExpenseRow = Row<'Expense'>;
@@ -19,8 +19,10 @@ export interface CurrencyTotal {
 
 export interface CategoryShare {
   category: ExpenseCategory;
+  /** Less refunds, so it can be 0 or below. */
   totalMinor: number;
-  share: number;
+  /** Null unless the total is above 0. */
+  share: number | null;
 }
 
 /** A category from a later release is shown as Other. */
@@ -33,8 +35,19 @@ export function isUpcoming({ date }: Expense, today: LocalDate): boolean {
   return date > today;
 }
 
-export function addExpense(expense: Expense): Edit {
-  return (_, { newId }) => [{ entity: 'Expense', id: newId(), data: expense }];
+/** Below 0 for a refund. */
+export function signedAmount({ amountMinor, refund }: Expense): number {
+  return refund ? -amountMinor : amountMinor;
+}
+
+/** Each instalment is an expense of its own. Months count from the first, so 31 January gives 28 February and 31 March. */
+export function addExpense(expense: Expense, instalments = 1): Edit {
+  return (_, { newId }) =>
+    Array.from({ length: instalments }, (_, months) => ({
+      entity: 'Expense',
+      id: newId(),
+      data: { ...expense, date: addMonths(expense.date, months) },
+    }));
 }
 
 /** `opened` is the expense as it was when the form opened. */
@@ -54,9 +67,10 @@ export function newestFirst(rows: readonly ExpenseRow[]): ExpenseRow[] {
 /** The most used currency first. Amounts in different currencies are never added together. */
 export function totalsByCurrency(rows: readonly ExpenseRow[]): CurrencyTotal[] {
   const totals = new Map<string, CurrencyTotal>();
-  for (const { currency, amountMinor } of rows.map(({ data }) => data)) {
+  for (const { data } of rows) {
+    const { currency } = data;
     const { totalMinor, count } = totals.get(currency) ?? { totalMinor: 0, count: 0 };
-    totals.set(currency, { currency, totalMinor: totalMinor + amountMinor, count: count + 1 });
+    totals.set(currency, { currency, totalMinor: totalMinor + signedAmount(data), count: count + 1 });
   }
   return [...totals.values()].sort((a, b) => b.count - a.count || (a.currency < b.currency ? -1 : 1));
 }
@@ -77,16 +91,16 @@ function apportion(amounts: number[]): number[] {
   return shares;
 }
 
-/** The categories with spending in this currency, in their usual order. */
+/** The categories used in this currency, in their usual order. Shares are of those that come to more than 0. */
 export function sharesByCategory(rows: readonly ExpenseRow[], currency: string): CategoryShare[] {
-  const spent = EXPENSE_CATEGORIES.map((category) => ({
-    category,
-    totalMinor: rows
-      .filter(({ data }) => data.currency === currency && categoryOf(data) === category)
-      .reduce((total, { data }) => total + data.amountMinor, 0),
-  })).filter(({ totalMinor }) => totalMinor > 0);
+  const used = EXPENSE_CATEGORIES.flatMap((category) => {
+    const own = rows.filter(({ data }) => data.currency === currency && categoryOf(data) === category);
+    const totalMinor = own.reduce((total, { data }) => total + signedAmount(data), 0);
+    return own.length > 0 ? { category, totalMinor } : [];
+  });
+  const spent = used.filter(({ totalMinor }) => totalMinor > 0);
   const shares = apportion(spent.map(({ totalMinor }) => totalMinor));
-  return spent.map((entry, index) => ({ ...entry, share: shares[index] }));
+  return used.map((entry) => ({ ...entry, share: shares[spent.indexOf(entry)] ?? null }));
 }
 
 /** `85.7%`. */

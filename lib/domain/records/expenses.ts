@@ -15,6 +15,8 @@ export const expenseSchema = z.object({
   category: choiceField(EXPENSE_CATEGORIES),
   date: dateField,
   note: noteField,
+  /** Money that came back. The amount is still above 0. */
+  refund: z.boolean().nullish(),
 });
 
 export type ExpenseCategory = (typeof EXPENSE_CATEGORIES)[number];
