@@ -2,11 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui/List';
-import { useToday } from '@/hooks/useClock';
+import { useConventions, useToday } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
-import { careTypeOf } from '@/lib/domain/plan/care-events';
-import { appointmentName, isNearAppointment } from '@/lib/domain/reminders/care';
-import { daysAheadInWords } from '@/lib/domain/treatment/wording';
+import { byCareTime, careTypeOf } from '@/lib/domain/plan/care-events';
+import { isNearAppointment, nearAppointmentTitle } from '@/lib/domain/reminders/care';
 
 import { CARE_ICONS } from './care-icons';
 
@@ -16,10 +15,11 @@ const LONGEST_NOTE = 120;
 /** Today's and tomorrow's appointments. Nothing is drawn when there are none. */
 export function AppointmentNotice(): ReactNode {
   const today = useToday();
+  const conventions = useConventions();
   const near = useTable('CareEvent')
     .rows()
     .filter(({ data }) => isNearAppointment(data, today))
-    .sort((a, b) => (a.data.date + a.id < b.data.date + b.id ? -1 : 1));
+    .sort((a, b) => byCareTime(a.data, b.data) || (a.id < b.id ? -1 : 1));
   if (near.length === 0) return null;
   return (
     <ListGroup>
@@ -27,7 +27,7 @@ export function AppointmentNotice(): ReactNode {
         <ListRow
           key={id}
           icon={CARE_ICONS[careTypeOf(data)]}
-          title={`${appointmentName([data])} ${daysAheadInWords(today, data.date)}`}
+          title={nearAppointmentTitle(data, today, conventions)}
           subtitle={data.note && data.note.length <= LONGEST_NOTE ? data.note : undefined}
           onPress={() => router.navigate('/calendar')}
           testID="appointment"

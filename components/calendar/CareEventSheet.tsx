@@ -1,17 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
+import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormChoices, FormDateField } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SwitchRow } from '@/components/ui/List';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
 import { CARE_TYPES, type CareEvent, careEventSchema } from '@/lib/domain/records/care';
+import { NOON_MINUTE } from '@/lib/domain/time/units';
 
 import { CARE_ICONS } from './care-icons';
 
@@ -30,14 +33,16 @@ interface CareEventSheetProps {
 }
 
 export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): ReactNode {
-  const [opened] = useState({ type: careTypeOf(event), date: event.date, note: event.note ?? '' });
+  const { date, minuteOfDay = null, done, note } = event;
+  const [opened] = useState({ type: careTypeOf(event), date, minuteOfDay, done, note: note ?? '' });
   const { save, busy, problem } = useFormSave(onClose);
   const {
     control,
     handleSubmit,
     formState: { isDirty },
   } = useForm({ resolver: zodResolver(careEventSchema), defaultValues: opened });
-  const isAhead = useWatch({ control, name: 'date' }) > useToday();
+  const { field: time } = useController({ control, name: 'minuteOfDay' });
+  const [chosenDate, today] = [useWatch({ control, name: 'date' }), useToday()];
 
   const submit = handleSubmit((edited) => save(id ? changeCareEvent(id, opened, edited) : addCareEvent(edited)));
   const remove = async (savedId: string): Promise<void> => {
@@ -57,9 +62,17 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
         control={control}
         name="date"
         label="Date"
-        hint={isAhead ? 'This is still to come, so Today shows it from the day before.' : undefined}
+        hint={chosenDate > today ? 'This is still to come, so Today shows it from the day before.' : undefined}
         testID="care-date"
       />
+      <SwitchRow
+        title="Set a time"
+        subtitle={chosenDate >= today ? 'For a reminder an hour before' : undefined}
+        value={time.value != null}
+        onChange={(hasTime) => time.onChange(hasTime ? (opened.minuteOfDay ?? NOON_MINUTE) : null)}
+        testID="care-has-time"
+      />
+      {time.value != null && <TimeField label="Time" value={time.value} onChange={time.onChange} testID="care-time" />}
       <FormTextField control={control} name="note" label="Note (optional)" multiline testID="care-note" />
     </Sheet>
   );

@@ -1,14 +1,15 @@
 /** When a toothbrush or a cleaning is next due, and the appointments ahead. An event anchors nothing before its date. */
-import { CARE_LABELS, careTypeOf } from '../plan/care-events';
+import { byCareTime, CARE_LABELS, careTypeOf } from '../plan/care-events';
 import type { CareEvent } from '../records/care';
 import type { ReminderSettings } from '../records/reminders';
 import { addDays, addMonths, daysBetween, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
-import { formatDate } from '../time/format';
+import { type Conventions, formatDate, formatMinuteOfDay } from '../time/format';
+import { DAY, HOUR, MINUTE } from '../time/units';
 import { afterWearing, pausedDaysOf } from '../treatment/pauses';
 import type { Treatment } from '../treatment/treatment';
 import { type PlannedReminder, REMINDER_MINUTE_OF_DAY } from './reminder';
 
-type DatedCare = Pick<CareEvent, 'type' | 'date'>;
+type DatedCare = Pick<CareEvent, 'type' | 'date' | 'minuteOfDay' | 'done'>;
 
 export interface CareSources {
   treatment: Treatment;
@@ -103,23 +104,69 @@ export function appointmentName(events: readonly DatedCare[]): string {
     .join(' and ');
 }
 
-/** One on the morning before each date that has care events. */
-export function appointmentReminders(careEvents: readonly DatedCare[], from: LocalDate): PlannedReminder[] {
-  const ahead = careEvents.filter(({ date }) => date > from);
-  return [...new Set(ahead.map(({ date }) => date))].map((date) => ({
-    id: `appointment-${addDays(date, -1)}`,
-    kind: 'appointment',
-    dueDate: addDays(date, -1),
-    minuteOfDay: REMINDER_MINUTE_OF_DAY,
-    namesTheDay: true,
-    wording: (conventions) => ({
-      title: `${appointmentName(ahead.filter((event) => event.date === date))} tomorrow`,
-      body: `It is in your calendar for ${formatDate(date, 'long', conventions)}.`,
-    }),
-  }));
+/** How long before an appointment's time its second reminder comes: enough to get there. */
+const APPOINTMENT_LEAD = HOUR;
+
+function morningBefore(date: LocalDate, events: readonly DatedCare[]): PlannedReminder {
+  const dueDate = addDays(date, -1);
+  const time = [...events].sort(byCareTime).find(({ minuteOfDay }) => minuteOfDay != null)?.minuteOfDay;
+  const wording: PlannedReminder['wording'] = (conventions) => {
+    const day = formatDate(date, 'long', conventions);
+    return {
+      title: `${appointmentName(events)} tomorrow`,
+      body:
+        time == null
+          ? `It is in your calendar for ${day}.`
+          : `It is in your calendar for ${day} at ${formatMinuteOfDay(time, conventions)}.`,
+    };
+  };
+  const id = `appointment-${dueDate}`;
+  return { id, kind: 'appointment', dueDate, minuteOfDay: REMINDER_MINUTE_OF_DAY, namesTheDay: true, wording };
 }
 
-/** Today shows an event from the day before. Elastics or a toothbrush dated today are a note of something already done. */
-export function isNearAppointment({ type, date }: DatedCare, today: LocalDate): boolean {
-  return date === today ? type !== 'elastics' && type !== 'toothbrush' : date > today && date === addDays(today, 1);
+/** Before an appointment at 00:30, this falls on the evening before. */
+function shortlyBefore(date: LocalDate, time: number, events: readonly DatedCare[]): PlannedReminder {
+  const minute = time - APPOINTMENT_LEAD / MINUTE;
+  return {
+    id: `appointment-${date}-${time}`,
+    kind: 'appointment',
+    dueDate: minute < 0 ? addDays(date, -1) : date,
+    minuteOfDay: minute < 0 ? minute + DAY / MINUTE : minute,
+    namesTheDay: false,
+    holdsForMs: APPOINTMENT_LEAD,
+    wording: (conventions) => ({
+      title: `${appointmentName(events)} at ${formatMinuteOfDay(time, conventions)}`,
+      body: 'Your appointment is coming up.',
+    }),
+  };
+}
+
+/** One on the morning before each date that has appointments, and one shortly before each time that is given. */
+export function appointmentReminders(careEvents: readonly DatedCare[], from: LocalDate): PlannedReminder[] {
+  const ahead = careEvents.filter(({ date, done }) => date >= from && !done);
+  return [...new Set(ahead.map(({ date }) => date))].flatMap((date) => {
+    const events = ahead.filter((event) => event.date === date);
+    const times = [...new Set(events.flatMap(({ minuteOfDay }) => minuteOfDay ?? []))];
+    const at = (time: number): DatedCare[] => events.filter(({ minuteOfDay }) => minuteOfDay === time);
+    return [morningBefore(date, events), ...times.map((time) => shortlyBefore(date, time, at(time)))];
+  });
+}
+
+/** Something booked for today or later. With no time, elastics or a toothbrush dated today are a note of something done. */
+export function isAppointment({ type, date, minuteOfDay, done }: DatedCare, today: LocalDate): boolean {
+  if (date !== today) return date > today;
+  return !done && (minuteOfDay != null || (type !== 'elastics' && type !== 'toothbrush'));
+}
+
+/** Today shows an appointment from the day before. */
+export function isNearAppointment(event: DatedCare, today: LocalDate): boolean {
+  return isAppointment(event, today) && event.date <= addDays(today, 1);
+}
+
+/** `Checkup tomorrow`, `Checkup today at 15:40`. For one that is near. */
+export function nearAppointmentTitle(event: DatedCare, today: LocalDate, conventions: Conventions): string {
+  const [name, isToday] = [appointmentName([event]), event.date === today];
+  if (event.minuteOfDay == null) return isToday ? `${name} today` : `${name} tomorrow`;
+  const time = formatMinuteOfDay(event.minuteOfDay, conventions);
+  return isToday ? `${name} today at ${time}` : `${name} tomorrow at ${time}`;
 }

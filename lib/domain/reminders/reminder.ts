@@ -27,5 +27,7 @@ export interface PlannedReminder extends Pick<Reminder, 'id' | 'kind' | 'dueDate
   minuteOfDay: number;
   /** Its words hold only on its own date. */
   namesTheDay: boolean;
+  /** Otherwise they hold for this long after it fires, or for a day. */
+  holdsForMs?: number;
   wording(conventions: Conventions): Pick<Reminder, 'title' | 'body'>;
 }

@@ -31,11 +31,11 @@ export function upcomingReminders(
   ].sort(byTime);
 
   const reminders: Reminder[] = [];
-  for (const { minuteOfDay, namesTheDay, wording, ...reminder } of planned) {
+  for (const { minuteOfDay, namesTheDay, holdsForMs, wording, ...reminder } of planned) {
     if (reminders.length === limit) break;
     const fireAt = instantAt({ date: reminder.dueDate, minuteOfDay }, zone);
     if (fireAt <= after || treatmentOn(treatment, reminder.dueDate).paused) continue;
-    const expiresAt = namesTheDay ? dayBounds(reminder.dueDate, zone).end : fireAt + DAY;
+    const expiresAt = namesTheDay ? dayBounds(reminder.dueDate, zone).end : fireAt + (holdsForMs ?? DAY);
     reminders.push({ ...reminder, fireAt, expiresAt, ...wording(conventions) });
   }
   return reminders;
