@@ -40,13 +40,16 @@ export function BreakActivity(props: BreakActivityProps, environment: LiveActivi
     if (isOver) return <Text date={new Date(endsAt)} dateStyle="timer" modifiers={type} />;
     return <Text timerInterval={{ lower: new Date(glance.outAt), upper: new Date(endsAt) }} modifiers={type} />;
   };
+  const lines = (shades: WidgetColors, size: number, timerSize: number) => (
+    <VStack alignment="leading" spacing={2}>
+      <Text modifiers={[font({ size, weight: 'semibold' }), foregroundStyle(shades.state)]}>{glance.title}</Text>
+      {timer(timerSize, shades.ink)}
+      <Text modifiers={[font({ size }), foregroundStyle(shades.muted)]}>{label}</Text>
+    </VStack>
+  );
   const whole = (shades: WidgetColors) => (
     <HStack spacing={12}>
-      <VStack alignment="leading" spacing={2}>
-        <Text modifiers={[font({ size: 13, weight: 'semibold' }), foregroundStyle(shades.state)]}>{glance.title}</Text>
-        {timer(31, shades.ink)}
-        <Text modifiers={[font({ size: 13 }), foregroundStyle(shades.muted)]}>{label}</Text>
-      </VStack>
+      {lines(shades, 13, 31)}
       <Spacer />
       <Link destination={glance.link}>
         <HStack modifiers={[frame({ width: 108, height: 48 }), background(shades.button), clipShape('capsule')]}>
@@ -61,6 +64,12 @@ export function BreakActivity(props: BreakActivityProps, environment: LiveActivi
   const symbol = <Image systemName="pause.circle.fill" color={schemes.dark.ring} />;
   return {
     banner: <VStack modifiers={[padding({ all: 16 }), activityBackgroundTint(colors.ground)]}>{whole(colors)}</VStack>,
+    // For a watch, which has room for three short lines and cannot follow the button's link.
+    bannerSmall: (
+      <VStack modifiers={[padding({ horizontal: 10, vertical: 4 }), activityBackgroundTint(schemes.dark.ground)]}>
+        {lines(schemes.dark, 12, 22)}
+      </VStack>
+    ),
     compactLeading: symbol,
     // A timer takes all the width that it is offered.
     compactTrailing: <HStack modifiers={[frame({ width: 54 })]}>{timer(14, schemes.dark.state)}</HStack>,

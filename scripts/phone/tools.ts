@@ -74,7 +74,8 @@ function iosProblems(computer: Computer, needsPhone: boolean): (string | false)[
   return [
     outputOf(computer, 'xcodebuild', '-checkFirstLaunchStatus') === null &&
       'Xcode is not ready. Install it, open it once, and choose it under Settings, Locations, Command Line Tools.',
-    outputOf(computer, 'pod', '--version') === null && 'CocoaPods is missing. Install it with "brew install cocoapods".',
+    outputOf(computer, 'pod', '--version') === null &&
+      'CocoaPods is missing. Install it with "brew install cocoapods".',
     needsPhone &&
       !/Develop(ment|er):/.test(certificates) &&
       'There is no signing certificate. Add your Apple ID in Xcode under Settings, Accounts, and create an Apple Development certificate there.',

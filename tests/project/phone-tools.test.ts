@@ -71,7 +71,11 @@ test('an emulator needs no phone and no certificate', () => {
 test('the command names every problem at once, and makes nothing', () => {
   const { home, env } = macWith({ 'bin/javac': 'echo javac 25', [ADB]: null });
   const options = { cwd: ROOT, env: { ...env, HOME: home }, encoding: 'utf8' };
-  const { status, stderr } = spawnSync(process.execPath, ['--import=tsx', 'scripts/phone/index.ts', 'android'], options);
+  const { status, stderr } = spawnSync(
+    process.execPath,
+    ['--import=tsx', 'scripts/phone/index.ts', 'android'],
+    options,
+  );
   assert.match(stderr, /\n- JDK 25 .*\n- The Android SDK/);
   assert.deepEqual([status, readdirSync(home)], [1, ['bin']]);
 });

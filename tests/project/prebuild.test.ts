@@ -52,6 +52,7 @@ describe('the native projects that prebuild writes', () => {
         'POST_NOTIFICATIONS',
         'READ_CALENDAR',
         'SCHEDULE_EXACT_ALARM',
+        'USE_EXACT_ALARM',
         'VIBRATE',
         'WRITE_CALENDAR',
       ],
@@ -120,6 +121,13 @@ describe('the native projects that prebuild writes', () => {
       /(?<=PRODUCT_BUNDLE_IDENTIFIER = "?)[\w.]+/g,
     );
     assert.deepEqual([...new Set(ids)].sort(), [APP_ID, `${APP_ID}.widgets`]);
+  });
+
+  test('the app and its widgets have the build number of this version', () => {
+    const { versionCode } = appConfig({ config: expo }).android;
+    assert.match(read('android/app/build.gradle'), new RegExp(`versionCode ${versionCode}\\b`));
+    for (const target of ['AlignerTracker', 'ExpoWidgetsTarget'])
+      assert.equal(readPlist(`${target}/Info.plist`).CFBundleVersion, String(versionCode));
   });
 
   test('iOS starts the app from a scene, which it requires from version 27', () => {

@@ -38,6 +38,7 @@ const KEEP_SHOWING = { type: TriggerType.INTERVAL, interval: 15, timeUnit: TimeU
 const CHANNELS: Record<AlertKind, AndroidChannel> = {
   overrun: { id: 'overrun', name: 'Out too long', importance: AndroidImportance.HIGH, sound: 'default' },
   reminder: { id: 'reminder', name: 'Changes and care', importance: AndroidImportance.DEFAULT, sound: 'default' },
+  chewie: { id: 'chewie', name: 'Chewie timer', importance: AndroidImportance.DEFAULT, sound: 'default' },
   notice: { id: 'notice', name: 'Out time used up', importance: AndroidImportance.DEFAULT },
   timer: { id: 'timer', name: 'In and Out timer', importance: AndroidImportance.LOW, vibration: false, badge: false },
   wake: { id: 'wake', name: 'Widget’s new day', importance: AndroidImportance.MIN, vibration: false, badge: false },
@@ -67,11 +68,14 @@ function androidOptions({ kind, fireAt, body, buttons }: Alert): NotificationAnd
 
 function notificationOf(alert: Alert): Notification {
   const { id, kind, title, body, buttons, mark, route = '/' } = alert;
+  // iOS keeps a pending notification as a time on the wall clock, so one due at 13:00 in London would wait for 13:00 in
+  // Chicago after a flight. That suits a reminder. For the rest, our patch to Notifee reads this and counts seconds.
+  const zoneRule = kind !== 'reminder' && { ignoresZone: 'yes' };
   return {
     id,
     title,
     body,
-    data: { route, ...(mark && { mark: JSON.stringify(mark) }) },
+    data: { route, ...zoneRule, ...(mark && { mark: JSON.stringify(mark) }) },
     android: androidOptions(alert),
     ios: {
       ...(CHANNELS[kind].sound && { sound: 'default' }),
@@ -138,8 +142,7 @@ export const notifications: Notifications = {
   async schedule(alert, { exactAlarms }) {
     // Without the permission an exact alarm is dropped, and nothing says so.
     const type = exactAlarms ? AlarmType.SET_EXACT_AND_ALLOW_WHILE_IDLE : AlarmType.SET_AND_ALLOW_WHILE_IDLE;
-    // On iOS this is a time on the wall clock. Notifee's other trigger there, the interval, repeats for ever.
-    // iOS also drops the milliseconds, which would be early, or even in the past and so never.
+    // iOS drops the milliseconds, which would be early, or even in the past and so never.
     const timestamp = Math.ceil(alert.fireAt / SECOND) * SECOND;
     await notifee.createTriggerNotification(notificationOf(alert), {
       type: TriggerType.TIMESTAMP,

@@ -2,10 +2,11 @@ import type { Instant } from '../time/units';
 import type { PlannedChange } from '../treatment/marks';
 
 /**
+ * A `reminder` is for a time of day, such as 09:00, in whatever zone the phone is by then. The rest are for an instant.
  * `notice` makes no sound. `timer` is the lasting notification in Android's shade.
  * `wake` is never seen: it only starts the closed app on Android, so that the widget can be drawn again.
  */
-export type AlertKind = 'overrun' | 'reminder' | 'notice' | 'timer' | 'wake';
+export type AlertKind = 'overrun' | 'reminder' | 'chewie' | 'notice' | 'timer' | 'wake';
 
 /** Travels with a notification or widget, so that its buttons act on what it was made for and nothing else. */
 export interface Mark {

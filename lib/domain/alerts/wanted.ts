@@ -28,7 +28,7 @@ function chewieAlerts({ records }: AlertSituation): Alert[] {
   const fireAt = chewieTimerEnd(chewieTimer.read(records));
   if (fireAt === null) return [];
   const [title, body] = ['Chewie session finished', 'Your timer has ended.'];
-  return [{ id: `chewie-${fireAt}`, kind: 'reminder', fireAt, title, body, route: '/more/chewies' }];
+  return [{ id: `chewie-${fireAt}`, kind: 'chewie', fireAt, title, body, route: '/more/chewies' }];
 }
 
 /** A change is marked on Today, and care is added in the calendar. */

@@ -61,6 +61,14 @@ test('its button starts the dead app, which sets the alert and a Live Activity w
   expect([phone.sessions, widgetKit.activities]).toEqual([['08:00-12:00', '13:07-'], []]);
 });
 
+test('a watch shows the countdown, and no button', async () => {
+  const phone = await withWidget();
+  await phone.perform(tapOut());
+  await closedUntil(phone, '12:34');
+  const texts = ['Aligners out', '0:26:00', 'until your limit'];
+  expect(widgetKit.activity('bannerSmall')).toMatchObject({ texts, links: [] });
+});
+
 test('the Live Activity counts down the day’s out time when that ends first, then the limit', async () => {
   const phone = await withWidget();
   await phone.perform(() => [wornBetween('2027-01-06T00:00Z', '2027-01-06T06:20Z')]);

@@ -61,7 +61,9 @@ function present(notification) {
   return true;
 }
 
-function alarmFor({ timestamp, alarmManager, interval }) {
+function alarmFor({ data }, { timestamp, alarmManager, interval }) {
+  // As in patches/.
+  if (!IS_ANDROID && data.ignoresZone) return () => timestamp;
   if (!IS_ANDROID) {
     // iOS keeps the date and time on the wall clock, to the second, and never fires one that has gone by.
     const second = timestamp - (timestamp % 1000);
@@ -103,7 +105,7 @@ const nativeMethods = {
   createTriggerNotification(notification, trigger) {
     if (!IS_ANDROID && system.permission !== 'granted') throw new Error('Source is not authorized');
     if (system.triggers.size >= CAP && !system.triggers.has(notification.id)) throw new Error('Too many triggers');
-    system.triggers.set(notification.id, { notification, trigger, alarm: alarmFor(trigger) });
+    system.triggers.set(notification.id, { notification, trigger, alarm: alarmFor(notification, trigger) });
   },
   displayNotification: (notification) => void present(notification),
   getTriggerNotificationIds: () => [...system.triggers.keys()],
