@@ -23,7 +23,7 @@ void resumeSession();
 function App(): ReactNode {
   const { scheme, colors } = useTheme();
   const phase = useTracker((state) => state.phase);
-  const problem = useTracker((state) => state.problem);
+  const problem = useTracker((state) => (state.phase === 'unreadable' ? state.problem : null));
   const ready = useAppFonts() && phase !== 'starting';
 
   useEffect(() => runClock(), []);

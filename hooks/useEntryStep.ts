@@ -30,8 +30,8 @@ export function useInvite(): string | undefined {
   return useEntry(({ invite }) => invite);
 }
 
-function stepOf({ account, connection, isJoining }: TrackerState, followUp: FollowUp | null): EntryStep {
-  if (isJoining) return 'joining';
+function stepOf({ account, connection, phase }: TrackerState, followUp: FollowUp | null): EntryStep {
+  if (phase === 'joining') return 'joining';
   if (!account) return 'sign-in';
   if (account.user && followUp) return followUp;
   if (account.records.Profile.get(account.records.userId)?.data.disclaimerAckAt) return 'admitted';

@@ -24,7 +24,7 @@ const readHeld = (): Promise<HeldAccount[]> => heldAccounts().catch(() => []);
 /** The first choice on Welcome: to go on without an account, or to sign in to one. */
 export function WaysIn(): ReactNode {
   const hasBegun = useTracker(isDeviceOnly);
-  const wasDeleted = useTracker(({ signedOutBecause }) => signedOutBecause === 'deleted');
+  const wasDeleted = useTracker((state) => state.phase === 'signed-out' && state.signedOutBecause === 'deleted');
   const [held, setHeld] = useState<HeldAccount[] | null>(null);
   useEffect(() => void readHeld().then(setHeld), []);
   const hasInvite = Boolean(useInvite());

@@ -10,7 +10,7 @@ import { serialQueue } from '@/lib/domain/serial-queue';
 import { dateAt } from '@/lib/domain/time/zones';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
 import { STORAGE_KEYS } from '@/lib/store/keys';
-import { type TrackerState, useTracker } from '@/lib/store/state';
+import { isStorageRead, type TrackerState, useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';
 
 import { applyCalendarWish, type CalendarWish } from './calendar-events';
@@ -61,8 +61,7 @@ async function matchStore(): Promise<void> {
 
   let claim = await readClaim();
   const state = useTracker.getState();
-  // A store that is not open yet, or cannot be read, is no sign-out.
-  if (state.phase === 'starting' || state.phase === 'unreadable') return;
+  if (!isStorageRead(state)) return;
   const { deviceZone } = state;
   const today = dateAt(state.now, deviceZone);
   if (claim && claim.userId !== state.account?.records.userId) {

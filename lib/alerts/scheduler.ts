@@ -4,9 +4,9 @@ import { readZone } from '@/lib/device/region/locale';
 import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
-import { serialQueue } from '@/lib/domain/serial-queue';
+import { coalescing, serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
-import { useTracker } from '@/lib/store/state';
+import { isStorageRead, useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';
 import { syncNow } from '@/lib/sync/signed-in';
 
@@ -25,14 +25,11 @@ const device = new DeviceAlerts();
 let prepared = false;
 let needsReview = true;
 let wakeUps: Alert[] = [];
-let waiting: Promise<void> | null = null;
 let timer: ReturnType<typeof setTimeout> | undefined;
 let lastCheck: { dueAt: Instant; answered: Promise<unknown> } | undefined;
 
 async function applyWanted(): Promise<void> {
-  const { phase } = useTracker.getState();
-  // A store that is not open yet, or cannot be read, says nothing about what is wanted.
-  if (phase === 'starting' || phase === 'unreadable') return;
+  if (!isStorageRead(useTracker.getState())) return;
   if (!prepared) await notifications.prepare();
   prepared = true;
 
@@ -54,13 +51,11 @@ function setTimer(): void {
 }
 
 /** A failed native call must not fail the tap that led to it. The next turn starts from what the system holds. */
-function takeTurn(work: () => Promise<void>): Promise<void> {
-  return inTurn(() =>
-    work().then(setTimer, (error: unknown) => {
-      needsReview = true;
-      console.warn('The alerts could not be brought up to date.', error);
-    }),
-  );
+function attempt(work: () => Promise<void>): Promise<void> {
+  return work().then(setTimer, (error: unknown) => {
+    needsReview = true;
+    console.warn('The alerts could not be brought up to date.', error);
+  });
 }
 
 async function deliverAt(dueAt: Instant): Promise<void> {
@@ -69,19 +64,12 @@ async function deliverAt(dueAt: Instant): Promise<void> {
     lastCheck = { dueAt, answered: Promise.race([syncNow(), patience]) };
   }
   const lateness = (await lastCheck.answered) === 'online' ? Infinity : UNCHECKED_LATENESS;
-  await takeTurn(async () => {
-    await applyWanted();
-    await device.deliverDue(Date.now(), lateness);
-  });
+  const deliver = (): Promise<void> => applyWanted().then(() => device.deliverDue(Date.now(), lateness));
+  await inTurn(() => attempt(deliver));
 }
 
 /** Resolves once the device's notifications match the state as it is now. It never rejects. */
-export function settleAlerts(): Promise<void> {
-  return (waiting ??= takeTurn(() => {
-    waiting = null;
-    return applyWanted();
-  }));
-}
+export const settleAlerts = coalescing(() => attempt(applyWanted), inTurn);
 
 /** Has Android start the app at this time even if it is closed, in place of any time asked for before. Null asks for none. */
 export function wakeAppAt(fireAt: Instant | null): Promise<void> {
@@ -98,7 +86,7 @@ export function runScheduler(): void {
   useAlertReach.subscribe(() => void settleAlerts());
   onForeground(() => {
     void inTurn(async () => (needsReview = true));
-    void takeTurn(applyWanted);
+    void inTurn(() => attempt(applyWanted));
   });
   void settleAlerts();
 }

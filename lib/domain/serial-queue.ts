@@ -9,3 +9,16 @@ export function serialQueue(): SerialQueue {
     return result;
   };
 }
+
+/**
+ * For a task that brings something up to date. Each call resolves after a run that began later than the call, and
+ * calls share a run that has not begun. So ten calls during one run lead to one more, not ten.
+ */
+export function coalescing<Result>(task: () => Promise<Result>, queue = serialQueue()): () => Promise<Result> {
+  let next: Promise<Result> | null = null;
+  return () =>
+    (next ??= queue(() => {
+      next = null;
+      return task();
+    }));
+}

@@ -7,7 +7,7 @@ import type { Side } from '@/lib/domain/records/wear';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { wearState } from '@/lib/domain/records/history/history';
 import { undoable } from '@/lib/domain/records/undo';
-import { useTracker } from '@/lib/store/state';
+import { isStorageRead, useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { setWaitingPresses, waitingPresses } from './waiting';
@@ -40,8 +40,8 @@ export async function openRecords(): Promise<void> {
 }
 
 async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
-  const { phase, account } = useTracker.getState();
-  if (!account) return phase === 'signed-out' ? SIGNED_OUT : NO_STORAGE;
+  const { account } = useTracker.getState();
+  if (!account) return isStorageRead(useTracker.getState()) ? SIGNED_OUT : NO_STORAGE;
   if (!planOf(account.records)) return NO_PLAN;
   const { history } = account.records;
   const side = sideOf(press, history);

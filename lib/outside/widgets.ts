@@ -3,7 +3,7 @@ import { situationNow } from '@/lib/alerts/situation';
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import type { Press } from '@/lib/domain/outside/press';
-import { serialQueue } from '@/lib/domain/serial-queue';
+import { coalescing } from '@/lib/domain/serial-queue';
 import { MINUTE } from '@/lib/domain/time/units';
 import { type WearView, wearViewOf } from '@/lib/domain/wear/view';
 import { useTracker } from '@/lib/store/state';
@@ -21,18 +21,15 @@ const REDRAW_EVERY = 5 * MINUTE;
 
 /** Answers a function that resolves once the widgets match the state as it is now, and never rejects. */
 export function runWidgets(widgets: PhoneWidgets): () => Promise<void> {
-  const inTurn = serialQueue();
-  let queued: Promise<void> | null = null;
-
   async function draw(): Promise<void> {
-    queued = null;
     if (useTracker.getState().phase === 'starting') return;
     const situation = situationNow();
     const view = situation && wearViewOf(situation.records, situation.now, situation.zone);
     await widgets.draw(situation && view && { view, situation });
   }
-  const settle = (): Promise<void> =>
-    (queued ??= inTurn(draw).catch((error: unknown) => console.warn('The widgets could not be drawn.', error)));
+  const settle = coalescing(() =>
+    draw().catch((error: unknown) => console.warn('The widgets could not be drawn.', error)),
+  );
 
   whenChanged(
     ({ phase, account, now, deviceZone }) => [phase, account?.records, Math.floor(now / REDRAW_EVERY), deviceZone],

@@ -90,7 +90,7 @@ export function runPhotoRescue(): () => void {
   const stops = [
     onForeground(look),
     whenChanged(
-      ({ phase }) => [phase],
+      ({ phase, account }) => [account ? 'open' : phase],
       () => {
         useUnsaved.setState({ photos: [] });
         look();

@@ -1,6 +1,7 @@
 // Decides when photos are uploaded: after each change to them, on reconnecting, and after a growing wait if one fails.
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { onReconnect } from '@/lib/device/network/network';
+import { coalescing } from '@/lib/domain/serial-queue';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';
@@ -12,8 +13,6 @@ import { NO_UPLOADS, photosToUpload, removeDeletedPhotos, uploadPhotos, useUploa
 const FIRST_RETRY = 2 * SECOND;
 const LONGEST_RETRY = 10 * MINUTE;
 
-let lastPass: Promise<void> = Promise.resolve();
-let nextPass: Promise<void> | null = null;
 let retry: ReturnType<typeof setTimeout> | undefined;
 let failures = 0;
 
@@ -30,16 +29,12 @@ async function pass(): Promise<boolean> {
 }
 
 /** Tries each waiting photo once, after any attempt that is under way. It never rejects. */
-export function flushPhotoUploads(): Promise<void> {
-  nextPass ??= lastPass = lastPass.then(async () => {
-    nextPass = null;
-    clearTimeout(retry);
-    failures = (await pass().catch(() => true)) ? failures + 1 : 0;
-    const delay = Math.min(FIRST_RETRY * 2 ** (failures - 1), LONGEST_RETRY);
-    if (failures > 0) retry = setTimeout(flushPhotoUploads, delay);
-  });
-  return nextPass;
-}
+export const flushPhotoUploads: () => Promise<void> = coalescing(async () => {
+  clearTimeout(retry);
+  failures = (await pass().catch(() => true)) ? failures + 1 : 0;
+  const delay = Math.min(FIRST_RETRY * 2 ** (failures - 1), LONGEST_RETRY);
+  if (failures > 0) retry = setTimeout(flushPhotoUploads, delay);
+});
 
 /** The photos that a sign-out would lose, because the server is not known to hold them or has no copy of their key. */
 export async function countPhotosNotUploaded(store = useTracker.getState().account?.store): Promise<number> {

@@ -1,3 +1,4 @@
+import type { ZodType } from 'zod';
 import { create } from 'zustand';
 
 import { readConventions, readZone } from '@/lib/device/region/locale';
@@ -10,44 +11,63 @@ import type { Zone } from '@/lib/domain/time/zones';
 
 import type { RecordStore, StoreSnapshot } from './record-store';
 
+export type SyncOutcome = 'online' | 'offline' | 'storage-failed';
+
+export interface ServerLink {
+  send<Reply>(request: { reply: ZodType<Reply> }): Promise<Reply>;
+  syncNow(): Promise<SyncOutcome>;
+}
+
 export interface OpenAccount extends StoreSnapshot {
   /** Null for a wearer without an account. */
   user: AccountUser | null;
+  /** Null without an account too, so that nothing can call the network. */
+  link: ServerLink | null;
   store: RecordStore;
+  /** Stops the sync, and resolves once the writes under way are done. */
+  close(): Promise<void>;
 }
 
-export interface TrackerState {
-  /** `unreadable` means that storage failed at start; `problem` says how. */
-  phase: 'starting' | 'signed-out' | 'signed-in' | 'unreadable';
-  problem: string | null;
-  /** Why the wearer was signed out without asking. */
-  signedOutBecause: 'expired' | 'deleted' | null;
-  account: OpenAccount | null;
-  /** A sign-in is bringing this device's records along. */
-  isJoining: boolean;
+/** Whose records are open. Only `lib/sync` changes it. */
+export type SignIn =
+  | { phase: 'starting'; account: null }
+  /** Storage failed as the records were opened. */
+  | { phase: 'unreadable'; account: null; problem: string }
+  /** It gives a reason when the wearer did not ask for it. */
+  | { phase: 'signed-out'; account: null; signedOutBecause: 'expired' | 'deleted' | null }
+  /** A sign-in is bringing this device's records along. Those that were open stay so until it is done. */
+  | { phase: 'joining'; account: OpenAccount | null }
+  /** With an account or without one. */
+  | { phase: 'signed-in'; account: OpenAccount };
+
+interface Surroundings {
   /** The open account's server, or else the one that a sign-in would go to. Null until a phone has one. */
   server: string | null;
   /** How the last attempt to sync went. */
-  connection: 'unknown' | 'online' | 'offline' | 'storage-failed';
+  connection: 'unknown' | SyncOutcome;
   /** Moves when a minute passes or a record changes. Every screen reads this one, so their figures agree. */
   now: Instant;
   deviceZone: Zone;
   conventions: Conventions;
 }
 
+export type TrackerState = SignIn & Surroundings;
+
 /** Screens, alerts and sync each follow this state, and none calls another. */
 export const useTracker = create<TrackerState>(() => ({
   phase: 'starting',
-  problem: null,
-  signedOutBecause: null,
   account: null,
-  isJoining: false,
   server: SUGGESTED_SERVER,
   connection: 'unknown',
   now: Date.now(),
   deviceZone: readZone(),
   conventions: readConventions(),
 }));
+
+/** Until it has been, having no records open does not mean that the wearer has none, or has signed out. */
+export function isStorageRead({ phase }: SignIn): boolean {
+  return phase !== 'starting' && phase !== 'unreadable';
+}
 
 /** The wearer has no account: their records are on this device alone, and nothing may call the network. */
 export function isDeviceOnly({ account }: TrackerState): boolean {

@@ -17,8 +17,8 @@ import { useTracker } from '@/lib/store/state';
 import { accountsHeldFor } from './held-accounts';
 import { ApiError } from './http';
 import { requeueRefused } from './merge';
-import { currentServer, senderTo } from './senders';
-import { beginSignIn, endSignIn, rememberUser, sendSignedIn, syncNow, tokenVault } from './signed-in';
+import { currentServer, senderTo, tokenVault } from './senders';
+import { beginSignIn, endSignIn, rememberUser, sendSignedIn, syncNow } from './signed-in';
 
 export type CodeOptions = Omit<CodeSignIn, 'email' | 'code' | 'deviceProofs'>;
 

@@ -1,63 +1,73 @@
-/** Shows one owner's store in the app's state and, if they have an account, keeps it in sync. */
+/** Opens one owner's records, shows them in the app's state and, if they have an account, keeps them in sync. */
 import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
-import { readZone } from '@/lib/device/region/locale';
 import { onReconnect } from '@/lib/device/network/network';
-import type { AccountUser } from '@/lib/domain/account';
-import type { RecordStore } from '@/lib/store/record-store';
-import { useTracker } from '@/lib/store/state';
+import { readZone } from '@/lib/device/region/locale';
+import { changeProfile, planOf } from '@/lib/domain/records/settings';
+import type { Zone } from '@/lib/domain/time/zones';
+import { moveIn } from '@/lib/store/move-in';
+import { homeOf, openStore, type SavedOwner } from '@/lib/store/owners';
+import { type OpenAccount, type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
 
-import type { Send } from './http';
-import { startSyncLoop, type SyncOutcome } from './loop';
-import { reportZone } from './report-zone';
+import { authorizedSender, type SignInEnd } from './authorized';
+import { startSyncLoop } from './loop';
+import { senderTo, tokenVault } from './senders';
 
-export interface Connection {
-  ownerId: string;
-  /** Without an account there is neither this nor `syncNow`, so nothing can call the network. */
-  send?: Send;
-  syncNow?(): Promise<SyncOutcome>;
-  close(): Promise<void>;
-}
+export type OpenPhase = 'joining' | 'signed-in';
 
 /** Until the store is closed. */
-function show(store: RecordStore, user: AccountUser | null): void {
-  useTracker.setState({
-    phase: 'signed-in',
-    account: { user, store, ...store.snapshot },
-    now: Date.now(),
-    connection: 'unknown',
-    problem: null,
-    signedOutBecause: null,
-  });
+function show(phase: OpenPhase, opened: Pick<OpenAccount, 'user' | 'link' | 'store' | 'close'>): void {
+  const { store } = opened;
+  const signIn: SignIn = { phase, account: { ...opened, ...store.snapshot } };
+  useTracker.setState({ ...signIn, now: Date.now(), connection: 'unknown' });
   store.subscribe((snapshot) =>
-    useTracker.setState(({ account: open }) => ({
-      account: { ...open!, ...snapshot },
-      ...(snapshot.records !== open!.records && { now: Date.now(), deviceZone: readZone() }),
+    useTracker.setState(({ account }) => ({
+      account: { ...account!, ...snapshot },
+      ...(snapshot.records !== account!.records && { now: Date.now(), deviceZone: readZone() }),
     })),
   );
 }
 
-export async function connectToDeviceOnly(store: RecordStore): Promise<Connection> {
-  // Screens wait for a first pull before they offer Plan Setup, and here none will come.
-  if (!store.snapshot.sync.pulledOnce)
-    await store.transact((draft) => {
-      draft.sync = { ...draft.sync, pulledOnce: true };
-    });
-  show(store, null);
-  return { ownerId: store.snapshot.records.userId, close: () => store.close() };
+/**
+ * Tells the server where the app was last used, which sets the time of reminder mail.
+ * Once for each zone, or two open devices in different zones would take turns for ever.
+ */
+function reportZone(): () => void {
+  let reported: Zone | null = null;
+  return useTracker.subscribe(({ account, deviceZone, connection }) => {
+    // Straight after a pull, so that the Profile being changed is the current one.
+    if (deviceZone === reported || connection !== 'online' || !account || !planOf(account.records)) return;
+    reported = deviceZone;
+    // A full disk is reported by the wearer's own next write, and the zone goes again at the next start.
+    account.store.performOnRecent(changeProfile({ zone: deviceZone }), 'app').catch(() => undefined);
+  });
 }
 
-export function connectToAccount(store: RecordStore, user: AccountUser, send: Send): Connection {
-  show(store, user);
+export async function connect(owner: SavedOwner, phase: OpenPhase, onEnd: (reason: SignInEnd) => void): Promise<void> {
+  const store = await openStore(owner.id);
+  if ('deviceOnly' in owner) {
+    // Screens wait for a first pull before they offer Plan Setup, and here none will come.
+    if (!store.snapshot.sync.pulledOnce)
+      await store.transact((draft) => {
+        draft.sync = { ...draft.sync, pulledOnce: true };
+      });
+    return show(phase, { user: null, link: null, store, close: () => store.close() });
+  }
+
+  const { arrivals = [], ...user } = owner;
+  await moveIn(store, user, arrivals).catch(async (error: unknown) => {
+    await store.close();
+    throw error;
+  });
+  const { server } = await homeOf(user);
+  useTracker.setState({ server });
+  const send = authorizedSender(senderTo(server), user.id, tokenVault, onEnd);
   const onOutcome = (outcome: SyncOutcome): void => useTracker.setState({ connection: outcome });
-  const loop = startSyncLoop({ store, send, now: () => Date.now(), isOpen: isInForeground, onOutcome });
-  const stops = [loop.stop, onForeground(loop.syncNow), onReconnect(loop.syncNow), reportZone()];
-  return {
-    ownerId: user.id,
-    send,
-    syncNow: loop.syncNow,
-    close() {
-      for (const stop of stops) stop();
-      return store.close();
-    },
-  };
+  const { syncNow, stop } = startSyncLoop({ store, send, now: () => Date.now(), isOpen: isInForeground, onOutcome });
+  const stops = [stop, onForeground(syncNow), onReconnect(syncNow)];
+  function close(): Promise<void> {
+    for (const each of stops) each();
+    return store.close();
+  }
+  show(phase, { user, link: { send, syncNow }, store, close });
+  stops.push(reportZone());
 }

@@ -45,6 +45,6 @@ export async function wipeIfDeleted({ id, server }: HeldAccount): Promise<boolea
   );
   if (!wasDeleted) return false;
   await wipeWearer(id);
-  useTracker.setState({ signedOutBecause: 'deleted' });
+  if (useTracker.getState().phase === 'signed-out') useTracker.setState({ signedOutBecause: 'deleted' });
   return true;
 }

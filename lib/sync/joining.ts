@@ -18,8 +18,8 @@ import { wipeWearer } from '@/lib/store/wipe';
 import { authorizedSender } from './authorized';
 import { exchange } from './exchange';
 import { lostAccountsOf } from './held-accounts';
-import { senderTo } from './senders';
-import { changeSignIn, tokenVault } from './signed-in';
+import { forgetTokens, senderTo, tokenVault } from './senders';
+import { changeSignIn } from './signed-in';
 
 /** Two owners with a plan each. The wearer must choose one before the records of `ownerId` can move. */
 export type PlanClash = { ownerId: string } & Record<PlanToKeep, Records>;
@@ -72,7 +72,7 @@ export async function join(chosen: Arrival[] = []): Promise<PlanClash | null> {
 
 /** What was fetched goes too, unless the device may have more of that account than the server does. */
 async function forgetSignIn(userId: string, hasSynced: boolean): Promise<void> {
-  await secrets.remove(SECRET_NAMES.tokens);
+  await forgetTokens();
   const { pending, hasUnreadPending, sync } = await withStore(userId, async ({ snapshot }) => snapshot);
   // A server that was restored since an earlier sign-in here may lack records that count as synced.
   if (pending.length > 0 || hasUnreadPending || (!hasSynced && sync.lastSyncAt !== null)) return;

@@ -1,5 +1,7 @@
+import { coalescing } from '@/lib/domain/serial-queue';
 import { type Instant, SECOND } from '@/lib/domain/time/units';
 import type { RecordStore } from '@/lib/store/record-store';
+import type { SyncOutcome } from '@/lib/store/state';
 
 import { awaitingPush, exchange } from './exchange';
 import { ApiError, type Send } from './http';
@@ -7,8 +9,6 @@ import { requeueRefused } from './merge';
 
 const POLL_INTERVAL = 20 * SECOND;
 const FIRST_RETRY = SECOND;
-
-export type SyncOutcome = 'online' | 'offline' | 'storage-failed';
 
 export interface SyncLoop {
   /** Resolves after an exchange that began after this call. It never rejects. */
@@ -27,8 +27,6 @@ export interface SyncLoopOptions {
 
 /** Syncs at once, after each write and every 20 seconds, and retries a failure with backoff. */
 export function startSyncLoop({ store, send, now, isOpen, onOutcome }: SyncLoopOptions): SyncLoop {
-  let running: Promise<SyncOutcome> | null = null;
-  let queued: Promise<SyncOutcome> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
   let stopped = false;
@@ -39,30 +37,20 @@ export function startSyncLoop({ store, send, now, isOpen, onOutcome }: SyncLoopO
     timer = setTimeout(() => (isOpen() || awaitingPush(store).length > 0 ? void syncNow() : waitForNextTurn()), delay);
   }
 
-  async function run(): Promise<SyncOutcome> {
+  const syncNow = coalescing(async (): Promise<SyncOutcome> => {
+    if (stopped) return 'offline';
     clearTimeout(timer);
     const outcome = await exchange(store, send, now).then(
       (): SyncOutcome => 'online',
       (error: unknown): SyncOutcome => (error instanceof ApiError ? 'offline' : 'storage-failed'),
     );
-    running = null;
     failures = outcome === 'online' ? 0 : failures + 1;
     if (!stopped) {
       onOutcome(outcome);
       waitForNextTurn();
     }
     return outcome;
-  }
-
-  function syncNow(): Promise<SyncOutcome> {
-    if (stopped) return Promise.resolve('offline');
-    if (!running) return (running = run());
-    queued ??= running.then(() => {
-      queued = null;
-      return running ?? syncNow();
-    });
-    return queued;
-  }
+  });
 
   let seen = store.snapshot;
   const unsubscribe = store.subscribe((snapshot) => {

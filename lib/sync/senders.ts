@@ -1,7 +1,11 @@
+/** Which server a call goes to, and the tokens that it may carry. */
 import { refuseExposed } from '@/lib/device/network/server-address';
-import { BUILT_IN_SERVER } from '@/lib/store/owners';
+import { secrets } from '@/lib/device/storage/secrets';
+import { SECRET_NAMES } from '@/lib/store/keys';
+import { BUILT_IN_SERVER, homeOf, saveHome } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 
+import type { TokenVault } from './authorized';
 import { ApiError, createHttp, type Send, senderOver } from './http';
 
 export function currentServer(): string {
@@ -18,4 +22,21 @@ export function senderTo(server: string): Send {
     }
     return senderOver(createHttp(server))(request);
   };
+}
+
+export const tokenVault: TokenVault = {
+  read: async () => JSON.parse((await secrets.read(SECRET_NAMES.tokens)) ?? 'null'),
+  async write(tokens, deviceProof) {
+    await secrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens));
+    // A sign-in from 1.0.0 gets its proof only with a refresh.
+    const user = useTracker.getState().account?.user;
+    if (deviceProof && user?.id === tokens.userId) {
+      const home = await homeOf(user);
+      if (!home.deviceProof) await saveHome(user, { ...home, deviceProof });
+    }
+  },
+};
+
+export function forgetTokens(): Promise<void> {
+  return secrets.remove(SECRET_NAMES.tokens);
 }

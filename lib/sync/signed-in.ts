@@ -5,88 +5,63 @@
 import { askToKeepStorage } from '@/lib/device/storage/keep-storage';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { newId } from '@/lib/device/crypto/random';
-import { secrets } from '@/lib/device/storage/secrets';
 import type { AccountUser, SignInReply } from '@/lib/domain/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
-import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
-import { moveIn } from '@/lib/store/move-in';
-import { homeOf, openStore, type SavedOwner, savedOwner, saveHome, saveOwner } from '@/lib/store/owners';
-import { useTracker } from '@/lib/store/state';
+import { STORAGE_KEYS } from '@/lib/store/keys';
+import { homeOf, type SavedOwner, savedOwner, saveHome, saveOwner } from '@/lib/store/owners';
+import { type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
 
-import { authorizedSender, type SignInEnd, type TokenVault } from './authorized';
-import { type Connection, connectToAccount, connectToDeviceOnly } from './connection';
+import type { SignInEnd } from './authorized';
+import { connect, type OpenPhase } from './connection';
 import { earlierAccountsOf } from './held-accounts';
 import { ApiError, type ApiRequest } from './http';
-import type { SyncOutcome } from './loop';
 import { requeueRefused } from './merge';
-import { currentServer, senderTo } from './senders';
-
-export const tokenVault: TokenVault = {
-  read: async () => JSON.parse((await secrets.read(SECRET_NAMES.tokens)) ?? 'null'),
-  async write(tokens, deviceProof) {
-    await secrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens));
-    // A sign-in from 1.0.0 gets its proof only with a refresh.
-    const user = useTracker.getState().account?.user;
-    if (deviceProof && user && connection?.ownerId === tokens.userId) {
-      const home = await homeOf(user);
-      if (!home.deviceProof) await saveHome(user, { ...home, deviceProof });
-    }
-  },
-};
+import { currentServer, forgetTokens, tokenVault } from './senders';
 
 const inTurn = serialQueue();
-let connection: Connection | null = null;
 
-async function connect(owner: SavedOwner): Promise<Connection> {
-  const store = await openStore(owner.id);
-  if ('deviceOnly' in owner) return connectToDeviceOnly(store);
-  const { arrivals = [], ...user } = owner;
-  await moveIn(store, user, arrivals).catch(async (error: unknown) => {
-    await store.close();
-    throw error;
-  });
-  const { server } = await homeOf(user);
-  useTracker.setState({ server });
-  const onEnd = (reason: SignInEnd): void => void endSignIn(user.id, reason);
-  return connectToAccount(store, user, authorizedSender(senderTo(server), user.id, tokenVault, onEnd));
+function showUnreadable({ message }: Error): void {
+  useTracker.setState({ phase: 'unreadable', account: null, problem: message });
 }
 
-async function disconnect(): Promise<void> {
-  await connection?.close();
-  connection = null;
+function showNobody(isJoining: boolean, signedOutBecause: SignInEnd | null): void {
+  useTracker.setState(
+    isJoining ? { phase: 'joining', account: null } : { phase: 'signed-out', account: null, signedOutBecause },
+  );
 }
 
-async function followOwner(owner: SavedOwner | null): Promise<void> {
-  const { account } = useTracker.getState();
-  if (owner && account && owner.id === connection?.ownerId && !('arrivals' in owner)) {
-    if ('email' in owner && JSON.stringify(owner) !== JSON.stringify(account.user))
-      useTracker.setState({ account: { ...account, user: owner } });
-    // A verified address has a larger quota, so what the server refused may now fit.
-    if ('email' in owner && owner.emailVerified && !account.user?.emailVerified)
-      await account.store.transact(requeueRefused);
-    return account.store.refresh();
+async function followOwner(owner: SavedOwner, phase: OpenPhase): Promise<void> {
+  const { account, phase: phaseBefore } = useTracker.getState();
+  if (account?.records.userId !== owner.id || 'arrivals' in owner) {
+    await account?.close();
+    return connect(owner, phase, (reason) => void endSignIn(owner.id, reason)).catch(showUnreadable);
   }
-  await disconnect();
-  if (owner) connection = await connect(owner);
-  else useTracker.setState({ phase: 'signed-out', account: null });
+  const user = 'email' in owner ? owner : null;
+  const isSameUser = JSON.stringify(user) === JSON.stringify(account.user);
+  const signIn: SignIn = { phase, account: isSameUser ? account : { ...account, user } };
+  if (phase !== phaseBefore || !isSameUser) useTracker.setState(signIn);
+  // A verified address has a larger quota, so what the server refused may now fit.
+  if (user?.emailVerified && !account.user?.emailVerified) await account.store.transact(requeueRefused);
+  await account.store.refresh();
 }
 
 async function followStorage(): Promise<void> {
   const keys = [STORAGE_KEYS.account, STORAGE_KEYS.joining, STORAGE_KEYS.server];
   const [owner, joining, server] = await keyValue.read(keys);
-  if (joining) useTracker.setState({ isJoining: true });
-  if (server && !connection?.send) useTracker.setState({ server });
-  await followOwner(JSON.parse(owner ?? 'null'));
-  // Only now, so that Welcome stays up until the records have moved.
-  if (!joining && useTracker.getState().isJoining) useTracker.setState({ isJoining: false });
+  const { account, phase } = useTracker.getState();
+  if (server && !account?.link) useTracker.setState({ server });
+  if (owner) return followOwner(JSON.parse(owner), joining ? 'joining' : 'signed-in');
+  await account?.close();
+  // A wearer who is signed out already may still be reading why.
+  if (joining || phase !== 'signed-out') showNobody(Boolean(joining), null);
 }
 
 /** Opens the saved records, if there are any. Safe to call again, as a notification handler does with the app closed. */
 export function resumeSession(): Promise<void> {
   return inTurn(followStorage).catch((error: Error) => {
-    if (!connection) useTracker.setState({ phase: 'unreadable', account: null, problem: error.message });
+    if (!useTracker.getState().account) showUnreadable(error);
   });
 }
 
@@ -129,7 +104,7 @@ export function beginSignIn(reply: SignInReply, server = currentServer()): Promi
 export function rememberUser(user: AccountUser): Promise<void> {
   return changeSignIn(async () => {
     const known = useTracker.getState().account?.user;
-    if (connection?.ownerId !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
+    if (known?.id !== user.id || JSON.stringify(known) === JSON.stringify(user)) return;
     if ((await savedOwner())?.id !== user.id) return;
     const home = await homeOf(user);
     await saveHome(user, home);
@@ -140,9 +115,10 @@ export function rememberUser(user: AccountUser): Promise<void> {
 /** An expired sign-in keeps the records for the wearer's return. Signing out, or deletion, wipes them. */
 export function endSignIn(ownerId: string, reason: SignInEnd | 'chosen'): Promise<void> {
   return inTurn(async () => {
-    if (connection?.ownerId !== ownerId) return;
-    const user = useTracker.getState().account?.user;
-    await disconnect();
+    const { account, phase } = useTracker.getState();
+    if (account?.records.userId !== ownerId) return;
+    const { user } = account;
+    await account.close();
     if (user && reason === 'chosen') await homeOf(user).then(keepDeviceProof, () => undefined);
     try {
       // The wipe goes first: if it is cut short, the wearer is still signed in and can finish it.
@@ -151,22 +127,19 @@ export function endSignIn(ownerId: string, reason: SignInEnd | 'chosen'): Promis
       // A tab that slept may find someone else's records open. Nothing else leads to those of a wearer without an account.
       const owner = await savedOwner().catch(() => null);
       if (owner && owner.id !== ownerId) void resumeSession();
-      else await Promise.allSettled([saveOwner(null), secrets.remove(SECRET_NAMES.tokens)]);
-      useTracker.setState({
-        phase: 'signed-out',
-        account: null,
-        signedOutBecause: reason === 'chosen' ? null : reason,
-      });
+      else await Promise.allSettled([saveOwner(null), forgetTokens()]);
+      showNobody(phase === 'joining', reason === 'chosen' ? null : reason);
     }
   });
 }
 
 /** Sends as the wearer who is signed in. Work that outlasts a call passes `userId`, so it cannot reach the next account. */
 export function sendSignedIn<Reply>(request: ApiRequest<Reply>, userId?: string): Promise<Reply> {
-  if (connection?.send && (userId === undefined || userId === connection.ownerId)) return connection.send(request);
+  const { account } = useTracker.getState();
+  if (account?.link && (userId === undefined || userId === account.records.userId)) return account.link.send(request);
   return Promise.reject(new ApiError(null, 'signed_out', 'This needs a server. Sign in to continue.'));
 }
 
 export function syncNow(): Promise<SyncOutcome> {
-  return connection?.syncNow?.() ?? Promise.resolve('offline');
+  return useTracker.getState().account?.link?.syncNow() ?? Promise.resolve('offline');
 }

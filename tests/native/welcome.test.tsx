@@ -6,7 +6,8 @@ import { BUILT_IN_SERVER } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithCode, signOut } from '@/lib/sync/account';
 import { chooseServer } from '@/lib/sync/choose-server';
-import { endSignIn, resumeSession, syncNow, tokenVault } from '@/lib/sync/signed-in';
+import { tokenVault } from '@/lib/sync/senders';
+import { endSignIn, resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { attemptedCalls } from './support/network';

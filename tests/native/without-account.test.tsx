@@ -90,8 +90,8 @@ test('a sign-in takes every record, photo and key along, at whichever write the 
     const email = await accountWithPlan();
     const { userId: ownerId, photoId } = await liveWithoutAccount();
     const signInAndChoose = async () => {
-      const { account, isJoining } = useTracker.getState();
-      if (!account.user && !isJoining) await signInWithPassword(email, PASSWORD);
+      const { account, phase } = useTracker.getState();
+      if (!account.user && phase !== 'joining') await signInWithPassword(email, PASSWORD);
       await join([{ ownerId, keepPlan: 'incoming' }]);
     };
     disk.writesLeft = kills;

@@ -6,7 +6,8 @@ import type { Plan } from '@/lib/domain/records/plan';
 import { readZone } from '@/lib/device/region/locale';
 import { useTracker } from '@/lib/store/state';
 import { signUp } from '@/lib/sync/account';
-import { syncNow, tokenVault } from '@/lib/sync/signed-in';
+import { tokenVault } from '@/lib/sync/senders';
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { asSyncRecords, setUpChanges } from '../../support/records';
 import { answerCallsWith } from './network';
