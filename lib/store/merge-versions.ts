@@ -1,8 +1,7 @@
 // Decides what becomes of one record when the server holds another version of it than this device does.
 // Each field goes to whoever edited it last, and a deletion beats every edit that had not seen it.
 import { isSameValue } from '@/lib/domain/records/changed-fields';
-import { type Fields, isReadable, withoutUndefined } from '@/lib/domain/records/content';
-import { decidingField } from '@/lib/domain/records/deciding-field';
+import { type Fields, isReadable, mergeRulesOf, withoutUndefined } from '@/lib/domain/records/content';
 import { compareVersions, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
@@ -28,11 +27,12 @@ function ownFields(own: Unsynced, theirs: StoredRecord): [name: string, at: stri
   // A restored server may hold a version from before the one that this device started from.
   const shared = base && theirs.updatedAt < base ? undefined : baseFields;
   const [ownData, theirData] = [own.data as Fields, theirs.data as Fields];
+  const { decidedBy = {} } = mergeRulesOf(own.entity);
   return Object.keys({ ...theirData, ...ownData, ...own.editTimes?.fields }).flatMap((name) => {
     // A field that an upgrade or a mend filled in began empty, so a version that still lacks it has not cleared it.
     const wasFilledIn = [own, theirs].some(({ editTimes }) => editTimes?.fields[name] === BEFORE_EVERY_EDIT);
     const before = shared ?? (wasFilledIn ? {} : undefined);
-    const deciding = decidingField(own.entity, name, ownData, theirData);
+    const deciding = Object.hasOwn(decidedBy, name) ? decidedBy[name](ownData, theirData) : name;
     const [ownAt, theirAt] = [editedAt(own, deciding, before), editedAt(theirs, deciding, before)];
     const winsTie = !isSameValue(ownData[name], theirData[name]) && compareVersions(own, theirs) > 0;
     return ownAt > theirAt || (ownAt === theirAt && winsTie) ? [[name, editedAt(own, name, before) || ownAt]] : [];

@@ -1,9 +1,8 @@
 // Turns a change into the record's next version: checked, stamped, and with a note of when each field was edited.
 import { isSameValue, namesThatDiffer } from '@/lib/domain/records/changed-fields';
-import { checkEdit, type Fields, withoutUndefined } from '@/lib/domain/records/content';
+import { checkEdit, type Fields, mergeRulesOf, withoutUndefined } from '@/lib/domain/records/content';
 import { Refusal } from '@/lib/domain/records/context';
 import type { Change, Entity } from '@/lib/domain/records/entities';
-import { impliedBefore } from '@/lib/domain/records/implied';
 import { type EditTimes, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
 
@@ -48,7 +47,7 @@ function withEdited(times: EditTimes, names: string[], writing: Writing): EditTi
 
 /** Undefined when the record's own stamp dates all of it. */
 function timesOfNew(entity: Entity, data: Fields, writing: Writing): EditTimes | undefined {
-  const implied = isEdit(writing) ? impliedBefore(entity, data) : data;
+  const implied = isEdit(writing) ? mergeRulesOf(entity).implied?.(data) : data;
   if (!implied) return undefined;
   return withEdited({ whole: BEFORE_EVERY_EDIT, fields: {} }, namesThatDiffer(implied, data), writing);
 }

@@ -2,13 +2,11 @@ import type { ChewiePlan } from '../records/chewies';
 import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import { localValue } from '../records/local-value';
+import { DEFAULT_CHEWIE_PLAN } from '../records/settings';
 import type { Records } from '../records/table';
 import type { Span } from '../time/spans';
 import { type Instant, SECOND, toIso } from '../time/units';
 import { dateAt, type Zone } from '../time/zones';
-
-/** In force until the wearer saves their own. Never saved as it stands, or a new phone would overwrite the real one. */
-export const DEFAULT_CHEWIE_PLAN: ChewiePlan = { sessionsPerDay: 3, secondsPerSession: 300 };
 
 /** Timestamps and no ticks, so that it runs on in the background and through a restart. */
 export interface ChewieTimer {

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import { dateField, instantField, wholeNumberField, zoneField } from './fields';
+import { mergeRules } from './merge-rules';
+import { DEFAULT_CHEWIE_PLAN } from './settings';
 
 export const CHEWIE_SESSIONS_PER_DAY = { min: 1, max: 10 } as const;
 export const CHEWIE_PLAN_SECONDS = { min: 30, max: 1800 } as const;
@@ -20,6 +22,8 @@ export const chewiePlanSchema = chewieTargetSchema.extend({
     .max(1000)
     .nullish(),
 });
+
+chewiePlanSchema.register(mergeRules, { implied: () => DEFAULT_CHEWIE_PLAN });
 
 export const chewieSessionSchema = z.object({
   startUtc: instantField,

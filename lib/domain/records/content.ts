@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import { isSameValue } from './changed-fields';
 import { ENTITIES, type Entity } from './entities';
 import { CHOICE_NAME } from './fields';
+import { type MergeRules, mergeRules } from './merge-rules';
 import { ENTITY_SCHEMAS } from './schemas';
 import { isKnown } from './unknown-values';
 
@@ -63,6 +64,10 @@ export function checkContent(entity: string, data: unknown): CheckedContent {
   if (isOfLaterKind(data, parsed.error)) return withinLimits(data, [data]);
   const [{ path, message }] = parsed.error.issues;
   return { ok: false, field: path.join('.'), message };
+}
+
+export function mergeRulesOf(entity: string): MergeRules {
+  return (isKnown(ENTITIES, entity) && mergeRules.get(ENTITY_SCHEMAS[entity])) || {};
 }
 
 /** False for a record that this release can only carry. A later release may have raised a limit, which does no harm. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { choiceField, dateField, idField, instantField, textField, wholeNumberField, zoneField } from './fields';
+import { mergeRules } from './merge-rules';
 
 export const ALIGNER_COUNT = { min: 1, max: 200 } as const;
 export const WEAR_DAYS = { min: 1, max: 60 } as const;
@@ -83,6 +84,12 @@ export const stageSchema = z.object({
   stillWaitingOn: dateField.nullish(),
   /** Event ids mean something on one device only, which keeps its own. */
   calendarEventId: textField(200).nullish(),
+});
+
+stageSchema.register(mergeRules, {
+  implied: ({ wearDays, daysEdited, startDate }) => (daysEdited ? null : { wearDays, daysEdited, startDate }),
+  // A new default also writes a stage's days, and must not replace days that the wearer set on another device.
+  decidedBy: { wearDays: (one, other) => (!one.daysEdited === !other.daysEdited ? 'wearDays' : 'daysEdited') },
 });
 
 export const profileSchema = z.object({

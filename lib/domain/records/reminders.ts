@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { choiceField, idField, instantField, wholeNumberField } from './fields';
+import { mergeRules } from './merge-rules';
 import { outLimitField } from './plan';
 import { DEFAULT_REMINDER_SETTINGS as DEFAULTS } from './settings';
 
@@ -27,6 +28,8 @@ export const reminderSettingsSchema = z.object({
   shadeTimerOn: z.boolean().default(DEFAULTS.shadeTimerOn),
 });
 
+reminderSettingsSchema.register(mergeRules, { implied: () => DEFAULTS });
+
 export type ReminderSettings = z.output<typeof reminderSettingsSchema>;
 
 /** An overrun takes the id of the session that the break ended; the optional fields are for that kind alone. */
@@ -41,6 +44,14 @@ export const notificationSchema = z.object({
   /** A limit for this break only. */
   limitMin: outLimitField.nullish(),
   snoozedUntil: instantField.nullish(),
+});
+
+notificationSchema.register(mergeRules, {
+  decidedBy: {
+    // The server's `sent` is about the alert's time before it was moved. A cancellation holds for any time.
+    state: (one, other) =>
+      one.fireAtUtc === other.fireAtUtc || [one.state, other.state].includes('cancelled') ? 'state' : 'fireAtUtc',
+  },
 });
 
 export type Notification = z.output<typeof notificationSchema>;

@@ -17,6 +17,9 @@ export const DEFAULT_REMINDER_SETTINGS = {
   shadeTimerOn: false,
 };
 
+/** In force until the wearer saves their own, and likewise never saved as it stands. */
+export const DEFAULT_CHEWIE_PLAN = { sessionsPerDay: 3, secondsPerSession: 300 };
+
 export function planOf({ Plan: plans, userId }: Pick<Records, 'Plan' | 'userId'>): Plan | null {
   return plans.get(userId)?.data ?? null;
 }
