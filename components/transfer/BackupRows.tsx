@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import Toast from 'react-native-toast-message';
 
 import { PassphraseSheet } from '@/components/photos/PassphraseSheet';
 import { Banner } from '@/components/ui/Banner';
@@ -8,7 +9,8 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
 import { useRecordStore } from '@/hooks/usePhotos';
 import { useLocalValue } from '@/hooks/useRecords';
-import { shareBackup } from '@/lib/backup/make';
+import { backupLabel, countBackup, type MadeBackup, makeBackup } from '@/lib/backup/make';
+import { type FileLabel, type GrowingFile, startFileInFolder, startSharedFile } from '@/lib/device/files/share-file';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
@@ -19,7 +21,7 @@ import { useFileRestore } from './useFileRestore';
 import { useLongWork } from './useLongWork';
 import { WorkProgress } from './WorkProgress';
 
-const NOT_WRITTEN = 'The file could not be written. Free some storage and try again.';
+const NOT_WRITTEN = 'The file could not be written. Free some storage or choose another place, and try again.';
 
 /** A backup's progress is shown in place and not in a sheet, since closing a sheet on iOS closes the share sheet too. */
 export function BackupRows(): ReactNode {
@@ -32,13 +34,21 @@ export function BackupRows(): ReactNode {
   const restore = useFileRestore();
   const [passphrase, setPassphrase] = useState<'missing' | 'asking' | null>(null);
   const [photosLeftOut, setPhotosLeftOut] = useState(0);
+  const [unconfirmed, setUnconfirmed] = useState<(MadeBackup & FileLabel) | null>(null);
 
-  const backUp = (): Promise<void> =>
+  const backUp = (startFile: (label: FileLabel) => GrowingFile | Promise<GrowingFile | null>): Promise<void> =>
     run(async (work) => {
       setPhotosLeftOut(0);
+      setUnconfirmed(null);
       const isMissing = await needsPassphrase(store!);
       setPassphrase(isMissing ? 'missing' : null);
-      if (!isMissing) setPhotosLeftOut(await shareBackup(store!, today, work));
+      const label = backupLabel(Date.now(), zone);
+      const file = isMissing ? null : await startFile(label);
+      if (!file) return;
+      const backup = await makeBackup(store!, file, work);
+      setPhotosLeftOut(backup.photosLeftOut);
+      if (backup.isKnownSaved) Toast.show({ type: 'success', text1: 'Your backup is saved' });
+      else setUnconfirmed({ ...backup, ...label });
     }, NOT_WRITTEN);
 
   const made = lastMade && `. Last made ${formatNearDate(dateAt(lastMade, zone), today, conventions)}`;
@@ -52,6 +62,21 @@ export function BackupRows(): ReactNode {
           message="Without one, they could not be opened from a backup. Add it, then make the backup."
           actions={[{ label: 'Add passphrase', onPress: () => setPassphrase('asking') }]}
           testID="backup-needs-passphrase"
+        />
+      )}
+      {unconfirmed && (
+        <Banner
+          icon="save-alt"
+          title="Was your backup saved?"
+          message={`The app cannot see where it went. Look for ${unconfirmed.name}.`}
+          actions={[
+            {
+              label: 'Yes, it is there',
+              onPress: () => countBackup(store!, unconfirmed.madeAt).then(() => setUnconfirmed(null)),
+              testID: 'backup-saved',
+            },
+            { label: 'No', variant: 'link', onPress: () => setUnconfirmed(null), testID: 'backup-not-saved' },
+          ]}
         />
       )}
       {photosLeftOut > 0 && (
@@ -70,8 +95,17 @@ export function BackupRows(): ReactNode {
             icon="save-alt"
             title="Make a backup"
             subtitle={`Every record and photo in one file${made ?? ''}`}
-            onPress={backUp}
+            onPress={() => backUp(startFileInFolder ?? startSharedFile)}
           />
+          {startFileInFolder && (
+            <ListRow
+              testID="send-backup"
+              icon="ios-share"
+              title="Send a backup"
+              subtitle="To another app or device"
+              onPress={() => backUp(startSharedFile)}
+            />
+          )}
           <ListRow
             testID="restore"
             icon="restore"

@@ -28,10 +28,9 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
   const store = useRecordStore();
   const open = useEffectEvent(() =>
     run(async (work) => {
-      const content = await openFile(file, work).finally(file.discard);
-      // What an import adds depends on all that is logged, and the store opens with only the recent weeks.
-      await store?.whenWhole();
-      setOpened(content);
+      // What a file adds depends on all that is logged, and the store opens with only the recent weeks.
+      await store!.whenWhole();
+      setOpened(await openFile(store!, file, work).finally(file.discard));
     }, NOT_READ),
   );
   useEffect(() => void open(), []);
@@ -40,7 +39,7 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
     onClose();
     onSaved?.();
   };
-  const restoring = useRestoreStep(opened?.kind === 'backup' ? opened.backup : null, run, finish);
+  const restoring = useRestoreStep(opened?.kind === 'backup' ? opened : null, run, finish);
   const importing = useImportStep(opened?.kind === 'csv' ? opened : null, finish, onClose);
   const step = restoring ?? importing;
   const isWorking = progress !== null;

@@ -8,7 +8,7 @@ import { radius, space, themedStyles } from '@/theme';
 /** `done` runs from 0 to 1. */
 export function WorkProgress({ label, done }: { label: string; done: number }): ReactNode {
   const styles = useStyles();
-  const percent = Math.floor(done * 100);
+  const percent = Math.round(done * 100);
   return (
     <Stack
       gap="sm"

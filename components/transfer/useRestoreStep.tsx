@@ -4,14 +4,18 @@ import Toast from 'react-native-toast-message';
 import { PlanChoice } from '@/components/account/PlanChoice';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
+import { ListGroup, SwitchRow } from '@/components/ui/List';
 import type { SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
-import { restoreBackup } from '@/lib/backup/restore';
+import type { OpenedBackup } from '@/lib/backup/open-file';
+import { restoreBackup, type Restored } from '@/lib/backup/restore';
 import type { Backup } from '@/lib/domain/backup/archive';
+import { missingFrom } from '@/lib/domain/backup/bring-back';
 import type { Entity } from '@/lib/domain/records/entities';
 import type { Plan } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
+import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { WearSession } from '@/lib/domain/records/wear';
 import { formatDate } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
@@ -23,27 +27,52 @@ import type { WorkState } from './useLongWork';
 
 const NOT_RESTORED = 'The backup could not be saved on this device. Free some storage and try again.';
 
-function contentsOf({ records, photoIds, faults }: Backup): string[] {
-  const count = (kind: Entity): number => records.filter(({ entity, deleted }) => entity === kind && !deleted).length;
-  const sessions = records.flatMap(({ entity, deleted, data }) =>
-    entity === 'WearSession' && !deleted ? (data as WearSession) : [],
+const NOUNS: Partial<Record<Entity, string>> = {
+  Plan: 'treatment plan',
+  WearSession: 'wear session',
+  Photo: 'photo',
+  CareEvent: 'care event',
+  ChewieSession: 'chewie session',
+  Expense: 'expense',
+};
+
+/** A count for each kind that a wearer would know: `1 photo`, `2 expenses`. */
+function countsOf(records: SyncRecord[]): string[] {
+  const counts = new Map<string, number>();
+  for (const { entity, deleted, data } of records) {
+    const isEmptySession = entity === 'WearSession' && (data as WearSession).startUtc === (data as WearSession).endUtc;
+    if (!deleted && !isEmptySession) counts.set(entity, (counts.get(entity) ?? 0) + 1);
+  }
+  return Object.entries(NOUNS).flatMap(([entity, noun]) =>
+    counts.has(entity) ? countOf(counts.get(entity)!, noun) : [],
   );
-  const lines: [count: number, one: string, several?: string][] = [
-    [count('Plan'), 'treatment plan'],
-    [sessions.filter(({ startUtc, endUtc }) => startUtc !== endUtc).length, 'wear session'],
-    [photoIds.length, 'photo'],
-    [count('Photo') - photoIds.length, 'photo without its picture', 'photos without their pictures'],
-    [count('CareEvent'), 'care event'],
-    [count('ChewieSession'), 'chewie session'],
-    [count('Expense'), 'expense'],
+}
+
+function contentsOf({ records, photoIds, faults }: Backup): string[] {
+  const shown = records.filter(({ entity, id, deleted }) => entity !== 'Photo' || deleted || photoIds.includes(id));
+  const others: [count: number, one: string, several: string][] = [
+    [records.length - shown.length, 'photo without its picture', 'photos without their pictures'],
     [faults.length, 'unreadable record, which is left out', 'unreadable records, which are left out'],
   ];
-  return lines.filter(([number]) => number > 0).map((line) => countOf(...line));
+  return [...countsOf(shown), ...others.filter(([count]) => count > 0).map((line) => countOf(...line))];
+}
+
+function announce({ skipped, repairedPhotos }: Restored): void {
+  const stillDeleted = countsOf([...skipped.canComeBack, ...skipped.cannotComeBack]).join(', ');
+  const details = [
+    stillDeleted && `Skipped, because you deleted them since: ${stillDeleted}.`,
+    repairedPhotos > 0 && `${countOf(repairedPhotos, 'damaged photo was', 'damaged photos were')} replaced.`,
+  ];
+  Toast.show({
+    type: stillDeleted ? 'info' : 'success',
+    text1: stillDeleted ? 'Your backup is partly restored' : 'Your backup is restored',
+    text2: details.filter(Boolean).join(' '),
+  });
 }
 
 /** What the file sheet shows for a backup: what it holds, then which plan stays if there are two. */
 export function useRestoreStep(
-  backup: Backup | null,
+  opened: OpenedBackup | null,
   run: WorkState['run'],
   onSaved: () => void,
 ): Pick<SheetProps, 'title' | 'children' | 'footer'> | null {
@@ -51,13 +80,15 @@ export function useRestoreStep(
   const zone = useDeviceZone();
   const conventions = useConventions();
   const [isChoosingPlan, setChoosingPlan] = useState(false);
-  if (!backup || !account) return null;
+  const [bringsBackDeleted, setBringsBackDeleted] = useState(false);
+  if (!opened || !account) return null;
+  const { backup, deletedSince } = opened;
 
   const restore = (keepPlan: PlanToKeep): Promise<void> =>
     run(async (work) => {
-      await restoreBackup(account.store, backup, keepPlan, work);
+      const restored = await restoreBackup(account.store, backup, { keepPlan, bringsBackDeleted }, work);
       onSaved();
-      Toast.show({ type: 'success', text1: 'Your backup is restored' });
+      announce(restored);
     }, NOT_RESTORED);
 
   if (isChoosingPlan) {
@@ -69,6 +100,7 @@ export function useRestoreStep(
     return { title: 'Which plan stays?', children: <PlanChoice own={own} incoming={incoming} onChoose={restore} /> };
   }
 
+  const { canComeBack, cannotComeBack } = missingFrom(account.records, deletedSince, backup.photoIds);
   const agree = (): unknown => (plansClash(account.records, backup) ? setChoosingPlan(true) : restore('own'));
   return {
     title: 'Restore a backup',
@@ -81,8 +113,24 @@ export function useRestoreStep(
             <Text key={line}>{line}</Text>
           ))}
         </Stack>
+        {canComeBack.length > 0 && (
+          <ListGroup>
+            <SwitchRow
+              title="Bring back what I deleted"
+              subtitle={countsOf(canComeBack).join(', ')}
+              value={bringsBackDeleted}
+              onChange={setBringsBackDeleted}
+              testID="restore-deleted"
+            />
+          </ListGroup>
+        )}
+        {cannotComeBack.length > 0 && (
+          <Text testID="restore-skipped">
+            You have deleted these, and this file cannot bring them back: {countsOf(cannotComeBack).join(', ')}.
+          </Text>
+        )}
         <Text color="inkMuted">
-          It is merged with what you have now. Anything that you have changed or deleted since stays that way.
+          It is merged with what you have now. Anything that you have changed since stays that way.
           {backup.photoIds.length > 0 && ' On a new device, the photos open with your recovery passphrase.'}
         </Text>
       </>

@@ -1,4 +1,4 @@
-import { type RecordsDocument, writeDocument } from '@/lib/domain/backup/document';
+import { documentLines, type RecordsDocument } from '@/lib/domain/backup/document';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { RecordStore } from '@/lib/store/record-store';
 
@@ -14,5 +14,6 @@ export async function documentOf(store: RecordStore): Promise<RecordsDocument> {
 /** The JSON export, for a wearer who has no server to make it. */
 export async function recordsDocument(store: RecordStore): Promise<string> {
   const document = await documentOf(store);
-  return writeDocument({ ...document, records: document.records.filter(({ deleted }) => !deleted) });
+  const lines = documentLines({ ...document, records: document.records.filter(({ deleted }) => !deleted) });
+  return Array.from(lines, ({ content }) => content).join('');
 }

@@ -1,8 +1,9 @@
 import { photoFiles } from '@/lib/device/storage/photo-files';
-import { startSharedFile } from '@/lib/device/files/share-file';
-import { startArchive } from '@/lib/domain/backup/archive';
+import type { FileLabel, GrowingFile } from '@/lib/device/files/share-file';
+import { writeArchive } from '@/lib/domain/backup/archive';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
-import type { LocalDate } from '@/lib/domain/time/dates';
+import { type Instant, toIso } from '@/lib/domain/time/units';
+import { offsetAt, type Zone } from '@/lib/domain/time/zones';
 import { downloadCiphertext } from '@/lib/photos/media';
 import type { RecordStore } from '@/lib/store/record-store';
 import { ApiError } from '@/lib/sync/http';
@@ -24,30 +25,37 @@ function photoReader(userId: string, signal: AbortSignal): (id: string) => Promi
   };
 }
 
-/** Writes a backup and opens the share sheet on it. Answers how many photos had to be left out. */
-export async function shareBackup(store: RecordStore, today: LocalDate, work: LongWork): Promise<number> {
-  const onStep = stepsOf(work);
-  const document = await documentOf(store);
-  const photos = document.records.filter(({ entity, deleted }) => entity === 'Photo' && !deleted);
-  const readPhoto = photoReader(document.ownerId, work.signal);
-  const file = startSharedFile({ name: `aligner-tracker-backup-${today}.zip`, mimeType: 'application/zip' });
-  let leftOut = 0;
+/** With the time to the second, so that a backup never takes the place of an earlier one. */
+export function backupLabel(now: Instant, zone: Zone): FileLabel {
+  const [date, time] = toIso(now + offsetAt(now, zone)).split(/[T.]/);
+  return { name: `aligner-tracker-backup-${date}-${time.replace(/:/g, '')}.zip`, mimeType: 'application/zip' };
+}
+
+export interface MadeBackup {
+  madeAt: Instant;
+  photosLeftOut: number;
+  /** False when only the wearer can say whether the file was saved. It does not count as a backup until they do. */
+  isKnownSaved: boolean;
+}
+
+/** Puts off the reminder to make another. */
+export async function countBackup(store: RecordStore, madeAt: Instant): Promise<void> {
+  // The backup exists even if a full device cannot note its date.
+  await store.perform(() => [LAST_BACKUP.set(madeAt)], 'app').catch(() => undefined);
+}
+
+/** Writes a backup into the file, and hands that over. */
+export async function makeBackup(store: RecordStore, file: GrowingFile, work: LongWork): Promise<MadeBackup> {
+  let made: Omit<MadeBackup, 'isKnownSaved'>;
   try {
-    const archive = startArchive(document, file.append);
-    for (const [index, { id }] of photos.entries()) {
-      await onStep(index / photos.length);
-      const ciphertext = await readPhoto(id);
-      if (ciphertext) archive.addPhoto(id, ciphertext);
-      else leftOut += 1;
-    }
-    await onStep(1);
-    archive.finish();
+    const document = await documentOf(store);
+    const source = { document, readPhoto: photoReader(document.ownerId, work.signal) };
+    made = { madeAt: document.madeAt, photosLeftOut: await writeArchive(source, file.append, stepsOf(work)) };
   } catch (error) {
     file.discard();
     throw error;
   }
-  await file.share();
-  // The backup is made even if a full device cannot note its date.
-  await store.perform(() => [LAST_BACKUP.set(document.madeAt)], 'app').catch(() => undefined);
-  return leftOut;
+  const isKnownSaved = await file.handOver();
+  if (isKnownSaved) await countBackup(store, made.madeAt);
+  return { ...made, isKnownSaved };
 }

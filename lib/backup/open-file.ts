@@ -1,15 +1,23 @@
 import type { PickedFile } from '@/lib/device/files/pick-file';
 import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '@/lib/domain/backup/archive';
 import { readDocument } from '@/lib/domain/backup/document';
+import { partOf } from '@/lib/domain/steps';
 import { guessReading, type Reading } from '@/lib/domain/import/reading';
 import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
 import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
 import { Refusal } from '@/lib/domain/records/context';
 import { formatMegabytes } from '@/lib/domain/sizes';
+import type { RecordStore } from '@/lib/store/record-store';
 
+import { compareWithStore, type Differences } from './compare';
 import { type LongWork, stepsOf } from './steps';
 
-export type OpenedFile = { kind: 'backup'; backup: Backup } | { kind: 'csv'; sheet: HistorySheet; guess: Reading };
+export interface OpenedBackup extends Pick<Differences, 'deletedSince'> {
+  kind: 'backup';
+  backup: Backup;
+}
+
+export type OpenedFile = OpenedBackup | { kind: 'csv'; sheet: HistorySheet; guess: Reading };
 
 const OPENING_BYTES = 64;
 
@@ -19,23 +27,23 @@ function readUpTo(file: PickedFile, limit: number, kind: string): Promise<Uint8A
 }
 
 /** Reads and checks a backup, a JSON export or a CSV, and saves nothing. Apps rename files, so its content says which. */
-export async function openFile(file: PickedFile, work: LongWork): Promise<OpenedFile> {
+export async function openFile(store: RecordStore, file: PickedFile, work: LongWork): Promise<OpenedFile> {
   const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
   const opening = textOf(await file.read(Math.min(file.size, OPENING_BYTES)));
-  if (opening.startsWith('PK\x03\x04')) {
-    return {
-      kind: 'backup',
-      backup: await openArchive(await readUpTo(file, MAX_BACKUP_BYTES, 'a backup'), stepsOf(work)),
-    };
+  const onStep = stepsOf(work);
+  const onReadingStep = partOf(onStep, 0, 0.9);
+  async function compared(backup: Backup): Promise<OpenedBackup> {
+    const { deletedSince } = await compareWithStore(store, backup, partOf(onStep, 0.9, 1));
+    return { kind: 'backup', backup, deletedSince };
   }
+
+  if (opening.startsWith('PK\x03\x04'))
+    return compared(await openArchive(await readUpTo(file, MAX_BACKUP_BYTES, 'a backup'), onReadingStep));
   if (/^\s*(\[\s*)?\{/.test(opening)) {
-    const document = await readDocument(
-      textOf(await readUpTo(file, MAX_DOCUMENT_BYTES, 'a JSON export')),
-      stepsOf(work),
-    );
+    const document = await readDocument(await readUpTo(file, MAX_DOCUMENT_BYTES, 'a JSON export'), onReadingStep);
     // With no checksum, a wrong record is the only sign of damage. In a ZIP it must not cost the wearer all the others.
     if (document.faults.length > 0) throw new Refusal(document.faults[0]);
-    return { kind: 'backup', backup: { ...document, photoIds: [], eachPhoto: async () => undefined } };
+    return compared({ ...document, photoIds: [], eachPhoto: async () => undefined });
   }
   const sheet = readSheet(textOf(await readUpTo(file, MAX_CSV_BYTES, 'a CSV')));
   return { kind: 'csv', sheet, guess: guessReading(sheet) };

@@ -1,7 +1,7 @@
-import type { OnStep } from '@/lib/domain/backup/document';
+import type { OnStep } from '@/lib/domain/steps';
 
-/** Long enough that pausing costs little, and short enough that a tap on Cancel feels answered. */
-const WORK_BETWEEN_PAUSES_MS = 80;
+/** Half a frame, which leaves the other half for the step that is under way when the time is up. */
+const WORK_BETWEEN_PAUSES_MS = 8;
 
 export interface LongWork {
   signal: AbortSignal;
@@ -14,7 +14,8 @@ export function stepsOf({ signal, onProgress }: LongWork): OnStep {
   let lastPause = performance.now();
   return async (done) => {
     if (performance.now() - lastPause >= WORK_BETWEEN_PAUSES_MS) {
-      onProgress(done);
+      // In whole percents, so that most pauses redraw nothing.
+      onProgress(Math.floor(done * 100) / 100);
       await new Promise((resolve) => setTimeout(resolve));
       lastPause = performance.now();
     }

@@ -6,12 +6,17 @@ const BYTES = 'application/octet-stream';
 /** A photo on a weak signal takes longer than the usual call is given. */
 const TRANSFER_TIMEOUT = 2 * MINUTE;
 
-export async function uploadCiphertext(userId: string, id: string, ciphertext: Uint8Array): Promise<void> {
+/** A photo's bytes never change, so of two copies that differ one is damaged. Only a sound one replaces the server's. */
+export async function uploadCiphertext(
+  userId: string,
+  id: string,
+  ciphertext: Uint8Array,
+  isSound: boolean,
+): Promise<void> {
   const request = {
     method: 'PUT',
     url: `/media/${id}`,
-    // A photo's bytes never change. If the server's copy differs, this one is damaged and must not replace it.
-    params: { keep: true },
+    params: { keep: !isSound },
     headers: { 'Content-Type': BYTES },
     // axios sends the whole buffer behind a view, so the view is copied to one of its own.
     data: new Uint8Array(ciphertext).buffer,

@@ -6,7 +6,9 @@ import type { UploadState } from '@/lib/domain/records/photos';
 import type { RecordStore } from '@/lib/store/record-store';
 import { ApiError } from '@/lib/sync/http';
 
+import { readKeyring } from './keyring';
 import { uploadCiphertext } from './media';
+import { opensWith } from './vault';
 
 export interface Uploads {
   /** The photos that the server may lack, as of the last pass. */
@@ -35,7 +37,8 @@ export async function removeDeletedPhotos(store: RecordStore): Promise<void> {
       'app',
     );
   });
-  for (const id of deleted) await photoFiles.remove(userId, id);
+  // A restore may have brought one back meanwhile.
+  for (const id of deleted) if (!store.snapshot.records.Photo.get(id)) await photoFiles.remove(userId, id);
 }
 
 /** A photo's bytes are sent only after its record, since deleting the record is what deletes them on the server. */
@@ -45,12 +48,13 @@ function isReady({ snapshot: { records, pending, sync } }: RecordStore, id: stri
 
 async function upload(store: RecordStore, id: string): Promise<void> {
   const { records, sync } = store.snapshot;
-  const version = records.Photo.get(id)?.updatedAt;
+  const photo = records.Photo.get(id)!;
   const ciphertext = await photoFiles.read(records.userId, id);
   if (!ciphertext) return;
-  await uploadCiphertext(records.userId, id, ciphertext);
+  const keyring = await readKeyring(records.userId).catch(() => ({}));
+  await uploadCiphertext(records.userId, id, ciphertext, await opensWith(keyring, photo, ciphertext));
   await store.performOnRecent(
-    ({ Photo }) => (Photo.get(id)?.updatedAt === version ? [uploadedIn(id).set(sync.epoch)] : []),
+    ({ Photo }) => (Photo.get(id)?.updatedAt === photo.updatedAt ? [uploadedIn(id).set(sync.epoch)] : []),
     'app',
   );
 }

@@ -26,7 +26,7 @@ export const OBSTACLE_MESSAGES: Record<Obstacle, string> = {
   'not-uploaded': 'This photo has not been uploaded yet. Open the app on the device that took it.',
   offline: 'This photo could not be downloaded. It will appear when the server can be reached.',
   elsewhere: 'This photo is not on this device. Restore a backup that has it, or sign in to its account.',
-  damaged: 'This photo has been damaged or altered, so it cannot be opened.',
+  damaged: 'This photo has been damaged or altered, so it cannot be opened. Restore a backup that has it.',
 };
 
 export class PhotoUnavailable extends Error {
@@ -56,6 +56,12 @@ export async function savePhoto(store: RecordStore, photo: PickedPhoto): Promise
     await photoFiles.remove(userId, id);
     throw error;
   }
+}
+
+/** Whether these bytes are known to be the photo, unharmed. Without its key, they are not. */
+export async function opensWith(keyring: Keyring, { id, data }: PhotoRow, ciphertext: Uint8Array): Promise<boolean> {
+  const key = data.keyId && keyring[data.keyId];
+  return Boolean(key && (await unseal({ iv: fromBase64(data.ivB64), ciphertext }, fromBase64(key), id)));
 }
 
 type Unseal<Plain> = (sealed: Sealed, key: Uint8Array, boundTo: string) => Promise<Plain | null>;

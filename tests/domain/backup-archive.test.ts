@@ -6,8 +6,8 @@ import { test } from 'node:test';
 
 import { strToU8, unzipSync, zipSync } from 'fflate';
 
-import { openArchive, startArchive } from '@/lib/domain/backup/archive';
-import { readDocument } from '@/lib/domain/backup/document';
+import { openArchive, writeArchive } from '@/lib/domain/backup/archive';
+import { documentLines, readDocument } from '@/lib/domain/backup/document';
 import { Refusal } from '@/lib/domain/records/context';
 
 import { FIXTURE } from '../support/photos';
@@ -24,6 +24,14 @@ async function contentsOf(bytes) {
   return { ...document, photos };
 }
 
+async function archiveOf(document, ciphertext) {
+  const pieces = [];
+  await writeArchive({ document, readPhoto: async () => ciphertext }, (piece) => pieces.push(piece), carryOn);
+  return Buffer.concat(pieces);
+}
+
+const readText = (text) => readDocument(Buffer.from(text), carryOn);
+
 test('records of any kind, tombstones and any bytes come back as they went in', async () => {
   const changes = [
     FIXTURE.photo.change,
@@ -37,11 +45,7 @@ test('records of any kind, tombstones and any bytes come back as they went in', 
   };
   // Ciphertext now and then holds the bytes that mark the end of a ZIP's entry.
   const ciphertext = Buffer.from('a smile PK\x07\x08 and PK\x03\x04 and PK\x01\x02 and PK\x05\x06 to end with');
-  const pieces = [];
-  const archive = startArchive(document, (piece) => pieces.push(piece));
-  archive.addPhoto(FIXTURE.photo.id, ciphertext);
-  archive.finish();
-  assert.deepEqual(await contentsOf(Buffer.concat(pieces)), {
+  assert.deepEqual(await contentsOf(await archiveOf(document, ciphertext)), {
     ...document,
     faults: [],
     photos: { [FIXTURE.photo.id]: ciphertext },
@@ -52,11 +56,8 @@ test('one unreadable photo record does not cost the rest of a backup', async () 
   const unreadable = { entity: 'Photo', id: randomUUID(), data: { takenAt: 'never' } };
   const madeAt = Date.UTC(2027, 0, 6);
   const records = asSyncRecords([unreadable, FIXTURE.photo.change], madeAt);
-  const pieces = [];
-  const archive = startArchive({ madeAt, ownerId: randomUUID(), records }, (piece) => pieces.push(piece));
-  for (const { id } of records) archive.addPhoto(id, Buffer.from('a smile'));
-  archive.finish();
-  const { photos, faults } = await contentsOf(Buffer.concat(pieces));
+  const bytes = await archiveOf({ madeAt, ownerId: randomUUID(), records }, Buffer.from('a smile'));
+  const { photos, faults } = await contentsOf(bytes);
   assert.deepEqual([Object.keys(photos), faults.length], [[FIXTURE.photo.id], 1]);
 });
 
@@ -87,10 +88,26 @@ test('another kind of ZIP, a newer format and an archive that unpacks far past i
 
 test('a JSON export that is cut off or is not ours is refused, and a wrong record is named', async () => {
   const text = String(fixture('export-1.0.0.json'));
-  await assert.rejects(readDocument(text.slice(0, -40), carryOn), /cut off/);
-  await assert.rejects(readDocument('{"events":[]}', carryOn), /not an export of Aligner Tracker/);
-  assert.match(
-    (await readDocument(text.replace('"startUtc":"', '"startUtc":"x'), carryOn)).faults[0],
-    /Record \d+ .*startUtc/,
-  );
+  await assert.rejects(readText(text.slice(0, -40)), /cut off/);
+  await assert.rejects(readText('{"events":[]}'), /not an export of Aligner Tracker/);
+  assert.match((await readText(text.replace('"startUtc":"', '"startUtc":"x'))).faults[0], /Record \d+ .*startUtc/);
+});
+
+test('records written in lines are plain JSON, read the same in any layout, and are refused when cut off', async () => {
+  const madeAt = Date.UTC(2027, 0, 6);
+  for (const length of [0, 1, 40, 81]) {
+    const notes = Array.from({ length }, () => ({ entity: 'Whitening', id: randomUUID(), data: { note: 'é\n]},' } }));
+    const document = { madeAt, ownerId: randomUUID(), records: asSyncRecords(notes, madeAt) };
+    const lines = Array.from(documentLines(document), ({ content }) => content);
+    const text = lines.join('');
+    for (const layout of [
+      text,
+      `\ufeff${text}\n`,
+      text.replaceAll('\n', '\r\n'),
+      JSON.stringify(JSON.parse(text), null, 2),
+    ])
+      assert.deepEqual(await readText(layout), { ...document, faults: [] });
+    for (let kept = 1; kept < lines.length; kept += 1)
+      await assert.rejects(readText(lines.slice(0, kept).join('')), /cut off/);
+  }
 });

@@ -11,19 +11,22 @@ export function startSharedFile({ name, mimeType }: FileLabel): GrowingFile {
   return {
     append: (piece) => void pieces.push(new Blob([piece as BlobPart])),
     discard: () => void pieces.splice(0),
-    async share() {
+    async handOver() {
       const link = document.createElement('a');
       link.href = URL.createObjectURL(new Blob(pieces.splice(0), { type: mimeType }));
       link.download = name;
       link.click();
       // Safari reads the address only after the wearer has agreed to the download.
       setTimeout(() => URL.revokeObjectURL(link.href), MINUTE);
+      return false;
     },
   };
 }
 
-export function shareFile({ content, ...label }: SharedFile): Promise<void> {
+export const startFileInFolder = null;
+
+export async function shareFile({ content, ...label }: SharedFile): Promise<void> {
   const file = startSharedFile(label);
   file.append(content);
-  return file.share();
+  await file.handOver();
 }

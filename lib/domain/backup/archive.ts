@@ -1,19 +1,14 @@
 // A backup is one ZIP: `records.json`, each photo's ciphertext as `photos/<id>`, and `backup.json`, which gives the
 // format's number and every other entry's CRC-32. The library does not check a ZIP's own CRCs, so these stand in.
-import { unzipSync, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+// Nothing is compressed: ciphertext does not shrink, and deflating the records would take a phone a second a year.
+import { unzipSync, Zip, ZipPassThrough } from 'fflate';
 import { z } from 'zod';
 
 import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
 import { Refusal } from '../records/context';
 import { formatMegabytes, MB } from '../sizes';
-import {
-  type CheckedDocument,
-  type OnStep,
-  parseJson,
-  readDocument,
-  type RecordsDocument,
-  writeDocument,
-} from './document';
+import { type CheckedDocument, documentLines, parseJson, readDocument, type RecordsDocument } from './document';
+import { type OnStep, partOf, type Piece, piecesOf } from '../steps';
 
 export const BACKUP_FORMAT = 1;
 
@@ -30,19 +25,33 @@ const PHOTOS = 'photos/';
 const MAX_ENTRIES = 2 * MEDIA_QUOTA.count + 100;
 /** Each extraction walks the whole list of entries, so photos are taken out several at a time. */
 const PHOTOS_IN_A_STEP = 8;
+/** A phone works out the checksum of this many in a few milliseconds. */
+const BYTES_IN_A_STEP = 64 * 1024;
 
 const DAMAGED = 'This backup is damaged or was cut off. Copy it again, or choose another.';
 const TOO_LARGE = `A backup holds at most ${formatMegabytes(MAX_BACKUP_BYTES)}, with ${formatMegabytes(MAX_DOCUMENT_BYTES)} of records.`;
 
 const manifestSchema = z.object({ format: z.number(), checksums: z.record(z.string(), z.number()).catch({}) });
 
-export interface ArchiveWriter {
-  addPhoto(id: string, ciphertext: Uint8Array): void;
-  finish(): void;
+export interface ArchiveSource {
+  document: RecordsDocument;
+  /** Null leaves the photo's bytes out. */
+  readPhoto(id: string): Promise<Uint8Array | null>;
 }
 
-/** Hands each piece of the ZIP to `write` as it is made, so that the photos are never all in memory. */
-export function startArchive(document: RecordsDocument, write: (piece: Uint8Array) => void): ArchiveWriter {
+function livePhotoIds({ records }: RecordsDocument): string[] {
+  return records.filter(({ entity, deleted }) => entity === 'Photo' && !deleted).map(({ id }) => id);
+}
+
+/**
+ * Hands each piece of the ZIP to `write` as it is made, so that the photos are never all in memory.
+ * Answers how many photos had to be left out.
+ */
+export async function writeArchive(
+  { document, readPhoto }: ArchiveSource,
+  write: (piece: Uint8Array) => void,
+  onStep: OnStep,
+): Promise<number> {
   const checksums: Record<string, number> = {};
   const pieces: Uint8Array[] = [];
   let size = 0;
@@ -60,41 +69,55 @@ export function startArchive(document: RecordsDocument, write: (piece: Uint8Arra
     }
   }
 
-  function add(entry: ZipDeflate | ZipPassThrough, content: Uint8Array): void {
-    if (content.length > MAX_DOCUMENT_BYTES) throw new Refusal(TOO_LARGE);
-    entry.mtime = document.madeAt;
+  async function add(name: string, parts: Iterable<Piece<string | Uint8Array>>, onPartStep: OnStep): Promise<void> {
+    const entry = Object.assign(new ZipPassThrough(name), { mtime: document.madeAt });
     zip.add(entry);
-    entry.push(content, true);
-    checksums[entry.filename] = entry.crc >>> 0;
-    flush();
+    for (const { content, done } of parts) {
+      entry.push(typeof content === 'string' ? new TextEncoder().encode(content) : content);
+      if (entry.size > MAX_DOCUMENT_BYTES) throw new Refusal(TOO_LARGE);
+      flush();
+      await onPartStep(done);
+    }
+    entry.push(new Uint8Array(), true);
+    checksums[name] = entry.crc >>> 0;
   }
 
-  const addText = (name: string, text: string): void =>
-    add(new ZipDeflate(name, { level: 1 }), new TextEncoder().encode(text));
-
-  addText(RECORDS, writeDocument(document));
-  return {
-    // Ciphertext does not compress.
-    addPhoto: (id, ciphertext) => add(new ZipPassThrough(PHOTOS + id), ciphertext),
-    finish() {
-      addText(MANIFEST, JSON.stringify({ format: BACKUP_FORMAT, checksums }));
-      zip.end();
-      flush();
-    },
-  };
+  const ids = livePhotoIds(document);
+  const onRecordStep = partOf(onStep, 0, ids.length > 0 ? 1 / 2 : 1);
+  await add(RECORDS, documentLines(document), onRecordStep);
+  let leftOut = 0;
+  for (const [index, id] of ids.entries()) {
+    const onPhotoStep: OnStep = (done) => onStep((1 + (index + done) / ids.length) / 2);
+    await onPhotoStep(0);
+    const ciphertext = await readPhoto(id);
+    if (ciphertext) await add(PHOTOS + id, piecesOf(ciphertext, BYTES_IN_A_STEP), onPhotoStep);
+    else leftOut += 1;
+  }
+  await add(MANIFEST, [{ content: JSON.stringify({ format: BACKUP_FORMAT, checksums }), done: 1 }], onStep);
+  zip.end();
+  flush();
+  return leftOut;
 }
 
 export interface Backup extends CheckedDocument {
   /** The photos whose bytes it holds. */
   photoIds: string[];
   /** The bytes last only until `visit` has finished. */
-  eachPhoto(ids: string[], visit: (id: string, ciphertext: Uint8Array) => unknown, onStep: OnStep): Promise<void>;
+  eachPhoto(
+    ids: string[],
+    visit: (id: string, ciphertext: Uint8Array, onStep: OnStep) => unknown,
+    onStep: OnStep,
+  ): Promise<void>;
 }
 
-function checksumOf(content: Uint8Array): number {
+async function checksumOf(bytes: Uint8Array, onStep: OnStep): Promise<number> {
   const entry = new ZipPassThrough('');
   entry.ondata = () => undefined;
-  entry.push(content, true);
+  for (const { content, done } of piecesOf(bytes, BYTES_IN_A_STEP)) {
+    entry.push(content);
+    await onStep(done);
+  }
+  entry.push(new Uint8Array(), true);
   return entry.crc >>> 0;
 }
 
@@ -134,33 +157,32 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
     const entries = unzip(bytes, (path) => paths.includes(path));
     return paths.map((path) => entries[path]);
   };
-  const checked = (name: string, content: Uint8Array | undefined): Uint8Array => {
-    if (!content || checksumOf(content) !== manifest.checksums[name]) throw new Refusal(DAMAGED);
+  const checked = async (name: string, content: Uint8Array | undefined, onPartStep: OnStep): Promise<Uint8Array> => {
+    if (!content || (await checksumOf(content, onPartStep)) !== manifest.checksums[name]) throw new Refusal(DAMAGED);
     return content;
   };
 
   const eachPhoto: Backup['eachPhoto'] = async (ids, visit, onPhotoStep) => {
     for (let done = 0; done < ids.length; done += PHOTOS_IN_A_STEP) {
-      await onPhotoStep(done / ids.length);
+      const onPartStep = (): Promise<void> => onPhotoStep(done / ids.length);
+      await onPartStep();
       const some = ids.slice(done, done + PHOTOS_IN_A_STEP);
       const contents = extract(some.map((id) => PHOTOS + id));
-      for (const [index, id] of some.entries()) await visit(id, contents[index]);
+      for (const [index, id] of some.entries()) await visit(id, contents[index], onPartStep);
       // Left to the collector, these copies pile up by the tens of megabytes. Not every engine can free one early.
       for (const { buffer } of contents) (buffer as ArrayBuffer).transfer?.(0);
     }
   };
 
-  const recordsText = new TextDecoder().decode(checked(RECORDS, extract([RECORDS])[0]));
-  const document = await readDocument(recordsText, (done) => onStep(done / 2));
+  const recordBytes = await checked(RECORDS, extract([RECORDS])[0], partOf(onStep, 0, 0.1));
+  const document = await readDocument(recordBytes, partOf(onStep, 0.1, 0.6));
   // The list has no checksum of its own, so a name that has changed in it is found by looking for every entry.
   const listed = Object.keys(manifest.checksums).filter((name) => name !== RECORDS);
   await eachPhoto(
     listed.map((name) => name.slice(PHOTOS.length)),
-    (id, ciphertext) => checked(PHOTOS + id, ciphertext),
-    (done) => onStep((1 + done) / 2),
+    (id, ciphertext, onPartStep) => checked(PHOTOS + id, ciphertext, onPartStep),
+    partOf(onStep, 0.6, 1),
   );
-  const photoIds = document.records
-    .filter(({ entity, id, deleted }) => entity === 'Photo' && !deleted && PHOTOS + id in manifest.checksums)
-    .map(({ id }) => id);
+  const photoIds = livePhotoIds(document).filter((id) => PHOTOS + id in manifest.checksums);
   return { ...document, photoIds, eachPhoto };
 }

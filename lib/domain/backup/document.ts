@@ -5,6 +5,7 @@ import { Refusal } from '../records/context';
 import { idField, instantField } from '../records/fields';
 import { checkRecord, type SyncRecord, syncRecordOf } from '../records/sync-record';
 import { fromIso, type Instant, toIso } from '../time/units';
+import { type OnStep, type Piece, piecesOf } from '../steps';
 
 export interface RecordsDocument {
   madeAt: Instant;
@@ -17,10 +18,13 @@ export interface CheckedDocument extends RecordsDocument {
   faults: string[];
 }
 
-/** Called between the steps of long work with the share that is done. It rejects to stop the work. */
-export type OnStep = (done: number) => Promise<void>;
+/** Few enough for a phone to write or check in a few milliseconds. */
+const RECORDS_IN_A_LINE = 40;
+const [LIST_START, LIST_END] = ['"records":[', ']}'];
+const NEW_LINE = 10;
+const LONGEST_FIRST_LINE = 200;
 
-const RECORDS_IN_A_STEP = 500;
+const DAMAGED = 'This file is damaged or was cut off. Copy it again, or choose another.';
 
 const documentSchema = z.object({
   exportedAt: instantField,
@@ -28,28 +32,73 @@ const documentSchema = z.object({
   records: z.custom<unknown[]>(Array.isArray),
 });
 
-export function writeDocument({ madeAt, ownerId, records }: RecordsDocument): string {
-  return JSON.stringify({ exportedAt: toIso(madeAt), user: { id: ownerId }, records: records.map(syncRecordOf) });
+/**
+ * The text, line by line. Years of records take a phone too long to write or parse in one go, so they lie a few to a
+ * line, and each line can be handled by itself:
+ *
+ *     {"exportedAt":"…","user":{"id":"…"},"records":[
+ *     {…},{…},
+ *     {…},{…}
+ *     ]}
+ */
+export function* documentLines({ madeAt, ownerId, records }: RecordsDocument): Generator<Piece<string>> {
+  const outline = JSON.stringify({ exportedAt: toIso(madeAt), user: { id: ownerId }, records: [] });
+  yield { content: `${outline.slice(0, -LIST_END.length)}\n`, done: 0 };
+  for (const { content, done } of piecesOf(records, RECORDS_IN_A_LINE))
+    yield { content: `${JSON.stringify(content.map(syncRecordOf)).slice(1, -1)}${done < 1 ? ',' : ''}\n`, done };
+  yield { content: LIST_END, done: 1 };
 }
 
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Refusal('This file is damaged or was cut off. Copy it again, or choose another.');
+    throw new Refusal(DAMAGED);
   }
 }
 
-export async function readDocument(text: string, onStep: OnStep): Promise<CheckedDocument> {
-  const { data: outline } = documentSchema.safeParse(parseJson(text));
-  if (!outline) throw new Refusal('This JSON file is not an export of Aligner Tracker. From another app, bring a CSV.');
-  const records = new Map<string, SyncRecord>();
-  const faults: string[] = [];
-  for (const [index, input] of outline.records.entries()) {
-    if (index % RECORDS_IN_A_STEP === 0) await onStep(index / outline.records.length);
-    const checked = checkRecord(input, outline.user.id);
-    if (!checked.ok) faults.push(`Record ${index + 1} of this file is damaged. ${checked.message}`);
-    else records.set(`${checked.record.entity} ${checked.record.id}`, syncRecordOf(checked.record));
+const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
+
+/** The records that follow the first line of `documentLines`, still unchecked. */
+function* recordsInLines(bytes: Uint8Array): Generator<Piece<unknown[]>> {
+  let start = bytes.indexOf(NEW_LINE) + 1;
+  for (let end = bytes.indexOf(NEW_LINE, start); end >= 0; end = bytes.indexOf(NEW_LINE, start)) {
+    const line = textOf(bytes.subarray(start, end)).trim();
+    if (line === LIST_END) break;
+    yield {
+      content: parseJson(`[${line.endsWith(',') ? line.slice(0, -1) : line}]`) as unknown[],
+      done: end / bytes.length,
+    };
+    start = end + 1;
   }
-  return { madeAt: fromIso(outline.exportedAt), ownerId: outline.user.id, records: [...records.values()], faults };
+  if (textOf(bytes.subarray(start)).trim() !== LIST_END) throw new Refusal(DAMAGED);
+}
+
+/** A text that is laid out in any other way than `documentLines` does, such as one indented for reading, is parsed whole. */
+export async function readDocument(bytes: Uint8Array, onStep: OnStep): Promise<CheckedDocument> {
+  const [firstLine, nextLine] = textOf(bytes.subarray(0, LONGEST_FIRST_LINE)).split('\n');
+  const isInLines = nextLine !== undefined && firstLine.endsWith(LIST_START);
+  const { data: outline } = documentSchema.safeParse(parseJson(isInLines ? firstLine + LIST_END : textOf(bytes)));
+  if (!outline) throw new Refusal('This JSON file is not an export of Aligner Tracker. From another app, bring a CSV.');
+
+  const records: SyncRecord[] = [];
+  const faults: string[] = [];
+  const places = new Map<string, number>();
+  let count = 0;
+  for (const { content, done } of isInLines ? recordsInLines(bytes) : piecesOf(outline.records, RECORDS_IN_A_LINE)) {
+    for (const input of content) {
+      count += 1;
+      const checked = checkRecord(input, outline.user.id);
+      if (!checked.ok) {
+        faults.push(`Record ${count} of this file is damaged. ${checked.message}`);
+        continue;
+      }
+      // Of a record that is there twice, the later copy stands.
+      const name = `${checked.record.entity} ${checked.record.id}`;
+      if (!places.has(name)) places.set(name, records.length);
+      records[places.get(name)!] = syncRecordOf(checked.record);
+    }
+    await onStep(done);
+  }
+  return { madeAt: fromIso(outline.exportedAt), ownerId: outline.user.id, records, faults };
 }

@@ -1,5 +1,5 @@
 // Turns a sheet's rows into day totals or stretches of time, and names each row that cannot be read.
-import type { OnStep } from '../backup/document';
+import type { OnStep } from '../steps';
 import { addDays, type LocalDate, toDayNumber } from '../time/dates';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { dateAt, instantAt, instantsAt, type Zone } from '../time/zones';

@@ -1,8 +1,15 @@
+import { Platform } from 'react-native';
+
 const DOCUMENTS = 'file:///app/Documents';
 const CACHE = 'file:///app/Caches';
 
 /** The app's folders on the phone. Files are by URI. */
 export const fileSystem = { files: new Map(), folders: new Set(), isFull: false };
+
+const CHOSEN_FOLDER = 'content://chosen';
+
+/** The folder that the wearer picks, outside the app. Files are by name. */
+export const chosenFolder = { files: new Map(), backsOut: false, isFull: false, knowsSizes: true };
 
 const parentOf = (uri) => uri.slice(0, uri.lastIndexOf('/'));
 
@@ -94,6 +101,8 @@ export class File extends Entry {
   }
 
   get size() {
+    if (parentOf(this.path) === CHOSEN_FOLDER)
+      return chosenFolder.knowsSizes ? chosenFolder.files.get(this.name).length : 0;
     return fileSystem.files.get(this.path)?.length ?? 0;
   }
 
@@ -115,13 +124,30 @@ export class File extends Entry {
     this.path = destination.path;
   }
 
+  async move(folder) {
+    if (folder.path !== CHOSEN_FOLDER) throw new Error('This fake moves only to the chosen folder.');
+    if (chosenFolder.files.has(this.name)) throw new Error('Destination already exists');
+    const bytes = Buffer.from(await this.bytes());
+    chosenFolder.files.set(this.name, chosenFolder.isFull ? bytes.subarray(0, bytes.length >> 1) : bytes);
+    if (chosenFolder.isFull) throw new Error('No space left on device');
+    this.delete();
+    this.path = `${CHOSEN_FOLDER}/${this.name}`;
+  }
+
   delete() {
+    if (parentOf(this.path) === CHOSEN_FOLDER) return void chosenFolder.files.delete(this.name);
     this.needExisting();
     fileSystem.files.delete(this.path);
   }
 }
 
 export class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (!chosenFolder.backsOut) return new Directory(CHOSEN_FOLDER);
+    const code = Platform.OS === 'ios' ? 'ERR_FILE_PICKING_CANCELLED' : 'ERR_PICKER_CANCELLED';
+    throw Object.assign(new Error('The picker was cancelled by the user'), { code });
+  }
+
   get uri() {
     return `${this.path}/`;
   }
@@ -137,6 +163,7 @@ export class Directory extends Entry {
   }
 
   list() {
+    if (this.path === CHOSEN_FOLDER) return [...chosenFolder.files.keys()].map((name) => new File(this, name));
     this.needExisting();
     const inside = (paths) => [...paths].filter((path) => parentOf(path) === this.path);
     return [
@@ -154,5 +181,6 @@ export class Directory extends Entry {
 export const Paths = { document: new Directory(DOCUMENTS), cache: new Directory(CACHE) };
 
 export function reset() {
+  Object.assign(chosenFolder, { files: new Map(), backsOut: false, isFull: false, knowsSizes: true });
   Object.assign(fileSystem, { files: new Map(), folders: new Set([DOCUMENTS, CACHE]), isFull: false });
 }

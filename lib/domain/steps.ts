@@ -1,0 +1,25 @@
+// Long work is done in small steps, between which a phone can draw and take a tap.
+
+/** Called between the steps with the share of the work that is done, from 0 to 1. It rejects to stop the work. */
+export type OnStep = (done: number) => Promise<void>;
+
+/** One step's worth of something long. `done` is the share of the whole up to its end. */
+export interface Piece<Content> {
+  content: Content;
+  done: number;
+}
+
+interface Sliceable<Whole> {
+  length: number;
+  slice(start: number, end: number): Whole;
+}
+
+export function* piecesOf<Whole extends Sliceable<Whole>>(whole: Whole, size: number): Generator<Piece<Whole>> {
+  for (let start = 0; start < whole.length; start += size)
+    yield { content: whole.slice(start, start + size), done: Math.min(1, (start + size) / whole.length) };
+}
+
+/** For a part of the work that takes its progress from `from` to `to`. */
+export function partOf(onStep: OnStep, from: number, to: number): OnStep {
+  return (done) => onStep(from + done * (to - from));
+}
