@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { after, describe, type TestContext } from 'node:test';
 
-import { type Postgres, postgresProgram, skipWithout, startPostgres } from './postgres';
+import { type Postgres, postgresAt, postgresProgram, skipWithout, startPostgres } from './postgres';
 import { startServer, type TestServer, type TestServerOptions } from './server';
 
 export interface Engine {
@@ -19,9 +19,10 @@ export const skipWithoutPostgres = skipWithout('PostgreSQL', postgresProgram('in
 let cluster: Promise<Postgres> | undefined;
 const folders: string[] = [];
 
-/** One for each test file, started when first needed. */
-export function sharedPostgres(): Promise<Postgres> {
-  return (cluster ??= startPostgres());
+/** `npm test` starts one for all the files. A file that is run by itself starts its own when first needed. */
+export async function sharedPostgres(): Promise<Postgres> {
+  const port = Number(process.env.TEST_POSTGRES_PORT);
+  return port ? postgresAt(port) : (cluster ??= startPostgres());
 }
 
 /** Removed when the file's tests have ended. */

@@ -1,4 +1,5 @@
 import { execFileSync, spawn } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
@@ -24,6 +25,7 @@ export function skipWithout(name: string, program: string | null | undefined): s
 }
 
 export interface Postgres {
+  port: number;
   /** Resolves with the new, empty database's address. */
   createDatabase(): Promise<string>;
   /** Runs a statement as the superuser, outside those databases. */
@@ -58,27 +60,35 @@ export async function startPostgres({ durable = false } = {}): Promise<Postgres>
     void exited.then(() => reject(new Error(`PostgreSQL did not start:\n${log}`)));
   });
 
-  async function query(statement: string): Promise<void> {
-    const client = new pg.Client(`postgres://admin@127.0.0.1:${port}/postgres`);
-    await client.connect();
-    await client.query(statement).finally(() => client.end());
-  }
+  const cluster = postgresAt(port);
   // The server needs no more than an ordinary role that owns its database.
-  await query('create role aligner login');
-
-  let databases = 0;
+  await cluster.query('create role aligner login');
   return {
-    query,
-    async createDatabase() {
-      const name = `aligner_${(databases += 1)}`;
-      await query(`create database ${name} owner aligner`);
-      return `postgres://aligner@127.0.0.1:${port}/${name}`;
-    },
+    ...cluster,
     async stop() {
       process.off('exit', abandon);
       abandon();
       await exited;
       rmSync(folder, { recursive: true, force: true });
     },
+  };
+}
+
+/** A cluster that `startPostgres` started, perhaps in another process. Stopping it is left to that one. */
+export function postgresAt(port: number): Postgres {
+  async function query(statement: string): Promise<void> {
+    const client = new pg.Client(`postgres://admin@127.0.0.1:${port}/postgres`);
+    await client.connect();
+    await client.query(statement).finally(() => client.end());
+  }
+  return {
+    port,
+    query,
+    async createDatabase() {
+      const name = `aligner_${randomUUID().replaceAll('-', '')}`;
+      await query(`create database ${name} owner aligner`);
+      return `postgres://aligner@127.0.0.1:${port}/${name}`;
+    },
+    stop: async () => undefined,
   };
 }
