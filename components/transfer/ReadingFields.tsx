@@ -1,13 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/Choices';
+import { Chip, type Choice, ChoiceGroup } from '@/components/ui/Choices';
+import { FieldFrame } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
-import { useConventions } from '@/hooks/useClock';
-import { type DateOrder, readMoment } from '@/lib/domain/import/moments';
-import { type ColumnChoice, type Reading, readingWith } from '@/lib/domain/import/reading';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { type DateOrder, mayBeNumber, readMoment } from '@/lib/domain/import/moments';
+import { type ColumnChoice, type Reading, withOtherColumns } from '@/lib/domain/import/reading';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
 import { formatDate } from '@/lib/domain/time/format';
 
@@ -25,6 +26,7 @@ const MEANINGS = [
 const SHAPES = [
   { value: 'totals', label: 'A length of time' },
   { value: 'times', label: 'A start and an end' },
+  { value: 'taps', label: 'One In or Out' },
 ] as const;
 
 const UNITS = [
@@ -36,22 +38,89 @@ const UNITS = [
   { value: 'days', label: 'Parts of a day' },
 ] as const;
 
-const COLUMN_LABELS = { date: 'Date', total: 'Length of time', start: 'Start', end: 'End' } as const;
-type ColumnRole = keyof typeof COLUMN_LABELS;
+const RANGES = [
+  { value: 'each-day', label: 'Each of its days' },
+  { value: 'all-days', label: 'All of them together' },
+] as const;
 
-export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'sheet'>): ReactNode {
-  const conventions = useConventions();
-  const { twoWayDate } = reading;
-  const dates = twoWayDate && readMoment(twoWayDate)?.dates;
+const YEARS_OFFERED = 6;
+const NO_COLUMN = 'none';
+
+interface SeveralProps<Value> {
+  label: string;
+  hint?: string;
+  options: Choice<Value>[];
+  chosen: Value[];
+  onChange(chosen: Value[]): void;
+}
+
+function SeveralChoices<Value>({ label, hint, options, chosen, onChange }: SeveralProps<Value>): ReactNode {
+  const toggle = (pressed: Value): void =>
+    onChange(options.map(({ value }) => value).filter((value) => chosen.includes(value) !== (value === pressed)));
+  return (
+    <FieldFrame label={label} hint={hint}>
+      <Row wrap role="group" aria-label={label}>
+        {options.map(({ value, ...chip }) => (
+          <Chip key={String(value)} {...chip} selected={chosen.includes(value)} onPress={() => toggle(value)} />
+        ))}
+      </Row>
+    </FieldFrame>
+  );
+}
+
+function RowQuestions({ reading, onChange }: Omit<ReadingProps, 'sheet'>): ReactNode {
+  const { shape, kind, labels, ins, outs } = reading;
+  const options = labels.map((label) => ({ value: label, label: label || 'No name' }));
+  if (shape === 'taps') {
+    const except = (own: string[], taken: string[]): string[] => own.filter((label) => !taken.includes(label));
+    return kind === null ? null : (
+      <>
+        <SeveralChoices
+          label="Which word means that they went in?"
+          options={options}
+          chosen={ins}
+          onChange={(chosen) => onChange({ ...reading, ins: chosen, outs: except(outs, chosen) })}
+        />
+        <SeveralChoices
+          label="Which means that they came out?"
+          options={options}
+          chosen={outs}
+          onChange={(chosen) => onChange({ ...reading, outs: chosen, ins: except(ins, chosen) })}
+        />
+      </>
+    );
+  }
   return (
     <>
+      {kind !== null && (
+        <SeveralChoices
+          label="Which activity is the aligners?"
+          hint="Choose one or more. Other rows are left out."
+          options={options}
+          chosen={reading.activities}
+          onChange={(activities) => onChange({ ...reading, activities })}
+        />
+      )}
       <ChoiceGroup
-        label="What do the rows record?"
+        label={kind === null ? 'What do the rows record?' : 'What do those rows record?'}
         options={MEANINGS}
         value={reading.meaning}
         onChange={(meaning) => onChange({ ...reading, meaning })}
       />
-      {dates ? (
+    </>
+  );
+}
+
+export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'sheet'>): ReactNode {
+  const conventions = useConventions();
+  const thisYear = Number(useToday().slice(0, 4));
+  const { twoWayDate, yearlessDate, dateRange } = reading;
+  const example = readMoment(twoWayDate ?? '');
+  const dates = [example?.dates, example?.last?.dates].find((both) => both?.['day-first'] !== both?.['month-first']);
+  return (
+    <>
+      <RowQuestions reading={reading} onChange={onChange} />
+      {dates && (
         <ChoiceGroup<DateOrder>
           label={`Does the day or the month come first in ${twoWayDate}?`}
           options={(['day-first', 'month-first'] as const).map((order) => ({
@@ -62,14 +131,33 @@ export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'shee
           value={reading.dateOrder}
           onChange={(dateOrder) => onChange({ ...reading, dateOrder })}
         />
-      ) : null}
+      )}
+      {yearlessDate !== undefined && (
+        <ChoiceGroup
+          label={`In which year is the first row, ${yearlessDate}?`}
+          options={Array.from({ length: YEARS_OFFERED }, (_, ago) => ({
+            value: thisYear - ago,
+            label: String(thisYear - ago),
+          }))}
+          value={reading.year}
+          onChange={(year) => onChange({ ...reading, year })}
+        />
+      )}
+      {dateRange !== undefined && (
+        <ChoiceGroup
+          label={`What is the time in a row such as ${dateRange} for?`}
+          options={RANGES}
+          value={reading.rangeGives}
+          onChange={(rangeGives) => onChange({ ...reading, rangeGives })}
+        />
+      )}
     </>
   );
 }
 
 function UnitQuestion({ sheet, reading, onChange }: ReadingProps): ReactNode {
-  const example = sheet.columns[reading.total ?? -1]?.samples.find((cell) => /^[\d.,]{1,12}$/.test(cell));
-  return (
+  const example = reading.totals.flatMap((index) => sheet.columns[index].samples).find(mayBeNumber);
+  return example === undefined && (reading.unit || reading.totals.length === 0) ? null : (
     <ChoiceGroup
       label={example ? `What are numbers such as ${example}?` : 'What are plain numbers?'}
       options={UNITS}
@@ -81,19 +169,20 @@ function UnitQuestion({ sheet, reading, onChange }: ReadingProps): ReactNode {
 
 /** Names the columns that were read, and lets the wearer choose others. It starts open if one could not be told. */
 export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactNode {
-  const startsAreDated = sheet.columns[reading.start ?? -1]?.hasDates;
-  const timeRoles: ColumnRole[] = startsAreDated ? ['start', 'end'] : ['date', 'start', 'end'];
-  const roles: ColumnRole[] = reading.shape === 'totals' ? ['date', 'total'] : timeRoles;
-  const [isOpen, setOpen] = useState(roles.some((role) => reading[role] === null));
+  const { columns } = sheet;
+  const { shape, date, totals, start, end, kind } = reading;
+  const [isOpen, setOpen] = useState(shape === 'totals' && totals.length === 0);
   const [isUnitAsked] = useState(reading.unit === null);
+  const needsDate = shape === 'totals' || !columns[start ?? -1]?.hasDates;
   const unitQuestion = <UnitQuestion sheet={sheet} reading={reading} onChange={onChange} />;
   if (!isOpen) {
+    const used = [needsDate ? date : null, ...(shape === 'totals' ? totals : [start, end]), kind];
     return (
       <>
         {isUnitAsked && unitQuestion}
         <Row>
           <Text variant="caption" grow>
-            Columns: {roles.map((role) => `“${sheet.columns[reading[role]!].name}”`).join(', ')}
+            Columns: {used.flatMap((index) => (index === null ? [] : `“${columns[index].name}”`)).join(', ')}
           </Text>
           <Button
             variant="link"
@@ -107,34 +196,51 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
     );
   }
 
-  const choose = (choice: Partial<ColumnChoice>): void => {
-    const next = readingWith(sheet, { ...reading, ...choice });
-    const dateOrder = next.twoWayDate && next.twoWayDate === reading.twoWayDate ? reading.dateOrder : next.dateOrder;
-    onChange({ ...next, dateOrder, meaning: next.meaning ?? reading.meaning });
-  };
-  const options = sheet.columns
-    .filter(({ samples }) => samples.length > 0)
-    .map(({ index, name, samples }) => ({ value: String(index), label: name, detail: samples[0].slice(0, 40) }));
+  const choose = (choice: Partial<ColumnChoice>): void => onChange(withOtherColumns(sheet, reading, choice));
+  const filled = columns.filter(({ samples }) => samples.length > 0);
+  const options = filled.map(({ index, name, samples }) => ({ value: String(index), label: name, detail: samples[0] }));
+  const picker = (role: 'date' | 'start' | 'end', label: string): ReactNode => (
+    <PickerField
+      label={label}
+      placeholder="Choose a column"
+      options={options}
+      value={reading[role]?.toString()}
+      onChange={(index) => choose({ [role]: Number(index) })}
+      testID={`import-${role}-column`}
+    />
+  );
+  const kinds = columns
+    .filter(({ labels }) => labels.length > 1)
+    .map(({ index, name, labels }) => ({ value: String(index), label: name, detail: labels.find(Boolean) }));
   return (
     <>
-      <ChoiceGroup
-        label="Each row gives"
-        options={SHAPES}
-        value={reading.shape}
-        onChange={(shape) => choose({ shape })}
-      />
-      {roles.map((role) => (
+      {shape === 'totals' && (
+        <>
+          <SeveralChoices
+            label="Which columns hold the time?"
+            hint="Several are added up."
+            options={filled
+              .filter(({ index }) => index !== date)
+              .map(({ index, name }) => ({ value: index, label: name, testID: `import-total-column-${index}` }))}
+            chosen={totals}
+            onChange={(chosen) => choose({ totals: chosen })}
+          />
+          {unitQuestion}
+        </>
+      )}
+      <ChoiceGroup label="Each row gives" options={SHAPES} value={shape} onChange={(next) => choose({ shape: next })} />
+      {needsDate && picker('date', 'Date')}
+      {shape !== 'totals' && picker('start', shape === 'taps' ? 'Time' : 'Start')}
+      {shape === 'times' && picker('end', 'End')}
+      {kinds.length > 0 && (
         <PickerField
-          key={role}
-          label={COLUMN_LABELS[role]}
-          placeholder="Choose a column"
-          options={options}
-          value={reading[role]?.toString()}
-          onChange={(index) => choose({ [role]: Number(index) })}
-          testID={`import-${role}-column`}
+          label={shape === 'taps' ? 'In or Out' : 'Activity'}
+          options={[{ value: NO_COLUMN, label: 'No such column' }, ...kinds]}
+          value={String(kind ?? NO_COLUMN)}
+          onChange={(index) => choose({ kind: index === NO_COLUMN ? null : Number(index) })}
+          testID="import-kind-column"
         />
-      ))}
-      {reading.shape === 'totals' && unitQuestion}
+      )}
     </>
   );
 }

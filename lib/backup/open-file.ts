@@ -2,7 +2,8 @@ import type { PickedFile } from '@/lib/device/files/pick-file';
 import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '@/lib/domain/backup/archive';
 import { readDocument } from '@/lib/domain/backup/document';
 import { partOf } from '@/lib/domain/steps';
-import { guessReading, type Reading } from '@/lib/domain/import/reading';
+import { guessReading } from '@/lib/domain/import/guess';
+import type { Reading } from '@/lib/domain/import/reading';
 import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
 import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
 import { Refusal } from '@/lib/domain/records/context';
@@ -45,6 +46,6 @@ export async function openFile(store: RecordStore, file: PickedFile, work: LongW
     if (document.faults.length > 0) throw new Refusal(document.faults[0]);
     return compared({ ...document, photoIds: [], eachPhoto: async () => undefined });
   }
-  const sheet = readSheet(textOf(await readUpTo(file, MAX_CSV_BYTES, 'a CSV')));
+  const sheet = await readSheet(await readUpTo(file, MAX_CSV_BYTES, 'a CSV'), onStep);
   return { kind: 'csv', sheet, guess: guessReading(sheet) };
 }

@@ -138,7 +138,7 @@ test('the wearer says which comes first in a date, corrects a column, and is tol
   await expect(page.getByTestId('import-confirm')).toHaveCount(0);
   await page.getByTestId('import-day-first').click();
   await page.getByTestId('import-columns').click();
-  await page.getByTestId('import-total-column').click();
+  await page.getByTestId('import-total-column-1').click();
   await page.getByTestId('import-total-column-2').click();
   await expect(page.getByTestId('import-bad-rows')).toContainText('Row 3: “lots” is not a length of time.');
   await expect(page.getByTestId('import-day')).toHaveText(/(3 Apr|Apr 3).*20 h 00 m/);

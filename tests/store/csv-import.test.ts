@@ -4,8 +4,7 @@ import path from 'node:path';
 import { test } from 'node:test';
 
 import { importWear } from '@/lib/domain/import/edit';
-import { guessReading } from '@/lib/domain/import/reading';
-import { readSheet } from '@/lib/domain/import/sheet';
+import { guessReading } from '@/lib/domain/import/guess';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { wholeMinutes } from '@/lib/domain/time/units';
@@ -13,14 +12,14 @@ import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { undoable } from '@/lib/domain/records/undo';
 
-import { rowsOf } from '../support/csv-import';
+import { rowsOf, sheetOf } from '../support/csv-import';
 import { generateHistory } from '../support/history';
 import { HOME_ZONE } from '../support/records';
 import { TestDevice } from './support/device';
 
 const newDevice = () => TestDevice.withPlan({ zone: HOME_ZONE });
 const importOf = async (text, { view }) =>
-  importWear(await rowsOf(readSheet(text), guessReading(readSheet(text)), view));
+  importWear(await rowsOf(await sheetOf(text), guessReading(await sheetOf(text)), view));
 
 test("release 1.0's report reads back as estimated days, and a second import adds nothing", async () => {
   const device = await newDevice();

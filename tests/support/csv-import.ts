@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { guessReading } from '@/lib/domain/import/guess';
 import { addedByDate, importedWear } from '@/lib/domain/import/imported-wear';
-import { guessReading } from '@/lib/domain/import/reading';
+import { withOtherColumns } from '@/lib/domain/import/reading';
 import { readRows } from '@/lib/domain/import/rows';
 import { readSheet } from '@/lib/domain/import/sheet';
 import { formatDuration } from '@/lib/domain/time/format';
@@ -21,14 +22,16 @@ export function viewInBerlin({ logged = [], series = [] } = {}) {
   return buildWearView(buildHistory(logged), treatment, NOW, BERLIN);
 }
 
+export const sheetOf = (text, onStep = async () => undefined) => readSheet(Buffer.from(text), onStep);
+
 export const rowsOf = (sheet, reading, { treatment, now }, onStep = async () => undefined) =>
   readRows(sheet, reading, { zone: treatment.zone, now, onStep });
 
 /** Reads a CSV as the import sheet does. `answers` are the wearer's, and `days` is undefined while one is lacking. */
 export async function previewOf(text, answers = {}, view = viewInBerlin()) {
-  const sheet = readSheet(new TextDecoder().decode(Buffer.from(text)));
+  const sheet = await sheetOf(text);
   const guess = guessReading(sheet);
-  const rows = await rowsOf(sheet, { ...guess, ...answers }, view);
+  const rows = await rowsOf(sheet, { ...withOtherColumns(sheet, guess, answers), ...answers }, view);
   const wear = rows && importedWear(rows, view);
   return {
     ...wear,

@@ -6,13 +6,18 @@ const WORDS = {
   start: /\b(start\w*|begin\w*|from|von|anfang|debut|inicio|inizio|desde)\b/,
   end: /\b(end|ended|endtime|stop\w*|finish\w*|to|until|bis|ende|fin|fine|fim|hasta)\b/,
   wear: /\b(wear\w*|worn|trage\w*|getragen|port|porte|uso)\b/,
-  in: /\b(in|on|back|inserted|reinserted|rein|eingesetzt)\b(?! (h|hours?|min\w*|sec\w*|ms|milli\w*)\b)/,
+  in: /\b(in|on|back|insert|inserted|reinserted|rein|eingesetzt)\b(?! (h|hours?|min\w*|sec\w*|ms|milli\w*)\b)/,
   out: /\b(out|off|breaks?|remov\w*|paus\w*|raus)\b/,
-  length: /\b(total|duration|length|time|dauer|gesamt|duree|duracion|tiempo)\b/,
+  total: /\b(total|sum|summe|gesamt)\b/,
+  length: /\b(duration|length|dauer|duree|duracion|tiempo)\b/,
+  time: /\btime\b/,
+  /** A column that says what each row is about. */
+  kind: /\b(activity|action|event|type|kind|state|project|task|category|description|aktivitat|aktion|projekt)\b/,
+  note: /\b(notes?|comments?|remarks?|notiz\w*)\b/,
   /** Numbers and dates that are about something else. */
   other:
     /\b(id|goal|target|ziel|soll|limit|percent|pct|count|number|no|streak|average|avg|remaining|left|longest|created|updated|modified|exported|days (in|on|worn))\b|%|^(trays?|aligners?|set|stage|schiene|week|((wear|tray|aligner|treatment) )?days?|breaks|removals)$/,
-  hours: /\b(h|hh|hrs?|hours?|std|stunden|heures?|horas?|ore|uren)\b/,
+  hours: /\b(h|hh|hrs?|hours?|std|stunden|heures|horas|ore|uren)\b/,
   minutes: /\b(m|mins?|minut\w*)\b/,
   seconds: /\b(s|secs?|se[ck][ou]nd\w*)\b/,
   milliseconds: /\b(ms|milli\w*)\b/,
@@ -39,6 +44,13 @@ export function cluesIn(heading: string): ReadonlySet<Clue> {
     .replace(NOT_WORN, 'out')
     .trim();
   return new Set((Object.keys(WORDS) as Clue[]).filter((clue) => WORDS[clue].test(words)));
+}
+
+/** The side that a tap's label names, such as “In”, “Took them out” or “removed”. */
+export function sideNamedBy(label: string): 'in' | 'out' | undefined {
+  const clues = cluesIn(label);
+  const isIn = clues.has('in') || clues.has('wear');
+  return isIn === clues.has('out') ? undefined : isIn ? 'in' : 'out';
 }
 
 export function unitNamedBy(clues: ReadonlySet<Clue>): LengthUnit | undefined {

@@ -10,7 +10,7 @@ import { missedOn } from '../wear/fill';
 import { isOutMarker, sessionsWithin } from '../records/history/history';
 import { dayTotalOn } from '../wear/days/totals';
 import type { WearView } from '../wear/view';
-import { LEAST_LIKELY_WEAR } from './reading';
+import { LEAST_LIKELY_WEAR } from './lengths';
 import type { BadRow, SheetRows, TimeRows, TotalRows } from './rows';
 
 export interface ImportedWear {

@@ -8,9 +8,12 @@ export const LENGTH_UNITS = Object.keys(UNIT_MS) as CountedUnit[];
 /** As a `clock`, `21.30` and `2130` are 21 h 30 m. */
 export type LengthUnit = CountedUnit | 'clock';
 
+/** A total under this could as well be a day's breaks. */
+export const LEAST_LIKELY_WEAR = 5 * HOUR;
+
 const LONGEST_CELL = 40;
 const EXPONENT = /^\d+([.,]\d+)?e[+-]?\d+$/;
-const CLOCK = /^(\d+):([0-5]\d)(?::([0-5]\d(?:\.\d+)?))?$/;
+const CLOCK = /^(\d+):([0-5]\d|\d(?=:))(?::([0-5]?\d(?:\.\d+)?))?$/;
 /** `21 h 30 m`, `21h30`, `21.5 hours` and `PT21H30M`, with their spaces taken out. */
 const SPELLED =
   /^(?:pt)?(?:([\d.,]+)(?:h[a-z]*|std|stunden?)[.,]?)?(?:([\d.,]+)(?:m|min[a-z]*\.?|$))?(?:([\d.]+)s(?:ec[a-z]*)?)?$/;

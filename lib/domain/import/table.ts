@@ -1,5 +1,5 @@
-import Papa from 'papaparse';
-
+// Splits a CSV file into rows of cells, in short steps so that a phone can draw between them.
+import type { OnStep } from '../steps';
 import { Refusal } from '../records/context';
 import { MB } from '../sizes';
 import { asciiDigits } from '../typed-numbers';
@@ -7,6 +7,7 @@ import { asciiDigits } from '../typed-numbers';
 /** Ten breaks a day for ten years take about a third of each. */
 export const MAX_CSV_BYTES = 10 * MB;
 export const MAX_CSV_ROWS = 100_000;
+export const MAX_CSV_CELLS = 1_500_000;
 export const MAX_CSV_COLUMNS = 200;
 
 export interface TableRow {
@@ -15,30 +16,82 @@ export interface TableRow {
   cells: string[];
 }
 
-/** Of two that fit equally well the first wins, so a decimal comma is not taken for the separator. */
+/** Of two that fit about as well the first wins, so a decimal comma is not taken for the separator. */
 const SEPARATORS = ['\t', ';', ',', '|'];
-const PLAIN_ASCII = /^[ -~]*$/;
+const BYTES_IN_A_STEP = 4096;
+const CELLS_IN_A_STEP = 100;
+/** Only a note is longer, and notes are not imported. */
+const LONGEST_CELL = 80;
+const PLAIN = /^[ -}]*$/;
+const ROUGHLY = /^(~|≈|about|around|approx\.?|ca\.?) ?(?=\d)/i;
+/** `22 1/2`, and `22½`, which `asciiDigits` spells `221⁄2` with a slash of its own. */
+const FRACTION = /^(?:(\d*) ?(\d)⁄|(\d+) ([13])\/)([2-8])\b(?![/.])/;
 
 function tidy(cell: string): string {
-  return PLAIN_ASCII.test(cell) ? cell.trim() : asciiDigits(cell);
+  const text = PLAIN.test(cell) ? cell.trim() : asciiDigits(cell);
+  return text.replace(ROUGHLY, '').replace(FRACTION, (_, whole, part, typedWhole, typedPart, parts) => {
+    return String(Number(whole ?? typedWhole) + Number(part ?? typedPart) / Number(parts));
+  });
 }
 
-/** The rows of a CSV file that have something in them. */
-export function readTable(text: string): TableRow[] {
-  if (text.includes('\0')) {
-    throw new Refusal('This file is not a backup or UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.');
+/** Visits each row, with a step every few cells. */
+export async function eachRow(rows: TableRow[], onStep: OnStep, visit: (row: TableRow) => void): Promise<void> {
+  for (let at = 0; at < rows.length;) {
+    await onStep(at / rows.length);
+    for (let cells = 0; cells < CELLS_IN_A_STEP && at < rows.length; at += 1) {
+      visit(rows[at]);
+      cells += rows[at].cells.length;
+    }
   }
-  const lines = text.split(/\r\n?|\n/, MAX_CSV_ROWS + 2);
-  if (lines.length > MAX_CSV_ROWS + 1) {
-    throw new Refusal(`This file has more than ${MAX_CSV_ROWS} rows. Split it, and import each part.`);
+}
+
+async function textOf(bytes: Uint8Array, onStep: OnStep): Promise<string> {
+  const [decoder, pieces] = [new TextDecoder(), [] as string[]];
+  for (let at = 0; at < bytes.length; at += BYTES_IN_A_STEP) {
+    await onStep(0);
+    pieces.push(decoder.decode(bytes.subarray(at, at + BYTES_IN_A_STEP), { stream: true }));
+    if (pieces.at(-1)!.includes('\0')) {
+      throw new Refusal('This file is not a backup or UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.');
+    }
   }
-  // A title above the table has no separator, and would mislead the library's guess.
-  const sample = lines.slice(0, 30).filter((line) => SEPARATORS.some((separator) => line.includes(separator)));
-  const { delimiter } = Papa.parse(sample.join('\n'), { delimitersToGuess: SEPARATORS }).meta;
-  const { data, errors } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
-  // An open quote swallows the rows after it.
-  if (errors.length > 0) throw new Refusal(`Row ${(errors[0].row ?? 0) + 1} has a quotation mark that is not closed.`);
-  return data
-    .map((cells, index) => ({ number: index + 1, cells: cells.slice(0, MAX_CSV_COLUMNS).map(tidy) }))
-    .filter(({ cells }) => cells.some(Boolean));
+  return pieces.join('');
+}
+
+function separatorOf(text: string): string {
+  const lines = text
+    .slice(0, BYTES_IN_A_STEP)
+    .replace(/"[^"\r\n]*"/g, '')
+    .split(/[\r\n]+/);
+  const counts = SEPARATORS.map((separator) => lines.filter((line) => line.includes(separator)).length);
+  return SEPARATORS[counts.findIndex((count) => count >= 0.8 * Math.max(...counts))];
+}
+
+/** The rows that have something in them. */
+export async function readTable(bytes: Uint8Array, onStep: OnStep): Promise<TableRow[]> {
+  const text = await textOf(bytes, onStep);
+  const separator = separatorOf(text);
+  // A cell is quoted only if its quotes enclose all of it. So the notes `"tight" today` and `"sore` are plain text,
+  // where a strict parser would let them swallow the rows below.
+  const nextCell = new RegExp(
+    `(?: *"([^"]*(?:""[^"]*)*)" *|([^${separator}\\r\\n]*))(?:([${separator}])|\\r\\n?|\\n|$)`,
+    'y',
+  );
+  const tooLarge = (limit: string): Refusal =>
+    new Refusal(`This file has more than ${limit}. Split it, and import each part.`);
+
+  const rows: TableRow[] = [];
+  let row: TableRow = { number: 1, cells: [] };
+  for (let count = 0, isMidRow = false; isMidRow || nextCell.lastIndex < text.length; count += 1) {
+    if (row.number > MAX_CSV_ROWS) throw tooLarge(`${MAX_CSV_ROWS} rows`);
+    if (count >= MAX_CSV_CELLS) throw tooLarge(`${MAX_CSV_CELLS} cells`);
+    if (count % CELLS_IN_A_STEP === 0) await onStep(nextCell.lastIndex / text.length);
+    const match = nextCell.exec(text)!;
+    const cell = match[1]?.slice(0, LONGEST_CELL).replaceAll('""', '"') ?? match[2].slice(0, LONGEST_CELL);
+    if (row.cells.length < MAX_CSV_COLUMNS) row.cells.push(cell && tidy(cell));
+    isMidRow = match[3] !== undefined;
+    if (isMidRow) continue;
+    if (row.cells.some(Boolean)) rows.push(row);
+    row = { number: row.number + 1, cells: [] };
+  }
+  return rows;
 }
