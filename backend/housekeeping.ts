@@ -7,8 +7,8 @@ import { OVERRUN_KEY_PREFIX } from './mail/overrun-mail';
 /** Longer than a reminder can stay due, even across a move to the far side of the date line. */
 const REMINDER_LOG_LIFE = 4 * DAY;
 
-/** Removes what has expired, and what an earlier deletion could not finish. */
-export async function tidy(context: Context): Promise<void> {
+/** Removes what has expired, and what an earlier deletion could not finish. `signal` cuts the long part short. */
+export async function tidy(context: Context, signal?: AbortSignal): Promise<void> {
   const { db, now, sweepMedia, mailer } = context;
   await db.deleteFrom('codes').where('expires_at', '<', now()).execute();
   await db.deleteFrom('throttles').where('resets_at', '<', now()).execute();
@@ -20,5 +20,5 @@ export async function tidy(context: Context): Promise<void> {
     .execute();
   await sweepMedia();
   await mailer.prune();
-  await finishErasures(context);
+  await finishErasures(context, signal);
 }

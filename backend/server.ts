@@ -77,7 +77,14 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const mail = dueMail(context);
   const timers: ReturnType<typeof setInterval>[] = [];
   let tidying = Promise.resolve();
-  const startTidying = (): void => void (tidying = tidy(context).catch(report('Housekeeping could not be finished')));
+  const stopping = new AbortController();
+  function startTidying(): void {
+    tidying = tidying
+      .then(() => tidy(context, stopping.signal))
+      .catch((error: unknown) => {
+        if (!stopping.signal.aborted) report('Housekeeping could not be finished')(error);
+      });
+  }
 
   return {
     app,
@@ -92,6 +99,7 @@ export async function createServer(options: ServerOptions): Promise<Server> {
       timers.push(setInterval(startTidying, HOUR), setInterval(mail.poll, MAIL_POLL));
     },
     async close() {
+      stopping.abort();
       // A connection that was busy when the stop began would otherwise be kept alive for a minute.
       timers.push(setInterval(() => app.server.closeIdleConnections(), 50));
       timers.push(setInterval(() => app.server.closeAllConnections(), STOP_GRACE));

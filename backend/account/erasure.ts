@@ -1,14 +1,14 @@
 // Clears the database of a deleted account. Its records go at once, and SQLite overwrites each with zeros. Stale
-// copies can stay in the spare room of pages that are still in use, so a VACUUM follows within the hour.
+// copies can stay in the spare room of pages that are still in use, so the tables are rewritten within the hour.
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import type Sqlite from 'better-sqlite3';
-import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
+import { rewriteTables } from '../db/rewrite';
 
-const VACUUM_MARK = 'erasure_due';
+const REWRITE_MARK = 'erasure_due';
 const markOf = (userId: string) => `erasure_due ${userId}` as const;
 const RECORDS_PER_STEP = 1000;
 
@@ -39,21 +39,21 @@ export async function eraseRecords(database: Database, userId: string): Promise<
   const someStamps = db.selectFrom('records').select('stamp').where('user_id', '=', userId).limit(RECORDS_PER_STEP);
   const step = db.deleteFrom('records').where('user_id', '=', userId).where('stamp', 'in', someStamps);
   while ((await step.executeTakeFirst()).numDeletedRows > 0n) await setImmediate();
-  if (sqlite) await db.replaceInto('server_values').values({ name: VACUUM_MARK, value: randomUUID() }).execute();
+  if (sqlite) await db.replaceInto('server_values').values({ name: REWRITE_MARK, value: randomUUID() }).execute();
   await db.deleteFrom('server_values').where('name', '=', markOf(userId)).execute();
   if (sqlite) await emptyJournal(database, sqlite);
 }
 
-/** Finishes any erasure that was cut short. Then one VACUUM serves every deletion before it. */
-export async function finishErasures(database: Database): Promise<void> {
+/** Finishes any erasure that was cut short. Then one rewrite serves every deletion before it. */
+export async function finishErasures(database: Database, signal?: AbortSignal): Promise<void> {
   const { db, sqlite } = database;
   const marks = db.selectFrom('server_values').selectAll();
   for (const { value } of await marks.where('name', 'like', markOf('%')).execute()) await eraseRecords(database, value);
 
-  const mark = await marks.where('name', '=', VACUUM_MARK).executeTakeFirst();
+  const mark = await marks.where('name', '=', REWRITE_MARK).executeTakeFirst();
   if (!sqlite || !mark) return;
-  await sql`vacuum`.execute(db);
-  // A deletion in the meantime has changed the mark's value, and gets the next VACUUM.
+  await rewriteTables(database, signal);
+  // A deletion in the meantime has changed the mark's value, and gets the next rewrite.
   if (await emptyJournal(database, sqlite))
     await db
       .deleteFrom('server_values')
