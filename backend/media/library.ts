@@ -8,6 +8,8 @@ import type { MediaStore } from './store';
 export interface MediaLibrary {
   save(userId: string, key: string, bytes: Buffer): Promise<void>;
   load(userId: string, key: string): Promise<Buffer | null>;
+  /** In bytes, and 0 for a photo that is not listed. */
+  sizeOf(userId: string, key: string): Promise<number>;
   /** Removes the bytes of deleted photos and deleted accounts: one user's, or everyone's. */
   sweep(userId?: string): Promise<void>;
 }
@@ -46,16 +48,21 @@ export function createMediaLibrary({ db, store, quota = MEDIA_QUOTA }: MediaOpti
     await db.deleteFrom('media').where('user_id', '=', userId).where('media_key', '=', key).execute();
   }
 
+  async function sizeOf(userId: string, key: string): Promise<number> {
+    const listed = db.selectFrom('media').select('size').where('user_id', '=', userId).where('media_key', '=', key);
+    return (await listed.executeTakeFirst())?.size ?? 0;
+  }
+
   /** Claims the room before counting it, so that uploads side by side cannot pass the quota together. */
   async function claimRoom(userId: string, key: string, size: number): Promise<void> {
     const own = db.selectFrom('media').where('user_id', '=', userId);
-    const previous = await own.select('size').where('media_key', '=', key).executeTakeFirst();
+    const previous = await sizeOf(userId, key);
     await list(userId, key, size);
     const used = await own
       .select(({ fn }) => [fn.sum<number>('size').as('bytes'), fn.countAll<number>().as('count')])
       .executeTakeFirstOrThrow();
     if (used.bytes <= quota.bytes && used.count <= quota.count) return;
-    await (previous ? list(userId, key, previous.size) : unlist(userId, key));
+    await (previous ? list(userId, key, previous) : unlist(userId, key));
     const limit = `${formatMegabytes(quota.bytes)} or ${quota.count} photos`;
     throw new HttpError(413, 'quota_exceeded', `Your photo storage is full (${limit}). Delete some to make room.`);
   }
@@ -96,6 +103,7 @@ export function createMediaLibrary({ db, store, quota = MEDIA_QUOTA }: MediaOpti
     },
 
     load: async (userId, key) => ((await whyGone(userId, key)) ? null : store.get(userId, key)),
+    sizeOf,
     sweep,
   };
 }

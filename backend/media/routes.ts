@@ -4,13 +4,18 @@ import { z } from 'zod';
 import { MAX_MEDIA_BYTES } from '@/lib/domain/photos/limits';
 import { idField } from '@/lib/domain/records/fields';
 
+import { sendInPieces } from '../http/connection';
 import { HttpError } from '../http/errors';
+import { roomForBody, type TakeRoom } from '../http/transfer-room';
 import type { MediaLibrary } from './library';
 
 const BYTES = 'application/octet-stream';
 const params = z.object({ mediaKey: idField });
 
-export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async (app, { media }) => {
+export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary; takeRoom: TakeRoom }> = async (
+  app,
+  { media, takeRoom },
+) => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(BYTES, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 
@@ -18,6 +23,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async
     '/media/:mediaKey',
     {
       bodyLimit: MAX_MEDIA_BYTES,
+      onRequest: roomForBody(takeRoom),
       schema: {
         summary: "Store a photo's ciphertext under the photo's id",
         description: 'With `keep=true`, bytes that the server already holds stay as they are.',
@@ -41,9 +47,10 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary }> = async
     '/media/:mediaKey',
     { schema: { summary: "Fetch a photo's ciphertext", produces: [BYTES], params } },
     async ({ userId, params: { mediaKey } }, reply) => {
+      await takeRoom(reply, await media.sizeOf(userId, mediaKey));
       const bytes = await media.load(userId, mediaKey);
       if (!bytes) throw new HttpError(404, 'media_not_found', 'This photo has not been uploaded yet.');
-      return reply.type(BYTES).send(bytes);
+      return sendInPieces(reply.type(BYTES), bytes);
     },
   );
 };

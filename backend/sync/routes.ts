@@ -9,6 +9,7 @@ import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
 import { KB, MB } from '@/lib/domain/sizes';
 import { fromIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
+import { roomForBody, type TakeRoom } from '../http/transfer-room';
 import { groupCommit } from './group-commit';
 import { pull } from './pull';
 import { push } from './push';
@@ -27,7 +28,10 @@ const sinceField = z.iso.datetime({
   error: 'since must be an ISO instant, such as a pull gives as next.',
 });
 
-export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
+export const syncRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: TakeRoom }> = async (
+  app,
+  { context, takeRoom },
+) => {
   const commit = groupCommit(context);
   await app.register(compress, {
     encodings: ['gzip'],
@@ -40,6 +44,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (ap
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
+      onRequest: roomForBody(takeRoom),
       schema: {
         summary: 'Send changed records',
         description:

@@ -1,20 +1,15 @@
-import { Readable } from 'node:stream';
-
 import multipart from '@fastify/multipart';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { FRAME_RATE, MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { wholeNumberField } from '@/lib/domain/records/fields';
-import { KB } from '@/lib/domain/sizes';
 
-import { watchConnection } from './connection';
+import { sendInPieces, watchConnection } from '../http/connection';
 import { bitRateFor, encodeMp4 } from './encoder';
 import { videoSize } from './frames';
 import { exportTurns } from './turns';
 import { checkHeaders, readFrames } from './upload';
-
-const PIECE_BYTES = 32 * KB;
 
 const schema = {
   summary: `Encode up to ${MAX_FRAMES} JPEG parts named "frame" as an H.264 MP4, storing none of them`,
@@ -23,11 +18,6 @@ const schema = {
   querystring: z.object({ fps: z.preprocess(Number, wholeNumberField(FRAME_RATE, 'frames a second')) }),
 };
 
-/** Sent whole, a video would count as written at once, and a slow download would look like a stalled one. */
-function* piecesOf(video: Buffer): Generator<Buffer> {
-  for (let start = 0; start < video.length; start += PIECE_BYTES) yield video.subarray(start, start + PIECE_BYTES);
-}
-
 export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
   await app.register(multipart);
   const takeTurn = exportTurns();
@@ -35,7 +25,7 @@ export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
   app.post('/timelapse', { schema }, async (request, reply) => {
     checkHeaders(request);
     await takeTurn(request.userId, async (turn) => {
-      const { signal, closed, whileWaitingFor } = watchConnection(reply, turn);
+      const { signal, closed, whileWaitingFor } = watchConnection(reply, turn.keepsOthersWaiting);
       function becomeLarge(): Promise<void> {
         signal.throwIfAborted();
         return whileWaitingFor(Promise.race([closed, turn.becomeLarge()]));
@@ -44,10 +34,7 @@ export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
       const [size, frameRate] = [videoSize(sizes), request.query.fps];
       const format = { ...size, frameRate, kbps: bitRateFor(frames, frameRate) };
       const video = await whileWaitingFor(turn.withEncoder(() => encodeMp4({ frames, format }, signal)));
-      reply
-        .type('video/mp4')
-        .header('content-length', video.length)
-        .send(Readable.from(piecesOf(video)));
+      sendInPieces(reply.type('video/mp4'), video);
       await closed.catch(() => undefined);
     });
     return reply;

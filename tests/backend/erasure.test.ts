@@ -1,8 +1,11 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 
+import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 
+import { sqliteFileIn } from '@/backend/db/database';
 import { tidy } from '@/backend/housekeeping';
 
 import { POSTGRESQL, skipWithoutPostgres, SQLITE } from './support';
@@ -10,6 +13,7 @@ import { careEvent, NOON } from './support/records';
 import { everyFile, everyRow } from './support/stored';
 
 const NOTE = 'a private note';
+const STAYERS_RECORDS = 1401;
 
 /** Two wearers whose rows share pages that have been split and merged. */
 async function neighbours(t) {
@@ -22,12 +26,12 @@ async function neighbours(t) {
     await stayer.push(Array.from({ length: 40 }, () => careEvent('next door')));
     await leaver.push(events.slice(round).map(({ id }) => careEvent(NOTE.repeat(round), NOON + 1, id)));
   }
-  // SQLite leaves a stale copy only now and then. This makes sure of one, in a page that stays in use.
-  const [moved, { sqlite }] = [careEvent(NOTE.repeat(20)), server.context];
-  await leaver.push([moved]);
-  await stayer.push([careEvent('next door')]);
+  // SQLite leaves a stale copy only now and then. This makes sure of one, in a page that only the stayer uses.
+  const [moved, { sqlite }] = [careEvent(NOTE.repeat(60)), server.context];
+  const padding = () => Array.from({ length: 100 }, () => careEvent('next door'));
+  await stayer.push([...padding(), moved, ...padding()]);
   sqlite.pragma('secure_delete = OFF');
-  await leaver.push([careEvent('', NOON + 1, moved.id)]);
+  await stayer.push([careEvent('next door', NOON + 1, moved.id)]);
   sqlite.pragma('secure_delete = ON');
   const traces = () => [leaver.id, leaver.email, NOTE].filter((trace) => everyFile(settings.DATA_DIR).includes(trace));
   return { settings, server, leaver, stayer, traces };
@@ -42,7 +46,80 @@ test('the rows go at once, other wearers keep what they write meanwhile, and hou
   await deletion;
   assert.ok(!(await everyRow(server)).includes(leaver.id));
   await tidy(server.context);
-  assert.deepEqual([(await stayer.records()).length, traces()], [1201 + served, []]);
+  assert.deepEqual([(await stayer.records()).length, traces()], [STAYERS_RECORDS + served, []]);
+});
+
+const shapeOf = ({ context }) =>
+  context.sqlite
+    .prepare("select type, tbl_name, substr(sql, instr(sql, '(')), sql like 'create unique%' from sqlite_schema")
+    .raw()
+    .all()
+    .sort();
+
+test('while the last traces are cleared, a wearer is served between steps and every change is kept', async (t) => {
+  const { server, leaver, stayer, traces } = await neighbours(t);
+  const [shape, wanted] = [shapeOf(server), new Map((await stayer.records()).map((row) => [row.id, row.data.note]))];
+  const ids = [...wanted.keys()];
+  await leaver.call('DELETE', '/account');
+  assert.ok(traces().includes(NOTE));
+
+  let [isCleared, served] = [false, 0];
+  const clearing = tidy(server.context).finally(() => (isCleared = true));
+  for (; !isCleared; served += 1) {
+    // One new record, and one edit that may fall before or after the place that the copy has reached.
+    const events = [careEvent('new'), careEvent(`edit ${served}`, NOON + 1 + served, ids[(served * 499) % ids.length])];
+    await stayer.push(events);
+    for (const { id, data } of events) wanted.set(id, data.note);
+  }
+  await clearing;
+  assert.ok(served > 10);
+  assert.deepEqual(new Map((await stayer.records()).map(({ id, data }) => [id, data.note])), wanted);
+  assert.deepEqual([traces(), shapeOf(server)], [[], shape]);
+  assert.equal(server.context.sqlite.pragma('integrity_check', { simple: true }), 'ok');
+});
+
+/** Resolves when the records are partly copied. */
+async function midCopy({ context: { sqlite } }) {
+  const copying = sqlite.prepare("select 1 from sqlite_temp_schema where tbl_name = 'records'");
+  while (!copying.get()) await setImmediate();
+}
+
+test('an account that is deleted during the clearing stays deleted, and the next one clears it', async (t) => {
+  const { server, leaver, stayer, traces } = await neighbours(t);
+  await (await server.signUp()).call('DELETE', '/account');
+  const clearing = tidy(server.context);
+  await midCopy(server);
+  await leaver.call('DELETE', '/account');
+  await clearing;
+  assert.ok(!(await everyRow(server)).includes(leaver.id));
+  await tidy(server.context);
+  assert.deepEqual([(await stayer.records()).length, traces()], [STAYERS_RECORDS, []]);
+});
+
+test('a stop does not wait for the clearing, which the next start does again', async (t) => {
+  const { settings, server, leaver, stayer, traces } = await neighbours(t);
+  await leaver.call('DELETE', '/account');
+  server.startBackgroundWork();
+  await midCopy(server);
+  await server.close();
+  assert.deepEqual([traces().includes(NOTE), server.printed.join().includes('Housekeeping')], [true, false]);
+
+  const restarted = await SQLITE.start(t, { now: () => NOON, settings });
+  await tidy(restarted.context);
+  assert.deepEqual([(await restarted.adopt(stayer).records()).length, traces()], [STAYERS_RECORDS, []]);
+});
+
+test('what another program writes during the clearing is kept', async (t) => {
+  const { settings, server, leaver, stayer } = await neighbours(t);
+  const other = new Sqlite(sqliteFileIn(settings.DATA_DIR));
+  t.after(() => other.close());
+  await leaver.call('DELETE', '/account');
+  const clearing = assert.rejects(tidy(server.context), /Another program/);
+  await midCopy(server);
+  other.exec("update records set body = replace(body, 'next door', 'mended')");
+  await clearing;
+  await tidy(server.context);
+  assert.deepEqual(new Set((await stayer.records()).map(({ data }) => data.note)), new Set(['mended']));
 });
 
 test('the next start finishes an erasure that failed', async (t) => {
@@ -55,7 +132,7 @@ test('the next start finishes an erasure that failed', async (t) => {
 
   const restarted = await SQLITE.start(t, { now: () => NOON, settings });
   await tidy(restarted.context);
-  assert.deepEqual([(await restarted.adopt(stayer).records()).length, traces()], [1201, []]);
+  assert.deepEqual([(await restarted.adopt(stayer).records()).length, traces()], [STAYERS_RECORDS, []]);
 });
 
 test('on PostgreSQL, a slow deletion that is cut short holds up no push', { skip: skipWithoutPostgres }, async (t) => {

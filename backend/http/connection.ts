@@ -1,10 +1,11 @@
+import { Readable } from 'node:stream';
+
 import type { FastifyReply } from 'fastify';
 
 import { KB } from '@/lib/domain/sizes';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
 
-import { HttpError } from '../http/errors';
-import type { Turn } from './turns';
+import { HttpError } from './errors';
 
 /** A transfer has stalled while it moves less than this. */
 const PROGRESS_BYTES = 32 * KB;
@@ -22,7 +23,7 @@ export interface WatchedConnection {
 }
 
 /** Drops an upload or download that has stalled, since it holds memory that others need. */
-export function watchConnection({ raw, request }: FastifyReply, turn: Turn): WatchedConnection {
+export function watchConnection({ raw, request }: FastifyReply, keepsOthersWaiting: () => boolean): WatchedConnection {
   const { socket } = request.raw;
   let [movedBefore, stalledFor, transferredFor, isWaiting] = [0, 0, 0, false];
   const timer = setInterval(() => {
@@ -31,7 +32,7 @@ export function watchConnection({ raw, request }: FastifyReply, turn: Turn): Wat
     if (moved - movedBefore >= PROGRESS_BYTES) [movedBefore, stalledFor] = [moved, 0];
     else stalledFor += CHECK_EVERY;
     transferredFor += CHECK_EVERY;
-    const stallLimit = STALL_LIMIT[turn.keepsOthersWaiting() ? 'withOthersWaiting' : 'alone'];
+    const stallLimit = STALL_LIMIT[keepsOthersWaiting() ? 'withOthersWaiting' : 'alone'];
     if (stalledFor >= stallLimit || transferredFor >= TRANSFER_LIMIT) socket.destroy();
   }, CHECK_EVERY);
 
@@ -39,7 +40,7 @@ export function watchConnection({ raw, request }: FastifyReply, turn: Turn): Wat
   const closed = new Promise<never>((_, reject) => {
     function onClose(): void {
       clearInterval(timer);
-      closing.abort(new HttpError(400, 'cancelled', 'The connection closed before the time-lapse was ready.'));
+      closing.abort(new HttpError(400, 'cancelled', 'The connection closed before the call was finished.'));
       reject(closing.signal.reason);
     }
     if (socket.destroyed) onClose();
@@ -56,4 +57,14 @@ export function watchConnection({ raw, request }: FastifyReply, turn: Turn): Wat
       return work.finally(() => ([isWaiting, stalledFor] = [false, 0]));
     },
   };
+}
+
+function* piecesOf(bytes: Buffer): Generator<Buffer> {
+  for (let start = 0; start < bytes.length; start += PROGRESS_BYTES)
+    yield bytes.subarray(start, start + PROGRESS_BYTES);
+}
+
+/** Sent whole, the bytes would count as written at once, and a slow download would look like a stalled one. */
+export function sendInPieces(reply: FastifyReply, bytes: Buffer): FastifyReply {
+  return reply.header('content-length', bytes.length).send(Readable.from(piecesOf(bytes)));
 }
