@@ -3,28 +3,44 @@ import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import { FormChoices, FormDateField } from '@/components/ui/FormFields';
+import { DateField } from '@/components/ui/DateTimeFields';
+import { FormChoices } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import type { Edit } from '@/lib/domain/records/context';
-import { type AlignerAnswer, alignerAnswers } from '@/lib/domain/treatment/answers';
+import { inSequence } from '@/lib/domain/records/with-changes';
+import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/answers';
 import { answerFormSchema } from '@/lib/domain/treatment/forms';
+import { offerPhoto } from '@/lib/domain/treatment/invitations';
 import type { AlignerProgress } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 
 import { NextChangePreview } from './NextChangePreview';
 import { useUndoableSave } from './useUndoableSave';
 
-/** The one sheet for saying which aligner is in: started the next, keeping one, going back, skipping, or any other. */
-export function AlignerSheet({ progress, onClose }: { progress: AlignerProgress; onClose(): void }): ReactNode {
+export interface OpensOn {
+  kind: AnswerKind;
+  number?: number;
+}
+
+interface AlignerSheetProps {
+  progress: AlignerProgress;
+  /** The answer that it opens on. Otherwise the first. */
+  opensOn?: OpensOn;
+  onClose(): void;
+}
+
+/** The one sheet for saying which aligner is in: the next, the same for longer, an earlier one, or any other. */
+export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps): ReactNode {
   const today = useToday();
   // Fixed as the sheet opens, so that a sync cannot change which aligner a chosen answer means.
-  const [{ seriesId, answers }] = useState(() => ({
+  const [{ seriesId, answers, isDue }] = useState(() => ({
     seriesId: progress.series.id,
     answers: alignerAnswers(progress, today),
+    isDue: progress.due !== null,
   }));
   const { save, busy, problem, clearProblem } = useUndoableSave(onClose);
   const {
@@ -34,20 +50,22 @@ export function AlignerSheet({ progress, onClose }: { progress: AlignerProgress;
     formState: { dirtyFields },
   } = useForm({
     resolver: zodResolver(answerFormSchema),
-    defaultValues: { kind: answers[0].kind, date: answers[0].suggestedDate, number: '' },
+    defaultValues: { kind: opensOn?.kind ?? answers[0].kind, date: null, number: String(opensOn?.number ?? '') },
   });
   const answerOf = (kind: string | undefined): AlignerAnswer => answers.find((answer) => answer.kind === kind)!;
-  const editOf = ({ kind, date, number }: z.output<typeof answerFormSchema>): Edit =>
-    saveMove(seriesId, answerOf(kind).move(date, number));
+  const editOf = ({ kind, date, number }: z.output<typeof answerFormSchema>): Edit => {
+    const edit = saveMove(seriesId, answerOf(kind).move(date, number));
+    return kind === 'start' || (kind === 'keep' && isDue) ? inSequence(edit, offerPhoto) : edit;
+  };
 
   const typed = useWatch({ control });
   const valid = answerFormSchema.safeParse(typed).data;
-  const { kind, dateLabel } = answerOf(typed.kind);
+  const { kind, dateLabel, suggestedDate } = answerOf(typed.kind);
   const submit = handleSubmit((values) => save(editOf(values), 'Aligner dates updated'));
   return (
     <Sheet
       title="Which aligner is in?"
-      dirty={dirtyFields.date || dirtyFields.number}
+      dirty={Boolean(typed.date) || dirtyFields.number}
       onClose={onClose}
       footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-aligner" />}
     >
@@ -61,8 +79,8 @@ export function AlignerSheet({ progress, onClose }: { progress: AlignerProgress;
           label: answer.label,
           testID: `aligner-${answer.kind}`,
         }))}
-        onChosen={(chosen) => {
-          setValue('date', answerOf(chosen).suggestedDate);
+        onChosen={() => {
+          setValue('date', null);
           clearProblem();
         }}
       />
@@ -79,11 +97,14 @@ export function AlignerSheet({ progress, onClose }: { progress: AlignerProgress;
               testID="aligner-number"
             />
           )}
-          <FormDateField
+          <DateField
             grow
-            control={control}
-            name="date"
             label={dateLabel}
+            value={typed.date ?? suggestedDate(valid?.number ?? NaN)}
+            onChange={(date) => {
+              setValue('date', date);
+              clearProblem();
+            }}
             {...(kind === 'keep' ? { min: today } : { max: today })}
             testID="aligner-date"
           />

@@ -1,84 +1,128 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { Button, IconButton } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import type { LocalDate } from '@/lib/domain/time/dates';
+import { saveUndoable } from '@/hooks/useUndo';
+import { useWearView } from '@/hooks/useWearView';
+import { useWholeHistory } from '@/hooks/useWholeHistory';
+import { alignerFacts, type Facts, needsWholeHistory } from '@/lib/domain/plan/aligner-facts';
 import { formatDate } from '@/lib/domain/time/format';
-import type { AlignerProgress, DueChange } from '@/lib/domain/treatment/progress';
-import { space } from '@/theme';
+import { markStarted } from '@/lib/domain/treatment/marks';
+import { nowOn } from '@/lib/domain/treatment/moves';
+import { type AlignerProgress, type DueChange, lastConfirmed } from '@/lib/domain/treatment/progress';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
+import { space, themedStyles } from '@/theme';
 
-import { AlignerSheet } from './AlignerSheet';
+import { AlignerSheet, type OpensOn } from './AlignerSheet';
+import { useOutcome } from './NextChangePreview';
 import { markChange } from './one-tap-edits';
 import { useSheetSlot } from './useSheetSlot';
 
-interface DueProps {
-  due: DueChange;
-  today: LocalDate;
-  onStarted(date: LocalDate): void;
-  onOther(): void;
-}
-
-/** One row, so that its button clears the tab bar on the smallest phone. */
-function DueNow({ due: { number, date }, today, onStarted, onOther }: DueProps): ReactNode {
+/** It has no icon and little padding, so that its buttons clear the tab bar on a small phone. */
+function QuestionCard({ title, lines, actions }: Facts & { actions: ButtonProps[] }): ReactNode {
+  const styles = useStyles();
   return (
-    <Card flush tone="sage" style={styles.card} testID="change-question">
-      <Row wrap gap="xs">
-        <Text variant="label" style={styles.words}>
-          Aligner {number} is due{date === today && ' today'}
-        </Text>
-        <Button label={`Started ${number}`} onPress={() => onStarted(today)} testID="mark-due-change" />
-        <IconButton icon="more-horiz" label="Other answers" onPress={onOther} testID="other-change" />
+    <Card style={styles.card} testID="change-question">
+      <Stack role="status" gap="none">
+        <Text variant="label">{title}</Text>
+        {lines.length > 0 && <Text variant="caption">{lines.join(' ')}</Text>}
+      </Stack>
+      <Row wrap>
+        {actions.map((action) => (
+          <Button key={action.label} grow variant="secondary" style={styles.button} {...action} />
+        ))}
       </Row>
     </Card>
   );
 }
 
-/** After the day itself, the wearer may have changed on time and not said so, or be changing now. */
-function DueEarlier({ due: { number, date }, today, onStarted, onOther }: DueProps): ReactNode {
+interface QuestionProps {
+  treatment: Treatment;
+  progress: AlignerProgress;
+  due: DueChange;
+}
+
+type Asking = QuestionProps & { openSheet(opensOn: OpensOn): void };
+
+/** How the aligner went, and the two answers. It never says which to choose. */
+function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet }: Asking): ReactNode {
+  const { today } = treatment;
+  const { from, to, date } = due;
+  const view = useWearView();
+  const looksFarBack = needsWholeHistory(treatment, series, from.number);
+  const isLoaded = useWholeHistory(looksFarBack) || !looksFarBack;
+  const facts = view && isLoaded ? alignerFacts(view, series, from.number) : null;
+  const { effects } = useOutcome(saveMove(series.id, markStarted(to.number, today)));
   const dueOn = formatDate(date, 'withWeekday', useConventions());
+  const isDue = date === today ? `Aligner ${to.number} is due today.` : `Aligner ${to.number} was due on ${dueOn}.`;
+
+  const lines = facts ? [...facts.lines] : [];
+  if (facts && !from.confirmed) lines.push('Those days are by the plan.');
+  if (facts && (date < today || !from.confirmed)) lines.push(isDue);
+  const switched: ButtonProps = {
+    label: 'I’ve switched',
+    onPress: () => markChange(series.id, to.number, today),
+    testID: 'mark-due-change',
+  };
+  const keep = { label: 'Keep it longer', onPress: () => openSheet({ kind: 'keep' }), testID: 'other-change' };
+  // A joiner has just said that the aligner before is still in, so they cannot have switched on an earlier day.
+  if (date === today || to !== current) {
+    return (
+      <QuestionCard title={facts?.title ?? isDue} lines={lines} actions={[{ ...switched, variant: 'primary' }, keep]} />
+    );
+  }
+  const onTime = {
+    label: 'I switched then',
+    onPress: () => markChange(series.id, to.number, date),
+    testID: 'mark-change-on-time',
+  };
   return (
-    <Banner
-      icon="autorenew"
-      title={`When did you start aligner ${number}?`}
-      message={`It was due on ${dueOn}.`}
-      actions={[
-        { label: 'On that day', onPress: () => onStarted(date), testID: 'mark-change-on-time' },
-        { label: 'Today', onPress: () => onStarted(today), testID: 'mark-due-change' },
-        { label: 'Other…', onPress: onOther, testID: 'other-change' },
-      ]}
-      testID="change-question"
+    <QuestionCard
+      title={facts?.title ?? isDue}
+      lines={effects.length > 0 ? [...lines, `If you switched today: ${effects[0]}`] : lines}
+      actions={[onTime, { ...switched, label: 'I switched today' }, keep]}
     />
   );
 }
 
-export function ChangeQuestion({
-  progress,
-  due,
-  today,
-}: Pick<DueProps, 'due' | 'today'> & { progress: AlignerProgress }): ReactNode {
+/** More than one change has gone unanswered, so there is no telling which aligner's days these were. */
+function WhichIsIn({ progress, due: { to }, openSheet }: Asking): ReactNode {
+  const known = lastConfirmed(progress).number;
+  const confirm = (): Promise<boolean> =>
+    saveUndoable(saveMove(progress.series.id, nowOn(to.number, null)), `You are on aligner ${to.number}`);
+  return (
+    <QuestionCard
+      title="Which aligner is in?"
+      lines={[`By the plan it is ${to.number}. The last one that you confirmed is ${known}.`]}
+      actions={[
+        { label: `I’m on ${to.number}`, onPress: confirm, testID: 'confirm-aligner' },
+        { label: `Still on ${known}`, onPress: () => openSheet({ kind: 'other', number: known }), testID: 'still-on' },
+        { label: 'Another', onPress: () => openSheet({ kind: 'other' }), testID: 'other-change' },
+      ]}
+    />
+  );
+}
+
+export function ChangeQuestion(props: QuestionProps): ReactNode {
   const { sheet, open, close } = useSheetSlot();
-  const { series, current } = progress;
-  // A joiner has just said that the aligner before is still in, so they cannot have changed on an earlier day.
-  const Due = due.number === current.number && due.date < today ? DueEarlier : DueNow;
+  const { treatment, progress, due } = props;
+  const Question = due.from.confirmed || due.date === treatment.today ? SwitchOrKeep : WhichIsIn;
   return (
     <>
-      <Due
-        due={due}
-        today={today}
-        onStarted={(date) => markChange(series.id, due.number, date)}
-        onOther={() => open(<AlignerSheet progress={progress} onClose={close} />)}
+      <Question
+        {...props}
+        openSheet={(opensOn) => open(<AlignerSheet progress={progress} opensOn={opensOn} onClose={close} />)}
       />
       {sheet}
     </>
   );
 }
 
-const styles = StyleSheet.create({
-  card: { paddingVertical: space.sm, paddingLeft: space.lg - 1, paddingRight: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 90 },
-});
+const useStyles = themedStyles((colors) => ({
+  card: { paddingVertical: space.md, backgroundColor: colors.sageTint, borderColor: colors.sageSoft },
+  button: { paddingHorizontal: space.sm },
+}));

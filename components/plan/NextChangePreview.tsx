@@ -3,11 +3,15 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
 import { useAllRecords } from '@/hooks/useRecords';
+import { useTreatment } from '@/hooks/useTreatment';
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
-import { treatmentAfter } from '@/lib/domain/treatment/preview';
+import { effectsOf, treatmentAfter } from '@/lib/domain/treatment/preview';
 import { nextChangeSentence } from '@/lib/domain/treatment/progress-wording';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
+
+/** Any id will do for a record that is never saved, but stages take theirs from it, so it has to be a UUID. */
+const UNSAVED_ID = 'ffffffff-ffff-4fff-8fff-ffffffffffff';
 
 /** Null for an edit that would be refused. Saving it says why. */
 function outcomeOf(edit: Edit, records: Records, occasion: Occasion): Treatment | null {
@@ -19,12 +23,25 @@ function outcomeOf(edit: Edit, records: Records, occasion: Occasion): Treatment 
   }
 }
 
-/** Says which aligner would be in, and when the next is due, if a form's edit were saved. */
-export function NextChangePreview({ edit }: { edit: Edit }): ReactNode {
+/** The treatment once an edit was saved, and what that would do to past aligners. */
+export function useOutcome(edit: Edit): { outcome: Treatment | null; effects: string[] } {
   const records = useAllRecords();
-  const occasion = { now: useNow(), deviceZone: useDeviceZone(), deviceId: '', newId: () => '' };
+  const treatment = useTreatment();
+  const occasion = { now: useNow(), deviceZone: useDeviceZone(), deviceId: '', newId: () => UNSAVED_ID };
+  const outcome = records ? outcomeOf(edit, records, occasion) : null;
+  return { outcome, effects: treatment && outcome ? effectsOf(treatment, outcome) : [] };
+}
+
+/** Says what a form's edit would do before it is saved: which aligner would be in, and what becomes of past ones. */
+export function NextChangePreview({ edit }: { edit: Edit }): ReactNode {
   const conventions = useConventions();
-  const outcome = records && outcomeOf(edit, records, occasion);
-  const sentence = outcome && nextChangeSentence(outcome, conventions);
-  return sentence ? <Banner icon="event" message={sentence} testID="next-change" /> : null;
+  const { outcome, effects } = useOutcome(edit);
+  const message = [outcome && nextChangeSentence(outcome, conventions), ...effects].filter(Boolean).join('\n');
+  return message ? <Banner icon="event" message={message} testID="next-change" /> : null;
+}
+
+/** For a form that is not about the next change. It shows nothing unless aligners would lose or gain days. */
+export function EffectsPreview({ edit }: { edit: Edit }): ReactNode {
+  const { effects } = useOutcome(edit);
+  return effects.length > 0 ? <Banner tone="warning" message={effects.join('\n')} testID="edit-effects" /> : null;
 }

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
@@ -10,6 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
+import type { Edit } from '@/lib/domain/records/context';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import {
   goalAsTyped,
@@ -22,6 +24,7 @@ import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/se
 import { SERIES_NAMES, type Treatment, type TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 import { CountAndDaysFields } from './CountAndDaysFields';
+import { EffectsPreview } from './NextChangePreview';
 import { DaysReachField, GoalFromField } from './ReachFields';
 import { useUndoableSave } from './useUndoableSave';
 
@@ -78,10 +81,11 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
       chosen === opened.kind ? opened.dailyGoalMin : goalAsTyped(suggestedGoalMin(treatment, chosen), conventions),
     );
   };
-  const submit = handleSubmit(({ details, reach }) =>
-    series
-      ? save(changeSeries(series.id, seriesFormSchema.parse(opened).details, details, reach), `${series.name} changed`)
-      : save(addSeries(details), `${SERIES_NAMES[kind]} added`),
+  const editOf = ({ details, reach }: z.output<typeof seriesFormSchema>): Edit =>
+    series ? changeSeries(series.id, seriesFormSchema.parse(opened).details, details, reach) : addSeries(details);
+  const valid = seriesFormSchema.safeParse(useWatch({ control })).data;
+  const submit = handleSubmit((entry) =>
+    save(editOf(entry), series ? `${series.name} changed` : `${SERIES_NAMES[kind]} added`),
   );
   const remove = async ({ id, name }: TreatmentSeries): Promise<void> => {
     const message = 'Your wear stays, and those days go back to what came before.';
@@ -127,6 +131,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
         />
       )}
       {isRevising && <GoalFromField control={control} series={series} isChanged={goal !== opened.dailyGoalMin} />}
+      {valid && <EffectsPreview edit={editOf(valid)} />}
     </Sheet>
   );
 }

@@ -9,7 +9,8 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import { changeRecord } from '@/lib/domain/records/changed-fields';
-import { TIME_OFF_KINDS } from '@/lib/domain/records/time-off';
+import type { Edit } from '@/lib/domain/records/context';
+import { TIME_OFF_KINDS, type TimeOff } from '@/lib/domain/records/time-off';
 import { knownOr } from '@/lib/domain/records/unknown-values';
 import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
@@ -17,6 +18,7 @@ import { keepPause } from '@/lib/domain/plan/pause-question';
 import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
 import { inSequence } from '@/lib/domain/records/with-changes';
 
+import { EffectsPreview } from './NextChangePreview';
 import { useUndoableSave } from './useUndoableSave';
 
 const KINDS = [
@@ -52,12 +54,12 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
   } = useForm({ resolver: zodResolver(timeOffFormSchema), defaultValues: opened });
   const hasEnd = useWatch({ control, name: 'hasEnd' });
 
-  const submit = handleSubmit((timeOff) => {
-    const edit = entry
-      ? changeRecord('TimeOff', entry.id, timeOffFormSchema.parse(opened), timeOff)
-      : addTimeOff(timeOff);
-    return save(inSequence(edit, keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out');
-  });
+  const editOf = (timeOff: TimeOff): Edit =>
+    entry ? changeRecord('TimeOff', entry.id, timeOffFormSchema.parse(opened), timeOff) : addTimeOff(timeOff);
+  const valid = timeOffFormSchema.safeParse(useWatch({ control })).data;
+  const submit = handleSubmit((timeOff) =>
+    save(inSequence(editOf(timeOff), keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out'),
+  );
   const footer = (
     <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-time-off">
       {entry && (
@@ -92,6 +94,7 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
         subtitle="Otherwise it lasts until you end it"
         testID="time-off-ends"
       />
+      {valid && <EffectsPreview edit={editOf(valid)} />}
     </Sheet>
   );
 }

@@ -1,27 +1,114 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
+import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useTreatment';
+import { formatNearDate } from '@/lib/domain/time/format';
+import { canEndToday } from '@/lib/domain/treatment/counting-edits';
+import { currentSeries } from '@/lib/domain/treatment/day';
+import { type AlignerProgress, alignerProgress, currentPause } from '@/lib/domain/treatment/progress';
+import { standingInWords, widerPicture } from '@/lib/domain/treatment/progress-wording';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
+import { alignerNoun } from '@/lib/domain/treatment/wording';
+import { countOf, NO_BREAK_SPACE } from '@/lib/domain/wording';
+import { space } from '@/theme';
 
-import { TreatmentActions } from './TreatmentActions';
-import { TreatmentSummary } from './TreatmentSummary';
+import { finishTimeOff } from './one-tap-edits';
+import { StageStrip } from './StageStrip';
 
-/** Where the treatment stands, for Today. */
-export function TreatmentCard(): ReactNode {
+interface SummaryProps {
+  treatment: Treatment;
+  /** Keeps the figures' test ids apart from Today's, which stays mounted under other screens. */
+  idPrefix: string;
+}
+
+function SeriesProgress({
+  progress,
+  treatment: { today },
+  idPrefix,
+}: SummaryProps & { progress: AlignerProgress }): ReactNode {
+  const { series, current, currentDays, currentDaysDone, phase, daysCompleted, daysRemaining, percent, completion } =
+    progress;
+  const end = `${phase === 'finished' ? 'ended' : 'ends'} ${formatNearDate(completion, today, useConventions())}`;
+  return (
+    <>
+      <StageStrip count={series.alignerCount} done={current.number - 1 + currentDaysDone / Math.max(1, currentDays)} />
+      <Text variant="caption">
+        {percent}% · {countOf(daysCompleted, 'day')} done,{' '}
+        <Text variant="caption" testID={`${idPrefix}days-remaining`}>
+          {daysRemaining}
+        </Text>{' '}
+        left · {end.replaceAll(' ', NO_BREAK_SPACE)}
+      </Text>
+    </>
+  );
+}
+
+function Summary({ treatment, idPrefix }: SummaryProps): ReactNode {
+  const conventions = useConventions();
+  const series = currentSeries(treatment);
+  const progress = alignerProgress(treatment);
+  return (
+    <Stack gap="sm">
+      <Row justify="space-between" gap="xs" wrap>
+        {progress ? (
+          <Text variant="label">
+            {alignerNoun(series)}{' '}
+            <Text variant="label" testID={`${idPrefix}current-aligner`}>
+              {progress.current.number}
+            </Text>{' '}
+            of {series.alignerCount}
+          </Text>
+        ) : (
+          <Text variant="label">{series.name}</Text>
+        )}
+        <Text variant="caption">{standingInWords(treatment, progress, conventions)}</Text>
+      </Row>
+      {progress && <SeriesProgress progress={progress} treatment={treatment} idPrefix={idPrefix} />}
+      {widerPicture(treatment, series, conventions).map((line) => (
+        <Text key={line} variant="caption">
+          {line}
+        </Text>
+      ))}
+    </Stack>
+  );
+}
+
+/** Where the treatment stands. On Today it opens the Treatment screen, which it also heads. */
+export function TreatmentCard({ isHeading }: { isHeading?: boolean }): ReactNode {
   const treatment = useTreatment();
   if (!treatment) return null;
   return (
     <Card gap="none">
-      <Tappable
-        accessibilityHint="Opens your whole treatment"
-        onPress={() => router.navigate('/more/stages', { withAnchor: true })}
-        testID="treatment-card"
-      >
-        <TreatmentSummary treatment={treatment} />
-      </Tappable>
-      <TreatmentActions treatment={treatment} />
+      {isHeading ? (
+        <Summary treatment={treatment} idPrefix="summary-" />
+      ) : (
+        <Tappable
+          accessibilityHint="Opens your whole treatment"
+          onPress={() => router.navigate('/more/stages', { withAnchor: true })}
+          testID="treatment-card"
+        >
+          <Summary treatment={treatment} idPrefix="" />
+        </Tappable>
+      )}
+      {treatment.timeOff.some((entry) => canEndToday(entry, treatment.today)) && (
+        <Button
+          variant="link"
+          label={currentPause(treatment) ? 'End the pause' : 'Count my days again'}
+          onPress={finishTimeOff}
+          style={styles.link}
+          testID="end-pause"
+        />
+      )}
     </Card>
   );
 }
+
+// The link's own height pads the card.
+const styles = StyleSheet.create({ link: { alignSelf: 'flex-start', marginBottom: -space.md } });

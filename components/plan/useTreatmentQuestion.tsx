@@ -1,46 +1,58 @@
-import type { ReactNode } from 'react';
+import { router } from 'expo-router';
+import { lazy, type ReactNode, Suspense } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { save } from '@/hooks/save';
+import { useAllRecords } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
-import type { SeriesKind } from '@/lib/domain/records/series';
-import { stillWaiting } from '@/lib/domain/treatment/moves';
 import { asksToEndPause, keepPause } from '@/lib/domain/plan/pause-question';
-import { type AlignerProgress, alignerProgress, asksWhatIsNext, dueChange } from '@/lib/domain/treatment/progress';
+import type { SeriesKind } from '@/lib/domain/records/series';
+import { closeFinish, closePhotoOffer, offersPhoto, unseenFinish } from '@/lib/domain/treatment/invitations';
+import { stillWaiting } from '@/lib/domain/treatment/moves';
+import { alignerProgress, asksWhatIsNext } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
-import type { Treatment } from '@/lib/domain/treatment/treatment';
-import { useTracker } from '@/lib/store/state';
+import type { Treatment, TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 import { ChangeQuestion } from './ChangeQuestion';
-import { finishPause } from './one-tap-edits';
+import type { FinishCardProps } from './FinishCard';
+import { finishTimeOff } from './one-tap-edits';
 import { SeriesSheet } from './SeriesSheet';
 import { useSheetSlot } from './useSheetSlot';
 
-interface QuestionProps {
-  treatment: Treatment;
-  progress: AlignerProgress;
+const LoadedFinishCard = lazy(async () => ({ default: (await import('./FinishCard')).FinishCard }));
+
+export function Finish(props: FinishCardProps): ReactNode {
+  return (
+    <Suspense>
+      <LoadedFinishCard {...props} />
+    </Suspense>
+  );
 }
 
-function WhatIsNextQuestion({ treatment, progress }: QuestionProps): ReactNode {
+function WhatIsNextQuestion({ treatment, series }: { treatment: Treatment; series: TreatmentSeries }): ReactNode {
   const { sheet, open, close } = useSheetSlot();
   const add = (kind: SeriesKind): void => open(<SeriesSheet treatment={treatment} subject={kind} onClose={close} />);
+  const wait = (): Promise<boolean> => save(saveMove(series.id, stillWaiting));
   return (
     <>
-      <Banner
-        icon="flag"
-        title="What comes next?"
-        message={`Aligner ${progress.current.number} is your last, and has had its days.`}
-        actions={[
-          {
-            label: 'Still waiting',
-            onPress: () => save(saveMove(progress.series.id, stillWaiting)),
-            testID: 'still-waiting',
-          },
-          { label: 'Refinements', onPress: () => add('aligners'), testID: 'next-refinements' },
-          { label: 'Retainers', onPress: () => add('retainer'), testID: 'next-retainers' },
-        ]}
-        testID="next-question"
-      />
+      <Finish series={series} testID="next-question">
+        <Button
+          grow
+          variant="secondary"
+          label="Add refinements"
+          onPress={() => add('aligners')}
+          testID="next-refinements"
+        />
+        <Button
+          grow
+          variant="secondary"
+          label="Add retainers"
+          onPress={() => add('retainer')}
+          testID="next-retainers"
+        />
+        <Button grow variant="secondary" label="Still waiting" onPress={wait} testID="still-waiting" />
+      </Finish>
       {sheet}
     </>
   );
@@ -53,7 +65,7 @@ function PauseQuestion(): ReactNode {
       title="Is your pause over?"
       message="While it lasts, your wear is not counted and no alerts come."
       actions={[
-        { label: 'End the pause', variant: 'primary', onPress: finishPause },
+        { label: 'End the pause', variant: 'primary', onPress: finishTimeOff },
         { label: 'Stay paused', onPress: () => save(keepPause) },
       ]}
       testID="pause-question"
@@ -61,16 +73,45 @@ function PauseQuestion(): ReactNode {
   );
 }
 
+function PhotoOffer(): ReactNode {
+  const openGallery = (): void => router.navigate('/more/gallery', { withAnchor: true });
+  return (
+    <Banner
+      icon="photo-camera"
+      title="Add a photo of your smile?"
+      actions={[
+        { label: 'Add a photo', onPress: openGallery, testID: 'add-change-photo' },
+        { label: 'Not now', onPress: () => save(closePhotoOffer), testID: 'no-change-photo' },
+      ]}
+      testID="photo-offer"
+    />
+  );
+}
+
 /** What Today has to ask about the treatment, if anything. */
 export function useTreatmentQuestion(): ReactNode | null {
   const treatment = useTreatment();
-  const isInDuringPause = useTracker(({ account }) =>
-    Boolean(treatment && account && asksToEndPause(treatment, account.records)),
+  const records = useAllRecords();
+  if (!treatment || !records) return null;
+  if (asksToEndPause(treatment, records)) return <PauseQuestion />;
+  const progress = alignerProgress(treatment);
+  if (progress?.due) return <ChangeQuestion treatment={treatment} progress={progress} due={progress.due} />;
+  if (progress && asksWhatIsNext(treatment, progress)) {
+    return <WhatIsNextQuestion treatment={treatment} series={progress.series} />;
+  }
+  if (offersPhoto(treatment, records)) return <PhotoOffer />;
+  const finished = unseenFinish(treatment, records);
+  return (
+    finished && (
+      <Finish series={finished}>
+        <Button
+          grow
+          variant="secondary"
+          label="Close"
+          onPress={() => save(closeFinish(finished))}
+          testID="close-finish"
+        />
+      </Finish>
+    )
   );
-  if (isInDuringPause) return <PauseQuestion />;
-  const progress = treatment && alignerProgress(treatment);
-  if (!progress) return null;
-  const due = dueChange(treatment, progress);
-  if (due) return <ChangeQuestion due={due} today={treatment.today} progress={progress} />;
-  return asksWhatIsNext(treatment, progress) ? <WhatIsNextQuestion treatment={treatment} progress={progress} /> : null;
 }

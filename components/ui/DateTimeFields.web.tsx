@@ -1,7 +1,8 @@
 import { type ReactNode, useId, useState } from 'react';
 import { View } from 'react-native';
 
-import { formatMinuteOfDay, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { useConventions } from '@/hooks/useClock';
+import { formatDate, formatMinuteOfDay, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { fonts, size, space, useTheme } from '@/theme';
 
 import type { DateFieldProps, TimeFieldProps } from './date-time-props';
@@ -78,8 +79,14 @@ function BrowserInput({ type, whole, value, min, max, onWhole, ...field }: Brows
   );
 }
 
+/** A browser lets a date past the limits be typed. The field says so at once, where a refused save could not. */
 export function DateField({ onChange, max = LAST_DATE, ...rest }: DateFieldProps): ReactNode {
-  return <BrowserInput {...rest} type="date" whole={WHOLE_DATE} max={max} onWhole={onChange} />;
+  const conventions = useConventions();
+  const { value, min } = rest;
+  let { error } = rest;
+  if (value > max) error ??= `Choose ${formatDate(max, 'withYear', conventions)} or an earlier day.`;
+  if (min && value < min) error ??= `Choose ${formatDate(min, 'withYear', conventions)} or a later day.`;
+  return <BrowserInput {...rest} error={error} type="date" whole={WHOLE_DATE} max={max} onWhole={onChange} />;
 }
 
 export function TimeField({ value, onChange, ...field }: TimeFieldProps): ReactNode {

@@ -72,7 +72,8 @@ test('a click on the alert asks before it closes an edited plan', async ({ app, 
   await app.open('/');
   await tap(page, 'out');
   await page.getByTestId('tab-more').click();
-  await page.getByRole('button', { name: 'Plan setup' }).click();
+  await page.getByRole('button', { name: /^Treatment/ }).click();
+  await page.getByTestId('edit-plan').click();
   await page.getByTestId('aligner-count').fill('9');
   await page.clock.fastForward('01:01:00');
   await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE]);

@@ -87,7 +87,8 @@ test('Back from the code returns to sign-in, with the address kept', async ({ pa
 
 test('Back asks before an edited plan is dropped', async ({ app, page }) => {
   await app.open('/more');
-  await page.getByRole('button', { name: 'Plan setup' }).click();
+  await page.getByRole('button', { name: /^Treatment/ }).click();
+  await page.getByTestId('edit-plan').click();
   await page.getByTestId('aligner-count').fill('9');
   await step(page, -1);
   await page.getByTestId('confirm-no').click();
@@ -95,8 +96,8 @@ test('Back asks before an edited plan is dropped', async ({ app, page }) => {
   await expect(page.getByTestId('aligner-count')).toHaveValue('9');
   await step(page, -1);
   await page.getByTestId('confirm-yes').click();
-  await expect(page).toHaveTitle('More · Aligner Tracker');
-  await expect(page).toHaveURL('/more');
+  await expect(page).toHaveTitle('Treatment · Aligner Tracker');
+  await expect(page).toHaveURL('/more/stages');
 });
 
 test('closing a sheet returns the focus to its opener, also when a field took it at once', async ({ app, page }) => {

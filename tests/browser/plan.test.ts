@@ -42,7 +42,7 @@ test.describe('with no plan', () => {
     await expect(page.getByTestId('next-change')).toContainText('Aligner 15 was due on Friday 15 May.');
     await page.getByTestId('save-plan').click();
     await expect(page.getByTestId('current-aligner')).toHaveText('14');
-    await expect(page.getByTestId('change-question')).toContainText('Aligner 15 is due');
+    await expect(page.getByTestId('change-question')).toContainText('Aligner 15 was due');
     await page.getByTestId('mark-due-change').click();
     await expect(page.getByTestId('current-aligner')).toHaveText('15');
     await expect(page.getByTestId('change-question')).toHaveCount(0);
@@ -73,15 +73,15 @@ test.describe('on the first day of three weeks', () => {
 
   test('acceptance 4: ten days for stage 2 moves stage 3 and the completion by three days', async ({ app, page }) => {
     await app.open('/');
-    await expect(page.getByTestId('treatment-card')).toContainText('21 left · 0% · ends 22 Jun');
+    await expect(page.getByTestId('treatment-card')).toContainText('0% · 0 days done, 21 left · ends 22 Jun');
     await page.getByTestId('treatment-card').click();
     await page.getByTestId('stage-2').click();
     await page.getByTestId('wear-days').fill('10');
     await page.getByTestId('save-stage').click();
-    await expect(page.getByTestId('stage-3')).toContainText('18 Jun 2026');
+    await expect(page.getByTestId('stage-3')).toContainText('From 18 Jun');
     await expectAccessible(page);
     await page.getByTestId('tab-today').click();
-    await expect(page.getByTestId('treatment-card')).toContainText('24 left · 0% · ends 25 Jun');
+    await expect(page.getByTestId('treatment-card')).toContainText('0% · 0 days done, 24 left · ends 25 Jun');
   });
 
   test("the browser's Back asks before dropping an edit to the plan", async ({ app, page }) => {
@@ -178,9 +178,9 @@ test.describe('on the day after a change was due', () => {
   test('the Dashboard marks it in one tap, and the message undoes it', async ({ app, page }) => {
     await app.open('/');
     await page.getByTestId('mark-due-change').click();
-    await expect(page.getByTestId('treatment-card')).toContainText('Next change in 7 days');
+    await expect(page.getByTestId('treatment-card')).toContainText('Day 1 of 7');
     await page.getByTestId('undo-edit').click();
-    await expect(page.getByTestId('treatment-card')).toContainText('Next change in 6 days');
+    await expect(page.getByTestId('treatment-card')).toContainText('By the plan');
   });
 });
 

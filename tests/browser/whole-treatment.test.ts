@@ -58,8 +58,12 @@ test('one history runs from joining under way to night retainers', async ({ app,
   async function expectAgreement({ worn, next, on, average = '22 h 30 m' }) {
     await press('tab-today');
     await expect(byId('treatment-card')).toContainText(worn);
-    if (next)
-      await expect(byId('treatment-card')).toContainText(`Next change in ${eachDate(today, on).length - 1} days`);
+    if (next) {
+      await expect(byId('treatment-card')).toContainText(/Day \d+ of \d+/);
+      const [day, days] = /Day (\d+) of (\d+)/.exec(await byId('treatment-card').innerText()).slice(1);
+      expect(addDays(today, days - day + 1)).toBe(on);
+    }
+    await expect(byId('treatment-card')).not.toContainText(/-\d/);
     await expect(byId('sync-badge')).toHaveText(/Synced/);
 
     if (pastDays.length > 0) {
@@ -104,10 +108,13 @@ test('one history runs from joining under way to night retainers', async ({ app,
   await test.step('starts 15 and keeps it longer', async () => {
     await liveUntil('2026-01-10');
     await expect(byId('mark-due-change')).toBeInViewport();
-    await expect(byId('treatment-card')).not.toContainText('Next change');
+    await expect(byId('treatment-card')).toContainText('By the plan');
+    await expect(byId('change-question')).toContainText(
+      /Aligner 14: 22 h 30 m a day.*Over \d days, .* more than your goal/,
+    );
     await press('mark-due-change');
     await expect(byId('change-question')).toHaveCount(0);
-    await press('which-aligner', 'aligner-keep');
+    await press('no-change-photo', 'treatment-card', 'which-aligner', 'aligner-keep');
     await byId('aligner-date').fill('2026-01-20');
     await expectAccessible(page);
     await press('save-aligner');
@@ -118,18 +125,44 @@ test('one history runs from joining under way to night retainers', async ({ app,
     await liveUntil('2026-01-22');
     await press('mark-change-on-time');
     await expect(byId('change-question')).toHaveCount(0);
-    await press('which-aligner', 'aligner-back', 'save-aligner');
+    await press('treatment-card', 'which-aligner', 'aligner-back', 'save-aligner');
     await expectAgreement({ worn: 'Aligner 15 of 36', next: 'Aligner 16', on: '2026-01-29' });
   });
 
   await test.step('skips 17', async () => {
     await liveUntil('2026-01-29');
-    await press('other-change', 'save-aligner', 'which-aligner', 'aligner-skip', 'save-aligner');
+    await press('other-change', 'aligner-start', 'save-aligner');
+    await press('treatment-card', 'which-aligner', 'aligner-skip', 'save-aligner');
     await expectAgreement({ worn: 'Aligner 16 of 36', next: 'Aligner 18', on: '2026-02-05' });
   });
 
-  await test.step('waits on the last aligner', async () => {
+  await test.step('answers nothing for five weeks, and was on 16 all along', async () => {
+    const storedMarks = async () =>
+      (await account.records('Stage'))
+        .map(({ data }) => [data.changedOn, data.restartedOn])
+        .flat(2)
+        .filter(Boolean)
+        .sort();
+    const marks = await storedMarks();
+    await liveUntil('2026-03-07');
+    await expect(byId('treatment-card')).toContainText(/Aligner 22 of 36\s*By the plan/);
+    await expectAccessible(page);
+    await press('tab-calendar');
+    await expect(byId('next-change_due')).toContainText('Aligner 22Was due 5 Mar');
+    await press('tab-today', 'still-on');
+    await expect(byId('next-change')).toContainText('Aligner 16 will have had 39 days, not 9.');
+    await press('save-aligner');
+    await expect(byId('current-aligner')).toHaveText('16');
+    await press('undo-edit');
+    await expect(byId('current-aligner')).toHaveText('22');
+    await press('confirm-aligner');
+    await expectAgreement({ worn: 'Aligner 22 of 36', next: 'Aligner 23', on: '2026-03-12' });
+    expect(await storedMarks()).toEqual(marks);
+  });
+
+  await test.step('answers nothing again, and waits on the last aligner', async () => {
     await liveUntil('2026-06-18');
+    await expect(byId('next-question')).toContainText(/By the plan, you have finished all 36.*22 h 30 m a day/);
     await press('still-waiting');
     await expect(byId('next-question')).toHaveCount(0);
     await expectAgreement({ worn: 'Aligner 36 of 36' });

@@ -195,6 +195,11 @@ test('each reminder has a next date, and care that was not done shows as overdue
   );
 });
 
+test('an unanswered change stays the next date', () => {
+  const [{ title, when }] = nextDates(sourcesFor({ after: '2027-01-10T12:00Z' }), NEUTRAL_CONVENTIONS);
+  assert.deepEqual([title, when], ['Aligner 2', 'Was due 8 Jan']);
+});
+
 const fileFor = (options, earlier = [], now = Date.parse('2027-01-02')) =>
   calendarFile(changeEvents(sourcesFor(options).treatment), earlier, PLAN_ID, now);
 
@@ -207,6 +212,19 @@ test('the calendar file has one all-day event for each change, under ids that su
   ]);
   assert.deepEqual(after.match(/^UID.*/gm), before.match(/^UID.*/gm));
   assert.ok(after.split('\r\n').every((line) => line.length <= 75 && !line.includes('\n')));
+});
+
+test('the calendar file has the start of each kind of retainers', () => {
+  const series = [
+    { kind: 'retainer', startDate: '2027-01-22' },
+    { kind: 'night-retainer', startDate: '2027-04-22' },
+  ];
+  assert.deepEqual(
+    fileFor({ series })
+      .content.match(/(?<=^SUMMARY:).*/gm)
+      .slice(2),
+    ['Change to retainers', 'Change to night retainers'],
+  );
 });
 
 test('a later calendar file cancels the changes that the plan no longer has', () => {

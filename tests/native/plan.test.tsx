@@ -61,7 +61,7 @@ test('the Stage Editor gives the range of wear days, then moves later dates', as
   expect(useTracker.getState().account.pending).toEqual([]);
   await type('wear-days', '10');
   await press('save-stage');
-  expect(screen.getByTestId('stage-3')).toHaveTextContent(/16 Jan 2027/);
+  expect(screen.getByTestId('stage-3')).toHaveTextContent(/From 16 Jan/);
 });
 
 test('the Dashboard marks a due change in one tap', async () => {
@@ -74,6 +74,8 @@ test('the Dashboard marks a due change in one tap', async () => {
       .filter(({ data }) => data.changedOn),
   ).toMatchObject([{ data: { number: 1, changedOn: '2027-01-06' } }]);
   expect(screen.queryByTestId('mark-due-change')).toBeNull();
+  await press('no-change-photo');
+  expect(screen.queryByTestId('photo-offer')).toBeNull();
 });
 
 test("the calendar's today is the wearer's, and its Day Sheet marks a change and adds care", async () => {
@@ -129,6 +131,14 @@ test('retainers and a pause are added, and removed again', async () => {
   expect(screen.getByText('Paused')).toBeOnTheScreen();
   for (const id of ['time-off-row', 'remove-time-off', 'series-row', 'remove-series', 'confirm-yes']) await press(id);
   expect([...records().Series.rows(), ...records().TimeOff.rows()]).toEqual([]);
+});
+
+test('Today shows the finish of a series, which can be shared', async () => {
+  await signIn({ ...PLAN, startDate: '2026-12-16' });
+  await openApp('/');
+  expect(await screen.findByText('By the plan, you have finished all 3.')).toBeOnTheScreen();
+  expect(screen.getByText('It took 21 days.')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Share this card')).toBeOnTheScreen();
 });
 
 test('Today shows an appointment from the day before', async () => {

@@ -216,7 +216,7 @@ describe('stages', () => {
 
   test('a change stays due until it is marked', async () => {
     const device = await setUp(8);
-    const isDueOn = (day) => progressIn(onDate(device, january(day))).changeIsDue;
+    const isDueOn = (day) => progressIn(onDate(device, january(day))).due !== null;
     assert.deepEqual([1, 7, 22, 8, 14].map(isDueOn), [false, false, false, true, true]);
     await make(device, markStarted(2, january(8)));
     assert.equal(isDueOn(14), false);

@@ -10,7 +10,7 @@ import { changeRecord } from '@/lib/domain/records/changed-fields';
 import { addDays, eachDate } from '@/lib/domain/time/dates';
 import { SECOND } from '@/lib/domain/time/units';
 import { alignerAnswers } from '@/lib/domain/treatment/answers';
-import { addTimeOff, endPause } from '@/lib/domain/treatment/counting-edits';
+import { addTimeOff, endTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { setWearDays } from '@/lib/domain/treatment/moves';
 import { alignerProgress } from '@/lib/domain/treatment/progress';
@@ -102,7 +102,7 @@ const DEEDS = {
     if (!progress) return;
     const answers = alignerAnswers(progress, TODAY);
     const { kind, suggestedDate, move } = answers[index % answers.length];
-    return make(phone, move(kind === 'keep' ? addDays(suggestedDate, number) : date, number));
+    return make(phone, move(kind === 'keep' ? addDays(suggestedDate(), number) : date, number));
   },
   changeDays: (phone, { number }) => editPlan(phone, { defaultDays: number }, { daysReach: 'correction' }),
   changeGoal: (phone, { number, date }) => editPlan(phone, { dailyGoalMin: 1200 + number }, { goalFrom: date }),
@@ -122,7 +122,7 @@ const DEEDS = {
     const [entry, field] = [treatmentIn(phone).timeOff[0], Object.keys(timeOff)[index % 3]];
     return entry && phone.perform(changeRecord('TimeOff', entry.id, entry, { [field]: timeOff[field] }));
   },
-  endPause: (phone) => phone.perform(endPause),
+  endTimeOff: (phone) => phone.perform(endTimeOff),
 };
 
 test("two offline phones' edits give every date one answer, the same whichever syncs first", async (t) => {

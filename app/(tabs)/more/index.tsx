@@ -23,8 +23,7 @@ export default function MoreScreen(): ReactNode {
       <TitleBlock eyebrow="Your treatment" title="More" />
       <NeedsPlan recent>
         <ListGroup title="Plan">
-          <LinkRow to="/setup" icon="event-note" title="Plan setup" subtitle={planSummary} />
-          <LinkRow to="/more/stages" icon="layers" title="Treatment" subtitle="Aligners, retainers and pauses" />
+          <LinkRow to="/more/stages" icon="layers" title="Treatment" subtitle={planSummary} />
         </ListGroup>
         <ListGroup title="Care">
           <LinkRow to="/more/chewies" icon="timer" title="Chewies" subtitle="Timer and daily sessions" />

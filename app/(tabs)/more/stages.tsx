@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { StageList } from '@/components/plan/StageList';
+import { TreatmentOverview } from '@/components/plan/TreatmentOverview';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
@@ -8,15 +8,10 @@ import { useTreatment } from '@/hooks/useTreatment';
 
 export default function StagesScreen(): ReactNode {
   const treatment = useTreatment();
-  const title = <TitleBlock eyebrow="Aligners and retainers" title="Treatment" back="/more" />;
-  return treatment ? (
-    <Screen scroll={false}>
-      <StageList treatment={treatment} title={title} />
-    </Screen>
-  ) : (
+  return (
     <Screen>
-      {title}
-      <NeedsPlan />
+      <TitleBlock eyebrow="Aligners and retainers" title="Treatment" back="/more" />
+      <NeedsPlan recent>{treatment && <TreatmentOverview treatment={treatment} />}</NeedsPlan>
     </Screen>
   );
 }

@@ -35,7 +35,7 @@ export const BUTTON_TITLES = {
   out: 'Take out',
   'back-in': 'Back in',
   snooze: `Snooze ${SNOOZE_MINUTES.short} m`,
-  changed: 'Changed',
+  changed: 'I’ve switched',
 } as const;
 
 export type AlertButton = keyof typeof BUTTON_TITLES;

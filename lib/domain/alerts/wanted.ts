@@ -1,5 +1,6 @@
 /** Every notification that a device should have, worked out afresh from its records. */
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
+import { factsForAlert } from '../plan/aligner-facts';
 import { reminderSettingsOf } from '../records/settings';
 import { rememberLast } from '../remember-last';
 import type { Reminder } from '../reminders/reminder';
@@ -40,7 +41,8 @@ function alertOf({ id, kind, fireAt, title, body, change }: Reminder, userId: st
 const remembered = rememberLast<Reminder[]>();
 
 /** A tap changes none of the inputs, so it does not pay for forty reminders' dates and wording again. */
-function reminderAlerts({ treatment }: WearView, situation: AlertSituation, count: number): Alert[] {
+function reminderAlerts(view: WearView, situation: AlertSituation, count: number): Alert[] {
+  const { treatment } = view;
   const { records, now, zone, conventions } = situation;
   const settings = reminderSettingsOf(records);
   const after = now - (now % HOUR) - DAY;
@@ -49,7 +51,12 @@ function reminderAlerts({ treatment }: WearView, situation: AlertSituation, coun
     const sources = { treatment, settings, careEvents: records.CareEvent.rows().map(({ data }) => data) };
     return upcomingReminders(sources, zone, after, count, conventions);
   });
-  return reminders.filter(({ expiresAt }) => expiresAt > now).map((due) => alertOf(due, records.userId));
+  return reminders
+    .filter(({ expiresAt }) => expiresAt > now)
+    .map((due) => {
+      const facts = due.change && factsForAlert(view, due.change, conventions);
+      return alertOf(facts ? { ...due, body: `${facts} ${due.body}` } : due, records.userId);
+    });
 }
 
 /**

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../time/dates';
 import { withTurns } from '../treatment/aligner-list';
 import { treatmentOn } from '../treatment/day';
+import { waitsOutPause } from '../treatment/progress';
 import type { Stint } from '../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
 import { alignerName } from '../treatment/wording';
@@ -20,16 +21,27 @@ function keyOf(series: TreatmentSeries, stint: Stint, turn: number): string {
   return [stint.number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
 }
 
-/** Every change of aligner but those whose dates are guesses: from before joining, or behind a pause with no end. */
+function alignerEvents(treatment: Treatment, series: TreatmentSeries): ChangeEvent[] {
+  return withTurns(series)
+    .filter(({ stint: { startDate, estimated } }) => startDate > treatment.startDate && !estimated)
+    .filter(({ stint: { startDate, startMarked } }) => startMarked || !treatmentOn(treatment, startDate).paused)
+    .map(({ stint, turn }) => ({
+      key: keyOf(series, stint, turn),
+      date: stint.startDate,
+      title: `Change to ${alignerName(series, stint.number).toLowerCase()}`,
+    }));
+}
+
+function retainerEvents(treatment: Treatment, series: TreatmentSeries): ChangeEvent[] {
+  const { id, kind, startDate, until } = series;
+  if (startDate === until || waitsOutPause(treatment, series)) return [];
+  const [letter, title] = kind === 'retainer' ? ['r', 'Change to retainers'] : ['n', 'Change to night retainers'];
+  return [{ key: `${letter}.${id.slice(0, 8)}`, date: startDate, title }];
+}
+
+/** Every change but those that have no real date: from before joining, or behind a pause with no end. */
 export function changeEvents(treatment: Treatment): ChangeEvent[] {
   return treatment.series.flatMap((series) =>
-    withTurns(series)
-      .filter(({ stint: { startDate, estimated } }) => startDate > treatment.startDate && !estimated)
-      .filter(({ stint: { startDate, startMarked } }) => startMarked || !treatmentOn(treatment, startDate).paused)
-      .map(({ stint, turn }) => ({
-        key: keyOf(series, stint, turn),
-        date: stint.startDate,
-        title: `Change to ${alignerName(series, stint.number).toLowerCase()}`,
-      })),
+    series.kind === 'aligners' ? alignerEvents(treatment, series) : retainerEvents(treatment, series),
   );
 }

@@ -6,6 +6,7 @@ import { knownOr } from '../records/unknown-values';
 import { daysBetween, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import type { Zone } from '../time/zones';
+import { currentSeries } from '../treatment/day';
 import { goalAsTyped, reachFields, readShown, suggestedReach, typedGoal } from '../treatment/forms';
 import type { Treatment } from '../treatment/treatment';
 import { typedNumber } from '../typed-numbers';
@@ -76,7 +77,7 @@ export function planFormValues(
     startDate: plan.startDate,
     alignerCount: String(plan.alignerCount),
     defaultDays: String(plan.defaultDays),
-    dailyGoalMin: goalAsTyped(plan.dailyGoalMin, conventions),
+    dailyGoalMin: goalAsTyped((treatment ? currentSeries(treatment).goals : plan).dailyGoalMin, conventions),
     outLimitMin: String(plan.outLimitMin),
     tzMode: plan.tzMode === 'fixed' ? 'fixed' : 'device',
     fixedTz: plan.fixedTz ?? deviceZone,

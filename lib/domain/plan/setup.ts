@@ -5,7 +5,7 @@ import { DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../rec
 import { addDays, type LocalDate } from '../time/dates';
 import { markStarted, refuse } from '../treatment/marks';
 import { chained, joinOnLatest } from '../treatment/moves';
-import { type Reach, revisedGoals, startDateProblem, withStages } from '../treatment/series-edits';
+import { type Reach, goalsBySeries, startDateProblem, withStages } from '../treatment/series-edits';
 import { saveMove } from '../treatment/stage-patches';
 import { type Treatment, treatmentOf } from '../treatment/treatment';
 import { inSequence } from '../records/with-changes';
@@ -19,7 +19,7 @@ export const PRESET_BRANDS = [
   '3M Clarity',
 ] as const;
 
-export type PlanDetails = Omit<Plan, 'goalHistory' | 'limitHistory' | 'joinedNumber'>;
+export type PlanDetails = Omit<Plan, 'goalHistory' | 'limitHistory' | 'joinedNumber' | 'startEstimated'>;
 
 /** What the form holds as it first opens. */
 export function suggestedPlan(today: LocalDate): PlanDetails {
@@ -57,29 +57,49 @@ export function planStartOf({ details, joining }: PlanEntry): LocalDate {
 function createPlan(id: string, entry: PlanEntry): Edit {
   const { details, joining } = entry;
   if (!joining) return withStages({ entity: 'Plan', id, data: details });
-  const { number, since } = joining;
+  const { number, since, knowsStart } = joining;
+  const data = { ...details, startDate: planStartOf(entry), joinedNumber: number, startEstimated: !knowsStart };
   return inSequence(
-    withStages({ entity: 'Plan', id, data: { ...details, startDate: planStartOf(entry), joinedNumber: number } }),
+    withStages({ entity: 'Plan', id, data }),
     saveMove(id, number > 1 ? chained(markStarted(number, since), joinOnLatest) : joinOnLatest),
   );
 }
 
-function revisePlan({ plan, series: [first] }: Treatment, opened: PlanDetails, entry: PlanEntry): Edit {
+/** A joiner's start that was worked out from their days is worked out again when those are corrected. */
+function reestimatedStart({ plan, series: [first] }: Treatment, defaultDays: number): Partial<Plan> | null {
+  const joined = first.stints.find(({ estimated }) => !estimated);
+  if (!joined || joined.number === 1) return null;
+  const startWith = (days: number): LocalDate => addDays(joined.startDate, (1 - joined.number) * days);
+  // A plan that does not say shows it only by its date.
+  const isEstimate = plan.startEstimated ?? plan.startDate === startWith(plan.defaultDays);
+  return isEstimate && first.stints[0].estimated ? { startDate: startWith(defaultDays), startEstimated: true } : null;
+}
+
+function revisePlan(treatment: Treatment, opened: PlanDetails, entry: PlanEntry): Edit {
+  const { plan } = treatment;
+  const [first] = treatment.series;
   return (records, occasion) => {
     const { details, daysReach, goalFrom } = entry;
-    const changed = changedFields(opened, details);
-    const { startDate, alignerCount = plan.alignerCount, dailyGoalMin, outLimitMin } = changed;
+    const { dailyGoalMin, ...changed } = changedFields(opened, details);
+    const { startDate, alignerCount = plan.alignerCount, defaultDays, outLimitMin } = changed;
+    const goals = goalsBySeries(treatment, dailyGoalMin, goalFrom);
     if (startDate) refuse(startDateProblem(first, startDate, alignerCount));
     if (startDate && first.until && startDate > first.until) refuse('The plan cannot start after what follows it.');
     const data: Plan = {
       ...plan,
+      ...(defaultDays && daysReach === 'correction' && reestimatedStart(treatment, defaultDays)),
+      ...(startDate && plan.joinedNumber && { startEstimated: false }),
       ...changed,
       // The zone and its mode only make sense together.
       ...('fixedTz' in changed && { tzMode: details.tzMode }),
-      ...revisedGoals(first, dailyGoalMin, goalFrom),
+      ...goals.get(first.id),
       ...(outLimitMin && withOutLimit(plan, outLimitMin, occasion.now)),
     };
-    return withStages({ entity: 'Plan', id: first.id, data }, daysReach)(records, occasion);
+    const laterGoals: Edit = ({ Series }) =>
+      Series.rows()
+        .filter(({ id }) => goals.get(id))
+        .map(({ id, data: series }) => ({ entity: 'Series', id, data: { ...series, ...goals.get(id) } }));
+    return inSequence(withStages({ entity: 'Plan', id: first.id, data }, daysReach), laterGoals)(records, occasion);
   };
 }
 

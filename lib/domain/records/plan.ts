@@ -53,6 +53,8 @@ export const planSchema = z
     countFrom: choiceField(COUNT_FROM).nullish(),
     /** The aligner that a wearer who joined under way was on. The dates of those before it are estimates. */
     joinedNumber: alignerNumberField.nullish(),
+    /** That wearer gave no start date, so it was worked out from their days. */
+    startEstimated: z.boolean().nullish(),
   })
   .refine((plan) => plan.tzMode !== 'fixed' || Boolean(plan.fixedTz), {
     path: ['fixedTz'],
@@ -76,6 +78,10 @@ export const stageSchema = z.object({
   skipped: z.boolean().nullish(),
   /** The dates that the wearer chose to keep it until: at most one for each time that it was started. */
   keptUntil: datesField,
+  /** The latest of those dates, with the paused days that then lay before it. A pause added since moves it. */
+  lastHold: z.object({ until: dateField, pausedDays: z.int().min(0) }).nullish(),
+  /** The dates on which the wearer said that it was in, without saying since when. */
+  confirmedOn: datesField,
   /** The dates on which it was started again, by going back to it or to one before it. */
   restartedOn: datesField,
   /** The day on which the wearer joined with this aligner in. It covers that day, even if its own days had run out. */

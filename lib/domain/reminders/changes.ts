@@ -16,20 +16,20 @@ export interface UpcomingChange {
 }
 
 /** A series that was added ahead begins with a change too. */
-function unmarkedChanges(series: TreatmentSeries): UpcomingChange[] {
+function unansweredChanges(series: TreatmentSeries): UpcomingChange[] {
   const { isPlan, startMarked, startDate, until, stints } = series;
   const later = stints
     .slice(1)
-    .filter((stint) => !stint.startMarked)
+    .filter((stint) => !stint.confirmed)
     .map((stint) => ({ series, number: stint.number, date: stint.startDate }));
   if (isPlan || startMarked || startDate === until) return later;
   return [{ series, number: stints.at(0)?.number ?? null, date: startDate }, ...later];
 }
 
-/** The unmarked changes from a date on, in order. Those behind a pause with no end have no date yet, and are left out. */
+/** The unanswered changes from a date on, in order. Those behind a pause with no end have no date yet, and are left out. */
 export function upcomingChanges(treatment: Treatment, from: LocalDate): UpcomingChange[] {
   return treatment.series
-    .flatMap(unmarkedChanges)
+    .flatMap(unansweredChanges)
     .filter(({ date }) => date >= from && !treatmentOn(treatment, date).paused);
 }
 

@@ -2,6 +2,8 @@ import { CARE_LABELS } from '../plan/care-events';
 import { isKnown } from '../records/unknown-values';
 import type { LocalDate } from '../time/dates';
 import { type Conventions, formatNearDate } from '../time/format';
+import { alignerProgress } from '../treatment/progress';
+import { alignerName } from '../treatment/wording';
 import { appointmentName, careOutlook, type CareSources, RECURRING_CARE } from './care';
 import { changeName, upcomingChanges } from './changes';
 import type { ReminderKind } from './reminder';
@@ -21,7 +23,12 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   const next: NextDate[] = [];
 
   const change = upcomingChanges(treatment, today).at(0);
-  if (change) next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}` });
+  const progress = alignerProgress(treatment);
+  // An unanswered change is still the next one, however long ago it was due.
+  if (progress?.due && progress.due.date < today) {
+    const { to, date } = progress.due;
+    next.push({ kind: 'change_due', title: alignerName(progress.series, to.number), when: `Was due ${named(date)}` });
+  } else if (change) next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}` });
 
   for (const kind of RECURRING_CARE) {
     const { dueDate, lastDone, bookedFor } = careOutlook(kind, sources);

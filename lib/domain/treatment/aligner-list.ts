@@ -1,7 +1,12 @@
-import { laterOf, toDayNumber } from '../time/dates';
-import { pausedDaysOf, unpausedDays } from './pauses';
+/** The rows of the Treatment screen. */
+import { laterOf } from '../time/dates';
+import { unpausedDays } from './pauses';
 import type { Stint } from './stints';
 import type { Treatment, TreatmentSeries } from './treatment';
+
+/** This many aligners on each side of the current one always have rows of their own. */
+const NEIGHBOURS = 2;
+const FEWEST_FOLDED = 3;
 
 export interface ListedAligner {
   number: number;
@@ -9,7 +14,7 @@ export interface ListedAligner {
   stint: Stint | null;
   /** 1 for its first stint, and 2 after going back to it once. */
   turn: number;
-  status: 'done' | 'now' | 'ahead' | 'skipped' | 'not worn';
+  status: 'done' | 'now' | 'ahead' | 'skipped' | 'no days';
   /** Without paused days. For one that is done, the days that it really had. */
   days: number;
 }
@@ -24,22 +29,32 @@ export function withTurns({ stints }: TreatmentSeries): { stint: Stint; turn: nu
 }
 
 /** A series' stints in order, with the aligners that have no days in their places among them. */
-export function alignerList({ today, timeOff }: Treatment, series: TreatmentSeries): ListedAligner[] {
-  const pauses = pausedDaysOf(timeOff, today);
+export function alignerList(treatment: Treatment, series: TreatmentSeries): ListedAligner[] {
+  const { today } = treatment;
   const list = withTurns(series).map(({ stint, turn }): ListedAligner => {
     const { number, startDate, endDate, until } = stint;
     const isDone = until !== null && until <= today;
-    const end = isDone ? until : laterOf(endDate, today);
-    const days = unpausedDays(toDayNumber(startDate), toDayNumber(end), pauses);
+    const days = unpausedDays(treatment, startDate, isDone ? until : laterOf(endDate, today));
     const status = isDone ? 'done' : startDate <= today ? 'now' : 'ahead';
     return { number, stint, turn, status, days };
   });
   const worn = new Set(list.map(({ number }) => number));
   for (let number = 1; number <= series.alignerCount; number += 1) {
     if (worn.has(number)) continue;
-    const status = series.stages.get(number)?.skipped ? 'skipped' : 'not worn';
+    const status = series.stages.get(number)?.skipped ? 'skipped' : 'no days';
     const place = list.findLastIndex((listed) => listed.number < number) + 1;
     list.splice(place, 0, { number, stint: null, turn: 1, status, days: 0 });
   }
   return list;
+}
+
+/** Splits the list into rows. Those far from today share one on each side, if there are enough to be worth it. */
+export function folded(list: ListedAligner[]): ListedAligner[][] {
+  const now = list.findIndex(({ status }) => status === 'now');
+  const isOver = list.some(({ status }) => status === 'done');
+  const [first, end] =
+    now >= 0 ? [Math.max(0, now - NEIGHBOURS), now + NEIGHBOURS + 1] : isOver ? [0, 0] : [0, NEIGHBOURS + 1];
+  const apart = (run: ListedAligner[]): ListedAligner[][] => run.map((aligner) => [aligner]);
+  const fold = (run: ListedAligner[]): ListedAligner[][] => (run.length >= FEWEST_FOLDED ? [run] : apart(run));
+  return [...fold(list.slice(0, first)), ...apart(list.slice(first, end)), ...fold(list.slice(end))];
 }

@@ -3,7 +3,7 @@ import type { Edit } from '../records/context';
 import type { CountFrom } from '../records/plan';
 import { planOf } from '../records/settings';
 import type { TimeOff } from '../records/time-off';
-import { addDays } from '../time/dates';
+import { addDays, type LocalDate } from '../time/dates';
 import { todayFor } from '../time/today';
 import { covers } from './day';
 
@@ -22,11 +22,16 @@ export function removeTimeOff(id: string): Edit {
   return () => [{ entity: 'TimeOff', id, data: null }];
 }
 
-/** Today counts again. A pause that only began today is removed. */
-export const endPause: Edit = (records, { now, deviceZone }) => {
+/** A pause that covers today, or days left out that have no end. */
+export function canEndToday(timeOff: TimeOff, today: LocalDate): boolean {
+  return covers(timeOff, today) && (timeOff.kind === 'pause' || !timeOff.to);
+}
+
+/** Today counts again. Time off that only began today is removed. */
+export const endTimeOff: Edit = (records, { now, deviceZone }) => {
   const today = todayFor(planOf(records), now, deviceZone);
   return records.TimeOff.rows()
-    .filter(({ data }) => data.kind === 'pause' && covers(data, today))
+    .filter(({ data }) => canEndToday(data, today))
     .map(({ id, data }) => ({
       entity: 'TimeOff',
       id,

@@ -60,3 +60,7 @@ export function treatmentOn(treatment: Treatment, date: LocalDate, countedFrom =
   if (!day) answers.set(turns, (day = workOut(treatment, date)));
   return date < countedFrom && !day.notCounted ? { ...day, notCounted: 'before-first-log' } : day;
 }
+
+export function currentSeries(treatment: Treatment): TreatmentSeries {
+  return treatmentOn(treatment, treatment.today).series;
+}

@@ -5,7 +5,7 @@ import { dateField } from '../records/fields';
 import { alignerNumberField, goalField, wearDaysField } from '../records/plan';
 import { nightsPerWeekField, SERIES_KINDS, type SeriesKind } from '../records/series';
 import { TIME_OFF_KINDS, type TimeOff } from '../records/time-off';
-import { laterOf } from '../time/dates';
+import { addDays, laterOf, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import { readHoursAsMinutes, typedNumber } from '../typed-numbers';
 import { ANSWER_KINDS } from './answers';
@@ -40,7 +40,7 @@ export function suggestedReach({ today }: Treatment, { stints, goals }: Treatmen
 }
 
 export const answerFormSchema = z
-  .object({ kind: z.enum(ANSWER_KINDS), date: dateField, number: z.string() })
+  .object({ kind: z.enum(ANSWER_KINDS), date: dateField.nullable(), number: z.string() })
   .transform(({ kind, date, number }, context) => ({
     kind,
     date,
@@ -93,18 +93,25 @@ export function seriesFormValues(
   };
 }
 
-/** It starts when the last aligner is done, or today if that has passed. */
+/** Only a start for the date field, which has to hold one. Retainers have no end of their own. */
+const SUGGESTED_RETAINER_DAYS = 90;
+
+/** After all that is planned, so that the suggested date cuts nothing short. */
+function suggestedStart({ today }: Treatment, { stints, startDate }: TreatmentSeries): LocalDate {
+  const end = stints.at(-1)?.endDate ?? (startDate < today ? today : addDays(startDate, SUGGESTED_RETAINER_DAYS));
+  return laterOf(end, today);
+}
+
 export function newSeriesFormValues(
   treatment: Treatment,
   kind: SeriesKind,
   conventions: Conventions,
 ): SeriesFormValues {
   const last = treatment.series[treatment.series.length - 1];
-  const completion = last.stints.at(-1)?.endDate ?? treatment.today;
   return {
     ...seriesFormValues(treatment, last, conventions),
     kind,
-    startDate: laterOf(completion, treatment.today),
+    startDate: suggestedStart(treatment, last),
     dailyGoalMin: goalAsTyped(suggestedGoalMin(treatment, kind), conventions),
     alignerCount: '',
   };

@@ -3,8 +3,9 @@
  * further start of the same aligner, after going back, is kept in that aligner's own `restartedOn`.
  */
 import { type Edit, Refusal } from '../records/context';
-import type { LocalDate } from '../time/dates';
+import { addDays, type LocalDate } from '../time/dates';
 import { toIso } from '../time/units';
+import { offerPhoto } from './invitations';
 import { type Move, type MoveContext, saveMove, type StagePatch } from './stage-patches';
 import { leftOn, type Stint, stintOn } from './stints';
 import type { TreatmentSeries } from './treatment';
@@ -60,7 +61,13 @@ export function restartPatch({ stages }: TreatmentSeries, number: number, date: 
   return { number, restartedOn: [...new Set([...(stages.get(number)?.restartedOn ?? []), date])].sort() };
 }
 
-export function startPatch({ series, treatment, now }: MoveContext, number: number, date: LocalDate): StagePatch {
+/** One date for each stint is enough: the latest. */
+export function confirmPatch({ stages }: TreatmentSeries, { number, startDate }: Stint, date: LocalDate): StagePatch {
+  const earlier = stages.get(number)?.confirmedOn?.filter((said) => said < startDate) ?? [];
+  return { number, confirmedOn: [...earlier, date] };
+}
+
+function startPatch({ series, treatment, now }: MoveContext, number: number, date: LocalDate): StagePatch {
   const marked = leftOn(series.stages.get(number - 1), treatment.zone);
   const markIsInUse = fixedStarts(series).some((start) => start.number === number && start.startDate === marked);
   return markIsInUse
@@ -76,13 +83,24 @@ export function markStarted(number: number, date: LocalDate): Move {
   };
 }
 
+/** The start that a joiner gave is all that places them in the plan, so it can be moved but not removed. */
+export function isJoiningStart({ stints, joinedNumber }: TreatmentSeries, { number, startDate }: Stint): boolean {
+  return (
+    number === joinedNumber &&
+    stints.find((stint) => stint.number === number && stint.startMarked)?.startDate === startDate
+  );
+}
+
 export function unmarkStarted(stint: Stint): Move {
   const { number, startDate } = stint;
-  return ({ series }) => [
-    isRestart(series, stint)
-      ? { number, restartedOn: series.stages.get(number)?.restartedOn?.filter((date) => date !== startDate) }
-      : { number: number - 1, changedAt: null, changedOn: null },
-  ];
+  return ({ series }) => {
+    if (isJoiningStart(series, stint)) refuse('This is where you joined, so it can be moved but not removed.');
+    return [
+      isRestart(series, stint)
+        ? { number, restartedOn: series.stages.get(number)?.restartedOn?.filter((date) => date !== startDate) }
+        : { number: number - 1, changedAt: null, changedOn: null },
+    ];
+  };
 }
 
 /** A marked start can move anywhere between the fixed starts on either side of it. */
@@ -95,11 +113,11 @@ export function moveStart(stint: Stint, date: LocalDate): Move {
     if (before && date <= before.startDate) refuse(`Aligner ${number} must start after aligner ${before.number}.`);
     if (after && date >= after.startDate) refuse(`Aligner ${number} must start before aligner ${after.number}.`);
     const restartedOn = series.stages.get(number)?.restartedOn?.map((old) => (old === startDate ? date : old));
-    return [
-      isRestart(series, stint)
-        ? { number, restartedOn }
-        : { number: number - 1, changedAt: toIso(now), changedOn: date },
-    ];
+    if (!isRestart(series, stint)) return [{ number: number - 1, changedAt: toIso(now), changedOn: date }];
+    // Going back says which aligner was in on the day before, so that moves too.
+    const left = series.stints.find(({ endDate }) => endDate === startDate)!;
+    const wentBack = left.number > number && !left.startMarked && left.startDate < date;
+    return [{ number, restartedOn }, ...(wentBack ? [confirmPatch(series, left, addDays(date, -1))] : [])];
   };
 }
 
@@ -112,11 +130,15 @@ export function likelyStartsOn(series: TreatmentSeries, date: LocalDate, today: 
   );
 }
 
-/** For a reminder's "Changed" button. It does nothing if the wearer has already said which aligner is in. */
+/** For the due alert's button. It does nothing if the wearer has already said which aligner is in. */
 export function confirmChange({ seriesId, number, date }: PlannedChange, startedOn: LocalDate): Edit {
-  return saveMove(seriesId, (context) => {
+  const mark = saveMove(seriesId, (context) => {
     const latest = fixedStarts(context.series).at(-1);
     const isAnswered = !latest || latest.number >= number || latest.startDate >= date;
     return isAnswered ? [] : markStarted(number, startedOn)(context);
   });
+  return (records, occasion) => {
+    const changes = mark(records, occasion);
+    return changes.length > 0 ? [...changes, ...offerPhoto(records, occasion)] : [];
+  };
 }

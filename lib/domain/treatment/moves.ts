@@ -1,18 +1,13 @@
-/** The ways in which a wearer departs from the plan: other days, keeping an aligner, skipping one and going back. */
+/**
+ * The ways in which a wearer departs from the plan: other days, keeping an aligner, skipping one and going back.
+ * Each stores what the wearer said and nothing else. None stores a date that the plan supplied.
+ */
 import { Refusal } from '../records/context';
-import { addDays, type LocalDate } from '../time/dates';
-import {
-  fixedStarts,
-  markStarted,
-  moveStart,
-  refuse,
-  restartPatch,
-  startPatch,
-  startProblem,
-  unmarkStarted,
-} from './marks';
+import { addDays, daysBetween, earlierOf, type LocalDate } from '../time/dates';
+import { confirmPatch, fixedStarts, markStarted, refuse, restartPatch, startProblem } from './marks';
+import { unpausedDays } from './pauses';
 import { type Move, patchedSeries, type StagePatch } from './stage-patches';
-import { type Stint, stintOn } from './stints';
+import { leftOn, type Stint, stintOn } from './stints';
 import type { TreatmentSeries } from './treatment';
 
 /** Each move sees the series as those before it left it. */
@@ -22,6 +17,10 @@ export function chained(...moves: Move[]): Move {
       (patches, move) => [...patches, ...move({ ...context, series: patchedSeries(context, patches) })],
       [],
     );
+}
+
+function latestStart(series: TreatmentSeries): Stint {
+  return fixedStarts(series).at(-1)!;
 }
 
 function holdsUpTo({ stages }: TreatmentSeries, number: number, date: LocalDate): LocalDate[] {
@@ -43,79 +42,109 @@ export function keepUntil({ number, startDate }: Stint, until: LocalDate | null)
     const later = fixedStarts(series).find((start) => start.startDate > startDate);
     if (later) throw new Refusal(`You have already started aligner ${later.number}.`);
     if (until < treatment.today || until <= startDate) throw new Refusal('Choose a day that is still to come.');
-    return [{ number, keptUntil: [...earlier, until] }];
+    const pausedDays = daysBetween(startDate, until) - unpausedDays(treatment, startDate, until);
+    return [{ number, keptUntil: [...earlier, until], lastHold: { until, pausedDays } }];
   };
+}
+
+/** The wearer has marked this aligner or a later one, so whether it was worn is no longer the plan's to say. */
+export function isBehind(series: TreatmentSeries, number: number): boolean {
+  return number <= (fixedStarts(series).at(-1)?.number ?? 0);
 }
 
 export function setSkipped(number: number, skipped: boolean): Move {
   return ({ series }) => {
-    const isBehind = number <= (fixedStarts(series).at(-1)?.number ?? 0);
-    if (skipped && isBehind) throw new Refusal(`You have already started aligner ${number}.`);
+    if (isBehind(series, number)) throw new Refusal(`You have already started aligner ${latestStart(series).number}.`);
     return [{ number, skipped }];
   };
 }
 
-/** Makes way for a new latest start. It replaces one that was marked for the same day. */
-function makeWayFor(number: number, date: LocalDate): Move {
+/** Takes back every start, hold and word about `date` or later, to make way for what the wearer says now. */
+function forgetFrom(date: LocalDate, exceptNumber?: number): Move {
+  return ({ series, treatment }) =>
+    [...series.stages.values()].flatMap((stage) => {
+      const { number } = stage;
+      const patches: StagePatch[] = [];
+      if ((leftOn(stage, treatment.zone) ?? '') >= date) patches.push({ number, changedAt: null, changedOn: null });
+      if (number === exceptNumber) return patches;
+      for (const field of ['restartedOn', 'confirmedOn', 'keptUntil'] as const) {
+        // A hold until that date speaks only of the days before it.
+        const kept = stage[field]?.filter((said) => said < date || (field === 'keptUntil' && said === date));
+        if (kept?.length !== stage[field]?.length) patches.push({ number, [field]: kept });
+      }
+      return patches;
+    });
+}
+
+/** The stint of an aligner that has begun, by mark or by plan, with nothing marked since. */
+export function unbrokenStint(series: TreatmentSeries, number: number, today: LocalDate): Stint | undefined {
+  const since = fixedStarts(series).at(-1)?.startDate ?? today;
+  return series.stints.find((stint) => stint.number === number && stint.startDate >= since && stint.startDate <= today);
+}
+
+/** It has been in since it began, and the changes that the plan made meanwhile never happened. */
+function stayOn(number: number): Move {
   return (context) => {
-    refuse(startProblem(context.series, number, date, context.treatment.today));
-    const latest = fixedStarts(context.series).at(-1)!;
-    if (latest.startDate < date) return [];
-    if (latest.startDate === date && latest.startMarked) return unmarkStarted(latest)(context);
-    throw new Refusal(`Choose a day after you started aligner ${latest.number}.`);
+    const { series, treatment } = context;
+    const stint = unbrokenStint(series, number, treatment.today);
+    if (!stint) return [];
+    const needsSaying = !stint.confirmed || stint.overdueSince || stint !== stintOn(series.stints, treatment.today);
+    const said = needsSaying ? [confirmPatch(series, stint, treatment.today)] : [];
+    return [...forgetFrom(addDays(stint.startDate, 1), number)(context), ...said];
   };
 }
 
-/** The aligners gone back over get their starts marked, so that nothing done the second time round can move the first. */
-export function goBack(number: number, date: LocalDate): Move {
-  return chained(makeWayFor(number, date), (context) => {
-    const { series } = context;
-    const marks = series.stints
-      .slice(1)
-      .filter((worn) => worn.number > number && worn.startDate < date && !worn.startMarked && !worn.estimated)
-      .map((worn) => startPatch(context, worn.number, worn.startDate));
-    const endedHolds = [...series.stages.values()]
-      .filter(({ keptUntil }) => keptUntil?.some((until) => until > date))
-      .map((stage) => ({ number: stage.number, keptUntil: holdsUpTo(series, stage.number, date) }));
-    return [...marks, ...endedHolds, restartPatch(series, number, date)];
+/** Makes this the latest start. It replaces whatever was marked from `replacingFrom` on. */
+function startAfresh(number: number, date: LocalDate, replacingFrom = date): Move {
+  return chained(forgetFrom(replacingFrom), (context) => {
+    const { series, treatment } = context;
+    refuse(startProblem(series, number, date, treatment.today));
+    const latest = latestStart(series).number;
+    if (number > latest) return markStarted(number, date)(context);
+    return number < latest ? [restartPatch(series, number, date)] : [];
   });
 }
 
-function jumpTo(number: number, date: LocalDate): Move {
-  return chained(makeWayFor(number, date), (context) => {
-    if (number <= fixedStarts(context.series).at(-1)!.number) return goBack(number, date)(context);
-    const left = stintOn(context.series.stints, addDays(date, -1))!.number;
-    const between = Array.from({ length: Math.max(0, number - left - 1) }, (_, index) => left + 1 + index);
-    return [...between.map((passed) => ({ number: passed, skipped: true })), ...markStarted(number, date)(context)];
-  });
+/** `from` is the aligner that the wearer is leaving. They have not said when it began, so that stays the plan's. */
+export function goBack(from: Stint, number: number, date: LocalDate): Move {
+  return (context) => {
+    const { series, treatment } = context;
+    refuse(startProblem(series, number, date, treatment.today));
+    const dayBefore = addDays(date, -1);
+    const left = stintOn(series.stints, earlierOf(from.startDate, dayBefore));
+    // Dated before the wearer had passed that aligner, it corrects a change and gives no second stint.
+    if (!left || left.estimated || left.number <= number) {
+      const start = left?.number === number && !left.estimated ? forgetFrom(date) : startAfresh(number, date);
+      return chained(start, stayOn(number))(context);
+    }
+    const restart: Move = (cleared) => [
+      ...(left.startMarked ? [] : [confirmPatch(cleared.series, left, dayBefore)]),
+      restartPatch(cleared.series, number, date),
+    ];
+    return chained(forgetFrom(date), restart)(context);
+  };
+}
+
+/**
+ * "I am on this aligner." With no date, one that has begun has been in all along, and any other starts today.
+ * A date is marked, and replaces the marks that contradict it.
+ */
+export function nowOn(number: number, since: LocalDate | null): Move {
+  return (context) => {
+    const { today } = context.treatment;
+    const own = unbrokenStint(context.series, number, today);
+    if (own && !since) return stayOn(number)(context);
+    const date = since ?? today;
+    const replacingFrom = own?.startMarked ? earlierOf(own.startDate, date) : date;
+    return chained(startAfresh(number, date, replacingFrom), stayOn(number))(context);
+  };
 }
 
 /** A joiner stays on the aligner that they named, even if its days have run out. Today then asks about the change. */
 export const joinOnLatest: Move = ({ series, treatment: { today } }) => {
-  const latest = fixedStarts(series).at(-1)!;
-  const hasRunOut = latest !== series.stints.at(-1) && latest.endDate <= today;
-  return hasRunOut ? [{ number: latest.number, stillInOn: today }] : [];
+  const { number, endDate } = latestStart(series);
+  return endDate <= today ? [{ number, stillInOn: today }] : [];
 };
-
-/** Where the days of the aligner last started have already run out, it is kept until tomorrow. */
-const stayOnLatest: Move = (context) => {
-  const { series, treatment } = context;
-  const latest = fixedStarts(series).at(-1)!;
-  const hasRunOut = latest !== series.stints.at(-1) && (latest.overdueSince ?? latest.endDate) <= treatment.today;
-  return hasRunOut ? keepUntil(latest, addDays(treatment.today, 1))(context) : [];
-};
-
-/** "I am on this aligner, since that day." It marks, skips, goes back and keeps, whichever of them that takes. */
-export function nowOn(number: number, since: LocalDate): Move {
-  const start: Move = (context) => {
-    const latest = fixedStarts(context.series).at(-1);
-    const dayBefore = stintOn(context.series.stints, addDays(since, -1));
-    const isLatestStint = latest?.number === number && (!dayBefore || dayBefore.startDate <= latest.startDate);
-    if (!isLatestStint) return jumpTo(number, since)(context);
-    return latest.startMarked && latest.startDate !== since ? moveStart(latest, since)(context) : [];
-  };
-  return chained(start, stayOnLatest);
-}
 
 export const stillWaiting: Move = ({ series, treatment }) =>
   series.stints.slice(-1).map(({ number }) => ({ number, stillWaitingOn: treatment.today }));

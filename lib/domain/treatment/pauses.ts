@@ -32,10 +32,11 @@ export function afterWearing(start: DayNumber, days: number, pauses: readonly Pa
   return day;
 }
 
-/** From `start` up to but not including `end`. */
-export function unpausedDays(start: DayNumber, end: DayNumber, pauses: readonly PausedDays[]): number {
+/** From `from` up to but not including `until`. It is 0 if they are the wrong way round. */
+export function unpausedDays({ pauses }: { pauses: readonly PausedDays[] }, from: LocalDate, until: LocalDate): number {
+  const [start, end] = [toDayNumber(from), toDayNumber(until)];
   return pauses.reduce(
     (days, pause) => days - Math.max(0, Math.min(end, pause.end) - Math.max(start, pause.start)),
-    end - start,
+    Math.max(0, end - start),
   );
 }

@@ -2,27 +2,34 @@ import type { TimeOff } from '../records/time-off';
 import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import { type Conventions, formatDate, formatNearDate } from '../time/format';
 import { countOf } from '../wording';
-import { type AlignerProgress, alignerProgress, currentPause, dueChange, seriesAfter, waitsOutPause } from './progress';
-import type { Stint } from './stints';
+import type { ListedAligner } from './aligner-list';
+import { currentSeries } from './day';
+import { unpausedDays } from './pauses';
+import { type AlignerProgress, alignerProgress, currentPause, seriesAfter, waitsOutPause } from './progress';
 import type { Treatment, TreatmentSeries } from './treatment';
 import { daysAheadInWords, whatIsWorn } from './wording';
 
-/** The few words beside the current aligner. On a change day they speak of that change, and not of the one after. */
-export function whatComesNext(
+/** The few words beside the current aligner. While its change is unanswered, they say that its number is the plan's. */
+export function standingInWords(
   treatment: Treatment,
   progress: AlignerProgress | null,
   conventions: Conventions,
-): string | null {
+): string {
   const { today } = treatment;
   const pause = currentPause(treatment);
   if (pause) return pause.to ? `Paused until ${formatNearDate(pause.to, today, conventions)}` : 'Paused';
   if (today < treatment.startDate) return `Starts ${daysAheadInWords(today, treatment.startDate)}`;
-  if (!progress) return null;
-  const { phase, current, next } = progress;
+  if (!progress) return `Day ${unpausedDays(treatment, currentSeries(treatment).startDate, today) + 1}`;
+  const { phase, current, due, currentDays, currentDaysDone } = progress;
+  if (!current.confirmed) return 'By the plan';
   if (phase === 'finished') return 'On the last aligner';
-  if (next && current.overdueSince) return 'Change due';
-  if (dueChange(treatment, progress)?.date === today) return 'Due today';
-  return `${next ? 'Next change' : 'Finishes'} ${daysAheadInWords(today, current.endDate)}`;
+  return due ? 'Change due' : `Day ${currentDaysDone + 1} of ${currentDays}`;
+}
+
+/** Today's headline on the day of a change, until it is answered. */
+export function changeDayHeadline(treatment: Treatment): string | null {
+  const due = alignerProgress(treatment)?.due;
+  return due?.date === treatment.today ? `Time for aligner ${due.to.number}.` : null;
 }
 
 /** The lines under the current series: the whole treatment so far, and the series that has been added ahead. */
@@ -51,15 +58,14 @@ function passedOver({ previous, current }: AlignerProgress): string {
 export function nextChangeSentence(treatment: Treatment, conventions: Conventions): string | null {
   const progress = alignerProgress(treatment);
   if (!progress) return null;
-  const { series, current, next, phase } = progress;
+  const { series, current, next, phase, due } = progress;
   const on = (date: LocalDate): string =>
     date === treatment.today ? 'today' : `on ${formatDate(date, 'long', conventions)}`;
   if (phase === 'upcoming') return `Aligner ${current.number} starts ${on(current.startDate)}.`;
   const isIn = `${whatIsWorn({ series, aligner: current })} is in${passedOver(progress)}.`;
-  const due = dueChange(treatment, progress);
   if (due) {
-    const isDue = `Aligner ${due.number} ${due.date < treatment.today ? 'was' : 'is'} due ${on(due.date)}.`;
-    return due.number === current.number ? isDue : `${isIn} ${isDue}`;
+    const isDue = `Aligner ${due.to.number} ${due.date < treatment.today ? 'was' : 'is'} due ${on(due.date)}.`;
+    return due.to === current ? isDue : `${isIn} ${isDue}`;
   }
   if (!next) return `${isIn} It is the last one.`;
   const pause = currentPause(treatment);
@@ -82,7 +88,24 @@ export function seriesDates({ startDate, until }: TreatmentSeries, today: LocalD
   return datesInWords({ from: startDate, to: until && addDays(until, -1) }, today, conventions);
 }
 
-export function startInWords({ startDate, startMarked, estimated }: Stint, conventions: Conventions): string {
-  const date = formatDate(startDate, 'withYear', conventions);
-  return estimated ? `From ${date}, estimated` : `${startMarked ? 'Started' : 'From'} ${date}`;
+/** A row's dates. One that nobody marked is named as the plan's. */
+export function listedInWords(
+  { stint, status, days }: ListedAligner,
+  today: LocalDate,
+  conventions: Conventions,
+): string {
+  if (!stint) return status === 'skipped' ? 'Skipped' : 'No days';
+  const { startDate, until, endDate, estimated, startMarked, number } = stint;
+  if (status === 'ahead') return `From ${formatNearDate(startDate, today, conventions)}`;
+  const end = status === 'done' ? until : endDate > today ? endDate : null;
+  const dates = datesInWords({ from: startDate, to: end && addDays(end, -1) }, today, conventions);
+  const basis = estimated ? 'estimated' : !startMarked && number > 1 && 'by the plan';
+  return [dates, countOf(days, 'day'), basis].filter(Boolean).join(' · ');
+}
+
+/** For a row that stands for several aligners. */
+export function foldedInWords(run: ListedAligner[], today: LocalDate, conventions: Conventions): string {
+  const last = run.findLast(({ stint }) => stint);
+  if (!last?.stint) return 'No days';
+  return last.status === 'done' ? 'Done' : `Until ${formatNearDate(last.stint.endDate, today, conventions)}`;
 }

@@ -1,12 +1,23 @@
 /** Where the wearer stands today in their series of aligners, and what Today has to ask them about it. */
-import { daysBetween, type LocalDate } from '../time/dates';
+import { daysBetween, earlierOf, type LocalDate } from '../time/dates';
 import { covers, treatmentOn } from './day';
+import { unpausedDays } from './pauses';
 import type { Stint } from './stints';
 import type { TimeOffEntry, Treatment, TreatmentSeries } from './treatment';
 
 /** After "Still waiting", Today asks again when this many days have passed. */
 const WAITING_QUIET_DAYS = 14;
+/** How long Today shows the finish of a series that another has followed. */
+const FINISH_SHOWN_DAYS = 7;
 
+/** A change that has come due, and that the wearer has not answered. */
+export interface DueChange {
+  from: Stint;
+  to: Stint;
+  date: LocalDate;
+}
+
+/** Its counts of days leave out the paused ones. */
 export interface AlignerProgress {
   series: TreatmentSeries;
   /** The first aligner before the plan starts, and the last after the series is complete. */
@@ -14,14 +25,21 @@ export interface AlignerProgress {
   previous: Stint | null;
   next: Stint | null;
   phase: 'upcoming' | 'under-way' | 'finished';
-  /** The change to `current` has come due, and the wearer has not said whether they made it. */
-  changeIsDue: boolean;
+  /** To `current` or, for a joiner whose days had run out, to `next`. Null during a pause. */
+  due: DueChange | null;
+  currentDays: number;
+  currentDaysDone: number;
   totalDays: number;
   daysCompleted: number;
   daysRemaining: number;
   /** Rounded down, so that 100 always means finished. */
   percent: number;
   completion: LocalDate;
+}
+
+function dueChange(previous: Stint | null, current: Stint, next: Stint | null): DueChange | null {
+  if (previous && !current.confirmed) return { from: previous, to: current, date: current.startDate };
+  return next && current.overdueSince ? { from: current, to: next, date: current.overdueSince } : null;
 }
 
 /** Null with retainers, which have no end. */
@@ -33,41 +51,31 @@ export function alignerProgress(treatment: Treatment): AlignerProgress | null {
 
   const current = aligner ?? stints[0];
   const index = stints.indexOf(current);
+  const [previous, next] = [stints[index - 1] ?? null, stints[index + 1] ?? null];
   const completion = stints[stints.length - 1].endDate;
-  const totalDays = daysBetween(startDate, completion);
-  const daysCompleted = Math.max(0, Math.min(totalDays, daysBetween(startDate, today)));
+  const totalDays = unpausedDays(treatment, startDate, completion);
+  const daysCompleted = unpausedDays(treatment, startDate, earlierOf(today, completion));
   const phase = today < startDate ? 'upcoming' : today < completion ? 'under-way' : 'finished';
   return {
     series,
     current,
-    previous: stints[index - 1] ?? null,
-    next: stints[index + 1] ?? null,
+    previous,
+    next,
     phase,
-    changeIsDue: phase === 'under-way' && index > 0 && !current.startMarked && !current.held && !paused,
+    due: phase === 'under-way' && !paused ? dueChange(previous, current, next) : null,
+    currentDays: unpausedDays(treatment, current.startDate, current.endDate),
+    currentDaysDone: unpausedDays(treatment, current.startDate, earlierOf(today, current.endDate)),
     totalDays,
     daysCompleted,
     daysRemaining: totalDays - daysCompleted,
-    percent: Math.floor((daysCompleted * 100) / totalDays),
+    percent: Math.floor((daysCompleted * 100) / Math.max(1, totalDays)),
     completion,
   };
 }
 
-export interface DueChange {
-  number: number;
-  date: LocalDate;
-}
-
-/** The change that Today asks about: to the current aligner or, for a joiner whose days had run out, to the next. */
-export function dueChange(treatment: Treatment, { current, next, changeIsDue }: AlignerProgress): DueChange | null {
-  if (changeIsDue) return { number: current.number, date: current.startDate };
-  return next && current.overdueSince && !currentPause(treatment)
-    ? { number: next.number, date: current.overdueSince }
-    : null;
-}
-
-/** How many aligners are behind the wearer, with the fraction of the current one. */
-export function alignersDone({ number, startDate, endDate }: Stint, today: LocalDate): number {
-  return number - 1 + Math.max(0, Math.min(1, daysBetween(startDate, today) / daysBetween(startDate, endDate)));
+/** The last aligner that the wearer has said was in. */
+export function lastConfirmed({ series, current }: AlignerProgress): Stint {
+  return series.stints.findLast(({ confirmed, startDate }) => confirmed && startDate <= current.startDate) ?? current;
 }
 
 export function seriesAfter({ series }: Treatment, { id }: TreatmentSeries): TreatmentSeries | null {
@@ -90,4 +98,17 @@ export function asksWhatIsNext(treatment: Treatment, { series, current, phase }:
   if (phase !== 'finished' || series.until || currentPause(treatment)) return false;
   const answeredOn = series.stages.get(current.number)?.stillWaitingOn;
   return !answeredOn || daysBetween(answeredOn, treatment.today) >= WAITING_QUIET_DAYS;
+}
+
+/** The day on which a series was complete or gave way to the next. Null until then, and for one that had no days. */
+export function finishedOn({ today }: Treatment, { stints, startDate, until }: TreatmentSeries): LocalDate | null {
+  const end = stints.at(-1)?.endDate ?? until;
+  return end && end <= today && end > startDate ? end : null;
+}
+
+export function justFinished(treatment: Treatment): TreatmentSeries | undefined {
+  return treatment.series.findLast((series) => {
+    const end = series.until && finishedOn(treatment, series);
+    return end && daysBetween(end, treatment.today) < FINISH_SHOWN_DAYS;
+  });
 }

@@ -5,11 +5,11 @@ import type { Change } from '../records/entities';
 import type { Series } from '../records/series';
 import type { Records } from '../records/table';
 import type { LocalDate } from '../time/dates';
-import { fixBegunStarts } from './begun-series';
+import { currentSeries } from './day';
 import { type Goals, withGoal } from './goals';
 import { refuse } from './marks';
 import { treatmentAfter } from './preview';
-import { type MoveContext, moveContext, stageChanges, type StagePatch } from './stage-patches';
+import { fixBegunStarts, type MoveContext, moveContext, stageChanges, type StagePatch } from './stage-patches';
 import type { Treatment, TreatmentSeries } from './treatment';
 
 /** New default days go to every aligner that is not marked as left, or only to those that have not begun. */
@@ -36,7 +36,9 @@ function defaultDaysPatches(
     const isAdded = number > (before?.alignerCount ?? 0);
     if (!isAdded && series.defaultDays === formerDefault) return [];
     const stage = series.stages.get(number);
-    const keepsDays = Boolean(stage?.changedAt) || (reach === 'from-now' && begun?.includes(number));
+    // A joiner's own start is marked on the aligner before it, whose days are still an estimate.
+    const isLeft = Boolean(stage?.changedAt) && number >= series.joinedNumber;
+    const keepsDays = isLeft || (reach === 'from-now' && begun?.includes(number));
     if (!stage) return { number, wearDays: keepsDays ? formerDefault : series.defaultDays };
     // A record from a client without the flag shows an edit only by its days.
     const daysEdited = stage.daysEdited ?? stage.wearDays !== formerDefault;
@@ -58,7 +60,7 @@ export function withStages(change: Change, reach: DaysReach = 'from-now'): Edit 
 }
 
 /** The fields to save for a new goal, or for the same one reaching further back. Null when neither was asked for. */
-export function revisedGoals(
+function revisedGoals(
   { goals, startDate }: TreatmentSeries,
   newGoalMin: number | null | undefined,
   from: LocalDate,
@@ -67,6 +69,27 @@ export function revisedGoals(
   if (!newGoalMin && (!heldSince || from >= heldSince)) return null;
   const dailyGoalMin = newGoalMin ?? goals.dailyGoalMin;
   return from <= startDate ? { dailyGoalMin, goalHistory: [] } : withGoal(goals, dailyGoalMin, from);
+}
+
+/**
+ * A goal from Edit plan is the one in force today, whichever series that is. It goes to each series that has days from
+ * `from` on, but not to one ahead that was given a different goal. Nights and whole days never share one.
+ */
+export function goalsBySeries(
+  treatment: Treatment,
+  newGoalMin: number | undefined,
+  from: LocalDate,
+): Map<string, Goals | null> {
+  const current = currentSeries(treatment);
+  const reached = treatment.series.filter(
+    ({ kind, startDate, until, goals }) =>
+      (kind === 'night-retainer') === (current.kind === 'night-retainer') &&
+      (until === null || until > from) &&
+      (startDate <= current.startDate || goals.dailyGoalMin === current.goals.dailyGoalMin),
+  );
+  const isBackDated = revisedGoals(current, null, from) !== null;
+  const goalMin = newGoalMin ?? (isBackDated ? current.goals.dailyGoalMin : null);
+  return new Map(reached.map((series) => [series.id, goalMin ? revisedGoals(series, goalMin, from) : null]));
 }
 
 export function startDateProblem(

@@ -7,8 +7,6 @@ import type { Change } from '../records/entities';
 import { stageId } from '../records/ids';
 import type { Stage } from '../records/plan';
 import type { Instant } from '../time/units';
-import { fixBegunStarts } from './begun-series';
-import { pausedDaysOf } from './pauses';
 import { endingOn, stintsOf } from './stints';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from './treatment';
 
@@ -28,8 +26,7 @@ export function patchedSeries({ treatment, series }: MoveContext, patches: reado
   const stages = new Map(series.stages);
   const fresh = { planId: series.id, wearDays: series.defaultDays, daysEdited: false };
   for (const patch of patches) stages.set(patch.number, { ...(stages.get(patch.number) ?? fresh), ...patch });
-  const pauses = pausedDaysOf(treatment.timeOff, treatment.today);
-  const planned = stintsOf({ ...series, stages }, pauses, treatment.zone);
+  const planned = stintsOf({ ...series, stages }, treatment.pauses, treatment.zone);
   return { ...series, stages, stints: endingOn(series.until, planned) };
 }
 
@@ -37,8 +34,26 @@ export function stageChanges(context: MoveContext, patches: readonly StagePatch[
   const { id, stages, stints } = patchedSeries(context, patches);
   return [...new Set(patches.map(({ number }) => number))].map((number) => {
     const startDate = stints.find((stint) => stint.number === number)?.startDate;
-    return { entity: 'Stage', id: stageId(id, number), data: { startDate, ...stages.get(number)! } };
+    const [stored, data] = [context.series.stages.get(number), { startDate, ...stages.get(number)! }];
+    // The two halves of a mark merge separately, so they change together or not at all. Otherwise a new instant from
+    // one device could meet a cleared date from another, and read as a mark on the day of that instant.
+    if (data.changedOn && data.changedOn === stored?.changedOn) data.changedAt = stored.changedAt ?? data.changedAt;
+    return { entity: 'Stage', id: stageId(id, number), data };
   });
+}
+
+/**
+ * Fixes the start of each series that could slip and has since begun. These changes are saved with any edit of the
+ * aligners, so that correcting earlier ones cannot move days that have been lived into another series.
+ */
+export function fixBegunStarts({ series, today }: Treatment, records: TreatmentRecords): Change[] {
+  return series
+    .filter(({ startCanSlip, startDate }) => startCanSlip && startDate < today)
+    .map(({ id, startDate }) => ({
+      entity: 'Series',
+      id,
+      data: { ...records.Series.get(id)!.data, startDate, startCanSlip: false },
+    }));
 }
 
 export function moveContext(records: TreatmentRecords, occasion: Occasion, seriesId: string): MoveContext {

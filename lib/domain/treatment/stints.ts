@@ -1,8 +1,15 @@
 /**
  * Works out when each aligner of one series is worn.
  *
- * The starts that the wearer marked are facts. After each of them the aligners follow in order, each for its days,
- * until the next fact. Going back is one more such fact, which is how an aligner comes to have a second stint.
+ * The starts that the wearer marked are facts. Every other date is the plan's guess, worked out here and never stored:
+ * after a marked start the aligners follow in order, each for its days, until the next marked start. That one cannot
+ * move, so the aligner before it takes any spare days, and one that there is no room for has none.
+ *
+ * With 7 days each, and 14 marked on 3 January:
+ *   nothing more        14 from the 3rd, 15 from the 10th, 16 from the 17th
+ *   16 marked on the 20th   14, then 15 from the 10th to the 19th
+ *   16 marked on the 9th    14 until then, and 15 has no days
+ *   back to 13 on the 12th  14 until then, since nobody said that 15 went in; then 13, 14 and 15 in order
  */
 import type { Stage } from '../records/plan';
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
@@ -22,6 +29,8 @@ export interface Stint {
   wearDays: number;
   /** The wearer marked this start, so it no longer moves. */
   startMarked: boolean;
+  /** The wearer has said that it was in: it begins the series, or they marked it, kept it or named it. */
+  confirmed: boolean;
   /** The wearer chose a date to keep it until, which takes the place of its days. */
   held: boolean;
   /** The day on which its change came due, if the wearer joined on or after it with this one still in. */
@@ -40,8 +49,14 @@ export interface StintSources {
 
 interface KnownStart {
   number: number;
-  day: DayNumber;
+  date: LocalDate;
   by: 'series' | 'mark' | 'restart';
+}
+
+/** From one known start to the next, if there is one. */
+interface Run {
+  known: KnownStart;
+  next: KnownStart | undefined;
 }
 
 /** The date marked for leaving a stage. The zone dates a mark that holds only an instant. */
@@ -54,57 +69,78 @@ function knownStarts({ startDate, alignerCount, stages }: StintSources, zone: Zo
   const claimed: KnownStart[] = [];
   for (const [number, stage] of stages) {
     const left = leftOn(stage, zone);
-    if (left) claimed.push({ number: number + 1, day: toDayNumber(left), by: 'mark' });
-    for (const date of stage.restartedOn ?? []) claimed.push({ number, day: toDayNumber(date), by: 'restart' });
+    if (left) claimed.push({ number: number + 1, date: left, by: 'mark' });
+    for (const date of stage.restartedOn ?? []) claimed.push({ number, date, by: 'restart' });
   }
-  claimed.sort((a, b) => a.day - b.day || Number(a.by === 'mark') - Number(b.by === 'mark') || a.number - b.number);
+  const restartsFirst = (a: KnownStart, b: KnownStart): number => Number(a.by === 'mark') - Number(b.by === 'mark');
+  claimed.sort((a, b) => (a.date === b.date ? restartsFirst(a, b) || a.number - b.number : a.date < b.date ? -1 : 1));
 
-  const starts: KnownStart[] = [{ number: 1, day: toDayNumber(startDate), by: 'series' }];
+  const starts: KnownStart[] = [{ number: 1, date: startDate, by: 'series' }];
   for (const start of claimed) {
     const last = starts[starts.length - 1];
-    const isInOrder = start.day > last.day && (start.by === 'restart' || start.number > last.number);
+    const isInOrder = start.date > last.date && (start.by === 'restart' || start.number > last.number);
     if (isInOrder && start.number <= alignerCount) starts.push(start);
   }
   return starts;
 }
 
-/** The aligners worn from a known start up to `last`. One that was marked as started is worn, even if also skipped. */
-function numbersFrom({ number: first, by }: KnownStart, last: number, { stages }: StintSources): number[] {
-  const numbers: number[] = [];
-  for (let number = first; number <= last; number += 1) {
-    if (!stages.get(number)?.skipped || (number === first && by !== 'series')) numbers.push(number);
-  }
-  return numbers.length > 0 ? numbers : [first];
+/** The latest day of the run on which the wearer said that this aligner was in. */
+function confirmedIn({ known, next }: Run, stage: Stage | undefined): LocalDate | undefined {
+  return stage?.confirmedOn?.findLast((date) => date >= known.date && (!next || date < next.date));
 }
 
-function stintsFrom(
-  known: KnownStart,
-  next: KnownStart | undefined,
-  sources: StintSources,
-  pauses: readonly PausedDays[],
-): Stint[] {
-  const numbers = numbersFrom(known, next ? next.number - 1 : sources.alignerCount, sources);
+/** The aligners of a run. One that the wearer says was in is among them, even if it is also skipped. */
+function numbersIn(run: Run, { stages, alignerCount }: StintSources): number[] {
+  const { known, next } = run;
+  let last = next ? next.number - 1 : alignerCount;
+  // Before going back, the wearer had come as far as the aligner that they went back from.
+  if (next?.by === 'restart') {
+    for (let number = next.number; number <= alignerCount; number += 1) {
+      if (confirmedIn(run, stages.get(number))) last = number;
+    }
+  }
+  const numbers: number[] = [];
+  for (let number = known.number; number <= last; number += 1) {
+    const stage = stages.get(number);
+    const isMarked = number === known.number && known.by !== 'series';
+    if (!stage?.skipped || isMarked || confirmedIn(run, stage)) numbers.push(number);
+  }
+  return numbers.length > 0 ? numbers : [known.number];
+}
+
+/** A pause moves the end of a hold as it does any later change, unless the wearer chose the date with it in view. */
+function endOfHold({ lastHold }: Stage, start: DayNumber, until: LocalDate, pauses: readonly PausedDays[]): DayNumber {
+  const chosen = afterWearing(toDayNumber(until), 0, pauses);
+  if (lastHold?.until !== until) return chosen;
+  return Math.max(chosen, afterWearing(start, toDayNumber(until) - start - lastHold.pausedDays, pauses));
+}
+
+function stintsIn(run: Run, sources: StintSources, pauses: readonly PausedDays[]): Stint[] {
+  const { known, next } = run;
+  const numbers = numbersIn(run, sources);
+  const limit = next ? toDayNumber(next.date) : Infinity;
   const estimated = next !== undefined && known.by === 'series' && next.number <= sources.joinedNumber;
   const stints: Stint[] = [];
-  let start = known.day;
+  let start = toDayNumber(known.date);
   numbers.forEach((number, index) => {
     const stage = sources.stages.get(number);
     const startDate = fromDayNumber(start);
     const wearDays = stage?.wearDays ?? sources.defaultDays;
-    const keptUntil = stage?.keptUntil?.find((date) => date > startDate);
     const following = numbers.length - 1 - index;
+    const keptUntil = stage?.keptUntil?.find((date) => date > startDate && (!next || date <= next.date));
+    const confirmedOn = confirmedIn(run, stage);
 
-    let end = keptUntil ? afterWearing(toDayNumber(keptUntil), 0, pauses) : afterWearing(start, wearDays, pauses);
-    const stillIn = !keptUntil && stage?.stillInOn ? toDayNumber(stage.stillInOn) : -Infinity;
-    const overdueSince = end <= stillIn ? fromDayNumber(end) : null;
-    if (overdueSince) end = afterWearing(stillIn + 1, 0, pauses);
-    if (estimated && !stage?.daysEdited) end = start + Math.round((next.day - start) / (following + 1));
-    // The next known start cannot move: the aligner before it takes any spare days, and the others leave a day each.
-    if (next) end = following === 0 ? next.day : Math.min(end, next.day - following);
+    let end = keptUntil ? endOfHold(stage!, start, keptUntil, pauses) : afterWearing(start, wearDays, pauses);
+    // An aligner that the wearer says is in covers that day, even if its own days have run out.
+    const stillIn = confirmedOn ?? (keptUntil ? null : stage?.stillInOn);
+    const hasRunOut = following > 0 && stillIn && end <= toDayNumber(stillIn);
+    const overdueSince = hasRunOut && !confirmedOn ? fromDayNumber(end) : null;
+    if (hasRunOut) end = afterWearing(toDayNumber(stillIn) + 1, 0, pauses);
+    if (estimated && !stage?.daysEdited) end = start + Math.round((limit - start) / (following + 1));
+    if (end > limit || (next && following === 0)) end = limit;
     if (end <= start) return;
 
     const endDate = fromDayNumber(end);
-    const startMarked = index === 0 && known.by !== 'series';
     const held = keptUntil !== undefined;
     stints.push({
       number,
@@ -112,7 +148,8 @@ function stintsFrom(
       endDate,
       until: endDate,
       wearDays,
-      startMarked,
+      startMarked: index === 0 && known.by !== 'series',
+      confirmed: index === 0 || held || (confirmedOn !== undefined && confirmedOn >= startDate),
       held,
       overdueSince,
       estimated,
@@ -130,7 +167,7 @@ export function stintOn(stints: readonly Stint[], date: LocalDate): Stint | null
 /** In order and with no gap, from the series' start until its last aligner has had its days. */
 export function stintsOf(sources: StintSources, pauses: readonly PausedDays[], zone: Zone): Stint[] {
   return knownStarts(sources, zone).flatMap((known, index, starts) =>
-    stintsFrom(known, starts[index + 1], sources, pauses),
+    stintsIn({ known, next: starts[index + 1] }, sources, pauses),
   );
 }
 

@@ -47,6 +47,7 @@ export interface Treatment {
   series: readonly TreatmentSeries[];
   /** In order of their first days. */
   timeOff: readonly TimeOffEntry[];
+  pauses: readonly PausedDays[];
   /** In order, the only dates on which the answer of `treatmentOn` can differ from the day before's. */
   turningDates: readonly LocalDate[];
 }
@@ -158,7 +159,7 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
     });
   }
   const turningDates = turningDatesOf(series, timeOff);
-  return { plan, startDate: plan.startDate, today, zone, series, timeOff, turningDates };
+  return { plan, startDate: plan.startDate, today, zone, series, timeOff, pauses, turningDates };
 }
 
 export function sourcesOf(records: TreatmentRecords, plan: Plan): TreatmentSources {

@@ -19,6 +19,12 @@ export function alignerName(series: TreatmentSeries, number: number): string {
   return `${alignerNoun(series)} ${number}`;
 }
 
+/** `Aligners 1 to 5`, or the one aligner's name. */
+export function alignersName(series: TreatmentSeries, first: number, last: number): string {
+  if (first === last) return alignerName(series, first);
+  return series.isPlan ? `Aligners ${first} to ${last}` : `Refinement aligners ${first} to ${last}`;
+}
+
 /** `Aligner 14 of 36`, `Refinement aligner 3 of 18`, `Night retainers`. */
 export function whatIsWorn({ series, aligner }: Pick<TreatmentDay, 'series' | 'aligner'>): string {
   return aligner ? `${alignerName(series, aligner.number)} of ${series.alignerCount}` : series.name;

@@ -36,9 +36,21 @@ test('the due alert can come at bedtime, and its button marks the change once wi
   for (const time of ['2027-01-08T22:06Z', '2027-01-09T00:30Z']) {
     phone.kill();
     await phone.waitUntil(time);
-    await phone.press('Changed');
+    await phone.press('I’ve switched');
   }
   expect(phone.records.Stage.rows().flatMap(({ data }) => data.changedOn ?? [])).toEqual(['2027-01-08']);
+});
+
+test('the due alert gives the facts that were known when the app last ran, and the day that they reach', async () => {
+  const phone = await Phone.wearing(CHANGE_ON_FRIDAY);
+  await phone.perform(() =>
+    [1, 2, 3, 4, 5].map((day) => wornBetween(`2027-01-0${day}T00:00Z`, `2027-01-0${day}T21:00Z`)),
+  );
+  phone.kill();
+  await phone.waitUntil('2027-01-08T10:00Z');
+  expect(system.sounded.at(-1).notification.body).toMatch(
+    /^Aligner 1, up to 5 Jan: 21 h 00 m a day\. Over 5 days, 5 h less than your goal\. Aligner 2 of/,
+  );
 });
 
 test('the notice that the out time is used up makes no sound, and its button ends the break', async () => {

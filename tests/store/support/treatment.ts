@@ -24,8 +24,24 @@ export const onDate = (device, date) => device.at(`${date}T12:00Z`);
 export const make = (device, move) => device.perform(saveMove(dayIn(device).series.id, move));
 
 export function editPlan(device, changed, reach = {}) {
-  const { plan, today } = treatmentIn(device);
+  const { today } = treatmentIn(device);
+  const plan = { ...treatmentIn(device).plan, dailyGoalMin: dayIn(device).series.goals.dailyGoalMin };
   return device.perform(
     savePlan(plan, { details: { ...plan, ...changed }, daysReach: 'from-now', goalFrom: today, ...reach }),
   );
 }
+
+/** The current series, as `number@MM-DD` for each stint. */
+export const runOf = (device) =>
+  dayIn(device)
+    .series.stints.map(({ number, startDate }) => `${number}@${startDate.slice(5)}`)
+    .join(' ');
+
+/** Every start that the records hold, in use or not, as `number@date`. */
+export const storedMarksIn = ({ records }) =>
+  records.Stage.rows()
+    .flatMap(({ data: { number, changedAt, changedOn, restartedOn } }) => [
+      ...(changedAt ? [`${number + 1}@${changedOn}`] : []),
+      ...(restartedOn ?? []).map((date) => `${number}@${date}`),
+    ])
+    .sort();

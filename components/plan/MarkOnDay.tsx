@@ -1,0 +1,67 @@
+/** The Day Sheet's one-tap marks. Each says beforehand what it would do to past aligners. */
+import type { ReactNode } from 'react';
+
+import { CHANGE_ICON } from '@/components/calendar/care-icons';
+import { Button } from '@/components/ui/Button';
+import { Stack } from '@/components/ui/Layout';
+import { ListRow } from '@/components/ui/List';
+import { Text } from '@/components/ui/Text';
+import { saveUndoable } from '@/hooks/useUndo';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { isJoiningStart, markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
+import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import type { Stint } from '@/lib/domain/treatment/stints';
+import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
+
+import { useOutcome } from './NextChangePreview';
+import { markChange } from './one-tap-edits';
+
+export function MarkButton({
+  series,
+  number,
+  date,
+}: {
+  series: TreatmentSeries;
+  number: number;
+  date: LocalDate;
+}): ReactNode {
+  const { effects } = useOutcome(saveMove(series.id, markStarted(number, date)));
+  return (
+    <Stack gap="xs">
+      <Button
+        variant="secondary"
+        label={`Started aligner ${number}`}
+        onPress={() => markChange(series.id, number, date)}
+      />
+      {effects.length > 0 && (
+        <Text variant="caption" align="center">
+          {effects.join(' ')}
+        </Text>
+      )}
+    </Stack>
+  );
+}
+
+export function MarkedRow({
+  series,
+  stint,
+  title,
+}: {
+  series: TreatmentSeries;
+  stint: Stint;
+  title: string;
+}): ReactNode {
+  const unmark = saveMove(series.id, unmarkStarted(stint));
+  const { effects } = useOutcome(unmark);
+  if (isJoiningStart(series, stint)) return <ListRow icon={CHANGE_ICON} title={title} subtitle="Where you joined" />;
+  return (
+    <ListRow
+      icon={CHANGE_ICON}
+      title={title}
+      subtitle={`Marked by you. If you undo it: ${effects.join(' ')}`}
+      trailing={
+        <Button variant="link" label="Undo" onPress={() => saveUndoable(unmark, 'Mark removed')} testID="undo-change" />
+      }
+    />
+  );
+}

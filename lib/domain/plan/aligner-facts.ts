@@ -1,0 +1,120 @@
+/** How an aligner or a whole series was worn, in figures and in words. It gives facts, and never advice. */
+import { addDays, daysBetween, type LocalDate } from '../time/dates';
+import { type Conventions, formatBriefDuration, formatDate, formatDuration } from '../time/format';
+import { wholeMinutes } from '../time/units';
+import type { PlannedChange } from '../treatment/marks';
+import { unpausedDays } from '../treatment/pauses';
+import type { Stint } from '../treatment/stints';
+import type { Treatment, TreatmentSeries } from '../treatment/treatment';
+import { alignerName } from '../treatment/wording';
+import { type Average, averageOf, countedDays } from '../wear/days/averages';
+import type { WearView } from '../wear/view';
+import { countOf } from '../wording';
+
+/** The app opens on enough history for the 30-day average, and a tap on a widget reads no more. */
+const DAYS_ALWAYS_LOADED = 30;
+/** An alert's figures are worked out only this near to it. Older ones would say little, and every tap would pay. */
+const ALERT_FACTS_DAYS = 3;
+
+/** Null while none of the counted days has any wear. */
+export function averageDuring(
+  view: WearView,
+  spans: readonly Pick<Stint, 'startDate' | 'until'>[],
+): (Average & { averageMs: number }) | null {
+  const average = averageOf(
+    spans.flatMap(({ startDate, until }) => countedDays(view, startDate, addDays(until ?? view.today, -1))),
+  );
+  return average.averageMs ? { ...average, averageMs: average.averageMs } : null;
+}
+
+/** An aligner that was gone back to has more than one. */
+export function stintsOn({ stints }: TreatmentSeries, number: number): Stint[] {
+  return stints.filter((stint) => stint.number === number);
+}
+
+export function needsWholeHistory({ today }: Treatment, series: TreatmentSeries, number: number): boolean {
+  return stintsOn(series, number).some(({ startDate }) => daysBetween(startDate, today) > DAYS_ALWAYS_LOADED);
+}
+
+function againstGoal({ days, sumMs }: Average): string {
+  const over = countOf(days.length, 'day');
+  const surplus = days.reduce((rest, { goalMs }) => rest - goalMs, sumMs);
+  if (wholeMinutes(Math.abs(surplus)) === 0) return `Over ${over}, right on your goal.`;
+  const gap = formatBriefDuration(Math.abs(surplus));
+  return surplus < 0 ? `Over ${over}, ${gap} less than your goal.` : `Over ${over}, ${gap} more than your goal.`;
+}
+
+/** What the figures rest on, where that is anything less than taps on every day. */
+function doubtsAbout({ days, loggedDays, unconfirmedDays, estimatedDays }: Average): string[] {
+  return [
+    loggedDays < days.length && `Nothing is logged on ${countOf(days.length - loggedDays, 'day')}.`,
+    unconfirmedDays > 0 && `${countOf(unconfirmedDays, 'day is', 'days are')} unconfirmed.`,
+    estimatedDays > 0 && `${countOf(estimatedDays, 'day is', 'days are')} estimated.`,
+  ].filter((line) => line !== false);
+}
+
+export interface Facts {
+  title: string;
+  lines: string[];
+}
+
+/** `Aligner 8: 21 h 31 m a day`, and `Over 10 days, 4 h 50 m less than your goal.` */
+export function alignerFacts(view: WearView, series: TreatmentSeries, number: number): Facts | null {
+  const average = averageDuring(view, stintsOn(series, number));
+  if (!average) return null;
+  const title = `${alignerName(series, number)}: ${formatDuration(average.averageMs)} a day`;
+  return { title, lines: [againstGoal(average), ...doubtsAbout(average)] };
+}
+
+/**
+ * What the due alert says of the aligner being left, or null. The alert is handed to the system ahead: one for Tuesday
+ * 09:00 may last be worked out on Monday at 22:00, when Sunday is the last complete day. So it names the day that its
+ * figures reach, and they are still true when it comes.
+ */
+export function factsForAlert(view: WearView, change: PlannedChange, conventions: Conventions): string | null {
+  const { treatment, today } = view;
+  if (daysBetween(today, change.date) > ALERT_FACTS_DAYS) return null;
+  const series = treatment.series.find(({ id }) => id === change.seriesId);
+  const left = series?.stints.find(({ endDate }) => endDate === change.date);
+  if (!series || !left?.confirmed || needsWholeHistory(treatment, series, left.number)) return null;
+  const average = averageDuring(view, stintsOn(series, left.number));
+  if (!average || average.unconfirmedDays > 0) return null;
+  const upTo = formatDate(average.days[average.days.length - 1].date, 'short', conventions);
+  const worn = `${alignerName(series, left.number)}, up to ${upTo}: ${formatDuration(average.averageMs)} a day.`;
+  return [worn, againstGoal(average), ...doubtsAbout(average)].join(' ');
+}
+
+function finishTitle({ kind, stints, alignerCount }: TreatmentSeries): string {
+  const last = stints.at(-1);
+  if (!last)
+    return kind === 'retainer' ? 'You have finished full-time retainers.' : 'You have finished night retainers.';
+  if (last.number < alignerCount && !stints.some(({ number }) => number === alignerCount)) {
+    return `These aligners ended at ${last.number} of ${alignerCount}.`;
+  }
+  if (alignerCount === 1) return 'You have finished your aligner.';
+  return last.confirmed
+    ? `You have finished all ${alignerCount}.`
+    : `By the plan, you have finished all ${alignerCount}.`;
+}
+
+/** For a series that ended on `end`. With no view, which needs the whole history, it gives the days alone. */
+export function finishFacts(
+  treatment: Treatment,
+  series: TreatmentSeries,
+  end: LocalDate,
+  view: WearView | null,
+): Facts {
+  const { startDate, stints } = series;
+  const days = countOf(unpausedDays(treatment, startDate, end), 'day');
+  const lines = [stints[0]?.estimated ? `It took about ${days}.` : `It took ${days}.`];
+  const average = view && averageDuring(view, [{ startDate, until: end }]);
+  if (average) {
+    const [worn, { length }] = [formatDuration(average.averageMs), average.days];
+    lines.push(
+      average.byNight
+        ? `You averaged ${worn} a night over ${countOf(length, 'counted night')}.`
+        : `You averaged ${worn} a day over ${countOf(length, 'counted day')}.`,
+    );
+  }
+  return { title: finishTitle(series), lines };
+}
