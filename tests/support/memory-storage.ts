@@ -17,8 +17,12 @@ export class MemoryStorage implements KeyValueStore {
     return keys.map((key) => this.values.get(key) ?? null);
   }
 
+  async keysUnder(prefix: string) {
+    return [...this.values.keys()].filter((key) => key.startsWith(prefix));
+  }
+
   async readPrefix(prefix: string) {
-    const keys = [...this.values.keys()].filter((key) => key.startsWith(prefix));
+    const keys = await this.keysUnder(prefix);
     return new Map((await this.read(keys)).map((value, index) => [keys[index], value!]));
   }
 

@@ -3,6 +3,7 @@ export type Entry = readonly [key: string, value: string | null];
 
 export interface KeyValueStore {
   read(keys: string[]): Promise<(string | null)[]>;
+  keysUnder(prefix: string): Promise<string[]>;
   readPrefix(prefix: string): Promise<Map<string, string>>;
   /**
    * Writes in order, so an interruption leaves only the first few done. Each entry is all or nothing.

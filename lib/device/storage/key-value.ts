@@ -27,6 +27,8 @@ async function putOrRestore(key: string, value: string | null): Promise<void> {
 export const keyValue: KeyValueStore = {
   read: (keys) => Promise.all(keys.map((key) => AsyncStorage.getItem(key))),
 
+  keysUnder,
+
   async readPrefix(prefix) {
     const pairs = await AsyncStorage.multiGet(await keysUnder(prefix));
     return new Map(pairs.flatMap(([key, value]) => (value === null ? [] : [[key, value] as const])));
