@@ -9,7 +9,8 @@ interface Entry {
 
 /** The part of the Navigation API that is used here. Safari has it from 26.2. */
 interface Navigation {
-  currentEntry: Entry;
+  /** Firefox can have the API and no entry, and then counts as a browser without it. */
+  currentEntry: Entry | null;
   entries(): Entry[];
   addEventListener(type: 'currententrychange', listener: (event: { from: Entry }) => void): void;
 }
@@ -47,15 +48,18 @@ function undoUnknownStep(event: PopStateEvent): void {
 }
 
 export function watchBrowserBack(): void {
-  if (!navigation) return window.addEventListener('popstate', undoUnknownStep);
-  let left = navigation.currentEntry;
-  navigation.addEventListener('currententrychange', ({ from }) => (left = from));
-  window.addEventListener('popstate', (event) => undoStep(event, left, navigation.currentEntry));
+  let left = navigation?.currentEntry;
+  navigation?.addEventListener('currententrychange', ({ from }) => (left = from));
+  window.addEventListener('popstate', (event) => {
+    const reached = navigation?.currentEntry;
+    if (left && reached) undoStep(event, left, reached);
+    else undoUnknownStep(event);
+  });
 }
 
 /** With no earlier entry, Back would leave the app without a word to it. */
 function ensureEarlierEntry(): void {
-  if (!navigation || navigation.entries()[navigation.currentEntry.index - 1]?.sameDocument) return;
+  if (!navigation?.currentEntry || navigation.entries()[navigation.currentEntry.index - 1]?.sameDocument) return;
   spareIndex = navigation.currentEntry.index;
   history.pushState(history.state, '');
 }
