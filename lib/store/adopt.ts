@@ -2,10 +2,12 @@
  * The one way that records move from one owner to another: at a sign-in after use without an account, in a restore,
  * and from an account that the server has lost. Some ids follow from the owner's, so those are worked out again.
  */
-import { isReadable } from '@/lib/domain/records/content';
+import { isSameValue } from '@/lib/domain/records/changed-fields';
+import { type Fields, isReadable } from '@/lib/domain/records/content';
 import type { Change } from '@/lib/domain/records/entities';
 import { stageId } from '@/lib/domain/records/ids';
 import { ALIGNER_COUNT } from '@/lib/domain/records/plan';
+import { planOf } from '@/lib/domain/records/settings';
 import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
 
@@ -23,6 +25,8 @@ export interface Belongings {
   /** The id that this device had under that owner, which a running break's alert is addressed to. */
   deviceId?: string;
 }
+
+type PlanPart = { entity: string; id: string; data: object };
 
 /** Whose plan, with its stages, stays when both owners have one. */
 export type PlanToKeep = 'own' | 'incoming';
@@ -62,13 +66,37 @@ function hasPlan(records: readonly StoredRecord[]): boolean {
   return records.some(({ entity, deleted }) => entity === 'Plan' && !deleted);
 }
 
-/** Whether the wearer must choose: two owners each have a plan, and keeping one would lose something of the other. */
+/** Whether `whole` has everything that was entered or marked in `part`. What Setup gives every stage does not count. */
+function includes(whole: PlanPart[], part: PlanPart[]): boolean {
+  const byId = new Map(whole.map(({ id, data }) => [id, data as Fields]));
+  const { defaultDays } = part.find(({ entity }) => entity === 'Plan')!.data as Fields;
+  const isGiven = (name: string, value: unknown): boolean =>
+    ['planId', 'number', 'startDate'].includes(name) || (name === 'wearDays' && value === defaultDays);
+  return part.every(({ entity, id, data }) =>
+    Object.entries(data).every(
+      ([name, value]) =>
+        !value || (entity === 'Stage' && isGiven(name, value)) || isSameValue(byId.get(id)?.[name], value),
+    ),
+  );
+}
+
+/**
+ * The plan to keep if that loses nothing of the other, or else null. A wearer who types their plan again on a new phone
+ * and then restores has the same plan twice, and wants the one with the marks.
+ */
+function fullerPlan(own: Records, incomingPlan: StoredRecord[]): PlanToKeep | null {
+  const ownParts = [
+    { entity: 'Plan', id: own.userId, data: planOf(own)! },
+    ...stageIdsOf(own.userId).map((id) => ({ entity: 'Stage', id, data: own.Stage.get(id)?.data ?? {} })),
+  ];
+  if (includes(ownParts, incomingPlan)) return 'own';
+  return includes(incomingPlan, ownParts) ? 'incoming' : null;
+}
+
+/** Whether the wearer must choose: two owners each have a plan, and keeping either would lose something of the other. */
 export function plansClash(own: Records, incoming: Belongings): boolean {
-  if (incoming.ownerId === own.userId || !own.Plan.get(own.userId) || !hasPlan(incoming.records)) return false;
-  return planPartOf(reassigned(incoming, own.userId), own.userId).some(({ entity, id, deleted, data }) => {
-    const counterpart = (entity === 'Plan' ? own.Plan : own.Stage).get(id);
-    return !deleted && contentKey(data) !== contentKey(counterpart?.data ?? {});
-  });
+  if (incoming.ownerId === own.userId || !planOf(own) || !hasPlan(incoming.records)) return false;
+  return fullerPlan(own, planPartOf(reassigned(incoming, own.userId), own.userId)) === null;
 }
 
 /** The incoming plan as an edit of the one that it replaces, whose other stages are deleted. */
@@ -103,7 +131,8 @@ export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan
     const records = reassigned(incoming, userId, draft.sync.deviceId);
     // Two owners' plans describe different treatments, so one stays whole and they are never merged.
     const rivalPlan = incoming.ownerId !== userId && Plan.get(userId) ? planPartOf(records, userId) : [];
-    if (keepPlan === 'incoming' && hasPlan(rivalPlan)) draft.apply(planReplacement(draft, rivalPlan), 'wearer');
+    if (hasPlan(rivalPlan) && (fullerPlan(draft.records, rivalPlan) ?? keepPlan) === 'incoming')
+      draft.apply(planReplacement(draft, rivalPlan), 'wearer');
 
     const [settled, change] = [new Set(rivalPlan), target.snapshot.revision + 1];
     putAndMend(

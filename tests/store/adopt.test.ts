@@ -110,3 +110,22 @@ test("an owner's own older copy adds its edits by field, and brings nothing back
   const { outLimitMin, brand } = planOf(phone.records);
   assert.deepEqual([outLimitMin, brand, phone.times], [45, 'Spark', []]);
 });
+
+for (const marked of ['incoming', 'own']) {
+  test(`the same plan typed twice needs no choice, and the ${marked} one's marks stay`, async () => {
+    const [from, to] = [await ownerWith({ alignerCount: 3 }), await ownerWith({ alignerCount: 3 })];
+    const mark = (device, changedOn) =>
+      device.perform(({ userId, Stage }) => {
+        const { id, data } = Stage.get(stageId(userId, 1));
+        return [{ entity: 'Stage', id, data: { ...data, changedOn, changedAt: `${changedOn}T09:00:00.000Z` } }];
+      });
+    await mark(marked === 'own' ? to : from, '2026-06-09');
+    const incoming = await belongingsIn(from.store);
+    assert.equal(plansClash(to.records, incoming), false);
+    await adoptRecords(to.store, incoming, marked === 'own' ? 'incoming' : 'own');
+    assert.equal(to.records.Stage.get(stageId(to.userId, 1)).data.changedOn, '2026-06-09');
+
+    await mark(from, '2026-06-10');
+    assert.equal(plansClash(to.records, await belongingsIn(from.store)), true);
+  });
+}
