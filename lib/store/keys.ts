@@ -22,6 +22,8 @@ export const STORAGE_KEYS = {
 export const SECRET_NAMES = {
   tokens: 'tokens',
   deviceProofs: 'device-proofs',
+  /** This device's id in that account. */
+  deviceId: (userId: string): string => `device-id.${userId}`,
   /** All of a wearer's photo keys in one entry, since a keystore cannot be listed for a wipe. */
   photoKeys: (userId: string): string => `photo-keys.${userId}`,
 } as const;

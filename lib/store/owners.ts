@@ -3,10 +3,11 @@ import { keyValue } from '@/lib/device/storage/key-value';
 import { readZone } from '@/lib/device/region/locale';
 import { newId } from '@/lib/device/crypto/random';
 import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
+import { deviceSecrets } from '@/lib/device/storage/secrets';
 import type { AccountUser } from '@/lib/domain/account';
 
 import type { PlanToKeep } from './adopt';
-import { STORAGE_KEYS } from './keys';
+import { SECRET_NAMES, STORAGE_KEYS } from './keys';
 import { RecordStore } from './record-store';
 import { useTracker } from './state';
 
@@ -66,11 +67,14 @@ export async function homeOf(user: AccountUser): Promise<AccountHome> {
 
 /** Every account that has records on this device, as one has after a forced sign-out. */
 export async function heldAccounts(): Promise<HeldAccount[]> {
-  const stored = await keyValue.readPrefix(STORAGE_KEYS.everyWearer);
-  return [...stored].flatMap(([key, email]) => {
+  const held: HeldAccount[] = [];
+  for (const key of await keyValue.keysUnder(STORAGE_KEYS.everyWearer)) {
     const [, id] = key.split('.');
-    return key === STORAGE_KEYS.address(id) ? { id, email, ...homeFrom(stored.get(STORAGE_KEYS.home(id))) } : [];
-  });
+    if (key !== STORAGE_KEYS.address(id)) continue;
+    const [email, home] = await keyValue.read([key, STORAGE_KEYS.home(id)]);
+    if (email) held.push({ id, email, ...homeFrom(home) });
+  }
+  return held;
 }
 
 export function openStore(ownerId: string): Promise<RecordStore> {
@@ -86,4 +90,19 @@ export async function withStore<Result>(
   if (account?.records.userId === ownerId) return work(account.store);
   const store = await openStore(ownerId);
   return work(store).finally(() => store.close());
+}
+
+/**
+ * A break alerts on the device whose id it carries. Records that came in a copy of another phone have that phone's id,
+ * so both would alert, and the one in a drawer would never hear of the In. The keystore's id is left out of every copy,
+ * and a sign-in makes it the store's: the same one again on this phone, and a new one on its successor.
+ */
+export async function takeOwnDeviceId(userId: string): Promise<void> {
+  const deviceId = (await deviceSecrets.read(SECRET_NAMES.deviceId(userId))) ?? newId();
+  await deviceSecrets.write(SECRET_NAMES.deviceId(userId), deviceId);
+  await withStore(userId, (store) =>
+    store.transactOnRecent((draft) => {
+      draft.sync = { ...draft.sync, deviceId };
+    }),
+  );
 }

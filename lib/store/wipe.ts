@@ -1,6 +1,6 @@
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
-import { secrets } from '@/lib/device/storage/secrets';
+import { deviceSecrets, secrets } from '@/lib/device/storage/secrets';
 import { forgetSharedFiles } from '@/lib/device/files/share-file';
 
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';
@@ -9,6 +9,7 @@ import { SECRET_NAMES, STORAGE_KEYS } from './keys';
 export async function wipeWearer(userId: string): Promise<void> {
   const outcomes = await Promise.allSettled([
     secrets.remove(SECRET_NAMES.photoKeys(userId)),
+    deviceSecrets.remove(SECRET_NAMES.deviceId(userId)),
     photoFiles.removeAll(userId),
     // The header goes first, so that a wipe cut short leaves no cursor that outlives its records.
     keyValue

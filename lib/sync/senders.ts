@@ -1,6 +1,6 @@
 /** Which server a call goes to, and the tokens that it may carry. */
 import { refuseExposed } from '@/lib/device/network/server-address';
-import { secrets } from '@/lib/device/storage/secrets';
+import { deviceSecrets } from '@/lib/device/storage/secrets';
 import { SECRET_NAMES } from '@/lib/store/keys';
 import { BUILT_IN_SERVER, homeOf, saveHome } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
@@ -24,10 +24,11 @@ export function senderTo(server: string): Send {
   };
 }
 
+/** Two phones with the same tokens would end each other's sign-in, so a copy of this phone signs in for itself. */
 export const tokenVault: TokenVault = {
-  read: async () => JSON.parse((await secrets.read(SECRET_NAMES.tokens)) ?? 'null'),
+  read: async () => JSON.parse((await deviceSecrets.read(SECRET_NAMES.tokens)) ?? 'null'),
   async write(tokens, deviceProof) {
-    await secrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens));
+    await deviceSecrets.write(SECRET_NAMES.tokens, JSON.stringify(tokens));
     // A sign-in from 1.0.0 gets its proof only with a refresh.
     const user = useTracker.getState().account?.user;
     if (deviceProof && user?.id === tokens.userId) {
@@ -38,5 +39,5 @@ export const tokenVault: TokenVault = {
 };
 
 export function forgetTokens(): Promise<void> {
-  return secrets.remove(SECRET_NAMES.tokens);
+  return deviceSecrets.remove(SECRET_NAMES.tokens);
 }

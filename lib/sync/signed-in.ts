@@ -9,7 +9,7 @@ import type { AccountUser, SignInReply } from '@/lib/domain/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { STORAGE_KEYS } from '@/lib/store/keys';
-import { homeOf, type SavedOwner, savedOwner, saveHome, saveOwner } from '@/lib/store/owners';
+import { homeOf, type SavedOwner, savedOwner, saveHome, saveOwner, takeOwnDeviceId } from '@/lib/store/owners';
 import { type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
 
@@ -95,6 +95,7 @@ export function beginSignIn(reply: SignInReply, server = currentServer()): Promi
   askToKeepStorage();
   return changeSignIn(async () => {
     await saveHome(user, { server, deviceProof });
+    if (useTracker.getState().account?.user?.id !== user.id) await takeOwnDeviceId(user.id);
     await tokenVault.write({ userId: user.id, accessToken, refreshToken });
     await saveUser(user, server);
   });

@@ -4,7 +4,7 @@ import path from 'node:path';
 import { before, describe, test } from 'node:test';
 
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins';
+import { AndroidConfig, XML } from 'expo/config-plugins';
 
 import appConfig from '../../app.config';
 import { expo } from '../../app.json';
@@ -72,10 +72,42 @@ describe('the native projects that prebuild writes', () => {
       assert.ok(removed.includes(name), name);
   });
 
-  test('Android backs nothing up, and moves no keys to a new phone', () => {
+  const RECORDS = ['RKStorage', 'RKStorage-journal', 'RKStorage-wal'].map((name) => `database/${name}`);
+  const rulesIn = (file) => XML.readXMLAsync({ path: path.join(copy, 'android/app/src/main/res', `${file}.xml`) });
+  const places = (rules, flags?) =>
+    rules.filter(({ $ }) => $.requireFlags === flags).map(({ $ }) => `${$.domain}/${$.path}`);
+
+  test("Android's transfer takes records and photos, and its cloud the records alone, end-to-end encrypted", async () => {
     const [{ $: application }] = manifest.application;
-    assert.equal(application['android:allowBackup'], 'false');
-    assert.equal(application['android:dataExtractionRules'], '@xml/secure_store_data_extraction_rules');
+    assert.deepEqual(
+      ['allowBackup', 'dataExtractionRules', 'fullBackupContent'].map((name) => application[`android:${name}`]),
+      ['true', '@xml/transfer_rules', '@xml/backup_rules'],
+    );
+    const rules = (await rulesIn('xml/transfer_rules'))['data-extraction-rules'];
+    const [[cloud], [transfer]] = [rules['cloud-backup'], rules['device-transfer']];
+    assert.equal(cloud.$.disableIfNoEncryptionCapabilities, 'true');
+    assert.deepEqual([places(cloud.include), places(transfer.include)], [RECORDS, [...RECORDS, 'file/photos']]);
+  });
+
+  test('Android 9 to 11 does the same, and an older one, which cannot encrypt a backup, takes nothing', async () => {
+    const included = (await rulesIn('xml-v28/backup_rules'))['full-backup-content']['include'];
+    assert.deepEqual(
+      [undefined, 'clientSideEncryption', 'deviceToDeviceTransfer'].map((flags) => places(included, flags)),
+      [[], RECORDS, [...RECORDS, 'file/photos']],
+    );
+    const older = (await rulesIn('xml/backup_rules'))['full-backup-content'];
+    assert.deepEqual(places(older['exclude']), ['root/.', 'file/.', 'database/.', 'sharedpref/.', 'external/.']);
+  });
+
+  test('those rules name the database that AsyncStorage uses', () => {
+    const library = 'node_modules/@react-native-async-storage/async-storage/android/src/main/java';
+    const supplier = read(`${library}/com/reactnativecommunity/asyncstorage/ReactDatabaseSupplier.java`);
+    assert.match(supplier, /DATABASE_NAME = "RKStorage"/);
+    assert.equal(gradleProperty('AsyncStorage_useNextStorage'), undefined);
+  });
+
+  test("an iPhone's backup takes the records", () => {
+    assert.equal(readPlist('AlignerTracker/Info.plist').RCTAsyncStorageExcludeFromBackup, false);
   });
 
   test('AsyncStorage has room for ten times the longest history', () => {

@@ -9,3 +9,5 @@ export const secrets: Secrets = {
   write: async (name, value) => void (await keyValue.write([[keyOf(name), value]])),
   remove: async (name) => void (await keyValue.write([[keyOf(name), null]])),
 };
+
+export const deviceSecrets = secrets;
