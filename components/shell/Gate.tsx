@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/Screen';
 import { type EntryStep, useEntryStep } from '@/hooks/useEntryStep';
 import { planOf } from '@/lib/domain/records/settings';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
+import { watchHeldAccounts } from '@/lib/sync/held-accounts';
 
 /** The page that a browser was sent to, read before the navigator can turn it into Welcome. */
 function linkedPage(): string | null {
@@ -35,6 +36,7 @@ export function Gate(): ReactNode {
   const step = useEntryStep();
   const admitted = step === 'admitted';
   useFirstScreen(step);
+  useEffect(() => watchHeldAccounts(), []);
 
   // A wearer without an account may return to Welcome to sign in. That lags a render behind, so that it closes first.
   const hasLeftWelcome = useDeferredValue(admitted);

@@ -4,12 +4,8 @@ import { askToRemoveHeld } from '@/components/account/actions';
 import { Banner } from '@/components/ui/Banner';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
-import { SECOND } from '@/lib/domain/time/units';
 import type { HeldAccount } from '@/lib/store/owners';
-import { isDeviceOnly, useTracker } from '@/lib/store/state';
-import { wipeIfDeleted } from '@/lib/sync/held-accounts';
-
-const CHECK_INTERVAL = 20 * SECOND;
+import { DELETION_CHECK_INTERVAL, wipeIfDeleted } from '@/lib/sync/held-accounts';
 
 /** Says that an account's records outlasted its sign-in, until the wearer removes them or deletes the account elsewhere. */
 export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): void }): ReactNode {
@@ -20,8 +16,7 @@ export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): voi
       if (wasWiped) onGone();
       return wasWiped;
     },
-    enabled: !useTracker(isDeviceOnly),
-    refetchInterval: CHECK_INTERVAL,
+    refetchInterval: DELETION_CHECK_INTERVAL,
     gcTime: 0,
   });
   const wiping = useMutation({ mutationFn: () => askToRemoveHeld(held), onSuccess: onGone });

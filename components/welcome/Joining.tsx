@@ -18,7 +18,7 @@ import { giveUpJoining, join } from '@/lib/sync/joining';
 
 import { WelcomeCard } from './WelcomeCard';
 
-const NO_ROOM = 'Your account could not be saved on this device. Free some storage and try again.';
+const NO_ROOM = 'There is no room on this device to bring your records along. Free some storage and try again.';
 
 function optionFor(place: string, records: Records): PlanOption {
   const treatment = treatmentOf(records, useTracker.getState())!;

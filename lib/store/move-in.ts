@@ -1,13 +1,17 @@
 /**
- * Moves all that other owners have on this device to an account: records, photo keys and photos. The saved account
- * lists them until they are gone, and every step can be repeated, so the next start finishes a move that was cut short.
+ * Moves all that other owners have on this device to an account: records, photo keys and photos. It goes in two steps.
+ *
+ * `copyIn` comes while the wearer's own records are still open, and needs room for a second copy. If the device is too
+ * full, nothing has been taken from them, and they carry on as they were. Only then is the account opened, and
+ * `moveIn` removes the originals. The saved account lists those until they are gone, and every step can be repeated,
+ * so the next start finishes a move that was cut short.
  */
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { secrets } from '@/lib/device/storage/secrets';
 import type { AccountUser } from '@/lib/domain/account';
 
-import { adoptRecords, belongingsIn } from './adopt';
+import { adoptRecords, type Belongings, belongingsIn, type PlanToKeep } from './adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';
 import { type Arrival, openStore } from './owners';
 import type { RecordStore } from './record-store';
@@ -15,16 +19,50 @@ import { wipeWearer } from './wipe';
 
 async function copyPhotoKeys(from: string, to: string): Promise<void> {
   const [held, own] = await Promise.all([from, to].map((ownerId) => secrets.read(SECRET_NAMES.photoKeys(ownerId))));
-  if (!held) return;
-  await secrets.write(SECRET_NAMES.photoKeys(to), JSON.stringify({ ...JSON.parse(held), ...JSON.parse(own ?? '{}') }));
+  const [heldKeys, ownKeys] = [JSON.parse(held ?? '{}'), JSON.parse(own ?? '{}')];
+  if (Object.keys(heldKeys).every((id) => id in ownKeys)) return;
+  await secrets.write(SECRET_NAMES.photoKeys(to), JSON.stringify({ ...heldKeys, ...ownKeys }));
 }
 
-/** One at a time, so that a nearly full device has the room. */
-async function movePhotos(from: string, to: string): Promise<void> {
-  for (const id of await photoFiles.ids(from)) {
-    const ciphertext = await photoFiles.read(from, id);
-    if (ciphertext) await photoFiles.write(to, id, ciphertext);
-    await photoFiles.remove(from, id);
+export async function copyIn(target: RecordStore, belongings: Belongings, keepPlan: PlanToKeep): Promise<void> {
+  const [from, to] = [belongings.ownerId, target.snapshot.records.userId];
+  const held = new Set(await photoFiles.ids(to));
+  const lacking = (await photoFiles.ids(from)).filter((id) => !held.has(id));
+  try {
+    for (const id of lacking) {
+      const ciphertext = await photoFiles.read(from, id);
+      if (ciphertext) await photoFiles.write(to, id, ciphertext);
+    }
+    await adoptRecords(target, belongings, keepPlan);
+  } catch (error) {
+    // The copies may have taken the last of the room, which the next tap needs. Those that a record names must stay:
+    // another tab may have finished the move, and removed the originals.
+    await target.refresh();
+    for (const id of lacking) if (!target.snapshot.records.Photo.get(id)) await photoFiles.remove(to, id);
+    throw error;
+  }
+  await copyPhotoKeys(from, to);
+}
+
+/**
+ * Another tab may have saved something since the first copy, and may do so again during this one. Every save changes
+ * the store's header, so the header is removed only if it is still the one that was copied. Saves are refused after that.
+ */
+async function copyLastSaves(target: RecordStore, { ownerId, keepPlan }: Arrival): Promise<void> {
+  const key = STORAGE_KEYS.header(ownerId);
+  for (;;) {
+    const [header] = await keyValue.read([key]);
+    if (header === null) return;
+    const source = await openStore(ownerId);
+    try {
+      await copyIn(target, await belongingsIn(source), keepPlan);
+    } catch (error) {
+      // A tab that is ahead may have removed the store from under this one.
+      if ((await keyValue.read([key]))[0] !== null) throw error;
+    } finally {
+      await source.close();
+    }
+    await keyValue.write([[key, null]], [key, header]);
   }
 }
 
@@ -35,21 +73,12 @@ async function movePhotos(from: string, to: string): Promise<void> {
 export async function moveIn(target: RecordStore, user: AccountUser, arrivals: Arrival[]): Promise<void> {
   const key = STORAGE_KEYS.account;
   const awaiting = (left: Arrival[]): string => JSON.stringify(left.length > 0 ? { ...user, arrivals: left } : user);
-  for (const [index, { ownerId, keepPlan }] of arrivals.entries()) {
-    const later = arrivals.slice(index + 1);
+  for (const [index, arrival] of arrivals.entries()) {
     const begun = awaiting(arrivals.slice(index));
-    // A wipe that is cut short leaves part of a plan, which must not replace the whole one at the next start.
-    const copied = awaiting([{ ownerId, keepPlan: 'own' }, ...later]);
-
-    const source = await openStore(ownerId);
-    const belongings = await belongingsIn(source).finally(() => source.close());
     if ((await keyValue.read([key]))[0] !== begun) return;
-    await adoptRecords(target, belongings, keepPlan);
-    await copyPhotoKeys(ownerId, user.id);
-    await movePhotos(ownerId, user.id);
-
-    if (!(await keyValue.write([[key, copied]], [key, begun]))) return;
-    await wipeWearer(ownerId);
-    await keyValue.write([[key, awaiting(later)]], [key, copied]);
+    await copyLastSaves(target, arrival);
+    await wipeWearer(arrival.ownerId);
+    // If this cannot be saved, the next start finds nothing left to move.
+    await keyValue.write([[key, awaiting(arrivals.slice(index + 1))]], [key, begun]).catch(() => undefined);
   }
 }

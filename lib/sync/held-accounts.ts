@@ -1,13 +1,19 @@
 /** A forced sign-out leaves an account's records on the device. This finds out what has become of such accounts. */
 import { z } from 'zod';
 
+import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
 import type { AccountUser } from '@/lib/domain/account';
+import { coalescing } from '@/lib/domain/serial-queue';
+import { SECOND } from '@/lib/domain/time/units';
 import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
+import { whenChanged } from '@/lib/store/when-changed';
 import { wipeWearer } from '@/lib/store/wipe';
 
 import { ApiError, type Send } from './http';
 import { senderTo } from './senders';
+
+export const DELETION_CHECK_INTERVAL = 20 * SECOND;
 
 const notDeletedSchema = z.object({ deleted: z.literal(false) });
 const fateSchema = z.object({ state: z.enum(['live', 'lost', 'deleted']) });
@@ -47,4 +53,28 @@ export async function wipeIfDeleted({ id, server }: HeldAccount): Promise<boolea
   await wipeWearer(id);
   if (useTracker.getState().phase === 'signed-out') useTracker.setState({ signedOutBecause: 'deleted' });
   return true;
+}
+
+/**
+ * Welcome asks about each account that it lists. This asks for a wearer who has gone on from there, with another
+ * account or none. It makes no call unless the device holds such an account's records.
+ */
+export function watchHeldAccounts(): () => void {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  async function askAboutEach(): Promise<void> {
+    clearTimeout(timer);
+    const { phase, account } = useTracker.getState();
+    if (phase !== 'signed-in' || !isInForeground()) return;
+    const others = (await heldAccounts()).filter(({ id }) => id !== account.records.userId);
+    if (others.length > 0) timer = setTimeout(check, DELETION_CHECK_INTERVAL);
+    for (const held of others) await wipeIfDeleted(held);
+  }
+  // If storage fails, the next return to the app tries again.
+  const check = coalescing(() => askAboutEach().catch(() => undefined));
+  const stops = [whenChanged(({ phase, account }) => [phase, account?.store], check), onForeground(check)];
+  void check();
+  return () => {
+    for (const stop of stops) stop();
+    clearTimeout(timer);
+  };
 }

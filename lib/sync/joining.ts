@@ -1,7 +1,7 @@
 /**
  * A sign-in that brings records along, from use without an account or from an account that the server has lost.
  * It first fetches the account, to learn whether that has a plan too. Nothing has moved until then, so it can be given
- * up. One write then opens the account and lists what is to move in.
+ * up. The records are then copied, and one write opens the account and lists the owners that they came from.
  */
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
@@ -11,6 +11,7 @@ import { planOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { belongingsIn, plansClash, type PlanToKeep } from '@/lib/store/adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
+import { copyIn } from '@/lib/store/move-in';
 import { type Arrival, homeOf, type SavedOwner, saveOwner, withStore } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
@@ -62,6 +63,9 @@ export async function join(chosen: Arrival[] = []): Promise<PlanClash | null> {
   if (account && !account.user) ownerIds.push(account.records.userId);
   const arrivals = await arrivalsOrClash(fetched, ownerIds, chosen);
   if (!Array.isArray(arrivals)) return arrivals;
+  await withStore(user.id, async (store) => {
+    for (const { ownerId, keepPlan } of arrivals) await copyIn(store, await withStore(ownerId, belongingsIn), keepPlan);
+  });
 
   const owner: SavedOwner = arrivals.length > 0 ? { ...user, arrivals } : user;
   const entries = [[STORAGE_KEYS.account, JSON.stringify(owner)] as const, [STORAGE_KEYS.joining, null] as const];

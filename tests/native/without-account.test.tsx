@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { fireEvent, screen } from '@testing-library/react-native';
+import { z } from 'zod';
 
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
@@ -8,10 +9,11 @@ import { secrets } from '@/lib/device/storage/secrets';
 import { planOf } from '@/lib/domain/records/settings';
 import { SECRET_NAMES } from '@/lib/store/keys';
 import { moveIn } from '@/lib/store/move-in';
-import { heldAccounts } from '@/lib/store/owners';
+import { heldAccounts, openStore } from '@/lib/store/owners';
 import { perform, useTracker } from '@/lib/store/state';
 import { signInWithPassword, signOut } from '@/lib/sync/account';
 import { giveUpJoining, join } from '@/lib/sync/joining';
+import { currentServer, senderTo, tokenVault } from '@/lib/sync/senders';
 import { endSignIn, resumeSession, startWithoutAccount, syncNow } from '@/lib/sync/signed-in';
 
 import { setUpChanges, wornBetween } from '../support/records';
@@ -129,7 +131,7 @@ test('a sign-in that loses the network can be tried again or given up, and moves
   await press('give-up-joining');
   expect([currentPath(), records().userId, planOf(records()).brand]).toEqual(['/', userId, 'Own']);
   expect([...disk.values].join()).not.toContain(email);
-  expect(keystore.entries.has(SECRET_NAMES.tokens)).toBe(false);
+  expect(await tokenVault.read()).toBeNull();
 });
 
 test('giving up a sign-in keeps what a forced sign-out had left of that account', async () => {
@@ -168,3 +170,76 @@ test('a tab that comes late to a finished move writes nothing that would start i
   write.mockRestore();
   expect(planOf(records()).brand).toBe('Own');
 });
+
+test('however little room is left, a sign-in either finishes or leaves the wearer as they were', async () => {
+  let tries = 0;
+  for (let isSignedIn = false; !isSignedIn; tries += 1) {
+    const email = await accountWithPlan();
+    const { userId: ownerId, photoId } = await liveWithoutAccount();
+    await signInWithPassword(email, PASSWORD);
+    disk.capacityBytes = disk.usedBytes + tries * 400;
+    await join([{ ownerId, keepPlan: 'incoming' }]).catch(() => giveUpJoining({ hasSynced: false }));
+    await restart();
+
+    const { phase, account } = useTracker.getState();
+    expect([phase, planOf(account.records).brand]).toEqual(['signed-in', 'Own']);
+    await account.store.whenWhole();
+    expect(records().WearSession.rows()).toHaveLength(2);
+    expect(await photoFiles.ids(records().userId)).toEqual([photoId]);
+    isSignedIn = account.user !== null;
+    disk.capacityBytes = Infinity;
+    await signOut();
+  }
+  expect(tries).toBeGreaterThan(3);
+}, 120_000);
+
+test('what another tab saves at any moment of the move is kept, or that tab is told that it was not saved', async () => {
+  const outcomes = new Set();
+  const { write } = keyValue;
+  for (let moment = 0, wasReached = true; wasReached; moment += 1) {
+    const email = await accountWithPlan();
+    const { userId: ownerId } = await liveWithoutAccount();
+    const otherTab = await openStore(ownerId);
+    await signInWithPassword(email, PASSWORD);
+    let [writes, outcome] = [0, null];
+    const spy = jest.spyOn(keyValue, 'write').mockImplementation(async (...args) => {
+      if (writes++ === moment)
+        outcome = await otherTab
+          .perform(() => [wornBetween('2027-01-05T08:00Z', '2027-01-05T09:00Z')])
+          .then(
+            () => 'saved',
+            () => 'refused',
+          );
+      return write(...args);
+    });
+    await join([{ ownerId, keepPlan: 'incoming' }]);
+    spy.mockRestore();
+    await syncNow();
+    expect(await server.records('WearSession')).toHaveLength(outcome === 'saved' ? 3 : 2);
+    outcomes.add(outcome);
+    wasReached = outcome !== null;
+    await signOut();
+  }
+  expect([...outcomes]).toEqual(['saved', 'refused', null]);
+}, 120_000);
+
+test.each(['no account', 'another account'])(
+  'the records of an ended sign-in go when that account is deleted, though the wearer went on with %s',
+  async (wayOn) => {
+    const { id } = await signInOnline();
+    await photoFiles.write(id, randomUUID(), new Uint8Array([1]));
+    await secrets.write(SECRET_NAMES.photoKeys(id), '{"id":"key"}');
+    const elsewhere = await tokenVault.read();
+    await endSignIn(id, 'expired');
+    await (wayOn === 'no account' ? liveWithoutAccount() : signInOnline());
+    await openApp('/');
+    await settle(30_000);
+    expect(await photoFiles.ids(id)).toHaveLength(1);
+
+    const headers = { Authorization: `Bearer ${elsewhere.accessToken}` };
+    await senderTo(currentServer())({ method: 'DELETE', url: '/account', headers, reply: z.unknown() });
+    await settle(30_000);
+    expect([...disk.values, ...keystore.entries.keys()].join()).not.toContain(id);
+    expect([await photoFiles.ids(id), planOf(records()) !== null]).toEqual([[], true]);
+  },
+);
