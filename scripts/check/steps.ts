@@ -87,14 +87,19 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
     );
   },
 
+  async webkit(run) {
+    await build(run);
+    await nodeTests(run, ['webkit']);
+  },
+
   release: (run) => nodeTests(run, ['release']),
 };
 
 /** These start together, as each keeps about one core busy. Each of the others has all the cores in its turn. */
 export const SIDE_BY_SIDE = ['lint', 'format', 'types', 'build'];
 
-/** `release` compiles the phone bundles and installs the package twice, which takes too long for every run. */
-const ONLY_WHEN_NAMED = ['release'];
+/** `webkit` needs Linux. `release` compiles the phone bundles and installs the package twice, which is slow. */
+const ONLY_WHEN_NAMED = ['webkit', 'release'];
 
 export function stepsFor(asked: string[]): string[] {
   const names = Object.keys(STEPS);
