@@ -170,11 +170,14 @@ onBothEngines('overrun mail', (engine) => {
   });
 
   test('is withdrawn if the aligners go in while the SMTP server is being reached', async (t) => {
-    const { mailsAt, smtp, act, states } = await atLunch(t);
+    const { mailsAt, smtp, clock, phone, states } = await atLunch(t);
     smtp.mode = 'hold';
     const [held, mails] = [smtp.next('held'), mailsAt('13:05')];
     const [carryOn] = await held;
-    await act('13:05:03', tapIn());
+    // Not through `act`, which would first wait for the held mail to time out.
+    clock.set(at('13:05:03'));
+    await phone.perform(tapIn());
+    await phone.sync();
     carryOn();
     assert.deepEqual([await mails, await states()], [0, ['cancelled']]);
   });
