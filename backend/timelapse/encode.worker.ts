@@ -14,13 +14,14 @@ setFlagsFromString('--expose-gc');
 const collectGarbage: () => void = runInNewContext('gc');
 
 /** The encoder's files exist in memory only. */
-async function encode({ frames: { block, ends }, format }: EncoderJob, stop: AbortSignal): Promise<EncoderResult> {
+async function encode({ frames, format }: EncoderJob, stop: AbortSignal): Promise<EncoderResult> {
+  const { block, ends, framings } = frames;
   const encoder = await h264.createH264MP4Encoder();
   Object.assign(encoder, format, { speed: 5 });
   encoder.initialize();
   for (const [index, end] of ends.entries()) {
     stop.throwIfAborted();
-    const pixels = await pixelsOf(Buffer.from(block).subarray(ends[index - 1], end), format);
+    const pixels = await pixelsOf(Buffer.from(block).subarray(ends[index - 1], end), format, framings[index]);
     if (!pixels) return { damagedFrame: index };
     encoder.addFrameRgba(pixels);
     collectGarbage();

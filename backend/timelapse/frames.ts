@@ -1,7 +1,9 @@
-import type { Sharp } from 'sharp';
+import type { Sharp, SharpOptions } from 'sharp';
 
+import { FRAME_BACKGROUND } from '@/lib/domain/photos/framing';
 import { MAX_FRAME_PIXELS } from '@/lib/domain/photos/limits';
 import { shrunkToFit, type Size } from '@/lib/domain/photos/size';
+import type { Framing } from '@/lib/domain/records/photos';
 
 import { HttpError } from '../http/errors';
 
@@ -16,11 +18,11 @@ export function notAJpeg(index: number): HttpError {
 }
 
 /** Loads sharp on first use, since most servers spend most days without it. */
-async function openFrame(frame: Buffer): Promise<Sharp> {
+async function openFrame(frame: Buffer, options?: SharpOptions): Promise<Sharp> {
   const { default: sharp } = await import('sharp');
   // Its cache would keep decoded photos in memory after the reply.
   sharp.cache(false);
-  return sharp(frame, { autoOrient: true, limitInputPixels: false });
+  return sharp(frame, { autoOrient: true, limitInputPixels: false, ...options });
 }
 
 /** Reads the header alone, so a refusal is quick. Nothing but a JPEG ever reaches a decoder. */
@@ -37,7 +39,7 @@ export async function checkFrame(frame: Buffer, index: number): Promise<Size> {
 }
 
 /** The size that most frames have, or the largest among equals, made even as H.264 needs. */
-export function videoSize(sizes: Size[]): Size {
+export function videoSize(sizes: Size[], isSquare: boolean): Size {
   const shareOf = ({ width, height }: Size): number =>
     sizes.filter((other) => other.width === width && other.height === height).length;
   const [usual] = sizes
@@ -45,15 +47,56 @@ export function videoSize(sizes: Size[]): Size {
     .sort((a, b) => b.share - a.share || b.width * b.height - a.width * a.height);
   const { width, height } = shrunkToFit(usual);
   const even = (side: number): number => Math.max(SMALLEST_SIDE, side - (side % 2));
-  return { width: even(width), height: even(height) };
+  const side = even(Math.min(width, height));
+  return isSquare ? { width: side, height: side } : { width: even(width), height: even(height) };
 }
 
-/** RGBA pixels, or null if the frame is damaged. A frame of another shape gets black bars, so none is cropped. */
-export async function pixelsOf(frame: Buffer, { width, height }: Size): Promise<Uint8Array | null> {
-  const image = (await openFrame(frame)).resize(width, height, { fit: 'contain' }).toColourspace('srgb');
-  return image
-    .ensureAlpha()
+/**
+ * Along one axis: which pixels of a turned photo lie behind the frame, and how many of the video's they cover and
+ * leave bare at each end. Null when none do. `window` is the frame's side in the photo's pixels.
+ */
+function behindFrame(
+  length: number,
+  shift: number,
+  window: number,
+  side: number,
+): { start: number; taken: number; before: number; covered: number; after: number } | null {
+  const edge = length / 2 - (shift + 0.5) * window;
+  const [start, end] = [Math.max(0, edge), Math.min(length, edge + window)];
+  const [before, upTo] = [start, end].map((at) => Math.round(((at - edge) / window) * side));
+  const taken = Math.round(end) - Math.round(start);
+  if (taken <= 0 || upTo <= before) return null;
+  return { start: Math.round(start), taken, before, covered: upTo - before, after: side - upTo };
+}
+
+/** Cuts before it enlarges, so that a close zoom needs no more memory than a whole photo. */
+async function framed(photo: Sharp, side: number, { x, y, zoom, turn }: Framing): Promise<Sharp> {
+  const background = FRAME_BACKGROUND;
+  const upright = shrunkToFit((await photo.metadata()).autoOrient);
+  const { data, info } = await photo
+    .resize({ ...upright, fit: 'fill' })
+    .rotate(turn, { background })
+    .toColourspace('srgb')
     .raw()
-    .toBuffer()
-    .catch(() => null);
+    .toBuffer({ resolveWithObject: true });
+  const window = Math.min(upright.width, upright.height) / zoom;
+  const [across, down] = [behindFrame(info.width, x, window, side), behindFrame(info.height, y, window, side)];
+  const turned = await openFrame(data, { raw: info });
+  // The photo lies wholly outside the frame, which is then black.
+  if (!across || !down) return turned.resize(side, side, { fit: 'fill' }).linear(0, 0);
+  return turned
+    .extract({ left: across.start, top: down.start, width: across.taken, height: down.taken })
+    .resize(across.covered, down.covered, { fit: 'fill' })
+    .extend({ left: across.before, right: across.after, top: down.before, bottom: down.after, background });
+}
+
+/** RGBA pixels, or null if the frame is damaged. With no framing, a frame of another shape gets black bars. */
+export async function pixelsOf(frame: Buffer, { width, height }: Size, framing?: Framing): Promise<Uint8Array | null> {
+  const photo = await openFrame(frame);
+  try {
+    const image = framing ? await framed(photo, width, framing) : photo.resize(width, height, { fit: 'contain' });
+    return await image.toColourspace('srgb').ensureAlpha().raw().toBuffer();
+  } catch {
+    return null;
+  }
 }

@@ -13,6 +13,7 @@ import { checkHeaders, readFrames } from './upload';
 
 const schema = {
   summary: `Encode up to ${MAX_FRAMES} JPEG parts named "frame" as an H.264 MP4, storing none of them`,
+  description: 'A "framing" field before a frame, as a Photo has it, places that frame and makes the video square.',
   consumes: ['multipart/form-data'],
   produces: ['video/mp4'],
   querystring: z.object({ fps: z.preprocess(Number, wholeNumberField(FRAME_RATE, 'frames a second')) }),
@@ -31,7 +32,7 @@ export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
         return whileWaitingFor(Promise.race([closed, turn.becomeLarge()]));
       }
       const { frames, sizes } = await Promise.race([closed, readFrames(request, becomeLarge)]);
-      const [size, frameRate] = [videoSize(sizes), request.query.fps];
+      const [size, frameRate] = [videoSize(sizes, frames.framings.length > 0), request.query.fps];
       const format = { ...size, frameRate, kbps: bitRateFor(frames, frameRate) };
       const video = await whileWaitingFor(turn.withEncoder(() => encodeMp4({ frames, format }, signal)));
       sendInPieces(reply.type('video/mp4'), video);

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 import type { Size } from '@/lib/domain/photos/size';
+import { type Framing, framingSchema } from '@/lib/domain/records/photos';
 import { formatMegabytes } from '@/lib/domain/sizes';
 
 import { HttpError } from '../http/errors';
@@ -9,7 +10,7 @@ import { checkFrame } from './frames';
 import { EXPORTS } from './turns';
 
 function badForm(): HttpError {
-  const message = `Send 1 to ${MAX_FRAMES} JPEG files as multipart form data, each named "frame".`;
+  const message = `Send 1 to ${MAX_FRAMES} JPEG files as multipart form data, each named "frame", after its "framing" if it has one.`;
   return new HttpError(400, 'invalid_request', message);
 }
 
@@ -24,10 +25,22 @@ export function checkHeaders(request: FastifyRequest): void {
   if (Number(request.headers['content-length']) > MAX_TIMELAPSE_BYTES) throw tooLarge();
 }
 
+/** The parser has already read a field that calls itself JSON. */
+function readFraming(field: unknown, index: number): Framing {
+  try {
+    return framingSchema.parse(typeof field === 'string' ? JSON.parse(field) : field);
+  } catch {
+    const message = `The framing of frame ${index + 1} must be JSON with x, y, zoom and turn, each within its limits.`;
+    throw new HttpError(400, 'invalid_request', message);
+  }
+}
+
 /** The JPEGs lie end to end in one block, which goes back to the system whole. Many small ones would stay with the process. */
 export interface Frames {
   block: ArrayBuffer;
   ends: number[];
+  /** By the frame's index, for those that came with one. */
+  framings: (Framing | undefined)[];
 }
 
 /** Reads the frames into memory, and nowhere else, stopping at the first that is refused. */
@@ -39,12 +52,17 @@ export async function readFrames(
   const block = new ArrayBuffer(Number(request.headers['content-length'] ?? MAX_TIMELAPSE_BYTES));
   const bytes = Buffer.from(block);
   const [ends, sizes]: [number[], Size[]] = [[], []];
+  const framings: Frames['framings'] = [];
   let total = 0;
   let roomForMore: Promise<void> | undefined;
   try {
     // The parser's own limits sit just past these, so that the refusal names the cause.
-    const limits = { parts: MAX_FRAMES + 2, fileSize: MAX_TIMELAPSE_BYTES + 1, fieldSize: 1024 };
+    const limits = { parts: 2 * MAX_FRAMES + 3, fileSize: MAX_TIMELAPSE_BYTES + 1, fieldSize: 1024 };
     for await (const part of request.parts({ limits })) {
+      if (part.type === 'field' && part.fieldname === 'framing' && !framings[ends.length]) {
+        framings[ends.length] = readFraming(part.value, ends.length);
+        continue;
+      }
       if (part.type !== 'file' || part.fieldname !== 'frame') throw badForm();
       if (ends.length === MAX_FRAMES) {
         throw new HttpError(413, 'too_many_frames', `A time-lapse can have at most ${MAX_FRAMES} frames.`);
@@ -64,6 +82,6 @@ export async function readFrames(
     request.raw.resume();
     throw error instanceof HttpError ? error : badForm();
   }
-  if (ends.length === 0) throw badForm();
-  return { frames: { block, ends }, sizes };
+  if (ends.length === 0 || framings.length > ends.length) throw badForm();
+  return { frames: { block, ends, framings }, sizes };
 }

@@ -16,10 +16,11 @@ import { daysBetween } from '@/lib/domain/time/dates';
 import { countOf } from '@/lib/domain/wording';
 import { radius, size, space, themedStyles } from '@/theme';
 
+import { LineUpButton } from './LineUp';
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
 import { SharePicture } from './SharePicture';
-import { StageFrame } from './StageFrame';
+import { squareIn, StageFrame, StageRoom } from './StageFrame';
 
 interface Pair {
   before: GalleryPhoto;
@@ -34,15 +35,18 @@ const LAYOUTS = [
 ] as const;
 type Layout = (typeof LAYOUTS)[number]['value'];
 
-const shapeOf = ({ data }: GalleryPhoto): number => data.width / data.height;
+const GAP = space.xs;
+
+interface WipeProps extends Pair {
+  square: Size;
+  percent: number;
+  onChange(to: number): void;
+}
 
 /** The earlier photo lies on top, cut off at `percent` of the width. */
-function Wipe({ before, after, percent, onChange }: Pair & { percent: number; onChange(to: number): void }): ReactNode {
+function Wipe({ before, after, square, percent, onChange }: WipeProps): ReactNode {
   const styles = useStyles();
-  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
-  // The frame is the later photo's own shape, so that the whole of the drag is over the picture.
-  const shape = shapeOf(after);
-  const width = Math.min(room.width, room.height * shape);
+  const { width } = square;
   const share = useSharedValue(percent / 100);
   useEffect(() => share.set(percent / 100), [percent, share]);
   const drag = Gesture.Pan()
@@ -52,23 +56,21 @@ function Wipe({ before, after, percent, onChange }: Pair & { percent: number; on
   const cutAt = useAnimatedStyle(() => ({ width: share.get() * width }));
   const dividerAt = useAnimatedStyle(() => ({ transform: [{ translateX: share.get() * width }] }));
   return (
-    <Stack grow align="center" justify="center" onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <GestureDetector gesture={drag}>
-        <View style={[styles.wipe, { width, height: width / shape }]} testID="wipe">
-          <PhotoImage photo={after} fit="contain" />
-          <Animated.View style={[styles.cut, cutAt]} testID="wipe-before">
-            <View style={[styles.whole, { width }]}>
-              <PhotoImage photo={before} fit="contain" />
-            </View>
-          </Animated.View>
-          <Animated.View style={[styles.divider, dividerAt]}>
-            <View style={styles.handle}>
-              <Icon name="swap-horiz" color="onPrimary" />
-            </View>
-          </Animated.View>
-        </View>
-      </GestureDetector>
-    </Stack>
+    <GestureDetector gesture={drag}>
+      <View style={[styles.wipe, square]} testID="wipe">
+        <PhotoImage photo={after} fit="frame" />
+        <Animated.View style={[styles.cut, cutAt]} testID="wipe-before">
+          <View style={square}>
+            <PhotoImage photo={before} fit="frame" />
+          </View>
+        </Animated.View>
+        <Animated.View style={[styles.divider, dividerAt]}>
+          <View style={styles.handle}>
+            <Icon name="swap-horiz" color="onPrimary" />
+          </View>
+        </Animated.View>
+      </View>
+    </GestureDetector>
   );
 }
 
@@ -96,13 +98,15 @@ function Caption({
 export function Comparison({ before, after, onClose }: Pair & { onClose(): void }): ReactNode {
   const styles = useStyles();
   const window = useWindowDimensions();
-  // Two whole photos side by side leave most of an upright screen empty.
+  // Two photos side by side leave most of an upright screen empty.
   const [layout, setLayout] = useState<Layout>(window.height > window.width ? 'stacked' : 'beside');
   const [percent, setPercent] = useState(50);
   const pair = useRef<View>(null);
   const areOpen = [usePicture(before), usePicture(after)].every(({ picture }) => picture);
   const days = Math.abs(daysBetween(before.date, after.date));
   const isStacked = layout === 'stacked';
+  const halfOf = ({ width, height }: Size): Size =>
+    isStacked ? { width, height: Math.max(0, height - GAP) / 2 } : { width: Math.max(0, width - GAP) / 2, height };
 
   const share = areOpen && layout !== 'slider' && (
     <SharePicture
@@ -126,6 +130,7 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
         />
       )}
       <SegmentedControl<Layout> label="Layout" options={LAYOUTS} value={layout} onChange={setLayout} />
+      <LineUpButton photo={after} over={before} />
     </>
   );
 
@@ -137,24 +142,26 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
       controls={controls}
       onClose={onClose}
     >
-      {layout === 'slider' ? (
-        <Wipe before={before} after={after} percent={percent} onChange={setPercent} />
-      ) : (
-        <Stack grow justify="center">
-          <View
-            ref={pair}
-            collapsable={false}
-            style={[styles.pair, isStacked ? styles.stacked : [styles.beside, { aspectRatio: 2 * shapeOf(after) }]]}
-            testID="compared-pair"
-          >
-            {[before, after].map((photo) => (
-              <Stack key={photo.id} grow>
-                <PhotoImage photo={photo} fit={isStacked ? 'cover' : 'contain'} />
-              </Stack>
-            ))}
-          </View>
-        </Stack>
-      )}
+      <StageRoom>
+        {(room) =>
+          layout === 'slider' ? (
+            <Wipe before={before} after={after} square={squareIn(room)} percent={percent} onChange={setPercent} />
+          ) : (
+            <View
+              ref={pair}
+              collapsable={false}
+              style={[styles.pair, !isStacked && styles.beside]}
+              testID="compared-pair"
+            >
+              {[before, after].map((photo) => (
+                <View key={photo.id} style={squareIn(halfOf(room))}>
+                  <PhotoImage photo={photo} fit="frame" />
+                </View>
+              ))}
+            </View>
+          )
+        }
+      </StageRoom>
     </StageFrame>
   );
 }
@@ -162,12 +169,10 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
 const DIVIDER = 2;
 
 const useStyles = themedStyles((colors) => ({
-  pair: { gap: space.xs, backgroundColor: colors.canvas },
-  stacked: { flex: 1 },
-  beside: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxHeight: '100%' },
+  pair: { gap: GAP, backgroundColor: colors.canvas },
+  beside: { flexDirection: 'row' },
   wipe: { overflow: 'hidden' },
   cut: { height: '100%', overflow: 'hidden', backgroundColor: colors.canvas },
-  whole: { height: '100%' },
   divider: {
     position: 'absolute',
     top: 0,

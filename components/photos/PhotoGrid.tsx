@@ -6,16 +6,16 @@ import {
   useWindowDimensions,
   View,
   type ViewabilityConfigCallbackPairs,
+  type ViewStyle,
 } from 'react-native';
 
-import { Row } from '@/components/ui/Layout';
+import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type GalleryLine, galleryLines, type GalleryPhoto } from '@/lib/domain/photos/gallery';
-import { countOf } from '@/lib/domain/wording';
+import { type GalleryLine, galleryLines, type GalleryPhoto, type GalleryRun } from '@/lib/domain/photos/gallery';
 import { size, space } from '@/theme';
 
-import { PhotoTile, TILE_SHAPE } from './PhotoTile';
+import { PhotoTile } from './PhotoTile';
 
 export interface PhotoGridProps {
   photos: GalleryPhoto[];
@@ -28,11 +28,32 @@ export interface PhotoGridProps {
 
 /** At the usual text size: the least width in which three dates fit on a line, and the heights of the parts with text. */
 const THREE_COLUMNS = 360;
-const TEXT_HEIGHTS = { header: 185, heading: 40, photos: 30 } as const;
+const TEXT_HEIGHTS = { header: 185, heading: 36, date: 26 } as const;
 
 function columnsIn({ width, fontScale }: ScaledSize): number {
   if (width < THREE_COLUMNS * fontScale) return 2;
   return width >= size.column ? 4 : 3;
+}
+
+function hasHeadings(runs: GalleryRun[]): boolean {
+  return runs.some(({ isFirst }) => isFirst);
+}
+
+/** As wide as this many tiles, with the gaps between them. */
+function spanning(tiles: number): ViewStyle {
+  return { flexGrow: tiles, flexBasis: (tiles - 1) * space.sm, minWidth: 0 };
+}
+
+/** The line under the name shows how far along the row the place's photos go. */
+function RunHeading({ title, isFirst }: GalleryRun): ReactNode {
+  return (
+    <Stack gap="xs" style={styles.heading}>
+      <Text variant={isFirst ? 'label' : 'caption'} level={isFirst ? 2 : undefined}>
+        {title}
+      </Text>
+      <Divider />
+    </Stack>
+  );
 }
 
 /** The lines that will be in view, so that decrypting need not wait until the list has measured them. */
@@ -41,10 +62,10 @@ function firstScreenOf(lines: GalleryLine[], window: ScaledSize): string[] {
   const tileWidth = (Math.min(window.width, size.column) - 2 * size.gutter + space.sm) / columns - space.sm;
   const keys: string[] = [];
   let top = TEXT_HEIGHTS.header * window.fontScale;
-  for (const { key, kind } of lines) {
+  for (const { key, runs } of lines) {
     if (top >= window.height) break;
     keys.push(key);
-    top += TEXT_HEIGHTS[kind] * window.fontScale + (kind === 'photos' ? tileWidth / TILE_SHAPE : 0);
+    top += (TEXT_HEIGHTS.date + (hasHeadings(runs) ? TEXT_HEIGHTS.heading : 0)) * window.fontScale + tileWidth;
   }
   return keys;
 }
@@ -64,30 +85,30 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
     },
   ]);
 
-  const drawLine = ({ item: line }: { item: GalleryLine }): ReactElement =>
-    line.kind === 'heading' ? (
-      <Row justify="space-between" align="baseline" wrap style={styles.heading}>
-        <Text variant="heading" level={2}>
-          {line.title}
-        </Text>
-        <Text variant="caption">{countOf(line.count, 'photo')}</Text>
-      </Row>
-    ) : (
-      <Row align="flex-start" style={styles.line}>
-        {line.photos.map((photo) => (
-          <PhotoTile
-            key={photo.id}
-            photo={photo}
-            chosen={chosenIds?.includes(photo.id)}
-            inView={linesInView.includes(line.key)}
-            onPress={onPress}
-          />
+  const drawLine = ({ item: { key, runs } }: { item: GalleryLine }): ReactElement => {
+    const spare = runs.reduce((left, run) => left - run.photos.length, columns);
+    return (
+      <Row align="flex-end" style={styles.line}>
+        {runs.map((run) => (
+          <Stack key={run.title} gap="sm" style={spanning(run.photos.length)}>
+            {hasHeadings(runs) && <RunHeading {...run} />}
+            <Row align="flex-start">
+              {run.photos.map((photo) => (
+                <PhotoTile
+                  key={photo.id}
+                  photo={photo}
+                  chosen={chosenIds?.includes(photo.id)}
+                  inView={linesInView.includes(key)}
+                  onPress={onPress}
+                />
+              ))}
+            </Row>
+          </Stack>
         ))}
-        {Array.from({ length: columns - line.photos.length }, (_, index) => (
-          <View key={index} style={styles.gap} />
-        ))}
+        {spare > 0 && <View style={spanning(spare)} />}
       </Row>
     );
+  };
 
   return (
     <FlatList
@@ -97,7 +118,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
       ListEmptyComponent={empty}
       viewabilityConfigCallbackPairs={watchers}
       // A tile holds its picture until it unmounts, so the list keeps only the screen and half of one either side.
-      initialNumToRender={6}
+      initialNumToRender={4}
       windowSize={2}
       contentContainerStyle={[column, chosenIds && styles.aboveBar]}
       testID="photo-grid"
@@ -106,8 +127,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
 }
 
 const styles = StyleSheet.create({
-  heading: { paddingTop: space.lg, paddingHorizontal: space.xs },
+  heading: { paddingTop: space.sm },
   line: { paddingTop: space.sm },
-  gap: { flex: 1 },
   aboveBar: { paddingBottom: space.lg },
 });

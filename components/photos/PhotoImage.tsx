@@ -1,13 +1,14 @@
 import { Image } from 'expo-image';
 import { type ReactNode, useSyncExternalStore } from 'react';
-import { ActivityIndicator, AppState, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, AppState, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
 import { useAddressOf } from '@/lib/device/images/picture';
+import { FRAME_BACKGROUND, framingOf, sizeInFrame } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
-import { CROP_FROM_TOP_PERCENT } from '@/lib/domain/photos/size';
+import type { Framing, Photo } from '@/lib/domain/records/photos';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
 
@@ -22,8 +23,10 @@ export const OBSTACLES: Record<Obstacle, { icon: IconName; label: string }> = {
 
 export interface PhotoImageProps {
   photo: GalleryPhoto;
-  /** `cover` is for small frames, so it also gives the short reason when there is no picture. */
-  fit: 'cover' | 'contain';
+  /** `frame` and `tile` need a square parent. A tile is small, so it gives the short reason when there is no picture. */
+  fit: 'whole' | 'frame' | 'tile';
+  /** In place of the saved one, while it is being changed. */
+  framing?: Framing;
   /** False puts off decrypting. */
   inView?: boolean;
 }
@@ -38,25 +41,47 @@ function isLeaving(): boolean {
   return AppState.currentState === 'inactive' || AppState.currentState === 'background';
 }
 
+/**
+ * Laid out at the saved zoom, since a phone decodes a picture at its view's size. A zoom that is being changed is only
+ * a transform, so that a pinch does not decode it again at every step.
+ */
+function placed(photo: Photo, { x, y, zoom, turn }: Framing): ViewStyle {
+  const saved = framingOf(photo).zoom;
+  const { width, height } = sizeInFrame(photo, saved);
+  return {
+    position: 'absolute',
+    left: `${100 * (0.5 + x - width / 2)}%`,
+    top: `${100 * (0.5 + y - height / 2)}%`,
+    width: `${100 * width}%`,
+    height: `${100 * height}%`,
+    transform: [{ rotate: `${turn}deg` }, { scale: zoom / saved }],
+  };
+}
+
 /** Fills its parent. */
-export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
+export function PhotoImage({ photo, fit, framing = framingOf(photo.data), inView }: PhotoImageProps): ReactNode {
   const { colors } = useTheme();
   const { picture, obstacle } = usePicture(photo, inView);
   const address = useAddressOf(picture);
   const hidden = useSyncExternalStore(watchAppState, isLeaving);
   if (address) {
-    return (
+    const image = (
       <Image
         source={{ uri: address }}
         // Any other policy would let the decrypted picture outlive this view.
         cachePolicy="none"
-        contentFit={fit}
-        contentPosition={fit === 'cover' ? { left: '50%', top: `${CROP_FROM_TOP_PERCENT}%` } : 'center'}
+        contentFit="contain"
         accessibilityLabel={photo.name}
         draggable={false}
         style={[StyleSheet.absoluteFill, hidden && styles.hidden]}
         testID="photo-image"
       />
+    );
+    if (fit === 'whole') return image;
+    return (
+      <View style={[styles.frame, fit === 'frame' && styles.backed]}>
+        <View style={placed(photo.data, framing)}>{image}</View>
+      </View>
     );
   }
   return (
@@ -64,18 +89,21 @@ export function PhotoImage({ photo, fit, inView }: PhotoImageProps): ReactNode {
       {obstacle ? (
         <>
           <Icon name={OBSTACLES[obstacle].icon} color="inkMuted" />
-          <Text variant={fit === 'cover' ? 'small' : 'body'} color="inkMuted" align="center">
-            {fit === 'cover' ? OBSTACLES[obstacle].label : OBSTACLE_MESSAGES[obstacle]}
+          <Text variant={fit === 'tile' ? 'small' : 'body'} color="inkMuted" align="center">
+            {fit === 'tile' ? OBSTACLES[obstacle].label : OBSTACLE_MESSAGES[obstacle]}
           </Text>
         </>
       ) : (
-        fit === 'contain' && <ActivityIndicator aria-label="Opening the photo" color={colors.sageText} />
+        fit !== 'tile' && <ActivityIndicator aria-label="Opening the photo" color={colors.sageText} />
       )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  frame: { ...StyleSheet.absoluteFill, overflow: 'hidden' },
+  // Not behind a tile, whose round corners would get a dark fringe.
+  backed: { backgroundColor: FRAME_BACKGROUND },
   hidden: { opacity: 0 },
   blank: {
     ...StyleSheet.absoluteFill,

@@ -1,14 +1,11 @@
 import { type ReactNode, useEffect } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { ModalLayer } from '@/components/ui/ModalLayer';
-import { ToastHost } from '@/components/ui/ToastHost';
 import type { Choosing } from '@/lib/domain/photos/choosing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
-import { themedStyles } from '@/theme';
 
 import { Comparison } from './Comparison';
 import { PhotoViewer } from './PhotoViewer';
+import { StageLayer } from './StageFrame';
 import { Timelapse } from './Timelapse';
 
 export type Showing = Choosing | { purpose: 'browse'; ids: [first: string] };
@@ -22,9 +19,8 @@ export interface PhotoStageProps {
 
 const LABELS = { browse: 'Photo', compare: 'Before and after', timelapse: 'Time-lapse' } as const;
 
-/** The three full-screen views. A modal is a window of its own on Android, so it needs its own gesture root. */
+/** The three full-screen views. */
 export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
-  const styles = useStyles();
   const shown = purpose === 'browse' ? [...photos].reverse() : photos.filter(({ id }) => ids.includes(id));
   const nothingLeft = shown.length < (purpose === 'browse' ? 1 : 2);
   useEffect(() => {
@@ -33,17 +29,10 @@ export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: Photo
   if (nothingLeft) return null;
 
   return (
-    <ModalLayer label={LABELS[purpose]} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.stage} onAccessibilityEscape={onClose}>
-        {purpose === 'browse' && <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />}
-        {purpose === 'compare' && <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />}
-        {purpose === 'timelapse' && <Timelapse photos={shown} onClose={onClose} />}
-      </GestureHandlerRootView>
-      <ToastHost inModal />
-    </ModalLayer>
+    <StageLayer label={LABELS[purpose]} onClose={onClose}>
+      {purpose === 'browse' && <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />}
+      {purpose === 'compare' && <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />}
+      {purpose === 'timelapse' && <Timelapse photos={shown} onClose={onClose} />}
+    </StageLayer>
   );
 }
-
-const useStyles = themedStyles((colors) => ({
-  stage: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
-}));

@@ -43,7 +43,7 @@ function Page({ photo, isCurrent, clear, onZoomChange }: PageProps): ReactNode {
   return (
     <Zoomable ref={zoomable} scale={scale} isDoubleTapEnabled>
       <View style={clear} testID={isCurrent ? 'current-photo' : undefined}>
-        <PhotoImage photo={photo} fit="contain" />
+        <PhotoImage photo={photo} fit="whole" />
       </View>
     </Zoomable>
   );

@@ -43,8 +43,6 @@ export function useUploadMark({ id, data: { keyId } }: GalleryPhoto): UploadMark
   return UPLOAD_MARKS[isKeyPending ? 'local' : state];
 }
 
-export const TILE_SHAPE = 4 / 5;
-
 export interface PhotoTileProps {
   photo: GalleryPhoto;
   /** Left out unless photos are being chosen. */
@@ -71,7 +69,7 @@ export function PhotoTile({ photo, chosen, inView: saidByList, onPress }: PhotoT
       testID="photo-tile"
     >
       <View ref={frame} style={styles.frame}>
-        <PhotoImage photo={photo} fit="cover" inView={inView} />
+        <PhotoImage photo={photo} fit="tile" inView={inView} />
         {chosen !== undefined && (
           <View style={[styles.tick, chosen && styles.ticked]}>
             {chosen && <Icon name="check" size={18} color="onPrimary" />}
@@ -88,7 +86,7 @@ export function PhotoTile({ photo, chosen, inView: saidByList, onPress }: PhotoT
 
 const useStyles = themedStyles((colors) => ({
   tile: { flex: 1, gap: space.xs, borderRadius: radius.control },
-  frame: { aspectRatio: TILE_SHAPE, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.track },
+  frame: { aspectRatio: 1, overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.track },
   tick: {
     position: 'absolute',
     top: space.sm,

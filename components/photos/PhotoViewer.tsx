@@ -14,6 +14,7 @@ import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { everyPlace, placeKey, placeName } from '@/lib/domain/photos/place';
 import { openAsJpeg } from '@/lib/photos/vault';
 
+import { LineUpButton } from './LineUp';
 import { PhotoDateSheet } from './PhotoDateSheet';
 import { PhotoSwiper } from './PhotoSwiper';
 import { useUploadMark } from './PhotoTile';
@@ -21,6 +22,7 @@ import { SharePicture } from './SharePicture';
 import { StageFrame } from './StageFrame';
 
 export interface PhotoViewerProps {
+  /** The latest first. */
   photos: GalleryPhoto[];
   firstId: string;
   onClose(): void;
@@ -108,6 +110,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
         />
         <IconButton variant="tile" icon="delete-outline" label="Delete" onPress={() => askAndDelete(photo.id)} />
       </Row>
+      <LineUpButton photo={photo} over={photos.at(index + 1)} />
     </>
   );
 

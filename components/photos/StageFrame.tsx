@@ -1,11 +1,34 @@
-import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
+import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Text } from '@/components/ui/Text';
+import { ToastHost } from '@/components/ui/ToastHost';
+import type { Size } from '@/lib/domain/photos/size';
 import { size, space, themedStyles } from '@/theme';
+
+interface StageLayerProps {
+  label: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** Covers the screen. A modal is a window of its own on Android, so it needs its own gesture root. */
+export function StageLayer({ label, onClose, children }: StageLayerProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ModalLayer label={label} onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
+        {children}
+      </GestureHandlerRootView>
+      <ToastHost inModal />
+    </ModalLayer>
+  );
+}
 
 export interface StageFrameProps {
   eyebrow: string;
@@ -46,7 +69,26 @@ export function StageFrame({ eyebrow, title, onClose, action, controls, children
   );
 }
 
+/** Takes the stage's spare room, and centres what its children draw to fit that. */
+export function StageRoom({ children }: { children(room: Size): ReactNode }): ReactNode {
+  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
+  return (
+    <Stack grow onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
+        {children(room)}
+      </Stack>
+    </Stack>
+  );
+}
+
+/** The largest square that fits. */
+export function squareIn({ width, height }: Size): Size {
+  const side = Math.min(width, height);
+  return { width: side, height: side };
+}
+
 const useStyles = themedStyles((colors) => ({
+  layer: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
   frame: { flex: 1, pointerEvents: 'box-none' },
   bar: { backgroundColor: colors.canvas },
   foot: { maxHeight: '45%' },

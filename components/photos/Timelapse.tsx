@@ -14,7 +14,7 @@ import { countOf } from '@/lib/domain/wording';
 
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
-import { StageFrame } from './StageFrame';
+import { squareIn, StageFrame, StageRoom } from './StageFrame';
 import { TimelapseExport } from './TimelapseExport';
 
 const USUAL_FRAME_RATE = 3;
@@ -63,13 +63,21 @@ export function Timelapse({ photos, onClose }: { photos: GalleryPhoto[]; onClose
 
   return (
     <StageFrame eyebrow={countOf(photos.length, 'photo')} title="Time-lapse" controls={controls} onClose={onClose}>
-      <Stack grow>
-        {upcoming.map((photo, ahead) => (
-          <View key={photo.id} aria-hidden={ahead > 0} style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}>
-            <PhotoImage photo={photo} fit="contain" />
+      <StageRoom>
+        {(room) => (
+          <View style={squareIn(room)}>
+            {upcoming.map((photo, ahead) => (
+              <View
+                key={photo.id}
+                aria-hidden={ahead > 0}
+                style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}
+              >
+                <PhotoImage photo={photo} fit="frame" />
+              </View>
+            ))}
           </View>
-        ))}
-      </Stack>
+        )}
+      </StageRoom>
     </StageFrame>
   );
 }

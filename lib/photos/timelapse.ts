@@ -1,10 +1,12 @@
 import { transportFor } from '@/lib/device/network/large-body';
 import { newId } from '@/lib/device/crypto/random';
 import { joinBytes, totalLength } from '@/lib/domain/photos/bytes';
+import { framingOf } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Keyring } from '@/lib/domain/photos/keys';
 import { MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
+import type { Framing } from '@/lib/domain/records/photos';
 import { formatMegabytes } from '@/lib/domain/sizes';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { RecordStore } from '@/lib/store/record-store';
@@ -28,25 +30,36 @@ export interface TimelapseOrder {
   onProgress(progress: ExportProgress): void;
 }
 
+/** The server does the framing, since a phone could do it only by writing the decrypted photo to a file. */
+interface Frame {
+  jpeg: Uint8Array;
+  framing: Framing;
+}
+
 /** Built by hand because React Native's FormData takes only files, and a frame must never be one. */
-function multipartBody(frames: Uint8Array[], boundary: string): ArrayBuffer {
+function multipartBody(frames: Frame[], boundary: string): ArrayBuffer {
   const text = (content: string): Uint8Array => new TextEncoder().encode(content);
-  const disposition = 'Content-Disposition: form-data; name="frame"; filename="frame.jpg"';
-  const [head, tail] = [text(`--${boundary}\r\n${disposition}\r\nContent-Type: image/jpeg\r\n\r\n`), text('\r\n')];
-  const pieces = [...frames.flatMap((frame) => [head, frame, tail]), text(`--${boundary}--\r\n`)];
+  const part = `--${boundary}\r\nContent-Disposition: form-data;`;
+  const pieces = frames.flatMap(({ jpeg, framing }) => [
+    text(`${part} name="framing"\r\n\r\n${JSON.stringify(framing)}\r\n`),
+    text(`${part} name="frame"; filename="frame.jpg"\r\nContent-Type: image/jpeg\r\n\r\n`),
+    jpeg,
+    text('\r\n'),
+  ]);
+  pieces.push(text(`--${boundary}--\r\n`));
   if (totalLength(pieces) > MAX_TIMELAPSE_BYTES) {
     throw new Refusal(`These photos come to more than ${formatMegabytes(MAX_TIMELAPSE_BYTES)}. Choose fewer of them.`);
   }
   return joinBytes(pieces);
 }
 
-async function decryptAll(store: RecordStore, keyring: Keyring, order: TimelapseOrder): Promise<Uint8Array[]> {
-  const frames: Uint8Array[] = [];
+async function decryptAll(store: RecordStore, keyring: Keyring, order: TimelapseOrder): Promise<Frame[]> {
+  const frames: Frame[] = [];
   for (const photo of order.photos) {
     if (order.signal.aborted) throw new Refusal('The export was cancelled.');
     order.onProgress({ step: 'decrypting', done: frames.length / order.photos.length });
     try {
-      frames.push(await openAsJpeg(store, keyring, photo));
+      frames.push({ jpeg: await openAsJpeg(store, keyring, photo), framing: framingOf(photo.data) });
     } catch (error) {
       if (!(error instanceof PhotoUnavailable)) throw error;
       throw new Refusal(`Photo ${frames.length + 1} (${photo.placeName}): ${error.message}`);

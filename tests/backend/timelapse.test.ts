@@ -9,11 +9,12 @@ import { test } from 'node:test';
 import sharp from 'sharp';
 
 import { EXPORTS, exportTurns } from '@/backend/timelapse/turns';
+import { plainFraming, stepFraming } from '@/lib/domain/photos/framing';
 import { MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 
-import { plainJpeg } from '../support/pictures';
+import { markedJpeg, plainJpeg } from '../support/pictures';
 import { findProgram } from '../support/programs';
-import { probeVideo } from '../support/video';
+import { marksInVideo, probeVideo } from '../support/video';
 import { skipWithout, SQLITE, temporaryFolder } from './support';
 
 const skip = skipWithout('ffprobe', findProgram('ffprobe') && findProgram('ffmpeg'));
@@ -24,7 +25,10 @@ async function start(t) {
   const headers = { authorization: `Bearer ${wearer.accessToken}` };
   function send(frames, query = '?fps=5', name = 'frame') {
     const body = new FormData();
-    for (const frame of frames) body.append(name, new Blob([frame], { type: 'image/jpeg' }), 'frame.jpg');
+    for (const frame of frames) {
+      if (typeof frame === 'string') body.append('framing', frame);
+      else body.append(name, new Blob([frame], { type: 'image/jpeg' }), 'frame.jpg');
+    }
     return fetch(new URL(`/timelapse${query}`, url), { method: 'POST', headers, body });
   }
   /** Sends the headers and the start of a body, and then nothing. */
@@ -74,6 +78,51 @@ test('frames of mixed and odd sizes become H.264 in order, and none is stored', 
   const channels = [...execFileSync('ffmpeg', centres)].map((level) => Number(level > 127)).join('');
   assert.deepEqual(channels.match(/.../g), ['100', '010', '001', '111', '111']);
   assert.deepEqual(readdirSync(server.dataDir, { recursive: true }), filesBefore);
+});
+
+test('photos with a mark in different places, once lined up, have it in one place', { skip }, async (t) => {
+  const { send } = await start(t);
+  const photos = [
+    { width: 600, height: 800, red: [300, 430], blueBy: [120, 0] },
+    { width: 800, height: 600, red: [150, 200], blueBy: [30, 40] },
+    { width: 1500, height: 2000, red: [1100, 1500], blueBy: [0, -600] },
+  ];
+  const parts = [];
+  for (const { red, blueBy, ...size } of photos) {
+    // As a wearer would: drag the red dot to the middle, then pinch and turn the blue one to its right.
+    const side = Math.min(size.width, size.height);
+    const plain = plainFraming(size);
+    const drag = { x: (size.width / 2 - red[0]) / side, y: (size.height / 2 - red[1]) / side - plain.y };
+    const pinch = {
+      zoom: (0.2 * side) / Math.hypot(...blueBy),
+      turn: (-Math.atan2(blueBy[1], blueBy[0]) * 180) / Math.PI,
+    };
+    const framing = [drag, pinch, { y: 0.1 }].reduce((from, step) => stepFraming(from, size, step), plain);
+    parts.push(JSON.stringify(framing), await markedJpeg(size.width, size.height, red, blueBy));
+  }
+  assert.deepEqual(marksInVideo(await saved(await send(parts))), Array(3).fill([50, 60, 70, 60]));
+});
+
+test('any allowed framing of any JPEG gives a frame, and a bad one is refused by its number', { skip }, async (t) => {
+  const { send } = await start(t);
+  const framing = (fields) => JSON.stringify({ x: 0, y: 0, zoom: 1, turn: 0, ...fields });
+  const [photo, sliver] = [await plainJpeg(64, 48), await plainJpeg(1, 3000)];
+  const grey = await sharp(photo).toColourspace('b-w').toBuffer();
+  const parts = [photo, framing({ x: 20 }), photo, framing({ zoom: 6, turn: 45 }), sliver, framing({ turn: -9 }), grey];
+  const { size, frames } = probeVideo(await saved(await send(parts)));
+  assert.deepEqual([size, frames], ['48x48', 4]);
+
+  for (const bad of ['', '{}', framing({ zoom: 0 }), framing({ turn: '5' })])
+    assert.match(await refusalOf(send([photo, bad, photo])), /^400 invalid_request: The framing of frame 2/);
+  for (const misplaced of [
+    [photo, framing()],
+    [framing(), framing(), photo],
+  ])
+    assert.match(await refusalOf(send(misplaced)), /^400 invalid_request: Send 1 to 300/);
+  const tooMany = Array(MAX_FRAMES + 1)
+    .fill([framing(), photo])
+    .flat();
+  assert.match(await refusalOf(send(tooMany)), /^413 too_many_frames/);
 });
 
 test('300 frames are taken, and 301 are refused', { skip }, async (t) => {

@@ -1,10 +1,12 @@
 import sharp from 'sharp';
 
+import { newPhotoKey, sealedPhoto } from '../support/photos';
+import { findMarks, markedJpeg } from '../support/pictures';
 import { findProgram } from '../support/programs';
-import { probeVideo } from '../support/video';
+import { marksInVideo, probeVideo } from '../support/video';
 import { expect, expectAccessible, screenshot, test } from './support';
-import { callMedia } from './support/gallery';
-import { deviceCopies, openWithPhotos, tiles } from './support/gallery-screen';
+import { callMedia, seedPhotos, unlockGallery } from './support/gallery';
+import { deviceCopies, GALLERY, openWithPhotos, tiles } from './support/gallery-screen';
 
 test('the viewer swipes, zooms, moves a photo to another aligner and deletes it', async ({ app, page, account }) => {
   const photos = await openWithPhotos(app, account, [1, 1, 2, 2, 2]);
@@ -110,7 +112,73 @@ test('a time-lapse plays, asks before each export, and comes back as an MP4', as
   await expect(page.getByTestId('confirm')).toContainText('3 photos are decrypted and sent to the server');
   expect(exports).toEqual([]);
   const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId('confirm-yes').click()]);
-  expect(probeVideo(await download.path())).toMatchObject({ codec: 'h264', size: '540x720', frames: 3, rate: 4 });
+  expect(probeVideo(await download.path())).toMatchObject({ codec: 'h264', size: '540x540', frames: 3, rate: 4 });
+});
+
+test('lined-up photos have their mark in one place: on screen, shared and in the MP4', async ({
+  app,
+  page,
+  account,
+}) => {
+  test.skip(!findProgram('ffprobe'), 'ffprobe is not installed');
+  const key = await newPhotoKey();
+  const photos = await Promise.all(
+    [
+      { width: 600, height: 800, red: [300, 430], blueBy: [120, 0] },
+      { width: 800, height: 600, red: [280, 360], blueBy: [120, 0] },
+      { width: 600, height: 800, red: [360, 370], blueBy: [106.3, -7.4] },
+    ].map(async ({ red, blueBy, width, height }, index) =>
+      sealedPhoto(await markedJpeg(width, height, red, blueBy), key, { width, height, stageNumber: index + 1 }),
+    ),
+  );
+  await account.seed([key.change]);
+  await seedPhotos(account, photos);
+  await unlockGallery(await app.open(GALLERY));
+  await expect(tiles(page, 'Synced')).toHaveCount(3);
+  const tops = await tiles(page).evaluateAll((all) => all.map((tile) => tile.getBoundingClientRect().top));
+  expect(new Set(tops).size).toBe(1);
+  const press = (name, clickCount = 1) => page.getByRole('button', { name, exact: true }).click({ clickCount });
+  const marksIn = async (image) => findMarks(await image.resize(300, 300).removeAlpha().raw().toBuffer());
+  const LINED_UP = [50, 50, 70, 50];
+
+  await tiles(page).nth(1).click();
+  await press('Line up');
+  const frame = page.getByTestId('line-up-frame');
+  await expect(frame.locator('img')).toHaveCount(2);
+  const { x, y, width: side } = await frame.boundingBox();
+  await page.mouse.move(x + 0.3 * side - 1, y + 0.6 * side);
+  await page.mouse.down();
+  await page.mouse.move(x + 0.3 * side, y + 0.6 * side);
+  await page.mouse.move(x + 0.5 * side, y + 0.5 * side, { steps: 4 });
+  await page.mouse.up();
+  await press('Save');
+  await press('Previous photo');
+  await press('Line up');
+  await expectAccessible(page);
+  for (const [name, times] of Object.entries({ 'Move left': 5, 'Move down': 5, 'Zoom in': 3, 'Turn right': 4 }))
+    await press(name, times);
+  await screenshot(page, 'gallery-line-up');
+  await press('Save');
+  await expect(frame).toBeHidden();
+  await page.getByTestId('stage-close').click();
+  await expect.poll(async () => (await account.records('Photo')).filter(({ data }) => data.framing)).toHaveLength(2);
+
+  await press('Compare');
+  await page.getByTestId('choosing-done').click();
+  const later = page.getByTestId('compared-pair').locator('> *').last();
+  await expect.poll(async () => marksIn(sharp(await later.screenshot()))).toEqual(LINED_UP);
+  const [picture] = await Promise.all([page.waitForEvent('download'), page.getByTestId('share-picture').click()]);
+  const shared = sharp(await picture.path());
+  const top = (await shared.metadata()).height - 1440;
+  expect(await marksIn(shared.extract({ left: 0, top, width: 1440, height: 1440 }))).toEqual(LINED_UP);
+  await page.getByTestId('stage-close').click();
+
+  await press('Cancel');
+  await press('Time-lapse');
+  await page.getByTestId('choosing-done').click();
+  await page.getByTestId('export-timelapse').click();
+  const [video] = await Promise.all([page.waitForEvent('download'), page.getByTestId('confirm-yes').click()]);
+  expect(marksInVideo(await video.path())).toEqual(Array(3).fill(LINED_UP));
 });
 
 test('an export that stops because its screen is covered says so', async ({ app, page, account }) => {

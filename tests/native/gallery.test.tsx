@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -197,6 +197,34 @@ test('a swipe moves one photo on, and a nudge does not', async () => {
     await settle(500);
     expect(screen.getByTestId('photo-position')).toHaveTextContent(position);
   }
+});
+
+test('a photo is dragged, pinched and turned over the one before, and only its framing is saved', async () => {
+  await openGallery({ count: 2 });
+  const filesBefore = [...fileSystem.files];
+  await press(screen.getAllByTestId('photo-tile')[0]);
+  await press(screen.getByTestId('line-up'));
+  await settle();
+  const frame = screen.getByTestId('line-up-frame');
+  expect(within(frame).UNSAFE_getAllByType(Image).map(textOf)).toEqual(['photo 2', 'photo 1']);
+  fireEvent(frame, 'layout', { nativeEvent: { layout: { width: 400, height: 500 } } });
+  for (const [gesture, start, end] of [
+    ['pinch', { scale: 1 }, { scale: 2 }],
+    ['turn', { rotation: 0 }, { rotation: Math.PI }],
+    ['drag', { translationX: 0, translationY: 0 }, { translationX: 100, translationY: 0 }],
+  ]) {
+    await settle();
+    act(() =>
+      fireGestureHandler(getByGestureTestId(`line-up-${gesture}`), [{ state: State.BEGAN, ...start }, start, end]),
+    );
+  }
+  await press(screen.getByTestId('save-framing'));
+  expect(
+    records()
+      .Photo.rows()
+      .flatMap(({ data }) => data.framing ?? []),
+  ).toMatchObject([{ x: expect.closeTo(0.25), zoom: 2, turn: -180 }]);
+  expect([...fileSystem.files]).toEqual(filesBefore);
 });
 
 test('a time-lapse plays at the chosen rate', async () => {

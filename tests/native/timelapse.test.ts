@@ -6,9 +6,11 @@ import { answerCallsWith } from './support/network';
 import { signIn } from './support/wearer';
 import { addPhoto, HOTEL_PAGE, keyring, store, storedFiles } from './support/photos';
 
-test('a time-lapse is sent from memory, as frames in order', async () => {
+test('a time-lapse is sent from memory, as frames in order, each after its framing', async () => {
   await signIn();
   const photos = [await addPhoto('first'), await addPhoto('second')];
+  const framing = { x: 0.1, y: -0.2, zoom: 2, turn: 5 };
+  photos[1] = { ...photos[1], data: { ...photos[1].data, framing } };
   const filesBefore = storedFiles();
   let sent;
   answerCallsWith((request) => {
@@ -22,7 +24,12 @@ test('a time-lapse is sent from memory, as frames in order', async () => {
   const [, boundary] = /^multipart\/form-data; boundary=(.+)/.exec(sent.headers['Content-Type']);
   const [, ...parts] = Buffer.from(sent.data).toString().split(`--${boundary}`);
   expect(parts.pop()).toBe('--\r\n');
-  expect(parts.map((part) => JSON.parse(part.split('\r\n\r\n')[1]).pixels)).toEqual(['first', 'second']);
+  expect(parts.map((part) => JSON.parse(part.split('\r\n\r\n')[1]))).toMatchObject([
+    { zoom: 1, turn: 0 },
+    { pixels: 'first' },
+    framing,
+    { pixels: 'second' },
+  ]);
 });
 
 test("a hotel's sign-in page is not taken for the video", async () => {

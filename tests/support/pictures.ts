@@ -21,3 +21,27 @@ export function plainJpeg(width: number, height: number, background = 'grey'): P
     .jpeg()
     .toBuffer();
 }
+
+/** A grey photo with a red dot at a point, and a blue one `blueBy` from it, which together show place, size and turn. */
+export function markedJpeg(width: number, height: number, [x, y]: number[], blueBy: number[]): Promise<Buffer> {
+  const radius = Math.hypot(...blueBy) / 5;
+  const drawing = `<svg xmlns="http://www.w3.org/2000/svg" width="${width}" height="${height}">
+    <rect width="${width}" height="${height}" fill="grey"/>
+    <circle cx="${x}" cy="${y}" r="${radius}" fill="red"/>
+    <circle cx="${x + blueBy[0]}" cy="${y + blueBy[1]}" r="${radius}" fill="blue"/>
+  </svg>`;
+  return sharp(Buffer.from(drawing)).jpeg().toBuffer();
+}
+
+/** The middles of the red and the blue dot in a square of RGB pixels: x, y, x, y, in hundredths of its side. */
+export function findMarks(pixels: Uint8Array): number[] {
+  const side = Math.sqrt(pixels.length / 3);
+  return [0, 2].flatMap((channel) => {
+    let [x, y, count] = [0, 0, 0];
+    for (let at = 0; at < side * side; at += 1) {
+      if (pixels[3 * at + channel] - pixels[3 * at + 1] < 128) continue;
+      [x, y, count] = [x + (at % side) + 0.5, y + Math.floor(at / side) + 0.5, count + 1];
+    }
+    return [x, y].map((sum) => Math.round((100 * sum) / count / side));
+  });
+}

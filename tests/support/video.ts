@@ -1,5 +1,7 @@
 import { execFileSync } from 'node:child_process';
 
+import { findMarks } from './pictures';
+
 export function probeVideo(file: string) {
   const fields = 'stream=codec_name,pix_fmt,width,height,nb_read_frames,avg_frame_rate';
   const report = execFileSync('ffprobe', [
@@ -21,4 +23,25 @@ export function probeVideo(file: string) {
     frames: Number(stream.nb_read_frames),
     rate: Number((frames / seconds).toFixed(2)),
   };
+}
+
+/** Where ffmpeg finds the two dots of `markedJpeg` in each frame of a square video. */
+export function marksInVideo(file: string): number[][] {
+  const pixels = execFileSync('ffmpeg', [
+    '-v',
+    'error',
+    '-i',
+    file,
+    '-s',
+    '300x300',
+    '-pix_fmt',
+    'rgb24',
+    '-f',
+    'rawvideo',
+    '-',
+  ]);
+  const length = 300 * 300 * 3;
+  return Array.from({ length: pixels.length / length }, (_, frame) =>
+    findMarks(pixels.subarray(frame * length, (frame + 1) * length)),
+  );
 }

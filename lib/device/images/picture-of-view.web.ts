@@ -1,11 +1,31 @@
 import type { View } from 'react-native';
 
+import { FRAME_BACKGROUND } from '@/lib/domain/photos/framing';
 import { PHOTO_EDGE } from '@/lib/domain/photos/limits';
-import { CROP_FROM_TOP_PERCENT } from '@/lib/domain/photos/size';
 
 import { drawJpeg } from './canvas-jpeg';
 
-/** The photos in a view, as they are laid out. A browser cannot picture an element, so each is drawn in its place. */
+/** Draws the frame's photo about its centre, turned as the elements around it turn it, and cut off at the frame. */
+function drawFrame(context: CanvasRenderingContext2D, frame: Element): void {
+  const image = frame.querySelector('img')!;
+  const [edges, box] = [frame.getBoundingClientRect(), image.getBoundingClientRect()];
+  context.save();
+  context.beginPath();
+  context.rect(edges.x, edges.y, edges.width, edges.height);
+  context.clip();
+  context.fillStyle = FRAME_BACKGROUND;
+  context.fill();
+  context.translate(box.x + box.width / 2, box.y + box.height / 2);
+  for (let around: Element = image; around !== frame; around = around.parentElement!) {
+    const { a, b, c, d } = new DOMMatrix(getComputedStyle(around).transform);
+    context.transform(a, b, c, d, 0, 0);
+  }
+  const [width, height] = (['width', 'height'] as const).map((side) => parseFloat(getComputedStyle(image)[side]));
+  context.drawImage(image, -width / 2, -height / 2, width, height);
+  context.restore();
+}
+
+/** A view whose children are framed photos. A browser cannot picture an element, so each is drawn in its place. */
 export function jpegOfView(view: View): Promise<Uint8Array> {
   const element = view as unknown as HTMLElement;
   const whole = element.getBoundingClientRect();
@@ -13,18 +33,6 @@ export function jpegOfView(view: View): Promise<Uint8Array> {
   return drawJpeg({ width: Math.round(whole.width * scale), height: Math.round(whole.height * scale) }, (context) => {
     context.scale(scale, scale);
     context.translate(-whole.x, -whole.y);
-    for (const image of Array.from(element.querySelectorAll('img'))) {
-      const { x, y, width, height } = image.getBoundingClientRect();
-      const isCropped = getComputedStyle(image).objectFit === 'cover';
-      const zoom = (isCropped ? Math.max : Math.min)(width / image.naturalWidth, height / image.naturalHeight);
-      const [drawnWidth, drawnHeight] = [image.naturalWidth * zoom, image.naturalHeight * zoom];
-      const top = y + (height - drawnHeight) * (isCropped ? CROP_FROM_TOP_PERCENT / 100 : 0.5);
-      context.save();
-      context.beginPath();
-      context.rect(x, y, width, height);
-      context.clip();
-      context.drawImage(image, x + (width - drawnWidth) / 2, top, drawnWidth, drawnHeight);
-      context.restore();
-    }
+    for (const frame of Array.from(element.children)) drawFrame(context, frame);
   });
 }

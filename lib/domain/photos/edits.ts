@@ -1,5 +1,5 @@
 import { type Edit, Refusal } from '../records/context';
-import type { Photo } from '../records/photos';
+import type { Framing, Photo } from '../records/photos';
 import type { Records } from '../records/table';
 import type { LocalDate } from '../time/dates';
 import { fromIso, toIso } from '../time/units';
@@ -48,6 +48,10 @@ export function movePhoto(id: string, place: PhotoPlace): Edit {
     const byHand = place.series.isPlan && place.number === 0 ? 'as-before' : 'by-hand';
     return [{ entity: 'Photo', id, data: { ...photo, ...placeFields(place), filed: fitsDate ? 'by-date' : byHand } }];
   };
+}
+
+export function framePhoto(id: string, framing: Framing): Edit {
+  return (records) => [{ entity: 'Photo', id, data: { ...findPhoto(records, id), framing } }];
 }
 
 export function deletePhoto(id: string): Edit {

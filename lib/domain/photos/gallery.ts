@@ -18,9 +18,18 @@ export interface GalleryPhoto extends PhotoRow {
   name: string;
 }
 
-export type GalleryLine =
-  | { kind: 'heading'; key: string; title: string; count: number }
-  | { kind: 'photos'; key: string; photos: GalleryPhoto[] };
+/** Those of a line's photos that have one place. */
+export interface GalleryRun {
+  title: string;
+  /** False when the place's photos began on an earlier line. */
+  isFirst: boolean;
+  photos: GalleryPhoto[];
+}
+
+export interface GalleryLine {
+  key: string;
+  runs: GalleryRun[];
+}
 
 function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string): [string, Item[]][] {
   const groups = new Map<string, Item[]>();
@@ -57,14 +66,14 @@ export function inTreatmentOrder(
   return photos;
 }
 
-/** A heading for each place, then its photos in lines of `columns`. Keeps the order given. */
+/** Full lines of `columns`, in the order given. One place follows another on the same line, so that none is half empty. */
 export function galleryLines(photos: GalleryPhoto[], columns: number): GalleryLine[] {
-  return groupedBy(photos, (photo) => photo.placeName).flatMap(([title, group]): GalleryLine[] => [
-    { kind: 'heading', key: title, title, count: group.length },
-    ...Array.from({ length: Math.ceil(group.length / columns) }, (_, line): GalleryLine => ({
-      kind: 'photos',
-      key: `${title}.${line}`,
-      photos: group.slice(line * columns, (line + 1) * columns),
-    })),
-  ]);
+  return Array.from({ length: Math.ceil(photos.length / columns) }, (_, line) => {
+    const start = line * columns;
+    const runs = groupedBy(photos.slice(start, start + columns), (photo) => photo.placeName);
+    return {
+      key: String(line),
+      runs: runs.map(([title, own]) => ({ title, isFirst: title !== photos[start - 1]?.placeName, photos: own })),
+    };
+  });
 }
