@@ -57,13 +57,14 @@ function androidPhoneProblem(computer: Computer): string | false {
 
 function androidProblems(computer: Computer, needsPhone: boolean): (string | false)[] {
   const keystore = computer.env.ANDROID_KEYSTORE;
-  const isKeyMissing = keystore !== undefined && !(path.isAbsolute(keystore) && existsSync(keystore));
+  // A relative path starts from android/app, which prebuild has yet to write.
+  const isKeyMissing = keystore !== undefined && path.isAbsolute(keystore) && !existsSync(keystore);
   return [
     jdkProblem(computer),
     androidSdk(computer)
       ? needsPhone && androidPhoneProblem(computer)
       : 'The Android SDK was not found. Install it with Android Studio, or set ANDROID_HOME to its folder.',
-    isKeyMissing && `ANDROID_KEYSTORE must be the absolute path of a file, and "${keystore}" is not.`,
+    isKeyMissing && `ANDROID_KEYSTORE names "${keystore}", and there is no such file.`,
   ];
 }
 

@@ -48,7 +48,7 @@ for (const [platform, computer, named] of [
   ['android', () => macWith({}, { ANDROID_HOME: homes }), /Android SDK was not found/],
   ['android', () => macWith({ [ADB]: adbWith() }), /No phone is connected/],
   ['android', () => macWith({ [ADB]: adbWith('R58M\\tunauthorized') }), /does not trust this computer/],
-  ['android', () => macWith({}, { ANDROID_KEYSTORE: 'my.keystore' }), /ANDROID_KEYSTORE must be/],
+  ['android', () => macWith({}, { ANDROID_KEYSTORE: path.join(homes, 'lost') }), /no such file/],
   ['android', () => ({ ...macWith(), project: '/My Apps/app' }), /path has a space/],
   ['ios', () => ({ ...macWith(), project: '/My Apps/app' }), /path has a space/],
   ['ios', () => ({ ...macWith(), system: 'linux' }), /needs a Mac/],
@@ -62,6 +62,10 @@ for (const [platform, computer, named] of [
     assert.deepEqual(others, []);
   });
 }
+
+test('the key of 1.0.0 can be named before prebuild has written it', () => {
+  assert.deepEqual(buildProblems('android', macWith({}, { ANDROID_KEYSTORE: 'debug.keystore' }), true), []);
+});
 
 test('an emulator needs no phone and no certificate', () => {
   const computer = macWith({ [ADB]: adbWith(), 'bin/security': null });
