@@ -4,9 +4,11 @@ import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { identityProofSchema, mailedCodeSchema } from '@/lib/domain/account';
+import { passwordCheckSchema } from '@/lib/domain/photos/passphrase';
 import { idField } from '@/lib/domain/records/fields';
 import { changeAddress } from '../auth/addresses';
 import { INVITE_DAYS, newInvite } from '../auth/invites';
+import { isPassword, passwordRecipe } from '../auth/passwords';
 import { checkRecentProof, NEEDS_RECENT_PROOF, proveIdentity } from '../auth/recent-proof';
 import { signedInUser } from '../auth/sign-ins';
 import type { Context } from '../context';
@@ -41,6 +43,31 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async 
       await proveIdentity(context, request, request.body);
       return { proved: true };
     },
+  );
+
+  app.get(
+    '/account/password-check',
+    {
+      schema: {
+        summary: 'Get the salt and costs with which the password is hashed',
+        description: 'Replies `{saltB64, memoryKiB, passes, lanes}` for Argon2id, or 404 `no_password`.',
+      },
+    },
+    async ({ userId }) => passwordRecipe(await signedInUser(context, userId)),
+  );
+
+  app.post(
+    '/account/password-check',
+    {
+      schema: {
+        summary: 'Ask whether a recovery passphrase is the password, without sending it',
+        description:
+          'Hash it to 32 bytes as the password is hashed. Hash those with 16 bytes of new salt, 64 MiB, 3 passes and ' +
+          '1 lane, and send that digest. Replies `{isPassword}`. A no counts as a wrong password.',
+        body: passwordCheckSchema,
+      },
+    },
+    async ({ userId, body }) => ({ isPassword: await isPassword(context, await signedInUser(context, userId), body) }),
   );
 
   app.post(

@@ -1,11 +1,12 @@
-import { hash, verify } from '@node-rs/argon2';
+import { hash, hashRaw, verify } from '@node-rs/argon2';
 
 import type { SignInReply, SignUp } from '@/lib/domain/account';
+import { KEY_DERIVATION, type PasswordCheck } from '@/lib/domain/photos/passphrase';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { User } from '../db/schema';
-import { createUser, findUsersKnownAs, lockUser, updateUser } from '../db/users';
+import { accountUser, createUser, findUsersKnownAs, lockUser, updateUser } from '../db/users';
 import { HttpError } from '../http/errors';
 import { checkInvite } from './invites';
 import { endEverySignIn, lockSignedInUser, startSignIn } from './sign-ins';
@@ -42,6 +43,37 @@ export async function ownerOfPassword(
     return user;
   }
   return undefined;
+}
+
+/** Reads `$argon2id$v=19$m=19456,t=2,p=1$<salt>$<digest>`. */
+function partsOfHash({ password_hash: stored }: User): { costs: number[]; salt: Buffer; digest: Buffer } {
+  if (!stored) throw new HttpError(404, 'no_password', 'This account has no password.');
+  const [costs, salt, digest] = stored.split('$').slice(-3);
+  return {
+    costs: costs.match(/\d+/g)!.map(Number),
+    salt: Buffer.from(salt, 'base64'),
+    digest: Buffer.from(digest, 'base64'),
+  };
+}
+
+/** What a device needs to hash a text as the password was. */
+export function passwordRecipe(user: User): { saltB64: string; memoryKiB: number; passes: number; lanes: number } {
+  const { costs, salt } = partsOfHash(user);
+  return { saltB64: salt.toString('base64'), memoryKiB: costs[0], passes: costs[1], lanes: costs[2] };
+}
+
+/** Whether a recovery passphrase, which the server never sees, is the password. A miss counts as a wrong password. */
+export async function isPassword(context: Context, user: User, check: PasswordCheck): Promise<boolean> {
+  const { digest } = partsOfHash(user);
+  const { email } = accountUser(user);
+  await spendTry(context, 'wrongPasswords', email);
+  const { memoryKiB: memoryCost, passes: timeCost, lanes: parallelism } = KEY_DERIVATION;
+  const salt = Buffer.from(check.saltB64, 'base64');
+  // All in one lane, since each takes 64 MB.
+  const expected = await LANES[0](() => hashRaw(digest, { memoryCost, timeCost, parallelism, salt }));
+  const isSame = expected.toString('base64') === check.digestB64;
+  if (isSame) await refundTry(context, 'wrongPasswords', email);
+  return isSame;
 }
 
 export async function signUp(context: Context, { email, password, invite }: SignUp): Promise<SignInReply> {

@@ -7,13 +7,12 @@ import { type AccountUser, serverName } from '@/lib/domain/account';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
 
-import { ActionRow } from './ActionRow';
-import { syncAndAskToSignOut } from './actions';
 import { AddressSheet } from './AddressSheet';
 import { ChooseServerSheet } from './ChooseServerSheet';
 import { InviteSheet } from './InviteSheet';
 import { NeedsAddress } from './NeedsAddress';
 import { PasswordSheet } from './PasswordSheet';
+import { SignOutRow } from './SignOutRow';
 import { VerifyAddressSheet } from './VerifyAddressSheet';
 
 /** The address, password and server of a wearer who is signed in. */
@@ -56,14 +55,7 @@ export function AccountRows({ user }: { user: AccountUser }): ReactNode {
           />
         )}
         <ListRow testID="invite" icon="person-add" title="Invite someone" onPress={() => setSheet('invite')} />
-        <ActionRow
-          testID="sign-out"
-          icon="logout"
-          title="Sign out"
-          action={syncAndAskToSignOut}
-          busyText="Syncing first…"
-          failureTitle="Signing out did not finish"
-        />
+        <SignOutRow />
       </ListGroup>
       {sheet === 'verify' && <VerifyAddressSheet user={user} onClose={closeSheet} />}
       {sheet === 'address' && <AddressSheet user={user} onClose={closeSheet} />}

@@ -5,6 +5,7 @@ import { type Control, useForm } from 'react-hook-form';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
+import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
 import { setPassword } from '@/lib/sync/account';
 
 const schema = credentialsSchema.pick({ password: true });
@@ -22,7 +23,10 @@ export function useNewPassword(onSaved: () => void): NewPassword {
     resolver: zodResolver(schema),
     defaultValues: { password: '' },
   });
-  const saving = useMutation({ mutationFn: setPassword, onSuccess: onSaved });
+  const saving = useMutation({
+    mutationFn: (password: string) => refusePassphraseAsPassword(password).then(() => setPassword(password)),
+    onSuccess: onSaved,
+  });
   const submit = handleSubmit(({ password }) => {
     if (!saving.isPending) saving.mutate(password);
   });

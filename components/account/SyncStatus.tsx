@@ -6,6 +6,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { formatNearDate, formatTime } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
+import { flushPhotoUploads } from '@/lib/photos/sync';
 import { type OpenAccount, type TrackerState, useTracker } from '@/lib/store/state';
 import { retryRefused } from '@/lib/sync/account';
 import { describeRefused } from '@/lib/sync/unsynced';
@@ -37,9 +38,10 @@ export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
       <ListGroup title="Sync" footer={trouble}>
         <ListRow testID="sync-status" icon={icon} title={status} subtitle={lastSync} />
         <ActionRow
+          testID="sync-now"
           icon="sync"
           title="Sync now"
-          action={retryRefused}
+          action={() => retryRefused().then(flushPhotoUploads)}
           busyText="Syncing…"
           failureTitle="Nothing was synced"
         />

@@ -3,6 +3,8 @@ import { recordsDocument } from '@/lib/backup/document';
 import { shareFile } from '@/lib/device/files/share-file';
 import { chewieTimer } from '@/lib/domain/chewies/timer';
 import type { LocalDate } from '@/lib/domain/time/dates';
+import { countOf } from '@/lib/domain/wording';
+import { photosOpenOnlyHere } from '@/lib/photos/keyring';
 import { countPhotosNotUploaded, flushPhotoUploads } from '@/lib/photos/sync';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { type HeldAccount, withStore } from '@/lib/store/owners';
@@ -22,22 +24,25 @@ export async function shareExport({ user, store }: OpenAccount, today: LocalDate
   await shareFile({ name: `aligner-tracker-${today}.json`, mimeType: 'application/json', content });
 }
 
-async function unsyncedIn(store: RecordStore): Promise<string[]> {
+/** A paragraph for each way in which wiping these records would lose something. */
+async function lossWarnings(store: RecordStore): Promise<string[]> {
   await store.whenWhole();
-  const photosNotUploaded = await countPhotosNotUploaded(store);
-  return describeUnsynced(store.snapshot.pending, photosNotUploaded);
-}
-
-function lossWarning(losses: string[]): string {
-  return `These have not reached the server, and would be lost:\n\n${losses.map((loss) => `• ${loss}`).join('\n')}`;
+  const unsynced = describeUnsynced(store.snapshot.pending, await countPhotosNotUploaded(store));
+  if (chewieTimer.read(store.snapshot.records)) unsynced.push('the chewie session in progress');
+  const keyless = (await photosOpenOnlyHere(store)).length;
+  const list = unsynced.map((loss) => `• ${loss}`).join('\n');
+  return [
+    keyless > 0 &&
+      `${countOf(keyless, 'photo has', 'photos have')} no recovery passphrase, and would be lost for good.`,
+    unsynced.length > 0 && `These have not reached the server, and would be lost:\n\n${list}`,
+  ].filter((warning) => warning !== false);
 }
 
 /** Null once nobody is signed in. */
 async function signOutQuestion(): Promise<Question | null> {
   const { account } = useTracker.getState();
   if (!account) return null;
-  const losses = await unsyncedIn(account.store);
-  if (chewieTimer.read(account.records)) losses.push('the chewie session in progress');
+  const losses = await lossWarnings(account.store);
   const notes = account.records.PhotoKey.rows().length > 0 ? [PASSPHRASE_NOTE] : [];
   if (account.user?.needsAddress) notes.push(PASSWORD_NOTE);
 
@@ -47,7 +52,7 @@ async function signOutQuestion(): Promise<Question | null> {
   }
   return {
     title: 'Sign out and lose changes?',
-    message: [lossWarning(losses), ...notes].join('\n\n'),
+    message: [...losses, ...notes].join('\n\n'),
     confirmLabel: 'Sign out anyway',
     cancelLabel: 'Stay signed in',
     destructive: true,
@@ -88,11 +93,11 @@ export async function askToEraseDevice(): Promise<void> {
 }
 
 export async function askToRemoveHeld({ id, email, ...home }: HeldAccount): Promise<void> {
-  const losses = await withStore(id, unsyncedIn);
+  const losses = await withStore(id, lossWarnings);
   const effect = `The records, photos and photo key of ${email} leave this device. Only what its server still has would remain.`;
   const agreed = await confirm({
     title: 'Remove from this device?',
-    message: losses.length > 0 ? `${effect}\n\n${lossWarning(losses)}` : effect,
+    message: [effect, ...losses].join('\n\n'),
     confirmLabel: 'Remove',
     cancelLabel: 'Keep them',
     destructive: true,

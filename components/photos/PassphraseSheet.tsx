@@ -3,9 +3,8 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
-import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
@@ -18,6 +17,7 @@ import type { Row } from '@/lib/domain/records/entities';
 import { formatDate, formatTime } from '@/lib/domain/time/format';
 import { fromIso } from '@/lib/domain/time/units';
 import { dateAt } from '@/lib/domain/time/zones';
+import { refusePasswordAsPassphrase } from '@/lib/photos/apart-from-password';
 import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 
 import { messageOf } from './report-failure';
@@ -26,17 +26,24 @@ const KEY_NOT_SAVED = 'The key could not be saved on this device. Try again.';
 
 interface FormProps {
   onClose(): void;
+  /** Called in place of `onClose` once the passphrase has been taken. */
+  onDone?(): void;
+  /** Why it is asked for just now, when the wearer was doing something else. */
+  reason?: string;
+  /** A way to go on with that without one. */
+  skip?: ButtonProps;
 }
 
-function NewPassphraseSheet({ onClose }: FormProps): ReactNode {
+export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: FormProps): ReactNode {
   const store = useRecordStore();
-  const [problem, setProblem] = useState<string | null>(null);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(newPassphraseSchema),
     defaultValues: { passphrase: '', repeated: '' },
   });
   const submit = handleSubmit(({ passphrase }) =>
-    setPassphrase(store!, passphrase).then(onClose, (error) => setProblem(messageOf(error, KEY_NOT_SAVED))),
+    refusePasswordAsPassphrase(passphrase)
+      .then(() => setPassphrase(store!, passphrase))
+      .then(onDone, (error) => setError('passphrase', { message: messageOf(error, KEY_NOT_SAVED) })),
   );
   const busy = formState.isSubmitting;
   return (
@@ -44,13 +51,18 @@ function NewPassphraseSheet({ onClose }: FormProps): ReactNode {
       title="Recovery passphrase"
       dirty={!busy && formState.isDirty}
       onClose={() => !busy && onClose()}
-      footer={<Button label="Set passphrase" busy={busy} onPress={submit} testID="set-passphrase" />}
+      footer={
+        <>
+          <Button label="Set passphrase" busy={busy} onPress={submit} testID="set-passphrase" />
+          {skip && !busy && <Button variant="link" {...skip} />}
+        </>
+      }
     >
-      <Text>Photos are encrypted on this device. You need this passphrase to see them on any other.</Text>
+      <Text>{reason ?? 'Photos are encrypted on this device. You need this passphrase to see them on any other.'}</Text>
       <Banner
         tone="warning"
         title="Keep it somewhere safe"
-        message="Without it, your photos cannot be read on a new device or after you sign out. Nobody can reset it for you."
+        message="Without it, your photos cannot be read on a new device or after you sign out. Only a device that still shows them can set a new one."
       />
       <FormTextField
         control={control}
@@ -70,7 +82,6 @@ function NewPassphraseSheet({ onClose }: FormProps): ReactNode {
         onSubmitEditing={busy ? undefined : () => submit()}
         testID="passphrase-again"
       />
-      {problem && <ErrorText message={problem} />}
     </Sheet>
   );
 }
@@ -97,6 +108,9 @@ function UnlockSheet({
   photoKey,
   onForgotten,
   onClose,
+  onDone = onClose,
+  reason,
+  skip,
 }: FormProps & { photoKey: Row<'PhotoKey'>; onForgotten(): void }): ReactNode {
   const store = useRecordStore();
   const { control, handleSubmit, formState, setError } = useForm({
@@ -104,7 +118,7 @@ function UnlockSheet({
     defaultValues: { passphrase: '' },
   });
   const submit = handleSubmit(({ passphrase }) =>
-    unlockKeys(store!, passphrase).then(onClose, (error) =>
+    unlockKeys(store!, passphrase).then(onDone, (error) =>
       setError('passphrase', { message: messageOf(error, KEY_NOT_SAVED) }),
     ),
   );
@@ -117,9 +131,11 @@ function UnlockSheet({
         <>
           <Button label="Unlock" busy={busy} onPress={submit} testID="unlock" />
           {!busy && <Button variant="link" label="I have forgotten it" onPress={onForgotten} />}
+          {skip && !busy && <Button variant="link" {...skip} />}
         </>
       }
     >
+      {reason && <Text>{reason}</Text>}
       <WhichPassphrase photoKey={photoKey} />
       <FormTextField
         control={control}
@@ -134,29 +150,30 @@ function UnlockSheet({
   );
 }
 
-function UnlockOrSet({ keyring, onClose }: FormProps & { keyring: Keyring }): ReactNode {
+function UnlockOrSet({ keyring, ...form }: FormProps & { keyring: Keyring }): ReactNode {
   const records = { Photo: useTable('Photo'), PhotoKey: useTable('PhotoKey') };
   // Chosen once, or the sheet would change its question in the moment between unlocking and closing.
   const [wanted, setWanted] = useState(() => keyToAskFor(records, keyring));
 
   async function startAfresh(): Promise<void> {
     const agreed = await confirm({
-      title: 'Set a new passphrase?',
-      message: 'It covers new photos only. The locked ones are kept, and stay locked until you enter their passphrase.',
-      confirmLabel: 'Set a new one',
+      title: 'Does another device show your photos?',
+      message:
+        'Then set a new passphrase there, under Account, and enter it here.\n\nIf not, you can set one here for new photos. The locked ones are kept, and stay locked.',
+      confirmLabel: 'Set one here',
     });
     if (agreed) setWanted(undefined);
   }
 
   return wanted ? (
-    <UnlockSheet onClose={onClose} photoKey={wanted} onForgotten={startAfresh} />
+    <UnlockSheet {...form} photoKey={wanted} onForgotten={startAfresh} />
   ) : (
-    <NewPassphraseSheet onClose={onClose} />
+    <NewPassphraseSheet {...form} />
   );
 }
 
 /** Asks for the passphrase of a key that this device lacks. If it lacks none, it asks for a new passphrase. */
-export function PassphraseSheet({ onClose }: FormProps): ReactNode {
+export function PassphraseSheet(form: FormProps): ReactNode {
   const { data: keyring } = useKeyring();
-  return keyring && <UnlockOrSet keyring={keyring} onClose={onClose} />;
+  return keyring && <UnlockOrSet keyring={keyring} {...form} />;
 }

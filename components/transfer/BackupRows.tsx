@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
+import { PassphraseRow } from '@/components/photos/PassphraseRow';
 import { PassphraseSheet } from '@/components/photos/PassphraseSheet';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -120,6 +121,7 @@ export function BackupRows(): ReactNode {
           <Button variant="secondary" label="Cancel" onPress={cancel} testID="cancel-work" />
         </Card>
       )}
+      <PassphraseRow />
       {passphrase === 'asking' && <PassphraseSheet onClose={() => setPassphrase(null)} />}
       {restore.sheet}
     </>

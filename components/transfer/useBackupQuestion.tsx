@@ -3,14 +3,13 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { save } from '@/hooks/save';
-import { useLocalValue } from '@/hooks/useRecords';
-import { BACKUP_PUT_OFF, isBackupDue, LAST_BACKUP } from '@/lib/domain/backup/reminder';
+import { BACKUP_PUT_OFF, isBackupDue, lastUsableBackup } from '@/lib/domain/backup/reminder';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 /** For Today: reminds a wearer who has no account that their backup is old, or that they have none. */
 export function useBackupQuestion(): ReactNode | null {
   const isDue = useTracker((state) => isDeviceOnly(state) && isBackupDue(state.account!.records, state.now));
-  const hasBackup = useLocalValue(LAST_BACKUP) !== null;
+  const hasBackup = useTracker(({ account }) => account !== null && lastUsableBackup(account.records) !== null);
   if (!isDue) return null;
   return (
     <Banner

@@ -15,6 +15,7 @@ import { useMutation } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
 import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account';
 import { useTracker } from '@/lib/store/state';
+import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';
 
 import { CodeForm } from './CodeForm';
@@ -52,7 +53,9 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
   });
   const entry = useMutation({
     mutationFn: ({ email, password }: Credentials) =>
-      isNew ? signUp(email, password, invite) : signInWithPassword(email, password),
+      isNew
+        ? refusePassphraseAsPassword(password).then(() => signUp(email, password, invite))
+        : signInWithPassword(email, password),
     onError: (error) => asksForInvite(error) && setNeedsInvite(true),
   });
   const mailing = useMutation({

@@ -66,42 +66,51 @@ function addKeys(store: RecordStore, choose: (held: Keyring) => Keyring): Promis
   });
 }
 
-const freshKey = (): Keyring => ({ [newId()]: toBase64(randomBytes(KEY_BYTES)) });
+function keyIfNone(held: Keyring): Keyring {
+  return Object.keys(held).length > 0 ? {} : { [newId()]: toBase64(randomBytes(KEY_BYTES)) };
+}
 
 /** A device that holds no key makes one, so a photo never waits for a passphrase to be encrypted. */
 export async function keyForNewPhoto(store: RecordStore): Promise<{ keyId: string; key: Uint8Array }> {
-  const keyring = await addKeys(store, (held) => (Object.keys(held).length > 0 ? {} : freshKey()));
+  const keyring = await addKeys(store, keyIfNone);
   const keyId = sealingKeyId(store.snapshot.records, keyring)!;
   return { keyId, key: fromBase64(keyring[keyId]) };
 }
 
-function wrappingKey(passphrase: string, { saltB64, memoryKiB, passes, lanes }: Costs): Promise<Uint8Array> {
+export function newCosts(): Costs {
+  return { ...KEY_DERIVATION, saltB64: toBase64(randomBytes(SALT_BYTES)) };
+}
+
+export function wrappingKey(passphrase: string, { saltB64, memoryKiB, passes, lanes }: Costs): Promise<Uint8Array> {
   const secret = new TextEncoder().encode(canonicalPassphrase(passphrase));
   return argon2id({ secret, salt: fromBase64(saltB64), memoryKiB, passes, lanes, length: KEY_BYTES });
 }
 
-function idsWithoutRecord(store: RecordStore, keyring: Keyring): string[] {
-  return Object.keys(keyring).filter((id) => !store.snapshot.records.PhotoKey.get(id));
-}
-
-async function wrapUnrecorded(store: RecordStore, keyring: Keyring, passphrase: string, setAt: string): Promise<void> {
+async function wrap(
+  store: RecordStore,
+  keys: [id: string, key: string][],
+  passphrase: string,
+  setAt: string,
+): Promise<void> {
   const changes: Change[] = [];
-  for (const id of idsWithoutRecord(store, keyring)) {
-    const costs = { ...KEY_DERIVATION, saltB64: toBase64(randomBytes(SALT_BYTES)) };
-    const { iv, ciphertext } = await seal(fromBase64(keyring[id]), await wrappingKey(passphrase, costs), id);
+  for (const [id, key] of keys) {
+    const costs = newCosts();
+    const { iv, ciphertext } = await seal(fromBase64(key), await wrappingKey(passphrase, costs), id);
     const data = { ...costs, ivB64: toBase64(iv), wrappedB64: toBase64(ciphertext), passphraseSetAt: setAt };
     changes.push({ entity: 'PhotoKey', id, data });
   }
   await store.perform(() => changes);
 }
 
-/** Covers the photos here that have no passphrase yet, and all later ones. Earlier keys stay as they are. */
+/**
+ * Wraps every key that this device holds, in place of any earlier passphrase, which it need not know.
+ * The keys stay the same, so no photo is encrypted again and other devices go on showing theirs.
+ */
 export async function setPassphrase(store: RecordStore, passphrase: string): Promise<void> {
-  const keyring = await addKeys(store, (held) => (idsWithoutRecord(store, held).length > 0 ? {} : freshKey()));
-  await wrapUnrecorded(store, keyring, passphrase, toIso(Date.now()));
+  await wrap(store, Object.entries(await addKeys(store, keyIfNone)), passphrase, toIso(Date.now()));
 }
 
-async function unwrapAll(photoKeys: Row<'PhotoKey'>[], passphrase: string): Promise<Keyring> {
+export async function unwrapAll(photoKeys: Row<'PhotoKey'>[], passphrase: string): Promise<Keyring> {
   const opened: Record<string, string> = {};
   for (const { id, data } of photoKeys) {
     const wrapped = { iv: fromBase64(data.ivB64), ciphertext: fromBase64(data.wrappedB64) };
@@ -119,7 +128,11 @@ export async function unlockKeys(store: RecordStore, passphrase: string): Promis
   if (locked.length === 0) return;
   const opened = await unwrapAll(locked, passphrase);
   const newest = locked.find(({ id }) => opened[id]);
-  if (newest) return wrapUnrecorded(store, await addKeys(store, () => opened), passphrase, passphraseSetAt(newest));
+  if (newest) {
+    const keys = Object.entries(await addKeys(store, () => opened));
+    const unwrapped = keys.filter(([id]) => !store.snapshot.records.PhotoKey.get(id));
+    return wrap(store, unwrapped, passphrase, passphraseSetAt(newest));
+  }
 
   const isAnotherOfTheirs = Object.keys(await unwrapAll(unlocked, passphrase)).length > 0;
   const advice = isAnotherOfTheirs

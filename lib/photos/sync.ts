@@ -7,7 +7,6 @@ import { type TrackerState, useTracker } from '@/lib/store/state';
 import { whenChanged } from '@/lib/store/when-changed';
 
 import { runPhotoRescue, useUnsaved } from './intake';
-import { photosOpenOnlyHere } from './keyring';
 import { NO_UPLOADS, photosToUpload, removeDeletedPhotos, uploadPhotos, useUploads } from './uploads';
 
 const FIRST_RETRY = 2 * SECOND;
@@ -36,12 +35,10 @@ export const flushPhotoUploads: () => Promise<void> = coalescing(async () => {
   if (failures > 0) retry = setTimeout(flushPhotoUploads, delay);
 });
 
-/** The photos that a sign-out would lose, because the server is not known to hold them or has no copy of their key. */
+/** The photos that a sign-out would lose, because the server is not known to hold them. */
 export async function countPhotosNotUploaded(store = useTracker.getState().account?.store): Promise<number> {
   if (!store) return 0;
-  const waiting = await photosToUpload(store);
-  const keyless = (await photosOpenOnlyHere(store)).map(({ id }) => id);
-  return new Set([...waiting, ...keyless]).size + useUnsaved.getState().photos.length;
+  return (await photosToUpload(store)).length + useUnsaved.getState().photos.length;
 }
 
 /** A pass is due when any of these changes. */

@@ -4,8 +4,10 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Share } from 'react-native';
 
 import { photoFiles } from '@/lib/device/storage/photo-files';
+import { flushPhotoUploads } from '@/lib/photos/sync';
 import { NO_UPLOADS, useUploads } from '@/lib/photos/uploads';
 import { perform } from '@/lib/store/state';
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
@@ -14,7 +16,7 @@ import { keystore } from './support/fakes/expo-secure-store';
 import { shareSheet } from './support/fakes/expo-sharing';
 import { answerCallsWith } from './support/network';
 import { currentPath, openApp, settle } from './support/screens';
-import { server, signInOnline } from './support/server';
+import { connectToServer, server, signInOnline } from './support/server';
 import { records, seed, signIn } from './support/wearer';
 
 const EXPENSE = { amountMinor: 1250, currency: 'GBP', category: 'other', date: '2027-01-06', note: '🦷 “שלום” <b>' };
@@ -103,6 +105,19 @@ test('signing out uploads a waiting photo first', async () => {
   expect((await server.call('GET', `/media/${photoId}`)).status).toBe(200);
   await press('confirm-yes');
   expectWiped();
+});
+
+test('Sync now tries a failed upload again', async () => {
+  const { id } = await signInOnline();
+  const photoId = await addPhoto(id);
+  await syncNow();
+  answerCallsWith(() => ({ status: 500, data: '' }));
+  await flushPhotoUploads();
+  await openApp('/more/account');
+  expect(useUploads.getState().states).toEqual({ [photoId]: 'failed' });
+  connectToServer();
+  await press('sync-now');
+  expect((await server.call('GET', `/media/${photoId}`)).status).toBe(200);
 });
 
 test('offline, signing out names what would be lost, and asks again when that grows', async () => {

@@ -6,7 +6,7 @@ import { useUploadState } from '@/hooks/usePhotos';
 import { deletePhoto, redatePhoto } from '@/lib/domain/photos/edits';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
 import { addPhotosFrom, useUnsaved } from '@/lib/photos/intake';
-import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
+import { needsPassphrase, setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 import { countPhotosNotUploaded, flushPhotoUploads, runPhotoSync } from '@/lib/photos/sync';
 import { useUploads } from '@/lib/photos/uploads';
 import { openAsJpeg } from '@/lib/photos/vault';
@@ -161,18 +161,18 @@ describe('keys', () => {
       false,
       [],
     ]);
-    expect([await onServer(id), await countPhotosNotUploaded()]).toEqual([storedFiles()[0], 1]);
+    expect([await onServer(id), await needsPassphrase(store())]).toEqual([storedFiles()[0], true]);
     await setPassphrase(store(), PASSPHRASE);
     const key = await unwrapKey(records().PhotoKey.get(data.keyId), PASSPHRASE);
     expect(String(decrypt(storedFiles()[0], key, data.ivB64, id))).toContain('a smile');
-    expect(await countPhotosNotUploaded()).toBe(0);
+    expect(await needsPassphrase(store())).toBe(false);
   });
 
   test('a photo with no passphrase counts against signing out while the keystore cannot be read', async () => {
     await startOnline();
     await shoot();
     keystore.broken = true;
-    expect(await countPhotosNotUploaded()).toBe(1);
+    expect(await needsPassphrase(store())).toBe(true);
     keystore.broken = false;
   });
 

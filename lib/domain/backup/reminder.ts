@@ -1,3 +1,4 @@
+import { passphraseSetAt } from '../photos/keys';
 import { localValue } from '../records/local-value';
 import type { Records } from '../records/table';
 import { DAY, fromIso, type Instant } from '../time/units';
@@ -9,9 +10,15 @@ const PUT_OFF_FOR = 14 * DAY;
 export const LAST_BACKUP = localValue<Instant>('backup.made');
 export const BACKUP_PUT_OFF = localValue<Instant>('backup.put-off');
 
+/** One from before the latest passphrase does not count: its photos, if it has any, need one that may be forgotten. */
+export function lastUsableBackup(records: Records): Instant | null {
+  const made = LAST_BACKUP.read(records);
+  return made !== null && records.PhotoKey.rows().every((key) => fromIso(passphraseSetAt(key)) <= made) ? made : null;
+}
+
 /** A week into using the app, and whenever the last backup is a month old. */
 export function isBackupDue(records: Records, now: Instant): boolean {
-  const [made, putOff] = [LAST_BACKUP.read(records), BACKUP_PUT_OFF.read(records)];
+  const [made, putOff] = [lastUsableBackup(records), BACKUP_PUT_OFF.read(records)];
   if (putOff !== null && now - putOff < PUT_OFF_FOR) return false;
   if (made !== null) return now - made >= OLD_AFTER;
   const firstUse = records.Profile.get(records.userId)?.data.disclaimerAckAt;

@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { base64Field } from '../records/fields';
+
 export const PASSPHRASE_LENGTH = { min: 10, max: 256 } as const;
 
 /** What new keys are wrapped with. Each PhotoKey record names its own, so these can rise later. */
@@ -24,3 +26,7 @@ export const newPassphraseSchema = z
   });
 
 export const unlockSchema = z.object({ passphrase: typedField.min(1, 'Enter your recovery passphrase.') });
+
+/** A passphrase, hashed as the account's password is, and then again with this salt. */
+export const passwordCheckSchema = z.object({ saltB64: base64Field.length(24), digestB64: base64Field });
+export type PasswordCheck = z.output<typeof passwordCheckSchema>;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { base64Field, choiceField, idField, instantField, wholeNumberField, zoneField } from './fields';
+import { mergeRules } from './merge-rules';
 import { alignerNumberField } from './plan';
 
 export const UPLOAD_STATES = ['local', 'uploading', 'synced', 'failed'] as const;
@@ -54,6 +55,11 @@ export const photoKeySchema = z.object({
   lanes: wholeNumberField({ min: 1, max: 4 }, 'lanes'),
   /** When the wearer chose the passphrase, by which the app names it if they have had several. */
   passphraseSetAt: instantField.nullish(),
+});
+
+// A key opens only with all the fields of one wrapping. If two devices each set a new passphrase, the later stands whole.
+photoKeySchema.register(mergeRules, {
+  decidedBy: Object.fromEntries(Object.keys(photoKeySchema.shape).map((name) => [name, () => 'wrappedB64'])),
 });
 
 export type UploadState = (typeof UPLOAD_STATES)[number];
