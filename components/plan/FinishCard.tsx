@@ -28,7 +28,7 @@ function FirstAndLast({ photos }: { photos: GalleryPhoto[] }): ReactNode {
       {photos.map((photo) => (
         <Stack key={photo.id} gap="xs" grow>
           <View style={styles.photo}>
-            <PhotoImage photo={photo} fit="cover" />
+            <PhotoImage photo={photo} fit="tile" />
           </View>
           <Text variant="caption">{photo.name}</Text>
         </Stack>

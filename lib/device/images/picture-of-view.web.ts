@@ -5,6 +5,26 @@ import { PHOTO_EDGE } from '@/lib/domain/photos/limits';
 
 import { drawJpeg } from './canvas-jpeg';
 
+/** The largest box that holds this photo and nothing else. */
+function frameOf(inner: Element): Element {
+  const outer = inner.parentElement!;
+  return outer.textContent || outer.querySelectorAll('img').length > 1 ? inner : frameOf(outer);
+}
+
+/** Word by word, so that each line breaks where the browser broke it. */
+function drawWords(context: CanvasRenderingContext2D, text: Node): void {
+  const { color, fontFamily, fontSize, fontStyle, fontWeight } = getComputedStyle(text.parentElement!);
+  context.font = `${fontStyle} ${fontWeight} ${fontSize} ${fontFamily}`;
+  context.fillStyle = color;
+  const range = document.createRange();
+  for (const { 0: word, index } of text.textContent!.matchAll(/\S+/g)) {
+    range.setStart(text, index);
+    range.setEnd(text, index + word.length);
+    const { x, y } = range.getBoundingClientRect();
+    context.fillText(word, x, y + context.measureText(word).fontBoundingBoxAscent);
+  }
+}
+
 /** Draws the frame's photo about its centre, turned as the elements around it turn it, and cut off at the frame. */
 function drawFrame(context: CanvasRenderingContext2D, frame: Element): void {
   const image = frame.querySelector('img')!;
@@ -25,7 +45,7 @@ function drawFrame(context: CanvasRenderingContext2D, frame: Element): void {
   context.restore();
 }
 
-/** A view whose children are framed photos. A browser cannot picture an element, so each is drawn in its place. */
+/** A view of framed photos and plain words. A browser cannot picture an element, so each is drawn in its place. */
 export function jpegOfView(view: View): Promise<Uint8Array> {
   const element = view as unknown as HTMLElement;
   const whole = element.getBoundingClientRect();
@@ -33,6 +53,10 @@ export function jpegOfView(view: View): Promise<Uint8Array> {
   return drawJpeg({ width: Math.round(whole.width * scale), height: Math.round(whole.height * scale) }, (context) => {
     context.scale(scale, scale);
     context.translate(-whole.x, -whole.y);
-    for (const frame of Array.from(element.children)) drawFrame(context, frame);
+    context.fillStyle = getComputedStyle(element).backgroundColor;
+    context.fillRect(whole.x, whole.y, whole.width, whole.height);
+    for (const image of Array.from(element.querySelectorAll('img'))) drawFrame(context, frameOf(image));
+    const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
+    while (texts.nextNode()) drawWords(context, texts.currentNode);
   });
 }
