@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, symlinkSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { before, describe, test } from 'node:test';
 
@@ -10,25 +10,19 @@ import appConfig from '../../app.config';
 import { expo } from '../../app.json';
 import { dependencies, devDependencies } from '../../package.json';
 import { ROOT, run } from '../../scripts/project';
-import { copyProject } from '../support/copy-project';
-
-const APP_ID = 'app.alignertracker.builder';
+import { APP_ID, prebuiltProject } from '../support/prebuild';
+// Its tests run in this process, so that one prebuild serves both files.
+import './prebuilt-widgets';
 
 describe('the native projects that prebuild writes', () => {
-  const copy = copyProject();
+  let copy;
   const read = (file) => readFileSync(path.join(copy, file), 'utf8');
   const gradleProperty = (name) => read('android/gradle.properties').match(`\n${name}=(.*)`)?.[1];
   const readPlist = (file) => JSON.parse(JSON.stringify(plist.parse(read(`ios/${file}`))));
   let manifest;
 
   before(async () => {
-    symlinkSync(path.join(ROOT, 'node_modules'), path.join(copy, 'node_modules'));
-    const template = path.join(ROOT, 'node_modules/expo/template.tgz');
-    run('expo', ['prebuild', '--no-install', '--template', template], {
-      cwd: copy,
-      env: { IOS_APP_ID: APP_ID, IOS_TIME_SENSITIVE: '' },
-      stdio: ['ignore', 'ignore', 'inherit'],
-    });
+    copy = prebuiltProject();
     const file = path.join(copy, 'android/app/src/main/AndroidManifest.xml');
     ({ manifest } = await AndroidConfig.Manifest.readAndroidManifestAsync(file));
   });
@@ -180,6 +174,11 @@ describe('the native projects that prebuild writes', () => {
     // iOS ignores this key if NSAllowsLocalNetworking stands beside it.
     assert.deepEqual(readPlist('AlignerTracker/Info.plist').NSAppTransportSecurity, { NSAllowsArbitraryLoads: true });
   });
+});
+
+test('the iOS app has the project’s own id unless its builder chooses one', () => {
+  delete process.env.IOS_APP_ID;
+  assert.equal(appConfig({ config: expo }).ios.bundleIdentifier, 'app.alignertracker');
 });
 
 test('a paid Apple account can ask for Time Sensitive alerts', () => {
