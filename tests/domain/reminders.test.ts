@@ -178,11 +178,22 @@ test('an event in the future is reminded of the day before, and anchors nothing 
   );
 });
 
+test('an appointment with a time is also reminded of an hour before, and never once it has begun', () => {
+  const careEvents = [{ type: 'checkup', date: '2027-01-05', minuteOfDay: 15 * 60 + 40 }];
+  const [eve, soon] = ofKind('appointment', { careEvents, zone: 'Europe/Berlin' });
+  assert.equal(eve.body, 'It is in your calendar for Tuesday 5 January at 15:40.');
+  assert.deepEqual(
+    [soon.title, toIso(soon.fireAt), toIso(soon.expiresAt)],
+    ['Checkup at 15:40', '2027-01-05T13:40:00.000Z', '2027-01-05T14:40:00.000Z'],
+  );
+  assert.deepEqual(datesOf('appointment', { careEvents, after: '2027-01-05T08:00Z' }), ['2027-01-05']);
+});
+
 test('each reminder has a next date, and care that was not done shows as overdue', () => {
   const careEvents = [
     { type: 'cleaning', date: '2026-06-01' },
     { type: 'toothbrush', date: '2028-01-01' },
-    { type: 'checkup', date: '2027-02-03' },
+    { type: 'checkup', date: '2027-02-03', minuteOfDay: 15 * 60 + 40 },
   ];
   assert.deepEqual(
     nextDates(sourcesFor({ careEvents }), NEUTRAL_CONVENTIONS).map(({ title, when }) => `${title}: ${when}`),
@@ -190,7 +201,7 @@ test('each reminder has a next date, and care that was not done shows as overdue
       'Aligner 2: Due 8 Jan',
       'New toothbrush: Due 1 Apr · planned for 1 Jan 2028',
       'Dental cleaning: Overdue since 1 Dec 2026',
-      'Checkup: Planned for 3 Feb',
+      'Checkup: Planned for 3 Feb, 15:40',
     ],
   );
 });

@@ -9,7 +9,7 @@ import { afterWearing, pausedDaysOf } from '../treatment/pauses';
 import type { Treatment } from '../treatment/treatment';
 import { type PlannedReminder, REMINDER_MINUTE_OF_DAY } from './reminder';
 
-type DatedCare = Pick<CareEvent, 'type' | 'date' | 'minuteOfDay' | 'done'>;
+export type DatedCare = Pick<CareEvent, 'type' | 'date' | 'minuteOfDay' | 'done'>;
 
 export interface CareSources {
   treatment: Treatment;
@@ -46,17 +46,14 @@ export interface CareOutlook {
   dueDate: LocalDate;
   /** Null when none is recorded, and the count runs from the plan start. */
   lastDone: LocalDate | null;
-  bookedFor: LocalDate | null;
 }
 
 export function careOutlook(kind: RecurringCare, { treatment, careEvents, settings }: CareSources): CareOutlook {
   const { add, setting } = RECURRING[kind];
-  const dates = datesOf(kind, careEvents);
-  const lastDone = dates.findLast((date) => date <= treatment.today) ?? null;
+  const lastDone = datesOf(kind, careEvents).findLast((date) => date <= treatment.today) ?? null;
   return {
     lastDone,
     dueDate: add(lastDone ?? treatment.startDate, settings[setting]),
-    bookedFor: dates.find((date) => date > treatment.today) ?? null,
   };
 }
 

@@ -1,10 +1,10 @@
-import { CARE_LABELS } from '../plan/care-events';
+import { byCareTime, CARE_LABELS } from '../plan/care-events';
 import { isKnown } from '../records/unknown-values';
 import type { LocalDate } from '../time/dates';
-import { type Conventions, formatNearDate } from '../time/format';
+import { type Conventions, formatMinuteOfDay, formatNearDate } from '../time/format';
 import { alignerProgress } from '../treatment/progress';
 import { alignerName } from '../treatment/wording';
-import { appointmentName, careOutlook, type CareSources, RECURRING_CARE } from './care';
+import { appointmentName, careOutlook, type CareSources, type DatedCare, isAppointment, RECURRING_CARE } from './care';
 import { changeName, upcomingChanges } from './changes';
 import type { ReminderKind } from './reminder';
 
@@ -20,6 +20,9 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   const { treatment, careEvents } = sources;
   const { today } = treatment;
   const named = (date: LocalDate): string => (date === today ? 'today' : formatNearDate(date, today, conventions));
+  const namedWithTime = ({ date, minuteOfDay }: DatedCare): string =>
+    minuteOfDay == null ? named(date) : `${named(date)}, ${formatMinuteOfDay(minuteOfDay, conventions)}`;
+  const booked = careEvents.filter((event) => isAppointment(event, today)).sort(byCareTime);
   const next: NextDate[] = [];
 
   const change = upcomingChanges(treatment, today).at(0);
@@ -31,22 +34,23 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   } else if (change) next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}` });
 
   for (const kind of RECURRING_CARE) {
-    const { dueDate, lastDone, bookedFor } = careOutlook(kind, sources);
+    const { dueDate, lastDone } = careOutlook(kind, sources);
+    const bookedFor = booked.find(({ type }) => type === kind);
     const overdue = dueDate < today;
     const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}${overdue && !lastDone ? ', as none is recorded' : ''}`;
     next.push({
       kind,
       title: CARE_LABELS[kind],
-      when: bookedFor ? `${due} · planned for ${named(bookedFor)}` : due,
+      when: bookedFor ? `${due} · planned for ${namedWithTime(bookedFor)}` : due,
       overdue,
     });
   }
 
-  const appointments = careEvents.filter(({ type, date }) => date > today && !isKnown(RECURRING_CARE, type));
-  const [soonest] = appointments.map(({ date }) => date).sort();
+  const appointments = booked.filter(({ type }) => !isKnown(RECURRING_CARE, type));
+  const [soonest] = appointments;
   if (soonest) {
-    const title = appointmentName(appointments.filter(({ date }) => date === soonest));
-    next.push({ kind: 'appointment', title, when: `Planned for ${named(soonest)}` });
+    const title = appointmentName(appointments.filter((event) => byCareTime(event, soonest) === 0));
+    next.push({ kind: 'appointment', title, when: `Planned for ${namedWithTime(soonest)}` });
   }
   return next;
 }
