@@ -6,6 +6,7 @@ import type Sqlite from 'better-sqlite3';
 import { type Settings, SetupError } from '../settings';
 import { type Database, openSqlite, sqliteFileIn } from './database';
 import { forgetEpoch, SECRET_FILE } from './identity';
+import { SPARE } from './rewrite';
 
 /** The server goes on working, so a photo can be deleted between being listed and being copied. */
 function unlessMissing(error: NodeJS.ErrnoException): never[] {
@@ -18,6 +19,8 @@ async function copyInto(folder: string, sqlite: Sqlite.Database, { DATA_DIR }: S
   const unfinished = path.join(folder, 'unfinished');
   sqlite.prepare('vacuum into ?').run(unfinished);
   const copy = openSqlite(unfinished);
+  // A rewrite that is under way has a second copy of a table, perhaps with an account that has since been deleted.
+  copy.sqlite!.exec(`drop table if exists ${SPARE}`);
   await forgetEpoch(copy).finally(() => copy.db.destroy());
 
   const media = await readdir(path.join(DATA_DIR, 'media'), { recursive: true, withFileTypes: true }).catch(

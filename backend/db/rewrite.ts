@@ -10,11 +10,13 @@ import { setTimeout } from 'node:timers/promises';
 import type Sqlite from 'better-sqlite3';
 
 import { formatMegabytes } from '@/lib/domain/sizes';
+import { SECOND } from '@/lib/domain/time/units';
 
 import { type Database, inTransaction } from './database';
 
-const SPARE = 'rewrite_spare';
+export const SPARE = 'rewrite_spare';
 const ROWS_PER_STEP = 500;
+const MAX_JOURNAL_BACKLOG_PAGES = 200;
 const DROP_TRIGGERS = ['insert', 'update', 'delete'].map((on) => `drop trigger if exists rewrite_${on};`).join('');
 
 /** Runs the work as one transaction, in turn with the server's other calls. */
@@ -97,14 +99,24 @@ function checkRoom(sqlite: Sqlite.Database): void {
   if (growth > bavail * bsize) throw new Error(`Clearing deleted accounts needs ${formatMegabytes(growth)} of disk.`);
 }
 
+/** While a backup reads, the journal cannot be copied back. Were it left to grow, that would later stop every call. */
+function isJournalHeldUp({ db, sqlite }: Database): Promise<boolean> {
+  return db.connection().execute(async () => {
+    const [{ log, checkpointed }] = sqlite!.pragma('wal_checkpoint(passive)') as Record<string, number>[];
+    return log - checkpointed > MAX_JOURNAL_BACKLOG_PAGES;
+  });
+}
+
 /** Moves every row to fresh pages, and overwrites the old ones. Rejects, with nothing lost, once `signal` aborts. */
 export async function rewriteTables(database: Database, signal?: AbortSignal): Promise<void> {
   const sqlite = database.sqlite!;
   const step: Step = async (work) => {
     const start = performance.now();
     const result = await inTransaction(database, async () => work());
+    const took = performance.now() - start;
+    while (await isJournalHeldUp(database)) await setTimeout(SECOND, undefined, { signal });
     // Resting for as long as the step took leaves half of the time to the wearers.
-    await setTimeout(performance.now() - start, undefined, { signal });
+    await setTimeout(took, undefined, { signal });
     return result;
   };
 

@@ -1,14 +1,15 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { setImmediate } from 'node:timers/promises';
+import { setImmediate, setTimeout } from 'node:timers/promises';
 
 import Sqlite from 'better-sqlite3';
 import { sql } from 'kysely';
 
+import { backUp } from '@/backend/db/backup';
 import { sqliteFileIn } from '@/backend/db/database';
 import { tidy } from '@/backend/housekeeping';
 
-import { POSTGRESQL, skipWithoutPostgres, SQLITE } from './support';
+import { POSTGRESQL, skipWithoutPostgres, SQLITE, temporaryFolder } from './support';
 import { careEvent, NOON } from './support/records';
 import { everyFile, everyRow } from './support/stored';
 
@@ -107,6 +108,36 @@ test('a stop does not wait for the clearing, which the next start does again', a
   const restarted = await SQLITE.start(t, { now: () => NOON, settings });
   await tidy(restarted.context);
   assert.deepEqual([(await restarted.adopt(stayer).records()).length, traces()], [STAYERS_RECORDS, []]);
+});
+
+test('a backup holds nothing of a deleted account that an unfinished clearing had copied', async (t) => {
+  const { server, leaver, stayer } = await neighbours(t);
+  const [stopping, DATA_DIR] = [new AbortController(), temporaryFolder()];
+  await (await server.signUp()).call('DELETE', '/account');
+  const clearing = assert.rejects(tidy(server.context, stopping.signal), { name: 'AbortError' });
+  await midCopy(server);
+  const copied = server.context.sqlite.prepare('select 1 from rewrite_spare where user_id = ?');
+  while (!copied.get(leaver.id)) await setImmediate();
+  stopping.abort();
+  await clearing;
+  await leaver.call('DELETE', '/account');
+
+  await backUp(server.context, server.context.settings, DATA_DIR);
+  assert.ok(!everyFile(DATA_DIR).includes(leaver.id));
+  const restored = await SQLITE.start(t, { now: () => NOON, settings: { DATA_DIR } });
+  assert.equal((await restored.adopt(stayer).records()).length, STAYERS_RECORDS);
+});
+
+test('the clearing waits while a backup reads the database', async (t) => {
+  const { settings, server, leaver, traces } = await neighbours(t);
+  const reader = new Sqlite(sqliteFileIn(settings.DATA_DIR), { readonly: true });
+  await leaver.call('DELETE', '/account');
+  reader.exec('begin; select count(*) from users');
+  const clearing = tidy(server.context);
+  assert.equal(await Promise.race([clearing, setTimeout(1500, 'waiting')]), 'waiting');
+  reader.close();
+  await clearing;
+  assert.deepEqual(traces(), []);
 });
 
 test('what another program writes during the clearing is kept', async (t) => {
