@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
+import { sideNamedBy } from '@/lib/domain/import/headings';
 import { type DateOrder, mayBeNumber, readMoment } from '@/lib/domain/import/moments';
 import { type ColumnChoice, type Reading, withOtherColumns } from '@/lib/domain/import/reading';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
@@ -73,7 +74,8 @@ function RowQuestions({ reading, onChange }: Omit<ReadingProps, 'sheet'>): React
   const options = labels.map((label) => ({ value: label, label: label || 'No name' }));
   if (shape === 'taps') {
     const except = (own: string[], taken: string[]): string[] => own.filter((label) => !taken.includes(label));
-    return kind === null ? null : (
+    const areAllKnown = ins.length > 0 && outs.length > 0 && labels.every((label) => !label || sideNamedBy(label));
+    return kind === null || areAllKnown ? null : (
       <>
         <SeveralChoices
           label="Which word means that they went in?"
@@ -145,7 +147,7 @@ export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'shee
       )}
       {dateRange !== undefined && (
         <ChoiceGroup
-          label={`What is the time in a row such as ${dateRange} for?`}
+          label={`One row covers ${dateRange}. What is its time for?`}
           options={RANGES}
           value={reading.rangeGives}
           onChange={(rangeGives) => onChange({ ...reading, rangeGives })}

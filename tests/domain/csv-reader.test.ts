@@ -47,6 +47,8 @@ test('a log of taps is wear from each In to the next Out, however it is laid out
     joined,
     newestFirst(taps),
     newestFirst(joined),
+    taps.replaceAll(':', '.'),
+    taps.replace('Tray', 'Time out').replaceAll(',5', ',0:30'),
     taps.split('\n').slice(1).join('\n'),
     taps.replaceAll(',Out', ',Took them out').replaceAll(',In', ',Put back in'),
     taps.replace('Date,Time,Action', 'Fecha,Hora,Acción').replaceAll(',Out', ',OFF').replaceAll(',In', ',ON'),
@@ -98,10 +100,12 @@ test('a time tracker is asked which activity is the aligners, and then what it r
   const file = fixture('activities.csv');
   assert.deepEqual(guessReading(await sheetOf(file)).labels, ['Aligners out', 'Work']);
   assert.equal(await read(file, { meaning: 'breaks' }), null);
+  assert.equal(await read(file.replaceAll('Work', '1:1 meeting'), { meaning: 'breaks' }), null);
   assert.equal(await read(file, { activities: ['Aligners out'] }), null);
   const answers = { activities: ['Aligners out'], meaning: 'breaks' };
   for (const text of [
     file,
+    file.replace('activity name', 'Tätigkeit'),
     `${file}\nactivity name,duration,duration minutes\nAligners out,3:30:0,210\nWork,16:0:0,960`,
     `${file}Summary\nAligners out,3:30:0\nWork,16:0:0`,
   ]) {
@@ -120,6 +124,9 @@ test('a table of totals at the end is no part of the history, and a remark does 
       `${days}\nWeekly totals\nWeek of,Hours\n2026-06-08,150\n2026-06-15,21`,
       `${days}\nTray,Days,Hours\n1,7,150\n2,7,149`,
       `${days}Total 8-14 June 2026,150`,
+      'Note,Date,Hours\nAverage day,2026-06-13,21.5',
+      'Date,Hours\n2026-06-12,\nTotal mess,no clock\n2026-06-13,21.5',
+      'Date,Total\n2026-06-12,\n\nDate,Total,\n2026-06-13,21.5',
       'Date,Hours\n2026-06-12,\n\nOn holiday,no clock\n2026-06-13,21.5',
       'Date,Hours\n2026-06-12,\nMonth,Total\nMay,640\nDate,Hours\n2026-06-13,21.5',
     ],
@@ -195,6 +202,7 @@ test('dates without a year are asked for it, and run on into the next', async ()
   await assertTotals(files.map(newestFirst), [...expected].reverse(), { year: 2026 });
   await assertTotals(['Date,Hours\n31 Dec 2025,21\n1 Jan,22'], expected);
   assert.deepEqual((await read('Date,Hours\n29 Feb,21', { year: 2026 })).complaints, ['2: “29 Feb” is not a date.']);
+  assert.deepEqual((await read('Date,Hours\n2026-06-13,21\n21.5,21')).complaints, ['3: “21.5” is not a date.']);
   assert.equal((await read(taps.replaceAll('2026-06-', 'June '), { year: 2026 })).on14June, '22 h 30 m');
 });
 
@@ -216,6 +224,10 @@ test('with a column for each meal the wearer chooses those to add up', async () 
 test('what was guessed from one meal is asked once a second is chosen, and an answer stands', async () => {
   const sheet = await sheetOf('Date,Breakfast,Lunch,Dinner\n2026-06-13,20,30,40');
   const one = withOtherColumns(sheet, guessReading(sheet), { totals: [1] });
+  assert.equal(
+    withOtherColumns(sheet, { ...guessReading(sheet), meaning: 'breaks' }, { totals: [1] }).meaning,
+    'breaks',
+  );
   const two = withOtherColumns(sheet, one, { totals: [1, 2] });
   assert.deepEqual([two.meaning, two.unit], [null, null]);
   const three = withOtherColumns(sheet, { ...two, meaning: 'breaks', unit: 'minutes' }, { totals: [1, 2, 3] });

@@ -5,7 +5,7 @@ import { addDays, fromDayNumber, type LocalDate, toDayNumber } from '../time/dat
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { instantAt, instantsAt, type Zone } from '../time/zones';
 import { withColon } from './lengths';
-import { readMoment, type WrittenMoment } from './moments';
+import { mayBeNumber, readMoment, type WrittenMoment } from './moments';
 import type { Reading, RowMeaning } from './reading';
 import type { HistorySheet } from './sheet';
 import { eachRow, MAX_CSV_ROWS } from './table';
@@ -50,7 +50,7 @@ export function unreadable(cell: string, complaint: string): Unreadable {
 export type DateReader = (cell: string, written?: WrittenMoment | null) => LocalDate;
 
 /** A date without a year takes the one that puts it nearest the date before, so 1 January follows 31 December. */
-export function dateReader({ dateOrder, year }: Reading): DateReader {
+export function dateReader({ dateOrder, year, yearlessDate }: Reading): DateReader {
   let last: LocalDate | undefined;
   function withYear(date: LocalDate): LocalDate | undefined {
     const years = last ? [-1, 0, 1].map((step) => Number(last!.slice(0, 4)) + step) : [year];
@@ -62,7 +62,8 @@ export function dateReader({ dateOrder, year }: Reading): DateReader {
     if (!cell) throw new Unreadable('It has no date.');
     const given = written?.dates?.[dateOrder!];
     const date = given && written.lacksYear ? withYear(given) : given;
-    if (!date) throw unreadable(cell, 'is not a date');
+    // Among whole dates, `21.5` is hours in the wrong column, and not 21 May.
+    if (!date || (written?.lacksYear && !yearlessDate && mayBeNumber(cell))) throw unreadable(cell, 'is not a date');
     return (last = date);
   };
 }

@@ -30,7 +30,7 @@ export interface Column {
 
 const SAMPLE_SIZE = 40;
 const MOST_LABELS = 200;
-const LABEL = /^(\D|[01]?$)/;
+
 const LONGEST_DAY = 25 * HOUR;
 
 function isLikeWearIn(unit: LengthUnit, samples: string[]): boolean {
@@ -46,8 +46,12 @@ interface Contents {
   byLength: Map<number, string>;
 }
 
-function describe(index: number, heading: string, { values, byLength, ...contents }: Contents): Column {
-  const labels = [...contents.labels];
+function describe(
+  index: number,
+  heading: string,
+  { values, byLength, ...contents }: Contents,
+  rowCount: number,
+): Column {
   const count = Math.min(values.length, SAMPLE_SIZE);
   const samples = Array.from({ length: count }, (_, at) => values[Math.floor((at * values.length) / count)]);
   const isMost = (some: unknown[]): boolean => count > 0 && some.length * 2 >= count;
@@ -63,6 +67,10 @@ function describe(index: number, heading: string, { values, byLength, ...content
   const hasLengths = !isYesOrNo && isMost(samples.filter((cell) => readLength(cell, 'minutes') >= 0));
   const units = named ? [named] : areNumbers ? LENGTH_UNITS : (['hours'] as const);
   const unitOfWear = hasLengths ? units.find((unit) => isLikeWearIn(unit, samples)) : undefined;
+  const hasDates = isMost(moments.filter(({ dates }) => dates));
+  const hasTimes = isMost(moments.filter(({ timeMs }) => timeMs !== undefined));
+  const isOfValues = (hasDates || hasTimes || hasLengths) && values.length * 2 > rowCount;
+  const labels = isOfValues ? [] : [...contents.labels];
   // Notes mention “in” and “out” too, among many other words.
   const sides = labels.length <= 12 ? labels.filter((label) => label.split(' ').length <= 3).map(sideNamedBy) : [];
   return {
@@ -73,8 +81,8 @@ function describe(index: number, heading: string, { values, byLength, ...content
     labels,
     hasSides: !clues.has('note') && sides.includes('in') && sides.includes('out'),
     dateRange: [...byLength.values()].find((cell) => readMoment(cell)?.last),
-    hasDates: isMost(moments.filter(({ dates }) => dates)),
-    hasTimes: isMost(moments.filter(({ timeMs }) => timeMs !== undefined)),
+    hasDates,
+    hasTimes,
     hasLengths,
     unit: units.length === 1 ? units[0] : unitOfWear && !clues.has('out') ? unitOfWear : null,
     isLikeWear: unitOfWear !== undefined,
@@ -94,13 +102,13 @@ export async function describeColumns(
         values.push(cell);
         if (!byLength.has(cell.length)) byLength.set(cell.length, cell);
       }
-      if (labels.size < MOST_LABELS && LABEL.test(cell)) labels.add(cell);
+      if (labels.size < MOST_LABELS) labels.add(cell);
     }),
   );
   const columns: Column[] = [];
   for (const [index, contents] of found.entries()) {
     await onStep(1);
-    columns.push(describe(index, headingOf(index), contents));
+    columns.push(describe(index, headingOf(index), contents, rows.length));
   }
   return columns;
 }

@@ -80,7 +80,7 @@ function likeliestKinds(columns: Column[]): Column | undefined {
   const named = varied.filter((column) => says(column, 'kind') || (says(column, 'wear') && !column.hasLengths));
   return (
     varied.find(({ hasSides }) => hasSides) ??
-    named.find(({ labels }) => labels.some((label) => ALIGNERS.test(label))) ??
+    varied.find((column) => !says(column, 'note') && column.labels.some((label) => ALIGNERS.test(label))) ??
     named[0]
   );
 }
@@ -90,7 +90,9 @@ export function guessReading(sheet: HistorySheet): Reading {
   if (!date) throw new Refusal('This file has no column of dates, such as 2026-06-01.');
   const relevant = sheet.columns.filter((column) => !says(column, 'other'));
   const timed = relevant.filter(({ hasTimes }) => hasTimes);
-  const clock = timed.find((column) => !isNamedAsLength(column));
+  const clock = [...timed, ...relevant.filter((column) => says(column, 'time'))].find(
+    (column) => !isNamedAsLength(column),
+  );
   // With several rows to a date, `19:00` under “Time” is a time of day, and must not be added up.
   const firstDates = sheet.rows.slice(0, 20).map(({ cells }) => cells[date.index]);
   const datesRepeat = firstDates.some((cell, at) => !cell || cell === firstDates[at - 1]);
@@ -102,7 +104,7 @@ export function guessReading(sheet: HistorySheet): Reading {
   const choice = { date: date.index, totals: [], start: null, end: null, kind: null };
 
   const sides = kinds ?? relevant.find(({ labels }) => labels.filter(Boolean).length === 2);
-  if (!start && clock && sides && (sides.hasSides || lengths.length === 0)) {
+  if (clock && sides && (sides.hasSides ? !says(clock, 'start', 'end', 'in', 'out') : !start && lengths.length === 0)) {
     return readingWith(sheet, { ...choice, shape: 'taps', start: clock.index, kind: sides.index });
   }
   if (!start && !sheet.columns.some((column) => column.hasLengths && column !== date)) {

@@ -12,7 +12,7 @@ const WORDS = {
   length: /\b(duration|length|dauer|duree|duracion|tiempo)\b/,
   time: /\btime\b/,
   /** A column that says what each row is about. */
-  kind: /\b(activity|action|event|type|kind|state|project|task|category|description|aktivitat|aktion|projekt)\b/,
+  kind: /\b(activity|action|event|type|kind|state|project|task|name|category|description|aktivitat|aktion|projekt)\b/,
   note: /\b(notes?|comments?|remarks?|notiz\w*)\b/,
   /** Numbers and dates that are about something else. */
   other:

@@ -65,6 +65,12 @@ export function endDatesIn({ columns }: HistorySheet): Column | undefined {
   return columns.find(({ hasDates, hasTimes, clues }) => hasDates && !hasTimes && clues.has('end'));
 }
 
+function rangeIn(sheet: HistorySheet, { clues, samples, dateRange }: Column): string | undefined {
+  const lastDates = (clues.has('start') && endDatesIn(sheet)?.samples) || [];
+  const at = lastDates.findIndex((last, position) => samples[position] && last !== samples[position]);
+  return at < 0 ? dateRange : `${samples[at]} – ${lastDates[at]}`;
+}
+
 function questionsOn({ samples }: Column): Pick<Reading, 'dateOrder' | 'twoWayDate' | 'yearlessDate'> {
   const moments = samples.map((cell) => ({ cell, ...readMoment(cell) }));
   const readings = moments.flatMap(({ cell, dates, last }) =>
@@ -95,7 +101,6 @@ export function readingWith(sheet: HistorySheet, { shape, date, totals, start, e
   const labels = columns[kind ?? -1]?.labels ?? [];
   const sides = shape === 'taps' ? labels.map(sideNamedBy) : [];
 
-  const lastDate = dated.clues.has('start') && endDatesIn(sheet)?.samples[0];
   return {
     ...{ shape, date, totals, start, end, kind, unit, labels, ...questionsOn(dated) },
     meaning: shape === 'taps' ? 'wear' : telling ? meaningOf(telling, isLikeWear) : null,
@@ -104,7 +109,7 @@ export function readingWith(sheet: HistorySheet, { shape, date, totals, start, e
     outs: labels.filter((_, at) => sides[at] === 'out'),
     year: null,
     rangeGives: null,
-    dateRange: shape !== 'totals' ? undefined : lastDate ? `${dated.samples[0]} – ${lastDate}` : dated.dateRange,
+    dateRange: shape === 'totals' ? rangeIn(sheet, dated) : undefined,
   };
 }
 
@@ -112,12 +117,12 @@ export function readingWith(sheet: HistorySheet, { shape, date, totals, start, e
 export function withOtherColumns(sheet: HistorySheet, reading: Reading, choice: Partial<ColumnChoice>): Reading {
   const [guessed, next] = [readingWith(sheet, reading), readingWith(sheet, { ...reading, ...choice })];
   const answer = <Key extends 'meaning' | 'unit'>(key: Key): Reading[Key] | null =>
-    next[key] ?? (reading[key] === guessed[key] ? null : reading[key]);
+    reading[key] === guessed[key] ? null : reading[key];
   const { dateOrder, year, rangeGives, activities, ins, outs } = reading;
   return {
     ...next,
-    meaning: answer('meaning'),
-    unit: answer('unit'),
+    meaning: (next.shape !== 'taps' && answer('meaning')) || next.meaning,
+    unit: next.unit ?? answer('unit'),
     ...(next.twoWayDate && next.twoWayDate === reading.twoWayDate && { dateOrder }),
     ...(next.yearlessDate === reading.yearlessDate && { year }),
     ...(next.dateRange === reading.dateRange && { rangeGives }),

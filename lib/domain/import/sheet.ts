@@ -19,7 +19,9 @@ const TOTALS = /^(\w+ ?)??(totals?|sum|summary|summe|gesamt|averages?|avg|mean|d
 
 const hasDigits = ({ cells }: TableRow): boolean => cells.some((cell) => /\d/.test(cell));
 const isValue = (cell: string): boolean => readMoment(cell) !== null || readLength(cell, 'hours') >= 0;
-const hasDate = ({ cells }: TableRow): boolean => cells.some((cell) => !mayBeNumber(cell) && readMoment(cell)?.dates);
+const hasDate = ({ cells }: TableRow): boolean =>
+  cells.some((cell) => !mayBeNumber(cell) && !TOTALS.test(cell) && readMoment(cell)?.dates);
+const wordsOf = (row?: TableRow): string | undefined => row?.cells.filter(Boolean).join();
 
 /** The row above the data that reads most like headings: it has no values, and the most cells that we know. */
 async function findHeadings(top: TableRow[], onStep: OnStep): Promise<TableRow | undefined> {
@@ -35,7 +37,7 @@ async function findHeadings(top: TableRow[], onStep: OnStep): Promise<TableRow |
     if (values.length > 0 || row.cells.length < 2) return;
     const likeness = filled.length + filled.filter((cell) => cluesIn(cell).size > 0).length;
     // Of two alike the nearer to the data wins, unless it only repeats the first.
-    if (likeness >= best.likeness && String(row.cells) !== String(best.row?.cells)) best = { row, likeness };
+    if (likeness >= best.likeness && wordsOf(row) !== wordsOf(best.row)) best = { row, likeness };
   });
   return best.row;
 }
@@ -47,20 +49,20 @@ async function findHeadings(top: TableRow[], onStep: OnStep): Promise<TableRow |
  */
 async function rowsOfData(below: TableRow[], headings: TableRow | undefined, onStep: OnStep): Promise<TableRow[]> {
   const rows: TableRow[] = [];
+  const headingWords = wordsOf(headings);
   let [isUnderTotals, isUnderOtherHeadings, lastNumber] = [false, false, 0];
   await eachRow(below, onStep, (row) => {
     const { cells, number } = row;
     const followsGap = number > lastNumber + 1;
     lastNumber = number;
-    if (String(cells) === String(headings?.cells)) {
+    if (wordsOf(row) === headingWords) {
       isUnderTotals = isUnderOtherHeadings = false;
     } else if (!hasDigits(row)) {
-      isUnderTotals ||= Boolean(cells[0]) && cells.some((cell) => TOTALS.test(cell));
       isUnderOtherHeadings ||= (followsGap || isUnderTotals) && Boolean(cells[0] && cells[1]);
+      isUnderTotals ||= Boolean(cells[0]) && cells.some((cell) => TOTALS.test(cell));
     } else if (!(isUnderTotals && isUnderOtherHeadings)) {
-      const isSum = TOTALS.test(cells.find(Boolean)!);
       const needsDate = isUnderTotals || isUnderOtherHeadings || cells.some((cell) => TOTALS.test(cell));
-      if (isSum || (needsDate && !hasDate(row))) return;
+      if (needsDate && !hasDate(row)) return;
       isUnderTotals = isUnderOtherHeadings = false;
       rows.push(row);
     }
