@@ -11,8 +11,8 @@ import { useTracker } from '@/lib/store/state';
 
 export default function SetupScreen(): ReactNode {
   const pulledOnce = useTracker(({ account }) => account?.sync.pulledOnce);
-  return (
-    <Screen>
+  const heading = (
+    <>
       <TitleBlock
         eyebrow="Plan setup"
         title="Your plan"
@@ -21,13 +21,15 @@ export default function SetupScreen(): ReactNode {
         }
       />
       <RestoreLink onRestored={() => goBack('/')} />
-      {pulledOnce ? (
-        <PlanForm />
-      ) : (
-        <NeedsPlan>
-          <BlankState busy title="Fetching your plan" message="You can edit it once all of it has arrived." />
-        </NeedsPlan>
-      )}
+    </>
+  );
+  if (pulledOnce) return <PlanForm heading={heading} />;
+  return (
+    <Screen>
+      {heading}
+      <NeedsPlan>
+        <BlankState busy title="Fetching your plan" message="You can edit it once all of it has arrived." />
+      </NeedsPlan>
     </Screen>
   );
 }

@@ -98,11 +98,12 @@ const DARK: Colors = {
 export const PALETTES = { light: LIGHT, dark: DARK } as const;
 export type Scheme = keyof typeof PALETTES;
 
-/** Met, close and under, wherever they are drawn. `ink` is for a sign or a number on the fill. */
+/** Met, close, under and a short day of travel, wherever they are drawn. `ink` is for a sign or a number on the fill. */
 export const TONE_COLORS = {
   met: { fill: 'sage', edge: 'sage', ink: 'onSage' },
   close: { fill: 'closeFill', edge: 'sage', ink: 'ink' },
   under: { fill: 'underFill', edge: 'clay', ink: 'ink' },
+  travel: { fill: 'surface', edge: 'outline', ink: 'ink' },
 } as const satisfies Record<string, Record<string, ColorName>>;
 
 /** How much of its glow a backdrop disc shows at its strongest. Text stays readable on top. */

@@ -12,7 +12,8 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/plan/calendar-days';
-import { CARE_LABELS, careTypeOf } from '@/lib/domain/plan/care-events';
+import { careTitle, careTypeOf } from '@/lib/domain/plan/care-events';
+import { STANDING_NAMES } from '@/lib/domain/stats/wording';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';
 import { covers } from '@/lib/domain/treatment/day';
 import { likelyStartsOn, unmarkStarted } from '@/lib/domain/treatment/marks';
@@ -75,7 +76,7 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
             <ListRow
               icon="list"
               title="Wear log"
-              subtitle={[share, wearNote(day)].filter(Boolean).join(' · ')}
+              subtitle={[share, day.verdict && STANDING_NAMES[day.verdict], wearNote(day)].filter(Boolean).join(' · ')}
               value={formatDuration(wornMs)}
               onPress={openLog}
               testID="open-log"
@@ -93,7 +94,7 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
             <ListRow
               key={id}
               icon={CARE_ICONS[careTypeOf(data)]}
-              title={CARE_LABELS[careTypeOf(data)]}
+              title={careTitle(data, conventions)}
               subtitle={data.note ?? undefined}
               onPress={() => open(<CareEventSheet id={id} event={data} onClose={close} />)}
               testID="care-row"

@@ -4,15 +4,19 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DayProps } from 'react-native-calendars/src/calendar/day';
 
+import { barPaint } from '@/components/stats/chart-look';
+import { Key, type KeyEntry } from '@/components/stats/Key';
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { CalendarDay } from '@/lib/domain/plan/calendar-days';
+import { KEY_NAMES } from '@/lib/domain/stats/wording';
 import { addDays, addMonths, eachDate, type LocalDate, startOfWeek } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
-import { size, space } from '@/theme';
+import { GOAL_TONES } from '@/lib/domain/wear/days/goal';
+import { size, space, useTheme } from '@/theme';
 
 import { DayCell, GRID_TEXT_SCALE } from './DayCell';
 
@@ -30,6 +34,27 @@ function GridDay({ marking }: Pick<DayProps, 'marking'>): ReactNode {
 
 function NoHeader(): null {
   return null;
+}
+
+/** One line. The marks of estimates and of unconfirmed days are named only in a month that has them. */
+function MonthKey({ days }: { days: CalendarDay[] }): ReactNode {
+  const { colors } = useTheme();
+  const has = (kind: CalendarDay['kind']): boolean => days.some((day) => day.percent !== null && day.kind === kind);
+  const tones = GOAL_TONES.map((tone): KeyEntry => ({
+    label: KEY_NAMES[tone],
+    marks: [['swatch', barPaint(tone, colors)]],
+  }));
+  return (
+    <Row style={styles.key}>
+      <Key
+        entries={[
+          ...tones,
+          has('estimated') && { label: '* Estimated', marks: [] },
+          has('unconfirmed') && { label: '? Unconfirmed', marks: [] },
+        ]}
+      />
+    </Row>
+  );
 }
 
 interface MonthGridProps {
@@ -65,8 +90,8 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
       </Row>
       <Row gap="none" aria-hidden>
         {eachDate(weekStart, addDays(weekStart, 6)).map((date) => (
-          <Text key={date} variant="small" strong align="center" grow maxFontSizeMultiplier={GRID_TEXT_SCALE}>
-            {formatDate(date, 'weekday', conventions)}
+          <Text key={date} variant="small" align="center" grow maxFontSizeMultiplier={GRID_TEXT_SCALE}>
+            {formatDate(date, 'weekday', conventions)[0]}
           </Text>
         ))}
       </Row>
@@ -84,6 +109,7 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
           testID="month-grid"
         />
       </OpenDay>
+      <MonthKey days={days} />
     </Card>
   );
 }
@@ -91,5 +117,6 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
 const styles = StyleSheet.create({
   card: { padding: space.sm - 1 },
   narrow: { marginHorizontal: space.xs - size.gutter, paddingHorizontal: 0 },
+  key: { paddingHorizontal: space.md, paddingBottom: space.sm },
   grid: { paddingLeft: 0, paddingRight: 0 },
 });

@@ -3,11 +3,12 @@ import { type Control, Controller, useController, useWatch } from 'react-hook-fo
 
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateTimeFields';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
 import { PickerField } from '@/components/ui/PickerField';
-import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useTreatment';
 import { BRAND_CHOICES, OTHER_BRAND, planFormSchema, type PlanFormValues } from '@/lib/domain/plan/plan-form';
@@ -83,13 +84,7 @@ function UnderWayFields({ control }: Pick<FieldsProps, 'control'>): ReactNode {
   const underWay = useWatch({ control, name: 'underWay' });
   return (
     <>
-      <FormSwitchRow
-        control={control}
-        name="underWay"
-        title="Already under way"
-        subtitle="Say which aligner you are on"
-        testID="under-way"
-      />
+      <FormSwitchRow control={control} name="underWay" title="I have already started" testID="under-way" />
       {underWay && (
         <Row wrap gap="md" align="flex-start">
           <FormTextField
@@ -112,9 +107,6 @@ export function AlignerFields({ control, opened, editing }: FieldsProps): ReactN
   const entry = planFormSchema.safeParse(typed).data;
   return (
     <Card gap="md">
-      <Text variant="eyebrow" level={2}>
-        Your aligners
-      </Text>
       <CountAndDaysFields control={control} testIDs={{ alignerCount: 'aligner-count', defaultDays: 'default-days' }} />
       {editing ? (
         typed.defaultDays !== opened.defaultDays && <DaysReachField control={control} />
@@ -140,47 +132,54 @@ export function AlignerFields({ control, opened, editing }: FieldsProps): ReactN
 }
 
 export function DailyFields({ control, opened, editing }: FieldsProps): ReactNode {
-  const [tzMode, goal] = useWatch({ control, name: ['tzMode', 'dailyGoalMin'] });
+  const goal = useWatch({ control, name: 'dailyGoalMin' });
   const series = useTreatment()?.series[0];
   return (
     <Card gap="md">
-      <Text variant="eyebrow" level={2}>
-        Each day
-      </Text>
       <Row wrap gap="md" align="flex-start">
         <FormTextField
           grow
           control={control}
           name="dailyGoalMin"
-          label="Daily goal in hours"
-          hint={series?.until ? 'For your first aligners. What follows them has its own.' : 'As you were advised.'}
+          label="Daily goal"
+          hint={series?.until ? 'For your first aligners. What follows them has its own.' : undefined}
           keypad="decimal"
-          suffix="h"
+          suffix="hours"
           testID="daily-goal"
         />
         <FormTextField
           grow
           control={control}
           name="outLimitMin"
-          label="Out limit in minutes"
-          hint="For one break."
+          label="Alert me after"
           keypad="number"
-          suffix="min"
+          suffix="min out"
           testID="out-limit"
         />
       </Row>
       {editing && series && (
         <GoalFromField control={control} series={series} isChanged={goal !== opened.dailyGoalMin} />
       )}
-      <FormChoices control={control} name="countFrom" label="Count my averages from" options={COUNT_CHOICES} />
-      <FormChoices control={control} name="tzMode" label="Time zone" options={ZONE_MODES} />
-      {tzMode === 'fixed' && (
-        <Controller
-          control={control}
-          name="fixedTz"
-          render={({ field: { value, onChange } }) => <ZoneField value={value} onChange={onChange} />}
-        />
-      )}
     </Card>
+  );
+}
+
+/** Their defaults suit nearly everyone. */
+export function MoreOptions({ control }: Pick<FieldsProps, 'control'>): ReactNode {
+  const tzMode = useWatch({ control, name: 'tzMode' });
+  return (
+    <ListGroup>
+      <Disclosure title="More options" testID="more-options">
+        <FormChoices control={control} name="countFrom" label="Count my averages from" options={COUNT_CHOICES} />
+        <FormChoices control={control} name="tzMode" label="Time zone" options={ZONE_MODES} />
+        {tzMode === 'fixed' && (
+          <Controller
+            control={control}
+            name="fixedTz"
+            render={({ field: { value, onChange } }) => <ZoneField value={value} onChange={onChange} />}
+          />
+        )}
+      </Disclosure>
+    </ListGroup>
   );
 }

@@ -8,6 +8,7 @@ import { useBrowserBack, useUnloadWarning } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/FieldFrame';
+import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/TitleBlock';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
@@ -15,9 +16,10 @@ import { useTreatment } from '@/hooks/useTreatment';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
 import { savePlan } from '@/lib/domain/plan/setup';
 
-import { AlignerFields, DailyFields } from './PlanFields';
+import { AlignerFields, DailyFields, MoreOptions } from './PlanFields';
 
-export function PlanForm(): ReactNode {
+/** The whole screen, so that Save stays in view however far the fields run. */
+export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
   const treatment = useTreatment();
   const today = useToday();
   const deviceZone = useDeviceZone();
@@ -49,12 +51,18 @@ export function PlanForm(): ReactNode {
 
   const submit = handleSubmit((entry) => save(savePlan(planFormSchema.parse(opened).details, entry)));
 
-  return (
+  const footer = (
     <>
-      <AlignerFields control={control} opened={opened} editing={editing} />
-      <DailyFields control={control} opened={opened} editing={editing} />
       <ErrorText message={Object.keys(errors).length > 0 ? 'Check the marked field above.' : problem} />
       <Button label="Save plan" busy={busy || saved} onPress={submit} testID="save-plan" />
     </>
+  );
+  return (
+    <Screen footer={footer}>
+      {heading}
+      <AlignerFields control={control} opened={opened} editing={editing} />
+      <DailyFields control={control} opened={opened} editing={editing} />
+      <MoreOptions control={control} />
+    </Screen>
   );
 }

@@ -9,7 +9,7 @@ import { DayTimeline } from '@/components/wear/DayTimeline';
 import { useConventions } from '@/hooks/useClock';
 import { type Bar, ROLLING_DAYS, rollingAverageOn } from '@/lib/domain/stats/periods/bars';
 import { dayKindLine, periodLines } from '@/lib/domain/stats/figures/basis';
-import { breaksLine } from '@/lib/domain/stats/breaks/wording';
+import { breaksLine } from '@/lib/domain/stats/breaks/breaks';
 import type { Grain } from '@/lib/domain/stats/periods/periods';
 import { distanceFromGoal, periodName, unitOf } from '@/lib/domain/stats/wording';
 import { formatDuration } from '@/lib/domain/time/format';
@@ -102,9 +102,8 @@ export function DayDetail({ view, bar, steps }: DetailProps): ReactNode {
       <Facts
         lines={[
           dayKindLine(bar),
-          breaksLine(day),
-          rollingMs !== null &&
-            `${ROLLING_DAYS}-${unitOf(day)} average up to this ${unitOf(day)}: ${formatDuration(rollingMs)}`,
+          breaksLine(day, conventions),
+          rollingMs !== null && `${ROLLING_DAYS}-${unitOf(day)} average by then: ${formatDuration(rollingMs)}`,
           oddLengthNote(day),
         ]}
         action={{

@@ -1,63 +1,64 @@
-import { type ReactNode, useDeferredValue, useState } from 'react';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { Banner } from '@/components/ui/Banner';
-import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
-import { Divider } from '@/components/ui/Layout';
+import { Disclosure } from '@/components/ui/Disclosure';
+import { Stack } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useOutLimits';
-import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
-import {
-  breaksPerDay,
-  closingTheGapLine,
-  habitsBasis,
-  outByPartChart,
-  outByWeekdayChart,
-} from '@/lib/domain/stats/breaks/wording';
+import { type BreakHabits, breakHabits } from '@/lib/domain/stats/breaks/breaks';
+import { breaksPerDay, habitsBasis, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
+import { NO_FIGURE } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
+import { space } from '@/theme';
 
+import { Fact, FactRow } from './Fact';
 import { OutTimeBars } from './OutTimeBars';
-import { Fact, FactRow, Section } from './Section';
 import { Sentence } from './Sentence';
 
 const A_WEEK = 7;
 const LENGTHS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
 
-export function BreakInsights({ view }: { view: WearView }): ReactNode {
+function BreakPatterns({ habits }: { habits: BreakHabits }): ReactNode {
   const conventions = useConventions();
-  const limits = useDeferredValue(useOutLimits());
+  const hasBreaks = habits.breaks.length > 0;
+  return (
+    <>
+      <Sentence testID="breaks-basis">{habitsBasis(habits, useOutLimits())}</Sentence>
+      {hasBreaks && <OutTimeBars title="By time of day" chart={outByPartChart(habits)} />}
+      {hasBreaks && habits.days.length >= A_WEEK && (
+        <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} />
+      )}
+    </>
+  );
+}
+
+export function BreakInsights({ view }: { view: WearView }): ReactNode {
   const [length, setLength] = useState(30);
   // Night retainers are out all day, which is no break.
   if (treatmentOn(view.treatment, lastCompleteDate(view)).byNight) return null;
-  const habits = breakHabits(view, trailingAverage(view, length).days, limits);
-  const closing = closingTheGapLine(habits);
+  const habits = breakHabits(view, trailingAverage(view, length).days);
+  const usual = habits.medianMs === null ? NO_FIGURE : formatBriefDuration(habits.medianMs);
   return (
-    <Section title="Time out">
-      <Card gap="md" testID="break-habits">
+    <ListGroup>
+      <Stack style={styles.facts}>
+        <FactRow>
+          <Fact name="Breaks a day" value={breaksPerDay(habits)} testID="breaks-per-day" />
+          <Fact name="Usual break" value={usual} testID="usual-break" />
+        </FactRow>
+      </Stack>
+      <Disclosure title={`Time out in the last ${length} days`} testID="open-breaks">
         <SegmentedControl<number> label="Breaks over the last" options={LENGTHS} value={length} onChange={setLength} />
-        {habits.medianMs !== null && (
-          <>
-            <FactRow>
-              <Fact name="Breaks a day" value={breaksPerDay(habits)} testID="breaks-per-day" />
-              <Fact name="Usual length" value={formatBriefDuration(habits.medianMs)} testID="usual-break" />
-              <Fact name="Over limit" value={String(habits.overLimit)} testID="breaks-over-limit" />
-            </FactRow>
-            {closing && <Banner message={closing} testID="closing-the-gap" />}
-            <Divider />
-            <OutTimeBars title="By time of day" chart={outByPartChart(habits)} />
-            {habits.days.length >= A_WEEK && (
-              <>
-                <Divider />
-                <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} />
-              </>
-            )}
-          </>
-        )}
-        <Sentence>{habitsBasis(habits)}</Sentence>
-      </Card>
-    </Section>
+        <BreakPatterns habits={habits} />
+      </Disclosure>
+    </ListGroup>
   );
 }
+
+const styles = StyleSheet.create({
+  facts: { paddingVertical: space.md },
+});

@@ -12,14 +12,15 @@ import {
   foldsPath,
   gridPath,
   lookOf,
+  signsPath,
   stripesPath,
-  ticksPath,
 } from '@/lib/domain/stats/chart/shapes';
+import { VERDICTS } from '@/lib/domain/stats/periods/bars';
 import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { fonts, typography, useTheme } from '@/theme';
 
 import { chartFrame } from './chart-frame';
-import { AVERAGE_INK, BAR_LOOKS, barPaint, goalPaint, linePaint, stripePaint } from './chart-look';
+import { AVERAGE_INK, BAR_LOOKS, barPaint, goalPaint, linePaint, signPaint, stripePaint } from './chart-look';
 import { Captions, Shape } from './Shape';
 
 interface DrawingProps {
@@ -41,7 +42,7 @@ export function ChartDrawing({ page, width, textScale, closeUp }: DrawingProps):
   const folds = foldsPath(layout);
 
   const labels = axisLabels(columns, page.grain, slotWidth / fontSize, conventions);
-  const hourCaptions = ticks.map(({ hours, y }) => ({ x: plot.left - 4, y: y + fontSize * 0.35, text: `${hours} h` }));
+  const hourCaptions = ticks.map(({ label, y }) => ({ x: plot.left - 4, y: y + fontSize * 0.35, text: label }));
   const upperCaptions = labels.map(({ x, upper }) => ({ x, y: baseline + 15 * textScale, text: upper }));
   const lowerCaptions = labels.flatMap(({ x, lower: text }) =>
     text ? { x: Math.min(x, width - text.length * fontSize * 0.32), y: baseline + 29 * textScale, text } : [],
@@ -63,8 +64,9 @@ export function ChartDrawing({ page, width, textScale, closeUp }: DrawingProps):
       <G strokeLinecap="round" strokeLinejoin="round">
         <Shape d={folds} paint={linePaint(colors.surface, 3.5)} />
         <Shape d={folds} paint={linePaint(colors.outline, 0.7)} />
-        <Shape d={ticksPath(layout, 'met')} paint={linePaint(colors.onSage, 1.6)} />
-        <Shape d={ticksPath(layout, 'running')} paint={linePaint(colors.sageText, 1.6)} />
+        {VERDICTS.map((verdict) => (
+          <Shape key={verdict} d={signsPath(layout, verdict)} paint={signPaint(verdict, colors)} />
+        ))}
         {/* A pale edge keeps the lines clear where they cross a solid bar. */}
         <Shape d={averagePath + band.flagsPath} paint={{ ...linePaint(colors.surface, 3.4), strokeOpacity: 0.6 }} />
         <Shape d={averagePath} paint={linePaint(colors[AVERAGE_INK], 2.2)} />

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 
-import { ROLLING_DAYS } from '@/lib/domain/stats/periods/bars';
+import { ROLLING_DAYS, VERDICTS } from '@/lib/domain/stats/periods/bars';
 import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart/shapes';
 import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { drawnMs } from '@/lib/domain/stats/chart/scale';
-import { unitOf } from '@/lib/domain/stats/wording';
+import { KEY_NAMES, unitOf } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { useTheme } from '@/theme';
 
-import { AVERAGE_INK, barPaint, goalPaint, linePaint, stripePaint } from './chart-look';
+import { AVERAGE_INK, barPaint, goalPaint, linePaint, signPaint, stripePaint } from './chart-look';
 import { Key, type KeyEntry } from './Key';
 
 /** Lists only what this page of the chart shows. */
@@ -24,14 +24,16 @@ export function ChartKey({ page: { bars, averages, spans, overall } }: { page: P
   return (
     <Key
       entries={[
-        { label: `Goal ${goals.join(' to ')}`, marks: [['line', goalPaint(colors)]] },
+        ...VERDICTS.map(
+          (verdict) =>
+            looks.includes(verdict) && swatch(KEY_NAMES[verdict], verdict, [verdict, signPaint(verdict, colors)]),
+        ),
+        { label: `Goal ${goals.join(', then ')}`, marks: [['line', goalPaint(colors)]] },
         averages.some((ms) => ms !== null) && {
           label: `${ROLLING_DAYS}-${unitOf(overall)} average`,
           marks: [['line', linePaint(colors[AVERAGE_INK], 2.2)]],
         },
-        looks.includes('met') && swatch('Met', 'met', ['tick', linePaint(colors.onSage, 1.4)]),
-        looks.includes('missed') && swatch('Under', 'missed'),
-        looks.includes('running') && swatch('In progress', 'running'),
+        looks.includes('running') && swatch('So far', 'running'),
         striped !== undefined && swatch('Estimated', lookOf(striped), ['stripes', stripePaint(colors)]),
         bars.some(isInQuestion) && swatch('Unconfirmed (?)', 'unconfirmed'),
         looks.includes('not-counted') && swatch('Not counted', 'not-counted'),

@@ -3,17 +3,17 @@ import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { signPath } from '@/lib/domain/stats/chart/signs';
-import type { GoalTone } from '@/lib/domain/wear/days/goal';
+import type { Verdict } from '@/lib/domain/stats/periods/bars';
 import { TONE_COLORS, useTheme } from '@/theme';
 
 interface GoalMarkProps {
-  tone: GoalTone;
+  tone: Verdict;
   size?: number;
   /** Gives it a broken edge. */
   isEstimate?: boolean;
 }
 
-/** A disc with a tick, an approximately-equal sign or a dash. The text or label beside it must name the tone. */
+/** A disc with a tick, an approximately-equal sign, a dash or a plane. The text or label beside it must name the tone. */
 export function GoalMark({ tone, size = 20, isEstimate }: GoalMarkProps): ReactNode {
   const { colors } = useTheme();
   const { fill, edge, ink } = TONE_COLORS[tone];

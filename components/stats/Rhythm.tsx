@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { G, type PathProps } from 'react-native-svg';
 
-import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { isBlank } from '@/lib/domain/stats/periods/bars';
@@ -57,7 +56,7 @@ function RowWords({ row, height, isChosen }: { row: RhythmRow; height: number; i
       <Text {...words} strong={weekend} color={weekend ? 'ink' : 'inkMuted'}>
         {formatDate(day.date, 'weekday', conventions)} {Number(day.date.slice(8))}
       </Text>
-      <Text {...words} color={bar.standing === 'missed' ? 'clayText' : 'inkMuted'}>
+      <Text {...words} color={bar.standing === 'under' ? 'clayText' : 'inkMuted'}>
         {day.wornMs > 0 && !isBlank(bar) ? formatDuration(day.wornMs) : NO_FIGURE}
       </Text>
     </View>
@@ -78,7 +77,8 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
   const conventions = useConventions();
   const { width, textScale, onLayout } = useChartSize();
   const rows = rhythmOf(view, { first, last });
-  if (rows.every(({ pieces }) => pieces.length === 0)) return null;
+  if (rows.every(({ pieces }) => pieces.length === 0))
+    return <Text variant="caption">No wear is logged on these days.</Text>;
 
   const [rowHeight, fontSize] = [Math.round(ROW_HEIGHT * textScale), typography.small.fontSize * textScale];
   const plot = {
@@ -95,15 +95,10 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
   });
 
   return (
-    <Card testID="rhythm">
-      <Row wrap justify="space-between" align="baseline" gap="xs">
-        <Text variant="label" level={2}>
-          Daily rhythm
-        </Text>
-        <Text variant="caption">
-          {formatRange({ first: rows[0].day.date, last: rows[rows.length - 1].day.date }, view.today, conventions)}
-        </Text>
-      </Row>
+    <Stack gap="xs" testID="rhythm">
+      <Text variant="caption">
+        {formatRange({ first: rows[0].day.date, last: rows[rows.length - 1].day.date }, view.today, conventions)}
+      </Text>
       <View onLayout={onLayout} style={{ paddingVertical: rowHeight }}>
         {rows.map((row) => (
           <RowWords key={row.day.date} row={row} height={rowHeight} isChosen={row.day.date === chosen} />
@@ -123,7 +118,7 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
         </View>
       </View>
       <Key entries={entries} />
-    </Card>
+    </Stack>
   );
 }
 

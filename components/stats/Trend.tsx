@@ -6,15 +6,15 @@ import { BlankState } from '@/components/ui/BlankState';
 import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { type Choice, SegmentedControl } from '@/components/ui/Choices';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { Row, Stack } from '@/components/ui/Layout';
+import { ListGroup } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { type Bar, barToRead } from '@/lib/domain/stats/periods/bars';
 import { type PreparedPage, preparePage } from '@/lib/domain/stats/periods/pages';
 import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/periods/paging';
 import { type Grain, includesDate } from '@/lib/domain/stats/periods/periods';
-import { hourScale } from '@/lib/domain/stats/chart/scale';
-import { foldLine } from '@/lib/domain/stats/wording';
 import { addDays, earlierOf, laterOf, type LocalDate } from '@/lib/domain/time/dates';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
@@ -37,6 +37,8 @@ interface Reading {
   place: ChartPlace;
   /** A date in the bar that the wearer picked. */
   chosen: LocalDate | null;
+  /** Once a bar has been picked its detail stays, so that turning a page does not move the screen. */
+  hasDetail?: boolean;
   /** The series that the place was chosen in. Another series opens on its own latest page. */
   seriesId?: string;
 }
@@ -46,7 +48,7 @@ function usePage(view: WearView, place: ChartPlace): PreparedPage {
   return preparePage(view, place, useConventions());
 }
 
-/** The chart with its tabs and pages, and under it the bar that is being read and the rhythm of its days. */
+/** The chart with its tabs and pages, and on request the bar that is being read and the rhythm of its days. */
 export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObject<ScrollView | null> }): ReactNode {
   const conventions = useConventions();
   const { firstWeekday } = conventions;
@@ -61,14 +63,12 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
   const tracked = trackedRange(view);
   const page = usePage(view, place);
   const selected = barToRead(page.bars, chosen);
-  const { lowerFold, upperFold } = hourScale(page.bars, page.averages, true);
-  const folds = foldLine(lowerFold, upperFold);
   const isByDay = page.grain === 'day';
   const reachable = { first: earlierOf(page.first, tracked.first), last: tracked.last };
   const rhythm = isByDay ? page : selected;
 
   const show = (next: ChartPlace, date: LocalDate | null = null): void =>
-    setReading({ place: next, chosen: date, seriesId });
+    setReading({ place: next, chosen: date, hasDetail: reading.hasDetail || date !== null, seriesId });
   const read = ({ first }: Bar): void => show(place, first);
   const turn = (pages: 1 | -1): void => show({ ...place, pagesBack: place.pagesBack + pages });
   const open = ({ first }: Bar): void =>
@@ -137,23 +137,16 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             />
           </Row>
           <TrendChart page={page} selected={selected} closeUp={closeUp} onRead={read} onPress={press} onTurn={turn} />
-          <View style={styles.key}>
+          <Row gap="none" justify="space-between" style={styles.key}>
             <ChartKey page={page} />
-          </View>
-          {folds && (
-            <Row wrap gap="none" justify="space-between" style={styles.scale}>
-              <Text variant="small" testID="chart-scale">
-                {closeUp ? folds : 'Even axis from 0 h'}
-              </Text>
-              <Button
-                variant="link"
-                icon={closeUp ? 'zoom-out' : 'zoom-in'}
-                label={closeUp ? 'Even axis' : 'Close-up'}
-                onPress={() => setCloseUp(!closeUp)}
-                testID="chart-zoom"
-              />
-            </Row>
-          )}
+            <IconButton
+              icon={closeUp ? 'zoom-out' : 'zoom-in'}
+              color="inkMuted"
+              label={closeUp ? 'Show an even axis' : 'Show a close-up of the goal'}
+              onPress={() => setCloseUp(!closeUp)}
+              testID="chart-zoom"
+            />
+          </Row>
           {place.opened && (
             <Button
               variant="secondary"
@@ -164,22 +157,25 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             />
           )}
         </Card>
-        {isByDay ? (
+        {!reading.hasDetail ? null : isByDay ? (
           <DayDetail view={view} bar={selected} steps={steps} />
         ) : (
           <PeriodDetail view={view} bar={selected} steps={steps} grain={page.grain} onOpen={() => open(selected)} />
         )}
         <ScrollToFit block={block} scrollRef={scrollRef} requests={presses} />
       </View>
-      <Rhythm view={view} first={rhythm.first} last={rhythm.last} chosen={isByDay ? selected.first : null} />
+      <ListGroup>
+        <Disclosure title="Daily rhythm" testID="open-rhythm">
+          <Rhythm view={view} first={rhythm.first} last={rhythm.last} chosen={isByDay ? selected.first : null} />
+        </Disclosure>
+      </ListGroup>
     </>
   );
 }
 
 const styles = StyleSheet.create({
   block: { gap: space.md },
-  pager: { marginHorizontal: -space.sm, marginTop: space.xs },
-  key: { marginTop: space.sm },
-  scale: { marginBottom: -space.md, marginTop: -space.xs },
+  pager: { marginHorizontal: -space.sm },
+  key: { marginRight: -space.md, marginBottom: -space.sm },
   back: { marginTop: space.sm },
 });

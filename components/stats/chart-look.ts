@@ -2,32 +2,33 @@ import type { ViewStyle } from 'react-native';
 import type { PathProps } from 'react-native-svg';
 
 import type { BarLook } from '@/lib/domain/stats/chart/shapes';
-import type { ColorName, Colors } from '@/theme/tokens';
+import type { Share } from '@/lib/domain/stats/figures/verdicts';
+import type { Verdict } from '@/lib/domain/stats/periods/bars';
+import { type ColorName, type Colors, TONE_COLORS } from '@/theme/tokens';
 
-/** Solid, pale, dashed or empty, so that no two differ by colour alone. */
-const BAR_INKS: Record<BarLook, { fill: ColorName | null; stroke: ColorName; dashes?: string }> = {
-  met: { fill: 'sage', stroke: 'sage' },
-  missed: { fill: 'claySoft', stroke: 'clay' },
-  running: { fill: 'sageTint', stroke: 'sage', dashes: '3 2.5' },
-  unconfirmed: { fill: 'borderStrong', stroke: 'outline' },
-  'not-counted': { fill: null, stroke: 'outline', dashes: '1 2' },
+/** Each has a sign, a question mark or a broken edge too, so that no two differ by colour alone. */
+const BAR_INKS: Record<BarLook, { fill: ColorName | null; edge: ColorName; dashes?: string }> = {
+  ...TONE_COLORS,
+  running: { fill: 'surface', edge: 'sage', dashes: '3 2.5' },
+  unconfirmed: { fill: 'borderStrong', edge: 'outline' },
+  'not-counted': { fill: null, edge: 'outline', dashes: '1 2' },
 };
 
 export const BAR_LOOKS = Object.keys(BAR_INKS) as BarLook[];
 
 export function barPaint(look: BarLook, colors: Colors): PathProps {
-  const { fill, stroke, dashes } = BAR_INKS[look];
-  return { fill: fill ? colors[fill] : 'none', stroke: colors[stroke], strokeDasharray: dashes };
+  const { fill, edge, dashes } = BAR_INKS[look];
+  return { fill: fill ? colors[fill] : 'none', stroke: colors[edge], strokeDasharray: dashes };
 }
 
-/** The same, for a bar that is a view. */
-export function barStyle(look: BarLook, colors: Colors): ViewStyle {
-  const { fill, stroke, dashes } = BAR_INKS[look];
-  return {
-    backgroundColor: fill ? colors[fill] : undefined,
-    borderColor: colors[stroke],
-    borderStyle: dashes ? 'dashed' : 'solid',
-  };
+export function signPaint(verdict: Verdict, colors: Colors): PathProps {
+  return { ...linePaint(colors[TONE_COLORS[verdict].ink], verdict === 'met' ? 1.6 : 1.2), strokeLinecap: 'round' };
+}
+
+export function shareStyle(standing: Share['standing'], colors: Colors): ViewStyle {
+  if (standing === 'unlogged') return { borderColor: colors.outline, borderStyle: 'dashed' };
+  const { fill, edge } = TONE_COLORS[standing];
+  return { backgroundColor: colors[fill], borderColor: colors[edge] };
 }
 
 export function linePaint(stroke: string, strokeWidth = 1): PathProps {

@@ -37,10 +37,12 @@ export interface ScreenProps {
   /** False leaves scrolling and padding to a list, which uses `useScreenColumn`. */
   scroll?: boolean;
   scrollRef?: Ref<ScrollView>;
+  /** Stays in view below the content: the place for Save. */
+  footer?: ReactNode;
   testID?: string;
 }
 
-export function Screen({ children, backdrop, scroll = true, scrollRef, testID }: ScreenProps): ReactNode {
+export function Screen({ children, backdrop, scroll = true, scrollRef, footer, testID }: ScreenProps): ReactNode {
   const styles = useStyles();
   const column = useScreenColumn();
   const { top } = useSafeAreaInsets();
@@ -63,6 +65,7 @@ export function Screen({ children, backdrop, scroll = true, scrollRef, testID }:
         ) : (
           children
         )}
+        {footer && <View style={[column, styles.footer]}>{footer}</View>}
       </AboveKeyboard>
     </View>
   );
@@ -71,5 +74,6 @@ export function Screen({ children, backdrop, scroll = true, scrollRef, testID }:
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, backgroundColor: colors.canvas },
   fill: { flex: 1 },
+  footer: { flexGrow: 0, gap: space.sm, paddingTop: space.sm },
   spaced: { gap: space.md },
 }));

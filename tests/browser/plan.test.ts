@@ -9,10 +9,13 @@ test.describe('with no plan', () => {
 
   test('Plan Setup refuses a bad number without losing the rest, and saves', async ({ app, page, account }) => {
     await app.open('/setup');
+    for (const id of ['aligner-count', 'out-limit', 'more-options', 'save-plan'])
+      await expect(page.getByTestId(id)).toBeInViewport({ ratio: 1 });
     await page.getByTestId('brand').click();
     await page.getByTestId('brand-Other').click();
     await page.getByTestId('other-brand').fill('In-house');
     await page.getByTestId('daily-goal').fill('21,5');
+    await page.getByTestId('more-options').click();
     await page.getByTestId('zone-fixed').click();
     await page.getByTestId('fixed-zone').click();
     await page.getByTestId('fixed-zone-search').fill('new york');
@@ -140,7 +143,8 @@ test.describe('four days after a change was due', () => {
   test("a day shows its share of the goal, and opens that day's Wear Log", async ({ app, page, account }) => {
     await account.seed([wornBetween('2026-06-10T00:00-07:00', '2026-06-10T21:59-07:00', 'America/Los_Angeles')]);
     await app.open('/calendar');
-    await expect(page.getByTestId('day-2026-06-10')).toContainText('21h5999%');
+    await expect(page.getByTestId('day-2026-06-10')).toHaveText('1099%');
+    await expect(page.getByTestId('day-2026-06-10')).toHaveAccessibleName(/21 h 59 m, 99% of goal, Close to goal/);
     await expectAccessible(page);
     await page.getByTestId('day-2026-06-10').click();
     await page.getByTestId('open-log').click();

@@ -53,6 +53,8 @@ test('the cards and bars follow the records, and a week opens down to the Wear L
   expect(screen.getByTestId('average-7')).toHaveTextContent('20 h 17 m');
   expect(screen.getByTestId('hit-rate')).toHaveTextContent('5%');
   await settle(A_FEW_FRAMES);
+  expect(screen.queryByTestId('streak-current')).toBeNull();
+  await press('open-streaks');
   expect(screen.getByTestId('streak-current')).toHaveTextContent('1 day');
   expect(screen.getByTestId('bar-2027-01-05')).toHaveAccessibleName('Tuesday 5 January: 22 h 00 m, goal met');
 

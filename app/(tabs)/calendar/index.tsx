@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { DaySheet } from '@/components/calendar/DaySheet';
-import { Legend } from '@/components/calendar/Legend';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { NextReminders } from '@/components/plan/NextReminders';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
@@ -32,7 +31,6 @@ function TreatmentCalendar(): ReactNode {
       {month !== thisMonth && (
         <Button variant="secondary" label="Back to this month" onPress={() => setChosenMonth(null)} />
       )}
-      <Legend />
       <NextReminders />
       {openDay && <DaySheet day={openDay} treatment={view.treatment} onClose={() => setOpenDate(null)} />}
     </>

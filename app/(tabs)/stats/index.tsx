@@ -4,17 +4,16 @@ import type { ScrollView } from 'react-native';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { PartialDataNotice } from '@/components/shell/StorageNotices';
 import { FigureCards } from '@/components/stats/FigureCards';
-import { Insights } from '@/components/stats/Insights';
+import { Findings } from '@/components/stats/Findings';
 import { ReportSheet } from '@/components/stats/ReportSheet';
+import { SeriesFilter } from '@/components/stats/SeriesFilter';
 import { Trend } from '@/components/stats/Trend';
 import { IconButton } from '@/components/ui/Button';
-import { ChoiceGroup } from '@/components/ui/Choices';
+import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useWearView } from '@/hooks/useWearView';
 import { seriesToChoose } from '@/lib/domain/stats/periods/paging';
-
-const ALL = { value: 'all', label: 'All' };
 
 export default function StatsScreen(): ReactNode {
   // This screen stays mounted behind Today, where a tap should be drawn first.
@@ -25,7 +24,7 @@ export default function StatsScreen(): ReactNode {
   const series = whole ? seriesToChoose(whole) : [];
   const onlySeries = series.find(({ id }) => id === seriesId) ?? null;
   const view = whole && onlySeries ? { ...whole, onlySeries } : whole;
-  // The insights read the whole history, so the chart is drawn first.
+  // The findings are below the first screen, so the chart is drawn first.
   const laterView = useDeferredValue(view, null);
   const hasWear = Boolean(whole?.firstLogged);
   const openReport = (): void => setIsReporting(true);
@@ -33,28 +32,28 @@ export default function StatsScreen(): ReactNode {
   return (
     <Screen scrollRef={scrollRef}>
       <TitleBlock
-        eyebrow="Your wear"
+        eyebrow={onlySeries?.name ?? 'Your wear'}
         title="Stats"
         trailing={
           hasWear && (
-            <IconButton icon="ios-share" variant="tile" label="Wear report" onPress={openReport} testID="open-report" />
+            <Row>
+              {series.length > 0 && <SeriesFilter series={series} chosenId={onlySeries?.id} onChoose={setSeriesId} />}
+              <IconButton
+                icon="ios-share"
+                variant="tile"
+                label="Wear report"
+                onPress={openReport}
+                testID="open-report"
+              />
+            </Row>
           )
         }
       />
       <NeedsPlan>
         <PartialDataNotice />
-        {series.length > 0 && (
-          <ChoiceGroup
-            label="Part of the treatment shown"
-            hideLabel
-            options={[ALL, ...series.map(({ id, name }) => ({ value: id, label: name }))]}
-            value={onlySeries?.id ?? ALL.value}
-            onChange={setSeriesId}
-          />
-        )}
         {view && <FigureCards view={view} />}
         {view && <Trend view={view} scrollRef={scrollRef} />}
-        {hasWear && laterView && <Insights view={laterView} onReport={openReport} />}
+        {hasWear && laterView && <Findings view={laterView} onReport={openReport} />}
         {whole && isReporting && (
           <ReportSheet view={whole} seriesId={onlySeries?.id} onClose={() => setIsReporting(false)} />
         )}

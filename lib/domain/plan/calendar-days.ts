@@ -1,5 +1,7 @@
 import type { CareType } from '../records/care';
 import type { Row } from '../records/entities';
+import { dayBar, type Verdict, verdictOf } from '../stats/periods/bars';
+import { STANDING_NAMES } from '../stats/wording';
 import type { LocalDate } from '../time/dates';
 import { formatDuration } from '../time/format';
 import { type TreatmentDay, treatmentOn } from '../treatment/day';
@@ -8,13 +10,13 @@ import { alignerName, NOT_COUNTED_LABELS } from '../treatment/wording';
 import { percentOfGoal } from '../wear/days/goal';
 import { type DayKind, type DayTotal, dayTotals } from '../wear/days/totals';
 import type { WearView } from '../wear/view';
-import { CARE_LABELS, careTypeOf } from './care-events';
+import { byCareTime, CARE_LABELS, careTypeOf } from './care-events';
 
 export interface CalendarDay extends DayTotal, Pick<TreatmentDay, 'series' | 'aligner'> {
   /** Null for a day still to come, and for one that is not counted. */
   percent: number | null;
-  /** The day or night has ended, so its total is final. */
-  isOver: boolean;
+  /** Null unless the day is over, counts and has wear that is not in question. */
+  verdict: Verdict | null;
   /** Its aligner, or its retainers, start on this day. */
   isStart: boolean;
   care: Row<'CareEvent'>[];
@@ -28,7 +30,7 @@ export function calendarDays(
 ): CalendarDay[] {
   const care = careEvents
     .filter(({ data }) => data.date >= first && data.date <= last)
-    .sort((a, b) => a.data.type.localeCompare(b.data.type) || a.id.localeCompare(b.id));
+    .sort((a, b) => byCareTime(a.data, b.data) || a.id.localeCompare(b.id));
   return dayTotals(view, first, last).map((total) => {
     const { date, wornMs, goalMs, notCounted } = total;
     const { series, aligner, paused } = treatmentOn(view.treatment, date);
@@ -38,7 +40,7 @@ export function calendarDays(
       series,
       aligner,
       percent: hasFigure ? percentOfGoal(wornMs, goalMs) : null,
-      isOver: date < view.currentDate,
+      verdict: verdictOf(dayBar(view, total)),
       // An unmarked change can only fall in a pause that has no end, and so has no real date yet.
       isStart:
         date === series.startDate
@@ -75,6 +77,7 @@ export function describeCalendarDay(day: CalendarDay): string[] {
   return [
     day.wornMs > 0 && formatDuration(day.wornMs),
     day.percent !== null && `${day.percent}% of goal`,
+    day.verdict && STANDING_NAMES[day.verdict],
     (day.wornMs > 0 || isDayOff(day)) && wearNote(day),
     day.isStart && describeStart(day),
     ...careTypesOn(day).map((type) => CARE_LABELS[type]),

@@ -2,31 +2,35 @@ import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration, formatNearDate } from '../time/format';
 import { MINUTE, wholeMinutes } from '../time/units';
 import { NOT_COUNTED_LABELS } from '../treatment/wording';
+import { TONE_NAMES } from '../wear/days/goal';
 import type { DayTotal } from '../wear/days/totals';
 import { countOf } from '../wording';
-import type { Bar, LeftOut, Standing } from './periods/bars';
+import type { Bar, LeftOut, Standing, Verdict } from './periods/bars';
 import type { ChartPage } from './periods/paging';
 import type { DateRange, Grain } from './periods/periods';
 
 export const NO_FIGURE = '–';
 
 export const STANDING_NAMES: Record<Standing, string> = {
-  met: 'Goal met',
-  missed: 'Under goal',
+  ...TONE_NAMES,
+  travel: 'Cut short by travel',
   running: 'In progress',
   unlogged: 'No wear logged',
   'not-counted': 'Not counted',
   ahead: 'Still to come',
 };
 
+/** For a key, which has one line. */
+export const KEY_NAMES: Record<Verdict, string> = { met: 'Met', close: 'Close', under: 'Under', travel: 'Travel day' };
+
 export const LEFT_OUT_NAMES: Record<LeftOut, string> = { ...NOT_COUNTED_LABELS, 'other-series': 'Not shown' };
 
 const LEFT_OUT_LINES: Record<LeftOut, string> = {
-  'before-start': 'Not counted: before your plan started',
-  'before-first-log': 'Not counted: before your first full day of logging',
-  pause: 'Not counted: your treatment was paused',
-  untracked: 'Not counted, as you chose',
-  'other-series': 'Not counted: outside the part of your treatment that is shown',
+  'before-start': 'This was before your plan, so it is not counted',
+  'before-first-log': 'This was before your first full day, so it is not counted',
+  pause: 'Your treatment was paused, so this is not counted',
+  untracked: 'You chose not to count this',
+  'other-series': 'This belongs to another part of your treatment',
 };
 
 export function standingName({ standing, leftOut }: Bar): string {
@@ -44,12 +48,6 @@ export function dotted(...parts: (string | null | false)[]): string | null {
 
 export function streakLength(days: DayTotal[]): string {
   return countOf(days.length, unitOf({ byNight: days.length > 0 && days.every(({ byNight }) => byNight) }));
-}
-
-/** Says where a close-up's axis is not even. Null when all of it is. */
-export function foldLine(lowerHours?: number | null, upperHours?: number | null): string | null {
-  const parts = [lowerHours && `under ${lowerHours} h`, upperHours && `over ${upperHours} h`].filter(Boolean);
-  return parts.length > 0 ? `Axis squeezed ${parts.join(' and ')}` : null;
 }
 
 export function formatRate(percent: number | null): string {
@@ -89,12 +87,14 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftO
   if (leftOut) return LEFT_OUT_LINES[leftOut];
   if (wornMs === null) return 'No complete day yet';
   if (standing === 'unlogged' || (average && wornMs === 0)) return STANDING_NAMES.unlogged;
+  if (standing === 'travel') return 'Travel made this day too short for the goal';
   const minutes = Math.abs(wholeMinutes(wornMs) - wholeMinutes(goalMs));
   const hadSeveralGoals = average?.days.some((day) => day.goalMs !== goalMs);
   const goal = `the ${formatBriefDuration(goalMs)} ${hadSeveralGoals ? 'average goal' : 'goal'}`;
   if (met) return minutes === 0 ? `Met ${goal}` : `${formatBriefDuration(minutes * MINUTE)} over ${goal}`;
-  const shortfall = formatBriefDuration(Math.max(1, minutes) * MINUTE);
-  return standing === 'running' && !average ? `${shortfall} under ${goal} so far` : `${shortfall} short of ${goal}`;
+  // Most of what a day under way still lacks is time that has not come yet.
+  if (standing === 'running' && !average) return `So far, towards ${goal}`;
+  return `${formatBriefDuration(Math.max(1, minutes) * MINUTE)} short of ${goal}`;
 }
 
 function spokenVerdict({ standing, met, leftOut }: Bar): string {

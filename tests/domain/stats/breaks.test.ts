@@ -3,30 +3,31 @@ import { test } from 'node:test';
 
 import { breakLimits } from '@/lib/domain/alerts/out-limits';
 import { weekdaysThatStandOut } from '@/lib/domain/stats/breaks/patterns';
-import { breaksLine, closingTheGapLine, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
-import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
+import { outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
+import { breakHabits, breaksLine, countOverLimit } from '@/lib/domain/stats/breaks/breaks';
+import { mainFinding } from '@/lib/domain/stats/figures/verdicts';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { rhythmOf } from '@/lib/domain/stats/breaks/rhythm';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
-import { countedDays } from '@/lib/domain/wear/days/averages';
+import { averageOf, countedDays } from '@/lib/domain/wear/days/averages';
 import { describeDay } from '@/lib/domain/wear/days/day';
 
 import { seededRandom } from '../../support/random';
 import { at, LIMITS, reportOf, rowsOf, session, viewOf, withBreaks } from './histories';
 
-const habitsOf = (view, limits = LIMITS) => breakHabits(view, countedDays(view, '2026-01-01', view.today), limits);
+const habitsOf = (view) => breakHabits(view, countedDays(view, '2026-01-01', view.today));
+const lineOn = (view, date) => breaksLine(describeDay(view, date), NEUTRAL_CONVENTIONS);
 /** The first of the days is a Monday. */
-const habitsOver = (length, breaksOn) =>
-  habitsOf(
-    viewOf(
-      withBreaks(
-        '2026-06-01',
-        Array.from({ length }, (_, day) => breaksOn(day)),
-      ),
-      '2026-09-01 09:00',
+const viewOver = (length, breaksOn) =>
+  viewOf(
+    withBreaks(
+      '2026-06-01',
+      Array.from({ length }, (_, day) => breaksOn(day)),
     ),
+    '2026-09-01 09:00',
   );
+const habitsOver = (length, breaksOn) => habitsOf(viewOver(length, breaksOn));
 const weekdayFinding = (habits) => outByWeekdayChart(habits, NEUTRAL_CONVENTIONS).finding;
 const minutesByPart = (habits) => outByPartChart(habits).entries.map(({ ms }) => ms / MINUTE);
 
@@ -41,12 +42,15 @@ const meals = viewOf(MEALS, '2026-06-03 08:00');
 
 test('a break is counted whole, on the day that it began and in the part of the day that holds its middle', () => {
   const habits = habitsOf(meals);
-  assert.deepEqual([habits.count, habits.medianMs / MINUTE, habits.overLimit, habits.days.length], [3, 60, 1, 2]);
+  assert.deepEqual(
+    [habits.breaks.length, habits.medianMs / MINUTE, countOverLimit(habits, LIMITS), habits.days.length],
+    [3, 60, 1, 2],
+  );
   assert.deepEqual(minutesByPart(habits), [15, 30, 0, 0, 45]);
 });
 
 test('a break across midnight is one break on the screen and in the spreadsheet', () => {
-  const lines = ['2026-06-01', '2026-06-02'].map((date) => breaksLine(describeDay(meals, date)));
+  const lines = ['2026-06-01', '2026-06-02'].map((date) => lineOn(meals, date));
   assert.deepEqual(lines, ['3 breaks, longest 1 h 30 m', '30 m out from the night before']);
   assert.deepEqual(
     rowsOf(reportCsv(reportOf(meals, '2026-06-01', '2026-06-02'))).map((row) => row.Breaks),
@@ -59,27 +63,27 @@ test('a fumble of seconds is not worn time, and is no break', () => {
   for (const index of [1, 2]) sessions[index].startUtc = toIso(Date.parse(sessions[index].startUtc) + 2000);
   const view = viewOf(sessions, '2026-06-02 00:00');
   const [habits, day] = [habitsOf(view), describeDay(view, '2026-06-01')];
-  assert.deepEqual([habits.count, habits.medianMs, day.breaks.length], [1, 40 * MINUTE, 1]);
-  assert.deepEqual([breaksLine(day), day.wornMs], ['1 break of 40 m', 1400 * MINUTE - 4000]);
+  assert.deepEqual([habits.breaks.length, habits.medianMs, day.breaks.length], [1, 40 * MINUTE, 1]);
+  assert.deepEqual([lineOn(view, day.date), day.wornMs], ['1 break of 40 m', 1400 * MINUTE - 4000]);
 });
 
 test('a break is held to a limit of its own, or else to the one that the plan had then', () => {
   const own = { rows: () => [{ data: { limitMin: 120, outAtUtc: MEALS[2].endUtc } }] };
-  assert.equal(habitsOf(meals, breakLimits({ outLimitMin: 60 }, own)).overLimit, 0);
+  assert.equal(countOverLimit(habitsOf(meals), breakLimits({ outLimitMin: 60 }, own)), 0);
   const lowered = { outLimitMin: 30, limitHistory: [{ until: toIso(at('2026-06-03 07:00')), limitMin: 60 }] };
-  assert.equal(habitsOf(meals, breakLimits(lowered, { rows: () => [] })).overLimit, 1);
+  assert.equal(countOverLimit(habitsOf(meals), breakLimits(lowered, { rows: () => [] })), 1);
 });
 
 test('the gaps of estimated days are no breaks, and those days are in no divisor', () => {
   const sessions = withBreaks('2026-06-01', [USUAL, USUAL]).map((data, index) => ({ ...data, estimated: index > 2 }));
   const habits = habitsOf(viewOf(sessions, '2026-06-03 00:00'));
-  assert.deepEqual([habits.count, habits.days.length], [2, 1]);
+  assert.deepEqual([habits.breaks.length, habits.days.length], [2, 1]);
 });
 
 test('a tapped break that follows estimated wear is a real one', () => {
   const [filled, tapped] = withBreaks('2026-06-01', [['08:00-08:35']]);
   assert.equal(
-    habitsOf(viewOf([{ ...filled, estimated: true, outEventId: 'out' }, tapped], '2026-06-02 00:00')).count,
+    habitsOf(viewOf([{ ...filled, estimated: true, outEventId: 'out' }, tapped], '2026-06-02 00:00')).breaks.length,
     1,
   );
 });
@@ -103,35 +107,38 @@ test('times of day follow the clock of the place, in the figures and in the rhyt
 test('a gap that spans unlogged days is missing data, not a break', () => {
   const view = viewOf([...MEALS.slice(0, 3), session('2026-06-05 09:00', null)], '2026-06-06 08:00');
   const habits = habitsOf(view);
-  assert.deepEqual([habits.count, habits.overLimit, habits.unloggedGaps, habits.days.length], [2, 0, 1, 2]);
-  assert.equal(breaksLine(describeDay(view, '2026-06-01')), '2 breaks, longest 1 h');
-  assert.equal(breaksLine(describeDay(view, '2026-06-03')), null);
+  assert.deepEqual(
+    [habits.breaks.length, countOverLimit(habits, LIMITS), habits.unloggedGaps, habits.days.length],
+    [2, 0, 1, 2],
+  );
+  assert.equal(lineOn(view, '2026-06-01'), '2 breaks, longest 1 h');
+  assert.equal(lineOn(view, '2026-06-03'), null);
 });
 
 test('an unlogged day of 23 hours is missing data as well', () => {
   const sessions = [session('2026-03-28 00:00', '2026-03-29 00:00'), session('2026-03-30 00:00', null)];
   const habits = habitsOf(viewOf(sessions, '2026-03-31 08:00', { startDate: '2026-03-28' }));
-  assert.deepEqual([habits.count, habits.unloggedGaps], [0, 1]);
+  assert.deepEqual([habits.breaks.length, habits.unloggedGaps], [0, 1]);
 });
 
 test('a dinner across two clock hours is the longest time out, and equal days make no claim about a weekday', () => {
   const week = habitsOver(7, () => USUAL);
-  assert.equal(outByPartChart(week).finding, 'Out the most in the evening: 1 h a day on average.');
+  assert.equal(outByPartChart(week).finding, 'You are out the most in the evening, for 1 h a day.');
   assert.equal(weekdayFinding(week), 'Too few days to compare weekdays.');
-  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No single weekday clearly leads.');
+  assert.equal(weekdayFinding(habitsOver(28, () => USUAL)), 'No weekday stands out week after week.');
 });
 
 test('one long evening is no habit', () => {
   const habits = habitsOver(28, (day) => ['08:00-08:30', day === 9 ? '17:00-23:00' : '18:30-19:00']);
-  assert.equal(outByPartChart(habits).finding, 'No single time of day clearly leads.');
-  assert.equal(weekdayFinding(habits), 'No single weekday clearly leads.');
+  assert.equal(outByPartChart(habits).finding, 'You were out the most in the evening, but only because of one day.');
+  assert.equal(weekdayFinding(habits), 'No weekday stands out week after week.');
 });
 
 test('a weekday or a weekend that is longer every week is named', () => {
   const longOn = (...weekdays) =>
     weekdayFinding(habitsOver(28, (day) => [weekdays.includes(day % 7) ? '18:00-20:00' : '18:30-19:30']));
-  assert.equal(longOn(4), 'Out the most on Fridays: 2 h on average, against 1 h on other days.');
-  assert.equal(longOn(5, 6), 'Out the most at weekends: 2 h on average, against 1 h on other days.');
+  assert.equal(longOn(4), 'You are out the most on Fridays: 2 h, against 1 h on other days.');
+  assert.equal(longOn(5, 6), 'You are out the most at weekends: 2 h, against 1 h on other days.');
 });
 
 test('months of chance scatter seldom make a claim about a weekday', () => {
@@ -144,10 +151,39 @@ test('months of chance scatter seldom make a claim about a weekday', () => {
 
 test('the cut that would close the gap is the smallest that wins half of the missed days', () => {
   const dinners = ['19:00', '19:42', '19:44', '19:45', '21:30'];
-  const habits = habitsOver(15, (day) => ['08:00-08:30', `18:00-${dinners[day % 5]}`]);
-  assert.equal(closingTheGapLine(habits), '15 m less out in the evening would have met your goal on 9 more days.');
-  assert.equal(closingTheGapLine(habitsOver(7, () => USUAL)), null);
-  assert.equal(closingTheGapLine(habitsOver(7, () => ['12:00-18:00'])), null);
+  const finding = (length, breaksOn) => {
+    const view = viewOver(length, breaksOn);
+    return mainFinding(view, averageOf(countedDays(view, '2026-06-01', `2026-06-${length}`)), habitsOf(view));
+  };
+  assert.equal(
+    finding(15, (day) => ['08:00-08:30', `18:00-${dinners[day % 5]}`]),
+    '15 m less out in the evening would have met your goal on 9 more days.',
+  );
+  assert.equal(
+    finding(10, () => USUAL),
+    'You met your goal every day.',
+  );
+  assert.equal(
+    finding(10, () => ['12:00-18:00']),
+    'When you were short, it was usually by 4 h.',
+  );
+});
+
+test('the time of day with the longest bar is named, however much its days scatter', () => {
+  const habits = habitsOver(30, (day) => ['12:30-13:09', `18:00-${['18:20', '18:35', '19:59'][day % 3]}`]);
+  assert.deepEqual(minutesByPart(habits), [0, 39, 0, 58, 0]);
+  assert.equal(outByPartChart(habits).finding, 'You are out the most in the evening, for 58 m a day.');
+  assert.equal(
+    outByPartChart(habitsOver(7, () => ['12:30-13:09', '18:00-18:41'])).finding,
+    'You are out about as long in the evening as around midday.',
+  );
+});
+
+test('an Out at bedtime with no In by morning is not yesterday’s longest break', () => {
+  const sessions = [session('2026-06-01 00:00', '2026-06-01 12:00'), session('2026-06-01 12:40', '2026-06-01 22:20')];
+  const view = viewOf(sessions, '2026-06-02 07:10');
+  assert.equal(lineOn(view, '2026-06-01'), '1 break of 40 m · Out since 22:20');
+  assert.equal(habitsOf(view).medianMs, 40 * MINUTE);
 });
 
 test('with too few days to find a pattern, none is denied either', () => {

@@ -19,7 +19,7 @@ const bars = (view, first, last, grain = 'day') => barsIn(view, { first, last },
 const spoken = (bar, grain) => spokenBar(bar, grain, NEUTRAL_CONVENTIONS);
 
 test('the latest page holds 14 days, 12 weeks or 12 months and ends with the running one', () => {
-  const tracked = { first: '2026-06-01', last: '2027-01-06' };
+  const tracked = { first: '2025-06-01', last: '2027-01-06' };
   const latest = (tab, firstWeekday = MONDAY) => {
     const { first, last } = pageAt({ tab, opened: false, pagesBack: 0 }, tracked, firstWeekday);
     return [first, last];
@@ -28,6 +28,12 @@ test('the latest page holds 14 days, 12 weeks or 12 months and ends with the run
   assert.deepEqual(latest('week'), ['2026-10-19', '2027-01-10']);
   assert.deepEqual(latest('week', 0), ['2026-10-18', '2027-01-09']);
   assert.deepEqual(latest('month'), ['2026-02-01', '2027-01-31']);
+});
+
+test('weeks and months open on no empty slots from before tracking began', () => {
+  const tracked = { first: '2026-12-16', last: '2027-01-06' };
+  const firstOf = (tab) => pageAt({ tab, opened: false, pagesBack: 0 }, tracked, MONDAY).first;
+  assert.deepEqual(['week', 'month'].map(firstOf), ['2026-12-14', '2026-12-01']);
 });
 
 test('pages join up and reach back to the first tracked day', () => {
@@ -75,7 +81,7 @@ test('only a finished, logged day of the plan gets a verdict', () => {
     [
       'Sunday 31 May: 23 h 00 m, before your plan, not counted',
       'Monday 1 June: 22 h 00 m, goal met',
-      'Tuesday 2 June: 21 h 00 m, under goal',
+      'Tuesday 2 June: 21 h 00 m, close to goal',
       'Wednesday 3 June: 0 h 00 m, no wear logged',
       'Thursday 4 June: 9 h 00 m, in progress',
       'Friday 5 June: 0 h 00 m, still to come',
@@ -139,7 +145,7 @@ test('a day that misses by seconds is a minute short', () => {
     '1 m short of the 22 h goal',
     'Met the 22 h goal',
     '30 m over the 22 h goal',
-    '12 h under the 22 h goal so far',
+    'So far, towards the 22 h goal',
   ]);
 });
 
@@ -159,7 +165,7 @@ const hoursOf = ({ ticks }) => ticks.map(({ hours }) => hours);
 test('the close-up makes 20 minutes plain, and keeps days far below in proportion and labelled', () => {
   const layout = closeUpOf([22, 21.5, 22, 22.5, 21, 22, 14, 7, 0]);
   const [met, under, , , , , low, lower, none] = layout.columns.map(({ height }) => height);
-  assert.deepEqual([hoursOf(layout), layout.lowerFold.hours], [[0, 10, 20, 21, 22, 23, 24], 20]);
+  assert.deepEqual([hoursOf(layout), layout.lowerFold.hours], [[0, 20, 21, 22, 23, 24], 20]);
   assert.ok(((met - under) * 2) / 3 > PLOT.height * 0.05);
   assert.deepEqual([low, none], [2 * lower, 0]);
   assert.deepEqual(
@@ -181,7 +187,7 @@ test('a 30-hour travel day is drawn whole without flattening the others', () => 
   ];
   const layout = layOutChart(bars(viewOf(sessions, '2026-06-09 12:00'), '2026-06-01', '2026-06-06'), [], PLOT, true);
   assert.deepEqual([layout.columns[1].bar.wornMs, layout.columns[1].top], [30 * HOUR, 0]);
-  assert.deepEqual(hoursOf(layout), [0, 10, 20, 21, 22, 23, 24, 30]);
+  assert.deepEqual(hoursOf(layout), [0, 20, 21, 22, 23, 24, 30]);
 });
 
 test('a page says what its average rests on', () => {

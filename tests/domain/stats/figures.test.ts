@@ -3,10 +3,10 @@ import { test } from 'node:test';
 
 import { leastWornLine, wearByAligner } from '@/lib/domain/stats/figures/aligners';
 import { coverageLine, doubtLine } from '@/lib/domain/stats/figures/basis';
-import { averageChangeMs, comparisonOf, hitRate, hitRateChange } from '@/lib/domain/stats/figures/comparison';
+import { changeLine, comparisonOf, hitRate } from '@/lib/domain/stats/figures/comparison';
 import { streaksOf } from '@/lib/domain/stats/figures/streaks';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { HOUR, MINUTE, wholeMinutes } from '@/lib/domain/time/units';
+import { HOUR, wholeMinutes } from '@/lib/domain/time/units';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import countedCases from '../../fixtures/counted-days.json';
@@ -36,14 +36,14 @@ test('a card is compared with the period before it', () => {
     viewOf(days('2026-06-01', [...week(21), 22, 22, ...week(21).slice(2)]), '2026-06-15 09:00'),
     7,
   );
-  assert.equal(averageChangeMs(comparison), 17 * MINUTE);
+  assert.equal(changeLine(comparison), '17 m more than before');
   assert.equal(hitRate(comparison.current), 28);
-  assert.equal(hitRateChange(comparison), 28);
+  assert.equal(hitRate(comparison.previous), 0);
 });
 
 test('days from before tracking began are not something to compare with', () => {
   const comparison = comparisonOf(viewOf(days('2026-06-07', [22, ...week(22)]), '2026-06-15 09:00'), 7);
-  assert.deepEqual([averageChangeMs(comparison), hitRateChange(comparison)], [null, null]);
+  assert.deepEqual([changeLine(comparison), comparison.previous], [null, null]);
 });
 
 test('a figure that is missing or rests on few days says why', () => {
@@ -79,19 +79,27 @@ test('each aligner averages its own complete days', () => {
   assert.deepEqual(
     wear.map(({ number, wornMs, standing }) => [number, wornMs / HOUR, standing]),
     [
-      [2, 20, 'missed'],
+      [2, 20, 'under'],
       [3, 22.5, 'running'],
     ],
   );
 });
 
-test('the least-worn aligner is named, also when it has no wear, and none is among equals', () => {
+test('the least-worn aligner is named, and none is among equals', () => {
   const line = (hours) =>
     leastWornLine(alignersOf(viewOf(days('2026-06-01', hours.flatMap(week)), '2026-06-22 09:00')));
   assert.equal(line([22, 20.5, 21]), 'Least worn: Aligner 2, at 20 h 30 m a day.');
-  assert.equal(line([22, 0, 21]), 'Least worn: Aligner 2, with no wear logged.');
+  assert.equal(
+    line([22, 0, 21]),
+    'Least worn: Aligner 3, at 21 h 00 m a day. This leaves out days with no wear logged.',
+  );
   assert.equal(line([21, 22, 21]), 'Least worn: Aligner 1 and Aligner 3, at 21 h 00 m a day.');
   assert.equal(line([22, 22, 22]), null);
+});
+
+test('two unlogged days do not make a well-worn aligner the least worn', () => {
+  const view = viewOf(days('2026-06-01', [...week(21), 23, 23, 0, 0, 23, 23, 23]), '2026-06-15 09:00');
+  assert.match(leastWornLine(alignersOf(view)), /^Least worn: Aligner 1, at 21 h 00 m a day\. This leaves out/);
 });
 
 test('an aligner that was gone back to averages both of its stints, and the last keeps the days after the plan', () => {
@@ -111,10 +119,10 @@ test('an aligner that was gone back to averages both of its stints, and the last
 
 test('a comparison needs at least half of the days of the period before', () => {
   const changeAfter = (count) =>
-    hitRateChange(
+    changeLine(
       comparisonOf(viewOf(days('2026-06-01', Array(46).fill(22)).slice(46 - count), '2026-07-17 09:00', FIRST_LOG), 30),
     );
-  assert.deepEqual([31, 44, 45].map(changeAfter), [null, null, 0]);
+  assert.deepEqual([31, 44, 45].map(changeAfter), [null, null, 'Same as before']);
 });
 
 test('a first tap counts its day only if the goal was still in reach', () => {

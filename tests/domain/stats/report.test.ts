@@ -18,7 +18,7 @@ test('the spreadsheet has one row a day', () => {
     '\uFEFFDate,Day,Worn,Worn minutes,Goal minutes,Percent of goal,Status,Breaks,Breaks over limit,Aligner,Brand,Counted,Logged as,Series,Measured',
     '2026-05-31,Sun,8 h 00 m,480,,,Before your plan,,,,Spark,Not counted,Tapped,Aligners,Full day',
     '2026-06-01,Mon,22 h 30 m,1350,1320,100,Goal met,1,1,1,Spark,Counted,Tapped,Aligners,Full day',
-    '2026-06-02,Tue,21 h 00 m,1260,1320,95,Under goal,0,0,1,Spark,Counted,Tapped,Aligners,Full day',
+    '2026-06-02,Tue,21 h 00 m,1260,1320,95,Close to goal,0,0,1,Spark,Counted,Tapped,Aligners,Full day',
     '2026-06-03,Wed,0 h 00 m,0,1320,0,No wear logged,,,1,Spark,Counted,,Aligners,Full day',
     '2026-06-04,Thu,9 h 00 m,540,1320,40,In progress,,,1,Spark,Not counted,Tapped,Aligners,Full day',
     '',
@@ -58,7 +58,13 @@ test('the brand and the name stay text on the page', () => {
 
 test('the page holds the figures, the chart and the notice', () => {
   const page = reportPage(report());
-  for (const text of ['31 May 2026 – 4 Jun 2026', '14 h 30 m', '33%', 'Goal met on 1 of 3 days', NOT_MEDICAL_ADVICE]) {
+  for (const text of [
+    '31 May 2026 – 4 Jun 2026',
+    '14 h 30 m',
+    '33%',
+    '1 met · 1 close · 1 not logged',
+    NOT_MEDICAL_ADVICE,
+  ]) {
     assert.ok(page.includes(text), text);
   }
   assert.equal(page.match(/class="bar /g).length, 5);
@@ -79,6 +85,20 @@ test('a range longer than a week also gives the average of its last seven days',
   const improving = viewOf(days('2026-06-01', [10, 10, ...Array(7).fill(22.5)]), '2026-06-10 09:00');
   const page = reportPage(reportOf(improving, '2026-06-01', '2026-06-10'));
   assert.match(page, /Latest 7-day average<\/dt>\s*<dd><b>22 h 30 m<\/b><small>3 Jun – 9 Jun/);
+});
+
+test('a range that ends in a week’s pause has no 7-day average, as the screen has none', () => {
+  const timeOff = [{ kind: 'pause', from: '2026-06-11', to: '2026-06-20' }];
+  const paused = viewOf(days('2026-06-01', Array(10).fill(22)), '2026-06-21 09:00', { timeOff });
+  assert.doesNotMatch(reportPage(reportOf(paused, '2026-06-01', '2026-06-20')), /Latest 7-day/);
+  assert.match(
+    wordsOf(reportPage(reportOf(paused, '2026-06-01', '2026-06-15'))),
+    /Latest 7-day average 22 h 00 m 9 Jun – 10 Jun/,
+  );
+});
+
+test('an aligner with unlogged days is marked in the list', () => {
+  assert.match(wordsOf(reportPage(report())), /Aligner 1‡ 14 h 30 m 1\/3 .*‡ Has days with no wear logged/);
 });
 
 test('a range that is reversed or in the future is refused by name', () => {
@@ -124,7 +144,7 @@ test('the report accounts for every day of its range', () => {
 
 test('an aligner that the range cuts is marked as a part', () => {
   const words = printed(viewOf(days('2026-06-01', Array(14).fill(22)), '2026-06-15 09:00'), '2026-06-05', '2026-06-14');
-  assert.match(words, /Aligner 1\* 22 h 00 m 3\/3 met Aligner 2 22 h 00 m 7\/7 met .*Aligner 1, 3 of its 7 days/);
+  assert.match(words, /Aligner 1\* 22 h 00 m 3\/3 Aligner 2 22 h 00 m 7\/7 .*Aligner 1, 3 of its 7 days/);
 });
 
 test('a long report’s axis names each year', () => {
@@ -163,6 +183,6 @@ test('an aligner whose average rests on an In left running is marked in the list
   const running = viewOf([{ ...session('2026-06-01 00:00', null), source: 'toggle' }], '2026-06-08 09:00');
   assert.match(
     wordsOf(reportPage(reportOf(running, '2026-06-01', '2026-06-07'))),
-    /Aligner 1† 24 h 00 m 7\/7 met † Has estimated or unconfirmed days\./,
+    /Aligner 1† 24 h 00 m 7\/7 † Has estimated or unconfirmed days\./,
   );
 });

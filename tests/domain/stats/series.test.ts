@@ -116,6 +116,28 @@ test('a chart marks where a series begins, by day and by month', () => {
   ]);
 });
 
+test('a chart of days and nights draws each against its own goal, on one line', () => {
+  const sessions = [
+    ...days('2026-06-16', [21, 22]),
+    session('2026-06-18 23:00', '2026-06-19 06:00'),
+    ...['2026-06-19', '2026-06-20'].map(night),
+  ];
+  const bars = barsIn(
+    viewOf(sessions, '2026-06-22 15:00', { series: [NIGHTS] }),
+    { first: '2026-06-16', last: '2026-06-20' },
+    'day',
+    1,
+  );
+  const { columns, ticks, goalPath } = layOutChart(bars, [], { left: 0, top: 0, width: 300, height: 240 }, true);
+  const yOf = Object.fromEntries(ticks.map(({ label, y }) => [label, y]));
+  assert.deepEqual(Object.keys(yOf), ['−2 h', '−1 h', 'Goal', '+1 h', '+2 h']);
+  assert.deepEqual(
+    columns.slice(0, 3).map(({ top }) => top),
+    [yOf['−1 h'], yOf.Goal, yOf['−1 h']],
+  );
+  assert.equal(goalPath, `M0 ${yOf.Goal}H300`);
+});
+
 test('days off are drawn blank, whatever was logged on them, and say why', () => {
   const paused = viewAt('2026-06-22 15:00', { timeOff: [{ kind: 'pause', from: '2026-06-02', to: '2026-06-03' }] });
   const bars = barsIn(paused, { first: '2026-06-01', last: '2026-06-04' }, 'day', 1);

@@ -2,8 +2,7 @@
 import { isWeekend, type Weekday, weekdayOf } from '../../time/dates';
 import { MINUTE } from '../../time/units';
 import { dayBounds, wallTimeAt } from '../../time/zones';
-import type { Break } from '../../wear/days/breaks';
-import type { BreakHabits, DayOfBreaks } from './breaks';
+import type { Break, BreakHabits, DayOfBreaks } from './breaks';
 import { meanOf, medianOf, sumOf } from '../numbers';
 
 /** Each runs until the next begins. */
@@ -66,9 +65,20 @@ function highestFirst(samples: number[][]): number[][] {
   return samples.filter(({ length }) => length > 0).sort((a, b) => meanOf(b) - meanOf(a));
 }
 
-export function partThatStandsOut(samples: number[][]): number | null {
+export interface LeadingPart {
+  first: number;
+  second: number;
+  /** Whether the first is ahead by habit, only through its longest day, or by too little to tell. */
+  lead: 'habit' | 'one-day' | 'level';
+}
+
+/** The two parts of the day with the most time out. It goes by their means, as the bars beside it do. */
+export function leadingPart(samples: number[][]): LeadingPart {
   const [first, second] = highestFirst(samples);
-  return second && isClearlyHigher(first, second, 5 * MINUTE, 2) ? samples.indexOf(first) : null;
+  const leads = (days: number[]): boolean => meanOf(days) - meanOf(second) >= 5 * MINUTE;
+  const butLongest = [...first].sort((a, b) => b - a).slice(1);
+  const lead = !leads(first) ? 'level' : meanOf(butLongest) > meanOf(second) ? 'habit' : 'one-day';
+  return { first: samples.indexOf(first), second: samples.indexOf(second), lead };
 }
 
 /** One weekday, the two of the weekend, or none. One of seven is often highest by chance, so it needs a wider lead. */

@@ -1,20 +1,12 @@
+import type { LimitOfBreak } from '../../alerts/out-limits';
 import { addDays, type LocalDate, type Weekday } from '../../time/dates';
 import { type Conventions, formatBriefDuration, formatDate } from '../../time/format';
 import { MINUTE } from '../../time/units';
-import type { WearDay } from '../../wear/days/day';
 import { countOf } from '../../wording';
-import {
-  cutThatClosesTheGap,
-  FEWEST_DAYS,
-  outByPart,
-  outByWeekday,
-  PARTS_OF_DAY,
-  partThatStandsOut,
-  weekdaysThatStandOut,
-} from './patterns';
-import type { BreakHabits } from './breaks';
+import { FEWEST_DAYS, leadingPart, outByPart, outByWeekday, PARTS_OF_DAY, weekdaysThatStandOut } from './patterns';
+import { type BreakHabits, countOverLimit } from './breaks';
 import { meanOf } from '../numbers';
-import { dotted, NO_FIGURE } from '../wording';
+import { NO_FIGURE } from '../wording';
 
 export interface OutEntry {
   label: string;
@@ -33,46 +25,30 @@ export interface OutChart {
 
 const A_SUNDAY: LocalDate = '2023-01-01';
 
-/** A break across midnight is counted by the day on which it began, and only mentioned by the next. */
-export function breaksLine({ breaks, date }: WearDay): string | null {
-  const real = breaks.filter(({ kind }) => kind === 'break');
-  const lengths = real.filter((gap) => gap.date === date).map(({ lengthMs }) => lengthMs);
-  const longest = formatBriefDuration(Math.max(0, ...lengths));
-  const own = lengths.length === 1 ? `1 break of ${longest}` : `${lengths.length} breaks, longest ${longest}`;
-  const carried = real.find((gap) => gap.date < date && gap.onDay.to - gap.onDay.from >= MINUTE)?.onDay;
-  const rest = carried && `${formatBriefDuration(carried.to - carried.from)} out from the night before`;
-  return dotted(lengths.length > 0 && own, rest ?? null);
-}
-
-export function breaksPerDay({ count, days }: BreakHabits): string {
+export function breaksPerDay({ breaks: { length: count }, days }: BreakHabits): string {
   if (days.length === 0) return NO_FIGURE;
   const tenths = Math.round((count * 10) / days.length);
   return tenths === 0 && count > 0 ? '<0.1' : String(tenths / 10);
 }
 
-export function limitLine({ limits }: BreakHabits): string {
+export function limitLine({ breaks }: BreakHabits, limitOf: LimitOfBreak): string {
+  const limits = [...new Set(breaks.map(limitOf))];
   return limits.length === 1
     ? `The limit was ${formatBriefDuration(limits[0] * MINUTE)}`
     : 'Each is held to the limit that it had';
 }
 
 /** What the figures rest on, or why there are none. */
-export function habitsBasis(habits: BreakHabits): string {
-  const { count, days, unloggedGaps } = habits;
-  if (days.length === 0) return 'Your breaks show here once a complete day in this range has taps logged.';
-  const known = `${countOf(days.length, 'day')} with times logged`;
+export function habitsBasis(habits: BreakHabits, limitOf: LimitOfBreak): string {
+  const { breaks, days, unloggedGaps } = habits;
+  if (days.length === 0) return 'Your breaks show here after your first full day of taps.';
+  const [count, known] = [countOf(breaks.length, 'break'), countOf(days.length, 'day')];
   const basis =
-    count === 0 ? `No break on ${known}.` : `From ${countOf(count, 'break')} on ${known}. ${limitLine(habits)}.`;
-  const gaps = `${countOf(unloggedGaps, 'gap')} of a day or more ${unloggedGaps === 1 ? 'is' : 'are'} left out as unlogged.`;
+    breaks.length === 0
+      ? `You logged no break in ${known}.`
+      : `You took ${count} in ${known}, and went over your limit on ${countOverLimit(habits, limitOf) || 'none'}.`;
+  const gaps = `${countOf(unloggedGaps, 'gap')} of a day or more ${unloggedGaps === 1 ? 'is' : 'are'} left out.`;
   return unloggedGaps === 0 ? basis : `${basis} ${gaps}`;
-}
-
-/** Arithmetic about days that are over, and never advice. */
-export function closingTheGapLine(habits: BreakHabits): string | null {
-  const cut = cutThatClosesTheGap(habits);
-  if (!cut) return null;
-  const days = countOf(cut.gainedDays, 'more day');
-  return `${formatBriefDuration(cut.cutMs)} less out ${cut.part.when} would have met your goal on ${days}.`;
 }
 
 function averageOut(sample: number[]): string {
@@ -89,16 +65,17 @@ function entryOf(label: string, when: string, sample: number[], standsOut: boole
 
 export function outByPartChart(habits: BreakHabits): OutChart {
   const samples = outByPart(habits);
-  const peak = partThatStandsOut(samples);
-  const noFinding =
-    habits.days.length < FEWEST_DAYS ? 'Too few days to compare times of day.' : 'No single time of day clearly leads.';
-  return {
-    finding:
-      peak === null
-        ? noFinding
-        : `Out the most ${PARTS_OF_DAY[peak].when}: ${averageOut(samples[peak])} a day on average.`,
-    entries: PARTS_OF_DAY.map(({ name, when }, index) => entryOf(name, when, samples[index], index === peak)),
+  const entries = (peak?: number): OutEntry[] =>
+    PARTS_OF_DAY.map(({ name, when }, index) => entryOf(name, when, samples[index], index === peak));
+  if (habits.days.length < FEWEST_DAYS) return { finding: 'Too few days to compare times of day.', entries: entries() };
+  const { first, second, lead } = leadingPart(samples);
+  const { when } = PARTS_OF_DAY[first];
+  const findings = {
+    habit: `You are out the most ${when}, for ${averageOut(samples[first])} a day.`,
+    'one-day': `You were out the most ${when}, but only because of one day.`,
+    level: `You are out about as long ${when} as ${PARTS_OF_DAY[second].when}.`,
   };
+  return { finding: findings[lead], entries: entries(lead === 'level' ? undefined : first) };
 }
 
 export function outByWeekdayChart(habits: BreakHabits, conventions: Conventions): OutChart {
@@ -113,7 +90,7 @@ export function outByWeekdayChart(habits: BreakHabits, conventions: Conventions)
   if (peaks.length === 0) {
     const isEarly = samples.some(({ length }) => length < FEWEST_DAYS);
     return {
-      finding: isEarly ? 'Too few days to compare weekdays.' : 'No single weekday clearly leads.',
+      finding: isEarly ? 'Too few days to compare weekdays.' : 'No weekday stands out week after week.',
       entries,
     };
   }
@@ -121,5 +98,5 @@ export function outByWeekdayChart(habits: BreakHabits, conventions: Conventions)
     averageOut(samples.filter((_, weekday) => peaks.includes(weekday) === isPeak).flat()),
   );
   const when = peaks.length === 1 ? on(peaks[0]) : 'at weekends';
-  return { finding: `Out the most ${when}: ${high} on average, against ${rest} on other days.`, entries };
+  return { finding: `You are out the most ${when}: ${high}, against ${rest} on other days.`, entries };
 }

@@ -30,7 +30,9 @@ export function axisLabels(columns: Column[], grain: Grain, emsPerSlot: number, 
 
   // A month or year is named where it begins. The first gives way if the next follows too closely.
   const isCrowded =
-    labels[1].lower !== labels[0].lower && emsPerSlot * needed < (grain === 'week' ? THREE_LETTERS : FOUR_DIGITS);
+    labels.length > 1 &&
+    labels[1].lower !== labels[0].lower &&
+    emsPerSlot * needed < (grain === 'week' ? THREE_LETTERS : FOUR_DIGITS);
   return labels.map((label, index) =>
     (index === 0 ? isCrowded : label.lower === labels[index - 1].lower) ? { ...label, lower: '' } : label,
   );

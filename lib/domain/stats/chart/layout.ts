@@ -20,6 +20,7 @@ export interface Column {
 
 export interface Level {
   hours: number;
+  label: string;
   y: number;
 }
 
@@ -57,18 +58,37 @@ export function fittingText(wordings: string[], width: number, fontSize: number)
   return wordings.find((text) => text.length * LETTER_WIDTH * fontSize <= width);
 }
 
-export function layOutChart(bars: Bar[], averages: (number | null)[], plot: Plot, closeUp = false): ChartLayout {
+/**
+ * No axis of hours suits both a day of 22 h and a night of 8 h. A chart that has both raises every bar until its goal
+ * lies on one line, and its axis reads from that line: a day of 21 h and a night of 7 h both reach -1 h.
+ */
+function sharedGoalHours(bars: Bar[]): number | null {
+  const isMixed = bars.some(({ byNight }) => byNight !== bars[0].byNight);
+  return isMixed ? Math.ceil(Math.max(...bars.map(({ goalMs }) => goalMs)) / HOUR) : null;
+}
+
+function axisLabel(hours: number, goalHours: number | null): string {
+  if (goalHours === null) return `${hours} h`;
+  return hours === goalHours ? 'Goal' : `${hours > goalHours ? '+' : '−'}${Math.abs(hours - goalHours)} h`;
+}
+
+export function layOutChart(own: Bar[], ownAverages: (number | null)[], plot: Plot, closeUp = false): ChartLayout {
+  const goalHours = sharedGoalHours(own);
+  const lifts = own.map(({ goalMs }) => (goalHours === null ? 0 : goalHours * HOUR - goalMs));
+  const lifted = (ms: number | null, index: number): number | null => ms && ms + lifts[index];
+  const bars = own.map((bar, i) => ({ ...bar, wornMs: lifted(bar.wornMs, i), goalMs: bar.goalMs + lifts[i] }));
+  const averages = ownAverages.map(lifted);
   const scale = hourScale(bars, averages, closeUp);
   const baseline = plot.top + plot.height;
   const slotWidth = plot.width / bars.length;
   const xAt = (slots: number): number => rounded(plot.left + slots * slotWidth);
   const yAt = (ms: number): number => rounded(baseline - scale.shareAt(ms) * plot.height);
-  const levelAt = (hours: number): Level => ({ hours, y: yAt(hours * HOUR) });
+  const levelAt = (hours: number): Level => ({ hours, label: axisLabel(hours, goalHours), y: yAt(hours * HOUR) });
 
   const columns = bars.map((bar, index) => {
     const ms = drawnMs(bar);
     const height = ms > 0 ? Math.max(SHORTEST_BAR, rounded(baseline - yAt(ms))) : 0;
-    return { bar, centre: xAt(index + 0.5), top: rounded(baseline - height), height };
+    return { bar: own[index], centre: xAt(index + 0.5), top: rounded(baseline - height), height };
   });
 
   const steps = bars.map(({ goalMs }, index) =>
@@ -83,7 +103,8 @@ export function layOutChart(bars: Bar[], averages: (number | null)[], plot: Plot
     barWidth: rounded(Math.min(WIDEST_BAR, slotWidth * BAR_SHARE_OF_SLOT)),
     baseline,
     columns,
-    ticks: scale.ticks.map(levelAt),
+    // Further down, a night would have less than no wear.
+    ticks: scale.ticks.filter((hours) => hours * HOUR >= Math.max(...lifts)).map(levelAt),
     lowerFold: scale.lowerFold === null ? null : levelAt(scale.lowerFold),
     upperFold: scale.upperFold === null ? null : levelAt(scale.upperFold),
     goalPath: `M${xAt(0)} ${yAt(bars[0].goalMs)}${steps.join('')}H${xAt(bars.length)}`,

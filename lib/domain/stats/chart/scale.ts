@@ -3,7 +3,7 @@
  * to the hours around the goal, and squeezes the rest beyond a marked fold. No bar is ever cut off.
  */
 import { HOUR } from '../../time/units';
-import { type Bar, isBlank } from '../periods/bars';
+import { type Bar, isBlank, isVerdict } from '../periods/bars';
 
 export interface HourScale {
   /** How far up the plot a duration lies, from 0 to 1. */
@@ -29,18 +29,12 @@ function evenTicks(from: number, to: number): number[] {
   return Array.from({ length: Math.floor((to - from) / step) + 1 }, (_, index) => from + index * step);
 }
 
-/** No close-up suits both full days and nights, so it serves whichever there are more of. */
-function barsInFocus(bars: Bar[]): Bar[] {
-  const [nights, days] = [true, false].map((kind) => bars.filter(({ byNight }) => byNight === kind));
-  return days.length === 0 || nights.filter(drawnMs).length > days.filter(drawnMs).length ? nights : days;
-}
-
 /** The whole hours that hold the goal and the middle half of the finished bars. */
 function hoursOfInterest(bars: Bar[]): { low: number; high: number } {
   const goals = bars.map(({ goalMs }) => goalMs / HOUR);
   const [lowestGoal, highestGoal] = [Math.floor(Math.min(...goals)), Math.ceil(Math.max(...goals))];
   const worn = bars
-    .filter(({ standing, average, wornMs }) => wornMs && (standing === 'met' || standing === 'missed' || average))
+    .filter(({ standing, average, wornMs }) => wornMs && (isVerdict(standing) || average))
     .map((bar) => drawnMs(bar) / HOUR)
     .sort((a, b) => a - b);
   const quantile = (share: number): number => worn[Math.round((worn.length - 1) * share)] ?? lowestGoal;
@@ -56,7 +50,7 @@ function hoursOfInterest(bars: Bar[]): { low: number; high: number } {
 
 /** The axis grows past 24 hours for a day that travel or a clock change made longer. */
 export function hourScale(bars: Bar[], averages: (number | null)[], closeUp: boolean): HourScale {
-  const { low, high } = hoursOfInterest(barsInFocus(bars));
+  const { low, high } = hoursOfInterest(bars);
   const drawn = [...bars.map((bar) => Math.max(drawnMs(bar), bar.goalMs)), ...averages.map((ms) => ms ?? 0)];
   const top = Math.max(high, Math.ceil(Math.max(...drawn) / HOUR));
   const lowerFold = closeUp && low / high > SQUEEZED_SHARE.lower ? low : null;
@@ -70,10 +64,6 @@ export function hourScale(bars: Bar[], averages: (number | null)[], closeUp: boo
     if (hours > to) return toShare + ((1 - toShare) * (hours - to)) / (top - to);
     return fromShare + ((toShare - fromShare) * (hours - from)) / (to - from);
   };
-  const ticks = [
-    ...(lowerFold ? [0, Math.floor(lowerFold / 2)] : []),
-    ...evenTicks(from, to),
-    ...(upperFold ? [top] : []),
-  ];
+  const ticks = [...(lowerFold ? [0] : []), ...evenTicks(from, to), ...(upperFold ? [top] : [])];
   return { shareAt, ticks, lowerFold, upperFold };
 }

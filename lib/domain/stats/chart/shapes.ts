@@ -1,15 +1,16 @@
 /** The outlines that make up a laid-out chart, as SVG paths. The screen and the report each give them their own inks. */
 import { HOUR } from '../../time/units';
-import { type Bar, isBlank } from '../periods/bars';
+import { type Bar, isBlank, isVerdict, type Verdict } from '../periods/bars';
 import { type Caption, type ChartLayout, type Column, fittingText } from './layout';
 import { rounded } from '../numbers';
 import { runsOf } from '../periods/periods';
 import { drawnMs } from './scale';
+import { signPath } from './signs';
 import { LEFT_OUT_NAMES } from '../wording';
 
-export type BarLook = 'met' | 'missed' | 'running' | 'unconfirmed' | 'not-counted';
+export type BarLook = Verdict | 'running' | 'unconfirmed' | 'not-counted';
 
-/** A bar needs this much height to hold a tick or a question mark. */
+/** A bar needs this much height to hold a sign or a question mark. */
 const MARK_ROOM = 16;
 const STRIPE_SPACING = 6;
 const ZIGZAG = { step: 4, rise: 3 };
@@ -17,7 +18,7 @@ const ZIGZAG = { step: 4, rise: 3 };
 export function lookOf({ standing, kind }: Bar): BarLook {
   if (standing === 'not-counted' || standing === 'running') return standing;
   if (kind === 'unconfirmed') return kind;
-  return standing === 'met' ? 'met' : 'missed';
+  return isVerdict(standing) ? standing : 'under';
 }
 
 export function isStriped(bar: Bar): boolean {
@@ -45,22 +46,20 @@ export function barPath({ centre, top, height }: Column, { baseline, barWidth }:
   return `M${left} ${baseline}V${rounded(top + radius)}${shoulder(-radius)}H${rounded(right - radius)}${shoulder(radius)}V${baseline}Z`;
 }
 
-/** The ticks that mark a met goal by shape as well as colour, near the foot of their bars. */
-export function ticksPath({ columns, baseline, barWidth }: ChartLayout, look: BarLook): string {
-  const unit = Math.min(1, barWidth / 13);
-  const [dip, rise] = [rounded(2.4 * unit), rounded(4.8 * unit)];
+/** The sign near the foot of each bar that has this verdict. */
+export function signsPath({ columns, baseline, barWidth }: ChartLayout, verdict: Verdict): string {
   return columns
-    .filter(({ bar, height }) => bar.met && lookOf(bar) === look && height >= MARK_ROOM)
-    .map(({ centre }) => `M${rounded(centre - 3.6 * unit)} ${baseline - 9}l${dip} ${dip}l${rise} -${rise}`)
+    .filter(({ bar, height }) => lookOf(bar) === verdict && height >= MARK_ROOM)
+    .map(({ centre }) => signPath(verdict, centre, baseline - MARK_ROOM / 2, Math.min(9, barWidth * 0.62)))
     .join('');
 }
 
-/** Slanted lines across each estimated bar, which leave its tick clear. */
+/** Slanted lines across each estimated bar, which leave its sign clear. */
 export function stripesPath({ columns, baseline, barWidth }: ChartLayout): string {
   const rise = rounded(Math.min(barWidth * 0.6, 10));
   let path = '';
-  for (const { bar, centre, top } of columns.filter((column) => isStriped(column.bar))) {
-    for (let y = baseline - (bar.met ? MARK_ROOM : 2); y - rise > top + 1; y -= STRIPE_SPACING) {
+  for (const { centre, top } of columns.filter((column) => isStriped(column.bar))) {
+    for (let y = baseline - MARK_ROOM; y - rise > top + 1; y -= STRIPE_SPACING) {
       path += `M${rounded(centre - barWidth / 2 + 1)} ${rounded(y)}l${rounded(barWidth - 2)} -${rise}`;
     }
   }
@@ -86,8 +85,7 @@ export function barCaptions({ columns, lowerFold, slotWidth, baseline }: ChartLa
     const holdsMark = lookOf(bar) === 'unconfirmed' && height >= MARK_ROOM;
     if (isInQuestion(bar)) return { x, y: holdsMark ? baseline - 5 : top - 3, text: '?' };
     const hours = Math.floor(drawnMs(bar) / HOUR);
-    const isFarUnder =
-      lowerFold !== null && bar.standing === 'missed' && hours < lowerFold.hours && bar.goalMs > lowerFold.hours * HOUR;
+    const isFarUnder = lowerFold !== null && isVerdict(bar.standing) && top > lowerFold.y;
     const text =
       (isFarUnder || bar.standing === 'unlogged') && fittingText([`${hours}h`, `${hours}`], slotWidth, fontSize);
     const touchesFold = lowerFold !== null && top - fontSize - 2 * ZIGZAG.rise < lowerFold.y + 2;

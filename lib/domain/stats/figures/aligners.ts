@@ -3,7 +3,7 @@ import { treatmentOn } from '../../treatment/day';
 import type { Stint } from '../../treatment/stints';
 import type { TreatmentSeries } from '../../treatment/treatment';
 import { alignerName } from '../../treatment/wording';
-import { wholeMinutes } from '../../time/units';
+import { MINUTE, wholeMinutes } from '../../time/units';
 import { type Average, averageOf, countedDays } from '../../wear/days/averages';
 import type { DayTotal } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
@@ -13,6 +13,8 @@ import { formatFigure } from '../wording';
 
 export interface AlignerWear extends Bar {
   name: string;
+  /** For a narrow column. */
+  briefName: string;
   number: number;
   average: Average;
   /** Its counted days in all, which is more than the average's when the range cuts it. */
@@ -23,9 +25,13 @@ export interface AlignerWear extends Bar {
   datesEstimated: boolean;
 }
 
-function fullName({ treatment }: WearView, series: TreatmentSeries, number: number): string {
+function namesOf({ treatment }: WearView, series: TreatmentSeries, number: number): [full: string, brief: string] {
+  const name = alignerName(series, number);
+  if (series.isPlan) return [name, name];
   const hasSeveralRefinements = treatment.series.filter(({ kind }) => kind === 'aligners').length > 2;
-  return hasSeveralRefinements && !series.isPlan ? `${series.name}, aligner ${number}` : alignerName(series, number);
+  return hasSeveralRefinements
+    ? [`${series.name}, aligner ${number}`, `${series.name} · ${number}`]
+    : [name, `Refinement ${number}`];
 }
 
 /** Every aligner that has a counted day in the range, in the order in which they were first worn. */
@@ -44,9 +50,11 @@ export function wearByAligner(view: WearView, range: DateRange): AlignerWear[] {
       const average = averageOf(days.filter(({ date }) => includesDate(range, date)));
       if (average.days.length === 0) return [];
       const stints = own.map((stint) => rangeUntil(stint, view.today));
+      const [name, briefName] = namesOf(view, series, number);
       return {
         ...averageBar(view, { first: stints[0].first, last: stints[stints.length - 1].last }, average),
-        name: fullName(view, series, number),
+        name,
+        briefName,
         number,
         allDays: days.length,
         stints,
@@ -60,19 +68,25 @@ export function isCutByRange({ average, allDays }: AlignerWear): boolean {
   return average.days.length < allDays;
 }
 
+export function hasUnloggedDays({ average }: AlignerWear): boolean {
+  return average.loggedDays < average.days.length;
+}
+
 const MOST_NAMED = 2;
 
-/** Null when there is nothing to compare, or when they all read the same. */
-export function leastWornLine(aligners: AlignerWear[]): string | null {
-  const minutesOf = ({ wornMs }: AlignerWear): number => wholeMinutes(wornMs ?? 0);
+/** It goes by logged days, as a day with no log says nothing about an aligner. Null when they all read the same. */
+export function leastWornLine(all: AlignerWear[]): string | null {
+  const aligners = all.filter(({ average }) => average.loggedDays > 0);
+  const minutesOf = ({ average }: AlignerWear): number => wholeMinutes(average.sumMs / average.loggedDays);
   const fewest = Math.min(...aligners.map(minutesOf));
   const least = aligners.filter((aligner) => minutesOf(aligner) === fewest);
   if (least.length === aligners.length) return null;
-  const [{ name, wornMs }] = least;
   const names =
-    least.length > MOST_NAMED ? `${name} and ${least.length - 1} others` : least.map((each) => each.name).join(' and ');
-  const figure = wornMs ? `at ${formatFigure(wornMs)} a day` : 'with no wear logged';
+    least.length > MOST_NAMED
+      ? `${least[0].name} and ${least.length - 1} others`
+      : least.map(({ name }) => name).join(' and ');
   const isRunning = least.some(({ standing }) => standing === 'running');
   const extent = least.some(isCutByRange) ? ' in this range' : isRunning ? ' so far' : '';
-  return `Least worn: ${names}, ${figure}${extent}.`;
+  const line = `Least worn: ${names}, at ${formatFigure(fewest * MINUTE)} a day${extent}.`;
+  return all.some(hasUnloggedDays) ? `${line} This leaves out days with no wear logged.` : line;
 }

@@ -1,4 +1,5 @@
 import { addDays } from '../../time/dates';
+import { formatBriefDuration } from '../../time/format';
 import { MINUTE, wholeMinutes } from '../../time/units';
 import { type Average, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
 import type { WearView } from '../../wear/view';
@@ -29,12 +30,10 @@ export function hitRate({ days, metDays }: Average): number | null {
 }
 
 /** The difference between the two averages as they are shown, so that the figures add up. */
-export function averageChangeMs({ current, previous }: Comparison): number | null {
+export function changeLine({ current, previous }: Comparison): string | null {
   if (current.averageMs === null || !previous?.averageMs) return null;
-  return (wholeMinutes(current.averageMs) - wholeMinutes(previous.averageMs)) * MINUTE;
-}
-
-export function hitRateChange({ current, previous }: Comparison): number | null {
-  const [now, before] = [hitRate(current), previous && hitRate(previous)];
-  return now === null || before === null ? null : now - before;
+  const minutes = wholeMinutes(current.averageMs) - wholeMinutes(previous.averageMs);
+  const size = formatBriefDuration(Math.abs(minutes) * MINUTE);
+  if (minutes === 0) return 'Same as before';
+  return minutes > 0 ? `${size} more than before` : `${size} less than before`;
 }

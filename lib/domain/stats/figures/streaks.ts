@@ -1,7 +1,7 @@
 import { countedDays } from '../../wear/days/averages';
 import { type DayTotal, dayTotalOn } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
-import { dayBar } from '../periods/bars';
+import { dayBar, isCutShort } from '../periods/bars';
 import { runsOf } from '../periods/periods';
 
 /** Each is a run of counted days with the goal met, and is empty when there is none. */
@@ -11,11 +11,12 @@ export interface Streaks {
   best: DayTotal[];
 }
 
-/** Days that do not count are not among `counted`, so they neither extend a streak nor break one. */
-export function streaksIn(counted: DayTotal[]): Streaks {
-  const runs = runsOf(counted, ({ met }) => met).filter(([{ met }]) => met);
+/** A day that does not count, or that travel made too short, neither extends a streak nor breaks one. */
+export function streaksIn(view: WearView, counted: DayTotal[]): Streaks {
+  const fair = counted.filter((day) => !isCutShort(view, day));
+  const runs = runsOf(fair, ({ met }) => met).filter(([{ met }]) => met);
   return {
-    current: counted.at(-1)?.met ? runs[runs.length - 1] : [],
+    current: fair.at(-1)?.met ? runs[runs.length - 1] : [],
     best: runs.reduce((best, run) => (run.length >= best.length ? run : best), []),
   };
 }
@@ -24,5 +25,5 @@ export function streaksIn(counted: DayTotal[]): Streaks {
 export function streaksOf(view: WearView): Streaks {
   const counted = countedDays(view, view.countedFrom, view.today);
   const running = dayTotalOn(view, view.currentDate);
-  return streaksIn(running.met && !dayBar(view, running).leftOut ? [...counted, running] : counted);
+  return streaksIn(view, running.met && !dayBar(view, running).leftOut ? [...counted, running] : counted);
 }

@@ -2,12 +2,22 @@
 import { addDays, earlierOf, laterOf, type LocalDate, type Weekday } from '../../time/dates';
 import { type NotCounted, treatmentOn } from '../../treatment/day';
 import { type Average, averageOf, countedDays, trailingAverage } from '../../wear/days/averages';
+import { describeDay } from '../../wear/days/day';
+import { GOAL_TONES, goalTone } from '../../wear/days/goal';
 import { type DayKind, type DayTotal, dayTotals } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
 import { type DateRange, type Grain, includesDate, periodsIn, rangeUntil } from './periods';
 
-/** Only `met` and `missed` are verdicts. A period that is unfinished, unlogged or not counted gets none. */
-export type Standing = 'met' | 'missed' | 'running' | 'unlogged' | 'not-counted' | 'ahead';
+/** How a finished day or period went. `travel` is a day that a flight made too short for its goal. */
+export const VERDICTS = [...GOAL_TONES, 'travel'] as const;
+export type Verdict = (typeof VERDICTS)[number];
+
+/** A period that is unfinished, unlogged or not counted gets no verdict. */
+export type Standing = Verdict | 'running' | 'unlogged' | 'not-counted' | 'ahead';
+
+export function isVerdict(standing: string): standing is Verdict {
+  return VERDICTS.some((verdict) => verdict === standing);
+}
 
 export type LeftOut = NotCounted | 'other-series';
 
@@ -48,12 +58,32 @@ export function isBlank({ leftOut }: Pick<Bar, 'leftOut'>): boolean {
   return leftOut !== null && leftOut !== 'before-start' && leftOut !== 'before-first-log';
 }
 
-function standingOf({ currentDate }: WearView, bar: Omit<Bar, 'standing'>): Standing {
+/**
+ * A day that begins at midnight in New York and ends at midnight in Paris has 18 hours, so no wearer could reach 22.
+ * It stays in the averages and the hit rate as it is, but it is not called under the goal and breaks no streak.
+ */
+export function isCutShort(
+  view: WearView,
+  { date, wornMs, goalMs }: Pick<DayTotal, 'date' | 'wornMs' | 'goalMs'>,
+): boolean {
+  if (wornMs === 0 || wornMs >= goalMs) return false;
+  const { oddLength, start, end, elsewhereMs } = describeDay(view, date);
+  return oddLength === 'travel' && end - start - elsewhereMs < goalMs;
+}
+
+function standingOf(view: WearView, bar: Omit<Bar, 'standing'>): Standing {
+  const { currentDate } = view;
   if (bar.first > currentDate && !bar.wornMs) return 'ahead';
   if (bar.last >= currentDate && !isBlank(bar)) return 'running';
   if (bar.leftOut) return 'not-counted';
   if (!bar.wornMs) return 'unlogged';
-  return bar.met ? 'met' : 'missed';
+  const { first: date, wornMs, goalMs } = bar;
+  return !bar.average && isCutShort(view, { date, wornMs, goalMs }) ? 'travel' : goalTone(wornMs, goalMs);
+}
+
+/** The verdict to draw. Wear that is still to be confirmed gets none, though it counts. */
+export function verdictOf({ standing, kind }: Bar): Verdict | null {
+  return isVerdict(standing) && kind !== 'unconfirmed' ? standing : null;
 }
 
 export function dayBar(view: WearView, { date, wornMs, met, kind }: DayTotal): Bar {

@@ -55,10 +55,13 @@ function datesAt({ tab, opened, pagesBack }: ChartPlace, latest: LocalDate, firs
   return { first, last: addDays(addPeriods(first, tab, length), -1) };
 }
 
+/** Weeks and months begin with the first that was tracked, so that a new wearer's bars fill the chart. */
 export function pageAt(place: ChartPlace, tracked: DateRange, firstWeekday: Weekday): ChartPage {
   const dates = datesAt(place, tracked.last, firstWeekday);
   const grain = place.opened ? 'day' : place.tab;
-  return { ...dates, grain, hasEarlier: dates.first > tracked.first, hasLater: place.pagesBack > 0 };
+  const earliest = periodOf(earlierOf(tracked.first, dates.last), grain, firstWeekday).first;
+  const first = grain === 'day' ? dates.first : laterOf(dates.first, earliest);
+  return { first, last: dates.last, grain, hasEarlier: dates.first > tracked.first, hasLater: place.pagesBack > 0 };
 }
 
 /** The page of that kind which holds the date. */
@@ -69,7 +72,7 @@ export function placeOf(
   firstWeekday: Weekday,
 ): ChartPlace {
   const place = { ...kind, pagesBack: 0 };
-  while (pageAt(place, tracked, firstWeekday).first > date) place.pagesBack += 1;
+  while (datesAt(place, tracked.last, firstWeekday).first > date) place.pagesBack += 1;
   return place;
 }
 

@@ -2,7 +2,7 @@ import { html, type Markup } from '../../markup';
 import { daysBetween } from '../../time/dates';
 import { formatDate } from '../../time/format';
 import { bandSpans, layOutBand } from '../chart/band';
-import { type Bar, chartOf, isBlank, ROLLING_DAYS } from '../periods/bars';
+import { type Bar, chartOf, isBlank, ROLLING_DAYS, VERDICTS } from '../periods/bars';
 import { type Caption, type ChartLayout, layOutChart } from '../chart/layout';
 import {
   barCaptions,
@@ -13,13 +13,13 @@ import {
   isInQuestion,
   isStriped,
   lookOf,
+  signsPath,
   stripesPath,
-  ticksPath,
 } from '../chart/shapes';
 import type { Grain } from '../periods/periods';
 import type { ReportSource } from './report';
 import { drawnMs } from '../chart/scale';
-import { foldLine, unitOf } from '../wording';
+import { unitOf } from '../wording';
 
 const SIZE = { width: 680, height: 228 };
 const PLOT = { left: 34, top: 14, width: 626, height: 164 };
@@ -29,7 +29,8 @@ const MOST_BARS = 62;
 const MOST_LABELS = 10;
 
 function captionOf(bars: Bar[], grain: Grain): string {
-  const unit = [...new Set(bars.map(unitOf))].join(' or ');
+  const [unit, other] = new Set(bars.map(unitOf));
+  if (other) return `Days and nights, each against its own goal, by ${grain}`;
   return grain === 'day' ? `Hours worn each ${unit}` : `Average hours worn a ${unit}, by ${grain}`;
 }
 
@@ -47,9 +48,9 @@ function dateCaptions({ columns, baseline }: ChartLayout, grain: Grain, { conven
 
 function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
   const looks = bars.filter(drawnMs).map(lookOf);
-  const fold = foldLine(layout.lowerFold?.hours, layout.upperFold?.hours);
   const lines = [
-    'Solid bars with a tick met the goal, and pale ones were under it.',
+    'A tick means that the goal was met, ≈ that it was close (95% or more), and a dash that it was under.',
+    looks.includes('travel') && 'A plane marks a day that travel made too short for the goal.',
     bars.some(isStriped) && 'Striped bars are estimated.',
     bars.some(isInQuestion) && 'A question mark means unconfirmed wear.',
     looks.includes('running') && 'A dashed bar is unfinished.',
@@ -57,7 +58,7 @@ function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
     'The dashed line is the goal.',
     layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`,
     hasFlag && 'A flag marks a new series.',
-    fold && `${fold}, at the zigzag.`,
+    foldsPath(layout) !== '' && 'The axis is squeezed beyond a zigzag.',
   ];
   return lines.filter(Boolean).join(' ');
 }
@@ -85,7 +86,7 @@ export function reportChart(source: ReportSource): Markup {
     ...layout.columns.map((column) => shape(`bar ${lookOf(column.bar)}`, barPath(column, layout))),
     shape('stripe-gap', stripesPath(layout)),
     shape('stripe', stripesPath(layout)),
-    shape('tick', ticksPath(layout, 'met')),
+    ...VERDICTS.map((verdict) => shape(`sign on-${verdict}`, signsPath(layout, verdict))),
     shape('fold-gap', foldsPath(layout)),
     shape('fold', foldsPath(layout)),
     shape('edge', layout.averagePath + band.flagsPath),
@@ -98,7 +99,7 @@ export function reportChart(source: ReportSource): Markup {
     <svg viewBox="0 0 ${SIZE.width} ${band.path ? SIZE.height : BAND.top}" role="img" aria-label="${caption}">
       ${shapes}
       <g text-anchor="end">
-        ${layout.ticks.map(({ hours, y }) => html`<text x="${PLOT.left - 6}" y="${y + 3}">${hours} h</text>`)}
+        ${layout.ticks.map(({ label, y }) => html`<text x="${PLOT.left - 6}" y="${y + 3}">${label}</text>`)}
       </g>
       <g text-anchor="middle">${words.map(({ x, y, text }) => html`<text x="${x}" y="${y}">${text}</text>`)}</g>
     </svg>

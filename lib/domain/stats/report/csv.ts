@@ -5,7 +5,7 @@ import { countedDays } from '../../wear/days/averages';
 import { percentOfGoal } from '../../wear/days/goal';
 import { type DayKind, dayTotals } from '../../wear/days/totals';
 import { dayBar } from '../periods/bars';
-import { breakHabits } from '../breaks/breaks';
+import { breakHabits, countOverLimit } from '../breaks/breaks';
 import type { ReportSource } from './report';
 import { standingName } from '../wording';
 
@@ -51,7 +51,7 @@ function written(cell: Cell): string {
 export function reportCsv({ view, range, name, limits, conventions }: ReportSource): string {
   const counted = countedDays(view, range.first, range.last);
   const countedDates = new Set(counted.map(({ date }) => date));
-  const breaksByDate = new Map(breakHabits(view, counted, limits).days.map((own) => [own.day.date, own]));
+  const breaksByDate = new Map(breakHabits(view, counted).days.map((own) => [own.day.date, own]));
   const rows = dayTotals(view, range.first, range.last).map((day): Cell[] => {
     const { date, wornMs, goalMs, notCounted } = day;
     const { series, aligner } = treatmentOn(view.treatment, date);
@@ -64,7 +64,7 @@ export function reportCsv({ view, range, name, limits, conventions }: ReportSour
       ...(notCounted ? [null, null] : [wholeMinutes(goalMs), percentOfGoal(wornMs, goalMs)]),
       standingName(dayBar(view, day)),
       own?.breaks.length ?? null,
-      own?.overLimit ?? null,
+      own ? countOverLimit(own, limits) : null,
       aligner?.number ?? null,
       view.plan.brand,
       countedDates.has(date) ? 'Counted' : 'Not counted',

@@ -1,20 +1,22 @@
 /** The printable report: one self-contained page, with no script and nothing to fetch. */
 import { html, type Markup } from '../../markup';
-import { formatBriefDuration, formatDate, formatDuration } from '../../time/format';
-import { type Average, averageOf, countedDays, trailingAverage } from '../../wear/days/averages';
+import { earlierOf } from '../../time/dates';
+import { formatBriefDuration, formatDate } from '../../time/format';
+import { type Average, averageOf, countedDays, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
 import type { DayTotal } from '../../wear/days/totals';
 import { countOf, NOT_MEDICAL_ADVICE } from '../../wording';
-import { type AlignerWear, isCutByRange, leastWornLine, wearByAligner } from '../figures/aligners';
+import { type AlignerWear, hasUnloggedDays, isCutByRange, leastWornLine, wearByAligner } from '../figures/aligners';
 import { ROLLING_DAYS } from '../periods/bars';
-import { doubtLine, goalMetLine, loggedCount, loggedDaysLine } from '../figures/basis';
+import { doubtLine, loggedCount, loggedDaysLine } from '../figures/basis';
 import { breaksPerDay, limitLine } from '../breaks/wording';
-import { breakHabits } from '../breaks/breaks';
+import { breakHabits, countOverLimit } from '../breaks/breaks';
 import { countedRange, hitRate } from '../figures/comparison';
 import type { ReportSource } from './report';
 import { daysLine, goalsLine, treatmentLine } from './basis';
 import { reportChart } from './chart';
 import { REPORT_STYLE } from './style';
 import { streaksIn } from '../figures/streaks';
+import { sharesLine, sharesOf } from '../figures/verdicts';
 import { dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from '../wording';
 
 /** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
@@ -27,34 +29,42 @@ function figure(name: string, value: string, detail: string | null): Markup {
   </div>`;
 }
 
-function wearFigures(average: Average, { view, conventions }: ReportSource): Markup[] {
-  const { days, byNight, averageMs, sumMs } = average;
+function wearFigures(average: Average, { view }: ReportSource): Markup[] {
+  const { days, byNight, averageMs } = average;
   const over = `Over ${countOf(days.length, `complete ${unitOf(average)}`)}`;
-  const week = trailingAverage(view, ROLLING_DAYS, days[days.length - 1].date);
-  const weekDates = countedRange(week);
+  const shares = sharesLine(sharesOf(view, average));
   return [
     figure(byNight ? 'Nightly average' : 'Daily average', formatFigure(averageMs), loggedDaysLine(average) ?? over),
-    days.length > ROLLING_DAYS && weekDates
-      ? figure(
-          `Latest ${ROLLING_DAYS}-${unitOf(week)} average`,
-          formatFigure(week.averageMs),
-          dotted(formatRange(weekDates, view.today, conventions), loggedCount(week), doubtLine(week.days)),
-        )
-      : figure('Total wear', formatDuration(sumMs), over),
-    figure(byNight ? 'Nightly goal hit rate' : 'Goal hit rate', formatRate(hitRate(average)), goalMetLine(average)),
+    figure(byNight ? 'Nightly goal hit rate' : 'Goal hit rate', formatRate(hitRate(average)), shares),
   ];
 }
 
+/** What the 7-day card read as the range ended. After a week's pause that is no figure, so the report has none. */
+function latestWeekFigure({ view, range, conventions }: ReportSource): Markup | null {
+  const week = trailingAverage(view, ROLLING_DAYS, earlierOf(range.last, lastCompleteDate(view)));
+  const dates = countedRange(week);
+  if (!dates || dates.first <= range.first) return null;
+  return figure(
+    `Latest ${ROLLING_DAYS}-${unitOf(week)} average`,
+    formatFigure(week.averageMs),
+    dotted(formatRange(dates, view.today, conventions), loggedCount(week), doubtLine(week.days)),
+  );
+}
+
 function habitFigures(counted: DayTotal[], { view, limits }: ReportSource): Markup[] {
-  const { best } = streaksIn(counted);
+  const { best } = streaksIn(view, counted);
   const streak = figure('Best streak', streakLength(best), doubtLine(best) ?? 'In a row with the goal met');
-  const habits = breakHabits(view, counted, limits);
+  const habits = breakHabits(view, counted);
   if (habits.days.length === 0) return [streak];
   if (habits.medianMs === null) return [streak, figure('Breaks a day', breaksPerDay(habits), 'No break logged')];
   return [
     streak,
     figure('Breaks a day', breaksPerDay(habits), `Usually ${formatBriefDuration(habits.medianMs)} long`),
-    figure('Breaks over the limit', `${habits.overLimit} of ${habits.count}`, limitLine(habits)),
+    figure(
+      'Breaks over the limit',
+      `${countOverLimit(habits, limits)} of ${habits.breaks.length}`,
+      limitLine(habits, limits),
+    ),
   ];
 }
 
@@ -64,13 +74,12 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
   if (shown.length === 0) return null;
   const isInDoubt = ({ average }: AlignerWear): boolean => average.estimatedDays + average.unconfirmedDays > 0;
   const marksOf = (aligner: AlignerWear): string =>
-    `${isCutByRange(aligner) ? '*' : ''}${isInDoubt(aligner) ? '†' : ''}`;
+    `${isCutByRange(aligner) ? '*' : ''}${isInDoubt(aligner) ? '†' : ''}${hasUnloggedDays(aligner) ? '‡' : ''}`;
   const rows = shown.map(
     (aligner) =>
       html`<li>
-        <span>${aligner.name.replace('Refinement aligner', 'Refinement')}${marksOf(aligner)}</span
-        ><b>${formatFigure(aligner.wornMs)}</b>
-        <small>${aligner.average.metDays}/${aligner.average.days.length} met</small>
+        <span>${aligner.briefName}${marksOf(aligner)}</span><b>${formatFigure(aligner.wornMs)}</b>
+        <small>${aligner.average.metDays}/${aligner.average.days.length}</small>
       </li>`,
   );
   const parts = shown
@@ -80,9 +89,12 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
     leastWornLine(all),
     parts.length > 0 && `* Only partly in this range: ${parts.join('; ')}.`,
     shown.some(isInDoubt) && '† Has estimated or unconfirmed days.',
+    shown.some(hasUnloggedDays) && '‡ Has days with no wear logged, which count as zero.',
     shown.some(({ datesEstimated }) => datesEstimated) && 'Change dates from before the wearer joined are estimates.',
   ];
-  return html`<h2>Daily average for each aligner${all.length > shown.length && ` (the latest ${shown.length})`}</h2>
+  return html`<h2>
+      Each aligner’s daily average and days met${all.length > shown.length && ` (the latest ${shown.length})`}
+    </h2>
     <ul>
       ${rows}
     </ul>
@@ -97,7 +109,9 @@ export function reportPage(source: ReportSource): string {
   const averages = [false, true].map((byNight) => averageOf(counted, byNight)).filter(({ days }) => days.length > 0);
   const figures =
     counted.length > 0
-      ? html`<dl>${averages.flatMap((average) => wearFigures(average, source))}${habitFigures(counted, source)}</dl>`
+      ? html`<dl>
+          ${averages.flatMap((average) => wearFigures(average, source))}${latestWeekFigure(source)}${habitFigures(counted, source)}
+        </dl>`
       : html`<p class="none">This range has no complete day of the plan that counts, so it has no averages.</p>`;
   const aligners = alignerList(source, averages.length > 1 ? MOST_ALIGNERS.withNights : MOST_ALIGNERS.usual);
   return html`<!doctype html>

@@ -104,7 +104,15 @@ export const REPORT_STYLE = html`<style>
   .met {
     fill: #5b7a3e;
   }
-  .missed {
+  .close {
+    fill: #dde6cb;
+    stroke: #5b7a3e;
+  }
+  .travel {
+    fill: #fff;
+    stroke: #5e6858;
+  }
+  .under {
     fill: #f0d9c8;
     stroke: #9a5634;
   }
@@ -143,10 +151,13 @@ export const REPORT_STYLE = html`<style>
     stroke: #5b7a3e;
     stroke-dasharray: 3 2;
   }
-  .tick {
+  .sign {
+    stroke: #2c362a;
+    stroke-linecap: round;
+  }
+  .on-met {
     stroke: #fff;
     stroke-width: 1.4;
-    stroke-linecap: round;
   }
   .edge {
     stroke: #fff;
@@ -176,16 +187,13 @@ export const REPORT_STYLE = html`<style>
     padding: 1.5pt 0;
     border-bottom: 1px solid #e4e5df;
     break-inside: avoid;
-  }
-  li b,
-  li small {
     white-space: nowrap;
   }
   li b {
     margin-left: auto;
   }
   li small {
-    min-width: 36pt;
+    min-width: 24pt;
     text-align: right;
   }
   footer {

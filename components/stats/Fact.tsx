@@ -3,22 +3,10 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { space } from '@/theme';
 
 import { Sentence } from './Sentence';
 
 const NARROWEST_FACT = 80;
-
-export function Section({ title, children }: { title: string; children: ReactNode }): ReactNode {
-  return (
-    <Stack gap="sm">
-      <Text variant="eyebrow" level={2} style={styles.title}>
-        {title}
-      </Text>
-      <Stack>{children}</Stack>
-    </Stack>
-  );
-}
 
 export function FactRow({ children }: { children: ReactNode }): ReactNode {
   return (
@@ -52,6 +40,5 @@ export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  title: { marginTop: space.sm, paddingHorizontal: space.xs },
   fact: { flexGrow: 1, flexShrink: 1 },
 });

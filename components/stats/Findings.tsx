@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { Card } from '@/components/ui/Card';
-import { Stack } from '@/components/ui/Layout';
+import { Disclosure } from '@/components/ui/Disclosure';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { doubtLine } from '@/lib/domain/stats/figures/basis';
@@ -14,7 +13,7 @@ import type { WearView } from '@/lib/domain/wear/view';
 
 import { AlignerAverages } from './AlignerAverages';
 import { BreakInsights } from './BreakInsights';
-import { Fact, FactRow, Section } from './Section';
+import { Fact, FactRow } from './Fact';
 
 function Streaks({ view }: { view: WearView }): ReactNode {
   const conventions = useConventions();
@@ -26,36 +25,33 @@ function Streaks({ view }: { view: WearView }): ReactNode {
     return { value: streakLength(days), detail: dotted(formatRange(range, view.today, conventions), doubtLine(days)) };
   };
   return (
-    <Section title="Days in a row at your goal">
-      <Card>
-        <FactRow>
-          <Fact
-            name={isOver ? 'Final streak' : 'Current streak'}
-            testID="streak-current"
-            {...describe(current, 'A met goal starts one')}
-          />
-          <Fact name="Best streak" testID="streak-best" {...describe(best, 'Still to come')} />
-        </FactRow>
-      </Card>
-    </Section>
+    <FactRow>
+      <Fact
+        name={isOver ? 'Final streak' : 'Current streak'}
+        testID="streak-current"
+        {...describe(current, 'Meet your goal to start one')}
+      />
+      <Fact name="Best streak" testID="streak-best" {...describe(best, 'Still to come')} />
+    </FactRow>
   );
 }
 
-/** What lies behind the trend. It states facts and gives no advice. */
-export function Insights({ view, onReport }: { view: WearView; onReport(): void }): ReactNode {
+/** What lies behind the trend. Streaks and aligners read the whole history, so they wait until they are opened. */
+export function Findings({ view, onReport }: { view: WearView; onReport(): void }): ReactNode {
   return (
-    <Stack>
-      <Streaks view={view} />
+    <>
       <BreakInsights view={view} />
-      <AlignerAverages view={view} />
-      <ListGroup title="For your orthodontist">
-        <ListRow
-          icon="description"
-          title="Share a wear report"
-          subtitle="A printable page or a spreadsheet"
-          onPress={onReport}
-        />
+      <ListGroup>
+        <Disclosure title="Days in a row" testID="open-streaks">
+          <Streaks view={view} />
+        </Disclosure>
+        {(view.onlySeries?.kind ?? 'aligners') === 'aligners' && (
+          <Disclosure title="Each aligner" testID="open-aligners">
+            <AlignerAverages view={view} />
+          </Disclosure>
+        )}
+        <ListRow title="Report for your orthodontist" onPress={onReport} />
       </ListGroup>
-    </Stack>
+    </>
   );
 }
