@@ -92,10 +92,14 @@ const withOwnCopy = test.extend({
   },
 });
 
-/** A new release is fetched whole before it takes over, which is slow beside other tests. */
-const WHILE_INSTALLING = { timeout: 60_000 };
-
 const releaseOf = (page) => page.locator('meta[name=release]').getAttribute('content');
+
+/** Runs in the page. From the moment that a new worker is found, the old one always has a request to answer. */
+async function keepWorkerBusy() {
+  const registration = await navigator.serviceWorker.ready;
+  await new Promise((found) => registration.addEventListener('updatefound', found));
+  for (;;) await fetch('/manifest.webmanifest');
+}
 
 async function upgradeServer(server, web) {
   await server.stop();
@@ -103,14 +107,23 @@ async function upgradeServer(server, web) {
   await server.start();
 }
 
-withOwnCopy('an app that is opened after a new release moves to it by itself', async ({ app, page, server, web }) => {
-  await install(app);
-  await page.goto('about:blank');
-  await upgradeServer(server, web);
-  await page.goto('/', { waitUntil: 'commit' });
-  await expect(page.locator('meta[name=release]')).toHaveAttribute('content', 'next-release', WHILE_INSTALLING);
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-});
+withOwnCopy(
+  'an app that is opened after a new release moves to it by itself, even while the old worker is busy',
+  async ({ app, page, server, web }) => {
+    await install(app);
+    await page.goto('about:blank');
+    await upgradeServer(server, web);
+    await page.addInitScript(keepWorkerBusy);
+    await page.goto('/', { waitUntil: 'commit' });
+    await expect(page.locator('meta[name=release]')).toHaveAttribute('content', 'next-release');
+    await expect(page.getByTestId('wear-in')).toBeVisible();
+
+    await server.stop();
+    await app.open('/stats');
+    await expect(page).toHaveTitle(SCREENS['/stats']);
+    expect(await releaseOf(page)).toBe('next-release');
+  },
+);
 
 withOwnCopy(
   'a tab in use keeps its screens and its typed text through a new release',
@@ -122,13 +135,10 @@ withOwnCopy(
     await expect(page).toHaveTitle(/More/);
 
     await upgradeServer(server, web);
-    await page.evaluate(() =>
-      navigator.serviceWorker.addEventListener('controllerchange', () => (window.updated = true)),
-    );
     await app.bringToForeground();
     await expect
-      .poll(() => page.evaluate(() => window.updated && navigator.serviceWorker.controller.state), WHILE_INSTALLING)
-      .toBe('activated');
+      .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).waiting?.state))
+      .toBe('installed');
 
     // This screen's script is no longer on the server, nor in the browser's own cache.
     await (await app.context.newCDPSession(page)).send('Network.clearBrowserCache');

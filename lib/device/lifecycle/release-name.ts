@@ -2,3 +2,6 @@
 export function releaseName(version: string): string {
   return `release.${version}`;
 }
+
+/** The channel on which a service worker tells every tab the version that it has just installed. */
+export const INSTALLED_RELEASES = 'installed-releases';

@@ -1,7 +1,7 @@
 import { HOUR, SECOND } from '@/lib/domain/time/units';
 
 import { onForeground } from './lifecycle';
-import { releaseName } from './release-name';
+import { INSTALLED_RELEASES, releaseName } from './release-name';
 
 const LEFT_ALONE = 30 * SECOND;
 const ACTIVITY = ['pointerdown', 'click', 'keydown', 'wheel', 'input'];
@@ -39,11 +39,11 @@ export function followReleases(): void {
   void locks.request(releaseName(version), { mode: 'shared' }, () => new Promise(() => undefined));
 
   for (const type of ACTIVITY) window.addEventListener(type, noteUse, LISTENING);
-  let hasWorker = Boolean(serviceWorker.controller);
-  serviceWorker.addEventListener('controllerchange', () => {
-    if (hasWorker && wasUsed) reloadWhenLeftAlone();
-    else if (hasWorker) location.reload();
-    hasWorker = true;
+  // A reload brings a release as soon as it is installed, whichever worker is in charge: see web/service-worker.
+  new BroadcastChannel(INSTALLED_RELEASES).addEventListener('message', ({ data: installed }) => {
+    if (installed === version) return;
+    if (wasUsed) reloadWhenLeftAlone();
+    else location.reload();
   });
 
   // It fails while offline, and the next one makes up for it.
