@@ -2,8 +2,15 @@ import { defineConfig } from '@playwright/test';
 
 import { LAUNCH_OPTIONS, PHONE } from './tests/browser/support/chromium';
 
+/** These start first, so that no worker is left alone with one at the end. */
+const LONGEST = /whole-treatment|every-route/;
+
 export default defineConfig({
   testDir: 'tests/browser',
+  projects: [
+    { name: 'long', testMatch: LONGEST },
+    { name: 'short', testIgnore: LONGEST },
+  ],
   fullyParallel: true,
   workers: 1,
   forbidOnly: Boolean(process.env.CI),
