@@ -10,6 +10,7 @@ import { Greeting } from '@/components/welcome/Greeting';
 import { Joining } from '@/components/welcome/Joining';
 import { NewPasswordForm } from '@/components/welcome/NewPasswordForm';
 import { Notice } from '@/components/welcome/Notice';
+import { useFirstRestore } from '@/components/welcome/useFirstRestore';
 import { VerifyAddressForm } from '@/components/welcome/VerifyAddressForm';
 import { WaysIn } from '@/components/welcome/WaysIn';
 import { useEntryStep } from '@/hooks/useEntryStep';
@@ -20,6 +21,7 @@ const USUAL_HEIGHT = 800;
 
 export default function Welcome(): ReactNode {
   const step = useEntryStep();
+  const restore = useFirstRestore();
   const cameBackToSignIn = useTracker(isDeviceOnly) && step === 'admitted';
   const showsWaysIn = step === 'sign-in' || cameBackToSignIn;
   // Not centred by the layout, or the form would slide under a finger whenever a hint or error appeared.
@@ -29,7 +31,7 @@ export default function Welcome(): ReactNode {
     <Screen backdrop="sage">
       <Stack style={[styles.column, { paddingTop }]}>
         <Greeting />
-        {showsWaysIn && <WaysIn />}
+        {showsWaysIn && <WaysIn onRestore={restore.start} />}
         {step === 'joining' && <Joining />}
         {step === 'verify-address' && <VerifyAddressForm />}
         {step === 'new-password' && <NewPasswordForm />}
@@ -45,6 +47,7 @@ export default function Welcome(): ReactNode {
           </Text>
         )}
       </Stack>
+      {restore.sheet}
     </Screen>
   );
 }

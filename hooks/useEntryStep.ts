@@ -4,8 +4,8 @@ import { create } from 'zustand';
 import { inviteIn } from '@/lib/domain/invite-link';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 
-/** A step that holds Welcome open once the wearer is signed in. */
-type FollowUp = 'new-password' | 'verify-address';
+/** A step that holds Welcome open once the wearer's records are open. */
+type FollowUp = 'new-password' | 'verify-address' | 'restore';
 export type EntryStep = 'sign-in' | 'joining' | FollowUp | 'fetching' | 'notice' | 'admitted';
 
 const useEntry = create<{ followUp: FollowUp | null; invite?: string }>(() => ({
@@ -33,7 +33,7 @@ export function useInvite(): string | undefined {
 function stepOf({ account, connection, phase }: TrackerState, followUp: FollowUp | null): EntryStep {
   if (phase === 'joining') return 'joining';
   if (!account) return 'sign-in';
-  if (account.user && followUp) return followUp;
+  if (followUp && (account.user || followUp === 'restore')) return followUp;
   if (account.records.Profile.get(account.records.userId)?.data.disclaimerAckAt) return 'admitted';
   // Another device may have acknowledged the notice, which only a pull can tell.
   return account.sync.pulledOnce || connection !== 'unknown' ? 'notice' : 'fetching';

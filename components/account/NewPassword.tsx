@@ -6,7 +6,11 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
+import { useTracker } from '@/lib/store/state';
 import { setPassword } from '@/lib/sync/account';
+import { ApiError } from '@/lib/sync/http';
+
+import { IdentityCheck } from './IdentityCheck';
 
 const schema = credentialsSchema.pick({ password: true });
 
@@ -15,6 +19,8 @@ interface NewPassword {
   dirty: boolean;
   busy: boolean;
   problem?: string;
+  /** The server takes a new password only within 15 minutes of a proof. What was typed waits for another. */
+  needsProof: boolean;
   submit(): void;
 }
 
@@ -30,10 +36,24 @@ export function useNewPassword(onSaved: () => void): NewPassword {
   const submit = handleSubmit(({ password }) => {
     if (!saving.isPending) saving.mutate(password);
   });
-  return { control, dirty: formState.isDirty, busy: saving.isPending, problem: saving.error?.message, submit };
+  const needsProof = saving.error instanceof ApiError && saving.error.code === 'proof_required';
+  const problem = needsProof ? undefined : saving.error?.message;
+  return { control, dirty: formState.isDirty, busy: saving.isPending, problem, needsProof, submit };
 }
 
-export function NewPasswordField({ form: { control, submit } }: { form: NewPassword }): ReactNode {
+interface NewPasswordFieldProps {
+  form: NewPassword;
+  /** The wearer has forgotten their password, so a proof is a code. */
+  isForgotten?: boolean;
+}
+
+export function NewPasswordField({
+  form: { control, needsProof, submit },
+  isForgotten,
+}: NewPasswordFieldProps): ReactNode {
+  const user = useTracker(({ account }) => account?.user);
+  if (needsProof && user)
+    return <IdentityCheck user={isForgotten ? { ...user, hasPassword: false } : user} onProved={() => submit()} />;
   return (
     <FormTextField
       control={control}

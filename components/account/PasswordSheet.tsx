@@ -25,7 +25,9 @@ export function PasswordSheet({ user, title, onClose }: PasswordSheetProps): Rea
       title={title}
       onClose={onClose}
       dirty={form.dirty}
-      footer={isProved && <SaveFooter problem={form.problem} busy={form.busy} onSave={form.submit} />}
+      footer={
+        isProved && !form.needsProof && <SaveFooter problem={form.problem} busy={form.busy} onSave={form.submit} />
+      }
     >
       {isProved ? <NewPasswordField form={form} /> : <IdentityCheck user={user} onProved={() => setProved(true)} />}
     </Sheet>

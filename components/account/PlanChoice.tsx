@@ -5,7 +5,9 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import type { Plan } from '@/lib/domain/records/plan';
+import type { Plan, Stage } from '@/lib/domain/records/plan';
+import { planOf } from '@/lib/domain/records/settings';
+import type { Records } from '@/lib/domain/records/table';
 import { formatBriefDuration, formatDate } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
 import { countOf } from '@/lib/domain/wording';
@@ -15,12 +17,24 @@ export interface PlanOption {
   /** Where it is now, such as `On this device`. */
   place: string;
   plan: Plan;
+  /** The owner's id, which is also their plan's, and their stages. Those of a later series are passed over. */
+  ownerId: string;
+  stages: Stage[];
   /** What it has the wearer on today, which tells apart two plans that differ only in their stages. */
   wornToday?: string;
 }
 
 interface PlanChoiceProps extends Record<PlanToKeep, PlanOption> {
   onChoose(keep: PlanToKeep): void;
+}
+
+export function planOptionOf(place: string, records: Records): PlanOption {
+  return {
+    place,
+    plan: planOf(records)!,
+    ownerId: records.userId,
+    stages: records.Stage.rows().map(({ data }) => data),
+  };
 }
 
 /** Two plans, of which the wearer keeps one. */
@@ -30,7 +44,10 @@ export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode
     <Stack testID="plan-choice">
       <Text color="inkMuted">Only one plan can stay. Wear, photos and everything else from both are kept.</Text>
       {(['incoming', 'own'] as const).map((side) => {
-        const { place, plan, wornToday } = options[side];
+        const { place, plan, ownerId, stages, wornToday } = options[side];
+        const marks = stages.filter(
+          ({ planId, changedAt, changedOn }) => (planId ?? ownerId) === ownerId && (changedAt || changedOn),
+        );
         return (
           <Card key={side}>
             <Text variant="eyebrow">{place}</Text>
@@ -43,6 +60,7 @@ export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode
                 goal {formatBriefDuration(plan.dailyGoalMin * MINUTE)} · out limit{' '}
                 {formatBriefDuration(plan.outLimitMin * MINUTE)}
               </Text>
+              <Text variant="caption">{countOf(marks.length, 'change marked', 'changes marked')}</Text>
               {wornToday && <Text variant="caption">Today: {wornToday}</Text>}
             </Stack>
             <Button

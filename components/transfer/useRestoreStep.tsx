@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import Toast from 'react-native-toast-message';
 
-import { PlanChoice } from '@/components/account/PlanChoice';
+import { PlanChoice, planOptionOf } from '@/components/account/PlanChoice';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, SwitchRow } from '@/components/ui/List';
@@ -13,8 +13,7 @@ import { restoreBackup, type Restored } from '@/lib/backup/restore';
 import type { Backup } from '@/lib/domain/backup/archive';
 import { missingFrom } from '@/lib/domain/backup/bring-back';
 import type { Entity } from '@/lib/domain/records/entities';
-import type { Plan } from '@/lib/domain/records/plan';
-import { planOf } from '@/lib/domain/records/settings';
+import type { Plan, Stage } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { WearSession } from '@/lib/domain/records/wear';
 import { formatDate } from '@/lib/domain/time/format';
@@ -92,10 +91,12 @@ export function useRestoreStep(
     }, NOT_RESTORED);
 
   if (isChoosingPlan) {
-    const own = { place: 'In the app now', plan: planOf(account.records)! };
+    const own = planOptionOf('In the app now', account.records);
     const incoming = {
       place: 'In the backup',
       plan: backup.records.find(({ entity }) => entity === 'Plan')!.data as Plan,
+      ownerId: backup.ownerId,
+      stages: backup.records.flatMap(({ entity, data }) => (entity === 'Stage' ? (data as Stage) : [])),
     };
     return { title: 'Which plan stays?', children: <PlanChoice own={own} incoming={incoming} onChoose={restore} /> };
   }

@@ -4,6 +4,7 @@ import { useAddressQuestion } from '@/components/account/NeedsAddress';
 import { OutTimerCard } from '@/components/alerts/OutTimerCard';
 import { useReachQuestion } from '@/components/alerts/useReachQuestion';
 import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
+import { useHomeScreenQuestion } from '@/components/shell/HomeScreen';
 import { useBackupQuestion } from '@/components/transfer/useBackupQuestion';
 import { useCurrentBreak } from '@/hooks/useCurrentBreak';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -16,11 +17,12 @@ export function UnderToggle({ view, timerNote }: { view: WearView; timerNote: st
   const aboutTreatment = useTreatmentQuestion();
   const aboutAlerts = useReachQuestion();
   const aboutAddress = useAddressQuestion();
+  const aboutHomeScreen = useHomeScreenQuestion();
   const aboutBackup = useBackupQuestion();
   // During a break, an alert that cannot reach the wearer is the more pressing.
   const others = useCurrentBreak()
     ? [aboutAlerts, aboutTreatment]
-    : [aboutTreatment, aboutAlerts, aboutAddress, aboutBackup];
+    : [aboutTreatment, aboutAlerts, aboutAddress, aboutHomeScreen, aboutBackup];
   return (
     <>
       {aboutWear}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { PlanChoice, type PlanOption } from '@/components/account/PlanChoice';
+import { PlanChoice, type PlanOption, planOptionOf } from '@/components/account/PlanChoice';
 import { BlankState } from '@/components/ui/BlankState';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -22,7 +22,7 @@ const NO_ROOM = 'There is no room on this device to bring your records along. Fr
 
 function optionFor(place: string, records: Records): PlanOption {
   const treatment = treatmentOf(records, useTracker.getState())!;
-  return { place, plan: treatment.plan, wornToday: whatIsWorn(treatmentOn(treatment, treatment.today)) };
+  return { ...planOptionOf(place, records), wornToday: whatIsWorn(treatmentOn(treatment, treatment.today)) };
 }
 
 /** Finishes a sign-in that brings this device's records along, also one that a restart cut short. */

@@ -14,10 +14,12 @@ export function NewPasswordForm(): ReactNode {
   const form = useNewPassword(carryOn);
   return (
     <WelcomeCard title="Choose a new password">
-      <NewPasswordField form={form} />
+      <NewPasswordField form={form} isForgotten />
       <ErrorText message={form.problem} />
       <Stack gap="xs">
-        <Button label="Save password" busy={form.busy} onPress={form.submit} testID="save-password" />
+        {!form.needsProof && (
+          <Button label="Save password" busy={form.busy} onPress={form.submit} testID="save-password" />
+        )}
         <Button variant="link" label="Not now" onPress={carryOn} />
       </Stack>
     </WelcomeCard>

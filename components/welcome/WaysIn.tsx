@@ -1,13 +1,16 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { ChooseServerSheet } from '@/components/account/ChooseServerSheet';
+import { HomeScreenFirst } from '@/components/shell/HomeScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/FieldFrame';
+import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { goBack } from '@/components/ui/TitleBlock';
 import { useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
+import { iosWebPlace } from '@/lib/device/storage/keep-storage';
 import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { startWithoutAccount } from '@/lib/sync/signed-in';
@@ -22,7 +25,7 @@ const NOT_STARTED = 'Nothing can be saved on this device. Free some storage and 
 const readHeld = (): Promise<HeldAccount[]> => heldAccounts().catch(() => []);
 
 /** The first choice on Welcome: to go on without an account, or to sign in to one. */
-export function WaysIn(): ReactNode {
+export function WaysIn({ onRestore }: { onRestore(): void }): ReactNode {
   const hasBegun = useTracker(isDeviceOnly);
   const wasDeleted = useTracker((state) => state.phase === 'signed-out' && state.signedOutBecause === 'deleted');
   const [held, setHeld] = useState<HeldAccount[] | null>(null);
@@ -34,17 +37,20 @@ export function WaysIn(): ReactNode {
   if (!held) return null;
 
   const cameToSignIn = hasInvite || hasBegun || held.length > 0;
+  const belongsOnHomeScreen = iosWebPlace === 'browser' && !hasBegun;
+  const startLabel = belongsOnHomeScreen ? 'Start in the browser anyway' : 'Start without an account';
   const withoutAccount = (
-    <>
+    <Stack gap="xs">
       <Button
-        variant={cameToSignIn ? 'secondary' : 'primary'}
-        label={hasBegun ? 'Carry on without an account' : 'Start without an account'}
+        variant={cameToSignIn || belongsOnHomeScreen ? 'secondary' : 'primary'}
+        label={hasBegun ? 'Carry on without an account' : startLabel}
         busy={start.isPending}
         onPress={() => (hasBegun ? goBack('/') : start.mutate())}
         testID="start-local"
       />
       <ErrorText message={start.isError ? NOT_STARTED : undefined} />
-    </>
+      {!hasBegun && <Button variant="link" label="Restore a backup" onPress={onRestore} testID="welcome-restore" />}
+    </Stack>
   );
   const above = (
     <>
@@ -52,6 +58,7 @@ export function WaysIn(): ReactNode {
       {held.map((account) => (
         <HeldRecords key={account.id} held={account} onGone={() => void readHeld().then(setHeld)} />
       ))}
+      {belongsOnHomeScreen && held.length === 0 && <HomeScreenFirst />}
       {!cameToSignIn && withoutAccount}
       {(hasBegun || !cameToSignIn) && (
         <Text variant="caption" align="center">

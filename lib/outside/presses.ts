@@ -1,5 +1,6 @@
 /** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
+import { iosWebPlace } from '@/lib/device/storage/keep-storage';
 import { type Press, pressEdit, sideOf } from '@/lib/domain/outside/press';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
@@ -26,7 +27,13 @@ export interface UnsavedPress {
   isKept: boolean;
 }
 
-const SIGNED_OUT = { advice: 'Sign in, or start without an account, then tap again.', isKept: false };
+const SIGNED_OUT = {
+  advice:
+    iosWebPlace === 'browser'
+      ? 'Links cannot reach the app on your Home Screen. Tap there, or sign in here too.'
+      : 'Sign in, or start without an account, then tap again.',
+  isKept: false,
+};
 const NO_PLAN = { advice: 'It will be added when you have set up your plan.', isKept: true };
 const NO_STORAGE = { advice: 'Free some storage and open Aligner Tracker, and it will be added.', isKept: true };
 

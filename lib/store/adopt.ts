@@ -85,6 +85,9 @@ function includes(whole: PlanPart[], part: PlanPart[]): boolean {
  * and then restores has the same plan twice, and wants the one with the marks.
  */
 function fullerPlan(own: Records, incomingPlan: StoredRecord[]): PlanToKeep | null {
+  // Here a missing value is a choice too: it means from the plan's start.
+  const incoming = incomingPlan.find(({ entity }) => entity === 'Plan')!.data as Fields;
+  if (!isSameValue(planOf(own)!.countFrom, incoming.countFrom)) return null;
   const ownParts = [
     { entity: 'Plan', id: own.userId, data: planOf(own)! },
     ...stageIdsOf(own.userId).map((id) => ({ entity: 'Stage', id, data: own.Stage.get(id)?.data ?? {} })),

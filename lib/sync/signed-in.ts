@@ -74,7 +74,7 @@ export async function changeSignIn(write: () => Promise<unknown>): Promise<void>
 }
 
 export function startWithoutAccount(): Promise<void> {
-  askToKeepStorage();
+  void askToKeepStorage();
   const owner: SavedOwner = { id: newId(), deviceOnly: true };
   // Guarded, or a second tab would strand the records that the first has begun.
   return changeSignIn(() =>
@@ -92,7 +92,7 @@ async function saveUser(user: AccountUser, server: string): Promise<void> {
 /** Keeps the tokens and the user from a reply, with the server that gave them. */
 export function beginSignIn(reply: SignInReply, server = currentServer()): Promise<void> {
   const { user, accessToken, refreshToken, deviceProof } = reply;
-  askToKeepStorage();
+  void askToKeepStorage();
   return changeSignIn(async () => {
     await saveHome(user, { server, deviceProof });
     if (useTracker.getState().account?.user?.id !== user.id) await takeOwnDeviceId(user.id);

@@ -14,9 +14,11 @@ async function openExpenses(app) {
 
 const addExpense = (page) => page.getByRole('button', { name: 'Add expense' }).first().click();
 
-for (const browser of ['a current browser', 'an older browser']) {
+for (const browser of ['a current browser', 'an older browser', 'a browser with no current entry']) {
   test(`in ${browser}, Back closes the innermost sheet, asks about typed text, then leaves`, async ({ app, page }) => {
     if (browser === 'an older browser') await page.addInitScript(() => (window.navigation = undefined));
+    if (browser === 'a browser with no current entry')
+      await page.addInitScript(() => Object.defineProperty(window.navigation, 'currentEntry', { value: null }));
     await openExpenses(app);
     await addExpense(page);
     await note(page).fill('New elastics');

@@ -3,9 +3,8 @@ import { localValue } from '../records/local-value';
 import type { Records } from '../records/table';
 import { DAY, fromIso, type Instant } from '../time/units';
 
-const FIRST_AFTER = 7 * DAY;
-const OLD_AFTER = 30 * DAY;
-const PUT_OFF_FOR = 14 * DAY;
+const USUAL = { firstAfter: 7 * DAY, oldAfter: 30 * DAY, putOffFor: 14 * DAY };
+const AT_RISK = { firstAfter: DAY, oldAfter: 7 * DAY, putOffFor: 7 * DAY };
 
 export const LAST_BACKUP = localValue<Instant>('backup.made');
 export const BACKUP_PUT_OFF = localValue<Instant>('backup.put-off');
@@ -16,11 +15,15 @@ export function lastUsableBackup(records: Records): Instant | null {
   return made !== null && records.PhotoKey.rows().every((key) => fromIso(passphraseSetAt(key)) <= made) ? made : null;
 }
 
-/** A week into using the app, and whenever the last backup is a month old. */
-export function isBackupDue(records: Records, now: Instant): boolean {
+/**
+ * A week into using the app, and whenever the last backup is a month old.
+ * Where the browser may clear the records, after a day and then weekly.
+ */
+export function isBackupDue(records: Records, now: Instant, isAtRisk = false): boolean {
+  const { firstAfter, oldAfter, putOffFor } = isAtRisk ? AT_RISK : USUAL;
   const [made, putOff] = [lastUsableBackup(records), BACKUP_PUT_OFF.read(records)];
-  if (putOff !== null && now - putOff < PUT_OFF_FOR) return false;
-  if (made !== null) return now - made >= OLD_AFTER;
+  if (putOff !== null && now - putOff < putOffFor) return false;
+  if (made !== null) return now - made >= oldAfter;
   const firstUse = records.Profile.get(records.userId)?.data.disclaimerAckAt;
-  return Boolean(firstUse && now - fromIso(firstUse) >= FIRST_AFTER);
+  return Boolean(firstUse && now - fromIso(firstUse) >= firstAfter);
 }
