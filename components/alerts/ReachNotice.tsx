@@ -4,6 +4,7 @@ import { Banner, type BannerProps } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
 import { askForAlerts } from '@/lib/alerts/reach';
 import { notifications } from '@/lib/device/alerts/notifications';
+import { iosWebPlace } from '@/lib/device/storage/keep-storage';
 import type { SystemSetting } from '@/lib/device/alerts/notifications-types';
 import type { ReachProblem } from '@/lib/domain/alerts/reach';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
@@ -31,7 +32,10 @@ const NOTICES: Record<ReachProblem, BannerProps & { remedy?: ButtonProps }> = {
   },
   unsupported: {
     title: 'This browser cannot show alerts',
-    message: 'They need an HTTPS address and, on an iPhone, the app on your Home Screen.',
+    message:
+      iosWebPlace === 'browser'
+        ? 'They need an HTTPS address, and the app on your Home Screen. It starts empty there, so sign in or restore a backup.'
+        : 'They need an HTTPS address.',
   },
   'channel-blocked': {
     title: '“Out too long” alerts are off',

@@ -97,6 +97,25 @@ test.each([
   expect((await server.call('POST', '/auth/login', { email, password: 'a fresh password' })).status).toBe(200);
 });
 
+test('a new password that is saved over 15 minutes after its code asks for another, and is then saved', async () => {
+  const email = await accountFromAnotherPhone();
+  await openSignedOut();
+  fireEvent.changeText(screen.getByTestId('email'), email);
+  await press('forgot-password');
+  fireEvent.changeText(screen.getByTestId('code-0'), latestCodeTo(email));
+  await settle(1);
+  fireEvent.changeText(screen.getByTestId('new-password'), 'a fresh password');
+  await settle(16 * 60_000);
+  await press('save-password');
+
+  await press('send-code');
+  fireEvent.changeText(screen.getByTestId('code-0'), latestCodeTo(email));
+  await settle(1);
+  await settle(1);
+  expect(currentPath()).toBe('/');
+  expect((await server.call('POST', '/auth/login', { email, password: 'a fresh password' })).status).toBe(200);
+});
+
 test('a sign-in from before device proofs gets one by refreshing, so a code alone reopens it', async () => {
   const { id, email } = await signInOnline();
   disk.overwrite(STORAGE_KEYS.home(id), undefined);
