@@ -7,6 +7,8 @@ import { breakAlertedHere } from '@/lib/domain/alerts/wear-alerts';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { planOf } from '@/lib/domain/records/settings';
 import { situationNow } from '@/lib/alerts/situation';
+import { readKeyring, setPassphrase, unlockKeys } from '@/lib/photos/keyring';
+import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
 import { SECRET_NAMES } from '@/lib/store/keys';
 import { heldAccounts } from '@/lib/store/owners';
 import { perform, useTracker } from '@/lib/store/state';
@@ -15,6 +17,7 @@ import { join } from '@/lib/sync/joining';
 import { tokenVault } from '@/lib/sync/senders';
 import { endSignIn, resumeSession, startWithoutAccount, syncNow } from '@/lib/sync/signed-in';
 
+import { PASSPHRASE } from '../support/photos';
 import { setUpChanges, wornBetween } from '../support/records';
 import { tapIn, tapOut } from '../support/taps';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
@@ -64,7 +67,6 @@ test.each([true, false])('without an account the history opens at once (keychain
   await perform(tapIn());
   await pass(5);
   await perform(tapOut());
-  await photoFiles.write(userId, 'photo', new Uint8Array([1]));
   await secrets.write(SECRET_NAMES.photoKeys(userId), '{"id":"key"}');
   const withKeychain = hasKeychain && Platform.OS === 'ios';
 
@@ -72,6 +74,21 @@ test.each([true, false])('without an account the history opens at once (keychain
   await useTracker.getState().account.store.whenWhole();
   expect([planOf(records()).brand, records().WearSession.rows().length, alertsHere()]).toEqual(['Own', 2, true]);
   expect(await secrets.read(SECRET_NAMES.photoKeys(userId))).toBe(withKeychain ? '{"id":"key"}' : null);
+});
+
+test('a photo that came without its key opens with the passphrase, and one left out of a cloud backup says so', async () => {
+  const userId = await wearWithoutAccount();
+  const store = () => useTracker.getState().account.store;
+  const open = async () => openAsJpeg(store(), await readKeyring(userId), records().Photo.rows()[0]);
+  await savePhoto(store(), { jpeg: Uint8Array.of(7, 8), width: 3, height: 4, clues: { exif: {} } });
+  await setPassphrase(store(), PASSPHRASE);
+
+  await pickUp(copyOfThisPhone({ withKeychain: false }));
+  await expect(open()).rejects.toMatchObject({ obstacle: 'locked' });
+  await unlockKeys(store(), PASSPHRASE);
+  expect([...(await open())]).toEqual([7, 8]);
+  await photoFiles.removeAll(userId);
+  await expect(open()).rejects.toMatchObject({ obstacle: 'elsewhere' });
 });
 
 test('both phones of a wearer without an account can join one later, with nothing doubled or lost', async () => {
