@@ -12,7 +12,7 @@ import { CARE_ICONS } from './care-icons';
 /** A longer note would push the rest of Today out of sight. The calendar has it in full. */
 const LONGEST_NOTE = 120;
 
-/** Today's and tomorrow's appointments. Nothing is drawn when there are none. */
+/** Today's and tomorrow's appointments. On the day, one leads to the report to bring along. */
 export function AppointmentNotice(): ReactNode {
   const today = useToday();
   const conventions = useConventions();
@@ -29,7 +29,8 @@ export function AppointmentNotice(): ReactNode {
           icon={CARE_ICONS[careTypeOf(data)]}
           title={nearAppointmentTitle(data, today, conventions)}
           subtitle={data.note && data.note.length <= LONGEST_NOTE ? data.note : undefined}
-          onPress={() => router.navigate('/calendar')}
+          value={data.date === today ? 'Report' : undefined}
+          onPress={() => router.navigate(data.date === today ? '/stats?report=checkup' : '/calendar')}
           testID="appointment"
         />
       ))}

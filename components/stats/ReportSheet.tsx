@@ -8,6 +8,7 @@ import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
 import { DateField } from '@/components/ui/DateTimeFields';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SwitchRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { UnconfirmedDays } from '@/components/wear/UnconfirmedDays';
@@ -25,6 +26,7 @@ import {
   reportPresets,
   type ReportSource,
 } from '@/lib/domain/stats/report/report';
+import { notedIn } from '@/lib/domain/stats/report/care-notes';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { reportPage } from '@/lib/domain/stats/report/page';
 import { countedDays } from '@/lib/domain/wear/days/averages';
@@ -61,18 +63,20 @@ async function agreesToShare(view: WearView, { first, last }: DateRange): Promis
 
 interface ReportSheetProps {
   view: WearView;
-  /** The series that the screen is narrowed to, which the range then starts as. */
-  seriesId?: string;
+  /** The preset that the range starts as. With no such preset, as before a first checkup, it starts as all days. */
+  opensOn?: string;
   onClose(): void;
 }
 
-export function ReportSheet({ view, seriesId, onClose }: ReportSheetProps): ReactNode {
+export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportSheetProps): ReactNode {
   const conventions = useConventions();
   const limits = useOutLimits();
   const savedName = useLocalValue(NAME_ON_REPORT) ?? '';
-  const presets = reportPresets(view, useTable('CareEvent'));
+  const care = useTable('CareEvent');
+  const presets = reportPresets(view, care);
   const rangeOf = (chosen: string): DateRange => (presets.find(({ value }) => value === chosen) ?? presets[0]).range;
-  const [preset, setPreset] = useState(seriesId ?? USUAL_PRESET);
+  const [preset, setPreset] = useState(presets.some(({ value }) => value === opensOn) ? opensOn : 'all');
+  const [addsNotes, setAddsNotes] = useState(false);
   const [making, setMaking] = useState<Format | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const schema = reportFormSchema(view.today);
@@ -82,6 +86,8 @@ export function ReportSheet({ view, seriesId, onClose }: ReportSheetProps): Reac
   });
   const [first, last] = useWatch({ control, name: ['first', 'last'] });
   const presetRange = rangeOf(preset);
+  const careEvents = care.rows().map(({ data }) => data);
+  const noted = notedIn(careEvents, view, { first, last });
 
   const choosePreset = (chosen: string): void => {
     setPreset(chosen);
@@ -93,7 +99,8 @@ export function ReportSheet({ view, seriesId, onClose }: ReportSheetProps): Reac
       const name = typedName.trim();
       setMaking(format);
       setHasFailed(false);
-      await FORMATS[format]({ view, range, name, limits, conventions }).catch(() => setHasFailed(true));
+      const source = { view, range, name, noted: addsNotes ? noted : [], limits, conventions };
+      await FORMATS[format](source).catch(() => setHasFailed(true));
       if (name !== savedName) await save(() => [NAME_ON_REPORT.set(name || null)]);
       setMaking(null);
     })();
@@ -137,6 +144,15 @@ export function ReportSheet({ view, seriesId, onClose }: ReportSheetProps): Reac
         value={first === presetRange.first && last === presetRange.last ? preset : null}
         onChange={choosePreset}
       />
+      {noted.length > 0 && (
+        <SwitchRow
+          title="Add my care notes"
+          subtitle={`${countOf(noted.length, 'note')}, on the printable summary`}
+          value={addsNotes}
+          onChange={setAddsNotes}
+          testID="report-notes"
+        />
+      )}
       {ENDS.map(({ name, label }) => (
         <Controller
           key={name}

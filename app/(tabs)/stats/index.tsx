@@ -1,3 +1,4 @@
+import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useDeferredValue, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -20,6 +21,8 @@ export default function StatsScreen(): ReactNode {
   const whole = useDeferredValue(useWearView());
   const [seriesId, setSeriesId] = useState<string>();
   const [isReporting, setIsReporting] = useState(false);
+  // Today's appointment card asks for the report by the name of a range.
+  const { report: askedRange } = useLocalSearchParams<{ report?: string }>();
   const scrollRef = useRef<ScrollView>(null);
   const series = whole ? seriesToChoose(whole) : [];
   const onlySeries = series.find(({ id }) => id === seriesId) ?? null;
@@ -28,6 +31,10 @@ export default function StatsScreen(): ReactNode {
   const laterView = useDeferredValue(view, null);
   const hasWear = Boolean(whole?.firstLogged);
   const openReport = (): void => setIsReporting(true);
+  const closeReport = (): void => {
+    setIsReporting(false);
+    if (askedRange) router.setParams({ report: undefined });
+  };
 
   return (
     <Screen scrollRef={scrollRef}>
@@ -54,8 +61,8 @@ export default function StatsScreen(): ReactNode {
         {view && <FigureCards view={view} />}
         {view && <Trend view={view} scrollRef={scrollRef} />}
         {hasWear && laterView && <Findings view={laterView} onReport={openReport} />}
-        {whole && isReporting && (
-          <ReportSheet view={whole} seriesId={onlySeries?.id} onClose={() => setIsReporting(false)} />
+        {whole && (isReporting || askedRange) && (
+          <ReportSheet key={askedRange} view={whole} opensOn={askedRange ?? onlySeries?.id} onClose={closeReport} />
         )}
       </NeedsPlan>
     </Screen>

@@ -32,9 +32,10 @@ function chewieAlerts({ records }: AlertSituation): Alert[] {
   return [{ id: `chewie-${fireAt}`, kind: 'chewie', fireAt, title, body, route: '/more/chewies' }];
 }
 
-/** A change is marked on Today, and care is added in the calendar. */
+/** A change is marked on Today, which also has an appointment's card. Care is added in the calendar. */
 function alertOf({ id, kind, fireAt, title, body, change }: Reminder, userId: string): Alert {
-  const alert: Alert = { id, kind: 'reminder', fireAt, title, body, route: kind === 'change_due' ? '/' : '/calendar' };
+  const route = kind === 'change_due' || kind === 'appointment' ? '/' : '/calendar';
+  const alert: Alert = { id, kind: 'reminder', fireAt, title, body, route };
   return change ? { ...alert, buttons: 'change', mark: { userId, change } } : alert;
 }
 

@@ -13,6 +13,7 @@ import { breakHabits, countOverLimit } from '../breaks/breaks';
 import { countedRange, hitRate } from '../figures/comparison';
 import type { ReportSource } from './report';
 import { daysLine, goalsLine, treatmentLine } from './basis';
+import { careNotes } from './care-notes';
 import { reportChart } from './chart';
 import { REPORT_STYLE } from './style';
 import { streaksIn } from '../figures/streaks';
@@ -141,6 +142,7 @@ export function reportPage(source: ReportSource): string {
           </p>
           <p><b>${NOT_MEDICAL_ADVICE}</b></p>
         </footer>
+        ${careNotes(source)}
       </body>
     </html>`.source;
 }

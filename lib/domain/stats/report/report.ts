@@ -2,6 +2,7 @@
 import { z } from 'zod';
 
 import type { LimitOfBreak } from '../../alerts/out-limits';
+import type { CareEvent } from '../../records/care';
 import { dateField, textField } from '../../records/fields';
 import { localValue } from '../../records/local-value';
 import type { Table } from '../../records/table';
@@ -17,6 +18,8 @@ export interface ReportSource {
   range: DateRange;
   /** The wearer's own text. Empty for a report with no name on it. */
   name: string;
+  /** The care events whose notes the wearer chose to add to the printable summary. */
+  noted?: readonly CareEvent[];
   limits: LimitOfBreak;
   conventions: Conventions;
 }
