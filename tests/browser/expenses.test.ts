@@ -1,12 +1,5 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, expectAccessible, screenshot, test } from './support';
 
-const expense = (category, amountMinor, currency, note = null) => ({
-  entity: 'Expense',
-  id: randomUUID(),
-  data: { category, amountMinor, currency, date: '2027-01-05', note },
-});
 const button = (page, name) => page.getByRole('button', { name, exact: true });
 const amountBox = (page) => page.getByRole('textbox', { name: 'Amount' });
 const noteBox = (page) => page.getByRole('textbox', { name: 'Note' });
@@ -79,37 +72,6 @@ test('a refused amount names the cause and keeps what was typed', async ({ app, 
     ]);
 });
 
-test('each currency has its own total and pie, and both follow an edit and a deletion', async ({
-  app,
-  page,
-  account,
-}) => {
-  await account.seed([
-    expense('aligners', 300000, 'EUR'),
-    expense('other', 100000, 'EUR'),
-    expense('checkup', 3000, 'JPY'),
-  ]);
-  await app.open('/more/expenses');
-  await expect(page.getByTestId('total-EUR')).toContainText('4,000.00 EUR');
-  await expect(page.getByTestId('share-aligners')).toContainText('75.0%');
-  await page.getByTestId('pie-currency').click();
-  await page.getByTestId('pie-currency-JPY').click();
-  await expect(page.getByTestId('share-checkup')).toContainText('3,000 JPY100.0%');
-
-  const checkup = page.getByTestId('expense-row').filter({ hasText: 'Checkup' });
-  await checkup.click();
-  await expect(amountBox(page)).toHaveValue('3000');
-  await amountBox(page).fill('４５００');
-  await button(page, 'Save').click();
-  await expect(page.getByTestId('total-JPY')).toContainText('4,500 JPY');
-
-  await checkup.click();
-  await button(page, 'Delete').click();
-  await page.getByTestId('confirm-yes').click();
-  await expect(page.getByTestId('expense-total')).toHaveText('4,000.00 EUR');
-  await expect.poll(() => account.records('Expense')).toHaveLength(2);
-});
-
 test('notes come back exactly as typed, on another device too', async ({ app, page, secondDevice }) => {
   const notes = [
     '🦷👩🏽‍⚕️ cafe\u0301  and  café ',
@@ -132,26 +94,4 @@ test('notes come back exactly as typed, on another device too', async ({ app, pa
     await expect(noteBox(other)).toHaveValue(note);
     await other.getByTestId('sheet-close').click();
   }
-});
-
-test('a later expense is upcoming, an unknown category is Other, and a form saves only what it changed', async ({
-  app,
-  page,
-  account,
-}) => {
-  const [known, later] = [expense('whitening', 5000, 'GBP'), expense('checkup', 9900, 'GBP')];
-  [known.data.date, later.data.date] = ['2026-01-05', '2098-01-05'];
-  await account.seed([known, later]);
-  await app.open('/more/expenses');
-  await expect(page.getByTestId('expense-total')).toHaveText('50.00 GBP');
-  await expect(page.getByTestId('share-other')).toContainText('100.0%');
-  await expect(page.getByTestId('expense-row').first()).toContainText('Upcoming');
-
-  await page.getByTestId('expense-row').last().click();
-  await noteBox(page).fill('From this phone');
-  await account.seed([{ ...known, data: { ...known.data, amountMinor: 6000 } }]);
-  await button(page, 'Save').click();
-  await expect
-    .poll(async () => (await account.records('Expense')).find(({ id }) => id === known.id).data)
-    .toMatchObject({ category: 'whitening', amountMinor: 6000, note: 'From this phone' });
 });

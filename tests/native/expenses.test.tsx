@@ -1,8 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
+
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { syncNow } from '@/lib/sync/signed-in';
 
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { region } from './support/fakes/expo-localization';
 import { openApp, settle } from './support/screens';
+import { server, signInOnline } from './support/server';
 import { records, signIn } from './support/wearer';
 
 const expenses = () =>
@@ -77,4 +82,69 @@ test('two quick presses of Save add one expense', async () => {
   fireEvent.press(save);
   await settle();
   expect(expenses()).toHaveLength(1);
+});
+
+const expense = (category, amountMinor, currency, date = '2027-01-05') => ({
+  entity: 'Expense',
+  id: randomUUID(),
+  data: { category, amountMinor, currency, date, note: null },
+});
+
+async function openWithSynced(changes) {
+  await signInOnline();
+  await server.push(changes);
+  await syncNow();
+  await openApp('/more/expenses');
+}
+
+async function tap(element) {
+  fireEvent.press(element);
+  await settle(1000);
+}
+
+test('each currency has its own total and pie, and both follow an edit and a deletion', async () => {
+  await openWithSynced([
+    expense('aligners', 300000, 'EUR'),
+    expense('other', 100000, 'EUR'),
+    expense('checkup', 3000, 'JPY', '2027-01-04'),
+  ]);
+  expect(screen.getByTestId('total-EUR')).toHaveTextContent(/4,000\.00 EUR/);
+  expect(screen.getByTestId('share-aligners')).toHaveTextContent(/75\.0%/);
+  await tap(screen.getByTestId('pie-currency'));
+  await tap(screen.getByTestId('pie-currency-JPY'));
+  expect(screen.getByTestId('share-checkup')).toHaveTextContent(/3,000 JPY100\.0%/);
+
+  const checkup = () => screen.getAllByTestId('expense-row').at(-1);
+  await tap(checkup());
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('3000');
+  fireEvent.changeText(screen.getByLabelText('Amount'), '４５００');
+  await press('Save');
+  expect(screen.getByTestId('total-JPY')).toHaveTextContent(/4,500 JPY/);
+
+  await tap(checkup());
+  await press('Delete');
+  await tap(screen.getByTestId('confirm-yes'));
+  expect(screen.getByTestId('expense-total')).toHaveTextContent('4,000.00 EUR');
+  await act(syncNow);
+  expect(await server.records('Expense')).toHaveLength(2);
+});
+
+test('a later expense is upcoming, an unknown category is Other, and a form saves only what it changed', async () => {
+  const known = expense('whitening', 5000, 'GBP', '2026-01-05');
+  await openWithSynced([known, expense('checkup', 9900, 'GBP', '2098-01-05')]);
+  expect(screen.getByTestId('expense-total')).toHaveTextContent('50.00 GBP');
+  expect(screen.getByTestId('share-other')).toHaveTextContent(/100\.0%/);
+  const [later, earlier] = screen.getAllByTestId('expense-row');
+  expect(later).toHaveTextContent(/Upcoming/);
+
+  await tap(earlier);
+  fireEvent.changeText(screen.getByLabelText(/^Note/), 'From this phone');
+  await server.push([{ ...known, data: { ...known.data, amountMinor: 6000 } }]);
+  await press('Save');
+  await act(syncNow);
+  expect((await server.records('Expense')).find(({ id }) => id === known.id).data).toMatchObject({
+    category: 'whitening',
+    amountMinor: 6000,
+    note: 'From this phone',
+  });
 });
