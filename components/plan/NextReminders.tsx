@@ -6,9 +6,18 @@ import { useConventions } from '@/hooks/useClock';
 import { useReminderSettings, useTable } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
 import { nextDates } from '@/lib/domain/reminders/next-dates';
+import { daysBetween } from '@/lib/domain/time/dates';
 import { currentPause } from '@/lib/domain/treatment/progress';
 
 const ICONS = { ...CARE_ICONS, change_due: CHANGE_ICON, appointment: 'event' } as const;
+
+/** Further off than this, the date says it better. */
+const COUNTDOWN_DAYS = 60;
+
+function countdown(days: number): string | undefined {
+  if (days < 1 || days > COUNTDOWN_DAYS) return undefined;
+  return days === 1 ? 'tomorrow' : `in ${days} days`;
+}
 
 /** When each thing that the app reminds of is next due. */
 export function NextReminders(): ReactNode {
@@ -18,10 +27,19 @@ export function NextReminders(): ReactNode {
   const conventions = useConventions();
   if (!treatment) return null;
   const careEvents = care.rows().map(({ data }) => data);
+  const dates = nextDates({ treatment, settings, careEvents }, conventions).sort((a, b) => daysBetween(b.date, a.date));
   return (
     <ListGroup title="Next dates" footer={currentPause(treatment) ? 'No reminders come during your pause.' : undefined}>
-      {nextDates({ treatment, settings, careEvents }, conventions).map(({ kind, title, when, overdue }) => (
-        <ListRow key={kind} icon={ICONS[kind]} title={title} subtitle={when} danger={overdue} testID={`next-${kind}`} />
+      {dates.map(({ kind, title, when, date, overdue }) => (
+        <ListRow
+          key={kind}
+          icon={ICONS[kind]}
+          title={title}
+          subtitle={when}
+          value={countdown(daysBetween(treatment.today, date))}
+          danger={overdue}
+          testID={`next-${kind}`}
+        />
       ))}
     </ListGroup>
   );

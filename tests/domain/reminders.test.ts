@@ -206,6 +206,12 @@ test('each reminder has a next date, and care that was not done shows as overdue
   );
 });
 
+test('care that was never recorded is asked about, and not called overdue', () => {
+  const dates = nextDates(sourcesFor({ after: '2027-04-20T12:00Z' }), NEUTRAL_CONVENTIONS);
+  const toothbrush = dates.find(({ kind }) => kind === 'toothbrush');
+  assert.deepEqual([toothbrush.title, toothbrush.overdue], ['Replaced your toothbrush?', undefined]);
+});
+
 test('an unanswered change stays the next date', () => {
   const [{ title, when }] = nextDates(sourcesFor({ after: '2027-01-10T12:00Z' }), NEUTRAL_CONVENTIONS);
   assert.deepEqual([title, when], ['Aligner 2', 'Was due 8 Jan']);

@@ -12,8 +12,12 @@ export interface NextDate {
   kind: ReminderKind;
   title: string;
   when: string;
+  date: LocalDate;
   overdue?: boolean;
 }
+
+/** With nothing recorded, the app cannot know that care is overdue, so it asks. */
+const QUESTIONS = { toothbrush: 'Replaced your toothbrush?', cleaning: 'Had your teeth cleaned?' };
 
 /** At most one for each kind of reminder. */
 export function nextDates(sources: CareSources, conventions: Conventions): NextDate[] {
@@ -30,18 +34,29 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   // An unanswered change is still the next one, however long ago it was due.
   if (progress?.due && progress.due.date < today) {
     const { to, date } = progress.due;
-    next.push({ kind: 'change_due', title: alignerName(progress.series, to.number), when: `Was due ${named(date)}` });
-  } else if (change) next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}` });
+    next.push({
+      kind: 'change_due',
+      title: alignerName(progress.series, to.number),
+      when: `Was due ${named(date)}`,
+      date,
+    });
+  } else if (change)
+    next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}`, date: change.date });
 
   for (const kind of RECURRING_CARE) {
     const { dueDate, lastDone } = careOutlook(kind, sources);
     const bookedFor = booked.find(({ type }) => type === kind);
     const overdue = dueDate < today;
-    const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}${overdue && !lastDone ? ', as none is recorded' : ''}`;
+    if (overdue && !lastDone && !bookedFor) {
+      next.push({ kind, title: QUESTIONS[kind], when: 'Add the day to your calendar', date: dueDate });
+      continue;
+    }
+    const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}`;
     next.push({
       kind,
       title: CARE_LABELS[kind],
       when: bookedFor ? `${due} · planned for ${namedWithTime(bookedFor)}` : due,
+      date: bookedFor?.date ?? dueDate,
       overdue,
     });
   }
@@ -50,7 +65,7 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   const [soonest] = appointments;
   if (soonest) {
     const title = appointmentName(appointments.filter((event) => byCareTime(event, soonest) === 0));
-    next.push({ kind: 'appointment', title, when: `Planned for ${namedWithTime(soonest)}` });
+    next.push({ kind: 'appointment', title, when: `Planned for ${namedWithTime(soonest)}`, date: soonest.date });
   }
   return next;
 }

@@ -93,7 +93,7 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftO
   const goal = `the ${formatBriefDuration(goalMs)} ${hadSeveralGoals ? 'average goal' : 'goal'}`;
   if (met) return minutes === 0 ? `Met ${goal}` : `${formatBriefDuration(minutes * MINUTE)} over ${goal}`;
   // Most of what a day under way still lacks is time that has not come yet.
-  if (standing === 'running' && !average) return `So far, towards ${goal}`;
+  if (standing === 'running' && !average) return `Still in progress, with a goal of ${formatBriefDuration(goalMs)}`;
   return `${formatBriefDuration(Math.max(1, minutes) * MINUTE)} short of ${goal}`;
 }
 

@@ -145,7 +145,7 @@ test('a day that misses by seconds is a minute short', () => {
     '1 m short of the 22 h goal',
     'Met the 22 h goal',
     '30 m over the 22 h goal',
-    'So far, towards the 22 h goal',
+    'Still in progress, with a goal of 22 h',
   ]);
 });
 

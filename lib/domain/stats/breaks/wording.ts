@@ -43,10 +43,13 @@ export function habitsBasis(habits: BreakHabits, limitOf: LimitOfBreak): string 
   const { breaks, days, unloggedGaps } = habits;
   if (days.length === 0) return 'Your breaks show here after your first full day of taps.';
   const [count, known] = [countOf(breaks.length, 'break'), countOf(days.length, 'day')];
+  const over = countOverLimit(habits, limitOf);
   const basis =
     breaks.length === 0
       ? `You logged no break in ${known}.`
-      : `You took ${count} in ${known}, and went over your limit on ${countOverLimit(habits, limitOf) || 'none'}.`;
+      : over === 0
+        ? `You took ${count} in ${known}, and never went over your limit.`
+        : `You took ${count} in ${known}, and went over your limit ${countOf(over, 'time')}.`;
   const gaps = `${countOf(unloggedGaps, 'gap')} of a day or more ${unloggedGaps === 1 ? 'is' : 'are'} left out.`;
   return unloggedGaps === 0 ? basis : `${basis} ${gaps}`;
 }

@@ -21,10 +21,10 @@ import type { ReportSource } from './report';
 import { drawnMs } from '../chart/scale';
 import { unitOf } from '../wording';
 
-const SIZE = { width: 680, height: 228 };
-const PLOT = { left: 34, top: 14, width: 626, height: 164 };
+const SIZE = { width: 680, height: 204 };
+const PLOT = { left: 34, top: 14, width: 626, height: 140 };
 const FONT_SIZE = 10;
-const BAND = { top: 210, height: 16, fontSize: FONT_SIZE };
+const BAND = { top: 186, height: 16, fontSize: FONT_SIZE };
 const MOST_BARS = 62;
 const MOST_LABELS = 10;
 

@@ -71,8 +71,11 @@ export const REPORT_STYLE = html`<style>
     gap: 6pt;
     margin-top: 12pt;
   }
+  dl:has(> :nth-child(7)) {
+    grid-template-columns: repeat(4, 1fr);
+  }
   dl div {
-    padding: 5pt 9pt;
+    padding: 4pt 8pt;
     border: 1px solid #d5d7cf;
     border-radius: 8pt;
   }
@@ -184,7 +187,7 @@ export const REPORT_STYLE = html`<style>
   li {
     display: flex;
     gap: 4pt;
-    padding: 1.5pt 0;
+    padding: 1pt 0;
     border-bottom: 1px solid #e4e5df;
     break-inside: avoid;
     white-space: nowrap;
