@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { isSameValue } from '@/lib/domain/records/changed-fields';
 import type { Plan, Stage } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
@@ -40,6 +41,7 @@ export function planOptionOf(place: string, records: Records): PlanOption {
 /** Two plans, of which the wearer keeps one. */
 export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode {
   const conventions = useConventions();
+  const differIn = (name: keyof Plan): boolean => !isSameValue(options.own.plan[name], options.incoming.plan[name]);
   return (
     <Stack testID="plan-choice">
       <Text color="inkMuted">Only one plan can stay. Wear, photos and everything else from both are kept.</Text>
@@ -61,6 +63,14 @@ export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode
                 {formatBriefDuration(plan.outLimitMin * MINUTE)}
               </Text>
               <Text variant="caption">{countOf(marks.length, 'change marked', 'changes marked')}</Text>
+              {differIn('countFrom') && (
+                <Text variant="caption">
+                  {plan.countFrom === 'first-log'
+                    ? 'Averages count from your first log'
+                    : 'Averages count from the start'}
+                </Text>
+              )}
+              {differIn('fixedTz') && <Text variant="caption">Time zone: {plan.fixedTz ?? 'the device’s'}</Text>}
               {wornToday && <Text variant="caption">Today: {wornToday}</Text>}
             </Stack>
             <Button

@@ -47,7 +47,7 @@ test('signing in later asks which plan stays, through a reload, and a second tab
   await signIn(page, account);
   await expect(page.getByTestId('plan-choice')).toContainText('Invisalign, 20 aligners');
   await page.reload();
-  await expect(page.getByTestId('plan-choice')).toBeVisible();
+  await expect(page.getByTestId('plan-choice')).toContainText(/0 changes marked.*first log.*from the start/);
   await expectAccessible(page);
   expect(await account.records('WearSession')).toEqual([]);
 
