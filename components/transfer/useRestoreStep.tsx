@@ -102,7 +102,11 @@ export function useRestoreStep(
   }
 
   const { canComeBack, cannotComeBack } = missingFrom(account.records, deletedSince, backup.photoIds);
-  const agree = (): unknown => (plansClash(account.records, backup) ? setChoosingPlan(true) : restore('own'));
+  function agree(): unknown {
+    const records = backup.records.filter(({ entity }) => entity === 'Plan' || entity === 'Stage');
+    return plansClash(account!.records, { ...backup, records }) ? setChoosingPlan(true) : restore('own');
+  }
+
   return {
     title: 'Restore a backup',
     footer: <Button label="Restore" onPress={agree} testID="import-confirm" />,

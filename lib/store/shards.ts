@@ -45,7 +45,8 @@ export class Shards {
   }
 
   everyRecord(): StoredRecord[] {
-    return [...this.tables.values()].flatMap((table) => [...table.values()]);
+    // Hermes takes several times as long over `flatMap`.
+    return ([] as StoredRecord[]).concat(...[...this.tables.values()].map((table) => [...table.values()]));
   }
 
   /** Records in the recent shards that pass the test. It stops looking once it has enough. */

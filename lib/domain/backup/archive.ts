@@ -82,6 +82,7 @@ export async function writeArchive(
     checksums[name] = entry.crc >>> 0;
   }
 
+  await onStep(0);
   const ids = livePhotoIds(document);
   const onRecordStep = partOf(onStep, 0, ids.length > 0 ? 1 / 2 : 1);
   await add(RECORDS, documentLines(document), onRecordStep);
@@ -183,6 +184,7 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
     (id, ciphertext, onPartStep) => checked(PHOTOS + id, ciphertext, onPartStep),
     partOf(onStep, 0.6, 1),
   );
+  await onStep(1);
   const photoIds = livePhotoIds(document).filter((id) => PHOTOS + id in manifest.checksums);
   return { ...document, photoIds, eachPhoto };
 }

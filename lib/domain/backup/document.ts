@@ -19,7 +19,7 @@ export interface CheckedDocument extends RecordsDocument {
 }
 
 /** Few enough for a phone to write or check in a few milliseconds. */
-const RECORDS_IN_A_LINE = 40;
+const RECORDS_IN_A_LINE = 25;
 const [LIST_START, LIST_END] = ['"records":[', ']}'];
 const NEW_LINE = 10;
 const LONGEST_FIRST_LINE = 200;
