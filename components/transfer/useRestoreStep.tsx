@@ -11,7 +11,6 @@ import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import type { OpenedBackup } from '@/lib/backup/open-file';
 import { restoreBackup, type Restored } from '@/lib/backup/restore';
 import type { Backup } from '@/lib/domain/backup/archive';
-import { missingFrom } from '@/lib/domain/backup/bring-back';
 import type { Entity } from '@/lib/domain/records/entities';
 import type { Plan, Stage } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
@@ -81,7 +80,7 @@ export function useRestoreStep(
   const [isChoosingPlan, setChoosingPlan] = useState(false);
   const [bringsBackDeleted, setBringsBackDeleted] = useState(false);
   if (!opened || !account) return null;
-  const { backup, deletedSince } = opened;
+  const { backup, canComeBack, cannotComeBack } = opened;
 
   const restore = (keepPlan: PlanToKeep): Promise<void> =>
     run(async (work) => {
@@ -101,7 +100,6 @@ export function useRestoreStep(
     return { title: 'Which plan stays?', children: <PlanChoice own={own} incoming={incoming} onChoose={restore} /> };
   }
 
-  const { canComeBack, cannotComeBack } = missingFrom(account.records, deletedSince, backup.photoIds);
   function agree(): unknown {
     const records = backup.records.filter(({ entity }) => entity === 'Plan' || entity === 'Stage');
     return plansClash(account!.records, { ...backup, records }) ? setChoosingPlan(true) : restore('own');

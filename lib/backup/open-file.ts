@@ -1,5 +1,6 @@
 import type { PickedFile } from '@/lib/device/files/pick-file';
 import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '@/lib/domain/backup/archive';
+import type { Missing } from '@/lib/domain/backup/bring-back';
 import { readDocument } from '@/lib/domain/backup/document';
 import { partOf } from '@/lib/domain/steps';
 import { guessReading } from '@/lib/domain/import/guess';
@@ -10,10 +11,10 @@ import { Refusal } from '@/lib/domain/records/context';
 import { formatMegabytes } from '@/lib/domain/sizes';
 import type { RecordStore } from '@/lib/store/record-store';
 
-import { compareWithStore, type Differences } from './compare';
+import { compareWithStore } from './compare';
 import { type LongWork, stepsOf } from './steps';
 
-export interface OpenedBackup extends Pick<Differences, 'deletedSince'> {
+export interface OpenedBackup extends Missing {
   kind: 'backup';
   backup: Backup;
 }
@@ -34,8 +35,8 @@ export async function openFile(store: RecordStore, file: PickedFile, work: LongW
   const onStep = stepsOf(work);
   const onReadingStep = partOf(onStep, 0, 0.9);
   async function compared(backup: Backup): Promise<OpenedBackup> {
-    const { deletedSince } = await compareWithStore(store, backup, partOf(onStep, 0.9, 1));
-    return { kind: 'backup', backup, deletedSince };
+    const { canComeBack, cannotComeBack } = await compareWithStore(store, backup, partOf(onStep, 0.9, 1));
+    return { kind: 'backup', backup, canComeBack, cannotComeBack };
   }
 
   if (opening.startsWith('PK\x03\x04'))

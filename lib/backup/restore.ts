@@ -1,6 +1,6 @@
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import type { Backup } from '@/lib/domain/backup/archive';
-import { bringBack, type Missing, missingFrom } from '@/lib/domain/backup/bring-back';
+import { bringBack, type Missing } from '@/lib/domain/backup/bring-back';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { type OnStep, partOf } from '@/lib/domain/steps';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
@@ -10,7 +10,7 @@ import { opensWith } from '@/lib/photos/vault';
 import { adoptRecords, type PlanToKeep } from '@/lib/store/adopt';
 import type { RecordStore } from '@/lib/store/record-store';
 
-import { compareWithStore } from './compare';
+import { compareWithStore, stillMissing } from './compare';
 import { countBackup } from './make';
 import { type LongWork, stepsOf } from './steps';
 
@@ -63,15 +63,14 @@ export async function restoreBackup(
 ): Promise<Restored> {
   const onStep = stepsOf(work);
   const { userId } = store.snapshot.records;
-  const { toMerge, deletedSince } = await compareWithStore(store, backup, partOf(onStep, 0, 0.2));
+  const { toMerge, canComeBack, cannotComeBack } = await compareWithStore(store, backup, partOf(onStep, 0, 0.2));
   const held = new Set(await photoFiles.ids(userId));
   const [present, lacking] = [
     backup.photoIds.filter((id) => held.has(id)),
     backup.photoIds.filter((id) => !held.has(id)),
   ];
-  const returning = backup.photoIds.filter(
-    (id) => bringsBackDeleted && deletedSince.some((record) => record.id === id),
-  );
+  const wantedBack = bringsBackDeleted ? canComeBack : [];
+  const returning = wantedBack.filter(({ entity }) => entity === 'Photo').map(({ id }) => id);
 
   const repaired = await repairDamaged(store, backup, present, partOf(onStep, 0.2, 0.4));
   try {
@@ -80,7 +79,7 @@ export async function restoreBackup(
     // The server may lack any of these, or hold a damaged copy, whatever it was once known to have.
     await store.perform(() => [...lacking, ...repaired, ...returning].map((id) => uploadedIn(id).set(null)), 'app');
     await adoptRecords(store, { ...backup, records: toMerge }, keepPlan);
-    if (bringsBackDeleted) await store.perform(bringBack(deletedSince, backup.photoIds));
+    await store.perform(wantedBack.map(bringBack));
     // Until that write these had a tombstone, so the clearing up after deleted photos may have taken their bytes again.
     await addLacking(userId, backup, returning, async () => undefined);
   } finally {
@@ -96,5 +95,6 @@ export async function restoreBackup(
   // On a new phone, the file that holds everything is the last backup, so the wearer is not asked for one at once.
   if (LAST_BACKUP.read(records) === null && records.Photo.rows().length === backup.photoIds.length)
     await countBackup(store, backup.madeAt);
-  return { skipped: missingFrom(records, deletedSince, backup.photoIds), repairedPhotos: repaired.length };
+  const skipped = await stillMissing(store, [...canComeBack, ...cannotComeBack], backup.photoIds);
+  return { skipped, repairedPhotos: repaired.length };
 }

@@ -14,7 +14,11 @@ import { startFileInFolder } from '@/lib/device/files/share-file';
 import { BACKUP_PUT_OFF, isBackupDue, LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { deletePhoto } from '@/lib/domain/photos/edits';
 import { planOf } from '@/lib/domain/records/settings';
-import { DAY } from '@/lib/domain/time/units';
+import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
+import { DAY, HOUR } from '@/lib/domain/time/units';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
+import { deleteSession, saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { wearViewOf } from '@/lib/domain/wear/view';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 import { unlockKeys } from '@/lib/photos/keyring';
 import { removeDeletedPhotos } from '@/lib/photos/uploads';
@@ -196,6 +200,32 @@ describe('what was deleted after the backup', () => {
     connectivity.set(false);
     await restore(bytes, { bringsBackDeleted: true });
     expect(store().snapshot.pending).toEqual([]);
+  });
+
+  test('comes back as typed wear if it overlaps nothing, once, and without its taps', async () => {
+    await startOnline({ startDate: '2026-12-01' });
+    const [lost, replaced] = [
+      wornBetween('2027-01-04T08:00Z', '2027-01-04T20:00Z'),
+      wornBetween('2027-01-05T08:00Z', '2027-01-05T20:00Z'),
+    ];
+    await perform(() => [lost, replaced]);
+    const bytes = await backUp();
+    await perform([deleteSession(lost.id), deleteSession(replaced.id)]);
+    const times = { id: null, start: Date.parse('2027-01-05T19:00Z'), end: Date.parse('2027-01-05T21:00Z') };
+    await perform(saveSession(times, NEUTRAL_CONVENTIONS));
+    await pass();
+    const hoursWorn = () =>
+      dayTotals(wearViewOf(records(), Date.now(), 'UTC'), '2027-01-04', '2027-01-05').map(
+        ({ wornMs }) => wornMs / HOUR,
+      );
+
+    expect((await restore(bytes)).skipped.canComeBack.map(({ id }) => id)).toEqual([lost.id]);
+    expect(hoursWorn()).toEqual([0, 2]);
+    const taps = records().WearEvent.rows();
+    for (const _ of [1, 2]) expect((await restore(bytes, { bringsBackDeleted: true })).skipped.canComeBack).toEqual([]);
+    await pass();
+    expect([hoursWorn(), records().WearEvent.rows()]).toEqual([[12, 2], taps]);
+    expect((await server.records('WearSession')).map(({ data }) => data.source)).toEqual(['manual', 'manual']);
   });
 
   test("keeps a returning photo's bytes though deleted photos are cleared up meanwhile", async () => {

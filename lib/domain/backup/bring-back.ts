@@ -1,12 +1,16 @@
 // A deletion stands through a restore, as it does through a sync, unless the wearer asks to have it undone.
-import type { Edit } from '../records/context';
+import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Change, Entity } from '../records/entities';
 import type { SyncRecord } from '../records/sync-record';
 import type { Records } from '../records/table';
 import { isKnown } from '../records/unknown-values';
+import type { WearSession } from '../records/wear';
+import { NEUTRAL_CONVENTIONS } from '../time/format';
+import { fromIso } from '../time/units';
+import { saveSession } from '../wear/edits/log-edits';
 
-/** What a wearer deletes by hand, and so can delete by mistake. An undone tap or a spent alert must stay gone. */
-const KINDS = ['Photo', 'Expense', 'CareEvent', 'ChewieSession'] as const satisfies Entity[];
+/** What comes back just as it was. An undone tap or a spent alert must stay gone. */
+const PLAIN_KINDS = ['Photo', 'Expense', 'CareEvent', 'ChewieSession'] as const satisfies Entity[];
 
 /** A backup's records that the wearer has deleted since, and is still without. */
 export interface Missing {
@@ -15,20 +19,44 @@ export interface Missing {
   cannotComeBack: SyncRecord[];
 }
 
-export function missingFrom(records: Records, deletedSince: SyncRecord[], photoIds: string[]): Missing {
-  const missing: Missing = { canComeBack: [], cannotComeBack: [] };
-  for (const record of deletedSince) {
-    const { entity, id } = record;
-    if (!isKnown(KINDS, entity) || records[entity].get(id)) continue;
-    missing[entity === 'Photo' && !photoIds.includes(id) ? 'cannotComeBack' : 'canComeBack'].push(record);
-  }
-  return missing;
+/**
+ * Wear comes back as if it were typed into the log, so it leaves the taps alone and is refused where the log would
+ * refuse it. A session that overlaps another was merged or corrected rather than lost, or has come back already.
+ */
+function typedAgain({ startUtc, endUtc, startTz, estimated }: WearSession): Edit {
+  return (records, occasion) => {
+    // A session with no end is an In that was undone, and an estimate must not come back as a fact.
+    if (!endUtc || estimated) return [];
+    const times = { id: null, start: fromIso(startUtc), end: fromIso(endUtc), zone: startTz };
+    try {
+      return saveSession(times, NEUTRAL_CONVENTIONS, true)(records, occasion);
+    } catch (error) {
+      if (error instanceof Refusal) return [];
+      throw error;
+    }
+  };
 }
 
-/** Writing a record over its tombstone undoes the deletion, on the server and the other devices too. */
-export function bringBack(deletedSince: SyncRecord[], photoIds: string[]): Edit {
+/**
+ * Changes nothing for a record that is back already, or that never comes back.
+ * Writing a record over its tombstone undoes the deletion, on the server and the other devices too.
+ */
+export function bringBack({ entity, id, data }: SyncRecord): Edit {
+  if (entity === 'WearSession') return typedAgain(data as WearSession);
   return (records) =>
-    missingFrom(records, deletedSince, photoIds).canComeBack.map(
-      ({ entity, id, data }) => ({ entity, id, data }) as Change,
-    );
+    isKnown(PLAIN_KINDS, entity) && !records[entity].get(id) ? [{ entity, id, data } as Change] : [];
+}
+
+export function missingFrom(
+  records: Records,
+  occasion: Occasion,
+  deletedSince: SyncRecord[],
+  photoIds: string[],
+): Missing {
+  const missing = deletedSince.filter((record) => bringBack(record)(records, occasion).length > 0);
+  const lacksPicture = ({ entity, id }: SyncRecord): boolean => entity === 'Photo' && !photoIds.includes(id);
+  return {
+    canComeBack: missing.filter((record) => !lacksPicture(record)),
+    cannotComeBack: missing.filter(lacksPicture),
+  };
 }
