@@ -48,9 +48,10 @@ export async function countBackup(store: RecordStore, madeAt: Instant): Promise<
 export async function makeBackup(store: RecordStore, file: GrowingFile, work: LongWork): Promise<MadeBackup> {
   let made: Omit<MadeBackup, 'isKnownSaved'>;
   try {
-    const document = await documentOf(store);
+    const onStep = stepsOf(work);
+    const document = await documentOf(store, onStep);
     const source = { document, readPhoto: photoReader(document.ownerId, work.signal) };
-    made = { madeAt: document.madeAt, photosLeftOut: await writeArchive(source, file.append, stepsOf(work)) };
+    made = { madeAt: document.madeAt, photosLeftOut: await writeArchive(source, file.append, onStep) };
   } catch (error) {
     file.discard();
     throw error;
