@@ -4,6 +4,7 @@ import { z } from 'zod';
 
 import { FRAME_RATE, MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { wholeNumberField } from '@/lib/domain/records/fields';
+import { FRAMING_ZOOM, MAX_FRAMING_SHIFT } from '@/lib/domain/records/photos';
 
 import { sendInPieces, watchConnection } from '../http/connection';
 import { bitRateFor, encodeMp4 } from './encoder';
@@ -13,7 +14,10 @@ import { checkHeaders, readFrames } from './upload';
 
 const schema = {
   summary: `Encode up to ${MAX_FRAMES} JPEG parts named "frame" as an H.264 MP4, storing none of them`,
-  description: 'A "framing" field before a frame, as a Photo has it, places that frame and makes the video square.',
+  description:
+    'A "framing" field before a frame makes the video square, and places that frame in it. It is JSON, as on a Photo: ' +
+    `\`x\` and \`y\` shift the centre right and down by up to ${MAX_FRAMING_SHIFT} sides of the square, \`zoom\` is ` +
+    `the shorter side in such sides (${FRAMING_ZOOM.min} to ${FRAMING_ZOOM.max}), and \`turn\` is degrees clockwise (-180 to 180).`,
   consumes: ['multipart/form-data'],
   produces: ['video/mp4'],
   querystring: z.object({ fps: z.preprocess(Number, wholeNumberField(FRAME_RATE, 'frames a second')) }),
