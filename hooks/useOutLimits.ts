@@ -1,4 +1,5 @@
-import { breakLimits, type LimitOfBreak } from '@/lib/domain/alerts/out-limits';
+import { breakLimits } from '@/lib/domain/alerts/out-limits';
+import type { LimitOfBreak } from '@/lib/domain/wear/days/breaks';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 
 import { usePlan, useTable } from './useRecords';

@@ -8,7 +8,8 @@ import { todayFor } from '@/lib/domain/time/today';
 import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';
-import { buildHistory, type WearState, wearState } from '@/lib/domain/records/history/history';
+import { buildHistory } from '@/lib/domain/records/history/history';
+import { type WearState, wearState } from '@/lib/domain/wear/timeline/state';
 
 import type { Database } from '../db/database';
 import { readBodies } from '../sync/keyed-rows';
@@ -32,7 +33,10 @@ interface RunningBreak {
   outAt: Instant;
 }
 
-/** In or out follows from three sessions: the last to end, the last that a tap ended, and the open ones. */
+/**
+ * In or out follows from three sessions: the last to end, the last that a tap ended, and the open ones.
+ * A second Out ends no session, and is known by its note.
+ */
 async function readWearState(database: Database, userId: string): Promise<WearState> {
   const open = liveRecords(database, userId, 'WearSession')
     .where('moment', '=', STILL_OPEN)
@@ -43,7 +47,7 @@ async function readWearState(database: Database, userId: string): Promise<WearSt
     ...(await readLatest(database, userId, 'WearSession', 1)),
   ];
   if (rows.length > 1) rows.push(...(await readLatest(database, userId, 'WearSession', 1, { source: 'toggle' })));
-  return wearState(buildHistory(rows));
+  return wearState(buildHistory(rows, await readLatest(database, userId, 'WearNote', 1)));
 }
 
 /** Whether this is a break that has had its mail, however the records that describe it were rewritten since. */
@@ -68,7 +72,7 @@ async function judge(
   const fireAt = fromIso(data.fireAtUtc);
   const [body] = await readBodies(database, [{ user_id: recipient.userId, entity: 'WearSession', id }]);
   const stored: SyncRecord | null = JSON.parse(body ?? 'null');
-  const [session] = stored && !stored.deleted ? buildHistory([stored as Row<'WearSession'>]) : [];
+  const [session] = stored && !stored.deleted ? buildHistory([stored as Row<'WearSession'>]).sessions : [];
 
   // Without the session, the Notification's own account of the break has to do.
   const statedOutAt = data.outAtUtc ? fromIso(data.outAtUtc) : null;

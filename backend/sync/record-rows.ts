@@ -16,6 +16,11 @@ function momentOf({ entity, deleted, data }: SyncRecord): Instant | null {
     const { endUtc } = data as EntityData<'WearSession'>;
     return endUtc ? fromIso(endUtc) : STILL_OPEN;
   }
+  if (entity === 'WearNote') {
+    // Of all the notes, only that of a second Out bears on whether a break is running.
+    const { repeated, toUtc } = data as EntityData<'WearNote'>;
+    return repeated === 'out' ? fromIso(toUtc) : null;
+  }
   if (entity === 'CareEvent') return fromIso((data as EntityData<'CareEvent'>).date);
   if (entity !== 'Notification') return null;
   const { kind, state, fireAtUtc } = data as EntityData<'Notification'>;

@@ -6,14 +6,18 @@ import { offerUndo } from '@/hooks/useUndo';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import { sideOf } from '@/lib/domain/outside/press';
 import { SECOND } from '@/lib/domain/time/units';
-import { NO_HISTORY } from '@/lib/domain/records/history/history';
 import { usePressReport } from '@/lib/outside/reports';
 import { followLink } from '@/lib/outside/start';
 import { useTracker } from '@/lib/store/state';
 
 async function askAboutLink(action: LinkAction): Promise<void> {
-  const history = useTracker.getState().account?.records.history ?? NO_HISTORY;
-  const side = sideOf({ action, at: Date.now() }, history)!;
+  const { account, deviceZone } = useTracker.getState();
+  const side = account
+    ? sideOf({ action, at: Date.now() }, account.records, deviceZone)
+    : action === 'out'
+      ? 'out'
+      : 'in';
+  if (!side) return;
   const name = side === 'in' ? 'In' : 'Out';
   const isAgreed = await confirm({
     title: `Record an ${name} now?`,

@@ -18,6 +18,7 @@ import { dateAt } from '@/lib/domain/time/zones';
 import { countOf } from '@/lib/domain/wording';
 import { needsPassphrase } from '@/lib/photos/keyring';
 
+import { ImportList } from './ImportList';
 import { useFileRestore } from './useFileRestore';
 import { useLongWork } from './useLongWork';
 import { WorkProgress } from './WorkProgress';
@@ -122,6 +123,7 @@ export function BackupRows(): ReactNode {
         </Card>
       )}
       <PassphraseRow />
+      <ImportList />
       {passphrase === 'asking' && <PassphraseSheet onClose={() => setPassphrase(null)} />}
       {restore.sheet}
     </>

@@ -40,7 +40,7 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
     onSaved?.();
   };
   const restoring = useRestoreStep(opened?.kind === 'backup' ? opened : null, run, finish);
-  const importing = useImportStep(opened?.kind === 'csv' ? opened : null, finish, onClose);
+  const importing = useImportStep(opened?.kind === 'csv' ? opened : null, file.name, finish, onClose);
   const step = restoring ?? importing;
   const isWorking = progress !== null;
 

@@ -2,78 +2,89 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Divider, Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import type { ImportEffect } from '@/lib/domain/import/edit';
 import type { ImportedWear } from '@/lib/domain/import/imported-wear';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration, formatZone } from '@/lib/domain/time/format';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
+import type { Average } from '@/lib/domain/wear/days/averages';
 import { countOf } from '@/lib/domain/wording';
 
 interface ImportPreviewProps {
   wear: ImportedWear;
-  /** The wear that each date gains. */
-  days: [LocalDate, number][];
+  effect: ImportEffect;
   treatment: Treatment;
-  rowsAreBreaks: boolean;
 }
 
 const SHOWN = 5;
 
-function notesOn({ wear, days, treatment }: ImportPreviewProps): string[] {
-  const { meetsLoggedTime, skippedRows, daysOff, daysWithoutBreaks } = wear;
-  const early = days.filter(([date]) => date < treatment.startDate).length;
+function notesOn({ wear: { skippedRows }, effect, treatment }: ImportPreviewProps): string[] {
+  const { days, unchangedDays, uncountedDays } = effect;
+  const early = days.filter(({ date }) => date < treatment.startDate).length;
   return [
     days.length > 0 && `These days are saved as estimated, in ${formatZone(treatment.zone)} time.`,
-    meetsLoggedTime && 'What you have already logged stays as it is.',
+    unchangedDays > 0 && `${countOf(unchangedDays, 'day stays', 'days stay')} as already logged.`,
     skippedRows > 0 && `${countOf(skippedRows, 'row is', 'rows are')} untracked or blank, and skipped.`,
-    daysOff.length > 0 && `${countOf(daysOff.length, 'untracked day')} will count in no average.`,
-    daysWithoutBreaks > 0 && `${countOf(daysWithoutBreaks, 'day')} with no break in the file will stay empty.`,
+    uncountedDays > 0 && `${countOf(uncountedDays, 'day')} with no full record will not be counted.`,
     early > 0 &&
       `${countOf(early, 'day is', 'days are')} before your plan’s start, and in no average unless you move it.`,
   ].filter((note) => note !== false);
 }
 
+function figureOf({ averageMs }: Average): string {
+  return averageMs === null ? '–' : formatDuration(averageMs);
+}
+
+function FigureRow({ name, figure, testID }: { name: string; figure: string; testID: string }): ReactNode {
+  return (
+    <Row justify="space-between" wrap testID={testID}>
+      <Text>{name}</Text>
+      <Text variant="label" tabular>
+        {figure}
+      </Text>
+    </Row>
+  );
+}
+
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
-  const {
-    wear: { badRows },
-    days,
-    rowsAreBreaks,
-  } = props;
+  const { badRows } = props.wear;
+  const { days, averages } = props.effect;
   const conventions = useConventions();
   const dateName = (date: LocalDate): string => formatDate(date, 'withYear', conventions);
-  const complaints = [
-    ...badRows.slice(0, SHOWN).map(({ row, reason }) => `Row ${row}: ${reason}`),
-    rowsAreBreaks
-      ? 'A missing break would count as wear, so mend the file and choose it again.'
-      : 'Such rows are left out.',
-  ];
+  const complaints = badRows.slice(0, SHOWN).map(({ row, reason }) => `Row ${row}: ${reason}`);
   return (
     <>
       {badRows.length > 0 && (
         <Banner
           tone="warning"
-          title={`${countOf(badRows.length, 'row')} cannot be read`}
-          message={complaints.join('\n')}
+          title={`${countOf(badRows.length, 'row needs', 'rows need')} a look`}
+          message={[...complaints, 'What is left out lowers no average.'].join('\n')}
           testID="import-bad-rows"
         />
       )}
       <Card gap="sm" testID="import-preview">
-        <Text variant="eyebrow">{days.length > 0 ? 'Wear to add' : 'No wear to add'}</Text>
-        {days.slice(0, SHOWN).map(([date, ms]) => (
-          <Row key={date} justify="space-between" wrap testID="import-day">
-            <Text>{dateName(date)}</Text>
-            <Text variant="label" tabular>
-              {formatDuration(ms)}
-            </Text>
-          </Row>
+        <Text variant="eyebrow">{days.length > 0 ? 'Your days after the import' : 'No wear to add'}</Text>
+        {days.slice(0, SHOWN).map(({ date, wornMs }) => (
+          <FigureRow key={date} name={dateName(date)} figure={formatDuration(wornMs)} testID="import-day" />
         ))}
         {days.length > SHOWN && (
           <Text color="inkMuted">
-            and {days.length - SHOWN} more, to {dateName(days[days.length - 1][0])}
+            and {days.length - SHOWN} more, to {dateName(days[days.length - 1].date)}
           </Text>
         )}
+        {days.length > 0 && <Divider />}
+        {days.length > 0 &&
+          averages.map(({ length, before, after }) => (
+            <FigureRow
+              key={length}
+              name={`${length}-day average`}
+              figure={`${figureOf(before)} → ${figureOf(after)}`}
+              testID={`import-average-${length}`}
+            />
+          ))}
         <Text variant="caption">{notesOn(props).join(' ')}</Text>
       </Card>
     </>

@@ -5,15 +5,15 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import type { SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
+import { useAllRecords } from '@/hooks/useRecords';
 import { offerUndo } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import { stepsOf } from '@/lib/backup/steps';
-import { importWear } from '@/lib/domain/import/edit';
-import { addedByDate, type ImportedWear, importedWear } from '@/lib/domain/import/imported-wear';
+import { effectOf, type ImportEffect, importWear } from '@/lib/domain/import/edit';
+import { type ImportedWear, importedWear } from '@/lib/domain/import/imported-wear';
 import type { Reading } from '@/lib/domain/import/reading';
-import { readRows, type SheetRows } from '@/lib/domain/import/rows';
+import { readRows } from '@/lib/domain/import/rows';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
-import type { LocalDate } from '@/lib/domain/time/dates';
 import { undoable } from '@/lib/domain/records/undo';
 import { countOf } from '@/lib/domain/wording';
 
@@ -24,9 +24,8 @@ import { WorkProgress } from './WorkProgress';
 
 interface Preview {
   reading: Reading;
-  rows: SheetRows;
   wear: ImportedWear;
-  days: [LocalDate, number][];
+  effect: ImportEffect;
 }
 
 const NOT_READ = 'These columns could not be read. Choose others.';
@@ -34,17 +33,19 @@ const NOT_READ = 'These columns could not be read. Choose others.';
 /** What the file sheet shows for a CSV: any questions, the days as they will be saved, and the columns used. */
 export function useImportStep(
   csv: { sheet: HistorySheet; guess: Reading } | null,
+  fileName: string,
   onSaved: () => void,
   onCancel: () => void,
 ): Pick<SheetProps, 'title' | 'children' | 'footer'> | null {
   const view = useWearView();
+  const records = useAllRecords();
   const { save, busy, problem } = useFormSave(onSaved);
   const [corrected, setReading] = useState<Reading | null>(null);
   const reading = corrected ?? csv?.guess;
   const { progress, problem: readProblem, run } = useLongWork();
   const [latest, setPreview] = useState<Preview | null>(null);
   const makePreview = useEffectEvent(() => {
-    if (!csv || !reading || !view) return;
+    if (!csv || !reading || !view || !records) return;
     void run(async (work) => {
       const rows = await readRows(csv.sheet, reading, {
         zone: view.treatment.zone,
@@ -52,8 +53,8 @@ export function useImportStep(
         onStep: stepsOf(work),
       });
       if (!rows || work.signal.aborted) return;
-      const wear = importedWear(rows, view);
-      setPreview({ reading, rows, wear, days: addedByDate(wear.spans, view) });
+      const wear = importedWear(rows, view.treatment, view.now);
+      setPreview({ reading, wear, effect: effectOf(wear, records, view) });
     }, NOT_READ);
   });
   const hasPlan = view !== null;
@@ -64,10 +65,10 @@ export function useImportStep(
 
   const { sheet } = csv;
   const preview = latest?.reading === reading ? latest : null;
-  const dayCount = preview?.days.length ?? 0;
+  const dayCount = preview?.effect.days.length ?? 0;
   const agree = async (): Promise<void> => {
     if (!preview) return;
-    const { edit, undo } = undoable(importWear(preview.rows));
+    const { edit, undo } = undoable(importWear(preview.wear, fileName));
     if (await save(edit)) offerUndo({ message: `Imported ${countOf(dayCount, 'day')}`, undo });
   };
   return {
@@ -88,14 +89,7 @@ export function useImportStep(
         <ReadingQuestions reading={reading} onChange={setReading} />
         {progress !== null && <WorkProgress label="Reading the rows" done={progress} />}
         {readProblem && <ErrorText message={readProblem} />}
-        {preview && (
-          <ImportPreview
-            wear={preview.wear}
-            days={preview.days}
-            treatment={view.treatment}
-            rowsAreBreaks={reading.meaning === 'breaks'}
-          />
-        )}
+        {preview && <ImportPreview wear={preview.wear} effect={preview.effect} treatment={view.treatment} />}
         <ColumnFields sheet={sheet} reading={reading} onChange={setReading} />
       </>
     ),

@@ -60,9 +60,10 @@ export function ChoiceGroup<Value extends string | number>({
   value,
   onChange,
   hideLabel,
+  fills,
   hint,
   error,
-}: ChoiceProps<Value> & { hideLabel?: boolean; hint?: string; error?: string }): ReactNode {
+}: ChoiceProps<Value> & { hideLabel?: boolean; fills?: boolean; hint?: string; error?: string }): ReactNode {
   return (
     <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error}>
       <Row wrap role="radiogroup" aria-label={label}>
@@ -73,6 +74,7 @@ export function ChoiceGroup<Value extends string | number>({
             role="radio"
             selected={option === value}
             onPress={() => choose(option, onChange)}
+            style={fills && { flexGrow: 1 }}
           />
         ))}
       </Row>

@@ -1,41 +1,105 @@
 import { type ReactNode, useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
+import { Row, Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
+import { clockLength, formatBriefDuration, formatDate } from '@/lib/domain/time/format';
+import { readMoment } from '@/lib/domain/time/typed-moment';
+import type { Break } from '@/lib/domain/wear/days/breaks';
 import type { WearDay } from '@/lib/domain/wear/days/day';
-import { addBreak } from '@/lib/domain/wear/edits/log-edits';
-import type { Session } from '@/lib/domain/records/history/history';
-import { suggestedBreak } from '@/lib/domain/wear/edits/suggestions';
+import { foreignZoneName } from '@/lib/domain/wear/days/labels';
+import { type BreakTimes, breakTimesOf, datedBreak, withStart } from '@/lib/domain/wear/edits/break-times';
+import { addBreak, moveBreak, removeBreak } from '@/lib/domain/wear/edits/log-edits';
+import { likeliestMissedBreak, suggestedBreak } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
+import { MomentField } from './MomentField';
 import { RepairFooter } from './RepairFooter';
-import { StretchFields } from './StretchFields';
-import { useStretchForm } from './useStretchForm';
 
 export interface BreakSheetProps {
   view: WearView;
   day: WearDay;
-  within?: Session;
+  /** Left out to add one. */
+  gap?: Break;
   onClose(): void;
 }
 
-export function BreakSheet({ view, day, within, onClose }: BreakSheetProps): ReactNode {
-  const [initial] = useState(() => suggestedBreak(view, day, within));
+/** A break as two times of day. The dates follow from them, and are named only if it crosses midnight. */
+export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactNode {
+  const conventions = useConventions();
+  const [{ zone, opened, isUsual }] = useState(() => {
+    const span = gap ? { from: gap.start, to: gap.end, zone: gap.zone } : suggestedBreak(view, day);
+    const usual = !gap && likeliestMissedBreak(view, day) !== undefined;
+    return { zone: span.zone, opened: breakTimesOf(span, span.zone, !gap), isUsual: usual };
+  });
+  const [times, setTimes] = useState(opened);
   const saving = useRepairForm(onClose);
-  const form = useStretchForm({ initial, now: view.now, endFollows: 'length', onEdit: saving.clearProblem });
-  const repair = form.stretch && addBreak(form.stretch);
+  const change = (changed: BreakTimes): void => {
+    setTimes(changed);
+    saving.clearProblem();
+  };
+
+  const { start, end } = datedBreak(times, zone, view.now);
+  const from = readMoment(start, zone, conventions).instant;
+  const to = gap?.isRunning ? Infinity : readMoment(end, zone, conventions).instant;
+  const span = from === undefined || to === undefined ? null : { from, to };
+  const repair = span && (gap ? moveBreak(gap.start, span) : addBreak(span));
+  const save = (): void => void (repair && saving.submit(repair, gap ? 'Break changed' : 'Break added'));
+
+  const [startDay, endDay] = [start, end].map(({ date }) => formatDate(date, 'withWeekday', conventions));
+  const length =
+    span && span.to > span.from && formatBriefDuration(clockLength(span.from, Math.min(span.to, view.now)));
+  const details = [
+    length && (gap?.isRunning ? `Out for ${length} so far` : `Out for ${length}`),
+    start.date !== end.date && !gap?.isRunning && `${startDay} to ${endDay}`,
+    foreignZoneName(zone, view.deviceZone),
+  ];
   return (
     <Sheet
-      title="Add a break"
+      title={gap ? 'Change this break' : 'Add a break'}
       onClose={onClose}
-      dirty={form.isDirty}
-      footer={
-        <RepairFooter form={saving} repair={repair} onSave={() => repair && saving.submit(repair, 'Break added')} />
-      }
+      dirty={times !== opened}
+      footer={<RepairFooter form={saving} repair={repair} onSave={save} testID="save-break" />}
     >
-      <Text color="inkMuted">When were they out?</Text>
-      <StretchFields form={form} />
+      {!gap && <Text color="inkMuted">{isUsual ? 'This is when you usually have one.' : 'When were they out?'}</Text>}
+      <Row wrap align="flex-start">
+        <Stack grow>
+          <MomentField
+            timeOnly
+            label="Out"
+            value={start}
+            onChange={(typed) => change(withStart(times, typed, zone))}
+            zone={zone}
+            testID="start"
+          />
+        </Stack>
+        {!gap?.isRunning && (
+          <Stack grow>
+            <MomentField
+              timeOnly
+              label="In"
+              value={end}
+              onChange={(typed) => change({ ...times, end: typed, isEndSet: true })}
+              zone={zone}
+              testID="end"
+            />
+          </Stack>
+        )}
+      </Row>
+      <Text variant="caption" aria-live="polite" testID="break-length">
+        {details.filter(Boolean).join(' · ')}
+      </Text>
+      {gap && (
+        <Button
+          variant="secondary"
+          label="Remove this break"
+          onPress={() => saving.submit(removeBreak(gap.start), 'Break removed')}
+          testID="remove-break"
+        />
+      )}
     </Sheet>
   );
 }

@@ -4,10 +4,11 @@ import { AppointmentNotice } from '@/components/calendar/AppointmentNotice';
 import { TreatmentCard } from '@/components/plan/TreatmentCard';
 import { StorageNotices } from '@/components/shell/StorageNotices';
 import { useConventions } from '@/hooks/useClock';
-import { formatDate, formatZone } from '@/lib/domain/time/format';
+import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';
-import { type Outlook, outlookOf, reachLine } from '@/lib/domain/wear/days/outlook';
+import { type Outlook, outlookOf } from '@/lib/domain/wear/days/outlook';
+import { forecastLine, ringLabel } from '@/lib/domain/wear/days/outlook-wording';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { GoalRing } from './GoalRing';
@@ -18,35 +19,40 @@ import { UnderToggle } from './UnderToggle';
 import { WearToggle } from './WearToggle';
 import { WeekGlance } from './WeekGlance';
 
-function LowerCards({ view }: { view: WearView }): ReactNode {
+function LowerCards({ view, isOnBreak }: { view: WearView; isOnBreak: boolean }): ReactNode {
   const outlook = outlookOf(view);
   return (
     <>
-      <TodayCard outlook={outlook} />
+      {!isOnBreak && <TodayCard outlook={outlook} />}
       <AppointmentNotice />
+      <WeekGlance view={view} />
       <TreatmentCard />
       <QuickLinks logDate={outlook.day.date} />
-      <WeekGlance view={view} />
     </>
   );
 }
 
+interface DashboardProps {
+  view: WearView;
+  outlook: Outlook;
+  /** The break that is being timed. */
+  running: RunningBreak | null;
+}
+
 /** Whatever comes and goes sits below the toggle, so that the toggle never moves under a thumb. */
-export function Dashboard({ view, outlook }: { view: WearView; outlook: Outlook }): ReactNode {
-  const conventions = useConventions();
+export function Dashboard({ view, outlook, running }: DashboardProps): ReactNode {
   // The cards further down follow a frame later, so that the toggle is drawn first at start and after a tap.
   const laterView = useDeferredValue<WearView | null>(view, null);
-  const { day, state, foreignZone } = outlook;
-  const zone = foreignZone ?? (view.fixedZone === view.deviceZone ? null : view.fixedZone);
-  const zoneNote = zone && `${formatDate(day.date, 'withWeekday', conventions)} in ${formatZone(zone)}`;
+  const isOnBreakLater = useDeferredValue(running !== null);
+  const { day, state } = outlook;
   return (
     <>
-      <GoalRing day={day} isOut={state.side === 'out'} note={zoneNote ?? undefined} />
+      <GoalRing day={day} label={ringLabel(view, outlook, useConventions())} running={running} />
       <WearToggle side={state.side} noun={wornNoun(treatmentOn(view.treatment, view.today).series)} />
-      <SinceLine view={view} state={state} />
+      <SinceLine view={view} outlook={outlook} running={running} />
       <StorageNotices />
-      <UnderToggle view={view} timerNote={reachLine(outlook)} />
-      {laterView && <LowerCards view={laterView} />}
+      <UnderToggle view={view} running={running} forecast={forecastLine(outlook)} />
+      {laterView && <LowerCards view={laterView} isOnBreak={isOnBreakLater} />}
     </>
   );
 }

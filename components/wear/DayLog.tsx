@@ -3,26 +3,27 @@ import { type ReactNode, useState } from 'react';
 import { BlankState } from '@/components/ui/BlankState';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
-import { useAllRecords } from '@/hooks/useRecords';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { useConventions } from '@/hooks/useClock';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { DAY } from '@/lib/domain/time/units';
+import { formatTime } from '@/lib/domain/time/format';
 import { dayBounds } from '@/lib/domain/time/zones';
 import { treatmentOn } from '@/lib/domain/treatment/day';
+import { type Break, isListed } from '@/lib/domain/wear/days/breaks';
 import { describeDay, lastLogDate } from '@/lib/domain/wear/days/day';
-import { missedOn } from '@/lib/domain/wear/fill';
-import { forgottenBetween } from '@/lib/domain/wear/questions/forgotten';
-import type { Session } from '@/lib/domain/records/history/history';
-import { zoneAround } from '@/lib/domain/wear/edits/suggestions';
+import { likeliestMissedBreak, zoneAround } from '@/lib/domain/wear/edits/suggestions';
+import { forgottenBetween, unloggedWithin } from '@/lib/domain/wear/questions/forgotten';
+import type { Spell } from '@/lib/domain/wear/timeline/spells';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { BreakSheet } from './BreakSheet';
 import { DaySummary } from './DaySummary';
 import { FillDaySheet } from './FillDaySheet';
 import { ForgottenQuestion } from './ForgottenQuestion';
-import { LogEntries } from './LogEntries';
+import { BreakRow, SessionRow } from './LogRows';
 import { SessionSheet } from './SessionSheet';
 
-type OpenForm = { kind: 'session'; session: Session | null } | { kind: 'break'; within?: Session } | { kind: 'fill' };
+type OpenForm = { kind: 'session'; spell: Spell | null } | { kind: 'break'; gap?: Break } | { kind: 'fill' };
 
 export interface DayLogProps {
   view: WearView;
@@ -30,68 +31,90 @@ export interface DayLogProps {
   onStep(date: LocalDate): void;
 }
 
+/** Breaks come first, since a wearer remembers lunch, and not the hours on each side of it. */
 export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
+  const conventions = useConventions();
   const day = describeDay(view, date);
-  const records = useAllRecords();
   const [form, setForm] = useState<OpenForm | null>(null);
   const close = (): void => setForm(null);
+  const addBreak = (): void => setForm({ kind: 'break' });
   const hasBegun = day.start <= view.now;
-  const hasSessions = day.sessions.length > 0;
+  const hasWear = day.sessions.length > 0;
+  const breaks = day.breaks.filter(isListed);
+  const missed = day.kind === 'tapped' ? likeliestMissedBreak(view, day) : undefined;
   const { byNight, paused } = treatmentOn(view.treatment, date);
-  const bounds = dayBounds(date, view.fixedZone ?? zoneAround(view, date));
-  const looksMissed = !byNight && !paused && missedOn(view, bounds, view.now).length > 0;
-  const fill = looksMissed ? () => setForm({ kind: 'fill' }) : undefined;
-  // A shorter gap is quicker to mend with this screen's own buttons.
-  const forgotten = records && forgottenBetween(records, view, date, date).find(({ from, to }) => to - from > DAY);
+  const { start, end } = dayBounds(date, view.fixedZone ?? zoneAround(view, date));
+  const hasUnlogged = !byNight && !paused && unloggedWithin(view, { from: start, to: end }).length > 0;
+  const [forgotten] = forgottenBetween(view, date, date);
 
   return (
     <>
-      <DaySummary day={day} lastDate={lastLogDate(view)} onStep={onStep} />
+      <DaySummary day={day} isOver={date < view.currentDate} lastDate={lastLogDate(view)} onStep={onStep} />
       {forgotten && <ForgottenQuestion view={view} forgotten={forgotten} />}
-      {hasSessions ? (
-        <LogEntries day={day} view={view} onEdit={(session) => setForm({ kind: 'session', session })} onFill={fill} />
-      ) : (
+      {(breaks.length > 0 || missed) && (
+        <ListGroup title="Breaks">
+          {breaks.map((gap) => (
+            <BreakRow
+              key={gap.start}
+              gap={gap}
+              date={date}
+              view={view}
+              onPress={() => setForm({ kind: 'break', gap })}
+            />
+          ))}
+          {missed && (
+            <ListRow
+              title="Missed a break?"
+              subtitle={`You usually have one at ${formatTime(missed.from, day.endZone, conventions)}.`}
+              onPress={addBreak}
+              testID="missed-break"
+            />
+          )}
+        </ListGroup>
+      )}
+      {!hasWear && (
         <BlankState
           icon="schedule"
           title={hasBegun ? 'No wear logged' : 'This day has not begun'}
-          message={
-            hasBegun
-              ? `If you wore them, add the time${looksMissed ? ', or fill in the whole day from its breaks' : ''}.`
-              : undefined
-          }
+          message={hasBegun ? 'If you wore them, you can add the time.' : undefined}
         />
       )}
       {hasBegun && (
         <Row wrap>
-          {looksMissed && <Button grow label="Fill in this day" onPress={fill} testID="fill-day" />}
-          {hasSessions && (
+          {hasWear && !byNight && <Button grow label="Add a break" onPress={addBreak} testID="add-break" />}
+          {hasUnlogged && (
             <Button
               grow
-              variant={looksMissed ? 'secondary' : 'primary'}
-              label="Add a break"
-              onPress={() => setForm({ kind: 'break' })}
-              testID="add-break"
+              variant={hasWear ? 'secondary' : 'primary'}
+              label="Fill in this day"
+              onPress={() => setForm({ kind: 'fill' })}
+              testID="fill-day"
             />
           )}
           <Button
             grow
-            variant={hasSessions || looksMissed ? 'secondary' : 'primary'}
+            variant={hasWear || hasUnlogged ? 'secondary' : 'primary'}
             label="Add wear time"
-            onPress={() => setForm({ kind: 'session', session: null })}
+            onPress={() => setForm({ kind: 'session', spell: null })}
             testID="add-wear"
           />
         </Row>
       )}
-      {form?.kind === 'session' && (
-        <SessionSheet
-          view={view}
-          date={date}
-          session={form.session}
-          onAddBreak={(within) => setForm({ kind: 'break', within })}
-          onClose={close}
-        />
+      {hasWear && (
+        <ListGroup title="Worn">
+          {day.sessions.map((entry) => (
+            <SessionRow
+              key={entry.spell.id}
+              entry={entry}
+              date={date}
+              view={view}
+              onPress={() => setForm({ kind: 'session', spell: entry.spell })}
+            />
+          ))}
+        </ListGroup>
       )}
-      {form?.kind === 'break' && <BreakSheet view={view} day={day} within={form.within} onClose={close} />}
+      {form?.kind === 'session' && <SessionSheet view={view} date={date} spell={form.spell} onClose={close} />}
+      {form?.kind === 'break' && <BreakSheet view={view} day={day} gap={form.gap} onClose={close} />}
       {form?.kind === 'fill' && <FillDaySheet view={view} day={day} onClose={close} />}
     </>
   );

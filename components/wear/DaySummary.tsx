@@ -6,9 +6,10 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { MINUTE } from '@/lib/domain/time/units';
 import { NOT_COUNTED_LABELS } from '@/lib/domain/treatment/wording';
 import type { WearDay } from '@/lib/domain/wear/days/day';
-import { percentOfGoal } from '@/lib/domain/wear/days/goal';
+import { goalTone, percentOfGoal, TONE_NAMES } from '@/lib/domain/wear/days/goal';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 
 import { DayTimeline } from './DayTimeline';
@@ -18,19 +19,22 @@ const FIGURE_SCALE = 1.2;
 
 export interface DaySummaryProps {
   day: WearDay;
+  isOver: boolean;
   lastDate: LocalDate;
   onStep(date: LocalDate): void;
 }
 
-function standing({ wornMs, goalMs, met, kind, notCounted, byNight }: WearDay): string {
+function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: WearDay, isOver: boolean): string {
   if (notCounted === 'before-first-log' && wornMs > 0) return 'A part day, so not counted';
   if (notCounted) return NOT_COUNTED_LABELS[notCounted];
-  const share = `${percentOfGoal(wornMs, goalMs)}% of ${formatBriefDuration(goalMs)}${byNight ? ' that night' : ''}`;
+  const share = `${percentOfGoal(wornMs, goalMs)}% of ${formatBriefDuration(goalMs)}`;
+  const isJudged = (isOver || met) && kind !== 'unconfirmed' && kind !== 'empty';
+  const timeOut = kind === 'tapped' && !byNight && outMs >= MINUTE && `${formatBriefDuration(outMs)} out`;
   const doubt = (kind === 'estimated' || kind === 'unconfirmed') && kind;
-  return [share, met && kind !== 'unconfirmed' && 'goal met', doubt].filter(Boolean).join(' · ');
+  return [isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)] : share, timeOut, doubt].filter(Boolean).join(' · ');
 }
 
-export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNode {
+export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): ReactNode {
   const note = oddLengthNote(day);
   return (
     <Card>
@@ -47,7 +51,7 @@ export function DaySummary({ day, lastDate, onStep }: DaySummaryProps): ReactNod
             {formatDuration(day.wornMs)}
           </Text>
           <Text variant="caption" align="center">
-            {standing(day)}
+            {standing(day, isOver)}
           </Text>
         </Stack>
         <IconButton

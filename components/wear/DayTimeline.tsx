@@ -4,6 +4,7 @@ import { type DimensionValue, View } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { Span } from '@/lib/domain/time/spans';
+import { isListed } from '@/lib/domain/wear/days/breaks';
 import { hourMarks, type WearDay } from '@/lib/domain/wear/days/day';
 import { hourLabel, spokenTimeline } from '@/lib/domain/wear/days/labels';
 import { space, themedStyles, typography } from '@/theme';
@@ -13,28 +14,32 @@ const MARK_SCALE = 1.3;
 
 const percent = (share: number): DimensionValue => `${share * 100}%`;
 
-/** A whole day or night: wear in sage, breaks in clay, and the rest left empty. */
-export function DayTimeline({ day }: { day: WearDay }): ReactNode {
+/** A whole day or night: wear in sage, paler where it is estimated, breaks in clay, and those still `ahead` in outline. */
+export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] }): ReactNode {
   const styles = useStyles();
   const conventions = useConventions();
-  const length = day.end - day.start;
+  // A day sleeper's night runs on past its noon.
+  const length = Math.max(day.end, day.worn.at(-1)?.to ?? 0) - day.start;
   const placed = ({ from, to }: Span): { left: DimensionValue; width: DimensionValue } => ({
     left: percent((from - day.start) / length),
     width: percent((to - from) / length),
   });
-  const marks = hourMarks(day);
+  const marks = hourMarks(day, length);
   return (
     <View role="img" aria-label={spokenTimeline(day, conventions)} accessible style={styles.timeline}>
       <View style={styles.track}>
         {day.worn.map((stretch) => (
-          <View key={stretch.from} style={[styles.piece, styles.worn, placed(stretch)]} />
+          <View
+            key={stretch.from}
+            style={[styles.piece, stretch.isEstimate ? styles.estimated : styles.worn, placed(stretch)]}
+          />
         ))}
-        {day.breaks.map(
-          (gap) =>
-            (gap.kind === 'break' || gap.kind === 'estimated') && (
-              <View key={gap.start} style={[styles.piece, styles.out, placed(gap.onDay)]} />
-            ),
-        )}
+        {day.breaks.filter(isListed).map((gap) => (
+          <View key={gap.start} style={[styles.piece, styles.out, placed(gap.onDay)]} />
+        ))}
+        {ahead.map((span) => (
+          <View key={span.from} style={[styles.piece, styles.ahead, placed(span)]} />
+        ))}
       </View>
       <View aria-hidden style={styles.marks}>
         {marks.map(({ hour, position }) => (
@@ -66,5 +71,7 @@ const useStyles = themedStyles((colors) => ({
   out: { top: 3, bottom: 3, backgroundColor: colors.claySoft },
   marks: { flexDirection: 'row', minHeight: typography.small.lineHeight },
   innerMark: { position: 'absolute', width: MARK_WIDTH, marginLeft: -MARK_WIDTH / 2, textAlign: 'center' },
+  estimated: { backgroundColor: colors.sageGlow },
+  ahead: { minWidth: 6, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.clay },
   lastMark: { marginLeft: 'auto' },
 }));

@@ -8,10 +8,13 @@ import { Row } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { useAllRecords } from '@/hooks/useRecords';
 import { saveRepair } from '@/hooks/useRepair';
 import type { Forgotten } from '@/lib/domain/wear/questions/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
 import { wordForgotten } from '@/lib/domain/wear/questions/wording';
+import { lastTap, reverseLastTap } from '@/lib/domain/wear/taps/taps';
+import { LEFT_RUNNING } from '@/lib/domain/wear/timeline/facts';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -31,19 +34,23 @@ export function ForgottenQuestion({ view, forgotten, linksToLog }: ForgottenQues
   const { width, fontScale } = useWindowDimensions();
   const flexBasis = width - 4 * size.gutter < 2 * ANSWER_WIDTH * fontScale ? '100%' : '45%';
   const { title, answers } = wordForgotten(view, forgotten, useConventions());
+  const records = useAllRecords();
+  const tap = records && lastTap(records);
+  // After a forgotten In, a toggle link or a widget's one button records the next Out as an In.
+  const mayBeReversed = tap?.side === 'in' && tap.at === forgotten.to && view.now - tap.at < LEFT_RUNNING.out;
   return (
     <Card tone="clay" role="group" aria-label={title} testID={forgotten.side === 'in' ? 'long-session' : 'long-gap'}>
       <Text variant="label" role="status">
         {title}
       </Text>
       <Row wrap align="stretch">
-        {answers.map(({ answer, label, effect, done }) => {
-          const ink = answer === 'usual' ? 'onPrimary' : undefined;
+        {answers.map(({ answer, label, effect, done }, index) => {
+          const ink = index === 0 ? 'onPrimary' : undefined;
           return (
             <Tappable
               key={answer}
               onPress={() => saveRepair(answerForgotten(forgotten, answer), done)}
-              style={[styles.answer, { flexBasis }, answer === 'usual' && styles.likeliest]}
+              style={[styles.answer, { flexBasis }, index === 0 && styles.likeliest]}
               testID={`answer-${answer}`}
             >
               <Text variant="caption" strong color={ink ?? 'ink'}>
@@ -57,13 +64,22 @@ export function ForgottenQuestion({ view, forgotten, linksToLog }: ForgottenQues
         })}
       </Row>
       {linksToLog && (
-        <Button
-          variant="link"
-          label="I know the times"
-          onPress={() => router.push(`/log/${forgotten.parts[0].date}`)}
-          style={styles.link}
-          testID="enter-times"
-        />
+        <Row wrap justify="center" style={styles.link}>
+          <Button
+            variant="link"
+            label="I know the times"
+            onPress={() => router.push(`/log/${forgotten.parts[0].date}`)}
+            testID="enter-times"
+          />
+          {mayBeReversed && (
+            <Button
+              variant="link"
+              label="That In was an Out"
+              onPress={() => saveRepair(reverseLastTap, 'Counted as an Out')}
+              testID="reverse-tap"
+            />
+          )}
+        </Row>
       )}
     </Card>
   );
@@ -82,5 +98,5 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.surface,
   },
   likeliest: { backgroundColor: colors.primary, borderColor: colors.primary },
-  link: { marginVertical: -space.sm },
+  link: { marginVertical: -space.sm, rowGap: 0 },
 }));

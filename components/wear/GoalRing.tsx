@@ -2,31 +2,64 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { Text } from '@/components/ui/Text';
-import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { useAnnouncement } from '@/components/ui/announce';
+import { Text, type TextProps } from '@/components/ui/Text';
+import { useTickingNow } from '@/hooks/useClock';
+import { useMinutesSince } from '@/hooks/useCurrentBreak';
+import type { RunningBreak } from '@/lib/domain/alerts/overrun';
+import { formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';
+import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import { percentOfGoal } from '@/lib/domain/wear/days/goal';
-import type { DayTotal } from '@/lib/domain/wear/days/totals';
+import { type DayTotal, reasonForNoGoal } from '@/lib/domain/wear/days/totals';
 import { useTheme } from '@/theme';
 
+/** The ring grows by as much as its words do, so that they stay inside it. */
 const MAX_TEXT_SCALE = 1.3;
 /** The ring shrinks on a short screen, so that the toggle and any question are in reach without scrolling. */
 const SIZES = {
-  usual: { across: 208, stroke: 15, figure: 'hero' },
-  short: { across: 176, stroke: 15, figure: 'figure' },
-  shortest: { across: 140, stroke: 11, figure: 'heading' },
+  usual: { across: 208, stroke: 14, figure: 'hero', line: 'caption' },
+  short: { across: 180, stroke: 12, figure: 'figure', line: 'small' },
+  shortest: { across: 156, stroke: 10, figure: 'heading', line: 'small' },
 } as const;
 
 export interface GoalRingProps {
   day: DayTotal;
-  isOut: boolean;
-  /** A line under the figures, such as the zone that the day belongs to. */
-  note?: string;
+  /** `Worn today`, or which day or night it is. */
+  label: string;
+  /** The break whose timer takes the centre. */
+  running: RunningBreak | null;
 }
 
-export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
+function RingText(props: TextProps): ReactNode {
+  return <Text align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE} {...props} />;
+}
+
+function Timer({ since, ...look }: { since: Instant } & TextProps): ReactNode {
+  return (
+    <RingText {...look} tabular role="timer" testID="out-timer">
+      {formatElapsed(Math.max(0, useTickingNow() - since))}
+    </RingText>
+  );
+}
+
+function Overrun({ minutes, ...look }: { minutes: number } & TextProps): ReactNode {
+  useAnnouncement('This break has gone past your limit.');
+  return (
+    <RingText {...look} strong testID="overrun-banner">
+      {minutes === 0 ? 'Just over your limit' : `${formatBriefDuration(minutes * MINUTE)} over your limit`}
+    </RingText>
+  );
+}
+
+/** Today's wear against the goal. Its centre holds the figure that matters now, which during a break is the timer. */
+export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
   const { colors } = useTheme();
   const { height, fontScale } = useWindowDimensions();
-  const { across, stroke, figure } = SIZES[height < 600 ? 'shortest' : height < 700 ? 'short' : 'usual'];
+  const { across, stroke, figure, line } = SIZES[height < 600 ? 'shortest' : height < 700 ? 'short' : 'usual'];
+  const minutesOver = useMinutesSince(running?.limitAt ?? Infinity);
+  const isOver = minutesOver >= 0;
+  const color = isOver ? 'onClay' : undefined;
+
   const diameter = Math.round(across * Math.min(Math.max(fontScale, 1), MAX_TEXT_SCALE));
   const centre = diameter / 2;
   const radius = centre - stroke / 2;
@@ -34,54 +67,68 @@ export function GoalRing({ day, isOut, note }: GoalRingProps): ReactNode {
   const share = Math.min(1, day.wornMs / day.goalMs);
   const percent = percentOfGoal(day.wornMs, day.goalMs);
   const [worn, goal] = [formatDuration(day.wornMs), formatBriefDuration(day.goalMs)];
-  const hasRoomForUnit = figure === 'hero';
-  const isDayOff = day.notCounted === 'pause' || day.notCounted === 'untracked';
-  // Being out is only a break on a day that asks for them to be in.
-  const isOnBreak = isOut && !day.byNight && !isDayOff;
+  const isDayOff = reasonForNoGoal(day) !== null;
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={day.byNight ? 'Worn this night' : 'Worn today'}
-      aria-valuemin={0}
-      aria-valuemax={100}
-      aria-valuenow={percent}
-      aria-valuetext={`${worn}${isDayOff ? ', not counted' : ` of ${goal}, ${percent}%`}${note ? `, ${note}` : ''}`}
-      style={[styles.ring, { width: diameter, height: diameter }]}
-    >
-      <Svg width={diameter} height={diameter} style={StyleSheet.absoluteFill}>
-        <Circle cx={centre} cy={centre} r={radius - stroke / 2} fill={colors.card} />
-        <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colors.track} strokeWidth={stroke} />
-        {share > 0 && (
-          <Circle
-            cx={centre}
-            cy={centre}
-            r={radius}
-            fill="none"
-            stroke={isOnBreak ? colors.clay : colors.sage}
-            strokeWidth={stroke}
-            strokeLinecap="round"
-            strokeDasharray={[circumference * share, circumference]}
-            transform={`rotate(-90 ${centre} ${centre})`}
-          />
-        )}
-      </Svg>
-      <Text variant={figure} maxFontSizeMultiplier={MAX_TEXT_SCALE} testID="today-worn">
-        {worn}
-      </Text>
-      <Text variant={figure === 'heading' ? 'small' : 'caption'} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
-        {isDayOff ? 'Not counted' : `of ${goal}${day.byNight && hasRoomForUnit ? ' a night' : ''} · ${percent}%`}
-      </Text>
-      {note ? (
-        <Text variant="small" align="center" maxFontSizeMultiplier={MAX_TEXT_SCALE} style={styles.note}>
-          {note}
-        </Text>
-      ) : null}
+    <View style={[styles.ring, { width: diameter, height: diameter, padding: stroke }]}>
+      <View
+        accessible
+        role="progressbar"
+        aria-label={label}
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        aria-valuetext={isDayOff ? `${worn}, not counted` : `${worn} of ${goal}, ${percent}%`}
+        style={StyleSheet.absoluteFill}
+      >
+        <Svg width={diameter} height={diameter}>
+          <Circle cx={centre} cy={centre} r={radius - stroke / 2} fill={isOver ? colors.clay : colors.card} />
+          <Circle cx={centre} cy={centre} r={radius} fill="none" stroke={colors.track} strokeWidth={stroke} />
+          {share > 0 && (
+            <Circle
+              cx={centre}
+              cy={centre}
+              r={radius}
+              fill="none"
+              stroke={isOver ? colors.claySoft : running ? colors.clay : colors.sage}
+              strokeWidth={stroke}
+              strokeLinecap="round"
+              strokeDasharray={[circumference * share, circumference]}
+              transform={`rotate(-90 ${centre} ${centre})`}
+            />
+          )}
+        </Svg>
+      </View>
+      {running ? (
+        <>
+          {isOver ? (
+            <Overrun minutes={minutesOver} variant={line} color={color} />
+          ) : (
+            <RingText variant={line}>Out for</RingText>
+          )}
+          <Timer since={running.outAt} variant={figure} color={color} />
+          <RingText variant={line} color={color}>
+            <RingText variant={line} color={color} testID="today-worn">
+              {worn}
+            </RingText>{' '}
+            worn today
+          </RingText>
+        </>
+      ) : (
+        <>
+          <RingText variant={line} style={styles.label}>
+            {label}
+          </RingText>
+          <RingText variant={figure} testID="today-worn">
+            {worn}
+          </RingText>
+          <RingText variant={line}>{isDayOff ? 'Not counted' : `of ${goal} · ${percent}%`}</RingText>
+        </>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-  note: { maxWidth: '60%' },
+  label: { maxWidth: '72%' },
 });

@@ -1,59 +1,66 @@
 import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
-import type { Edit } from '@/lib/domain/records/context';
-import { formatBriefDuration } from '@/lib/domain/time/format';
-import type { Instant } from '@/lib/domain/time/units';
-import { OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
-import { SUSPECT_GAP } from '@/lib/domain/wear/timeline/habits';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
-import { addMissingTap, dismissRepeats, likelyTime, type MissingTap } from '@/lib/domain/wear/questions/missing-tap';
+import { WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
+import {
+  acceptAssumption,
+  addMissingTap,
+  likelyTime,
+  type MissingTap,
+  removeAssumption,
+} from '@/lib/domain/wear/questions/missing-tap';
+import { wordMissingTap } from '@/lib/domain/wear/questions/wording';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { TapTimeSheet } from './TapTimeSheet';
 
+const NOTHING_MISSING = {
+  in: { label: 'They stayed out', done: 'Counted as time out' },
+  out: { label: 'They stayed in', done: 'Counted as worn' },
+};
+
+/** Says what was assumed for a missing tap. It needs no answer, and goes by itself. */
 export function MissingTapQuestion({ view, missing }: { view: WearView; missing: MissingTap }): ReactNode {
   const conventions = useConventions();
   const [isTyping, setTyping] = useState(false);
-  const { side, from, to } = missing;
-  const time = (instant: Instant): string => timeSeenFrom(view.today, instant, view.deviceZone, conventions);
-  const likely = likelyTime(view, missing);
-  const breakMs = side === 'in' ? likely - from : to - likely;
-  const repairAt = (at: Instant): Edit => addMissingTap(missing, at, conventions);
-  const tapped = OTHER_SIDE[side];
-  const facts = `You tapped ${TAP_NAMES[tapped]} at ${time(to)}, but they showed as ${tapped} since ${time(from)}.`;
-  const done = `Added the missing ${TAP_NAMES[side]}`;
-  const accept = {
-    label: `${time(likely)}${breakMs < SUSPECT_GAP ? ` · ${formatBriefDuration(breakMs)} out` : ''}`,
-    variant: 'primary',
-    grow: true,
-    onPress: () => saveRepair(repairAt(likely), done),
-    testID: 'accept-likely-time',
-  } as const;
+  const { side, to, assumedAt } = missing;
+  const { title, message } = wordMissingTap(view, missing, conventions);
+  const nothingMissing: ButtonProps = {
+    label: NOTHING_MISSING[side].label,
+    onPress: () => saveRepair(removeAssumption(missing), NOTHING_MISSING[side].done),
+    testID: 'remove-assumption',
+  };
+  const accept = { label: 'That’s right', onPress: () => save(acceptAssumption(missing)), testID: 'accept-assumption' };
+  const change = {
+    label: assumedAt === null ? 'Set the time' : 'Change',
+    onPress: () => setTyping(true),
+    testID: 'other-time',
+  };
   return (
     <>
       <Banner
-        tone="warning"
         icon="schedule"
-        title={WHEN_WAS[side]}
-        message={facts}
-        actions={[accept, { label: 'Other time', grow: true, onPress: () => setTyping(true), testID: 'other-time' }]}
-        onDismiss={() => save(dismissRepeats(missing))}
+        title={title}
+        message={message}
+        actions={[assumedAt === null ? nothingMissing : accept, change].map((action) => ({ ...action, grow: true }))}
         testID="missing-tap"
       />
       {isTyping && (
         <TapTimeSheet
           title={WHEN_WAS[side]}
-          hint={facts}
-          suggested={likely}
+          hint={message}
+          suggested={assumedAt ?? likelyTime(view, missing)}
           latest={to}
-          repairAt={repairAt}
-          done={done}
+          repairAt={(at) => addMissingTap(missing, at, conventions)}
+          done={side === 'in' ? 'Added the missing In' : 'Added the missing Out'}
           onClose={() => setTyping(false)}
-        />
+        >
+          {assumedAt !== null && <Button variant="secondary" {...nothingMissing} />}
+        </TapTimeSheet>
       )}
     </>
   );

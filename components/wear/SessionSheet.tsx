@@ -1,15 +1,15 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { confirm, confirmDiscard } from '@/components/ui/confirm';
-import { Row } from '@/components/ui/Layout';
+import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { deleteSession, saveSession } from '@/lib/domain/wear/edits/log-edits';
-import { isOutMarker, type Session } from '@/lib/domain/records/history/history';
+import type { Spell } from '@/lib/domain/wear/timeline/spells';
+import { isOutMarker } from '@/lib/domain/records/history/sessions';
 import { sessionTimes } from '@/lib/domain/wear/days/labels';
 import { checkSession, keepingUntouched } from '@/lib/domain/wear/edits/session-check';
 import { suggestedSession, zoneAround } from '@/lib/domain/wear/edits/suggestions';
@@ -23,35 +23,34 @@ export interface SessionSheetProps {
   view: WearView;
   date: LocalDate;
   /** Null to add one. */
-  session: Session | null;
-  onAddBreak(session: Session): void;
+  spell: Spell | null;
   onClose(): void;
 }
 
-export function SessionSheet({ view, date, session, onAddBreak, onClose }: SessionSheetProps): ReactNode {
+export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps): ReactNode {
   const conventions = useConventions();
   const [initial] = useState(() => {
-    const zone = session?.zone ?? zoneAround(view, date);
-    return { ...(session ? { from: session.start, to: session.end } : suggestedSession(view, date, zone)), zone };
+    const zone = spell?.zone ?? zoneAround(view, date);
+    return { ...(spell ? { from: spell.start, to: spell.end } : suggestedSession(view, date, zone)), zone };
   });
   const saving = useRepairForm(onClose);
   const form = useStretchForm({
     initial,
     now: view.now,
-    endFollows: session ? 'nothing' : 'date',
+    isNew: !spell,
     onEdit: saving.clearProblem,
   });
-  const zone = session?.zone === form.zone ? undefined : form.zone;
-  const typed = form.stretch && { id: session?.id ?? null, start: form.stretch.from, end: form.stretch.to, zone };
-  const times = session && typed ? keepingUntouched(view.history, session, typed) : typed;
-  const newestOther = view.history.findLast((other) => other.id !== session?.id && !isOutMarker(other));
+  const zone = spell?.zone === form.zone ? undefined : form.zone;
+  const typed = form.stretch && { id: spell?.id ?? null, start: form.stretch.from, end: form.stretch.to, zone };
+  const times = spell && typed ? keepingUntouched(view, spell, typed) : typed;
+  const newestOther = view.history.sessions.findLast((other) => other.id !== spell?.id && !isOutMarker(other));
   const isNewest =
     !newestOther || (newestOther.end !== Infinity && newestOther.start < (form.stretch?.from ?? Infinity));
 
   async function submit(): Promise<void> {
     if (!times) return;
-    if (session && !form.isDirty) return onClose();
-    const check = checkSession(view.history, times, { ...view, conventions });
+    if (spell && !form.isDirty) return onClose();
+    const check = checkSession(view, times, conventions);
     const isLong = !check.problem && check.isLong;
     if (isLong) {
       const length = formatBriefDuration(Math.min(check.end, view.now) - check.start);
@@ -61,22 +60,18 @@ export function SessionSheet({ view, date, session, onAddBreak, onClose }: Sessi
       )
         return;
     }
-    await saving.submit(saveSession(times, conventions, isLong), session ? 'Session changed' : 'Wear added');
+    await saving.submit(saveSession(times, conventions, isLong), spell ? 'Session changed' : 'Wear added');
   }
 
-  async function remove(existing: Session): Promise<void> {
+  async function remove(existing: Spell): Promise<void> {
     const message = `${sessionTimes(existing, date, conventions)} will no longer count as wear.`;
     if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
     await saving.submit(deleteSession(existing.id), 'Session deleted');
   }
 
-  async function switchToBreak(existing: Session): Promise<void> {
-    if (!form.isDirty || (await confirmDiscard())) onAddBreak(existing);
-  }
-
   return (
     <Sheet
-      title={session ? 'Edit session' : 'Add wear time'}
+      title={spell ? 'Edit session' : 'Add wear time'}
       onClose={onClose}
       dirty={form.isDirty}
       footer={
@@ -91,27 +86,16 @@ export function SessionSheet({ view, date, session, onAddBreak, onClose }: Sessi
       <StretchFields
         form={form}
         offerStillIn={isNewest || form.isOpenEnded}
-        offerZone={session?.data.source !== 'toggle'}
+        offerZone={!spell || spell.session?.data.source === 'manual'}
       />
-      {session && (
-        <Row wrap>
-          <Button
-            grow
-            variant="secondary"
-            icon="content-cut"
-            label="Add a break"
-            onPress={() => switchToBreak(session)}
-            testID="break-session"
-          />
-          <Button
-            grow
-            variant="secondary"
-            icon="delete-outline"
-            label="Delete"
-            onPress={() => remove(session)}
-            testID="delete-session"
-          />
-        </Row>
+      {spell && (
+        <Button
+          variant="secondary"
+          icon="delete-outline"
+          label="Delete"
+          onPress={() => remove(spell)}
+          testID="delete-session"
+        />
       )}
     </Sheet>
   );

@@ -6,51 +6,66 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
+import { useMinutesSince } from '@/hooks/useCurrentBreak';
 import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
+import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { MINUTE } from '@/lib/domain/time/units';
-import type { WearState } from '@/lib/domain/records/history/history';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import type { Outlook } from '@/lib/domain/wear/days/outlook';
 import { lastTap, undoLastTap } from '@/lib/domain/wear/taps/taps';
+import { wearState } from '@/lib/domain/wear/timeline/state';
 import type { WearView } from '@/lib/domain/wear/view';
 import { size, space } from '@/theme';
 
+import { BreakSheet } from './BreakSheet';
 import { TapRepairSheet } from './TapRepairSheet';
 
 /** How long a slip of the thumb can be undone from here. After that, the repair sheet still offers it. */
 const QUICK_UNDO = 2 * MINUTE;
 
-/** Under the toggle: since when, and the way to correct it. */
-export function SinceLine({ view, state }: { view: WearView; state: WearState }): ReactNode {
+interface SinceLineProps {
+  view: WearView;
+  outlook: Outlook;
+  running: RunningBreak | null;
+}
+
+/** Under the toggle: since when, and the likeliest ways to correct it. */
+export function SinceLine({ view, outlook: { state, day }, running }: SinceLineProps): ReactNode {
   const conventions = useConventions();
-  const [isRepairing, setRepairing] = useState(false);
+  const [sheet, setSheet] = useState<'time' | 'break' | null>(null);
+  const close = (): void => setSheet(null);
   const records = useAllRecords();
   const tap = records ? lastTap(records) : null;
-  const isJustTapped = tap !== null && Math.abs(view.now - tap.madeAt) < QUICK_UNDO;
-  const first = isJustTapped ? tap.side : 'in';
   // After a repair the undo bar takes back all of it, and a second Undo here would take back only a part.
   const hasUndoBar = useUndoOffer(({ offer }) => offer !== null);
-  const since =
-    state.side === 'none'
-      ? 'Tap In to begin.'
-      : `${TAP_NAMES[state.side]} since ${timeSeenFrom(view.today, state.since, view.deviceZone, conventions)}`;
+  const isJustTapped = tap !== null && Math.abs(view.now - tap.madeAt) < QUICK_UNDO;
+  const offersUndo = isJustTapped && !hasUndoBar;
+  const mayBeBackIn = useMinutesSince(running?.limitAt ?? Infinity) >= 0 && !isJustTapped;
+
+  const time = state.side === 'none' ? '' : timeSeenFrom(view.today, state.since, view.deviceZone, conventions);
+  const since = { none: 'Tap In to begin.', in: `In since ${time}`, out: `Out since ${time}` }[state.side];
+  const repair = mayBeBackIn ? 'Already back in?' : state.side === 'none' ? 'Put them in earlier?' : 'Change';
   return (
     <Row wrap justify="center" style={styles.line}>
       <Text variant="caption" align="center" aria-live="polite">
         {since}
       </Text>
-      <Button
-        variant="link"
-        label={state.side === first ? 'Change time' : 'I put them in earlier'}
-        onPress={() => setRepairing(true)}
-        testID="repair-tap"
-      />
-      {isRepairing && (
-        <TapRepairSheet view={view} state={state} tap={tap} first={first} onClose={() => setRepairing(false)} />
+      <Button variant="link" label={repair} onPress={() => setSheet('time')} testID="repair-tap" />
+      {offersUndo && <Button variant="link" label="Undo" onPress={() => save(undoLastTap)} testID="undo-tap" />}
+      {!offersUndo && state.side === 'in' && !day.byNight && (
+        <Button variant="link" label="Missed a break?" onPress={() => setSheet('break')} testID="missed-break" />
       )}
-      {isJustTapped && !hasUndoBar && (
-        <Button variant="link" label="Undo" onPress={() => save(undoLastTap)} testID="undo-tap" />
+      {sheet === 'time' && (
+        <TapRepairSheet
+          view={view}
+          state={wearState(view.history)}
+          tap={tap}
+          first={state.side === 'out' && !mayBeBackIn ? 'out' : 'in'}
+          onClose={close}
+        />
       )}
+      {sheet === 'break' && <BreakSheet view={view} day={day} onClose={close} />}
     </Row>
   );
 }

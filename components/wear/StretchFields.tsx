@@ -8,7 +8,7 @@ import { ListGroup, SwitchRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
 import { addDays } from '@/lib/domain/time/dates';
-import { formatDate, formatDuration, formatZone } from '@/lib/domain/time/format';
+import { clockLength, formatDate, formatDuration, formatZone } from '@/lib/domain/time/format';
 import { retyped } from '@/lib/domain/time/typed-moment';
 import type { Zone } from '@/lib/domain/time/zones';
 import { foreignZoneName } from '@/lib/domain/wear/days/labels';
@@ -34,7 +34,7 @@ function Length({ form: { stretch, start, end, setEnd, zone } }: { form: Stretch
     <Row justify="space-between" wrap aria-live="polite">
       <Text color="inkMuted">{isOpen ? 'Length so far' : 'Length'}</Text>
       <Text variant="heading" tabular testID="stretch-length">
-        {formatDuration(Math.max(0, (isOpen ? now : stretch.to) - stretch.from))}
+        {formatDuration(clockLength(stretch.from, Math.max(stretch.from, isOpen ? now : stretch.to)))}
       </Text>
     </Row>
   );

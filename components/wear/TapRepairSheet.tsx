@@ -13,9 +13,10 @@ import type { Edit } from '@/lib/domain/records/context';
 import type { Side } from '@/lib/domain/records/wear';
 import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import { happenedInTurn, needsTapBetween, OTHER_SIDE, WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
+import { happenedInTurn, needsTapBetween, WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
+import { OTHER_SIDE } from '@/lib/domain/wear/taps/standing';
 import type { Tap } from '@/lib/domain/wear/taps/standing';
-import type { WearState } from '@/lib/domain/records/history/history';
+import type { WearState } from '@/lib/domain/wear/timeline/state';
 import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
 import { likelyTime } from '@/lib/domain/wear/questions/missing-tap';
 import { undoLastTap } from '@/lib/domain/wear/taps/taps';
@@ -64,6 +65,10 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
   };
   const submit = (repair: Edit | null): void => void (repair && form.submit(repair, 'Time changed'));
   const typedRepair = repairAt(typedAt, between);
+  const correcting = (setTime: (time: PastTime) => void) => (time: PastTime) => {
+    setTime(time);
+    form.clearProblem();
+  };
 
   return (
     <Stack gap="sm" role="group" aria-label={HEADINGS[side]}>
@@ -90,7 +95,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
       <PastTimeField
         label={`Exact ${TAP_NAMES[side]}`}
         value={typed ?? momentAt(tappedAt ?? now, zone)}
-        onChange={onType}
+        onChange={correcting(onType)}
         latest={now}
         showsDate={typed !== undefined}
         testID={side}
@@ -103,7 +108,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
           <PastTimeField
             label={TAP_NAMES[otherSide]}
             value={between}
-            onChange={setTypedBetween}
+            onChange={correcting(setTypedBetween)}
             latest={typedAt ?? now}
             showsDate={between.date !== typed?.date}
             testID="between"

@@ -20,6 +20,7 @@ interface TapTimeSheetProps {
   /** What is said once it is saved. */
   done: string;
   onClose(): void;
+  children?: ReactNode;
 }
 
 /** Asks for the time of one tap. */
@@ -31,6 +32,7 @@ export function TapTimeSheet({
   repairAt,
   done,
   onClose,
+  children,
 }: TapTimeSheetProps): ReactNode {
   const zone = useDeviceZone();
   const form = useRepairForm(onClose);
@@ -38,6 +40,10 @@ export function TapTimeSheet({
   const time = typed ?? momentAt(suggested, zone);
   const { instant } = readMoment(time, zone, useConventions());
   const repair = instant === undefined ? null : repairAt(instant);
+  const change = (changed: PastTime): void => {
+    setTyped(changed);
+    form.clearProblem();
+  };
   const footer = (
     <RepairFooter
       form={form}
@@ -49,7 +55,8 @@ export function TapTimeSheet({
   return (
     <Sheet title={title} dirty={typed !== undefined} onClose={onClose} footer={footer}>
       <Text color="inkMuted">{hint}</Text>
-      <PastTimeField label="Exact" value={time} onChange={setTyped} latest={latest} showsDate testID="tap" />
+      <PastTimeField label="Exact" value={time} onChange={change} latest={latest} showsDate testID="tap" />
+      {children}
     </Sheet>
   );
 }

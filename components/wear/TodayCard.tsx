@@ -6,7 +6,8 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
-import { type Outlook, reachLine, spareTimeLine } from '@/lib/domain/wear/days/outlook';
+import type { Outlook } from '@/lib/domain/wear/days/outlook';
+import { forecastLine, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
 
 import { DayTimeline } from './DayTimeline';
 
@@ -14,21 +15,24 @@ import { DayTimeline } from './DayTimeline';
 const NARROWEST_TITLE = 120;
 
 export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
-  const { day, state, spareMs, foreignZone } = outlook;
+  const { day, forecast } = outlook;
   const { fontScale } = useWindowDimensions();
-  // While out, the timer's card says it; and once the goal is out of reach, the heading does.
-  const reach = state.side !== 'out' && (spareMs >= 0 || foreignZone !== null) && reachLine(outlook);
-  const note = [reach, oddLengthNote(day)].filter(Boolean).join(' ');
+  const [line, note] = [forecastLine(outlook), oddLengthNote(day)];
   return (
     <Card onPress={() => router.push(`/log/${day.date}`)} testID="today-card">
       <Row wrap align="baseline">
         <Text variant="label" style={{ flexGrow: 1, flexBasis: NARROWEST_TITLE * fontScale }}>
           {spareTimeLine(outlook)}
         </Text>
-        <Text variant="caption">Wear log ›</Text>
+        <Text variant="caption">Log ›</Text>
       </Row>
-      <DayTimeline day={day} />
-      {note ? <Text variant="caption">{note}</Text> : null}
+      <DayTimeline day={day} ahead={forecast?.ahead} />
+      {line ? (
+        <Text variant="caption" testID="forecast">
+          {line}
+        </Text>
+      ) : null}
+      {note && <Text variant="caption">{note}</Text>}
     </Card>
   );
 }

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
-import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import type { LocalDate } from '@/lib/domain/time/dates';
@@ -12,11 +11,11 @@ import { RepairReceipt } from './RepairReceipt';
 
 /** For a sheet: asks in turn about each session over 24 hours on these dates. It draws nothing when there are none. */
 export function UnconfirmedDays({ first, last }: { first: LocalDate; last: LocalDate }): ReactNode {
-  const [records, view] = [useAllRecords(), useWearView()];
+  const view = useWearView();
   const offer = useUndoOffer((state) => state.offer);
   const [offerAtOpening] = useState(offer);
-  if (!records || !view) return null;
-  const [next, ...later] = forgottenBetween(records, view, first, last).filter(({ side }) => side === 'in');
+  if (!view) return null;
+  const [next, ...later] = forgottenBetween(view, first, last).filter(({ side }) => side === 'in');
   return (
     <>
       {offer && offer !== offerAtOpening && <RepairReceipt offer={offer} withUndo />}

@@ -6,13 +6,19 @@ import { useReachQuestion } from '@/components/alerts/useReachQuestion';
 import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
 import { useHomeScreenQuestion } from '@/components/shell/HomeScreen';
 import { useBackupQuestion } from '@/components/transfer/useBackupQuestion';
-import { useCurrentBreak } from '@/hooks/useCurrentBreak';
+import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { useWearQuestion } from './useWearQuestion';
 
+interface UnderToggleProps {
+  view: WearView;
+  running: RunningBreak | null;
+  forecast: string;
+}
+
 /** The running break, and the one question that matters most just now. The others wait until it is answered. */
-export function UnderToggle({ view, timerNote }: { view: WearView; timerNote: string }): ReactNode {
+export function UnderToggle({ view, running, forecast }: UnderToggleProps): ReactNode {
   const aboutWear = useWearQuestion(view);
   const aboutTreatment = useTreatmentQuestion();
   const aboutAlerts = useReachQuestion();
@@ -20,14 +26,13 @@ export function UnderToggle({ view, timerNote }: { view: WearView; timerNote: st
   const aboutHomeScreen = useHomeScreenQuestion();
   const aboutBackup = useBackupQuestion();
   // During a break, an alert that cannot reach the wearer is the more pressing.
-  const others = useCurrentBreak()
+  const others = running
     ? [aboutAlerts, aboutTreatment]
     : [aboutTreatment, aboutAlerts, aboutAddress, aboutHomeScreen, aboutBackup];
   return (
     <>
-      {aboutWear}
-      <OutTimerCard note={timerNote} />
-      {aboutWear ? null : others.find(Boolean)}
+      {running && <OutTimerCard view={view} running={running} forecast={forecast} />}
+      {[aboutWear, ...others].find(Boolean)}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { offerUndo } from '@/hooks/useUndo';
 import { haptic } from '@/lib/device/alerts/haptics';
-import type { WearState } from '@/lib/domain/records/history/history';
+import type { WearState } from '@/lib/domain/wear/timeline/state';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 import { radius, space, themedStyles } from '@/theme';
 

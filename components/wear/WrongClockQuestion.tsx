@@ -6,6 +6,7 @@ import { confirm } from '@/components/ui/confirm';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
 import { momentAt, readMoment, retimed } from '@/lib/domain/time/typed-moment';
+import type { Instant } from '@/lib/domain/time/units';
 import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
 import { correctMistimedTaps } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -14,18 +15,26 @@ import { countOf } from '@/lib/domain/wording';
 
 import { TapTimeSheet } from './TapTimeSheet';
 
+interface WrongClockQuestionProps {
+  view: WearView;
+  taps: MistimedTap[];
+  /** Later than the view's, on a device that is known to be slow. */
+  trueNow: Instant;
+}
+
 /** Asks when taps made on a wrong clock really were. The clock was wrong by one amount, so the last one's time settles all. */
-export function WrongClockQuestion({ view, taps }: { view: WearView; taps: MistimedTap[] }): ReactNode {
+export function WrongClockQuestion({ view, taps, trueNow: now }: WrongClockQuestionProps): ReactNode {
   const conventions = useConventions();
   const [isTyping, setTyping] = useState(false);
-  const { now, today, deviceZone: zone } = view;
+  const { today, deviceZone: zone } = view;
   const last = taps[taps.length - 1];
   const isAhead = last.at > now;
   const count = countOf(taps.length, 'tap');
   const named = `${TAP_NAMES[last.side]} dated ${timeSeenFrom(today, last.at, zone, conventions)}`;
   // A wrong date is commoner than a wrong time of day.
   const dated = momentAt(last.at, zone);
-  const suggested = readMoment(retimed(dated, dated.minuteOfDay, zone, now), zone, conventions).instant ?? now;
+  const sameTimeOfDay = readMoment(retimed(dated, dated.minuteOfDay, zone, now), zone, conventions).instant ?? now;
+  const suggested = now > view.now ? Math.min(now, last.at + now - view.now) : sameTimeOfDay;
 
   const remove = async (): Promise<void> => {
     const message = 'Check this device’s date and time first. If those are wrong, the taps may be right.';

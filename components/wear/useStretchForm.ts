@@ -27,13 +27,13 @@ interface StretchFormOptions {
   /** A `to` of Infinity opens as "still in". */
   initial: Span & { zone: Zone };
   now: Instant;
-  /** How the end moves with the start: onto its date, or by as much as it until the end itself is set. */
-  endFollows: 'date' | 'length' | 'nothing';
+  /** A new session's end moves onto the date of its start. */
+  isNew: boolean;
   onEdit(): void;
 }
 
-/** The start and end that the session form and the break form share. An untouched field keeps its instant exactly. */
-export function useStretchForm({ initial, now, endFollows, onEdit }: StretchFormOptions): StretchForm {
+/** A session's start and end. An untouched field keeps its instant exactly. */
+export function useStretchForm({ initial, now, isNew, onEdit }: StretchFormOptions): StretchForm {
   const conventions = useConventions();
   const isOpen = initial.to === Infinity;
   const [defaultValues] = useState({
@@ -48,10 +48,9 @@ export function useStretchForm({ initial, now, endFollows, onEdit }: StretchForm
   const { value: end, onChange: changeEnd } = useController({ control, rules, name: 'end' }).field;
   const { value: isOpenEnded, onChange: setOpenEnded } = useController({ control, rules, name: 'isOpenEnded' }).field;
   const { value: zone, onChange: setZone } = useController({ control, rules, name: 'zone' }).field;
-  const [isEndSet, setEndSet] = useState(false);
   const [isDateChosen, setDateChosen] = useState(false);
 
-  const isLastNight = endFollows === 'date' && !isDateChosen && startsLastNight(typedStart, end, zone, now);
+  const isLastNight = isNew && !isDateChosen && startsLastNight(typedStart, end, zone, now);
   const start = isLastNight ? { ...typedStart, date: addDays(typedStart.date, -1) } : typedStart;
   const from = readMoment(start, zone, conventions).instant;
   const to = isOpenEnded ? Infinity : readMoment(end, zone, conventions).instant;
@@ -64,16 +63,9 @@ export function useStretchForm({ initial, now, endFollows, onEdit }: StretchForm
       const isNewDate = changed.date !== start.date;
       changeStart(isNewDate ? changed : { ...changed, date: typedStart.date });
       if (isNewDate) setDateChosen(true);
-      const { instant } = readMoment(changed, zone, conventions);
-      if (endFollows === 'length' && !isEndSet && instant !== undefined)
-        changeEnd(momentAt(instant + initial.to - initial.from, zone));
-      else if (endFollows !== 'nothing' && end.date === start.date && isNewDate)
-        changeEnd(retyped(end, { date: changed.date }, zone));
+      if (isNew && isNewDate && end.date === start.date) changeEnd(retyped(end, { date: changed.date }, zone));
     },
-    setEnd(changed) {
-      changeEnd(changed);
-      setEndSet(true);
-    },
+    setEnd: changeEnd,
     setOpenEnded,
     setZone,
     stretch: from === undefined || to === undefined ? null : { from, to },

@@ -6,7 +6,8 @@ import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Side } from '@/lib/domain/records/wear';
 import { serialQueue } from '@/lib/domain/serial-queue';
-import { wearState } from '@/lib/domain/records/history/history';
+import { wearState } from '@/lib/domain/wear/timeline/state';
+import { LEFT_RUNNING } from '@/lib/domain/wear/timeline/facts';
 import { undoable } from '@/lib/domain/records/undo';
 import { isStorageRead, useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
@@ -17,6 +18,8 @@ export interface SavedPress {
   side: Side | null;
   /** The aligners were already on that side. */
   isRepeat: boolean;
+  /** They had been out for so long that an In has likely been forgotten. */
+  followsLongOut: boolean;
   undo: Edit;
 }
 
@@ -37,7 +40,7 @@ const SIGNED_OUT = {
 const NO_PLAN = { advice: 'It will be added when you have set up your plan.', isKept: true };
 const NO_STORAGE = { advice: 'Free some storage and open Aligner Tracker, and it will be added.', isKept: true };
 
-const inTurn = serialQueue();
+const queued = serialQueue();
 
 /** A device that has only just signed in must pull before it knows the plan, or which side the aligners are on. */
 export async function openRecords(): Promise<void> {
@@ -50,19 +53,23 @@ async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
   const { account } = useTracker.getState();
   if (!account) return isStorageRead(useTracker.getState()) ? SIGNED_OUT : NO_STORAGE;
   if (!planOf(account.records)) return NO_PLAN;
-  const { history } = account.records;
-  const side = sideOf(press, history);
   const { edit, undo } = undoable(pressEdit(press));
+  let saved: SavedPress = { side: null, isRepeat: false, followsLongOut: false, undo };
   try {
-    await account.store.performOnRecent(edit);
-    return { side, isRepeat: side === wearState(history).side, undo };
+    await account.store.performOnRecent((records, occasion) => {
+      const [side, before] = [sideOf(press, records, occasion.deviceZone), wearState(records.history)];
+      const followsLongOut = before.side === 'out' && press.at - before.since > LEFT_RUNNING.out;
+      saved = { side, isRepeat: side === before.side, followsLongOut, undo };
+      return edit(records, occasion);
+    });
+    return saved;
   } catch (error) {
     return error instanceof Refusal ? { advice: error.message, isKept: false } : NO_STORAGE;
   }
 }
 
 export function savePress(press: Press): Promise<SavedPress | UnsavedPress> {
-  return inTurn(async () => {
+  return queued(async () => {
     await openRecords();
     const outcome = await trySaving(press);
     if ('isKept' in outcome && outcome.isKept) await setWaitingPresses([...(await waitingPresses()), press]);
@@ -72,7 +79,7 @@ export function savePress(press: Press): Promise<SavedPress | UnsavedPress> {
 
 /** Signing out drops them, so that they never reach the next account. */
 export function saveWaitingPresses(): Promise<void> {
-  return inTurn(async () => {
+  return queued(async () => {
     const presses = await waitingPresses();
     const left: Press[] = [];
     for (const press of presses) {

@@ -20,6 +20,8 @@ export type PressReport =
 /** Waits here until it has been shown. A press can start the app, long before it has a screen. */
 export const usePressReport = create<PressReport | null>(() => null);
 
+const REPEATED = { in: 'They were already marked as in.', out: 'They were already marked as out.' };
+
 function timeOf({ at }: Press): string {
   return formatTime(at, readZone(), useTracker.getState().conventions);
 }
@@ -30,10 +32,11 @@ function unsavedWords(press: Press, { advice, isKept }: UnsavedPress): { title: 
 
 export function reportOnScreen(press: Press, outcome: SavedPress | UnsavedPress): void {
   if ('advice' in outcome) return usePressReport.setState({ kind: 'unsaved', ...unsavedWords(press, outcome) }, true);
-  const { side, isRepeat, undo } = outcome;
+  const { side, isRepeat, followsLongOut, undo } = outcome;
   if (!side) return;
   const message = `${side === 'in' ? 'In' : 'Out'} recorded at ${timeOf(press)}`;
-  const detail = isRepeat ? `They were already marked as ${side}.` : undefined;
+  const mayBeReversed = press.action === 'toggle' && followsLongOut;
+  const detail = isRepeat ? REPEATED[side] : mayBeReversed ? 'Taking them out instead? Tap Out now.' : undefined;
   usePressReport.setState({ kind: 'saved', message, detail, undo }, true);
 }
 

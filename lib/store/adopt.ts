@@ -13,7 +13,6 @@ import type { Records } from '@/lib/domain/records/table';
 
 import type { Draft } from './draft';
 import { mergeVersions } from './merge-versions';
-import { putAndMend } from './put-and-mend';
 import type { RecordStore } from './record-store';
 import type { StoredRecord } from './stored-record';
 
@@ -138,9 +137,6 @@ export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan
       draft.apply(planReplacement(draft, rivalPlan), 'wearer');
 
     const [settled, change] = [new Set(rivalPlan), target.snapshot.revision + 1];
-    putAndMend(
-      draft,
-      records.flatMap((record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))),
-    );
+    draft.takeIn(records.flatMap((record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))));
   });
 }

@@ -1,12 +1,21 @@
+import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 import type { Change } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
 import type { Instant } from '@/lib/domain/time/units';
+import { mendWear, timeDisturbedBy } from '@/lib/domain/wear/taps/mend';
 
 import type { SyncState } from './header';
 import { type Author, nextVersion } from './next-version';
 import type { Repository } from './repository';
-import { revisedSnapshot, tableOver } from './snapshot';
-import type { StoredRecord } from './stored-record';
+import { type Replacement, revisedSnapshot, tableOver } from './snapshot';
+import { isShown, type StoredRecord } from './stored-record';
+
+function timeChangedBy({ before, after }: Replacement): Instant {
+  if (before?.data === after.data) return Infinity;
+  const timeOf = (version?: StoredRecord): Instant =>
+    version && isShown(version) ? timeDisturbedBy(version.entity, version.data) : Infinity;
+  return Math.min(timeOf(before), timeOf(after));
+}
 
 /** One write in the making. Nothing in it is visible outside until the repository has saved it. */
 export class Draft {
@@ -39,8 +48,36 @@ export class Draft {
     return this.everyRecord().filter(({ entity }) => entity !== 'Local');
   }
 
-  /** Stores versions exactly as they are given, each record at most once in a call. */
-  put(records: StoredRecord[]): void {
+  /**
+   * Stores versions exactly as they are given, each record at most once in a call.
+   * Every write comes through here and is followed by the mend, so no writer can leave sessions and taps at odds.
+   */
+  put(records: StoredRecord[], mendAuthor: Author = 'mend'): void {
+    const disturbedAt = this.hold(records).reduce(
+      (earliest, change) => Math.min(earliest, timeChangedBy(change)),
+      Infinity,
+    );
+    if (disturbedAt < Infinity) this.mendFrom(disturbedAt, mendAuthor);
+  }
+
+  /** For versions that were made elsewhere, which may also have begun or ended a break. */
+  takeIn(records: StoredRecord[]): void {
+    const breakBefore = currentBreak(this.records);
+    this.put(records);
+    this.apply(settleOverrun(breakBefore, this.records, null), 'mend');
+  }
+
+  mendFrom(disturbedAt: Instant, author: Author = 'mend'): void {
+    const wasDeleted = (eventId: string): boolean => this.stored('WearEvent', eventId)?.deleted === true;
+    this.hold(this.nextVersions(mendWear(this.records, disturbedAt, wasDeleted), author));
+  }
+
+  /** Checks, stamps and queues the changes. One that changes nothing is dropped, and the last for a record stands. */
+  apply(changes: Change[], author: Author): void {
+    this.put(this.nextVersions(changes, author), author);
+  }
+
+  private hold(records: StoredRecord[]): Replacement[] {
     const replacements = records.map((after) => ({ before: this.stored(after.entity, after.id), after }));
     for (const record of records) {
       if (!this.unsaved.has(record.entity)) this.unsaved.set(record.entity, new Map());
@@ -49,16 +86,14 @@ export class Draft {
     this.records = revisedSnapshot(this.records, replacements, (entity) =>
       tableOver(this.repository.shards.table(entity), this.unsaved.get(entity)),
     );
+    return replacements;
   }
 
-  /** Checks, stamps and queues the changes. One that changes nothing is dropped, and the last for a record stands. */
-  apply(changes: Change[], author: Author): void {
+  private nextVersions(changes: Change[], author: Author): StoredRecord[] {
     const writing = { author, at: this.now + this.sync.clockOffset, change: this.repository.header.revision + 1 };
     const latest = new Map(changes.map((change) => [`${change.entity} ${change.id}`, change]));
-    this.put(
-      [...latest.values()].flatMap(
-        (change) => nextVersion(this.stored(change.entity, change.id), change, writing) ?? [],
-      ),
+    return [...latest.values()].flatMap(
+      (change) => nextVersion(this.stored(change.entity, change.id), change, writing) ?? [],
     );
   }
 }

@@ -10,12 +10,13 @@ export const RECENT_DAYS = 35;
 /** A session's taps may lie a little outside it. */
 const MARGIN = 2 * DAY;
 
-type Times = Partial<Record<'startUtc' | 'endUtc' | 'atUtc' | 'fireAtUtc', string | null>>;
+type Times = Partial<Record<'startUtc' | 'endUtc' | 'atUtc' | 'toUtc' | 'fireAtUtc', string | null>>;
 
 /** The kinds that grow by several records a day, and when each record is over. All others are always read. */
 const OVER_AT = new Map<string, (data: Times) => string | null | undefined>([
   ['WearSession', ({ endUtc }) => endUtc],
   ['WearEvent', ({ endUtc, atUtc }) => endUtc ?? atUtc],
+  ['WearNote', ({ toUtc }) => toUtc],
   ['Notification', ({ fireAtUtc }) => fireAtUtc],
   ['ChewieSession', ({ startUtc }) => startUtc],
 ]);
@@ -24,12 +25,12 @@ const OVER_AT = new Map<string, (data: Times) => string | null | undefined>([
  * Today and a tap need nothing that was over before this instant. It reaches back past the recent days to the wear
  * before them, which shows that logging had begun, and to any session that is still open.
  */
-export function recentFrom(history: WearHistory, now: Instant): Instant {
-  let index = firstIndexWhere(history, ({ start }) => start > now - RECENT_DAYS * DAY) - 1;
-  while (index >= 0 && history[index].end - history[index].start < MINUTE) index -= 1;
-  if (index < 0) return 0;
-  const open = history.find(({ data }) => !data.endUtc);
-  return Math.min(history[index].start, open?.start ?? Infinity) - MARGIN;
+export function recentFrom({ sessions }: WearHistory, now: Instant): Instant {
+  const recentDays = now - RECENT_DAYS * DAY;
+  let index = firstIndexWhere(sessions, ({ start }) => start > recentDays) - 1;
+  while (index >= 0 && sessions[index].end - sessions[index].start < MINUTE) index -= 1;
+  const open = sessions.find(({ data }) => !data.endUtc);
+  return Math.min(recentDays, sessions[Math.max(index, 0)]?.start ?? Infinity, open?.start ?? Infinity) - MARGIN;
 }
 
 /** A tombstone shows nothing, so it stays only for as long as its deletion is likely to be undone. */

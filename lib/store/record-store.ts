@@ -55,7 +55,7 @@ export class RecordStore {
     private readonly device: StoreDevice,
     userId: string,
   ) {
-    this.current = this.snapshotWith(snapshotOf(repository.shards, userId));
+    this.current = this.snapshotWith(snapshotOf(repository, userId));
   }
 
   /** Reads the recent records. Throws if storage cannot be read, which is not the same as its being empty. */
@@ -149,7 +149,8 @@ export class RecordStore {
   private workOf(edits: Edit | Edit[], author: 'wearer' | 'app'): Work {
     const [now, deviceZone] = [this.device.now(), this.device.zone()];
     return (draft) => {
-      const occasion = { now, deviceZone, deviceId: draft.sync.deviceId, newId: this.device.newId };
+      const { deviceId, clockOffset } = draft.sync;
+      const occasion = { now, deviceZone, deviceId, clockOffset, newId: this.device.newId };
       for (const edit of [edits].flat()) {
         const breakBefore = currentBreak(draft.records);
         draft.apply(edit(draft.records, occasion), author);
@@ -216,7 +217,7 @@ export class RecordStore {
   }
 
   private publishAfresh(): void {
-    this.publish(snapshotOf(this.repository.shards, this.current.records.userId));
+    this.publish(snapshotOf(this.repository, this.current.records.userId));
   }
 
   private publish(records: Records): void {

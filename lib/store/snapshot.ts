@@ -1,9 +1,11 @@
 import { ENTITIES, type Entity, type Row } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
+import { revisedIndexes } from '@/lib/domain/records/with-changes';
 import { NO_EVENTS, reviseEventLog } from '@/lib/domain/records/history/events';
-import { buildHistory, reviseHistory } from '@/lib/domain/records/history/history';
+import { buildHistory, type Revision } from '@/lib/domain/records/history/history';
 
-import type { RecordMap, Shards } from './shards';
+import type { Repository } from './repository';
+import type { RecordMap } from './shards';
 import { isShown, type StoredRecord } from './stored-record';
 
 export interface Replacement {
@@ -32,14 +34,15 @@ export function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unkno
   };
 }
 
-export function snapshotOf(shards: Shards, userId: string): Records {
+export function snapshotOf({ shards, isWhole, header }: Repository, userId: string): Records {
   const tables = [...ENTITIES, 'Local' as const].map((entity) => [entity, tableOver(shards.table(entity))]);
   const records = { ...Object.fromEntries(tables), userId } as Records;
   const events = reviseEventLog(NO_EVENTS, [], records.WearEvent.rows());
-  return { ...records, history: buildHistory(records.WearSession.rows()), events };
+  const history = buildHistory(records.WearSession.rows(), records.WearNote.rows(), records.WearImport.rows());
+  return { ...records, history: isWhole ? history : { ...history, loadedFrom: header.archive.before }, events };
 }
 
-function removedAndAdded<E extends Entity>(entity: E, changed: Replacement[]): [Row<E>[], Row<E>[]] {
+function revisionOf<E extends Entity>(entity: E, changed: Replacement[]): Revision<Row<E>> {
   const live = (side: keyof Replacement): Row<E>[] =>
     changed
       .map((each) => each[side])
@@ -57,11 +60,5 @@ export function revisedSnapshot(
   if (changed.length === 0) return records;
   const entities = new Set(changed.map(({ after }) => after.entity));
   const tables = Object.fromEntries([...entities].map((entity) => [entity, tableOf(entity)]));
-  const history = entities.has('WearSession')
-    ? reviseHistory(records.history, ...removedAndAdded('WearSession', changed))
-    : records.history;
-  const events = entities.has('WearEvent')
-    ? reviseEventLog(records.events, ...removedAndAdded('WearEvent', changed))
-    : records.events;
-  return { ...records, ...tables, history, events };
+  return { ...records, ...tables, ...revisedIndexes(records, (entity) => revisionOf(entity, changed)) };
 }

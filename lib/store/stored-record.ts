@@ -29,8 +29,8 @@ export function isShown({ deleted, unreadable }: StoredRecord): boolean {
   return !deleted && !unreadable;
 }
 
-/** Format 2 added edit times and the archive. Its reader also reads the shards of format 1. */
-export const STORE_FORMAT = 2;
+/** Format 2 added edit times and the archive, and format 3 wear notes. One reader reads the shards of all three. */
+export const STORE_FORMAT = 3;
 
 export class NewerFormatError extends Error {
   constructor() {

@@ -10,7 +10,6 @@ import {
 import { fromIso, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
 import { mergeVersions } from '@/lib/store/merge-versions';
-import { putAndMend } from '@/lib/store/put-and-mend';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
 /** A smaller difference is the network's delay and not the clock's. */
@@ -28,7 +27,7 @@ function takeIn(draft: Draft, incoming: SyncRecord[]): void {
     const kept = mergeVersions(own, unreadable ? { ...record, unreadable } : record);
     return kept === own ? [] : kept;
   });
-  putAndMend(draft, changed);
+  draft.takeIn(changed);
 }
 
 /** The server read its clock somewhere between request and reply, so a slow reply only bounds the offset loosely. */

@@ -13,6 +13,8 @@ const NOUNS: Record<Entity, string> = {
   Profile: 'profile setting',
   WearSession: 'wear session',
   WearEvent: 'In or Out tap',
+  WearNote: 'wear estimate or correction',
+  WearImport: 'import',
   CareEvent: 'care event',
   ChewiePlan: 'chewie plan',
   ChewieSession: 'chewie session',
@@ -31,11 +33,12 @@ export function unsyncedChangeCount(pending: readonly StoredRecord[], photosNotU
   return pendingChangeCount(pending) + photosNotUploaded.filter((id) => !counted.has(id)).length;
 }
 
-/** Leaves out the app's own upkeep, and taps when a session already stands for them. */
+/** Leaves out the app's own upkeep, and the taps and notes that a session, a tap or an import already stands for. */
 function worthNaming(pending: readonly StoredRecord[]): StoredRecord[] {
   const hasSession = pending.some(({ entity }) => entity === 'WearSession');
-  return pending.filter(({ entity, pending: mark }) => {
+  return pending.filter(({ entity, data, pending: mark }) => {
     if (entity === 'WearEvent') return !hasSession;
+    if (entity === 'WearNote') return !hasSession && !('importId' in data) && !('repeated' in data);
     return (entity !== 'Profile' && entity !== 'Notification') || mark?.change !== 0;
   });
 }

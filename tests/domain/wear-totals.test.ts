@@ -217,7 +217,11 @@ test('revising a history gives what building it afresh gives', () => {
     const rows = rowsOf(sessions);
     const [removed, added] = [rows.splice(0, removeCount), rows.splice(0, addCount)];
     assert.deepEqual(
-      reviseHistory(buildHistory([...rows, ...removed]), removed, added),
+      reviseHistory(buildHistory([...rows, ...removed]), {
+        sessions: [removed, added],
+        notes: [[], []],
+        imports: [[], []],
+      }),
       buildHistory([...rows, ...added]),
     );
   });
@@ -237,7 +241,7 @@ test('a day in full agrees with its total, and wear and breaks fill all tracked 
       );
       tracked += day.wornMs + day.outMs;
     }
-    assert.equal(tracked, Math.max(0, view.now - (view.history[0]?.start ?? Infinity)));
+    assert.equal(tracked, Math.max(0, view.now - (view.history.sessions[0]?.start ?? Infinity)));
   });
   fc.assert(property, SEEDED);
 });

@@ -98,7 +98,7 @@ test('the first backup format restores, with its photo', async () => {
   await signIn(null);
   await restore(fixture('backup-1.zip'));
   await unlockKeys(store(), FIXTURE.passphrase);
-  expect([planOf(records()).alignerCount, records().history.length]).toEqual([3, 2]);
+  expect([planOf(records()).alignerCount, records().history.sessions.length]).toEqual([3, 2]);
   expect(
     createHash('sha256')
       .update(await picture(FIXTURE.photo.id))
@@ -349,7 +349,7 @@ test('a CSV is shown before it is saved, and no copy of it stays on the phone', 
   expect([records().history, storedFiles()]).toEqual([[], []]);
   fireEvent.press(screen.getByTestId('import-confirm'));
   await settle(10);
-  expect(records().history.map(({ data }) => data.estimated)).toEqual([true, true, true]);
+  expect(records().history.sessions.map(({ data }) => data.estimated)).toEqual([true, true, true]);
 });
 
 test('a CSV whose numbers could be hours or hours and minutes waits for the answer', async () => {

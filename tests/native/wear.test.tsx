@@ -92,10 +92,10 @@ test('a tap on a full phone says that it was not saved', async () => {
 test('a damaged shard is reported, and the rest opens', async () => {
   const userId = await signIn();
   await seed(generateHistory({ days: 30, now: Date.now(), seed: 2 }).changes);
-  const whole = records().history.length;
+  const whole = records().history.sessions.length;
   await reopenStore(() => disk.overwrite(`${STORAGE_KEYS.shardPrefix(userId)}2`, '{"format":1,"rec'));
   await openApp('/');
-  expect(records().history.length).toBeGreaterThan(whole / 2);
+  expect(records().history.sessions.length).toBeGreaterThan(whole / 2);
   expect(screen.getByText(/could not be read/)).toBeOnTheScreen();
   expect(screen.getByTestId('wear-in')).toBeChecked();
 });

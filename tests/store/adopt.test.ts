@@ -83,10 +83,7 @@ test("an incoming Out ends the other owner's open session, and this device still
   await from.at('12:30').perform(tapIn());
   await from.at('13:00').perform(tapOut());
   await adoptRecords(to.at('13:05').store, await belongingsIn(from.store), 'own');
-  assert.ok(
-    to.times.every((times) => times.endsWith('-13:00')),
-    to.times.join(),
-  );
+  assert.deepEqual(to.times, ['12:10-12:30', '12:30-13:00']);
   const scheduled = to.records.Notification.rows().filter(({ data }) => data.state === 'scheduled');
   assert.deepEqual(
     scheduled.map(({ data }) => data.deviceId),
@@ -104,7 +101,7 @@ test("an owner's own older copy adds its edits by field, and brings nothing back
   ];
   await tablet.at('13:00').perform(changePlan({ outLimitMin: 45 }));
   await phone.at('14:00').perform(changePlan({ brand: 'Spark' }));
-  await phone.perform(deleteSession(phone.records.history[0].id));
+  await phone.perform(deleteSession(phone.records.history.sessions[0].id));
 
   await adoptRecords(phone.store, await belongingsIn(tablet.store), 'own');
   const { outLimitMin, brand } = planOf(phone.records);

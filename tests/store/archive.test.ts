@@ -92,15 +92,15 @@ test('an old session that was never closed does not look open for want of the ar
 
 test('an edit waits for the archive, and leaves no old copy in it', async () => {
   const device = await withHistory(100);
-  const { id } = device.records.history[0];
+  const { id } = device.records.history.sessions[0];
   await (await device.coldStart()).perform(patch('WearSession', id, { startTz: 'Asia/Tokyo' }));
-  assert.equal((await device.restart()).records.history[0].zone, 'Asia/Tokyo');
+  assert.equal((await device.restart()).records.history.sessions[0].zone, 'Asia/Tokyo');
   assert.equal(copiesOf(device, `"WearSession","${id}"`), 1);
 });
 
 test('archived changes are pushed; after that an exchange reads the archive only when it brings news', async () => {
   const device = await withHistory(100);
-  const [server, { id }] = [new MemoryServer(device.userId), device.records.history[0]];
+  const [server, { id }] = [new MemoryServer(device.userId), device.records.history.sessions[0]];
   await server.sync(await device.coldStart());
   await device.store.archiveOldRecords();
   const other = await new TestDevice({ userId: device.userId }).restart();
@@ -113,7 +113,7 @@ test('archived changes are pushed; after that an exchange reads the archive only
 
   await other.at('12:30').perform(patch('WearSession', id, { startTz: 'Asia/Tokyo' }));
   for (const each of [other, device]) await server.sync(each);
-  assert.deepEqual([device.times, device.records.history[0].zone], [other.times, 'Asia/Tokyo']);
+  assert.deepEqual([device.times, device.records.history.sessions[0].zone], [other.times, 'Asia/Tokyo']);
 });
 
 test('a move to the archive that is cut short at any point loses nothing, and is finished later', async () => {
@@ -121,7 +121,7 @@ test('a move to the archive that is cut short at any point loses nothing, and is
     const device = await TestDevice.withPlan({ now: '2026-01-01T00:00Z' });
     await device.perform(() => generateHistory({ days: 70, now: device.instant('2026-06-11T12:00Z') }).changes);
     await device.store.archiveOldRecords();
-    const [{ times }, { id }] = [device, device.records.history[0]];
+    const [{ times }, { id }] = [device, device.records.history.sessions[0]];
     device.at('2026-06-11T12:00Z').storage.entriesBeforeFailure = entries;
     await device.store.archiveOldRecords();
     wasCut = device.storage.entriesBeforeFailure < 0;

@@ -10,7 +10,7 @@ import { pressEdit } from '@/lib/domain/outside/press';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
-import { addBreak, closeBreak, saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { addBreak, removeBreak, saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { tapIn, tapOut } from '../support/taps';
@@ -41,7 +41,7 @@ const mailTimes = (device) =>
 const setLimit = (outLimitMin) => (records) => [{ entity: 'Plan', id: records.userId, data: { ...PLAN, outLimitMin } }];
 
 function endLastSessionAt(device, end) {
-  const { id, start } = device.records.history.at(-1);
+  const { id, start } = device.records.history.sessions.at(-1);
   return device.perform(saveSession({ id, start, end: device.instant(end) }, NEUTRAL_CONVENTIONS, true));
 }
 
@@ -78,7 +78,7 @@ describe('one device', () => {
   test('Out at 12:00 and the limit changed from 60 to 30 at 12:10 gives one alert at 12:30, and In at 12:20 none', async () => {
     const device = await outAt('12:00');
     assertDue(device, ['13:00']);
-    assert.ok(device.records.Notification.get(device.records.history[0].id));
+    assert.ok(device.records.Notification.get(device.records.history.sessions[0].id));
     await device.at('12:10').perform(setLimit(30));
     assertDue(device, ['12:30']);
     await device.at('12:20').perform(tapIn());
@@ -134,7 +134,7 @@ describe('one device', () => {
     await device.perform(limitThisBreak(20));
     await device.perform(addBreak({ from: device.instant('09:00'), to: device.instant('09:30') }));
     assertDue(device, ['12:20']);
-    await device.perform(closeBreak(device.records.history.at(-1).id));
+    await device.perform(removeBreak(device.instant('12:00')));
     assertDue(device, []);
   });
 

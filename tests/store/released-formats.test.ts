@@ -27,7 +27,7 @@ const planOn = (phone) => phone.records.Plan.get(phone.userId).data;
 
 test('a device store of format 1 opens whole, counts from the first log, and can be written to', async () => {
   const phone = await phoneWith(first).restart();
-  const { id, data } = phone.records.history[0];
+  const { id, data } = phone.records.history.sessions[0];
   const upgraded = (key, fields) => ({
     [key]: { ...first.records[key], ...fields, updatedAt: toIso(Date.parse(first.records[key].updatedAt) + 1) },
   });
@@ -95,7 +95,7 @@ test('a long history in format 1 moves to the archive', async () => {
 });
 
 test('a device store of format 2 opens whole, archive included, and can be written to', async () => {
-  const phone = await phoneWith(second).coldStart();
+  const phone = await (await phoneWith(second).coldStart()).coldStart();
   assert.deepEqual([phone.store.snapshot.isWhole, phone.pendingChanges], [false, 2]);
   assert.deepEqual(await phone.contents(), second.records);
   await phone.perform(tapOut());

@@ -4,10 +4,10 @@ import { test } from 'node:test';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/days/day';
 import { happenedAt, happenedInTurn } from '@/lib/domain/wear/edits/earlier';
-import { addBreak, closeBreak, mergeSessions, saveSession } from '@/lib/domain/wear/edits/log-edits';
-import { missingTapToAskAbout } from '@/lib/domain/wear/questions/missing-tap';
+import { addBreak, moveBreak, removeBreak, saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
-import { keepingUntouched } from '@/lib/domain/wear/edits/session-check';
+import { findWear, keepingUntouched } from '@/lib/domain/wear/edits/session-check';
 import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { tapIn, tapOut } from '../support/taps';
 
@@ -57,7 +57,7 @@ apart(
   'a tap survives an edit by hand that had not seen it',
   async ({ a, b, does }) => {
     await does('13:00', b, tapOut());
-    const [{ id, start }] = a.records.history;
+    const [{ id, start }] = a.records.history.sessions;
     await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
   },
   ['08:00-13:00'],
@@ -68,7 +68,7 @@ apart(
   async ({ a, b, does, settle }) => {
     await does('13:00', b, tapOut());
     await settle();
-    const [{ id, start }] = a.records.history;
+    const [{ id, start }] = a.records.history.sessions;
     await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
   },
   ['08:00-14:00'],
@@ -107,7 +107,7 @@ apart(
     await does('14:20', b, tapIn());
   },
   ['08:00-12:00', '12:30-14:00', '14:20-'],
-  ({ b }) => assert.equal(missingTapToAskAbout(b.records, b.view), null),
+  ({ b }) => assert.equal(missingTapToOffer(b.view), null),
 );
 
 apart(
@@ -155,7 +155,7 @@ apart(
   async ({ a, b, does }) => {
     await does('13:00', a, tapOut());
     await does('13:30', a, tapIn());
-    await does('14:00', a, closeBreak(a.records.history[0].id));
+    await does('14:00', a, removeBreak(a.records.history.sessions[0].end));
     await does('16:00', b, tapOut());
   },
   ['08:00-16:00'],
@@ -196,11 +196,11 @@ apart(
 apart(
   'a form that changes the start keeps an Out that arrived while it was open',
   async ({ a, b, does, settle }) => {
-    const [opened] = a.records.history;
+    const opened = findWear(a.view, a.records.history.sessions[0].id);
     await does('13:00', b, tapOut());
     await settle();
     const typed = { id: opened.id, start: a.instant('07:30'), end: opened.end };
-    await does('13:01', a, saveSession(keepingUntouched(a.records.history, opened, typed), NEUTRAL_CONVENTIONS));
+    await does('13:01', a, saveSession(keepingUntouched(a.view, opened, typed), NEUTRAL_CONVENTIONS));
   },
   ['07:30-13:00'],
 );
@@ -212,14 +212,14 @@ apart(
     await settle();
     await does('12:30', b, tapIn());
     await does('13:00', b, tapOut());
-    await does('14:00', a, closeBreak(a.records.history[0].id));
+    await does('14:00', a, removeBreak(a.records.history.sessions[0].end));
   },
-  ['08:00-13:00', '12:30-13:00'],
+  ['08:00-12:30', '12:30-13:00'],
   ({ b }) => assert.equal(currentBreak(b.records).outAt, b.instant('13:00')),
 );
 
 apart(
-  'an In on both phones gives an overlap that the log flags and can merge',
+  'an In on both phones reads as one session, which is edited as one',
   async ({ a, b, does, settle }) => {
     await does('12:00', a, tapOut());
     await settle();
@@ -229,11 +229,82 @@ apart(
   },
   ['08:00-12:00', '13:00-16:00', '13:05-16:00'],
   async ({ a, b, settle }) => {
-    const flagged = describeDay(a.view, '2026-06-11').sessions.filter(({ overlaps }) => overlaps);
-    assert.equal(flagged.length, 1);
-    await a.perform(mergeSessions(flagged[0].overlaps.id, flagged[0].session.id));
+    assert.deepEqual(a.worn, ['08:00-12:00', '13:00-16:00']);
+    const { id, start } = describeDay(a.view, '2026-06-11').sessions[1].spell;
+    await a.perform(saveSession({ id, start, end: a.instant('15:30') }, NEUTRAL_CONVENTIONS));
     await settle();
-    assert.deepEqual(b.times, ['08:00-12:00', '13:00-16:00']);
+    assert.deepEqual(b.times, ['08:00-12:00', '13:00-15:30']);
+  },
+);
+
+apart(
+  'two breaks that were added to one typed session both stand',
+  async ({ a, b, does, settle }) => {
+    await does('08:01', a, undoLastTap);
+    await a.at('17:00').addSession('06:00', '16:00');
+    await settle();
+    await does('17:10', a, addBreak({ from: a.instant('08:00'), to: a.instant('08:30') }));
+    await does('17:20', b, addBreak({ from: b.instant('13:00'), to: b.instant('13:30') }));
+  },
+  ['06:00-08:00', '08:30-13:00', '13:30-16:00'],
+);
+
+for (const [first, second] of [
+  ['12:30', '12:45'],
+  ['12:45', '12:30'],
+  ['13:20', '12:45'],
+  ['12:45', '13:20'],
+]) {
+  apart(
+    `an Out that is moved to ${first} on one phone and then to ${second} on the other is at ${second}`,
+    async ({ a, b, does, settle }) => {
+      await does('13:00', a, tapOut());
+      await does('13:40', a, tapIn());
+      await settle();
+      const moveTo = (time) => moveBreak(a.instant('13:00'), { from: a.instant(time), to: a.instant('13:40') });
+      await does('14:00', a, moveTo(first));
+      await does('14:05', b, moveTo(second));
+    },
+    [`08:00-${second}`, '13:40-'],
+  );
+}
+
+apart(
+  'an In that is moved back past a break on the other phone is still true at its own time',
+  async ({ a, b, does }) => {
+    await does('12:00', a, tapOut());
+    await does('12:30', b, tapIn());
+    await does('15:00', b, tapOut());
+    await does('15:20', a, tapIn());
+    await does('15:21', a, happenedAt('in', a.instant('12:30'), NEUTRAL_CONVENTIONS));
+  },
+  ['08:00-12:00', '12:30-15:00', '12:30-15:00', '15:20-'],
+  ({ b }) => assert.deepEqual([b.worn, currentBreak(b.records)], [['08:00-12:00', '12:30-15:00', '15:20-'], null]),
+);
+
+apart(
+  'a lunch that both phones tapped and one corrected is one break',
+  async ({ a, b, does }) => {
+    await does('12:00', a, tapOut());
+    await does('12:01', b, tapOut());
+    await does('12:40', a, tapIn());
+    await does('12:41', b, tapIn());
+    await does('13:10', a, moveBreak(a.instant('12:00'), { from: a.instant('12:00'), to: a.instant('13:00') }));
+  },
+  ['08:00-12:00', '13:00-'],
+);
+
+apart(
+  'an Out on each phone, hours apart, proves an In between them',
+  async ({ a, b, does }) => {
+    await does('12:00', a, tapOut());
+    await does('17:30', b, tapOut());
+  },
+  ['08:00-12:00'],
+  ({ a, b }) => {
+    assert.deepEqual(a.worn, ['08:00-12:00', '~12:30-17:30']);
+    const { fireAtUtc, deviceId } = currentBreak(a.records).notification;
+    assert.deepEqual([fireAtUtc, deviceId], ['2026-06-11T18:30:00.000Z', b.store.snapshot.sync.deviceId]);
   },
 );
 
@@ -246,7 +317,7 @@ test('a session with no events, or whose end another client changed, stands as i
   await phone.perform(tapOut());
   await settle();
   at('18:00');
-  const [{ id, data }] = phone.records.history;
+  const [{ id, data }] = phone.records.history.sessions;
   const session = (sessionId, fields) => ({
     entity: 'WearSession',
     id: sessionId,

@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY, MINUTE } from '@/lib/domain/time/units';
+import { DAY, HOUR, MINUTE } from '@/lib/domain/time/units';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
-import { wearState } from '@/lib/domain/records/history/history';
+import { wearState } from '@/lib/domain/wear/timeline/state';
 import { correctMistimedTaps, mistimedTaps, pressedAt } from '@/lib/domain/wear/taps/taps';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 
@@ -14,7 +14,10 @@ import { TestDevice } from './support/device';
 import { household } from './support/phone';
 
 const wornMinutes = ({ view }, first, last) => dayTotals(view, first, last).map(({ wornMs }) => wornMs / MINUTE);
-const waiting = (device) => mistimedTaps(device.records, device.now).map(({ side, at }) => [side, at]);
+const waiting = (device) =>
+  mistimedTaps(device.records, { now: device.now, clockOffset: device.store.snapshot.sync.clockOffset }).map(
+    ({ side, at }) => [side, at],
+  );
 
 async function lunchOn(device, ...days) {
   for (const day of days) {
@@ -41,12 +44,12 @@ for (const [name, error] of [
     await device.perform(tapOut());
     await device.at('2026-06-11T08:30Z').perform(tapIn());
     await lunchOn(device, 11, 12, 13, 14, 15);
-    assert.deepEqual(wornMinutes(device, '2026-06-11', '2026-06-14'), [1380, 1380, 1380, 1380]);
+    assert.deepEqual(device.worn.slice(0, 3), ['~00:00-08:00', '08:30-13:00', '14:00-13:00']);
     assert.deepEqual(waiting(device), [['out', trueTime + error]]);
 
     await device.perform(correctMistimedTaps(-error));
     assert.deepEqual(wornMinutes(device, '2026-06-11', '2026-06-14'), [1350, 1380, 1380, 1380]);
-    assert.deepEqual(waiting(device), []);
+    assert.deepEqual([device.worn[0], waiting(device)], ['00:00-08:00', []]);
   });
 }
 
@@ -85,7 +88,7 @@ test('an In on a clock that was reset to years ago leaves the whole history alon
   await lunchOn(device, 11, 12, 13);
   const { history } = device.records;
   await device.at('2020-01-01T00:10Z').perform(tapIn());
-  assert.equal(device.records.history.length, history.length);
+  assert.equal(device.records.history.sessions.length, history.sessions.length);
   assert.deepEqual(waiting(device.at('2026-06-13T20:00Z')), [['in', Date.parse('2020-01-01T00:10Z')]]);
 });
 
@@ -109,7 +112,32 @@ test('a day of taps from a phone whose date is a day ahead holds up no tap on an
 
 test('days guessed while the clock was ahead hold up no tap, and leave none to fix', async () => {
   const device = (await wearing()).at('2026-06-14T06:00Z');
-  await device.perform(answerForgotten(forgottenToAskAbout(device.records, device.view), 'usual'));
+  await device.perform(answerForgotten(forgottenToAskAbout(device.view), 'usual'));
   await device.at('2026-06-11T07:00Z').perform(tapOut());
   assert.deepEqual([device.times, waiting(device)], [['00:00-07:00'], []]);
+});
+
+test('a phone that knows from the server that it is slow doubts its own tap, and not the true ones', async (t) => {
+  const { phones, at, settle } = await household(t, 2);
+  const [right, slow] = phones;
+  slow.skew = -3 * HOUR;
+  for (const [time, tap] of [
+    ['08:00', tapIn()],
+    ['19:00', tapOut()],
+    ['20:00', tapIn()],
+  ]) {
+    at(time);
+    await right.perform(tap);
+  }
+  at('20:30');
+  await settle();
+  assert.deepEqual(waiting(slow), []);
+  await slow.perform(tapOut());
+  await settle();
+  for (const phone of phones) {
+    assert.deepEqual([phone.times, waiting(phone)], [['08:00-19:00', '20:00-'], [['out', right.instant('17:30')]]]);
+  }
+  await slow.perform(correctMistimedTaps(3 * HOUR));
+  await settle();
+  assert.deepEqual(right.times, ['08:00-19:00', '20:00-20:30']);
 });

@@ -8,7 +8,7 @@ import { happenedAt } from '@/lib/domain/wear/edits/earlier';
 import { addBreak } from '@/lib/domain/wear/edits/log-edits';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
-import { addMissingTap, missingTapToAskAbout } from '@/lib/domain/wear/questions/missing-tap';
+import { addMissingTap, missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { tapIn, tapOut } from '../support/taps';
@@ -17,10 +17,10 @@ import { household } from './support/phone';
 
 const STALE_EDITS = {
   'adds a break': [(b) => addBreak({ from: b.now - 5 * DAY - 3 * HOUR, to: b.now - 5 * DAY - 2.5 * HOUR }), 1079],
-  'answers “My usual days”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'), 1080],
-  'answers “Not worn”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'not-worn'), 1080],
-  'answers “Worn throughout”': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'worn'), 1080],
-  'leaves the days out': [(b) => answerForgotten(forgottenToAskAbout(b.records, b.view), 'uncounted'), 1080],
+  'answers “My usual days”': [(b) => answerForgotten(forgottenToAskAbout(b.view), 'usual'), 1080],
+  'answers “Not worn”': [(b) => answerForgotten(forgottenToAskAbout(b.view), 'not-worn'), 1080],
+  'answers “Worn throughout”': [(b) => answerForgotten(forgottenToAskAbout(b.view), 'worn'), 1080],
+  'leaves the days out': [(b) => answerForgotten(forgottenToAskAbout(b.view), 'uncounted'), 1080],
 };
 
 for (const [name, [editOn, averageMin]] of Object.entries(STALE_EDITS)) {
@@ -59,12 +59,12 @@ test('a time given for a missing In gives way to the In that another phone had',
   await a.perform(tapIn());
   at('18:00');
   await b.perform(tapOut());
-  await b.perform(addMissingTap(missingTapToAskAbout(b.records, b.view), b.instant('12:30'), NEUTRAL_CONVENTIONS));
+  await b.perform(addMissingTap(missingTapToOffer(b.view), b.instant('12:30'), NEUTRAL_CONVENTIONS));
   await settle();
   for (const phone of phones) assert.deepEqual(phone.times, ['07:00-12:00', '13:15-18:00']);
 });
 
-test('a guess that was edited still gives way to tapped breaks, and the edits stand', async (t) => {
+test('a guess that was edited gives way to the taps that its phone had not seen, and a corrected tap stands', async (t) => {
   const { phones, at, settle } = await household(t, 2);
   const [a, b] = phones;
   await a.perform(tapIn());
@@ -74,11 +74,10 @@ test('a guess that was edited still gives way to tapped breaks, and the edits st
     await a.perform(index % 2 ? tapIn() : tapOut());
   }
   at(Date.parse('2026-06-12T18:00Z'));
-  await b.perform(answerForgotten(forgottenToAskAbout(b.records, b.view), 'usual'));
+  await b.perform(answerForgotten(forgottenToAskAbout(b.view), 'usual'));
   await b.perform(tapOut());
   await b.perform(addBreak({ from: b.instant('10:00'), to: b.instant('10:20') }));
   await b.perform(happenedAt('out', b.instant('17:55'), NEUTRAL_CONVENTIONS));
   await settle();
-  for (const phone of phones)
-    assert.deepEqual(phone.times, ['07:00-12:00', '13:00-10:00', '10:20-12:50', '14:00-17:55']);
+  for (const phone of phones) assert.deepEqual(phone.worn, ['07:00-12:00', '13:00-12:50', '14:00-17:55']);
 });

@@ -11,8 +11,9 @@ import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
 import { useWearView } from '@/hooks/useWearView';
 import { looksForgotten } from '@/lib/domain/alerts/countdown';
 import { formatDate } from '@/lib/domain/time/format';
-import { isUnconfirmed } from '@/lib/domain/wear/certainty';
-import { headlineOf, outlookOf } from '@/lib/domain/wear/days/outlook';
+import { changeDayHeadline } from '@/lib/domain/treatment/progress-wording';
+import { headlineOf } from '@/lib/domain/wear/days/outlook-wording';
+import { outlookOf } from '@/lib/domain/wear/days/outlook';
 
 /** On a narrower screen the date would wrap whenever the badge beside it grew. */
 const LONG_DATE_WIDTH = 375;
@@ -21,21 +22,19 @@ export default function TodayScreen(): ReactNode {
   const view = useWearView();
   const { width, fontScale } = useWindowDimensions();
   const today = formatDate(useToday(), width < LONG_DATE_WIDTH * fontScale ? 'withWeekday' : 'long', useConventions());
-  const running = useCurrentBreak();
-  const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
   const outlook = view && outlookOf(view);
+  const lastOut = useCurrentBreak();
   // So long after a tap the side shown means little, and the question below will settle it.
-  const wasAway =
-    view &&
-    (outlook?.state.side === 'in'
-      ? isUnconfirmed(outlook.state.session, view.now) && !outlook.day.notCounted
-      : running && looksForgotten(running, view.now));
-  const headline = wasAway ? 'Welcome back.' : outlook && headlineOf(outlook, isOverLimit);
-  const isOnBreak = outlook?.state.side === 'out' && !outlook.day.byNight && outlook.day.notCounted !== 'pause';
+  const isLeftIn = outlook?.state.side === 'in' && outlook.day.kind === 'unconfirmed' && !outlook.day.notCounted;
+  const wasAway = isLeftIn || (view && lastOut && looksForgotten(lastOut, view.now));
+  const running = wasAway ? null : lastOut;
+  const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
+  const changeDay = view && outlook?.state.side === 'in' ? changeDayHeadline(view.treatment) : null;
+  const headline = wasAway ? 'Welcome back.' : (changeDay ?? (outlook && headlineOf(outlook, isOverLimit)));
   return (
-    <Screen backdrop={isOnBreak ? 'clay' : 'sage'}>
+    <Screen backdrop={lastOut ? 'clay' : 'sage'}>
       <TitleBlock sentence eyebrow={today} title={headline ?? 'Welcome.'} pageTitle="Today" trailing={<SyncBadge />} />
-      <NeedsPlan recent>{view && outlook && <Dashboard view={view} outlook={outlook} />}</NeedsPlan>
+      <NeedsPlan recent>{view && outlook && <Dashboard view={view} outlook={outlook} running={running} />}</NeedsPlan>
     </Screen>
   );
 }

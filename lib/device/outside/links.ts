@@ -1,22 +1,16 @@
 import { Linking, Platform } from 'react-native';
 
 import { APP_LINK_ROOT, linkActionOf } from '@/lib/domain/outside/links';
-import { SECOND } from '@/lib/domain/time/units';
 
 import type { FollowedLink, TapLinks } from './links-types';
 
-/** The link that starts the app can also come as an event, and a sticker can be read twice. A second toggle would undo the first. */
-const ECHO = 3 * SECOND;
-
 let handle: ((link: FollowedLink) => void) | undefined;
-let latest: FollowedLink | undefined;
 let hasOpened = false;
 
+/** The link that starts the app can also come as an event. The rules count a link that is repeated at once as one. */
 function follow(url: string | null, at: number): void {
   const action = url && linkActionOf(url);
-  if (!action || (latest?.action === action && Math.abs(at - latest.at) < ECHO)) return;
-  latest = { action, at, isForeign: false };
-  handle?.(latest);
+  if (action) handle?.({ action, at, isForeign: false });
 }
 
 export const tapLinks: TapLinks = {

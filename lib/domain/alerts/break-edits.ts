@@ -5,6 +5,15 @@ import { type Instant, MINUTE, toIso } from '../time/units';
 import { currentBreak } from './overrun';
 import { withOutLimit } from './out-limits';
 
+/** A coffee, and a dinner out. */
+const OTHER_LIMITS_MIN = [20, 120];
+
+/** The one-tap limits that are still ahead, shortest first. Each length appears once, and the one in force always does. */
+export function breakLimitChoices(usualMin: number, inForceMin: number, minutesOut: number): number[] {
+  const lengths = new Set([usualMin, inForceMin, ...OTHER_LIMITS_MIN]);
+  return [...lengths].filter((minutes) => minutes > minutesOut).sort((a, b) => a - b);
+}
+
 /** The store works out the alert's new time afterwards, through `settleOverrun`. */
 function changeRunningBreak(change: (now: Instant) => Pick<Notification, 'limitMin' | 'snoozedUntil'>): Edit {
   return (records, { now, deviceId }) => {
@@ -12,7 +21,7 @@ function changeRunningBreak(change: (now: Instant) => Pick<Notification, 'limitM
     if (!running) throw new Refusal('Your aligners are already in.');
     const started = { kind: 'overrun', state: 'scheduled', fireAtUtc: toIso(running.alertAt), deviceId } as const;
     const data = { ...(running.notification ?? started), outAtUtc: toIso(running.outAt), ...change(now) };
-    return [{ entity: 'Notification', id: running.sessionId, data }];
+    return [{ entity: 'Notification', id: running.id, data }];
   };
 }
 

@@ -3,19 +3,9 @@ import type { Plan } from '../records/plan';
 import type { Table } from '../records/table';
 import { firstIndexWhere } from '../search';
 import { fromIso, type Instant, MINUTE, toIso } from '../time/units';
+import type { LimitOfBreak } from '../wear/days/breaks';
 
 type PlanLimits = Pick<Plan, 'outLimitMin' | 'limitHistory'>;
-
-interface LimitedBreak {
-  start: Instant;
-  end: Instant;
-  /** The session that the break ended. */
-  before: { start: Instant };
-  /** The session that ended the break, or null while it is running. */
-  after: object | null;
-}
-
-export type LimitOfBreak = (gap: LimitedBreak) => number;
 
 /** The plan's fields after a change of its limit, which remember the old one for the breaks that are over. */
 export function withOutLimit({ outLimitMin, limitHistory }: PlanLimits, newLimitMin: number, now: Instant): PlanLimits {
@@ -35,10 +25,10 @@ export function breakLimits(plan: PlanLimits, notifications: Pick<Table<'Notific
     .flatMap(({ data: { limitMin, outAtUtc } }) => (limitMin && outAtUtc ? { outAt: fromIso(outAtUtc), limitMin } : []))
     .sort((a, b) => a.outAt - b.outAt);
 
-  return ({ start, end, before, after }) => {
+  return ({ start, end, wornFrom, isRunning }) => {
     const own = chosen[firstIndexWhere(chosen, ({ outAt }) => outAt >= end) - 1];
     // The break's start may have been corrected since, to either side of the Out at which its limit was chosen.
-    if (own && own.outAt >= before.start && start < own.outAt + own.limitMin * MINUTE) return own.limitMin;
-    return (after && earlier.find(({ until }) => end <= until)?.limitMin) ?? plan.outLimitMin;
+    if (own && own.outAt >= wornFrom && start < own.outAt + own.limitMin * MINUTE) return own.limitMin;
+    return (isRunning ? null : earlier.find(({ until }) => end <= until)?.limitMin) ?? plan.outLimitMin;
   };
 }

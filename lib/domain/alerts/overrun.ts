@@ -1,7 +1,7 @@
 /**
  * The break that is running now, and the `Notification` record that stands for its alert.
  *
- * The break itself is worked out from the sessions. The record adds what they cannot say: which device alerts, a snooze,
+ * The break itself is worked out from the taps. The record adds what they cannot say: which device alerts, a snooze,
  * and a limit chosen for this break alone. The server mails from it, so `settleOverrun` updates it after every write.
  */
 import type { Edit, Occasion } from '../records/context';
@@ -12,7 +12,7 @@ import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import { todayFor } from '../time/today';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '../time/units';
-import { wearState } from '../records/history/history';
+import { wearState } from '../wear/timeline/state';
 
 type BreakRecords = Pick<Records, 'userId' | 'history' | 'Plan' | 'Notification'>;
 
@@ -28,8 +28,8 @@ interface Deadlines {
 }
 
 export interface RunningBreak extends Deadlines {
-  /** The session that it ended, which is also the id of its Notification. */
-  sessionId: string;
+  /** The id of its Notification: that of the session that it ended, or of its Out if that was a second one. */
+  id: string;
   outAt: Instant;
   /** Null when nobody is to be alerted, as after filling in an earlier day. */
   notification: Notification | null;
@@ -50,22 +50,22 @@ export function currentBreak(records: BreakRecords): RunningBreak | null {
   const state = wearState(records.history);
   const plan = planOf(records);
   if (state.side !== 'out' || !plan) return null;
-  const { since: outAt, session } = state;
-  const stored = records.Notification.get(session.id)?.data;
+  const { since: outAt, session, secondOutId: id = session.id } = state;
+  const stored = records.Notification.get(id)?.data;
   const notification = stored && stored.state !== 'cancelled' ? stored : null;
-  return { sessionId: session.id, outAt, ...deadlinesOf(outAt, plan, notification), notification };
+  return { id, outAt, ...deadlinesOf(outAt, plan, notification), notification };
 }
 
-function beganWithATap({ sessionId }: RunningBreak, records: Records): boolean {
-  const eventId = records.WearSession.get(sessionId)?.data.outEventId;
-  if (!eventId) return false;
-  const event = records.WearEvent.get(eventId)?.data;
-  return !(event?.kind === 'out' && event.source === 'manual');
+function beganWithATap({ id }: RunningBreak, records: Records): boolean {
+  const session = records.WearSession.get(id)?.data;
+  if (!session) return true;
+  const event = session.outEventId && records.WearEvent.get(session.outEventId)?.data;
+  return Boolean(session.outEventId) && !(event && event.kind === 'out' && event.source === 'manual');
 }
 
 /** What this break had before an In cancelled it. An Out that was undone leaves the same id with another time. */
-function choicesBeforeCancelling({ sessionId, outAt }: RunningBreak, records: Records): AlertChoices | null {
-  const stored = records.Notification.get(sessionId)?.data;
+function choicesBeforeCancelling({ id, outAt }: RunningBreak, records: Records): AlertChoices | null {
+  const stored = records.Notification.get(id)?.data;
   return stored?.outAtUtc === toIso(outAt) ? stored : null;
 }
 
@@ -82,13 +82,13 @@ function choicesAfterEdit(
   records: Records,
   occasion: Occasion,
 ): AlertChoices | null {
-  const isSameSession = before?.sessionId === after.sessionId;
+  const isSameId = before?.id === after.id;
 
   // The same break. If sessions were split or joined, its record is still under the former session's id.
-  if (before?.outAt === after.outAt) return isSameSession ? after.notification : before.notification;
+  if (before?.outAt === after.outAt) return isSameId ? after.notification : before.notification;
 
   // The same break with its Out corrected. Adding wear to yesterday must not set off an alert that has already come.
-  if (before && isSameSession && after.notification) {
+  if (before && isSameId && after.notification) {
     const wouldAlertAgain = before.alertAt <= occasion.now && after.outAt > before.outAt;
     return wouldAlertAgain && wasTypedForAnEarlierDay(after, records, occasion) ? null : after.notification;
   }
@@ -101,7 +101,7 @@ function choicesAfterEdit(
 /** The running break's choices after a pull, which may have cancelled or deleted the record of an Out that still stands. */
 function choicesAfterPull(before: RunningBreak | null, after: RunningBreak, records: Records): AlertChoices | null {
   if (after.notification || !beganWithATap(after, records)) return after.notification;
-  const isSameBreak = before?.sessionId === after.sessionId || before?.outAt === after.outAt;
+  const isSameBreak = before?.id === after.id || before?.outAt === after.outAt;
   return choicesBeforeCancelling(after, records) ?? (isSameBreak ? before.notification : null);
 }
 
@@ -121,14 +121,14 @@ function cancellation(id: string, running: RunningBreak | null, records: Records
 }
 
 function scheduling(running: RunningBreak, choices: AlertChoices, records: Records): Change[] {
-  const { sessionId, outAt, notification: stored } = running;
+  const { id, outAt, notification: stored } = running;
   const fireAtUtc = toIso(deadlinesOf(outAt, planOf(records)!, choices).alertAt);
   const outAtUtc = toIso(outAt);
   // Writing it again would turn the server's `sent` back into `scheduled`.
   if (choices === stored && stored.fireAtUtc === fireAtUtc && (stored.outAtUtc ?? outAtUtc) === outAtUtc) return [];
   const { deviceId, limitMin, snoozedUntil } = choices;
   const data = { kind: 'overrun', state: 'scheduled', fireAtUtc, outAtUtc, deviceId, limitMin, snoozedUntil } as const;
-  return [{ entity: 'Notification', id: sessionId, data }];
+  return [{ entity: 'Notification', id, data }];
 }
 
 /**
@@ -136,7 +136,7 @@ function scheduling(running: RunningBreak, choices: AlertChoices, records: Recor
  * One with a chosen limit stays, because that is the limit which its break is judged by.
  */
 export const forgetFinishedAlerts: Edit = (records, { now }) => {
-  const runningId = currentBreak(records)?.sessionId;
+  const runningId = currentBreak(records)?.id;
   const dayAgo = toIso(now - DAY);
   return records.Notification.rows()
     .filter(({ id, data }) => data.kind === 'overrun' && data.fireAtUtc < dayAgo && !data.limitMin && id !== runningId)
@@ -149,7 +149,7 @@ export const forgetFinishedAlerts: Edit = (records, { now }) => {
  */
 export function settleOverrun(before: RunningBreak | null, records: Records, occasion: Occasion | null): Change[] {
   const after = currentBreak(records);
-  const ended = before && before.sessionId !== after?.sessionId ? cancellation(before.sessionId, after, records) : [];
+  const ended = before && before.id !== after?.id ? cancellation(before.id, after, records) : [];
   if (!after) return ended;
 
   const misfiled = occasion ? undefined : misfiledRecord(after, records);
@@ -159,7 +159,7 @@ export function settleOverrun(before: RunningBreak | null, records: Records, occ
   return [
     ...ended,
     ...(misfiled ? cancellation(misfiled.id, after, records) : []),
-    ...(choices ? scheduling(after, choices, records) : cancellation(after.sessionId, after, records)),
+    ...(choices ? scheduling(after, choices, records) : cancellation(after.id, after, records)),
     ...(occasion && !before ? forgetFinishedAlerts(records, occasion).slice(-DELETIONS_PER_OUT) : []),
   ];
 }

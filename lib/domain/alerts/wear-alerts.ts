@@ -7,7 +7,8 @@ import { MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
-import { wearState } from '../records/history/history';
+import { LEFT_RUNNING } from '../wear/timeline/facts';
+import { shownState, wearState } from '../wear/timeline/state';
 import { currentBreak, type RunningBreak } from './overrun';
 import type { WearView } from '../wear/view';
 import type { Alert } from './alert';
@@ -74,11 +75,14 @@ export function outTimeNotice(running: RunningBreak, view: WearView, situation: 
   ];
 }
 
-/** With night retainers, one reminder at each bedtime for as long as they are not in. */
+/** With night retainers, one reminder at each bedtime, unless they are in. */
 export function bedtimeReminders(view: WearView, { records, zone }: AlertSituation): Alert[] {
   const { treatment, history, currentDate } = view;
   const hasNights = treatment.series.some(({ kind }) => kind === 'night-retainer');
-  if (!hasNights || wearState(history).side === 'in') return [];
+  if (!hasNights) return [];
+  // One tap a night is enough, so an In silences tonight's reminder and not those of the nights after it.
+  const state = wearState(history);
+  const inUntil = state.side === 'in' ? state.since + LEFT_RUNNING.night : -Infinity;
   const minuteOfDay = reminderSettingsOf(records).bedtimeMinuteOfDay;
   const [title, mark] = ['Time for your retainers', { userId: records.userId }];
   return eachDate(currentDate, addDays(currentDate, BEDTIMES_AHEAD - 1)).flatMap((night): Alert[] => {
@@ -86,6 +90,7 @@ export function bedtimeReminders(view: WearView, { records, zone }: AlertSituati
     if (!byNight || paused) return [];
     // A night has the date of its evening, so a bedtime after midnight falls on the next.
     const fireAt = instantAt({ date: addDays(night, minuteOfDay < NOON_MINUTE ? 1 : 0), minuteOfDay }, zone);
+    if (fireAt < inUntil) return [];
     const body = `Tonight’s goal is ${formatBriefDuration(goalMs)}.`;
     return [{ id: `bedtime-${night}`, kind: 'reminder', fireAt, title, body, buttons: 'put-in', mark }];
   });
@@ -94,7 +99,7 @@ export function bedtimeReminders(view: WearView, { records, zone }: AlertSituati
 /** Android's lasting notification. It can stay for days with the app closed, so its words are true at any hour. */
 export function shadeTimer(view: WearView, situation: AlertSituation): Alert[] {
   const { records, conventions } = situation;
-  const state = wearState(view.history);
+  const state = shownState(view);
   if (state.side === 'none' || !reminderSettingsOf(records).shadeTimerOn) return [];
   const day = treatmentAt(view, view.now);
   if (day.paused) return [];

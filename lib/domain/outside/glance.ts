@@ -6,13 +6,13 @@ import { breakAlertedHere } from '../alerts/wear-alerts';
 import type { Side } from '../records/wear';
 import { formatBriefDuration, formatDate, formatDuration, formatTime } from '../time/format';
 import { DAY, type Instant, MINUTE } from '../time/units';
-import { dateAt, dayBounds } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
+import { dateAt, dayBounds, instantAt } from '../time/zones';
 import { NOT_COUNTED_LABELS } from '../treatment/wording';
-import { runningDate } from '../wear/days/day';
+import { EVENING_MINUTE, runningDate } from '../wear/days/day';
 import { edgesOf } from '../wear/days/edges';
-import { wearState } from '../records/history/history';
-import { dayTotalOn } from '../wear/days/totals';
+import { shownState } from '../wear/timeline/state';
+import { dayTotalOn, reasonForNoGoal } from '../wear/days/totals';
+import { LEFT_RUNNING } from '../wear/timeline/facts';
 import { buildWearView, type WearView } from '../wear/view';
 import { APP_LINK_ROOT } from './links';
 import { stateInWords } from './wording';
@@ -57,17 +57,22 @@ export interface BreakGlance extends Pick<Glance, 'title' | 'since' | 'button' |
 const TIMELINE_STEP = 30 * MINUTE;
 
 export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, 'conventions'>): Required<Glance> {
-  const { treatment, history, now, deviceZone, fixedZone } = view;
-  const { side } = wearState(history);
+  const { treatment, now, deviceZone, fixedZone } = view;
+  const state = shownState(view);
+  const { side } = state;
   const next = side === 'in' ? 'out' : 'in';
   const { date, foreignZone } = runningDate(view);
-  const { wornMs, goalMs } = dayTotalOn(view, date);
-  const { notCounted } = treatmentOn(treatment, date);
+  const day = dayTotalOn(view, date);
+  const { wornMs, goalMs, byNight } = day;
+  const notCounted = reasonForNoGoal(day);
   const localDate = dateAt(now, deviceZone);
   const turns = [
     edgesOf(treatment, date, foreignZone ?? fixedZone ?? deviceZone).end,
     dayBounds(localDate, deviceZone).end,
   ];
+  // By night, the ring also turns in the evening, and an In that is left running turns to Out.
+  if (byNight) turns.push(instantAt({ date: localDate, minuteOfDay: EVENING_MINUTE }, deviceZone));
+  if (byNight && state.side === 'in') turns.push(state.since + LEFT_RUNNING.night + 1);
   return {
     at: now,
     turnsAt: Math.min(...turns.filter((turn) => turn > now)),

@@ -2,13 +2,16 @@
 import { type AlertButton, type Mark, SNOOZE_MINUTES } from '../alerts/alert';
 import { snoozeOverrun } from '../alerts/break-edits';
 import type { Edit } from '../records/context';
+import { localValue } from '../records/local-value';
 import { planOf } from '../records/settings';
+import type { Records } from '../records/table';
 import type { Side } from '../records/wear';
-import { firstIndexWhere } from '../search';
 import { todayFor } from '../time/today';
-import type { Instant } from '../time/units';
+import { type Instant, SECOND } from '../time/units';
+import type { Zone } from '../time/zones';
 import { confirmChange } from '../treatment/marks';
-import { type WearHistory, type WearState, wearState } from '../records/history/history';
+import { historyBefore, shownState, type WearState, wearState } from '../wear/timeline/state';
+import { wearViewOf } from '../wear/view';
 import { currentBreak } from '../alerts/overrun';
 import { pressedAt } from '../wear/taps/taps';
 import type { LinkAction } from './links';
@@ -24,17 +27,23 @@ export interface Press {
 /** A button turns into its opposite as soon as it is pressed, and must not take the second half of a double tap. */
 const DOUBLE_TAP = 700;
 
+/** A sticker can be read twice, and a shortcut run twice. The second `toggle` would undo the first. */
+const SAME_LINK = 5 * SECOND;
+
+const lastLink = localValue<Pick<Press, 'action' | 'at'>>('lastLink');
+
 /** A press is judged by what held when it was made, so that it means the same however late or often it arrives. */
-function stateJustBefore(history: WearHistory, at: Instant): WearState {
-  const begun = firstIndexWhere(history, ({ start }) => start >= at);
-  const state = wearState(history.slice(0, begun));
-  const wasStillIn = state.side === 'out' && state.since >= at;
-  return wasStillIn ? { side: 'in', since: state.session.start, session: state.session } : state;
+function stateJustBefore(records: Records, at: Instant, zone: Zone): WearState {
+  const history = historyBefore(records.history, at);
+  const view = wearViewOf({ ...records, history }, at, zone);
+  return view ? shownState(view) : wearState(history);
 }
 
-/** Null for a button that is no tap, and for one whose moment has passed. */
-export function sideOf({ action, at, mark }: Press, history: WearHistory): Side | null {
-  const before = stateJustBefore(history, at);
+/** Null for a button that is no tap, for one whose moment has passed, and for a link that only repeats the last. */
+export function sideOf({ action, at, mark }: Press, records: Records, zone: Zone): Side | null {
+  const link = mark ? null : lastLink.read(records);
+  if (link?.action === action && Math.abs(at - link.at) < SAME_LINK) return null;
+  const before = stateJustBefore(records, at, zone);
   if (mark && before.side !== 'none' && at - before.since < DOUBLE_TAP) return null;
   if (action === 'toggle') return before.side === 'in' ? 'out' : 'in';
   if (action === 'back-in') return before.side === 'out' && before.since === mark?.outAt ? 'in' : null;
@@ -46,8 +55,8 @@ export function pressEdit(press: Press): Edit {
   const { action, at, mark } = press;
   return (records, occasion) => {
     if (mark && mark.userId !== records.userId) return [];
-    const side = sideOf(press, records.history);
-    if (side) return pressedAt(side, at)(records, occasion);
+    const side = sideOf(press, records, occasion.deviceZone);
+    if (side) return [...pressedAt(side, at)(records, occasion), ...(mark ? [] : [lastLink.set({ action, at })])];
 
     const atThePress = { ...occasion, now: at };
     if (action === 'changed' && mark?.change) {

@@ -4,7 +4,7 @@ import { localValue } from '../records/local-value';
 import type { Records } from '../records/table';
 import type { Instant } from '../time/units';
 import { dateAt } from '../time/zones';
-import { wearState } from '../records/history/history';
+import { wearState } from '../wear/timeline/state';
 import { currentPause } from '../treatment/progress';
 import type { Treatment } from '../treatment/treatment';
 

@@ -8,6 +8,8 @@ export interface Occasion {
   now: Instant;
   deviceZone: Zone;
   deviceId: string;
+  /** How far the server's clock is ahead of this device's, if it has ever synced. */
+  clockOffset?: number;
   newId(): string;
 }
 

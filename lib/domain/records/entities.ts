@@ -11,6 +11,8 @@ export const ENTITIES = [
   'Profile',
   'WearSession',
   'WearEvent',
+  'WearNote',
+  'WearImport',
   'CareEvent',
   'ChewiePlan',
   'ChewieSession',

@@ -9,7 +9,7 @@ import { planSchema, profileSchema, stageSchema } from './plan';
 import { notificationSchema, reminderSettingsSchema } from './reminders';
 import { seriesSchema } from './series';
 import { timeOffSchema } from './time-off';
-import { wearEventSchema, wearSessionSchema } from './wear';
+import { wearEventSchema, wearImportSchema, wearNoteSchema, wearSessionSchema } from './wear';
 
 /** Each kind of record's shape and limits. The forms, the store and the server all check against these. */
 export const ENTITY_SCHEMAS = {
@@ -20,6 +20,8 @@ export const ENTITY_SCHEMAS = {
   Profile: profileSchema,
   WearSession: wearSessionSchema,
   WearEvent: wearEventSchema,
+  WearNote: wearNoteSchema,
+  WearImport: wearImportSchema,
   CareEvent: careEventSchema,
   ChewiePlan: chewiePlanSchema,
   ChewieSession: chewieSessionSchema,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { choiceField, dateField, instantField } from './fields';
+import { choiceField, dateField } from './fields';
 
 /** Both take their days out of the figures. A pause also silences alerts and moves later changes. */
 export const TIME_OFF_KINDS = ['pause', 'untracked'] as const;
@@ -14,9 +14,6 @@ export const timeOffSchema = z.object({
   from: dateField,
   /** Missing while it has no end. */
   to: dateField.nullish(),
-  /** The stretch without taps that these days were left out for. If taps turn up in it, they count again. */
-  guessFromUtc: instantField.nullish(),
-  guessToUtc: instantField.nullish(),
 });
 
 export type TimeOffKind = (typeof TIME_OFF_KINDS)[number];

@@ -2,7 +2,6 @@
 import type { Edit } from './context';
 import type { Change } from './entities';
 import type { Records } from './table';
-import { withMends } from '../wear/taps/mend';
 
 type Fields = Record<string, unknown>;
 
@@ -36,10 +35,6 @@ export function undoable(edit: Edit): Undoable {
       steps = changes.map((change) => ({ change, before: records[change.entity].get(change.id)?.data ?? null }));
       return changes;
     },
-    undo: (records) =>
-      withMends(
-        records,
-        steps.map((step) => reverted(step, records)),
-      ),
+    undo: (records) => steps.map((step) => reverted(step, records)),
   };
 }

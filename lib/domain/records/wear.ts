@@ -1,34 +1,38 @@
 import { z } from 'zod';
 
-import { choiceField, idField, instantField, zoneField } from './fields';
+import { choiceField, dateField, idField, instantField, textField, zoneField } from './fields';
+
+/** Well above a year of usual breaks, which is the most that one note is asked to hold. */
+export const MAX_NOTE_PARTS = 10_000;
+export const MAX_IMPORT_NAME_LENGTH = 200;
 
 const sideField = z.enum(['in', 'out']);
-const sourceField = choiceField(['toggle', 'manual']);
 
+/** Written by 1.0.0 and 2.0.0, and read only in `history/old-formats.ts`. */
+const OLD_SESSION_FIELDS = {
+  editedAt: instantField.nullish(),
+  estimated: z.boolean().nullish(),
+  guessFromUtc: instantField.nullish(),
+  guessToUtc: instantField.nullish(),
+  wornUntilUtc: instantField.nullish(),
+  notWornUntilUtc: instantField.nullish(),
+};
+
+/** Wear that was tapped or typed. `endingOf` reads how it ended. */
 export const wearSessionSchema = z
   .object({
     startUtc: instantField,
     /** Null while the aligners are in. */
     endUtc: instantField.nullish(),
     startTz: zoneField,
-    source: sourceField,
-    /** The Out that gave this end. */
+    source: choiceField(['toggle', 'manual']),
+    /** The tap that gave this end: an Out, or a second In. */
     outEventId: idField.nullish(),
-    /** An end that the wearer gave for this session alone. An Out can still end it sooner. */
+    /** An end that the wearer gave for this session alone. A tap can still end it sooner. */
     typedEndUtc: instantField.nullish(),
-    /** Its times were set by hand, which overruled the taps that the device had at the time. */
+    /** Its times were set by hand. */
     edited: z.boolean().nullish(),
-    /** When 1.0.0 set its times by hand. That release overruled all of its earlier taps, and marked none. */
-    editedAt: instantField.nullish(),
-    /** Filled in or imported, so its times are not ones that anybody noted. */
-    estimated: z.boolean().nullish(),
-    /** The stretch without taps that it was guessed for. If taps turn up in that stretch, the guess is withdrawn. */
-    guessFromUtc: instantField.nullish(),
-    guessToUtc: instantField.nullish(),
-    /** The wearer has said that the aligners really stayed in until then. */
-    wornUntilUtc: instantField.nullish(),
-    /** The wearer has said that, after this session, the aligners really stayed out until then. */
-    notWornUntilUtc: instantField.nullish(),
+    ...OLD_SESSION_FIELDS,
   })
   .refine((session) => !session.endUtc || session.endUtc >= session.startUtc, {
     path: ['endUtc'],
@@ -39,16 +43,20 @@ const tapSchema = z.object({
   kind: sideField,
   atUtc: instantField,
   zone: zoneField,
-  /** `manual` for an In or Out that an edit by hand implies. 1.0.0 wrote none. */
-  source: sourceField.nullish(),
-  /** When the button was pressed, where that is not `atUtc`. */
+  /** `manual` for an In or Out that an edit by hand implies, and `answer` for one that an answer does. */
+  source: choiceField(['toggle', 'manual', 'answer']).nullish(),
+  /** When it was made, where that is not `atUtc`. */
   madeAt: instantField.nullish(),
-  /** Made on the side already shown, and the wearer has yet to say when the missing tap was. */
-  repeat: z.boolean().nullish(),
+  /** It says that the side changed just then. So if the tap before it was to the same side, one is missing. */
+  provesChange: z.boolean().nullish(),
   /** An In that starts a session whenever none covers it. */
   spare: z.boolean().nullish(),
-  /** For an In that was given by hand to end a break: the start of the session before that break. */
+  /** For a time that was given by hand: the last tap that the wearer knew of before it. */
   resumesUtc: instantField.nullish(),
+  /** For a corrected time: the time of the press that it corrects. */
+  correctsUtc: instantField.nullish(),
+  /** Written by 2.0.0, and read only in `history/old-formats.ts`. */
+  repeat: z.boolean().nullish(),
 });
 
 /**
@@ -63,7 +71,45 @@ export const wearEventSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('edit'), atUtc: instantField, startUtc: instantField, endUtc: instantField.nullish() }),
 ]);
 
+const notePartSchema = z.tuple([z.enum(['in', 'out', 'unknown']), instantField, instantField]);
+
+/** What something other than the taps says about a span of time. The timeline lays it beneath the sessions. */
+export const wearNoteSchema = z.object({
+  /** `confirmed` is the answer that the taps are right. */
+  kind: choiceField(['typed', 'imported', 'answered', 'confirmed', 'assumed']),
+  fromUtc: instantField,
+  toUtc: instantField,
+  zone: zoneField,
+  /** Of two notes of one rank, the later stands. */
+  madeUtc: instantField,
+  /** Each is a side, with its start and end. The note says nothing of time that they leave out. */
+  parts: z.array(notePartSchema).max(MAX_NOTE_PARTS),
+  /** Imported days of which only the sum is known: a date, and the milliseconds worn. */
+  totals: z
+    .array(z.tuple([dateField, z.int().min(0)]))
+    .max(MAX_NOTE_PARTS)
+    .nullish(),
+  importId: idField.nullish(),
+  /** For an assumed note: the side that was tapped at both of its ends. */
+  repeated: sideField.nullish(),
+  /** The wearer has seen the assumption, and let it stand. */
+  accepted: z.boolean().nullish(),
+});
+
+/** One imported file. Its wear is in notes that name it, about one for each month. */
+export const wearImportSchema = z.object({
+  name: textField(MAX_IMPORT_NAME_LENGTH),
+  madeUtc: instantField,
+  /** From the start of its first day to the end of its last. */
+  fromUtc: instantField,
+  toUtc: instantField,
+  zone: zoneField,
+});
+
 export type Side = z.output<typeof sideField>;
 export type WearSession = z.output<typeof wearSessionSchema>;
 export type WearEvent = z.output<typeof wearEventSchema>;
 export type TapEvent = z.output<typeof tapSchema>;
+export type WearNote = z.output<typeof wearNoteSchema>;
+export type NotePart = z.output<typeof notePartSchema>;
+export type WearImport = z.output<typeof wearImportSchema>;

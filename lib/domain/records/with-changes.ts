@@ -1,8 +1,8 @@
 import type { Edit } from './context';
-import type { Change, Row } from './entities';
+import type { Change, Entity, Row } from './entities';
 import type { Records } from './table';
 import { reviseEventLog } from './history/events';
-import { reviseHistory } from './history/history';
+import { reviseHistory, type Revision } from './history/history';
 
 interface AnyRow {
   id: string;
@@ -29,16 +29,24 @@ export function withChanges(records: Records, changes: Change[]): Records {
     byEntity.set(change.entity, (byEntity.get(change.entity) ?? new Map()).set(change.id, change));
   }
   const tables = [...byEntity].map(([entity, changed]) => [entity, tableWith(records[entity] as AnyTable, changed)]);
-  const rowsOf = <E extends 'WearSession' | 'WearEvent'>(entity: E): [removed: Row<E>[], added: Row<E>[]] => {
+  const revisionOf = <E extends Entity>(entity: E): Revision<Row<E>> => {
     const changed = [...(byEntity.get(entity)?.values() ?? [])];
     const removed = changed.flatMap(({ id }) => records[entity].get(id) ?? []);
     return [removed as Row<E>[], changed.filter(({ data }) => data) as Row<E>[]];
   };
-  const history = byEntity.has('WearSession')
-    ? reviseHistory(records.history, ...rowsOf('WearSession'))
-    : records.history;
-  const events = reviseEventLog(records.events, ...rowsOf('WearEvent'));
-  return { ...records, ...Object.fromEntries(tables), history, events };
+  return { ...records, ...Object.fromEntries(tables), ...revisedIndexes(records, revisionOf) };
+}
+
+/** The sorted forms of the wear records, after a write. Each is the very same one if the write left it alone. */
+export function revisedIndexes(
+  { history, events }: Pick<Records, 'history' | 'events'>,
+  revisionOf: <E extends Entity>(entity: E) => Revision<Row<E>>,
+): Pick<Records, 'history' | 'events'> {
+  const [sessions, notes, imports] = [revisionOf('WearSession'), revisionOf('WearNote'), revisionOf('WearImport')];
+  return {
+    history: reviseHistory(history, { sessions, notes, imports }),
+    events: reviseEventLog(events, ...revisionOf('WearEvent')),
+  };
 }
 
 /** One edit made of several, each of which sees what the ones before it did. */

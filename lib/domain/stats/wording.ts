@@ -29,7 +29,9 @@ const LEFT_OUT_LINES: Record<LeftOut, string> = {
   'before-start': 'This was before your plan, so it is not counted',
   'before-first-log': 'This was before your first full day, so it is not counted',
   pause: 'Your treatment was paused, so this is not counted',
-  untracked: 'You chose not to count this',
+  untracked: 'This was not tracked, so it is not counted',
+  switch: 'You changed between full days and nights, so this is not counted',
+  'night-off': 'This was one of your nights off',
   'other-series': 'This belongs to another part of your treatment',
 };
 

@@ -75,6 +75,11 @@ export function formatBriefDuration(ms: number): string {
   return minutes % 60 === 0 ? `${minutes / 60} h` : formatDuration(ms);
 }
 
+/** For a break's timer, where `14:01` would read as a time of day: `14 m 01 s`, `1 h 12 m`. */
+export function formatElapsed(ms: number): string {
+  return ms < HOUR ? `${wholeMinutes(ms)} m ${twoDigits(Math.floor(ms / SECOND) % 60)} s` : formatDuration(ms);
+}
+
 /** For running timers: `7:12`, `1:07:12`. */
 export function formatStopwatch(ms: number): string {
   const seconds = twoDigits(Math.floor(ms / SECOND) % 60);

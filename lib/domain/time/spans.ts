@@ -9,3 +9,23 @@ export interface Span {
 export function lengthOf(spans: Span[]): number {
   return spans.reduce((sum, { from, to }) => sum + to - from, 0);
 }
+
+/** The time that both have. It is empty, with `to` no later than `from`, when they do not meet. */
+export function overlapOf(a: Span, b: Span): Span {
+  return { from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) };
+}
+
+/** The parts of a span that are left without the others, in order. */
+export function spansLeft(whole: Span, removed: Span[]): Span[] {
+  const left: Span[] = [];
+  let from = whole.from;
+  for (const gap of [...removed].sort((a, b) => a.from - b.from)) {
+    left.push({ from, to: Math.min(gap.from, whole.to) });
+    from = Math.max(from, gap.to);
+  }
+  return [...left, { from, to: whole.to }].filter((span) => span.from < span.to);
+}
+
+export function longest<Item extends Span>(spans: Item[]): Item | undefined {
+  return [...spans].sort((a, b) => b.to - b.from - (a.to - a.from))[0];
+}

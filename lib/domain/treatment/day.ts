@@ -7,7 +7,8 @@ import { goalMinOn } from './goals';
 import { type Stint, stintOn } from './stints';
 import type { Treatment, TreatmentSeries } from './treatment';
 
-export type NotCounted = 'before-start' | 'before-first-log' | TimeOffKind;
+/** `switch` is a day on which full days turn to nights, or back. `night-off` is one of the week's nights without wear. */
+export type NotCounted = 'before-start' | 'before-first-log' | 'switch' | 'night-off' | TimeOffKind;
 
 export interface TreatmentDay {
   /** The first series for a date before the treatment starts. */

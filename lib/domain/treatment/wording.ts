@@ -6,6 +6,8 @@ import type { TreatmentSeries } from './treatment';
 export const NOT_COUNTED_LABELS: Record<NotCounted, string> = {
   'before-start': 'Before your plan',
   'before-first-log': 'Before you began logging',
+  switch: 'Changeover day, not counted',
+  'night-off': 'A night off',
   pause: 'Paused',
   untracked: 'Not counted',
 };

@@ -1,23 +1,22 @@
+import { type Occasion, Refusal } from '../records/context';
+import { notesWithin, type WearHistory } from '../records/history/history';
+import { isOutMarker, sessionsWithin } from '../records/history/sessions';
 import type { Plan } from '../records/plan';
 import type { Records } from '../records/table';
-import { addDays, type LocalDate } from '../time/dates';
+import { rememberLast } from '../remember-last';
+import { firstIndexWhere } from '../search';
+import { addDays, type LocalDate, toDayNumber } from '../time/dates';
 import { fixedZoneOf, todayFor } from '../time/today';
-import type { Instant } from '../time/units';
+import { fromIso, type Instant } from '../time/units';
 import type { Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from '../treatment/treatment';
-import { type Edges, edgesOf, wearDateAt } from './days/edges';
-import { isOutMarker, type WearHistory } from '../records/history/history';
+import { edgesOf, reachOf, wearDateAt } from './days/edges';
+import type { Evidence } from './timeline/facts';
 
 /** A history as seen from one moment and one place: all that a wear calculation needs. */
-export interface WearView {
-  history: WearHistory;
-  treatment: Treatment;
+export interface WearView extends Evidence {
   plan: Plan;
-  now: Instant;
-  deviceZone: Zone;
-  /** Sets the edges of every day in fixed mode. Null in device mode, where each session's own zone does. */
-  fixedZone: Zone | null;
   today: LocalDate;
   /** The day or night that is under way. With night retainers it is yesterday until noon. */
   currentDate: LocalDate;
@@ -29,22 +28,45 @@ export interface WearView {
   onlySeries: TreatmentSeries | null;
 }
 
-type Log = Pick<WearView, 'history' | 'treatment' | 'fixedZone'>;
+type Log = Pick<Evidence, 'history' | 'treatment' | 'fixedZone'>;
 
-function firstLoggedDate({ history, treatment, fixedZone }: Log): LocalDate | null {
-  const session = history.find((candidate) => !isOutMarker(candidate));
-  return session ? wearDateAt(treatment, session.start, fixedZone ?? session.zone) : null;
+/** The start of the first wear from a moment on, whatever the evidence for it. */
+function nextWear({ history, fixedZone }: Log, after: Instant): { at: Instant; zone: Zone } | undefined {
+  const { sessions, imports } = history;
+  let index = firstIndexWhere(sessions, ({ countedTo }) => countedTo > after);
+  while (index < sessions.length && isOutMarker(sessions[index])) index += 1;
+  const starts = sessions.slice(index, index + 1).map(({ start, zone }) => ({ at: start, zone }));
+  for (const { from, data } of notesWithin(history, after, starts[0]?.at ?? Infinity)) {
+    if (data.kind !== 'confirmed' && data.parts.some(([side]) => side === 'in'))
+      starts.push({ at: from, zone: data.zone });
+  }
+  for (const { data } of imports) {
+    if (fromIso(data.toUtc) > after) starts.push({ at: fromIso(data.fromUtc), zone: data.zone });
+  }
+  const [first] = starts.sort((a, b) => a.at - b.at);
+  return first && { at: Math.max(first.at, after), zone: fixedZone ?? first.zone };
 }
 
-/** A first tap in the afternoon says nothing about that morning, so it must not make a missed day. */
-function firstFairDate({ history, treatment, fixedZone }: Log, firstLogged: LocalDate): LocalDate {
-  const edgesIn = (zone: Zone): Edges => edgesOf(treatment, firstLogged, fixedZone ?? zone);
-  const first = history.find(({ start, zone }) => start >= edgesIn(zone).start);
-  const isTooLate =
-    first?.data.source === 'toggle' &&
-    edgesIn(first.zone).end - first.start < treatmentOn(treatment, firstLogged).goalMs;
-  return isTooLate ? addDays(firstLogged, 1) : firstLogged;
+/**
+ * A first tap in the afternoon says nothing about that morning, so that day must not count as a missed one. If the
+ * next day has no wear either, the tap was only a try-out, and the search begins again at the next wear.
+ */
+function firstFairDate(log: Log, currentDate: LocalDate): LocalDate {
+  const { treatment } = log;
+  for (let wear = nextWear(log, -Infinity); wear;) {
+    const { at, zone } = wear;
+    const date = wearDateAt(treatment, at, zone);
+    const { goalMs, byNight } = treatmentOn(treatment, date);
+    if (byNight || edgesOf(treatment, date, zone).end - at >= goalMs) return date;
+    const next = addDays(date, 1);
+    const { start, end } = edgesOf(treatment, next, zone);
+    wear = nextWear(log, start);
+    if (next >= currentDate || (wear && wear.at < end)) return next;
+  }
+  return currentDate;
 }
+
+const remembered = rememberLast<{ firstLogged: LocalDate | null; began: LocalDate }>();
 
 /** `countFrom` is the plan's, unless the caller wants to see what the other choice would give. */
 export function buildWearView(
@@ -59,8 +81,13 @@ export function buildWearView(
   const log = { history, treatment, fixedZone };
   const today = todayFor(plan, now, deviceZone);
   const currentDate = wearDateAt(treatment, now, fixedZone ?? deviceZone);
-  const firstLogged = firstLoggedDate(log);
-  const began = firstLogged ? firstFairDate(log, firstLogged) : currentDate;
+  const { firstLogged, began } = remembered([history, treatment, currentDate], () => {
+    const first = nextWear(log, -Infinity);
+    const date = first ? wearDateAt(treatment, first.at, first.zone) : null;
+    // Wear that reaches into the unread archive shows that logging began before any date that can be asked about.
+    const isCutOff = date && sessionsWithin(history, -Infinity, history.loadedFrom + 1).length > 0;
+    return { firstLogged: date, began: isCutOff ? date : firstFairDate(log, currentDate) };
+  });
   const countedFrom = countFrom === 'first-log' && began > startDate ? began : startDate;
   return { ...log, plan, now, deviceZone, today, currentDate, firstLogged, countedFrom, onlySeries: null };
 }
@@ -73,4 +100,15 @@ export function wearViewOf(
 ): WearView | null {
   const treatment = treatmentOf(records, { now, deviceZone });
   return treatment && buildWearView(records.history, treatment, now, deviceZone);
+}
+
+export function viewForEdit(records: Records, { now, deviceZone }: Occasion): WearView {
+  const view = wearViewOf(records, now, deviceZone);
+  if (!view) throw new Refusal('Set up your plan first.');
+  return view;
+}
+
+/** The app opens on its recent weeks. Asking for the wear of an earlier date fails until the rest has been read. */
+export function isLoaded({ history }: Pick<WearView, 'history'>, date: LocalDate): boolean {
+  return reachOf(toDayNumber(date), toDayNumber(date)).start >= history.loadedFrom;
 }

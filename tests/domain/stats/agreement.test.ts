@@ -16,14 +16,14 @@ import { spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatDuration, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
-import { treatmentOn } from '@/lib/domain/treatment/day';
+import { dayTotalOn } from '@/lib/domain/wear/days/totals';
 import { averageBetween, lastCompleteDate } from '@/lib/domain/wear/days/averages';
 import { describeDay } from '@/lib/domain/wear/days/day';
 import { outlookOf } from '@/lib/domain/wear/days/outlook';
 
 import { LIMITS, reportOf, rowsOf, viewOfCase, wordsOf } from './histories';
 
-const RUNS = { seed: 4, numRuns: 80 };
+const RUNS = { seed: 4, numRuns: 80, endOnFailure: true };
 /** The histories run through the autumn clock changes of Europe and America. */
 const ORIGIN = Date.parse('2026-10-15T00:00:00Z');
 const sum = (values) => values.reduce((total, value) => total + value, 0);
@@ -106,7 +106,7 @@ test('each week and month bar agrees with its days', () => {
     assert.deepEqual(daysByPeriod.flat(), barsIn(view, range, 'day', firstWeekday));
     periods.forEach((period, index) => {
       const complete = daysByPeriod[index].filter(
-        ({ first }) => first < view.currentDate && !treatmentOn(view.treatment, first, view.countedFrom).notCounted,
+        ({ first }) => first < view.currentDate && !dayTotalOn(view, first).notCounted,
       );
       const [nights, fullDays] = [true, false].map((kind) => complete.filter(({ byNight }) => byNight === kind));
       const counted = nights.length > fullDays.length ? nights : fullDays;

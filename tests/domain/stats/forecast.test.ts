@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
-import { headlineOf, outlookOf, outTimeLeftMs, reachLine, spareTimeLine } from '@/lib/domain/wear/days/outlook';
+import { forecastLine, headlineOf } from '@/lib/domain/wear/days/outlook-wording';
+import { outlookOf, outTimeLeftMs } from '@/lib/domain/wear/days/outlook';
 
 import { session, viewOf } from './histories';
 
@@ -18,7 +19,10 @@ function aroundTheNextTap(open, now, deviceTz) {
 test('after a flight east, the next tap does not overturn the forecast', () => {
   const views = aroundTheNextTap(session('2026-06-10 19:30', null, NEW_YORK), '2026-06-11 08:00', BERLIN);
   assert.deepEqual(views.map(outTimeLeftMs), Array(3).fill(-4 * HOUR));
-  assert.equal(spareTimeLine(outlookOf(views[0])), '18 h still possible today');
+  assert.deepEqual(
+    views.map((view) => outlookOf(view).reachableMs),
+    Array(3).fill(18 * HOUR),
+  );
 });
 
 test('after a flight west, the forecast is for the device’s day, and says what the ring will show next', () => {
@@ -27,8 +31,8 @@ test('after a flight west, the forecast is for the device’s day, and says what
   assert.deepEqual(views.map(outTimeLeftMs), Array(3).fill(HOUR));
   assert.deepEqual([before.day.date, before.foreignZone, after.day.wornMs], ['2026-06-11', BERLIN, 18 * HOUR]);
   assert.equal(
-    reachLine(before),
-    'Wear counts by Berlin time until your next tap. After it, the ring shows today here: 18 h so far.',
+    forecastLine(before),
+    'Wear counts by Berlin time until your next tap. Tap In, and the ring shows today here: 18 h so far.',
   );
 });
 
@@ -42,7 +46,10 @@ test('out time falls minute for minute during a break, and there is none to coun
 test('after a flight west, hours that need a tap to count are not promised for keeping them in', () => {
   const open = [session('2026-06-10 04:00', null, BERLIN)];
   const landed = outlookOf(viewOf(open, '2026-06-10 14:00', { deviceTz: NEW_YORK }));
-  assert.equal(reachLine(landed), 'Wear counts by Berlin time until your next tap. Without one, today reaches 20 h.');
+  assert.equal(
+    forecastLine(landed),
+    'Wear counts by Berlin time until your next tap. Without one, today reaches 20 h.',
+  );
   assert.equal(headlineOf(landed, false), 'Today’s goal is within reach.');
   assert.equal(outlookOf(viewOf(open, '2026-06-10 23:59', { deviceTz: NEW_YORK })).current.wornMs, 20 * HOUR);
 });

@@ -16,7 +16,8 @@ import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { describeDay } from '@/lib/domain/wear/days/day';
-import { headlineOf, outlookOf, outTimeLeftMs, spareTimeLine } from '@/lib/domain/wear/days/outlook';
+import { headlineOf, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
+import { outlookOf, outTimeLeftMs } from '@/lib/domain/wear/days/outlook';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 
 import { days, reportOf, session, viewOf, wordsOf } from './histories';
@@ -39,7 +40,7 @@ test('a later series changes no day before it', () => {
 
 test('averages and streaks run across series, each day held to its own goal', () => {
   assert.deepEqual(summary(trailingAverage(viewAt('2026-06-10 09:00'), 4)), [4, 21.5, false]);
-  assert.equal(streaksOf(view).current.length, 21);
+  assert.equal(streaksOf(view).current.length, 20);
 });
 
 test('narrowed to a finished series, the figures are those of its last days', () => {
@@ -67,24 +68,24 @@ test('a night runs from noon to noon, has its evening’s date, and is never ave
     [21, 8.5, 8.5, 8.5, 8.5, 0],
   );
   const { current, previous } = comparisonOf(view, 7);
-  assert.deepEqual([summary(current), previous], [[4, 8.5, true], null]);
+  assert.deepEqual([summary(current), previous], [[3, 8.5, true], null]);
   const [week] = barsIn(view, { first: '2026-06-15', last: '2026-06-21' }, 'week', 1);
-  assert.deepEqual([week.wornMs / HOUR, week.goalMs / HOUR], [8.5, 8]);
-  assert.ok(periodLines(view, week, 'week').includes('3 full days left out, as nights and full days are never mixed'));
+  assert.deepEqual([week.wornMs / HOUR, week.goalMs / HOUR], [21, 20]);
+  assert.ok(periodLines(view, week, 'week').includes('3 nights left out, as nights and full days are never mixed'));
   assert.match(
     wordsOf(reportPage(reportOf(view, '2026-06-08', '2026-06-21'))),
     /Daily average 21 h 00 m .* Nightly average 8 h 30 m/,
   );
 });
 
-test('the ring keeps last night until noon, and a day without the retainers is no break', () => {
+test('the ring keeps last night by day, and a day without the retainers is no break', () => {
   const at = (now) => {
     const outlook = outlookOf(viewAt(now));
     return [outlook.day.date, outlook.day.wornMs / HOUR, headlineOf(outlook, false), spareTimeLine(outlook)];
   };
   assert.deepEqual(at('2026-06-22 11:59'), ['2026-06-21', 8.5, 'The night’s goal is met.', 'Goal met for the night']);
-  assert.deepEqual(at('2026-06-22 21:00'), ['2026-06-22', 0, 'Out until bedtime.', '8 h to the night’s goal']);
-  assert.equal(trailingAverage(viewAt('2026-06-22 11:59'), 7).days.length, 3);
+  assert.deepEqual(at('2026-06-22 21:00'), ['2026-06-22', 0, 'Out until bedtime.', 'No wear logged yet']);
+  assert.equal(trailingAverage(viewAt('2026-06-22 11:59'), 7).days.length, 2);
   assert.equal(outTimeLeftMs(view), null);
   assert.deepEqual(
     describeDay(view, '2026-06-20').breaks.map(({ kind }) => kind),
@@ -151,10 +152,10 @@ test('days off are drawn blank, whatever was logged on them, and say why', () =>
 
 test('a card that is short because of a series gives the date from which it runs', () => {
   const coverage = (of) => coverageLine(of, trailingAverage(of, 30), 30, NEUTRAL_CONVENTIONS);
-  assert.equal(coverage(view), '4 nights from 18 Jun');
+  assert.equal(coverage(view), '3 nights from 19 Jun');
   assert.deepEqual(
     seriesToChoose(view).map((onlySeries) => coverage({ ...view, onlySeries })),
-    ['7 days from 1 Jun', '10 days from 8 Jun', '4 nights from 18 Jun'],
+    ['7 days from 1 Jun', '10 days from 8 Jun', '3 nights from 19 Jun'],
   );
 });
 

@@ -189,6 +189,8 @@ export class Phone {
   }
 
   get sessions() {
-    return this.records.history.map(({ start, end }) => `${clockTime(start)}-${end < Infinity ? clockTime(end) : ''}`);
+    return this.records.history.sessions.map(
+      ({ start, end }) => `${clockTime(start)}-${end < Infinity ? clockTime(end) : ''}`,
+    );
   }
 }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { isEstimate } from '@/lib/domain/wear/timeline/facts';
+import { wearWithin } from '@/lib/domain/wear/timeline/spells';
 import { wearViewOf } from '@/lib/domain/wear/view';
 import { pendingChangeCount, RecordStore } from '@/lib/store/record-store';
 
@@ -83,9 +85,19 @@ export class TestDevice {
     return pendingChangeCount(this.store.snapshot.pending);
   }
 
+  /** The wear that the timeline gives, as `times` gives the stored sessions, with `~` before an estimate. */
+  get worn() {
+    const clock = (instant) => (instant === Infinity ? '' : new Date(instant).toISOString().slice(11, 16));
+    return wearWithin(this.view, 0, Infinity).map(
+      ({ start, end, grounds }) => `${isEstimate(grounds) ? '~' : ''}${clock(start)}-${clock(end)}`,
+    );
+  }
+
   /** The stored sessions, as `08:00-13:00` or `13:30-` in UTC. */
   get times() {
-    return this.records.history.map(({ data }) => `${data.startUtc.slice(11, 16)}-${data.endUtc?.slice(11, 16) ?? ''}`);
+    return this.records.history.sessions.map(
+      ({ data }) => `${data.startUtc.slice(11, 16)}-${data.endUtc?.slice(11, 16) ?? ''}`,
+    );
   }
 }
 

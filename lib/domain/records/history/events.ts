@@ -20,6 +20,7 @@ function inOrder(a: EventRow, b: EventRow): number {
 }
 
 export function reviseEventLog(log: EventLog, removed: readonly EventRow[], added: readonly EventRow[]): EventLog {
+  if (removed.length + added.length === 0) return log;
   const removedIds = new Set(removed.map(({ id }) => id));
   const revised = new Map<string, EventRow[]>();
   const open = (file: string): EventRow[] => {

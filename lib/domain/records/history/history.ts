@@ -1,93 +1,84 @@
-// The sessions in order of time, in a form that can be searched, and whether the aligners are in or out.
-import type { Row } from '../entities';
-import type { WearSession } from '../wear';
+// All the evidence of wear that a device holds, kept ready for the timeline and revised with each write.
 import { firstIndexWhere } from '../../search';
 import { fromIso, type Instant } from '../../time/units';
-import type { Zone } from '../../time/zones';
-import { firstOut, outsEnding } from '../../wear/first-out';
-import { mergeSorted } from './merge-sort';
+import type { Row } from '../entities';
+import type { WearNote } from '../wear';
+import { isOnlyANote, notesInSession } from './old-formats';
+import { reviseSessions, type Session, type SessionRow } from './sessions';
 
-/** A WearSession with its times read, and placed among the others. */
-export interface Session {
+type NoteRow = Pick<Row<'WearNote'>, 'id' | 'data'>;
+export type ImportRow = Pick<Row<'WearImport'>, 'id' | 'data'>;
+
+/** A WearNote with its times read. */
+export interface Note {
   readonly id: string;
-  readonly data: WearSession;
-  readonly zone: Zone;
-  readonly start: Instant;
-  /** Infinity while still in. A session stored as open ends at the first Out after its start. */
-  readonly end: Instant;
-  /** The part that no earlier session covers. Neither time decreases along the history, which allows a binary search. */
-  readonly countedFrom: Instant;
-  readonly countedTo: Instant;
+  readonly data: WearNote;
+  readonly from: Instant;
+  readonly to: Instant;
 }
 
-/** Every live session, in order of start. */
-export type WearHistory = readonly Session[];
-
-export const NO_HISTORY: WearHistory = [];
-
-type SessionRow = Pick<Row<'WearSession'>, 'id' | 'data'>;
-type Draft = { -readonly [Key in keyof Session]: Session[Key] };
-
-function draftOf({ id, data }: SessionRow): Draft {
-  const start = fromIso(data.startUtc);
-  const end = data.endUtc ? fromIso(data.endUtc) : Infinity;
-  return { id, data, zone: data.startTz, start, end, countedFrom: start, countedTo: end };
+export interface WearHistory {
+  /** In order of start. */
+  readonly sessions: readonly Session[];
+  /** In order of end. */
+  readonly notes: readonly Note[];
+  readonly imports: readonly ImportRow[];
+  /** The app opens on its recent weeks. Nothing can be said about the time before this until the rest is read. */
+  readonly loadedFrom: Instant;
 }
 
-/** Sessions can be read before they are mended, by the server too, so an open one is ended here by the same rule. */
-function endOpenSessions(drafts: Draft[]): void {
-  const open = drafts.filter(({ end }) => end === Infinity);
-  if (open.length === 0) return;
-  const outs = outsEnding(drafts.filter(({ end }) => end > open[0].start));
-  for (const draft of open) draft.end = firstOut(draft.data, outs)?.at ?? Infinity;
+export const NO_HISTORY: WearHistory = { sessions: [], notes: [], imports: [], loadedFrom: -Infinity };
+
+/** The versions that a write took away, and those that it left. */
+export type Revision<Item> = readonly [removed: readonly Item[], added: readonly Item[]];
+
+interface Revisions {
+  sessions: Revision<SessionRow>;
+  notes: Revision<NoteRow>;
+  imports: Revision<ImportRow>;
 }
 
-export function buildHistory(rows: readonly SessionRow[]): WearHistory {
-  const drafts = mergeSorted(rows.map(draftOf), (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
-  endOpenSessions(drafts);
-  let reach = -Infinity;
-  for (const draft of drafts) {
-    draft.countedFrom = draft.start > reach ? draft.start : reach;
-    if (draft.end > reach) reach = draft.end;
-    draft.countedTo = reach;
-  }
-  return drafts;
+function notesIn(rows: readonly NoteRow[], sessions: readonly SessionRow[]): Note[] {
+  const notes: Note[] = [];
+  const add = (id: string, data: WearNote): number =>
+    notes.push({ id, data, from: fromIso(data.fromUtc), to: fromIso(data.toUtc) });
+  for (const { id, data } of rows) add(id, data);
+  for (const { id, data } of sessions) for (const note of notesInSession(data)) add(id, note);
+  return notes;
 }
 
-/** Works out only the sessions from the earliest changed one on, so a tap costs the same on any history. */
-export function reviseHistory(history: WearHistory, removed: SessionRow[], added: SessionRow[]): WearHistory {
-  let earliest = Infinity;
-  for (const { data } of [...removed, ...added]) earliest = Math.min(earliest, fromIso(data.startUtc));
-  let cut = firstIndexWhere(history, ({ countedTo }) => countedTo >= earliest);
-  while (cut > 0 && cut < history.length && history[cut - 1].countedTo > history[cut].start) cut -= 1;
-
-  const removedIds = new Set(removed.map(({ id }) => id));
-  const kept = history.slice(cut).filter(({ id }) => !removedIds.has(id));
-  return history.slice(0, cut).concat(buildHistory([...kept, ...added]));
+function reviseNotes(notes: readonly Note[], removed: Note[], added: Note[]): readonly Note[] {
+  const earliest = [...removed, ...added].reduce((first, { to }) => Math.min(first, to), Infinity);
+  if (earliest === Infinity) return notes;
+  const cut = firstIndexWhere(notes, ({ to }) => to >= earliest);
+  // A note can share its id with a session, so the end tells them apart too.
+  const gone = new Set(removed.map(({ id, to, data }) => `${id} ${data.kind} ${to}`));
+  const kept = notes.slice(cut).filter(({ id, to, data }) => !gone.has(`${id} ${data.kind} ${to}`));
+  return notes.slice(0, cut).concat([...kept, ...added].sort((a, b) => a.to - b.to || (a.id < b.id ? -1 : 1)));
 }
 
-/** Sessions that share some time with the half-open stretch, zero-length ones inside it included. */
-export function sessionsWithin(history: WearHistory, from: Instant, to: Instant): Session[] {
-  const first = firstIndexWhere(history, ({ countedTo }) => countedTo > from);
-  const last = firstIndexWhere(history, ({ start }) => start >= to);
-  return history.slice(first, last).filter(({ end }) => end > from);
+/** Gives the same history back when nothing in it has changed. */
+export function reviseHistory(history: WearHistory, { sessions, notes, imports }: Revisions): WearHistory {
+  if ([sessions, notes, imports].every(([removed, added]) => removed.length + added.length === 0)) return history;
+  const isSession = ({ data }: SessionRow): boolean => !isOnlyANote(data);
+  const [goneImports, newImports] = imports;
+  return {
+    sessions: reviseSessions(history.sessions, sessions[0].filter(isSession), sessions[1].filter(isSession)),
+    notes: reviseNotes(history.notes, notesIn(notes[0], sessions[0]), notesIn(notes[1], sessions[1])),
+    imports: [...history.imports.filter(({ id }) => !goneImports.some((gone) => gone.id === id)), ...newImports],
+    loadedFrom: history.loadedFrom,
+  };
 }
 
-export type WearState =
-  | { side: 'none' }
-  /** `session` is the earliest that is still open. */
-  | { side: 'in'; since: Instant; session: Session }
-  /** `session` is the one that the Out ended. */
-  | { side: 'out'; since: Instant; session: Session };
-
-export function wearState(history: WearHistory): WearState {
-  const reach = history.at(-1)?.countedTo;
-  if (reach === undefined) return { side: 'none' };
-  const session = history[firstIndexWhere(history, ({ countedTo }) => countedTo === reach)];
-  return reach === Infinity ? { side: 'in', since: session.start, session } : { side: 'out', since: reach, session };
+export function buildHistory(
+  sessions: readonly SessionRow[],
+  notes: readonly NoteRow[] = [],
+  imports: readonly ImportRow[] = [],
+): WearHistory {
+  return reviseHistory(NO_HISTORY, { sessions: [[], sessions], notes: [[], notes], imports: [[], imports] });
 }
 
-/** An Out with no wear before it leaves a session of no length, only to mark when the break began. */
-export function isOutMarker(session: Session): boolean {
-  return session.end === session.start;
+/** The notes that share some time with the half-open span, in order of end. */
+export function notesWithin({ notes }: WearHistory, from: Instant, to: Instant): Note[] {
+  return notes.slice(firstIndexWhere(notes, (note) => note.to > from)).filter((note) => note.from < to);
 }

@@ -1,10 +1,9 @@
 /** A wearer's breaks, day by day and in sum. The screen, the report and the spreadsheet all count them here. */
-import type { LimitOfBreak } from '../../alerts/out-limits';
 import { type Conventions, formatBriefDuration } from '../../time/format';
 import { MINUTE } from '../../time/units';
 import type { WearDay } from '../../wear/days/day';
 import type { DayTotal } from '../../wear/days/totals';
-import { type Break, gapsBetween, isOverLimit } from '../../wear/days/breaks';
+import { type Break, gapsBetween, isOverLimit, type LimitOfBreak } from '../../wear/days/breaks';
 import { timeSeenFrom } from '../../wear/days/labels';
 import type { WearView } from '../../wear/view';
 import { medianOf } from '../numbers';
@@ -28,8 +27,8 @@ export interface BreakHabits {
 }
 
 /** Out at 22:20 with no In by morning is more likely a forgotten tap than a break, so only one that ended has a length. */
-function isFinishedBreak({ kind, after }: Break): boolean {
-  return kind === 'break' && after !== null;
+function isFinishedBreak({ kind, isRunning }: Break): boolean {
+  return kind === 'break' && !isRunning;
 }
 
 /** An estimated or unconfirmed day with no break does not show that none was taken. */

@@ -4,7 +4,7 @@ import { type Conventions, formatTime } from '../../time/format';
 import { DAY, type Instant } from '../../time/units';
 import { offsetAt, type Zone } from '../../time/zones';
 import { describeDay, type WearDay } from '../../wear/days/day';
-import { eachWornPiece, kindOfPiece } from '../../wear/days/totals';
+import { eachWornPiece, kindOfWear } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
 import { type Bar, barsIn, isBlank } from '../periods/bars';
 import { trackedRange } from '../periods/paging';
@@ -28,6 +28,8 @@ export interface RhythmRow {
   pieces: RhythmPiece[];
 }
 
+const withinRow = (position: number): number => Math.min(1, Math.max(0, position));
+
 /** Times go by the clock of the place, so that dinner abroad lies under dinner at home. */
 function piecesOf(view: WearView, { date, byNight, breaks }: WearDay): RhythmPiece[] {
   const rowStart = toDayNumber(date) + (byNight ? 0.5 : 0);
@@ -36,10 +38,10 @@ function piecesOf(view: WearView, { date, byNight, breaks }: WearDay): RhythmPie
     const from = (start + offsetAt(start, zone)) / DAY - rowStart;
     const to = (end + offsetAt(end - 1, zone)) / DAY - rowStart;
     // In the hour that the clocks repeat, a piece can end at an earlier time than it began.
-    pieces.push({ kind, from: Math.max(0, Math.min(from, to)), to: Math.min(1, Math.max(from, to)) });
+    pieces.push({ kind, from: withinRow(Math.min(from, to)), to: withinRow(Math.max(from, to)) });
   };
-  eachWornPiece(view, date, date, (_day, from, to, session) =>
-    add(kindOfPiece(session, to, view.now), from, to, view.fixedZone ?? session.zone),
+  eachWornPiece(view, date, date, (_day, from, to, stretch) =>
+    add(kindOfWear(stretch, view.now), from, to, view.fixedZone ?? stretch.zone),
   );
   for (const { kind, onDay, zone } of breaks) if (kind === 'break') add(kind, onDay.from, onDay.to, zone);
   return pieces;

@@ -1,4 +1,4 @@
-import type { LimitOfBreak } from '../../alerts/out-limits';
+import type { LimitOfBreak } from '../../wear/days/breaks';
 import { addDays, type LocalDate, type Weekday } from '../../time/dates';
 import { type Conventions, formatBriefDuration, formatDate } from '../../time/format';
 import { MINUTE } from '../../time/units';

@@ -65,7 +65,9 @@ function fewSoFarLine(view: WearView, average: Average, conventions: Conventions
   const last = lastCompleteDate(view);
   if (daysBetween(first, last) + 1 !== average.days.length) return null;
   if (first === view.countedFrom && !isOfFinishedSeries(view)) return `${divisorOf(average)} since you began`;
-  const begins = first === laterOf(view.countedFrom, treatmentOn(view.treatment, first).series.startDate);
+  // The day of a changeover to nights is not counted, so such a series begins to count a day late.
+  const begins =
+    daysBetween(laterOf(view.countedFrom, treatmentOn(view.treatment, first).series.startDate), first) <= 1;
   return begins ? `${divisorOf(average)} from ${formatNearDate(first, view.today, conventions)}` : null;
 }
 

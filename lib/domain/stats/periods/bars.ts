@@ -4,7 +4,7 @@ import { type NotCounted, treatmentOn } from '../../treatment/day';
 import { type Average, averageOf, countedDays, trailingAverage } from '../../wear/days/averages';
 import { describeDay } from '../../wear/days/day';
 import { GOAL_TONES, goalTone } from '../../wear/days/goal';
-import { type DayKind, type DayTotal, dayTotals } from '../../wear/days/totals';
+import { type DayKind, type DayTotal, dayTotalOn, dayTotals } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
 import { type DateRange, type Grain, includesDate, periodsIn, rangeUntil } from './periods';
 
@@ -47,15 +47,15 @@ function nearestInView({ onlySeries }: WearView, date: LocalDate): LocalDate {
 }
 
 /** A date of another series borrows the goal of this one, so that it does not stretch the chart's axis. */
-function termsOn(view: WearView, date: LocalDate): Pick<Bar, 'goalMs' | 'byNight' | 'leftOut'> {
+function termsOn(view: WearView, { date, notCounted }: DayTotal): Pick<Bar, 'goalMs' | 'byNight' | 'leftOut'> {
   const nearest = nearestInView(view, date);
-  const { goalMs, byNight, notCounted } = treatmentOn(view.treatment, nearest, view.countedFrom);
+  const { goalMs, byNight } = treatmentOn(view.treatment, nearest);
   return { goalMs, byNight, leftOut: nearest === date ? notCounted : 'other-series' };
 }
 
-/** Days that the wearer chose to leave out. Wear from before the figures begin is still drawn, in outline. */
+/** Days off, and days of which nothing is known. Wear from before the figures begin, or on a changeover, is still drawn, in outline. */
 export function isBlank({ leftOut }: Pick<Bar, 'leftOut'>): boolean {
-  return leftOut !== null && leftOut !== 'before-start' && leftOut !== 'before-first-log';
+  return leftOut !== null && leftOut !== 'before-start' && leftOut !== 'before-first-log' && leftOut !== 'switch';
 }
 
 /**
@@ -86,8 +86,9 @@ export function verdictOf({ standing, kind }: Bar): Verdict | null {
   return isVerdict(standing) && kind !== 'unconfirmed' ? standing : null;
 }
 
-export function dayBar(view: WearView, { date, wornMs, met, kind }: DayTotal): Bar {
-  const bar = { first: date, last: date, wornMs, met, kind, ...termsOn(view, date), average: null };
+export function dayBar(view: WearView, total: DayTotal): Bar {
+  const { date, wornMs, met, kind } = total;
+  const bar = { first: date, last: date, wornMs, met, kind, ...termsOn(view, total), average: null };
   return { ...bar, standing: standingOf(view, bar) };
 }
 
@@ -111,7 +112,10 @@ export function averageBar(
   const { days, sumMs, averageMs, byNight } = average;
   const goalSumMs = days.reduce((sum, { goalMs }) => sum + goalMs, 0);
   const latest = laterOf(first, earlierOf(last, nearestInView(view, view.currentDate)));
-  const terms = days.length > 0 ? { goalMs: goalSumMs / days.length, byNight, leftOut: null } : termsOn(view, latest);
+  const terms =
+    days.length > 0
+      ? { goalMs: goalSumMs / days.length, byNight, leftOut: null }
+      : termsOn(view, dayTotalOn(view, latest));
   const met = days.length > 0 && sumMs >= goalSumMs;
   const bar = { first, last, wornMs: averageMs, met, kind: usualKind(average), ...terms, average };
   return { ...bar, standing: standingOf(view, { ...bar, last: latest }) };

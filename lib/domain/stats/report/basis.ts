@@ -18,7 +18,9 @@ const REASONS: Record<NotCounted | 'unfinished', string> = {
   'before-start': 'before the plan',
   'before-first-log': 'before the first full day of logging',
   pause: 'paused',
-  untracked: 'by the wearer’s choice',
+  untracked: 'not tracked',
+  switch: 'changing between full days and nights',
+  'night-off': 'off by the plan',
   unfinished: 'unfinished',
 };
 

@@ -1,7 +1,7 @@
 /** What a report is made from, and the ranges that the wearer can pick for one. */
 import { z } from 'zod';
 
-import type { LimitOfBreak } from '../../alerts/out-limits';
+import type { LimitOfBreak } from '../../wear/days/breaks';
 import type { CareEvent } from '../../records/care';
 import { dateField, textField } from '../../records/fields';
 import { localValue } from '../../records/local-value';

@@ -6,7 +6,8 @@ import { addDays, type LocalDate } from '../../time/dates';
 import { formatDuration } from '../../time/format';
 import { wholeMinutes } from '../../time/units';
 import { type DayTotal, dayTotals } from './totals';
-import { wearViewOf } from '../view';
+import { mended } from '../taps/mend';
+import { isLoaded, wearViewOf } from '../view';
 import { withChanges } from '../../records/with-changes';
 
 export interface DayChange {
@@ -17,21 +18,22 @@ export interface DayChange {
 
 function datesIn(records: Records, change: Change): (string | undefined)[] {
   if (change.entity === 'TimeOff') return [change.data?.from];
+  if (change.entity === 'WearNote')
+    return [change.data, records.WearNote.get(change.id)?.data].map((data) => data?.fromUtc.slice(0, 10));
   if (change.entity !== 'WearSession') return [];
   return [change.data, records.WearSession.get(change.id)?.data].map((data) => data?.startUtc.slice(0, 10));
 }
 
 /** The days whose total a repair would change, or that it would take out of the figures. */
-export function dayChanges(
-  records: Records,
-  changes: Change[],
-  { now, deviceZone }: Pick<Occasion, 'now' | 'deviceZone'>,
-): DayChange[] {
+export function dayChanges(records: Records, unmended: Change[], occasion: Occasion): DayChange[] {
+  const { now, deviceZone } = occasion;
+  const changes = mended(() => unmended)(records, occasion);
   const [before, after] = [records, withChanges(records, changes)].map((each) => wearViewOf(each, now, deviceZone));
   const [earliest] = changes.flatMap((change) => datesIn(records, change)).sort();
   if (!before || !after || !earliest || !dateField.safeParse(earliest).success) return [];
   // `earliest` is a date in UTC, and a day or night in another zone can lie up to two dates off.
   const [first, last] = [addDays(earliest, -2), addDays(before.today, 2)];
+  if (!isLoaded(before, first)) return [];
   const totals = dayTotals(before, first, last);
   return dayTotals(after, first, last)
     .map((total, index) => ({ date: total.date, before: totals[index], after: total }))

@@ -1,20 +1,25 @@
 /** One date in full: its total with the sessions and breaks behind it, for the log, the timelines and Today. */
+import { sessionsWithin } from '../../records/history/sessions';
 import { addDays, laterOf, type LocalDate, toDayNumber } from '../../time/dates';
-import type { Span } from '../../time/spans';
+import { lengthOf, overlapOf, type Span } from '../../time/spans';
 import { DAY, type Instant } from '../../time/units';
-import { dateAt, instantsAt, type Zone } from '../../time/zones';
-import { edgesOf, reachOf, wearDateAt } from './edges';
-import { type Break, gapsBetween } from './breaks';
-import { isOutMarker, type Session, sessionsWithin, wearState } from '../../records/history/history';
-import { type DayTotal, dayTotalOn, eachWornPiece } from './totals';
+import { dateAt, instantsAt, wallTimeAt, type Zone } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import { beginsANight } from '../timeline/facts';
+import { type Spell, wearWithin } from '../timeline/spells';
+import { shownState } from '../timeline/state';
 import type { WearView } from '../view';
+import { type Break, gapsBetween } from './breaks';
+import { edgesOf, reachOf, wearDateAt } from './edges';
+import { type DayTotal, dayTotalOn, eachWornPiece, kindOfWear } from './totals';
+
+/** Until this time of day, the ring of a wearer of night retainers shows the night that is over. */
+export const EVENING_MINUTE = 18 * 60;
 
 export interface DaySession {
-  session: Session;
+  spell: Spell;
   /** Its share of this day's total. */
   wornMs: number;
-  /** An earlier session that covers some of the same time. Only sync can bring that about. */
-  overlaps: Session | null;
 }
 
 export interface DayBreak extends Break {
@@ -29,7 +34,7 @@ export interface WearDay extends DayTotal {
   startZone: Zone;
   endZone: Zone;
   oddLength: 'travel' | 'clock-change' | null;
-  worn: Span[];
+  worn: (Span & { isEstimate: boolean })[];
   sessions: DaySession[];
   breaks: DayBreak[];
   outMs: number;
@@ -37,36 +42,31 @@ export interface WearDay extends DayTotal {
   elsewhereMs: number;
 }
 
-function daySessions(view: WearView, date: LocalDate, shares: Map<Session, number>): DaySession[] {
-  const reach = reachOf(toDayNumber(date), toDayNumber(date));
-  const nearby = sessionsWithin(view.history, reach.start, reach.end).filter((s) => !isOutMarker(s));
-  return nearby.flatMap((session, index) => {
-    const zone = view.fixedZone ?? session.zone;
-    const { start: ownStart, end } = edgesOf(view.treatment, date, zone);
-    // The morning before a first night adds to no total, but its sessions must be listed somewhere.
-    const start = Math.min(ownStart, edgesOf(view.treatment, addDays(date, -1), zone).end);
-    const until = session.end === Infinity ? Math.max(view.now, session.start + 1) : session.end;
-    if (session.start >= end || until <= start) return [];
-    const covered = session.countedFrom > session.start;
-    const overlaps = covered ? nearby.slice(0, index).find((other) => other.end > session.start) : undefined;
-    return [{ session, wornMs: shares.get(session) ?? 0, overlaps: overlaps ?? null }];
+/** A session that began in this very instant, or on a clock that is ahead, has no wear yet and is listed all the same. */
+function daySessions(view: WearView, date: LocalDate, worn: Span[]): DaySession[] {
+  const { treatment, fixedZone, now } = view;
+  const { start, end } = reachOf(toDayNumber(date), toDayNumber(date));
+  return wearWithin(view, start, end).flatMap((spell) => {
+    const shares = worn.map((piece) => overlapOf(piece, { from: spell.start, to: spell.end }));
+    const wornMs = lengthOf(shares.filter(({ from, to }) => from < to));
+    const isAhead = spell.start >= now && wearDateAt(treatment, spell.start, fixedZone ?? spell.zone) === date;
+    return wornMs > 0 || isAhead ? [{ spell, wornMs }] : [];
   });
 }
 
 export function describeDay(view: WearView, date: LocalDate): WearDay {
-  const worn: Span[] = [];
+  const worn: WearDay['worn'] = [];
   const zones: (Span & { zone: Zone })[] = [];
-  const shares = new Map<Session, number>();
-  eachWornPiece(view, date, date, (_day, from, to, session) => {
-    worn.push({ from, to });
-    zones.push({ from, to, zone: view.fixedZone ?? session.zone });
-    shares.set(session, to - from);
+  eachWornPiece(view, date, date, (_day, from, to, stretch) => {
+    worn.push({ from, to, isEstimate: kindOfWear(stretch, view.now) === 'estimated' });
+    zones.push({ from, to, zone: view.fixedZone ?? stretch.zone });
   });
 
   let outMs = 0;
   const gaps = gapsBetween(view, date, date).map((gap) => {
     const { start, end } = edgesOf(view.treatment, date, gap.zone);
     const onDay = { from: Math.max(gap.start, start), to: Math.min(gap.end, end) };
+    onDay.to = Math.max(onDay.from, onDay.to);
     zones.push({ ...onDay, zone: gap.zone });
     outMs += onDay.to - onDay.from;
     return { ...gap, onDay };
@@ -80,32 +80,46 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   const { end } = edgesOf(view.treatment, date, endZone);
   const oddLength = end - start === DAY ? null : end === endInStartZone ? 'clock-change' : 'travel';
   const breaks = gaps.filter(({ kind }) => kind !== 'fumble');
-  const sessions = daySessions(view, date, shares);
+  const sessions = daySessions(view, date, worn);
   const total = dayTotalOn(view, date);
   return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs, elsewhereMs };
 }
 
-/** Where every sixth hour falls along the day or night, from 0 to 1. A travel day has only its ends. */
-export function hourMarks(day: WearDay): { hour: number; position: number }[] {
+/** Where every sixth hour falls along `length` of time from the day's start, from 0 to 1. A travel day has only its ends. */
+export function hourMarks(day: WearDay, length = day.end - day.start): { hour: number; position: number }[] {
   const firstHour = day.byNight ? 12 : 0;
   const inner = day.oddLength === 'travel' ? [] : [6, 12, 18].map((hours) => firstHour + hours);
   const marks = inner.flatMap((hours) => {
     const [date, hour] = [addDays(day.date, Math.floor(hours / 24)), hours % 24];
     return instantsAt({ date, minuteOfDay: hour * 60 }, day.startZone)
       .slice(0, 1)
-      .map((instant) => ({ hour, position: (instant - day.start) / (day.end - day.start) }));
+      .map((instant) => ({ hour, position: (instant - day.start) / length }));
   });
-  return [{ hour: firstHour, position: 0 }, ...marks, { hour: day.byNight ? 12 : 24, position: 1 }];
+  const last = { hour: day.byNight ? 12 : 24, position: (day.end - day.start) / length };
+  return [{ hour: firstHour, position: 0 }, ...marks, last];
 }
 
-/** The date that wear is counting towards now, with the open session's zone when that is not today's date. */
+/**
+ * The date that the ring shows, which is the one that wear is counting towards. It comes with the open session's zone
+ * when that has another date than the device. With night retainers it is last night until the evening.
+ */
 export function runningDate(view: WearView): { date: LocalDate; foreignZone: Zone | null } {
-  const state = wearState(view.history);
-  if (state.side === 'in' && !view.fixedZone) {
-    const date = wearDateAt(view.treatment, view.now, state.session.zone);
-    if (date !== view.currentDate) return { date, foreignZone: state.session.zone };
+  const { treatment, now, today, currentDate, fixedZone, deviceZone } = view;
+  const state = shownState(view);
+  if (state.side === 'in') {
+    const { since, session } = state;
+    const zone = fixedZone ?? session.zone;
+    const isAsleep = beginsANight(view, since, zone);
+    const date = wearDateAt(treatment, isAsleep ? since : now, zone);
+    return { date, foreignZone: date === currentDate || isAsleep ? null : zone };
   }
-  return { date: view.currentDate, foreignZone: null };
+  const lastNight = addDays(today, -1);
+  const isDaytime = wallTimeAt(now, fixedZone ?? deviceZone).minuteOfDay < EVENING_MINUTE;
+  const showsLastNight =
+    isDaytime &&
+    [lastNight, today].every((date) => treatmentOn(treatment, date).byNight) &&
+    dayTotalOn(view, today).wornMs === 0;
+  return { date: showsLastNight ? lastNight : currentDate, foreignZone: null };
 }
 
 /** The latest date worth opening: today, or later where travel or a wrong clock has put wear there. */

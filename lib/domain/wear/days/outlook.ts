@@ -1,18 +1,31 @@
-/** How today stands and how it can still end: the ring, the headline and the out time that is left. */
-import { formatBriefDuration, formatZone } from '../../time/format';
-import { HOUR, MINUTE } from '../../time/units';
+/** How today stands and how it is likely to end: the ring, the forecast and the out time that is left. */
+import { lengthOf, type Span } from '../../time/spans';
+import { HOUR } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
-import { countOf } from '../../wording';
+import { habitsBefore } from '../timeline/habits';
+import { shownState, type WearState } from '../timeline/state';
+import { mealAt } from '../timeline/usual';
+import type { WearView } from '../view';
 import { describeDay, runningDate, type WearDay } from './day';
 import { edgesOf } from './edges';
-import { type WearState, wearState } from '../../records/history/history';
 import { type DayTotal, dayTotalOn } from './totals';
-import type { WearView } from '../view';
+
+/** A usual break that has not come this long after its time is taken to have been skipped. */
+const LATEST_MEAL = 1.5 * HOUR;
+/** A break earlier than this before a usual one was something else, such as a snack before dinner. */
+const EARLIEST_MEAL = 1.5 * HOUR;
+
+export interface Forecast {
+  /** The usual breaks that are still to come today. */
+  ahead: Span[];
+  /** Today's total if the aligners are in from now on, but for those. */
+  wornMs: number;
+}
 
 export interface Outlook {
   state: WearState;
-  /** The day that wear is counting towards, which the ring shows. */
+  /** The day that the ring shows. */
   day: WearDay;
   /** The open session's zone, while it is on another date than the device. */
   foreignZone: Zone | null;
@@ -22,6 +35,8 @@ export interface Outlook {
   reachableMs: number;
   /** Out time that still leaves the goal in reach. Negative once it does not. */
   spareMs: number;
+  /** Null until the wearer has habits to go by. */
+  forecast: Forecast | null;
   /** After a flight: the open session's zone, and the total that its clock leaves `current` if no tap comes. */
   withoutTap: { zone: Zone; wornMs: number } | null;
   /** Tracking began part of the way through this day. */
@@ -46,6 +61,31 @@ export function outTimeLeftMs(view: WearView): number | null {
   return reachableOn(view, current) - current.goalMs;
 }
 
+/** The usual breaks of a day that none of its own breaks accounts for, in order. */
+export function usualBreaksLeft(view: WearView, day: WearDay): Span[] {
+  const meals = day.byNight ? [] : habitsBefore(view, day.start).breaksOn(day.date, day.endZone);
+  const taken = day.breaks.map(({ start }) =>
+    mealAt(
+      meals.filter(({ from }) => from - start <= EARLIEST_MEAL),
+      'out',
+      start,
+    ),
+  );
+  return meals.filter((meal) => !taken.includes(meal));
+}
+
+/** At 17:00, with 1 h 50 m out so far and a usual dinner of 50 minutes, the day is heading for 21 h 20 m. */
+function forecastOf(view: WearView, day: WearDay, reachableMs: number): Forecast | null {
+  const { now, treatment } = view;
+  if (day.byNight || treatmentOn(treatment, day.date).notCounted || !habitsBefore(view, day.start).areKnown)
+    return null;
+  const ahead = usualBreaksLeft(view, day)
+    .filter(({ from }) => now < from + LATEST_MEAL)
+    .map(({ from, to }) => ({ from: Math.max(from, now), to: Math.min(day.end, to + Math.max(0, now - from)) }))
+    .filter(({ from, to }) => from < to);
+  return { ahead, wornMs: Math.max(day.wornMs, reachableMs - lengthOf(ahead)) };
+}
+
 function totalWithoutTap(view: WearView, state: WearState, current: DayTotal): Outlook['withoutTap'] {
   if (state.side !== 'in' || view.fixedZone) return null;
   const { zone } = state.session;
@@ -57,80 +97,12 @@ function totalWithoutTap(view: WearView, state: WearState, current: DayTotal): O
 export function outlookOf(view: WearView): Outlook {
   const { date, foreignZone } = runningDate(view);
   const day = describeDay(view, date);
-  const current = dayTotalOn(view, view.currentDate);
+  const current = foreignZone ? dayTotalOn(view, view.currentDate) : day;
   const reachableMs = reachableOn(view, current);
-  const state = wearState(view.history);
-  return {
-    state,
-    day,
-    foreignZone,
-    current,
-    reachableMs,
-    spareMs: reachableMs - current.goalMs,
-    withoutTap: totalWithoutTap(view, state, current),
-    isFirstDay: (view.history[0]?.start ?? Infinity) > day.start,
-  };
-}
-
-function goalInWords(goalMs: number): string {
-  return goalMs % HOUR === 0 ? countOf(goalMs / HOUR, 'hour') : formatBriefDuration(goalMs);
-}
-
-function nightHeadline({ state, current, spareMs }: Outlook): string {
-  if (current.met) return 'The night’s goal is met.';
-  if (state.side === 'out') return 'Out until bedtime.';
-  return spareMs < 0 ? 'Every hour still counts.' : 'In for the night.';
-}
-
-export function headlineOf(outlook: Outlook, isOverLimit: boolean): string {
-  const { state, current, spareMs, isFirstDay, withoutTap } = outlook;
-  if (current.notCounted === 'pause') return 'Tracking is paused.';
-  if (state.side === 'none') return 'Ready when you are.';
-  if (isOverLimit && !current.byNight) return 'Time to put them back in.';
-  if (current.notCounted === 'untracked') return 'A day off from the figures.';
-  if (current.byNight) return nightHeadline(outlook);
-  if (current.met) return 'Today’s goal is met.';
-  if (state.side === 'out') return 'Taking a break.';
-  if (spareMs < 0) return isFirstDay ? 'Your first day is under way.' : 'Every hour still counts.';
-  if (withoutTap && withoutTap.wornMs < current.goalMs) return 'Today’s goal is within reach.';
-  return `On course for your ${goalInWords(current.goalMs)}.`;
-}
-
-/** Nobody sleeps until noon to reach a goal, and a day off has none to reach. */
-function hasForecast({ byNight, notCounted }: DayTotal): boolean {
-  return !byNight && notCounted !== 'pause' && notCounted !== 'untracked';
-}
-
-export function spareTimeLine({ state, day, current, spareMs, reachableMs }: Outlook): string {
-  const { met, byNight, notCounted, goalMs, wornMs } = current;
-  if (notCounted === 'pause') return 'Paused days are not counted';
-  if (notCounted === 'untracked') return 'Today is not counted';
-  if (byNight) {
-    const leftMs = Math.ceil((goalMs - wornMs) / MINUTE) * MINUTE;
-    return met ? 'Goal met for the night' : `${formatBriefDuration(leftMs)} to the night’s goal`;
-  }
-  if (met) return 'Goal met for today';
-  if (state.side === 'out' && day.wornMs === 0) return 'Nothing logged today';
-  // During a break the timer's card holds the one countdown, so this counts up.
-  if (state.side === 'out') return `${formatBriefDuration(day.outMs)} out so far today`;
-  if (spareMs < 0) return `${formatBriefDuration(reachableMs)} still possible today`;
-  return spareMs < MINUTE ? 'No out time left today' : `${formatBriefDuration(spareMs)} of out time left`;
-}
-
-function countsByLine(zone: Zone): string {
-  return `Wear counts by ${formatZone(zone)} time until your next tap.`;
-}
-
-/** Empty where there is no forecast to give. */
-export function reachLine({ state, current, reachableMs, foreignZone, withoutTap }: Outlook): string {
-  if (foreignZone) {
-    const here = `After it, the ring shows today here: ${formatBriefDuration(current.wornMs)} so far.`;
-    return `${countsByLine(foreignZone)} ${here}`;
-  }
-  if (!hasForecast(current)) return '';
-  if (withoutTap) {
-    return `${countsByLine(withoutTap.zone)} Without one, today reaches ${formatBriefDuration(withoutTap.wornMs)}.`;
-  }
-  const condition = state.side === 'in' ? 'Kept in' : state.side === 'out' ? 'Back in now' : 'In now';
-  return `${condition}, today reaches ${formatBriefDuration(reachableMs)}.`;
+  const state = shownState(view);
+  const withoutTap = totalWithoutTap(view, state, current);
+  const isFirstDay = (view.history.sessions[0]?.start ?? Infinity) > day.start;
+  const forecast = foreignZone || withoutTap || state.side === 'none' ? null : forecastOf(view, day, reachableMs);
+  const spareMs = reachableMs - current.goalMs;
+  return { state, day, foreignZone, current, reachableMs, spareMs, forecast, withoutTap, isFirstDay };
 }

@@ -1,14 +1,22 @@
-// Writes sessions whose times were set by hand. It overrules the taps on this device that disagree with them, and no
-// others, so a tap that arrives later from another device still counts.
+/**
+ * Writes times that the wearer has typed.
+ *
+ * Tapped or typed wear is stored as sessions, so an edit of it rewrites those. It overrules the taps on this device that
+ * it contradicts, and no others, so a tap that arrives later from another device still counts. Estimated time has no
+ * sessions, so an edit of it is a `typed` note, which lies on top of the estimate and leaves the rest of it alone.
+ */
 import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
-import type { WearSession } from '../../records/wear';
+import { editCopyId, retyped } from '../../records/history/old-formats';
+import { isOutMarker, type Session, sessionsWithin } from '../../records/history/sessions';
+import type { Records } from '../../records/table';
+import type { Side, WearSession } from '../../records/wear';
+import { inSequence } from '../../records/with-changes';
 import type { Span } from '../../time/spans';
 import { type Instant, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
-import { eventChange, overrule, sessionChange, type Tap, tapsSince, wasPressed } from '../taps/standing';
-import { isOutMarker, type Session, sessionsWithin, type WearHistory } from '../../records/history/history';
-import { withMends } from '../taps/mend';
+import { eventChange, overrule, pressTimeOf, quieten, sessionChange, type Tap, tapsSince } from '../taps/standing';
+import { newNote, type Part } from '../timeline/notes';
 
 /** A session as it is to become. `to` is Infinity for one that is still in. */
 export interface Piece extends Span {
@@ -25,54 +33,33 @@ export function manualSession(from: Instant, zone: Zone): WearSession {
   return { startUtc: toIso(from), startTz: zone, source: 'manual' };
 }
 
-/**
- * A session with new times. If an Out ended it, one still does. It stays a guess while it keeps the edge that was guessed:
- * the start of an estimate, or the end given to a tapped session.
- */
-export function retimedSession({ id, data, start, end }: Session, stretch: Span): Piece {
-  const staysGuess = data.estimated ? stretch.from === start : stretch.to === end;
-  const base = staysGuess ? data : { ...data, guessFromUtc: null, guessToUtc: null };
-  return { id, base, ...stretch, endsWithOut: !data.endUtc || Boolean(data.outEventId) };
+export function typedNote(parts: Part[], zone: Zone): Edit {
+  return (_, occasion) => newNote('typed', parts, zone, occasion);
 }
 
-/** No Out cuts a closed session from the API, an import or 1.0.0's form, so none cuts a part of one either. */
-function standsAsItIs({ from, to, base }: Piece, replaced: Session[]): boolean {
-  const whole = replaced.find(({ start, end }) => start <= from && to <= end)?.data;
-  return Boolean(whole?.endUtc && !whole.outEventId && !whole.typedEndUtc && !base.guessFromUtc);
+/** The stored sessions that make up the wear at an instant. Sync can leave several that overlap. */
+export function sessionsAt({ history }: Records, at: Instant): Session[] {
+  let run = sessionsWithin(history, at, at + 1);
+  for (let count = 0; run.length > count;) {
+    count = run.length;
+    run = sessionsWithin(history, run[0].start, Math.max(...run.map(({ end }) => end)));
+  }
+  return run;
 }
 
-/** 1.0.0 kept a copy of edited times under the session's id, made into a version 8 UUID. */
-function editCopyId(sessionId: string): string {
-  return `${sessionId.slice(0, 14)}8${sessionId.slice(15)}`;
+export function spanOf(run: Session[]): Span {
+  return { from: run[0].start, to: Math.max(...run.map(({ end }) => end)) };
 }
 
-/** What becomes of a tap that this device had, once `replaced` has given way to `pieces`. */
+/** What becomes of a tap that this device had, within the time that is rewritten. */
 function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[]): Change[] {
-  const { id, at, data } = tap;
-  const isKept = (session: Session): boolean => pieces.some((piece) => piece.id === session.id);
-  if (tap.side === 'out') {
-    if (pieces.some(({ to }) => to === at)) return [];
-    const ended = replaced.find((session) => session.data.outEventId === id);
-    const wasMoved =
-      ended && (wasPressed(tap) ? pieces.some((piece) => piece.id === ended.id && piece.endsWithOut) : true);
-    return wasMoved || pieces.some(({ from, to }) => from < at && at < to) ? [overrule(tap)] : [];
-  }
-  const opened = replaced.find((session) => session.id === id);
-  if (pieces.some(({ from, to }) => from <= at && at < to)) {
-    if (!opened || isKept(opened)) return [];
-    // If an Out from another device cuts the joined session, the wear goes on from where this one began.
-    const corrected = opened.start < at && { atUtc: opened.data.startUtc, madeAt: toIso(tap.madeAt) };
-    return [eventChange(id, { ...data, ...corrected, spare: true })];
-  }
-  return opened || (data.spare && replaced.some(({ start, end }) => start <= at && at <= end)) ? [overrule(tap)] : [];
-}
-
-/** An Out that a session runs past either ends one that overlaps it, or was overruled by 1.0.0, which marked none. */
-function stillEndsAnother(history: WearHistory, at: Instant, replaced: Session[], pieces: Piece[]): boolean {
-  const wouldCut = pieces.some((piece) => piece.from < at && at < piece.to && !standsAsItIs(piece, replaced));
-  return (
-    !wouldCut && sessionsWithin(history, at - 1, at).some((other) => other.end === at && !replaced.includes(other))
-  );
+  const { side, at } = tap;
+  if (pieces.some(({ from, to }) => (side === 'in' ? from : to) === at)) return [];
+  const isWorn = pieces.some(({ from, to }) => from < at && at < to);
+  if (isWorn !== (side === 'in')) return pieces.some(({ from }) => from === at) ? [] : [overrule(tap)];
+  // The tap is still true of its moment. If another device's tap cuts the new session, the wear goes on from this In.
+  const isEdgeOfOld = side === 'out' && !tap.wasPressed && replaced.some(({ end }) => end === at);
+  return [isEdgeOfOld ? overrule(tap) : quieten(tap)];
 }
 
 /** Puts `pieces` in the place of some sessions. One of those that no piece continues is deleted. */
@@ -81,45 +68,89 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     // A hidden marker inside the new times would read as an Out.
     const markers = pieces.flatMap(({ from, to }) => sessionsWithin(records.history, from - 1, to).filter(isOutMarker));
     const replaced = [...new Set([...sessions, ...markers])];
-    const earliest = Math.min(now, ...replaced.map(({ start }) => start), ...pieces.map(({ from }) => from));
+    const earliest = Math.min(...replaced.map(({ start }) => start), ...pieces.map(({ from }) => from));
     const latest = Math.max(...replaced.map(({ end }) => end), ...pieces.map(({ to }) => to));
-    const seen = tapsSince(records, earliest).filter(({ at }) => at <= latest);
+    // An Out at the very start ended what came before, and an In at the very end began what follows.
+    const seen = tapsSince(records, earliest).filter(({ side, at }) =>
+      side === 'in' ? at < latest : at > earliest && at <= latest,
+    );
+    // An Out that the old wear ran past had been overruled already, though 1.0.0 did not mark it so.
     const passed = seen.filter(
-      ({ side, at }) => side === 'out' && replaced.some(({ start, end }) => start < at && at < end),
+      ({ side, at, wasPressed }) =>
+        side === 'out' && wasPressed && replaced.some(({ start, end }) => start < at && at < end),
     );
     const taps = seen.filter((tap) => !passed.includes(tap));
 
-    const written = pieces.flatMap((piece): Change[] => {
-      const { id, base, from, to, endsWithOut, resumes } = piece;
+    const written = pieces.flatMap(({ id, base, from, to, endsWithOut, resumes }): Change[] => {
       const [startUtc, endUtc] = [toIso(from), to === Infinity ? null : toIso(to)];
       const implied = { zone: base.startTz, source: 'manual', madeAt: toIso(now) } as const;
       const sameEnd = replaced.find(({ end }) => end === to)?.data;
       const events: Change[] = [];
-      let outEventId = taps.find(({ side, at }) => side === 'out' && at === to)?.id;
+      let outEventId = taps.find(({ side, at }) => side === 'out' && at === to)?.id ?? sameEnd?.outEventId;
       if (endUtc && !outEventId && endsWithOut) {
         outEventId = newId();
         events.push(eventChange(outEventId, { kind: 'out', atUtc: endUtc, ...implied }));
       }
       if (resumes !== undefined) {
-        events.push(
-          eventChange(id, { kind: 'in', atUtc: startUtc, ...implied, spare: true, resumesUtc: toIso(resumes) }),
-        );
+        const resumesUtc = toIso(resumes);
+        events.push(eventChange(id, { kind: 'in', atUtc: startUtc, ...implied, spare: true, resumesUtc }));
       }
-      const typedEndUtc = standsAsItIs(piece, replaced) ? null : endUtc;
-      const ending = { endUtc, outEventId, typedEndUtc: outEventId ? sameEnd?.typedEndUtc : typedEndUtc };
-      return [...events, sessionChange(id, { ...base, startUtc, ...ending, edited: true, editedAt: null })];
+      const ending = { endUtc, outEventId, typedEndUtc: outEventId ? sameEnd?.typedEndUtc : endUtc };
+      return [...events, sessionChange(id, { ...retyped(base), startUtc, ...ending, edited: true })];
     });
 
     const copies = replaced
       .map(({ id }) => editCopyId(id))
       .filter((id) => records.WearEvent.get(id)?.data.kind === 'edit');
     const removed = replaced.filter(({ id }) => !pieces.some((piece) => piece.id === id));
-    return withMends(records, [
-      ...passed.filter(({ at }) => !stillEndsAnother(records.history, at, replaced, pieces)).map(overrule),
+    return [
+      ...passed.map(overrule),
       ...taps.flatMap((tap) => verdictOn(tap, replaced, pieces)),
       ...copies.map((id) => eventChange(id, null)),
       ...removed.map(({ id }) => sessionChange(id, null)),
       ...written,
-    ]);
+    ];
+  };
+}
+
+/** Gives a tap another time. The correction names the press, so that of two devices' corrections the later stands. */
+function correctTap(tap: Tap, to: Instant): Edit {
+  return (_, { now, newId }) => {
+    const { side, provesChange, wasPressed, data } = tap;
+    const times = { atUtc: toIso(to), madeAt: toIso(now), correctsUtc: toIso(pressTimeOf(tap)) };
+    const correction = { kind: side, ...times, zone: data.zone, source: 'manual', provesChange } as const;
+    const isStillTrue = wasPressed && to < tap.at;
+    return [
+      isStillTrue ? quieten(tap) : overrule(tap),
+      eventChange(newId(), { ...correction, ...(side === 'in' && { spare: true }) }),
+    ];
+  };
+}
+
+/**
+ * Moves the moment at which the aligners went in, or came out. `to` is Infinity to say that they never came out.
+ * The time that changes sides is noted as typed, so that no import or guess shows through it.
+ */
+export function moveEdge(side: Side, at: Instant, to: Instant, zone: Zone): Edit {
+  return (records, occasion) => {
+    if (to === at) return [];
+    const run = sessionsAt(records, side === 'in' ? at : Math.min(at - 1, occasion.now));
+    const marker = sessionsWithin(records.history, at - 1, at + 1).find((s) => isOutMarker(s) && s.start === at);
+    const edge = side === 'in' ? 'from' : 'to';
+    const sessions = run.length > 0 && spanOf(run)[edge] === at ? run : marker && side === 'out' ? [marker] : [];
+    const [tap] =
+      at === Infinity || to === Infinity ? [] : tapsSince(records, at).filter((t) => t.at === at && t.side === side);
+
+    const edits = tap ? [correctTap(tap, to)] : [];
+    if (sessions.length > 0) {
+      const span = sessions[0] === marker ? { from: to, to } : { ...spanOf(sessions), [edge]: to };
+      const piece = { id: sessions[0].id, base: sessions[0].data, ...span, endsWithOut: at === Infinity };
+      edits.push(replaceSessions(sessions, [piece]));
+    }
+    const gainsWear = side === 'in' ? to < at : to > at;
+    const changed = { from: Math.min(at, to), to: Math.min(Math.max(at, to), occasion.now) };
+    if (!gainsWear || sessions.length === 0)
+      edits.push(typedNote([{ side: gainsWear ? 'in' : 'out', ...changed }], zone));
+    return inSequence(...edits)(records, occasion);
   };
 }

@@ -1,151 +1,106 @@
-// The four answers to "what happened while nothing was tapped?", each as one edit.
+// The answers to "what happened while nothing was tapped?". Each is one note, which lies beneath any taps.
 import { type Edit, Refusal } from '../../records/context';
-import type { Span } from '../../time/spans';
-import { HOUR, type Instant, toIso } from '../../time/units';
-import { addTimeOff } from '../../treatment/counting-edits';
-import type { Piece } from '../edits/by-hand';
-import { sessionChange, tapsSince } from '../taps/standing';
-import { estimatedPiece, longest, saveGuess, stretchesLeft, tapsCutting } from '../fill';
-import { type Forgotten, forgottenBetween, type ForgottenPart } from './forgotten';
-import { breakAround, type Habits, habitsAround, PLAIN_BREAK, usualBreaksIn } from '../timeline/habits';
-import { sessionsWithin } from '../../records/history/history';
-import { dismissRepeats } from './missing-tap';
-import { wearViewOf } from '../view';
+import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
+import { overlapOf, type Span, spansLeft } from '../../time/spans';
+import { DAY, HOUR, type Instant } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import { edgesOf, wearDateAt } from '../days/edges';
+import { impliedTap } from '../taps/taps';
+import { newNote, type Part, partsAround } from '../timeline/notes';
+import { wearState } from '../timeline/state';
+import { usualTimeOut } from '../timeline/usual';
+import { viewForEdit, type WearView } from '../view';
+import { type Forgotten, type ForgottenPart, unloggedWithin } from './forgotten';
 
 export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
 
-/** The time that the wearer would usually have spent with the aligners out. */
-export function usualOuts(forgotten: Forgotten, habits: Habits): Span[] {
-  const { side, session, from, to, zone, parts, repeats, isRunning } = forgotten;
-  const isFromTap =
-    side === 'in' ? from === session.start : from === session.end && session.data.endUtc !== session.data.typedEndUtc;
-  const dates = parts.filter(({ byNight }) => !byNight).map(({ date }) => date);
-  const known = repeats.map((at) => breakAround(habits, side, at, zone)).filter((gap) => gap.from > from);
-  const taps = { known, beganWith: isFromTap ? side : null, endedWithOut: side === 'in' && !isRunning };
-  const daytimes = parts
-    .filter(({ byNight }) => byNight)
-    .flatMap(({ date }) => habits.outsOn(date, zone))
-    .filter((daytime) => side === 'out' || !isFromTap || daytime.from > from);
-  return [...usualBreaksIn(habits, { from, to, dates, zone, ...taps }), ...daytimes];
+/** The days that lie wholly inside the stretch. Those at its two edges have taps, and so still give a fair total. */
+export function daysToLeaveOut({ treatment }: WearView, { parts, zone }: Forgotten): ForgottenPart[] {
+  return parts.filter(({ date, from, to, byNight }) => {
+    const { start, end } = edgesOf(treatment, date, zone);
+    return byNight || (from === start && to === end);
+  });
 }
 
-/** The wear that a long Out gains: all of the time when it was due, but for `outs`. */
-export function wearInGap(forgotten: Forgotten, outs: Span[]): Span[] {
-  const { from, repeats, parts } = forgotten;
-  // Two Outs in quick succession were for the same break.
-  const stillOut = repeats
-    .map((at, index) => ({ from: repeats[index - 1] ?? from, to: at }))
-    .filter((gap) => gap.to - gap.from < PLAIN_BREAK);
-  return stretchesLeft(forgotten, [...stretchesLeft(forgotten, parts), ...stillOut, ...outs]);
+/** An In was tapped, so "They were out" still keeps the wear up to the next usual break. */
+export function lastWornAt(view: WearView, forgotten: Forgotten): Instant {
+  const { from, to, beganWith } = forgotten;
+  if (beganWith !== 'in') return from;
+  const outs = usualTimeOut(view, { ...forgotten, to: Math.min(to, from + DAY), endedWith: null });
+  return Math.min(...outs.map((out) => out.from).filter((at) => at > from), from + (outs.length > 0 ? DAY : HOUR));
 }
 
-/** The days to leave out. One that lost under an hour still gives a fair total. */
-export function partsToLeaveOut({ side, parts }: Forgotten): ForgottenPart[] {
-  return parts.filter(({ from, to }) => side === 'in' || to - from >= HOUR);
+/** Time out is left as it is in a pause, on days off and on nights off. */
+function notDue(forgotten: Forgotten): Span[] {
+  return forgotten.side === 'out' ? spansLeft(forgotten, forgotten.parts) : [];
 }
 
-function stillInIfRunning({ isRunning, to }: Forgotten, stretch: Span): Span {
-  return isRunning && stretch.to === to ? { ...stretch, to: Infinity } : stretch;
+export function partsFor(view: WearView, forgotten: Forgotten, answer: Answer): Part[] {
+  const { from, to } = forgotten;
+  if (answer === 'worn') return partsAround(forgotten, 'in', notDue(forgotten));
+  if (answer === 'not-worn')
+    return partsAround(forgotten, 'out', [{ from, to: Math.min(to, lastWornAt(view, forgotten)) }]);
+  const usual = partsAround(forgotten, 'in', [...usualTimeOut(view, forgotten), ...notDue(forgotten)]);
+  const days = answer === 'uncounted' ? daysToLeaveOut(view, forgotten) : [];
+  if (days.length === 0) return usual;
+  const leftOut = { from: days[0].from, to: days[days.length - 1].to };
+  const edges = spansLeft(forgotten, [leftOut]).flatMap((edge) =>
+    usual.map((part) => ({ ...part, ...overlapOf(part, edge) })),
+  );
+  const parts: Part[] = [...edges.filter((part) => part.from < part.to), { side: 'unknown', ...leftOut }];
+  return parts.sort((a, b) => a.from - b.from);
 }
 
-function fillGap(forgotten: Forgotten, outs: Span[]): Edit {
-  return (records, occasion) => {
-    const pieces = wearInGap(forgotten, outs).map((stretch) =>
-      estimatedPiece(occasion.newId(), stillInIfRunning(forgotten, stretch), forgotten.session.zone, occasion.now),
-    );
-    return saveGuess(forgotten, [], pieces)(records, occasion);
-  };
+/** An answer that reaches the present also says where the aligners are now. */
+function sideNow(view: WearView, side: Side, zone: Zone): Edit {
+  const state = wearState(view.history);
+  const since = state.side === 'none' ? view.now : state.since;
+  return state.side === side ? () => [] : impliedTap(side, view.now, zone, since, 'answer');
 }
 
-/** The session keeps its tapped start up to the first of `outs`, and whatever wear follows is an estimate. */
-function cutSession(forgotten: Forgotten, outs: Span[]): Edit {
-  return (records, occasion) => {
-    const { session, to } = forgotten;
-    const ins = tapsSince(records, session.start).filter(({ side }) => side === 'in');
-    // A guessed break ends at any In that was tapped during it.
-    const breaks = outs.map((out) => {
-      const backIn = ins.find(({ at }) => out.from <= at && at < out.to);
-      return { from: out.from, to: backIn?.at ?? out.to };
-    });
-    const pieces = stretchesLeft({ from: session.start, to }, breaks).map((worn, index, all): Piece => {
-      const stretch = stillInIfRunning(forgotten, worn);
-      const own = { id: session.id, base: { ...session.data, wornUntilUtc: toIso(worn.to) }, ...stretch };
-      const piece = index === 0 ? own : estimatedPiece(occasion.newId(), stretch, session.zone, occasion.now);
-      const outUntil = all[index + 1]?.from ?? to;
-      return worn.to < outUntil ? { ...piece, base: { ...piece.base, notWornUntilUtc: toIso(outUntil) } } : piece;
-    });
-    // An In on two devices leaves two sessions over the same time, and the second would fill the breaks again.
-    const twins = sessionsWithin(records.history, session.start, to).filter(
-      ({ start, end }) => start >= session.start && end <= session.end,
-    );
-    return saveGuess(forgotten, twins, pieces)(records, occasion);
-  };
-}
-
-function firstUsualOutAfter(inAt: Instant, forgotten: Forgotten, habits: Habits): Instant | undefined {
-  const session = { ...forgotten.session, start: inAt };
-  return usualOuts({ ...forgotten, session, from: inAt, repeats: [] }, habits)[0]?.from;
-}
-
-/** An In was tapped, so "Not worn" still keeps the wear up to the next usual break. */
-export function lastWornAt(forgotten: Forgotten, habits: Habits): Instant {
-  const { from, session } = forgotten;
-  return from > session.start ? from : (firstUsualOutAfter(from, forgotten, habits) ?? from + HOUR);
-}
-
-/** Each later In keeps its wear in the same way, such as the one that the wearer tapped on coming back. */
-function cutToTappedWear(forgotten: Forgotten, habits: Habits): Edit {
-  return (records, occasion) => {
-    const { from, to } = forgotten;
-    const laterOuts = tapsSince(records, from + 1)
-      .filter(({ side, at }) => side === 'in' && at < to)
-      .flatMap(({ at }) => firstUsualOutAfter(at, forgotten, habits) ?? []);
-    const outs = [lastWornAt(forgotten, habits), ...laterOuts].map((outAt) => ({ from: outAt, to }));
-    return cutSession(forgotten, outs)(records, occasion);
-  };
-}
-
-function leaveOut(forgotten: Forgotten): Edit {
-  return (records, occasion) => {
-    const parts = partsToLeaveOut(forgotten);
-    const dates = { from: parts[0].date, to: parts[parts.length - 1].date };
-    const { from, to } = longest(stretchesLeft(forgotten, tapsCutting(records, forgotten))) ?? forgotten;
-    return addTimeOff({ kind: 'untracked', ...dates, guessFromUtc: toIso(from), guessToUtc: toIso(to) })(
-      records,
-      occasion,
-    );
-  };
-}
-
-function editFor(forgotten: Forgotten, answer: Answer, habits: Habits): Edit {
-  const { side, session, to } = forgotten;
-  const vouch = (field: 'wornUntilUtc' | 'notWornUntilUtc'): Edit => {
-    return () => [sessionChange(session.id, { ...session.data, [field]: toIso(to) })];
-  };
-  switch (answer) {
-    case 'usual':
-      return (side === 'in' ? cutSession : fillGap)(forgotten, usualOuts(forgotten, habits));
-    case 'worn':
-      return side === 'in' ? vouch('wornUntilUtc') : fillGap(forgotten, []);
-    case 'not-worn':
-      return side === 'out' ? vouch('notWornUntilUtc') : cutToTappedWear(forgotten, habits);
-    case 'uncounted':
-      return leaveOut(forgotten);
-  }
-}
-
-/** Answers for the stretch as it now stands, which is a little longer than when it was shown. */
+/** A stretch that was still running when it was shown is answered for up to now, unless a tap has ended it since. */
 export function answerForgotten(shown: Forgotten, answer: Answer): Edit {
   return (records, occasion) => {
-    const view = wearViewOf(records, occasion.now, occasion.deviceZone);
-    const { date } = shown.parts[0];
-    const isSame = ({ side, session }: Forgotten): boolean => side === shown.side && session.id === shown.session.id;
-    const forgotten = view && forgottenBetween(records, view, date, date).find(isSame);
-    if (!forgotten) throw new Refusal('That time has changed since, perhaps on another device.');
-    return inSequence(dismissRepeats(forgotten), editFor(forgotten, answer, habitsAround(view, date)))(
-      records,
-      occasion,
-    );
+    const view = viewForEdit(records, occasion);
+    const state = wearState(records.history);
+    const isRunning = shown.isRunning && state.side !== 'none' && state.since <= shown.from;
+    const to = isRunning ? Math.max(shown.to, view.now) : shown.to;
+    const lastDue = shown.parts[shown.parts.length - 1];
+    const parts = shown.parts.map((part) => (part === lastDue && part.to === shown.to ? { ...part, to } : part));
+    const answered = partsFor(view, { ...shown, to, parts }, answer);
+
+    const agreesWithTaps = answered.every(({ side }) => side === shown.side);
+    const note = newNote(agreesWithTaps ? 'confirmed' : 'answered', answered, shown.zone, occasion);
+    const { byNight } = treatmentOn(view.treatment, wearDateAt(view.treatment, view.now, shown.zone));
+    if (!isRunning || byNight) return note;
+    // A usual break may be under way, but whoever is in the midst of one taps Out for it.
+    const isIn = answer !== 'not-worn' && lastDue.to === shown.to;
+    return [...note, ...sideNow(view, isIn ? 'in' : 'out', view.deviceZone)(records, occasion)];
   };
+}
+
+/** "Fill in this day": the time in it that has nothing logged was worn, but for these breaks. */
+export function fillDay(day: Span, breaks: Span[], zone: Zone): Edit {
+  return (records, occasion) => {
+    const view = viewForEdit(records, occasion);
+    const unlogged = unloggedWithin(view, day);
+    const answers = unlogged.map((span) => partsAround(span, 'in', breaks));
+    if (!answers.flat().some(({ side }) => side === 'in'))
+      throw new Refusal('There is no time left to fill in on this day.');
+    const last = answers.flat().at(-1)!;
+    const isStillIn = last.side === 'in' && last.to === view.now;
+    return inSequence(
+      () => answers.flatMap((parts) => newNote('answered', parts, zone, occasion)),
+      isStillIn ? sideNow(view, 'in', zone) : () => [],
+    )(records, occasion);
+  };
+}
+
+/** The breaks that a day to fill in most likely had. */
+export function suggestedBreaks(view: WearView, day: Span, zone: Zone): Span[] {
+  return unloggedWithin(view, day)
+    .flatMap((span) => usualTimeOut(view, { ...span, zone, endedWith: null }))
+    .sort((a, b) => a.from - b.from);
 }

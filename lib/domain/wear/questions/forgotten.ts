@@ -1,19 +1,15 @@
-// Finds the stretches in which the wearer has most likely forgotten to tap: a long In, a long Out, or days away.
-import type { Records } from '../../records/table';
+// Finds the time that is still `running` once all evidence is in, and long enough to ask about.
+import { endsWithOut } from '../../records/history/sessions';
 import type { Side } from '../../records/wear';
 import { addDays, eachDate, type LocalDate, toDayNumber } from '../../time/dates';
-import { lengthOf, type Span } from '../../time/spans';
-import { DAY, fromIso, HOUR, type Instant } from '../../time/units';
+import { lengthOf, overlapOf, type Span } from '../../time/spans';
+import { DAY, HOUR, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
-import { confirmedUntil, isUnconfirmed, LONG_SESSION } from '../certainty';
 import { edgesOf, reachOf, wearDateAt } from '../days/edges';
-import { CLOCK_SLACK, type Tap, tapsSince } from '../taps/standing';
-import { LONGEST_MEAL } from '../fill';
-import { type Break, gapsBetween } from '../days/breaks';
-import { SUSPECT_GAP } from '../timeline/habits';
-import { type Session, sessionsWithin } from '../../records/history/history';
-import { currentBreak } from '../../alerts/overrun';
+import { dayTotalOn } from '../days/totals';
+import { isEstimate, LEFT_RUNNING, type Stretch } from '../timeline/facts';
+import { timelineBetween } from '../timeline/timeline';
 import type { WearView } from '../view';
 
 /** A night with no wear is asked about once this little of it is left, which is at six in the morning. */
@@ -25,85 +21,95 @@ export interface ForgottenPart extends Span {
 }
 
 export interface Forgotten extends Span {
-  /** The side that the app showed throughout. */
+  /** The side that the app shows throughout. */
   side: Side;
-  /** The long session, or the one before the gap. */
-  session: Session;
   /** It lasts up to now. */
   isRunning: boolean;
   /** Sets the edges of its days. */
   zone: Zone;
-  /** When the wearer tapped that same side again. */
-  repeats: Instant[];
+  /** The taps at its two ends, where it has them. */
+  beganWith: Side | null;
+  endedWith: Side | null;
   /** Its share of each date on which wear was due. Never empty. */
   parts: ForgottenPart[];
 }
 
-/** Leaves out pauses and time off, and the nights that had wear or have yet to pass. */
-function describe(view: WearView, found: Pick<Forgotten, 'side' | 'session' | 'from' | 'to' | 'isRunning'>): Forgotten {
+/** Leaves out pauses and time off, and the nights that had wear, were nights off or have yet to pass. */
+function partsDue(view: WearView, span: Span, side: Side, zone: Zone): ForgottenPart[] {
   const { treatment } = view;
-  const { side, session, from, to } = found;
-  const zone = view.fixedZone ?? session.zone;
-  const dates = eachDate(wearDateAt(treatment, from, zone), wearDateAt(treatment, to - 1, zone));
-  const parts = dates.flatMap((date): ForgottenPart[] => {
+  return eachDate(wearDateAt(treatment, span.from, zone), wearDateAt(treatment, span.to - 1, zone)).flatMap((date) => {
     const { notCounted, byNight } = treatmentOn(treatment, date);
     const { start, end } = edgesOf(treatment, date, zone);
-    const part = { date, byNight, from: Math.max(from, start), to: Math.min(to, end) };
-    const isOnlyDaytime = byNight && side === 'out' && (from > start || to < end - REST_OF_NIGHT);
-    return notCounted || isOnlyDaytime || part.from >= part.to ? [] : [part];
+    const part = { date, byNight, ...overlapOf(span, { from: start, to: end }) };
+    if (notCounted || part.from >= part.to) return [];
+    if (!byNight || side === 'in') return [part];
+    const night = dayTotalOn(view, date);
+    const coversNight = span.from < end - REST_OF_NIGHT && span.to >= end - REST_OF_NIGHT;
+    return coversNight && night.wornMs === 0 && night.notCounted !== 'night-off' ? [part] : [];
   });
-  return { ...found, zone, repeats: [], parts };
 }
 
-function longIn(view: WearView, session: Session): Forgotten[] {
-  const isCovered = session.countedFrom === session.countedTo;
-  if (isCovered || !isUnconfirmed(session, view.now)) return [];
-  const stretch = { from: confirmedUntil(session), to: Math.min(session.end, view.now) };
-  return [describe(view, { side: 'in', session, ...stretch, isRunning: session.end === Infinity })];
+/** The time after an assumed waking is as untapped as any, so the nights in it are asked about too. */
+function isUnanswered({ side, grounds, partOf }: Stretch, { treatment }: WearView): boolean {
+  if (grounds === 'running') return side === 'in' || side === 'out';
+  const hasNights = treatment.series.some(({ kind }) => kind === 'night-retainer');
+  return hasNights && grounds === 'assumed' && side === 'out' && partOf?.side === 'in';
 }
 
-function longOut(records: Records, view: WearView, { start, end, before, after }: Break): Forgotten[] {
-  if (end - start < LONGEST_MEAL) return [];
-  const { notWornUntilUtc, source, outEventId } = before.data;
-  const from = Math.max(start, notWornUntilUtc ? fromIso(notWornUntilUtc) : start);
-  let freshOut: Tap | undefined;
-  let shortest = (source === 'toggle' || outEventId) && from === start ? SUSPECT_GAP : DAY;
-  if (!after) {
-    // A longer limit or a snooze says that the wearer knows that they are out.
-    if (view.now < (currentBreak(records)?.alertAt ?? start) + HOUR) return [];
-    if (from === start) shortest = LONGEST_MEAL;
-    // A fresh Out on top of the old one is where the present break really began.
-    freshOut = tapsSince(records, end - LONGEST_MEAL).findLast(({ side, data }) => side === 'out' && data.repeat);
-  }
-  const to = freshOut?.at ?? end;
-  if (to - from < shortest) return [];
-  const forgotten = describe(view, { side: 'out', session: before, from, to, isRunning: !after && !freshOut });
-  return lengthOf(forgotten.parts) >= shortest ? [forgotten] : [];
-}
+function describe(view: WearView, stretch: Stretch, next: Stretch | undefined): Forgotten[] {
+  const { from, session, partOf: whole = stretch } = stretch;
+  const side = stretch.side as Side;
+  const to = Math.min(stretch.to, view.now);
+  if (to - from <= LEFT_RUNNING[side]) return [];
+  const zone = view.fixedZone ?? session?.zone ?? stretch.zone;
+  const isAfterTypedEnd = side === 'out' && session?.end === from && !endsWithOut(session.data);
+  const beganWith = from === whole.from && !isAfterTypedEnd ? side : null;
+  const nextSide = to === whole.to && next ? (next.partOf ?? next).side : null;
+  const endedWith = nextSide === 'in' || nextSide === 'out' ? nextSide : null;
+  const isRunning = stretch.to > view.now;
 
-function repeatsIn(records: Records, { side, from, to }: Forgotten): Instant[] {
-  // "I wore them" also leaves an In inside a session, so only an In that is marked as a repeat counts.
-  return tapsSince(records, from + CLOCK_SLACK)
-    .filter((tap) => tap.at < to && tap.side === side && (side === 'out' || tap.data.repeat))
-    .map(({ at }) => at);
+  const parts = partsDue(view, { from, to }, side, zone);
+  // A gap between times that were typed or imported is no sign of a forgotten tap, unless a whole day is missing.
+  const shortest = side === 'in' || beganWith || (isRunning && !isAfterTypedEnd) ? LEFT_RUNNING[side] : DAY;
+  const isDue = lengthOf(parts) > shortest || parts.some(({ byNight }) => byNight);
+  return isDue ? [{ side, from, to, isRunning, zone, beganWith, endedWith, parts }] : [];
 }
 
 /** Every forgotten stretch that the wearer has not answered for and that touches these dates, in order. */
-export function forgottenBetween(records: Records, view: WearView, first: LocalDate, last: LocalDate): Forgotten[] {
+export function forgottenBetween(view: WearView, first: LocalDate, last: LocalDate): Forgotten[] {
   const { start, end } = reachOf(toDayNumber(first), toDayNumber(last));
-  return [
-    ...sessionsWithin(view.history, start, end).flatMap((session) => longIn(view, session)),
-    ...gapsBetween(view, first, last).flatMap((gap) => longOut(records, view, gap)),
-  ]
-    .filter(({ parts }) => parts.some(({ date }) => first <= date && date <= last))
-    .map((found) => ({ ...found, repeats: repeatsIn(records, found) }))
-    .sort((a, b) => a.from - b.from);
+  // A stretch is asked about whole, so the timeline is read out to the far ends of those at the edges.
+  const edges = timelineBetween(view, start, end);
+  const from = Math.max(view.history.loadedFrom, edges[0].side === 'none' ? start : Math.min(start, edges[0].from));
+  const to = Math.max(end, Math.min(view.now, edges[edges.length - 1].to)) + 1;
+  const timeline = timelineBetween(view, from, to);
+  return timeline
+    .flatMap((stretch, index) => (isUnanswered(stretch, view) ? describe(view, stretch, timeline[index + 1]) : []))
+    .filter(({ parts }) => parts.some(({ date }) => first <= date && date <= last));
 }
 
-/** The latest one that Today should raise. Older ones are left to the log and the report. */
-export function forgottenToAskAbout(records: Records, view: WearView): Forgotten | null {
-  const recent = forgottenBetween(records, view, addDays(view.today, -30), addDays(view.today, 1));
-  const isWorthAsking = ({ side, parts, to }: Forgotten): boolean =>
-    side === 'in' ? lengthOf(parts) > LONG_SESSION : view.now - to < 7 * DAY;
-  return recent.findLast(isWorthAsking) ?? null;
+/**
+ * The latest one that Today should raise. Older ones are left to the log and the report. `expectedUntil` is when the
+ * running break's alert is due: a longer limit or a snooze says that the wearer knows that they are out.
+ */
+export function forgottenToAskAbout(view: WearView, expectedUntil: Instant = 0): Forgotten | null {
+  const isWorthAsking = ({ side, from, to, isRunning }: Forgotten): boolean => {
+    if (side === 'in') return true;
+    if (isRunning) return view.now >= expectedUntil + HOUR;
+    return view.now - to < (to - from > DAY ? 7 * DAY : DAY);
+  };
+  return forgottenBetween(view, addDays(view.today, -30), addDays(view.today, 1)).findLast(isWorthAsking) ?? null;
+}
+
+/** The parts of a span, up to now, for which nothing at all is known. */
+export function unloggedWithin(view: WearView, span: Span): (Span & Pick<Forgotten, 'beganWith'>)[] {
+  const past = { from: span.from, to: Math.min(span.to, view.now) };
+  if (past.to <= past.from) return [];
+  return timelineBetween(view, past.from, past.to)
+    .filter(({ side, grounds }) => side === 'unknown' || (side !== 'in' && grounds === 'running'))
+    .filter(({ from, to, grounds }) => isEstimate(grounds) || Math.min(to, view.now) - from > LEFT_RUNNING.out)
+    .map((stretch) => {
+      const isFromOut = stretch.from >= past.from && stretch.side === 'out' && !stretch.partOf;
+      return { ...overlapOf(stretch, past), beganWith: isFromOut ? 'out' : null };
+    });
 }

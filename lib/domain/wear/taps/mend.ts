@@ -1,107 +1,160 @@
-// Brings sessions into line with the taps of every device. Each session ends at the first Out after its start, and an In
-// that no session covers starts one. The result depends on the records alone, so every device mends alike.
+/**
+ * Brings the stored sessions into line with the taps of every device. The store runs it after each write of wear.
+ *
+ * Sessions sync by last write wins, which alone would lose taps. Two phones are In from 08:00, and offline. One taps
+ * Out at 13:00 and In at 13:30, and the other Out at 16:00. Whichever end the server keeps for the first session, two
+ * rules put it right from the three taps:
+ *
+ * 1. A session ends at the first tap after its start that ends one: an Out, or a second In.
+ * 2. An In that no session covers starts one.
+ *
+ * The result depends on the records alone, so every device mends alike.
+ */
+import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
+import { overruledUntil } from '../../records/history/old-formats';
+import { endingOf, endsWithOut } from '../../records/history/sessions';
 import type { Records } from '../../records/table';
 import type { WearSession } from '../../records/wear';
+import { withChanges } from '../../records/with-changes';
 import { firstIndexWhere } from '../../search';
 import { DAY, fromIso, type Instant, toIso } from '../../time/units';
-import { pressesSince, sessionChange, sessionStartedBy, type Tap, tapsSince } from './standing';
-import { byTime, firstOut, outsEnding } from '../first-out';
-import { recountTappedDays, withoutWrongGuess } from '../guesses';
-import { withChanges } from '../../records/with-changes';
+import { assumeMissingTaps, isNewZone } from './assume';
+import {
+  changesOfSide,
+  pressTimeOf,
+  SAME_TAP,
+  sessionChange,
+  sessionStartedBy,
+  type Tap,
+  tapsSince,
+  weighTaps,
+} from './standing';
 
-type WasDeleted = (eventId: string) => boolean;
+/** Tells an event that was undone from one that has yet to arrive. */
+export type WasDeleted = (eventId: string) => boolean;
 
-/** False for a session with no events, for an end that another client set, and while its Out has yet to arrive. */
+/** Whatever can end a session. With no tap, it is an Out known only as the end of a session from the API. */
+interface Ender {
+  at: Instant;
+  tap?: Tap;
+}
+
+/** In one millisecond an Out comes first, and then ties go by id, so that every device has the same order. */
+function inOrder(a: Ender, b: Ender): number {
+  const key = ({ tap }: Ender): string => `${tap?.side === 'in' ? 1 : 0}${tap?.id ?? '~'}`;
+  return a.at - b.at || (key(a) < key(b) ? -1 : 1);
+}
+
+/** False for a session that was given whole, for an end that another client set, and while its Out is on its way. */
 function followsTaps({ WearEvent }: Records, session: WearSession, wasDeleted: WasDeleted): boolean {
   const { endUtc, typedEndUtc, outEventId } = session;
-  if (!endUtc || endUtc === typedEndUtc) return true;
-  return outEventId ? WearEvent.get(outEventId)?.data.atUtc === endUtc || wasDeleted(outEventId) : false;
+  if (endingOf(session) !== 'tap') return endingOf(session) !== 'given';
+  return endUtc === typedEndUtc || WearEvent.get(outEventId!)?.data.atUtc === endUtc || wasDeleted(outEventId!);
 }
 
-/** The Ins that were given by hand in the midst of a tapped break, which that device cannot have seen. */
-function insWithinTappedBreaks(records: Records, spareIns: Tap[]): Tap[] {
-  const resuming = spareIns.flatMap((tap) => (tap.data.resumesUtc ? { tap, from: fromIso(tap.data.resumesUtc) } : []));
-  if (resuming.length === 0) return [];
-  const presses = pressesSince(records, Math.min(...resuming.map(({ from }) => from)));
-  return resuming.flatMap(({ tap, from }) => {
-    const next = firstIndexWhere(presses, ({ at }) => at >= tap.at);
-    const [before, after] = [presses[next - 1], presses[next]];
-    return before?.kind === 'out' && before.at > from && after?.kind === 'in' && after.at < tap.madeAt ? tap : [];
-  });
-}
-
-/** Mends the sessions that a change at `disturbedAt` or later can affect. */
-export function mendSessions(records: Records, disturbedAt: Instant, wasDeleted: WasDeleted): Change[] {
-  const since = disturbedAt - DAY;
-  const sessions = records.history.slice(firstIndexWhere(records.history, ({ countedTo }) => countedTo >= since));
-  const reachesBackTo = sessions.reduce(
-    (earliest, { start, data }) => Math.min(earliest, data.guessFromUtc ? fromIso(data.guessFromUtc) : start, start),
-    since,
-  );
-  const taps = tapsSince(records, reachesBackTo);
-  const spareIns = taps.filter(({ at, data }) => data.spare && at >= since);
-  const outs = taps.filter(({ side }) => side === 'out');
-  const outsAndEnds = [...outs, ...outsEnding(sessions).filter(({ id }) => !id)].sort(byTime);
-
-  function ended(id: string, session: WearSession): WearSession {
-    if (!followsTaps(records, session, wasDeleted)) return session;
-    // In 1.0.0 an In that was back-dated overruled earlier taps, as an edit did.
-    const opening = records.WearEvent.get(id)?.data;
-    const editedAt = session.editedAt ?? (opening?.kind === 'in' && !opening.source ? opening.madeAt : null);
-    // Between its own two taps, a session gives way only to another tap, and not to a session that merely overlaps it.
-    const out = firstOut({ ...session, editedAt }, session.endUtc && !session.edited ? outs : outsAndEnds);
-    const { typedEndUtc = null } = session;
-    return out && (!typedEndUtc || out.at < fromIso(typedEndUtc))
-      ? { ...session, endUtc: toIso(out.at), outEventId: out.id }
-      : { ...session, endUtc: typedEndUtc, outEventId: null };
+function firstEnder(records: Records, id: string, session: WearSession, enders: Ender[], changes: Set<Tap>) {
+  const start = fromIso(session.startUtc);
+  const overruled = overruledUntil(session, records.WearEvent.get(id)?.data);
+  // Between its own two taps, a session gives way only to another tap, and not to a session that merely overlaps it.
+  const needsTap = endingOf(session) === 'tap' && !session.edited;
+  const ends = ({ at, tap }: Ender): boolean => {
+    if (!tap) return !needsTap && at > start && at > overruled;
+    // An Out in the very millisecond of the start belongs to the session before, unless this one names it.
+    if (tap.side === 'out') return tap.id === session.outEventId || (at > start && tap.madeAt > overruled);
+    // Wear that was typed from start to end has no tap missing in it.
+    if (at <= start || tap.madeAt <= overruled || session.typedEndUtc) return false;
+    return isNewZone(tap, session.startTz) || (changes.has(tap) && at - start > SAME_TAP);
+  };
+  for (let index = firstIndexWhere(enders, ({ at }) => at >= start); index < enders.length; index += 1) {
+    if (ends(enders[index])) return enders[index];
   }
+  return undefined;
+}
 
-  const outvoted = new Map(insWithinTappedBreaks(records, spareIns).map(({ id, at }) => [id, at]));
+function endedBy(session: WearSession, ender: Ender | undefined): WearSession {
+  const { typedEndUtc = null } = session;
+  return ender && (!typedEndUtc || ender.at < fromIso(typedEndUtc))
+    ? { ...session, endUtc: toIso(ender.at), outEventId: ender.tap?.id ?? null }
+    : { ...session, endUtc: typedEndUtc, outEventId: null };
+}
+
+function hasSameEnd(a: WearSession, b: WearSession): boolean {
+  return (a.endUtc ?? null) === (b.endUtc ?? null) && (a.outEventId ?? null) === (b.outEventId ?? null);
+}
+
+/** The sessions that spare Ins would start. One that was moved earlier is still true at the time of its press. */
+function unstartedSessions(records: Records, standing: Tap[], since: Instant): { id: string; data: WearSession }[] {
+  return standing
+    .filter(({ id, at, data }) => data.spare && at >= since && !records.WearSession.get(id))
+    .map((tap) => {
+      const atUtc = toIso(Math.max(tap.at, pressTimeOf(tap)));
+      return { id: tap.id, data: sessionStartedBy({ ...tap.data, atUtc }) };
+    });
+}
+
+/** Mends the sessions that a change at `disturbedAt` or later can affect, and then the guesses between them. */
+export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: WasDeleted): Change[] {
+  const since = disturbedAt - DAY;
+  const all = records.history.sessions;
+  const stored = all.slice(firstIndexWhere(all, ({ countedTo }) => countedTo >= since));
+  const { standing, givenWay } = weighTaps(tapsSince(records, Math.min(since, stored[0]?.start ?? since) - DAY));
+  const changes = new Set(changesOfSide(standing));
+  const enders: Ender[] = [
+    ...standing.filter(({ side, provesChange }) => side === 'out' || provesChange).map((tap) => ({ at: tap.at, tap })),
+    ...stored.filter(({ data }) => endsWithOut(data) && !data.outEventId).map(({ end }) => ({ at: end })),
+  ].sort(inOrder);
+
+  const isInAt = (taps: Tap[], startUtc: string): boolean =>
+    taps.some(({ side, data }) => side === 'in' && data.atUtc === startUtc);
+  const hasLostItsIn = (id: string, { startUtc, edited }: WearSession): boolean =>
+    (!edited && wasDeleted(id)) || (isInAt(givenWay, startUtc) && !isInAt(standing, startUtc));
+
   const candidates = [
-    ...sessions.map(({ id, start, data }) => ({ id, start, data, isStored: true })),
-    ...spareIns
-      .filter(({ id }) => !records.WearSession.get(id))
-      .map(({ id, at, data }) => ({ id, start: at, data: sessionStartedBy(data), isStored: false })),
-  ].sort((a, b) => a.start - b.start || Number(b.isStored) - Number(a.isStored) || (a.id < b.id ? -1 : 1));
+    ...stored.map(({ id, data }) => ({ id, data, isStored: true })),
+    ...unstartedSessions(records, standing, since).map((session) => ({ ...session, isStored: false })),
+  ]
+    .map((candidate) => ({ ...candidate, start: fromIso(candidate.data.startUtc) }))
+    .sort((a, b) => a.start - b.start || Number(b.isStored) - Number(a.isStored) || (a.id < b.id ? -1 : 1));
 
-  const changes = recountTappedDays(records, since);
+  const mends: Change[] = [];
   let coveredUntil = -Infinity;
   for (const { id, start, data, isStored } of candidates) {
     if (!isStored && start < coveredUntil) continue;
-    const standing = outvoted.get(id) === start ? null : withoutWrongGuess(id, data, taps);
-    const mended = standing && ended(id, standing);
-    if (mended) coveredUntil = Math.max(coveredUntil, coverEnd(mended));
-    if (isStored ? !mended || !isSame(mended, data) : mended) changes.push(sessionChange(id, mended));
+    if (isStored && hasLostItsIn(id, data)) {
+      mends.push(sessionChange(id, null));
+      continue;
+    }
+    const follows = followsTaps(records, data, wasDeleted);
+    const mended = follows ? endedBy(data, firstEnder(records, id, data, enders, changes)) : data;
+    if (!isStored || !hasSameEnd(mended, data)) mends.push(sessionChange(id, mended));
+    // A spare In in the very millisecond of an Out was made before it.
+    const endsAtOut = mended.outEventId && records.WearEvent.get(mended.outEventId)?.data.kind !== 'in';
+    coveredUntil = Math.max(coveredUntil, mended.endUtc ? fromIso(mended.endUtc) + (endsAtOut ? 1 : 0) : Infinity);
   }
-  return changes;
+  return mends.concat(assumeMissingTaps(withChanges(records, mends), standing, since, wasDeleted));
 }
 
-/** A spare In in the very millisecond of an Out was made before it. */
-function coverEnd({ endUtc, outEventId }: WearSession): Instant {
-  return endUtc ? fromIso(endUtc) + (outEventId ? 1 : 0) : Infinity;
+/** The earliest moment that a version of a record says anything about, or Infinity if it is not about wear. */
+export function timeDisturbedBy(entity: string, data: object | null | undefined): Instant {
+  if (!data || (entity !== 'WearSession' && entity !== 'WearEvent' && entity !== 'WearNote')) return Infinity;
+  const { startUtc, atUtc, correctsUtc, repeated, toUtc } = data as Record<string, string | undefined>;
+  const times = [startUtc, atUtc, correctsUtc, repeated && toUtc];
+  return Math.min(...times.map((time) => (time ? fromIso(time) : Infinity)));
 }
 
-function isSame(a: WearSession, b: WearSession): boolean {
-  return (['endUtc', 'outEventId', 'guessFromUtc'] as const).every((name) => (a[name] ?? null) === (b[name] ?? null));
-}
-
-function earliestTimeIn(records: Records, change: Change): Instant {
-  if (change.entity !== 'WearSession' && change.entity !== 'WearEvent') return Infinity;
-  const versions = [change.data, records[change.entity].get(change.id)?.data];
-  return Math.min(
-    ...versions.map((data) => (data ? fromIso('startUtc' in data ? data.startUtc : data.atUtc) : Infinity)),
-  );
-}
-
-/** Changes made on this device, followed by the mends that they call for. */
-export function withMends(records: Records, changes: Change[]): Change[] {
-  const disturbedAt = changes.reduce(
-    (earliest, change) => Math.min(earliest, earliestTimeIn(records, change)),
-    Infinity,
-  );
-  if (disturbedAt === Infinity) return changes;
-  const after = withChanges(records, changes);
-  const wasDeleted = (id: string): boolean => Boolean(records.WearEvent.get(id)) && !after.WearEvent.get(id);
-  return changes.concat(mendSessions(after, disturbedAt, wasDeleted));
+/** An edit followed by the mend that saving it would bring, for a preview or for a further edit to build on. */
+export function mended(edit: Edit): Edit {
+  return (records, occasion) => {
+    const changes = edit(records, occasion);
+    let disturbedAt = Infinity;
+    for (const { entity, id, data } of changes) {
+      const before = records[entity].get(id)?.data;
+      disturbedAt = Math.min(disturbedAt, timeDisturbedBy(entity, data), timeDisturbedBy(entity, before));
+    }
+    if (disturbedAt === Infinity) return changes;
+    const after = withChanges(records, changes);
+    const wasDeleted = (id: string): boolean => Boolean(records.WearEvent.get(id)) && !after.WearEvent.get(id);
+    return changes.concat(mendWear(after, disturbedAt, wasDeleted));
+  };
 }

@@ -1,24 +1,31 @@
-// Records an In or an Out. Every tap is saved as an event, also on the side already shown, and the sessions follow from it.
+// Records an In or an Out. Every tap is saved as an event, also on the side already shown, and the mend does the rest.
 import { v5 as uuidv5 } from 'uuid';
 
-import { type Edit, Refusal } from '../../records/context';
+import { type Edit, type Occasion, Refusal } from '../../records/context';
 import type { Change } from '../../records/entities';
+import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
 import type { Records } from '../../records/table';
 import type { Side, TapEvent } from '../../records/wear';
-import { type Instant, MINUTE, toIso } from '../../time/units';
-import type { Zone } from '../../time/zones';
-import { CLOCK_SLACK, eventChange, sessionChange, sessionStartedBy, type Tap, tapsSince, wasPressed } from './standing';
-import { isOutMarker, sessionsWithin, wearState } from '../../records/history/history';
-import { withMends } from './mend';
 import { inSequence } from '../../records/with-changes';
-import { clearAhead, clockIsBehind, type MistimedTap, setAside, tapsAhead, tapsSetAside } from './wrong-clock';
-
-/** A second tap on the same side within this time is a slip of the thumb, and not a sign of a missing one. */
-const SLIP = 2 * MINUTE;
+import { type Instant, toIso } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { wearState } from '../timeline/state';
+import { mended } from './mend';
+import {
+  CLOCK_SLACK,
+  eventChange,
+  OTHER_SIDE,
+  SAME_TAP,
+  sessionChange,
+  sessionStartedBy,
+  type Tap,
+  tapsSince,
+} from './standing';
+import { clearAhead, clockIsBehind, type MistimedTap, setAside, tapsAhead, tapsSetAside, trueNow } from './wrong-clock';
 
 type WearRecords = Pick<Records, 'history' | 'events'>;
 
-interface Press {
+interface NewTap {
   id: string;
   side: Side;
   at: Instant;
@@ -27,27 +34,24 @@ interface Press {
 }
 
 /** Puts a tap into the history at its own time, whatever has happened since. */
-function record({ id, side, at, madeAt, zone }: Press): Edit {
-  return (records, { newId }) => {
+function record({ id, side, at, madeAt, zone }: NewTap): Edit {
+  return ({ history }, { newId }) => {
     const atUtc = toIso(at);
-    const event: TapEvent = { kind: side, atUtc, zone, source: 'toggle' };
+    const event: TapEvent = { kind: side, atUtc, zone, source: 'toggle', provesChange: true };
     if (madeAt !== at) event.madeAt = toIso(madeAt);
-    const state = wearState(records.history);
-    const worn = sessionsWithin(records.history, at, at + 1);
+    const worn = sessionsWithin(history, at, at + 1);
+    const ending = { endUtc: atUtc, outEventId: id };
     let sessions: Change[] = [];
 
-    if (side === 'in' && worn.length === 0) {
-      sessions = [sessionChange(id, sessionStartedBy(event))];
-    } else if (side === 'out' && worn.length > 0) {
+    if (side === 'in' && worn.length > 0) event.spare = true;
+    else if (side === 'in') sessions = [sessionChange(id, sessionStartedBy(event))];
+    else if (history.sessions.length === 0)
+      sessions = [sessionChange(newId(), { ...sessionStartedBy(event), ...ending })];
+    else {
       const open = worn.filter(({ end }) => end === Infinity);
-      sessions = open.map((session) => sessionChange(session.id, { ...session.data, endUtc: atUtc, outEventId: id }));
-    } else if (state.side === 'none') {
-      sessions = [sessionChange(newId(), { ...sessionStartedBy(event), endUtc: atUtc, outEventId: id })];
-    } else {
-      if (side === 'in') event.spare = true;
-      if (at - state.since > SLIP && tapsSince(records, at - SLIP).length === 0) event.repeat = true;
+      sessions = open.map((session) => sessionChange(session.id, { ...session.data, ...ending }));
     }
-    return withMends(records, [eventChange(id, event), ...sessions]);
+    return [eventChange(id, event), ...sessions];
   };
 }
 
@@ -66,10 +70,10 @@ function tap(side: Side, time: { id?: string; at?: Instant; isBackDated?: boolea
     const { id = occasion.newId(), isBackDated = false } = time;
     const at = Math.min(time.at ?? now, now);
     const ahead = tapsAhead(records, now);
-    if (clockIsBehind(records, ahead, side, now)) return [setAside(id, { side, at, zone })];
+    if (clockIsBehind(records, ahead, side, occasion)) return [setAside(id, { side, at, zone })];
     const madeAt = isBackDated ? now : at;
     return inSequence(
-      () => clearAhead(records, ahead, occasion),
+      mended(() => clearAhead(records, ahead, occasion)),
       (cleared) => record({ id, side, at: placed(cleared, at, isBackDated, now), madeAt, zone })(cleared, occasion),
     )(records, occasion);
   };
@@ -81,16 +85,13 @@ export function tapSide(side: Side, earlier?: Instant): Edit {
 }
 
 /**
- * A tap that should have been made at that time, between two that were. It takes the zone of the session before it, and an
- * In gives way if another device turns out to have the real one.
+ * An In or an Out that the wearer gives by hand, or implies by an answer. `resumes` is the last tap that they knew of
+ * before it, so that it can give way if another device turns out to have the real one.
  */
-export function insertTap(side: Side, at: Instant): Edit {
-  return (records, occasion) => {
-    const before = records.history.findLast(({ start }) => start < at);
-    const [id, zone] = [occasion.newId(), before?.zone ?? occasion.deviceZone];
-    if (side === 'out' || !before) return record({ id, side, at, madeAt: occasion.now, zone })(records, occasion);
-    const byHand = { source: 'manual', madeAt: toIso(occasion.now), resumesUtc: before.data.startUtc } as const;
-    return withMends(records, [eventChange(id, { kind: 'in', atUtc: toIso(at), zone, spare: true, ...byHand })]);
+export function impliedTap(side: Side, at: Instant, zone: Zone, resumes: Instant, source: 'manual' | 'answer'): Edit {
+  return (_, { now, newId }) => {
+    const times = { atUtc: toIso(at), madeAt: toIso(now), resumesUtc: toIso(resumes) };
+    return [eventChange(newId(), { kind: side, ...times, zone, source, ...(side === 'in' && { spare: true }) })];
   };
 }
 
@@ -103,24 +104,25 @@ export function pressedAt(side: Side, at: Instant): Edit {
 }
 
 /** The taps that wait for the wearer to correct them: those in the future first, then those set aside. */
-export function mistimedTaps(records: WearRecords, now: Instant): MistimedTap[] {
-  const ahead = tapsAhead(records, now);
+export function mistimedTaps(records: WearRecords, clock: Pick<Occasion, 'now' | 'clockOffset'>): MistimedTap[] {
+  const ahead = tapsAhead(records, trueNow(clock));
   return ahead.length > 0 ? ahead : tapsSetAside(records);
 }
 
 /** Counts the mistimed taps after moving them all by `shiftMs`. Null leaves them out for good. */
 export function correctMistimedTaps(shiftMs: number | null): Edit {
   return (records, occasion) => {
-    const { now, newId } = occasion;
-    const taps = mistimedTaps(records, now).map((wrong) => ({ ...wrong, id: wrong.id ?? newId() }));
+    const { newId } = occasion;
+    const now = trueNow(occasion);
+    const taps = mistimedTaps(records, occasion).map((wrong) => ({ ...wrong, id: wrong.id ?? newId() }));
     const moved = shiftMs === null ? [] : taps.map((wrong) => ({ ...wrong, id: newId(), at: wrong.at + shiftMs }));
     if (moved.some(({ at }) => at > now)) throw new Refusal('That time is in the future. Choose one up to now.');
     const closed = taps.map(({ id, side, at, zone }) =>
       eventChange(id, { kind: 'overruled', side, atUtc: toIso(at), zone }),
     );
     return inSequence(
-      () => withMends(records, [...clearAhead(records, [], occasion), ...closed]),
-      ...moved.map((press) => record({ ...press, madeAt: now })),
+      mended(() => [...clearAhead(records, [], { ...occasion, now }), ...closed]),
+      ...moved.map((press) => mended(record({ ...press, madeAt: now }))),
     )(records, occasion);
   };
 }
@@ -129,17 +131,17 @@ export function correctMistimedTaps(shiftMs: number | null): Edit {
 export function lastTap(records: WearRecords): Tap | null {
   const state = wearState(records.history);
   if (state.side === 'none') return null;
-  const id = state.side === 'in' ? state.session.id : state.session.data.outEventId;
+  const id = state.side === 'in' ? state.session.id : (state.secondOutId ?? state.session.data.outEventId);
   const found = tapsSince(records, state.since).find((candidate) => candidate.id === id);
-  return found?.at === state.since && wasPressed(found) ? found : null;
+  return found?.at === state.since && found.wasPressed ? found : null;
 }
 
 export const undoLastTap: Edit = (records) => {
   const last = lastTap(records);
   if (!last) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
-  // The same slip made twice, on this device or another, goes too. A tap well after it is one of its own.
+  // The same slip made twice, on this device or another, goes too.
   const repeats = tapsSince(records, last.at).filter(
-    ({ side, at, data }) => side === last.side && at - last.at <= CLOCK_SLACK && (side === 'out' || data.spare),
+    ({ side, at }) => side === last.side && at - last.at <= SAME_TAP && at > last.at,
   );
   const undone = new Set([last, ...repeats].map(({ id }) => id));
   const emptied = sessionsWithin(records.history, last.at - 1, Infinity).filter(
@@ -147,8 +149,15 @@ export const undoLastTap: Edit = (records) => {
       undone.has(session.id) ||
       (isOutMarker(session) && undone.has(session.data.outEventId ?? '') && !records.WearEvent.get(session.id)),
   );
-  return withMends(records, [
-    ...[...undone].map((id) => eventChange(id, null)),
-    ...emptied.map(({ id }) => sessionChange(id, null)),
-  ]);
+  return [...[...undone].map((id) => eventChange(id, null)), ...emptied.map(({ id }) => sessionChange(id, null))];
+};
+
+/** For a toggle link, which goes the wrong way after a forgotten tap: the same moment, but the other side. */
+export const reverseLastTap: Edit = (records, occasion) => {
+  const undo = mended(undoLastTap);
+  const last = lastTap(records);
+  if (!last) return undo(records, occasion);
+  const { at, madeAt, data } = last;
+  const reversed = record({ id: occasion.newId(), side: OTHER_SIDE[last.side], at, madeAt, zone: data.zone });
+  return inSequence(undo, reversed)(records, occasion);
 };

@@ -7,7 +7,9 @@ import { DAY, fromIso, type Instant, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { eventsSetAside } from '../../records/history/events';
 import { CLOCK_SLACK, eventChange, sessionChange, tapsSince } from './standing';
-import { isOutMarker, type Session, sessionsWithin } from '../../records/history/history';
+import { notesWithin } from '../../records/history/history';
+import { isOldEstimate } from '../../records/history/old-formats';
+import { isOutMarker, type Session, sessionsWithin } from '../../records/history/sessions';
 
 /** A wearer would hardly tap for longer than this without noticing a wrong date. */
 const NOTICED_WITHIN = 2 * DAY;
@@ -29,11 +31,13 @@ function sessionsAhead({ history }: WearRecords, limit: Instant): Session[] {
 /** The Ins and Outs that are dated later than now, in order. */
 export function tapsAhead(records: WearRecords, now: Instant): MistimedTap[] {
   const limit = now + CLOCK_SLACK;
-  const taps = tapsSince(records, limit + 1).map(({ id, side, at, data }) => ({ id, side, at, zone: data.zone }));
+  const taps = tapsSince(records, limit + 1)
+    .filter(({ data }) => data.source !== 'answer')
+    .map(({ id, side, at, data }) => ({ id, side, at, zone: data.zone }));
   const tapped = new Set(taps.map(({ side, at }) => `${side} ${at}`));
   const edges = sessionsAhead(records, limit).flatMap((session): MistimedTap[] => {
     const { start, end, zone, data } = session;
-    if (data.guessFromUtc) return [];
+    if (isOldEstimate(data)) return [];
     const out = { id: null, side: 'out', at: end, zone } as const;
     return isOutMarker(session) ? [out] : [{ id: null, side: 'in', at: start, zone }, out];
   });
@@ -57,15 +61,27 @@ function wereStampedAhead(records: Records, ahead: MistimedTap[], now: Instant):
   return rows.some((row) => row && fromIso(row.updatedAt) > limit);
 }
 
+/** The present by the server's clock, on a device that is known to be slow. */
+export function trueNow({ now, clockOffset = 0 }: Pick<Occasion, 'now' | 'clockOffset'>): Instant {
+  return clockOffset > CLOCK_SLACK ? now + clockOffset : now;
+}
+
 /**
- * With taps in the future, either they were made on a fast clock or this one is slow. It is slow if it puts a tap before
- * the wearer ever began, amid a run of others, or before days of them. A clock that jumps ahead leaves a silence and then
- * a few taps instead.
+ * With taps in the future, either they were made on a fast clock or this one is slow.
+ *
+ * A device that has synced knows. If its clock says 17:30 and the server's 20:30, an In at 20:00 is not in the future,
+ * and the doubt falls on this device's own tap.
+ *
+ * Otherwise the clock is slow if it puts a tap before the wearer ever began, amid a run of others, or before days of
+ * them. A clock that jumps ahead leaves a silence and then a few taps instead.
  */
-export function clockIsBehind(records: Records, ahead: MistimedTap[], side: Side, now: Instant): boolean {
-  if (ahead.length === 0 || !wereStampedAhead(records, ahead, now)) return false;
+export function clockIsBehind(records: Records, ahead: MistimedTap[], side: Side, occasion: Occasion): boolean {
+  const { now } = occasion;
+  if (ahead.length === 0) return false;
+  if (ahead[0].at <= trueNow(occasion)) return true;
+  if (!wereStampedAhead(records, ahead, now)) return false;
   const plan = records.Plan.get(records.userId);
-  const began = Math.min(plan ? fromIso(plan.updatedAt) : -Infinity, records.history[0]?.start ?? Infinity);
+  const began = Math.min(plan ? fromIso(plan.updatedAt) : -Infinity, records.history.sessions[0]?.start ?? Infinity);
   if (ahead.length <= 2) return side === 'out' && now < began;
   const [first, last] = [ahead[0].at, ahead[ahead.length - 1].at];
   return now < began || last - first > Math.min(first - now, NOTICED_WITHIN);
@@ -78,7 +94,10 @@ export function setAside(id: string, { side, at, zone }: Omit<MistimedTap, 'id'>
 /** Takes what lies in the future out of the sessions, so that it neither holds up a new tap nor cuts a session later. */
 export function clearAhead(records: Records, ahead: MistimedTap[], { now, newId }: Occasion): Change[] {
   const limit = now + CLOCK_SLACK;
+  const guesses = notesWithin(records.history, limit, Infinity).filter(({ data }) => data.kind !== 'imported');
   return [
+    // What was said of time that has not come yet was said by the wrong clock too.
+    ...guesses.map(({ id }): Change => ({ entity: 'WearNote', id, data: null })),
     ...ahead.map((tap) => setAside(tap.id ?? newId(), tap)),
     ...sessionsAhead(records, limit).map(({ id, start, data }) =>
       sessionChange(id, start > limit ? null : { ...data, endUtc: null, outEventId: null, typedEndUtc: null }),

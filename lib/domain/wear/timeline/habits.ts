@@ -1,128 +1,138 @@
-// What this wearer usually does, learnt from the days that they tapped in full. Every guess at a forgotten tap comes from here.
-import type { Side } from '../../records/wear';
-import { addDays, isWeekend, type LocalDate, weekdayOf } from '../../time/dates';
+// What this wearer usually does, learnt from the four weeks before a moment. Every guess and forecast comes from here.
+import { rememberLast } from '../../remember-last';
+import { isWeekend, type LocalDate, weekdayOf } from '../../time/dates';
 import type { Span } from '../../time/spans';
 import { DAY, HOUR, type Instant, MINUTE, NOON_MINUTE } from '../../time/units';
-import { instantAt, wallTimeAt, type Zone } from '../../time/zones';
-import { treatmentOn } from '../../treatment/day';
-import { describeDay, type WearDay } from '../days/day';
-import { stretchesLeft } from '../fill';
-import { dayTotals } from '../days/totals';
-import type { WearView } from '../view';
+import { instantAt, offsetAt, type Zone } from '../../time/zones';
+import { beginsANight, type Evidence, factsBetween, LEFT_RUNNING, type Stretch } from './facts';
 
 /** For a wearer with no habits on record yet. */
 export const PLAIN_BREAK = 30 * MINUTE;
-/** A gap this long between two taps is more likely a forgotten In than a break. */
-export const SUSPECT_GAP = 6 * HOUR;
 
-const DAYS_BEFORE = 56;
-const DAYS_AFTER = 28;
-/** Breaks that begin this near to each other are the same meal. */
-const SAME_MEAL = 90 * MINUTE;
-const LONGEST_NIGHT = 16 * HOUR;
+const LEARNT_FROM = 28 * DAY;
+/** Breaks that begin within this many minutes of one another are the same meal. */
+const MEAL_WINDOW = 150;
+/** With breaks on fewer days than this, one odd day would pass for a habit. */
+const LEAST_DAYS = 3;
+const DAY_MINUTES = DAY / MINUTE;
+const SHORTEST_NIGHT = 2 * HOUR;
 
-/** Times out of the mouth, in minutes after the date's midnight. A night's run on into the next date. */
-type Pattern = [from: number, to: number][];
+/** A time of day and a length. */
+interface Habit {
+  minute: number;
+  length: number;
+}
 
-const THREE_MEALS: Pattern = [8, 12.5, 19].map((hour) => [hour * 60, hour * 60 + PLAIN_BREAK / MINUTE]);
-const PLAIN_NIGHT: Pattern = [
-  [12 * 60, 23 * 60],
-  [(24 + 7) * 60, (24 + 12) * 60],
-];
+interface Seen extends Habit {
+  day: number;
+}
+
+const THREE_MEALS: Habit[] = [8, 12.5, 19].map((hour) => ({ minute: hour * 60, length: PLAIN_BREAK }));
+/** Its minute counts from the noon before. */
+const PLAIN_NIGHT: Habit = { minute: 11 * 60, length: 8 * HOUR };
 
 export interface Habits {
-  /** Whether a date's usual times are the wearer's own, and not plain mealtimes. */
-  areKnownFor(date: LocalDate): boolean;
-  /** When the aligners would usually be out on a date. */
-  outsOn(date: LocalDate, zone: Zone): Span[];
+  /** False while the breaks are only three plain meals. */
+  areKnown: boolean;
+  /** The breaks that the wearer usually takes on such a date, in order. */
+  breaksOn(date: LocalDate, zone: Zone): Span[];
   /** How long a break usually lasts that starts, or ends, at about this time of day. */
-  breakLength(edge: 'start' | 'end', at: Instant, zone: Zone): number;
+  breakLength(edge: 'from' | 'to', at: Instant, zone: Zone): number;
+  /** With night retainers, when they are usually in on the night that begins on this date. */
+  nightOn(date: LocalDate, zone: Zone): Span;
 }
 
 /** Of two in the middle it takes the larger, so that a guess errs towards more time out. */
-function middleOf<Item>(items: Item[], size: (item: Item) => number): Item | undefined {
-  return [...items].sort((a, b) => size(a) - size(b))[items.length >> 1];
+function middleOf(values: number[]): number {
+  return values.sort((a, b) => a - b)[values.length >> 1];
 }
 
-function wasTappedInFull({ byNight, oddLength, wornMs, outMs, breaks }: WearDay): boolean {
-  if (oddLength) return false;
-  if (byNight) return wornMs < LONGEST_NIGHT;
-  const areReal = breaks.length > 0 && breaks.every(({ kind, lengthMs }) => kind === 'break' && lengthMs < SUSPECT_GAP);
-  return areReal && wornMs + outMs > DAY - SAME_MEAL;
+function typicalOf(seen: Habit[]): Habit {
+  const length = Math.round(middleOf(seen.map((each) => each.length)) / MINUTE) * MINUTE;
+  return { minute: middleOf(seen.map((each) => each.minute)), length };
 }
 
-function patternOf({ start, end, worn, byNight }: WearDay): Pattern {
-  const minuteOf = (instant: Instant): number => Math.round((instant - start) / MINUTE) + (byNight ? NOON_MINUTE : 0);
-  const outs = stretchesLeft({ from: start, to: end }, worn).filter(({ from, to }) => to - from >= MINUTE);
-  return outs.map(({ from, to }) => [minuteOf(from), minuteOf(to)]);
+/** `shift` moves the start of the day, so that a night does not fall on both sides of it. */
+function seenAt({ from, to, zone }: Span & { zone: Zone }, shift = 0): Seen {
+  const wallMinutes = Math.floor((from + offsetAt(from, zone)) / MINUTE) - shift;
+  return { day: Math.floor(wallMinutes / DAY_MINUTES), minute: wallMinutes % DAY_MINUTES, length: to - from };
 }
 
-export function habitsAround(view: WearView, date: LocalDate): Habits {
-  const days = dayTotals(view, addDays(date, -DAYS_BEFORE), addDays(date, DAYS_AFTER))
-    .filter((total) => total.kind === 'tapped' && !total.notCounted && total.date < view.currentDate)
-    .map((total) => describeDay(view, total.date))
-    .filter(wasTappedInFull);
+/**
+ * Finds the meals among breaks that are sorted by time of day. It takes the busiest two and a half hours, then the
+ * busiest of what is left, and stops at one that has under half as many breaks as the first. So lunch on 20 days
+ * and a snack on 12 are both habits, and a coffee on 5 is none.
+ */
+function mealsAmong(breaks: Seen[]): Habit[] {
+  const meals: Habit[] = [];
+  const left = [...breaks];
+  for (let most = 0; left.length > 0;) {
+    let [first, count] = [0, 0];
+    for (let start = 0, end = 0; start < left.length; start += 1) {
+      while (end < left.length && left[end].minute - left[start].minute <= MEAL_WINDOW) end += 1;
+      if (end - start > count) [first, count] = [start, end - start];
+    }
+    const meal = left.splice(first, count);
+    const days = new Set(meal.map(({ day }) => day)).size;
+    most = Math.max(most, days);
+    if (days * 2 < most) break;
+    meals.push(typicalOf(meal));
+  }
+  return meals.sort((a, b) => a.minute - b.minute);
+}
 
-  // One real day stands for all, as an average of several would blur their breaks into ones that never happened.
-  const typicalOf = (byNight: boolean, atWeekend: boolean): WearDay | undefined => {
-    const sameKind = days.filter((day) => day.byNight === byNight);
-    const alike = sameKind.filter((day) => isWeekend(weekdayOf(day.date)) === atWeekend);
-    return middleOf(alike.length >= 2 ? alike : sameKind, ({ wornMs }) => -wornMs);
+function dayCount(breaks: Seen[]): number {
+  return new Set(breaks.map(({ day }) => day)).size;
+}
+
+function learn(evidence: Evidence, before: Instant): Habits {
+  const known = factsBetween(evidence, before - LEARNT_FROM, before).filter(
+    ({ from, to, grounds }) => from >= before - LEARNT_FROM && to <= before && grounds !== 'running',
+  );
+  const hasNights = evidence.treatment.series.some(({ kind }) => kind === 'night-retainer');
+  const isByNight = ({ from, zone }: Stretch): boolean => hasNights && beginsANight(evidence, from, zone);
+  const breaks = known
+    .filter((stretch) => stretch.side === 'out' && stretch.to - stretch.from >= MINUTE && !isByNight(stretch))
+    .map((stretch) => seenAt(stretch))
+    .sort((a, b) => a.minute - b.minute);
+  const nights = known
+    .filter((stretch) => stretch.side === 'in' && stretch.to - stretch.from >= SHORTEST_NIGHT && isByNight(stretch))
+    .filter(({ from, to }) => to - from <= LEFT_RUNNING.night)
+    .map((stretch) => seenAt(stretch, NOON_MINUTE));
+
+  const areKnown = dayCount(breaks) >= LEAST_DAYS;
+  // Day 0 was a Thursday.
+  const alikeOn = (day: number): Seen[] => {
+    const alike = breaks.filter((seen) => isWeekend((seen.day + 4) % 7) === isWeekend((day + 4) % 7));
+    return dayCount(alike) >= 2 ? alike : breaks;
   };
-  const [byDay, byNight] = [false, true].map((night) => ({
-    weekday: typicalOf(night, false),
-    weekend: typicalOf(night, true),
-  }));
-  const typicalDay = (like: LocalDate): WearDay | undefined =>
-    (treatmentOn(view.treatment, like).byNight ? byNight : byDay)[isWeekend(weekdayOf(like)) ? 'weekend' : 'weekday'];
+  const [weekday, weekend] = [0, 2].map((day) => (areKnown ? mealsAmong(alikeOn(day)) : THREE_MEALS));
+  const spanOf = ({ minute, length }: Habit, date: LocalDate, zone: Zone): Span => {
+    const from = instantAt({ date, minuteOfDay: minute }, zone);
+    return { from, to: from + length };
+  };
+  const night = nights.length > 0 ? typicalOf(nights) : PLAIN_NIGHT;
 
   return {
-    areKnownFor: (like) => typicalDay(like) !== undefined,
-    outsOn(like, zone) {
-      const typical = typicalDay(like);
-      const plain = treatmentOn(view.treatment, like).byNight ? PLAIN_NIGHT : THREE_MEALS;
-      const at = (minuteOfDay: number): Instant => instantAt({ date: like, minuteOfDay }, zone);
-      return (typical ? patternOf(typical) : plain).map(([from, to]) => ({ from: at(from), to: at(to) }));
-    },
+    areKnown,
+    breaksOn: (date, zone) => (isWeekend(weekdayOf(date)) ? weekend : weekday).map((meal) => spanOf(meal, date, zone)),
+    nightOn: (date, zone) => spanOf({ ...night, minute: night.minute + NOON_MINUTE }, date, zone),
     breakLength(edge, at, zone) {
-      const breaks = days.flatMap((day) => day.breaks).filter(({ kind }) => kind === 'break');
-      const { minuteOfDay } = wallTimeAt(at, zone);
-      const atThatHour = breaks.filter((gap) => {
-        const apart = Math.abs(wallTimeAt(gap[edge], gap.zone).minuteOfDay - minuteOfDay) * MINUTE;
-        return Math.min(apart, DAY - apart) <= SAME_MEAL;
-      });
-      return middleOf(atThatHour.length > 0 ? atThatHour : breaks, ({ lengthMs }) => lengthMs)?.lengthMs ?? PLAIN_BREAK;
+      const { day, minute } = seenAt({ from: at, to: at, zone });
+      const isNear = (seen: Seen): boolean => {
+        const apart = Math.abs(seen.minute + (edge === 'to' ? seen.length / MINUTE : 0) - minute);
+        return Math.min(apart, DAY_MINUTES - apart) <= MEAL_WINDOW / 2;
+      };
+      const likeIt = [alikeOn(day).filter(isNear), breaks.filter(isNear), breaks].find(({ length }) => length > 0);
+      return likeIt ? typicalOf(likeIt).length : PLAIN_BREAK;
     },
   };
 }
 
-export interface Untapped extends Span {
-  /** The dates in this time on which wear is measured by the day, and not by the night. */
-  dates: LocalDate[];
-  zone: Zone;
-  /** The tap at `from`, if there was one. It was for a meal, which is not guessed a second time. */
-  beganWith: Side | null;
-  /** Likewise for an Out at `to`. */
-  endedWithOut?: boolean;
-  /** Breaks for which only the Out or only the In was tapped. Each replaces the usual break at that hour. */
-  known?: Span[];
-}
+const remembered = rememberLast<Habits>();
 
-/** The breaks that a stretch without taps most likely had. */
-export function usualBreaksIn(habits: Habits, untapped: Untapped): Span[] {
-  const { from, to, dates, zone, beganWith, endedWithOut, known = [] } = untapped;
-  const first = beganWith === 'out' ? [breakAround(habits, 'out', from, zone)] : [];
-  const others = dates
-    .flatMap((date) => habits.outsOn(date, zone))
-    .filter((gap) => gap.from >= from + (beganWith ? SAME_MEAL : 0) && gap.to < to)
-    .filter((gap) => !endedWithOut || gap.from <= to - SAME_MEAL)
-    .filter((gap) => known.every((other) => Math.abs(other.from - gap.from) > SAME_MEAL));
-  return [...first, ...known, ...others];
-}
-
-/** A break of the usual length that an Out begins, or that an In ends. */
-export function breakAround({ breakLength }: Habits, side: Side, at: Instant, zone: Zone): Span {
-  return side === 'out'
-    ? { from: at, to: at + breakLength('start', at, zone) }
-    : { from: at - breakLength('end', at, zone), to: at };
+/** Only breaks and nights that have both of their taps count, so no guess ever feeds another. */
+export function habitsBefore(evidence: Evidence, before: Instant): Habits {
+  const { history, treatment } = evidence;
+  return remembered([history, treatment, before], () => learn(evidence, before));
 }

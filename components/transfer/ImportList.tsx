@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
+import { ListGroup, ListRow } from '@/components/ui/List';
+import { useConventions } from '@/hooks/useClock';
+import { useAllRecords } from '@/hooks/useRecords';
+import { saveRepair } from '@/hooks/useRepair';
+import { useWholeHistory } from '@/hooks/useWholeHistory';
+import { importsIn, removeImport } from '@/lib/domain/import/edit';
+import { formatDate } from '@/lib/domain/time/format';
+
+async function remove(id: string, name: string): Promise<void> {
+  const message = `The wear from ${name} will no longer count. What you tapped or typed stays.`;
+  if (await confirm({ title: 'Remove this import?', message, confirmLabel: 'Remove', destructive: true })) {
+    await saveRepair(removeImport(id), 'Import removed');
+  }
+}
+
+/** Every file that has been imported, on any device. It draws nothing when there are none. */
+export function ImportList(): ReactNode {
+  const conventions = useConventions();
+  const records = useAllRecords();
+  const imports = useWholeHistory() && records ? importsIn(records.history) : [];
+  if (imports.length === 0) return null;
+  return (
+    <ListGroup title="Imports">
+      {imports.map(({ id, name, first, last }) => {
+        const title = name ?? 'Earlier imports';
+        return (
+          <ListRow
+            key={id}
+            title={title}
+            subtitle={[first, last].map((date) => formatDate(date, 'withYear', conventions)).join(' – ')}
+            trailing={
+              <Button
+                variant="link"
+                label="Remove"
+                aria-label={`Remove ${title}`}
+                onPress={() => remove(id, title)}
+                testID="remove-import"
+              />
+            }
+            testID="import-row"
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+
+import { ListRow } from '@/components/ui/List';
+import { useConventions } from '@/hooks/useClock';
+import { useOutLimits } from '@/hooks/useOutLimits';
+import type { LocalDate } from '@/lib/domain/time/dates';
+import { clockLength, formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
+import { type Break, isOverLimit } from '@/lib/domain/wear/days/breaks';
+import type { DaySession } from '@/lib/domain/wear/days/day';
+import {
+  breakDoubt,
+  foreignZoneName,
+  MEAL_NAMES,
+  mealOf,
+  sessionOrigin,
+  sessionTimes,
+  timeSeenFrom,
+} from '@/lib/domain/wear/days/labels';
+import { isEstimate } from '@/lib/domain/wear/timeline/facts';
+import type { WearView } from '@/lib/domain/wear/view';
+import { NO_BREAK_SPACE } from '@/lib/domain/wording';
+
+const BEFORE_AM_OR_PM = / (?=[AP]M)/g;
+
+interface RowProps {
+  date: LocalDate;
+  view: WearView;
+  onPress(): void;
+}
+
+export function BreakRow({ gap, date, view, onPress }: RowProps & { gap: Break }): ReactNode {
+  const conventions = useConventions();
+  const [from, to] = [gap.start, gap.end].map((at) => timeSeenFrom(date, at, gap.zone, conventions));
+  const notes = [
+    MEAL_NAMES[mealOf(gap.start, gap.zone)],
+    breakDoubt(gap),
+    isOverLimit(gap, useOutLimits()) && 'over your limit',
+    foreignZoneName(gap.zone, view.deviceZone),
+  ];
+  return (
+    <ListRow
+      title={(gap.isRunning ? `${from} – still out` : `${from} – ${to}`).replace(BEFORE_AM_OR_PM, NO_BREAK_SPACE)}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      value={formatBriefDuration(gap.lengthMs)}
+      onPress={onPress}
+      testID="break-row"
+    />
+  );
+}
+
+export function SessionRow({
+  entry: { spell, wornMs },
+  date,
+  view,
+  onPress,
+}: RowProps & { entry: DaySession }): ReactNode {
+  const conventions = useConventions();
+  const end = Math.max(spell.start, spell.end === Infinity ? view.now : spell.end);
+  const isWhole = wornMs === end - spell.start;
+  const notes = [
+    !isWhole && `${formatBriefDuration(wornMs)} on this day`,
+    (isWhole || isEstimate(spell.grounds)) && sessionOrigin(spell),
+    foreignZoneName(spell.zone, view.deviceZone),
+  ];
+  return (
+    <ListRow
+      title={sessionTimes(spell, date, conventions).replace(BEFORE_AM_OR_PM, NO_BREAK_SPACE)}
+      subtitle={notes.filter(Boolean).join(' · ')}
+      value={formatDuration(clockLength(spell.start, end))}
+      onPress={onPress}
+      testID="session-row"
+    />
+  );
+}

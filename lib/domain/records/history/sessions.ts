@@ -1,0 +1,104 @@
+// The stored sessions in order of time, in a form that can be searched. They hold the wear that was tapped or typed.
+import { firstIndexWhere } from '../../search';
+import { fromIso, type Instant } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import type { Row } from '../entities';
+import type { WearSession } from '../wear';
+import { mergeSorted } from './merge-sort';
+import { overruledUntil } from './old-formats';
+
+/** A WearSession with its times read, and placed among the others. */
+export interface Session {
+  readonly id: string;
+  readonly data: WearSession;
+  readonly zone: Zone;
+  readonly start: Instant;
+  /** Infinity while still in. A session stored as open ends at the first Out after its start. */
+  readonly end: Instant;
+  /** The part that no earlier session covers. Neither time decreases along the list, which allows a binary search. */
+  readonly countedFrom: Instant;
+  readonly countedTo: Instant;
+}
+
+export type SessionRow = Pick<Row<'WearSession'>, 'id' | 'data'>;
+type Draft = { -readonly [Key in keyof Session]: Session[Key] };
+
+/**
+ * How a session ended, which decides what may change that end:
+ * - `open`: it has not, and the next tap will end it;
+ * - `tap`: the event in `outEventId` ended it, and the end follows that event if it is undone or corrected;
+ * - `hand`: the wearer typed the end, and a tap that their device had not seen can still end it sooner;
+ * - `given`: it came whole, from the API, and stands as it is.
+ */
+export type Ending = 'open' | 'tap' | 'hand' | 'given';
+
+export function endingOf({ endUtc, outEventId, typedEndUtc }: WearSession): Ending {
+  if (!endUtc) return 'open';
+  if (outEventId) return 'tap';
+  return endUtc === typedEndUtc ? 'hand' : 'given';
+}
+
+/** Whether its end says that the aligners came out then. A typed end says only that they were in until then. */
+export function endsWithOut(data: WearSession): boolean {
+  const ending = endingOf(data);
+  return ending === 'tap' || (ending === 'given' && data.source === 'toggle');
+}
+
+/** An Out with no wear before it leaves a session of no length, only to mark when the break began. */
+export function isOutMarker(session: Session): boolean {
+  return session.end === session.start;
+}
+
+function draftOf({ id, data }: SessionRow): Draft {
+  const start = fromIso(data.startUtc);
+  const end = data.endUtc ? fromIso(data.endUtc) : Infinity;
+  return { id, data, zone: data.startTz, start, end, countedFrom: start, countedTo: end };
+}
+
+/** The server reads sessions that no device has mended yet, so an open one is ended here by any later Out. */
+function endOpenSessions(drafts: Draft[]): void {
+  const open = drafts.filter(({ end }) => end === Infinity);
+  if (open.length === 0) return;
+  const outs = drafts.filter(({ end, data }) => end > open[0].start && endsWithOut(data)).map(({ end }) => end);
+  for (const draft of open) {
+    const after = Math.max(draft.start, overruledUntil(draft.data));
+    draft.end = outs.reduce((first, at) => (at > after && at < first ? at : first), Infinity);
+  }
+}
+
+function placeSessions(rows: readonly SessionRow[]): Session[] {
+  const drafts = mergeSorted(rows.map(draftOf), (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+  endOpenSessions(drafts);
+  let reach = -Infinity;
+  for (const draft of drafts) {
+    draft.countedFrom = draft.start > reach ? draft.start : reach;
+    if (draft.end > reach) reach = draft.end;
+    draft.countedTo = reach;
+  }
+  return drafts;
+}
+
+/** Works out only the sessions from the earliest changed one on, so a tap costs the same on any history. */
+export function reviseSessions(
+  sessions: readonly Session[],
+  removed: readonly SessionRow[],
+  added: readonly SessionRow[],
+): readonly Session[] {
+  if (sessions.length === 0) return placeSessions(added);
+  let earliest = Infinity;
+  for (const { data } of [...removed, ...added]) earliest = Math.min(earliest, fromIso(data.startUtc));
+  if (earliest === Infinity) return sessions;
+  let cut = firstIndexWhere(sessions, ({ countedTo }) => countedTo >= earliest);
+  while (cut > 0 && cut < sessions.length && sessions[cut - 1].countedTo > sessions[cut].start) cut -= 1;
+
+  const removedIds = new Set(removed.map(({ id }) => id));
+  const kept = sessions.slice(cut).filter(({ id }) => !removedIds.has(id));
+  return sessions.slice(0, cut).concat(placeSessions([...kept, ...added]));
+}
+
+/** Sessions that share some time with the half-open span, zero-length ones inside it included. */
+export function sessionsWithin({ sessions }: { sessions: readonly Session[] }, from: Instant, to: Instant): Session[] {
+  const first = firstIndexWhere(sessions, ({ countedTo }) => countedTo > from);
+  const last = firstIndexWhere(sessions, ({ start }) => start >= to);
+  return sessions.slice(first, last).filter(({ end }) => end > from);
+}

@@ -1,0 +1,52 @@
+// Writes and reads a note: what something other than the taps says about a span of time.
+import type { Occasion } from '../../records/context';
+import type { Change } from '../../records/entities';
+import type { Note } from '../../records/history/history';
+import type { NotePart, WearNote } from '../../records/wear';
+import { type Span, spansLeft } from '../../time/spans';
+import { fromIso, toIso } from '../../time/units';
+import type { Zone } from '../../time/zones';
+
+export interface Part extends Span {
+  side: NotePart[0];
+}
+
+/** A span that is on one side, but for the others, which are on the other side. */
+export function partsAround(whole: Span, side: 'in' | 'out', others: Span[]): Part[] {
+  const main = spansLeft(whole, others);
+  const otherSide = side === 'in' ? 'out' : 'in';
+  return [
+    ...main.map((span): Part => ({ ...span, side })),
+    ...spansLeft(whole, main).map((span): Part => ({ ...span, side: otherSide })),
+  ].sort((a, b) => a.from - b.from);
+}
+
+export function packParts(parts: Part[]): NotePart[] {
+  return parts.map(({ side, from, to }) => [side, toIso(from), toIso(to)]);
+}
+
+const partsRead = new WeakMap<WearNote, Part[]>();
+
+/** An import has thousands, so they are read only when their days are looked at. */
+export function partsOf({ data }: Note): Part[] {
+  let parts = partsRead.get(data);
+  if (!parts) {
+    parts = data.parts.map(([side, from, to]) => ({ side, from: fromIso(from), to: fromIso(to) }));
+    partsRead.set(data, parts);
+  }
+  return parts;
+}
+
+/** By the server's clock, so that "the later one stands" holds between devices whose clocks differ. */
+export function madeUtcOf({ now, clockOffset = 0 }: Occasion): string {
+  return toIso(now + clockOffset);
+}
+
+/** A new note that holds these parts, which are in order. None if they are all empty. */
+export function newNote(kind: WearNote['kind'], allParts: Part[], zone: Zone, occasion: Occasion): Change[] {
+  const parts = packParts(allParts.filter(({ from, to }) => from < to));
+  if (parts.length === 0) return [];
+  const [fromUtc, toUtc] = [parts[0][1], parts[parts.length - 1][2]];
+  const data = { kind, fromUtc, toUtc, zone, madeUtc: madeUtcOf(occasion), parts };
+  return [{ entity: 'WearNote', id: occasion.newId(), data }];
+}
