@@ -39,7 +39,8 @@ export function tapsAhead(records: WearRecords, now: Instant): MistimedTap[] {
     const { start, end, zone, data } = session;
     if (isOldEstimate(data)) return [];
     const out = { id: null, side: 'out', at: end, zone } as const;
-    return isOutMarker(session) ? [out] : [{ id: null, side: 'in', at: start, zone }, out];
+    const ends = taps.some(({ id }) => id === data.outEventId) ? [] : [out];
+    return isOutMarker(session) ? ends : [{ id: null, side: 'in', at: start, zone }, ...ends];
   });
   const untapped = edges.filter(({ side, at }) => at > limit && at !== Infinity && !tapped.has(`${side} ${at}`));
   return [...taps, ...untapped].sort((a, b) => a.at - b.at);
