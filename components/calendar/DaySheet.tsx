@@ -1,23 +1,21 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { markChange } from '@/components/plan/one-tap-edits';
+import { MarkButton, MarkedRow } from '@/components/plan/MarkOnDay';
 import { TimeOffSheet } from '@/components/plan/TimeOffSheet';
 import { useSheetSlot } from '@/components/plan/useSheetSlot';
 import { Button } from '@/components/ui/Button';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/plan/calendar-days';
 import { careTitle, careTypeOf } from '@/lib/domain/plan/care-events';
 import { STANDING_NAMES } from '@/lib/domain/stats/wording';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';
 import { covers } from '@/lib/domain/treatment/day';
-import { likelyStartsOn, unmarkStarted } from '@/lib/domain/treatment/marks';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { likelyStartsOn } from '@/lib/domain/treatment/marks';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { whatIsWorn } from '@/lib/domain/treatment/wording';
 
@@ -30,15 +28,7 @@ function StartRow({ day }: { day: CalendarDay }): ReactNode {
   const title = describeStart(day);
   if (!aligner?.startMarked)
     return <ListRow icon={CHANGE_ICON} title={title} subtitle={aligner?.estimated ? 'Estimated' : 'As planned'} />;
-  const undo = (
-    <Button
-      variant="link"
-      label="Undo"
-      onPress={() => save(saveMove(series.id, unmarkStarted(aligner)))}
-      testID="undo-change"
-    />
-  );
-  return <ListRow icon={CHANGE_ICON} title={title} subtitle="Marked by you" trailing={undo} />;
+  return <MarkedRow series={series} stint={aligner} title={title} />;
 }
 
 interface DaySheetProps {
@@ -107,17 +97,9 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
       {markable.length > 0 && (
         <Stack gap="sm">
           <Text variant="caption">Changed aligners on this day? Later dates will follow.</Text>
-          <Row wrap>
-            {markable.map((number) => (
-              <Button
-                key={number}
-                grow
-                variant="secondary"
-                label={`Started aligner ${number}`}
-                onPress={() => markChange(series.id, number, date)}
-              />
-            ))}
-          </Row>
+          {markable.map((number) => (
+            <MarkButton key={number} series={series} number={number} date={date} />
+          ))}
         </Stack>
       )}
       {sheet}

@@ -10,19 +10,19 @@ import { useWearView } from '@/hooks/useWearView';
 import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { alignerFacts, type Facts, needsWholeHistory } from '@/lib/domain/plan/aligner-facts';
 import { formatDate } from '@/lib/domain/time/format';
-import { markStarted } from '@/lib/domain/treatment/marks';
 import { nowOn } from '@/lib/domain/treatment/moves';
+import { unpausedDays } from '@/lib/domain/treatment/pauses';
 import { type AlignerProgress, type DueChange, lastConfirmed } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
+import { countOf } from '@/lib/domain/wording';
 import { space, themedStyles } from '@/theme';
 
 import { AlignerSheet, type OpensOn } from './AlignerSheet';
-import { useOutcome } from './NextChangePreview';
 import { markChange } from './one-tap-edits';
 import { useSheetSlot } from './useSheetSlot';
 
-/** It has no icon and little padding, so that its buttons clear the tab bar on a small phone. */
+/** It has no icon and little padding, so that it fits under the toggle. */
 function QuestionCard({ title, lines, actions }: Facts & { actions: ButtonProps[] }): ReactNode {
   const styles = useStyles();
   return (
@@ -56,7 +56,6 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   const looksFarBack = needsWholeHistory(treatment, series, from.number);
   const isLoaded = useWholeHistory(looksFarBack) || !looksFarBack;
   const facts = view && isLoaded ? alignerFacts(view, series, from.number) : null;
-  const { effects } = useOutcome(saveMove(series.id, markStarted(to.number, today)));
   const dueOn = formatDate(date, 'withWeekday', useConventions());
   const isDue = date === today ? `Aligner ${to.number} is due today.` : `Aligner ${to.number} was due on ${dueOn}.`;
 
@@ -75,6 +74,7 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
       <QuestionCard title={facts?.title ?? isDue} lines={lines} actions={[{ ...switched, variant: 'primary' }, keep]} />
     );
   }
+  const daysIfToday = countOf(unpausedDays(treatment, from.startDate, today), 'day');
   const onTime = {
     label: 'I switched then',
     onPress: () => markChange(series.id, to.number, date),
@@ -83,7 +83,7 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   return (
     <QuestionCard
       title={facts?.title ?? isDue}
-      lines={effects.length > 0 ? [...lines, `If you switched today: ${effects[0]}`] : lines}
+      lines={[...lines, `If you switched today, aligner ${from.number} had ${daysIfToday}.`]}
       actions={[onTime, { ...switched, label: 'I switched today' }, keep]}
     />
   );
@@ -97,7 +97,7 @@ function WhichIsIn({ progress, due: { to }, openSheet }: Asking): ReactNode {
   return (
     <QuestionCard
       title="Which aligner is in?"
-      lines={[`By the plan it is ${to.number}. The last one that you confirmed is ${known}.`]}
+      lines={[`By the plan it is ${to.number}. You last confirmed ${known}.`]}
       actions={[
         { label: `I’m on ${to.number}`, onPress: confirm, testID: 'confirm-aligner' },
         { label: `Still on ${known}`, onPress: () => openSheet({ kind: 'other', number: known }), testID: 'still-on' },

@@ -58,7 +58,7 @@ export function MarkedRow({
     <ListRow
       icon={CHANGE_ICON}
       title={title}
-      subtitle={`Marked by you. If you undo it: ${effects.join(' ')}`}
+      subtitle={effects.length > 0 ? `Marked by you. If you undo it:\n${effects.join('\n')}` : 'Marked by you'}
       trailing={
         <Button variant="link" label="Undo" onPress={() => saveUndoable(unmark, 'Mark removed')} testID="undo-change" />
       }

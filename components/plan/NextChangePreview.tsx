@@ -6,7 +6,7 @@ import { useAllRecords } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
-import { effectsOf, treatmentAfter } from '@/lib/domain/treatment/preview';
+import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/preview';
 import { nextChangeSentence } from '@/lib/domain/treatment/progress-wording';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 
@@ -23,20 +23,21 @@ function outcomeOf(edit: Edit, records: Records, occasion: Occasion): Treatment 
   }
 }
 
-/** The treatment once an edit was saved, and what that would do to past aligners. */
-export function useOutcome(edit: Edit): { outcome: Treatment | null; effects: string[] } {
+/** The treatment once an edit was saved, what that would do to past aligners, and the marks that it would remove. */
+export function useOutcome(edit: Edit): { outcome: Treatment | null; effects: string[]; lost: string[] } {
   const records = useAllRecords();
   const treatment = useTreatment();
   const occasion = { now: useNow(), deviceZone: useDeviceZone(), deviceId: '', newId: () => UNSAVED_ID };
   const outcome = records ? outcomeOf(edit, records, occasion) : null;
-  return { outcome, effects: treatment && outcome ? effectsOf(treatment, outcome) : [] };
+  if (!treatment || !outcome) return { outcome, effects: [], lost: [] };
+  return { outcome, effects: effectsOf(treatment, outcome), lost: marksLost(treatment, outcome) };
 }
 
 /** Says what a form's edit would do before it is saved: which aligner would be in, and what becomes of past ones. */
 export function NextChangePreview({ edit }: { edit: Edit }): ReactNode {
   const conventions = useConventions();
-  const { outcome, effects } = useOutcome(edit);
-  const message = [outcome && nextChangeSentence(outcome, conventions), ...effects].filter(Boolean).join('\n');
+  const { outcome, effects, lost } = useOutcome(edit);
+  const message = [outcome && nextChangeSentence(outcome, conventions), ...effects, ...lost].filter(Boolean).join('\n');
   return message ? <Banner icon="event" message={message} testID="next-change" /> : null;
 }
 

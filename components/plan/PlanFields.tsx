@@ -13,6 +13,7 @@ import { useToday } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useTreatment';
 import { BRAND_CHOICES, OTHER_BRAND, planFormSchema, type PlanFormValues } from '@/lib/domain/plan/plan-form';
 import { type PlanEntry, planStartOf, savePlan } from '@/lib/domain/plan/setup';
+import { currentSeries } from '@/lib/domain/treatment/day';
 
 import { CountAndDaysFields } from './CountAndDaysFields';
 import { NextChangePreview } from './NextChangePreview';
@@ -133,7 +134,8 @@ export function AlignerFields({ control, opened, editing }: FieldsProps): ReactN
 
 export function DailyFields({ control, opened, editing }: FieldsProps): ReactNode {
   const goal = useWatch({ control, name: 'dailyGoalMin' });
-  const series = useTreatment()?.series[0];
+  const treatment = useTreatment();
+  const series = treatment && currentSeries(treatment);
   return (
     <Card gap="md">
       <Row wrap gap="md" align="flex-start">
@@ -141,8 +143,8 @@ export function DailyFields({ control, opened, editing }: FieldsProps): ReactNod
           grow
           control={control}
           name="dailyGoalMin"
-          label="Daily goal"
-          hint={series?.until ? 'For your first aligners. What follows them has its own.' : undefined}
+          label={series?.kind === 'night-retainer' ? 'Nightly goal' : 'Daily goal'}
+          hint={series && !series.isPlan ? `For ${series.name.toLowerCase()}.` : undefined}
           keypad="decimal"
           suffix="hours"
           testID="daily-goal"

@@ -99,6 +99,8 @@ test('a corrected goal can be back-dated to the start', async () => {
   await press('goal-from-start');
   await press('save-plan');
   expect(planOf(records())).toMatchObject({ dailyGoalMin: 1200, goalHistory: [] });
+  await press('undo-edit');
+  expect(planOf(records()).dailyGoalMin).toBe(1320);
 });
 
 test('the aligner sheet says why it refuses a number, then skips to one', async () => {

@@ -15,7 +15,7 @@ import { addTimeOff, endTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { newSeriesFormValues, seriesFormSchema } from '@/lib/domain/treatment/forms';
 import { fixedStarts, markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/marks';
 import { goBack, keepUntil, nowOn, setSkipped, setWearDays } from '@/lib/domain/treatment/moves';
-import { effectsOf, treatmentAfter } from '@/lib/domain/treatment/preview';
+import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/preview';
 import { foldedInWords, listedInWords, standingInWords } from '@/lib/domain/treatment/progress-wording';
 import { addSeries } from '@/lib/domain/treatment/series-edits';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
@@ -54,7 +54,8 @@ function effectsIn(device, edit) {
     deviceZone: device.zone,
     newId: () => device.userId.replace(/^.{8}/, 'ffffffff'),
   };
-  return effectsOf(treatmentIn(device), treatmentAfter(edit(device.records, occasion), device.records, occasion));
+  const after = treatmentAfter(edit(device.records, occasion), device.records, occasion);
+  return [effectsOf, marksLost].flatMap((describeAll) => describeAll(treatmentIn(device), after));
 }
 
 describe('only the wearer marks a change', () => {
@@ -234,11 +235,13 @@ describe('no default ends the treatment, and a pause is no progress', () => {
 
 test('long runs of aligners are folded on each side of the current one', async () => {
   const device = await joinerOn(january(6));
-  const rows = folded(alignerList(treatmentIn(device), dayIn(device).series));
-  assert.deepEqual(
-    rows.map((run) => [run[0].number, run.length].join('+')),
-    ['1+11', '12+1', '13+1', '14+1', '15+1', '16+1', '17+20'],
-  );
+  const rows = () =>
+    folded(alignerList(treatmentIn(device), treatmentIn(device).series[0])).map((run) =>
+      [run[0].number, run.length].join('+'),
+    );
+  assert.deepEqual(rows(), ['1+11', '12+1', '13+1', '14+1', '15+1', '16+1', '17+20']);
+  await device.perform(addSeries({ kind: 'retainer', startDate: january(6) }));
+  assert.deepEqual(rows(), ['1+14', '15+22']);
 });
 
 /** Each gives its move and, if the wearer states a start in it, that start. Some have nothing to act on. */

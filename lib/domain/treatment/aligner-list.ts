@@ -48,13 +48,20 @@ export function alignerList(treatment: Treatment, series: TreatmentSeries): List
   return list;
 }
 
+function apart(run: ListedAligner[]): ListedAligner[][] {
+  return run.map((aligner) => [aligner]);
+}
+
+function fold(run: ListedAligner[]): ListedAligner[][] {
+  return run.length >= FEWEST_FOLDED ? [run] : apart(run);
+}
+
 /** Splits the list into rows. Those far from today share one on each side, if there are enough to be worth it. */
 export function folded(list: ListedAligner[]): ListedAligner[][] {
   const now = list.findIndex(({ status }) => status === 'now');
-  const isOver = list.some(({ status }) => status === 'done');
-  const [first, end] =
-    now >= 0 ? [Math.max(0, now - NEIGHBOURS), now + NEIGHBOURS + 1] : isOver ? [0, 0] : [0, NEIGHBOURS + 1];
-  const apart = (run: ListedAligner[]): ListedAligner[][] => run.map((aligner) => [aligner]);
-  const fold = (run: ListedAligner[]): ListedAligner[][] => (run.length >= FEWEST_FOLDED ? [run] : apart(run));
+  const done = list.findLastIndex(({ status }) => status === 'done') + 1;
+  // A series that is over has no aligner of its own to show, and one still to come shows its first few.
+  const first = now >= 0 ? Math.max(0, now - NEIGHBOURS) : done;
+  const end = now < 0 && done > 0 ? done : Math.max(0, now) + NEIGHBOURS + 1;
   return [...fold(list.slice(0, first)), ...apart(list.slice(first, end)), ...fold(list.slice(end))];
 }

@@ -42,8 +42,11 @@ function pastOf(treatment: Treatment, series: TreatmentSeries, number: number): 
 }
 
 type Sentence = (name: string, isSeveral: boolean) => string;
+/** `isCut` says that the series now ends on another day. */
+type Effect = (was: Past, becomes: Past, isCut: boolean) => Sentence | null;
 
-function effectOnDays(was: Past, becomes: Past): Sentence | null {
+function effectOnDays(was: Past, becomes: Past, isCut: boolean): Sentence | null {
+  if (isCut && was.isWorn && was.days === 0 && !becomes.isWorn) return (name) => `${name} will not be worn.`;
   if (was.days === becomes.days) {
     return was.days > 0 && was.starts !== becomes.starts ? (name) => `${name} will move to other dates.` : null;
   }
@@ -70,23 +73,24 @@ function inRuns(series: TreatmentSeries, effects: (Sentence | null)[]): string[]
   });
 }
 
-/** What changes for past aligners, and which aligners a new series would cut off. */
-export function effectsOf(before: Treatment, after: Treatment): string[] {
+/** Goes through the aligners of each series that both treatments have. */
+function sentencesAbout(before: Treatment, after: Treatment, effectOn: Effect): string[] {
   return after.series.flatMap((series) => {
     const former = before.series.find(({ id }) => id === series.id);
     if (!former) return [];
-    const pairs = Array.from({ length: Math.max(former.alignerCount, series.alignerCount) }, (_, index) => ({
-      was: pastOf(before, former, index + 1),
-      becomes: pastOf(after, series, index + 1),
-    }));
     const isCut = series.until !== null && series.until !== former.until;
-    const effectOnFuture = (was: Past, becomes: Past): Sentence | null =>
-      isCut && was.isWorn && was.days === 0 && !becomes.isWorn ? (name) => `${name} will not be worn.` : null;
-    return [effectOnDays, effectOnMarks, effectOnFuture].flatMap((effectOn) =>
-      inRuns(
-        series,
-        pairs.map(({ was, becomes }) => effectOn(was, becomes)),
-      ),
+    const effects = Array.from({ length: Math.max(former.alignerCount, series.alignerCount) }, (_, index) =>
+      effectOn(pastOf(before, former, index + 1), pastOf(after, series, index + 1), isCut),
     );
+    return inRuns(series, effects);
   });
+}
+
+/** What changes for past aligners, and which aligners a new series would cut off. */
+export function effectsOf(before: Treatment, after: Treatment): string[] {
+  return sentencesAbout(before, after, effectOnDays);
+}
+
+export function marksLost(before: Treatment, after: Treatment): string[] {
+  return sentencesAbout(before, after, effectOnMarks);
 }
