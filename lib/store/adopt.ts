@@ -45,8 +45,9 @@ function stageIdsOf(planId: string): string[] {
 
 /** Replaces ids wherever they stand, so that a kind of record that this release does not know moves too. */
 function reassigned({ ownerId, records, deviceId }: Belongings, userId: string, newDeviceId?: string): StoredRecord[] {
-  const newStageIds = stageIdsOf(userId);
-  const newIds = new Map<unknown, string>(stageIdsOf(ownerId).map((id, index) => [id, newStageIds[index]]));
+  // Working the stages' ids out takes a phone longer than a frame, and the same owner keeps them.
+  const [oldStageIds, newStageIds] = ownerId === userId ? [[], []] : [stageIdsOf(ownerId), stageIdsOf(userId)];
+  const newIds = new Map<unknown, string>(oldStageIds.map((id, index) => [id, newStageIds[index]]));
   newIds.set(ownerId, userId);
   if (deviceId && newDeviceId) newIds.set(deviceId, newDeviceId);
   return records.map(({ pending: _pending, ...record }) => {
