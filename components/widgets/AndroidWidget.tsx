@@ -13,6 +13,10 @@ import { NOTHING_TO_SHOW, type WidgetColors } from './look';
 /** From this width the day's wear goes beside the button. A narrower widget must be `TALL` to show it at all. */
 const WIDE = 270;
 const TALL = 148;
+/** The height that one more line needs, for the forecast. */
+const LINE = 15;
+/** The state above the button, inside the padding. */
+const SHORTEST = 108;
 /** Any narrower, and the figures need the ring's room. */
 const WIDTH_FOR_RING = 146;
 const SMALL_RING = 32;
@@ -105,9 +109,13 @@ export function AndroidWidget({ wearer, colors, width, height }: AndroidWidgetPr
 
   const { glance, userId } = wearer;
   const { worn } = glance;
-  const spoken = `${glance.title}. ${glance.since}. Worn ${worn.text}, ${worn.goal}, ${worn.asOf}.`;
+  const { prospect } = worn;
+  const spoken = [glance.title, glance.since, `Worn ${worn.text}, ${worn.goal}, ${worn.asOf}`, prospect?.spoken]
+    .filter(Boolean)
+    .join('. ');
   const isWide = width >= WIDE;
   const isTall = height >= TALL;
+  const hasSpareLine = width >= WIDTH_FOR_RING && height >= (!isWide && isTall ? TALL : SHORTEST) + LINE;
   const across = Math.min(height - 2 * space.md, LARGEST_RING);
   const wear =
     isWide && isTall ? (
@@ -127,6 +135,7 @@ export function AndroidWidget({ wearer, colors, width, height }: AndroidWidgetPr
       <FlexWidget style={{ flex: 1, height: isWide ? across : 'match_parent', justifyContent: 'space-between' }}>
         <State glance={glance} colors={colors} />
         {!isWide && isTall && wear}
+        {prospect && hasSpareLine && <Words text={prospect.text} color={colors[prospect.tone]} fontSize={10} strong />}
         <NextTap glance={glance} colors={colors} userId={userId} />
       </FlexWidget>
     </FlexWidget>

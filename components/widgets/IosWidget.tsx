@@ -4,6 +4,7 @@
  */
 import { Gauge, HStack, Link, ProgressView, Spacer, Text, VStack, ZStack } from '@expo/ui/swift-ui';
 import {
+  accessibilityLabel,
   background,
   clipShape,
   containerBackground,
@@ -60,6 +61,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
   }
 
   const { worn } = glance;
+  const prospect = worn && worn.prospect;
   const share = worn ? worn.share : 0;
   const isRunning = glance.next === 'out';
   const isWide = family === 'systemMedium';
@@ -134,6 +136,11 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
             {ring}
             {figures}
           </HStack>
+        )}
+        {prospect && (
+          <Text modifiers={type(11, colors[prospect.tone], 'semibold').concat(accessibilityLabel(prospect.spoken))}>
+            {prospect.text}
+          </Text>
         )}
         <Spacer minLength={2} />
         <Link destination={glance.link}>

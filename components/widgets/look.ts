@@ -1,9 +1,10 @@
+import type { GoalTone } from '@/lib/domain/wear/days/goal';
 import { PALETTES, type Scheme } from '@/theme/tokens';
 
 export const NOTHING_TO_SHOW = 'Open Aligner Tracker';
 
 export type WidgetColors = Record<
-  'ground' | 'ink' | 'muted' | 'state' | 'ring' | 'track' | 'button' | 'onButton',
+  'ground' | 'ink' | 'muted' | 'state' | 'ring' | 'track' | 'button' | 'onButton' | GoalTone,
   `#${string}`
 >;
 
@@ -14,7 +15,8 @@ function colorsIn(scheme: Scheme, isOut: boolean): WidgetColors {
     ? { ground: colors.clayTint, state: colors.clayText, ring: colors.clay, track: colors.claySoft }
     : { ground: colors.sageTint, state: colors.sageText, ring: colors.sage, track: colors.sageSoft };
   const { ink, inkMuted: muted, primary: button, highlight: onButton } = colors;
-  return { ...ofSide, ink, muted, button, onButton } as WidgetColors;
+  const ofTone = { met: colors.sageText, close: ink, under: colors.clayText };
+  return { ...ofSide, ...ofTone, ink, muted, button, onButton } as WidgetColors;
 }
 
 /** The system changes scheme without running the app, so a widget is given both. */

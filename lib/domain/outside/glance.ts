@@ -8,14 +8,14 @@ import { formatBriefDuration, formatDate, formatDuration, formatTime } from '../
 import { DAY, type Instant, MINUTE } from '../time/units';
 import { dateAt, dayBounds, instantAt } from '../time/zones';
 import { NOT_COUNTED_LABELS } from '../treatment/wording';
-import { EVENING_MINUTE, runningDate } from '../wear/days/day';
+import { EVENING_MINUTE } from '../wear/days/day';
 import { edgesOf } from '../wear/days/edges';
-import { shownState } from '../wear/timeline/state';
-import { dayTotalOn, reasonForNoGoal } from '../wear/days/totals';
+import { outlookOf } from '../wear/days/outlook';
+import { reasonForNoGoal } from '../wear/days/totals';
 import { LEFT_RUNNING } from '../wear/timeline/facts';
 import { buildWearView, type WearView } from '../wear/view';
 import { APP_LINK_ROOT } from './links';
-import { stateInWords } from './wording';
+import { type Prospect, prospectOf, stateInWords } from './wording';
 
 export interface WornSoFar {
   ms: number;
@@ -27,6 +27,8 @@ export interface WornSoFar {
   share: number;
   /** `at Wed 14:05`, for a widget that cannot keep its figure running. */
   asOf: string;
+  /** Left out while nothing honest can be said about how the day will end. */
+  prospect?: Prospect;
 }
 
 /** No field is ever null or undefined, which would crash the store that iOS shares with its widgets. */
@@ -58,12 +60,12 @@ const TIMELINE_STEP = 30 * MINUTE;
 
 export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, 'conventions'>): Required<Glance> {
   const { treatment, now, deviceZone, fixedZone } = view;
-  const state = shownState(view);
+  const outlook = outlookOf(view);
+  const { state, day, foreignZone } = outlook;
   const { side } = state;
   const next = side === 'in' ? 'out' : 'in';
-  const { date, foreignZone } = runningDate(view);
-  const day = dayTotalOn(view, date);
-  const { wornMs, goalMs, byNight } = day;
+  const prospect = prospectOf(view, outlook);
+  const { date, wornMs, goalMs, byNight } = day;
   const notCounted = reasonForNoGoal(day);
   const localDate = dateAt(now, deviceZone);
   const turns = [
@@ -87,6 +89,7 @@ export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, '
       goal: notCounted ? NOT_COUNTED_LABELS[notCounted] : `of ${formatBriefDuration(goalMs)}`,
       share: notCounted ? 0 : Math.min(1, wornMs / goalMs),
       asOf: `at ${formatDate(localDate, 'weekday', conventions)} ${formatTime(now, deviceZone, conventions)}`,
+      ...(prospect && { prospect }),
     },
   };
 }

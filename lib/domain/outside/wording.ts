@@ -1,8 +1,12 @@
 import { daysBetween } from '../time/dates';
-import { type Conventions, formatDate, formatTime } from '../time/format';
+import { type Conventions, formatDate, formatDuration, formatTime } from '../time/format';
 import { dateAt } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
+import { type GoalTone, goalTone, TONE_NAMES } from '../wear/days/goal';
+import type { Outlook } from '../wear/days/outlook';
+import { reasonForNoGoal } from '../wear/days/totals';
+import { LEFT_RUNNING } from '../wear/timeline/facts';
 import { shownState } from '../wear/timeline/state';
 import type { WearView } from '../wear/view';
 
@@ -23,4 +27,30 @@ export function stateInWords(
   const day =
     daysAgo !== 0 || namesTheDay ? `${formatDate(date, daysAgo < 7 ? 'weekday' : 'short', conventions)} ` : '';
   return { title: `${worn} ${state.side}`, since: `Since ${day}${formatTime(state.since, deviceZone, conventions)}` };
+}
+
+export interface Prospect {
+  tone: GoalTone;
+  /** `≈ Heading for 21 h 20 m`. The sign is the one on the week's marks, so the tone does not rest on colour. */
+  text: string;
+  /** With the tone in words, for a screen reader. */
+  spoken: string;
+}
+
+const TONE_SIGNS: Record<GoalTone, string> = { met: '✓', close: '≈', under: '–' };
+const SPOKEN_FORECASTS: Record<GoalTone, string> = { ...TONE_NAMES, met: 'On course' };
+
+/** How the ring's day has ended or is likely to. A side that was left running gives no forecast, as it may be untrue. */
+export function prospectOf({ now, today }: WearView, { state, day, forecast }: Outlook): Prospect | null {
+  if (state.side === 'none' || reasonForNoGoal(day) || day.kind === 'unconfirmed') return null;
+  const isNightOver = day.byNight && state.side === 'out' && day.date < today && day.wornMs > 0;
+  if (day.met || isNightOver) {
+    const tone = goalTone(day.wornMs, day.goalMs);
+    return { tone, text: `${TONE_SIGNS[tone]} ${TONE_NAMES[tone]}`, spoken: TONE_NAMES[tone] };
+  }
+  if (!forecast || now - state.since > LEFT_RUNNING[state.side]) return null;
+  const tone = goalTone(forecast.wornMs, day.goalMs);
+  const total = formatDuration(forecast.wornMs);
+  const words = state.side === 'in' ? `Heading for ${total}` : `${total} if in now`;
+  return { tone, text: `${TONE_SIGNS[tone]} ${words}`, spoken: `${SPOKEN_FORECASTS[tone]}. ${words}` };
 }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { SECOND, toIso } from '@/lib/domain/time/units';
 
 import { MemoryServer } from '../../store/support/memory-server';
-import { asSyncRecords, HOME_ZONE, setUpChanges } from '../../support/records';
+import { asSyncRecords, HOME_ZONE, setUpChanges, wornBetween } from '../../support/records';
 import { tapIn } from '../../support/taps';
 import { afterThisTest } from '../support/cleanup';
 import { system } from '../support/fakes/@notifee/react-native';
@@ -194,3 +194,11 @@ export class Phone {
     );
   }
 }
+
+/** An hour's dinner on each of three days, and today a break from 06:30 up to the In at 08:00. */
+export const USUAL_DAYS = [
+  wornBetween('2027-01-03T00:00Z', '2027-01-03T19:00Z'),
+  wornBetween('2027-01-03T20:00Z', '2027-01-04T19:00Z'),
+  wornBetween('2027-01-04T20:00Z', '2027-01-05T19:00Z'),
+  wornBetween('2027-01-05T20:00Z', '2027-01-06T06:30Z'),
+];

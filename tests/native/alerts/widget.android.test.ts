@@ -6,7 +6,7 @@ import { tapIn, tapOut } from '../../support/taps';
 import { system } from '../support/fakes/@notifee/react-native';
 import { disk } from '../support/fakes/@react-native-async-storage/async-storage';
 import { launcher } from '../support/fakes/react-native-android-widget';
-import { Phone } from './phone';
+import { Phone, USUAL_DAYS } from './phone';
 
 /** In since 08:00, at 12:00, with the app dead. */
 async function withWidget(...size) {
@@ -118,4 +118,12 @@ test('after signing out it shows nothing, and its old press does not reach the n
   await phone.signIn();
   await launcher.run(press);
   expect(phone.sessions).toEqual([]);
+});
+
+test('once there are habits it forecasts the day, with a sign and with words for TalkBack', async () => {
+  const phone = await withWidget(320, 150);
+  await phone.open();
+  await phone.perform(() => USUAL_DAYS);
+  expect(launcher.texts()).toContain('≈ Heading for 21 h 30 m');
+  expect(JSON.stringify(launcher.nodes('light'))).toContain('Close to goal. Heading for 21 h 30 m');
 });

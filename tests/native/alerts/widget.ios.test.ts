@@ -5,7 +5,7 @@ import { PALETTES } from '@/theme/tokens';
 import { wornBetween } from '../../support/records';
 import { tapOut } from '../../support/taps';
 import { widgetKit } from '../support/fakes/expo-widgets';
-import { Phone } from './phone';
+import { Phone, USUAL_DAYS } from './phone';
 
 const FAMILIES = ['systemSmall', 'systemMedium', 'accessoryCircular', 'accessoryRectangular', 'accessoryInline'];
 
@@ -110,4 +110,17 @@ test('after signing out nothing of the wearer is left in the extension', async (
   expect([widgetKit.activities, widgetKit.timeline.length]).toEqual([[], 1]);
   for (const family of FAMILIES)
     expect(widgetKit.widget(family)).toMatchObject({ texts: ['Open Aligner Tracker'], links: [] });
+});
+
+test('once there are habits it forecasts the day, and stops when the last tap is too old to go by', async () => {
+  const phone = await withWidget();
+  await phone.perform(() => USUAL_DAYS);
+  expect(widgetKit.widget().texts).toContain('≈ Heading for 21 h 30 m');
+  await phone.perform(tapOut());
+  await closedUntil(phone, '12:31');
+  expect(widgetKit.widget('systemMedium').texts).toContain('≈ 21 h 00 m if in now');
+  await closedUntil(phone, '13:01');
+  expect(widgetKit.widget().texts).toContain('– 20 h 30 m if in now');
+  await closedUntil(phone, '15:31');
+  expect(widgetKit.widget().texts).toEqual(['Aligners out', 'Since 12:00', '10 h 30 m', 'of 22 h', 'Put in']);
 });
