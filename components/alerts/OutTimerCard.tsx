@@ -84,7 +84,7 @@ function Snooze(): ReactNode {
 }
 
 /** When the running break's alert comes, and the ways to move it. The ring holds the timer itself. */
-export function OutTimerCard({ view, running, forecast }: BreakProps & { forecast: string }): ReactNode {
+export function OutTimerCard({ view, running, forecast }: BreakProps & { forecast: ReactNode }): ReactNode {
   const { limitAt, alertAt, limitMin, notification } = running;
   const minutesOver = useMinutesSince(limitAt);
   const isSnoozed = useMinutesSince(alertAt) < 0 && alertAt > limitAt;
@@ -109,11 +109,7 @@ export function OutTimerCard({ view, running, forecast }: BreakProps & { forecas
           Snoozed until {time}.
         </Text>
       )}
-      {forecast ? (
-        <Text variant="caption" testID="forecast">
-          {forecast}
-        </Text>
-      ) : null}
+      {forecast}
       {notification && notification.deviceId !== deviceId && (
         <Text variant="caption">The alert comes on the device where you tapped Out.</Text>
       )}

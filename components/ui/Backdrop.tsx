@@ -6,13 +6,14 @@ import { useEased } from '@/hooks/useEased';
 import { useTheme } from '@/theme';
 import { GLOW_OPACITY } from '@/theme/tokens';
 
-export type BackdropTone = 'sage' | 'clay';
+/** `flushed` is clay on a tinted ground, for a state that should be plain from across a room. */
+export type BackdropTone = 'sage' | 'clay' | 'flushed';
 
 const CROSS_FADE = 500;
 /** The discs are drawn for a screen of this width, and grow with a wider one. */
 const DRAWN_WIDTH = 440;
 
-function Discs({ tone, shown }: { tone: BackdropTone; shown: boolean }): ReactNode {
+function Discs({ tone, shown }: { tone: 'sage' | 'clay'; shown: boolean }): ReactNode {
   const glow = useTheme().colors[`${tone}Glow`];
   const opacity = useEased(shown ? GLOW_OPACITY : 0, CROSS_FADE);
   const scale = Math.max(1, useWindowDimensions().width / DRAWN_WIDTH) ** 0.75;
@@ -38,13 +39,13 @@ function Discs({ tone, shown }: { tone: BackdropTone; shown: boolean }): ReactNo
 
 /** Soft discs in a tone, or without one the wash of an inner screen. */
 export function Backdrop({ tone }: { tone?: BackdropTone }): ReactNode {
-  const { wash, canvas } = useTheme().colors;
+  const { wash, canvas, dangerTint } = useTheme().colors;
   return (
-    <View aria-hidden style={styles.backdrop}>
+    <View aria-hidden style={[styles.backdrop, tone === 'flushed' && { backgroundColor: dangerTint }]}>
       {tone ? (
         <>
           <Discs tone="sage" shown={tone === 'sage'} />
-          <Discs tone="clay" shown={tone === 'clay'} />
+          <Discs tone="clay" shown={tone !== 'sage'} />
         </>
       ) : (
         <LinearGradient colors={[wash, wash, canvas]} style={styles.wash} />

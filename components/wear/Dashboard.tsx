@@ -8,13 +8,13 @@ import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';
 import { type Outlook, outlookOf } from '@/lib/domain/wear/days/outlook';
-import { forecastLine, ringLabel } from '@/lib/domain/wear/days/outlook-wording';
+import { ringLabel } from '@/lib/domain/wear/days/outlook-wording';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { GoalRing } from './GoalRing';
 import { QuickLinks } from './QuickLinks';
 import { SinceLine } from './SinceLine';
-import { TodayCard } from './TodayCard';
+import { ForecastLine, TodayCard } from './TodayCard';
 import { UnderToggle } from './UnderToggle';
 import { WearToggle } from './WearToggle';
 import { WeekGlance } from './WeekGlance';
@@ -51,7 +51,7 @@ export function Dashboard({ view, outlook, running }: DashboardProps): ReactNode
       <WearToggle side={state.side} noun={wornNoun(treatmentOn(view.treatment, view.today).series)} />
       <SinceLine view={view} outlook={outlook} running={running} />
       <StorageNotices />
-      <UnderToggle view={view} running={running} forecast={forecastLine(outlook)} />
+      <UnderToggle view={view} running={running} forecast={<ForecastLine outlook={outlook} />} />
       {laterView && <LowerCards view={laterView} isOnBreak={isOnBreakLater} />}
     </>
   );

@@ -19,7 +19,7 @@ import { MINUTE } from '@/lib/domain/time/units';
 import { dayBounds, instantAt, type Zone } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 import type { WearDay } from '@/lib/domain/wear/days/day';
-import { fillDay , suggestedBreaks } from '@/lib/domain/wear/questions/answers';
+import { fillDay, suggestedBreaks } from '@/lib/domain/wear/questions/answers';
 import { PLAIN_BREAK } from '@/lib/domain/wear/timeline/habits';
 import { zoneAround } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';

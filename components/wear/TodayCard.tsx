@@ -7,17 +7,37 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import type { Outlook } from '@/lib/domain/wear/days/outlook';
-import { forecastLine, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
+import { forecastFigure, forecastLine, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
 
 import { DayTimeline } from './DayTimeline';
 
 /** At normal text size. With less room than this, the link moves under the title. */
 const NARROWEST_TITLE = 120;
 
+/** The forecast as a sentence, with its total set off for a glance. */
+export function ForecastLine({ outlook }: { outlook: Outlook }): ReactNode {
+  const figure = forecastFigure(outlook);
+  const [before, ...after] = forecastLine(outlook).split(figure);
+  if (!before && after.length === 0) return null;
+  return (
+    <Text variant="caption">
+      {before}
+      {after.length > 0 && (
+        <Text variant="caption" testID="forecast">
+          <Text variant="caption" color="ink" strong>
+            {figure}
+          </Text>
+          {after.join(figure)}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
 export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
   const { day, forecast } = outlook;
   const { fontScale } = useWindowDimensions();
-  const [line, note] = [forecastLine(outlook), oddLengthNote(day)];
+  const note = oddLengthNote(day);
   return (
     <Card onPress={() => router.push(`/log/${day.date}`)} testID="today-card">
       <Row wrap align="baseline">
@@ -27,11 +47,7 @@ export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
         <Text variant="caption">Log ›</Text>
       </Row>
       <DayTimeline day={day} ahead={forecast?.ahead} />
-      {line ? (
-        <Text variant="caption" testID="forecast">
-          {line}
-        </Text>
-      ) : null}
+      <ForecastLine outlook={outlook} />
       {note && <Text variant="caption">{note}</Text>}
     </Card>
   );

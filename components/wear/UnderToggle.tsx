@@ -14,7 +14,7 @@ import { useWearQuestion } from './useWearQuestion';
 interface UnderToggleProps {
   view: WearView;
   running: RunningBreak | null;
-  forecast: string;
+  forecast: ReactNode;
 }
 
 /** The running break, and the one question that matters most just now. The others wait until it is answered. */

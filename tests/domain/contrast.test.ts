@@ -46,7 +46,7 @@ for (const [scheme, colors] of Object.entries(PALETTES)) {
   const plain = solid('canvas', 'wash');
   const discs = {
     ...layered('sageGlow', solid('canvas'), GLOW_OPACITY),
-    ...layered('clayGlow', solid('canvas'), GLOW_OPACITY),
+    ...layered('clayGlow', solid('canvas', 'dangerTint'), GLOW_OPACITY),
   };
   const cards = { ...layered('card', { ...plain, ...discs }), ...solid('surface', 'sheet') };
 

@@ -32,7 +32,7 @@ export default function TodayScreen(): ReactNode {
   const changeDay = view && outlook?.state.side === 'in' ? changeDayHeadline(view.treatment) : null;
   const headline = wasAway ? 'Welcome back.' : (changeDay ?? (outlook && headlineOf(outlook, isOverLimit)));
   return (
-    <Screen backdrop={lastOut ? 'clay' : 'sage'}>
+    <Screen backdrop={isOverLimit ? 'flushed' : lastOut ? 'clay' : 'sage'}>
       <TitleBlock sentence eyebrow={today} title={headline ?? 'Welcome.'} pageTitle="Today" trailing={<SyncBadge />} />
       <NeedsPlan recent>{view && outlook && <Dashboard view={view} outlook={outlook} running={running} />}</NeedsPlan>
     </Screen>

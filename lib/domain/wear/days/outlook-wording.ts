@@ -79,13 +79,18 @@ export function spareTimeLine({ state, day, current, spareMs, isFirstDay }: Outl
   return spareMs < MINUTE ? 'No out time left today' : `${formatBriefDuration(spareMs)} of out time left`;
 }
 
+/** The total that `forecastLine` gives, so that a screen can set it off. */
+export function forecastFigure({ forecast, reachableMs }: Outlook): string {
+  return formatDuration(forecast?.wornMs ?? reachableMs);
+}
+
 function countsByLine(zone: Zone): string {
   return `Wear counts by ${formatZone(zone)} time until your next tap.`;
 }
 
 /** Empty where there is no forecast to give: nobody sleeps until noon to reach a goal, and a day off has none. */
 export function forecastLine(outlook: Outlook): string {
-  const { state, day, current, reachableMs, forecast, foreignZone, withoutTap } = outlook;
+  const { state, day, current, forecast, foreignZone, withoutTap } = outlook;
   if (foreignZone) {
     return `${countsByLine(foreignZone)} Tap In, and the ring shows today here: ${formatBriefDuration(current.wornMs)} so far.`;
   }
@@ -93,8 +98,8 @@ export function forecastLine(outlook: Outlook): string {
   if (withoutTap) {
     return `${countsByLine(withoutTap.zone)} Without one, today reaches ${formatBriefDuration(withoutTap.wornMs)}.`;
   }
-  if (!forecast) return `${formatDuration(reachableMs)} is still possible today.`;
-  const total = formatDuration(forecast.wornMs);
+  const total = forecastFigure(outlook);
+  if (!forecast) return `${total} is still possible today.`;
   if (state.side === 'out') return `Put them in now for ${total} today.`;
   if (forecast.ahead.length === 0) return `${total} today, if they stay in.`;
   if (forecast.ahead.length > 1) return `${total} today, with your usual breaks.`;
