@@ -100,12 +100,12 @@ test('a damaged or cut-off backup changes nothing and says why, and a sound one 
   expect((await account.records('Plan'))[0].data.alignerCount).toBe(20);
 });
 
-test('a CSV of breaks is asked about, shown, saved, undone whole, and never added twice', async ({
+test('a CSV of breaks is asked about, shown, saved, undone whole, never added twice, and removed after a reload', async ({
   app,
   page,
   account,
 }) => {
-  const sessionCount = async () => (await account.records('WearSession')).length;
+  const importCount = async () => (await account.records('WearImport')).length;
   async function chooseBreaks() {
     await chooseFile(page, fixture('import/breaks.csv'));
     await page.getByTestId('import-breaks').click();
@@ -116,9 +116,9 @@ test('a CSV of breaks is asked about, shown, saved, undone whole, and never adde
   await screenshot(page, 'import');
   await expectAccessible(page);
   await page.getByTestId('import-confirm').click();
-  await expect.poll(sessionCount).toBe(4);
+  await expect.poll(importCount).toBe(1);
   await page.getByTestId('undo-edit').click();
-  await expect.poll(sessionCount).toBe(0);
+  await expect.poll(importCount).toBe(0);
 
   await chooseBreaks();
   await page.getByTestId('import-confirm').click();
@@ -126,6 +126,14 @@ test('a CSV of breaks is asked about, shown, saved, undone whole, and never adde
   await expect(page.getByTestId('import-preview')).toContainText('No wear to add');
   await app.open('/log/2026-06-02');
   await expect(page.getByTestId('day-worn')).toContainText('22 h 55 m');
+
+  await app.open(ACCOUNT);
+  await expect(page.getByTestId('import-row')).toContainText('breaks.csv');
+  await page.getByTestId('remove-import').click();
+  await page.getByTestId('confirm-yes').click();
+  await expect(page.getByTestId('import-row')).toHaveCount(0);
+  await app.open('/log/2026-06-02');
+  await expect(page.getByTestId('day-worn')).toHaveText('0 h 00 m');
 });
 
 test('the wearer says which comes first in a date, corrects a column, and is told of a bad row', async ({

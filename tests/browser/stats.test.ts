@@ -328,7 +328,7 @@ test.describe('joined five months into a plan', () => {
     await app.open('/stats');
     await expect(bar(page, '2026-12-10')).toHaveAccessibleName(/24 h 00 m.*unconfirmed/);
     await page.getByTestId('open-report').click();
-    await expect(page.getByRole('dialog').getByText('Worn throughout')).toBeVisible();
+    await expect(page.getByRole('dialog').getByText('They stayed in')).toBeVisible();
     await page.getByTestId('report-name').fill(' Zoë Park ');
     await page.getByTestId('report-page').click();
     await expect(page.getByText('Share with 21 unconfirmed days?')).toBeVisible();

@@ -63,13 +63,13 @@ test('the Dashboard rolls over at midnight, and asks once about each 24 hours wi
   await account.seed([wornBetween('2026-06-11T00:00+01:00', null)]);
   await app.open('/');
   await expect(page.getByTestId('today-worn')).toHaveText('14 h 00 m');
-  await expect(page.getByRole('heading', { level: 1 })).toHaveText('On course for your 22 hours.');
+  await expect(page.getByRole('heading', { level: 1 })).toHaveText('Today’s goal is within reach.');
   await expect(page.getByTestId('today-card')).toContainText('2 h of out time left');
 
   await page.clock.fastForward('10:05:00');
   await expect(page.getByTestId('today-worn')).toHaveText('0 h 05 m');
   await expect(page.getByText('Friday 12 June')).toBeVisible();
-  await page.getByRole('button', { name: 'Worn throughout' }).click();
+  await page.getByRole('button', { name: 'They stayed in' }).click();
   await expect(page.getByTestId('long-session')).toBeHidden();
 
   await page.clock.setSystemTime('2026-06-15T09:30+01:00');
@@ -139,6 +139,7 @@ test('a late, forgotten or mistaken tap is fixed in two taps', async ({ app, pag
   await repair('in-earlier-30');
   await expect(page.getByText('Choose a time after 13:45, when you took them out.')).toBeVisible();
   await page.getByTestId('in-time').fill('13:52');
+  await expect(page.getByText('Choose a time after 13:45')).toBeHidden();
   await page.getByTestId('save-in-time').click();
   await expect(page.getByText('In since 13:52')).toBeVisible();
 

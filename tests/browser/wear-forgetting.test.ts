@@ -28,26 +28,92 @@ test('an Out left from Friday to Monday is mended by one answer, which syncs and
   await expectAccessible(page);
   await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
   const log = await secondDevice.open('/log/2026-06-13');
-  await expect(log.getByText('100% of 22 h · goal met · estimated')).toBeVisible();
+  await expect(log.getByText('Goal met · estimated')).toBeVisible();
 
   await page.getByRole('link', { name: 'Wear log', exact: true }).click();
   await page.getByTestId('undo-edit').click();
   await expect(page.getByTestId('day-worn')).toHaveText('0 h 00 m');
 });
 
-test('a second In asks when they came out, and suggests the usual lunch', async ({ app, page, account }) => {
+test('a second In assumes the usual lunch at once, and its time can be changed', async ({ app, page, account }) => {
   await account.seed([...WORKING_WEEK, wornBetween(at(15, '08:00'), null)]);
   await page.clock.setSystemTime(at(15, '13:20'));
   await app.open('/');
   await page.getByTestId('wear-in').click();
-  await expect(page.getByTestId('missing-tap')).toContainText('When did they come out?');
+  await expect(page.getByTestId('missing-tap')).toContainText('Counted as out from 12:40, as usual.');
+  await expect(page.getByTestId('today-worn')).toHaveText('4 h 40 m');
   await expect(page.getByTestId('long-gap')).toBeHidden();
-  await expect(page.getByTestId('accept-likely-time')).toHaveText('12:40 · 40 m out');
   await page.getByTestId('other-time').click();
   await page.getByTestId('tap-time').fill('13:00');
   await page.getByTestId('save-tap-time').click();
   await expect(page.getByTestId('today-worn')).toHaveText('5 h 00 m');
   await expect(page.getByTestId('long-gap')).toBeVisible();
+});
+
+test.describe('on the Friday, with lunch’s Out as the last tap', () => {
+  test.beforeEach(({ account }) => account.seed(WORKING_WEEK.slice(0, -1)));
+
+  test('a second Out has its own timer and alert, mends lunch quietly, and can be undone', async ({ app, page }) => {
+    await page.clock.setSystemTime(at(12, '19:00'));
+    await app.open('/');
+    await page.getByTestId('wear-out').click();
+    await expect(page.getByTestId('out-timer')).toHaveText(/^0 m \d\d s$/);
+    await expect(page.getByTestId('out-card')).toContainText('Alert at 20:00');
+    await expect(page.getByTestId('missing-tap')).toContainText('Counted as back in at 13:10, as usual.');
+    await expect(page.getByTestId('today-worn')).toHaveText('18 h 20 m');
+    await expectAccessible(page);
+
+    await page.getByTestId('other-time').click();
+    await page.getByTestId('tap-time').fill('13:30');
+    await page.getByTestId('save-tap-time').click();
+    await expect(page.getByTestId('today-worn')).toHaveText('18 h 00 m');
+    await expect(page.getByTestId('out-card')).toContainText('Alert at 20:00');
+    await page.getByTestId('undo-edit').click();
+    await expect(page.getByTestId('today-worn')).toHaveText('18 h 20 m');
+    await page.getByTestId('undo-tap').click();
+    await expect(page.getByText('Out since 12:30')).toBeVisible();
+    await expect(page.getByTestId('today-worn')).toHaveText('12 h 30 m');
+  });
+
+  test('a four-hour meal leads with “Still out”, and keeps its timer and Snooze', async ({ app, page }) => {
+    await page.clock.setSystemTime(at(12, '15:00'));
+    await app.open('/');
+    await page.getByTestId('wear-out').click();
+    await expect(page.getByTestId('missing-tap')).toBeVisible();
+    await page.getByTestId('accept-assumption').click();
+    await page.clock.fastForward('04:00:00');
+    await expect(page.getByTestId('long-gap').getByRole('button').first()).toContainText('Still out');
+    await expect(page.getByTestId('snooze-30')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByTestId('answer-not-worn').click();
+    await expect(page.getByTestId('long-gap')).toBeHidden();
+    await expect(page.getByTestId('out-timer')).toHaveText(/^4 h 0\d m$/);
+  });
+
+  test('a toggle link at dinner records an In, which Today offers to turn round', async ({ app, page }) => {
+    await page.clock.setSystemTime(at(12, '19:00'));
+    await app.open('/');
+    await expect(page.getByTestId('long-gap')).toBeVisible();
+    await app.open('/toggle');
+    await page.getByTestId('reverse-tap').click();
+    await expect(page.getByText('Out since 19:00')).toBeVisible();
+    await expect(page.getByTestId('today-worn')).toHaveText('18 h 20 m');
+  });
+});
+
+test('the forecast takes off the usual dinner, and a missed lunch is added in two taps', async ({
+  app,
+  page,
+  account,
+}) => {
+  await account.seed([...WORKING_WEEK.slice(0, -2), wornBetween(at(11, '20:00'), null)]);
+  await page.clock.setSystemTime(at(12, '17:00'));
+  await app.open('/');
+  await expect(page.getByTestId('forecast')).toHaveText('23 h 00 m today, with your usual dinner.');
+  await page.getByTestId('missed-break').click();
+  await page.getByTestId('save-break').click();
+  await expect(page.getByTestId('today-worn')).toHaveText('16 h 20 m');
+  await expect(page.getByTestId('forecast')).toHaveText(/^22 h 20 m/);
 });
 
 test('a morning time for last night’s In asks when they came out, and erases no night', async ({

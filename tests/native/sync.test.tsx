@@ -50,5 +50,5 @@ test('a pull that a full phone could not save is not taken for saved, and arrive
   await syncNow();
   disk.forgetUnsaved();
   const reopened = await RecordStore.open(id, { storage: keyValue, now: Date.now, zone: () => 'UTC', newId });
-  expect(reopened.snapshot.records.history).toHaveLength(1);
+  expect(reopened.snapshot.records.history.sessions).toHaveLength(1);
 });

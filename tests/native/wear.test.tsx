@@ -37,7 +37,8 @@ test('In, two minutes, Out shows in the ring and the log', async () => {
   expect(screen.getByTestId('wear-out')).toBeChecked();
   expect(screen.getByTestId('sync-badge')).toHaveTextContent('2 pending changes');
 
-  await press('today-card');
+  fireEvent.press(screen.getByRole('link', { name: 'Wear log' }));
+  await settle();
   expect(screen.getByTestId('session-row')).toHaveTextContent(/12:00 – 12:02.*0 h 02 m/);
 });
 
@@ -55,7 +56,7 @@ test('the log adds a session by the phone’s pickers, and refuses one that over
     await settle();
   }
   expect(screen.getByText(/overlaps the session on Tue 5 Jan, 10:00 – 12:00/)).toBeOnTheScreen();
-  expect(records().history).toHaveLength(1);
+  expect(records().history.sessions).toHaveLength(1);
 });
 
 test('an In forgotten last night is put right by the phone’s time picker', async () => {
@@ -107,5 +108,5 @@ test('30,000 sessions fit the phone’s storage limits and open again', async ()
   await perform(tapOut());
   await reopenStore();
   expect(sessionCount).toBeGreaterThanOrEqual(30_000);
-  expect(records().history).toHaveLength(sessionCount);
+  expect(records().history.sessions).toHaveLength(sessionCount);
 }, 120_000);
