@@ -64,7 +64,7 @@ test('a time given for a missing In gives way to the In that another phone had',
   for (const phone of phones) assert.deepEqual(phone.times, ['07:00-12:00', '13:15-18:00']);
 });
 
-test('a guess that was edited gives way to the taps that its phone had not seen, and a corrected tap stands', async (t) => {
+test('a guess that was edited still gives way to tapped breaks, and the edits stand', async (t) => {
   const { phones, at, settle } = await household(t, 2);
   const [a, b] = phones;
   await a.perform(tapIn());
@@ -79,5 +79,6 @@ test('a guess that was edited gives way to the taps that its phone had not seen,
   await b.perform(addBreak({ from: b.instant('10:00'), to: b.instant('10:20') }));
   await b.perform(happenedAt('out', b.instant('17:55'), NEUTRAL_CONVENTIONS));
   await settle();
-  for (const phone of phones) assert.deepEqual(phone.worn, ['07:00-12:00', '13:00-12:50', '14:00-17:55']);
+  for (const phone of phones)
+    assert.deepEqual(phone.worn, ['07:00-12:00', '13:00-10:00', '10:20-12:50', '14:00-17:55']);
 });

@@ -43,8 +43,8 @@ const tapSchema = z.object({
   kind: sideField,
   atUtc: instantField,
   zone: zoneField,
-  /** `manual` for an In or Out that an edit by hand implies, and `answer` for one that an answer does. */
-  source: choiceField(['toggle', 'manual', 'answer']).nullish(),
+  /** If nobody pressed it: what implies it. That is an edit by hand, an answer, or a break typed into an estimate. */
+  source: choiceField(['toggle', 'manual', 'answer', 'estimate']).nullish(),
   /** When it was made, where that is not `atUtc`. */
   madeAt: instantField.nullish(),
   /** It says that the side changed just then. So if the tap before it was to the same side, one is missing. */

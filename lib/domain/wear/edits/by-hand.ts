@@ -56,6 +56,8 @@ function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[]): Change[] {
   const { side, at } = tap;
   if (pieces.some(({ from, to }) => (side === 'in' ? from : to) === at)) return [];
   const isWorn = pieces.some(({ from, to }) => from < at && at < to);
+  // A break that was typed into an estimate stays, as the estimate does.
+  if (isWorn && tap.data.source === 'estimate' && replaced.some(({ start, end }) => start < at && at < end)) return [];
   if (isWorn !== (side === 'in')) return pieces.some(({ from }) => from === at) ? [] : [overrule(tap)];
   // The tap is still true of its moment. If another device's tap cuts the new session, the wear goes on from this In.
   const isEdgeOfOld = side === 'out' && !tap.wasPressed && replaced.some(({ end }) => end === at);
@@ -118,7 +120,8 @@ function correctTap(tap: Tap, to: Instant): Edit {
   return (_, { now, newId }) => {
     const { side, provesChange, wasPressed, data } = tap;
     const times = { atUtc: toIso(to), madeAt: toIso(now), correctsUtc: toIso(pressTimeOf(tap)) };
-    const correction = { kind: side, ...times, zone: data.zone, source: 'manual', provesChange } as const;
+    const source = data.source === 'estimate' ? data.source : 'manual';
+    const correction = { kind: side, ...times, zone: data.zone, source, provesChange } as const;
     const isStillTrue = wasPressed && to < tap.at;
     return [
       isStillTrue ? quieten(tap) : overrule(tap),

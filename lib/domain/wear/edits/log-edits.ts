@@ -8,7 +8,8 @@ import { type Span, spansLeft } from '../../time/spans';
 import { type Instant, MINUTE } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
-import { sessionChange } from '../taps/standing';
+import { overrule, quieten, sessionChange, tapsSince } from '../taps/standing';
+import { impliedTap } from '../taps/taps';
 import { LEFT_RUNNING } from '../timeline/facts';
 import { newNote } from '../timeline/notes';
 import { type Spell, spellsAround, wearWithin } from '../timeline/spells';
@@ -122,12 +123,18 @@ export function addBreak(span: Span): Edit {
     checkBreak(span, occasion.now);
     const worn = wearWithin(viewForEdit(records, occasion), span.from, span.to);
     if (worn.length === 0) throw new Refusal('No wear is logged at that time, so it is already a break.');
-    return takeOut(worn, span)(records, occasion);
+    const [{ session, start, zone }] = worn;
+    const edges = session
+      ? []
+      : [impliedTap('out', span.from, zone, start, 'estimate'), impliedTap('in', span.to, zone, start, 'estimate')];
+    return inSequence(takeOut(worn, span), ...edges)(records, occasion);
   };
 }
 
+type Neighbours = [before: Spell | undefined, gap: Spell, after: Spell | undefined];
+
 /** The spell of time out that begins at `start`, between its neighbours. */
-function breakFrom(view: WearView, start: Instant): [before: Spell | undefined, gap: Spell, after: Spell | undefined] {
+function breakFrom(view: WearView, start: Instant): Neighbours {
   const isIt = (spell: Spell): boolean => spell.side === 'out' && spell.start === start;
   const found = spellsAround(view, start, start + 1).find(isIt);
   if (!found) throw new Refusal(CHANGED_SINCE);
@@ -158,21 +165,30 @@ export function moveBreak(start: Instant, span: Span): Edit {
   };
 }
 
+function wearThrough(records: Records, [before, gap, after]: Neighbours, now: Instant): Edit {
+  const span = { from: gap.start, to: gap.end };
+  if (!gap.startIsKnown || !gap.endIsKnown)
+    return typedNote([{ side: 'in', ...span, to: Math.min(span.to, now) }], gap.zone);
+  if (!before?.session) return addWear(span, gap.zone);
+
+  const first = sessionsAt(records, before.start);
+  // A session has one zone, and one over 24 hours would need confirming, so such pairs only meet.
+  const joins =
+    after?.session && after.zone === before.zone && Math.min(after.end, now) - before.start <= LEFT_RUNNING.in;
+  const piece = { id: first[0].id, base: first[0].data, from: before.start, to: joins ? after.end : gap.end };
+  return replaceSessions(joins ? [...first, ...sessionsAt(records, after.start)] : first, [piece]);
+}
+
 /** "I wore them": the break that begins at `start` becomes wear. After the last one, they are still in. */
 export function removeBreak(start: Instant): Edit {
   return (records, occasion) => {
-    const [before, gap, after] = breakFrom(viewForEdit(records, occasion), start);
-    const span = { from: gap.start, to: gap.end };
-    if (!gap.startIsKnown || !gap.endIsKnown) return typedNote([{ side: 'in', ...span }], gap.zone)(records, occasion);
-    if (!before?.session) return addWear(span, gap.zone)(records, occasion);
-
-    const first = sessionsAt(records, before.start);
-    // A session has one zone, and one over 24 hours would need confirming, so such pairs only meet.
-    const joins =
-      after?.session &&
-      after.zone === before.zone &&
-      Math.min(after.end, occasion.now) - before.start <= LEFT_RUNNING.in;
-    const piece = { id: first[0].id, base: first[0].data, from: before.start, to: joins ? after.end : gap.end };
-    return replaceSessions(joins ? [...first, ...sessionsAt(records, after.start)] : first, [piece])(records, occasion);
+    const neighbours = breakFrom(viewForEdit(records, occasion), start);
+    const { end } = neighbours[1];
+    // The In that ended it no longer marks a change, or it would imply the very break that has been removed.
+    const settleTaps: Edit = (edited) =>
+      tapsSince(edited, start)
+        .filter(({ at, side, data }) => (at === end && side === 'in') || (at <= end && data.source === 'estimate'))
+        .map((tap) => (tap.data.source === 'estimate' ? overrule(tap) : quieten(tap)));
+    return inSequence(wearThrough(records, neighbours, occasion.now), settleTaps)(records, occasion);
   };
 }

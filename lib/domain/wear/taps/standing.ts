@@ -5,7 +5,7 @@ import { isUnansweredRepeat, withoutRepeatMark } from '../../records/history/old
 import type { Records } from '../../records/table';
 import type { Side, TapEvent, WearEvent, WearSession } from '../../records/wear';
 import { firstIndexWhere } from '../../search';
-import { fromIso, type Instant, MINUTE } from '../../time/units';
+import { DAY, fromIso, type Instant, MINUTE } from '../../time/units';
 
 /** Two devices' clocks may differ by this much without either being wrong. */
 export const CLOCK_SLACK = 5 * MINUTE;
@@ -32,7 +32,7 @@ export function tapsSince({ events }: Pick<Records, 'events'>, since: Instant): 
     if (data.kind !== 'in' && data.kind !== 'out') return [];
     const at = fromIso(data.atUtc);
     const madeAt = data.madeAt ? fromIso(data.madeAt) : at;
-    const wasPressed = data.source !== 'manual' && data.source !== 'answer';
+    const wasPressed = !data.source || data.source === 'toggle';
     const provesChange = Boolean(data.provesChange) || isUnansweredRepeat(data);
     return { id, side: data.kind, at, madeAt, wasPressed, provesChange, data };
   });
@@ -56,6 +56,16 @@ function isOutvoted(tap: Tap, presses: Tap[]): boolean {
   return before?.side === 'out' && before.at >= knownUntil && after?.side === 'in' && after.at < tap.madeAt;
 }
 
+/**
+ * A break that is typed into estimated wear is a note on that estimate, and changes no session. Its Out and In wait in
+ * case sync shows that the time around it was tapped after all, since a note could not cut tapped wear.
+ */
+function isWaiting(tap: Tap, others: Tap[]): boolean {
+  const next = firstIndexWhere(others, ({ at }) => at >= tap.at);
+  const [before, after]: (Tap | undefined)[] = [others[next - 1], others[next]];
+  return before?.side !== 'in' || after?.side === 'in' || (after?.at ?? tap.madeAt) - before.at > DAY;
+}
+
 /** The other taps for the same moment as a correction: the press itself, its twins, and other corrections of them. */
 function sameEdgeAs(correction: Tap, taps: Tap[]): Tap[] {
   const pressedAt = pressTimeOf(correction);
@@ -75,6 +85,8 @@ function sameEdgeAs(correction: Tap, taps: Tap[]): Tap[] {
 export function weighTaps(taps: Tap[]): { standing: Tap[]; givenWay: Tap[] } {
   const presses = taps.filter(({ wasPressed }) => wasPressed);
   const givenWay = new Set(taps.filter((tap) => tap.data.resumesUtc && isOutvoted(tap, presses)));
+  const firm = taps.filter((tap) => tap.data.source !== 'estimate' && !givenWay.has(tap));
+  for (const tap of taps) if (tap.data.source === 'estimate' && isWaiting(tap, firm)) givenWay.add(tap);
   const quiet = new Set<Tap>();
   const latestFirst = taps
     .filter(({ data }) => data.correctsUtc)

@@ -88,7 +88,7 @@ export function tapSide(side: Side, earlier?: Instant): Edit {
  * An In or an Out that the wearer gives by hand, or implies by an answer. `resumes` is the last tap that they knew of
  * before it, so that it can give way if another device turns out to have the real one.
  */
-export function impliedTap(side: Side, at: Instant, zone: Zone, resumes: Instant, source: 'manual' | 'answer'): Edit {
+export function impliedTap(side: Side, at: Instant, zone: Zone, resumes: Instant, source: TapEvent['source']): Edit {
   return (_, { now, newId }) => {
     const times = { atUtc: toIso(at), madeAt: toIso(now), resumesUtc: toIso(resumes) };
     return [eventChange(newId(), { kind: side, ...times, zone, source, ...(side === 'in' && { spare: true }) })];
