@@ -18,9 +18,30 @@ const LAYERS = [
   'lib/domain',
 ];
 
+/** The folders of lib/domain, which also import downwards only. Its loose files are helpers that lie beneath them all. */
+const DOMAIN_LAYERS = [
+  'outside',
+  'alerts',
+  'reminders',
+  'stats',
+  'import',
+  'backup',
+  'plan',
+  'photos',
+  'chewies',
+  'money',
+  'account',
+  'wear',
+  'treatment',
+  'records',
+  'time',
+].map((folder) => `lib/domain/${folder}`);
+
 const layerZones = [
   ...LAYERS.map((layer, index) => ({ target: layer, from: [...LAYERS.slice(0, index), 'backend', 'tests', 'bench'] })),
   { target: 'backend', from: [...LAYERS.slice(0, -1), 'tests', 'bench'] },
+  ...DOMAIN_LAYERS.slice(1).map((layer, index) => ({ target: layer, from: DOMAIN_LAYERS.slice(0, index + 1) })),
+  { target: 'lib/domain/*.ts', from: DOMAIN_LAYERS },
 ];
 
 const REACT_RULES = expoConfig

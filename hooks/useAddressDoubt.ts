@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import { doubtAbout } from '@/lib/domain/address-typos';
+import { doubtAbout } from '@/lib/domain/account/address-typos';
 
 /** Gives a message the first time that an address which looks mistyped is sent, and lets it pass the second. */
 export function useAddressDoubt(): (email: string) => string | null {

@@ -1,4 +1,4 @@
-import { breakLimits } from '@/lib/domain/alerts/out-limits';
+import { breakLimits } from '@/lib/domain/wear/days/out-limits';
 import type { LimitOfBreak } from '@/lib/domain/wear/days/breaks';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { identityProofSchema, mailedCodeSchema } from '@/lib/domain/account';
+import { identityProofSchema, mailedCodeSchema } from '@/lib/domain/account/account';
 import { passwordCheckSchema } from '@/lib/domain/photos/passphrase';
 import { idField } from '@/lib/domain/records/fields';
 import { changeAddress } from '../auth/addresses';

@@ -2,7 +2,7 @@
  * What a right code does. It proves that someone owns an address, but not that they made the unconfirmed account
  * which has that address: its author may have mistyped their own.
  */
-import type { AccountUser, CodeSignIn, SignInReply } from '@/lib/domain/account';
+import type { AccountUser, CodeSignIn, SignInReply } from '@/lib/domain/account/account';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { type Database, inTransaction } from '../db/database';

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { CODE_LENGTH, type CodeReply } from '@/lib/domain/account';
+import { CODE_LENGTH, type CodeReply } from '@/lib/domain/account/account';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import type { Database } from '../db/database';

@@ -1,6 +1,6 @@
 import { hash, hashRaw, verify } from '@node-rs/argon2';
 
-import type { SignInReply, SignUp } from '@/lib/domain/account';
+import type { SignInReply, SignUp } from '@/lib/domain/account/account';
 import { KEY_DERIVATION, type PasswordCheck } from '@/lib/domain/photos/passphrase';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Context } from '../context';

@@ -1,5 +1,5 @@
 /** Whoever picks up a device that is signed in must not be able to take the account or delete it. */
-import type { IdentityProof } from '@/lib/domain/account';
+import type { IdentityProof } from '@/lib/domain/account/account';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { accountUser } from '../db/users';

@@ -8,7 +8,7 @@ import {
   passwordField,
   SERVER_PRODUCT,
   signUpSchema,
-} from '@/lib/domain/account';
+} from '@/lib/domain/account/account';
 import { idField } from '@/lib/domain/records/fields';
 import type { Context } from '../context';
 import { wasDeleted } from '../db/users';

@@ -1,7 +1,7 @@
 // Starts, refreshes, checks and ends sign-ins. Each is one device's access to an account.
 import type { FastifyRequest } from 'fastify';
 
-import type { SignInReply } from '@/lib/domain/account';
+import type { SignInReply } from '@/lib/domain/account/account';
 import { DAY } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { batched } from '../db/batched';

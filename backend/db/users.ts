@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 
 import type { Updateable } from 'kysely';
 
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Database } from './database';
 import type { Tables, User } from './schema';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useQuery } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
-import { type AccountUser, serverName } from '@/lib/domain/account';
+import { type AccountUser, serverName } from '@/lib/domain/account/account';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
 

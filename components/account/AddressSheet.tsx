@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import Toast from 'react-native-toast-message';
 
 import { Sheet } from '@/components/ui/Sheet';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 
 import { IdentityCheck } from './IdentityCheck';
 import { NewAddress } from './NewAddress';

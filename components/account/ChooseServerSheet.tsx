@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { setInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
-import { inviteIn } from '@/lib/domain/invite-link';
+import { inviteIn } from '@/lib/domain/account/invite-link';
 import { useTracker } from '@/lib/store/state';
 import { chooseServer, findServer } from '@/lib/sync/choose-server';
 

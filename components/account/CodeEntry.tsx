@@ -6,7 +6,7 @@ import { CodeField } from '@/components/ui/CodeField';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useMutation } from '@/hooks/useServerCall';
-import { checked, codeField, type CodeReply } from '@/lib/domain/account';
+import { checked, codeField, type CodeReply } from '@/lib/domain/account/account';
 import { requestCode } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 import { deleteAccount } from '@/lib/sync/account';
 
 import { IdentityCheck } from './IdentityCheck';

@@ -4,7 +4,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
 import { useMutation } from '@/hooks/useServerCall';
-import { type AccountUser, checked, type IdentityProof, triedPasswordField } from '@/lib/domain/account';
+import { type AccountUser, checked, type IdentityProof, triedPasswordField } from '@/lib/domain/account/account';
 import { proveIdentity } from '@/lib/sync/account';
 
 import { CodeOffer } from './CodeOffer';

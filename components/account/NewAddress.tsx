@@ -5,7 +5,7 @@ import { Stack } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { useMutation } from '@/hooks/useServerCall';
-import { checked, emailField } from '@/lib/domain/account';
+import { checked, emailField } from '@/lib/domain/account/account';
 import { useTracker } from '@/lib/store/state';
 import { changeAddress, requestCode } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';

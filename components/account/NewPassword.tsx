@@ -4,7 +4,7 @@ import { type Control, useForm } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useMutation } from '@/hooks/useServerCall';
-import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account';
+import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account/account';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
 import { useTracker } from '@/lib/store/state';
 import { setPassword } from '@/lib/sync/account';

@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 
 import { IdentityCheck } from './IdentityCheck';
 import { NewPasswordField, useNewPassword } from './NewPassword';

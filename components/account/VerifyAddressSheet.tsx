@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 import { verifyAddress } from '@/lib/sync/account';
 
 import { AddressSheet } from './AddressSheet';

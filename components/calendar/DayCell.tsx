@@ -5,7 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { type CalendarDay, careTypesOn, describeCalendarDay } from '@/lib/domain/plan/calendar-days';
+import { type CalendarDay, careTypesOn, describeCalendarDay } from '@/lib/domain/stats/calendar-days';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
 import { radius, themedStyles, TONE_COLORS, useTheme } from '@/theme';

@@ -10,7 +10,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/plan/calendar-days';
+import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/stats/calendar-days';
 import { careTitle, careTypeOf } from '@/lib/domain/plan/care-events';
 import { STANDING_NAMES } from '@/lib/domain/stats/wording';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';

@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import type { CalendarDay } from '@/lib/domain/plan/calendar-days';
+import type { CalendarDay } from '@/lib/domain/stats/calendar-days';
 import { KEY_NAMES } from '@/lib/domain/stats/wording';
 import { addDays, addMonths, eachDate, type LocalDate, startOfWeek } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';

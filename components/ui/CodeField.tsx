@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from 'react';
 import OTPTextView from 'react-native-otp-textinput';
 
-import { CODE_LENGTH } from '@/lib/domain/account';
+import { CODE_LENGTH } from '@/lib/domain/account/account';
 import { asciiDigits } from '@/lib/domain/typed-numbers';
 import { fonts, radius, space, themedStyles, useTheme } from '@/theme';
 

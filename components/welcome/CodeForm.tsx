@@ -5,7 +5,7 @@ import { CodeEntry } from '@/components/account/CodeEntry';
 import { useBrowserBack } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
 import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
-import type { CodeReply } from '@/lib/domain/account';
+import type { CodeReply } from '@/lib/domain/account/account';
 import { type CodeOptions, signInWithCode } from '@/lib/sync/account';
 
 import { CodeQuestion, isOpenQuestion, type OpenQuestion } from './CodeQuestion';

@@ -6,7 +6,7 @@ import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useMutation } from '@/hooks/useServerCall';
-import { checked, triedPasswordField } from '@/lib/domain/account';
+import { checked, triedPasswordField } from '@/lib/domain/account/account';
 import type { CodeOptions } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';
 

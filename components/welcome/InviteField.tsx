@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { TextField } from '@/components/ui/TextField';
 import { setInvite } from '@/hooks/useEntryStep';
-import { inviteIn } from '@/lib/domain/invite-link';
+import { inviteIn } from '@/lib/domain/account/invite-link';
 import { ApiError } from '@/lib/sync/http';
 
 export function asksForInvite(error: unknown): boolean {

@@ -13,7 +13,7 @@ import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
-import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account';
+import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account/account';
 import { useTracker } from '@/lib/store/state';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';

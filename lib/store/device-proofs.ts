@@ -3,7 +3,7 @@
  * that account. It names nobody and opens nothing without the code, so it may outlast a sign-out.
  */
 import { secrets } from '@/lib/device/storage/secrets';
-import { MAX_DEVICE_PROOFS } from '@/lib/domain/account';
+import { MAX_DEVICE_PROOFS } from '@/lib/domain/account/account';
 
 import { SECRET_NAMES } from './keys';
 import { type AccountHome, heldAccounts } from './owners';

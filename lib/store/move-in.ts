@@ -9,7 +9,7 @@
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { secrets } from '@/lib/device/storage/secrets';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 
 import { adoptRecords, type Belongings, belongingsIn, type PlanToKeep } from './adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';

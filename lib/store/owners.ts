@@ -4,7 +4,7 @@ import { readZone } from '@/lib/device/region/locale';
 import { newId } from '@/lib/device/crypto/random';
 import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
 import { deviceSecrets } from '@/lib/device/storage/secrets';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 
 import type { PlanToKeep } from './adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';

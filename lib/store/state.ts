@@ -3,7 +3,7 @@ import { create } from 'zustand';
 
 import { readConventions, readZone } from '@/lib/device/region/locale';
 import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Conventions } from '@/lib/domain/time/format';
 import type { Instant } from '@/lib/domain/time/units';

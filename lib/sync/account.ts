@@ -9,8 +9,8 @@ import {
   type CodeSignIn,
   type IdentityProof,
   signInReplySchema,
-} from '@/lib/domain/account';
-import { inviteLink } from '@/lib/domain/invite-link';
+} from '@/lib/domain/account/account';
+import { inviteLink } from '@/lib/domain/account/invite-link';
 import { deviceProofsFor } from '@/lib/store/device-proofs';
 import { useTracker } from '@/lib/store/state';
 

@@ -1,4 +1,4 @@
-import { signInReplySchema } from '@/lib/domain/account';
+import { signInReplySchema } from '@/lib/domain/account/account';
 
 import { ApiError, type ApiRequest, type Send } from './http';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
 import { keyValue } from '@/lib/device/storage/key-value';
-import { SERVER_PRODUCT, serverName } from '@/lib/domain/account';
+import { SERVER_PRODUCT, serverName } from '@/lib/domain/account/account';
 import { Refusal } from '@/lib/domain/records/context';
-import { originsFor } from '@/lib/domain/server-address';
+import { originsFor } from '@/lib/domain/account/server-address';
 import { SECOND } from '@/lib/domain/time/units';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { homeOf, saveHome } from '@/lib/store/owners';

@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 import { coalescing } from '@/lib/domain/serial-queue';
 import { SECOND } from '@/lib/domain/time/units';
 import { type HeldAccount, heldAccounts } from '@/lib/store/owners';

@@ -6,7 +6,7 @@
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { secrets } from '@/lib/device/storage/secrets';
-import type { AccountUser } from '@/lib/domain/account';
+import type { AccountUser } from '@/lib/domain/account/account';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { belongingsIn, plansClash, type PlanToKeep } from '@/lib/store/adopt';

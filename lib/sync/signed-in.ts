@@ -5,7 +5,7 @@
 import { askToKeepStorage } from '@/lib/device/storage/keep-storage';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { newId } from '@/lib/device/crypto/random';
-import type { AccountUser, SignInReply } from '@/lib/domain/account';
+import type { AccountUser, SignInReply } from '@/lib/domain/account/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { STORAGE_KEYS } from '@/lib/store/keys';

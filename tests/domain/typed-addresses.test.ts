@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { doubtAbout } from '@/lib/domain/address-typos';
-import { inviteIn } from '@/lib/domain/invite-link';
-import { originsFor } from '@/lib/domain/server-address';
+import { doubtAbout } from '@/lib/domain/account/address-typos';
+import { inviteIn } from '@/lib/domain/account/invite-link';
+import { originsFor } from '@/lib/domain/account/server-address';
 
 test("a server's address gives the same origin however it is typed or pasted", () => {
   for (const typed of [

@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { codeField } from '@/lib/domain/account';
+import { codeField } from '@/lib/domain/account/account';
 import { amountAsTyped, formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES, currencyOf } from '@/lib/domain/money/currencies';
 import { MAX_AMOUNT_MINOR } from '@/lib/domain/records/expenses';

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
-import { signInReplySchema } from '@/lib/domain/account';
+import { signInReplySchema } from '@/lib/domain/account/account';
 import { stageId } from '@/lib/domain/records/ids';
 import { planOf } from '@/lib/domain/records/settings';
 import { readKeyring, setPassphrase } from '@/lib/photos/keyring';

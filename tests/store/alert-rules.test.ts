@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 
 import { changeOutLimit, limitThisBreak } from '@/lib/domain/alerts/break-edits';
 import { countdownOf } from '@/lib/domain/alerts/countdown';
-import { breakLimits } from '@/lib/domain/alerts/out-limits';
+import { breakLimits } from '@/lib/domain/wear/days/out-limits';
 import { wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { glanceOf } from '@/lib/domain/outside/glance';
 import { pressEdit } from '@/lib/domain/outside/press';

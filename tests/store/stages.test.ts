@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { calendarDays, describeCalendarDay } from '@/lib/domain/plan/calendar-days';
+import { calendarDays, describeCalendarDay } from '@/lib/domain/stats/calendar-days';
 import { addCareEvent, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
 import { stageId } from '@/lib/domain/records/ids';

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useTable } from '@/hooks/useRecords';
 import { useWearView } from '@/hooks/useWearView';
-import { calendarDays } from '@/lib/domain/plan/calendar-days';
+import { calendarDays } from '@/lib/domain/stats/calendar-days';
 import { addDays, addMonths, type LocalDate, startOfMonth } from '@/lib/domain/time/dates';
 
 function TreatmentCalendar(): ReactNode {

@@ -3,7 +3,7 @@ import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
 import { type Instant, MINUTE, toIso } from '../time/units';
 import { currentBreak } from './overrun';
-import { withOutLimit } from './out-limits';
+import { withOutLimit } from '../wear/days/out-limits';
 
 /** A coffee, and a dinner out. */
 const OTHER_LIMITS_MIN = [20, 120];

@@ -1,5 +1,5 @@
 /** The notifications that follow from the aligners being in or out. */
-import { stateInWords } from '../outside/wording';
+import { stateInWords } from '../wear/days/brief-wording';
 import { reminderSettingsOf } from '../records/settings';
 import { addDays, eachDate } from '../time/dates';
 import { formatBriefDuration, formatTime } from '../time/format';

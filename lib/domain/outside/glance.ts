@@ -15,7 +15,7 @@ import { reasonForNoGoal } from '../wear/days/totals';
 import { LEFT_RUNNING } from '../wear/timeline/facts';
 import { buildWearView, type WearView } from '../wear/view';
 import { APP_LINK_ROOT } from './links';
-import { type Prospect, prospectOf, stateInWords } from './wording';
+import { type Prospect, prospectOf, stateInWords } from '../wear/days/brief-wording';
 
 export interface WornSoFar {
   ms: number;

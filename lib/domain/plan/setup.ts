@@ -1,4 +1,4 @@
-import { withOutLimit } from '../alerts/out-limits';
+import { withOutLimit } from '../wear/days/out-limits';
 import { changedFields } from '../records/changed-fields';
 import type { Edit } from '../records/context';
 import { DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../records/plan';

@@ -6,7 +6,7 @@ import path from 'node:path';
 
 import { createServer, type Server, type ServerOptions } from '@/backend/server';
 import { readSettings } from '@/backend/settings';
-import type { SignInReply } from '@/lib/domain/account';
+import type { SignInReply } from '@/lib/domain/account/account';
 import type { PullReply, PushResult, SyncRecord } from '@/lib/domain/records/sync-record';
 import { memoryStore } from './memory-store';
 

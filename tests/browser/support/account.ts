@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { SignInReply } from '@/lib/domain/account';
+import type { SignInReply } from '@/lib/domain/account/account';
 import type { Change, Entity, Row } from '@/lib/domain/records/entities';
 import { MAX_PUSH_RECORDS, type PullReply, type PushReply, type SyncRecord } from '@/lib/domain/records/sync-record';
 

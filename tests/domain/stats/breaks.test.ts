@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { breakLimits } from '@/lib/domain/alerts/out-limits';
+import { breakLimits } from '@/lib/domain/wear/days/out-limits';
 import { weekdaysThatStandOut } from '@/lib/domain/stats/breaks/patterns';
 import { outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
 import { breakHabits, breaksLine, countOverLimit } from '@/lib/domain/stats/breaks/breaks';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { calendarDays } from '@/lib/domain/plan/calendar-days';
+import { calendarDays } from '@/lib/domain/stats/calendar-days';
 import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import { hitRate } from '@/lib/domain/stats/figures/comparison';
 import { streaksOf } from '@/lib/domain/stats/figures/streaks';

@@ -1,14 +1,14 @@
-import { daysBetween } from '../time/dates';
-import { type Conventions, formatDate, formatDuration, formatTime } from '../time/format';
-import { dateAt } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
-import { wornNoun } from '../treatment/wording';
-import { type GoalTone, goalTone, TONE_NAMES } from '../wear/days/goal';
-import type { Outlook } from '../wear/days/outlook';
-import { reasonForNoGoal } from '../wear/days/totals';
-import { LEFT_RUNNING } from '../wear/timeline/facts';
-import { shownState } from '../wear/timeline/state';
-import type { WearView } from '../wear/view';
+import { daysBetween } from '../../time/dates';
+import { type Conventions, formatDate, formatDuration, formatTime } from '../../time/format';
+import { dateAt } from '../../time/zones';
+import { treatmentOn } from '../../treatment/day';
+import { wornNoun } from '../../treatment/wording';
+import { type GoalTone, goalTone, TONE_NAMES } from './goal';
+import type { Outlook } from './outlook';
+import { reasonForNoGoal } from './totals';
+import { LEFT_RUNNING } from '../timeline/facts';
+import { shownState } from '../timeline/state';
+import type { WearView } from '../view';
 
 const TITLES = { aligners: 'Aligners', retainers: 'Retainers' } as const;
 

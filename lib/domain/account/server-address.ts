@@ -1,8 +1,8 @@
 /** Turns a server's address, as people type or paste it, into the origins where that server could be. */
 import ipaddr from 'ipaddr.js';
 
-import { Refusal } from './records/context';
-import { asciiDigits } from './typed-numbers';
+import { Refusal } from '../records/context';
+import { asciiDigits } from '../typed-numbers';
 
 const USUAL_PORT = 3333;
 const HOME_RANGES = ['private', 'loopback', 'uniqueLocal'];

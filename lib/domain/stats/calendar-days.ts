@@ -1,7 +1,7 @@
 import type { CareType } from '../records/care';
 import type { Row } from '../records/entities';
-import { dayBar, type Verdict, verdictOf } from '../stats/periods/bars';
-import { STANDING_NAMES } from '../stats/wording';
+import { dayBar, type Verdict, verdictOf } from './periods/bars';
+import { STANDING_NAMES } from './wording';
 import type { LocalDate } from '../time/dates';
 import { formatDuration } from '../time/format';
 import { type TreatmentDay, treatmentOn } from '../treatment/day';
@@ -10,7 +10,7 @@ import { alignerName, NOT_COUNTED_LABELS } from '../treatment/wording';
 import { percentOfGoal } from '../wear/days/goal';
 import { type DayKind, type DayTotal, dayTotals } from '../wear/days/totals';
 import type { WearView } from '../wear/view';
-import { byCareTime, CARE_LABELS, careTypeOf } from './care-events';
+import { byCareTime, CARE_LABELS, careTypeOf } from '../plan/care-events';
 
 export interface CalendarDay extends DayTotal, Pick<TreatmentDay, 'series' | 'aligner'> {
   /** Null for a day still to come, and for one that is not counted. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { asciiDigits } from './typed-numbers';
+import { asciiDigits } from '../typed-numbers';
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const CODE_LENGTH = 6;
