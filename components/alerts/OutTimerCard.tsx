@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -16,6 +17,7 @@ import { formatBriefDuration, formatTime } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { WearView } from '@/lib/domain/wear/view';
 import { useTracker } from '@/lib/store/state';
+import { space } from '@/theme';
 
 interface BreakProps {
   view: WearView;
@@ -31,7 +33,7 @@ function TimeLeft({ view, running }: BreakProps): ReactNode {
   const isToLimit = endsAt === running.limitAt;
   // The limit is shown whole as a break begins. Out time rounds down, as it does everywhere else.
   const minutes = (isToLimit ? Math.ceil : Math.floor)((endsAt - Math.max(now, running.outAt)) / MINUTE);
-  const outTime = minutes > 0 ? `${inWords(minutes)} of out time left today` : 'Under 1 m of out time left today';
+  const outTime = minutes > 0 ? `${inWords(minutes)} of out time left` : 'Under 1 m of out time left';
   return (
     <Text variant="caption" testID="out-countdown">
       {isToLimit ? `in ${inWords(minutes)}` : outTime}
@@ -43,11 +45,7 @@ function BreakLimits({
   usualMin,
   limitMin,
   minutesOut,
-}: {
-  usualMin: number;
-  limitMin: number;
-  minutesOut: number;
-}): ReactNode {
+}: Record<'usualMin' | 'limitMin' | 'minutesOut', number>): ReactNode {
   const options = breakLimitChoices(usualMin, limitMin, minutesOut).map((minutes) => ({
     value: minutes,
     label: inWords(minutes),
@@ -74,6 +72,7 @@ function Snooze(): ReactNode {
           key={minutes}
           variant="secondary"
           grow
+          style={styles.snooze}
           label={`Snooze ${inWords(minutes)}`}
           onPress={() => save(snoozeOverrun(minutes), { recent: true })}
           testID={`snooze-${minutes}`}
@@ -116,3 +115,8 @@ export function OutTimerCard({ view, running, forecast }: BreakProps & { forecas
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Both fit side by side on the narrowest phone, above its tab bar.
+  snooze: { paddingHorizontal: space.sm },
+});

@@ -21,16 +21,21 @@ interface ImportPreviewProps {
 
 const SHOWN = 5;
 
+/** None for a file that changes nothing, such as one that is chosen a second time. */
+export function daysToImport({ days, unchangedDays }: ImportEffect): ImportEffect['days'] {
+  return unchangedDays === days.length ? [] : days;
+}
+
 function notesOn({ wear: { skippedRows }, effect, treatment }: ImportPreviewProps): string[] {
-  const { days, unchangedDays, uncountedDays } = effect;
+  const { unchangedDays, uncountedDays } = effect;
+  const days = daysToImport(effect);
   const early = days.filter(({ date }) => date < treatment.startDate).length;
   return [
-    days.length > 0 && `These days are saved as estimated, in ${formatZone(treatment.zone)} time.`,
+    days.length > 0 && `Marked as estimates, in ${formatZone(treatment.zone)} time.`,
     unchangedDays > 0 && `${countOf(unchangedDays, 'day stays', 'days stay')} as already logged.`,
-    skippedRows > 0 && `${countOf(skippedRows, 'row is', 'rows are')} untracked or blank, and skipped.`,
+    skippedRows > 0 && `${countOf(skippedRows, 'blank or untracked row is', 'blank or untracked rows are')} skipped.`,
     uncountedDays > 0 && `${countOf(uncountedDays, 'day')} with no full record will not be counted.`,
-    early > 0 &&
-      `${countOf(early, 'day is', 'days are')} before your plan’s start, and in no average unless you move it.`,
+    early > 0 && `${countOf(early, 'day is', 'days are')} before your plan starts, so in no average.`,
   ].filter((note) => note !== false);
 }
 
@@ -51,7 +56,8 @@ function FigureRow({ name, figure, testID }: { name: string; figure: string; tes
 
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
   const { badRows } = props.wear;
-  const { days, averages } = props.effect;
+  const days = daysToImport(props.effect);
+  const averages = props.effect.averages.filter(({ before, after }) => (before.averageMs ?? after.averageMs) !== null);
   const conventions = useConventions();
   const dateName = (date: LocalDate): string => formatDate(date, 'withYear', conventions);
   const complaints = badRows.slice(0, SHOWN).map(({ row, reason }) => `Row ${row}: ${reason}`);
@@ -75,7 +81,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
             and {days.length - SHOWN} more, to {dateName(days[days.length - 1].date)}
           </Text>
         )}
-        {days.length > 0 && <Divider />}
+        {days.length > 0 && averages.length > 0 && <Divider />}
         {days.length > 0 &&
           averages.map(({ length, before, after }) => (
             <FigureRow
@@ -85,7 +91,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
               testID={`import-average-${length}`}
             />
           ))}
-        <Text variant="caption">{notesOn(props).join(' ')}</Text>
+        <Text variant="caption">{notesOn(props).join('\n')}</Text>
       </Card>
     </>
   );

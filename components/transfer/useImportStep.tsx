@@ -18,7 +18,7 @@ import { undoable } from '@/lib/domain/records/undo';
 import { countOf } from '@/lib/domain/wording';
 
 import { ColumnFields, ReadingQuestions } from './ReadingFields';
-import { ImportPreview } from './ImportPreview';
+import { daysToImport, ImportPreview } from './ImportPreview';
 import { useLongWork } from './useLongWork';
 import { WorkProgress } from './WorkProgress';
 
@@ -65,7 +65,7 @@ export function useImportStep(
 
   const { sheet } = csv;
   const preview = latest?.reading === reading ? latest : null;
-  const dayCount = preview?.effect.days.length ?? 0;
+  const dayCount = preview ? daysToImport(preview.effect).length : 0;
   const agree = async (): Promise<void> => {
     if (!preview) return;
     const { edit, undo } = undoable(importWear(preview.wear, fileName));

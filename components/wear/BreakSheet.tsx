@@ -64,7 +64,11 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
       dirty={times !== opened}
       footer={<RepairFooter form={saving} repair={repair} onSave={save} testID="save-break" />}
     >
-      {!gap && <Text color="inkMuted">{isUsual ? 'This is when you usually have one.' : 'When were they out?'}</Text>}
+      {!gap && (
+        <Text color="inkMuted">
+          {isUsual && times === opened ? 'This is when you usually have one.' : 'When were they out?'}
+        </Text>
+      )}
       <Row wrap align="flex-start">
         <Stack grow>
           <MomentField

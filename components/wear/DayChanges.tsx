@@ -3,13 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { formatDate } from '@/lib/domain/time/format';
 import { beforeAndAfter, type DayChange } from '@/lib/domain/wear/days/changes';
 import type { ColorName } from '@/theme';
 
 const FIRST_DAYS = 7;
+/** These rows float over the screen, in the undo bar or above Save, so each keeps to one line. */
+const WORDS = { variant: 'caption', maxFontSizeMultiplier: LARGE_TYPE_SCALE } as const;
 
 function DayRow({ day, color }: { day: DayChange; color?: ColorName }): ReactNode {
   const conventions = useConventions();
@@ -17,17 +19,17 @@ function DayRow({ day, color }: { day: DayChange; color?: ColorName }): ReactNod
   const [before, after] = beforeAndAfter(day);
   return (
     <Row wrap justify="space-between" style={{ rowGap: 0 }} accessible testID="day-change">
-      <Text variant="caption" color={color}>
+      <Text {...WORDS} color={color}>
         {name}
       </Text>
       <Row gap="xs">
-        <Text variant="caption" tabular color={color}>
+        <Text {...WORDS} tabular color={color}>
           {before}
         </Text>
         <Row role="img" aria-label="becomes">
           <Icon name="chevron-right" size={16} color={color ?? 'inkMuted'} />
         </Row>
-        <Text variant="caption" strong tabular color={color ?? 'ink'} testID="day-after">
+        <Text {...WORDS} strong tabular color={color ?? 'ink'} testID="day-after">
           {after}
         </Text>
       </Row>

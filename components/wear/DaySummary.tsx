@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
@@ -11,6 +12,8 @@ import { NOT_COUNTED_LABELS } from '@/lib/domain/treatment/wording';
 import type { WearDay } from '@/lib/domain/wear/days/day';
 import { goalTone, percentOfGoal, TONE_NAMES } from '@/lib/domain/wear/days/goal';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
+import { NO_BREAK_SPACE } from '@/lib/domain/wording';
+import { space } from '@/theme';
 
 import { DayTimeline } from './DayTimeline';
 
@@ -29,7 +32,11 @@ function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: Wea
   if (notCounted) return NOT_COUNTED_LABELS[notCounted];
   const share = `${percentOfGoal(wornMs, goalMs)}% of ${formatBriefDuration(goalMs)}`;
   const isJudged = (isOver || met) && kind !== 'unconfirmed' && kind !== 'empty';
-  const timeOut = kind === 'tapped' && !byNight && outMs >= MINUTE && `${formatBriefDuration(outMs)} out`;
+  const timeOut =
+    kind === 'tapped' &&
+    !byNight &&
+    outMs >= MINUTE &&
+    `${formatBriefDuration(outMs)} out`.replaceAll(' ', NO_BREAK_SPACE);
   const doubt = (kind === 'estimated' || kind === 'unconfirmed') && kind;
   return [isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)] : share, timeOut, doubt].filter(Boolean).join(' · ');
 }
@@ -38,7 +45,7 @@ export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): 
   const note = oddLengthNote(day);
   return (
     <Card>
-      <Row gap="none">
+      <Row gap="none" style={styles.pager}>
         <IconButton
           icon="chevron-left"
           label="Previous day"
@@ -46,14 +53,9 @@ export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): 
           onPress={() => onStep(addDays(day.date, -1))}
           testID="previous-day"
         />
-        <Stack gap="none" align="center" grow>
-          <Text variant="figure" align="center" maxFontSizeMultiplier={FIGURE_SCALE} testID="day-worn">
-            {formatDuration(day.wornMs)}
-          </Text>
-          <Text variant="caption" align="center">
-            {standing(day, isOver)}
-          </Text>
-        </Stack>
+        <Text variant="figure" align="center" grow maxFontSizeMultiplier={FIGURE_SCALE} testID="day-worn">
+          {formatDuration(day.wornMs)}
+        </Text>
         <IconButton
           icon="chevron-right"
           label="Next day"
@@ -63,8 +65,15 @@ export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): 
           testID="next-day"
         />
       </Row>
+      <Text variant="caption" align="center">
+        {standing(day, isOver)}
+      </Text>
       <DayTimeline day={day} />
       {note && <Text variant="caption">{note}</Text>}
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  pager: { marginHorizontal: -space.sm, marginTop: -space.xs, marginBottom: -space.md },
+});

@@ -14,7 +14,7 @@ const MARK_SCALE = 1.3;
 
 const percent = (share: number): DimensionValue => `${share * 100}%`;
 
-/** A whole day or night: wear in sage, paler where it is estimated, breaks in clay, and those still `ahead` in outline. */
+/** A whole day or night: wear in sage, in outline where it is estimated, breaks in clay, and those still `ahead` dashed. */
 export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] }): ReactNode {
   const styles = useStyles();
   const conventions = useConventions();
@@ -71,7 +71,7 @@ const useStyles = themedStyles((colors) => ({
   out: { top: 3, bottom: 3, backgroundColor: colors.claySoft },
   marks: { flexDirection: 'row', minHeight: typography.small.lineHeight },
   innerMark: { position: 'absolute', width: MARK_WIDTH, marginLeft: -MARK_WIDTH / 2, textAlign: 'center' },
-  estimated: { backgroundColor: colors.sageGlow },
+  estimated: { borderRadius: 4, borderWidth: 1, borderColor: colors.sage, backgroundColor: colors.closeFill },
   ahead: { minWidth: 6, borderWidth: 1, borderStyle: 'dashed', borderColor: colors.clay },
   lastMark: { marginLeft: 'auto' },
 }));

@@ -39,7 +39,12 @@ export function ForgottenQuestion({ view, forgotten, linksToLog }: ForgottenQues
   // After a forgotten In, a toggle link or a widget's one button records the next Out as an In.
   const mayBeReversed = tap?.side === 'in' && tap.at === forgotten.to && view.now - tap.at < LEFT_RUNNING.out;
   return (
-    <Card tone="clay" role="group" aria-label={title} testID={forgotten.side === 'in' ? 'long-session' : 'long-gap'}>
+    <Card
+      tone={forgotten.parts.every(({ byNight }) => byNight) ? 'sage' : 'clay'}
+      role="group"
+      aria-label={title}
+      testID={forgotten.side === 'in' ? 'long-session' : 'long-gap'}
+    >
       <Text variant="label" role="status">
         {title}
       </Text>

@@ -19,7 +19,7 @@ const MAX_TEXT_SCALE = 1.3;
 const SIZES = {
   usual: { across: 208, stroke: 14, figure: 'hero', line: 'caption' },
   short: { across: 180, stroke: 12, figure: 'figure', line: 'small' },
-  shortest: { across: 156, stroke: 10, figure: 'heading', line: 'small' },
+  shortest: { across: 164, stroke: 10, figure: 'figure', line: 'small' },
 } as const;
 
 export interface GoalRingProps {
@@ -45,7 +45,7 @@ function Timer({ since, ...look }: { since: Instant } & TextProps): ReactNode {
 function Overrun({ minutes, ...look }: { minutes: number } & TextProps): ReactNode {
   useAnnouncement('This break has gone past your limit.');
   return (
-    <RingText {...look} strong testID="overrun-banner">
+    <RingText {...look} strong style={styles.label} testID="overrun-banner">
       {minutes === 0 ? 'Just over your limit' : `${formatBriefDuration(minutes * MINUTE)} over your limit`}
     </RingText>
   );
@@ -121,7 +121,13 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
           <RingText variant={figure} testID="today-worn">
             {worn}
           </RingText>
-          <RingText variant={line}>{isDayOff ? 'Not counted' : `of ${goal} · ${percent}%`}</RingText>
+          <RingText variant={line}>
+            {isDayOff
+              ? 'Not counted'
+              : day.kind === 'estimated'
+                ? `of ${goal} · estimated`
+                : `of ${goal} · ${percent}%`}
+          </RingText>
         </>
       )}
     </View>
@@ -130,5 +136,5 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
 
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
-  label: { maxWidth: '72%' },
+  label: { maxWidth: '78%' },
 });

@@ -5,6 +5,7 @@ import { Button, type ButtonProps } from '@/components/ui/Button';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
+import { dateAt } from '@/lib/domain/time/zones';
 import { WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
 import {
   acceptAssumption,
@@ -27,7 +28,7 @@ const NOTHING_MISSING = {
 export function MissingTapQuestion({ view, missing }: { view: WearView; missing: MissingTap }): ReactNode {
   const conventions = useConventions();
   const [isTyping, setTyping] = useState(false);
-  const { side, to, assumedAt } = missing;
+  const { side, from, to, assumedAt } = missing;
   const { title, message } = wordMissingTap(view, missing, conventions);
   const nothingMissing: ButtonProps = {
     label: NOTHING_MISSING[side].label,
@@ -55,6 +56,7 @@ export function MissingTapQuestion({ view, missing }: { view: WearView; missing:
           hint={message}
           suggested={assumedAt ?? likelyTime(view, missing)}
           latest={to}
+          asksDate={dateAt(from, view.deviceZone) !== dateAt(to, view.deviceZone)}
           repairAt={(at) => addMissingTap(missing, at, conventions)}
           done={side === 'in' ? 'Added the missing In' : 'Added the missing Out'}
           onClose={() => setTyping(false)}

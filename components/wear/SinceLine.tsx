@@ -43,12 +43,17 @@ export function SinceLine({ view, outlook: { state, day }, running }: SinceLineP
   const offersUndo = isJustTapped && !hasUndoBar;
   const mayBeBackIn = useMinutesSince(running?.limitAt ?? Infinity) >= 0 && !isJustTapped;
 
-  const time = state.side === 'none' ? '' : timeSeenFrom(view.today, state.since, view.deviceZone, conventions);
+  // A night that was answered for ends later than the last Out that was tapped.
+  const wornUntil = state.side === 'out' ? (day.worn.at(-1)?.to ?? 0) : 0;
+  const time =
+    state.side === 'none'
+      ? ''
+      : timeSeenFrom(view.today, Math.max(state.since, wornUntil), view.deviceZone, conventions);
   const since = { none: 'Tap In to begin.', in: `In since ${time}`, out: `Out since ${time}` }[state.side];
   const repair = mayBeBackIn ? 'Already back in?' : state.side === 'none' ? 'Put them in earlier?' : 'Change';
   return (
-    <Row wrap justify="center" style={styles.line}>
-      <Text variant="caption" align="center" aria-live="polite">
+    <Row wrap justify="center" gap="md" style={styles.line}>
+      <Text variant="caption" align="center" aria-live="polite" style={styles.since}>
         {since}
       </Text>
       <Button variant="link" label={repair} onPress={() => setSheet('time')} testID="repair-tap" />
@@ -72,4 +77,5 @@ export function SinceLine({ view, outlook: { state, day }, running }: SinceLineP
 
 const styles = StyleSheet.create({
   line: { minHeight: size.target, marginVertical: -space.md + 2, rowGap: 0 },
+  since: { paddingVertical: space.sm },
 });

@@ -16,6 +16,8 @@ interface TapTimeSheetProps {
   hint: string;
   suggested: Instant;
   latest: Instant;
+  /** False where the tap can lie on only one date. */
+  asksDate?: boolean;
   repairAt(at: Instant): Edit;
   /** What is said once it is saved. */
   done: string;
@@ -29,6 +31,7 @@ export function TapTimeSheet({
   hint,
   suggested,
   latest,
+  asksDate = true,
   repairAt,
   done,
   onClose,
@@ -55,7 +58,7 @@ export function TapTimeSheet({
   return (
     <Sheet title={title} dirty={typed !== undefined} onClose={onClose} footer={footer}>
       <Text color="inkMuted">{hint}</Text>
-      <PastTimeField label="Exact" value={time} onChange={change} latest={latest} showsDate testID="tap" />
+      <PastTimeField label="Exact" value={time} onChange={change} latest={latest} showsDate={asksDate} testID="tap" />
       {children}
     </Sheet>
   );

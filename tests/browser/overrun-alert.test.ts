@@ -66,7 +66,7 @@ test('the card counts down the day’s out time when that ends before the limit'
   ]);
   await app.open('/');
   await tap(page, 'out');
-  await expect(page.getByText(/of out time left|^in \d/)).toHaveText(['20 m of out time left today']);
+  await expect(page.getByText(/of out time left|^in \d/)).toHaveText(['20 m of out time left']);
   await screenshot(page, 'alerts-out-time');
   await page.clock.fastForward('22:00');
   await expect(page.getByTestId('out-countdown')).toHaveText('in 38 m');
@@ -83,15 +83,16 @@ test('an Out that was left for days is not called an overrun, and offers no snoo
 });
 
 test.describe('on a small, dark screen', () => {
-  test.use({ viewport: { width: 320, height: 640 }, colorScheme: 'dark', permissions: [] });
+  test.use({ viewport: { width: 320, height: 568 }, colorScheme: 'dark', permissions: [] });
 
   test('the card and the settings fit and can be read', async ({ app, page }) => {
     await app.open('/');
     await tap(page, 'out');
-    await page.getByTestId('out-card').evaluate((card) => card.scrollIntoView());
     await screenshot(page, 'alerts-small-countdown');
     await page.clock.fastForward('02:07:00');
     await expect(page.getByTestId('overrun-banner')).toBeInViewport({ ratio: 1 });
+    const [snooze, tab] = await Promise.all(['snooze-30', 'tab-today'].map((id) => page.getByTestId(id).boundingBox()));
+    expect(snooze.y + snooze.height).toBeLessThan(tab.y);
     await screenshot(page, 'alerts-small-overrun');
     await expectAccessible(page);
     await app.open('/more/reminders');

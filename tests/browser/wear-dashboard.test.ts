@@ -163,6 +163,18 @@ test('the ring shows the open session’s day, and names its zone, after a fligh
   await expect(page.getByTestId('today-worn')).toHaveText('4 h 00 m');
 });
 
+test('after a flight west, In moves the ring to the new zone and assumes no break', async ({ app, page, account }) => {
+  await account.seed([wornBetween('2026-06-11T10:00+01:00', null)]);
+  await page.clock.setSystemTime('2026-06-12T01:00+01:00');
+  await app.changeZone('America/New_York');
+  await app.open('/');
+  await expect(page.getByText('Fri 12 Jun in London')).toBeVisible();
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByRole('progressbar', { name: 'Worn today' })).toBeVisible();
+  await expect(page.getByTestId('today-worn')).toHaveText('14 h 00 m');
+  await expect(page.getByTestId('missing-tap')).toHaveCount(0);
+});
+
 test.describe('with a fixed zone', () => {
   test.use({ plan: { startDate: '2026-06-01', tzMode: 'fixed', fixedTz: 'America/New_York' } });
 

@@ -23,7 +23,7 @@ export type Meal = 'breakfast' | 'lunch' | 'snack' | 'dinner';
 export const MEAL_NAMES: Record<Meal, string> = {
   breakfast: 'Breakfast',
   lunch: 'Lunch',
-  snack: 'Break',
+  snack: 'Between meals',
   dinner: 'Dinner',
 };
 
@@ -73,10 +73,11 @@ const ORIGINS: Partial<Record<Grounds, string>> = {
   assumed: 'Estimated',
 };
 
-export function sessionOrigin({ grounds, session }: Spell): string {
+/** Null for wear that was simply tapped. */
+export function sessionOrigin({ grounds, session }: Spell): string | null {
   const isEdited = session && (session.data.edited || wasEditedInFirstRelease(session.data));
   if (session?.data.source === 'manual' && grounds !== 'answered') return 'Added by hand';
-  return ORIGINS[grounds] ?? (isEdited ? 'Tapped, then edited' : 'Tapped');
+  return ORIGINS[grounds] ?? (isEdited ? 'Edited' : null);
 }
 
 /** Which of a break's times nobody tapped or typed, or null if both are known. */
