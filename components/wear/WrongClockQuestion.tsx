@@ -5,8 +5,9 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
+import { formatBriefDuration } from '@/lib/domain/time/format';
 import { momentAt, readMoment, retimed } from '@/lib/domain/time/typed-moment';
-import type { Instant } from '@/lib/domain/time/units';
+import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
 import { correctMistimedTaps } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -48,14 +49,21 @@ export function WrongClockQuestion({ view, taps, trueNow: now }: WrongClockQuest
     ...(isAhead ? [] : [keep]),
     { label: 'Remove', onPress: remove, testID: 'remove-taps' },
   ];
+  const isSlow = now > view.now && !isAhead;
+  const title = isSlow
+    ? `This device’s clock is ${formatBriefDuration(Math.round((now - view.now) / MINUTE) * MINUTE)} slow`
+    : isAhead
+      ? 'A tap is dated in the future'
+      : 'A tap was set aside';
+  const advice = isSlow ? 'Set the clock in the device’s settings.' : 'Check this device’s clock.';
   const which = taps.length === 1 ? `The ${named} does` : `${count}, up to the ${named}, do`;
   return (
     <>
       <Banner
         tone="warning"
         icon="schedule"
-        title={isAhead ? 'A tap is dated in the future' : 'A tap was set aside'}
-        message={`${which} not count yet. A device’s clock may have been wrong, so check this one’s.`}
+        title={title}
+        message={`${which} not count yet. ${advice}`}
         actions={actions}
         testID="future-tap"
       />

@@ -1,4 +1,5 @@
 import { expect, expectAccessible, test, wornBetween } from './support';
+import { tap } from './support/alerts';
 
 test.use({ now: '2026-06-15T10:00+01:00', plan: { startDate: '2026-06-08', countFrom: 'first-log' } });
 
@@ -50,12 +51,16 @@ test('a second In assumes the usual lunch at once, and its time can be changed',
   await expect(page.getByTestId('long-gap')).toBeVisible();
 });
 
-test.describe('on the Friday, with lunch’s Out as the last tap', () => {
-  test.beforeEach(({ account }) => account.seed(WORKING_WEEK.slice(0, -1)));
-
-  test('a second Out has its own timer and alert, mends lunch quietly, and can be undone', async ({ app, page }) => {
-    await page.clock.setSystemTime(at(12, '19:00'));
+test.describe('on the Friday, with no In after lunch', () => {
+  test.beforeEach(async ({ app, page, account }) => {
+    await account.seed([...WORKING_WEEK.slice(0, -2), wornBetween(at(11, '20:00'), null)]);
+    await page.clock.setSystemTime(at(12, '12:30'));
     await app.open('/');
+    await tap(page, 'out');
+  });
+
+  test('a second Out has its own timer and alert, mends lunch quietly, and can be undone', async ({ page }) => {
+    await page.clock.fastForward('06:30:00');
     await page.getByTestId('wear-out').click();
     await expect(page.getByTestId('out-timer')).toHaveText(/^0 m \d\d s$/);
     await expect(page.getByTestId('out-card')).toContainText('Alert at 20:00');
@@ -75,12 +80,7 @@ test.describe('on the Friday, with lunch’s Out as the last tap', () => {
     await expect(page.getByTestId('today-worn')).toHaveText('12 h 30 m');
   });
 
-  test('a four-hour meal leads with “Still out”, and keeps its timer and Snooze', async ({ app, page }) => {
-    await page.clock.setSystemTime(at(12, '15:00'));
-    await app.open('/');
-    await page.getByTestId('wear-out').click();
-    await expect(page.getByTestId('missing-tap')).toBeVisible();
-    await page.getByTestId('accept-assumption').click();
+  test('a four-hour meal leads with “Still out”, and keeps its timer and Snooze', async ({ page }) => {
     await page.clock.fastForward('04:00:00');
     await expect(page.getByTestId('long-gap').getByRole('button').first()).toContainText('Still out');
     await expect(page.getByTestId('snooze-30')).toBeVisible();
@@ -91,9 +91,7 @@ test.describe('on the Friday, with lunch’s Out as the last tap', () => {
   });
 
   test('a toggle link at dinner records an In, which Today offers to turn round', async ({ app, page }) => {
-    await page.clock.setSystemTime(at(12, '19:00'));
-    await app.open('/');
-    await expect(page.getByTestId('long-gap')).toBeVisible();
+    await page.clock.fastForward('06:30:00');
     await app.open('/toggle');
     await page.getByTestId('reverse-tap').click();
     await expect(page.getByText('Out since 19:00')).toBeVisible();
@@ -141,18 +139,39 @@ test('an Out and an In typed the morning after make a break today', async ({ app
   await expect(page.getByTestId('today-worn')).toHaveText('9 h 30 m');
 });
 
-test('a session from a clock that ran ahead holds up no tap, and is moved to its real time', async ({
-  app,
-  page,
-  account,
-}) => {
-  await account.seed([wornBetween('2026-07-15T07:00+01:00', '2026-07-15T09:00+01:00')]);
-  await app.open('/');
-  await expect(page.getByTestId('future-tap')).toBeVisible();
-  await page.getByTestId('wear-in').click();
-  await expect(page.getByText('In since 10:00')).toBeVisible();
-  await page.getByTestId('retime-taps').click();
-  await page.getByTestId('save-tap-time').click();
-  await expect(page.getByTestId('today-worn')).toHaveText('2 h 00 m');
-  await expect(page.getByTestId('future-tap')).toBeHidden();
+// A device learns from the server whether its own clock is slow, so these go by the real date.
+const fromNow = (hours) => new Date(Date.now() + hours * 3_600_000).toISOString();
+const dayFromNow = (days) => fromNow(24 * days).slice(0, 10);
+
+test.describe('on a clock that is not slow', () => {
+  test.use({ now: `${dayFromNow(1)}T10:00Z`, zone: 'UTC', plan: {} });
+
+  test('a session from a clock that ran ahead holds up no tap, and is moved to its real time', async ({
+    app,
+    page,
+    account,
+  }) => {
+    await account.seed([wornBetween(`${dayFromNow(30)}T07:00Z`, `${dayFromNow(30)}T09:00Z`, 'UTC')]);
+    await app.open('/');
+    await expect(page.getByTestId('future-tap')).toBeVisible();
+    await page.getByTestId('wear-in').click();
+    await expect(page.getByText('In since 10:00')).toBeVisible();
+    await page.getByTestId('retime-taps').click();
+    await page.getByTestId('save-tap-time').click();
+    await expect(page.getByTestId('today-worn')).toHaveText('2 h 00 m');
+    await expect(page.getByTestId('future-tap')).toBeHidden();
+  });
+});
+
+test.describe('on a clock that is three hours slow', () => {
+  test.use({ now: fromNow(-3), plan: {} });
+
+  test('its own tap is doubted, and not the true ones from another device', async ({ app, page, account }) => {
+    await account.seed([wornBetween(fromNow(-8), fromNow(-1.5)), wornBetween(fromNow(-0.5), null)]);
+    await app.open('/');
+    await expect(page.getByTestId('wear-in')).toBeChecked();
+    await expect(page.getByTestId('future-tap')).toBeHidden();
+    await page.getByTestId('wear-out').click();
+    await expect(page.getByTestId('future-tap')).toContainText(/This device’s clock is 3 h.* slow.*The Out dated/);
+  });
 });

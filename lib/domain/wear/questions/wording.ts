@@ -5,6 +5,7 @@ import { DAY, type Instant } from '../../time/units';
 import { countOf } from '../../wording';
 import { timeSeenFrom } from '../days/labels';
 import { WHEN_WAS } from '../edits/earlier';
+import { habitsBefore } from '../timeline/habits';
 import type { WearView } from '../view';
 import { type Answer, daysToLeaveOut, lastWornAt, partsFor } from './answers';
 import type { Forgotten } from './forgotten';
@@ -98,7 +99,9 @@ export function wordForgotten(view: WearView, forgotten: Forgotten, conventions:
   if (side === 'out' && parts.every(({ byNight }) => byNight)) return wordNights(view, forgotten, conventions);
   if (side === 'out' && to - from < DAY) return wordLongBreak(view, forgotten, conventions);
   const time = timeIn(view, conventions);
-  const usualDayMs = (lengthOf(usualWear(view, forgotten)) / lengthOf(parts)) * DAY;
+  // Each date counts whole, since a part day that ends before lunch would flatter the figure.
+  const { breaksOn } = habitsBefore(view, from);
+  const usualDayMs = DAY - lengthOf(parts.flatMap(({ date }) => breaksOn(date, forgotten.zone))) / parts.length;
   return {
     title: isRunning
       ? `No taps since ${time(from)}. What happened?`
