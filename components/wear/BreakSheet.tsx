@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -19,6 +20,9 @@ import type { WearView } from '@/lib/domain/wear/view';
 import { MomentField } from './MomentField';
 import { RepairFooter } from './RepairFooter';
 
+/** At normal text size. With less room than this for each, one time goes under the other. */
+const FIELD_WIDTH = 120;
+
 export interface BreakSheetProps {
   view: WearView;
   day: WearDay;
@@ -30,6 +34,7 @@ export interface BreakSheetProps {
 /** A break as two times of day. The dates follow from them, and are named only if it crosses midnight. */
 export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactNode {
   const conventions = useConventions();
+  const field = { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
   const [{ zone, opened, isUsual }] = useState(() => {
     const span = gap ? { from: gap.start, to: gap.end, zone: gap.zone } : suggestedBreak(view, day);
     const usual = !gap && likeliestMissedBreak(view, day) !== undefined;
@@ -70,7 +75,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
         </Text>
       )}
       <Row wrap align="flex-start">
-        <Stack grow>
+        <Stack style={field}>
           <MomentField
             timeOnly
             label="Out"
@@ -81,7 +86,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
           />
         </Stack>
         {!gap?.isRunning && (
-          <Stack grow>
+          <Stack style={field}>
             <MomentField
               timeOnly
               label="In"

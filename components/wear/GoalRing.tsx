@@ -8,7 +8,7 @@ import { useTickingNow } from '@/hooks/useClock';
 import { useMinutesSince } from '@/hooks/useCurrentBreak';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';
-import { type Instant, MINUTE } from '@/lib/domain/time/units';
+import { HOUR, type Instant, MINUTE } from '@/lib/domain/time/units';
 import { percentOfGoal } from '@/lib/domain/wear/days/goal';
 import { type DayTotal, reasonForNoGoal } from '@/lib/domain/wear/days/totals';
 import { useTheme } from '@/theme';
@@ -45,7 +45,7 @@ function Timer({ since, ...look }: { since: Instant } & TextProps): ReactNode {
 function Overrun({ minutes, ...look }: { minutes: number } & TextProps): ReactNode {
   useAnnouncement('This break has gone past your limit.');
   return (
-    <RingText {...look} strong style={styles.label} testID="overrun-banner">
+    <RingText {...look} strong style={minutes * MINUTE < HOUR ? styles.label : styles.twoLines} testID="overrun-banner">
       {minutes === 0 ? 'Just over your limit' : `${formatBriefDuration(minutes * MINUTE)} over your limit`}
     </RingText>
   );
@@ -137,4 +137,5 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   label: { maxWidth: '78%' },
+  twoLines: { maxWidth: '58%' },
 });

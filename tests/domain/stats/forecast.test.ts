@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
+import { prospectOf } from '@/lib/domain/wear/days/brief-wording';
 import { forecastLine, headlineOf } from '@/lib/domain/wear/days/outlook-wording';
 import { outlookOf, outTimeLeftMs } from '@/lib/domain/wear/days/outlook';
 
@@ -58,4 +59,24 @@ test('the headline of a day that is not counted never says that its hours count'
   const timeOff = [{ kind: 'untracked', from: '2026-06-10', to: '2026-06-10' }];
   const view = viewOf([session('2026-06-10 09:00', null)], '2026-06-10 14:00', { timeOff });
   assert.equal(headlineOf(outlookOf(view), false), 'A day off from the figures.');
+});
+
+test('with dinner ahead, the headline and the widget hold out only what the usual dinner allows', () => {
+  const usualDays = [
+    session('2026-06-08 00:00', '2026-06-08 19:00'),
+    session('2026-06-08 19:50', '2026-06-09 19:00'),
+    session('2026-06-09 19:50', '2026-06-10 19:00'),
+    session('2026-06-10 19:50', '2026-06-11 10:00'),
+  ];
+  const said = (backIn) => {
+    const view = viewOf([...usualDays, session(`2026-06-11 ${backIn}`, null)], '2026-06-11 17:00');
+    const outlook = outlookOf(view);
+    return [headlineOf(outlook, false), forecastLine(outlook).slice(0, 9), prospectOf(view, outlook).text];
+  };
+  assert.deepEqual(['11:00', '11:20', '11:51', '14:00'].map(said), [
+    ['On course for your 22 hours.', '22 h 10 m', '✓ Heading for 22 h 10 m'],
+    ['A short dinner will do it.', '21 h 50 m', '≈ Heading for 21 h 50 m'],
+    ['Close to your goal today.', '21 h 19 m', '≈ Heading for 21 h 19 m'],
+    ['Every hour still counts.', '19 h 10 m', '– Heading for 19 h 10 m'],
+  ]);
 });
