@@ -3,11 +3,13 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { toIso } from '@/lib/domain/time/units';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { adoptRecords } from '@/lib/store/adopt';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 
 import first from '../fixtures/device-store-1.json';
 import second from '../fixtures/device-store-2.json';
+import estimates from '../fixtures/device-store-2-estimates.json';
 import { generateHistory } from '../support/history';
 import { MemoryStorage } from '../support/memory-storage';
 import { tapOut } from '../support/taps';
@@ -100,4 +102,14 @@ test('a device store of format 2 opens whole, archive included, and can be writt
   assert.deepEqual(await phone.contents(), second.records);
   await phone.perform(tapOut());
   assert.equal((await phone.restart()).times.at(-1), '08:00-18:00');
+});
+
+test('a store in which 2.0.0 kept answers, edits and an import gives the totals that 2.0.0 gave', async () => {
+  const { now, zone, totals } = estimates;
+  const { view } = await Object.assign(phoneWith(estimates), { zone }).at(now).restart();
+  const days = dayTotals(view, totals[0][0], totals.at(-1)[0]);
+  assert.deepEqual(
+    days.map(({ date, wornMs, kind, notCounted }) => [date, wornMs, kind, notCounted]),
+    totals,
+  );
 });

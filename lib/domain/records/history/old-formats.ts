@@ -16,6 +16,18 @@ export function isOnlyANote(session: WearSession): boolean {
   return isOldEstimate(session) && Boolean(session.endUtc) && !session.outEventId;
 }
 
+/** The time after such a session is still part of the same guess, and so is no tapped break. */
+export function endsWithinOldGuess({ endUtc, guessToUtc }: WearSession): boolean {
+  return Boolean(endUtc && guessToUtc && endUtc < guessToUtc);
+}
+
+/** 2.0.0 started no session at a second In that one of its estimates covered. */
+export function isOldInWithinEstimate(tap: TapEvent, notes: readonly { data: WearNote }[]): boolean {
+  // Only a note that is read from a session has its own start for the time at which it was made.
+  const covers = ({ data }: { data: WearNote }): boolean => data.kind === 'answered' && data.madeUtc === data.fromUtc;
+  return !tap.provesChange && !tap.repeat && notes.some(covers);
+}
+
 /** The import, answer or confirmation that 2.0.0 kept in a session. */
 export function notesInSession(session: WearSession): WearNote[] {
   const { startUtc, endUtc, startTz: zone, estimated, guessFromUtc, wornUntilUtc, notWornUntilUtc } = session;
@@ -28,7 +40,13 @@ export function notesInSession(session: WearSession): WearNote[] {
     const note = noteOf(guessFromUtc ? 'answered' : 'imported', ['in', startUtc, endUtc!]);
     notes.push(guessFromUtc ? note : { ...note, importId: OLD_IMPORTS_ID });
   } else if (wornUntilUtc) {
-    notes.push(noteOf(estimated ? 'answered' : 'confirmed', ['in', startUtc, wornUntilUtc]));
+    notes.push(
+      noteOf(estimated ? 'answered' : 'confirmed', [
+        'in',
+        startUtc,
+        endUtc && endUtc < wornUntilUtc ? endUtc : wornUntilUtc,
+      ]),
+    );
   }
   return notes;
 }

@@ -12,7 +12,8 @@
  */
 import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
-import { overruledUntil } from '../../records/history/old-formats';
+import { notesWithin } from '../../records/history/history';
+import { isOldInWithinEstimate, overruledUntil } from '../../records/history/old-formats';
 import { endingOf, endsWithOut } from '../../records/history/sessions';
 import type { Records } from '../../records/table';
 import type { WearSession } from '../../records/wear';
@@ -87,6 +88,7 @@ function hasSameEnd(a: WearSession, b: WearSession): boolean {
 function unstartedSessions(records: Records, standing: Tap[], since: Instant): { id: string; data: WearSession }[] {
   return standing
     .filter(({ id, at, data }) => data.spare && at >= since && !records.WearSession.get(id))
+    .filter(({ at, data }) => !isOldInWithinEstimate(data, notesWithin(records.history, at, at + 1)))
     .map((tap) => {
       const atUtc = toIso(Math.max(tap.at, pressTimeOf(tap)));
       return { id: tap.id, data: sessionStartedBy({ ...tap.data, atUtc }) };

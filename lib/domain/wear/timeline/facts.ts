@@ -1,6 +1,6 @@
 // The first step to the timeline: what the taps and the typed times say by themselves.
 import { type Note, notesWithin, type WearHistory } from '../../records/history/history';
-import { isOldEstimate, wasEditedInFirstRelease } from '../../records/history/old-formats';
+import { endsWithinOldGuess, isOldEstimate, wasEditedInFirstRelease } from '../../records/history/old-formats';
 import { endingOf, type Session } from '../../records/history/sessions';
 import type { Side } from '../../records/wear';
 import { firstIndexWhere } from '../../search';
@@ -61,9 +61,8 @@ export function isAbout({ from, to, data }: Note, stretch: Stretch): boolean {
   return data.kind === 'assumed' && from === stretch.from && to === stretch.to && data.repeated === stretch.side;
 }
 
-function isLeftIn(evidence: Evidence, { from, to, zone, session }: Stretch): boolean {
-  const length = (to < evidence.now ? to : evidence.now) - from;
-  if (length <= LEFT_RUNNING.night) return false;
+/** For wear that is longer than a night can be. */
+function isLeftIn(evidence: Evidence, { from, zone, session }: Stretch, length: number): boolean {
   // Both ends of such a session were chosen on purpose, however far apart they are.
   const { data } = session!;
   const isGiven = endingOf(data) === 'given' && !data.edited;
@@ -93,7 +92,8 @@ function fromSessions({ history: { sessions }, deviceZone }: Evidence, from: Ins
     if (start <= reach && countedFrom === countedTo && before) continue;
     const grounds = groundsOf(session);
     const last = stretches[stretches.length - 1];
-    if (start > reach) addTimeOut(start, zone, before && grounds !== 'answered' ? 'tapped' : 'running');
+    const isBetweenTaps = before && grounds !== 'answered' && !endsWithinOldGuess(before.data);
+    if (start > reach) addTimeOut(start, zone, isBetweenTaps ? 'tapped' : 'running');
     if (start < reach && last.zone === zone) last.to = countedTo;
     else if (countedFrom < countedTo)
       stretches.push({ side: 'in', from: countedFrom, to: countedTo, zone, grounds, session });
@@ -105,33 +105,40 @@ function fromSessions({ history: { sessions }, deviceZone }: Evidence, from: Ins
 }
 
 /**
- * The stretches around a span, in order and with no gaps, as the taps alone give them.
- *
  * A stretch between two taps to the same side is `running`, since a tap is missing in it. With an Out at 12:30 and
  * another at 19:00, that is the time from 12:30 to 19:00, and a new break begins at 19:00.
  */
+function cutAtRepeatedTaps(stretches: Stretch[], missingTaps: Note[]): Stretch[] {
+  const cut: Stretch[] = [];
+  let next = 0;
+  for (let stretch of stretches) {
+    for (; next < missingTaps.length && missingTaps[next].to <= stretch.to; next += 1) {
+      const untilRepeat: Stretch = { ...stretch, to: missingTaps[next].to, grounds: 'running' };
+      if (!isAbout(missingTaps[next], untilRepeat)) continue;
+      cut.push(untilRepeat);
+      stretch = { ...stretch, from: untilRepeat.to };
+    }
+    if (stretch.from < stretch.to) cut.push(stretch);
+  }
+  return cut;
+}
+
+/** The stretches around a span, in order and with no gaps, as the taps alone give them. */
 export function factsBetween(evidence: Evidence, from: Instant, to: Instant): Stretch[] {
   const whole = fromSessions(evidence, from, to);
   const missingTaps = notesWithin(evidence.history, whole[0].from, whole[whole.length - 1].to).filter(
     ({ data }) => data.kind === 'assumed',
   );
-  const facts: Stretch[] = [];
-  let next = 0;
-  for (let stretch of whole) {
-    for (; next < missingTaps.length && missingTaps[next].to <= stretch.to; next += 1) {
-      const note = missingTaps[next];
-      const untilRepeat: Stretch = { ...stretch, to: note.to, grounds: 'running' };
-      if (!isAbout(note, untilRepeat)) continue;
-      facts.push(untilRepeat);
-      stretch = { ...stretch, from: note.to };
-    }
-    if (stretch.from === stretch.to) continue;
+  const facts = missingTaps.length > 0 ? cutAtRepeatedTaps(whole, missingTaps) : whole;
+  const { now } = evidence;
+  for (let index = 0; index < facts.length; index += 1) {
+    const stretch = facts[index];
+    const length = (stretch.to < now ? stretch.to : now) - stretch.from;
     const isTooLong =
       stretch.side === 'in'
-        ? isLeftIn(evidence, stretch)
-        : (stretch.to < evidence.now ? stretch.to : evidence.now) - stretch.from > LEFT_RUNNING.out;
+        ? length > LEFT_RUNNING.night && isLeftIn(evidence, stretch, length)
+        : length > LEFT_RUNNING.out;
     if (isTooLong) stretch.grounds = 'running';
-    facts.push(stretch);
   }
   return facts;
 }

@@ -35,9 +35,13 @@ interface Opening extends Span {
 /** Those of some spans, in order and none overlapping, that share time with this one. */
 function meeting<Item extends Span>(items: Item[], { from, to }: Span): Item[] {
   const first = firstIndexWhere(items, (item) => item.to > from);
-  let last = first;
-  while (last < items.length && items[last].from < to) last += 1;
-  return items.slice(first, last);
+  return items.slice(
+    first,
+    Math.max(
+      first,
+      firstIndexWhere(items, (item) => item.from >= to),
+    ),
+  );
 }
 
 /** Gives a side to whatever of the part's time is still open. */
@@ -144,11 +148,10 @@ function strongestFirst(a: Note, b: Note): number {
 export function timelineBetween(evidence: Evidence, from: Instant, to: Instant): Stretch[] {
   if (from < evidence.history.loadedFrom) throw new Error('That part of the history has not been read yet.');
   const facts = factsBetween(evidence, from - MARGIN, to + MARGIN);
-  const openings: Opening[] = [];
-  for (const stretch of facts) {
-    if (stretch.grounds === 'running')
-      openings.push({ from: stretch.from, to: stretch.to, stretch, pieces: [stretch] });
-  }
+  const openings = facts
+    .filter(({ grounds }) => grounds === 'running')
+    .map((stretch): Opening => ({ from: stretch.from, to: stretch.to, stretch, pieces: [stretch] }));
+  if (openings.length === 0) return meeting(facts, { from, to });
 
   const notes = notesWithin(evidence.history, from - MARGIN, to + MARGIN).filter(({ data }) => RANKS[data.kind]);
   for (const note of notes.sort(strongestFirst)) fillFromNote(evidence, facts, openings, note);
