@@ -4,10 +4,12 @@ import { haptic } from '@/lib/device/alerts/haptics';
 import type { Edit } from '@/lib/domain/records/context';
 
 import { trySave } from './save';
+import { type Done, saveUndoable } from './useUndo';
 
 export interface FormSave {
   /** Answers whether the form may close. Null stands for a form in which nothing has changed. */
   save(edit: Edit | Edit[] | null): Promise<boolean>;
+  saveUndoable(edit: Edit, done: Done): Promise<boolean>;
   busy: boolean;
   /** Why the last save failed. */
   problem: string | undefined;
@@ -33,5 +35,11 @@ export function useFormSave(onSaved?: () => void): FormSave {
     if (!failure) onSaved?.();
     return !failure;
   };
-  return { save, busy, problem, clearProblem: () => setProblem(undefined) };
+  return {
+    save,
+    saveUndoable: (edit, done) => saveUndoable(edit, done, save),
+    busy,
+    problem,
+    clearProblem: () => setProblem(undefined),
+  };
 }

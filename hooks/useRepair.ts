@@ -2,38 +2,29 @@
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { type DayChange, dayChanges } from '@/lib/domain/wear/days/changes';
-import { undoable } from '@/lib/domain/records/undo';
 
-import { save } from './save';
 import { useDeviceZone, useNow } from './useClock';
 import { type FormSave, useFormSave } from './useFormSave';
 import { useAllRecords } from './useRecords';
-import { offerUndo } from './useUndo';
+import { type Done, saveUndoable } from './useUndo';
 
-/** For a button. `message` says what was done. */
-export async function saveRepair(
-  repair: Edit,
-  message: string,
-  saveEdit: (edit: Edit) => Promise<boolean> = save,
-): Promise<boolean> {
-  const { edit, undo } = undoable(repair);
-  let days: DayChange[] | undefined;
-  const isSaved = await saveEdit((records, occasion) => {
-    const changes = edit(records, occasion);
-    days = changes.length > 0 ? dayChanges(records, changes, occasion) : undefined;
-    return changes;
-  });
-  if (isSaved && days) offerUndo({ message, days, undo });
-  return isSaved;
+function withDaysChanged(message: string): Done {
+  return (records, changes, occasion) =>
+    changes.length > 0 ? { message, days: dayChanges(records, changes, occasion) } : null;
 }
 
-export interface RepairForm extends Omit<FormSave, 'save'> {
+/** For a button. `message` says what was done. */
+export function saveRepair(repair: Edit, message: string): Promise<boolean> {
+  return saveUndoable(repair, withDaysChanged(message));
+}
+
+export interface RepairForm extends Omit<FormSave, 'save' | 'saveUndoable'> {
   submit(repair: Edit, message: string): Promise<boolean>;
 }
 
 export function useRepairForm(onSaved: () => void): RepairForm {
   const form = useFormSave(onSaved);
-  return { ...form, submit: (repair, message) => saveRepair(repair, message, form.save) };
+  return { ...form, submit: (repair, message) => form.saveUndoable(repair, withDaysChanged(message)) };
 }
 
 function tryOut(repair: Edit, records: Records, moment: Pick<Occasion, 'now' | 'deviceZone'>): DayChange[] {

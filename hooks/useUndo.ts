@@ -1,8 +1,10 @@
 import { create } from 'zustand';
 
-import type { Edit } from '@/lib/domain/records/context';
-import type { DayChange } from '@/lib/domain/wear/days/changes';
+import type { Edit, Occasion } from '@/lib/domain/records/context';
+import type { Change } from '@/lib/domain/records/entities';
+import type { Records } from '@/lib/domain/records/table';
 import { undoable } from '@/lib/domain/records/undo';
+import type { DayChange } from '@/lib/domain/wear/days/changes';
 
 import { save } from './save';
 
@@ -29,10 +31,24 @@ export async function takeBack({ undo }: UndoOffer): Promise<void> {
   if (await save(undo)) offerUndo(null);
 }
 
-/** For a button: saves as `save` does, then offers to undo it. */
-export async function saveUndoable(change: Edit, message: string): Promise<boolean> {
+type Receipt = Omit<UndoOffer, 'undo'>;
+
+/** What the undo bar says was done: a message, or one worked out from the changes. With null it offers nothing. */
+export type Done = string | null | ((records: Records, changes: Change[], occasion: Occasion) => Receipt | null);
+
+/** Saves an edit, then offers to undo it. A form passes its own way to save, through `useFormSave`. */
+export async function saveUndoable(
+  change: Edit,
+  done: Done,
+  saveEdit: (edit: Edit) => Promise<boolean> = save,
+): Promise<boolean> {
   const { edit, undo } = undoable(change);
-  const isSaved = await save(edit);
-  if (isSaved) offerUndo({ message, undo });
+  let receipt: Receipt | null = typeof done === 'string' ? { message: done } : null;
+  const isSaved = await saveEdit((records, occasion) => {
+    const changes = edit(records, occasion);
+    if (typeof done === 'function') receipt = done(records, changes, occasion);
+    return changes;
+  });
+  if (isSaved && receipt) offerUndo({ ...receipt, undo });
   return isSaved;
 }

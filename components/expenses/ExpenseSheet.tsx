@@ -12,13 +12,11 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
-import { offerUndo } from '@/hooks/useUndo';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
 import { blankExpense, expenseAsTyped, instalmentsField, typedExpenseSchema } from '@/lib/domain/money/expense-form';
 import { addExpense, changeExpense, deleteExpense, type ExpenseRow } from '@/lib/domain/money/expenses';
 import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
-import { undoable } from '@/lib/domain/records/undo';
 import { addMonths } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
 
@@ -53,13 +51,12 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
   const count = instalmentsField.safeParse(typedCount).data;
   const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
 
-  const { save, busy, problem } = useFormSave();
+  const { save, saveUndoable, busy, problem } = useFormSave();
   const submit = handleSubmit(async ({ data, instalments }) => {
-    const { edit, undo } = undoable(expense ? changeExpense(expense, data) : addExpense(data, instalments));
-    if (!(await save(edit))) return;
+    const edit = expense ? changeExpense(expense, data) : addExpense(data, instalments);
     // A slip in 24 instalments would otherwise take 24 deletions.
-    if (instalments > 1) offerUndo({ message: `Added ${instalments} monthly payments`, undo });
-    onSaved(data.currency);
+    const done = instalments > 1 ? `Added ${instalments} monthly payments` : null;
+    if (await saveUndoable(edit, done)) onSaved(data.currency);
   });
   const askToDelete = async (id: string): Promise<void> => {
     const agreed = await confirm({ title: 'Delete this expense?', confirmLabel: 'Delete', destructive: true });

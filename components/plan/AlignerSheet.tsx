@@ -10,6 +10,7 @@ import { Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import type { Edit } from '@/lib/domain/records/context';
 import { inSequence } from '@/lib/domain/records/with-changes';
 import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/answers';
@@ -19,7 +20,6 @@ import type { AlignerProgress } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 
 import { NextChangePreview } from './NextChangePreview';
-import { useUndoableSave } from './useUndoableSave';
 
 export interface OpensOn {
   kind: AnswerKind;
@@ -42,7 +42,7 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
     answers: alignerAnswers(progress, today),
     isDue: progress.due !== null,
   }));
-  const { save, busy, problem, clearProblem } = useUndoableSave(onClose);
+  const { saveUndoable, busy, problem, clearProblem } = useFormSave(onClose);
   const {
     control,
     handleSubmit,
@@ -61,7 +61,7 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
   const typed = useWatch({ control });
   const valid = answerFormSchema.safeParse(typed).data;
   const { kind, dateLabel, suggestedDate } = answerOf(typed.kind);
-  const submit = handleSubmit((values) => save(editOf(values), 'Aligner dates updated'));
+  const submit = handleSubmit((values) => saveUndoable(editOf(values), 'Aligner dates updated'));
   return (
     <Sheet
       title="Which aligner is in?"

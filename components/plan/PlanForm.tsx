@@ -11,12 +11,12 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/TitleBlock';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import { useTreatment } from '@/hooks/useTreatment';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
 import { savePlan } from '@/lib/domain/plan/setup';
 
 import { AlignerFields, DailyFields, MoreOptions } from './PlanFields';
-import { useUndoableSave } from './useUndoableSave';
 
 /** The whole screen, so that Save stays in view however far the fields run. */
 export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
@@ -28,7 +28,7 @@ export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
   const [editing] = useState(treatment !== null);
   const [opened] = useState(() => planFormValues(treatment, today, deviceZone, conventions));
   const [saved, setSaved] = useState(false);
-  const { save, busy, problem } = useUndoableSave(() => setSaved(true));
+  const { saveUndoable, busy, problem } = useFormSave(() => setSaved(true));
   const {
     control,
     handleSubmit,
@@ -50,7 +50,7 @@ export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
   }, [saved, editing]);
 
   const submit = handleSubmit((entry) =>
-    save(savePlan(planFormSchema.parse(opened).details, entry), editing && isDirty ? 'Plan changed' : null),
+    saveUndoable(savePlan(planFormSchema.parse(opened).details, entry), editing && isDirty ? 'Plan changed' : null),
   );
 
   const footer = (

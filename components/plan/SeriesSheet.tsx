@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import type { Edit } from '@/lib/domain/records/context';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import {
@@ -26,7 +27,6 @@ import { SERIES_NAMES, type Treatment, type TreatmentSeries } from '@/lib/domain
 import { CountAndDaysFields } from './CountAndDaysFields';
 import { EffectsPreview } from './NextChangePreview';
 import { DaysReachField, GoalFromField } from './ReachFields';
-import { useUndoableSave } from './useUndoableSave';
 
 const KINDS = [
   {
@@ -64,7 +64,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
       ? newSeriesFormValues(treatment, subject, conventions)
       : seriesFormValues(treatment, subject, conventions),
   );
-  const { save, busy, problem } = useUndoableSave(onClose);
+  const { saveUndoable, busy, problem } = useFormSave(onClose);
   const {
     control,
     handleSubmit,
@@ -85,12 +85,12 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
     series ? changeSeries(series.id, seriesFormSchema.parse(opened).details, details, reach) : addSeries(details);
   const valid = seriesFormSchema.safeParse(useWatch({ control })).data;
   const submit = handleSubmit((entry) =>
-    save(editOf(entry), series ? `${series.name} changed` : `${SERIES_NAMES[kind]} added`),
+    saveUndoable(editOf(entry), series ? `${series.name} changed` : `${SERIES_NAMES[kind]} added`),
   );
   const remove = async ({ id, name }: TreatmentSeries): Promise<void> => {
     const message = 'Your wear stays, and those days go back to what came before.';
     const question = { title: `Remove ${name.toLowerCase()}?`, message, confirmLabel: 'Remove', destructive: true };
-    if (await confirm(question)) await save(removeSeries(id), `${name} removed`);
+    if (await confirm(question)) await saveUndoable(removeSeries(id), `${name} removed`);
   };
 
   const footer = (

@@ -8,6 +8,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import type { Edit } from '@/lib/domain/records/context';
 import { WEAR_DAYS } from '@/lib/domain/records/plan';
 import { formatDate } from '@/lib/domain/time/format';
@@ -20,7 +21,6 @@ import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 import { alignerName } from '@/lib/domain/treatment/wording';
 
 import { NextChangePreview } from './NextChangePreview';
-import { useUndoableSave } from './useUndoableSave';
 
 interface StageSheetProps {
   series: TreatmentSeries;
@@ -35,7 +35,7 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
   const today = useToday();
   const conventions = useConventions();
   const [opened] = useState(() => stageFormValues(series, number, stint, today));
-  const { save, busy, problem } = useUndoableSave(onClose);
+  const { saveUndoable, busy, problem } = useFormSave(onClose);
   const {
     control,
     handleSubmit,
@@ -45,7 +45,9 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
   const valid = stageFormSchema.safeParse(typed).data;
   const editOf = (edited: z.output<typeof stageFormSchema>): Edit =>
     saveMove(series.id, reviseStage(number, stint, stageFormSchema.parse(opened), edited));
-  const submit = handleSubmit((edited) => (isDirty ? save(editOf(edited), `Aligner ${number} changed`) : onClose()));
+  const submit = handleSubmit((edited) =>
+    isDirty ? saveUndoable(editOf(edited), `Aligner ${number} changed`) : onClose(),
+  );
 
   const nextMark = fixedStarts(series).find(({ startDate }) => startDate === stint?.endDate);
   const canSkip = stint ? stint.startDate > today : opened.skipped && !isBehind(series, number);

@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import { changeRecord } from '@/lib/domain/records/changed-fields';
 import type { Edit } from '@/lib/domain/records/context';
 import { TIME_OFF_KINDS, type TimeOff } from '@/lib/domain/records/time-off';
@@ -19,7 +20,6 @@ import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
 import { inSequence } from '@/lib/domain/records/with-changes';
 
 import { EffectsPreview } from './NextChangePreview';
-import { useUndoableSave } from './useUndoableSave';
 
 const KINDS = [
   {
@@ -45,7 +45,7 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
     hasEnd: Boolean(entry?.to),
     to: entry?.to ?? today,
   });
-  const { save, busy, problem } = useUndoableSave(onClose);
+  const { saveUndoable, busy, problem } = useFormSave(onClose);
   const {
     control,
     handleSubmit,
@@ -58,7 +58,7 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
     entry ? changeRecord('TimeOff', entry.id, timeOffFormSchema.parse(opened), timeOff) : addTimeOff(timeOff);
   const valid = timeOffFormSchema.safeParse(useWatch({ control })).data;
   const submit = handleSubmit((timeOff) =>
-    save(inSequence(editOf(timeOff), keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out'),
+    saveUndoable(inSequence(editOf(timeOff), keepPause), timeOff.kind === 'pause' ? 'Pause saved' : 'Days left out'),
   );
   const footer = (
     <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-time-off">
@@ -67,7 +67,7 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
           grow
           variant="secondary"
           label="Remove"
-          onPress={() => save(removeTimeOff(entry.id), 'Time off removed')}
+          onPress={() => saveUndoable(removeTimeOff(entry.id), 'Time off removed')}
           testID="remove-time-off"
         />
       )}

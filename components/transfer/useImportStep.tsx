@@ -6,7 +6,6 @@ import type { SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useAllRecords } from '@/hooks/useRecords';
-import { offerUndo } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import { stepsOf } from '@/lib/backup/steps';
 import { effectOf, type ImportEffect, importWear } from '@/lib/domain/import/edit';
@@ -14,7 +13,6 @@ import { type ImportedWear, importedWear } from '@/lib/domain/import/imported-we
 import type { Reading } from '@/lib/domain/import/reading';
 import { readRows } from '@/lib/domain/import/rows';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
-import { undoable } from '@/lib/domain/records/undo';
 import { countOf } from '@/lib/domain/wording';
 
 import { ColumnFields, ReadingQuestions } from './ReadingFields';
@@ -39,7 +37,7 @@ export function useImportStep(
 ): Pick<SheetProps, 'title' | 'children' | 'footer'> | null {
   const view = useWearView();
   const records = useAllRecords();
-  const { save, busy, problem } = useFormSave(onSaved);
+  const { saveUndoable, busy, problem } = useFormSave(onSaved);
   const [corrected, setReading] = useState<Reading | null>(null);
   const reading = corrected ?? csv?.guess;
   const { progress, problem: readProblem, run } = useLongWork();
@@ -67,9 +65,7 @@ export function useImportStep(
   const preview = latest?.reading === reading ? latest : null;
   const dayCount = preview ? daysToImport(preview.effect).length : 0;
   const agree = async (): Promise<void> => {
-    if (!preview) return;
-    const { edit, undo } = undoable(importWear(preview.wear, fileName));
-    if (await save(edit)) offerUndo({ message: `Imported ${countOf(dayCount, 'day')}`, undo });
+    if (preview) await saveUndoable(importWear(preview.wear, fileName), `Imported ${countOf(dayCount, 'day')}`);
   };
   return {
     title,
