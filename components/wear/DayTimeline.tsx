@@ -28,10 +28,10 @@ export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] 
   return (
     <View role="img" aria-label={spokenTimeline(day, conventions)} accessible style={styles.timeline}>
       <View style={styles.track}>
-        {day.worn.map((stretch) => (
+        {day.worn.map((piece) => (
           <View
-            key={stretch.from}
-            style={[styles.piece, stretch.isEstimate ? styles.estimated : styles.worn, placed(stretch)]}
+            key={piece.from}
+            style={[styles.piece, piece.isEstimate ? styles.estimated : styles.worn, placed(piece)]}
           />
         ))}
         {day.breaks.filter(isListed).map((gap) => (

@@ -27,7 +27,7 @@ import { space } from '@/theme';
 
 import { MomentField } from './MomentField';
 import { RepairFooter } from './RepairFooter';
-import { ZoneChoice } from './StretchFields';
+import { ZoneChoice } from './SpanFields';
 
 const ANOTHER_BREAK = 16 * 60;
 const [TIME_WIDTH, MINUTES_WIDTH] = [140, 80];

@@ -16,8 +16,8 @@ import { suggestedSession, zoneAround } from '@/lib/domain/wear/edits/suggestion
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { RepairFooter } from './RepairFooter';
-import { StretchFields } from './StretchFields';
-import { useStretchForm } from './useStretchForm';
+import { SpanFields } from './SpanFields';
+import { useSpanForm } from './useSpanForm';
 
 export interface SessionSheetProps {
   view: WearView;
@@ -34,18 +34,17 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
     return { ...(spell ? { from: spell.start, to: spell.end } : suggestedSession(view, date, zone)), zone };
   });
   const saving = useRepairForm(onClose);
-  const form = useStretchForm({
+  const form = useSpanForm({
     initial,
     now: view.now,
     isNew: !spell,
     onEdit: saving.clearProblem,
   });
   const zone = spell?.zone === form.zone ? undefined : form.zone;
-  const typed = form.stretch && { id: spell?.id ?? null, start: form.stretch.from, end: form.stretch.to, zone };
+  const typed = form.span && { id: spell?.id ?? null, start: form.span.from, end: form.span.to, zone };
   const times = spell && typed ? keepingUntouched(view, spell, typed) : typed;
   const newestOther = view.history.sessions.findLast((other) => other.id !== spell?.id && !isOutMarker(other));
-  const isNewest =
-    !newestOther || (newestOther.end !== Infinity && newestOther.start < (form.stretch?.from ?? Infinity));
+  const isNewest = !newestOther || (newestOther.end !== Infinity && newestOther.start < (form.span?.from ?? Infinity));
 
   async function submit(): Promise<void> {
     if (!times) return;
@@ -83,7 +82,7 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
         />
       }
     >
-      <StretchFields
+      <SpanFields
         form={form}
         offerStillIn={isNewest || form.isOpenEnded}
         offerZone={!spell || spell.session?.data.source === 'manual'}

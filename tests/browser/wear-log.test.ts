@@ -18,7 +18,7 @@ test('acceptance 2: a session that overlaps another is refused, and the form kee
   ]) {
     await page.getByTestId('add-wear').click();
     await typeTimes(page, start, end);
-    await expect(page.getByTestId('stretch-length')).toHaveText('2 h 00 m');
+    await expect(page.getByTestId('span-length')).toHaveText('2 h 00 m');
     await page.getByRole('button', { name: 'Save', exact: true }).click();
   }
   await expect(page.getByText('This overlaps the session on Sun 1 Nov, 10:00 – 12:00.')).toBeVisible();
@@ -208,6 +208,6 @@ test('25 minutes typed against a tapped edge add 25, whatever that tap’s secon
   await app.open('/log/2026-11-02');
   await page.getByTestId('add-wear').click();
   await typeTimes(page, '12:00', '12:25');
-  await expect(page.getByTestId('stretch-length')).toHaveText('0 h 25 m');
+  await expect(page.getByTestId('span-length')).toHaveText('0 h 25 m');
   await expect(page.getByTestId('day-change')).toHaveText(/4 h 00 m.*4 h 25 m/);
 });

@@ -37,8 +37,8 @@ export function chewieTimerEnd(timer: ChewieTimer | null): Instant | null {
 }
 
 /**
- * The time that the timer's session takes up. It is logged as one stretch from its start, pauses or not, so that is
- * its own, and so is the stretch that is running now.
+ * The time that the timer's session takes up. It is logged as one span from its start, pauses or not, so that is
+ * its own, and so is the span that is running now.
  */
 export function timedSpans(timer: ChewieTimer | null): Span[] {
   if (!timer) return [];

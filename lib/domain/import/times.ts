@@ -16,7 +16,7 @@ export type TimeRows = RowsRead<Times>;
 const TWELVE_HOUR = /^([1-9]|1[0-2]):[\d:]+$/;
 const LARGEST_SLIP = 2 * HOUR;
 /** Nobody goes two days without eating. From 10 April to 10 May is a mistyped month, and not 29 days of 24 hours. */
-const LONGEST_STRETCH = 2 * DAY;
+const LONGEST_SPAN = 2 * DAY;
 const DAYS_IN_A_STEP = 20;
 
 /** A sheet with a row for each day has further pairs to the right: Out, In, Out, In. */
@@ -69,7 +69,7 @@ export function readTimes(sheet: HistorySheet, reading: Reading, setting: Settin
       const to = endOf(row, pair, from, date);
       if (to < from) throw new Unreadable('It ends before it starts.');
       if (to > setting.now) throw new Unreadable('It ends in the future.');
-      if (to - from > LONGEST_STRETCH) throw new Unreadable('It lasts more than two days. Check its dates.');
+      if (to - from > LONGEST_SPAN) throw new Unreadable('It lasts more than two days. Check its dates.');
       return [{ from, to }];
     }),
   );
@@ -83,7 +83,7 @@ interface Tap {
 
 /** Why the time between two taps is unknown, if it is. */
 function gapBetween(last: Tap, tap: Tap): string | undefined {
-  if (tap.at - last.at > LONGEST_STRETCH) return `It is over two days after row ${last.row}, so that time is left out.`;
+  if (tap.at - last.at > LONGEST_SPAN) return `It is over two days after row ${last.row}, so that time is left out.`;
   // The same side twice within a minute is one tap.
   if (tap.isIn !== last.isIn || tap.at - last.at <= MINUTE) return undefined;
   return tap.isIn
@@ -93,7 +93,7 @@ function gapBetween(last: Tap, tap: Tap): string | undefined {
 
 /**
  * Wear runs from each In to the Out after it. With In at 08:30 and In again at 19:40, they came out at some time that
- * the file does not give. So none of that stretch is wear, its second row is named, and its day is incomplete.
+ * the file does not give. So none of that span is wear, its second row is named, and its day is incomplete.
  */
 export async function readTaps(sheet: HistorySheet, reading: Reading, setting: Setting): Promise<TimeRows> {
   const { zone, onStep } = setting;

@@ -87,10 +87,10 @@ export function formatStopwatch(ms: number): string {
   return ms < HOUR ? `${minutes}:${seconds}` : `${Math.floor(ms / HOUR)}:${twoDigits(minutes)}:${seconds}`;
 }
 
-/** Under this, a minute more or less is a large error, so a stretch keeps its exact length. */
-const SHORT_STRETCH = 10 * MINUTE;
+/** Under this, a minute more or less is a large error, so a span keeps its exact length. */
+const SHORT_SPAN = 10 * MINUTE;
 
 /** The length to show beside two clock times, which hide their seconds: 12:30 to 19:00 is always 6 h 30 m. */
 export function clockLength(from: Instant, to: Instant): number {
-  return to - from < SHORT_STRETCH ? to - from : (wholeMinutes(to) - wholeMinutes(from)) * MINUTE;
+  return to - from < SHORT_SPAN ? to - from : (wholeMinutes(to) - wholeMinutes(from)) * MINUTE;
 }

@@ -112,7 +112,7 @@ export function startOfDayNumber(day: DayNumber, zone: Zone): Instant {
   return start;
 }
 
-/** The half-open stretch of time that has this date in the zone: 23 or 25 hours on a clock change. */
+/** The half-open span of time that has this date in the zone: 23 or 25 hours on a clock change. */
 export function dayBounds(date: LocalDate, zone: Zone): { start: Instant; end: Instant } {
   const day = toDayNumber(date);
   return { start: startOfDayNumber(day, zone), end: startOfDayNumber(day + 1, zone) };

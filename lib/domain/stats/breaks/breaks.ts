@@ -22,7 +22,7 @@ export interface BreakHabits {
   days: DayOfBreaks[];
   breaks: Break[];
   medianMs: number | null;
-  /** Stretches with no wear that were left out as missing data. */
+  /** Gaps with no wear that were left out as missing data. */
   unloggedGaps: number;
 }
 

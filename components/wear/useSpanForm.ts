@@ -8,7 +8,7 @@ import { momentAt, readMoment, retyped, startsLastNight, type TypedMoment } from
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 
-export interface StretchForm {
+export interface SpanForm {
   zone: Zone;
   start: TypedMoment;
   end: TypedMoment;
@@ -19,11 +19,11 @@ export interface StretchForm {
   /** The times stay as they read, and now mean that zone's. */
   setZone(zone: Zone): void;
   /** Null while a field has a problem, which that field shows. */
-  stretch: Span | null;
+  span: Span | null;
   isDirty: boolean;
 }
 
-interface StretchFormOptions {
+interface SpanFormOptions {
   /** A `to` of Infinity opens as "still in". */
   initial: Span & { zone: Zone };
   now: Instant;
@@ -33,7 +33,7 @@ interface StretchFormOptions {
 }
 
 /** A session's start and end. An untouched field keeps its instant exactly. */
-export function useStretchForm({ initial, now, isNew, onEdit }: StretchFormOptions): StretchForm {
+export function useSpanForm({ initial, now, isNew, onEdit }: SpanFormOptions): SpanForm {
   const conventions = useConventions();
   const isOpen = initial.to === Infinity;
   const [defaultValues] = useState({
@@ -68,7 +68,7 @@ export function useStretchForm({ initial, now, isNew, onEdit }: StretchFormOptio
     setEnd: changeEnd,
     setOpenEnded,
     setZone,
-    stretch: from === undefined || to === undefined ? null : { from, to },
+    span: from === undefined || to === undefined ? null : { from, to },
     isDirty: formState.isDirty,
   };
 }

@@ -15,13 +15,13 @@ import { foreignZoneName } from '@/lib/domain/wear/days/labels';
 import { space } from '@/theme';
 
 import { MomentField } from './MomentField';
-import type { StretchForm } from './useStretchForm';
+import type { SpanForm } from './useSpanForm';
 
-function Length({ form: { stretch, start, end, setEnd, zone } }: { form: StretchForm }): ReactNode {
+function Length({ form: { span, start, end, setEnd, zone } }: { form: SpanForm }): ReactNode {
   const conventions = useConventions();
   const now = useNow();
-  if (!stretch) return null;
-  if (stretch.to < stretch.from) {
+  if (!span) return null;
+  if (span.to < span.from) {
     const date = addDays(start.date, 1);
     const label = `End the next day, ${formatDate(date, 'withWeekday', conventions)}`;
     const action = { label, onPress: () => setEnd(retyped(end, { date }, zone)), testID: 'end-next-day' };
@@ -29,12 +29,12 @@ function Length({ form: { stretch, start, end, setEnd, zone } }: { form: Stretch
       <Banner icon="nightlight" message="The end is before the start. Did it run past midnight?" actions={[action]} />
     );
   }
-  const isOpen = stretch.to === Infinity;
+  const isOpen = span.to === Infinity;
   return (
     <Row justify="space-between" wrap aria-live="polite">
       <Text color="inkMuted">{isOpen ? 'Length so far' : 'Length'}</Text>
-      <Text variant="heading" tabular testID="stretch-length">
-        {formatDuration(clockLength(stretch.from, Math.max(stretch.from, isOpen ? now : stretch.to)))}
+      <Text variant="heading" tabular testID="span-length">
+        {formatDuration(clockLength(span.from, Math.max(span.from, isOpen ? now : span.to)))}
       </Text>
     </Row>
   );
@@ -51,13 +51,13 @@ export function ZoneChoice({ zone, onChange }: { zone: Zone; onChange(zone: Zone
   );
 }
 
-interface StretchFieldsProps {
-  form: StretchForm;
+interface SpanFieldsProps {
+  form: SpanForm;
   offerStillIn?: boolean;
   offerZone?: boolean;
 }
 
-export function StretchFields({ form, offerStillIn, offerZone }: StretchFieldsProps): ReactNode {
+export function SpanFields({ form, offerStillIn, offerZone }: SpanFieldsProps): ReactNode {
   const zoneName = foreignZoneName(form.zone, useDeviceZone());
   return (
     <>
