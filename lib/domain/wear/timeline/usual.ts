@@ -57,7 +57,11 @@ export function usualTimeOut(evidence: Evidence, untapped: Untapped): Span[] {
     });
 
   const tapped = [beganWith && mealAt(meals, beganWith, from), endedWith && mealAt(meals, endedWith, to)];
-  const outs = [...meals.filter((meal) => !tapped.includes(meal) && meal.from > from && meal.to < to), ...daytimes];
+  // Where no tap began the stretch, as after a typed end at 19:00, a meal that is under way by then keeps the rest of its time.
+  const untappedMeals = meals
+    .filter((meal) => !tapped.includes(meal) && (beganWith ? meal.from : meal.to) > from && meal.to < to)
+    .map((meal) => ({ ...meal, from: Math.max(meal.from, from) }));
+  const outs = [...untappedMeals, ...daytimes];
   if (beganWith === 'out' && !beginsANight(evidence, from, zone)) {
     outs.push({ from, to: from + habits.breakLength('from', from, zone) });
   }
