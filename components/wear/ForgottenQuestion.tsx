@@ -69,7 +69,7 @@ export function ForgottenQuestion({ view, forgotten, linksToLog }: ForgottenQues
         })}
       </Row>
       {linksToLog && (
-        <Row wrap justify="center" style={styles.link}>
+        <Row wrap justify="center" gap="lg" style={styles.link}>
           <Button
             variant="link"
             label="I know the times"

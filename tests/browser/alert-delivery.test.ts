@@ -15,7 +15,7 @@ test('two tabs alert once, and another device shows the banner alone', async ({ 
   await otherTab.goto('/');
   await expect(otherTab.getByTestId('out-timer')).toBeVisible();
   const tablet = await secondDevice.open('/');
-  await expect(tablet.getByText('The alert is set on the device that recorded the Out.')).toBeVisible();
+  await expect(tablet.getByText('The alert comes on the device where you tapped Out.')).toBeVisible();
 
   for (const [wait, expected] of [
     ['01:01:00', [OVERRUN_TITLE]],

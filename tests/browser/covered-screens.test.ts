@@ -41,7 +41,7 @@ test('the out-timer is right from the moment that it returns', async ({ app, pag
   await switchTo(page, 'more');
   await page.clock.fastForward(20_000);
   await page.getByTestId('tab-today').click();
-  expect(await page.getByTestId('out-timer').innerText()).toMatch(/^0:[2-5]\d$/);
+  expect(await page.getByTestId('out-timer').innerText()).toMatch(/^0 m [2-5]\d s$/);
 });
 
 test('an open sheet leaves with its screen, and works again when that returns', async ({ app, page }) => {
