@@ -53,14 +53,12 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   const { today } = treatment;
   const { from, to, date } = due;
   const view = useWearView();
-  const looksFarBack = needsWholeHistory(treatment, series, from.number);
-  const isLoaded = useWholeHistory(looksFarBack) || !looksFarBack;
-  const facts = view && isLoaded ? alignerFacts(view, series, from.number) : null;
+  useWholeHistory(view !== null && needsWholeHistory(view, series, from.number));
+  const facts = view && alignerFacts(view, series, from.number);
   const dueOn = formatDate(date, 'withWeekday', useConventions());
   const isDue = date === today ? `Aligner ${to.number} is due today.` : `Aligner ${to.number} was due on ${dueOn}.`;
 
   const lines = facts ? [...facts.lines] : [];
-  if (facts && !from.confirmed) lines.push('Those days are by the plan.');
   if (facts && (date < today || !from.confirmed)) lines.push(isDue);
   const switched: ButtonProps = {
     label: 'I’ve switched',

@@ -1,5 +1,5 @@
 /** How an aligner or a whole series was worn, in figures and in words. It gives facts, and never advice. */
-import { addDays, daysBetween, type LocalDate } from '../time/dates';
+import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration } from '../time/format';
 import { wholeMinutes } from '../time/units';
 import type { PlannedChange } from '../treatment/marks';
@@ -8,13 +8,8 @@ import type { Stint } from '../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
 import { alignerName } from '../treatment/wording';
 import { type Average, averageOf, countedDays } from '../wear/days/averages';
-import type { WearView } from '../wear/view';
+import { isLoaded, type WearView } from '../wear/view';
 import { countOf } from '../wording';
-
-/** The app opens on enough history for the 30-day average, and a tap on a widget reads no more. */
-const DAYS_ALWAYS_LOADED = 30;
-/** An alert's figures are worked out only this near to it. Older ones would say little, and every tap would pay. */
-const ALERT_FACTS_DAYS = 3;
 
 /** Null while none of the counted days has any wear. */
 export function averageDuring(
@@ -32,8 +27,8 @@ export function stintsOn({ stints }: TreatmentSeries, number: number): Stint[] {
   return stints.filter((stint) => stint.number === number);
 }
 
-export function needsWholeHistory({ today }: Treatment, series: TreatmentSeries, number: number): boolean {
-  return stintsOn(series, number).some(({ startDate }) => daysBetween(startDate, today) > DAYS_ALWAYS_LOADED);
+export function needsWholeHistory(view: WearView, series: TreatmentSeries, number: number): boolean {
+  return stintsOn(series, number).some(({ startDate }) => !isLoaded(view, startDate));
 }
 
 function againstGoal({ days, sumMs }: Average): string {
@@ -45,11 +40,12 @@ function againstGoal({ days, sumMs }: Average): string {
 }
 
 /** What the figures rest on, where that is anything less than taps on every day. */
-function doubtsAbout({ days, loggedDays, unconfirmedDays, estimatedDays }: Average): string[] {
+function doubtsAbout({ days, loggedDays, unconfirmedDays, estimatedDays }: Average, stints: Stint[]): string[] {
   return [
     loggedDays < days.length && `Nothing is logged on ${countOf(days.length - loggedDays, 'day')}.`,
     unconfirmedDays > 0 && `${countOf(unconfirmedDays, 'day is', 'days are')} unconfirmed.`,
     estimatedDays > 0 && `${countOf(estimatedDays, 'day is', 'days are')} estimated.`,
+    stints.some(({ confirmed }) => !confirmed) && 'Those days are by the plan.',
   ].filter((line) => line !== false);
 }
 
@@ -60,28 +56,32 @@ export interface Facts {
 
 /** `Aligner 8: 21 h 31 m a day`, and `Over 10 days, 4 h 50 m less than your goal.` */
 export function alignerFacts(view: WearView, series: TreatmentSeries, number: number): Facts | null {
-  const average = averageDuring(view, stintsOn(series, number));
+  const stints = stintsOn(series, number);
+  const average = !needsWholeHistory(view, series, number) && averageDuring(view, stints);
   if (!average) return null;
   const title = `${alignerName(series, number)}: ${formatDuration(average.averageMs)} a day`;
-  return { title, lines: [againstGoal(average), ...doubtsAbout(average)] };
+  return { title, lines: [againstGoal(average), ...doubtsAbout(average, stints)] };
 }
 
 /**
  * What the due alert says of the aligner being left, or null. The alert is handed to the system ahead: one for Tuesday
  * 09:00 may last be worked out on Monday at 22:00, when Sunday is the last complete day. So it names the day that its
  * figures reach, and they are still true when it comes.
+ *
+ * Android also starts the app unseen, as when Monday's notice arrives. An In from Saturday is then still running and
+ * in question, so the figures stop at Friday.
  */
 export function factsForAlert(view: WearView, change: PlannedChange, conventions: Conventions): string | null {
-  const { treatment, today } = view;
-  if (daysBetween(today, change.date) > ALERT_FACTS_DAYS) return null;
-  const series = treatment.series.find(({ id }) => id === change.seriesId);
+  const series = view.treatment.series.find(({ id }) => id === change.seriesId);
   const left = series?.stints.find(({ endDate }) => endDate === change.date);
-  if (!series || !left?.confirmed || needsWholeHistory(treatment, series, left.number)) return null;
-  const average = averageDuring(view, stintsOn(series, left.number));
-  if (!average || average.unconfirmedDays > 0) return null;
+  if (!series || !left || left.startDate >= view.today || needsWholeHistory(view, series, left.number)) return null;
+  const stints = stintsOn(series, left.number);
+  const days = averageDuring(view, stints)?.days ?? [];
+  const average = averageOf(days.slice(0, days.findLastIndex(({ kind }) => kind !== 'unconfirmed') + 1));
+  if (!average.averageMs) return null;
   const upTo = formatDate(average.days[average.days.length - 1].date, 'short', conventions);
   const worn = `${alignerName(series, left.number)}, up to ${upTo}: ${formatDuration(average.averageMs)} a day.`;
-  return [worn, againstGoal(average), ...doubtsAbout(average)].join(' ');
+  return [worn, againstGoal(average), ...doubtsAbout(average, stints)].join(' ');
 }
 
 function finishTitle({ kind, stints, alignerCount }: TreatmentSeries): string {
