@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { PlanForm } from '@/components/plan/PlanForm';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
-import { RestoreLink } from '@/components/transfer/RestoreLink';
+import { RestoreLink } from '@/components/transfer/Lazy';
 import { BlankState } from '@/components/ui/BlankState';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';

@@ -3,9 +3,8 @@ import { useLayoutEffect, useState } from 'react';
 import { planOf } from '@/lib/domain/records/settings';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import type { Conventions } from '@/lib/domain/time/format';
-import { todayFor } from '@/lib/domain/time/today';
+import { todayFor, type Zone } from '@/lib/domain/time/zones';
 import { type Instant, SECOND } from '@/lib/domain/time/units';
-import type { Zone } from '@/lib/domain/time/zones';
 import { useTracker } from '@/lib/store/state';
 
 /** The present, to within the minute that screens show. */

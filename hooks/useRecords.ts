@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import type { Entity } from '@/lib/domain/records/entities';
 import type { LocalValue } from '@/lib/domain/records/local-value';
 import type { Plan } from '@/lib/domain/records/plan';
@@ -32,4 +33,21 @@ export function useReminderSettings(): ReminderSettings {
 
 export function useLocalValue<Value>(local: LocalValue<Value>): Value | null {
   return useTracker(({ account }) => account && local.read(account.records));
+}
+
+/**
+ * The app opens on its recent weeks alone. This asks for the rest, and answers whether it is there.
+ * Whatever looks back further than `RECENT_DAYS` must wait for it.
+ */
+export function useWholeHistory(isWanted = true): boolean {
+  const store = useTracker(({ account }) => account?.store);
+  useEffect(() => {
+    if (!isWanted) return;
+    // A failed read leaves the answer false, and the next screen that needs the history says so.
+    const read = (): void => void store?.whenWhole().catch(() => undefined);
+    // Once the screen is painted, or reading years of history would hold that up.
+    const frame = requestAnimationFrame(() => setTimeout(read, 0));
+    return () => cancelAnimationFrame(frame);
+  }, [store, isWanted]);
+  return useTracker(({ account }) => account?.isWhole ?? false);
 }

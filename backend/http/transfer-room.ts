@@ -7,7 +7,7 @@ import { KB, MB } from '@/lib/domain/sizes';
 import { watchConnection } from './connection';
 
 /** A wearer's share fits the largest photo. Up to `freeBytes`, which any tap is, a transfer never waits. */
-export const TRANSFER_ROOM = { inAll: 32 * MB, perUser: 16 * MB, freeBytes: 64 * KB } as const;
+const TRANSFER_ROOM = { inAll: 32 * MB, perUser: 16 * MB, freeBytes: 64 * KB } as const;
 
 interface Transfer {
   userId: string;

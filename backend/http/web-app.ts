@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import { ASK_FIRST, linkActionOf } from '@/lib/domain/outside/links';
 
 import { notFound } from './errors';
-import { questionForeignTapLinks } from './tap-links';
 
 const NOT_A_ROUTE = /^\/(auth|sync|media|timelapse|account|mail|health|assets|_expo)(\/|$)|\./;
 const HASHED_NAME = /[.-][0-9a-f]{16,}[.@]/;
@@ -29,5 +29,15 @@ export async function serveWebApp(app: FastifyInstance, root: string | undefined
     const isAppRoute = ['GET', 'HEAD'].includes(request.method) && !NOT_A_ROUTE.test(pathname);
     if (!root || !isAppRoute) throw notFound();
     return reply.sendFile('index.html');
+  });
+}
+
+/** A site can hide its referrer from the page, but not this header from the server, which tells the page to ask first. */
+function questionForeignTapLinks(app: FastifyInstance): void {
+  app.addHook('onRequest', async ({ url, headers }, reply) => {
+    const isForeign = ['cross-site', 'same-site'].includes(String(headers['sec-fetch-site']));
+    const action = isForeign && linkActionOf(url);
+    const asking = `/${action}${ASK_FIRST}`;
+    if (action && url !== asking) return reply.redirect(asking);
   });
 }

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Row } from '@/lib/domain/records/entities';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
-import { todayFor } from '@/lib/domain/time/today';
+import { todayFor } from '@/lib/domain/time/zones';
 import { fromIso, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';

@@ -7,7 +7,7 @@ import { useReachProblem } from '@/hooks/useReachProblem';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { askForAlerts, useAlertReach } from '@/lib/alerts/reach';
 import { notifications } from '@/lib/device/alerts/notifications';
-import { sendTestAlert, TEST_ALERT_DELAY_SECONDS } from '@/lib/domain/alerts/test-alert';
+import { sendTestAlert, TEST_ALERT_DELAY_SECONDS } from '@/lib/domain/alerts/wanted';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 
 import { EmailRow } from './EmailRow';

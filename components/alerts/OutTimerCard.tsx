@@ -8,7 +8,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions, useTickingNow } from '@/hooks/useClock';
-import { useMinutesSince } from '@/hooks/useCurrentBreak';
+import { useMinutesSince } from '@/hooks/useBreaks';
 import { SNOOZE_MINUTES } from '@/lib/domain/alerts/alert';
 import { breakLimitChoices, limitThisBreak, snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { countdownOf } from '@/lib/domain/alerts/countdown';

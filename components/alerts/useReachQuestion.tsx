@@ -5,7 +5,7 @@ import { save } from '@/hooks/save';
 import { useNow } from '@/hooks/useClock';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useLocalValue, useReminderSettings } from '@/hooks/useRecords';
-import { useCurrentBreak } from '@/hooks/useCurrentBreak';
+import { useCurrentBreak } from '@/hooks/useBreaks';
 import { useTreatment } from '@/hooks/useTreatment';
 import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
 import { treatmentOn } from '@/lib/domain/treatment/day';

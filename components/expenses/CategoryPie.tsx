@@ -6,7 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { type CategoryShare, formatShare, WHOLE_SHARE } from '@/lib/domain/money/expenses';
 import { useTheme } from '@/theme';
 
-import { CATEGORY_LOOKS } from './categories';
+import { CATEGORY_LOOKS } from './labels';
 
 const RADIUS = 92;
 const DIAMETER = 2 * RADIUS;

@@ -16,7 +16,7 @@ import { formatNearDate } from '@/lib/domain/time/format';
 import { countOf } from '@/lib/domain/wording';
 import { space } from '@/theme';
 
-import { CATEGORY_LOOKS } from './categories';
+import { CATEGORY_LOOKS } from './labels';
 
 const PAGE = 50;
 

@@ -20,8 +20,7 @@ import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
 import { addMonths } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
 
-import { CATEGORY_LOOKS } from './categories';
-import { currencyOption } from './currency-option';
+import { CATEGORY_LOOKS, currencyOption } from './labels';
 
 const CURRENCY_OPTIONS = CURRENCY_CODES.map(currencyOption);
 const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label }));

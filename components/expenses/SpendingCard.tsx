@@ -11,9 +11,8 @@ import { formatAmount } from '@/lib/domain/money/amounts';
 import { type CategoryShare, type CurrencyTotal, formatShare } from '@/lib/domain/money/expenses';
 import { radius, space, useTheme } from '@/theme';
 
-import { CATEGORY_LOOKS } from './categories';
+import { CATEGORY_LOOKS, currencyOption } from './labels';
 import { CategoryPie } from './CategoryPie';
-import { currencyOption } from './currency-option';
 
 function KeyRow({ category, share, amount }: CategoryShare & { amount: string }): ReactNode {
   const { label, icon, color } = CATEGORY_LOOKS[category];

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { saveUndoable } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
-import { useWholeHistory } from '@/hooks/useWholeHistory';
+import { useWholeHistory } from '@/hooks/useRecords';
 import { alignerFacts, type Facts, needsWholeHistory } from '@/lib/domain/plan/aligner-facts';
 import { formatDate } from '@/lib/domain/time/format';
 import { nowOn } from '@/lib/domain/treatment/moves';

@@ -12,7 +12,7 @@ import { useFormSave } from '@/hooks/useFormSave';
 import { changeRecord } from '@/lib/domain/records/changed-fields';
 import type { Edit } from '@/lib/domain/records/context';
 import { TIME_OFF_KINDS, type TimeOff } from '@/lib/domain/records/time-off';
-import { knownOr } from '@/lib/domain/records/unknown-values';
+import { knownOr } from '@/lib/domain/records/fields';
 import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
 import { keepPause } from '@/lib/domain/plan/pause-question';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useWearView } from '@/hooks/useWearView';
-import { useWholeHistory } from '@/hooks/useWholeHistory';
+import { useWholeHistory } from '@/hooks/useRecords';
 import { alignerProgress } from '@/lib/domain/treatment/progress';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 

@@ -6,7 +6,7 @@ import { Disclosure } from '@/components/ui/Disclosure';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
-import { useOutLimits } from '@/hooks/useOutLimits';
+import { useOutLimits } from '@/hooks/useBreaks';
 import { type BreakHabits, breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import { breaksPerDay, habitsBasis, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
 import { NO_FIGURE } from '@/lib/domain/stats/wording';

@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/Text';
 import { UnconfirmedDays } from '@/components/wear/UnconfirmedDays';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { useOutLimits } from '@/hooks/useOutLimits';
+import { useOutLimits } from '@/hooks/useBreaks';
 import { useLocalValue, useTable } from '@/hooks/useRecords';
 import { shareFile } from '@/lib/device/files/share-file';
 import { sharePage } from '@/lib/device/files/share-page';

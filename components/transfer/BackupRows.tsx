@@ -19,7 +19,7 @@ import { countOf } from '@/lib/domain/wording';
 import { needsPassphrase } from '@/lib/photos/keyring';
 
 import { ImportList } from './ImportList';
-import { useFileRestore } from './useFileRestore';
+import { useFileRestore } from './FileSheet';
 import { useLongWork } from './useLongWork';
 import { WorkProgress } from './WorkProgress';
 

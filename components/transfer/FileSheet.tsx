@@ -1,4 +1,5 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import Toast from 'react-native-toast-message';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -6,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useRecordStore } from '@/hooks/usePhotos';
 import { type OpenedFile, openFile } from '@/lib/backup/open-file';
-import type { PickedFile } from '@/lib/device/files/pick-file';
+import { type PickedFile, pickFile } from '@/lib/device/files/pick-file';
 
 import { useImportStep } from './useImportStep';
 import { useLongWork } from './useLongWork';
@@ -61,4 +62,14 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
       {isWorking ? <WorkProgress label={opened ? 'Restoring' : 'Checking the file'} done={progress} /> : step?.children}
     </Sheet>
   );
+}
+
+/** `start` opens the file chooser. `sheet` then shows what the file holds, and saves it if the wearer agrees. */
+export function useFileRestore(onSaved?: () => void): { start(): void; sheet: ReactNode } {
+  const [file, setFile] = useState<PickedFile | null>(null);
+  const fail = (): void => Toast.show({ type: 'error', text1: 'That file could not be opened. Try again.' });
+  return {
+    start: () => void pickFile().then(setFile, fail),
+    sheet: file && <FileSheet file={file} onSaved={onSaved} onClose={() => setFile(null)} />,
+  };
 }

@@ -4,9 +4,8 @@ import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
-import { useAllRecords } from '@/hooks/useRecords';
+import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
 import { saveRepair } from '@/hooks/useRepair';
-import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { importsIn, removeImport } from '@/lib/domain/import/edit';
 import { formatDate } from '@/lib/domain/time/format';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { usePlan } from '@/hooks/useRecords';
 
-import { useFileRestore } from './useFileRestore';
+import { useFileRestore } from './FileSheet';
 
 /** For Setup, so that a wearer with a backup need not make a plan that it would replace. */
 export function RestoreButton({ onRestored }: { onRestored(): void }): ReactNode {

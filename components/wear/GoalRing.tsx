@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { useAnnouncement } from '@/components/ui/announce';
 import { Text, type TextProps } from '@/components/ui/Text';
 import { useTickingNow } from '@/hooks/useClock';
-import { useMinutesSince } from '@/hooks/useCurrentBreak';
+import { useMinutesSince } from '@/hooks/useBreaks';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';
 import { HOUR, type Instant, MINUTE } from '@/lib/domain/time/units';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
-import { useOutLimits } from '@/hooks/useOutLimits';
+import { useOutLimits } from '@/hooks/useBreaks';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { clockLength, formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { type Break, isOverLimit } from '@/lib/domain/wear/days/breaks';

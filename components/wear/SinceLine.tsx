@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { useMinutesSince } from '@/hooks/useCurrentBreak';
+import { useMinutesSince } from '@/hooks/useBreaks';
 import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';

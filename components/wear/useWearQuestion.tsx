@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { isPullCutShort } from '@/components/shell/sync-summary';
-import { useAllRecords } from '@/hooks/useRecords';
+import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
 import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
-import { useWholeHistory } from '@/hooks/useWholeHistory';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';

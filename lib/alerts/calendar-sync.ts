@@ -10,8 +10,7 @@ import { serialQueue } from '@/lib/domain/serial-queue';
 import { dateAt } from '@/lib/domain/time/zones';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
 import { STORAGE_KEYS } from '@/lib/store/keys';
-import { isStorageRead, type TrackerState, useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import { isStorageRead, type TrackerState, useTracker, whenChanged } from '@/lib/store/state';
 
 import { applyCalendarWish, type CalendarWish } from './calendar-events';
 

@@ -3,16 +3,15 @@ import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { readZone } from '@/lib/device/region/locale';
 import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
+import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
 import { coalescing, serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
-import { isStorageRead, useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import { isStorageRead, useTracker, whenChanged } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
 import { DeviceAlerts } from './device-alerts';
 import { useAlertReach } from './reach';
-import { situationNow } from './situation';
 
 /** A hidden tab does not poll, so just before an alert the server is asked about an In on another device. */
 const LAST_CHECK = 5 * SECOND;
@@ -89,4 +88,11 @@ export function runScheduler(): void {
     void inTurn(() => attempt(applyWanted));
   });
   void settleAlerts();
+}
+
+/** Null while no records are open. It reads the clock and zone itself, as the state's stand still while no screen is up. */
+export function situationNow(): AlertSituation | null {
+  const { account, conventions } = useTracker.getState();
+  if (!account) return null;
+  return { records: account.records, deviceId: account.sync.deviceId, now: Date.now(), zone: readZone(), conventions };
 }

@@ -1,13 +1,12 @@
 /** Keeps the phone's widgets in step with the store. */
-import { situationNow } from '@/lib/alerts/situation';
+import { situationNow } from '@/lib/alerts/scheduler';
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import type { Press } from '@/lib/domain/outside/press';
 import { coalescing } from '@/lib/domain/serial-queue';
 import { MINUTE } from '@/lib/domain/time/units';
 import { type WearView, wearViewOf } from '@/lib/domain/wear/view';
-import { useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import { useTracker, whenChanged } from '@/lib/store/state';
 
 export interface PhoneWidgets {
   /** Null when there is nothing to show: nobody is signed in, there is no plan, or storage cannot be read. */

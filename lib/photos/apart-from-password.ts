@@ -3,7 +3,7 @@
 import { z } from 'zod';
 
 import { argon2id } from '@/lib/device/crypto/argon2';
-import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
+import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import { newestKeysFirst } from '@/lib/domain/photos/keys';
 import type { PasswordCheck } from '@/lib/domain/photos/passphrase';
 import { Refusal } from '@/lib/domain/records/context';

@@ -9,8 +9,7 @@ import { MAX_IMPORT } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { RecordStore } from '@/lib/store/record-store';
-import { useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import { useTracker, whenChanged } from '@/lib/store/state';
 
 import { savePhoto } from './vault';
 

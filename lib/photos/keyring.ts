@@ -3,7 +3,7 @@ import { argon2id } from '@/lib/device/crypto/argon2';
 import { randomBytes, seal, unseal } from '@/lib/device/crypto/cipher';
 import { newId } from '@/lib/device/crypto/random';
 import { secrets } from '@/lib/device/storage/secrets';
-import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
+import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import {
   type Keyring,
   newestKeysFirst,

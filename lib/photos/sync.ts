@@ -3,8 +3,7 @@ import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { onReconnect } from '@/lib/device/network/network';
 import { coalescing } from '@/lib/domain/serial-queue';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
-import { type TrackerState, useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import { type TrackerState, useTracker, whenChanged } from '@/lib/store/state';
 
 import { runPhotoRescue, useUnsaved } from './intake';
 import { NO_UPLOADS, photosToUpload, removeDeletedPhotos, uploadPhotos, useUploads } from './uploads';

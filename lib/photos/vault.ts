@@ -4,7 +4,7 @@ import { photoFiles } from '@/lib/device/storage/photo-files';
 import type { PickedPhoto } from '@/lib/device/images/picked-image-types';
 import { type Picture, unsealPicture } from '@/lib/device/images/picture';
 import { newId } from '@/lib/device/crypto/random';
-import { fromBase64, toBase64 } from '@/lib/domain/photos/base64';
+import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import { addPhoto } from '@/lib/domain/photos/edits';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import type { Keyring } from '@/lib/domain/photos/keys';

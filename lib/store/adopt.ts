@@ -5,8 +5,7 @@
 import { isSameValue } from '@/lib/domain/records/changed-fields';
 import { type Fields, isReadable } from '@/lib/domain/records/content';
 import type { Change } from '@/lib/domain/records/entities';
-import { stageId } from '@/lib/domain/records/ids';
-import { ALIGNER_COUNT } from '@/lib/domain/records/plan';
+import { ALIGNER_COUNT, stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';

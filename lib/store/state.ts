@@ -1,5 +1,6 @@
 import type { ZodType } from 'zod';
 import { create } from 'zustand';
+import { shallow } from 'zustand/shallow';
 
 import { readConventions, readZone } from '@/lib/device/region/locale';
 import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
@@ -93,5 +94,12 @@ export async function performOnRecent(edit: Edit | Edit[], author: 'wearer' | 'a
 export function dismissDamageNotice(): Promise<void> | undefined {
   return useTracker.getState().account?.store.transact((draft) => {
     draft.sync = { ...draft.sync, damaged: false };
+  });
+}
+
+/** Calls `run` whenever one of the values that `inputsOf` lists has changed. Returns the function that stops it. */
+export function whenChanged(inputsOf: (state: TrackerState) => unknown[], run: () => unknown): () => void {
+  return useTracker.subscribe((state, before) => {
+    if (!shallow(inputsOf(state), inputsOf(before))) run();
   });
 }

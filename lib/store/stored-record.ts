@@ -32,7 +32,7 @@ export function isShown({ deleted, unreadable }: StoredRecord): boolean {
 /** Format 2 added edit times and the archive, and format 3 wear notes. One reader reads the shards of all three. */
 export const STORE_FORMAT = 3;
 
-export class NewerFormatError extends Error {
+class NewerFormatError extends Error {
   constructor() {
     super('Your data was saved by a newer version of the app. Update the app to open it.');
   }

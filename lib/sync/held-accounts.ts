@@ -6,8 +6,7 @@ import type { AccountUser } from '@/lib/domain/account/account';
 import { coalescing } from '@/lib/domain/serial-queue';
 import { SECOND } from '@/lib/domain/time/units';
 import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
-import { useTracker } from '@/lib/store/state';
-import { whenChanged } from '@/lib/store/when-changed';
+import { useTracker, whenChanged } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
 
 import { ApiError, type Send } from './http';

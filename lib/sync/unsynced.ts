@@ -1,5 +1,5 @@
 import { ENTITIES, type Entity } from '@/lib/domain/records/entities';
-import { isKnown } from '@/lib/domain/records/unknown-values';
+import { isKnown } from '@/lib/domain/records/fields';
 import { countOf } from '@/lib/domain/wording';
 import { pendingChangeCount } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import { tidy } from '@/backend/housekeeping';
 import { ENTITIES } from '@/lib/domain/records/entities';
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { HOUR, toIso } from '@/lib/domain/time/units';
 
 import { onBothEngines } from './support';

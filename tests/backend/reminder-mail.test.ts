@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { tidy } from '@/backend/housekeeping';
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { DAY, toIso } from '@/lib/domain/time/units';
 
 import { onBothEngines } from './support';

@@ -5,7 +5,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { signInReplySchema } from '@/lib/domain/account/account';
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { readKeyring, setPassphrase } from '@/lib/photos/keyring';
 import { flushPhotoUploads } from '@/lib/photos/sync';

@@ -6,7 +6,7 @@ import { secrets } from '@/lib/device/storage/secrets';
 import { breakAlertedHere } from '@/lib/domain/alerts/wear-alerts';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { planOf } from '@/lib/domain/records/settings';
-import { situationNow } from '@/lib/alerts/situation';
+import { situationNow } from '@/lib/alerts/scheduler';
 import { readKeyring, setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 import { openAsJpeg, savePhoto } from '@/lib/photos/vault';
 import { SECRET_NAMES } from '@/lib/store/keys';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { changeReminderSettings, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
 import { deleteSession } from '@/lib/domain/wear/edits/log-edits';
 import { adoptRecords, belongingsIn, plansClash } from '@/lib/store/adopt';

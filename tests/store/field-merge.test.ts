@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, test } from 'node:test';
 
 import { changeRecord } from '@/lib/domain/records/changed-fields';
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { DAY, toIso } from '@/lib/domain/time/units';
 import { setWearDays } from '@/lib/domain/treatment/moves';

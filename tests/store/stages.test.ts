@@ -4,7 +4,7 @@ import { describe, test } from 'node:test';
 import { calendarDays, describeCalendarDay } from '@/lib/domain/stats/calendar-days';
 import { addCareEvent, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';

@@ -1,8 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Change } from '@/lib/domain/records/entities';
-import { stageId } from '@/lib/domain/records/ids';
-import type { Plan } from '@/lib/domain/records/plan';
+import { type Plan, stageId } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import { addDays } from '@/lib/domain/time/dates';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';

@@ -7,7 +7,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { useMinutesSince, useCurrentBreak } from '@/hooks/useCurrentBreak';
+import { useMinutesSince, useCurrentBreak } from '@/hooks/useBreaks';
 import { useWearView } from '@/hooks/useWearView';
 import { looksForgotten } from '@/lib/domain/alerts/countdown';
 import { formatDate } from '@/lib/domain/time/format';

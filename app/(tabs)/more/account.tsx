@@ -6,7 +6,7 @@ import { askToEraseDevice, confirmDeletion, shareExport } from '@/components/acc
 import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
 import { NeedsServer } from '@/components/account/NeedsServer';
 import { SyncStatus } from '@/components/account/SyncStatus';
-import { BackupGroup } from '@/components/transfer/BackupGroup';
+import { BackupGroup } from '@/components/transfer/Lazy';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';

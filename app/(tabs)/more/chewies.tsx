@@ -14,7 +14,7 @@ import { usePlan, useTable, useUserId } from '@/hooks/useRecords';
 import { chewieDays, formatChewieLength, suggestedChewieStart } from '@/lib/domain/chewies/sessions';
 import { chewiePlanOf } from '@/lib/domain/chewies/timer';
 import { daysBetween, laterOf, type LocalDate } from '@/lib/domain/time/dates';
-import { todayFor } from '@/lib/domain/time/today';
+import { todayFor } from '@/lib/domain/time/zones';
 import { countOf } from '@/lib/domain/wording';
 
 export default function ChewiesScreen(): ReactNode {

@@ -1,7 +1,7 @@
 import type { View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { fromBase64 } from '@/lib/domain/photos/base64';
+import { fromBase64 } from '@/lib/domain/photos/bytes';
 import { JPEG_QUALITY } from '@/lib/domain/photos/limits';
 
 /** The photos in a view, as they are laid out. The library draws the view itself, so a secure window is no obstacle. */

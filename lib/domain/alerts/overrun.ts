@@ -10,7 +10,7 @@ import type { Plan } from '../records/plan';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
-import { todayFor } from '../time/today';
+import { todayFor } from '../time/zones';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '../time/units';
 import { wearState } from '../wear/timeline/state';
 

@@ -1,8 +1,7 @@
 import type { Records } from '../records/table';
 import type { Conventions } from '../time/format';
-import { todayFor } from '../time/today';
+import { todayFor, type Zone } from '../time/zones';
 import type { Instant } from '../time/units';
-import type { Zone } from '../time/zones';
 import { type TreatmentDay, treatmentOn } from '../treatment/day';
 import type { WearView } from '../wear/view';
 

@@ -1,15 +1,16 @@
 /** Every notification that a device should have, worked out afresh from its records. */
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
 import { factsForAlert } from '../plan/aligner-facts';
+import type { Edit } from '../records/context';
+import { localValue } from '../records/local-value';
 import { reminderSettingsOf } from '../records/settings';
 import { rememberLast } from '../remember-last';
 import type { Reminder } from '../reminders/reminder';
 import { upcomingReminders } from '../reminders/upcoming';
-import { DAY, HOUR } from '../time/units';
+import { DAY, HOUR, type Instant, SECOND } from '../time/units';
 import { type WearView, wearViewOf } from '../wear/view';
 import type { Alert } from './alert';
 import type { AlertSituation } from './situation';
-import { testAlertAt } from './test-alert';
 import { bedtimeReminders, breakAlertedHere, outTimeNotice, overrunAlerts, shadeTimer } from './wear-alerts';
 
 /** Android allows 50 pending triggers, of which the widget takes one. iOS allows 64. */
@@ -17,6 +18,13 @@ const MAX_ALERTS = 49;
 const MAX_REMINDERS = 40;
 /** An open page renews its list each hour, so it needs only those from yesterday to the next few mornings. */
 export const REMINDERS_WHILE_OPEN = 10;
+
+/** Long enough to lock the phone, which is the case worth testing. */
+export const TEST_ALERT_DELAY_SECONDS = 5;
+
+export const testAlertAt = localValue<Instant>('testAlertAt');
+
+export const sendTestAlert: Edit = (_records, { now }) => [testAlertAt.set(now + TEST_ALERT_DELAY_SECONDS * SECOND)];
 
 function testAlerts({ records, now }: AlertSituation): Alert[] {
   const fireAt = testAlertAt.read(records);

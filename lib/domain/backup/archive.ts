@@ -10,7 +10,7 @@ import { formatMegabytes, MB } from '../sizes';
 import { type CheckedDocument, documentLines, parseJson, readDocument, type RecordsDocument } from './document';
 import { type OnStep, partOf, type Piece, piecesOf } from '../steps';
 
-export const BACKUP_FORMAT = 1;
+const BACKUP_FORMAT = 1;
 
 /** A restore holds the file in memory. A photo every day for five years takes about half of this. */
 export const MAX_BACKUP_BYTES = 1024 * MB;

@@ -3,7 +3,7 @@ import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Change, Entity } from '../records/entities';
 import type { SyncRecord } from '../records/sync-record';
 import type { Records } from '../records/table';
-import { isKnown } from '../records/unknown-values';
+import { isKnown } from '../records/fields';
 import type { WearSession } from '../records/wear';
 import { NEUTRAL_CONVENTIONS } from '../time/format';
 import { fromIso } from '../time/units';

@@ -5,8 +5,7 @@ import type { Plan } from '../records/plan';
 import { addDays, type LocalDate } from '../time/dates';
 import type { Span } from '../time/spans';
 import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
-import { instantAt, wallTimeAt, type Zone } from '../time/zones';
-import { todayFor } from '../time/today';
+import { instantAt, todayFor, wallTimeAt, type Zone } from '../time/zones';
 import { countOf } from '../wording';
 import { chewiePlanOf, chewieTimer, timedSpans } from './timer';
 

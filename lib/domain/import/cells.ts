@@ -50,7 +50,7 @@ export function unreadable(cell: string, complaint: string): Unreadable {
 export type DateReader = (cell: string, written?: WrittenMoment | null) => LocalDate;
 
 /** A date without a year takes the one that puts it nearest the date before, so 1 January follows 31 December. */
-export function dateReader({ dateOrder, year, yearlessDate }: Reading): DateReader {
+function dateReader({ dateOrder, year, yearlessDate }: Reading): DateReader {
   let last: LocalDate | undefined;
   function withYear(date: LocalDate): LocalDate | undefined {
     const years = last ? [-1, 0, 1].map((step) => Number(last!.slice(0, 4)) + step) : [year];

@@ -1,4 +1,4 @@
-// Turns a sheet's rows into day totals or spanes of time, and names each row that cannot be read.
+// Turns a sheet's rows into day totals or spans of time, and names each row that cannot be read.
 import { addDays, daysBetween, eachDate, type LocalDate } from '../time/dates';
 import { dateAt } from '../time/zones';
 import { instantOf, readEach, type RowCells, type RowsRead, type Setting, Unreadable, unreadable } from './cells';

@@ -8,7 +8,7 @@ import { asciiDigits } from '../typed-numbers';
 export const MAX_CSV_BYTES = 10 * MB;
 export const MAX_CSV_ROWS = 100_000;
 export const MAX_CSV_CELLS = 1_500_000;
-export const MAX_CSV_COLUMNS = 200;
+const MAX_CSV_COLUMNS = 200;
 
 export interface TableRow {
   /** As a spreadsheet numbers it. */

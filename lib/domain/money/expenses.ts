@@ -2,7 +2,7 @@ import { changeRecord } from '../records/changed-fields';
 import type { Edit } from '../records/context';
 import type { Row } from '../records/entities';
 import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expenses';
-import { knownOr } from '../records/unknown-values';
+import { knownOr } from '../records/fields';
 import { addMonths, type LocalDate } from '../time/dates';
 import { CURRENCY_CODES } from './currencies';
 

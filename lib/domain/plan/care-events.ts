@@ -2,10 +2,9 @@ import { CARE_TYPES, type CareEvent, type CareType } from '../records/care';
 import { changeRecord } from '../records/changed-fields';
 import type { Edit, Occasion } from '../records/context';
 import type { Records } from '../records/table';
-import { knownOr } from '../records/unknown-values';
+import { knownOr } from '../records/fields';
 import { type Conventions, formatMinuteOfDay } from '../time/format';
-import { fixedZoneOf } from '../time/today';
-import { type WallTime, wallTimeAt } from '../time/zones';
+import { fixedZoneOf, type WallTime, wallTimeAt } from '../time/zones';
 
 export const CARE_LABELS: Record<CareType, string> = {
   elastics: 'Elastics',
@@ -32,7 +31,7 @@ export function byCareTime(a: Pick<CareEvent, 'date' | 'minuteOfDay'>, b: typeof
 }
 
 /** Something dated today is still to come only if its time says so. */
-export function isStillToCome(event: Pick<CareEvent, 'date' | 'minuteOfDay'>, now: WallTime): boolean {
+function isStillToCome(event: Pick<CareEvent, 'date' | 'minuteOfDay'>, now: WallTime): boolean {
   return byCareTime(event, now) > 0;
 }
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import { dateField, textField, zoneField } from '../records/fields';
+import { dateField, knownOr, textField, zoneField } from '../records/fields';
 import { alignerNumberField, COUNT_FROM, MAX_BRAND_LENGTH, outLimitField, wearDaysField } from '../records/plan';
-import { knownOr } from '../records/unknown-values';
 import { daysBetween, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import type { Zone } from '../time/zones';

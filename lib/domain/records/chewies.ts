@@ -6,7 +6,7 @@ import { DEFAULT_CHEWIE_PLAN } from './settings';
 
 export const CHEWIE_SESSIONS_PER_DAY = { min: 1, max: 10 } as const;
 export const CHEWIE_PLAN_SECONDS = { min: 30, max: 1800 } as const;
-export const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
+const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
 
 const SESSION_LENGTH = `Enter a length of more than 0 and at most ${CHEWIE_SESSION_SECONDS.max / 60} minutes.`;
 

@@ -3,10 +3,9 @@ import type { z } from 'zod';
 
 import { isSameValue } from './changed-fields';
 import { ENTITIES, type Entity } from './entities';
-import { CHOICE_NAME } from './fields';
+import { CHOICE_NAME, isKnown } from './fields';
 import { type MergeRules, mergeRules } from './merge-rules';
 import { ENTITY_SCHEMAS } from './schemas';
-import { isKnown } from './unknown-values';
 
 /** How much of one record's JSON may be unknown to this release. */
 export const MAX_UNKNOWN_CHARACTERS = 16_000;

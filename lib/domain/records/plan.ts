@@ -1,3 +1,4 @@
+import { v5 as uuidv5 } from 'uuid';
 import { z } from 'zod';
 
 import { choiceField, dateField, idField, instantField, textField, wholeNumberField, zoneField } from './fields';
@@ -5,8 +6,8 @@ import { mergeRules } from './merge-rules';
 
 export const ALIGNER_COUNT = { min: 1, max: 200 } as const;
 export const WEAR_DAYS = { min: 1, max: 60 } as const;
-export const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
-export const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
+const DAILY_GOAL_MIN = { min: 60, max: 1440 } as const;
+const OUT_LIMIT_MIN = { min: 1, max: 720 } as const;
 export const MAX_BRAND_LENGTH = 80;
 export const MAX_CALENDAR_FILE_EVENTS = 1000;
 export const COUNT_FROM = ['plan-start', 'first-log'] as const;
@@ -113,3 +114,8 @@ export type CountFrom = (typeof COUNT_FROM)[number];
 export type Plan = z.output<typeof planSchema>;
 export type Stage = z.output<typeof stageSchema>;
 export type Profile = z.output<typeof profileSchema>;
+
+/** The same on every device, so that two offline setups describe one stage and not two. */
+export function stageId(seriesId: string, stageNumber: number): string {
+  return uuidv5(String(stageNumber), seriesId);
+}

@@ -5,9 +5,9 @@ import { mergeRules } from './merge-rules';
 import { outLimitField } from './plan';
 import { DEFAULT_REMINDER_SETTINGS as DEFAULTS } from './settings';
 
-export const CHANGE_LEAD_DAYS = { min: 0, max: 7 } as const;
-export const TOOTHBRUSH_CYCLE_DAYS = { min: 1, max: 365 } as const;
-export const CLEANING_CYCLE_MONTHS = { min: 1, max: 24 } as const;
+const CHANGE_LEAD_DAYS = { min: 0, max: 7 } as const;
+const TOOTHBRUSH_CYCLE_DAYS = { min: 1, max: 365 } as const;
+const CLEANING_CYCLE_MONTHS = { min: 1, max: 24 } as const;
 
 const minuteOfDayField = wholeNumberField({ min: 0, max: 24 * 60 - 1 }, 'minutes');
 

@@ -5,9 +5,8 @@ import { MINUTE } from '../time/units';
 import { namesThatDiffer } from './changed-fields';
 import { checkContent, type Fields } from './content';
 import { type Entity, type EntityData, SINGLETONS } from './entities';
-import { idField, instantField } from './fields';
-import { stageId } from './ids';
-import { isKnown, type UnknownValue } from './unknown-values';
+import { idField, instantField, isKnown, type UnknownValue } from './fields';
+import { stageId } from './plan';
 
 export const MAX_PUSH_RECORDS = 1000;
 export const MAX_STAMP_AHEAD = 5 * MINUTE;

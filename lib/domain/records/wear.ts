@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { choiceField, dateField, idField, instantField, textField, zoneField } from './fields';
 
 /** Well above a year of usual breaks, which is the most that one note is asked to hold. */
-export const MAX_NOTE_PARTS = 10_000;
+const MAX_NOTE_PARTS = 10_000;
 export const MAX_IMPORT_NAME_LENGTH = 200;
 
 const sideField = z.enum(['in', 'out']);

@@ -1,5 +1,5 @@
 import { byCareTime, CARE_LABELS } from '../plan/care-events';
-import { isKnown } from '../records/unknown-values';
+import { isKnown } from '../records/fields';
 import type { LocalDate } from '../time/dates';
 import { type Conventions, formatMinuteOfDay, formatNearDate } from '../time/format';
 import { alignerProgress } from '../treatment/progress';

@@ -121,3 +121,17 @@ export function dayBounds(date: LocalDate, zone: Zone): { start: Instant; end: I
 export function fixedOffsetZone(minutesAheadOfUtc: number): Zone {
   return `GMT${moment.utc(0).utcOffset(minutesAheadOfUtc).format('Z')}`;
 }
+
+/** The part of a plan that says whose midnight ends a day. */
+export interface ZoneMode {
+  tzMode: string;
+  fixedTz?: Zone | null;
+}
+
+export function fixedZoneOf(plan: ZoneMode | null): Zone | null {
+  return (plan?.tzMode === 'fixed' && plan.fixedTz) || null;
+}
+
+export function todayFor(plan: ZoneMode | null, now: Instant, deviceZone: Zone): LocalDate {
+  return dateAt(now, fixedZoneOf(plan) ?? deviceZone);
+}

@@ -4,7 +4,7 @@ import type { CountFrom } from '../records/plan';
 import { planOf } from '../records/settings';
 import type { TimeOff } from '../records/time-off';
 import { addDays, type LocalDate } from '../time/dates';
-import { todayFor } from '../time/today';
+import { todayFor } from '../time/zones';
 import { covers } from './day';
 
 export function setCountFrom(countFrom: CountFrom): Edit {

@@ -4,8 +4,7 @@
  */
 import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Change } from '../records/entities';
-import { stageId } from '../records/ids';
-import type { Stage } from '../records/plan';
+import { type Stage, stageId } from '../records/plan';
 import type { Instant } from '../time/units';
 import { endingOn, stintsOf } from './stints';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from './treatment';

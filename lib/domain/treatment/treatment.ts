@@ -8,11 +8,10 @@ import { EVERY_NIGHT, type Series, SERIES_KINDS, type SeriesKind } from '../reco
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import type { TimeOff } from '../records/time-off';
-import { isKnown, knownOr } from '../records/unknown-values';
+import { isKnown, knownOr } from '../records/fields';
 import { rememberLast } from '../remember-last';
 import { addDays, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
-import { fixedZoneOf, todayFor } from '../time/today';
-import type { Zone } from '../time/zones';
+import { fixedZoneOf, todayFor, type Zone } from '../time/zones';
 import { DEFAULT_NIGHT_GOAL_MIN, type Goals } from './goals';
 import { afterWearing, type PausedDays, pausedDaysOf } from './pauses';
 import { endingOn, type Stint, stintsOf, type StintSources } from './stints';

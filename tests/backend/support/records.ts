@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { toIso } from '@/lib/domain/time/units';
 
 export const NOON = Date.parse('2027-01-06T12:00:00Z');

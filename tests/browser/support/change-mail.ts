@@ -2,7 +2,7 @@
 // it steps. It reads a list of `{today, userId, records}` and prints, for each, the next change day's mail and date.
 import { readFileSync } from 'node:fs';
 
-import { stageId } from '@/lib/domain/records/ids';
+import { stageId } from '@/lib/domain/records/plan';
 import { addDays, eachDate } from '@/lib/domain/time/dates';
 
 import { startMailing } from '../../backend/support/mailbox';

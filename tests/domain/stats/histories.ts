@@ -35,7 +35,7 @@ export function days(first, hoursByDay) {
   });
 }
 
-export function historyOf(sessions) {
+function historyOf(sessions) {
   return buildHistory(sessions.map((data, index) => ({ id: `s${index}`, data })));
 }
 

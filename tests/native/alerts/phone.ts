@@ -11,7 +11,7 @@ import { iconMenu } from '../support/fakes/expo-quick-actions';
 import { widgetKit } from '../support/fakes/expo-widgets';
 import { launcher } from '../support/fakes/react-native-android-widget';
 
-export const clockTime = (instant) => toIso(instant).slice(11, 16);
+const clockTime = (instant) => toIso(instant).slice(11, 16);
 export const today = (time) => Date.parse(`2027-01-06T${time}Z`);
 
 /** These hold nothing of the app's, and loading them again for each start would be most of a test's time. */

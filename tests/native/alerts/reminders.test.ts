@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 
 import { localPushChannel } from '@/lib/alerts/push-channel';
-import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
+import { sendTestAlert } from '@/lib/domain/alerts/wanted';
 import { runChewieTimer } from '@/lib/domain/chewies/timer';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';

@@ -1,4 +1,6 @@
 import type { IconName } from '@/components/ui/Icon';
+import type { PickerOption } from '@/components/ui/PickerField';
+import { currencyOf } from '@/lib/domain/money/currencies';
 import type { ExpenseCategory } from '@/lib/domain/records/expenses';
 import type { ColorName } from '@/theme';
 
@@ -9,3 +11,7 @@ export const CATEGORY_LOOKS: Record<ExpenseCategory, { label: string; icon: Icon
   elastics: { label: 'Elastics', icon: 'all-inclusive', color: 'chart4' },
   other: { label: 'Other', icon: 'receipt-long', color: 'chart5' },
 };
+
+export function currencyOption(code: string): PickerOption {
+  return { value: code, label: code, detail: currencyOf(code).name };
+}

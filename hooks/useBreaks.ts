@@ -4,7 +4,11 @@ import { useShallow } from 'zustand/react/shallow';
 import { type Instant, SECOND, wholeMinutes } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { currentBreak, type RunningBreak } from '@/lib/domain/alerts/overrun';
+import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
+import type { LimitOfBreak } from '@/lib/domain/wear/days/breaks';
+import { breakLimits } from '@/lib/domain/wear/days/out-limits';
 import { useTracker } from '@/lib/store/state';
+import { usePlan, useTable } from './useRecords';
 
 import { useTreatment } from './useTreatment';
 
@@ -23,4 +27,10 @@ function eachSecond(check: () => void): () => void {
 /** Negative before the instant. It turns on the instant's own second, and redraws only then. */
 export function useMinutesSince(instant: Instant): number {
   return useSyncExternalStore(eachSecond, () => wholeMinutes(Date.now() - instant));
+}
+
+export function useOutLimits(): LimitOfBreak {
+  const plan = usePlan();
+  const notifications = useTable('Notification');
+  return breakLimits(plan ?? { outLimitMin: DEFAULT_OUT_LIMIT_MIN }, notifications);
 }
