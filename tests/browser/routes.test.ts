@@ -6,7 +6,7 @@ const ROUTES = {
     'wear-in': 'In',
     'wear-out': 'Out',
     'today-worn': /^10 h 00 m/,
-    'out-timer': /^2:0\d:\d\d$/,
+    'out-timer': /^2 h 0\d m$/,
     'overrun-banner': /^1 h/,
     'sync-badge': 'Synced',
     'current-aligner': '1',
