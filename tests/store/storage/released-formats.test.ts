@@ -1,0 +1,115 @@
+// Each fixture is what a released app wrote. None is ever regenerated: a new format adds a fixture and a migration.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { toIso } from '@/lib/domain/time/units';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
+import { adoptRecords } from '@/lib/store/adopt';
+import { STORAGE_KEYS } from '@/lib/store/keys';
+
+import first from '../../fixtures/device-store-1.json';
+import second from '../../fixtures/device-store-2.json';
+import estimates from '../../fixtures/device-store-2-estimates.json';
+import { generateHistory } from '../../support/history';
+import { MemoryStorage } from '../../support/memory-storage';
+import { tapOut } from '../../support/taps';
+import { patch } from '../support/device';
+import { MemoryServer } from '../support/memory-server';
+import { Phone } from '../support/phone';
+
+const USER_ID = JSON.parse(first.entries.account).id;
+const PLAN_KEY = `Plan ${USER_ID}`;
+
+function phoneWith({ entries, userId = USER_ID }) {
+  const storage = Object.assign(new MemoryStorage(), { values: new Map(Object.entries(entries)) });
+  return new Phone({ userId, storage, now: '2026-06-11T18:00Z' });
+}
+
+const planOn = (phone) => phone.records.Plan.get(phone.userId).data;
+
+test('a device store of format 1 opens whole, counts from the first log, and can be written to', async () => {
+  const phone = await phoneWith(first).restart();
+  const { id, data } = phone.records.history.sessions[0];
+  const upgraded = (key, fields) => ({
+    [key]: { ...first.records[key], ...fields, updatedAt: toIso(Date.parse(first.records[key].updatedAt) + 1) },
+  });
+  assert.deepEqual(await phone.contents(), {
+    ...first.records,
+    ...upgraded(PLAN_KEY, { countFrom: 'first-log' }),
+    ...upgraded(`WearSession ${id}`, { wornUntilUtc: data.endUtc }),
+  });
+  for (const key of Object.keys(first.records)) assert.ok(phone.records[key.split(' ')[0]].rows().length > 0, key);
+  const { pulledOnce, damaged, cursor } = phone.store.snapshot.sync;
+  assert.deepEqual([phone.pendingChanges, pulledOnce, damaged, typeof cursor], [2, true, false, 'string']);
+
+  await phone.perform(tapOut());
+  assert.deepEqual((await phone.restart()).times, ['08:00-10:00', '10:15-13:00', '13:30-18:00']);
+});
+
+for (const edit of [{ outLimitMin: 30 }, { countFrom: 'plan-start' }]) {
+  test(`a device that upgrades late keeps another’s edit of ${Object.keys(edit)}`, async () => {
+    const server = new MemoryServer(USER_ID);
+    const { updatedAt, ...data } = first.records[PLAN_KEY];
+    server.push({ entity: 'Plan', id: USER_ID, updatedAt, data });
+    const other = await phoneWith({ entries: {} }).at('15:00').restart();
+    await server.sync(other);
+    await other.perform(patch('Plan', USER_ID, edit));
+    await server.sync(other);
+    const late = await phoneWith(first).restart();
+    for (const phone of [late, other]) {
+      await server.sync(phone);
+      assert.deepEqual(planOn(phone), { ...data, countFrom: 'first-log', ...edit });
+    }
+  });
+}
+
+test('what the upgrade filled in outlasts a server or an export from before it', async () => {
+  const { updatedAt, ...data } = first.records[PLAN_KEY];
+  const oldPlan = { entity: 'Plan', id: USER_ID, updatedAt, deleted: false, data };
+  const phone = await phoneWith(first).restart();
+  for (const epoch of ['first', 'restored']) {
+    const server = Object.assign(new MemoryServer(USER_ID), { epoch });
+    server.push(oldPlan);
+    await server.sync(phone);
+    assert.deepEqual([planOn(phone).countFrom, server.held.get(PLAN_KEY).data.countFrom], ['first-log', 'first-log']);
+  }
+  await adoptRecords(phone.store, { ownerId: USER_ID, records: [oldPlan] }, 'own');
+  assert.deepEqual([planOn(phone).countFrom, phone.pendingChanges], ['first-log', 0]);
+});
+
+test('format 1 opens on a full disk, and is upgraded with the first write that succeeds', async () => {
+  const phone = phoneWith(first);
+  phone.storage.entriesBeforeFailure = 0;
+  assert.deepEqual([(await phone.restart()).times.length, planOn(phone).countFrom], [3, undefined]);
+  phone.storage.entriesBeforeFailure = Infinity;
+  await phone.perform(tapOut());
+  assert.equal(planOn(await phone.restart()).countFrom, 'first-log');
+});
+
+test('a long history in format 1 moves to the archive', async () => {
+  const phone = phoneWith(first);
+  const { changes, sessionCount } = generateHistory({ days: 100, now: Date.parse('2026-06-01') });
+  const records = changes.slice(0, -2).map(({ entity, id, data }) => [entity, id, '2026-06-01T00:00:00.000Z', data]);
+  phone.storage.values.set(`${STORAGE_KEYS.shardPrefix(USER_ID)}5`, JSON.stringify({ format: 1, records }));
+  await (await phone.restart()).store.archiveOldRecords();
+  assert.equal((await phone.coldStart()).store.snapshot.isWhole, false);
+  assert.equal((await phone.restart()).times.length, sessionCount - 1 + 3);
+});
+
+test('a device store of format 2 opens whole, archive included, and can be written to', async () => {
+  const phone = await (await phoneWith(second).coldStart()).coldStart();
+  assert.deepEqual([phone.store.snapshot.isWhole, phone.pendingChanges], [false, 2]);
+  assert.deepEqual(await phone.contents(), second.records);
+  await phone.perform(tapOut());
+  assert.equal((await phone.restart()).times.at(-1), '08:00-18:00');
+});
+
+test('a store in which 2.0.0 kept answers, edits and an import gives the totals that 2.0.0 gave', async () => {
+  const { now, zone, totals } = estimates;
+  const { view } = await Object.assign(phoneWith(estimates), { zone }).at(now).restart();
+  const days = dayTotals(view, totals[0][0], totals.at(-1)[0]);
+  assert.deepEqual(
+    days.map(({ date, wornMs, kind, notCounted }) => [date, wornMs, kind, notCounted]),
+    totals,
+  );
+});
