@@ -5,7 +5,7 @@ import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
 
 import type { Account } from './account';
 
-/** Runs in the page. It writes what lib/device/key-value.web.ts would. */
+/** Runs in the page. It writes what lib/device/storage/key-value.web.ts would. */
 function putInStorage(entries: string[][]): Promise<unknown> {
   return new Promise((resolve, reject) => {
     const opening = indexedDB.open('aligner-tracker', 1);
