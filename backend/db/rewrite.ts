@@ -39,7 +39,7 @@ function createSpare(sqlite: Sqlite.Database, { name: table, sql }: Definition):
   sqlite.exec(`create table ${SPARE} ${fromBracket(sql)}`);
   const indexes = "select name, sql from sqlite_schema where type = 'index' and tbl_name = ? and sql is not null";
   for (const index of sqlite.prepare<[string], Definition>(indexes).all(table)) {
-    // SQLite cannot rename an index, so its name gains or loses "_2" each time. A migration must allow for both.
+    // SQLite cannot rename an index, so its name gains or loses "_2" each time.
     const name = index.name.endsWith('_2') ? index.name.slice(0, -2) : `${index.name}_2`;
     const kind = /^create unique/i.test(index.sql) ? 'unique index' : 'index';
     sqlite.exec(`create ${kind} "${name}" on ${SPARE} ${fromBracket(index.sql)}`);
@@ -127,9 +127,20 @@ export async function rewriteTables(database: Database, signal?: AbortSignal): P
     return sqlite.prepare<[], Definition>(all).all();
   });
   for (const table of tables) {
-    await replaceWithCopy(sqlite, step, table).finally(() =>
-      inTransaction(database, async () => sqlite.exec(DROP_TRIGGERS)),
-    );
-    await dropSpare(sqlite, step);
+    try {
+      await replaceWithCopy(sqlite, step, table);
+    } finally {
+      // Also after a failure: if the disk has filled meanwhile, the copy's pages are the only room left for wearers' saves.
+      await inTransaction(database, async () => sqlite.exec(DROP_TRIGGERS));
+      await dropSpare(sqlite, step);
+    }
   }
+}
+
+/** Undoes what a rewrite does to the schema, so that a migration finds it as the one before left it. It is not in steps. */
+export function undoRewriteNames(sqlite: Sqlite.Database): void {
+  sqlite.exec(`${DROP_TRIGGERS} drop table if exists ${SPARE}`);
+  const renamed = "select name, sql from sqlite_schema where type = 'index' and name glob '*_2' and sql is not null";
+  for (const { name, sql } of sqlite.prepare<[], Definition>(renamed).all())
+    sqlite.exec(`drop index "${name}"; ${sql.replace(name, name.slice(0, -2))}`);
 }

@@ -7,6 +7,7 @@ import { sql } from 'kysely';
 
 import { backUp } from '@/backend/db/backup';
 import { sqliteFileIn } from '@/backend/db/database';
+import { migrate, MIGRATIONS } from '@/backend/db/migrations';
 import { tidy } from '@/backend/housekeeping';
 
 import { POSTGRESQL, skipWithoutPostgres, SQLITE, temporaryFolder } from './support';
@@ -126,6 +127,39 @@ test('a backup holds nothing of a deleted account that an unfinished clearing ha
   assert.ok(!everyFile(DATA_DIR).includes(leaver.id));
   const restored = await SQLITE.start(t, { now: () => NOON, settings: { DATA_DIR } });
   assert.equal((await restored.adopt(stayer).records()).length, STAYERS_RECORDS);
+});
+
+test('a later migration finds the schema as it was, after a clearing and after one that was cut short', async (t) => {
+  const { server, leaver, stayer } = await neighbours(t);
+  const { sqlite } = server.context;
+  const names = () => sqlite.prepare('select name from sqlite_schema order by name').pluck().all();
+  const [before, stopping] = [[names(), shapeOf(server)], new AbortController()];
+  await leaver.call('DELETE', '/account');
+  await tidy(server.context);
+  await (await server.signUp()).call('DELETE', '/account');
+  const clearing = assert.rejects(tidy(server.context, stopping.signal), { name: 'AbortError' });
+  await midCopy(server);
+  stopping.abort();
+  await clearing;
+  assert.ok(names().includes('rewrite_spare') && names().includes('records_key_2'));
+
+  let found;
+  await migrate(server.context, { ...MIGRATIONS, later: async () => void (found = [names(), shapeOf(server)]) });
+  assert.deepEqual([found, (await stayer.records()).length], [before, STAYERS_RECORDS]);
+});
+
+test('a clearing that fills the disk gives its room back to the wearers', async (t) => {
+  const { server, leaver, stayer, traces } = await neighbours(t);
+  const { sqlite } = server.context;
+  await leaver.call('DELETE', '/account');
+  sqlite.exec('vacuum');
+  sqlite.pragma(`max_page_count = ${sqlite.pragma('page_count', { simple: true }) + 150}`);
+  await assert.rejects(tidy(server.context));
+  const saved = await stayer.push(Array.from({ length: 500 }, () => careEvent('after it')));
+  assert.deepEqual(new Set(saved.map(({ status }) => status)), new Set(['applied']));
+  sqlite.pragma('max_page_count = 1000000');
+  await tidy(server.context);
+  assert.deepEqual([(await stayer.records()).length, traces()], [STAYERS_RECORDS + 500, []]);
 });
 
 test('the clearing waits while a backup reads the database', async (t) => {

@@ -2,6 +2,7 @@ import { type Migration, Migrator } from 'kysely';
 
 import { SetupError } from '../../settings';
 import type { Database } from '../database';
+import { undoRewriteNames } from '../rewrite';
 import { firstRelease } from './001-first-release';
 import { replacedSignIns } from './002-replaced-sign-ins';
 import { shortRecordKeys } from './003-short-record-keys';
@@ -10,7 +11,7 @@ import { recordBytes } from './005-record-bytes';
 import { addressProofs } from './006-address-proofs';
 
 /** A released migration is never edited: add another after it. */
-const MIGRATIONS: Record<string, (database: Database) => Promise<void>> = {
+export const MIGRATIONS: Record<string, (database: Database) => Promise<void>> = {
   '001-first-release': firstRelease,
   '002-replaced-sign-ins': replacedSignIns,
   '003-short-record-keys': shortRecordKeys,
@@ -19,10 +20,15 @@ const MIGRATIONS: Record<string, (database: Database) => Promise<void>> = {
   '006-address-proofs': addressProofs,
 };
 
-export async function migrate({ db, sqlite }: Database): Promise<void> {
-  const migrations = Object.entries(MIGRATIONS).map(([name, run]): [string, Migration] => [
+export async function migrate({ db, sqlite }: Database, all = MIGRATIONS): Promise<void> {
+  const migrations = Object.entries(all).map(([name, run]): [string, Migration] => [
     name,
-    { up: (transaction) => run({ db: transaction, sqlite }) },
+    {
+      up(transaction) {
+        if (sqlite) undoRewriteNames(sqlite);
+        return run({ db: transaction, sqlite });
+      },
+    },
   ]);
   const provider = { getMigrations: async () => Object.fromEntries(migrations) };
   // Kysely wraps migrations in a transaction on PostgreSQL only, and a crash must not leave half a schema.
