@@ -25,13 +25,16 @@ import type { WorkState } from './useLongWork';
 
 const NOT_RESTORED = 'The backup could not be saved on this device. Free some storage and try again.';
 
-const NOUNS: Partial<Record<Entity, string>> = {
-  Plan: 'treatment plan',
-  WearSession: 'wear session',
-  Photo: 'photo',
-  CareEvent: 'care event',
-  ChewieSession: 'chewie session',
-  Expense: 'expense',
+const NOUNS: Partial<Record<Entity, [one: string, several?: string]>> = {
+  Plan: ['treatment plan'],
+  Series: ['set of refinements or retainers', 'sets of refinements or retainers'],
+  TimeOff: ['stretch of time off', 'stretches of time off'],
+  WearSession: ['wear session'],
+  WearImport: ['imported file'],
+  Photo: ['photo'],
+  CareEvent: ['care event'],
+  ChewieSession: ['chewie session'],
+  Expense: ['expense'],
 };
 
 /** A count for each kind that a wearer would know: `1 photo`, `2 expenses`. */
@@ -42,7 +45,7 @@ function countsOf(records: SyncRecord[]): string[] {
     if (!deleted && !isEmptySession) counts.set(entity, (counts.get(entity) ?? 0) + 1);
   }
   return Object.entries(NOUNS).flatMap(([entity, noun]) =>
-    counts.has(entity) ? countOf(counts.get(entity)!, noun) : [],
+    counts.has(entity) ? countOf(counts.get(entity)!, ...noun) : [],
   );
 }
 

@@ -12,6 +12,9 @@ import { photoFiles } from '@/lib/device/storage/photo-files';
 import { pickFile } from '@/lib/device/files/pick-file';
 import { startFileInFolder } from '@/lib/device/files/share-file';
 import { BACKUP_PUT_OFF, isBackupDue, LAST_BACKUP } from '@/lib/domain/backup/reminder';
+import { importWear, removeImport } from '@/lib/domain/import/edit';
+import { guessReading } from '@/lib/domain/import/guess';
+import { importedWear } from '@/lib/domain/import/imported-wear';
 import { deletePhoto } from '@/lib/domain/photos/edits';
 import { planOf } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
@@ -25,6 +28,7 @@ import { removeDeletedPhotos } from '@/lib/photos/uploads';
 import { openAsJpeg } from '@/lib/photos/vault';
 import { perform } from '@/lib/store/state';
 
+import { rowsOf, sheetOf } from '../support/csv-import';
 import { FIXTURE, PASSPHRASE } from '../support/photos';
 import { wornBetween } from '../support/records';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
@@ -68,6 +72,34 @@ const restore = async (bytes, choices = {}) =>
   restoreBackup(store(), await opened(bytes), { ...MERGING, ...choices }, work());
 const onServer = async (id) => Buffer.from((await server.call('GET', `/media/${id}`)).bytes);
 const damage = () => ([...fileSystem.files.values()][0][3] ^= 1);
+
+const viewNow = () => wearViewOf(records(), Date.now(), 'UTC');
+const hoursWorn = () => dayTotals(viewNow(), '2027-01-04', '2027-01-05').map(({ wornMs }) => wornMs / HOUR);
+
+async function importTwoDays() {
+  const [sheet, view] = [await sheetOf('Date,Hours\n2027-01-04,21\n2027-01-05,22'), viewNow()];
+  const rows = await rowsOf(sheet, guessReading(sheet), view);
+  await perform(importWear(importedWear(rows, view.treatment, view.now), 'wear.csv'));
+}
+
+test('imported wear and an assumed tap reach another owner as they were', async () => {
+  await signIn({ startDate: '2026-12-01' });
+  await importTwoDays();
+  await perform(tapSide('out'));
+  await pass(5 * HOUR);
+  await perform(tapSide('out'));
+  const notes = () =>
+    ['WearNote', 'WearImport'].flatMap((entity) =>
+      records()
+        [entity].rows()
+        .map(({ data }) => data),
+    );
+  const [before, bytes] = [notes(), await backUp()];
+  expect(before.map(({ kind, name }) => kind ?? name)).toEqual(['imported', 'assumed', 'wear.csv']);
+  await signIn(null);
+  await restore(bytes);
+  expect([notes(), hoursWorn()]).toEqual([before, [21, 22]]);
+});
 
 test('a backup made offline restores into another account and reaches its server, and twice is as once', async () => {
   await signIn({ alignerCount: 31 });
@@ -214,10 +246,6 @@ describe('what was deleted after the backup', () => {
     const times = { id: null, start: Date.parse('2027-01-05T19:00Z'), end: Date.parse('2027-01-05T21:00Z') };
     await perform(saveSession(times, NEUTRAL_CONVENTIONS));
     await pass();
-    const hoursWorn = () =>
-      dayTotals(wearViewOf(records(), Date.now(), 'UTC'), '2027-01-04', '2027-01-05').map(
-        ({ wornMs }) => wornMs / HOUR,
-      );
 
     expect((await restore(bytes)).skipped.canComeBack.map(({ id }) => id)).toEqual([lost.id]);
     expect(hoursWorn()).toEqual([0, 2]);
@@ -227,6 +255,24 @@ describe('what was deleted after the backup', () => {
     await pass();
     expect([hoursWorn(), records().WearEvent.rows()]).toEqual([[12, 2], taps]);
     expect((await server.records('WearSession')).map(({ data }) => data.source)).toEqual(['manual', 'manual']);
+  });
+
+  test('comes back if it is an import, and is only named if it is time off', async () => {
+    await signIn({ startDate: '2026-12-01' });
+    const timeOff = { entity: 'TimeOff', id: randomUUID(), data: { kind: 'pause', from: '2027-02-01' } };
+    await perform(() => [timeOff]);
+    await importTwoDays();
+    const bytes = await deleteAfterBackup([timeOff]);
+    await perform(removeImport(records().WearImport.rows()[0].id));
+    const { canComeBack } = (await restore(bytes)).skipped;
+    expect([canComeBack.map(({ entity }) => entity).sort(), hoursWorn()]).toEqual([
+      ['WearImport', 'WearNote'],
+      [0, 0],
+    ]);
+
+    const { skipped } = await restore(bytes, { bringsBackDeleted: true });
+    expect(skipped).toMatchObject({ canComeBack: [], cannotComeBack: [{ id: timeOff.id }] });
+    expect([hoursWorn(), records().WearImport.rows().length, records().TimeOff.rows()]).toEqual([[21, 22], 1, []]);
   });
 
   test("keeps a returning photo's bytes though deleted photos are cleared up meanwhile", async () => {

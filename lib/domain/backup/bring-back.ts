@@ -4,18 +4,20 @@ import type { Change, Entity } from '../records/entities';
 import type { SyncRecord } from '../records/sync-record';
 import type { Records } from '../records/table';
 import { isKnown } from '../records/fields';
-import type { WearSession } from '../records/wear';
+import type { WearNote, WearSession } from '../records/wear';
 import { NEUTRAL_CONVENTIONS } from '../time/format';
 import { fromIso } from '../time/units';
 import { saveSession } from '../wear/edits/log-edits';
 
 /** What comes back just as it was. An undone tap or a spent alert must stay gone. */
-const PLAIN_KINDS = ['Photo', 'Expense', 'CareEvent', 'ChewieSession'] as const satisfies Entity[];
+const PLAIN_KINDS = ['Photo', 'Expense', 'CareEvent', 'ChewieSession', 'WearImport'] as const satisfies Entity[];
+/** These move other dates, which may have been marked or edited since. They are named, for the wearer to enter again. */
+const PLAN_KINDS = ['Series', 'TimeOff'] as const satisfies Entity[];
 
 /** A backup's records that the wearer has deleted since, and is still without. */
 export interface Missing {
   canComeBack: SyncRecord[];
-  /** A photo whose picture is not in the file. */
+  /** A photo whose picture is not in the file, a series, or time off. */
   cannotComeBack: SyncRecord[];
 }
 
@@ -43,8 +45,10 @@ function typedAgain({ startUtc, endUtc, startTz, estimated }: WearSession): Edit
  */
 export function bringBack({ entity, id, data }: SyncRecord): Edit {
   if (entity === 'WearSession') return typedAgain(data as WearSession);
-  return (records) =>
-    isKnown(PLAIN_KINDS, entity) && !records[entity].get(id) ? [{ entity, id, data } as Change] : [];
+  // An import's wear is in its notes, and lies beneath whatever has been tapped or typed since.
+  const isImported = entity === 'WearNote' && Boolean((data as WearNote).importId);
+  const kinds = isImported ? (['WearNote'] as const) : PLAIN_KINDS;
+  return (records) => (isKnown(kinds, entity) && !records[entity].get(id) ? [{ entity, id, data } as Change] : []);
 }
 
 export function missingFrom(
@@ -57,6 +61,9 @@ export function missingFrom(
   const lacksPicture = ({ entity, id }: SyncRecord): boolean => entity === 'Photo' && !photoIds.includes(id);
   return {
     canComeBack: missing.filter((record) => !lacksPicture(record)),
-    cannotComeBack: missing.filter(lacksPicture),
+    cannotComeBack: [
+      ...missing.filter(lacksPicture),
+      ...deletedSince.filter(({ entity }) => isKnown(PLAN_KINDS, entity)),
+    ],
   };
 }
