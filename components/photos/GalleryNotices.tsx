@@ -3,12 +3,18 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useKeyring } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
-import { lockedPhotos, photosWithoutPassphrase } from '@/lib/domain/photos/keys';
+import { lockedPhotos, photosTiedToADevice, photosWithoutPassphrase } from '@/lib/domain/photos/keys';
 import { countOf } from '@/lib/domain/wording';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { useUploads } from '@/lib/photos/uploads';
+import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 import type { PhotoIntake } from './usePhotoIntake';
+
+const FROM_THE_OTHER_DEVICE = {
+  bySync: 'On that device, open the gallery and tap Add passphrase. Then enter it here.',
+  byBackup: 'On that device, make a backup, which asks for a passphrase. Restore it here, and enter that passphrase.',
+};
 
 interface GalleryNoticesProps {
   intake: PhotoIntake;
@@ -22,6 +28,9 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
   const notUploaded = useUploads(({ states }) => Object.keys(states).length);
   const locked = isSuccess ? lockedPhotos(records, keyring).length : 0;
   const unprotected = intake.busyWith ? 0 : photosWithoutPassphrase(records, keyring).length;
+  const isKeyringCurrent = isSuccess && !intake.busyWith;
+  const stranded = isKeyringCurrent ? photosTiedToADevice(records).length - unprotected : 0;
+  const hasNoAccount = useTracker(isDeviceOnly);
   return (
     <>
       {keysUnreadable && (
@@ -56,6 +65,18 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
           message="Without one, a photo opens on no other device, not even from a backup."
           actions={[{ label: 'Add passphrase', onPress: askForPassphrase }]}
           testID="photos-unprotected"
+        />
+      )}
+      {stranded > 0 && (
+        <Banner
+          tone="warning"
+          title={
+            stranded === 1
+              ? '1 photo opens only on the device that took it'
+              : `${stranded} photos open only on the device that took them`
+          }
+          message={FROM_THE_OTHER_DEVICE[hasNoAccount ? 'byBackup' : 'bySync']}
+          testID="photos-stranded"
         />
       )}
       {uploadProblem && (

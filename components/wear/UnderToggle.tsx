@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useAddressQuestion } from '@/components/account/NeedsAddress';
 import { OutTimerCard } from '@/components/alerts/OutTimerCard';
 import { useReachQuestion } from '@/components/alerts/useReachQuestion';
+import { usePassphraseQuestion } from '@/components/photos/usePassphraseQuestion';
 import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
 import { useHomeScreenQuestion } from '@/components/shell/HomeScreen';
 import { useBackupQuestion } from '@/components/transfer/useBackupQuestion';
@@ -24,11 +25,12 @@ export function UnderToggle({ view, running, forecast }: UnderToggleProps): Reac
   const aboutAlerts = useReachQuestion();
   const aboutAddress = useAddressQuestion();
   const aboutHomeScreen = useHomeScreenQuestion();
+  const aboutPassphrase = usePassphraseQuestion();
   const aboutBackup = useBackupQuestion();
   // During a break, an alert that cannot reach the wearer is the more pressing.
   const others = running
     ? [aboutAlerts, aboutTreatment]
-    : [aboutTreatment, aboutAlerts, aboutAddress, aboutHomeScreen, aboutBackup];
+    : [aboutTreatment, aboutAlerts, aboutAddress, aboutHomeScreen, aboutPassphrase, aboutBackup];
   return (
     <>
       {running && <OutTimerCard view={view} running={running} forecast={forecast} />}

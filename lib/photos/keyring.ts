@@ -8,6 +8,7 @@ import {
   type Keyring,
   newestKeysFirst,
   passphraseSetAt,
+  photosTiedToADevice,
   photosWithoutPassphrase,
   sealingKeyId,
 } from '@/lib/domain/photos/keys';
@@ -42,8 +43,7 @@ export async function readKeyring(userId: string): Promise<Keyring> {
 export async function photosOpenOnlyHere(store: RecordStore): Promise<Row<'Photo'>[]> {
   const keyring = await readKeyring(store.snapshot.records.userId).catch(() => null);
   const { records } = store.snapshot;
-  if (keyring) return photosWithoutPassphrase(records, keyring);
-  return records.Photo.rows().filter(({ data: { keyId } }) => keyId && !records.PhotoKey.get(keyId));
+  return keyring ? photosWithoutPassphrase(records, keyring) : photosTiedToADevice(records);
 }
 
 export async function needsPassphrase(store: RecordStore): Promise<boolean> {

@@ -22,7 +22,7 @@ export type Obstacle = 'locked' | 'no-passphrase' | 'not-uploaded' | 'offline' |
 
 export const OBSTACLE_MESSAGES: Record<Obstacle, string> = {
   locked: 'This photo is locked. Enter your recovery passphrase in the gallery to see it.',
-  'no-passphrase': 'Only the device that took this photo can open it. Set a recovery passphrase in its gallery.',
+  'no-passphrase': 'Only the device that took this photo can open it. The gallery says how to open it here too.',
   'not-uploaded': 'This photo has not been uploaded yet. Open the app on the device that took it.',
   offline: 'This photo could not be downloaded. It will appear when the server can be reached.',
   elsewhere: 'This photo is not on this device. Restore a backup that has it, or sign in to its account.',

@@ -1,6 +1,9 @@
 // The copy that a phone's own backup or transfer makes, as it really arrives, with the old phone still in use.
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
+import { documentOf } from '@/lib/backup/document';
+import { restoreBackup } from '@/lib/backup/restore';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { secrets } from '@/lib/device/storage/secrets';
 import { breakAlertedHere } from '@/lib/domain/alerts/wear-alerts';
@@ -23,6 +26,7 @@ import { tapIn, tapOut } from '../support/taps';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
 import { AFTER_FIRST_UNLOCK, keystore } from './support/fakes/expo-secure-store';
+import { currentPath, openApp, settle } from './support/screens';
 import { connectToServer, server, signInOnline } from './support/server';
 import { records, signOutAfterThisTest } from './support/wearer';
 
@@ -89,6 +93,35 @@ test('a photo that came without its key opens with the passphrase, and one left 
   expect([...(await open())]).toEqual([7, 8]);
   await photoFiles.removeAll(userId);
   await expect(open()).rejects.toMatchObject({ obstacle: 'elsewhere' });
+});
+
+test('a photo with no passphrase is raised on both phones, and opens once the old one has set one', async () => {
+  const userId = await wearWithoutAccount();
+  const store = () => useTracker.getState().account.store;
+  await savePhoto(store(), { jpeg: Uint8Array.of(7, 8), width: 3, height: 4, clues: { exif: {} } });
+  let app = await openApp();
+  expect(screen.getByTestId('passphrase-question')).toHaveTextContent(/Protect your photos/);
+  fireEvent.press(screen.getByText('Later'));
+  await settle();
+  expect(screen.queryByTestId('passphrase-question')).toBeNull();
+  app.unmount();
+
+  const oldPhone = await pickUp(copyOfThisPhone({ withKeychain: false }));
+  app = await openApp();
+  expect(screen.getByTestId('passphrase-question')).toHaveTextContent(/Keep the device that took them/);
+  fireEvent.press(screen.getByText('Show me how'));
+  await settle(1000);
+  expect(currentPath()).toBe('/more/gallery');
+  expect(screen.getByTestId('photos-stranded')).toHaveTextContent(/1 photo opens only.*make a backup/);
+  app.unmount();
+
+  const newPhone = await pickUp(oldPhone);
+  await setPassphrase(store(), PASSPHRASE);
+  const backup = { ...(await documentOf(store())), faults: [], photoIds: [], eachPhoto: async () => undefined };
+  await pickUp(newPhone);
+  await restoreBackup(store(), backup, { keepPlan: 'own' }, { signal: new AbortController().signal });
+  await unlockKeys(store(), PASSPHRASE);
+  expect([...(await openAsJpeg(store(), await readKeyring(userId), records().Photo.rows()[0]))]).toEqual([7, 8]);
 });
 
 test('both phones of a wearer without an account can join one later, with nothing doubled or lost', async () => {

@@ -21,9 +21,14 @@ export function sealingKeyId(records: PhotoRecords, keyring: Keyring): string | 
   return newestKeysFirst(records).find(({ id }) => keyring[id])?.id ?? Object.keys(keyring)[0];
 }
 
-/** Photos that only this device can ever open, until a passphrase is set. */
-export function photosWithoutPassphrase({ Photo, PhotoKey }: PhotoRecords, keyring: Keyring): Row<'Photo'>[] {
-  return Photo.rows().filter(({ data: { keyId } }) => keyId && keyring[keyId] && !PhotoKey.get(keyId));
+/** Photos that open only on the device that took them, whichever that is, until it sets a passphrase. */
+export function photosTiedToADevice({ Photo, PhotoKey }: PhotoRecords): Row<'Photo'>[] {
+  return Photo.rows().filter(({ data: { keyId } }) => keyId && !PhotoKey.get(keyId));
+}
+
+/** Those of them that this device took. */
+export function photosWithoutPassphrase(records: PhotoRecords, keyring: Keyring): Row<'Photo'>[] {
+  return photosTiedToADevice(records).filter(({ data }) => keyring[data.keyId!]);
 }
 
 /** Photos that a passphrase would open here. */
