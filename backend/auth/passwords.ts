@@ -1,3 +1,5 @@
+import { timingSafeEqual } from 'node:crypto';
+
 import { hash, hashRaw, verify } from '@node-rs/argon2';
 
 import type { SignInReply, SignUp } from '@/lib/domain/account/account';
@@ -71,7 +73,8 @@ export async function isPassword(context: Context, user: User, check: PasswordCh
   const salt = Buffer.from(check.saltB64, 'base64');
   // All in one lane, since each takes 64 MB.
   const expected = await LANES[0](() => hashRaw(digest, { memoryCost, timeCost, parallelism, salt }));
-  const isSame = expected.toString('base64') === check.digestB64;
+  const offered = Buffer.from(check.digestB64, 'base64');
+  const isSame = offered.length === expected.length && timingSafeEqual(offered, expected);
   if (isSame) await refundTry(context, 'wrongPasswords', email);
   return isSame;
 }

@@ -1,13 +1,15 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+
+import { hashRaw } from '@node-rs/argon2';
 
 import { tidy } from '@/backend/housekeeping';
 import { ENTITIES } from '@/lib/domain/records/entities';
 import { stageId } from '@/lib/domain/records/plan';
 import { HOUR, toIso } from '@/lib/domain/time/units';
 
-import { onBothEngines } from './support';
+import { onBothEngines, PASSWORD } from './support';
 import { syncingDevice } from './support/device';
 import { careEvent, NOON, oneOfEach, PLAN, record, steppedClock } from './support/records';
 import { everyFile, everyRow } from './support/stored';
@@ -15,6 +17,27 @@ import { everyFile, everyRow } from './support/stored';
 const byKey = (a, b) => `${a.entity} ${a.id}`.localeCompare(`${b.entity} ${b.id}`);
 
 onBothEngines('the account', (engine) => {
+  test('the password check knows the password, and its misses count against signing in', async (t) => {
+    const server = await engine.start(t, { now: () => NOON });
+    const wearer = await server.signUp();
+    const check = (body) => wearer.call('POST', '/account/password-check', body);
+    const { saltB64, memoryKiB, passes, lanes, ...rest } = (await wearer.call('GET', '/account/password-check')).body;
+    const costs = { memoryCost: memoryKiB, timeCost: passes, parallelism: lanes };
+    const [asStored, salt] = [
+      await hashRaw(PASSWORD, { ...costs, salt: Buffer.from(saltB64, 'base64') }),
+      randomBytes(16),
+    ];
+    const digest = await hashRaw(asStored, { memoryCost: 65_536, timeCost: 3, parallelism: 1, salt });
+    const right = { saltB64: salt.toString('base64'), digestB64: digest.toString('base64') };
+    assert.deepEqual([rest, (await check(right)).body], [{}, { isPassword: true }]);
+    assert.equal((await server.call('POST', '/account/password-check', right)).status, 401);
+
+    const misses = await Promise.all(Array.from({ length: 12 }, () => check({ ...right, digestB64: 'AAAA' })));
+    assert.equal(misses.filter(({ body }) => body.isPassword === false).length, 10);
+    const signIn = await server.call('POST', '/auth/login', { email: wearer.email, password: PASSWORD });
+    assert.deepEqual([(await check(right)).status, signIn.status], [429, 429]);
+  });
+
   test('the export holds every live record of every entity, and nothing secret', async (t) => {
     const server = await engine.start(t, { now: () => NOON });
     const [wearer, other] = [await server.signUp(), await server.signUp()];
