@@ -32,7 +32,7 @@ const signedInRoutes: FastifyPluginAsync<ApiOptions> = async (app, { context, me
   await app.register(syncRoutes, { context, takeRoom });
   await app.register(mediaRoutes, { media, takeRoom });
   await app.register(timelapseRoutes);
-  await app.register(accountRoutes, { context });
+  await app.register(accountRoutes, { context, takeRoom });
 };
 
 export const apiRoutes: FastifyPluginAsync<ApiOptions> = async (app, { context, media }) => {

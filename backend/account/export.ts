@@ -1,5 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
+import { MB } from '@/lib/domain/sizes';
 import { toIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import type { RecordRow, User } from '../db/schema';
@@ -8,6 +9,8 @@ import { readLive } from '../sync/record-rows';
 import { readTreatment } from '../treatment';
 
 const PAGE_RECORDS = 2000;
+/** About what an export holds at a time: the page that is being sent, and the next. */
+export const EXPORT_ROOM = 2 * MB;
 
 type PageRow = Pick<RecordRow, 'entity' | 'id' | 'body'>;
 

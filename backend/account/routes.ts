@@ -13,10 +13,14 @@ import { checkRecentProof, NEEDS_RECENT_PROOF, proveIdentity } from '../auth/rec
 import { signedInUser } from '../auth/sign-ins';
 import type { Context } from '../context';
 import { accountUser, findUser, wasDeleted } from '../db/users';
+import type { TakeRoom } from '../http/transfer-room';
 import { deleteAccount } from './deletion';
-import { exportAccount } from './export';
+import { EXPORT_ROOM, exportAccount } from './export';
 
-export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
+export const accountRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: TakeRoom }> = async (
+  app,
+  { context, takeRoom },
+) => {
   app.get(
     '/account',
     {
@@ -123,6 +127,7 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context }> = async 
       },
     },
     async ({ userId }, reply) => {
+      await takeRoom(reply, EXPORT_ROOM);
       const text = Readable.from(exportAccount(context, await signedInUser(context, userId)), { objectMode: false });
       return reply
         .type('application/json; charset=utf-8')

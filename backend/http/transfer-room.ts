@@ -1,4 +1,4 @@
-// A photo or a push is held in memory for as long as it takes to travel, which is for ever if the phone loses its
+// A photo, a push or a pull is held in memory for as long as it takes to travel, which is for ever if the phone loses its
 // signal. So large transfers share a fixed room. One that does not fit waits, unread, and one that stalls gives way.
 import type { FastifyReply, FastifyRequest } from 'fastify';
 
@@ -15,8 +15,8 @@ interface Transfer {
   admit(): void;
 }
 
-/** Resolves once the call may hold this many bytes, which it then may until its reply closes. */
-export type TakeRoom = (reply: FastifyReply, bytes: number) => Promise<void>;
+/** Lets the call hold this many bytes until its reply closes. Answers what to wait for first, or null if there is room. */
+export type TakeRoom = (reply: FastifyReply, bytes: number) => Promise<void> | null;
 
 const sizeOf = (transfers: Transfer[]): number => transfers.reduce((sum, { bytes }) => sum + bytes, 0);
 
@@ -41,8 +41,8 @@ export function transferRoom(): TakeRoom {
     }
   }
 
-  return async (reply, bytes) => {
-    if (bytes <= TRANSFER_ROOM.freeBytes) return;
+  return (reply, bytes) => {
+    if (bytes <= TRANSFER_ROOM.freeBytes) return null;
     const transfer: Transfer = { userId: reply.request.userId, bytes, admit: () => undefined };
     const admitted = new Promise<void>((resolve) => (transfer.admit = resolve));
     const keepsOthersWaiting = (): boolean => waiting.some((other) => inTheWayOf(other).includes(transfer));
@@ -54,11 +54,27 @@ export function transferRoom(): TakeRoom {
     waiting.push(transfer);
     admitThoseThatFit();
     closed.catch(leave);
-    await whileWaitingFor(Promise.race([closed, admitted]));
     // Once an upload has arrived, any delay is the database's or the bucket's.
     if (reply.request.method !== 'GET')
       reply.request.raw.once('end', () => void whileWaitingFor(closed).catch(() => undefined));
+    return holders.includes(transfer) ? null : whileWaitingFor(Promise.race([closed, admitted]));
   };
+}
+
+/** Sends a text whose length is known only once it is made. One that must wait is let go, and made again in its turn. */
+export async function sendInRoom(
+  takeRoom: TakeRoom,
+  reply: FastifyReply,
+  make: () => Promise<string>,
+): Promise<FastifyReply> {
+  let text = await make();
+  const turn = takeRoom(reply, text.length);
+  if (turn) {
+    text = '';
+    await turn;
+    text = await make();
+  }
+  return reply.send(text);
 }
 
 /** For a route's `onRequest`. A body over the route's limit takes no room, as it is refused unread. */

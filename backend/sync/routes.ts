@@ -9,7 +9,7 @@ import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
 import { KB, MB } from '@/lib/domain/sizes';
 import { fromIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import { roomForBody, type TakeRoom } from '../http/transfer-room';
+import { roomForBody, sendInRoom, type TakeRoom } from '../http/transfer-room';
 import { groupCommit } from './group-commit';
 import { pull } from './pull';
 import { push } from './push';
@@ -72,7 +72,9 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: Tak
         querystring: z.object({ since: sinceField.or(z.literal('')).optional() }),
       },
     },
-    async ({ userId, query: { since } }, reply) =>
-      reply.type('application/json; charset=utf-8').send(await pull(context, userId, since ? fromIso(since) : 0)),
+    ({ userId, query: { since } }, reply) =>
+      sendInRoom(takeRoom, reply.type('application/json; charset=utf-8'), () =>
+        pull(context, userId, since ? fromIso(since) : 0),
+      ),
   );
 };

@@ -67,6 +67,25 @@ test('a stalled upload and a stalled download give way to the next', async (t) =
   hangUp();
 });
 
+test("a large pull and an export wait for their wearer's room, and a small pull does not", async (t) => {
+  const { wearers, stall, hangUp } = await start(t);
+  const [wearer] = wearers;
+  const events = () => Array.from({ length: 1000 }, () => careEvent('a long note '.repeat(40)));
+  await Promise.all([wearer.push(events()), wearer.push(events())]);
+  const { next } = (await wearer.call('GET', '/sync/pull')).body;
+  await stall(wearer).isRead;
+
+  const large = ['/sync/pull', '/account/export'].map((url) => wearer.call('GET', url));
+  assert.equal(await Promise.race([...large, setTimeout(500, 'waiting')]), 'waiting');
+  await wearer.push([careEvent('a tap')]);
+  assert.equal((await wearer.call('GET', `/sync/pull?since=${next}`)).body.records.length, 1);
+  hangUp();
+  assert.deepEqual(
+    (await Promise.all(large)).map(({ body }) => body.records.length),
+    [2001, 2001],
+  );
+});
+
 test('large uploads all arrive in turn, also when the bucket is slow with one', async (t) => {
   const store = memoryStore();
   const delays = [4000];
