@@ -29,11 +29,14 @@ export function oneOfEach(userId: string, id: string = randomUUID()) {
     ChewiePlan: { sessionsPerDay: 3, secondsPerSession: 300 },
     ReminderSettings: { emailOn: true, changeLeadDays: 2 },
   };
+  const morning = { fromUtc: '2027-01-06T00:00:00.000Z', toUtc: at, zone, madeUtc: at };
   const others = {
     Series: { kind: 'retainer', startDate: '2027-03-01' },
     TimeOff: { kind: 'untracked', from: '2027-01-02', to: '2027-01-03' },
     WearSession: { startUtc: '2027-01-06T08:00:00.000Z', endUtc: at, startTz: zone, source: 'toggle' },
     WearEvent: { kind: 'out', atUtc: at, zone },
+    WearNote: { kind: 'imported', ...morning, parts: [], totals: [['2027-01-06', 3_600_000]], importId: id },
+    WearImport: { name: 'wear.csv', ...morning },
     CareEvent: { type: 'toothbrush', date: '2027-01-02', note: '🦷 مرحبا' },
     ChewieSession: { startUtc: at, durationSec: 300, retroactive: false },
     Expense: { amountMinor: 3_000_000_000, currency: 'IDR', category: 'aligners', date: '2027-01-01' },
