@@ -9,8 +9,8 @@ import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useMinutesSince, useCurrentBreak } from '@/hooks/useBreaks';
 import { useWearView } from '@/hooks/useWearView';
-import { looksForgotten } from '@/lib/domain/alerts/countdown';
 import { formatDate } from '@/lib/domain/time/format';
+import { DAY } from '@/lib/domain/time/units';
 import { changeDayHeadline } from '@/lib/domain/treatment/progress-wording';
 import { headlineOf } from '@/lib/domain/wear/days/outlook-wording';
 import { outlookOf } from '@/lib/domain/wear/days/outlook';
@@ -24,9 +24,9 @@ export default function TodayScreen(): ReactNode {
   const today = formatDate(useToday(), width < LONG_DATE_WIDTH * fontScale ? 'withWeekday' : 'long', useConventions());
   const outlook = view && outlookOf(view);
   const lastOut = useCurrentBreak();
-  // So long after a tap the side shown means little, and the question below will settle it.
+  // A day after a tap, the side shown means little, and the question below will settle it.
   const isLeftIn = outlook?.state.side === 'in' && outlook.day.kind === 'unconfirmed' && !outlook.day.notCounted;
-  const wasAway = isLeftIn || (view && lastOut && looksForgotten(lastOut, view.now));
+  const wasAway = isLeftIn || (view && lastOut && view.now - lastOut.alertAt >= DAY);
   const running = wasAway ? null : lastOut;
   const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
   const changeDay = view && outlook?.state.side === 'in' ? changeDayHeadline(view.treatment) : null;

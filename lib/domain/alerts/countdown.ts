@@ -1,11 +1,8 @@
 /** What a running break counts down to: its limit, or the end of the day's out time if that comes first. */
-import { HOUR, type Instant } from '../time/units';
+import type { Instant } from '../time/units';
 import { outTimeLeftMs } from '../wear/days/outlook';
 import type { RunningBreak } from './overrun';
 import { buildWearView, type WearView } from '../wear/view';
-
-/** This long after its alert, a break is most likely a forgotten tap, and is no longer called an overrun. */
-const FORGOTTEN_AFTER = 6 * HOUR;
 
 export const UNTIL_LIMIT = 'until your limit';
 export const OVER_LIMIT = 'over your limit';
@@ -31,8 +28,4 @@ export function countdownOf(view: WearView, running: RunningBreak, now: Instant)
   return endsAt === null
     ? { endsAt: running.limitAt, label: UNTIL_LIMIT }
     : { endsAt, label: 'of out time left today' };
-}
-
-export function looksForgotten({ alertAt }: RunningBreak, now: Instant): boolean {
-  return now - alertAt >= FORGOTTEN_AFTER;
 }

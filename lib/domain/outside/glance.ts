@@ -1,11 +1,11 @@
 /** What a widget shows, in words and figures. Both phones draw from this, and add nothing of their own. */
 import { BUTTON_TITLES } from '../alerts/alert';
-import { type Countdown, countdownOf, looksForgotten, OVER_LIMIT, UNTIL_LIMIT } from '../alerts/countdown';
+import { type Countdown, countdownOf, OVER_LIMIT, UNTIL_LIMIT } from '../alerts/countdown';
 import { type AlertSituation, treatmentAt } from '../alerts/situation';
 import { breakAlertedHere } from '../alerts/wear-alerts';
 import type { Side } from '../records/wear';
 import { formatBriefDuration, formatDate, formatDuration, formatTime } from '../time/format';
-import { DAY, type Instant, MINUTE } from '../time/units';
+import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { dateAt, dayBounds, instantAt } from '../time/zones';
 import { NOT_COUNTED_LABELS } from '../treatment/wording';
 import { EVENING_MINUTE } from '../wear/days/day';
@@ -55,6 +55,8 @@ export interface BreakGlance extends Pick<Glance, 'title' | 'since' | 'button' |
   second: Countdown;
 }
 
+/** This long after its alert, a break is most likely a forgotten tap, and is no longer timed on the Lock Screen. */
+const FORGOTTEN_AFTER = 6 * HOUR;
 /** iOS draws a whole timeline at once, in little memory. The figure runs by itself, so a step moves only the ring. */
 const TIMELINE_STEP = 30 * MINUTE;
 
@@ -111,7 +113,8 @@ export function glanceTimeline(view: WearView, situation: Pick<AlertSituation, '
 /** Null unless a break is running that this device will alert for. */
 export function breakGlanceOf(view: WearView, situation: AlertSituation): BreakGlance | null {
   const running = breakAlertedHere(situation);
-  if (!running || looksForgotten(running, view.now) || !treatmentAt(view, view.now).overrunAlerts) return null;
+  if (!running || view.now - running.alertAt >= FORGOTTEN_AFTER || !treatmentAt(view, view.now).overrunAlerts)
+    return null;
   const { outAt, limitAt } = running;
   const first = countdownOf(view, running, view.now);
   return {
