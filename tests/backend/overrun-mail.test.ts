@@ -107,6 +107,25 @@ onBothEngines('overrun mail', (engine) => {
     });
   }
 
+  const SECOND_OUTS = { 'a second Out': [tapOut()], 'a widget’s In and Out': [tapIn(), tapOut()] };
+  for (const [name, taps] of Object.entries(SECOND_OUTS)) {
+    test(`after ${name} within the limit, comes once, and for that break alone`, async (t) => {
+      const { mailsAt, act, smtp } = await atLunch(t);
+      for (const [index, tap] of taps.entries()) await act(`12:55:0${index}`, tap);
+      assert.deepEqual([await mailsAt('13:59'), await mailsAt('14:01'), await mailsAt('14:25')], [0, 1, 1]);
+      assert.match(smtp.received[0].text, /13:55 \(Berlin time\)/);
+    });
+
+    test(`comes again for ${name} at dinner, and not when that is undone`, async (t) => {
+      const { mailsAt, act } = await atLunch(t);
+      assert.equal(await mailsAt('13:05'), 1);
+      for (const [index, tap] of taps.entries()) await act(`19:00:0${index}`, tap);
+      assert.deepEqual([await mailsAt('20:04'), await mailsAt('20:06')], [1, 2]);
+      await act('20:07', undoLastTap);
+      assert.equal(await mailsAt('20:30'), 2);
+    });
+  }
+
   test('counts from a back-dated Out, and ignores a change of zone', async (t) => {
     const { mailsAt, act, save, smtp } = await atLunch(t);
     await act('12:10', tapIn());
