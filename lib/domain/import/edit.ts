@@ -50,11 +50,11 @@ export function importWear({ totals, parts }: ImportedWear, name: string): Edit 
     if (groups.length === 0) return [];
 
     const importId = occasion.newId();
-    const shared = { zone, madeUtc: madeUtcOf(occasion) };
     const whole = spanOf(
       wearDateAt(treatment, groups[0].from, zone),
       wearDateAt(treatment, groups.at(-1)!.to - 1, zone),
     );
+    const shared = { zone, madeUtc: madeUtcOf(records.history, whole, occasion) };
     const ends = ({ from, to }: Span): { fromUtc: string; toUtc: string } => ({
       fromUtc: toIso(from),
       toUtc: toIso(to),

@@ -11,7 +11,7 @@ import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { describeDay, runningDate } from '@/lib/domain/wear/days/day';
 import { breakDoubt } from '@/lib/domain/wear/days/labels';
 import { happenedAt } from '@/lib/domain/wear/edits/earlier';
-import { moveBreak } from '@/lib/domain/wear/edits/log-edits';
+import { deleteSession, moveBreak, removeBreak, saveSession } from '@/lib/domain/wear/edits/log-edits';
 import {
   acceptAssumption,
   addMissingTap,
@@ -22,7 +22,7 @@ import { wordMissingTap } from '@/lib/domain/wear/questions/wording';
 import { tapSide, undoLastTap } from '@/lib/domain/wear/taps/taps';
 
 import { tapIn, tapOut } from '../../support/taps';
-import { TestDevice } from '../support/device';
+import { patch, TestDevice } from '../support/device';
 import { FRIDAY, lastTappedAt, WEEKDAY } from '../support/habitual';
 import { household } from '../support/phone';
 
@@ -192,4 +192,56 @@ test('a toggle link that is followed twice within five seconds is one press', as
   assert.deepEqual(device.times, ['08:00-12:00']);
   await device.at('12:00:06').perform(pressEdit({ action: 'toggle', at: device.now }));
   assert.deepEqual(device.times, ['08:00-12:00', '12:00-']);
+});
+
+test('an Out that slips in just after a true In, and is taken back at once, covers none of that break', async () => {
+  const device = await tapped('12:30', 'in 13:50', 'out 13:50:20', 'in 13:50:25');
+  assert.deepEqual([device.worn.slice(-3), offer(device)], [['07:50-12:30', '13:50-13:50', '13:50-'], null]);
+});
+
+for (const [name, fields, worn] of [
+  ['deletes', null, '07:50-12:30'],
+  ['shortens', { endUtc: `${FRIDAY}T17:00:00.000Z` }, '13:05-17:00'],
+]) {
+  test(`tapped wear that another client ${name} does not come back as a guess`, async () => {
+    const device = await lastTappedAt('19:00');
+    await device.at('19:10').perform(patch('WearSession', device.records.history.sessions.at(-1).id, fields));
+    assert.deepEqual([device.worn.at(-1), mailTimes(device)], [worn, ['20:00']]);
+  });
+}
+
+/** Ins at 20:00 and 13:05, so that both breakfast and lunch are assumed. */
+async function twoBreaksAssumed() {
+  const device = await lastTappedAt('00:00');
+  await device.at(`${FRIDAY}T13:05Z`).perform(tapIn());
+  return device.at('14:00');
+}
+
+const typedWear = (device, id, start, end) =>
+  saveSession({ id, start: device.instant(start), end: device.instant(end) }, NEUTRAL_CONVENTIONS);
+
+const EDITS_BESIDE_A_GUESS = {
+  'removing one assumed break': [(device) => removeBreak(device.instant('12:30')), '~07:50-13:05', '13:05-'],
+  'ending an assumed break sooner': [
+    (device) => moveBreak(device.instant('12:30'), { from: device.instant('12:30'), to: device.instant('12:50') }),
+    '~07:50-12:30',
+    '12:50-',
+  ],
+  'deleting the session that the second In began': [
+    (device) => deleteSession(device.records.history.sessions.at(-1).id),
+    '~07:50-12:30',
+  ],
+};
+for (const [name, [editOf, ...worn]] of Object.entries(EDITS_BESIDE_A_GUESS)) {
+  test(`${name} leaves the rest of the guess as it was`, async () => {
+    const device = await twoBreaksAssumed();
+    await device.perform(editOf(device));
+    assert.deepEqual(device.worn.slice(-1 - worn.length), ['~20:00-07:30', ...worn]);
+  });
+}
+
+test('wear that is typed between two Outs leaves the guess around it', async () => {
+  const device = await tapped('12:30', 'out 19:00');
+  await device.perform(typedWear(device, null, '14:00', '15:00'));
+  assert.deepEqual([device.worn.at(-1), mailTimes(device)], ['~13:05-19:00', ['20:00']]);
 });

@@ -3,7 +3,7 @@
  *
  * Tapped or typed wear is stored as sessions, so an edit of it rewrites those. It overrules the taps on this device that
  * it contradicts, and no others, so a tap that arrives later from another device still counts. Estimated time has no
- * sessions, so an edit of it is a `typed` note, which lies on top of the estimate and leaves the rest of it alone.
+ * sessions, so an edit of it is only the note that `as-typed.ts` lays on top of the estimate.
  */
 import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
@@ -16,7 +16,6 @@ import type { Span } from '../../time/spans';
 import { type Instant, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { eventChange, overrule, pressTimeOf, quieten, sessionChange, type Tap, tapsSince } from '../taps/standing';
-import { newNote, type Part } from '../timeline/notes';
 
 /** A session as it is to become. `to` is Infinity for one that is still in. */
 export interface Piece extends Span {
@@ -31,10 +30,6 @@ export interface Piece extends Span {
 
 export function manualSession(from: Instant, zone: Zone): WearSession {
   return { startUtc: toIso(from), startTz: zone, source: 'manual' };
-}
-
-export function typedNote(parts: Part[], zone: Zone): Edit {
-  return (_, occasion) => newNote('typed', parts, zone, occasion);
 }
 
 /** The stored sessions that make up the wear at an instant. Sync can leave several that overlap. */
@@ -52,9 +47,12 @@ export function spanOf(run: Session[]): Span {
 }
 
 /** What becomes of a tap that this device had, within the time that is rewritten. */
-function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[]): Change[] {
+function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[], endsEarlierWear: boolean): Change[] {
   const { side, at } = tap;
   if (pieces.some(({ from, to }) => (side === 'in' ? from : to) === at)) return [];
+  // A second In both ends one session and starts the next. With the next one deleted, it must still end the first.
+  if (endsEarlierWear && !pieces.some(({ from }) => from < at))
+    return [eventChange(tap.id, { ...tap.data, spare: null })];
   const isWorn = pieces.some(({ from, to }) => from < at && at < to);
   // A break that was typed into an estimate stays, as the estimate does.
   if (isWorn && tap.data.source === 'estimate' && replaced.some(({ start, end }) => start < at && at < end)) return [];
@@ -83,6 +81,9 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     );
     const taps = seen.filter((tap) => !passed.includes(tap));
 
+    const before = sessionsWithin(records.history, earliest - 1, earliest);
+    const endsBefore = new Set(before.map(({ data }) => data.outEventId));
+
     const written = pieces.flatMap(({ id, base, from, to, endsWithOut, resumes }): Change[] => {
       const [startUtc, endUtc] = [toIso(from), to === Infinity ? null : toIso(to)];
       const implied = { zone: base.startTz, source: 'manual', madeAt: toIso(now) } as const;
@@ -107,7 +108,7 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     const removed = replaced.filter(({ id }) => !pieces.some((piece) => piece.id === id));
     return [
       ...passed.map(overrule),
-      ...taps.flatMap((tap) => verdictOn(tap, replaced, pieces)),
+      ...taps.flatMap((tap) => verdictOn(tap, replaced, pieces, endsBefore.has(tap.id))),
       ...copies.map((id) => eventChange(id, null)),
       ...removed.map(({ id }) => sessionChange(id, null)),
       ...written,
@@ -130,11 +131,8 @@ function correctTap(tap: Tap, to: Instant): Edit {
   };
 }
 
-/**
- * Moves the moment at which the aligners went in, or came out. `to` is Infinity to say that they never came out.
- * The time that changes sides is noted as typed, so that no import or guess shows through it.
- */
-export function moveEdge(side: Side, at: Instant, to: Instant, zone: Zone): Edit {
+/** Moves the moment at which the aligners went in, or came out. `to` is Infinity to say that they never came out. */
+export function moveEdge(side: Side, at: Instant, to: Instant): Edit {
   return (records, occasion) => {
     if (to === at) return [];
     const run = sessionsAt(records, side === 'in' ? at : Math.min(at - 1, occasion.now));
@@ -150,10 +148,6 @@ export function moveEdge(side: Side, at: Instant, to: Instant, zone: Zone): Edit
       const piece = { id: sessions[0].id, base: sessions[0].data, ...span, endsWithOut: at === Infinity };
       edits.push(replaceSessions(sessions, [piece]));
     }
-    const gainsWear = side === 'in' ? to < at : to > at;
-    const changed = { from: Math.min(at, to), to: Math.min(Math.max(at, to), occasion.now) };
-    if (!gainsWear || sessions.length === 0)
-      edits.push(typedNote([{ side: gainsWear ? 'in' : 'out', ...changed }], zone));
     return inSequence(...edits)(records, occasion);
   };
 }

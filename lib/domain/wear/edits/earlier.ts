@@ -12,6 +12,7 @@ import { tapSide } from '../taps/taps';
 import { type Spell, spellsAround } from '../timeline/spells';
 import { wearState, type WearState } from '../timeline/state';
 import { viewForEdit, type WearView } from '../view';
+import { asTyped, partsMoved } from './as-typed';
 import { moveEdge } from './by-hand';
 import { addBreak } from './log-edits';
 import { IN_THE_FUTURE } from './session-check';
@@ -72,7 +73,9 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
     // An In may go back to the very Out before it, and a clash of under a minute snaps to that.
     const earliest = before && (before.startIsKnown || side === 'out') ? before.start : -Infinity;
     if (side === 'in' ? earliest - at >= MINUTE : at <= earliest) refuseBefore(earliest, before!.side);
-    return moveEdge(side, edge, Math.max(at, earliest), state.session.zone)(records, occasion);
+    const to = Math.max(at, earliest);
+    const moved = partsMoved(side, { from: edge, to: Infinity }, { from: to, to: Infinity });
+    return asTyped(moved, state.session.zone, moveEdge(side, edge, to))(records, occasion);
   };
 }
 

@@ -1,20 +1,21 @@
 // What the wear log can do to sessions and breaks.
 import { type Edit, Refusal } from '../../records/context';
-import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
 import type { Records } from '../../records/table';
 import { inSequence } from '../../records/with-changes';
 import type { Conventions } from '../../time/format';
-import { type Span, spansLeft } from '../../time/spans';
+import type { Span } from '../../time/spans';
 import { type Instant, MINUTE } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
 import { overrule, quieten, sessionChange, tapsSince } from '../taps/standing';
 import { impliedTap } from '../taps/taps';
 import { LEFT_RUNNING } from '../timeline/facts';
-import { newNote } from '../timeline/notes';
+import { newNote, type Part } from '../timeline/notes';
 import { type Spell, spellsAround, wearWithin } from '../timeline/spells';
 import { viewForEdit, type WearView } from '../view';
-import { manualSession, moveEdge, type Piece, replaceSessions, sessionsAt, typedNote } from './by-hand';
+import { partsMoved } from './as-typed';
+import { moveEdge, replaceSessions, sessionsAt } from './by-hand';
+import { cutFrom, storeWear, typedInLog } from './log-writes';
 import { checkSession, findWear, type SessionTimes } from './session-check';
 
 const CHANGED_SINCE = 'That has changed since, perhaps on another device.';
@@ -25,32 +26,19 @@ function mustFindWear(view: WearView, id: string): Spell {
   return spell;
 }
 
-/** Where a stored session lies under an estimated break, a new one would only join it, so that time is noted instead. */
-export function addWear(span: Span, zone: Zone): Edit {
-  return (records, occasion) => {
-    const under = sessionsWithin(records.history, span.from, span.to).filter((session) => !isOutMarker(session));
-    const taken = under.map(({ start, end }) => ({ from: start, to: end }));
-    const pieces = spansLeft(span, taken).map((free) => ({
-      id: occasion.newId(),
-      base: manualSession(free.from, zone),
-      ...free,
-    }));
-    return inSequence(
-      ...pieces.map((piece) => replaceSessions([], [piece])),
-      typedNote(under.length > 0 ? [{ side: 'in', ...span, to: Math.min(span.to, occasion.now) }] : [], zone),
-    )(records, occasion);
-  };
-}
-
-function retime({ start, end, session }: Spell, span: Span, zone: Zone): Edit {
-  const moves = [moveEdge('in', start, span.from, zone), moveEdge('out', end, span.to, zone)];
-  // Each step must leave a session that ends after it starts.
-  if (span.from >= end) moves.reverse();
+function retime(spell: Spell, span: Span, zone: Zone): Edit {
+  const { start, end, session } = spell;
+  const was = { from: start, to: end };
   const setZone: Edit = ({ WearSession }) => {
     const data = session && WearSession.get(session.id)?.data;
     return data ? [sessionChange(session.id, { ...data, startTz: zone })] : [];
   };
-  return inSequence(...moves, setZone);
+  // Moved edge by edge to another day, it would sweep over the sessions in between, and overrule their taps.
+  const movesAway = span.from >= end || span.to <= start;
+  const moves = movesAway
+    ? [cutFrom(spell, was), storeWear(span, zone)]
+    : [moveEdge('in', start, span.from), moveEdge('out', end, span.to)];
+  return typedInLog(partsMoved('in', was, span), zone, ...moves.map(mended), setZone);
 }
 
 /** Adds a session, or changes the times of one. */
@@ -67,46 +55,22 @@ export function saveSession(times: SessionTimes, conventions: Conventions, longI
     const span = { from: check.start, to: check.end };
     const vouched = { side: 'in', from: span.from, to: Math.min(span.to, occasion.now) } as const;
     const isLeftRunning = vouched.to - vouched.from > LEFT_RUNNING.night;
-    return [
-      ...(existing ? retime(existing, span, zone) : addWear(span, zone))(records, occasion),
+    return inSequence(
+      existing ? retime(existing, span, zone) : typedInLog([{ side: 'in', ...span }], zone, storeWear(span, zone)),
       // Having typed it, the wearer is not asked about its length, and no waking is assumed in it.
-      ...(isLeftRunning ? newNote('confirmed', [vouched], zone, occasion) : []),
-    ];
+      newNote('confirmed', isLeftRunning ? [vouched] : [], zone),
+    )(records, occasion);
   };
 }
 
-/** What is left of the stored sessions under a spell, once some time is taken out of them. */
-function cutFrom(records: Records, { start, end }: Spell, cut: Span, newId: () => string): Edit {
-  const run = sessionsAt(records, start);
-  const [{ id, data: base }] = run;
-  const [before, after] = [
-    { id, base, from: start, to: cut.from, endsWithOut: true },
-    { id, base, from: cut.to, to: end },
-  ];
-  const left: Piece[] = [before, after].filter(({ from, to }) => from < to);
-  // The break gets an Out and an In of its own, so that it stands beside one that another device adds.
-  if (left.length === 2) left[1] = { ...after, id: newId(), resumes: start };
-  return replaceSessions(run, left);
-}
-
-function takeOut(worn: Spell[], span: Span): Edit {
-  return (records, occasion) =>
-    inSequence(
-      ...worn.filter(({ session }) => session).map((spell) => cutFrom(records, spell, span, occasion.newId)),
-      typedNote([{ side: 'out', from: span.from, to: Math.min(span.to, occasion.now) }], worn[0].zone),
-    )(records, occasion);
+function takeOut(worn: Spell[], span: Span, ...more: Edit[]): Edit {
+  return typedInLog([{ side: 'out', ...span }], worn[0].zone, ...worn.map((spell) => cutFrom(spell, span)), ...more);
 }
 
 export function deleteSession(id: string): Edit {
   return (records, occasion) => {
     const spell = findWear(viewForEdit(records, occasion), id);
-    if (!spell) return [];
-    const { start, end, zone, session } = spell;
-    const isLastPart = end === Infinity && !session;
-    return (isLastPart ? moveEdge('out', end, start, zone) : takeOut([spell], { from: start, to: end }))(
-      records,
-      occasion,
-    );
+    return spell ? takeOut([spell], { from: spell.start, to: spell.end })(records, occasion) : [];
   };
 }
 
@@ -127,7 +91,7 @@ export function addBreak(span: Span): Edit {
     const edges = session
       ? []
       : [impliedTap('out', span.from, zone, start, 'estimate'), impliedTap('in', span.to, zone, start, 'estimate')];
-    return inSequence(takeOut(worn, span), ...edges)(records, occasion);
+    return takeOut(worn, span, ...edges)(records, occasion);
   };
 }
 
@@ -151,25 +115,29 @@ export function moveBreak(start: Instant, span: Span): Edit {
     const isInTheWay = (spell: Spell | undefined): spell is Spell => spell?.side === 'in' || spell?.side === 'out';
     if (
       (isInTheWay(before) && span.from - before.start < MINUTE) ||
-      (isInTheWay(after) && after.end - span.to < MINUTE)
+      (isInTheWay(after) && after.end - span.to < MINUTE) ||
+      (after?.side === 'out' && span.to > after.start)
     ) {
       throw new Refusal('That runs into another break. Change or remove that one first.');
     }
     if (gap.end === Infinity && span.to !== Infinity) throw new Refusal(CHANGED_SINCE);
-    const moves = [moveEdge('out', gap.start, span.from, gap.zone), moveEdge('in', gap.end, span.to, gap.zone)];
+    const moves = [moveEdge('out', gap.start, span.from), moveEdge('in', gap.end, span.to)];
     // Moved past its old end, the break's end must go first, or the wear on its two sides would overlap.
     if (span.from >= gap.end) moves.reverse();
-    const whole = { side: 'out', from: span.from, to: Math.min(span.to, occasion.now) } as const;
+    // Moved clear of where it was, it passes over wear, which stays wear.
+    const was = { from: Math.min(gap.start, span.to), to: Math.max(gap.end, span.from) };
+    const moved = partsMoved('out', was, span);
+    // Both times of an estimated break are the wearer's own from now on, also the one that they left as it was.
     const isEstimated = !gap.startIsKnown || !gap.endIsKnown || gap.grounds === 'imported';
-    return inSequence(...moves.map(mended), typedNote(isEstimated ? [whole] : [], gap.zone))(records, occasion);
+    const parts: Part[] = isEstimated
+      ? [...moved.filter(({ side }) => side === 'in'), { side: 'out', ...span }]
+      : moved;
+    return typedInLog(parts, gap.zone, ...moves.map(mended))(records, occasion);
   };
 }
 
 function wearThrough(records: Records, [before, gap, after]: Neighbours, now: Instant): Edit {
-  const span = { from: gap.start, to: gap.end };
-  if (!gap.startIsKnown || !gap.endIsKnown)
-    return typedNote([{ side: 'in', ...span, to: Math.min(span.to, now) }], gap.zone);
-  if (!before?.session) return addWear(span, gap.zone);
+  if (!before?.session) return storeWear({ from: gap.start, to: gap.end }, gap.zone);
 
   const first = sessionsAt(records, before.start);
   // A session has one zone, and one over 24 hours would need confirming, so such pairs only meet.
@@ -183,12 +151,16 @@ function wearThrough(records: Records, [before, gap, after]: Neighbours, now: In
 export function removeBreak(start: Instant): Edit {
   return (records, occasion) => {
     const neighbours = breakFrom(viewForEdit(records, occasion), start);
-    const { end } = neighbours[1];
+    const { end, zone, startIsKnown, endIsKnown } = neighbours[1];
+    // Half of a guess has no tap to undo. Its other breaks, and the second In that they rest on, stay.
+    const isTapped = startIsKnown && endIsKnown;
     // The In that ended it no longer marks a change, or it would imply the very break that has been removed.
     const settleTaps: Edit = (edited) =>
-      tapsSince(edited, start)
-        .filter(({ at, side, data }) => (at === end && side === 'in') || (at <= end && data.source === 'estimate'))
-        .map((tap) => (tap.data.source === 'estimate' ? overrule(tap) : quieten(tap)));
-    return inSequence(wearThrough(records, neighbours, occasion.now), settleTaps)(records, occasion);
+      tapsSince(edited, start).flatMap((tap) => {
+        if (tap.at <= end && tap.data.source === 'estimate') return overrule(tap);
+        return isTapped && tap.at === end && tap.side === 'in' ? quieten(tap) : [];
+      });
+    const joins = isTapped ? [wearThrough(records, neighbours, occasion.now)] : [];
+    return typedInLog([{ side: 'in', from: start, to: end }], zone, ...joins, settleTaps)(records, occasion);
   };
 }

@@ -72,7 +72,7 @@ export function answerForgotten(shown: Forgotten, answer: Answer): Edit {
     const answered = partsFor(view, { ...shown, to, parts }, answer);
 
     const agreesWithTaps = answered.every(({ side }) => side === shown.side);
-    const note = newNote(agreesWithTaps ? 'confirmed' : 'answered', answered, shown.zone, occasion);
+    const note = newNote(agreesWithTaps ? 'confirmed' : 'answered', answered, shown.zone)(records, occasion);
     const { byNight } = treatmentOn(view.treatment, wearDateAt(view.treatment, view.now, shown.zone));
     if (!isRunning || byNight) return note;
     // A usual break may be under way, but whoever is in the midst of one taps Out for it.
@@ -92,7 +92,7 @@ export function fillDay(day: Span, breaks: Span[], zone: Zone): Edit {
     const last = answers.flat().at(-1)!;
     const isStillIn = last.side === 'in' && last.to === view.now;
     return inSequence(
-      () => answers.flatMap((parts) => newNote('answered', parts, zone, occasion)),
+      ...answers.map((parts) => newNote('answered', parts, zone)),
       isStillIn ? sideNow(view, 'in', zone) : () => [],
     )(records, occasion);
   };

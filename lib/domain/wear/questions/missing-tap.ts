@@ -10,6 +10,7 @@ import type { Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
 import { wearDateAt } from '../days/edges';
 import { timeOf } from '../edits/earlier';
+import { mended } from '../taps/mend';
 import { OTHER_SIDE, overrule, tapsSince } from '../taps/standing';
 import { impliedTap } from '../taps/taps';
 import { isAbout, LEFT_RUNNING } from '../timeline/facts';
@@ -68,7 +69,7 @@ export function acceptAssumption({ id }: MissingTap): Edit {
 
 /** No tap is missing after all: they stayed on the one side throughout. */
 export function removeAssumption({ side, from, to, zone }: MissingTap): Edit {
-  return (_, occasion) => newNote('confirmed', [{ side: OTHER_SIDE[side], from, to }], zone, occasion);
+  return newNote('confirmed', [{ side: OTHER_SIDE[side], from, to }], zone);
 }
 
 export function addMissingTap({ side, from, to, zone }: MissingTap, at: Instant, conventions: Conventions): Edit {
@@ -77,6 +78,10 @@ export function addMissingTap({ side, from, to, zone }: MissingTap, at: Instant,
     if (at <= from || at >= to) throw new Refusal(`Choose a time between ${time(from)} and ${time(to)}.`);
     // A tap left from a deleted session, or from a double tap, would undo the new one too soon.
     const strays = tapsSince(records, at).filter((tap) => tap.side !== side && tap.at < to);
-    return inSequence(() => strays.map(overrule), impliedTap(side, at, zone, from, 'manual'))(records, occasion);
+    // With the mend as part of the edit, Undo brings back the very guess that was there.
+    return mended(inSequence(() => strays.map(overrule), impliedTap(side, at, zone, from, 'manual')))(
+      records,
+      occasion,
+    );
   };
 }

@@ -31,6 +31,8 @@ interface Pair extends Span {
   alertId: string;
   /** The aligners are known to have stayed on the first tap's side until then. */
   lastSeen: Instant;
+  /** The In was tapped after all, and another client has since deleted or shortened its session. */
+  wasTakenBack?: boolean;
   zone: Zone;
 }
 
@@ -51,7 +53,8 @@ function pairEndingAtIn({ history }: Records, second: Tap): Pair | null {
 
 /**
  * A widget has one button, which reads "Put in" after a forgotten In. To take them out at dinner the wearer presses it
- * twice: In at 19:00, and Out at once. That is a second Out as much as any other.
+ * twice: In at 19:00, and Out at once. That is a second Out as much as any other, unless yet another In follows within
+ * the minute. Then the thumb slipped, and the break before it was a true one.
  */
 function pairEndingAtOut({ history }: Records, second: Tap, taps: Tap[], earlier?: SecondOut): Pair | null {
   const ended = sessionsWithin(history, second.at - 1, second.at + 1).filter(
@@ -59,6 +62,8 @@ function pairEndingAtOut({ history }: Records, second: Tap, taps: Tap[], earlier
   );
   const isFleeting = ended.length === 1 && ended[0].end === second.at && second.at - ended[0].start < MINUTE;
   if (ended.length > 0 && !(isFleeting && ended[0].data.source === 'toggle')) return null;
+  if (isFleeting && taps.some(({ side, at }) => side === 'in' && at > second.at && at - second.at < MINUTE))
+    return null;
   const to = ended[0]?.start ?? second.at;
   const before = history.sessions[firstIndexWhere(history.sessions, ({ start }) => start >= to) - 1];
   if (!before) return null;
@@ -67,12 +72,14 @@ function pairEndingAtOut({ history }: Records, second: Tap, taps: Tap[], earlier
   if (to - from <= SAME_TAP) return null;
   const lastOut = taps.findLast(({ side, at }) => side === 'out' && at > from + SAME_TAP && at < to);
   const alertId = isThirdOut ? earlier.id : before.id;
-  return { from, to, second, alertId, lastSeen: lastOut?.at ?? from, zone: before.zone };
+  const wasTakenBack = taps.findLast(({ at }) => at < to)?.side === 'in';
+  return { from, to, second, alertId, lastSeen: lastOut?.at ?? from, wasTakenBack, zone: before.zone };
 }
 
 /** Empty where nothing can be assumed, and the app only asks. */
 function likelyParts(records: Records, evidence: Evidence, pair: Pair): Part[] {
   const { from, to, second, lastSeen } = pair;
+  if (pair.wasTakenBack) return [];
   const { treatment } = evidence;
   const zone = evidence.fixedZone ?? pair.zone;
   const days = [from, to].map((at) => treatmentOn(treatment, wearDateAt(treatment, at, zone)));

@@ -84,13 +84,19 @@ function hasSameEnd(a: WearSession, b: WearSession): boolean {
   return (a.endUtc ?? null) === (b.endUtc ?? null) && (a.outEventId ?? null) === (b.outEventId ?? null);
 }
 
-/** The sessions that spare Ins would start. One that was moved earlier is still true at the time of its press. */
+/**
+ * The sessions that spare Ins would start. An In that was pressed at 13:00 and moved to 12:30 is still true of 13:00,
+ * so if another device's Out at 12:45 ends its session, the wear goes on from 13:00. That holds until an edit
+ * overrules the press.
+ */
 function unstartedSessions(records: Records, standing: Tap[], since: Instant): { id: string; data: WearSession }[] {
   return standing
     .filter(({ id, at, data }) => data.spare && at >= since && !records.WearSession.get(id))
     .filter(({ at, data }) => !isOldInWithinEstimate(data, notesWithin(records.history, at, at + 1)))
     .map((tap) => {
-      const atUtc = toIso(Math.max(tap.at, pressTimeOf(tap)));
+      const pressedAt = pressTimeOf(tap);
+      const wasMovedEarlier = pressedAt > tap.at && standing.some(({ side, at }) => side === 'in' && at === pressedAt);
+      const atUtc = toIso(wasMovedEarlier ? pressedAt : tap.at);
       return { id: tap.id, data: sessionStartedBy({ ...tap.data, atUtc }) };
     });
 }

@@ -1,7 +1,6 @@
 // Writes and reads a note: what something other than the taps says about a span of time.
-import type { Occasion } from '../../records/context';
-import type { Change } from '../../records/entities';
-import type { Note } from '../../records/history/history';
+import type { Edit, Occasion } from '../../records/context';
+import { type Note, notesWithin, type WearHistory } from '../../records/history/history';
 import type { NotePart, WearNote } from '../../records/wear';
 import { type Span, spansLeft } from '../../time/spans';
 import { fromIso, toIso } from '../../time/units';
@@ -37,16 +36,22 @@ export function partsOf({ data }: Note): Part[] {
   return parts;
 }
 
-/** By the server's clock, so that "the later one stands" holds between devices whose clocks differ. */
-export function madeUtcOf({ now, clockOffset = 0 }: Occasion): string {
-  return toIso(now + clockOffset);
+/**
+ * When a note about this span is made. It goes by the server's clock, so that "the later one stands" holds between
+ * devices, and comes after every note that it replaces, even if this clock has been put back since.
+ */
+export function madeUtcOf(history: WearHistory, { from, to }: Span, { now, clockOffset = 0 }: Occasion): string {
+  const replaced = notesWithin(history, from, to).map(({ data }) => fromIso(data.madeUtc) + 1);
+  return toIso(Math.max(now + clockOffset, ...replaced));
 }
 
-/** A new note that holds these parts, which are in order. None if they are all empty. */
-export function newNote(kind: WearNote['kind'], allParts: Part[], zone: Zone, occasion: Occasion): Change[] {
-  const parts = packParts(allParts.filter(({ from, to }) => from < to));
-  if (parts.length === 0) return [];
-  const [fromUtc, toUtc] = [parts[0][1], parts[parts.length - 1][2]];
-  const data = { kind, fromUtc, toUtc, zone, madeUtc: madeUtcOf(occasion), parts };
-  return [{ entity: 'WearNote', id: occasion.newId(), data }];
+/** Adds a note that holds these parts, which are in order. None if they are all empty. */
+export function newNote(kind: WearNote['kind'], allParts: Part[], zone: Zone): Edit {
+  return ({ history }, occasion) => {
+    const parts = allParts.filter(({ from, to }) => from < to);
+    if (parts.length === 0) return [];
+    const span = { from: parts[0].from, to: parts[parts.length - 1].to };
+    const times = { fromUtc: toIso(span.from), toUtc: toIso(span.to), madeUtc: madeUtcOf(history, span, occasion) };
+    return [{ entity: 'WearNote', id: occasion.newId(), data: { kind, ...times, zone, parts: packParts(parts) } }];
+  };
 }

@@ -1,0 +1,83 @@
+// The steps that the log's edits share.
+import type { Edit } from '../../records/context';
+import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
+import { inSequence } from '../../records/with-changes';
+import { overlapOf, type Span, spansLeft } from '../../time/spans';
+import { DAY } from '../../time/units';
+import type { Zone } from '../../time/zones';
+import { mended } from '../taps/mend';
+import type { Part } from '../timeline/notes';
+import { type Spell, spellsAround } from '../timeline/spells';
+import { timelineBetween } from '../timeline/timeline';
+import { viewForEdit } from '../view';
+import { asTyped, keepingGuesses } from './as-typed';
+import { manualSession, moveEdge, type Piece, replaceSessions, sessionsAt } from './by-hand';
+
+/**
+ * Stores a span as sessions, but for two kinds of time that can only be noted:
+ * - that of a stored session, under an estimated break. A new session would only join that one.
+ * - that of a guess or an answer. With Outs at 12:30 and 19:00, a session from 14:00 would turn 12:30 to 14:00 into a
+ *   tapped break. Wear that is still going on is stored all the same, since a note cannot change the side.
+ */
+export function storeWear(span: Span, zone: Zone): Edit {
+  return (records, occasion) => {
+    const under = sessionsWithin(records.history, span.from, span.to).filter((session) => !isOutMarker(session));
+    const around =
+      span.to < Infinity ? timelineBetween(viewForEdit(records, occasion), span.from - DAY, span.to + DAY) : [];
+    const taken = [
+      ...under.map(({ start, end }) => ({ from: start, to: end })),
+      ...around.flatMap(({ grounds, partOf }) =>
+        partOf && partOf.to < Infinity && (grounds === 'assumed' || grounds === 'answered') ? partOf : [],
+      ),
+    ];
+    const pieces = spansLeft(span, taken).map((free) => ({
+      id: occasion.newId(),
+      base: manualSession(free.from, zone),
+      ...free,
+    }));
+    return inSequence(...pieces.map((piece) => replaceSessions([], [piece])))(records, occasion);
+  };
+}
+
+/** Takes some time out of the stored sessions under a spell of wear. */
+export function cutFrom({ start, end, session }: Spell, cut: Span): Edit {
+  return (records, occasion) => {
+    if (!session) {
+      // A note cannot change the side, so the session under the last part of an estimate has to end.
+      return cut.to === Infinity ? moveEdge('out', end, cut.from)(records, occasion) : [];
+    }
+    const run = sessionsAt(records, start);
+    const [{ id, data: base }] = run;
+    const [before, after] = [
+      { id, base, from: start, to: cut.from, endsWithOut: true },
+      { id, base, from: cut.to, to: end },
+    ];
+    const left: Piece[] = [before, after].filter(({ from, to }) => from < to);
+    // The break gets an Out and an In of its own, so that it stands beside one that another device adds.
+    if (left.length === 2) left[1] = { ...after, id: occasion.newId(), resumes: start };
+    return replaceSessions(run, left)(records, occasion);
+  };
+}
+
+/**
+ * A note cannot lie over tapped time, so any that still contradicts the part is rewritten. Imported wear that ends at
+ * 12:20 has no tap to move. Lengthened to 12:40, past a tapped Out at 12:30, its last ten minutes become a session.
+ */
+function overruleTapped(part: Part, zone: Zone): Edit {
+  return (records, occasion) => {
+    const until = Math.min(part.to, occasion.now);
+    const rewrites = spellsAround(viewForEdit(records, occasion), part.from, until).flatMap((spell) => {
+      const clash = overlapOf(part, { from: spell.start, to: spell.end });
+      const isFirm = spell.grounds === 'tapped' || (spell.grounds === 'typed' && spell.session);
+      if (!isFirm || spell.side === part.side || clash.from >= Math.min(clash.to, until)) return [];
+      return part.side === 'in' ? storeWear(clash, zone) : cutFrom(spell, clash);
+    });
+    return inSequence(...rewrites)(records, occasion);
+  };
+}
+
+/** `parts` is what the wearer typed, and `edits` are what that does to the stored sessions and taps. */
+export function typedInLog(parts: Part[], zone: Zone, ...edits: Edit[]): Edit {
+  const steps = [mended(inSequence(...edits)), ...parts.map((part) => overruleTapped(part, zone))];
+  return keepingGuesses(asTyped(parts, zone, inSequence(...steps)));
+}
