@@ -40,7 +40,7 @@ export function useKeyring(): UseQueryResult<Keyring> {
 }
 
 /** Neither is set while the photo is being opened. */
-export interface Opened {
+interface Opened {
   picture?: Picture;
   obstacle?: Obstacle;
 }

@@ -6,7 +6,7 @@ import { type Colors, PALETTES, type Scheme } from './tokens';
 export { type ColorName, type Colors, radius, size, type Space, space, TONE_COLORS } from './tokens';
 export { fonts, type TextVariant, typography } from './typography';
 
-export interface Theme {
+interface Theme {
   scheme: Scheme;
   colors: Colors;
 }

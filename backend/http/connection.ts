@@ -13,7 +13,7 @@ const STALL_LIMIT = { alone: 30 * SECOND, withOthersWaiting: 3 * SECOND };
 const TRANSFER_LIMIT = 8 * MINUTE;
 const CHECK_EVERY = SECOND / 2;
 
-export interface WatchedConnection {
+interface WatchedConnection {
   /** Aborts when the connection closes. */
   signal: AbortSignal;
   /** Rejects when the connection closes. */

@@ -4,7 +4,7 @@ import { MINUTE } from '@/lib/domain/time/units';
 
 import { type MediaStore, objectName } from './store';
 
-export interface S3Settings {
+interface S3Settings {
   /** The bucket's address, such as `https://s3.example.com/photos`. Add `?region=…` unless it is us-east-1. */
   url: string;
   key: string;

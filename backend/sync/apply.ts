@@ -16,7 +16,7 @@ import { whyNoRoom } from './quota';
 import { rowOf } from './record-rows';
 
 /** Checked records for a user whose row the transaction has locked. Writes for one user share one `user` object. */
-export interface Write {
+interface Write {
   user: User;
   records: PushedRecord[];
 }

@@ -8,7 +8,7 @@ import { HttpError } from '../http/errors';
 export const EXPORTS = { inAll: 12, perUser: 4, smallBytes: 2 * MB } as const;
 
 /** One export's place among the others. */
-export interface Turn {
+interface Turn {
   /** Resolves once this export may hold more than `smallBytes`, which it then may until it ends. */
   becomeLarge(): Promise<void>;
   /** Whether another export is waiting for the memory that this one holds. */
@@ -16,7 +16,7 @@ export interface Turn {
   withEncoder<Result>(work: () => Promise<Result>): Promise<Result>;
 }
 
-export type TakeTurn = (userId: string, work: (turn: Turn) => Promise<void>) => Promise<void>;
+type TakeTurn = (userId: string, work: (turn: Turn) => Promise<void>) => Promise<void>;
 
 export function exportTurns(): TakeTurn {
   const users: string[] = [];

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
 
-export interface QuickTapWay {
+interface QuickTapWay {
   icon: IconName;
   title: string;
   subtitle: string;

@@ -10,7 +10,7 @@ import { type Choosing, isComplete } from '@/lib/domain/photos/choosing';
 import { MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { space } from '@/theme';
 
-export interface ChoosingBarProps {
+interface ChoosingBarProps {
   choosing: Choosing;
   onClear(): void;
   onCancel(): void;

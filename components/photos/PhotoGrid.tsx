@@ -17,7 +17,7 @@ import { size, space } from '@/theme';
 
 import { PhotoTile } from './PhotoTile';
 
-export interface PhotoGridProps {
+interface PhotoGridProps {
   photos: GalleryPhoto[];
   /** Null unless photos are being chosen. */
   chosenIds: readonly string[] | null;

@@ -21,7 +21,7 @@ export const OBSTACLES: Record<Obstacle, { icon: IconName; label: string }> = {
   damaged: { icon: 'broken-image', label: 'Damaged' },
 };
 
-export interface PhotoImageProps {
+interface PhotoImageProps {
   photo: GalleryPhoto;
   /** `frame` and `tile` need a square parent. A tile is small, so it gives the short reason when there is no picture. */
   fit: 'whole' | 'frame' | 'tile';

@@ -10,7 +10,7 @@ import { Timelapse } from './Timelapse';
 
 export type Showing = Choosing | { purpose: 'browse'; ids: [first: string] };
 
-export interface PhotoStageProps {
+interface PhotoStageProps {
   showing: Showing;
   /** Every photo, in treatment order. */
   photos: GalleryPhoto[];

@@ -12,7 +12,7 @@ import { PhotoImage } from './PhotoImage';
 /** How far a flick would carry on, in seconds of its speed. */
 const FLICK = 0.2;
 
-export interface PhotoSwiperProps {
+interface PhotoSwiperProps {
   photos: GalleryPhoto[];
   index: number;
   /** The part of the screen that the bars leave clear. */

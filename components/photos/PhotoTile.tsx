@@ -43,7 +43,7 @@ export function useUploadMark({ id, data: { keyId } }: GalleryPhoto): UploadMark
   return UPLOAD_MARKS[isKeyPending ? 'local' : state];
 }
 
-export interface PhotoTileProps {
+interface PhotoTileProps {
   photo: GalleryPhoto;
   /** Left out unless photos are being chosen. */
   chosen?: boolean;

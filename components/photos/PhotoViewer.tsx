@@ -21,7 +21,7 @@ import { useUploadMark } from './PhotoTile';
 import { SharePicture } from './SharePicture';
 import { StageFrame } from './StageFrame';
 
-export interface PhotoViewerProps {
+interface PhotoViewerProps {
   /** The latest first. */
   photos: GalleryPhoto[];
   firstId: string;

@@ -5,7 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import type { Range } from '@/lib/domain/records/fields';
 import { size, useTheme } from '@/theme';
 
-export interface RangeSliderProps {
+interface RangeSliderProps {
   label: string;
   range: Range;
   value: number;

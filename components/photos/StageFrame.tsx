@@ -30,7 +30,7 @@ export function StageLayer({ label, onClose, children }: StageLayerProps): React
   );
 }
 
-export interface StageFrameProps {
+interface StageFrameProps {
   eyebrow: string;
   title: string;
   onClose(): void;

@@ -15,7 +15,7 @@ import { type ExportProgress, exportTimelapse } from '@/lib/photos/timelapse';
 
 import { messageOf } from './report-failure';
 
-export interface TimelapseExportProps {
+interface TimelapseExportProps {
   photos: GalleryPhoto[];
   frameRate: number;
   onStart(): void;

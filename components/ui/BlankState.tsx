@@ -7,7 +7,7 @@ import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
-export interface BlankStateProps {
+interface BlankStateProps {
   icon?: IconName;
   /** A spinner in the icon's place. */
   busy?: boolean;

@@ -61,7 +61,7 @@ export function Button({
   );
 }
 
-export interface IconButtonProps extends Omit<TappableProps, 'children'> {
+interface IconButtonProps extends Omit<TappableProps, 'children'> {
   icon: IconName;
   /** What a screen reader says. */
   label: string;

@@ -5,7 +5,7 @@ import { radius, space, themedStyles } from '@/theme';
 import { type LayoutProps, Stack } from './Layout';
 import { Tappable } from './Tappable';
 
-export interface CardProps extends LayoutProps {
+interface CardProps extends LayoutProps {
   /** Colours the edge. */
   tone?: 'danger' | 'sage' | 'clay';
   /** No padding, for rows that bring their own. */

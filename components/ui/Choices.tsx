@@ -17,14 +17,14 @@ export interface Choice<Value> {
   testID?: string;
 }
 
-export interface ChoiceProps<Value> {
+interface ChoiceProps<Value> {
   label: string;
   options: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange(value: NoInfer<Value>): void;
 }
 
-export interface ChipProps extends Omit<TappableProps, 'children'> {
+interface ChipProps extends Omit<TappableProps, 'children'> {
   label: string;
   icon?: IconName;
   /** Left out, the chip is a plain button. Given, it is a checkbox unless `role` says otherwise. */

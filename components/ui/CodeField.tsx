@@ -27,7 +27,7 @@ class DigitCells extends OTPTextView {
   }
 }
 
-export interface CodeFieldProps {
+interface CodeFieldProps {
   onChange?(code: string): void;
   /** Called when the last digit is typed, pasted or filled in. */
   onComplete?(code: string): void;

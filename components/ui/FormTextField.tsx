@@ -3,7 +3,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 
 import { TextField, type TextFieldProps } from './TextField';
 
-export interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
   TextFieldProps,
   'value' | 'onChangeText' | 'error' | 'ref'
 > {

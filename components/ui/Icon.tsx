@@ -6,7 +6,7 @@ import { type ColorName, useTheme } from '@/theme';
 
 export type IconName = keyof typeof MaterialIcons.glyphMap;
 
-export interface IconProps {
+interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;

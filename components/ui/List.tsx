@@ -11,7 +11,7 @@ import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-export interface ListGroupProps {
+interface ListGroupProps {
   title?: string;
   footer?: string;
   children: ReactNode;

@@ -46,7 +46,7 @@ function useFocusReturn(): void {
   useEffect(() => () => opener?.focus({ preventScroll: true }), [opener]);
 }
 
-export interface ModalLayerProps {
+interface ModalLayerProps {
   label: string;
   /** Escape, or Back on Android or in a browser. */
   onRequestClose(): void;

@@ -14,7 +14,7 @@ import { TextField } from './TextField';
 
 export type { PickerOption };
 
-export interface PickerFieldProps<Value extends string> extends FieldProps {
+interface PickerFieldProps<Value extends string> extends FieldProps {
   options: readonly PickerOption<Value>[];
   value: Value | null | undefined;
   onChange(value: NoInfer<Value>): void;

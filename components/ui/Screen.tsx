@@ -30,7 +30,7 @@ const BLOCK_FLOW = Platform.select<Record<'scroller' | 'column', ViewStyle>>({
   web: { scroller: { display: 'block' as 'flex' }, column: { minHeight: '100%', marginHorizontal: 'auto' } },
 });
 
-export interface ScreenProps {
+interface ScreenProps {
   children: ReactNode;
   /** Soft discs in this tone, in place of the wash. */
   backdrop?: BackdropTone;

@@ -23,7 +23,7 @@ export function usePageTitle(pageTitle: string): void {
   }, [pageTitle, inView]);
 }
 
-export interface TitleBlockProps {
+interface TitleBlockProps {
   title: string;
   eyebrow?: string;
   /** Shows a back button, and says where it leads after a direct link. */

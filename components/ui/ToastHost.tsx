@@ -15,7 +15,7 @@ import { Tappable } from './Tappable';
 import { Text } from './Text';
 
 /** What `Toast.show` takes as `props`. */
-export interface ToastExtras {
+interface ToastExtras {
   action?: { label: string; onPress(): void };
 }
 

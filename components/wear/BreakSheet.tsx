@@ -23,7 +23,7 @@ import { RepairFooter } from './RepairFooter';
 /** At normal text size. With less room than this for each, one time goes under the other. */
 const FIELD_WIDTH = 120;
 
-export interface BreakSheetProps {
+interface BreakSheetProps {
   view: WearView;
   day: WearDay;
   /** Left out to add one. */

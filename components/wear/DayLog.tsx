@@ -25,7 +25,7 @@ import { SessionSheet } from './SessionSheet';
 
 type OpenForm = { kind: 'session'; spell: Spell | null } | { kind: 'break'; gap?: Break } | { kind: 'fill' };
 
-export interface DayLogProps {
+interface DayLogProps {
   view: WearView;
   date: LocalDate;
   onStep(date: LocalDate): void;

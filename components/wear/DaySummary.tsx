@@ -20,7 +20,7 @@ import { DayTimeline } from './DayTimeline';
 /** Keeps the total on one line between the arrows, on the narrowest phone. */
 const FIGURE_SCALE = 1.2;
 
-export interface DaySummaryProps {
+interface DaySummaryProps {
   day: WearDay;
   isOver: boolean;
   lastDate: LocalDate;

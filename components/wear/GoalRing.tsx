@@ -22,7 +22,7 @@ const SIZES = {
   shortest: { across: 164, stroke: 10, figure: 'figure', line: 'small' },
 } as const;
 
-export interface GoalRingProps {
+interface GoalRingProps {
   day: DayTotal;
   /** `Worn today`, or which day or night it is. */
   label: string;

@@ -9,7 +9,7 @@ import { formatMinuteOfDay } from '@/lib/domain/time/format';
 import { happensTwice, readMoment, retyped, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import type { Zone } from '@/lib/domain/time/zones';
 
-export interface MomentFieldProps {
+interface MomentFieldProps {
   /** `Start` labels the two boxes `Start date` and `Start time`. */
   label: string;
   value: TypedMoment;

@@ -19,7 +19,7 @@ import { RepairFooter } from './RepairFooter';
 import { SpanFields } from './SpanFields';
 import { useSpanForm } from './useSpanForm';
 
-export interface SessionSheetProps {
+interface SessionSheetProps {
   view: WearView;
   date: LocalDate;
   /** Null to add one. */

@@ -146,7 +146,7 @@ function UndoSection({ tap, view, onClose }: RepairProps & { tap: Tap }): ReactN
   );
 }
 
-export interface TapRepairSheetProps extends RepairProps {
+interface TapRepairSheetProps extends RepairProps {
   tap: Tap | null;
   /** The likelier repair, which goes on top. */
   first: Side;

@@ -89,7 +89,7 @@ function NextTap({ glance, colors, userId }: PartProps & { userId: string }): JS
   );
 }
 
-export interface AndroidWidgetProps extends WidgetSize {
+interface AndroidWidgetProps extends WidgetSize {
   wearer: { userId: string; glance: Required<Glance> } | null;
   colors: WidgetColors;
 }

@@ -18,7 +18,7 @@ import type { Scheme } from '@/theme/tokens';
 
 import type { WidgetColors } from './look';
 
-export interface BreakActivityProps {
+interface BreakActivityProps {
   glance: BreakGlance;
   schemes: Record<Scheme, WidgetColors>;
 }

@@ -30,7 +30,7 @@ import type { Scheme } from '@/theme/tokens';
 import type { WidgetColors } from './look';
 
 /** iOS draws its placeholder with none of these. */
-export interface IosWidgetProps {
+interface IosWidgetProps {
   glance?: Glance;
   /** Shown when there is no glance. */
   message?: string;

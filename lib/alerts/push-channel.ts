@@ -2,7 +2,7 @@ import { useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
 /** Where a push vendor would plug in. */
-export interface PushChannel {
+interface PushChannel {
   /** This device's token, or null where there is no remote push. */
   register(): Promise<string | null>;
   /** Answers a function that stops listening. */

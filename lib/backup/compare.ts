@@ -7,7 +7,7 @@ import type { RecordStore } from '@/lib/store/record-store';
 const RECORDS_IN_A_STEP = 100;
 
 /** How a backup differs from what the wearer has now. */
-export interface Differences extends Missing {
+interface Differences extends Missing {
   /** The backup's records that the store does not hold in that very version. Only these need merging. */
   toMerge: SyncRecord[];
 }

@@ -14,7 +14,7 @@ import { compareWithStore, stillMissing } from './compare';
 import { countBackup } from './make';
 import { type LongWork, stepsOf } from './steps';
 
-export interface RestoreChoices {
+interface RestoreChoices {
   keepPlan: PlanToKeep;
   bringsBackDeleted: boolean;
 }

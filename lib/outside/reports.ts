@@ -11,7 +11,7 @@ import { useTracker } from '@/lib/store/state';
 
 import type { SavedPress, UnsavedPress } from './presses';
 
-export type PressReport =
+type PressReport =
   | { kind: 'saved'; message: string; detail?: string; undo: Edit }
   | { kind: 'unsaved'; title: string; body: string }
   /** Nothing is saved until the wearer agrees. */

@@ -16,7 +16,7 @@ import { savePhoto } from './vault';
 /** Photos that a full disk or an unreadable keystore kept from being saved. They outlast the screen, but not the sign-in. */
 export const useUnsaved = create<{ photos: PickedPhoto[] }>(() => ({ photos: [] }));
 
-export interface IntakeResult {
+interface IntakeResult {
   chosen: number;
   saved: number;
   /** Files that are not images. */

@@ -23,7 +23,7 @@ export interface ExportProgress {
   done?: number;
 }
 
-export interface TimelapseOrder {
+interface TimelapseOrder {
   photos: GalleryPhoto[];
   frameRate: number;
   signal: AbortSignal;

@@ -10,7 +10,7 @@ import { readKeyring } from './keyring';
 import { uploadCiphertext } from './media';
 import { opensWith } from './vault';
 
-export interface Uploads {
+interface Uploads {
   /** The photos that the server may lack, as of the last pass. */
   states: Readonly<Record<string, Exclude<UploadState, 'synced'>>>;
   /** Why the last upload failed. */

@@ -15,7 +15,7 @@ import type { Pending, StoredRecord } from './stored-record';
  */
 export type Author = 'wearer' | 'app' | 'mend' | 'upgrade';
 
-export interface Writing {
+interface Writing {
   author: Author;
   /** By the server's clock, as far as the device knows it. */
   at: Instant;

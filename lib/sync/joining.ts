@@ -23,7 +23,7 @@ import { forgetTokens, senderTo, tokenVault } from './senders';
 import { changeSignIn } from './signed-in';
 
 /** Two owners with a plan each. The wearer must choose one before the records of `ownerId` can move. */
-export type PlanClash = { ownerId: string } & Record<PlanToKeep, Records>;
+type PlanClash = { ownerId: string } & Record<PlanToKeep, Records>;
 
 async function arrivalsOrClash(
   account: Records,

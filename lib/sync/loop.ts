@@ -10,13 +10,13 @@ import { requeueRefused } from './merge';
 const POLL_INTERVAL = 20 * SECOND;
 const FIRST_RETRY = SECOND;
 
-export interface SyncLoop {
+interface SyncLoop {
   /** Resolves after an exchange that began after this call. It never rejects. */
   syncNow(): Promise<SyncOutcome>;
   stop(): void;
 }
 
-export interface SyncLoopOptions {
+interface SyncLoopOptions {
   store: RecordStore;
   send: Send;
   now(): Instant;

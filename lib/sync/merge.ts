@@ -31,7 +31,7 @@ function takeIn(draft: Draft, incoming: SyncRecord[]): void {
 }
 
 /** The server read its clock somewhere between request and reply, so a slow reply only bounds the offset loosely. */
-export interface OffsetBounds {
+interface OffsetBounds {
   least: number;
   most: number;
 }

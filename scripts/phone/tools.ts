@@ -9,7 +9,7 @@ const JDK = { oldest: 17, newest: 23 };
 const SDK_FOLDERS = ['Library/Android/sdk', 'Android/Sdk', 'Android/sdk', 'AppData/Local/Android/Sdk'];
 const PROCESSORS = ['arm64-v8a', 'armeabi-v7a', 'x86_64', 'x86'];
 
-export interface Computer {
+interface Computer {
   project: string;
   home: string;
   system: NodeJS.Platform;

@@ -13,7 +13,7 @@ const USUAL_SESSIONS_PER_DAY = 5;
 /** Past this length a history gets busier days and not more of them, as records cannot be dated before 2000. */
 const LONGEST_DAYS = 3650;
 
-export type HistoryOptions = ({ days: number } | { sessions: number }) & {
+type HistoryOptions = ({ days: number } | { sessions: number }) & {
   now: Instant;
   seed?: number;
   zone?: Zone;
@@ -21,7 +21,7 @@ export type HistoryOptions = ({ days: number } | { sessions: number }) & {
   travel?: boolean;
 };
 
-export interface GeneratedHistory {
+interface GeneratedHistory {
   /** Each WearSession with its taps and its overrun Notification, oldest first. The last session is still open. */
   changes: Change[];
   sessionCount: number;

@@ -14,7 +14,7 @@ export const PASSPHRASE = 'seven quiet herons';
 const TAG_BYTES = 16;
 const bytesOf = (base64: string): Buffer => Buffer.from(base64, 'base64');
 
-export function encrypt(plain: Buffer, key: Buffer, id: string): { ivB64: string; ciphertext: Buffer } {
+function encrypt(plain: Buffer, key: Buffer, id: string): { ivB64: string; ciphertext: Buffer } {
   const iv = randomBytes(12);
   const cipher = createCipheriv('aes-256-gcm', key, iv).setAAD(Buffer.from(id));
   const ciphertext = Buffer.concat([cipher.update(plain), cipher.final(), cipher.getAuthTag()]);
@@ -42,7 +42,7 @@ export async function unwrapKey({ id, data }: { id: string; data: PhotoKey }, pa
   return decrypt(bytesOf(data.wrappedB64), await wrappingKey(passphrase, data), data.ivB64, id);
 }
 
-export interface TestKey {
+interface TestKey {
   id: string;
   key: Buffer;
   change: Change;

@@ -7,7 +7,7 @@ import { dateAt, dayBounds, type Zone } from '@/lib/domain/time/zones';
 
 export type CalendarAccess = 'granted' | 'denied' | 'unasked';
 
-export interface DayEvent {
+interface DayEvent {
   date: LocalDate;
   title: string;
   notes: string;

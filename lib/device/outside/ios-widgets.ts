@@ -13,7 +13,7 @@ export function iosWidget<Props extends object>(
   return (timeline) => widget.updateTimeline(timeline.map(({ at, props }) => ({ date: new Date(at), props })));
 }
 
-export interface WantedActivity<Props> {
+interface WantedActivity<Props> {
   /** An activity is started once for each key, so one that the wearer swiped away stays away. */
   key: number;
   props: Props;

@@ -33,7 +33,7 @@ const TOO_LARGE = `A backup holds at most ${formatMegabytes(MAX_BACKUP_BYTES)}, 
 
 const manifestSchema = z.object({ format: z.number(), checksums: z.record(z.string(), z.number()).catch({}) });
 
-export interface ArchiveSource {
+interface ArchiveSource {
   document: RecordsDocument;
   /** Null leaves the photo's bytes out. */
   readPhoto(id: string): Promise<Uint8Array | null>;

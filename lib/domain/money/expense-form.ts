@@ -10,7 +10,7 @@ import { categoryOf } from './expenses';
 
 export const instalmentsField = typedNumber(wholeNumberField({ min: 2, max: 60 }, 'payments'));
 
-export interface TypedExpense extends Pick<Expense, 'currency' | 'date' | 'note' | 'refund'> {
+interface TypedExpense extends Pick<Expense, 'currency' | 'date' | 'note' | 'refund'> {
   amount: string;
   category: ExpenseCategory;
   repeats: boolean;

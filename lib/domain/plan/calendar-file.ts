@@ -16,7 +16,7 @@ function compact(iso: string): string {
   return iso.replace(/[-:]|\.\d+/g, '');
 }
 
-export interface CalendarFile {
+interface CalendarFile {
   content: string;
   /** Every event in it, to be given as `earlier` next time. */
   filed: FiledEvents;

@@ -12,7 +12,7 @@ export const MAX_UNKNOWN_CHARACTERS = 16_000;
 const MAX_DEPTH = 10;
 
 export type Fields = Record<string, unknown>;
-export type CheckedContent = { ok: true; data: Fields } | { ok: false; field: string; message: string };
+type CheckedContent = { ok: true; data: Fields } | { ok: false; field: string; message: string };
 
 export function isFields(value: unknown): value is Fields {
   return typeof value === 'object' && value !== null && !Array.isArray(value);

@@ -81,7 +81,7 @@ export const envelopeSchema = z.object({
   base: instantField.nullish(),
 });
 
-export type CheckedRecord = { ok: true; record: PushedRecord } | { ok: false; message: string };
+type CheckedRecord = { ok: true; record: PushedRecord } | { ok: false; message: string };
 
 function refusal(field: string, message: string): CheckedRecord {
   return { ok: false, message: field ? `${field}: ${message}` : message };

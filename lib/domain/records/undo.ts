@@ -10,7 +10,7 @@ interface Step {
   before: object | null;
 }
 
-export interface Undoable {
+interface Undoable {
   edit: Edit;
   /** Takes back all that `edit` did, once it has been saved. */
   undo: Edit;

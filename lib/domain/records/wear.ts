@@ -112,4 +112,3 @@ export type WearEvent = z.output<typeof wearEventSchema>;
 export type TapEvent = z.output<typeof tapSchema>;
 export type WearNote = z.output<typeof wearNoteSchema>;
 export type NotePart = z.output<typeof notePartSchema>;
-export type WearImport = z.output<typeof wearImportSchema>;

@@ -34,14 +34,14 @@ const RECURRING = {
   },
 } as const;
 
-export type RecurringCare = keyof typeof RECURRING;
+type RecurringCare = keyof typeof RECURRING;
 export const RECURRING_CARE = Object.keys(RECURRING) as RecurringCare[];
 
 function datesOf(kind: RecurringCare, careEvents: readonly DatedCare[]): LocalDate[] {
   return careEvents.flatMap(({ type, date }) => (type === kind ? date : [])).sort();
 }
 
-export interface CareOutlook {
+interface CareOutlook {
   /** Before today when it is overdue. */
   dueDate: LocalDate;
   /** Null when none is recorded, and the count runs from the plan start. */

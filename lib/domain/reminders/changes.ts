@@ -8,7 +8,7 @@ import { type PlannedReminder, REMINDER_MINUTE_OF_DAY } from './reminder';
 
 export type ChangeSettings = Pick<ReminderSettings, 'changeLeadDays' | 'changeMinuteOfDay'>;
 
-export interface UpcomingChange {
+interface UpcomingChange {
   series: TreatmentSeries;
   /** Null for the start of retainers. */
   number: number | null;

@@ -8,7 +8,7 @@ import { appointmentName, careOutlook, type CareSources, type DatedCare, isAppoi
 import { changeName, upcomingChanges } from './changes';
 import type { ReminderKind } from './reminder';
 
-export interface NextDate {
+interface NextDate {
   kind: ReminderKind;
   title: string;
   when: string;

@@ -7,7 +7,7 @@ import { appointmentReminders, careReminders, type CareSources, RECURRING_CARE }
 import { changeReminders, type ChangeSettings } from './changes';
 import type { PlannedReminder, Reminder } from './reminder';
 
-export type ReminderSources = CareSources & { settings: ChangeSettings };
+type ReminderSources = CareSources & { settings: ChangeSettings };
 
 function byTime(a: PlannedReminder, b: PlannedReminder): number {
   return a.dueDate === b.dueDate ? a.minuteOfDay - b.minuteOfDay : a.dueDate < b.dueDate ? -1 : 1;

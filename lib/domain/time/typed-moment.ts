@@ -11,7 +11,7 @@ export interface TypedMoment extends WallTime {
   original: Instant;
 }
 
-export type ReadMoment = { instant: Instant; problem?: undefined } | { instant?: undefined; problem: string };
+type ReadMoment = { instant: Instant; problem?: undefined } | { instant?: undefined; problem: string };
 
 export function momentAt(instant: Instant, zone: Zone): TypedMoment {
   const wall = wallTimeAt(instant, zone);

@@ -123,7 +123,7 @@ export function fixedOffsetZone(minutesAheadOfUtc: number): Zone {
 }
 
 /** The part of a plan that says whose midnight ends a day. */
-export interface ZoneMode {
+interface ZoneMode {
   tzMode: string;
   fixedTz?: Zone | null;
 }

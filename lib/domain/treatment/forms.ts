@@ -69,7 +69,7 @@ export const seriesFormSchema = z
     return { details, reach: { daysReach, goalFrom } };
   });
 
-export type SeriesFormValues = z.input<typeof seriesFormSchema>;
+type SeriesFormValues = z.input<typeof seriesFormSchema>;
 
 /** The latest goal that the wearer had for whole days, or for nights. */
 export function suggestedGoalMin({ series }: Treatment, kind: SeriesKind): number {

@@ -51,7 +51,7 @@ export interface Treatment {
   turningDates: readonly LocalDate[];
 }
 
-export interface TreatmentSources {
+interface TreatmentSources {
   planId: string;
   plan: Plan;
   stages?: readonly { data: Stage }[];

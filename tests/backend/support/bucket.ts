@@ -10,7 +10,7 @@ import { skipWithout } from './postgres';
 
 export const skipWithoutS3 = skipWithout('rclone', findProgram('rclone'));
 
-export interface Bucket {
+interface Bucket {
   settings: { S3_URL: string; S3_KEY: string; S3_SECRET: string };
   /** Holds one file for each object. */
   folder: string;

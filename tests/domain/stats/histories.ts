@@ -6,7 +6,7 @@ import { buildTreatment } from '@/lib/domain/treatment/treatment';
 import { buildHistory } from '@/lib/domain/records/history/history';
 import { buildWearView } from '@/lib/domain/wear/view';
 
-export const ZONE = 'Europe/Berlin';
+const ZONE = 'Europe/Berlin';
 export const PLAN = {
   brand: 'Spark',
   startDate: '2026-06-01',

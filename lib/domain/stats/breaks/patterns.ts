@@ -14,7 +14,7 @@ export const PARTS_OF_DAY = [
   { name: 'Night', when: 'at night', fromHour: 22 },
 ] as const;
 
-export type PartOfDay = (typeof PARTS_OF_DAY)[number];
+type PartOfDay = (typeof PARTS_OF_DAY)[number];
 
 /** A pattern needs this many days on each side of a comparison. */
 export const FEWEST_DAYS = 3;
@@ -65,7 +65,7 @@ function highestFirst(samples: number[][]): number[][] {
   return samples.filter(({ length }) => length > 0).sort((a, b) => meanOf(b) - meanOf(a));
 }
 
-export interface LeadingPart {
+interface LeadingPart {
   first: number;
   second: number;
   /** Whether the first is ahead by habit, only through its longest day, or by too little to tell. */
@@ -96,7 +96,7 @@ export function weekdaysThatStandOut(samples: number[][]): Weekday[] {
   return leadsAll && isClearlyHigher(first, others.flat(), leadMs, 3.5) ? [samples.indexOf(first)] : [];
 }
 
-export interface SmallerBreak {
+interface SmallerBreak {
   part: PartOfDay;
   cutMs: number;
   /** Missed days that would have met their goal. */

@@ -7,7 +7,7 @@ import { rounded } from '../numbers';
 import type { RhythmKind, RhythmRow } from './rhythm';
 import { standingName } from '../wording';
 
-export interface RhythmLayout {
+interface RhythmLayout {
   paths: Record<RhythmKind, string>;
   /** Over the estimated wear. */
   stripesPath: string;

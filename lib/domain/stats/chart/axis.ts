@@ -3,7 +3,7 @@ import type { Column } from './layout';
 import type { Grain } from '../periods/periods';
 
 /** Two lines under a bar: the period itself, and what places it. */
-export interface AxisLabel {
+interface AxisLabel {
   x: number;
   upper: string;
   lower: string;

@@ -15,7 +15,7 @@ export interface BandSpan extends DateRange {
   begins: 'series' | 'aligner' | null;
 }
 
-export interface Band {
+interface Band {
   path: string;
   /** A line up through the plot at each change of aligner. */
   changesPath: string;

@@ -5,7 +5,7 @@
 import { HOUR } from '../../time/units';
 import { type Bar, isBlank, isVerdict } from '../periods/bars';
 
-export interface HourScale {
+interface HourScale {
   /** How far up the plot a duration lies, from 0 to 1. */
   shareAt(ms: number): number;
   ticks: number[];

@@ -5,7 +5,7 @@ import { dayBar, isCutShort } from '../periods/bars';
 import { runsOf } from '../periods/periods';
 
 /** Each is a run of counted days with the goal met, and is empty when there is none. */
-export interface Streaks {
+interface Streaks {
   current: DayTotal[];
   /** The latest of the longest. */
   best: DayTotal[];

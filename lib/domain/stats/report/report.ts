@@ -24,9 +24,9 @@ export interface ReportSource {
   conventions: Conventions;
 }
 
-export type ReportForm = DateRange & { name: string };
+type ReportForm = DateRange & { name: string };
 
-export interface ReportPreset {
+interface ReportPreset {
   value: string;
   label: string;
   range: DateRange;

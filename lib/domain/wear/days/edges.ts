@@ -5,7 +5,7 @@ import { instantAt, startOfDayNumber, wallTimeAt, type Zone } from '../../time/z
 import { treatmentOn } from '../../treatment/day';
 import type { Treatment } from '../../treatment/treatment';
 
-export interface Edges {
+interface Edges {
   start: Instant;
   end: Instant;
 }

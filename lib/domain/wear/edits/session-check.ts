@@ -18,7 +18,7 @@ export interface SessionTimes {
   zone?: Zone;
 }
 
-export type SessionCheck =
+type SessionCheck =
   | { problem: 'overlap' | 'order' | 'future'; message: string }
   /** The times to save, which may have snapped to a neighbour. A long one needs confirming. */
   | { problem: null; start: Instant; end: Instant; isLong: boolean };

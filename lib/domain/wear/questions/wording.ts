@@ -11,7 +11,7 @@ import { type Answer, daysToLeaveOut, lastWornAt, partsFor } from './answers';
 import type { Forgotten } from './forgotten';
 import type { MissingTap } from './missing-tap';
 
-export interface AnswerWording {
+interface AnswerWording {
   answer: Answer;
   label: string;
   /** What choosing it would do. */
@@ -20,7 +20,7 @@ export interface AnswerWording {
   done: string;
 }
 
-export interface ForgottenWording {
+interface ForgottenWording {
   title: string;
   /** The first is the likeliest. */
   answers: AnswerWording[];

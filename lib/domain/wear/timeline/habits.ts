@@ -31,7 +31,7 @@ const THREE_MEALS: Habit[] = [8, 12.5, 19].map((hour) => ({ minute: hour * 60, l
 /** Its minute counts from the noon before. */
 const PLAIN_NIGHT: Habit = { minute: 11 * 60, length: 8 * HOUR };
 
-export interface Habits {
+interface Habits {
   /** False while the breaks are only three plain meals. */
   areKnown: boolean;
   /** The breaks that the wearer usually takes on such a date, in order. */

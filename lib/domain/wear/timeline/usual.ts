@@ -10,9 +10,9 @@ import { beginsANight, type Evidence, LEFT_RUNNING } from './facts';
 import { habitsBefore } from './habits';
 
 /** A tap this near to a usual break was made for that break. */
-export const SAME_MEAL = 2 * HOUR;
+const SAME_MEAL = 2 * HOUR;
 
-export interface Untapped extends Span {
+interface Untapped extends Span {
   zone: Zone;
   /** The tap at `from`, if there was one. */
   beganWith: Side | null;
