@@ -24,16 +24,21 @@ export async function shareExport({ user, store }: OpenAccount, today: LocalDate
   await shareFile({ name: `aligner-tracker-${today}.json`, mimeType: 'application/json', content });
 }
 
+async function keylessWarning(store: RecordStore): Promise<string | false> {
+  const { length } = await photosOpenOnlyHere(store);
+  return (
+    length > 0 && `${countOf(length, 'photo has', 'photos have')} no recovery passphrase, and would be lost for good.`
+  );
+}
+
 /** A paragraph for each way in which wiping these records would lose something. */
 async function lossWarnings(store: RecordStore): Promise<string[]> {
   await store.whenWhole();
   const unsynced = describeUnsynced(store.snapshot.pending, await countPhotosNotUploaded(store));
   if (chewieTimer.read(store.snapshot.records)) unsynced.push('the chewie session in progress');
-  const keyless = (await photosOpenOnlyHere(store)).length;
   const list = unsynced.map((loss) => `• ${loss}`).join('\n');
   return [
-    keyless > 0 &&
-      `${countOf(keyless, 'photo has', 'photos have')} no recovery passphrase, and would be lost for good.`,
+    await keylessWarning(store),
     unsynced.length > 0 && `These have not reached the server, and would be lost:\n\n${list}`,
   ].filter((warning) => warning !== false);
 }
@@ -82,9 +87,12 @@ export function confirmDeletion(email: string): Promise<boolean> {
 }
 
 export async function askToEraseDevice(): Promise<void> {
+  const effect = 'Your plan, wear and photos are on this device only. Without a backup, they cannot be brought back.';
+  // A wearer who has moved to a new phone takes that for a backup, and it lacks this key.
+  const keyless = await keylessWarning(useTracker.getState().account!.store);
   const agreed = await confirm({
     title: 'Erase everything?',
-    message: 'Your plan, wear and photos are on this device only. Without a backup, they cannot be brought back.',
+    message: keyless ? `${effect}\n\n${keyless}` : effect,
     confirmLabel: 'Erase',
     cancelLabel: 'Keep my data',
     destructive: true,

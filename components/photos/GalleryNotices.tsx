@@ -10,6 +10,7 @@ import { useUploads } from '@/lib/photos/uploads';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 import type { PhotoIntake } from './usePhotoIntake';
+import { useAbsentPhotoCount } from './usePhotoQuestion';
 
 const FROM_THE_OTHER_DEVICE = {
   bySync: 'On that device, open the gallery and tap Add passphrase. Then enter it here.',
@@ -30,6 +31,7 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
   const unprotected = intake.busyWith ? 0 : photosWithoutPassphrase(records, keyring).length;
   const isKeyringCurrent = isSuccess && !intake.busyWith;
   const stranded = isKeyringCurrent ? photosTiedToADevice(records).length - unprotected : 0;
+  const absent = useAbsentPhotoCount();
   const hasNoAccount = useTracker(isDeviceOnly);
   return (
     <>
@@ -67,7 +69,15 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
           testID="photos-unprotected"
         />
       )}
-      {stranded > 0 && (
+      {absent > 0 && (
+        <Banner
+          tone="warning"
+          title={absent === 1 ? '1 photo is not on this device' : `${absent} photos are not on this device`}
+          message="Make a backup on the device that has your photos, and restore it here, under Account."
+          testID="photos-absent"
+        />
+      )}
+      {stranded > 0 && absent === 0 && (
         <Banner
           tone="warning"
           title={

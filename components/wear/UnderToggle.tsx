@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useAddressQuestion } from '@/components/account/NeedsAddress';
 import { OutTimerCard } from '@/components/alerts/OutTimerCard';
 import { useReachQuestion } from '@/components/alerts/useReachQuestion';
-import { usePassphraseQuestion } from '@/components/photos/usePassphraseQuestion';
+import { usePhotoQuestion } from '@/components/photos/usePhotoQuestion';
 import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
 import { useHomeScreenQuestion } from '@/components/shell/HomeScreen';
 import { useBackupQuestion } from '@/components/transfer/useBackupQuestion';
@@ -25,7 +25,7 @@ export function UnderToggle({ view, running, forecast }: UnderToggleProps): Reac
   const aboutAlerts = useReachQuestion();
   const aboutAddress = useAddressQuestion();
   const aboutHomeScreen = useHomeScreenQuestion();
-  const aboutPassphrase = usePassphraseQuestion();
+  const aboutPassphrase = usePhotoQuestion();
   const aboutBackup = useBackupQuestion();
   // During a break, an alert that cannot reach the wearer is the more pressing.
   const others = running

@@ -1,5 +1,5 @@
 // The copy that a phone's own backup or transfer makes, as it really arrives, with the old phone still in use.
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { documentOf } from '@/lib/backup/document';
@@ -100,15 +100,15 @@ test('a photo with no passphrase is raised on both phones, and opens once the ol
   const store = () => useTracker.getState().account.store;
   await savePhoto(store(), { jpeg: Uint8Array.of(7, 8), width: 3, height: 4, clues: { exif: {} } });
   let app = await openApp();
-  expect(screen.getByTestId('passphrase-question')).toHaveTextContent(/Protect your photos/);
+  expect(screen.getByTestId('photo-question')).toHaveTextContent(/Protect your photos/);
   fireEvent.press(screen.getByText('Later'));
   await settle();
-  expect(screen.queryByTestId('passphrase-question')).toBeNull();
+  expect(screen.queryByTestId('photo-question')).toBeNull();
   app.unmount();
 
   const oldPhone = await pickUp(copyOfThisPhone({ withKeychain: false }));
   app = await openApp();
-  expect(screen.getByTestId('passphrase-question')).toHaveTextContent(/Keep the device that took them/);
+  expect(screen.getByTestId('photo-question')).toHaveTextContent(/Keep the device that took them/);
   fireEvent.press(screen.getByText('Show me how'));
   await settle(1000);
   expect(currentPath()).toBe('/more/gallery');
@@ -116,12 +116,42 @@ test('a photo with no passphrase is raised on both phones, and opens once the ol
   app.unmount();
 
   const newPhone = await pickUp(oldPhone);
+  app = await openApp('/more/account');
+  fireEvent.press(screen.getByTestId('erase-device'));
+  await settle(500);
+  expect(screen.getByText(/1 photo has no recovery passphrase, and would be lost/)).toBeTruthy();
+  fireEvent.press(screen.getByText('Keep my data'));
+  await settle(500);
+  app.unmount();
   await setPassphrase(store(), PASSPHRASE);
   const backup = { ...(await documentOf(store())), faults: [], photoIds: [], eachPhoto: async () => undefined };
   await pickUp(newPhone);
   await restoreBackup(store(), backup, { keepPlan: 'own' }, { signal: new AbortController().signal });
   await unlockKeys(store(), PASSPHRASE);
   expect([...(await openAsJpeg(store(), await readKeyring(userId), records().Photo.rows()[0]))]).toEqual([7, 8]);
+});
+
+test('a cloud copy says that its photos stayed behind, until they are there', async () => {
+  const userId = await wearWithoutAccount();
+  const { store } = useTracker.getState().account;
+  await savePhoto(store, { jpeg: Uint8Array.of(7, 8), width: 3, height: 4, clues: { exif: {} } });
+  await setPassphrase(store, PASSPHRASE);
+  const [{ id }] = records().Photo.rows();
+  const ciphertext = await photoFiles.read(userId, id);
+  await photoFiles.removeAll(userId);
+  await pickUp(copyOfThisPhone({ withKeychain: false }));
+
+  await openApp();
+  fireEvent.press(screen.getByText('Show me how'));
+  await settle(1000);
+  expect(screen.getByTestId('photos-absent')).toHaveTextContent(/1 photo is not on this device/);
+  await photoFiles.write(userId, id, ciphertext);
+  await act(() => perform(tapIn()));
+  await settle();
+  expect(screen.queryByTestId('photos-absent')).toBeNull();
+  fireEvent.press(screen.getByTestId('tab-today'));
+  await settle(1000);
+  expect([currentPath(), screen.queryByTestId('photo-question')]).toEqual(['/', null]);
 });
 
 test('both phones of a wearer without an account can join one later, with nothing doubled or lost', async () => {
