@@ -164,6 +164,12 @@ test('a half, a rough figure and a note with stray quotes are read', async () =>
   );
 });
 
+test('the commas in a note of several lines are not taken for the separator', async () => {
+  const file =
+    'Date;Hours;Note\r\n2026-06-13;21,5;"tight, sore\nwax, twice\nsoup, tea\nbetter, later"\r\n2026-06-14;22,5;';
+  await assertTotals([file, `\uFEFF${file}`], ['2026-06-13 21 h 30 m', '2026-06-14 22 h 30 m']);
+});
+
 test('a range of dates is asked about, and then gives each of its days', async () => {
   const ranges = '2026-06-13 - 2026-06-15|2026-06-13 to 2026-06-15|13-15 June 2026|June 13–15, 2026|13.-15.6.2026';
   const files = (hours) => [

@@ -57,10 +57,11 @@ async function textOf(bytes: Uint8Array, onStep: OnStep): Promise<string> {
   return pieces.join('');
 }
 
+/** Quoted notes are left out, as one of several lines could otherwise outvote the rows. */
 function separatorOf(text: string): string {
   const lines = text
     .slice(0, BYTES_IN_A_STEP)
-    .replace(/"[^"\r\n]*"/g, '')
+    .replace(/"[^"]*"/g, '')
     .split(/[\r\n]+/);
   const counts = SEPARATORS.map((separator) => lines.filter((line) => line.includes(separator)).length);
   return SEPARATORS[counts.findIndex((count) => count >= 0.8 * Math.max(...counts))];
