@@ -3,11 +3,11 @@ import { type Edit, Refusal } from '../records/context';
 import type { Row } from '../records/entities';
 import type { Plan } from '../records/plan';
 import { addDays, type LocalDate } from '../time/dates';
-import type { Span } from '../time/spans';
+import { lengthOf, type Span, spansLeft } from '../time/spans';
 import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
 import { instantAt, todayFor, wallTimeAt, type Zone } from '../time/zones';
 import { countOf } from '../wording';
-import { chewiePlanOf, chewieTimer, timedSpans } from './timer';
+import { chewiePlanOf, chewieTimer, timerRuns } from './timer';
 
 export type ChewieRow = Row<'ChewieSession'>;
 
@@ -30,9 +30,10 @@ export function changeChewiePlan(changed: Partial<ChewieTarget>): Edit {
   };
 }
 
-function spanOf({ data }: ChewieRow): Span {
-  const from = fromIso(data.startUtc);
-  return { from, to: from + data.durationSec * SECOND };
+/** The time that a session took up, which leaves out its pauses. */
+function spansOf({ data: { startUtc, durationSec, runs } }: ChewieRow): Span[] {
+  if (runs) return runs.map(([from, to]) => ({ from: fromIso(from), to: fromIso(to) }));
+  return [{ from: fromIso(startUtc), to: fromIso(startUtc) + durationSec * SECOND }];
 }
 
 export function addPastChewieSession(start: Instant, durationSec: number): Edit {
@@ -42,9 +43,10 @@ export function addPastChewieSession(start: Instant, durationSec: number): Edit 
     if (start > now) throw new Refusal('That time is in the future. Choose one that has passed.');
     if (end > now)
       throw new Refusal('That session would end in the future. Choose an earlier time or a shorter length.');
-    if (records.ChewieSession.rows().map(spanOf).some(overlaps))
+    if (records.ChewieSession.rows().flatMap(spansOf).some(overlaps))
       throw new Refusal('That overlaps a session that is already logged. Choose another time.');
-    if (timedSpans(chewieTimer.read(records)).some(overlaps))
+    const timer = chewieTimer.read(records);
+    if (timer && timerRuns(timer, now).some(overlaps))
       throw new Refusal('That overlaps the session on the timer. Choose an earlier time.');
     const data = { startUtc: toIso(start), startTz: deviceZone, durationSec, retroactive: true };
     return [{ entity: 'ChewieSession', id: newId(), data }];
@@ -80,11 +82,13 @@ export function formatChewieLength(seconds: number): string {
  * minutes before they sync: 08:00 to 08:05 and 08:03 to 08:08 add 5 m and 3 m.
  */
 function addedSeconds(earliestFirst: readonly ChewieRow[]): number[] {
-  let countedTo = -Infinity;
-  return earliestFirst.map(spanOf).flatMap(({ from, to }) => {
-    const added = to - Math.max(from, countedTo);
-    countedTo = Math.max(countedTo, to);
-    return added > 0 ? Math.round(added / SECOND) : [];
+  const counted: Span[] = [];
+  return earliestFirst.flatMap((row) => {
+    const spans = spansOf(row);
+    const repeatedMs = lengthOf(spans) - lengthOf(spans.flatMap((span) => spansLeft(span, counted)));
+    counted.push(...spans);
+    const added = row.data.durationSec - Math.round(repeatedMs / SECOND);
+    return added > 0 ? added : [];
   });
 }
 

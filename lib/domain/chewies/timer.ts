@@ -1,4 +1,4 @@
-import type { ChewiePlan } from '../records/chewies';
+import { type ChewiePlan, MAX_CHEWIE_RUNS } from '../records/chewies';
 import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import { localValue } from '../records/local-value';
@@ -17,6 +17,8 @@ export interface ChewieTimer {
   plannedMs: number;
   /** Up to the last pause. */
   elapsedMs: number;
+  /** When it ran, up to the last pause. */
+  runs?: Span[];
   /** Null while paused. */
   resumedAt: Instant | null;
 }
@@ -36,20 +38,19 @@ export function chewieTimerEnd(timer: ChewieTimer | null): Instant | null {
   return timer && timer.resumedAt !== null ? timer.resumedAt + timer.plannedMs - timer.elapsedMs : null;
 }
 
-/**
- * The time that the timer's session takes up. It is logged as one span from its start, pauses or not, so that is
- * its own, and so is the span that is running now.
- */
-export function timedSpans(timer: ChewieTimer | null): Span[] {
-  if (!timer) return [];
-  const asLogged = { from: timer.startedAt, to: timer.startedAt + timer.plannedMs };
-  return timer.resumedAt === null ? [asLogged] : [asLogged, { from: timer.resumedAt, to: chewieTimerEnd(timer)! }];
+/** When the timer has run, up to now. */
+export function timerRuns(timer: ChewieTimer, now: Instant): Span[] {
+  const { runs = [], resumedAt, elapsedMs } = timer;
+  if (resumedAt === null) return runs;
+  return [...runs, { from: resumedAt, to: resumedAt + elapsedAt(timer, now) - elapsedMs }].slice(-MAX_CHEWIE_RUNS);
 }
 
 function logAndClear(timer: ChewieTimer, now: Instant): Change[] {
   const durationSec = Math.floor(elapsedAt(timer, now) / SECOND);
   if (durationSec === 0) return [chewieTimer.set(null)];
-  const data = { startUtc: toIso(timer.startedAt), startTz: timer.zone, durationSec, retroactive: false };
+  const runs = timerRuns(timer, now).map(({ from, to }): [string, string] => [toIso(from), toIso(to)]);
+  const session = { startUtc: toIso(timer.startedAt), startTz: timer.zone, durationSec, retroactive: false };
+  const data = runs.length > 1 ? { ...session, runs } : session;
   return [{ entity: 'ChewieSession', id: timer.sessionId, data }, chewieTimer.set(null)];
 }
 
@@ -82,7 +83,7 @@ export const pauseChewieTimer: Edit = (records, { now }) => {
   const elapsedMs = elapsedAt(timer, now);
   return elapsedMs === timer.plannedMs
     ? logAndClear(timer, now)
-    : [chewieTimer.set({ ...timer, elapsedMs, resumedAt: null })];
+    : [chewieTimer.set({ ...timer, elapsedMs, runs: timerRuns(timer, now), resumedAt: null })];
 };
 
 /** Logs the time done so far. */

@@ -7,6 +7,7 @@ import { DEFAULT_CHEWIE_PLAN } from './settings';
 export const CHEWIE_SESSIONS_PER_DAY = { min: 1, max: 10 } as const;
 export const CHEWIE_PLAN_SECONDS = { min: 30, max: 1800 } as const;
 const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
+export const MAX_CHEWIE_RUNS = 100;
 
 const SESSION_LENGTH = `Enter a length of more than 0 and at most ${CHEWIE_SESSION_SECONDS.max / 60} minutes.`;
 
@@ -34,6 +35,11 @@ export const chewieSessionSchema = z.object({
     .max(CHEWIE_SESSION_SECONDS.max, SESSION_LENGTH),
   retroactive: z.boolean(),
   startTz: zoneField.nullish(),
+  /** For a session that was paused: each start and end of the timer's running. */
+  runs: z
+    .array(z.tuple([instantField, instantField]))
+    .max(MAX_CHEWIE_RUNS)
+    .nullish(),
 });
 
 export type ChewieTarget = z.output<typeof chewieTargetSchema>;

@@ -189,6 +189,20 @@ test('a past session cannot take time that the timer is counting', async () => {
   assert.deepEqual(lengths(device), [300, 300]);
 });
 
+test('a logged session takes the minutes that it ran, and leaves those of its pause free', async () => {
+  const device = await startedAtNoon();
+  const add = (time, seconds) => device.perform(addPastChewieSession(device.instant(time), seconds));
+  await device.at('12:02').perform(pauseChewieTimer);
+  await device.at('12:30').perform(runChewieTimer);
+  await device.at('13:00').perform(finishChewieTimer);
+  await assert.rejects(add('12:30', 180), /already logged/);
+  await add('12:02', 300);
+  const fromOtherDevice = { data: { startUtc: toIso(device.instant('12:31')), durationSec: 300 } };
+  const [sessions] = chewieDays([...device.records.ChewieSession.rows(), fromOtherDevice], null, 'UTC').values();
+  const { summary } = chewieProgress(sessions, { sessionsPerDay: 3, secondsPerSession: 300 });
+  assert.equal(summary, '3 of 3 sessions · 13 m of 15 m');
+});
+
 test('minutes that two devices both logged count once', () => {
   const summary = (...times) =>
     chewieProgress(
