@@ -29,6 +29,7 @@ const DATE_PATTERNS = {
   withFullWeekday: ['dddd D MMM', 'dddd, MMM D'],
   long: ['dddd D MMMM', 'dddd, MMMM D'],
   weekday: ['ddd', 'ddd'],
+  fullWeekday: ['dddd', 'dddd'],
   month: ['MMM', 'MMM'],
   monthAndYear: ['MMMM YYYY', 'MMMM YYYY'],
 } as const;

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { breakLimits } from '@/lib/domain/wear/days/out-limits';
 import { weekdaysThatStandOut } from '@/lib/domain/stats/breaks/patterns';
-import { outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
+import { habitsBasis, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
 import { breakHabits, breaksLine, countOverLimit } from '@/lib/domain/stats/breaks/breaks';
 import { mainFinding } from '@/lib/domain/stats/figures/verdicts';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
@@ -78,6 +78,20 @@ test('the gaps of estimated days are no breaks, and those days are in no divisor
   const sessions = withBreaks('2026-06-01', [USUAL, USUAL]).map((data, index) => ({ ...data, estimated: index > 2 }));
   const habits = habitsOf(viewOf(sessions, '2026-06-03 00:00'));
   assert.deepEqual([habits.breaks.length, habits.days.length], [2, 1]);
+});
+
+test('a break with an estimated end is counted and marked, and is never over the limit', () => {
+  const sessions = withBreaks('2026-06-01', [['08:00-08:30', '12:30-13:05', '19:00-20:10']]);
+  const view = viewOf(
+    sessions.map((data, index) => ({ ...data, estimated: index === 3 })),
+    '2026-06-02 00:00',
+  );
+  assert.equal(lineOn(view, '2026-06-01'), '3 breaks, longest 1 h 10 m · 1 estimated');
+  assert.equal(
+    habitsBasis(habitsOf(view), LIMITS),
+    'You took 3 breaks in 1 day, and never went over your limit. One break has estimated times.',
+  );
+  assert.equal(rowsOf(reportCsv(reportOf(view, '2026-06-01', '2026-06-01')))[0].Breaks, '3');
 });
 
 test('a tapped break that follows estimated wear is a real one', () => {

@@ -1,9 +1,10 @@
 /** A wearer's breaks, day by day and in sum. The screen, the report and the spreadsheet all count them here. */
 import { type Conventions, formatBriefDuration } from '../../time/format';
+import { lengthOf } from '../../time/spans';
 import { MINUTE } from '../../time/units';
 import type { WearDay } from '../../wear/days/day';
 import type { DayTotal } from '../../wear/days/totals';
-import { type Break, gapsBetween, isOverLimit, type LimitOfBreak } from '../../wear/days/breaks';
+import { type Break, gapsBetween, isListed, isOverLimit, type LimitOfBreak } from '../../wear/days/breaks';
 import { timeSeenFrom } from '../../wear/days/labels';
 import type { WearView } from '../../wear/view';
 import { medianOf } from '../numbers';
@@ -26,24 +27,34 @@ export interface BreakHabits {
   unloggedGaps: number;
 }
 
-/** Out at 22:20 with no In by morning is more likely a forgotten tap than a break, so only one that ended has a length. */
-function isFinishedBreak({ kind, isRunning }: Break): boolean {
-  return kind === 'break' && !isRunning;
+/**
+ * The breaks that began on a day, or null if they are not known.
+ *
+ * A day with a forgotten In after lunch still had a lunch, so a break with an estimated end counts, as it does in the
+ * log. A day that was mostly filled in or imported shows nothing about breaks, unless one was tapped on it.
+ * Out at 22:20 with no In by morning is more likely a forgotten tap than a break, so only one that has ended counts.
+ */
+function breaksOn({ date, kind, byNight }: DayTotal, gaps: Break[]): Break[] | null {
+  const own = gaps.filter((gap) => gap.date === date && isListed(gap) && !gap.isRunning);
+  return !byNight && (kind === 'tapped' || own.some((gap) => gap.kind === 'break')) ? own : null;
 }
 
-/** An estimated or unconfirmed day with no break does not show that none was taken. */
-function isKnown({ day, breaks }: DayOfBreaks): boolean {
-  return !day.byNight && (day.kind === 'tapped' || breaks.length > 0);
+export function countEstimated(breaks: Break[]): number {
+  return breaks.filter(({ kind }) => kind === 'estimated').length;
 }
 
 export function breakHabits(view: WearView, totals: DayTotal[]): BreakHabits {
-  const byDate = new Map(totals.map((day): [string, DayOfBreaks] => [day.date, { day, breaks: [] }]));
+  const byDate = new Map(totals.map(({ date }): [string, Break[]] => [date, []]));
   const all = totals.length > 0 ? gapsBetween(view, totals[0].date, totals[totals.length - 1].date) : [];
   const gaps = all.filter(({ date }) => byDate.has(date));
-  const breaks = gaps.filter(isFinishedBreak);
-  for (const gap of breaks) byDate.get(gap.date)?.breaks.push(gap);
+  for (const gap of gaps) byDate.get(gap.date)?.push(gap);
+  const days = totals.flatMap((day) => {
+    const breaks = breaksOn(day, byDate.get(day.date)!);
+    return breaks ? { day, breaks } : [];
+  });
+  const breaks = days.flatMap((day) => day.breaks);
   return {
-    days: [...byDate.values()].filter(isKnown),
+    days,
     breaks,
     medianMs: breaks.length > 0 ? medianOf(breaks.map(({ lengthMs }) => lengthMs)) : null,
     unloggedGaps: gaps.filter(({ kind }) => kind === 'unlogged').length,
@@ -55,15 +66,16 @@ export function countOverLimit({ breaks }: { breaks: Break[] }, limitOf: LimitOf
 }
 
 /** A break across midnight is counted by the day on which it began, and only mentioned by the next. */
-export function breaksLine({ breaks, date }: WearDay, conventions: Conventions): string | null {
-  const finished = breaks.filter(isFinishedBreak);
-  const lengths = finished.filter((gap) => gap.date === date).map(({ lengthMs }) => lengthMs);
-  const longest = formatBriefDuration(Math.max(0, ...lengths));
-  const own = lengths.length === 1 ? `1 break of ${longest}` : `${lengths.length} breaks, longest ${longest}`;
-  const carried = finished.find((gap) => gap.date < date && gap.onDay.to - gap.onDay.from >= MINUTE)?.onDay;
-  const running = breaks.find((gap) => gap.kind === 'break' && !isFinishedBreak(gap));
+export function breaksLine(day: WearDay, conventions: Conventions): string | null {
+  const { breaks, date } = day;
+  const own = breaksOn(day, breaks) ?? [];
+  const longest = formatBriefDuration(Math.max(0, ...own.map(({ lengthMs }) => lengthMs)));
+  const tapped = breaks.filter(({ kind }) => kind === 'break');
+  const running = tapped.find(({ isRunning }) => isRunning);
+  const carried = tapped.find((gap) => gap !== running && gap.date < date && lengthOf([gap.onDay]) >= MINUTE)?.onDay;
   return dotted(
-    lengths.length > 0 && own,
+    own.length > 0 && (own.length === 1 ? `1 break of ${longest}` : `${own.length} breaks, longest ${longest}`),
+    countEstimated(own) > 0 && `${countEstimated(own)} estimated`,
     !!carried && `${formatBriefDuration(carried.to - carried.from)} out from the night before`,
     !!running && `Out since ${timeSeenFrom(date, running.start, running.zone, conventions)}`,
   );

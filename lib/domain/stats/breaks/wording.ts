@@ -1,10 +1,10 @@
 import type { LimitOfBreak } from '../../wear/days/breaks';
 import { addDays, type LocalDate, type Weekday } from '../../time/dates';
-import { type Conventions, formatBriefDuration, formatDate } from '../../time/format';
+import { type Conventions, type DateStyle, formatBriefDuration, formatDate } from '../../time/format';
 import { MINUTE } from '../../time/units';
 import { countOf } from '../../wording';
 import { FEWEST_DAYS, leadingPart, outByPart, outByWeekday, PARTS_OF_DAY, weekdaysThatStandOut } from './patterns';
-import { type BreakHabits, countOverLimit } from './breaks';
+import { type BreakHabits, countEstimated, countOverLimit } from './breaks';
 import { meanOf } from '../numbers';
 import { NO_FIGURE } from '../wording';
 
@@ -50,8 +50,16 @@ export function habitsBasis(habits: BreakHabits, limitOf: LimitOfBreak): string 
       : over === 0
         ? `You took ${count} in ${known}, and never went over your limit.`
         : `You took ${count} in ${known}, and went over your limit ${countOf(over, 'time')}.`;
-  const gaps = `${countOf(unloggedGaps, 'gap')} of a day or more ${unloggedGaps === 1 ? 'is' : 'are'} left out.`;
-  return unloggedGaps === 0 ? basis : `${basis} ${gaps}`;
+  const estimated = countEstimated(breaks);
+  return [
+    basis,
+    estimated === 1 && 'One break has estimated times.',
+    estimated > 1 && `${estimated} breaks have estimated times.`,
+    unloggedGaps === 1 && 'One gap of a day or more is left out.',
+    unloggedGaps > 1 && `${unloggedGaps} gaps of a day or more are left out.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 function averageOut(sample: number[]): string {
@@ -84,9 +92,9 @@ export function outByPartChart(habits: BreakHabits): OutChart {
 export function outByWeekdayChart(habits: BreakHabits, conventions: Conventions): OutChart {
   const samples = outByWeekday(habits);
   const peaks = weekdaysThatStandOut(samples);
-  const named = (weekday: Weekday, style: 'long' | 'weekday'): string =>
-    formatDate(addDays(A_SUNDAY, weekday), style, conventions).split(/\W/)[0];
-  const on = (weekday: Weekday): string => `on ${named(weekday, 'long')}s`;
+  const named = (weekday: Weekday, style: DateStyle): string =>
+    formatDate(addDays(A_SUNDAY, weekday), style, conventions);
+  const on = (weekday: Weekday): string => `on ${named(weekday, 'fullWeekday')}s`;
   const entries = samples
     .map((_, index) => (conventions.firstWeekday + index) % 7)
     .map((weekday) => entryOf(named(weekday, 'weekday'), on(weekday), samples[weekday], peaks.includes(weekday)));

@@ -9,7 +9,7 @@ import { type AlignerWear, hasUnloggedDays, isCutByRange, leastWornLine, wearByA
 import { ROLLING_DAYS } from '../periods/bars';
 import { doubtLine, loggedCount, loggedDaysLine } from '../figures/basis';
 import { breaksPerDay, limitLine } from '../breaks/wording';
-import { breakHabits, countOverLimit } from '../breaks/breaks';
+import { breakHabits, countEstimated, countOverLimit } from '../breaks/breaks';
 import { countedRange, hitRate } from '../figures/comparison';
 import type { ReportSource } from './report';
 import { daysLine, goalsLine, treatmentLine } from './basis';
@@ -58,9 +58,11 @@ function habitFigures(counted: DayTotal[], { view, limits }: ReportSource): Mark
   const habits = breakHabits(view, counted);
   if (habits.days.length === 0) return [streak];
   if (habits.medianMs === null) return [streak, figure('Breaks a day', breaksPerDay(habits), 'No break logged')];
+  const estimated = countEstimated(habits.breaks);
+  const usual = `Usually ${formatBriefDuration(habits.medianMs)} long`;
   return [
     streak,
-    figure('Breaks a day', breaksPerDay(habits), `Usually ${formatBriefDuration(habits.medianMs)} long`),
+    figure('Breaks a day', breaksPerDay(habits), dotted(usual, estimated > 0 && `${estimated} estimated`)),
     figure(
       'Breaks over the limit',
       `${countOverLimit(habits, limits)} of ${habits.breaks.length}`,
