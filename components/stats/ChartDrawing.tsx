@@ -26,15 +26,16 @@ import { Captions, Shape } from './Shape';
 interface DrawingProps {
   page: PreparedPage;
   width: number;
+  safeHeight: number;
   textScale: number;
   closeUp: boolean;
 }
 
 /** Bars that look alike share a path, which keeps a page to a handful of shapes. */
-export function ChartDrawing({ page, width, textScale, closeUp }: DrawingProps): ReactNode {
+export function ChartDrawing({ page, width, safeHeight, textScale, closeUp }: DrawingProps): ReactNode {
   const { colors } = useTheme();
   const conventions = useConventions();
-  const { plot, height, foot } = chartFrame(width, textScale, page.spans.length > 0);
+  const { plot, height, foot } = chartFrame(width, safeHeight, textScale, page.spans.length > 0);
   const layout = layOutChart(page.bars, page.averages, plot, closeUp);
   const { columns, ticks, baseline, slotWidth, averageEnd, averagePath, goalPath } = layout;
   const fontSize = typography.small.fontSize * textScale;

@@ -31,9 +31,9 @@ export interface TrendChartProps {
 /** The one chart, for days, weeks and months. The drawing lies under a row of buttons, one for each bar. */
 export function TrendChart({ page, selected, closeUp, onPress, onRead, onTurn }: TrendChartProps): ReactNode {
   const styles = useStyles();
-  const { width, textScale, onLayout } = useChartSize();
+  const { width, safeHeight, textScale, onLayout } = useChartSize();
   const { bars } = page;
-  const { plot, height, foot, readout } = chartFrame(width, textScale, page.spans.length > 0);
+  const { plot, height, foot, readout } = chartFrame(width, safeHeight, textScale, page.spans.length > 0);
   const slotWidth = plot.width / bars.length;
 
   const { responder, holdBar, shift } = useChartGestures({
@@ -65,7 +65,7 @@ export function TrendChart({ page, selected, closeUp, onPress, onRead, onTurn }:
         style={[styles.picture, { transform: [{ translateX: shift }] }]}
       >
         <View style={[styles.highlight, highlight]} />
-        <ChartDrawing page={page} width={width} textScale={textScale} closeUp={closeUp} />
+        <ChartDrawing page={page} width={width} safeHeight={safeHeight} textScale={textScale} closeUp={closeUp} />
         {selected.wornMs !== null && (selected.standing !== 'not-counted' || drawnMs(selected) > 0) && (
           <View style={[styles.readout, readout, { left: readoutLeft }]}>
             <Text variant="small" strong tabular color="onPrimary" maxFontSizeMultiplier={LARGEST_CHART_TEXT}>

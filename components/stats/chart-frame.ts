@@ -13,11 +13,20 @@ export interface ChartFrame {
 
 const AXIS_WIDTH = 30;
 
-export function chartFrame(width: number, textScale: number, hasBand: boolean): ChartFrame {
+/** About what the title, the cards, the chart's own labels and the tab bar take of the first screen. */
+const TAKEN_HEIGHT = 640;
+
+/** On a phone the plot gives up some height to a notch and a home bar, so that its key stays above the tab bar. */
+function fullPlotHeight(width: number, safeHeight: number): number {
+  return width > 480 ? 240 : Math.max(124, Math.min(168, safeHeight - TAKEN_HEIGHT));
+}
+
+export function chartFrame(width: number, safeHeight: number, textScale: number, hasBand: boolean): ChartFrame {
   const readout = { width: 76 * textScale, height: 20 * textScale };
   const foot = { labels: 34 * textScale, band: 22 * textScale };
   const [left, top] = [AXIS_WIDTH * textScale, readout.height + space.md * textScale];
-  const height = top + (width > 480 ? 240 : 168) + foot.labels + foot.band;
+  // Large text needs the whole height for its axis, and scrolls anyway.
+  const height = top + fullPlotHeight(width, textScale > 1 ? Infinity : safeHeight) + foot.labels + foot.band;
   const plotHeight = height - top - foot.labels - (hasBand ? foot.band : 0);
   return { height, plot: { left, top, width: width - left - space.xs, height: plotHeight }, readout, foot };
 }
