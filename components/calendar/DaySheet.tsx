@@ -67,7 +67,7 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
               icon="list"
               title="Wear log"
               subtitle={[share, day.verdict && STANDING_NAMES[day.verdict], wearNote(day)].filter(Boolean).join(' · ')}
-              value={formatDuration(wornMs)}
+              value={wornMs > 0 || percent !== null ? formatDuration(wornMs) : undefined}
               onPress={openLog}
               testID="open-log"
             />

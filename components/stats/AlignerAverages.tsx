@@ -26,7 +26,12 @@ function AlignerRow({ wear, today }: { wear: AlignerWear; today: LocalDate }): R
   const [figure, tone] = [formatFigure(wornMs), goalTone(wornMs ?? 0, goalMs)];
   return (
     <Stack accessible role="img" aria-label={`${name}: ${figure} a day. ${TONE_NAMES[tone]}. ${detail}`}>
-      <ListRow title={name} subtitle={detail} value={figure} trailing={<GoalMark tone={tone} />} />
+      <ListRow
+        title={name}
+        subtitle={detail}
+        value={figure}
+        trailing={<GoalMark tone={tone} isEstimate={wear.kind === 'estimated'} />}
+      />
     </Stack>
   );
 }

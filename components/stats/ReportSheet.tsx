@@ -139,7 +139,7 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
         hint={
           presets.some(({ value }) => value === 'checkup')
             ? undefined
-            : 'Add a past checkup in Calendar to report on the time since.'
+            : 'With a checkup in Calendar, you can start from it.'
         }
         value={first === presetRange.first && last === presetRange.last ? preset : null}
         onChange={choosePreset}

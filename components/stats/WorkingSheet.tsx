@@ -8,13 +8,12 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { dayBar } from '@/lib/domain/stats/periods/bars';
-import { coverageLine, divisorOf } from '@/lib/domain/stats/figures/basis';
+import { coverageLine, divisorOf, loggedDaysLine } from '@/lib/domain/stats/figures/basis';
 import { comparisonOf, countedRange, hitRate } from '@/lib/domain/stats/figures/comparison';
 import { distanceFromGoal, dotted, formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
-import { addDays, type LocalDate } from '@/lib/domain/time/dates';
+import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
 import { type Average, lastCompleteDate } from '@/lib/domain/wear/days/averages';
-import { dayTotals } from '@/lib/domain/wear/days/totals';
 import type { WearView } from '@/lib/domain/wear/view';
 import { countOf } from '@/lib/domain/wording';
 
@@ -64,15 +63,14 @@ export function WorkingSheet({
   const { current, previous } = comparisonOf(view, length);
   const { sumName, sum, resultName, result, rule } = FIGURES[figure];
   const earlier = previous && countedRange(previous);
-  const unit = unitOf(current);
+  const [unit, logged] = [unitOf(current), loggedDaysLine(current)];
   const last = lastCompleteDate(view);
-  const daysOff = dayTotals(view, addDays(last, 1 - length), last)
-    .map((day) => dayBar(view, day))
-    .filter(({ leftOut }) => leftOut === 'pause' || leftOut === 'untracked');
+  const leftOut = length - current.days.length;
   const notes = [
-    `This takes the ${length} ${unit}s up to ${formatDate(last, 'withWeekday', conventions)}, apart from any before your figures begin.`,
-    daysOff.length > 0 && `${countOf(daysOff.length, `${unit} off is`, `${unit}s off are`)} left out too.`,
-    current.byNight && 'A night runs from noon to noon, and is never averaged with full days.',
+    `This looks at the ${length} ${unit}s up to ${formatDate(last, 'withWeekday', conventions)}.`,
+    leftOut === 1 && 'One of them is not counted.',
+    leftOut > 1 && `${leftOut} of them are not counted.`,
+    current.byNight && 'A sleep counts whole in the night that it began. Nights are never averaged with full days.',
     rule,
     'The result is rounded down.',
     previous && earlier && `For ${formatRange(earlier, view.today, conventions)} it was ${result(previous)}.`,
@@ -96,6 +94,7 @@ export function WorkingSheet({
           <Step name="Divided by" value={divisorOf(current)} />
           <Divider />
           <Step name={resultName(current)} value={result(current)} isResult />
+          {figure === 'average' && logged && <Text variant="caption">{logged}</Text>}
         </Card>
       )}
       <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>

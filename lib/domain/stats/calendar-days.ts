@@ -1,6 +1,6 @@
 import type { CareType } from '../records/care';
 import type { Row } from '../records/entities';
-import { dayBar, type Verdict, verdictOf } from './periods/bars';
+import { dayBar, isBlank, type Verdict, verdictOf } from './periods/bars';
 import { STANDING_NAMES } from './wording';
 import type { LocalDate } from '../time/dates';
 import { formatDuration } from '../time/format';
@@ -34,7 +34,9 @@ export function calendarDays(
   return dayTotals(view, first, last).map((total) => {
     const { date, wornMs, goalMs, notCounted } = total;
     const { series, aligner, paused } = treatmentOn(view.treatment, date);
-    const hasFigure = !notCounted && (wornMs > 0 || date <= view.currentDate);
+    // At teatime the night ahead is already under way by its date, and 0% would read as a missed one.
+    const hasBegun = total.byNight ? date < view.currentDate : date <= view.currentDate;
+    const hasFigure = !notCounted && (wornMs > 0 || hasBegun);
     return {
       ...total,
       series,
@@ -61,10 +63,6 @@ export function describeStart({ series, aligner }: CalendarDay): string {
   return `${alignerName(series, aligner.number)} ${verb}`;
 }
 
-export function isDayOff({ notCounted }: CalendarDay): boolean {
-  return notCounted === 'pause' || notCounted === 'untracked';
-}
-
 const KIND_NOTES: Partial<Record<DayKind, string>> = { estimated: 'Estimated', unconfirmed: 'Unconfirmed' };
 
 /** Why the day does not count, or how sure its figure is. */
@@ -78,7 +76,7 @@ export function describeCalendarDay(day: CalendarDay): string[] {
     day.wornMs > 0 && formatDuration(day.wornMs),
     day.percent !== null && `${day.percent}% of goal`,
     day.verdict && STANDING_NAMES[day.verdict],
-    (day.wornMs > 0 || isDayOff(day)) && wearNote(day),
+    (day.wornMs > 0 || isBlank({ leftOut: day.notCounted })) && wearNote(day),
     day.isStart && describeStart(day),
     ...careTypesOn(day).map((type) => CARE_LABELS[type]),
   ].filter((words) => typeof words === 'string');

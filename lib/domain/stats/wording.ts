@@ -23,7 +23,11 @@ export const STANDING_NAMES: Record<Standing, string> = {
 /** For a key, which has one line. */
 export const KEY_NAMES: Record<Verdict, string> = { met: 'Met', close: 'Close', under: 'Under', travel: 'Travel day' };
 
-export const LEFT_OUT_NAMES: Record<LeftOut, string> = { ...NOT_COUNTED_LABELS, 'other-series': 'Not shown' };
+export const LEFT_OUT_NAMES: Record<LeftOut, string> = {
+  ...NOT_COUNTED_LABELS,
+  switch: 'Changeover day',
+  'other-series': 'Not shown',
+};
 
 const LEFT_OUT_LINES: Record<LeftOut, string> = {
   'before-start': 'This was before your plan, so it is not counted',

@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { calendarDays } from '@/lib/domain/stats/calendar-days';
 import { barsIn, chartOf, rollingAverageOn } from '@/lib/domain/stats/periods/bars';
 import { breaksPerDay } from '@/lib/domain/stats/breaks/wording';
 import { sharesOf } from '@/lib/domain/stats/figures/verdicts';
@@ -33,6 +34,11 @@ const dates = fc.nat(35).map((day) => addDays('2026-10-15', day));
 const daysOff = fc
   .tuple(fc.constantFrom('pause', 'untracked'), dates, fc.option(fc.nat(5)))
   .map(([kind, from, days]) => ({ kind, from, to: days === null ? null : addDays(from, days) }));
+const laterSeries = fc.record({
+  kind: fc.constantFrom('aligners', 'retainer', 'night-retainer'),
+  startDate: dates,
+  nightsPerWeek: fc.constantFrom(3, 7),
+});
 const steps = fc.record({
   gapMs: fc.oneof(
     { arbitrary: fc.integer({ min: -HOUR, max: 2 * HOUR }), weight: 9 },
@@ -57,9 +63,7 @@ const views = fc
     deviceZone: zones,
     fixedTz: fc.option(zones, { freq: 2 }),
     countFrom: fc.constantFrom('plan-start', 'first-log'),
-    series: fc.array(fc.record({ kind: fc.constantFrom('aligners', 'retainer', 'night-retainer'), startDate: dates }), {
-      maxLength: 2,
-    }),
+    series: fc.array(laterSeries, { maxLength: 2 }),
     timeOff: fc.array(daysOff, { maxLength: 2 }),
   })
   .map(({ steps: list, isOpen, nowAfterMs, startDay, deviceZone, fixedTz, countFrom, series, timeOff }) => {
@@ -93,6 +97,25 @@ test('a day reads the same in the ring, the log, the chart and the report', () =
       assert.ok(spokenBar(bar, 'day', NEUTRAL_CONVENTIONS).includes(`: ${worn},`));
       assert.deepEqual([bar.wornMs, bar.met], [sum(log.sessions.map(({ wornMs }) => wornMs)), log.met]);
       if (date === ring.date) assert.equal(ring.wornMs, bar.wornMs);
+    });
+  });
+  fc.assert(property, RUNS);
+});
+
+test('a day that does not count has no figure or verdict on the calendar, the chart or the spreadsheet', () => {
+  const property = fc.property(views, (view) => {
+    const range = trackedRange(view);
+    const rows = rowsOf(reportCsv(reportOf(view, range.first, range.last)));
+    const bars = barsIn(view, range, 'day', 1);
+    calendarDays(view, [], range.first, range.last).forEach(({ date, percent, verdict }, index) => {
+      const { notCounted, outMs, breaks } = describeDay(view, date);
+      assert.ok(outMs >= 0 && breaks.every(({ lengthMs }) => lengthMs >= 0));
+      assert.equal(bars[index].leftOut, notCounted);
+      if (date >= view.currentDate) return;
+      assert.equal(rows[index].Counted, notCounted ? 'Not counted' : 'Counted');
+      assert.equal(rows[index]['Percent of goal'], String(percent ?? ''));
+      assert.equal(percent === null, notCounted !== null);
+      if (notCounted) assert.equal(verdict, null);
     });
   });
   fc.assert(property, RUNS);

@@ -264,8 +264,8 @@ describe('the calendar', () => {
     await device.perform(addTimeOff({ kind: 'untracked', from: january(7), to: january(7) }));
     assert.deepEqual(described(device, 3, 9), [
       [],
-      ['21 h 59 m', '99% of goal'],
-      ['22 h 00 m', '100% of goal', 'Estimated'],
+      ['21 h 59 m', '99% of goal', 'Close to goal'],
+      ['22 h 00 m', '100% of goal', 'Goal met', 'Estimated'],
       ['0% of goal'],
       ['Not counted'],
       ['0% of goal', 'Aligner 2 starts'],

@@ -95,7 +95,11 @@ export function layOutChart(own: Bar[], ownAverages: (number | null)[], plot: Pl
     index > 0 && goalMs !== bars[index - 1].goalMs ? `H${xAt(index)}V${yAt(goalMs)}` : '',
   );
   const points = averages.map((ms, index) => (ms === null ? null : { x: xAt(index + 0.5), y: yAt(ms) }));
-  const joinsLast = (index: number): boolean => !!points[index - 1] && bars[index - 1].byNight === bars[index].byNight;
+  // The line steps over nights off. With three nights a week it would otherwise be only dots.
+  const joinsLast = (index: number): boolean => {
+    const last = bars.slice(0, index).findLastIndex(({ leftOut }) => leftOut !== 'night-off');
+    return !!points[last] && bars[last].byNight === bars[index].byNight;
+  };
 
   return {
     plot,

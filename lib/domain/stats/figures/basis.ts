@@ -80,7 +80,7 @@ export function coverageLine(
 ): string | null {
   const { days } = average;
   if (days.length === 0) return whyNoFigure(view, length, conventions);
-  const logged = loggedDaysLine(average);
+  const logged = loggedCount(average);
   if (average.loggedDays === 0 && view.firstLogged === view.today) return `${logged} · today counts from tomorrow`;
   const counted = `${days.length} of ${length} ${unitOf(average)}s counted`;
   const doubt = mainDoubt(average);

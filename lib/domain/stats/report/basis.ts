@@ -20,7 +20,7 @@ const REASONS: Record<NotCounted | 'unfinished', string> = {
   pause: 'paused',
   untracked: 'not tracked',
   switch: 'changing between full days and nights',
-  'night-off': 'off by the plan',
+  'night-off': 'allowed off',
   unfinished: 'unfinished',
 };
 
