@@ -8,6 +8,7 @@ import { useTreatmentQuestion } from '@/components/plan/useTreatmentQuestion';
 import { useHomeScreenQuestion } from '@/components/shell/HomeScreen';
 import { useBackupQuestion } from '@/components/transfer/useBackupQuestion';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
+import { alignerProgress } from '@/lib/domain/treatment/progress';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { useWearQuestion } from './useWearQuestion';
@@ -31,10 +32,12 @@ export function UnderToggle({ view, running, forecast }: UnderToggleProps): Reac
   const others = running
     ? [aboutAlerts, aboutTreatment]
     : [aboutTreatment, aboutAlerts, aboutAddress, aboutHomeScreen, aboutPassphrase, aboutBackup];
+  // A change day's alert and headline lead here, and a question about wear can stay open for days.
+  const changeComesFirst = !running && alignerProgress(view.treatment)?.due?.date === view.today;
   return (
     <>
       {running && <OutTimerCard view={view} running={running} forecast={forecast} />}
-      {[aboutWear, ...others].find(Boolean)}
+      {changeComesFirst ? aboutTreatment : [aboutWear, ...others].find(Boolean)}
     </>
   );
 }

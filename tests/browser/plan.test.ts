@@ -210,3 +210,16 @@ test('acceptance 9: a care event added offline is pending, then reaches a second
   const other = await secondDevice.open('/calendar');
   await expect(other.getByRole('button', today)).toHaveAccessibleName(/New toothbrush/);
 });
+
+test.describe('on a change day', () => {
+  test.use({ plan: THREE_WEEKS, now: '2026-06-08T08:00Z' });
+
+  test('the change is asked about before taps that were forgotten', async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-06-01T00:00Z', null)]);
+    await app.open('/');
+    await expect(page.getByTestId('change-question')).toContainText('unconfirmed');
+    await expect(page.getByTestId('sync-badge')).toHaveText(/Synced/);
+    await page.getByTestId('mark-due-change').click();
+    await expect(page.getByTestId('long-session')).toBeVisible();
+  });
+});
