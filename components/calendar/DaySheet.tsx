@@ -17,7 +17,7 @@ import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/ti
 import { covers } from '@/lib/domain/treatment/day';
 import { likelyStartsOn } from '@/lib/domain/treatment/marks';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
-import { whatIsWorn } from '@/lib/domain/treatment/wording';
+import { wornOnDay } from '@/lib/domain/treatment/wording';
 
 import { CARE_ICONS, CHANGE_ICON } from './care-icons';
 import { CareEventSheet } from './CareEventSheet';
@@ -54,7 +54,7 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
     open(<CareEventSheet event={{ type: date > treatment.today ? 'checkup' : 'elastics', date }} onClose={close} />);
   return (
     <Sheet
-      eyebrow={date >= treatment.startDate ? whatIsWorn(day) : undefined}
+      eyebrow={date >= treatment.startDate ? wornOnDay(day) : undefined}
       title={formatDate(date, 'long', conventions)}
       onClose={onClose}
       testID="day-sheet"

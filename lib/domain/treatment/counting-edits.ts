@@ -5,7 +5,10 @@ import { planOf } from '../records/settings';
 import type { TimeOff } from '../records/time-off';
 import { addDays, type LocalDate } from '../time/dates';
 import { todayFor } from '../time/zones';
-import { covers } from './day';
+import { covers, currentSeries } from './day';
+import { noteRunningHold } from './moves';
+import { saveMove } from './stage-patches';
+import { treatmentOf } from './treatment';
 
 export function setCountFrom(countFrom: CountFrom): Edit {
   return (records) => {
@@ -15,7 +18,11 @@ export function setCountFrom(countFrom: CountFrom): Edit {
 }
 
 export function addTimeOff(timeOff: TimeOff): Edit {
-  return (_, { newId }) => [{ entity: 'TimeOff', id: newId(), data: timeOff }];
+  return (records, occasion) => {
+    const treatment = treatmentOf(records, occasion);
+    const hold = treatment ? saveMove(currentSeries(treatment).id, noteRunningHold)(records, occasion) : [];
+    return [{ entity: 'TimeOff', id: occasion.newId(), data: timeOff }, ...hold];
+  };
 }
 
 export function removeTimeOff(id: string): Edit {

@@ -8,7 +8,7 @@ import { confirmPatch, fixedStarts, markStarted, refuse, restartPatch, startProb
 import { unpausedDays } from './pauses';
 import { type Move, patchedSeries, type StagePatch } from './stage-patches';
 import { leftOn, type Stint, stintOn } from './stints';
-import type { TreatmentSeries } from './treatment';
+import type { Treatment, TreatmentSeries } from './treatment';
 
 /** Each move sees the series as those before it left it. */
 export function chained(...moves: Move[]): Move {
@@ -34,6 +34,19 @@ export function setWearDays({ number, startDate, held }: Stint, wearDays: number
   ];
 }
 
+function holdOf(treatment: Treatment, startDate: LocalDate, until: LocalDate): StagePatch['lastHold'] {
+  return { until, pausedDays: daysBetween(startDate, until) - unpausedDays(treatment, startDate, until) };
+}
+
+/** 2.0.0 stored a hold without the pauses that it allowed for. They are noted before a new one, which then moves it. */
+export const noteRunningHold: Move = ({ series, treatment }) => {
+  const stint = stintOn(series.stints, treatment.today);
+  const stage = stint?.held ? series.stages.get(stint.number) : undefined;
+  const until = stage?.keptUntil?.at(-1);
+  if (!stint || !until || stage?.lastHold?.until === until) return [];
+  return [{ number: stint.number, lastHold: holdOf(treatment, stint.startDate, until) }];
+};
+
 /** Null goes back to the aligner's days. */
 export function keepUntil({ number, startDate }: Stint, until: LocalDate | null): Move {
   return ({ series, treatment }) => {
@@ -42,8 +55,7 @@ export function keepUntil({ number, startDate }: Stint, until: LocalDate | null)
     const later = fixedStarts(series).find((start) => start.startDate > startDate);
     if (later) throw new Refusal(`You have already started aligner ${later.number}.`);
     if (until < treatment.today || until <= startDate) throw new Refusal('Choose a day that is still to come.');
-    const pausedDays = daysBetween(startDate, until) - unpausedDays(treatment, startDate, until);
-    return [{ number, keptUntil: [...earlier, until], lastHold: { until, pausedDays } }];
+    return [{ number, keptUntil: [...earlier, until], lastHold: holdOf(treatment, startDate, until) }];
   };
 }
 

@@ -107,5 +107,6 @@ export function listedInWords(
 export function foldedInWords(run: ListedAligner[], today: LocalDate, conventions: Conventions): string {
   const last = run.findLast(({ stint }) => stint);
   if (!last?.stint) return 'No days';
-  return last.status === 'done' ? 'Done' : `Until ${formatNearDate(last.stint.endDate, today, conventions)}`;
+  if (last.status !== 'done') return `Until ${formatNearDate(last.stint.endDate, today, conventions)}`;
+  return last.stint.confirmed || last.stint.estimated ? 'Done' : 'Done, by the plan';
 }

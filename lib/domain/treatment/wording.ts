@@ -32,6 +32,12 @@ export function whatIsWorn({ series, aligner }: Pick<TreatmentDay, 'series' | 'a
   return aligner ? `${alignerName(series, aligner.number)} of ${series.alignerCount}` : series.name;
 }
 
+/** As `whatIsWorn`, but it says so where the aligner of that day is only a guess. */
+export function wornOnDay(day: Pick<TreatmentDay, 'series' | 'aligner'>): string {
+  if (day.aligner?.estimated) return `${whatIsWorn(day)} · estimated`;
+  return day.aligner?.confirmed === false ? `${whatIsWorn(day)} · by the plan` : whatIsWorn(day);
+}
+
 /** For sentences such as "Your aligners are out". */
 export function wornNoun({ kind }: TreatmentSeries): 'aligners' | 'retainers' {
   return kind === 'aligners' ? 'aligners' : 'retainers';

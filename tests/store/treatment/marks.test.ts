@@ -19,6 +19,7 @@ import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/pre
 import { foldedInWords, listedInWords, standingInWords } from '@/lib/domain/treatment/progress-wording';
 import { addSeries } from '@/lib/domain/treatment/series-edits';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { wornOnDay } from '@/lib/domain/treatment/wording';
 
 import { household } from '../support/phone';
 import {
@@ -207,6 +208,15 @@ describe('no default ends the treatment, and a pause is no progress', () => {
     assert.equal(progressIn(device).next.startDate, january(25));
   });
 
+  test('a pause also moves a hold as 2.0.0 stored it', async () => {
+    const device = await setUp(5);
+    await device.perform(pause(january(2), january(3)));
+    await make(device, () => [{ number: 1, keptUntil: [january(20)] }]);
+    assert.equal(progressIn(device).next.startDate, january(20));
+    await device.perform(pause(january(10), january(14)));
+    assert.equal(progressIn(device).next.startDate, january(25));
+  });
+
   test('days left out with no end can be ended, and those with one are left alone', async () => {
     const device = await setUp(9);
     await device.perform(addTimeOff({ kind: 'untracked', from: january(3) }));
@@ -242,6 +252,18 @@ test('long runs of aligners are folded on each side of the current one', async (
   assert.deepEqual(rows(), ['1+11', '12+1', '13+1', '14+1', '15+1', '16+1', '17+20']);
   await device.perform(addSeries({ kind: 'retainer', startDate: january(6) }));
   assert.deepEqual(rows(), ['1+14', '15+22']);
+});
+
+test('a day and a folded run say when their aligner is only a guess', async () => {
+  const device = await joinerOn(january(6));
+  assert.deepEqual(
+    [2, 3, 10].map((day) => wornOnDay(dayIn(device, january(day)))),
+    ['Aligner 13 of 36 · estimated', 'Aligner 14 of 36', 'Aligner 15 of 36 · by the plan'],
+  );
+  const earlierRow = (treatment) =>
+    foldedInWords(folded(alignerList(treatment, treatment.series[0]))[0], treatment.today, NEUTRAL_CONVENTIONS);
+  assert.equal(earlierRow(treatmentIn(device)), 'Done');
+  assert.equal(earlierRow(treatmentIn(onDate(device, '2027-02-10'))), 'Done, by the plan');
 });
 
 /** Each gives its move and, if the wearer states a start in it, that start. Some have nothing to act on. */
