@@ -60,10 +60,18 @@ export class Draft {
     if (disturbedAt < Infinity) this.mendFrom(disturbedAt, mendAuthor);
   }
 
-  /** For versions that were made elsewhere, which may also have begun or ended a break. */
-  takeIn(records: StoredRecord[]): void {
+  /**
+   * For versions that were made elsewhere, which may also have begun or ended a break.
+   *
+   * A first pull comes in pages, and a session that was corrected last week comes long after the taps around it. Mended
+   * page by page, those taps would seem to lack one, and this device would redo every device's guesses. So the whole
+   * history is mended once, with the last page.
+   */
+  takeIn(records: StoredRecord[], pageOfFirstPull?: 'earlier' | 'last'): void {
     const breakBefore = currentBreak(this.records);
-    this.put(records);
+    if (pageOfFirstPull) this.hold(records);
+    else this.put(records);
+    if (pageOfFirstPull === 'last') this.mendFrom(-Infinity);
     this.apply(settleOverrun(breakBefore, this.records, null), 'mend');
   }
 

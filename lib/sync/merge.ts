@@ -20,14 +20,13 @@ function isHeld(draft: Draft, version: SyncRecord): boolean {
   return own !== undefined && compareVersions(own, version) === 0;
 }
 
-function takeIn(draft: Draft, incoming: SyncRecord[]): void {
-  const changed = incoming.flatMap((record) => {
+function merged(draft: Draft, incoming: SyncRecord[]): StoredRecord[] {
+  return incoming.flatMap((record) => {
     const own = draft.stored(record.entity, record.id);
     const unreadable = !record.deleted && !isHeld(draft, record) && !isReadable(record.entity, record.data);
     const kept = mergeVersions(own, unreadable ? { ...record, unreadable } : record);
     return kept === own ? [] : kept;
   });
-  draft.takeIn(changed);
 }
 
 /** The server read its clock somewhere between request and reply, so a slow reply only bounds the offset loosely. */
@@ -65,7 +64,7 @@ export function isQuietPush(draft: Draft, sent: SyncRecord[], { results }: PushR
 }
 
 export function isQuietPull(draft: Draft, { records, epoch }: PullReply): boolean {
-  return epoch === draft.sync.epoch && records.every((version) => isHeld(draft, version));
+  return draft.sync.pulledOnce && epoch === draft.sync.epoch && records.every((version) => isHeld(draft, version));
 }
 
 /** A record stays pending unless the version that the server answered for is still its current one. */
@@ -77,7 +76,7 @@ export function mergePushReply(draft: Draft, sent: SyncRecord[], { results, serv
     return { ...own, pending: { ...own.pending, refusal: result.message } };
   });
   draft.put(refused);
-  takeIn(draft, heldByServer(sent, results));
+  draft.takeIn(merged(draft, heldByServer(sent, results)));
 }
 
 /** The server was restored from a backup, so it may lack anything: offer it everything, and pull from the start. */
@@ -99,8 +98,8 @@ export function mergePullReply(
     startOver(draft, epoch);
     return true;
   }
-  takeIn(draft, records);
   const { sync, now } = draft;
+  draft.takeIn(merged(draft, records), sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last');
   const pulledOnce = sync.pulledOnce || !hasMore;
   const lastSyncIsFresh = sync.lastSyncAt !== null && Math.abs(now - sync.lastSyncAt) < MINUTE;
   if (next !== sync.cursor || pulledOnce !== sync.pulledOnce || !lastSyncIsFresh) {

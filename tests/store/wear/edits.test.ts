@@ -266,3 +266,13 @@ test('every repair is undone whole, taps included, and a tap made since then sta
     );
   }
 });
+
+test('a session that is moved to another day leaves the sessions in between as they were', async () => {
+  const device = await TestDevice.withPlan({ now: '2026-06-10T00:00Z' });
+  for (const [index, time] of ['08:00', '12:00', '13:00', '18:00', '19:00', '22:00'].entries())
+    await device.at(time).perform(index % 2 ? tapOut() : tapIn());
+  const [{ id }] = device.at('2026-06-11T12:00Z').records.history.sessions;
+  const times = { id, start: device.instant('07:00'), end: device.instant('11:00') };
+  await device.perform(saveSession(times, NEUTRAL_CONVENTIONS));
+  assert.deepEqual(device.worn, ['13:00-18:00', '19:00-22:00', '07:00-11:00']);
+});

@@ -69,7 +69,8 @@ function describe(view: WearView, stretch: Stretch, next: Stretch | undefined): 
   const isRunning = stretch.to > view.now;
 
   const parts = partsDue(view, { from, to }, side, zone);
-  // A gap between times that were typed or imported is no sign of a forgotten tap, unless a whole day is missing.
+  // An Out at 12:30 with nothing after it is asked about from 15:30. A session that was typed as ending at 12:30 is no
+  // sign of a forgotten tap, and nor is the end of an import, so those are asked about only once a whole day is missing.
   const shortest = side === 'in' || beganWith || (isRunning && !isAfterTypedEnd) ? LEFT_RUNNING[side] : DAY;
   const isDue = lengthOf(parts) > shortest || parts.some(({ byNight }) => byNight);
   return isDue ? [{ side, from, to, isRunning, zone, beganWith, endedWith, parts }] : [];

@@ -54,6 +54,7 @@ function followsTaps({ WearEvent }: Records, session: WearSession, wasDeleted: W
   return endUtc === typedEndUtc || WearEvent.get(outEventId!)?.data.atUtc === endUtc || wasDeleted(outEventId!);
 }
 
+/** What ends the session that starts here. `changes` are the taps that can prove a missing one. */
 function firstEnder(records: Records, id: string, session: WearSession, enders: Ender[], changes: Set<Tap>) {
   const start = fromIso(session.startUtc);
   const overruled = overruledUntil(session, records.WearEvent.get(id)?.data);
@@ -115,6 +116,7 @@ export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: Was
 
   const isInAt = (taps: Tap[], startUtc: string): boolean =>
     taps.some(({ side, data }) => side === 'in' && data.atUtc === startUtc);
+  // A session goes with the In that began it, when that is undone or gives way, unless the wearer has typed its times.
   const hasLostItsIn = (id: string, { startUtc, edited }: WearSession): boolean =>
     (!edited && wasDeleted(id)) || (isInAt(givenWay, startUtc) && !isInAt(standing, startUtc));
 

@@ -41,8 +41,8 @@ export function partsOf({ data }: Note): Part[] {
  * devices, and comes after every note that it replaces, even if this clock has been put back since.
  */
 export function madeUtcOf(history: WearHistory, { from, to }: Span, { now, clockOffset = 0 }: Occasion): string {
-  const replaced = notesWithin(history, from, to).map(({ data }) => fromIso(data.madeUtc) + 1);
-  return toIso(Math.max(now + clockOffset, ...replaced));
+  const replaced = notesWithin(history, from, to);
+  return toIso(replaced.reduce((at, { data }) => Math.max(at, fromIso(data.madeUtc) + 1), now + clockOffset));
 }
 
 /** Adds a note that holds these parts, which are in order. None if they are all empty. */
