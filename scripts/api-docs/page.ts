@@ -180,7 +180,7 @@ A record is \`{entity, id, updatedAt, deleted, data}\`, and belongs to the token
 to the tombstone, and then by content. A tombstone's \`data\` is \`{}\`. An optional field may be null. Fields, choices, zones and kinds of record that
 are not listed here are kept, up to 16,000 characters and 10 levels deep, since they may come from a later release.
 
-The app adds two optional parts, to [merge by field](architecture.md#merging). \`editTimes\` is stored with the record. \`base\` names the
+The app adds two optional parts, to [merge by field](storage-and-sync.md#merging). \`editTimes\` is stored with the record. \`base\` names the
 version that a push was made from, and the push is \`stale\` if the server holds another.
 
 An id is a UUID. ${SINGLETONS.map(code).join(', ')} take the user's id. A \`Stage\` takes the UUIDv5 of its number in the plan id's
