@@ -1,3 +1,6 @@
+const { readdirSync } = require('node:fs');
+const path = require('node:path');
+
 const TIME_SENSITIVE = { 'com.apple.developer.usernotifications.time-sensitive': true };
 /** Granted at install, so the first alert is on time. Google Play keeps it for alarm clocks and calendars. */
 const EXACT_ALARMS_AT_INSTALL = 'android.permission.USE_EXACT_ALARM';
@@ -8,9 +11,18 @@ function buildNumberOf(version) {
   return major * 1_000_000 + minor * 1000 + patch;
 }
 
+/** Permission texts, shortcuts and the widget's name in each language, as `npm run messages` wrote them. */
+const LOCALES = Object.fromEntries(
+  readdirSync(path.join(__dirname, 'locales/native')).map((file) => [
+    path.parse(file).name,
+    `./locales/native/${file}`,
+  ]),
+);
+
 /** Adds to app.json what follows from the version, and what depends on who builds the app. */
 module.exports = ({ config }) => ({
   ...config,
+  locales: LOCALES,
   ios: {
     ...config.ios,
     buildNumber: String(buildNumberOf(config.version)),

@@ -2,6 +2,8 @@ const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const globals = require('globals');
 
+const noBareText = require('./scripts/messages/no-bare-text');
+
 /** Imports point down this list only. */
 const LAYERS = [
   'app',
@@ -121,6 +123,11 @@ module.exports = defineConfig([
         },
       ],
     },
+  },
+  {
+    files: ['app/**', 'components/**', 'hooks/**'],
+    plugins: { language: { rules: { 'no-bare-text': noBareText } } },
+    rules: { 'language/no-bare-text': 'off' },
   },
   {
     files: ['*.js', 'backend/**', 'bench/**', 'plugins/**', 'scripts/**', 'tests/**'],

@@ -1,4 +1,4 @@
-const { withEntitlementsPlist, withPlugins } = require('expo/config-plugins');
+const { AndroidConfig, withEntitlementsPlist, withPlugins, withStringsXml } = require('expo/config-plugins');
 
 /** As in lib/device/outside/widget-name.ts. */
 const NAME = 'WearWidget';
@@ -13,6 +13,14 @@ const withoutRemotePush = (config) =>
   withEntitlementsPlist(config, (ios) => {
     delete ios.modResults['aps-environment'];
     return ios;
+  });
+
+/** As a string resource, which locales/native-texts.ts translates. */
+const withWidgetLabel = (config) =>
+  withStringsXml(config, (strings) => {
+    const label = { $: { name: 'widget_label' }, _: TITLE };
+    strings.modResults = AndroidConfig.Strings.setStringItem([label], strings.modResults);
+    return strings;
   });
 
 const iosWidgets = (appId) => ({
@@ -42,7 +50,7 @@ const ANDROID_WIDGETS = {
   widgets: [
     {
       name: NAME,
-      label: TITLE,
+      label: '@string/widget_label',
       description: DESCRIPTION,
       minWidth: '110dp',
       minHeight: '110dp',
@@ -58,6 +66,7 @@ const ANDROID_WIDGETS = {
 module.exports = (config) =>
   withPlugins(config, [
     withoutRemotePush,
+    withWidgetLabel,
     ['expo-widgets', iosWidgets(config.ios.bundleIdentifier)],
     ['react-native-android-widget', ANDROID_WIDGETS],
   ]);

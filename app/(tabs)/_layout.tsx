@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
+import { InLanguage } from '@/components/shell/InLanguage';
 import { TabBar, TABS, useTabBarLift } from '@/components/shell/TabBar';
 import { FootClearance } from '@/components/ui/Screen';
 import { WithUndoBar } from '@/components/wear/UndoBar';
@@ -19,7 +20,11 @@ export default function TabsLayout(): ReactNode {
           // A browser's Back retraces every step, while a phone's visits each tab once.
           backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
           screenOptions={{ headerShown: false, freezeOnBlur: true }}
-          tabBar={(props) => <TabBar {...props} />}
+          tabBar={(props) => (
+            <InLanguage>
+              <TabBar {...props} />
+            </InLanguage>
+          )}
         >
           {TABS.map(({ route }) => (
             <Tabs.Screen key={route} name={route} />

@@ -4,6 +4,7 @@ import { validatorCompiler } from 'fastify-type-provider-zod';
 import { KB } from '@/lib/domain/sizes';
 import { MINUTE } from '@/lib/domain/time/units';
 
+import { answerInRequestLanguage } from '../language';
 import type { Settings } from '../settings';
 import { replyWithError } from './errors';
 import { addSecurityHeaders } from './headers';
@@ -28,6 +29,7 @@ export async function createApp(settings: Settings, print: (line: string) => voi
   });
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
+  answerInRequestLanguage(app);
 
   // Many clients name JSON as the type of every call, even one with no body.
   const parseJson = app.getDefaultJsonParser('error', 'error');

@@ -4,7 +4,10 @@ import { finished } from 'node:stream/promises';
 
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
+import { t } from '@/lib/domain/language';
 import { SECOND } from '@/lib/domain/time/units';
+
+import { inLanguage, languageOf } from '../language';
 
 /** How long the rest of a refused upload is read and thrown away. */
 const LINGER = 5 * SECOND;
@@ -22,7 +25,7 @@ export class HttpError extends Error {
 }
 
 export function signedOut(): HttpError {
-  return new HttpError(401, 'signed_out', 'Your sign-in has ended. Sign in again to continue.', {
+  return new HttpError(401, 'signed_out', t('Your sign-in has ended. Sign in again to continue.'), {
     'www-authenticate': 'Bearer',
   });
 }
@@ -35,13 +38,17 @@ export function notFound(): HttpError {
   return new HttpError(404, 'not_found', 'There is nothing at this address.');
 }
 
+function serverError(): HttpError {
+  return new HttpError(500, 'server_error', t('The server had a problem. Try again in a moment.'));
+}
+
 function refusalFor(error: FastifyError, request: FastifyRequest): HttpError | null {
   if (error instanceof HttpError) return error;
   if (error.validation) {
     const [{ instancePath, message = 'The request is not valid.' }] = error.validation;
     const field = instancePath.slice(1).replaceAll('/', '.') || error.validationContext;
     // The library's own wording does not say which field it means.
-    return new HttpError(400, 'invalid_request', message.endsWith('.') ? message : `${field}: ${message}.`);
+    return new HttpError(400, 'invalid_request', /[.。]$/.test(message) ? message : `${field}: ${message}.`);
   }
   const { statusCode = 500 } = error;
   if (statusCode === 413) {
@@ -59,10 +66,11 @@ async function* lingeringAfter(body: Buffer, upload: IncomingMessage): AsyncGene
 }
 
 export function replyWithError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
-  const refusal = refusalFor(error, request);
+  // An error in reading the body comes from the socket, outside the request's language.
+  const language = languageOf(request);
+  const refusal = inLanguage(language, () => refusalFor(error, request));
   if (!refusal) request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
-  const { status, code, message, headers } =
-    refusal ?? new HttpError(500, 'server_error', 'The server had a problem. Try again in a moment.');
+  const { status, code, message, headers } = refusal ?? inLanguage(language, serverError);
   const body = Buffer.from(JSON.stringify({ code, message }));
   reply.code(status).headers(headers).type('application/json; charset=utf-8').header('content-length', body.length);
   reply.send(request.raw.complete === false ? Readable.from(lingeringAfter(body, request.raw)) : body);

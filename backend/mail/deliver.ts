@@ -1,10 +1,12 @@
 // Sends one wearer's due mail, and logs each attempt so that no mail goes twice.
+import { bestLanguage, type Language } from '@/lib/domain/language/languages';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
 
 import type { Context } from '../context';
 import { type Database, inTransaction } from '../db/database';
 import type { Tables, User } from '../db/schema';
 import { lockUser, sha256 } from '../db/users';
+import { inLanguage } from '../language';
 import { applyWrites } from '../sync/apply';
 import { readLive } from '../sync/record-rows';
 import type { Letter } from './letters';
@@ -17,6 +19,7 @@ import type { Recipient, WantedMail } from './wanted-mail';
 
 interface Attempt {
   email: string;
+  language: Language;
   mail: WantedMail;
   letter: Letter;
   /** Counting this one. */
@@ -26,11 +29,13 @@ interface Attempt {
 async function readRecipient(database: Database, { id: userId, email_verified }: User): Promise<Recipient | null> {
   const settings = (await readLive(database, userId, 'ReminderSettings')).at(0)?.data;
   if (!email_verified || !settings?.emailOn) return null;
+  const profile = (await readLive(database, userId, 'Profile')).at(0)?.data;
   return {
     userId,
     settings,
     plan: (await readLive(database, userId, 'Plan')).at(0)?.data ?? null,
-    zone: (await readLive(database, userId, 'Profile')).at(0)?.data.zone ?? null,
+    zone: profile?.zone ?? null,
+    language: bestLanguage([profile?.language]),
     log: await database.db.selectFrom('mail_log').selectAll().where('user_id', '=', userId).execute(),
   };
 }
@@ -39,14 +44,16 @@ async function readRecipient(database: Database, { id: userId, email_verified }:
 async function review(database: Database, user: User, now: Instant): Promise<Attempt | Instant> {
   const recipient = await readRecipient(database, user);
   if (!recipient) return Infinity;
+  const { language } = recipient;
   let nextLook = Infinity;
   for (const wantedMail of [wantedOverrunMail, wantedReminderMail]) {
-    for (const mail of await wantedMail(database, recipient, now)) {
+    for (const mail of await inLanguage(language, () => wantedMail(database, recipient, now))) {
       const logged = recipient.log.find(({ key }) => key === mail.key);
       if (logged && logged.state !== 'retrying') continue;
       const at = Math.max(mail.dueAt, logged ? logged.at + retryDelay(logged.attempts, mail.lateness) : 0);
       const { letter } = mail;
-      if (letter && at <= now) return { email: user.email, mail, letter, attempts: (logged?.attempts ?? 0) + 1 };
+      if (letter && at <= now)
+        return { email: user.email, language, mail, letter, attempts: (logged?.attempts ?? 0) + 1 };
       nextLook = Math.min(nextLook, at);
     }
   }
@@ -148,6 +155,7 @@ async function send(context: Context, userId: string, attempt: Attempt): Promise
 /** Sends what is due to a wearer whose lease the caller holds. */
 export async function deliverTo(context: Context, userId: string): Promise<void> {
   for (let attempt = await nextAttempt(context, userId); attempt; attempt = await nextAttempt(context, userId)) {
-    await send(context, userId, attempt);
+    const due = attempt;
+    await inLanguage(due.language, () => send(context, userId, due));
   }
 }

@@ -1,3 +1,4 @@
+import { languageHabits } from '@/lib/domain/language';
 import { html, type Markup } from '@/lib/domain/markup';
 
 export const BUTTON_STYLE =
@@ -7,7 +8,7 @@ export const BUTTON_STYLE =
 /** The frame of every mail and of the unsubscribe page. Styles are inline, as mail programs drop style sheets. */
 export function htmlPage(heading: string, content: Markup): string {
   return html`<!doctype html>
-    <html lang="en-GB">
+    <html lang="${languageHabits().tag}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
@@ -18,7 +19,7 @@ export function htmlPage(heading: string, content: Markup): string {
       >
         <div role="main" style="max-width:480px;margin:0 auto;padding:24px;border-radius:20px;background:#FFFCF4">
           <p style="margin:0;color:#5E6858;font-size:12px;letter-spacing:2px">ALIGNER TRACKER</p>
-          <h1 style="margin:4px 0 16px;font:italic 28px/1.2 Georgia,serif">${heading}</h1>
+          <h1 style="margin:4px 0 16px;font:italic 28px/1.2 Georgia,serif;font-synthesis:none">${heading}</h1>
           ${content}
         </div>
       </body>

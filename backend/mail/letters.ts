@@ -1,8 +1,9 @@
+import { t } from '@/lib/domain/language';
 import { html } from '@/lib/domain/markup';
 import { formatBriefDuration, formatTime, formatZone, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
-import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 import { BUTTON_STYLE, htmlPage } from './html';
 
 export interface Letter {
@@ -16,10 +17,13 @@ export interface Letter {
 
 export function codeLetter(code: string, life: number): Letter {
   return {
-    subject: `Your Aligner Tracker code is ${code}`,
+    subject: t('Your Aligner Tracker code is {code}', { code }),
     paragraphs: [
-      `Enter ${code} in Aligner Tracker. It works once, for the next ${life / MINUTE} minutes.`,
-      'If you did not ask for it, you can ignore this email.',
+      t('Enter {code} in Aligner Tracker. It works once, for the next {minutes} minutes.', {
+        code,
+        minutes: life / MINUTE,
+      }),
+      t('If you did not ask for it, you can ignore this email.'),
     ],
   };
 }
@@ -42,7 +46,7 @@ export function overrunLetter(worn: string, outAt: Instant | null, zone: Zone, n
 
 export function letterText({ paragraphs, links }: Letter): string {
   const closing = links
-    ? [`Open Aligner Tracker: ${links.app}`, NOT_MEDICAL_ADVICE, `Stop these emails: ${links.unsubscribe}`]
+    ? [`Open Aligner Tracker: ${links.app}`, notMedicalAdvice(), `Stop these emails: ${links.unsubscribe}`]
     : [];
   return `${[...paragraphs, ...closing].join('\n\n')}\n`;
 }
@@ -52,7 +56,7 @@ export function letterHtml({ subject, paragraphs, links }: Letter): string {
     links &&
     html`<p><a href="${links.app}" style="${BUTTON_STYLE}">Open Aligner Tracker</a></p>
       <p style="color:#5E6858;font-size:13px">
-        ${NOT_MEDICAL_ADVICE} <a href="${links.unsubscribe}" style="color:#5E6858">Stop these emails</a>
+        ${notMedicalAdvice()} <a href="${links.unsubscribe}" style="color:#5E6858">Stop these emails</a>
       </p>`;
   return htmlPage(subject, html`${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}${closing ?? null}`);
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@/lib/domain/language/languages';
 import type { Row } from '@/lib/domain/records/entities';
 import type { Plan } from '@/lib/domain/records/plan';
 import type { ReminderSettings } from '@/lib/domain/records/reminders';
@@ -14,6 +15,7 @@ export interface Recipient {
   settings: ReminderSettings;
   /** Where the app was last used, if it has said. */
   zone: Zone | null;
+  language: Language;
   log: Tables['mail_log'][];
 }
 

@@ -11,6 +11,8 @@ import { planOf } from '@/lib/domain/records/settings';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { watchHeldAccounts } from '@/lib/sync/held-accounts';
 
+import { screenInLanguage } from './InLanguage';
+
 /** The page that a browser was sent to, read before the navigator can turn it into Welcome. */
 function linkedPage(): string | null {
   const isLink = Platform.OS === 'web' && !['/', '/welcome'].includes(location.pathname);
@@ -60,7 +62,7 @@ export function Gate(): ReactNode {
 
   return (
     <>
-      <Stack screenOptions={{ headerShown: false }}>
+      <Stack screenLayout={screenInLanguage} screenOptions={{ headerShown: false }}>
         <Stack.Protected guard={admitted}>
           <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
           <Stack.Screen name="setup" />

@@ -9,13 +9,14 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { haptic } from '@/lib/device/alerts/haptics';
+import { type Phrase, t } from '@/lib/domain/language';
 import { radius, size, space, themedStyles, useTheme } from '@/theme';
 
-export const TABS: { route: string; label: string; icon: IconName }[] = [
-  { route: '(today)', label: 'Today', icon: 'home' },
-  { route: 'stats', label: 'Stats', icon: 'bar-chart' },
-  { route: 'calendar', label: 'Calendar', icon: 'calendar-today' },
-  { route: 'more', label: 'More', icon: 'grid-view' },
+export const TABS: { route: string; testID: string; label: Phrase; icon: IconName }[] = [
+  { route: '(today)', testID: 'tab-today', label: () => t('Today'), icon: 'home' },
+  { route: 'stats', testID: 'tab-stats', label: () => t('Stats'), icon: 'bar-chart' },
+  { route: 'calendar', testID: 'tab-calendar', label: () => t('Calendar'), icon: 'calendar-today' },
+  { route: 'more', testID: 'tab-more', label: () => t('More'), icon: 'grid-view' },
 ];
 
 /** How far above the screen's foot the bar floats. */
@@ -40,9 +41,9 @@ function Tab({ tab, selected, navigation }: TabProps): ReactNode {
   return (
     <Tappable
       role="tab"
-      aria-label={tab.label}
+      aria-label={tab.label()}
       aria-selected={selected}
-      testID={`tab-${tab.label.toLowerCase()}`}
+      testID={tab.testID}
       onPress={open}
       style={styles.tab}
     >
@@ -50,7 +51,7 @@ function Tab({ tab, selected, navigation }: TabProps): ReactNode {
         <Icon name={tab.icon} color={ink} />
       </View>
       <Text variant="small" strong={selected} color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-        {tab.label}
+        {tab.label()}
       </Text>
     </Tappable>
   );

@@ -3,8 +3,12 @@ import type { ReactNode } from 'react';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
+import { screenInLanguage } from './InLanguage';
+
 /** The stack inside each tab. */
 export function TabStack(): ReactNode {
   const animation = useReducedMotion() ? 'fade' : 'default';
-  return <Stack screenOptions={{ headerShown: false, freezeOnBlur: true, animation }} />;
+  return (
+    <Stack screenLayout={screenInLanguage} screenOptions={{ headerShown: false, freezeOnBlur: true, animation }} />
+  );
 }

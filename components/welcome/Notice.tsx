@@ -6,7 +6,7 @@ import { save } from '@/hooks/save';
 import type { Edit } from '@/lib/domain/records/context';
 import { changeProfile } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
-import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 
 import { WelcomeCard } from './WelcomeCard';
 
@@ -16,7 +16,7 @@ const acknowledge: Edit = (records, occasion) =>
 export function Notice(): ReactNode {
   return (
     <WelcomeCard title="Before you begin">
-      <Text>{NOT_MEDICAL_ADVICE}</Text>
+      <Text>{notMedicalAdvice()}</Text>
       <Button label="I understand" onPress={() => save(acknowledge)} testID="disclaimer-accept" />
     </WelcomeCard>
   );

@@ -95,6 +95,7 @@ function inputsOf(state: TrackerState): unknown[] {
   const records = settledRecords(state);
   return [
     state.phase,
+    state.language,
     state.account?.records.userId,
     state.deviceZone,
     records && treatmentOf(records, state),

@@ -2,6 +2,7 @@
 import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
+import { currentLanguage } from '@/lib/domain/language';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 
@@ -15,9 +16,12 @@ interface Entry {
   state: 'scheduled' | 'refused' | 'spent';
 }
 
-/** The zone counts because iOS keeps a trigger as a time on the wall clock, which travel would move. */
+/**
+ * The zone counts because iOS keeps a trigger as a time on the wall clock, which travel would move.
+ * The language counts because the buttons' words are not in the alert.
+ */
 function versionOf(alert: Alert, zone: Zone, reach: AlertReach | null): string {
-  return JSON.stringify([alert, zone, reach?.permission, reach?.exactAlarms]);
+  return JSON.stringify([alert, zone, currentLanguage(), reach?.permission, reach?.exactAlarms]);
 }
 
 /**

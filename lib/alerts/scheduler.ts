@@ -5,6 +5,7 @@ import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
+import type { Language } from '@/lib/domain/language/languages';
 import { coalescing, serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
 import { isStorageRead, useTracker, whenChanged } from '@/lib/store/state';
@@ -21,7 +22,8 @@ const REMINDER_COUNT = notifications.worksWhenClosed ? undefined : REMINDERS_WHI
 
 const inTurn = serialQueue();
 const device = new DeviceAlerts();
-let prepared = false;
+/** Android's channels and iOS's buttons are named in a language. */
+let preparedIn: Language | undefined;
 let needsReview = true;
 let wakeUps: Alert[] = [];
 let timer: ReturnType<typeof setTimeout> | undefined;
@@ -29,8 +31,9 @@ let lastCheck: { dueAt: Instant; answered: Promise<unknown> } | undefined;
 
 async function applyWanted(): Promise<void> {
   if (!isStorageRead(useTracker.getState())) return;
-  if (!prepared) await notifications.prepare();
-  prepared = true;
+  const { language } = useTracker.getState();
+  if (preparedIn !== language) await notifications.prepare();
+  preparedIn = language;
 
   const situation = situationNow();
   const wanted = situation ? [...wantedAlerts(situation, REMINDER_COUNT), ...wakeUps] : [];
@@ -79,7 +82,14 @@ export function wakeAppAt(fireAt: Instant | null): Promise<void> {
 /** Follows the store for the life of the process: its opening, each write and pull, the zone and the minute. */
 export function runScheduler(): void {
   whenChanged(
-    ({ phase, account, now, deviceZone, conventions }) => [phase, account?.records, now, deviceZone, conventions],
+    ({ phase, account, now, deviceZone, conventions, language }) => [
+      phase,
+      account?.records,
+      now,
+      deviceZone,
+      conventions,
+      language,
+    ],
     settleAlerts,
   );
   useAlertReach.subscribe(() => void settleAlerts());

@@ -31,7 +31,13 @@ export function runWidgets(widgets: PhoneWidgets): () => Promise<void> {
   );
 
   whenChanged(
-    ({ phase, account, now, deviceZone }) => [phase, account?.records, Math.floor(now / REDRAW_EVERY), deviceZone],
+    ({ phase, account, now, deviceZone, language }) => [
+      phase,
+      account?.records,
+      Math.floor(now / REDRAW_EVERY),
+      deviceZone,
+      language,
+    ],
     settle,
   );
   onForeground(settle);

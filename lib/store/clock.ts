@@ -5,6 +5,7 @@ import { runningDate } from '@/lib/domain/wear/days/day';
 import { dayTotalOn } from '@/lib/domain/wear/days/totals';
 import { wearViewOf } from '@/lib/domain/wear/view';
 
+import { followLanguage } from './language';
 import { useTracker } from './state';
 
 /** Worn time passes a whole minute at its own moment, which is rarely the wall clock's. */
@@ -20,6 +21,7 @@ function catchUpAfterBackground(): void {
   const [before, after] = [useTracker.getState().conventions, readConventions()];
   const conventions = JSON.stringify(before) === JSON.stringify(after) ? before : after;
   useTracker.setState({ now: Date.now(), deviceZone: readZone(), conventions });
+  void followLanguage();
 }
 
 /** Keeps `now` and the zone in the state current, and leaves screens alone while no figure would change. */

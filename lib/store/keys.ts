@@ -6,6 +6,8 @@ export const STORAGE_KEYS = {
   joining: 'joining',
   /** The server that the wearer chose for signing in. */
   server: 'server',
+  /** The language that the wearer chose, in place of the device's. */
+  language: 'language',
   /** Whose events are in the phone's calendar. It outlasts a wipe until they are removed, which a restart may finish. */
   calendarEvents: 'calendar-events',
   everyWearer: 'wearer.',

@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { readConventions, readZone } from '@/lib/device/region/locale';
 import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
 import type { AccountUser } from '@/lib/domain/account/account';
+import type { Language } from '@/lib/domain/language/languages';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Conventions } from '@/lib/domain/time/format';
 import type { Instant } from '@/lib/domain/time/units';
@@ -50,6 +51,10 @@ interface Surroundings {
   now: Instant;
   deviceZone: Zone;
   conventions: Conventions;
+  /** The one that `t` words in. */
+  language: Language;
+  /** Null follows the device. */
+  chosenLanguage: Language | null;
 }
 
 export type TrackerState = SignIn & Surroundings;
@@ -63,6 +68,8 @@ export const useTracker = create<TrackerState>(() => ({
   now: Date.now(),
   deviceZone: readZone(),
   conventions: readConventions(),
+  language: 'en',
+  chosenLanguage: null,
 }));
 
 /** Until it has been, having no records open does not mean that the wearer has none, or has signed out. */

@@ -3,7 +3,6 @@ import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { onReconnect } from '@/lib/device/network/network';
 import { readZone } from '@/lib/device/region/locale';
 import { changeProfile, planOf } from '@/lib/domain/records/settings';
-import type { Zone } from '@/lib/domain/time/zones';
 import { moveIn } from '@/lib/store/move-in';
 import { homeOf, openStore, type SavedOwner } from '@/lib/store/owners';
 import { type OpenAccount, type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
@@ -28,17 +27,21 @@ function show(phase: OpenPhase, opened: Pick<OpenAccount, 'user' | 'link' | 'sto
 }
 
 /**
- * Tells the server where the app was last used, which sets the time of reminder mail.
- * Once for each zone, or two open devices in different zones would take turns for ever.
+ * Tells the server where and in which language the app was last used, which sets the time and the words of mail.
+ * Once for each, or two open devices that differ would take turns for ever.
  */
-function reportZone(): () => void {
-  let reported: Zone | null = null;
-  return useTracker.subscribe(({ account, deviceZone, connection }) => {
+function reportSurroundings(): () => void {
+  let reported: string | null = null;
+  return useTracker.subscribe(({ account, deviceZone, language, connection }) => {
+    const surroundings = `${deviceZone} ${language}`;
     // Straight after a pull, so that the Profile being changed is the current one.
-    if (deviceZone === reported || connection !== 'online' || !account || !planOf(account.records)) return;
-    reported = deviceZone;
+    if (surroundings === reported || connection !== 'online' || !account || !planOf(account.records)) return;
+    reported = surroundings;
+    // No language means English, so an English wearer's Profile needs no new version to say so.
+    const isKnown = language === (account.records.Profile.get(account.records.userId)?.data.language ?? 'en');
+    const patch = { zone: deviceZone, ...(!isKnown && { language }) };
     // A full disk is reported by the wearer's own next write, and the zone goes again at the next start.
-    account.store.performOnRecent(changeProfile({ zone: deviceZone }), 'app').catch(() => undefined);
+    account.store.performOnRecent(changeProfile(patch), 'app').catch(() => undefined);
   });
 }
 
@@ -69,5 +72,5 @@ export async function connect(owner: SavedOwner, phase: OpenPhase, onEnd: (reaso
     return store.close();
   }
   show(phase, { user, link: { send, syncNow }, store, close });
-  stops.push(reportZone());
+  stops.push(reportSurroundings());
 }

@@ -2,6 +2,7 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
+import { currentLanguage } from '@/lib/domain/language';
 import { SECOND } from '@/lib/domain/time/units';
 
 /** A call that failed. The message is fit to show. */
@@ -33,7 +34,16 @@ const errorReplySchema = z.object({ code: z.string(), message: z.string() });
 
 export function createHttp(baseURL: string): AxiosInstance {
   // React Native's client would otherwise wait for ever.
-  return axios.create({ baseURL, timeout: 20 * SECOND });
+  const http = axios.create({ baseURL, timeout: 20 * SECOND });
+  http.interceptors.request.use(
+    (request) => {
+      request.headers.set('Accept-Language', currentLanguage());
+      return request;
+    },
+    null,
+    { synchronous: true },
+  );
+  return http;
 }
 
 /** A download's error arrives as bytes, like its content. */

@@ -9,6 +9,7 @@ import type { AccountUser, SignInReply } from '@/lib/domain/account/account';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { STORAGE_KEYS } from '@/lib/store/keys';
+import { followLanguage } from '@/lib/store/language';
 import { homeOf, type SavedOwner, savedOwner, saveHome, saveOwner, takeOwnDeviceId } from '@/lib/store/owners';
 import { type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
 import { wipeWearer } from '@/lib/store/wipe';
@@ -49,7 +50,8 @@ async function followOwner(owner: SavedOwner, phase: OpenPhase): Promise<void> {
 
 async function followStorage(): Promise<void> {
   const keys = [STORAGE_KEYS.account, STORAGE_KEYS.joining, STORAGE_KEYS.server];
-  const [owner, joining, server] = await keyValue.read(keys);
+  // Nothing is worded before the records are open, on a screen or with the app closed, so the language is in time here.
+  const [[owner, joining, server]] = await Promise.all([keyValue.read(keys), followLanguage()]);
   const { account, phase } = useTracker.getState();
   if (server && !account?.link) useTracker.setState({ server });
   if (owner) return followOwner(JSON.parse(owner), joining ? 'joining' : 'signed-in');

@@ -3,6 +3,7 @@ import { existsSync, readFileSync, renameSync, rmSync, writeFileSync } from 'nod
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { compileCatalogs } from '../messages/catalogs';
 import { filesUnder, ROOT } from '../project';
 import { buildServer, SERVER_INPUTS } from './server';
 import { buildWeb, WEB_INPUTS } from './web';
@@ -42,6 +43,7 @@ async function buildIfChanged(
 async function main(): Promise<void> {
   const { values, positionals } = parseArgs({ options: { quick: { type: 'boolean' } }, allowPositionals: true });
   const parts = positionals.length > 0 ? positionals : ['server', 'web'];
+  compileCatalogs();
   for (const part of parts) {
     if (part === 'server') await buildIfChanged(part, SERVER_INPUTS, false, buildServer);
     else if (part === 'web') await buildIfChanged(part, WEB_INPUTS, values.quick ?? false, buildWeb);

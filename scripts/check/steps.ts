@@ -55,6 +55,8 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
 
   format: (run) => run('prettier', ['--check', '--cache', '--cache-location=.cache/prettier', '.']),
 
+  messages: (run) => run('tsx', ['scripts/messages/index.ts', 'check']),
+
   async types(run) {
     // This writes the types of the routes.
     await run('expo', ['customize', 'tsconfig.json']);
@@ -96,7 +98,7 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
 };
 
 /** These start together, as each keeps about one core busy. Each of the others has all the cores in its turn. */
-export const SIDE_BY_SIDE = ['lint', 'format', 'types', 'build'];
+export const SIDE_BY_SIDE = ['lint', 'format', 'messages', 'types', 'build'];
 
 /** `webkit` needs Linux. `release` compiles the phone bundles and installs the package twice, which is slow. */
 const ONLY_WHEN_NAMED = ['webkit', 'release'];

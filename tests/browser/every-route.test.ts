@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readdirSync } from 'node:fs';
-import path from 'node:path';
 
 import { expect, expectAccessible, generateHistory, test } from './support';
+import { ROUTES } from './support/routes';
 
 const NOW = '2026-09-30T12:00Z';
 const HISTORY = generateHistory({ days: 45, now: Date.parse(NOW) });
 const LONG_WORD = 'Kieferorthopädiebehandlungskostenvoranschlagsanzahlung';
-
-/** Read from the folder, so that a new route is checked without being listed. */
-const ROUTES = readdirSync(path.join(__dirname, '../../app'), { recursive: true, encoding: 'utf8' })
-  .filter((file) => file.endsWith('.tsx') && !/_layout|welcome/.test(file))
-  .map((file) => `/${file.replace(/\(\w+\)\/|\/?index\.tsx|\.tsx/g, '').replace('[date]', '2026-09-28')}`);
 
 /** Words and controls that reach past either side of the window, and anything that scrolls sideways. */
 function sidewaysOverflow() {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 
 import { addDays } from '@/lib/domain/time/dates';
-import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 
 import { expect, expectAccessible, generateHistory, test, wornBetween } from './support';
 
@@ -157,7 +157,7 @@ test.describe('ten days into a plan', () => {
     const printed = await app.newTab();
     await printed.setContent((await download(page, page.getByTestId('report-page'))).text);
     await expect(printed.getByText('=1+1 <i>Smile</i>')).toBeVisible();
-    await expect(printed.getByText(NOT_MEDICAL_ADVICE)).toBeVisible();
+    await expect(printed.getByText(notMedicalAdvice())).toBeVisible();
   });
 });
 

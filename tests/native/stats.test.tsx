@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 
 import { addDays } from '@/lib/domain/time/dates';
-import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 
 import { wornBetween } from '../support/records';
 import { fileSystem } from './support/fakes/expo-file-system';
@@ -116,7 +116,7 @@ test('the report is shared as a PDF or a spreadsheet, and no copy stays behind',
   await press('report-csv');
   const [pdf, csv] = shareSheet.shared;
   expect(pdf).toMatchObject({ name: 'aligner-wear-2026-12-17-to-2027-01-05.pdf', mimeType: 'application/pdf' });
-  expect(pdf.bytes.toString()).toContain(NOT_MEDICAL_ADVICE);
+  expect(pdf.bytes.toString()).toContain(notMedicalAdvice());
   expect(csv.bytes.toString()).toContain('\r\n2027-01-05,Tue,20 h 00 m,1200,');
   await settle(5 * 60_000);
   expect([...fileSystem.files.keys()]).toEqual([]);

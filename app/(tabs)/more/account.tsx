@@ -12,7 +12,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useToday } from '@/hooks/useClock';
-import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 import { useTracker } from '@/lib/store/state';
 
 const ERASING_ROW = { icon: 'delete-forever', danger: true, subtitle: 'Removes all your data for good' } as const;
@@ -60,7 +60,7 @@ export default function AccountScreen(): ReactNode {
           />
         )}
       </ListGroup>
-      <Banner title="Not medical advice" message={NOT_MEDICAL_ADVICE} />
+      <Banner title="Not medical advice" message={notMedicalAdvice()} />
       {user && isDeleting && <DeleteAccountSheet user={user} onClose={() => setDeleting(false)} />}
     </Screen>
   );

@@ -1,13 +1,15 @@
 import { type Href, router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { LanguageRow } from '@/components/shell/LanguageRow';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import type { IconName } from '@/components/ui/Icon';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { usePlan } from '@/hooks/useRecords';
-import { countOf, NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { t } from '@/lib/domain/language';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 import { useTracker } from '@/lib/store/state';
 
 function LinkRow({ to, ...row }: { to: Href; icon: IconName; title: string; subtitle?: string }): ReactNode {
@@ -16,34 +18,50 @@ function LinkRow({ to, ...row }: { to: Href; icon: IconName; title: string; subt
 
 export default function MoreScreen(): ReactNode {
   const plan = usePlan();
-  const email = useTracker(({ account }) => account?.user?.email ?? 'On this device only');
-  const planSummary = plan ? `${plan.brand} · ${countOf(plan.alignerCount, 'aligner')}` : undefined;
+  const email = useTracker(({ account }) => account?.user?.email) ?? t('On this device only');
+  const planSummary = plan
+    ? t('{brand} · {count, plural, one {# aligner} other {# aligners}}', {
+        brand: plan.brand,
+        count: plan.alignerCount,
+      })
+    : undefined;
   return (
     <Screen>
-      <TitleBlock eyebrow="Your treatment" title="More" />
+      <TitleBlock eyebrow={t('Your treatment')} title={t('More')} />
       <NeedsPlan recent>
-        <ListGroup title="Plan">
-          <LinkRow to="/more/stages" icon="layers" title="Treatment" subtitle={planSummary} />
+        <ListGroup title={t('Plan')}>
+          <LinkRow to="/more/stages" icon="layers" title={t('Treatment')} subtitle={planSummary} />
         </ListGroup>
-        <ListGroup title="Care">
-          <LinkRow to="/more/chewies" icon="timer" title="Chewies" subtitle="Timer and daily sessions" />
-          <LinkRow to="/more/gallery" icon="photo-camera" title="Gallery" subtitle="Your smile, aligner by aligner" />
-          <LinkRow to="/more/expenses" icon="payments" title="Expenses" subtitle="What it has all cost" />
+        <ListGroup title={t('Care')}>
+          <LinkRow to="/more/chewies" icon="timer" title={t('Chewies')} subtitle={t('Timer and daily sessions')} />
+          <LinkRow
+            to="/more/gallery"
+            icon="photo-camera"
+            title={t('Gallery')}
+            subtitle={t('Your smile, aligner by aligner')}
+          />
+          <LinkRow to="/more/expenses" icon="payments" title={t('Expenses')} subtitle={t('What it has all cost')} />
         </ListGroup>
       </NeedsPlan>
-      <ListGroup title="Settings" footer={NOT_MEDICAL_ADVICE}>
+      <ListGroup title={t('Settings')} footer={notMedicalAdvice()}>
         {plan && (
-          <LinkRow to="/more/reminders" icon="notifications" title="Reminders" subtitle="Alerts, email and calendar" />
+          <LinkRow
+            to="/more/reminders"
+            icon="notifications"
+            title={t('Reminders')}
+            subtitle={t('Alerts, email and calendar')}
+          />
         )}
         {plan && (
           <LinkRow
             to="/more/quick-taps"
             icon="touch-app"
-            title="Quick taps"
-            subtitle="In and Out from outside the app"
+            title={t('Quick taps')}
+            subtitle={t('In and Out from outside the app')}
           />
         )}
-        <LinkRow to="/more/account" icon="person" title="Account" subtitle={email} />
+        <LanguageRow />
+        <LinkRow to="/more/account" icon="person" title={t('Account')} subtitle={email} />
       </ListGroup>
     </Screen>
   );

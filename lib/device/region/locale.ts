@@ -22,3 +22,11 @@ export function readConventions(): Conventions {
     decimalSeparator,
   };
 }
+
+/** The wearer's languages, with the one that they prefer first. */
+export function readLanguageTags(): readonly string[] {
+  return getLocales().map(({ languageTag }) => languageTag);
+}
+
+/** Only a page has a language to declare. */
+export function showLanguage(_tag: string): void {}

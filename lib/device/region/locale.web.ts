@@ -20,3 +20,12 @@ export function readConventions(): Conventions {
     decimalSeparator: (1.1).toLocaleString(languageTag, { numberingSystem: 'latn' })[1],
   };
 }
+
+export function readLanguageTags(): readonly string[] {
+  return navigator.languages;
+}
+
+/** Screen readers choose their voice by it, and browsers the font for Chinese. */
+export function showLanguage(tag: string): void {
+  document.documentElement.lang = tag;
+}

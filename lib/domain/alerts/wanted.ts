@@ -1,5 +1,6 @@
 /** Every notification that a device should have, worked out afresh from its records. */
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
+import { t } from '../language';
 import { factsForAlert } from '../plan/aligner-facts';
 import type { Edit } from '../records/context';
 import { localValue } from '../records/local-value';
@@ -29,8 +30,8 @@ export const sendTestAlert: Edit = (_records, { now }) => [testAlertAt.set(now +
 function testAlerts({ records, now }: AlertSituation): Alert[] {
   const fireAt = testAlertAt.read(records);
   if (fireAt === null || Math.abs(now - fireAt) > HOUR) return [];
-  const body = 'An alert like this one comes when your aligners stay out past your limit.';
-  return [{ id: `test-${fireAt}`, kind: 'overrun', fireAt, title: 'Test alert', body }];
+  const body = t('An alert like this one comes when your aligners stay out past your limit.');
+  return [{ id: `test-${fireAt}`, kind: 'overrun', fireAt, title: t('Test alert'), body }];
 }
 
 function chewieAlerts({ records }: AlertSituation): Alert[] {

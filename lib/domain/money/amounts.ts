@@ -1,3 +1,4 @@
+import { languageHabits } from '../language';
 import { expenseSchema } from '../records/expenses';
 import type { Conventions } from '../time/format';
 import { asciiDigits } from '../typed-numbers';
@@ -99,8 +100,9 @@ function written(amountMinor: number, code: string, mark: string, groupMark: str
 
 /** `3,000.00 USD`. The code and not the sign, since one list can hold several kinds of dollar. */
 export function formatAmount(amountMinor: number, code: string, style: NumberStyle): string {
-  const mark = decimalMarkOf(style) ?? '.';
-  const digits = written(Math.abs(amountMinor), code, mark, mark === '.' ? ',' : '\u00a0');
+  const { decimalMark, groupMark } = languageHabits();
+  const mark = decimalMarkOf(style) ?? decimalMark;
+  const digits = written(Math.abs(amountMinor), code, mark, mark === '.' ? ',' : groupMark);
   return `${amountMinor < 0 ? '−' : ''}${digits} ${code}`;
 }
 

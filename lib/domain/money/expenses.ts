@@ -1,3 +1,4 @@
+import { formatNumber, t } from '../language';
 import { changeRecord } from '../records/changed-fields';
 import type { Edit } from '../records/context';
 import type { Row } from '../records/entities';
@@ -105,5 +106,5 @@ export function sharesByCategory(rows: readonly ExpenseRow[], currency: string):
 
 /** `85.7%`. */
 export function formatShare(share: number): string {
-  return `${(share / 10).toFixed(1)}%`;
+  return t('{percent}%', { percent: formatNumber(share / 10, 1) });
 }

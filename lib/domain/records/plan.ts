@@ -103,6 +103,11 @@ export const profileSchema = z.object({
   disclaimerAckAt: instantField.nullish(),
   /** Where the app was last used, for the times of reminder mail. */
   zone: zoneField.nullish(),
+  /** The language that it was last used in, for mail. None, or one that the server lacks, means English. */
+  language: z
+    .string()
+    .regex(/^[a-z][\w-]{1,34}$/)
+    .nullish(),
   /** The events in every calendar file downloaded so far, so that the next file can cancel those that are gone. */
   calendarFileEvents: z
     .array(z.object({ key: z.string().regex(/^[\w.]{1,18}$/), date: dateField }))

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
-import type { LocalDate, Weekday } from './dates';
+import { currentLanguage, languageHabits, t } from '../language';
+import { addDays, type LocalDate, type Weekday } from './dates';
 import { HOUR, type Instant, MINUTE, SECOND, wholeMinutes } from './units';
 import { isKnownZone, wallTimeAt, type Zone } from './zones';
 
@@ -21,7 +22,7 @@ export const NEUTRAL_CONVENTIONS: Conventions = {
   decimalSeparator: null,
 };
 
-/** Each style's pattern with the day first, then with the month first. */
+/** Each style's English pattern with the day first, then with the month first. */
 const DATE_PATTERNS = {
   short: ['D MMM', 'MMM D'],
   withYear: ['D MMM YYYY', 'MMM D, YYYY'],
@@ -36,8 +37,40 @@ const DATE_PATTERNS = {
 
 export type DateStyle = keyof typeof DATE_PATTERNS;
 
+/** Any other language has one order of its own, which `Intl` knows. */
+const INTL_STYLES = {
+  short: { day: 'numeric', month: 'short' },
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
+  withFullWeekday: { weekday: 'long', day: 'numeric', month: 'short' },
+  long: { weekday: 'long', day: 'numeric', month: 'long' },
+  weekday: { weekday: 'short' },
+  fullWeekday: { weekday: 'long' },
+  month: { month: 'short' },
+  monthAndYear: { month: 'long', year: 'numeric' },
+  twelveHours: { hour: 'numeric', minute: '2-digit', hour12: true },
+} satisfies Record<DateStyle | 'twelveHours', Intl.DateTimeFormatOptions>;
+
+/** Making one takes far longer than using it. */
+const intlFormats = new Map<string, Intl.DateTimeFormat>();
+
+function formatByIntl(utc: number, style: keyof typeof INTL_STYLES): string {
+  const { tag } = languageHabits();
+  const key = `${tag} ${style}`;
+  if (!intlFormats.has(key))
+    intlFormats.set(key, new Intl.DateTimeFormat(tag, { ...INTL_STYLES[style], timeZone: 'UTC' }));
+  return intlFormats.get(key)!.format(utc);
+}
+
 export function formatDate(date: LocalDate, style: DateStyle, conventions: Conventions): string {
+  if (currentLanguage() !== 'en') return formatByIntl(Date.parse(date), style);
   return moment.utc(Date.parse(date)).format(DATE_PATTERNS[style][conventions.monthFirst ? 1 : 0]);
+}
+
+/** `Mon`, or `Monday` in full. */
+export function formatWeekday(weekday: Weekday, style: 'weekday' | 'fullWeekday'): string {
+  const aSunday = '2023-01-01';
+  return formatDate(addDays(aSunday, weekday), style, NEUTRAL_CONVENTIONS);
 }
 
 /** `8 May`, with the year only when it is not this one. */
@@ -46,6 +79,7 @@ export function formatNearDate(date: LocalDate, today: LocalDate, conventions: C
 }
 
 export function formatMinuteOfDay(minuteOfDay: number, conventions: Conventions): string {
+  if (!conventions.uses24Hours && currentLanguage() !== 'en') return formatByIntl(minuteOfDay * MINUTE, 'twelveHours');
   return moment.utc(minuteOfDay * MINUTE).format(conventions.uses24Hours ? 'HH:mm' : 'h:mm A');
 }
 
@@ -66,19 +100,20 @@ function twoDigits(value: number): string {
 /** For figures: `20 h 00 m`, `0 h 02 m`. */
 export function formatDuration(ms: number): string {
   const minutes = wholeMinutes(ms);
-  return `${Math.floor(minutes / 60)} h ${twoDigits(minutes % 60)} m`;
+  return t('{hours} h {minutes} m', { hours: Math.floor(minutes / 60), minutes: twoDigits(minutes % 60) });
 }
 
 /** For sentences: `36 m`, `22 h`, `1 h 20 m`. */
 export function formatBriefDuration(ms: number): string {
   const minutes = wholeMinutes(ms);
-  if (minutes < 60) return `${minutes} m`;
-  return minutes % 60 === 0 ? `${minutes / 60} h` : formatDuration(ms);
+  if (minutes < 60) return t('{minutes} m', { minutes });
+  return minutes % 60 === 0 ? t('{hours} h', { hours: minutes / 60 }) : formatDuration(ms);
 }
 
 /** For a break's timer, where `14:01` would read as a time of day: `14 m 01 s`, `1 h 12 m`. */
 export function formatElapsed(ms: number): string {
-  return ms < HOUR ? `${wholeMinutes(ms)} m ${twoDigits(Math.floor(ms / SECOND) % 60)} s` : formatDuration(ms);
+  if (ms >= HOUR) return formatDuration(ms);
+  return t('{minutes} m {seconds} s', { minutes: wholeMinutes(ms), seconds: twoDigits(Math.floor(ms / SECOND) % 60) });
 }
 
 /** For running timers: `7:12`, `1:07:12`. */

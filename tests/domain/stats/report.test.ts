@@ -5,7 +5,7 @@ import { reportFormSchema, reportPresets } from '@/lib/domain/stats/report/repor
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { reportPage } from '@/lib/domain/stats/report/page';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { NOT_MEDICAL_ADVICE } from '@/lib/domain/wording';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 
 import { days, reportOf, session, viewOf, wordsOf } from './histories';
 
@@ -63,7 +63,7 @@ test('the page holds the figures, the chart and the notice', () => {
     '14 h 30 m',
     '33%',
     '1 met · 1 close · 1 not logged',
-    NOT_MEDICAL_ADVICE,
+    notMedicalAdvice(),
   ]) {
     assert.ok(page.includes(text), text);
   }

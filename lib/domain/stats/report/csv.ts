@@ -1,3 +1,4 @@
+import { inEnglish } from '../../language';
 import { formatDate, formatDuration } from '../../time/format';
 import { wholeMinutes } from '../../time/units';
 import { treatmentOn } from '../../treatment/day';
@@ -47,8 +48,7 @@ function written(cell: Cell): string {
   return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
 }
 
-/** One row a day. Numbers are whole and dates are ISO, so no locale can misread them. */
-export function reportCsv({ view, range, name, limits, conventions }: ReportSource): string {
+function csvOf({ view, range, name, limits, conventions }: ReportSource): string {
   const counted = countedDays(view, range.first, range.last);
   const countedDates = new Set(counted.map(({ date }) => date));
   const breaksByDate = new Map(breakHabits(view, counted).days.map((own) => [own.day.date, own]));
@@ -80,4 +80,9 @@ export function reportCsv({ view, range, name, limits, conventions }: ReportSour
     BYTE_ORDER_MARK +
     [name ? [...HEADINGS, 'Name'] : HEADINGS, ...rows].map((row) => `${row.map(written).join(separator)}\r\n`).join('')
   );
+}
+
+/** One row a day, in English whatever the language. Numbers are whole and dates are ISO, so no locale can misread them. */
+export function reportCsv(source: ReportSource): string {
+  return inEnglish(() => csvOf(source));
 }

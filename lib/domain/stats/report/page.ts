@@ -4,7 +4,7 @@ import { earlierOf } from '../../time/dates';
 import { formatBriefDuration, formatDate } from '../../time/format';
 import { type Average, averageOf, countedDays, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
 import type { DayTotal } from '../../wear/days/totals';
-import { countOf, NOT_MEDICAL_ADVICE } from '../../wording';
+import { countOf, notMedicalAdvice } from '../../wording';
 import { type AlignerWear, hasUnloggedDays, isCutByRange, leastWornLine, wearByAligner } from '../figures/aligners';
 import { ROLLING_DAYS } from '../periods/bars';
 import { doubtLine, loggedCount, loggedDaysLine } from '../figures/basis';
@@ -142,7 +142,7 @@ export function reportPage(source: ReportSource): string {
             Estimated days were mostly filled in or imported. Unconfirmed days are part of over 24 hours with no tap,
             counted as worn. Averages count a day with no wear logged as zero.
           </p>
-          <p><b>${NOT_MEDICAL_ADVICE}</b></p>
+          <p><b>${notMedicalAdvice()}</b></p>
         </footer>
         ${careNotes(source)}
       </body>

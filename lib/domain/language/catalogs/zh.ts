@@ -1,0 +1,2 @@
+// Made from locales/zh.po by `npm run messages`. Edit that file, not this one.
+export const catalog: Record<string, string> = {};

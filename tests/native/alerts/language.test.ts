@@ -1,0 +1,32 @@
+import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
+import { catalog as german } from '@/lib/domain/language/catalogs/de';
+
+import { system } from '../support/fakes/@notifee/react-native';
+import { region } from '../support/fakes/expo-localization';
+import { Phone } from './phone';
+
+async function titleHeard(phone) {
+  phone.kill();
+  await phone.waitUntil('12:01');
+  return system.sounded.map(({ notification }) => notification.title);
+}
+
+test('a change of language rewrites a pending alert, and reaches the Profile', async () => {
+  const phone = await Phone.wearing();
+  await phone.perform(sendTestAlert);
+  await jest.requireActual('@/lib/store/language').chooseLanguage('de');
+  await jest.advanceTimersByTimeAsync(0);
+  expect([...phone.records.Profile.values()][0].data.language).toBe('de');
+  expect(await titleHeard(phone)).toEqual([german['Test alert']]);
+});
+
+test('an app that starts with no screen has the device’s language before it words an alert', async () => {
+  const phone = await Phone.wearing();
+  await phone.perform(sendTestAlert);
+  phone.kill();
+  region.languageTag = 'de-AT';
+  phone.app = phone.startProcess();
+  await phone.app.resumeSession();
+  await jest.advanceTimersByTimeAsync(0);
+  expect(await titleHeard(phone)).toEqual([german['Test alert']]);
+});
