@@ -4,9 +4,10 @@ import { expect, generateHistory, test } from './support';
 import { ROUTES } from './support/routes';
 
 const NOW = '2026-09-30T12:00Z';
+const BRAND = 'Invisalign';
 const HISTORY = generateHistory({ days: 45, now: Date.parse(NOW) });
 
-test.use({ now: NOW, plan: HISTORY.plan });
+test.use({ now: NOW, plan: { ...HISTORY.plan, brand: BRAND } });
 
 test('a chosen language redraws the screen in place, and lasts', async ({ page, device, account }) => {
   await device.signIn(account);
@@ -39,7 +40,7 @@ test.describe('in the pseudo-locale', () => {
 
   test('no route shows text that was not translated', async ({ page, device, account }) => {
     test.slow();
-    const names = ['Aligner Tracker', HISTORY.plan.brand, account.email, 'Berlin'];
+    const names = ['Aligner Tracker', BRAND, account.email, 'Berlin'];
     const neverTranslated = new RegExp(`${names.join('|')}|\\S+://\\S+|\\b[A-Z]{3}\\b`, 'g');
     async function expectTranslated(route) {
       await device.open(route);
@@ -53,7 +54,7 @@ test.describe('in the pseudo-locale', () => {
     await account.seed(HISTORY.changes);
     await device.signIn(account);
     await device.open('/');
-    await expect(page.getByTestId('wear-toggle')).toBeVisible();
+    await expect(page.getByTestId('wear-out')).toBeVisible();
     for (const route of ROUTES) await expectTranslated(route);
   });
 });

@@ -1,4 +1,4 @@
-import { sendTestAlert } from '@/lib/domain/alerts/test-alert';
+import { sendTestAlert } from '@/lib/domain/alerts/wanted';
 import { catalog as german } from '@/lib/domain/language/catalogs/de';
 
 import { system } from '../support/fakes/@notifee/react-native';
@@ -16,7 +16,7 @@ test('a change of language rewrites a pending alert, and reaches the Profile', a
   await phone.perform(sendTestAlert);
   await jest.requireActual('@/lib/store/language').chooseLanguage('de');
   await jest.advanceTimersByTimeAsync(0);
-  expect([...phone.records.Profile.values()][0].data.language).toBe('de');
+  expect(phone.records.Profile.rows()[0].data.language).toBe('de');
   expect(await titleHeard(phone)).toEqual([german['Test alert']]);
 });
 
