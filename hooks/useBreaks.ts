@@ -7,14 +7,14 @@ import { currentBreak, type RunningBreak } from '@/lib/domain/alerts/overrun';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 import type { LimitOfBreak } from '@/lib/domain/wear/days/breaks';
 import { breakLimits } from '@/lib/domain/wear/days/out-limits';
-import { useTracker } from '@/lib/store/state';
 import { usePlan, useTable } from './useRecords';
 
+import { useTrackerInView } from './useIsInView';
 import { useTreatment } from './useTreatment';
 
 /** Null while the aligners are in, and when time out has no limit: in a pause, or with night retainers. */
 export function useCurrentBreak(): RunningBreak | null {
-  const running = useTracker(useShallow(({ account }) => account && currentBreak(account.records)));
+  const running = useTrackerInView(useShallow(({ account }) => account && currentBreak(account.records)));
   const treatment = useTreatment();
   return treatment && treatmentOn(treatment, treatment.today).overrunAlerts ? running : null;
 }

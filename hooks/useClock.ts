@@ -7,9 +7,11 @@ import { todayFor, type Zone } from '@/lib/domain/time/zones';
 import { type Instant, SECOND } from '@/lib/domain/time/units';
 import { useTracker } from '@/lib/store/state';
 
+import { useTrackerInView } from './useIsInView';
+
 /** The present, to within the minute that screens show. */
 export function useNow(): Instant {
-  return useTracker(({ now }) => now);
+  return useTrackerInView(({ now }) => now);
 }
 
 /** The present, each second. Only a running timer's own small component should use it. */
@@ -27,7 +29,7 @@ export function useTickingNow(): Instant {
 }
 
 export function useToday(): LocalDate {
-  return useTracker(({ account, now, deviceZone }) => todayFor(account && planOf(account.records), now, deviceZone));
+  return useTrackerInView(({ account, now, deviceZone }) => todayFor(account && planOf(account.records), now, deviceZone));
 }
 
 export function useDeviceZone(): Zone {

@@ -1,5 +1,7 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { useContext, useSyncExternalStore } from 'react';
+import { useCallback, useContext, useSyncExternalStore } from 'react';
+
+import { type TrackerState, useTracker } from '@/lib/store/state';
 
 /** False while another screen or tab covers this one. What lies outside every screen is always in view. */
 export function useIsInView(): boolean {
@@ -11,4 +13,25 @@ export function useIsInView(): boolean {
     },
     () => screen?.isFocused() ?? true,
   );
+}
+
+/**
+ * As `useTracker`, for the records and the clock, which change with every tap. A covered screen is not redrawn for
+ * them, and catches up as it comes back into view. Only a change of whose records are open reaches it at once.
+ */
+export function useTrackerInView<Value>(select: (state: TrackerState) => Value): Value {
+  const screen = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (check: () => void) => {
+      const stops = [
+        screen?.addListener('focus', check),
+        useTracker.subscribe((state, before) => {
+          if (!screen || screen.isFocused() || state.account?.store !== before.account?.store) check();
+        }),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [screen],
+  );
+  return useSyncExternalStore(subscribe, () => select(useTracker.getState()));
 }

@@ -5,34 +5,35 @@ import type { Plan } from '@/lib/domain/records/plan';
 import type { ReminderSettings } from '@/lib/domain/records/reminders';
 import { DEFAULT_REMINDER_SETTINGS, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records, Table } from '@/lib/domain/records/table';
-import { useTracker } from '@/lib/store/state';
+
+import { useTrackerInView } from './useIsInView';
 
 /** A screen can draw once more between a sign-out and the gate's closing. */
 const NO_ROWS: never[] = [];
 const EMPTY_TABLE = { get: () => undefined, rows: () => NO_ROWS };
 
 export function useAllRecords(): Records | undefined {
-  return useTracker(({ account }) => account?.records);
+  return useTrackerInView(({ account }) => account?.records);
 }
 
 export function useTable<E extends Entity>(entity: E): Table<E> {
-  return useTracker(({ account }) => (account?.records[entity] ?? EMPTY_TABLE) as Table<E>);
+  return useTrackerInView(({ account }) => (account?.records[entity] ?? EMPTY_TABLE) as Table<E>);
 }
 
 export function useUserId(): string {
-  return useTracker(({ account }) => account?.records.userId ?? '');
+  return useTrackerInView(({ account }) => account?.records.userId ?? '');
 }
 
 export function usePlan(): Plan | null {
-  return useTracker(({ account }) => account && planOf(account.records));
+  return useTrackerInView(({ account }) => account && planOf(account.records));
 }
 
 export function useReminderSettings(): ReminderSettings {
-  return useTracker(({ account }) => (account ? reminderSettingsOf(account.records) : DEFAULT_REMINDER_SETTINGS));
+  return useTrackerInView(({ account }) => (account ? reminderSettingsOf(account.records) : DEFAULT_REMINDER_SETTINGS));
 }
 
 export function useLocalValue<Value>(local: LocalValue<Value>): Value | null {
-  return useTracker(({ account }) => account && local.read(account.records));
+  return useTrackerInView(({ account }) => account && local.read(account.records));
 }
 
 /**

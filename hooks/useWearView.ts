@@ -2,14 +2,14 @@ import { useMemo } from 'react';
 
 import { NO_HISTORY } from '@/lib/domain/records/history/history';
 import { buildWearView, type WearView } from '@/lib/domain/wear/view';
-import { useTracker } from '@/lib/store/state';
 
 import { useDeviceZone, useNow } from './useClock';
+import { useTrackerInView } from './useIsInView';
 import { useTreatment } from './useTreatment';
 
 /** Null until there is a plan. */
 export function useWearView(): WearView | null {
-  const history = useTracker(({ account }) => account?.records.history ?? NO_HISTORY);
+  const history = useTrackerInView(({ account }) => account?.records.history ?? NO_HISTORY);
   const treatment = useTreatment();
   const now = useNow();
   const deviceZone = useDeviceZone();

@@ -23,6 +23,18 @@ test('a list shows what was pulled while it was covered', async ({ app, page, ac
   await expect(page.getByTestId('expense-row')).toHaveCount(1);
 });
 
+test('a covered screen is not redrawn until it returns', async ({ app, page }) => {
+  await app.open('/');
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
+  await switchTo(page, 'stats');
+  await page.clock.fastForward('05:10');
+  await switchTo(page, 'more');
+  await expect(page.getByTestId('today-worn')).toHaveText('0 h 00 m');
+  await switchTo(page, 'today');
+  await expect(page.getByTestId('today-worn')).toHaveText('0 h 05 m');
+});
+
 test('Today rolls over at a midnight that passes under the log', async ({ app, page }) => {
   await app.open('/');
   await page.getByTestId('wear-in').click();
