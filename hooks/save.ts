@@ -1,19 +1,22 @@
 import Toast from 'react-native-toast-message';
 
+import { stepsOf } from '@/lib/backup/steps';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { perform, performOnRecent } from '@/lib/store/state';
 
 const NOT_SAVED = 'That could not be saved on this device. Free some storage and try again.';
 
-interface SaveOptions {
+export interface SaveOptions {
   /** The edit looks only at the recent days, as a tap does, and so need not wait for the rest of the history. */
   recent?: boolean;
+  /** The edits are many, so the screen is let draw between them. They are still saved all or none. */
+  inSteps?: boolean;
 }
 
 /** For a form, which shows the problem itself and keeps what was typed. Null means that it is saved. */
-export async function trySave(edit: Edit | Edit[], { recent }: SaveOptions = {}): Promise<string | null> {
+export async function trySave(edit: Edit | Edit[], { recent, inSteps }: SaveOptions = {}): Promise<string | null> {
   try {
-    await (recent ? performOnRecent(edit) : perform(edit));
+    await (recent ? performOnRecent(edit) : perform(edit, 'wearer', inSteps ? stepsOf() : undefined));
     return null;
   } catch (error) {
     return error instanceof Refusal ? error.message : NOT_SAVED;

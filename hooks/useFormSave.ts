@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 import { haptic } from '@/lib/device/alerts/haptics';
 import type { Edit } from '@/lib/domain/records/context';
 
-import { trySave } from './save';
+import { type SaveOptions, trySave } from './save';
 import { type Done, saveUndoable } from './useUndo';
 
 export interface FormSave {
@@ -17,7 +17,7 @@ export interface FormSave {
 }
 
 /** Saves a form, one save at a time. After a failure the form stays open with what was typed, and shows `problem`. */
-export function useFormSave(onSaved?: () => void): FormSave {
+export function useFormSave(onSaved?: () => void, options?: SaveOptions): FormSave {
   const [problem, setProblem] = useState<string>();
   const [busy, setBusy] = useState(false);
   // A second submit can arrive before React has drawn `busy`.
@@ -27,7 +27,7 @@ export function useFormSave(onSaved?: () => void): FormSave {
     if (isSaving.current) return false;
     isSaving.current = true;
     setBusy(true);
-    const failure = edit && (await trySave(edit));
+    const failure = edit && (await trySave(edit, options));
     isSaving.current = false;
     setBusy(false);
     setProblem(failure ?? undefined);

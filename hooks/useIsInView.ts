@@ -17,7 +17,8 @@ export function useIsInView(): boolean {
 
 /**
  * As `useTracker`, for the records and the clock, which change with every tap. A covered screen is not redrawn for
- * them, and catches up as it comes back into view. Only a change of whose records are open reaches it at once.
+ * them, and catches up as it comes back into view. Two changes reach it at once: another wearer's records, and the
+ * archive's arrival, upon which the screen may start to look further back.
  */
 export function useTrackerInView<Value>(select: (state: TrackerState) => Value): Value {
   const screen = useContext(NavigationContext);
@@ -25,8 +26,9 @@ export function useTrackerInView<Value>(select: (state: TrackerState) => Value):
     (check: () => void) => {
       const stops = [
         screen?.addListener('focus', check),
-        useTracker.subscribe((state, before) => {
-          if (!screen || screen.isFocused() || state.account?.store !== before.account?.store) check();
+        useTracker.subscribe(({ account }, { account: before }) => {
+          const isOtherHistory = account?.store !== before?.store || account?.isWhole !== before?.isWhole;
+          if (!screen || screen.isFocused() || isOtherHistory) check();
         }),
       ];
       return () => stops.forEach((stop) => stop?.());

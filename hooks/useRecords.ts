@@ -41,7 +41,7 @@ export function useLocalValue<Value>(local: LocalValue<Value>): Value | null {
  * Whatever looks back further than `RECENT_DAYS` must wait for it.
  */
 export function useWholeHistory(isWanted = true): boolean {
-  const store = useTracker(({ account }) => account?.store);
+  const store = useTrackerInView(({ account }) => account?.store);
   useEffect(() => {
     if (!isWanted) return;
     // A failed read leaves the answer false, and the next screen that needs the history says so.
@@ -50,5 +50,5 @@ export function useWholeHistory(isWanted = true): boolean {
     const frame = requestAnimationFrame(() => setTimeout(read, 0));
     return () => cancelAnimationFrame(frame);
   }, [store, isWanted]);
-  return useTracker(({ account }) => account?.isWhole ?? false);
+  return useTrackerInView(({ account }) => account?.isWhole ?? false);
 }

@@ -6,6 +6,7 @@ import type { SheetProps } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useAllRecords } from '@/hooks/useRecords';
+import { offerUndo } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import { stepsOf } from '@/lib/backup/steps';
 import { effectOf, type ImportEffect, importWear } from '@/lib/domain/import/edit';
@@ -13,6 +14,7 @@ import { type ImportedWear, importedWear } from '@/lib/domain/import/imported-we
 import type { Reading } from '@/lib/domain/import/reading';
 import { readRows } from '@/lib/domain/import/rows';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
+import { partOf } from '@/lib/domain/steps';
 import { countOf } from '@/lib/domain/wording';
 
 import { ColumnFields, ReadingQuestions } from './ReadingFields';
@@ -37,7 +39,7 @@ export function useImportStep(
 ): Pick<SheetProps, 'title' | 'children' | 'footer'> | null {
   const view = useWearView();
   const records = useAllRecords();
-  const { saveUndoable, busy, problem } = useFormSave(onSaved);
+  const { save, busy, problem } = useFormSave(onSaved, { inSteps: true });
   const [corrected, setReading] = useState<Reading | null>(null);
   const reading = corrected ?? csv?.guess;
   const { progress, problem: readProblem, run } = useLongWork();
@@ -45,14 +47,16 @@ export function useImportStep(
   const makePreview = useEffectEvent(() => {
     if (!csv || !reading || !view || !records) return;
     void run(async (work) => {
+      const onStep = stepsOf(work);
       const rows = await readRows(csv.sheet, reading, {
         zone: view.treatment.zone,
         now: view.now,
-        onStep: stepsOf(work),
+        onStep: partOf(onStep, 0, 0.5),
       });
-      if (!rows || work.signal.aborted) return;
-      const wear = importedWear(rows, view.treatment, view.now);
-      setPreview({ reading, wear, effect: effectOf(wear, records, view) });
+      if (!rows) return;
+      const wear = await importedWear(rows, view.treatment, view.now, partOf(onStep, 0.5, 0.6));
+      const effect = await effectOf(wear, records, view, partOf(onStep, 0.6, 1));
+      if (!work.signal.aborted) setPreview({ reading, wear, effect });
     }, NOT_READ);
   });
   const hasPlan = view !== null;
@@ -65,7 +69,9 @@ export function useImportStep(
   const preview = latest?.reading === reading ? latest : null;
   const dayCount = preview ? daysToImport(preview.effect).length : 0;
   const agree = async (): Promise<void> => {
-    if (preview) await saveUndoable(importWear(preview.wear, fileName), `Imported ${countOf(dayCount, 'day')}`);
+    if (!preview) return;
+    const { edits, undo } = importWear(preview.wear, fileName);
+    if (await save(edits)) offerUndo({ message: `Imported ${countOf(dayCount, 'day')}`, undo });
   };
   return {
     title,

@@ -10,15 +10,15 @@ export interface LongWork {
 }
 
 /** Now and then reports progress and lets the screen draw. Rejects once the work has been cancelled. */
-export function stepsOf({ signal, onProgress }: LongWork): OnStep {
+export function stepsOf({ signal, onProgress }: Partial<LongWork> = {}): OnStep {
   let lastPause = performance.now();
   return async (done) => {
     if (performance.now() - lastPause >= WORK_BETWEEN_PAUSES_MS) {
       // In whole percents, so that most pauses redraw nothing.
-      onProgress(Math.floor(done * 100) / 100);
+      onProgress?.(Math.floor(done * 100) / 100);
       await new Promise((resolve) => setTimeout(resolve));
       lastPause = performance.now();
     }
-    if (signal.aborted) throw new Error('The work was cancelled.');
+    if (signal?.aborted) throw new Error('The work was cancelled.');
   };
 }

@@ -7,8 +7,8 @@ import { mendWear, timeDisturbedBy } from '@/lib/domain/wear/taps/mend';
 import type { SyncState } from './header';
 import { type Author, nextVersion } from './next-version';
 import type { Repository } from './repository';
-import { type Replacement, revisedSnapshot, tableOver } from './snapshot';
-import { isShown, type StoredRecord } from './stored-record';
+import { revisedSnapshot, tableOver } from './snapshot';
+import { isShown, type Replacement, type StoredRecord } from './stored-record';
 
 function timeChangedBy({ before, after }: Replacement): Instant {
   if (before?.data === after.data) return Infinity;

@@ -2,6 +2,7 @@ import type { KeyValueStore } from '@/lib/device/storage/key-value-types';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
+import type { OnStep } from '@/lib/domain/steps';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
@@ -11,7 +12,7 @@ import type { SyncState } from './header';
 import { archiveTest, recentFrom } from './recent';
 import { type Archive, Repository } from './repository';
 import { SHARD_CAPACITY } from './shards';
-import { revisedSnapshot, snapshotOf, tableOver } from './snapshot';
+import { type Indexes, indexesAfter, NO_INDEXES, revisedSnapshot, snapshotOf, tableOver } from './snapshot';
 import { STORE_FORMAT, type StoredRecord } from './stored-record';
 import { upgradeFrom } from './upgrade';
 
@@ -39,7 +40,8 @@ export interface StoreSnapshot {
   hasUnreadPending: boolean;
 }
 
-type Work = (draft: Draft) => void;
+type Work = (draft: Draft) => void | Promise<void>;
+type SortedArchive = Archive & { indexes: Indexes };
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
 export class RecordStore {
@@ -81,8 +83,7 @@ export class RecordStore {
   /** Reads the archive, and resolves once the snapshot holds every record. Taps are saved meanwhile. */
   whenWhole(): Promise<void> {
     if (this.current.isWhole) return Promise.resolve();
-    return (this.readingArchive ??= this.repository
-      .readArchive()
+    return (this.readingArchive ??= this.readArchive()
       .then((archive) => this.queue(() => this.readOthersWrites().then(() => this.addArchive(archive))))
       .finally(() => (this.readingArchive = null)));
   }
@@ -90,9 +91,10 @@ export class RecordStore {
   /**
    * Saves an edit, or several in turn, all or none.
    * The badge counts that as one change unless the app, and not the wearer, is its author.
+   * `onStep` follows each edit, and other writes wait meanwhile.
    */
-  perform(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
-    return this.transact(this.workOf(edits, author));
+  perform(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer', onStep?: OnStep): Promise<void> {
+    return this.transact(this.workOf(edits, author, onStep));
   }
 
   /** As `perform`, for an edit that looks only at the recent days and so need not wait for the archive. */
@@ -115,7 +117,7 @@ export class RecordStore {
         const { format, sync: savedSync } = this.repository.header;
         const draft = new Draft(this.repository, this.current.records, this.device.now());
         upgradeFrom(format, draft);
-        work(draft);
+        await work(draft);
         const { written, sync, records } = draft;
         if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return;
         if (!(await this.repository.write(written, sync))) continue;
@@ -146,15 +148,17 @@ export class RecordStore {
     await this.queue(async () => (this.closed = true));
   }
 
-  private workOf(edits: Edit | Edit[], author: 'wearer' | 'app'): Work {
+  private workOf(edits: Edit | Edit[], author: 'wearer' | 'app', onStep?: OnStep): Work {
     const [now, deviceZone] = [this.device.now(), this.device.zone()];
-    return (draft) => {
+    return async (draft) => {
       const { deviceId, clockOffset } = draft.sync;
       const occasion = { now, deviceZone, deviceId, clockOffset, newId: this.device.newId };
-      for (const edit of [edits].flat()) {
+      const all = [edits].flat();
+      for (const [index, edit] of all.entries()) {
         const breakBefore = currentBreak(draft.records);
         draft.apply(edit(draft.records, occasion), author);
         draft.apply(settleOverrun(breakBefore, draft.records, occasion), 'app');
+        await onStep?.((index + 1) / all.length);
       }
     };
   }
@@ -172,7 +176,7 @@ export class RecordStore {
   private async readOthersWrites(): Promise<void> {
     const changed = await this.repository.refresh();
     const { records, sync } = this.current;
-    if (changed === 'all') this.publishAfresh();
+    if (changed === 'all') this.publish(snapshotOf(this.repository, records.userId));
     else if (changed.length > 0 || sync !== this.repository.header.sync)
       this.publish(revisedSnapshot(records, changed, this.savedTable));
     await this.coverRecentDays();
@@ -182,13 +186,24 @@ export class RecordStore {
   private async coverRecentDays(): Promise<void> {
     const { isWhole, records } = this.current;
     if (isWhole || this.repository.header.archive.before <= recentFrom(records.history, this.device.now())) return;
-    await this.addArchive(await this.repository.readArchive());
+    await this.addArchive(await this.readArchive());
   }
 
-  private async addArchive(archive: Archive): Promise<void> {
+  /** Sorts each few shards as they arrive, since years of taps at once would hold up the screen. */
+  private async readArchive(): Promise<SortedArchive> {
+    const { repository } = this;
+    let indexes = NO_INDEXES;
+    const read = await repository.readArchive(repository.header.archive, (added) => {
+      indexes = indexesAfter(indexes, added);
+    });
+    return { ...read, indexes };
+  }
+
+  private async addArchive(read: SortedArchive): Promise<void> {
     if (this.current.isWhole) return;
-    await this.repository.addArchive(archive);
-    this.publishAfresh();
+    const archive = read.revision === this.repository.header.archive.revision ? read : await this.readArchive();
+    const indexes = indexesAfter(archive.indexes, this.repository.addArchive(archive));
+    this.publish(snapshotOf(this.repository, this.current.records.userId, indexes));
   }
 
   private savedTable = (entity: string): unknown => tableOver(this.repository.shards.table(entity));
@@ -214,10 +229,6 @@ export class RecordStore {
       isWhole,
       hasUnreadPending,
     };
-  }
-
-  private publishAfresh(): void {
-    this.publish(snapshotOf(this.repository, this.current.records.userId));
   }
 
   private publish(records: Records): void {

@@ -7,12 +7,11 @@ import { firstHeader, type Header, noticingDamage, parseHeader, type SyncState }
 import { STORAGE_KEYS } from './keys';
 import { latestMomentOf } from './recent';
 import { inShards, isArchived, type ShardContents, Shards } from './shards';
-import type { Replacement } from './snapshot';
-import { packShard, STORE_FORMAT, type StoredRecord, storedText, unpackShard } from './stored-record';
+import { packShard, type Replacement, STORE_FORMAT, type StoredRecord, storedText, unpackShard } from './stored-record';
 
 const REMEMBERED_WRITES = 32;
 /** Few enough that a tap or a frame gets its turn between two reads. */
-const SHARDS_PER_READ = 8;
+const SHARDS_PER_READ = 4;
 
 /** The archived shards alone, as they were at that revision. */
 export interface Archive {
@@ -58,30 +57,32 @@ export class Repository {
     const shards = texts.map(unpackShard);
     if (textNow !== text || shards.includes(null)) return this.load();
 
-    const changed = shards.flatMap((records) =>
-      records!.map((after) => ({ before: this.shards.table(after.entity).get(after.id), after })),
-    );
-    numbers.forEach((number, index) => this.shards.adopt(number, shards[index]));
+    const changed = this.shards.adoptAll(numbers.map((number, index) => [number, shards[index]]));
     [this.header, this.headerText] = [noticingDamage(header, this.shards.unreadable), text];
     return changed;
   }
 
-  /** Changes nothing, so it may run beside writes. `addArchive` takes the result. */
-  async readArchive({ shardCount, revision } = this.header.archive): Promise<Archive> {
+  /** Changes nothing, so it may run beside writes. `onRead` is told what each read adds. `addArchive` takes the result. */
+  async readArchive(
+    { shardCount, revision } = this.header.archive,
+    onRead?: (added: Replacement[]) => void,
+  ): Promise<Archive> {
     const unread = Array.from({ length: shardCount }, (_, index) => -1 - index);
     const shards = new Shards();
     while (unread.length > 0) {
       const numbers = unread.splice(0, SHARDS_PER_READ);
       const texts = await this.storage.read(numbers.map(this.shardKey));
-      numbers.forEach((number, index) => shards.adopt(number, unpackShard(texts[index])));
+      const added = shards.adoptAll(numbers.map((number, index) => [number, unpackShard(texts[index])]));
+      onRead?.(added);
     }
     return { revision, shards };
   }
 
-  async addArchive(read: Archive): Promise<void> {
-    const { shards } = read.revision === this.header.archive.revision ? read : await this.readArchive();
-    shards.adoptRecentOf(this.shards);
+  /** Answers with what the recent records add to it. The archive must not have changed since it was read. */
+  addArchive({ shards }: Archive): Replacement[] {
+    const recent = shards.adoptRecentOf(this.shards);
     this.hold(shards, true);
+    return recent;
   }
 
   /** False when another tab has written since the last refresh; nothing is saved then. */

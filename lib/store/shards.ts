@@ -1,7 +1,7 @@
 // Which record lies in which shard, in memory. Recent shards are numbered from 0 up, and the archive's from -1 down.
 // A record may be found twice after an interrupted write. A recent copy then outranks an archived one, and otherwise
 // the shard that was made later wins.
-import type { StoredRecord } from './stored-record';
+import type { Replacement, StoredRecord } from './stored-record';
 
 export const SHARD_CAPACITY = 128;
 /** At three bytes a character, and with each record's own marks, this stays under the 2 MB that Android can read. */
@@ -81,10 +81,19 @@ export class Shards {
     else this.contents.delete(number);
   }
 
+  /** Adopts each shard in turn, and answers with what that changed, each record once. */
+  adoptAll(shards: (readonly [number: number, records: StoredRecord[] | null])[]): Replacement[] {
+    const found: Replacement[] = [];
+    for (const [, records] of shards)
+      records?.forEach((after) => found.push({ before: this.placed(after.entity).get(after.id), after }));
+    for (const [number, records] of shards) this.adopt(number, records);
+    return found.filter(({ after }) => this.placed(after.entity).get(after.id) === after);
+  }
+
   /** Adds the recent shards of another `Shards`. Their records outrank the archived copies held here. */
-  adoptRecentOf({ contents, unreadable }: Shards): void {
+  adoptRecentOf({ contents, unreadable }: Shards): Replacement[] {
     const numbers = [...contents.keys(), ...unreadable].filter((number) => !isArchived(number));
-    for (const number of numbers.sort((a, b) => a - b)) this.adopt(number, contents.get(number) ?? null);
+    return this.adoptAll(numbers.sort((a, b) => a - b).map((number) => [number, contents.get(number) ?? null]));
   }
 
   /** A write puts its records in the newest shard, or in new ones, and only then drops their old copies. */
@@ -94,9 +103,10 @@ export class Shards {
 
     const shards: ShardContents = new Map();
     const joined = [...survivors(this.newest), ...records];
-    const fits = joined.length <= SHARD_CAPACITY && inShards(joined).length === 1;
-    if (records.length > 0 && fits && !this.unreadable.includes(this.newest)) shards.set(this.newest, joined);
-    else inShards(records).forEach((shard, index) => shards.set(this.newest + index + 1, shard));
+    const apart = inShards(records);
+    const fits = apart.length === 1 && joined.length <= SHARD_CAPACITY && inShards(joined).length === 1;
+    if (fits && !this.unreadable.includes(this.newest)) shards.set(this.newest, joined);
+    else apart.forEach((shard, index) => shards.set(this.newest + index + 1, shard));
     for (const number of [...this.untidy, ...[...replaced].map(({ shard }) => shard!)]) {
       if (!shards.has(number)) shards.set(number, survivors(number));
     }

@@ -2,16 +2,16 @@ import { ENTITIES, type Entity, type Row } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
 import { revisedIndexes } from '@/lib/domain/records/with-changes';
 import { NO_EVENTS, reviseEventLog } from '@/lib/domain/records/history/events';
-import { buildHistory, type Revision } from '@/lib/domain/records/history/history';
+import { buildHistory, NO_HISTORY, type Revision } from '@/lib/domain/records/history/history';
 
 import type { Repository } from './repository';
 import type { RecordMap } from './shards';
-import { isShown, type StoredRecord } from './stored-record';
+import { isShown, type Replacement, type StoredRecord } from './stored-record';
 
-export interface Replacement {
-  before: StoredRecord | undefined;
-  after: StoredRecord;
-}
+/** The wear records in order of time. */
+export type Indexes = Pick<Records, 'history' | 'events'>;
+
+export const NO_INDEXES: Indexes = { history: NO_HISTORY, events: NO_EVENTS };
 
 const NOTHING: RecordMap = new Map();
 
@@ -34,20 +34,25 @@ export function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unkno
   };
 }
 
-export function snapshotOf({ shards, isWhole, header }: Repository, userId: string): Records {
+/** `indexes` saves sorting the wear records, for a caller that has done so already. */
+export function snapshotOf({ shards, isWhole, header }: Repository, userId: string, indexes?: Indexes): Records {
   const tables = [...ENTITIES, 'Local' as const].map((entity) => [entity, tableOver(shards.table(entity))]);
   const records = { ...Object.fromEntries(tables), userId } as Records;
+  if (indexes) return { ...records, ...indexes };
   const events = reviseEventLog(NO_EVENTS, [], records.WearEvent.rows());
   const history = buildHistory(records.WearSession.rows(), records.WearNote.rows(), records.WearImport.rows());
   return { ...records, history: isWhole ? history : { ...history, loadedFrom: header.archive.before }, events };
 }
 
 function revisionOf<E extends Entity>(entity: E, changed: Replacement[]): Revision<Row<E>> {
+  const own = changed.filter(({ after }) => after.entity === entity);
   const live = (side: keyof Replacement): Row<E>[] =>
-    changed
-      .map((each) => each[side])
-      .filter((record) => record?.entity === entity && isShown(record)) as unknown as Row<E>[];
+    own.map((each) => each[side]).filter((record) => record && isShown(record)) as unknown as Row<E>[];
   return [live('before'), live('after')];
+}
+
+export function indexesAfter(indexes: Indexes, changed: Replacement[]): Indexes {
+  return revisedIndexes(indexes, (entity) => revisionOf(entity, changed));
 }
 
 /** Gives a new table for each entity whose content changed, and keeps the others, so screens redraw only for their own. */
@@ -60,5 +65,5 @@ export function revisedSnapshot(
   if (changed.length === 0) return records;
   const entities = new Set(changed.map(({ after }) => after.entity));
   const tables = Object.fromEntries([...entities].map((entity) => [entity, tableOf(entity)]));
-  return { ...records, ...tables, ...revisedIndexes(records, (entity) => revisionOf(entity, changed)) };
+  return { ...records, ...tables, ...indexesAfter(records, changed) };
 }

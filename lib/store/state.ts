@@ -7,6 +7,7 @@ import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
 import type { AccountUser } from '@/lib/domain/account/account';
 import type { Language } from '@/lib/domain/language/languages';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
+import type { OnStep } from '@/lib/domain/steps';
 import type { Conventions } from '@/lib/domain/time/format';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
@@ -89,8 +90,12 @@ function storeToSaveIn(): RecordStore {
 }
 
 /** Saves an edit to the records that are open. Rejects with a `Refusal`, or with the storage error. */
-export async function perform(edit: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
-  await storeToSaveIn().perform(edit, author);
+export async function perform(
+  edit: Edit | Edit[],
+  author: 'wearer' | 'app' = 'wearer',
+  onStep?: OnStep,
+): Promise<void> {
+  await storeToSaveIn().perform(edit, author, onStep);
 }
 
 /** As `perform`, for an edit such as a tap, which need not wait until the older history has been read. */

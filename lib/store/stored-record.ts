@@ -25,6 +25,11 @@ export interface StoredRecord extends Omit<SyncRecord, 'entity'> {
   unreadable?: boolean;
 }
 
+export interface Replacement {
+  before: StoredRecord | undefined;
+  after: StoredRecord;
+}
+
 export function isShown({ deleted, unreadable }: StoredRecord): boolean {
   return !deleted && !unreadable;
 }

@@ -79,7 +79,8 @@ const hoursWorn = () => dayTotals(viewNow(), '2027-01-04', '2027-01-05').map(({ 
 async function importTwoDays() {
   const [sheet, view] = [await sheetOf('Date,Hours\n2027-01-04,21\n2027-01-05,22'), viewNow()];
   const rows = await rowsOf(sheet, guessReading(sheet), view);
-  await perform(importWear(importedWear(rows, view.treatment, view.now), 'wear.csv'));
+  const wear = await importedWear(rows, view.treatment, view.now, async () => undefined);
+  await perform(importWear(wear, 'wear.csv').edits);
 }
 
 test('imported wear and an assumed tap reach another owner as they were', async () => {

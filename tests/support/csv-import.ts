@@ -28,9 +28,11 @@ export function viewInBerlin({ logged = [], series = [] } = {}) {
   return { ...wearViewOf(records, NOW, BERLIN), records };
 }
 
-export const sheetOf = (text, onStep = async () => undefined) => readSheet(Buffer.from(text), onStep);
+export const noPause = async () => undefined;
 
-export const rowsOf = (sheet, reading, { treatment, now }, onStep = async () => undefined) =>
+export const sheetOf = (text, onStep = noPause) => readSheet(Buffer.from(text), onStep);
+
+export const rowsOf = (sheet, reading, { treatment, now }, onStep = noPause) =>
   readRows(sheet, reading, { zone: treatment.zone, now, onStep });
 
 /** Reads a CSV as the import sheet does. `answers` are the wearer's, and `days` is undefined while one is lacking. */
@@ -38,8 +40,8 @@ export async function previewOf(text, answers = {}, view = viewInBerlin()) {
   const sheet = await sheetOf(text);
   const guess = guessReading(sheet);
   const rows = await rowsOf(sheet, { ...withOtherColumns(sheet, guess, answers), ...answers }, view);
-  const wear = rows && importedWear(rows, view.treatment, view.now);
-  const effect = wear && effectOf(wear, view.records, view);
+  const wear = rows && (await importedWear(rows, view.treatment, view.now, noPause));
+  const effect = wear && (await effectOf(wear, view.records, view, noPause));
   return {
     ...wear,
     guess,

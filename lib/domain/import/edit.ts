@@ -6,68 +6,69 @@ import { OLD_IMPORTS_ID } from '../records/history/old-formats';
 import type { Records } from '../records/table';
 import { MAX_IMPORT_NAME_LENGTH, type WearNote } from '../records/wear';
 import { withChanges } from '../records/with-changes';
-import { earlierOf, type LocalDate } from '../time/dates';
+import { type OnStep, partOf, piecesOf } from '../steps';
+import { eachDate, earlierOf, type LocalDate } from '../time/dates';
 import type { Span } from '../time/spans';
-import { fromIso, toIso } from '../time/units';
+import { fromIso, type Instant, toIso } from '../time/units';
 import { dateAt } from '../time/zones';
 import { type Average, trailingAverage } from '../wear/days/averages';
 import { edgesOf, wearDateAt } from '../wear/days/edges';
 import { type DayTotal, dayTotals } from '../wear/days/totals';
 import { madeUtcOf, packParts } from '../wear/timeline/notes';
-import { viewForEdit } from '../wear/view';
+import { viewForEdit, type WearView } from '../wear/view';
 import type { ImportedWear } from './imported-wear';
 
 /** About a month to a note, so that old ones move to the archive and the app starts without them. */
 const IN_A_NOTE = { totals: 31, parts: 300 };
+const DAYS_IN_A_STEP = 60;
 
-function inGroupsOf<Item>(size: number, items: Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, index) =>
-    items.slice(index * size, (index + 1) * size),
-  );
+type Group = Pick<ImportedWear, 'totals' | 'parts'>;
+
+function groupsOf({ totals, parts }: ImportedWear): Group[] {
+  return [
+    ...[...piecesOf(totals, IN_A_NOTE.totals)].map(({ content }) => ({ totals: content, parts: [] })),
+    ...[...piecesOf(parts, IN_A_NOTE.parts)].map(({ content }) => ({ totals: [], parts: content })),
+  ];
 }
 
-/** The import's own record comes first, so that whatever is saved of it can be removed, should storage fail halfway. */
-export function importWear({ totals, parts }: ImportedWear, name: string): Edit {
-  return (records, occasion) => {
-    const { treatment, now } = viewForEdit(records, occasion);
-    const { zone } = treatment;
-    const spanOf = (first: LocalDate, last: LocalDate): Span => ({
-      from: edgesOf(treatment, first, zone).start,
-      to: Math.min(now, edgesOf(treatment, last, zone).end),
-    });
-    const groups: (Span & Pick<WearNote, 'parts' | 'totals'>)[] = [
-      ...inGroupsOf(IN_A_NOTE.totals, totals).map((days) => ({
-        ...spanOf(days[0][0], days.at(-1)![0]),
-        parts: [],
-        totals: days,
-      })),
-      ...inGroupsOf(IN_A_NOTE.parts, parts).map((times) => ({
-        from: times[0].from,
-        to: times.at(-1)!.to,
-        parts: packParts(times),
-      })),
-    ];
-    if (groups.length === 0) return [];
+function spanOfDays({ treatment, now }: WearView, first: LocalDate, last: LocalDate): Span {
+  const { zone } = treatment;
+  return { from: edgesOf(treatment, first, zone).start, to: Math.min(now, edgesOf(treatment, last, zone).end) };
+}
 
-    const importId = occasion.newId();
-    const whole = spanOf(
-      wearDateAt(treatment, groups[0].from, zone),
-      wearDateAt(treatment, groups.at(-1)!.to - 1, zone),
-    );
-    const shared = { zone, madeUtc: madeUtcOf(records.history, whole, occasion) };
-    const ends = ({ from, to }: Span): { fromUtc: string; toUtc: string } => ({
-      fromUtc: toIso(from),
-      toUtc: toIso(to),
-    });
+function spanOf(view: WearView, { totals, parts }: Group): Span {
+  if (totals.length > 0) return spanOfDays(view, totals[0][0], totals.at(-1)![0]);
+  return { from: parts[0].from, to: parts.at(-1)!.to };
+}
+
+/**
+ * One edit for each record, so that years of wear can be saved with pauses in between. The import's own record comes
+ * first, so that whatever is saved of it can be removed, should storage fail halfway.
+ */
+export function importWear(wear: ImportedWear, name: string): { edits: Edit[]; undo: Edit } {
+  const groups = groupsOf(wear);
+  // The first edit sets these, and the notes share them.
+  let [importId, madeUtc] = ['', ''];
+  const shared = ({ treatment }: WearView, { from, to }: Span) => {
+    return { fromUtc: toIso(from), toUtc: toIso(to), zone: treatment.zone, madeUtc };
+  };
+  const ownRecord: Edit = (records, occasion) => {
+    const view = viewForEdit(records, occasion);
+    const dateOf = (at: Instant): LocalDate => wearDateAt(view.treatment, at, view.treatment.zone);
+    const whole = spanOfDays(view, dateOf(spanOf(view, groups[0]).from), dateOf(spanOf(view, groups.at(-1)!).to - 1));
     const shortName = [...name].slice(0, MAX_IMPORT_NAME_LENGTH / 2).join('');
-    return [
-      { entity: 'WearImport', id: importId, data: { name: shortName, ...ends(whole), ...shared } },
-      ...groups.map(({ from, to, ...content }): Change => ({
-        entity: 'WearNote',
-        id: occasion.newId(),
-        data: { kind: 'imported', importId, ...ends({ from, to }), ...shared, ...content },
-      })),
-    ];
+    [importId, madeUtc] = [occasion.newId(), madeUtcOf(records.history, whole, occasion)];
+    return [{ entity: 'WearImport', id: importId, data: { name: shortName, ...shared(view, whole) } }];
+  };
+  const notes = groups.map((group): Edit => (records, occasion) => {
+    const view = viewForEdit(records, occasion);
+    const content = group.totals.length > 0 ? { parts: [], totals: group.totals } : { parts: packParts(group.parts) };
+    const data: WearNote = { kind: 'imported', importId, ...shared(view, spanOf(view, group)), ...content };
+    return [{ entity: 'WearNote', id: occasion.newId(), data }];
+  });
+  return {
+    edits: groups.length > 0 ? [ownRecord, ...notes] : [],
+    undo: (records, occasion) => removeImport(importId)(records, occasion),
   };
 }
 
@@ -81,15 +82,30 @@ export interface ImportEffect {
   averages: { length: 7 | 30; before: Average; after: Average }[];
 }
 
+async function totalsFrom(view: WearView, first: LocalDate, onStep: OnStep): Promise<DayTotal[]> {
+  const totals: DayTotal[] = [];
+  for (const { content: dates, done } of piecesOf(eachDate(first, view.currentDate), DAYS_IN_A_STEP)) {
+    await onStep(done);
+    totals.push(...dayTotals(view, dates[0], dates.at(-1)!));
+  }
+  return totals;
+}
+
 /** What an import would do if it were saved now. */
-export function effectOf(
+export async function effectOf(
   wear: ImportedWear,
   records: Records,
   moment: Pick<Occasion, 'now' | 'deviceZone'>,
-): ImportEffect {
+  onStep: OnStep,
+): Promise<ImportEffect> {
   let ids = 0;
   const occasion = { ...moment, deviceId: '', newId: () => `unsaved-${ids++}` };
-  const changes = importWear(wear, '')(records, occasion);
+  const changes: Change[] = [];
+  const { edits } = importWear(wear, '');
+  for (const [index, edit] of edits.entries()) {
+    changes.push(...edit(records, occasion));
+    await onStep(index / edits.length / 4);
+  }
   const [before, after] = [records, withChanges(records, changes)].map((each) => viewForEdit(each, occasion));
   const averages = ([7, 30] as const).map((length) => ({
     length,
@@ -102,7 +118,8 @@ export function effectOf(
   const [first, last] = [fromIso(whole.fromUtc), fromIso(whole.toUtc) - 1].map((at) =>
     wearDateAt(after.treatment, at, whole.zone),
   );
-  const [was, becomes] = [before, after].map((view) => dayTotals(view, first, view.currentDate));
+  const was = await totalsFrom(before, first, partOf(onStep, 0.25, 0.4));
+  const becomes = await totalsFrom(after, first, partOf(onStep, 0.4, 1));
   const listed = new Set(wear.totals.map(([date]) => date));
   const isInFile = ({ date, wornMs }: DayTotal): boolean =>
     listed.size > 0 ? listed.has(date) : date <= last && wornMs > 0;

@@ -1,6 +1,8 @@
 // Works out what a sheet says about wear. It looks at nothing that is already logged: the timeline ranks the two.
+import { mergeSorted } from '../records/history/merge-sort';
 import type { Side } from '../records/wear';
 import { firstIndexWhere } from '../search';
+import { type OnStep, piecesOf } from '../steps';
 import { addDays, type LocalDate } from '../time/dates';
 import { formatBriefDuration } from '../time/format';
 import { type Span, spansLeft } from '../time/spans';
@@ -21,6 +23,8 @@ export interface ImportedWear {
   /** Rows that are marked as untracked, or have nothing in them. */
   skippedRows: number;
 }
+
+const ROWS_IN_A_STEP = 200;
 
 type Listed = Span & { row: number };
 
@@ -60,15 +64,11 @@ function fromTotals(
   return { totals, parts: [], badRows: badRows.sort((a, b) => a.row - b.row), skippedRows: skipped };
 }
 
-/** `listed` are in order of their starts. */
-function withOverlapsJoined(listed: Listed[]): Listed[] {
-  const joined: Listed[] = [];
-  for (const entry of listed) {
-    const last = joined.at(-1);
-    if (last && entry.from < last.to) last.to = Math.max(last.to, entry.to);
-    else joined.push({ ...entry });
-  }
-  return joined;
+/** Entries come in order of their starts, and one that overlaps the last is joined to it. */
+function addJoined(listed: Listed[], entry: Listed): void {
+  const last = listed.at(-1);
+  if (last && entry.from < last.to) last.to = Math.max(last.to, entry.to);
+  else listed.push(entry);
 }
 
 /**
@@ -89,23 +89,40 @@ function between(before: Listed, after: Listed, side: Side, read: TimeRows, badR
   return spansLeft(gap, hasEmptyDay ? [emptyDays] : []).map((span) => ({ side, ...span }));
 }
 
-function fromTimes(read: TimeRows, { zone }: Treatment): ImportedWear {
-  const entries = [...read.entries].sort((a, b) => a.from - b.from);
+async function fromTimes(read: TimeRows, { zone }: Treatment, onStep: OnStep): Promise<ImportedWear> {
+  const entries = mergeSorted(read.entries, (a, b) => a.from - b.from);
+  await onStep(0);
   const badRows = [...read.badRows];
   // Only the last row can still have been running when the file was made.
   for (const { row, to } of entries.slice(0, -1)) if (to === null) badRows.push({ row, reason: 'It has no end.' });
   badRows.sort((a, b) => a.row - b.row);
 
   const ended = entries.filter(({ to }, index) => to !== null || index === entries.length - 1);
-  const listed = withOverlapsJoined(ended.map(({ from, to, row }) => ({ from, to: to ?? from, row })));
   const [side, otherSide] = read.meaning === 'breaks' ? (['out', 'in'] as const) : (['in', 'out'] as const);
-  const parts = listed.flatMap((entry, index): Part[] => [
-    ...(index > 0 ? between(listed[index - 1], entry, otherSide, read, badRows, zone) : []),
-    ...(entry.from < entry.to ? [{ side, from: entry.from, to: entry.to }] : []),
-  ]);
+  const listed: Listed[] = [];
+  for (const { content } of piecesOf(ended, ROWS_IN_A_STEP)) {
+    for (const { from, to, row } of content) addJoined(listed, { from, to: to ?? from, row });
+    await onStep(0);
+  }
+
+  const parts: Part[] = [];
+  let before: Listed | undefined;
+  for (const { content, done } of piecesOf(listed, ROWS_IN_A_STEP)) {
+    for (const entry of content) {
+      if (before) parts.push(...between(before, entry, otherSide, read, badRows, zone));
+      if (entry.from < entry.to) parts.push({ side, from: entry.from, to: entry.to });
+      before = entry;
+    }
+    await onStep(done);
+  }
   return { totals: [], parts, badRows, skippedRows: read.skipped };
 }
 
-export function importedWear(rows: SheetRows, treatment: Treatment, now: Instant): ImportedWear {
-  return 'totals' in rows ? fromTotals(rows.totals, treatment, now) : fromTimes(rows.times, treatment);
+export async function importedWear(
+  rows: SheetRows,
+  treatment: Treatment,
+  now: Instant,
+  onStep: OnStep,
+): Promise<ImportedWear> {
+  return 'totals' in rows ? fromTotals(rows.totals, treatment, now) : fromTimes(rows.times, treatment, onStep);
 }

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { eventsSince, NO_EVENTS, reviseEventLog } from '@/lib/domain/records/history/events';
+import { buildHistory } from '@/lib/domain/records/history/history';
 import { addDays } from '@/lib/domain/time/dates';
 import { DAY, HOUR } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
@@ -88,6 +90,23 @@ test('an old session that was never closed does not look open for want of the ar
     draft.put(asSyncRecords([wornBetween('2026-02-01T03:00Z', null)], device.now)),
   );
   assert.deepEqual(recentFigures(await device.coldStart()), recentFigures(await device.restart()));
+});
+
+test('an archive that is sorted read by read gives the history of its records, in whatever order they lie', async () => {
+  const device = await TestDevice.withPlan({ plan: PLAN });
+  await device.perform(() => generateHistory({ days: 200, now: device.now }).changes.reverse());
+  await device.store.archiveOldRecords();
+  const [oldest] = device.records.history.sessions;
+  await device.coldStart();
+  // The archive keeps its copy, since it is unread.
+  const moved = { entity: 'WearSession', id: oldest.id, data: { ...oldest.data, startTz: 'Asia/Tokyo' } };
+  await device.store.performOnRecent(() => [moved]);
+  await device.store.whenWhole();
+
+  const { history, events, WearSession, WearEvent } = device.records;
+  assert.deepEqual(history, buildHistory(WearSession.rows()));
+  assert.deepEqual(eventsSince(events, 0), eventsSince(reviseEventLog(NO_EVENTS, [], WearEvent.rows()), 0));
+  assert.equal(history.sessions[0].zone, 'Asia/Tokyo');
 });
 
 test('an edit waits for the archive, and leaves no old copy in it', async () => {

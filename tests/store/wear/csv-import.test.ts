@@ -6,7 +6,6 @@ import { test } from 'node:test';
 import { effectOf, importsIn, importWear, removeImport } from '@/lib/domain/import/edit';
 import { guessReading } from '@/lib/domain/import/guess';
 import { importedWear } from '@/lib/domain/import/imported-wear';
-import { undoable } from '@/lib/domain/records/undo';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { eachDate } from '@/lib/domain/time/dates';
 import { formatDuration, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
@@ -15,8 +14,9 @@ import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { dayTotalOn, dayTotals } from '@/lib/domain/wear/days/totals';
 import { deleteSession } from '@/lib/domain/wear/edits/log-edits';
+import { pendingChangeCount } from '@/lib/store/record-store';
 
-import { rowsOf, sheetOf } from '../../support/csv-import';
+import { noPause, rowsOf, sheetOf } from '../../support/csv-import';
 import { generateHistory } from '../../support/history';
 import { HOME_ZONE, wornBetween } from '../../support/records';
 import { tapIn, tapOut } from '../../support/taps';
@@ -34,10 +34,10 @@ const sheetFor = (first, last, hours) => [
 
 async function wearIn(lines, { view }) {
   const sheet = await sheetOf([lines].flat().join('\n'));
-  return importedWear(await rowsOf(sheet, guessReading(sheet), view), view.treatment, view.now);
+  return importedWear(await rowsOf(sheet, guessReading(sheet), view), view.treatment, view.now, noPause);
 }
 
-const importInto = async (device, lines) => device.perform(importWear(await wearIn(lines, device), 'wear.csv'));
+const importInto = async (device, lines) => device.perform(importWear(await wearIn(lines, device), 'wear.csv').edits);
 
 /** In from 15:01 on 2 June, and then 22 h 30 m each day. */
 async function tapFromAnAfternoon(device) {
@@ -67,8 +67,8 @@ for (const decimalSeparator of ['.', ',']) {
     const conventions = { ...NEUTRAL_CONVENTIONS, decimalSeparator };
     const csv = reportCsv({ view: source.view, range, name: 'Ann, "22"', limits: () => 60, conventions });
 
-    const { edit, undo } = undoable(importWear(await wearIn(csv, target), 'report.csv'));
-    await target.perform(edit);
+    const { edits, undo } = importWear(await wearIn(csv, target), 'report.csv');
+    await target.perform(edits);
     const figures = ({ view }) =>
       dayTotals(view, range.first, range.last).map((day) => day.notCounted ?? wholeMinutes(day.wornMs));
     assert.deepEqual(figures(target), figures(source));
@@ -116,7 +116,12 @@ test('what a sheet lacks lowers no average: blank cells, an end long ago, and a 
   const strayYear = [...sheetFor('2026-05-20', '2026-06-01', 22.5), '2025-05-19,22.5'];
   for (const sheet of [blanks, sheetFor('2026-03-01', '2026-04-01', 22.5), strayYear]) {
     const device = await tapFromAnAfternoon(await newDevice());
-    const { averages, uncountedDays } = effectOf(await wearIn(sheet, device), device.records, device.view);
+    const { averages, uncountedDays } = await effectOf(
+      await wearIn(sheet, device),
+      device.records,
+      device.view,
+      noPause,
+    );
     await importInto(device, sheet);
     assert.deepEqual([average(device), average(device, 400)], ['22 h 30 m', '22 h 30 m']);
     assert.deepEqual([formatDuration(averages[1].after.averageMs), uncountedDays > 0], ['22 h 30 m', true]);
@@ -140,10 +145,21 @@ test('wear that the wearer deleted is not filled by an import', async () => {
   assert.equal(totalOn(device, '2026-06-02'), '14 h 00 m');
 });
 
+test('an import that is saved in steps shows only when it is whole, and is one pending change', async () => {
+  const device = await newDevice();
+  const pendingChanges = () => pendingChangeCount(device.store.snapshot.pending);
+  const before = pendingChanges();
+  const { edits } = importWear(await wearIn(sheetFor('2026-03-01', '2026-05-31', 22), device), 'wear.csv');
+  const notesAtEachStep = [];
+  await device.store.perform(edits, 'wearer', async () => notesAtEachStep.push(device.records.history.notes.length));
+  assert.deepEqual(notesAtEachStep, [0, 0, 0, 0]);
+  assert.deepEqual([device.records.history.notes.length, pendingChanges()], [3, before + 1]);
+});
+
 test('an import that storage cuts short can still be removed', async () => {
   const device = await newDevice();
   const times = eachDate('2016-01-01', '2026-06-01').map((date) => `${date}T01:00Z,${date}T23:00Z`);
-  const edit = importWear(await wearIn(['Wear start,Wear end', ...times], device), 'wear.csv');
+  const edit = importWear(await wearIn(['Wear start,Wear end', ...times], device), 'wear.csv').edits;
   device.storage.entriesBeforeFailure = 1;
   await assert.rejects(device.perform(edit));
   device.storage.entriesBeforeFailure = Infinity;

@@ -35,7 +35,7 @@ async function livedIn(random) {
     if (!random.chance(0.25)) await device.perform(tapSide(side));
   }
   const imported = { side: 'in', from: START, to: Math.min(device.now, START + steps(random, 10, 200)) } as const;
-  if (random.chance(0.3)) await device.perform(importWear({ totals: [], parts: [imported] }, 'wear.csv'));
+  if (random.chance(0.3)) await device.perform(importWear({ totals: [], parts: [imported] }, 'wear.csv').edits);
   return device;
 }
 

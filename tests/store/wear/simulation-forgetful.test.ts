@@ -53,7 +53,7 @@ async function liveForgetfully(t, seed) {
       ? { totals: days.map((date) => [date, DAY]), parts: [] }
       : { totals: [], parts: [allDay] };
     const [earlier] = importsIn(phone.records.history);
-    return phone.perform(earlier && random.chance(0.3) ? removeImport(earlier.id) : importWear(wear, 'wear.csv'));
+    return phone.perform(earlier && random.chance(0.3) ? removeImport(earlier.id) : importWear(wear, 'wear.csv').edits);
   }
 
   /** All that a wearer does between taps, on whichever phone is at hand. */

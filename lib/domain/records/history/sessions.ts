@@ -66,8 +66,14 @@ function endOpenSessions(drafts: Draft[]): void {
   }
 }
 
-function placeSessions(rows: readonly SessionRow[]): Session[] {
-  const drafts = mergeSorted(rows.map(draftOf), (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+/** As `draftOf`, without reading the times again. */
+function redraft({ id, data, zone, start, end: endSoFar }: Session): Draft {
+  const end = data.endUtc ? endSoFar : Infinity;
+  return { id, data, zone, start, end, countedFrom: start, countedTo: end };
+}
+
+function placeSessions(unsorted: Draft[]): Session[] {
+  const drafts = mergeSorted(unsorted, (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
   endOpenSessions(drafts);
   let reach = -Infinity;
   for (const draft of drafts) {
@@ -84,16 +90,16 @@ export function reviseSessions(
   removed: readonly SessionRow[],
   added: readonly SessionRow[],
 ): readonly Session[] {
-  if (sessions.length === 0) return placeSessions(added);
-  let earliest = Infinity;
-  for (const { data } of [...removed, ...added]) earliest = Math.min(earliest, fromIso(data.startUtc));
+  const drafts = added.map(draftOf);
+  if (sessions.length === 0) return placeSessions(drafts);
+  const earliest = drafts.concat(removed.map(draftOf)).reduce((first, { start }) => Math.min(first, start), Infinity);
   if (earliest === Infinity) return sessions;
   let cut = firstIndexWhere(sessions, ({ countedTo }) => countedTo >= earliest);
   while (cut > 0 && cut < sessions.length && sessions[cut - 1].countedTo > sessions[cut].start) cut -= 1;
 
   const removedIds = new Set(removed.map(({ id }) => id));
   const kept = sessions.slice(cut).filter(({ id }) => !removedIds.has(id));
-  return sessions.slice(0, cut).concat(placeSessions([...kept, ...added]));
+  return sessions.slice(0, cut).concat(placeSessions(kept.map(redraft).concat(drafts)));
 }
 
 /** Sessions that share some time with the half-open span, zero-length ones inside it included. */
