@@ -7,9 +7,9 @@ import { currentBreak, type RunningBreak } from '@/lib/domain/alerts/overrun';
 import { DEFAULT_OUT_LIMIT_MIN } from '@/lib/domain/records/plan';
 import type { LimitOfBreak } from '@/lib/domain/wear/days/breaks';
 import { breakLimits } from '@/lib/domain/wear/days/out-limits';
-import { usePlan, useTable } from './useRecords';
 
 import { useTrackerInView } from './useIsInView';
+import { usePlan, useTable } from './useRecords';
 import { useTreatment } from './useTreatment';
 
 /** Null while the aligners are in, and when time out has no limit: in a pause, or with night retainers. */

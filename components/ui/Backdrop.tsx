@@ -1,10 +1,11 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useEased } from '@/hooks/useEased';
 import { useTheme } from '@/theme';
 import { GLOW_OPACITY } from '@/theme/tokens';
+
+import { FadingLayer } from './FadingLayer';
 
 /** `flushed` is clay on a tinted ground, for a state that should be plain from across a room. */
 export type BackdropTone = 'sage' | 'clay' | 'flushed';
@@ -15,12 +16,11 @@ const DRAWN_WIDTH = 440;
 
 function Discs({ tone, shown }: { tone: 'sage' | 'clay'; shown: boolean }): ReactNode {
   const glow = useTheme().colors[`${tone}Glow`];
-  const opacity = useEased(shown ? GLOW_OPACITY : 0, CROSS_FADE);
   const scale = Math.max(1, useWindowDimensions().width / DRAWN_WIDTH) ** 0.75;
   const disc = { transform: [{ scale }] };
   const colors = [glow, `${glow}40`] as const;
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, { opacity }]}>
+    <FadingLayer opacity={shown ? GLOW_OPACITY : 0} duration={CROSS_FADE}>
       <LinearGradient
         colors={colors}
         start={{ x: 0.2, y: 0 }}
@@ -33,7 +33,7 @@ function Discs({ tone, shown }: { tone: 'sage' | 'clay'; shown: boolean }): Reac
         end={{ x: 0.9, y: 0 }}
         style={[styles.lowerDisc, disc, { top: 210 * scale }]}
       />
-    </Animated.View>
+    </FadingLayer>
   );
 }
 
