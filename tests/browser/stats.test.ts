@@ -177,6 +177,18 @@ test.describe('with 100 days of wear', () => {
     ];
     expect(key.y + key.height).toBeLessThan(tab.y);
     expect((await page.getByRole('main').innerText()).split(/\s+/).length).toBeLessThan(200);
+
+    // A cold start has only the recent weeks at first, and the cards look back further.
+    const average = await page.getByTestId('average-30').textContent();
+    await (
+      await page.context().newCDPSession(page)
+    ).send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+    await page.reload();
+    await expect(page.getByTestId('average-30')).toHaveText(average);
+    const [keyUnderNotch, raisedTab] = await Promise.all(
+      ['chart-zoom', 'tab-stats'].map((id) => page.getByTestId(id).boundingBox()),
+    );
+    expect(keyUnderNotch.y + keyUnderNotch.height).toBeLessThan(raisedTab.y);
   });
 
   test('a month opens its days, and a day shows its timeline', async ({ page }) => {

@@ -13,12 +13,15 @@ import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
+import { useWholeHistory } from '@/hooks/useRecords';
 import { useWearView } from '@/hooks/useWearView';
 import { seriesToChoose } from '@/lib/domain/stats/periods/paging';
 
 export default function StatsScreen(): ReactNode {
-  // This screen stays mounted behind Today, where a tap should be drawn first.
-  const whole = useDeferredValue(useWearView());
+  const [latest, isWhole] = [useWearView(), useWholeHistory()];
+  // This screen stays mounted behind Today, where a tap should be drawn first. A deferred view is a step behind, so
+  // one of the recent weeks alone is never handed on: it would still be here once the rest had been read.
+  const whole = useDeferredValue(isWhole ? latest : null);
   const [seriesId, setSeriesId] = useState<string>();
   const [isReporting, setIsReporting] = useState(false);
   // Today's appointment card asks for the report by the name of a range.
