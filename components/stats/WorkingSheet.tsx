@@ -30,7 +30,7 @@ const FIGURES = {
     sum: ({ sumMs }: Average) => formatDuration(sumMs),
     resultName: ({ byNight }: Average) => `${byNight ? 'Nightly' : 'Daily'} average`,
     result: ({ averageMs }: Average) => formatFigure(averageMs),
-    rule: 'A date with no wear logged counts as zero.',
+    rule: 'If a date counts and has no wear logged, it is taken as zero.',
   },
   'hit-rate': {
     sumName: 'Goal met on',

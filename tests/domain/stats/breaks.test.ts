@@ -92,6 +92,8 @@ test('a break with an estimated end is counted and marked, and is never over the
     'You took 3 breaks in 1 day, and never went over your limit. One break has estimated times.',
   );
   assert.equal(rowsOf(reportCsv(reportOf(view, '2026-06-01', '2026-06-01')))[0].Breaks, '3');
+  const [{ pieces }] = rhythmOf(view, { first: '2026-06-01', last: '2026-06-01' });
+  assert.equal(pieces.filter(({ kind }) => kind === 'break').length, 3);
 });
 
 test('a tapped break that follows estimated wear is a real one', () => {

@@ -3,6 +3,7 @@ import { earlierOf, laterOf, toDayNumber } from '../../time/dates';
 import { type Conventions, formatTime } from '../../time/format';
 import { DAY, type Instant } from '../../time/units';
 import { offsetAt, type Zone } from '../../time/zones';
+import { isListed } from '../../wear/days/breaks';
 import { describeDay, type WearDay } from '../../wear/days/day';
 import { eachWornPiece, kindOfWear } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
@@ -43,7 +44,7 @@ function piecesOf(view: WearView, { date, byNight, breaks }: WearDay): RhythmPie
   eachWornPiece(view, date, date, (_day, from, to, stretch) =>
     add(kindOfWear(stretch, view.now), from, to, view.fixedZone ?? stretch.zone),
   );
-  for (const { kind, onDay, zone } of breaks) if (kind === 'break') add(kind, onDay.from, onDay.to, zone);
+  for (const { onDay, zone } of breaks.filter(isListed)) add('break', onDay.from, onDay.to, zone);
   return pieces;
 }
 
@@ -59,7 +60,7 @@ export function rhythmOf(view: WearView, period: DateRange): RhythmRow[] {
 
 export function spokenRow({ bar, day }: RhythmRow, conventions: Conventions): string {
   const times = (isBlank(bar) ? [] : day.breaks)
-    .filter(({ kind }) => kind === 'break')
+    .filter(isListed)
     .map(({ onDay, zone }) => [onDay.from, onDay.to].map((at) => formatTime(at, zone, conventions)).join(' to '));
   return `${spokenBar(bar, 'day', conventions)}${times.length > 0 ? `. Out ${times.join(', ')}` : ''}`;
 }
