@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { importWear } from '@/lib/domain/import/edit';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { dayBounds } from '@/lib/domain/time/zones';
@@ -276,3 +277,22 @@ test('a session that is moved to another day leaves the sessions in between as t
   await device.perform(saveSession(times, NEUTRAL_CONVENTIONS));
   assert.deepEqual(device.worn, ['13:00-18:00', '19:00-22:00', '07:00-11:00']);
 });
+
+for (const [end, hours] of [
+  ['18:00', 18],
+  ['23:00', 23],
+  [null, 0],
+] as const) {
+  test(`an imported 21 hours that is ${end ? `ended at ${end}` : 'deleted'} in the log reads ${hours}`, async () => {
+    const device = await TestDevice.withPlan();
+    const dates = ['2026-06-07', '2026-06-08', '2026-06-09'];
+    await device.perform(importWear({ totals: dates.map((date) => [date, 21 * HOUR]), parts: [] }, 'wear.csv'));
+    const { id, start } = describeDay(device.view, dates[1]).sessions[0].spell;
+    const shortened = { id, start, end: Date.parse(`${dates[1]}T${end}Z`) };
+    await device.perform(end ? saveSession(shortened, NEUTRAL_CONVENTIONS) : deleteSession(id));
+    assert.deepEqual(
+      dates.map((date) => describeDay(device.view, date).wornMs / HOUR),
+      [21, hours, 21],
+    );
+  });
+}

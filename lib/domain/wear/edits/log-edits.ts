@@ -3,7 +3,7 @@ import { type Edit, Refusal } from '../../records/context';
 import type { Records } from '../../records/table';
 import { inSequence } from '../../records/with-changes';
 import type { Conventions } from '../../time/format';
-import type { Span } from '../../time/spans';
+import { type Span, spansLeft } from '../../time/spans';
 import { type Instant, MINUTE } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
@@ -26,7 +26,21 @@ function mustFindWear(view: WearView, id: string): Spell {
   return spell;
 }
 
-function retime(spell: Spell, span: Span, zone: Zone): Edit {
+/**
+ * An imported total of 21 hours is shown as wear until 21:00, and three hours left over. Ending that wear at 18:00, or
+ * deleting it, must speak for those three hours too, or the total would only move into them.
+ */
+function withLeftovers(view: WearView, { start, end }: Spell): Span {
+  const leftovers = spellsAround(view, start, Math.min(end, view.now)).filter(
+    (spell) => spell.side === 'out' && spell.grounds === 'imported-total',
+  );
+  return {
+    from: leftovers.find((spell) => spell.end === start)?.start ?? start,
+    to: leftovers.find((spell) => spell.start === end)?.end ?? end,
+  };
+}
+
+function retime(view: WearView, spell: Spell, span: Span, zone: Zone): Edit {
   const { start, end, session } = spell;
   const was = { from: start, to: end };
   const setZone: Edit = ({ WearSession }) => {
@@ -38,7 +52,14 @@ function retime(spell: Spell, span: Span, zone: Zone): Edit {
   const moves = movesAway
     ? [cutFrom(spell, was), storeWear(span, zone)]
     : [moveEdge('in', start, span.from), moveEdge('out', end, span.to)];
-  return typedInLog(partsMoved('in', was, span), zone, ...moves.map(mended), setZone);
+  const parts: Part[] =
+    spell.grounds === 'imported-total'
+      ? [
+          { side: 'in', ...span },
+          ...spansLeft(withLeftovers(view, spell), [span]).map((left): Part => ({ side: 'out', ...left })),
+        ]
+      : partsMoved('in', was, span);
+  return typedInLog(parts, zone, ...moves.map(mended), setZone);
 }
 
 /** Adds a session, or changes the times of one. */
@@ -56,7 +77,9 @@ export function saveSession(times: SessionTimes, conventions: Conventions, longI
     const vouched = { side: 'in', from: span.from, to: Math.min(span.to, occasion.now) } as const;
     const isLeftRunning = vouched.to - vouched.from > LEFT_RUNNING.night;
     return inSequence(
-      existing ? retime(existing, span, zone) : typedInLog([{ side: 'in', ...span }], zone, storeWear(span, zone)),
+      existing
+        ? retime(view, existing, span, zone)
+        : typedInLog([{ side: 'in', ...span }], zone, storeWear(span, zone)),
       // Having typed it, the wearer is not asked about its length, and no waking is assumed in it.
       newNote('confirmed', isLeftRunning ? [vouched] : [], zone),
     )(records, occasion);
@@ -69,8 +92,9 @@ function takeOut(worn: Spell[], span: Span, ...more: Edit[]): Edit {
 
 export function deleteSession(id: string): Edit {
   return (records, occasion) => {
-    const spell = findWear(viewForEdit(records, occasion), id);
-    return spell ? takeOut([spell], { from: spell.start, to: spell.end })(records, occasion) : [];
+    const view = viewForEdit(records, occasion);
+    const spell = findWear(view, id);
+    return spell ? takeOut([spell], withLeftovers(view, spell))(records, occasion) : [];
   };
 }
 
@@ -152,8 +176,8 @@ export function removeBreak(start: Instant): Edit {
   return (records, occasion) => {
     const neighbours = breakFrom(viewForEdit(records, occasion), start);
     const { end, zone, startIsKnown, endIsKnown } = neighbours[1];
-    // Half of a guess has no tap to undo. Its other breaks, and the second In that they rest on, stay.
-    const isTapped = startIsKnown && endIsKnown;
+    // A break within a guess has no Out to overrule. The other breaks, and the second In that they rest on, stay.
+    const isTapped = startIsKnown && endIsKnown && sessionsAt(records, start).length === 0;
     // The In that ended it no longer marks a change, or it would imply the very break that has been removed.
     const settleTaps: Edit = (edited) =>
       tapsSince(edited, start).flatMap((tap) => {
