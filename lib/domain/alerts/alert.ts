@@ -1,4 +1,6 @@
-import type { Instant } from '../time/units';
+import { t } from '../language';
+import { formatBriefDuration } from '../time/format';
+import { type Instant, MINUTE } from '../time/units';
 import type { PlannedChange } from '../treatment/marks';
 
 /**
@@ -31,11 +33,11 @@ export function routeNamed(name: unknown): AlertRoute {
 export const SNOOZE_MINUTES = { short: 10, long: 30 } as const;
 
 export const BUTTON_TITLES = {
-  in: 'Put in',
-  out: 'Take out',
-  'back-in': 'Back in',
-  snooze: `Snooze ${SNOOZE_MINUTES.short} m`,
-  changed: 'I’ve switched',
+  in: () => t('Put in'),
+  out: () => t('Take out'),
+  'back-in': () => t('Back in'),
+  snooze: () => t('Snooze {duration}', { duration: formatBriefDuration(SNOOZE_MINUTES.short * MINUTE) }),
+  changed: () => t('I’ve switched'),
 } as const;
 
 export type AlertButton = keyof typeof BUTTON_TITLES;
@@ -71,5 +73,5 @@ export function isAlertButton(id: unknown): id is AlertButton {
 }
 
 export function buttonsOf(set: ButtonSet | undefined): { id: AlertButton; title: string }[] {
-  return set ? BUTTON_SETS[set].map((id) => ({ id, title: BUTTON_TITLES[id] })) : [];
+  return set ? BUTTON_SETS[set].map((id) => ({ id, title: BUTTON_TITLES[id]() })) : [];
 }

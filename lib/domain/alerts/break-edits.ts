@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { type Edit, Refusal } from '../records/context';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
@@ -18,7 +19,7 @@ export function breakLimitChoices(usualMin: number, inForceMin: number, minutesO
 function changeRunningBreak(change: (now: Instant) => Pick<Notification, 'limitMin' | 'snoozedUntil'>): Edit {
   return (records, { now, deviceId }) => {
     const running = currentBreak(records);
-    if (!running) throw new Refusal('Your aligners are already in.');
+    if (!running) throw new Refusal(t('Your aligners are already in.'));
     const started = { kind: 'overrun', state: 'scheduled', fireAtUtc: toIso(running.alertAt), deviceId } as const;
     const data = { ...(running.notification ?? started), outAtUtc: toIso(running.outAt), ...change(now) };
     return [{ entity: 'Notification', id: running.id, data }];
@@ -38,7 +39,7 @@ export function limitThisBreak(limitMin: number | null): Edit {
 export function changeOutLimit(limitMin: number): Edit {
   return (records, { now }) => {
     const plan = planOf(records);
-    if (!plan) throw new Refusal('Set up your plan first.');
+    if (!plan) throw new Refusal(t('Set up your plan first.'));
     return [{ entity: 'Plan', id: records.userId, data: { ...plan, ...withOutLimit(plan, limitMin, now) } }];
   };
 }

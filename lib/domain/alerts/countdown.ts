@@ -1,11 +1,13 @@
 /** What a running break counts down to: its limit, or the end of the day's out time if that comes first. */
+import { type Phrase, t } from '../language';
 import type { Instant } from '../time/units';
 import { outTimeLeftMs } from '../wear/days/outlook';
 import type { RunningBreak } from './overrun';
 import { buildWearView, type WearView } from '../wear/view';
 
-export const UNTIL_LIMIT = 'until your limit';
-export const OVER_LIMIT = 'over your limit';
+// The system draws the running clock, so these are captions beside it and cannot hold the time themselves.
+export const untilLimit: Phrase = () => t('until your limit', { context: 'caption after a running clock' });
+export const overLimit: Phrase = () => t('over your limit', { context: 'caption after a running clock' });
 
 export interface Countdown {
   endsAt: Instant;
@@ -26,6 +28,6 @@ export function outTimeEnd(view: WearView, { limitAt }: RunningBreak, after: Ins
 export function countdownOf(view: WearView, running: RunningBreak, now: Instant): Countdown {
   const endsAt = outTimeEnd(view, running, Math.max(now, running.outAt));
   return endsAt === null
-    ? { endsAt: running.limitAt, label: UNTIL_LIMIT }
-    : { endsAt, label: 'of out time left today' };
+    ? { endsAt: running.limitAt, label: untilLimit() }
+    : { endsAt, label: t('of out time left today', { context: 'caption after a running clock' }) };
 }

@@ -1,6 +1,6 @@
 /** Every notification that a device should have, worked out afresh from its records. */
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
-import { t } from '../language';
+import { sentences, t } from '../language';
 import { factsForAlert } from '../plan/aligner-facts';
 import type { Edit } from '../records/context';
 import { localValue } from '../records/local-value';
@@ -37,7 +37,7 @@ function testAlerts({ records, now }: AlertSituation): Alert[] {
 function chewieAlerts({ records }: AlertSituation): Alert[] {
   const fireAt = chewieTimerEnd(chewieTimer.read(records));
   if (fireAt === null) return [];
-  const [title, body] = ['Chewie session finished', 'Your timer has ended.'];
+  const [title, body] = [t('Chewie session finished'), t('Your timer has ended.')];
   return [{ id: `chewie-${fireAt}`, kind: 'chewie', fireAt, title, body, route: '/more/chewies' }];
 }
 
@@ -65,7 +65,7 @@ function reminderAlerts(view: WearView, situation: AlertSituation, count: number
     .filter(({ expiresAt }) => expiresAt > now)
     .map((due) => {
       const facts = due.change && factsForAlert(view, due.change, conventions);
-      return alertOf(facts ? { ...due, body: `${facts} ${due.body}` } : due, records.userId);
+      return alertOf(facts ? { ...due, body: sentences(facts, due.body) } : due, records.userId);
     });
 }
 

@@ -1,4 +1,5 @@
 /** The notifications that follow from the aligners being in or out. */
+import { t } from '../language';
 import { stateInWords } from '../wear/days/brief-wording';
 import { reminderSettingsOf } from '../records/settings';
 import { addDays, eachDate } from '../time/dates';
@@ -29,14 +30,17 @@ export function breakAlertedHere({ records, deviceId }: AlertSituation): Running
 
 /** It gives a time of day and not "for 1 h", which an alert that the system delivers late would get wrong. */
 function limitSentence({ outAt, limitAt }: RunningBreak, { zone, conventions }: AlertSituation): string {
-  return `Out since ${formatTime(outAt, zone, conventions)}. Your limit is ${formatBriefDuration(limitAt - outAt)}.`;
+  return t('Out since {time}. Your limit is {limit}.', {
+    time: formatTime(outAt, zone, conventions),
+    limit: formatBriefDuration(limitAt - outAt),
+  });
 }
 
 export function overrunAlerts(running: RunningBreak, view: WearView, situation: AlertSituation): Alert[] {
   const { records, now } = situation;
   const { outAt, alertAt } = running;
   const count = reminderSettingsOf(records).followUpsOn ? 1 + FOLLOW_UPS.count : 1;
-  const noun = wornNoun(treatmentAt(view, alertAt).series);
+  const worn = wornNoun(treatmentAt(view, alertAt).series);
   const body = limitSentence(running, situation);
   const series = Array.from({ length: count }, (_, step): Alert => {
     const fireAt = alertAt + step * FOLLOW_UPS.minutesApart * MINUTE;
@@ -44,7 +48,15 @@ export function overrunAlerts(running: RunningBreak, view: WearView, situation: 
       id: `overrun-${outAt}-${fireAt}`,
       kind: 'overrun',
       fireAt,
-      title: step === 0 ? `Time to put your ${noun} back in` : `Are your ${noun} still out?`,
+      title:
+        step === 0
+          ? t(
+              '{worn, select, retainers {Time to put your retainers back in} other {Time to put your aligners back in}}',
+              { worn },
+            )
+          : t('{worn, select, retainers {Are your retainers still out?} other {Are your aligners still out?}}', {
+              worn,
+            }),
       body,
       buttons: 'overrun',
       mark: { userId: records.userId, outAt, alertAt },
@@ -67,8 +79,11 @@ export function outTimeNotice(running: RunningBreak, view: WearView, situation: 
       id: `out-time-${outAt}`,
       kind: 'notice',
       fireAt,
-      title: 'Today’s out time is used up',
-      body: `Time out after ${formatTime(fireAt, zone, conventions)} comes off your ${goal} goal.`,
+      title: t('Today’s out time is used up'),
+      body: t('Time out after {time} comes off your {goal} goal.', {
+        time: formatTime(fireAt, zone, conventions),
+        goal,
+      }),
       buttons: 'on-a-break',
       mark: { userId: records.userId, outAt },
     },
@@ -84,14 +99,14 @@ export function bedtimeReminders(view: WearView, { records, zone }: AlertSituati
   const state = wearState(history);
   const inUntil = state.side === 'in' ? state.since + LEFT_RUNNING.night : -Infinity;
   const minuteOfDay = reminderSettingsOf(records).bedtimeMinuteOfDay;
-  const [title, mark] = ['Time for your retainers', { userId: records.userId }];
+  const [title, mark] = [t('Time for your retainers'), { userId: records.userId }];
   return eachDate(currentDate, addDays(currentDate, BEDTIMES_AHEAD - 1)).flatMap((night): Alert[] => {
     const { byNight, paused, goalMs } = treatmentOn(treatment, night);
     if (!byNight || paused) return [];
     // A night has the date of its evening, so a bedtime after midnight falls on the next.
     const fireAt = instantAt({ date: addDays(night, minuteOfDay < NOON_MINUTE ? 1 : 0), minuteOfDay }, zone);
     if (fireAt < inUntil) return [];
-    const body = `Tonight’s goal is ${formatBriefDuration(goalMs)}.`;
+    const body = t('Tonight’s goal is {goal}.', { goal: formatBriefDuration(goalMs) });
     return [{ id: `bedtime-${night}`, kind: 'reminder', fireAt, title, body, buttons: 'put-in', mark }];
   });
 }

@@ -1,6 +1,6 @@
 /** What a widget shows, in words and figures. Both phones draw from this, and add nothing of their own. */
 import { BUTTON_TITLES } from '../alerts/alert';
-import { type Countdown, countdownOf, OVER_LIMIT, UNTIL_LIMIT } from '../alerts/countdown';
+import { type Countdown, countdownOf, overLimit, untilLimit } from '../alerts/countdown';
 import { type AlertSituation, treatmentAt } from '../alerts/situation';
 import { breakAlertedHere } from '../alerts/wear-alerts';
 import type { Side } from '../records/wear';
@@ -83,7 +83,7 @@ export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, '
     ...stateInWords(view, conventions),
     isOut: side === 'out',
     next,
-    button: BUTTON_TITLES[next],
+    button: BUTTON_TITLES[next](),
     link: APP_LINK_ROOT + next,
     worn: {
       ms: wornMs,
@@ -119,10 +119,10 @@ export function breakGlanceOf(view: WearView, situation: AlertSituation): BreakG
   const first = countdownOf(view, running, view.now);
   return {
     ...stateInWords(view, situation.conventions),
-    button: BUTTON_TITLES['back-in'],
+    button: BUTTON_TITLES['back-in'](),
     link: `${APP_LINK_ROOT}in`,
     outAt,
     first,
-    second: { endsAt: limitAt, label: first.endsAt < limitAt ? UNTIL_LIMIT : OVER_LIMIT },
+    second: { endsAt: limitAt, label: first.endsAt < limitAt ? untilLimit() : overLimit() },
   };
 }
