@@ -3,6 +3,7 @@
  * which has that address: its author may have mistyped their own.
  */
 import type { AccountUser, CodeSignIn, SignInReply } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { type Database, inTransaction } from '../db/database';
@@ -17,8 +18,8 @@ import type { Bearer } from './tokens';
 
 function unconfirmedAccount({ password }: CodeSignIn): HttpError {
   const message = password
-    ? 'That is not the password of the account at this address.'
-    : 'An account was made with this address, but never confirmed. Give its password, or start an empty account.';
+    ? t('That is not the password of the account at this address.')
+    : t('An account was made with this address, but never confirmed. Give its password, or start an empty account.');
   return new HttpError(409, 'unconfirmed_account', message);
 }
 
@@ -46,7 +47,7 @@ export function signInWithCode(context: Context, request: CodeSignIn, bearer: Be
     const [holder] = await lockUsers(transaction, 'email', [email]);
     // Whoever means to verify their own account must not land in the one that has taken its address.
     if (bearer && (await findUser(transaction, 'id', bearer.userId))?.former_email === email)
-      throw new HttpError(409, 'email_taken', 'Your account no longer has that address. Change it under Account.');
+      throw new HttpError(409, 'email_taken', t('Your account no longer has that address. Change it under Account.'));
     if (holder?.email_verified) return holder;
     if (holder) {
       const isAuthor =
@@ -57,7 +58,7 @@ export function signInWithCode(context: Context, request: CodeSignIn, bearer: Be
       if (!request.startEmpty) throw unconfirmedAccount(request);
       await releaseAddress(transaction, holder);
     } else if (request.existingOnly) {
-      throw new HttpError(404, 'no_account', 'There is no account at this address.');
+      throw new HttpError(404, 'no_account', t('There is no account at this address.'));
     }
     checkInvite(context, request.invite);
     const created = await createUser(transaction, email, null, context.now());
@@ -80,7 +81,8 @@ export async function changeAddress(context: Context, bearer: Bearer, mailed: Ma
       const user = await lockSignedInUser(transaction, bearer);
       const [holder] = await lockUsers(transaction, 'email', [mailed.email]);
       if (holder && holder.id !== user.id) {
-        if (holder.email_verified) throw new HttpError(409, 'email_taken', 'Another account already has that address.');
+        if (holder.email_verified)
+          throw new HttpError(409, 'email_taken', t('Another account already has that address.'));
         await releaseAddress(transaction, holder);
       }
       return [user, await confirmAddress(transaction, user.id, mailed.email, context.now())];

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { CODE_LENGTH, type CodeReply } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import type { Database } from '../db/database';
@@ -31,9 +32,9 @@ async function mailCode(context: Context, email: string): Promise<void> {
     .execute();
   const delivery = await context.mailer.send(email, codeLetter(code, CODE_LIFE));
   if (delivery === 'sent') return;
-  if (delivery === 'refused') throw new HttpError(400, 'undeliverable', 'Mail cannot be sent to that address.');
+  if (delivery === 'refused') throw new HttpError(400, 'undeliverable', t('Mail cannot be sent to that address.'));
   if (delivery === 'deferred') await refundTry(context, 'codeRequests', email);
-  throw new HttpError(503, 'mail_unavailable', 'The code could not be sent. Try again in a moment.');
+  throw new HttpError(503, 'mail_unavailable', t('The code could not be sent. Try again in a moment.'));
 }
 
 /**
@@ -66,7 +67,7 @@ export async function withCode<Result>(
       .executeTakeFirst();
     wasRight = numDeletedRows > 0n;
     if (!wasRight)
-      throw new HttpError(401, 'wrong_code', 'That code is wrong or has expired. Check it, or ask for a new one.');
+      throw new HttpError(401, 'wrong_code', t('That code is wrong or has expired. Check it, or ask for a new one.'));
   }
   await spendTry(context, 'wrongCodes', mailed.email);
   try {

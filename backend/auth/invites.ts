@@ -1,5 +1,6 @@
 /** An invite is an expiry date that the server has signed, so every server on a database accepts it and none stores it. */
 import { inviteLink } from '@/lib/domain/account/invite-link';
+import { sentences, t } from '@/lib/domain/language';
 import { DAY } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { HttpError } from '../http/errors';
@@ -15,9 +16,13 @@ export function checkInvite({ settings, tokens, now }: Context, invite: string |
   if (settings.signUp === 'open') return;
   const expiry = invite && tokens.unseal('invite', invite);
   if (expiry && parseInt(expiry, 36) > now()) return;
-  const fault = expiry ? 'That invite has expired.' : 'That invite is incomplete, or is for another server.';
-  const cause = invite ? fault : 'A new account on this server needs an invite link.';
-  throw new HttpError(403, 'invite_required', `${cause} Ask whoever runs or uses the server for one.`);
+  const fault = expiry ? t('That invite has expired.') : t('That invite is incomplete, or is for another server.');
+  const cause = invite ? fault : t('A new account on this server needs an invite link.');
+  throw new HttpError(
+    403,
+    'invite_required',
+    sentences(cause, t('Ask whoever runs or uses the server for one.', { context: 'an invite' })),
+  );
 }
 
 /** What the server prints as it starts. */

@@ -3,6 +3,7 @@ import { timingSafeEqual } from 'node:crypto';
 import { hash, hashRaw, verify } from '@node-rs/argon2';
 
 import type { SignInReply, SignUp } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { KEY_DERIVATION, type PasswordCheck } from '@/lib/domain/photos/passphrase';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { Context } from '../context';
@@ -49,7 +50,7 @@ export async function ownerOfPassword(
 
 /** Reads `$argon2id$v=19$m=19456,t=2,p=1$<salt>$<digest>`. */
 function partsOfHash({ password_hash: stored }: User): { costs: number[]; salt: Buffer; digest: Buffer } {
-  if (!stored) throw new HttpError(404, 'no_password', 'This account has no password.');
+  if (!stored) throw new HttpError(404, 'no_password', t('This account has no password.'));
   const [costs, salt, digest] = stored.split('$').slice(-3);
   return {
     costs: costs.match(/\d+/g)!.map(Number),
@@ -85,13 +86,13 @@ export async function signUp(context: Context, { email, password, invite }: Sign
   return startSignIn(context, async (transaction) => {
     const user = await createUser(transaction, email, passwordHash, context.now());
     if (user) return user;
-    const message = 'That address already has an account. Sign in instead, with its password or an emailed code.';
+    const message = t('That address already has an account. Sign in instead, with its password or an emailed code.');
     throw new HttpError(409, 'email_taken', message);
   });
 }
 
 export async function logIn(context: Context, email: string, password: string): Promise<SignInReply> {
-  const refusal = new HttpError(401, 'wrong_credentials', 'That email address and password do not match.');
+  const refusal = new HttpError(401, 'wrong_credentials', t('That email address and password do not match.'));
   const found = await ownerOfPassword(context, email, password, await findUsersKnownAs(context, email));
   if (!found) throw refusal;
   return startSignIn(context, async (transaction) => {

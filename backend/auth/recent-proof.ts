@@ -1,5 +1,6 @@
 /** Whoever picks up a device that is signed in must not be able to take the account or delete it. */
 import type { IdentityProof } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import { accountUser } from '../db/users';
@@ -21,7 +22,7 @@ export async function proveIdentity(context: Context, bearer: Bearer, proof: Ide
   if (proof.code) {
     await withCode(context, { email: user.email, code: proof.code }, (spend) => spend(context));
   } else if (!(await ownerOfPassword(context, accountUser(user).email, proof.password ?? '', [user]))) {
-    throw new HttpError(403, 'wrong_password', 'That is not your current password.');
+    throw new HttpError(403, 'wrong_password', t('That is not your current password.'));
   }
   await context.db
     .updateTable('sign_ins')
@@ -35,5 +36,5 @@ export async function checkRecentProof(context: Context, { userId, signInId }: B
   const signIn = await query.executeTakeFirst();
   if (!signIn) throw await refusalFor(context, userId);
   if (context.now() - signIn.proved_at > PROOF_LIFE)
-    throw new HttpError(403, 'proof_required', 'Give your password or an emailed code again first.');
+    throw new HttpError(403, 'proof_required', t('Give your password or an emailed code again first.'));
 }

@@ -1,8 +1,8 @@
 import ipaddr from 'ipaddr.js';
 import { sql } from 'kysely';
 
+import { type Phrase, sentences, t } from '@/lib/domain/language';
 import { HOUR, MINUTE, SECOND } from '@/lib/domain/time/units';
-import { countOf } from '@/lib/domain/wording';
 import type { Context } from '../context';
 import type { Tables } from '../db/schema';
 import { HttpError } from '../http/errors';
@@ -10,13 +10,13 @@ import { HttpError } from '../http/errors';
 interface Limit {
   most: number;
   window: number;
-  reason: string;
+  reason: Phrase;
 }
 
 export const ADDRESS_LIMITS = {
-  wrongPasswords: { most: 10, window: 15 * MINUTE, reason: 'Too many wrong passwords for this address.' },
-  wrongCodes: { most: 5, window: 15 * MINUTE, reason: 'Too many wrong codes for this address.' },
-  codeRequests: { most: 10, window: 15 * MINUTE, reason: 'Too many codes were asked for.' },
+  wrongPasswords: { most: 10, window: 15 * MINUTE, reason: () => t('Too many wrong passwords for this address.') },
+  wrongCodes: { most: 5, window: 15 * MINUTE, reason: () => t('Too many wrong codes for this address.') },
+  codeRequests: { most: 10, window: 15 * MINUTE, reason: () => t('Too many codes were asked for.') },
 } as const satisfies Record<string, Limit>;
 
 type AddressLimit = keyof typeof ADDRESS_LIMITS;
@@ -42,7 +42,9 @@ async function spend(context: Context, key: string, { most, window, reason }: Li
   const { count, resets_at } = await countOne(context, key, window);
   if (count <= most) return;
   const wait = Math.max(resets_at - context.now(), SECOND);
-  throw new HttpError(429, 'rate_limited', `${reason} Try again in ${countOf(Math.ceil(wait / MINUTE), 'minute')}.`, {
+  const minutes = Math.ceil(wait / MINUTE);
+  const remedy = t('Try again in {minutes, plural, one {# minute} other {# minutes}}.', { minutes });
+  throw new HttpError(429, 'rate_limited', sentences(reason(), remedy), {
     'retry-after': String(Math.ceil(wait / SECOND)),
   });
 }
@@ -54,7 +56,11 @@ function networkKey({ tokens }: Context, ip: string): string {
 }
 
 export function spendIpCall(context: Context, ip: string): Promise<void> {
-  const limit = { most: context.settings.AUTH_REQUESTS_PER_MINUTE, window: MINUTE, reason: 'Too many requests.' };
+  const limit: Limit = {
+    most: context.settings.AUTH_REQUESTS_PER_MINUTE,
+    window: MINUTE,
+    reason: () => t('Too many requests.'),
+  };
   return spend(context, networkKey(context, ip), limit);
 }
 

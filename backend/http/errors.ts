@@ -31,11 +31,11 @@ export function signedOut(): HttpError {
 }
 
 export function accountDeleted(): HttpError {
-  return new HttpError(410, 'account_deleted', 'This account has been deleted.');
+  return new HttpError(410, 'account_deleted', t('This account has been deleted.'));
 }
 
 export function notFound(): HttpError {
-  return new HttpError(404, 'not_found', 'There is nothing at this address.');
+  return new HttpError(404, 'not_found', t('There is nothing at this address.'));
 }
 
 function serverError(): HttpError {

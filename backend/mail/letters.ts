@@ -3,6 +3,7 @@ import { html } from '@/lib/domain/markup';
 import { formatBriefDuration, formatTime, formatZone, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
+import type { wornNoun } from '@/lib/domain/treatment/wording';
 import { notMedicalAdvice } from '@/lib/domain/wording';
 import { BUTTON_STYLE, htmlPage } from './html';
 
@@ -28,25 +29,43 @@ export function codeLetter(code: string, life: number): Letter {
   };
 }
 
+type Worn = ReturnType<typeof wornNoun>;
+
 /** The server cannot see an In that was made offline, so this says only what it has heard. */
-export function overrunLetter(worn: string, outAt: Instant | null, zone: Zone, now: Instant): Letter {
-  const since =
-    outAt === null || outAt > now
-      ? 'Your time limit for this break has passed'
-      : `Your last Out was at ${formatTime(outAt, zone, NEUTRAL_CONVENTIONS)} (${formatZone(zone)} time), ` +
-        `${formatBriefDuration(now - outAt)} ago`;
+function whatWasHeard(worn: Worn, outAt: Instant | null, zone: Zone, now: Instant): string {
+  if (outAt === null || outAt > now)
+    return t(
+      '{worn, select, retainers {Your time limit for this break has passed, and we have not heard that your retainers are back in.} other {Your time limit for this break has passed, and we have not heard that your aligners are back in.}}',
+      { worn },
+    );
+  return t(
+    '{worn, select, retainers {Your last Out was at {time} ({place} time), {duration} ago, and we have not heard that your retainers are back in.} other {Your last Out was at {time} ({place} time), {duration} ago, and we have not heard that your aligners are back in.}}',
+    {
+      worn,
+      time: formatTime(outAt, zone, NEUTRAL_CONVENTIONS),
+      place: formatZone(zone),
+      duration: formatBriefDuration(now - outAt),
+    },
+  );
+}
+
+export function overrunLetter(worn: Worn, outAt: Instant | null, zone: Zone, now: Instant): Letter {
   return {
-    subject: `Are your ${worn} back in?`,
+    subject: t('{worn, select, retainers {Are your retainers back in?} other {Are your aligners back in?}}', { worn }),
     paragraphs: [
-      `${since}, and we have not heard that your ${worn} are back in.`,
-      'If they are, open the app to record it. If you tapped In while offline, there is nothing to do.',
+      whatWasHeard(worn, outAt, zone, now),
+      t('If they are, open the app to record it. If you tapped In while offline, there is nothing to do.'),
     ],
   };
 }
 
 export function letterText({ paragraphs, links }: Letter): string {
   const closing = links
-    ? [`Open Aligner Tracker: ${links.app}`, notMedicalAdvice(), `Stop these emails: ${links.unsubscribe}`]
+    ? [
+        t('Open Aligner Tracker: {link}', { link: links.app }),
+        notMedicalAdvice(),
+        t('Stop these emails: {link}', { link: links.unsubscribe }),
+      ]
     : [];
   return `${[...paragraphs, ...closing].join('\n\n')}\n`;
 }
@@ -54,9 +73,9 @@ export function letterText({ paragraphs, links }: Letter): string {
 export function letterHtml({ subject, paragraphs, links }: Letter): string {
   const closing =
     links &&
-    html`<p><a href="${links.app}" style="${BUTTON_STYLE}">Open Aligner Tracker</a></p>
+    html`<p><a href="${links.app}" style="${BUTTON_STYLE}">${t('Open Aligner Tracker')}</a></p>
       <p style="color:#5E6858;font-size:13px">
-        ${notMedicalAdvice()} <a href="${links.unsubscribe}" style="color:#5E6858">Stop these emails</a>
+        ${notMedicalAdvice()} <a href="${links.unsubscribe}" style="color:#5E6858">${t('Stop these emails')}</a>
       </p>`;
   return htmlPage(subject, html`${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}${closing ?? null}`);
 }

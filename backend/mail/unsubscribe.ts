@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { t } from '@/lib/domain/language';
 import { html } from '@/lib/domain/markup';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
@@ -15,15 +16,20 @@ import { BUTTON_STYLE, htmlPage } from './html';
 const PATH = '/mail/unsubscribe';
 const querystring = z.object({ token: z.string().max(200) });
 
-const QUESTION = htmlPage(
-  'Stop reminder emails?',
-  html`<p>This stops overrun, change and care emails. Alerts on your phone are not affected.</p>
-    <form method="post"><button style="${BUTTON_STYLE}">Stop these emails</button></form>`,
-);
-const DONE = htmlPage(
-  'Emails are off',
-  html`<p>You can turn them on again in the app, under More, then Reminders.</p>`,
-);
+function questionPage(): string {
+  return htmlPage(
+    t('Stop reminder emails?'),
+    html`<p>${t('This stops overrun, change and care emails. Alerts on your phone are not affected.')}</p>
+      <form method="post"><button style="${BUTTON_STYLE}">${t('Stop these emails')}</button></form>`,
+  );
+}
+
+function donePage(): string {
+  return htmlPage(
+    t('Emails are off'),
+    html`<p>${t('You can turn them on again in the app, under More, then Reminders.')}</p>`,
+  );
+}
 
 export function unsubscribeLink({ publicUrl, tokens }: Context, userId: string): string {
   return `${publicUrl()}${PATH}?token=${tokens.seal('unsubscribe', userId)}`;
@@ -49,7 +55,11 @@ export const unsubscribeRoutes: FastifyPluginAsyncZod<{ context: Context }> = as
   function userIdIn(token: string): string {
     const userId = context.tokens.unseal('unsubscribe', token);
     if (userId) return userId;
-    throw new HttpError(400, 'invalid_link', 'This link is not complete. You can turn email off in the app instead.');
+    throw new HttpError(
+      400,
+      'invalid_link',
+      t('This link is not complete. You can turn email off in the app instead.'),
+    );
   }
 
   app.get(
@@ -63,7 +73,7 @@ export const unsubscribeRoutes: FastifyPluginAsyncZod<{ context: Context }> = as
     },
     ({ query }, reply) => {
       userIdIn(query.token);
-      return reply.type('text/html; charset=utf-8').send(QUESTION);
+      return reply.type('text/html; charset=utf-8').send(questionPage());
     },
   );
 
@@ -78,7 +88,7 @@ export const unsubscribeRoutes: FastifyPluginAsyncZod<{ context: Context }> = as
     },
     async ({ query }, reply) => {
       await turnEmailOff(context, userIdIn(query.token));
-      return reply.type('text/html; charset=utf-8').send(DONE);
+      return reply.type('text/html; charset=utf-8').send(donePage());
     },
   );
 };

@@ -1,3 +1,4 @@
+import { t } from '@/lib/domain/language';
 import { MEDIA_QUOTA, type Quota } from '@/lib/domain/photos/limits';
 import { formatMegabytes } from '@/lib/domain/sizes';
 
@@ -33,7 +34,7 @@ export function createMediaLibrary({ db, store, quota = MEDIA_QUOTA }: MediaOpti
       tombstones.where('user_id', '=', userId).where('id', '=', key).executeTakeFirst(),
     ]);
     if (!user) return accountDeleted();
-    return tombstone ? new HttpError(410, 'photo_deleted', 'This photo has been deleted.') : null;
+    return tombstone ? new HttpError(410, 'photo_deleted', t('This photo has been deleted.')) : null;
   }
 
   async function list(userId: string, key: string, size: number): Promise<void> {
@@ -63,8 +64,11 @@ export function createMediaLibrary({ db, store, quota = MEDIA_QUOTA }: MediaOpti
       .executeTakeFirstOrThrow();
     if (used.bytes <= quota.bytes && used.count <= quota.count) return;
     await (previous ? list(userId, key, previous) : unlist(userId, key));
-    const limit = `${formatMegabytes(quota.bytes)} or ${quota.count} photos`;
-    throw new HttpError(413, 'quota_exceeded', `Your photo storage is full (${limit}). Delete some to make room.`);
+    const message = t(
+      'Your photo storage is full ({size} or {count, plural, one {# photo} other {# photos}}). Delete some to make room.',
+      { size: formatMegabytes(quota.bytes), count: quota.count },
+    );
+    throw new HttpError(413, 'quota_exceeded', message);
   }
 
   async function sweep(userId?: string): Promise<void> {

@@ -1,6 +1,7 @@
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
+import { t } from '@/lib/domain/language';
 import { MAX_MEDIA_BYTES } from '@/lib/domain/photos/limits';
 import { idField } from '@/lib/domain/records/fields';
 
@@ -49,7 +50,7 @@ export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary; takeRoom:
     async ({ userId, params: { mediaKey } }, reply) => {
       await takeRoom(reply, await media.sizeOf(userId, mediaKey));
       const bytes = await media.load(userId, mediaKey);
-      if (!bytes) throw new HttpError(404, 'media_not_found', 'This photo has not been uploaded yet.');
+      if (!bytes) throw new HttpError(404, 'media_not_found', t('This photo has not been uploaded yet.'));
       return sendInPieces(reply.type(BYTES), bytes);
     },
   );

@@ -12,7 +12,7 @@ import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
 import { mailDueAfter } from '../mail/timing';
 import { nameOf, readBodies, type RecordKey, upsertRows } from './keyed-rows';
-import { whyNoRoom } from './quota';
+import { type FullQuota, whyNoRoom } from './quota';
 import { rowOf } from './record-rows';
 
 /** Checked records for a user whose row the transaction has locked. Writes for one user share one `user` object. */
@@ -20,6 +20,9 @@ interface Write {
   user: User;
   records: PushedRecord[];
 }
+
+/** What became of a record. A refusal is worded later, by the request that it belongs to. */
+export type Outcome = Exclude<PushResult, { status: 'rejected' }> | { status: 'no-room'; quota: FullQuota };
 
 /** One record's place, with the best version so far. */
 interface Slot {
@@ -41,8 +44,8 @@ function stampRow({ now, startedAt }: Context, { user, winner, body }: Slot): Re
   return row;
 }
 
-/** Makes the record its slot's winner if it replaces the last. Answers with a message when there is no room for it. */
-function offer(slot: Slot, pushed: PushedRecord): string | null {
+/** Makes the record its slot's winner if it replaces the last. Answers with the quota when there is no room for it. */
+function offer(slot: Slot, pushed: PushedRecord): FullQuota | null {
   if (slot.winner && !replaces(pushed, slot.winner)) return null;
   const record = versionToStore(pushed, slot.winner);
   const body = JSON.stringify(record);
@@ -55,9 +58,9 @@ function offer(slot: Slot, pushed: PushedRecord): string | null {
   return null;
 }
 
-function resultOf({ winner }: Slot, record: SyncRecord, noRoom: string | null): PushResult {
+function resultOf({ winner }: Slot, record: SyncRecord, noRoom: FullQuota | null): Outcome {
   const { entity, id } = record;
-  if (noRoom) return { entity, id, status: 'rejected', code: 'too_many_records', message: noRoom };
+  if (noRoom) return { status: 'no-room', quota: noRoom };
   const won = winner!.data === record.data || compareVersions(record, winner!) === 0;
   return won ? { entity, id, status: 'applied' } : { entity, id, status: 'stale', record: winner! };
 }
@@ -79,7 +82,7 @@ async function saveCounters({ db }: Database, users: User[]): Promise<void> {
 }
 
 /** Last write wins. Gives each write's results, in the order of its records. */
-export async function applyWrites(context: Context, transaction: Database, writes: Write[]): Promise<PushResult[][]> {
+export async function applyWrites(context: Context, transaction: Database, writes: Write[]): Promise<Outcome[][]> {
   const slotsByName = new Map<string, Slot>();
   const slotsOfWrites = writes.map(({ user, records }) =>
     records.map(({ entity, id }) => {

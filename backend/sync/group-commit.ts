@@ -1,9 +1,9 @@
-import type { PushResult, SyncRecord } from '@/lib/domain/records/sync-record';
+import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { Context } from '../context';
 import { batched } from '../db/batched';
 import { inTransaction } from '../db/database';
 import { lockUsers } from '../db/users';
-import { applyWrites } from './apply';
+import { applyWrites, type Outcome } from './apply';
 
 /** Keeps one transaction short, so that a toggle never waits long behind someone's first sync. */
 const MAX_GROUP_RECORDS = 2000;
@@ -14,11 +14,11 @@ interface Push {
 }
 
 /** Resolves once the records are on the disk, or with null when the user no longer exists. */
-export type Commit = (push: Push) => Promise<PushResult[] | null>;
+export type Commit = (push: Push) => Promise<Outcome[] | null>;
 
 /** Pushes that arrive together share one transaction, and so one wait for the disk. */
 export function groupCommit(context: Context): Commit {
-  const commitGroup = (group: Push[]): Promise<(PushResult[] | null)[]> =>
+  const commitGroup = (group: Push[]): Promise<(Outcome[] | null)[]> =>
     inTransaction(context, async (transaction) => {
       const locked = await lockUsers(transaction, 'id', [...new Set(group.map(({ userId }) => userId))]);
       const users = new Map(locked.map((user) => [user.id, user]));

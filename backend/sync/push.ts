@@ -10,6 +10,7 @@ import { MINUTE, toIso } from '@/lib/domain/time/units';
 import { refusalFor } from '../auth/sign-ins';
 import type { Context } from '../context';
 import type { Commit } from './group-commit';
+import { noRoomMessage } from './quota';
 
 const AHEAD_MESSAGE = `updatedAt is more than ${MAX_STAMP_AHEAD / MINUTE} minutes ahead of the server's clock.`;
 
@@ -40,6 +41,12 @@ export async function push(context: Context, commit: Commit, userId: string, inp
   if (accepted.some(({ entity, deleted }) => entity === 'Photo' && deleted)) await context.sweepMedia(userId);
 
   let next = 0;
-  const results = rejections.map((rejected, index) => rejected ?? { ...settled[next++], ...namesIn(inputs[index]) });
+  const results = rejections.map((rejected, index) => {
+    if (rejected) return rejected;
+    const outcome = settled[next++];
+    return outcome.status === 'no-room'
+      ? rejection(inputs[index], 'too_many_records', noRoomMessage(outcome.quota))
+      : { ...outcome, ...namesIn(inputs[index]) };
+  });
   return { results, serverTime: toIso(context.now()) };
 }

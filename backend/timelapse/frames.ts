@@ -1,5 +1,6 @@
 import type { Sharp, SharpOptions } from 'sharp';
 
+import { t } from '@/lib/domain/language';
 import { FRAME_BACKGROUND } from '@/lib/domain/photos/framing';
 import { MAX_FRAME_PIXELS } from '@/lib/domain/photos/limits';
 import { shrunkToFit, type Size } from '@/lib/domain/photos/size';
@@ -14,7 +15,7 @@ const MAX_PROGRESSIVE_PIXELS = 6_000_000;
 const SMALLEST_SIDE = 16;
 
 export function notAJpeg(index: number): HttpError {
-  return new HttpError(400, 'invalid_frame', `Frame ${index + 1} is not a readable JPEG image.`);
+  return new HttpError(400, 'invalid_frame', t('Frame {frame} is not a readable JPEG image.', { frame: index + 1 }));
 }
 
 /** Loads sharp on first use, since most servers spend most days without it. */
@@ -32,8 +33,14 @@ export async function checkFrame(frame: Buffer, index: number): Promise<Size> {
   if (!header) throw notAJpeg(index);
   const most = header.isProgressive ? MAX_PROGRESSIVE_PIXELS : MAX_FRAME_PIXELS;
   if (header.width * header.height > most) {
-    const limit = `${most / 1e6} megapixels${header.isProgressive ? ' for a progressive JPEG' : ''}`;
-    throw new HttpError(413, 'frame_too_large', `Frame ${index + 1} has too many pixels. The limit is ${limit}.`);
+    const [position, limit] = [index + 1, most / 1e6];
+    const message = header.isProgressive
+      ? t('Frame {frame} has too many pixels. The limit is {limit} megapixels for a progressive JPEG.', {
+          frame: position,
+          limit,
+        })
+      : t('Frame {frame} has too many pixels. The limit is {limit} megapixels.', { frame: position, limit });
+    throw new HttpError(413, 'frame_too_large', message);
   }
   return header.autoOrient;
 }

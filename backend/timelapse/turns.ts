@@ -1,5 +1,6 @@
 // Keeps time-lapses within the server's memory, however many are asked for. Frames may not touch the disk, so each
 // export may hold a few megabytes, one export at a time may hold more, and one at a time is encoded.
+import { t } from '@/lib/domain/language';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { MB } from '@/lib/domain/sizes';
 
@@ -27,7 +28,11 @@ export function exportTurns(): TakeTurn {
 
   return async (userId, work) => {
     if (users.length >= EXPORTS.inAll || users.filter((user) => user === userId).length >= EXPORTS.perUser) {
-      throw new HttpError(429, 'timelapse_busy', 'The server is busy with other time-lapses. Try again in a minute.');
+      throw new HttpError(
+        429,
+        'timelapse_busy',
+        t('The server is busy with other time-lapses. Try again in a minute.'),
+      );
     }
     const turn: Turn = {
       becomeLarge: () =>

@@ -1,5 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 
+import { t } from '@/lib/domain/language';
 import { MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
 import type { Size } from '@/lib/domain/photos/size';
 import { type Framing, framingSchema } from '@/lib/domain/records/photos';
@@ -16,7 +17,7 @@ function badForm(): HttpError {
 
 function tooLarge(): HttpError {
   const limit = formatMegabytes(MAX_TIMELAPSE_BYTES);
-  return new HttpError(413, 'too_large', `The frames come to more than ${limit}. Choose fewer photos.`);
+  return new HttpError(413, 'too_large', t('The frames come to more than {limit}. Choose fewer photos.', { limit }));
 }
 
 /** Refuses what the headers already show to be wrong, before the request waits for its turn. */
@@ -65,7 +66,11 @@ export async function readFrames(
       }
       if (part.type !== 'file' || part.fieldname !== 'frame') throw badForm();
       if (ends.length === MAX_FRAMES) {
-        throw new HttpError(413, 'too_many_frames', `A time-lapse can have at most ${MAX_FRAMES} frames.`);
+        throw new HttpError(
+          413,
+          'too_many_frames',
+          t('A time-lapse can have at most {most} frames.', { most: MAX_FRAMES }),
+        );
       }
       for await (const chunk of part.file) {
         total += chunk.length;
