@@ -286,7 +286,7 @@ for (const [end, hours] of [
   test(`an imported 21 hours that is ${end ? `ended at ${end}` : 'deleted'} in the log reads ${hours}`, async () => {
     const device = await TestDevice.withPlan();
     const dates = ['2026-06-07', '2026-06-08', '2026-06-09'];
-    await device.perform(importWear({ totals: dates.map((date) => [date, 21 * HOUR]), parts: [] }, 'wear.csv'));
+    await device.perform(importWear({ totals: dates.map((date) => [date, 21 * HOUR]), parts: [] }, 'wear.csv').edits);
     const { id, start } = describeDay(device.view, dates[1]).sessions[0].spell;
     const shortened = { id, start, end: Date.parse(`${dates[1]}T${end}Z`) };
     await device.perform(end ? saveSession(shortened, NEUTRAL_CONVENTIONS) : deleteSession(id));
