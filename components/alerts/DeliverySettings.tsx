@@ -8,11 +8,10 @@ import { useReminderSettings } from '@/hooks/useRecords';
 import { askForAlerts, useAlertReach } from '@/lib/alerts/reach';
 import { notifications } from '@/lib/device/alerts/notifications';
 import { sendTestAlert, TEST_ALERT_DELAY_SECONDS } from '@/lib/domain/alerts/wanted';
+import { sentences, t } from '@/lib/domain/language';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 
 import { EmailRow } from './EmailRow';
-
-const EMAIL_NOTE = 'With email on, one is sent 5 minutes after your limit unless an In has synced by then.';
 
 function TestAlertRow(): ReactNode {
   const problem = useReachProblem();
@@ -22,14 +21,14 @@ function TestAlertRow(): ReactNode {
     if (useAlertReach.getState()?.permission !== 'granted' || !(await save(sendTestAlert))) return;
     Toast.show({
       type: 'info',
-      text1: `A test alert comes in ${TEST_ALERT_DELAY_SECONDS} seconds.`,
-      text2: notifications.worksWhenClosed ? 'Lock your phone to see it as you usually would.' : undefined,
+      text1: t('A test alert comes in {seconds} seconds.', { seconds: TEST_ALERT_DELAY_SECONDS }),
+      text2: notifications.worksWhenClosed ? t('Lock your phone to see it as you usually would.') : undefined,
     });
   };
   return (
     <ListRow
-      title="Send a test alert"
-      subtitle={isBlocked ? 'Notifications have to be allowed first' : undefined}
+      title={t('Send a test alert')}
+      subtitle={isBlocked ? t('Notifications have to be allowed first') : undefined}
       disabled={isBlocked}
       onPress={send}
       testID="test-alert"
@@ -43,16 +42,16 @@ export function DeliverySettings(): ReactNode {
   const batteryOptimised = useAlertReach((reach) => reach?.batteryOptimised);
   return (
     <ListGroup
-      title="How they reach you"
-      footer={
-        notifications.worksWhenClosed
-          ? EMAIL_NOTE
-          : `A browser alerts while a tab is open, and only email reaches a closed one. ${EMAIL_NOTE}`
-      }
+      title={t('How they reach you')}
+      footer={sentences(
+        !notifications.worksWhenClosed &&
+          t('A browser alerts while a tab is open, and only email reaches a closed one.'),
+        t('With email on, one is sent 5 minutes after your limit unless an In has synced by then.'),
+      )}
     >
       <SwitchRow
-        title="Push notifications"
-        subtitle="On your devices, also offline"
+        title={t('Push notifications')}
+        subtitle={t('On your devices, also offline')}
         value={pushOn}
         onChange={(on) => save(changeReminderSettings({ pushOn: on }))}
         testID="push-on"
@@ -61,8 +60,8 @@ export function DeliverySettings(): ReactNode {
       {pushOn && <TestAlertRow />}
       {pushOn && batteryOptimised && (
         <ListRow
-          title="Battery optimisation is on"
-          subtitle="Some phones then hold alerts back. If one comes late, set Aligner Tracker to “Don’t optimise”."
+          title={t('Battery optimisation is on')}
+          subtitle={t('Some phones then hold alerts back. If one comes late, set Aligner Tracker to “Don’t optimise”.')}
           onPress={() => notifications.openSetting('battery')}
           testID="battery-help"
         />

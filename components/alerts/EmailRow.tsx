@@ -6,6 +6,7 @@ import { ListRow, SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { useQuery } from '@/hooks/useServerCall';
+import { t } from '@/lib/domain/language';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
@@ -22,8 +23,8 @@ export function EmailRow(): ReactNode {
   if (!user)
     return (
       <ListRow
-        title="Email"
-        subtitle="Mail is sent by a server. Sign in to get it."
+        title={t('Email')}
+        subtitle={t('Mail is sent by a server. Sign in to get it.')}
         onPress={() => router.push('/welcome')}
         testID="email-needs-server"
       />
@@ -31,8 +32,8 @@ export function EmailRow(): ReactNode {
   return (
     <>
       <SwitchRow
-        title="Email"
-        subtitle={`To ${user.email}`}
+        title={t('Email')}
+        subtitle={t('To {email}', { email: user.email, context: 'where mail is sent' })}
         value={emailOn && user.emailVerified}
         onChange={(on) => (on && !user.emailVerified ? setVerifying(true) : setEmailOn(on))}
         testID="email-on"

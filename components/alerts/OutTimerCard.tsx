@@ -13,6 +13,7 @@ import { SNOOZE_MINUTES } from '@/lib/domain/alerts/alert';
 import { breakLimitChoices, limitThisBreak, snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { countdownOf } from '@/lib/domain/alerts/countdown';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
+import { t } from '@/lib/domain/language';
 import { formatBriefDuration, formatTime } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -33,10 +34,11 @@ function TimeLeft({ view, running }: BreakProps): ReactNode {
   const isToLimit = endsAt === running.limitAt;
   // The limit is shown whole as a break begins. Out time rounds down, as it does everywhere else.
   const minutes = (isToLimit ? Math.ceil : Math.floor)((endsAt - Math.max(now, running.outAt)) / MINUTE);
-  const outTime = minutes > 0 ? `${inWords(minutes)} of out time left` : 'Under 1 m of out time left';
+  const duration = inWords(minutes);
+  const outTime = minutes > 0 ? t('{duration} of out time left', { duration }) : t('Under 1 m of out time left');
   return (
     <Text variant="caption" testID="out-countdown">
-      {isToLimit ? `in ${inWords(minutes)}` : outTime}
+      {isToLimit ? t('in {duration}', { duration, context: 'time until the alert' }) : outTime}
     </Text>
   );
 }
@@ -54,7 +56,7 @@ function BreakLimits({
   if (options.length < 2) return null;
   return (
     <ChoiceGroup
-      label="Alert me after"
+      label={t('Alert me after')}
       hideLabel
       fills
       options={options}
@@ -73,7 +75,7 @@ function Snooze(): ReactNode {
           variant="secondary"
           grow
           style={styles.snooze}
-          label={`Snooze ${inWords(minutes)}`}
+          label={t('Snooze {duration}', { duration: inWords(minutes) })}
           onPress={() => save(snoozeOverrun(minutes), { recent: true })}
           testID={`snooze-${minutes}`}
         />
@@ -97,7 +99,9 @@ export function OutTimerCard({ view, running, forecast }: BreakProps & { forecas
       ) : (
         <>
           <Row wrap justify="space-between" align="baseline">
-            <Text variant="label">{notification ? `Alert at ${time}` : `Limit at ${time}`}</Text>
+            <Text variant="label">
+              {notification ? t('Alert at {time}', { time }) : t('Limit at {time}', { time })}
+            </Text>
             <TimeLeft view={view} running={running} />
           </Row>
           <BreakLimits usualMin={view.plan.outLimitMin} limitMin={limitMin} minutesOut={limitMin + minutesOver} />
@@ -105,12 +109,12 @@ export function OutTimerCard({ view, running, forecast }: BreakProps & { forecas
       )}
       {isOver && isSnoozed && (
         <Text variant="caption" role="status">
-          Snoozed until {time}.
+          {t('Snoozed until {time}.', { time })}
         </Text>
       )}
       {forecast}
       {notification && notification.deviceId !== deviceId && (
-        <Text variant="caption">The alert comes on the device where you tapped Out.</Text>
+        <Text variant="caption">{t('The alert comes on the device where you tapped Out.')}</Text>
       )}
     </Card>
   );

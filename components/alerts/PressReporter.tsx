@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { confirm } from '@/components/ui/confirm';
 import { offerUndo } from '@/hooks/useUndo';
+import { t } from '@/lib/domain/language';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import { sideOf } from '@/lib/domain/outside/press';
 import { SECOND } from '@/lib/domain/time/units';
@@ -18,11 +19,10 @@ async function askAboutLink(action: LinkAction): Promise<void> {
       ? 'out'
       : 'in';
   if (!side) return;
-  const name = side === 'in' ? 'In' : 'Out';
   const isAgreed = await confirm({
-    title: `Record an ${name} now?`,
-    message: 'A link on another site brought you here, so nothing has been recorded yet.',
-    confirmLabel: `Record ${name}`,
+    title: side === 'in' ? t('Record an In now?') : t('Record an Out now?'),
+    message: t('A link on another site brought you here, so nothing has been recorded yet.'),
+    confirmLabel: side === 'in' ? t('Record In') : t('Record Out'),
   });
   if (isAgreed) await followLink({ action: side, at: Date.now(), isForeign: false });
 }

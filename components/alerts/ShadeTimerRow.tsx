@@ -5,6 +5,7 @@ import { save } from '@/hooks/save';
 import { useReachProblem } from '@/hooks/useReachProblem';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { askForAlerts } from '@/lib/alerts/reach';
+import { t } from '@/lib/domain/language';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 
 /** The switch for Android's lasting notification. */
@@ -17,9 +18,9 @@ export function ShadeTimerRow(): ReactNode {
   };
   return (
     <SwitchRow
-      title="Running timer"
+      title={t('Running timer')}
       subtitle={
-        pushOn ? 'Stays in the notification shade, with your next tap' : 'Needs push notifications, in Reminders'
+        pushOn ? t('Stays in the notification shade, with your next tap') : t('Needs push notifications, in Reminders')
       }
       value={shadeTimerOn}
       onChange={change}

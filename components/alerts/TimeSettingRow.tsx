@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useReminderSettings } from '@/hooks/useRecords';
+import { t } from '@/lib/domain/language';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { formatMinuteOfDay } from '@/lib/domain/time/format';
 
@@ -30,7 +31,13 @@ function TimeSheet({ name, title, hint, onClose }: TimeSetting & { onClose(): vo
       dirty={isChanged}
       footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-setting" />}
     >
-      <TimeField label="Time" hint={hint} value={minuteOfDay} onChange={setMinuteOfDay} testID="setting-time" />
+      <TimeField
+        label={t('Time', { context: 'time of day' })}
+        hint={hint}
+        value={minuteOfDay}
+        onChange={setMinuteOfDay}
+        testID="setting-time"
+      />
     </Sheet>
   );
 }

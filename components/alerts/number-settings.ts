@@ -1,10 +1,10 @@
 import { changeOutLimit } from '@/lib/domain/alerts/break-edits';
+import { t } from '@/lib/domain/language';
 import { outLimitField } from '@/lib/domain/records/plan';
 import { reminderSettingsSchema } from '@/lib/domain/records/reminders';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
-import { countOf } from '@/lib/domain/wording';
 
 import type { NumberSetting } from './NumberSettingRow';
 
@@ -17,39 +17,43 @@ function storedAs(
   };
 }
 
-export const OUT_LIMIT: NumberSetting = {
-  title: 'Out limit',
-  label: 'Minutes out before the alert',
-  hint: 'It also applies to a break that is running now.',
+export const outLimit = (): NumberSetting => ({
+  title: t('Out limit'),
+  label: t('Minutes out before the alert'),
+  hint: t('It also applies to a break that is running now.'),
   field: outLimitField,
   change: changeOutLimit,
   describe: (minutes) => formatBriefDuration(minutes * MINUTE),
   testID: 'out-limit',
-};
+});
 
-export const CHANGE_NOTICE: NumberSetting = {
-  title: 'Change notice',
-  label: 'Days before an aligner change',
-  hint: 'There is always a reminder on the day itself. With 0, that is the only one.',
+export const changeNotice = (): NumberSetting => ({
+  title: t('Change notice', { context: 'advance notice of an aligner change' }),
+  label: t('Days before an aligner change'),
+  hint: t('There is always a reminder on the day itself. With 0, that is the only one.'),
   ...storedAs('changeLeadDays'),
-  describe: (days) => (days === 0 ? 'On the day' : `${countOf(days, 'day')} before`),
+  describe: (days) =>
+    t('{days, plural, =0 {On the day} one {# day before} other {# days before}}', {
+      days,
+      context: 'before an aligner change',
+    }),
   testID: 'lead-days',
-};
+});
 
-export const TOOTHBRUSH_CYCLE: NumberSetting = {
-  title: 'New toothbrush',
-  label: 'Days between toothbrushes',
-  hint: 'Counted from the last one in your calendar, or else from the start of your plan.',
+export const toothbrushCycle = (): NumberSetting => ({
+  title: t('New toothbrush'),
+  label: t('Days between toothbrushes'),
+  hint: t('Counted from the last one in your calendar, or else from the start of your plan.'),
   ...storedAs('toothbrushCycleDays'),
-  describe: (days) => `Every ${countOf(days, 'day')}`,
+  describe: (days) => t('{days, plural, one {Every # day} other {Every # days}}', { days }),
   testID: 'toothbrush-cycle',
-};
+});
 
-export const CLEANING_CYCLE: NumberSetting = {
-  title: 'Dental cleaning',
-  label: 'Months between cleanings',
-  hint: TOOTHBRUSH_CYCLE.hint,
+export const cleaningCycle = (): NumberSetting => ({
+  title: t('Dental cleaning'),
+  label: t('Months between cleanings'),
+  hint: toothbrushCycle().hint,
   ...storedAs('cleaningCycleMonths'),
-  describe: (months) => `Every ${countOf(months, 'month')}`,
+  describe: (months) => t('{months, plural, one {Every # month} other {Every # months}}', { months }),
   testID: 'cleaning-cycle',
-};
+});

@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import type { IconName } from '@/components/ui/Icon';
+import { t } from '@/lib/domain/language';
 
 interface QuickTapWay {
   icon: IconName;
@@ -13,77 +14,87 @@ interface QuickTapWays {
   byLink: QuickTapWay[];
 }
 
-const ICON: QuickTapWay = {
+const appIcon = (): QuickTapWay => ({
   icon: 'touch-app',
-  title: 'The app’s icon',
-  subtitle: 'Touch and hold it, then choose Put in or Take out.',
-};
+  title: t('The app’s icon'),
+  subtitle: t('Touch and hold it, then choose Put in or Take out.'),
+});
 
-const ON_IOS: QuickTapWays = {
+const onIos = (): QuickTapWays => ({
   builtIn: [
     {
       icon: 'widgets',
-      title: 'Widgets',
-      subtitle: 'Touch and hold the Home Screen or Lock Screen, add a widget, and choose Aligner Tracker.',
+      title: t('Widgets'),
+      subtitle: t('Touch and hold the Home Screen or Lock Screen, add a widget, and choose Aligner Tracker.'),
     },
-    { icon: 'timer', title: 'Live Activity', subtitle: 'Each break counts down on the Lock Screen, with Back in.' },
-    ICON,
+    {
+      icon: 'timer',
+      title: t('Live Activity', { context: 'Apple’s name for the iPhone feature' }),
+      subtitle: t('Each break counts down on the Lock Screen, with Back in.'),
+    },
+    appIcon(),
   ],
   byLink: [
     {
       icon: 'mic',
       title: 'Siri',
-      subtitle: 'In Shortcuts, make a shortcut with the action Open URLs and one of the links. Then say its name.',
+      subtitle: t('In Shortcuts, make a shortcut with the action Open URLs and one of the links. Then say its name.'),
     },
     {
       icon: 'smart-button',
-      title: 'Action button',
-      subtitle: 'In Settings, open Action Button and pick that shortcut.',
+      title: t('Action button', { context: 'Apple’s name for the iPhone feature' }),
+      subtitle: t('In Settings, open Action Button and pick that shortcut.'),
     },
     {
       icon: 'smartphone',
-      title: 'Back Tap',
-      subtitle: 'In Settings, open Accessibility, Touch, then Back Tap, and pick that shortcut.',
+      title: t('Back Tap', { context: 'Apple’s name for the iPhone feature' }),
+      subtitle: t('In Settings, open Accessibility, Touch, then Back Tap, and pick that shortcut.'),
     },
     {
       icon: 'nfc',
-      title: 'A sticker on your case',
-      subtitle: 'In Shortcuts, add an NFC automation, scan the sticker, and have it open the toggle link.',
+      title: t('A sticker on your case'),
+      subtitle: t('In Shortcuts, add an NFC automation, scan the sticker, and have it open the toggle link.'),
     },
   ],
-};
+});
 
-const STICKER: QuickTapWay = {
+const sticker = (): QuickTapWay => ({
   icon: 'nfc',
-  title: 'A sticker on your case',
-  subtitle: 'Write the toggle link to an NFC sticker with a tag-writing app. Then hold your unlocked phone to it.',
-};
+  title: t('A sticker on your case'),
+  subtitle: t('Write the toggle link to an NFC sticker with a tag-writing app. Then hold your unlocked phone to it.'),
+});
 
-const ON_ANDROID: QuickTapWays = {
+const onAndroid = (): QuickTapWays => ({
   builtIn: [
     {
       icon: 'widgets',
-      title: 'Widget',
-      subtitle:
+      title: t('Widget'),
+      subtitle: t(
         'Touch and hold the home screen, then choose Widgets and Aligner Tracker. It works with the app closed.',
+      ),
     },
-    ICON,
+    appIcon(),
   ],
-  byLink: [STICKER],
-};
+  byLink: [sticker()],
+});
 
-const IN_A_BROWSER: QuickTapWays = {
+const inABrowser = (): QuickTapWays => ({
   builtIn: [
     {
-      ...ICON,
-      subtitle:
+      ...appIcon(),
+      subtitle: t(
         'Install the app from your browser’s menu. Its icon then offers Put in and Take out, except on an iPhone.',
+      ),
     },
   ],
   byLink: [
-    { icon: 'bookmark-border', title: 'A bookmark', subtitle: 'Make any bookmark, and paste a link as its address.' },
-    STICKER,
+    {
+      icon: 'bookmark-border',
+      title: t('A bookmark'),
+      subtitle: t('Make any bookmark, and paste a link as its address.'),
+    },
+    sticker(),
   ],
-};
+});
 
-export const QUICK_TAP_WAYS = Platform.select({ ios: ON_IOS, android: ON_ANDROID, default: IN_A_BROWSER });
+export const quickTapWays = Platform.select({ ios: onIos, android: onAndroid, default: inABrowser });

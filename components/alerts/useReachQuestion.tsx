@@ -8,12 +8,11 @@ import { useLocalValue, useReminderSettings } from '@/hooks/useRecords';
 import { useCurrentBreak } from '@/hooks/useBreaks';
 import { useTreatment } from '@/hooks/useTreatment';
 import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
+import { t } from '@/lib/domain/language';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 import { ReachNotice } from './ReachNotice';
-
-const USE_EMAIL = { label: 'Use email', onPress: () => router.navigate('/more/reminders', { withAnchor: true }) };
 
 /** Asks on Today for what alerts need. It follows the store, so it comes only after the first Out is saved. */
 export function useReachQuestion(): ReactNode {
@@ -26,11 +25,15 @@ export function useReachQuestion(): ReactNode {
   const now = useNow();
   const { emailOn } = useReminderSettings();
   if (!problem || !isWorthRaising(problem, isOut || byNight, putOff, now)) return null;
+  const emailInstead = {
+    label: t('Use email'),
+    onPress: () => router.navigate('/more/reminders', { withAnchor: true }),
+  };
   return (
     <ReachNotice
       problem={problem}
       byNight={byNight}
-      alternative={emailOn || hasNoEmail ? undefined : USE_EMAIL}
+      alternative={emailOn || hasNoEmail ? undefined : emailInstead}
       onDismiss={() => save(putOffProblem(problem))}
     />
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { Icon } from '@/components/ui/Icon';
+import { t } from '@/lib/domain/language';
 import { type CategoryShare, formatShare, WHOLE_SHARE } from '@/lib/domain/money/expenses';
 import { useTheme } from '@/theme';
 
@@ -34,21 +35,28 @@ export function CategoryPie({ shares }: { shares: CategoryShare[] }): ReactNode 
     .flatMap(({ category, share }) => (share ? { category, share } : []))
     .map(({ category, share }, index, drawn) => ({
       ...CATEGORY_LOOKS[category],
+      category,
       share,
       from: drawn.slice(0, index).reduce((sum, earlier) => sum + earlier.share, 0),
     }));
   if (slices.length === 0) return null;
-  const description = slices.map(({ label, share }) => `${label} ${formatShare(share)}`).join(', ');
+  const description = slices.map(({ label, share }) => `${label()} ${formatShare(share)}`).join(', ');
   return (
-    <View accessible role="img" aria-label={`Pie chart: ${description}`} testID="expense-pie" style={styles.pie}>
+    <View
+      accessible
+      role="img"
+      aria-label={t('Pie chart: {shares}', { shares: description })}
+      testID="expense-pie"
+      style={styles.pie}
+    >
       <Svg width={DIAMETER} height={DIAMETER}>
-        {slices.map(({ label, color, from, share }) =>
+        {slices.map(({ category, color, from, share }) =>
           // An arc that ends where it starts draws nothing.
           share === WHOLE_SHARE ? (
-            <Circle key={label} cx={RADIUS} cy={RADIUS} r={RADIUS} fill={colors[color]} />
+            <Circle key={category} cx={RADIUS} cy={RADIUS} r={RADIUS} fill={colors[color]} />
           ) : (
             <Path
-              key={label}
+              key={category}
               d={wedge(from, share)}
               fill={colors[color]}
               stroke={colors.surface}
@@ -60,10 +68,10 @@ export function CategoryPie({ shares }: { shares: CategoryShare[] }): ReactNode 
       </Svg>
       {slices
         .filter(({ share }) => share >= SHARE_FOR_ICON)
-        .map(({ label, icon, from, share }) => {
+        .map(({ category, icon, from, share }) => {
           const [left, top] = pointAt(from + share / 2, share === WHOLE_SHARE ? 0 : ICON_DISTANCE);
           return (
-            <View key={label} style={[styles.icon, { left, top }]}>
+            <View key={category} style={[styles.icon, { left, top }]}>
               <Icon name={icon} size={ICON_SIZE} color="surface" />
             </View>
           );

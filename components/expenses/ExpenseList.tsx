@@ -8,12 +8,12 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { formatAmount } from '@/lib/domain/money/amounts';
 import { currencyOf } from '@/lib/domain/money/currencies';
 import { categoryOf, type CurrencyTotal, type ExpenseRow, isUpcoming, signedAmount } from '@/lib/domain/money/expenses';
 import type { Expense } from '@/lib/domain/records/expenses';
 import { formatNearDate } from '@/lib/domain/time/format';
-import { countOf } from '@/lib/domain/wording';
 import { space } from '@/theme';
 
 import { CATEGORY_LOOKS } from './labels';
@@ -23,13 +23,13 @@ const PAGE = 50;
 export function CurrencyTotals({ totals }: { totals: CurrencyTotal[] }): ReactNode {
   const conventions = useConventions();
   return (
-    <ListGroup title="Totals by currency">
+    <ListGroup title={t('Totals by currency')}>
       {totals.map(({ currency, totalMinor, count }) => (
         <ListRow
           key={currency}
           testID={`total-${currency}`}
           title={formatAmount(totalMinor, currency, conventions)}
-          subtitle={`${currencyOf(currency).name} · ${countOf(count, 'expense')}`}
+          subtitle={`${currencyOf(currency).name()} · ${t('{count, plural, one {# expense} other {# expenses}}', { count })}`}
         />
       ))}
     </ListGroup>
@@ -42,18 +42,18 @@ function Item({ expense, onPress }: { expense: Expense; onPress(): void }): Reac
   const conventions = useConventions();
   const today = useToday();
   return (
-    <Tappable testID="expense-row" accessibilityHint="Edits this expense" onPress={onPress} style={styles.item}>
+    <Tappable testID="expense-row" accessibilityHint={t('Edits this expense')} onPress={onPress} style={styles.item}>
       <Stack gap="none" grow>
         <Row wrap gap="xs" justify="space-between">
-          <Text variant="label">{CATEGORY_LOOKS[categoryOf(expense)].label}</Text>
+          <Text variant="label">{CATEGORY_LOOKS[categoryOf(expense)].label()}</Text>
           <Text variant="label" tabular>
             {formatAmount(signedAmount(expense), currency, conventions)}
           </Text>
         </Row>
         <Text variant="caption">
           {formatNearDate(date, today, conventions)}
-          {refund && ' · Refund'}
-          {isUpcoming(expense, today) && ' · Upcoming'}
+          {refund && ` · ${t('Refund', { context: 'noun' })}`}
+          {isUpcoming(expense, today) && ` · ${t('Upcoming', { context: 'a payment' })}`}
         </Text>
         {note ? (
           <Text variant="caption" color="ink" numberOfLines={4}>

@@ -12,6 +12,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { t } from '@/lib/domain/language';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
 import { blankExpense, expenseAsTyped, instalmentsField, typedExpenseSchema } from '@/lib/domain/money/expense-form';
@@ -21,9 +22,6 @@ import { addMonths } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
 
 import { CATEGORY_LOOKS, currencyOption } from './labels';
-
-const CURRENCY_OPTIONS = CURRENCY_CODES.map(currencyOption);
-const CATEGORY_OPTIONS = EXPENSE_CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label }));
 
 interface ExpenseSheetProps {
   /** Left out to add one. */
@@ -45,8 +43,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
     name: ['amount', 'currency', 'date', 'refund', 'repeats', 'instalments'],
   });
   const reading = readAmount(amount, currency, conventions);
-  const written = (times: number): string | null =>
-    reading.ok ? formatAmount(times * reading.amountMinor, currency, conventions) : null;
+  const written = (amountMinor: number): string => formatAmount(amountMinor, currency, conventions);
   const count = instalmentsField.safeParse(typedCount).data;
   const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
 
@@ -54,32 +51,41 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
   const submit = handleSubmit(async ({ data, instalments }) => {
     const edit = expense ? changeExpense(expense, data) : addExpense(data, instalments);
     // A slip in 24 instalments would otherwise take 24 deletions.
-    const done = instalments > 1 ? `Added ${instalments} monthly payments` : null;
+    const done =
+      instalments > 1
+        ? t('{instalments, plural, one {Added # monthly payment} other {Added # monthly payments}}', { instalments })
+        : null;
     if (await saveUndoable(edit, done)) onSaved(data.currency);
   });
   const askToDelete = async (id: string): Promise<void> => {
-    const agreed = await confirm({ title: 'Delete this expense?', confirmLabel: 'Delete', destructive: true });
+    const agreed = await confirm({ title: t('Delete this expense?'), confirmLabel: t('Delete'), destructive: true });
     if (agreed && (await save(deleteExpense(id)))) onClose();
   };
 
   return (
     <Sheet
-      title={expense ? 'Edit expense' : 'Add expense'}
+      title={expense ? t('Edit expense') : t('Add expense')}
       onClose={onClose}
       dirty={formState.isDirty}
       footer={
         <SaveFooter problem={problem} busy={busy} onSave={submit}>
-          {expense && <Button grow variant="secondary" label="Delete" onPress={() => askToDelete(expense.id)} />}
+          {expense && <Button grow variant="secondary" label={t('Delete')} onPress={() => askToDelete(expense.id)} />}
         </SaveFooter>
       }
     >
       <FormTextField
         control={control}
         name="amount"
-        label="Amount"
+        label={t('Amount', { context: 'of money' })}
         keypad="decimal"
         autoFocus={!expense}
-        hint={reading.ok ? `Saves as ${written(1)}` : refund ? 'What you got back.' : 'What you paid.'}
+        hint={
+          reading.ok
+            ? t('Saves as {amount}', { amount: written(reading.amountMinor) })
+            : refund
+              ? t('What you got back.')
+              : t('What you paid.')
+        }
       />
       <Row wrap gap="md">
         <Controller
@@ -88,8 +94,8 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
           render={({ field }) => (
             <PickerField
               grow
-              label="Currency"
-              options={CURRENCY_OPTIONS}
+              label={t('Currency')}
+              options={CURRENCY_CODES.map(currencyOption)}
               value={field.value}
               onChange={(code) => {
                 field.onChange(code);
@@ -99,30 +105,44 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
             />
           )}
         />
-        <FormDateField grow control={control} name="date" label="Date" />
+        <FormDateField grow control={control} name="date" label={t('Date')} />
       </Row>
-      <FormChoices control={control} name="category" label="Category" options={CATEGORY_OPTIONS} />
+      <FormChoices
+        control={control}
+        name="category"
+        label={t('Category')}
+        options={EXPENSE_CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label() }))}
+      />
       <Stack gap="none">
         <FormSwitchRow
           control={control}
           name="refund"
-          title="Refund"
-          subtitle="Money that came back to you"
+          title={t('Refund', { context: 'noun' })}
+          subtitle={t('Money that came back to you')}
           testID="expense-refund"
         />
-        {!expense && <FormSwitchRow control={control} name="repeats" title="Repeat monthly" testID="expense-repeats" />}
+        {!expense && (
+          <FormSwitchRow control={control} name="repeats" title={t('Repeat monthly')} testID="expense-repeats" />
+        )}
       </Stack>
       {repeats && (
         <FormTextField
           control={control}
           name="instalments"
-          label="Number of payments"
+          label={t('Number of payments')}
           keypad="number"
-          hint={count && reading.ok ? `${written(count)} in all. The last is on ${lastDate}.` : 'Count this one too.'}
+          hint={
+            lastDate && reading.ok
+              ? t('{amount} in all. The last is on {date}.', {
+                  amount: written(count * reading.amountMinor),
+                  date: lastDate,
+                })
+              : t('Count this one too.', { context: 'a payment' })
+          }
           testID="expense-instalments"
         />
       )}
-      <FormTextField control={control} name="note" label="Note (optional)" multiline />
+      <FormTextField control={control} name="note" label={t('Note (optional)')} multiline />
     </Sheet>
   );
 }

@@ -7,6 +7,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { formatAmount } from '@/lib/domain/money/amounts';
 import { type CategoryShare, type CurrencyTotal, formatShare } from '@/lib/domain/money/expenses';
 import { radius, space, useTheme } from '@/theme';
@@ -23,7 +24,7 @@ function KeyRow({ category, share, amount }: CategoryShare & { amount: string })
       </View>
       <Row wrap grow gap="xs" justify="space-between">
         <Stack gap="none" style={styles.name}>
-          <Text variant="label">{label}</Text>
+          <Text variant="label">{label()}</Text>
           <Text variant="caption">{amount}</Text>
         </Stack>
         {share !== null && (
@@ -50,7 +51,7 @@ export function SpendingCard({ total, shares, currencies, onChooseCurrency }: Sp
     <Card gap="lg">
       <Stack gap="xs" align="center">
         <Text variant="eyebrow" level={2}>
-          Total spent
+          {t('Total spent')}
         </Text>
         <Text variant="figure" align="center" testID="expense-total">
           {written(total.totalMinor)}
@@ -64,7 +65,7 @@ export function SpendingCard({ total, shares, currencies, onChooseCurrency }: Sp
       </Stack>
       {currencies.length > 1 && (
         <PickerField
-          label="Chart currency"
+          label={t('Chart currency')}
           options={currencies.map(currencyOption)}
           value={total.currency}
           onChange={onChooseCurrency}

@@ -11,6 +11,7 @@ import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useToday } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
 import { readCurrency } from '@/lib/device/region/currency';
+import { t } from '@/lib/domain/language';
 import {
   type ExpenseRow,
   isUpcoming,
@@ -34,13 +35,13 @@ export default function ExpensesScreen(): ReactNode {
   const totals = totalsByCurrency(spent);
   const total = totals.find(({ currency }) => currency === chosenCurrency) ?? totals.at(0);
   const edit = (expense: ExpenseRow): void => setSheet({ expense });
-  const add = { icon: 'add', label: 'Add expense', onPress: () => setSheet({}) } as const;
+  const add = { icon: 'add', label: t('Add expense'), onPress: () => setSheet({}) } as const;
 
   return (
     <Screen>
       <TitleBlock
-        eyebrow="Costs"
-        title="Expenses"
+        eyebrow={t('Costs')}
+        title={t('Expenses')}
         back="/more"
         trailing={expenses.length > 0 && <IconButton {...add} variant="tile" />}
       />
@@ -57,20 +58,25 @@ export default function ExpensesScreen(): ReactNode {
             )}
             {totals.length > 1 && <CurrencyTotals totals={totals} />}
             <ExpenseList
-              title="Still to come"
-              footer="Each joins the total on its date."
+              title={t('Still to come')}
+              footer={t('Each joins the total on its date.')}
               expenses={upcoming}
               shownAtFirst={NEXT_PAYMENTS}
-              moreLabel="Show later payments"
+              moreLabel={t('Show later payments')}
               onOpen={edit}
             />
-            <ExpenseList title="Itemised" expenses={spent} moreLabel="Show earlier expenses" onOpen={edit} />
+            <ExpenseList
+              title={t('Itemised', { context: 'heads the list of expenses' })}
+              expenses={spent}
+              moreLabel={t('Show earlier expenses')}
+              onOpen={edit}
+            />
           </>
         ) : (
           <BlankState
             icon="payments"
-            title="No expenses yet"
-            message="Add what you pay for aligners, checkups and retainers, and see where it goes."
+            title={t('No expenses yet')}
+            message={t('Add what you pay for aligners, checkups and retainers, and see where it goes.')}
             action={add}
           />
         )}

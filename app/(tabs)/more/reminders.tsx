@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { DeliverySettings } from '@/components/alerts/DeliverySettings';
-import { CHANGE_NOTICE, CLEANING_CYCLE, OUT_LIMIT, TOOTHBRUSH_CYCLE } from '@/components/alerts/number-settings';
+import { changeNotice, cleaningCycle, outLimit, toothbrushCycle } from '@/components/alerts/number-settings';
 import { NumberSettingRow } from '@/components/alerts/NumberSettingRow';
 import { ReachNotice } from '@/components/alerts/ReachNotice';
 import { ShadeTimerRow } from '@/components/alerts/ShadeTimerRow';
@@ -19,14 +19,15 @@ import { useReminderSettings } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
 import { notifications } from '@/lib/device/alerts/notifications';
 import { FOLLOW_UPS } from '@/lib/domain/alerts/wear-alerts';
+import { t } from '@/lib/domain/language';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { REMINDER_MINUTE_OF_DAY } from '@/lib/domain/reminders/reminder';
 import { formatMinuteOfDay } from '@/lib/domain/time/format';
 import { type TreatmentDay, treatmentOn } from '@/lib/domain/treatment/day';
 
 function whyNoOverruns({ paused, byNight }: TreatmentDay): string | undefined {
-  if (paused) return 'No alert or reminder comes while your treatment is paused.';
-  return byNight ? 'These do not come with night retainers.' : undefined;
+  if (paused) return t('No alert or reminder comes while your treatment is paused.');
+  return byNight ? t('These do not come with night retainers.') : undefined;
 }
 
 export default function RemindersScreen(): ReactNode {
@@ -37,28 +38,31 @@ export default function RemindersScreen(): ReactNode {
   const morning = formatMinuteOfDay(REMINDER_MINUTE_OF_DAY, useConventions());
   return (
     <Screen>
-      <TitleBlock eyebrow="Settings" title="Reminders" back="/more" />
+      <TitleBlock eyebrow={t('Settings')} title={t('Reminders')} back="/more" />
       <NeedsPlan recent>
         {problem && <ReachNotice problem={problem} />}
         <DeliverySettings />
         {hasNights && (
-          <ListGroup title="Night retainers">
+          <ListGroup title={t('Night retainers')}>
             <TimeSettingRow
               name="bedtimeMinuteOfDay"
-              title="Bedtime reminder"
-              hint="It comes once a night, unless your retainers are already in."
+              title={t('Bedtime reminder')}
+              hint={t('It comes once a night, unless your retainers are already in.')}
               testID="bedtime"
             />
           </ListGroup>
         )}
         <ListGroup
-          title="Out too long"
+          title={t('Out too long')}
           footer={treatment ? whyNoOverruns(treatmentOn(treatment, treatment.today)) : undefined}
         >
-          {treatment && <NumberSettingRow setting={OUT_LIMIT} value={treatment.plan.outLimitMin} />}
+          {treatment && <NumberSettingRow setting={outLimit()} value={treatment.plan.outLimitMin} />}
           <SwitchRow
-            title="Follow-ups"
-            subtitle={`Up to ${FOLLOW_UPS.count} more alerts, ${FOLLOW_UPS.minutesApart} minutes apart`}
+            title={t('Follow-ups', { context: 'repeats of an alert' })}
+            subtitle={t('Up to {count} more alerts, {minutes} minutes apart', {
+              count: FOLLOW_UPS.count,
+              minutes: FOLLOW_UPS.minutesApart,
+            })}
             value={settings.followUpsOn}
             onChange={(followUpsOn) => save(changeReminderSettings({ followUpsOn }))}
             testID="follow-ups-on"
@@ -66,21 +70,21 @@ export default function RemindersScreen(): ReactNode {
           {notifications.hasShadeTimer && <ShadeTimerRow />}
         </ListGroup>
         <ListGroup
-          title="Changes and care"
-          footer={`The change notice and care reminders come at ${morning}, wherever you are.`}
+          title={t('Changes and care')}
+          footer={t('The change notice and care reminders come at {time}, wherever you are.', { time: morning })}
         >
           <TimeSettingRow
             name="changeMinuteOfDay"
-            title="Change-day alert"
-            hint="If you change aligners at bedtime, pick that time."
+            title={t('Change-day alert')}
+            hint={t('If you change aligners at bedtime, pick that time.')}
             testID="change-time"
           />
-          <NumberSettingRow setting={CHANGE_NOTICE} value={settings.changeLeadDays} />
-          <NumberSettingRow setting={TOOTHBRUSH_CYCLE} value={settings.toothbrushCycleDays} />
-          <NumberSettingRow setting={CLEANING_CYCLE} value={settings.cleaningCycleMonths} />
+          <NumberSettingRow setting={changeNotice()} value={settings.changeLeadDays} />
+          <NumberSettingRow setting={toothbrushCycle()} value={settings.toothbrushCycleDays} />
+          <NumberSettingRow setting={cleaningCycle()} value={settings.cleaningCycleMonths} />
         </ListGroup>
         <NextReminders />
-        <ListGroup title="Calendar">
+        <ListGroup title={t('Calendar')}>
           <CalendarSyncRow />
         </ListGroup>
       </NeedsPlan>

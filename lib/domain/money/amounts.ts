@@ -1,4 +1,4 @@
-import { languageHabits } from '../language';
+import { languageHabits, t } from '../language';
 import { expenseSchema } from '../records/expenses';
 import type { Conventions } from '../time/format';
 import { asciiDigits } from '../typed-numbers';
@@ -51,18 +51,30 @@ function readDigits(digits: string, currency: Currency, style: NumberStyle): Amo
   const { code, decimals } = currency;
   // With the device's own decimal mark, `19.999` is as likely a slip for 19.99 as it is thousands.
   if (decimals === 2 && ONE_GROUP_OR_FRACTION.test(digits) && digits.at(-4) === decimalMarkOf(style)) {
-    return refused(`Did you mean ${digits.slice(0, -1)} or ${digits.replace(/\D/, '')}? Type the one that you mean.`);
+    const [smaller, larger] = [digits.slice(0, -1), digits.replace(/\D/, '')];
+    return refused(t('Did you mean {smaller} or {larger}? Type the one that you mean.', { smaller, larger }));
   }
   const split = splitAtDecimalMark(digits, currency, style);
   if (!split) {
     const larger = digits.replace(/\D/, '');
-    return refused(`${digits} could mean two amounts. Type ${larger} for the larger or ${digits}0 for the smaller.`);
+    return refused(
+      t('{typed} could mean two amounts. Type {larger} for the larger or {smaller} for the smaller.', {
+        typed: digits,
+        larger,
+        smaller: `${digits}0`,
+      }),
+    );
   }
   const [whole, fraction] = split;
   if (!GROUPED.test(whole) || /\D/.test(fraction) || (fraction && whole.includes(digits[whole.length])))
-    return refused('The separators in that amount are unclear. Type it without thousands separators.');
+    return refused(t('The separators in that amount are unclear. Type it without thousands separators.'));
   if (/[1-9]/.test(fraction.slice(decimals)))
-    return refused(decimals === 0 ? `${code} has no decimal places.` : `${code} has only ${decimals} decimal places.`);
+    return refused(
+      t('{decimals, plural, =0 {{currency} has no decimal places.} other {{currency} has only # decimal places.}}', {
+        currency: code,
+        decimals,
+      }),
+    );
 
   // Joined as text, since 19.99 * 100 is not 1999 in floating point.
   const minor = Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0').slice(0, decimals));
@@ -76,18 +88,26 @@ function checkedAmount(minor: number): AmountReading {
 
 /** An amount as people type it, in the currency's smallest unit. */
 export function readAmount(text: string, code: string, style: NumberStyle): AmountReading {
-  if (text.length > MAX_TYPED_LENGTH) return refused('That is too long to be an amount.');
+  if (text.length > MAX_TYPED_LENGTH) return refused(t('That is too long to be an amount.'));
   const parts = PARTS.exec(asciiDigits(text).replace(ABBREVIATION_STOP, '$1 '));
-  if (!parts) return refused(`Enter the amount as a number, such as ${amountAsTyped(1499, code, style)}.`);
+  if (!parts)
+    return refused(
+      t('Enter the amount as a number, such as {example}.', { example: amountAsTyped(1499, code, style) }),
+    );
 
   const [before, digits, after] = [parts[1], parts[2], parts[3].replace(NO_CENTS, '')];
   if (/[-−–(]/.test(before + after))
-    return refused('The amount must be more than 0. For money that came back, switch on Refund.');
+    return refused(t('The amount must be more than 0. For money that came back, switch on Refund.'));
   const currency = currencyOf(code);
   const signs = [before.replace(/\.?\s*$/, ''), after.replace(/^[.,]?\s*|\.$/g, '')];
   const stranger = signs.find((sign) => !isSignOf(sign, currency));
   if (stranger)
-    return refused(`“${stranger}” does not stand for ${code}. Type only the number, or change the currency.`);
+    return refused(
+      t('“{sign}” does not stand for {currency}. Type only the number, or change the currency.', {
+        sign: stranger,
+        currency: code,
+      }),
+    );
   return readDigits(digits, currency, style);
 }
 
