@@ -23,7 +23,7 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
   const sharing = useMutation({ mutationFn: async (link: string) => linkSharing?.share(link) });
   const footer = invite && linkSharing && (
     <Button
-      label={(sharing.isSuccess && linkSharing.done) || linkSharing.label}
+      label={(sharing.isSuccess && linkSharing.done?.()) || linkSharing.label()}
       onPress={() => sharing.mutate(invite.link)}
       testID="share-invite"
     />

@@ -20,7 +20,7 @@ import { CARE_ICONS } from './care-icons';
 
 const TYPES = CARE_TYPES.map((type) => ({
   value: type,
-  label: CARE_LABELS[type],
+  label: CARE_LABELS[type](),
   icon: CARE_ICONS[type],
   testID: `care-${type}`,
 }));

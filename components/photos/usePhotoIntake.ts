@@ -3,7 +3,7 @@ import Toast from 'react-native-toast-message';
 import { useUnloadWarning } from '@/components/ui/browser-back';
 import { useRecordStore } from '@/hooks/usePhotos';
 import { useMutation } from '@/hooks/useServerCall';
-import { UNREADABLE_HINT } from '@/lib/device/images/picked-image';
+import { unreadableHint } from '@/lib/device/images/picked-image';
 import type { PhotoSource } from '@/lib/device/images/picked-image-types';
 import { untilPickerHasLeft } from '@/lib/device/files/picker-exit';
 import { countOf } from '@/lib/domain/wording';
@@ -46,7 +46,7 @@ export function usePhotoIntake(askForPassphrase: () => void): PhotoIntake {
       const { chosen, saved, unreadable } = await addPhotosFrom(store!, source);
       if (unreadable > 0) {
         const text1 = `${chosen > 1 ? countOf(unreadable, 'file') : 'That'} could not be opened as a photo.`;
-        Toast.show({ type: 'error', text1, text2: UNREADABLE_HINT });
+        Toast.show({ type: 'error', text1, text2: unreadableHint() });
       }
       if (saved > 0) await askIfNeeded();
     },

@@ -85,7 +85,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
     series ? changeSeries(series.id, seriesFormSchema.parse(opened).details, details, reach) : addSeries(details);
   const valid = seriesFormSchema.safeParse(useWatch({ control })).data;
   const submit = handleSubmit((entry) =>
-    saveUndoable(editOf(entry), series ? `${series.name} changed` : `${SERIES_NAMES[kind]} added`),
+    saveUndoable(editOf(entry), series ? `${series.name} changed` : `${SERIES_NAMES[kind]()} added`),
   );
   const remove = async ({ id, name }: TreatmentSeries): Promise<void> => {
     const message = 'Your wear stays, and those days go back to what came before.';

@@ -29,7 +29,7 @@ interface DaySummaryProps {
 
 function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: WearDay, isOver: boolean): string {
   if (notCounted === 'before-first-log' && wornMs > 0) return 'A part day, so not counted';
-  if (notCounted) return NOT_COUNTED_LABELS[notCounted];
+  if (notCounted) return NOT_COUNTED_LABELS[notCounted]();
   const share = `${percentOfGoal(wornMs, goalMs)}% of ${formatBriefDuration(goalMs)}`;
   const isJudged = (isOver || met) && kind !== 'unconfirmed' && kind !== 'empty';
   const timeOut =

@@ -92,7 +92,7 @@ describe('taking a photo', () => {
   test('with the camera refused says what to do', async () => {
     await signIn();
     picker.cameraAllowed = false;
-    await expect(addPhotosFrom(store(), 'camera')).rejects.toThrow("Allow it in your phone's settings");
+    await expect(addPhotosFrom(store(), 'camera')).rejects.toThrow('Allow it in your phone’s settings');
   });
 
   test('on a full disk spoils no earlier photo, counts against signing out, and never reaches the next wearer', async () => {

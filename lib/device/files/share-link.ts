@@ -1,13 +1,15 @@
 import { Share } from 'react-native';
 
+import { type Phrase, t } from '@/lib/domain/language';
+
 export interface LinkSharing {
-  label: string;
+  label: Phrase;
   /** What to say afterwards, where the system shows nothing itself. */
-  done?: string;
+  done?: Phrase;
   share(link: string): Promise<unknown>;
 }
 
 export const linkSharing: LinkSharing | null = {
-  label: 'Share the link',
+  label: () => t('Share the link'),
   share: (link) => Share.share({ message: link }),
 };

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 
+import { type Phrase, t } from '@/lib/domain/language';
 import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
 import { JPEG_QUALITY, MAX_IMPORT } from '@/lib/domain/photos/limits';
 import { shrunkToFit } from '@/lib/domain/photos/size';
@@ -11,7 +12,7 @@ import { Refusal } from '@/lib/domain/records/context';
 import { PICKER_FOLDER } from '../storage/photo-files';
 import type { ChosenImage, PhotoSource, PickedPhoto } from './picked-image-types';
 
-export const UNREADABLE_HINT = 'It may be damaged. Try a JPEG or PNG copy.';
+export const unreadableHint: Phrase = () => t('It may be damaged. Try a JPEG or PNG copy.');
 
 // The system's library picker needs no permission: it hands over only what was chosen.
 async function launch(source: PhotoSource): Promise<ImagePicker.ImagePickerResult> {
@@ -25,7 +26,9 @@ async function launch(source: PhotoSource): Promise<ImagePicker.ImagePickerResul
     });
   }
   if (!(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-    throw new Refusal("The camera is switched off for this app. Allow it in your phone's settings, or import a photo.");
+    throw new Refusal(
+      t('The camera is switched off for this app. Allow it in your phone’s settings, or import a photo.'),
+    );
   }
   return ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.front });
 }

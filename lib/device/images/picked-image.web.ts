@@ -1,3 +1,4 @@
+import { type Phrase, t } from '@/lib/domain/language';
 import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
 import { shrunkToFit } from '@/lib/domain/photos/size';
 
@@ -8,7 +9,7 @@ import type { ChosenImage, PhotoSource, PickedPhoto } from './picked-image-types
 // In a browser, Expo's picker drops a whole batch for one file of unknown type. Its manipulator takes half a file
 // for a whole one, and resizes in script on a full-size canvas, which takes seconds and which Safari may refuse.
 
-export const UNREADABLE_HINT = 'It may be damaged, or in HEIC format. Try a JPEG or PNG copy.';
+export const unreadableHint: Phrase = () => t('It may be damaged, or in HEIC format. Try a JPEG or PNG copy.');
 
 async function redraw(file: File): Promise<PickedPhoto> {
   const upright = await createImageBitmap(file);

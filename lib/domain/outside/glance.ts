@@ -88,7 +88,7 @@ export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, '
     worn: {
       ms: wornMs,
       text: formatDuration(wornMs),
-      goal: notCounted ? NOT_COUNTED_LABELS[notCounted] : `of ${formatBriefDuration(goalMs)}`,
+      goal: notCounted ? NOT_COUNTED_LABELS[notCounted]() : `of ${formatBriefDuration(goalMs)}`,
       share: notCounted ? 0 : Math.min(1, wornMs / goalMs),
       asOf: `at ${formatDate(localDate, 'weekday', conventions)} ${formatTime(now, deviceZone, conventions)}`,
       ...(prospect && { prospect }),

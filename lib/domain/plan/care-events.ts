@@ -1,3 +1,4 @@
+import { type Phrase, t } from '../language';
 import { CARE_TYPES, type CareEvent, type CareType } from '../records/care';
 import { changeRecord } from '../records/changed-fields';
 import type { Edit, Occasion } from '../records/context';
@@ -6,12 +7,12 @@ import { knownOr } from '../records/fields';
 import { type Conventions, formatMinuteOfDay } from '../time/format';
 import { fixedZoneOf, type WallTime, wallTimeAt } from '../time/zones';
 
-export const CARE_LABELS: Record<CareType, string> = {
-  elastics: 'Elastics',
-  toothbrush: 'New toothbrush',
-  cleaning: 'Dental cleaning',
-  checkup: 'Checkup',
-  other: 'Other',
+export const CARE_LABELS: Record<CareType, Phrase> = {
+  elastics: () => t('Elastics', { context: 'orthodontic rubber bands' }),
+  toothbrush: () => t('New toothbrush'),
+  cleaning: () => t('Dental cleaning'),
+  checkup: () => t('Checkup'),
+  other: () => t('Other', { context: 'kind of care event' }),
 };
 
 /** A type from a later release is shown as "Other". */
@@ -21,8 +22,10 @@ export function careTypeOf({ type }: Pick<CareEvent, 'type'>): CareType {
 
 /** `Checkup`, or `Checkup at 15:40`. */
 export function careTitle(event: CareEvent, conventions: Conventions): string {
-  const label = CARE_LABELS[careTypeOf(event)];
-  return event.minuteOfDay == null ? label : `${label} at ${formatMinuteOfDay(event.minuteOfDay, conventions)}`;
+  const label = CARE_LABELS[careTypeOf(event)]();
+  return event.minuteOfDay == null
+    ? label
+    : t('{appointment} at {time}', { appointment: label, time: formatMinuteOfDay(event.minuteOfDay, conventions) });
 }
 
 /** Earliest first. Within a date, those with no time lead. */

@@ -94,7 +94,7 @@ export function careReminders(
 
 /** `Checkup`, `Checkup and dental cleaning`. */
 export function appointmentName(events: readonly DatedCare[]): string {
-  const names = events.map(careTypeOf).map((type) => (type === 'other' ? 'Appointment' : CARE_LABELS[type]));
+  const names = events.map(careTypeOf).map((type) => (type === 'other' ? 'Appointment' : CARE_LABELS[type]()));
   return [...new Set(names)]
     .sort()
     .map((name, index) => (index === 0 ? name : name.toLowerCase()))

@@ -54,7 +54,7 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
     const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}`;
     next.push({
       kind,
-      title: CARE_LABELS[kind],
+      title: CARE_LABELS[kind](),
       when: bookedFor ? `${due} · planned for ${namedWithTime(bookedFor)}` : due,
       date: bookedFor?.date ?? dueDate,
       overdue,

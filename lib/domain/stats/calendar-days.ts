@@ -67,7 +67,7 @@ const KIND_NOTES: Partial<Record<DayKind, string>> = { estimated: 'Estimated', u
 
 /** Why the day does not count, or how sure its figure is. */
 export function wearNote({ notCounted, kind }: CalendarDay): string | undefined {
-  return notCounted ? NOT_COUNTED_LABELS[notCounted] : KIND_NOTES[kind];
+  return notCounted ? NOT_COUNTED_LABELS[notCounted]() : KIND_NOTES[kind];
 }
 
 /** All that a day's cell shows, in words. */
@@ -78,6 +78,6 @@ export function describeCalendarDay(day: CalendarDay): string[] {
     day.verdict && STANDING_NAMES[day.verdict],
     (day.wornMs > 0 || isBlank({ leftOut: day.notCounted })) && wearNote(day),
     day.isStart && describeStart(day),
-    ...careTypesOn(day).map((type) => CARE_LABELS[type]),
+    ...careTypesOn(day).map((type) => CARE_LABELS[type]()),
   ].filter((words) => typeof words === 'string');
 }

@@ -1,3 +1,4 @@
+import { type Phrase, t } from '../language';
 import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration, formatNearDate } from '../time/format';
 import { MINUTE, wholeMinutes } from '../time/units';
@@ -23,10 +24,10 @@ export const STANDING_NAMES: Record<Standing, string> = {
 /** For a key, which has one line. */
 export const KEY_NAMES: Record<Verdict, string> = { met: 'Met', close: 'Close', under: 'Under', travel: 'Travel day' };
 
-export const LEFT_OUT_NAMES: Record<LeftOut, string> = {
+export const LEFT_OUT_NAMES: Record<LeftOut, Phrase> = {
   ...NOT_COUNTED_LABELS,
-  switch: 'Changeover day',
-  'other-series': 'Not shown',
+  switch: () => t('Changeover day'),
+  'other-series': () => t('Not shown'),
 };
 
 const LEFT_OUT_LINES: Record<LeftOut, string> = {
@@ -40,7 +41,7 @@ const LEFT_OUT_LINES: Record<LeftOut, string> = {
 };
 
 export function standingName({ standing, leftOut }: Bar): string {
-  return standing === 'not-counted' && leftOut ? LEFT_OUT_NAMES[leftOut] : STANDING_NAMES[standing];
+  return standing === 'not-counted' && leftOut ? LEFT_OUT_NAMES[leftOut]() : STANDING_NAMES[standing];
 }
 
 export function unitOf({ byNight }: { byNight: boolean }): 'night' | 'day' {
@@ -106,7 +107,7 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftO
 function spokenVerdict({ standing, met, leftOut }: Bar): string {
   if (standing === 'running' && met) return 'goal met so far';
   const verdict = STANDING_NAMES[standing].toLowerCase();
-  const reason = standing === 'not-counted' && leftOut && leftOut !== 'untracked' && LEFT_OUT_NAMES[leftOut];
+  const reason = standing === 'not-counted' && leftOut && leftOut !== 'untracked' && LEFT_OUT_NAMES[leftOut]();
   return reason ? `${reason.toLowerCase()}, ${verdict}` : verdict;
 }
 

@@ -2,6 +2,7 @@
  * Builds the whole treatment from its records: the Plan, which is the first series, then each Series and TimeOff.
  * It reads no wear, and the order of the records makes no difference. Ask it about a date with `treatmentOn`.
  */
+import { type Phrase, t } from '../language';
 import type { Occasion } from '../records/context';
 import type { Plan, Stage } from '../records/plan';
 import { EVERY_NIGHT, type Series, SERIES_KINDS, type SeriesKind } from '../records/series';
@@ -24,8 +25,11 @@ export interface TreatmentSeries extends StintSources {
   until: LocalDate | null;
   startMarked: boolean;
   startCanSlip: boolean;
-  /** `Aligners`, `Refinements`, `Refinements 2`, `Retainers`, `Night retainers`. No two share one. */
-  name: string;
+  /**
+   * `Aligners`, `Refinements`, `Refinements 2`, `Retainers`, `Night retainers`. No two share one. It is worded as it
+   * is read, since a treatment is remembered across a change of language.
+   */
+  readonly name: string;
   isPlan: boolean;
   goals: Goals;
   /** How many nights in seven night retainers are to be worn. It is 7 for every other kind. */
@@ -62,11 +66,13 @@ interface TreatmentSources {
 export type TreatmentRecords = Pick<Records, 'userId' | 'Plan' | 'Stage' | 'Series' | 'TimeOff'>;
 type Moment = Pick<Occasion, 'now' | 'deviceZone'>;
 
-export const SERIES_NAMES: Record<SeriesKind, string> = {
-  aligners: 'Refinements',
-  retainer: 'Retainers',
-  'night-retainer': 'Night retainers',
+export const SERIES_NAMES: Record<SeriesKind, Phrase> = {
+  aligners: () => t('Refinements'),
+  retainer: () => t('Retainers'),
+  'night-retainer': () => t('Night retainers'),
 };
+
+const unknownKindName: Phrase = () => t('Further treatment');
 
 /** Records with the same date go by id, so that every device orders them alike. */
 function inDateOrder<Data>(
@@ -76,12 +82,12 @@ function inDateOrder<Data>(
   return rows.map(({ id, data }) => ({ ...data, id })).sort((a, b) => (dateOf(a) + a.id < dateOf(b) + b.id ? -1 : 1));
 }
 
-function namesOf(series: readonly Series[]): string[] {
+function namesOf(series: readonly Series[]): Phrase[] {
   return series
-    .map(({ kind }) => (isKnown(SERIES_KINDS, kind) ? SERIES_NAMES[kind] : 'Further treatment'))
+    .map(({ kind }) => (isKnown(SERIES_KINDS, kind) ? SERIES_NAMES[kind] : unknownKindName))
     .map((name, index, names) => {
       const earlier = names.slice(0, index).filter((other) => other === name).length;
-      return earlier === 0 ? name : `${name} ${earlier + 1}`;
+      return earlier === 0 ? name : () => `${name()} ${earlier + 1}`;
     });
 }
 
@@ -124,7 +130,7 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
   const later = inDateOrder(sources.series ?? [], ({ startDate }) => startDate).map((entry) =>
     entry.startDate < plan.startDate ? { ...entry, startDate: plan.startDate } : entry,
   );
-  const names = ['Aligners', ...namesOf(later)];
+  const names = [() => t('Aligners'), ...namesOf(later)];
   const entries: typeof later = [{ ...plan, id: planId, kind: 'aligners' }, ...later];
 
   const series: TreatmentSeries[] = [];
@@ -149,7 +155,9 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
       kind,
       until,
       isPlan,
-      name: names[index],
+      get name() {
+        return names[index]();
+      },
       startMarked: Boolean(entry.startMarked),
       startCanSlip: Boolean(entry.startCanSlip),
       goals: goalsOf(entry, plan),

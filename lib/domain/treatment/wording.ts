@@ -1,15 +1,16 @@
+import { type Phrase, t } from '../language';
 import { daysBetween, type LocalDate } from '../time/dates';
 import { countOf } from '../wording';
 import type { NotCounted, TreatmentDay } from './day';
 import type { TreatmentSeries } from './treatment';
 
-export const NOT_COUNTED_LABELS: Record<NotCounted, string> = {
-  'before-start': 'Before your plan',
-  'before-first-log': 'Before you began logging',
-  switch: 'Changeover day, not counted',
-  'night-off': 'A night off',
-  pause: 'Paused',
-  untracked: 'Not counted',
+export const NOT_COUNTED_LABELS: Record<NotCounted, Phrase> = {
+  'before-start': () => t('Before your plan'),
+  'before-first-log': () => t('Before you began logging'),
+  switch: () => t('Changeover day, not counted'),
+  'night-off': () => t('A night off'),
+  pause: () => t('Paused'),
+  untracked: () => t('Not counted'),
 };
 
 export function alignerNoun({ isPlan }: TreatmentSeries): string {
@@ -18,27 +19,33 @@ export function alignerNoun({ isPlan }: TreatmentSeries): string {
 
 /** `Aligner 3`, `Refinement aligner 3`. */
 export function alignerName(series: TreatmentSeries, number: number): string {
-  return `${alignerNoun(series)} ${number}`;
+  return series.isPlan ? t('Aligner {number}', { number }) : t('Refinement aligner {number}', { number });
 }
 
 /** `Aligners 1 to 5`, or the one aligner's name. */
 export function alignersName(series: TreatmentSeries, first: number, last: number): string {
   if (first === last) return alignerName(series, first);
-  return series.isPlan ? `Aligners ${first} to ${last}` : `Refinement aligners ${first} to ${last}`;
+  return series.isPlan
+    ? t('Aligners {first} to {last}', { first, last })
+    : t('Refinement aligners {first} to {last}', { first, last });
 }
 
 /** `Aligner 14 of 36`, `Refinement aligner 3 of 18`, `Night retainers`. */
 export function whatIsWorn({ series, aligner }: Pick<TreatmentDay, 'series' | 'aligner'>): string {
-  return aligner ? `${alignerName(series, aligner.number)} of ${series.alignerCount}` : series.name;
+  if (!aligner) return series.name;
+  const [number, count] = [aligner.number, series.alignerCount];
+  return series.isPlan
+    ? t('Aligner {number} of {count}', { number, count })
+    : t('Refinement aligner {number} of {count}', { number, count });
 }
 
 /** As `whatIsWorn`, but it says so where the aligner of that day is only a guess. */
 export function wornOnDay(day: Pick<TreatmentDay, 'series' | 'aligner'>): string {
-  if (day.aligner?.estimated) return `${whatIsWorn(day)} · estimated`;
-  return day.aligner?.confirmed === false ? `${whatIsWorn(day)} · by the plan` : whatIsWorn(day);
+  if (day.aligner?.estimated) return `${whatIsWorn(day)} · ${t('estimated')}`;
+  return day.aligner?.confirmed === false ? `${whatIsWorn(day)} · ${t('by the plan')}` : whatIsWorn(day);
 }
 
-/** For sentences such as "Your aligners are out". */
+/** The key that chooses between whole sentences such as "Your aligners are out". It is never printed. */
 export function wornNoun({ kind }: TreatmentSeries): 'aligners' | 'retainers' {
   return kind === 'aligners' ? 'aligners' : 'retainers';
 }

@@ -100,7 +100,7 @@ export function blankCaptions({ columns, slotWidth, baseline }: ChartLayout, fon
   return runsOf(columns, reasonOf).flatMap((run) => {
     const reason = reasonOf(run[0]);
     if (!reason) return [];
-    const name = reason === 'night-off' && run.length > 1 ? 'Nights off' : LEFT_OUT_NAMES[reason];
+    const name = reason === 'night-off' && run.length > 1 ? 'Nights off' : LEFT_OUT_NAMES[reason]();
     const wordings = [name, ...(isBlank(run[0].bar) && reason !== 'other-series' ? ['Off'] : [])];
     const text = fittingText(wordings, run.length * slotWidth, fontSize);
     return text ? { x: rounded((run[0].centre + run[run.length - 1].centre) / 2), y: baseline - 7, text } : [];
