@@ -1,10 +1,9 @@
 import Toast from 'react-native-toast-message';
 
 import { stepsOf } from '@/lib/backup/steps';
+import { t } from '@/lib/domain/language';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { perform, performOnRecent } from '@/lib/store/state';
-
-const NOT_SAVED = 'That could not be saved on this device. Free some storage and try again.';
 
 export interface SaveOptions {
   /** The edit looks only at the recent days, as a tap does, and so need not wait for the rest of the history. */
@@ -19,7 +18,9 @@ export async function trySave(edit: Edit | Edit[], { recent, inSteps }: SaveOpti
     await (recent ? performOnRecent(edit) : perform(edit, 'wearer', inSteps ? stepsOf() : undefined));
     return null;
   } catch (error) {
-    return error instanceof Refusal ? error.message : NOT_SAVED;
+    return error instanceof Refusal
+      ? error.message
+      : t('That could not be saved on this device. Free some storage and try again.');
   }
 }
 

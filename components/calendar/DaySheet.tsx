@@ -66,7 +66,9 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
             <ListRow
               icon="list"
               title="Wear log"
-              subtitle={[share, day.verdict && STANDING_NAMES[day.verdict], wearNote(day)].filter(Boolean).join(' · ')}
+              subtitle={[share, day.verdict && STANDING_NAMES[day.verdict](), wearNote(day)]
+                .filter(Boolean)
+                .join(' · ')}
               value={wornMs > 0 || percent !== null ? formatDuration(wornMs) : undefined}
               onPress={openLog}
               testID="open-log"

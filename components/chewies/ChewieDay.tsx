@@ -15,6 +15,7 @@ import {
   deleteChewieSession,
   formatChewieLength,
 } from '@/lib/domain/chewies/sessions';
+import { t } from '@/lib/domain/language';
 import type { ChewiePlan } from '@/lib/domain/records/chewies';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatTime, formatZone } from '@/lib/domain/time/format';
@@ -26,22 +27,28 @@ function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNod
   const zone = data.startTz ?? deviceZone;
   const time = formatTime(fromIso(data.startUtc), zone, useConventions());
   const length = formatChewieLength(data.durationSec);
-  const kind = data.retroactive ? 'Past session' : 'Timed';
+  const kind = data.retroactive ? t('Past session') : t('Timed', { context: 'a session done with the timer' });
   const askToDelete = async (): Promise<void> => {
-    const question = { title: 'Delete this session?', message: `It began at ${time} and lasted ${length}.` };
-    if (await confirm({ ...question, confirmLabel: 'Delete', destructive: true })) await save(deleteChewieSession(id));
+    const question = {
+      title: t('Delete this session?'),
+      message: t('It began at {time} and lasted {duration}.', { time, duration: length }),
+    };
+    if (await confirm({ ...question, confirmLabel: t('Delete'), destructive: true }))
+      await save(deleteChewieSession(id));
   };
   return (
     <ListRow
       testID="chewie-row"
       icon={data.retroactive ? 'history' : 'timer'}
       title={`${time} · ${length}`}
-      subtitle={zone === deviceZone ? kind : `${kind} · ${formatZone(zone)} time`}
+      subtitle={
+        zone === deviceZone ? kind : `${kind} · ${t('{zone} time', { zone: formatZone(zone), context: 'time zone' })}`
+      }
       trailing={
         <IconButton
           icon="delete-outline"
           color="inkMuted"
-          label={`Delete the session at ${time}`}
+          label={t('Delete the session at {time}', { time })}
           onPress={askToDelete}
           style={styles.edge}
         />
@@ -63,12 +70,18 @@ export function ChewieDay({ date, lastDate, sessions, plan, onStep }: ChewieDayP
   const today = useToday();
   const conventions = useConventions();
   const style = date.slice(0, 4) === today.slice(0, 4) ? 'withWeekday' : 'withYear';
-  const name = { [today]: 'Today', [addDays(today, -1)]: 'Yesterday' }[date] ?? formatDate(date, style, conventions);
+  const name =
+    { [today]: t('Today'), [addDays(today, -1)]: t('Yesterday') }[date] ?? formatDate(date, style, conventions);
   const { met, summary } = chewieProgress(sessions, chewieTargetOn(plan, date));
   return (
     <ListGroup>
       <Row style={styles.stepper}>
-        <IconButton repeatable icon="chevron-left" label="Previous day" onPress={() => onStep(addDays(date, -1))} />
+        <IconButton
+          repeatable
+          icon="chevron-left"
+          label={t('Previous day')}
+          onPress={() => onStep(addDays(date, -1))}
+        />
         <Stack gap="none" align="center" grow aria-live="polite">
           <Text variant="heading" level={2} align="center" testID="chewie-day">
             {name}
@@ -80,7 +93,7 @@ export function ChewieDay({ date, lastDate, sessions, plan, onStep }: ChewieDayP
         <IconButton
           repeatable
           icon="chevron-right"
-          label="Next day"
+          label={t('Next day')}
           disabled={date >= lastDate}
           onPress={() => onStep(addDays(date, 1))}
         />
@@ -91,8 +104,8 @@ export function ChewieDay({ date, lastDate, sessions, plan, onStep }: ChewieDayP
       {sessions.length === 0 && (
         <Text color="inkMuted" align="center" style={styles.empty}>
           {date === today
-            ? 'No sessions yet. Start the timer, or add one that you have done.'
-            : 'No sessions on this day.'}
+            ? t('No sessions yet. Start the timer, or add one that you have done.')
+            : t('No sessions on this day.')}
         </Text>
       )}
     </ListGroup>

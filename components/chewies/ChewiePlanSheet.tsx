@@ -8,6 +8,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useFormSave } from '@/hooks/useFormSave';
 import { changeChewiePlan } from '@/lib/domain/chewies/sessions';
+import { t } from '@/lib/domain/language';
 import { changedFields } from '@/lib/domain/records/changed-fields';
 import {
   CHEWIE_PLAN_SECONDS,
@@ -35,7 +36,7 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
   );
   return (
     <Sheet
-      title="Chewie plan"
+      title={t('Chewie plan')}
       onClose={onClose}
       dirty={formState.isDirty}
       footer={<SaveFooter problem={problem} busy={busy} onSave={submit} />}
@@ -43,15 +44,21 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
       <FormTextField
         control={control}
         name="sessionsPerDay"
-        label="Sessions a day"
-        hint={`From ${CHEWIE_SESSIONS_PER_DAY.min} to ${CHEWIE_SESSIONS_PER_DAY.max}. Earlier days keep the plan that they had.`}
+        label={t('Sessions a day')}
+        hint={t('From {min} to {max}. Earlier days keep the plan that they had.', {
+          min: CHEWIE_SESSIONS_PER_DAY.min,
+          max: CHEWIE_SESSIONS_PER_DAY.max,
+        })}
         keypad="number"
       />
       <FormTextField
         control={control}
         name="secondsPerSession"
-        label="Seconds a session"
-        hint={`From ${CHEWIE_PLAN_SECONDS.min} to ${CHEWIE_PLAN_SECONDS.max}. Five minutes is 300.`}
+        label={t('Seconds a session')}
+        hint={t('From {min} to {max}. Five minutes is 300.', {
+          min: CHEWIE_PLAN_SECONDS.min,
+          max: CHEWIE_PLAN_SECONDS.max,
+        })}
         keypad="number"
       />
     </Sheet>

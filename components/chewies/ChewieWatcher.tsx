@@ -7,6 +7,7 @@ import { useLocalValue } from '@/hooks/useRecords';
 import { haptic } from '@/lib/device/alerts/haptics';
 import { isInForeground } from '@/lib/device/lifecycle/lifecycle';
 import { chewieTimer, chewieTimerEnd, finishChewieTimer } from '@/lib/domain/chewies/timer';
+import { t } from '@/lib/domain/language';
 import type { Instant } from '@/lib/domain/time/units';
 
 async function finishAndSignal(): Promise<void> {
@@ -19,7 +20,7 @@ async function finishAndSignal(): Promise<void> {
   // Of two tabs, or two attempts, only the one that logged the session says so.
   if (!saved || !logged) return;
   haptic('success');
-  Toast.show({ type: 'success', text1: 'Chewie session finished', text2: 'It is in your log.' });
+  Toast.show({ type: 'success', text1: t('Chewie session finished'), text2: t('It is in your log.') });
 }
 
 /** In the background the notification is the signal, and the session is logged on the wearer's return. */

@@ -10,6 +10,7 @@ import { MomentField } from '@/components/wear/MomentField';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { addPastChewieSession, chewieLengthAsTyped } from '@/lib/domain/chewies/sessions';
+import { t } from '@/lib/domain/language';
 import { chewieSessionSchema } from '@/lib/domain/records/chewies';
 import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
@@ -47,7 +48,7 @@ export function PastSessionSheet({
   });
   return (
     <Sheet
-      title="Add past session"
+      title={t('Add past session')}
       onClose={onClose}
       dirty={formState.isDirty}
       footer={<SaveFooter problem={problem} busy={busy} onSave={submit} />}
@@ -56,10 +57,17 @@ export function PastSessionSheet({
         control={control}
         name="start"
         render={({ field }) => (
-          <MomentField label="Start" zone={zone} value={field.value} onChange={field.onChange} testID="chewie-start" />
+          <MomentField
+            dateLabel={t('Start date')}
+            timeLabel={t('Start time')}
+            zone={zone}
+            value={field.value}
+            onChange={field.onChange}
+            testID="chewie-start"
+          />
         )}
       />
-      <FormTextField control={control} name="length" label="Length in minutes" keypad="decimal" />
+      <FormTextField control={control} name="length" label={t('Length in minutes')} keypad="decimal" />
     </Sheet>
   );
 }

@@ -20,6 +20,7 @@ import {
   runChewieTimer,
   stopChewieTimer,
 } from '@/lib/domain/chewies/timer';
+import { t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import { formatStopwatch } from '@/lib/domain/time/format';
 import { SECOND } from '@/lib/domain/time/units';
@@ -50,12 +51,12 @@ function press(edit: Edit): void {
 }
 
 function hintBeforeStart(problem: ReachProblem | null): string {
-  const keepsRunning = 'The timer keeps running if you leave the app';
-  if (problem === 'unasked') return `${keepsRunning}. Allow notifications to hear when it ends.`;
+  if (problem === 'unasked')
+    return t('The timer keeps running if you leave the app. Allow notifications to hear when it ends.');
   const isSilent = problem === 'denied' || problem === 'unsupported';
   return isSilent
-    ? `${keepsRunning}, but notifications are off, so it cannot tell you when it ends.`
-    : `${keepsRunning}.`;
+    ? t('The timer keeps running if you leave the app, but notifications are off, so it cannot tell you when it ends.')
+    : t('The timer keeps running if you leave the app.');
 }
 
 export function TimerCard({ secondsPerSession }: { secondsPerSession: number }): ReactNode {
@@ -71,24 +72,38 @@ export function TimerCard({ secondsPerSession }: { secondsPerSession: number }):
   return (
     <Card gap="lg" tone={running ? 'sage' : undefined}>
       <Stack gap="sm" align="center">
-        <Text variant="eyebrow">{running ? 'Time left' : timer ? 'Paused' : 'Next session'}</Text>
+        <Text variant="eyebrow">{running ? t('Time left') : timer ? t('Paused') : t('Next session')}</Text>
         {running ? (
           <RunningCountdown timer={timer} />
         ) : (
           <Countdown plannedMs={timer?.plannedMs ?? secondsPerSession * SECOND} elapsedMs={timer?.elapsedMs ?? 0} />
         )}
         <Text variant="caption" align="center">
-          {timer ? 'Stop logs the time done so far.' : hintBeforeStart(problem)}
+          {timer ? t('Stop logs the time done so far.') : hintBeforeStart(problem)}
         </Text>
       </Stack>
       <Row wrap>
         <Button
           grow
           icon={running ? 'pause' : 'play-arrow'}
-          label={running ? 'Pause' : timer ? 'Resume' : 'Start'}
+          label={
+            running
+              ? t('Pause', { context: 'verb' })
+              : timer
+                ? t('Resume', { context: 'verb' })
+                : t('Start', { context: 'verb' })
+          }
           onPress={running ? () => press(pauseChewieTimer) : run}
         />
-        {timer && <Button grow variant="secondary" icon="stop" label="Stop" onPress={() => press(stopChewieTimer)} />}
+        {timer && (
+          <Button
+            grow
+            variant="secondary"
+            icon="stop"
+            label={t('Stop', { context: 'verb' })}
+            onPress={() => press(stopChewieTimer)}
+          />
+        )}
       </Row>
     </Card>
   );

@@ -25,7 +25,7 @@ function AlignerRow({ wear, today }: { wear: AlignerWear; today: LocalDate }): R
   const detail = `${datesEstimated ? `About ${dates}` : dates}\n${basis}`;
   const [figure, tone] = [formatFigure(wornMs), goalTone(wornMs ?? 0, goalMs)];
   return (
-    <Stack accessible role="img" aria-label={`${name}: ${figure} a day. ${TONE_NAMES[tone]}. ${detail}`}>
+    <Stack accessible role="img" aria-label={`${name}: ${figure} a day. ${TONE_NAMES[tone]()}. ${detail}`}>
       <ListRow
         title={name}
         subtitle={detail}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/lib/domain/language';
 import { type ColorName, radius, space, themedStyles } from '@/theme';
 
 import { Button, type ButtonProps, IconButton } from './Button';
@@ -50,7 +51,7 @@ export function Banner({
             </Text>
           ) : null}
         </Stack>
-        {onDismiss && <IconButton icon="close" label="Dismiss" onPress={onDismiss} style={styles.dismiss} />}
+        {onDismiss && <IconButton icon="close" label={t('Dismiss')} onPress={onDismiss} style={styles.dismiss} />}
       </Row>
       {children}
       {actions?.length ? (

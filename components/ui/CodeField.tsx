@@ -2,6 +2,7 @@ import { type ReactNode, useRef } from 'react';
 import OTPTextView from 'react-native-otp-textinput';
 
 import { CODE_LENGTH } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { asciiDigits } from '@/lib/domain/typed-numbers';
 import { fonts, radius, space, themedStyles, useTheme } from '@/theme';
 
@@ -50,7 +51,7 @@ export function CodeField({ onChange, onComplete, hint, error }: CodeFieldProps)
     if (code.length === CODE_LENGTH && !isTypedOver) onComplete?.(code);
   };
   return (
-    <FieldFrame label="Six-digit code" hint={hint} error={error}>
+    <FieldFrame label={t('Six-digit code')} hint={hint} error={error}>
       <DigitCells
         inputCount={CODE_LENGTH}
         handleTextChange={follow}
@@ -60,7 +61,7 @@ export function CodeField({ onChange, onComplete, hint, error }: CodeFieldProps)
         autoComplete="one-time-code"
         keyboardType="number-pad"
         maxFontSizeMultiplier={1.4}
-        aria-label="Digit of the code"
+        aria-label={t('Digit of the code')}
         tintColor={colors.primary}
         offTintColor={error ? colors.danger : colors.outline}
         containerStyle={styles.cells}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { formatDate, formatMinuteOfDay } from '@/lib/domain/time/format';
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { type WallTime, wallTimeAt } from '@/lib/domain/time/zones';
@@ -69,7 +70,7 @@ function SystemPicker({ mode, text, value, minimumDate, maximumDate, onPick, ...
           style={styles.centred}
           testID="system-picker"
         />
-        <Button label="Done" onPress={() => setOpen(false)} />
+        <Button label={t('Done')} onPress={() => setOpen(false)} />
       </Sheet>
     </FieldFrame>
   );

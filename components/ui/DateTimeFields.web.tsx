@@ -2,6 +2,7 @@ import { type ReactNode, useId, useState } from 'react';
 import { View } from 'react-native';
 
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { formatDate, formatMinuteOfDay, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { fonts, size, space, useTheme } from '@/theme';
 
@@ -84,8 +85,9 @@ export function DateField({ onChange, max = LAST_DATE, ...rest }: DateFieldProps
   const conventions = useConventions();
   const { value, min } = rest;
   let { error } = rest;
-  if (value > max) error ??= `Choose ${formatDate(max, 'withYear', conventions)} or an earlier day.`;
-  if (min && value < min) error ??= `Choose ${formatDate(min, 'withYear', conventions)} or a later day.`;
+  if (value > max) error ??= t('Choose {date} or an earlier day.', { date: formatDate(max, 'withYear', conventions) });
+  if (min && value < min)
+    error ??= t('Choose {date} or a later day.', { date: formatDate(min, 'withYear', conventions) });
   return <BrowserInput {...rest} error={error} type="date" whole={WHOLE_DATE} max={max} onWhole={onChange} />;
 }
 

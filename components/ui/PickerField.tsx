@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
+import { t } from '@/lib/domain/language';
 import { space } from '@/theme';
 
 import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
@@ -38,9 +39,9 @@ function OptionList<Value extends string>({
     <>
       {searchable && (
         <TextField
-          label="Search"
+          label={t('Search')}
           hideLabel
-          placeholder="Search"
+          placeholder={t('Search')}
           keypad="search"
           value={query}
           onChangeText={setQuery}
@@ -58,14 +59,14 @@ function OptionList<Value extends string>({
         ItemSeparatorComponent={Divider}
         ListEmptyComponent={
           <Text color="inkMuted" align="center" style={styles.empty}>
-            Nothing matches. Check the spelling, or try fewer letters.
+            {t('Nothing matches. Check the spelling, or try fewer letters.')}
           </Text>
         }
         renderItem={({ item }) => (
           <ListRow
             title={item.label}
             subtitle={item.detail}
-            aria-label={item.value === value ? `${item.label}, chosen` : undefined}
+            aria-label={item.value === value ? t('{option}, chosen', { option: item.label }) : undefined}
             trailing={item.value === value && <Icon name="check" color="sageText" />}
             onPress={() => onChange(item.value)}
             testID={testID && `${testID}-${item.value}`}
@@ -81,7 +82,7 @@ export function PickerField<Value extends string>({
   options,
   value,
   onChange,
-  placeholder = 'Choose',
+  placeholder = t('Choose'),
   ...field
 }: PickerFieldProps<Value>): ReactNode {
   const [open, setOpen] = useState(false);

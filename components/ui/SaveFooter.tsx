@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 
+import { t } from '@/lib/domain/language';
+
 import { Button } from './Button';
 import { ErrorText } from './FieldFrame';
 import { Row } from './Layout';
@@ -21,7 +23,7 @@ export function SaveFooter({ problem, busy, onSave, children, testID }: SaveFoot
       <ErrorText message={problem} />
       <Row wrap>
         {children}
-        <Button grow label="Save" busy={busy} onPress={onSave} testID={testID} />
+        <Button grow label={t('Save')} busy={busy} onPress={onSave} testID={testID} />
       </Row>
     </>
   );

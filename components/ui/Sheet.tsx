@@ -3,6 +3,7 @@ import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEased } from '@/hooks/useEased';
+import { t } from '@/lib/domain/language';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { useUnloadWarning } from './browser-back';
@@ -69,7 +70,7 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
                 {title}
               </Text>
             </Stack>
-            <IconButton icon="close" label="Close" onPress={close} testID="sheet-close" />
+            <IconButton icon="close" label={t('Close', { context: 'verb' })} onPress={close} testID="sheet-close" />
           </Row>
           {scroll ? (
             <SheetBody style={styles.content}>{children}</SheetBody>

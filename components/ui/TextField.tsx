@@ -1,6 +1,7 @@
 import { type ReactNode, type Ref, useId, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
+import { t } from '@/lib/domain/language';
 import { useTheme } from '@/theme';
 
 import { IconButton } from './Button';
@@ -79,7 +80,7 @@ export function TextField({
         {keypad === 'password' && (
           <IconButton
             icon={revealed ? 'visibility-off' : 'visibility'}
-            label={revealed ? 'Hide what is typed' : 'Show what is typed'}
+            label={revealed ? t('Hide what is typed') : t('Show what is typed')}
             color="inkMuted"
             onPress={() => setRevealed(!revealed)}
           />

@@ -3,6 +3,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useIsInView } from '@/hooks/useIsInView';
+import { t } from '@/lib/domain/language';
 import { size, typography } from '@/theme';
 
 import { IconButton } from './Button';
@@ -83,7 +84,15 @@ export function TitleBlock({
   if (sentence) return <SentenceTitle title={title} eyebrow={eyebrow} trailing={trailing} />;
   return (
     <Row gap="md">
-      {leave ? <IconButton icon="chevron-left" label="Back" variant="tile" onPress={leave} testID="back" /> : null}
+      {leave ? (
+        <IconButton
+          icon="chevron-left"
+          label={t('Back', { context: 'go back' })}
+          variant="tile"
+          onPress={leave}
+          testID="back"
+        />
+      ) : null}
       <Stack gap="none" grow>
         {eyebrow ? (
           <Row>

@@ -3,6 +3,7 @@ import { Keyboard, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
 import { create } from 'zustand';
 
+import { t } from '@/lib/domain/language';
 import { radius, space, themedStyles } from '@/theme';
 
 import { Button } from './Button';
@@ -35,10 +36,10 @@ export function confirm(question: Question): Promise<boolean> {
 
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
-    title: 'Discard your changes?',
-    message: 'What you entered has not been saved.',
-    confirmLabel: 'Discard',
-    cancelLabel: 'Keep editing',
+    title: t('Discard your changes?'),
+    message: t('What you entered has not been saved.'),
+    confirmLabel: t('Discard'),
+    cancelLabel: t('Keep editing'),
     destructive: true,
   });
 }
@@ -61,7 +62,7 @@ export function ConfirmHost(): ReactNode {
           <Button
             grow
             variant="secondary"
-            label={open.cancelLabel ?? 'Cancel'}
+            label={open.cancelLabel ?? t('Cancel')}
             onPress={() => answer(false)}
             testID="confirm-no"
           />

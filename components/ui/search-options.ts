@@ -1,3 +1,5 @@
+import { t } from '@/lib/domain/language';
+
 export interface PickerOption<Value extends string = string> {
   value: Value;
   label: string;
@@ -8,7 +10,7 @@ export interface PickerOption<Value extends string = string> {
 }
 
 function wordsOf(text: string): string {
-  const unaccented = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+  const unaccented = text.normalize(t('NFKD')).replace(/[\u0300-\u036f]/g, '');
   return unaccented
     .toLowerCase()
     .replace(/[\s_/,.()]+/g, ' ')

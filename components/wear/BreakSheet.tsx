@@ -7,6 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
+import { t } from '@/lib/domain/language';
 import { clockLength, formatBriefDuration, formatDate } from '@/lib/domain/time/format';
 import { readMoment } from '@/lib/domain/time/typed-moment';
 import type { Break } from '@/lib/domain/wear/days/breaks';
@@ -52,33 +53,35 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
   const to = gap?.isRunning ? Infinity : readMoment(end, zone, conventions).instant;
   const span = from === undefined || to === undefined ? null : { from, to };
   const repair = span && (gap ? moveBreak(gap.start, span) : addBreak(span));
-  const save = (): void => void (repair && saving.submit(repair, gap ? 'Break changed' : 'Break added'));
+  const save = (): void => void (repair && saving.submit(repair, gap ? t('Break changed') : t('Break added')));
 
   const [startDay, endDay] = [start, end].map(({ date }) => formatDate(date, 'withWeekday', conventions));
   const length =
     span && span.to > span.from && formatBriefDuration(clockLength(span.from, Math.min(span.to, view.now)));
   const details = [
-    length && (gap?.isRunning ? `Out for ${length} so far` : `Out for ${length}`),
-    start.date !== end.date && !gap?.isRunning && `${startDay} to ${endDay}`,
+    length &&
+      (gap?.isRunning
+        ? t('Out for {duration} so far', { duration: length })
+        : t('Out for {duration}', { duration: length })),
+    start.date !== end.date && !gap?.isRunning && t('{from} to {to}', { from: startDay, to: endDay }),
     foreignZoneName(zone, view.deviceZone),
   ];
   return (
     <Sheet
-      title={gap ? 'Change this break' : 'Add a break'}
+      title={gap ? t('Change this break') : t('Add a break')}
       onClose={onClose}
       dirty={times !== opened}
       footer={<RepairFooter form={saving} repair={repair} onSave={save} testID="save-break" />}
     >
       {!gap && (
         <Text color="inkMuted">
-          {isUsual && times === opened ? 'This is when you usually have one.' : 'When were they out?'}
+          {isUsual && times === opened ? t('This is when you usually have one.') : t('When were they out?')}
         </Text>
       )}
       <Row wrap align="flex-start">
         <Stack style={field}>
           <MomentField
-            timeOnly
-            label="Out"
+            timeLabel={t('Out time', { context: 'clock time of taking them out' })}
             value={start}
             onChange={(typed) => change(withStart(times, typed, zone))}
             zone={zone}
@@ -88,8 +91,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
         {!gap?.isRunning && (
           <Stack style={field}>
             <MomentField
-              timeOnly
-              label="In"
+              timeLabel={t('In time', { context: 'clock time of putting them in' })}
               value={end}
               onChange={(typed) => change({ ...times, end: typed, isEndSet: true })}
               zone={zone}
@@ -104,8 +106,8 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
       {gap && (
         <Button
           variant="secondary"
-          label="Remove this break"
-          onPress={() => saving.submit(removeBreak(gap.start), 'Break removed')}
+          label={t('Remove this break')}
+          onPress={() => saving.submit(removeBreak(gap.start), t('Break removed'))}
           testID="remove-break"
         />
       )}

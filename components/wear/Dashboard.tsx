@@ -48,7 +48,7 @@ export function Dashboard({ view, outlook, running }: DashboardProps): ReactNode
   return (
     <>
       <GoalRing day={day} label={ringLabel(view, outlook, useConventions())} running={running} />
-      <WearToggle side={state.side} noun={wornNoun(treatmentOn(view.treatment, view.today).series)} />
+      <WearToggle side={state.side} worn={wornNoun(treatmentOn(view.treatment, view.today).series)} />
       <SinceLine view={view} outlook={outlook} running={running} />
       <StorageNotices />
       <UnderToggle view={view} running={running} forecast={<ForecastLine outlook={outlook} />} />

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { formatDate } from '@/lib/domain/time/format';
 import { beforeAndAfter, type DayChange } from '@/lib/domain/wear/days/changes';
 import type { ColorName } from '@/theme';
@@ -15,7 +16,7 @@ const WORDS = { variant: 'caption', maxFontSizeMultiplier: LARGE_TYPE_SCALE } as
 
 function DayRow({ day, color }: { day: DayChange; color?: ColorName }): ReactNode {
   const conventions = useConventions();
-  const name = day.date === useToday() ? 'Today' : formatDate(day.date, 'withWeekday', conventions);
+  const name = day.date === useToday() ? t('Today') : formatDate(day.date, 'withWeekday', conventions);
   const [before, after] = beforeAndAfter(day);
   return (
     <Row wrap justify="space-between" style={{ rowGap: 0 }} accessible testID="day-change">
@@ -26,7 +27,7 @@ function DayRow({ day, color }: { day: DayChange; color?: ColorName }): ReactNod
         <Text {...WORDS} tabular color={color}>
           {before}
         </Text>
-        <Row role="img" aria-label="becomes">
+        <Row role="img" aria-label={t('becomes', { context: 'read between an old and a new figure' })}>
           <Icon name="chevron-right" size={16} color={color ?? 'inkMuted'} />
         </Row>
         <Text {...WORDS} strong tabular color={color ?? 'ink'} testID="day-after">
@@ -48,7 +49,11 @@ export function DayChanges({ days, color }: { days: DayChange[]; color?: ColorNa
         <DayRow key={day.date} day={day} color={color} />
       ))}
       {shown.length < days.length && (
-        <Button variant="link" label={`Show all ${days.length} days`} onPress={() => setShowsAll(true)} />
+        <Button
+          variant="link"
+          label={t('Show all {days, plural, one {# day} other {# days}}', { days: days.length })}
+          onPress={() => setShowsAll(true)}
+        />
       )}
     </Stack>
   );

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatTime } from '@/lib/domain/time/format';
 import { dayBounds } from '@/lib/domain/time/zones';
@@ -52,7 +53,7 @@ export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
       <DaySummary day={day} isOver={date < view.currentDate} lastDate={lastLogDate(view)} onStep={onStep} />
       {forgotten && <ForgottenQuestion view={view} forgotten={forgotten} />}
       {(breaks.length > 0 || missed) && (
-        <ListGroup title="Breaks">
+        <ListGroup title={t('Breaks', { context: 'times with the aligners out' })}>
           {breaks.map((gap) => (
             <BreakRow
               key={gap.start}
@@ -64,8 +65,10 @@ export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
           ))}
           {missed && (
             <ListRow
-              title="Missed a break?"
-              subtitle={`You usually have one at ${formatTime(missed.from, day.endZone, conventions)}.`}
+              title={t('Missed a break?')}
+              subtitle={t('You usually have one at {time}.', {
+                time: formatTime(missed.from, day.endZone, conventions),
+              })}
               onPress={addBreak}
               testID="missed-break"
             />
@@ -75,18 +78,18 @@ export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
       {!hasWear && (
         <BlankState
           icon="schedule"
-          title={hasBegun ? 'No wear logged' : 'This day has not begun'}
-          message={hasBegun ? 'If you wore them, you can add the time.' : undefined}
+          title={hasBegun ? t('No wear logged') : t('This day has not begun')}
+          message={hasBegun ? t('If you wore them, you can add the time.') : undefined}
         />
       )}
       {hasBegun && (
         <Row wrap>
-          {hasWear && !byNight && <Button grow label="Add a break" onPress={addBreak} testID="add-break" />}
+          {hasWear && !byNight && <Button grow label={t('Add a break')} onPress={addBreak} testID="add-break" />}
           {hasUnlogged && (
             <Button
               grow
               variant={hasWear ? 'secondary' : 'primary'}
-              label="Fill in this day"
+              label={t('Fill in this day')}
               onPress={() => setForm({ kind: 'fill' })}
               testID="fill-day"
             />
@@ -94,14 +97,14 @@ export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
           <Button
             grow
             variant={hasWear || hasUnlogged ? 'secondary' : 'primary'}
-            label="Add wear time"
+            label={t('Add wear time')}
             onPress={() => setForm({ kind: 'session', spell: null })}
             testID="add-wear"
           />
         </Row>
       )}
       {hasWear && (
-        <ListGroup title="Worn">
+        <ListGroup title={t('Worn', { context: 'heading of the times worn' })}>
           {day.sessions.map((entry) => (
             <SessionRow
               key={entry.spell.id}

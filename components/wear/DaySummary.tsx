@@ -5,6 +5,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/domain/language';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
@@ -28,17 +29,23 @@ interface DaySummaryProps {
 }
 
 function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: WearDay, isOver: boolean): string {
-  if (notCounted === 'before-first-log' && wornMs > 0) return 'A part day, so not counted';
+  if (notCounted === 'before-first-log' && wornMs > 0) return t('A part day, so not counted');
   if (notCounted) return NOT_COUNTED_LABELS[notCounted]();
-  const share = `${percentOfGoal(wornMs, goalMs)}% of ${formatBriefDuration(goalMs)}`;
+  const share = t('{percent}% of {goal}', {
+    percent: percentOfGoal(wornMs, goalMs),
+    goal: formatBriefDuration(goalMs),
+  });
   const isJudged = (isOver || met) && kind !== 'unconfirmed' && kind !== 'empty';
   const timeOut =
     kind === 'tapped' &&
     !byNight &&
     outMs >= MINUTE &&
-    `${formatBriefDuration(outMs)} out`.replaceAll(' ', NO_BREAK_SPACE);
-  const doubt = (kind === 'estimated' || kind === 'unconfirmed') && kind;
-  return [isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)] : share, timeOut, doubt].filter(Boolean).join(' · ');
+    t('{duration} out', { duration: formatBriefDuration(outMs), context: 'time with the aligners out' }).replaceAll(
+      ' ',
+      NO_BREAK_SPACE,
+    );
+  const doubt = kind === 'estimated' ? t('estimated') : kind === 'unconfirmed' && t('unconfirmed');
+  return [isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)]() : share, timeOut, doubt].filter(Boolean).join(' · ');
 }
 
 export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): ReactNode {
@@ -48,7 +55,7 @@ export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): 
       <Row gap="none" style={styles.pager}>
         <IconButton
           icon="chevron-left"
-          label="Previous day"
+          label={t('Previous day')}
           repeatable
           onPress={() => onStep(addDays(day.date, -1))}
           testID="previous-day"
@@ -58,7 +65,7 @@ export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): 
         </Text>
         <IconButton
           icon="chevron-right"
-          label="Next day"
+          label={t('Next day')}
           repeatable
           disabled={day.date >= lastDate}
           onPress={() => onStep(addDays(day.date, 1))}

@@ -11,6 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
+import { t } from '@/lib/domain/language';
 import { wholeNumberField } from '@/lib/domain/records/fields';
 import { formatDate, formatZone } from '@/lib/domain/time/format';
 import type { Span } from '@/lib/domain/time/spans';
@@ -67,7 +68,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   });
   const breaks = read?.length === typed?.length ? read : undefined;
   const repair = breaks ? fillDay(spanIn(zone), breaks, zone) : null;
-  const submit = handleSubmit(() => repair && saving.submit(repair, 'Filled in as an estimate'));
+  const submit = handleSubmit(() => repair && saving.submit(repair, t('Filled in as an estimate')));
   const addAnother = (): void => {
     const from = instantAt({ date: day.date, minuteOfDay: ANOTHER_BREAK }, zone);
     append(asTyped({ from, to: from + PLAIN_BREAK }));
@@ -76,14 +77,14 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   return (
     <Sheet
       eyebrow={formatDate(day.date, 'long', conventions)}
-      title="Fill in this day"
+      title={t('Fill in this day')}
       onClose={onClose}
       dirty={formState.isDirty}
       footer={<RepairFooter form={saving} repair={repair} onSave={submit} />}
     >
-      <Text color="inkMuted">Say when they were out. The rest of the missing time counts as worn.</Text>
+      <Text color="inkMuted">{t('Say when they were out. The rest of the missing time counts as worn.')}</Text>
       {view.fixedZone ? (
-        <Text variant="caption">Times are in {formatZone(zone)} time.</Text>
+        <Text variant="caption">{t('Times are in {zone} time.', { zone: formatZone(zone) })}</Text>
       ) : (
         <ZoneChoice zone={zone} onChange={setZone} />
       )}
@@ -96,8 +97,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
                 name={`breaks.${index}.start`}
                 render={({ field }) => (
                   <MomentField
-                    timeOnly
-                    label={`Break ${index + 1}`}
+                    timeLabel={t('Break {number} time', { number: index + 1, context: 'when it began' })}
                     value={field.value}
                     onChange={field.onChange}
                     zone={zone}
@@ -110,7 +110,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
               <FormTextField
                 control={control}
                 name={`breaks.${index}.minutes`}
-                label="Minutes"
+                label={t('Minutes')}
                 keypad="number"
                 testID={`break-${index}-minutes`}
               />
@@ -118,13 +118,13 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
           </Row>
           <IconButton
             icon="close"
-            label={`Remove break ${index + 1}`}
+            label={t('Remove break {number}', { number: index + 1 })}
             onPress={() => remove(index)}
             style={styles.remove}
           />
         </Row>
       ))}
-      <Button variant="secondary" icon="add" label="Another break" onPress={addAnother} />
+      <Button variant="secondary" icon="add" label={t('Another break')} onPress={addAnother} />
     </Sheet>
   );
 }

@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useAllRecords } from '@/hooks/useRecords';
 import { saveRepair } from '@/hooks/useRepair';
+import { t } from '@/lib/domain/language';
 import type { Forgotten } from '@/lib/domain/wear/questions/forgotten';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
 import { wordForgotten } from '@/lib/domain/wear/questions/wording';
@@ -72,15 +73,15 @@ export function ForgottenQuestion({ view, forgotten, linksToLog }: ForgottenQues
         <Row wrap justify="center" gap="lg" style={styles.link}>
           <Button
             variant="link"
-            label="I know the times"
+            label={t('I know the times')}
             onPress={() => router.push(`/log/${forgotten.parts[0].date}`)}
             testID="enter-times"
           />
           {mayBeReversed && (
             <Button
               variant="link"
-              label="That In was an Out"
-              onPress={() => saveRepair(reverseLastTap, 'Counted as an Out')}
+              label={t('That In was an Out')}
+              onPress={() => saveRepair(reverseLastTap, t('Counted as an Out'))}
               testID="reverse-tap"
             />
           )}

@@ -7,6 +7,7 @@ import { Text, type TextProps } from '@/components/ui/Text';
 import { useTickingNow } from '@/hooks/useClock';
 import { useMinutesSince } from '@/hooks/useBreaks';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
+import { t } from '@/lib/domain/language';
 import { formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';
 import { HOUR, type Instant, MINUTE } from '@/lib/domain/time/units';
 import { percentOfGoal } from '@/lib/domain/wear/days/goal';
@@ -43,10 +44,12 @@ function Timer({ since, ...look }: { since: Instant } & TextProps): ReactNode {
 }
 
 function Overrun({ minutes, ...look }: { minutes: number } & TextProps): ReactNode {
-  useAnnouncement('This break has gone past your limit.');
+  useAnnouncement(t('This break has gone past your limit.'));
   return (
     <RingText {...look} strong style={minutes * MINUTE < HOUR ? styles.label : styles.twoLines} testID="overrun-banner">
-      {minutes === 0 ? 'Just over your limit' : `${formatBriefDuration(minutes * MINUTE)} over your limit`}
+      {minutes === 0
+        ? t('Just over your limit')
+        : t('{duration} over your limit', { duration: formatBriefDuration(minutes * MINUTE) })}
     </RingText>
   );
 }
@@ -67,6 +70,8 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
   const share = Math.min(1, day.wornMs / day.goalMs);
   const percent = percentOfGoal(day.wornMs, day.goalMs);
   const [worn, goal] = [formatDuration(day.wornMs), formatBriefDuration(day.goalMs)];
+  // The figure is an element of its own, wherever the language puts it.
+  const [beforeWorn, afterWorn] = t('{worn} worn today', { worn }).split(worn);
   const isDayOff = reasonForNoGoal(day) !== null;
   return (
     <View style={[styles.ring, { width: diameter, height: diameter, padding: stroke }]}>
@@ -77,7 +82,9 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
-        aria-valuetext={isDayOff ? `${worn}, not counted` : `${worn} of ${goal}, ${percent}%`}
+        aria-valuetext={
+          isDayOff ? t('{worn}, not counted', { worn }) : t('{worn} of {goal}, {percent}%', { worn, goal, percent })
+        }
         style={StyleSheet.absoluteFill}
       >
         <Svg width={diameter} height={diameter}>
@@ -103,14 +110,15 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
           {isOver ? (
             <Overrun minutes={minutesOver} variant={line} color={color} />
           ) : (
-            <RingText variant={line}>Out for</RingText>
+            <RingText variant={line}>{t('Out for', { context: 'above a running timer' })}</RingText>
           )}
           <Timer since={running.outAt} variant={figure} color={color} />
           <RingText variant={line} color={color}>
+            {beforeWorn}
             <RingText variant={line} color={color} testID="today-worn">
               {worn}
-            </RingText>{' '}
-            worn today
+            </RingText>
+            {afterWorn}
           </RingText>
         </>
       ) : (
@@ -123,10 +131,10 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
           </RingText>
           <RingText variant={line}>
             {isDayOff
-              ? 'Not counted'
+              ? t('Not counted')
               : day.kind === 'estimated'
-                ? `of ${goal} · estimated`
-                : `of ${goal} · ${percent}%`}
+                ? t('of {goal} · estimated', { goal, context: 'under the time worn' })
+                : t('of {goal} · {percent}%', { goal, percent, context: 'under the time worn' })}
           </RingText>
         </>
       )}

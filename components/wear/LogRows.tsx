@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
+import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { clockLength, formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { type Break, isOverLimit } from '@/lib/domain/wear/days/breaks';
@@ -32,14 +33,17 @@ export function BreakRow({ gap, date, view, onPress }: RowProps & { gap: Break }
   const conventions = useConventions();
   const [from, to] = [gap.start, gap.end].map((at) => timeSeenFrom(date, at, gap.zone, conventions));
   const notes = [
-    MEAL_NAMES[mealOf(gap.start, gap.zone)],
+    MEAL_NAMES[mealOf(gap.start, gap.zone)](),
     breakDoubt(gap),
-    isOverLimit(gap, useOutLimits()) && 'over your limit',
+    isOverLimit(gap, useOutLimits()) && t('over your limit'),
     foreignZoneName(gap.zone, view.deviceZone),
   ];
   return (
     <ListRow
-      title={(gap.isRunning ? `${from} – still out` : `${from} – ${to}`).replace(BEFORE_AM_OR_PM, NO_BREAK_SPACE)}
+      title={(gap.isRunning ? t('{from} – still out', { from }) : `${from} – ${to}`).replace(
+        BEFORE_AM_OR_PM,
+        NO_BREAK_SPACE,
+      )}
       subtitle={notes.filter(Boolean).join(' · ')}
       value={formatBriefDuration(gap.lengthMs)}
       onPress={onPress}
@@ -58,7 +62,7 @@ export function SessionRow({
   const end = Math.max(spell.start, spell.end === Infinity ? view.now : spell.end);
   const isWhole = wornMs === end - spell.start;
   const notes = [
-    !isWhole && `${formatBriefDuration(wornMs)} on this day`,
+    !isWhole && t('{duration} on this day', { duration: formatBriefDuration(wornMs) }),
     (isWhole || isEstimate(spell.grounds)) && sessionOrigin(spell),
     foreignZoneName(spell.zone, view.deviceZone),
   ];

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { DateField } from '@/components/ui/DateTimeFields';
 import { useDeviceZone } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { retimed, retyped, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
 import { dateAt } from '@/lib/domain/time/zones';
@@ -31,10 +32,10 @@ export function PastTimeField({ label, value, onChange, latest, showsDate, testI
   };
   return (
     <>
-      <MomentField timeOnly label={label} value={value} onChange={changeTime} zone={zone} testID={testID} />
+      <MomentField timeLabel={label} value={value} onChange={changeTime} zone={zone} testID={testID} />
       {showsDate && (
         <DateField
-          label="Date"
+          label={t('Date')}
           value={value.date}
           max={dateAt(latest, zone)}
           onChange={(date) => onChange({ ...retyped(value, { date }, zone), isDateChosen: true })}

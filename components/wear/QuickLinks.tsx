@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -16,18 +17,18 @@ export function QuickLinks({ logDate }: { logDate: LocalDate }): ReactNode {
   const { width, fontScale } = useWindowDimensions();
   const columns = [6, 3].find((count) => count * LINK_WIDTH * fontScale <= width) ?? 2;
   const links: [label: string, icon: IconName, href: Href][] = [
-    ['Wear log', 'list', `/log/${logDate}`],
-    ['Calendar', 'calendar-today', '/calendar'],
-    ['Stats', 'bar-chart', '/stats'],
-    ['Chewies', 'timer', '/more/chewies'],
-    ['Gallery', 'photo-camera', '/more/gallery'],
-    ['Expenses', 'payments', '/more/expenses'],
+    [t('Wear log'), 'list', `/log/${logDate}`],
+    [t('Calendar'), 'calendar-today', '/calendar'],
+    [t('Stats'), 'bar-chart', '/stats'],
+    [t('Chewies'), 'timer', '/more/chewies'],
+    [t('Gallery'), 'photo-camera', '/more/gallery'],
+    [t('Expenses'), 'payments', '/more/expenses'],
   ];
   return (
-    <View role="navigation" aria-label="Shortcuts" style={styles.links}>
+    <View role="navigation" aria-label={t('Shortcuts', { context: 'links to other screens' })} style={styles.links}>
       {links.map(([label, icon, href]) => (
         <Tappable
-          key={label}
+          key={icon}
           role="link"
           onPress={() => router.navigate(href, { withAnchor: true })}
           style={[styles.link, { flexBasis: `${Math.floor(100 / columns)}%` }]}

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { offerUndo, takeBack, type UndoOffer } from '@/hooks/useUndo';
+import { t } from '@/lib/domain/language';
 
 import { DayChanges } from './DayChanges';
 
 /** What an answer did to each day. In a sheet, which covers the undo bar, it needs an Undo of its own. */
 export function RepairReceipt({ offer, withUndo }: { offer: UndoOffer; withUndo?: boolean }): ReactNode {
-  const actions = withUndo ? [{ label: 'Undo', onPress: () => takeBack(offer), testID: 'undo-answer' }] : [];
+  const actions = withUndo ? [{ label: t('Undo'), onPress: () => takeBack(offer), testID: 'undo-answer' }] : [];
   return (
     <Banner
       tone="success"

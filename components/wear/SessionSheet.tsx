@@ -5,6 +5,7 @@ import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
+import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { deleteSession, saveSession } from '@/lib/domain/wear/edits/log-edits';
@@ -53,24 +54,30 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
     const isLong = !check.problem && check.isLong;
     if (isLong) {
       const length = formatBriefDuration(Math.min(check.end, view.now) - check.start);
-      const message = `This session is ${length} long, with no break.`;
+      const message = t('This session is {duration} long, with no break.', { duration: length });
       if (
-        !(await confirm({ title: 'Longer than 24 hours?', message, confirmLabel: 'Save it', cancelLabel: 'Go back' }))
+        !(await confirm({
+          title: t('Longer than 24 hours?'),
+          message,
+          confirmLabel: t('Save it'),
+          cancelLabel: t('Go back'),
+        }))
       )
         return;
     }
-    await saving.submit(saveSession(times, conventions, isLong), spell ? 'Session changed' : 'Wear added');
+    await saving.submit(saveSession(times, conventions, isLong), spell ? t('Session changed') : t('Wear added'));
   }
 
   async function remove(existing: Spell): Promise<void> {
-    const message = `${sessionTimes(existing, date, conventions)} will no longer count as wear.`;
-    if (!(await confirm({ title: 'Delete this session?', message, confirmLabel: 'Delete', destructive: true }))) return;
-    await saving.submit(deleteSession(existing.id), 'Session deleted');
+    const message = t('{times} will no longer count as wear.', { times: sessionTimes(existing, date, conventions) });
+    if (!(await confirm({ title: t('Delete this session?'), message, confirmLabel: t('Delete'), destructive: true })))
+      return;
+    await saving.submit(deleteSession(existing.id), t('Session deleted'));
   }
 
   return (
     <Sheet
-      title={spell ? 'Edit session' : 'Add wear time'}
+      title={spell ? t('Edit session') : t('Add wear time')}
       onClose={onClose}
       dirty={form.isDirty}
       footer={
@@ -91,7 +98,7 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
         <Button
           variant="secondary"
           icon="delete-outline"
-          label="Delete"
+          label={t('Delete')}
           onPress={() => remove(spell)}
           testID="delete-session"
         />

@@ -10,6 +10,7 @@ import { useMinutesSince } from '@/hooks/useBreaks';
 import { useAllRecords } from '@/hooks/useRecords';
 import { useUndoOffer } from '@/hooks/useUndo';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
+import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';
 import { timeSeenFrom } from '@/lib/domain/wear/days/labels';
 import type { Outlook } from '@/lib/domain/wear/days/outlook';
@@ -49,17 +50,25 @@ export function SinceLine({ view, outlook: { state, day }, running }: SinceLineP
     state.side === 'none'
       ? ''
       : timeSeenFrom(view.today, Math.max(state.since, wornUntil), view.deviceZone, conventions);
-  const since = { none: 'Tap In to begin.', in: `In since ${time}`, out: `Out since ${time}` }[state.side];
-  const repair = mayBeBackIn ? 'Already back in?' : state.side === 'none' ? 'Put them in earlier?' : 'Change';
+  const since = {
+    none: t('Tap In to begin.'),
+    in: t('In since {time}', { time }),
+    out: t('Out since {time}', { time }),
+  }[state.side];
+  const repair = mayBeBackIn
+    ? t('Already back in?')
+    : state.side === 'none'
+      ? t('Put them in earlier?')
+      : t('Change', { context: 'verb' });
   return (
     <Row wrap justify="center" gap="md" style={styles.line}>
       <Text variant="caption" align="center" aria-live="polite" style={styles.since}>
         {since}
       </Text>
       <Button variant="link" label={repair} onPress={() => setSheet('time')} testID="repair-tap" />
-      {offersUndo && <Button variant="link" label="Undo" onPress={() => save(undoLastTap)} testID="undo-tap" />}
+      {offersUndo && <Button variant="link" label={t('Undo')} onPress={() => save(undoLastTap)} testID="undo-tap" />}
       {!offersUndo && state.side === 'in' && !day.byNight && (
-        <Button variant="link" label="Missed a break?" onPress={() => setSheet('break')} testID="missed-break" />
+        <Button variant="link" label={t('Missed a break?')} onPress={() => setSheet('break')} testID="missed-break" />
       )}
       {sheet === 'time' && (
         <TapRepairSheet

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
+import { t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import type { Side } from '@/lib/domain/records/wear';
 import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
@@ -16,7 +17,7 @@ import { type Instant, MINUTE } from '@/lib/domain/time/units';
 import { happenedInTurn, needsTapBetween, WHEN_WAS } from '@/lib/domain/wear/edits/earlier';
 import { OTHER_SIDE, type Tap } from '@/lib/domain/wear/taps/standing';
 import type { WearState } from '@/lib/domain/wear/timeline/state';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { timeSeenFrom } from '@/lib/domain/wear/days/labels';
 import { likelyTime } from '@/lib/domain/wear/questions/missing-tap';
 import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -25,7 +26,7 @@ import { type PastTime, PastTimeField } from './PastTimeField';
 import { RepairFooter } from './RepairFooter';
 
 const MINUTES_EARLIER = [5, 15, 30];
-const HEADINGS = { in: 'I put them in earlier', out: 'I took them out earlier' };
+const HEADINGS = { in: () => t('I put them in earlier'), out: () => t('I took them out earlier') };
 
 type TypedTimes = Partial<Record<Side, PastTime>>;
 
@@ -62,7 +63,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
     const times = { [side]: at, ...(other && { [otherSide]: instantOf(other) }) };
     return Object.values(times).includes(undefined) ? null : happenedInTurn(times, conventions);
   };
-  const submit = (repair: Edit | null): void => void (repair && form.submit(repair, 'Time changed'));
+  const submit = (repair: Edit | null): void => void (repair && form.submit(repair, t('Time changed')));
   const typedRepair = repairAt(typedAt, between);
   const correcting = (setTime: (time: PastTime) => void) => (time: PastTime) => {
     setTime(time);
@@ -70,21 +71,23 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
   };
 
   return (
-    <Stack gap="sm" role="group" aria-label={HEADINGS[side]}>
+    <Stack gap="sm" role="group" aria-label={HEADINGS[side]()}>
       <Stack gap="none">
         <Text variant="label" level={3}>
-          {HEADINGS[side]}
+          {HEADINGS[side]()}
         </Text>
         <Text variant="caption">
-          {tappedAt === null ? 'How long ago?' : `How long before ${timeSeenFrom(today, tappedAt, zone, conventions)}?`}
+          {tappedAt === null
+            ? t('How long ago?')
+            : t('How long before {time}?', { time: timeSeenFrom(today, tappedAt, zone, conventions) })}
         </Text>
       </Stack>
       <Row wrap>
         {MINUTES_EARLIER.map((minutes) => (
           <Chip
             key={minutes}
-            label={`${minutes} m`}
-            aria-label={`${minutes} minutes`}
+            label={t('{minutes} m', { minutes })}
+            aria-label={t('{minutes, plural, one {# minute} other {# minutes}}', { minutes })}
             onPress={() => submit(repairAt((tappedAt ?? now) - minutes * MINUTE))}
             testID={`${side}-earlier-${minutes}`}
             style={styles.choice}
@@ -92,7 +95,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
         ))}
       </Row>
       <PastTimeField
-        label={`Exact ${TAP_NAMES[side]}`}
+        label={side === 'in' ? t('Exact In time') : t('Exact Out time')}
         value={typed ?? momentAt(tappedAt ?? now, zone)}
         onChange={correcting(onType)}
         latest={now}
@@ -102,10 +105,14 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
       {between && (
         <>
           <Text variant="label" role="status">
-            {WHEN_WAS[otherSide]}
+            {WHEN_WAS[otherSide]()}
           </Text>
           <PastTimeField
-            label={TAP_NAMES[otherSide]}
+            label={
+              otherSide === 'in'
+                ? t('In time', { context: 'clock time of putting them in' })
+                : t('Out time', { context: 'clock time of taking them out' })
+            }
             value={between}
             onChange={correcting(setTypedBetween)}
             latest={typedAt ?? now}
@@ -130,15 +137,16 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
 
 function UndoSection({ tap, view, onClose }: RepairProps & { tap: Tap }): ReactNode {
   const { problem, submit } = useRepairForm(onClose);
-  const named = `the ${TAP_NAMES[tap.side]} at ${timeSeenFrom(view.today, tap.at, view.deviceZone, useConventions())}`;
+  const time = timeSeenFrom(view.today, tap.at, view.deviceZone, useConventions());
+  const done = tap.side === 'in' ? t('Removed the In at {time}', { time }) : t('Removed the Out at {time}', { time });
   return (
     <>
       <Divider />
       <Button
         variant="secondary"
         icon="undo"
-        label={`Undo ${named}`}
-        onPress={() => submit(undoLastTap, `Removed ${named}`)}
+        label={tap.side === 'in' ? t('Undo the In at {time}', { time }) : t('Undo the Out at {time}', { time })}
+        onPress={() => submit(undoLastTap, done)}
         testID="undo-last-tap"
       />
       <ErrorText message={problem} />
@@ -165,7 +173,7 @@ export function TapRepairSheet({ tap, first, ...repair }: TapRepairSheetProps): 
     />
   );
   return (
-    <Sheet title="Fix the time" dirty={Object.keys(typedTimes).length > 0} onClose={repair.onClose}>
+    <Sheet title={t('Fix the time')} dirty={Object.keys(typedTimes).length > 0} onClose={repair.onClose}>
       {section(top)}
       <Divider />
       {section(OTHER_SIDE[top])}

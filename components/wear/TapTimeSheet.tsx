@@ -4,6 +4,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
+import { t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
@@ -58,7 +59,14 @@ export function TapTimeSheet({
   return (
     <Sheet title={title} dirty={typed !== undefined} onClose={onClose} footer={footer}>
       <Text color="inkMuted">{hint}</Text>
-      <PastTimeField label="Exact" value={time} onChange={change} latest={latest} showsDate={asksDate} testID="tap" />
+      <PastTimeField
+        label={t('Exact time')}
+        value={time}
+        onChange={change}
+        latest={latest}
+        showsDate={asksDate}
+        testID="tap"
+      />
       {children}
     </Sheet>
   );

@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/domain/language';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import type { Outlook } from '@/lib/domain/wear/days/outlook';
 import { forecastFigure, forecastLine, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
@@ -44,7 +45,7 @@ export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
         <Text variant="label" style={{ flexGrow: 1, flexBasis: NARROWEST_TITLE * fontScale }}>
           {spareTimeLine(outlook)}
         </Text>
-        <Text variant="caption">Log ›</Text>
+        <Text variant="caption">{t('Log', { context: 'noun, the wear log' })} ›</Text>
       </Row>
       <DayTimeline day={day} ahead={forecast?.ahead} />
       <ForecastLine outlook={outlook} />

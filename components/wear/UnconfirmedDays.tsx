@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Text } from '@/components/ui/Text';
 import { useUndoOffer } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
+import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { forgottenBetween } from '@/lib/domain/wear/questions/forgotten';
 
@@ -20,7 +21,13 @@ export function UnconfirmedDays({ first, last }: { first: LocalDate; last: Local
     <>
       {offer && offer !== offerAtOpening && <RepairReceipt offer={offer} withUndo />}
       {next && <ForgottenQuestion view={view} forgotten={next} />}
-      {later.length > 0 && <Text variant="caption">{later.length} more to answer after this.</Text>}
+      {later.length > 0 && (
+        <Text variant="caption">
+          {t('{questions, plural, one {# more to answer after this.} other {# more to answer after this.}}', {
+            questions: later.length,
+          })}
+        </Text>
+      )}
     </>
   );
 }

@@ -8,7 +8,9 @@ import { FootClearance } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
 import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { DAYS_IN_UNDO_BAR, offerUndo, takeBack, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
+import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';
+import { useTracker } from '@/lib/store/state';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { DayChanges } from './DayChanges';
@@ -25,7 +27,10 @@ function Bar({ offer }: { offer: UndoOffer }): ReactNode {
   const styles = useStyles();
   const { message, days = [] } = offer;
   const listsDays = days.length > 0 && days.length <= DAYS_IN_UNDO_BAR;
-  const detail = days.length > DAYS_IN_UNDO_BAR ? `${days.length} days changed` : offer.detail;
+  const detail =
+    days.length > DAYS_IN_UNDO_BAR
+      ? t('{days, plural, one {# day changed} other {# days changed}}', { days: days.length })
+      : offer.detail;
   useAnnouncement([message, detail].filter(Boolean).join('. '));
   useEffect(() => {
     const timer = setTimeout(dismiss, SHOWN_FOR);
@@ -46,10 +51,10 @@ function Bar({ offer }: { offer: UndoOffer }): ReactNode {
         </Stack>
         <Tappable onPress={() => takeBack(offer)} style={styles.undo} testID="undo-edit">
           <Text variant="label" {...WORDS} style={styles.underlined}>
-            Undo
+            {t('Undo')}
           </Text>
         </Tappable>
-        <IconButton icon="close" label="Keep the change" color="onPrimary" onPress={dismiss} testID="keep-edit" />
+        <IconButton icon="close" label={t('Keep the change')} color="onPrimary" onPress={dismiss} testID="keep-edit" />
       </Row>
       {listsDays && (
         <View style={styles.days}>
@@ -64,10 +69,12 @@ function Bar({ offer }: { offer: UndoOffer }): ReactNode {
 export function WithUndoBar({ children }: { children: ReactNode }): ReactNode {
   const styles = useStyles();
   const offer = useUndoOffer((state) => state.offer);
+  // An offer is already worded, so it goes when the language changes.
+  const language = useTracker((state) => state.language);
   const bottom = useContext(FootClearance);
   const [height, setHeight] = useState(0);
   // An offer must not outlive a sign-out, or it would write one wearer's records into another's.
-  useEffect(() => dismiss, []);
+  useEffect(() => dismiss, [language]);
   return (
     <FootClearance value={offer ? bottom + height : bottom}>
       {children}

@@ -6,13 +6,14 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { offerUndo } from '@/hooks/useUndo';
 import { haptic } from '@/lib/device/alerts/haptics';
+import { t } from '@/lib/domain/language';
 import type { WearState } from '@/lib/domain/wear/timeline/state';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 import { radius, space, themedStyles } from '@/theme';
 
 const SIDES = {
-  in: { label: 'In', chosenInk: 'highlight' },
-  out: { label: 'Out', chosenInk: 'onClay' },
+  in: { label: () => t('In', { context: 'aligners are in' }), chosenInk: 'highlight' },
+  out: { label: () => t('Out', { context: 'aligners are out' }), chosenInk: 'onClay' },
 } as const;
 
 interface SideProps {
@@ -36,14 +37,20 @@ function Side({ side, saved, shown, onPress }: SideProps): ReactNode {
       style={[styles.side, chosen && styles[side], shown === 'none' && styles.waiting]}
     >
       <Text variant="heading" color={chosen ? chosenInk : 'ink'} style={styles.label}>
-        {label}
+        {label()}
       </Text>
     </Tappable>
   );
 }
 
 /** Moves under the thumb without waiting for the disk, and moves back if the tap could not be saved. */
-export function WearToggle({ side: saved, noun }: { side: WearState['side']; noun: string }): ReactNode {
+export function WearToggle({
+  side: saved,
+  worn,
+}: {
+  side: WearState['side'];
+  worn: 'aligners' | 'retainers';
+}): ReactNode {
   const [shown, show] = useOptimistic(saved);
   // The store decides whether a tap changes anything: another tab may be ahead of this screen.
   const press = (side: keyof typeof SIDES): void => {
@@ -56,7 +63,14 @@ export function WearToggle({ side: saved, noun }: { side: WearState['side']; nou
     });
   };
   return (
-    <View role="radiogroup" aria-label={`Your ${noun} are`} style={useStyles().toggle}>
+    <View
+      role="radiogroup"
+      aria-label={t('{worn, select, retainers {Your retainers are} other {Your aligners are}}', {
+        worn,
+        context: 'read before the choice of In or Out',
+      })}
+      style={useStyles().toggle}
+    >
       <Side side="in" saved={saved} shown={shown} onPress={press} />
       <Side side="out" saved={saved} shown={shown} onPress={press} />
     </View>

@@ -8,11 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { doubtLine, loggedCount } from '@/lib/domain/stats/figures/basis';
 import { type Bar, barsIn, isBlank, verdictOf } from '@/lib/domain/stats/periods/bars';
-import { dotted, spokenBar, unitOf } from '@/lib/domain/stats/wording';
+import { dotted, spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
-import { formatDate, formatDuration } from '@/lib/domain/time/format';
+import { formatWeekdayInitial, formatDuration } from '@/lib/domain/time/format';
 import { type Average, lastCompleteDate, trailingAverage } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, themedStyles } from '@/theme';
@@ -33,12 +34,16 @@ function DayMark({ bar }: { bar: Bar }): ReactNode {
       ) : (
         <View style={[styles.empty, standing !== 'not-counted' && styles.counted]}>
           <Text variant="small" strong allowFontScaling={false}>
-            {standing === 'not-counted' ? '' : standing === 'unlogged' ? '0h' : '?'}
+            {standing === 'not-counted'
+              ? ''
+              : standing === 'unlogged'
+                ? t('0h', { context: 'no hours, in a small circle' })
+                : '?'}
           </Text>
         </View>
       )}
       <Text variant="small" maxFontSizeMultiplier={WEEKDAY_SCALE}>
-        {formatDate(first, 'weekday', conventions)[0]}
+        {formatWeekdayInitial(first)}
       </Text>
     </Stack>
   );
@@ -46,8 +51,11 @@ function DayMark({ bar }: { bar: Bar }): ReactNode {
 
 /** Null for a week that the marks explain by themselves. */
 function noteOn(average: Average, bars: Bar[]): string | null {
-  if (bars.every(isBlank)) return 'None of these days is counted.';
-  if (average.days.length === 0) return `Each ${unitOf(bars[bars.length - 1])} appears here once it is over.`;
+  if (bars.every(isBlank)) return t('None of these days is counted.');
+  if (average.days.length === 0)
+    return bars[bars.length - 1].byNight
+      ? t('Each night appears here once it is over.')
+      : t('Each day appears here once it is over.');
   return dotted(loggedCount(average), doubtLine(average.days));
 }
 
@@ -57,11 +65,19 @@ export function WeekGlance({ view }: { view: WearView }): ReactNode {
   const bars = barsIn(view, { first: addDays(last, 1 - DAYS), last }, 'day', 0);
   const note = noteOn(average, bars);
   return (
-    <Card onPress={() => router.navigate('/stats')} accessibilityHint="Opens Stats" testID="week-glance">
+    <Card onPress={() => router.navigate('/stats')} accessibilityHint={t('Opens Stats')} testID="week-glance">
       <Row justify="space-between" gap="xs" wrap>
-        <Text variant="label">{`Last ${DAYS} ${unitOf(average)}s`}</Text>
+        <Text variant="label">
+          {average.byNight
+            ? t('Last {days, plural, one {# night} other {# nights}}', { days: DAYS })
+            : t('Last {days, plural, one {# day} other {# days}}', { days: DAYS })}
+        </Text>
         {!!average.averageMs && (
-          <Text variant="label" tabular>{`${formatDuration(average.averageMs)} a ${unitOf(average)}`}</Text>
+          <Text variant="label" tabular>
+            {average.byNight
+              ? t('{duration} a night', { duration: formatDuration(average.averageMs) })
+              : t('{duration} a day', { duration: formatDuration(average.averageMs) })}
+          </Text>
         )}
       </Row>
       <Row gap="none" justify="space-between">

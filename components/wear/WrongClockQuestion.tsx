@@ -5,14 +5,14 @@ import type { ButtonProps } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
+import { sentences, t } from '@/lib/domain/language';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { momentAt, readMoment, retimed } from '@/lib/domain/time/typed-moment';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';
-import { TAP_NAMES, timeSeenFrom } from '@/lib/domain/wear/days/labels';
+import { timeSeenFrom } from '@/lib/domain/wear/days/labels';
 import { correctMistimedTaps } from '@/lib/domain/wear/taps/taps';
 import type { WearView } from '@/lib/domain/wear/view';
 import type { MistimedTap } from '@/lib/domain/wear/taps/wrong-clock';
-import { countOf } from '@/lib/domain/wording';
 
 import { TapTimeSheet } from './TapTimeSheet';
 
@@ -30,51 +30,77 @@ export function WrongClockQuestion({ view, taps, trueNow: now }: WrongClockQuest
   const { today, deviceZone: zone } = view;
   const last = taps[taps.length - 1];
   const isAhead = last.at > now;
-  const count = countOf(taps.length, 'tap');
-  const named = `${TAP_NAMES[last.side]} dated ${timeSeenFrom(today, last.at, zone, conventions)}`;
+  const count = taps.length;
+  const { side } = last;
+  const time = timeSeenFrom(today, last.at, zone, conventions);
   // A wrong date is commoner than a wrong time of day.
   const dated = momentAt(last.at, zone);
   const sameTimeOfDay = readMoment(retimed(dated, dated.minuteOfDay, zone, now), zone, conventions).instant ?? now;
   const suggested = now > view.now ? Math.min(now, last.at + now - view.now) : sameTimeOfDay;
 
   const remove = async (): Promise<void> => {
-    const message = 'Check this device’s date and time first. If those are wrong, the taps may be right.';
-    if (await confirm({ title: `Remove ${count}?`, message, confirmLabel: 'Remove', destructive: true })) {
-      await saveRepair(correctMistimedTaps(null), `Removed ${count}`);
+    const message = t('Check this device’s date and time first. If those are wrong, the taps may be right.');
+    if (
+      await confirm({
+        title: t('Remove {count, plural, one {# tap} other {# taps}}?', { count }),
+        message,
+        confirmLabel: t('Remove'),
+        destructive: true,
+      })
+    ) {
+      await saveRepair(correctMistimedTaps(null), t('Removed {count, plural, one {# tap} other {# taps}}', { count }));
     }
   };
-  const keep = { label: 'It is right', onPress: () => saveRepair(correctMistimedTaps(0), `Counted ${count}`) };
+  const keep = {
+    label: t('It is right', { context: 'the time of a tap' }),
+    onPress: () =>
+      saveRepair(correctMistimedTaps(0), t('Counted {count, plural, one {# tap} other {# taps}}', { count })),
+  };
   const actions: ButtonProps[] = [
-    { label: 'Set the time', variant: 'primary', onPress: () => setTyping(true), testID: 'retime-taps' },
+    { label: t('Set the time'), variant: 'primary', onPress: () => setTyping(true), testID: 'retime-taps' },
     ...(isAhead ? [] : [keep]),
-    { label: 'Remove', onPress: remove, testID: 'remove-taps' },
+    { label: t('Remove'), onPress: remove, testID: 'remove-taps' },
   ];
   const isSlow = now > view.now && !isAhead;
   const title = isSlow
-    ? `This device’s clock is ${formatBriefDuration(Math.round((now - view.now) / MINUTE) * MINUTE)} slow`
+    ? t('This device’s clock is {duration} slow', {
+        duration: formatBriefDuration(Math.round((now - view.now) / MINUTE) * MINUTE),
+      })
     : isAhead
-      ? 'A tap is dated in the future'
-      : 'A tap was set aside';
-  const advice = isSlow ? 'Set the clock in the device’s settings.' : 'Check this device’s clock.';
-  const which = taps.length === 1 ? `The ${named} does` : `${count}, up to the ${named}, do`;
+      ? t('A tap is dated in the future')
+      : t('A tap was set aside');
+  const advice = isSlow ? t('Set the clock in the device’s settings.') : t('Check this device’s clock.');
+  const uncounted =
+    side === 'in'
+      ? t(
+          '{count, plural, one {The In dated {time} does not count yet.} other {# taps, up to the In dated {time}, do not count yet.}}',
+          { count, time },
+        )
+      : t(
+          '{count, plural, one {The Out dated {time} does not count yet.} other {# taps, up to the Out dated {time}, do not count yet.}}',
+          { count, time },
+        );
   return (
     <>
       <Banner
         tone="warning"
         icon="schedule"
         title={title}
-        message={`${which} not count yet. ${advice}`}
+        message={sentences(uncounted, advice)}
         actions={actions}
         testID="future-tap"
       />
       {isTyping && (
         <TapTimeSheet
-          title="When was it really?"
-          hint={`This is the ${named}.${taps.length > 1 ? ' The taps before it move by as much.' : ''}`}
+          title={t('When was it really?')}
+          hint={sentences(
+            side === 'in' ? t('This is the In dated {time}.', { time }) : t('This is the Out dated {time}.', { time }),
+            count > 1 && t('The taps before it move by as much.'),
+          )}
           suggested={suggested}
           latest={now}
           repairAt={(at) => correctMistimedTaps(at - last.at)}
-          done={`Moved ${count}`}
+          done={t('Moved {count, plural, one {# tap} other {# taps}}', { count })}
           onClose={() => setTyping(false)}
         />
       )}

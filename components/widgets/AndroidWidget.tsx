@@ -5,10 +5,11 @@ import type { JSX } from 'react';
 import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
 
 import type { WidgetSize } from '@/lib/device/outside/android-widget';
+import { t } from '@/lib/domain/language';
 import type { Glance, WornSoFar } from '@/lib/domain/outside/glance';
 import { radius, size, space } from '@/theme/tokens';
 
-import { NOTHING_TO_SHOW, type WidgetColors } from './look';
+import { nothingToShow, type WidgetColors } from './look';
 
 /** From this width the day's wear goes beside the button. A narrower widget must be `TALL` to show it at all. */
 const WIDE = 270;
@@ -98,9 +99,9 @@ export function AndroidWidget({ wearer, colors, width, height }: AndroidWidgetPr
   const card = { ...FILL, padding: space.md, borderRadius: radius.card, backgroundColor: colors.ground };
   if (!wearer) {
     return (
-      <FlexWidget clickAction="OPEN_APP" accessibilityLabel={NOTHING_TO_SHOW} style={{ ...card, ...CENTRED }}>
+      <FlexWidget clickAction="OPEN_APP" accessibilityLabel={nothingToShow()} style={{ ...card, ...CENTRED }}>
         <TextWidget
-          text={NOTHING_TO_SHOW}
+          text={nothingToShow()}
           style={{ color: colors.ink, fontSize: 15, fontFamily: 'Inter_600SemiBold', textAlign: 'center' }}
         />
       </FlexWidget>
@@ -110,7 +111,12 @@ export function AndroidWidget({ wearer, colors, width, height }: AndroidWidgetPr
   const { glance, userId } = wearer;
   const { worn } = glance;
   const { prospect } = worn;
-  const spoken = [glance.title, glance.since, `Worn ${worn.text}, ${worn.goal}, ${worn.asOf}`, prospect?.spoken]
+  const spoken = [
+    glance.title,
+    glance.since,
+    [t('Worn {duration}', { duration: worn.text }), worn.goal, worn.asOf].join(', '),
+    prospect?.spoken,
+  ]
     .filter(Boolean)
     .join('. ');
   const isWide = width >= WIDE;

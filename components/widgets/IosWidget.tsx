@@ -94,7 +94,7 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
       <VStack alignment="leading" spacing={0} modifiers={[widgetURL(glance.link), ground]}>
         <Text modifiers={type(13, colors.ink, 'semibold')}>{glance.title}</Text>
         {figure}
-        <Text modifiers={type(13, colors.ink)}>{'Tap to ' + glance.button.toLowerCase()}</Text>
+        <Text modifiers={type(13, colors.ink)}>{glance.prompt}</Text>
       </VStack>
     );
   }

@@ -1,7 +1,8 @@
+import { t } from '@/lib/domain/language';
 import type { GoalTone } from '@/lib/domain/wear/days/goal';
 import { PALETTES, type Scheme } from '@/theme/tokens';
 
-export const NOTHING_TO_SHOW = 'Open Aligner Tracker';
+export const nothingToShow = (): string => t('Open Aligner Tracker');
 
 export type WidgetColors = Record<
   'ground' | 'ink' | 'muted' | 'state' | 'ring' | 'track' | 'button' | 'onButton' | GoalTone,

@@ -4,7 +4,7 @@ import type { PhoneWidgets } from '@/lib/outside/widgets';
 
 import { BreakActivity } from './BreakActivity';
 import { IosWidget } from './IosWidget';
-import { NOTHING_TO_SHOW, widgetColors } from './look';
+import { nothingToShow, widgetColors } from './look';
 
 const setTimeline = iosWidget(IosWidget);
 const setActivity = iosLiveActivity(BreakActivity);
@@ -13,7 +13,7 @@ const setActivity = iosLiveActivity(BreakActivity);
 export const phoneWidgets: PhoneWidgets = {
   async draw(wear) {
     if (!wear) {
-      setTimeline([{ at: Date.now(), props: { message: NOTHING_TO_SHOW, schemes: widgetColors() } }]);
+      setTimeline([{ at: Date.now(), props: { message: nothingToShow(), schemes: widgetColors() } }]);
       return setActivity(null);
     }
     const glances = glanceTimeline(wear.view, wear.situation);

@@ -1,6 +1,7 @@
 /** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
+import { t } from '@/lib/domain/language';
 import { type Press, pressEdit, sideOf } from '@/lib/domain/outside/press';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
@@ -30,15 +31,18 @@ export interface UnsavedPress {
   isKept: boolean;
 }
 
-const SIGNED_OUT = {
+const signedOut = (): UnsavedPress => ({
   advice:
     iosWebPlace === 'browser'
-      ? 'Links cannot reach the app on your Home Screen. Tap there, or sign in here too.'
-      : 'Sign in, or start without an account, then tap again.',
+      ? t('Links cannot reach the app on your Home Screen. Tap there, or sign in here too.')
+      : t('Sign in, or start without an account, then tap again.'),
   isKept: false,
-};
-const NO_PLAN = { advice: 'It will be added when you have set up your plan.', isKept: true };
-const NO_STORAGE = { advice: 'Free some storage and open Aligner Tracker, and it will be added.', isKept: true };
+});
+const noPlan = (): UnsavedPress => ({ advice: t('It will be added when you have set up your plan.'), isKept: true });
+const noStorage = (): UnsavedPress => ({
+  advice: t('Free some storage and open Aligner Tracker, and it will be added.'),
+  isKept: true,
+});
 
 const queued = serialQueue();
 
@@ -51,8 +55,8 @@ export async function openRecords(): Promise<void> {
 
 async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
   const { account } = useTracker.getState();
-  if (!account) return isStorageRead(useTracker.getState()) ? SIGNED_OUT : NO_STORAGE;
-  if (!planOf(account.records)) return NO_PLAN;
+  if (!account) return isStorageRead(useTracker.getState()) ? signedOut() : noStorage();
+  if (!planOf(account.records)) return noPlan();
   const { edit, undo } = undoable(pressEdit(press));
   let saved: SavedPress = { side: null, isRepeat: false, followsLongOut: false, undo };
   try {
@@ -64,7 +68,7 @@ async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
     });
     return saved;
   } catch (error) {
-    return error instanceof Refusal ? { advice: error.message, isKept: false } : NO_STORAGE;
+    return error instanceof Refusal ? { advice: error.message, isKept: false } : noStorage();
   }
 }
 

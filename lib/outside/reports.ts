@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { readZone } from '@/lib/device/region/locale';
 import { notifications } from '@/lib/device/alerts/notifications';
+import { t } from '@/lib/domain/language';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import type { Press } from '@/lib/domain/outside/press';
 import type { Edit } from '@/lib/domain/records/context';
@@ -20,23 +21,30 @@ type PressReport =
 /** Waits here until it has been shown. A press can start the app, long before it has a screen. */
 export const usePressReport = create<PressReport | null>(() => null);
 
-const REPEATED = { in: 'They were already marked as in.', out: 'They were already marked as out.' };
+const REPEATED = { in: () => t('They were already marked as in.'), out: () => t('They were already marked as out.') };
 
 function timeOf({ at }: Press): string {
   return formatTime(at, readZone(), useTracker.getState().conventions);
 }
 
 function unsavedWords(press: Press, { advice, isKept }: UnsavedPress): { title: string; body: string } {
-  return { title: `Your tap at ${timeOf(press)} ${isKept ? 'is not saved yet' : 'was not saved'}`, body: advice };
+  const time = timeOf(press);
+  return {
+    title: isKept
+      ? t('Your tap at {time} is not saved yet', { time })
+      : t('Your tap at {time} was not saved', { time }),
+    body: advice,
+  };
 }
 
 export function reportOnScreen(press: Press, outcome: SavedPress | UnsavedPress): void {
   if ('advice' in outcome) return usePressReport.setState({ kind: 'unsaved', ...unsavedWords(press, outcome) }, true);
   const { side, isRepeat, followsLongOut, undo } = outcome;
   if (!side) return;
-  const message = `${side === 'in' ? 'In' : 'Out'} recorded at ${timeOf(press)}`;
+  const time = timeOf(press);
+  const message = side === 'in' ? t('In recorded at {time}', { time }) : t('Out recorded at {time}', { time });
   const mayBeReversed = press.action === 'toggle' && followsLongOut;
-  const detail = isRepeat ? REPEATED[side] : mayBeReversed ? 'Taking them out instead? Tap Out now.' : undefined;
+  const detail = isRepeat ? REPEATED[side]() : mayBeReversed ? t('Taking them out instead? Tap Out now.') : undefined;
   usePressReport.setState({ kind: 'saved', message, detail, undo }, true);
 }
 

@@ -9,6 +9,7 @@ import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useMinutesSince, useCurrentBreak } from '@/hooks/useBreaks';
 import { useWearView } from '@/hooks/useWearView';
+import { t } from '@/lib/domain/language';
 import { formatDate } from '@/lib/domain/time/format';
 import { DAY } from '@/lib/domain/time/units';
 import { changeDayHeadline } from '@/lib/domain/treatment/progress-wording';
@@ -30,10 +31,16 @@ export default function TodayScreen(): ReactNode {
   const running = wasAway ? null : lastOut;
   const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
   const changeDay = view && outlook?.state.side === 'in' ? changeDayHeadline(view.treatment) : null;
-  const headline = wasAway ? 'Welcome back.' : (changeDay ?? (outlook && headlineOf(outlook, isOverLimit)));
+  const headline = wasAway ? t('Welcome back.') : (changeDay ?? (outlook && headlineOf(outlook, isOverLimit)));
   return (
     <Screen backdrop={isOverLimit ? 'flushed' : lastOut ? 'clay' : 'sage'}>
-      <TitleBlock sentence eyebrow={today} title={headline ?? 'Welcome.'} pageTitle="Today" trailing={<SyncBadge />} />
+      <TitleBlock
+        sentence
+        eyebrow={today}
+        title={headline ?? t('Welcome.')}
+        pageTitle={t('Today')}
+        trailing={<SyncBadge />}
+      />
       <NeedsPlan recent>{view && outlook && <Dashboard view={view} outlook={outlook} running={running} />}</NeedsPlan>
     </Screen>
   );

@@ -13,9 +13,9 @@ import { useDeviceZone, useNow, useToday } from '@/hooks/useClock';
 import { usePlan, useTable, useUserId } from '@/hooks/useRecords';
 import { chewieDays, formatChewieLength, suggestedChewieStart } from '@/lib/domain/chewies/sessions';
 import { chewiePlanOf } from '@/lib/domain/chewies/timer';
+import { t } from '@/lib/domain/language';
 import { daysBetween, laterOf, type LocalDate } from '@/lib/domain/time/dates';
 import { todayFor } from '@/lib/domain/time/zones';
-import { countOf } from '@/lib/domain/wording';
 
 export default function ChewiesScreen(): ReactNode {
   const today = useToday();
@@ -37,19 +37,22 @@ export default function ChewiesScreen(): ReactNode {
 
   return (
     <Screen>
-      <TitleBlock eyebrow="Care" title="Chewies" back="/more" />
+      <TitleBlock eyebrow={t('Care')} title={t('Chewies')} back="/more" />
       <NeedsPlan>
         <TimerCard secondsPerSession={secondsPerSession} />
         <ListGroup>
           <ListRow
             icon="tune"
-            title="Chewie plan"
-            subtitle={`${countOf(sessionsPerDay, 'session')} a day · ${formatChewieLength(secondsPerSession)} each`}
+            title={t('Chewie plan')}
+            subtitle={t('{sessions, plural, one {# session} other {# sessions}} a day · {duration} each', {
+              sessions: sessionsPerDay,
+              duration: formatChewieLength(secondsPerSession),
+            })}
             onPress={() => setSheet('plan')}
           />
         </ListGroup>
         <ChewieDay date={date} lastDate={lastDate} sessions={days.get(date) ?? []} plan={chewiePlan} onStep={show} />
-        <Button variant="secondary" icon="add" label="Add past session" onPress={() => setSheet('past')} />
+        <Button variant="secondary" icon="add" label={t('Add past session')} onPress={() => setSheet('past')} />
       </NeedsPlan>
       {sheet === 'plan' && <ChewiePlanSheet plan={chewiePlan} onClose={closeSheet} />}
       {sheet === 'past' && (

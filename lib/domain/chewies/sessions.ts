@@ -1,3 +1,4 @@
+import { formatNumber, t } from '../language';
 import type { ChewiePlan, ChewieTarget } from '../records/chewies';
 import { type Edit, Refusal } from '../records/context';
 import type { Row } from '../records/entities';
@@ -6,7 +7,6 @@ import { addDays, type LocalDate } from '../time/dates';
 import { lengthOf, type Span, spansLeft } from '../time/spans';
 import { fromIso, type Instant, MINUTE, SECOND, toIso, wholeMinutes } from '../time/units';
 import { instantAt, todayFor, wallTimeAt, type Zone } from '../time/zones';
-import { countOf } from '../wording';
 import { chewiePlanOf, chewieTimer, timerRuns } from './timer';
 
 export type ChewieRow = Row<'ChewieSession'>;
@@ -40,14 +40,14 @@ export function addPastChewieSession(start: Instant, durationSec: number): Edit 
   return (records, { now, deviceZone, newId }) => {
     const end = start + durationSec * SECOND;
     const overlaps = ({ from, to }: Span): boolean => from < end && to > start;
-    if (start > now) throw new Refusal('That time is in the future. Choose one that has passed.');
+    if (start > now) throw new Refusal(t('That time is in the future. Choose one that has passed.'));
     if (end > now)
-      throw new Refusal('That session would end in the future. Choose an earlier time or a shorter length.');
+      throw new Refusal(t('That session would end in the future. Choose an earlier time or a shorter length.'));
     if (records.ChewieSession.rows().flatMap(spansOf).some(overlaps))
-      throw new Refusal('That overlaps a session that is already logged. Choose another time.');
+      throw new Refusal(t('That overlaps a session that is already logged. Choose another time.'));
     const timer = chewieTimer.read(records);
     if (timer && timerRuns(timer, now).some(overlaps))
-      throw new Refusal('That overlaps the session on the timer. Choose an earlier time.');
+      throw new Refusal(t('That overlaps the session on the timer. Choose an earlier time.'));
     const data = { startUtc: toIso(start), startTz: deviceZone, durationSec, retroactive: true };
     return [{ entity: 'ChewieSession', id: newId(), data }];
   };
@@ -74,7 +74,8 @@ export function chewieDays(
 /** `45 s`, `5 m`, `2 m 30 s`. */
 export function formatChewieLength(seconds: number): string {
   const [minutes, rest] = [Math.floor(seconds / 60), seconds % 60];
-  return [minutes > 0 && `${minutes} m`, rest > 0 && `${rest} s`].filter(Boolean).join(' ');
+  if (rest === 0) return t('{minutes} m', { minutes });
+  return minutes === 0 ? t('{seconds} s', { seconds: rest }) : t('{minutes} m {seconds} s', { minutes, seconds: rest });
 }
 
 /**
@@ -95,20 +96,23 @@ function addedSeconds(earliestFirst: readonly ChewieRow[]): number[] {
 /** The plan is met by its number of sessions and its whole time, so three sessions of a second do not meet it. */
 export function chewieProgress(sessions: readonly ChewieRow[], plan: ChewieTarget): { met: boolean; summary: string } {
   const lengths = addedSeconds(sessions);
-  const count = `${lengths.length} of ${countOf(plan.sessionsPerDay, 'session')}`;
+  const count = t('{done} of {sessions, plural, one {# session} other {# sessions}}', {
+    done: lengths.length,
+    sessions: plan.sessionsPerDay,
+  });
   if (lengths.length < plan.sessionsPerDay) return { met: false, summary: count };
   const done = lengths.reduce((sum, seconds) => sum + seconds, 0);
   const planned = plan.sessionsPerDay * plan.secondsPerSession;
   const met = done >= planned;
   return {
     met,
-    summary: `${count} · ${met ? 'plan met' : `${formatChewieLength(done)} of ${formatChewieLength(planned)}`}`,
+    summary: `${count} · ${met ? t('plan met') : t('{done} of {planned}', { done: formatChewieLength(done), planned: formatChewieLength(planned), context: 'durations' })}`,
   };
 }
 
 /** In minutes, to two places, which is enough to give the same seconds back. */
 export function chewieLengthAsTyped(seconds: number): string {
-  return String(Number((seconds / 60).toFixed(2)));
+  return formatNumber(Number((seconds / 60).toFixed(2)));
 }
 
 /** A whole minute for the form to open on: a session that ended about now, or at this time of day on an earlier date. */

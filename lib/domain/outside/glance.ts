@@ -3,6 +3,7 @@ import { BUTTON_TITLES } from '../alerts/alert';
 import { type Countdown, countdownOf, overLimit, untilLimit } from '../alerts/countdown';
 import { type AlertSituation, treatmentAt } from '../alerts/situation';
 import { breakAlertedHere } from '../alerts/wear-alerts';
+import { t } from '../language';
 import type { Side } from '../records/wear';
 import { formatBriefDuration, formatDate, formatDuration, formatTime } from '../time/format';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
@@ -42,6 +43,8 @@ export interface Glance {
   /** The side that the button records. */
   next: Side;
   button: string;
+  /** In place of the button, where the whole widget is one. */
+  prompt: string;
   link: string;
   /** Left out of the last glance of a timeline, which stays up until the app next runs. */
   worn?: WornSoFar;
@@ -84,13 +87,20 @@ export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, '
     isOut: side === 'out',
     next,
     button: BUTTON_TITLES[next](),
+    prompt: next === 'in' ? t('Tap to put in') : t('Tap to take out'),
     link: APP_LINK_ROOT + next,
     worn: {
       ms: wornMs,
       text: formatDuration(wornMs),
-      goal: notCounted ? NOT_COUNTED_LABELS[notCounted]() : `of ${formatBriefDuration(goalMs)}`,
+      goal: notCounted
+        ? NOT_COUNTED_LABELS[notCounted]()
+        : t('of {goal}', { goal: formatBriefDuration(goalMs), context: 'under the time worn' }),
       share: notCounted ? 0 : Math.min(1, wornMs / goalMs),
-      asOf: `at ${formatDate(localDate, 'weekday', conventions)} ${formatTime(now, deviceZone, conventions)}`,
+      asOf: t('at {weekday} {time}', {
+        weekday: formatDate(localDate, 'weekday', conventions),
+        time: formatTime(now, deviceZone, conventions),
+        context: 'when a widget was last drawn',
+      }),
       ...(prospect && { prospect }),
     },
   };

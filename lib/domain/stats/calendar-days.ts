@@ -75,7 +75,7 @@ export function describeCalendarDay(day: CalendarDay): string[] {
   return [
     day.wornMs > 0 && formatDuration(day.wornMs),
     day.percent !== null && `${day.percent}% of goal`,
-    day.verdict && STANDING_NAMES[day.verdict],
+    day.verdict && STANDING_NAMES[day.verdict](),
     (day.wornMs > 0 || isBlank({ leftOut: day.notCounted })) && wearNote(day),
     day.isStart && describeStart(day),
     ...careTypesOn(day).map((type) => CARE_LABELS[type]()),

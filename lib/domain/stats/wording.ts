@@ -12,13 +12,13 @@ import type { DateRange, Grain } from './periods/periods';
 
 export const NO_FIGURE = '–';
 
-export const STANDING_NAMES: Record<Standing, string> = {
+export const STANDING_NAMES: Record<Standing, Phrase> = {
   ...TONE_NAMES,
-  travel: 'Cut short by travel',
-  running: 'In progress',
-  unlogged: 'No wear logged',
-  'not-counted': 'Not counted',
-  ahead: 'Still to come',
+  travel: () => t('Cut short by travel'),
+  running: () => t('In progress'),
+  unlogged: () => t('No wear logged'),
+  'not-counted': () => t('Not counted'),
+  ahead: () => t('Still to come'),
 };
 
 /** For a key, which has one line. */
@@ -41,7 +41,7 @@ const LEFT_OUT_LINES: Record<LeftOut, string> = {
 };
 
 export function standingName({ standing, leftOut }: Bar): string {
-  return standing === 'not-counted' && leftOut ? LEFT_OUT_NAMES[leftOut]() : STANDING_NAMES[standing];
+  return standing === 'not-counted' && leftOut ? LEFT_OUT_NAMES[leftOut]() : STANDING_NAMES[standing]();
 }
 
 export function unitOf({ byNight }: { byNight: boolean }): 'night' | 'day' {
@@ -93,7 +93,7 @@ export function periodName(period: DateRange, grain: Grain, today: LocalDate, co
 export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftOut }: Bar): string {
   if (leftOut) return LEFT_OUT_LINES[leftOut];
   if (wornMs === null) return 'No complete day yet';
-  if (standing === 'unlogged' || (average && wornMs === 0)) return STANDING_NAMES.unlogged;
+  if (standing === 'unlogged' || (average && wornMs === 0)) return STANDING_NAMES.unlogged();
   if (standing === 'travel') return 'Travel made this day too short for the goal';
   const minutes = Math.abs(wholeMinutes(wornMs) - wholeMinutes(goalMs));
   const hadSeveralGoals = average?.days.some((day) => day.goalMs !== goalMs);
@@ -106,7 +106,7 @@ export function distanceFromGoal({ wornMs, goalMs, met, standing, average, leftO
 
 function spokenVerdict({ standing, met, leftOut }: Bar): string {
   if (standing === 'running' && met) return 'goal met so far';
-  const verdict = STANDING_NAMES[standing].toLowerCase();
+  const verdict = STANDING_NAMES[standing]().toLowerCase();
   const reason = standing === 'not-counted' && leftOut && leftOut !== 'untracked' && LEFT_OUT_NAMES[leftOut]();
   return reason ? `${reason.toLowerCase()}, ${verdict}` : verdict;
 }

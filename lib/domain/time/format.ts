@@ -48,8 +48,9 @@ const INTL_STYLES = {
   fullWeekday: { weekday: 'long' },
   month: { month: 'short' },
   monthAndYear: { month: 'long', year: 'numeric' },
+  weekdayInitial: { weekday: 'narrow' },
   twelveHours: { hour: 'numeric', minute: '2-digit', hour12: true },
-} satisfies Record<DateStyle | 'twelveHours', Intl.DateTimeFormatOptions>;
+} satisfies Record<DateStyle | 'weekdayInitial' | 'twelveHours', Intl.DateTimeFormatOptions>;
 
 /** Making one takes far longer than using it. */
 const intlFormats = new Map<string, Intl.DateTimeFormat>();
@@ -71,6 +72,12 @@ export function formatDate(date: LocalDate, style: DateStyle, conventions: Conve
 export function formatWeekday(weekday: Weekday, style: 'weekday' | 'fullWeekday'): string {
   const aSunday = '2023-01-01';
   return formatDate(addDays(aSunday, weekday), style, NEUTRAL_CONVENTIONS);
+}
+
+/** `M` for a Monday. Not every language takes the first letter: in Chinese all seven share it. */
+export function formatWeekdayInitial(date: LocalDate): string {
+  if (currentLanguage() !== 'en') return formatByIntl(Date.parse(date), 'weekdayInitial');
+  return formatDate(date, 'weekday', NEUTRAL_CONVENTIONS)[0];
 }
 
 /** `8 May`, with the year only when it is not this one. */

@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { type Occasion, Refusal } from '../records/context';
 import { notesWithin, type WearHistory } from '../records/history/history';
 import { isOutMarker, sessionsWithin } from '../records/history/sessions';
@@ -103,7 +104,7 @@ export function wearViewOf(
 
 export function viewForEdit(records: Records, { now, deviceZone }: Occasion): WearView {
   const view = wearViewOf(records, now, deviceZone);
-  if (!view) throw new Refusal('Set up your plan first.');
+  if (!view) throw new Refusal(t('Set up your plan first.'));
   return view;
 }
 

@@ -11,6 +11,7 @@ import { TitleBlock } from '@/components/ui/TitleBlock';
 import { DayLog } from '@/components/wear/DayLog';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useWearView } from '@/hooks/useWearView';
+import { t } from '@/lib/domain/language';
 import { dateField } from '@/lib/domain/records/fields';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
@@ -37,14 +38,14 @@ export default function WearLogScreen(): ReactNode {
   return (
     <Screen>
       <TitleBlock
-        eyebrow={today.startsWith(year) ? 'Wear log' : `Wear log · ${year}`}
+        eyebrow={today.startsWith(year) ? t('Wear log') : t('Wear log · {year}', { year })}
         title={formatDate(date, isNarrow ? 'withWeekday' : 'withFullWeekday', conventions)}
-        pageTitle="Wear log"
+        pageTitle={t('Wear log')}
         back="/"
         trailing={
           <IconButton
             icon="event"
-            label="Choose a day"
+            label={t('Choose a day')}
             aria-expanded={isPicking}
             onPress={() => setPicking(!isPicking)}
             testID="choose-day"
@@ -55,13 +56,13 @@ export default function WearLogScreen(): ReactNode {
         <Row wrap align="flex-end">
           <DateField
             grow
-            label="Day"
+            label={t('Day')}
             value={date}
             max={view ? lastLogDate(view) : today}
             onChange={showDate}
             testID="log-date"
           />
-          <Button variant="secondary" label="Today" onPress={() => showDate(today)} />
+          <Button variant="secondary" label={t('Today')} onPress={() => showDate(today)} />
         </Row>
       )}
       <NeedsPlan>{view && <DayLog view={view} date={date} onStep={showDate} />}</NeedsPlan>

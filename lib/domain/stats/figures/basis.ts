@@ -96,7 +96,7 @@ export function pageLine({ overall, unlike, bars }: Chart): string {
   if (overall.averageMs)
     return `Average ${formatDuration(overall.averageMs)}${logged ? ` · ${logged}` : ` a ${unitOf(overall)}`}`;
   const isUnderWay = bars.some(({ standing }) => standing === 'running');
-  return logged ?? (isUnderWay ? 'Nothing to average yet' : STANDING_NAMES['not-counted']);
+  return logged ?? (isUnderWay ? 'Nothing to average yet' : STANDING_NAMES['not-counted']());
 }
 
 function leftOutLines(view: WearView, { first, last }: DateRange, average: Average): (string | false)[] {

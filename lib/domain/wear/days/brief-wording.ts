@@ -1,3 +1,4 @@
+import { type Phrase, t } from '../../language';
 import { daysBetween } from '../../time/dates';
 import { type Conventions, formatDate, formatDuration, formatTime } from '../../time/format';
 import { dateAt } from '../../time/zones';
@@ -10,7 +11,18 @@ import { LEFT_RUNNING } from '../timeline/facts';
 import { shownState } from '../timeline/state';
 import type { WearView } from '../view';
 
-const TITLES = { aligners: 'Aligners', retainers: 'Retainers' } as const;
+const TITLES = {
+  aligners: {
+    none: () => t('Aligners'),
+    in: () => t('Aligners in', { context: 'state' }),
+    out: () => t('Aligners out', { context: 'state' }),
+  },
+  retainers: {
+    none: () => t('Retainers'),
+    in: () => t('Retainers in', { context: 'state' }),
+    out: () => t('Retainers out', { context: 'state' }),
+  },
+};
 
 /** `Aligners in` and `Since 13:10`. The day is named once it is not today, or `always` for words that cannot be redrawn. */
 export function stateInWords(
@@ -20,13 +32,14 @@ export function stateInWords(
 ): { title: string; since: string } {
   const { treatment, today, now, deviceZone } = view;
   const state = shownState(view);
-  const worn = TITLES[wornNoun(treatmentOn(treatment, today).series)];
-  if (state.side === 'none') return { title: worn, since: 'No tap yet' };
+  const title = TITLES[wornNoun(treatmentOn(treatment, today).series)][state.side]();
+  if (state.side === 'none') return { title, since: t('No tap yet') };
   const date = dateAt(state.since, deviceZone);
   const daysAgo = daysBetween(date, dateAt(now, deviceZone));
-  const day =
-    daysAgo !== 0 || namesTheDay ? `${formatDate(date, daysAgo < 7 ? 'weekday' : 'short', conventions)} ` : '';
-  return { title: `${worn} ${state.side}`, since: `Since ${day}${formatTime(state.since, deviceZone, conventions)}` };
+  const time = formatTime(state.since, deviceZone, conventions);
+  if (daysAgo === 0 && !namesTheDay) return { title, since: t('Since {time}', { time }) };
+  const day = formatDate(date, daysAgo < 7 ? 'weekday' : 'short', conventions);
+  return { title, since: t('Since {day} {time}', { day, time }) };
 }
 
 export interface Prospect {
@@ -38,7 +51,7 @@ export interface Prospect {
 }
 
 const TONE_SIGNS: Record<GoalTone, string> = { met: '✓', close: '≈', under: '–' };
-const SPOKEN_FORECASTS: Record<GoalTone, string> = { ...TONE_NAMES, met: 'On course' };
+const SPOKEN_FORECASTS: Record<GoalTone, Phrase> = { ...TONE_NAMES, met: () => t('On course') };
 
 /** How the ring's day has ended or is likely to. A side that was left running gives no forecast, as it may be untrue. */
 export function prospectOf({ now, today }: WearView, { state, day, forecast }: Outlook): Prospect | null {
@@ -46,11 +59,14 @@ export function prospectOf({ now, today }: WearView, { state, day, forecast }: O
   const isNightOver = day.byNight && state.side === 'out' && day.date < today && day.wornMs > 0;
   if (day.met || isNightOver) {
     const tone = goalTone(day.wornMs, day.goalMs);
-    return { tone, text: `${TONE_SIGNS[tone]} ${TONE_NAMES[tone]}`, spoken: TONE_NAMES[tone] };
+    return { tone, text: `${TONE_SIGNS[tone]} ${TONE_NAMES[tone]()}`, spoken: TONE_NAMES[tone]() };
   }
   if (!forecast || now - state.since > LEFT_RUNNING[state.side]) return null;
   const tone = goalTone(forecast.wornMs, day.goalMs);
   const total = formatDuration(forecast.wornMs);
-  const words = state.side === 'in' ? `Heading for ${total}` : `${total} if in now`;
-  return { tone, text: `${TONE_SIGNS[tone]} ${words}`, spoken: `${SPOKEN_FORECASTS[tone]}. ${words}` };
+  const words =
+    state.side === 'in'
+      ? t('Heading for {duration}', { duration: total })
+      : t('{duration} if in now', { duration: total });
+  return { tone, text: `${TONE_SIGNS[tone]} ${words}`, spoken: `${SPOKEN_FORECASTS[tone]()}. ${words}` };
 }

@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import type { Occasion } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { dateField } from '../../records/fields';
@@ -46,5 +47,5 @@ function isLeftOut({ before, after }: DayChange): boolean {
 
 /** What a day's total was and what it becomes, as they are shown. */
 export function beforeAndAfter(day: DayChange): [before: string, after: string] {
-  return [formatDuration(day.before.wornMs), isLeftOut(day) ? 'not counted' : formatDuration(day.after.wornMs)];
+  return [formatDuration(day.before.wornMs), isLeftOut(day) ? t('not counted') : formatDuration(day.after.wornMs)];
 }

@@ -1,3 +1,5 @@
+import { type Phrase, t } from '../../language';
+
 /** Rounded down, so that 100% always means that the goal was met. It stops there, as the ring does. */
 export function percentOfGoal(wornMs: number, goalMs: number): number {
   return Math.min(100, Math.floor((wornMs * 100) / goalMs));
@@ -17,4 +19,8 @@ export function goalTone(wornMs: number, goalMs: number): GoalTone {
   return percentOfGoal(wornMs, goalMs) >= CLOSE_PERCENT ? 'close' : 'under';
 }
 
-export const TONE_NAMES: Record<GoalTone, string> = { met: 'Goal met', close: 'Close to goal', under: 'Under goal' };
+export const TONE_NAMES: Record<GoalTone, Phrase> = {
+  met: () => t('Goal met'),
+  close: () => t('Close to goal'),
+  under: () => t('Under goal'),
+};

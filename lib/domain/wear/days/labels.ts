@@ -1,30 +1,21 @@
+import { type Phrase, sentences, t } from '../../language';
 import { daysBetween, type LocalDate } from '../../time/dates';
-import {
-  type Conventions,
-  formatBriefDuration,
-  formatDate,
-  formatMinuteOfDay,
-  formatTime,
-  formatZone,
-} from '../../time/format';
+import { type Conventions, formatBriefDuration, formatDate, formatTime, formatZone } from '../../time/format';
 import { DAY, type Instant, MINUTE } from '../../time/units';
 import { dateAt, offsetAt, wallTimeAt, type Zone } from '../../time/zones';
-import { countOf } from '../../wording';
 import { type Break, isListed } from './breaks';
 import type { WearDay } from './day';
 import type { Grounds } from '../timeline/facts';
 import type { Spell } from '../timeline/spells';
 import { wasEditedInFirstRelease } from '../../records/history/old-formats';
 
-export const TAP_NAMES = { in: 'In', out: 'Out' };
-
 export type Meal = 'breakfast' | 'lunch' | 'snack' | 'dinner';
 
-export const MEAL_NAMES: Record<Meal, string> = {
-  breakfast: 'Breakfast',
-  lunch: 'Lunch',
-  snack: 'Between meals',
-  dinner: 'Dinner',
+export const MEAL_NAMES: Record<Meal, Phrase> = {
+  breakfast: () => t('Breakfast'),
+  lunch: () => t('Lunch'),
+  snack: () => t('Between meals'),
+  dinner: () => t('Dinner'),
 };
 
 /** Each meal's hours run from the one before it up to this minute of the day. */
@@ -56,61 +47,78 @@ export function sessionTimes(
   date: LocalDate,
   conventions: Conventions,
 ): string {
-  const until = end === Infinity ? 'still in' : timeSeenFrom(date, end, zone, conventions);
-  return `${timeSeenFrom(date, start, zone, conventions)} – ${until}`;
+  const from = timeSeenFrom(date, start, zone, conventions);
+  return end === Infinity
+    ? t('{from} – still in', { from })
+    : `${from} – ${timeSeenFrom(date, end, zone, conventions)}`;
 }
 
 /** `Berlin time`, or null where the device is in the same zone. */
 export function foreignZoneName(zone: Zone, deviceZone: Zone): string | null {
-  return zone === deviceZone ? null : `${formatZone(zone)} time`;
+  return zone === deviceZone ? null : t('{zone} time', { zone: formatZone(zone), context: 'time zone' });
 }
 
-const ORIGINS: Partial<Record<Grounds, string>> = {
-  typed: 'Added by hand',
-  imported: 'Imported',
-  'imported-total': 'Imported total, with estimated times',
-  answered: 'Estimated',
-  assumed: 'Estimated',
+const ORIGINS: Partial<Record<Grounds, Phrase>> = {
+  typed: () => t('Added by hand'),
+  imported: () => t('Imported'),
+  'imported-total': () => t('Imported total, with estimated times'),
+  answered: () => t('Estimated'),
+  assumed: () => t('Estimated'),
 };
 
 /** Null for wear that was simply tapped. */
 export function sessionOrigin({ grounds, session }: Spell): string | null {
   const isEdited = session && (session.data.edited || wasEditedInFirstRelease(session.data));
-  if (session?.data.source === 'manual' && grounds !== 'answered') return 'Added by hand';
-  return ORIGINS[grounds] ?? (isEdited ? 'Edited' : null);
+  if (session?.data.source === 'manual' && grounds !== 'answered') return t('Added by hand');
+  return ORIGINS[grounds]?.() ?? (isEdited ? t('Edited') : null);
 }
 
 /** Which of a break's times nobody tapped or typed, or null if both are known. */
 export function breakDoubt({ kind, startIsKnown, endIsKnown }: Break): string | null {
   if (kind !== 'estimated') return null;
-  if (startIsKnown === endIsKnown) return 'estimated';
-  return startIsKnown ? 'end estimated' : 'start estimated';
+  if (startIsKnown === endIsKnown) return t('estimated');
+  return startIsKnown ? t('end estimated') : t('start estimated');
 }
 
 /** Why a day is not 24 hours long, or null when it is. */
 export function oddLengthNote({ oddLength, start, end, startZone, endZone, elsewhereMs }: WearDay): string | null {
   if (!oddLength) return null;
-  const length = `This day is ${formatBriefDuration(end - start)} long`;
+  const length = formatBriefDuration(end - start);
   if (oddLength === 'travel') {
-    const elsewhere = elsewhereMs >= MINUTE ? ` ${formatBriefDuration(elsewhereMs)} of it counts on another date.` : '';
-    return `${length}, with travel from ${formatZone(startZone)} to ${formatZone(endZone)} time.${elsewhere}`;
+    const [from, to] = [formatZone(startZone), formatZone(endZone)];
+    return sentences(
+      t('This day is {duration} long, with travel from {from} to {to} time.', { duration: length, from, to }),
+      elsewhereMs >= MINUTE &&
+        t('{duration} of it counts on another date.', { duration: formatBriefDuration(elsewhereMs) }),
+    );
   }
   const wentBack = offsetAt(start - DAY, startZone) > offsetAt(end, startZone);
-  return `${length}, as the clocks go ${wentBack ? 'back' : 'forward'}.`;
+  return wentBack
+    ? t('This day is {duration} long, as the clocks go back.', { duration: length })
+    : t('This day is {duration} long, as the clocks go forward.', { duration: length });
 }
 
 /** An axis label: `18`, or `6 PM`. */
 export function hourLabel(hour: number, conventions: Conventions): string {
-  return conventions.uses24Hours ? String(hour) : formatMinuteOfDay(hour * 60, conventions).replace(':00', '');
+  if (conventions.uses24Hours) return String(hour);
+  const onDial = hour % 12 || 12;
+  return hour % 24 < 12 ? t('{hour} AM', { hour: onDial }) : t('{hour} PM', { hour: onDial });
 }
 
 /** What a screen reader says for a day's timeline. */
 export function spokenTimeline({ wornMs, breaks }: WearDay, conventions: Conventions): string {
-  const spoken = breaks
-    .filter(isListed)
-    .map(
-      ({ onDay, zone }) => `${formatTime(onDay.from, zone, conventions)} to ${formatTime(onDay.to, zone, conventions)}`,
-    );
-  const out = spoken.length === 0 ? 'No breaks.' : `${countOf(spoken.length, 'break')}: ${spoken.join(', ')}.`;
-  return `Timeline. Worn ${formatBriefDuration(wornMs)}. ${out}`;
+  const spoken = breaks.filter(isListed).map(({ onDay, zone }) =>
+    t('{from} to {to}', {
+      from: formatTime(onDay.from, zone, conventions),
+      to: formatTime(onDay.to, zone, conventions),
+    }),
+  );
+  const out =
+    spoken.length === 0
+      ? t('No breaks.')
+      : t('{breaks, plural, one {# break} other {# breaks}}: {times}.', {
+          breaks: spoken.length,
+          times: spoken.join(', '),
+        });
+  return sentences(t('Timeline. Worn {duration}.', { duration: formatBriefDuration(wornMs) }), out);
 }

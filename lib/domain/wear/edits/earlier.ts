@@ -1,4 +1,5 @@
 // "I put them in earlier" and "I took them out earlier": a tap that came late, or never came.
+import { t } from '../../language';
 import { type Edit, type Occasion, Refusal } from '../../records/context';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
@@ -15,9 +16,9 @@ import { viewForEdit, type WearView } from '../view';
 import { asTyped, partsMoved } from './as-typed';
 import { moveEdge } from './by-hand';
 import { addBreak } from './log-edits';
-import { IN_THE_FUTURE } from './session-check';
+import { inTheFuture } from './session-check';
 
-export const WHEN_WAS = { in: 'When did they go back in?', out: 'When did they come out?' };
+export const WHEN_WAS = { in: () => t('When did they go back in?'), out: () => t('When did they come out?') };
 /** An Out and an In this close together were both tapped after the meal. */
 const TAPPED_TOGETHER = 2 * MINUTE;
 
@@ -49,8 +50,8 @@ function forgottenTap(side: Side, at: Instant): Edit {
 export function happenedAt(side: Side, at: Instant, conventions: Conventions): Edit {
   return (records, occasion) => {
     const state = wearState(records.history);
-    if (at > occasion.now) throw new Refusal(IN_THE_FUTURE);
-    if (needsTapBetween(state, side, at)) throw new Refusal(WHEN_WAS[OTHER_SIDE[side]]);
+    if (at > occasion.now) throw new Refusal(inTheFuture());
+    if (needsTapBetween(state, side, at)) throw new Refusal(WHEN_WAS[OTHER_SIDE[side]]());
     if (state.side === 'none' || (state.side !== side && at > state.since)) {
       return forgottenTap(side, at)(records, occasion);
     }
@@ -60,8 +61,8 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
       const time = timeOf(instant, occasion, conventions);
       throw new Refusal(
         tapped === 'in'
-          ? `Choose a time after ${time}, when you put them in.`
-          : `Choose a time after ${time}, when you took them out.`,
+          ? t('Choose a time after {time}, when you put them in.', { time })
+          : t('Choose a time after {time}, when you took them out.', { time }),
       );
     };
     const last = spellUntil(view, state.since);
@@ -90,7 +91,9 @@ export function happenedInTurn(times: Partial<Record<Side, Instant>>, convention
       }
       if (!times.in && last.start < times.out && times.out <= last.end) {
         const [from, to] = [last.start, last.end].map((instant) => timeOf(instant, occasion, conventions));
-        throw new Refusal(`They were already out from ${from} to ${to}. Choose a time before or after that.`);
+        throw new Refusal(
+          t('They were already out from {from} to {to}. Choose a time before or after that.', { from, to }),
+        );
       }
     }
     const inOrder = Object.entries(times).sort(([, a], [, b]) => a - b);

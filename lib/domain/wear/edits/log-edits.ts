@@ -1,4 +1,5 @@
 // What the wear log can do to sessions and breaks.
+import { t } from '../../language';
 import { type Edit, Refusal } from '../../records/context';
 import type { Records } from '../../records/table';
 import { inSequence } from '../../records/with-changes';
@@ -18,11 +19,11 @@ import { moveEdge, replaceSessions, sessionsAt } from './by-hand';
 import { cutFrom, storeWear, typedInLog } from './log-writes';
 import { checkSession, findWear, type SessionTimes } from './session-check';
 
-const CHANGED_SINCE = 'That has changed since, perhaps on another device.';
+const changedSince = (): string => t('That has changed since, perhaps on another device.');
 
 function mustFindWear(view: WearView, id: string): Spell {
   const spell = findWear(view, id);
-  if (!spell) throw new Refusal('That session has been deleted, perhaps on another device.');
+  if (!spell) throw new Refusal(t('That session has been deleted, perhaps on another device.'));
   return spell;
 }
 
@@ -71,7 +72,7 @@ export function saveSession(times: SessionTimes, conventions: Conventions, longI
     if (existing?.start === times.start && existing.end === times.end && existing.zone === zone) return [];
     const check = checkSession(view, times, conventions);
     if (check.problem) throw new Refusal(check.message);
-    if (check.isLong && !longIsConfirmed) throw new Refusal('That is over 24 hours. Confirm it to save it.');
+    if (check.isLong && !longIsConfirmed) throw new Refusal(t('That is over 24 hours. Confirm it to save it.'));
 
     const span = { from: check.start, to: check.end };
     const vouched = { side: 'in', from: span.from, to: Math.min(span.to, occasion.now) } as const;
@@ -99,9 +100,9 @@ export function deleteSession(id: string): Edit {
 }
 
 function checkBreak({ from, to }: Span, now: Instant): void {
-  if (to <= from) throw new Refusal('The break must end after it starts.');
+  if (to <= from) throw new Refusal(t('The break must end after it starts.'));
   if (from > now || (to > now && to !== Infinity)) {
-    throw new Refusal('That break ends in the future. If they are still out, tap Out on Today and change its time.');
+    throw new Refusal(t('That break ends in the future. If they are still out, tap Out on Today and change its time.'));
   }
 }
 
@@ -110,7 +111,7 @@ export function addBreak(span: Span): Edit {
   return (records, occasion) => {
     checkBreak(span, occasion.now);
     const worn = wearWithin(viewForEdit(records, occasion), span.from, span.to);
-    if (worn.length === 0) throw new Refusal('No wear is logged at that time, so it is already a break.');
+    if (worn.length === 0) throw new Refusal(t('No wear is logged at that time, so it is already a break.'));
     const [{ session, start, zone }] = worn;
     const edges = session
       ? []
@@ -125,7 +126,7 @@ type Neighbours = [before: Spell | undefined, gap: Spell, after: Spell | undefin
 function breakFrom(view: WearView, start: Instant): Neighbours {
   const isIt = (spell: Spell): boolean => spell.side === 'out' && spell.start === start;
   const found = spellsAround(view, start, start + 1).find(isIt);
-  if (!found) throw new Refusal(CHANGED_SINCE);
+  if (!found) throw new Refusal(changedSince());
   const spells = spellsAround(view, start, Math.min(found.end, view.now) + 1);
   const index = spells.findIndex(isIt);
   return [spells[index - 1], spells[index], spells[index + 1]];
@@ -142,9 +143,9 @@ export function moveBreak(start: Instant, span: Span): Edit {
       (isInTheWay(after) && after.end - span.to < MINUTE) ||
       (after?.side === 'out' && span.to > after.start)
     ) {
-      throw new Refusal('That runs into another break. Change or remove that one first.');
+      throw new Refusal(t('That runs into another break. Change or remove that one first.'));
     }
-    if (gap.end === Infinity && span.to !== Infinity) throw new Refusal(CHANGED_SINCE);
+    if (gap.end === Infinity && span.to !== Infinity) throw new Refusal(changedSince());
     const moves = [moveEdge('out', gap.start, span.from), moveEdge('in', gap.end, span.to)];
     // Moved past its old end, the break's end must go first, or the wear on its two sides would overlap.
     if (span.from >= gap.end) moves.reverse();

@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import { type Conventions, formatDate } from '../../time/format';
 import { type Instant, MINUTE } from '../../time/units';
 import { dateAt, type Zone } from '../../time/zones';
@@ -6,7 +7,7 @@ import { isEstimate, LEFT_RUNNING } from '../timeline/facts';
 import { type Spell, wearWithin } from '../timeline/spells';
 import type { WearView } from '../view';
 
-export const IN_THE_FUTURE = 'That time is in the future. Wear can be logged up to now.';
+export const inTheFuture = (): string => t('That time is in the future. Wear can be logged up to now.');
 
 export interface SessionTimes {
   /** A spell's id, or null for a new session. */
@@ -33,8 +34,10 @@ export function findWear(view: WearView, id: string): Spell | undefined {
 function overlapMessage(other: Spell, deviceZone: Zone, conventions: Conventions): string {
   const date = dateAt(other.start, other.zone);
   const zone = foreignZoneName(other.zone, deviceZone);
-  const when = `${formatDate(date, 'withWeekday', conventions)}, ${sessionTimes(other, date, conventions)}`;
-  return `This overlaps the session on ${when}${zone ? ` (${zone})` : ''}. Change the times, or edit that session.`;
+  const day = formatDate(date, 'withWeekday', conventions);
+  const span = sessionTimes(other, date, conventions);
+  const times = zone ? `${span} (${zone})` : span;
+  return t('This overlaps the session on {day}, {times}. Change the times, or edit that session.', { day, times });
 }
 
 /** Checks overlap, then order, then the future, then length. Typed times take the place of an estimate. */
@@ -49,8 +52,8 @@ export function checkSession(view: WearView, times: SessionTimes, conventions: C
     else if (times.end - other.start < MINUTE) end = Math.min(end, other.start);
     else return { problem: 'overlap', message: overlapMessage(other, deviceZone, conventions) };
   }
-  if (end <= start) return { problem: 'order', message: 'The end must be after the start.' };
-  if ((end === Infinity ? times.start : end) > now) return { problem: 'future', message: IN_THE_FUTURE };
+  if (end <= start) return { problem: 'order', message: t('The end must be after the start.') };
+  if ((end === Infinity ? times.start : end) > now) return { problem: 'future', message: inTheFuture() };
   return { problem: null, start, end, isLong: (end === Infinity ? now : end) - start > LEFT_RUNNING.in };
 }
 

@@ -1,4 +1,5 @@
 // The answers to "what happened while nothing was tapped?". Each is one note, which lies beneath any taps.
+import { t } from '../../language';
 import { type Edit, Refusal } from '../../records/context';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
@@ -88,7 +89,7 @@ export function fillDay(day: Span, breaks: Span[], zone: Zone): Edit {
     const unlogged = unloggedWithin(view, day);
     const answers = unlogged.map((span) => partsAround(span, 'in', breaks));
     if (!answers.flat().some(({ side }) => side === 'in'))
-      throw new Refusal('There is no time left to fill in on this day.');
+      throw new Refusal(t('There is no time left to fill in on this day.'));
     const last = answers.flat().at(-1)!;
     const isStillIn = last.side === 'in' && last.to === view.now;
     return inSequence(

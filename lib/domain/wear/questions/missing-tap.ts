@@ -1,4 +1,5 @@
 // The one quiet correction that is offered for a tap which the app has assumed.
+import { t } from '../../language';
 import { type Edit, Refusal } from '../../records/context';
 import { notesWithin } from '../../records/history/history';
 import type { Side } from '../../records/wear';
@@ -75,7 +76,8 @@ export function removeAssumption({ side, from, to, zone }: MissingTap): Edit {
 export function addMissingTap({ side, from, to, zone }: MissingTap, at: Instant, conventions: Conventions): Edit {
   return (records, occasion) => {
     const time = (instant: Instant): string => timeOf(instant, occasion, conventions);
-    if (at <= from || at >= to) throw new Refusal(`Choose a time between ${time(from)} and ${time(to)}.`);
+    if (at <= from || at >= to)
+      throw new Refusal(t('Choose a time between {from} and {to}.', { from: time(from), to: time(to) }));
     // A tap left from a deleted session, or from a double tap, would undo the new one too soon.
     const strays = tapsSince(records, at).filter((tap) => tap.side !== side && tap.at < to);
     // With the mend as part of the edit, Undo brings back the very guess that was there.

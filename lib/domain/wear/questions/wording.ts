@@ -1,8 +1,8 @@
 // The words of Today's questions about wear.
+import { t } from '../../language';
 import { type Conventions, formatBriefDuration, formatDate } from '../../time/format';
 import { lengthOf } from '../../time/spans';
 import { DAY, type Instant } from '../../time/units';
-import { countOf } from '../../wording';
 import { timeSeenFrom } from '../days/labels';
 import { WHEN_WAS } from '../edits/earlier';
 import { habitsBefore } from '../timeline/habits';
@@ -39,8 +39,15 @@ function leaveOutAnswer(view: WearView, forgotten: Forgotten, conventions: Conve
   if (days.length === 0) return [];
   const ends = [...new Set([days[0].date, days[days.length - 1].date])];
   const effect = ends.map((end) => formatDate(end, 'short', conventions)).join(' – ');
-  const label = days.length === 1 ? 'Don’t count that day' : 'Don’t count these days';
-  return [{ answer: 'uncounted', label, effect, done: `${countOf(days.length, 'day')} left out` }];
+  const label = days.length === 1 ? t('Don’t count that day') : t('Don’t count these days');
+  return [
+    {
+      answer: 'uncounted',
+      label,
+      effect,
+      done: t('{days, plural, one {# day left out} other {# days left out}}', { days: days.length }),
+    },
+  ];
 }
 
 function wordNights(view: WearView, forgotten: Forgotten, conventions: Conventions): ForgottenWording {
@@ -48,18 +55,20 @@ function wordNights(view: WearView, forgotten: Forgotten, conventions: Conventio
   const nightMs = lengthOf(usualWear(view, forgotten)) / parts.length;
   const isLastNight = parts.length === 1 && view.now - parts[0].to < DAY / 2;
   const first = formatDate(parts[0].date, 'withWeekday', conventions);
-  const title =
-    parts.length > 1 ? `Wore them on the ${parts.length} nights from ${first}?` : `Wore them on the night of ${first}?`;
+  const title = t(
+    '{nights, plural, one {Wore them on the night of {date}?} other {Wore them on the # nights from {date}?}}',
+    { nights: parts.length, date: first },
+  );
   return {
-    title: isLastNight ? 'Wore them last night?' : title,
+    title: isLastNight ? t('Wore them last night?') : title,
     answers: [
       {
         answer: 'usual',
-        label: 'Yes',
-        effect: `About ${formatBriefDuration(nightMs)}`,
-        done: 'Filled in as an estimate',
+        label: t('Yes'),
+        effect: t('About {duration}', { duration: formatBriefDuration(nightMs), context: 'roughly' }),
+        done: t('Filled in as an estimate'),
       },
-      { answer: 'not-worn', label: 'No', effect: 'Counts as not worn', done: 'Counted as not worn' },
+      { answer: 'not-worn', label: t('No'), effect: t('Counts as not worn'), done: t('Counted as not worn') },
       ...(parts.length > 1 ? leaveOutAnswer(view, forgotten, conventions) : []),
     ],
   };
@@ -73,22 +82,26 @@ function wordLongBreak(view: WearView, forgotten: Forgotten, conventions: Conven
   const length = formatBriefDuration(to - from);
   const stayedOut: AnswerWording = {
     answer: 'not-worn',
-    label: isRunning ? 'Still out' : 'They were out',
-    effect: isRunning ? `Since ${time(from)}` : `For ${length}`,
-    done: 'Counted as time out',
+    label: isRunning ? t('Still out', { context: 'aligners are out' }) : t('They were out'),
+    effect: isRunning
+      ? t('Since {time}', { time: time(from) })
+      : t('For {duration}', { duration: length, context: 'how long they were out' }),
+    done: t('Counted as time out'),
   };
   const forgot: AnswerWording[] = worn
     ? [
         {
           answer: 'usual',
-          label: 'I forgot to tap',
-          effect: `Back in at ${time(worn.from)}`,
-          done: 'Filled in as an estimate',
+          label: t('I forgot to tap'),
+          effect: t('Back in at {time}', { time: time(worn.from) }),
+          done: t('Filled in as an estimate'),
         },
       ]
     : [];
   return {
-    title: isRunning ? 'Are they still out?' : `Were they out from ${time(from)} to ${time(to)}?`,
+    title: isRunning
+      ? t('Are they still out?')
+      : t('Were they out from {from} to {to}?', { from: time(from), to: time(to) }),
     answers: isRunning && to - from < DAY / 4 ? [stayedOut, ...forgot] : [...forgot, stayedOut],
   };
 }
@@ -104,22 +117,22 @@ export function wordForgotten(view: WearView, forgotten: Forgotten, conventions:
   const usualDayMs = DAY - lengthOf(parts.flatMap(({ date }) => breaksOn(date, forgotten.zone))) / parts.length;
   return {
     title: isRunning
-      ? `No taps since ${time(from)}. What happened?`
-      : `No taps from ${time(from)} to ${time(to)}. What happened?`,
+      ? t('No taps since {time}. What happened?', { time: time(from) })
+      : t('No taps from {from} to {to}. What happened?', { from: time(from), to: time(to) }),
     answers: [
       {
         answer: 'usual',
-        label: 'My usual days',
-        effect: `About ${formatBriefDuration(usualDayMs)} a day`,
-        done: 'Filled in as an estimate',
+        label: t('My usual days'),
+        effect: t('About {duration} a day', { duration: formatBriefDuration(usualDayMs) }),
+        done: t('Filled in as an estimate'),
       },
       {
         answer: 'not-worn',
-        label: 'They were out',
-        effect: `From ${time(lastWornAt(view, forgotten))}`,
-        done: 'Counted as time out',
+        label: t('They were out'),
+        effect: t('From {time}', { time: time(lastWornAt(view, forgotten)) }),
+        done: t('Counted as time out'),
       },
-      { answer: 'worn', label: 'They stayed in', effect: 'With no breaks', done: 'Counted as worn' },
+      { answer: 'worn', label: t('They stayed in'), effect: t('With no breaks'), done: t('Counted as worn') },
       ...leaveOutAnswer(view, forgotten, conventions),
     ],
   };
@@ -134,10 +147,12 @@ export function wordMissingTap(
   const [from, to, at] = [missing.from, missing.to, assumedAt ?? missing.to].map(timeIn(view, conventions));
   if (assumedAt === null) {
     const message =
-      side === 'in' ? `You tapped Out at ${from} and again at ${to}.` : `You tapped In at ${from} and again at ${to}.`;
-    return { title: WHEN_WAS[side], message };
+      side === 'in'
+        ? t('You tapped Out at {from} and again at {to}.', { from, to })
+        : t('You tapped In at {from} and again at {to}.', { from, to });
+    return { title: WHEN_WAS[side](), message };
   }
   return side === 'in'
-    ? { title: `No In after ${from}`, message: `Counted as back in at ${at}, as usual.` }
-    : { title: `No Out before ${to}`, message: `Counted as out from ${at}, as usual.` };
+    ? { title: t('No In after {from}', { from }), message: t('Counted as back in at {time}, as usual.', { time: at }) }
+    : { title: t('No Out before {to}', { to }), message: t('Counted as out from {time}, as usual.', { time: at }) };
 }

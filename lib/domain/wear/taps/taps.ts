@@ -1,6 +1,7 @@
 // Records an In or an Out. Every tap is saved as an event, also on the side already shown, and the mend does the rest.
 import { v5 as uuidv5 } from 'uuid';
 
+import { t } from '../../language';
 import { type Edit, type Occasion, Refusal } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
@@ -116,7 +117,7 @@ export function correctMistimedTaps(shiftMs: number | null): Edit {
     const now = trueNow(occasion);
     const taps = mistimedTaps(records, occasion).map((wrong) => ({ ...wrong, id: wrong.id ?? newId() }));
     const moved = shiftMs === null ? [] : taps.map((wrong) => ({ ...wrong, id: newId(), at: wrong.at + shiftMs }));
-    if (moved.some(({ at }) => at > now)) throw new Refusal('That time is in the future. Choose one up to now.');
+    if (moved.some(({ at }) => at > now)) throw new Refusal(t('That time is in the future. Choose one up to now.'));
     const closed = taps.map(({ id, side, at, zone }) =>
       eventChange(id, { kind: 'overruled', side, atUtc: toIso(at), zone }),
     );
@@ -138,7 +139,7 @@ export function lastTap(records: WearRecords): Tap | null {
 
 export const undoLastTap: Edit = (records) => {
   const last = lastTap(records);
-  if (!last) throw new Refusal('There is no tap to undo. You can still change the times in the wear log.');
+  if (!last) throw new Refusal(t('There is no tap to undo. You can still change the times in the wear log.'));
   // The same slip made twice, on this device or another, goes too.
   const repeats = tapsSince(records, last.at).filter(
     ({ side, at }) => side === last.side && at - last.at <= SAME_TAP && at > last.at,
