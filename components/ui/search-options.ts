@@ -1,5 +1,3 @@
-import { t } from '@/lib/domain/language';
-
 export interface PickerOption<Value extends string = string> {
   value: Value;
   label: string;
@@ -10,7 +8,7 @@ export interface PickerOption<Value extends string = string> {
 }
 
 function wordsOf(text: string): string {
-  const unaccented = text.normalize(t('NFKD')).replace(/[\u0300-\u036f]/g, '');
+  const unaccented = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
   return unaccented
     .toLowerCase()
     .replace(/[\s_/,.()]+/g, ' ')
