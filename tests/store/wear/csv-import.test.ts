@@ -168,6 +168,13 @@ test('an import that storage cuts short can still be removed', async () => {
   assert.deepEqual(device.records.history.notes, []);
 });
 
+test('notes that arrive after their import was removed count for nothing', async () => {
+  const device = await newDevice();
+  await importInto(device, sheetFor('2026-06-02', '2026-06-03', 22));
+  await device.perform(() => [{ entity: 'WearImport', id: importsIn(device.records.history)[0].id, data: null }]);
+  assert.equal(totalOn(device, '2026-06-02'), '0 h 00 m');
+});
+
 test('what 2.0.0 imported lies beneath the taps, and can be removed', async () => {
   const device = await lastTappedAt('20:00');
   const imported = ['2026-05-31', '2026-06-01'].map((date) => wornBetween(`${date}T00:00Z`, `${date}T21:00Z`, 'UTC'));

@@ -245,3 +245,22 @@ test('wear that is typed between two Outs leaves the guess around it', async () 
   await device.perform(typedWear(device, null, '14:00', '15:00'));
   assert.deepEqual([device.worn.at(-1), mailTimes(device)], ['~13:05-19:00', ['20:00']]);
 });
+
+test('the session that a second In began stays deleted when the API deletes it', async (t) => {
+  const { phones, wearer, at, settle } = await household(t, 1);
+  const [phone] = phones;
+  for (const [time, side] of [
+    ['08:00', 'in'],
+    ['13:00', 'in'],
+    ['18:00', 'out'],
+  ]) {
+    at(time);
+    await phone.perform(tapSide(side));
+  }
+  await settle();
+  at('19:00');
+  const { id } = phone.records.history.sessions[1];
+  await wearer.push([{ entity: 'WearSession', id, updatedAt: '2026-06-11T19:00:00Z', deleted: true }]);
+  await settle();
+  assert.deepEqual([phone.times, phone.worn], [['08:00-13:00'], ['~08:00-12:30']]);
+});

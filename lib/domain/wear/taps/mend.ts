@@ -23,6 +23,7 @@ import { DAY, fromIso, type Instant, toIso } from '../../time/units';
 import { assumeMissingTaps, isNewZone } from './assume';
 import {
   changesOfSide,
+  eventChange,
   pressTimeOf,
   SAME_TAP,
   sessionChange,
@@ -138,6 +139,9 @@ export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: Was
     const follows = followsTaps(records, data, wasDeleted);
     const mended = follows ? endedBy(data, firstEnder(records, id, data, enders, changes)) : data;
     if (!isStored || !hasSameEnd(mended, data)) mends.push(sessionChange(id, mended));
+    const opening = isStored ? undefined : standing.find((tap) => tap.id === id);
+    // A second In has its own session from now on, so deleting that session through the API is final.
+    if (opening?.wasPressed && opening.provesChange) mends.push(eventChange(id, { ...opening.data, spare: null }));
     // A spare In in the very millisecond of an Out was made before it.
     const endsAtOut = mended.outEventId && records.WearEvent.get(mended.outEventId)?.data.kind !== 'in';
     coveredUntil = Math.max(coveredUntil, mended.endUtc ? fromIso(mended.endUtc) + (endsAtOut ? 1 : 0) : Infinity);

@@ -7,6 +7,7 @@
  * import leaves the taps as they were.
  */
 import { type Note, notesWithin } from '../../records/history/history';
+import { OLD_IMPORTS_ID } from '../../records/history/old-formats';
 import { isOutMarker } from '../../records/history/sessions';
 import { firstIndexWhere } from '../../search';
 import { lengthOf, overlapOf, type Span } from '../../time/spans';
@@ -135,6 +136,12 @@ function fillUnknown({ history, now }: Evidence, opening: Opening): void {
   }
 }
 
+/** An import can be removed on a device that has yet to pull all of its notes, and those must go with it. */
+function counts({ data: { kind, importId } }: Note, { history }: Evidence): boolean {
+  if (!importId || importId === OLD_IMPORTS_ID) return RANKS[kind] !== undefined;
+  return history.imports.some(({ id }) => id === importId);
+}
+
 function strongestFirst(a: Note, b: Note): number {
   const [madeA, madeB] = [a.data.madeUtc, b.data.madeUtc];
   const byRank = RANKS[a.data.kind]! - RANKS[b.data.kind]!;
@@ -153,7 +160,7 @@ export function timelineBetween(evidence: Evidence, from: Instant, to: Instant):
     .map((stretch): Opening => ({ from: stretch.from, to: stretch.to, stretch, pieces: [stretch] }));
   if (openings.length === 0) return meeting(facts, { from, to });
 
-  const notes = notesWithin(evidence.history, from - MARGIN, to + MARGIN).filter(({ data }) => RANKS[data.kind]);
+  const notes = notesWithin(evidence.history, from - MARGIN, to + MARGIN).filter((note) => counts(note, evidence));
   for (const note of notes.sort(strongestFirst)) fillFromNote(evidence, facts, openings, note);
   for (const opening of meeting(openings, { from, to })) {
     fillNight(evidence, opening);
