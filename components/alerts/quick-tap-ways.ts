@@ -37,7 +37,7 @@ const onIos = (): QuickTapWays => ({
   byLink: [
     {
       icon: 'mic',
-      title: 'Siri',
+      title: t('Siri', { context: 'Apple’s name for the iPhone feature' }),
       subtitle: t('In Shortcuts, make a shortcut with the action Open URLs and one of the links. Then say its name.'),
     },
     {

@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/quota';
+import { addCatalog } from '@/lib/domain/language';
 import { catalog as german } from '@/lib/domain/language/catalogs/de';
 import { notMedicalAdvice } from '@/lib/domain/wording';
 
 import { SQLITE } from './support';
 import { startMailing } from './support/mailbox';
+import { careEvent } from './support/records';
 
 const GERMAN = { 'accept-language': 'nl, de-CH;q=0.9, en;q=0.8' };
 
@@ -17,6 +20,21 @@ test('refusals that are under way together each come in their request’s langua
   assert.deepEqual(
     replies.map(({ body }) => body),
     [german[message], message, german[message], message].map((text) => ({ code: 'signed_out', message: text })),
+  );
+});
+
+test('pushes that share a commit are each told of a full account in their own language', async (t) => {
+  addCatalog('de', { ...german, 'An account holds at most {most} records.': 'Voll.' });
+  t.after(() => addCatalog('de', german));
+  const server = await SQLITE.start(t);
+  const wearer = await server.signUp();
+  await server.context.db.updateTable('users').set({ record_count: MAX_RECORDS_PER_ACCOUNT }).execute();
+  const push = (headers) => wearer.call('POST', '/sync/push', { records: [careEvent('note')] }, headers);
+  const replies = await Promise.all([GERMAN, {}, GERMAN, {}].map(push));
+  const english = 'An account holds at most 500000 records.';
+  assert.deepEqual(
+    replies.map(({ body }) => body.results[0].message),
+    ['Voll.', english, 'Voll.', english],
   );
 });
 

@@ -28,7 +28,7 @@ async function startExpense(amount) {
 }
 
 test("an amount is read in the phone's currency, with its decimal mark", async () => {
-  Object.assign(region, { languageTag: 'fr-TN', currencyCode: 'TND', decimalSeparator: ',' });
+  Object.assign(region, { languageTag: 'en-TN', currencyCode: 'TND', decimalSeparator: ',' });
   await startExpense('1,250');
   fireEvent.press(screen.getByRole('radio', { name: 'Elastics' }));
   await press('Save');
