@@ -10,6 +10,7 @@ import { Trouble } from '@/components/shell/Trouble';
 import { ConfirmHost } from '@/components/ui/confirm';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { forgetSharedFiles } from '@/lib/device/files/share-file';
+import { t } from '@/lib/domain/language';
 import { runClock } from '@/lib/store/clock';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession } from '@/lib/sync/signed-in';
@@ -47,8 +48,8 @@ function App(): ReactNode {
       <StatusBar style="auto" />
       {phase === 'unreadable' ? (
         <Trouble
-          title="Your data could not be opened"
-          message="Nothing has been changed or removed. If the device is short of storage, free some first."
+          title={t('Your data could not be opened')}
+          message={t('Nothing has been changed or removed. If the device is short of storage, free some first.')}
           detail={problem}
           onRetry={resumeSession}
         />
@@ -74,8 +75,8 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactNode {
   return (
     <SystemTheme>
       <Trouble
-        title="Something went wrong"
-        message="Everything that you saved is safe."
+        title={t('Something went wrong')}
+        message={t('Everything that you saved is safe.')}
         detail={error.message}
         // A route that a browser failed to fetch stays failed until the page is loaded again.
         onRetry={Platform.OS === 'web' ? () => location.reload() : retry}

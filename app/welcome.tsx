@@ -14,6 +14,7 @@ import { useFirstRestore } from '@/components/welcome/useFirstRestore';
 import { VerifyAddressForm } from '@/components/welcome/VerifyAddressForm';
 import { WaysIn } from '@/components/welcome/WaysIn';
 import { useEntryStep } from '@/hooks/useEntryStep';
+import { t } from '@/lib/domain/language';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 /** About what the greeting and the sign-in form take. */
@@ -38,12 +39,12 @@ export default function Welcome(): ReactNode {
         {step === 'notice' && <Notice />}
         {step === 'fetching' && (
           <Card>
-            <BlankState busy title="Fetching your data" />
+            <BlankState busy title={t('Fetching your data')} />
           </Card>
         )}
         {showsWaysIn && (
           <Text variant="caption" align="center">
-            {'For personal tracking only. Not\u00a0medical\u00a0advice.'}
+            {t('For personal tracking only. Not\u00a0medical\u00a0advice.')}
           </Text>
         )}
       </Stack>

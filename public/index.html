@@ -43,7 +43,15 @@
     </style>
   </head>
   <body>
-    <noscript>Aligner Tracker needs JavaScript. Turn it on for this site, then reload.</noscript>
+    <!-- No language can be chosen without JavaScript, so this is said in each. -->
+    <noscript>
+      <p>Aligner Tracker needs JavaScript. Turn it on for this site, then reload.</p>
+      <p lang="de">Aligner Tracker braucht JavaScript. Schalte es für diese Website ein und lade sie neu.</p>
+      <p lang="es">Aligner Tracker necesita JavaScript. Actívalo para este sitio y vuelve a cargarlo.</p>
+      <p lang="fr">Aligner Tracker a besoin de JavaScript. Activez-le pour ce site, puis rechargez la page.</p>
+      <p lang="pt-BR">O Aligner Tracker precisa de JavaScript. Ative-o para este site e recarregue a página.</p>
+      <p lang="zh-Hans">Aligner Tracker 需要 JavaScript。请为此网站开启后重新加载。</p>
+    </noscript>
     <div id="root"></div>
   </body>
 </html>

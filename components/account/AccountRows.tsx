@@ -4,6 +4,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { useQuery } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
 import { type AccountUser, serverName } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
 
@@ -23,7 +24,7 @@ export function AccountRows({ user }: { user: AccountUser }): ReactNode {
   useQuery({ queryKey: ['account', user.id], queryFn: refreshUser, gcTime: 0, retry: false });
 
   const { email, emailVerified, hasPassword, needsAddress } = user;
-  const passwordTitle = hasPassword ? 'Change password' : 'Set a password';
+  const passwordTitle = hasPassword ? t('Change password') : t('Set a password');
   const closeSheet = (): void => setSheet(null);
   return (
     <>
@@ -33,28 +34,28 @@ export function AccountRows({ user }: { user: AccountUser }): ReactNode {
           <ListRow
             testID="account-address"
             icon={emailVerified ? 'mark-email-read' : 'mail'}
-            title={emailVerified ? 'Address verified' : 'Address not verified'}
+            title={emailVerified ? t('Address verified') : t('Address not verified')}
             subtitle={email}
             onPress={emailVerified ? undefined : () => setSheet('verify')}
           />
         )}
-        <ListRow testID="change-address" icon="edit" title="Change address" onPress={() => setSheet('address')} />
+        <ListRow testID="change-address" icon="edit" title={t('Change address')} onPress={() => setSheet('address')} />
         <ListRow
           icon="lock"
           title={passwordTitle}
-          subtitle={hasPassword ? undefined : 'You sign in with an emailed code'}
+          subtitle={hasPassword ? undefined : t('You sign in with an emailed code')}
           onPress={() => setSheet('password')}
         />
         {CAN_CHOOSE_SERVER && server && (
           <ListRow
             testID="choose-server"
             icon="dns"
-            title="Server"
+            title={t('Server', { context: 'noun: the computer that holds an account' })}
             subtitle={serverName(server)}
             onPress={() => setSheet('server')}
           />
         )}
-        <ListRow testID="invite" icon="person-add" title="Invite someone" onPress={() => setSheet('invite')} />
+        <ListRow testID="invite" icon="person-add" title={t('Invite someone')} onPress={() => setSheet('invite')} />
         <SignOutRow />
       </ListGroup>
       {sheet === 'verify' && <VerifyAddressSheet user={user} onClose={closeSheet} />}

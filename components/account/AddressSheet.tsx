@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { Sheet } from '@/components/ui/Sheet';
 import type { AccountUser } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 
 import { IdentityCheck } from './IdentityCheck';
 import { NewAddress } from './NewAddress';
@@ -17,12 +18,12 @@ export function AddressSheet({ user, onChanged, onClose }: AddressSheetProps): R
   const [isProved, setProved] = useState(false);
   const [dirty, setDirty] = useState(false);
   const finish = (): void => {
-    Toast.show({ type: 'success', text1: 'Address changed' });
+    Toast.show({ type: 'success', text1: t('Address changed') });
     onChanged?.();
     onClose();
   };
   return (
-    <Sheet title="Change address" onClose={onClose} dirty={dirty}>
+    <Sheet title={t('Change address')} onClose={onClose} dirty={dirty}>
       {isProved ? (
         <NewAddress onType={() => setDirty(true)} onChanged={finish} />
       ) : (

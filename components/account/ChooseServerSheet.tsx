@@ -7,13 +7,9 @@ import { TextField } from '@/components/ui/TextField';
 import { setInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
 import { inviteIn } from '@/lib/domain/account/invite-link';
+import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 import { chooseServer, findServer } from '@/lib/sync/choose-server';
-
-const BEFORE_SIGN_IN = 'An account lives on a server that you, or someone you know, runs.';
-const WHILE_SIGNED_IN =
-  "Enter your server's new address, or a different server. " +
-  'Then sign in, or make an account there, with the same email address. Everything on this phone comes along.';
 
 /** Takes a server's address or an invite link, and keeps it once that server has answered. */
 export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
@@ -33,15 +29,21 @@ export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
   };
   return (
     <Sheet
-      title="Your server"
+      title={t('Your server')}
       onClose={onClose}
       dirty={typed !== current}
-      footer={<Button label="Check and use" busy={choice.isPending} onPress={submit} testID="use-server" />}
+      footer={<Button label={t('Check and use')} busy={choice.isPending} onPress={submit} testID="use-server" />}
     >
-      <Text color="inkMuted">{isSignedIn ? WHILE_SIGNED_IN : BEFORE_SIGN_IN}</Text>
+      <Text color="inkMuted">
+        {isSignedIn
+          ? t(
+              'Enter your server’s new address, or a different server. Then sign in, or make an account there, with the same email address. Everything on this phone comes along.',
+            )
+          : t('An account lives on a server that you, or someone you know, runs.')}
+      </Text>
       <TextField
-        label="Address or invite link"
-        hint="Such as aligners.example.org or 192.168.1.20:3333"
+        label={t('Address or invite link')}
+        hint={t('Such as aligners.example.org or 192.168.1.20:3333')}
         inputMode="url"
         autoCapitalize="none"
         autoCorrect={false}

@@ -7,10 +7,9 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useMutation } from '@/hooks/useServerCall';
 import { checked, codeField, type CodeReply } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { requestCode } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';
-
-const MAIL_IS_PAUSED = 'This server has paused its mail to new addresses. If yours is new here, ask again in an hour.';
 
 interface CodeEntryProps {
   email: string;
@@ -49,19 +48,24 @@ export function CodeEntry({ email, mailing, verify, children }: CodeEntryProps):
 
   return (
     <>
-      <Text color="inkMuted">Enter the code sent to {email}. It works for 10 minutes.</Text>
-      {isPaused && <Banner tone="warning" message={MAIL_IS_PAUSED} />}
+      <Text color="inkMuted">{t('Enter the code sent to {email}. It works for 10 minutes.', { email })}</Text>
+      {isPaused && (
+        <Banner
+          tone="warning"
+          message={t('This server has paused its mail to new addresses. If yours is new here, ask again in an hour.')}
+        />
+      )}
       <CodeField
         key={round}
         onChange={setCode}
         onComplete={submit}
         error={(entry.error ?? resend.error)?.message}
-        hint={resend.isSuccess && !isPaused ? 'A new code is on its way.' : undefined}
+        hint={resend.isSuccess && !isPaused ? t('A new code is on its way.') : undefined}
       />
       <Stack gap="xs">
-        <Button label="Continue" busy={entry.isPending} onPress={() => submit(code)} testID="verify-code" />
+        <Button label={t('Continue')} busy={entry.isPending} onPress={() => submit(code)} testID="verify-code" />
         <Row wrap justify="space-around" gap="none">
-          <Button variant="link" label="Send a new code" busy={resend.isPending} onPress={() => resend.mutate()} />
+          <Button variant="link" label={t('Send a new code')} busy={resend.isPending} onPress={() => resend.mutate()} />
           {children}
         </Row>
       </Stack>

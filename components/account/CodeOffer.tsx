@@ -5,6 +5,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useMutation } from '@/hooks/useServerCall';
+import { t } from '@/lib/domain/language';
 import { requestCode } from '@/lib/sync/account';
 
 import { CodeEntry } from './CodeEntry';
@@ -35,7 +36,12 @@ export function CodeOffer({ email, reason, verify, children }: CodeOfferProps): 
       </Stack>
       <ErrorText message={request.error?.message} />
       <Stack gap="xs">
-        <Button label="Send the code" busy={request.isPending} onPress={() => request.mutate()} testID="send-code" />
+        <Button
+          label={t('Send the code')}
+          busy={request.isPending}
+          onPress={() => request.mutate()}
+          testID="send-code"
+        />
         <Row wrap justify="space-around" gap="none">
           {children}
         </Row>

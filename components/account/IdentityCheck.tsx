@@ -5,6 +5,7 @@ import { Stack } from '@/components/ui/Layout';
 import { TextField } from '@/components/ui/TextField';
 import { useMutation } from '@/hooks/useServerCall';
 import { type AccountUser, checked, type IdentityProof, triedPasswordField } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { proveIdentity } from '@/lib/sync/account';
 
 import { CodeOffer } from './CodeOffer';
@@ -30,15 +31,15 @@ export function IdentityCheck({ user, button, onProved }: IdentityCheckProps): R
     return (
       <CodeOffer
         email={user.email}
-        reason="To check that it is you, a code goes to:"
+        reason={t('To check that it is you, a code goes to:')}
         verify={(code) => prove({ code })}
       />
     );
   return (
     <>
       <TextField
-        label="Current password"
-        hint="To check that it is you."
+        label={t('Current password')}
+        hint={t('To check that it is you.')}
         keypad="password"
         autoComplete="current-password"
         autoFocus
@@ -49,9 +50,9 @@ export function IdentityCheck({ user, button, onProved }: IdentityCheckProps): R
         testID="current-password"
       />
       <Stack gap="xs">
-        <Button label="Continue" {...button} busy={check.isPending} onPress={submit} testID="prove" />
+        <Button label={t('Continue')} {...button} busy={check.isPending} onPress={submit} testID="prove" />
         {!user.needsAddress && (
-          <Button variant="link" label="Email me a code instead" onPress={() => setByCode(true)} />
+          <Button variant="link" label={t('Email me a code instead')} onPress={() => setByCode(true)} />
         )}
       </Stack>
     </>

@@ -8,6 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
 import { linkSharing } from '@/lib/device/files/share-link';
+import { t } from '@/lib/domain/language';
 import { fetchInvite } from '@/lib/sync/account';
 
 const LOOPBACK = /\/\/(localhost|127\.0\.0\.1|\[::1])[:/]/;
@@ -29,13 +30,15 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
     />
   );
   return (
-    <Sheet title="Invite someone" onClose={onClose} footer={footer}>
-      {!invite && !error && <BlankState busy title="Making a link" />}
+    <Sheet title={t('Invite someone')} onClose={onClose} footer={footer}>
+      {!invite && !error && <BlankState busy title={t('Making a link')} />}
       {invite && (
         <>
           <Text color="inkMuted">
-            For {invite.days} days, anyone with this link can make their own account on this server. They see none of
-            your data.
+            {t(
+              'For {days, plural, one {# day} other {# days}}, anyone with this link can make their own account on this server. They see none of your data.',
+              { days: invite.days },
+            )}
           </Text>
           <Card>
             <Text variant="caption" color="ink" selectable testID="invite-link">
@@ -44,7 +47,9 @@ export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
           </Card>
           {LOOPBACK.test(invite.link) && (
             <Text variant="caption">
-              This address works only on the server itself. For others, begin the link with its address on the network.
+              {t(
+                'This address works only on the server itself. For others, begin the link with its address on the network.',
+              )}
             </Text>
           )}
         </>

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 import { Banner, type BannerProps } from '@/components/ui/Banner';
 import { save } from '@/hooks/save';
 import { useLocalValue } from '@/hooks/useRecords';
+import { t } from '@/lib/domain/language';
 import { localValue } from '@/lib/domain/records/local-value';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
@@ -15,8 +16,11 @@ export function NeedsAddress({ email, actions }: { email: string } & Pick<Banner
     <Banner
       testID="needs-address"
       tone="warning"
-      title="Your account needs another address"
-      message={`Someone has shown that ${email} is theirs. They see none of your records, and you have lost nothing.`}
+      title={t('Your account needs another address')}
+      message={t(
+        'Someone has shown that {email} is theirs. They see none of your records, and you have lost nothing.',
+        { email },
+      )}
       actions={actions}
     />
   );
@@ -35,8 +39,8 @@ export function useAddressQuestion(): ReactNode | null {
     <NeedsAddress
       email={user.email}
       actions={[
-        { label: 'Open Account', onPress: () => router.navigate('/more/account', { withAnchor: true }) },
-        { label: 'Later', onPress: () => save(() => [addressPutOff.set(true)]) },
+        { label: t('Open Account'), onPress: () => router.navigate('/more/account', { withAnchor: true }) },
+        { label: t('Later', { context: 'put it off' }), onPress: () => save(() => [addressPutOff.set(true)]) },
       ]}
     />
   );

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { sentences, t } from '@/lib/domain/language';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 interface NeedsServerProps {
@@ -23,8 +24,8 @@ export function NeedsServer({ reason, onLeave, children }: NeedsServerProps): Re
     <Banner
       testID="needs-server"
       icon="cloud-off"
-      message={`${reason} When you sign in, everything on this device comes along.`}
-      actions={[{ label: 'Sign in', onPress: signIn, testID: 'open-sign-in' }]}
+      message={sentences(reason, t('When you sign in, everything on this device comes along.'))}
+      actions={[{ label: t('Sign in'), onPress: signIn, testID: 'open-sign-in' }]}
     />
   );
 }

@@ -6,6 +6,7 @@ import { TextField } from '@/components/ui/TextField';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { useMutation } from '@/hooks/useServerCall';
 import { checked, emailField } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 import { changeAddress, requestCode } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';
@@ -52,7 +53,7 @@ export function NewAddress({ initial = '', onType, onChanged, children }: NewAdd
       setWaitingCode(null);
       request.reset();
     };
-    const edit = <Button variant="link" label="Edit the address" onPress={startOver} />;
+    const edit = <Button variant="link" label={t('Edit the address')} onPress={startOver} />;
     return waitingCode && user ? (
       <>
         <IdentityCheck user={user} onProved={() => change(waitingCode)} />
@@ -67,8 +68,8 @@ export function NewAddress({ initial = '', onType, onChanged, children }: NewAdd
   return (
     <>
       <TextField
-        label="New email address"
-        hint="A code goes there, to check that it is yours."
+        label={t('New email address')}
+        hint={t('A code goes there, to check that it is yours.')}
         keypad="email"
         autoFocus
         value={typed}
@@ -81,7 +82,7 @@ export function NewAddress({ initial = '', onType, onChanged, children }: NewAdd
         testID="new-address"
       />
       <Stack gap="xs">
-        <Button label="Send the code" busy={request.isPending} onPress={submit} testID="send-code" />
+        <Button label={t('Send the code')} busy={request.isPending} onPress={submit} testID="send-code" />
         {children}
       </Stack>
     </>

@@ -5,6 +5,7 @@ import { type Control, useForm } from 'react-hook-form';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account/account';
+import { sentences, t } from '@/lib/domain/language';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
 import { useTracker } from '@/lib/store/state';
 import { setPassword } from '@/lib/sync/account';
@@ -58,9 +59,12 @@ export function NewPasswordField({
     <FormTextField
       control={control}
       name="password"
-      label="New password"
+      label={t('New password')}
       keypad="password"
-      hint={`At least ${PASSWORD_LENGTH.min} characters. Your other devices will ask you to sign in again.`}
+      hint={sentences(
+        t('At least {min} characters.', { min: PASSWORD_LENGTH.min }),
+        t('Your other devices will ask you to sign in again.'),
+      )}
       autoComplete="new-password"
       autoFocus
       enterKeyHint="done"

@@ -4,6 +4,7 @@ import Toast from 'react-native-toast-message';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import type { AccountUser } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 
 import { IdentityCheck } from './IdentityCheck';
 import { NewPasswordField, useNewPassword } from './NewPassword';
@@ -17,7 +18,7 @@ interface PasswordSheetProps {
 export function PasswordSheet({ user, title, onClose }: PasswordSheetProps): ReactNode {
   const [isProved, setProved] = useState(false);
   const form = useNewPassword(() => {
-    Toast.show({ type: 'success', text1: 'Password saved' });
+    Toast.show({ type: 'success', text1: t('Password saved') });
     onClose();
   });
   return (

@@ -5,13 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { isSameValue } from '@/lib/domain/records/changed-fields';
 import type { Plan, Stage } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { formatBriefDuration, formatDate } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
-import { countOf } from '@/lib/domain/wording';
 import type { PlanToKeep } from '@/lib/store/adopt';
 
 export interface PlanOption {
@@ -44,7 +44,7 @@ export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode
   const differIn = (name: keyof Plan): boolean => !isSameValue(options.own.plan[name], options.incoming.plan[name]);
   return (
     <Stack testID="plan-choice">
-      <Text color="inkMuted">Only one plan can stay. Wear, photos and everything else from both are kept.</Text>
+      <Text color="inkMuted">{t('Only one plan can stay. Wear, photos and everything else from both are kept.')}</Text>
       {(['incoming', 'own'] as const).map((side) => {
         const { place, plan, ownerId, stages, wornToday } = options[side];
         const marks = stages.filter(
@@ -55,28 +55,44 @@ export function PlanChoice({ onChoose, ...options }: PlanChoiceProps): ReactNode
             <Text variant="eyebrow">{place}</Text>
             <Stack gap="none">
               <Text variant="label">
-                {plan.brand}, {countOf(plan.alignerCount, 'aligner')}
+                {plan.brand}, {t('{count, plural, one {# aligner} other {# aligners}}', { count: plan.alignerCount })}
               </Text>
               <Text variant="caption">
-                From {formatDate(plan.startDate, 'withYear', conventions)} · {countOf(plan.defaultDays, 'day')} each ·
-                goal {formatBriefDuration(plan.dailyGoalMin * MINUTE)} · out limit{' '}
-                {formatBriefDuration(plan.outLimitMin * MINUTE)}
+                {t('From {date} · {days, plural, one {# day} other {# days}} each · goal {goal} · out limit {limit}', {
+                  date: formatDate(plan.startDate, 'withYear', conventions),
+                  days: plan.defaultDays,
+                  goal: formatBriefDuration(plan.dailyGoalMin * MINUTE),
+                  limit: formatBriefDuration(plan.outLimitMin * MINUTE),
+                })}
               </Text>
-              <Text variant="caption">{countOf(marks.length, 'change marked', 'changes marked')}</Text>
+              <Text variant="caption">
+                {t('{count, plural, one {# change marked} other {# changes marked}}', {
+                  count: marks.length,
+                  context: 'changes of aligner',
+                })}
+              </Text>
               {differIn('countFrom') && (
                 <Text variant="caption">
                   {plan.countFrom === 'first-log'
-                    ? 'Averages count from your first log'
-                    : 'Averages count from the start'}
+                    ? t('Averages count from your first log')
+                    : t('Averages count from the start')}
                 </Text>
               )}
-              {differIn('fixedTz') && <Text variant="caption">Time zone: {plan.fixedTz ?? 'the device’s'}</Text>}
-              {wornToday && <Text variant="caption">Today: {wornToday}</Text>}
+              {differIn('fixedTz') && (
+                <Text variant="caption">
+                  {plan.fixedTz ? t('Time zone: {zone}', { zone: plan.fixedTz }) : t('Time zone: the device’s')}
+                </Text>
+              )}
+              {wornToday && (
+                <Text variant="caption">
+                  {t('Today: {worn}', { worn: wornToday, context: 'what is worn, such as Aligner 3' })}
+                </Text>
+              )}
             </Stack>
             <Button
               variant="secondary"
-              label="Keep this plan"
-              aria-label={`Keep this plan: ${place}`}
+              label={t('Keep this plan')}
+              aria-label={t('Keep this plan: {place}', { place })}
               onPress={() => onChoose(side)}
               testID={`keep-${side}-plan`}
             />

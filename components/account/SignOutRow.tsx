@@ -3,12 +3,11 @@ import { type ReactNode, useRef, useState } from 'react';
 import { PassphraseSheet } from '@/components/photos/PassphraseSheet';
 import { useKeyring } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
+import { t } from '@/lib/domain/language';
 import { photosWithoutPassphrase } from '@/lib/domain/photos/keys';
 
 import { ActionRow } from './ActionRow';
 import { syncAndAskToSignOut } from './actions';
-
-const REASON = 'Signing out removes the only key to some of your photos. A recovery passphrase keeps them safe.';
 
 /** Asks for a passphrase first where photos have none, since no amount of syncing would save those. */
 export function SignOutRow(): ReactNode {
@@ -32,15 +31,15 @@ export function SignOutRow(): ReactNode {
       <ActionRow
         testID="sign-out"
         icon="logout"
-        title="Sign out"
+        title={t('Sign out')}
         action={signOut}
-        busyText={isAsking ? 'Waiting for a passphrase…' : 'Syncing first…'}
-        failureTitle="Signing out did not finish"
+        busyText={isAsking ? t('Waiting for a passphrase…') : t('Syncing first…')}
+        failureTitle={t('Signing out did not finish')}
       />
       {isAsking && (
         <PassphraseSheet
-          reason={REASON}
-          skip={{ label: 'Sign out without it', onPress: () => goOn.current?.(true), testID: 'skip-passphrase' }}
+          reason={t('Signing out removes the only key to some of your photos. A recovery passphrase keeps them safe.')}
+          skip={{ label: t('Sign out without it'), onPress: () => goOn.current?.(true), testID: 'skip-passphrase' }}
           onClose={() => goOn.current?.(false)}
           onDone={() => goOn.current?.(true)}
         />

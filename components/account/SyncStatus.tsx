@@ -4,6 +4,7 @@ import { useSyncSummary } from '@/components/shell/sync-summary';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
+import { type Phrase, t } from '@/lib/domain/language';
 import { formatNearDate, formatTime } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
 import { flushPhotoUploads } from '@/lib/photos/sync';
@@ -13,19 +14,21 @@ import { describeRefused } from '@/lib/sync/unsynced';
 
 import { ActionRow } from './ActionRow';
 
-const TROUBLE: Partial<Record<TrackerState['connection'], string>> = {
-  offline: 'The server cannot be reached. Changes are kept on this device until it can.',
-  'storage-failed': 'What the server sent could not be saved on this device. Free some storage.',
+const TROUBLE: Partial<Record<TrackerState['connection'], Phrase>> = {
+  offline: () => t('The server cannot be reached. Changes are kept on this device until it can.'),
+  'storage-failed': () => t('What the server sent could not be saved on this device. Free some storage.'),
 };
 
 function useLastSync({ sync: { lastSyncAt } }: OpenAccount): string {
   const conventions = useConventions();
   const zone = useTracker(({ deviceZone }) => deviceZone);
   const today = useTracker(({ now }) => dateAt(now, zone));
-  if (lastSyncAt === null) return 'This device has not synced yet';
+  if (lastSyncAt === null) return t('This device has not synced yet');
   const date = dateAt(lastSyncAt, zone);
-  const day = date === today ? 'today' : formatNearDate(date, today, conventions);
-  return `Last synced ${day} at ${formatTime(lastSyncAt, zone, conventions)}`;
+  const time = formatTime(lastSyncAt, zone, conventions);
+  return date === today
+    ? t('Last synced today at {time}', { time })
+    : t('Last synced {date} at {time}', { date: formatNearDate(date, today, conventions), time });
 }
 
 export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
@@ -35,23 +38,25 @@ export function SyncStatus({ account }: { account: OpenAccount }): ReactNode {
   const refused = describeRefused(account.pending);
   return (
     <>
-      <ListGroup title="Sync" footer={trouble}>
+      <ListGroup title={t('Sync', { context: 'noun: heading' })} footer={trouble?.()}>
         <ListRow testID="sync-status" icon={icon} title={status} subtitle={lastSync} />
         <ActionRow
           testID="sync-now"
           icon="sync"
-          title="Sync now"
+          title={t('Sync now')}
           action={() => retryRefused().then(flushPhotoUploads)}
-          busyText="Syncing…"
-          failureTitle="Nothing was synced"
+          busyText={t('Syncing…')}
+          failureTitle={t('Nothing was synced')}
         />
       </ListGroup>
       {refused.length > 0 && (
         <Banner
           testID="refused-records"
           tone="warning"
-          title="The server did not accept these"
-          message={[...refused, 'They are kept on this device. Edit them, or choose Sync now to try again.'].join('\n')}
+          title={t('The server did not accept these')}
+          message={[...refused, t('They are kept on this device. Edit them, or choose Sync now to try again.')].join(
+            '\n',
+          )}
         />
       )}
     </>

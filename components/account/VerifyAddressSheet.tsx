@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Sheet } from '@/components/ui/Sheet';
 import type { AccountUser } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { verifyAddress } from '@/lib/sync/account';
 
 import { AddressSheet } from './AddressSheet';
@@ -23,8 +24,12 @@ export function VerifyAddressSheet({ user, onVerified, onClose }: VerifyAddressS
     onClose();
   };
   return (
-    <Sheet title="Verify your address" onClose={onClose}>
-      <CodeOffer email={user.email} reason="A six-digit code confirms that this address is yours:" verify={verify} />
+    <Sheet title={t('Verify your address')} onClose={onClose}>
+      <CodeOffer
+        email={user.email}
+        reason={t('A six-digit code confirms that this address is yours:')}
+        verify={verify}
+      />
     </Sheet>
   );
 }

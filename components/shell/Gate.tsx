@@ -7,6 +7,7 @@ import { ChewieWatcher } from '@/components/chewies/ChewieWatcher';
 import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
 import { type EntryStep, useEntryStep } from '@/hooks/useEntryStep';
+import { t } from '@/lib/domain/language';
 import { planOf } from '@/lib/domain/records/settings';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { watchHeldAccounts } from '@/lib/sync/held-accounts';
@@ -56,7 +57,7 @@ export function Gate(): ReactNode {
   if (resuming)
     return (
       <Screen>
-        <BlankState busy title="Fetching your data" />
+        <BlankState busy title={t('Fetching your data')} />
       </Screen>
     );
 

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
+import { t } from '@/lib/domain/language';
 import { localValue } from '@/lib/domain/records/local-value';
 import { DAY, type Instant } from '@/lib/domain/time/units';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
@@ -16,11 +17,13 @@ import { isDeviceOnly, useTracker } from '@/lib/store/state';
 const putOffUntil = localValue<Instant>('homeScreenPutOffUntil');
 const PUT_OFF_FOR = 3 * DAY;
 
-const MOVING_STEPS = [
-  'Make a backup on the Account screen.',
-  'Tap Share, then Add to Home Screen.',
-  'Open the app from your Home Screen, tap Restore a backup, and choose that file.',
-  'Once your history is there and your photos open, come back to Account here and tap Erase everything. Links open the browser, and would add taps to this old copy.',
+const movingSteps = (): string[] => [
+  t('Make a backup on the Account screen.'),
+  t('Tap Share, then Add to Home Screen.'),
+  t('Open the app from your Home Screen, tap Restore a backup, and choose that file.'),
+  t(
+    'Once your history is there and your photos open, come back to Account here and tap Erase everything. Links open the browser, and would add taps to this old copy.',
+  ),
 ];
 
 /** For Welcome, while there is nothing to leave behind. */
@@ -28,8 +31,10 @@ export function HomeScreenFirst(): ReactNode {
   return (
     <Banner
       icon="ios-share"
-      title="Add it to your Home Screen first"
-      message="Tap Share, then Add to Home Screen, and start there. In the browser, a week away can erase your history. If you have added it already, open it from there."
+      title={t('Add it to your Home Screen first')}
+      message={t(
+        'Tap Share, then Add to Home Screen, and start there. In the browser, a week away can erase your history. If you have added it already, open it from there.',
+      )}
       testID="home-screen-first"
     />
   );
@@ -42,13 +47,13 @@ function MovingSheet({ onClose }: { onClose(): void }): ReactNode {
   };
   return (
     <Sheet
-      title="Move to your Home Screen"
+      title={t('Move to your Home Screen')}
       onClose={onClose}
-      footer={<Button label="Open Account" onPress={openAccount} testID="move-by-backup" />}
+      footer={<Button label={t('Open Account')} onPress={openAccount} testID="move-by-backup" />}
     >
-      <Text color="inkMuted">The Home Screen app starts empty, so your history goes across in a backup.</Text>
-      {MOVING_STEPS.map((step, index) => (
-        <Row key={step} align="flex-start">
+      <Text color="inkMuted">{t('The Home Screen app starts empty, so your history goes across in a backup.')}</Text>
+      {movingSteps().map((step, index) => (
+        <Row key={index} align="flex-start">
           <Text strong>{index + 1}.</Text>
           <Text style={{ flex: 1 }}>{step}</Text>
         </Row>
@@ -69,12 +74,12 @@ export function useHomeScreenQuestion(): ReactNode | null {
     <>
       <Banner
         tone="warning"
-        title="Move to your Home Screen?"
-        message="In the browser, a week away can erase your history."
+        title={t('Move to your Home Screen?')}
+        message={t('In the browser, a week away can erase your history.')}
         actions={[
-          { label: 'Show me how', onPress: () => setShowsSteps(true), testID: 'show-moving-steps' },
+          { label: t('Show me how'), onPress: () => setShowsSteps(true), testID: 'show-moving-steps' },
           {
-            label: 'Later',
+            label: t('Later', { context: 'put it off' }),
             variant: 'link',
             onPress: () => save((_, { now }) => [putOffUntil.set(now + PUT_OFF_FOR)]),
           },

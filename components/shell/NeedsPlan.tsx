@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { BlankState } from '@/components/ui/BlankState';
+import { t } from '@/lib/domain/language';
 import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
@@ -12,17 +13,17 @@ import { DamageNotice } from './StorageNotices';
 function FirstPull(): ReactNode {
   const connection = useTracker((state) => state.connection);
   if (connection === 'unknown' || connection === 'online')
-    return <BlankState busy title="Fetching your data" message="This only takes a moment on a new device." />;
+    return <BlankState busy title={t('Fetching your data')} message={t('This only takes a moment on a new device.')} />;
   return (
     <BlankState
       icon="cloud-off"
-      title="Your data has not arrived yet"
+      title={t('Your data has not arrived yet')}
       message={
         connection === 'offline'
-          ? 'The server cannot be reached. This device needs it once, and then works offline.'
-          : 'It could not be saved on this device. Free some storage and try again.'
+          ? t('The server cannot be reached. This device needs it once, and then works offline.')
+          : t('It could not be saved on this device. Free some storage and try again.')
       }
-      action={{ label: 'Try again', onPress: syncNow }}
+      action={{ label: t('Try again'), onPress: syncNow }}
     />
   );
 }
@@ -34,13 +35,13 @@ function ReadingHistory(): ReactNode {
   useEffect(() => {
     if (!failed) store?.whenWhole().catch(() => setFailed(true));
   }, [store, failed]);
-  if (!failed) return <BlankState busy title="Reading your history" />;
+  if (!failed) return <BlankState busy title={t('Reading your history')} />;
   return (
     <BlankState
       icon="history"
-      title="Your older records could not be read"
-      message="Nothing has been changed, and you can still log on Today."
-      action={{ label: 'Try again', onPress: () => setFailed(false) }}
+      title={t('Your older records could not be read')}
+      message={t('Nothing has been changed, and you can still log on Today.')}
+      action={{ label: t('Try again'), onPress: () => setFailed(false) }}
     />
   );
 }
@@ -70,9 +71,9 @@ export function NeedsPlan({ recent = false, children }: NeedsPlanProps): ReactNo
     <BlankState
       testID="needs-plan"
       icon="event-note"
-      title="Set up your plan"
-      message="Add your aligners and your daily goal, and tracking starts from there."
-      action={{ label: 'Get started', onPress: () => router.push('/setup'), testID: 'open-setup' }}
+      title={t('Set up your plan')}
+      message={t('Add your aligners and your daily goal, and tracking starts from there.')}
+      action={{ label: t('Get started'), onPress: () => router.push('/setup'), testID: 'open-setup' }}
     />
   );
 }

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { t } from '@/lib/domain/language';
 import { dismissDamageNotice, isDeviceOnly, useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
@@ -15,11 +16,13 @@ export function DamageNotice(): ReactNode {
       <Banner
         testID="storage-damaged"
         tone="warning"
-        title="Some data on this device could not be read"
+        title={t('Some data on this device could not be read')}
         message={
           deviceOnly
-            ? 'Some entries may be missing. If you have a backup, restore it from Account to bring them back.'
-            : 'Everything that had synced comes back from the server. A change that had not synced yet may be missing, so check your latest entries.'
+            ? t('Some entries may be missing. If you have a backup, restore it from Account to bring them back.')
+            : t(
+                'Everything that had synced comes back from the server. A change that had not synced yet may be missing, so check your latest entries.',
+              )
         }
         // If even this cannot be saved, the notice stays.
         onDismiss={() => dismissDamageNotice()?.catch(() => undefined)}
@@ -37,9 +40,9 @@ export function PartialDataNotice(): ReactNode {
         testID="pull-cut-short"
         tone="warning"
         icon="cloud-off"
-        title="Some of your data has not arrived yet"
-        message="Figures may be incomplete until the server can be reached. What you log meanwhile is kept."
-        actions={[{ label: 'Try again', onPress: syncNow }]}
+        title={t('Some of your data has not arrived yet')}
+        message={t('Figures may be incomplete until the server can be reached. What you log meanwhile is kept.')}
+        actions={[{ label: t('Try again'), onPress: syncNow }]}
       />
     )
   );
@@ -57,18 +60,20 @@ export function StorageNotices(): ReactNode {
         <Banner
           testID="storage-failed"
           tone="danger"
-          title="This device cannot save"
-          message="Its storage may be full. What is already saved is safe, and syncing resumes once you free some space."
-          actions={[{ label: 'Try again', onPress: syncNow }]}
+          title={t('This device cannot save')}
+          message={t(
+            'Its storage may be full. What is already saved is safe, and syncing resumes once you free some space.',
+          )}
+          actions={[{ label: t('Try again'), onPress: syncNow }]}
         />
       )}
       {refused && (
         <Banner
           testID="records-refused"
           tone="warning"
-          title="The server did not accept a change"
-          message="Nothing is lost from this device, and your other changes still sync."
-          actions={[{ label: 'See why', onPress: () => router.navigate('/more/account', { withAnchor: true }) }]}
+          title={t('The server did not accept a change')}
+          message={t('Nothing is lost from this device, and your other changes still sync.')}
+          actions={[{ label: t('See why'), onPress: () => router.navigate('/more/account', { withAnchor: true }) }]}
         />
       )}
     </>

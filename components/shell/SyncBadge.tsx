@@ -6,6 +6,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useIsInView } from '@/hooks/useIsInView';
+import { t } from '@/lib/domain/language';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { useSyncSummary } from './sync-summary';
@@ -17,8 +18,8 @@ export function SyncBadge(): ReactNode {
   const testID = useIsInView() ? 'sync-badge' : undefined;
   return (
     <Tappable
-      aria-label={offline ? `${status}, offline` : status}
-      accessibilityHint="Opens your account"
+      aria-label={offline ? t('{status}, offline', { status }) : status}
+      accessibilityHint={t('Opens your account')}
       onPress={() => router.navigate('/more/account', { withAnchor: true })}
       style={styles.target}
     >

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/domain/language';
 
 interface TroubleProps {
   title: string;
@@ -20,7 +21,7 @@ export function Trouble({ title, message, detail, onRetry }: TroubleProps): Reac
         icon="error-outline"
         title={title}
         message={message}
-        action={{ label: 'Retry', onPress: onRetry, testID: 'retry' }}
+        action={{ label: t('Retry'), onPress: onRetry, testID: 'retry' }}
       />
       <Text variant="caption" align="center" selectable>
         {detail}

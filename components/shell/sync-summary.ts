@@ -1,13 +1,16 @@
 import type { IconName } from '@/components/ui/Icon';
-import { countOf } from '@/lib/domain/wording';
+import { type Phrase, t } from '@/lib/domain/language';
 import { useUploads } from '@/lib/photos/uploads';
 import { isDeviceOnly, type TrackerState, useTracker } from '@/lib/store/state';
 import { unsyncedChangeCount } from '@/lib/sync/unsynced';
 
-const ICONS: Partial<Record<string, IconName>> = {
-  Synced: 'cloud-done',
-  'Not synced': 'cloud-off',
-  'On this device only': 'smartphone',
+type Standing = 'device-only' | 'not-synced' | 'synced' | 'syncing';
+
+const STANDINGS: Record<Standing, { label: Phrase; icon: IconName }> = {
+  'device-only': { label: () => t('On this device only'), icon: 'smartphone' },
+  'not-synced': { label: () => t('Not synced'), icon: 'cloud-off' },
+  synced: { label: () => t('Synced'), icon: 'cloud-done' },
+  syncing: { label: () => t('Syncing…'), icon: 'cloud-upload' },
 };
 
 function hasFailed({ connection }: TrackerState): boolean {
@@ -19,22 +22,26 @@ export function isPullCutShort(state: TrackerState): boolean {
   return !state.account?.sync.pulledOnce && hasFailed(state);
 }
 
-/** "Synced" only when the last exchange went through, and left neither a record nor a photo behind. */
-function statusOf(state: TrackerState, photosNotUploaded: string[]): string {
+/** The number of changes that wait, if any do. `synced` needs the last exchange to have gone through. */
+function standingOf(state: TrackerState, photosNotUploaded: string[]): Standing | number {
   const { account, connection } = state;
-  if (isDeviceOnly(state)) return 'On this device only';
+  if (isDeviceOnly(state)) return 'device-only';
   const isCounted = account !== null && !account.hasUnreadPending;
   const pending = isCounted ? unsyncedChangeCount(account.pending, photosNotUploaded) : 0;
-  if (pending > 0) return countOf(pending, 'pending change');
-  if (hasFailed(state) || account?.pending.some(({ pending: mark }) => mark?.refusal)) return 'Not synced';
-  return isCounted && connection === 'online' && account.sync.pulledOnce ? 'Synced' : 'Syncing…';
+  if (pending > 0) return pending;
+  if (hasFailed(state) || account?.pending.some(({ pending: mark }) => mark?.refusal)) return 'not-synced';
+  return isCounted && connection === 'online' && account.sync.pulledOnce ? 'synced' : 'syncing';
 }
 
 /** Where the sync stands, in the same words on the badge and the Account screen. */
 export function useSyncSummary(): { status: string; icon: IconName; offline: boolean } {
   const uploads = useUploads(({ states }) => states);
-  const status = useTracker((state) => statusOf(state, Object.keys(uploads)));
+  const standing = useTracker((state) => standingOf(state, Object.keys(uploads)));
   const offline = useTracker(({ connection }) => connection === 'offline');
-  const icon = offline ? 'cloud-off' : (ICONS[status] ?? 'cloud-upload');
-  return { status, icon, offline };
+  const isWaiting = typeof standing === 'number';
+  const status = isWaiting
+    ? t('{count, plural, one {# pending change} other {# pending changes}}', { count: standing })
+    : STANDINGS[standing].label();
+  const icon = isWaiting ? 'cloud-upload' : STANDINGS[standing].icon;
+  return { status, icon: offline ? 'cloud-off' : icon, offline };
 }

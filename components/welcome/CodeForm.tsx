@@ -6,6 +6,7 @@ import { useBrowserBack } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
 import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import type { CodeReply } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { type CodeOptions, signInWithCode } from '@/lib/sync/account';
 
 import { CodeQuestion, isOpenQuestion, type OpenQuestion } from './CodeQuestion';
@@ -52,9 +53,9 @@ export function CodeForm({ email, mailing, forReset, onBack }: CodeFormProps): R
       />
     );
   return (
-    <WelcomeCard title="Check your email">
+    <WelcomeCard title={t('Check your email')}>
       <CodeEntry email={email} mailing={mailing} verify={verify}>
-        <Button variant="link" label="Back to sign-in" onPress={onBack} />
+        <Button variant="link" label={t('Back to sign-in')} onPress={onBack} />
       </CodeEntry>
     </WelcomeCard>
   );

@@ -7,6 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { useMutation } from '@/hooks/useServerCall';
 import { checked, triedPasswordField } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import type { CodeOptions } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';
 
@@ -16,18 +17,24 @@ import { WelcomeCard } from './WelcomeCard';
 /** The refusals after which a right code stays valid, and what to ask. */
 const QUESTIONS = {
   unconfirmed_account: {
-    title: 'Is this account yours?',
+    title: () => t('Is this account yours?'),
     explain: (email: string) =>
-      `An account was made with ${email}, but never verified. If you made it, enter its password, or use a code on a device that has been signed in to it. If not, someone mistyped their address, and you can start your own.`,
+      t(
+        'An account was made with {email}, but never verified. If you made it, enter its password, or use a code on a device that has been signed in to it. If not, someone mistyped their address, and you can start your own.',
+        { email },
+      ),
   },
   no_account: {
-    title: 'No account here',
+    title: () => t('No account here'),
     explain: (email: string) =>
-      `There is no account for ${email}, so there is no password to replace. You may have signed up with another address.`,
+      t(
+        'There is no account for {email}, so there is no password to replace. You may have signed up with another address.',
+        { email },
+      ),
   },
   invite_required: {
-    title: 'Do you have an invite?',
-    explain: (email: string) => `There is no account for ${email} yet.`,
+    title: () => t('Do you have an invite?'),
+    explain: (email: string) => t('There is no account for {email} yet.', { email }),
   },
 };
 
@@ -64,11 +71,11 @@ export function CodeQuestion({ email, question, onAnswer, onBack }: CodeQuestion
 
   const { title, explain } = QUESTIONS[question.code];
   return (
-    <WelcomeCard title={title} testID="code-question">
+    <WelcomeCard title={title()} testID="code-question">
       <Text color="inkMuted">{explain(email)}</Text>
       {mayBeOwn && (
         <TextField
-          label="Password"
+          label={t('Password')}
           keypad="password"
           autoComplete="current-password"
           value={password}
@@ -80,15 +87,17 @@ export function CodeQuestion({ email, question, onAnswer, onBack }: CodeQuestion
       {needsInvite && <InviteField />}
       <ErrorText message={answer.isIdle && needsInvite ? question.message : answer.error?.message} />
       <Stack gap="sm">
-        {mayBeOwn && <Button label="Sign in" busy={pending === 'own'} onPress={() => send('own')} testID="sign-in" />}
+        {mayBeOwn && (
+          <Button label={t('Sign in')} busy={pending === 'own'} onPress={() => send('own')} testID="sign-in" />
+        )}
         <Button
           variant={asksForInvite(question) ? 'primary' : 'secondary'}
-          label="Start an empty account"
+          label={t('Start an empty account')}
           busy={pending === 'empty'}
           onPress={() => send('empty')}
           testID="start-empty"
         />
-        <Button variant="link" label="Back to sign-in" onPress={onBack} />
+        <Button variant="link" label={t('Back to sign-in')} onPress={onBack} />
       </Stack>
     </WelcomeCard>
   );

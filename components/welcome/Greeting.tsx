@@ -5,6 +5,7 @@ import Svg, { Circle, G, Path } from 'react-native-svg';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePageTitle } from '@/components/ui/TitleBlock';
+import { t } from '@/lib/domain/language';
 import { space, useTheme } from '@/theme';
 
 /** The outline in assets/icon.svg, which is centred on 512, 512. */
@@ -45,7 +46,7 @@ function DayDial({ side }: { side: number }): ReactNode {
 }
 
 export function Greeting(): ReactNode {
-  usePageTitle('Welcome');
+  usePageTitle(t('Welcome', { context: 'page title' }));
   // On a short screen the dial gives way, so that the form is in view.
   const { height, fontScale } = useWindowDimensions();
   const side = Math.min(132, height - 700 * fontScale);
@@ -56,10 +57,10 @@ export function Greeting(): ReactNode {
         Aligner Tracker
       </Text>
       <Text variant="display" level={1} align="center">
-        Every hour counts.
+        {t('Every hour counts.')}
       </Text>
       <Text color="inkMuted" align="center">
-        {'One tap in, one tap out. Nothing\u00a0to\u00a0add\u00a0up.'}
+        {t('One tap in, one tap out. Nothing\u00a0to\u00a0add\u00a0up.')}
       </Text>
     </Stack>
   );

@@ -4,6 +4,7 @@ import { askToRemoveHeld } from '@/components/account/actions';
 import { Banner } from '@/components/ui/Banner';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
+import { t } from '@/lib/domain/language';
 import type { HeldAccount } from '@/lib/store/owners';
 import { DELETION_CHECK_INTERVAL, wipeIfDeleted } from '@/lib/sync/held-accounts';
 
@@ -20,14 +21,17 @@ export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): voi
     gcTime: 0,
   });
   const wiping = useMutation({ mutationFn: () => askToRemoveHeld(held), onSuccess: onGone });
-  const wayOn = held.isLeaving ? 'Sign in, or make an account,' : 'Sign in again';
+  const { email, isLeaving } = held;
+  const wayOn = isLeaving
+    ? t('Sign in, or make an account, as {email} to carry on: everything on this device has been kept.', { email })
+    : t('Sign in again as {email} to carry on: everything on this device has been kept.', { email });
   return (
     <Banner
       testID="signed-out-reason"
-      title="Your sign-in has ended"
-      message={`${wayOn} as ${held.email} to carry on: everything on this device has been kept.`}
+      title={t('Your sign-in has ended')}
+      message={wayOn}
       actions={[
-        { variant: 'link', label: 'Remove from this device', onPress: () => wiping.mutate(), testID: 'remove-held' },
+        { variant: 'link', label: t('Remove from this device'), onPress: () => wiping.mutate(), testID: 'remove-held' },
       ]}
     >
       <ErrorText message={wiping.error?.message} />

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { TextField } from '@/components/ui/TextField';
 import { setInvite } from '@/hooks/useEntryStep';
 import { inviteIn } from '@/lib/domain/account/invite-link';
+import { t } from '@/lib/domain/language';
 import { ApiError } from '@/lib/sync/http';
 
 export function asksForInvite(error: unknown): boolean {
@@ -14,8 +15,8 @@ export function InviteField(): ReactNode {
   const [typed, setTyped] = useState('');
   return (
     <TextField
-      label="Invite link"
-      hint="Paste the whole link."
+      label={t('Invite link')}
+      hint={t('Paste the whole link.')}
       inputMode="url"
       autoCapitalize="none"
       autoCorrect={false}

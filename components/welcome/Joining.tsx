@@ -7,6 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
+import { t } from '@/lib/domain/language';
 import type { Records } from '@/lib/domain/records/table';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
@@ -17,8 +18,6 @@ import { ApiError } from '@/lib/sync/http';
 import { giveUpJoining, join } from '@/lib/sync/joining';
 
 import { WelcomeCard } from './WelcomeCard';
-
-const NO_ROOM = 'There is no room on this device to bring your records along. Free some storage and try again.';
 
 function optionFor(place: string, records: Records): PlanOption {
   const treatment = treatmentOf(records, useTracker.getState())!;
@@ -45,28 +44,34 @@ export function Joining(): ReactNode {
   if (isFetching || !(clash || error))
     return (
       <Card>
-        <BlankState busy title="Bringing your records along" />
+        <BlankState busy title={t('Bringing your records along')} />
       </Card>
     );
   return (
-    <WelcomeCard title={clash ? 'Which plan stays?' : 'Signing in has not finished'}>
+    <WelcomeCard title={clash ? t('Which plan stays?') : t('Signing in has not finished')}>
       {clash ? (
         <PlanChoice
-          incoming={optionFor('On this device', clash.incoming)}
-          own={optionFor('In your account', clash.own)}
+          incoming={optionFor(t('On this device'), clash.incoming)}
+          own={optionFor(t('In your account'), clash.own)}
           onChoose={(keepPlan) => setChosen([...chosen, { ownerId: clash.ownerId, keepPlan }])}
         />
       ) : (
         <>
-          <Text color="inkMuted">Your records are safe on this device.</Text>
-          <ErrorText message={error instanceof ApiError ? error.message : NO_ROOM} />
-          <Button label="Try again" onPress={() => refetch()} testID="retry-joining" />
+          <Text color="inkMuted">{t('Your records are safe on this device.')}</Text>
+          <ErrorText
+            message={
+              error instanceof ApiError
+                ? error.message
+                : t('There is no room on this device to bring your records along. Free some storage and try again.')
+            }
+          />
+          <Button label={t('Try again')} onPress={() => refetch()} testID="retry-joining" />
         </>
       )}
       <ErrorText message={givingUp.error?.message} />
       <Button
         variant="link"
-        label="Not now"
+        label={t('Not now')}
         onPress={() => givingUp.mutate({ hasSynced: Boolean(clash) })}
         testID="give-up-joining"
       />

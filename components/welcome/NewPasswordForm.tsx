@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { Stack } from '@/components/ui/Layout';
 import { setFollowUp } from '@/hooks/useEntryStep';
+import { t } from '@/lib/domain/language';
 
 import { WelcomeCard } from './WelcomeCard';
 
@@ -13,14 +14,14 @@ const carryOn = (): void => setFollowUp(null);
 export function NewPasswordForm(): ReactNode {
   const form = useNewPassword(carryOn);
   return (
-    <WelcomeCard title="Choose a new password">
+    <WelcomeCard title={t('Choose a new password')}>
       <NewPasswordField form={form} isForgotten />
       <ErrorText message={form.problem} />
       <Stack gap="xs">
         {!form.needsProof && (
-          <Button label="Save password" busy={form.busy} onPress={form.submit} testID="save-password" />
+          <Button label={t('Save password')} busy={form.busy} onPress={form.submit} testID="save-password" />
         )}
-        <Button variant="link" label="Not now" onPress={carryOn} />
+        <Button variant="link" label={t('Not now')} onPress={carryOn} />
       </Stack>
     </WelcomeCard>
   );

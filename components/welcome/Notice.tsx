@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
+import { t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import { changeProfile } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
@@ -15,9 +16,9 @@ const acknowledge: Edit = (records, occasion) =>
 
 export function Notice(): ReactNode {
   return (
-    <WelcomeCard title="Before you begin">
+    <WelcomeCard title={t('Before you begin')}>
       <Text>{notMedicalAdvice()}</Text>
-      <Button label="I understand" onPress={() => save(acknowledge)} testID="disclaimer-accept" />
+      <Button label={t('I understand')} onPress={() => save(acknowledge)} testID="disclaimer-accept" />
     </WelcomeCard>
   );
 }

@@ -14,6 +14,7 @@ import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
 import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';
@@ -21,12 +22,7 @@ import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';
 import { CodeForm } from './CodeForm';
 import { asksForInvite, InviteField } from './InviteField';
 
-const MODES = [
-  { value: 'sign-in', label: 'Sign in', testID: 'mode-sign-in' },
-  { value: 'sign-up', label: 'New account', testID: 'mode-sign-up' },
-] as const;
-
-type Mode = (typeof MODES)[number]['value'];
+type Mode = 'sign-in' | 'sign-up';
 type Credentials = z.output<typeof credentialsSchema>;
 type CodePurpose = 'sign-in' | 'reset';
 
@@ -104,8 +100,11 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
       {above}
       <Card gap="md">
         <SegmentedControl
-          label="Account"
-          options={MODES}
+          label={t('Account')}
+          options={[
+            { value: 'sign-in', label: t('Sign in'), testID: 'mode-sign-in' },
+            { value: 'sign-up', label: t('New account'), testID: 'mode-sign-up' },
+          ]}
           value={mode}
           onChange={(chosen) => {
             forgetProblems();
@@ -116,7 +115,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
           <Button
             variant="link"
             icon="dns"
-            label={server ? `Server: ${serverName(server)}` : 'Choose your server'}
+            label={server ? t('Server: {name}', { name: serverName(server) }) : t('Choose your server')}
             onPress={onChooseServer}
             testID="choose-server"
           />
@@ -124,7 +123,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
         <FormTextField
           control={control}
           name="email"
-          label="Email"
+          label={t('Email', { context: 'field for an email address' })}
           keypad="email"
           textContentType="username"
           enterKeyHint="next"
@@ -135,9 +134,9 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
         <FormTextField
           control={control}
           name="password"
-          label="Password"
+          label={t('Password')}
           keypad="password"
-          hint={isNew ? `At least ${PASSWORD_LENGTH.min} characters.` : undefined}
+          hint={isNew ? t('At least {min} characters.', { min: PASSWORD_LENGTH.min }) : undefined}
           autoComplete={isNew ? 'new-password' : 'current-password'}
           enterKeyHint="go"
           onSubmitEditing={() => submit()}
@@ -148,7 +147,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
         <Stack gap="xs">
           <Button
             variant={isMainAction || formState.isDirty ? 'primary' : 'secondary'}
-            label={isNew ? 'Create account' : 'Sign in'}
+            label={isNew ? t('Create account') : t('Sign in')}
             busy={entry.isPending}
             onPress={submit}
             testID={mode}
@@ -156,7 +155,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
           <Row wrap justify="space-around" gap="none">
             <Button
               variant="link"
-              label="Email me a code"
+              label={t('Email me a code')}
               busy={isMailing('sign-in')}
               onPress={() => mailCode('sign-in')}
               testID="use-code"
@@ -164,7 +163,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
             {!isNew && (
               <Button
                 variant="link"
-                label="Forgot password?"
+                label={t('Forgot password?')}
                 busy={isMailing('reset')}
                 onPress={() => mailCode('reset')}
                 testID="forgot-password"

@@ -11,15 +11,13 @@ import { goBack } from '@/components/ui/TitleBlock';
 import { useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
+import { t } from '@/lib/domain/language';
 import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { startWithoutAccount } from '@/lib/sync/signed-in';
 
 import { HeldRecords } from './HeldRecords';
 import { SignInForm } from './SignInForm';
-
-const WAS_DELETED = 'This account has been deleted, and its data has been removed from this device.';
-const NOT_STARTED = 'Nothing can be saved on this device. Free some storage and try again.';
 
 /** Storage that cannot be read is reported when the wearer goes on. */
 const readHeld = (): Promise<HeldAccount[]> => heldAccounts().catch(() => []);
@@ -38,23 +36,32 @@ export function WaysIn({ onRestore }: { onRestore(): void }): ReactNode {
 
   const cameToSignIn = hasInvite || hasBegun || held.length > 0;
   const belongsOnHomeScreen = iosWebPlace === 'browser' && !hasBegun;
-  const startLabel = belongsOnHomeScreen ? 'Start in the browser anyway' : 'Start without an account';
+  const startLabel = belongsOnHomeScreen ? t('Start in the browser anyway') : t('Start without an account');
   const withoutAccount = (
     <Stack gap="xs">
       <Button
         variant={cameToSignIn || belongsOnHomeScreen ? 'secondary' : 'primary'}
-        label={hasBegun ? 'Carry on without an account' : startLabel}
+        label={hasBegun ? t('Carry on without an account') : startLabel}
         busy={start.isPending}
         onPress={() => (hasBegun ? goBack('/') : start.mutate())}
         testID="start-local"
       />
-      <ErrorText message={start.isError ? NOT_STARTED : undefined} />
-      {!hasBegun && <Button variant="link" label="Restore a backup" onPress={onRestore} testID="welcome-restore" />}
+      <ErrorText
+        message={start.isError ? t('Nothing can be saved on this device. Free some storage and try again.') : undefined}
+      />
+      {!hasBegun && (
+        <Button variant="link" label={t('Restore a backup')} onPress={onRestore} testID="welcome-restore" />
+      )}
     </Stack>
   );
   const above = (
     <>
-      {wasDeleted && <Banner message={WAS_DELETED} testID="signed-out-reason" />}
+      {wasDeleted && (
+        <Banner
+          message={t('This account has been deleted, and its data has been removed from this device.')}
+          testID="signed-out-reason"
+        />
+      )}
       {held.map((account) => (
         <HeldRecords key={account.id} held={account} onGone={() => void readHeld().then(setHeld)} />
       ))}
@@ -62,7 +69,7 @@ export function WaysIn({ onRestore }: { onRestore(): void }): ReactNode {
       {!cameToSignIn && withoutAccount}
       {(hasBegun || !cameToSignIn) && (
         <Text variant="caption" align="center">
-          {hasBegun ? 'Everything on this device comes along.' : 'Or sign in, now or later, for sync and email.'}
+          {hasBegun ? t('Everything on this device comes along.') : t('Or sign in, now or later, for sync and email.')}
         </Text>
       )}
     </>

@@ -3,6 +3,7 @@ import Toast from 'react-native-toast-message';
 
 import { setFollowUp } from '@/hooks/useEntryStep';
 import { type PickedFile, pickFile } from '@/lib/device/files/pick-file';
+import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 import { startWithoutAccount } from '@/lib/sync/signed-in';
 
@@ -25,7 +26,7 @@ export function useFirstRestore(): { start(): void; sheet: ReactNode } {
   }
   function fail(): void {
     close();
-    Toast.show({ type: 'error', text1: 'That file could not be opened. Try again.' });
+    Toast.show({ type: 'error', text1: t('That file could not be opened. Try again.') });
   }
   return {
     start: () => void start().catch(fail),

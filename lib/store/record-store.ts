@@ -1,4 +1,5 @@
 import type { KeyValueStore } from '@/lib/device/storage/key-value-types';
+import { t } from '@/lib/domain/language';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
@@ -111,7 +112,7 @@ export class RecordStore {
   /** As `transact`, for work that needs no archived record. */
   transactOnRecent(work: Work): Promise<void> {
     return this.queue(async () => {
-      if (this.closed) throw new Refusal('You are signed out, so this was not saved.');
+      if (this.closed) throw new Refusal(t('You are signed out, so this was not saved.'));
       for (;;) {
         await this.readOthersWrites();
         const { format, sync: savedSync } = this.repository.header;

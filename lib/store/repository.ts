@@ -1,5 +1,6 @@
 // Reads and writes one wearer's shards. It opens on the recent ones, and reads the archive when asked.
 import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value-types';
+import { t } from '@/lib/domain/language';
 import { Refusal } from '@/lib/domain/records/context';
 import type { Instant } from '@/lib/domain/time/units';
 
@@ -47,7 +48,7 @@ export class Repository {
     const text = await this.readHeader();
     if (text === this.headerText) return [];
     // Another tab has wiped this wearer, and a write now would leave their data behind.
-    if (text === null) throw new Refusal('You have been signed out in another tab, so this was not saved.');
+    if (text === null) throw new Refusal(t('You have been signed out in another tab, so this was not saved.'));
     const header = parseHeader(text);
     const behind = header ? header.revision - this.header.revision : 0;
     if (!header || behind <= 0 || behind > header.written.length) return this.load();

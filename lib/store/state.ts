@@ -5,6 +5,7 @@ import { shallow } from 'zustand/shallow';
 import { readConventions, readZone } from '@/lib/device/region/locale';
 import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
 import type { AccountUser } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import type { Language } from '@/lib/domain/language/languages';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { OnStep } from '@/lib/domain/steps';
@@ -85,7 +86,7 @@ export function isDeviceOnly({ account }: TrackerState): boolean {
 
 function storeToSaveIn(): RecordStore {
   const { account } = useTracker.getState();
-  if (!account) throw new Refusal('You are signed out, so this was not saved.');
+  if (!account) throw new Refusal(t('You are signed out, so this was not saved.'));
   return account.store;
 }
 

@@ -1,4 +1,5 @@
 // A record as the device keeps it, and how a shard of them is written as text.
+import { t } from '@/lib/domain/language';
 import { isReadable } from '@/lib/domain/records/content';
 import type { EditTimes, SyncRecord } from '@/lib/domain/records/sync-record';
 
@@ -39,7 +40,7 @@ export const STORE_FORMAT = 3;
 
 class NewerFormatError extends Error {
   constructor() {
-    super('Your data was saved by a newer version of the app. Update the app to open it.');
+    super(t('Your data was saved by a newer version of the app. Update the app to open it.'));
   }
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '@/lib/domain/language';
 import { type SyncRecord, syncRecordOf } from '@/lib/domain/records/sync-record';
 import { MINUTE } from '@/lib/domain/time/units';
 import { useTracker } from '@/lib/store/state';
@@ -19,7 +20,7 @@ const exportSchema = z.looseObject({
 export async function exportAccount(): Promise<string> {
   if ((await syncNow()) !== 'online')
     throw new Error(
-      'Your latest changes could not be synced, so the export would miss them. Check your connection and try again.',
+      t('Your latest changes could not be synced, so the export would miss them. Check your connection and try again.'),
     );
   const reply = await sendSignedIn({ url: '/account/export', reply: exportSchema, timeout: EXPORT_TIMEOUT });
   // Kind by kind and oldest first, for a person to read.

@@ -11,6 +11,7 @@ import {
   signInReplySchema,
 } from '@/lib/domain/account/account';
 import { inviteLink } from '@/lib/domain/account/invite-link';
+import { sentences, t } from '@/lib/domain/language';
 import { deviceProofsFor } from '@/lib/store/device-proofs';
 import { useTracker } from '@/lib/store/state';
 
@@ -22,8 +23,8 @@ import { beginSignIn, endSignIn, rememberUser, sendSignedIn, syncNow } from './s
 
 export type CodeOptions = Omit<CodeSignIn, 'email' | 'code' | 'deviceProofs'>;
 
-const RECORDS_ARE_HELD =
-  'This device still has the records for that address. Sign in with a code to carry on with them.';
+const recordsAreHeld = (): string =>
+  t('This device still has the records for that address. Sign in with a code to carry on with them.');
 
 async function holdsRecordsFor(email: string): Promise<boolean> {
   const server = currentServer();
@@ -42,7 +43,7 @@ async function renewSignInThrough(url: string, data: object): Promise<void> {
 
 export async function signUp(email: string, password: string, invite?: string): Promise<void> {
   // A password proves nothing about the address, so the new account would start without those records.
-  if (await holdsRecordsFor(email)) throw new Error(RECORDS_ARE_HELD);
+  if (await holdsRecordsFor(email)) throw new Error(recordsAreHeld());
   await signInThrough('/auth/signup', { email, password, invite });
 }
 
@@ -52,7 +53,7 @@ export async function signInWithPassword(email: string, password: string): Promi
   } catch (error) {
     const isWrong = error instanceof ApiError && error.code === 'wrong_credentials';
     if (!isWrong || !(await holdsRecordsFor(email))) throw error;
-    throw new ApiError(error.status, error.code, `${error.message} ${RECORDS_ARE_HELD}`);
+    throw new ApiError(error.status, error.code, sentences(error.message, recordsAreHeld()));
   }
 }
 

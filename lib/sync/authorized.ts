@@ -1,4 +1,5 @@
 import { signInReplySchema } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 
 import { ApiError, type ApiRequest, type Send } from './http';
 
@@ -36,7 +37,7 @@ export function authorizedSender(
     const tokens = await vault.read();
     if (tokens?.userId === userId) return tokens;
     if (!tokens) onEnd('expired');
-    throw new ApiError(null, 'signed_out', 'You are signed out. Sign in again to continue.');
+    throw new ApiError(null, 'signed_out', t('You are signed out. Sign in again to continue.'));
   }
 
   async function refresh(refused: Tokens): Promise<Tokens> {

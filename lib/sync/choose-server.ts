@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { keyValue } from '@/lib/device/storage/key-value';
 import { SERVER_PRODUCT, serverName } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { Refusal } from '@/lib/domain/records/context';
 import { originsFor } from '@/lib/domain/account/server-address';
 import { SECOND } from '@/lib/domain/time/units';
@@ -28,12 +29,21 @@ function describeFaults(origin: string, faults: ApiError[]): string {
   const answer = faults.find(({ code }) => code !== 'unreachable');
   if (!answer)
     return origin.startsWith('https:')
-      ? `Nothing answered at ${name}. Check the spelling and your connection. The server also needs a valid HTTPS certificate.`
-      : `Nothing answered at ${name}. Check that this phone is on the same network and may use it, and that the server was started with HOST=0.0.0.0.`;
-  if (answer.code === 'not_found') return `The server at ${name} is an older release. It needs updating first.`;
+      ? t(
+          'Nothing answered at {name}. Check the spelling and your connection. The server also needs a valid HTTPS certificate.',
+          { name },
+        )
+      : t(
+          'Nothing answered at {name}. Check that this phone is on the same network and may use it, and that the server was started with HOST=0.0.0.0.',
+          { name },
+        );
+  if (answer.code === 'not_found')
+    return t('The server at {name} is an older release. It needs updating first.', { name });
   if (answer.code === 'rate_limited') return answer.message;
-  if ((answer.status ?? 0) >= 500) return `The server at ${name} has a problem. Try again in a moment.`;
-  return `Something answered at ${name}, but not an Aligner Tracker server. Check the address and its port.`;
+  if ((answer.status ?? 0) >= 500) return t('The server at {name} has a problem. Try again in a moment.', { name });
+  return t('Something answered at {name}, but not an Aligner Tracker server. Check the address and its port.', {
+    name,
+  });
 }
 
 /** The origin of the server that the wearer means. Refuses with the cause when there is none. */

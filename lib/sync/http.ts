@@ -2,7 +2,7 @@
 import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
-import { currentLanguage } from '@/lib/domain/language';
+import { currentLanguage, t } from '@/lib/domain/language';
 import { SECOND } from '@/lib/domain/time/units';
 
 /** A call that failed. The message is fit to show. */
@@ -57,11 +57,11 @@ function errorBody(data: unknown): unknown {
 
 function failureOf(response: AxiosResponse | undefined): ApiError {
   if (!response)
-    return new ApiError(null, 'unreachable', 'The server cannot be reached. Check your connection and try again.');
+    return new ApiError(null, 'unreachable', t('The server cannot be reached. Check your connection and try again.'));
   const { data: refusal } = errorReplySchema.safeParse(errorBody(response.data));
   return refusal
     ? new ApiError(response.status, refusal.code, refusal.message)
-    : new ApiError(response.status, 'unexpected_reply', 'The server had a problem. Try again in a moment.');
+    : new ApiError(response.status, 'unexpected_reply', t('The server had a problem. Try again in a moment.'));
 }
 
 export function senderOver(http: AxiosInstance): Send {
@@ -74,7 +74,7 @@ export function senderOver(http: AxiosInstance): Send {
     throw new ApiError(
       null,
       'unexpected_reply',
-      'The reply did not come from the server. Check your connection and try again.',
+      t('The reply did not come from the server. Check your connection and try again.'),
     );
   };
 }

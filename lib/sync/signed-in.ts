@@ -6,6 +6,7 @@ import { askToKeepStorage } from '@/lib/device/storage/keep-storage';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { newId } from '@/lib/device/crypto/random';
 import type { AccountUser, SignInReply } from '@/lib/domain/account/account';
+import { t } from '@/lib/domain/language';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { STORAGE_KEYS } from '@/lib/store/keys';
@@ -140,7 +141,7 @@ export function endSignIn(ownerId: string, reason: SignInEnd | 'chosen'): Promis
 export function sendSignedIn<Reply>(request: ApiRequest<Reply>, userId?: string): Promise<Reply> {
   const { account } = useTracker.getState();
   if (account?.link && (userId === undefined || userId === account.records.userId)) return account.link.send(request);
-  return Promise.reject(new ApiError(null, 'signed_out', 'This needs a server. Sign in to continue.'));
+  return Promise.reject(new ApiError(null, 'signed_out', t('This needs a server. Sign in to continue.')));
 }
 
 export function syncNow(): Promise<SyncOutcome> {

@@ -12,10 +12,9 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useToday } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { notMedicalAdvice } from '@/lib/domain/wording';
 import { useTracker } from '@/lib/store/state';
-
-const ERASING_ROW = { icon: 'delete-forever', danger: true, subtitle: 'Removes all your data for good' } as const;
 
 export default function AccountScreen(): ReactNode {
   const account = useTracker((state) => state.account);
@@ -24,43 +23,48 @@ export default function AccountScreen(): ReactNode {
   if (!account) return null;
 
   const { user } = account;
+  const erasingRow = { icon: 'delete-forever', danger: true, subtitle: t('Removes all your data for good') } as const;
   return (
     <Screen>
-      <TitleBlock eyebrow="Settings" title="Account" back="/more" />
-      <NeedsServer reason="Your data is on this device only. Sync, email reminders and MP4 export need an account on a server.">
+      <TitleBlock eyebrow={t('Settings')} title={t('Account')} back="/more" />
+      <NeedsServer
+        reason={t(
+          'Your data is on this device only. Sync, email reminders and MP4 export need an account on a server.',
+        )}
+      >
         {user && <AccountRows user={user} />}
         <SyncStatus account={account} />
       </NeedsServer>
       <BackupGroup />
-      <ListGroup title="Your data">
+      <ListGroup title={t('Your data')}>
         <ActionRow
           testID="export"
           icon="file-download"
-          title="Export as JSON"
-          subtitle="Every record, without the pictures"
+          title={t('Export as JSON')}
+          subtitle={t('Every record, without the pictures')}
           action={() => shareExport(account, today)}
-          busyText="Preparing your export…"
-          failureTitle="Nothing was exported"
+          busyText={t('Preparing your export…')}
+          failureTitle={t('Nothing was exported')}
         />
         {user ? (
           <ListRow
-            {...ERASING_ROW}
+            {...erasingRow}
             testID="delete-account"
-            title="Delete account"
+            title={t('Delete account')}
             onPress={() => confirmDeletion(user.email).then(setDeleting)}
           />
         ) : (
           <ActionRow
-            {...ERASING_ROW}
+            {...erasingRow}
             testID="erase-device"
-            title="Erase everything"
+            title={t('Erase everything')}
             action={askToEraseDevice}
-            busyText="One moment…"
-            failureTitle="Erasing did not finish"
+            busyText={t('One moment…')}
+            failureTitle={t('Erasing did not finish')}
           />
         )}
       </ListGroup>
-      <Banner title="Not medical advice" message={notMedicalAdvice()} />
+      <Banner title={t('Not medical advice')} message={notMedicalAdvice()} />
       {user && isDeleting && <DeleteAccountSheet user={user} onClose={() => setDeleting(false)} />}
     </Screen>
   );

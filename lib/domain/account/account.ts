@@ -1,20 +1,24 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { asciiDigits } from '../typed-numbers';
 
 export const PASSWORD_LENGTH = { min: 8, max: 256 } as const;
 export const CODE_LENGTH = 6;
 export const MAX_DEVICE_PROOFS = 8;
 
-const ADDRESS_MESSAGE = 'Enter an email address, such as name@example.com.';
-const PASSWORD_MESSAGE = `Use ${PASSWORD_LENGTH.min} to ${PASSWORD_LENGTH.max} characters.`;
-const CODE_MESSAGE = 'Enter the six digits from the email.';
+const ADDRESS_MESSAGE = { error: () => t('Enter an email address, such as name@example.com.') };
+const PASSWORD_MESSAGE = {
+  error: () => t('Use {min} to {max} characters.', { min: PASSWORD_LENGTH.min, max: PASSWORD_LENGTH.max }),
+};
+const NO_PASSWORD_MESSAGE = { error: () => t('Enter your password.') };
+const CODE_MESSAGE = { error: () => t('Enter the six digits from the email.') };
 
 export const emailField = z
   .string(ADDRESS_MESSAGE)
   .trim()
   .toLowerCase()
-  .max(254, { error: ADDRESS_MESSAGE, abort: true })
+  .max(254, { ...ADDRESS_MESSAGE, abort: true })
   .regex(z.regexes.html5Email, ADDRESS_MESSAGE);
 
 export const passwordField = z
@@ -29,8 +33,8 @@ export const codeField = z
 
 /** The rule on length is for choosing a password. One that is too short to be anyone's is simply wrong. */
 export const triedPasswordField = z
-  .string('Enter your password.')
-  .min(1, 'Enter your password.')
+  .string(NO_PASSWORD_MESSAGE)
+  .min(1, NO_PASSWORD_MESSAGE)
   .max(PASSWORD_LENGTH.max, PASSWORD_MESSAGE);
 
 /** The value of one typed field. Throws its message if there is none. */

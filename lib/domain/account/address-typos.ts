@@ -1,3 +1,5 @@
+import { t } from '../language';
+
 /** Some are here only because they are real, yet one slip away from a larger provider. */
 const PROVIDERS = [
   'gmail.com',
@@ -28,7 +30,8 @@ export function doubtAbout(email: string): string | null {
   const [name, domain] = email.split('@');
   if (PROVIDERS.includes(domain)) return null;
   const meant = PROVIDERS.find((provider) => isOneSlipFrom(domain, provider));
-  if (meant) return `Did you mean ${name}@${meant}?`;
-  if (/\.(con|cmo|ocm|vom|comm)$/.test(domain)) return `Did you mean ${email.replace(/\w+$/, 'com')}?`;
-  return domain.includes('.') ? null : `Is a dot missing in “${domain}”?`;
+  if (meant) return t('Did you mean {email}?', { email: `${name}@${meant}` });
+  if (/\.(con|cmo|ocm|vom|comm)$/.test(domain))
+    return t('Did you mean {email}?', { email: email.replace(/\w+$/, 'com') });
+  return domain.includes('.') ? null : t('Is a dot missing in “{domain}”?', { domain });
 }

@@ -1,6 +1,7 @@
 /** Turns a server's address, as people type or paste it, into the origins where that server could be. */
 import ipaddr from 'ipaddr.js';
 
+import { sentences, t } from '../language';
 import { Refusal } from '../records/context';
 import { asciiDigits } from '../typed-numbers';
 
@@ -11,7 +12,8 @@ const HOME_NAME = /^[^.]+$|\.(local|lan|internal|home\.arpa)$/;
 /** Brackets, quotes and the invisible marks that come with copied text. */
 const WRAPPING = /[<>()"“”\u200b-\u200f\u202a-\u202e]/g;
 
-const NOT_AN_ADDRESS = 'Enter an address such as aligners.example.org or 192.168.1.20:3333, or paste an invite link.';
+const askForAddress = (): string =>
+  t('Enter an address such as aligners.example.org or 192.168.1.20:3333, or paste an invite link.');
 
 function isHomeHost(hostname: string): boolean {
   const ip = hostname.replace(/^\[|]$/g, '');
@@ -22,14 +24,14 @@ function isHomeHost(hostname: string): boolean {
 export function refuseExposed(origin: string): void {
   const { protocol, hostname } = parsed(origin);
   if (protocol === 'https:' || isHomeHost(hostname)) return;
-  throw new Refusal('Plain http:// works only on a home network, as others could read it. Use https:// here.');
+  throw new Refusal(t('Plain http:// works only on a home network, as others could read it. Use https:// here.'));
 }
 
 function parsed(address: string): URL {
   try {
     return new URL(address);
   } catch {
-    throw new Refusal(NOT_AN_ADDRESS);
+    throw new Refusal(askForAddress());
   }
 }
 
@@ -44,9 +46,9 @@ function partsOf(typed: string): { scheme?: string; host: string } {
 /** The likeliest first. */
 export function originsFor(typed: string): string[] {
   const { scheme, host } = partsOf(typed);
-  if (host.includes('@')) throw new Refusal(`That looks like an email address. ${NOT_AN_ADDRESS}`);
+  if (host.includes('@')) throw new Refusal(sentences(t('That looks like an email address.'), askForAddress()));
   if (scheme && scheme !== 'http' && scheme !== 'https')
-    throw new Refusal("A server's address begins with https:// or http://.");
+    throw new Refusal(t('A server’s address begins with https:// or http://.'));
   const [secure, plain] = [parsed(`https://${host}`), parsed(`http://${host}`)];
   if (scheme === 'http') {
     refuseExposed(plain.origin);

@@ -1,4 +1,5 @@
 // How a form saves only what the wearer changed in it, so that an edit from elsewhere meanwhile still stands.
+import { t } from '../language';
 import { type Edit, Refusal } from './context';
 import type { Change, Entity, EntityData } from './entities';
 
@@ -26,7 +27,7 @@ export function changeRecord<E extends Entity>(
 ): Edit {
   return (records) => {
     const current = records[entity].get(id);
-    if (!current) throw new Refusal('This has been deleted, perhaps on another device, so it cannot be changed.');
+    if (!current) throw new Refusal(t('This has been deleted, perhaps on another device, so it cannot be changed.'));
     return [{ entity, id, data: { ...current.data, ...changedFields(opened, edited) } } as Change];
   };
 }

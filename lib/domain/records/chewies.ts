@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { dateField, instantField, wholeNumberField, zoneField } from './fields';
 import { mergeRules } from './merge-rules';
 import { DEFAULT_CHEWIE_PLAN } from './settings';
@@ -9,7 +10,9 @@ export const CHEWIE_PLAN_SECONDS = { min: 30, max: 1800 } as const;
 const CHEWIE_SESSION_SECONDS = { min: 1, max: 7200 } as const;
 export const MAX_CHEWIE_RUNS = 100;
 
-const SESSION_LENGTH = `Enter a length of more than 0 and at most ${CHEWIE_SESSION_SECONDS.max / 60} minutes.`;
+const SESSION_LENGTH = {
+  error: () => t('Enter a length of more than 0 and at most {max} minutes.', { max: CHEWIE_SESSION_SECONDS.max / 60 }),
+};
 
 const chewieTargetSchema = z.object({
   sessionsPerDay: wholeNumberField(CHEWIE_SESSIONS_PER_DAY, 'sessions'),

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { choiceField, dateField, noteField } from './fields';
 
 export const EXPENSE_CATEGORIES = ['aligners', 'checkup', 'retainer', 'elastics', 'other'] as const;
@@ -8,10 +9,10 @@ export const MAX_AMOUNT_MINOR = 1_000_000_000_000;
 export const expenseSchema = z.object({
   amountMinor: z
     .number()
-    .positive('The amount must be more than 0.')
-    .max(MAX_AMOUNT_MINOR, 'That amount is too large.')
+    .positive({ error: () => t('The amount must be more than 0.') })
+    .max(MAX_AMOUNT_MINOR, { error: () => t('That amount is too large.') })
     .int(),
-  currency: z.string().regex(/^[A-Z]{3}$/, 'Choose a three-letter currency code.'),
+  currency: z.string().regex(/^[A-Z]{3}$/, { error: () => t('Choose a three-letter currency code.') }),
   category: choiceField(EXPENSE_CATEGORIES),
   date: dateField,
   note: noteField,

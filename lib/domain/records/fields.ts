@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { isZoneName } from '../time/zones';
 
 const FIRST_YEAR = '2000';
 const YEAR_AFTER_LAST = '2100';
-const YEAR_RANGE = 'Choose a date between the years 2000 and 2099.';
+const YEAR_RANGE = { error: () => t('Choose a date between the years 2000 and 2099.') };
 
 function inSupportedYears(isoText: string): boolean {
   return isoText >= FIRST_YEAR && isoText < YEAR_AFTER_LAST;
@@ -12,15 +13,15 @@ function inSupportedYears(isoText: string): boolean {
 
 export const idField = z.guid('The id must be a UUID.').toLowerCase();
 
-export const dateField = z.iso.date('Choose a real date.').refine(inSupportedYears, YEAR_RANGE);
+export const dateField = z.iso.date({ error: () => t('Choose a real date.') }).refine(inSupportedYears, YEAR_RANGE);
 
 /** Always comes out in the one form that `toISOString` writes, so that instants order as their strings do. */
 export const instantField = z.iso
   .datetime({ offset: true, error: 'The time must be an ISO instant, such as 2027-01-06T09:30:00Z.' })
-  .refine(inSupportedYears, { error: YEAR_RANGE, abort: true })
+  .refine(inSupportedYears, { ...YEAR_RANGE, abort: true })
   .overwrite((iso) => (iso.length === 24 || Number.isNaN(Date.parse(iso)) ? iso : new Date(iso).toISOString()));
 
-const UNKNOWN_ZONE = 'That time zone is not known.';
+const UNKNOWN_ZONE = { error: () => t('That time zone is not known.') };
 
 /** Any well-formed name, as a record may come from a release with newer zone data. */
 export const zoneField = z.string().max(64).refine(isZoneName, UNKNOWN_ZONE);
@@ -41,8 +42,22 @@ export interface Range {
   max: number;
 }
 
+/** The units that wearers type. Any other, such as pixels, reaches only a programmer. */
+const WHOLE_NUMBER_MESSAGES: Partial<Record<string, (min: number, max: number) => string>> = {
+  aligners: (min, max) => t('Enter a whole number of aligners from {min} to {max}.', { min, max }),
+  days: (min, max) => t('Enter a whole number of days from {min} to {max}.', { min, max }),
+  nights: (min, max) => t('Enter a whole number of nights from {min} to {max}.', { min, max }),
+  months: (min, max) => t('Enter a whole number of months from {min} to {max}.', { min, max }),
+  minutes: (min, max) => t('Enter a whole number of minutes from {min} to {max}.', { min, max }),
+  seconds: (min, max) => t('Enter a whole number of seconds from {min} to {max}.', { min, max }),
+  sessions: (min, max) => t('Enter a whole number of sessions from {min} to {max}.', { min, max }),
+  payments: (min, max) => t('Enter a whole number of payments from {min} to {max}.', { min, max }),
+};
+
 export function wholeNumberField({ min, max }: Range, unit: string): z.ZodNumber {
-  const message = `Enter a whole number of ${unit} from ${min} to ${max}.`;
+  const message = {
+    error: () => WHOLE_NUMBER_MESSAGES[unit]?.(min, max) ?? `Enter a whole number of ${unit} from ${min} to ${max}.`,
+  };
   return z.number(message).int(message).min(min, message).max(max, message);
 }
 
@@ -52,8 +67,8 @@ const UNSTORABLE = /\0|[\uD800-\uDBFF](?![\uDC00-\uDFFF])|(?:^|[^\uD800-\uDBFF])
 export function textField(maxLength: number): z.ZodString {
   return z
     .string()
-    .max(maxLength, `Use at most ${maxLength} characters.`)
-    .refine((text) => !UNSTORABLE.test(text), 'The text holds a character that cannot be saved.');
+    .max(maxLength, { error: () => t('Use at most {max} characters.', { max: maxLength }) })
+    .refine((text) => !UNSTORABLE.test(text), { error: () => t('The text holds a character that cannot be saved.') });
 }
 
 export const base64Field = z.base64().max(256);

@@ -1,6 +1,7 @@
 import { v5 as uuidv5 } from 'uuid';
 import { z } from 'zod';
 
+import { t } from '../language';
 import { choiceField, dateField, idField, instantField, textField, wholeNumberField, zoneField } from './fields';
 import { mergeRules } from './merge-rules';
 
@@ -15,7 +16,7 @@ export const COUNT_FROM = ['plan-start', 'first-log'] as const;
 export const DEFAULT_DAILY_GOAL_MIN = 1320;
 export const DEFAULT_OUT_LIMIT_MIN = 60;
 
-const GOAL_RANGE = 'Enter a goal from 1 to 24 hours.';
+const GOAL_RANGE = { error: () => t('Enter a goal from 1 to 24 hours.') };
 export const goalField = z
   .number(GOAL_RANGE)
   .int(GOAL_RANGE)
@@ -36,7 +37,7 @@ const datesField = z.array(dateField).max(100).nullish();
 
 export const planSchema = z
   .object({
-    brand: textField(MAX_BRAND_LENGTH).min(1, 'Enter the brand.'),
+    brand: textField(MAX_BRAND_LENGTH).min(1, { error: () => t('Enter the brand.') }),
     startDate: dateField,
     alignerCount: alignerNumberField,
     defaultDays: wearDaysField,
@@ -59,7 +60,7 @@ export const planSchema = z
   })
   .refine((plan) => plan.tzMode !== 'fixed' || Boolean(plan.fixedTz), {
     path: ['fixedTz'],
-    error: 'Choose a time zone.',
+    error: () => t('Choose a time zone.'),
   });
 
 export const stageSchema = z.object({

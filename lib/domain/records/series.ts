@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { choiceField, dateField, wholeNumberField } from './fields';
 import { alignerNumberField, goalField, goalHistoryField, wearDaysField } from './plan';
 
@@ -26,7 +27,7 @@ export const seriesSchema = z
   })
   .refine(({ kind, alignerCount, defaultDays }) => kind !== 'aligners' || Boolean(alignerCount && defaultDays), {
     path: ['alignerCount'],
-    error: 'Enter the number of aligners and the days for each.',
+    error: () => t('Enter the number of aligners and the days for each.'),
   });
 
 export type SeriesKind = (typeof SERIES_KINDS)[number];

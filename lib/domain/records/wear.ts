@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { choiceField, dateField, idField, instantField, textField, zoneField } from './fields';
 
 /** Well above a year of usual breaks, which is the most that one note is asked to hold. */
@@ -36,7 +37,7 @@ export const wearSessionSchema = z
   })
   .refine((session) => !session.endUtc || session.endUtc >= session.startUtc, {
     path: ['endUtc'],
-    error: 'A session cannot end before it starts.',
+    error: () => t('A session cannot end before it starts.'),
   });
 
 const tapSchema = z.object({

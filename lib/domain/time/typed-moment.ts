@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { addDays } from './dates';
 import { type Conventions, formatDate, formatMinuteOfDay, formatZone } from './format';
 import type { Instant } from './units';
@@ -49,8 +50,19 @@ export function readMoment(moment: TypedMoment, zone: Zone, conventions: Convent
 
   const [time, day] = [formatMinuteOfDay(minuteOfDay, conventions), formatDate(date, 'short', conventions)];
   return instants.length === 0
-    ? { problem: `${time} does not exist on ${day} in ${formatZone(zone)}, because the clocks went forward.` }
-    : { problem: `${time} happened twice on ${day}, because the clocks went back. Choose which one you mean.` };
+    ? {
+        problem: t('{time} does not exist on {day} in {zone}, because the clocks went forward.', {
+          time,
+          day,
+          zone: formatZone(zone),
+        }),
+      }
+    : {
+        problem: t('{time} happened twice on {day}, because the clocks went back. Choose which one you mean.', {
+          time,
+          day,
+        }),
+      };
 }
 
 /** From an evening to a morning, both typed with today's date, can only mean the night that has just ended. */
