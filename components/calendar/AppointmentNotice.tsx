@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
+import { t } from '@/lib/domain/language';
 import { byCareTime, careTypeOf } from '@/lib/domain/plan/care-events';
 import { isNearAppointment, nearAppointmentTitle } from '@/lib/domain/reminders/care';
 
@@ -29,7 +30,7 @@ export function AppointmentNotice(): ReactNode {
           icon={CARE_ICONS[careTypeOf(data)]}
           title={nearAppointmentTitle(data, today, conventions)}
           subtitle={data.note && data.note.length <= LONGEST_NOTE ? data.note : undefined}
-          value={data.date === today ? 'Report' : undefined}
+          value={data.date === today ? t('Report', { context: 'noun' }) : undefined}
           onPress={() => router.navigate(data.date === today ? '/stats?report=checkup' : '/calendar')}
           testID="appointment"
         />

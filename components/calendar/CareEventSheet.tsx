@@ -12,6 +12,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { t } from '@/lib/domain/language';
 import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
 import { CARE_TYPES, type CareEvent, careEventSchema } from '@/lib/domain/records/care';
 import { NOON_MINUTE } from '@/lib/domain/time/units';
@@ -46,34 +47,46 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
 
   const submit = handleSubmit((edited) => save(id ? changeCareEvent(id, opened, edited) : addCareEvent(edited)));
   const remove = async (savedId: string): Promise<void> => {
-    const question = { title: 'Delete this care event?', confirmLabel: 'Delete', destructive: true };
+    const question = { title: t('Delete this care event?'), confirmLabel: t('Delete'), destructive: true };
     if (await confirm(question)) await save(deleteCareEvent(savedId));
   };
 
   const footer = (
     <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-care">
-      {id && <Button grow variant="secondary" label="Delete" onPress={() => remove(id)} testID="delete-care" />}
+      {id && <Button grow variant="secondary" label={t('Delete')} onPress={() => remove(id)} testID="delete-care" />}
     </SaveFooter>
   );
   return (
-    <Sheet title={id ? 'Edit care event' : 'Add care event'} dirty={isDirty} onClose={onClose} footer={footer}>
-      <FormChoices control={control} name="type" label="Type" options={TYPES} />
+    <Sheet title={id ? t('Edit care event') : t('Add care event')} dirty={isDirty} onClose={onClose} footer={footer}>
+      <FormChoices
+        control={control}
+        name="type"
+        label={t('Type', { context: 'noun: kind of care event' })}
+        options={TYPES}
+      />
       <FormDateField
         control={control}
         name="date"
-        label="Date"
-        hint={chosenDate > today ? 'This is still to come, so Today shows it from the day before.' : undefined}
+        label={t('Date')}
+        hint={chosenDate > today ? t('This is still to come, so Today shows it from the day before.') : undefined}
         testID="care-date"
       />
       <SwitchRow
-        title="Set a time"
-        subtitle={chosenDate >= today ? 'For a reminder an hour before' : undefined}
+        title={t('Set a time')}
+        subtitle={chosenDate >= today ? t('For a reminder an hour before') : undefined}
         value={time.value != null}
         onChange={(hasTime) => time.onChange(hasTime ? (opened.minuteOfDay ?? NOON_MINUTE) : null)}
         testID="care-has-time"
       />
-      {time.value != null && <TimeField label="Time" value={time.value} onChange={time.onChange} testID="care-time" />}
-      <FormTextField control={control} name="note" label="Note (optional)" multiline testID="care-note" />
+      {time.value != null && (
+        <TimeField
+          label={t('Time', { context: 'time of day' })}
+          value={time.value}
+          onChange={time.onChange}
+          testID="care-time"
+        />
+      )}
+      <FormTextField control={control} name="note" label={t('Note (optional)')} multiline testID="care-note" />
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { Icon } from '@/components/ui/Icon';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useToday } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { type CalendarDay, careTypesOn, describeCalendarDay } from '@/lib/domain/stats/calendar-days';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
@@ -34,7 +35,7 @@ export function DayCell({ day, onOpen }: { day: CalendarDay; onOpen(date: LocalD
   const toned = tone && { backgroundColor: colors[tone.fill], borderColor: colors[tone.edge] };
   return (
     <Tappable
-      aria-label={isToday ? `Today, ${label}` : label}
+      aria-label={isToday ? `${t('Today')}, ${label}` : label}
       onPress={() => onOpen(date)}
       style={styles.target}
       testID={`day-${date}`}

@@ -10,6 +10,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/stats/calendar-days';
 import { careTitle, careTypeOf } from '@/lib/domain/plan/care-events';
 import { STANDING_NAMES } from '@/lib/domain/stats/wording';
@@ -27,7 +28,9 @@ function StartRow({ day }: { day: CalendarDay }): ReactNode {
   const { series, aligner } = day;
   const title = describeStart(day);
   if (!aligner?.startMarked)
-    return <ListRow icon={CHANGE_ICON} title={title} subtitle={aligner?.estimated ? 'Estimated' : 'As planned'} />;
+    return (
+      <ListRow icon={CHANGE_ICON} title={title} subtitle={aligner?.estimated ? t('Estimated') : t('As planned')} />
+    );
   return <MarkedRow series={series} stint={aligner} title={title} />;
 }
 
@@ -44,7 +47,7 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
   const markable = likelyStartsOn(series, date, treatment.today);
   const timeOff = treatment.timeOff.filter((entry) => covers(entry, date));
   const hasLog = date <= treatment.today || wornMs > 0;
-  const share = percent !== null && `${percent}% of ${formatBriefDuration(goalMs)}`;
+  const share = percent !== null && t('{percent}% of {goal}', { percent, goal: formatBriefDuration(goalMs) });
 
   const openLog = (): void => {
     onClose();
@@ -58,14 +61,14 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
       title={formatDate(date, 'long', conventions)}
       onClose={onClose}
       testID="day-sheet"
-      footer={<Button icon="add" label="Add care event" onPress={addCare} testID="add-care" />}
+      footer={<Button icon="add" label={t('Add care event')} onPress={addCare} testID="add-care" />}
     >
       {hasLog || isStart || timeOff.length + care.length > 0 ? (
         <ListGroup>
           {hasLog && (
             <ListRow
               icon="list"
-              title="Wear log"
+              title={t('Wear log')}
               subtitle={[share, day.verdict && STANDING_NAMES[day.verdict](), wearNote(day)]
                 .filter(Boolean)
                 .join(' · ')}
@@ -94,11 +97,11 @@ export function DaySheet({ day, treatment, onClose }: DaySheetProps): ReactNode 
           ))}
         </ListGroup>
       ) : (
-        <Text color="inkMuted">Nothing is planned for this day.</Text>
+        <Text color="inkMuted">{t('Nothing is planned for this day.')}</Text>
       )}
       {markable.length > 0 && (
         <Stack gap="sm">
-          <Text variant="caption">Changed aligners on this day? Later dates will follow.</Text>
+          <Text variant="caption">{t('Changed aligners on this day? Later dates will follow.')}</Text>
           {markable.map((number) => (
             <MarkButton key={number} series={series} number={number} date={date} />
           ))}

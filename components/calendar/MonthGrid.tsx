@@ -11,10 +11,11 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import type { CalendarDay } from '@/lib/domain/stats/calendar-days';
 import { KEY_NAMES } from '@/lib/domain/stats/wording';
 import { addDays, addMonths, eachDate, type LocalDate, startOfWeek } from '@/lib/domain/time/dates';
-import { formatDate } from '@/lib/domain/time/format';
+import { formatDate, formatWeekdayInitial } from '@/lib/domain/time/format';
 import { GOAL_TONES } from '@/lib/domain/wear/days/goal';
 import { size, space, useTheme } from '@/theme';
 
@@ -41,7 +42,7 @@ function MonthKey({ days }: { days: CalendarDay[] }): ReactNode {
   const { colors } = useTheme();
   const has = (kind: CalendarDay['kind']): boolean => days.some((day) => day.percent !== null && day.kind === kind);
   const tones = GOAL_TONES.map((tone): KeyEntry => ({
-    label: KEY_NAMES[tone],
+    label: KEY_NAMES[tone](),
     marks: [['swatch', barPaint(tone, colors)]],
   }));
   return (
@@ -49,8 +50,8 @@ function MonthKey({ days }: { days: CalendarDay[] }): ReactNode {
       <Key
         entries={[
           ...tones,
-          has('estimated') && { label: '* Estimated', marks: [] },
-          has('unconfirmed') && { label: '? Unconfirmed', marks: [] },
+          has('estimated') && { label: `* ${t('Estimated')}`, marks: [] },
+          has('unconfirmed') && { label: `? ${t('Unconfirmed')}`, marks: [] },
         ]}
       />
     </Row>
@@ -75,7 +76,7 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
         <IconButton
           repeatable
           icon="chevron-left"
-          label="Previous month"
+          label={t('Previous month')}
           onPress={() => onMonthChange(addMonths(month, -1))}
         />
         <Text variant="heading" level={2} align="center" grow aria-live="polite">
@@ -84,14 +85,14 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
         <IconButton
           repeatable
           icon="chevron-right"
-          label="Next month"
+          label={t('Next month')}
           onPress={() => onMonthChange(addMonths(month, 1))}
         />
       </Row>
       <Row gap="none" aria-hidden>
         {eachDate(weekStart, addDays(weekStart, 6)).map((date) => (
           <Text key={date} variant="small" align="center" grow maxFontSizeMultiplier={GRID_TEXT_SCALE}>
-            {formatDate(date, 'weekday', conventions)[0]}
+            {formatWeekdayInitial(date)}
           </Text>
         ))}
       </Row>

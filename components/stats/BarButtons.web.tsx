@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 
+import { t } from '@/lib/domain/language';
 import { radius, useTheme } from '@/theme';
 
 import { type BarButtonsProps, DRAG_SLOP, HOLD_MS } from './bar-buttons';
@@ -76,7 +77,7 @@ export function BarButtons({ buttons, selectedIndex, style, onPress, onHold, onS
   return (
     <View
       role="toolbar"
-      aria-label="Bars of the chart"
+      aria-label={t('Bars of the chart')}
       style={style}
       onPointerUp={stopWaiting}
       onPointerLeave={stopWaiting}

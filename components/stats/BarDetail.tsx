@@ -7,11 +7,12 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { DayTimeline } from '@/components/wear/DayTimeline';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { type Bar, ROLLING_DAYS, rollingAverageOn } from '@/lib/domain/stats/periods/bars';
 import { dayKindLine, periodLines } from '@/lib/domain/stats/figures/basis';
 import { breaksLine } from '@/lib/domain/stats/breaks/breaks';
 import type { Grain } from '@/lib/domain/stats/periods/periods';
-import { distanceFromGoal, periodName, unitOf } from '@/lib/domain/stats/wording';
+import { averageFromGoal, distanceFromGoal, periodName, unitOf } from '@/lib/domain/stats/wording';
 import { formatDuration } from '@/lib/domain/time/format';
 import { describeDay } from '@/lib/domain/wear/days/day';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
@@ -54,11 +55,19 @@ function Heading({
           {title}
         </Sentence>
         <Row gap="none" style={styles.steps}>
-          <IconButton repeatable icon="arrow-back" label={`The ${grain} before`} disabled={!back} onPress={back} />
+          <IconButton
+            repeatable
+            icon="arrow-back"
+            label={t('{grain, select, day {The day before} week {The week before} other {The month before}}', {
+              grain,
+            })}
+            disabled={!back}
+            onPress={back}
+          />
           <IconButton
             repeatable
             icon="arrow-forward"
-            label={`The ${grain} after`}
+            label={t('{grain, select, day {The day after} week {The week after} other {The month after}}', { grain })}
             disabled={!forward}
             onPress={forward}
           />
@@ -87,9 +96,8 @@ export function DayDetail({ view, bar, steps }: DetailProps): ReactNode {
   const conventions = useConventions();
   const day = describeDay(view, bar.first);
   const date = periodName(bar, 'day', view.today, conventions);
-  const name = day.byNight ? `Night of ${date}` : day.date === view.today ? 'Today' : date;
+  const name = day.byNight ? t('Night of {date}', { date }) : day.date === view.today ? t('Today') : date;
   const rollingMs = rollingAverageOn(view, day.date);
-  const verb = day.wornMs > 0 ? 'Edit' : 'Add';
   return (
     <Card testID="bar-detail">
       <Heading
@@ -103,12 +111,16 @@ export function DayDetail({ view, bar, steps }: DetailProps): ReactNode {
         lines={[
           dayKindLine(bar),
           breaksLine(day, conventions),
-          rollingMs !== null && `${ROLLING_DAYS}-${unitOf(day)} average by then: ${formatDuration(rollingMs)}`,
+          rollingMs !== null &&
+            t(
+              '{unit, select, night {{length}-night average by then: {duration}} other {{length}-day average by then: {duration}}}',
+              { unit: unitOf(day), length: ROLLING_DAYS, duration: formatDuration(rollingMs) },
+            ),
           oddLengthNote(day),
         ]}
         action={{
-          label: verb,
-          'aria-label': `${verb} wear in the Wear Log`,
+          label: day.wornMs > 0 ? t('Edit') : t('Add'),
+          'aria-label': day.wornMs > 0 ? t('Edit wear in the Wear Log') : t('Add wear in the Wear Log'),
           onPress: () => router.push(`/stats/log/${day.date}`),
         }}
       />
@@ -128,15 +140,11 @@ export function PeriodDetail({
     <Card testID="bar-detail">
       <Heading
         title={bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)}` : name}
-        line={
-          bar.wornMs
-            ? `${bar.byNight ? 'Nightly' : 'Daily'} average, ${distanceFromGoal(bar).toLowerCase()}`
-            : distanceFromGoal(bar)
-        }
+        line={averageFromGoal(bar)}
         grain={grain}
         steps={steps}
       />
-      <Facts lines={periodLines(view, bar, grain)} action={{ label: 'See days', onPress: onOpen }} />
+      <Facts lines={periodLines(view, bar, grain)} action={{ label: t('See days'), onPress: onOpen }} />
     </Card>
   );
 }

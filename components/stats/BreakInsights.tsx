@@ -7,6 +7,7 @@ import { Stack } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
+import { t } from '@/lib/domain/language';
 import { type BreakHabits, breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import { breaksPerDay, habitsBasis, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';
 import { NO_FIGURE } from '@/lib/domain/stats/wording';
@@ -21,7 +22,7 @@ import { OutTimeBars } from './OutTimeBars';
 import { Sentence } from './Sentence';
 
 const A_WEEK = 7;
-const LENGTHS = [7, 30, 90].map((value) => ({ value, label: `${value} days` }));
+const LENGTHS = [7, 30, 90];
 
 function BreakPatterns({ habits }: { habits: BreakHabits }): ReactNode {
   const conventions = useConventions();
@@ -29,9 +30,9 @@ function BreakPatterns({ habits }: { habits: BreakHabits }): ReactNode {
   return (
     <>
       <Sentence testID="breaks-basis">{habitsBasis(habits, useOutLimits())}</Sentence>
-      {hasBreaks && <OutTimeBars title="By time of day" chart={outByPartChart(habits)} />}
+      {hasBreaks && <OutTimeBars title={t('By time of day')} chart={outByPartChart(habits)} />}
       {hasBreaks && habits.days.length >= A_WEEK && (
-        <OutTimeBars title="By weekday" chart={outByWeekdayChart(habits, conventions)} />
+        <OutTimeBars title={t('By weekday')} chart={outByWeekdayChart(habits, conventions)} />
       )}
     </>
   );
@@ -42,17 +43,26 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
   // Night retainers are out all day, which is no break.
   if (treatmentOn(view.treatment, lastCompleteDate(view)).byNight) return null;
   const habits = breakHabits(view, trailingAverage(view, length).days);
+  const lengths = LENGTHS.map((days) => ({
+    value: days,
+    label: t('{days, plural, one {# day} other {# days}}', { days }),
+  }));
   const usual = habits.medianMs === null ? NO_FIGURE : formatBriefDuration(habits.medianMs);
   return (
     <ListGroup>
       <Stack style={styles.facts}>
         <FactRow>
-          <Fact name="Breaks a day" value={breaksPerDay(habits)} testID="breaks-per-day" />
-          <Fact name="Usual break" value={usual} testID="usual-break" />
+          <Fact name={t('Breaks a day')} value={breaksPerDay(habits)} testID="breaks-per-day" />
+          <Fact name={t('Usual break')} value={usual} testID="usual-break" />
         </FactRow>
       </Stack>
-      <Disclosure title={`Time out in the last ${length} days`} testID="open-breaks">
-        <SegmentedControl<number> label="Breaks over the last" options={LENGTHS} value={length} onChange={setLength} />
+      <Disclosure title={t('Time out in the last {length} days', { length })} testID="open-breaks">
+        <SegmentedControl<number>
+          label={t('Breaks over the last', { context: 'followed by 7, 30 or 90 days' })}
+          options={lengths}
+          value={length}
+          onChange={setLength}
+        />
         <BreakPatterns habits={habits} />
       </Disclosure>
     </ListGroup>

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 
+import { t } from '@/lib/domain/language';
 import { ROLLING_DAYS, VERDICTS } from '@/lib/domain/stats/periods/bars';
 import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart/shapes';
 import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { drawnMs } from '@/lib/domain/stats/chart/scale';
-import { KEY_NAMES, unitOf } from '@/lib/domain/stats/wording';
+import { inTurn, KEY_NAMES, trailingAverageName } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { useTheme } from '@/theme';
 
@@ -26,19 +27,19 @@ export function ChartKey({ page: { bars, averages, spans, overall } }: { page: P
       entries={[
         ...VERDICTS.map(
           (verdict) =>
-            looks.includes(verdict) && swatch(KEY_NAMES[verdict], verdict, [verdict, signPaint(verdict, colors)]),
+            looks.includes(verdict) && swatch(KEY_NAMES[verdict](), verdict, [verdict, signPaint(verdict, colors)]),
         ),
-        { label: `Goal ${goals.join(', then ')}`, marks: [['line', goalPaint(colors)]] },
+        { label: t('Goal {goal}', { goal: inTurn(goals) }), marks: [['line', goalPaint(colors)]] },
         averages.some((ms) => ms !== null) && {
-          label: `${ROLLING_DAYS}-${unitOf(overall)} average`,
+          label: trailingAverageName(ROLLING_DAYS, overall),
           marks: [['line', linePaint(colors[AVERAGE_INK], 2.2)]],
         },
-        looks.includes('running') && swatch('So far', 'running'),
-        striped !== undefined && swatch('Estimated', lookOf(striped), ['stripes', stripePaint(colors)]),
-        bars.some(isInQuestion) && swatch('Unconfirmed (?)', 'unconfirmed'),
-        looks.includes('not-counted') && swatch('Not counted', 'not-counted'),
+        looks.includes('running') && swatch(t('So far'), 'running'),
+        striped !== undefined && swatch(t('Estimated'), lookOf(striped), ['stripes', stripePaint(colors)]),
+        bars.some(isInQuestion) && swatch(`${t('Unconfirmed')} (?)`, 'unconfirmed'),
+        looks.includes('not-counted') && swatch(t('Not counted'), 'not-counted'),
         spans.some(({ begins }) => begins === 'series') && {
-          label: 'New series',
+          label: t('New series'),
           marks: [['flag', { fill: colors.ink, stroke: colors.ink }]],
         },
       ]}

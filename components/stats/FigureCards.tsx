@@ -5,11 +5,12 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import { coverageLine } from '@/lib/domain/stats/figures/basis';
 import { changeLine, type Comparison, comparisonOf, hitRate } from '@/lib/domain/stats/figures/comparison';
 import { mainFinding, sharesLine, sharesOf } from '@/lib/domain/stats/figures/verdicts';
-import { formatFigure, formatRate, unitOf } from '@/lib/domain/stats/wording';
+import { formatFigure, formatRate, trailingAverageName, unitOf } from '@/lib/domain/stats/wording';
 import type { WearView } from '@/lib/domain/wear/view';
 import { radius, space, useTheme } from '@/theme';
 
@@ -19,7 +20,8 @@ import { type Working, WorkingSheet } from './WorkingSheet';
 
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */
 const NARROWEST_CARD = 136;
-const SHOWS_WORKING = 'Shows how this is worked out';
+/** Holds the rate's place in its sentence, wherever the language puts it, as the rate is an element of its own. */
+const RATE_SLOT = '\uFFFC';
 
 interface CardProps {
   view: WearView;
@@ -37,11 +39,11 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
     <Card
       gap="none"
       onPress={onPress}
-      accessibilityHint={SHOWS_WORKING}
+      accessibilityHint={t('Shows how this is worked out')}
       style={[styles.half, isNarrow && styles.narrow, { flexBasis: NARROWEST_CARD * fontScale }]}
     >
       <Text variant="eyebrow" style={isNarrow && styles.narrowName}>
-        {`${length}-${unitOf(current)} average`}
+        {trailingAverageName(length, current)}
       </Text>
       <Text variant="figure" testID={`average-${length}`} style={[styles.figure, isNarrow && styles.narrowFigure]}>
         {formatFigure(current.averageMs)}
@@ -56,14 +58,20 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
 function DaysCard({ view, comparison: { current }, onPress }: CardProps): ReactNode {
   const { colors } = useTheme();
   const shares = sharesOf(view, current);
+  const [beforeRate, afterRate] = t('{unit, select, night {{rate} of nights met} other {{rate} of days met}}', {
+    unit: unitOf(current),
+    rate: RATE_SLOT,
+    context: 'share of days with the goal met',
+  }).split(RATE_SLOT);
   return (
-    <Card onPress={onPress} accessibilityHint={SHOWS_WORKING} testID="days-card">
+    <Card onPress={onPress} accessibilityHint={t('Shows how this is worked out')} testID="days-card">
       <Row wrap gap="xs" align="baseline" justify="space-between">
         <Text variant="label">
+          {beforeRate}
           <Text variant="label" testID="hit-rate">
             {formatRate(hitRate(current))}
           </Text>
-          {` of ${unitOf(current)}s met`}
+          {afterRate}
         </Text>
         <Text variant="caption">{sharesLine(shares)}</Text>
       </Row>

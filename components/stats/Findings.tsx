@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { doubtLine } from '@/lib/domain/stats/figures/basis';
 import { countedRange } from '@/lib/domain/stats/figures/comparison';
 import { streaksOf } from '@/lib/domain/stats/figures/streaks';
@@ -21,17 +22,17 @@ function Streaks({ view }: { view: WearView }): ReactNode {
   const isOver = isOfFinishedSeries(view);
   const describe = (days: DayTotal[], without: string): { value: string; detail: string | null } => {
     const range = countedRange({ days });
-    if (!range) return { value: 'None', detail: isOver ? null : without };
+    if (!range) return { value: t('None', { context: 'no streak' }), detail: isOver ? null : without };
     return { value: streakLength(days), detail: dotted(formatRange(range, view.today, conventions), doubtLine(days)) };
   };
   return (
     <FactRow>
       <Fact
-        name={isOver ? 'Final streak' : 'Current streak'}
+        name={isOver ? t('Final streak') : t('Current streak')}
         testID="streak-current"
-        {...describe(current, 'Meet your goal to start one')}
+        {...describe(current, t('Meet your goal to start one', { context: 'a streak' }))}
       />
-      <Fact name="Best streak" testID="streak-best" {...describe(best, 'Still to come')} />
+      <Fact name={t('Best streak')} testID="streak-best" {...describe(best, t('Still to come'))} />
     </FactRow>
   );
 }
@@ -42,15 +43,15 @@ export function Findings({ view, onReport }: { view: WearView; onReport(): void 
     <>
       <BreakInsights view={view} />
       <ListGroup>
-        <Disclosure title="Days in a row" testID="open-streaks">
+        <Disclosure title={t('Days in a row')} testID="open-streaks">
           <Streaks view={view} />
         </Disclosure>
         {(view.onlySeries?.kind ?? 'aligners') === 'aligners' && (
-          <Disclosure title="Each aligner" testID="open-aligners">
+          <Disclosure title={t('Each aligner')} testID="open-aligners">
             <AlignerAverages view={view} />
           </Disclosure>
         )}
-        <ListRow title="Report for your orthodontist" onPress={onReport} />
+        <ListRow title={t('Report for your orthodontist')} onPress={onReport} />
       </ListGroup>
     </>
   );

@@ -18,6 +18,7 @@ import { useOutLimits } from '@/hooks/useBreaks';
 import { useLocalValue, useTable } from '@/hooks/useRecords';
 import { shareFile } from '@/lib/device/files/share-file';
 import { sharePage } from '@/lib/device/files/share-page';
+import { t } from '@/lib/domain/language';
 import type { DateRange } from '@/lib/domain/stats/periods/periods';
 import {
   NAME_ON_REPORT,
@@ -31,13 +32,12 @@ import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { reportPage } from '@/lib/domain/stats/report/page';
 import { countedDays } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
-import { countOf } from '@/lib/domain/wording';
 
 const USUAL_PRESET = '30';
 
 const ENDS = [
-  { name: 'first', label: 'First day' },
-  { name: 'last', label: 'Last day' },
+  { name: 'first', label: () => t('First day') },
+  { name: 'last', label: () => t('Last day') },
 ] as const;
 
 const FORMATS = {
@@ -53,10 +53,15 @@ async function agreesToShare(view: WearView, { first, last }: DateRange): Promis
   return (
     length === 0 ||
     confirm({
-      title: `Share with ${countOf(length, 'unconfirmed day')}?`,
-      message: 'There was no tap for over 24 hours. The report counts that time as worn, and marks it as unconfirmed.',
-      confirmLabel: 'Share as it is',
-      cancelLabel: 'Answer first',
+      title: t('Share with {days, plural, one {# unconfirmed day} other {# unconfirmed days}}?', {
+        days: length,
+        context: 'share a report that has such days',
+      }),
+      message: t(
+        'There was no tap for over 24 hours. The report counts that time as worn, and marks it as unconfirmed.',
+      ),
+      confirmLabel: t('Share as it is'),
+      cancelLabel: t('Answer first'),
     })
   );
 }
@@ -107,16 +112,16 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
 
   return (
     <Sheet
-      title="Wear report"
+      title={t('Wear report')}
       onClose={onClose}
       footer={
         <>
           {hasFailed && (
-            <Banner tone="danger" message="The report could not be shared. Free some storage and try again." />
+            <Banner tone="danger" message={t('The report could not be shared. Free some storage and try again.')} />
           )}
           <Button
             icon="description"
-            label="Printable summary"
+            label={t('Printable summary')}
             busy={making === 'page'}
             onPress={() => share('page')}
             testID="report-page"
@@ -124,7 +129,7 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
           <Button
             variant="secondary"
             icon="table-chart"
-            label="Spreadsheet (CSV)"
+            label={t('Spreadsheet (CSV)')}
             busy={making === 'csv'}
             onPress={() => share('csv')}
             testID="report-csv"
@@ -134,20 +139,22 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
     >
       {schema.safeParse({ first, last, name: '' }).success && <UnconfirmedDays first={first} last={last} />}
       <ChoiceGroup
-        label="Range"
+        label={t('Range', { context: 'of dates' })}
         options={presets.map(({ value, label }) => ({ value, label }))}
         hint={
           presets.some(({ value }) => value === 'checkup')
             ? undefined
-            : 'With a checkup in Calendar, you can start from it.'
+            : t('With a checkup in Calendar, you can start from it.')
         }
         value={first === presetRange.first && last === presetRange.last ? preset : null}
         onChange={choosePreset}
       />
       {noted.length > 0 && (
         <SwitchRow
-          title="Add my care notes"
-          subtitle={`${countOf(noted.length, 'note')}, on the printable summary`}
+          title={t('Add my care notes')}
+          subtitle={t('{notes, plural, one {# note} other {# notes}}, on the printable summary', {
+            notes: noted.length,
+          })}
           value={addsNotes}
           onChange={setAddsNotes}
           testID="report-notes"
@@ -161,7 +168,7 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
           rules={{ deps: ['first', 'last'] }}
           render={({ field: { value, onChange }, fieldState: { error } }) => (
             <DateField
-              label={label}
+              label={label()}
               value={value}
               onChange={onChange}
               max={view.today}
@@ -174,14 +181,15 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
       <FormTextField
         control={control}
         name="name"
-        label="Name on the report (optional)"
+        label={t('Name on the report (optional)')}
         autoComplete="name"
         autoCapitalize="words"
         testID="report-name"
       />
       <Text variant="caption">
-        The summary is one page with your chart and averages. The spreadsheet has a row for each day. Both are made on
-        this device.
+        {t(
+          'The summary is one page with your chart and averages. The spreadsheet has a row for each day. Both are made on this device.',
+        )}
       </Text>
     </Sheet>
   );

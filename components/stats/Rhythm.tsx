@@ -5,6 +5,7 @@ import Svg, { G, type PathProps } from 'react-native-svg';
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { type Phrase, t } from '@/lib/domain/language';
 import { isBlank } from '@/lib/domain/stats/periods/bars';
 import { RHYTHM_KINDS, type RhythmKind, rhythmOf, type RhythmRow, spokenRow } from '@/lib/domain/stats/breaks/rhythm';
 import { layOutRhythm } from '@/lib/domain/stats/breaks/rhythm-layout';
@@ -23,11 +24,11 @@ import { useChartSize } from './useChartSize';
 const ROW_HEIGHT = 19;
 const MARGIN = { date: 46, total: 62 };
 
-const LABELS: Record<RhythmKind, string> = {
-  tapped: 'Worn',
-  estimated: 'Estimated',
-  unconfirmed: 'Unconfirmed',
-  break: 'Break',
+const LABELS: Record<RhythmKind, Phrase> = {
+  tapped: () => t('Worn'),
+  estimated: () => t('Estimated'),
+  unconfirmed: () => t('Unconfirmed'),
+  break: () => t('Break', { context: 'noun: time with aligners out' }),
 };
 
 function paintsOf(colors: Colors): Record<RhythmKind, PathProps> {
@@ -78,7 +79,7 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
   const { width, textScale, onLayout } = useChartSize();
   const rows = rhythmOf(view, { first, last });
   if (rows.every(({ pieces }) => pieces.length === 0))
-    return <Text variant="caption">No wear is logged on these days.</Text>;
+    return <Text variant="caption">{t('No wear is logged on these days.')}</Text>;
 
   const [rowHeight, fontSize] = [Math.round(ROW_HEIGHT * textScale), typography.small.fontSize * textScale];
   const plot = {
@@ -91,7 +92,7 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
   const paints = paintsOf(colors);
   const entries = RHYTHM_KINDS.filter((kind) => layout.paths[kind] !== '').map((kind): KeyEntry => {
     const stripes: KeyEntry['marks'] = kind === 'estimated' ? [['stripes', stripePaint(colors)]] : [];
-    return { label: LABELS[kind], marks: [['swatch', paints[kind]], ...stripes] };
+    return { label: LABELS[kind](), marks: [['swatch', paints[kind]], ...stripes] };
   });
 
   return (

@@ -2,9 +2,12 @@ import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, type TextStyle } from 'react-native';
 
 import { Text, type TextProps } from '@/components/ui/Text';
+import { currentLanguage } from '@/lib/domain/language';
 
-const UNBREAKABLE =
+const UNBREAKABLE_IN_ENGLISH =
   /(\d+ h(?: \d+ m)?\b|\d+ (?:m|estimated|unconfirmed)\b|\b\d\d? [A-Z][a-z]{2}\b|[A-Z][a-z]{2} \d\d?\b(?! [A-Z]))/;
+/** A number with the short word after it, which is a unit or a month. */
+const UNBREAKABLE = /(\d+ [A-Za-zÀ-ÿ]{1,4}(?![A-Za-zÀ-ÿ]))/;
 const ONE_LINE = { whiteSpace: 'nowrap' } as TextStyle;
 
 /** A browser keeps ordinary spaces, so that find-in-page and copying still work. */
@@ -19,9 +22,10 @@ function unbroken(phrase: string, key: number): ReactNode {
 
 /** A caption that never wraps in the middle of a duration, a count or a date. */
 export function Sentence({ children, ...rest }: Omit<TextProps, 'children'> & { children: string }): ReactNode {
+  const phrases = currentLanguage() === 'en' ? UNBREAKABLE_IN_ENGLISH : UNBREAKABLE;
   return (
     <Text variant="caption" {...rest}>
-      {children.split(UNBREAKABLE).map((part, index) => (index % 2 === 1 ? unbroken(part, index) : part))}
+      {children.split(phrases).map((part, index) => (index % 2 === 1 ? unbroken(part, index) : part))}
     </Text>
   );
 }

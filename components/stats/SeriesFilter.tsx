@@ -3,9 +3,10 @@ import { type ReactNode, useState } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/Choices';
 import { Sheet } from '@/components/ui/Sheet';
+import { t } from '@/lib/domain/language';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
-const ALL = { value: 'all', label: 'My whole treatment' };
+const ALL = 'all';
 
 interface SeriesFilterProps {
   series: TreatmentSeries[];
@@ -14,7 +15,7 @@ interface SeriesFilterProps {
 }
 
 /** Narrows the figures to one part of the treatment. As a button, it leaves the first screen to the chart. */
-export function SeriesFilter({ series, chosenId = ALL.value, onChoose }: SeriesFilterProps): ReactNode {
+export function SeriesFilter({ series, chosenId = ALL, onChoose }: SeriesFilterProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   const choose = (id: string): void => {
     setIsOpen(false);
@@ -25,15 +26,18 @@ export function SeriesFilter({ series, chosenId = ALL.value, onChoose }: SeriesF
       <IconButton
         icon="filter-list"
         variant="tile"
-        label="Show one part of the treatment"
+        label={t('Show one part of the treatment')}
         onPress={() => setIsOpen(true)}
         testID="choose-series"
       />
-      <Sheet visible={isOpen} title="Show stats for" onClose={() => setIsOpen(false)}>
+      <Sheet visible={isOpen} title={t('Show stats for')} onClose={() => setIsOpen(false)}>
         <ChoiceGroup
-          label="Part of the treatment"
+          label={t('Part of the treatment')}
           hideLabel
-          options={[ALL, ...series.map(({ id, name }) => ({ value: id, label: name }))]}
+          options={[
+            { value: ALL, label: t('My whole treatment') },
+            ...series.map(({ id, name }) => ({ value: id, label: name })),
+          ]}
           value={chosenId}
           onChange={choose}
         />

@@ -11,6 +11,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { sentences, t } from '@/lib/domain/language';
 import { type Bar, barToRead } from '@/lib/domain/stats/periods/bars';
 import { type PreparedPage, preparePage } from '@/lib/domain/stats/periods/pages';
 import { type ChartPlace, latestPlace, placeOf, trackedRange } from '@/lib/domain/stats/periods/paging';
@@ -25,13 +26,11 @@ import { Rhythm } from './Rhythm';
 import { ScrollToFit } from './ScrollToFit';
 import { TrendChart } from './TrendChart';
 
-const TABS: Choice<Grain>[] = [
-  { value: 'day', label: 'Day', testID: 'by-day' },
-  { value: 'week', label: 'Week', testID: 'by-week' },
-  { value: 'month', label: 'Month', testID: 'by-month' },
+const grainChoices = (): Choice<Grain>[] => [
+  { value: 'day', label: t('Day'), testID: 'by-day' },
+  { value: 'week', label: t('Week'), testID: 'by-week' },
+  { value: 'month', label: t('Month'), testID: 'by-month' },
 ];
-
-const HOW_TO_START = 'Tap In on Today when your aligners go in, and your chart starts from there.';
 
 interface Reading {
   place: ChartPlace;
@@ -87,7 +86,12 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
   };
 
   const tabs = (
-    <SegmentedControl label="Chart by" options={TABS} value={place.tab} onChange={(tab) => show(latestPlace(tab))} />
+    <SegmentedControl
+      label={t('Chart by', { context: 'followed by Day, Week or Month' })}
+      options={grainChoices()}
+      value={place.tab}
+      onChange={(tab) => show(latestPlace(tab))}
+    />
   );
   if (view.firstLogged === null) {
     return (
@@ -95,13 +99,12 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
         {tabs}
         <BlankState
           icon="bar-chart"
-          title="No wear logged yet"
-          message={
-            view.treatment.startDate < view.today
-              ? `${HOW_TO_START} Earlier days can be added in the Wear Log.`
-              : HOW_TO_START
-          }
-          action={{ label: 'Go to Today', onPress: () => router.navigate('/') }}
+          title={t('No wear logged yet')}
+          message={sentences(
+            t('Tap In on Today when your aligners go in, and your chart starts from there.'),
+            view.treatment.startDate < view.today && t('Earlier days can be added in the Wear Log.'),
+          )}
+          action={{ label: t('Go to Today'), onPress: () => router.navigate('/') }}
         />
       </Card>
     );
@@ -116,7 +119,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             <IconButton
               repeatable
               icon="chevron-left"
-              label="Earlier"
+              label={t('Earlier')}
               disabled={!page.hasEarlier}
               onPress={() => turn(1)}
             />
@@ -131,7 +134,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             <IconButton
               repeatable
               icon="chevron-right"
-              label="Later"
+              label={t('Later', { context: 'the next page of a chart' })}
               disabled={!page.hasLater}
               onPress={() => turn(-1)}
             />
@@ -142,7 +145,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             <IconButton
               icon={closeUp ? 'zoom-out' : 'zoom-in'}
               color="inkMuted"
-              label={closeUp ? 'Show an even axis' : 'Show a close-up of the goal'}
+              label={closeUp ? t('Show an even axis') : t('Show a close-up of the goal')}
               onPress={() => setCloseUp(!closeUp)}
               testID="chart-zoom"
             />
@@ -151,7 +154,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
             <Button
               variant="secondary"
               icon="arrow-back"
-              label={`Back to ${place.tab}s`}
+              label={place.tab === 'week' ? t('Back to weeks') : t('Back to months')}
               onPress={close}
               style={styles.back}
             />
@@ -165,7 +168,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
         <ScrollToFit block={block} scrollRef={scrollRef} requests={presses} />
       </View>
       <ListGroup>
-        <Disclosure title="Daily rhythm" testID="open-rhythm">
+        <Disclosure title={t('Daily rhythm')} testID="open-rhythm">
           <Rhythm view={view} first={rhythm.first} last={rhythm.last} chosen={isByDay ? selected.first : null} />
         </Disclosure>
       </ListGroup>

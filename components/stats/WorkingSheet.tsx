@@ -7,15 +7,26 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { sentences, t } from '@/lib/domain/language';
 import { dayBar } from '@/lib/domain/stats/periods/bars';
 import { coverageLine, divisorOf, loggedDaysLine } from '@/lib/domain/stats/figures/basis';
 import { comparisonOf, countedRange, hitRate } from '@/lib/domain/stats/figures/comparison';
-import { distanceFromGoal, dotted, formatFigure, formatRange, formatRate, unitOf } from '@/lib/domain/stats/wording';
+import {
+  averageName,
+  distanceFromGoal,
+  dotted,
+  DOUBT_NOTES,
+  formatFigure,
+  formatRange,
+  formatRate,
+  lengthInWords,
+  trailingAverageName,
+  unitOf,
+} from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration } from '@/lib/domain/time/format';
 import { type Average, lastCompleteDate } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
-import { countOf } from '@/lib/domain/wording';
 
 import { CountFromCard } from './CountFromCard';
 
@@ -26,18 +37,18 @@ export interface Working {
 
 const FIGURES = {
   average: {
-    sumName: 'Total wear',
+    sumName: () => t('Total wear'),
     sum: ({ sumMs }: Average) => formatDuration(sumMs),
-    resultName: ({ byNight }: Average) => `${byNight ? 'Nightly' : 'Daily'} average`,
+    resultName: averageName,
     result: ({ averageMs }: Average) => formatFigure(averageMs),
-    rule: 'If a date counts and has no wear logged, it is taken as zero.',
+    rule: () => t('If a date counts and has no wear logged, it is taken as zero.'),
   },
   'hit-rate': {
-    sumName: 'Goal met on',
-    sum: (average: Average) => countOf(average.metDays, unitOf(average)),
-    resultName: () => 'Hit rate',
+    sumName: () => t('Goal met on', { context: 'followed by a number of days' }),
+    sum: (average: Average) => lengthInWords(average.metDays, average),
+    resultName: () => t('Hit rate'),
     result: (average: Average) => formatRate(hitRate(average)),
-    rule: 'Each date is held to the goal that it had at the time.',
+    rule: () => t('Each date is held to the goal that it had at the time.'),
   },
 };
 
@@ -66,23 +77,34 @@ export function WorkingSheet({
   const [unit, logged] = [unitOf(current), loggedDaysLine(current)];
   const last = lastCompleteDate(view);
   const leftOut = length - current.days.length;
-  const notes = [
-    `This looks at the ${length} ${unit}s up to ${formatDate(last, 'withWeekday', conventions)}.`,
-    leftOut === 1 && 'One of them is not counted.',
-    leftOut > 1 && `${leftOut} of them are not counted.`,
-    current.byNight && 'A sleep counts whole in the night that it began. Nights are never averaged with full days.',
-    rule,
-    'The result is rounded down.',
-    previous && earlier && `For ${formatRange(earlier, view.today, conventions)} it was ${result(previous)}.`,
-  ];
+  const notes = sentences(
+    t(
+      '{unit, select, night {This looks at the {length} nights up to {date}.} other {This looks at the {length} days up to {date}.}}',
+      { unit, length, date: formatDate(last, 'withWeekday', conventions) },
+    ),
+    leftOut > 0 &&
+      t(
+        '{unit, select, night {{count, plural, one {One of them is not counted.} other {# of them are not counted.}}} other {{count, plural, one {One of them is not counted.} other {# of them are not counted.}}}}',
+        { unit, count: leftOut },
+      ),
+    current.byNight && t('A sleep counts whole in the night that it began. Nights are never averaged with full days.'),
+    rule(),
+    t('The result is rounded down.'),
+    previous &&
+      earlier &&
+      t('For {dates} it was {result}.', {
+        dates: formatRange(earlier, view.today, conventions),
+        result: result(previous),
+      }),
+  );
   const openLog = (date: LocalDate): void => {
     onClose();
     router.push(`/stats/log/${date}`);
   };
   return (
     <Sheet
-      eyebrow="How it is worked out"
-      title={figure === 'average' ? `${length}-${unit} average` : 'Goal hit rate'}
+      eyebrow={t('How it is worked out')}
+      title={figure === 'average' ? trailingAverageName(length, current) : t('Goal hit rate')}
       onClose={onClose}
       testID="working"
     >
@@ -90,27 +112,22 @@ export function WorkingSheet({
         <Text variant="label">{coverageLine(view, current, length, conventions)}</Text>
       ) : (
         <Card>
-          <Step name={sumName} value={sum(current)} />
-          <Step name="Divided by" value={divisorOf(current)} />
+          <Step name={sumName()} value={sum(current)} />
+          <Step name={t('Divided by')} value={divisorOf(current)} />
           <Divider />
           <Step name={resultName(current)} value={result(current)} isResult />
           {figure === 'average' && logged && <Text variant="caption">{logged}</Text>}
         </Card>
       )}
-      <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
+      <Text variant="caption">{notes}</Text>
       <CountFromCard view={view} length={length} result={result} />
       {current.days.length > 0 && (
-        <ListGroup title={current.byNight ? 'Nights counted' : 'Days counted'}>
+        <ListGroup title={current.byNight ? t('Nights counted') : t('Days counted')}>
           {[...current.days].reverse().map((day) => (
             <ListRow
               key={day.date}
               title={formatDate(day.date, 'withWeekday', conventions)}
-              subtitle={
-                dotted(
-                  distanceFromGoal(dayBar(view, day)),
-                  (day.kind === 'estimated' || day.kind === 'unconfirmed') && day.kind,
-                ) ?? undefined
-              }
+              subtitle={dotted(distanceFromGoal(dayBar(view, day)), DOUBT_NOTES[day.kind]?.() ?? null) ?? undefined}
               value={formatDuration(day.wornMs)}
               onPress={() => openLog(day.date)}
             />

@@ -10,6 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useTable } from '@/hooks/useRecords';
 import { useWearView } from '@/hooks/useWearView';
+import { t } from '@/lib/domain/language';
 import { calendarDays } from '@/lib/domain/stats/calendar-days';
 import { addDays, addMonths, type LocalDate, startOfMonth } from '@/lib/domain/time/dates';
 
@@ -29,7 +30,7 @@ function TreatmentCalendar(): ReactNode {
     <>
       <MonthGrid month={month} days={days} onMonthChange={setChosenMonth} onOpenDay={setOpenDate} />
       {month !== thisMonth && (
-        <Button variant="secondary" label="Back to this month" onPress={() => setChosenMonth(null)} />
+        <Button variant="secondary" label={t('Back to this month')} onPress={() => setChosenMonth(null)} />
       )}
       <NextReminders />
       {openDay && <DaySheet day={openDay} treatment={view.treatment} onClose={() => setOpenDate(null)} />}
@@ -40,7 +41,7 @@ function TreatmentCalendar(): ReactNode {
 export default function CalendarScreen(): ReactNode {
   return (
     <Screen>
-      <TitleBlock eyebrow="Treatment" title="Calendar" badge={<SyncBadge />} />
+      <TitleBlock eyebrow={t('Treatment')} title={t('Calendar')} badge={<SyncBadge />} />
       <NeedsPlan>
         <TreatmentCalendar />
       </NeedsPlan>

@@ -15,6 +15,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useWholeHistory } from '@/hooks/useRecords';
 import { useWearView } from '@/hooks/useWearView';
+import { t } from '@/lib/domain/language';
 import { seriesToChoose } from '@/lib/domain/stats/periods/paging';
 
 export default function StatsScreen(): ReactNode {
@@ -42,8 +43,8 @@ export default function StatsScreen(): ReactNode {
   return (
     <Screen scrollRef={scrollRef}>
       <TitleBlock
-        eyebrow={onlySeries?.name ?? 'Your wear'}
-        title="Stats"
+        eyebrow={onlySeries?.name ?? t('Your wear')}
+        title={t('Stats')}
         trailing={
           hasWear && (
             <Row>
@@ -51,7 +52,7 @@ export default function StatsScreen(): ReactNode {
               <IconButton
                 icon="ios-share"
                 variant="tile"
-                label="Wear report"
+                label={t('Wear report')}
                 onPress={openReport}
                 testID="open-report"
               />

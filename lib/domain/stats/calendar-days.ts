@@ -1,3 +1,4 @@
+import { type Phrase, t } from '../language';
 import type { CareType } from '../records/care';
 import type { Row } from '../records/entities';
 import { dayBar, isBlank, type Verdict, verdictOf } from './periods/bars';
@@ -58,23 +59,27 @@ export function careTypesOn({ care }: CalendarDay): CareType[] {
 }
 
 export function describeStart({ series, aligner }: CalendarDay): string {
-  if (!aligner) return `${series.name} start`;
-  const verb = aligner.estimated ? 'started around this day' : aligner.startMarked ? 'started' : 'starts';
-  return `${alignerName(series, aligner.number)} ${verb}`;
+  if (!aligner) return t('{series} start', { series: series.name, context: 'retainers start on this day' });
+  const name = alignerName(series, aligner.number);
+  if (aligner.estimated) return t('{aligner} started around this day', { aligner: name });
+  return aligner.startMarked ? t('{aligner} started', { aligner: name }) : t('{aligner} starts', { aligner: name });
 }
 
-const KIND_NOTES: Partial<Record<DayKind, string>> = { estimated: 'Estimated', unconfirmed: 'Unconfirmed' };
+const KIND_NOTES: Partial<Record<DayKind, Phrase>> = {
+  estimated: () => t('Estimated'),
+  unconfirmed: () => t('Unconfirmed'),
+};
 
 /** Why the day does not count, or how sure its figure is. */
 export function wearNote({ notCounted, kind }: CalendarDay): string | undefined {
-  return notCounted ? NOT_COUNTED_LABELS[notCounted]() : KIND_NOTES[kind];
+  return notCounted ? NOT_COUNTED_LABELS[notCounted]() : KIND_NOTES[kind]?.();
 }
 
 /** All that a day's cell shows, in words. */
 export function describeCalendarDay(day: CalendarDay): string[] {
   return [
     day.wornMs > 0 && formatDuration(day.wornMs),
-    day.percent !== null && `${day.percent}% of goal`,
+    day.percent !== null && t('{percent}% of goal', { percent: day.percent }),
     day.verdict && STANDING_NAMES[day.verdict](),
     (day.wornMs > 0 || isBlank({ leftOut: day.notCounted })) && wearNote(day),
     day.isStart && describeStart(day),

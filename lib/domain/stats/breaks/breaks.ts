@@ -1,4 +1,5 @@
 /** A wearer's breaks, day by day and in sum. The screen, the report and the spreadsheet all count them here. */
+import { t } from '../../language';
 import { type Conventions, formatBriefDuration } from '../../time/format';
 import { lengthOf } from '../../time/spans';
 import { MINUTE } from '../../time/units';
@@ -65,6 +66,11 @@ export function countOverLimit({ breaks }: { breaks: Break[] }, limitOf: LimitOf
   return breaks.filter((gap) => isOverLimit(gap, limitOf)).length;
 }
 
+export function estimatedBreaksLine(breaks: Break[]): string | null {
+  const count = countEstimated(breaks);
+  return count > 0 ? t('{count, plural, one {# estimated} other {# estimated}}', { count, context: 'breaks' }) : null;
+}
+
 /** A break across midnight is counted by the day on which it began, and only mentioned by the next. */
 export function breaksLine(day: WearDay, conventions: Conventions): string | null {
   const { breaks, date } = day;
@@ -74,9 +80,14 @@ export function breaksLine(day: WearDay, conventions: Conventions): string | nul
   const running = tapped.find(({ isRunning }) => isRunning);
   const carried = tapped.find((gap) => gap !== running && gap.date < date && lengthOf([gap.onDay]) >= MINUTE)?.onDay;
   return dotted(
-    own.length > 0 && (own.length === 1 ? `1 break of ${longest}` : `${own.length} breaks, longest ${longest}`),
-    countEstimated(own) > 0 && `${countEstimated(own)} estimated`,
-    !!carried && `${formatBriefDuration(carried.to - carried.from)} out from the night before`,
-    !!running && `Out since ${timeSeenFrom(date, running.start, running.zone, conventions)}`,
+    own.length > 0 &&
+      t('{breaks, plural, one {# break of {longest}} other {# breaks, longest {longest}}}', {
+        breaks: own.length,
+        longest,
+      }),
+    estimatedBreaksLine(own),
+    !!carried &&
+      t('{duration} out from the night before', { duration: formatBriefDuration(carried.to - carried.from) }),
+    !!running && t('Out since {time}', { time: timeSeenFrom(date, running.start, running.zone, conventions) }),
   );
 }

@@ -7,14 +7,14 @@ import { meanOf, medianOf, sumOf } from '../numbers';
 
 /** Each runs until the next begins. */
 export const PARTS_OF_DAY = [
-  { name: 'Morning', when: 'in the morning', fromHour: 5 },
-  { name: 'Midday', when: 'around midday', fromHour: 11 },
-  { name: 'Afternoon', when: 'in the afternoon', fromHour: 15 },
-  { name: 'Evening', when: 'in the evening', fromHour: 17 },
-  { name: 'Night', when: 'at night', fromHour: 22 },
+  { key: 'morning', fromHour: 5 },
+  { key: 'midday', fromHour: 11 },
+  { key: 'afternoon', fromHour: 15 },
+  { key: 'evening', fromHour: 17 },
+  { key: 'night', fromHour: 22 },
 ] as const;
 
-type PartOfDay = (typeof PARTS_OF_DAY)[number];
+export type PartOfDay = (typeof PARTS_OF_DAY)[number];
 
 /** A pattern needs this many days on each side of a comparison. */
 export const FEWEST_DAYS = 3;

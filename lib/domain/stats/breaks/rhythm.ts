@@ -1,4 +1,5 @@
 /** The rhythm view: a row for each day across its 24 hours, so that breaks at the same time of day line up. */
+import { t } from '../../language';
 import { earlierOf, laterOf, toDayNumber } from '../../time/dates';
 import { type Conventions, formatTime } from '../../time/format';
 import { DAY, type Instant } from '../../time/units';
@@ -59,8 +60,12 @@ export function rhythmOf(view: WearView, period: DateRange): RhythmRow[] {
 }
 
 export function spokenRow({ bar, day }: RhythmRow, conventions: Conventions): string {
-  const times = (isBlank(bar) ? [] : day.breaks)
-    .filter(isListed)
-    .map(({ onDay, zone }) => [onDay.from, onDay.to].map((at) => formatTime(at, zone, conventions)).join(' to '));
-  return `${spokenBar(bar, 'day', conventions)}${times.length > 0 ? `. Out ${times.join(', ')}` : ''}`;
+  const times = (isBlank(bar) ? [] : day.breaks).filter(isListed).map(({ onDay, zone }) => {
+    const [from, to] = [onDay.from, onDay.to].map((at) => formatTime(at, zone, conventions));
+    return t('{from} to {to}', { from, to });
+  });
+  const summary = spokenBar(bar, 'day', conventions);
+  return times.length > 0
+    ? t('{summary}. Out {times}', { summary, times: times.join(', '), context: 'aligners were out at these times' })
+    : summary;
 }

@@ -1,4 +1,4 @@
-import { type Conventions, formatDate } from '../../time/format';
+import { type Conventions, formatDate, formatWeekdayInitial } from '../../time/format';
 import type { Column } from './layout';
 import type { Grain } from '../periods/periods';
 
@@ -14,6 +14,11 @@ const TWO_DIGITS = 1.4;
 const THREE_LETTERS = 2.2;
 const FOUR_DIGITS = 2.8;
 
+/** Chinese numbers its months, and 10月 must not shorten to 1. */
+function monthInitial(name: string): string {
+  return /^\d+/.exec(name)?.[0] ?? name[0];
+}
+
 /** Labels shorten and then thin out as the bars narrow or the text grows, so they never touch. */
 export function axisLabels(columns: Column[], grain: Grain, emsPerSlot: number, conventions: Conventions): AxisLabel[] {
   const needed = grain === 'month' ? 1 : Math.ceil(TWO_DIGITS / emsPerSlot);
@@ -22,9 +27,10 @@ export function axisLabels(columns: Column[], grain: Grain, emsPerSlot: number, 
   const labels = shown.map(({ bar: { first }, centre: x }) => {
     const name = formatDate(first, grain === 'day' ? 'weekday' : 'month', conventions);
     const day = String(Number(first.slice(8)));
-    if (grain === 'day') return { x, upper: day, lower: emsPerSlot * needed < FOUR_DIGITS ? name[0] : name };
+    if (grain === 'day')
+      return { x, upper: day, lower: emsPerSlot * needed < FOUR_DIGITS ? formatWeekdayInitial(first) : name };
     if (grain === 'week') return { x, upper: day, lower: name };
-    return { x, upper: emsPerSlot < THREE_LETTERS ? name[0] : name, lower: first.slice(0, 4) };
+    return { x, upper: emsPerSlot < THREE_LETTERS ? monthInitial(name) : name, lower: first.slice(0, 4) };
   });
   if (grain === 'day') return labels;
 

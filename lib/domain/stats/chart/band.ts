@@ -1,4 +1,5 @@
 /** The strip under a chart that names what was worn: each aligner under days, and each series under weeks and months. */
+import { t } from '../../language';
 import { addDays, daysBetween, laterOf, type LocalDate } from '../../time/dates';
 import type { Stint } from '../../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../../treatment/treatment';
@@ -27,10 +28,21 @@ interface Band {
 const INSET = 2;
 const CORNER = 6;
 
+function shortName({ kind, isPlan }: TreatmentSeries): string {
+  if (kind === 'night-retainer') return t('Nights', { context: 'short for night retainers' });
+  if (kind !== 'aligners') return t('Ret.', { context: 'short for retainers' });
+  return isPlan ? t('Ali.', { context: 'short for aligners' }) : t('Ref.', { context: 'short for refinement' });
+}
+
 function namesOf(series: TreatmentSeries, stint: Stint | null): string[] {
-  if (!stint) return [series.name, series.kind === 'night-retainer' ? 'Nights' : `${series.name.slice(0, 3)}.`];
+  if (!stint) return [series.name, shortName(series)];
   const { number } = stint;
-  return [alignerName(series, number), ...(series.isPlan ? [`${number}`] : [`Refinement ${number}`, `R${number}`])];
+  return [
+    alignerName(series, number),
+    ...(series.isPlan
+      ? [`${number}`]
+      : [t('Refinement {number}', { number }), t('R{number}', { number, context: 'short for refinement aligner' })]),
+  ];
 }
 
 /** In order, each cut to fit the range. Weeks and months have none until a second series has begun. */

@@ -1,4 +1,5 @@
 /** Where a chart's bars and lines go. The screen and the printed report both draw from this. */
+import { t } from '../../language';
 import { HOUR } from '../../time/units';
 import type { Bar } from '../periods/bars';
 import { rounded } from '../numbers';
@@ -55,7 +56,9 @@ const LETTER_WIDTH = 0.56;
 
 /** The first of the wordings that has room. */
 export function fittingText(wordings: string[], width: number, fontSize: number): string | undefined {
-  return wordings.find((text) => text.length * LETTER_WIDTH * fontSize <= width);
+  // A Chinese character takes the room of about two letters.
+  const lettersIn = (text: string): number => text.length + (text.match(/[\u3000-\u9fff]/g)?.length ?? 0);
+  return wordings.find((text) => lettersIn(text) * LETTER_WIDTH * fontSize <= width);
 }
 
 /**
@@ -68,8 +71,10 @@ function sharedGoalHours(bars: Bar[]): number | null {
 }
 
 function axisLabel(hours: number, goalHours: number | null): string {
-  if (goalHours === null) return `${hours} h`;
-  return hours === goalHours ? 'Goal' : `${hours > goalHours ? '+' : '−'}${Math.abs(hours - goalHours)} h`;
+  if (goalHours === null) return t('{hours} h', { hours });
+  return hours === goalHours
+    ? t('Goal')
+    : (hours > goalHours ? '+' : '−') + t('{hours} h', { hours: Math.abs(hours - goalHours) });
 }
 
 export function layOutChart(own: Bar[], ownAverages: (number | null)[], plot: Plot, closeUp = false): ChartLayout {

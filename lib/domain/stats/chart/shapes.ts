@@ -1,4 +1,5 @@
 /** The outlines that make up a laid-out chart, as SVG paths. The screen and the report each give them their own inks. */
+import { t } from '../../language';
 import { HOUR } from '../../time/units';
 import { type Bar, isBlank, isVerdict, type Verdict } from '../periods/bars';
 import { type Caption, type ChartLayout, type Column, fittingText } from './layout';
@@ -87,7 +88,8 @@ export function barCaptions({ columns, lowerFold, slotWidth, baseline }: ChartLa
     const hours = Math.floor(drawnMs(bar) / HOUR);
     const isFarUnder = lowerFold !== null && isVerdict(bar.standing) && top > lowerFold.y;
     const text =
-      (isFarUnder || bar.standing === 'unlogged') && fittingText([`${hours}h`, `${hours}`], slotWidth, fontSize);
+      (isFarUnder || bar.standing === 'unlogged') &&
+      fittingText([t('{hours}h', { hours, context: 'hours, over a narrow bar' }), `${hours}`], slotWidth, fontSize);
     const touchesFold = lowerFold !== null && top - fontSize - 2 * ZIGZAG.rise < lowerFold.y + 2;
     return text ? { x, y: (touchesFold ? lowerFold.y : top) - 3, text } : [];
   });
@@ -100,8 +102,13 @@ export function blankCaptions({ columns, slotWidth, baseline }: ChartLayout, fon
   return runsOf(columns, reasonOf).flatMap((run) => {
     const reason = reasonOf(run[0]);
     if (!reason) return [];
-    const name = reason === 'night-off' && run.length > 1 ? 'Nights off' : LEFT_OUT_NAMES[reason]();
-    const wordings = [name, ...(isBlank(run[0].bar) && reason !== 'other-series' ? ['Off'] : [])];
+    const name = reason === 'night-off' && run.length > 1 ? t('Nights off') : LEFT_OUT_NAMES[reason]();
+    const wordings = [
+      name,
+      ...(isBlank(run[0].bar) && reason !== 'other-series'
+        ? [t('Off', { context: 'chart: days not counted, very short' })]
+        : []),
+    ];
     const text = fittingText(wordings, run.length * slotWidth, fontSize);
     return text ? { x: rounded((run[0].centre + run[run.length - 1].centre) / 2), y: baseline - 7, text } : [];
   });

@@ -1,4 +1,5 @@
 /** Wear for each aligner. One that the wearer went back to has one average over all of its days. */
+import { formatList, sentences, t } from '../../language';
 import { treatmentOn } from '../../treatment/day';
 import type { Stint } from '../../treatment/stints';
 import type { TreatmentSeries } from '../../treatment/treatment';
@@ -30,8 +31,8 @@ function namesOf({ treatment }: WearView, series: TreatmentSeries, number: numbe
   if (series.isPlan) return [name, name];
   const hasSeveralRefinements = treatment.series.filter(({ kind }) => kind === 'aligners').length > 2;
   return hasSeveralRefinements
-    ? [`${series.name}, aligner ${number}`, `${series.name} · ${number}`]
-    : [name, `Refinement ${number}`];
+    ? [t('{series}, aligner {number}', { series: series.name, number }), `${series.name} · ${number}`]
+    : [name, t('Refinement {number}', { number })];
 }
 
 /** Every aligner that has a counted day in the range, in the order in which they were first worn. */
@@ -83,10 +84,17 @@ export function leastWornLine(all: AlignerWear[]): string | null {
   if (least.length === aligners.length) return null;
   const names =
     least.length > MOST_NAMED
-      ? `${least[0].name} and ${least.length - 1} others`
-      : least.map(({ name }) => name).join(' and ');
+      ? t('{aligner} and {others, plural, one {# other} other {# others}}', {
+          aligner: least[0].name,
+          others: least.length - 1,
+        })
+      : formatList(least.map(({ name }) => name));
   const isRunning = least.some(({ standing }) => standing === 'running');
-  const extent = least.some(isCutByRange) ? ' in this range' : isRunning ? ' so far' : '';
-  const line = `Least worn: ${names}, at ${formatFigure(fewest * MINUTE)} a day${extent}.`;
-  return all.some(hasUnloggedDays) ? `${line} This leaves out days with no wear logged.` : line;
+  const duration = formatFigure(fewest * MINUTE);
+  const line = least.some(isCutByRange)
+    ? t('Least worn: {names}, at {duration} a day in this range.', { names, duration })
+    : isRunning
+      ? t('Least worn: {names}, at {duration} a day so far.', { names, duration })
+      : t('Least worn: {names}, at {duration} a day.', { names, duration });
+  return sentences(line, all.some(hasUnloggedDays) && t('This leaves out days with no wear logged.'));
 }

@@ -1,3 +1,4 @@
+import { t } from '../../language';
 import { addDays } from '../../time/dates';
 import { formatBriefDuration } from '../../time/format';
 import { MINUTE, wholeMinutes } from '../../time/units';
@@ -34,6 +35,8 @@ export function changeLine({ current, previous }: Comparison): string | null {
   if (current.averageMs === null || !previous?.averageMs) return null;
   const minutes = wholeMinutes(current.averageMs) - wholeMinutes(previous.averageMs);
   const size = formatBriefDuration(Math.abs(minutes) * MINUTE);
-  if (minutes === 0) return 'Same as before';
-  return minutes > 0 ? `${size} more than before` : `${size} less than before`;
+  if (minutes === 0) return t('Same as before');
+  return minutes > 0
+    ? t('{duration} more than before', { duration: size })
+    : t('{duration} less than before', { duration: size });
 }

@@ -1,9 +1,9 @@
 /** How an average's days fell against their goals, and the one sentence about them that would help most. */
+import { t } from '../../language';
 import { formatBriefDuration } from '../../time/format';
 import { MINUTE, wholeMinutes } from '../../time/units';
 import type { Average } from '../../wear/days/averages';
 import type { WearView } from '../../wear/view';
-import { countOf } from '../../wording';
 import type { BreakHabits } from '../breaks/breaks';
 import { cutThatClosesTheGap } from '../breaks/patterns';
 import { medianOf } from '../numbers';
@@ -15,7 +15,14 @@ export interface Share {
   days: number;
 }
 
-const SHARE_NAMES = { met: 'met', close: 'close', under: 'under', travel: 'travelling', unlogged: 'not logged' };
+const SHARE_COUNTS: Record<Share['standing'], (days: number) => string> = {
+  met: (days) => t('{days, plural, one {# met} other {# met}}', { days, context: 'days with the goal met' }),
+  close: (days) => t('{days, plural, one {# close} other {# close}}', { days, context: 'days close to the goal' }),
+  under: (days) => t('{days, plural, one {# under} other {# under}}', { days, context: 'days under the goal' }),
+  travel: (days) => t('{days, plural, one {# travelling} other {# travelling}}', { days, context: 'days of travel' }),
+  unlogged: (days) =>
+    t('{days, plural, one {# not logged} other {# not logged}}', { days, context: 'days with no wear logged' }),
+};
 
 /** Every counted day is in one share, and no share is empty. */
 export function sharesOf(view: WearView, { days }: Average): Share[] {
@@ -27,7 +34,7 @@ export function sharesOf(view: WearView, { days }: Average): Share[] {
 
 /** `14 met · 13 close · 3 under`. */
 export function sharesLine(shares: Share[]): string {
-  return shares.map(({ standing, days }) => `${days} ${SHARE_NAMES[standing]}`).join(' · ');
+  return shares.map(({ standing, days }) => SHARE_COUNTS[standing](days)).join(' · ');
 }
 
 /**
@@ -40,23 +47,33 @@ export function mainFinding(view: WearView, average: Average, habits: BreakHabit
   const cut = cutThatClosesTheGap(habits);
   const most = Math.max(unconfirmedDays, unlogged, cut?.gainedDays ?? 0);
   if (most > 0 && most === unconfirmedDays)
-    return most === 1
-      ? `One ${unit} counts as worn until you confirm it.`
-      : `${most} ${unit}s count as worn until you confirm them.`;
+    return t(
+      '{unit, select, night {{count, plural, one {One night counts as worn until you confirm it.} other {# nights count as worn until you confirm them.}}} other {{count, plural, one {One day counts as worn until you confirm it.} other {# days count as worn until you confirm them.}}}}',
+      { unit, count: most },
+    );
   if (most > 0 && most === unlogged)
-    return most === 1
-      ? `One ${unit} counts as zero until you fill it in.`
-      : `${most} ${unit}s count as zero until you fill them in.`;
+    return t(
+      '{unit, select, night {{count, plural, one {One night counts as zero until you fill it in.} other {# nights count as zero until you fill them in.}}} other {{count, plural, one {One day counts as zero until you fill it in.} other {# days count as zero until you fill them in.}}}}',
+      { unit, count: most },
+    );
   if (cut)
-    return `${formatBriefDuration(cut.cutMs)} less out ${cut.part.when} would have met your goal on ${countOf(most, 'more day')}.`;
+    return t(
+      '{duration} less out {part, select, morning {in the morning} midday {around midday} afternoon {in the afternoon} evening {in the evening} other {at night}} would have met your goal on {days, plural, one {# more day} other {# more days}}.',
+      { duration: formatBriefDuration(cut.cutMs), part: cut.part.key, days: most },
+    );
 
   const short = days.filter((day) => !day.met && !isCutShort(view, day));
   if (short.length > 0) {
     const minutes = medianOf(short.map(({ goalMs, wornMs }) => wholeMinutes(goalMs) - wholeMinutes(wornMs)));
     const shortfall = formatBriefDuration(minutes * MINUTE);
     return short.length === 1
-      ? `One ${unit} was ${shortfall} short.`
-      : `When you were short, it was usually by ${shortfall}.`;
+      ? t('{unit, select, night {One night was {shortfall} short.} other {One day was {shortfall} short.}}', {
+          unit,
+          shortfall,
+        })
+      : t('When you were short, it was usually by {shortfall}.', { shortfall });
   }
-  return days.every(({ met }) => met) ? `You met your goal every ${unit}.` : 'Only travel kept you from your goal.';
+  return days.every(({ met }) => met)
+    ? t('{unit, select, night {You met your goal every night.} other {You met your goal every day.}}', { unit })
+    : t('Only travel kept you from your goal.');
 }

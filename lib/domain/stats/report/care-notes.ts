@@ -1,4 +1,5 @@
 /** The wearer's own notes, after the printable summary, which so stays on its one sheet however long they are. */
+import { t } from '../../language';
 import { html, type Markup } from '../../markup';
 import { byCareTime, careTitle } from '../../plan/care-events';
 import type { CareEvent } from '../../records/care';
@@ -42,7 +43,7 @@ export function careNotes({ noted = [], conventions }: ReportSource): Markup | n
   );
   return html`${STYLE}
     <section class="notes">
-      <h2>The wearer’s notes</h2>
+      <h2>${t('The wearer’s notes')}</h2>
       ${notes}
     </section>`;
 }

@@ -1,3 +1,4 @@
+import { sentences, t } from '../../language';
 import { html, type Markup } from '../../markup';
 import { daysBetween } from '../../time/dates';
 import { formatDate } from '../../time/format';
@@ -30,8 +31,19 @@ const MOST_LABELS = 10;
 
 function captionOf(bars: Bar[], grain: Grain): string {
   const [unit, other] = new Set(bars.map(unitOf));
-  if (other) return `Days and nights, each against its own goal, by ${grain}`;
-  return grain === 'day' ? `Hours worn each ${unit}` : `Average hours worn a ${unit}, by ${grain}`;
+  if (other)
+    return t(
+      'Days and nights, each against its own goal, {grain, select, day {by day} week {by week} other {by month}}',
+      { grain },
+    );
+  if (grain === 'day') return t('{unit, select, night {Hours worn each night} other {Hours worn each day}}', { unit });
+  return grain === 'week'
+    ? t('{unit, select, night {Average hours worn a night, by week} other {Average hours worn a day, by week}}', {
+        unit,
+      })
+    : t('{unit, select, night {Average hours worn a night, by month} other {Average hours worn a day, by month}}', {
+        unit,
+      });
 }
 
 /** The year stands under the first date, and under each that begins another. */
@@ -48,19 +60,18 @@ function dateCaptions({ columns, baseline }: ChartLayout, grain: Grain, { conven
 
 function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
   const looks = bars.filter(drawnMs).map(lookOf);
-  const lines = [
-    'A tick means that the goal was met, ≈ that it was close (95% or more), and a dash that it was under.',
-    looks.includes('travel') && 'A plane marks a day that travel made too short for the goal.',
-    bars.some(isStriped) && 'Striped bars are estimated.',
-    bars.some(isInQuestion) && 'A question mark means unconfirmed wear.',
-    looks.includes('running') && 'A dashed bar is unfinished.',
-    (looks.includes('not-counted') || bars.some(isBlank)) && 'Blanks and empty outlines are not counted.',
-    'The dashed line is the goal.',
-    layout.averagePath !== '' && `The solid line is the ${ROLLING_DAYS}-day average.`,
-    hasFlag && 'A flag marks a new series.',
-    foldsPath(layout) !== '' && 'The axis is squeezed beyond a zigzag.',
-  ];
-  return lines.filter(Boolean).join(' ');
+  return sentences(
+    t('A tick means that the goal was met, ≈ that it was close (95% or more), and a dash that it was under.'),
+    looks.includes('travel') && t('A plane marks a day that travel made too short for the goal.'),
+    bars.some(isStriped) && t('Striped bars are estimated.'),
+    bars.some(isInQuestion) && t('A question mark means unconfirmed wear.'),
+    looks.includes('running') && t('A dashed bar is unfinished.'),
+    (looks.includes('not-counted') || bars.some(isBlank)) && t('Blanks and empty outlines are not counted.'),
+    t('The dashed line is the goal.'),
+    layout.averagePath !== '' && t('The solid line is the {length}-day average.', { length: ROLLING_DAYS }),
+    hasFlag && t('A flag marks a new series.'),
+    foldsPath(layout) !== '' && t('The axis is squeezed beyond a zigzag.'),
+  );
 }
 
 /** Bars differ in fill and outline as well as colour, so the chart survives a black and white printer. */

@@ -1,15 +1,16 @@
 /** The printable report: one self-contained page, with no script and nothing to fetch. */
+import { languageHabits, sentences, t } from '../../language';
 import { html, type Markup } from '../../markup';
 import { earlierOf } from '../../time/dates';
 import { formatBriefDuration, formatDate } from '../../time/format';
 import { type Average, averageOf, countedDays, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
 import type { DayTotal } from '../../wear/days/totals';
-import { countOf, notMedicalAdvice } from '../../wording';
+import { notMedicalAdvice } from '../../wording';
 import { type AlignerWear, hasUnloggedDays, isCutByRange, leastWornLine, wearByAligner } from '../figures/aligners';
 import { ROLLING_DAYS } from '../periods/bars';
 import { doubtLine, loggedCount, loggedDaysLine } from '../figures/basis';
 import { breaksPerDay, limitLine } from '../breaks/wording';
-import { breakHabits, countEstimated, countOverLimit } from '../breaks/breaks';
+import { breakHabits, countOverLimit, estimatedBreaksLine } from '../breaks/breaks';
 import { countedRange, hitRate } from '../figures/comparison';
 import type { ReportSource } from './report';
 import { daysLine, goalsLine, treatmentLine } from './basis';
@@ -18,7 +19,7 @@ import { reportChart } from './chart';
 import { REPORT_STYLE } from './style';
 import { streaksIn } from '../figures/streaks';
 import { sharesLine, sharesOf } from '../figures/verdicts';
-import { dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from '../wording';
+import { averageName, dotted, formatFigure, formatRange, formatRate, streakLength, unitOf } from '../wording';
 
 /** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
 const MOST_ALIGNERS = { usual: 30, withNights: 12 };
@@ -32,11 +33,14 @@ function figure(name: string, value: string, detail: string | null): Markup {
 
 function wearFigures(average: Average, { view }: ReportSource): Markup[] {
   const { days, byNight, averageMs } = average;
-  const over = `Over ${countOf(days.length, `complete ${unitOf(average)}`)}`;
+  const over = t(
+    '{unit, select, night {Over {count, plural, one {# complete night} other {# complete nights}}} other {Over {count, plural, one {# complete day} other {# complete days}}}}',
+    { unit: unitOf(average), count: days.length, context: 'the days that an average covers' },
+  );
   const shares = sharesLine(sharesOf(view, average));
   return [
-    figure(byNight ? 'Nightly average' : 'Daily average', formatFigure(averageMs), loggedDaysLine(average) ?? over),
-    figure(byNight ? 'Nightly goal hit rate' : 'Goal hit rate', formatRate(hitRate(average)), shares),
+    figure(averageName(average), formatFigure(averageMs), loggedDaysLine(average) ?? over),
+    figure(byNight ? t('Nightly goal hit rate') : t('Goal hit rate'), formatRate(hitRate(average)), shares),
   ];
 }
 
@@ -46,7 +50,10 @@ function latestWeekFigure({ view, range, conventions }: ReportSource): Markup | 
   const dates = countedRange(week);
   if (!dates || dates.first <= range.first) return null;
   return figure(
-    `Latest ${ROLLING_DAYS}-${unitOf(week)} average`,
+    t('{unit, select, night {Latest {length}-night average} other {Latest {length}-day average}}', {
+      unit: unitOf(week),
+      length: ROLLING_DAYS,
+    }),
     formatFigure(week.averageMs),
     dotted(formatRange(dates, view.today, conventions), loggedCount(week), doubtLine(week.days)),
   );
@@ -54,18 +61,17 @@ function latestWeekFigure({ view, range, conventions }: ReportSource): Markup | 
 
 function habitFigures(counted: DayTotal[], { view, limits }: ReportSource): Markup[] {
   const { best } = streaksIn(view, counted);
-  const streak = figure('Best streak', streakLength(best), doubtLine(best) ?? 'In a row with the goal met');
+  const streak = figure(t('Best streak'), streakLength(best), doubtLine(best) ?? t('In a row with the goal met'));
   const habits = breakHabits(view, counted);
   if (habits.days.length === 0) return [streak];
-  if (habits.medianMs === null) return [streak, figure('Breaks a day', breaksPerDay(habits), 'No break logged')];
-  const estimated = countEstimated(habits.breaks);
-  const usual = `Usually ${formatBriefDuration(habits.medianMs)} long`;
+  if (habits.medianMs === null) return [streak, figure(t('Breaks a day'), breaksPerDay(habits), t('No break logged'))];
+  const usual = t('Usually {duration} long', { duration: formatBriefDuration(habits.medianMs) });
   return [
     streak,
-    figure('Breaks a day', breaksPerDay(habits), dotted(usual, estimated > 0 && `${estimated} estimated`)),
+    figure(t('Breaks a day'), breaksPerDay(habits), dotted(usual, estimatedBreaksLine(habits.breaks))),
     figure(
-      'Breaks over the limit',
-      `${countOverLimit(habits, limits)} of ${habits.breaks.length}`,
+      t('Breaks over the limit'),
+      t('{count} of {total}', { count: countOverLimit(habits, limits), total: habits.breaks.length }),
       limitLine(habits, limits),
     ),
   ];
@@ -85,23 +91,30 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
         <small>${aligner.average.metDays}/${aligner.average.days.length}</small>
       </li>`,
   );
-  const parts = shown
-    .filter(isCutByRange)
-    .map(({ name, average, allDays }) => `${name}, ${average.days.length} of its ${allDays} days`);
-  const notes = [
+  const parts = shown.filter(isCutByRange).map(({ name, average, allDays }) =>
+    t('{aligner}, {count} of its {days, plural, one {# day} other {# days}}', {
+      aligner: name,
+      count: average.days.length,
+      days: allDays,
+    }),
+  );
+  const notes = sentences(
     leastWornLine(all),
-    parts.length > 0 && `* Only partly in this range: ${parts.join('; ')}.`,
-    shown.some(isInDoubt) && '† Has estimated or unconfirmed days.',
-    shown.some(hasUnloggedDays) && '‡ Has days with no wear logged, which count as zero.',
-    shown.some(({ datesEstimated }) => datesEstimated) && 'Change dates from before the wearer joined are estimates.',
-  ];
-  return html`<h2>
-      Each aligner’s daily average and days met${all.length > shown.length && ` (the latest ${shown.length})`}
-    </h2>
+    parts.length > 0 && t('* Only partly in this range: {aligners}.', { aligners: parts.join('; ') }),
+    shown.some(isInDoubt) && t('† Has estimated or unconfirmed days.'),
+    shown.some(hasUnloggedDays) && t('‡ Has days with no wear logged, which count as zero.'),
+    shown.some(({ datesEstimated }) => datesEstimated) &&
+      t('Change dates from before the wearer joined are estimates.'),
+  );
+  const heading =
+    all.length > shown.length
+      ? t('Each aligner’s daily average and days met (the latest {count})', { count: shown.length })
+      : t('Each aligner’s daily average and days met');
+  return html`<h2>${heading}</h2>
     <ul>
       ${rows}
     </ul>
-    <p class="note">${notes.filter(Boolean).join(' ')}</p>`;
+    <p class="note">${notes}</p>`;
 }
 
 export function reportPage(source: ReportSource): string {
@@ -115,33 +128,35 @@ export function reportPage(source: ReportSource): string {
       ? html`<dl>
           ${averages.flatMap((average) => wearFigures(average, source))}${latestWeekFigure(source)}${habitFigures(counted, source)}
         </dl>`
-      : html`<p class="none">This range has no complete day of the plan that counts, so it has no averages.</p>`;
+      : html`<p class="none">
+          ${t('This range has no complete day of the plan that counts, so it has no averages.')}
+        </p>`;
   const aligners = alignerList(source, averages.length > 1 ? MOST_ALIGNERS.withNights : MOST_ALIGNERS.usual);
+  const method = t(
+    'Made on {date} from the wearer’s own log. Tapped days have times that were tapped or typed. Estimated days were mostly filled in or imported. Unconfirmed days are part of over 24 hours with no tap, counted as worn. Averages count a day with no wear logged as zero.',
+    { date: dated(view.today) },
+  );
   return html`<!doctype html>
-    <html lang="en-GB">
+    <html lang="${languageHabits().tag}">
       <head>
         <meta charset="utf-8" />
         <meta name="viewport" content="width=device-width, initial-scale=1" />
-        <title>Wear report, ${dates}</title>
+        <title>${t('Wear report')}, ${dates}</title>
         ${REPORT_STYLE}
       </head>
       <body>
         <header>
-          <h1>Wear report</h1>
+          <h1>${t('Wear report')}</h1>
           <p class="dates">${name !== '' && html`<bdi>${name}</bdi> · `}${dates}</p>
           <p><bdi>${view.plan.brand}</bdi> · ${treatmentLine(source)}</p>
           <div class="basis">
-            ${counted.length > 0 && html`<p><b>Goal</b> ${goalsLine(counted, source)}</p>`}
-            <p><b>Days</b> ${daysLine(source)}</p>
+            ${counted.length > 0 && html`<p><b>${t('Goal')}</b> ${goalsLine(counted, source)}</p>`}
+            <p><b>${t('Days', { context: 'report heading' })}</b> ${daysLine(source)}</p>
           </div>
         </header>
         <main>${figures}${reportChart(source)}${aligners}</main>
         <footer class="note">
-          <p>
-            Made on ${dated(view.today)} from the wearer’s own log. Tapped days have times that were tapped or typed.
-            Estimated days were mostly filled in or imported. Unconfirmed days are part of over 24 hours with no tap,
-            counted as worn. Averages count a day with no wear logged as zero.
-          </p>
+          <p>${method}</p>
           <p><b>${notMedicalAdvice()}</b></p>
         </footer>
         ${careNotes(source)}

@@ -1,6 +1,7 @@
 /** What a report is made from, and the ranges that the wearer can pick for one. */
 import { z } from 'zod';
 
+import { t } from '../../language';
 import type { LimitOfBreak } from '../../wear/days/breaks';
 import type { CareEvent } from '../../records/care';
 import { dateField, textField } from '../../records/fields';
@@ -41,10 +42,13 @@ export function reportFormSchema(today: LocalDate): z.ZodType<ReportForm, Report
   return z
     .object({
       first: dateField,
-      last: dateField.refine((date) => date <= today, 'Choose today or an earlier date.'),
+      last: dateField.refine((date) => date <= today, { error: () => t('Choose today or an earlier date.') }),
       name: textField(MAX_NAME_LENGTH),
     })
-    .refine(({ first, last }) => first <= last, { path: ['first'], error: 'The first day cannot be after the last.' });
+    .refine(({ first, last }) => first <= last, {
+      path: ['first'],
+      error: () => t('The first day cannot be after the last.'),
+    });
 }
 
 export function reportFileName({ first, last }: DateRange): string {
@@ -68,7 +72,7 @@ function sinceLastCheckup(view: WearView, careEvents: Pick<Table<'CareEvent'>, '
   return [
     {
       value: 'checkup',
-      label: 'Since my last checkup',
+      label: t('Since my last checkup'),
       range: { first, last: laterOf(first, lastCompleteDate(view)) },
     },
   ];
@@ -77,8 +81,12 @@ function sinceLastCheckup(view: WearView, careEvents: Pick<Table<'CareEvent'>, '
 /** A series goes by its id. */
 export function reportPresets(view: WearView, careEvents: Pick<Table<'CareEvent'>, 'rows'>): ReportPreset[] {
   return [
-    ...[7, 30, 90].map((length) => ({ value: `${length}`, label: `${length} days`, range: recentRange(view, length) })),
-    { value: 'all', label: 'All', range: recentRange(view, Infinity) },
+    ...[7, 30, 90].map((length) => ({
+      value: `${length}`,
+      label: t('{days, plural, one {# day} other {# days}}', { days: length }),
+      range: recentRange(view, length),
+    })),
+    { value: 'all', label: t('All', { context: 'range: all days' }), range: recentRange(view, Infinity) },
     ...sinceLastCheckup(view, careEvents),
     ...seriesToChoose(view).map((onlySeries) => ({
       value: onlySeries.id,

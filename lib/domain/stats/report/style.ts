@@ -31,6 +31,7 @@ export const REPORT_STYLE = html`<style>
       italic 500 24pt/1.15 'Cormorant Garamond',
       Georgia,
       serif;
+    font-synthesis: none;
   }
   h2 {
     margin: 12pt 0 4pt;
