@@ -74,11 +74,11 @@ export async function restoreBackup(
 
   const repaired = await repairDamaged(store, backup, present, partOf(onStep, 0.2, 0.4));
   try {
-    await addLacking(userId, backup, lacking, partOf(onStep, 0.4, 1));
-    await onStep(1);
+    await addLacking(userId, backup, lacking, partOf(onStep, 0.4, 0.8));
+    await onStep(0.8);
     // The server may lack any of these, or hold a damaged copy, whatever it was once known to have.
     await store.perform(() => [...lacking, ...repaired, ...returning].map((id) => uploadedIn(id).set(null)), 'app');
-    await adoptRecords(store, { ...backup, records: toMerge }, keepPlan);
+    await adoptRecords(store, { ...backup, records: toMerge }, keepPlan, partOf(onStep, 0.8, 1));
     await store.perform(wantedBack.map(bringBack));
     // Until that write these had a tombstone, so the clearing up after deleted photos may have taken their bytes again.
     await addLacking(userId, backup, returning, async () => undefined);

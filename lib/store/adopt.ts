@@ -9,11 +9,14 @@ import { ALIGNER_COUNT, stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
+import { type OnStep, piecesOf } from '@/lib/domain/steps';
 
 import type { Draft } from './draft';
 import { mergeVersions } from './merge-versions';
 import type { RecordStore } from './record-store';
 import type { StoredRecord } from './stored-record';
+
+const RECORDS_IN_A_STEP = 50;
 
 /** What one owner hands to another. */
 export interface Belongings {
@@ -43,16 +46,20 @@ function stageIdsOf(planId: string): string[] {
 }
 
 /** Replaces ids wherever they stand, so that a kind of record that this release does not know moves too. */
-function reassigned({ ownerId, records, deviceId }: Belongings, userId: string, newDeviceId?: string): StoredRecord[] {
+function reassigning(
+  { ownerId, deviceId }: Belongings,
+  userId: string,
+  newDeviceId?: string,
+): (record: StoredRecord) => StoredRecord {
   // Working the stages' ids out takes a phone longer than a frame, and the same owner keeps them.
   const [oldStageIds, newStageIds] = ownerId === userId ? [[], []] : [stageIdsOf(ownerId), stageIdsOf(userId)];
   const newIds = new Map<unknown, string>(oldStageIds.map((id, index) => [id, newStageIds[index]]));
   newIds.set(ownerId, userId);
   if (deviceId && newDeviceId) newIds.set(deviceId, newDeviceId);
-  return records.map(({ pending: _pending, ...record }) => {
+  return ({ pending: _pending, ...record }) => {
     const fields = Object.entries(record.data).map(([name, value]) => [name, newIds.get(value) ?? value]);
     return { ...record, id: newIds.get(record.id) ?? record.id, data: Object.fromEntries(fields) };
-  });
+  };
 }
 
 /** The Plan and its own stages. A later series has stages under its own id, and those merge like any other record. */
@@ -98,7 +105,7 @@ function fullerPlan(own: Records, incomingPlan: StoredRecord[]): PlanToKeep | nu
 /** Whether the wearer must choose: two owners each have a plan, and keeping either would lose something of the other. */
 export function plansClash(own: Records, incoming: Belongings): boolean {
   if (incoming.ownerId === own.userId || !planOf(own) || !hasPlan(incoming.records)) return false;
-  return fullerPlan(own, planPartOf(reassigned(incoming, own.userId), own.userId)) === null;
+  return fullerPlan(own, planPartOf(incoming.records.map(reassigning(incoming, own.userId)), own.userId)) === null;
 }
 
 /** The incoming plan as an edit of the one that it replaces, whose other stages are deleted. */
@@ -126,17 +133,40 @@ function mergedVersion(draft: Draft, record: StoredRecord, change: number): Stor
   return addsNothing(merged) ? [] : { ...merged, pending: { change, base, baseFields } };
 }
 
-/** Merges the records into the store and queues them for the server. Doing it twice is the same as doing it once. */
-export function adoptRecords(target: RecordStore, incoming: Belongings, keepPlan: PlanToKeep): Promise<void> {
-  return target.transact((draft) => {
+/**
+ * Merges the records into the store and queues them for the server. Doing it twice is the same as doing it once.
+ * They are weighed in steps, but taken in together, or the mend would act on taps whose neighbours had yet to arrive.
+ */
+export function adoptRecords(
+  target: RecordStore,
+  incoming: Belongings,
+  keepPlan: PlanToKeep,
+  onStep?: OnStep,
+): Promise<void> {
+  return target.transact(async (draft) => {
+    async function inSteps(
+      all: readonly StoredRecord[],
+      from: number,
+      change: (record: StoredRecord) => StoredRecord | [],
+    ): Promise<StoredRecord[]> {
+      const changed: StoredRecord[] = [];
+      for (const { content, done } of piecesOf(all, RECORDS_IN_A_STEP)) {
+        changed.push(...content.flatMap(change));
+        await onStep?.(from + done / 2);
+      }
+      return changed;
+    }
+
     const { userId, Plan } = draft.records;
-    const records = reassigned(incoming, userId, draft.sync.deviceId);
+    const records = await inSteps(incoming.records, 0, reassigning(incoming, userId, draft.sync.deviceId));
     // Two owners' plans describe different treatments, so one stays whole and they are never merged.
     const rivalPlan = incoming.ownerId !== userId && Plan.get(userId) ? planPartOf(records, userId) : [];
     if (hasPlan(rivalPlan) && (fullerPlan(draft.records, rivalPlan) ?? keepPlan) === 'incoming')
       draft.apply(planReplacement(draft, rivalPlan), 'wearer');
 
     const [settled, change] = [new Set(rivalPlan), target.snapshot.revision + 1];
-    draft.takeIn(records.flatMap((record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))));
+    draft.takeIn(
+      await inSteps(records, 1 / 2, (record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))),
+    );
   });
 }

@@ -126,3 +126,13 @@ for (const marked of ['incoming', 'own']) {
     assert.equal(plansClash(to.records, await belongingsIn(from.store)), true);
   });
 }
+
+test('a history is weighed in steps, and stopping at the last of them adds nothing', async () => {
+  const [from, to, shares] = [await ownerWith({ alignerCount: 120 }), await ownerWith(null), []];
+  async function stopAtTheEnd(done) {
+    shares.push(done);
+    if (done === 1) throw new Error('Cancelled');
+  }
+  await assert.rejects(adoptRecords(to.store, await belongingsIn(from.store), 'own', stopAtTheEnd), /Cancelled/);
+  assert.deepEqual([shares.length, planOf((await to.restart()).records), stageIds(to).size], [6, null, 0]);
+});
