@@ -1,5 +1,5 @@
 // "I put them in earlier" and "I took them out earlier": a tap that came late, or never came.
-import { t } from '../../language';
+import { type Phrase, t } from '../../language';
 import { type Edit, type Occasion, Refusal } from '../../records/context';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
@@ -18,7 +18,10 @@ import { moveEdge } from './by-hand';
 import { addBreak } from './log-edits';
 import { inTheFuture } from './session-check';
 
-export const WHEN_WAS = { in: () => t('When did they go back in?'), out: () => t('When did they come out?') };
+export const WHEN_WAS: Record<Side, Phrase> = {
+  in: () => t('When did they go back in?'),
+  out: () => t('When did they come out?'),
+};
 /** An Out and an In this close together were both tapped after the meal. */
 const TAPPED_TOGETHER = 2 * MINUTE;
 
