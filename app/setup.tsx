@@ -7,6 +7,7 @@ import { BlankState } from '@/components/ui/BlankState';
 import { IconButton } from '@/components/ui/Button';
 import { Screen } from '@/components/ui/Screen';
 import { goBack, TitleBlock } from '@/components/ui/TitleBlock';
+import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 
 export default function SetupScreen(): ReactNode {
@@ -14,10 +15,10 @@ export default function SetupScreen(): ReactNode {
   const heading = (
     <>
       <TitleBlock
-        eyebrow="Plan setup"
-        title="Your plan"
+        eyebrow={t('Plan setup')}
+        title={t('Your plan')}
         trailing={
-          <IconButton icon="close" label="Close" variant="tile" onPress={() => goBack('/')} testID="close-setup" />
+          <IconButton icon="close" label={t('Close')} variant="tile" onPress={() => goBack('/')} testID="close-setup" />
         }
       />
       <RestoreLink onRestored={() => goBack('/')} />
@@ -28,7 +29,7 @@ export default function SetupScreen(): ReactNode {
     <Screen>
       {heading}
       <NeedsPlan>
-        <BlankState busy title="Fetching your plan" message="You can edit it once all of it has arrived." />
+        <BlankState busy title={t('Fetching your plan')} message={t('You can edit it once all of it has arrived.')} />
       </NeedsPlan>
     </Screen>
   );

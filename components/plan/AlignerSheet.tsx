@@ -11,6 +11,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import { inSequence } from '@/lib/domain/records/with-changes';
 import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/answers';
@@ -61,10 +62,10 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
   const typed = useWatch({ control });
   const valid = answerFormSchema.safeParse(typed).data;
   const { kind, dateLabel, suggestedDate } = answerOf(typed.kind);
-  const submit = handleSubmit((values) => saveUndoable(editOf(values), 'Aligner dates updated'));
+  const submit = handleSubmit((values) => saveUndoable(editOf(values), t('Aligner dates updated')));
   return (
     <Sheet
-      title="Which aligner is in?"
+      title={t('Which aligner is in?')}
       dirty={Boolean(typed.date) || dirtyFields.number}
       onClose={onClose}
       footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-aligner" />}
@@ -72,7 +73,7 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
       <FormChoices
         control={control}
         name="kind"
-        label="What happened"
+        label={t('What happened')}
         hideLabel
         options={answers.map((answer) => ({
           value: answer.kind,
@@ -91,7 +92,7 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
               grow
               control={control}
               name="number"
-              label="Aligner number"
+              label={t('Aligner number')}
               keypad="number"
               onChange={clearProblem}
               testID="aligner-number"

@@ -7,23 +7,25 @@ import { SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { allowCalendar, syncCalendar, useCalendarStatus } from '@/lib/alerts/calendar-sync';
+import { t } from '@/lib/domain/language';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { space } from '@/theme';
 
-const NOTES = {
+const notes = (): Record<'denied' | 'unasked' | 'failed', BannerProps> => ({
   denied: {
     tone: 'warning',
-    message:
+    message: t(
       'Calendar sync is off, because this phone has not allowed access to its calendar. You can allow it in Settings.',
-    actions: [{ label: 'Open Settings', onPress: () => Linking.openSettings() }],
+    ),
+    actions: [{ label: t('Open Settings'), onPress: () => Linking.openSettings() }],
   },
-  unasked: { message: 'Calendar sync is on for another device. Switch it on here to use this calendar too.' },
+  unasked: { message: t('Calendar sync is on for another device. Switch it on here to use this calendar too.') },
   failed: {
     tone: 'warning',
-    message: 'The calendar could not be updated, so its dates may be out of step.',
-    actions: [{ label: 'Try again', onPress: syncCalendar }],
+    message: t('The calendar could not be updated, so its dates may be out of step.'),
+    actions: [{ label: t('Try again'), onPress: syncCalendar }],
   },
-} satisfies Record<string, BannerProps>;
+});
 
 /** A refusal is this phone's alone, so it turns the switch off here and leaves the saved setting as it is. */
 async function switchSync(on: boolean): Promise<void> {
@@ -35,16 +37,16 @@ export function CalendarSyncRow(): ReactNode {
   const { calendarSync } = useReminderSettings();
   const { access, failed } = useCalendarStatus();
   let note: BannerProps | null = null;
-  if (access === 'denied') note = NOTES.denied;
-  else if (access === 'unasked' && calendarSync) note = NOTES.unasked;
-  else if (failed) note = NOTES.failed;
+  if (access === 'denied') note = notes().denied;
+  else if (access === 'unasked' && calendarSync) note = notes().unasked;
+  else if (failed) note = notes().failed;
 
   return (
     <Stack gap="none" style={note && styles.withNote}>
       <SwitchRow
         icon="event"
-        title="Calendar sync"
-        subtitle="An all-day event for each aligner change"
+        title={t('Calendar sync')}
+        subtitle={t('An all-day event for each aligner change')}
         value={calendarSync && access === 'granted'}
         onChange={switchSync}
         testID="calendar-sync"

@@ -6,6 +6,7 @@ import { save } from '@/hooks/save';
 import { useTable, useUserId } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
 import { shareFile } from '@/lib/device/files/share-file';
+import { t } from '@/lib/domain/language';
 import { calendarFile, type FiledEvents } from '@/lib/domain/plan/calendar-file';
 import { type ChangeEvent, changeEvents } from '@/lib/domain/plan/change-events';
 import { changeProfile } from '@/lib/domain/records/settings';
@@ -27,9 +28,9 @@ export function CalendarSyncRow(): ReactNode {
   return (
     <ListRow
       icon="event"
-      title="Add changes to your calendar"
+      title={t('Add changes to your calendar')}
       subtitle={
-        hasChanges ? 'Downloads an .ics file. Get a new one if dates move.' : 'Your plan has no changes to add.'
+        hasChanges ? t('Downloads an .ics file. Get a new one if dates move.') : t('Your plan has no changes to add.')
       }
       trailing={hasChanges && <Icon name="file-download" size={20} color="inkMuted" />}
       onPress={hasChanges ? download : undefined}

@@ -8,6 +8,7 @@ import { useConventions } from '@/hooks/useClock';
 import { saveUndoable } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
 import { useWholeHistory } from '@/hooks/useRecords';
+import { sentences, t } from '@/lib/domain/language';
 import { alignerFacts, type Facts, needsWholeHistory } from '@/lib/domain/plan/aligner-facts';
 import { formatDate } from '@/lib/domain/time/format';
 import { nowOn } from '@/lib/domain/treatment/moves';
@@ -15,7 +16,6 @@ import { unpausedDays } from '@/lib/domain/treatment/pauses';
 import { type AlignerProgress, type DueChange, lastConfirmed } from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
-import { countOf } from '@/lib/domain/wording';
 import { space, themedStyles } from '@/theme';
 
 import { AlignerSheet, type OpensOn } from './AlignerSheet';
@@ -29,11 +29,11 @@ function QuestionCard({ title, lines, actions }: Facts & { actions: ButtonProps[
     <Card style={styles.card} testID="change-question">
       <Stack role="status" gap="none">
         <Text variant="label">{title}</Text>
-        {lines.length > 0 && <Text variant="caption">{lines.join(' ')}</Text>}
+        {lines.length > 0 && <Text variant="caption">{sentences(...lines)}</Text>}
       </Stack>
       <Row wrap>
         {actions.map((action) => (
-          <Button key={action.label} grow variant="secondary" style={styles.button} {...action} />
+          <Button key={action.testID} grow variant="secondary" style={styles.button} {...action} />
         ))}
       </Row>
     </Card>
@@ -56,33 +56,46 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   useWholeHistory(view !== null && needsWholeHistory(view, series, from.number));
   const facts = view && alignerFacts(view, series, from.number);
   const dueOn = formatDate(date, 'withWeekday', useConventions());
-  const isDue = date === today ? `Aligner ${to.number} is due today.` : `Aligner ${to.number} was due on ${dueOn}.`;
+  const isDue =
+    date === today
+      ? t('Aligner {number} is due today.', { number: to.number })
+      : t('Aligner {number} was due on {date}.', { number: to.number, date: dueOn });
 
   const lines = facts ? [...facts.lines] : [];
   if (facts && (date < today || !from.confirmed)) lines.push(isDue);
   const switched: ButtonProps = {
-    label: 'I’ve switched',
+    label: t('I’ve switched', { context: 'to the next aligner' }),
     onPress: () => markChange(series.id, to.number, today),
     testID: 'mark-due-change',
   };
-  const keep = { label: 'Keep it longer', onPress: () => openSheet({ kind: 'keep' }), testID: 'other-change' };
+  const keep = {
+    label: t('Keep it longer', { context: 'the aligner' }),
+    onPress: () => openSheet({ kind: 'keep' }),
+    testID: 'other-change',
+  };
   // A joiner has just said that the aligner before is still in, so they cannot have switched on an earlier day.
   if (date === today || to !== current) {
     return (
       <QuestionCard title={facts?.title ?? isDue} lines={lines} actions={[{ ...switched, variant: 'primary' }, keep]} />
     );
   }
-  const daysIfToday = countOf(unpausedDays(treatment, from.startDate, today), 'day');
+  const daysIfToday = unpausedDays(treatment, from.startDate, today);
   const onTime = {
-    label: 'I switched then',
+    label: t('I switched then', { context: 'to the next aligner, on the day it was due' }),
     onPress: () => markChange(series.id, to.number, date),
     testID: 'mark-change-on-time',
   };
   return (
     <QuestionCard
       title={facts?.title ?? isDue}
-      lines={[...lines, `If you switched today, aligner ${from.number} had ${daysIfToday}.`]}
-      actions={[onTime, { ...switched, label: 'I switched today' }, keep]}
+      lines={[
+        ...lines,
+        t('If you switched today, aligner {number} had {days, plural, one {# day} other {# days}}.', {
+          number: from.number,
+          days: daysIfToday,
+        }),
+      ]}
+      actions={[onTime, { ...switched, label: t('I switched today', { context: 'to the next aligner' }) }, keep]}
     />
   );
 }
@@ -91,15 +104,36 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
 function WhichIsIn({ progress, due: { to }, openSheet }: Asking): ReactNode {
   const known = lastConfirmed(progress).number;
   const confirm = (): Promise<boolean> =>
-    saveUndoable(saveMove(progress.series.id, nowOn(to.number, null)), `You are on aligner ${to.number}`);
+    saveUndoable(
+      saveMove(progress.series.id, nowOn(to.number, null)),
+      t('You are on aligner {number}', { number: to.number }),
+    );
   return (
     <QuestionCard
-      title="Which aligner is in?"
-      lines={[`By the plan it is ${to.number}. You last confirmed ${known}.`]}
+      title={t('Which aligner is in?')}
+      lines={[
+        t('By the plan it is {planned}. You last confirmed {known}.', {
+          planned: to.number,
+          known,
+          context: 'aligner numbers',
+        }),
+      ]}
       actions={[
-        { label: `I’m on ${to.number}`, onPress: confirm, testID: 'confirm-aligner' },
-        { label: `Still on ${known}`, onPress: () => openSheet({ kind: 'other', number: known }), testID: 'still-on' },
-        { label: 'Another', onPress: () => openSheet({ kind: 'other' }), testID: 'other-change' },
+        {
+          label: t('I’m on {number}', { number: to.number, context: 'aligner number' }),
+          onPress: confirm,
+          testID: 'confirm-aligner',
+        },
+        {
+          label: t('Still on {number}', { number: known, context: 'aligner number' }),
+          onPress: () => openSheet({ kind: 'other', number: known }),
+          testID: 'still-on',
+        },
+        {
+          label: t('Another', { context: 'aligner' }),
+          onPress: () => openSheet({ kind: 'other' }),
+          testID: 'other-change',
+        },
       ]}
     />
   );

@@ -3,8 +3,9 @@ import type { Control, FieldPath } from 'react-hook-form';
 
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
+import { t } from '@/lib/domain/language';
 
-const LABELS = { alignerCount: 'Number of aligners', defaultDays: 'Days per aligner' };
+const LABELS = { alignerCount: () => t('Number of aligners'), defaultDays: () => t('Days per aligner') };
 type Name = keyof typeof LABELS;
 
 interface CountAndDaysProps<Values extends Record<Name, string>, Output> {
@@ -24,7 +25,7 @@ export function CountAndDaysFields<Values extends Record<Name, string>, Output>(
           grow
           control={control}
           name={name as FieldPath<Values>}
-          label={LABELS[name]}
+          label={LABELS[name]()}
           keypad="number"
           testID={testIDs[name]}
         />

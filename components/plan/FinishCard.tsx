@@ -13,6 +13,7 @@ import { useTable, useWholeHistory } from '@/hooks/useRecords';
 import { useWearView } from '@/hooks/useWearView';
 import { jpegOfView } from '@/lib/device/images/picture-of-view';
 import { hideFromRecentApps } from '@/lib/device/images/screen-privacy';
+import { sentences, t } from '@/lib/domain/language';
 import { type GalleryPhoto, inTreatmentOrder } from '@/lib/domain/photos/gallery';
 import { finishFacts } from '@/lib/domain/plan/aligner-facts';
 import { finishedOn } from '@/lib/domain/treatment/progress';
@@ -65,12 +66,16 @@ export function FinishCard({ series, children, testID = 'finish-card' }: FinishC
         <Text variant="title" level={2}>
           {title}
         </Text>
-        <Text>{lines.join(' ')}</Text>
+        <Text>{sentences(...lines)}</Text>
         {photos.length > 0 && <FirstAndLast photos={photos} />}
       </View>
       <Row wrap style={styles.buttons}>
         {children}
-        <SharePicture name={`finished-${end}`} label="Share this card" readJpeg={() => jpegOfView(picture.current!)} />
+        <SharePicture
+          name={`finished-${end}`}
+          label={t('Share this card')}
+          readJpeg={() => jpegOfView(picture.current!)}
+        />
       </Row>
     </Card>
   );

@@ -7,6 +7,7 @@ import { Stack } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { saveUndoable } from '@/hooks/useUndo';
+import { sentences, t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { isJoiningStart, markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
@@ -30,12 +31,12 @@ export function MarkButton({
     <Stack gap="xs">
       <Button
         variant="secondary"
-        label={`Started aligner ${number}`}
+        label={t('Started aligner {number}', { number })}
         onPress={() => markChange(series.id, number, date)}
       />
       {effects.length > 0 && (
         <Text variant="caption" align="center">
-          {effects.join(' ')}
+          {sentences(...effects)}
         </Text>
       )}
     </Stack>
@@ -53,14 +54,20 @@ export function MarkedRow({
 }): ReactNode {
   const unmark = saveMove(series.id, unmarkStarted(stint));
   const { effects } = useOutcome(unmark);
-  if (isJoiningStart(series, stint)) return <ListRow icon={CHANGE_ICON} title={title} subtitle="Where you joined" />;
+  if (isJoiningStart(series, stint))
+    return <ListRow icon={CHANGE_ICON} title={title} subtitle={t('Where you joined')} />;
   return (
     <ListRow
       icon={CHANGE_ICON}
       title={title}
-      subtitle={effects.length > 0 ? `Marked by you. If you undo it:\n${effects.join('\n')}` : 'Marked by you'}
+      subtitle={effects.length > 0 ? [t('Marked by you. If you undo it:'), ...effects].join('\n') : t('Marked by you')}
       trailing={
-        <Button variant="link" label="Undo" onPress={() => saveUndoable(unmark, 'Mark removed')} testID="undo-change" />
+        <Button
+          variant="link"
+          label={t('Undo')}
+          onPress={() => saveUndoable(unmark, t('Mark removed', { context: 'the mark that an aligner was started' }))}
+          testID="undo-change"
+        />
       }
     />
   );

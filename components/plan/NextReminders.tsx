@@ -5,6 +5,7 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useReminderSettings, useTable } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 import { nextDates } from '@/lib/domain/reminders/next-dates';
 import { daysBetween } from '@/lib/domain/time/dates';
 import { currentPause } from '@/lib/domain/treatment/progress';
@@ -16,7 +17,7 @@ const COUNTDOWN_DAYS = 60;
 
 function countdown(days: number): string | undefined {
   if (days < 1 || days > COUNTDOWN_DAYS) return undefined;
-  return days === 1 ? 'tomorrow' : `in ${days} days`;
+  return days === 1 ? t('tomorrow') : t('in {days, plural, one {# day} other {# days}}', { days });
 }
 
 /** When each thing that the app reminds of is next due. */
@@ -29,7 +30,10 @@ export function NextReminders(): ReactNode {
   const careEvents = care.rows().map(({ data }) => data);
   const dates = nextDates({ treatment, settings, careEvents }, conventions).sort((a, b) => daysBetween(b.date, a.date));
   return (
-    <ListGroup title="Next dates" footer={currentPause(treatment) ? 'No reminders come during your pause.' : undefined}>
+    <ListGroup
+      title={t('Next dates')}
+      footer={currentPause(treatment) ? t('No reminders come during your pause.') : undefined}
+    >
       {dates.map(({ kind, title, when, date, overdue }) => (
         <ListRow
           key={kind}

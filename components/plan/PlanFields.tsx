@@ -4,13 +4,14 @@ import { type Control, Controller, useController, useWatch } from 'react-hook-fo
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateTimeFields';
 import { Disclosure } from '@/components/ui/Disclosure';
-import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
+import { FormChoices, FormDateField, FormSwitchRow, type HintedChoice } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { PickerField } from '@/components/ui/PickerField';
 import { useToday } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 import { BRAND_CHOICES, OTHER_BRAND, planFormSchema, type PlanFormValues } from '@/lib/domain/plan/plan-form';
 import { type PlanEntry, planStartOf, savePlan } from '@/lib/domain/plan/setup';
 import { currentSeries } from '@/lib/domain/treatment/day';
@@ -20,37 +21,47 @@ import { NextChangePreview } from './NextChangePreview';
 import { DaysReachField, GoalFromField } from './ReachFields';
 import { ZoneField } from './ZoneField';
 
-const BRANDS = BRAND_CHOICES.map((brand) => ({ value: brand, label: brand }));
+const brands = (): HintedChoice<PlanFormValues['brandChoice']>[] =>
+  BRAND_CHOICES.map((brand) => ({
+    value: brand,
+    label: brand === OTHER_BRAND ? t('Other', { context: 'brand' }) : brand,
+  }));
 
-const ZONE_MODES = [
+const zoneModes = (): HintedChoice<PlanFormValues['tzMode']>[] => [
   {
     value: 'device',
-    label: 'Follow this device',
-    hint: 'Days begin at midnight wherever you are.',
+    label: t('Follow this device'),
+    hint: t('Days begin at midnight wherever you are.'),
     testID: 'zone-device',
   },
   {
     value: 'fixed',
-    label: 'Fixed zone',
-    hint: 'Days begin at midnight in one zone, even when you travel.',
+    label: t('Fixed zone'),
+    hint: t('Days begin at midnight in one zone, even when you travel.'),
     testID: 'zone-fixed',
   },
-] as const;
+];
 
-const COUNT_CHOICES = [
+const countChoices = (): HintedChoice<PlanFormValues['countFrom']>[] => [
   {
     value: 'first-log',
-    label: 'My first log',
-    hint: 'Days before you began logging are left out.',
+    label: t('My first log'),
+    hint: t('Days before you began logging are left out.'),
     testID: 'count-first-log',
   },
   {
     value: 'plan-start',
-    label: 'The start date',
-    hint: 'Days with nothing logged count as 0 hours.',
+    label: t('The start date'),
+    hint: t('Days with nothing logged count as 0 hours.'),
     testID: 'count-plan-start',
   },
-] as const;
+];
+
+const GOAL_HINTS = {
+  aligners: () => t('For refinements.'),
+  retainer: () => t('For retainers.'),
+  'night-retainer': () => t('For night retainers.'),
+};
 
 interface FieldsProps {
   control: Control<PlanFormValues, unknown, PlanEntry>;
@@ -67,8 +78,8 @@ function StartDateField({ control, entry }: Pick<FieldsProps, 'control'> & { ent
   return (
     <DateField
       grow
-      label="Start date"
-      hint={isEstimate ? 'Estimated for you.' : undefined}
+      label={t('Start date')}
+      hint={isEstimate ? t('Estimated for you.', { context: 'a date' }) : undefined}
       value={entry ? planStartOf(entry) : field.value}
       onChange={(date) => {
         knowsStart.onChange(true);
@@ -85,18 +96,25 @@ function UnderWayFields({ control }: Pick<FieldsProps, 'control'>): ReactNode {
   const underWay = useWatch({ control, name: 'underWay' });
   return (
     <>
-      <FormSwitchRow control={control} name="underWay" title="I have already started" testID="under-way" />
+      <FormSwitchRow control={control} name="underWay" title={t('I have already started')} testID="under-way" />
       {underWay && (
         <Row wrap gap="md" align="flex-start">
           <FormTextField
             grow
             control={control}
             name="currentNumber"
-            label="I am on aligner"
+            label={t('I am on aligner', { context: 'label of a number' })}
             keypad="number"
             testID="current-number"
           />
-          <FormDateField grow control={control} name="currentSince" label="Since" max={today} testID="current-since" />
+          <FormDateField
+            grow
+            control={control}
+            name="currentSince"
+            label={t('Since', { context: 'label of a date' })}
+            max={today}
+            testID="current-since"
+          />
         </Row>
       )}
     </>
@@ -119,13 +137,20 @@ export function AlignerFields({ control, opened, editing }: FieldsProps): ReactN
           control={control}
           name="brandChoice"
           render={({ field: { value, onChange } }) => (
-            <PickerField grow label="Brand" options={BRANDS} value={value} onChange={onChange} testID="brand" />
+            <PickerField
+              grow
+              label={t('Brand', { context: 'of aligners' })}
+              options={brands()}
+              value={value}
+              onChange={onChange}
+              testID="brand"
+            />
           )}
         />
         <StartDateField control={control} entry={entry} />
       </Row>
       {typed.brandChoice === OTHER_BRAND && (
-        <FormTextField control={control} name="otherBrand" label="Brand name (optional)" testID="other-brand" />
+        <FormTextField control={control} name="otherBrand" label={t('Brand name (optional)')} testID="other-brand" />
       )}
       {entry && <NextChangePreview edit={savePlan(planFormSchema.parse(opened).details, entry)} />}
     </Card>
@@ -143,19 +168,19 @@ export function DailyFields({ control, opened, editing }: FieldsProps): ReactNod
           grow
           control={control}
           name="dailyGoalMin"
-          label={series?.kind === 'night-retainer' ? 'Nightly goal' : 'Daily goal'}
-          hint={series && !series.isPlan ? `For ${series.name.toLowerCase()}.` : undefined}
+          label={series?.kind === 'night-retainer' ? t('Nightly goal') : t('Daily goal')}
+          hint={series && !series.isPlan ? GOAL_HINTS[series.kind]() : undefined}
           keypad="decimal"
-          suffix="hours"
+          suffix={t('hours', { context: 'unit after a number field' })}
           testID="daily-goal"
         />
         <FormTextField
           grow
           control={control}
           name="outLimitMin"
-          label="Alert me after"
+          label={t('Alert me after')}
           keypad="number"
-          suffix="min out"
+          suffix={t('min out', { context: 'unit after a number field: minutes with aligners out' })}
           testID="out-limit"
         />
       </Row>
@@ -171,9 +196,9 @@ export function MoreOptions({ control }: Pick<FieldsProps, 'control'>): ReactNod
   const tzMode = useWatch({ control, name: 'tzMode' });
   return (
     <ListGroup>
-      <Disclosure title="More options" testID="more-options">
-        <FormChoices control={control} name="countFrom" label="Count my averages from" options={COUNT_CHOICES} />
-        <FormChoices control={control} name="tzMode" label="Time zone" options={ZONE_MODES} />
+      <Disclosure title={t('More options')} testID="more-options">
+        <FormChoices control={control} name="countFrom" label={t('Count my averages from')} options={countChoices()} />
+        <FormChoices control={control} name="tzMode" label={t('Time zone')} options={zoneModes()} />
         {tzMode === 'fixed' && (
           <Controller
             control={control}

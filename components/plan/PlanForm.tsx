@@ -13,6 +13,7 @@ import { goBack } from '@/components/ui/TitleBlock';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
 import { savePlan } from '@/lib/domain/plan/setup';
 
@@ -50,13 +51,13 @@ export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
   }, [saved, editing]);
 
   const submit = handleSubmit((entry) =>
-    saveUndoable(savePlan(planFormSchema.parse(opened).details, entry), editing && isDirty ? 'Plan changed' : null),
+    saveUndoable(savePlan(planFormSchema.parse(opened).details, entry), editing && isDirty ? t('Plan changed') : null),
   );
 
   const footer = (
     <>
-      <ErrorText message={Object.keys(errors).length > 0 ? 'Check the marked field above.' : problem} />
-      <Button label="Save plan" busy={busy || saved} onPress={submit} testID="save-plan" />
+      <ErrorText message={Object.keys(errors).length > 0 ? t('Check the marked field above.') : problem} />
+      <Button label={t('Save plan')} busy={busy || saved} onPress={submit} testID="save-plan" />
     </>
   );
   return (

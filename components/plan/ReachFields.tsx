@@ -3,26 +3,27 @@ import type { ReactNode } from 'react';
 import { type Control, type FieldPath, useController } from 'react-hook-form';
 
 import { Chip } from '@/components/ui/Choices';
-import { FormChoices, FormDateField } from '@/components/ui/FormFields';
+import { FormChoices, FormDateField, type HintedChoice } from '@/components/ui/FormFields';
 import { Row, Stack } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import type { Reach } from '@/lib/domain/treatment/series-edits';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
-const DAYS_CHOICES = [
+const daysChoices = (): HintedChoice<Reach['daysReach']>[] => [
   {
     value: 'correction',
-    label: 'A correction',
-    hint: 'For every aligner, past ones too, except those whose change you marked or whose days you set.',
+    label: t('A correction'),
+    hint: t('For every aligner, past ones too, except those whose change you marked or whose days you set.'),
     testID: 'days-correction',
   },
   {
     value: 'from-now',
-    label: 'From now on',
-    hint: 'From your next aligner. This one and those before it keep their days.',
+    label: t('From now on'),
+    hint: t('From your next aligner. This one and those before it keep their days.'),
     testID: 'days-from-now',
   },
-] as const;
+];
 
 interface ReachProps<Values extends Reach, Output> {
   control: Control<Values, unknown, Output>;
@@ -33,8 +34,8 @@ export function DaysReachField<Values extends Reach, Output>({ control }: ReachP
     <FormChoices
       control={control}
       name={'daysReach' as FieldPath<Values>}
-      label="The new days are"
-      options={DAYS_CHOICES}
+      label={t('The new days are')}
+      options={daysChoices()}
     />
   );
 }
@@ -54,15 +55,15 @@ export function GoalFromField<Values extends Reach, Output>({
       <FormDateField
         control={control}
         name={name}
-        label="This goal applies from"
-        hint="Earlier days keep the goal that they had."
+        label={t('This goal applies from')}
+        hint={t('Earlier days keep the goal that they had.')}
         max={today}
         testID="goal-from"
       />
       <Row wrap>
-        <Chip label="Today" selected={value === today} onPress={() => onChange(today)} />
+        <Chip label={t('Today')} selected={value === today} onPress={() => onChange(today)} />
         <Chip
-          label="The start"
+          label={t('The start', { context: 'of the treatment' })}
           selected={value <= startDate}
           onPress={() => onChange(startDate)}
           testID="goal-from-start"

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { averageDuring, stintsOn } from '@/lib/domain/plan/aligner-facts';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
@@ -12,7 +13,6 @@ import { foldedInWords, listedInWords, seriesDates } from '@/lib/domain/treatmen
 import type { Stint } from '@/lib/domain/treatment/stints';
 import type { Treatment, TreatmentSeries } from '@/lib/domain/treatment/treatment';
 import type { WearView } from '@/lib/domain/wear/view';
-import { countOf } from '@/lib/domain/wording';
 
 import { SeriesSheet } from './SeriesSheet';
 import { StageSheet } from './StageSheet';
@@ -26,8 +26,8 @@ function rowId({ number, turn }: ListedAligner): string {
 }
 
 function titleOf({ number, turn, status }: ListedAligner): string {
-  const name = turn > 1 ? `Aligner ${number} again` : `Aligner ${number}`;
-  return status === 'now' ? `${name} · in now` : name;
+  const name = turn > 1 ? t('Aligner {number} again', { number }) : t('Aligner {number}', { number });
+  return status === 'now' ? `${name} · ${t('in now', { context: 'the aligner being worn' })}` : name;
 }
 
 interface SeriesRowsProps {
@@ -55,7 +55,11 @@ export function SeriesRows({ treatment, series, view }: SeriesRowsProps): ReactN
         key={rowId(aligner)}
         title={titleOf(aligner)}
         subtitle={listedInWords(aligner, today, conventions)}
-        value={status === 'ahead' ? countOf(days, 'day') : averageOver(stintsOn(series, number))}
+        value={
+          status === 'ahead'
+            ? t('{days, plural, one {# day} other {# days}}', { days })
+            : averageOver(stintsOn(series, number))
+        }
         onPress={() => open(<StageSheet series={series} number={number} stint={stint} onClose={close} />)}
         testID={rowId(aligner)}
       />
@@ -68,7 +72,7 @@ export function SeriesRows({ treatment, series, view }: SeriesRowsProps): ReactN
     return (
       <ListRow
         key={side}
-        title={`Aligners ${Math.min(...numbers)} to ${Math.max(...numbers)}`}
+        title={t('Aligners {first} to {last}', { first: Math.min(...numbers), last: Math.max(...numbers) })}
         subtitle={foldedInWords(run, today, conventions)}
         value={averageOver(run.flatMap(({ stint }) => stint ?? []))}
         onPress={() => setUnfolded([...unfolded, side])}
@@ -83,7 +87,7 @@ export function SeriesRows({ treatment, series, view }: SeriesRowsProps): ReactN
       </Sheet>,
     );
 
-  const goal = `${formatBriefDuration(series.goals.dailyGoalMin * MINUTE)} goal`;
+  const goal = t('{duration} goal', { duration: formatBriefDuration(series.goals.dailyGoalMin * MINUTE) });
   return (
     <>
       <ListGroup>
@@ -99,7 +103,7 @@ export function SeriesRows({ treatment, series, view }: SeriesRowsProps): ReactN
         )}
         {folded(alignerList(treatment, series)).flatMap(rowsOf)}
         {finishedOn(treatment, series) && (
-          <ListRow icon="flag" title="See how it went" onPress={openFinish} testID="open-finish" />
+          <ListRow icon="flag" title={t('See how it went')} onPress={openFinish} testID="open-finish" />
         )}
       </ListGroup>
       {sheet}

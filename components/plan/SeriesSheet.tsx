@@ -5,13 +5,14 @@ import type { z } from 'zod';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
-import { FormChoices, FormDateField } from '@/components/ui/FormFields';
+import { FormChoices, FormDateField, type HintedChoice } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
 import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import {
@@ -28,26 +29,32 @@ import { CountAndDaysFields } from './CountAndDaysFields';
 import { EffectsPreview } from './NextChangePreview';
 import { DaysReachField, GoalFromField } from './ReachFields';
 
-const KINDS = [
+const kinds = (): HintedChoice<SeriesKind>[] => [
   {
     value: 'aligners',
-    label: 'Refinements',
-    hint: 'A new set of aligners, numbered from 1. Your history stays as it is.',
+    label: t('Refinements'),
+    hint: t('A new set of aligners, numbered from 1. Your history stays as it is.'),
     testID: 'series-aligners',
   },
   {
     value: 'retainer',
-    label: 'Full-time retainers',
-    hint: 'Tracked by the day, with the same alert as aligners.',
+    label: t('Full-time retainers'),
+    hint: t('Tracked by the day, with the same alert as aligners.'),
     testID: 'series-retainer',
   },
   {
     value: 'night-retainer',
-    label: 'Night retainers',
-    hint: 'Tracked by the night. A bedtime reminder replaces the out-too-long alert.',
+    label: t('Night retainers'),
+    hint: t('Tracked by the night. A bedtime reminder replaces the out-too-long alert.'),
     testID: 'series-night-retainer',
   },
-] as const;
+];
+
+const REMOVE_QUESTIONS = {
+  aligners: () => t('Remove refinements?'),
+  retainer: () => t('Remove retainers?'),
+  'night-retainer': () => t('Remove night retainers?'),
+};
 
 interface SeriesSheetProps {
   treatment: Treatment;
@@ -85,38 +92,41 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
     series ? changeSeries(series.id, seriesFormSchema.parse(opened).details, details, reach) : addSeries(details);
   const valid = seriesFormSchema.safeParse(useWatch({ control })).data;
   const submit = handleSubmit((entry) =>
-    saveUndoable(editOf(entry), series ? `${series.name} changed` : `${SERIES_NAMES[kind]()} added`),
+    saveUndoable(
+      editOf(entry),
+      series ? t('{series} changed', { series: series.name }) : t('{series} added', { series: SERIES_NAMES[kind]() }),
+    ),
   );
-  const remove = async ({ id, name }: TreatmentSeries): Promise<void> => {
-    const message = 'Your wear stays, and those days go back to what came before.';
-    const question = { title: `Remove ${name.toLowerCase()}?`, message, confirmLabel: 'Remove', destructive: true };
-    if (await confirm(question)) await saveUndoable(removeSeries(id), `${name} removed`);
+  const remove = async ({ id, name, kind: removed }: TreatmentSeries): Promise<void> => {
+    const message = t('Your wear stays, and those days go back to what came before.');
+    const question = { title: REMOVE_QUESTIONS[removed](), message, confirmLabel: t('Remove'), destructive: true };
+    if (await confirm(question)) await saveUndoable(removeSeries(id), t('{series} removed', { series: name }));
   };
 
   const footer = (
     <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-series">
       {series && (
-        <Button grow variant="secondary" label="Remove" onPress={() => remove(series)} testID="remove-series" />
+        <Button grow variant="secondary" label={t('Remove')} onPress={() => remove(series)} testID="remove-series" />
       )}
     </SaveFooter>
   );
   return (
-    <Sheet title={series?.name ?? 'What comes next'} dirty={isDirty} onClose={onClose} footer={footer}>
-      <FormChoices control={control} name="kind" label="Kind" hideLabel options={KINDS} onChosen={suggestGoal} />
+    <Sheet title={series?.name ?? t('What comes next')} dirty={isDirty} onClose={onClose} footer={footer}>
+      <FormChoices control={control} name="kind" label={t('Kind')} hideLabel options={kinds()} onChosen={suggestGoal} />
       {kind === 'aligners' && (
         <CountAndDaysFields control={control} testIDs={{ alignerCount: 'series-count', defaultDays: 'series-days' }} />
       )}
       {isRevising && kind === 'aligners' && days !== opened.defaultDays && <DaysReachField control={control} />}
       <Row wrap gap="md" align="flex-start">
-        <FormDateField grow control={control} name="startDate" label="Start date" testID="series-start" />
+        <FormDateField grow control={control} name="startDate" label={t('Start date')} testID="series-start" />
         <FormTextField
           grow
           control={control}
           name="dailyGoalMin"
-          label={kind === 'night-retainer' ? 'Nightly goal in hours' : 'Daily goal in hours'}
-          hint="As you were advised."
+          label={kind === 'night-retainer' ? t('Nightly goal in hours') : t('Daily goal in hours')}
+          hint={t('As you were advised.')}
           keypad="decimal"
-          suffix="h"
+          suffix={t('h', { context: 'hours, after a number field' })}
           testID="series-goal"
         />
       </Row>
@@ -124,8 +134,8 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
         <FormTextField
           control={control}
           name="nightsPerWeek"
-          label="Nights a week"
-          hint="The other nights do not count against you."
+          label={t('Nights a week')}
+          hint={t('The other nights do not count against you.')}
           keypad="number"
           testID="series-nights"
         />

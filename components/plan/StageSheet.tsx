@@ -9,6 +9,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { sentences, t } from '@/lib/domain/language';
 import type { Edit } from '@/lib/domain/records/context';
 import { WEAR_DAYS } from '@/lib/domain/records/plan';
 import { formatDate } from '@/lib/domain/time/format';
@@ -46,7 +47,9 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
   const editOf = (edited: z.output<typeof stageFormSchema>): Edit =>
     saveMove(series.id, reviseStage(number, stint, stageFormSchema.parse(opened), edited));
   const submit = handleSubmit((edited) =>
-    isDirty ? saveUndoable(editOf(edited), `Aligner ${number} changed`) : onClose(),
+    isDirty
+      ? saveUndoable(editOf(edited), t('Aligner {number} changed', { number, context: 'its details were edited' }))
+      : onClose(),
   );
 
   const nextMark = fixedStarts(series).find(({ startDate }) => startDate === stint?.endDate);
@@ -54,9 +57,10 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
   const canMark =
     series.startDate < today &&
     (stint ? stint.startDate > series.startDate && !isJoiningStart(series, stint) : number > 1);
-  let effect = 'Later dates move to match.';
-  if (nextMark) effect = `You marked the start of aligner ${nextMark.number}, so that date stays.`;
-  else if (opened.kept) effect = 'New days replace the date that you are keeping it until.';
+  let effect = t('Later dates move to match.');
+  if (nextMark)
+    effect = t('You marked the start of aligner {number}, so that date stays.', { number: nextMark.number });
+  else if (opened.kept) effect = t('New days replace the date that you are keeping it until.');
 
   return (
     <Sheet
@@ -69,10 +73,10 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
         <FormTextField
           control={control}
           name="wearDays"
-          label="Wear days"
-          hint={`From ${WEAR_DAYS.min} to ${WEAR_DAYS.max}. ${effect}`}
+          label={t('Wear days')}
+          hint={sentences(t('From {min} to {max}.', { min: WEAR_DAYS.min, max: WEAR_DAYS.max }), effect)}
           keypad="number"
-          suffix="days"
+          suffix={t('days', { context: 'unit after a number field' })}
           selectTextOnFocus
           onSubmitEditing={() => submit()}
           testID="wear-days"
@@ -82,16 +86,37 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
         <FormSwitchRow
           control={control}
           name="kept"
-          title={`Keep it until ${formatDate(stint.endDate, 'short', conventions)}`}
+          title={t('Keep it until {date}', {
+            date: formatDate(stint.endDate, 'short', conventions),
+            context: 'an aligner',
+          })}
           testID="stage-kept"
         />
       )}
-      {canSkip && <FormSwitchRow control={control} name="skipped" title="Skip it" testID="stage-skipped" />}
+      {canSkip && (
+        <FormSwitchRow
+          control={control}
+          name="skipped"
+          title={t('Skip it', { context: 'an aligner' })}
+          testID="stage-skipped"
+        />
+      )}
       {canMark && (
-        <FormSwitchRow control={control} name="startMarked" title="Mark the day I started it" testID="start-marked" />
+        <FormSwitchRow
+          control={control}
+          name="startMarked"
+          title={t('Mark the day I started it')}
+          testID="start-marked"
+        />
       )}
       {typed.startMarked && (
-        <FormDateField control={control} name="startDate" label="Started on" max={today} testID="started-on" />
+        <FormDateField
+          control={control}
+          name="startDate"
+          label={t('Started on', { context: 'label of a date' })}
+          max={today}
+          testID="started-on"
+        />
       )}
       {valid && isDirty && <NextChangePreview edit={editOf(valid)} />}
     </Sheet>

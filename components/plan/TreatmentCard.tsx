@@ -9,14 +9,14 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { canEndToday } from '@/lib/domain/treatment/counting-edits';
 import { currentSeries } from '@/lib/domain/treatment/day';
 import { type AlignerProgress, alignerProgress, currentPause } from '@/lib/domain/treatment/progress';
 import { standingInWords, widerPicture } from '@/lib/domain/treatment/progress-wording';
-import type { Treatment } from '@/lib/domain/treatment/treatment';
-import { alignerNoun } from '@/lib/domain/treatment/wording';
-import { countOf, NO_BREAK_SPACE } from '@/lib/domain/wording';
+import type { Treatment, TreatmentSeries } from '@/lib/domain/treatment/treatment';
+import { NO_BREAK_SPACE } from '@/lib/domain/wording';
 import { space } from '@/theme';
 
 import { finishTimeOff } from './one-tap-edits';
@@ -28,6 +28,36 @@ interface SummaryProps {
   idPrefix: string;
 }
 
+/** Holds a figure's place in a message, wherever the language puts it. */
+const FIGURE = '\uFFFC';
+
+interface WithFigureProps {
+  variant: 'label' | 'caption';
+  words: string;
+  figure: number;
+  testID: string;
+}
+
+/** A line in which one figure has an id of its own. */
+function WithFigure({ variant, words, figure, testID }: WithFigureProps): ReactNode {
+  const [before, after] = words.split(FIGURE);
+  return (
+    <Text variant={variant}>
+      {before}
+      <Text variant={variant} testID={testID}>
+        {figure}
+      </Text>
+      {after}
+    </Text>
+  );
+}
+
+function numberInSeries({ isPlan, alignerCount: count }: TreatmentSeries): string {
+  return isPlan
+    ? t('Aligner {number} of {count}', { number: FIGURE, count })
+    : t('Refinement aligner {number} of {count}', { number: FIGURE, count });
+}
+
 function SeriesProgress({
   progress,
   treatment: { today },
@@ -35,17 +65,24 @@ function SeriesProgress({
 }: SummaryProps & { progress: AlignerProgress }): ReactNode {
   const { series, current, currentDays, currentDaysDone, phase, daysCompleted, daysRemaining, percent, completion } =
     progress;
-  const end = `${phase === 'finished' ? 'ended' : 'ends'} ${formatNearDate(completion, today, useConventions())}`;
+  const date = formatNearDate(completion, today, useConventions());
+  const end =
+    phase === 'finished'
+      ? t('ended {date}', { date, context: 'a set of aligners' })
+      : t('ends {date}', { date, context: 'a set of aligners' });
+  const days = t(
+    '{percent}% · {done, plural, one {# day done} other {# days done}}, {left, plural, one {{days} left} other {{days} left}}',
+    { percent, done: daysCompleted, left: daysRemaining, days: FIGURE },
+  );
   return (
     <>
       <StageStrip count={series.alignerCount} done={current.number - 1 + currentDaysDone / Math.max(1, currentDays)} />
-      <Text variant="caption">
-        {percent}% · {countOf(daysCompleted, 'day')} done,{' '}
-        <Text variant="caption" testID={`${idPrefix}days-remaining`}>
-          {daysRemaining}
-        </Text>{' '}
-        left · {end.replaceAll(' ', NO_BREAK_SPACE)}
-      </Text>
+      <WithFigure
+        variant="caption"
+        words={`${days} · ${end.replaceAll(' ', NO_BREAK_SPACE)}`}
+        figure={daysRemaining}
+        testID={`${idPrefix}days-remaining`}
+      />
     </>
   );
 }
@@ -58,13 +95,12 @@ function Summary({ treatment, idPrefix }: SummaryProps): ReactNode {
     <Stack gap="sm">
       <Row justify="space-between" gap="xs" wrap>
         {progress ? (
-          <Text variant="label">
-            {alignerNoun(series)}{' '}
-            <Text variant="label" testID={`${idPrefix}current-aligner`}>
-              {progress.current.number}
-            </Text>{' '}
-            of {series.alignerCount}
-          </Text>
+          <WithFigure
+            variant="label"
+            words={numberInSeries(series)}
+            figure={progress.current.number}
+            testID={`${idPrefix}current-aligner`}
+          />
         ) : (
           <Text variant="label">{series.name}</Text>
         )}
@@ -90,7 +126,7 @@ export function TreatmentCard({ isHeading }: { isHeading?: boolean }): ReactNode
         <Summary treatment={treatment} idPrefix="summary-" />
       ) : (
         <Tappable
-          accessibilityHint="Opens your whole treatment"
+          accessibilityHint={t('Opens your whole treatment')}
           onPress={() => router.navigate('/more/stages', { withAnchor: true })}
           testID="treatment-card"
         >
@@ -100,7 +136,7 @@ export function TreatmentCard({ isHeading }: { isHeading?: boolean }): ReactNode
       {treatment.timeOff.some((entry) => canEndToday(entry, treatment.today)) && (
         <Button
           variant="link"
-          label={currentPause(treatment) ? 'End the pause' : 'Count my days again'}
+          label={currentPause(treatment) ? t('End the pause') : t('Count my days again')}
           onPress={finishTimeOff}
           style={styles.link}
           testID="end-pause"

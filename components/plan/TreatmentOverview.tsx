@@ -7,6 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useWearView } from '@/hooks/useWearView';
 import { useWholeHistory } from '@/hooks/useRecords';
+import { t } from '@/lib/domain/language';
 import { alignerProgress } from '@/lib/domain/treatment/progress';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 
@@ -37,12 +38,18 @@ export function TreatmentOverview({ treatment }: { treatment: Treatment }): Reac
         {progress && progress.phase !== 'upcoming' && (
           <Button
             grow
-            label="Change aligner"
+            label={t('Change aligner')}
             onPress={() => open(<AlignerSheet progress={progress} onClose={close} />)}
             testID="which-aligner"
           />
         )}
-        <Button grow variant="secondary" label="Edit plan" onPress={() => router.push('/setup')} testID="edit-plan" />
+        <Button
+          grow
+          variant="secondary"
+          label={t('Edit plan')}
+          onPress={() => router.push('/setup')}
+          testID="edit-plan"
+        />
       </Row>
       {treatment.series.map((series) => (
         <SeriesRows key={series.id} treatment={treatment} series={series} view={isWhole ? view : null} />
@@ -50,14 +57,14 @@ export function TreatmentOverview({ treatment }: { treatment: Treatment }): Reac
       <ListGroup>
         <ListRow
           icon="add"
-          title="Add refinements or retainers"
+          title={t('Add refinements or retainers')}
           onPress={() => open(<SeriesSheet treatment={treatment} subject={nextKind} onClose={close} />)}
           testID="add-series"
         />
         {shownTimeOff.length < timeOff.length && (
           <ListRow
             icon="expand-more"
-            title="Show earlier time off"
+            title={t('Show earlier time off')}
             trailing={false}
             onPress={() => setShowsAll(true)}
           />
@@ -71,7 +78,7 @@ export function TreatmentOverview({ treatment }: { treatment: Treatment }): Reac
         ))}
         <ListRow
           icon="add"
-          title="Pause, or leave days out"
+          title={t('Pause, or leave days out')}
           onPress={() => open(<TimeOffSheet onClose={close} />)}
           testID="add-time-off"
         />

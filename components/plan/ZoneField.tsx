@@ -2,6 +2,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 
 import { PickerField, type PickerOption } from '@/components/ui/PickerField';
 import { useDeviceZone } from '@/hooks/useClock';
+import { t } from '@/lib/domain/language';
 import { formatZone } from '@/lib/domain/time/format';
 import { type Zone, zoneNames } from '@/lib/domain/time/zones';
 
@@ -19,5 +20,13 @@ export function ZoneField({ value, onChange }: { value: Zone; onChange(zone: Zon
   const deviceZone = useDeviceZone();
   const [options, setOptions] = useState<PickerOption[]>([{ value, label: formatZone(value) }]);
   useEffect(() => void loadOptions(deviceZone).then(setOptions), [deviceZone]);
-  return <PickerField label="Zone" options={options} value={value} onChange={onChange} testID="fixed-zone" />;
+  return (
+    <PickerField
+      label={t('Zone', { context: 'time zone' })}
+      options={options}
+      value={value}
+      onChange={onChange}
+      testID="fixed-zone"
+    />
+  );
 }

@@ -1,5 +1,6 @@
 import { saveUndoable } from '@/hooks/useUndo';
 import { haptic } from '@/lib/device/alerts/haptics';
+import { t } from '@/lib/domain/language';
 import { inSequence } from '@/lib/domain/records/with-changes';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { endTimeOff } from '@/lib/domain/treatment/counting-edits';
@@ -9,9 +10,9 @@ import { saveMove } from '@/lib/domain/treatment/stage-patches';
 
 export async function markChange(seriesId: string, number: number, date: LocalDate): Promise<void> {
   const edit = inSequence(saveMove(seriesId, markStarted(number, date)), offerPhoto);
-  if (await saveUndoable(edit, `Aligner ${number} marked as started`)) haptic('success');
+  if (await saveUndoable(edit, t('Aligner {number} marked as started', { number }))) haptic('success');
 }
 
 export function finishTimeOff(): Promise<boolean> {
-  return saveUndoable(endTimeOff, 'Your days count again from today');
+  return saveUndoable(endTimeOff, t('Your days count again from today'));
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { save } from '@/hooks/save';
 import { useAllRecords } from '@/hooks/useRecords';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 import { asksToEndPause, keepPause } from '@/lib/domain/plan/pause-question';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import { closeFinish, closePhotoOffer, offersPhoto, unseenFinish } from '@/lib/domain/treatment/invitations';
@@ -40,18 +41,24 @@ function WhatIsNextQuestion({ treatment, series }: { treatment: Treatment; serie
         <Button
           grow
           variant="secondary"
-          label="Add refinements"
+          label={t('Add refinements')}
           onPress={() => add('aligners')}
           testID="next-refinements"
         />
         <Button
           grow
           variant="secondary"
-          label="Add retainers"
+          label={t('Add retainers')}
           onPress={() => add('retainer')}
           testID="next-retainers"
         />
-        <Button grow variant="secondary" label="Still waiting" onPress={wait} testID="still-waiting" />
+        <Button
+          grow
+          variant="secondary"
+          label={t('Still waiting', { context: 'for the next aligners or retainers' })}
+          onPress={wait}
+          testID="still-waiting"
+        />
       </Finish>
       {sheet}
     </>
@@ -62,11 +69,11 @@ function PauseQuestion(): ReactNode {
   return (
     <Banner
       icon="pause-circle-outline"
-      title="Is your pause over?"
-      message="While it lasts, your wear is not counted and no alerts come."
+      title={t('Is your pause over?')}
+      message={t('While it lasts, your wear is not counted and no alerts come.')}
       actions={[
-        { label: 'End the pause', variant: 'primary', onPress: finishTimeOff },
-        { label: 'Stay paused', onPress: () => save(keepPause) },
+        { label: t('End the pause'), variant: 'primary', onPress: finishTimeOff },
+        { label: t('Stay paused'), onPress: () => save(keepPause) },
       ]}
       testID="pause-question"
     />
@@ -78,10 +85,10 @@ function PhotoOffer(): ReactNode {
   return (
     <Banner
       icon="photo-camera"
-      title="Add a photo of your smile?"
+      title={t('Add a photo of your smile?')}
       actions={[
-        { label: 'Add a photo', onPress: openGallery, testID: 'add-change-photo' },
-        { label: 'Not now', onPress: () => save(closePhotoOffer), testID: 'no-change-photo' },
+        { label: t('Add a photo'), onPress: openGallery, testID: 'add-change-photo' },
+        { label: t('Not now'), onPress: () => save(closePhotoOffer), testID: 'no-change-photo' },
       ]}
       testID="photo-offer"
     />
@@ -107,7 +114,7 @@ export function useTreatmentQuestion(): ReactNode | null {
         <Button
           grow
           variant="secondary"
-          label="Close"
+          label={t('Close')}
           onPress={() => save(closeFinish(finished))}
           testID="close-finish"
         />

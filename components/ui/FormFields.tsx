@@ -20,11 +20,13 @@ export function FormDateField<Values extends FieldValues, Output>({
   return <DateField {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 
+export type HintedChoice<Value> = Choice<Value> & { hint?: string };
+
 interface FormChoicesProps<Value> {
   label: string;
   hideLabel?: boolean;
   /** The chosen one's hint is shown below them. */
-  options: readonly (Choice<Value> & { hint?: string })[];
+  options: readonly HintedChoice<Value>[];
   /** For a choice that also sets other fields. */
   onChosen?(value: Value): void;
 }

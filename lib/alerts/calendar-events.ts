@@ -8,6 +8,7 @@ import {
   type SavedEvent,
   updateEvent,
 } from '@/lib/device/alerts/calendar';
+import { t } from '@/lib/domain/language';
 import { CALENDAR_NAME, type ChangeEvent } from '@/lib/domain/plan/change-events';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import type { Zone } from '@/lib/domain/time/zones';
@@ -18,6 +19,8 @@ export interface CalendarWish {
   events: readonly ChangeEvent[];
   today: LocalDate;
   deviceZone: Zone;
+  /** The language has changed. Otherwise a title stays, as the wearer may have edited it. */
+  retitles?: boolean;
 }
 
 /** How far either side of today and of the wanted dates to look for events whose ids were lost, as in a reinstall. */
@@ -26,7 +29,7 @@ const MARK = /\[aligner-tracker (\w{8}) ([\w.]+)\]/;
 
 /** An id can come to name another event, so only this mark in its notes says that one is ours, and whose. */
 function notesFor(userId: string, key: string): string {
-  return `Kept up to date by ${CALENDAR_NAME}. [aligner-tracker ${userId.slice(0, 8)} ${key}]`;
+  return `${t('Kept up to date by Aligner Tracker.')} [aligner-tracker ${userId.slice(0, 8)} ${key}]`;
 }
 
 function markedKey({ notes }: SavedEvent, userId: string): string | null {
@@ -45,7 +48,7 @@ async function candidates(wish: CalendarWish, calendarIds: string[], knownIds: s
 
 /** Leaves exactly one event for each change, and gives their ids. It writes nothing where all is as wanted. */
 export async function applyCalendarWish(wish: CalendarWish, knownIds: string[]): Promise<string[]> {
-  const { userId, events, deviceZone } = wish;
+  const { userId, events, deviceZone, retitles } = wish;
   const calendarIds = await calendarsNamed(CALENDAR_NAME);
   const missing = new Map(events.map((event) => [event.key, event]));
   const ids: string[] = [];
@@ -56,6 +59,7 @@ export async function applyCalendarWish(wish: CalendarWish, knownIds: string[]):
     const wanted = missing.get(key);
     missing.delete(key);
     if (!wanted) await deleteEvent(saved.id);
+    else if (retitles) ids.push(await updateEvent({ ...saved, date: wanted.date, title: wanted.title }, deviceZone));
     else if (saved.date === wanted.date && saved.allDay) ids.push(saved.id);
     else ids.push(await updateEvent({ ...saved, date: wanted.date }, deviceZone));
   }

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/alerts/calendar';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
+import type { Language } from '@/lib/domain/language/languages';
 import { changeEvents } from '@/lib/domain/plan/change-events';
 import { reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
@@ -28,6 +29,8 @@ const inTurn = serialQueue();
 interface Claim {
   userId: string;
   ids: string[];
+  /** That of the events' titles. Without it they are English. */
+  language?: Language;
 }
 
 async function readClaim(): Promise<Claim | null> {
@@ -42,9 +45,11 @@ async function writeClaim(claim: Claim | null): Promise<void> {
 /** The claim is saved before the first event and dropped after the last, so that a kill in between strands none. */
 async function showEvents(wish: CalendarWish, claim: Claim | null): Promise<void> {
   const { userId, events } = wish;
-  if (!claim && events.length > 0) await writeClaim({ userId, ids: [] });
-  const ids = await applyCalendarWish(wish, claim?.ids ?? []);
-  const next = ids.length > 0 ? { userId, ids } : null;
+  const { language } = useTracker.getState();
+  if (!claim && events.length > 0) await writeClaim({ userId, ids: [], language });
+  const retitles = claim !== null && (claim.language ?? 'en') !== language;
+  const ids = await applyCalendarWish({ ...wish, retitles }, claim?.ids ?? []);
+  const next = ids.length > 0 ? { userId, ids, language } : null;
   if (JSON.stringify(next) !== JSON.stringify(claim)) await writeClaim(next);
 }
 

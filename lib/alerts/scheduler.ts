@@ -5,6 +5,7 @@ import { notifications } from '@/lib/device/alerts/notifications';
 import type { Alert } from '@/lib/domain/alerts/alert';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import { REMINDERS_WHILE_OPEN, wantedAlerts } from '@/lib/domain/alerts/wanted';
+import { t } from '@/lib/domain/language';
 import type { Language } from '@/lib/domain/language/languages';
 import { coalescing, serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
@@ -75,7 +76,7 @@ export const settleAlerts = coalescing(() => attempt(applyWanted), inTurn);
 
 /** Has Android start the app at this time even if it is closed, in place of any time asked for before. Null asks for none. */
 export function wakeAppAt(fireAt: Instant | null): Promise<void> {
-  wakeUps = fireAt === null ? [] : [{ id: `wake-${fireAt}`, kind: 'wake', fireAt, title: 'A new day', body: '' }];
+  wakeUps = fireAt === null ? [] : [{ id: `wake-${fireAt}`, kind: 'wake', fireAt, title: t('A new day'), body: '' }];
   return settleAlerts();
 }
 

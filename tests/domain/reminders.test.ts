@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { addCatalog, setLanguage } from '@/lib/domain/language';
 import { calendarFile } from '@/lib/domain/plan/calendar-file';
 import { changeEvents } from '@/lib/domain/plan/change-events';
 import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/settings';
@@ -229,6 +230,25 @@ test('the calendar file has one all-day event for each change, under ids that su
   ]);
   assert.deepEqual(after.match(/^UID.*/gm), before.match(/^UID.*/gm));
   assert.ok(after.split('\r\n').every((line) => line.length <= 75 && !line.includes('\n')));
+});
+
+test('a calendar file’s text is escaped, and folded by bytes between characters', (context) => {
+  const chinese = '更换到第2副牙套😁'.repeat(9);
+  addCatalog('zh', { 'Change to aligner {number}': `${chinese};{number}` });
+  setLanguage('zh');
+  context.after(() => setLanguage('en'));
+  const [translated] = changeEvents(sourcesFor({}).treatment);
+  const awkward = { key: '3', date: '2027-01-15', title: `a\\b; c, d\r\ne\n${'f'.repeat(160)}` };
+  const { content } = calendarFile([translated, awkward], [], PLAN_ID, NOON);
+
+  for (const line of content.split('\r\n')) {
+    assert.ok(Buffer.byteLength(line) <= 75, line);
+    assert.equal(Buffer.from(line).toString(), line);
+  }
+  assert.deepEqual(content.replaceAll('\r\n ', '').match(/(?<=^SUMMARY:).*/gm), [
+    `${chinese}\\;2`,
+    `a\\\\b\\; c\\, d\\ne\\n${'f'.repeat(160)}`,
+  ]);
 });
 
 test('the calendar file has the start of each kind of retainers', () => {

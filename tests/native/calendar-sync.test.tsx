@@ -1,11 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startCalendarSync, useCalendarStatus } from '@/lib/alerts/calendar-sync';
+import { t } from '@/lib/domain/language';
 import { changeReminderSettings, reminderSettingsOf } from '@/lib/domain/records/settings';
 import { markStarted } from '@/lib/domain/treatment/marks';
 import { setWearDays } from '@/lib/domain/treatment/moves';
 import { addSeries } from '@/lib/domain/treatment/series-edits';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { chooseLanguage } from '@/lib/store/language';
 import { perform, useTracker } from '@/lib/store/state';
 import { endSignIn } from '@/lib/sync/signed-in';
 
@@ -62,6 +64,17 @@ test.each(['Pacific/Kiritimati', 'Asia/Kolkata', 'America/Los_Angeles', 'Pacific
     expect(shown()).toEqual(PLANNED);
   },
 );
+
+test('a change of language words the same events again', async () => {
+  await startSyncing();
+  const ids = deviceCalendar.events.map(({ id }) => id);
+  afterThisTest(() => chooseLanguage(null));
+  await act(() => chooseLanguage('pseudo'));
+  await settle();
+  expect(shown()).not.toEqual(PLANNED);
+  expect(shown()[0]).toBe(`2027-01-08 ${t('Change to aligner {number}', { number: 2 })}`);
+  expect(deviceCalendar.events.map(({ id }) => id)).toEqual(ids);
+});
 
 test('the switch adds the events and takes them away again', async () => {
   await start();

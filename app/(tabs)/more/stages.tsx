@@ -5,12 +5,13 @@ import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 
 export default function StagesScreen(): ReactNode {
   const treatment = useTreatment();
   return (
     <Screen>
-      <TitleBlock eyebrow="Aligners and retainers" title="Treatment" back="/more" />
+      <TitleBlock eyebrow={t('Aligners and retainers')} title={t('Treatment')} back="/more" />
       <NeedsPlan recent>{treatment && <TreatmentOverview treatment={treatment} />}</NeedsPlan>
     </Screen>
   );

@@ -27,6 +27,7 @@ import {
   routeNamed,
 } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
+import { type Phrase, t } from '@/lib/domain/language';
 import { SECOND } from '@/lib/domain/time/units';
 
 import type { AlertEvent, Notifications, SystemSetting } from './notifications-types';
@@ -35,13 +36,30 @@ const IS_ANDROID = Platform.OS === 'android';
 /** A restart clears the shade but not WorkManager's list, so this brings the timer back. Android allows no shorter interval. */
 const KEEP_SHOWING = { type: TriggerType.INTERVAL, interval: 15, timeUnit: TimeUnit.MINUTES } as const;
 
-const CHANNELS: Record<AlertKind, AndroidChannel> = {
-  overrun: { id: 'overrun', name: 'Out too long', importance: AndroidImportance.HIGH, sound: 'default' },
-  reminder: { id: 'reminder', name: 'Changes and care', importance: AndroidImportance.DEFAULT, sound: 'default' },
-  chewie: { id: 'chewie', name: 'Chewie timer', importance: AndroidImportance.DEFAULT, sound: 'default' },
-  notice: { id: 'notice', name: 'Out time used up', importance: AndroidImportance.DEFAULT },
-  timer: { id: 'timer', name: 'In and Out timer', importance: AndroidImportance.LOW, vibration: false, badge: false },
-  wake: { id: 'wake', name: 'Widget’s new day', importance: AndroidImportance.MIN, vibration: false, badge: false },
+const CHANNELS: Record<AlertKind, Omit<AndroidChannel, 'name'> & { name: Phrase }> = {
+  overrun: { id: 'overrun', name: () => t('Out too long'), importance: AndroidImportance.HIGH, sound: 'default' },
+  reminder: {
+    id: 'reminder',
+    name: () => t('Changes and care'),
+    importance: AndroidImportance.DEFAULT,
+    sound: 'default',
+  },
+  chewie: { id: 'chewie', name: () => t('Chewie timer'), importance: AndroidImportance.DEFAULT, sound: 'default' },
+  notice: { id: 'notice', name: () => t('Out time used up'), importance: AndroidImportance.DEFAULT },
+  timer: {
+    id: 'timer',
+    name: () => t('In and Out timer'),
+    importance: AndroidImportance.LOW,
+    vibration: false,
+    badge: false,
+  },
+  wake: {
+    id: 'wake',
+    name: () => t('Widget’s new day'),
+    importance: AndroidImportance.MIN,
+    vibration: false,
+    badge: false,
+  },
 };
 
 function androidOptions({ kind, fireAt, body, buttons }: Alert): NotificationAndroid {
@@ -119,7 +137,7 @@ export const notifications: Notifications = {
   deliveryGrace: 2 * SECOND,
 
   async prepare() {
-    await notifee.createChannels(Object.values(CHANNELS));
+    await notifee.createChannels(Object.values(CHANNELS).map((channel) => ({ ...channel, name: channel.name() })));
     await notifee.setNotificationCategories((Object.keys(BUTTON_SETS) as ButtonSet[]).map(iosCategoryOf));
   },
 

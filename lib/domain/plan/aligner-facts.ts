@@ -1,4 +1,5 @@
 /** How an aligner or a whole series was worn, in figures and in words. It gives facts, and never advice. */
+import { sentences, t } from '../language';
 import { addDays, type LocalDate } from '../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatDuration } from '../time/format';
 import { wholeMinutes } from '../time/units';
@@ -9,7 +10,6 @@ import type { Treatment, TreatmentSeries } from '../treatment/treatment';
 import { alignerName } from '../treatment/wording';
 import { type Average, averageOf, countedDays } from '../wear/days/averages';
 import { isLoaded, type WearView } from '../wear/view';
-import { countOf } from '../wording';
 
 /** Null while none of the counted days has any wear. */
 export function averageDuring(
@@ -32,20 +32,24 @@ export function needsWholeHistory(view: WearView, series: TreatmentSeries, numbe
 }
 
 function againstGoal({ days, sumMs }: Average): string {
-  const over = countOf(days.length, 'day');
   const surplus = days.reduce((rest, { goalMs }) => rest - goalMs, sumMs);
-  if (wholeMinutes(Math.abs(surplus)) === 0) return `Over ${over}, right on your goal.`;
+  if (wholeMinutes(Math.abs(surplus)) === 0)
+    return t('Over {days, plural, one {# day} other {# days}}, right on your goal.', { days: days.length });
   const gap = formatBriefDuration(Math.abs(surplus));
-  return surplus < 0 ? `Over ${over}, ${gap} less than your goal.` : `Over ${over}, ${gap} more than your goal.`;
+  return surplus < 0
+    ? t('Over {days, plural, one {# day} other {# days}}, {gap} less than your goal.', { days: days.length, gap })
+    : t('Over {days, plural, one {# day} other {# days}}, {gap} more than your goal.', { days: days.length, gap });
 }
 
 /** What the figures rest on, where that is anything less than taps on every day. */
 function doubtsAbout({ days, loggedDays, unconfirmedDays, estimatedDays }: Average, stints: Stint[]): string[] {
   return [
-    loggedDays < days.length && `Nothing is logged on ${countOf(days.length - loggedDays, 'day')}.`,
-    unconfirmedDays > 0 && `${countOf(unconfirmedDays, 'day is', 'days are')} unconfirmed.`,
-    estimatedDays > 0 && `${countOf(estimatedDays, 'day is', 'days are')} estimated.`,
-    stints.some(({ confirmed }) => !confirmed) && 'Those days are by the plan.',
+    loggedDays < days.length &&
+      t('Nothing is logged on {days, plural, one {# day} other {# days}}.', { days: days.length - loggedDays }),
+    unconfirmedDays > 0 &&
+      t('{days, plural, one {# day is} other {# days are}} unconfirmed.', { days: unconfirmedDays }),
+    estimatedDays > 0 && t('{days, plural, one {# day is} other {# days are}} estimated.', { days: estimatedDays }),
+    stints.some(({ confirmed }) => !confirmed) && t('Those days are by the plan.'),
   ].filter((line) => line !== false);
 }
 
@@ -59,7 +63,10 @@ export function alignerFacts(view: WearView, series: TreatmentSeries, number: nu
   const stints = stintsOn(series, number);
   const average = !needsWholeHistory(view, series, number) && averageDuring(view, stints);
   if (!average) return null;
-  const title = `${alignerName(series, number)}: ${formatDuration(average.averageMs)} a day`;
+  const title = t('{aligner}: {duration} a day', {
+    aligner: alignerName(series, number),
+    duration: formatDuration(average.averageMs),
+  });
   return { title, lines: [againstGoal(average), ...doubtsAbout(average, stints)] };
 }
 
@@ -80,21 +87,25 @@ export function factsForAlert(view: WearView, change: PlannedChange, conventions
   const average = averageOf(days.slice(0, days.findLastIndex(({ kind }) => kind !== 'unconfirmed') + 1));
   if (!average.averageMs) return null;
   const upTo = formatDate(average.days[average.days.length - 1].date, 'short', conventions);
-  const worn = `${alignerName(series, left.number)}, up to ${upTo}: ${formatDuration(average.averageMs)} a day.`;
-  return [worn, againstGoal(average), ...doubtsAbout(average, stints)].join(' ');
+  const worn = t('{aligner}, up to {date}: {duration} a day.', {
+    aligner: alignerName(series, left.number),
+    date: upTo,
+    duration: formatDuration(average.averageMs),
+  });
+  return sentences(worn, againstGoal(average), ...doubtsAbout(average, stints));
 }
 
 function finishTitle({ kind, stints, alignerCount }: TreatmentSeries): string {
   const last = stints.at(-1);
   if (!last)
-    return kind === 'retainer' ? 'You have finished full-time retainers.' : 'You have finished night retainers.';
+    return kind === 'retainer' ? t('You have finished full-time retainers.') : t('You have finished night retainers.');
   if (last.number < alignerCount && !stints.some(({ number }) => number === alignerCount)) {
-    return `These aligners ended at ${last.number} of ${alignerCount}.`;
+    return t('These aligners ended at {number} of {count}.', { number: last.number, count: alignerCount });
   }
-  if (alignerCount === 1) return 'You have finished your aligner.';
+  if (alignerCount === 1) return t('You have finished your aligner.');
   return last.confirmed
-    ? `You have finished all ${alignerCount}.`
-    : `By the plan, you have finished all ${alignerCount}.`;
+    ? t('You have finished all {count}.', { count: alignerCount, context: 'aligners' })
+    : t('By the plan, you have finished all {count}.', { count: alignerCount, context: 'aligners' });
 }
 
 /** For a series that ended on `end`. With no view, which needs the whole history, it gives the days alone. */
@@ -105,15 +116,25 @@ export function finishFacts(
   view: WearView | null,
 ): Facts {
   const { startDate, stints } = series;
-  const days = countOf(unpausedDays(treatment, startDate, end), 'day');
-  const lines = [stints[0]?.estimated ? `It took about ${days}.` : `It took ${days}.`];
+  const days = unpausedDays(treatment, startDate, end);
+  const lines = [
+    stints[0]?.estimated
+      ? t('It took about {days, plural, one {# day} other {# days}}.', { days })
+      : t('It took {days, plural, one {# day} other {# days}}.', { days }),
+  ];
   const average = view && averageDuring(view, [{ startDate, until: end }]);
   if (average) {
     const [worn, { length }] = [formatDuration(average.averageMs), average.days];
     lines.push(
       average.byNight
-        ? `You averaged ${worn} a night over ${countOf(length, 'counted night')}.`
-        : `You averaged ${worn} a day over ${countOf(length, 'counted day')}.`,
+        ? t('You averaged {worn} a night over {count, plural, one {# counted night} other {# counted nights}}.', {
+            worn,
+            count: length,
+          })
+        : t('You averaged {worn} a day over {count, plural, one {# counted day} other {# counted days}}.', {
+            worn,
+            count: length,
+          }),
     );
   }
   return { title: finishTitle(series), lines };

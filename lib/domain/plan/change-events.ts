@@ -1,16 +1,16 @@
+import { t } from '../language';
 import type { LocalDate } from '../time/dates';
 import { withTurns } from '../treatment/aligner-list';
 import { treatmentOn } from '../treatment/day';
 import { waitsOutPause } from '../treatment/progress';
 import type { Stint } from '../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
-import { alignerName } from '../treatment/wording';
 
 export const CALENDAR_NAME = 'Aligner Tracker';
 
 /** An all-day entry for another calendar. */
 export interface ChangeEvent {
-  /** Stays the same when the date moves, and differs when the title does. */
+  /** Stays the same when the date moves, and in every language. No two changes share one. */
   key: string;
   date: LocalDate;
   title: string;
@@ -28,14 +28,16 @@ function alignerEvents(treatment: Treatment, series: TreatmentSeries): ChangeEve
     .map(({ stint, turn }) => ({
       key: keyOf(series, stint, turn),
       date: stint.startDate,
-      title: `Change to ${alignerName(series, stint.number).toLowerCase()}`,
+      title: series.isPlan
+        ? t('Change to aligner {number}', { number: stint.number })
+        : t('Change to refinement aligner {number}', { number: stint.number }),
     }));
 }
 
 function retainerEvents(treatment: Treatment, series: TreatmentSeries): ChangeEvent[] {
   const { id, kind, startDate, until } = series;
   if (startDate === until || waitsOutPause(treatment, series)) return [];
-  const [letter, title] = kind === 'retainer' ? ['r', 'Change to retainers'] : ['n', 'Change to night retainers'];
+  const [letter, title] = kind === 'retainer' ? ['r', t('Change to retainers')] : ['n', t('Change to night retainers')];
   return [{ key: `${letter}.${id.slice(0, 8)}`, date: startDate, title }];
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { dateField, knownOr, textField, zoneField } from '../records/fields';
 import { alignerNumberField, COUNT_FROM, MAX_BRAND_LENGTH, outLimitField, wearDaysField } from '../records/plan';
 import { daysBetween, type LocalDate } from '../time/dates';
@@ -37,11 +38,11 @@ function readJoining(values: z.output<typeof planFields>, context: z.RefinementC
   const number = readShown(alignerNumberField, 'currentNumber', values.currentNumber, context);
   const knowsStart = values.knowsStart && number > 1;
   if (number > alignerCount) {
-    const message = `You are on aligner ${number}, so the plan needs at least that many.`;
+    const message = t('You are on aligner {number}, so the plan needs at least that many.', { number });
     context.addIssue({ code: 'custom', path: ['alignerCount'], message });
   }
   if (knowsStart && daysBetween(startDate, since) < number - 1) {
-    const message = `That leaves too few days for the aligners before number ${number}.`;
+    const message = t('That leaves too few days for the aligners before number {number}.', { number });
     context.addIssue({ code: 'custom', path: ['startDate'], message });
   }
   return { number, since, knowsStart };

@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { withOutLimit } from '../wear/days/out-limits';
 import { changedFields } from '../records/changed-fields';
 import type { Edit } from '../records/context';
@@ -84,7 +85,7 @@ function revisePlan(treatment: Treatment, opened: PlanDetails, entry: PlanEntry)
     const { startDate, alignerCount = plan.alignerCount, defaultDays, outLimitMin } = changed;
     const goals = goalsBySeries(treatment, dailyGoalMin, goalFrom);
     if (startDate) refuse(startDateProblem(first, startDate, alignerCount));
-    if (startDate && first.until && startDate > first.until) refuse('The plan cannot start after what follows it.');
+    if (startDate && first.until && startDate > first.until) refuse(t('The plan cannot start after what follows it.'));
     const data: Plan = {
       ...plan,
       ...(defaultDays && daysReach === 'correction' && reestimatedStart(treatment, defaultDays)),

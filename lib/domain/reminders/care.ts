@@ -1,6 +1,7 @@
 /** When a toothbrush or a cleaning is next due, and the appointments ahead. An event anchors nothing before its date. */
+import { formatList, type Phrase, sentences, t } from '../language';
 import { byCareTime, CARE_LABELS, careTypeOf } from '../plan/care-events';
-import type { CareEvent } from '../records/care';
+import type { CareEvent, CareType } from '../records/care';
 import type { ReminderSettings } from '../records/reminders';
 import { addDays, addMonths, daysBetween, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
 import { type Conventions, formatDate, formatMinuteOfDay } from '../time/format';
@@ -19,15 +20,15 @@ export interface CareSources {
 
 const RECURRING = {
   toothbrush: {
-    title: 'Time for a new toothbrush',
-    last: 'You last replaced it',
+    title: () => t('Time for a new toothbrush'),
+    last: (date: string) => t('You last replaced it on {date}.', { date, context: 'toothbrush' }),
     setting: 'toothbrushCycleDays',
     add: addDays,
     longestUnitDays: 1,
   },
   cleaning: {
-    title: 'Time for a dental cleaning',
-    last: 'Your last cleaning was',
+    title: () => t('Time for a dental cleaning'),
+    last: (date: string) => t('Your last cleaning was on {date}.', { date }),
     setting: 'cleaningCycleMonths',
     add: addMonths,
     longestUnitDays: 31,
@@ -76,8 +77,12 @@ export function careReminders(
   anchors.forEach((event, index) => {
     const [anchor, nextAnchor] = [event ?? treatment.startDate, anchors[index + 1]];
     const wording: PlannedReminder['wording'] = (conventions) => {
-      const since = `${event ? last : 'Your plan started'} on ${formatDate(anchor, 'withYear', conventions)}.`;
-      return { title, body: `${since} Add it to the calendar when it is done, and the count starts again.` };
+      const date = formatDate(anchor, 'withYear', conventions);
+      const since = event ? last(date) : t('Your plan started on {date}.', { date });
+      return {
+        title: title(),
+        body: sentences(since, t('Add it to the calendar when it is done, and the count starts again.')),
+      };
     };
     let cycles = Math.max(1, Math.floor(daysBetween(anchor, searchFrom) / (cycle * longestUnitDays)));
     for (; reminders.size < limit; cycles += 1) {
@@ -92,13 +97,20 @@ export function careReminders(
   return [...reminders.values()];
 }
 
+/** In the order in which they are listed. An appointment of no particular type comes before them all. */
+const LATER_IN_A_LIST: Record<Exclude<CareType, 'other'>, Phrase> = {
+  checkup: () => t('checkup', { context: 'not first in a list' }),
+  cleaning: () => t('dental cleaning', { context: 'not first in a list' }),
+  elastics: () => t('elastics', { context: 'not first in a list' }),
+  toothbrush: () => t('new toothbrush', { context: 'not first in a list' }),
+};
+
 /** `Checkup`, `Checkup and dental cleaning`. */
 export function appointmentName(events: readonly DatedCare[]): string {
-  const names = events.map(careTypeOf).map((type) => (type === 'other' ? 'Appointment' : CARE_LABELS[type]()));
-  return [...new Set(names)]
-    .sort()
-    .map((name, index) => (index === 0 ? name : name.toLowerCase()))
-    .join(' and ');
+  const types = new Set(events.map(careTypeOf));
+  const named = (Object.keys(LATER_IN_A_LIST) as (keyof typeof LATER_IN_A_LIST)[]).filter((type) => types.has(type));
+  const first = types.has('other') ? t('Appointment') : CARE_LABELS[named.shift()!]();
+  return formatList([first, ...named.map((type) => LATER_IN_A_LIST[type]())]);
 }
 
 /** How long before an appointment's time its second reminder comes: enough to get there. */
@@ -110,11 +122,14 @@ function morningBefore(date: LocalDate, events: readonly DatedCare[]): PlannedRe
   const wording: PlannedReminder['wording'] = (conventions) => {
     const day = formatDate(date, 'long', conventions);
     return {
-      title: `${appointmentName(events)} tomorrow`,
+      title: t('{appointment} tomorrow', { appointment: appointmentName(events) }),
       body:
         time == null
-          ? `It is in your calendar for ${day}.`
-          : `It is in your calendar for ${day} at ${formatMinuteOfDay(time, conventions)}.`,
+          ? t('It is in your calendar for {date}.', { date: day })
+          : t('It is in your calendar for {date} at {time}.', {
+              date: day,
+              time: formatMinuteOfDay(time, conventions),
+            }),
     };
   };
   const id = `appointment-${dueDate}`;
@@ -132,8 +147,11 @@ function shortlyBefore(date: LocalDate, time: number, events: readonly DatedCare
     namesTheDay: false,
     holdsForMs: APPOINTMENT_LEAD,
     wording: (conventions) => ({
-      title: `${appointmentName(events)} at ${formatMinuteOfDay(time, conventions)}`,
-      body: 'Your appointment is coming up.',
+      title: t('{appointment} at {time}', {
+        appointment: appointmentName(events),
+        time: formatMinuteOfDay(time, conventions),
+      }),
+      body: t('Your appointment is coming up.'),
     }),
   };
 }
@@ -163,7 +181,12 @@ export function isNearAppointment(event: DatedCare, today: LocalDate): boolean {
 /** `Checkup tomorrow`, `Checkup today at 15:40`. For one that is near. */
 export function nearAppointmentTitle(event: DatedCare, today: LocalDate, conventions: Conventions): string {
   const [name, isToday] = [appointmentName([event]), event.date === today];
-  if (event.minuteOfDay == null) return isToday ? `${name} today` : `${name} tomorrow`;
+  if (event.minuteOfDay == null)
+    return isToday
+      ? t('{appointment} today', { appointment: name })
+      : t('{appointment} tomorrow', { appointment: name });
   const time = formatMinuteOfDay(event.minuteOfDay, conventions);
-  return isToday ? `${name} today at ${time}` : `${name} tomorrow at ${time}`;
+  return isToday
+    ? t('{appointment} today at {time}', { appointment: name, time })
+    : t('{appointment} tomorrow at {time}', { appointment: name, time });
 }

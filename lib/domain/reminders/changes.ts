@@ -1,9 +1,10 @@
+import { sentences, t } from '../language';
 import type { ReminderSettings } from '../records/reminders';
-import { addDays, type LocalDate } from '../time/dates';
-import { formatDate } from '../time/format';
+import { addDays, daysBetween, type LocalDate } from '../time/dates';
+import { type Conventions, formatDate } from '../time/format';
 import { treatmentOn } from '../treatment/day';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
-import { alignerName, daysAheadInWords } from '../treatment/wording';
+import { alignerName } from '../treatment/wording';
 import { type PlannedReminder, REMINDER_MINUTE_OF_DAY } from './reminder';
 
 export type ChangeSettings = Pick<ReminderSettings, 'changeLeadDays' | 'changeMinuteOfDay'>;
@@ -38,6 +39,36 @@ export function changeName({ series, number }: UpcomingChange): string {
   return number === null ? series.name : alignerName(series, number);
 }
 
+function changeTitle({ series, number }: UpcomingChange, days: number): string {
+  if (number === null) {
+    return series.kind === 'night-retainer'
+      ? t(
+          '{days, plural, =0 {Change to night retainers today} =1 {Change to night retainers tomorrow} other {Change to night retainers in # days}}',
+          { days },
+        )
+      : t(
+          '{days, plural, =0 {Change to retainers today} =1 {Change to retainers tomorrow} other {Change to retainers in # days}}',
+          { days },
+        );
+  }
+  return series.isPlan
+    ? t(
+        '{days, plural, =0 {Change to aligner {number} today} =1 {Change to aligner {number} tomorrow} other {Change to aligner {number} in # days}}',
+        { days, number },
+      )
+    : t(
+        '{days, plural, =0 {Change to refinement aligner {number} today} =1 {Change to refinement aligner {number} tomorrow} other {Change to refinement aligner {number} in # days}}',
+        { days, number },
+      );
+}
+
+function startSentence(change: UpcomingChange, conventions: Conventions): string {
+  const [name, date] = [changeName(change), formatDate(change.date, 'long', conventions)];
+  return change.number === null
+    ? t('{series} start on {date}.', { series: name, date })
+    : t('{aligner} of {count} starts on {date}.', { aligner: name, count: change.series.alignerCount, date });
+}
+
 function reminderOf(id: string, dueDate: LocalDate, minuteOfDay: number, changes: UpcomingChange[]): PlannedReminder {
   const [{ series, number, date }] = changes;
   return {
@@ -51,13 +82,8 @@ function reminderOf(id: string, dueDate: LocalDate, minuteOfDay: number, changes
       number !== null &&
       date > series.startDate && { change: { seriesId: series.id, number, date } }),
     wording: (conventions) => ({
-      title: `Change to ${changeName(changes[0]).toLowerCase()} ${daysAheadInWords(dueDate, date)}`,
-      body: changes
-        .map((change) => {
-          const starts = change.number === null ? 'start' : `of ${change.series.alignerCount} starts`;
-          return `${changeName(change)} ${starts} on ${formatDate(change.date, 'long', conventions)}.`;
-        })
-        .join(' '),
+      title: changeTitle(changes[0], daysBetween(dueDate, date)),
+      body: sentences(...changes.map((change) => startSentence(change, conventions))),
     }),
   };
 }

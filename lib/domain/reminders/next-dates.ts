@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { byCareTime, CARE_LABELS } from '../plan/care-events';
 import { isKnown } from '../records/fields';
 import type { LocalDate } from '../time/dates';
@@ -17,15 +18,18 @@ interface NextDate {
 }
 
 /** With nothing recorded, the app cannot know that care is overdue, so it asks. */
-const QUESTIONS = { toothbrush: 'Replaced your toothbrush?', cleaning: 'Had your teeth cleaned?' };
+const QUESTIONS = { toothbrush: () => t('Replaced your toothbrush?'), cleaning: () => t('Had your teeth cleaned?') };
 
 /** At most one for each kind of reminder. */
 export function nextDates(sources: CareSources, conventions: Conventions): NextDate[] {
   const { treatment, careEvents } = sources;
   const { today } = treatment;
-  const named = (date: LocalDate): string => (date === today ? 'today' : formatNearDate(date, today, conventions));
-  const namedWithTime = ({ date, minuteOfDay }: DatedCare): string =>
-    minuteOfDay == null ? named(date) : `${named(date)}, ${formatMinuteOfDay(minuteOfDay, conventions)}`;
+  const near = (date: LocalDate): string => formatNearDate(date, today, conventions);
+  const dueOn = (date: LocalDate): string => (date === today ? t('Due today') : t('Due {date}', { date: near(date) }));
+  const namedWithTime = ({ date, minuteOfDay }: DatedCare): string => {
+    const day = date === today ? t('today', { context: 'in place of the date in “Planned for {date}”' }) : near(date);
+    return minuteOfDay == null ? day : `${day}, ${formatMinuteOfDay(minuteOfDay, conventions)}`;
+  };
   const booked = careEvents.filter((event) => isAppointment(event, today)).sort(byCareTime);
   const next: NextDate[] = [];
 
@@ -37,25 +41,25 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
     next.push({
       kind: 'change_due',
       title: alignerName(progress.series, to.number),
-      when: `Was due ${named(date)}`,
+      when: t('Was due {date}', { date: near(date) }),
       date,
     });
   } else if (change)
-    next.push({ kind: 'change_due', title: changeName(change), when: `Due ${named(change.date)}`, date: change.date });
+    next.push({ kind: 'change_due', title: changeName(change), when: dueOn(change.date), date: change.date });
 
   for (const kind of RECURRING_CARE) {
     const { dueDate, lastDone } = careOutlook(kind, sources);
     const bookedFor = booked.find(({ type }) => type === kind);
     const overdue = dueDate < today;
     if (overdue && !lastDone && !bookedFor) {
-      next.push({ kind, title: QUESTIONS[kind], when: 'Add the day to your calendar', date: dueDate });
+      next.push({ kind, title: QUESTIONS[kind](), when: t('Add the day to your calendar'), date: dueDate });
       continue;
     }
-    const due = `${overdue ? 'Overdue since' : 'Due'} ${named(dueDate)}`;
+    const due = overdue ? t('Overdue since {date}', { date: near(dueDate) }) : dueOn(dueDate);
     next.push({
       kind,
       title: CARE_LABELS[kind](),
-      when: bookedFor ? `${due} · planned for ${namedWithTime(bookedFor)}` : due,
+      when: bookedFor ? `${due} · ${t('planned for {date}', { date: namedWithTime(bookedFor) })}` : due,
       date: bookedFor?.date ?? dueDate,
       overdue,
     });
@@ -65,7 +69,12 @@ export function nextDates(sources: CareSources, conventions: Conventions): NextD
   const [soonest] = appointments;
   if (soonest) {
     const title = appointmentName(appointments.filter((event) => byCareTime(event, soonest) === 0));
-    next.push({ kind: 'appointment', title, when: `Planned for ${namedWithTime(soonest)}`, date: soonest.date });
+    next.push({
+      kind: 'appointment',
+      title,
+      when: t('Planned for {date}', { date: namedWithTime(soonest) }),
+      date: soonest.date,
+    });
   }
   return next;
 }

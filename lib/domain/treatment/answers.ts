@@ -1,4 +1,5 @@
 /** The answers to "Which aligner is in?". Each names its aligner, so that none can be mistaken for another. */
+import { t } from '../language';
 import { addDays, laterOf, type LocalDate } from '../time/dates';
 import { markStarted } from './marks';
 import { goBack, keepUntil, nowOn, setSkipped, unbrokenStint } from './moves';
@@ -29,36 +30,36 @@ export function alignerAnswers({ current, next, due, series }: AlignerProgress, 
   const answers: (AlignerAnswer | null | undefined)[] = [
     coming && {
       kind: 'start',
-      label: `I’ve switched to ${coming.number}`,
-      dateLabel: 'Switched on',
+      label: t('I’ve switched to {number}', { number: coming.number, context: 'aligner number' }),
+      dateLabel: t('Switched on', { context: 'date of changing to an aligner' }),
       suggestedDate: () => today,
       move: (date) => markStarted(coming.number, date ?? today),
     },
     {
       kind: 'keep',
-      label: `Keep ${worn.number} longer`,
-      dateLabel: 'Keep it until',
+      label: t('Keep {number} longer', { number: worn.number, context: 'aligner number' }),
+      dateLabel: t('Keep it until', { context: 'an aligner; label of a date' }),
       suggestedDate: () => keptUntil,
       move: (date) => keepUntil(worn, date ?? keptUntil),
     },
     earlier && {
       kind: 'back',
-      label: `Back to ${earlier.number}`,
-      dateLabel: 'Went back on',
+      label: t('Back to {number}', { number: earlier.number, context: 'aligner number' }),
+      dateLabel: t('Went back on', { context: 'date of returning to an aligner' }),
       suggestedDate: () => today,
       move: (date) => goBack(worn, earlier.number, date ?? today),
     },
     coming && {
       kind: 'skip',
-      label: `Skip ${coming.number}`,
+      label: t('Skip {number}', { number: coming.number, context: 'aligner number' }),
       dateLabel: null,
       suggestedDate: () => today,
       move: () => setSkipped(coming.number, true),
     },
     {
       kind: 'other',
-      label: 'I am on number…',
-      dateLabel: 'Since',
+      label: t('I am on number…', { context: 'aligner number' }),
+      dateLabel: t('Since', { context: 'label of a date' }),
       suggestedDate: (number) => unbrokenStint(series, number, today)?.startDate ?? today,
       move: (date, number) => nowOn(number, date),
     },

@@ -1,6 +1,7 @@
 /** What the treatment's sheets hold as it is typed, and how that is checked and read. */
 import { z } from 'zod';
 
+import { t } from '../language';
 import { dateField } from '../records/fields';
 import { alignerNumberField, goalField, wearDaysField } from '../records/plan';
 import { nightsPerWeekField, SERIES_KINDS, type SeriesKind } from '../records/series';
@@ -121,6 +122,6 @@ export const timeOffFormSchema = z
   .object({ kind: z.enum(TIME_OFF_KINDS), from: dateField, hasEnd: z.boolean(), to: dateField })
   .refine(({ from, hasEnd, to }) => !hasEnd || from <= to, {
     path: ['to'],
-    error: 'The last day cannot be before the first.',
+    error: () => t('The last day cannot be before the first.'),
   })
   .transform(({ kind, from, hasEnd, to }): TimeOff => ({ kind, from, to: hasEnd ? to : null }));

@@ -2,6 +2,7 @@
  * Marking the day on which an aligner was started. The stage being left holds the mark. It has room for one, so a
  * further start of the same aligner, after going back, is kept in that aligner's own `restartedOn`.
  */
+import { t } from '../language';
 import { type Edit, Refusal } from '../records/context';
 import { addDays, type LocalDate } from '../time/dates';
 import { toIso } from '../time/units';
@@ -33,10 +34,11 @@ export function startProblem(
   date: LocalDate,
   today: LocalDate,
 ): string | null {
-  if (number > series.alignerCount) return `Aligner ${number} is not in your plan, which has ${series.alignerCount}.`;
-  if (date > today) return 'A change cannot be marked before it has happened.';
-  if (date < series.startDate) return 'That day is before the first of these aligners.';
-  return series.until && date >= series.until ? 'By that day the next part of your treatment had begun.' : null;
+  if (number > series.alignerCount)
+    return t('Aligner {number} is not in your plan, which has {count}.', { number, count: series.alignerCount });
+  if (date > today) return t('A change cannot be marked before it has happened.');
+  if (date < series.startDate) return t('That day is before the first of these aligners.');
+  return series.until && date >= series.until ? t('By that day the next part of your treatment had begun.') : null;
 }
 
 function isRestart({ stages }: TreatmentSeries, { number, startDate }: Stint): boolean {
@@ -48,12 +50,12 @@ function orderProblem(series: TreatmentSeries, number: number, date: LocalDate):
   const before = stintOn(starts, date);
   if (before && (before.number >= number || before.startDate === date)) {
     return before.number < number
-      ? `Aligner ${number} must start after aligner ${before.number}.`
-      : `Aligner ${before.number} had already been started by then.`;
+      ? t('Aligner {number} must start after aligner {other}.', { number, other: before.number })
+      : t('Aligner {number} had already been started by then.', { number: before.number });
   }
   const after = starts.find(({ startDate }) => startDate > date);
   return after && after.number <= number && !isRestart(series, after)
-    ? `You marked a later day for aligner ${after.number}. Move or undo that first.`
+    ? t('You marked a later day for aligner {number}. Move or undo that first.', { number: after.number })
     : null;
 }
 
@@ -94,7 +96,7 @@ export function isJoiningStart({ stints, joinedNumber }: TreatmentSeries, { numb
 export function unmarkStarted(stint: Stint): Move {
   const { number, startDate } = stint;
   return ({ series }) => {
-    if (isJoiningStart(series, stint)) refuse('This is where you joined, so it can be moved but not removed.');
+    if (isJoiningStart(series, stint)) refuse(t('This is where you joined, so it can be moved but not removed.'));
     return [
       isRestart(series, stint)
         ? { number, restartedOn: series.stages.get(number)?.restartedOn?.filter((date) => date !== startDate) }
@@ -110,8 +112,10 @@ export function moveStart(stint: Stint, date: LocalDate): Move {
     refuse(startProblem(series, number, date, treatment.today));
     const before = fixedStarts(series).findLast((start) => start.startDate < startDate);
     const after = fixedStarts(series).find((start) => start.startDate > startDate);
-    if (before && date <= before.startDate) refuse(`Aligner ${number} must start after aligner ${before.number}.`);
-    if (after && date >= after.startDate) refuse(`Aligner ${number} must start before aligner ${after.number}.`);
+    if (before && date <= before.startDate)
+      refuse(t('Aligner {number} must start after aligner {other}.', { number, other: before.number }));
+    if (after && date >= after.startDate)
+      refuse(t('Aligner {number} must start before aligner {other}.', { number, other: after.number }));
     const restartedOn = series.stages.get(number)?.restartedOn?.map((old) => (old === startDate ? date : old));
     if (!isRestart(series, stint)) return [{ number: number - 1, changedAt: toIso(now), changedOn: date }];
     // Going back says which aligner was in on the day before, so that moves too.

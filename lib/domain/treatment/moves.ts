@@ -2,6 +2,7 @@
  * The ways in which a wearer departs from the plan: other days, keeping an aligner, skipping one and going back.
  * Each stores what the wearer said and nothing else. None stores a date that the plan supplied.
  */
+import { t } from '../language';
 import { Refusal } from '../records/context';
 import { addDays, daysBetween, earlierOf, type LocalDate } from '../time/dates';
 import { confirmPatch, fixedStarts, markStarted, refuse, restartPatch, startProblem } from './marks';
@@ -53,8 +54,8 @@ export function keepUntil({ number, startDate }: Stint, until: LocalDate | null)
     const earlier = holdsUpTo(series, number, startDate);
     if (!until) return [{ number, keptUntil: earlier }];
     const later = fixedStarts(series).find((start) => start.startDate > startDate);
-    if (later) throw new Refusal(`You have already started aligner ${later.number}.`);
-    if (until < treatment.today || until <= startDate) throw new Refusal('Choose a day that is still to come.');
+    if (later) throw new Refusal(t('You have already started aligner {number}.', { number: later.number }));
+    if (until < treatment.today || until <= startDate) throw new Refusal(t('Choose a day that is still to come.'));
     return [{ number, keptUntil: [...earlier, until], lastHold: holdOf(treatment, startDate, until) }];
   };
 }
@@ -66,7 +67,8 @@ export function isBehind(series: TreatmentSeries, number: number): boolean {
 
 export function setSkipped(number: number, skipped: boolean): Move {
   return ({ series }) => {
-    if (isBehind(series, number)) throw new Refusal(`You have already started aligner ${latestStart(series).number}.`);
+    if (isBehind(series, number))
+      throw new Refusal(t('You have already started aligner {number}.', { number: latestStart(series).number }));
     return [{ number, skipped }];
   };
 }

@@ -1,11 +1,11 @@
 /** What an edit would do to the treatment, for a form to show before it is saved. */
+import { t } from '../language';
 import type { Occasion } from '../records/context';
 import type { Change } from '../records/entities';
 import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import { withChanges } from '../records/with-changes';
 import { earlierOf } from '../time/dates';
-import { countOf } from '../wording';
 import { unpausedDays } from './pauses';
 import { buildTreatment, sourcesOf, type Treatment, type TreatmentSeries } from './treatment';
 import { alignersName } from './wording';
@@ -41,40 +41,76 @@ function pastOf(treatment: Treatment, series: TreatmentSeries, number: number): 
   };
 }
 
-type Sentence = (name: string, isSeveral: boolean) => string;
+type Effect =
+  | { kind: 'not-worn' | 'moved' | 'no-longer-worn' | 'mark-lost' }
+  | { kind: 'other-days'; days: number; formerDays: number };
 /** `isCut` says that the series now ends on another day. */
-type Effect = (was: Past, becomes: Past, isCut: boolean) => Sentence | null;
+type EffectOn = (was: Past, becomes: Past, isCut: boolean) => Effect | null;
 
-function effectOnDays(was: Past, becomes: Past, isCut: boolean): Sentence | null {
-  if (isCut && was.isWorn && was.days === 0 && !becomes.isWorn) return (name) => `${name} will not be worn.`;
-  if (was.days === becomes.days) {
-    return was.days > 0 && was.starts !== becomes.starts ? (name) => `${name} will move to other dates.` : null;
-  }
-  if (becomes.days === 0) return (name) => `${name} will no longer count as worn.`;
-  const days = countOf(becomes.days, 'day');
-  return (name, isSeveral) =>
-    isSeveral
-      ? `${name} will have had ${days} each, not ${was.days}.`
-      : `${name} will have had ${days}, not ${was.days}.`;
+function effectOnDays(was: Past, becomes: Past, isCut: boolean): Effect | null {
+  if (isCut && was.isWorn && was.days === 0 && !becomes.isWorn) return { kind: 'not-worn' };
+  if (was.days === becomes.days) return was.days > 0 && was.starts !== becomes.starts ? { kind: 'moved' } : null;
+  if (becomes.days === 0) return { kind: 'no-longer-worn' };
+  return { kind: 'other-days', days: becomes.days, formerDays: was.days };
 }
 
-function effectOnMarks(was: Past, becomes: Past): Sentence | null {
-  return becomes.marks < was.marks ? (name) => `${name} will lose the start that you marked.` : null;
+function effectOnMarks(was: Past, becomes: Past): Effect | null {
+  return becomes.marks < was.marks ? { kind: 'mark-lost' } : null;
+}
+
+/** `aligners` names `count` of them, as in `Aligners 2 to 4`. */
+function effectInWords(effect: Effect, aligners: string, count: number): string {
+  switch (effect.kind) {
+    case 'not-worn':
+      return t('{count, plural, one {{aligners} will not be worn.} other {{aligners} will not be worn.}}', {
+        aligners,
+        count,
+      });
+    case 'moved':
+      return t(
+        '{count, plural, one {{aligners} will move to other dates.} other {{aligners} will move to other dates.}}',
+        { aligners, count },
+      );
+    case 'no-longer-worn':
+      return t(
+        '{count, plural, one {{aligners} will no longer count as worn.} other {{aligners} will no longer count as worn.}}',
+        { aligners, count },
+      );
+    case 'mark-lost':
+      return t(
+        '{count, plural, one {{aligners} will lose the start that you marked.} other {{aligners} will lose the start that you marked.}}',
+        { aligners, count },
+      );
+    case 'other-days': {
+      const { days, formerDays } = effect;
+      return count > 1
+        ? t('{aligners} will have had {days, plural, one {# day} other {# days}} each, not {formerDays}.', {
+            aligners,
+            days,
+            formerDays,
+          })
+        : t('{aligner} will have had {days, plural, one {# day} other {# days}}, not {formerDays}.', {
+            aligner: aligners,
+            days,
+            formerDays,
+          });
+    }
+  }
 }
 
 /** One sentence for each run of aligners of which the same is true. The first of `effects` is aligner 1's. */
-function inRuns(series: TreatmentSeries, effects: (Sentence | null)[]): string[] {
-  const keys = effects.map((effect) => effect?.('', true));
+function inRuns(series: TreatmentSeries, effects: (Effect | null)[]): string[] {
+  const keys = effects.map((effect) => JSON.stringify(effect));
   return effects.flatMap((effect, first) => {
     if (!effect || keys[first - 1] === keys[first]) return [];
     let last = first;
     while (keys[last + 1] === keys[first]) last += 1;
-    return effect(alignersName(series, first + 1, last + 1), last > first);
+    return effectInWords(effect, alignersName(series, first + 1, last + 1), last - first + 1);
   });
 }
 
 /** Goes through the aligners of each series that both treatments have. */
-function sentencesAbout(before: Treatment, after: Treatment, effectOn: Effect): string[] {
+function sentencesAbout(before: Treatment, after: Treatment, effectOn: EffectOn): string[] {
   return after.series.flatMap((series) => {
     const former = before.series.find(({ id }) => id === series.id);
     if (!former) return [];

@@ -1,4 +1,5 @@
 /** Adding, changing and removing a series. The Plan is the first series, so Setup shares the rules for days and goals. */
+import { t } from '../language';
 import { changedFields } from '../records/changed-fields';
 import type { Edit, Occasion } from '../records/context';
 import type { Change } from '../records/entities';
@@ -99,15 +100,20 @@ export function startDateProblem(
 ): string | null {
   const marked = stints.find(({ startMarked }) => startMarked);
   return marked && marked.number <= alignerCount && marked.startDate <= startDate
-    ? `The start must be before the day you marked for aligner ${marked.number}. Choose an earlier start, or undo that change first.`
+    ? t(
+        'The start must be before the day you marked for aligner {number}. Choose an earlier start, or undo that change first.',
+        { number: marked.number },
+      )
     : null;
 }
 
 /** A series may begin with the plan, for a wearer who has only retainers left. */
 function clashProblem(treatment: Treatment, id: string, startDate: LocalDate): string | null {
-  if (startDate < treatment.startDate) return 'That day is before your plan starts. Move its start date first.';
+  if (startDate < treatment.startDate) return t('That day is before your plan starts. Move its start date first.');
   const other = treatment.series.slice(1).find((series) => series.id !== id && series.startDate === startDate);
-  return other ? `${other.name} already begin on that day. Choose another day, or edit them instead.` : null;
+  return other
+    ? t('{series} already begin on that day. Choose another day, or edit them instead.', { series: other.name })
+    : null;
 }
 
 /** A start in the future can slip, unless the wearer chose a day that cuts the aligners short or lies in a pause. */

@@ -2,6 +2,7 @@
  * How a change to a series' aligners becomes Stage records. The change is a `Move`, which names only the fields to
  * set, so the others keep whatever another device gave them.
  */
+import { t } from '../language';
 import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Change } from '../records/entities';
 import { type Stage, stageId } from '../records/plan';
@@ -58,7 +59,7 @@ export function fixBegunStarts({ series, today }: Treatment, records: TreatmentR
 export function moveContext(records: TreatmentRecords, occasion: Occasion, seriesId: string): MoveContext {
   const treatment = treatmentOf(records, occasion);
   const series = treatment?.series.find(({ id }) => id === seriesId);
-  if (!treatment || !series) throw new Refusal('This part of your treatment was removed on another device.');
+  if (!treatment || !series) throw new Refusal(t('This part of your treatment was removed on another device.'));
   return { treatment, series, now: occasion.now };
 }
 

@@ -1,6 +1,4 @@
 import { type Phrase, t } from '../language';
-import { daysBetween, type LocalDate } from '../time/dates';
-import { countOf } from '../wording';
 import type { NotCounted, TreatmentDay } from './day';
 import type { TreatmentSeries } from './treatment';
 
@@ -12,10 +10,6 @@ export const NOT_COUNTED_LABELS: Record<NotCounted, Phrase> = {
   pause: () => t('Paused'),
   untracked: () => t('Not counted'),
 };
-
-export function alignerNoun({ isPlan }: TreatmentSeries): string {
-  return isPlan ? 'Aligner' : 'Refinement aligner';
-}
 
 /** `Aligner 3`, `Refinement aligner 3`. */
 export function alignerName(series: TreatmentSeries, number: number): string {
@@ -48,10 +42,4 @@ export function wornOnDay(day: Pick<TreatmentDay, 'series' | 'aligner'>): string
 /** The key that chooses between whole sentences such as "Your aligners are out". It is never printed. */
 export function wornNoun({ kind }: TreatmentSeries): 'aligners' | 'retainers' {
   return kind === 'aligners' ? 'aligners' : 'retainers';
-}
-
-/** `today`, `tomorrow`, `in 3 days`. */
-export function daysAheadInWords(from: LocalDate, to: LocalDate): string {
-  const days = daysBetween(from, to);
-  return ['today', 'tomorrow'][days] ?? `in ${countOf(days, 'day')}`;
 }
