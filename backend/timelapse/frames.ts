@@ -76,22 +76,36 @@ function behindFrame(
   return { start: Math.round(start), taken, before, covered: upTo - before, after: side - upTo };
 }
 
-/** Cuts before it enlarges, so that a close zoom needs no more memory than a whole photo. */
-async function framed(photo: Sharp, side: number, { x, y, zoom, turn }: Framing): Promise<Sharp> {
-  const background = FRAME_BACKGROUND;
-  const upright = shrunkToFit((await photo.metadata()).autoOrient);
+/** The box around a turned photo, rounded down so that it never reaches past the one that sharp makes. */
+function turnedSize({ width, height }: Size, turn: number): Size {
+  const [cos, sin] = [Math.cos, Math.sin].map((ratio) => Math.abs(ratio((turn * Math.PI) / 180)));
+  return { width: Math.floor(width * cos + height * sin), height: Math.floor(width * sin + height * cos) };
+}
+
+/** Only a frame that is larger than the app's own takes a pass of its own to shrink it. */
+async function shrunk(photo: Sharp): Promise<[Sharp, Size]> {
+  const { autoOrient } = await photo.metadata();
+  const size = shrunkToFit(autoOrient);
+  if (size.width === autoOrient.width && size.height === autoOrient.height) return [photo, size];
   const { data, info } = await photo
-    .resize({ ...upright, fit: 'fill' })
-    .rotate(turn, { background })
+    .resize({ ...size, fit: 'fill' })
     .toColourspace('srgb')
     .raw()
     .toBuffer({ resolveWithObject: true });
+  return [await openFrame(data, { raw: info }), size];
+}
+
+/** Turns, cuts and enlarges in one pass, so that the turned photo is never held whole. */
+async function framed(frame: Sharp, side: number, { x, y, zoom, turn }: Framing): Promise<Sharp> {
+  const background = FRAME_BACKGROUND;
+  const [photo, upright] = await shrunk(frame);
+  const { width, height } = turnedSize(upright, turn);
   const window = Math.min(upright.width, upright.height) / zoom;
-  const [across, down] = [behindFrame(info.width, x, window, side), behindFrame(info.height, y, window, side)];
-  const turned = await openFrame(data, { raw: info });
+  const [across, down] = [behindFrame(width, x, window, side), behindFrame(height, y, window, side)];
   // The photo lies wholly outside the frame, which is then black.
-  if (!across || !down) return turned.resize(side, side, { fit: 'fill' }).linear(0, 0);
-  return turned
+  if (!across || !down) return photo.resize(side, side, { fit: 'fill' }).linear(0, 0);
+  return photo
+    .rotate(turn, { background })
     .extract({ left: across.start, top: down.start, width: across.taken, height: down.taken })
     .resize(across.covered, down.covered, { fit: 'fill' })
     .extend({ left: across.before, right: across.after, top: down.before, bottom: down.after, background });

@@ -50,7 +50,8 @@ export async function readFrames(
   becomeLarge: () => Promise<void>,
 ): Promise<{ frames: Frames; sizes: Size[] }> {
   // The system supplies the memory only as it is written to.
-  const block = new ArrayBuffer(Number(request.headers['content-length'] ?? MAX_TIMELAPSE_BYTES));
+  const maxByteLength = Number(request.headers['content-length'] ?? MAX_TIMELAPSE_BYTES);
+  const block = new ArrayBuffer(maxByteLength, { maxByteLength });
   const bytes = Buffer.from(block);
   const [ends, sizes]: [number[], Size[]] = [[], []];
   const framings: Frames['framings'] = [];
