@@ -1,6 +1,6 @@
 /** The kit's props that a wearer reads or hears, and any named like them, such as `failureTitle`. */
 const TEXT_NAME =
-  /^(aria-(label|valuetext)|alt|body|detail|error|eyebrow|footer|hint|label|message|placeholder|reason|subtitle|text|title|unit|\w+(Hint|Label|Message|Text|Title))$/;
+  /^(?!enterKeyHint)(aria-(label|valuetext)|alt|body|detail|error|eyebrow|footer|hint|label|message|placeholder|reason|subtitle|text|title|unit|\w+(Hint|Label|Message|Text|Title))$/;
 const HAS_WORD = /\p{L}{2}/u;
 const PRODUCT_NAME = 'Aligner Tracker';
 
