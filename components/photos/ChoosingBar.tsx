@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/domain/language';
 import { type Choosing, isComplete } from '@/lib/domain/photos/choosing';
 import { MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { space } from '@/theme';
@@ -24,16 +25,20 @@ export function ChoosingBar({ choosing, onClear, onCancel, onDone }: ChoosingBar
       <Card>
         <Row justify="space-between">
           <Stack gap="none" grow role="status">
-            <Text variant="label">{choosing.ids.length} chosen</Text>
-            <Text variant="caption">{comparing ? 'Choose 2 photos' : `Choose 2 to ${MAX_FRAMES} photos`}</Text>
+            <Text variant="label">
+              {t('{count, plural, one {# chosen} other {# chosen}}', { count: choosing.ids.length, context: 'photos' })}
+            </Text>
+            <Text variant="caption">
+              {comparing ? t('Choose 2 photos') : t('Choose 2 to {max} photos', { max: MAX_FRAMES })}
+            </Text>
           </Stack>
-          <Button variant="link" label="Clear" onPress={onClear} />
+          <Button variant="link" label={t('Clear', { context: 'empty the selection' })} onPress={onClear} />
         </Row>
         <Row wrap>
-          <Button grow variant="secondary" label="Cancel" onPress={onCancel} />
+          <Button grow variant="secondary" label={t('Cancel')} onPress={onCancel} />
           <Button
             grow
-            label={comparing ? 'Compare' : 'Play'}
+            label={comparing ? t('Compare') : t('Play', { context: 'a video' })}
             disabled={!isComplete(choosing)}
             onPress={onDone}
             testID="choosing-done"

@@ -4,16 +4,16 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-import { SegmentedControl } from '@/components/ui/Choices';
+import { type Choice, SegmentedControl } from '@/components/ui/Choices';
 import { Icon } from '@/components/ui/Icon';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
 import { jpegOfView } from '@/lib/device/images/picture-of-view';
+import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Size } from '@/lib/domain/photos/size';
 import { daysBetween } from '@/lib/domain/time/dates';
-import { countOf } from '@/lib/domain/wording';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { LineUpButton } from './LineUp';
@@ -28,12 +28,13 @@ interface Pair {
 }
 
 const PERCENT = { min: 0, max: 100 };
-const LAYOUTS = [
-  { value: 'stacked', label: 'Stacked' },
-  { value: 'beside', label: 'Side by side' },
-  { value: 'slider', label: 'Slider' },
-] as const;
-type Layout = (typeof LAYOUTS)[number]['value'];
+
+type Layout = 'stacked' | 'beside' | 'slider';
+const layouts = (): Choice<Layout>[] => [
+  { value: 'stacked', label: t('Stacked', { context: 'layout of two photos' }) },
+  { value: 'beside', label: t('Side by side') },
+  { value: 'slider', label: t('Slider', { context: 'layout of two photos' }) },
+];
 
 const GAP = space.xs;
 
@@ -111,33 +112,35 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
   const share = areOpen && layout !== 'slider' && (
     <SharePicture
       name={`smile-${before.date}-and-${after.date}`}
-      label="Share this comparison"
+      label={t('Share this comparison')}
       readJpeg={() => jpegOfView(pair.current!)}
     />
   );
   const controls = (
     <>
       <Row align="flex-start">
-        <Caption position={isStacked && 'above'} photo={before} align="left" />
-        <Caption position={isStacked && 'below'} photo={after} align="right" />
+        <Caption position={isStacked && t('above', { context: 'where a photo is' })} photo={before} align="left" />
+        <Caption position={isStacked && t('below', { context: 'where a photo is' })} photo={after} align="right" />
       </Row>
       {layout === 'slider' && (
         <RangeSlider
-          label="How much of the earlier photo shows"
+          label={t('How much of the earlier photo shows')}
           range={PERCENT}
           value={percent}
           onChange={setPercent}
         />
       )}
-      <SegmentedControl<Layout> label="Layout" options={LAYOUTS} value={layout} onChange={setLayout} />
+      <SegmentedControl<Layout> label={t('Layout')} options={layouts()} value={layout} onChange={setLayout} />
       <LineUpButton photo={after} over={before} />
     </>
   );
 
   return (
     <StageFrame
-      eyebrow={days === 0 ? 'The same day' : `${countOf(days, 'day')} apart`}
-      title="Before and after"
+      eyebrow={
+        days === 0 ? t('The same day') : t('{count, plural, one {# day apart} other {# days apart}}', { count: days })
+      }
+      title={t('Before and after')}
       action={share}
       controls={controls}
       onClose={onClose}

@@ -10,6 +10,7 @@ import { useConventions } from '@/hooks/useClock';
 import { useIsInView } from '@/hooks/useIsInView';
 import { useTable } from '@/hooks/useRecords';
 import { hideFromRecentApps } from '@/lib/device/images/screen-privacy';
+import { t } from '@/lib/domain/language';
 import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
 import { inTreatmentOrder } from '@/lib/domain/photos/gallery';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
@@ -41,14 +42,14 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
   // Two to a line and of equal width, unless large text needs more.
   const half = [styles.half, { flexBasis: NARROWEST_BUTTON * useWindowDimensions().fontScale }];
   const takeButton: ButtonProps = {
-    label: 'Take a photo',
+    label: t('Take a photo'),
     icon: 'photo-camera',
     busy: intake.busyWith === 'camera',
     onPress: () => intake.add('camera'),
     testID: 'take-photo',
   };
   const importButton: ButtonProps = {
-    label: 'Import',
+    label: t('Import', { context: 'verb' }),
     icon: 'photo-library',
     variant: 'secondary',
     busy: intake.busyWith === 'library',
@@ -80,7 +81,7 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
             style={half}
             variant="secondary"
             icon="compare"
-            label="Compare"
+            label={t('Compare')}
             onPress={() => choose('compare')}
           />
           <Button
@@ -88,7 +89,7 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
             style={half}
             variant="secondary"
             icon="movie"
-            label="Time-lapse"
+            label={t('Time-lapse')}
             onPress={() => choose('timelapse')}
           />
         </Row>
@@ -99,8 +100,10 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
   const empty = (
     <BlankState
       icon="photo-camera"
-      title="Take your first smile photo"
-      message="One for each aligner shows how far you have come. Photos are encrypted before they leave this device."
+      title={t('Take your first smile photo')}
+      message={t(
+        'One for each aligner shows how far you have come. Photos are encrypted before they leave this device.',
+      )}
       testID="gallery-empty"
     >
       <Stack gap="sm" style={styles.firstSteps}>

@@ -3,8 +3,8 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { useKeyring } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
+import { sentences, t } from '@/lib/domain/language';
 import { lockedPhotos, photosTiedToADevice, photosWithoutPassphrase } from '@/lib/domain/photos/keys';
-import { countOf } from '@/lib/domain/wording';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { useUploads } from '@/lib/photos/uploads';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
@@ -13,8 +13,9 @@ import type { PhotoIntake } from './usePhotoIntake';
 import { useAbsentPhotoCount } from './usePhotoQuestion';
 
 const FROM_THE_OTHER_DEVICE = {
-  bySync: 'On that device, open the gallery and tap Add passphrase. Then enter it here.',
-  byBackup: 'On that device, make a backup, which asks for a passphrase. Restore it here, and enter that passphrase.',
+  bySync: () => t('On that device, open the gallery and tap Add passphrase. Then enter it here.'),
+  byBackup: () =>
+    t('On that device, make a backup, which asks for a passphrase. Restore it here, and enter that passphrase.'),
 };
 
 interface GalleryNoticesProps {
@@ -38,63 +39,66 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
       {keysUnreadable && (
         <Banner
           tone="danger"
-          title="Your photo key could not be read"
-          message="Nothing has been changed or removed. Unlock the device and try again."
-          actions={[{ label: 'Try again', onPress: refetch }]}
+          title={t('Your photo key could not be read')}
+          message={t('Nothing has been changed or removed. Unlock the device and try again.')}
+          actions={[{ label: t('Try again'), onPress: refetch }]}
         />
       )}
       {intake.unsavedCount > 0 && (
         <Banner
           tone="danger"
-          title={`${countOf(intake.unsavedCount, 'photo')} not saved`}
-          message="Unsaved photos are lost when the app closes. If storage is short, free some first."
-          actions={[{ label: 'Save now', onPress: intake.retrySaving }]}
+          title={t('{count, plural, one {# photo not saved} other {# photos not saved}}', {
+            count: intake.unsavedCount,
+          })}
+          message={t('Unsaved photos are lost when the app closes. If storage is short, free some first.')}
+          actions={[{ label: t('Save now'), onPress: intake.retrySaving }]}
         />
       )}
       {locked > 0 && (
         <Banner
           icon="lock-outline"
-          title={`${countOf(locked, 'photo is', 'photos are')} locked`}
-          message="This device needs your recovery passphrase once."
-          actions={[{ label: 'Enter passphrase', variant: 'primary', onPress: askForPassphrase }]}
+          title={t('{count, plural, one {# photo is locked} other {# photos are locked}}', { count: locked })}
+          message={t('This device needs your recovery passphrase once.')}
+          actions={[{ label: t('Enter passphrase'), variant: 'primary', onPress: askForPassphrase }]}
           testID="photos-locked"
         />
       )}
       {unprotected > 0 && (
         <Banner
           tone="warning"
-          title={`${countOf(unprotected, 'photo has', 'photos have')} no recovery passphrase`}
-          message="Without one, a photo opens on no other device, not even from a backup."
-          actions={[{ label: 'Add passphrase', onPress: askForPassphrase }]}
+          title={t('{count, plural, one {# photo has} other {# photos have}} no recovery passphrase', {
+            count: unprotected,
+          })}
+          message={t('Without one, a photo opens on no other device, not even from a backup.')}
+          actions={[{ label: t('Add passphrase'), onPress: askForPassphrase }]}
           testID="photos-unprotected"
         />
       )}
       {absent > 0 && (
         <Banner
           tone="warning"
-          title={absent === 1 ? '1 photo is not on this device' : `${absent} photos are not on this device`}
-          message="Make a backup on the device that has your photos, and restore it here, under Account."
+          title={t('{count, plural, one {# photo is} other {# photos are}} not on this device', { count: absent })}
+          message={t('Make a backup on the device that has your photos, and restore it here, under Account.')}
           testID="photos-absent"
         />
       )}
       {stranded > 0 && absent === 0 && (
         <Banner
           tone="warning"
-          title={
-            stranded === 1
-              ? '1 photo opens only on the device that took it'
-              : `${stranded} photos open only on the device that took them`
-          }
-          message={FROM_THE_OTHER_DEVICE[hasNoAccount ? 'byBackup' : 'bySync']}
+          title={t(
+            '{count, plural, one {# photo opens only on the device that took it} other {# photos open only on the device that took them}}',
+            { count: stranded },
+          )}
+          message={FROM_THE_OTHER_DEVICE[hasNoAccount ? 'byBackup' : 'bySync']()}
           testID="photos-stranded"
         />
       )}
       {uploadProblem && (
         <Banner
           tone="warning"
-          title={`${countOf(notUploaded, 'photo')} not uploaded`}
-          message={`${uploadProblem} Nothing is lost, and the app keeps trying.`}
-          actions={[{ label: 'Try now', onPress: flushPhotoUploads }]}
+          title={t('{count, plural, one {# photo not uploaded} other {# photos not uploaded}}', { count: notUploaded })}
+          message={sentences(uploadProblem, t('Nothing is lost, and the app keeps trying.'))}
+          actions={[{ label: t('Try now'), onPress: flushPhotoUploads }]}
           testID="upload-problem"
         />
       )}

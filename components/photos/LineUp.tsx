@@ -10,6 +10,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
 import { usePicture } from '@/hooks/usePhotos';
+import { type Phrase, t } from '@/lib/domain/language';
 import { framePhoto } from '@/lib/domain/photos/edits';
 import { type FramingStep, framingOf, plainFraming, stepFraming } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
@@ -28,25 +29,30 @@ interface Lining {
 
 const SHIFT = 0.02;
 const ZOOM = 1.04;
-const BUTTON_ROWS: { label: string; icon: IconName; step: FramingStep }[][] = [
+const BUTTON_ROWS: { label: Phrase; icon: IconName; step: FramingStep }[][] = [
   [
-    { label: 'Move left', icon: 'arrow-back', step: { x: -SHIFT } },
-    { label: 'Move up', icon: 'arrow-upward', step: { y: -SHIFT } },
-    { label: 'Move down', icon: 'arrow-downward', step: { y: SHIFT } },
-    { label: 'Move right', icon: 'arrow-forward', step: { x: SHIFT } },
+    { label: () => t('Move left'), icon: 'arrow-back', step: { x: -SHIFT } },
+    { label: () => t('Move up'), icon: 'arrow-upward', step: { y: -SHIFT } },
+    { label: () => t('Move down'), icon: 'arrow-downward', step: { y: SHIFT } },
+    { label: () => t('Move right'), icon: 'arrow-forward', step: { x: SHIFT } },
   ],
   [
-    { label: 'Turn left', icon: 'rotate-left', step: { turn: -1 } },
-    { label: 'Zoom out', icon: 'zoom-out', step: { zoom: 1 / ZOOM } },
-    { label: 'Zoom in', icon: 'zoom-in', step: { zoom: ZOOM } },
-    { label: 'Turn right', icon: 'rotate-right', step: { turn: 1 } },
+    { label: () => t('Turn left', { context: 'rotate a photo' }), icon: 'rotate-left', step: { turn: -1 } },
+    { label: () => t('Zoom out'), icon: 'zoom-out', step: { zoom: 1 / ZOOM } },
+    { label: () => t('Zoom in'), icon: 'zoom-in', step: { zoom: ZOOM } },
+    { label: () => t('Turn right', { context: 'rotate a photo' }), icon: 'rotate-right', step: { turn: 1 } },
   ],
 ];
 
 /** What a screen reader says after each button. */
 function describe({ x, y, zoom, turn }: Framing): string {
   const percent = (share: number): number => Math.round(100 * share);
-  return `Across ${percent(x)}%, down ${percent(y)}%, zoom ${percent(zoom)}%, turned ${Math.round(turn)}°`;
+  return t('Across {x}%, down {y}%, zoom {zoom}%, turned {turn}°', {
+    x: percent(x),
+    y: percent(y),
+    zoom: percent(zoom),
+    turn: Math.round(turn),
+  });
 }
 
 interface OverlayProps extends Lining {
@@ -101,15 +107,16 @@ function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNo
     <>
       <Text variant="caption" align="center">
         {over
-          ? `Drag, pinch and turn until it matches the faint photo: ${over.name}.`
-          : 'Drag, pinch and turn until your smile is in the middle.'}
+          ? t('Drag, pinch and turn until it matches the faint photo: {name}.', { name: over.name })
+          : t('Drag, pinch and turn until your smile is in the middle.')}
       </Text>
       {BUTTON_ROWS.map((buttons, row) => (
         <Row key={row}>
-          {buttons.map(({ step: by, ...button }) => (
+          {buttons.map(({ step: by, icon, label }) => (
             <IconButton
-              key={button.label}
-              {...button}
+              key={icon}
+              icon={icon}
+              label={label()}
               variant="tile"
               repeatable
               onPress={() => step(by)}
@@ -127,13 +134,18 @@ function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNo
         onSave={() => save(isChanged ? framePhoto(photo.id, framing) : null)}
         testID="save-framing"
       >
-        <Button grow variant="secondary" label="Reset" onPress={() => setFraming(plainFraming(photo.data))} />
+        <Button grow variant="secondary" label={t('Reset')} onPress={() => setFraming(plainFraming(photo.data))} />
       </SaveFooter>
     </>
   );
   return (
-    <StageLayer label="Line up" onClose={close}>
-      <StageFrame eyebrow={photo.name} title="Line up" controls={controls} onClose={close}>
+    <StageLayer label={t('Line up', { context: 'align a photo with another' })} onClose={close}>
+      <StageFrame
+        eyebrow={photo.name}
+        title={t('Line up', { context: 'align a photo with another' })}
+        controls={controls}
+        onClose={close}
+      >
         <StageRoom>
           {(room) => <Overlay photo={photo} over={over} framing={framing} square={squareIn(room)} onStep={step} />}
         </StageRoom>
@@ -150,7 +162,7 @@ export function LineUpButton({ photo, over }: Lining): ReactNode {
       <Button
         variant="secondary"
         icon="crop-rotate"
-        label="Line up"
+        label={t('Line up', { context: 'align a photo with another' })}
         disabled={!picture}
         onPress={() => setOpenFor(photo.id)}
         testID="line-up"

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
+import { sentences, t } from '@/lib/domain/language';
 import { type Keyring, keyToAskFor, passphraseSetAt } from '@/lib/domain/photos/keys';
 import { newPassphraseSchema, PASSPHRASE_LENGTH, unlockSchema } from '@/lib/domain/photos/passphrase';
 import type { Row } from '@/lib/domain/records/entities';
@@ -22,7 +23,7 @@ import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 
 import { messageOf } from './report-failure';
 
-const KEY_NOT_SAVED = 'The key could not be saved on this device. Try again.';
+const keyNotSaved = (): string => t('The key could not be saved on this device. Try again.');
 
 interface FormProps {
   onClose(): void;
@@ -43,32 +44,36 @@ export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: 
   const submit = handleSubmit(({ passphrase }) =>
     refusePasswordAsPassphrase(passphrase)
       .then(() => setPassphrase(store!, passphrase))
-      .then(onDone, (error) => setError('passphrase', { message: messageOf(error, KEY_NOT_SAVED) })),
+      .then(onDone, (error) => setError('passphrase', { message: messageOf(error, keyNotSaved()) })),
   );
   const busy = formState.isSubmitting;
   return (
     <Sheet
-      title="Recovery passphrase"
+      title={t('Recovery passphrase')}
       dirty={!busy && formState.isDirty}
       onClose={() => !busy && onClose()}
       footer={
         <>
-          <Button label="Set passphrase" busy={busy} onPress={submit} testID="set-passphrase" />
+          <Button label={t('Set passphrase')} busy={busy} onPress={submit} testID="set-passphrase" />
           {skip && !busy && <Button variant="link" {...skip} />}
         </>
       }
     >
-      <Text>{reason ?? 'Photos are encrypted on this device. You need this passphrase to see them on any other.'}</Text>
+      <Text>
+        {reason ?? t('Photos are encrypted on this device. You need this passphrase to see them on any other.')}
+      </Text>
       <Banner
         tone="warning"
-        title="Keep it somewhere safe"
-        message="Without it, your photos cannot be read on a new device or after you sign out. Only a device that still shows them can set a new one."
+        title={t('Keep it somewhere safe', { context: 'the passphrase' })}
+        message={t(
+          'Without it, your photos cannot be read on a new device or after you sign out. Only a device that still shows them can set a new one.',
+        )}
       />
       <FormTextField
         control={control}
         name="passphrase"
-        label="Passphrase"
-        hint={`At least ${PASSPHRASE_LENGTH.min} characters, and not your account's password.`}
+        label={t('Passphrase')}
+        hint={t('At least {min} characters, and not your account’s password.', { min: PASSPHRASE_LENGTH.min })}
         keypad="password"
         autoComplete="off"
         testID="passphrase"
@@ -76,7 +81,7 @@ export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: 
       <FormTextField
         control={control}
         name="repeated"
-        label="Type it again"
+        label={t('Type it again', { context: 'the passphrase' })}
         keypad="password"
         autoComplete="off"
         onSubmitEditing={busy ? undefined : () => submit()}
@@ -96,10 +101,15 @@ function WhichPassphrase({ photoKey }: { photoKey: Row<'PhotoKey'> }): ReactNode
   const date = formatDate(dateAt(at, zone), 'withYear', conventions);
   return (
     <Text>
-      {hasOthers
-        ? `You have set more than one recovery passphrase. Enter the one from ${date}, ${formatTime(at, zone, conventions)}.`
-        : `Enter the recovery passphrase that you set on ${date}.`}{' '}
-      Without it, the photos cannot be read.
+      {sentences(
+        hasOthers
+          ? t('You have set more than one recovery passphrase. Enter the one from {date}, {time}.', {
+              date,
+              time: formatTime(at, zone, conventions),
+            })
+          : t('Enter the recovery passphrase that you set on {date}.', { date }),
+        t('Without it, the photos cannot be read.'),
+      )}
     </Text>
   );
 }
@@ -119,18 +129,24 @@ function UnlockSheet({
   });
   const submit = handleSubmit(({ passphrase }) =>
     unlockKeys(store!, passphrase).then(onDone, (error) =>
-      setError('passphrase', { message: messageOf(error, KEY_NOT_SAVED) }),
+      setError('passphrase', { message: messageOf(error, keyNotSaved()) }),
     ),
   );
   const busy = formState.isSubmitting;
   return (
     <Sheet
-      title="Unlock your photos"
+      title={t('Unlock your photos')}
       onClose={() => !busy && onClose()}
       footer={
         <>
-          <Button label="Unlock" busy={busy} onPress={submit} testID="unlock" />
-          {!busy && <Button variant="link" label="I have forgotten it" onPress={onForgotten} />}
+          <Button label={t('Unlock')} busy={busy} onPress={submit} testID="unlock" />
+          {!busy && (
+            <Button
+              variant="link"
+              label={t('I have forgotten it', { context: 'the passphrase' })}
+              onPress={onForgotten}
+            />
+          )}
           {skip && !busy && <Button variant="link" {...skip} />}
         </>
       }
@@ -140,7 +156,7 @@ function UnlockSheet({
       <FormTextField
         control={control}
         name="passphrase"
-        label="Recovery passphrase"
+        label={t('Recovery passphrase')}
         keypad="password"
         autoComplete="off"
         onSubmitEditing={busy ? undefined : () => submit()}
@@ -157,10 +173,12 @@ function UnlockOrSet({ keyring, ...form }: FormProps & { keyring: Keyring }): Re
 
   async function startAfresh(): Promise<void> {
     const agreed = await confirm({
-      title: 'Does another device show your photos?',
-      message:
-        'Then set a new passphrase there, under Account, and enter it here.\n\nIf not, you can set one here for new photos. The locked ones are kept, and stay locked.',
-      confirmLabel: 'Set one here',
+      title: t('Does another device show your photos?'),
+      message: [
+        t('Then set a new passphrase there, under Account, and enter it here.'),
+        t('If not, you can set one here for new photos. The locked ones are kept, and stay locked.'),
+      ].join('\n\n'),
+      confirmLabel: t('Set one here', { context: 'a passphrase' }),
     });
     if (agreed) setWanted(undefined);
   }

@@ -5,6 +5,7 @@ import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
+import { t } from '@/lib/domain/language';
 import { redatePhoto } from '@/lib/domain/photos/edits';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 
@@ -16,14 +17,14 @@ export function PhotoDateSheet({ photo, onClose }: { photo: GalleryPhoto; onClos
   const submit = (): unknown => save(isChanged ? redatePhoto(photo.id, date) : null);
   return (
     <Sheet
-      title="Change the date"
+      title={t('Change the date')}
       dirty={isChanged}
       onClose={onClose}
       footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-photo-date" />}
     >
       <DateField
-        label="Taken on"
-        hint="The photo moves to the aligner that you wore that day."
+        label={t('Taken on', { context: 'the date of a photo' })}
+        hint={t('The photo moves to the aligner that you wore that day.')}
         value={date}
         max={today}
         onChange={setDate}

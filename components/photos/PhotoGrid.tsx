@@ -13,6 +13,7 @@ import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { type GalleryLine, galleryLines, type GalleryPhoto, type GalleryRun } from '@/lib/domain/photos/gallery';
+import { placeKey } from '@/lib/domain/photos/place';
 import { size, space } from '@/theme';
 
 import { PhotoTile } from './PhotoTile';
@@ -90,7 +91,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
     return (
       <Row align="flex-end" style={styles.line}>
         {runs.map((run) => (
-          <Stack key={run.title} gap="sm" style={spanning(run.photos.length)}>
+          <Stack key={placeKey(run.photos[0].place)} gap="sm" style={spanning(run.photos.length)}>
             {hasHeadings(runs) && <RunHeading {...run} />}
             <Row align="flex-start">
               {run.photos.map((photo) => (

@@ -6,19 +6,20 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
 import { useAddressOf } from '@/lib/device/images/picture';
+import { type Phrase, t } from '@/lib/domain/language';
 import { FRAME_BACKGROUND, framingOf, sizeInFrame } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Framing, Photo } from '@/lib/domain/records/photos';
 import { type Obstacle, OBSTACLE_MESSAGES } from '@/lib/photos/vault';
 import { space, useTheme } from '@/theme';
 
-export const OBSTACLES: Record<Obstacle, { icon: IconName; label: string }> = {
-  locked: { icon: 'lock-outline', label: 'Locked' },
-  'no-passphrase': { icon: 'lock-outline', label: 'No passphrase yet' },
-  'not-uploaded': { icon: 'hourglass-empty', label: 'Not uploaded yet' },
-  offline: { icon: 'cloud-off', label: 'Not downloaded' },
-  elsewhere: { icon: 'cloud-off', label: 'Not on this device' },
-  damaged: { icon: 'broken-image', label: 'Damaged' },
+export const OBSTACLES: Record<Obstacle, { icon: IconName; label: Phrase }> = {
+  locked: { icon: 'lock-outline', label: () => t('Locked', { context: 'a photo' }) },
+  'no-passphrase': { icon: 'lock-outline', label: () => t('No passphrase yet') },
+  'not-uploaded': { icon: 'hourglass-empty', label: () => t('Not uploaded yet', { context: 'a photo' }) },
+  offline: { icon: 'cloud-off', label: () => t('Not downloaded', { context: 'a photo' }) },
+  elsewhere: { icon: 'cloud-off', label: () => t('Not on this device') },
+  damaged: { icon: 'broken-image', label: () => t('Damaged', { context: 'a photo' }) },
 };
 
 interface PhotoImageProps {
@@ -90,11 +91,11 @@ export function PhotoImage({ photo, fit, framing = framingOf(photo.data), inView
         <>
           <Icon name={OBSTACLES[obstacle].icon} color="inkMuted" />
           <Text variant={fit === 'tile' ? 'small' : 'body'} color="inkMuted" align="center">
-            {fit === 'tile' ? OBSTACLES[obstacle].label : OBSTACLE_MESSAGES[obstacle]}
+            {fit === 'tile' ? OBSTACLES[obstacle].label() : OBSTACLE_MESSAGES[obstacle]()}
           </Text>
         </>
       ) : (
-        fit !== 'tile' && <ActivityIndicator aria-label="Opening the photo" color={colors.sageText} />
+        fit !== 'tile' && <ActivityIndicator aria-label={t('Opening the photo')} color={colors.sageText} />
       )}
     </View>
   );

@@ -1,5 +1,6 @@
 import { type ReactNode, useEffect } from 'react';
 
+import { t } from '@/lib/domain/language';
 import type { Choosing } from '@/lib/domain/photos/choosing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 
@@ -17,7 +18,7 @@ interface PhotoStageProps {
   onClose(): void;
 }
 
-const LABELS = { browse: 'Photo', compare: 'Before and after', timelapse: 'Time-lapse' } as const;
+const LABELS = { browse: () => t('Photo'), compare: () => t('Before and after'), timelapse: () => t('Time-lapse') };
 
 /** The three full-screen views. */
 export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
@@ -29,7 +30,7 @@ export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: Photo
   if (nothingLeft) return null;
 
   return (
-    <StageLayer label={LABELS[purpose]} onClose={onClose}>
+    <StageLayer label={LABELS[purpose]()} onClose={onClose}>
       {purpose === 'browse' && <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />}
       {purpose === 'compare' && <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />}
       {purpose === 'timelapse' && <Timelapse photos={shown} onClose={onClose} />}

@@ -7,6 +7,7 @@ import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { usePicture, useUploadState } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
+import { type Phrase, t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { UploadState } from '@/lib/domain/records/photos';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
@@ -17,17 +18,17 @@ import { useInView } from './useInView';
 
 interface UploadMark {
   icon: IconName;
-  label: string;
+  label: Phrase;
   color: ColorName;
 }
 
-const NO_ACCOUNT: UploadMark = { icon: 'smartphone', label: 'On this device', color: 'inkMuted' };
-const NO_PASSPHRASE: UploadMark = { icon: 'warning-amber', label: 'Needs a passphrase', color: 'clayText' };
+const NO_ACCOUNT: UploadMark = { icon: 'smartphone', label: () => t('On this device'), color: 'inkMuted' };
+const NO_PASSPHRASE: UploadMark = { icon: 'warning-amber', label: () => t('Needs a passphrase'), color: 'clayText' };
 const UPLOAD_MARKS: Record<UploadState, UploadMark> = {
-  local: { icon: 'schedule', label: 'Waiting to upload', color: 'inkMuted' },
-  uploading: { icon: 'file-upload', label: 'Uploading', color: 'inkMuted' },
-  synced: { icon: 'cloud-done', label: 'Synced', color: 'sageText' },
-  failed: { icon: 'error-outline', label: 'Upload failed', color: 'danger' },
+  local: { icon: 'schedule', label: () => t('Waiting to upload'), color: 'inkMuted' },
+  uploading: { icon: 'file-upload', label: () => t('Uploading', { context: 'a photo' }), color: 'inkMuted' },
+  synced: { icon: 'cloud-done', label: () => t('Synced', { context: 'a photo' }), color: 'sageText' },
+  failed: { icon: 'error-outline', label: () => t('Upload failed'), color: 'danger' },
 };
 
 /** A photo is not called synced until the server also has its wrapped key, without which no other device can open it. */
@@ -59,7 +60,7 @@ export function PhotoTile({ photo, chosen, inView: saidByList, onPress }: PhotoT
   const { picture, obstacle } = usePicture(photo, inView);
   const mark = useUploadMark(photo);
   // Only a photo that has opened is known to be on this device or the server.
-  const status = obstacle ? OBSTACLES[obstacle].label : picture && mark.label;
+  const status = obstacle ? OBSTACLES[obstacle].label() : picture && mark.label();
   return (
     <Tappable
       {...(chosen !== undefined && { role: 'checkbox', 'aria-checked': chosen })}

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useKeyring, usePicture, useRecordStore } from '@/hooks/usePhotos';
 import { useTreatment } from '@/hooks/useTreatment';
+import { t } from '@/lib/domain/language';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { everyPlace, placeKey, placeName } from '@/lib/domain/photos/place';
@@ -30,9 +31,9 @@ interface PhotoViewerProps {
 
 async function askAndDelete(id: string): Promise<void> {
   const agreed = await confirm({
-    title: 'Delete this photo?',
-    message: 'It is removed wherever it has synced to. This cannot be undone.',
-    confirmLabel: 'Delete',
+    title: t('Delete this photo?'),
+    message: t('It is removed wherever it has synced to. This cannot be undone.'),
+    confirmLabel: t('Delete'),
     destructive: true,
   });
   if (agreed) await save(deletePhoto(id));
@@ -45,7 +46,7 @@ function PlacePicker({ photo }: { photo: GalleryPhoto }): ReactNode {
   return (
     <PickerField
       grow
-      label="Taken with"
+      label={t('Taken with', { context: 'the aligner worn in a photo' })}
       options={[...places].map(([value, place]) => ({ value, label: placeName(treatment, place) }))}
       value={placeKey(photo.place)}
       onChange={(value) => save(movePhoto(photo.id, places.get(value)!))}
@@ -73,7 +74,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   const share = picture && (
     <SharePicture
       name={`smile-${photo.date}`}
-      label="Share this photo"
+      label={t('Share this photo')}
       readJpeg={() => openAsJpeg(store!, keyring, photo)}
     />
   );
@@ -82,18 +83,18 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
       <Row>
         <IconButton
           icon="chevron-left"
-          label="Previous photo"
+          label={t('Previous photo')}
           repeatable
           disabled={index === 0}
           onPress={() => goTo(index - 1)}
         />
         <Text variant="caption" align="center" grow tabular role="status" testID="photo-position">
-          {index + 1} of {photos.length}
-          {picture ? ` · ${upload.label}` : ''}
+          {t('{count} of {total}', { count: index + 1, total: photos.length })}
+          {picture ? ` · ${upload.label()}` : ''}
         </Text>
         <IconButton
           icon="chevron-right"
-          label="Next photo"
+          label={t('Next photo')}
           repeatable
           disabled={index === photos.length - 1}
           onPress={() => goTo(index + 1)}
@@ -104,11 +105,11 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
         <IconButton
           variant="tile"
           icon="event"
-          label="Change the date"
+          label={t('Change the date')}
           onPress={() => setRedating(photo)}
           testID="change-photo-date"
         />
-        <IconButton variant="tile" icon="delete-outline" label="Delete" onPress={() => askAndDelete(photo.id)} />
+        <IconButton variant="tile" icon="delete-outline" label={t('Delete')} onPress={() => askAndDelete(photo.id)} />
       </Row>
       <LineUpButton photo={photo} over={photos.at(index + 1)} />
     </>

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/ui/Button';
 import { useMutation } from '@/hooks/useServerCall';
 import { shareFile } from '@/lib/device/files/share-file';
+import { t } from '@/lib/domain/language';
 
 import { reportFailure } from './report-failure';
 
@@ -17,7 +18,7 @@ interface SharePictureProps {
 export function SharePicture({ name, label, readJpeg }: SharePictureProps): ReactNode {
   const { mutate, isPending } = useMutation({
     mutationFn: async () => shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', content: await readJpeg() }),
-    onError: (error) => reportFailure(error, 'The picture could not be shared. Try again.'),
+    onError: (error) => reportFailure(error, t('The picture could not be shared. Try again.')),
   });
   return (
     <IconButton

@@ -8,6 +8,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/ToastHost';
+import { t } from '@/lib/domain/language';
 import type { Size } from '@/lib/domain/photos/size';
 import { size, space, themedStyles } from '@/theme';
 
@@ -56,7 +57,7 @@ export function StageFrame({ eyebrow, title, onClose, action, controls, children
             </Text>
           </Stack>
           {action}
-          <IconButton icon="close" label="Close" variant="tile" onPress={onClose} testID="stage-close" />
+          <IconButton icon="close" label={t('Close')} variant="tile" onPress={onClose} testID="stage-close" />
         </Row>
       </View>
       {children}

@@ -7,10 +7,10 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { FRAME_RATE } from '@/lib/domain/photos/limits';
 import { SECOND } from '@/lib/domain/time/units';
-import { countOf } from '@/lib/domain/wording';
 
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
@@ -42,27 +42,32 @@ export function Timelapse({ photos, onClose }: { photos: GalleryPhoto[]; onClose
         <IconButton
           variant="tile"
           icon={isPlaying ? 'pause' : 'play-arrow'}
-          label={isPlaying ? 'Pause' : 'Play'}
+          label={isPlaying ? t('Pause', { context: 'a video' }) : t('Play', { context: 'a video' })}
           onPress={() => setPlaying(!isPlaying)}
         />
         <Stack gap="none" grow>
           <Text variant="label" tabular>
-            {countOf(frameRate, 'frame')} a second
+            {t('{count, plural, one {# frame a second} other {# frames a second}}', { count: frameRate })}
           </Text>
           <Text variant="caption" tabular testID="timelapse-frame">
-            {(step % photos.length) + 1} of {photos.length} · {frameAt(0).name}
+            {t('{count} of {total}', { count: (step % photos.length) + 1, total: photos.length })} · {frameAt(0).name}
           </Text>
         </Stack>
       </Row>
-      <RangeSlider label="Frames a second" range={FRAME_RATE} value={frameRate} onChange={setFrameRate} />
-      <NeedsServer reason="The MP4 is made by a server." onLeave={onClose}>
+      <RangeSlider label={t('Frames a second')} range={FRAME_RATE} value={frameRate} onChange={setFrameRate} />
+      <NeedsServer reason={t('The MP4 is made by a server.')} onLeave={onClose}>
         <TimelapseExport photos={photos} frameRate={frameRate} onStart={() => setPlaying(false)} />
       </NeedsServer>
     </>
   );
 
   return (
-    <StageFrame eyebrow={countOf(photos.length, 'photo')} title="Time-lapse" controls={controls} onClose={onClose}>
+    <StageFrame
+      eyebrow={t('{count, plural, one {# photo} other {# photos}}', { count: photos.length })}
+      title={t('Time-lapse')}
+      controls={controls}
+      onClose={onClose}
+    >
       <StageRoom>
         {(room) => (
           <View style={squareIn(room)}>

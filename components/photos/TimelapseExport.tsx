@@ -9,8 +9,8 @@ import { useToday } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useMutation } from '@/hooks/useServerCall';
 import { shareFile } from '@/lib/device/files/share-file';
+import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
-import { countOf } from '@/lib/domain/wording';
 import { type ExportProgress, exportTimelapse } from '@/lib/photos/timelapse';
 
 import { messageOf } from './report-failure';
@@ -22,8 +22,9 @@ interface TimelapseExportProps {
 }
 
 function progressText({ step, done }: ExportProgress): string {
-  if (done === undefined) return 'Making the video';
-  return `${step === 'decrypting' ? 'Decrypting' : 'Sending'} ${Math.floor(done * 100)}%`;
+  if (done === undefined) return t('Making the video');
+  const percent = Math.floor(done * 100);
+  return step === 'decrypting' ? t('Decrypting {percent}%', { percent }) : t('Sending {percent}%', { percent });
 }
 
 export function TimelapseExport({ photos, frameRate, onStart }: TimelapseExportProps): ReactNode {
@@ -39,7 +40,7 @@ export function TimelapseExport({ photos, frameRate, onStart }: TimelapseExportP
     },
     // Leaving the player stops the job too, as when a tapped alert covers it.
     onError(_, { signal }) {
-      if (signal.aborted) Toast.show({ type: 'info', text1: 'The export was stopped' });
+      if (signal.aborted) Toast.show({ type: 'info', text1: t('The export was stopped') });
     },
   });
   const stopper = job.variables;
@@ -47,9 +48,12 @@ export function TimelapseExport({ photos, frameRate, onStart }: TimelapseExportP
 
   async function askAndExport(): Promise<void> {
     const agreed = await confirm({
-      title: 'Send these photos to the server?',
-      message: `To make the video, ${countOf(photos.length, 'photo')} are decrypted and sent to the server. It holds them in memory while it works and stores nothing. The video itself is not encrypted.`,
-      confirmLabel: 'Send and export',
+      title: t('Send these photos to the server?'),
+      message: t(
+        'To make the video, {count, plural, one {# photo is} other {# photos are}} decrypted and sent to the server. It holds them in memory while it works and stores nothing. The video itself is not encrypted.',
+        { count: photos.length },
+      ),
+      confirmLabel: t('Send and export'),
     });
     if (!agreed) return;
     onStart();
@@ -58,19 +62,19 @@ export function TimelapseExport({ photos, frameRate, onStart }: TimelapseExportP
 
   return (
     <>
-      {job.error && <ErrorText message={messageOf(job.error, 'The video could not be saved. Try again.')} />}
+      {job.error && <ErrorText message={messageOf(job.error, t('The video could not be saved. Try again.'))} />}
       <Row wrap>
         <Button
           grow
           icon="ios-share"
-          label={job.isPending ? progressText(progress) : 'Export as MP4'}
+          label={job.isPending ? progressText(progress) : t('Export as MP4')}
           busy={job.isPending}
           aria-live="polite"
           onPress={askAndExport}
           testID="export-timelapse"
         />
         {/* Forgetting the job also stops it, through the effect above. */}
-        {job.isPending && <Button variant="secondary" label="Cancel" onPress={job.reset} />}
+        {job.isPending && <Button variant="secondary" label={t('Cancel')} onPress={job.reset} />}
       </Row>
     </>
   );

@@ -6,14 +6,11 @@ import { useMutation } from '@/hooks/useServerCall';
 import { unreadableHint } from '@/lib/device/images/picked-image';
 import type { PhotoSource } from '@/lib/device/images/picked-image-types';
 import { untilPickerHasLeft } from '@/lib/device/files/picker-exit';
-import { countOf } from '@/lib/domain/wording';
+import { t } from '@/lib/domain/language';
 import { addPhotosFrom, saveUnsaved, useUnsaved } from '@/lib/photos/intake';
 import { needsPassphrase } from '@/lib/photos/keyring';
 
 import { reportFailure } from './report-failure';
-
-const NOT_PICKED = 'The camera or the photo library gave no photo. Try again.';
-const NOT_SAVED = 'The photo could not be saved on this device. Free some storage and try again.';
 
 export interface PhotoIntake {
   add(source: PhotoSource): void;
@@ -38,19 +35,23 @@ export function usePhotoIntake(askForPassphrase: () => void): PhotoIntake {
 
   const saving = useMutation({
     mutationFn: () => saveUnsaved(store!).then(askIfNeeded),
-    onError: (error) => reportFailure(error, NOT_SAVED),
+    onError: (error) =>
+      reportFailure(error, t('The photo could not be saved on this device. Free some storage and try again.')),
   });
 
   const picking = useMutation({
     async mutationFn(source: PhotoSource) {
       const { chosen, saved, unreadable } = await addPhotosFrom(store!, source);
       if (unreadable > 0) {
-        const text1 = `${chosen > 1 ? countOf(unreadable, 'file') : 'That'} could not be opened as a photo.`;
+        const text1 =
+          chosen > 1
+            ? t('{count, plural, one {# file} other {# files}} could not be opened as a photo.', { count: unreadable })
+            : t('That could not be opened as a photo.');
         Toast.show({ type: 'error', text1, text2: unreadableHint() });
       }
       if (saved > 0) await askIfNeeded();
     },
-    onError: (error) => reportFailure(error, NOT_PICKED),
+    onError: (error) => reportFailure(error, t('The camera or the photo library gave no photo. Try again.')),
   });
 
   const isBusy = picking.isPending || saving.isPending;

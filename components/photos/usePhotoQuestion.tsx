@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { save } from '@/hooks/save';
 import { useTable } from '@/hooks/useRecords';
 import { photoFiles } from '@/lib/device/storage/photo-files';
+import { t } from '@/lib/domain/language';
 import { photosTiedToADevice } from '@/lib/domain/photos/keys';
 import { localValue } from '@/lib/domain/records/local-value';
 import { DAY, type Instant } from '@/lib/domain/time/units';
@@ -14,16 +15,16 @@ import { isDeviceOnly, useTracker } from '@/lib/store/state';
 /** By where the photos open. Each is put off apart, or a "Later" from the old phone would also quiet its successor. */
 const QUESTIONS = {
   here: {
-    title: 'Protect your photos?',
-    message: 'Without a recovery passphrase, they would not open on a new phone.',
-    label: 'Open gallery',
+    title: () => t('Protect your photos?'),
+    message: () => t('Without a recovery passphrase, they would not open on a new phone.'),
+    label: () => t('Open gallery'),
     putOffUntil: localValue<Instant>('passphrasePutOffUntil'),
     putOffFor: 7 * DAY,
   },
   elsewhere: {
-    title: 'Some photos do not open here yet',
-    message: 'Keep the device that took them until they do.',
-    label: 'Show me how',
+    title: () => t('Some photos do not open here yet'),
+    message: () => t('Keep the device that took them until they do.'),
+    label: () => t('Show me how'),
     putOffUntil: localValue<Instant>('strandedPhotosPutOffUntil'),
     putOffFor: 30 * DAY,
   },
@@ -65,11 +66,15 @@ export function usePhotoQuestion(): ReactNode | null {
     <Banner
       tone="warning"
       icon="key"
-      title={title}
-      message={message}
+      title={title()}
+      message={message()}
       actions={[
-        { label, onPress: () => router.navigate('/more/gallery', { withAnchor: true }) },
-        { label: 'Later', variant: 'link', onPress: () => save((_, { now }) => [putOffUntil.set(now + putOffFor)]) },
+        { label: label(), onPress: () => router.navigate('/more/gallery', { withAnchor: true }) },
+        {
+          label: t('Later', { context: 'put it off' }),
+          variant: 'link',
+          onPress: () => save((_, { now }) => [putOffUntil.set(now + putOffFor)]),
+        },
       ]}
       testID="photo-question"
     />

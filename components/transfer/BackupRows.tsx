@@ -13,17 +13,15 @@ import { useLocalValue } from '@/hooks/useRecords';
 import { backupLabel, countBackup, type MadeBackup, makeBackup } from '@/lib/backup/make';
 import { type FileLabel, type GrowingFile, startFileInFolder, startSharedFile } from '@/lib/device/files/share-file';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
+import { t } from '@/lib/domain/language';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
-import { countOf } from '@/lib/domain/wording';
 import { needsPassphrase } from '@/lib/photos/keyring';
 
 import { ImportList } from './ImportList';
 import { useFileRestore } from './FileSheet';
 import { useLongWork } from './useLongWork';
 import { WorkProgress } from './WorkProgress';
-
-const NOT_WRITTEN = 'The file could not be written. Free some storage or choose another place, and try again.';
 
 /** A backup's progress is shown in place and not in a sheet, since closing a sheet on iOS closes the share sheet too. */
 export function BackupRows(): ReactNode {
@@ -49,77 +47,85 @@ export function BackupRows(): ReactNode {
       if (!file) return;
       const backup = await makeBackup(store!, file, work);
       setPhotosLeftOut(backup.photosLeftOut);
-      if (backup.isKnownSaved) Toast.show({ type: 'success', text1: 'Your backup is saved' });
+      if (backup.isKnownSaved) Toast.show({ type: 'success', text1: t('Your backup is saved') });
       else setUnconfirmed({ ...backup, ...label });
-    }, NOT_WRITTEN);
+    }, t('The file could not be written. Free some storage or choose another place, and try again.'));
 
-  const made = lastMade && `. Last made ${formatNearDate(dateAt(lastMade, zone), today, conventions)}`;
+  const made = lastMade && formatNearDate(dateAt(lastMade, zone), today, conventions);
   return (
     <>
-      {problem && <Banner tone="danger" title="No backup was made" message={problem} onDismiss={cancel} />}
+      {problem && <Banner tone="danger" title={t('No backup was made')} message={problem} onDismiss={cancel} />}
       {passphrase && (
         <Banner
           tone="warning"
-          title="Your photos need a passphrase first"
-          message="Without one, they could not be opened from a backup. Add it, then make the backup."
-          actions={[{ label: 'Add passphrase', onPress: () => setPassphrase('asking') }]}
+          title={t('Your photos need a passphrase first')}
+          message={t('Without one, they could not be opened from a backup. Add it, then make the backup.')}
+          actions={[{ label: t('Add passphrase'), onPress: () => setPassphrase('asking') }]}
           testID="backup-needs-passphrase"
         />
       )}
       {unconfirmed && (
         <Banner
           icon="save-alt"
-          title="Was your backup saved?"
-          message={`The app cannot see where it went. Look for ${unconfirmed.name}.`}
+          title={t('Was your backup saved?')}
+          message={t('The app cannot see where it went. Look for {name}.', { name: unconfirmed.name })}
           actions={[
             {
-              label: 'Yes, it is there',
+              label: t('Yes, it is there'),
               onPress: () => countBackup(store!, unconfirmed.madeAt).then(() => setUnconfirmed(null)),
               testID: 'backup-saved',
             },
-            { label: 'No', variant: 'link', onPress: () => setUnconfirmed(null), testID: 'backup-not-saved' },
+            { label: t('No'), variant: 'link', onPress: () => setUnconfirmed(null), testID: 'backup-not-saved' },
           ]}
         />
       )}
       {photosLeftOut > 0 && (
         <Banner
           tone="warning"
-          title={`${countOf(photosLeftOut, 'photo is', 'photos are')} not in that backup`}
-          message="A photo that is not on this device must be downloaded first, and that failed. Everything else is in it."
+          title={t('{count, plural, one {# photo is} other {# photos are}} not in that backup', {
+            count: photosLeftOut,
+          })}
+          message={t(
+            'A photo that is not on this device must be downloaded first, and that failed. Everything else is in it.',
+          )}
           onDismiss={() => setPhotosLeftOut(0)}
           testID="backup-incomplete"
         />
       )}
       {progress === null ? (
-        <ListGroup title="Backup">
+        <ListGroup title={t('Backup')}>
           <ListRow
             testID="backup"
             icon="save-alt"
-            title="Make a backup"
-            subtitle={`Every record and photo in one file${made ?? ''}`}
+            title={t('Make a backup')}
+            subtitle={
+              made
+                ? t('Every record and photo in one file. Last made {date}', { date: made })
+                : t('Every record and photo in one file')
+            }
             onPress={() => backUp(startFileInFolder ?? startSharedFile)}
           />
           {startFileInFolder && (
             <ListRow
               testID="send-backup"
               icon="ios-share"
-              title="Send a backup"
-              subtitle="To another app or device"
+              title={t('Send a backup')}
+              subtitle={t('To another app or device')}
               onPress={() => backUp(startSharedFile)}
             />
           )}
           <ListRow
             testID="restore"
             icon="restore"
-            title="Restore or import"
-            subtitle="A backup, or wear from a CSV file"
+            title={t('Restore or import')}
+            subtitle={t('A backup, or wear from a CSV file')}
             onPress={restore.start}
           />
         </ListGroup>
       ) : (
         <Card>
-          <WorkProgress label="Making your backup" done={progress} />
-          <Button variant="secondary" label="Cancel" onPress={cancel} testID="cancel-work" />
+          <WorkProgress label={t('Making your backup')} done={progress} />
+          <Button variant="secondary" label={t('Cancel')} onPress={cancel} testID="cancel-work" />
         </Card>
       )}
       <PassphraseRow />

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useRecordStore } from '@/hooks/usePhotos';
 import { type OpenedFile, openFile } from '@/lib/backup/open-file';
 import { type PickedFile, pickFile } from '@/lib/device/files/pick-file';
+import { t } from '@/lib/domain/language';
 
 import { useImportStep } from './useImportStep';
 import { useLongWork } from './useLongWork';
@@ -20,8 +21,6 @@ interface FileSheetProps {
   onClose(): void;
 }
 
-const NOT_READ = 'This file could not be read. If it is very large, close other apps and try again.';
-
 /** One sheet from reading a file to saving it, since iOS will not open a second while the first is closing. */
 export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode {
   const { progress, problem, run } = useLongWork();
@@ -32,7 +31,7 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
       // What a file adds depends on all that is logged, and the store opens with only the recent weeks.
       await store!.whenWhole();
       setOpened(await openFile(store!, file, work).finally(file.discard));
-    }, NOT_READ),
+    }, t('This file could not be read. If it is very large, close other apps and try again.')),
   );
   useEffect(() => void open(), []);
 
@@ -46,11 +45,11 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
   const isWorking = progress !== null;
 
   const leave = (
-    <Button variant="secondary" label={isWorking ? 'Cancel' : 'Close'} onPress={onClose} testID="cancel-work" />
+    <Button variant="secondary" label={isWorking ? t('Cancel') : t('Close')} onPress={onClose} testID="cancel-work" />
   );
   return (
     <Sheet
-      title={step?.title ?? 'Restore or import'}
+      title={step?.title ?? t('Restore or import')}
       onClose={onClose}
       footer={isWorking || !step ? leave : step.footer}
       testID="file-sheet"
@@ -58,8 +57,12 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
       <Text variant="caption" numberOfLines={1}>
         {file.name}
       </Text>
-      {problem && <Banner tone="danger" title="Nothing was changed" message={problem} testID="file-problem" />}
-      {isWorking ? <WorkProgress label={opened ? 'Restoring' : 'Checking the file'} done={progress} /> : step?.children}
+      {problem && <Banner tone="danger" title={t('Nothing was changed')} message={problem} testID="file-problem" />}
+      {isWorking ? (
+        <WorkProgress label={opened ? t('Restoring') : t('Checking the file')} done={progress} />
+      ) : (
+        step?.children
+      )}
     </Sheet>
   );
 }
@@ -67,7 +70,7 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
 /** `start` opens the file chooser. `sheet` then shows what the file holds, and saves it if the wearer agrees. */
 export function useFileRestore(onSaved?: () => void): { start(): void; sheet: ReactNode } {
   const [file, setFile] = useState<PickedFile | null>(null);
-  const fail = (): void => Toast.show({ type: 'error', text1: 'That file could not be opened. Try again.' });
+  const fail = (): void => Toast.show({ type: 'error', text1: t('That file could not be opened. Try again.') });
   return {
     start: () => void pickFile().then(setFile, fail),
     sheet: file && <FileSheet file={file} onSaved={onSaved} onClose={() => setFile(null)} />,

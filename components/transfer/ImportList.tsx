@@ -7,12 +7,13 @@ import { useConventions } from '@/hooks/useClock';
 import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
 import { saveRepair } from '@/hooks/useRepair';
 import { importsIn, removeImport } from '@/lib/domain/import/edit';
+import { t } from '@/lib/domain/language';
 import { formatDate } from '@/lib/domain/time/format';
 
 async function remove(id: string, name: string): Promise<void> {
-  const message = `The wear from ${name} will no longer count. What you tapped or typed stays.`;
-  if (await confirm({ title: 'Remove this import?', message, confirmLabel: 'Remove', destructive: true })) {
-    await saveRepair(removeImport(id), 'Import removed');
+  const message = t('The wear from {name} will no longer count. What you tapped or typed stays.', { name });
+  if (await confirm({ title: t('Remove this import?'), message, confirmLabel: t('Remove'), destructive: true })) {
+    await saveRepair(removeImport(id), t('Import removed'));
   }
 }
 
@@ -23,9 +24,9 @@ export function ImportList(): ReactNode {
   const imports = useWholeHistory() && records ? importsIn(records.history) : [];
   if (imports.length === 0) return null;
   return (
-    <ListGroup title="Imports">
+    <ListGroup title={t('Imports')}>
       {imports.map(({ id, name, first, last }) => {
-        const title = name ?? 'Earlier imports';
+        const title = name ?? t('Earlier imports');
         return (
           <ListRow
             key={id}
@@ -34,8 +35,8 @@ export function ImportList(): ReactNode {
             trailing={
               <Button
                 variant="link"
-                label="Remove"
-                aria-label={`Remove ${title}`}
+                label={t('Remove')}
+                aria-label={t('Remove {name}', { name: title })}
                 onPress={() => remove(id, title)}
                 testID="remove-import"
               />

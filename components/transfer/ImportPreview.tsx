@@ -7,11 +7,11 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { ImportEffect } from '@/lib/domain/import/edit';
 import type { ImportedWear } from '@/lib/domain/import/imported-wear';
+import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatDuration, formatZone } from '@/lib/domain/time/format';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import type { Average } from '@/lib/domain/wear/days/averages';
-import { countOf } from '@/lib/domain/wording';
 
 interface ImportPreviewProps {
   wear: ImportedWear;
@@ -31,12 +31,27 @@ function notesOn({ wear: { skippedRows }, effect, treatment }: ImportPreviewProp
   const days = daysToImport(effect);
   const early = days.filter(({ date }) => date < treatment.startDate).length;
   return [
-    days.length > 0 && `Marked as estimates, in ${formatZone(treatment.zone)} time.`,
-    unchangedDays > 0 && `${countOf(unchangedDays, 'day stays', 'days stay')} as already logged.`,
-    skippedRows > 0 && `${countOf(skippedRows, 'blank or untracked row is', 'blank or untracked rows are')} skipped.`,
-    uncountedDays > 0 && `${countOf(uncountedDays, 'day')} with no full record will not be counted.`,
-    early > 0 && `${countOf(early, 'day is', 'days are')} before your plan starts, so in no average.`,
+    days.length > 0 && t('Marked as estimates, in {zone} time.', { zone: formatZone(treatment.zone) }),
+    unchangedDays > 0 &&
+      t('{count, plural, one {# day stays} other {# days stay}} as already logged.', { count: unchangedDays }),
+    skippedRows > 0 &&
+      t('{count, plural, one {# blank or untracked row is} other {# blank or untracked rows are}} skipped.', {
+        count: skippedRows,
+      }),
+    uncountedDays > 0 &&
+      t('{count, plural, one {# day} other {# days}} with no full record will not be counted.', {
+        count: uncountedDays,
+      }),
+    early > 0 &&
+      t('{count, plural, one {# day is} other {# days are}} before your plan starts, so in no average.', {
+        count: early,
+      }),
   ].filter((note) => note !== false);
+}
+
+function averageName(length: number): string {
+  const unit = 'day';
+  return t('{unit, select, night {{length}-night average} other {{length}-day average}}', { unit, length });
 }
 
 function figureOf({ averageMs }: Average): string {
@@ -60,25 +75,29 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
   const averages = props.effect.averages.filter(({ before, after }) => (before.averageMs ?? after.averageMs) !== null);
   const conventions = useConventions();
   const dateName = (date: LocalDate): string => formatDate(date, 'withYear', conventions);
-  const complaints = badRows.slice(0, SHOWN).map(({ row, reason }) => `Row ${row}: ${reason}`);
+  const complaints = badRows.slice(0, SHOWN).map(({ row, reason }) => t('Row {row}: {reason}', { row, reason }));
   return (
     <>
       {badRows.length > 0 && (
         <Banner
           tone="warning"
-          title={`${countOf(badRows.length, 'row needs', 'rows need')} a look`}
-          message={[...complaints, 'What is left out lowers no average.'].join('\n')}
+          title={t('{count, plural, one {# row needs} other {# rows need}} a look', { count: badRows.length })}
+          message={[...complaints, t('What is left out lowers no average.')].join('\n')}
           testID="import-bad-rows"
         />
       )}
       <Card gap="sm" testID="import-preview">
-        <Text variant="eyebrow">{days.length > 0 ? 'Your days after the import' : 'No wear to add'}</Text>
+        <Text variant="eyebrow">{days.length > 0 ? t('Your days after the import') : t('No wear to add')}</Text>
         {days.slice(0, SHOWN).map(({ date, wornMs }) => (
           <FigureRow key={date} name={dateName(date)} figure={formatDuration(wornMs)} testID="import-day" />
         ))}
         {days.length > SHOWN && (
           <Text color="inkMuted">
-            and {days.length - SHOWN} more, to {dateName(days[days.length - 1].date)}
+            {t('and {count, plural, one {# more} other {# more}}, to {date}', {
+              count: days.length - SHOWN,
+              date: dateName(days[days.length - 1].date),
+              context: 'days',
+            })}
           </Text>
         )}
         {days.length > 0 && averages.length > 0 && <Divider />}
@@ -86,7 +105,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
           averages.map(({ length, before, after }) => (
             <FigureRow
               key={length}
-              name={`${length}-day average`}
+              name={averageName(length)}
               figure={`${figureOf(before)} → ${figureOf(after)}`}
               testID={`import-average-${length}`}
             />

@@ -11,6 +11,7 @@ import { sideNamedBy } from '@/lib/domain/import/headings';
 import { type DateOrder, mayBeNumber, readMoment } from '@/lib/domain/import/moments';
 import { type ColumnChoice, type Reading, withOtherColumns } from '@/lib/domain/import/reading';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
+import { t } from '@/lib/domain/language';
 import { formatDate } from '@/lib/domain/time/format';
 
 interface ReadingProps {
@@ -19,30 +20,30 @@ interface ReadingProps {
   onChange(reading: Reading): void;
 }
 
-const MEANINGS = [
-  { value: 'wear', label: 'Time worn', testID: 'import-wear' },
-  { value: 'breaks', label: 'Breaks', testID: 'import-breaks' },
-] as const;
+const meanings = (): Choice<NonNullable<Reading['meaning']>>[] => [
+  { value: 'wear', label: t('Time worn'), testID: 'import-wear' },
+  { value: 'breaks', label: t('Breaks', { context: 'times with the aligners out' }), testID: 'import-breaks' },
+];
 
-const SHAPES = [
-  { value: 'totals', label: 'A length of time' },
-  { value: 'times', label: 'A start and an end' },
-  { value: 'taps', label: 'One In or Out' },
-] as const;
+const shapes = (): Choice<Reading['shape']>[] => [
+  { value: 'totals', label: t('A length of time') },
+  { value: 'times', label: t('A start and an end') },
+  { value: 'taps', label: t('One In or Out') },
+];
 
-const UNITS = [
-  { value: 'hours', label: 'Hours' },
-  { value: 'clock', label: 'Hours and minutes' },
-  { value: 'minutes', label: 'Minutes' },
-  { value: 'seconds', label: 'Seconds' },
-  { value: 'milliseconds', label: 'Milliseconds' },
-  { value: 'days', label: 'Parts of a day' },
-] as const;
+const units = (): Choice<NonNullable<Reading['unit']>>[] => [
+  { value: 'hours', label: t('Hours') },
+  { value: 'clock', label: t('Hours and minutes') },
+  { value: 'minutes', label: t('Minutes') },
+  { value: 'seconds', label: t('Seconds') },
+  { value: 'milliseconds', label: t('Milliseconds') },
+  { value: 'days', label: t('Parts of a day', { context: 'a unit: 0.5 is 12 hours' }) },
+];
 
-const RANGES = [
-  { value: 'each-day', label: 'Each of its days' },
-  { value: 'all-days', label: 'All of them together' },
-] as const;
+const ranges = (): Choice<NonNullable<Reading['rangeGives']>>[] => [
+  { value: 'each-day', label: t('Each of its days') },
+  { value: 'all-days', label: t('All of them together') },
+];
 
 const YEARS_OFFERED = 6;
 const NO_COLUMN = 'none';
@@ -71,20 +72,20 @@ function SeveralChoices<Value>({ label, hint, options, chosen, onChange }: Sever
 
 function RowQuestions({ reading, onChange }: Omit<ReadingProps, 'sheet'>): ReactNode {
   const { shape, kind, labels, ins, outs } = reading;
-  const options = labels.map((label) => ({ value: label, label: label || 'No name' }));
+  const options = labels.map((label) => ({ value: label, label: label || t('No name') }));
   if (shape === 'taps') {
     const except = (own: string[], taken: string[]): string[] => own.filter((label) => !taken.includes(label));
     const areAllKnown = ins.length > 0 && outs.length > 0 && labels.every((label) => !label || sideNamedBy(label));
     return kind === null || areAllKnown ? null : (
       <>
         <SeveralChoices
-          label="Which word means that they went in?"
+          label={t('Which word means that they went in?', { context: 'the aligners' })}
           options={options}
           chosen={ins}
           onChange={(chosen) => onChange({ ...reading, ins: chosen, outs: except(outs, chosen) })}
         />
         <SeveralChoices
-          label="Which means that they came out?"
+          label={t('Which means that they came out?', { context: 'which word, the aligners' })}
           options={options}
           chosen={outs}
           onChange={(chosen) => onChange({ ...reading, outs: chosen, ins: except(ins, chosen) })}
@@ -96,16 +97,16 @@ function RowQuestions({ reading, onChange }: Omit<ReadingProps, 'sheet'>): React
     <>
       {kind !== null && (
         <SeveralChoices
-          label="Which activity is the aligners?"
-          hint="Choose one or more. Other rows are left out."
+          label={t('Which activity is the aligners?')}
+          hint={t('Choose one or more. Other rows are left out.')}
           options={options}
           chosen={reading.activities}
           onChange={(activities) => onChange({ ...reading, activities })}
         />
       )}
       <ChoiceGroup
-        label={kind === null ? 'What do the rows record?' : 'What do those rows record?'}
-        options={MEANINGS}
+        label={kind === null ? t('What do the rows record?') : t('What do those rows record?')}
+        options={meanings()}
         value={reading.meaning}
         onChange={(meaning) => onChange({ ...reading, meaning })}
       />
@@ -124,10 +125,13 @@ export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'shee
       <RowQuestions reading={reading} onChange={onChange} />
       {dates && (
         <ChoiceGroup<DateOrder>
-          label={`Does the day or the month come first in ${twoWayDate}?`}
+          label={t('Does the day or the month come first in {date}?', { date: twoWayDate! })}
           options={(['day-first', 'month-first'] as const).map((order) => ({
             value: order,
-            label: `${order === 'day-first' ? 'Day' : 'Month'} first: ${formatDate(dates[order]!, 'short', conventions)}`,
+            label: t('{first, select, day {Day first: {date}} other {Month first: {date}}}', {
+              first: order === 'day-first' ? 'day' : 'month',
+              date: formatDate(dates[order]!, 'short', conventions),
+            }),
             testID: `import-${order}`,
           }))}
           value={reading.dateOrder}
@@ -136,7 +140,7 @@ export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'shee
       )}
       {yearlessDate !== undefined && (
         <ChoiceGroup
-          label={`In which year is the first row, ${yearlessDate}?`}
+          label={t('In which year is the first row, {date}?', { date: yearlessDate })}
           options={Array.from({ length: YEARS_OFFERED }, (_, ago) => ({
             value: thisYear - ago,
             label: String(thisYear - ago),
@@ -147,8 +151,8 @@ export function ReadingQuestions({ reading, onChange }: Omit<ReadingProps, 'shee
       )}
       {dateRange !== undefined && (
         <ChoiceGroup
-          label={`One row covers ${dateRange}. What is its time for?`}
-          options={RANGES}
+          label={t('One row covers {dates}. What is its time for?', { dates: dateRange })}
+          options={ranges()}
           value={reading.rangeGives}
           onChange={(rangeGives) => onChange({ ...reading, rangeGives })}
         />
@@ -161,8 +165,8 @@ function UnitQuestion({ sheet, reading, onChange }: ReadingProps): ReactNode {
   const example = reading.totals.flatMap((index) => sheet.columns[index].samples).find(mayBeNumber);
   return example === undefined && (reading.unit || reading.totals.length === 0) ? null : (
     <ChoiceGroup
-      label={example ? `What are numbers such as ${example}?` : 'What are plain numbers?'}
-      options={UNITS}
+      label={example ? t('What are numbers such as {example}?', { example }) : t('What are plain numbers?')}
+      options={units()}
       value={reading.unit}
       onChange={(unit) => onChange({ ...reading, unit })}
     />
@@ -179,17 +183,18 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
   const unitQuestion = <UnitQuestion sheet={sheet} reading={reading} onChange={onChange} />;
   if (!isOpen) {
     const used = [needsDate ? date : null, ...(shape === 'totals' ? totals : [start, end]), kind];
+    const names = used.flatMap((index) => (index === null ? [] : t('“{name}”', { name: columns[index].name })));
     return (
       <>
         {isUnitAsked && unitQuestion}
         <Row>
           <Text variant="caption" grow>
-            Columns: {used.flatMap((index) => (index === null ? [] : `“${columns[index].name}”`)).join(', ')}
+            {t('Columns: {names}', { names: names.join(', ') })}
           </Text>
           <Button
             variant="link"
-            label="Change"
-            aria-label="Change the columns"
+            label={t('Change', { context: 'verb' })}
+            aria-label={t('Change the columns')}
             onPress={() => setOpen(true)}
             testID="import-columns"
           />
@@ -204,7 +209,7 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
   const picker = (role: 'date' | 'start' | 'end', label: string): ReactNode => (
     <PickerField
       label={label}
-      placeholder="Choose a column"
+      placeholder={t('Choose a column')}
       options={options}
       value={reading[role]?.toString()}
       onChange={(index) => choose({ [role]: Number(index) })}
@@ -219,8 +224,8 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
       {shape === 'totals' && (
         <>
           <SeveralChoices
-            label="Which columns hold the time?"
-            hint="Several are added up."
+            label={t('Which columns hold the time?')}
+            hint={t('Several are added up.')}
             options={filled
               .filter(({ index }) => index !== date)
               .map(({ index, name }) => ({ value: index, label: name, testID: `import-total-column-${index}` }))}
@@ -230,14 +235,20 @@ export function ColumnFields({ sheet, reading, onChange }: ReadingProps): ReactN
           {unitQuestion}
         </>
       )}
-      <ChoiceGroup label="Each row gives" options={SHAPES} value={shape} onChange={(next) => choose({ shape: next })} />
-      {needsDate && picker('date', 'Date')}
-      {shape !== 'totals' && picker('start', shape === 'taps' ? 'Time' : 'Start')}
-      {shape === 'times' && picker('end', 'End')}
+      <ChoiceGroup
+        label={t('Each row gives')}
+        options={shapes()}
+        value={shape}
+        onChange={(next) => choose({ shape: next })}
+      />
+      {needsDate && picker('date', t('Date'))}
+      {shape !== 'totals' &&
+        picker('start', shape === 'taps' ? t('Time', { context: 'time of day' }) : t('Start', { context: 'noun' }))}
+      {shape === 'times' && picker('end', t('End', { context: 'noun' }))}
       {kinds.length > 0 && (
         <PickerField
-          label={shape === 'taps' ? 'In or Out' : 'Activity'}
-          options={[{ value: NO_COLUMN, label: 'No such column' }, ...kinds]}
+          label={shape === 'taps' ? t('In or Out') : t('Activity')}
+          options={[{ value: NO_COLUMN, label: t('No such column') }, ...kinds]}
           value={String(kind ?? NO_COLUMN)}
           onChange={(index) => choose({ kind: index === NO_COLUMN ? null : Number(index) })}
           testID="import-kind-column"

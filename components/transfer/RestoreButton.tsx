@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { usePlan } from '@/hooks/useRecords';
+import { t } from '@/lib/domain/language';
 
 import { useFileRestore } from './FileSheet';
 
@@ -11,7 +12,9 @@ export function RestoreButton({ onRestored }: { onRestored(): void }): ReactNode
   const hasPlan = usePlan() !== null;
   return (
     <>
-      {!hasPlan && <Button variant="link" label="Restore a backup instead" onPress={start} testID="restore-instead" />}
+      {!hasPlan && (
+        <Button variant="link" label={t('Restore a backup instead')} onPress={start} testID="restore-instead" />
+      )}
       {sheet}
     </>
   );

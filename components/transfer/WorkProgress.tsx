@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
+import { t } from '@/lib/domain/language';
 import { radius, space, themedStyles } from '@/theme';
 
 /** `done` runs from 0 to 1. */
@@ -22,7 +23,7 @@ export function WorkProgress({ label, done }: { label: string; done: number }): 
     >
       <Row justify="space-between">
         <Text grow>{label}</Text>
-        <Text tabular>{percent}%</Text>
+        <Text tabular>{t('{percent}%', { percent })}</Text>
       </Row>
       <View style={styles.track}>
         <View style={[styles.done, { width: `${percent}%` }]} />

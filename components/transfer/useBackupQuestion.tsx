@@ -5,6 +5,7 @@ import { Banner } from '@/components/ui/Banner';
 import { save } from '@/hooks/save';
 import { askToKeepStorage } from '@/lib/device/storage/keep-storage';
 import { BACKUP_PUT_OFF, isBackupDue, lastUsableBackup } from '@/lib/domain/backup/reminder';
+import { t } from '@/lib/domain/language';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 
 function useIsDue(isAtRisk: boolean): boolean {
@@ -21,19 +22,26 @@ export function useBackupQuestion(): ReactNode | null {
   }, [isDueIfAtRisk]);
   const hasBackup = useTracker(({ account }) => account !== null && lastUsableBackup(account.records) !== null);
   if (!isDue) return null;
-  const oldTitle = isAtRisk ? 'Your backup is over a week old' : 'Your backup is over a month old';
+  const oldTitle = isAtRisk ? t('Your backup is over a week old') : t('Your backup is over a month old');
   return (
     <Banner
       icon="save-alt"
-      title={hasBackup ? oldTitle : 'Keep a backup?'}
+      title={hasBackup ? oldTitle : t('Keep a backup?')}
       message={
         isAtRisk
-          ? 'Your history is only in this browser, which may clear it when space runs low.'
-          : 'Your history is on this device only.'
+          ? t('Your history is only in this browser, which may clear it when space runs low.')
+          : t('Your history is on this device only.')
       }
       actions={[
-        { label: 'Back up', onPress: () => router.navigate('/more/account', { withAnchor: true }) },
-        { label: 'Later', variant: 'link', onPress: () => save((_, { now }) => [BACKUP_PUT_OFF.set(now)]) },
+        {
+          label: t('Back up', { context: 'make a backup' }),
+          onPress: () => router.navigate('/more/account', { withAnchor: true }),
+        },
+        {
+          label: t('Later', { context: 'put it off' }),
+          variant: 'link',
+          onPress: () => save((_, { now }) => [BACKUP_PUT_OFF.set(now)]),
+        },
       ]}
       testID="backup-reminder"
     />

@@ -14,8 +14,8 @@ import { type ImportedWear, importedWear } from '@/lib/domain/import/imported-we
 import type { Reading } from '@/lib/domain/import/reading';
 import { readRows } from '@/lib/domain/import/rows';
 import type { HistorySheet } from '@/lib/domain/import/sheet';
+import { t } from '@/lib/domain/language';
 import { partOf } from '@/lib/domain/steps';
-import { countOf } from '@/lib/domain/wording';
 
 import { ColumnFields, ReadingQuestions } from './ReadingFields';
 import { daysToImport, ImportPreview } from './ImportPreview';
@@ -27,8 +27,6 @@ interface Preview {
   wear: ImportedWear;
   effect: ImportEffect;
 }
-
-const NOT_READ = 'These columns could not be read. Choose others.';
 
 /** What the file sheet shows for a CSV: any questions, the days as they will be saved, and the columns used. */
 export function useImportStep(
@@ -57,13 +55,13 @@ export function useImportStep(
       const wear = await importedWear(rows, view.treatment, view.now, partOf(onStep, 0.5, 0.6));
       const effect = await effectOf(wear, records, view, partOf(onStep, 0.6, 1));
       if (!work.signal.aborted) setPreview({ reading, wear, effect });
-    }, NOT_READ);
+    }, t('These columns could not be read. Choose others.'));
   });
   const hasPlan = view !== null;
   useEffect(() => makePreview(), [reading, hasPlan]);
   if (!csv || !reading) return null;
-  const title = 'Import wear';
-  if (!view) return { title, children: <Text>Set up your plan first, then choose this file again.</Text> };
+  const title = t('Import wear');
+  if (!view) return { title, children: <Text>{t('Set up your plan first, then choose this file again.')}</Text> };
 
   const { sheet } = csv;
   const preview = latest?.reading === reading ? latest : null;
@@ -71,25 +69,31 @@ export function useImportStep(
   const agree = async (): Promise<void> => {
     if (!preview) return;
     const { edits, undo } = importWear(preview.wear, fileName);
-    if (await save(edits)) offerUndo({ message: `Imported ${countOf(dayCount, 'day')}`, undo });
+    if (await save(edits))
+      offerUndo({ message: t('Imported {count, plural, one {# day} other {# days}}', { count: dayCount }), undo });
   };
   return {
     title,
     footer:
       progress !== null ? (
-        <Button variant="secondary" label="Cancel" onPress={onCancel} testID="cancel-work" />
+        <Button variant="secondary" label={t('Cancel')} onPress={onCancel} testID="cancel-work" />
       ) : (
         dayCount > 0 && (
           <>
             <ErrorText message={problem} />
-            <Button label={`Import ${countOf(dayCount, 'day')}`} busy={busy} onPress={agree} testID="import-confirm" />
+            <Button
+              label={t('Import {count, plural, one {# day} other {# days}}', { count: dayCount })}
+              busy={busy}
+              onPress={agree}
+              testID="import-confirm"
+            />
           </>
         )
       ),
     children: (
       <>
         <ReadingQuestions reading={reading} onChange={setReading} />
-        {progress !== null && <WorkProgress label="Reading the rows" done={progress} />}
+        {progress !== null && <WorkProgress label={t('Reading the rows')} done={progress} />}
         {readProblem && <ErrorText message={readProblem} />}
         {preview && <ImportPreview wear={preview.wear} effect={preview.effect} treatment={view.treatment} />}
         <ColumnFields sheet={sheet} reading={reading} onChange={setReading} />

@@ -11,30 +11,29 @@ import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import type { OpenedBackup } from '@/lib/backup/open-file';
 import { restoreBackup, type Restored } from '@/lib/backup/restore';
 import type { Backup } from '@/lib/domain/backup/archive';
+import { sentences, t } from '@/lib/domain/language';
 import type { Entity } from '@/lib/domain/records/entities';
 import type { Plan, Stage } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { WearSession } from '@/lib/domain/records/wear';
 import { formatDate } from '@/lib/domain/time/format';
 import { dateAt } from '@/lib/domain/time/zones';
-import { countOf } from '@/lib/domain/wording';
 import { plansClash, type PlanToKeep } from '@/lib/store/adopt';
 import { useTracker } from '@/lib/store/state';
 
 import type { WorkState } from './useLongWork';
 
-const NOT_RESTORED = 'The backup could not be saved on this device. Free some storage and try again.';
-
-const NOUNS: Partial<Record<Entity, [one: string, several?: string]>> = {
-  Plan: ['treatment plan'],
-  Series: ['set of refinements or retainers', 'sets of refinements or retainers'],
-  TimeOff: ['stretch of time off', 'stretches of time off'],
-  WearSession: ['wear session'],
-  WearImport: ['imported file'],
-  Photo: ['photo'],
-  CareEvent: ['care event'],
-  ChewieSession: ['chewie session'],
-  Expense: ['expense'],
+const COUNTED: Partial<Record<Entity, (count: number) => string>> = {
+  Plan: (count) => t('{count, plural, one {# treatment plan} other {# treatment plans}}', { count }),
+  Series: (count) =>
+    t('{count, plural, one {# set of refinements or retainers} other {# sets of refinements or retainers}}', { count }),
+  TimeOff: (count) => t('{count, plural, one {# stretch of time off} other {# stretches of time off}}', { count }),
+  WearSession: (count) => t('{count, plural, one {# wear session} other {# wear sessions}}', { count }),
+  WearImport: (count) => t('{count, plural, one {# imported file} other {# imported files}}', { count }),
+  Photo: (count) => t('{count, plural, one {# photo} other {# photos}}', { count }),
+  CareEvent: (count) => t('{count, plural, one {# care event} other {# care events}}', { count }),
+  ChewieSession: (count) => t('{count, plural, one {# chewie session} other {# chewie sessions}}', { count }),
+  Expense: (count) => t('{count, plural, one {# expense} other {# expenses}}', { count }),
 };
 
 /** A count for each kind that a wearer would know: `1 photo`, `2 expenses`. */
@@ -44,30 +43,41 @@ function countsOf(records: SyncRecord[]): string[] {
     const isEmptySession = entity === 'WearSession' && (data as WearSession).startUtc === (data as WearSession).endUtc;
     if (!deleted && !isEmptySession) counts.set(entity, (counts.get(entity) ?? 0) + 1);
   }
-  return Object.entries(NOUNS).flatMap(([entity, noun]) =>
-    counts.has(entity) ? countOf(counts.get(entity)!, ...noun) : [],
+  return Object.entries(COUNTED).flatMap(([entity, counted]) =>
+    counts.has(entity) ? counted(counts.get(entity)!) : [],
   );
 }
 
 function contentsOf({ records, photoIds, faults }: Backup): string[] {
   const shown = records.filter(({ entity, id, deleted }) => entity !== 'Photo' || deleted || photoIds.includes(id));
-  const others: [count: number, one: string, several: string][] = [
-    [records.length - shown.length, 'photo without its picture', 'photos without their pictures'],
-    [faults.length, 'unreadable record, which is left out', 'unreadable records, which are left out'],
-  ];
-  return [...countsOf(shown), ...others.filter(([count]) => count > 0).map((line) => countOf(...line))];
+  const pictureless = records.length - shown.length;
+  return [
+    ...countsOf(shown),
+    pictureless > 0 &&
+      t('{count, plural, one {# photo without its picture} other {# photos without their pictures}}', {
+        count: pictureless,
+      }),
+    faults.length > 0 &&
+      t(
+        '{count, plural, one {# unreadable record, which is left out} other {# unreadable records, which are left out}}',
+        { count: faults.length },
+      ),
+  ].filter((line) => line !== false);
 }
 
 function announce({ skipped, repairedPhotos }: Restored): void {
   const stillDeleted = countsOf([...skipped.canComeBack, ...skipped.cannotComeBack]).join(', ');
   const details = [
-    stillDeleted && `Skipped, because you deleted them since: ${stillDeleted}.`,
-    repairedPhotos > 0 && `${countOf(repairedPhotos, 'damaged photo was', 'damaged photos were')} replaced.`,
+    stillDeleted && t('Skipped, because you deleted them since: {list}.', { list: stillDeleted }),
+    repairedPhotos > 0 &&
+      t('{count, plural, one {# damaged photo was} other {# damaged photos were}} replaced.', {
+        count: repairedPhotos,
+      }),
   ];
   Toast.show({
     type: stillDeleted ? 'info' : 'success',
-    text1: stillDeleted ? 'Your backup is partly restored' : 'Your backup is restored',
-    text2: details.filter(Boolean).join(' '),
+    text1: stillDeleted ? t('Your backup is partly restored') : t('Your backup is restored'),
+    text2: sentences(...details),
   });
 }
 
@@ -90,17 +100,17 @@ export function useRestoreStep(
       const restored = await restoreBackup(account.store, backup, { keepPlan, bringsBackDeleted }, work);
       onSaved();
       announce(restored);
-    }, NOT_RESTORED);
+    }, t('The backup could not be saved on this device. Free some storage and try again.'));
 
   if (isChoosingPlan) {
-    const own = planOptionOf('In the app now', account.records);
+    const own = planOptionOf(t('In the app now'), account.records);
     const incoming = {
-      place: 'In the backup',
+      place: t('In the backup'),
       plan: backup.records.find(({ entity }) => entity === 'Plan')!.data as Plan,
       ownerId: backup.ownerId,
       stages: backup.records.flatMap(({ entity, data }) => (entity === 'Stage' ? (data as Stage) : [])),
     };
-    return { title: 'Which plan stays?', children: <PlanChoice own={own} incoming={incoming} onChoose={restore} /> };
+    return { title: t('Which plan stays?'), children: <PlanChoice own={own} incoming={incoming} onChoose={restore} /> };
   }
 
   function agree(): unknown {
@@ -109,12 +119,14 @@ export function useRestoreStep(
   }
 
   return {
-    title: 'Restore a backup',
-    footer: <Button label="Restore" onPress={agree} testID="import-confirm" />,
+    title: t('Restore a backup'),
+    footer: <Button label={t('Restore')} onPress={agree} testID="import-confirm" />,
     children: (
       <>
         <Stack gap="xs" testID="backup-contents">
-          <Text variant="label">Made on {formatDate(dateAt(backup.madeAt, zone), 'withYear', conventions)}</Text>
+          <Text variant="label">
+            {t('Made on {date}', { date: formatDate(dateAt(backup.madeAt, zone), 'withYear', conventions) })}
+          </Text>
           {contentsOf(backup).map((line) => (
             <Text key={line}>{line}</Text>
           ))}
@@ -122,7 +134,7 @@ export function useRestoreStep(
         {canComeBack.length > 0 && (
           <ListGroup>
             <SwitchRow
-              title="Bring back what I deleted"
+              title={t('Bring back what I deleted')}
               subtitle={countsOf(canComeBack).join(', ')}
               value={bringsBackDeleted}
               onChange={setBringsBackDeleted}
@@ -132,12 +144,16 @@ export function useRestoreStep(
         )}
         {cannotComeBack.length > 0 && (
           <Text testID="restore-skipped">
-            You have deleted these, and this file cannot bring them back: {countsOf(cannotComeBack).join(', ')}.
+            {t('You have deleted these, and this file cannot bring them back: {list}.', {
+              list: countsOf(cannotComeBack).join(', '),
+            })}
           </Text>
         )}
         <Text color="inkMuted">
-          It is merged with what you have now. Anything that you have changed since stays that way.
-          {backup.photoIds.length > 0 && ' On a new device, the photos open with your recovery passphrase.'}
+          {sentences(
+            t('It is merged with what you have now. Anything that you have changed since stays that way.'),
+            backup.photoIds.length > 0 && t('On a new device, the photos open with your recovery passphrase.'),
+          )}
         </Text>
       </>
     ),

@@ -2,6 +2,7 @@ import type { PickedFile } from '@/lib/device/files/pick-file';
 import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '@/lib/domain/backup/archive';
 import type { Missing } from '@/lib/domain/backup/bring-back';
 import { readDocument } from '@/lib/domain/backup/document';
+import { t } from '@/lib/domain/language';
 import { partOf } from '@/lib/domain/steps';
 import { guessReading } from '@/lib/domain/import/guess';
 import type { Reading } from '@/lib/domain/import/reading';
@@ -23,9 +24,14 @@ export type OpenedFile = OpenedBackup | { kind: 'csv'; sheet: HistorySheet; gues
 
 const OPENING_BYTES = 64;
 
-function readUpTo(file: PickedFile, limit: number, kind: string): Promise<Uint8Array> {
+function readUpTo(file: PickedFile, limit: number, kind: 'backup' | 'json' | 'csv'): Promise<Uint8Array> {
   if (file.size <= limit) return file.read(file.size);
-  throw new Refusal(`This file has ${formatMegabytes(file.size)}, and ${kind} can have ${formatMegabytes(limit)}.`);
+  throw new Refusal(
+    t(
+      '{kind, select, backup {This file has {size}, and a backup can have {limit}.} json {This file has {size}, and a JSON export can have {limit}.} other {This file has {size}, and a CSV can have {limit}.}}',
+      { kind, size: formatMegabytes(file.size), limit: formatMegabytes(limit) },
+    ),
+  );
 }
 
 /** Reads and checks a backup, a JSON export or a CSV, and saves nothing. Apps rename files, so its content says which. */
@@ -40,13 +46,13 @@ export async function openFile(store: RecordStore, file: PickedFile, work: LongW
   }
 
   if (opening.startsWith('PK\x03\x04'))
-    return compared(await openArchive(await readUpTo(file, MAX_BACKUP_BYTES, 'a backup'), onReadingStep));
+    return compared(await openArchive(await readUpTo(file, MAX_BACKUP_BYTES, 'backup'), onReadingStep));
   if (/^\s*(\[\s*)?\{/.test(opening)) {
-    const document = await readDocument(await readUpTo(file, MAX_DOCUMENT_BYTES, 'a JSON export'), onReadingStep);
+    const document = await readDocument(await readUpTo(file, MAX_DOCUMENT_BYTES, 'json'), onReadingStep);
     // With no checksum, a wrong record is the only sign of damage. In a ZIP it must not cost the wearer all the others.
     if (document.faults.length > 0) throw new Refusal(document.faults[0]);
     return compared({ ...document, photoIds: [], eachPhoto: async () => undefined });
   }
-  const sheet = await readSheet(await readUpTo(file, MAX_CSV_BYTES, 'a CSV'), onStep);
+  const sheet = await readSheet(await readUpTo(file, MAX_CSV_BYTES, 'csv'), onStep);
   return { kind: 'csv', sheet, guess: guessReading(sheet) };
 }

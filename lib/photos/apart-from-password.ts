@@ -3,6 +3,7 @@
 import { z } from 'zod';
 
 import { argon2id } from '@/lib/device/crypto/argon2';
+import { t } from '@/lib/domain/language';
 import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import { newestKeysFirst } from '@/lib/domain/photos/keys';
 import type { PasswordCheck } from '@/lib/domain/photos/passphrase';
@@ -33,7 +34,9 @@ async function isAccountPassword(passphrase: string): Promise<boolean> {
 /** Offline it refuses nothing, since photos without a passphrase are in more danger. */
 export async function refusePasswordAsPassphrase(passphrase: string): Promise<void> {
   if (useTracker.getState().account?.user?.hasPassword && (await isAccountPassword(passphrase).catch(() => false)))
-    throw new Refusal("That is your account's password. Choose something else, so that only you can open your photos.");
+    throw new Refusal(
+      t('That is your account’s password. Choose something else, so that only you can open your photos.'),
+    );
 }
 
 export async function refusePassphraseAsPassword(password: string): Promise<void> {
@@ -41,6 +44,6 @@ export async function refusePassphraseAsPassword(password: string): Promise<void
   const opened = await unwrapAll(account ? newestKeysFirst(account.records).slice(0, 1) : [], password);
   if (Object.keys(opened).length > 0)
     throw new Refusal(
-      'That is your recovery passphrase. Choose another password, so that only you can open your photos.',
+      t('That is your recovery passphrase. Choose another password, so that only you can open your photos.'),
     );
 }

@@ -5,6 +5,7 @@ import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { chooseImages, imagesLeftBehind, imagesNeverDelivered } from '@/lib/device/images/picked-image';
 import type { ChosenImage, PhotoSource, PickedPhoto } from '@/lib/device/images/picked-image-types';
+import { t } from '@/lib/domain/language';
 import { MAX_IMPORT } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';
 import { serialQueue } from '@/lib/domain/serial-queue';
@@ -38,7 +39,7 @@ async function saveOrHold(store: RecordStore, photo: PickedPhoto): Promise<boole
 async function saveImages(store: RecordStore, choice: Promise<ChosenImage[]> | ChosenImage[]): Promise<IntakeResult> {
   try {
     const images = await choice;
-    if (images.length > MAX_IMPORT) throw new Refusal(`Choose at most ${MAX_IMPORT} photos at a time.`);
+    if (images.length > MAX_IMPORT) throw new Refusal(t('Choose at most {max} photos at a time.', { max: MAX_IMPORT }));
     const result = { chosen: images.length, saved: 0, unreadable: 0 };
     for (const image of images) {
       const photo = await image.redraw().catch(() => null);

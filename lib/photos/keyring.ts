@@ -3,6 +3,7 @@ import { argon2id } from '@/lib/device/crypto/argon2';
 import { randomBytes, seal, unseal } from '@/lib/device/crypto/cipher';
 import { newId } from '@/lib/device/crypto/random';
 import { secrets } from '@/lib/device/storage/secrets';
+import { sentences, t } from '@/lib/domain/language';
 import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import {
   type Keyring,
@@ -136,7 +137,7 @@ export async function unlockKeys(store: RecordStore, passphrase: string): Promis
 
   const isAnotherOfTheirs = Object.keys(await unwrapAll(unlocked, passphrase)).length > 0;
   const advice = isAnotherOfTheirs
-    ? 'It is the one for the photos that you can already see. These need the other one.'
-    : 'Check the spelling and capitals, and try again.';
-  throw new Refusal(`That passphrase does not unlock these photos. ${advice}`);
+    ? t('It is the one for the photos that you can already see. These need the other one.')
+    : t('Check the spelling and capitals, and try again.');
+  throw new Refusal(sentences(t('That passphrase does not unlock these photos.'), advice));
 }

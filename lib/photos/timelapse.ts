@@ -1,5 +1,6 @@
 import { transportFor } from '@/lib/device/network/large-body';
 import { newId } from '@/lib/device/crypto/random';
+import { t } from '@/lib/domain/language';
 import { joinBytes, totalLength } from '@/lib/domain/photos/bytes';
 import { framingOf } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
@@ -48,7 +49,9 @@ function multipartBody(frames: Frame[], boundary: string): ArrayBuffer {
   ]);
   pieces.push(text(`--${boundary}--\r\n`));
   if (totalLength(pieces) > MAX_TIMELAPSE_BYTES) {
-    throw new Refusal(`These photos come to more than ${formatMegabytes(MAX_TIMELAPSE_BYTES)}. Choose fewer of them.`);
+    throw new Refusal(
+      t('These photos come to more than {size}. Choose fewer of them.', { size: formatMegabytes(MAX_TIMELAPSE_BYTES) }),
+    );
   }
   return joinBytes(pieces);
 }
@@ -56,13 +59,19 @@ function multipartBody(frames: Frame[], boundary: string): ArrayBuffer {
 async function decryptAll(store: RecordStore, keyring: Keyring, order: TimelapseOrder): Promise<Frame[]> {
   const frames: Frame[] = [];
   for (const photo of order.photos) {
-    if (order.signal.aborted) throw new Refusal('The export was cancelled.');
+    if (order.signal.aborted) throw new Refusal(t('The export was cancelled.'));
     order.onProgress({ step: 'decrypting', done: frames.length / order.photos.length });
     try {
       frames.push({ jpeg: await openAsJpeg(store, keyring, photo), framing: framingOf(photo.data) });
     } catch (error) {
       if (!(error instanceof PhotoUnavailable)) throw error;
-      throw new Refusal(`Photo ${frames.length + 1} (${photo.placeName}): ${error.message}`);
+      throw new Refusal(
+        t('Photo {number} ({place}): {reason}', {
+          number: frames.length + 1,
+          place: photo.placeName,
+          reason: error.message,
+        }),
+      );
     }
   }
   return frames;

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { photoFiles } from '@/lib/device/storage/photo-files';
+import { t } from '@/lib/domain/language';
 import { notUploaded, uploadedIn } from '@/lib/domain/photos/uploads';
 import type { UploadState } from '@/lib/domain/records/photos';
 import type { RecordStore } from '@/lib/store/record-store';
@@ -76,7 +77,7 @@ export async function uploadPhotos(store: RecordStore, before: Uploads, report: 
       delete states[id];
     } catch (error) {
       states[id] = 'failed';
-      problem = error instanceof ApiError ? error.message : 'The upload did not finish.';
+      problem = error instanceof ApiError ? error.message : t('The upload did not finish.');
       // With no connection or no room, the rest would only fail in the same way.
       if (error instanceof ApiError && (error.status === null || error.code === 'quota_exceeded')) break;
     }

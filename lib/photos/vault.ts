@@ -4,6 +4,7 @@ import { photoFiles } from '@/lib/device/storage/photo-files';
 import type { PickedPhoto } from '@/lib/device/images/picked-image-types';
 import { type Picture, unsealPicture } from '@/lib/device/images/picture';
 import { newId } from '@/lib/device/crypto/random';
+import { type Phrase, t } from '@/lib/domain/language';
 import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import { addPhoto } from '@/lib/domain/photos/edits';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
@@ -20,18 +21,19 @@ import { downloadCiphertext } from './media';
 /** Why a photo cannot be shown. */
 export type Obstacle = 'locked' | 'no-passphrase' | 'not-uploaded' | 'offline' | 'elsewhere' | 'damaged';
 
-export const OBSTACLE_MESSAGES: Record<Obstacle, string> = {
-  locked: 'This photo is locked. Enter your recovery passphrase in the gallery to see it.',
-  'no-passphrase': 'Only the device that took this photo can open it. The gallery says how to open it here too.',
-  'not-uploaded': 'This photo has not been uploaded yet. Open the app on the device that took it.',
-  offline: 'This photo could not be downloaded. It will appear when the server can be reached.',
-  elsewhere: 'This photo is not on this device. Restore a backup that has it, or sign in to its account.',
-  damaged: 'This photo has been damaged or altered, so it cannot be opened. Restore a backup that has it.',
+export const OBSTACLE_MESSAGES: Record<Obstacle, Phrase> = {
+  locked: () => t('This photo is locked. Enter your recovery passphrase in the gallery to see it.'),
+  'no-passphrase': () =>
+    t('Only the device that took this photo can open it. The gallery says how to open it here too.'),
+  'not-uploaded': () => t('This photo has not been uploaded yet. Open the app on the device that took it.'),
+  offline: () => t('This photo could not be downloaded. It will appear when the server can be reached.'),
+  elsewhere: () => t('This photo is not on this device. Restore a backup that has it, or sign in to its account.'),
+  damaged: () => t('This photo has been damaged or altered, so it cannot be opened. Restore a backup that has it.'),
 };
 
 export class PhotoUnavailable extends Error {
   constructor(readonly obstacle: Obstacle) {
-    super(OBSTACLE_MESSAGES[obstacle]);
+    super(OBSTACLE_MESSAGES[obstacle]());
   }
 }
 

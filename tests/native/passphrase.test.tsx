@@ -98,7 +98,7 @@ describe("the account's password", () => {
     await openApp('/more/account');
     await press('change-passphrase');
     await enter(` ${PASSWORD}`);
-    expect(screen.getByText(/That is your account's password/)).toBeTruthy();
+    expect(screen.getByText(/That is your account’s password/)).toBeTruthy();
     expect(await keysOnServer(PASSPHRASE)).toEqual(await keyring());
   });
 

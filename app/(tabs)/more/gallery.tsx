@@ -7,9 +7,10 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useTreatment } from '@/hooks/useTreatment';
 import { CAN_ENCRYPT } from '@/lib/device/crypto/cipher';
+import { t } from '@/lib/domain/language';
 
 export default function GalleryRoute(): ReactNode {
-  const title = <TitleBlock eyebrow="Your smile" title="Gallery" back="/more" />;
+  const title = <TitleBlock eyebrow={t('Your smile')} title={t('Gallery')} back="/more" />;
   const treatment = useTreatment();
   if (treatment && CAN_ENCRYPT) return <Gallery title={title} treatment={treatment} />;
   return (
@@ -18,8 +19,10 @@ export default function GalleryRoute(): ReactNode {
       <NeedsPlan recent>
         <BlankState
           icon="no-encryption"
-          title="Photos need a secure connection"
-          message="This page came over plain HTTP, where the browser does not let it encrypt or open photos. Open the app at an https:// address, or at localhost. Everything else works here."
+          title={t('Photos need a secure connection')}
+          message={t(
+            'This page came over plain HTTP, where the browser does not let it encrypt or open photos. Open the app at an https:// address, or at localhost. Everything else works here.',
+          )}
           testID="cannot-encrypt"
         />
       </NeedsPlan>

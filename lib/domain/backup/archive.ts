@@ -4,6 +4,7 @@
 import { unzipSync, Zip, ZipPassThrough } from 'fflate';
 import { z } from 'zod';
 
+import { t } from '../language';
 import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
 import { Refusal } from '../records/context';
 import { formatMegabytes, MB } from '../sizes';
@@ -28,8 +29,12 @@ const PHOTOS_IN_A_STEP = 8;
 /** A phone works out the checksum of this many in a few milliseconds. */
 const BYTES_IN_A_STEP = 64 * 1024;
 
-const DAMAGED = 'This backup is damaged or was cut off. Copy it again, or choose another.';
-const TOO_LARGE = `A backup holds at most ${formatMegabytes(MAX_BACKUP_BYTES)}, with ${formatMegabytes(MAX_DOCUMENT_BYTES)} of records.`;
+const damaged = (): string => t('This backup is damaged or was cut off. Copy it again, or choose another.');
+const tooLarge = (): string =>
+  t('A backup holds at most {size}, with {recordsSize} of records.', {
+    size: formatMegabytes(MAX_BACKUP_BYTES),
+    recordsSize: formatMegabytes(MAX_DOCUMENT_BYTES),
+  });
 
 const manifestSchema = z.object({ format: z.number(), checksums: z.record(z.string(), z.number()).catch({}) });
 
@@ -64,7 +69,7 @@ export async function writeArchive(
   function flush(): void {
     for (const piece of pieces.splice(0)) {
       size += piece.length;
-      if (size > MAX_BACKUP_BYTES) throw new Refusal(TOO_LARGE);
+      if (size > MAX_BACKUP_BYTES) throw new Refusal(tooLarge());
       write(piece);
     }
   }
@@ -74,7 +79,7 @@ export async function writeArchive(
     zip.add(entry);
     for (const { content, done } of parts) {
       entry.push(typeof content === 'string' ? new TextEncoder().encode(content) : content);
-      if (entry.size > MAX_DOCUMENT_BYTES) throw new Refusal(TOO_LARGE);
+      if (entry.size > MAX_DOCUMENT_BYTES) throw new Refusal(tooLarge());
       flush();
       await onPartStep(done);
     }
@@ -131,12 +136,12 @@ function unzip(bytes: Uint8Array, isWanted: (name: string) => boolean): Record<s
         [count, total] = [count + 1, total + originalSize];
         const largest = name.endsWith(RECORDS) ? MAX_DOCUMENT_BYTES : MAX_MEDIA_BYTES;
         if (count > MAX_ENTRIES || originalSize > largest || total > bytes.length + MAX_DOCUMENT_BYTES)
-          throw new Refusal('This ZIP unpacks to far more than a backup would, so it was not opened.');
+          throw new Refusal(t('This ZIP unpacks to far more than a backup would, so it was not opened.'));
         return isWanted(name);
       },
     });
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal(DAMAGED);
+    throw error instanceof Refusal ? error : new Refusal(damaged());
   }
 }
 
@@ -145,12 +150,12 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
   // Safari unpacks a download. Zipped again, the entries lie in a folder.
   const [found] = Object.entries(unzip(bytes, (name) => `/${name}`.endsWith(`/${MANIFEST}`)));
   if (!found)
-    throw new Refusal('This file is not a backup of Aligner Tracker. If it is a spreadsheet, save it as CSV.');
+    throw new Refusal(t('This file is not a backup of Aligner Tracker. If it is a spreadsheet, save it as CSV.'));
   const folder = found[0].slice(0, -MANIFEST.length);
   const { data: manifest } = manifestSchema.safeParse(parseJson(new TextDecoder().decode(found[1])));
-  if (!manifest) throw new Refusal(DAMAGED);
+  if (!manifest) throw new Refusal(damaged());
   if (manifest.format > BACKUP_FORMAT) {
-    throw new Refusal('This backup was made by a newer version of the app. Update the app to restore it.');
+    throw new Refusal(t('This backup was made by a newer version of the app. Update the app to restore it.'));
   }
 
   const extract = (names: string[]): Uint8Array[] => {
@@ -159,7 +164,7 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
     return paths.map((path) => entries[path]);
   };
   const checked = async (name: string, content: Uint8Array | undefined, onPartStep: OnStep): Promise<Uint8Array> => {
-    if (!content || (await checksumOf(content, onPartStep)) !== manifest.checksums[name]) throw new Refusal(DAMAGED);
+    if (!content || (await checksumOf(content, onPartStep)) !== manifest.checksums[name]) throw new Refusal(damaged());
     return content;
   };
 

@@ -1,6 +1,7 @@
 // A wearer's records as one JSON text. The server's export and a backup's `records.json` both have this form.
 import { z } from 'zod';
 
+import { sentences, t } from '../language';
 import { Refusal } from '../records/context';
 import { idField, instantField } from '../records/fields';
 import { checkRecord, type SyncRecord, syncRecordOf } from '../records/sync-record';
@@ -24,7 +25,7 @@ const [LIST_START, LIST_END] = ['"records":[', ']}'];
 const NEW_LINE = 10;
 const LONGEST_FIRST_LINE = 200;
 
-const DAMAGED = 'This file is damaged or was cut off. Copy it again, or choose another.';
+const damaged = (): string => t('This file is damaged or was cut off. Copy it again, or choose another.');
 
 const documentSchema = z.object({
   exportedAt: instantField,
@@ -53,7 +54,7 @@ export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch {
-    throw new Refusal(DAMAGED);
+    throw new Refusal(damaged());
   }
 }
 
@@ -71,7 +72,7 @@ function* recordsInLines(bytes: Uint8Array): Generator<Piece<unknown[]>> {
     };
     start = end + 1;
   }
-  if (textOf(bytes.subarray(start)).trim() !== LIST_END) throw new Refusal(DAMAGED);
+  if (textOf(bytes.subarray(start)).trim() !== LIST_END) throw new Refusal(damaged());
 }
 
 /** A text that is laid out in any other way than `documentLines` does, such as one indented for reading, is parsed whole. */
@@ -79,7 +80,8 @@ export async function readDocument(bytes: Uint8Array, onStep: OnStep): Promise<C
   const [firstLine, nextLine] = textOf(bytes.subarray(0, LONGEST_FIRST_LINE)).split('\n');
   const isInLines = nextLine !== undefined && firstLine.endsWith(LIST_START);
   const { data: outline } = documentSchema.safeParse(parseJson(isInLines ? firstLine + LIST_END : textOf(bytes)));
-  if (!outline) throw new Refusal('This JSON file is not an export of Aligner Tracker. From another app, bring a CSV.');
+  if (!outline)
+    throw new Refusal(t('This JSON file is not an export of Aligner Tracker. From another app, bring a CSV.'));
 
   const records: SyncRecord[] = [];
   const faults: string[] = [];
@@ -90,7 +92,7 @@ export async function readDocument(bytes: Uint8Array, onStep: OnStep): Promise<C
       count += 1;
       const checked = checkRecord(input, outline.user.id);
       if (!checked.ok) {
-        faults.push(`Record ${count} of this file is damaged. ${checked.message}`);
+        faults.push(sentences(t('Record {number} of this file is damaged.', { number: count }), checked.message));
         continue;
       }
       // Of a record that is there twice, the later copy stands.

@@ -1,4 +1,5 @@
 // What every shape of sheet shares: going through its rows, naming those that cannot be read, and dating their cells.
+import { t } from '../language';
 import type { OnStep } from '../steps';
 import { Refusal } from '../records/context';
 import { addDays, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
@@ -43,8 +44,9 @@ const QUOTED_LENGTH = 40;
 /** Thrown while reading a row, to name it as bad and go on with the next. */
 export class Unreadable extends Error {}
 
-export function unreadable(cell: string, complaint: string): Unreadable {
-  return new Unreadable(`“${cell.length > QUOTED_LENGTH ? `${cell.slice(0, QUOTED_LENGTH)}…` : cell}” ${complaint}.`);
+/** As much of a cell as a message quotes. */
+export function excerptOf(cell: string): string {
+  return cell.length > QUOTED_LENGTH ? `${cell.slice(0, QUOTED_LENGTH)}…` : cell;
 }
 
 export type DateReader = (cell: string, written?: WrittenMoment | null) => LocalDate;
@@ -59,11 +61,12 @@ function dateReader({ dateOrder, year, yearlessDate }: Reading): DateReader {
     return distance(nearest) >= 0 && fromDayNumber(toDayNumber(nearest)) === nearest ? nearest : undefined;
   }
   return (cell, written = readMoment(cell)) => {
-    if (!cell) throw new Unreadable('It has no date.');
+    if (!cell) throw new Unreadable(t('It has no date.'));
     const given = written?.dates?.[dateOrder!];
     const date = given && written.lacksYear ? withYear(given) : given;
     // Among whole dates, `21.5` is hours in the wrong column, and not 21 May.
-    if (!date || (written?.lacksYear && !yearlessDate && mayBeNumber(cell))) throw unreadable(cell, 'is not a date');
+    if (!date || (written?.lacksYear && !yearlessDate && mayBeNumber(cell)))
+      throw new Unreadable(t('“{cell}” is not a date.', { cell: excerptOf(cell) }));
     return (last = date);
   };
 }
@@ -78,7 +81,7 @@ export function instantOf(date: LocalDate, written: WrittenMoment, zone: Zone, n
 
 export function timeIn(cell: string): WrittenMoment {
   const written = readMoment(withColon(cell));
-  if (!written || written.last) throw unreadable(cell, 'is not a time');
+  if (!written || written.last) throw new Unreadable(t('“{cell}” is not a time.', { cell: excerptOf(cell) }));
   return written;
 }
 
@@ -112,11 +115,12 @@ export async function readEach<Entry>(
   let [lastDate, lastTime] = ['', -Infinity];
   const momentIn: RowCells['momentIn'] = (cell, zone) => {
     const written = timeIn(cell);
-    if (!written.dates && readMoment(lastDate)?.last) throw unreadable(lastDate, 'is not one date');
+    if (!written.dates && readMoment(lastDate)?.last)
+      throw new Unreadable(t('“{cell}” is not one date.', { cell: excerptOf(lastDate) }));
     let date = written.dates ? dateIn(cell, written) : dateIn(lastDate);
     if (!written.dates && lastTime - instantOf(date, written, zone) >= DAY - SAME_EVENING) date = addDays(date, 1);
     lastTime = instantOf(date, written, zone);
-    if (lastTime > now) throw new Unreadable('It starts in the future.');
+    if (lastTime > now) throw new Unreadable(t('It starts in the future.'));
     return { date, at: lastTime };
   };
 
@@ -130,7 +134,7 @@ export async function readEach<Entry>(
       // An unquoted `21,5` in a file of commas would otherwise be read as 21.
       const extra = cells[headingCount];
       if (extra && [extra, cells[valuesColumn + 1]].some((part) => /^\d+$/.test(part)))
-        throw new Unreadable('It has more cells than there are headings.');
+        throw new Unreadable(t('It has more cells than there are headings.'));
       if (isMarked && readMoment(cell(reading.date))?.dates) result.untrackedDates.push(dateIn(cell(reading.date)));
       const entries = isMarked ? [] : read({ cell, dateIn, momentIn });
       if (entries.length === 0) result.skipped += 1;
@@ -140,7 +144,9 @@ export async function readEach<Entry>(
       result.badRows.push({ row: number, reason: error.message });
     }
     if (result.entries.length > MAX_CSV_ROWS) {
-      throw new Refusal(`This file has more than ${MAX_CSV_ROWS} days or times. Split it, and import each part.`);
+      throw new Refusal(
+        t('This file has more than {max} days or times. Split it, and import each part.', { max: MAX_CSV_ROWS }),
+      );
     }
   });
   return result;

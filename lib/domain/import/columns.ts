@@ -1,4 +1,5 @@
 // Says what each column of a table holds, from its heading and a sample of its values.
+import { t } from '../language';
 import type { OnStep } from '../steps';
 import { HOUR } from '../time/units';
 import { type Clue, cluesIn, sideNamedBy, unitNamedBy } from './headings';
@@ -75,7 +76,7 @@ function describe(
   const sides = labels.length <= 12 ? labels.filter((label) => label.split(' ').length <= 3).map(sideNamedBy) : [];
   return {
     index,
-    name: heading || `Column ${index + 1}`,
+    name: heading || t('Column {number}', { number: index + 1 }),
     clues,
     samples,
     labels,

@@ -1,4 +1,5 @@
 // Guesses which columns of a sheet hold the wear. Where two guesses would fit, it makes none, and the wearer is asked.
+import { t } from '../language';
 import { Refusal } from '../records/context';
 import { DAY, MINUTE } from '../time/units';
 import type { Column } from './columns';
@@ -87,7 +88,7 @@ function likeliestKinds(columns: Column[]): Column | undefined {
 
 export function guessReading(sheet: HistorySheet): Reading {
   const date = likeliestDates(sheet);
-  if (!date) throw new Refusal('This file has no column of dates, such as 2026-06-01.');
+  if (!date) throw new Refusal(t('This file has no column of dates, such as 2026-06-01.'));
   const relevant = sheet.columns.filter((column) => !says(column, 'other'));
   const timed = relevant.filter(({ hasTimes }) => hasTimes);
   const clock = [...timed, ...relevant.filter((column) => says(column, 'time'))].find(
@@ -108,7 +109,7 @@ export function guessReading(sheet: HistorySheet): Reading {
     return readingWith(sheet, { ...choice, shape: 'taps', start: clock.index, kind: sides.index });
   }
   if (!start && !sheet.columns.some((column) => column.hasLengths && column !== date)) {
-    throw new Refusal('This file has dates, but no column with the time worn, a start and an end, or In and Out.');
+    throw new Refusal(t('This file has dates, but no column with the time worn, a start and an end, or In and Out.'));
   }
   // A heading such as “Out” or “Hours worn” speaks for every row, whatever its activity.
   const telling = start ?? total;

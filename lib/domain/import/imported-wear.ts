@@ -1,4 +1,5 @@
 // Works out what a sheet says about wear. It looks at nothing that is already logged: the timeline ranks the two.
+import { t } from '../language';
 import { mergeSorted } from '../records/history/merge-sort';
 import type { Side } from '../records/wear';
 import { firstIndexWhere } from '../search';
@@ -54,10 +55,14 @@ function fromTotals(
     const worn = Math.max(0, meaning === 'breaks' ? elapsed - given : Math.min(given, end - start));
     const refuse = (reason: string): number => badRows.push({ row: rows.at(-1)!.row, reason });
 
-    if (given > longest) refuse(`It brings its day to ${formatBriefDuration(given)}, which is more than a day has.`);
-    else if (mayBeRepeated && !isRepeated) refuse(`It repeats row ${rows[0].row}. Remove one, or add them up.`);
+    if (given > longest)
+      refuse(
+        t('It brings its day to {duration}, which is more than a day has.', { duration: formatBriefDuration(given) }),
+      );
+    else if (mayBeRepeated && !isRepeated)
+      refuse(t('It repeats row {row}. Remove one, or add them up.', { row: rows[0].row }));
     else if (worn === 0 && end > now) continue;
-    else if (worn > elapsed) refuse('It reaches into the future.');
+    else if (worn > elapsed) refuse(t('It reaches into the future.'));
     else totals.push([date, Math.round(worn)]);
   }
   totals.sort(([a], [b]) => (a < b ? -1 : 1));
@@ -94,7 +99,7 @@ async function fromTimes(read: TimeRows, { zone }: Treatment, onStep: OnStep): P
   await onStep(0);
   const badRows = [...read.badRows];
   // Only the last row can still have been running when the file was made.
-  for (const { row, to } of entries.slice(0, -1)) if (to === null) badRows.push({ row, reason: 'It has no end.' });
+  for (const { row, to } of entries.slice(0, -1)) if (to === null) badRows.push({ row, reason: t('It has no end.') });
   badRows.sort((a, b) => a.row - b.row);
 
   const ended = entries.filter(({ to }, index) => to !== null || index === entries.length - 1);

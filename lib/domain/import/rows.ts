@@ -1,7 +1,8 @@
 // Turns a sheet's rows into day totals or spans of time, and names each row that cannot be read.
+import { t } from '../language';
 import { addDays, daysBetween, eachDate, type LocalDate } from '../time/dates';
 import { dateAt } from '../time/zones';
-import { instantOf, readEach, type RowCells, type RowsRead, type Setting, Unreadable, unreadable } from './cells';
+import { excerptOf, instantOf, readEach, type RowCells, type RowsRead, type Setting, Unreadable } from './cells';
 import { unitNamedBy } from './headings';
 import { readLength } from './lengths';
 import { readMoment, type WrittenMoment } from './moments';
@@ -42,9 +43,9 @@ function readTotals(sheet: HistorySheet, reading: Reading, setting: Setting): Pr
       return [isInstant ? dateAt(instantOf(first, written, setting.zone), setting.zone) : first];
     }
     const last = dateIn(cell(endDates) || cell(reading.date), lastOf(written, cell(endDates)));
-    if (last < first) throw new Unreadable('It ends before it starts.');
-    if (daysBetween(first, last) > LONGEST_RANGE_DAYS) throw new Unreadable('It covers more than a month.');
-    if (last > first && !reading.rangeGives) throw new Unreadable('It covers several days. Give each its own row.');
+    if (last < first) throw new Unreadable(t('It ends before it starts.'));
+    if (daysBetween(first, last) > LONGEST_RANGE_DAYS) throw new Unreadable(t('It covers more than a month.'));
+    if (last > first && !reading.rangeGives) throw new Unreadable(t('It covers several days. Give each its own row.'));
     return eachDate(first, areEndsShared && last > first ? addDays(last, -1) : last);
   }
 
@@ -54,7 +55,8 @@ function readTotals(sheet: HistorySheet, reading: Reading, setting: Setting): Pr
     const dates = datesOf(row);
     const ms = lengths.reduce((sum, cell, at) => {
       const length = cell ? readLength(cell, units[at]) : 0;
-      if (!Number.isFinite(length)) throw unreadable(cell, 'is not a length of time');
+      if (!Number.isFinite(length))
+        throw new Unreadable(t('“{cell}” is not a length of time.', { cell: excerptOf(cell) }));
       return sum + length;
     }, 0);
     return dates.map((date) => ({ date, ms: reading.rangeGives === 'all-days' ? Math.round(ms / dates.length) : ms }));

@@ -1,4 +1,5 @@
 // Finds the table in a CSV file: below any titles, and without the remarks and totals in it or after it.
+import { t } from '../language';
 import { type OnStep, partOf } from '../steps';
 import { Refusal } from '../records/context';
 import { type Column, describeColumns } from './columns';
@@ -72,7 +73,7 @@ async function rowsOfData(below: TableRow[], headings: TableRow | undefined, onS
 
 export async function readSheet(bytes: Uint8Array, onStep: OnStep): Promise<HistorySheet> {
   const table = await readTable(bytes, partOf(onStep, 0, 0.6));
-  if (table.length === 0) throw new Refusal('This file is empty.');
+  if (table.length === 0) throw new Refusal(t('This file is empty.'));
   const top = table.slice(0, MOST_TITLE_ROWS);
   const headings = await findHeadings(top, partOf(onStep, 0.6, 0.6));
   const below = table.slice(headings ? table.indexOf(headings) + 1 : Math.max(0, top.findIndex(hasDate)));

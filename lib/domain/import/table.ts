@@ -1,4 +1,5 @@
 // Splits a CSV file into rows of cells, in short steps so that a phone can draw between them.
+import { t } from '../language';
 import type { OnStep } from '../steps';
 import { Refusal } from '../records/context';
 import { MB } from '../sizes';
@@ -51,7 +52,7 @@ async function textOf(bytes: Uint8Array, onStep: OnStep): Promise<string> {
     await onStep(0);
     pieces.push(decoder.decode(bytes.subarray(at, at + BYTES_IN_A_STEP), { stream: true }));
     if (pieces.at(-1)!.includes('\0')) {
-      throw new Refusal('This file is not a backup or UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.');
+      throw new Refusal(t('This file is not a backup or UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.'));
     }
   }
   return pieces.join('');
@@ -77,14 +78,18 @@ export async function readTable(bytes: Uint8Array, onStep: OnStep): Promise<Tabl
     `(?: *"([^"]*(?:""[^"]*)*)" *|([^${separator}\\r\\n]*))(?:([${separator}])|\\r\\n?|\\n|$)`,
     'y',
   );
-  const tooLarge = (limit: string): Refusal =>
-    new Refusal(`This file has more than ${limit}. Split it, and import each part.`);
 
   const rows: TableRow[] = [];
   let row: TableRow = { number: 1, cells: [] };
   for (let count = 0, isMidRow = false; isMidRow || nextCell.lastIndex < text.length; count += 1) {
-    if (row.number > MAX_CSV_ROWS) throw tooLarge(`${MAX_CSV_ROWS} rows`);
-    if (count >= MAX_CSV_CELLS) throw tooLarge(`${MAX_CSV_CELLS} cells`);
+    if (row.number > MAX_CSV_ROWS)
+      throw new Refusal(
+        t('This file has more than {max} rows. Split it, and import each part.', { max: MAX_CSV_ROWS }),
+      );
+    if (count >= MAX_CSV_CELLS)
+      throw new Refusal(
+        t('This file has more than {max} cells. Split it, and import each part.', { max: MAX_CSV_CELLS }),
+      );
     if (count % CELLS_IN_A_STEP === 0) await onStep(nextCell.lastIndex / text.length);
     const match = nextCell.exec(text)!;
     const cell = match[1]?.slice(0, LONGEST_CELL).replaceAll('""', '"') ?? match[2].slice(0, LONGEST_CELL);

@@ -1,4 +1,5 @@
 // Reads the sheets that say when: a start and an end in each row, or one tap in each row.
+import { t } from '../language';
 import { addDays, type LocalDate } from '../time/dates';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { dateAt } from '../time/zones';
@@ -52,7 +53,7 @@ export function readTimes(sheet: HistorySheet, reading: Reading, setting: Settin
     if (cell(endDates)) return instantOf(dateIn(cell(endDates)), end, clock, from);
     const to = instantOf(date, end, clock, from);
     const mayStartLater = TWELVE_HOUR.test(startCell) && /p\.? ?m/i.test(endCell) && to - from >= DAY / 2;
-    if (mayStartLater || (to < from && lacksAmAndPm)) throw new Unreadable('Each of its times needs AM or PM.');
+    if (mayStartLater || (to < from && lacksAmAndPm)) throw new Unreadable(t('Each of its times needs AM or PM.'));
     if (to >= from) return to;
     // A break from 13:00 to 12:45 is a slip far more often than it is a whole day.
     return reading.meaning === 'breaks' && from - to < LARGEST_SLIP ? to : instantOf(addDays(date, 1), end, clock);
@@ -62,14 +63,14 @@ export function readTimes(sheet: HistorySheet, reading: Reading, setting: Settin
     pairs.flatMap((pair): Times[] => {
       const [startCell, endCell] = pair.map(row.cell);
       if (!startCell && !endCell) return [];
-      if (!startCell) throw new Unreadable('It has an end but no start.');
+      if (!startCell) throw new Unreadable(t('It has an end but no start.'));
       const { date, at: from } = row.momentIn(startCell, clock);
       if (!endCell) return [{ from, to: null }];
 
       const to = endOf(row, pair, from, date);
-      if (to < from) throw new Unreadable('It ends before it starts.');
-      if (to > setting.now) throw new Unreadable('It ends in the future.');
-      if (to - from > LONGEST_SPAN) throw new Unreadable('It lasts more than two days. Check its dates.');
+      if (to < from) throw new Unreadable(t('It ends before it starts.'));
+      if (to > setting.now) throw new Unreadable(t('It ends in the future.'));
+      if (to - from > LONGEST_SPAN) throw new Unreadable(t('It lasts more than two days. Check its dates.'));
       return [{ from, to }];
     }),
   );
@@ -83,12 +84,13 @@ interface Tap {
 
 /** Why the time between two taps is unknown, if it is. */
 function gapBetween(last: Tap, tap: Tap): string | undefined {
-  if (tap.at - last.at > LONGEST_SPAN) return `It is over two days after row ${last.row}, so that time is left out.`;
+  if (tap.at - last.at > LONGEST_SPAN)
+    return t('It is over two days after row {row}, so that time is left out.', { row: last.row });
   // The same side twice within a minute is one tap.
   if (tap.isIn !== last.isIn || tap.at - last.at <= MINUTE) return undefined;
   return tap.isIn
-    ? `An Out is missing before this In, so the time since row ${last.row} is left out.`
-    : `An In is missing before this Out, so the time since row ${last.row} is left out.`;
+    ? t('An Out is missing before this In, so the time since row {row} is left out.', { row: last.row })
+    : t('An In is missing before this Out, so the time since row {row} is left out.', { row: last.row });
 }
 
 /**
@@ -104,7 +106,7 @@ export async function readTaps(sheet: HistorySheet, reading: Reading, setting: S
     const [label, time] = [cell(reading.kind!), cell(reading.start!)];
     const isIn = reading.ins.includes(label);
     if (!isIn && !reading.outs.includes(label)) return [];
-    if (!time) throw new Unreadable('It has no time.');
+    if (!time) throw new Unreadable(t('It has no time.'));
     return [{ at: momentIn(time, clock).at, isIn }];
   });
   const taps = read.entries;

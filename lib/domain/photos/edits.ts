@@ -1,3 +1,4 @@
+import { t } from '../language';
 import { type Edit, Refusal } from '../records/context';
 import type { Framing, Photo } from '../records/photos';
 import type { Records } from '../records/table';
@@ -12,13 +13,13 @@ type Sealed = Pick<Photo, 'ivB64' | 'keyId' | 'width' | 'height'>;
 type Filing = Pick<Photo, 'takenAt' | 'takenTz' | 'filed' | 'seriesId' | 'stageNumber'>;
 
 function filedByDate(treatment: Treatment | null, { at, zone }: Taken): Filing {
-  if (!treatment) throw new Refusal('Set up your plan before adding photos.');
+  if (!treatment) throw new Refusal(t('Set up your plan before adding photos.'));
   return { takenAt: toIso(at), takenTz: zone, filed: 'by-date', ...placeFields(placeOn(treatment, dateAt(at, zone))) };
 }
 
 function findPhoto({ Photo: photos }: Records, id: string): Photo {
   const photo = photos.get(id);
-  if (!photo) throw new Refusal('This photo has been deleted.');
+  if (!photo) throw new Refusal(t('This photo has been deleted.'));
   return photo.data;
 }
 
@@ -34,7 +35,7 @@ export function redatePhoto(id: string, date: LocalDate): Edit {
   return (records, occasion) => {
     const photo = findPhoto(records, id);
     const zone = zoneTaken(photo, occasion.deviceZone);
-    if (date > dateAt(occasion.now, zone)) throw new Refusal('Choose today or an earlier date.');
+    if (date > dateAt(occasion.now, zone)) throw new Refusal(t('Choose today or an earlier date.'));
     const at = Math.min(occasion.now, instantAt({ ...wallTimeAt(fromIso(photo.takenAt), zone), date }, zone));
     return [{ entity: 'Photo', id, data: { ...photo, ...filedByDate(treatmentOf(records, occasion), { at, zone }) } }];
   };

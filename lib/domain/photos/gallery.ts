@@ -1,8 +1,9 @@
+import { t } from '../language';
 import type { Row } from '../records/entities';
 import type { LocalDate } from '../time/dates';
 import { type Conventions, formatNearDate } from '../time/format';
 import type { Treatment } from '../treatment/treatment';
-import { dateTaken, type PhotoPlace, placeName, placeOf } from './place';
+import { dateTaken, type PhotoPlace, placeKey, placeName, placeOf } from './place';
 
 export type PhotoRow = Row<'Photo'>;
 
@@ -61,7 +62,8 @@ export function inTreatmentOrder(
         (timeKey(a) < timeKey(b) ? -1 : 1),
     );
   for (const [name, namesakes] of groupedBy(photos, (photo) => photo.name)) {
-    if (namesakes.length > 1) namesakes.forEach((photo, index) => (photo.name = `${name}, photo ${index + 1}`));
+    if (namesakes.length > 1)
+      namesakes.forEach((photo, index) => (photo.name = t('{name}, photo {number}', { name, number: index + 1 })));
   }
   return photos;
 }
@@ -70,10 +72,11 @@ export function inTreatmentOrder(
 export function galleryLines(photos: GalleryPhoto[], columns: number): GalleryLine[] {
   return Array.from({ length: Math.ceil(photos.length / columns) }, (_, line) => {
     const start = line * columns;
-    const runs = groupedBy(photos.slice(start, start + columns), (photo) => photo.placeName);
+    const runs = groupedBy(photos.slice(start, start + columns), (photo) => placeKey(photo.place));
+    const previous = start > 0 && placeKey(photos[start - 1].place);
     return {
       key: String(line),
-      runs: runs.map(([title, own]) => ({ title, isFirst: title !== photos[start - 1]?.placeName, photos: own })),
+      runs: runs.map(([key, own]) => ({ title: own[0].placeName, isFirst: key !== previous, photos: own })),
     };
   });
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { t } from '../language';
 import { base64Field } from '../records/fields';
 
 export const PASSPHRASE_LENGTH = { min: 10, max: 256 } as const;
@@ -12,7 +13,13 @@ export function canonicalPassphrase(typed: string): string {
   return typed.normalize('NFKC').trim();
 }
 
-const LENGTH_MESSAGE = `Use ${PASSPHRASE_LENGTH.min} to ${PASSPHRASE_LENGTH.max} characters. A few unrelated words work well.`;
+const LENGTH_MESSAGE = {
+  error: () =>
+    t('Use {min} to {max} characters. A few unrelated words work well.', {
+      min: PASSPHRASE_LENGTH.min,
+      max: PASSPHRASE_LENGTH.max,
+    }),
+};
 const typedField = z.string().overwrite(canonicalPassphrase);
 
 export const newPassphraseSchema = z
@@ -22,10 +29,12 @@ export const newPassphraseSchema = z
   })
   .refine(({ passphrase, repeated }) => passphrase === repeated, {
     path: ['repeated'],
-    error: 'The two passphrases differ. Type the same one twice.',
+    error: () => t('The two passphrases differ. Type the same one twice.'),
   });
 
-export const unlockSchema = z.object({ passphrase: typedField.min(1, 'Enter your recovery passphrase.') });
+export const unlockSchema = z.object({
+  passphrase: typedField.min(1, { error: () => t('Enter your recovery passphrase.') }),
+});
 
 /** A passphrase, hashed as the account's password is, and then again with this salt. */
 export const passwordCheckSchema = z.object({ saltB64: base64Field.length(24), digestB64: base64Field });

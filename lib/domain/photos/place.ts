@@ -1,4 +1,5 @@
 // Says where in the treatment a photo belongs. Its date decides, unless the wearer has filed it by hand.
+import { t } from '../language';
 import type { Photo } from '../records/photos';
 import type { LocalDate } from '../time/dates';
 import { fromIso } from '../time/units';
@@ -47,11 +48,11 @@ export function placeKey({ series, number }: PhotoPlace): string {
 
 /** `Before`, `Aligner 3`, `Refinement aligner 3`, `Night retainers`. No two places share one. */
 export function placeName(treatment: Treatment, { series, number }: PhotoPlace): string {
-  if (number === 0) return series.isPlan ? 'Before' : series.name;
+  if (number === 0) return series.isPlan ? t('Before', { context: 'photos from before the treatment' }) : series.name;
   const firstRefinements = treatment.series.find(({ kind, isPlan }) => kind === 'aligners' && !isPlan);
   return series.isPlan || series === firstRefinements
     ? alignerName(series, number)
-    : `${series.name}, aligner ${number}`;
+    : t('{series}, aligner {number}', { series: series.name, number });
 }
 
 /** In treatment order. `current` is among them even if its series has since been shortened. */
