@@ -127,7 +127,7 @@ module.exports = defineConfig([
   {
     files: ['app/**', 'components/**', 'hooks/**'],
     plugins: { language: { rules: { 'no-bare-text': noBareText } } },
-    rules: { 'language/no-bare-text': 'off' },
+    rules: { 'language/no-bare-text': 'error' },
   },
   {
     files: ['*.js', 'backend/**', 'bench/**', 'plugins/**', 'scripts/**', 'tests/**'],

@@ -1,10 +1,5 @@
 import { t } from './language';
 
-/** `1 day`, `2 days`. */
-export function countOf(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
 export const NO_BREAK_SPACE = '\u00a0';
 
 export const notMedicalAdvice = (): string =>

@@ -2,6 +2,8 @@ import 'react-native-gesture-handler/jestSetup';
 
 import path from 'node:path';
 
+import { setLanguage } from '@/lib/domain/language';
+
 import { filesUnder } from '../../../scripts/project';
 import { resetAppState } from './app-state';
 import { runCleanups } from './cleanup';
@@ -33,6 +35,7 @@ beforeEach(() => {
   });
   resetAppState();
   resetNetwork();
+  setLanguage('en');
   for (const fake of fakes.values()) fake.reset?.();
 });
 
