@@ -164,6 +164,14 @@ test('a half, a rough figure and a note with stray quotes are read', async () =>
   );
 });
 
+test('a date that is guarded from a spreadsheet, or far indented, is read', async () => {
+  const dates = ['="2026-06-13"', '"=""2026-06-13"""', `${' '.repeat(90)}2026-06-13`];
+  await assertTotals(
+    dates.map((date) => `Date,Hours\n${date},21`),
+    ['2026-06-13 21 h 00 m'],
+  );
+});
+
 test('the commas in a note of several lines are not taken for the separator', async () => {
   const file =
     'Date;Hours;Note\r\n2026-06-13;21,5;"tight, sore\nwax, twice\nsoup, tea\nbetter, later"\r\n2026-06-14;22,5;';

@@ -23,12 +23,15 @@ const BYTES_IN_A_STEP = 4096;
 const CELLS_IN_A_STEP = 100;
 /** Only a note is longer, and notes are not imported. */
 const LONGEST_CELL = 80;
+/** `="2026-06-13"`, which some exports write so that a spreadsheet leaves the text alone. */
+const KEPT_AS_TEXT = /^="(.*)"$/;
 const PLAIN = /^[ -}]*$/;
 const ROUGHLY = /^(~|≈|about|around|approx\.?|ca\.?) ?(?=\d)/i;
 /** `22 1/2`, and `22½`, which `asciiDigits` spells `221⁄2` with a slash of its own. */
 const FRACTION = /^(?:(\d*) ?(\d)⁄|(\d+) ([13])\/)([2-8])\b(?![/.])/;
 
-function tidy(cell: string): string {
+function tidy(typed: string): string {
+  const cell = typed.trim().slice(0, LONGEST_CELL).replaceAll('""', '"').replace(KEPT_AS_TEXT, '$1');
   const text = PLAIN.test(cell) ? cell.trim() : asciiDigits(cell);
   return text.replace(ROUGHLY, '').replace(FRACTION, (_, whole, part, typedWhole, typedPart, parts) => {
     return String(Number(whole ?? typedWhole) + Number(part ?? typedPart) / Number(parts));
@@ -92,7 +95,7 @@ export async function readTable(bytes: Uint8Array, onStep: OnStep): Promise<Tabl
       );
     if (count % CELLS_IN_A_STEP === 0) await onStep(nextCell.lastIndex / text.length);
     const match = nextCell.exec(text)!;
-    const cell = match[1]?.slice(0, LONGEST_CELL).replaceAll('""', '"') ?? match[2].slice(0, LONGEST_CELL);
+    const cell = match[1] ?? match[2];
     if (row.cells.length < MAX_CSV_COLUMNS) row.cells.push(cell && tidy(cell));
     isMidRow = match[3] !== undefined;
     if (isMidRow) continue;
