@@ -21,6 +21,12 @@ test('the wearer’s own text stays as it is', () => {
   assert.equal(t('{count, plural, other {# of {name}}}', { count: 2, name }), `2 of ${name}`);
 });
 
+test('a shortened month at the end of a sentence gives one full stop', () => {
+  const worded = ['29. Sept.', '8. Mai'].map((date) => t('Ab {date}. Bis {date}.', { date }));
+  assert.deepEqual(worded, ['Ab 29. Sept. Bis 29. Sept.', 'Ab 8. Mai. Bis 8. Mai.']);
+  assert.equal(t('{name}.csv', { name: 'Sept.' }), 'Sept..csv');
+});
+
 test('a context picks the translation, and a message without one stays English', () => {
   addCatalog('es', { Change: 'Cambiar', [messageKey('Change', 'noun')]: 'Cambio' });
   setLanguage('es');

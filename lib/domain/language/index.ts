@@ -81,7 +81,12 @@ function fill(tokens: CompiledMessage, values: Values, count?: number): string {
     const form = languageHabits().isOne(Number(value)) ? 'one' : 'other';
     return fill(cases[String(value)] ?? cases[form] ?? cases.other!, values, Number(value));
   });
-  return parts.join('');
+  // A date that ends in a full stop also ends the sentence: `bis 29. Sept.`
+  const repeatsStop = (index: number): boolean =>
+    typeof tokens[index] === 'string' &&
+    /^\.(\s|$)/.test(String(parts[index])) &&
+    String(parts[index - 1]).endsWith('.');
+  return parts.map((part, index) => (repeatsStop(index) ? String(part).slice(1) : part)).join('');
 }
 
 /**
