@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { Text } from '@/components/ui/Text';
+import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
 import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
@@ -11,8 +11,9 @@ import { coverageLine } from '@/lib/domain/stats/figures/basis';
 import { changeLine, type Comparison, comparisonOf, hitRate } from '@/lib/domain/stats/figures/comparison';
 import { mainFinding, sharesLine, sharesOf } from '@/lib/domain/stats/figures/verdicts';
 import { formatFigure, formatRate, trailingAverageName, unitOf } from '@/lib/domain/stats/wording';
+import { durationWidth } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
-import { radius, space, useTheme } from '@/theme';
+import { radius, size, space, typography, useTheme } from '@/theme';
 
 import { shareStyle } from './chart-look';
 import { Sentence } from './Sentence';
@@ -20,6 +21,7 @@ import { type Working, WorkingSheet } from './WorkingSheet';
 
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */
 const NARROWEST_CARD = 136;
+const NARROW_FIGURE = 22;
 /** Holds the rate's place in its sentence, wherever the language puts it, as the rate is an element of its own. */
 const RATE_SLOT = '\uFFFC';
 
@@ -27,6 +29,16 @@ interface CardProps {
   view: WearView;
   comparison: Comparison;
   onPress(): void;
+}
+
+/** The largest type that keeps an average on one line of its card. */
+function figureSize(screenWidth: number, fontScale: number, isNarrow: boolean): number {
+  const row = Math.min(screenWidth, size.column) - 2 * size.gutter;
+  const half = (row - space.md) / 2;
+  const card = half >= NARROWEST_CARD * fontScale ? half : row;
+  const room = card - (isNarrow ? space.md : space.lg) - space.sm;
+  const fitting = room / durationWidth(Math.min(fontScale, LARGE_TYPE_SCALE));
+  return Math.min(isNarrow ? NARROW_FIGURE : typography.figure.fontSize, Math.floor(fitting));
 }
 
 function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
@@ -45,7 +57,11 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
       <Text variant="eyebrow" style={isNarrow && styles.narrowName}>
         {trailingAverageName(length, current)}
       </Text>
-      <Text variant="figure" testID={`average-${length}`} style={[styles.figure, isNarrow && styles.narrowFigure]}>
+      <Text
+        variant="figure"
+        testID={`average-${length}`}
+        style={[styles.figure, { fontSize: figureSize(width, fontScale, isNarrow) }]}
+      >
         {formatFigure(current.averageMs)}
       </Text>
       {change && <Sentence>{change}</Sentence>}
@@ -111,7 +127,6 @@ const styles = StyleSheet.create({
   figure: { marginVertical: 2 },
   narrow: { paddingLeft: space.md },
   narrowName: { letterSpacing: 0.6 },
-  narrowFigure: { fontSize: 22 },
   shares: { flexDirection: 'row', gap: 2 },
   share: { height: 10, borderRadius: radius.pill, borderWidth: 1 },
 });

@@ -4,18 +4,24 @@ import { useWindowDimensions, View } from 'react-native';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import type { OutChart } from '@/lib/domain/stats/breaks/wording';
-import { space, themedStyles } from '@/theme';
+import { textWidth } from '@/lib/domain/wording';
+import { space, themedStyles, typography } from '@/theme';
 
 import { LARGEST_CHART_TEXT } from './chart-look';
 import { Sentence } from './Sentence';
 
-const WIDTH = { label: 66, value: 58 };
+const NARROWEST = { label: 66, value: 58 };
 
 /** A bar for each entry, under a sentence that says what they show. Those that the sentence names are darker. */
 export function OutTimeBars({ title, chart: { finding, entries } }: { title: string; chart: OutChart }): ReactNode {
   const styles = useStyles();
   const textScale = Math.min(useWindowDimensions().fontScale, LARGEST_CHART_TEXT);
   const longestMs = Math.max(1, ...entries.map(({ ms }) => ms));
+  // Each column is as wide as its longest entry, so that all bars start together and share one scale.
+  const widthOf = (column: keyof typeof NARROWEST): number =>
+    textScale *
+    Math.max(NARROWEST[column], ...entries.map((entry) => textWidth(entry[column], typography.caption.fontSize)));
+  const [labelWidth, valueWidth] = [widthOf('label'), widthOf('value')];
   const words = { variant: 'caption', maxFontSizeMultiplier: LARGEST_CHART_TEXT } as const;
   return (
     <Stack gap="sm">
@@ -28,7 +34,7 @@ export function OutTimeBars({ title, chart: { finding, entries } }: { title: str
       <Stack gap="xs">
         {entries.map(({ label, ms, value, spoken, standsOut }) => (
           <Row key={label} gap="xs" accessible role="img" aria-label={spoken}>
-            <Text {...words} style={{ width: WIDTH.label * textScale }}>
+            <Text {...words} style={{ minWidth: labelWidth }}>
               {label}
             </Text>
             <View style={styles.track}>
@@ -36,7 +42,7 @@ export function OutTimeBars({ title, chart: { finding, entries } }: { title: str
                 <View style={[styles.bar, standsOut && styles.peak, { width: `${(ms * 100) / longestMs}%` }]} />
               )}
             </View>
-            <Text {...words} tabular color="ink" align="right" style={{ minWidth: WIDTH.value * textScale }}>
+            <Text {...words} tabular color="ink" align="right" style={{ minWidth: valueWidth }}>
               {value}
             </Text>
           </Row>

@@ -11,7 +11,7 @@ import { RHYTHM_KINDS, type RhythmKind, rhythmOf, type RhythmRow, spokenRow } fr
 import { layOutRhythm } from '@/lib/domain/stats/breaks/rhythm-layout';
 import { formatRange, NO_FIGURE } from '@/lib/domain/stats/wording';
 import { isWeekend, type LocalDate, weekdayOf } from '@/lib/domain/time/dates';
-import { formatDate, formatDuration } from '@/lib/domain/time/format';
+import { durationWidth, formatDate, formatDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
 import { fonts, space, themedStyles, typography, useTheme } from '@/theme';
 import type { Colors } from '@/theme/tokens';
@@ -22,7 +22,8 @@ import { Captions, Shape } from './Shape';
 import { useChartSize } from './useChartSize';
 
 const ROW_HEIGHT = 19;
-const MARGIN = { date: 46, total: 62 };
+const DATE_WIDTH = 46;
+const GAP_BEFORE_TOTAL = 6;
 
 const LABELS: Record<RhythmKind, Phrase> = {
   tapped: () => t('Worn'),
@@ -83,9 +84,9 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
 
   const [rowHeight, fontSize] = [Math.round(ROW_HEIGHT * textScale), typography.small.fontSize * textScale];
   const plot = {
-    left: MARGIN.date * textScale,
+    left: DATE_WIDTH * textScale,
     top: rowHeight,
-    width: width - (MARGIN.date + MARGIN.total) * textScale,
+    width: width - (DATE_WIDTH + GAP_BEFORE_TOTAL) * textScale - durationWidth(fontSize),
     height: rows.length * rowHeight,
   };
   const layout = layOutRhythm(rows, plot, fontSize, conventions);

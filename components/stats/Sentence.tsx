@@ -6,12 +6,12 @@ import { currentLanguage } from '@/lib/domain/language';
 
 const UNBREAKABLE_IN_ENGLISH =
   /(\d+ h(?: \d+ m)?\b|\d+ (?:m|estimated|unconfirmed)\b|\b\d\d? [A-Z][a-z]{2}\b|[A-Z][a-z]{2} \d\d?\b(?! [A-Z]))/;
-/** A number with the short word after it, which is a unit or a month. */
-const UNBREAKABLE = /(\d+ [A-Za-zÀ-ÿ]{1,4}(?![A-Za-zÀ-ÿ]))/;
+/** Hours with their minutes, a number with the short word after it (a unit or a month), or a Chinese figure. */
+const UNBREAKABLE = /((?:\d+ h )?\d+\.? [A-Za-zÀ-ÿ]{1,4}(?![A-Za-zÀ-ÿ])|(?:\d+(?:小时|分钟|[时分月日天]))+)/;
 const ONE_LINE = { whiteSpace: 'nowrap' } as TextStyle;
 
 /** A browser keeps ordinary spaces, so that find-in-page and copying still work. */
-function unbroken(phrase: string, key: number): ReactNode {
+export function unbroken(phrase: string, key?: number): ReactNode {
   if (Platform.OS !== 'web') return phrase.replaceAll(' ', '\u00A0');
   return (
     <NativeText key={key} style={ONE_LINE}>

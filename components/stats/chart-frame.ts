@@ -1,5 +1,6 @@
 import type { Plot } from '@/lib/domain/stats/chart/layout';
-import { space } from '@/theme';
+import { durationWidth } from '@/lib/domain/time/format';
+import { space, typography } from '@/theme';
 
 export interface ChartFrame {
   /** The same for every tab, so that changing tab moves nothing else on the screen. */
@@ -12,6 +13,7 @@ export interface ChartFrame {
 }
 
 const AXIS_WIDTH = 30;
+const READOUT_PADDING = 20;
 
 /** About what the title, the cards, the chart's own labels and the tab bar take of the first screen. */
 const TAKEN_HEIGHT = 640;
@@ -22,7 +24,10 @@ function fullPlotHeight(width: number, safeHeight: number): number {
 }
 
 export function chartFrame(width: number, safeHeight: number, textScale: number, hasBand: boolean): ChartFrame {
-  const readout = { width: 76 * textScale, height: 20 * textScale };
+  const readout = {
+    width: (durationWidth(typography.small.fontSize) + READOUT_PADDING) * textScale,
+    height: 20 * textScale,
+  };
   const foot = { labels: 34 * textScale, band: 22 * textScale };
   const [left, top] = [AXIS_WIDTH * textScale, readout.height + space.md * textScale];
   // Large text needs the whole height for its axis, and scrolls anyway.

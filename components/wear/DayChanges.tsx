@@ -23,7 +23,7 @@ function DayRow({ day, color }: { day: DayChange; color?: ColorName }): ReactNod
       <Text {...WORDS} color={color}>
         {name}
       </Text>
-      <Row gap="xs">
+      <Row gap="xs" style={{ marginLeft: 'auto' }}>
         <Text {...WORDS} tabular color={color}>
           {before}
         </Text>

@@ -8,11 +8,11 @@ import { useTickingNow } from '@/hooks/useClock';
 import { useMinutesSince } from '@/hooks/useBreaks';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { t } from '@/lib/domain/language';
-import { formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';
+import { durationWidth, formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';
 import { HOUR, type Instant, MINUTE } from '@/lib/domain/time/units';
 import { percentOfGoal } from '@/lib/domain/wear/days/goal';
 import { type DayTotal, reasonForNoGoal } from '@/lib/domain/wear/days/totals';
-import { useTheme } from '@/theme';
+import { space, typography, useTheme } from '@/theme';
 
 /** The ring grows by as much as its words do, so that they stay inside it. */
 const MAX_TEXT_SCALE = 1.3;
@@ -67,6 +67,8 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
   const centre = diameter / 2;
   const radius = centre - stroke / 2;
   const circumference = 2 * Math.PI * radius;
+  const fitting = (across - 2 * stroke - space.md) / durationWidth(1);
+  const figureType = { fontSize: Math.min(typography[figure].fontSize, Math.floor(fitting)) };
   const share = Math.min(1, day.wornMs / day.goalMs);
   const percent = percentOfGoal(day.wornMs, day.goalMs);
   const [worn, goal] = [formatDuration(day.wornMs), formatBriefDuration(day.goalMs)];
@@ -112,8 +114,8 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
           ) : (
             <RingText variant={line}>{t('Out for', { context: 'above a running timer' })}</RingText>
           )}
-          <Timer since={running.outAt} variant={figure} color={color} />
-          <RingText variant={line} color={color}>
+          <Timer since={running.outAt} variant={figure} color={color} style={figureType} />
+          <RingText variant={line} color={color} style={styles.foot}>
             {beforeWorn}
             <RingText variant={line} color={color} testID="today-worn">
               {worn}
@@ -126,10 +128,10 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
           <RingText variant={line} style={styles.label}>
             {label}
           </RingText>
-          <RingText variant={figure} testID="today-worn">
+          <RingText variant={figure} style={figureType} testID="today-worn">
             {worn}
           </RingText>
-          <RingText variant={line}>
+          <RingText variant={line} style={styles.foot}>
             {isDayOff
               ? t('Not counted')
               : day.kind === 'estimated'
@@ -145,5 +147,6 @@ export function GoalRing({ day, label, running }: GoalRingProps): ReactNode {
 const styles = StyleSheet.create({
   ring: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   label: { maxWidth: '78%' },
+  foot: { maxWidth: '86%' },
   twoLines: { maxWidth: '58%' },
 });

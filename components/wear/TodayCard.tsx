@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { unbroken } from '@/components/stats/Sentence';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -26,7 +27,7 @@ export function ForecastLine({ outlook }: { outlook: Outlook }): ReactNode {
       {after.length > 0 && (
         <Text variant="caption" testID="forecast">
           <Text variant="caption" color="ink" strong>
-            {figure}
+            {unbroken(figure)}
           </Text>
           {after.join(figure)}
         </Text>

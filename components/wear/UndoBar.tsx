@@ -39,7 +39,7 @@ function Bar({ offer }: { offer: UndoOffer }): ReactNode {
   return (
     <View style={styles.bar} testID="undo-bar">
       <Row gap="none">
-        <Stack role="status" gap="none" grow>
+        <Stack role="status" gap="none" grow style={styles.words}>
           <Text variant="label" {...WORDS}>
             {message}
           </Text>
@@ -105,6 +105,7 @@ const useStyles = themedStyles((colors) => ({
     backgroundColor: colors.primary,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  words: { paddingVertical: space.xs },
   days: { marginTop: -space.sm, paddingRight: space.md, paddingBottom: space.sm, pointerEvents: 'none' },
   undo: { minHeight: size.target, minWidth: size.target, paddingLeft: space.sm, justifyContent: 'center' },
   underlined: { textDecorationLine: 'underline' },

@@ -1,6 +1,7 @@
 import moment from 'moment';
 
 import { currentLanguage, languageHabits, t } from '../language';
+import { textWidth } from '../wording';
 import { addDays, type LocalDate, type Weekday } from './dates';
 import { HOUR, type Instant, MINUTE, SECOND, wholeMinutes } from './units';
 import { isKnownZone, wallTimeAt, type Zone } from './zones';
@@ -108,6 +109,11 @@ function twoDigits(value: number): string {
 export function formatDuration(ms: number): string {
   const minutes = wholeMinutes(ms);
   return t('{hours} h {minutes} m', { hours: Math.floor(minutes / 60), minutes: twoDigits(minutes % 60) });
+}
+
+/** The room that a day's total needs in this language: `22 h 00 min` is wider than `22 h 00 m`. */
+export function durationWidth(fontSize: number): number {
+  return textWidth(formatDuration(22 * HOUR), fontSize);
 }
 
 /** For sentences: `36 m`, `22 h`, `1 h 20 m`. */

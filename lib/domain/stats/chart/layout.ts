@@ -1,6 +1,7 @@
 /** Where a chart's bars and lines go. The screen and the printed report both draw from this. */
 import { t } from '../../language';
 import { HOUR } from '../../time/units';
+import { textWidth } from '../../wording';
 import type { Bar } from '../periods/bars';
 import { rounded } from '../numbers';
 import { drawnMs, hourScale } from './scale';
@@ -51,14 +52,11 @@ const BAR_SHARE_OF_SLOT = 0.68;
 const WIDEST_BAR = 34;
 /** A few minutes of wear must not look like none. */
 const SHORTEST_BAR = 3;
-/** Of the font size. */
-const LETTER_WIDTH = 0.56;
+const AXIS_LETTERS = 5;
 
 /** The first of the wordings that has room. */
 export function fittingText(wordings: string[], width: number, fontSize: number): string | undefined {
-  // A Chinese character takes the room of about two letters.
-  const lettersIn = (text: string): number => text.length + (text.match(/[\u3000-\u9fff]/g)?.length ?? 0);
-  return wordings.find((text) => lettersIn(text) * LETTER_WIDTH * fontSize <= width);
+  return wordings.find((text) => textWidth(text, fontSize) <= width);
 }
 
 /**
@@ -70,11 +68,15 @@ function sharedGoalHours(bars: Bar[]): number | null {
   return isMixed ? Math.ceil(Math.max(...bars.map(({ goalMs }) => goalMs)) / HOUR) : null;
 }
 
+/** Where the word for hours is too wide for the axis, as `24小时` is, the one from the bars stands in. */
+function hoursOnAxis(hours: number): string {
+  const hasRoom = textWidth(t('{hours} h', { hours: 24 }), 1) <= AXIS_LETTERS * textWidth('0', 1);
+  return hasRoom ? t('{hours} h', { hours }) : t('{hours}h', { hours, context: 'hours, over a narrow bar' });
+}
+
 function axisLabel(hours: number, goalHours: number | null): string {
-  if (goalHours === null) return t('{hours} h', { hours });
-  return hours === goalHours
-    ? t('Goal')
-    : (hours > goalHours ? '+' : '−') + t('{hours} h', { hours: Math.abs(hours - goalHours) });
+  if (goalHours === null) return hoursOnAxis(hours);
+  return hours === goalHours ? t('Goal') : (hours > goalHours ? '+' : '−') + hoursOnAxis(Math.abs(hours - goalHours));
 }
 
 export function layOutChart(own: Bar[], ownAverages: (number | null)[], plot: Plot, closeUp = false): ChartLayout {
