@@ -29,7 +29,9 @@ export function useTickingNow(): Instant {
 }
 
 export function useToday(): LocalDate {
-  return useTrackerInView(({ account, now, deviceZone }) => todayFor(account && planOf(account.records), now, deviceZone));
+  return useTrackerInView(({ account, now, deviceZone }) =>
+    todayFor(account && planOf(account.records), now, deviceZone),
+  );
 }
 
 export function useDeviceZone(): Zone {

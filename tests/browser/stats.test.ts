@@ -366,7 +366,7 @@ test.describe('joined five months into a plan', () => {
     await app.open('/stats');
     await expect(page.getByTestId('average-7')).toHaveText('9 h 00 m');
     await expect(bar(page, '2026-12-14')).toHaveAccessibleName(
-      /^Night of Monday 14 December: 9 h 00 m.*night retainers/,
+      /^Night of Monday 14 December: 9 h 00 m.*first day of Night retainers/,
     );
     await expectAccessible(page);
     await page.getByTestId('choose-series').click();

@@ -76,6 +76,8 @@ test('the Dashboard rolls over at midnight, and asks once about each 24 hours wi
   await app.bringToForeground();
   await expect(page.getByTestId('today-worn')).toHaveText('9 h 30 m');
   await expect(page.getByTestId('week-glance').getByLabel(/goal met/)).toHaveCount(4);
+  // It is also change day, and the change is asked about first.
+  await page.getByRole('button', { name: 'I’ve switched' }).click();
   await expect(page.getByTestId('long-session')).toContainText('No taps since Fri 00:05');
 });
 
