@@ -142,6 +142,6 @@ const useStyles = themedStyles((colors) => ({
   },
   chosen: { backgroundColor: colors.primary, borderColor: colors.primary },
   track: { flexDirection: 'row', borderRadius: radius.sheet, backgroundColor: colors.track },
-  segment: { flex: 1, minHeight: size.target, padding: 3, borderRadius: radius.sheet },
+  segment: { flexGrow: 1, flexShrink: 1, minHeight: size.target, padding: 3, borderRadius: radius.sheet },
   thumb: { flexGrow: 1, justifyContent: 'center', padding: space.xs, borderRadius: radius.sheet },
 }));

@@ -6,7 +6,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
-import { Divider, Stack } from './Layout';
+import { Divider, Row, Stack } from './Layout';
 import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -55,15 +55,13 @@ interface RowContent {
 
 /** Past this, a row has no room for its icon, and its value moves under the title. */
 const LARGE_TEXT = 1.3;
+/** A value also moves under the title when it would leave less than this, which is one long German word. */
+const LONG_WORD_WIDTH = 124;
 
 function RowWords({ title, subtitle, icon, danger, value }: RowContent & { value?: string }): ReactNode {
   const styles = useStyles();
-  const large = useWindowDimensions().fontScale > LARGE_TEXT;
-  const figure = value ? (
-    <Text variant="label" tabular style={!large && styles.value}>
-      {value}
-    </Text>
-  ) : null;
+  const { fontScale } = useWindowDimensions();
+  const large = fontScale > LARGE_TEXT;
   const ink = danger ? 'danger' : 'ink';
   return (
     <>
@@ -72,14 +70,19 @@ function RowWords({ title, subtitle, icon, danger, value }: RowContent & { value
           <Icon name={icon} size={20} color={ink} />
         </View>
       )}
-      <Stack gap="none" grow>
-        <Text variant="label" color={ink}>
-          {title}
-        </Text>
-        {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
-        {large && figure}
-      </Stack>
-      {!large && figure}
+      <Row gap="md" grow wrap style={{ rowGap: 0 }}>
+        <Stack gap="none" style={[styles.words, { flexBasis: large ? '100%' : LONG_WORD_WIDTH * fontScale }]}>
+          <Text variant="label" color={ink}>
+            {title}
+          </Text>
+          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+        </Stack>
+        {value ? (
+          <Text variant="label" tabular>
+            {value}
+          </Text>
+        ) : null}
+      </Row>
     </>
   );
 }
@@ -157,6 +160,6 @@ const useStyles = themedStyles((colors) => ({
     paddingVertical: space.md - 2,
     borderRadius: radius.sm,
   },
-  value: { maxWidth: '50%', textAlign: 'right' },
+  words: { flexGrow: 1, flexShrink: 1 },
   iconTile: { padding: space.sm, borderRadius: radius.control - 2, backgroundColor: colors.track },
 }));
