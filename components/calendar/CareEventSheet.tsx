@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/ui/Button';
+import type { Choice } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
 import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormChoices, FormDateField } from '@/components/ui/FormFields';
@@ -14,17 +15,18 @@ import { useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { t } from '@/lib/domain/language';
 import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
-import { CARE_TYPES, type CareEvent, careEventSchema } from '@/lib/domain/records/care';
+import { CARE_TYPES, type CareEvent, careEventSchema, type CareType } from '@/lib/domain/records/care';
 import { NOON_MINUTE } from '@/lib/domain/time/units';
 
 import { CARE_ICONS } from './care-icons';
 
-const TYPES = CARE_TYPES.map((type) => ({
-  value: type,
-  label: CARE_LABELS[type](),
-  icon: CARE_ICONS[type],
-  testID: `care-${type}`,
-}));
+const typeChoices = (): Choice<CareType>[] =>
+  CARE_TYPES.map((type) => ({
+    value: type,
+    label: CARE_LABELS[type](),
+    icon: CARE_ICONS[type],
+    testID: `care-${type}`,
+  }));
 
 interface CareEventSheetProps {
   /** Missing for a new event. */
@@ -62,7 +64,7 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
         control={control}
         name="type"
         label={t('Type', { context: 'noun: kind of care event' })}
-        options={TYPES}
+        options={typeChoices()}
       />
       <FormDateField
         control={control}
