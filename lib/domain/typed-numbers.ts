@@ -4,6 +4,12 @@ import { z } from 'zod';
 const ZEROS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
 const OTHER_DIGITS = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
 const DIRECTION_MARKS = /[\u061c\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+/** A Chinese keyboard types `12。5` for 12.5. */
+const CHINESE_POINT = /(\d)。(?=\d)/g;
+
+/** The units in each of the app's languages, whichever is in use. */
+const HOURS = /\s?(?:h(?:ours?|rs?|eures?|oras?)?|std|stunden?|个?小时|时)\.?\s?/i;
+const MINUTES = /\s?(?:m(?:in(?:ut[eo][ns]?|s)?)?|分钟?)\.?$/i;
 
 /** Rewrites the digits and separators of other keyboards in ASCII, and trims the text. */
 export function asciiDigits(text: string): string {
@@ -15,6 +21,7 @@ export function asciiDigits(text: string): string {
     })
     .replace(DIRECTION_MARKS, '')
     .replaceAll('\u066b', '.')
+    .replace(CHINESE_POINT, '$1.')
     .replaceAll('\u066c', ',')
     .trim();
 }
@@ -37,18 +44,16 @@ function readSixtieths(text: string): number {
   return clock ? Number(clock[1]) * 60 + Number(clock[2]) : Math.round(readDecimal(text) * 60);
 }
 
-/** Also reads `22 h` and `21h30`. */
+/** Also reads `22 h`, `21h30` and `21 Std. 30 Min.` */
 export function readHoursAsMinutes(text: string): number {
-  return readSixtieths(
-    asciiDigits(text)
-      .replace(/ ?h(?:ours?|rs?)?$/i, '')
-      .replace(/ ?h ?(\d\d)(?: ?m)?$/i, ':$1'),
-  );
+  const [hours, minutes, ...more] = asciiDigits(text).split(HOURS);
+  if (more.length > 0) return NaN;
+  return readSixtieths(minutes ? `${hours}:${minutes.replace(MINUTES, '')}` : hours);
 }
 
-/** Also reads `5 min`. */
+/** Also reads `5 min` and `5分钟`. */
 export function readMinutesAsSeconds(text: string): number {
-  return readSixtieths(asciiDigits(text).replace(/ ?m(?:in(?:ute)?s?)?$/i, ''));
+  return readSixtieths(asciiDigits(text).replace(MINUTES, ''));
 }
 
 /** A form's text box for a record's number field, which gives the limits and their message. */

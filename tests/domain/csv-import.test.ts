@@ -67,7 +67,7 @@ test('a date is read however it is written', async () => {
 
 test('a length is read in any unit, from its cell, its heading or its size', async () => {
   const lengths =
-    '21:30|21:30:00|21 h 30 m|21h30|21 hrs, 30 mins|21.5 hours|PT21H30M|1290 min|2.15E+01|1290|1,290|77400|77400000|0.895833';
+    '21:30|21:30:00|21 h 30 m|21h30|21 hrs, 30 mins|21.5 hours|PT21H30M|21时30分|21小时30分钟|1290 min|2.15E+01|1290|1,290|77400|77400000|0.895833';
   await assertAllRead(lengths.split('|').map((length) => `日付,装着\n2026-06-13,"${length}"`));
   await assertAllRead(['Date,wornMinutes\n2026-06-13,20', 'Date,Worn\n,(min)\n2026-06-13,20'], ['2026-06-13 0 h 20 m']);
   await assertAllRead(

@@ -126,6 +126,23 @@ test('a length in minutes', () => {
   assert.equal(readMinutesAsSeconds('2 h'), NaN);
 });
 
+test('hours, minutes and amounts as each language writes them', () => {
+  const goals = ['21 h 30 min', '21h 30min', '21,5 Std.', '21 Stunden 30 Minuten', '21,5 heures', '21,5 horas'];
+  for (const text of [...goals, '21时30分', '21小时30分钟', '21。5', '２１：３０'])
+    assert.equal(readHoursAsMinutes(text), 1290, text);
+  for (const text of ['30 min', '21 h 30 h', '21,5 h 30']) assert.equal(readHoursAsMinutes(text), NaN, text);
+  for (const text of ['2,5 Min.', '2,5 Minuten', '2,5 minutos', '2。5分钟'])
+    assert.equal(readMinutesAsSeconds(text), 150, text);
+  const amounts = {
+    EUR: ['12,50', '12,50 €', '12,50 Euro'],
+    BRL: ['12,50 reais'],
+    CNY: ['12。50', '￥１２．５', '12.5块'],
+  };
+  for (const [code, texts] of Object.entries(amounts))
+    for (const text of texts)
+      for (const mark of ['.', ',']) assert.deepEqual(read(text, code, mark), { ok: true, amountMinor: 1250 }, text);
+});
+
 test('a code, pasted or autofilled', () => {
   for (const text of ['123 456', '123-456', ' 123456\n', '１２３４５６', '١٢٣ ٤٥٦'])
     assert.equal(codeField.parse(text), '123456', text);

@@ -14,9 +14,9 @@ export const LEAST_LIKELY_WEAR = 5 * HOUR;
 const LONGEST_CELL = 40;
 const EXPONENT = /^\d+([.,]\d+)?e[+-]?\d+$/;
 const CLOCK = /^(\d+):([0-5]\d|\d(?=:))(?::([0-5]?\d(?:\.\d+)?))?$/;
-/** `21 h 30 m`, `21h30`, `21.5 hours` and `PT21H30M`, with their spaces taken out. */
+/** `21 h 30 m`, `21h30`, `21.5 hours`, `21小时30分钟` and `PT21H30M`, with their spaces taken out. */
 const SPELLED =
-  /^(?:pt)?(?:([\d.,]+)(?:h[a-z]*|std|stunden?)[.,]?)?(?:([\d.,]+)(?:m|min[a-z]*\.?|$))?(?:([\d.]+)s(?:ec[a-z]*)?)?$/;
+  /^(?:pt)?(?:([\d.,]+)(?:h[a-z]*|std|stunden?|小?时)[.,]?)?(?:([\d.,]+)(?:m|min[a-z]*\.?|分钟?|$))?(?:([\d.]+)s(?:ec[a-z]*)?)?$/;
 
 function readNumber(text: string, unit: CountedUnit): number {
   if (EXPONENT.test(text)) return Number(text.replace(',', '.'));
