@@ -51,8 +51,9 @@ async function followOwner(owner: SavedOwner, phase: OpenPhase): Promise<void> {
 
 async function followStorage(): Promise<void> {
   const keys = [STORAGE_KEYS.account, STORAGE_KEYS.joining, STORAGE_KEYS.server];
-  // Nothing is worded before the records are open, on a screen or with the app closed, so the language is in time here.
-  const [[owner, joining, server]] = await Promise.all([keyValue.read(keys), followLanguage()]);
+  // Nothing is worded before the records are open or have failed to open, so either outcome waits for the language.
+  const language = followLanguage();
+  const [owner, joining, server] = await keyValue.read(keys).finally(() => language);
   const { account, phase } = useTracker.getState();
   if (server && !account?.link) useTracker.setState({ server });
   if (owner) return followOwner(JSON.parse(owner), joining ? 'joining' : 'signed-in');

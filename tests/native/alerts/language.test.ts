@@ -2,6 +2,7 @@ import { sendTestAlert } from '@/lib/domain/alerts/wanted';
 import { catalog as german } from '@/lib/domain/language/catalogs/de';
 
 import { system } from '../support/fakes/@notifee/react-native';
+import { disk } from '../support/fakes/@react-native-async-storage/async-storage';
 import { region } from '../support/fakes/expo-localization';
 import { Phone } from './phone';
 
@@ -29,4 +30,16 @@ test('an app that starts with no screen has the device’s language before it wo
   await phone.app.resumeSession();
   await jest.advanceTimersByTimeAsync(0);
   expect(await titleHeard(phone)).toEqual([german['Test alert']]);
+});
+
+test('storage that cannot be read is not reported before the device’s language is ready', async () => {
+  const phone = await Phone.wearing();
+  phone.kill();
+  region.languageTag = 'de-AT';
+  disk.readsFail = true;
+  phone.app = phone.startProcess();
+  const languages = new Set();
+  phone.app.useTracker.subscribe(({ phase, language }) => phase === 'unreadable' && languages.add(language));
+  await phone.app.resumeSession();
+  expect([...languages]).toEqual(['de']);
 });
