@@ -1,6 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { setLanguage } from '@/lib/domain/language';
+import { OFFERED } from '@/lib/domain/language/languages';
+import { loadLanguage } from '@/lib/domain/language/load';
 import { reportFormSchema, reportPresets } from '@/lib/domain/stats/report/report';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { reportPage } from '@/lib/domain/stats/report/page';
@@ -185,4 +188,16 @@ test('an aligner whose average rests on an In left running is marked in the list
     wordsOf(reportPage(reportOf(running, '2026-06-01', '2026-06-07'))),
     /Aligner 1† 24 h 00 m 7\/7 † Has estimated or unconfirmed days\./,
   );
+});
+
+test('the spreadsheet is the same in every language, also after the page was worded in it', async (t) => {
+  t.after(() => setLanguage('en'));
+  const [english, pages] = [reportCsv(report()), new Set()];
+  for (const language of OFFERED) {
+    await loadLanguage(language);
+    setLanguage(language);
+    pages.add(String(reportPage(report())));
+    assert.equal(reportCsv(report()), english, language);
+  }
+  assert.equal(pages.size, OFFERED.length);
 });

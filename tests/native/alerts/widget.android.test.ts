@@ -1,3 +1,4 @@
+import { catalog as german } from '@/lib/domain/language/catalogs/de';
 import { toIso } from '@/lib/domain/time/units';
 import { PALETTES } from '@/theme/tokens';
 
@@ -126,4 +127,15 @@ test('once there are habits it forecasts the day, with a sign and with words for
   await phone.perform(() => USUAL_DAYS);
   expect(launcher.texts()).toContain('≈ Heading for 21 h 30 m');
   expect(JSON.stringify(launcher.nodes('light'))).toContain('Close to goal. Heading for 21 h 30 m');
+});
+
+test('it is redrawn on a change of language, and keeps that language with the app dead', async () => {
+  const phone = await withWidget();
+  await phone.open();
+  await jest.requireActual('@/lib/store/language').chooseLanguage('de');
+  await jest.advanceTimersByTimeAsync(0);
+  expect(launcher.texts().at(-1)).toBe(german['Take out']);
+  phone.kill();
+  await launcher.run(launcher.click(german['Take out']));
+  expect(launcher.texts().at(-1)).toBe(german['Put in']);
 });

@@ -1,4 +1,5 @@
 import { limitThisBreak } from '@/lib/domain/alerts/break-edits';
+import { catalog as german } from '@/lib/domain/language/catalogs/de';
 import { toIso } from '@/lib/domain/time/units';
 import { PALETTES } from '@/theme/tokens';
 
@@ -123,4 +124,15 @@ test('once there are habits it forecasts the day, and stops when the last tap is
   expect(widgetKit.widget().texts).toContain('– 20 h 30 m if in now');
   await closedUntil(phone, '15:31');
   expect(widgetKit.widget().texts).toEqual(['Aligners out', 'Since 12:00', '10 h 30 m', 'of 22 h', 'Put in']);
+});
+
+test('a change of language redraws the widget and a running Live Activity', async () => {
+  const phone = await withWidget();
+  await phone.perform(tapOut());
+  await jest.requireActual('@/lib/store/language').chooseLanguage('de');
+  await jest.advanceTimersByTimeAsync(0);
+  expect([widgetKit.widget().texts.at(-1), widgetKit.activity().texts.at(-1)]).toEqual([
+    german['Put in'],
+    german['Back in'],
+  ]);
 });
