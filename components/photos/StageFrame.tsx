@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Text } from '@/components/ui/Text';
+import { useTitleBesideButtons } from '@/components/ui/TitleBlock';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { t } from '@/lib/domain/language';
 import type { Size } from '@/lib/domain/photos/size';
@@ -46,13 +47,14 @@ interface StageFrameProps {
 export function StageFrame({ eyebrow, title, onClose, action, controls, children }: StageFrameProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
+  const titleStyle = useTitleBesideButtons();
   return (
     <View style={styles.frame}>
       <View style={[styles.bar, { paddingTop: top }]}>
         <Row style={styles.column}>
           <Stack gap="none" grow>
             <Text variant="eyebrow">{eyebrow}</Text>
-            <Text variant="title" level={2}>
+            <Text variant="title" level={2} style={titleStyle}>
               {title}
             </Text>
           </Stack>

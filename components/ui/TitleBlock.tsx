@@ -1,6 +1,6 @@
 import { type Href, router } from 'expo-router';
 import { type ReactNode, useEffect } from 'react';
-import { Platform, StyleSheet, useWindowDimensions } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, useWindowDimensions } from 'react-native';
 
 import { useIsInView } from '@/hooks/useIsInView';
 import { t } from '@/lib/domain/language';
@@ -22,6 +22,11 @@ export function usePageTitle(pageTitle: string): void {
   useEffect(() => {
     if (Platform.OS === 'web' && inView) document.title = `${pageTitle} · Aligner Tracker`;
   }, [pageTitle, inView]);
+}
+
+/** On a narrow phone, a title that shares its line with buttons is set smaller. */
+export function useTitleBesideButtons(): TextStyle | undefined {
+  return useWindowDimensions().width < 360 ? styles.narrow : undefined;
 }
 
 interface TitleBlockProps {
@@ -78,7 +83,7 @@ export function TitleBlock({
   sentence,
 }: TitleBlockProps): ReactNode {
   usePageTitle(pageTitle);
-  const narrow = useWindowDimensions().width < 360;
+  const besideButtons = useTitleBesideButtons();
 
   const leave = onBack ?? (back && (() => goBack(back)));
   if (sentence) return <SentenceTitle title={title} eyebrow={eyebrow} trailing={trailing} />;
@@ -102,7 +107,7 @@ export function TitleBlock({
             {badge}
           </Row>
         ) : null}
-        <Text variant={leave ? 'title' : 'display'} level={1} style={narrow && leave && styles.narrow}>
+        <Text variant={leave ? 'title' : 'display'} level={1} style={leave && besideButtons}>
           {title}
         </Text>
       </Stack>
