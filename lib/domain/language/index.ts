@@ -59,6 +59,7 @@ export function messageKey(english: string, context?: Values[string]): string {
 
 /** A number with the language's decimal mark, and with exactly `decimals` places if that is given. */
 export function formatNumber(value: number, decimals?: number): string {
+  if (decimals === undefined && Number.isInteger(value)) return String(value);
   return (decimals === undefined ? String(value) : value.toFixed(decimals)).replace('.', languageHabits().decimalMark);
 }
 
@@ -69,24 +70,31 @@ function ownWords(text: string): string {
   return text.replace(/[a-z]/gi, (letter) => ACCENTED[letter.toLowerCase().charCodeAt(0) - 'a'.charCodeAt(0)]);
 }
 
-/** `count` is that of the plural that these tokens are inside, which `#` stands for. */
+function placeholderText(token: Exclude<CompiledMessage[number], string>, values: Values, count?: number): string {
+  const value = values[token[0]];
+  const kind = token[1];
+  if (!kind) return typeof value === 'number' ? formatNumber(value) : String(value ?? '');
+  const cases = token[2] as Record<string, CompiledMessage | undefined>;
+  if (kind === 'select') return fill(cases[String(value)] ?? cases.other!, values, count);
+  const form = languageHabits().isOne(Number(value)) ? 'one' : 'other';
+  return fill(cases[String(value)] ?? cases[form] ?? cases.other!, values, Number(value));
+}
+
+/**
+ * `count` is that of the plural that these tokens are inside, which `#` stands for.
+ * A widget's tap words over a hundred reminders, so this makes no arrays or closures, which are slow in Hermes.
+ */
 function fill(tokens: CompiledMessage, values: Values, count?: number): string {
-  const parts = tokens.map((token) => {
-    if (typeof token === 'string') return token === '#' && count !== undefined ? formatNumber(count) : ownWords(token);
-    const [name, kind] = token;
-    const value = values[name];
-    if (!kind) return typeof value === 'number' ? formatNumber(value) : value;
-    const cases = token[2] as Record<string, CompiledMessage | undefined>;
-    if (kind === 'select') return fill(cases[String(value)] ?? cases.other!, values, count);
-    const form = languageHabits().isOne(Number(value)) ? 'one' : 'other';
-    return fill(cases[String(value)] ?? cases[form] ?? cases.other!, values, Number(value));
-  });
-  // A date that ends in a full stop also ends the sentence: `bis 29. Sept.`
-  const repeatsStop = (index: number): boolean =>
-    typeof tokens[index] === 'string' &&
-    /^\.(\s|$)/.test(String(parts[index])) &&
-    String(parts[index - 1]).endsWith('.');
-  return parts.map((part, index) => (repeatsStop(index) ? String(part).slice(1) : part)).join('');
+  let text = '';
+  for (let index = 0; index < tokens.length; index += 1) {
+    const token = tokens[index];
+    if (typeof token !== 'string') text += placeholderText(token, values, count);
+    else if (token === '#' && count !== undefined) text += formatNumber(count);
+    // A date that ends in a full stop also ends the sentence: `bis 29. Sept.`
+    else if (text.endsWith('.') && /^\.(\s|$)/.test(token)) text += ownWords(token.slice(1));
+    else text += ownWords(token);
+  }
+  return text;
 }
 
 /**
