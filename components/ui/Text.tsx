@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
+import { currentLanguage } from '@/lib/domain/language';
 import { type ColorName, fonts, type TextVariant, themedStyles, typography } from '@/theme';
 
 export interface TextProps extends NativeTextProps {
@@ -43,6 +44,7 @@ export function Text({
         styles.base,
         styles[variant],
         inks[color ?? (MUTED.includes(variant) ? 'inkMuted' : 'ink')],
+        (variant === 'display' || variant === 'title') && currentLanguage() === 'zh' && styles.lining,
         strong && styles.strong,
         tabular && styles.tabular,
         align && styles[align],
@@ -66,6 +68,8 @@ const styles = StyleSheet.create({
   base: { flexShrink: 1 },
   strong: { fontFamily: fonts.strong },
   tabular: { fontVariant: ['tabular-nums'] },
+  // The titles' own digits are the height of small letters, and look lost between Chinese characters.
+  lining: { fontVariant: ['lining-nums'] },
   left: { textAlign: 'left' },
   center: { textAlign: 'center' },
   right: { textAlign: 'right' },
