@@ -31,12 +31,16 @@ export function upcomingReminders(
   ].sort(byTime);
 
   const reminders: Reminder[] = [];
-  for (const { minuteOfDay, namesTheDay, holdsForMs, wording, ...reminder } of planned) {
+  // Every later toothbrush or cleaning shares the first one's wording, so it is worked out once.
+  const worded = new Map<PlannedReminder['wording'], Pick<Reminder, 'title' | 'body'>>();
+  for (const { id, kind, dueDate, change, minuteOfDay, namesTheDay, holdsForMs, wording } of planned) {
     if (reminders.length === limit) break;
-    const fireAt = instantAt({ date: reminder.dueDate, minuteOfDay }, zone);
-    if (fireAt <= after || treatmentOn(treatment, reminder.dueDate).paused) continue;
-    const expiresAt = namesTheDay ? dayBounds(reminder.dueDate, zone).end : fireAt + (holdsForMs ?? DAY);
-    reminders.push({ ...reminder, fireAt, expiresAt, ...wording(conventions) });
+    const fireAt = instantAt({ date: dueDate, minuteOfDay }, zone);
+    if (fireAt <= after || treatmentOn(treatment, dueDate).paused) continue;
+    const expiresAt = namesTheDay ? dayBounds(dueDate, zone).end : fireAt + (holdsForMs ?? DAY);
+    if (!worded.has(wording)) worded.set(wording, wording(conventions));
+    const { title, body } = worded.get(wording)!;
+    reminders.push({ id, kind, dueDate, fireAt, expiresAt, title, body, change });
   }
   return reminders;
 }

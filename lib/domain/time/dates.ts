@@ -49,9 +49,11 @@ export function eachDate(first: LocalDate, last: LocalDate): LocalDate[] {
 
 /** A day that the target month lacks becomes its last: 31 August plus 6 months is 28 February. */
 export function addMonths(date: LocalDate, months: number): LocalDate {
-  const [year, month, day] = date.split('-').map(Number);
-  const [sameDay, lastDay] = [Date.UTC(year, month - 1 + months, day), Date.UTC(year, month + months, 0)];
-  return fromDayNumber(Math.min(sameDay, lastDay) / DAY);
+  const from = new Date(date);
+  const year = from.getUTCFullYear();
+  const month = from.getUTCMonth() + months;
+  const lastDay = Date.UTC(year, month + 1, 0);
+  return fromDayNumber(Math.min(Date.UTC(year, month, from.getUTCDate()), lastDay) / DAY);
 }
 
 export function weekdayOf(date: LocalDate): Weekday {
