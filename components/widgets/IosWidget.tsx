@@ -35,11 +35,13 @@ interface IosWidgetProps {
   /** Shown when there is no glance. */
   message?: string;
   schemes?: Record<Scheme, WidgetColors>;
+  /** Before iOS 17 a small widget ignores a link inside it, so there the whole widget is the button. */
+  isBeforeIos17?: boolean;
 }
 
 export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment): JSX.Element {
   'widget';
-  const { glance, message, schemes } = props;
+  const { glance, message, schemes, isBeforeIos17 } = props;
   if (!schemes) return <Spacer modifiers={[containerBackground('clear', 'widget')]} />;
 
   const family = environment.widgetFamily;
@@ -119,8 +121,9 @@ export function IosWidget(props: IosWidgetProps, environment: WidgetEnvironment)
     background(colors.button + (isTinted ? '33' : '')),
     clipShape('capsule'),
   ];
+  const card = [padding({ all: 12 }), ground];
   return (
-    <HStack spacing={16} modifiers={[padding({ all: 12 }), ground]}>
+    <HStack spacing={16} modifiers={isBeforeIos17 && !isWide ? card.concat(widgetURL(glance.link)) : card}>
       {isWide && (
         <ZStack modifiers={[frame({ width: across, height: across })]}>
           {ring}

@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { iosLiveActivity, iosWidget } from '@/lib/device/outside/ios-widgets';
 import { breakGlanceOf, glanceTimeline } from '@/lib/domain/outside/glance';
 import type { PhoneWidgets } from '@/lib/outside/widgets';
@@ -18,7 +20,8 @@ export const phoneWidgets: PhoneWidgets = {
     }
     const glances = glanceTimeline(wear.view, wear.situation);
     const schemes = widgetColors(glances[0].isOut);
-    setTimeline(glances.map((glance) => ({ at: glance.at, props: { glance, schemes } })));
+    const isBeforeIos17 = parseInt(String(Platform.Version), 10) < 17;
+    setTimeline(glances.map((glance) => ({ at: glance.at, props: { glance, schemes, isBeforeIos17 } })));
     const glance = breakGlanceOf(wear.view, wear.situation);
     await setActivity(glance && { key: glance.outAt, props: { glance, schemes }, staleAt: glance.first.endsAt });
   },

@@ -35,6 +35,15 @@ test('every size draws in the extension, with a ground for light and dark, and l
     expect(widgetKit.widget(family)).toMatchObject({ texts: [], ground: expect.anything() });
 });
 
+test('on iOS 16, where a small widget ignores its button’s link, the whole widget has that link', async () => {
+  const phone = await withWidget();
+  // Each start of the app loads React Native afresh.
+  jest.spyOn(jest.requireActual('react-native').Platform, 'Version', 'get').mockReturnValue('16.7');
+  await phone.perform(tapOut());
+  expect(widgetKit.widget('systemSmall').links).toEqual(['alignertracker://in', 'alignertracker://in']);
+  expect(widgetKit.widget('systemMedium').links).toEqual(['alignertracker://in']);
+});
+
 test('with the app dead its figure runs on, starts again at midnight, and goes when the timeline ends', async () => {
   const phone = await withWidget();
   for (const [time, texts] of [
