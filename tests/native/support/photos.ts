@@ -1,13 +1,14 @@
 import { addPhotosFrom } from '@/lib/photos/intake';
 import { readKeyring, setPassphrase } from '@/lib/photos/keyring';
 import { runPhotoSync } from '@/lib/photos/sync';
+import { openAsJpeg } from '@/lib/photos/vault';
 import { useTracker } from '@/lib/store/state';
 
 import { PASSPHRASE } from '../../support/photos';
 import { afterThisTest } from './cleanup';
 import { fileSystem } from './fakes/expo-file-system';
 import { picker } from './fakes/expo-image-picker';
-import { signInOnline } from './server';
+import { server, signInOnline } from './server';
 import { records } from './wearer';
 
 export const store = () => useTracker.getState().account.store;
@@ -38,3 +39,10 @@ export const HOTEL_PAGE = {
   headers: { 'content-type': 'text/html' },
   data: Uint8Array.from(Buffer.from('<html>Welcome</html>')).buffer,
 };
+
+export const picture = async (id) => Buffer.from(await openAsJpeg(store(), await keyring(), records().Photo.get(id)));
+
+export async function onServer(id) {
+  const { status, bytes } = await server.call('GET', `/media/${id}`);
+  return status === 200 ? Buffer.from(bytes) : null;
+}

@@ -45,3 +45,9 @@ export const storedMarksIn = ({ records }) =>
       ...(restartedOn ?? []).map((date) => `${number}@${date}`),
     ])
     .sort();
+
+/** On 14 of 36 since 3 January, and silent since the 6th. */
+export async function joinerOn(date, details = {}) {
+  const joining = { number: 14, since: january(3), knowsStart: false };
+  return onDate(await setUp(6, { alignerCount: 36, ...details }, joining), date);
+}
