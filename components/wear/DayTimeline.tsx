@@ -31,7 +31,7 @@ export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] 
         {day.worn.map((piece) => (
           <View
             key={piece.from}
-            style={[styles.piece, piece.isEstimate ? styles.estimated : styles.worn, placed(piece)]}
+            style={[styles.piece, piece.kind === 'estimated' ? styles.estimated : styles.worn, placed(piece)]}
           />
         ))}
         {day.breaks.filter(isListed).map((gap) => (

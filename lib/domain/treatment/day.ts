@@ -62,6 +62,11 @@ export function treatmentOn(treatment: Treatment, date: LocalDate, countedFrom =
   return date < countedFrom && !day.notCounted ? { ...day, notCounted: 'before-first-log' } : day;
 }
 
+/** Whether any part of the treatment goes by nights. */
+export function hasNights({ series }: Treatment): boolean {
+  return series.some(({ kind }) => kind === 'night-retainer');
+}
+
 export function currentSeries(treatment: Treatment): TreatmentSeries {
   return treatmentOn(treatment, treatment.today).series;
 }

@@ -16,7 +16,7 @@ import { days, session, viewOf } from './histories';
 
 function summaryOf(view) {
   const month = trailingAverage(view, 30);
-  return [hitRate(month), sharesLine(sharesOf(view, month)), mainFinding(view, month, breakHabits(view, month.days))];
+  return [hitRate(month), sharesLine(sharesOf(view, month)), mainFinding(month, breakHabits(view, month.days))];
 }
 
 test('close runs from 95% of the goal to the last moment before it', () => {

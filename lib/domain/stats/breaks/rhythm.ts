@@ -6,7 +6,6 @@ import { DAY, type Instant } from '../../time/units';
 import { offsetAt, type Zone } from '../../time/zones';
 import { isListed } from '../../wear/days/breaks';
 import { describeDay, type WearDay } from '../../wear/days/day';
-import { eachWornPiece, kindOfWear } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
 import { type Bar, barsIn, isBlank } from '../periods/bars';
 import { trackedRange } from '../periods/paging';
@@ -33,7 +32,7 @@ export interface RhythmRow {
 const withinRow = (position: number): number => Math.min(1, Math.max(0, position));
 
 /** Times go by the clock of the place, so that dinner abroad lies under dinner at home. */
-function piecesOf(view: WearView, { date, byNight, breaks }: WearDay): RhythmPiece[] {
+function piecesOf({ date, byNight, worn, breaks }: WearDay): RhythmPiece[] {
   const rowStart = toDayNumber(date) + (byNight ? 0.5 : 0);
   const pieces: RhythmPiece[] = [];
   const add = (kind: RhythmKind, start: Instant, end: Instant, zone: Zone): void => {
@@ -42,9 +41,7 @@ function piecesOf(view: WearView, { date, byNight, breaks }: WearDay): RhythmPie
     // In the hour that the clocks repeat, a piece can end at an earlier time than it began.
     pieces.push({ kind, from: withinRow(Math.min(from, to)), to: withinRow(Math.max(from, to)) });
   };
-  eachWornPiece(view, date, date, (_day, from, to, stretch) =>
-    add(kindOfWear(stretch, view.now), from, to, view.fixedZone ?? stretch.zone),
-  );
+  for (const { kind, from, to, zone } of worn) add(kind, from, to, zone);
   for (const { onDay, zone } of breaks.filter(isListed)) add('break', onDay.from, onDay.to, zone);
   return pieces;
 }
@@ -55,7 +52,7 @@ export function rhythmOf(view: WearView, period: DateRange): RhythmRow[] {
   const range = { first: laterOf(period.first, tracked.first), last: earlierOf(period.last, tracked.last) };
   return barsIn(view, range, 'day', 0).map((bar) => {
     const day = describeDay(view, bar.first);
-    return { bar, day, pieces: isBlank(bar) ? [] : piecesOf(view, day) };
+    return { bar, day, pieces: isBlank(bar) ? [] : piecesOf(day) };
   });
 }
 

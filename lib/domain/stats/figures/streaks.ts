@@ -1,7 +1,7 @@
 import { countedDays } from '../../wear/days/averages';
 import { type DayTotal, dayTotalOn } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
-import { dayBar, isCutShort } from '../periods/bars';
+import { dayBar } from '../periods/bars';
 import { runsOf } from '../periods/periods';
 
 /** Each is a run of counted days with the goal met, and is empty when there is none. */
@@ -12,8 +12,8 @@ interface Streaks {
 }
 
 /** A day that does not count, or that travel made too short, neither extends a streak nor breaks one. */
-export function streaksIn(view: WearView, counted: DayTotal[]): Streaks {
-  const fair = counted.filter((day) => !isCutShort(view, day));
+export function streaksIn(counted: DayTotal[]): Streaks {
+  const fair = counted.filter(({ isCutShort }) => !isCutShort);
   const runs = runsOf(fair, ({ met }) => met).filter(([{ met }]) => met);
   return {
     current: fair.at(-1)?.met ? runs[runs.length - 1] : [],
@@ -25,5 +25,5 @@ export function streaksIn(view: WearView, counted: DayTotal[]): Streaks {
 export function streaksOf(view: WearView): Streaks {
   const counted = countedDays(view, view.countedFrom, view.today);
   const running = dayTotalOn(view, view.currentDate);
-  return streaksIn(view, running.met && !dayBar(view, running).leftOut ? [...counted, running] : counted);
+  return streaksIn(running.met && !dayBar(view, running).leftOut ? [...counted, running] : counted);
 }

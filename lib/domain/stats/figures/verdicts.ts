@@ -7,7 +7,7 @@ import type { WearView } from '../../wear/view';
 import type { BreakHabits } from '../breaks/breaks';
 import { cutThatClosesTheGap } from '../breaks/patterns';
 import { medianOf } from '../numbers';
-import { dayBar, isCutShort, type Verdict, VERDICTS } from '../periods/bars';
+import { dayBar, type Verdict, VERDICTS } from '../periods/bars';
 import { unitOf } from '../wording';
 
 export interface Share {
@@ -41,7 +41,7 @@ export function sharesLine(shares: Share[]): string {
  * Whatever bears on the most days comes first: days still to confirm, days with no log, or a shorter break. It is
  * arithmetic about days that are over, and never advice.
  */
-export function mainFinding(view: WearView, average: Average, habits: BreakHabits): string {
+export function mainFinding(average: Average, habits: BreakHabits): string {
   const { days, loggedDays, unconfirmedDays } = average;
   const [unit, unlogged] = [unitOf(average), days.length - loggedDays];
   const cut = cutThatClosesTheGap(habits);
@@ -62,7 +62,7 @@ export function mainFinding(view: WearView, average: Average, habits: BreakHabit
       { duration: formatBriefDuration(cut.cutMs), part: cut.part.key, days: most },
     );
 
-  const short = days.filter((day) => !day.met && !isCutShort(view, day));
+  const short = days.filter(({ met, isCutShort }) => !met && !isCutShort);
   if (short.length > 0) {
     const minutes = medianOf(short.map(({ goalMs, wornMs }) => wholeMinutes(goalMs) - wholeMinutes(wornMs)));
     const shortfall = formatBriefDuration(minutes * MINUTE);

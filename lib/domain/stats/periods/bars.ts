@@ -2,7 +2,6 @@
 import { addDays, earlierOf, laterOf, type LocalDate, type Weekday } from '../../time/dates';
 import { type NotCounted, treatmentOn } from '../../treatment/day';
 import { type Average, averageOf, countedDays, trailingAverage } from '../../wear/days/averages';
-import { describeDay } from '../../wear/days/day';
 import { GOAL_TONES, goalTone } from '../../wear/days/goal';
 import { type DayKind, type DayTotal, dayTotalOn, dayTotals } from '../../wear/days/totals';
 import type { WearView } from '../../wear/view';
@@ -58,27 +57,12 @@ export function isBlank({ leftOut }: Pick<Bar, 'leftOut'>): boolean {
   return leftOut !== null && leftOut !== 'before-start' && leftOut !== 'before-first-log' && leftOut !== 'switch';
 }
 
-/**
- * A day that begins at midnight in New York and ends at midnight in Paris has 18 hours, so no wearer could reach 22.
- * It stays in the averages and the hit rate as it is, but it is not called under the goal and breaks no streak.
- */
-export function isCutShort(
-  view: WearView,
-  { date, wornMs, goalMs }: Pick<DayTotal, 'date' | 'wornMs' | 'goalMs'>,
-): boolean {
-  if (wornMs === 0 || wornMs >= goalMs) return false;
-  const { oddLength, start, end, elsewhereMs } = describeDay(view, date);
-  return oddLength === 'travel' && end - start - elsewhereMs < goalMs;
-}
-
-function standingOf(view: WearView, bar: Omit<Bar, 'standing'>): Standing {
-  const { currentDate } = view;
+function standingOf({ currentDate }: WearView, bar: Omit<Bar, 'standing'>, isCutShort = false): Standing {
   if (bar.first > currentDate && !bar.wornMs) return 'ahead';
   if (bar.last >= currentDate && !isBlank(bar)) return 'running';
   if (bar.leftOut) return 'not-counted';
   if (!bar.wornMs) return 'unlogged';
-  const { first: date, wornMs, goalMs } = bar;
-  return !bar.average && isCutShort(view, { date, wornMs, goalMs }) ? 'travel' : goalTone(wornMs, goalMs);
+  return isCutShort ? 'travel' : goalTone(bar.wornMs, bar.goalMs);
 }
 
 /** The verdict to draw. Wear that is still to be confirmed gets none, though it counts. */
@@ -89,7 +73,7 @@ export function verdictOf({ standing, kind }: Bar): Verdict | null {
 export function dayBar(view: WearView, total: DayTotal): Bar {
   const { date, wornMs, met, kind } = total;
   const bar = { first: date, last: date, wornMs, met, kind, ...termsOn(view, total), average: null };
-  return { ...bar, standing: standingOf(view, bar) };
+  return { ...bar, standing: standingOf(view, bar, total.isCutShort) };
 }
 
 function usualKind({ loggedDays, estimatedDays, unconfirmedDays }: Average): DayKind {

@@ -60,7 +60,7 @@ function latestWeekFigure({ view, range, conventions }: ReportSource): Markup | 
 }
 
 function habitFigures(counted: DayTotal[], { view, limits }: ReportSource): Markup[] {
-  const { best } = streaksIn(view, counted);
+  const { best } = streaksIn(counted);
   const streak = figure(t('Best streak'), streakLength(best), doubtLine(best) ?? t('In a row with the goal met'));
   const habits = breakHabits(view, counted);
   if (habits.days.length === 0) return [streak];

@@ -5,13 +5,14 @@ import { lengthOf, overlapOf, type Span } from '../../time/spans';
 import { DAY, type Instant } from '../../time/units';
 import { dateAt, instantsAt, wallTimeAt, type Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
-import { beginsANight } from '../timeline/facts';
+import { beginsANight, type Grounds } from '../timeline/facts';
 import { type Spell, wearWithin } from '../timeline/spells';
 import { shownState } from '../timeline/state';
 import type { WearView } from '../view';
 import { type Break, gapsBetween } from './breaks';
 import { edgesOf, reachOf, wearDateAt } from './edges';
-import { type DayTotal, dayTotalOn, eachWornPiece, kindOfWear } from './totals';
+import { daysFrom, eachPiece } from './pieces';
+import { type DayTotal, dayTotalOn, kindOfWear } from './totals';
 
 /** Until this time of day, the ring of a wearer of night retainers shows the night that is over. */
 export const EVENING_MINUTE = 18 * 60;
@@ -20,6 +21,13 @@ export interface DaySession {
   spell: Spell;
   /** Its share of this day's total. */
   wornMs: number;
+}
+
+export interface WornPiece extends Span {
+  kind: ReturnType<typeof kindOfWear>;
+  grounds: Grounds;
+  /** Sets its date and time of day. */
+  zone: Zone;
 }
 
 export interface DayBreak extends Break {
@@ -34,7 +42,7 @@ export interface WearDay extends DayTotal {
   startZone: Zone;
   endZone: Zone;
   oddLength: 'travel' | 'clock-change' | null;
-  worn: (Span & { isEstimate: boolean })[];
+  worn: WornPiece[];
   sessions: DaySession[];
   breaks: DayBreak[];
   outMs: number;
@@ -55,13 +63,14 @@ function daySessions(view: WearView, date: LocalDate, worn: Span[]): DaySession[
 }
 
 export function describeDay(view: WearView, date: LocalDate): WearDay {
-  const worn: WearDay['worn'] = [];
-  const zones: (Span & { zone: Zone })[] = [];
-  eachWornPiece(view, date, date, (_day, from, to, stretch) => {
-    worn.push({ from, to, isEstimate: kindOfWear(stretch, view.now) === 'estimated' });
-    zones.push({ from, to, zone: view.fixedZone ?? stretch.zone });
+  const worn: WornPiece[] = [];
+  eachPiece(view, daysFrom(view, date, date), (_day, from, to, stretch) => {
+    const { side, grounds, zone } = stretch;
+    if (side === 'in')
+      worn.push({ from, to, kind: kindOfWear(stretch, view.now), grounds, zone: view.fixedZone ?? zone });
   });
 
+  const zones: (Span & { zone: Zone })[] = [...worn];
   let outMs = 0;
   const gaps = gapsBetween(view, date, date).map((gap) => {
     const { start, end } = edgesOf(view.treatment, date, gap.zone);

@@ -5,7 +5,7 @@ import { instantAt, startOfDayNumber, wallTimeAt, type Zone } from '../../time/z
 import { treatmentOn } from '../../treatment/day';
 import type { Treatment } from '../../treatment/treatment';
 
-interface Edges {
+export interface Edges {
   start: Instant;
   end: Instant;
 }

@@ -5,7 +5,7 @@ import { addDays, eachDate, type LocalDate, toDayNumber } from '../../time/dates
 import { lengthOf, overlapOf, type Span } from '../../time/spans';
 import { DAY, HOUR, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
-import { treatmentOn } from '../../treatment/day';
+import { hasNights, treatmentOn } from '../../treatment/day';
 import { edgesOf, reachOf, wearDateAt } from '../days/edges';
 import { dayTotalOn } from '../days/totals';
 import { isEstimate, LEFT_RUNNING, type Stretch } from '../timeline/facts';
@@ -52,8 +52,7 @@ function partsDue(view: WearView, span: Span, side: Side, zone: Zone): Forgotten
 /** The time after an assumed waking is as untapped as any, so the nights in it are asked about too. */
 function isUnanswered({ side, grounds, partOf }: Stretch, { treatment }: WearView): boolean {
   if (grounds === 'running') return side === 'in' || side === 'out';
-  const hasNights = treatment.series.some(({ kind }) => kind === 'night-retainer');
-  return hasNights && grounds === 'assumed' && side === 'out' && partOf?.side === 'in';
+  return hasNights(treatment) && grounds === 'assumed' && side === 'out' && partOf?.side === 'in';
 }
 
 function describe(view: WearView, stretch: Stretch, next: Stretch | undefined): Forgotten[] {

@@ -7,7 +7,7 @@ import { firstIndexWhere } from '../../search';
 import type { Span } from '../../time/spans';
 import { DAY, HOUR, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
-import { treatmentOn } from '../../treatment/day';
+import { hasNights, treatmentOn } from '../../treatment/day';
 import type { Treatment } from '../../treatment/treatment';
 import { wearDateAt } from '../days/edges';
 
@@ -53,7 +53,7 @@ export function isEstimate(grounds: Grounds): boolean {
 
 /** Whether wear that begins then goes by the night. */
 export function beginsANight({ treatment, fixedZone }: Evidence, at: Instant, zone: Zone): boolean {
-  return treatmentOn(treatment, wearDateAt(treatment, at, fixedZone ?? zone)).byNight;
+  return hasNights(treatment) && treatmentOn(treatment, wearDateAt(treatment, at, fixedZone ?? zone)).byNight;
 }
 
 /** Whether the note stands for a tap that is missing between the two ends of this stretch. */

@@ -89,8 +89,7 @@ function learn(evidence: Evidence, before: Instant): Habits {
   const known = factsBetween(evidence, before - LEARNT_FROM, before).filter(
     ({ from, to, grounds }) => from >= before - LEARNT_FROM && to <= before && grounds !== 'running',
   );
-  const hasNights = evidence.treatment.series.some(({ kind }) => kind === 'night-retainer');
-  const isByNight = ({ from, zone }: Stretch): boolean => hasNights && beginsANight(evidence, from, zone);
+  const isByNight = ({ from, zone }: Stretch): boolean => beginsANight(evidence, from, zone);
   const breaks = known
     .filter((stretch) => stretch.side === 'out' && stretch.to - stretch.from >= MINUTE && !isByNight(stretch))
     .map((stretch) => seenAt(stretch))
@@ -129,10 +128,12 @@ function learn(evidence: Evidence, before: Instant): Habits {
   };
 }
 
-const remembered = rememberLast<Habits>();
+/** A wearer who taps once a night needs other habits for each night, and every figure asks for the same ones again. */
+const remembered = rememberLast<Map<Instant, Habits>>();
 
 /** Only breaks and nights that have both of their taps count, so no guess ever feeds another. */
 export function habitsBefore(evidence: Evidence, before: Instant): Habits {
-  const { history, treatment } = evidence;
-  return remembered([history, treatment, before], () => learn(evidence, before));
+  const learnt = remembered([evidence.history, evidence.treatment], () => new Map());
+  if (!learnt.has(before)) learnt.set(before, learn(evidence, before));
+  return learnt.get(before)!;
 }
