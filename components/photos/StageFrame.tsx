@@ -8,7 +8,6 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Text } from '@/components/ui/Text';
 import { useTitleBesideButtons } from '@/components/ui/TitleBlock';
-import { ToastHost } from '@/components/ui/ToastHost';
 import { t } from '@/lib/domain/language';
 import type { Size } from '@/lib/domain/photos/size';
 import { size, space, themedStyles } from '@/theme';
@@ -27,7 +26,6 @@ export function StageLayer({ label, onClose, children }: StageLayerProps): React
       <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
         {children}
       </GestureHandlerRootView>
-      <ToastHost inModal />
     </ModalLayer>
   );
 }

@@ -5,9 +5,9 @@ import { radius, space, themedStyles } from '@/theme';
 import { type LayoutProps, Stack } from './Layout';
 import { Tappable } from './Tappable';
 
-interface CardProps extends LayoutProps {
+interface CardProps extends Omit<LayoutProps, 'align' | 'justify' | 'grow'> {
   /** Colours the edge. */
-  tone?: 'danger' | 'sage' | 'clay';
+  tone?: 'sage' | 'clay';
   /** No padding, for rows that bring their own. */
   flush?: boolean;
   /** Makes the whole card one button, so it should hold no other. */
@@ -20,12 +20,10 @@ export function Card({ tone, flush, onPress, gap = 'sm', style, ...rest }: CardP
   const look = [styles.card, !flush && styles.padded, tone && styles[tone], style];
   if (!onPress) return <Stack gap={gap} {...rest} style={look} />;
 
-  const { children, align, justify, grow, ...buttonProps } = rest;
+  const { children, ...button } = rest;
   return (
-    <Tappable onPress={onPress} {...buttonProps} style={[grow && styles.grow, look]}>
-      <Stack gap={gap} align={align} justify={justify}>
-        {children}
-      </Stack>
+    <Tappable onPress={onPress} {...button} style={look}>
+      <Stack gap={gap}>{children}</Stack>
     </Tappable>
   );
 }
@@ -39,8 +37,6 @@ const useStyles = themedStyles((colors) => ({
     boxShadow: `0 4px 12px ${colors.shadow}`,
   },
   padded: { paddingHorizontal: space.lg - 1, paddingVertical: space.lg - 2 },
-  grow: { flex: 1 },
-  danger: { borderColor: colors.danger },
   sage: { borderColor: colors.sage },
   clay: { borderColor: colors.clay },
 }));

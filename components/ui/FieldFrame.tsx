@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { fonts, radius, size, space, themedStyles } from '@/theme';
 
 import { useAnnouncement } from './announce';
 import { Icon, type IconName } from './Icon';
-import { Row } from './Layout';
+import { Row, useShareOfRow } from './Layout';
 import { Tappable } from './Tappable';
-import { Text } from './Text';
+import { Text, type TextProps } from './Text';
 
 export interface FieldProps {
   label: string;
@@ -18,22 +18,16 @@ export interface FieldProps {
   testID?: string;
 }
 
+type ErrorTextProps = { message?: string | null } & Pick<TextProps, 'id' | 'testID'>;
+
 /** A problem with a field or a whole form. Nothing is drawn without a message. */
-export function ErrorText({
-  message,
-  id,
-  testID,
-}: {
-  message?: string | null;
-  id?: string;
-  testID?: string;
-}): ReactNode {
+export function ErrorText({ message, ...ids }: ErrorTextProps): ReactNode {
   useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">
       <Icon name="error-outline" size={18} color="danger" />
-      <Text role="alert" id={id} testID={testID} variant="caption" color="danger" grow>
+      <Text role="alert" {...ids} variant="caption" color="danger" grow>
         {message}
       </Text>
     </Row>
@@ -52,9 +46,9 @@ const SHARED_WIDTH = 140;
 /** A label above a control, with its error or else its hint below. */
 export function FieldFrame({ label, hint, error, grow, noteId, children }: FieldFrameProps): ReactNode {
   const styles = useFieldStyles();
-  const flexBasis = SHARED_WIDTH * useWindowDimensions().fontScale;
+  const share = useShareOfRow(SHARED_WIDTH);
   return (
-    <View style={[styles.frame, grow && [styles.grow, { flexBasis }]]}>
+    <View style={[styles.frame, grow && [share, styles.atTop]]}>
       {label ? (
         <Text variant="caption" strong color="ink">
           {label}
@@ -90,7 +84,7 @@ export function FieldButton({ label, text, icon, error, ...rest }: FieldButtonPr
 
 export const useFieldStyles = themedStyles((colors) => ({
   frame: { gap: space.xs + 2 },
-  grow: { flexGrow: 1, flexShrink: 1, alignSelf: 'flex-start' },
+  atTop: { alignSelf: 'flex-start' },
   box: {
     minHeight: size.control,
     flexDirection: 'row',

@@ -1,15 +1,11 @@
 import type { ReactNode } from 'react';
-import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, useController } from 'react-hook-form';
 
 import { type Choice, ChoiceGroup } from './Choices';
 import type { DateFieldProps } from './date-time-props';
 import { DateField } from './DateTimeFields';
+import type { Bound } from './FormTextField';
 import { SwitchRow, type SwitchRowProps } from './List';
-
-interface Bound<Values extends FieldValues, Output> {
-  control: Control<Values, unknown, Output>;
-  name: FieldPath<Values>;
-}
 
 export function FormDateField<Values extends FieldValues, Output>({
   control,

@@ -3,10 +3,8 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 
 import { TextField, type TextFieldProps } from './TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
-  TextFieldProps,
-  'value' | 'onChangeText' | 'error' | 'ref'
-> {
+/** Ties a control to one value of a form. */
+export interface Bound<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }
@@ -15,24 +13,13 @@ interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
 export function FormTextField<Values extends FieldValues, Output>({
   control,
   name,
-  onBlur,
   ...rest
-}: FormTextFieldProps<Values, Output>): ReactNode {
+}: Bound<Values, Output> & Omit<TextFieldProps, 'value' | 'onChangeText' | 'error' | 'ref' | 'onBlur'>): ReactNode {
   const {
-    field: { ref, value, onChange, onBlur: markTouched },
+    field: { ref, value, onChange, onBlur },
     fieldState: { error },
   } = useController({ control, name });
   return (
-    <TextField
-      {...rest}
-      ref={ref}
-      value={value ?? ''}
-      onChangeText={onChange}
-      onBlur={(event) => {
-        markTouched();
-        onBlur?.(event);
-      }}
-      error={error?.message}
-    />
+    <TextField {...rest} ref={ref} value={value ?? ''} onChangeText={onChange} onBlur={onBlur} error={error?.message} />
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { type Space, space, themedStyles } from '@/theme';
 
@@ -26,6 +26,11 @@ export function Row({
   ...rest
 }: LayoutProps & { wrap?: boolean }): ReactNode {
   return <Stack gap={gap} align={align} {...rest} style={[styles.row, wrap && styles.wrap, style]} />;
+}
+
+/** For a child of a wrapping row. It shares its line until it would be narrower than this, which grows with the text. */
+export function useShareOfRow(leastWidth: number): { flexGrow: 1; flexShrink: 1; flexBasis: number } {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: leastWidth * useWindowDimensions().fontScale };
 }
 
 export function Divider(): ReactNode {

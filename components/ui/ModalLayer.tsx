@@ -6,6 +6,7 @@ import { create } from 'zustand';
 import { useIsInView } from '@/hooks/useIsInView';
 
 import { useBrowserBack } from './browser-back';
+import { ToastOverModal } from './ToastHost';
 
 const useLayers = create<{ open: string[] }>(() => ({ open: [] }));
 
@@ -14,9 +15,7 @@ const openLayers = (): string[] => useLayers.getState().open;
 /** iOS does not present a modal while it is dismissing another, and does not try again. */
 const DISMISSAL_MS = 100;
 
-/**
- * False at first: of two modals that mount together, react-native-web would give Escape to the outer one.
- */
+/** False at first: of two modals that mount together, react-native-web would give Escape to the outer one. */
 function useIsShown(): boolean {
   const [isShown, setShown] = useState(false);
   const [openBefore] = useState(openLayers);
@@ -61,7 +60,7 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
   useFocusReturn();
   const inView = useIsInView();
   useBrowserBack(inView ? onRequestClose : null);
-  const covered = useLayers(({ open }) => open.includes(id) && open.at(-1) !== id);
+  const isTopmost = useLayers(({ open }) => open.at(-1) === id);
   useEffect(() => {
     if (!inView) return;
     useLayers.setState(({ open }) => ({ open: [...open, id] }));
@@ -76,12 +75,13 @@ export function ModalLayer({ label, onRequestClose, children }: ModalLayerProps)
       navigationBarTranslucent
       aria-label={label}
       // A phone does this itself, and there an inner sheet would be hidden along with the one that holds it.
-      aria-hidden={Platform.OS === 'web' && covered}
+      aria-hidden={Platform.OS === 'web' && !isTopmost}
       onRequestClose={inView ? onRequestClose : undefined}
       // A browser's modal lies outside its screen, so public/index.html hides it while that screen is covered.
       {...(!inView && { dataSet: { screenCovered: true } })}
     >
       {children}
+      {isTopmost && <ToastOverModal />}
     </Modal>
   );
 }

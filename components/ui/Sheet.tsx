@@ -15,7 +15,6 @@ import { Row, Stack } from './Layout';
 import { ModalLayer } from './ModalLayer';
 import { SheetBody } from './SheetBody';
 import { Text } from './Text';
-import { ToastHost } from './ToastHost';
 
 export interface SheetProps {
   /** A hidden sheet mounts nothing, so a form inside starts afresh each time. */
@@ -80,7 +79,6 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </AboveKeyboard>
-      <ToastHost inModal />
     </ModalLayer>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useId } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
@@ -11,28 +11,21 @@ import { useAnnouncement } from './announce';
 import { oncePerTap } from './double-tap';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
-import { Tappable } from './Tappable';
 import { Text } from './Text';
 
-/** What `Toast.show` takes as `props`. */
-interface ToastExtras {
-  action?: { label: string; onPress(): void };
-}
-
-type Message = Pick<ToastConfigParams<ToastExtras | undefined>, 'type' | 'text1' | 'text2' | 'props'>;
+type Message = Pick<ToastConfigParams<unknown>, 'type' | 'text1' | 'text2'>;
 
 /**
  * A modal covers the root's toast, so the topmost one draws the message in its place. The root still owns it,
  * as a form says that it has saved just when its sheet closes.
  */
-const useShown = create<{ message: Message | null; modals: string[] }>(() => ({ message: null, modals: [] }));
+const useShown = create<{ message: Message | null; isCovered: boolean }>(() => ({ message: null, isCovered: false }));
 
 /** A tap puts it away, as it lies over the back button. */
-function MessageCard({ type, text1, text2, props }: Message): ReactNode {
+function MessageCard({ type, text1, text2 }: Message): ReactNode {
   const styles = useStyles();
   const failed = type === 'error';
   const ink = failed ? 'onDanger' : 'onPrimary';
-  const action = props?.action;
   return (
     <View
       testID="toast"
@@ -51,42 +44,38 @@ function MessageCard({ type, text1, text2, props }: Message): ReactNode {
           </Text>
         ) : null}
       </Stack>
-      {action && (
-        <Tappable
-          style={styles.action}
-          onPress={() => {
-            Toast.hide();
-            action.onPress();
-          }}
-        >
-          <Text variant="label" color={ink} style={styles.underlined}>
-            {action.label}
-          </Text>
-        </Tappable>
-      )}
     </View>
   );
 }
 
-function RootMessage({ isVisible, type, text1, text2, props }: Message & { isVisible: boolean }): ReactNode {
-  const covered = useShown(({ modals }) => modals.length > 0);
+function RootMessage({ isVisible, type, text1, text2 }: Message & { isVisible: boolean }): ReactNode {
+  const isCovered = useShown((shown) => shown.isCovered);
   useAnnouncement(isVisible ? [text1, text2].filter(Boolean).join(' ') : null);
   useEffect(() => {
     if (!isVisible) return;
-    useShown.setState({ message: { type, text1, text2, props } });
+    useShown.setState({ message: { type, text1, text2 } });
     return () => useShown.setState({ message: null });
-  }, [isVisible, type, text1, text2, props]);
-  return isVisible && !covered ? <MessageCard type={type} text1={text1} text2={text2} props={props} /> : null;
+  }, [isVisible, type, text1, text2]);
+  return isVisible && !isCovered ? <MessageCard type={type} text1={text1} text2={text2} /> : null;
 }
 
-function ModalMessage({ top }: { top: number }): ReactNode {
+const draw: ToastConfig[string] = (params) => <RootMessage {...params} />;
+const CONFIG: ToastConfig = { success: draw, error: draw, info: draw };
+
+/** Where `Toast.show` draws. The root layout holds the only one. */
+export function ToastHost(): ReactNode {
+  return <Toast config={CONFIG} topOffset={useSafeAreaInsets().top + space.md} visibilityTime={5 * SECOND} />;
+}
+
+/** For the topmost modal, and no other. */
+export function ToastOverModal(): ReactNode {
   const styles = useStyles();
-  const id = useId();
-  const message = useShown((shown) => (shown.modals.at(-1) === id ? shown.message : null));
+  const top = useSafeAreaInsets().top + space.md;
+  const message = useShown((shown) => shown.message);
   useEffect(() => {
-    useShown.setState(({ modals }) => ({ modals: [...modals, id] }));
-    return () => useShown.setState(({ modals }) => ({ modals: modals.filter((other) => other !== id) }));
-  }, [id]);
+    useShown.setState({ isCovered: true });
+    return () => useShown.setState({ isCovered: false });
+  }, []);
   return (
     message && (
       <View style={[styles.overModal, { top }]}>
@@ -94,15 +83,6 @@ function ModalMessage({ top }: { top: number }): ReactNode {
       </View>
     )
   );
-}
-
-const draw: ToastConfig[string] = (params) => <RootMessage {...params} />;
-const CONFIG: ToastConfig = { success: draw, error: draw, info: draw };
-
-/** Where `Toast.show` draws: once in the root layout, and with `inModal` in each modal. */
-export function ToastHost({ inModal }: { inModal?: boolean }): ReactNode {
-  const top = useSafeAreaInsets().top + space.md;
-  return inModal ? <ModalMessage top={top} /> : <Toast config={CONFIG} topOffset={top} visibilityTime={5 * SECOND} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -120,6 +100,4 @@ const useStyles = themedStyles((colors) => ({
   overModal: { position: 'absolute', left: 0, right: 0, alignItems: 'center', pointerEvents: 'box-none' },
   failed: { backgroundColor: colors.danger },
   words: { paddingVertical: space.md + 2 },
-  action: { minHeight: size.target, minWidth: size.target, alignItems: 'center', justifyContent: 'center' },
-  underlined: { textDecorationLine: 'underline' },
 }));

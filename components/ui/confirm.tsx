@@ -34,6 +34,14 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => useAsking.setState({ open: { ...question, resolve } }));
 }
 
+export function confirmDelete(title: string, message?: string): Promise<boolean> {
+  return confirm({ title, message, confirmLabel: t('Delete'), destructive: true });
+}
+
+export function confirmRemove(title: string, message: string): Promise<boolean> {
+  return confirm({ title, message, confirmLabel: t('Remove'), destructive: true });
+}
+
 export function confirmDiscard(): Promise<boolean> {
   return confirm({
     title: t('Discard your changes?'),

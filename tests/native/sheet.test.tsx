@@ -188,3 +188,16 @@ test.each([
   expect(onChange).toHaveBeenCalledWith(zone);
   expect(screen.queryByLabelText('Search')).toBeNull();
 });
+
+test('a message is drawn on the screen in view, not in a sheet that was left open on a covered one', async () => {
+  const covered = { isFocused: () => false, addListener: () => () => undefined };
+  render(
+    <NavigationContext value={covered}>
+      <NoteSheet />
+    </NavigationContext>,
+  );
+  act(() => Toast.show({ text1: 'Chewie session finished' }));
+  await settle();
+  expect(screen.getByText('Chewie session finished')).toBeOnTheScreen();
+  expect(within(screen.UNSAFE_getByType(Modal)).queryByTestId('toast')).toBeNull();
+});
