@@ -11,7 +11,7 @@ import type { Context } from '../context';
 import type { Database } from '../db/database';
 import type { RecordRow, User } from '../db/schema';
 import { mailDueAfter } from '../mail/timing';
-import { nameOf, readBodies, type RecordKey, upsertRows } from './keyed-rows';
+import { readBodies, type RecordKey, saveRows } from './keyed-rows';
 import { type FullQuota, whyNoRoom } from './quota';
 import { rowOf } from './record-rows';
 
@@ -87,7 +87,7 @@ export async function applyWrites(context: Context, transaction: Database, write
   const slotsOfWrites = writes.map(({ user, records }) =>
     records.map(({ entity, id }) => {
       const key = { user_id: user.id, entity, id };
-      const name = nameOf(key);
+      const name = `${user.id} ${entity} ${id}`;
       const slot = slotsByName.get(name) ?? { user, key, winner: null, body: '', changed: false };
       slotsByName.set(name, slot);
       return slot;
@@ -104,10 +104,8 @@ export async function applyWrites(context: Context, transaction: Database, write
   );
 
   const changed = slots.filter((slot) => slot.changed);
-  await upsertRows(
-    transaction,
-    changed.map((slot) => stampRow(context, slot)),
-  );
+  const rows = changed.map((slot) => stampRow(context, slot));
+  await saveRows(transaction, rows, bodies.some(Boolean));
   await saveCounters(transaction, [...new Set(changed.map(({ user }) => user))]);
   return writes.map(({ records }, write) =>
     records.map((record, at) => resultOf(slotsOfWrites[write][at], record, noRoom[write][at])),
