@@ -6,6 +6,7 @@ import type { FastifyPluginAsync } from 'fastify';
 import { KB, MB } from '@/lib/domain/sizes';
 import { SECOND } from '@/lib/domain/time/units';
 import type { Context } from './context';
+import { putRow } from './db/database';
 import { HttpError } from './http/errors';
 
 /** More than fits in a page's spare room, so the database has to find space for it. */
@@ -19,11 +20,7 @@ async function probeWrites({ db, settings }: Context): Promise<void> {
   const { bavail, bsize } = await statfs(settings.DATA_DIR);
   if (bavail * bsize < MIN_FREE_BYTES) throw new Error('The disk that holds DATA_DIR is full.');
   const row = { name: 'health_probe', value: randomBytes(PROBE_BYTES).toString('base64') } as const;
-  await db
-    .insertInto('server_values')
-    .values(row)
-    .onConflict((conflict) => conflict.column('name').doUpdateSet(row))
-    .execute();
+  await putRow({ db }, 'server_values', ['name'], row);
   await db.deleteFrom('server_values').where('name', '=', row.name).execute();
 }
 

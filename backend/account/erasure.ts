@@ -5,7 +5,7 @@ import { setImmediate } from 'node:timers/promises';
 
 import type Sqlite from 'better-sqlite3';
 
-import type { Database } from '../db/database';
+import { type Database, putRow } from '../db/database';
 import { rewriteTables } from '../db/rewrite';
 
 const REWRITE_MARK = 'erasure_due';
@@ -13,11 +13,8 @@ const markOf = (userId: string) => `erasure_due ${userId}` as const;
 const RECORDS_PER_STEP = 1000;
 
 /** Within the transaction that deletes the account, so that a crash cannot lose the work that is left. */
-export async function markForErasure({ db }: Database, userId: string): Promise<void> {
-  await db
-    .insertInto('server_values')
-    .values({ name: markOf(userId), value: userId })
-    .execute();
+export function markForErasure(transaction: Database, userId: string): Promise<void> {
+  return putRow(transaction, 'server_values', ['name'], { name: markOf(userId), value: userId });
 }
 
 /** The journal holds old copies of pages too. False while a backup is reading it, which is not waited for. */
@@ -39,7 +36,7 @@ export async function eraseRecords(database: Database, userId: string): Promise<
   const someStamps = db.selectFrom('records').select('stamp').where('user_id', '=', userId).limit(RECORDS_PER_STEP);
   const step = db.deleteFrom('records').where('user_id', '=', userId).where('stamp', 'in', someStamps);
   while ((await step.executeTakeFirst()).numDeletedRows > 0n) await setImmediate();
-  if (sqlite) await db.replaceInto('server_values').values({ name: REWRITE_MARK, value: randomUUID() }).execute();
+  if (sqlite) await putRow(database, 'server_values', ['name'], { name: REWRITE_MARK, value: randomUUID() });
   await db.deleteFrom('server_values').where('name', '=', markOf(userId)).execute();
   if (sqlite) await emptyJournal(database, sqlite);
 }

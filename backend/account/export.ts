@@ -5,8 +5,7 @@ import { toIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import type { RecordRow, User } from '../db/schema';
 import { accountUser } from '../db/users';
-import { readLive } from '../sync/record-rows';
-import { readTreatment } from '../treatment';
+import { readLive, readTreatment } from '../sync/record-rows';
 
 const PAGE_RECORDS = 2000;
 /** About what an export holds at a time: the page that is being sent, and the next. */

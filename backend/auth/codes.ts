@@ -4,7 +4,7 @@ import { CODE_LENGTH, type CodeReply } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
-import type { Database } from '../db/database';
+import { type Database, putRow } from '../db/database';
 import { findUser } from '../db/users';
 import { HttpError } from '../http/errors';
 import { codeLetter } from '../mail/letters';
@@ -25,11 +25,7 @@ function hashesOf({ tokens }: Context, { email, code }: MailedCode): { address_h
 async function mailCode(context: Context, email: string): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const row = { ...hashesOf(context, { email, code }), expires_at: context.now() + CODE_LIFE };
-  await context.db
-    .insertInto('codes')
-    .values(row)
-    .onConflict((conflict) => conflict.column('address_hash').doUpdateSet(row))
-    .execute();
+  await putRow(context, 'codes', ['address_hash'], row);
   const delivery = await context.mailer.send(email, codeLetter(code, CODE_LIFE));
   if (delivery === 'sent') return;
   if (delivery === 'refused') throw new HttpError(400, 'undeliverable', t('Mail cannot be sent to that address.'));

@@ -2,11 +2,11 @@ import { Socket } from 'node:net';
 import path from 'node:path';
 
 import Sqlite from 'better-sqlite3';
-import { Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
+import { type Insertable, Kysely, PostgresDialect, sql, SqliteDialect } from 'kysely';
 import pg from 'pg';
 
 import { SECOND } from '@/lib/domain/time/units';
-import type { Db } from './schema';
+import type { Db, Tables } from './schema';
 
 export interface Database {
   db: Db;
@@ -81,4 +81,15 @@ export function inTransaction<Result>(
     if (!sqlite) await sql`set local idle_in_transaction_session_timeout = '30s'`.execute(transaction);
     return work({ db: transaction, sqlite });
   });
+}
+
+/** Adds the row, or replaces the one that has the same values in the `key` columns. */
+export async function putRow<Name extends keyof Tables>(
+  { db }: Pick<Database, 'db'>,
+  table: Name,
+  key: (keyof Tables[Name] & string)[],
+  row: Insertable<Tables[Name]>,
+): Promise<void> {
+  const insert = db.insertInto(table).values(row as never);
+  await insert.onConflict((conflict) => conflict.columns(key as never).doUpdateSet(row as never)).execute();
 }

@@ -4,7 +4,7 @@ import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import type { Instant } from '@/lib/domain/time/units';
 
 /** SQLite cannot bind a boolean. */
-export type Flag = 0 | 1;
+type Flag = 0 | 1;
 
 export interface Tables {
   users: {

@@ -4,7 +4,7 @@ import type { Updateable } from 'kysely';
 
 import type { AccountUser } from '@/lib/domain/account/account';
 import type { Instant } from '@/lib/domain/time/units';
-import type { Database } from './database';
+import { type Database, inTransaction } from './database';
 import type { Tables, User } from './schema';
 
 export function sha256(text: string): string {
@@ -36,6 +36,18 @@ export function lockUsers({ db, sqlite }: Database, by: 'id' | 'email', values: 
 
 export async function lockUser(transaction: Database, id: string): Promise<User | undefined> {
   return (await lockUsers(transaction, 'id', [id]))[0];
+}
+
+/** Runs `work` in a transaction that has locked the user. Answers null, with nothing done, if the account has gone. */
+export function withUserLocked<Result>(
+  database: Database,
+  id: string,
+  work: (transaction: Database, user: User) => Promise<Result>,
+): Promise<Result | null> {
+  return inTransaction(database, async (transaction) => {
+    const user = await lockUser(transaction, id);
+    return user ? work(transaction, user) : null;
+  });
 }
 
 /** Undefined when the address already has an account. */

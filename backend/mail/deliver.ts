@@ -3,9 +3,9 @@ import { bestLanguage, type Language } from '@/lib/domain/language/languages';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
 
 import type { Context } from '../context';
-import { type Database, inTransaction } from '../db/database';
+import { type Database, putRow } from '../db/database';
 import type { Tables, User } from '../db/schema';
-import { lockUser, sha256 } from '../db/users';
+import { sha256, withUserLocked } from '../db/users';
 import { inLanguage } from '../language';
 import { applyWrites } from '../sync/apply';
 import { readLive } from '../sync/record-rows';
@@ -62,9 +62,8 @@ async function review(database: Database, user: User, now: Instant): Promise<Att
 
 /** Under the user's lock, so a push either comes before this and is seen, or after it and brings the time forward. */
 function nextAttempt(context: Context, userId: string): Promise<Attempt | null> {
-  return inTransaction(context, async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    const next = user ? await review(transaction, user, context.now()) : Infinity;
+  return withUserLocked(context, userId, async (transaction, user) => {
+    const next = await review(transaction, user, context.now());
     if (typeof next !== 'number') return next;
     const release = { mail_due_at: next < Infinity ? next : null, mail_leased_until: 0 };
     await transaction.db.updateTable('users').set(release).where('id', '=', userId).execute();
@@ -79,43 +78,37 @@ function stateAfter({ mail, attempts }: Attempt, delivery: Delivery, now: Instan
   return attempts < allowed && retryIsInTime ? 'retrying' : 'failed';
 }
 
-async function writeLog({ db }: Database, entry: Tables['mail_log']): Promise<void> {
-  await db
-    .insertInto('mail_log')
-    .values(entry)
-    .onConflict((conflict) => conflict.columns(['user_id', 'key']).doUpdateSet(entry))
-    .execute();
+function writeLog(transaction: Database, entry: Tables['mail_log']): Promise<void> {
+  return putRow(transaction, 'mail_log', ['user_id', 'key'], entry);
 }
 
 /**
  * Judges the mail once more, as reaching the mail server can take seconds, and answers whether it is to go.
  * It is logged as sent before it is, so that neither a crash nor a second server can send it again.
  */
-function commitTo(context: Context, userId: string, { mail: { key }, attempts }: Attempt): Promise<boolean> {
-  return inTransaction(context, async (transaction) => {
-    const user = await lockUser(transaction, userId);
+async function commitTo(context: Context, userId: string, { mail: { key }, attempts }: Attempt): Promise<boolean> {
+  const isToGo = await withUserLocked(context, userId, async (transaction, user) => {
     const at = context.now();
-    const next = user ? await review(transaction, user, at) : Infinity;
+    const next = await review(transaction, user, at);
     if (typeof next === 'number' || next.mail.key !== key) return false;
     await writeLog(transaction, { user_id: userId, key, state: 'sent', attempts, at });
     return true;
   });
+  return isToGo ?? false;
 }
 
-/** Answers whether the account still exists. */
+/** Answers null if the account has gone. */
 function logAttempt(
   context: Context,
   userId: string,
   attempt: Attempt,
   delivery: Delivery,
   committed: boolean,
-): Promise<boolean> {
+): Promise<true | null> {
   const { key, notification } = attempt.mail;
   const at = context.now();
   const state = stateAfter(attempt, delivery, at);
-  return inTransaction(context, async (transaction) => {
-    const user = await lockUser(transaction, userId);
-    if (!user) return false;
+  return withUserLocked<true>(context, userId, async (transaction, user) => {
     const logged = await transaction.db
       .selectFrom('mail_log')
       .select('state')
@@ -154,8 +147,9 @@ async function send(context: Context, userId: string, attempt: Attempt): Promise
 
 /** Sends what is due to a wearer whose lease the caller holds. */
 export async function deliverTo(context: Context, userId: string): Promise<void> {
-  for (let attempt = await nextAttempt(context, userId); attempt; attempt = await nextAttempt(context, userId)) {
-    const due = attempt;
-    await inLanguage(due.language, () => send(context, userId, due));
+  for (;;) {
+    const attempt = await nextAttempt(context, userId);
+    if (!attempt) return;
+    await inLanguage(attempt.language, () => send(context, userId, attempt));
   }
 }

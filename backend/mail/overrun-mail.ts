@@ -13,8 +13,7 @@ import { type WearState, wearState } from '@/lib/domain/wear/timeline/state';
 
 import type { Database } from '../db/database';
 import { readBodies } from '../sync/keyed-rows';
-import { liveRecords, parsed, readLatest, STILL_OPEN } from '../sync/record-rows';
-import { readTreatment } from '../treatment';
+import { liveRecords, parsed, readLatest, readTreatment, STILL_OPEN } from '../sync/record-rows';
 import { overrunLetter } from './letters';
 import { OVERRUN_GRACE, OVERRUN_LATENESS } from './timing';
 import type { Recipient, WantedMail } from './wanted-mail';
@@ -50,7 +49,13 @@ async function readWearState(database: Database, userId: string): Promise<WearSt
   return wearState(buildHistory(rows, await readLatest(database, userId, 'WearNote', 1)));
 }
 
-/** Whether this is a break that has had its mail, however the records that describe it were rewritten since. */
+/**
+ * Whether this break has had its mail, however the records that describe it were rewritten since.
+ *
+ * An Out at 12:00 is mailed at 13:05. If the wearer then corrects that Out to 11:50 or to 12:10, it is the same break,
+ * and gets no second mail. An Out at 13:30 is a new break, since it came after the mail. So is an Out at 12:50 that
+ * ends another session, begun at 12:30: the aligners had gone back in, on a phone that was offline.
+ */
 function wasMailed({ log }: Recipient, running: RunningBreak): boolean {
   return log.some(({ key, state, at: sentAt }) => {
     if (state !== 'sent' || !key.startsWith(OVERRUN_KEY_PREFIX)) return false;

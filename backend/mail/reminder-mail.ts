@@ -6,8 +6,7 @@ import { DAY, type Instant } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 
 import type { Database } from '../db/database';
-import { liveRecords, parsed, readLatest } from '../sync/record-rows';
-import { readTreatment } from '../treatment';
+import { liveRecords, parsed, readLatest, readTreatment } from '../sync/record-rows';
 import { REMINDER_LATENESS } from './timing';
 import type { Recipient, WantedMail } from './wanted-mail';
 

@@ -6,8 +6,7 @@ import { html } from '@/lib/domain/markup';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
 import type { Context } from '../context';
-import { inTransaction } from '../db/database';
-import { lockUser } from '../db/users';
+import { withUserLocked } from '../db/users';
 import { HttpError } from '../http/errors';
 import { applyWrites } from '../sync/apply';
 import { readLive } from '../sync/record-rows';
@@ -36,11 +35,10 @@ export function unsubscribeLink({ publicUrl, tokens }: Context, userId: string):
 }
 
 /** An ordinary write, which the wearer's devices pull. */
-function turnEmailOff(context: Context, userId: string): Promise<void> {
-  return inTransaction(context, async (transaction) => {
-    const user = await lockUser(transaction, userId);
+async function turnEmailOff(context: Context, userId: string): Promise<void> {
+  await withUserLocked(context, userId, async (transaction, user) => {
     const settings = (await readLive(transaction, userId, 'ReminderSettings')).at(0);
-    if (!user || !settings?.data.emailOn) return;
+    if (!settings?.data.emailOn) return;
     const updatedAt = toIso(Math.max(context.now(), fromIso(settings.updatedAt) + 1));
     const record = { id: userId, updatedAt, deleted: false, data: { ...settings.data, emailOn: false } };
     await applyWrites(context, transaction, [{ user, records: [{ entity: 'ReminderSettings', ...record }] }]);

@@ -2,6 +2,7 @@ import { t } from '@/lib/domain/language';
 import { MEDIA_QUOTA, type Quota } from '@/lib/domain/photos/limits';
 import { formatMegabytes } from '@/lib/domain/sizes';
 
+import { putRow } from '../db/database';
 import type { Db } from '../db/schema';
 import { accountDeleted, HttpError } from '../http/errors';
 import type { MediaStore } from './store';
@@ -37,12 +38,8 @@ export function createMediaLibrary({ db, store, quota = MEDIA_QUOTA }: MediaOpti
     return tombstone ? new HttpError(410, 'photo_deleted', t('This photo has been deleted.')) : null;
   }
 
-  async function list(userId: string, key: string, size: number): Promise<void> {
-    await db
-      .insertInto('media')
-      .values({ user_id: userId, media_key: key, size })
-      .onConflict((conflict) => conflict.columns(['user_id', 'media_key']).doUpdateSet({ size }))
-      .execute();
+  function list(userId: string, key: string, size: number): Promise<void> {
+    return putRow({ db }, 'media', ['user_id', 'media_key'], { user_id: userId, media_key: key, size });
   }
 
   async function unlist(userId: string, key: string): Promise<void> {

@@ -1,14 +1,19 @@
 import { type Instant, toIso } from '@/lib/domain/time/units';
-import { refusalFor } from '../auth/sign-ins';
+import { signedInUser } from '../auth/sign-ins';
 import type { Context } from '../context';
 import type { User } from '../db/schema';
-import { findUser } from '../db/users';
 
 export const MAX_PULL_RECORDS = 5000;
 /** Only records with long notes fill a page this way. */
 export const MAX_PULL_CHARACTERS = 2_000_000;
 
-/** A cursor from before this start that the database never issued: it has been put back to an earlier state. */
+/**
+ * Whether a cursor is one that this database never issued, which shows that it was put back to an earlier state.
+ *
+ * A snapshot is taken at 09:00, when a wearer's last stamp is 08:30. Their phone goes on syncing, up to a cursor of
+ * 11:00. At 12:00 the snapshot is put back and the server starts. The phone's 11:00 now lies after the last stamp and
+ * before the start. Should a tablet write first, the last stamp moves on, but the write notes 08:30 to 12:00 as a gap.
+ */
 function isFromLostHistory({ startedAt }: Context, user: User, since: Instant): boolean {
   return (since > user.last_stamp && since < startedAt) || (since > user.gap_from && since < user.gap_to);
 }
@@ -24,8 +29,7 @@ async function epochFor(context: Context, user: User, since: Instant): Promise<s
 
 /** A PullReply, as JSON. */
 export async function pull(context: Context, userId: string, since: Instant): Promise<string> {
-  const user = await findUser(context, 'id', userId);
-  if (!user) throw await refusalFor(context, userId);
+  const user = await signedInUser(context, userId);
   // Stamps follow commit order, so everything up to the last stamp is already there to be read.
   const rows =
     since >= user.last_stamp

@@ -1,8 +1,11 @@
+// Records as rows of the database, and the reading of those that mail and the export need.
 import type { SelectQueryBuilder } from 'kysely';
 
+import type { Occasion } from '@/lib/domain/records/context';
 import type { Entity, EntityData, Row } from '@/lib/domain/records/entities';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
+import { buildTreatment, type Treatment } from '@/lib/domain/treatment/treatment';
 import type { Database } from '../db/database';
 import type { RecordRow, Tables } from '../db/schema';
 
@@ -60,4 +63,18 @@ export function readLatest<E extends Entity>(
     .where('moment', '<', STILL_OPEN)
     .$if(holding !== undefined, (all) => all.where('body', 'like', `%${JSON.stringify(holding).slice(1, -1)}%`));
   return parsed(query.orderBy('moment', 'desc').limit(count));
+}
+
+/** The same treatment that the wearer's devices work out. Null until there is a plan. */
+export async function readTreatment(
+  database: Database,
+  userId: string,
+  moment: Pick<Occasion, 'now' | 'deviceZone'>,
+): Promise<Treatment | null> {
+  const [plan] = await readLive(database, userId, 'Plan');
+  if (!plan) return null;
+  const stages = await readLive(database, userId, 'Stage');
+  const series = await readLive(database, userId, 'Series');
+  const timeOff = await readLive(database, userId, 'TimeOff');
+  return buildTreatment({ planId: userId, plan: plan.data, stages, series, timeOff }, moment);
 }

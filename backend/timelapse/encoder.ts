@@ -8,7 +8,7 @@ import { KB, MB } from '@/lib/domain/sizes';
 import { notAJpeg } from './frames';
 import type { Frames } from './upload';
 
-export interface VideoFormat extends Size {
+interface VideoFormat extends Size {
   frameRate: number;
   kbps: number;
 }

@@ -8,7 +8,7 @@ import { sql } from 'kysely';
 import pg from 'pg';
 
 import { sqliteFileIn } from '@/backend/db/database';
-import { shortRecordKeys } from '@/backend/db/migrations/003-short-record-keys';
+import { shortRecordKeys } from '@/backend/db/migrations/release-1';
 import { MINUTE } from '@/lib/domain/time/units';
 
 import { onBothEngines, PASSWORD, SQLITE, wearerOf } from './support';

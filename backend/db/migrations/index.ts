@@ -3,12 +3,8 @@ import { type Migration, Migrator } from 'kysely';
 import { SetupError } from '../../settings';
 import type { Database } from '../database';
 import { undoRewriteNames } from '../rewrite';
-import { firstRelease } from './001-first-release';
-import { replacedSignIns } from './002-replaced-sign-ins';
-import { shortRecordKeys } from './003-short-record-keys';
-import { uniqueRecordKeys } from './004-unique-record-keys';
-import { recordBytes } from './005-record-bytes';
-import { addressProofs } from './006-address-proofs';
+import { firstRelease, replacedSignIns, shortRecordKeys } from './release-1';
+import { addressProofs, recordBytes, uniqueRecordKeys } from './release-2';
 
 /** A released migration is never edited: add another after it. */
 export const MIGRATIONS: Record<string, (database: Database) => Promise<void>> = {
