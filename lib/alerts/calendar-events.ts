@@ -19,8 +19,8 @@ export interface CalendarWish {
   events: readonly ChangeEvent[];
   today: LocalDate;
   deviceZone: Zone;
-  /** The language has changed. Otherwise a title stays, as the wearer may have edited it. */
-  retitles?: boolean;
+  /** The titles that the app last wrote, perhaps in another language. Any other is the wearer's own, and stays. */
+  ownTitles: readonly string[];
 }
 
 /** How far either side of today and of the wanted dates to look for events whose ids were lost, as in a reinstall. */
@@ -48,7 +48,7 @@ async function candidates(wish: CalendarWish, calendarIds: string[], knownIds: s
 
 /** Leaves exactly one event for each change, and gives their ids. It writes nothing where all is as wanted. */
 export async function applyCalendarWish(wish: CalendarWish, knownIds: string[]): Promise<string[]> {
-  const { userId, events, deviceZone, retitles } = wish;
+  const { userId, events, deviceZone, ownTitles } = wish;
   const calendarIds = await calendarsNamed(CALENDAR_NAME);
   const missing = new Map(events.map((event) => [event.key, event]));
   const ids: string[] = [];
@@ -58,10 +58,13 @@ export async function applyCalendarWish(wish: CalendarWish, knownIds: string[]):
     if (key === null) continue;
     const wanted = missing.get(key);
     missing.delete(key);
-    if (!wanted) await deleteEvent(saved.id);
-    else if (retitles) ids.push(await updateEvent({ ...saved, date: wanted.date, title: wanted.title }, deviceZone));
-    else if (saved.date === wanted.date && saved.allDay) ids.push(saved.id);
-    else ids.push(await updateEvent({ ...saved, date: wanted.date }, deviceZone));
+    if (!wanted) {
+      await deleteEvent(saved.id);
+      continue;
+    }
+    const title = ownTitles.includes(saved.title) ? wanted.title : saved.title;
+    const isAsWanted = saved.allDay && saved.date === wanted.date && saved.title === title;
+    ids.push(isAsWanted ? saved.id : await updateEvent({ ...saved, date: wanted.date, title }, deviceZone));
   }
 
   for (const { key, date, title } of missing.values()) {

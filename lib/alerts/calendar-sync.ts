@@ -3,8 +3,8 @@ import { create } from 'zustand';
 import { type CalendarAccess, readCalendarAccess, requestCalendarAccess } from '@/lib/device/alerts/calendar';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
-import type { Language } from '@/lib/domain/language/languages';
-import { changeEvents } from '@/lib/domain/plan/change-events';
+import { inEnglish } from '@/lib/domain/language';
+import { type ChangeEvent, changeEvents } from '@/lib/domain/plan/change-events';
 import { reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
@@ -15,7 +15,7 @@ import { isStorageRead, type TrackerState, useTracker, whenChanged } from '@/lib
 
 import { applyCalendarWish, type CalendarWish } from './calendar-events';
 
-export interface CalendarStatus {
+interface CalendarStatus {
   /** This device's own answer, which is never saved with the settings. Null until it has been read. */
   access: CalendarAccess | null;
   failed: boolean;
@@ -29,8 +29,8 @@ const inTurn = serialQueue();
 interface Claim {
   userId: string;
   ids: string[];
-  /** That of the events' titles. Without it they are English. */
-  language?: Language;
+  /** As the app wrote them. Releases before 3.0.0 kept none, and wrote English. */
+  titles?: string[];
 }
 
 async function readClaim(): Promise<Claim | null> {
@@ -42,14 +42,15 @@ async function writeClaim(claim: Claim | null): Promise<void> {
   await keyValue.write([[STORAGE_KEYS.calendarEvents, claim && JSON.stringify(claim)]]);
 }
 
+const titlesOf = (events: readonly ChangeEvent[]): string[] => events.map(({ title }) => title);
+
 /** The claim is saved before the first event and dropped after the last, so that a kill in between strands none. */
 async function showEvents(wish: CalendarWish, claim: Claim | null): Promise<void> {
   const { userId, events } = wish;
-  const { language } = useTracker.getState();
-  if (!claim && events.length > 0) await writeClaim({ userId, ids: [], language });
-  const retitles = claim !== null && (claim.language ?? 'en') !== language;
-  const ids = await applyCalendarWish({ ...wish, retitles }, claim?.ids ?? []);
-  const next = ids.length > 0 ? { userId, ids, language } : null;
+  const titles = titlesOf(events);
+  if (!claim && events.length > 0) await writeClaim({ userId, ids: [], titles });
+  const ids = await applyCalendarWish(wish, claim?.ids ?? []);
+  const next = ids.length > 0 ? { userId, ids, titles } : null;
   if (JSON.stringify(next) !== JSON.stringify(claim)) await writeClaim(next);
 }
 
@@ -69,15 +70,16 @@ async function matchStore(): Promise<void> {
   const { deviceZone } = state;
   const today = dateAt(state.now, deviceZone);
   if (claim && claim.userId !== state.account?.records.userId) {
-    await showEvents({ userId: claim.userId, events: [], today, deviceZone }, claim);
+    await showEvents({ userId: claim.userId, events: [], today, deviceZone, ownTitles: [] }, claim);
     claim = null;
   }
 
   const records = settledRecords(state);
   if (!records) return;
   const treatment = reminderSettingsOf(records).calendarSync ? treatmentOf(records, state) : null;
-  const events = treatment ? changeEvents(treatment) : [];
-  await showEvents({ userId: records.userId, events, today, deviceZone }, claim);
+  const wantedEvents = (): ChangeEvent[] => (treatment ? changeEvents(treatment) : []);
+  const ownTitles = claim?.titles ?? titlesOf(inEnglish(wantedEvents));
+  await showEvents({ userId: records.userId, events: wantedEvents(), today, deviceZone, ownTitles }, claim);
 }
 
 /** Resolves once the calendar matches the store, or the failure has been noted. */

@@ -1,12 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { startCalendarSync, useCalendarStatus } from '@/lib/alerts/calendar-sync';
+import { keyValue } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
 import { changeReminderSettings, reminderSettingsOf } from '@/lib/domain/records/settings';
 import { markStarted } from '@/lib/domain/treatment/marks';
 import { setWearDays } from '@/lib/domain/treatment/moves';
 import { addSeries } from '@/lib/domain/treatment/series-edits';
 import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { STORAGE_KEYS } from '@/lib/store/keys';
 import { chooseLanguage } from '@/lib/store/language';
 import { perform, useTracker } from '@/lib/store/state';
 import { endSignIn } from '@/lib/sync/signed-in';
@@ -74,6 +76,23 @@ test('a change of language words the same events again', async () => {
   expect(shown()).not.toEqual(PLANNED);
   expect(shown()[0]).toBe(`2027-01-08 ${t('Change to aligner {number}', { number: 2 })}`);
   expect(deviceCalendar.events.map(({ id }) => id)).toEqual(ids);
+});
+
+test.each([
+  ['this release', (claim) => claim],
+  ['2.0.0', ({ userId, ids }) => ({ userId, ids })],
+])('a title that the wearer edited stays through changes of language, on events from %s', async (_, asStored) => {
+  await startSyncing();
+  const [claim] = await keyValue.read([STORAGE_KEYS.calendarEvents]);
+  await keyValue.write([[STORAGE_KEYS.calendarEvents, JSON.stringify(asStored(JSON.parse(claim)))]]);
+  deviceCalendar.events[0].title = 'New trays!';
+  afterThisTest(() => chooseLanguage(null));
+  await act(() => chooseLanguage('pseudo'));
+  await settle();
+  expect(shown()).toEqual(['2027-01-08 New trays!', `2027-01-15 ${t('Change to aligner {number}', { number: 3 })}`]);
+  await act(() => chooseLanguage(null));
+  await settle();
+  expect(shown()).toEqual(['2027-01-08 New trays!', PLANNED[1]]);
 });
 
 test('the switch adds the events and takes them away again', async () => {
