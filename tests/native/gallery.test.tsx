@@ -4,6 +4,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
+import { hideFromRecentApps } from '@/lib/device/images/screen-privacy';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { unlockKeys } from '@/lib/photos/keyring';
 import { useTracker } from '@/lib/store/state';
@@ -148,6 +149,13 @@ test("Android's recent apps get no picture of the gallery, and do of other scree
   expect(appWindow.isSecure).toBe(Platform.OS === 'android');
   await press(screen.getByTestId('tab-today'));
   expect(appWindow.isSecure).toBe(false);
+});
+
+test('the gallery stays out of recent apps when another screen with photos lets go after it has opened', async () => {
+  const letGo = hideFromRecentApps();
+  await openGallery({ count: 1 });
+  letGo();
+  expect(appWindow.isSecure).toBe(Platform.OS === 'android');
 });
 
 test('a photo is shared as a JPEG named for its date', async () => {

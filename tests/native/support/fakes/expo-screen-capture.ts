@@ -1,14 +1,20 @@
-/** Android leaves a secure window out of its recent-apps picture. */
-export const appWindow = { isSecure: false };
+const keys = new Set();
 
-export async function preventScreenCaptureAsync() {
-  appWindow.isSecure = true;
+/** Android leaves a secure window out of its recent-apps picture. It is secure while any key asks for that. */
+export const appWindow = {
+  get isSecure() {
+    return keys.size > 0;
+  },
+};
+
+export async function preventScreenCaptureAsync(key = 'default') {
+  keys.add(key);
 }
 
-export async function allowScreenCaptureAsync() {
-  appWindow.isSecure = false;
+export async function allowScreenCaptureAsync(key = 'default') {
+  keys.delete(key);
 }
 
 export function reset() {
-  appWindow.isSecure = false;
+  keys.clear();
 }
