@@ -1,3 +1,4 @@
+import { firstIndexWhere } from '../search';
 import type { Instant } from './units';
 
 /** The time from `from` up to but not including `to`. */
@@ -13,6 +14,13 @@ export function lengthOf(spans: Span[]): number {
 /** The time that both have. It is empty, with `to` no later than `from`, when they do not meet. */
 export function overlapOf(a: Span, b: Span): Span {
   return { from: Math.max(a.from, b.from), to: Math.min(a.to, b.to) };
+}
+
+/** Those of some spans, in order and none overlapping, that share time with this one. */
+export function meeting<Item extends Span>(items: Item[], { from, to }: Span): Item[] {
+  const first = firstIndexWhere(items, (item) => item.to > from);
+  const end = firstIndexWhere(items, (item) => item.from >= to);
+  return items.slice(first, end);
 }
 
 /** The parts of a span that are left without the others, in order. */

@@ -1,4 +1,4 @@
-// Random edits in the log, on histories with forgotten taps and imports.
+// Random edits in the log, on histories with forgotten taps, answers and imports.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
@@ -8,6 +8,8 @@ import { undoable } from '@/lib/domain/records/undo';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, MINUTE, toIso } from '@/lib/domain/time/units';
 import { addBreak, deleteSession, moveBreak, removeBreak, saveSession } from '@/lib/domain/wear/edits/log-edits';
+import { answerForgotten } from '@/lib/domain/wear/questions/answers';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 import { spellsAround } from '@/lib/domain/wear/timeline/spells';
 import { timelineBetween } from '@/lib/domain/wear/timeline/timeline';
@@ -36,6 +38,8 @@ async function livedIn(random) {
   }
   const imported = { side: 'in', from: START, to: Math.min(device.now, START + steps(random, 10, 200)) } as const;
   if (random.chance(0.3)) await device.perform(importWear({ totals: [], parts: [imported] }, 'wear.csv').edits);
+  const forgotten = forgottenToAskAbout(device.view);
+  if (forgotten && random.chance(0.6)) await device.perform(answerForgotten(forgotten, 'usual'));
   return device;
 }
 
@@ -82,8 +86,6 @@ test('after an edit in the log, its time reads as typed and all other time as be
       for (let time = START - DAY; time < device.now; time += STEP) {
         const [expected, actual] = [at(typed, time) ?? at(before, time), at(after, time)];
         if ((expected.side === 'in') === (actual.side === 'in')) continue;
-        // An import fills only a gap of over three hours, and an edit can make that gap shorter.
-        if (expected.grounds === 'imported' && actual.grounds === 'tapped' && actual.side === 'out') continue;
         const story = [typed.map(spanInWords), wordsBefore, inWords(device)].map((list) => list.join(', '));
         assert.fail(
           `Seed ${seed}: “${name}” is wrong at ${toIso(time)}. Typed, before and after:\n${story.join('\n')}`,

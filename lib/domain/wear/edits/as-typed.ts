@@ -2,18 +2,16 @@
 import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { type Note, notesWithin } from '../../records/history/history';
-import type { Records } from '../../records/table';
-import { inSequence, withChanges } from '../../records/with-changes';
+import { withChanges } from '../../records/with-changes';
 import { overlapOf, type Span, spansLeft } from '../../time/spans';
 import { fromIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
 import { factsBetween, type Stretch } from '../timeline/facts';
 import { newNote, packParts, type Part, partsOf } from '../timeline/notes';
-import { timelineBetween } from '../timeline/timeline';
 import { viewForEdit } from '../view';
 
-function partsLeft(parts: Part[], taken: Span[]): Part[] {
+export function partsLeft(parts: Part[], taken: Span[]): Part[] {
   return parts.flatMap((part) => spansLeft(part, taken).map((span) => ({ ...part, ...span })));
 }
 
@@ -21,10 +19,6 @@ function partsLeft(parts: Part[], taken: Span[]): Part[] {
 export function partsMoved(side: 'in' | 'out', was: Span, becomes: Span): Part[] {
   const given = partsLeft([{ ...becomes, side }], [was]);
   return [...given, ...partsLeft([{ ...was, side: side === 'in' ? 'out' : 'in' }], [becomes])];
-}
-
-function guessesWithin({ history }: Records, { from, to }: Span): Note[] {
-  return notesWithin(history, from, to).filter(({ data }) => data.kind === 'assumed');
 }
 
 function withdrawn(note: Note, retyped: Span[]): Change {
@@ -78,29 +72,16 @@ export function asTyped(typed: Part[], zone: Zone, edit: Edit): Edit {
  *
  * With Ins at 08:20 and 13:05, lunch is assumed from 12:30. Change its end to 12:50, and the mend would assume the
  * usual 35 minutes afresh, from 12:15. So each guess that the mend has redone gets back what was assumed before.
- *
- * An edit can also take away one of the two taps that a guess rests on. The wearer has seen the rest of that guess and
- * left it alone, so it is kept as their answer.
  */
 export function keepingGuesses(edit: Edit): Edit {
-  return (records, occasion) => {
-    const changes = edit(records, occasion).map((change) => {
+  return (records, occasion) =>
+    edit(records, occasion).map((change) => {
       if (change.entity !== 'WearNote' || change.data?.kind !== 'assumed') return change;
       const span = { from: fromIso(change.data.fromUtc), to: fromIso(change.data.toUtc) };
-      const parts = guessesWithin(records, span)
+      const parts = notesWithin(records.history, span.from, span.to)
+        .filter(({ data }) => data.kind === 'assumed')
         .flatMap(partsOf)
         .map((part) => ({ ...part, ...overlapOf(part, span) }));
       return { ...change, data: { ...change.data, parts: packParts(parts.filter(({ from, to }) => from < to)) } };
     });
-    const edited = withChanges(records, changes);
-    const kept = guessesWithin(records, { from: -Infinity, to: Infinity })
-      .filter(({ id, data }) => edited.WearNote.get(id)?.data !== data)
-      .map((guess) => {
-        const shown = timelineBetween(viewForEdit(records, occasion), guess.from, guess.to);
-        const outranked = shown.filter(({ grounds }) => grounds !== 'assumed');
-        const parts = partsLeft(partsOf(guess), [...outranked, ...guessesWithin(edited, guess)]);
-        return newNote('answered', parts, guess.data.zone);
-      });
-    return [...changes, ...inSequence(...kept)(edited, occasion)];
-  };
 }

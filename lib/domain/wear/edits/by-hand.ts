@@ -142,7 +142,9 @@ export function moveEdge(side: Side, at: Instant, to: Instant): Edit {
     const [tap] =
       at === Infinity || to === Infinity ? [] : tapsSince(records, at).filter((t) => t.at === at && t.side === side);
 
-    const edits = tap ? [correctTap(tap, to)] : [];
+    // A second In whose wear was deleted only ends the session before it. Correcting it would bring that wear back.
+    const isSpent = side === 'in' && sessions.length === 0 && !tap?.data.spare;
+    const edits = tap && !isSpent ? [correctTap(tap, to)] : [];
     if (sessions.length > 0) {
       const span = sessions[0] === marker ? { from: to, to } : { ...spanOf(sessions), [edge]: to };
       const piece = { id: sessions[0].id, base: sessions[0].data, ...span, endsWithOut: at === Infinity };

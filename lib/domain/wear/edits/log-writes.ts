@@ -2,15 +2,16 @@
 import type { Edit } from '../../records/context';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
 import { inSequence } from '../../records/with-changes';
-import { overlapOf, type Span, spansLeft } from '../../time/spans';
+import { meeting, overlapOf, type Span, spansLeft } from '../../time/spans';
 import { DAY } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
-import type { Part } from '../timeline/notes';
+import { factsBetween, type Stretch } from '../timeline/facts';
+import { newNote, type Part } from '../timeline/notes';
 import { type Spell, spellsAround } from '../timeline/spells';
 import { timelineBetween } from '../timeline/timeline';
-import { viewForEdit } from '../view';
-import { asTyped, keepingGuesses } from './as-typed';
+import { viewForEdit, type WearView } from '../view';
+import { asTyped, keepingGuesses, partsLeft } from './as-typed';
 import { manualSession, moveEdge, type Piece, replaceSessions, sessionsAt } from './by-hand';
 
 /**
@@ -76,8 +77,49 @@ function overruleTapped(part: Part, zone: Zone): Edit {
   };
 }
 
+/** Whether some time has changed sides, or has lost the guess or answer that spoke for it. A total is meant to move. */
+function isDisturbed(was: Stretch, is: Stretch): boolean {
+  if (was.grounds === 'imported-total' || is.grounds === 'imported-total') return false;
+  const hadNote = was.grounds === 'answered' || was.grounds === 'confirmed' || was.grounds === 'assumed';
+  return (was.side === 'in') !== (is.side === 'in') || (hadNote && is.grounds === 'running');
+}
+
+/**
+ * Puts back whatever an edit has changed outside the time that was typed. The wearer has seen that, and left it alone.
+ *
+ * Take an Out at 12:30, an In at 15:45, and the answer "I forgot to tap", which gives wear from 13:05. Moving the Out to
+ * 12:50 leaves under three hours between the taps, so they would be trusted over the answer. That wear becomes a session.
+ * An edit can also take away one of the two taps that a guess rests on. The rest of that guess becomes an answer.
+ */
+function restoringAround(typed: Part[], before: WearView): Edit {
+  return (records, occasion) => {
+    const reach = factsBetween(
+      before,
+      Math.min(...typed.map(({ from }) => from)) - 1,
+      Math.max(...typed.map(({ to }) => to)) + 1,
+    );
+    const [from, to] = [reach[0].from, Math.min(reach.at(-1)!.to, occasion.now)];
+    const shown = timelineBetween(before, from, to);
+    const restores = timelineBetween(viewForEdit(records, occasion), from, to).flatMap((is) => {
+      const lost = meeting(shown, is).filter((was) => isDisturbed(was, is));
+      const parts = partsLeft(
+        lost.map((was) => ({ side: was.side === 'none' ? 'out' : was.side, ...overlapOf(was, is) })),
+        [...typed, { from: to, to: Infinity }],
+      );
+      if (is.grounds !== 'running' && !is.partOf) return parts.map((part) => overruleTapped(part, is.zone));
+      return newNote(lost.every(({ grounds }) => grounds === 'confirmed') ? 'confirmed' : 'answered', parts, is.zone);
+    });
+    return inSequence(...restores)(records, occasion);
+  };
+}
+
 /** `parts` is what the wearer typed, and `edits` are what that does to the stored sessions and taps. */
 export function typedInLog(parts: Part[], zone: Zone, ...edits: Edit[]): Edit {
   const steps = [mended(inSequence(...edits)), ...parts.map((part) => overruleTapped(part, zone))];
-  return keepingGuesses(asTyped(parts, zone, inSequence(...steps)));
+  const edit = keepingGuesses(asTyped(parts, zone, inSequence(...steps)));
+  if (parts.length === 0) return edit;
+  return (records, occasion) => {
+    const restore = restoringAround(parts, viewForEdit(records, occasion));
+    return inSequence(edit, keepingGuesses(mended(restore)))(records, occasion);
+  };
 }

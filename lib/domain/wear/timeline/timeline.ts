@@ -10,7 +10,7 @@ import { type Note, notesWithin } from '../../records/history/history';
 import { OLD_IMPORTS_ID } from '../../records/history/old-formats';
 import { isOutMarker } from '../../records/history/sessions';
 import { firstIndexWhere } from '../../search';
-import { lengthOf, overlapOf, type Span } from '../../time/spans';
+import { lengthOf, meeting, overlapOf, type Span } from '../../time/spans';
 import { DAY, fromIso, HOUR, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
@@ -31,18 +31,6 @@ const RANKS: Record<string, number | undefined> = { typed: 1, imported: 2, answe
 interface Opening extends Span {
   stretch: Stretch;
   pieces: Stretch[];
-}
-
-/** Those of some spans, in order and none overlapping, that share time with this one. */
-function meeting<Item extends Span>(items: Item[], { from, to }: Span): Item[] {
-  const first = firstIndexWhere(items, (item) => item.to > from);
-  return items.slice(
-    first,
-    Math.max(
-      first,
-      firstIndexWhere(items, (item) => item.from >= to),
-    ),
-  );
 }
 
 /** Gives a side to whatever of the part's time is still open. */

@@ -1,0 +1,43 @@
+// An edit in the log changes the time that was typed, and leaves the estimates around it as they were shown.
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { deleteSession, moveBreak } from '@/lib/domain/wear/edits/log-edits';
+import { answerForgotten } from '@/lib/domain/wear/questions/answers';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
+import { tapSide } from '@/lib/domain/wear/taps/taps';
+
+import { TestDevice } from '../support/device';
+
+const at = (time) => Date.parse(`2026-06-11T${time}Z`);
+const span = (from, to) => ({ from: at(from), to: at(to) });
+
+async function tapped(...taps) {
+  const device = await TestDevice.withPlan({ now: '2026-06-11T00:00Z' });
+  for (const [side, time] of taps.map((tap) => tap.split(' '))) await device.at(time).perform(tapSide(side));
+  return device.at('22:00');
+}
+
+test('an answer outlasts an edit that brings its two taps within three hours', async () => {
+  const device = await tapped('in 08:00', 'out 12:30', 'in 15:45');
+  await device.perform(answerForgotten(forgottenToAskAbout(device.view), 'usual'));
+  assert.deepEqual(device.worn, ['08:00-12:30', '~13:00-15:15', '15:45-']);
+  await device.perform(moveBreak(at('12:30'), span('12:50', '13:00')));
+  assert.deepEqual(device.worn, ['08:00-12:50', '13:00-15:15', '15:45-']);
+});
+
+test('an answer outlasts edits to both of its taps', async () => {
+  const device = await tapped('in 06:00', 'out 08:00', 'in 19:30');
+  await device.perform(answerForgotten(forgottenToAskAbout(device.view), 'usual'));
+  assert.deepEqual(device.worn, ['06:00-08:00', '~08:30-12:30', '~13:00-19:00', '19:30-']);
+  await device.perform(moveBreak(at('08:00'), span('08:10', '08:30')));
+  await device.perform(moveBreak(at('19:00'), span('19:00', '19:20')));
+  assert.deepEqual(device.worn, ['06:00-08:10', '~08:30-12:30', '~13:00-19:00', '19:20-']);
+});
+
+test('moving an assumed break does not bring back the wear that was deleted after it', async () => {
+  const device = await tapped('in 13:20', 'in 19:50');
+  await device.perform(deleteSession(device.records.history.sessions[1].id));
+  await device.perform(moveBreak(at('19:20'), span('18:30', '19:20')));
+  assert.deepEqual(device.worn, ['~13:20-18:30', '19:20-19:50']);
+});
