@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { Worker } from 'node:worker_threads';
 
-import type { Size } from '@/lib/domain/photos/size';
+import type { Size } from '@/lib/domain/photos/limits';
 import { KB, MB } from '@/lib/domain/sizes';
 
 import { notAJpeg } from './frames';

@@ -2,8 +2,7 @@ import type { Sharp, SharpOptions } from 'sharp';
 
 import { t } from '@/lib/domain/language';
 import { FRAME_BACKGROUND } from '@/lib/domain/photos/framing';
-import { MAX_FRAME_PIXELS } from '@/lib/domain/photos/limits';
-import { shrunkToFit, type Size } from '@/lib/domain/photos/size';
+import { MAX_FRAME_PIXELS, shrunkToFit, type Size } from '@/lib/domain/photos/limits';
 import type { Framing } from '@/lib/domain/records/photos';
 
 import { HttpError } from '../http/errors';

@@ -1,8 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 
 import { t } from '@/lib/domain/language';
-import { MAX_FRAMES, MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
-import type { Size } from '@/lib/domain/photos/size';
+import { MAX_FRAMES, MAX_TIMELAPSE_BYTES, type Size } from '@/lib/domain/photos/limits';
 import { type Framing, framingSchema } from '@/lib/domain/records/photos';
 import { formatMegabytes } from '@/lib/domain/sizes';
 

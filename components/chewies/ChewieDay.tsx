@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
-import { Row, Stack } from '@/components/ui/Layout';
+import { confirmDelete } from '@/components/ui/confirm';
 import { ListGroup, ListRow } from '@/components/ui/List';
+import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
@@ -29,12 +29,8 @@ function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNod
   const length = formatChewieLength(data.durationSec);
   const kind = data.retroactive ? t('Past session') : t('Timed', { context: 'a session done with the timer' });
   const askToDelete = async (): Promise<void> => {
-    const question = {
-      title: t('Delete this session?'),
-      message: t('It began at {time} and lasted {duration}.', { time, duration: length }),
-    };
-    if (await confirm({ ...question, confirmLabel: t('Delete'), destructive: true }))
-      await save(deleteChewieSession(id));
+    const message = t('It began at {time} and lasted {duration}.', { time, duration: length });
+    if (await confirmDelete(t('Delete this session?'), message)) await save(deleteChewieSession(id));
   };
   return (
     <ListRow
@@ -75,29 +71,18 @@ export function ChewieDay({ date, lastDate, sessions, plan, onStep }: ChewieDayP
   const { met, summary } = chewieProgress(sessions, chewieTargetOn(plan, date));
   return (
     <ListGroup>
-      <Row style={styles.stepper}>
-        <IconButton
-          repeatable
-          icon="chevron-left"
-          label={t('Previous day')}
-          onPress={() => onStep(addDays(date, -1))}
-        />
-        <Stack gap="none" align="center" grow aria-live="polite">
-          <Text variant="heading" level={2} align="center" testID="chewie-day">
-            {name}
-          </Text>
-          <Text variant="caption" color={met ? 'sageText' : 'inkMuted'} align="center" testID="chewie-count">
-            {summary}
-          </Text>
-        </Stack>
-        <IconButton
-          repeatable
-          icon="chevron-right"
-          label={t('Next day')}
-          disabled={date >= lastDate}
-          onPress={() => onStep(addDays(date, 1))}
-        />
-      </Row>
+      <Pager
+        back={{ label: t('Previous day'), onPress: () => onStep(addDays(date, -1)) }}
+        forward={{ label: t('Next day'), disabled: date >= lastDate, onPress: () => onStep(addDays(date, 1)) }}
+        style={styles.stepper}
+      >
+        <Text variant="heading" level={2} align="center" testID="chewie-day">
+          {name}
+        </Text>
+        <Text variant="caption" color={met ? 'sageText' : 'inkMuted'} align="center" testID="chewie-count">
+          {summary}
+        </Text>
+      </Pager>
       {sessions.map((session) => (
         <SessionRow key={session.id} session={session} />
       ))}

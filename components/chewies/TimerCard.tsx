@@ -83,18 +83,16 @@ export function TimerCard({ secondsPerSession }: { secondsPerSession: number }):
         </Text>
       </Stack>
       <Row wrap>
-        <Button
-          grow
-          icon={running ? 'pause' : 'play-arrow'}
-          label={
-            running
-              ? t('Pause', { context: 'verb' })
-              : timer
-                ? t('Resume', { context: 'verb' })
-                : t('Start', { context: 'verb' })
-          }
-          onPress={running ? () => press(pauseChewieTimer) : run}
-        />
+        {running ? (
+          <Button grow icon="pause" label={t('Pause', { context: 'verb' })} onPress={() => press(pauseChewieTimer)} />
+        ) : (
+          <Button
+            grow
+            icon="play-arrow"
+            label={timer ? t('Resume', { context: 'verb' }) : t('Start', { context: 'verb' })}
+            onPress={run}
+          />
+        )}
         {timer && (
           <Button
             grow

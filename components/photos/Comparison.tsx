@@ -12,7 +12,7 @@ import { usePicture } from '@/hooks/usePhotos';
 import { jpegOfView } from '@/lib/device/images/picture-of-view';
 import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
-import type { Size } from '@/lib/domain/photos/size';
+import type { Size } from '@/lib/domain/photos/limits';
 import { daysBetween } from '@/lib/domain/time/dates';
 import { radius, size, space, themedStyles } from '@/theme';
 
@@ -75,15 +75,13 @@ function Wipe({ before, after, square, percent, onChange }: WipeProps): ReactNod
   );
 }
 
-function Caption({
-  position,
-  photo,
-  align,
-}: {
-  position: string | false;
+interface CaptionProps {
   photo: GalleryPhoto;
+  position: string | false;
   align: 'left' | 'right';
-}): ReactNode {
+}
+
+function Caption({ photo, position, align }: CaptionProps): ReactNode {
   return (
     <Stack gap="none" grow>
       <Text variant="label" align={align}>

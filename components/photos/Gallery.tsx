@@ -1,10 +1,10 @@
 import { useFocusEffect } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
 import { Button, type ButtonProps } from '@/components/ui/Button';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { useConventions } from '@/hooks/useClock';
 import { useIsInView } from '@/hooks/useIsInView';
@@ -40,7 +40,7 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
   const choosing = choice && { ...choice, ids: choice.ids.filter((id) => table.get(id)) };
 
   // Two to a line and of equal width, unless large text needs more.
-  const half = [styles.half, { flexBasis: NARROWEST_BUTTON * useWindowDimensions().fontScale }];
+  const half = [styles.half, useShareOfRow(NARROWEST_BUTTON)];
   const takeButton: ButtonProps = {
     label: t('Take a photo'),
     icon: 'photo-camera',
@@ -56,13 +56,8 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
     onPress: () => intake.add('library'),
     testID: 'import-photos',
   };
-  const choose = (purpose: Choosing['purpose']): void =>
-    setChoosing(
-      startChoosing(
-        purpose,
-        photos.map(({ id }) => id),
-      ),
-    );
+  const allIds = photos.map(({ id }) => id);
+  const choose = (purpose: Choosing['purpose']): void => setChoosing(startChoosing(purpose, allIds));
 
   const header = (
     <Stack>
@@ -70,14 +65,13 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
       <GalleryNotices intake={intake} askForPassphrase={askForPassphrase} />
       {photos.length > 0 && !choosing && (
         <Row wrap>
-          <Button grow style={half} {...takeButton} />
-          <Button grow style={half} {...importButton} />
+          <Button style={half} {...takeButton} />
+          <Button style={half} {...importButton} />
         </Row>
       )}
       {photos.length > 1 && !choosing && (
         <Row wrap>
           <Button
-            grow
             style={half}
             variant="secondary"
             icon="compare"
@@ -85,7 +79,6 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
             onPress={() => choose('compare')}
           />
           <Button
-            grow
             style={half}
             variant="secondary"
             icon="movie"

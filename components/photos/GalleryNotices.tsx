@@ -12,12 +12,6 @@ import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import type { PhotoIntake } from './usePhotoIntake';
 import { useAbsentPhotoCount } from './usePhotoQuestion';
 
-const FROM_THE_OTHER_DEVICE = {
-  bySync: () => t('On that device, open the gallery and tap Add passphrase. Then enter it here.'),
-  byBackup: () =>
-    t('On that device, make a backup, which asks for a passphrase. Restore it here, and enter that passphrase.'),
-};
-
 interface GalleryNoticesProps {
   intake: PhotoIntake;
   askForPassphrase(): void;
@@ -89,7 +83,13 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
             '{count, plural, one {# photo opens only on the device that took it} other {# photos open only on the device that took them}}',
             { count: stranded },
           )}
-          message={FROM_THE_OTHER_DEVICE[hasNoAccount ? 'byBackup' : 'bySync']()}
+          message={
+            hasNoAccount
+              ? t(
+                  'On that device, make a backup, which asks for a passphrase. Restore it here, and enter that passphrase.',
+                )
+              : t('On that device, open the gallery and tap Add passphrase. Then enter it here.')
+          }
           testID="photos-stranded"
         />
       )}

@@ -14,12 +14,12 @@ import { type Phrase, t } from '@/lib/domain/language';
 import { framePhoto } from '@/lib/domain/photos/edits';
 import { type FramingStep, framingOf, plainFraming, stepFraming } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
-import type { Size } from '@/lib/domain/photos/size';
+import type { Size } from '@/lib/domain/photos/limits';
 import { isSameValue } from '@/lib/domain/records/changed-fields';
 import type { Framing } from '@/lib/domain/records/photos';
 
 import { PhotoImage } from './PhotoImage';
-import { squareIn, StageFrame, StageLayer, StageRoom } from './StageFrame';
+import { squareIn, StageFrame, StageRoom } from './StageFrame';
 
 interface Lining {
   photo: GalleryPhoto;
@@ -139,18 +139,16 @@ function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNo
     </>
   );
   return (
-    <StageLayer label={t('Line up', { context: 'align a photo with another' })} onClose={close}>
-      <StageFrame
-        eyebrow={photo.name}
-        title={t('Line up', { context: 'align a photo with another' })}
-        controls={controls}
-        onClose={close}
-      >
-        <StageRoom>
-          {(room) => <Overlay photo={photo} over={over} framing={framing} square={squareIn(room)} onStep={step} />}
-        </StageRoom>
-      </StageFrame>
-    </StageLayer>
+    <StageFrame
+      eyebrow={photo.name}
+      title={t('Line up', { context: 'align a photo with another' })}
+      controls={controls}
+      onClose={close}
+    >
+      <StageRoom>
+        {(room) => <Overlay photo={photo} over={over} framing={framing} square={squareIn(room)} onStep={step} />}
+      </StageRoom>
+    </StageFrame>
   );
 }
 

@@ -23,7 +23,9 @@ import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 
 import { messageOf } from './report-failure';
 
-const keyNotSaved = (): string => t('The key could not be saved on this device. Try again.');
+function refusalOf(error: unknown): { message: string } {
+  return { message: messageOf(error, t('The key could not be saved on this device. Try again.')) };
+}
 
 interface FormProps {
   onClose(): void;
@@ -44,7 +46,7 @@ export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: 
   const submit = handleSubmit(({ passphrase }) =>
     refusePasswordAsPassphrase(passphrase)
       .then(() => setPassphrase(store!, passphrase))
-      .then(onDone, (error) => setError('passphrase', { message: messageOf(error, keyNotSaved()) })),
+      .then(onDone, (error) => setError('passphrase', refusalOf(error))),
   );
   const busy = formState.isSubmitting;
   return (
@@ -114,23 +116,16 @@ function WhichPassphrase({ photoKey }: { photoKey: Row<'PhotoKey'> }): ReactNode
   );
 }
 
-function UnlockSheet({
-  photoKey,
-  onForgotten,
-  onClose,
-  onDone = onClose,
-  reason,
-  skip,
-}: FormProps & { photoKey: Row<'PhotoKey'>; onForgotten(): void }): ReactNode {
+type UnlockProps = FormProps & { photoKey: Row<'PhotoKey'>; onForgotten(): void };
+
+function UnlockSheet({ photoKey, onForgotten, onClose, onDone = onClose, reason, skip }: UnlockProps): ReactNode {
   const store = useRecordStore();
   const { control, handleSubmit, formState, setError } = useForm({
     resolver: zodResolver(unlockSchema),
     defaultValues: { passphrase: '' },
   });
   const submit = handleSubmit(({ passphrase }) =>
-    unlockKeys(store!, passphrase).then(onDone, (error) =>
-      setError('passphrase', { message: messageOf(error, keyNotSaved()) }),
-    ),
+    unlockKeys(store!, passphrase).then(onDone, (error) => setError('passphrase', refusalOf(error))),
   );
   const busy = formState.isSubmitting;
   return (

@@ -1,12 +1,10 @@
 import { type ReactNode, useEffect } from 'react';
 
-import { t } from '@/lib/domain/language';
 import type { Choosing } from '@/lib/domain/photos/choosing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 
 import { Comparison } from './Comparison';
 import { PhotoViewer } from './PhotoViewer';
-import { StageLayer } from './StageFrame';
 import { Timelapse } from './Timelapse';
 
 export type Showing = Choosing | { purpose: 'browse'; ids: [first: string] };
@@ -18,8 +16,6 @@ interface PhotoStageProps {
   onClose(): void;
 }
 
-const LABELS = { browse: () => t('Photo'), compare: () => t('Before and after'), timelapse: () => t('Time-lapse') };
-
 /** The three full-screen views. */
 export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
   const shown = purpose === 'browse' ? [...photos].reverse() : photos.filter(({ id }) => ids.includes(id));
@@ -28,12 +24,7 @@ export function PhotoStage({ showing: { purpose, ids }, photos, onClose }: Photo
     if (nothingLeft) onClose();
   }, [nothingLeft, onClose]);
   if (nothingLeft) return null;
-
-  return (
-    <StageLayer label={LABELS[purpose]()} onClose={onClose}>
-      {purpose === 'browse' && <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />}
-      {purpose === 'compare' && <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />}
-      {purpose === 'timelapse' && <Timelapse photos={shown} onClose={onClose} />}
-    </StageLayer>
-  );
+  if (purpose === 'browse') return <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />;
+  if (purpose === 'compare') return <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />;
+  return <Timelapse photos={shown} onClose={onClose} />;
 }

@@ -2,8 +2,9 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDelete } from '@/components/ui/confirm';
 import { Row } from '@/components/ui/Layout';
+import { Pager } from '@/components/ui/Pager';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
@@ -30,13 +31,8 @@ interface PhotoViewerProps {
 }
 
 async function askAndDelete(id: string): Promise<void> {
-  const agreed = await confirm({
-    title: t('Delete this photo?'),
-    message: t('It is removed wherever it has synced to. This cannot be undone.'),
-    confirmLabel: t('Delete'),
-    destructive: true,
-  });
-  if (agreed) await save(deletePhoto(id));
+  const message = t('It is removed wherever it has synced to. This cannot be undone.');
+  if (await confirmDelete(t('Delete this photo?'), message)) await save(deletePhoto(id));
 }
 
 function PlacePicker({ photo }: { photo: GalleryPhoto }): ReactNode {
@@ -80,26 +76,15 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   );
   const controls = (
     <>
-      <Row>
-        <IconButton
-          icon="chevron-left"
-          label={t('Previous photo')}
-          repeatable
-          disabled={index === 0}
-          onPress={() => goTo(index - 1)}
-        />
-        <Text variant="caption" align="center" grow tabular role="status" testID="photo-position">
+      <Pager
+        back={{ label: t('Previous photo'), disabled: index === 0, onPress: () => goTo(index - 1) }}
+        forward={{ label: t('Next photo'), disabled: index === photos.length - 1, onPress: () => goTo(index + 1) }}
+      >
+        <Text variant="caption" align="center" tabular testID="photo-position">
           {t('{count} of {total}', { count: index + 1, total: photos.length })}
           {picture ? ` · ${upload.label()}` : ''}
         </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('Next photo')}
-          repeatable
-          disabled={index === photos.length - 1}
-          onPress={() => goTo(index + 1)}
-        />
-      </Row>
+      </Pager>
       <Row wrap align="flex-end">
         <PlacePicker photo={photo} />
         <IconButton
@@ -116,16 +101,20 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   );
 
   return (
-    <>
-      <PhotoSwiper photos={photos} index={index} clear={clear} onIndexChange={goTo} />
-      <StageFrame eyebrow={photo.placeName} title={photo.dateName} action={share} controls={controls} onClose={onClose}>
-        <View
-          style={styles.opening}
-          onLayout={({ nativeEvent: { layout } }) => setClear({ top: layout.y, height: layout.height })}
-        />
-      </StageFrame>
+    <StageFrame
+      eyebrow={photo.placeName}
+      title={photo.dateName}
+      action={share}
+      controls={controls}
+      behind={<PhotoSwiper photos={photos} index={index} clear={clear} onIndexChange={goTo} />}
+      onClose={onClose}
+    >
+      <View
+        style={styles.opening}
+        onLayout={({ nativeEvent: { layout } }) => setClear({ top: layout.y, height: layout.height })}
+      />
       {redating && <PhotoDateSheet photo={redating} onClose={() => setRedating(null)} />}
-    </>
+    </StageFrame>
   );
 }
 

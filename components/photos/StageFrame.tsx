@@ -9,26 +9,8 @@ import { ModalLayer } from '@/components/ui/ModalLayer';
 import { Text } from '@/components/ui/Text';
 import { useTitleBesideButtons } from '@/components/ui/TitleBlock';
 import { t } from '@/lib/domain/language';
-import type { Size } from '@/lib/domain/photos/size';
+import type { Size } from '@/lib/domain/photos/limits';
 import { size, space, themedStyles } from '@/theme';
-
-interface StageLayerProps {
-  label: string;
-  onClose(): void;
-  children: ReactNode;
-}
-
-/** Covers the screen. A modal is a window of its own on Android, so it needs its own gesture root. */
-export function StageLayer({ label, onClose, children }: StageLayerProps): ReactNode {
-  const styles = useStyles();
-  return (
-    <ModalLayer label={label} onRequestClose={onClose}>
-      <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
-        {children}
-      </GestureHandlerRootView>
-    </ModalLayer>
-  );
-}
 
 interface StageFrameProps {
   eyebrow: string;
@@ -37,36 +19,49 @@ interface StageFrameProps {
   /** A button beside Close. */
   action?: ReactNode;
   controls: ReactNode;
+  /** Fills the screen under the title and the controls. Touches reach it between them. */
+  behind?: ReactNode;
   /** Fills the room between the title and the controls. */
   children: ReactNode;
 }
 
-/** Touches pass through its middle, so it can also lie over a picture that fills the screen. */
-export function StageFrame({ eyebrow, title, onClose, action, controls, children }: StageFrameProps): ReactNode {
+/** Covers the screen. A modal is a window of its own on Android, so it needs its own gesture root. */
+export function StageFrame({
+  eyebrow,
+  title,
+  onClose,
+  action,
+  controls,
+  behind,
+  children,
+}: StageFrameProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const titleStyle = useTitleBesideButtons();
   return (
-    <View style={styles.frame}>
-      <View style={[styles.bar, { paddingTop: top }]}>
-        <Row style={styles.column}>
-          <Stack gap="none" grow>
-            <Text variant="eyebrow">{eyebrow}</Text>
-            <Text variant="title" level={2} style={titleStyle}>
-              {title}
-            </Text>
-          </Stack>
-          {action}
-          <IconButton icon="close" label={t('Close')} variant="tile" onPress={onClose} testID="stage-close" />
-        </Row>
-      </View>
-      {children}
-      <View style={[styles.bar, styles.foot, { paddingBottom: bottom }]}>
-        <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.controls]}>
-          {controls}
-        </ScrollView>
-      </View>
-    </View>
+    <ModalLayer label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
+        {behind}
+        <View style={[styles.bar, { paddingTop: top }]}>
+          <Row style={styles.column}>
+            <Stack gap="none" grow>
+              <Text variant="eyebrow">{eyebrow}</Text>
+              <Text variant="title" level={2} style={titleStyle}>
+                {title}
+              </Text>
+            </Stack>
+            {action}
+            <IconButton icon="close" label={t('Close')} variant="tile" onPress={onClose} testID="stage-close" />
+          </Row>
+        </View>
+        {children}
+        <View style={[styles.bar, styles.foot, { paddingBottom: bottom }]}>
+          <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.controls]}>
+            {controls}
+          </ScrollView>
+        </View>
+      </GestureHandlerRootView>
+    </ModalLayer>
   );
 }
 
@@ -90,7 +85,6 @@ export function squareIn({ width, height }: Size): Size {
 
 const useStyles = themedStyles((colors) => ({
   layer: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
-  frame: { flex: 1, pointerEvents: 'box-none' },
   bar: { backgroundColor: colors.canvas },
   foot: { maxHeight: '45%' },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: size.gutter },

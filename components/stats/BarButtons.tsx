@@ -1,9 +1,21 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { radius, themedStyles } from '@/theme';
 
-import { type BarButtonsProps, HOLD_MS } from './bar-buttons';
+import { HOLD_MS } from './useChartGestures';
+
+export interface BarButtonsProps {
+  /** One for each bar. A day that is still to come has none. */
+  buttons: ({ testID: string; label: string } | null)[];
+  selectedIndex: number;
+  style: StyleProp<ViewStyle>;
+  onPress(index: number): void;
+  /** `left` is where that bar's button starts on the page. */
+  onHold(index: number, left: number): void;
+  /** An arrow key has moved to this bar. */
+  onStep(index: number): void;
+}
 
 /** They are keyed by place, so that turning a page relabels them and does not rebuild them. */
 export function BarButtons({ buttons, selectedIndex, style, onPress, onHold }: BarButtonsProps): ReactNode {

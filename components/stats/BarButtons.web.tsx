@@ -11,7 +11,8 @@ import { View } from 'react-native';
 import { t } from '@/lib/domain/language';
 import { radius, useTheme } from '@/theme';
 
-import { type BarButtonsProps, DRAG_SLOP, HOLD_MS } from './bar-buttons';
+import type { BarButtonsProps } from './BarButtons';
+import { DRAG_SLOP, HOLD_MS } from './useChartGestures';
 
 const SLOT: CSSProperties = { flex: 1, minWidth: 0, padding: 0, border: 0, background: 'none' };
 const STEPS: Partial<Record<string, number>> = { ArrowLeft: -1, ArrowRight: 1 };
@@ -24,9 +25,7 @@ interface Touch {
   isTap: boolean;
 }
 
-/**
- * The browser's own buttons, in a toolbar: they are one stop for the Tab key, and the arrow keys move along them.
- */
+/** The browser's own buttons, in a toolbar: they are one stop for the Tab key, and the arrow keys move along them. */
 export function BarButtons({ buttons, selectedIndex, style, onPress, onHold, onStep }: BarButtonsProps): ReactNode {
   const { colors } = useTheme();
   const touch = useRef<Touch | null>(null);

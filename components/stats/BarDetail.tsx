@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Button, type ButtonProps, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
 import { DayTimeline } from '@/components/wear/DayTimeline';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -35,60 +35,55 @@ interface DetailProps {
   steps: Steps;
 }
 
-/** A bar is narrower than a thumb, so these arrows reach each one too. At the card's top they hold still. */
-function Heading({
-  title,
-  line,
-  grain,
-  steps,
-}: {
-  title: string;
-  line: string;
+interface DetailCardProps extends Pick<DetailProps, 'bar' | 'steps'> {
   grain: Grain;
-  steps: Steps;
-}): ReactNode {
-  const { back, forward } = steps;
-  return (
-    <Stack gap="none">
-      <Row gap="none" align="flex-start">
-        <Sentence variant="label" level={2} tabular grow accessibilityLiveRegion="polite">
-          {title}
-        </Sentence>
-        <Row gap="none" style={styles.steps}>
-          <IconButton
-            repeatable
-            icon="arrow-back"
-            label={t('{grain, select, day {The day before} week {The week before} other {The month before}}', {
-              grain,
-            })}
-            disabled={!back}
-            onPress={back}
-          />
-          <IconButton
-            repeatable
-            icon="arrow-forward"
-            label={t('{grain, select, day {The day after} week {The week after} other {The month after}}', { grain })}
-            disabled={!forward}
-            onPress={forward}
-          />
-        </Row>
-      </Row>
-      <View style={styles.line}>
-        <Sentence>{line}</Sentence>
-      </View>
-    </Stack>
-  );
+  name: string;
+  /** How it stands against the goal. */
+  line: string;
+  facts: (string | null | false)[];
+  action: ButtonProps;
+  children?: ReactNode;
 }
 
-function Facts({ lines, action }: { lines: (string | null | false)[]; action: ButtonProps }): ReactNode {
-  const { fontScale } = useWindowDimensions();
+/** A bar is narrower than a thumb, so the arrows reach each one too. At the card's top they hold still. */
+function DetailCard({ bar, steps, grain, name, line, facts, action, children }: DetailCardProps): ReactNode {
+  const { back, forward } = steps;
   return (
-    <Row wrap gap="xs" align="flex-end" justify="flex-end">
-      <Sentence style={{ flexGrow: 1, flexBasis: NARROWEST_FACTS * fontScale }}>
-        {lines.filter(Boolean).join('\n')}
-      </Sentence>
-      <Button variant="link" {...action} style={styles.action} />
-    </Row>
+    <Card testID="bar-detail">
+      <Stack gap="none">
+        <Row gap="none" align="flex-start">
+          <Sentence variant="label" level={2} tabular grow accessibilityLiveRegion="polite">
+            {bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)}` : name}
+          </Sentence>
+          <Row gap="none" style={styles.steps}>
+            <IconButton
+              repeatable
+              icon="arrow-back"
+              label={t('{grain, select, day {The day before} week {The week before} other {The month before}}', {
+                grain,
+              })}
+              disabled={!back}
+              onPress={back}
+            />
+            <IconButton
+              repeatable
+              icon="arrow-forward"
+              label={t('{grain, select, day {The day after} week {The week after} other {The month after}}', { grain })}
+              disabled={!forward}
+              onPress={forward}
+            />
+          </Row>
+        </Row>
+        <View style={styles.line}>
+          <Sentence>{line}</Sentence>
+        </View>
+      </Stack>
+      {children}
+      <Row wrap gap="xs" align="flex-end" justify="flex-end">
+        <Sentence style={useShareOfRow(NARROWEST_FACTS)}>{facts.filter(Boolean).join('\n')}</Sentence>
+        <Button variant="link" {...action} style={styles.action} />
+      </Row>
+    </Card>
   );
 }
 
@@ -99,53 +94,43 @@ export function DayDetail({ view, bar, steps }: DetailProps): ReactNode {
   const name = day.byNight ? t('Night of {date}', { date }) : day.date === view.today ? t('Today') : date;
   const rollingMs = rollingAverageOn(view, day.date);
   return (
-    <Card testID="bar-detail">
-      <Heading
-        title={day.wornMs > 0 ? `${name} · ${formatDuration(day.wornMs)}` : name}
-        line={distanceFromGoal(bar)}
-        grain="day"
-        steps={steps}
-      />
+    <DetailCard
+      bar={bar}
+      steps={steps}
+      grain="day"
+      name={name}
+      line={distanceFromGoal(bar)}
+      facts={[
+        dayKindLine(bar),
+        breaksLine(day, conventions),
+        rollingMs !== null &&
+          t(
+            '{unit, select, night {{length}-night average by then: {duration}} other {{length}-day average by then: {duration}}}',
+            { unit: unitOf(day), length: ROLLING_DAYS, duration: formatDuration(rollingMs) },
+          ),
+        oddLengthNote(day),
+      ]}
+      action={{
+        label: day.wornMs > 0 ? t('Edit') : t('Add'),
+        'aria-label': day.wornMs > 0 ? t('Edit wear in the Wear Log') : t('Add wear in the Wear Log'),
+        onPress: () => router.push(`/stats/log/${day.date}`),
+      }}
+    >
       {day.wornMs > 0 && <DayTimeline day={day} />}
-      <Facts
-        lines={[
-          dayKindLine(bar),
-          breaksLine(day, conventions),
-          rollingMs !== null &&
-            t(
-              '{unit, select, night {{length}-night average by then: {duration}} other {{length}-day average by then: {duration}}}',
-              { unit: unitOf(day), length: ROLLING_DAYS, duration: formatDuration(rollingMs) },
-            ),
-          oddLengthNote(day),
-        ]}
-        action={{
-          label: day.wornMs > 0 ? t('Edit') : t('Add'),
-          'aria-label': day.wornMs > 0 ? t('Edit wear in the Wear Log') : t('Add wear in the Wear Log'),
-          onPress: () => router.push(`/stats/log/${day.date}`),
-        }}
-      />
-    </Card>
+    </DetailCard>
   );
 }
 
-export function PeriodDetail({
-  view,
-  bar,
-  steps,
-  grain,
-  onOpen,
-}: DetailProps & { grain: Grain; onOpen(): void }): ReactNode {
-  const name = periodName(bar, grain, view.today, useConventions());
+export function PeriodDetail({ view, onOpen, ...card }: DetailProps & { grain: Grain; onOpen(): void }): ReactNode {
+  const { bar, grain } = card;
   return (
-    <Card testID="bar-detail">
-      <Heading
-        title={bar.wornMs ? `${name} · ${formatDuration(bar.wornMs)}` : name}
-        line={averageFromGoal(bar)}
-        grain={grain}
-        steps={steps}
-      />
-      <Facts lines={periodLines(view, bar, grain)} action={{ label: t('See days'), onPress: onOpen }} />
-    </Card>
+    <DetailCard
+      {...card}
+      name={periodName(bar, grain, view.today, useConventions())}
+      line={averageFromGoal(bar)}
+      facts={periodLines(view, bar, grain)}
+      action={{ label: t('See days'), onPress: onOpen }}
+    />
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { SegmentedControl } from '@/components/ui/Choices';
 import { Disclosure } from '@/components/ui/Disclosure';
-import { Stack } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
@@ -17,7 +17,7 @@ import { lastCompleteDate, trailingAverage } from '@/lib/domain/wear/days/averag
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
 
-import { Fact, FactRow } from './Fact';
+import { Fact } from './Fact';
 import { OutTimeBars } from './OutTimeBars';
 import { Sentence } from './Sentence';
 
@@ -50,12 +50,10 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
   const usual = habits.medianMs === null ? NO_FIGURE : formatBriefDuration(habits.medianMs);
   return (
     <ListGroup>
-      <Stack style={styles.facts}>
-        <FactRow>
-          <Fact name={t('Breaks a day')} value={breaksPerDay(habits)} testID="breaks-per-day" />
-          <Fact name={t('Usual break')} value={usual} testID="usual-break" />
-        </FactRow>
-      </Stack>
+      <Row wrap align="flex-start" style={styles.facts}>
+        <Fact name={t('Breaks a day')} value={breaksPerDay(habits)} testID="breaks-per-day" />
+        <Fact name={t('Usual break')} value={usual} testID="usual-break" />
+      </Row>
       <Disclosure title={t('Time out in the last {length} days', { length })} testID="open-breaks">
         <SegmentedControl<number>
           label={t('Breaks over the last', { context: 'followed by 7, 30 or 90 days' })}

@@ -20,8 +20,17 @@ import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { fonts, typography, useTheme } from '@/theme';
 
 import { chartFrame } from './chart-frame';
-import { AVERAGE_INK, BAR_LOOKS, barPaint, goalPaint, linePaint, signPaint, stripePaint } from './chart-look';
-import { Captions, Shape } from './Shape';
+import {
+  AVERAGE_INK,
+  BAR_LOOKS,
+  barPaint,
+  Captions,
+  goalPaint,
+  linePaint,
+  Shape,
+  signPaint,
+  stripePaint,
+} from './chart-look';
 
 interface DrawingProps {
   page: PreparedPage;

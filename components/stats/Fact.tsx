@@ -1,20 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { Row, Stack } from '@/components/ui/Layout';
+import { Stack, useShareOfRow } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 
 import { Sentence } from './Sentence';
 
 const NARROWEST_FACT = 80;
-
-export function FactRow({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <Row wrap align="flex-start">
-      {children}
-    </Row>
-  );
-}
 
 interface FactProps {
   name: string;
@@ -25,9 +16,8 @@ interface FactProps {
 
 /** A figure under its name. Facts share a row until larger text stacks them. */
 export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
-  const { fontScale } = useWindowDimensions();
   return (
-    <Stack gap="none" accessible style={[styles.fact, { flexBasis: NARROWEST_FACT * fontScale }]}>
+    <Stack gap="none" accessible style={useShareOfRow(NARROWEST_FACT)}>
       <Text variant="caption" color="ink">
         {name}
       </Text>
@@ -38,7 +28,3 @@ export function Fact({ name, value, detail, testID }: FactProps): ReactNode {
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({
-  fact: { flexGrow: 1, flexShrink: 1 },
-});

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Disclosure } from '@/components/ui/Disclosure';
+import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -14,7 +15,7 @@ import type { WearView } from '@/lib/domain/wear/view';
 
 import { AlignerAverages } from './AlignerAverages';
 import { BreakInsights } from './BreakInsights';
-import { Fact, FactRow } from './Fact';
+import { Fact } from './Fact';
 
 function Streaks({ view }: { view: WearView }): ReactNode {
   const conventions = useConventions();
@@ -26,14 +27,14 @@ function Streaks({ view }: { view: WearView }): ReactNode {
     return { value: streakLength(days), detail: dotted(formatRange(range, view.today, conventions), doubtLine(days)) };
   };
   return (
-    <FactRow>
+    <Row wrap align="flex-start">
       <Fact
         name={isOver ? t('Final streak') : t('Current streak')}
         testID="streak-current"
         {...describe(current, t('Meet your goal to start one', { context: 'a streak' }))}
       />
       <Fact name={t('Best streak')} testID="streak-best" {...describe(best, t('Still to come'))} />
-    </FactRow>
+    </Row>
   );
 }
 

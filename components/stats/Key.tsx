@@ -8,7 +8,7 @@ import { roundedBox } from '@/lib/domain/stats/chart/shapes';
 import { signPath } from '@/lib/domain/stats/chart/signs';
 import { space } from '@/theme';
 
-import { Shape } from './Shape';
+import { Shape } from './chart-look';
 
 const MARK_SIZE = 13;
 

@@ -16,9 +16,8 @@ import type { WearView } from '@/lib/domain/wear/view';
 import { fonts, space, themedStyles, typography, useTheme } from '@/theme';
 import type { Colors } from '@/theme/tokens';
 
-import { LARGEST_CHART_TEXT, linePaint, stripePaint } from './chart-look';
+import { Captions, LARGEST_CHART_TEXT, linePaint, Shape, stripePaint } from './chart-look';
 import { Key, type KeyEntry } from './Key';
-import { Captions, Shape } from './Shape';
 import { useChartSize } from './useChartSize';
 
 const ROW_HEIGHT = 19;

@@ -7,8 +7,9 @@ import { Button, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { type Choice, SegmentedControl } from '@/components/ui/Choices';
 import { Disclosure } from '@/components/ui/Disclosure';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
+import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { sentences, t } from '@/lib/domain/language';
@@ -115,30 +116,22 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
       <View ref={block} style={styles.block}>
         <Card gap="xs">
           {tabs}
-          <Row gap="none" style={styles.pager}>
-            <IconButton
-              repeatable
-              icon="chevron-left"
-              label={t('Earlier')}
-              disabled={!page.hasEarlier}
-              onPress={() => turn(1)}
-            />
-            <Stack gap="none" grow role="status" accessibilityLiveRegion="polite" accessible>
-              <Text variant="label" align="center" testID="chart-range">
-                {page.name}
-              </Text>
-              <Text variant="caption" align="center">
-                {page.line}
-              </Text>
-            </Stack>
-            <IconButton
-              repeatable
-              icon="chevron-right"
-              label={t('Later', { context: 'the next page of a chart' })}
-              disabled={!page.hasLater}
-              onPress={() => turn(-1)}
-            />
-          </Row>
+          <Pager
+            back={{ label: t('Earlier'), disabled: !page.hasEarlier, onPress: () => turn(1) }}
+            forward={{
+              label: t('Later', { context: 'the next page of a chart' }),
+              disabled: !page.hasLater,
+              onPress: () => turn(-1),
+            }}
+            style={styles.pager}
+          >
+            <Text variant="label" align="center" testID="chart-range">
+              {page.name}
+            </Text>
+            <Text variant="caption" align="center">
+              {page.line}
+            </Text>
+          </Pager>
           <TrendChart page={page} selected={selected} closeUp={closeUp} onRead={read} onPress={press} onTurn={turn} />
           <Row gap="none" justify="space-between" style={styles.key}>
             <ChartKey page={page} />

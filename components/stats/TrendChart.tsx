@@ -19,7 +19,7 @@ import { useChartSize } from './useChartSize';
 /** A browser keeps vertical drags for scrolling, and leaves sideways ones to the chart. */
 const SIDEWAYS_DRAGS = Platform.select({ web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' } as ViewStyle });
 
-export interface TrendChartProps {
+interface TrendChartProps {
   page: PreparedPage;
   selected: Bar;
   closeUp: boolean;

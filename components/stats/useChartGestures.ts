@@ -3,8 +3,10 @@ import { Animated, Easing, Platform, type ViewProps } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 
-import { DRAG_SLOP } from './bar-buttons';
-
+/** A finger that rests this long reads bars as it moves, instead of turning the page. */
+export const HOLD_MS = 220;
+/** A finger that has moved this far is dragging. */
+export const DRAG_SLOP = 8;
 const SWIPE_DISTANCE = 40;
 /** How far the bars follow a finger, and how far they give where there is no page to turn to. */
 const FOLLOW = { page: 0.4, end: 0.1 };

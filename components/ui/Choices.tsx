@@ -82,31 +82,6 @@ export function ChoiceGroup<Value extends string | number>({
   );
 }
 
-interface SegmentProps<Value> {
-  option: Choice<Value>;
-  selected: boolean;
-  onChange(value: Value): void;
-}
-
-function Segment<Value>({ option, selected, onChange }: SegmentProps<Value>): ReactNode {
-  const styles = useStyles();
-  return (
-    <Tappable
-      role="tab"
-      aria-selected={selected}
-      testID={option.testID}
-      onPress={() => choose(option.value, onChange)}
-      style={styles.segment}
-    >
-      <View style={[styles.thumb, selected && styles.chosen]}>
-        <Text variant="label" color={selected ? 'onPrimary' : 'ink'} align="center" maxFontSizeMultiplier={1.5}>
-          {option.label}
-        </Text>
-      </View>
-    </Tappable>
-  );
-}
-
 /** Two to four views of one thing. The label is for screen readers. */
 export function SegmentedControl<Value extends string | number>({
   label,
@@ -117,9 +92,25 @@ export function SegmentedControl<Value extends string | number>({
   const styles = useStyles();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
-      {options.map((option) => (
-        <Segment key={option.value} option={option} selected={option.value === value} onChange={onChange} />
-      ))}
+      {options.map((option) => {
+        const selected = option.value === value;
+        return (
+          <Tappable
+            key={option.value}
+            role="tab"
+            aria-selected={selected}
+            testID={option.testID}
+            onPress={() => choose(option.value, onChange)}
+            style={styles.segment}
+          >
+            <View style={[styles.thumb, selected && styles.chosen]}>
+              <Text variant="label" color={selected ? 'onPrimary' : 'ink'} align="center" maxFontSizeMultiplier={1.5}>
+                {option.label}
+              </Text>
+            </View>
+          </Tappable>
+        );
+      })}
     </View>
   );
 }

@@ -4,15 +4,29 @@ import { Keyboard, Platform, StyleSheet } from 'react-native';
 
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
+import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatMinuteOfDay } from '@/lib/domain/time/format';
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { type WallTime, wallTimeAt } from '@/lib/domain/time/zones';
 import { useTheme } from '@/theme';
 
 import { Button } from './Button';
-import type { DateFieldProps, TimeFieldProps } from './date-time-props';
 import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
 import { Sheet } from './Sheet';
+
+export interface DateFieldProps extends FieldProps {
+  value: LocalDate;
+  /** Always a real date. `min` and `max` guide the picker, but a browser lets one outside them be typed. */
+  onChange(value: LocalDate): void;
+  min?: LocalDate;
+  max?: LocalDate;
+}
+
+export interface TimeFieldProps extends FieldProps {
+  /** Minutes after 00:00. */
+  value: number;
+  onChange(minuteOfDay: number): void;
+}
 
 /** The pickers deal in instants. In UTC every wall time exists once, and the process's stale zone plays no part. */
 const PICKER_ZONE = 'UTC';

@@ -6,7 +6,7 @@ import { t } from '@/lib/domain/language';
 import { formatDate, formatMinuteOfDay, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { fonts, size, space, useTheme } from '@/theme';
 
-import type { DateFieldProps, TimeFieldProps } from './date-time-props';
+import type { DateFieldProps, TimeFieldProps } from './DateTimeFields';
 import { FieldFrame, type FieldProps, useFieldStyles } from './FieldFrame';
 
 /** A year is typed through 0002, 0020 and 0202 on its way to 2027. */

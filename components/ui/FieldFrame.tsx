@@ -3,11 +3,10 @@ import { View } from 'react-native';
 
 import { fonts, radius, size, space, themedStyles } from '@/theme';
 
-import { useAnnouncement } from './announce';
 import { Icon, type IconName } from './Icon';
 import { Row, useShareOfRow } from './Layout';
 import { Tappable } from './Tappable';
-import { Text, type TextProps } from './Text';
+import { Text, type TextProps, useAnnouncement } from './Text';
 
 export interface FieldProps {
   label: string;

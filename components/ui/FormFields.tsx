@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 
 import { type Choice, ChoiceGroup } from './Choices';
-import type { DateFieldProps } from './date-time-props';
-import { DateField } from './DateTimeFields';
+import { DateField, type DateFieldProps } from './DateTimeFields';
 import type { Bound } from './FormTextField';
 import { SwitchRow, type SwitchRowProps } from './List';
 

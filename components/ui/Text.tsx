@@ -1,5 +1,11 @@
-import type { ReactNode } from 'react';
-import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import {
+  AccessibilityInfo,
+  Text as NativeText,
+  StyleSheet,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { currentLanguage } from '@/lib/domain/language';
 import { type ColorName, fonts, type TextVariant, themedStyles, typography } from '@/theme';
@@ -53,6 +59,13 @@ export function Text({
       ]}
     />
   );
+}
+
+/** Speaks a message when it appears. Browsers ignore this and follow the element's `alert` or `status` role. */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
 }
 
 const useInks = themedStyles(

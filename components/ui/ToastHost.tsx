@@ -7,11 +7,10 @@ import { create } from 'zustand';
 import { SECOND } from '@/lib/domain/time/units';
 import { radius, size, space, themedStyles } from '@/theme';
 
-import { useAnnouncement } from './announce';
 import { oncePerTap } from './double-tap';
 import { Icon } from './Icon';
 import { Stack } from './Layout';
-import { Text } from './Text';
+import { Text, useAnnouncement } from './Text';
 
 type Message = Pick<ToastConfigParams<unknown>, 'type' | 'text1' | 'text2'>;
 

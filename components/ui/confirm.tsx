@@ -7,6 +7,7 @@ import { t } from '@/lib/domain/language';
 import { radius, space, themedStyles } from '@/theme';
 
 import { Button } from './Button';
+import { Row } from './Layout';
 import { ModalLayer } from './ModalLayer';
 import { Text } from './Text';
 
@@ -66,7 +67,7 @@ export function ConfirmHost(): ReactNode {
           {open.title}
         </Text>
         {open.message ? <Text color="inkMuted">{open.message}</Text> : null}
-        <View style={styles.answers}>
+        <Row wrap align="stretch" style={styles.answers}>
           <Button
             grow
             variant="secondary"
@@ -81,7 +82,7 @@ export function ConfirmHost(): ReactNode {
             onPress={() => answer(true)}
             testID="confirm-yes"
           />
-        </View>
+        </Row>
       </ScrollView>
     </View>
   );
@@ -105,5 +106,5 @@ const useStyles = themedStyles((colors) => ({
   },
   dialog: { flexGrow: 0, width: '100%', maxWidth: 400, borderRadius: radius.sheet, backgroundColor: colors.sheet },
   content: { gap: space.sm, padding: space.xl },
-  answers: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.md },
+  answers: { marginTop: space.md },
 }));

@@ -16,9 +16,8 @@ function wordsOf(text: string): string {
 }
 
 /**
- * Options that hold every word typed, whatever the case and accents.
- * Those that hold the query as whole words come first,
- * so that India comes before Indianapolis, and then those with a line that starts with it.
+ * Options that hold every word typed, whatever the case and accents. Those that hold the query as whole words come
+ * first, so that India comes before Indianapolis. Within each kind, those with a line that starts with it lead.
  */
 export function searchOptions<Option extends PickerOption>(
   options: readonly Option[],

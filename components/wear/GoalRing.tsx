@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
-import { useAnnouncement } from '@/components/ui/announce';
-import { Text, type TextProps } from '@/components/ui/Text';
+import { Text, type TextProps, useAnnouncement } from '@/components/ui/Text';
 import { useTickingNow } from '@/hooks/useClock';
 import { useMinutesSince } from '@/hooks/useBreaks';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';

@@ -1,12 +1,11 @@
 import { type ReactNode, useContext, useEffect, useState } from 'react';
 import { View } from 'react-native';
 
-import { useAnnouncement } from '@/components/ui/announce';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { FootClearance } from '@/components/ui/Screen';
 import { Tappable } from '@/components/ui/Tappable';
-import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
+import { LARGE_TYPE_SCALE, Text, useAnnouncement } from '@/components/ui/Text';
 import { DAYS_IN_UNDO_BAR, offerUndo, takeBack, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
 import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';

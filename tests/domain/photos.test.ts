@@ -8,7 +8,7 @@ import sharp from 'sharp';
 import { isComplete, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
 import { readExifDates } from '@/lib/domain/photos/exif';
 import { newPassphraseSchema } from '@/lib/domain/photos/passphrase';
-import { shrunkToFit } from '@/lib/domain/photos/size';
+import { shrunkToFit } from '@/lib/domain/photos/limits';
 import { whenTaken } from '@/lib/domain/photos/taken';
 import { photoKeySchema, photoSchema } from '@/lib/domain/records/photos';
 import { fromIso, toIso } from '@/lib/domain/time/units';

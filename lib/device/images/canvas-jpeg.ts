@@ -1,5 +1,4 @@
-import { JPEG_QUALITY } from '@/lib/domain/photos/limits';
-import type { Size } from '@/lib/domain/photos/size';
+import { JPEG_QUALITY, type Size } from '@/lib/domain/photos/limits';
 
 /** Makes a JPEG on a browser's canvas. */
 export async function drawJpeg(

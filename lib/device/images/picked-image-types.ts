@@ -1,4 +1,4 @@
-import type { Size } from '@/lib/domain/photos/size';
+import type { Size } from '@/lib/domain/photos/limits';
 import type { DateClues } from '@/lib/domain/photos/taken';
 
 export type PhotoSource = 'camera' | 'library';

@@ -4,8 +4,7 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { type Phrase, t } from '@/lib/domain/language';
 import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
-import { JPEG_QUALITY, MAX_IMPORT } from '@/lib/domain/photos/limits';
-import { shrunkToFit } from '@/lib/domain/photos/size';
+import { JPEG_QUALITY, MAX_IMPORT, shrunkToFit } from '@/lib/domain/photos/limits';
 import type { DateClues } from '@/lib/domain/photos/taken';
 import { Refusal } from '@/lib/domain/records/context';
 

@@ -1,6 +1,6 @@
 import { type Phrase, t } from '@/lib/domain/language';
 import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
-import { shrunkToFit } from '@/lib/domain/photos/size';
+import { shrunkToFit } from '@/lib/domain/photos/limits';
 
 import { drawJpeg } from './canvas-jpeg';
 import { askForFiles } from '../files/file-input';

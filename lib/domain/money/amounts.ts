@@ -6,7 +6,7 @@ import { type Currency, currencyOf } from './currencies';
 
 type NumberStyle = Pick<Conventions, 'decimalSeparator'>;
 
-export type AmountReading = { ok: true; amountMinor: number } | { ok: false; message: string };
+type AmountReading = { ok: true; amountMinor: number } | { ok: false; message: string };
 
 const MAX_TYPED_LENGTH = 60;
 /** What stands before the digits, the digits with their separators, and what follows. */

@@ -1,6 +1,6 @@
 // Every photo is shown through one square frame, so that upright and wide ones can be compared and played together.
 import { type Framing, FRAMING_ZOOM, MAX_FRAMING_SHIFT, type Photo } from '../records/photos';
-import type { Size } from './size';
+import type { Size } from './limits';
 
 /** What shows where the photo does not reach, on screen and in a video alike. */
 export const FRAME_BACKGROUND = 'black';

@@ -4,6 +4,17 @@ import { MB } from '../sizes';
 export const PHOTO_EDGE = 1440;
 export const JPEG_QUALITY = 0.82;
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** Keeps the shape, and never enlarges. */
+export function shrunkToFit({ width, height }: Size): Size {
+  const scale = Math.min(1, PHOTO_EDGE / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
 /** The picker copies all the photos of one import to the cache, and any that cannot be saved wait in memory. */
 export const MAX_IMPORT = 50;
 

@@ -1,6 +1,9 @@
+// The paints of the charts and their keys, and the two SVG parts that take them.
+import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
-import type { PathProps } from 'react-native-svg';
+import { Path, type PathProps, Text } from 'react-native-svg';
 
+import type { Caption } from '@/lib/domain/stats/chart/layout';
 import type { BarLook } from '@/lib/domain/stats/chart/shapes';
 import type { Share } from '@/lib/domain/stats/figures/verdicts';
 import type { Verdict } from '@/lib/domain/stats/periods/bars';
@@ -48,3 +51,17 @@ export const AVERAGE_INK: ColorName = 'chart5';
 
 /** Text inside a chart grows this far. Every figure in it is also written out below, at any size. */
 export const LARGEST_CHART_TEXT = 1.4;
+
+/** A path that is left out when there is nothing to draw. */
+export function Shape({ d, paint }: { d: string; paint: PathProps }): ReactNode {
+  return d !== '' && <Path d={d} {...paint} />;
+}
+
+/** Their font, ink and alignment come from the group around them. */
+export function Captions({ captions }: { captions: Caption[] }): ReactNode {
+  return captions.map(({ x, y, text }, index) => (
+    <Text key={index} x={x} y={y}>
+      {text}
+    </Text>
+  ));
+}
