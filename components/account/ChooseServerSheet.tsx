@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { confirm } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
@@ -8,8 +9,27 @@ import { setInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
 import { inviteIn } from '@/lib/domain/account/invite-link';
 import { t } from '@/lib/domain/language';
+import { fetchAbsentPhotos } from '@/lib/photos/vault';
 import { useTracker } from '@/lib/store/state';
 import { chooseServer, findServer } from '@/lib/sync/choose-server';
+import { syncNow } from '@/lib/sync/signed-in';
+
+/** Only what is on this phone goes to the next server, and a photo from another device is fetched when first shown. */
+async function bringsAllOrAgrees(): Promise<boolean> {
+  await syncNow();
+  const { account } = useTracker.getState();
+  const count = account ? await fetchAbsentPhotos(account.store) : 0;
+  if (count === 0) return true;
+  return confirm({
+    title: t('Leave photos behind?'),
+    message: t(
+      '{count, plural, one {# photo is not on this phone and could not be fetched. It comes along only if this is the same server at a new address.} other {# photos are not on this phone and could not be fetched. They come along only if this is the same server at a new address.}}',
+      { count },
+    ),
+    confirmLabel: t('Change anyway', { context: 'the server' }),
+    destructive: true,
+  });
+}
 
 /** Takes a server's address or an invite link, and keeps it once that server has answered. */
 export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
@@ -19,10 +39,11 @@ export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
   const choice = useMutation({
     async mutationFn() {
       const [server, invite] = [await findServer(typed), inviteIn(typed)];
+      if (isSignedIn && server !== current && !(await bringsAllOrAgrees())) return;
       if (invite || server !== current) setInvite(invite);
       await chooseServer(server);
+      onClose();
     },
-    onSuccess: onClose,
   });
   const submit = (): void => {
     if (!choice.isPending) choice.mutate();

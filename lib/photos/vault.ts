@@ -69,9 +69,32 @@ export async function opensWith(keyring: Keyring, { id, data }: PhotoRow, cipher
 type Unseal<Plain> = (sealed: Sealed, key: Uint8Array, boundTo: string) => Promise<Plain | null>;
 
 /** Tries this device's copy and then the server's, so that either can stand in for the other. */
+/** It is marked as uploaded before it is stored, or it would be sent straight back. */
+async function keepDownload(store: RecordStore, id: string, ciphertext: Uint8Array): Promise<void> {
+  const { records, sync } = store.snapshot;
+  await store.perform(() => [uploadedIn(id).set(sync.epoch)], 'app');
+  if (store.snapshot.records.Photo.get(id)) await photoFiles.write(records.userId, id, ciphertext);
+}
+
+/** Fetches the photos that only the server holds, before it is left. Answers how many could not be had. */
+export async function fetchAbsentPhotos(store: RecordStore): Promise<number> {
+  const { userId, Photo } = store.snapshot.records;
+  const held = new Set(await photoFiles.ids(userId));
+  const absent = Photo.rows().filter(({ id }) => !held.has(id));
+  for (const [index, { id }] of absent.entries()) {
+    try {
+      await keepDownload(store, id, await downloadCiphertext(userId, id));
+    } catch (error) {
+      // With no connection or no room, the rest would only fail in the same way.
+      if (!(error instanceof ApiError && error.code === 'media_not_found')) return absent.length - index;
+    }
+  }
+  return 0;
+}
+
 async function open<Plain>(store: RecordStore, keyring: Keyring, photo: PhotoRow, as: Unseal<Plain>): Promise<Plain> {
   const { id, data } = photo;
-  const { records, sync } = store.snapshot;
+  const { records } = store.snapshot;
   const key = data.keyId && keyring[data.keyId];
   if (!key) throw new PhotoUnavailable(obstacleWithoutKey(records.PhotoKey, photo));
   const decrypt = (ciphertext: Uint8Array): Promise<Plain | null> =>
@@ -89,11 +112,8 @@ async function open<Plain>(store: RecordStore, keyring: Keyring, photo: PhotoRow
   const fromServer = await decrypt(fetched);
   if (!fromServer) throw new PhotoUnavailable('damaged');
 
-  // It is marked as uploaded before it is stored, or it would be sent straight back. A full device still shows it.
-  await store
-    .perform(() => [uploadedIn(id).set(sync.epoch)], 'app')
-    .then(() => store.snapshot.records.Photo.get(id) && photoFiles.write(records.userId, id, fetched))
-    .catch(() => undefined);
+  // A full device still shows it.
+  await keepDownload(store, id, fetched).catch(() => undefined);
   return fromServer;
 }
 

@@ -3,16 +3,21 @@ import { randomUUID } from 'node:crypto';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { AxiosError } from 'axios';
 
+import { setFollowUp } from '@/hooks/useEntryStep';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { flushPhotoUploads } from '@/lib/photos/sync';
 import { heldAccounts } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 import { signInWithCode, signInWithPassword } from '@/lib/sync/account';
 import { chooseServer, findServer } from '@/lib/sync/choose-server';
 import { join } from '@/lib/sync/joining';
-import { resumeSession } from '@/lib/sync/signed-in';
+import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
+import { afterThisTest } from './support/cleanup';
 import { answerCallsWith } from './support/network';
+import { addPhoto, startOnline } from './support/photos';
 import { openApp, settle } from './support/screens';
-import { signOutAfterThisTest } from './support/wearer';
+import { seed, signOutAfterThisTest } from './support/wearer';
 
 const [HOME, OTHER] = ['http://192.168.1.20:3333', 'https://other.example'];
 
@@ -85,4 +90,41 @@ test("an account's tokens, proof and id never reach another server", async () =>
   expect(sentTo(OTHER)).toContain(`Bearer a-${ids[OTHER]}`);
   expect(sentTo(OTHER)).not.toContain(ids[HOME]);
   expect(await heldAccounts()).toContainEqual(expect.objectContaining({ id: ids[HOME], server: HOME }));
+});
+
+describe('a photo that only the present server holds', () => {
+  async function openSheetWithoutPhoto() {
+    setFollowUp(null);
+    const user = await startOnline();
+    const { id } = await addPhoto();
+    await syncNow();
+    await flushPhotoUploads();
+    const ciphertext = await photoFiles.read(user.id, id);
+    await photoFiles.remove(user.id, id);
+    await seed([{ entity: 'Profile', id: user.id, data: { disclaimerAckAt: new Date().toISOString() } }]);
+    await openApp('/more/account');
+    await submit({}, 'choose-server');
+    return { ciphertext, held: () => photoFiles.read(user.id, id) };
+  }
+
+  test('is fetched before the wearer leaves for another', async () => {
+    const { ciphertext, held } = await openSheetWithoutPhoto();
+    await submit({ 'server-address': OTHER }, 'use-server');
+    expect(useTracker.getState()).toMatchObject({ phase: 'signed-out', server: OTHER });
+    expect(await held()).toEqual(ciphertext);
+  });
+
+  test('is asked about when it cannot be had, and a no keeps the sign-in', async () => {
+    await openSheetWithoutPhoto();
+    const { server } = useTracker.getState();
+    const write = jest.spyOn(photoFiles, 'write').mockRejectedValue(new Error('The device is full.'));
+    afterThisTest(() => write.mockRestore());
+    await submit({ 'server-address': OTHER }, 'use-server');
+    expect(screen.getByTestId('confirm')).toHaveTextContent(/1 photo is not on this phone/);
+    await submit({}, 'confirm-no');
+    expect(useTracker.getState()).toMatchObject({ server, account: { user: expect.anything() } });
+    await submit({}, 'use-server');
+    await submit({}, 'confirm-yes');
+    expect(useTracker.getState()).toMatchObject({ phase: 'signed-out', server: OTHER });
+  });
 });
