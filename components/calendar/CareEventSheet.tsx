@@ -1,18 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
 import type { Choice } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
 import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormChoices, FormDateField } from '@/components/ui/FormFields';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/List';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
-import { useFormSave } from '@/hooks/useFormSave';
+import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
 import { CARE_TYPES, type CareEvent, careEventSchema, type CareType } from '@/lib/domain/records/care';
@@ -37,29 +34,28 @@ interface CareEventSheetProps {
 
 export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): ReactNode {
   const { date, minuteOfDay = null, done, note } = event;
-  const [opened] = useState({ type: careTypeOf(event), date, minuteOfDay, done, note: note ?? '' });
-  const { save, busy, problem } = useFormSave(onClose);
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({ resolver: zodResolver(careEventSchema), defaultValues: opened });
+  const today = useToday();
+  const form = useEditForm({
+    schema: careEventSchema,
+    opensWith: () => ({ type: careTypeOf(event), date, minuteOfDay, done, note: note ?? '' }),
+    editOf: (edited, opened) => (id ? changeCareEvent(id, opened, edited) : addCareEvent(edited)),
+    onSaved: onClose,
+  });
+  const { control, opened, typed } = form;
   const { field: time } = useController({ control, name: 'minuteOfDay' });
-  const [chosenDate, today] = [useWatch({ control, name: 'date' }), useToday()];
 
-  const submit = handleSubmit((edited) => save(id ? changeCareEvent(id, opened, edited) : addCareEvent(edited)));
   const remove = async (savedId: string): Promise<void> => {
     const question = { title: t('Delete this care event?'), confirmLabel: t('Delete'), destructive: true };
-    if (await confirm(question)) await save(deleteCareEvent(savedId));
+    if (await confirm(question)) await form.save(deleteCareEvent(savedId));
   };
-
-  const footer = (
-    <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-care">
-      {id && <Button grow variant="secondary" label={t('Delete')} onPress={() => remove(id)} testID="delete-care" />}
-    </SaveFooter>
-  );
   return (
-    <Sheet title={id ? t('Edit care event') : t('Add care event')} dirty={isDirty} onClose={onClose} footer={footer}>
+    <FormSheet
+      title={id ? t('Edit care event') : t('Add care event')}
+      form={form}
+      remove={id ? { label: t('Delete'), onPress: () => remove(id), testID: 'delete-care' } : null}
+      onClose={onClose}
+      saveID="save-care"
+    >
       <FormChoices
         control={control}
         name="type"
@@ -70,12 +66,12 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
         control={control}
         name="date"
         label={t('Date')}
-        hint={chosenDate > today ? t('This is still to come, so Today shows it from the day before.') : undefined}
+        hint={typed.date > today ? t('This is still to come, so Today shows it from the day before.') : undefined}
         testID="care-date"
       />
       <SwitchRow
         title={t('Set a time')}
-        subtitle={chosenDate >= today ? t('For a reminder an hour before') : undefined}
+        subtitle={typed.date >= today ? t('For a reminder an hour before') : undefined}
         value={time.value != null}
         onChange={(hasTime) => time.onChange(hasTime ? (opened.minuteOfDay ?? NOON_MINUTE) : null)}
         testID="care-has-time"
@@ -89,6 +85,6 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
         />
       )}
       <FormTextField control={control} name="note" label={t('Note (optional)')} multiline testID="care-note" />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { MarkButton, MarkedRow } from '@/components/plan/MarkOnDay';
-import { TimeOffSheet } from '@/components/plan/TimeOffSheet';
+import { TimeOffRow, TimeOffSheet } from '@/components/plan/TimeOffSheet';
 import { useSheetSlot } from '@/components/plan/useSheetSlot';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
@@ -22,7 +22,6 @@ import { wornOnDay } from '@/lib/domain/treatment/wording';
 
 import { CARE_ICONS, CHANGE_ICON } from './care-icons';
 import { CareEventSheet } from './CareEventSheet';
-import { TimeOffRow } from './TimeOffRow';
 
 function StartRow({ day }: { day: CalendarDay }): ReactNode {
   const { series, aligner } = day;

@@ -1,19 +1,15 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
 
 import { DateField } from '@/components/ui/DateTimeFields';
 import { FormChoices } from '@/components/ui/FormFields';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
 import { useToday } from '@/hooks/useClock';
-import { useFormSave } from '@/hooks/useFormSave';
+import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
 import { inSequence } from '@/lib/domain/records/with-changes';
+import type { LocalDate } from '@/lib/domain/time/dates';
 import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/answers';
 import { answerFormSchema } from '@/lib/domain/treatment/forms';
 import { offerPhoto } from '@/lib/domain/treatment/invitations';
@@ -43,47 +39,34 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
     answers: alignerAnswers(progress, today),
     isDue: progress.due !== null,
   }));
-  const { saveUndoable, busy, problem, clearProblem } = useFormSave(onClose);
-  const {
-    control,
-    handleSubmit,
-    setValue,
-    formState: { dirtyFields },
-  } = useForm({
-    resolver: zodResolver(answerFormSchema),
-    defaultValues: { kind: opensOn?.kind ?? answers[0].kind, date: null, number: String(opensOn?.number ?? '') },
+  const answerOf = (kind: AnswerKind): AlignerAnswer => answers.find((answer) => answer.kind === kind)!;
+  const form = useEditForm({
+    schema: answerFormSchema,
+    opensWith: () => ({ kind: opensOn?.kind ?? answers[0].kind, date: null, number: String(opensOn?.number ?? '') }),
+    editOf({ kind, date, number }) {
+      const edit = saveMove(seriesId, answerOf(kind).move(date, number));
+      return kind === 'start' || (kind === 'keep' && isDue) ? inSequence(edit, offerPhoto) : edit;
+    },
+    done: () => t('Aligner dates updated'),
+    onSaved: onClose,
   });
-  const answerOf = (kind: string | undefined): AlignerAnswer => answers.find((answer) => answer.kind === kind)!;
-  const editOf = ({ kind, date, number }: z.output<typeof answerFormSchema>): Edit => {
-    const edit = saveMove(seriesId, answerOf(kind).move(date, number));
-    return kind === 'start' || (kind === 'keep' && isDue) ? inSequence(edit, offerPhoto) : edit;
-  };
-
-  const typed = useWatch({ control });
-  const valid = answerFormSchema.safeParse(typed).data;
+  const { control, typed, opened, clearProblem } = form;
   const { kind, dateLabel, suggestedDate } = answerOf(typed.kind);
-  const submit = handleSubmit((values) => saveUndoable(editOf(values), t('Aligner dates updated')));
+  const setDate = (date: LocalDate | null): void => {
+    form.setValue('date', date);
+    clearProblem();
+  };
+  // Choosing an answer is one tap, so closing asks only about a date or number that was typed.
+  const isDirty = typed.date !== null || typed.number !== opened.number;
   return (
-    <Sheet
-      title={t('Which aligner is in?')}
-      dirty={Boolean(typed.date) || dirtyFields.number}
-      onClose={onClose}
-      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-aligner" />}
-    >
+    <FormSheet title={t('Which aligner is in?')} form={{ ...form, isDirty }} onClose={onClose} saveID="save-aligner">
       <FormChoices
         control={control}
         name="kind"
         label={t('What happened')}
         hideLabel
-        options={answers.map((answer) => ({
-          value: answer.kind,
-          label: answer.label,
-          testID: `aligner-${answer.kind}`,
-        }))}
-        onChosen={() => {
-          setValue('date', null);
-          clearProblem();
-        }}
+        options={answers.map(({ kind: value, label }) => ({ value, label, testID: `aligner-${value}` }))}
+        onChosen={() => setDate(null)}
       />
       {dateLabel && (
         <Row wrap gap="md" align="flex-start">
@@ -101,17 +84,14 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
           <DateField
             grow
             label={dateLabel}
-            value={typed.date ?? suggestedDate(valid?.number ?? NaN)}
-            onChange={(date) => {
-              setValue('date', date);
-              clearProblem();
-            }}
+            value={typed.date ?? suggestedDate(form.entry?.number ?? NaN)}
+            onChange={setDate}
             {...(kind === 'keep' ? { min: today } : { max: today })}
             testID="aligner-date"
           />
         </Row>
       )}
-      {valid && <NextChangePreview edit={editOf(valid)} />}
-    </Sheet>
+      {form.edit && <NextChangePreview edit={form.edit} />}
+    </FormSheet>
   );
 }

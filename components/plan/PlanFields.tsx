@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type Control, Controller, useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
 import { DateField } from '@/components/ui/DateTimeFields';
@@ -10,15 +10,15 @@ import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { PickerField } from '@/components/ui/PickerField';
 import { useToday } from '@/hooks/useClock';
+import type { EditForm } from '@/hooks/useEditForm';
 import { useTreatment } from '@/hooks/useTreatment';
 import { t } from '@/lib/domain/language';
-import { BRAND_CHOICES, OTHER_BRAND, planFormSchema, type PlanFormValues } from '@/lib/domain/plan/plan-form';
-import { type PlanEntry, planStartOf, savePlan } from '@/lib/domain/plan/setup';
+import { BRAND_CHOICES, OTHER_BRAND, type PlanFormValues } from '@/lib/domain/plan/plan-form';
+import { type PlanEntry, planStartOf } from '@/lib/domain/plan/setup';
 import { currentSeries } from '@/lib/domain/treatment/day';
 
-import { CountAndDaysFields } from './CountAndDaysFields';
 import { NextChangePreview } from './NextChangePreview';
-import { DaysReachField, GoalFromField } from './ReachFields';
+import { CountAndDaysFields, GoalFromField } from './SeriesFields';
 import { ZoneField } from './ZoneField';
 
 const brands = (): HintedChoice<PlanFormValues['brandChoice']>[] =>
@@ -63,18 +63,18 @@ const GOAL_HINTS = {
   'night-retainer': () => t('For night retainers.'),
 };
 
-interface FieldsProps {
-  control: Control<PlanFormValues, unknown, PlanEntry>;
-  opened: PlanFormValues;
-  /** There is already a plan, so the fields ask how far back a change goes. */
-  editing: boolean;
+interface FormProps {
+  form: EditForm<PlanFormValues, PlanEntry>;
 }
 
+/** `editing` says that there is already a plan, so the fields ask how far back a change goes. */
+type FieldsProps = FormProps & { editing: boolean };
+
 /** For a wearer who is under way it shows an estimate, until they pick the day themselves. */
-function StartDateField({ control, entry }: Pick<FieldsProps, 'control'> & { entry?: PlanEntry }): ReactNode {
+function StartDateField({ form: { control, typed, entry } }: FormProps): ReactNode {
   const { field, fieldState } = useController({ control, name: 'startDate' });
   const knowsStart = useController({ control, name: 'knowsStart' }).field;
-  const isEstimate = useWatch({ control, name: 'underWay' }) && !knowsStart.value;
+  const isEstimate = typed.underWay && !typed.knowsStart;
   return (
     <DateField
       grow
@@ -91,13 +91,12 @@ function StartDateField({ control, entry }: Pick<FieldsProps, 'control'> & { ent
   );
 }
 
-function UnderWayFields({ control }: Pick<FieldsProps, 'control'>): ReactNode {
+function UnderWayFields({ form: { control, typed } }: FormProps): ReactNode {
   const today = useToday();
-  const underWay = useWatch({ control, name: 'underWay' });
   return (
     <>
       <FormSwitchRow control={control} name="underWay" title={t('I have already started')} testID="under-way" />
-      {underWay && (
+      {typed.underWay && (
         <Row wrap gap="md" align="flex-start">
           <FormTextField
             grow
@@ -121,44 +120,34 @@ function UnderWayFields({ control }: Pick<FieldsProps, 'control'>): ReactNode {
   );
 }
 
-export function AlignerFields({ control, opened, editing }: FieldsProps): ReactNode {
-  const typed = useWatch({ control });
-  const entry = planFormSchema.safeParse(typed).data;
+export function AlignerFields({ form, editing }: FieldsProps): ReactNode {
+  const { control, typed, edit } = form;
+  const brand = useController({ control, name: 'brandChoice' }).field;
   return (
     <Card gap="md">
-      <CountAndDaysFields control={control} testIDs={{ alignerCount: 'aligner-count', defaultDays: 'default-days' }} />
-      {editing ? (
-        typed.defaultDays !== opened.defaultDays && <DaysReachField control={control} />
-      ) : (
-        <UnderWayFields control={control} />
-      )}
+      <CountAndDaysFields form={form} isRevising={editing} testIDs={['aligner-count', 'default-days']} />
+      {!editing && <UnderWayFields form={form} />}
       <Row wrap gap="md" align="flex-start">
-        <Controller
-          control={control}
-          name="brandChoice"
-          render={({ field: { value, onChange } }) => (
-            <PickerField
-              grow
-              label={t('Brand', { context: 'of aligners' })}
-              options={brands()}
-              value={value}
-              onChange={onChange}
-              testID="brand"
-            />
-          )}
+        <PickerField
+          grow
+          label={t('Brand', { context: 'of aligners' })}
+          options={brands()}
+          value={brand.value}
+          onChange={brand.onChange}
+          testID="brand"
         />
-        <StartDateField control={control} entry={entry} />
+        <StartDateField form={form} />
       </Row>
       {typed.brandChoice === OTHER_BRAND && (
         <FormTextField control={control} name="otherBrand" label={t('Brand name (optional)')} testID="other-brand" />
       )}
-      {entry && <NextChangePreview edit={savePlan(planFormSchema.parse(opened).details, entry)} />}
+      {edit && <NextChangePreview edit={edit} />}
     </Card>
   );
 }
 
-export function DailyFields({ control, opened, editing }: FieldsProps): ReactNode {
-  const goal = useWatch({ control, name: 'dailyGoalMin' });
+export function DailyFields({ form, editing }: FieldsProps): ReactNode {
+  const { control } = form;
   const treatment = useTreatment();
   const series = treatment && currentSeries(treatment);
   return (
@@ -184,28 +173,20 @@ export function DailyFields({ control, opened, editing }: FieldsProps): ReactNod
           testID="out-limit"
         />
       </Row>
-      {editing && series && (
-        <GoalFromField control={control} series={series} isChanged={goal !== opened.dailyGoalMin} />
-      )}
+      {editing && series && <GoalFromField form={form} series={series} />}
     </Card>
   );
 }
 
 /** Their defaults suit nearly everyone. */
-export function MoreOptions({ control }: Pick<FieldsProps, 'control'>): ReactNode {
-  const tzMode = useWatch({ control, name: 'tzMode' });
+export function MoreOptions({ form: { control, typed } }: FormProps): ReactNode {
+  const zone = useController({ control, name: 'fixedTz' }).field;
   return (
     <ListGroup>
       <Disclosure title={t('More options')} testID="more-options">
         <FormChoices control={control} name="countFrom" label={t('Count my averages from')} options={countChoices()} />
         <FormChoices control={control} name="tzMode" label={t('Time zone')} options={zoneModes()} />
-        {tzMode === 'fixed' && (
-          <Controller
-            control={control}
-            name="fixedTz"
-            render={({ field: { value, onChange } }) => <ZoneField value={value} onChange={onChange} />}
-          />
-        )}
+        {typed.tzMode === 'fixed' && <ZoneField value={zone.value} onChange={zone.onChange} />}
       </Disclosure>
     </ListGroup>
   );

@@ -1,8 +1,6 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { router, useNavigation } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { useBrowserBack, useUnloadWarning } from '@/components/ui/browser-back';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +9,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/TitleBlock';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
-import { useFormSave } from '@/hooks/useFormSave';
+import { useEditForm } from '@/hooks/useEditForm';
 import { useTreatment } from '@/hooks/useTreatment';
 import { t } from '@/lib/domain/language';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
@@ -27,16 +25,16 @@ export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
   const conventions = useConventions();
   const navigation = useNavigation();
   const [editing] = useState(treatment !== null);
-  const [opened] = useState(() => planFormValues(treatment, today, deviceZone, conventions));
   const [saved, setSaved] = useState(false);
-  const { saveUndoable, busy, problem } = useFormSave(() => setSaved(true));
-  const {
-    control,
-    handleSubmit,
-    formState: { errors, isDirty },
-  } = useForm({ resolver: zodResolver(planFormSchema), defaultValues: opened });
+  const form = useEditForm({
+    schema: planFormSchema,
+    opensWith: () => planFormValues(treatment, today, deviceZone, conventions),
+    editOf: (entry, opened) => savePlan(planFormSchema.parse(opened).details, entry),
+    done: (_, isDirty) => (editing && isDirty ? t('Plan changed') : null),
+    onSaved: () => setSaved(true),
+  });
 
-  const unsaved = isDirty && !saved;
+  const unsaved = form.isDirty && !saved;
   useUnloadWarning(unsaved);
   useBrowserBack(unsaved ? () => goBack('/') : null);
   usePreventRemove(unsaved, async ({ data }) => {
@@ -50,22 +48,19 @@ export function PlanForm({ heading }: { heading: ReactNode }): ReactNode {
     else router.dismissTo('/');
   }, [saved, editing]);
 
-  const submit = handleSubmit((entry) =>
-    saveUndoable(savePlan(planFormSchema.parse(opened).details, entry), editing && isDirty ? t('Plan changed') : null),
-  );
-
+  const isInvalid = Object.keys(form.formState.errors).length > 0;
   const footer = (
     <>
-      <ErrorText message={Object.keys(errors).length > 0 ? t('Check the marked field above.') : problem} />
-      <Button label={t('Save plan')} busy={busy || saved} onPress={submit} testID="save-plan" />
+      <ErrorText message={isInvalid ? t('Check the marked field above.') : form.problem} />
+      <Button label={t('Save plan')} busy={form.busy || saved} onPress={form.submit} testID="save-plan" />
     </>
   );
   return (
     <Screen footer={footer}>
       {heading}
-      <AlignerFields control={control} opened={opened} editing={editing} />
-      <DailyFields control={control} opened={opened} editing={editing} />
-      <MoreOptions control={control} />
+      <AlignerFields form={form} editing={editing} />
+      <DailyFields form={form} editing={editing} />
+      <MoreOptions form={form} />
     </Screen>
   );
 }

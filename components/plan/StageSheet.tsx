@@ -1,16 +1,11 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
-import type { z } from 'zod';
+import type { ReactNode } from 'react';
 
 import { FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { useFormSave } from '@/hooks/useFormSave';
+import { useEditForm } from '@/hooks/useEditForm';
 import { sentences, t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
 import { WEAR_DAYS } from '@/lib/domain/records/plan';
 import { formatDate } from '@/lib/domain/time/format';
 import { fixedStarts, isJoiningStart } from '@/lib/domain/treatment/marks';
@@ -35,22 +30,15 @@ interface StageSheetProps {
 export function StageSheet({ series, number, stint, onClose }: StageSheetProps): ReactNode {
   const today = useToday();
   const conventions = useConventions();
-  const [opened] = useState(() => stageFormValues(series, number, stint, today));
-  const { saveUndoable, busy, problem } = useFormSave(onClose);
-  const {
-    control,
-    handleSubmit,
-    formState: { isDirty },
-  } = useForm({ resolver: zodResolver(stageFormSchema), defaultValues: opened });
-  const typed = useWatch({ control });
-  const valid = stageFormSchema.safeParse(typed).data;
-  const editOf = (edited: z.output<typeof stageFormSchema>): Edit =>
-    saveMove(series.id, reviseStage(number, stint, stageFormSchema.parse(opened), edited));
-  const submit = handleSubmit((edited) =>
-    isDirty
-      ? saveUndoable(editOf(edited), t('Aligner {number} changed', { number, context: 'its details were edited' }))
-      : onClose(),
-  );
+  const form = useEditForm({
+    schema: stageFormSchema,
+    opensWith: () => stageFormValues(series, number, stint, today),
+    editOf: (edited, opened) => saveMove(series.id, reviseStage(number, stint, stageFormSchema.parse(opened), edited)),
+    done: (_, isDirty) =>
+      isDirty ? t('Aligner {number} changed', { number, context: 'its details were edited' }) : null,
+    onSaved: onClose,
+  });
+  const { control, opened, typed, edit } = form;
 
   const nextMark = fixedStarts(series).find(({ startDate }) => startDate === stint?.endDate);
   const canSkip = stint ? stint.startDate > today : opened.skipped && !isBehind(series, number);
@@ -63,12 +51,7 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
   else if (opened.kept) effect = t('New days replace the date that you are keeping it until.');
 
   return (
-    <Sheet
-      title={alignerName(series, number)}
-      dirty={isDirty}
-      onClose={onClose}
-      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-stage" />}
-    >
+    <FormSheet title={alignerName(series, number)} form={form} onClose={onClose} saveID="save-stage">
       {stint && (
         <FormTextField
           control={control}
@@ -78,7 +61,7 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
           keypad="number"
           suffix={t('days', { context: 'unit after a number field' })}
           selectTextOnFocus
-          onSubmitEditing={() => submit()}
+          onSubmitEditing={form.submit}
           testID="wear-days"
         />
       )}
@@ -118,7 +101,7 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
           testID="started-on"
         />
       )}
-      {valid && isDirty && <NextChangePreview edit={editOf(valid)} />}
-    </Sheet>
+      {edit && form.isDirty && <NextChangePreview edit={edit} />}
+    </FormSheet>
   );
 }

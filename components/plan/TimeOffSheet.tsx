@@ -1,22 +1,20 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import type { ReactNode } from 'react';
 
-import { Button } from '@/components/ui/Button';
+import { TIME_OFF_ICONS } from '@/components/calendar/care-icons';
 import { FormChoices, FormDateField, FormSwitchRow, type HintedChoice } from '@/components/ui/FormFields';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Layout';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
-import { useToday } from '@/hooks/useClock';
-import { useFormSave } from '@/hooks/useFormSave';
+import { ListRow } from '@/components/ui/List';
+import { useConventions, useToday } from '@/hooks/useClock';
+import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { changeRecord } from '@/lib/domain/records/changed-fields';
-import type { Edit } from '@/lib/domain/records/context';
 import { TIME_OFF_KINDS, type TimeOff } from '@/lib/domain/records/time-off';
 import { knownOr } from '@/lib/domain/records/fields';
 import { addTimeOff, removeTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { timeOffFormSchema } from '@/lib/domain/treatment/forms';
+import { timeOffFormSchema, timeOffOf } from '@/lib/domain/treatment/forms';
 import { keepPause } from '@/lib/domain/plan/pause-question';
+import { datesInWords } from '@/lib/domain/treatment/progress-wording';
 import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
 import { inSequence } from '@/lib/domain/records/with-changes';
 
@@ -42,56 +40,41 @@ const kinds = (): HintedChoice<(typeof TIME_OFF_KINDS)[number]>[] => [
 /** With no entry, it adds one. */
 export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose(): void }): ReactNode {
   const today = useToday();
-  const [opened] = useState({
-    kind: knownOr(TIME_OFF_KINDS, entry?.kind ?? 'pause', 'untracked'),
-    from: entry?.from ?? today,
-    hasEnd: Boolean(entry?.to),
-    to: entry?.to ?? today,
+  const form = useEditForm({
+    schema: timeOffFormSchema,
+    opensWith: () => ({
+      kind: knownOr(TIME_OFF_KINDS, entry?.kind ?? 'pause', 'untracked'),
+      from: entry?.from ?? today,
+      hasEnd: Boolean(entry?.to),
+      to: entry?.to ?? today,
+    }),
+    editOf: (timeOff, opened) =>
+      inSequence(
+        entry ? changeRecord('TimeOff', entry.id, timeOffOf(opened), timeOff) : addTimeOff(timeOff),
+        keepPause,
+      ),
+    done: ({ kind }) => (kind === 'pause' ? t('Pause saved') : t('Days left out')),
+    onSaved: onClose,
   });
-  const { saveUndoable, busy, problem } = useFormSave(onClose);
-  const {
-    control,
-    handleSubmit,
-    setValue,
-    formState: { isDirty },
-  } = useForm({ resolver: zodResolver(timeOffFormSchema), defaultValues: opened });
-  const hasEnd = useWatch({ control, name: 'hasEnd' });
-
-  const editOf = (timeOff: TimeOff): Edit =>
-    entry ? changeRecord('TimeOff', entry.id, timeOffFormSchema.parse(opened), timeOff) : addTimeOff(timeOff);
-  const valid = timeOffFormSchema.safeParse(useWatch({ control })).data;
-  const submit = handleSubmit((timeOff) =>
-    saveUndoable(
-      inSequence(editOf(timeOff), keepPause),
-      timeOff.kind === 'pause' ? t('Pause saved') : t('Days left out'),
-    ),
-  );
-  const footer = (
-    <SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-time-off">
-      {entry && (
-        <Button
-          grow
-          variant="secondary"
-          label={t('Remove')}
-          onPress={() => saveUndoable(removeTimeOff(entry.id), t('Time off removed'))}
-          testID="remove-time-off"
-        />
-      )}
-    </SaveFooter>
-  );
+  const { control, typed } = form;
+  const remove = entry && {
+    label: t('Remove'),
+    onPress: () => form.saveUndoable(removeTimeOff(entry.id), t('Time off removed')),
+    testID: 'remove-time-off',
+  };
   return (
-    <Sheet title={t('Time off')} dirty={isDirty} onClose={onClose} footer={footer}>
+    <FormSheet title={t('Time off')} form={form} remove={remove} onClose={onClose} saveID="save-time-off">
       <FormChoices
         control={control}
         name="kind"
         label={t('Kind')}
         hideLabel
         options={kinds()}
-        onChosen={(kind) => kind === 'untracked' && setValue('hasEnd', true)}
+        onChosen={(kind) => kind === 'untracked' && form.setValue('hasEnd', true)}
       />
       <Row wrap gap="md" align="flex-start">
         <FormDateField grow control={control} name="from" label={t('First day')} testID="time-off-from" />
-        {hasEnd && <FormDateField grow control={control} name="to" label={t('Last day')} testID="time-off-to" />}
+        {typed.hasEnd && <FormDateField grow control={control} name="to" label={t('Last day')} testID="time-off-to" />}
       </Row>
       <FormSwitchRow
         control={control}
@@ -100,7 +83,20 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
         subtitle={t('Otherwise it lasts until you end it')}
         testID="time-off-ends"
       />
-      {valid && <EffectsPreview edit={editOf(valid)} />}
-    </Sheet>
+      {form.edit && <EffectsPreview edit={form.edit} />}
+    </FormSheet>
+  );
+}
+
+export function TimeOffRow({ entry, onPress }: { entry: TimeOff; onPress(): void }): ReactNode {
+  const isPause = entry.kind === 'pause';
+  return (
+    <ListRow
+      icon={isPause ? TIME_OFF_ICONS.pause : TIME_OFF_ICONS.untracked}
+      title={isPause ? t('Pause', { context: 'noun' }) : t('Days left out')}
+      subtitle={datesInWords(entry, useToday(), useConventions())}
+      onPress={onPress}
+      testID="time-off-row"
+    />
   );
 }

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { TimeOffRow } from '@/components/calendar/TimeOffRow';
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
@@ -15,7 +14,7 @@ import { AlignerSheet } from './AlignerSheet';
 import { CalendarSyncRow } from './CalendarSyncRow';
 import { SeriesRows } from './SeriesRows';
 import { SeriesSheet } from './SeriesSheet';
-import { TimeOffSheet } from './TimeOffSheet';
+import { TimeOffRow, TimeOffSheet } from './TimeOffSheet';
 import { TreatmentCard } from './TreatmentCard';
 import { useSheetSlot } from './useSheetSlot';
 

@@ -155,3 +155,14 @@ test('Today shows an appointment from the day before', async () => {
   await openApp('/');
   expect(screen.getByTestId('appointment')).toHaveTextContent(/Checkup tomorrow/);
 });
+
+test('time off whose ends two devices have crossed can be put right', async () => {
+  const id = randomUUID();
+  await signIn(PLAN);
+  await seed([{ entity: 'TimeOff', id, data: { kind: 'pause', from: '2027-01-04', to: '2027-01-02' } }]);
+  await openApp('/more/stages');
+  await press('time-off-row');
+  await press('time-off-ends');
+  await press('save-time-off');
+  expect(records().TimeOff.get(id).data).toMatchObject({ from: '2027-01-04', to: null });
+});

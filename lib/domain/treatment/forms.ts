@@ -67,31 +67,13 @@ export const seriesFormSchema = z
     if (rest.kind === 'night-retainer') {
       details.nightsPerWeek = readShown(nightsPerWeekField, 'nightsPerWeek', nightsPerWeek, context);
     }
-    return { details, reach: { daysReach, goalFrom } };
+    return { kind: rest.kind, details, reach: { daysReach, goalFrom } };
   });
-
-type SeriesFormValues = z.input<typeof seriesFormSchema>;
 
 /** The latest goal that the wearer had for whole days, or for nights. */
 export function suggestedGoalMin({ series }: Treatment, kind: SeriesKind): number {
   const alike = series.findLast((other) => (other.kind === 'night-retainer') === (kind === 'night-retainer'));
   return alike?.goals.dailyGoalMin ?? DEFAULT_NIGHT_GOAL_MIN;
-}
-
-export function seriesFormValues(
-  treatment: Treatment,
-  series: TreatmentSeries,
-  conventions: Conventions,
-): SeriesFormValues {
-  return {
-    kind: series.kind,
-    startDate: series.startDate,
-    dailyGoalMin: goalAsTyped(series.goals.dailyGoalMin, conventions),
-    alignerCount: String(series.alignerCount || ''),
-    defaultDays: String(series.defaultDays),
-    nightsPerWeek: String(series.nightsPerWeek),
-    ...suggestedReach(treatment, series),
-  };
 }
 
 /** Only a start for the date field, which has to hold one. Retainers have no end of their own. */
@@ -103,25 +85,35 @@ function suggestedStart({ today }: Treatment, { stints, startDate }: TreatmentSe
   return laterOf(end, today);
 }
 
-export function newSeriesFormValues(
+/** For a series that exists, or for a new one of some kind, which takes its days from the last. */
+export function seriesFormValues(
   treatment: Treatment,
-  kind: SeriesKind,
+  subject: TreatmentSeries | SeriesKind,
   conventions: Conventions,
-): SeriesFormValues {
-  const last = treatment.series[treatment.series.length - 1];
+): z.input<typeof seriesFormSchema> {
+  const isNew = typeof subject === 'string';
+  const series = isNew ? treatment.series[treatment.series.length - 1] : subject;
   return {
-    ...seriesFormValues(treatment, last, conventions),
-    kind,
-    startDate: suggestedStart(treatment, last),
-    dailyGoalMin: goalAsTyped(suggestedGoalMin(treatment, kind), conventions),
-    alignerCount: '',
+    kind: isNew ? subject : series.kind,
+    startDate: isNew ? suggestedStart(treatment, series) : series.startDate,
+    dailyGoalMin: goalAsTyped(isNew ? suggestedGoalMin(treatment, subject) : series.goals.dailyGoalMin, conventions),
+    alignerCount: isNew ? '' : String(series.alignerCount || ''),
+    defaultDays: String(series.defaultDays),
+    nightsPerWeek: String(series.nightsPerWeek),
+    ...suggestedReach(treatment, series),
   };
 }
 
-export const timeOffFormSchema = z
-  .object({ kind: z.enum(TIME_OFF_KINDS), from: dateField, hasEnd: z.boolean(), to: dateField })
+const timeOffFields = z.object({ kind: z.enum(TIME_OFF_KINDS), from: dateField, hasEnd: z.boolean(), to: dateField });
+
+/** It checks nothing, as a form can open on ends that two devices have moved past each other. */
+export function timeOffOf({ kind, from, hasEnd, to }: z.output<typeof timeOffFields>): TimeOff {
+  return { kind, from, to: hasEnd ? to : null };
+}
+
+export const timeOffFormSchema = timeOffFields
   .refine(({ from, hasEnd, to }) => !hasEnd || from <= to, {
     path: ['to'],
     error: () => t('The last day cannot be before the first.'),
   })
-  .transform(({ kind, from, hasEnd, to }): TimeOff => ({ kind, from, to: hasEnd ? to : null }));
+  .transform(timeOffOf);

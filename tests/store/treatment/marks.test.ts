@@ -8,7 +8,7 @@ import { HOUR } from '@/lib/domain/time/units';
 import { alignerList } from '@/lib/domain/treatment/aligner-list';
 import { alignerAnswers } from '@/lib/domain/treatment/answers';
 import { addTimeOff, endTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { newSeriesFormValues, seriesFormSchema } from '@/lib/domain/treatment/forms';
+import { seriesFormSchema, seriesFormValues } from '@/lib/domain/treatment/forms';
 import { markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/marks';
 import { goBack, keepUntil, nowOn, setSkipped } from '@/lib/domain/treatment/moves';
 import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/preview';
@@ -152,7 +152,7 @@ describe('only the wearer marks a change', () => {
 
 describe('no default ends the treatment, and a pause is no progress', () => {
   const suggested = (device, kind) =>
-    seriesFormSchema.parse(newSeriesFormValues(treatmentIn(device), kind, NEUTRAL_CONVENTIONS)).details;
+    seriesFormSchema.parse(seriesFormValues(treatmentIn(device), kind, NEUTRAL_CONVENTIONS)).details;
   const pause = (from, to) => addTimeOff({ kind: 'pause', from, to });
 
   test('retainers and then night retainers, both added ahead as suggested, follow the last aligner', async () => {

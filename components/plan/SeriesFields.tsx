@@ -1,11 +1,13 @@
-/** The questions of how far back an edit goes. Plan Setup and the series sheet ask them once a figure is changed. */
+/** The fields that Plan Setup and the series sheet share. Once a saved figure is changed, they ask how far back that goes. */
 import type { ReactNode } from 'react';
-import { type Control, type FieldPath, useController } from 'react-hook-form';
+import { type FieldPath, useController } from 'react-hook-form';
 
 import { Chip } from '@/components/ui/Choices';
 import { FormChoices, FormDateField, type HintedChoice } from '@/components/ui/FormFields';
+import { type Bound, FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
+import type { EditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import type { Reach } from '@/lib/domain/treatment/series-edits';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
@@ -25,30 +27,52 @@ const daysChoices = (): HintedChoice<Reach['daysReach']>[] => [
   },
 ];
 
-interface ReachProps<Values extends Reach, Output> {
-  control: Control<Values, unknown, Output>;
+type SharedValues = Reach & Record<'alignerCount' | 'defaultDays' | 'dailyGoalMin', string>;
+
+interface SharedProps<Values extends SharedValues, Entry> {
+  form: EditForm<Values, Entry>;
 }
 
-export function DaysReachField<Values extends Reach, Output>({ control }: ReachProps<Values, Output>): ReactNode {
+export function CountAndDaysFields<Values extends SharedValues, Entry>({
+  form: { control, opened, typed },
+  isRevising,
+  testIDs,
+}: SharedProps<Values, Entry> & { isRevising: boolean; testIDs: [count: string, days: string] }): ReactNode {
+  const bind = (name: keyof SharedValues): Bound<Values, Entry> => ({ control, name: name as FieldPath<Values> });
   return (
-    <FormChoices
-      control={control}
-      name={'daysReach' as FieldPath<Values>}
-      label={t('The new days are')}
-      options={daysChoices()}
-    />
+    <>
+      <Row wrap gap="md" align="flex-start">
+        <FormTextField
+          grow
+          {...bind('alignerCount')}
+          label={t('Number of aligners')}
+          keypad="number"
+          testID={testIDs[0]}
+        />
+        <FormTextField
+          grow
+          {...bind('defaultDays')}
+          label={t('Days per aligner')}
+          keypad="number"
+          testID={testIDs[1]}
+        />
+      </Row>
+      {isRevising && typed.defaultDays !== opened.defaultDays && (
+        <FormChoices {...bind('daysReach')} label={t('The new days are')} options={daysChoices()} />
+      )}
+    </>
   );
 }
 
 /** Shown once the goal is changed, and for a goal that was changed before and may need to reach further back. */
-export function GoalFromField<Values extends Reach, Output>({
-  control,
+export function GoalFromField<Values extends SharedValues, Entry>({
+  form: { control, opened, typed },
   series: { startDate, goals },
-  isChanged,
-}: ReachProps<Values, Output> & { series: TreatmentSeries; isChanged: boolean }): ReactNode {
+}: SharedProps<Values, Entry> & { series: TreatmentSeries }): ReactNode {
   const today = useToday();
   const name = 'goalFrom' as FieldPath<Values>;
   const { value, onChange } = useController({ control, name }).field;
+  const isChanged = typed.dailyGoalMin !== opened.dailyGoalMin;
   if (startDate >= today || !(isChanged || goals.goalHistory?.length)) return null;
   return (
     <Stack gap="sm">
