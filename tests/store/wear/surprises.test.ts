@@ -4,7 +4,8 @@ import { describe, test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { happenedAt, happenedInTurn } from '@/lib/domain/wear/edits/earlier';
-import { addBreak, deleteSession } from '@/lib/domain/wear/edits/log-edits';
+import { addBreak, deleteSession, moveBreak } from '@/lib/domain/wear/edits/log-edits';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { addMissingTap, missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';
 import { tapSide, undoLastTap } from '@/lib/domain/wear/taps/taps';
 
@@ -93,4 +94,28 @@ test('an Out tapped twice and then moved earlier does not cut short the wear tha
   const missing = missingTapToOffer(device.view);
   await device.perform(addMissingTap(missing, at('12:30'), NEUTRAL_CONVENTIONS));
   assert.deepEqual(device.times, ['08:00-12:00', '12:30-19:00']);
+});
+
+test('a long break whose missing tap was typed is not asked about', async () => {
+  for (const [taps, time, worn] of [
+    [['in 01:00', 'in 19:00'], '13:00', ['01:00-13:00', '19:00-']],
+    [['in 01:00', 'out 08:00', 'out 19:00'], '13:00', ['01:00-08:00', '13:00-19:00']],
+  ]) {
+    const device = await tapped(...taps);
+    await device.perform(addMissingTap(missingTapToOffer(device.view), at(time), NEUTRAL_CONVENTIONS));
+    assert.deepEqual([device.worn, forgottenToAskAbout(device.view)], [worn, null]);
+  }
+});
+
+test('nor is a long break that was typed in any other way', async () => {
+  for (const edit of [
+    addBreak({ from: at('02:00'), to: at('07:00') }),
+    moveBreak(at('12:00'), { from: at('08:00'), to: at('12:30') }),
+    happenedAt('out', at('08:00'), NEUTRAL_CONVENTIONS),
+    happenedInTurn({ out: at('13:00'), in: at('18:00') }, NEUTRAL_CONVENTIONS),
+  ]) {
+    const device = await tapped('in 01:00', 'out 12:00', 'in 12:30');
+    await device.at('19:00').perform(edit);
+    assert.equal(forgottenToAskAbout(device.view), null, device.worn.join());
+  }
 });

@@ -10,6 +10,7 @@ import { timeSeenFrom } from '../days/labels';
 import { mended } from '../taps/mend';
 import { OTHER_SIDE, overrule, tapsSince } from '../taps/standing';
 import { tapSide } from '../taps/taps';
+import { vouchedIfLong } from '../timeline/notes';
 import { type Spell, spellsAround } from '../timeline/spells';
 import { wearState, type WearState } from '../timeline/state';
 import { viewForEdit, type WearView } from '../view';
@@ -56,7 +57,8 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
     if (at > occasion.now) throw new Refusal(inTheFuture());
     if (needsTapBetween(state, side, at)) throw new Refusal(WHEN_WAS[OTHER_SIDE[side]]());
     if (state.side === 'none' || (state.side !== side && at > state.since)) {
-      return forgottenTap(side, at)(records, occasion);
+      const vouched = state.side === 'out' ? [vouchedIfLong({ from: state.since, to: at }, state.session.zone)] : [];
+      return inSequence(forgottenTap(side, at), ...vouched)(records, occasion);
     }
 
     const view = viewForEdit(records, occasion);

@@ -5,6 +5,7 @@ import type { NotePart, WearNote } from '../../records/wear';
 import { type Span, spansLeft } from '../../time/spans';
 import { fromIso, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
+import { LEFT_RUNNING } from './facts';
 
 export interface Part extends Span {
   side: NotePart[0];
@@ -54,4 +55,9 @@ export function newNote(kind: WearNote['kind'], allParts: Part[], zone: Zone): E
     const times = { fromUtc: toIso(span.from), toUtc: toIso(span.to), madeUtc: madeUtcOf(history, span, occasion) };
     return [{ entity: 'WearNote', id: occasion.newId(), data: { kind, ...times, zone, parts: packParts(parts) } }];
   };
+}
+
+/** Whoever types that they came out at 23:00, before an In at 06:45, need not be asked if they were out so long. */
+export function vouchedIfLong(timeOut: Span, zone: Zone): Edit {
+  return newNote('confirmed', timeOut.to - timeOut.from > LEFT_RUNNING.out ? [{ side: 'out', ...timeOut }] : [], zone);
 }
