@@ -32,12 +32,13 @@ export function UnderToggle({ view, running, forecast }: UnderToggleProps): Reac
   const others = running
     ? [aboutAlerts, aboutTreatment]
     : [aboutTreatment, aboutAlerts, aboutAddress, aboutHomeScreen, aboutPassphrase, aboutBackup];
-  // A change day's alert and headline lead here, and a question about wear can stay open for days.
-  const changeComesFirst = !running && alignerProgress(view.treatment)?.due?.date === view.today;
+  // A question about wear must not hide a late change or a backup for weeks, nor the change that today's alert is about.
+  const isChangeDay = !running && alignerProgress(view.treatment)?.due?.date === view.today;
+  const inOrder = isChangeDay || aboutWear?.isOld ? [...others, aboutWear?.card] : [aboutWear?.card, ...others];
   return (
     <>
       {running && <OutTimerCard view={view} running={running} forecast={forecast} />}
-      {changeComesFirst ? aboutTreatment : [aboutWear, ...others].find(Boolean)}
+      {inOrder.find(Boolean)}
     </>
   );
 }

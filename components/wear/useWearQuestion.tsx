@@ -4,6 +4,7 @@ import { isPullCutShort } from '@/components/shell/sync-summary';
 import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
 import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
+import { DAY } from '@/lib/domain/time/units';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';
 import { mistimedTaps } from '@/lib/domain/wear/taps/taps';
@@ -16,8 +17,14 @@ import { MissingTapQuestion } from './MissingTapQuestion';
 import { RepairReceipt } from './RepairReceipt';
 import { WrongClockQuestion } from './WrongClockQuestion';
 
+interface WearQuestion {
+  card: ReactNode;
+  /** It has been ignored for a day, and may be for weeks more. */
+  isOld?: boolean;
+}
+
 /** What the wear log would like to know, or null. No figure and no alert waits for the answer. */
-export function useWearQuestion(view: WearView): ReactNode {
+export function useWearQuestion(view: WearView): WearQuestion | null {
   const records = useAllRecords();
   const offer = useUndoOffer((state) => state.offer);
   const isWhole = useWholeHistory();
@@ -29,10 +36,14 @@ export function useWearQuestion(view: WearView): ReactNode {
   if (!records || !isWhole) return null;
 
   const mistimed = mistimedTaps(records, clock);
-  if (mistimed.length > 0) return <WrongClockQuestion view={view} taps={mistimed} trueNow={trueNow(clock)} />;
+  if (mistimed.length > 0) return { card: <WrongClockQuestion view={view} taps={mistimed} trueNow={trueNow(clock)} /> };
   const missing = missingTapToOffer(view);
-  if (missing) return <MissingTapQuestion key={missing.id} view={view} missing={missing} />;
-  if (offer?.days && offer.days.length > DAYS_IN_UNDO_BAR) return <RepairReceipt offer={offer} />;
+  if (missing) return { card: <MissingTapQuestion key={missing.id} view={view} missing={missing} /> };
+  if (offer?.days && offer.days.length > DAYS_IN_UNDO_BAR) return { card: <RepairReceipt offer={offer} /> };
   const forgotten = hasTriedSync ? forgottenToAskAbout(view, currentBreak(records)?.alertAt) : null;
-  return forgotten && <ForgottenQuestion view={view} forgotten={forgotten} linksToLog />;
+  if (!forgotten) return null;
+  return {
+    card: <ForgottenQuestion view={view} forgotten={forgotten} linksToLog />,
+    isOld: view.now - forgotten.to > DAY,
+  };
 }

@@ -223,3 +223,22 @@ test.describe('on a change day', () => {
     await expect(page.getByTestId('long-session')).toBeVisible();
   });
 });
+
+test.describe('two days after an unanswered change', () => {
+  test.use({ plan: THREE_WEEKS, now: '2026-06-10T08:00Z' });
+
+  test('a question about wear that was ignored for a day gives way to it', async ({ app, page, account }) => {
+    const weekend = wornBetween('2026-06-05T18:00Z', '2026-06-08T07:00Z');
+    await account.seed([
+      { ...weekend, data: { ...weekend.data, source: 'toggle' } },
+      wornBetween('2026-06-08T07:30Z', '2026-06-09T07:00Z'),
+      wornBetween('2026-06-09T07:30Z', '2026-06-10T07:00Z'),
+      wornBetween('2026-06-10T07:30Z', null),
+    ]);
+    await app.open('/');
+    await expect(page.getByTestId('sync-badge')).toHaveText(/Synced/);
+    await page.getByTestId('mark-change-on-time').click();
+    await page.getByTestId('no-change-photo').click();
+    await expect(page.getByTestId('long-session')).toBeVisible();
+  });
+});
