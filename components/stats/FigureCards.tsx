@@ -99,7 +99,7 @@ function DaysCard({ view, comparison: { current }, onPress }: CardProps): ReactN
             ))}
           </View>
           <Sentence color="ink" testID="main-finding">
-            {mainFinding(current, breakHabits(view, current.days))}
+            {mainFinding(view, current, breakHabits(view, current.days))}
           </Sentence>
         </>
       )}

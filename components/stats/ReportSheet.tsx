@@ -11,7 +11,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
-import { UnconfirmedDays } from '@/components/wear/UnconfirmedDays';
+import { OpenQuestions } from '@/components/wear/OpenQuestions';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
@@ -137,7 +137,7 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
         </>
       }
     >
-      {schema.safeParse({ first, last, name: '' }).success && <UnconfirmedDays first={first} last={last} />}
+      {schema.safeParse({ first, last, name: '' }).success && <OpenQuestions first={first} last={last} />}
       <ChoiceGroup
         label={t('Range', { context: 'of dates' })}
         options={presets.map(({ value, label }) => ({ value, label }))}

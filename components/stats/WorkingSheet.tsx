@@ -6,6 +6,7 @@ import { Divider, Row } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
+import { OpenQuestions } from '@/components/wear/OpenQuestions';
 import { useConventions } from '@/hooks/useClock';
 import { sentences, t } from '@/lib/domain/language';
 import { dayBar } from '@/lib/domain/stats/periods/bars';
@@ -73,7 +74,7 @@ export function WorkingSheet({
   const conventions = useConventions();
   const { current, previous } = comparisonOf(view, length);
   const { sumName, sum, resultName, result, rule } = FIGURES[figure];
-  const earlier = previous && countedRange(previous);
+  const [counted, earlier] = [countedRange(current), previous && countedRange(previous)];
   const [unit, logged] = [unitOf(current), loggedDaysLine(current)];
   const last = lastCompleteDate(view);
   const leftOut = length - current.days.length;
@@ -108,6 +109,7 @@ export function WorkingSheet({
       onClose={onClose}
       testID="working"
     >
+      {counted && <OpenQuestions {...counted} />}
       {current.days.length === 0 ? (
         <Text variant="label">{coverageLine(view, current, length, conventions)}</Text>
       ) : (

@@ -81,4 +81,23 @@ test.describe('joined five months into a plan', () => {
     expect(text).toContain('0 tapped, 0 estimated, 21 unconfirmed');
     expect(text).toContain('<bdi>Zoë Park</bdi>');
   });
+
+  test('a night that may be a forgotten In is asked about from Stats and the report', async ({
+    app,
+    page,
+    account,
+  }) => {
+    const evening = wornBetween('2026-12-14T00:00Z', '2026-12-14T19:00Z');
+    await account.seed([
+      { ...evening, data: { ...evening.data, source: 'toggle' } },
+      wornBetween('2026-12-15T07:00Z', '2026-12-16T00:00Z'),
+    ]);
+    await app.open('/stats');
+    await page.getByTestId('open-report').click();
+    await expect(page.getByRole('dialog').getByTestId('long-gap')).toBeVisible();
+    await page.getByTestId('sheet-close').click();
+    await page.getByText('One long break counts as time out until you check it.').click();
+    await page.getByTestId('working').getByTestId('answer-usual').click();
+    await expect(page.getByTestId('main-finding')).toHaveText('You met your goal every day.');
+  });
 });

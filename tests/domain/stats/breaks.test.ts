@@ -169,7 +169,7 @@ test('the cut that would close the gap is the smallest that wins half of the mis
   const dinners = ['19:00', '19:42', '19:44', '19:45', '21:30'];
   const finding = (length, breaksOn) => {
     const view = viewOver(length, breaksOn);
-    return mainFinding(averageOf(countedDays(view, '2026-06-01', `2026-06-${length}`)), habitsOf(view));
+    return mainFinding(view, averageOf(countedDays(view, '2026-06-01', `2026-06-${length}`)), habitsOf(view));
   };
   assert.equal(
     finding(15, (day) => ['08:00-08:30', `18:00-${dinners[day % 5]}`]),

@@ -16,7 +16,7 @@ import { days, session, viewOf } from './histories';
 
 function summaryOf(view) {
   const month = trailingAverage(view, 30);
-  return [hitRate(month), sharesLine(sharesOf(view, month)), mainFinding(month, breakHabits(view, month.days))];
+  return [hitRate(month), sharesLine(sharesOf(view, month)), mainFinding(view, month, breakHabits(view, month.days))];
 }
 
 test('close runs from 95% of the goal to the last moment before it', () => {
@@ -40,6 +40,13 @@ test('days with no log are told apart from days under the goal, and lead the fin
     '2 met · 1 under · 2 not logged',
     '2 days count as zero until you fill them in.',
   ]);
+});
+
+test('an evening Out whose In came next morning leads the finding, as it may be a forgotten tap', () => {
+  const sessions = [session('2026-06-01 00:00', '2026-06-01 19:00'), session('2026-06-02 07:00', '2026-06-02 23:00')];
+  const finding = (source) => summaryOf(viewOf([{ ...sessions[0], source }, sessions[1]], '2026-06-03 00:00'))[2];
+  assert.equal(finding('toggle'), 'One long break counts as time out until you check it.');
+  assert.match(finding('manual'), /^When you were short/);
 });
 
 test('a day that a flight east made too short says so, stays in the hit rate, and breaks no streak', () => {

@@ -3,6 +3,7 @@ import { t } from '../../language';
 import { formatBriefDuration } from '../../time/format';
 import { MINUTE, wholeMinutes } from '../../time/units';
 import type { Average } from '../../wear/days/averages';
+import { forgottenBetween } from '../../wear/questions/forgotten';
 import type { WearView } from '../../wear/view';
 import type { BreakHabits } from '../breaks/breaks';
 import { cutThatClosesTheGap } from '../breaks/patterns';
@@ -37,11 +38,21 @@ export function sharesLine(shares: Share[]): string {
   return shares.map(({ standing, days }) => SHARE_COUNTS[standing](days)).join(' · ');
 }
 
+/** Breaks of over three hours on these days that the wearer has not answered for. Most are a forgotten In. */
+function longBreaksOn(view: WearView, days: Average['days']): number {
+  const dates = days.filter(({ byNight }) => !byNight).map(({ date }) => date);
+  if (dates.length === 0) return 0;
+  return forgottenBetween(view, dates[0], dates[dates.length - 1]).filter(
+    ({ beganWith, parts }) => beganWith === 'out' && parts.some(({ date }) => dates.includes(date)),
+  ).length;
+}
+
 /**
- * Whatever bears on the most days comes first: days still to confirm, days with no log, or a shorter break. It is
- * arithmetic about days that are over, and never advice.
+ * Whatever bears on the most days comes first: days still to confirm, days with no log, or a shorter break. A long
+ * break that is still in doubt goes before the last of those, since one forgotten In can cost a day half of its wear.
+ * It is arithmetic about days that are over, and never advice.
  */
-export function mainFinding(average: Average, habits: BreakHabits): string {
+export function mainFinding(view: WearView, average: Average, habits: BreakHabits): string {
   const { days, loggedDays, unconfirmedDays } = average;
   const [unit, unlogged] = [unitOf(average), days.length - loggedDays];
   const cut = cutThatClosesTheGap(habits);
@@ -55,6 +66,12 @@ export function mainFinding(average: Average, habits: BreakHabits): string {
     return t(
       '{unit, select, night {{count, plural, one {One night counts as zero until you fill it in.} other {# nights count as zero until you fill them in.}}} other {{count, plural, one {One day counts as zero until you fill it in.} other {# days count as zero until you fill them in.}}}}',
       { unit, count: most },
+    );
+  const longBreaks = longBreaksOn(view, days);
+  if (longBreaks > 0)
+    return t(
+      '{count, plural, one {One long break counts as time out until you check it.} other {# long breaks count as time out until you check them.}}',
+      { count: longBreaks },
     );
   if (cut)
     return t(

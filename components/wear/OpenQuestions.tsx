@@ -10,13 +10,13 @@ import { forgottenBetween } from '@/lib/domain/wear/questions/forgotten';
 import { ForgottenQuestion } from './ForgottenQuestion';
 import { RepairReceipt } from './RepairReceipt';
 
-/** For a sheet: asks in turn about each session over 24 hours on these dates. It draws nothing when there are none. */
-export function UnconfirmedDays({ first, last }: { first: LocalDate; last: LocalDate }): ReactNode {
+/** For a sheet: asks in turn about each forgotten stretch on these dates. It draws nothing when there are none. */
+export function OpenQuestions({ first, last }: { first: LocalDate; last: LocalDate }): ReactNode {
   const view = useWearView();
   const offer = useUndoOffer((state) => state.offer);
   const [offerAtOpening] = useState(offer);
   if (!view) return null;
-  const [next, ...later] = forgottenBetween(view, first, last).filter(({ side }) => side === 'in');
+  const [next, ...later] = forgottenBetween(view, first, last);
   return (
     <>
       {offer && offer !== offerAtOpening && <RepairReceipt offer={offer} withUndo />}
