@@ -12,7 +12,7 @@ import { useFormSave } from '@/hooks/useFormSave';
 import { usePicture } from '@/hooks/usePhotos';
 import { type Phrase, t } from '@/lib/domain/language';
 import { framePhoto } from '@/lib/domain/photos/edits';
-import { type FramingStep, framingOf, plainFraming, stepFraming } from '@/lib/domain/photos/framing';
+import { type FramingStep, plainFraming, stepFraming } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Size } from '@/lib/domain/photos/limits';
 import { isSameValue } from '@/lib/domain/records/changed-fields';
@@ -94,11 +94,13 @@ function Overlay({ photo, over, framing, square, onStep }: OverlayProps): ReactN
 }
 
 function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNode {
-  const [opened] = useState(framingOf(photo.data));
-  const [framing, setFraming] = useState(opened);
+  const [opened] = useState(photo.data.framing ?? null);
+  const [chosen, setChosen] = useState(opened);
+  const plain = plainFraming(photo.data);
+  const framing = chosen ?? plain;
   const { save, busy, problem } = useFormSave(onClose);
-  const isChanged = !isSameValue(framing, opened);
-  const step = (by: FramingStep): void => setFraming((current) => stepFraming(current, photo.data, by));
+  const isChanged = !isSameValue(chosen, opened);
+  const step = (by: FramingStep): void => setChosen((current) => stepFraming(current ?? plain, photo.data, by));
   const close = async (): Promise<void> => {
     if (!isChanged || (await confirmDiscard())) onClose();
   };
@@ -131,10 +133,10 @@ function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNo
       <SaveFooter
         problem={problem}
         busy={busy}
-        onSave={() => save(isChanged ? framePhoto(photo.id, framing) : null)}
+        onSave={() => save(isChanged ? framePhoto(photo.id, chosen) : null)}
         testID="save-framing"
       >
-        <Button grow variant="secondary" label={t('Reset')} onPress={() => setFraming(plainFraming(photo.data))} />
+        <Button grow variant="secondary" label={t('Reset')} onPress={() => setChosen(null)} />
       </SaveFooter>
     </>
   );

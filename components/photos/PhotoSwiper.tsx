@@ -1,5 +1,5 @@
 import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { scheduleOnRN } from 'react-native-worklets';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 
 import { PhotoImage } from './PhotoImage';
+import { squareIn } from './StageFrame';
 
 /** How far a flick would carry on, in seconds of its speed. */
 const FLICK = 0.2;
@@ -17,18 +18,20 @@ interface PhotoSwiperProps {
   index: number;
   /** The part of the screen that the bars leave clear. */
   clear: { top: number; height: number };
+  /** Takes the current photo's frame, if it has been lined up. */
+  frameRef: Ref<View>;
   onIndexChange(index: number): void;
 }
 
-interface PageProps {
+interface PageProps extends Pick<PhotoSwiperProps, 'clear' | 'frameRef'> {
   photo: GalleryPhoto;
   isCurrent: boolean;
-  clear: PhotoSwiperProps['clear'];
   onZoomChange(isZoomed: boolean): void;
 }
 
 /** The zoom library centres correctly only when it fills the screen, so the picture is inset within it. */
-function Page({ photo, isCurrent, clear, onZoomChange }: PageProps): ReactNode {
+function Page({ photo, isCurrent, clear, frameRef, onZoomChange }: PageProps): ReactNode {
+  const square = squareIn({ width: useWindowDimensions().width, height: clear.height });
   const zoomable = useRef<ZoomableRef>(null);
   const scale = useSharedValue(1);
   useAnimatedReaction(
@@ -42,15 +45,21 @@ function Page({ photo, isCurrent, clear, onZoomChange }: PageProps): ReactNode {
   }, [isCurrent]);
   return (
     <Zoomable ref={zoomable} scale={scale} isDoubleTapEnabled>
-      <View style={clear} testID={isCurrent ? 'current-photo' : undefined}>
-        <PhotoImage photo={photo} fit="whole" />
+      <View style={[clear, styles.centred]} testID={isCurrent ? 'current-photo' : undefined}>
+        {photo.data.framing ? (
+          <View ref={isCurrent ? frameRef : undefined} collapsable={false} style={square}>
+            <PhotoImage photo={photo} fit="frame" />
+          </View>
+        ) : (
+          <PhotoImage photo={photo} fit="whole" />
+        )}
       </View>
     </Zoomable>
   );
 }
 
 /** Mounts, and so decrypts, only the current photo and its two neighbours. */
-export function PhotoSwiper({ photos, index, clear, onIndexChange }: PhotoSwiperProps): ReactNode {
+export function PhotoSwiper({ photos, index, clear, frameRef, onIndexChange }: PhotoSwiperProps): ReactNode {
   const { width } = useWindowDimensions();
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
   const position = useSharedValue(index);
@@ -90,6 +99,7 @@ export function PhotoSwiper({ photos, index, clear, onIndexChange }: PhotoSwiper
               photo={photo}
               isCurrent={first + offset === index}
               clear={clear}
+              frameRef={frameRef}
               onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? first + offset : null)}
             />
           </Animated.View>
@@ -99,4 +109,7 @@ export function PhotoSwiper({ photos, index, clear, onIndexChange }: PhotoSwiper
   );
 }
 
-const styles = StyleSheet.create({ page: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  page: { position: 'absolute', top: 0, bottom: 0, overflow: 'hidden' },
+});

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useKeyring, usePicture, useRecordStore } from '@/hooks/usePhotos';
 import { useTreatment } from '@/hooks/useTreatment';
+import { jpegOfView } from '@/lib/device/images/picture-of-view';
 import { t } from '@/lib/domain/language';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
@@ -62,16 +63,18 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
 
   const [clear, setClear] = useState({ top: 0, height: 0 });
   const [redating, setRedating] = useState<GalleryPhoto | null>(null);
+  const frame = useRef<View>(null);
   const store = useRecordStore();
   const { data: keyring = {} } = useKeyring();
   const { picture } = usePicture(photo);
   const upload = useUploadMark(photo);
 
+  // What is shared is what is on show. A wearer who has framed only their smile must not send their whole face.
   const share = picture && (
     <SharePicture
       name={`smile-${photo.date}`}
       label={t('Share this photo')}
-      readJpeg={() => openAsJpeg(store!, keyring, photo)}
+      readJpeg={() => (photo.data.framing ? jpegOfView(frame.current!) : openAsJpeg(store!, keyring, photo))}
     />
   );
   const controls = (
@@ -106,7 +109,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
       title={photo.dateName}
       action={share}
       controls={controls}
-      behind={<PhotoSwiper photos={photos} index={index} clear={clear} onIndexChange={goTo} />}
+      behind={<PhotoSwiper photos={photos} index={index} clear={clear} frameRef={frame} onIndexChange={goTo} />}
       onClose={onClose}
     >
       <View

@@ -160,6 +160,10 @@ test('lined-up photos have their mark in one place: on screen, shared and in the
   await screenshot(page, 'gallery-line-up');
   await press('Save');
   await expect(frame).toBeHidden();
+  await page.mouse.dblclick(120, 300, { delay: 20 });
+  await expect.poll(async () => (await page.getByTestId('current-photo').boundingBox()).width).toBeGreaterThan(1100);
+  const [alone] = await Promise.all([page.waitForEvent('download'), page.getByTestId('share-picture').click()]);
+  expect(await marksIn(sharp(await alone.path()))).toEqual(LINED_UP);
   await page.getByTestId('stage-close').click();
   await expect.poll(async () => (await account.records('Photo')).filter(({ data }) => data.framing)).toHaveLength(2);
 

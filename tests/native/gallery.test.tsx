@@ -167,6 +167,18 @@ test('a photo is shared as a JPEG named for its date', async () => {
   ]);
 });
 
+test('a lined-up photo is shared as it is framed, and whole again after Reset', async () => {
+  await openGallery({ count: 1 });
+  await press(screen.getByTestId('photo-tile'));
+  for (const name of ['Zoom in', 'Reset']) {
+    await press(screen.getByTestId('line-up'));
+    await press(screen.getByRole('button', { name }));
+    await press(screen.getByTestId('save-framing'));
+    await press(screen.getByTestId('share-picture'));
+  }
+  expect(shareSheet.shared.map(({ bytes }) => bytes.toString())).toEqual(['a view as jpg', 'photo 1']);
+});
+
 test('a comparison is shared as one picture, of which no other copy is made', async () => {
   await openGallery({ count: 2 });
   await press(screen.getByText('Compare'));

@@ -5,10 +5,11 @@ import { PHOTO_EDGE } from '@/lib/domain/photos/limits';
 
 import { drawJpeg } from './canvas-jpeg';
 
-/** The largest box that holds this photo and nothing else. */
-function frameOf(inner: Element): Element {
+/** The largest box in the view that holds this photo and nothing else. */
+function frameOf(inner: HTMLElement, view: HTMLElement): HTMLElement {
   const outer = inner.parentElement!;
-  return outer.textContent || outer.querySelectorAll('img').length > 1 ? inner : frameOf(outer);
+  const isLargest = inner === view || outer.textContent || outer.querySelectorAll('img').length > 1;
+  return isLargest ? inner : frameOf(outer, view);
 }
 
 /** Word by word, so that each line breaks where the browser broke it. */
@@ -26,7 +27,7 @@ function drawWords(context: CanvasRenderingContext2D, text: Node): void {
 }
 
 /** Draws the frame's photo about its centre, turned as the elements around it turn it, and cut off at the frame. */
-function drawFrame(context: CanvasRenderingContext2D, frame: Element): void {
+function drawFrame(context: CanvasRenderingContext2D, frame: HTMLElement): void {
   const image = frame.querySelector('img')!;
   const [edges, box] = [frame.getBoundingClientRect(), image.getBoundingClientRect()];
   context.save();
@@ -36,6 +37,9 @@ function drawFrame(context: CanvasRenderingContext2D, frame: Element): void {
   context.fillStyle = FRAME_BACKGROUND;
   context.fill();
   context.translate(box.x + box.width / 2, box.y + box.height / 2);
+  // The viewer may have zoomed in on the whole frame.
+  const zoom = edges.width / parseFloat(getComputedStyle(frame).width);
+  context.scale(zoom, zoom);
   for (let around: Element = image; around !== frame; around = around.parentElement!) {
     const { a, b, c, d } = new DOMMatrix(getComputedStyle(around).transform);
     context.transform(a, b, c, d, 0, 0);
@@ -55,7 +59,7 @@ export function jpegOfView(view: View): Promise<Uint8Array> {
     context.translate(-whole.x, -whole.y);
     context.fillStyle = getComputedStyle(element).backgroundColor;
     context.fillRect(whole.x, whole.y, whole.width, whole.height);
-    for (const image of Array.from(element.querySelectorAll('img'))) drawFrame(context, frameOf(image));
+    for (const image of Array.from(element.querySelectorAll('img'))) drawFrame(context, frameOf(image, element));
     const texts = document.createTreeWalker(element, NodeFilter.SHOW_TEXT);
     while (texts.nextNode()) drawWords(context, texts.currentNode);
   });

@@ -51,7 +51,8 @@ export function movePhoto(id: string, place: PhotoPlace): Edit {
   };
 }
 
-export function framePhoto(id: string, framing: Framing): Edit {
+/** With null, the photo is shown and shared whole again. */
+export function framePhoto(id: string, framing: Framing | null): Edit {
   return (records) => [{ entity: 'Photo', id, data: { ...findPhoto(records, id), framing } }];
 }
 
