@@ -78,7 +78,7 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
   const conventions = useConventions();
   const { width, textScale, onLayout } = useChartSize();
   const rows = rhythmOf(view, { first, last });
-  if (rows.every(({ pieces }) => pieces.length === 0))
+  if (rows.every(({ bar, day, pieces }) => pieces.length === 0 && (day.wornMs === 0 || isBlank(bar))))
     return <Text variant="caption">{t('No wear is logged on these days.')}</Text>;
 
   const [rowHeight, fontSize] = [Math.round(ROW_HEIGHT * textScale), typography.small.fontSize * textScale];

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import type { Span } from '@/lib/domain/time/spans';
 import { isListed } from '@/lib/domain/wear/days/breaks';
-import { hourMarks, type WearDay } from '@/lib/domain/wear/days/day';
+import { hourMarks, timedWear, type WearDay } from '@/lib/domain/wear/days/day';
 import { hourLabel, spokenTimeline } from '@/lib/domain/wear/days/labels';
 import { space, themedStyles, typography } from '@/theme';
 
@@ -18,6 +18,9 @@ const percent = (share: number): DimensionValue => `${share * 100}%`;
 export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] }): ReactNode {
   const styles = useStyles();
   const conventions = useConventions();
+  const worn = timedWear(day);
+  // Only its total is known, and an empty track would say that the aligners were never in.
+  if (worn.length === 0 && day.wornMs > 0) return null;
   // A day sleeper's night runs on past its noon.
   const length = Math.max(day.end, day.worn.at(-1)?.to ?? 0) - day.start;
   const placed = ({ from, to }: Span): { left: DimensionValue; width: DimensionValue } => ({
@@ -28,7 +31,7 @@ export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] 
   return (
     <View role="img" aria-label={spokenTimeline(day, conventions)} accessible style={styles.timeline}>
       <View style={styles.track}>
-        {day.worn.map((piece) => (
+        {worn.map((piece) => (
           <View
             key={piece.from}
             style={[styles.piece, piece.kind === 'estimated' ? styles.estimated : styles.worn, placed(piece)]}

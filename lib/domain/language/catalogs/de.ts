@@ -1494,6 +1494,7 @@ export const catalog: Record<string, string> = {
   "breaks\u0004{count, plural, one {# estimated} other {# estimated}}": "{count, plural, one {# geschätzt} other {# geschätzt}}",
   "{breaks, plural, one {# break of {longest}} other {# breaks, longest {longest}}}": "{breaks, plural, one {# Pause von {longest}} other {# Pausen, längste {longest}}}",
   "{duration} out from the night before": "{duration} Pause aus der Nacht davor",
+  "a day with no times\u0004Total only": "Nur die Summe",
   "aligners were out at these times\u0004{summary}. Out {times}": "{summary}. Draußen {times}",
   "time of day\u0004Morning": "Morgens",
   "time of day\u0004Midday": "Mittags",

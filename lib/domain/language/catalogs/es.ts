@@ -1494,6 +1494,7 @@ export const catalog: Record<string, string> = {
   "breaks\u0004{count, plural, one {# estimated} other {# estimated}}": "{count, plural, one {# estimado} other {# estimados}}",
   "{breaks, plural, one {# break of {longest}} other {# breaks, longest {longest}}}": "{breaks, plural, one {# descanso de {longest}} other {# descansos, el mayor de {longest}}}",
   "{duration} out from the night before": "{duration} fuera desde la noche anterior",
+  "a day with no times\u0004Total only": "Solo el total",
   "aligners were out at these times\u0004{summary}. Out {times}": "{summary}. Fuera: {times}",
   "time of day\u0004Morning": "Mañana",
   "time of day\u0004Midday": "Mediodía",

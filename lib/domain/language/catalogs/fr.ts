@@ -1494,6 +1494,7 @@ export const catalog: Record<string, string> = {
   "breaks\u0004{count, plural, one {# estimated} other {# estimated}}": "{count, plural, one {# estimée} other {# estimées}}",
   "{breaks, plural, one {# break of {longest}} other {# breaks, longest {longest}}}": "{breaks, plural, one {# pause de {longest}} other {# pauses, {longest} au plus}}",
   "{duration} out from the night before": "{duration} de pause depuis la veille",
+  "a day with no times\u0004Total only": "Total seulement",
   "aligners were out at these times\u0004{summary}. Out {times}": "{summary}. Retirées : {times}",
   "time of day\u0004Morning": "Matin",
   "time of day\u0004Midday": "Midi",

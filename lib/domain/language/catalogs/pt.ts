@@ -1494,6 +1494,7 @@ export const catalog: Record<string, string> = {
   "breaks\u0004{count, plural, one {# estimated} other {# estimated}}": "{count, plural, one {# estimado} other {# estimados}}",
   "{breaks, plural, one {# break of {longest}} other {# breaks, longest {longest}}}": "{breaks, plural, one {# intervalo de {longest}} other {# intervalos, o maior de {longest}}}",
   "{duration} out from the night before": "{duration} fora, da noite anterior",
+  "a day with no times\u0004Total only": "Só o total",
   "aligners were out at these times\u0004{summary}. Out {times}": "{summary}. Fora: {times}",
   "time of day\u0004Morning": "Manhã",
   "time of day\u0004Midday": "Meio-dia",

@@ -1494,6 +1494,7 @@ export const catalog: Record<string, string> = {
   "breaks\u0004{count, plural, one {# estimated} other {# estimated}}": "{count}次为估算",
   "{breaks, plural, one {# break of {longest}} other {# breaks, longest {longest}}}": "{breaks, plural, =1 {摘下#次，{longest}} other {摘下#次，最长{longest}}}",
   "{duration} out from the night before": "从前一晚延续摘下{duration}",
+  "a day with no times\u0004Total only": "只有总时长",
   "aligners were out at these times\u0004{summary}. Out {times}": "{summary}。摘下时段：{times}",
   "time of day\u0004Morning": "上午",
   "time of day\u0004Midday": "中午",

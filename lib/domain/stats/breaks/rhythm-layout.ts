@@ -1,9 +1,11 @@
 /** Where the rows of the rhythm view go, as SVG paths. */
+import { t } from '../../language';
 import type { Conventions } from '../../time/format';
 import { hourLabel } from '../../wear/days/labels';
 import { type Caption, fittingText, type Plot } from '../chart/layout';
 import { roundedBox } from '../chart/shapes';
 import { rounded } from '../numbers';
+import { isBlank } from '../periods/bars';
 import type { RhythmKind, RhythmRow } from './rhythm';
 import { standingName } from '../wording';
 
@@ -47,13 +49,15 @@ export function layOutRhythm(rows: RhythmRow[], plot: Plot, fontSize: number, co
     gridPath: '',
     captions: hourCaptions(rows, plot, fontSize, conventions),
   };
-  rows.forEach(({ bar, pieces }, index) => {
+  rows.forEach(({ bar, day, pieces }, index) => {
     const top = plot.top + index * rowHeight;
     const middle = top + rowHeight / 2;
     if (index > 0 && rows[index - 1].bar.byNight !== bar.byNight)
       layout.gridPath += `M0 ${top}H${plot.left + plot.width}`;
     if (pieces.length === 0) {
-      layout.captions.push({ x: plot.left + plot.width / 2, y: middle + fontSize * 0.35, text: standingName(bar) });
+      const text =
+        day.wornMs > 0 && !isBlank(bar) ? t('Total only', { context: 'a day with no times' }) : standingName(bar);
+      layout.captions.push({ x: plot.left + plot.width / 2, y: middle + fontSize * 0.35, text });
       return;
     }
     layout.tracksPath += `M${plot.left} ${middle}h${plot.width}`;

@@ -5,7 +5,7 @@ import { type Conventions, formatTime } from '../../time/format';
 import { DAY, type Instant } from '../../time/units';
 import { offsetAt, type Zone } from '../../time/zones';
 import { isListed } from '../../wear/days/breaks';
-import { describeDay, type WearDay } from '../../wear/days/day';
+import { describeDay, timedWear, type WearDay } from '../../wear/days/day';
 import type { WearView } from '../../wear/view';
 import { type Bar, barsIn, isBlank } from '../periods/bars';
 import { trackedRange } from '../periods/paging';
@@ -25,14 +25,15 @@ export interface RhythmPiece {
 export interface RhythmRow {
   bar: Bar;
   day: WearDay;
-  /** A day off has none. */
+  /** A day off has none, nor has one of which only the total is known. */
   pieces: RhythmPiece[];
 }
 
 const withinRow = (position: number): number => Math.min(1, Math.max(0, position));
 
 /** Times go by the clock of the place, so that dinner abroad lies under dinner at home. */
-function piecesOf({ date, byNight, worn, breaks }: WearDay): RhythmPiece[] {
+function piecesOf(day: WearDay): RhythmPiece[] {
+  const { date, byNight, breaks } = day;
   const rowStart = toDayNumber(date) + (byNight ? 0.5 : 0);
   const pieces: RhythmPiece[] = [];
   const add = (kind: RhythmKind, start: Instant, end: Instant, zone: Zone): void => {
@@ -41,7 +42,7 @@ function piecesOf({ date, byNight, worn, breaks }: WearDay): RhythmPiece[] {
     // In the hour that the clocks repeat, a piece can end at an earlier time than it began.
     pieces.push({ kind, from: withinRow(Math.min(from, to)), to: withinRow(Math.max(from, to)) });
   };
-  for (const { kind, from, to, zone } of worn) add(kind, from, to, zone);
+  for (const { kind, from, to, zone } of timedWear(day)) add(kind, from, to, zone);
   for (const { onDay, zone } of breaks.filter(isListed)) add('break', onDay.from, onDay.to, zone);
   return pieces;
 }

@@ -94,6 +94,11 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs, elsewhereMs };
 }
 
+/** The wear that can be drawn against the clock. An imported total is laid in the timeline at times that nobody gave. */
+export function timedWear({ worn }: WearDay): WornPiece[] {
+  return worn.filter(({ grounds }) => grounds !== 'imported-total');
+}
+
 /** Where every sixth hour falls along `length` of time from the day's start, from 0 to 1. A travel day has only its ends. */
 export function hourMarks(day: WearDay, length = day.end - day.start): { hour: number; position: number }[] {
   const firstHour = day.byNight ? 12 : 0;
