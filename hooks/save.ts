@@ -1,6 +1,6 @@
 import Toast from 'react-native-toast-message';
 
-import { stepsOf } from '@/lib/backup/steps';
+import { stepsOf } from '@/lib/store/long-work';
 import { t } from '@/lib/domain/language';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import { perform, performOnRecent } from '@/lib/store/state';

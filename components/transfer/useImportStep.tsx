@@ -8,7 +8,7 @@ import { useFormSave } from '@/hooks/useFormSave';
 import { useAllRecords } from '@/hooks/useRecords';
 import { offerUndo } from '@/hooks/useUndo';
 import { useWearView } from '@/hooks/useWearView';
-import { stepsOf } from '@/lib/backup/steps';
+import { stepsOf } from '@/lib/store/long-work';
 import { effectOf, type ImportEffect, importWear } from '@/lib/domain/import/edit';
 import { type ImportedWear, importedWear } from '@/lib/domain/import/imported-wear';
 import type { Reading } from '@/lib/domain/import/reading';

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { LongWork } from '@/lib/backup/steps';
+import type { LongWork } from '@/lib/store/long-work';
 import { Refusal } from '@/lib/domain/records/context';
 
 export interface WorkState {

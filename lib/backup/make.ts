@@ -9,7 +9,7 @@ import type { RecordStore } from '@/lib/store/record-store';
 import { ApiError } from '@/lib/sync/http';
 
 import { documentOf } from './document';
-import { type LongWork, stepsOf } from './steps';
+import { type LongWork, stepsOf } from '../store/long-work';
 
 /** Reads this device's copy of a photo, or else the server's. Null when neither can be had. */
 function photoReader(userId: string, signal: AbortSignal): (id: string) => Promise<Uint8Array | null> {

@@ -13,7 +13,7 @@ import { formatMegabytes } from '@/lib/domain/sizes';
 import type { RecordStore } from '@/lib/store/record-store';
 
 import { compareWithStore } from './compare';
-import { type LongWork, stepsOf } from './steps';
+import { type LongWork, stepsOf } from '../store/long-work';
 
 export interface OpenedBackup extends Missing {
   kind: 'backup';

@@ -12,7 +12,7 @@ import type { RecordStore } from '@/lib/store/record-store';
 
 import { compareWithStore, stillMissing } from './compare';
 import { countBackup } from './make';
-import { type LongWork, stepsOf } from './steps';
+import { type LongWork, stepsOf } from '../store/long-work';
 
 interface RestoreChoices {
   keepPlan: PlanToKeep;

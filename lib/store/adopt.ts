@@ -9,14 +9,12 @@ import { ALIGNER_COUNT, stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
-import { type OnStep, piecesOf } from '@/lib/domain/steps';
+import { flatMapInSteps, type OnStep, partOf } from '@/lib/domain/steps';
 
 import type { Draft } from './draft';
 import { mergeVersions } from './merge-versions';
 import type { RecordStore } from './record-store';
 import type { StoredRecord } from './stored-record';
-
-const RECORDS_IN_A_STEP = 50;
 
 /** What one owner hands to another. */
 export interface Belongings {
@@ -34,9 +32,9 @@ export type PlanToKeep = 'own' | 'incoming';
 
 export async function belongingsIn(store: RecordStore): Promise<Belongings> {
   let records: Belongings['records'] = [];
-  await store.transact((draft) => {
+  await store.transact(async (draft) => {
     // Once an owner has synced, its values for this device include which photos that account's server holds.
-    records = draft.sync.epoch === null ? draft.everyRecord() : draft.everySyncedRecord();
+    records = (await draft.everySyncedRecord()).concat(draft.sync.epoch === null ? draft.everyLocalValue() : []);
   });
   return { ownerId: store.snapshot.records.userId, records, deviceId: store.snapshot.sync.deviceId };
 }
@@ -109,10 +107,9 @@ export function plansClash(own: Records, incoming: Belongings): boolean {
 }
 
 /** The incoming plan as an edit of the one that it replaces, whose other stages are deleted. */
-function planReplacement(draft: Draft, incoming: StoredRecord[]): Change[] {
-  const replaced = planPartOf(draft.everySyncedRecord(), draft.records.userId);
+function planReplacement(stageIds: string[], incoming: StoredRecord[]): Change[] {
   return [
-    ...replaced.map(({ entity, id }) => ({ entity, id, data: null })),
+    ...stageIds.map((id) => ({ entity: 'Stage', id, data: null })),
     ...incoming.map(({ entity, id, deleted, data }) => ({ entity, id, data: deleted ? null : data })),
   ] as Change[];
 }
@@ -133,40 +130,24 @@ function mergedVersion(draft: Draft, record: StoredRecord, change: number): Stor
   return addsNothing(merged) ? [] : { ...merged, pending: { change, base, baseFields } };
 }
 
-/**
- * Merges the records into the store and queues them for the server. Doing it twice is the same as doing it once.
- * They are weighed in steps, but taken in together, or the mend would act on taps whose neighbours had yet to arrive.
- */
+/** Merges the records into the store in one write, and queues them for the server. Twice is the same as once. */
 export function adoptRecords(
   target: RecordStore,
   incoming: Belongings,
   keepPlan: PlanToKeep,
   onStep?: OnStep,
 ): Promise<void> {
-  return target.transact(async (draft) => {
-    async function inSteps(
-      all: readonly StoredRecord[],
-      from: number,
-      change: (record: StoredRecord) => StoredRecord | [],
-    ): Promise<StoredRecord[]> {
-      const changed: StoredRecord[] = [];
-      for (const { content, done } of piecesOf(all, RECORDS_IN_A_STEP)) {
-        changed.push(...content.flatMap(change));
-        await onStep?.(from + done / 2);
-      }
-      return changed;
-    }
-
+  return target.transact(async (draft, onWorkStep) => {
     const { userId, Plan } = draft.records;
-    const records = await inSteps(incoming.records, 0, reassigning(incoming, userId, draft.sync.deviceId));
+    const reassign = reassigning(incoming, userId, draft.sync.deviceId);
+    const records = await flatMapInSteps(incoming.records, reassign, partOf(onWorkStep, 0, 0.2));
     // Two owners' plans describe different treatments, so one stays whole and they are never merged.
     const rivalPlan = incoming.ownerId !== userId && Plan.get(userId) ? planPartOf(records, userId) : [];
     if (hasPlan(rivalPlan) && (fullerPlan(draft.records, rivalPlan) ?? keepPlan) === 'incoming')
-      draft.apply(planReplacement(draft, rivalPlan), 'wearer');
+      draft.apply(planReplacement(stageIdsOf(userId), rivalPlan), 'wearer');
 
     const [settled, change] = [new Set(rivalPlan), target.snapshot.revision + 1];
-    draft.takeIn(
-      await inSteps(records, 1 / 2, (record) => (settled.has(record) ? [] : mergedVersion(draft, record, change))),
-    );
-  });
+    const merge = (record: StoredRecord) => (settled.has(record) ? [] : mergedVersion(draft, record, change));
+    await draft.takeIn(await flatMapInSteps(records, merge, partOf(onWorkStep, 0.2, 0.6)), partOf(onWorkStep, 0.6, 1));
+  }, onStep);
 }

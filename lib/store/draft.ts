@@ -1,14 +1,19 @@
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 import type { Change } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
+import { type OnStep, piecesOf } from '@/lib/domain/steps';
+import type { Span } from '@/lib/domain/time/spans';
 import type { Instant } from '@/lib/domain/time/units';
-import { mendWear, timeDisturbedBy } from '@/lib/domain/wear/taps/mend';
+import { mendWear, spansToMend, timeDisturbedBy } from '@/lib/domain/wear/taps/mend';
 
 import type { SyncState } from './header';
 import { type Author, nextVersion } from './next-version';
 import type { Repository } from './repository';
+import { recordsIn } from './shards';
 import { revisedSnapshot, tableOver } from './snapshot';
 import { isShown, type Replacement, type StoredRecord } from './stored-record';
+
+const RECORDS_IN_A_STEP = 100;
 
 function timeChangedBy({ before, after }: Replacement): Instant {
   if (before?.data === after.data) return Infinity;
@@ -30,8 +35,8 @@ export class Draft {
     this.sync = repository.header.sync;
   }
 
-  get written(): StoredRecord[] {
-    return [...this.unsaved.values()].flatMap((table) => [...table.values()]);
+  written(onStep: OnStep): Promise<StoredRecord[]> {
+    return recordsIn(this.unsaved.values(), onStep);
   }
 
   /** Tombstones included. */
@@ -39,45 +44,45 @@ export class Draft {
     return this.unsaved.get(entity)?.get(id) ?? this.repository.shards.table(entity).get(id);
   }
 
-  /** As they were before this write. Tombstones, local values and kinds from a later release are included. */
-  everyRecord(): StoredRecord[] {
-    return this.repository.shards.everyRecord();
+  /** As they were before this write. Tombstones and kinds from a later release are included. */
+  everySyncedRecord(onStep?: OnStep): Promise<StoredRecord[]> {
+    return recordsIn(this.repository.shards.syncedTables(), onStep);
   }
 
-  everySyncedRecord(): StoredRecord[] {
-    return this.everyRecord().filter(({ entity }) => entity !== 'Local');
+  everyLocalValue(): StoredRecord[] {
+    return [...this.repository.shards.table('Local').values()];
   }
 
   /**
    * Stores versions exactly as they are given, each record at most once in a call.
-   * Every write comes through here and is followed by the mend, so no writer can leave sessions and taps at odds.
+   * Every write is followed by the mend, so no writer can leave sessions and taps at odds.
    */
   put(records: StoredRecord[], mendAuthor: Author = 'mend'): void {
-    const disturbedAt = this.hold(records).reduce(
-      (earliest, change) => Math.min(earliest, timeChangedBy(change)),
-      Infinity,
-    );
-    if (disturbedAt < Infinity) this.mendFrom(disturbedAt, mendAuthor);
+    const disturbedAt = this.hold(records);
+    if (disturbedAt < Infinity) this.mend({ from: disturbedAt, to: Infinity }, mendAuthor);
   }
 
   /**
-   * For versions that were made elsewhere, which may also have begun or ended a break.
+   * For versions that were made elsewhere, which may be years' worth, and may have begun or ended a break.
+   * All are held before any is mended, or the mend would act on taps whose neighbours had yet to arrive.
    *
-   * A first pull comes in pages, and a session that was corrected last week comes long after the taps around it. Mended
-   * page by page, those taps would seem to lack one, and this device would redo every device's guesses. So the whole
-   * history is mended once, with the last page.
+   * That holds for the pages of a first pull too. A session that was corrected last week comes long after the taps
+   * around it. Mended page by page, those taps would seem to lack one, and this device would redo every device's
+   * guesses. So the whole history is mended with the last page.
    */
-  takeIn(records: StoredRecord[], pageOfFirstPull?: 'earlier' | 'last'): void {
+  async takeIn(records: StoredRecord[], onStep: OnStep, pageOfFirstPull?: 'earlier' | 'last'): Promise<void> {
     const breakBefore = currentBreak(this.records);
-    if (pageOfFirstPull) this.hold(records);
-    else this.put(records);
-    if (pageOfFirstPull === 'last') this.mendFrom(-Infinity);
+    let disturbedAt = Infinity;
+    for (const { content, done } of piecesOf(records, RECORDS_IN_A_STEP)) {
+      disturbedAt = Math.min(disturbedAt, this.hold(content));
+      await onStep(done / 2);
+    }
+    if (pageOfFirstPull) disturbedAt = pageOfFirstPull === 'last' ? -Infinity : Infinity;
+    for (const { content, done } of spansToMend(this.records.history, disturbedAt)) {
+      this.mend(content);
+      await onStep((1 + done) / 2);
+    }
     this.apply(settleOverrun(breakBefore, this.records, null), 'mend');
-  }
-
-  mendFrom(disturbedAt: Instant, author: Author = 'mend'): void {
-    const wasDeleted = (eventId: string): boolean => this.stored('WearEvent', eventId)?.deleted === true;
-    this.hold(this.nextVersions(mendWear(this.records, disturbedAt, wasDeleted), author));
   }
 
   /** Checks, stamps and queues the changes. One that changes nothing is dropped, and the last for a record stands. */
@@ -85,7 +90,13 @@ export class Draft {
     this.put(this.nextVersions(changes, author), author);
   }
 
-  private hold(records: StoredRecord[]): Replacement[] {
+  mend({ from, to }: Span, author: Author = 'mend'): void {
+    const wasDeleted = (eventId: string): boolean => this.stored('WearEvent', eventId)?.deleted === true;
+    this.hold(this.nextVersions(mendWear(this.records, from, wasDeleted, to), author));
+  }
+
+  /** Answers the earliest moment of wear that the records change. */
+  private hold(records: StoredRecord[]): Instant {
     const replacements = records.map((after) => ({ before: this.stored(after.entity, after.id), after }));
     for (const record of records) {
       if (!this.unsaved.has(record.entity)) this.unsaved.set(record.entity, new Map());
@@ -94,7 +105,7 @@ export class Draft {
     this.records = revisedSnapshot(this.records, replacements, (entity) =>
       tableOver(this.repository.shards.table(entity), this.unsaved.get(entity)),
     );
-    return replacements;
+    return replacements.reduce((earliest, change) => Math.min(earliest, timeChangedBy(change)), Infinity);
   }
 
   private nextVersions(changes: Change[], author: Author): StoredRecord[] {

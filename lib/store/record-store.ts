@@ -3,7 +3,7 @@ import { t } from '@/lib/domain/language';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
-import type { OnStep } from '@/lib/domain/steps';
+import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
@@ -41,7 +41,7 @@ export interface StoreSnapshot {
   hasUnreadPending: boolean;
 }
 
-type Work = (draft: Draft) => void | Promise<void>;
+type Work = (draft: Draft, onStep: OnStep) => void | Promise<void>;
 type SortedArchive = Archive & { indexes: Indexes };
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
@@ -92,10 +92,9 @@ export class RecordStore {
   /**
    * Saves an edit, or several in turn, all or none.
    * The badge counts that as one change unless the app, and not the wearer, is its author.
-   * `onStep` follows each edit, and other writes wait meanwhile.
    */
   perform(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer', onStep?: OnStep): Promise<void> {
-    return this.transact(this.workOf(edits, author, onStep));
+    return this.transact(this.workOf(edits, author), onStep);
   }
 
   /** As `perform`, for an edit that looks only at the recent days and so need not wait for the archive. */
@@ -103,14 +102,17 @@ export class RecordStore {
     return this.transactOnRecent(this.workOf(edits, author));
   }
 
-  /** Runs `work` on all that storage holds now, and again if another tab writes before the result is saved. */
-  transact(work: Work): Promise<void> {
-    if (this.current.isWhole) return this.transactOnRecent(work);
-    return this.whenWhole().then(() => this.transactOnRecent(work));
+  /**
+   * Runs `work` on all that storage holds now, and again if another tab writes before the result is saved.
+   * A long write pauses at `onStep`, during the work and while it is saved. Other writes wait meanwhile.
+   */
+  transact(work: Work, onStep?: OnStep): Promise<void> {
+    if (this.current.isWhole) return this.transactOnRecent(work, onStep);
+    return this.whenWhole().then(() => this.transactOnRecent(work, onStep));
   }
 
   /** As `transact`, for work that needs no archived record. */
-  transactOnRecent(work: Work): Promise<void> {
+  transactOnRecent(work: Work, onStep = NO_PAUSES): Promise<void> {
     return this.queue(async () => {
       if (this.closed) throw new Refusal(t('You are signed out, so this was not saved.'));
       for (;;) {
@@ -118,10 +120,11 @@ export class RecordStore {
         const { format, sync: savedSync } = this.repository.header;
         const draft = new Draft(this.repository, this.current.records, this.device.now());
         upgradeFrom(format, draft);
-        await work(draft);
-        const { written, sync, records } = draft;
+        await work(draft, partOf(onStep, 0, 2 / 3));
+        const { sync, records } = draft;
+        const written = await draft.written(partOf(onStep, 2 / 3, 1));
         if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return;
-        if (!(await this.repository.write(written, sync))) continue;
+        if (!(await this.repository.write(written, sync, partOf(onStep, 2 / 3, 1)))) continue;
         this.publish(this.withoutDraftLayer(records));
         return void this.archiveOldRecords();
       }
@@ -149,9 +152,9 @@ export class RecordStore {
     await this.queue(async () => (this.closed = true));
   }
 
-  private workOf(edits: Edit | Edit[], author: 'wearer' | 'app', onStep?: OnStep): Work {
+  private workOf(edits: Edit | Edit[], author: 'wearer' | 'app'): Work {
     const [now, deviceZone] = [this.device.now(), this.device.zone()];
-    return async (draft) => {
+    return async (draft, onStep) => {
       const { deviceId, clockOffset } = draft.sync;
       const occasion = { now, deviceZone, deviceId, clockOffset, newId: this.device.newId };
       const all = [edits].flat();
@@ -159,7 +162,7 @@ export class RecordStore {
         const breakBefore = currentBreak(draft.records);
         draft.apply(edit(draft.records, occasion), author);
         draft.apply(settleOverrun(breakBefore, draft.records, occasion), 'app');
-        await onStep?.((index + 1) / all.length);
+        await onStep((index + 1) / all.length);
       }
     };
   }

@@ -2,6 +2,7 @@
 import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value-types';
 import { t } from '@/lib/domain/language';
 import { Refusal } from '@/lib/domain/records/context';
+import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
 import type { Instant } from '@/lib/domain/time/units';
 
 import { firstHeader, type Header, noticingDamage, parseHeader, type SyncState } from './header';
@@ -87,23 +88,24 @@ export class Repository {
   }
 
   /** False when another tab has written since the last refresh; nothing is saved then. */
-  write(records: StoredRecord[], sync: SyncState): Promise<boolean> {
-    return this.save(this.shards.afterWriting(records), { ...this.header, sync });
+  async write(records: StoredRecord[], sync: SyncState, onStep: OnStep): Promise<boolean> {
+    const shards = await this.shards.afterWriting(records, partOf(onStep, 0, 1 / 2));
+    return this.save(shards, { ...this.header, sync }, { onStep: partOf(onStep, 1 / 2, 1) });
   }
 
   /** The recent copies go only once the header names the new shards, so an interruption loses nothing. */
   async moveToArchive(records: StoredRecord[], before: Instant): Promise<boolean> {
     const held = this.header.archive;
-    const added = new Map(inShards(records).map((shard, index) => [-1 - held.shardCount - index, shard]));
+    const added = new Map([...inShards(records)].map(({ content }, index) => [-1 - held.shardCount - index, content]));
     const archive = { ...held, shardCount: held.shardCount + added.size, before: Math.max(held.before, before) };
     if (!(await this.save(added, { ...this.header, archive }))) return false;
-    return this.save(this.shards.afterWriting(this.shards.leftBehind()), this.header, true);
+    return this.save(await this.shards.afterWriting(this.shards.leftBehind()), this.header, { changesArchive: true });
   }
 
   private async save(
     shards: ShardContents,
     from: Header,
-    changesArchive = [...shards.keys()].some(isArchived),
+    { changesArchive = [...shards.keys()].some(isArchived), onStep = NO_PAUSES } = {},
   ): Promise<boolean> {
     const revision = from.revision + 1;
     const written = [...from.written, [...shards.keys()]].slice(-REMEMBERED_WRITES);
@@ -117,10 +119,11 @@ export class Repository {
       header.written = [];
     }
     const text = storedText(header);
-    const entries = [...shards].map(([number, kept]): Entry => [
-      this.shardKey(number),
-      kept.length > 0 ? packShard(kept) : null,
-    ]);
+    const entries: Entry[] = [];
+    for (const [number, kept] of shards) {
+      entries.push([this.shardKey(number), kept.length > 0 ? packShard(kept) : null]);
+      await onStep(entries.length / shards.size);
+    }
 
     const expected = this.headerText ?? null;
     this.headerText = undefined;
@@ -129,7 +132,11 @@ export class Repository {
     this.headerText = saved ? text : expected;
     if (!saved) return false;
 
-    for (const [number, kept] of shards) this.shards.adopt(number, kept);
+    for (const [number, kept] of shards) {
+      this.shards.adopt(number, kept);
+      // It is saved, so it is too late to stop. A table may show these records a moment before its listeners are told.
+      await onStep(1).catch(() => undefined);
+    }
     this.header = header;
     return true;
   }

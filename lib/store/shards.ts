@@ -1,6 +1,8 @@
 // Which record lies in which shard, in memory. Recent shards are numbered from 0 up, and the archive's from -1 down.
 // A record may be found twice after an interrupted write. A recent copy then outranks an archived one, and otherwise
 // the shard that was made later wins.
+import { NO_PAUSES, type Piece } from '@/lib/domain/steps';
+
 import type { Replacement, StoredRecord } from './stored-record';
 
 export const SHARD_CAPACITY = 128;
@@ -17,18 +19,23 @@ export function isArchived(shard: number): boolean {
   return shard < 0;
 }
 
-export function inShards(records: StoredRecord[]): StoredRecord[][] {
-  const shards: StoredRecord[][] = [];
-  let characters = Infinity;
-  for (const record of records) {
-    if (characters >= SHARD_CHARACTERS || shards[shards.length - 1].length === SHARD_CAPACITY) {
-      shards.push([]);
-      characters = 0;
-    }
-    shards[shards.length - 1].push(record);
-    characters += JSON.stringify(record.data).length;
+export function* inShards(records: StoredRecord[]): Generator<Piece<StoredRecord[]>> {
+  for (let start = 0, end = 0; start < records.length; start = end) {
+    const limit = Math.min(start + SHARD_CAPACITY, records.length);
+    for (let characters = 0; end < limit && characters < SHARD_CHARACTERS; end += 1)
+      characters += JSON.stringify(records[end].data).length;
+    yield { content: records.slice(start, end), done: end / records.length };
   }
-  return shards;
+}
+
+export async function recordsIn(tables: Iterable<RecordMap>, onStep = NO_PAUSES): Promise<StoredRecord[]> {
+  const records: StoredRecord[] = [];
+  for (const table of tables) {
+    await onStep(0);
+    // Hermes takes several times as long over a spread or `flatMap`.
+    table.forEach((record) => records.push(record));
+  }
+  return records;
 }
 
 export class Shards {
@@ -44,19 +51,18 @@ export class Shards {
     return this.placed(entity);
   }
 
-  everyRecord(): StoredRecord[] {
-    // Hermes takes several times as long over `flatMap`.
-    return ([] as StoredRecord[]).concat(...[...this.tables.values()].map((table) => [...table.values()]));
+  syncedTables(): RecordMap[] {
+    return [...this.tables].flatMap(([entity, table]) => (entity === 'Local' ? [] : table));
   }
 
-  /** Records in the recent shards that pass the test. It stops looking once it has enough. */
+  /** Records in the recent shards that pass the test. It stops at the end of the shard that gives it enough. */
   findRecent(passes: (record: StoredRecord) => boolean, enough: number): StoredRecord[] {
     const found: StoredRecord[] = [];
     for (const number of this.contents.keys()) {
       if (!isArchived(number)) found.push(...this.currentIn(number).filter(passes));
       if (found.length >= enough) break;
     }
-    return found.slice(0, enough);
+    return found;
   }
 
   holdsPending(number: number): boolean {
@@ -97,16 +103,23 @@ export class Shards {
   }
 
   /** A write puts its records in the newest shard, or in new ones, and only then drops their old copies. */
-  afterWriting(records: StoredRecord[]): ShardContents {
-    const replaced = new Set(records.flatMap(({ entity, id }) => this.placed(entity).get(id) ?? []));
+  async afterWriting(records: StoredRecord[], onStep = NO_PAUSES): Promise<ShardContents> {
+    const shards: ShardContents = new Map();
+    const replaced = new Set<Placed>();
+    for (const { content, done } of inShards(records)) {
+      shards.set(this.newest + shards.size + 1, content);
+      for (const old of content.map(({ entity, id }) => this.placed(entity).get(id))) if (old) replaced.add(old);
+      await onStep(done);
+    }
     const survivors = (number: number): Placed[] => this.currentIn(number).filter((record) => !replaced.has(record));
 
-    const shards: ShardContents = new Map();
-    const joined = [...survivors(this.newest), ...records];
-    const apart = inShards(records);
-    const fits = apart.length === 1 && joined.length <= SHARD_CAPACITY && inShards(joined).length === 1;
-    if (fits && !this.unreadable.includes(this.newest)) shards.set(this.newest, joined);
-    else apart.forEach((shard, index) => shards.set(this.newest + index + 1, shard));
+    if (shards.size === 1 && !this.unreadable.includes(this.newest)) {
+      const joined = [...survivors(this.newest), ...records];
+      if (joined.length <= SHARD_CAPACITY && [...inShards(joined)].length === 1) {
+        shards.clear();
+        shards.set(this.newest, joined);
+      }
+    }
     for (const number of [...this.untidy, ...[...replaced].map(({ shard }) => shard!)]) {
       if (!shards.has(number)) shards.set(number, survivors(number));
     }

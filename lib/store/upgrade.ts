@@ -32,7 +32,8 @@ function assumeUnansweredTaps(draft: Draft): void {
   const repeats = draft.records.WearEvent.rows().filter(({ data }) => isUnansweredRepeat(data));
   if (repeats.length === 0) return;
   const breakBefore = currentBreak(draft.records);
-  draft.mendFrom(repeats.reduce((first, { data }) => Math.min(first, fromIso(data.atUtc)), Infinity));
+  const from = repeats.reduce((first, { data }) => Math.min(first, fromIso(data.atUtc)), Infinity);
+  draft.mend({ from, to: Infinity });
   draft.apply(settleOverrun(breakBefore, draft.records, null), 'mend');
 }
 

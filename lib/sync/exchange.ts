@@ -1,6 +1,8 @@
 import { MAX_PUSH_RECORDS, type SyncRecord, syncRecordOf } from '@/lib/domain/records/sync-record';
+import type { OnStep } from '@/lib/domain/steps';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
+import { stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
@@ -35,23 +37,24 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
   async function callAndSave<Reply extends { serverTime: string }>(
     request: ApiRequest<Reply>,
     isQuiet: (draft: Draft, reply: Reply) => boolean,
-    merge: (draft: Draft, reply: Reply) => void,
+    merge: (draft: Draft, reply: Reply, onStep: OnStep) => Promise<void>,
+    onStep?: OnStep,
   ): Promise<void> {
     const sentAt = now();
     const reply = await send(request);
     const serverTime = fromIso(reply.serverTime);
     const offset = { least: serverTime - now(), most: serverTime - sentAt };
-    const save = (draft: Draft): void => {
+    const save = (draft: Draft, onSaveStep: OnStep): Promise<void> => {
       noteServerClock(draft, offset);
-      merge(draft, reply);
+      return merge(draft, reply, onSaveStep);
     };
     // Most exchanges bring no news, so the one after a widget's tap leaves the archive unread.
     let isSaved = false;
-    await store.transactOnRecent((draft) => {
+    await store.transactOnRecent(async (draft, onSaveStep) => {
       isSaved = store.snapshot.isWhole || isQuiet(draft, reply);
-      if (isSaved) save(draft);
-    });
-    if (!isSaved) await store.transact(save);
+      if (isSaved) await save(draft, onSaveStep);
+    }, onStep);
+    if (!isSaved) await store.transact(save, onStep);
   }
 
   async function push(): Promise<void> {
@@ -63,7 +66,7 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
       await callAndSave(
         { method: 'POST', url: '/sync/push', data: { records }, reply: schema },
         (draft, reply) => isQuietPush(draft, sent, reply),
-        (draft, reply) => mergePushReply(draft, sent, reply),
+        (draft, reply, onStep) => mergePushReply(draft, sent, reply, onStep),
       );
     }
   }
@@ -74,9 +77,11 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
       await callAndSave(
         { url: '/sync/pull', params: since ? { since } : {}, reply: pullReplySchema },
         isQuietPull,
-        (draft, reply) => {
-          hasMore = mergePullReply(draft, since, reply);
+        async (draft, reply, onStep) => {
+          hasMore = await mergePullReply(draft, since, reply, onStep);
         },
+        // A pause waits for a timer, which may not run in the background. Only a first pull is long enough to need one.
+        store.snapshot.sync.pulledOnce ? undefined : stepsOf(),
       );
     }
   }

@@ -7,6 +7,7 @@ import {
   type PushResult,
   type SyncRecord,
 } from '@/lib/domain/records/sync-record';
+import { flatMapInSteps, type OnStep } from '@/lib/domain/steps';
 import { fromIso, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
 import { mergeVersions } from '@/lib/store/merge-versions';
@@ -20,13 +21,14 @@ function isHeld(draft: Draft, version: SyncRecord): boolean {
   return own !== undefined && compareVersions(own, version) === 0;
 }
 
-function merged(draft: Draft, incoming: SyncRecord[]): StoredRecord[] {
-  return incoming.flatMap((record) => {
+function merged(draft: Draft, incoming: SyncRecord[], onStep: OnStep): Promise<StoredRecord[]> {
+  function keptOf(record: SyncRecord): StoredRecord | [] {
     const own = draft.stored(record.entity, record.id);
     const unreadable = !record.deleted && !isHeld(draft, record) && !isReadable(record.entity, record.data);
     const kept = mergeVersions(own, unreadable ? { ...record, unreadable } : record);
     return kept === own ? [] : kept;
-  });
+  }
+  return flatMapInSteps(incoming, keptOf, onStep);
 }
 
 /** The server read its clock somewhere between request and reply, so a slow reply only bounds the offset loosely. */
@@ -68,7 +70,12 @@ export function isQuietPull(draft: Draft, { records, epoch }: PullReply): boolea
 }
 
 /** A record stays pending unless the version that the server answered for is still its current one. */
-export function mergePushReply(draft: Draft, sent: SyncRecord[], { results, serverTime }: PushReply): void {
+export async function mergePushReply(
+  draft: Draft,
+  sent: SyncRecord[],
+  { results, serverTime }: PushReply,
+  onStep: OnStep,
+): Promise<void> {
   const refused = results.flatMap((result, index) => {
     const own = draft.stored(sent[index].entity, sent[index].id);
     if (result.status !== 'rejected' || !own?.pending || !isHeld(draft, sent[index])) return [];
@@ -76,30 +83,35 @@ export function mergePushReply(draft: Draft, sent: SyncRecord[], { results, serv
     return { ...own, pending: { ...own.pending, refusal: result.message } };
   });
   draft.put(refused);
-  draft.takeIn(merged(draft, heldByServer(sent, results)));
+  await draft.takeIn(await merged(draft, heldByServer(sent, results), onStep), onStep);
 }
 
 /** The server was restored from a backup, so it may lack anything: offer it everything, and pull from the start. */
-function startOver(draft: Draft, epoch: string): void {
-  const acknowledged = draft.everySyncedRecord().filter(({ pending }) => !pending);
+async function startOver(draft: Draft, epoch: string): Promise<void> {
+  const acknowledged = (await draft.everySyncedRecord()).filter(({ pending }) => !pending);
   draft.put(acknowledged.map((record) => ({ ...record, pending: { change: 0 } })));
   draft.sync = { ...draft.sync, epoch, cursor: null };
 }
 
 /** Answers whether there is more to pull. */
-export function mergePullReply(
+export async function mergePullReply(
   draft: Draft,
   since: string | null,
   { records, next, hasMore, epoch }: PullReply,
-): boolean {
+  onStep: OnStep,
+): Promise<boolean> {
   // Another tab moved the cursor meanwhile, and this page may no longer follow on from it.
   if (draft.sync.cursor !== since) return true;
   if (draft.sync.epoch !== null && draft.sync.epoch !== epoch) {
-    startOver(draft, epoch);
+    await startOver(draft, epoch);
     return true;
   }
   const { sync, now } = draft;
-  draft.takeIn(merged(draft, records), sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last');
+  await draft.takeIn(
+    await merged(draft, records, onStep),
+    onStep,
+    sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last',
+  );
   const pulledOnce = sync.pulledOnce || !hasMore;
   const lastSyncIsFresh = sync.lastSyncAt !== null && Math.abs(now - sync.lastSyncAt) < MINUTE;
   if (next !== sync.cursor || pulledOnce !== sync.pulledOnce || !lastSyncIsFresh) {
@@ -109,7 +121,7 @@ export function mergePullReply(
 }
 
 /** Puts the records that the server refused back in the queue. */
-export function requeueRefused(draft: Draft): void {
-  const refused = draft.everySyncedRecord().filter(({ pending }) => pending?.refusal);
+export async function requeueRefused(draft: Draft): Promise<void> {
+  const refused = (await draft.everySyncedRecord()).filter(({ pending }) => pending?.refusal);
   draft.put(refused.map((record) => ({ ...record, pending: { ...record.pending!, refusal: undefined } })));
 }

@@ -32,7 +32,7 @@ export class Phone extends TestDevice {
   /** Every synced record with its stamp, tombstones included. */
   async contents() {
     let records;
-    await this.store.transact((draft) => (records = draft.everySyncedRecord()));
+    await this.store.transact(async (draft) => (records = await draft.everySyncedRecord()));
     return comparable(records);
   }
 }

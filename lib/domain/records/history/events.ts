@@ -11,6 +11,7 @@ export const NO_EVENTS: EventLog = new Map();
 
 /** The key for taps that were set aside. It sorts before every month. */
 const SET_ASIDE = '';
+const AFTER_EVERY_TIME = '~';
 
 const fileOf = ({ data }: EventRow): string => (data.kind === 'set-aside' ? SET_ASIDE : data.atUtc.slice(0, 7));
 
@@ -33,12 +34,13 @@ export function reviseEventLog(log: EventLog, removed: readonly EventRow[], adde
 }
 
 /** In order of time, without those that were set aside. */
-export function eventsSince(log: EventLog, since: Instant): EventRow[] {
-  const sinceUtc = toIso(Math.max(0, since));
+export function eventsSince(log: EventLog, since: Instant, until: Instant = Infinity): EventRow[] {
+  const [sinceUtc, untilUtc] = [toIso(Math.max(0, since)), until < Infinity ? toIso(until) : AFTER_EVERY_TIME];
   const firstMonth = sinceUtc.slice(0, 7);
   const found: EventRow[] = [];
   log.forEach((rows, month) => {
-    if (month >= firstMonth) for (const row of rows) if (row.data.atUtc >= sinceUtc) found.push(row);
+    if (month < firstMonth || month > untilUtc) return;
+    for (const row of rows) if (row.data.atUtc >= sinceUtc && row.data.atUtc < untilUtc) found.push(row);
   });
   return found.sort(inOrder);
 }

@@ -110,18 +110,18 @@ function noteFor(records: Records, pair: Pair): WearNote | null {
   return { kind: 'assumed', repeated: second.side, fromUtc, toUtc, zone, madeUtc: toUtc, parts };
 }
 
-/** The notes to write and to delete, for the taps from `since` on. The sessions have been mended. */
+/** The notes to write and to delete, for the taps within the span. The sessions have been mended. */
 export function assumeMissingTaps(
   records: Records,
   standing: Tap[],
-  since: Instant,
+  { from: since, to: until }: Span,
   wasDeleted: (eventId: string) => boolean,
 ): Change[] {
   const pairs: Pair[] = [];
   let lastOut: SecondOut | undefined = records.history.notes.findLast(
     ({ to, data }) => to < since && data.repeated === 'out',
   );
-  for (const tap of changesOfSide(standing).filter(({ at }) => at >= since)) {
+  for (const tap of changesOfSide(standing).filter(({ at }) => at >= since && at < until)) {
     const pair = tap.side === 'in' ? pairEndingAtIn(records, tap) : pairEndingAtOut(records, tap, standing, lastOut);
     if (pair) pairs.push(pair);
     if (pair && tap.side === 'out') lastOut = { id: tap.id, to: pair.to };
@@ -137,9 +137,11 @@ export function assumeMissingTaps(
     if (data) kept.add(id);
     if (data && data !== stored) changes.push({ entity: 'WearNote', id, data });
   }
-  for (const { id, data } of notesWithin(records.history, since - 1, Infinity)) {
-    // A note whose tap has yet to arrive is left alone.
-    const isStale = data.kind === 'assumed' && !kept.has(id) && (records.WearEvent.get(id) || wasDeleted(id));
+  for (const { id, data, to } of notesWithin(records.history, since - 1, until)) {
+    // A note whose tap has yet to arrive is left alone, and so is one whose tap is later than the span.
+    const tap = records.WearEvent.get(id)?.data;
+    const isWeighed = to < until && (tap ? fromIso(tap.atUtc) < until : wasDeleted(id));
+    const isStale = data.kind === 'assumed' && !kept.has(id) && isWeighed;
     if (isStale) changes.push({ entity: 'WearNote', id, data: null });
   }
   return changes;

@@ -12,13 +12,15 @@
  */
 import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
-import { notesWithin } from '../../records/history/history';
+import { notesWithin, type WearHistory } from '../../records/history/history';
 import { isOldInWithinEstimate, overruledUntil } from '../../records/history/old-formats';
 import { endingOf, endsWithOut } from '../../records/history/sessions';
 import type { Records } from '../../records/table';
 import type { WearSession } from '../../records/wear';
 import { withChanges } from '../../records/with-changes';
 import { firstIndexWhere } from '../../search';
+import type { Piece } from '../../steps';
+import type { Span } from '../../time/spans';
 import { DAY, fromIso, type Instant, toIso } from '../../time/units';
 import { assumeMissingTaps, isNewZone } from './assume';
 import {
@@ -32,6 +34,8 @@ import {
   tapsSince,
   weighTaps,
 } from './standing';
+
+const SESSIONS_IN_A_SPAN = 50;
 
 /** Tells an event that was undone from one that has yet to arrive. */
 export type WasDeleted = (eventId: string) => boolean;
@@ -103,12 +107,34 @@ function unstartedSessions(records: Records, standing: Tap[], since: Instant): {
     });
 }
 
-/** Mends the sessions that a change at `disturbedAt` or later can affect, and then the guesses between them. */
-export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: WasDeleted): Change[] {
+/**
+ * Mending years of wear at once would hold a phone up for a second, so it can be done in these spans, one after another.
+ * Each holds a few dozen sessions, and the last has no end. An ordinary write needs only that one.
+ */
+export function* spansToMend({ sessions }: WearHistory, disturbedAt: Instant): Generator<Piece<Span>> {
+  const first = firstIndexWhere(sessions, ({ start }) => start >= disturbedAt);
+  for (let from = disturbedAt, next = first + SESSIONS_IN_A_SPAN; from < Infinity; next += SESSIONS_IN_A_SPAN) {
+    const to = sessions[next]?.start ?? Infinity;
+    yield { content: { from, to }, done: Math.min(1, (next - first) / (sessions.length - first)) };
+    from = to;
+  }
+}
+
+/**
+ * Mends the sessions that a change at `disturbedAt` or later can affect, and then the guesses between them.
+ * Those that start at `until` or later are left for the next span. Their taps can still end or overrule an earlier
+ * one, so it reads on for a week after the first of them.
+ */
+export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: WasDeleted, until = Infinity): Change[] {
   const since = disturbedAt - DAY;
   const all = records.history.sessions;
-  const stored = all.slice(firstIndexWhere(all, ({ countedTo }) => countedTo >= since));
-  const { standing, givenWay } = weighTaps(tapsSince(records, Math.min(since, stored[0]?.start ?? since) - DAY));
+  const readUntil = (all[firstIndexWhere(all, ({ start }) => start >= until)]?.countedTo ?? Infinity) + 7 * DAY;
+  const stored = all.slice(
+    firstIndexWhere(all, ({ countedTo }) => countedTo >= since),
+    firstIndexWhere(all, ({ start }) => start >= readUntil),
+  );
+  const readSince = Math.min(since, stored[0]?.start ?? since) - DAY;
+  const { standing, givenWay } = weighTaps(tapsSince(records, readSince, readUntil));
   const changes = new Set(changesOfSide(standing));
   const enders: Ender[] = [
     ...standing.filter(({ side, provesChange }) => side === 'out' || provesChange).map((tap) => ({ at: tap.at, tap })),
@@ -126,6 +152,7 @@ export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: Was
     ...unstartedSessions(records, standing, since).map((session) => ({ ...session, isStored: false })),
   ]
     .map((candidate) => ({ ...candidate, start: fromIso(candidate.data.startUtc) }))
+    .filter(({ start }) => start < until)
     .sort((a, b) => a.start - b.start || Number(b.isStored) - Number(a.isStored) || (a.id < b.id ? -1 : 1));
 
   const mends: Change[] = [];
@@ -146,7 +173,7 @@ export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: Was
     const endsAtOut = mended.outEventId && records.WearEvent.get(mended.outEventId)?.data.kind !== 'in';
     coveredUntil = Math.max(coveredUntil, mended.endUtc ? fromIso(mended.endUtc) + (endsAtOut ? 1 : 0) : Infinity);
   }
-  return mends.concat(assumeMissingTaps(withChanges(records, mends), standing, since, wasDeleted));
+  return mends.concat(assumeMissingTaps(withChanges(records, mends), standing, { from: since, to: until }, wasDeleted));
 }
 
 /** The earliest moment that a version of a record says anything about, or Infinity if it is not about wear. */

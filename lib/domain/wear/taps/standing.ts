@@ -27,8 +27,8 @@ export interface Tap {
 }
 
 /** In order of time, from `since` on, without those that an edit has overruled. */
-export function tapsSince({ events }: Pick<Records, 'events'>, since: Instant): Tap[] {
-  return eventsSince(events, since).flatMap(({ id, data }) => {
+export function tapsSince({ events }: Pick<Records, 'events'>, since: Instant, until?: Instant): Tap[] {
+  return eventsSince(events, since, until).flatMap(({ id, data }) => {
     if (data.kind !== 'in' && data.kind !== 'out') return [];
     const at = fromIso(data.atUtc);
     const madeAt = data.madeAt ? fromIso(data.madeAt) : at;
