@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useRecordStore } from '@/hooks/usePhotos';
+import { usePlan } from '@/hooks/useRecords';
 import { type OpenedFile, openFile } from '@/lib/backup/open-file';
 import { type PickedFile, pickFile } from '@/lib/device/files/pick-file';
 import { t } from '@/lib/domain/language';
@@ -75,4 +76,18 @@ export function useFileRestore(onSaved?: () => void): { start(): void; sheet: Re
     start: () => void pickFile().then(setFile, fail),
     sheet: file && <FileSheet file={file} onSaved={onSaved} onClose={() => setFile(null)} />,
   };
+}
+
+/** For Setup, so that a wearer with a backup need not make a plan that it would replace. */
+export function RestoreButton({ onRestored }: { onRestored(): void }): ReactNode {
+  const { start, sheet } = useFileRestore(onRestored);
+  const hasPlan = usePlan() !== null;
+  return (
+    <>
+      {!hasPlan && (
+        <Button variant="link" label={t('Restore a backup instead')} onPress={start} testID="restore-instead" />
+      )}
+      {sheet}
+    </>
+  );
 }

@@ -1,10 +1,8 @@
 import type { Backup } from '@/lib/domain/backup/archive';
 import { type Missing, missingFrom } from '@/lib/domain/backup/bring-back';
-import { type OnStep, piecesOf } from '@/lib/domain/steps';
+import { flatMapInSteps, type OnStep } from '@/lib/domain/steps';
 import { compareVersions, type SyncRecord } from '@/lib/domain/records/sync-record';
 import type { RecordStore } from '@/lib/store/record-store';
-
-const RECORDS_IN_A_STEP = 100;
 
 /** How a backup differs from what the wearer has now. */
 interface Differences extends Missing {
@@ -26,19 +24,15 @@ export async function compareWithStore(
   { records, photoIds }: Backup,
   onStep: OnStep,
 ): Promise<Differences> {
-  const toMerge: SyncRecord[] = [];
   const deletedSince: SyncRecord[] = [];
-  for (const { content, done } of piecesOf(records, RECORDS_IN_A_STEP)) {
-    // Only a draft shows tombstones. Work that writes nothing is run once.
-    await store.transact((draft) => {
-      for (const record of content) {
-        const own = draft.stored(record.entity, record.id);
-        if (own && compareVersions(own, record) === 0) continue;
-        toMerge.push(record);
-        if (own?.deleted && !record.deleted) deletedSince.push(record);
-      }
-    });
-    await onStep(done);
-  }
+  // Only a draft shows tombstones. Work that writes nothing is run once.
+  const toMerge = await store.transact((draft) => {
+    function ifNew(record: SyncRecord): SyncRecord | [] {
+      const own = draft.stored(record.entity, record.id);
+      if (own?.deleted && !record.deleted) deletedSince.push(record);
+      return own && compareVersions(own, record) === 0 ? [] : record;
+    }
+    return flatMapInSteps(records, ifNew, onStep);
+  });
   return { toMerge, ...(await stillMissing(store, deletedSince, photoIds)) };
 }

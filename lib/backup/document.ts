@@ -4,13 +4,11 @@ import type { OnStep } from '@/lib/domain/steps';
 import type { RecordStore } from '@/lib/store/record-store';
 
 /** Tombstones included, so that merging it into an older copy brings nothing back that was deleted. */
-export async function documentOf(store: RecordStore, onStep?: OnStep): Promise<RecordsDocument> {
-  let document!: RecordsDocument;
-  await store.transact(async (draft) => {
+export function documentOf(store: RecordStore, onStep?: OnStep): Promise<RecordsDocument> {
+  return store.transact(async (draft) => {
     const records = (await draft.everySyncedRecord(onStep)) as SyncRecord[];
-    document = { madeAt: draft.now, ownerId: draft.records.userId, records };
+    return { madeAt: draft.now, ownerId: draft.records.userId, records };
   });
-  return document;
 }
 
 /** The JSON export, for a wearer who has no server to make it. */

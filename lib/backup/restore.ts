@@ -2,7 +2,7 @@ import { photoFiles } from '@/lib/device/storage/photo-files';
 import type { Backup } from '@/lib/domain/backup/archive';
 import { bringBack, type Missing } from '@/lib/domain/backup/bring-back';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
-import { type OnStep, partOf } from '@/lib/domain/steps';
+import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
 import { readKeyring } from '@/lib/photos/keyring';
 import { flushPhotoUploads } from '@/lib/photos/sync';
@@ -65,10 +65,8 @@ export async function restoreBackup(
   const { userId } = store.snapshot.records;
   const { toMerge, canComeBack, cannotComeBack } = await compareWithStore(store, backup, partOf(onStep, 0, 0.2));
   const held = new Set(await photoFiles.ids(userId));
-  const [present, lacking] = [
-    backup.photoIds.filter((id) => held.has(id)),
-    backup.photoIds.filter((id) => !held.has(id)),
-  ];
+  const present = backup.photoIds.filter((id) => held.has(id));
+  const lacking = backup.photoIds.filter((id) => !held.has(id));
   const wantedBack = bringsBackDeleted ? canComeBack : [];
   const returning = wantedBack.filter(({ entity }) => entity === 'Photo').map(({ id }) => id);
 
@@ -81,7 +79,7 @@ export async function restoreBackup(
     await adoptRecords(store, { ...backup, records: toMerge }, keepPlan, partOf(onStep, 0.8, 1));
     await store.perform(wantedBack.map(bringBack));
     // Until that write these had a tombstone, so the clearing up after deleted photos may have taken their bytes again.
-    await addLacking(userId, backup, returning, async () => undefined);
+    await addLacking(userId, backup, returning, NO_PAUSES);
   } finally {
     // A write that fails part-way may have stored some records, which only storage can say.
     await store.refresh();

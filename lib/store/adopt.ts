@@ -30,13 +30,12 @@ type PlanPart = { entity: string; id: string; data: object };
 /** Whose plan, with its stages, stays when both owners have one. */
 export type PlanToKeep = 'own' | 'incoming';
 
-export async function belongingsIn(store: RecordStore): Promise<Belongings> {
-  let records: Belongings['records'] = [];
-  await store.transact(async (draft) => {
+export function belongingsIn(store: RecordStore): Promise<Belongings> {
+  return store.transact(async (draft) => {
     // Once an owner has synced, its values for this device include which photos that account's server holds.
-    records = (await draft.everySyncedRecord()).concat(draft.sync.epoch === null ? draft.everyLocalValue() : []);
+    const records = (await draft.everySyncedRecord()).concat(draft.sync.epoch === null ? draft.everyLocalValue() : []);
+    return { ownerId: draft.records.userId, records, deviceId: draft.sync.deviceId };
   });
-  return { ownerId: store.snapshot.records.userId, records, deviceId: store.snapshot.sync.deviceId };
 }
 
 function stageIdsOf(planId: string): string[] {

@@ -17,7 +17,7 @@ export interface SyncState {
 }
 
 /** What can be said of the archive without reading it. */
-export interface ArchiveSummary {
+interface ArchiveSummary {
   shardCount: number;
   /** No session in it reaches this instant. */
   before: Instant;

@@ -5,9 +5,8 @@ import { type Fields, isReadable, mergeRulesOf, withoutUndefined } from '@/lib/d
 import { compareVersions, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
-import { fingerprintOf, type Fingerprints, fingerprintsOf } from './fingerprints';
 import { BEFORE_EVERY_EDIT, editTimesOf } from './next-version';
-import type { Pending, StoredRecord } from './stored-record';
+import { fingerprintOf, type Fingerprints, fingerprintsOf, type Pending, type StoredRecord } from './stored-record';
 
 type Unsynced = StoredRecord & { pending: Pending };
 

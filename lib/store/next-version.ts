@@ -6,8 +6,7 @@ import type { Change, Entity } from '@/lib/domain/records/entities';
 import { type EditTimes, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
 
-import { fingerprintsOf } from './fingerprints';
-import type { Pending, StoredRecord } from './stored-record';
+import { fingerprintsOf, type Pending, type StoredRecord } from './stored-record';
 
 /**
  * Who is writing: the wearer, the app on their behalf, a repair that any device would make alike, or an upgrade that

@@ -6,7 +6,7 @@ import type { WearHistory } from '@/lib/domain/records/history/history';
 import type { StoredRecord } from './stored-record';
 
 /** Covers the 30-day average in any zone, by days or by nights. */
-export const RECENT_DAYS = 35;
+const RECENT_DAYS = 35;
 /** A session's taps may lie a little outside it. */
 const MARGIN = 2 * DAY;
 

@@ -1,4 +1,4 @@
-import type { KeyValueStore } from '@/lib/device/storage/key-value-types';
+import type { KeyValueStore } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
 import { type Edit, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
@@ -35,13 +35,13 @@ export interface StoreSnapshot {
   pending: readonly StoredRecord[];
   /** Counts the writes that have been saved. */
   revision: number;
-  /** False while the archive is unread, when `records` is right only for the last `RECENT_DAYS`. */
+  /** False while the archive is unread, when `records` is right only for the last five weeks. */
   isWhole: boolean;
   /** The unread archive holds more that belongs in `pending`. */
   hasUnreadPending: boolean;
 }
 
-type Work = (draft: Draft, onStep: OnStep) => void | Promise<void>;
+type Work<Result = void> = (draft: Draft, onStep: OnStep) => Result | Promise<Result>;
 type SortedArchive = Archive & { indexes: Indexes };
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
@@ -106,13 +106,13 @@ export class RecordStore {
    * Runs `work` on all that storage holds now, and again if another tab writes before the result is saved.
    * A long write pauses at `onStep`, during the work and while it is saved. Other writes wait meanwhile.
    */
-  transact(work: Work, onStep?: OnStep): Promise<void> {
+  transact<Result>(work: Work<Result>, onStep?: OnStep): Promise<Result> {
     if (this.current.isWhole) return this.transactOnRecent(work, onStep);
     return this.whenWhole().then(() => this.transactOnRecent(work, onStep));
   }
 
   /** As `transact`, for work that needs no archived record. */
-  transactOnRecent(work: Work, onStep = NO_PAUSES): Promise<void> {
+  transactOnRecent<Result>(work: Work<Result>, onStep = NO_PAUSES): Promise<Result> {
     return this.queue(async () => {
       if (this.closed) throw new Refusal(t('You are signed out, so this was not saved.'));
       for (;;) {
@@ -120,13 +120,14 @@ export class RecordStore {
         const { format, sync: savedSync } = this.repository.header;
         const draft = new Draft(this.repository, this.current.records, this.device.now());
         upgradeFrom(format, draft);
-        await work(draft, partOf(onStep, 0, 2 / 3));
+        const result = await work(draft, partOf(onStep, 0, 2 / 3));
         const { sync, records } = draft;
         const written = await draft.written(partOf(onStep, 2 / 3, 1));
-        if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return;
+        if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return result;
         if (!(await this.repository.write(written, sync, partOf(onStep, 2 / 3, 1)))) continue;
         this.publish(this.withoutDraftLayer(records));
-        return void this.archiveOldRecords();
+        void this.archiveOldRecords();
+        return result;
       }
     });
   }

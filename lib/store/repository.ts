@@ -1,5 +1,5 @@
 // Reads and writes one wearer's shards. It opens on the recent ones, and reads the archive when asked.
-import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value-types';
+import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
 import { Refusal } from '@/lib/domain/records/context';
 import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';

@@ -17,7 +17,7 @@ import type { RecordStore, StoreSnapshot } from './record-store';
 
 export type SyncOutcome = 'online' | 'offline' | 'storage-failed';
 
-export interface ServerLink {
+interface ServerLink {
   send<Reply>(request: { reply: ZodType<Reply> }): Promise<Reply>;
   syncNow(): Promise<SyncOutcome>;
 }

@@ -5,7 +5,7 @@ import { readZone } from '@/lib/device/region/locale';
 import { changeProfile, planOf } from '@/lib/domain/records/settings';
 import { moveIn } from '@/lib/store/move-in';
 import { homeOf, openStore, type SavedOwner } from '@/lib/store/owners';
-import { type OpenAccount, type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
+import { type OpenAccount, type SignIn, type SyncOutcome, useTracker, whenChanged } from '@/lib/store/state';
 
 import { authorizedSender, type SignInEnd } from './authorized';
 import { startSyncLoop } from './loop';
@@ -65,8 +65,16 @@ export async function connect(owner: SavedOwner, phase: OpenPhase, onEnd: (reaso
   useTracker.setState({ server });
   const send = authorizedSender(senderTo(server), user.id, tokenVault, onEnd);
   const onOutcome = (outcome: SyncOutcome): void => useTracker.setState({ connection: outcome });
-  const { syncNow, stop } = startSyncLoop({ store, send, now: () => Date.now(), isOpen: isInForeground, onOutcome });
-  const stops = [stop, onForeground(syncNow), onReconnect(syncNow)];
+  const { syncNow, retryRefused, stop } = startSyncLoop({
+    store,
+    send,
+    now: () => Date.now(),
+    isOpen: isInForeground,
+    onOutcome,
+  });
+  // Only the server can word why it refused a record, so it is asked again in the new language.
+  const stopRewording = whenChanged(({ language }) => [language], retryRefused);
+  const stops = [stop, stopRewording, onForeground(syncNow), onReconnect(syncNow)];
   function close(): Promise<void> {
     for (const each of stops) each();
     return store.close();

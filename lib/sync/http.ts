@@ -1,5 +1,5 @@
 // The one place where requests leave the app, and where every reply is checked before anything uses it.
-import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
 import { currentLanguage, t } from '@/lib/domain/language';
@@ -30,21 +30,10 @@ export type Send = <Reply>(request: ApiRequest<Reply>) => Promise<Reply>;
 export const EMPTY_REPLY = z.undefined();
 export const BYTES_REPLY = z.custom<ArrayBuffer>((data) => Boolean((data as ArrayBuffer | null)?.byteLength));
 
-const errorReplySchema = z.object({ code: z.string(), message: z.string() });
+/** React Native's client would otherwise wait for ever. */
+const TIMEOUT = 20 * SECOND;
 
-export function createHttp(baseURL: string): AxiosInstance {
-  // React Native's client would otherwise wait for ever.
-  const http = axios.create({ baseURL, timeout: 20 * SECOND });
-  http.interceptors.request.use(
-    (request) => {
-      request.headers.set('Accept-Language', currentLanguage());
-      return request;
-    },
-    null,
-    { synchronous: true },
-  );
-  return http;
-}
+const errorReplySchema = z.object({ code: z.string(), message: z.string() });
 
 /** A download's error arrives as bytes, like its content. */
 function errorBody(data: unknown): unknown {
@@ -64,10 +53,16 @@ function failureOf(response: AxiosResponse | undefined): ApiError {
     : new ApiError(response.status, 'unexpected_reply', t('The server had a problem. Try again in a moment.'));
 }
 
-export function senderOver(http: AxiosInstance): Send {
+export function senderOver(baseURL: string): Send {
   return async ({ reply, download, ...request }) => {
-    const { status, data, headers } = await http
-      .request(download ? { ...request, responseType: 'arraybuffer' } : request)
+    const { status, data, headers } = await axios
+      .request({
+        baseURL,
+        timeout: TIMEOUT,
+        ...request,
+        ...(download && { responseType: 'arraybuffer' }),
+        headers: { ...request.headers, 'Accept-Language': currentLanguage() },
+      })
       .catch((error: unknown) => Promise.reject(isAxiosError(error) ? failureOf(error.response) : error));
     const checked = reply.safeParse(status === 204 ? undefined : data);
     if (checked.success && (!download || String(headers['content-type']).startsWith(download))) return checked.data;

@@ -13,6 +13,8 @@ const FIRST_RETRY = SECOND;
 interface SyncLoop {
   /** Resolves after an exchange that began after this call. It never rejects. */
   syncNow(): Promise<SyncOutcome>;
+  /** Offers the server again what it has refused, if anything. */
+  retryRefused(): void;
   stop(): void;
 }
 
@@ -59,13 +61,19 @@ export function startSyncLoop({ store, send, now, isOpen, onOutcome }: SyncLoopO
     seen = snapshot;
     if (wasWritten && awaitingPush(store).length > 0) void syncNow();
   });
-  // The account may have more room by now, or the server may have been updated. If this fails, they stay refused.
-  if (seen.hasUnreadPending || seen.pending.length > awaitingPush(store).length)
-    store.transact(requeueRefused).then(syncNow, () => undefined);
+  function retryRefused(): void {
+    const { pending, hasUnreadPending } = store.snapshot;
+    // If this fails, they stay refused.
+    if (hasUnreadPending || pending.length > awaitingPush(store).length)
+      store.transact(requeueRefused).then(syncNow, () => undefined);
+  }
+  // The account may have more room by now, or the server may have been updated.
+  retryRefused();
   void syncNow();
 
   return {
     syncNow,
+    retryRefused,
     stop() {
       stopped = true;
       clearTimeout(timer);

@@ -6,7 +6,7 @@ import { BUILT_IN_SERVER, homeOf, saveHome } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 
 import type { TokenVault } from './authorized';
-import { ApiError, createHttp, type Send, senderOver } from './http';
+import { ApiError, type Send, senderOver } from './http';
 
 export function currentServer(): string {
   return useTracker.getState().server ?? BUILT_IN_SERVER;
@@ -20,7 +20,7 @@ export function senderTo(server: string): Send {
     } catch (error) {
       throw new ApiError(null, 'exposed_server', (error as Error).message);
     }
-    return senderOver(createHttp(server))(request);
+    return senderOver(server)(request);
   };
 }
 

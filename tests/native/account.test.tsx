@@ -6,6 +6,7 @@ import { Share } from 'react-native';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { NO_UPLOADS, useUploads } from '@/lib/photos/uploads';
+import { chooseLanguage } from '@/lib/store/language';
 import { perform } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
@@ -58,16 +59,20 @@ function expectWiped(except = ['device-proofs']) {
 /** A server that takes nothing that it is sent. */
 function refuseEveryRecord() {
   const serverTime = new Date().toISOString();
-  const refusal = { status: 'rejected', code: 'too_many_records', message: 'The account is full.' };
+  const messages = { en: 'The account is full.', de: 'Das Konto ist voll.' };
+  const refusal = { status: 'rejected', code: 'too_many_records' };
   const replies = {
-    '/sync/push': (body) => ({
+    '/sync/push': (body, language) => ({
       serverTime,
-      results: JSON.parse(body).records.map((sent) => ({ ...sent, ...refusal })),
+      results: JSON.parse(body).records.map((sent) => ({ ...sent, ...refusal, message: messages[language] })),
     }),
     '/sync/pull': () => ({ serverTime, records: [], next: serverTime, hasMore: false, epoch: 'first' }),
     '/account/export': () => ({ exportedAt: serverTime, user: { id: records().userId }, records: [] }),
   };
-  answerCallsWith(({ url, data }) => ({ status: 200, data: replies[url]?.(data) ?? {} }));
+  answerCallsWith(({ url, data, headers }) => ({
+    status: 200,
+    data: replies[url]?.(data, headers['Accept-Language']) ?? {},
+  }));
 }
 
 // The photo sync, which clears this at a sign-out, does not run here.
@@ -144,6 +149,17 @@ test('a refused record is shown with its reason, and is in the export', async ()
   expect(screen.getByTestId('refused-records')).toHaveTextContent(/1 expense: The account is full\./);
   expect(screen.getByTestId('sync-status')).toHaveTextContent(/1 pending change/);
   expect(exported().unsyncedRecords).toContainEqual(expect.objectContaining({ entity: 'Expense', data: EXPENSE }));
+});
+
+test('the reason for a refusal follows a change of language', async () => {
+  await signIn();
+  refuseEveryRecord();
+  await addExpense();
+  await openApp('/more/account');
+  await act(() => chooseLanguage('de'));
+  await settle();
+  expect(screen.getByTestId('refused-records')).toHaveTextContent(/1 Ausgabe: Das Konto ist voll\./);
+  await act(() => chooseLanguage(null));
 });
 
 test("a portal's page does not pass for a deletion", async () => {

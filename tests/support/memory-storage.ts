@@ -1,4 +1,4 @@
-import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value-types';
+import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value';
 
 /** An iPhone keeps a longer value in a file, which it deletes before it saves a short value in its place. */
 const INLINE = 1024;

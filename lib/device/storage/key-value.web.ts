@@ -1,6 +1,6 @@
 import { type IDBPDatabase, openDB } from 'idb';
 
-import type { KeyValueStore } from './key-value-types';
+import type { KeyValueStore } from './key-value';
 
 // AsyncStorage on the web is localStorage, whose 5 MB would not hold a long treatment.
 const NAME = 'aligner-tracker';

@@ -49,7 +49,7 @@ export function excerptOf(cell: string): string {
   return cell.length > QUOTED_LENGTH ? `${cell.slice(0, QUOTED_LENGTH)}…` : cell;
 }
 
-export type DateReader = (cell: string, written?: WrittenMoment | null) => LocalDate;
+type DateReader = (cell: string, written?: WrittenMoment | null) => LocalDate;
 
 /** A date without a year takes the one that puts it nearest the date before, so 1 January follows 31 December. */
 function dateReader({ dateOrder, year, yearlessDate }: Reading): DateReader {

@@ -133,7 +133,7 @@ export async function effectOf(
   };
 }
 
-export interface ListedImport {
+interface ListedImport {
   id: string;
   /** Null for all that 2.0.0 imported, which kept no names. */
   name: string | null;

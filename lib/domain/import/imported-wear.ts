@@ -12,8 +12,10 @@ import { dateAt, dayBounds } from '../time/zones';
 import type { Treatment } from '../treatment/treatment';
 import { edgesOf } from '../wear/days/edges';
 import type { Part } from '../wear/timeline/notes';
+import type { BadRow } from './cells';
 import { LEAST_LIKELY_WEAR } from './lengths';
-import type { BadRow, SheetRows, TimeRows, TotalRows } from './rows';
+import type { SheetRows, TotalRows } from './rows';
+import type { TimeRows } from './times';
 
 export interface ImportedWear {
   /** The days of which only the wear's sum is known, in order. */

@@ -10,8 +10,6 @@ import { endDatesIn, isAnswered, type Reading } from './reading';
 import type { HistorySheet } from './sheet';
 import { readTaps, readTimes, type TimeRows } from './times';
 
-export type { BadRow, Setting } from './cells';
-export type { TimeRows };
 export type TotalRows = RowsRead<{ date: LocalDate; ms: number }>;
 export type SheetRows = { totals: TotalRows } | { times: TimeRows };
 

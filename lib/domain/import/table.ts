@@ -1,4 +1,8 @@
 // Splits a CSV file into rows of cells, in short steps so that a phone can draw between them.
+//
+// No library does this, because wearers' notes have stray quotes. After the note `"sore`, Papa Parse and csv-parse (even
+// with `relax_quotes`) take the rows below for more of that note, and those days are lost. Papa Parse does so after
+// `"tight" today` too. Here a cell is quoted only if its quotes enclose all of it, and is plain text otherwise.
 import { t } from '../language';
 import type { OnStep } from '../steps';
 import { Refusal } from '../records/context';
@@ -75,8 +79,7 @@ function separatorOf(text: string): string {
 export async function readTable(bytes: Uint8Array, onStep: OnStep): Promise<TableRow[]> {
   const text = await textOf(bytes, onStep);
   const separator = separatorOf(text);
-  // A cell is quoted only if its quotes enclose all of it. So the notes `"tight" today` and `"sore` are plain text,
-  // where a strict parser would let them swallow the rows below.
+  // A quoted cell or else a plain one, and then a separator or the row's end.
   const nextCell = new RegExp(
     `(?: *"([^"]*(?:""[^"]*)*)" *|([^${separator}\\r\\n]*))(?:([${separator}])|\\r\\n?|\\n|$)`,
     'y',

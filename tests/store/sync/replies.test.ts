@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { authorizedSender } from '@/lib/sync/authorized';
 import { exchange } from '@/lib/sync/exchange';
-import { BYTES_REPLY, createHttp, EMPTY_REPLY, senderOver } from '@/lib/sync/http';
+import { BYTES_REPLY, EMPTY_REPLY, senderOver } from '@/lib/sync/http';
 import { tapIn } from '../../support/taps';
 
 import { TestDevice } from '../support/device';
@@ -26,9 +26,8 @@ async function senderTo(t, answer) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   t.after(() => server.close());
-  const http = createHttp(`http://127.0.0.1:${server.address().port}`);
-  http.defaults.proxy = false;
-  return senderOver(http);
+  const send = senderOver(`http://127.0.0.1:${server.address().port}`);
+  return (request) => send({ ...request, proxy: false });
 }
 
 for (const [name, wrong] of Object.entries(WRONG_REPLIES)) {
