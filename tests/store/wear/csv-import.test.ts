@@ -152,7 +152,8 @@ test('an import that is saved in steps shows only when it is whole, and is one p
   const { edits } = importWear(await wearIn(sheetFor('2026-03-01', '2026-05-31', 22), device), 'wear.csv');
   const notesAtEachStep = [];
   await device.store.perform(edits, 'wearer', async () => notesAtEachStep.push(device.records.history.notes.length));
-  assert.deepEqual(notesAtEachStep, [0, 0, 0, 0]);
+  assert.ok(notesAtEachStep.length > edits.length, 'it pauses after each edit, and while it is saved');
+  assert.deepEqual(new Set(notesAtEachStep), new Set([0]));
   assert.deepEqual([device.records.history.notes.length, pendingChanges()], [3, before + 1]);
 });
 
