@@ -80,3 +80,14 @@ test('with dinner ahead, the headline and the widget hold out only what the usua
     ['Every hour still counts.', '19 h 10 m', '– Heading for 19 h 10 m'],
   ]);
 });
+
+test('an Out at dinner time is that dinner from its first moment, so dinner is not taken off as well', () => {
+  const sessions = [
+    session('2026-06-08 00:00', '2026-06-08 19:00'),
+    session('2026-06-08 19:50', '2026-06-09 19:00'),
+    session('2026-06-09 19:50', '2026-06-10 19:00'),
+    session('2026-06-10 19:50', '2026-06-11 19:00'),
+  ];
+  const forecastAt = (time) => outlookOf(viewOf(sessions, `2026-06-11 ${time}`)).forecast.wornMs;
+  assert.deepEqual(['19:00', '19:01'].map(forecastAt), [24 * HOUR, 24 * HOUR - MINUTE]);
+});

@@ -64,7 +64,11 @@ export function outTimeLeftMs(view: WearView): number | null {
 /** The usual breaks of a day that none of its own breaks accounts for, in order. */
 export function usualBreaksLeft(view: WearView, day: WearDay): Span[] {
   const meals = day.byNight ? [] : habitsBefore(view, day.start).breaksOn(day.date, day.endZone);
-  const taken = day.breaks.map(({ start }) =>
+  const starts = day.breaks.map(({ start }) => start);
+  // In its first minute the running break is not yet among the day's, and that is just when the wearer looks.
+  const state = shownState(view);
+  if (state.side === 'out') starts.push(state.since);
+  const taken = starts.map((start) =>
     mealAt(
       meals.filter(({ from }) => from - start <= EARLIEST_MEAL),
       'out',
