@@ -9,8 +9,7 @@ import type { LimitOfBreak } from '@/lib/domain/wear/days/breaks';
 import { breakLimits } from '@/lib/domain/wear/days/out-limits';
 
 import { useTrackerInView } from './useIsInView';
-import { usePlan, useTable } from './useRecords';
-import { useTreatment } from './useTreatment';
+import { usePlan, useTable, useTreatment } from './useRecords';
 
 /** Null while the aligners are in, and when time out has no limit: in a pause, or with night retainers. */
 export function useCurrentBreak(): RunningBreak | null {

@@ -1,10 +1,14 @@
 import { useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
 import type { Entity } from '@/lib/domain/records/entities';
 import type { LocalValue } from '@/lib/domain/records/local-value';
 import type { Plan } from '@/lib/domain/records/plan';
 import type { ReminderSettings } from '@/lib/domain/records/reminders';
 import { DEFAULT_REMINDER_SETTINGS, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records, Table } from '@/lib/domain/records/table';
+import { type Treatment, treatmentOf } from '@/lib/domain/treatment/treatment';
+import { type WearView, wearViewOf } from '@/lib/domain/wear/view';
 
 import { useTrackerInView } from './useIsInView';
 
@@ -26,6 +30,20 @@ export function useUserId(): string {
 
 export function usePlan(): Plan | null {
   return useTrackerInView(({ account }) => account && planOf(account.records));
+}
+
+/** Null until there is a plan. A tap leaves it as it is, and so redraws nothing that reads only this. */
+export function useTreatment(): Treatment | null {
+  return useTrackerInView(
+    ({ account, now, deviceZone }) => account && treatmentOf(account.records, { now, deviceZone }),
+  );
+}
+
+/** Null until there is a plan. */
+export function useWearView(): WearView | null {
+  return useTrackerInView(
+    useShallow(({ account, now, deviceZone }) => account && wearViewOf(account.records, now, deviceZone)),
+  );
 }
 
 export function useReminderSettings(): ReminderSettings {

@@ -9,7 +9,7 @@ import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useKeyring, usePicture, useRecordStore } from '@/hooks/usePhotos';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { jpegOfView } from '@/lib/device/images/picture-of-view';
 import { t } from '@/lib/domain/language';
 import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';

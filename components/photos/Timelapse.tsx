@@ -6,7 +6,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { usePicture } from '@/hooks/usePhotos';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useMotion';
 import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { FRAME_RATE } from '@/lib/domain/photos/limits';

@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
-import { useAllRecords } from '@/hooks/useRecords';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useAllRecords, useTreatment } from '@/hooks/useRecords';
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/preview';

@@ -11,7 +11,7 @@ import { ListGroup } from '@/components/ui/List';
 import { PickerField } from '@/components/ui/PickerField';
 import { useToday } from '@/hooks/useClock';
 import type { EditForm } from '@/hooks/useEditForm';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { BRAND_CHOICES, OTHER_BRAND, type PlanFormValues } from '@/lib/domain/plan/plan-form';
 import { type PlanEntry, planStartOf } from '@/lib/domain/plan/setup';

@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { goBack } from '@/components/ui/TitleBlock';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
 import { savePlan } from '@/lib/domain/plan/setup';

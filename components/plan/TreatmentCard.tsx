@@ -8,7 +8,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { formatNearDate } from '@/lib/domain/time/format';
 import { canEndToday } from '@/lib/domain/treatment/counting-edits';

@@ -3,7 +3,7 @@ import { type ScrollView, useWindowDimensions, type View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FootClearance } from '@/components/ui/Screen';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useMotion';
 import { space } from '@/theme';
 
 interface ScrollToFitProps {

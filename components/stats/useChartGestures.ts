@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { Animated, Easing, Platform, type ViewProps } from 'react-native';
 
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useMotion';
 
 /** A finger that rests this long reads bars as it moves, instead of turning the page. */
 export const HOLD_MS = 220;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet } from 'react-native';
 
-import { useEased } from '@/hooks/useEased';
+import { useEased } from '@/hooks/useMotion';
 
 export interface FadingLayerProps {
   opacity: number;

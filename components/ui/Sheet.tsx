@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useEased } from '@/hooks/useEased';
+import { useEased } from '@/hooks/useMotion';
 import { t } from '@/lib/domain/language';
 import { radius, size, space, themedStyles } from '@/theme';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Animated, Platform, Switch, View } from 'react-native';
 
-import { useEased } from '@/hooks/useEased';
+import { useEased } from '@/hooks/useMotion';
 import { radius, themedStyles, useTheme } from '@/theme';
 
 const TRAVEL = 20;

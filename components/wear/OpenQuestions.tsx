@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import { useUndoOffer } from '@/hooks/useUndo';
-import { useWearView } from '@/hooks/useWearView';
+import { useWearView } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { forgottenBetween } from '@/lib/domain/wear/questions/forgotten';

@@ -8,7 +8,7 @@ import { TitleBlock } from '@/components/ui/TitleBlock';
 import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useMinutesSince, useCurrentBreak } from '@/hooks/useBreaks';
-import { useWearView } from '@/hooks/useWearView';
+import { useWearView } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { formatDate } from '@/lib/domain/time/format';
 import { DAY } from '@/lib/domain/time/units';

@@ -5,7 +5,7 @@ import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { CAN_ENCRYPT } from '@/lib/device/crypto/cipher';
 import { t } from '@/lib/domain/language';
 

@@ -10,7 +10,7 @@ import { ListGroup } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { useReachProblem } from '@/hooks/useReachProblem';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 
 export default function RemindersScreen(): ReactNode {

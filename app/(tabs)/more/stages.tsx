@@ -4,7 +4,7 @@ import { TreatmentOverview } from '@/components/plan/TreatmentOverview';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useTreatment } from '@/hooks/useTreatment';
+import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 
 export default function StagesScreen(): ReactNode {

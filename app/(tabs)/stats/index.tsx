@@ -13,8 +13,7 @@ import { IconButton } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useWholeHistory } from '@/hooks/useRecords';
-import { useWearView } from '@/hooks/useWearView';
+import { useWearView, useWholeHistory } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { seriesToChoose } from '@/lib/domain/stats/periods/paging';
 

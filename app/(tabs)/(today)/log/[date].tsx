@@ -10,7 +10,7 @@ import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { DayLog } from '@/components/wear/DayLog';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { useWearView } from '@/hooks/useWearView';
+import { useWearView } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { dateField } from '@/lib/domain/records/fields';
 import type { LocalDate } from '@/lib/domain/time/dates';

@@ -1,7 +1,17 @@
 import { useEffect, useState } from 'react';
-import { Animated, Easing, Platform } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, Platform } from 'react-native';
+import { create } from 'zustand';
 
-import { useReducedMotion } from './useReducedMotion';
+const useMotionSetting = create<{ reduced: boolean }>((set) => {
+  const follow = (reduced: boolean): void => set({ reduced });
+  void AccessibilityInfo.isReduceMotionEnabled().then(follow);
+  AccessibilityInfo.addEventListener('reduceMotionChanged', follow);
+  return { reduced: false };
+});
+
+export function useReducedMotion(): boolean {
+  return useMotionSetting(({ reduced }) => reduced);
+}
 
 /** A value for opacity or a transform that eases to `target`, or jumps there when motion is reduced. */
 export function useEased(target: number, duration: number, from = target): Animated.Value {
