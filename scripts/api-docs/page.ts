@@ -155,10 +155,32 @@ const ERRORS = [
 export async function apiPage(): Promise<string> {
   const page = `# HTTP API
 
-This page is generated from the server's schemas by \`npm run docs:api\`.
+[Calls](#calls) · [Errors](#errors) · [Limits](#limits) · [Records](#records). \`npm run docs:api\` generates this page from the server's schemas.
 
-Bodies are JSON unless a call says otherwise. A bearer token goes in \`Authorization: Bearer <accessToken>\`.
-Instants are ISO 8601 and come back in UTC with milliseconds; dates are \`YYYY-MM-DD\`. In records, both lie in the years 2000 to 2099.
+## Write and read a record
+
+Sign in, and take \`accessToken\` from the reply. It lasts 15 minutes.
+
+\`\`\`sh
+curl http://localhost:3333/auth/login --json '{"email": "you@example.com", "password": "your password"}'
+\`\`\`
+
+Push a record with a new UUID and the present time, and pull everything:
+
+\`\`\`sh
+curl http://localhost:3333/sync/push --oauth2-bearer "$TOKEN" --json '{"records": [{
+  "entity": "CareEvent", "id": "0b0e6f0c-8a4e-4d0c-9d55-3f1a2b7c9e10", "updatedAt": "2027-01-06T12:00:00Z",
+  "data": {"type": "toothbrush", "date": "2027-01-06"}}]}'
+curl http://localhost:3333/sync/pull --oauth2-bearer "$TOKEN"
+\`\`\`
+
+| What | Form |
+|-|-|
+| Bodies | JSON, unless a call says otherwise |
+| Token | \`Authorization: Bearer <accessToken>\` |
+| Instants | ISO 8601. They come back in UTC with milliseconds. |
+| Dates | \`YYYY-MM-DD\`. In records, dates and instants lie in the years 2000 to 2099. |
+| Language | \`Accept-Language\` chooses that of the messages for wearers |
 
 ## Calls
 
