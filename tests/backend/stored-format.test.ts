@@ -9,13 +9,14 @@ import pg from 'pg';
 
 import { sqliteFileIn } from '@/backend/db/database';
 import { shortRecordKeys } from '@/backend/db/migrations/release-1';
+import { tidy } from '@/backend/housekeeping';
 import { MINUTE } from '@/lib/domain/time/units';
 
 import { onBothEngines, PASSWORD, SQLITE, wearerOf } from './support';
 import { careEvent, NOON } from './support/records';
 
 // Each was written by its release, and is never written again: every later release has to open it as it is.
-const RELEASES = ['1.0.0', '2.0.0'];
+const RELEASES = ['1.0.0', '2.0.0', '3.0.0'];
 const fixtureOf = (release: string) => path.join(__dirname, `../fixtures/server-${release}`);
 const SIGNING_SECRET = 'a signing secret for this fixture only';
 const read = (release: string, name: string) => readFileSync(path.join(fixtureOf(release), name), 'utf8');
@@ -52,6 +53,13 @@ onBothEngines('the stored database', (engine) => {
         server.outbox(wearer.email).map((mail) => /^Subject: (.*)/m.exec(mail)[1]),
         ['Are your aligners back in?'],
       );
+
+      // The SQLite file of 3.0.0 has been rewritten once, and stopped halfway through a second rewrite.
+      const before = await wearer.records();
+      await tidy(server.context);
+      assert.deepEqual(await wearer.records(), before);
+      const marks = server.context.db.selectFrom('server_values').select('name').where('name', 'like', 'erasure%');
+      assert.deepEqual(await marks.execute(), []);
     });
 
   test('of a later release is refused', async (t) => {
