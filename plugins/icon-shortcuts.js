@@ -1,13 +1,6 @@
-const path = require('node:path');
+const { AndroidConfig, withAndroidManifest, withPlugins, XML } = require('expo/config-plugins');
 
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withPlugins,
-  withStringsXml,
-  XML,
-} = require('expo/config-plugins');
+const { withResourceFiles, withStrings } = require('./android-resources');
 
 const SHORTCUTS = [
   { id: 'in', title: 'Put in', icon: 'symbol:checkmark.circle' },
@@ -33,23 +26,6 @@ function shortcutsXml({ scheme, android }) {
   return { shortcuts: { $: { 'xmlns:android': 'http://schemas.android.com/apk/res/android' }, shortcut } };
 }
 
-const withShortcutsFile = (config) =>
-  withDangerousMod(config, [
-    'android',
-    async (android) => {
-      const file = path.join(android.modRequest.platformProjectRoot, 'app/src/main/res/xml/shortcuts.xml');
-      await XML.writeXMLAsync({ path: file, xml: shortcutsXml(android) });
-      return android;
-    },
-  ]);
-
-const withShortcutLabels = (config) =>
-  withStringsXml(config, (strings) => {
-    const labels = SHORTCUTS.map(({ id, title }) => ({ $: { name: `shortcut_${id}` }, _: title }));
-    strings.modResults = AndroidConfig.Strings.setStringItem(labels, strings.modResults);
-    return strings;
-  });
-
 const withShortcutsDeclared = (config) =>
   withAndroidManifest(config, (android) => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(android.modResults);
@@ -66,7 +42,7 @@ const withShortcutsDeclared = (config) =>
 module.exports = (config) =>
   withPlugins(config, [
     ['expo-quick-actions', { iosActions: SHORTCUTS }],
-    withShortcutsFile,
-    withShortcutLabels,
+    [withResourceFiles, (android) => ({ 'xml/shortcuts.xml': XML.format(shortcutsXml(android)) })],
+    [withStrings, Object.fromEntries(SHORTCUTS.map(({ id, title }) => [`shortcut_${id}`, title]))],
     withShortcutsDeclared,
   ]);

@@ -1,14 +1,7 @@
 // Lets the wearer's history travel in the phone's own backup and transfer, which both systems would leave it out of.
-const { mkdirSync, writeFileSync } = require('node:fs');
-const path = require('node:path');
+const { AndroidConfig, withAndroidManifest, withInfoPlist, withPlugins } = require('expo/config-plugins');
 
-const {
-  AndroidConfig,
-  withAndroidManifest,
-  withDangerousMod,
-  withInfoPlist,
-  withPlugins,
-} = require('expo/config-plugins');
+const { withResourceFiles } = require('./android-resources');
 
 // Once a rule includes something, Android leaves out all else: the keystore's entries, which no other phone could
 // decrypt, and Notifee's list of alarms, which no other phone has set.
@@ -36,19 +29,6 @@ const RULES = {
   </full-backup-content>`,
 };
 
-const withRuleFiles = (config) =>
-  withDangerousMod(config, [
-    'android',
-    (android) => {
-      for (const [name, rules] of Object.entries(RULES)) {
-        const file = path.join(android.modRequest.platformProjectRoot, 'app/src/main/res', name);
-        mkdirSync(path.dirname(file), { recursive: true });
-        writeFileSync(file, `${rules}\n`);
-      }
-      return android;
-    },
-  ]);
-
 const withRulesInManifest = (config) =>
   withAndroidManifest(config, (android) => {
     Object.assign(AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults).$, {
@@ -65,4 +45,5 @@ const withRecordsInIosBackup = (config) =>
     return ios;
   });
 
-module.exports = (config) => withPlugins(config, [withRuleFiles, withRulesInManifest, withRecordsInIosBackup]);
+module.exports = (config) =>
+  withPlugins(config, [[withResourceFiles, () => RULES], withRulesInManifest, withRecordsInIosBackup]);

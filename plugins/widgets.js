@@ -1,6 +1,8 @@
-const { AndroidConfig, withEntitlementsPlist, withPlugins, withStringsXml } = require('expo/config-plugins');
+const { withEntitlementsPlist, withPlugins } = require('expo/config-plugins');
 
-/** As in lib/device/outside/widget-name.ts. */
+const { withStrings } = require('./android-resources');
+
+/** As in lib/domain/outside/glance.ts. */
 const NAME = 'WearWidget';
 const TITLE = 'In and Out';
 const DESCRIPTION = 'Today’s wear, and one button for your next tap.';
@@ -13,14 +15,6 @@ const withoutRemotePush = (config) =>
   withEntitlementsPlist(config, (ios) => {
     delete ios.modResults['aps-environment'];
     return ios;
-  });
-
-/** As a string resource, which locales/native-texts.ts translates. */
-const withWidgetLabel = (config) =>
-  withStringsXml(config, (strings) => {
-    const label = { $: { name: 'widget_label' }, _: TITLE };
-    strings.modResults = AndroidConfig.Strings.setStringItem([label], strings.modResults);
-    return strings;
   });
 
 const iosWidgets = (appId) => ({
@@ -66,7 +60,7 @@ const ANDROID_WIDGETS = {
 module.exports = (config) =>
   withPlugins(config, [
     withoutRemotePush,
-    withWidgetLabel,
+    [withStrings, { widget_label: TITLE }],
     ['expo-widgets', iosWidgets(config.ios.bundleIdentifier)],
     ['react-native-android-widget', ANDROID_WIDGETS],
   ]);

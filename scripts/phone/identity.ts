@@ -29,7 +29,7 @@ export function iosIdentity(folder: string, knownId?: string): Record<string, st
   return { IOS_APP_ID: keptText(file, `app.alignertracker.b${randomBytes(4).toString('hex')}`) };
 }
 
-/** Settings for plugins/release-key.js. The first call makes the key with the JDK's keytool, unless it is given 1.0.0's. */
+/** Settings for plugins/android-build.js. The first call makes the key with the JDK's keytool, unless it is given 1.0.0's. */
 export function androidIdentity(folder: string, firstReleaseKeystore?: string): Record<string, string> {
   const inherited = privatePath(folder, 'android-1.0.0.keystore');
   if (firstReleaseKeystore) copyFileSync(firstReleaseKeystore, inherited);

@@ -4,11 +4,10 @@ import { homedir } from 'node:os';
 import path from 'node:path';
 
 import { ROOT, run } from '../project';
-import { runArguments } from './arguments';
 import { firstReleaseAppId, firstReleaseKeystore } from './first-release';
 import { androidIdentity, iosIdentity } from './identity';
 import { dropEndingProfiles } from './profiles';
-import { androidSdk, buildProblems, processorSettings } from './tools';
+import { androidSdk, buildProblems, processorSettings, runArguments } from './tools';
 
 /** Outside the checkout, so that a new clone can still update the installed app. */
 const IDENTITY_FOLDER = path.join(homedir(), '.aligner-tracker');

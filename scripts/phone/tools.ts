@@ -1,4 +1,5 @@
-// A native build fails late, and seldom says why. What is known to break one is checked here, before it starts.
+// The tools of a native build, and what to ask of them. A build fails late and seldom says why, so what is known to
+// break one is checked before it starts.
 import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
@@ -99,4 +100,15 @@ export function processorSettings(computer: Computer): Record<string, string> {
   );
   if (used.length === 0 || !used.every((processor) => PROCESSORS.includes(processor))) return {};
   return { ORG_GRADLE_PROJECT_reactNativeArchitectures: [...new Set(used)].join() };
+}
+
+/** What to ask of `expo run`. Left alone it makes a debug build, which stops working away from the computer. */
+export function runArguments(platform: string, options: string[]): string[] {
+  const command = `run:${platform}`;
+  if (options.includes('--debug')) return [command, ...options.filter((option) => option !== '--debug')];
+
+  const release = platform === 'ios' ? ['--configuration', 'Release'] : ['--variant', 'release'];
+  // With no name, `--device` lists the phones to choose from. Without it, iOS would take a simulator.
+  const device = options.some((option) => /^(--device|-d)\b/.test(option)) ? [] : ['--device'];
+  return [command, ...release, '--no-bundler', ...options, ...device];
 }

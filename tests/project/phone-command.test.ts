@@ -3,7 +3,7 @@ import { mkdirSync, mkdtempSync, readFileSync, rmSync, statSync, writeFileSync }
 import path from 'node:path';
 import { test } from 'node:test';
 
-import { runArguments } from '../../scripts/phone/arguments';
+import { runArguments } from '../../scripts/phone/tools';
 import { firstReleaseAppId, firstReleaseKeystore } from '../../scripts/phone/first-release';
 import { androidIdentity, iosIdentity } from '../../scripts/phone/identity';
 import { scratchFolder } from '../support/copy-project';

@@ -5,7 +5,7 @@ import { expo } from '@/app.json';
 const MB = 1024 * 1024;
 /** Android reads a row through a cursor window of this size. A larger one can be written, but never read. */
 const LARGEST_READABLE = 2 * MB;
-const raisedSize = expo.plugins.find(([name]) => name === './plugins/storage-size')?.[1].megabytes;
+const raisedSize = expo.plugins.find(([name]) => name === './plugins/android-build')?.[1].storageMegabytes;
 const CAPACITY = Platform.OS === 'android' ? (raisedSize ?? 6) * MB : Infinity;
 
 const values = new Map();
