@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 import { create } from 'zustand';
 
-import { inviteIn } from '@/lib/domain/account/invite-link';
+import { inviteIn } from '@/lib/domain/account/account';
 import { type TrackerState, useTracker } from '@/lib/store/state';
 
 /** A step that holds Welcome open once the wearer's records are open. */

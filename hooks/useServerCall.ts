@@ -19,5 +19,10 @@ useTracker.subscribe(({ phase }, before) => {
 });
 
 // These name their client, as a provider at the root would make the Dashboard load a library that it does not use.
-export const useMutation: typeof useMutationWith = (options) => useMutationWith(options, client);
 export const useQuery = ((options: UseQueryOptions) => useQueryWith(options, client)) as typeof useQueryWith;
+
+/** While a call is under way, a second press or a second Enter does nothing. */
+export const useMutation: typeof useMutationWith = (options) => {
+  const mutation = useMutationWith(options, client);
+  return mutation.isPending ? { ...mutation, mutate: () => undefined } : mutation;
+};

@@ -1,5 +1,5 @@
 /** An invite is an expiry date that the server has signed, so every server on a database accepts it and none stores it. */
-import { inviteLink } from '@/lib/domain/account/invite-link';
+import { inviteLink } from '@/lib/domain/account/account';
 import { sentences, t } from '@/lib/domain/language';
 import { DAY } from '@/lib/domain/time/units';
 import type { Context } from '../context';

@@ -13,7 +13,7 @@ interface ActionRowProps extends Pick<ListRowProps, 'icon' | 'title' | 'subtitle
   failureTitle: string;
 }
 
-/** A row for something that waits on the server. A second press meanwhile does nothing. */
+/** A row for something that waits on the server. */
 export function ActionRow({ action, busyText, failureTitle, subtitle, ...row }: ActionRowProps): ReactNode {
   const { mutate, isPending } = useMutation({
     mutationFn: action,
@@ -21,12 +21,5 @@ export function ActionRow({ action, busyText, failureTitle, subtitle, ...row }: 
   });
   const { colors } = useTheme();
   const spinner = isPending && <ActivityIndicator aria-hidden color={colors.inkMuted} />;
-  return (
-    <ListRow
-      {...row}
-      trailing={spinner}
-      subtitle={isPending ? busyText : subtitle}
-      onPress={() => isPending || mutate()}
-    />
-  );
+  return <ListRow {...row} trailing={spinner} subtitle={isPending ? busyText : subtitle} onPress={() => mutate()} />;
 }

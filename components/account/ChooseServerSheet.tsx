@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { TextField } from '@/components/ui/TextField';
 import { setInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
-import { inviteIn } from '@/lib/domain/account/invite-link';
+import { inviteIn } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { fetchAbsentPhotos } from '@/lib/photos/vault';
 import { useTracker } from '@/lib/store/state';
@@ -45,9 +45,7 @@ export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
       onClose();
     },
   });
-  const submit = (): void => {
-    if (!choice.isPending) choice.mutate();
-  };
+  const submit = (): void => choice.mutate();
   return (
     <Sheet
       title={t('Your server')}

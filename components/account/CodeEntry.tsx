@@ -41,9 +41,6 @@ export function CodeEntry({ email, mailing, verify, children }: CodeEntryProps):
       startOver();
     },
   });
-  const submit = (typed: string): void => {
-    if (!entry.isPending) entry.mutate(typed);
-  };
   const isPaused = (resend.data ?? mailing).sent !== true;
 
   return (
@@ -58,12 +55,12 @@ export function CodeEntry({ email, mailing, verify, children }: CodeEntryProps):
       <CodeField
         key={round}
         onChange={setCode}
-        onComplete={submit}
+        onComplete={(typed) => entry.mutate(typed)}
         error={(entry.error ?? resend.error)?.message}
         hint={resend.isSuccess && !isPaused ? t('A new code is on its way.') : undefined}
       />
       <Stack gap="xs">
-        <Button label={t('Continue')} busy={entry.isPending} onPress={() => submit(code)} testID="verify-code" />
+        <Button label={t('Continue')} busy={entry.isPending} onPress={() => entry.mutate(code)} testID="verify-code" />
         <Row wrap justify="space-around" gap="none">
           <Button variant="link" label={t('Send a new code')} busy={resend.isPending} onPress={() => resend.mutate()} />
           {children}

@@ -23,9 +23,7 @@ export function IdentityCheck({ user, button, onProved }: IdentityCheckProps): R
   const [password, setPassword] = useState('');
   const prove = (proof: IdentityProof): Promise<void> => proveIdentity(proof).then(onProved);
   const check = useMutation({ mutationFn: async () => prove({ password: checked(triedPasswordField, password) }) });
-  const submit = (): void => {
-    if (!check.isPending) check.mutate();
-  };
+  const submit = (): void => check.mutate();
 
   if (byCode)
     return (

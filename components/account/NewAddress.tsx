@@ -38,9 +38,7 @@ export function NewAddress({ initial = '', onType, onChanged, children }: NewAdd
       return { email, mailing: await requestCode(email) };
     },
   });
-  const submit = (): void => {
-    if (!request.isPending) request.mutate();
-  };
+  const submit = (): void => request.mutate();
 
   const sent = request.data;
   if (sent) {

@@ -34,9 +34,7 @@ export function useNewPassword(onSaved: () => void): NewPassword {
     mutationFn: (password: string) => refusePassphraseAsPassword(password).then(() => setPassword(password)),
     onSuccess: onSaved,
   });
-  const submit = handleSubmit(({ password }) => {
-    if (!saving.isPending) saving.mutate(password);
-  });
+  const submit = handleSubmit(({ password }) => saving.mutate(password));
   const needsProof = saving.error instanceof ApiError && saving.error.code === 'proof_required';
   const problem = needsProof ? undefined : saving.error?.message;
   return { control, dirty: formState.isDirty, busy: saving.isPending, problem, needsProof, submit };

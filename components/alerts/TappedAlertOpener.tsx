@@ -1,7 +1,7 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect } from 'react';
 
-import { useTappedRoute } from '@/lib/alerts/tapped';
+import { useTappedRoute } from '@/lib/outside/reports';
 
 /** Opens the screen of a tapped notification. Mount it beside the navigator, once the wearer is admitted. */
 export function TappedAlertOpener(): null {

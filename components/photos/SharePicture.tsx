@@ -16,17 +16,9 @@ interface SharePictureProps {
 
 /** Hands an unencrypted copy to the share sheet, or in a browser downloads it. */
 export function SharePicture({ name, label, readJpeg }: SharePictureProps): ReactNode {
-  const { mutate, isPending } = useMutation({
+  const { mutate } = useMutation({
     mutationFn: async () => shareFile({ name: `${name}.jpg`, mimeType: 'image/jpeg', content: await readJpeg() }),
     onError: (error) => reportFailure(error, t('The picture could not be shared. Try again.')),
   });
-  return (
-    <IconButton
-      icon="ios-share"
-      label={label}
-      variant="tile"
-      onPress={() => isPending || mutate()}
-      testID="share-picture"
-    />
-  );
+  return <IconButton icon="ios-share" label={label} variant="tile" onPress={() => mutate()} testID="share-picture" />;
 }

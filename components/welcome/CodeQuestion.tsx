@@ -65,9 +65,6 @@ export function CodeQuestion({ email, question, onAnswer, onBack }: CodeQuestion
     onError: (error) => asksForInvite(error) && setNeedsInvite(true),
   });
   const pending = answer.isPending ? answer.variables : null;
-  const send = (choice: 'own' | 'empty'): void => {
-    if (!pending) answer.mutate(choice);
-  };
 
   const { title, explain } = QUESTIONS[question.code];
   return (
@@ -80,7 +77,7 @@ export function CodeQuestion({ email, question, onAnswer, onBack }: CodeQuestion
           autoComplete="current-password"
           value={password}
           onChangeText={setPassword}
-          onSubmitEditing={() => send('own')}
+          onSubmitEditing={() => answer.mutate('own')}
           testID="password"
         />
       )}
@@ -88,13 +85,13 @@ export function CodeQuestion({ email, question, onAnswer, onBack }: CodeQuestion
       <ErrorText message={answer.isIdle && needsInvite ? question.message : answer.error?.message} />
       <Stack gap="sm">
         {mayBeOwn && (
-          <Button label={t('Sign in')} busy={pending === 'own'} onPress={() => send('own')} testID="sign-in" />
+          <Button label={t('Sign in')} busy={pending === 'own'} onPress={() => answer.mutate('own')} testID="sign-in" />
         )}
         <Button
           variant={asksForInvite(question) ? 'primary' : 'secondary'}
           label={t('Start an empty account')}
           busy={pending === 'empty'}
-          onPress={() => send('empty')}
+          onPress={() => answer.mutate('empty')}
           testID="start-empty"
         />
         <Button variant="link" label={t('Back to sign-in')} onPress={onBack} />

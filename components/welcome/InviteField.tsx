@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { TextField } from '@/components/ui/TextField';
 import { setInvite } from '@/hooks/useEntryStep';
-import { inviteIn } from '@/lib/domain/account/invite-link';
+import { inviteIn } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { ApiError } from '@/lib/sync/http';
 

@@ -44,6 +44,8 @@ const noStorage = (): UnsavedPress => ({
   isKept: true,
 });
 
+const mustWait = (outcome: SavedPress | UnsavedPress): boolean => 'isKept' in outcome && outcome.isKept;
+
 const queued = serialQueue();
 
 /** A device that has only just signed in must pull before it knows the plan, or which side the aligners are on. */
@@ -76,7 +78,7 @@ export function savePress(press: Press): Promise<SavedPress | UnsavedPress> {
   return queued(async () => {
     await openRecords();
     const outcome = await trySaving(press);
-    if ('isKept' in outcome && outcome.isKept) await setWaitingPresses([...(await waitingPresses()), press]);
+    if (mustWait(outcome)) await setWaitingPresses([...(await waitingPresses()), press]);
     return outcome;
   });
 }
@@ -86,10 +88,7 @@ export function saveWaitingPresses(): Promise<void> {
   return queued(async () => {
     const presses = await waitingPresses();
     const left: Press[] = [];
-    for (const press of presses) {
-      const outcome = await trySaving(press);
-      if ('isKept' in outcome && outcome.isKept) left.push(press);
-    }
+    for (const press of presses) if (mustWait(await trySaving(press))) left.push(press);
     if (left.length < presses.length) await setWaitingPresses(left);
   });
 }

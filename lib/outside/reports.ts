@@ -3,6 +3,7 @@ import { create } from 'zustand';
 
 import { readZone } from '@/lib/device/region/locale';
 import { notifications } from '@/lib/device/alerts/notifications';
+import type { AlertRoute } from '@/lib/domain/alerts/alert';
 import { t } from '@/lib/domain/language';
 import type { LinkAction } from '@/lib/domain/outside/links';
 import type { Press } from '@/lib/domain/outside/press';
@@ -20,6 +21,9 @@ type PressReport =
 
 /** Waits here until it has been shown. A press can start the app, long before it has a screen. */
 export const usePressReport = create<PressReport | null>(() => null);
+
+/** Where a tapped notification or a link leads, until that screen has been opened. */
+export const useTappedRoute = create<AlertRoute | null>(() => null);
 
 const REPEATED = { in: () => t('They were already marked as in.'), out: () => t('They were already marked as out.') };
 

@@ -1,10 +1,7 @@
 /** Listens to everything that can tap In or Out from outside the app: notifications, links, icon shortcuts and widgets. */
 import { settleAlerts } from '@/lib/alerts/scheduler';
-import { useTappedRoute } from '@/lib/alerts/tapped';
-import { onIconShortcut } from '@/lib/device/outside/icon-shortcuts';
 import { isInForeground } from '@/lib/device/lifecycle/lifecycle';
-import { tapLinks } from '@/lib/device/outside/links';
-import type { FollowedLink } from '@/lib/device/outside/links-types';
+import { type FollowedLink, tapLinks } from '@/lib/device/outside/links';
 import { notifications } from '@/lib/device/alerts/notifications';
 import type { AlertEvent } from '@/lib/device/alerts/notifications-types';
 import type { Press } from '@/lib/domain/outside/press';
@@ -12,7 +9,7 @@ import { useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { openRecords, retryWaitingPresses, savePress, saveWaitingPresses } from './presses';
-import { reportByNotification, reportOnScreen, usePressReport } from './reports';
+import { reportByNotification, reportOnScreen, usePressReport, useTappedRoute } from './reports';
 import { type PhoneWidgets, runWidgets } from './widgets';
 
 let settleWidgets: (() => Promise<void>) | undefined;
@@ -63,7 +60,6 @@ async function handleAlertEvent(event: AlertEvent): Promise<void> {
 export function startOutsideTaps(widgets: PhoneWidgets | null): void {
   notifications.listen(handleAlertEvent);
   tapLinks.listen(followLink);
-  onIconShortcut(followLink);
   retryWaitingPresses();
   if (!widgets) return;
   settleWidgets = runWidgets(widgets);

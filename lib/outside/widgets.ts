@@ -31,11 +31,12 @@ export function runWidgets(widgets: PhoneWidgets): () => Promise<void> {
   );
 
   whenChanged(
-    ({ phase, account, now, deviceZone, language }) => [
+    ({ phase, account, now, deviceZone, conventions, language }) => [
       phase,
       account?.records,
       Math.floor(now / REDRAW_EVERY),
       deviceZone,
+      conventions,
       language,
     ],
     settle,

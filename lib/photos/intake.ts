@@ -3,8 +3,14 @@ import { create } from 'zustand';
 
 import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { photoFiles } from '@/lib/device/storage/photo-files';
-import { chooseImages, imagesLeftBehind, imagesNeverDelivered } from '@/lib/device/images/picked-image';
-import type { ChosenImage, PhotoSource, PickedPhoto } from '@/lib/device/images/picked-image-types';
+import {
+  chooseImages,
+  type ChosenImage,
+  imagesLeftBehind,
+  imagesNeverDelivered,
+  type PhotoSource,
+  type PickedPhoto,
+} from '@/lib/device/images/picked-image';
 import { t } from '@/lib/domain/language';
 import { MAX_IMPORT } from '@/lib/domain/photos/limits';
 import { Refusal } from '@/lib/domain/records/context';

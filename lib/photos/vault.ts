@@ -1,7 +1,7 @@
 // Encrypts photos into this device's files, and decrypts them from there or from the server.
 import { type Sealed, seal, unseal } from '@/lib/device/crypto/cipher';
 import { photoFiles } from '@/lib/device/storage/photo-files';
-import type { PickedPhoto } from '@/lib/device/images/picked-image-types';
+import type { PickedPhoto } from '@/lib/device/images/picked-image';
 import { type Picture, unsealPicture } from '@/lib/device/images/picture';
 import { newId } from '@/lib/device/crypto/random';
 import { type Phrase, t } from '@/lib/domain/language';

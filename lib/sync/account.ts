@@ -9,8 +9,8 @@ import {
   type CodeSignIn,
   type IdentityProof,
   signInReplySchema,
+  inviteLink,
 } from '@/lib/domain/account/account';
-import { inviteLink } from '@/lib/domain/account/invite-link';
 import { sentences, t } from '@/lib/domain/language';
 import { deviceProofsFor } from '@/lib/store/device-proofs';
 import { useTracker } from '@/lib/store/state';

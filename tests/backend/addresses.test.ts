@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { INVITE_DAYS, inviteNotice } from '@/backend/auth/invites';
 import { PROOF_LIFE } from '@/backend/auth/recent-proof';
-import { inviteIn } from '@/lib/domain/account/invite-link';
+import { inviteIn } from '@/lib/domain/account/account';
 import { DAY, HOUR } from '@/lib/domain/time/units';
 
 import { onBothEngines, PASSWORD, wearerOf } from './support';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { doubtAbout } from '@/lib/domain/account/address-typos';
-import { inviteIn } from '@/lib/domain/account/invite-link';
+import { inviteIn } from '@/lib/domain/account/account';
 import { originsFor } from '@/lib/domain/account/server-address';
 
 test("a server's address gives the same origin however it is typed or pasted", () => {

@@ -5,7 +5,7 @@ import { before, describe, test } from 'node:test';
 
 import plist from '@expo/plist';
 
-import { WIDGET_NAME } from '@/lib/device/outside/widget-name';
+import { WIDGET_NAME } from '@/lib/domain/outside/glance';
 import { APP_LINK_ROOT, linkActionOf } from '@/lib/domain/outside/links';
 
 import { APP_ID, prebuiltProject } from '../support/prebuild';

@@ -4,12 +4,27 @@ import * as ImagePicker from 'expo-image-picker';
 
 import { type Phrase, t } from '@/lib/domain/language';
 import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
-import { JPEG_QUALITY, MAX_IMPORT, shrunkToFit } from '@/lib/domain/photos/limits';
+import { JPEG_QUALITY, MAX_IMPORT, shrunkToFit, type Size } from '@/lib/domain/photos/limits';
 import type { DateClues } from '@/lib/domain/photos/taken';
 import { Refusal } from '@/lib/domain/records/context';
 
 import { PICKER_FOLDER } from '../storage/photo-files';
-import type { ChosenImage, PhotoSource, PickedPhoto } from './picked-image-types';
+
+export type PhotoSource = 'camera' | 'library';
+
+/** A photo in memory, ready to be encrypted. */
+export interface PickedPhoto extends Size {
+  jpeg: Uint8Array;
+  clues: DateClues;
+}
+
+/** An image as the camera or the library handed it over. */
+export interface ChosenImage {
+  /** Draws it afresh, which turns it upright, shrinks it and leaves all its metadata behind. */
+  redraw(): Promise<PickedPhoto>;
+  /** Deletes the picker's unencrypted copy, where there is one. */
+  discard?(): void;
+}
 
 export const unreadableHint: Phrase = () => t('It may be damaged. Try a JPEG or PNG copy.');
 

@@ -4,7 +4,7 @@ import { shrunkToFit } from '@/lib/domain/photos/limits';
 
 import { drawJpeg } from './canvas-jpeg';
 import { askForFiles } from '../files/file-input';
-import type { ChosenImage, PhotoSource, PickedPhoto } from './picked-image-types';
+import type { ChosenImage, PhotoSource, PickedPhoto } from './picked-image';
 
 // In a browser, Expo's picker drops a whole batch for one file of unknown type. Its manipulator takes half a file
 // for a whole one, and resizes in script on a full-size canvas, which takes seconds and which Safari may refuse.

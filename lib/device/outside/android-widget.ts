@@ -6,9 +6,8 @@ import {
 } from 'react-native-android-widget';
 
 import { isAlertButton } from '@/lib/domain/alerts/alert';
+import { WIDGET_NAME } from '@/lib/domain/outside/glance';
 import type { Press } from '@/lib/domain/outside/press';
-
-import { WIDGET_NAME } from './widget-name';
 
 export type WidgetSize = Pick<WidgetInfo, 'width' | 'height'>;
 

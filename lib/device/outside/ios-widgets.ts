@@ -1,9 +1,8 @@
 import { createLiveActivity, createWidget, type LiveActivityComponent, type WidgetEnvironment } from 'expo-widgets';
 import type { JSX } from 'react';
 
+import { WIDGET_NAME } from '@/lib/domain/outside/glance';
 import type { Instant } from '@/lib/domain/time/units';
-
-import { WIDGET_NAME } from './widget-name';
 
 /** Answers a function that replaces what the widget will show, and when. */
 export function iosWidget<Props extends object>(

@@ -1,8 +1,24 @@
+import { addListener as onIconShortcut } from 'expo-quick-actions';
 import { Linking, Platform } from 'react-native';
 
-import { APP_LINK_ROOT, linkActionOf } from '@/lib/domain/outside/links';
+import { APP_LINK_ROOT, type LinkAction, linkActionOf } from '@/lib/domain/outside/links';
+import type { Instant } from '@/lib/domain/time/units';
 
-import type { FollowedLink, TapLinks } from './links-types';
+export interface FollowedLink {
+  action: LinkAction;
+  at: Instant;
+  /** Another site sent the wearer here, so they may not have meant it. */
+  isForeign: boolean;
+}
+
+export interface TapLinks {
+  /** What goes before `in`, `out` or `toggle`. */
+  readonly root: string;
+  /** For the life of the process. */
+  listen(handler: (link: FollowedLink) => void): void;
+  /** Hands over the link that opened the app's screen, if one did. */
+  takeOpeningLink(): Promise<void>;
+}
 
 let handle: ((link: FollowedLink) => void) | undefined;
 let hasOpened = false;
@@ -19,6 +35,8 @@ export const tapLinks: TapLinks = {
   listen(handler) {
     handle = handler;
     Linking.addEventListener('url', ({ url }) => follow(url, Date.now()));
+    // Only iOS calls this, also for the shortcut that started the app. On Android the icon's shortcuts are links.
+    onIconShortcut(({ id }) => follow(id, Date.now()));
   },
 
   async takeOpeningLink() {

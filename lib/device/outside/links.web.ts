@@ -1,6 +1,6 @@
 import { ASK_FIRST, linkActionOf } from '@/lib/domain/outside/links';
 
-import type { TapLinks } from './links-types';
+import type { TapLinks } from './links';
 
 function cameFromAnotherSite(): boolean {
   const { referrer } = document;

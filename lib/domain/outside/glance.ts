@@ -18,6 +18,9 @@ import { buildWearView, type WearView } from '../wear/view';
 import { APP_LINK_ROOT } from './links';
 import { type Prospect, prospectOf, stateInWords } from '../wear/days/brief-wording';
 
+/** As in plugins/widgets.js. Both systems find the widget by this name. */
+export const WIDGET_NAME = 'WearWidget';
+
 export interface WornSoFar {
   ms: number;
   /** `14 h 48 m` */
