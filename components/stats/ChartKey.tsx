@@ -5,7 +5,7 @@ import { ROLLING_DAYS, VERDICTS } from '@/lib/domain/stats/periods/bars';
 import { type BarLook, isInQuestion, isStriped, lookOf } from '@/lib/domain/stats/chart/shapes';
 import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { drawnMs } from '@/lib/domain/stats/chart/scale';
-import { inTurn, KEY_NAMES, trailingAverageName } from '@/lib/domain/stats/wording';
+import { goalsInOrder, KEY_NAMES, trailingAverageName } from '@/lib/domain/stats/wording';
 import { formatBriefDuration } from '@/lib/domain/time/format';
 import { useTheme } from '@/theme';
 
@@ -29,7 +29,7 @@ export function ChartKey({ page: { bars, averages, spans, overall } }: { page: P
           (verdict) =>
             looks.includes(verdict) && swatch(KEY_NAMES[verdict](), verdict, [verdict, signPaint(verdict, colors)]),
         ),
-        { label: t('Goal {goal}', { goal: inTurn(goals) }), marks: [['line', goalPaint(colors)]] },
+        { label: t('Goal {goal}', { goal: goalsInOrder(goals) }), marks: [['line', goalPaint(colors)]] },
         averages.some((ms) => ms !== null) && {
           label: trailingAverageName(ROLLING_DAYS, overall),
           marks: [['line', linePaint(colors[AVERAGE_INK], 2.2)]],

@@ -4,7 +4,7 @@ import { base64Field, choiceField, idField, instantField, wholeNumberField, zone
 import { mergeRules } from './merge-rules';
 import { alignerNumberField } from './plan';
 
-export const UPLOAD_STATES = ['local', 'uploading', 'synced', 'failed'] as const;
+const UPLOAD_STATES = ['local', 'uploading', 'synced', 'failed'] as const;
 
 const pixelsField = wholeNumberField({ min: 1, max: 20_000 }, 'pixels');
 

@@ -117,7 +117,7 @@ export function trailingAverageName(length: number, of: { byNight: boolean }): s
 }
 
 /** Goals in the order that they held. */
-export function inTurn(goals: string[]): string {
+export function goalsInOrder(goals: string[]): string {
   return goals.reduce((earlier, later) => t('{earlier}, then {later}', { earlier, later, context: 'wear goals' }));
 }
 

@@ -7,7 +7,7 @@ import { isOnlyANote, notesInSession } from './old-formats';
 import { reviseSessions, type Session, type SessionRow } from './sessions';
 
 type NoteRow = Pick<Row<'WearNote'>, 'id' | 'data'>;
-export type ImportRow = Pick<Row<'WearImport'>, 'id' | 'data'>;
+type ImportRow = Pick<Row<'WearImport'>, 'id' | 'data'>;
 
 /** A WearNote with its times read. */
 export interface Note {

@@ -30,7 +30,7 @@ type Draft = { -readonly [Key in keyof Session]: Session[Key] };
  * - `hand`: the wearer typed the end, and a tap that their device had not seen can still end it sooner;
  * - `given`: it came whole, from the API, and stands as it is.
  */
-export type Ending = 'open' | 'tap' | 'hand' | 'given';
+type Ending = 'open' | 'tap' | 'hand' | 'given';
 
 export function endingOf({ endUtc, outEventId, typedEndUtc }: WearSession): Ending {
   if (!endUtc) return 'open';

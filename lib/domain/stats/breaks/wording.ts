@@ -16,7 +16,7 @@ import { type BreakHabits, countEstimated, countOverLimit } from './breaks';
 import { meanOf } from '../numbers';
 import { NO_FIGURE } from '../wording';
 
-export interface OutEntry {
+interface OutEntry {
   label: string;
   ms: number;
   value: string;

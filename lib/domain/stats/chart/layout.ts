@@ -20,7 +20,7 @@ export interface Column {
   height: number;
 }
 
-export interface Level {
+interface Level {
   hours: number;
   label: string;
   y: number;

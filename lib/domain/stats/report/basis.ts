@@ -5,7 +5,7 @@ import type { NotCounted } from '../../treatment/day';
 import { type DayKind, type DayTotal, dayTotals } from '../../wear/days/totals';
 import { rangeUntil, runsOf } from '../periods/periods';
 import type { ReportSource } from './report';
-import { estimatedCount, inTurn, perUnit, unconfirmedCount } from '../wording';
+import { estimatedCount, goalsInOrder, perUnit, unconfirmedCount } from '../wording';
 
 type DayCount = (days: number) => string;
 
@@ -66,7 +66,7 @@ export function treatmentLine({ view, range, conventions }: ReportSource): strin
 /** Every goal that these days were judged by, which need not be today's. */
 export function goalsLine(counted: DayTotal[], { conventions }: ReportSource): string {
   const runs = runsOf(counted, ({ goalMs, byNight }) => `${goalMs} ${byNight}`);
-  return inTurn(
+  return goalsInOrder(
     runs.map(([day], index) => {
       const goal = perUnit(formatBriefDuration(day.goalMs), day);
       return index === 0

@@ -17,7 +17,7 @@ import { edgesOf, reachOf, wearDateAt } from './edges';
  * - `estimated`: at least one of its ends was assumed, answered for or imported;
  * - `untimed`: what an imported total leaves over, which was at no particular time.
  */
-export type GapKind = 'break' | 'fumble' | 'unlogged' | 'off-hours' | 'estimated' | 'untimed';
+type GapKind = 'break' | 'fumble' | 'unlogged' | 'off-hours' | 'estimated' | 'untimed';
 
 /** A spell of time out. */
 export interface Break extends Pick<Spell, 'startIsKnown' | 'endIsKnown'> {

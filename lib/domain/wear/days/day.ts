@@ -23,14 +23,14 @@ export interface DaySession {
   wornMs: number;
 }
 
-export interface WornPiece extends Span {
+interface WornPiece extends Span {
   kind: ReturnType<typeof kindOfWear>;
   grounds: Grounds;
   /** Sets its date and time of day. */
   zone: Zone;
 }
 
-export interface DayBreak extends Break {
+interface DayBreak extends Break {
   /** The part that falls on this day. */
   onDay: Span;
 }

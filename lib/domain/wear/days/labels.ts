@@ -105,14 +105,17 @@ export function hourLabel(hour: number, conventions: Conventions): string {
   return hour % 24 < 12 ? t('{hour} AM', { hour: onDial }) : t('{hour} PM', { hour: onDial });
 }
 
+/** `12:30 to 13:05`, for each break of a day. */
+export function spokenBreaks({ breaks }: WearDay, conventions: Conventions): string[] {
+  return breaks.filter(isListed).map(({ onDay, zone }) => {
+    const [from, to] = [onDay.from, onDay.to].map((at) => formatTime(at, zone, conventions));
+    return t('{from} to {to}', { from, to });
+  });
+}
+
 /** What a screen reader says for a day's timeline. */
-export function spokenTimeline({ wornMs, breaks }: WearDay, conventions: Conventions): string {
-  const spoken = breaks.filter(isListed).map(({ onDay, zone }) =>
-    t('{from} to {to}', {
-      from: formatTime(onDay.from, zone, conventions),
-      to: formatTime(onDay.to, zone, conventions),
-    }),
-  );
+export function spokenTimeline(day: WearDay, conventions: Conventions): string {
+  const spoken = spokenBreaks(day, conventions);
   const out =
     spoken.length === 0
       ? t('No breaks.')
@@ -120,5 +123,5 @@ export function spokenTimeline({ wornMs, breaks }: WearDay, conventions: Convent
           breaks: spoken.length,
           times: spoken.join(', '),
         });
-  return sentences(t('Timeline. Worn {duration}.', { duration: formatBriefDuration(wornMs) }), out);
+  return sentences(t('Timeline. Worn {duration}.', { duration: formatBriefDuration(day.wornMs) }), out);
 }

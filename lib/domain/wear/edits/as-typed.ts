@@ -3,17 +3,13 @@ import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { type Note, notesWithin } from '../../records/history/history';
 import { withChanges } from '../../records/with-changes';
-import { overlapOf, type Span, spansLeft } from '../../time/spans';
+import { overlapOf, type Span } from '../../time/spans';
 import { fromIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
 import { factsBetween, type Stretch } from '../timeline/facts';
-import { newNote, packParts, type Part, partsOf } from '../timeline/notes';
+import { newNote, packParts, type Part, partsLeft, partsOf, partsWithin } from '../timeline/notes';
 import { viewForEdit } from '../view';
-
-export function partsLeft(parts: Part[], taken: Span[]): Part[] {
-  return parts.flatMap((part) => spansLeft(part, taken).map((span) => ({ ...part, ...span })));
-}
 
 /** The time that changes sides when a spell is given other times. */
 export function partsMoved(side: 'in' | 'out', was: Span, becomes: Span): Part[] {
@@ -78,10 +74,7 @@ export function keepingGuesses(edit: Edit): Edit {
     edit(records, occasion).map((change) => {
       if (change.entity !== 'WearNote' || change.data?.kind !== 'assumed') return change;
       const span = { from: fromIso(change.data.fromUtc), to: fromIso(change.data.toUtc) };
-      const parts = notesWithin(records.history, span.from, span.to)
-        .filter(({ data }) => data.kind === 'assumed')
-        .flatMap(partsOf)
-        .map((part) => ({ ...part, ...overlapOf(part, span) }));
-      return { ...change, data: { ...change.data, parts: packParts(parts.filter(({ from, to }) => from < to)) } };
+      const guesses = notesWithin(records.history, span.from, span.to).filter(({ data }) => data.kind === 'assumed');
+      return { ...change, data: { ...change.data, parts: packParts(partsWithin(guesses.flatMap(partsOf), span)) } };
     });
 }

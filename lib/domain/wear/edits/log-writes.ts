@@ -7,11 +7,11 @@ import { DAY } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
 import { factsBetween, type Stretch } from '../timeline/facts';
-import { newNote, type Part } from '../timeline/notes';
+import { newNote, type Part, partsLeft } from '../timeline/notes';
 import { type Spell, spellsAround } from '../timeline/spells';
 import { timelineBetween } from '../timeline/timeline';
 import { viewForEdit, type WearView } from '../view';
-import { asTyped, keepingGuesses, partsLeft } from './as-typed';
+import { asTyped, keepingGuesses } from './as-typed';
 import { manualSession, moveEdge, type Piece, replaceSessions, sessionsAt } from './by-hand';
 
 /**

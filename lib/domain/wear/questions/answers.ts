@@ -3,13 +3,13 @@ import { t } from '../../language';
 import { type Edit, Refusal } from '../../records/context';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
-import { overlapOf, type Span, spansLeft } from '../../time/spans';
+import { type Span, spansLeft } from '../../time/spans';
 import { DAY, HOUR, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
 import { edgesOf, wearDateAt } from '../days/edges';
 import { impliedTap } from '../taps/taps';
-import { newNote, type Part, partsAround } from '../timeline/notes';
+import { newNote, type Part, partsAround, partsLeft } from '../timeline/notes';
 import { wearState } from '../timeline/state';
 import { usualTimeOut } from '../timeline/usual';
 import { viewForEdit, type WearView } from '../view';
@@ -47,10 +47,7 @@ export function partsFor(view: WearView, forgotten: Forgotten, answer: Answer): 
   const days = answer === 'uncounted' ? daysToLeaveOut(view, forgotten) : [];
   if (days.length === 0) return usual;
   const leftOut = { from: days[0].from, to: days[days.length - 1].to };
-  const edges = spansLeft(forgotten, [leftOut]).flatMap((edge) =>
-    usual.map((part) => ({ ...part, ...overlapOf(part, edge) })),
-  );
-  const parts: Part[] = [...edges.filter((part) => part.from < part.to), { side: 'unknown', ...leftOut }];
+  const parts: Part[] = [...partsLeft(usual, [leftOut]), { side: 'unknown', ...leftOut }];
   return parts.sort((a, b) => a.from - b.from);
 }
 

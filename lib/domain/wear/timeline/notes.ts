@@ -2,7 +2,7 @@
 import type { Edit, Occasion } from '../../records/context';
 import { type Note, notesWithin, type WearHistory } from '../../records/history/history';
 import type { NotePart, WearNote } from '../../records/wear';
-import { type Span, spansLeft } from '../../time/spans';
+import { overlapOf, type Span, spansLeft } from '../../time/spans';
 import { fromIso, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { LEFT_RUNNING } from './facts';
@@ -19,6 +19,14 @@ export function partsAround(whole: Span, side: 'in' | 'out', others: Span[]): Pa
     ...main.map((span): Part => ({ ...span, side })),
     ...spansLeft(whole, main).map((span): Part => ({ ...span, side: otherSide })),
   ].sort((a, b) => a.from - b.from);
+}
+
+export function partsLeft(parts: Part[], taken: Span[]): Part[] {
+  return parts.flatMap((part) => spansLeft(part, taken).map((span) => ({ ...part, ...span })));
+}
+
+export function partsWithin(parts: Part[], span: Span): Part[] {
+  return parts.map((part) => ({ ...part, ...overlapOf(part, span) })).filter(({ from, to }) => from < to);
 }
 
 export function packParts(parts: Part[]): NotePart[] {
