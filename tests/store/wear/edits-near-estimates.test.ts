@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { deleteSession, moveBreak } from '@/lib/domain/wear/edits/log-edits';
+import { addBreak, deleteSession, moveBreak } from '@/lib/domain/wear/edits/log-edits';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
@@ -40,4 +40,10 @@ test('moving an assumed break does not bring back the wear that was deleted afte
   await device.perform(deleteSession(device.records.history.sessions[1].id));
   await device.perform(moveBreak(at('19:20'), span('18:30', '19:20')));
   assert.deepEqual(device.worn, ['~13:20-18:30', '19:20-19:50']);
+});
+
+test('a break from estimated wear into a tapped session keeps the rest of that session', async () => {
+  const device = await tapped('in 06:00', 'out 08:00', 'out 12:00', 'in 12:30', 'out 19:00');
+  await device.perform(addBreak(span('11:30', '13:00')));
+  assert.deepEqual(device.worn, ['06:00-08:00', '~08:30-11:30', '13:00-19:00']);
 });

@@ -1,11 +1,12 @@
 /** The rhythm view: a row for each day across its 24 hours, so that breaks at the same time of day line up. */
 import { t } from '../../language';
 import { earlierOf, laterOf, toDayNumber } from '../../time/dates';
-import { type Conventions, formatTime } from '../../time/format';
+import type { Conventions } from '../../time/format';
 import { DAY, type Instant } from '../../time/units';
 import { offsetAt, type Zone } from '../../time/zones';
 import { isListed } from '../../wear/days/breaks';
 import { describeDay, timedWear, type WearDay } from '../../wear/days/day';
+import { spokenBreaks } from '../../wear/days/labels';
 import type { WearView } from '../../wear/view';
 import { type Bar, barsIn, isBlank } from '../periods/bars';
 import { trackedRange } from '../periods/paging';
@@ -58,10 +59,7 @@ export function rhythmOf(view: WearView, period: DateRange): RhythmRow[] {
 }
 
 export function spokenRow({ bar, day }: RhythmRow, conventions: Conventions): string {
-  const times = (isBlank(bar) ? [] : day.breaks).filter(isListed).map(({ onDay, zone }) => {
-    const [from, to] = [onDay.from, onDay.to].map((at) => formatTime(at, zone, conventions));
-    return t('{from} to {to}', { from, to });
-  });
+  const times = isBlank(bar) ? [] : spokenBreaks(day, conventions);
   const summary = spokenBar(bar, 'day', conventions);
   return times.length > 0
     ? t('{summary}. Out {times}', { summary, times: times.join(', '), context: 'aligners were out at these times' })

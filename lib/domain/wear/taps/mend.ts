@@ -38,7 +38,7 @@ import {
 const SESSIONS_IN_A_SPAN = 50;
 
 /** Tells an event that was undone from one that has yet to arrive. */
-export type WasDeleted = (eventId: string) => boolean;
+type WasDeleted = (eventId: string) => boolean;
 
 /** Whatever can end a session. With no tap, it is an Out known only as the end of a session from the API. */
 interface Ender {
@@ -108,6 +108,16 @@ function unstartedSessions(records: Records, standing: Tap[], since: Instant): {
 }
 
 /**
+ * Whether the In that began a session has given way. The end of a break that was typed into an estimate can fall on the
+ * start of any session, and speaks only for one that it began itself.
+ */
+function hasLostItsIn(id: string, { startUtc }: WearSession, standing: Tap[], givenWay: Tap[]): boolean {
+  const isAtStart = ({ side, data }: Tap): boolean => side === 'in' && data.atUtc === startUtc;
+  const began = (tap: Tap): boolean => isAtStart(tap) && (tap.data.source !== 'estimate' || tap.id === id);
+  return givenWay.some(began) && !standing.some(isAtStart);
+}
+
+/**
  * Mending years of wear at once would hold a phone up for a second, so it can be done in these spans, one after another.
  * Each holds a few dozen sessions, and the last has no end. An ordinary write needs only that one.
  */
@@ -141,12 +151,6 @@ export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: Was
     ...stored.filter(({ data }) => endsWithOut(data) && !data.outEventId).map(({ end }) => ({ at: end })),
   ].sort(inOrder);
 
-  const isInAt = (taps: Tap[], startUtc: string): boolean =>
-    taps.some(({ side, data }) => side === 'in' && data.atUtc === startUtc);
-  // A session goes with the In that began it, when that is undone or gives way, unless the wearer has typed its times.
-  const hasLostItsIn = (id: string, { startUtc, edited }: WearSession): boolean =>
-    (!edited && wasDeleted(id)) || (isInAt(givenWay, startUtc) && !isInAt(standing, startUtc));
-
   const candidates = [
     ...stored.map(({ id, data }) => ({ id, data, isStored: true })),
     ...unstartedSessions(records, standing, since).map((session) => ({ ...session, isStored: false })),
@@ -159,7 +163,8 @@ export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: Was
   let coveredUntil = -Infinity;
   for (const { id, start, data, isStored } of candidates) {
     if (!isStored && start < coveredUntil) continue;
-    if (isStored && hasLostItsIn(id, data)) {
+    // A session goes with the In that began it, when that is undone, unless the wearer has typed its times.
+    if (isStored && ((!data.edited && wasDeleted(id)) || hasLostItsIn(id, data, standing, givenWay))) {
       mends.push(sessionChange(id, null));
       continue;
     }
