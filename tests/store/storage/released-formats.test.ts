@@ -1,7 +1,14 @@
 // Each fixture is what a released app wrote. None is ever regenerated: a new format adds a fixture and a migration.
 import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import { test } from 'node:test';
 
+import { currentBreak } from '@/lib/domain/alerts/overrun';
+import { openArchive } from '@/lib/domain/backup/archive';
+import { readDocument } from '@/lib/domain/backup/document';
+import { ENTITIES } from '@/lib/domain/records/entities';
+import { NO_PAUSES } from '@/lib/domain/steps';
 import { toIso } from '@/lib/domain/time/units';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { adoptRecords } from '@/lib/store/adopt';
@@ -10,9 +17,11 @@ import { STORAGE_KEYS } from '@/lib/store/keys';
 import first from '../../fixtures/device-store-1.json';
 import second from '../../fixtures/device-store-2.json';
 import estimates from '../../fixtures/device-store-2-estimates.json';
+import third from '../../fixtures/device-store-3.json';
 import { generateHistory } from '../../support/history';
 import { MemoryStorage } from '../../support/memory-storage';
-import { tapOut } from '../../support/taps';
+import { FIXTURE } from '../../support/photos';
+import { tapIn, tapOut } from '../../support/taps';
 import { patch } from '../support/device';
 import { MemoryServer } from '../support/memory-server';
 import { Phone } from '../support/phone';
@@ -104,12 +113,52 @@ test('a device store of format 2 opens whole, archive included, and can be writt
   assert.equal((await phone.restart()).times.at(-1), '08:00-18:00');
 });
 
-test('a store in which 2.0.0 kept answers, edits and an import gives the totals that 2.0.0 gave', async () => {
-  const { now, zone, totals } = estimates;
-  const { view } = await Object.assign(phoneWith(estimates), { zone }).at(now).restart();
-  const days = dayTotals(view, totals[0][0], totals.at(-1)[0]);
+function assertTotals({ view }, totals) {
+  const dates = new Set(totals.map(([date]) => date));
+  const days = dayTotals(view, totals[0][0], totals.at(-1)[0]).filter(({ date }) => dates.has(date));
   assert.deepEqual(
     days.map(({ date, wornMs, kind, notCounted }) => [date, wornMs, kind, notCounted]),
     totals,
   );
+}
+
+test('a store in which 2.0.0 kept answers, edits and an import gives the totals that 2.0.0 gave', async () => {
+  const { now, zone, totals } = estimates;
+  assertTotals(await Object.assign(phoneWith(estimates), { zone }).at(now).restart(), totals);
+});
+
+const atThirdsTime = (entries) => Object.assign(phoneWith({ ...third, entries }), { zone: third.zone }).at(third.now);
+
+test('a device store of format 3 opens whole, with its notes, imports, running break and unsynced changes', async () => {
+  const phone = await atThirdsTime(third.entries).coldStart();
+  assert.deepEqual([phone.store.snapshot.isWhole, phone.pendingChanges], [false, 2]);
+  assert.equal(toIso(currentBreak(phone.records).alertAt), '2026-06-11T11:45:00.000Z');
+  assert.deepEqual(await phone.contents(), third.records);
+  for (const entity of ENTITIES) assert.ok(phone.records[entity].rows().length > 0, entity);
+  const kinds = new Set(phone.records.WearNote.rows().map(({ data }) => data.kind));
+  assert.deepEqual(kinds, new Set(['typed', 'imported', 'answered', 'confirmed', 'assumed']));
+  assertTotals(phone, third.totals);
+
+  await phone.perform(tapIn());
+  assert.equal((await phone.restart()).times.at(-1), '11:20-');
+});
+
+const fileOf = (name) => new Uint8Array(readFileSync(path.join(__dirname, '../../fixtures', name)));
+
+test('a backup that 3.0.0 made restores every record, and holds the photo', async () => {
+  const [backup, phone] = [await openArchive(fileOf('backup-3.0.0.zip'), NO_PAUSES), await atThirdsTime({}).restart()];
+  await adoptRecords(phone.store, backup, 'own');
+  assert.deepEqual([backup.faults, await phone.contents()], [[], third.records]);
+  assertTotals(phone, third.totals);
+  const photos = [];
+  await backup.eachPhoto(backup.photoIds, (id, ciphertext) => photos.push([id, Buffer.from(ciphertext)]), NO_PAUSES);
+  assert.deepEqual(photos, [[FIXTURE.photo.id, FIXTURE.photo.ciphertext]]);
+});
+
+test('a JSON export that 3.0.0 made restores every record that was not deleted', async () => {
+  const [file, phone] = [await readDocument(fileOf('export-3.0.0.json'), NO_PAUSES), await atThirdsTime({}).restart()];
+  await adoptRecords(phone.store, file, 'own');
+  const live = Object.entries(third.records).filter(([, { updatedAt, ...data }]) => Object.keys(data).length > 0);
+  assert.deepEqual([file.faults, await phone.contents()], [[], Object.fromEntries(live)]);
+  assertTotals(phone, third.totals);
 });
