@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
+import { confirmRemove } from '@/components/ui/confirm';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
@@ -12,9 +12,7 @@ import { formatDate } from '@/lib/domain/time/format';
 
 async function remove(id: string, name: string): Promise<void> {
   const message = t('The wear from {name} will no longer count. What you tapped or typed stays.', { name });
-  if (await confirm({ title: t('Remove this import?'), message, confirmLabel: t('Remove'), destructive: true })) {
-    await saveRepair(removeImport(id), t('Import removed'));
-  }
+  if (await confirmRemove(t('Remove this import?'), message)) await saveRepair(removeImport(id), t('Import removed'));
 }
 
 /** Every file that has been imported, on any device. It draws nothing when there are none. */

@@ -9,6 +9,7 @@ import { ALIGNER_COUNT, stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { contentKey } from '@/lib/domain/records/sync-record';
 import type { Records } from '@/lib/domain/records/table';
+import { rememberLast } from '@/lib/domain/remember-last';
 import { flatMapInSteps, type OnStep, partOf } from '@/lib/domain/steps';
 
 import type { Draft } from './draft';
@@ -38,8 +39,13 @@ export function belongingsIn(store: RecordStore): Promise<Belongings> {
   });
 }
 
+/** Working them out takes a phone a good part of a frame, and one move asks for the same ones several times. */
+const lastStageIds = rememberLast<string[]>();
+
 function stageIdsOf(planId: string): string[] {
-  return Array.from({ length: ALIGNER_COUNT.max }, (_, index) => stageId(planId, index + 1));
+  return lastStageIds([planId], () =>
+    Array.from({ length: ALIGNER_COUNT.max }, (_, index) => stageId(planId, index + 1)),
+  );
 }
 
 /** Replaces ids wherever they stand, so that a kind of record that this release does not know moves too. */
@@ -48,8 +54,7 @@ function reassigning(
   userId: string,
   newDeviceId?: string,
 ): (record: StoredRecord) => StoredRecord {
-  // Working the stages' ids out takes a phone longer than a frame, and the same owner keeps them.
-  const [oldStageIds, newStageIds] = ownerId === userId ? [[], []] : [stageIdsOf(ownerId), stageIdsOf(userId)];
+  const [oldStageIds, newStageIds] = [stageIdsOf(ownerId), stageIdsOf(userId)];
   const newIds = new Map<unknown, string>(oldStageIds.map((id, index) => [id, newStageIds[index]]));
   newIds.set(ownerId, userId);
   if (deviceId && newDeviceId) newIds.set(deviceId, newDeviceId);
