@@ -12,6 +12,7 @@ import type { OpenedBackup } from '@/lib/backup/open-file';
 import { restoreBackup, type Restored } from '@/lib/backup/restore';
 import type { Backup } from '@/lib/domain/backup/archive';
 import { sentences, t } from '@/lib/domain/language';
+import { counted } from '@/lib/domain/records/counted';
 import type { Entity } from '@/lib/domain/records/entities';
 import type { Plan, Stage } from '@/lib/domain/records/plan';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
@@ -23,18 +24,17 @@ import { useTracker } from '@/lib/store/state';
 
 import type { WorkState } from './useLongWork';
 
-const COUNTED: Partial<Record<Entity, (count: number) => string>> = {
-  Plan: (count) => t('{count, plural, one {# treatment plan} other {# treatment plans}}', { count }),
-  Series: (count) =>
-    t('{count, plural, one {# set of refinements or retainers} other {# sets of refinements or retainers}}', { count }),
-  TimeOff: (count) => t('{count, plural, one {# stretch of time off} other {# stretches of time off}}', { count }),
-  WearSession: (count) => t('{count, plural, one {# wear session} other {# wear sessions}}', { count }),
-  WearImport: (count) => t('{count, plural, one {# imported file} other {# imported files}}', { count }),
-  Photo: (count) => t('{count, plural, one {# photo} other {# photos}}', { count }),
-  CareEvent: (count) => t('{count, plural, one {# care event} other {# care events}}', { count }),
-  ChewieSession: (count) => t('{count, plural, one {# chewie session} other {# chewie sessions}}', { count }),
-  Expense: (count) => t('{count, plural, one {# expense} other {# expenses}}', { count }),
-};
+const KINDS_NAMED: Entity[] = [
+  'Plan',
+  'Series',
+  'TimeOff',
+  'WearSession',
+  'WearImport',
+  'Photo',
+  'CareEvent',
+  'ChewieSession',
+  'Expense',
+];
 
 /** A count for each kind that a wearer would know: `1 photo`, `2 expenses`. */
 function countsOf(records: SyncRecord[]): string[] {
@@ -43,9 +43,7 @@ function countsOf(records: SyncRecord[]): string[] {
     const isEmptySession = entity === 'WearSession' && (data as WearSession).startUtc === (data as WearSession).endUtc;
     if (!deleted && !isEmptySession) counts.set(entity, (counts.get(entity) ?? 0) + 1);
   }
-  return Object.entries(COUNTED).flatMap(([entity, counted]) =>
-    counts.has(entity) ? counted(counts.get(entity)!) : [],
-  );
+  return KINDS_NAMED.flatMap((entity) => (counts.has(entity) ? counted(entity, counts.get(entity)!) : []));
 }
 
 function contentsOf({ records, photoIds, faults }: Backup): string[] {
