@@ -6,7 +6,7 @@ import { useConventions, useToday } from '@/hooks/useClock';
 import { useTable } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { byCareTime, careTypeOf } from '@/lib/domain/plan/care-events';
-import { isNearAppointment, nearAppointmentTitle } from '@/lib/domain/reminders/care';
+import { isNearAppointment, nearAppointmentTitle } from '@/lib/domain/reminders/appointments';
 
 import { CARE_ICONS } from './care-icons';
 

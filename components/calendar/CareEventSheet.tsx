@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 
 import type { Choice } from '@/components/ui/Choices';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDelete } from '@/components/ui/confirm';
 import { TimeField } from '@/components/ui/DateTimeFields';
 import { FormChoices, FormDateField } from '@/components/ui/FormFields';
 import { FormSheet } from '@/components/ui/FormSheet';
@@ -45,8 +45,7 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
   const { field: time } = useController({ control, name: 'minuteOfDay' });
 
   const remove = async (savedId: string): Promise<void> => {
-    const question = { title: t('Delete this care event?'), confirmLabel: t('Delete'), destructive: true };
-    if (await confirm(question)) await form.save(deleteCareEvent(savedId));
+    if (await confirmDelete(t('Delete this care event?'))) await form.save(deleteCareEvent(savedId));
   };
   return (
     <FormSheet

@@ -9,10 +9,9 @@ import { t } from '@/lib/domain/language';
 import { type CalendarDay, careTypesOn, describeCalendarDay } from '@/lib/domain/stats/calendar-days';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
-import { radius, themedStyles, TONE_COLORS, useTheme } from '@/theme';
+import { radius, space, themedStyles, TONE_COLORS, useTheme } from '@/theme';
 
-import { CARE_ICONS, TIME_OFF_ICONS } from './care-icons';
-import { ChangeBadge } from './ChangeBadge';
+import { CARE_ICONS, CHANGE_ICON, TIME_OFF_ICONS } from './care-icons';
 
 const ICON_SIZE = 13;
 const KIND_MARKS = { tapped: '', empty: '', estimated: '*', unconfirmed: '?' };
@@ -50,7 +49,14 @@ export function DayCell({ day, onOpen }: { day: CalendarDay; onOpen(date: LocalD
           {`${percent}%${KIND_MARKS[kind]}`}
         </Text>
       )}
-      {isStart && <ChangeBadge number={aligner?.number} />}
+      {isStart && (
+        <View style={styles.badge}>
+          <Icon name={CHANGE_ICON} size={11} color="onPrimary" />
+          <Text variant="small" strong color="onPrimary" allowFontScaling={false}>
+            {aligner?.number}
+          </Text>
+        </View>
+      )}
       {shown.length > 0 && (
         <View style={styles.icons}>
           {shown.map((name) => (
@@ -74,5 +80,15 @@ const useStyles = themedStyles((colors) => ({
     borderColor: 'transparent',
   },
   today: { borderWidth: 2, borderColor: colors.primary },
+  badge: {
+    minHeight: 15,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 1,
+    marginTop: 1,
+    paddingHorizontal: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
   icons: { flexDirection: 'row' },
 }));

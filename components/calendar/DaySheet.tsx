@@ -16,7 +16,7 @@ import { careTitle, careTypeOf } from '@/lib/domain/plan/care-events';
 import { STANDING_NAMES } from '@/lib/domain/stats/wording';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';
 import { covers } from '@/lib/domain/treatment/day';
-import { likelyStartsOn } from '@/lib/domain/treatment/marks';
+import { likelyStartsOn } from '@/lib/domain/treatment/edits/marks';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { wornOnDay } from '@/lib/domain/treatment/wording';
 

@@ -6,9 +6,9 @@ import type { DayProps } from 'react-native-calendars/src/calendar/day';
 
 import { barPaint } from '@/components/stats/chart-look';
 import { Key, type KeyEntry } from '@/components/stats/Key';
-import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
+import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -72,23 +72,14 @@ export function MonthGrid({ month, days, onMonthChange, onOpenDay }: MonthGridPr
   const weekStart = startOfWeek(month, conventions.firstWeekday);
   return (
     <Card flush gap="xs" style={[styles.card, isNarrow && styles.narrow]}>
-      <Row>
-        <IconButton
-          repeatable
-          icon="chevron-left"
-          label={t('Previous month')}
-          onPress={() => onMonthChange(addMonths(month, -1))}
-        />
-        <Text variant="heading" level={2} align="center" grow aria-live="polite">
+      <Pager
+        back={{ label: t('Previous month'), onPress: () => onMonthChange(addMonths(month, -1)) }}
+        forward={{ label: t('Next month'), onPress: () => onMonthChange(addMonths(month, 1)) }}
+      >
+        <Text variant="heading" level={2} align="center">
           {formatDate(month, 'monthAndYear', conventions)}
         </Text>
-        <IconButton
-          repeatable
-          icon="chevron-right"
-          label={t('Next month')}
-          onPress={() => onMonthChange(addMonths(month, 1))}
-        />
-      </Row>
+      </Pager>
       <Row gap="none" aria-hidden>
         {eachDate(weekStart, addDays(weekStart, 6)).map((date) => (
           <Text key={date} variant="small" align="center" grow maxFontSizeMultiplier={GRID_TEXT_SCALE}>

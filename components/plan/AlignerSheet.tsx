@@ -10,11 +10,11 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { inSequence } from '@/lib/domain/records/with-changes';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/answers';
-import { answerFormSchema } from '@/lib/domain/treatment/forms';
+import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/edits/answers';
+import { answerFormSchema } from '@/lib/domain/treatment/edits/answers';
 import { offerPhoto } from '@/lib/domain/treatment/invitations';
 import type { AlignerProgress } from '@/lib/domain/treatment/progress';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 
 import { NextChangePreview } from './NextChangePreview';
 

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -8,12 +9,13 @@ import { useConventions } from '@/hooks/useClock';
 import { saveUndoable } from '@/hooks/useUndo';
 import { useWearView, useWholeHistory } from '@/hooks/useRecords';
 import { sentences, t } from '@/lib/domain/language';
-import { alignerFacts, type Facts, needsWholeHistory } from '@/lib/domain/plan/aligner-facts';
+import { alignerFacts, type Facts } from '@/lib/domain/plan/aligner-facts';
+import type { LocalDate } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
-import { nowOn } from '@/lib/domain/treatment/moves';
+import { nowOn } from '@/lib/domain/treatment/edits/moves';
 import { unpausedDays } from '@/lib/domain/treatment/pauses';
 import { type AlignerProgress, type DueChange, lastConfirmed } from '@/lib/domain/treatment/progress';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { space, themedStyles } from '@/theme';
 
@@ -21,11 +23,16 @@ import { AlignerSheet, type OpensOn } from './AlignerSheet';
 import { markChange } from './one-tap-edits';
 import { useSheetSlot } from './useSheetSlot';
 
+/** In a shorter window, there is room above the tab bar for a card's words or for its buttons, but not for both. */
+const ROOMY_HEIGHT = 640;
+
+type QuestionCardProps = Facts & { actions: ButtonProps[]; buttonsFirst?: boolean };
+
 /** It has no icon and little padding, so that it fits under the toggle. */
-function QuestionCard({ title, lines, actions }: Facts & { actions: ButtonProps[] }): ReactNode {
+function QuestionCard({ title, lines, actions, buttonsFirst }: QuestionCardProps): ReactNode {
   const styles = useStyles();
   return (
-    <Card style={styles.card} testID="change-question">
+    <Card style={[styles.card, buttonsFirst && styles.reversed]} testID="change-question">
       <Stack role="status" gap="none">
         <Text variant="label">{title}</Text>
         {lines.length > 0 && <Text variant="caption">{sentences(...lines)}</Text>}
@@ -52,7 +59,7 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   const { today } = treatment;
   const { from, to, date } = due;
   const view = useWearView();
-  useWholeHistory(view !== null && needsWholeHistory(view, series, from.number));
+  useWholeHistory();
   const facts = view && alignerFacts(view, series, from.number);
   const dueOn = formatDate(date, 'withWeekday', useConventions());
   const isDue =
@@ -60,13 +67,17 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
       ? t('Aligner {number} is due today.', { number: to.number })
       : t('Aligner {number} was due on {date}.', { number: to.number, date: dueOn });
 
+  const title = facts?.title ?? isDue;
   const lines = facts ? [...facts.lines] : [];
   if (facts && (date < today || !from.confirmed)) lines.push(isDue);
-  const switched: ButtonProps = {
-    label: t('I’ve switched', { context: 'to the next aligner' }),
-    onPress: () => markChange(series.id, to.number, today),
-    testID: 'mark-due-change',
-  };
+  // On the day itself the headline names the change, so the buttons need no words before them.
+  const buttonsFirst = useWindowDimensions().height < ROOMY_HEIGHT && date === today;
+
+  const switchedOn = (day: LocalDate, label: string, testID = 'mark-due-change'): ButtonProps => ({
+    label,
+    onPress: () => markChange(series.id, to.number, day),
+    testID,
+  });
   const keep = {
     label: t('Keep it longer', { context: 'the aligner' }),
     onPress: () => openSheet({ kind: 'keep' }),
@@ -74,29 +85,24 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   };
   // A joiner has just said that the aligner before is still in, so they cannot have switched on an earlier day.
   if (date === today || to !== current) {
-    return (
-      <QuestionCard title={facts?.title ?? isDue} lines={lines} actions={[{ ...switched, variant: 'primary' }, keep]} />
-    );
+    const switched = switchedOn(today, t('I’ve switched', { context: 'to the next aligner' }));
+    const actions: ButtonProps[] = [{ ...switched, variant: 'primary' }, keep];
+    return <QuestionCard title={title} lines={lines} actions={actions} buttonsFirst={buttonsFirst} />;
   }
-  const daysIfToday = unpausedDays(treatment, from.startDate, today);
-  const onTime = {
-    label: t('I switched then', { context: 'to the next aligner, on the day it was due' }),
-    onPress: () => markChange(series.id, to.number, date),
-    testID: 'mark-change-on-time',
-  };
-  return (
-    <QuestionCard
-      title={facts?.title ?? isDue}
-      lines={[
-        ...lines,
-        t('If you switched today, aligner {number} had {days, plural, one {# day} other {# days}}.', {
-          number: from.number,
-          days: daysIfToday,
-        }),
-      ]}
-      actions={[onTime, { ...switched, label: t('I switched today', { context: 'to the next aligner' }) }, keep]}
-    />
-  );
+  const ifToday = t('If you switched today, aligner {number} had {days, plural, one {# day} other {# days}}.', {
+    number: from.number,
+    days: unpausedDays(treatment, from.startDate, today),
+  });
+  const actions = [
+    switchedOn(
+      date,
+      t('I switched then', { context: 'to the next aligner, on the day it was due' }),
+      'mark-change-on-time',
+    ),
+    switchedOn(today, t('I switched today', { context: 'to the next aligner' })),
+    keep,
+  ];
+  return <QuestionCard title={title} lines={[...lines, ifToday]} actions={actions} />;
 }
 
 /** More than one change has gone unanswered, so there is no telling which aligner's days these were. */
@@ -155,5 +161,6 @@ export function ChangeQuestion(props: QuestionProps): ReactNode {
 
 const useStyles = themedStyles((colors) => ({
   card: { paddingVertical: space.md, backgroundColor: colors.sageTint, borderColor: colors.sageSoft },
+  reversed: { flexDirection: 'column-reverse' },
   button: { paddingHorizontal: space.sm },
 }));

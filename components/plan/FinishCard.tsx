@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { SharePicture } from '@/components/photos/SharePicture';
+import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
@@ -39,12 +40,12 @@ function FirstAndLast({ photos }: { photos: GalleryPhoto[] }): ReactNode {
 export interface FinishCardProps {
   series: TreatmentSeries;
   /** Buttons that go beside Share. They are not in the shared picture. */
-  children?: ReactNode;
+  actions?: ButtonProps[];
   testID?: string;
 }
 
 /** A finished series' days and average, with its first and last photo. */
-export function FinishCard({ series, children, testID = 'finish-card' }: FinishCardProps): ReactNode {
+export function FinishCard({ series, actions, testID = 'finish-card' }: FinishCardProps): ReactNode {
   const styles = useStyles();
   const picture = useRef<View>(null);
   const view = useWearView();
@@ -69,7 +70,9 @@ export function FinishCard({ series, children, testID = 'finish-card' }: FinishC
         {photos.length > 0 && <FirstAndLast photos={photos} />}
       </View>
       <Row wrap style={styles.buttons}>
-        {children}
+        {actions?.map((action) => (
+          <Button key={action.testID} grow variant="secondary" {...action} />
+        ))}
         <SharePicture
           name={`finished-${end}`}
           label={t('Share this card')}

@@ -9,23 +9,19 @@ import { Text } from '@/components/ui/Text';
 import { saveUndoable } from '@/hooks/useUndo';
 import { sentences, t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { isJoiningStart, markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { isJoiningStart, markStarted, unmarkStarted } from '@/lib/domain/treatment/edits/marks';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 import type { Stint } from '@/lib/domain/treatment/stints';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 import { useOutcome } from './NextChangePreview';
 import { markChange } from './one-tap-edits';
 
-export function MarkButton({
-  series,
-  number,
-  date,
-}: {
+interface MarkProps {
   series: TreatmentSeries;
-  number: number;
-  date: LocalDate;
-}): ReactNode {
+}
+
+export function MarkButton({ series, number, date }: MarkProps & { number: number; date: LocalDate }): ReactNode {
   const { effects } = useOutcome(saveMove(series.id, markStarted(number, date)));
   return (
     <Stack gap="xs">
@@ -43,15 +39,7 @@ export function MarkButton({
   );
 }
 
-export function MarkedRow({
-  series,
-  stint,
-  title,
-}: {
-  series: TreatmentSeries;
-  stint: Stint;
-  title: string;
-}): ReactNode {
+export function MarkedRow({ series, stint, title }: MarkProps & { stint: Stint; title: string }): ReactNode {
   const unmark = saveMove(series.id, unmarkStarted(stint));
   const { effects } = useOutcome(unmark);
   if (isJoiningStart(series, stint))

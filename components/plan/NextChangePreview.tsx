@@ -5,7 +5,7 @@ import { useConventions, useDeviceZone, useNow } from '@/hooks/useClock';
 import { useAllRecords, useTreatment } from '@/hooks/useRecords';
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
-import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/preview';
+import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/edits/preview';
 import { nextChangeSentence } from '@/lib/domain/treatment/progress-wording';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 

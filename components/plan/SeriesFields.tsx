@@ -9,7 +9,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
 import type { EditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
-import type { Reach } from '@/lib/domain/treatment/series-edits';
+import type { Reach } from '@/lib/domain/treatment/edits/series-edits';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 const daysChoices = (): HintedChoice<Reach['daysReach']>[] => [

@@ -21,12 +21,12 @@ import { Finish } from './useTreatmentQuestion';
 
 const SERIES_ICONS = { aligners: 'layers', retainer: 'wb-sunny', 'night-retainer': 'bedtime' } as const;
 
-function rowId({ number, turn }: ListedAligner): string {
-  return turn === 1 ? `stage-${number}` : `stage-${number}-${turn}`;
+function rowId({ number, stint }: ListedAligner): string {
+  return stint && stint.turn > 1 ? `stage-${number}-${stint.turn}` : `stage-${number}`;
 }
 
-function titleOf({ number, turn, status }: ListedAligner): string {
-  const name = turn > 1 ? t('Aligner {number} again', { number }) : t('Aligner {number}', { number });
+function titleOf({ number, stint, status }: ListedAligner): string {
+  const name = stint && stint.turn > 1 ? t('Aligner {number} again', { number }) : t('Aligner {number}', { number });
   return status === 'now' ? `${name} · ${t('in now', { context: 'the aligner being worn' })}` : name;
 }
 

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { confirm } from '@/components/ui/confirm';
+import { confirmRemove } from '@/components/ui/confirm';
 import { FormChoices, FormDateField, type HintedChoice } from '@/components/ui/FormFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
@@ -9,8 +9,13 @@ import { useConventions } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import type { SeriesKind } from '@/lib/domain/records/series';
-import { goalAsTyped, seriesFormSchema, seriesFormValues, suggestedGoalMin } from '@/lib/domain/treatment/forms';
-import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
+import {
+  goalAsTyped,
+  seriesFormSchema,
+  seriesFormValues,
+  suggestedGoalMin,
+} from '@/lib/domain/treatment/edits/series-form';
+import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/edits/series-edits';
 import { SERIES_NAMES, type Treatment, type TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 import { EffectsPreview } from './NextChangePreview';
@@ -73,8 +78,8 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
   };
   const remove = async ({ id, name, kind: removed }: TreatmentSeries): Promise<void> => {
     const message = t('Your wear stays, and those days go back to what came before.');
-    const question = { title: REMOVE_QUESTIONS[removed](), message, confirmLabel: t('Remove'), destructive: true };
-    if (await confirm(question)) await form.saveUndoable(removeSeries(id), t('{series} removed', { series: name }));
+    if (await confirmRemove(REMOVE_QUESTIONS[removed](), message))
+      await form.saveUndoable(removeSeries(id), t('{series} removed', { series: name }));
   };
   return (
     <FormSheet

@@ -11,11 +11,12 @@ import { useConventions } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { formatNearDate } from '@/lib/domain/time/format';
-import { canEndToday } from '@/lib/domain/treatment/counting-edits';
+import { canEndToday } from '@/lib/domain/plan/time-off';
 import { currentSeries } from '@/lib/domain/treatment/day';
 import { type AlignerProgress, alignerProgress, currentPause } from '@/lib/domain/treatment/progress';
 import { standingInWords, widerPicture } from '@/lib/domain/treatment/progress-wording';
-import type { Treatment, TreatmentSeries } from '@/lib/domain/treatment/treatment';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
+import { numberInSeries } from '@/lib/domain/treatment/wording';
 import { NO_BREAK_SPACE } from '@/lib/domain/wording';
 import { space } from '@/theme';
 
@@ -50,12 +51,6 @@ function WithFigure({ variant, words, figure, testID }: WithFigureProps): ReactN
       {after}
     </Text>
   );
-}
-
-function numberInSeries({ isPlan, alignerCount: count }: TreatmentSeries): string {
-  return isPlan
-    ? t('Aligner {number} of {count}', { number: FIGURE, count })
-    : t('Refinement aligner {number} of {count}', { number: FIGURE, count });
 }
 
 function SeriesProgress({
@@ -97,7 +92,7 @@ function Summary({ treatment, idPrefix }: SummaryProps): ReactNode {
         {progress ? (
           <WithFigure
             variant="label"
-            words={numberInSeries(series)}
+            words={numberInSeries(series, FIGURE)}
             figure={progress.current.number}
             testID={`${idPrefix}current-aligner`}
           />

@@ -2,18 +2,19 @@ import { router } from 'expo-router';
 import { lazy, type ReactNode, Suspense } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import type { ButtonProps } from '@/components/ui/Button';
 import { save } from '@/hooks/save';
 import { useAllRecords, useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
-import { asksToEndPause, keepPause } from '@/lib/domain/plan/pause-question';
+import { asksToEndPause, keepPause } from '@/lib/domain/plan/time-off';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import { closeFinish, closePhotoOffer, offersPhoto, unseenFinish } from '@/lib/domain/treatment/invitations';
-import { stillWaiting } from '@/lib/domain/treatment/moves';
-import { alignerProgress, asksWhatIsNext } from '@/lib/domain/treatment/progress';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
-import type { Treatment, TreatmentSeries } from '@/lib/domain/treatment/treatment';
+import { stillWaiting } from '@/lib/domain/treatment/edits/moves';
+import { type AlignerProgress, alignerProgress, asksWhatIsNext } from '@/lib/domain/treatment/progress';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
+import type { Treatment } from '@/lib/domain/treatment/treatment';
 
+import { AlignerSheet } from './AlignerSheet';
 import { ChangeQuestion } from './ChangeQuestion';
 import type { FinishCardProps } from './FinishCard';
 import { finishTimeOff } from './one-tap-edits';
@@ -30,35 +31,27 @@ export function Finish(props: FinishCardProps): ReactNode {
   );
 }
 
-function WhatIsNextQuestion({ treatment, series }: { treatment: Treatment; series: TreatmentSeries }): ReactNode {
+function WhatIsNextQuestion({ treatment, progress }: { treatment: Treatment; progress: AlignerProgress }): ReactNode {
   const { sheet, open, close } = useSheetSlot();
+  const { series, current } = progress;
   const add = (kind: SeriesKind): void => open(<SeriesSheet treatment={treatment} subject={kind} onClose={close} />);
-  const wait = (): Promise<boolean> => save(saveMove(series.id, stillWaiting));
+  const actions: ButtonProps[] = [
+    { label: t('Add refinements'), onPress: () => add('aligners'), testID: 'next-refinements' },
+    { label: t('Add retainers'), onPress: () => add('retainer'), testID: 'next-retainers' },
+    {
+      label: t('Still waiting', { context: 'for the next aligners or retainers' }),
+      onPress: () => save(saveMove(series.id, stillWaiting)),
+      testID: 'still-waiting',
+    },
+  ];
+  // A wearer who has answered no change lately may be some aligners behind the plan, and not finished at all.
+  if (!current.confirmed) {
+    const onPress = (): void => open(<AlignerSheet progress={progress} opensOn={{ kind: 'other' }} onClose={close} />);
+    actions.push({ label: t('I am on number…', { context: 'aligner number' }), onPress, testID: 'not-finished' });
+  }
   return (
     <>
-      <Finish series={series} testID="next-question">
-        <Button
-          grow
-          variant="secondary"
-          label={t('Add refinements')}
-          onPress={() => add('aligners')}
-          testID="next-refinements"
-        />
-        <Button
-          grow
-          variant="secondary"
-          label={t('Add retainers')}
-          onPress={() => add('retainer')}
-          testID="next-retainers"
-        />
-        <Button
-          grow
-          variant="secondary"
-          label={t('Still waiting', { context: 'for the next aligners or retainers' })}
-          onPress={wait}
-          testID="still-waiting"
-        />
-      </Finish>
+      <Finish series={series} actions={actions} testID="next-question" />
       {sheet}
     </>
   );
@@ -103,21 +96,11 @@ export function useTreatmentQuestion(): ReactNode | null {
   const progress = alignerProgress(treatment);
   if (progress?.due) return <ChangeQuestion treatment={treatment} progress={progress} due={progress.due} />;
   if (progress && asksWhatIsNext(treatment, progress)) {
-    return <WhatIsNextQuestion treatment={treatment} series={progress.series} />;
+    return <WhatIsNextQuestion treatment={treatment} progress={progress} />;
   }
   if (offersPhoto(treatment, records)) return <PhotoOffer />;
   const finished = unseenFinish(treatment, records);
-  return (
-    finished && (
-      <Finish series={finished}>
-        <Button
-          grow
-          variant="secondary"
-          label={t('Close')}
-          onPress={() => save(closeFinish(finished))}
-          testID="close-finish"
-        />
-      </Finish>
-    )
-  );
+  if (!finished) return null;
+  const close = { label: t('Close'), onPress: () => save(closeFinish(finished)), testID: 'close-finish' };
+  return <Finish series={finished} actions={[close]} />;
 }

@@ -8,7 +8,7 @@ import { useFormSave } from '@/hooks/useFormSave';
 import { t } from '@/lib/domain/language';
 import { unitOf } from '@/lib/domain/stats/wording';
 import { formatNearDate } from '@/lib/domain/time/format';
-import { setCountFrom } from '@/lib/domain/treatment/counting-edits';
+import { setCountFrom } from '@/lib/domain/plan/setup';
 import { type Average, trailingAverage } from '@/lib/domain/wear/days/averages';
 import { buildWearView, type WearView } from '@/lib/domain/wear/view';
 

@@ -66,3 +66,10 @@ export function typedNumber<Field extends z.ZodType<number, number>>(
     .transform((text) => read(text))
     .pipe(field as z.ZodType<number, number>) as never;
 }
+
+/** Reads a number field that is only sometimes on show, so that what it holds while hidden cannot block a save. */
+export function readShown(field: z.ZodNumber, name: string, text: string, context: z.RefinementCtx): number {
+  const { data, error } = typedNumber(field).safeParse(text);
+  if (error) context.addIssue({ code: 'custom', path: [name], message: error.issues[0].message });
+  return data ?? NaN;
+}

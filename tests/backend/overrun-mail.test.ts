@@ -7,7 +7,7 @@ import { MAX_ATTEMPTS } from '@/backend/mail/timing';
 import { snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { MINUTE, toIso } from '@/lib/domain/time/units';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
 import { undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { tapIn, tapOut } from '../support/taps';
 

@@ -150,7 +150,7 @@ test('one history runs from joining under way to night retainers', async ({ app,
     await press('tab-calendar');
     await expect(byId('next-change_due')).toContainText('Aligner 22Was due 5 Mar');
     await press('tab-today', 'still-on');
-    await expect(byId('next-change')).toContainText('Aligner 16 will have had 39 days, not 9.');
+    await expect(byId('next-change')).toContainText('Aligner 16 will have had 39 days so far, not 9.');
     await press('save-aligner');
     await expect(byId('current-aligner')).toHaveText('16');
     await press('undo-edit');

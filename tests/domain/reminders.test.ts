@@ -7,7 +7,7 @@ import { addCatalog, setLanguage } from '@/lib/domain/language';
 import { calendarFile } from '@/lib/domain/plan/calendar-file';
 import { changeEvents } from '@/lib/domain/plan/change-events';
 import { DEFAULT_REMINDER_SETTINGS } from '@/lib/domain/records/settings';
-import { isNearAppointment } from '@/lib/domain/reminders/care';
+import { isNearAppointment } from '@/lib/domain/reminders/appointments';
 import { nextDates } from '@/lib/domain/reminders/next-dates';
 import { upcomingReminders } from '@/lib/domain/reminders/upcoming';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';

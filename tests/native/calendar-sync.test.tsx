@@ -4,10 +4,10 @@ import { startCalendarSync, useCalendarStatus } from '@/lib/alerts/calendar-sync
 import { keyValue } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
 import { changeReminderSettings, reminderSettingsOf } from '@/lib/domain/records/settings';
-import { markStarted } from '@/lib/domain/treatment/marks';
-import { setWearDays } from '@/lib/domain/treatment/moves';
-import { addSeries } from '@/lib/domain/treatment/series-edits';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { markStarted } from '@/lib/domain/treatment/edits/marks';
+import { setWearDays } from '@/lib/domain/treatment/edits/moves';
+import { addSeries } from '@/lib/domain/treatment/edits/series-edits';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { chooseLanguage } from '@/lib/store/language';
 import { perform, useTracker } from '@/lib/store/state';

@@ -166,3 +166,13 @@ test('time off whose ends two devices have crossed can be put right', async () =
   await press('save-time-off');
   expect(records().TimeOff.get(id).data).toMatchObject({ from: '2027-01-04', to: null });
 });
+
+test('a wearer whom only the plan has finished can say which aligner is in', async () => {
+  await signIn({ ...PLAN, startDate: '2026-12-10' });
+  await openApp('/');
+  await press('not-finished');
+  await type('aligner-number', '2');
+  await press('save-aligner');
+  expect(screen.getByTestId('current-aligner')).toHaveTextContent('2');
+  expect(screen.queryByTestId('next-question')).toBeNull();
+});

@@ -1,7 +1,7 @@
 import { t } from '../language';
 import { formatBriefDuration } from '../time/format';
 import { type Instant, MINUTE } from '../time/units';
-import type { PlannedChange } from '../treatment/marks';
+import type { PlannedChange } from '../treatment/edits/marks';
 
 /**
  * A `reminder` is for a time of day, such as 09:00, in whatever zone the phone is by then. The rest are for an instant.

@@ -23,7 +23,7 @@ export const REMINDERS_WHILE_OPEN = 10;
 /** Long enough to lock the phone, which is the case worth testing. */
 export const TEST_ALERT_DELAY_SECONDS = 5;
 
-export const testAlertAt = localValue<Instant>('testAlertAt');
+const testAlertAt = localValue<Instant>('testAlertAt');
 
 export const sendTestAlert: Edit = (_records, { now }) => [testAlertAt.set(now + TEST_ALERT_DELAY_SECONDS * SECOND)];
 

@@ -6,7 +6,7 @@ import { addDays, eachDate } from '../time/dates';
 import { formatBriefDuration, formatTime } from '../time/format';
 import { MINUTE, NOON_MINUTE } from '../time/units';
 import { instantAt } from '../time/zones';
-import { treatmentOn } from '../treatment/day';
+import { hasNights, treatmentOn } from '../treatment/day';
 import { wornNoun } from '../treatment/wording';
 import { LEFT_RUNNING } from '../wear/timeline/facts';
 import { shownState, wearState } from '../wear/timeline/state';
@@ -93,8 +93,7 @@ export function outTimeNotice(running: RunningBreak, view: WearView, situation: 
 /** With night retainers, one reminder at each bedtime, unless they are in. */
 export function bedtimeReminders(view: WearView, { records, zone }: AlertSituation): Alert[] {
   const { treatment, history, currentDate } = view;
-  const hasNights = treatment.series.some(({ kind }) => kind === 'night-retainer');
-  if (!hasNights) return [];
+  if (!hasNights(treatment)) return [];
   // One tap a night is enough, so an In silences tonight's reminder and not those of the nights after it.
   const state = wearState(history);
   const inUntil = state.side === 'in' ? state.since + LEFT_RUNNING.night : -Infinity;

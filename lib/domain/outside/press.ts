@@ -8,7 +8,7 @@ import type { Records } from '../records/table';
 import type { Side } from '../records/wear';
 import { todayFor, type Zone } from '../time/zones';
 import { type Instant, SECOND } from '../time/units';
-import { confirmChange } from '../treatment/marks';
+import { confirmChange } from '../treatment/edits/marks';
 import { historyBefore, shownState, type WearState, wearState } from '../wear/timeline/state';
 import { wearViewOf } from '../wear/view';
 import { currentBreak } from '../alerts/overrun';

@@ -1,10 +1,11 @@
 /** How an aligner or a whole series was worn, in figures and in words. It gives facts, and never advice. */
 import { sentences, t } from '../language';
-import { addDays, type LocalDate } from '../time/dates';
-import { type Conventions, formatBriefDuration, formatDate, formatDuration } from '../time/format';
+import { addDays, eachDate, laterOf, type LocalDate } from '../time/dates';
+import { type Conventions, formatBriefDuration, formatDuration } from '../time/format';
 import { wholeMinutes } from '../time/units';
-import type { PlannedChange } from '../treatment/marks';
+import type { PlannedChange } from '../treatment/edits/marks';
 import { unpausedDays } from '../treatment/pauses';
+import { datesInWords } from '../treatment/progress-wording';
 import type { Stint } from '../treatment/stints';
 import type { Treatment, TreatmentSeries } from '../treatment/treatment';
 import { alignerName } from '../treatment/wording';
@@ -25,10 +26,6 @@ export function averageDuring(
 /** An aligner that was gone back to has more than one. */
 export function stintsOn({ stints }: TreatmentSeries, number: number): Stint[] {
   return stints.filter((stint) => stint.number === number);
-}
-
-export function needsWholeHistory(view: WearView, series: TreatmentSeries, number: number): boolean {
-  return stintsOn(series, number).some(({ startDate }) => !isLoaded(view, startDate));
 }
 
 function againstGoal({ days, sumMs }: Average): string {
@@ -58,10 +55,10 @@ export interface Facts {
   lines: string[];
 }
 
-/** `Aligner 8: 21 h 31 m a day`, and `Over 10 days, 4 h 50 m less than your goal.` */
+/** `Aligner 8: 21 h 31 m a day`, and `Over 10 days, 4 h 50 m less than your goal.` Null until its days are read. */
 export function alignerFacts(view: WearView, series: TreatmentSeries, number: number): Facts | null {
   const stints = stintsOn(series, number);
-  const average = !needsWholeHistory(view, series, number) && averageDuring(view, stints);
+  const average = stints.every(({ startDate }) => isLoaded(view, startDate)) && averageDuring(view, stints);
   if (!average) return null;
   const title = t('{aligner}: {duration} a day', {
     aligner: alignerName(series, number),
@@ -72,24 +69,25 @@ export function alignerFacts(view: WearView, series: TreatmentSeries, number: nu
 
 /**
  * What the due alert says of the aligner being left, or null. The alert is handed to the system ahead: one for Tuesday
- * 09:00 may last be worked out on Monday at 22:00, when Sunday is the last complete day. So it names the day that its
- * figures reach, and they are still true when it comes.
+ * 09:00 may last be worked out on Monday at 22:00, when Sunday is the last complete day. So it names the days that its
+ * figures cover, and they are still true when it comes.
  *
  * Android also starts the app unseen, as when Monday's notice arrives. An In from Saturday is then still running and
- * in question, so the figures stop at Friday.
+ * in question, so the figures stop at Friday. Such a start reads only the recent weeks, so they may begin late too.
  */
 export function factsForAlert(view: WearView, change: PlannedChange, conventions: Conventions): string | null {
   const series = view.treatment.series.find(({ id }) => id === change.seriesId);
   const left = series?.stints.find(({ endDate }) => endDate === change.date);
-  if (!series || !left || left.startDate >= view.today || needsWholeHistory(view, series, left.number)) return null;
+  if (!series || !left || left.startDate >= view.today) return null;
   const stints = stintsOn(series, left.number);
-  const days = averageDuring(view, stints)?.days ?? [];
+  const firstRead = eachDate(stints[0].startDate, view.today).find((date) => isLoaded(view, date)) ?? view.today;
+  const read = stints.map(({ startDate, until }) => ({ startDate: laterOf(startDate, firstRead), until }));
+  const days = averageDuring(view, read)?.days ?? [];
   const average = averageOf(days.slice(0, days.findLastIndex(({ kind }) => kind !== 'unconfirmed') + 1));
   if (!average.averageMs) return null;
-  const upTo = formatDate(average.days[average.days.length - 1].date, 'short', conventions);
-  const worn = t('{aligner}, up to {date}: {duration} a day.', {
+  const worn = t('{aligner}, {dates}: {duration} a day.', {
     aligner: alignerName(series, left.number),
-    date: upTo,
+    dates: datesInWords({ from: days[0].date, to: average.days.at(-1)?.date }, view.today, conventions),
     duration: formatDuration(average.averageMs),
   });
   return sentences(worn, againstGoal(average), ...doubtsAbout(average, stints));

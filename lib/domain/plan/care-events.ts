@@ -2,6 +2,7 @@ import { type Phrase, t } from '../language';
 import { CARE_TYPES, type CareEvent, type CareType } from '../records/care';
 import { changeRecord } from '../records/changed-fields';
 import type { Edit, Occasion } from '../records/context';
+import { planOf } from '../records/settings';
 import type { Records } from '../records/table';
 import { knownOr } from '../records/fields';
 import { type Conventions, formatMinuteOfDay } from '../time/format';
@@ -38,8 +39,8 @@ function isStillToCome(event: Pick<CareEvent, 'date' | 'minuteOfDay'>, now: Wall
   return byCareTime(event, now) > 0;
 }
 
-function wallTimeOf({ Plan, userId }: Records, { now, deviceZone }: Occasion): WallTime {
-  return wallTimeAt(now, fixedZoneOf(Plan.get(userId)?.data ?? null) ?? deviceZone);
+function wallTimeOf(records: Records, { now, deviceZone }: Occasion): WallTime {
+  return wallTimeAt(now, fixedZoneOf(planOf(records)) ?? deviceZone);
 }
 
 /** A note is kept exactly as typed, unless it is blank. */

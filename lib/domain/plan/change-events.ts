@@ -1,6 +1,5 @@
 import { t } from '../language';
 import type { LocalDate } from '../time/dates';
-import { withTurns } from '../treatment/aligner-list';
 import { treatmentOn } from '../treatment/day';
 import { waitsOutPause } from '../treatment/progress';
 import type { Stint } from '../treatment/stints';
@@ -17,16 +16,16 @@ export interface ChangeEvent {
 }
 
 /** The bare number for the Plan's aligners, followed by the turn and the series where they are needed. */
-function keyOf(series: TreatmentSeries, stint: Stint, turn: number): string {
-  return [stint.number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
+function keyOf(series: TreatmentSeries, { number, turn }: Stint): string {
+  return [number, turn > 1 && turn, !series.isPlan && series.id.slice(0, 8)].filter(Boolean).join('.');
 }
 
 function alignerEvents(treatment: Treatment, series: TreatmentSeries): ChangeEvent[] {
-  return withTurns(series)
-    .filter(({ stint: { startDate, estimated } }) => startDate > treatment.startDate && !estimated)
-    .filter(({ stint: { startDate, startMarked } }) => startMarked || !treatmentOn(treatment, startDate).paused)
-    .map(({ stint, turn }) => ({
-      key: keyOf(series, stint, turn),
+  return series.stints
+    .filter(({ startDate, estimated }) => startDate > treatment.startDate && !estimated)
+    .filter(({ startDate, startMarked }) => startMarked || !treatmentOn(treatment, startDate).paused)
+    .map((stint) => ({
+      key: keyOf(series, stint),
       date: stint.startDate,
       title: series.isPlan
         ? t('Change to aligner {number}', { number: stint.number })

@@ -7,9 +7,9 @@ import { daysBetween, type LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import type { Zone } from '../time/zones';
 import { currentSeries } from '../treatment/day';
-import { goalAsTyped, reachFields, readShown, suggestedReach, typedGoal } from '../treatment/forms';
+import { goalAsTyped, reachFields, suggestedReach, typedGoal } from '../treatment/edits/series-form';
 import type { Treatment } from '../treatment/treatment';
-import { typedNumber } from '../typed-numbers';
+import { readShown, typedNumber } from '../typed-numbers';
 import { type PlanEntry, PRESET_BRANDS, suggestedPlan } from './setup';
 
 export const OTHER_BRAND = 'Other';

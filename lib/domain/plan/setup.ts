@@ -2,12 +2,13 @@ import { t } from '../language';
 import { withOutLimit } from '../wear/days/out-limits';
 import { changedFields } from '../records/changed-fields';
 import type { Edit } from '../records/context';
-import { DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../records/plan';
+import { type CountFrom, DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../records/plan';
+import { planOf } from '../records/settings';
 import { addDays, type LocalDate } from '../time/dates';
-import { markStarted, refuse } from '../treatment/marks';
-import { chained, joinOnLatest } from '../treatment/moves';
-import { type Reach, goalsBySeries, startDateProblem, withStages } from '../treatment/series-edits';
-import { saveMove } from '../treatment/stage-patches';
+import { markStarted, refuse } from '../treatment/edits/marks';
+import { chained, joinOnLatest } from '../treatment/edits/moves';
+import { type Reach, goalsBySeries, startDateProblem, withStages } from '../treatment/edits/series-edits';
+import { saveMove } from '../treatment/edits/stage-patches';
 import { type Treatment, treatmentOf } from '../treatment/treatment';
 import { inSequence } from '../records/with-changes';
 
@@ -20,7 +21,7 @@ export const PRESET_BRANDS = [
   '3M Clarity',
 ] as const;
 
-export type PlanDetails = Omit<Plan, 'goalHistory' | 'limitHistory' | 'joinedNumber' | 'startEstimated'>;
+type PlanDetails = Omit<Plan, 'goalHistory' | 'limitHistory' | 'joinedNumber' | 'startEstimated'>;
 
 /** What the form holds as it first opens. */
 export function suggestedPlan(today: LocalDate): PlanDetails {
@@ -109,5 +110,12 @@ export function savePlan(opened: PlanDetails, entry: PlanEntry): Edit {
   return (records, occasion) => {
     const treatment = treatmentOf(records, occasion);
     return (treatment ? revisePlan(treatment, opened, entry) : createPlan(records.userId, entry))(records, occasion);
+  };
+}
+
+export function setCountFrom(countFrom: CountFrom): Edit {
+  return (records) => {
+    const plan = planOf(records);
+    return plan ? [{ entity: 'Plan', id: records.userId, data: { ...plan, countFrom } }] : [];
   };
 }

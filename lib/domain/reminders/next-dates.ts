@@ -5,7 +5,8 @@ import type { LocalDate } from '../time/dates';
 import { type Conventions, formatMinuteOfDay, formatNearDate } from '../time/format';
 import { alignerProgress } from '../treatment/progress';
 import { alignerName } from '../treatment/wording';
-import { appointmentName, careOutlook, type CareSources, type DatedCare, isAppointment, RECURRING_CARE } from './care';
+import { appointmentName, type DatedCare, isAppointment } from './appointments';
+import { careOutlook, type CareSources, RECURRING_CARE } from './care';
 import { changeName, upcomingChanges } from './changes';
 import type { ReminderKind } from './reminder';
 

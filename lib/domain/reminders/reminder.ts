@@ -1,7 +1,7 @@
 import type { LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
 import type { Instant } from '../time/units';
-import type { PlannedChange } from '../treatment/marks';
+import type { PlannedChange } from '../treatment/edits/marks';
 
 export const REMINDER_MINUTE_OF_DAY = 9 * 60;
 

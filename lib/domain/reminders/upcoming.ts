@@ -3,7 +3,8 @@ import { type Conventions, NEUTRAL_CONVENTIONS } from '../time/format';
 import { DAY, type Instant } from '../time/units';
 import { dateAt, dayBounds, instantAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
-import { appointmentReminders, careReminders, type CareSources, RECURRING_CARE } from './care';
+import { appointmentReminders } from './appointments';
+import { careReminders, type CareSources, RECURRING_CARE } from './care';
 import { changeReminders, type ChangeSettings } from './changes';
 import type { PlannedReminder, Reminder } from './reminder';
 

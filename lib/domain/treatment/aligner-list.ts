@@ -12,38 +12,27 @@ export interface ListedAligner {
   number: number;
   /** Null for an aligner that has no days. */
   stint: Stint | null;
-  /** 1 for its first stint, and 2 after going back to it once. */
-  turn: number;
   status: 'done' | 'now' | 'ahead' | 'skipped' | 'no days';
   /** Without paused days. For one that is done, the days that it really had. */
   days: number;
 }
 
-export function withTurns({ stints }: TreatmentSeries): { stint: Stint; turn: number }[] {
-  const turns = new Map<number, number>();
-  return stints.map((stint) => {
-    const turn = (turns.get(stint.number) ?? 0) + 1;
-    turns.set(stint.number, turn);
-    return { stint, turn };
-  });
-}
-
 /** A series' stints in order, with the aligners that have no days in their places among them. */
 export function alignerList(treatment: Treatment, series: TreatmentSeries): ListedAligner[] {
   const { today } = treatment;
-  const list = withTurns(series).map(({ stint, turn }): ListedAligner => {
+  const list = series.stints.map((stint): ListedAligner => {
     const { number, startDate, endDate, until } = stint;
     const isDone = until !== null && until <= today;
     const days = unpausedDays(treatment, startDate, isDone ? until : laterOf(endDate, today));
     const status = isDone ? 'done' : startDate <= today ? 'now' : 'ahead';
-    return { number, stint, turn, status, days };
+    return { number, stint, status, days };
   });
   const worn = new Set(list.map(({ number }) => number));
   for (let number = 1; number <= series.alignerCount; number += 1) {
     if (worn.has(number)) continue;
     const status = series.stages.get(number)?.skipped ? 'skipped' : 'no days';
     const place = list.findLastIndex((listed) => listed.number < number) + 1;
-    list.splice(place, 0, { number, stint: null, turn: 1, status, days: 0 });
+    list.splice(place, 0, { number, stint: null, status, days: 0 });
   }
   return list;
 }

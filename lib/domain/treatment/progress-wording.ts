@@ -1,4 +1,4 @@
-import { sentences, t } from '../language';
+import { type Phrase, sentences, t } from '../language';
 import type { TimeOff } from '../records/time-off';
 import { addDays, daysBetween, type LocalDate } from '../time/dates';
 import { type Conventions, formatDate, formatNearDate } from '../time/format';
@@ -47,7 +47,7 @@ export function widerPicture(treatment: Treatment, series: TreatmentSeries, conv
     days: daysBetween(startDate, today),
     date: near(startDate),
   });
-  const lines = series.isPlan ? [] : [whole];
+  const lines = series.isPlan ? [] : [treatment.plan.startEstimated ? `${whole} · ${t('estimated')}` : whole];
   if (!next) return lines;
   return [
     ...lines,
@@ -96,6 +96,8 @@ export function nextChangeSentence(treatment: Treatment, conventions: Convention
   return sentences(isIn, dueSentence(next.number, next.startDate, today, conventions));
 }
 
+const noDays: Phrase = () => t('No days', { context: 'an aligner or period that has none' });
+
 /** `3 Jan to 9 Jan`, `From 3 Jan`. */
 export function datesInWords(
   { from, to }: Pick<TimeOff, 'from' | 'to'>,
@@ -104,7 +106,7 @@ export function datesInWords(
 ): string {
   const first = formatNearDate(from, today, conventions);
   if (!to) return t('From {date}', { date: first });
-  if (to < from) return t('No days', { context: 'an aligner or period that has none' });
+  if (to < from) return noDays();
   return to === from ? first : t('{from} to {to}', { from: first, to: formatNearDate(to, today, conventions) });
 }
 
@@ -118,10 +120,7 @@ export function listedInWords(
   today: LocalDate,
   conventions: Conventions,
 ): string {
-  if (!stint)
-    return status === 'skipped'
-      ? t('Skipped', { context: 'an aligner' })
-      : t('No days', { context: 'an aligner or period that has none' });
+  if (!stint) return status === 'skipped' ? t('Skipped', { context: 'an aligner' }) : noDays();
   const { startDate, until, endDate, estimated, startMarked, number } = stint;
   if (status === 'ahead') return t('From {date}', { date: formatNearDate(startDate, today, conventions) });
   const end = status === 'done' ? until : endDate > today ? endDate : null;
@@ -133,7 +132,7 @@ export function listedInWords(
 /** For a row that stands for several aligners. */
 export function foldedInWords(run: ListedAligner[], today: LocalDate, conventions: Conventions): string {
   const last = run.findLast(({ stint }) => stint);
-  if (!last?.stint) return t('No days', { context: 'an aligner or period that has none' });
+  if (!last?.stint) return noDays();
   if (last.status !== 'done')
     return t('Until {date}', { date: formatNearDate(last.stint.endDate, today, conventions) });
   return last.stint.confirmed || last.stint.estimated

@@ -29,7 +29,6 @@ export interface AlignerProgress {
   due: DueChange | null;
   currentDays: number;
   currentDaysDone: number;
-  totalDays: number;
   daysCompleted: number;
   daysRemaining: number;
   /** Rounded down, so that 100 always means finished. */
@@ -65,7 +64,6 @@ export function alignerProgress(treatment: Treatment): AlignerProgress | null {
     due: phase === 'under-way' && !paused ? dueChange(previous, current, next) : null,
     currentDays: unpausedDays(treatment, current.startDate, current.endDate),
     currentDaysDone: unpausedDays(treatment, current.startDate, earlierOf(today, current.endDate)),
-    totalDays,
     daysCompleted,
     daysRemaining: totalDays - daysCompleted,
     percent: Math.floor((daysCompleted * 100) / Math.max(1, totalDays)),

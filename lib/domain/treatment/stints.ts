@@ -20,6 +20,8 @@ import { afterWearing, type PausedDays } from './pauses';
 /** One unbroken run of days on one aligner. It has at least one day. */
 export interface Stint {
   number: number;
+  /** 1 for the aligner's first stint, and 2 after going back to it once. */
+  turn: number;
   startDate: LocalDate;
   /** The day of the next change or, for the last aligner, the day on which the series is complete. */
   endDate: LocalDate;
@@ -108,21 +110,25 @@ function numbersIn(run: Run, { stages, alignerCount }: StintSources): number[] {
   return numbers.length > 0 ? numbers : [known.number];
 }
 
-/** A pause moves the end of a hold as it does any later change, unless the wearer chose the date with it in view. */
+/**
+ * A pause moves the end of a hold as it does any later change, unless the wearer chose the date with it in view.
+ * Kept until the 20th, an aligner is changed on the 25th if five days before that are then paused. Had they been paused
+ * first, it would still be the 20th. `lastHold` tells the two apart.
+ */
 function endOfHold({ lastHold }: Stage, start: DayNumber, until: LocalDate, pauses: readonly PausedDays[]): DayNumber {
   const chosen = afterWearing(toDayNumber(until), 0, pauses);
   if (lastHold?.until !== until) return chosen;
   return Math.max(chosen, afterWearing(start, toDayNumber(until) - start - lastHold.pausedDays, pauses));
 }
 
-function stintsIn(run: Run, sources: StintSources, pauses: readonly PausedDays[]): Stint[] {
+/** Each stint begins where the one before it ends. Its end is decided in four steps, each of which overrules the last. */
+function addStintsOf(run: Run, sources: StintSources, pauses: readonly PausedDays[], stints: Stint[]): void {
   const { known, next } = run;
   const numbers = numbersIn(run, sources);
   const limit = next ? toDayNumber(next.date) : Infinity;
   const estimated = next !== undefined && known.by === 'series' && next.number <= sources.joinedNumber;
-  const stints: Stint[] = [];
   let start = toDayNumber(known.date);
-  numbers.forEach((number, index) => {
+  for (const [index, number] of numbers.entries()) {
     const stage = sources.stages.get(number);
     const startDate = fromDayNumber(start);
     const wearDays = stage?.wearDays ?? sources.defaultDays;
@@ -130,20 +136,24 @@ function stintsIn(run: Run, sources: StintSources, pauses: readonly PausedDays[]
     const keptUntil = stage?.keptUntil?.find((date) => date > startDate && (!next || date <= next.date));
     const confirmedOn = confirmedIn(run, stage);
 
+    // 1. It has its days, or lasts until the date that the wearer chose.
     let end = keptUntil ? endOfHold(stage!, start, keptUntil, pauses) : afterWearing(start, wearDays, pauses);
-    // An aligner that the wearer says is in covers that day, even if its own days have run out.
+    // 2. It covers a day on which the wearer said that it was in, even if its own days had run out.
     const stillIn = confirmedOn ?? (keptUntil ? null : stage?.stillInOn);
     const hasRunOut = following > 0 && stillIn && end <= toDayNumber(stillIn);
     const overdueSince = hasRunOut && !confirmedOn ? fromDayNumber(end) : null;
     if (hasRunOut) end = afterWearing(toDayNumber(stillIn) + 1, 0, pauses);
+    // 3. The aligners from before the wearer joined share that time evenly.
     if (estimated && !stage?.daysEdited) end = start + Math.round((limit - start) / (following + 1));
+    // 4. None passes the next known start, and the last one reaches it.
     if (end > limit || (next && following === 0)) end = limit;
-    if (end <= start) return;
+    if (end <= start) continue;
 
     const endDate = fromDayNumber(end);
     const held = keptUntil !== undefined;
     stints.push({
       number,
+      turn: stints.filter((earlier) => earlier.number === number).length + 1,
       startDate,
       endDate,
       until: endDate,
@@ -155,8 +165,7 @@ function stintsIn(run: Run, sources: StintSources, pauses: readonly PausedDays[]
       estimated,
     });
     start = end;
-  });
-  return stints;
+  }
 }
 
 /** Null before the first. */
@@ -166,9 +175,10 @@ export function stintOn(stints: readonly Stint[], date: LocalDate): Stint | null
 
 /** In order and with no gap, from the series' start until its last aligner has had its days. */
 export function stintsOf(sources: StintSources, pauses: readonly PausedDays[], zone: Zone): Stint[] {
-  return knownStarts(sources, zone).flatMap((known, index, starts) =>
-    stintsIn({ known, next: starts[index + 1] }, sources, pauses),
-  );
+  const stints: Stint[] = [];
+  const starts = knownStarts(sources, zone);
+  starts.forEach((known, index) => addStintsOf({ known, next: starts[index + 1] }, sources, pauses, stints));
+  return stints;
 }
 
 /** Leaves out those that the next series replaces, and keeps the last one in until that series begins. */

@@ -111,7 +111,10 @@ function turningDatesOf(series: readonly TreatmentSeries[], timeOff: readonly Ti
   return [...dates].sort();
 }
 
-/** When the first of the `following` series begins. One that can slip waits for `ready`, but passes no fixed start. */
+/**
+ * When the first of the `following` series begins. One that can slip waits for `ready`, but passes no fixed start.
+ * Retainers that were added ahead for the 22nd begin on the 25th if the last aligner turns out to end then.
+ */
 function nextStart(following: readonly Series[], ready: LocalDate, pauses: readonly PausedDays[]): LocalDate | null {
   const next = following.at(0);
   if (!next?.startCanSlip) return next?.startDate ?? null;
@@ -169,18 +172,20 @@ export function buildTreatment(sources: TreatmentSources, { now, deviceZone }: M
   return { plan, startDate: plan.startDate, today, zone, series, timeOff, pauses, turningDates };
 }
 
-export function sourcesOf(records: TreatmentRecords, plan: Plan): TreatmentSources {
-  const { userId, Stage: stages, Series: series, TimeOff: timeOff } = records;
-  return { planId: userId, plan, stages: stages.rows(), series: series.rows(), timeOff: timeOff.rows() };
+/** Null until there is a plan. It remembers nothing, and so suits records that may never be saved. */
+export function treatmentFrom(records: TreatmentRecords, moment: Moment): Treatment | null {
+  const [plan, stages, series] = [planOf(records), records.Stage.rows(), records.Series.rows()];
+  return (
+    plan && buildTreatment({ planId: records.userId, plan, stages, series, timeOff: records.TimeOff.rows() }, moment)
+  );
 }
 
-const remembered = rememberLast<Treatment>();
+const remembered = rememberLast<Treatment | null>();
 
 /** Null until there is a plan. It is the same object until one of its records, the date or the zone changes. */
 export function treatmentOf(records: TreatmentRecords, moment: Moment): Treatment | null {
   const plan = planOf(records);
-  if (!plan) return null;
   const { now, deviceZone } = moment;
   const inputs = [plan, records.Stage, records.Series, records.TimeOff, deviceZone, todayFor(plan, now, deviceZone)];
-  return remembered(inputs, () => buildTreatment(sourcesOf(records, plan), moment));
+  return remembered(inputs, () => treatmentFrom(records, moment));
 }

@@ -24,13 +24,16 @@ export function alignersName(series: TreatmentSeries, first: number, last: numbe
     : t('Refinement aligners {first} to {last}', { first, last });
 }
 
-/** `Aligner 14 of 36`, `Refinement aligner 3 of 18`, `Night retainers`. */
-export function whatIsWorn({ series, aligner }: Pick<TreatmentDay, 'series' | 'aligner'>): string {
-  if (!aligner) return series.name;
-  const [number, count] = [aligner.number, series.alignerCount];
-  return series.isPlan
+/** `Aligner 14 of 36`, `Refinement aligner 3 of 18`. */
+export function numberInSeries({ isPlan, alignerCount: count }: TreatmentSeries, number: number | string): string {
+  return isPlan
     ? t('Aligner {number} of {count}', { number, count })
     : t('Refinement aligner {number} of {count}', { number, count });
+}
+
+/** `Aligner 14 of 36`, `Night retainers`. */
+export function whatIsWorn({ series, aligner }: Pick<TreatmentDay, 'series' | 'aligner'>): string {
+  return aligner ? numberInSeries(series, aligner.number) : series.name;
 }
 
 /** As `whatIsWorn`, but it says so where the aligner of that day is only a guess. */

@@ -49,7 +49,7 @@ test('the due alert gives the facts that were known when the app last ran, and t
   phone.kill();
   await phone.waitUntil('2027-01-08T10:00Z');
   expect(system.sounded.at(-1).notification.body).toMatch(
-    /^Aligner 1, up to 5 Jan: 21 h 00 m a day\. Over 5 days, 5 h less than your goal\. Aligner 2 of/,
+    /^Aligner 1, 1 Jan to 5 Jan: 21 h 00 m a day\. Over 5 days, 5 h less than your goal\. Aligner 2 of/,
   );
 });
 

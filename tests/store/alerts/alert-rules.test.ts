@@ -11,7 +11,7 @@ import { pressEdit } from '@/lib/domain/outside/press';
 import { changeReminderSettings, planOf } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS as conventions } from '@/lib/domain/time/format';
 import { HOUR, toIso } from '@/lib/domain/time/units';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
 import { addBreak } from '@/lib/domain/wear/edits/log-edits';
 import { gapsBetween } from '@/lib/domain/wear/days/breaks';
 import { currentBreak, forgetFinishedAlerts } from '@/lib/domain/alerts/overrun';

@@ -1,7 +1,7 @@
 import { savePlan, suggestedPlan } from '@/lib/domain/plan/setup';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { alignerProgress } from '@/lib/domain/treatment/progress';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
 
 import { TestDevice } from './device';

@@ -6,9 +6,9 @@ import { changeRecord } from '@/lib/domain/records/changed-fields';
 import { stageId } from '@/lib/domain/records/plan';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { DAY, toIso } from '@/lib/domain/time/units';
-import { setWearDays } from '@/lib/domain/treatment/moves';
-import { withStages } from '@/lib/domain/treatment/series-edits';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { setWearDays } from '@/lib/domain/treatment/edits/moves';
+import { withStages } from '@/lib/domain/treatment/edits/series-edits';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 
 import { patch, PLAN } from '../support/device';
 import { household } from '../support/phone';

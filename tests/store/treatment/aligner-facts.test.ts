@@ -3,13 +3,14 @@ import { test } from 'node:test';
 
 import { alignerFacts, averageDuring, factsForAlert, finishFacts, stintsOn } from '@/lib/domain/plan/aligner-facts';
 import { wearByAligner } from '@/lib/domain/stats/figures/aligners';
+import { eachDate } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
 import { closeFinish, offersPhoto, unseenFinish } from '@/lib/domain/treatment/invitations';
-import { confirmChange, markStarted } from '@/lib/domain/treatment/marks';
-import { goBack, nowOn } from '@/lib/domain/treatment/moves';
+import { confirmChange, markStarted } from '@/lib/domain/treatment/edits/marks';
+import { goBack, nowOn } from '@/lib/domain/treatment/edits/moves';
 import { finishedOn } from '@/lib/domain/treatment/progress';
-import { addSeries } from '@/lib/domain/treatment/series-edits';
+import { addSeries } from '@/lib/domain/treatment/edits/series-edits';
 import { wearViewOf } from '@/lib/domain/wear/view';
 
 import { wornBetween } from '../../support/records';
@@ -64,13 +65,13 @@ test("the due alert gives an aligner's figures from its second day on, and says 
   await wear(device, [1], '21:00');
   assert.equal(
     alertFacts(device, 2, january(8)),
-    'Aligner 1, up to 1 Jan: 21 h 00 m a day. Over 1 day, 1 h less than your goal.',
+    'Aligner 1, 1 Jan: 21 h 00 m a day. Over 1 day, 1 h less than your goal.',
   );
   assert.equal(alertFacts(device, 3, january(15)), null);
   await wear(onDate(device, january(14)), days(2, 13), '21:00');
   assert.equal(
     alertFacts(device, 3, january(15)),
-    'Aligner 2, up to 13 Jan: 21 h 00 m a day. Over 6 days, 6 h less than your goal. Those days are by the plan.',
+    'Aligner 2, 8 Jan to 13 Jan: 21 h 00 m a day. Over 6 days, 6 h less than your goal. Those days are by the plan.',
   );
 });
 
@@ -80,8 +81,21 @@ test('the due alert gives the figures of an aligner that has been in for over 30
   await make(device, nowOn(1, null));
   assert.equal(
     alertFacts(device, 2, '2027-02-02'),
-    'Aligner 1, up to 31 Jan: 22 h 00 m a day. Over 31 days, right on your goal.',
+    'Aligner 1, 1 Jan to 31 Jan: 22 h 00 m a day. Over 31 days, right on your goal.',
   );
+});
+
+test('the due alert gives the recent figures of an aligner whose first days are in the unread archive', async () => {
+  const device = onDate(await setUp(2, { defaultDays: 60 }), '2027-03-01');
+  const hours = Array.from({ length: 22 }, (_, hour) => String(hour).padStart(2, '0'));
+  // Hour by hour, so that the old sessions fill a shard and are archived.
+  const hourly = (date) => hours.map((hour) => wornBetween(`${date}T${hour}:00Z`, `${date}T${hour}:55Z`, 'UTC'));
+  await device.perform(() => eachDate(january(1), '2027-02-28').flatMap(hourly));
+  await device.store.archiveOldRecords();
+  assert.match(alertFacts(device, 2, '2027-03-02'), /^Aligner 1, 1 Jan to 28 Feb: 20 h 10 m a day. Over 59 days/);
+  await device.coldStart();
+  assert.equal(device.store.snapshot.isWhole, false);
+  assert.match(alertFacts(device, 2, '2027-03-02'), /^Aligner 1, 2\d Jan to 28 Feb: 20 h 10 m a day. Over 3\d days/);
 });
 
 test("a photo is offered on the day of a switch, also one from the alert's button", async () => {

@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { alignerList, folded } from '@/lib/domain/treatment/aligner-list';
 import { foldedInWords } from '@/lib/domain/treatment/progress-wording';
-import { addSeries } from '@/lib/domain/treatment/series-edits';
+import { addSeries } from '@/lib/domain/treatment/edits/series-edits';
 import { wornOnDay } from '@/lib/domain/treatment/wording';
 
 import { dayIn, january, joinerOn, onDate, treatmentIn } from '../support/treatment';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { addCareEvent, changeCareEvent } from '@/lib/domain/plan/care-events';
-import { appointmentReminders, isNearAppointment } from '@/lib/domain/reminders/care';
+import { appointmentReminders, isNearAppointment } from '@/lib/domain/reminders/appointments';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY } from '@/lib/domain/time/units';
 

@@ -3,9 +3,9 @@ import { describe, test } from 'node:test';
 
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { alignerList } from '@/lib/domain/treatment/aligner-list';
-import { alignerAnswers } from '@/lib/domain/treatment/answers';
-import { markStarted, unmarkStarted } from '@/lib/domain/treatment/marks';
-import { goBack, keepUntil, nowOn, setSkipped } from '@/lib/domain/treatment/moves';
+import { alignerAnswers } from '@/lib/domain/treatment/edits/answers';
+import { markStarted, unmarkStarted } from '@/lib/domain/treatment/edits/marks';
+import { goBack, keepUntil, nowOn, setSkipped } from '@/lib/domain/treatment/edits/moves';
 import { nextChangeSentence, standingInWords } from '@/lib/domain/treatment/progress-wording';
 
 import { dayIn, editPlan, january, make, onDate, progressIn, runOf, setUp, treatmentIn } from '../support/treatment';

@@ -9,12 +9,12 @@ import { addDays } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, SECOND } from '@/lib/domain/time/units';
 import { alignerList, folded } from '@/lib/domain/treatment/aligner-list';
-import { alignerAnswers } from '@/lib/domain/treatment/answers';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { fixedStarts, markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/marks';
-import { setSkipped, setWearDays } from '@/lib/domain/treatment/moves';
+import { alignerAnswers } from '@/lib/domain/treatment/edits/answers';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
+import { fixedStarts, markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/edits/marks';
+import { setSkipped, setWearDays } from '@/lib/domain/treatment/edits/moves';
 import { foldedInWords, listedInWords, standingInWords } from '@/lib/domain/treatment/progress-wording';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 
 import { household } from '../support/phone';
 import { editPlan, progressIn, runOf, storedMarksIn, treatmentIn } from '../support/treatment';

@@ -6,14 +6,14 @@ import { undoable } from '@/lib/domain/records/undo';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
 import { alignerList } from '@/lib/domain/treatment/aligner-list';
-import { alignerAnswers } from '@/lib/domain/treatment/answers';
-import { addTimeOff, endTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { seriesFormSchema, seriesFormValues } from '@/lib/domain/treatment/forms';
-import { markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/marks';
-import { goBack, keepUntil, nowOn, setSkipped } from '@/lib/domain/treatment/moves';
-import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/preview';
-import { addSeries } from '@/lib/domain/treatment/series-edits';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { alignerAnswers } from '@/lib/domain/treatment/edits/answers';
+import { addTimeOff, endTimeOff } from '@/lib/domain/plan/time-off';
+import { seriesFormSchema, seriesFormValues } from '@/lib/domain/treatment/edits/series-form';
+import { markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/edits/marks';
+import { goBack, keepUntil, nowOn, setSkipped } from '@/lib/domain/treatment/edits/moves';
+import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/edits/preview';
+import { addSeries } from '@/lib/domain/treatment/edits/series-edits';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 
 import {
   dayIn,
@@ -70,7 +70,7 @@ describe('only the wearer marks a change', () => {
     const before = runOf(device);
     const { edit, undo } = undoable(saveMove(device.userId, answer(device, 'other', null, 14)));
     assert.deepEqual(effectsIn(device, edit), [
-      'Aligner 14 will have had 37 days, not 7.',
+      'Aligner 14 will have had 37 days so far, not 7.',
       'Aligners 15 to 19 will no longer count as worn.',
     ]);
     await device.perform(edit);

@@ -9,12 +9,12 @@ import { TIME_OFF_KINDS } from '@/lib/domain/records/time-off';
 import { changeRecord } from '@/lib/domain/records/changed-fields';
 import { addDays, eachDate } from '@/lib/domain/time/dates';
 import { SECOND } from '@/lib/domain/time/units';
-import { alignerAnswers } from '@/lib/domain/treatment/answers';
-import { addTimeOff, endTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { alignerAnswers } from '@/lib/domain/treatment/edits/answers';
+import { addTimeOff, endTimeOff } from '@/lib/domain/plan/time-off';
 import { treatmentOn } from '@/lib/domain/treatment/day';
-import { setWearDays } from '@/lib/domain/treatment/moves';
+import { setWearDays } from '@/lib/domain/treatment/edits/moves';
 import { alignerProgress } from '@/lib/domain/treatment/progress';
-import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
+import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/edits/series-edits';
 import { buildTreatment } from '@/lib/domain/treatment/treatment';
 
 import { household } from '../support/phone';

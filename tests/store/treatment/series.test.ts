@@ -4,15 +4,15 @@ import { describe, test } from 'node:test';
 import { eachDate } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
-import { addTimeOff, endTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { markStarted } from '@/lib/domain/treatment/marks';
-import { keepUntil, stillWaiting } from '@/lib/domain/treatment/moves';
-import { asksToEndPause, keepPause } from '@/lib/domain/plan/pause-question';
+import { addTimeOff, asksToEndPause, endTimeOff, keepPause } from '@/lib/domain/plan/time-off';
+import { markStarted } from '@/lib/domain/treatment/edits/marks';
+import { keepUntil, stillWaiting } from '@/lib/domain/treatment/edits/moves';
 import { asksWhatIsNext } from '@/lib/domain/treatment/progress';
 import { nextChangeSentence, widerPicture } from '@/lib/domain/treatment/progress-wording';
-import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/series-edits';
-import { saveMove } from '@/lib/domain/treatment/stage-patches';
+import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/edits/series-edits';
+import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 import { whatIsWorn } from '@/lib/domain/treatment/wording';
+import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { pressedAt } from '@/lib/domain/wear/taps/taps';
 
 import { dayIn, editPlan, january, make, onDate, progressIn, runOf, setUp, treatmentIn } from '../support/treatment';
@@ -171,4 +171,28 @@ describe('time off', () => {
     assert.equal(asks(), false);
     assert.equal(runOf(device), '1@01-01 2@01-28 3@02-04');
   });
+
+  test('a pause that ends too late for the goal leaves that day out, and raises no question', async () => {
+    for (const [time, notCounted] of [
+      ['18:00', 'untracked'],
+      ['01:00', null],
+    ]) {
+      const device = await setUp(2);
+      await device.perform(pressedAt('in', device.now));
+      await device.at('21:00').perform([addTimeOff({ kind: 'pause', from: january(2) }), pressedAt('out', device.now)]);
+      await device.at(`${january(9)}T${time}Z`).perform([pressedAt('in', device.now), endTimeOff]);
+      assert.deepEqual([dayIn(device).notCounted, dayIn(device).overrunAlerts], [notCounted, true]);
+      assert.equal(dayIn(device, january(10)).notCounted, null);
+      assert.equal(forgottenToAskAbout(device.view), null);
+      assert.equal(runOf(device), '1@01-01 2@01-15 3@01-22');
+    }
+  });
+});
+
+test("the whole treatment's length says so when a joiner's start is only an estimate", async () => {
+  const device = await setUp(10, {}, { number: 3, since: january(3), knowsStart: false });
+  await device.perform(addSeries({ kind: 'retainer', startDate: january(10) }));
+  assert.deepEqual(widerPicture(treatmentIn(device), dayIn(device).series, NEUTRAL_CONVENTIONS), [
+    'Whole treatment: 21 days since 20 Dec 2026 · estimated',
+  ]);
 });

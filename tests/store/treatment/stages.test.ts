@@ -9,10 +9,16 @@ import { planOf } from '@/lib/domain/records/settings';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
 import { alignerList } from '@/lib/domain/treatment/aligner-list';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
-import { goalAsTyped, suggestedReach } from '@/lib/domain/treatment/forms';
-import { confirmChange, likelyStartsOn, markStarted, moveStart, unmarkStarted } from '@/lib/domain/treatment/marks';
-import { setWearDays } from '@/lib/domain/treatment/moves';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
+import { goalAsTyped, suggestedReach } from '@/lib/domain/treatment/edits/series-form';
+import {
+  confirmChange,
+  likelyStartsOn,
+  markStarted,
+  moveStart,
+  unmarkStarted,
+} from '@/lib/domain/treatment/edits/marks';
+import { setWearDays } from '@/lib/domain/treatment/edits/moves';
 import { buildTreatment } from '@/lib/domain/treatment/treatment';
 import { wearViewOf } from '@/lib/domain/wear/view';
 

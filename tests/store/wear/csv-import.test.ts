@@ -10,7 +10,7 @@ import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { eachDate } from '@/lib/domain/time/dates';
 import { formatDuration, NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { wholeMinutes } from '@/lib/domain/time/units';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { dayTotalOn, dayTotals } from '@/lib/domain/wear/days/totals';
 import { deleteSession } from '@/lib/domain/wear/edits/log-edits';

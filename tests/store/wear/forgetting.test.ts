@@ -6,7 +6,7 @@ import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { undoable } from '@/lib/domain/records/undo';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
-import { addTimeOff } from '@/lib/domain/treatment/counting-edits';
+import { addTimeOff } from '@/lib/domain/plan/time-off';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { addBreak, deleteSession, moveBreak, removeBreak } from '@/lib/domain/wear/edits/log-edits';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';

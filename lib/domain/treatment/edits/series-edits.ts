@@ -1,21 +1,21 @@
 /** Adding, changing and removing a series. The Plan is the first series, so Setup shares the rules for days and goals. */
-import { t } from '../language';
-import { changedFields } from '../records/changed-fields';
-import type { Edit, Occasion } from '../records/context';
-import type { Change } from '../records/entities';
-import type { Series } from '../records/series';
-import type { Records } from '../records/table';
-import type { LocalDate } from '../time/dates';
-import { currentSeries } from './day';
-import { type Goals, withGoal } from './goals';
+import { t } from '../../language';
+import { changedFields } from '../../records/changed-fields';
+import type { Edit, Occasion } from '../../records/context';
+import type { Change } from '../../records/entities';
+import type { Series } from '../../records/series';
+import type { Records } from '../../records/table';
+import type { LocalDate } from '../../time/dates';
+import { currentSeries } from '../day';
+import { type Goals, withGoal } from '../goals';
 import { refuse } from './marks';
 import { treatmentAfter } from './preview';
 import { fixBegunStarts, type MoveContext, moveContext, stageChanges, type StagePatch } from './stage-patches';
-import type { Treatment, TreatmentSeries } from './treatment';
+import { type Treatment, treatmentOf, type TreatmentSeries } from '../treatment';
 
 /** New default days go to every aligner that is not marked as left, or only to those that have not begun. */
 export const DAYS_REACHES = ['correction', 'from-now'] as const;
-export type DaysReach = (typeof DAYS_REACHES)[number];
+type DaysReach = (typeof DAYS_REACHES)[number];
 
 /** How far back an edit goes. */
 export interface Reach {
@@ -51,7 +51,7 @@ function defaultDaysPatches(
 export function withStages(change: Change, reach: DaysReach = 'from-now'): Edit {
   return (records, occasion) => {
     const isChanged = ({ id }: TreatmentSeries): boolean => id === change.id;
-    const before = treatmentAfter([], records, occasion);
+    const before = treatmentOf(records, occasion);
     const fixed = before ? fixBegunStarts(before, records).filter(({ id }) => id !== change.id) : [];
     const treatment = treatmentAfter([...fixed, change], records, occasion)!;
     const context = { treatment, series: treatment.series.find(isChanged)!, now: occasion.now };
@@ -75,6 +75,7 @@ function revisedGoals(
 /**
  * A goal from Edit plan is the one in force today, whichever series that is. It goes to each series that has days from
  * `from` on, but not to one ahead that was given a different goal. Nights and whole days never share one.
+ * During refinements at 22 h, a new goal of 21 h also goes to retainers ahead at 22 h, but not to any at 20 h.
  */
 export function goalsBySeries(
   treatment: Treatment,

@@ -1,12 +1,17 @@
 /** The answers to "Which aligner is in?". Each names its aligner, so that none can be mistaken for another. */
-import { t } from '../language';
-import { addDays, laterOf, type LocalDate } from '../time/dates';
+import { z } from 'zod';
+
+import { t } from '../../language';
+import { dateField } from '../../records/fields';
+import { alignerNumberField } from '../../records/plan';
+import { addDays, laterOf, type LocalDate } from '../../time/dates';
+import { readShown } from '../../typed-numbers';
 import { markStarted } from './marks';
 import { goBack, keepUntil, nowOn, setSkipped, unbrokenStint } from './moves';
-import type { AlignerProgress } from './progress';
+import type { AlignerProgress } from '../progress';
 import type { Move } from './stage-patches';
 
-export const ANSWER_KINDS = ['start', 'keep', 'back', 'skip', 'other'] as const;
+const ANSWER_KINDS = ['start', 'keep', 'back', 'skip', 'other'] as const;
 export type AnswerKind = (typeof ANSWER_KINDS)[number];
 /** Where "Keep it longer" first puts the next change. */
 const SUGGESTED_EXTRA_DAYS = 3;
@@ -66,3 +71,11 @@ export function alignerAnswers({ current, next, due, series }: AlignerProgress, 
   ];
   return answers.filter((answer) => answer !== null && answer !== undefined);
 }
+
+export const answerFormSchema = z
+  .object({ kind: z.enum(ANSWER_KINDS), date: dateField.nullable(), number: z.string() })
+  .transform(({ kind, date, number }, context) => ({
+    kind,
+    date,
+    number: kind === 'other' ? readShown(alignerNumberField, 'number', number, context) : NaN,
+  }));

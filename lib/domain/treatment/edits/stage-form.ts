@@ -1,15 +1,15 @@
 /** What the sheet for one aligner holds, and the move that its changes come to. */
 import { z } from 'zod';
 
-import { dateField } from '../records/fields';
-import { wearDaysField } from '../records/plan';
-import { addDays, earlierOf, type LocalDate } from '../time/dates';
-import { typedNumber } from '../typed-numbers';
+import { dateField } from '../../records/fields';
+import { wearDaysField } from '../../records/plan';
+import { addDays, earlierOf, type LocalDate } from '../../time/dates';
+import { typedNumber } from '../../typed-numbers';
 import { fixedStarts, markStarted, moveStart, unmarkStarted } from './marks';
 import { chained, keepUntil, setSkipped, setWearDays } from './moves';
 import type { Move } from './stage-patches';
-import type { Stint } from './stints';
-import type { TreatmentSeries } from './treatment';
+import type { Stint } from '../stints';
+import type { TreatmentSeries } from '../treatment';
 
 export const stageFormSchema = z.object({
   wearDays: typedNumber(wearDaysField),

@@ -2,14 +2,14 @@
  * Marking the day on which an aligner was started. The stage being left holds the mark. It has room for one, so a
  * further start of the same aligner, after going back, is kept in that aligner's own `restartedOn`.
  */
-import { t } from '../language';
-import { type Edit, Refusal } from '../records/context';
-import { addDays, type LocalDate } from '../time/dates';
-import { toIso } from '../time/units';
-import { offerPhoto } from './invitations';
+import { t } from '../../language';
+import { type Edit, Refusal } from '../../records/context';
+import { addDays, type LocalDate } from '../../time/dates';
+import { toIso } from '../../time/units';
+import { offerPhoto } from '../invitations';
 import { type Move, type MoveContext, saveMove, type StagePatch } from './stage-patches';
-import { leftOn, type Stint, stintOn } from './stints';
-import type { TreatmentSeries } from './treatment';
+import { leftOn, type Stint, stintOn } from '../stints';
+import type { TreatmentSeries } from '../treatment';
 
 /** A change that a reminder speaks of. It is plain JSON, so that a notification can carry it. */
 export interface PlannedChange {

@@ -2,13 +2,13 @@
  * How a change to a series' aligners becomes Stage records. The change is a `Move`, which names only the fields to
  * set, so the others keep whatever another device gave them.
  */
-import { t } from '../language';
-import { type Edit, type Occasion, Refusal } from '../records/context';
-import type { Change } from '../records/entities';
-import { type Stage, stageId } from '../records/plan';
-import type { Instant } from '../time/units';
-import { endingOn, stintsOf } from './stints';
-import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from './treatment';
+import { t } from '../../language';
+import { type Edit, type Occasion, Refusal } from '../../records/context';
+import type { Change } from '../../records/entities';
+import { type Stage, stageId } from '../../records/plan';
+import type { Instant } from '../../time/units';
+import { endingOn, stintsOf } from '../stints';
+import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from '../treatment';
 
 export type StagePatch = Partial<Stage> & Pick<Stage, 'number'>;
 

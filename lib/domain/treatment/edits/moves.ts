@@ -2,14 +2,14 @@
  * The ways in which a wearer departs from the plan: other days, keeping an aligner, skipping one and going back.
  * Each stores what the wearer said and nothing else. None stores a date that the plan supplied.
  */
-import { t } from '../language';
-import { Refusal } from '../records/context';
-import { addDays, daysBetween, earlierOf, type LocalDate } from '../time/dates';
+import { t } from '../../language';
+import { Refusal } from '../../records/context';
+import { addDays, daysBetween, earlierOf, type LocalDate } from '../../time/dates';
 import { confirmPatch, fixedStarts, markStarted, refuse, restartPatch, startProblem } from './marks';
-import { unpausedDays } from './pauses';
+import { unpausedDays } from '../pauses';
 import { type Move, patchedSeries, type StagePatch } from './stage-patches';
-import { leftOn, type Stint, stintOn } from './stints';
-import type { Treatment, TreatmentSeries } from './treatment';
+import { leftOn, type Stint, stintOn } from '../stints';
+import type { Treatment, TreatmentSeries } from '../treatment';
 
 /** Each move sees the series as those before it left it. */
 export function chained(...moves: Move[]): Move {

@@ -1,18 +1,15 @@
-/** What the treatment's sheets hold as it is typed, and how that is checked and read. */
+/** What the form for a series holds as it is typed, and how that is read. Plan Setup shares its goal and reach. */
 import { z } from 'zod';
 
-import { t } from '../language';
-import { dateField } from '../records/fields';
-import { alignerNumberField, goalField, wearDaysField } from '../records/plan';
-import { nightsPerWeekField, SERIES_KINDS, type SeriesKind } from '../records/series';
-import { TIME_OFF_KINDS, type TimeOff } from '../records/time-off';
-import { addDays, laterOf, type LocalDate } from '../time/dates';
-import type { Conventions } from '../time/format';
-import { readHoursAsMinutes, typedNumber } from '../typed-numbers';
-import { ANSWER_KINDS } from './answers';
-import { DEFAULT_NIGHT_GOAL_MIN } from './goals';
+import { dateField } from '../../records/fields';
+import { alignerNumberField, goalField, wearDaysField } from '../../records/plan';
+import { nightsPerWeekField, SERIES_KINDS, type SeriesKind } from '../../records/series';
+import { addDays, laterOf, type LocalDate } from '../../time/dates';
+import type { Conventions } from '../../time/format';
+import { readHoursAsMinutes, readShown, typedNumber } from '../../typed-numbers';
+import { DEFAULT_NIGHT_GOAL_MIN } from '../goals';
 import { DAYS_REACHES, type Reach, type SeriesDetails } from './series-edits';
-import type { Treatment, TreatmentSeries } from './treatment';
+import type { Treatment, TreatmentSeries } from '../treatment';
 
 export const typedGoal = typedNumber(goalField, readHoursAsMinutes);
 export const reachFields = { daysReach: z.enum(DAYS_REACHES), goalFrom: dateField };
@@ -21,13 +18,6 @@ export const reachFields = { daysReach: z.enum(DAYS_REACHES), goalFrom: dateFiel
 export function goalAsTyped(goalMin: number, { decimalSeparator }: Conventions): string {
   const hours = String(Number((goalMin / 60).toFixed(2)));
   return decimalSeparator === ',' ? hours.replace('.', ',') : hours;
-}
-
-/** Reads a number field that is only sometimes on show, so that what it holds while hidden cannot block a save. */
-export function readShown(field: z.ZodNumber, name: string, text: string, context: z.RefinementCtx): number {
-  const { data, error } = typedNumber(field).safeParse(text);
-  if (error) context.addIssue({ code: 'custom', path: [name], message: error.issues[0].message });
-  return data ?? NaN;
 }
 
 /**
@@ -39,14 +29,6 @@ export function suggestedReach({ today }: Treatment, { stints, goals }: Treatmen
   const goalSince = goals.goalHistory?.at(-1)?.before ?? today;
   return { daysReach: hasFinishedOne ? 'from-now' : 'correction', goalFrom: laterOf(goalSince, today) };
 }
-
-export const answerFormSchema = z
-  .object({ kind: z.enum(ANSWER_KINDS), date: dateField.nullable(), number: z.string() })
-  .transform(({ kind, date, number }, context) => ({
-    kind,
-    date,
-    number: kind === 'other' ? readShown(alignerNumberField, 'number', number, context) : NaN,
-  }));
 
 export const seriesFormSchema = z
   .object({
@@ -103,17 +85,3 @@ export function seriesFormValues(
     ...suggestedReach(treatment, series),
   };
 }
-
-const timeOffFields = z.object({ kind: z.enum(TIME_OFF_KINDS), from: dateField, hasEnd: z.boolean(), to: dateField });
-
-/** It checks nothing, as a form can open on ends that two devices have moved past each other. */
-export function timeOffOf({ kind, from, hasEnd, to }: z.output<typeof timeOffFields>): TimeOff {
-  return { kind, from, to: hasEnd ? to : null };
-}
-
-export const timeOffFormSchema = timeOffFields
-  .refine(({ from, hasEnd, to }) => !hasEnd || from <= to, {
-    path: ['to'],
-    error: () => t('The last day cannot be before the first.'),
-  })
-  .transform(timeOffOf);
