@@ -9,7 +9,7 @@ import { MINUTE } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { describeDay } from '@/lib/domain/wear/days/day';
 import { outlookOf } from '@/lib/domain/wear/days/outlook';
-import { ringLabel } from '@/lib/domain/wear/days/outlook-wording';
+import { headlineOf, ringLabel, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
@@ -144,4 +144,15 @@ test('the day of a switch, either way, shows its wear and is not counted, and no
     const { outMs, breaks } = describeDay(device.view, date);
     assert.ok(outMs >= 0 && breaks.every(({ onDay }) => onDay.to >= onDay.from), date);
   }
+});
+
+test('the morning of a changeover meets no night’s goal, and its total is not called today’s on the next day', async () => {
+  const device = await onNights(june(13));
+  const words = () => [ring(device), headlineOf(outlookOf(device.view), false), spareTimeLine(outlookOf(device.view))];
+  await device.at(`${june(12)}T19:50Z`).perform(tapIn());
+  await device.at(`${june(13)}T09:30Z`).perform(tapOut());
+  assert.deepEqual(words(), ['Worn today 570', 'Out until bedtime.', 'Changeover day, not counted']);
+  await device.at('22:30').perform(tapIn());
+  device.at(`${june(14)}T08:00Z`);
+  assert.deepEqual(words(), ['Sat 13 Jun 1140', 'In for the night.', 'Changeover day, not counted']);
 });

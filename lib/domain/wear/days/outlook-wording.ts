@@ -4,6 +4,7 @@ import { type Conventions, formatBriefDuration, formatDate, formatDuration, form
 import { lengthOf } from '../../time/spans';
 import { HOUR, MINUTE } from '../../time/units';
 import type { Zone } from '../../time/zones';
+import { NOT_COUNTED_LABELS } from '../../treatment/wording';
 import type { WearView } from '../view';
 import { goalTone } from './goal';
 import { type Meal, mealOf } from './labels';
@@ -32,7 +33,8 @@ function onCourseHeadline(goalMs: number): string {
 }
 
 function nightHeadline({ state, current }: Outlook): string {
-  if (current.met) return t('The night’s goal is met.');
+  // A changeover day's total holds that morning's wear, which is no part of the night.
+  if (current.met && current.notCounted !== 'switch') return t('The night’s goal is met.');
   return state.side === 'in' ? t('In for the night.') : t('Out until bedtime.');
 }
 
@@ -68,6 +70,7 @@ export function ringLabel(view: WearView, { day, state, foreignZone }: Outlook, 
       zone: formatZone(zone),
       context: 'a date in a city’s time zone',
     });
+  if (day.notCounted === 'switch' && day.date < view.today) return formatDate(day.date, 'withWeekday', conventions);
   if (!day.byNight || day.notCounted === 'switch') return t('Worn today');
   return day.date < view.today && state.side !== 'in' ? t('Last night') : t('Tonight');
 }
@@ -76,6 +79,7 @@ export function spareTimeLine({ state, day, current, spareMs, isFirstDay }: Outl
   const { met, byNight, notCounted, goalMs, wornMs } = current;
   if (notCounted === 'pause') return t('Paused days are not counted');
   if (byNight) {
+    if (notCounted === 'switch' || notCounted === 'night-off') return NOT_COUNTED_LABELS[notCounted]();
     if (met) return t('Goal met for the night');
     if (state.side !== 'in')
       return wornMs > 0 ? t('{duration} worn', { duration: formatBriefDuration(wornMs) }) : t('No wear logged yet');
