@@ -34,6 +34,25 @@ onBothEngines('sync', (engine) => {
     assert.deepEqual((await wearer.pull(second.next)).records, []);
   });
 
+  test('line breaks and empty texts in one record shift no other, whether it is new or replaced', async (t) => {
+    const { wearer } = await start(t);
+    const added = ['one\ntwo\r\n', '', '\\n', 'last'].map((note) => careEvent(note));
+    const gone = record('Expense', randomUUID(), NOON, null);
+    await wearer.push([gone, ...added]);
+    const stored = await wearer.records();
+    assert.deepEqual(
+      stored.map(({ id }) => id),
+      [gone, ...added].map(({ id }) => id),
+    );
+    assert.match(stored[1].data['note'], /^one\ntwo/);
+    const edited = careEvent('a\n\nb', NOON + 1, added[1].id);
+    assert.deepEqual(statuses(await wearer.push([careEvent('late', NOON - 1, added[0].id), edited])), [
+      'stale',
+      'applied',
+    ]);
+    assert.deepEqual(await wearer.records(), [...stored.filter(({ id }) => id !== edited.id), edited]);
+  });
+
   test('the last write wins, a repeat is applied, and a loser is told the winner', async (t) => {
     const { wearer } = await start(t);
     const newer = careEvent('newer');
