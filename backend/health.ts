@@ -1,11 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { statfs } from 'node:fs/promises';
 
-import type { FastifyPluginAsync } from 'fastify';
-
 import { KB, MB } from '@/lib/domain/sizes';
 import { SECOND } from '@/lib/domain/time/units';
-import type { Context } from './context';
+import type { Context, Routes } from './context';
 import { putRow } from './db/database';
 import { HttpError } from './http/errors';
 
@@ -24,7 +22,7 @@ async function probeWrites({ db, settings }: Context): Promise<void> {
   await db.deleteFrom('server_values').where('name', '=', row.name).execute();
 }
 
-export const healthRoutes: FastifyPluginAsync<{ context: Context }> = async (app, { context }) => {
+export const healthRoutes: Routes = async (app, { context }) => {
   let latest = { at: -Infinity, outcome: Promise.resolve() };
 
   function report(err: unknown): never {

@@ -11,6 +11,7 @@ import { readEpoch, readSigningSecret } from './db/identity';
 import { openDatabase } from './db/open';
 import { tidy } from './housekeeping';
 import { createApp } from './http/app';
+import { transferRoom } from './http/transfer-room';
 import { serveWebApp } from './http/web-app';
 import { type DueMail, dueMail } from './mail/due-mail';
 import { createMailer } from './mail/mailer';
@@ -68,10 +69,12 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     tokens: await createTokens(await readSigningSecret(database, settings), now),
     findSignIn: signInFinder(database),
     mailer: createMailer(settings, app.log, print),
+    media,
+    takeRoom: transferRoom(),
     publicUrl: () => settings.PUBLIC_URL ?? addressOf(app, settings),
     sweepMedia: (userId) => media.sweep(userId).catch(report('Deleted photos could not be removed yet')),
   };
-  await app.register(apiRoutes, { context, media });
+  await app.register(apiRoutes, { context });
   await serveWebApp(app, options.webRoot);
 
   const mail = dueMail(context);

@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { identityProofSchema, mailedCodeSchema } from '@/lib/domain/account/account';
@@ -11,16 +10,12 @@ import { INVITE_DAYS, newInvite } from '../auth/invites';
 import { isPassword, passwordRecipe } from '../auth/passwords';
 import { checkRecentProof, NEEDS_RECENT_PROOF, proveIdentity } from '../auth/recent-proof';
 import { signedInUser } from '../auth/sign-ins';
-import type { Context } from '../context';
+import type { Routes } from '../context';
 import { accountUser, findUser, wasDeleted } from '../db/users';
-import type { TakeRoom } from '../http/transfer-room';
 import { deleteAccount } from './deletion';
 import { EXPORT_ROOM, exportAccount } from './export';
 
-export const accountRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: TakeRoom }> = async (
-  app,
-  { context, takeRoom },
-) => {
+export const accountRoutes: Routes = async (app, { context }) => {
   app.get(
     '/account',
     {
@@ -127,7 +122,7 @@ export const accountRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: 
       },
     },
     async ({ userId }, reply) => {
-      await takeRoom(reply, EXPORT_ROOM);
+      await context.takeRoom(reply, EXPORT_ROOM);
       const text = Readable.from(exportAccount(context, await signedInUser(context, userId)), { objectMode: false });
       return reply
         .type('application/json; charset=utf-8')

@@ -1,4 +1,3 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import {
@@ -10,7 +9,7 @@ import {
   signUpSchema,
 } from '@/lib/domain/account/account';
 import { idField } from '@/lib/domain/records/fields';
-import type { Context } from '../context';
+import type { Routes } from '../context';
 import { wasDeleted } from '../db/users';
 import { accountDeleted } from '../http/errors';
 import { signInWithCode } from './addresses';
@@ -25,7 +24,7 @@ const NEEDS_INVITE = 'Unless sign-up is open, a new account without a good `invi
 
 const refreshBody = z.object({ refreshToken: z.string().max(512) });
 
-export const authRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
+export const authRoutes: Routes = async (app, { context }) => {
   app.addHook('onRequest', (request) => spendIpCall(context, request.ip ?? ''));
 
   app.get(

@@ -1,11 +1,10 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { t } from '@/lib/domain/language';
 import { html } from '@/lib/domain/markup';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
-import type { Context } from '../context';
+import type { Context, Routes } from '../context';
 import { withUserLocked } from '../db/users';
 import { HttpError } from '../http/errors';
 import { applyWrites } from '../sync/apply';
@@ -45,7 +44,7 @@ async function turnEmailOff(context: Context, userId: string): Promise<void> {
   });
 }
 
-export const unsubscribeRoutes: FastifyPluginAsyncZod<{ context: Context }> = async (app, { context }) => {
+export const unsubscribeRoutes: Routes = async (app, { context }) => {
   // Mail programs post the one-click form in either form encoding, and the link alone says who is meant.
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, _body, done) => done(null));

@@ -1,22 +1,18 @@
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { t } from '@/lib/domain/language';
 import { MAX_MEDIA_BYTES } from '@/lib/domain/photos/limits';
 import { idField } from '@/lib/domain/records/fields';
 
+import type { Routes } from '../context';
 import { sendInPieces } from '../http/connection';
 import { HttpError } from '../http/errors';
-import { roomForBody, type TakeRoom } from '../http/transfer-room';
-import type { MediaLibrary } from './library';
+import { roomForBody } from '../http/transfer-room';
 
 const BYTES = 'application/octet-stream';
 const params = z.object({ mediaKey: idField });
 
-export const mediaRoutes: FastifyPluginAsyncZod<{ media: MediaLibrary; takeRoom: TakeRoom }> = async (
-  app,
-  { media, takeRoom },
-) => {
+export const mediaRoutes: Routes = async (app, { context: { media, takeRoom } }) => {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser(BYTES, { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
 

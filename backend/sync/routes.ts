@@ -1,15 +1,14 @@
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { MAX_UNKNOWN_CHARACTERS } from '@/lib/domain/records/content';
 import { MAX_PUSH_RECORDS } from '@/lib/domain/records/sync-record';
 import { KB, MB } from '@/lib/domain/sizes';
 import { fromIso } from '@/lib/domain/time/units';
-import type { Context } from '../context';
-import { roomForBody, sendInRoom, type TakeRoom } from '../http/transfer-room';
+import type { Routes } from '../context';
+import { roomForBody, sendInRoom } from '../http/transfer-room';
 import { groupCommit } from './group-commit';
 import { pull } from './pull';
 import { push } from './push';
@@ -28,10 +27,7 @@ const sinceField = z.iso.datetime({
   error: 'since must be an ISO instant, such as a pull gives as next.',
 });
 
-export const syncRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: TakeRoom }> = async (
-  app,
-  { context, takeRoom },
-) => {
+export const syncRoutes: Routes = async (app, { context }) => {
   const commit = groupCommit(context);
   await app.register(compress, {
     encodings: ['gzip'],
@@ -44,7 +40,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: Tak
     '/sync/push',
     {
       bodyLimit: MAX_PUSH_BYTES,
-      onRequest: roomForBody(takeRoom),
+      onRequest: roomForBody(context.takeRoom),
       schema: {
         summary: 'Send changed records',
         description:
@@ -73,7 +69,7 @@ export const syncRoutes: FastifyPluginAsyncZod<{ context: Context; takeRoom: Tak
       },
     },
     ({ userId, query: { since } }, reply) =>
-      sendInRoom(takeRoom, reply.type('application/json; charset=utf-8'), () =>
+      sendInRoom(context.takeRoom, reply.type('application/json; charset=utf-8'), () =>
         pull(context, userId, since ? fromIso(since) : 0),
       ),
   );

@@ -1,11 +1,11 @@
 import multipart from '@fastify/multipart';
-import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
 import { FRAME_RATE, MAX_FRAMES } from '@/lib/domain/photos/limits';
 import { wholeNumberField } from '@/lib/domain/records/fields';
 import { FRAMING_ZOOM, MAX_FRAMING_SHIFT } from '@/lib/domain/records/photos';
 
+import type { Routes } from '../context';
 import { sendInPieces, watchConnection } from '../http/connection';
 import { bitRateFor, encodeMp4 } from './encoder';
 import { videoSize } from './frames';
@@ -23,7 +23,7 @@ const schema = {
   querystring: z.object({ fps: z.preprocess(Number, wholeNumberField(FRAME_RATE, 'frames a second')) }),
 };
 
-export const timelapseRoutes: FastifyPluginAsyncZod = async (app) => {
+export const timelapseRoutes: Routes = async (app) => {
   await app.register(multipart);
   const takeTurn = exportTurns();
 

@@ -4,7 +4,6 @@ import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zo
 import type { z } from 'zod';
 
 import type { Context } from '@/backend/context';
-import type { MediaLibrary } from '@/backend/media/library';
 import { apiRoutes } from '@/backend/routes';
 
 export type JsonSchema = z.core.JSONSchema.JSONSchema;
@@ -30,7 +29,7 @@ export async function describeApi(): Promise<Endpoint[]> {
     openapi: { openapi: '3.1.0', components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } } },
     transform: jsonSchemaTransform,
   });
-  await app.register(apiRoutes, { context: {} as Context, media: {} as MediaLibrary });
+  await app.register(apiRoutes, { context: {} as Context });
   await app.ready();
   const paths = app.swagger().paths as Record<string, Record<string, Operation>>;
   await app.close();
