@@ -1,5 +1,5 @@
 // The one place where requests leave the app, and where every reply is checked before anything uses it.
-import axios, { type AxiosRequestConfig, type AxiosResponse, isAxiosError } from 'axios';
+import type { AxiosRequestConfig, AxiosResponse } from 'axios';
 import { z } from 'zod';
 
 import { currentLanguage, t } from '@/lib/domain/language';
@@ -55,6 +55,8 @@ function failureOf(response: AxiosResponse | undefined): ApiError {
 
 export function senderOver(baseURL: string): Send {
   return async ({ reply, download, ...request }) => {
+    // Loaded by the first call, so that a start does not wait for it. Offline, a browser may fail to fetch it.
+    const { default: axios, isAxiosError } = await import('axios').catch(() => Promise.reject(failureOf(undefined)));
     const { status, data, headers } = await axios
       .request({
         baseURL,
