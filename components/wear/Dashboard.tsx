@@ -1,5 +1,6 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
+import { OutTimerCard } from '@/components/alerts/OutTimerCard';
 import { AppointmentNotice } from '@/components/calendar/AppointmentNotice';
 import { TreatmentCard } from '@/components/plan/TreatmentCard';
 import { StorageNotices } from '@/components/shell/StorageNotices';
@@ -7,7 +8,7 @@ import { useConventions } from '@/hooks/useClock';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { wornNoun } from '@/lib/domain/treatment/wording';
-import { type Outlook, outlookOf } from '@/lib/domain/wear/days/outlook';
+import type { Outlook } from '@/lib/domain/wear/days/outlook';
 import { ringLabel } from '@/lib/domain/wear/days/outlook-wording';
 import type { WearView } from '@/lib/domain/wear/view';
 
@@ -19,19 +20,6 @@ import { UnderToggle } from './UnderToggle';
 import { WearToggle } from './WearToggle';
 import { WeekGlance } from './WeekGlance';
 
-function LowerCards({ view, isOnBreak }: { view: WearView; isOnBreak: boolean }): ReactNode {
-  const outlook = outlookOf(view);
-  return (
-    <>
-      {!isOnBreak && <TodayCard outlook={outlook} />}
-      <AppointmentNotice />
-      <WeekGlance view={view} />
-      <TreatmentCard />
-      <QuickLinks logDate={outlook.day.date} />
-    </>
-  );
-}
-
 interface DashboardProps {
   view: WearView;
   outlook: Outlook;
@@ -40,19 +28,30 @@ interface DashboardProps {
 }
 
 /** Whatever comes and goes sits below the toggle, so that the toggle never moves under a thumb. */
-export function Dashboard({ view, outlook, running }: DashboardProps): ReactNode {
-  // The cards further down follow a frame later, so that the toggle is drawn first at start and after a tap.
-  const laterView = useDeferredValue<WearView | null>(view, null);
-  const isOnBreakLater = useDeferredValue(running !== null);
+export function Dashboard(present: DashboardProps): ReactNode {
+  const { view, outlook, running } = present;
   const { day, state } = outlook;
+  // The cards follow a frame later, so that the ring and the toggle are drawn first at start and after a tap.
+  const later = useDeferredValue<DashboardProps | null>(present, null);
   return (
     <>
       <GoalRing day={day} label={ringLabel(view, outlook, useConventions())} running={running} />
       <WearToggle side={state.side} worn={wornNoun(treatmentOn(view.treatment, view.today).series)} />
       <SinceLine view={view} outlook={outlook} running={running} />
       <StorageNotices />
-      <UnderToggle view={view} running={running} forecast={<ForecastLine outlook={outlook} />} />
-      {laterView && <LowerCards view={laterView} isOnBreak={isOnBreakLater} />}
+      {later?.running && (
+        <OutTimerCard view={later.view} running={later.running} forecast={<ForecastLine outlook={later.outlook} />} />
+      )}
+      <UnderToggle view={view} isOnBreak={running !== null} />
+      {later && (
+        <>
+          {!later.running && <TodayCard outlook={later.outlook} />}
+          <AppointmentNotice />
+          <WeekGlance view={later.view} />
+          <TreatmentCard />
+          <QuickLinks logDate={later.outlook.day.date} />
+        </>
+      )}
     </>
   );
 }
