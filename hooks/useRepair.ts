@@ -19,12 +19,16 @@ export function saveRepair(repair: Edit, message: string): Promise<boolean> {
 }
 
 export interface RepairForm extends Omit<FormSave, 'save' | 'saveUndoable'> {
-  submit(repair: Edit, message: string): Promise<boolean>;
+  /** A null repair saves nothing: one of the fields has a problem, and is showing it. */
+  submit(repair: Edit | null, message: string): Promise<void>;
 }
 
 export function useRepairForm(onSaved: () => void): RepairForm {
   const form = useFormSave(onSaved);
-  return { ...form, submit: (repair, message) => form.saveUndoable(repair, withDaysChanged(message)) };
+  return {
+    ...form,
+    submit: async (repair, message) => void (repair && (await form.saveUndoable(repair, withDaysChanged(message)))),
+  };
 }
 
 function tryOut(repair: Edit, records: Records, moment: Pick<Occasion, 'now' | 'deviceZone'>): DayChange[] {

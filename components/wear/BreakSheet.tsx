@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Row, Stack } from '@/components/ui/Layout';
+import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
 import { t } from '@/lib/domain/language';
+import { dotted } from '@/lib/domain/stats/wording';
 import { clockLength, formatBriefDuration, formatDate } from '@/lib/domain/time/format';
 import { readMoment } from '@/lib/domain/time/typed-moment';
 import type { Break } from '@/lib/domain/wear/days/breaks';
@@ -35,7 +35,7 @@ interface BreakSheetProps {
 /** A break as two times of day. The dates follow from them, and are named only if it crosses midnight. */
 export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactNode {
   const conventions = useConventions();
-  const field = { flexGrow: 1, flexShrink: 1, flexBasis: FIELD_WIDTH * useWindowDimensions().fontScale };
+  const field = useShareOfRow(FIELD_WIDTH);
   const [{ zone, opened, isUsual }] = useState(() => {
     const span = gap ? { from: gap.start, to: gap.end, zone: gap.zone } : suggestedBreak(view, day);
     const usual = !gap && likeliestMissedBreak(view, day) !== undefined;
@@ -53,19 +53,16 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
   const to = gap?.isRunning ? Infinity : readMoment(end, zone, conventions).instant;
   const span = from === undefined || to === undefined ? null : { from, to };
   const repair = span && (gap ? moveBreak(gap.start, span) : addBreak(span));
-  const save = (): void => void (repair && saving.submit(repair, gap ? t('Break changed') : t('Break added')));
+  const save = (): Promise<void> => saving.submit(repair, gap ? t('Break changed') : t('Break added'));
 
   const [startDay, endDay] = [start, end].map(({ date }) => formatDate(date, 'withWeekday', conventions));
-  const length =
+  const duration =
     span && span.to > span.from && formatBriefDuration(clockLength(span.from, Math.min(span.to, view.now)));
-  const details = [
-    length &&
-      (gap?.isRunning
-        ? t('Out for {duration} so far', { duration: length })
-        : t('Out for {duration}', { duration: length })),
+  const details = dotted(
+    duration && (gap?.isRunning ? t('Out for {duration} so far', { duration }) : t('Out for {duration}', { duration })),
     start.date !== end.date && !gap?.isRunning && t('{from} to {to}', { from: startDay, to: endDay }),
     foreignZoneName(zone, view.deviceZone),
-  ];
+  );
   return (
     <Sheet
       title={gap ? t('Change this break') : t('Add a break')}
@@ -101,7 +98,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
         )}
       </Row>
       <Text variant="caption" aria-live="polite" testID="break-length">
-        {details.filter(Boolean).join(' · ')}
+        {details}
       </Text>
       {gap && (
         <Button

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/domain/language';
+import { dotted } from '@/lib/domain/stats/wording';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
@@ -28,7 +28,7 @@ interface DaySummaryProps {
   onStep(date: LocalDate): void;
 }
 
-function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: WearDay, isOver: boolean): string {
+function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: WearDay, isOver: boolean): string | null {
   if (notCounted === 'before-first-log' && wornMs > 0) return t('A part day, so not counted');
   if (notCounted) return NOT_COUNTED_LABELS[notCounted]();
   const share = t('{percent}% of {goal}', {
@@ -36,42 +36,31 @@ function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: Wea
     goal: formatBriefDuration(goalMs),
   });
   const isJudged = (isOver || met) && kind !== 'unconfirmed' && kind !== 'empty';
-  const timeOut =
-    kind === 'tapped' &&
-    !byNight &&
-    outMs >= MINUTE &&
-    t('{duration} out', { duration: formatBriefDuration(outMs), context: 'time with the aligners out' }).replaceAll(
-      ' ',
-      NO_BREAK_SPACE,
-    );
+  const verdict = isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)]() : share;
+  const timeOut = t('{duration} out', { duration: formatBriefDuration(outMs), context: 'time with the aligners out' });
+  const showsTimeOut = kind === 'tapped' && !byNight && outMs >= MINUTE;
   const doubt = kind === 'estimated' ? t('estimated') : kind === 'unconfirmed' && t('unconfirmed');
-  return [isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)]() : share, timeOut, doubt].filter(Boolean).join(' · ');
+  return dotted(verdict, showsTimeOut && timeOut.replaceAll(' ', NO_BREAK_SPACE), doubt);
 }
 
 export function DaySummary({ day, isOver, lastDate, onStep }: DaySummaryProps): ReactNode {
   const note = oddLengthNote(day);
   return (
     <Card>
-      <Row gap="none" style={styles.pager}>
-        <IconButton
-          icon="chevron-left"
-          label={t('Previous day')}
-          repeatable
-          onPress={() => onStep(addDays(day.date, -1))}
-          testID="previous-day"
-        />
-        <Text variant="figure" align="center" grow maxFontSizeMultiplier={FIGURE_SCALE} testID="day-worn">
+      <Pager
+        back={{ label: t('Previous day'), onPress: () => onStep(addDays(day.date, -1)), testID: 'previous-day' }}
+        forward={{
+          label: t('Next day'),
+          onPress: () => onStep(addDays(day.date, 1)),
+          disabled: day.date >= lastDate,
+          testID: 'next-day',
+        }}
+        style={styles.pager}
+      >
+        <Text variant="figure" align="center" maxFontSizeMultiplier={FIGURE_SCALE} testID="day-worn">
           {formatDuration(day.wornMs)}
         </Text>
-        <IconButton
-          icon="chevron-right"
-          label={t('Next day')}
-          repeatable
-          disabled={day.date >= lastDate}
-          onPress={() => onStep(addDays(day.date, 1))}
-          testID="next-day"
-        />
-      </Row>
+      </Pager>
       <Text variant="caption" align="center">
         {standing(day, isOver)}
       </Text>

@@ -68,7 +68,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   });
   const breaks = read?.length === typed?.length ? read : undefined;
   const repair = breaks ? fillDay(spanIn(zone), breaks, zone) : null;
-  const submit = handleSubmit(() => repair && saving.submit(repair, t('Filled in as an estimate')));
+  const submit = handleSubmit(() => saving.submit(repair, t('Filled in as an estimate')));
   const addAnother = (): void => {
     const from = instantAt({ date: day.date, minuteOfDay: ANOTHER_BREAK }, zone);
     append(asTyped({ from, to: from + PLAIN_BREAK }));

@@ -21,7 +21,8 @@ import { isEstimate } from '@/lib/domain/wear/timeline/facts';
 import type { WearView } from '@/lib/domain/wear/view';
 import { NO_BREAK_SPACE } from '@/lib/domain/wording';
 
-const BEFORE_AM_OR_PM = / (?=[AP]M)/g;
+/** A line that wraps must not part `7:30` from its `PM`. */
+const withTimesWhole = (times: string): string => times.replace(/ (?=[AP]M)/g, NO_BREAK_SPACE);
 
 interface RowProps {
   date: LocalDate;
@@ -40,10 +41,7 @@ export function BreakRow({ gap, date, view, onPress }: RowProps & { gap: Break }
   ];
   return (
     <ListRow
-      title={(gap.isRunning ? t('{from} – still out', { from }) : `${from} – ${to}`).replace(
-        BEFORE_AM_OR_PM,
-        NO_BREAK_SPACE,
-      )}
+      title={withTimesWhole(gap.isRunning ? t('{from} – still out', { from }) : `${from} – ${to}`)}
       subtitle={notes.filter(Boolean).join(' · ')}
       value={formatBriefDuration(gap.lengthMs)}
       onPress={onPress}
@@ -68,7 +66,7 @@ export function SessionRow({
   ];
   return (
     <ListRow
-      title={sessionTimes(spell, date, conventions).replace(BEFORE_AM_OR_PM, NO_BREAK_SPACE)}
+      title={withTimesWhole(sessionTimes(spell, date, conventions))}
       subtitle={notes.filter(Boolean).join(' · ')}
       value={formatDuration(clockLength(spell.start, end))}
       onPress={onPress}

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
+import { confirm, confirmDelete } from '@/components/ui/confirm';
 import { Sheet } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
@@ -35,12 +35,7 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
     return { ...(spell ? { from: spell.start, to: spell.end } : suggestedSession(view, date, zone)), zone };
   });
   const saving = useRepairForm(onClose);
-  const form = useSpanForm({
-    initial,
-    now: view.now,
-    isNew: !spell,
-    onEdit: saving.clearProblem,
-  });
+  const form = useSpanForm({ initial, now: view.now, isNew: !spell, onEdit: saving.clearProblem });
   const zone = spell?.zone === form.zone ? undefined : form.zone;
   const typed = form.span && { id: spell?.id ?? null, start: form.span.from, end: form.span.to, zone };
   const times = spell && typed ? keepingUntouched(view, spell, typed) : typed;
@@ -53,26 +48,23 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
     const check = checkSession(view, times, conventions);
     const isLong = !check.problem && check.isLong;
     if (isLong) {
-      const length = formatBriefDuration(Math.min(check.end, view.now) - check.start);
-      const message = t('This session is {duration} long, with no break.', { duration: length });
-      if (
-        !(await confirm({
-          title: t('Longer than 24 hours?'),
-          message,
-          confirmLabel: t('Save it'),
-          cancelLabel: t('Go back'),
-        }))
-      )
-        return;
+      const isMeant = await confirm({
+        title: t('Longer than 24 hours?'),
+        message: t('This session is {duration} long, with no break.', {
+          duration: formatBriefDuration(Math.min(check.end, view.now) - check.start),
+        }),
+        confirmLabel: t('Save it'),
+        cancelLabel: t('Go back'),
+      });
+      if (!isMeant) return;
     }
     await saving.submit(saveSession(times, conventions, isLong), spell ? t('Session changed') : t('Wear added'));
   }
 
   async function remove(existing: Spell): Promise<void> {
     const message = t('{times} will no longer count as wear.', { times: sessionTimes(existing, date, conventions) });
-    if (!(await confirm({ title: t('Delete this session?'), message, confirmLabel: t('Delete'), destructive: true })))
-      return;
-    await saving.submit(deleteSession(existing.id), t('Session deleted'));
+    if (await confirmDelete(t('Delete this session?'), message))
+      await saving.submit(deleteSession(existing.id), t('Session deleted'));
   }
 
   return (

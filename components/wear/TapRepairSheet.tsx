@@ -53,6 +53,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
   const instantOf = (time: PastTime): Instant | undefined => readMoment(time, zone, conventions).instant;
   const typedAt = typed && instantOf(typed);
 
+  // In since 08:00, and the wearer types an In at 13:00: there must have been an Out between, so it is asked for.
   const asksForBetween = tappedAt && typedAt && !typedTimes[otherSide] && needsTapBetween(state, side, typedAt);
   const between = asksForBetween
     ? (typedBetween ?? momentAt(likelyTime(view, { side: otherSide, from: tappedAt, to: typedAt }), zone))
@@ -63,7 +64,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
     const times = { [side]: at, ...(other && { [otherSide]: instantOf(other) }) };
     return Object.values(times).includes(undefined) ? null : happenedInTurn(times, conventions);
   };
-  const submit = (repair: Edit | null): void => void (repair && form.submit(repair, t('Time changed')));
+  const submit = (repair: Edit | null): Promise<void> => form.submit(repair, t('Time changed'));
   const typedRepair = repairAt(typedAt, between);
   const correcting = (setTime: (time: PastTime) => void) => (time: PastTime) => {
     setTime(time);

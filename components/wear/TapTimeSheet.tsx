@@ -49,12 +49,7 @@ export function TapTimeSheet({
     form.clearProblem();
   };
   const footer = (
-    <RepairFooter
-      form={form}
-      repair={repair}
-      onSave={() => repair && form.submit(repair, done)}
-      testID="save-tap-time"
-    />
+    <RepairFooter form={form} repair={repair} onSave={() => form.submit(repair, done)} testID="save-tap-time" />
   );
   return (
     <Sheet title={title} dirty={typed !== undefined} onClose={onClose} footer={footer}>

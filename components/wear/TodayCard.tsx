@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { unbroken } from '@/components/stats/Sentence';
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Row, useShareOfRow } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/domain/language';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
@@ -38,12 +37,11 @@ export function ForecastLine({ outlook }: { outlook: Outlook }): ReactNode {
 
 export function TodayCard({ outlook }: { outlook: Outlook }): ReactNode {
   const { day, forecast } = outlook;
-  const { fontScale } = useWindowDimensions();
   const note = oddLengthNote(day);
   return (
     <Card onPress={() => router.push(`/log/${day.date}`)} testID="today-card">
       <Row wrap align="baseline">
-        <Text variant="label" style={{ flexGrow: 1, flexBasis: NARROWEST_TITLE * fontScale }}>
+        <Text variant="label" style={useShareOfRow(NARROWEST_TITLE)}>
           {spareTimeLine(outlook)}
         </Text>
         <Text variant="caption">{t('Log', { context: 'noun, the wear log' })} ›</Text>

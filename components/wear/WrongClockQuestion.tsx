@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
+import { confirmRemove } from '@/components/ui/confirm';
 import { useConventions } from '@/hooks/useClock';
 import { saveRepair } from '@/hooks/useRepair';
 import { sentences, t } from '@/lib/domain/language';
@@ -40,16 +40,8 @@ export function WrongClockQuestion({ view, taps, trueNow: now }: WrongClockQuest
 
   const remove = async (): Promise<void> => {
     const message = t('Check this device’s date and time first. If those are wrong, the taps may be right.');
-    if (
-      await confirm({
-        title: t('Remove {count, plural, one {# tap} other {# taps}}?', { count }),
-        message,
-        confirmLabel: t('Remove'),
-        destructive: true,
-      })
-    ) {
+    if (await confirmRemove(t('Remove {count, plural, one {# tap} other {# taps}}?', { count }), message))
       await saveRepair(correctMistimedTaps(null), t('Removed {count, plural, one {# tap} other {# taps}}', { count }));
-    }
   };
   const keep = {
     label: t('It is right', { context: 'the time of a tap' }),

@@ -36,7 +36,7 @@ const DATE_PATTERNS = {
   monthAndYear: ['MMMM YYYY', 'MMMM YYYY'],
 } as const;
 
-export type DateStyle = keyof typeof DATE_PATTERNS;
+type DateStyle = keyof typeof DATE_PATTERNS;
 
 /** Any other language has one order of its own, which `Intl` knows. */
 const INTL_STYLES = {

@@ -65,7 +65,11 @@ export function readMoment(moment: TypedMoment, zone: Zone, conventions: Convent
       };
 }
 
-/** From an evening to a morning, both typed with today's date, can only mean the night that has just ended. */
+/**
+ * From an evening to a morning, both typed with today's date, can only mean the night that has just ended.
+ * At 08:00, 23:00 to 07:00 is last night, as 23:00 has not come. At 23:30 it still is, as the two lie over six hours
+ * apart. At 15:00, 14:00 to 13:00 is more likely a slip, and is left for the form to ask about.
+ */
 export function startsLastNight(start: WallTime, end: WallTime, zone: Zone, now: Instant): boolean {
   const { date: today, minuteOfDay } = wallTimeAt(now, zone);
   const isEvening = start.minuteOfDay > minuteOfDay || start.minuteOfDay - end.minuteOfDay > 6 * 60;

@@ -29,7 +29,7 @@ function offsetLookup(zone: Zone): ZoneRules['offsetAt'] | null {
     const offset = (fixed[1] === '-' ? -1 : 1) * (Number(fixed[2]) * 60 + Number(fixed[3])) * MINUTE;
     return () => offset;
   }
-  // moment-timezone keeps zones in a plain object, where these two names find something else.
+  // moment-timezone keeps zones in a plain object, where `__proto__` and `constructor` find something else.
   const named = IANA_NAME.test(zone) && zone.toLowerCase() !== 'constructor' ? moment.tz.zone(zone) : null;
   return named && ((instant) => 0 - Math.round(named.utcOffset(instant) * MINUTE));
 }
@@ -77,6 +77,11 @@ export function wallTimeAt(instant: Instant, zone: Zone): WallTime {
   return { date: fromDayNumber(day), minuteOfDay: Math.floor((wall - day * DAY) / MINUTE) };
 }
 
+/**
+ * `wall` is a clock's reading, written as if it were UTC. The offsets a day before and a day after are the only two
+ * that it can have, and each is kept if the zone really has it then. In London, 01:30 on the last Sunday of October
+ * is both 00:30 and 01:30 UTC, and on the last Sunday of March it is neither.
+ */
 function instantsShowing(wall: number, { offsetAt: offsetOf }: ZoneRules): Instant[] {
   const before = offsetOf(wall - DAY);
   const after = offsetOf(wall + DAY);
