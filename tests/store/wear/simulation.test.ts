@@ -10,6 +10,7 @@ import { happenedAt } from '@/lib/domain/wear/edits/earlier';
 import { addBreak, deleteSession, moveBreak, removeBreak } from '@/lib/domain/wear/edits/log-edits';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
+import { tapsSince } from '@/lib/domain/wear/taps/standing';
 import { correctMistimedTaps, mistimedTaps, tapSide, undoLastTap } from '@/lib/domain/wear/taps/taps';
 import { wearWithin } from '@/lib/domain/wear/timeline/spells';
 import { wearState } from '@/lib/domain/wear/timeline/state';
@@ -52,7 +53,8 @@ async function liveTrueStory(t, seed) {
 
   /** The tap may reach the other phones before the wearer has said when it really was. */
   async function tapOnWrongClock(phone, side) {
-    const wasReset = phone.records.history.sessions.length > 1 && random.chance(0.4);
+    // With only two taps before it, nothing shows which clock was the wrong one, and the app asks about those instead.
+    const wasReset = tapsSince(phone.records, 0).length > 2 && random.chance(0.4);
     const error = (wasReset ? -400 : 3) * DAY;
     phone.now += error;
     await phone.perform(tapSide(side));
