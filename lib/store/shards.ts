@@ -8,6 +8,7 @@ import type { Replacement, StoredRecord } from './stored-record';
 export const SHARD_CAPACITY = 128;
 /** At three bytes a character, and with each record's own marks, this stays under the 2 MB that Android can read. */
 const SHARD_CHARACTERS = 350_000;
+const LISTED_IN_A_STEP = 2000;
 
 export type RecordMap = ReadonlyMap<string, StoredRecord>;
 /** The new content of each shard that a write touches, in the order in which they must be saved. */
@@ -31,9 +32,7 @@ export function* inShards(records: StoredRecord[]): Generator<Piece<StoredRecord
 export async function recordsIn(tables: Iterable<RecordMap>, onStep = NO_PAUSES): Promise<StoredRecord[]> {
   const records: StoredRecord[] = [];
   for (const table of tables) {
-    await onStep(0);
-    // Hermes takes several times as long over a spread or `flatMap`.
-    table.forEach((record) => records.push(record));
+    for (const record of table.values()) if (records.push(record) % LISTED_IN_A_STEP === 0) await onStep(0);
   }
   return records;
 }

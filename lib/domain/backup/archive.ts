@@ -27,7 +27,7 @@ const MAX_ENTRIES = 2 * MEDIA_QUOTA.count + 100;
 /** Each extraction walks the whole list of entries, so photos are taken out several at a time. */
 const PHOTOS_IN_A_STEP = 8;
 /** A phone works out the checksum of this many in a few milliseconds. */
-const BYTES_IN_A_STEP = 64 * 1024;
+const BYTES_IN_A_STEP = 16 * 1024;
 
 const damaged = (): string => t('This backup is damaged or was cut off. Copy it again, or choose another.');
 const tooLarge = (): string =>
