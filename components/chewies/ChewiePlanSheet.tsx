@@ -1,12 +1,9 @@
-import { zodResolver } from '@hookform/resolvers/zod';
-import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
 import { z } from 'zod';
 
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
-import { useFormSave } from '@/hooks/useFormSave';
+import { useEditForm } from '@/hooks/useEditForm';
 import { changeChewiePlan } from '@/lib/domain/chewies/sessions';
 import { t } from '@/lib/domain/language';
 import { changedFields } from '@/lib/domain/records/changed-fields';
@@ -24,25 +21,19 @@ const schema = z.object({
 });
 
 export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose(): void }): ReactNode {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { sessionsPerDay: String(plan.sessionsPerDay), secondsPerSession: String(plan.secondsPerSession) },
+  const form = useEditForm({
+    schema,
+    opensWith: () => ({
+      sessionsPerDay: String(plan.sessionsPerDay),
+      secondsPerSession: String(plan.secondsPerSession),
+    }),
+    editOf: (entry, opened) => changeChewiePlan(changedFields(schema.parse(opened), entry)),
+    onSaved: onClose,
   });
-  const [opened] = useState(plan);
-  const { save, busy, problem } = useFormSave(onClose);
-  // Untouched defaults are not saved, or they would overwrite a plan that is still on its way from another device.
-  const submit = handleSubmit((values) =>
-    save(formState.isDirty ? changeChewiePlan(changedFields(opened, values)) : null),
-  );
   return (
-    <Sheet
-      title={t('Chewie plan')}
-      onClose={onClose}
-      dirty={formState.isDirty}
-      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} />}
-    >
+    <FormSheet title={t('Chewie plan')} form={form} onClose={onClose}>
       <FormTextField
-        control={control}
+        control={form.control}
         name="sessionsPerDay"
         label={t('Sessions a day')}
         hint={t('From {min} to {max}. Earlier days keep the plan that they had.', {
@@ -52,7 +43,7 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
         keypad="number"
       />
       <FormTextField
-        control={control}
+        control={form.control}
         name="secondsPerSession"
         label={t('Seconds a session')}
         hint={t('From {min} to {max}. Five minutes is 300.', {
@@ -61,6 +52,6 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
         })}
         keypad="number"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

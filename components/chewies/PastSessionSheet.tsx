@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
 import { MomentField } from '@/components/wear/MomentField';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
@@ -40,6 +39,7 @@ export function PastSessionSheet({
     resolver: zodResolver(schema),
     defaultValues: { start: momentAt(suggestedStart, zone), length: chewieLengthAsTyped(suggestedSeconds) },
   });
+  const { field } = useController({ control, name: 'start' });
   const { save, busy, problem } = useFormSave();
   const submit = handleSubmit(async ({ start, length }) => {
     // The field itself explains a time that the clocks skipped or repeated.
@@ -47,27 +47,20 @@ export function PastSessionSheet({
     if (instant !== undefined && (await save(addPastChewieSession(instant, length)))) onAdded(instant);
   });
   return (
-    <Sheet
+    <FormSheet
       title={t('Add past session')}
+      form={{ busy, problem, submit, isDirty: formState.isDirty }}
       onClose={onClose}
-      dirty={formState.isDirty}
-      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} />}
     >
-      <Controller
-        control={control}
-        name="start"
-        render={({ field }) => (
-          <MomentField
-            dateLabel={t('Start date')}
-            timeLabel={t('Start time')}
-            zone={zone}
-            value={field.value}
-            onChange={field.onChange}
-            testID="chewie-start"
-          />
-        )}
+      <MomentField
+        dateLabel={t('Start date')}
+        timeLabel={t('Start time')}
+        zone={zone}
+        value={field.value}
+        onChange={field.onChange}
+        testID="chewie-start"
       />
       <FormTextField control={control} name="length" label={t('Length in minutes')} keypad="decimal" />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,17 +1,14 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
-import { Button } from '@/components/ui/Button';
-import { confirm } from '@/components/ui/confirm';
+import { confirmDelete } from '@/components/ui/confirm';
 import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
 import { PickerField } from '@/components/ui/PickerField';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { useFormSave } from '@/hooks/useFormSave';
+import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
@@ -34,44 +31,36 @@ interface ExpenseSheetProps {
 export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: ExpenseSheetProps): ReactNode {
   const conventions = useConventions();
   const today = useToday();
-  const { control, handleSubmit, clearErrors, formState } = useForm({
-    resolver: zodResolver(typedExpenseSchema(conventions)),
-    defaultValues: expense ? expenseAsTyped(expense.data, conventions) : blankExpense(usualCurrency, today),
-  });
-  const [amount, currency, date, refund, repeats, typedCount] = useWatch({
-    control,
-    name: ['amount', 'currency', 'date', 'refund', 'repeats', 'instalments'],
-  });
-  const reading = readAmount(amount, currency, conventions);
-  const written = (amountMinor: number): string => formatAmount(amountMinor, currency, conventions);
-  const count = instalmentsField.safeParse(typedCount).data;
-  const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
-
-  const { save, saveUndoable, busy, problem } = useFormSave();
-  const submit = handleSubmit(async ({ data, instalments }) => {
-    const edit = expense ? changeExpense(expense, data) : addExpense(data, instalments);
+  const form = useEditForm({
+    schema: typedExpenseSchema(conventions),
+    opensWith: () => (expense ? expenseAsTyped(expense.data, conventions) : blankExpense(usualCurrency, today)),
+    editOf: ({ data, instalments }) => (expense ? changeExpense(expense, data) : addExpense(data, instalments)),
     // A slip in 24 instalments would otherwise take 24 deletions.
-    const done =
+    done: ({ instalments }) =>
       instalments > 1
         ? t('{instalments, plural, one {Added # monthly payment} other {Added # monthly payments}}', { instalments })
-        : null;
-    if (await saveUndoable(edit, done)) onSaved(data.currency);
+        : null,
+    onSaved: (): void => onSaved(form.typed.currency),
   });
+  const { control, typed } = form;
+  const { amount, currency, date, refund, repeats } = typed;
+  // An amount that one currency refuses may suit the next.
+  const { field: currencyField } = useController({ control, name: 'currency', rules: { deps: ['amount'] } });
+  const reading = readAmount(amount, currency, conventions);
+  const written = (amountMinor: number): string => formatAmount(amountMinor, currency, conventions);
+  const count = instalmentsField.safeParse(typed.instalments).data;
+  const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
+
   const askToDelete = async (id: string): Promise<void> => {
-    const agreed = await confirm({ title: t('Delete this expense?'), confirmLabel: t('Delete'), destructive: true });
-    if (agreed && (await save(deleteExpense(id)))) onClose();
+    if (await confirmDelete(t('Delete this expense?'))) await form.save(deleteExpense(id));
   };
 
   return (
-    <Sheet
+    <FormSheet
       title={expense ? t('Edit expense') : t('Add expense')}
+      form={form}
+      remove={expense && { label: t('Delete'), onPress: () => askToDelete(expense.id) }}
       onClose={onClose}
-      dirty={formState.isDirty}
-      footer={
-        <SaveFooter problem={problem} busy={busy} onSave={submit}>
-          {expense && <Button grow variant="secondary" label={t('Delete')} onPress={() => askToDelete(expense.id)} />}
-        </SaveFooter>
-      }
     >
       <FormTextField
         control={control}
@@ -88,22 +77,13 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
         }
       />
       <Row wrap gap="md">
-        <Controller
-          control={control}
-          name="currency"
-          render={({ field }) => (
-            <PickerField
-              grow
-              label={t('Currency')}
-              options={CURRENCY_CODES.map(currencyOption)}
-              value={field.value}
-              onChange={(code) => {
-                field.onChange(code);
-                clearErrors('amount');
-              }}
-              testID="currency"
-            />
-          )}
+        <PickerField
+          grow
+          label={t('Currency')}
+          options={CURRENCY_CODES.map(currencyOption)}
+          value={currency}
+          onChange={currencyField.onChange}
+          testID="currency"
         />
         <FormDateField grow control={control} name="date" label={t('Date')} />
       </Row>
@@ -143,6 +123,6 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
         />
       )}
       <FormTextField control={control} name="note" label={t('Note (optional)')} multiline />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -1,8 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { DateField } from '@/components/ui/DateTimeFields';
-import { SaveFooter } from '@/components/ui/SaveFooter';
-import { Sheet } from '@/components/ui/Sheet';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { useToday } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { t } from '@/lib/domain/language';
@@ -13,14 +12,14 @@ export function PhotoDateSheet({ photo, onClose }: { photo: GalleryPhoto; onClos
   const [date, setDate] = useState(photo.date);
   const { save, busy, problem } = useFormSave(onClose);
   const today = useToday();
-  const isChanged = date !== photo.date;
-  const submit = (): unknown => save(isChanged ? redatePhoto(photo.id, date) : null);
+  const isDirty = date !== photo.date;
+  const submit = (): unknown => save(isDirty ? redatePhoto(photo.id, date) : null);
   return (
-    <Sheet
+    <FormSheet
       title={t('Change the date')}
-      dirty={isChanged}
+      form={{ busy, problem, submit, isDirty }}
       onClose={onClose}
-      footer={<SaveFooter problem={problem} busy={busy} onSave={submit} testID="save-photo-date" />}
+      saveID="save-photo-date"
     >
       <DateField
         label={t('Taken on', { context: 'the date of a photo' })}
@@ -30,6 +29,6 @@ export function PhotoDateSheet({ photo, onClose }: { photo: GalleryPhoto; onClos
         onChange={setDate}
         testID="photo-date"
       />
-    </Sheet>
+    </FormSheet>
   );
 }

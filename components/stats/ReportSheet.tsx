@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
-import { DateField } from '@/components/ui/DateTimeFields';
+import { FormDateField } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
@@ -34,11 +34,6 @@ import { countedDays } from '@/lib/domain/wear/days/averages';
 import type { WearView } from '@/lib/domain/wear/view';
 
 const USUAL_PRESET = '30';
-
-const ENDS = [
-  { name: 'first', label: () => t('First day') },
-  { name: 'last', label: () => t('Last day') },
-] as const;
 
 const FORMATS = {
   page: (source: ReportSource) => sharePage(reportFileName(source.range), reportPage(source)),
@@ -90,6 +85,7 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
     defaultValues: { ...rangeOf(preset), name: savedName },
   });
   const [first, last] = useWatch({ control, name: ['first', 'last'] });
+  const end = { control, max: view.today, rules: { deps: ['first' as const, 'last' as const] } };
   const presetRange = rangeOf(preset);
   const careEvents = care.rows().map(({ data }) => data);
   const noted = notedIn(careEvents, view, { first, last });
@@ -160,24 +156,8 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
           testID="report-notes"
         />
       )}
-      {ENDS.map(({ name, label }) => (
-        <Controller
-          key={name}
-          control={control}
-          name={name}
-          rules={{ deps: ['first', 'last'] }}
-          render={({ field: { value, onChange }, fieldState: { error } }) => (
-            <DateField
-              label={label()}
-              value={value}
-              onChange={onChange}
-              max={view.today}
-              error={error?.message}
-              testID={`report-${name}`}
-            />
-          )}
-        />
-      ))}
+      <FormDateField {...end} name="first" label={t('First day')} testID="report-first" />
+      <FormDateField {...end} name="last" label={t('Last day')} testID="report-last" />
       <FormTextField
         control={control}
         name="name"

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, useController } from 'react-hook-form';
+import { type FieldValues, useController, type UseControllerProps } from 'react-hook-form';
 
 import { type Choice, ChoiceGroup } from './Choices';
 import { DateField, type DateFieldProps } from './DateTimeFields';
@@ -9,9 +9,12 @@ import { SwitchRow, type SwitchRowProps } from './List';
 export function FormDateField<Values extends FieldValues, Output>({
   control,
   name,
+  rules,
   ...rest
-}: Bound<Values, Output> & Omit<DateFieldProps, 'value' | 'onChange' | 'error'>): ReactNode {
-  const { field, fieldState } = useController({ control, name });
+}: Bound<Values, Output> &
+  Pick<UseControllerProps<Values>, 'rules'> &
+  Omit<DateFieldProps, 'value' | 'onChange' | 'error'>): ReactNode {
+  const { field, fieldState } = useController({ control, name, rules });
   return <DateField {...rest} value={field.value} onChange={field.onChange} error={fieldState.error?.message} />;
 }
 

@@ -19,6 +19,8 @@ export function chewieTargetOn(plan: ChewiePlan, date: LocalDate): ChewieTarget 
 /** The change applies from today, and earlier days keep the plan that they had. */
 export function changeChewiePlan(changed: Partial<ChewieTarget>): Edit {
   return (records, { now, deviceZone }) => {
+    // Untouched defaults are not saved, or they would overwrite a plan that is still on its way from another device.
+    if (Object.keys(changed).length === 0) return [];
     const { userId, Plan, ChewiePlan, ChewieSession } = records;
     const plan = chewiePlanOf(records);
     const today = todayFor(Plan.get(userId)?.data ?? null, now, deviceZone);
