@@ -35,16 +35,16 @@ import {
 interface DrawingProps {
   page: PreparedPage;
   width: number;
-  safeHeight: number;
+  plotHeight: number;
   textScale: number;
   closeUp: boolean;
 }
 
 /** Bars that look alike share a path, which keeps a page to a handful of shapes. */
-export function ChartDrawing({ page, width, safeHeight, textScale, closeUp }: DrawingProps): ReactNode {
+export function ChartDrawing({ page, width, plotHeight, textScale, closeUp }: DrawingProps): ReactNode {
   const { colors } = useTheme();
   const conventions = useConventions();
-  const { plot, height, foot } = chartFrame(width, safeHeight, textScale, page.spans.length > 0);
+  const { plot, height, foot } = chartFrame(width, plotHeight, textScale, page.spans.length > 0);
   const layout = layOutChart(page.bars, page.averages, plot, closeUp);
   const { columns, ticks, baseline, slotWidth, averageEnd, averagePath, goalPath } = layout;
   const fontSize = typography.small.fontSize * textScale;

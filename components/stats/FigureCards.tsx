@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
-import { Row } from '@/components/ui/Layout';
+import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
 import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -41,18 +41,19 @@ function figureSize(screenWidth: number, fontScale: number, isNarrow: boolean): 
   return Math.min(isNarrow ? NARROW_FIGURE : typography.figure.fontSize, Math.floor(fitting));
 }
 
-function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
+function AverageCard({ view, comparison, onPress, isDense }: CardProps & { isDense: boolean }): ReactNode {
   const { fontScale, width } = useWindowDimensions();
   const { length, current } = comparison;
   const change = changeLine(comparison);
   const coverage = coverageLine(view, current, length, useConventions());
   const isNarrow = width < 360;
+  const variant = isDense ? 'small' : 'caption';
   return (
     <Card
       gap="none"
       onPress={onPress}
       accessibilityHint={t('Shows how this is worked out')}
-      style={[styles.half, isNarrow && styles.narrow, { flexBasis: NARROWEST_CARD * fontScale }]}
+      style={[styles.half, isNarrow && styles.narrow, useShareOfRow(NARROWEST_CARD)]}
     >
       <Text variant="eyebrow" style={isNarrow && styles.narrowName}>
         {trailingAverageName(length, current)}
@@ -64,8 +65,8 @@ function AverageCard({ view, comparison, onPress }: CardProps): ReactNode {
       >
         {formatFigure(current.averageMs)}
       </Text>
-      {change && <Sentence>{change}</Sentence>}
-      {coverage && <Sentence>{coverage}</Sentence>}
+      {change && <Sentence variant={variant}>{change}</Sentence>}
+      {coverage && <Sentence variant={variant}>{coverage}</Sentence>}
     </Card>
   );
 }
@@ -89,7 +90,8 @@ function DaysCard({ view, comparison: { current }, onPress }: CardProps): ReactN
           </Text>
           {afterRate}
         </Text>
-        <Text variant="caption">{sharesLine(shares)}</Text>
+        {/* The 30-day card counts the days that were not logged. */}
+        <Text variant="caption">{sharesLine(shares.filter(({ standing }) => standing !== 'unlogged'))}</Text>
       </Row>
       {shares.length > 0 && (
         <>
@@ -107,23 +109,35 @@ function DaysCard({ view, comparison: { current }, onPress }: CardProps): ReactN
   );
 }
 
-export function FigureCards({ view }: { view: WearView }): ReactNode {
+export function FigureCards({ view, onHeight }: { view: WearView; onHeight(height: number): void }): ReactNode {
   const [working, setWorking] = useState<Working | null>(null);
+  const conventions = useConventions();
   const [week, month] = [comparisonOf(view, 7), comparisonOf(view, 30)];
+  // A card with both of its notes would push the chart off the first screen, so the notes are then set smaller.
+  const isDense = [week, month].some(
+    (each) => changeLine(each) && coverageLine(view, each.current, each.length, conventions),
+  );
   return (
-    <>
+    <Stack onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && onHeight(layout.height)}>
       <Row wrap gap="md" align="stretch">
-        <AverageCard view={view} comparison={week} onPress={() => setWorking({ figure: 'average', length: 7 })} />
-        <AverageCard view={view} comparison={month} onPress={() => setWorking({ figure: 'average', length: 30 })} />
+        {[week, month].map((each) => (
+          <AverageCard
+            key={each.length}
+            view={view}
+            comparison={each}
+            isDense={isDense}
+            onPress={() => setWorking({ figure: 'average', length: each.length })}
+          />
+        ))}
       </Row>
       <DaysCard view={view} comparison={month} onPress={() => setWorking({ figure: 'hit-rate', length: 30 })} />
       {working && <WorkingSheet view={view} {...working} onClose={() => setWorking(null)} />}
-    </>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  half: { flexGrow: 1, flexShrink: 1, paddingRight: space.sm },
+  half: { paddingRight: space.sm },
   figure: { marginVertical: 2 },
   narrow: { paddingLeft: space.md },
   narrowName: { letterSpacing: 0.6 },

@@ -16,9 +16,9 @@ import type { WearView } from '@/lib/domain/wear/view';
 import { fonts, space, themedStyles, typography, useTheme } from '@/theme';
 import type { Colors } from '@/theme/tokens';
 
+import { useChartWidth } from './chart-frame';
 import { Captions, LARGEST_CHART_TEXT, linePaint, Shape, stripePaint } from './chart-look';
 import { Key, type KeyEntry } from './Key';
-import { useChartSize } from './useChartSize';
 
 const ROW_HEIGHT = 19;
 const DATE_WIDTH = 46;
@@ -76,7 +76,7 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
   const styles = useStyles();
   const { colors } = useTheme();
   const conventions = useConventions();
-  const { width, textScale, onLayout } = useChartSize();
+  const { width, textScale, onLayout } = useChartWidth();
   const rows = rhythmOf(view, { first, last });
   if (rows.every(({ bar, day, pieces }) => pieces.length === 0 && (day.wornMs === 0 || isBlank(bar))))
     return <Text variant="caption">{t('No wear is logged on these days.')}</Text>;

@@ -5,7 +5,7 @@ import { Text, type TextProps } from '@/components/ui/Text';
 import { currentLanguage } from '@/lib/domain/language';
 
 const UNBREAKABLE_IN_ENGLISH =
-  /(\d+ h(?: \d+ m)?\b|\d+ (?:m|estimated|unconfirmed)\b|\b\d\d? [A-Z][a-z]{2}\b|[A-Z][a-z]{2} \d\d?\b(?! [A-Z]))/;
+  /(\d+ h(?: \d+ m)?\b|\d+ (?:m|days|estimated|unconfirmed)\b|\b\d\d? [A-Z][a-z]{2}\b|[A-Z][a-z]{2} \d\d?\b(?! [A-Z]))/;
 /** Hours with their minutes, a number with the short word after it (a unit or a month), or a Chinese figure. */
 const UNBREAKABLE = /((?:\d+\sh\s)?\d+\.?\s[A-Za-zÀ-ÿ]{1,4}(?![A-Za-zÀ-ÿ])|(?:\d+(?:小时|分钟|[时分月日天]))+)/;
 const ONE_LINE = { whiteSpace: 'nowrap' } as TextStyle;

@@ -48,8 +48,14 @@ function usePage(view: WearView, place: ChartPlace): PreparedPage {
   return preparePage(view, place, useConventions());
 }
 
+interface TrendProps {
+  view: WearView;
+  plotHeight: number;
+  scrollRef: RefObject<ScrollView | null>;
+}
+
 /** The chart with its tabs and pages, and on request the bar that is being read and the rhythm of its days. */
-export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObject<ScrollView | null> }): ReactNode {
+export function Trend({ view, plotHeight, scrollRef }: TrendProps): ReactNode {
   const conventions = useConventions();
   const { firstWeekday } = conventions;
   const seriesId = view.onlySeries?.id;
@@ -132,7 +138,15 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
               {page.line}
             </Text>
           </Pager>
-          <TrendChart page={page} selected={selected} closeUp={closeUp} onRead={read} onPress={press} onTurn={turn} />
+          <TrendChart
+            page={page}
+            selected={selected}
+            closeUp={closeUp}
+            plotHeight={plotHeight}
+            onRead={read}
+            onPress={press}
+            onTurn={turn}
+          />
           <Row gap="none" justify="space-between" style={styles.key}>
             <ChartKey page={page} />
             <IconButton
@@ -171,7 +185,7 @@ export function Trend({ view, scrollRef }: { view: WearView; scrollRef: RefObjec
 
 const styles = StyleSheet.create({
   block: { gap: space.md },
-  pager: { marginHorizontal: -space.sm },
+  pager: { marginHorizontal: -space.lg + 1 },
   key: { marginRight: -space.md, marginBottom: -space.sm },
   back: { marginTop: space.sm },
 });

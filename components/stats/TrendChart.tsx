@@ -10,11 +10,10 @@ import { formatDuration } from '@/lib/domain/time/format';
 import { radius, space, themedStyles } from '@/theme';
 
 import { BarButtons } from './BarButtons';
-import { chartFrame } from './chart-frame';
+import { chartFrame, useChartWidth } from './chart-frame';
 import { LARGEST_CHART_TEXT } from './chart-look';
 import { ChartDrawing } from './ChartDrawing';
 import { useChartGestures } from './useChartGestures';
-import { useChartSize } from './useChartSize';
 
 /** A browser keeps vertical drags for scrolling, and leaves sideways ones to the chart. */
 const SIDEWAYS_DRAGS = Platform.select({ web: { touchAction: 'pan-y pinch-zoom', userSelect: 'none' } as ViewStyle });
@@ -23,17 +22,26 @@ interface TrendChartProps {
   page: PreparedPage;
   selected: Bar;
   closeUp: boolean;
+  plotHeight: number;
   onPress(bar: Bar): void;
   onRead(bar: Bar): void;
   onTurn(pagesBack: 1 | -1): void;
 }
 
 /** The one chart, for days, weeks and months. The drawing lies under a row of buttons, one for each bar. */
-export function TrendChart({ page, selected, closeUp, onPress, onRead, onTurn }: TrendChartProps): ReactNode {
+export function TrendChart({
+  page,
+  selected,
+  closeUp,
+  plotHeight,
+  onPress,
+  onRead,
+  onTurn,
+}: TrendChartProps): ReactNode {
   const styles = useStyles();
-  const { width, safeHeight, textScale, onLayout } = useChartSize();
+  const { width, textScale, onLayout } = useChartWidth();
   const { bars } = page;
-  const { plot, height, foot, readout } = chartFrame(width, safeHeight, textScale, page.spans.length > 0);
+  const { plot, height, foot, readout } = chartFrame(width, plotHeight, textScale, page.spans.length > 0);
   const slotWidth = plot.width / bars.length;
 
   const { responder, holdBar, shift } = useChartGestures({
@@ -65,7 +73,7 @@ export function TrendChart({ page, selected, closeUp, onPress, onRead, onTurn }:
         style={[styles.picture, { transform: [{ translateX: shift }] }]}
       >
         <View style={[styles.highlight, highlight]} />
-        <ChartDrawing page={page} width={width} safeHeight={safeHeight} textScale={textScale} closeUp={closeUp} />
+        <ChartDrawing page={page} width={width} plotHeight={plotHeight} textScale={textScale} closeUp={closeUp} />
         {selected.wornMs !== null && (selected.standing !== 'not-counted' || drawnMs(selected) > 0) && (
           <View style={[styles.readout, readout, { left: readoutLeft }]}>
             <Text variant="small" strong tabular color="onPrimary" maxFontSizeMultiplier={LARGEST_CHART_TEXT}>

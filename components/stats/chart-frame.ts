@@ -1,8 +1,15 @@
+import { useState } from 'react';
+import { type LayoutChangeEvent, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTabBarLift } from '@/components/shell/TabBar';
 import type { Plot } from '@/lib/domain/stats/chart/layout';
 import { durationWidth } from '@/lib/domain/time/format';
-import { space, typography } from '@/theme';
+import { size, space, typography } from '@/theme';
 
-export interface ChartFrame {
+import { LARGEST_CHART_TEXT } from './chart-look';
+
+interface ChartFrame {
   /** The same for every tab, so that changing tab moves nothing else on the screen. */
   height: number;
   plot: Plot;
@@ -15,23 +22,54 @@ export interface ChartFrame {
 const AXIS_WIDTH = 30;
 const READOUT_PADDING = 20;
 
-/** About what the title, the cards, the chart's own labels and the tab bar take of the first screen. */
-const TAKEN_HEIGHT = 640;
+/** The figure cards' height when each note takes one line. The first frame is drawn for this, before they are measured. */
+export const USUAL_CARDS_HEIGHT = 222;
+/** About what the title and the chart's own tabs, labels and key take of the first screen. */
+const TAKEN_HEIGHT = 348;
+const TABLET_WIDTH = 544;
+const PLOT_HEIGHTS = { least: 100, shortPhone: 124, most: 168, tablet: 240 };
 
-/** On a phone the plot gives up some height to a notch and a home bar, so that its key stays above the tab bar. */
-function fullPlotHeight(width: number, safeHeight: number): number {
-  return width > 480 ? 240 : Math.max(124, Math.min(168, safeHeight - TAKEN_HEIGHT));
+/**
+ * On a phone the plot gives up height to a notch, a home bar and the cards' longer notes, so that its key stays above
+ * the tab bar. Where that cannot be done, as on a short phone or with large text, the screen scrolls anyway.
+ */
+export function usePlotHeight(cardsHeight: number): number {
+  const { width, height, fontScale } = useWindowDimensions();
+  const covered = useSafeAreaInsets().top + useTabBarLift() + size.tabBar;
+  if (width > TABLET_WIDTH) return PLOT_HEIGHTS.tablet;
+  if (fontScale > 1) return PLOT_HEIGHTS.most;
+  const room = Math.round(height - covered - cardsHeight - TAKEN_HEIGHT);
+  return room < PLOT_HEIGHTS.least / 2
+    ? PLOT_HEIGHTS.shortPhone
+    : Math.max(PLOT_HEIGHTS.least, Math.min(PLOT_HEIGHTS.most, room));
 }
 
-export function chartFrame(width: number, safeHeight: number, textScale: number, hasBand: boolean): ChartFrame {
+interface ChartWidth {
+  width: number;
+  textScale: number;
+  /** For the view that holds the drawing. */
+  onLayout(event: LayoutChangeEvent): void;
+}
+
+export function useChartWidth(): ChartWidth {
+  const window = useWindowDimensions();
+  // A card's usual width lets the first frame be drawn without waiting for a measurement.
+  const [width, setWidth] = useState(Math.min(window.width, size.column) - 2 * (size.gutter + space.lg));
+  return {
+    width,
+    textScale: Math.min(window.fontScale, LARGEST_CHART_TEXT),
+    onLayout: ({ nativeEvent }) => setWidth(nativeEvent.layout.width || width),
+  };
+}
+
+export function chartFrame(width: number, plotHeight: number, textScale: number, hasBand: boolean): ChartFrame {
   const readout = {
     width: (durationWidth(typography.small.fontSize) + READOUT_PADDING) * textScale,
     height: 20 * textScale,
   };
   const foot = { labels: 34 * textScale, band: 22 * textScale };
   const [left, top] = [AXIS_WIDTH * textScale, readout.height + space.md * textScale];
-  // Large text needs the whole height for its axis, and scrolls anyway.
-  const height = top + fullPlotHeight(width, textScale > 1 ? Infinity : safeHeight) + foot.labels + foot.band;
-  const plotHeight = height - top - foot.labels - (hasBand ? foot.band : 0);
-  return { height, plot: { left, top, width: width - left - space.xs, height: plotHeight }, readout, foot };
+  const height = top + plotHeight + foot.labels + foot.band;
+  const plot = { left, top, width: width - left - space.xs, height: plotHeight + (hasBand ? 0 : foot.band) };
+  return { height, plot, readout, foot };
 }

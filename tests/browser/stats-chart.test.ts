@@ -81,6 +81,18 @@ test('the averages, the days, a finding and the chart fit the first screen, in f
   expect(keyUnderNotch.y + keyUnderNotch.height).toBeLessThan(raisedTab.y);
 });
 
+test('the chart makes room for the notes of a month with unlogged days', async ({ page, account }) => {
+  const lost = HUNDRED_DAYS.changes.filter(
+    ({ entity, data }) => entity === 'WearSession' && /^2026-12-0[1-3]/.test(data.startUtc),
+  );
+  await account.seed(lost.map((change) => ({ ...change, data: null })));
+  await page.setViewportSize({ width: 390, height: 790 });
+  await page.reload();
+  await expect(page.getByText(/of 30 days logged/)).toBeVisible();
+  const [key, tab] = ['chart-zoom', 'tab-stats'].map((id) => () => page.getByTestId(id).boundingBox());
+  await expect.poll(async () => (await tab()).y - (await key()).y - (await key()).height).toBeGreaterThan(0);
+});
+
 test('a month opens its days, and a day shows its timeline', async ({ page }) => {
   for (const finding of ['rhythm', 'breaks', 'streaks', 'aligners']) await page.getByTestId(`open-${finding}`).click();
   await expect(page.getByTestId('streak-best')).toBeVisible();

@@ -4,6 +4,7 @@ import type { ScrollView } from 'react-native';
 
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { PartialDataNotice } from '@/components/shell/StorageNotices';
+import { USUAL_CARDS_HEIGHT, usePlotHeight } from '@/components/stats/chart-frame';
 import { FigureCards } from '@/components/stats/FigureCards';
 import { Findings } from '@/components/stats/Findings';
 import { ReportSheet } from '@/components/stats/ReportSheet';
@@ -27,6 +28,8 @@ export default function StatsScreen(): ReactNode {
   // Today's appointment card asks for the report by the name of a range.
   const { report: askedRange } = useLocalSearchParams<{ report?: string }>();
   const scrollRef = useRef<ScrollView>(null);
+  const [cardsHeight, setCardsHeight] = useState(USUAL_CARDS_HEIGHT);
+  const plotHeight = usePlotHeight(cardsHeight);
   const series = whole ? seriesToChoose(whole) : [];
   const onlySeries = series.find(({ id }) => id === seriesId) ?? null;
   const view = whole && onlySeries ? { ...whole, onlySeries } : whole;
@@ -61,8 +64,8 @@ export default function StatsScreen(): ReactNode {
       />
       <NeedsPlan>
         <PartialDataNotice />
-        {view && <FigureCards view={view} />}
-        {view && <Trend view={view} scrollRef={scrollRef} />}
+        {view && <FigureCards view={view} onHeight={setCardsHeight} />}
+        {view && <Trend view={view} plotHeight={plotHeight} scrollRef={scrollRef} />}
         {hasWear && laterView && <Findings view={laterView} onReport={openReport} />}
         {whole && (isReporting || askedRange) && (
           <ReportSheet key={askedRange} view={whole} opensOn={askedRange ?? onlySeries?.id} onClose={closeReport} />
