@@ -14,8 +14,18 @@ const UNCOMPILED_PACKAGES = [
  * sheets, date pickers and sharing. Any other file runs on both, unless it is named `x.ios.test` or `x.android.test`.
  */
 const SAME_ON_BOTH = [
-  ...['account', 'alerts/mail', 'chewies', 'choose-server', 'double-taps', 'expenses', 'lost-account', 'plan'],
-  ...['stats', 'sync', 'timelapse', 'without-account'],
+  ...['account', 'alerts/mail', 'chewies', 'choose-server', 'csv-import', 'double-taps', 'expenses'],
+  ...[
+    'lost-account',
+    'passphrase',
+    'photo-uploads',
+    'plan',
+    'restore',
+    'stats',
+    'sync',
+    'timelapse',
+    'without-account',
+  ],
 ];
 
 const LEFT_OUT = {
@@ -30,6 +40,12 @@ const project = (platform) => ({
   testMatch: ['**/*.test.ts?(x)'],
   testPathIgnorePatterns: LEFT_OUT[platform],
   setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
+  // Naming the phones' engine compiles the code as a build does, and with far fewer of Babel's plugins.
+  transform: {
+    '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } }],
+  },
+  // Reading a global is very slow inside jest's sandbox, so each module is handed these.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     '/react-native-(reanimated|worklets)/plugin/',

@@ -15,7 +15,7 @@ const clockTime = (instant) => toIso(instant).slice(11, 16);
 export const today = (time) => Date.parse(`2027-01-06T${time}Z`);
 
 /** These hold nothing of the app's, and loading them again for each start would be most of a test's time. */
-for (const name of ['zod', 'moment', 'moment-timezone']) {
+for (const name of ['axios', 'ipaddr.js', 'moment', 'moment-timezone', 'zod']) {
   const library = jest.requireActual(name);
   jest.doMock(name, () => library);
 }

@@ -19,10 +19,11 @@ const { port1: port, port2 } = new MessageChannel();
 
 // The server's libraries cannot load in React Native's test environment, so it has a thread of its own.
 const script = `require('tsx/cjs'); require(${JSON.stringify(path.join(__dirname, 'server-thread.ts'))})`;
-const thread = new Worker(script, { eval: true, workerData: { port: port2, answered }, transferList: [port2] });
+let thread;
 
 /** Blocks until the server has answered, so a reply takes no time on the test's clock, which the server shares. */
 function ask(method, ...args) {
+  thread ??= new Worker(script, { eval: true, workerData: { port: port2, answered }, transferList: [port2] });
   Atomics.store(answered, 0, 0);
   port.postMessage({ at: Date.now(), method, args });
   if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === 'timed-out') throw new Error('The server did not answer.');
@@ -32,6 +33,7 @@ function ask(method, ...args) {
 }
 
 afterAll(async () => {
+  if (!thread) return;
   ask('close');
   await thread.terminate();
 });

@@ -9,6 +9,9 @@ import { resetAppState } from './app-state';
 import { runCleanups } from './cleanup';
 import { resetNetwork } from './network';
 
+// React takes a stack trace for each element that it makes, and jest has raised their depth to 100.
+Error.stackTraceLimit = 10;
+
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-safe-area-context',
