@@ -1,6 +1,6 @@
 import { defineConfig } from '@playwright/test';
 
-import { LAUNCH_OPTIONS, PHONE } from './tests/browser/support/chromium';
+import { PHONE, SHORT_LIVED_LAUNCH_OPTIONS } from './tests/browser/support/chromium';
 
 /** These start first, so that no worker is left alone with one at the end. */
 const LONGEST = /whole-treatment|every-route/;
@@ -19,7 +19,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: LAUNCH_OPTIONS,
+    launchOptions: SHORT_LIVED_LAUNCH_OPTIONS,
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     // Each test has a new profile, so a service worker would fetch the whole app again. Tests of it allow it.

@@ -1,5 +1,4 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
@@ -20,7 +19,10 @@ export function watchForFaults(context, serverUrl, faults) {
 
 /** Fails on whatever axe rates serious or critical. */
 export async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
   const serious = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 200)}\n${node.failureSummary}`));
@@ -36,9 +38,10 @@ export async function mailTo(server, email) {
   return mails.filter(({ to }) => to.value.some(({ address }) => address === email));
 }
 
-/** Saves `<name>.png` in SCREENSHOT_DIR, or else in `aligner-screens` under the system's temporary folder. */
+/** Saves `<name>.png` in SCREENSHOT_DIR, when that is set. */
 export async function screenshot(page, name) {
+  const folder = process.env.SCREENSHOT_DIR;
+  if (!folder) return;
   await page.evaluate(() => document.fonts.ready);
-  const folder = process.env.SCREENSHOT_DIR ?? path.join(tmpdir(), 'aligner-screens');
   await page.screenshot({ path: path.join(folder, `${name}.png`), animations: 'disabled' });
 }

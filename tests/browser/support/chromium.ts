@@ -18,9 +18,21 @@ const OFF_IN_PLAYWRIGHT = [
   ...['SuppressFullscreenFromUnfocusedView', 'ThirdPartyStoragePartitioning'],
 ];
 
-export const LAUNCH_OPTIONS: LaunchOptions = {
-  executablePath: findBrowser(),
-  args: ['--disable-quic', `--disable-features=${[...ADDRESS_BAR_PAGES, ...OFF_IN_PLAYWRIGHT]}`],
-};
+function launchOptions(featuresOff: string[] = [], args: string[] = []): LaunchOptions {
+  const off = [...ADDRESS_BAR_PAGES, ...OFF_IN_PLAYWRIGHT, ...featuresOff];
+  return { executablePath: findBrowser(), args: ['--disable-quic', `--disable-features=${off}`, ...args] };
+}
+
+/** The browser as a wearer has it, for the benchmark. */
+export const LAUNCH_OPTIONS = launchOptions();
+
+/**
+ * A test's page lives for a few seconds, so work that pays off later is wasted on it: a spare process for the next
+ * page, optimising the app's code, and saving memory at the cost of parsing and collecting again.
+ */
+export const SHORT_LIVED_LAUNCH_OPTIONS = launchOptions(
+  ['SpareRendererForSitePerProcess'],
+  ['--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions --min-semi-space-size=16'],
+);
 
 export const PHONE: BrowserContextOptions = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
