@@ -2,51 +2,44 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { environment, ROOT } from '../project';
-import { type Run, SIDE_BY_SIDE, STEPS, stepsFor } from './steps';
+import { type Run, STEPS, stepsFor } from './steps';
 
-/** With `held`, a program's output is added to that list and not shown. */
+/** With `held`, a program's output is added to that list, in one piece, and not shown. */
 function runner(held?: Buffer[]): Run {
   return async (command, args, settings) => {
     const stdio = held ? 'pipe' : 'inherit';
     const child = spawn(command, args, { cwd: ROOT, env: environment(settings), stdio: ['ignore', stdio, stdio] });
-    for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text: Buffer) => held?.push(text));
+    const output: Buffer[] = [];
+    for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text: Buffer) => output.push(text));
     const [status] = await once(child, 'close');
+    held?.push(Buffer.concat(output));
     if (status !== 0) throw new Error(`Failed: ${command} ${args.join(' ')}`);
   };
 }
 
-const secondsSince = (start: number): string => `${Math.round((Date.now() - start) / 1000)} s`;
+const start = Date.now();
+const elapsed = (): string => `${Math.round((Date.now() - start) / 1000)} s`;
 
 /** Answers the step's line in the summary. A failure stops no other step, so that one run shows all that is wrong. */
-async function outcomeOf(name: string, run: Run): Promise<string> {
-  const start = Date.now();
+async function outcomeOf(name: string, isAlone: boolean): Promise<string> {
+  const held = isAlone ? undefined : [];
   try {
-    await STEPS[name](run);
-    return `passed  ${name} (${secondsSince(start)})`;
+    await STEPS[name](runner(held));
+    return `passed  ${name} (after ${elapsed()})`;
   } catch (error) {
     process.exitCode = 1;
-    return `FAILED  ${name} (${secondsSince(start)}): ${(error as Error).message.slice(0, 160)}`;
+    return `FAILED  ${name} (after ${elapsed()}): ${(error as Error).message.slice(0, 160)}`;
+  } finally {
+    if (held) console.log(`\n── ${name} ──\n${Buffer.concat(held)}`);
   }
 }
 
-/** Shows the step's output in one piece at its end, since others are running beside it. */
-async function heldOutcomeOf(name: string): Promise<string> {
-  const held: Buffer[] = [];
-  const outcome = await outcomeOf(name, runner(held));
-  console.log(`\n── ${name} ──\n${Buffer.concat(held)}`);
-  return outcome;
-}
-
+/** The steps all start at once, so that no core idles while one of them waits or works on its last file. */
 async function main(asked: string[]): Promise<void> {
-  const [start, names] = [Date.now(), stepsFor(asked)];
-  const together = names.filter((name) => SIDE_BY_SIDE.includes(name));
-  if (together.length > 0) console.log(`Running ${together.join(', ')}`);
-  const outcomes = await Promise.all(together.map(heldOutcomeOf));
-  for (const name of names.filter((other) => !together.includes(other))) {
-    console.log(`\n── ${name} ──`);
-    outcomes.push(await outcomeOf(name, runner()));
-  }
-  console.log(`\n${outcomes.join('\n')}\n${secondsSince(start)} in all`);
+  const names = stepsFor(asked);
+  console.log(`Running ${names.join(', ')}`);
+  const outcomes = await Promise.all(names.map((name) => outcomeOf(name, names.length === 1)));
+  console.log(`\n${outcomes.join('\n')}`);
 }
 
 main(process.argv.slice(2)).catch((error: Error) => {

@@ -1,47 +1,69 @@
-import { mkdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { postgresProgram, startPostgres } from '../../tests/backend/support/postgres';
 import { findBrowser } from '../../tests/browser/support/chromium';
+import { scratchFolder } from '../../tests/support/copy-project';
 import { findProgram } from '../../tests/support/programs';
 import { filesUnder, ROOT } from '../project';
 
 /** Runs a program in the project, with these settings added to its environment, and fails unless it succeeds. */
 export type Run = (command: string, args: string[], settings?: Record<string, string | undefined>) => Promise<void>;
 
-const WORKERS = process.env.TEST_WORKERS ?? String(Math.min(4, availableParallelism()));
-/** A test that fails with a server still running would otherwise keep its file, and the whole run, waiting. */
-const FILE_TIMEOUT_MS = 20 * 60_000;
-const REPORT_FILE = path.join(ROOT, '.cache', 'test-report');
+const WORKERS = Number(process.env.TEST_WORKERS ?? Math.min(4, availableParallelism()));
 
-/** For a runner that writes REPORT_FILE. Under REQUIRE_ALL_TESTS, a skip in that report is a failure. */
-async function withoutSkips(runTests: () => Promise<void>, countSkips: (report: string) => number): Promise<void> {
-  mkdirSync(path.dirname(REPORT_FILE), { recursive: true });
-  await runTests();
-  const skips = countSkips(readFileSync(REPORT_FILE, 'utf8'));
+/** Like `Promise.all`, but a failure waits for the rest, whose output is still to come. */
+async function allEnded(jobs: Promise<void>[]): Promise<void> {
+  await Promise.allSettled(jobs);
+  await Promise.all(jobs);
+}
+
+/** For a runner that writes its report to the given file. Under REQUIRE_ALL_TESTS, a skip there is a failure. */
+async function withoutSkips(
+  runTests: (reportFile: string) => Promise<void>,
+  countSkips: (report: string) => number,
+): Promise<void> {
+  const reportFile = path.join(scratchFolder(), 'report');
+  await runTests(reportFile);
+  const skips = countSkips(readFileSync(reportFile, 'utf8'));
   if (skips > 0 && process.env.REQUIRE_ALL_TESTS === '1') throw new Error(`${skips} skipped, and all are required`);
 }
 
+/** Deals the folders' files out to a few processes. A process for each would spend a third of the time on loading. */
 function nodeTests(run: Run, folders: string[], settings?: Parameters<Run>[2]): Promise<void> {
   const files = folders
     .flatMap((folder) => filesUnder(path.join(ROOT, 'tests', folder)))
     .filter((file) => file.endsWith('.test.ts'));
+  const processes = Math.min(WORKERS, files.length);
   const reporter = (name: string, to: string): string[] => [
     `--test-reporter=${name}`,
     `--test-reporter-destination=${to}`,
   ];
-  const limits = [`--test-concurrency=${WORKERS}`, `--test-timeout=${FILE_TIMEOUT_MS}`];
-  const command = ['--import', 'tsx', '--test', ...limits, ...reporter('spec', 'stdout')];
+  const runShare = (share: number): Promise<void> =>
+    withoutSkips(
+      (reportFile) => {
+        const options = ['--import', 'tsx', ...reporter('spec', 'stdout'), ...reporter('tap', reportFile)];
+        const own = files.filter((_, index) => index % processes === share);
+        return run('node', [...options, 'tests/support/run-files.ts', ...own], settings);
+      },
+      (report) => report.match(/^\s*ok .* # (SKIP|TODO)/gm)?.length ?? 0,
+    );
+  return allEnded(Array.from({ length: processes }, (_, share) => runShare(share)));
+}
+
+/** One process to a platform, since each further one would compile React Native for that platform again. */
+function nativeTests(run: Run, platform: string): Promise<void> {
   return withoutSkips(
-    () => run('node', [...command, ...reporter('tap', REPORT_FILE), ...files], settings),
-    (report) => report.match(/^\s*ok .* # (SKIP|TODO)/gm)?.length ?? 0,
+    (reportFile) => run('jest', ['--runInBand', '--json', `--outputFile=${reportFile}`, '--selectProjects', platform]),
+    (report) => JSON.parse(report).numPendingTests,
   );
 }
 
-/** Compresses lightly, and takes a second when nothing has changed. */
-const build = (run: Run, ...parts: string[]): Promise<void> =>
-  run('tsx', ['scripts/build/index.ts', ...parts, '--quick']);
+let building: Promise<void> | undefined;
+
+/** Builds once, however many steps need it. It compresses lightly, and takes a second when nothing has changed. */
+const build = (run: Run): Promise<void> => (building ??= run('tsx', ['scripts/build/index.ts', '--quick']));
 
 async function installBrowser(run: Run): Promise<void> {
   if (findBrowser()) return;
@@ -67,24 +89,19 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
   build,
 
   async node(run) {
-    await build(run, 'server');
     const postgres = postgresProgram('initdb') ? await startPostgres() : undefined;
     const settings = { TEST_POSTGRES_PORT: postgres?.port.toString() };
     await nodeTests(run, ['domain', 'store', 'backend', 'project'], settings).finally(postgres?.stop);
   },
 
-  native: (run) =>
-    withoutSkips(
-      () => run('jest', [`--maxWorkers=${WORKERS}`, '--json', `--outputFile=${REPORT_FILE}`]),
-      (report) => JSON.parse(report).numPendingTests,
-    ),
+  native: (run) => allEnded([nativeTests(run, 'ios'), nativeTests(run, 'android')]),
 
   async browser(run) {
     await installBrowser(run);
     await build(run);
     const command = ['test', `--workers=${WORKERS}`, '--reporter=list,json'];
     await withoutSkips(
-      () => run('playwright', command, { PLAYWRIGHT_JSON_OUTPUT_FILE: REPORT_FILE }),
+      (reportFile) => run('playwright', command, { PLAYWRIGHT_JSON_OUTPUT_FILE: reportFile }),
       (report) => JSON.parse(report).stats.skipped,
     );
   },
@@ -94,11 +111,12 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
     await nodeTests(run, ['webkit']);
   },
 
-  release: (run) => nodeTests(run, ['release']),
+  async release(run) {
+    // Packing builds again, fully compressed, and must not replace the build while another step writes it.
+    await building;
+    await nodeTests(run, ['release']);
+  },
 };
-
-/** These start together, as each keeps about one core busy. Each of the others has all the cores in its turn. */
-export const SIDE_BY_SIDE = ['lint', 'format', 'messages', 'types', 'build'];
 
 /** `webkit` needs Linux. `release` compiles the phone bundles and installs the package twice, which is slow. */
 const ONLY_WHEN_NAMED = ['webkit', 'release'];

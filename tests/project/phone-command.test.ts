@@ -25,8 +25,9 @@ test('each builder gets an iOS app id of their own, and keeps it', () => {
   assert.notDeepEqual(iosIdentity(scratchFolder()), identity);
 });
 
-test('an Android key is made once, where only the builder can read it', () => {
+test('an Android key is made once, where only the builder can read it', (t) => {
   process.env.JAVA_HOME = scratchFolder();
+  t.after(() => delete process.env.JAVA_HOME);
   mkdirSync(path.join(process.env.JAVA_HOME, 'bin'));
   writeFileSync(path.join(process.env.JAVA_HOME, 'bin/keytool'), '#!/bin/sh\necho key >> "$3"\n', { mode: 0o755 });
 

@@ -181,8 +181,9 @@ test('the iOS app has the project’s own id unless its builder chooses one', ()
   assert.equal(appConfig({ config: expo }).ios.bundleIdentifier, 'app.alignertracker');
 });
 
-test('a paid Apple account can ask for Time Sensitive alerts', () => {
+test('a paid Apple account can ask for Time Sensitive alerts', (t) => {
   process.env.IOS_TIME_SENSITIVE = '1';
+  t.after(() => delete process.env.IOS_TIME_SENSITIVE);
   assert.deepEqual(appConfig({ config: expo }).ios.entitlements, {
     'com.apple.developer.usernotifications.time-sensitive': true,
   });

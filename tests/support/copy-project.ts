@@ -9,11 +9,13 @@ const IGNORED = new Set([
   ...readFileSync(path.join(ROOT, '.gitignore'), 'utf8').replaceAll('/', '').split('\n'),
 ]);
 
+const scratchFolders: string[] = [];
+process.on('exit', () => scratchFolders.forEach((folder) => rmSync(folder, { recursive: true, force: true })));
+
 /** A folder outside the checkout that is removed when the process ends. */
 export function scratchFolder() {
-  const folder = mkdtempSync(path.join(tmpdir(), 'aligner-scratch-'));
-  process.on('exit', () => rmSync(folder, { recursive: true, force: true }));
-  return folder;
+  scratchFolders.push(mkdtempSync(path.join(tmpdir(), 'aligner-scratch-')));
+  return scratchFolders.at(-1)!;
 }
 
 /** The project as a fresh clone has it, with any changes that are not committed yet. */

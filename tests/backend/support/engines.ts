@@ -1,8 +1,6 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { after, describe, type TestContext } from 'node:test';
 
+import { scratchFolder } from '../../support/copy-project';
 import { type Postgres, postgresAt, postgresProgram, skipWithout, startPostgres } from './postgres';
 import { startServer, type TestServer, type TestServerOptions } from './server';
 
@@ -17,7 +15,6 @@ export interface Engine {
 export const skipWithoutPostgres = skipWithout('PostgreSQL', postgresProgram('initdb'));
 
 let cluster: Promise<Postgres> | undefined;
-const folders: string[] = [];
 
 /** `npm test` starts one for all the files. A file that is run by itself starts its own when first needed. */
 export async function sharedPostgres(): Promise<Postgres> {
@@ -25,16 +22,9 @@ export async function sharedPostgres(): Promise<Postgres> {
   return port ? postgresAt(port) : (cluster ??= startPostgres());
 }
 
-/** Removed when the file's tests have ended. */
-export function temporaryFolder(): string {
-  folders.push(mkdtempSync(path.join(tmpdir(), 'aligner-test-')));
-  return folders.at(-1)!;
-}
+export const temporaryFolder = scratchFolder;
 
-after(async () => {
-  await (await cluster)?.stop();
-  for (const folder of folders) rmSync(folder, { recursive: true, force: true });
-});
+after(async () => (await cluster)?.stop());
 
 function engineNamed(name: Engine['name']): Engine {
   const newDatabase = async () => (name === 'PostgreSQL' ? (await sharedPostgres()).createDatabase() : undefined);
