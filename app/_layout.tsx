@@ -4,7 +4,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type ReactNode, useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { PressReporter } from '@/components/alerts/PressReporter';
+import { PressReporter } from '@/components/alerts/Arrivals';
 import { Gate } from '@/components/shell/Gate';
 import { Trouble } from '@/components/shell/Trouble';
 import { ConfirmHost } from '@/components/ui/confirm';

@@ -1,1 +1,1 @@
-export { AfterTapLink as default } from '@/components/alerts/AfterTapLink';
+export { AfterTapLink as default } from '@/components/alerts/Arrivals';

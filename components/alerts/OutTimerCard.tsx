@@ -43,11 +43,8 @@ function TimeLeft({ view, running }: BreakProps): ReactNode {
   );
 }
 
-function BreakLimits({
-  usualMin,
-  limitMin,
-  minutesOut,
-}: Record<'usualMin' | 'limitMin' | 'minutesOut', number>): ReactNode {
+function BreakLimits({ view, running: { limitMin }, minutesOut }: BreakProps & { minutesOut: number }): ReactNode {
+  const usualMin = view.plan.outLimitMin;
   const options = breakLimitChoices(usualMin, limitMin, minutesOut).map((minutes) => ({
     value: minutes,
     label: inWords(minutes),
@@ -104,7 +101,7 @@ export function OutTimerCard({ view, running, forecast }: BreakProps & { forecas
             </Text>
             <TimeLeft view={view} running={running} />
           </Row>
-          <BreakLimits usualMin={view.plan.outLimitMin} limitMin={limitMin} minutesOut={limitMin + minutesOver} />
+          <BreakLimits view={view} running={running} minutesOut={limitMin + minutesOver} />
         </>
       )}
       {isOver && isSnoozed && (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { MarkButton, MarkedRow } from '@/components/plan/MarkOnDay';
+import { MarkButton, StartRow } from '@/components/plan/MarkOnDay';
 import { TimeOffRow, TimeOffSheet } from '@/components/plan/TimeOffSheet';
 import { useSheetSlot } from '@/components/plan/useSheetSlot';
 import { Button } from '@/components/ui/Button';
@@ -11,7 +11,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
-import { type CalendarDay, describeStart, wearNote } from '@/lib/domain/stats/calendar-days';
+import { type CalendarDay, wearNote } from '@/lib/domain/stats/calendar-days';
 import { careTitle, careTypeOf } from '@/lib/domain/plan/care-events';
 import { STANDING_NAMES } from '@/lib/domain/stats/wording';
 import { formatBriefDuration, formatDate, formatDuration } from '@/lib/domain/time/format';
@@ -20,18 +20,8 @@ import { likelyStartsOn } from '@/lib/domain/treatment/edits/marks';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { wornOnDay } from '@/lib/domain/treatment/wording';
 
-import { CARE_ICONS, CHANGE_ICON } from './care-icons';
+import { CARE_ICONS } from './care-icons';
 import { CareEventSheet } from './CareEventSheet';
-
-function StartRow({ day }: { day: CalendarDay }): ReactNode {
-  const { series, aligner } = day;
-  const title = describeStart(day);
-  if (!aligner?.startMarked)
-    return (
-      <ListRow icon={CHANGE_ICON} title={title} subtitle={aligner?.estimated ? t('Estimated') : t('As planned')} />
-    );
-  return <MarkedRow series={series} stint={aligner} title={title} />;
-}
 
 interface DaySheetProps {
   day: CalendarDay;

@@ -70,7 +70,7 @@ function SwitchOrKeep({ treatment, progress: { series, current }, due, openSheet
   const title = facts?.title ?? isDue;
   const lines = facts ? [...facts.lines] : [];
   if (facts && (date < today || !from.confirmed)) lines.push(isDue);
-  // On the day itself the headline names the change, so the buttons need no words before them.
+  // On the day itself the alert and the headline have named the change, so the buttons need no words before them.
   const buttonsFirst = useWindowDimensions().height < ROOMY_HEIGHT && date === today;
 
   const switchedOn = (day: LocalDate, label: string, testID = 'mark-due-change'): ButtonProps => ({

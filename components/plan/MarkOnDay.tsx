@@ -8,20 +8,22 @@ import { ListRow } from '@/components/ui/List';
 import { Text } from '@/components/ui/Text';
 import { saveUndoable } from '@/hooks/useUndo';
 import { sentences, t } from '@/lib/domain/language';
+import { type CalendarDay, describeStart } from '@/lib/domain/stats/calendar-days';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { isJoiningStart, markStarted, unmarkStarted } from '@/lib/domain/treatment/edits/marks';
 import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
-import type { Stint } from '@/lib/domain/treatment/stints';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 import { useOutcome } from './NextChangePreview';
 import { markChange } from './one-tap-edits';
 
-interface MarkProps {
+interface MarkButtonProps {
   series: TreatmentSeries;
+  number: number;
+  date: LocalDate;
 }
 
-export function MarkButton({ series, number, date }: MarkProps & { number: number; date: LocalDate }): ReactNode {
+export function MarkButton({ series, number, date }: MarkButtonProps): ReactNode {
   const { effects } = useOutcome(saveMove(series.id, markStarted(number, date)));
   return (
     <Stack gap="xs">
@@ -39,11 +41,19 @@ export function MarkButton({ series, number, date }: MarkProps & { number: numbe
   );
 }
 
-export function MarkedRow({ series, stint, title }: MarkProps & { stint: Stint; title: string }): ReactNode {
-  const unmark = saveMove(series.id, unmarkStarted(stint));
-  const { effects } = useOutcome(unmark);
-  if (isJoiningStart(series, stint))
-    return <ListRow icon={CHANGE_ICON} title={title} subtitle={t('Where you joined')} />;
+/** The row of a day on which an aligner or a series starts. It says whose date that is. */
+export function StartRow({ day }: { day: CalendarDay }): ReactNode {
+  const { series, aligner } = day;
+  const title = describeStart(day);
+  const unmark =
+    aligner?.startMarked && !isJoiningStart(series, aligner) && saveMove(series.id, unmarkStarted(aligner));
+  const { effects } = useOutcome(unmark || (() => []));
+  if (!unmark) {
+    const unmarked = aligner?.estimated ? t('Estimated') : t('As planned');
+    return (
+      <ListRow icon={CHANGE_ICON} title={title} subtitle={aligner?.startMarked ? t('Where you joined') : unmarked} />
+    );
+  }
   return (
     <ListRow
       icon={CHANGE_ICON}

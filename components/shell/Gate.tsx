@@ -2,7 +2,7 @@ import { type Href, router, Stack } from 'expo-router';
 import { type ReactNode, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { Platform } from 'react-native';
 
-import { TappedAlertOpener } from '@/components/alerts/TappedAlertOpener';
+import { TappedAlertOpener } from '@/components/alerts/Arrivals';
 import { ChewieWatcher } from '@/components/chewies/ChewieWatcher';
 import { BlankState } from '@/components/ui/BlankState';
 import { Screen } from '@/components/ui/Screen';

@@ -214,6 +214,15 @@ test('acceptance 9: a care event added offline is pending, then reaches a second
 test.describe('on a change day', () => {
   test.use({ plan: THREE_WEEKS, now: '2026-06-08T08:00Z' });
 
+  test('the smallest phone shows the answers without a scroll', async ({ app, page, account }) => {
+    await account.seed([wornBetween('2026-06-07T00:00Z', '2026-06-07T19:00Z'), wornBetween('2026-06-08T07:00Z', null)]);
+    await page.setViewportSize({ width: 320, height: 568 });
+    await app.open('/');
+    await expect(page.getByTestId('change-question')).toContainText('a day');
+    const answer = await page.getByTestId('mark-due-change').boundingBox();
+    expect(answer.y + answer.height).toBeLessThan((await page.getByTestId('tab-today').boundingBox()).y);
+  });
+
   test('the change is asked about before taps that were forgotten', async ({ app, page, account }) => {
     await account.seed([wornBetween('2026-06-01T00:00Z', null)]);
     await app.open('/');

@@ -3,8 +3,8 @@ import { type Edit, Refusal } from '../records/context';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
 import { type Instant, MINUTE, toIso } from '../time/units';
-import { currentBreak } from './overrun';
 import { withOutLimit } from '../wear/days/out-limits';
+import { currentBreak } from './overrun';
 
 /** A coffee, and a dinner out. */
 const OTHER_LIMITS_MIN = [20, 120];

@@ -122,18 +122,23 @@ export function finishFacts(
   ];
   const average = view && averageDuring(view, [{ startDate, until: end }]);
   if (average) {
-    const [worn, { length }] = [formatDuration(average.averageMs), average.days];
-    lines.push(
-      average.byNight
-        ? t('You averaged {worn} a night over {count, plural, one {# counted night} other {# counted nights}}.', {
-            worn,
-            count: length,
-          })
-        : t('You averaged {worn} a day over {count, plural, one {# counted day} other {# counted days}}.', {
-            worn,
-            count: length,
-          }),
-    );
+    const [worn, count] = [formatDuration(average.averageMs), average.days.length];
+    if (average.byNight) {
+      lines.push(
+        t('You averaged {worn} a night over {count, plural, one {# counted night} other {# counted nights}}.', {
+          worn,
+          count,
+        }),
+      );
+    } else {
+      lines.push(
+        t('You averaged {worn} a day over {count, plural, one {# counted day} other {# counted days}}.', {
+          worn,
+          count,
+        }),
+        ...doubtsAbout(average, []),
+      );
+    }
   }
   return { title: finishTitle(series), lines };
 }

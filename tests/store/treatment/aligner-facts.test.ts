@@ -11,6 +11,7 @@ import { confirmChange, markStarted } from '@/lib/domain/treatment/edits/marks';
 import { goBack, nowOn } from '@/lib/domain/treatment/edits/moves';
 import { finishedOn } from '@/lib/domain/treatment/progress';
 import { addSeries } from '@/lib/domain/treatment/edits/series-edits';
+import { pressedAt } from '@/lib/domain/wear/taps/taps';
 import { wearViewOf } from '@/lib/domain/wear/view';
 
 import { wornBetween } from '../../support/records';
@@ -121,6 +122,14 @@ test('a finish gives the days and the average, and says when it is only the plan
     title: 'You have finished all 3.',
     lines: ['It took 21 days.', 'You averaged 21 h 40 m a day over 21 counted days.'],
   });
+});
+
+test('a finish says when its average rests on days that were left running', async () => {
+  const device = await setUp(1);
+  await device.perform(pressedAt('in', device.at('00:00').now));
+  onDate(device, january(22));
+  const { lines } = finishFacts(treatmentIn(device), planIn(device), january(22), viewIn(device));
+  assert.deepEqual(lines.slice(1), ['You averaged 24 h 00 m a day over 21 counted days.', '21 days are unconfirmed.']);
 });
 
 test('a series that the next one follows at once has its finish on Today for a week, or until it is closed', async () => {

@@ -1,6 +1,9 @@
 /**
- * Marking the day on which an aligner was started. The stage being left holds the mark. It has room for one, so a
- * further start of the same aligner, after going back, is kept in that aligner's own `restartedOn`.
+ * Marking the day on which an aligner was started.
+ *
+ * The stage being left holds the mark: "15 went in on the 10th" is `changedOn` in stage 14. That has room for one date.
+ * So if the wearer goes back to 14 on the 12th, and on to 15 again on the 19th, each of those two dates is kept in its
+ * own aligner's `restartedOn`.
  */
 import { t } from '../../language';
 import { type Edit, Refusal } from '../../records/context';
@@ -116,8 +119,8 @@ export function moveStart(stint: Stint, date: LocalDate): Move {
       refuse(t('Aligner {number} must start after aligner {other}.', { number, other: before.number }));
     if (after && date >= after.startDate)
       refuse(t('Aligner {number} must start before aligner {other}.', { number, other: after.number }));
-    const restartedOn = series.stages.get(number)?.restartedOn?.map((old) => (old === startDate ? date : old));
     if (!isRestart(series, stint)) return [{ number: number - 1, changedAt: toIso(now), changedOn: date }];
+    const restartedOn = series.stages.get(number)?.restartedOn?.map((old) => (old === startDate ? date : old));
     // Going back says which aligner was in on the day before, so that moves too.
     const left = series.stints.find(({ endDate }) => endDate === startDate)!;
     const wentBack = left.number > number && !left.startMarked && left.startDate < date;

@@ -3,7 +3,6 @@
  * Each stores what the wearer said and nothing else. None stores a date that the plan supplied.
  */
 import { t } from '../../language';
-import { Refusal } from '../../records/context';
 import { addDays, daysBetween, earlierOf, type LocalDate } from '../../time/dates';
 import { confirmPatch, fixedStarts, markStarted, refuse, restartPatch, startProblem } from './marks';
 import { unpausedDays } from '../pauses';
@@ -54,8 +53,8 @@ export function keepUntil({ number, startDate }: Stint, until: LocalDate | null)
     const earlier = holdsUpTo(series, number, startDate);
     if (!until) return [{ number, keptUntil: earlier }];
     const later = fixedStarts(series).find((start) => start.startDate > startDate);
-    if (later) throw new Refusal(t('You have already started aligner {number}.', { number: later.number }));
-    if (until < treatment.today || until <= startDate) throw new Refusal(t('Choose a day that is still to come.'));
+    if (later) refuse(t('You have already started aligner {number}.', { number: later.number }));
+    if (until < treatment.today || until <= startDate) refuse(t('Choose a day that is still to come.'));
     return [{ number, keptUntil: [...earlier, until], lastHold: holdOf(treatment, startDate, until) }];
   };
 }
@@ -68,7 +67,7 @@ export function isBehind(series: TreatmentSeries, number: number): boolean {
 export function setSkipped(number: number, skipped: boolean): Move {
   return ({ series }) => {
     if (isBehind(series, number))
-      throw new Refusal(t('You have already started aligner {number}.', { number: latestStart(series).number }));
+      refuse(t('You have already started aligner {number}.', { number: latestStart(series).number }));
     return [{ number, skipped }];
   };
 }
@@ -119,14 +118,18 @@ function startAfresh(number: number, date: LocalDate, replacingFrom = date): Mov
   });
 }
 
-/** `from` is the aligner that the wearer is leaving. They have not said when it began, so that stays the plan's. */
+/**
+ * `from` is the aligner that the wearer is leaving. They have not said when it began, so that stays the plan's.
+ *
+ * With 15 in since the 10th, "back to 14" on the 12th leaves 15 its two days, and starts 14 a second time.
+ * Dated the 9th, when 14 was still in, it says that the change never happened: 14 has been in all along.
+ */
 export function goBack(from: Stint, number: number, date: LocalDate): Move {
   return (context) => {
     const { series, treatment } = context;
     refuse(startProblem(series, number, date, treatment.today));
     const dayBefore = addDays(date, -1);
     const left = stintOn(series.stints, earlierOf(from.startDate, dayBefore));
-    // Dated before the wearer had passed that aligner, it corrects a change and gives no second stint.
     if (!left || left.estimated || left.number <= number) {
       const start = left?.number === number && !left.estimated ? forgetFrom(date) : startAfresh(number, date);
       return chained(start, stayOn(number))(context);
