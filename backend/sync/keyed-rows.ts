@@ -13,12 +13,17 @@ const ROW = { ...KEY, stamp: 'bigint', deleted: 'integer', moment: 'bigint', bod
 const columnsOf = <Row>(types: Record<keyof Row, string>): (keyof Row)[] => Object.keys(types) as (keyof Row)[];
 
 /**
- * PostgreSQL is slow to plan thousands of parameters, and an array's every quote mark must be escaped. So each column
- * goes as one text, with a line for each row and an empty line for null. No key, and no record's JSON, has a line break.
+ * A query that gives these rows. Thousands of parameters are slow to build and to plan, so SQLite gets one, as JSON.
+ * PostgreSQL is quicker still with a text for each column, which has a line for each row and an empty line for null.
+ * No key, and no record's JSON, holds a line break.
  */
 function asTable<Row>({ sqlite }: Database, types: Record<keyof Row, string>, rows: Row[]): RawBuilder<unknown> {
   const columns = columnsOf(types);
-  if (sqlite) return sql`values ${sql.join(rows.map((row) => sql`(${sql.join(columns.map((name) => row[name]))})`))}`;
+  if (sqlite) {
+    const json = JSON.stringify(rows.map((row) => columns.map((name) => row[name])));
+    // Without a `where`, SQLite would take an upsert's `on` for that of a join.
+    return sql`select ${sql.raw(columns.map((_, at) => `value ->> ${at}`).join())} from jsonb_each(${json}) where true`;
+  }
   const arrays = columns.map((name) => {
     const lines = rows.map((row) => row[name]).join('\n');
     return sql`string_to_array(${lines}, chr(10), '')::${sql.raw(types[name])}[]`;
