@@ -9,16 +9,17 @@ import { firstIndexWhere } from '../search';
 import { addDays, type LocalDate, toDayNumber } from '../time/dates';
 import { fixedZoneOf, todayFor, type Zone } from '../time/zones';
 import { fromIso, type Instant } from '../time/units';
-import { treatmentOn } from '../treatment/day';
+import { hasNights, treatmentOn } from '../treatment/day';
 import { type Treatment, treatmentOf, type TreatmentRecords, type TreatmentSeries } from '../treatment/treatment';
 import { edgesOf, reachOf, wearDateAt } from './days/edges';
-import type { Evidence } from './timeline/facts';
+import { type Evidence, LEFT_RUNNING } from './timeline/facts';
+import { wearState } from './timeline/state';
 
 /** A history as seen from one moment and one place: all that a wear calculation needs. */
 export interface WearView extends Evidence {
   plan: Plan;
   today: LocalDate;
-  /** The day or night that is under way. With night retainers it is yesterday until noon. */
+  /** The day or night that is under way. With night retainers it is yesterday until noon, or until that sleep ends. */
   currentDate: LocalDate;
   /** The date of the earliest wear, or null with none. */
   firstLogged: LocalDate | null;
@@ -66,6 +67,18 @@ function firstFairDate(log: Log, currentDate: LocalDate): LocalDate {
   return currentDate;
 }
 
+/**
+ * A night is not over while its sleep is still running. With an In at 23:00 and no Out, it would read 14 hours at 13:00,
+ * and lift the averages until the waking is assumed. A sleep from 08:00 to 16:00 would count as a short night at noon.
+ */
+function dateUnderWay({ history, treatment, fixedZone }: Log, now: Instant, deviceZone: Zone): LocalDate {
+  const dateOf = (at: Instant): LocalDate => wearDateAt(treatment, at, fixedZone ?? deviceZone);
+  const state = hasNights(treatment) ? wearState(history) : null;
+  const night =
+    state?.side === 'in' && state.since < now && now - state.since <= LEFT_RUNNING.night && dateOf(state.since);
+  return night && treatmentOn(treatment, night).byNight ? night : dateOf(now);
+}
+
 const remembered = rememberLast<{ firstLogged: LocalDate | null; began: LocalDate }>();
 
 /** `countFrom` is the plan's, unless the caller wants to see what the other choice would give. */
@@ -80,7 +93,7 @@ export function buildWearView(
   const fixedZone = fixedZoneOf(plan);
   const log = { history, treatment, fixedZone };
   const today = todayFor(plan, now, deviceZone);
-  const currentDate = wearDateAt(treatment, now, fixedZone ?? deviceZone);
+  const currentDate = dateUnderWay(log, now, deviceZone);
   const { firstLogged, began } = remembered([history, treatment, currentDate], () => {
     const first = nextWear(log, -Infinity);
     const date = first ? wearDateAt(treatment, first.at, first.zone) : null;

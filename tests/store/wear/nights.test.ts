@@ -57,6 +57,22 @@ test('a sleep from 08:00 to 16:00 is one night, and the ring does not reset at n
   assert.deepEqual([nights(device, 11, 12), ring(device)], [['480 tapped', '0 empty'], 'Last night 480']);
 });
 
+test('a night joins the average only once its sleep has ended, or is assumed to have', async () => {
+  const device = await sleeper();
+  await device.at('22:00').perform(tapIn());
+  const averageAt = (time) => {
+    const { days, sumMs } = trailingAverage(device.at(`${june(13)}T${time}Z`).view, 4);
+    return [days.at(-1).date, sumMs / 4 / MINUTE];
+  };
+  assert.deepEqual(
+    [averageAt('13:00'), averageAt('14:01')],
+    [
+      [june(11), 510],
+      [june(12), 510],
+    ],
+  );
+});
+
 test('by day the ring shows last night, and from the evening tonight', async () => {
   const device = await sleeper();
   assert.deepEqual([ring(device.at('15:00')), ring(device.at('20:00'))], ['Last night 510', 'Tonight 0']);
