@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { SharePicture } from '@/components/photos/SharePicture';
+import { Sentence } from '@/components/stats/Sentence';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
@@ -66,7 +67,7 @@ export function FinishCard({ series, actions, testID = 'finish-card' }: FinishCa
         <Text variant="title" level={2}>
           {title}
         </Text>
-        <Text>{sentences(...lines)}</Text>
+        <Sentence variant="body">{sentences(...lines)}</Sentence>
         {photos.length > 0 && <FirstAndLast photos={photos} />}
       </View>
       <Row wrap style={styles.buttons}>

@@ -137,6 +137,10 @@ test('a chart of days and nights draws each against its own goal, on one line', 
     [yOf['−1 h'], yOf.Goal, yOf['−1 h']],
   );
   assert.equal(goalPath, `M0 ${yOf.Goal}H300`);
+
+  const withChangeover = bars.with(2, { ...bars[2], wornMs: 30 * HOUR });
+  const stretched = layOutChart(withChangeover, [], { left: 0, top: 0, width: 300, height: 240 }, true);
+  assert.equal(stretched.ticks.at(-1).label, '+2 h');
 });
 
 test('days off are drawn blank, whatever was logged on them, and say why', () => {

@@ -114,8 +114,10 @@ export function layOutChart(own: Bar[], ownAverages: (number | null)[], plot: Pl
     barWidth: rounded(Math.min(WIDEST_BAR, slotWidth * BAR_SHARE_OF_SLOT)),
     baseline,
     columns,
-    // Further down, a night would have less than no wear.
-    ticks: scale.ticks.filter((hours) => hours * HOUR >= Math.max(...lifts)).map(levelAt),
+    // Further down, a night would have less than no wear. Further up, the axis has no room for the plus of `+23 h`.
+    ticks: scale.ticks
+      .filter((hours) => hours * HOUR >= Math.max(...lifts) && hours < (goalHours ?? Infinity) + 10)
+      .map(levelAt),
     lowerFold: scale.lowerFold === null ? null : levelAt(scale.lowerFold),
     upperFold: scale.upperFold === null ? null : levelAt(scale.upperFold),
     goalPath: `M${xAt(0)} ${yAt(bars[0].goalMs)}${steps.join('')}H${xAt(bars.length)}`,
