@@ -5,13 +5,13 @@ import { Card } from '@/components/ui/Card';
 import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/domain/language';
-import { dotted } from '@/lib/domain/stats/wording';
+import { dotted, STANDING_NAMES } from '@/lib/domain/stats/wording';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
 import { NOT_COUNTED_LABELS } from '@/lib/domain/treatment/wording';
 import type { WearDay } from '@/lib/domain/wear/days/day';
-import { goalTone, percentOfGoal, TONE_NAMES } from '@/lib/domain/wear/days/goal';
+import { goalTone, percentOfGoal } from '@/lib/domain/wear/days/goal';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import { NO_BREAK_SPACE } from '@/lib/domain/wording';
 import { space } from '@/theme';
@@ -28,7 +28,8 @@ interface DaySummaryProps {
   onStep(date: LocalDate): void;
 }
 
-function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: WearDay, isOver: boolean): string | null {
+function standing(day: WearDay, isOver: boolean): string | null {
+  const { wornMs, goalMs, outMs, met, kind, notCounted, byNight, isCutShort } = day;
   if (notCounted === 'before-first-log' && wornMs > 0) return t('A part day, so not counted');
   if (notCounted) return NOT_COUNTED_LABELS[notCounted]();
   const share = t('{percent}% of {goal}', {
@@ -36,7 +37,7 @@ function standing({ wornMs, goalMs, outMs, met, kind, notCounted, byNight }: Wea
     goal: formatBriefDuration(goalMs),
   });
   const isJudged = (isOver || met) && kind !== 'unconfirmed' && kind !== 'empty';
-  const verdict = isJudged ? TONE_NAMES[goalTone(wornMs, goalMs)]() : share;
+  const verdict = isJudged ? STANDING_NAMES[isCutShort ? 'travel' : goalTone(wornMs, goalMs)]() : share;
   const timeOut = t('{duration} out', { duration: formatBriefDuration(outMs), context: 'time with the aligners out' });
   const showsTimeOut = kind === 'tapped' && !byNight && outMs >= MINUTE;
   const doubt = kind === 'estimated' ? t('estimated') : kind === 'unconfirmed' && t('unconfirmed');

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
 import { prospectOf } from '@/lib/domain/wear/days/brief-wording';
-import { forecastLine, headlineOf } from '@/lib/domain/wear/days/outlook-wording';
+import { forecastLine, headlineOf, spareTimeLine } from '@/lib/domain/wear/days/outlook-wording';
 import { outlookOf, outTimeLeftMs } from '@/lib/domain/wear/days/outlook';
 
 import { session, viewOf } from './histories';
@@ -24,6 +24,16 @@ test('after a flight east, the next tap does not overturn the forecast', () => {
     views.map((view) => outlookOf(view).reachableMs),
     Array(3).fill(18 * HOUR),
   );
+});
+
+test('after a flight east, Today puts the missing hours down to travel, and not to time out', () => {
+  const open = [session('2026-06-09 19:30', '2026-06-10 19:00', NEW_YORK), session('2026-06-10 19:30', null, NEW_YORK)];
+  for (const landing of ['05:00', '08:00']) {
+    const landed = outlookOf(viewOf(open, `2026-06-11 ${landing}`));
+    assert.equal(spareTimeLine(landed), 'Travel made this day too short for the goal');
+  }
+  const tapped = [session('2026-06-10 19:30', '2026-06-11 02:00', NEW_YORK), session('2026-06-11 08:20', null)];
+  assert.match(spareTimeLine(outlookOf(viewOf(tapped, '2026-06-11 09:00'))), /^Travel made/);
 });
 
 test('after a flight west, the forecast is for the device’s day, and says what the ring will show next', () => {

@@ -75,7 +75,7 @@ export function ringLabel(view: WearView, { day, state, foreignZone }: Outlook, 
   return day.date < view.today && state.side !== 'in' ? t('Last night') : t('Tonight');
 }
 
-export function spareTimeLine({ state, day, current, spareMs, isFirstDay }: Outlook): string {
+export function spareTimeLine({ state, day, current, spareMs, withoutTap, isFirstDay }: Outlook): string {
   const { met, byNight, notCounted, goalMs, wornMs } = current;
   if (notCounted === 'pause') return t('Paused days are not counted');
   if (byNight) {
@@ -92,6 +92,9 @@ export function spareTimeLine({ state, day, current, spareMs, isFirstDay }: Outl
   if (state.side !== 'in' && day.wornMs === 0) return t('Nothing logged today');
   if (state.side === 'out') return t('{duration} out so far today', { duration: formatBriefDuration(day.outMs) });
   if (isFirstDay && spareMs < 0) return t('Your day so far');
+  // Until the next tap the totals go by the old zone, whose day is still whole.
+  if (current.isCutShort || (spareMs < 0 && withoutTap && withoutTap.wornMs >= goalMs))
+    return t('Travel made this day too short for the goal');
   return spareMs < MINUTE
     ? t('No out time left today')
     : t('{duration} of out time left', { duration: formatBriefDuration(spareMs) });
