@@ -1,14 +1,14 @@
 import { MAX_PUSH_RECORDS, type SyncRecord, syncRecordOf } from '@/lib/domain/records/sync-record';
-import type { OnStep } from '@/lib/domain/steps';
+import { NO_PAUSES, type OnStep } from '@/lib/domain/steps';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
 import { stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
-import type { ApiRequest, Send } from './http';
+import type { Send } from './http';
 import { isQuietPull, isQuietPush, mergePullReply, mergePushReply, noteServerClock } from './merge';
-import { pullReplySchema, pushReplySchema } from './replies';
+import { checkedPage, pullPageSchema, pushReplySchema } from './replies';
 
 /** Merges, mends and restamps each need another push. A queue that is still not empty after this many waits for the next exchange. */
 const MAX_ROUNDS = 4;
@@ -35,13 +35,13 @@ function* batchesOf(records: StoredRecord[]): Generator<StoredRecord[]> {
 /** Pushes the queue and pulls what is new, until the device and the server agree. */
 export async function exchange(store: RecordStore, send: Send, now: () => Instant): Promise<void> {
   async function callAndSave<Reply extends { serverTime: string }>(
-    request: ApiRequest<Reply>,
+    call: () => Promise<Reply>,
     isQuiet: (draft: Draft, reply: Reply) => boolean,
     merge: (draft: Draft, reply: Reply, onStep: OnStep) => Promise<void>,
     onStep?: OnStep,
   ): Promise<void> {
     const sentAt = now();
-    const reply = await send(request);
+    const reply = await call();
     const serverTime = fromIso(reply.serverTime);
     const offset = { least: serverTime - now(), most: serverTime - sentAt };
     const save = (draft: Draft, onSaveStep: OnStep): Promise<void> => {
@@ -64,7 +64,7 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
       const records = sent.map((record, index) => ({ ...record, base: batch[index].pending?.base ?? null }));
       const schema = pushReplySchema.refine(({ results }) => results.length === sent.length);
       await callAndSave(
-        { method: 'POST', url: '/sync/push', data: { records }, reply: schema },
+        () => send({ method: 'POST', url: '/sync/push', data: { records }, reply: schema }),
         (draft, reply) => isQuietPush(draft, sent, reply),
         (draft, reply, onStep) => mergePushReply(draft, sent, reply, onStep),
       );
@@ -73,15 +73,17 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
 
   async function pull(): Promise<void> {
     for (let hasMore = true; hasMore;) {
-      const since = store.snapshot.sync.cursor;
+      const { cursor: since, pulledOnce } = store.snapshot.sync;
+      const request = { url: '/sync/pull', params: since ? { since } : {}, reply: pullPageSchema };
+      // A pause waits for a timer, which may not run in the background. Only a first pull is long enough to need one.
+      const pauses = pulledOnce ? NO_PAUSES : stepsOf();
       await callAndSave(
-        { url: '/sync/pull', params: since ? { since } : {}, reply: pullReplySchema },
+        async () => checkedPage(await send(request), pauses),
         isQuietPull,
         async (draft, reply, onStep) => {
           hasMore = await mergePullReply(draft, since, reply, onStep);
         },
-        // A pause waits for a timer, which may not run in the background. Only a first pull is long enough to need one.
-        store.snapshot.sync.pulledOnce ? undefined : stepsOf(),
+        pauses,
       );
     }
   }

@@ -53,6 +53,11 @@ function failureOf(response: AxiosResponse | undefined): ApiError {
     : new ApiError(response.status, 'unexpected_reply', t('The server had a problem. Try again in a moment.'));
 }
 
+export function unexpectedReply(): ApiError {
+  const message = t('The reply did not come from the server. Check your connection and try again.');
+  return new ApiError(null, 'unexpected_reply', message);
+}
+
 export function senderOver(baseURL: string): Send {
   return async ({ reply, download, ...request }) => {
     // Loaded by the first call, so that a start does not wait for it. Offline, a browser may fail to fetch it.
@@ -68,10 +73,6 @@ export function senderOver(baseURL: string): Send {
       .catch((error: unknown) => Promise.reject(isAxiosError(error) ? failureOf(error.response) : error));
     const checked = reply.safeParse(status === 204 ? undefined : data);
     if (checked.success && (!download || String(headers['content-type']).startsWith(download))) return checked.data;
-    throw new ApiError(
-      null,
-      'unexpected_reply',
-      t('The reply did not come from the server. Check your connection and try again.'),
-    );
+    throw unexpectedReply();
   };
 }

@@ -4,6 +4,9 @@ import { z } from 'zod';
 
 import { isFields } from '@/lib/domain/records/content';
 import { envelopeSchema, type PullReply, type PushReply } from '@/lib/domain/records/sync-record';
+import { flatMapInSteps, type OnStep } from '@/lib/domain/steps';
+
+import { unexpectedReply } from './http';
 
 const recordSchema = envelopeSchema.omit({ base: true }).extend({ data: z.custom<object>(isFields) });
 const names = z.object({ entity: z.string(), id: z.string() });
@@ -20,10 +23,20 @@ export const pushReplySchema = z.object({
   serverTime: instant,
 }) as z.ZodType<PushReply>;
 
-export const pullReplySchema = z.object({
-  records: z.array(recordSchema),
+/** A first pull's page holds thousands of records, so `checkedPage` checks those, a few at a time. */
+export const pullPageSchema = z.object({
+  records: z.custom<unknown[]>(Array.isArray),
   next: instant,
   hasMore: z.boolean(),
   epoch: z.string(),
   serverTime: instant,
-}) as z.ZodType<PullReply>;
+});
+
+export async function checkedPage(page: z.output<typeof pullPageSchema>, onStep: OnStep): Promise<PullReply> {
+  const checked = (record: unknown): unknown => {
+    const { data } = recordSchema.safeParse(record);
+    if (!data) throw unexpectedReply();
+    return data;
+  };
+  return { ...page, records: await flatMapInSteps(page.records, checked, onStep) } as PullReply;
+}
