@@ -4,8 +4,11 @@ import {
   useQuery as useQueryWith,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import Toast from 'react-native-toast-message';
 
+import { Refusal } from '@/lib/domain/records/context';
 import { useTracker } from '@/lib/store/state';
+import { ApiError } from '@/lib/sync/http';
 
 // Offline, a call should fail with a message and not wait in silence for the network.
 const client = new QueryClient({
@@ -26,3 +29,12 @@ export const useMutation: typeof useMutationWith = (options) => {
   const mutation = useMutationWith(options, client);
   return mutation.isPending ? { ...mutation, mutate: () => undefined } : mutation;
 };
+
+/** The error's own words if they were written for the wearer, and otherwise `fallback`. */
+export function messageOf(error: unknown, fallback: string): string {
+  return error instanceof Refusal || error instanceof ApiError ? error.message : fallback;
+}
+
+export function reportFailure(error: unknown, fallback: string): void {
+  Toast.show({ type: 'error', text1: messageOf(error, fallback) });
+}

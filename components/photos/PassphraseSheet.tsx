@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
+import { messageOf } from '@/hooks/useServerCall';
 import { sentences, t } from '@/lib/domain/language';
 import { type Keyring, keyToAskFor, passphraseSetAt } from '@/lib/domain/photos/keys';
 import { newPassphraseSchema, PASSPHRASE_LENGTH, unlockSchema } from '@/lib/domain/photos/passphrase';
@@ -20,8 +21,6 @@ import { fromIso } from '@/lib/domain/time/units';
 import { dateAt } from '@/lib/domain/time/zones';
 import { refusePasswordAsPassphrase } from '@/lib/photos/apart-from-password';
 import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
-
-import { messageOf } from './report-failure';
 
 function refusalOf(error: unknown): { message: string } {
   return { message: messageOf(error, t('The key could not be saved on this device. Try again.')) };

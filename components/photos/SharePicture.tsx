@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/ui/Button';
-import { useMutation } from '@/hooks/useServerCall';
+import { reportFailure, useMutation } from '@/hooks/useServerCall';
 import { shareFile } from '@/lib/device/files/share-file';
 import { t } from '@/lib/domain/language';
-
-import { reportFailure } from './report-failure';
 
 interface SharePictureProps {
   /** The file's, without its extension. */

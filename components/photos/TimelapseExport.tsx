@@ -7,13 +7,11 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Row } from '@/components/ui/Layout';
 import { useToday } from '@/hooks/useClock';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
-import { useMutation } from '@/hooks/useServerCall';
+import { messageOf, useMutation } from '@/hooks/useServerCall';
 import { shareFile } from '@/lib/device/files/share-file';
 import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { type ExportProgress, exportTimelapse } from '@/lib/photos/timelapse';
-
-import { messageOf } from './report-failure';
 
 interface TimelapseExportProps {
   photos: GalleryPhoto[];

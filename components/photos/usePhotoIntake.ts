@@ -2,14 +2,12 @@ import Toast from 'react-native-toast-message';
 
 import { useUnloadWarning } from '@/components/ui/browser-back';
 import { useRecordStore } from '@/hooks/usePhotos';
-import { useMutation } from '@/hooks/useServerCall';
+import { reportFailure, useMutation } from '@/hooks/useServerCall';
 import { type PhotoSource, unreadableHint } from '@/lib/device/images/picked-image';
 import { untilPickerHasLeft } from '@/lib/device/files/picker-exit';
 import { t } from '@/lib/domain/language';
 import { addPhotosFrom, saveUnsaved, useUnsaved } from '@/lib/photos/intake';
 import { needsPassphrase } from '@/lib/photos/keyring';
-
-import { reportFailure } from './report-failure';
 
 export interface PhotoIntake {
   add(source: PhotoSource): void;

@@ -29,7 +29,7 @@ export function Row({
 }
 
 /** For a child of a wrapping row. It shares its line until it would be narrower than this, which grows with the text. */
-export function useShareOfRow(leastWidth: number): { flexGrow: 1; flexShrink: 1; flexBasis: number } {
+export function useShareOfRow(leastWidth: number): Pick<ViewStyle, 'flexGrow' | 'flexShrink' | 'flexBasis'> {
   return { flexGrow: 1, flexShrink: 1, flexBasis: leastWidth * useWindowDimensions().fontScale };
 }
 
