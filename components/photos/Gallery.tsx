@@ -64,13 +64,13 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
       {title}
       <GalleryNotices intake={intake} askForPassphrase={askForPassphrase} />
       {photos.length > 0 && !choosing && (
-        <Row wrap>
+        <Row wrap align="stretch">
           <Button style={half} {...takeButton} />
           <Button style={half} {...importButton} />
         </Row>
       )}
       {photos.length > 1 && !choosing && (
-        <Row wrap>
+        <Row wrap align="stretch">
           <Button
             style={half}
             variant="secondary"

@@ -90,14 +90,16 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
       </Pager>
       <Row wrap align="flex-end">
         <PlacePicker photo={photo} />
-        <IconButton
-          variant="tile"
-          icon="event"
-          label={t('Change the date')}
-          onPress={() => setRedating(photo)}
-          testID="change-photo-date"
-        />
-        <IconButton variant="tile" icon="delete-outline" label={t('Delete')} onPress={() => askAndDelete(photo.id)} />
+        <Row>
+          <IconButton
+            variant="tile"
+            icon="event"
+            label={t('Change the date')}
+            onPress={() => setRedating(photo)}
+            testID="change-photo-date"
+          />
+          <IconButton variant="tile" icon="delete-outline" label={t('Delete')} onPress={() => askAndDelete(photo.id)} />
+        </Row>
       </Row>
       <LineUpButton photo={photo} over={photos.at(index + 1)} />
     </>

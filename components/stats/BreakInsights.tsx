@@ -50,7 +50,7 @@ export function BreakInsights({ view }: { view: WearView }): ReactNode {
   const usual = habits.medianMs === null ? NO_FIGURE : formatBriefDuration(habits.medianMs);
   return (
     <ListGroup>
-      <Row wrap align="flex-start" style={styles.facts}>
+      <Row wrap gap="md" align="flex-start" style={styles.facts}>
         <Fact name={t('Breaks a day')} value={breaksPerDay(habits)} testID="breaks-per-day" />
         <Fact name={t('Usual break')} value={usual} testID="usual-break" />
       </Row>

@@ -49,6 +49,7 @@ export function ChartDrawing({ page, width, plotHeight, textScale, closeUp }: Dr
   const { columns, ticks, baseline, slotWidth, averageEnd, averagePath, goalPath } = layout;
   const fontSize = typography.small.fontSize * textScale;
   const band = layOutBand(page.spans, layout, { top: baseline + foot.labels + 3, height: foot.band - 3, fontSize });
+  const overBars = barCaptions(layout, fontSize);
   const folds = foldsPath(layout);
 
   const labels = axisLabels(columns, page.grain, slotWidth / fontSize, conventions);
@@ -102,7 +103,11 @@ export function ChartDrawing({ page, width, plotHeight, textScale, closeUp }: Dr
           <Captions captions={[...upperCaptions, ...band.captions]} />
         </G>
         <G fill={colors.clayText} fontFamily={fonts.strong}>
-          <Captions captions={barCaptions(layout, fontSize)} />
+          {/* The average dips just where a bar is low, and would run through its figure. */}
+          <G stroke={colors.surface} strokeWidth={3} strokeLinejoin="round">
+            <Captions captions={overBars} />
+          </G>
+          <Captions captions={overBars} />
         </G>
       </G>
     </Svg>

@@ -140,7 +140,7 @@ const styles = StyleSheet.create({
   half: { paddingRight: space.sm },
   figure: { marginVertical: 2 },
   narrow: { paddingLeft: space.md },
-  narrowName: { letterSpacing: 0.6 },
+  narrowName: { letterSpacing: 0.2 },
   shares: { flexDirection: 'row', gap: 2 },
   share: { height: 10, borderRadius: radius.pill, borderWidth: 1 },
 });

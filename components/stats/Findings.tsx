@@ -27,7 +27,7 @@ function Streaks({ view }: { view: WearView }): ReactNode {
     return { value: streakLength(days), detail: dotted(formatRange(range, view.today, conventions), doubtLine(days)) };
   };
   return (
-    <Row wrap align="flex-start">
+    <Row wrap gap="md" align="flex-start">
       <Fact
         name={isOver ? t('Final streak') : t('Current streak')}
         testID="streak-current"
