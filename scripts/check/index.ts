@@ -2,7 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 import { environment, ROOT } from '../project';
-import { type Run, STEPS, stepsFor } from './steps';
+import { ONLY_WHEN_NAMED, type Run, STEPS, stepsFor } from './steps';
 
 /** With `held`, a program's output is added to that list, in one piece, and not shown. */
 function runner(held?: Buffer[]): Run {
@@ -34,11 +34,16 @@ async function outcomeOf(name: string, isAlone: boolean): Promise<string> {
   }
 }
 
-/** The steps all start at once, so that no core idles while one of them waits or works on its last file. */
+/**
+ * The usual steps all start at once, so that no core idles while one of them waits or works on its last file.
+ * The others follow in turn, since `release` replaces the build that the browsers are served.
+ */
 async function main(asked: string[]): Promise<void> {
   const names = stepsFor(asked);
   console.log(`Running ${names.join(', ')}`);
-  const outcomes = await Promise.all(names.map((name) => outcomeOf(name, names.length === 1)));
+  const together = names.filter((name) => !ONLY_WHEN_NAMED.includes(name));
+  const outcomes = await Promise.all(together.map((name) => outcomeOf(name, together.length === 1)));
+  for (const name of names) if (!together.includes(name)) outcomes.push(await outcomeOf(name, true));
   console.log(`\n${outcomes.join('\n')}`);
 }
 

@@ -111,15 +111,11 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
     await nodeTests(run, ['webkit']);
   },
 
-  async release(run) {
-    // Packing builds again, fully compressed, and must not replace the build while another step writes it.
-    await building;
-    await nodeTests(run, ['release']);
-  },
+  release: (run) => nodeTests(run, ['release']),
 };
 
 /** `webkit` needs Linux. `release` compiles the phone bundles and installs the package twice, which is slow. */
-const ONLY_WHEN_NAMED = ['webkit', 'release'];
+export const ONLY_WHEN_NAMED = ['webkit', 'release'];
 
 export function stepsFor(asked: string[]): string[] {
   const names = Object.keys(STEPS);

@@ -13,7 +13,9 @@ import { BuiltServer } from '../browser/support/server';
 import { copyProject, scratchFolder } from '../support/copy-project';
 import { wornBetween } from '../support/records';
 
-const execute = (cwd, command, ...args) => promisify(execFile)(command, args, { cwd, maxBuffer: Infinity });
+// Where npm has to compile SQLite, optimising it would be most of this test's time.
+const env = { ...process.env, CFLAGS: '-O0', CXXFLAGS: '-O0' };
+const execute = (cwd, command, ...args) => promisify(execFile)(command, args, { cwd, env, maxBuffer: Infinity });
 
 async function install(source) {
   const project = scratchFolder();
@@ -63,7 +65,7 @@ async function expectWorkingCommand(t, command) {
   assert.equal(await server.stop(), 0);
 }
 
-// Side by side, as each spends most of its time compiling SQLite on one core.
+// Side by side, as each keeps about one core busy.
 describe('outside the checkout, the aligner-tracker command serves the app', { concurrency: true }, () => {
   test('when installed from the tarball', async (t) => {
     const folder = scratchFolder();
