@@ -41,14 +41,10 @@ async function buildIfChanged(
 }
 
 async function main(): Promise<void> {
-  const { values, positionals } = parseArgs({ options: { quick: { type: 'boolean' } }, allowPositionals: true });
-  const parts = positionals.length > 0 ? positionals : ['server', 'web'];
+  const { quick = false } = parseArgs({ options: { quick: { type: 'boolean' } } }).values;
   compileCatalogs();
-  for (const part of parts) {
-    if (part === 'server') await buildIfChanged(part, SERVER_INPUTS, false, buildServer);
-    else if (part === 'web') await buildIfChanged(part, WEB_INPUTS, values.quick ?? false, buildWeb);
-    else throw new Error('Usage: npm run build -- [server] [web] [--quick]');
-  }
+  await buildIfChanged('server', SERVER_INPUTS, false, buildServer);
+  await buildIfChanged('web', WEB_INPUTS, quick, buildWeb);
 }
 
 main().catch((error: Error) => {

@@ -35,7 +35,7 @@ export function contentOf(file: string): string | null {
   return existsSync(path.join(ROOT, file)) ? readFileSync(path.join(ROOT, file), 'utf8') : null;
 }
 
-export function write(file: string, content: string): void {
+function write(file: string, content: string): void {
   if (contentOf(file) !== content) writeFileSync(path.join(ROOT, file), content);
 }
 

@@ -7,7 +7,7 @@ import ts from 'typescript';
 
 import { filesUnder, ROOT } from '../project';
 
-export const SOURCE_FOLDERS = ['app', 'backend', 'components', 'hooks', 'lib', 'locales'];
+const SOURCE_FOLDERS = ['app', 'backend', 'components', 'hooks', 'lib', 'locales'];
 
 export interface SourceMessage {
   english: string;
@@ -15,7 +15,7 @@ export interface SourceMessage {
   file: string;
 }
 
-export interface Placeholders {
+interface Placeholders {
   names: Set<string>;
   /** Those that are printed, where the rest only choose a case. */
   printed: Set<string>;
