@@ -73,6 +73,19 @@ test('a night joins the average only once its sleep has ended, or is assumed to 
   );
 });
 
+test('a wearer who always wakes at 07:00 is assumed to, however their bedtime varies', async () => {
+  const device = await onNights(june(1));
+  for (const [day, bedtime] of [
+    [8, '22:00'],
+    [9, '23:45'],
+  ]) {
+    await device.at(`${june(day)}T${bedtime}Z`).perform(tapIn());
+    await device.at(`${june(day + 1)}T07:00Z`).perform(tapOut());
+  }
+  await device.at('23:00').perform(tapIn());
+  assert.deepEqual(nights(device.at(`${june(11)}T18:00Z`), 10, 10), ['480 estimated']);
+});
+
 test('by day the ring shows last night, and from the evening tonight', async () => {
   const device = await sleeper();
   assert.deepEqual([ring(device.at('15:00')), ring(device.at('20:00'))], ['Last night 510', 'Tonight 0']);

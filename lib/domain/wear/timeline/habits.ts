@@ -52,6 +52,13 @@ function typicalOf(seen: Habit[]): Habit {
   return { minute: middleOf(seen.map((each) => each.minute)), length };
 }
 
+/** The usual waking has a middle of its own. A late bedtime plus the length of a long night is an hour that never was. */
+function typicalNightOf(nights: Habit[]): Habit {
+  const { minute } = typicalOf(nights);
+  const waking = middleOf(nights.map((night) => night.minute + Math.round(night.length / MINUTE)));
+  return { minute, length: (waking - minute) * MINUTE };
+}
+
 /** `shift` moves the start of the day, so that a night does not fall on both sides of it. */
 function seenAt({ from, to, zone }: Span & { zone: Zone }, shift = 0): Seen {
   const wallMinutes = Math.floor((from + offsetAt(from, zone)) / MINUTE) - shift;
@@ -110,7 +117,7 @@ function learn(evidence: Evidence, before: Instant): Habits {
     const from = instantAt({ date, minuteOfDay: minute }, zone);
     return { from, to: from + length };
   };
-  const night = nights.length > 0 ? typicalOf(nights) : PLAIN_NIGHT;
+  const night = nights.length > 0 ? typicalNightOf(nights) : PLAIN_NIGHT;
 
   return {
     areKnown,
