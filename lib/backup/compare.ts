@@ -24,15 +24,15 @@ export async function compareWithStore(
   { records, photoIds }: Backup,
   onStep: OnStep,
 ): Promise<Differences> {
-  const deletedSince: SyncRecord[] = [];
-  // Only a draft shows tombstones. Work that writes nothing is run once.
-  const toMerge = await store.transact((draft) => {
+  // Only a draft shows tombstones.
+  const { toMerge, deletedSince } = await store.transact(async (draft, onWorkStep) => {
+    const deleted: SyncRecord[] = [];
     function ifNew(record: SyncRecord): SyncRecord | [] {
       const own = draft.stored(record.entity, record.id);
-      if (own?.deleted && !record.deleted) deletedSince.push(record);
+      if (own?.deleted && !record.deleted) deleted.push(record);
       return own && compareVersions(own, record) === 0 ? [] : record;
     }
-    return flatMapInSteps(records, ifNew, onStep);
-  });
+    return { toMerge: await flatMapInSteps(records, ifNew, onWorkStep), deletedSince: deleted };
+  }, onStep);
   return { toMerge, ...(await stillMissing(store, deletedSince, photoIds)) };
 }

@@ -5,10 +5,10 @@ import type { RecordStore } from '@/lib/store/record-store';
 
 /** Tombstones included, so that merging it into an older copy brings nothing back that was deleted. */
 export function documentOf(store: RecordStore, onStep?: OnStep): Promise<RecordsDocument> {
-  return store.transact(async (draft) => {
-    const records = (await draft.everySyncedRecord(onStep)) as SyncRecord[];
+  return store.transact(async (draft, onWorkStep) => {
+    const records = (await draft.everySyncedRecord(onWorkStep)) as SyncRecord[];
     return { madeAt: draft.now, ownerId: draft.records.userId, records };
-  });
+  }, onStep);
 }
 
 /** The JSON export, for a wearer who has no server to make it. */

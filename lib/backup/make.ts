@@ -5,11 +5,11 @@ import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { type Instant, toIso } from '@/lib/domain/time/units';
 import { offsetAt, type Zone } from '@/lib/domain/time/zones';
 import { downloadCiphertext } from '@/lib/photos/media';
+import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 import { ApiError } from '@/lib/sync/http';
 
 import { documentOf } from './document';
-import { type LongWork, stepsOf } from '../store/long-work';
 
 /** Reads this device's copy of a photo, or else the server's. Null when neither can be had. */
 function photoReader(userId: string, signal: AbortSignal): (id: string) => Promise<Uint8Array | null> {

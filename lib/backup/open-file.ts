@@ -10,10 +10,10 @@ import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
 import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
 import { Refusal } from '@/lib/domain/records/context';
 import { formatMegabytes } from '@/lib/domain/sizes';
+import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 
 import { compareWithStore } from './compare';
-import { type LongWork, stepsOf } from '../store/long-work';
 
 export interface OpenedBackup extends Missing {
   kind: 'backup';

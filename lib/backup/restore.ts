@@ -8,11 +8,11 @@ import { readKeyring } from '@/lib/photos/keyring';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { opensWith } from '@/lib/photos/vault';
 import { adoptRecords, type PlanToKeep } from '@/lib/store/adopt';
+import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 
 import { compareWithStore, stillMissing } from './compare';
 import { countBackup } from './make';
-import { type LongWork, stepsOf } from '../store/long-work';
 
 interface RestoreChoices {
   keepPlan: PlanToKeep;

@@ -10,6 +10,7 @@ import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 
 import { Draft } from './draft';
 import type { SyncState } from './header';
+import { RightOfWay } from './long-work';
 import { archiveTest, recentFrom } from './recent';
 import { type Archive, Repository } from './repository';
 import { SHARD_CAPACITY } from './shards';
@@ -47,6 +48,7 @@ type SortedArchive = Archive & { indexes: Indexes };
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
 export class RecordStore {
   private readonly queue = serialQueue();
+  private readonly rightOfWay = new RightOfWay();
   private readonly listeners = new Set<(snapshot: StoreSnapshot) => void>();
   private closed = false;
   private current: StoreSnapshot;
@@ -97,14 +99,18 @@ export class RecordStore {
     return this.transact(this.workOf(edits, author), onStep);
   }
 
-  /** As `perform`, for an edit that looks only at the recent days and so need not wait for the archive. */
+  /**
+   * As `perform`, for an edit that looks only at the recent days and so need not wait for the archive.
+   * One of the wearer's own, such as a tap, does not wait for a long write either.
+   */
   performOnRecent(edits: Edit | Edit[], author: 'wearer' | 'app' = 'wearer'): Promise<void> {
+    if (author === 'wearer') this.rightOfWay.tap();
     return this.transactOnRecent(this.workOf(edits, author));
   }
 
   /**
    * Runs `work` on all that storage holds now, and again if another tab writes before the result is saved.
-   * A long write pauses at `onStep`, during the work and while it is saved. Other writes wait meanwhile.
+   * A long write pauses at `onStep`, during the work and while it is saved. A tap makes it start again.
    */
   transact<Result>(work: Work<Result>, onStep?: OnStep): Promise<Result> {
     if (this.current.isWhole) return this.transactOnRecent(work, onStep);
@@ -112,24 +118,9 @@ export class RecordStore {
   }
 
   /** As `transact`, for work that needs no archived record. */
-  transactOnRecent<Result>(work: Work<Result>, onStep = NO_PAUSES): Promise<Result> {
-    return this.queue(async () => {
-      if (this.closed) throw new Refusal(t('You are signed out, so this was not saved.'));
-      for (;;) {
-        await this.readOthersWrites();
-        const { format, sync: savedSync } = this.repository.header;
-        const draft = new Draft(this.repository, this.current.records, this.device.now());
-        upgradeFrom(format, draft);
-        const result = await work(draft, partOf(onStep, 0, 2 / 3));
-        const { sync, records } = draft;
-        const written = await draft.written(partOf(onStep, 2 / 3, 1));
-        if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return result;
-        if (!(await this.repository.write(written, sync, partOf(onStep, 2 / 3, 1)))) continue;
-        this.publish(this.withoutDraftLayer(records));
-        void this.archiveOldRecords();
-        return result;
-      }
-    });
+  transactOnRecent<Result>(work: Work<Result>, onStep?: OnStep): Promise<Result> {
+    const queueWrite = (step: OnStep): Promise<Result> => this.queue(() => this.write(work, step));
+    return onStep ? this.rightOfWay.afterTaps(onStep, queueWrite) : queueWrite(NO_PAUSES);
   }
 
   /** Follows every write, and never rejects: if it fails, the records stay where they are until the next one. */
@@ -151,6 +142,24 @@ export class RecordStore {
     this.listeners.clear();
     if (this.readingArchive) await this.readingArchive.catch(() => undefined);
     await this.queue(async () => (this.closed = true));
+  }
+
+  private async write<Result>(work: Work<Result>, onStep: OnStep): Promise<Result> {
+    if (this.closed) throw new Refusal(t('You are signed out, so this was not saved.'));
+    for (;;) {
+      await this.readOthersWrites();
+      const { format, sync: savedSync } = this.repository.header;
+      const draft = new Draft(this.repository, this.current.records, this.device.now());
+      upgradeFrom(format, draft);
+      const result = await work(draft, partOf(onStep, 0, 2 / 3));
+      const { sync, records } = draft;
+      const written = await draft.written(partOf(onStep, 2 / 3, 1));
+      if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return result;
+      if (!(await this.repository.write(written, sync, partOf(onStep, 2 / 3, 1)))) continue;
+      this.publish(this.withoutDraftLayer(records));
+      void this.archiveOldRecords();
+      return result;
+    }
   }
 
   private workOf(edits: Edit | Edit[], author: 'wearer' | 'app'): Work {
