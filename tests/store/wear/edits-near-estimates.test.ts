@@ -2,6 +2,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { importWear, removeImport } from '@/lib/domain/import/edit';
+import { HOUR } from '@/lib/domain/time/units';
+import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { addBreak, deleteSession, moveBreak } from '@/lib/domain/wear/edits/log-edits';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
@@ -46,4 +49,31 @@ test('a break from estimated wear into a tapped session keeps the rest of that s
   const device = await tapped('in 06:00', 'out 08:00', 'out 12:00', 'in 12:30', 'out 19:00');
   await device.perform(addBreak(span('11:30', '13:00')));
   assert.deepEqual(device.worn, ['06:00-08:00', '~08:30-11:30', '13:00-19:00']);
+});
+
+/** Each day from the 1st to the 5th of January, but for the 3rd. The wearer's own taps begin on 11 June. */
+async function withOldImport() {
+  const device = await tapped('in 08:00');
+  const totals = [1, 2, 4, 5].map((day) => [`2026-01-0${day}`, 21 * HOUR] as [string, number]);
+  await device.perform(importWear({ totals, parts: [] }, 'wear.csv').edits);
+  return device;
+}
+
+test('filling in a day that an import lacks leaves the months before the first tap uncounted', async () => {
+  const device = await withOldImport();
+  const counted = () => dayTotals(device.view, '2026-01-01', '2026-06-10').filter((day) => !day.notCounted);
+  assert.equal(counted().length, 4);
+  await device.addSession('2026-01-03T00:00Z', '2026-01-03T22:00Z');
+  assert.deepEqual(
+    counted().map(({ wornMs }) => wornMs / HOUR),
+    [21, 21, 22, 21, 21],
+  );
+});
+
+test('an edit among imported days stores only what was typed, so the rest goes with the import', async () => {
+  const device = await withOldImport();
+  await device.perform(addBreak({ from: Date.parse('2026-01-02T12:00Z'), to: Date.parse('2026-01-02T13:00Z') }));
+  await device.addSession('2026-01-03T10:00Z', '2026-01-03T11:00Z');
+  await device.perform(removeImport(device.records.history.imports[0].id));
+  assert.deepEqual(device.worn, ['10:00-11:00', '08:00-']);
 });

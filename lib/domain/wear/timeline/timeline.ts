@@ -113,13 +113,17 @@ function fillNight(evidence: Evidence, opening: Opening): void {
 /**
  * An import never lowers an average by what it lacks. From its first day until the wearer's own taps begin, time that
  * nothing accounts for is unknown, and not time out. So is a gap of a day or more in the taps, within the import.
+ * A session that is typed among the imported days fills one of them in, and is not where the taps begin.
  */
 function fillUnknown({ history, now }: Evidence, opening: Opening): void {
   const { side, from, to } = opening.stretch;
   if (side === 'in' || Math.min(to, now) - from < DAY) return;
-  const firstWear = history.sessions.find((session) => !isOutMarker(session))?.start ?? Infinity;
   for (const { data } of history.imports) {
-    const reach = { from: fromIso(data.fromUtc), to: Math.max(fromIso(data.toUtc), firstWear) };
+    const end = fromIso(data.toUtc);
+    const firstOwn = history.sessions.find(
+      (session) => !isOutMarker(session) && (session.data.source !== 'manual' || session.end > end),
+    );
+    const reach = { from: fromIso(data.fromUtc), to: Math.max(end, firstOwn?.start ?? Infinity) };
     fill(opening, { side: 'unknown', ...reach }, 'imported', data.zone);
   }
 }
