@@ -2,7 +2,7 @@
 import type { Row } from '../entities';
 import { type Instant, toIso } from '../../time/units';
 
-export type EventRow = Pick<Row<'WearEvent'>, 'id' | 'data'>;
+type EventRow = Pick<Row<'WearEvent'>, 'id' | 'data'>;
 
 /** By `YYYY-MM` in UTC. Taps that were set aside are filed apart, as their times mean nothing. */
 export type EventLog = ReadonlyMap<string, readonly EventRow[]>;

@@ -17,7 +17,7 @@ export const RHYTHM_KINDS = ['tapped', 'estimated', 'unconfirmed', 'break'] as c
 export type RhythmKind = (typeof RHYTHM_KINDS)[number];
 
 /** `from` and `to` run from 0 to 1 along the row. */
-export interface RhythmPiece {
+interface RhythmPiece {
   kind: RhythmKind;
   from: number;
   to: number;

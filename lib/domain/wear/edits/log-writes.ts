@@ -1,5 +1,6 @@
 // The steps that the log's edits share.
 import type { Edit } from '../../records/context';
+import { notesWithin } from '../../records/history/history';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
 import { inSequence } from '../../records/with-changes';
 import { meeting, overlapOf, type Span, spansLeft } from '../../time/spans';
@@ -7,7 +8,7 @@ import { DAY } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
 import { factsBetween, type Stretch } from '../timeline/facts';
-import { newNote, type Part, partsLeft } from '../timeline/notes';
+import { newNote, type Part, partsLeft, partsWithin } from '../timeline/notes';
 import { type Spell, spellsAround } from '../timeline/spells';
 import { timelineBetween } from '../timeline/timeline';
 import { viewForEdit, type WearView } from '../view';
@@ -85,6 +86,20 @@ function isDisturbed(was: Stretch, is: Stretch): boolean {
 }
 
 /**
+ * The time that an edit could disturb: the stretches on either side of what was typed. Before the first tap, that can
+ * be ten years of an import. Imported time is at risk only where a new edge comes near it, so the rest is left out.
+ */
+function timeAtRisk(typed: Part[], view: WearView): Span[] {
+  const [from, to] = [Math.min(...typed.map((part) => part.from)), Math.max(...typed.map((part) => part.to))];
+  const facts = factsBetween(view, from - 1, to + 1);
+  const reach = { from: facts[0].from, to: Math.min(facts.at(-1)!.to, view.now) };
+  const notes = notesWithin(view.history, reach.from, reach.to);
+  const checked = [{ from: from - DAY, to: to + DAY }, ...notes.filter(({ data }) => data.kind !== 'imported')];
+  const safe = notes.filter(({ data }) => data.kind === 'imported').flatMap((note) => spansLeft(note, checked));
+  return spansLeft(reach, safe);
+}
+
+/**
  * Puts back whatever an edit has changed outside the time that was typed. The wearer has seen that, and left it alone.
  *
  * Take an Out at 12:30, an In at 15:45, and the answer "I forgot to tap", which gives wear from 13:05. Moving the Out to
@@ -93,21 +108,19 @@ function isDisturbed(was: Stretch, is: Stretch): boolean {
  */
 function restoringAround(typed: Part[], before: WearView): Edit {
   return (records, occasion) => {
-    const reach = factsBetween(
-      before,
-      Math.min(...typed.map(({ from }) => from)) - 1,
-      Math.max(...typed.map(({ to }) => to)) + 1,
-    );
-    const [from, to] = [reach[0].from, Math.min(reach.at(-1)!.to, occasion.now)];
-    const shown = timelineBetween(before, from, to);
-    const restores = timelineBetween(viewForEdit(records, occasion), from, to).flatMap((is) => {
-      const lost = meeting(shown, is).filter((was) => isDisturbed(was, is));
-      const parts = partsLeft(
-        lost.map((was) => ({ side: was.side === 'none' ? 'out' : was.side, ...overlapOf(was, is) })),
-        [...typed, { from: to, to: Infinity }],
-      );
-      if (is.grounds !== 'running' && !is.partOf) return parts.map((part) => overruleTapped(part, is.zone));
-      return newNote(lost.every(({ grounds }) => grounds === 'confirmed') ? 'confirmed' : 'answered', parts, is.zone);
+    const after = viewForEdit(records, occasion);
+    const restores = timeAtRisk(typed, before).flatMap((span) => {
+      const shown = timelineBetween(before, span.from, span.to);
+      return timelineBetween(after, span.from, span.to).flatMap((is) => {
+        const lost = meeting(shown, is).filter((was) => isDisturbed(was, is));
+        const asShown = lost.map((was): Part => ({
+          side: was.side === 'none' ? 'out' : was.side,
+          ...overlapOf(was, is),
+        }));
+        const parts = partsLeft(partsWithin(asShown, span), typed);
+        if (is.grounds !== 'running' && !is.partOf) return parts.map((part) => overruleTapped(part, is.zone));
+        return newNote(lost.every(({ grounds }) => grounds === 'confirmed') ? 'confirmed' : 'answered', parts, is.zone);
+      });
     });
     return inSequence(...restores)(records, occasion);
   };
