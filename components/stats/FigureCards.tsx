@@ -139,7 +139,7 @@ export function FigureCards({ view, onHeight }: { view: WearView; onHeight(heigh
 const styles = StyleSheet.create({
   half: { paddingRight: space.sm },
   figure: { marginVertical: 2 },
-  narrow: { paddingLeft: space.md },
+  narrow: { paddingLeft: space.md, paddingRight: space.xs },
   narrowName: { letterSpacing: 0.2 },
   shares: { flexDirection: 'row', gap: 2 },
   share: { height: 10, borderRadius: radius.pill, borderWidth: 1 },

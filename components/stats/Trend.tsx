@@ -27,6 +27,9 @@ import { Rhythm } from './Rhythm';
 import { ScrollToFit } from './ScrollToFit';
 import { TrendChart } from './TrendChart';
 
+/** In characters. A longer line over the chart is set smaller, as a second line would move the chart down. */
+const LONG_LINE = 36;
+
 const grainChoices = (): Choice<Grain>[] => [
   { value: 'day', label: t('Day'), testID: 'by-day' },
   { value: 'week', label: t('Week'), testID: 'by-week' },
@@ -134,7 +137,7 @@ export function Trend({ view, plotHeight, scrollRef }: TrendProps): ReactNode {
             <Text variant="label" align="center" testID="chart-range">
               {page.name}
             </Text>
-            <Text variant="caption" align="center">
+            <Text variant={page.line.length > LONG_LINE ? 'small' : 'caption'} align="center">
               {page.line}
             </Text>
           </Pager>
