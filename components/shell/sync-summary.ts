@@ -1,7 +1,8 @@
 import type { IconName } from '@/components/ui/Icon';
+import { useTrackerInView } from '@/hooks/useIsInView';
 import { type Phrase, t } from '@/lib/domain/language';
 import { useUploads } from '@/lib/photos/uploads';
-import { isDeviceOnly, type TrackerState, useTracker } from '@/lib/store/state';
+import { isDeviceOnly, type TrackerState } from '@/lib/store/state';
 import { unsyncedChangeCount } from '@/lib/sync/unsynced';
 
 type Standing = 'device-only' | 'not-synced' | 'synced' | 'syncing';
@@ -36,8 +37,8 @@ function standingOf(state: TrackerState, photosNotUploaded: string[]): Standing 
 /** Where the sync stands, in the same words on the badge and the Account screen. */
 export function useSyncSummary(): { status: string; icon: IconName; offline: boolean } {
   const uploads = useUploads(({ states }) => states);
-  const standing = useTracker((state) => standingOf(state, Object.keys(uploads)));
-  const offline = useTracker(({ connection }) => connection === 'offline');
+  const standing = useTrackerInView((state) => standingOf(state, Object.keys(uploads)));
+  const offline = useTrackerInView(({ connection }) => connection === 'offline');
   const isWaiting = typeof standing === 'number';
   const status = isWaiting
     ? t('{count, plural, one {# pending change} other {# pending changes}}', { count: standing })

@@ -27,6 +27,18 @@ interface DashboardProps {
   running: RunningBreak | null;
 }
 
+function LowerCards({ view, outlook, running }: DashboardProps): ReactNode {
+  return (
+    <>
+      {!running && <TodayCard outlook={outlook} />}
+      <AppointmentNotice />
+      <WeekGlance view={view} />
+      <TreatmentCard />
+      <QuickLinks logDate={outlook.day.date} />
+    </>
+  );
+}
+
 /** Whatever comes and goes sits below the toggle, so that the toggle never moves under a thumb. */
 export function Dashboard(present: DashboardProps): ReactNode {
   const { view, outlook, running } = present;
@@ -42,16 +54,9 @@ export function Dashboard(present: DashboardProps): ReactNode {
       {later?.running && (
         <OutTimerCard view={later.view} running={later.running} forecast={<ForecastLine outlook={later.outlook} />} />
       )}
-      <UnderToggle view={view} isOnBreak={running !== null} />
-      {later && (
-        <>
-          {!later.running && <TodayCard outlook={later.outlook} />}
-          <AppointmentNotice />
-          <WeekGlance view={later.view} />
-          <TreatmentCard />
-          <QuickLinks logDate={later.outlook.day.date} />
-        </>
-      )}
+      {/* It reads the store too, so an older view could make it ask about a tap that has just been made. */}
+      {later && <UnderToggle view={view} isOnBreak={running !== null} />}
+      {later && <LowerCards {...later} />}
     </>
   );
 }
