@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { confirm } from '@/components/ui/confirm';
@@ -15,11 +15,13 @@ import { chooseServer, findServer } from '@/lib/sync/choose-server';
 import { syncNow } from '@/lib/sync/signed-in';
 
 /** Only what is on this phone goes to the next server, and a photo from another device is fetched when first shown. */
-async function bringsAllOrAgrees(): Promise<boolean> {
+async function photosLeftBehind(): Promise<number> {
   await syncNow();
   const { account } = useTracker.getState();
-  const count = account ? await fetchAbsentPhotos(account.store) : 0;
-  if (count === 0) return true;
+  return account ? fetchAbsentPhotos(account.store) : 0;
+}
+
+function agreesToLeave(count: number): Promise<boolean> {
   return confirm({
     title: t('Leave photos behind?'),
     message: t(
@@ -36,10 +38,17 @@ export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
   const current = useTracker(({ server }) => server ?? '');
   const isSignedIn = useTracker(({ account }) => Boolean(account?.user));
   const [typed, setTyped] = useState(current);
+  const isOpen = useRef(false);
+  useEffect(() => {
+    isOpen.current = true;
+    return () => void (isOpen.current = false);
+  }, []);
   const choice = useMutation({
     async mutationFn() {
       const [server, invite] = [await findServer(typed), inviteIn(typed)];
-      if (isSignedIn && server !== current && !(await bringsAllOrAgrees())) return;
+      const left = isSignedIn && server !== current ? await photosLeftBehind() : 0;
+      // Fetching can take minutes. A wearer who has given up meanwhile must not be signed out.
+      if (!isOpen.current || (left > 0 && !(await agreesToLeave(left)))) return;
       if (invite || server !== current) setInvite(invite);
       await chooseServer(server);
       onClose();

@@ -68,7 +68,6 @@ export async function opensWith(keyring: Keyring, { id, data }: PhotoRow, cipher
 
 type Unseal<Plain> = (sealed: Sealed, key: Uint8Array, boundTo: string) => Promise<Plain | null>;
 
-/** Tries this device's copy and then the server's, so that either can stand in for the other. */
 /** It is marked as uploaded before it is stored, or it would be sent straight back. */
 async function keepDownload(store: RecordStore, id: string, ciphertext: Uint8Array): Promise<void> {
   const { records, sync } = store.snapshot;
@@ -92,6 +91,7 @@ export async function fetchAbsentPhotos(store: RecordStore): Promise<number> {
   return 0;
 }
 
+/** Tries this device's copy and then the server's, so that either can stand in for the other. */
 async function open<Plain>(store: RecordStore, keyring: Keyring, photo: PhotoRow, as: Unseal<Plain>): Promise<Plain> {
   const { id, data } = photo;
   const { records } = store.snapshot;

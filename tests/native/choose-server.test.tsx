@@ -114,6 +114,20 @@ describe('a photo that only the present server holds', () => {
     expect(await held()).toEqual(ciphertext);
   });
 
+  test('may take long, and a wearer who closes the sheet meanwhile stays signed in', async () => {
+    await openSheetWithoutPhoto();
+    const { server } = useTracker.getState();
+    let finish;
+    const write = jest.spyOn(photoFiles, 'write').mockReturnValue(new Promise((resolve) => (finish = resolve)));
+    afterThisTest(() => write.mockRestore());
+    await submit({ 'server-address': OTHER }, 'use-server');
+    await submit({}, 'sheet-close');
+    await submit({}, 'confirm-yes');
+    finish();
+    await settle();
+    expect(useTracker.getState()).toMatchObject({ server, account: { user: expect.anything() } });
+  });
+
   test('is asked about when it cannot be had, and a no keeps the sign-in', async () => {
     await openSheetWithoutPhoto();
     const { server } = useTracker.getState();
