@@ -209,13 +209,37 @@ onBothEngines('sync', (engine) => {
     assert.deepEqual(statuses(await wearer.push([careEvent('edited', NOON + 1, last.id)])), ['applied']);
   });
 
-  test('pulls miss nothing while two servers take pushes at once', async (t) => {
+  async function onTwoServers(t) {
     const settings = await engine.storage();
     const servers = [await engine.start(t, { settings })];
     // Two SQLite connections in one process would wait on each other, so there both sides are one server.
     servers.push(engine.name === 'PostgreSQL' ? await engine.start(t, { settings }) : servers[0]);
     const first = await servers[0].signUp();
-    const devices = servers.map((server) => server.adopt(first));
+    return { db: servers[0].context.db, devices: servers.map((server) => server.adopt(first)) };
+  }
+
+  test('new records that two servers take at once are kept and counted once, in their later version', async (t) => {
+    const { db, devices } = await onTwoServers(t);
+    const ids = Array.from({ length: 20 }, () => randomUUID());
+    const note = 'a \\n, "quotes", {braces}, \u0001 and 🦷';
+    for (const id of ids) {
+      const versions = [careEvent('earlier', Date.now() - MINUTE, id), careEvent(note, Date.now(), id)];
+      const [, later] = await Promise.all(versions.map((version, at) => devices[at].push([version])));
+      assert.deepEqual(statuses(later), ['applied']);
+    }
+    const kept = (await devices[0].records()).map(({ id, data }) => [id, data.note]);
+    assert.deepEqual(
+      kept,
+      ids.map((id) => [id, note]),
+    );
+    const bodies = await db.selectFrom('records').select('body').execute();
+    assert.deepEqual(await db.selectFrom('users').select(['record_count', 'record_bytes']).execute(), [
+      { record_count: ids.length, record_bytes: Buffer.byteLength(bodies.map(({ body }) => body).join('')) },
+    ]);
+  });
+
+  test('pulls miss nothing while two servers take pushes at once', async (t) => {
+    const { devices } = await onTwoServers(t);
     const events = many(400).map((event) => ({ ...event, updatedAt: toIso(Date.now()) }));
 
     let pushing = true;
