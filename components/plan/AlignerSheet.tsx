@@ -10,11 +10,15 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { inSequence } from '@/lib/domain/records/with-changes';
 import type { LocalDate } from '@/lib/domain/time/dates';
-import { type AlignerAnswer, alignerAnswers, type AnswerKind } from '@/lib/domain/treatment/edits/answers';
-import { answerFormSchema } from '@/lib/domain/treatment/edits/answers';
+import {
+  type AlignerAnswer,
+  alignerAnswers,
+  answerFormSchema,
+  type AnswerKind,
+  saveAnswer,
+} from '@/lib/domain/treatment/edits/answers';
 import { offerPhoto } from '@/lib/domain/treatment/invitations';
 import type { AlignerProgress } from '@/lib/domain/treatment/progress';
-import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 
 import { NextChangePreview } from './NextChangePreview';
 
@@ -44,7 +48,7 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
     schema: answerFormSchema,
     opensWith: () => ({ kind: opensOn?.kind ?? answers[0].kind, date: null, number: String(opensOn?.number ?? '') }),
     editOf({ kind, date, number }) {
-      const edit = saveMove(seriesId, answerOf(kind).move(date, number));
+      const edit = saveAnswer(seriesId, answerOf(kind).move(date, number));
       return kind === 'start' || (kind === 'keep' && isDue) ? inSequence(edit, offerPhoto) : edit;
     },
     done: () => t('Aligner dates updated'),

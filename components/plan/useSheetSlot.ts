@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-interface SheetSlot {
+export interface SheetSlot {
   sheet: ReactNode;
   open(sheet: ReactNode): void;
   close(): void;

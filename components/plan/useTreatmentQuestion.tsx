@@ -10,16 +10,21 @@ import { asksToEndPause, keepPause } from '@/lib/domain/plan/time-off';
 import type { SeriesKind } from '@/lib/domain/records/series';
 import { closeFinish, closePhotoOffer, offersPhoto, unseenFinish } from '@/lib/domain/treatment/invitations';
 import { stillWaiting } from '@/lib/domain/treatment/edits/moves';
-import { type AlignerProgress, alignerProgress, asksWhatIsNext } from '@/lib/domain/treatment/progress';
+import {
+  type AlignerProgress,
+  alignerProgress,
+  asksWhatIsNext,
+  progressIfStillOn,
+} from '@/lib/domain/treatment/progress';
 import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
-import type { Treatment } from '@/lib/domain/treatment/treatment';
+import type { Treatment, TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
 import { AlignerSheet } from './AlignerSheet';
 import { ChangeQuestion } from './ChangeQuestion';
 import type { FinishCardProps } from './FinishCard';
 import { finishTimeOff } from './one-tap-edits';
 import { SeriesSheet } from './SeriesSheet';
-import { useSheetSlot } from './useSheetSlot';
+import { type SheetSlot, useSheetSlot } from './useSheetSlot';
 
 const LoadedFinishCard = lazy(async () => ({ default: (await import('./FinishCard')).FinishCard }));
 
@@ -31,8 +36,22 @@ export function Finish(props: FinishCardProps): ReactNode {
   );
 }
 
+/** A wearer who has answered no change lately may be some aligners behind the plan, and not finished at all. */
+function notFinished(progress: AlignerProgress, { open, close }: SheetSlot): ButtonProps {
+  const kind = progress.current.confirmed ? 'keep' : 'other';
+  return {
+    label:
+      kind === 'keep'
+        ? t('Keep {number} longer', { number: progress.current.number, context: 'aligner number' })
+        : t('I am on number…', { context: 'aligner number' }),
+    onPress: () => open(<AlignerSheet progress={progress} opensOn={{ kind }} onClose={close} />),
+    testID: 'not-finished',
+  };
+}
+
 function WhatIsNextQuestion({ treatment, progress }: { treatment: Treatment; progress: AlignerProgress }): ReactNode {
-  const { sheet, open, close } = useSheetSlot();
+  const slot = useSheetSlot();
+  const { sheet, open, close } = slot;
   const { series, current } = progress;
   const add = (kind: SeriesKind): void => open(<SeriesSheet treatment={treatment} subject={kind} onClose={close} />);
   const actions: ButtonProps[] = [
@@ -44,15 +63,23 @@ function WhatIsNextQuestion({ treatment, progress }: { treatment: Treatment; pro
       testID: 'still-waiting',
     },
   ];
-  // A wearer who has answered no change lately may be some aligners behind the plan, and not finished at all.
-  if (!current.confirmed) {
-    const onPress = (): void => open(<AlignerSheet progress={progress} opensOn={{ kind: 'other' }} onClose={close} />);
-    actions.push({ label: t('I am on number…', { context: 'aligner number' }), onPress, testID: 'not-finished' });
-  }
+  if (!current.confirmed) actions.push(notFinished(progress, slot));
   return (
     <>
       <Finish series={series} actions={actions} testID="next-question" />
       {sheet}
+    </>
+  );
+}
+
+function JustFinished({ treatment, series }: { treatment: Treatment; series: TreatmentSeries }): ReactNode {
+  const slot = useSheetSlot();
+  const progress = progressIfStillOn(treatment, series);
+  const close = { label: t('Close'), onPress: () => save(closeFinish(series)), testID: 'close-finish' };
+  return (
+    <>
+      <Finish series={series} actions={progress ? [notFinished(progress, slot), close] : [close]} />
+      {slot.sheet}
     </>
   );
 }
@@ -100,7 +127,5 @@ export function useTreatmentQuestion(): ReactNode | null {
   }
   if (offersPhoto(treatment, records)) return <PhotoOffer />;
   const finished = unseenFinish(treatment, records);
-  if (!finished) return null;
-  const close = { label: t('Close'), onPress: () => save(closeFinish(finished)), testID: 'close-finish' };
-  return <Finish series={finished} actions={[close]} />;
+  return finished && <JustFinished treatment={treatment} series={finished} />;
 }

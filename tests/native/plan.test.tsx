@@ -176,3 +176,15 @@ test('a wearer whom only the plan has finished can say which aligner is in', asy
   expect(screen.getByTestId('current-aligner')).toHaveTextContent('2');
   expect(screen.queryByTestId('next-question')).toBeNull();
 });
+
+test('night retainers that began by the plan alone give way to "I am on number…" on Today', async () => {
+  await signIn({ ...PLAN, startDate: '2026-12-01' });
+  const nights = { kind: 'night-retainer', startDate: '2026-12-22', startCanSlip: true };
+  await seed([{ entity: 'Series', id: randomUUID(), data: nights }]);
+  await openApp('/');
+  await press('not-finished');
+  await type('aligner-number', '2');
+  await press('save-aligner');
+  expect(screen.getByTestId('current-aligner')).toHaveTextContent('2');
+  expect(screen.queryByTestId('finish-card')).toBeNull();
+});

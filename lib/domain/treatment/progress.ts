@@ -1,14 +1,16 @@
 /** Where the wearer stands today in their series of aligners, and what Today has to ask them about it. */
 import { daysBetween, earlierOf, type LocalDate } from '../time/dates';
-import { covers, treatmentOn } from './day';
+import { covers, currentSeries, treatmentOn } from './day';
 import { unpausedDays } from './pauses';
-import type { Stint } from './stints';
+import { endingOn, type Stint } from './stints';
 import type { TimeOffEntry, Treatment, TreatmentSeries } from './treatment';
 
 /** After "Still waiting", Today asks again when this many days have passed. */
 const WAITING_QUIET_DAYS = 14;
 /** How long Today shows the finish of a series that another has followed. */
 const FINISH_SHOWN_DAYS = 7;
+/** The same for a finish that is only the plan's guess, which the wearer may need to take back. */
+const GUESSED_FINISH_SHOWN_DAYS = 30;
 
 /** A change that has come due, and that the wearer has not answered. */
 export interface DueChange {
@@ -104,9 +106,20 @@ export function finishedOn({ today }: Treatment, { stints, startDate, until }: T
   return end && end <= today && end > startDate ? end : null;
 }
 
+/**
+ * Where the wearer would stand in these aligners had the next series not begun. Null unless that series is today's,
+ * and began only because its date came.
+ */
+export function progressIfStillOn(treatment: Treatment, series: TreatmentSeries): AlignerProgress | null {
+  const next = seriesAfter(treatment, series);
+  if (!next?.startCanSlip || next !== currentSeries(treatment)) return null;
+  return alignerProgress({ ...treatment, series: [{ ...series, until: null, stints: endingOn(null, series.stints) }] });
+}
+
 export function justFinished(treatment: Treatment): TreatmentSeries | undefined {
   return treatment.series.findLast((series) => {
     const end = series.until && finishedOn(treatment, series);
-    return end && daysBetween(end, treatment.today) < FINISH_SHOWN_DAYS;
+    const isGuess = progressIfStillOn(treatment, series)?.current.confirmed === false;
+    return end && daysBetween(end, treatment.today) < (isGuess ? GUESSED_FINISH_SHOWN_DAYS : FINISH_SHOWN_DAYS);
   });
 }

@@ -134,6 +134,7 @@ test('a finish says when its average rests on days that were left running', asyn
 
 test('a series that the next one follows at once has its finish on Today for a week, or until it is closed', async () => {
   const device = await setUp(20);
+  await make(device, markStarted(3, january(15)));
   await device.perform(addSeries({ kind: 'retainer', startDate: january(22) }));
   const shownOn = (day) => unseenFinish(treatmentIn(onDate(device, january(day))), device.records)?.name;
   assert.deepEqual([21, 22, 28, 29].map(shownOn), [undefined, 'Aligners', 'Aligners', undefined]);

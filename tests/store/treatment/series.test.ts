@@ -5,9 +5,10 @@ import { eachDate } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { HOUR } from '@/lib/domain/time/units';
 import { addTimeOff, asksToEndPause, endTimeOff, keepPause } from '@/lib/domain/plan/time-off';
+import { saveAnswer } from '@/lib/domain/treatment/edits/answers';
 import { markStarted } from '@/lib/domain/treatment/edits/marks';
-import { keepUntil, stillWaiting } from '@/lib/domain/treatment/edits/moves';
-import { asksWhatIsNext } from '@/lib/domain/treatment/progress';
+import { keepUntil, nowOn, stillWaiting } from '@/lib/domain/treatment/edits/moves';
+import { asksWhatIsNext, justFinished } from '@/lib/domain/treatment/progress';
 import { nextChangeSentence, widerPicture } from '@/lib/domain/treatment/progress-wording';
 import { addSeries, changeSeries, removeSeries } from '@/lib/domain/treatment/edits/series-edits';
 import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
@@ -119,6 +120,26 @@ describe('a series added ahead', () => {
     const device = await withRetainersOn(20);
     await device.perform(pause(17, 18));
     assert.equal(retainersStart(device), january(20));
+  });
+
+  test('gives way to a wearer who says which aligner is still in, and the alerts come back', async () => {
+    for (const [number, since, run, waitsUntil] of [
+      [2, null, '1@01-01 2@01-08 3@01-26', '2027-02-02'],
+      [3, null, '1@01-01 2@01-08 3@01-15', january(28)],
+      [3, january(24), '1@01-01 2@01-08 3@01-24', january(31)],
+    ]) {
+      const device = await setUp(2);
+      await device.perform(addSeries({ kind: 'night-retainer', startDate: january(22) }));
+      assert.equal(dayIn(onDate(device, january(25))).overrunAlerts, false);
+      await device.perform(saveAnswer(device.userId, nowOn(number, since)));
+      assert.deepEqual([runOf(device), retainersStart(device), dayIn(device).overrunAlerts], [run, waitsUntil, true]);
+    }
+  });
+
+  test("leaves a finish on Today for 30 days while it is only the plan's guess", async () => {
+    const device = await withRetainersOn(22);
+    const isShownOn = (date) => justFinished(treatmentIn(onDate(device, date))) !== undefined;
+    assert.deepEqual(['2027-02-20', '2027-02-21'].map(isShownOn), [true, false]);
   });
 
   test('once begun, is not moved by a correction of the aligners before it', async () => {

@@ -2,14 +2,15 @@
 import { z } from 'zod';
 
 import { t } from '../../language';
+import type { Edit } from '../../records/context';
 import { dateField } from '../../records/fields';
 import { alignerNumberField } from '../../records/plan';
 import { addDays, laterOf, type LocalDate } from '../../time/dates';
 import { readShown } from '../../typed-numbers';
 import { markStarted } from './marks';
-import { goBack, keepUntil, nowOn, setSkipped, unbrokenStint } from './moves';
-import type { AlignerProgress } from '../progress';
-import type { Move } from './stage-patches';
+import { chained, goBack, keepUntil, nowOn, setSkipped, unbrokenStint } from './moves';
+import { type AlignerProgress, progressIfStillOn } from '../progress';
+import { type Move, moveContext, saveMove, stageChanges } from './stage-patches';
 
 const ANSWER_KINDS = ['start', 'keep', 'back', 'skip', 'other'] as const;
 export type AnswerKind = (typeof ANSWER_KINDS)[number];
@@ -70,6 +71,28 @@ export function alignerAnswers({ current, next, due, series }: AlignerProgress, 
     },
   ];
   return answers.filter((answer) => answer !== null && answer !== undefined);
+}
+
+/** The last aligner has no change to put off, so only a hold keeps the next series waiting once its days have run out. */
+const holdLastIfRunOut: Move = (context) => {
+  const [last, { today }] = [context.series.stints.at(-1)!, context.treatment];
+  return last.endDate <= today ? keepUntil(last, addDays(today, SUGGESTED_EXTRA_DAYS))(context) : [];
+};
+
+/**
+ * Saves an answer about which aligner is in today. That outranks a series that began only because its date came.
+ *
+ * Night retainers were added ahead for the 22nd, and the changes went unanswered. "I am on 2" on the 25th gives the days
+ * since the 22nd back to the aligners, with their alerts, and the retainers again wait for the last one.
+ */
+export function saveAnswer(seriesId: string, move: Move): Edit {
+  return (records, occasion) => {
+    const context = moveContext(records, occasion, seriesId);
+    const series = progressIfStillOn(context.treatment, context.series)?.series;
+    if (!series) return saveMove(seriesId, move)(records, occasion);
+    const stillOn = { ...context, series };
+    return stageChanges(stillOn, chained(move, holdLastIfRunOut)(stillOn));
+  };
 }
 
 export const answerFormSchema = z
