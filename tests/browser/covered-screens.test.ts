@@ -95,3 +95,16 @@ test('a time typed for a repair is kept', async ({ app, page }) => {
   await page.getByTestId('save-in-time').click();
   await expect(page.getByTestId('today-worn')).toHaveText('2 h 30 m');
 });
+
+test('a covered sync badge waits, and is right when it returns', async ({ app, page }) => {
+  await app.open('/calendar');
+  await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
+  await switchTo(page, 'today');
+  await expect(page.getByTestId('wear-in')).toBeVisible();
+  await app.context.setOffline(true);
+  await page.getByTestId('wear-in').click();
+  await expect(page.getByTestId('sync-badge')).toHaveText('1 pending change');
+  await expect(page.getByText('1 pending change')).toHaveCount(1);
+  await switchTo(page, 'calendar');
+  await expect(page.getByTestId('sync-badge')).toHaveText('1 pending change');
+});
