@@ -4,6 +4,8 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
 
+import { strFromU8, unzipSync } from 'fflate';
+
 import { currentBreak } from '@/lib/domain/alerts/overrun';
 import { openArchive } from '@/lib/domain/backup/archive';
 import { readDocument } from '@/lib/domain/backup/document';
@@ -24,7 +26,7 @@ import { FIXTURE } from '../../support/photos';
 import { tapIn, tapOut } from '../../support/taps';
 import { patch } from '../support/device';
 import { MemoryServer } from '../support/memory-server';
-import { Phone } from '../support/phone';
+import { comparable, Phone } from '../support/phone';
 
 const USER_ID = JSON.parse(first.entries.account).id;
 const PLAN_KEY = `Plan ${USER_ID}`;
@@ -144,6 +146,19 @@ test('a device store of format 3 opens whole, with its notes, imports, running b
 });
 
 const fileOf = (name) => new Uint8Array(readFileSync(path.join(__dirname, '../../fixtures', name)));
+
+for (const [name, open, recordsOf] of [
+  ['backup-1.zip', openArchive, (bytes) => unzipSync(bytes)['records.json']],
+  ['export-1.0.0.json', readDocument, (bytes) => bytes],
+] as const) {
+  test(`${name} restores each of its records, with every field as it was written`, async () => {
+    const file = await open(fileOf(name), NO_PAUSES);
+    const phone = await phoneWith({ entries: {}, userId: file.ownerId }).at(toIso(file.madeAt)).restart();
+    await adoptRecords(phone.store, file, 'own');
+    const written = JSON.parse(strFromU8(recordsOf(fileOf(name)))).records;
+    assert.deepEqual([file.faults, await phone.contents()], [[], comparable(written)]);
+  });
+}
 
 test('a backup that 3.0.0 made restores every record, and holds the photo', async () => {
   const [backup, phone] = [await openArchive(fileOf('backup-3.0.0.zip'), NO_PAUSES), await atThirdsTime({}).restart()];
