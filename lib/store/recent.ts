@@ -1,7 +1,9 @@
 // Says which records the app needs in order to start, and which are old enough to wait in the archive.
 import { firstIndexWhere } from '@/lib/domain/search';
+import { toDayNumber } from '@/lib/domain/time/dates';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '@/lib/domain/time/units';
-import type { WearHistory } from '@/lib/domain/records/history/history';
+import type { Records } from '@/lib/domain/records/table';
+import { LEARNT_FROM } from '@/lib/domain/wear/timeline/habits';
 
 import type { StoredRecord } from './stored-record';
 
@@ -24,9 +26,15 @@ const OVER_AT = new Map<string, (data: Times) => string | null | undefined>([
 /**
  * Today and a tap need nothing that was over before this instant. It reaches back past the recent days to the wear
  * before them, which shows that logging had begun, and to any session that is still open.
+ *
+ * A waking with night retainers is not stored, but assumed at each reading from the four weeks of nights before it.
+ * So those nights are needed too, or Today's average would change once the archive had been read.
  */
-export function recentFrom({ sessions }: WearHistory, now: Instant): Instant {
-  const recentDays = now - RECENT_DAYS * DAY;
+export function recentFrom({ history: { sessions }, Series }: Records, now: Instant): Instant {
+  const shownFrom = now - RECENT_DAYS * DAY;
+  const nights = Series.rows().filter(({ data }) => data.kind === 'night-retainer');
+  const nightsBegan = Math.min(shownFrom, ...nights.map(({ data }) => toDayNumber(data.startDate) * DAY));
+  const recentDays = Math.max(nightsBegan, shownFrom - LEARNT_FROM);
   let index = firstIndexWhere(sessions, ({ start }) => start > recentDays) - 1;
   while (index >= 0 && sessions[index].end - sessions[index].start < MINUTE) index -= 1;
   const open = sessions.find(({ data }) => !data.endUtc);

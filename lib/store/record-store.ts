@@ -182,7 +182,7 @@ export class RecordStore {
     if (this.closed) return false;
     await this.readOthersWrites();
     const now = this.device.now();
-    const from = recentFrom(this.current.records.history, now);
+    const from = recentFrom(this.current.records, now);
     const old = this.repository.shards.findRecent(archiveTest(from, now), ARCHIVED_PER_TURN);
     return old.length >= SHARD_CAPACITY && this.repository.moveToArchive(old, from);
   }
@@ -199,7 +199,7 @@ export class RecordStore {
   /** The archive holds some of the recent days after the clock has been put back, or the wear before them deleted. */
   private async coverRecentDays(): Promise<void> {
     const { isWhole, records } = this.current;
-    if (isWhole || this.repository.header.archive.before <= recentFrom(records.history, this.device.now())) return;
+    if (isWhole || this.repository.header.archive.before <= recentFrom(records, this.device.now())) return;
     await this.addArchive(await this.readArchive());
   }
 

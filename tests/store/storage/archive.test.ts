@@ -222,3 +222,20 @@ test('a push that is cut short does not make every later start read the archive'
   await server.sync(await device.coldStart());
   assert.deepEqual([device.store.snapshot.isWhole, device.pendingChanges], [false, 0]);
 });
+
+test('a cold start assumes the same wakings as the whole history, though their habit is over five weeks old', async () => {
+  const device = await TestDevice.withPlan({ now: '2026-01-01T22:00Z' });
+  const series = { kind: 'night-retainer', startDate: '2026-01-01', dailyGoalMin: 480 };
+  await device.perform((_, { newId }) => [{ entity: 'Series', id: newId(), data: series }]);
+  for (let night = 0; night < 140; night += 1) {
+    await device.perform(tapIn());
+    device.now += 10 * HOUR;
+    if (night % 20 === 0) await device.perform(tapOut());
+    device.now += 14 * HOUR;
+    if (night < 100) continue;
+    await device.store.archiveOldRecords();
+    const whole = recentFigures(device);
+    assert.deepEqual(recentFigures(await device.coldStart()), whole, `night ${night}`);
+  }
+  assert.equal((await device.coldStart()).store.snapshot.isWhole, false);
+});

@@ -9,7 +9,7 @@ import { beginsANight, type Evidence, factsBetween, LEFT_RUNNING, type Stretch }
 /** For a wearer with no habits on record yet. */
 export const PLAIN_BREAK = 30 * MINUTE;
 
-const LEARNT_FROM = 28 * DAY;
+export const LEARNT_FROM = 28 * DAY;
 /** Breaks that begin within this many minutes of one another are the same meal. */
 const MEAL_WINDOW = 150;
 /** With breaks on fewer days than this, one odd day would pass for a habit. */
