@@ -27,6 +27,7 @@ import { tapIn, tapOut } from '../../support/taps';
 import { patch } from '../support/device';
 import { MemoryServer } from '../support/memory-server';
 import { comparable, Phone } from '../support/phone';
+import { treatmentIn } from '../support/treatment';
 
 const USER_ID = JSON.parse(first.entries.account).id;
 const PLAN_KEY = `Plan ${USER_ID}`;
@@ -150,6 +151,7 @@ const fileOf = (name) => new Uint8Array(readFileSync(path.join(__dirname, '../..
 for (const [name, open, recordsOf] of [
   ['backup-1.zip', openArchive, (bytes) => unzipSync(bytes)['records.json']],
   ['export-1.0.0.json', readDocument, (bytes) => bytes],
+  ['export-3.0.0-departures.json', readDocument, (bytes) => bytes],
 ] as const) {
   test(`${name} restores each of its records, with every field as it was written`, async () => {
     const file = await open(fileOf(name), NO_PAUSES);
@@ -176,4 +178,17 @@ test('a JSON export that 3.0.0 made restores every record that was not deleted',
   const live = Object.entries(third.records).filter(([, { updatedAt, ...data }]) => Object.keys(data).length > 0);
   assert.deepEqual([file.faults, await phone.contents()], [[], Object.fromEntries(live)]);
   assertTotals(phone, third.totals);
+});
+
+test('a join, a skip, a step back, a hold and a snooze that 3.0.0 stored still mean what they did', async () => {
+  const file = await readDocument(fileOf('export-3.0.0-departures.json'), NO_PAUSES);
+  const phone = await phoneWith({ entries: {}, userId: file.ownerId }).at(toIso(file.madeAt)).restart();
+  await adoptRecords(phone.store, file, 'own');
+  const [aligners, retainers] = treatmentIn(phone).series;
+  assert.equal(
+    aligners.stints.map(({ number, startDate }) => `${number}@${startDate.slice(5)}`).join(' '),
+    '1@12-27 2@01-03 3@01-13 5@01-20 6@01-27 3@01-28 5@02-08 6@02-15 7@02-22 8@03-01',
+  );
+  assert.deepEqual([retainers.startDate, retainers.startMarked], ['2027-03-24', true]);
+  assert.equal(toIso(currentBreak(phone.records).alertAt), '2027-03-25T13:16:00.000Z');
 });
