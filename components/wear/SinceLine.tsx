@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
@@ -24,6 +24,8 @@ import { TapRepairSheet } from './TapRepairSheet';
 
 /** How long a slip of the thumb can be undone from here. After that, the repair sheet still offers it. */
 const QUICK_UNDO = 2 * MINUTE;
+/** What the links leave on the narrowest phone. A time with a date wraps within it, so the links keep to the first row. */
+const NARROW = { screen: 360, since: 108 };
 
 interface SinceLineProps {
   view: WearView;
@@ -34,6 +36,8 @@ interface SinceLineProps {
 /** Under the toggle: since when, and the likeliest ways to correct it. */
 export function SinceLine({ view, outlook: { state, day }, running }: SinceLineProps): ReactNode {
   const conventions = useConventions();
+  const { width, fontScale } = useWindowDimensions();
+  const maxWidth = width < NARROW.screen ? NARROW.since * fontScale : undefined;
   const [sheet, setSheet] = useState<'time' | 'break' | null>(null);
   const close = (): void => setSheet(null);
   const records = useAllRecords();
@@ -62,7 +66,7 @@ export function SinceLine({ view, outlook: { state, day }, running }: SinceLineP
       : t('Change', { context: 'verb' });
   return (
     <Row wrap justify="center" gap="md" style={styles.line}>
-      <Text variant="caption" align="center" aria-live="polite" style={styles.since}>
+      <Text variant="caption" align="center" aria-live="polite" style={[styles.since, { maxWidth }]}>
         {since}
       </Text>
       <Button variant="link" label={repair} onPress={() => setSheet('time')} testID="repair-tap" />
@@ -86,5 +90,5 @@ export function SinceLine({ view, outlook: { state, day }, running }: SinceLineP
 
 const styles = StyleSheet.create({
   line: { minHeight: size.target, marginVertical: -space.md + 2, rowGap: 0 },
-  since: { paddingVertical: space.sm },
+  since: { paddingVertical: space.xs },
 });
