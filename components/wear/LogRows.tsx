@@ -57,6 +57,18 @@ export function SessionRow({
   onPress,
 }: RowProps & { entry: DaySession }): ReactNode {
   const conventions = useConventions();
+  // Its times are only where the timeline has laid it, and its share of this day is all that the file gave.
+  if (spell.grounds === 'imported-total') {
+    return (
+      <ListRow
+        title={t('Total only', { context: 'a day with no times' })}
+        subtitle={t('Imported')}
+        value={formatDuration(wornMs)}
+        onPress={onPress}
+        testID="session-row"
+      />
+    );
+  }
   const end = Math.max(spell.start, spell.end === Infinity ? view.now : spell.end);
   const isWhole = wornMs === end - spell.start;
   const notes = [

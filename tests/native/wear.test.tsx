@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { HOUR, MINUTE } from '@/lib/domain/time/units';
@@ -40,6 +42,19 @@ test('In, two minutes, Out shows in the ring and the log', async () => {
   fireEvent.press(screen.getByRole('link', { name: 'Wear log' }));
   await settle();
   expect(screen.getByTestId('session-row')).toHaveTextContent(/12:00 – 12:02.*0 h 02 m/);
+});
+
+test('the log gives an imported total no clock times', async () => {
+  await signIn();
+  const span = { fromUtc: '2027-01-04T00:00:00.000Z', toUtc: '2027-01-07T00:00:00.000Z', zone: 'UTC' };
+  const [made, importId] = [{ ...span, madeUtc: span.toUtc }, randomUUID()];
+  const totals = [['2027-01-05', 21 * HOUR]];
+  await seed([
+    { entity: 'WearImport', id: importId, data: { ...made, name: 'days.csv' } },
+    { entity: 'WearNote', id: randomUUID(), data: { ...made, kind: 'imported', importId, parts: [], totals } },
+  ]);
+  await openApp('/log/2027-01-05');
+  expect(screen.getByTestId('session-row')).toHaveTextContent(/^Total onlyImported21 h 00 m/);
 });
 
 test('the log adds a session by the phone’s pickers, and refuses one that overlaps it', async () => {

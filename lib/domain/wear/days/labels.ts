@@ -61,7 +61,6 @@ export function foreignZoneName(zone: Zone, deviceZone: Zone): string | null {
 const ORIGINS: Partial<Record<Grounds, Phrase>> = {
   typed: () => t('Added by hand'),
   imported: () => t('Imported'),
-  'imported-total': () => t('Imported total, with estimated times'),
   answered: () => t('Estimated'),
   assumed: () => t('Estimated'),
 };
