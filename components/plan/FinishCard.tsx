@@ -5,10 +5,10 @@ import { View } from 'react-native';
 
 import { PhotoImage } from '@/components/photos/PhotoImage';
 import { SharePicture } from '@/components/photos/SharePicture';
-import { Sentence } from '@/components/stats/Sentence';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
+import { Sentence } from '@/components/ui/Sentence';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useTable, useWearView, useWholeHistory } from '@/hooks/useRecords';

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/List';
+import { Sentence } from '@/components/ui/Sentence';
 import { useConventions } from '@/hooks/useClock';
 import { formatList, t } from '@/lib/domain/language';
 import { type AlignerWear, leastWornLine, wearByAligner } from '@/lib/domain/stats/figures/aligners';
@@ -13,7 +14,6 @@ import { goalTone, TONE_NAMES } from '@/lib/domain/wear/days/goal';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { GoalMark } from './GoalMark';
-import { Sentence } from './Sentence';
 
 const SHOWN_AT_FIRST = 4;
 

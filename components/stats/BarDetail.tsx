@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button, type ButtonProps, IconButton } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
+import { Sentence } from '@/components/ui/Sentence';
 import { DayTimeline } from '@/components/wear/DayTimeline';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -18,8 +19,6 @@ import { describeDay } from '@/lib/domain/wear/days/day';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';
 import type { WearView } from '@/lib/domain/wear/view';
 import { space } from '@/theme';
-
-import { Sentence } from './Sentence';
 
 const NARROWEST_FACTS = 170;
 

@@ -5,6 +5,7 @@ import { SegmentedControl } from '@/components/ui/Choices';
 import { Disclosure } from '@/components/ui/Disclosure';
 import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
+import { Sentence } from '@/components/ui/Sentence';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
 import { t } from '@/lib/domain/language';
@@ -19,7 +20,6 @@ import { space } from '@/theme';
 
 import { Fact } from './Fact';
 import { OutTimeBars } from './OutTimeBars';
-import { Sentence } from './Sentence';
 
 const A_WEEK = 7;
 const LENGTHS = [7, 30, 90];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
+import { Sentence } from '@/components/ui/Sentence';
 import { useConventions } from '@/hooks/useClock';
 import { useFormSave } from '@/hooks/useFormSave';
 import { t } from '@/lib/domain/language';
@@ -11,8 +12,6 @@ import { formatNearDate } from '@/lib/domain/time/format';
 import { setCountFrom } from '@/lib/domain/plan/setup';
 import { type Average, trailingAverage } from '@/lib/domain/wear/days/averages';
 import { buildWearView, type WearView } from '@/lib/domain/wear/view';
-
-import { Sentence } from './Sentence';
 
 interface CountFromCardProps {
   view: WearView;

@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 
 import { Stack, useShareOfRow } from '@/components/ui/Layout';
+import { Sentence } from '@/components/ui/Sentence';
 import { Text } from '@/components/ui/Text';
-
-import { Sentence } from './Sentence';
 
 const NARROWEST_FACT = 80;
 

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
+import { Sentence } from '@/components/ui/Sentence';
 import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -16,7 +17,6 @@ import type { WearView } from '@/lib/domain/wear/view';
 import { radius, size, space, typography, useTheme } from '@/theme';
 
 import { shareStyle } from './chart-look';
-import { Sentence } from './Sentence';
 import { type Working, WorkingSheet } from './WorkingSheet';
 
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
 import { Row, Stack } from '@/components/ui/Layout';
+import { Sentence } from '@/components/ui/Sentence';
 import { Text } from '@/components/ui/Text';
 import type { OutChart } from '@/lib/domain/stats/breaks/wording';
 import { textWidth } from '@/lib/domain/wording';
 import { space, themedStyles, typography } from '@/theme';
 
 import { LARGEST_CHART_TEXT } from './chart-look';
-import { Sentence } from './Sentence';
 
 const NARROWEST = { label: 66, value: 58 };
 

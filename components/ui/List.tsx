@@ -7,6 +7,7 @@ import { radius, size, space, themedStyles } from '@/theme';
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Divider, Row, Stack } from './Layout';
+import { Sentence } from './Sentence';
 import { SwitchMark } from './SwitchMark';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -75,7 +76,7 @@ function RowWords({ title, subtitle, icon, danger, value }: RowContent & { value
           <Text variant="label" color={ink}>
             {title}
           </Text>
-          {subtitle ? <Text variant="caption">{subtitle}</Text> : null}
+          {subtitle ? <Sentence>{subtitle}</Sentence> : null}
         </Stack>
         {value ? (
           <Text variant="label" tabular>

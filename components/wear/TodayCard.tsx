@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { unbroken } from '@/components/stats/Sentence';
 import { Card } from '@/components/ui/Card';
 import { Row, useShareOfRow } from '@/components/ui/Layout';
+import { unbroken } from '@/components/ui/Sentence';
 import { Text } from '@/components/ui/Text';
 import { t } from '@/lib/domain/language';
 import { oddLengthNote } from '@/lib/domain/wear/days/labels';

@@ -188,3 +188,9 @@ test('night retainers that began by the plan alone give way to "I am on number�
   expect(screen.getByTestId('current-aligner')).toHaveTextContent('2');
   expect(screen.queryByTestId('finish-card')).toBeNull();
 });
+
+test('an aligner’s row keeps a number on one line with its unit', async () => {
+  await signIn(PLAN);
+  await openApp('/more/stages');
+  expect(screen.getByTestId('stage-1')).toHaveTextContent(/· 7\u00a0days/, { normalizer: (text) => text });
+});

@@ -52,6 +52,12 @@ test('the brand and the name stay text in a spreadsheet', () => {
   }
 });
 
+test('no line of the page can end inside a duration', () => {
+  const page = reportPage(report());
+  assert.match(page, /<\/b> 22\u00a0h a day/);
+  assert.match(page, /The limit was \d+\u00a0[hm]/);
+});
+
 test('the brand and the name stay text on the page', () => {
   const page = reportPage(report({ brand: '<img src="x"> & Co', name: '<img> Zoë' }));
   assert.ok(page.includes('&#60;img src=&#34;x&#34;&#62; &#38; Co'));
@@ -87,7 +93,7 @@ test('a range with nothing to count still makes a true page', () => {
 test('a range longer than a week also gives the average of its last seven days', () => {
   const improving = viewOf(days('2026-06-01', [10, 10, ...Array(7).fill(22.5)]), '2026-06-10 09:00');
   const page = reportPage(reportOf(improving, '2026-06-01', '2026-06-10'));
-  assert.match(page, /Latest 7-day average<\/dt>\s*<dd><b>22 h 30 m<\/b><small>3 Jun – 9 Jun/);
+  assert.match(page, /Latest 7-day average<\/dt>\s*<dd><b>22 h 30 m<\/b><small>3\u00a0Jun – 9\u00a0Jun/);
 });
 
 test('a range that ends in a week’s pause has no 7-day average, as the screen has none', () => {

@@ -5,7 +5,7 @@ import { earlierOf } from '../../time/dates';
 import { formatBriefDuration, formatDate } from '../../time/format';
 import { type Average, averageOf, countedDays, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
 import type { DayTotal } from '../../wear/days/totals';
-import { notMedicalAdvice } from '../../wording';
+import { cutAtFigures, NO_BREAK_SPACE, notMedicalAdvice } from '../../wording';
 import { type AlignerWear, hasUnloggedDays, isCutByRange, leastWornLine, wearByAligner } from '../figures/aligners';
 import { ROLLING_DAYS } from '../periods/bars';
 import { doubtLine, loggedCount, loggedDaysLine } from '../figures/basis';
@@ -24,10 +24,16 @@ import { averageName, dotted, formatFigure, formatRange, formatRate, streakLengt
 /** As many as fit on one page of A4 or US Letter, which is fewer when nights have a row of figures too. */
 const MOST_ALIGNERS = { usual: 30, withNights: 12 };
 
+function withFiguresWhole(text: string): string {
+  return cutAtFigures(text)
+    .map((part, index) => (index % 2 === 1 ? part.replaceAll(' ', NO_BREAK_SPACE) : part))
+    .join('');
+}
+
 function figure(name: string, value: string, detail: string | null): Markup {
   return html`<div>
     <dt>${name}</dt>
-    <dd><b>${value}</b><small>${detail}</small></dd>
+    <dd><b>${value}</b><small>${detail && withFiguresWhole(detail)}</small></dd>
   </div>`;
 }
 
@@ -114,7 +120,7 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
     <ul>
       ${rows}
     </ul>
-    <p class="note">${notes}</p>`;
+    <p class="note">${withFiguresWhole(notes)}</p>`;
 }
 
 export function reportPage(source: ReportSource): string {
@@ -150,7 +156,7 @@ export function reportPage(source: ReportSource): string {
           <p class="dates">${name !== '' && html`<bdi>${name}</bdi> · `}${dates}</p>
           <p><bdi>${view.plan.brand}</bdi> · ${treatmentLine(source)}</p>
           <div class="basis">
-            ${counted.length > 0 && html`<p><b>${t('Goal')}</b> ${goalsLine(counted, source)}</p>`}
+            ${counted.length > 0 && html`<p><b>${t('Goal')}</b> ${withFiguresWhole(goalsLine(counted, source))}</p>`}
             <p><b>${t('Days', { context: 'report heading' })}</b> ${daysLine(source)}</p>
           </div>
         </header>

@@ -75,6 +75,12 @@ export const REPORT_STYLE = html`<style>
   dl:has(> :nth-child(7)) {
     grid-template-columns: repeat(4, 1fr);
   }
+  @media screen and (max-width: 640px) {
+    dl,
+    dl:has(> :nth-child(7)) {
+      grid-template-columns: repeat(2, 1fr);
+    }
+  }
   dl div {
     padding: 4pt 8pt;
     border: 1px solid #d5d7cf;
@@ -86,6 +92,7 @@ export const REPORT_STYLE = html`<style>
   }
   dd b {
     font-size: 14pt;
+    white-space: nowrap;
   }
   svg {
     display: block;
