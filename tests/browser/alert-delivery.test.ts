@@ -52,19 +52,22 @@ test('offline it alerts, but not hours late as when a laptop wakes', async ({ ap
   await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE]);
 });
 
-for (const route of ['/more/reminders', '/log/2026-06-11']) {
-  test(`a click on the alert leads from ${route} to the Dashboard`, async ({ app, page }) => {
-    const made = await watchNotifications(app.context);
-    await app.open('/');
-    await tap(page, 'out');
+test('a click on the alert leads from any screen to the Dashboard', async ({ app, page }) => {
+  const made = await watchNotifications(app.context);
+  await app.open('/');
+  await tap(page, 'out');
+  for (const [route, wait, expected] of [
+    ['/more/reminders', '01:01:00', [OVERRUN_TITLE]],
+    ['/log/2026-06-11', '15:00', [OVERRUN_TITLE, 'Are your aligners still out?']],
+  ]) {
     await app.open(route);
     await expect(page.getByTestId('back')).toBeVisible();
-    await page.clock.fastForward('01:01:00');
-    await expect.poll(() => titles(made)).toEqual([OVERRUN_TITLE]);
+    await page.clock.fastForward(wait);
+    await expect.poll(() => titles(made)).toEqual(expected);
     await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
     await expect(page.getByTestId('overrun-banner')).toBeVisible();
-  });
-}
+  }
+});
 
 test('a click on the alert asks before it closes an edited plan', async ({ app, page }) => {
   const made = await watchNotifications(app.context);

@@ -1,5 +1,7 @@
 import { expect, test } from './support';
 
+test.use({ now: '2026-12-16T12:00Z', plan: { startDate: '2026-08-01' } });
+
 /** Two taps on one spot, whatever is there by the second. A locator's own click would wait until it can act. */
 async function doubleTap(control) {
   await control.hover();
@@ -16,15 +18,13 @@ test('the second tap does not reach the sheet that the first one opened', async 
   await doubleTap(page.getByRole('button', { name: 'Add expense' }));
   await expect(page.getByRole('textbox', { name: 'Amount' })).toBeFocused();
   expect(await page.evaluate('reached')).toEqual([true, false]);
-});
 
-test('a double tap on Save saves once, and spares the tab bar under the sheet', async ({ app, page }) => {
-  await app.open('/more/expenses');
-  await page.getByRole('button', { name: 'Add expense' }).click();
-  await page.getByRole('textbox', { name: 'Amount' }).fill('12');
-  await doubleTap(page.getByRole('button', { name: 'Save' }));
-  await expect(page.getByTestId('expense-row')).toBeVisible();
-  await expect(page).toHaveURL('/more/expenses');
+  await test.step('a double tap on Save saves once, and spares the tab bar under the sheet', async () => {
+    await page.getByRole('textbox', { name: 'Amount' }).fill('12');
+    await doubleTap(page.getByRole('button', { name: 'Save' }));
+    await expect(page.getByTestId('expense-row')).toBeVisible();
+    await expect(page).toHaveURL('/more/expenses');
+  });
 });
 
 test('a double tap on In is one tap, and an Out straight after it counts', async ({ app, page, account }) => {
@@ -34,12 +34,8 @@ test('a double tap on In is one tap, and an Out straight after it counts', async
   await expect(page.getByTestId('out-timer')).toBeVisible();
   await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
   expect(await account.records('WearEvent')).toHaveLength(2);
-});
 
-test.describe('in the middle of a treatment', () => {
-  test.use({ now: '2026-12-16T12:00Z', plan: { startDate: '2026-08-01' } });
-
-  test('a pager turns at each of two quick taps', async ({ app, page }) => {
+  await test.step('a pager turns at each of two quick taps', async () => {
     await app.open('/calendar');
     await doubleTap(page.getByRole('button', { name: 'Previous month' }));
     await expect(page.getByText('October 2026', { exact: true })).toBeVisible();

@@ -9,6 +9,7 @@ const expectSide = (page, side) => expect(page.getByTestId(`wear-${side}`)).toBe
 test('a link records its tap, shows Today with Undo, and is not repeated by a reload or Back', async ({
   app,
   page,
+  baseURL,
 }) => {
   await app.open('/out');
   await expect(page.getByText('Out recorded at 12:00')).toBeVisible();
@@ -25,16 +26,26 @@ test('a link records its tap, shows Today with Undo, and is not repeated by a re
   await expect(page.getByTestId('sync-badge')).toHaveText(/Synced/);
   await expectSide(page, 'in');
   await expect(page.getByTestId('undo-edit')).toHaveCount(0);
-});
 
-test('toggle takes whichever side is next', async ({ app, page }) => {
-  await app.open('/toggle');
-  await expectSide(page, 'out');
-  await page.clock.fastForward('20:00');
-  await app.open('/toggle');
-  await expect(page.getByText('In recorded at 12:20')).toBeVisible();
-  await app.open('/in');
-  await expect(page.getByText('They were already marked as in.')).toBeVisible();
+  await test.step('toggle takes whichever side is next', async () => {
+    await app.open('/toggle');
+    await expectSide(page, 'out');
+    await page.clock.fastForward('20:00');
+    await app.open('/toggle');
+    await expect(page.getByText('In recorded at 12:20')).toBeVisible();
+    await app.open('/in');
+    await expect(page.getByText('They were already marked as in.')).toBeVisible();
+  });
+
+  await test.step('More shows the links, and the installed app has two of them on its icon', async () => {
+    await app.open('/more');
+    await page.getByText('Quick taps').click();
+    await expect(page.getByTestId('link-toggle')).toHaveText(`${baseURL}/toggle`);
+    await screenshot(page, 'links-how-to');
+    await expectAccessible(page);
+    const { shortcuts } = await (await page.request.get('/manifest.webmanifest')).json();
+    expect(shortcuts.map(({ url }) => url)).toEqual(['/in', '/out']);
+  });
 });
 
 for (const serviceWorkers of ['block', 'allow'] as const) {
@@ -74,14 +85,4 @@ test('signed out, a link says that nothing was saved', async ({ device, page }) 
   await device.open('/in');
   await expect(page.getByTestId('toast')).toContainText('Your tap at 12:00 was not saved');
   await expect(page).toHaveURL('/welcome');
-});
-
-test('More shows the links, and the installed app has two of them on its icon', async ({ app, page, baseURL }) => {
-  await app.open('/more');
-  await page.getByText('Quick taps').click();
-  await expect(page.getByTestId('link-toggle')).toHaveText(`${baseURL}/toggle`);
-  await screenshot(page, 'links-how-to');
-  await expectAccessible(page);
-  const { shortcuts } = await (await page.request.get('/manifest.webmanifest')).json();
-  expect(shortcuts.map(({ url }) => url)).toEqual(['/in', '/out']);
 });

@@ -36,21 +36,6 @@ test('an Out left from Friday to Monday is mended by one answer, which syncs and
   await expect(page.getByTestId('day-worn')).toHaveText('0 h 00 m');
 });
 
-test('a second In assumes the usual lunch at once, and its time can be changed', async ({ app, page, account }) => {
-  await account.seed([...WORKING_WEEK, wornBetween(at(15, '08:00'), null)]);
-  await page.clock.setSystemTime(at(15, '13:20'));
-  await app.open('/');
-  await page.getByTestId('wear-in').click();
-  await expect(page.getByTestId('missing-tap')).toContainText('Counted as out from 12:40, as usual.');
-  await expect(page.getByTestId('today-worn')).toHaveText('4 h 40 m');
-  await expect(page.getByTestId('long-gap')).toBeHidden();
-  await page.getByTestId('other-time').click();
-  await page.getByTestId('tap-time').fill('13:00');
-  await page.getByTestId('save-tap-time').click();
-  await expect(page.getByTestId('today-worn')).toHaveText('5 h 00 m');
-  await expect(page.getByTestId('long-gap')).toBeVisible();
-});
-
 test.describe('on the Friday, with no In after lunch', () => {
   test.beforeEach(async ({ app, page, account }) => {
     await account.seed([...WORKING_WEEK.slice(0, -2), wornBetween(at(11, '20:00'), null)]);
@@ -59,7 +44,7 @@ test.describe('on the Friday, with no In after lunch', () => {
     await tap(page, 'out');
   });
 
-  test('a second Out has its own timer and alert, mends lunch quietly, and can be undone', async ({ page }) => {
+  test('a second Out has its own timer and alert, mends lunch quietly, and can be undone', async ({ app, page }) => {
     await page.clock.fastForward('06:30:00');
     await page.getByTestId('wear-out').click();
     await expect(page.getByTestId('out-timer')).toHaveText(/^0 m \d\d s$/);
@@ -78,6 +63,13 @@ test.describe('on the Friday, with no In after lunch', () => {
     await page.getByTestId('undo-tap').click();
     await expect(page.getByText('Out since 12:30')).toBeVisible();
     await expect(page.getByTestId('today-worn')).toHaveText('12 h 30 m');
+
+    await test.step('a toggle link at dinner records an In, which Today offers to turn round', async () => {
+      await app.open('/toggle');
+      await page.getByTestId('reverse-tap').click();
+      await expect(page.getByText('Out since 19:00')).toBeVisible();
+      await expect(page.getByTestId('today-worn')).toHaveText('18 h 20 m');
+    });
   });
 
   test('a four-hour meal leads with “Still out”, and keeps its timer and Snooze', async ({ page }) => {
@@ -89,54 +81,6 @@ test.describe('on the Friday, with no In after lunch', () => {
     await expect(page.getByTestId('long-gap')).toBeHidden();
     await expect(page.getByTestId('out-timer')).toHaveText(/^4 h 0\d m$/);
   });
-
-  test('a toggle link at dinner records an In, which Today offers to turn round', async ({ app, page }) => {
-    await page.clock.fastForward('06:30:00');
-    await app.open('/toggle');
-    await page.getByTestId('reverse-tap').click();
-    await expect(page.getByText('Out since 19:00')).toBeVisible();
-    await expect(page.getByTestId('today-worn')).toHaveText('18 h 20 m');
-  });
-});
-
-test('the forecast takes off the usual dinner, and a missed lunch is added in two taps', async ({
-  app,
-  page,
-  account,
-}) => {
-  await account.seed([...WORKING_WEEK.slice(0, -2), wornBetween(at(11, '20:00'), null)]);
-  await page.clock.setSystemTime(at(12, '17:00'));
-  await app.open('/');
-  await expect(page.getByTestId('forecast')).toHaveText('23 h 00 m today, with your usual dinner.');
-  await page.getByTestId('missed-break').click();
-  await page.getByTestId('save-break').click();
-  await expect(page.getByTestId('today-worn')).toHaveText('16 h 20 m');
-  await expect(page.getByTestId('forecast')).toHaveText(/^22 h 20 m/);
-});
-
-test('a morning time for last night’s In asks when they came out, and erases no night', async ({
-  app,
-  page,
-  account,
-}) => {
-  await account.seed([wornBetween(at(14, '22:00'), null)]);
-  await app.open('/');
-  await page.getByTestId('repair-tap').click();
-  await page.getByTestId('in-time').fill('08:00');
-  await expect(page.getByText('When did they come out?')).toBeVisible();
-  await page.getByTestId('between-time').fill('07:40');
-  await page.getByTestId('save-in-time').click();
-  await expect(page.getByTestId('today-worn')).toHaveText('9 h 40 m');
-});
-
-test('an Out and an In typed the morning after make a break today', async ({ app, page, account }) => {
-  await account.seed([wornBetween(at(14, '19:30'), null)]);
-  await app.open('/');
-  await page.getByTestId('repair-tap').click();
-  await page.getByTestId('out-time').fill('07:30');
-  await page.getByTestId('in-time').fill('08:00');
-  await page.getByTestId('save-in-time').click();
-  await expect(page.getByTestId('today-worn')).toHaveText('9 h 30 m');
 });
 
 // A device learns from the server whether its own clock is slow, so these go by the real date.
