@@ -33,43 +33,51 @@ test('acceptance 8: the expense pie shows 85.7%, 5.7% and 8.6%', async ({ app, p
   await expectAccessible(page);
 });
 
-test("the first expense starts in the currency of the browser's region", async ({ app, page }) => {
+test('the expense form', async ({ app, page, account }) => {
   await app.open('/more/expenses');
-  for (const [language, code] of Object.entries({ 'en-AU': 'AUD', 'de-CH': 'CHF', fr: 'EUR', 'en-US@posix': 'USD' })) {
-    await page.evaluate(
-      (value) => Object.defineProperty(navigator, 'language', { value, configurable: true }),
-      language,
-    );
+
+  await test.step("the first expense starts in the currency of the browser's region", async () => {
+    for (const [language, code] of Object.entries({
+      'en-AU': 'AUD',
+      'de-CH': 'CHF',
+      fr: 'EUR',
+      'en-US@posix': 'USD',
+    })) {
+      await page.evaluate(
+        (value) => Object.defineProperty(navigator, 'language', { value, configurable: true }),
+        language,
+      );
+      await button(page, 'Add expense').click();
+      await expect(page.getByTestId('currency')).toContainText(code);
+      await page.getByTestId('sheet-close').click();
+    }
+    await page.evaluate(() => Reflect.deleteProperty(navigator, 'language'));
+  });
+
+  await test.step('a refused amount names the cause and keeps what was typed', async () => {
     await button(page, 'Add expense').click();
-    await expect(page.getByTestId('currency')).toContainText(code);
+    await noteBox(page).fill('Second instalment');
+    await amountBox(page).fill('€1.234,56');
+    await button(page, 'Save').click();
+    await expect(page.getByText('“€” does not stand for GBP')).toBeVisible();
+    await expect(amountBox(page)).toHaveValue('€1.234,56');
+
     await page.getByTestId('sheet-close').click();
-  }
-});
-
-test('a refused amount names the cause and keeps what was typed', async ({ app, page, account }) => {
-  await app.open('/more/expenses');
-  await button(page, 'Add expense').click();
-  await noteBox(page).fill('Second instalment');
-  await amountBox(page).fill('€1.234,56');
-  await button(page, 'Save').click();
-  await expect(page.getByText('“€” does not stand for GBP')).toBeVisible();
-  await expect(amountBox(page)).toHaveValue('€1.234,56');
-
-  await page.getByTestId('sheet-close').click();
-  await button(page, 'Keep editing').click();
-  await page.getByTestId('currency').click();
-  await page.getByTestId('currency-search').fill('euro');
-  await page.getByTestId('currency-EUR').click();
-  await expect(page.getByText('Saves as 1,234.56 EUR')).toBeVisible();
-  await page.getByLabel('Date').fill('2026-12-24');
-  await screenshot(page, 'expense-form');
-  await expectAccessible(page);
-  await button(page, 'Save').click();
-  await expect
-    .poll(async () => (await account.records('Expense')).map(({ data }) => data))
-    .toEqual([
-      { amountMinor: 123456, currency: 'EUR', category: 'aligners', date: '2026-12-24', note: 'Second instalment' },
-    ]);
+    await button(page, 'Keep editing').click();
+    await page.getByTestId('currency').click();
+    await page.getByTestId('currency-search').fill('euro');
+    await page.getByTestId('currency-EUR').click();
+    await expect(page.getByText('Saves as 1,234.56 EUR')).toBeVisible();
+    await page.getByLabel('Date').fill('2026-12-24');
+    await screenshot(page, 'expense-form');
+    await expectAccessible(page);
+    await button(page, 'Save').click();
+    await expect
+      .poll(async () => (await account.records('Expense')).map(({ data }) => data))
+      .toEqual([
+        { amountMinor: 123456, currency: 'EUR', category: 'aligners', date: '2026-12-24', note: 'Second instalment' },
+      ]);
+  });
 });
 
 test('notes come back exactly as typed, on another device too', async ({ app, page, secondDevice }) => {

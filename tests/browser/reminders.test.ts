@@ -33,24 +33,28 @@ test('acceptance 11: six hours east, sessions keep their times and the change re
   await expect.poll(() => titles(made)).toEqual(['Change to aligner 2 tomorrow', 'Change to aligner 2 today']);
 });
 
-test('a laptop that slept through a notice does not say "tomorrow" on the day itself', async ({ app, page }) => {
+test('notifications in a tab that is left open', async ({ app, page }) => {
   const made = await watchNotifications(app.context);
   await app.open('/');
-  await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
-  await page.clock.pauseAt(Date.parse('2026-06-13T08:00+02:00'));
-  await expect(page.getByTestId('mark-due-change')).toBeVisible();
-  await page.clock.fastForward('01:00:00');
-  await expect.poll(() => titles(made)).toEqual(['Change to aligner 2 today']);
-});
 
-test("a click on the chewie timer's notification opens Chewies", async ({ app, page }) => {
-  const made = await watchNotifications(app.context);
-  await app.open('/more/chewies');
-  await page.getByRole('button', { name: 'Start' }).click();
-  await page.getByTestId('tab-calendar').click();
-  await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
-  await page.clock.fastForward('05:00');
-  await expect.poll(() => titles(made)).toEqual(['Chewie session finished']);
-  await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
-  await expect(page).toHaveURL('/more/chewies');
+  await test.step('a laptop that slept through a notice does not say "tomorrow" on the day itself', async () => {
+    await expect(page.getByTestId('sync-badge')).toHaveText('Synced');
+    await page.clock.pauseAt(Date.parse('2026-06-13T08:00+02:00'));
+    await expect(page.getByTestId('mark-due-change')).toBeVisible();
+    await page.clock.fastForward('01:00:00');
+    await expect.poll(() => titles(made)).toEqual(['Change to aligner 2 today']);
+  });
+
+  await test.step("a click on the chewie timer's notification opens Chewies", async () => {
+    await page.clock.resume();
+    await page.getByTestId('tab-more').click();
+    await page.getByRole('button', { name: 'Chewies' }).click();
+    await page.getByRole('button', { name: 'Start' }).click();
+    await page.getByTestId('tab-calendar').click();
+    await page.evaluate(() => Object.defineProperty(document, 'visibilityState', { value: 'hidden' }));
+    await page.clock.fastForward('05:00');
+    await expect.poll(() => titles(made)).toEqual(['Change to aligner 2 today', 'Chewie session finished']);
+    await page.evaluate(() => window.lastNotification.dispatchEvent(new Event('click')));
+    await expect(page).toHaveURL('/more/chewies');
+  });
 });

@@ -5,7 +5,9 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { planOf } from '@/lib/domain/records/settings';
 import { useTracker } from '@/lib/store/state';
 
+import { wornBetween } from '../support/records';
 import { region } from './support/fakes/expo-localization';
+import { pick } from './support/pick';
 import { currentPath, openApp, settle } from './support/screens';
 import { records, seed, signIn } from './support/wearer';
 
@@ -193,4 +195,67 @@ test('an aligner’s row keeps a number on one line with its unit', async () => 
   await signIn(PLAN);
   await openApp('/more/stages');
   expect(screen.getByTestId('stage-1')).toHaveTextContent(/· 7\u00a0days/, { normalizer: (text) => text });
+});
+
+test('a joiner whose aligner has had its days stays on it, and Today asks about the change', async () => {
+  await signIn(null);
+  await openApp('/setup');
+  await press('under-way');
+  await type('current-number', '14');
+  pick('Since', '2026-05-01');
+  await settle();
+  expect(screen.getByTestId('next-change')).toHaveTextContent(/Aligner 15 was due on Friday 15 May\./);
+  await press('save-plan');
+  expect(screen.getByTestId('current-aligner')).toHaveTextContent('14');
+  expect(screen.getByTestId('change-question')).toHaveTextContent(/Aligner 15 was due/);
+  await press('mark-due-change');
+  expect(screen.getByTestId('current-aligner')).toHaveTextContent('15');
+  expect(screen.queryByTestId('change-question')).toBeNull();
+});
+
+test('Plan Setup asks before dropping what was typed, and is valid as it opens from any tab', async () => {
+  await signIn(null);
+  await openApp('/setup');
+  await type('aligner-count', '9');
+  await press('close-setup');
+  await press('confirm-no');
+  expect(screen.getByTestId('aligner-count')).toHaveDisplayValue('9');
+  for (const id of ['close-setup', 'confirm-yes', 'tab-calendar', 'open-setup', 'save-plan']) await press(id);
+  expect(currentPath()).toBe('/');
+  expect(screen.getByTestId('current-aligner')).toHaveTextContent('1');
+});
+
+async function openJuneDashboard(now, changes = []) {
+  jest.setSystemTime(Date.parse(now));
+  await signIn({ ...PLAN, startDate: '2026-06-01' });
+  await seed(changes);
+  await openApp('/');
+}
+
+test('the Dashboard marks a change a day late, and the message undoes it', async () => {
+  await openJuneDashboard('2026-06-09T12:00Z');
+  await press('mark-due-change');
+  expect(screen.getByTestId('treatment-card')).toHaveTextContent(/Day 1 of 7/);
+  await press('undo-edit');
+  expect(screen.getByTestId('treatment-card')).toHaveTextContent(/By the plan/);
+});
+
+test('on a change day, the change is asked about before taps that were forgotten', async () => {
+  await openJuneDashboard('2026-06-08T08:00Z', [wornBetween('2026-06-01T00:00Z', null)]);
+  expect(screen.getByTestId('change-question')).toHaveTextContent(/unconfirmed/);
+  await press('mark-due-change');
+  expect(screen.getByTestId('long-session')).toBeOnTheScreen();
+});
+
+test('a question about wear that was ignored for a day gives way to an unanswered change', async () => {
+  const weekend = wornBetween('2026-06-05T18:00Z', '2026-06-08T07:00Z');
+  await openJuneDashboard('2026-06-10T08:00Z', [
+    { ...weekend, data: { ...weekend.data, source: 'toggle' } },
+    wornBetween('2026-06-08T07:30Z', '2026-06-09T07:00Z'),
+    wornBetween('2026-06-09T07:30Z', '2026-06-10T07:00Z'),
+    wornBetween('2026-06-10T07:30Z', null),
+  ]);
+  await press('mark-change-on-time');
+  await press('no-change-photo');
+  expect(screen.getByTestId('long-session')).toBeOnTheScreen();
 });
