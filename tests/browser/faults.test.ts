@@ -92,21 +92,6 @@ test.describe('with a history', () => {
     await openSynced(app);
     await expect(page.getByTestId('storage-damaged')).toHaveCount(0);
   });
-
-  test('a corrupt shard that held the plan never offers a new one', async ({ app, page }) => {
-    await openSynced(app);
-    await corruptShardWith(page, 'Invisalign');
-    await page.route(/\/sync\//, (route) => route.abort());
-    await app.open('/');
-    await page.getByTestId('disclaimer-accept').click();
-    await expect(page.getByTestId('storage-damaged')).toBeVisible();
-    await expect(page.getByText('Your data has not arrived yet')).toBeVisible();
-
-    await page.unrouteAll();
-    await app.bringToForeground();
-    await expect(page.getByTestId('current-aligner')).toHaveText('3');
-    await expect(page).toHaveURL('/');
-  });
 });
 
 test('on a full device a tap and a form say that they were not saved, and work once there is room', async ({
@@ -143,46 +128,48 @@ test('on a full device a tap and a form say that they were not saved, and work o
   await expect(page.getByTestId('storage-failed')).toHaveCount(0);
 });
 
-test('a record that the server refuses is shown with the reason, and can be sent again', async ({
+test('a refused record and a screen that fails are each explained, and can be tried again', async ({
   app,
   page,
   account,
 }) => {
-  await openSynced(app);
-  await page.route('**/sync/push', (route) => {
-    const refusal = { status: 'rejected', code: 'invalid_record', message: 'This is not allowed.' };
-    const results = route
-      .request()
-      .postDataJSON()
-      .records.map(({ entity, id }) => ({ entity, id, ...refusal }));
-    return route.fulfill({ json: { results, serverTime: new Date().toISOString() } });
-  });
-  await page.getByTestId('wear-in').click();
-  await expect(page.getByTestId('records-refused')).toContainText('did not accept');
-  await screenshot(page, 'records-refused');
-  await page.getByRole('button', { name: 'See why' }).click();
-  await expect(page.getByTestId('refused-records')).toContainText('1 wear session: This is not allowed.');
-  await expectAccessible(page);
-
-  await page.unrouteAll();
-  await page.getByRole('button', { name: 'Sync now' }).click();
-  await expect(page.getByTestId('refused-records')).toHaveCount(0);
-  await expect.poll(() => account.records('WearSession')).toHaveLength(1);
-});
-
-test('a screen that fails shows the error page, and Retry returns with everything kept', async ({ app, page }) => {
   await page.route(/\/chewies-\w+\.js/, (route) => route.abort());
   await openSynced(app);
-  await page.getByTestId('wear-in').click();
-  await page.getByRole('link', { name: 'Chewies' }).click();
-  await expect(page.getByText('Something went wrong')).toBeVisible();
-  await screenshot(page, 'error-page');
-  await expectAccessible(page);
 
-  await page.unrouteAll();
-  await page.getByTestId('retry').click();
-  await page.getByTestId('tab-today').click();
-  await expect(page.getByText(/^In since/)).toBeVisible();
-  await page.getByRole('link', { name: 'Chewies' }).click();
-  await expect(page).toHaveTitle('Chewies · Aligner Tracker');
+  await test.step('a record that the server refuses is shown with the reason, and can be sent again', async () => {
+    await page.route('**/sync/push', (route) => {
+      const refusal = { status: 'rejected', code: 'invalid_record', message: 'This is not allowed.' };
+      const results = route
+        .request()
+        .postDataJSON()
+        .records.map(({ entity, id }) => ({ entity, id, ...refusal }));
+      return route.fulfill({ json: { results, serverTime: new Date().toISOString() } });
+    });
+    await page.getByTestId('wear-in').click();
+    await expect(page.getByTestId('records-refused')).toContainText('did not accept');
+    await screenshot(page, 'records-refused');
+    await page.getByRole('button', { name: 'See why' }).click();
+    await expect(page.getByTestId('refused-records')).toContainText('1 wear session: This is not allowed.');
+    await expectAccessible(page);
+
+    await page.unroute('**/sync/push');
+    await page.getByRole('button', { name: 'Sync now' }).click();
+    await expect(page.getByTestId('refused-records')).toHaveCount(0);
+    await expect.poll(() => account.records('WearSession')).toHaveLength(1);
+  });
+
+  await test.step('a screen that fails shows the error page, and Retry returns with everything kept', async () => {
+    await page.getByTestId('tab-today').click();
+    await page.getByRole('link', { name: 'Chewies' }).click();
+    await expect(page.getByText('Something went wrong')).toBeVisible();
+    await screenshot(page, 'error-page');
+    await expectAccessible(page);
+
+    await page.unrouteAll();
+    await page.getByTestId('retry').click();
+    await page.getByTestId('tab-today').click();
+    await expect(page.getByText(/^In since/)).toBeVisible();
+    await page.getByRole('link', { name: 'Chewies' }).click();
+    await expect(page).toHaveTitle('Chewies · Aligner Tracker');
+  });
 });

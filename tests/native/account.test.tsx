@@ -7,9 +7,11 @@ import { photoFiles } from '@/lib/device/storage/photo-files';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { NO_UPLOADS, useUploads } from '@/lib/photos/uploads';
 import { chooseLanguage } from '@/lib/store/language';
-import { perform } from '@/lib/store/state';
-import { syncNow } from '@/lib/sync/signed-in';
+import { perform, useTracker } from '@/lib/store/state';
+import { signInWithPassword } from '@/lib/sync/account';
+import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
+import { setAppState } from './support/app-state';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
 import { fileSystem } from './support/fakes/expo-file-system';
@@ -17,9 +19,10 @@ import { keystore } from './support/fakes/expo-secure-store';
 import { shareSheet } from './support/fakes/expo-sharing';
 import { answerCallsWith } from './support/network';
 import { currentPath, openApp, settle } from './support/screens';
-import { connectToServer, server, signInOnline } from './support/server';
+import { answerFromServer, server, signInOnline } from './support/server';
 import { records, seed, signIn } from './support/wearer';
 
+const PASSWORD = 'clear trays all day';
 const EXPENSE = { amountMinor: 1250, currency: 'GBP', category: 'other', date: '2027-01-06', note: '🦷 “שלום” <b>' };
 const addExpense = () => act(() => perform(() => [{ entity: 'Expense', id: randomUUID(), data: EXPENSE }]));
 const exported = () => JSON.parse(shareSheet.shared[0].bytes.toString());
@@ -42,6 +45,14 @@ async function addPhoto(userId) {
   return id;
 }
 
+/** Opens Account with one expense that cannot be sent. */
+async function leaveExpensePending() {
+  answerCallsWith(null);
+  await addExpense();
+  await openApp('/more/account');
+  expect(screen.getByTestId('sync-status')).toHaveTextContent(/1 pending change/);
+}
+
 async function deleteAccount(password) {
   await press('delete-account');
   await press('confirm-yes');
@@ -54,6 +65,7 @@ async function deleteAccount(password) {
 function expectWiped(except = ['device-proofs']) {
   expect(currentPath()).toBe('/welcome');
   expect([...disk.values.keys(), ...keystore.entries.keys(), ...fileSystem.files.keys()]).toEqual(except);
+  expect([...disk.values.values()].join()).not.toMatch(/@example|refreshToken|שלום/);
 }
 
 /** A server that takes nothing that it is sent. */
@@ -97,7 +109,7 @@ test('the export is shared as a file, and deletion then leaves nothing on the ph
   expect(shareSheet.shared).toMatchObject([{ name: 'aligner-tracker-2027-01-06.json', mimeType: 'application/json' }]);
   expect(exported().records.find(({ entity }) => entity === 'Expense').data).toEqual(EXPENSE);
 
-  await deleteAccount('clear trays all day');
+  await deleteAccount(PASSWORD);
   expectWiped([]);
 });
 
@@ -112,6 +124,75 @@ test('signing out uploads a waiting photo first', async () => {
   expectWiped();
 });
 
+test('signing out syncs first when it can, and loses nothing', async () => {
+  const { email } = await signInOnline();
+  await leaveExpensePending();
+  answerFromServer();
+  await press('sign-out');
+  expect(screen.getByTestId('confirm-yes')).toHaveTextContent('Sign out');
+  await press('confirm-yes');
+  expectWiped();
+  await act(() => signInWithPassword(email, PASSWORD));
+  expect(await server.records('Expense')).toMatchObject([{ data: EXPENSE }]);
+});
+
+describe('a device with an unsynced expense', () => {
+  /** Another device changes the password, which sends this one to Welcome. Answers that device's token. */
+  async function forceSignOut() {
+    const { email } = await signInOnline();
+    await leaveExpensePending();
+    const other = (await server.call('POST', '/auth/login', { email, password: PASSWORD })).body;
+    const { body } = await server.callWith(other.accessToken, 'POST', '/auth/password', {
+      password: 'a better passphrase',
+    });
+    await returnOnline();
+    expect(screen.getByTestId('signed-out-reason')).toHaveTextContent(email, { exact: false });
+    screen.unmount();
+    return body.accessToken;
+  }
+
+  async function returnOnline() {
+    answerFromServer();
+    act(() => ['background' as const, 'active' as const].forEach(setAppState));
+    await settle(1);
+  }
+
+  async function reopen() {
+    useTracker.setState({ signedOutBecause: null });
+    await resumeSession();
+    await openApp('/');
+    await settle(1);
+  }
+
+  test('says whose records it holds once signed out, and removes them after naming the loss', async () => {
+    await forceSignOut();
+    await reopen();
+    await press('remove-held');
+    expect(screen.getByTestId('confirm')).toHaveTextContent(/would be lost: • 1 expense/);
+    await press('confirm-yes');
+    await settle(1);
+    expect(screen.queryByTestId('remove-held')).toBeNull();
+    expectWiped();
+  });
+
+  test('wipes itself when the account is deleted after its sign-in has ended', async () => {
+    await server.callWith(await forceSignOut(), 'DELETE', '/account');
+    await reopen();
+    expect(screen.getByText(/This account has been deleted/)).toBeOnTheScreen();
+    expectWiped([]);
+  });
+
+  test('cannot bring a deleted account back, even when its address has started again', async () => {
+    const { email } = await signInOnline();
+    await leaveExpensePending();
+    await server.call('DELETE', '/account');
+    const { body } = await server.call('POST', '/auth/signup', { email, password: PASSWORD });
+    await returnOnline();
+    expectWiped([]);
+    expect((await server.callWith(body.accessToken, 'GET', '/account/export')).body.records).toEqual([]);
+  });
+});
+
 test('Sync now tries a failed upload again', async () => {
   const { id } = await signInOnline();
   const photoId = await addPhoto(id);
@@ -120,7 +201,7 @@ test('Sync now tries a failed upload again', async () => {
   await flushPhotoUploads();
   await openApp('/more/account');
   expect(useUploads.getState().states).toEqual({ [photoId]: 'failed' });
-  connectToServer();
+  answerFromServer();
   await press('sync-now');
   expect((await server.call('GET', `/media/${photoId}`)).status).toBe(200);
 });
@@ -167,7 +248,7 @@ test("a portal's page does not pass for a deletion", async () => {
   await seed([{ entity: 'Expense', id: randomUUID(), data: EXPENSE }]);
   answerCallsWith(() => ({ status: 200, data: '<html>Welcome to the hotel</html>' }));
   await openApp('/more/account');
-  await deleteAccount('clear trays all day');
+  await deleteAccount(PASSWORD);
   expect(screen.getByText(/did not come from the server/)).toBeOnTheScreen();
   expect(records().Expense.rows()).toHaveLength(1);
 });

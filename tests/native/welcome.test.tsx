@@ -1,7 +1,8 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Platform } from 'react-native';
 
-import { STORAGE_KEYS } from '@/lib/store/keys';
+import { secrets } from '@/lib/device/storage/secrets';
+import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
 import { BUILT_IN_SERVER } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithCode, signOut } from '@/lib/sync/account';
@@ -13,7 +14,7 @@ import { disk } from './support/fakes/@react-native-async-storage/async-storage'
 import { attemptedCalls } from './support/network';
 import { currentPath, openApp, settle } from './support/screens';
 import { connectToServer, server, signInOnline } from './support/server';
-import { signIn } from './support/wearer';
+import { restart, signIn } from './support/wearer';
 
 const PASSWORD = 'clear trays all day';
 const latestCodeTo = (email) => /^Subject: .*(\d{6})/m.exec(server.mailTo(email).at(-1))[1];
@@ -27,6 +28,13 @@ async function enter(email, password, button = 'sign-in') {
   fireEvent.changeText(screen.getByTestId('email'), email);
   fireEvent.changeText(screen.getByTestId('password'), password);
   await press(button);
+}
+
+async function signInByCode(email, link = 'use-code') {
+  fireEvent.changeText(screen.getByTestId('email'), email);
+  await press(link);
+  fireEvent.changeText(screen.getByTestId('code-0'), latestCodeTo(email));
+  await settle(1);
 }
 
 async function openSignedOut(route = '/') {
@@ -100,10 +108,7 @@ test.each([
 test('a new password that is saved over 15 minutes after its code asks for another, and is then saved', async () => {
   const email = await accountFromAnotherPhone();
   await openSignedOut();
-  fireEvent.changeText(screen.getByTestId('email'), email);
-  await press('forgot-password');
-  fireEvent.changeText(screen.getByTestId('code-0'), latestCodeTo(email));
-  await settle(1);
+  await signInByCode(email, 'forgot-password');
   fireEvent.changeText(screen.getByTestId('new-password'), 'a fresh password');
   await settle(16 * 60_000);
   await press('save-password');
@@ -114,6 +119,42 @@ test('a new password that is saved over 15 minutes after its code asks for anoth
   await settle(1);
   expect(currentPath()).toBe('/');
   expect((await server.call('POST', '/auth/login', { email, password: 'a fresh password' })).status).toBe(200);
+});
+
+test('after signing out, a code and the password both still work, and other devices stay signed in', async () => {
+  const { id, email } = await signInOnline();
+  const logIn = async () => (await server.call('POST', '/auth/login', { email, password: PASSWORD })).body;
+  const otherDevice = await logIn();
+  await signOut();
+  // This phone's proof must come from its sign-in, as the account was made on another.
+  await secrets.remove(SECRET_NAMES.deviceProofs);
+  await openSignedOut();
+  await enter(email, PASSWORD);
+  await press('tab-more');
+  fireEvent.press(screen.getByText('Account'));
+  await settle(1);
+  for (const testID of ['sign-out', 'confirm-yes']) await press(testID);
+  await signInByCode(email);
+  expect(screen.getByTestId('wear-in')).toBeOnTheScreen();
+  expect((await logIn()).user).toMatchObject({ id, emailVerified: true });
+  const { body } = await server.callWith(otherDevice.accessToken, 'GET', '/sync/pull');
+  expect(body.records.filter(({ entity, deleted }) => entity === 'Plan' && !deleted)).toHaveLength(1);
+});
+
+test('a doubtful address is questioned, and one with no account is told so', async () => {
+  await openSignedOut();
+  fireEvent.changeText(screen.getByTestId('email'), 'ann@gmailcom');
+  await press('forgot-password');
+  expect(screen.getByText(/Did you mean ann@gmail.com\?/)).toBeOnTheScreen();
+  expect(server.mailTo('ann@gmailcom')).toEqual([]);
+  await signInByCode('ann@gmailcom', 'forgot-password');
+  expect(screen.getByTestId('code-question')).toHaveTextContent(/There is no account for ann@gmailcom/);
+});
+
+test('a code for a new address makes an account, which opens on the notice', async () => {
+  await openSignedOut();
+  await signInByCode('first-code@example.com');
+  expect(screen.getByTestId('disclaimer-accept')).toBeOnTheScreen();
 });
 
 test('a sign-in from before device proofs gets one by refreshing, so a code alone reopens it', async () => {
@@ -127,23 +168,30 @@ test('a sign-in from before device proofs gets one by refreshing, so a code alon
   expect(useTracker.getState().account.user).toMatchObject({ id, emailVerified: true, hasPassword: true });
 });
 
-test('a refused sign-in gets one refresh, and then Welcome says why', async () => {
-  const { id } = await signInOnline();
-  await openApp('/more');
+test('a refused sign-in gets one refresh, Welcome says why, and the tap is sent after the next sign-in', async () => {
+  const { id, email } = await signInOnline();
+  await openApp('/');
+  expect(screen.getByTestId('sync-badge')).toHaveTextContent('Synced');
   await tokenVault.write({ userId: id, accessToken: 'expired', refreshToken: 'revoked' });
-  await act(syncNow);
-  await settle(1);
+  await press('wear-in');
+  await settle(5000);
   expect(attemptedCalls.filter((call) => call === 'POST /auth/refresh')).toHaveLength(1);
   expect(currentPath()).toBe('/welcome');
-  expect(screen.getByText(/everything on this device has been kept/)).toBeOnTheScreen();
+  expect(screen.getByTestId('signed-out-reason')).toHaveTextContent(/everything on this device has been kept/);
+
+  await enter(email, PASSWORD);
+  await settle(5000);
+  expect(await server.records('WearSession')).toHaveLength(1);
 });
 
-test('an unreachable server leaves the wearer working', async () => {
+test('an unreachable server leaves the wearer working, also after a restart', async () => {
   await signIn();
+  await restart();
   await openApp('/');
   await press('wear-in');
   await settle(60_000);
   expect(screen.getByTestId('sync-badge')).toHaveTextContent('1 pending change');
+  expect(currentPath()).toBe('/');
 });
 
 test('storage that cannot be read is not taken for a sign-out, and Retry opens it', async () => {

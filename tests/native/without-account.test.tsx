@@ -24,7 +24,7 @@ import { shareSheet } from './support/fakes/expo-sharing';
 import { attemptedCalls } from './support/network';
 import { currentPath, openApp, settle } from './support/screens';
 import { connectToServer, server, signInOnline } from './support/server';
-import { records } from './support/wearer';
+import { records, restart } from './support/wearer';
 
 const PASSWORD = 'clear trays all day';
 
@@ -51,15 +51,6 @@ async function accountWithPlan() {
   const { email } = await signInOnline({ brand: 'Other', alignerCount: 5 });
   await signOut();
   return email;
-}
-
-/** Drops all that is in memory, and opens what storage holds. */
-async function restart() {
-  const saved = disk.values.get('account');
-  disk.overwrite('account', undefined);
-  await resumeSession();
-  disk.overwrite('account', saved);
-  await resumeSession();
 }
 
 test('four taps lead from first launch to the first In, and nothing calls the network', async () => {

@@ -42,7 +42,10 @@ afterAll(async () => {
 export const server = {
   /** As the wearer who is signed in to the app. */
   async call(method, url, body?) {
-    const { accessToken } = await tokenVault.read();
+    return server.callWith((await tokenVault.read()).accessToken, method, url, body);
+  },
+  /** As another device, which holds this token. */
+  async callWith(accessToken, method, url, body?) {
     return ask('call', method, url, body, { authorization: `Bearer ${accessToken}` });
   },
   /** Writes records as another device would. */
@@ -61,7 +64,14 @@ export const server = {
 /** From now until the test ends, the app's calls reach the server. */
 export function connectToServer() {
   signOutAfterThisTest();
+  answerFromServer();
+}
+
+/** Lets calls through again, except those that `intercept` answers by their path. */
+export function answerFromServer(intercept = (_url) => null) {
   answerCallsWith(({ method, url, params = {}, data, headers, responseType }) => {
+    const intercepted = intercept(url);
+    if (intercepted) return intercepted;
     const query = new URLSearchParams(
       Object.entries(params).filter(([, value]) => value !== null && value !== undefined),
     ).toString();

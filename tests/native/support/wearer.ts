@@ -4,10 +4,11 @@ import type { Change } from '@/lib/domain/records/entities';
 import type { Plan } from '@/lib/domain/records/plan';
 import { readConventions, readZone } from '@/lib/device/region/locale';
 import { useTracker } from '@/lib/store/state';
-import { beginSignIn, endSignIn } from '@/lib/sync/signed-in';
+import { beginSignIn, endSignIn, resumeSession } from '@/lib/sync/signed-in';
 
 import { asSyncRecords, setUpChanges } from '../../support/records';
 import { afterThisTest } from './cleanup';
+import { disk } from './fakes/@react-native-async-storage/async-storage';
 
 /** The signed-in wearer's records as they stand. */
 export function records() {
@@ -39,4 +40,13 @@ export async function signIn(plan: Partial<Plan> | null = {}) {
   await beginSignIn({ user, accessToken: 'access', refreshToken: 'refresh' });
   await seed(setUpChanges(user.id, plan, Date.now(), readZone()));
   return user.id;
+}
+
+/** Drops all that is in memory, and opens what storage holds. */
+export async function restart() {
+  const saved = disk.values.get('account');
+  disk.overwrite('account', undefined);
+  await resumeSession();
+  disk.overwrite('account', saved);
+  await resumeSession();
 }
