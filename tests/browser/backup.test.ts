@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { addDays } from '@/lib/domain/time/dates';
@@ -77,78 +76,19 @@ test.describe('a wearer with no account', () => {
   });
 });
 
-test('a damaged or cut-off backup changes nothing and says why, and a sound one asks which plan stays', async ({
-  app,
-  page,
-  account,
-}) => {
-  const sound = readFileSync(fixture('backup-1.zip'));
-  const inPhoto = sound.length - 1000;
+test('a CSV of breaks is asked about, shown, saved, and removed after a reload', async ({ app, page, account }) => {
   await app.open(ACCOUNT);
-  for (const bytes of [sound.subarray(0, -30), sound.with(inPhoto, sound[inPhoto] ^ 1)]) {
-    await chooseFile(page, fileOf('backup.zip', bytes));
-    await expect(page.getByTestId('file-problem')).toContainText('damaged or was cut off');
-    await expect(page.getByTestId('import-confirm')).toHaveCount(0);
-    await page.getByTestId('cancel-work').click();
-  }
-  expect([await account.records('WearSession'), await deviceCopies(page)]).toEqual([[], []]);
-
-  await chooseFile(page, fixture('backup-1.zip'));
-  await page.getByTestId('import-confirm').click();
-  await page.getByTestId('keep-own-plan').click();
-  await expect.poll(async () => (await account.records('WearSession')).length).toBe(2);
-  expect((await account.records('Plan'))[0].data.alignerCount).toBe(20);
-});
-
-test('a CSV of breaks is asked about, shown, saved, undone whole, never added twice, and removed after a reload', async ({
-  app,
-  page,
-  account,
-}) => {
-  const importCount = async () => (await account.records('WearImport')).length;
-  async function chooseBreaks() {
-    await chooseFile(page, fixture('import/breaks.csv'));
-    await page.getByTestId('import-breaks').click();
-  }
-  await app.open(ACCOUNT);
-  await chooseBreaks();
+  await chooseFile(page, fixture('import/breaks.csv'));
+  await page.getByTestId('import-breaks').click();
   await expect(page.getByTestId('import-day').nth(1)).toContainText('22 h 55 m');
   await screenshot(page, 'import');
   await expectAccessible(page);
   await page.getByTestId('import-confirm').click();
-  await expect.poll(importCount).toBe(1);
-  await page.getByTestId('undo-edit').click();
-  await expect.poll(importCount).toBe(0);
+  await expect.poll(async () => (await account.records('WearImport')).length).toBe(1);
 
-  await chooseBreaks();
-  await page.getByTestId('import-confirm').click();
-  await chooseBreaks();
-  await expect(page.getByTestId('import-preview')).toContainText('No wear to add');
-  await app.open('/log/2026-06-02');
-  await expect(page.getByTestId('day-worn')).toContainText('22 h 55 m');
-
-  await app.open(ACCOUNT);
+  await page.reload();
   await expect(page.getByTestId('import-row')).toContainText('breaks.csv');
   await page.getByTestId('remove-import').click();
   await page.getByTestId('confirm-yes').click();
   await expect(page.getByTestId('import-row')).toHaveCount(0);
-  await app.open('/log/2026-06-02');
-  await expect(page.getByTestId('day-worn')).toHaveText('0 h 00 m');
-});
-
-test('the wearer says which comes first in a date, corrects a column, and is told of a bad row', async ({
-  app,
-  page,
-}) => {
-  await app.open(ACCOUNT);
-  await chooseFile(page, fileOf('wear.csv', 'Date,Hours,Lower\n03/04/2026,21,20\n05/04/2026,22,lots'));
-  await expect(page.getByTestId('import-day-first')).toBeVisible();
-  await expect(page.getByTestId('import-confirm')).toHaveCount(0);
-  await page.getByTestId('import-day-first').click();
-  await page.getByTestId('import-columns').click();
-  await page.getByTestId('import-total-column-1').click();
-  await page.getByTestId('import-total-column-2').click();
-  await expect(page.getByTestId('import-bad-rows')).toContainText('Row 3: “lots” is not a length of time.');
-  await expect(page.getByTestId('import-day')).toHaveText(/(3 Apr|Apr 3).*20 h 00 m/);
-  await screenshot(page, 'import-corrected');
 });

@@ -1,84 +1,73 @@
 import { expect, expectAccessible, test } from './support';
 
-test('a direct link opens, survives a reload, and has a way back', async ({ app, page }) => {
-  await app.open('/more/reminders');
-  await page.reload();
-  await expect(page).toHaveTitle('Reminders · Aligner Tracker');
-  await expect(page.getByTestId('tab-more')).toHaveAttribute('aria-selected', 'true');
-  await page.getByTestId('back').click();
-  await expect(page).toHaveURL('/more');
-  await expect(page).toHaveTitle('More · Aligner Tracker');
-});
-
-test('only the screen in view can be reached, and a covered one keeps its state and place', async ({ app, page }) => {
+test('from a direct link to More', async ({ app, page }) => {
   await page.setViewportSize({ width: 390, height: 420 });
-  await app.open('/more');
-  const lastRow = page.getByRole('main').getByRole('button').last();
-  await lastRow.scrollIntoViewIfNeeded();
-  await expect(page.getByRole('heading', { level: 1 })).not.toBeInViewport();
-  await page.getByTestId('tab-calendar').click();
-  await expect(page).toHaveTitle('Calendar · Aligner Tracker');
-  await expect(page.getByRole('main')).toHaveCount(1);
 
-  await page.getByTestId('tab-more').click();
-  await expect(page).toHaveTitle('More · Aligner Tracker');
-  await expect(page.getByRole('main')).toHaveCount(1);
-  await expect(lastRow).toBeInViewport();
+  await test.step('a direct link opens, survives a reload, and has a way back', async () => {
+    await app.open('/more/reminders');
+    await page.reload();
+    await expect(page).toHaveTitle('Reminders · Aligner Tracker');
+    await expect(page.getByTestId('tab-more')).toHaveAttribute('aria-selected', 'true');
+    await page.getByTestId('back').click();
+    await expect(page).toHaveURL('/more');
+    await expect(page).toHaveTitle('More · Aligner Tracker');
+  });
+
+  await test.step('only the screen in view can be reached, and a covered one keeps its state and place', async () => {
+    const lastRow = page.getByRole('main').getByRole('button').last();
+    await lastRow.scrollIntoViewIfNeeded();
+    await expect(page.getByRole('heading', { level: 1 })).not.toBeInViewport();
+    await page.getByTestId('tab-calendar').click();
+    await expect(page).toHaveTitle('Calendar · Aligner Tracker');
+    await expect(page.getByRole('main')).toHaveCount(1);
+
+    await page.getByTestId('tab-more').click();
+    await expect(page).toHaveTitle('More · Aligner Tracker');
+    await expect(page.getByRole('main')).toHaveCount(1);
+    await expect(lastRow).toBeInViewport();
+  });
 });
 
-test('a link into another tab lands above its first screen, and the covered Dashboard works on return', async ({
-  app,
-  page,
-}) => {
-  await app.open('/');
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-  await page.getByTestId('sync-badge').click();
-  await expect(page).toHaveURL('/more/account');
-  await page.getByTestId('tab-more').press('Space');
-  await expect(page).toHaveURL('/more');
-  await page.getByTestId('tab-today').click();
-  await page.route(/\/sync\//, (route) => route.abort());
-  await page.getByTestId('wear-in').click();
-  await expect(page.getByTestId('sync-badge')).toHaveText('1 pending change');
+test('from an unknown address to the Dashboard', async ({ app, page }) => {
+  await test.step('an unknown address offers a way into the app', async () => {
+    await app.open('/no/such/page');
+    await expect(page.getByText('There is no page here')).toBeVisible();
+    await expectAccessible(page);
+    await page.getByRole('button', { name: 'Open the app' }).click();
+    await expect(page.getByTestId('wear-in')).toBeVisible();
+  });
+
+  await test.step('a link into another tab lands above its first screen, and the covered Dashboard works on return', async () => {
+    await page.getByTestId('sync-badge').click();
+    await expect(page).toHaveURL('/more/account');
+    await page.getByTestId('tab-more').press('Space');
+    await expect(page).toHaveURL('/more');
+    await page.getByTestId('tab-today').click();
+    await page.route(/\/sync\//, (route) => route.abort());
+    await page.getByTestId('wear-in').click();
+    await expect(page.getByTestId('sync-badge')).toHaveText('1 pending change');
+  });
 });
 
-test('an unknown address offers a way into the app', async ({ app, page }) => {
-  await app.open('/no/such/page');
-  await expect(page.getByText('There is no page here')).toBeVisible();
-  await expectAccessible(page);
-  await page.getByRole('button', { name: 'Open the app' }).click();
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-});
+test('from a direct link on a new device', async ({ app, page }) => {
+  await test.step('a direct link waits for a slow first pull', async () => {
+    let release;
+    const held = new Promise((resolve) => (release = resolve));
+    await page.route(/\/sync\//, (route) => held.then(() => route.continue()));
+    await app.open('/calendar');
+    await expect(page.getByText('Fetching your data')).toBeVisible();
+    release();
+    await expect(page).toHaveTitle('Calendar · Aligner Tracker');
+  });
 
-test('before the first pull, a missing plan is not taken for no plan', async ({ app, page }) => {
-  await page.route(/\/sync\//, (route) => route.abort());
-  await app.open('/');
-  await page.getByTestId('disclaimer-accept').click();
-  await expect(page.getByText('Your data has not arrived yet')).toBeVisible();
-  await page.unrouteAll();
-  await app.bringToForeground();
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-  await expect(page).toHaveURL('/');
-});
-
-test('the Today tab opens on the toggle, wherever it was left', async ({ app, page }) => {
-  await app.open('/log/2026-01-05');
-  await expect(page.getByTestId('day-worn')).toBeVisible();
-  await page.getByTestId('tab-more').click();
-  await expect(page).toHaveURL('/more');
-  await page.getByTestId('tab-today').click();
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-  await expect(page).toHaveURL('/');
-});
-
-test('a direct link waits for a slow first pull', async ({ app, page }) => {
-  let release;
-  const held = new Promise((resolve) => (release = resolve));
-  await page.route(/\/sync\//, (route) => held.then(() => route.continue()));
-  await app.open('/calendar');
-  await expect(page.getByText('Fetching your data')).toBeVisible();
-  release();
-  await expect(page).toHaveTitle('Calendar · Aligner Tracker');
+  await test.step("the browser's Back retraces each tab that was visited", async () => {
+    for (const tab of ['more', 'calendar']) {
+      await page.getByTestId(`tab-${tab}`).click();
+      await expect(page).toHaveURL(`/${tab}`);
+    }
+    await page.goBack();
+    await expect(page).toHaveURL('/more');
+  });
 });
 
 test.describe('on a narrow phone, on the day with the longest name', () => {
@@ -99,16 +88,6 @@ test.describe('on a narrow phone, on the day with the longest name', () => {
       expect(await page.getByTestId('wear-in').boundingBox()).toEqual(before);
     }
   });
-});
-
-test("the browser's Back retraces each tab that was visited", async ({ app, page }) => {
-  await app.open('/more');
-  for (const tab of ['calendar', 'more']) {
-    await page.getByTestId(`tab-${tab}`).click();
-    await expect(page).toHaveURL(`/${tab}`);
-  }
-  await page.goBack();
-  await expect(page).toHaveURL('/calendar');
 });
 
 test("after a direct link and the browser's Back, the app's own Back stays in the app", async ({ app, page }) => {
@@ -140,11 +119,23 @@ test("the app's Back from a link into another tab leaves Today in the browser's 
   await expect(page.getByTestId('wear-in')).toBeVisible();
 });
 
-test('Back from a direct link to the log leaves a plain address', async ({ app, page }) => {
-  await app.open('/log/2026-12-14');
-  await page.getByTestId('back').click();
-  await expect(page.getByTestId('wear-in')).toBeVisible();
-  await expect(page).toHaveURL('/');
+test('from a direct link to the log', async ({ app, page }) => {
+  await test.step('Back from a direct link to the log leaves a plain address', async () => {
+    await app.open('/log/2026-12-14');
+    await page.getByTestId('back').click();
+    await expect(page.getByTestId('wear-in')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
+
+  await test.step('the Today tab opens on the toggle, wherever it was left', async () => {
+    await app.open('/log/2026-01-05');
+    await expect(page.getByTestId('day-worn')).toBeVisible();
+    await page.getByTestId('tab-more').click();
+    await expect(page).toHaveURL('/more');
+    await page.getByTestId('tab-today').click();
+    await expect(page.getByTestId('wear-in')).toBeVisible();
+    await expect(page).toHaveURL('/');
+  });
 });
 
 test('links from the Dashboard leave plain addresses, also when they are retraced', async ({ app, page }) => {

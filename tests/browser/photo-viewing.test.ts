@@ -113,6 +113,14 @@ test('a time-lapse plays, asks before each export, and comes back as an MP4', as
   expect(exports).toEqual([]);
   const [download] = await Promise.all([page.waitForEvent('download'), page.getByTestId('confirm-yes').click()]);
   expect(probeVideo(await download.path())).toMatchObject({ codec: 'h264', size: '540x540', frames: 3, rate: 4 });
+
+  await test.step('an export that stops because its screen is covered says so', async () => {
+    await page.route(/\/timelapse/, () => undefined);
+    await page.getByTestId('export-timelapse').click();
+    await Promise.all([page.waitForRequest(/\/timelapse/), page.getByTestId('confirm-yes').click()]);
+    await page.getByTestId('tab-today').dispatchEvent('click');
+    await expect(page.getByText('The export was stopped')).toBeVisible();
+  });
 });
 
 test('lined-up photos have their mark in one place: on screen, shared and in the MP4', async ({
@@ -183,15 +191,4 @@ test('lined-up photos have their mark in one place: on screen, shared and in the
   await page.getByTestId('export-timelapse').click();
   const [video] = await Promise.all([page.waitForEvent('download'), page.getByTestId('confirm-yes').click()]);
   expect(marksInVideo(await video.path())).toEqual(Array(3).fill(LINED_UP));
-});
-
-test('an export that stops because its screen is covered says so', async ({ app, page, account }) => {
-  await page.route(/\/timelapse/, () => undefined);
-  await openWithPhotos(app, account, [1, 2]);
-  await page.getByRole('button', { name: 'Time-lapse' }).click();
-  await page.getByTestId('choosing-done').click();
-  await page.getByTestId('export-timelapse').click();
-  await Promise.all([page.waitForRequest(/\/timelapse/), page.getByTestId('confirm-yes').click()]);
-  await page.getByTestId('tab-today').dispatchEvent('click');
-  await expect(page.getByText('The export was stopped')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { isBackupDue, LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { DAY } from '@/lib/domain/time/units';
@@ -8,12 +9,12 @@ import { setPassphrase, unlockKeys } from '@/lib/photos/keyring';
 import { perform } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
-import { newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
+import { decrypt, newPhotoKey, PASSPHRASE, sealedPhoto, unwrapKey } from '../support/photos';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
 import { picker } from './support/fakes/expo-image-picker';
 import { derivations } from './support/fakes/react-native-quick-crypto';
 import { answerCallsWith } from './support/network';
-import { addPhoto, keyring, pass, startOnline, store } from './support/photos';
+import { addPhoto, keyring, onServer, pass, startOnline, store } from './support/photos';
 import { currentPath, openApp, settle } from './support/screens';
 import { server } from './support/server';
 import { records, seed, signIn } from './support/wearer';
@@ -159,4 +160,43 @@ describe('signing out with a photo that has no passphrase', () => {
     expect(screen.getByTestId('confirm')).toHaveTextContent(/1 photo has no recovery passphrase/);
     expect(screen.getByTestId('confirm')).not.toHaveTextContent(/server/);
   });
+});
+
+test('two devices that each took a first photo offline lose neither', async () => {
+  const tiles = (status) => screen.queryAllByLabelText(new RegExp(`, ${status}$`));
+  async function unlock(passphrase) {
+    fireEvent.changeText(screen.getByTestId('passphrase'), passphrase);
+    await press('unlock');
+  }
+  await startOnline();
+  await openApp('/more/gallery');
+  expect(screen.getByTestId('gallery-empty')).toBeOnTheScreen();
+  act(() => connectivity.set(false));
+  picker.chosen = [{ pixels: 'my smile', width: 300, height: 400 }];
+  await press('take-photo');
+  await settle(1000);
+  await enter(PASSPHRASE);
+  await settle(100);
+  expect(tiles('Waiting to upload')).toHaveLength(1);
+
+  const key = await newPhotoKey(NEW_PASSPHRASE);
+  const theirs = sealedPhoto(Buffer.from('their smile'), key);
+  await server.push([key.change, theirs.change]);
+  await server.call('PUT', `/media/${theirs.id}`, new Uint8Array(theirs.ciphertext));
+  act(() => connectivity.set(true));
+  await settle(1000);
+  expect(tiles('Synced')).toHaveLength(1);
+  expect(screen.getByTestId('photos-locked')).toHaveTextContent(/1 photo is locked/);
+
+  fireEvent.press(screen.getByText('Enter passphrase'));
+  await unlock(PASSPHRASE);
+  expect(screen.getByText(/That passphrase does not unlock these photos/)).toBeOnTheScreen();
+  await unlock(`${NEW_PASSPHRASE} `);
+  await settle(100);
+  const shown = screen.UNSAFE_getAllByType(Image).map(({ props }) => atob(props.source.uri.split(',')[1]));
+  expect(shown).toEqual([expect.stringContaining('my smile'), 'their smile']);
+
+  const mine = (await server.records('Photo')).find(({ id }) => id !== theirs.id);
+  const myKey = Buffer.from((await keysOnServer(PASSPHRASE))[mine.data.keyId], 'base64');
+  expect(String(decrypt(await onServer(mine.id), myKey, mine.data.ivB64, mine.id))).toContain('my smile');
 });

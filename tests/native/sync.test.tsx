@@ -3,15 +3,18 @@ import { router } from 'expo-router';
 
 import { keyValue } from '@/lib/device/storage/key-value';
 import { newId } from '@/lib/device/crypto/random';
+import { runPhotoSync } from '@/lib/photos/sync';
 import { RecordStore } from '@/lib/store/record-store';
-import { syncNow } from '@/lib/sync/signed-in';
+import { signOut } from '@/lib/sync/account';
+import { beginSignIn, syncNow } from '@/lib/sync/signed-in';
 
 import { wornBetween } from '../support/records';
 import { setAppState } from './support/app-state';
+import { afterThisTest } from './support/cleanup';
 import { disk } from './support/fakes/@react-native-async-storage/async-storage';
 import { connectivity } from './support/fakes/@react-native-community/netinfo';
 import { answerCallsWith, attemptedCalls } from './support/network';
-import { addPhoto, startOnline } from './support/photos';
+import { addPhoto, onServer, startOnline, storedFiles } from './support/photos';
 import { currentPath, openApp, settle } from './support/screens';
 import { answerFromServer, server, signInOnline } from './support/server';
 import { restart } from './support/wearer';
@@ -146,4 +149,39 @@ test('records from a later release break no screen', async () => {
     expect([currentPath(), screen.queryByText('Something went wrong')]).toEqual([route, null]);
     expect(find()).toBeOnTheScreen();
   }
+});
+
+test('a failed upload is shown, and goes when the connection returns', async () => {
+  await signInOnline();
+  const { id } = await addPhoto();
+  await syncNow();
+  answerCallsWith(null);
+  afterThisTest(runPhotoSync());
+  await openApp('/more/gallery');
+  await settle(100);
+  expect(screen.getByTestId('photo-tile')).toHaveAccessibleName(/Upload failed/);
+  expect(screen.getByTestId('upload-problem')).toHaveTextContent(/1 photo not uploaded/);
+  act(() => connectivity.set(false));
+  answerFromServer();
+  act(() => connectivity.set(true));
+  await settle(100);
+  expect(screen.getByTestId('photo-tile')).toHaveAccessibleName(/Synced/);
+  expect([screen.queryByTestId('upload-problem'), await onServer(id)]).toEqual([null, storedFiles()[0]]);
+});
+
+test('before the first pull, a missing plan is not taken for no plan', async () => {
+  const { email } = await signInOnline();
+  const { body: session } = await server.call('POST', '/auth/login', { email, password: 'clear trays all day' });
+  await signOut();
+  answerCallsWith(null);
+  await beginSignIn(session);
+  await openApp('/');
+  fireEvent.press(screen.getByTestId('disclaimer-accept'));
+  await settle();
+  expect(screen.getByText('Your data has not arrived yet')).toBeOnTheScreen();
+
+  answerFromServer();
+  await returnToApp();
+  expect(screen.getByTestId('wear-in')).toBeOnTheScreen();
+  expect(currentPath()).toBe('/');
 });
