@@ -1,3 +1,5 @@
+import { useShallow } from 'zustand/react/shallow';
+
 import type { IconName } from '@/components/ui/Icon';
 import { useTrackerInView } from '@/hooks/useIsInView';
 import { type Phrase, t } from '@/lib/domain/language';
@@ -36,8 +38,8 @@ function standingOf(state: TrackerState, photosNotUploaded: string[]): Standing 
 
 /** Where the sync stands, in the same words on the badge and the Account screen. */
 export function useSyncSummary(): { status: string; icon: IconName; offline: boolean } {
-  const uploads = useUploads(({ states }) => states);
-  const standing = useTrackerInView((state) => standingOf(state, Object.keys(uploads)));
+  const photosNotUploaded = useUploads(useShallow(({ states }) => Object.keys(states)));
+  const standing = useTrackerInView((state) => standingOf(state, photosNotUploaded));
   const offline = useTrackerInView(({ connection }) => connection === 'offline');
   const isWaiting = typeof standing === 'number';
   const status = isWaiting
