@@ -108,8 +108,17 @@ test.describe('with a service worker, as on a phone', () => {
   test('the alert has buttons, and "Back in" ends the break', async ({ app, page }) => {
     await app.open('/');
     await app.waitUntilInstalled();
+    // Chromium forgets a notification that is still on its way to the screen when it is asked for the list.
+    await page.evaluate(() => {
+      const show = ServiceWorkerRegistration.prototype.showNotification;
+      ServiceWorkerRegistration.prototype.showNotification = async function (...details) {
+        await show.apply(this, details);
+        document.body.dataset.alert = 'shown';
+      };
+    });
     await tap(page, 'out');
     await page.clock.fastForward('01:01:00');
+    await expect(page.locator('body')).toHaveAttribute('data-alert', 'shown');
     const [worker] = app.context.serviceWorkers();
     const buttons = () =>
       worker.evaluate(async () =>
