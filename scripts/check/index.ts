@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
 
 import { environment, ROOT } from '../project';
 import { ONLY_WHEN_NAMED, type Run, STEPS, stepsFor } from './steps';
@@ -9,6 +10,8 @@ function runner(held?: Buffer[]): Run {
   return async (command, args, settings) => {
     const stdio = held ? 'pipe' : 'inherit';
     const child = spawn(command, args, { cwd: ROOT, env: environment(settings), stdio: ['ignore', stdio, stdio] });
+    // A platform's native tests are one long process. With only an equal share of the cores, it would end last, alone.
+    if (child.pid && command !== 'jest') setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     const output: Buffer[] = [];
     for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text: Buffer) => output.push(text));
     const [status] = await once(child, 'close');
@@ -35,14 +38,20 @@ async function outcomeOf(name: string, isAlone: boolean): Promise<string> {
 }
 
 /**
- * The usual steps all start at once, so that no core idles while one of them waits or works on its last file.
- * The others follow in turn, since `release` replaces the build that the browsers are served.
+ * The usual steps start at once, so that no core idles while one of them waits. The browsers start when `node` has
+ * ended, as their tests time out on a machine that is too busy. The steps that must be named follow in turn, since
+ * `release` replaces the build that the browsers are served.
  */
 async function main(asked: string[]): Promise<void> {
   const names = stepsFor(asked);
   console.log(`Running ${names.join(', ')}`);
   const together = names.filter((name) => !ONLY_WHEN_NAMED.includes(name));
-  const outcomes = await Promise.all(together.map((name) => outcomeOf(name, together.length === 1)));
+  const started: Record<string, Promise<string>> = {};
+  for (const name of together) {
+    const turn = name === 'browser' ? started.node : undefined;
+    started[name] = Promise.resolve(turn).then(() => outcomeOf(name, together.length === 1));
+  }
+  const outcomes = await Promise.all(Object.values(started));
   for (const name of names) if (!together.includes(name)) outcomes.push(await outcomeOf(name, true));
   console.log(`\n${outcomes.join('\n')}`);
 }
