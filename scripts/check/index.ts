@@ -38,7 +38,7 @@ async function outcomeOf(name: string, isAlone: boolean): Promise<string> {
 }
 
 /**
- * The usual steps start at once, so that no core idles while one of them waits. The browsers start when `node` has
+ * The usual steps start at once, so that no core idles while one of them waits. The browsers start when `native` has
  * ended, as their tests time out on a machine that is too busy. The steps that must be named follow in turn, since
  * `release` replaces the build that the browsers are served.
  */
@@ -48,7 +48,7 @@ async function main(asked: string[]): Promise<void> {
   const together = names.filter((name) => !ONLY_WHEN_NAMED.includes(name));
   const started: Record<string, Promise<string>> = {};
   for (const name of together) {
-    const turn = name === 'browser' ? started.node : undefined;
+    const turn = name === 'browser' ? started.native : undefined;
     started[name] = Promise.resolve(turn).then(() => outcomeOf(name, together.length === 1));
   }
   const outcomes = await Promise.all(Object.values(started));
