@@ -8,13 +8,12 @@ import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
 
-import { AddressSheet } from './AddressSheet';
+import { AddressSheet, VerifyAddressSheet } from './Address';
 import { ChooseServerSheet } from './ChooseServerSheet';
 import { InviteSheet } from './InviteSheet';
 import { NeedsAddress } from './NeedsAddress';
-import { PasswordSheet } from './PasswordSheet';
+import { PasswordSheet } from './NewPassword';
 import { SignOutRow } from './SignOutRow';
-import { VerifyAddressSheet } from './VerifyAddressSheet';
 
 /** The address, password and server of a wearer who is signed in. */
 export function AccountRows({ user }: { user: AccountUser }): ReactNode {
@@ -60,7 +59,7 @@ export function AccountRows({ user }: { user: AccountUser }): ReactNode {
       </ListGroup>
       {sheet === 'verify' && <VerifyAddressSheet user={user} onClose={closeSheet} />}
       {sheet === 'address' && <AddressSheet user={user} onClose={closeSheet} />}
-      {sheet === 'password' && <PasswordSheet user={user} title={passwordTitle} onClose={closeSheet} />}
+      {sheet === 'password' && <PasswordSheet title={passwordTitle} onClose={closeSheet} />}
       {sheet === 'invite' && <InviteSheet onClose={closeSheet} />}
       {sheet === 'server' && <ChooseServerSheet onClose={closeSheet} />}
     </>

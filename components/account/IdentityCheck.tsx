@@ -8,7 +8,7 @@ import { type AccountUser, checked, type IdentityProof, triedPasswordField } fro
 import { t } from '@/lib/domain/language';
 import { proveIdentity } from '@/lib/sync/account';
 
-import { CodeOffer } from './CodeOffer';
+import { CodeOffer } from './CodeEntry';
 
 interface IdentityCheckProps {
   user: AccountUser;

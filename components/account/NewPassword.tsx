@@ -1,8 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
-import { type Control, useForm } from 'react-hook-form';
+import { type ReactNode, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import Toast from 'react-native-toast-message';
 
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SaveFooter } from '@/components/ui/SaveFooter';
+import { Sheet } from '@/components/ui/Sheet';
 import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account/account';
 import { sentences, t } from '@/lib/domain/language';
@@ -16,16 +19,23 @@ import { IdentityCheck } from './IdentityCheck';
 const schema = credentialsSchema.pick({ password: true });
 
 interface NewPassword {
-  control: Control<{ password: string }>;
-  dirty: boolean;
+  /** The password's field, or the identity check while the server wants a proof. */
+  field: ReactNode;
+  isDirty: boolean;
+  /** False during the identity check, which has its own button. */
+  canSave: boolean;
   busy: boolean;
   problem?: string;
-  /** The server takes a new password only within 15 minutes of a proof. What was typed waits for another. */
-  needsProof: boolean;
   submit(): void;
 }
 
-export function useNewPassword(onSaved: () => void): NewPassword {
+/**
+ * The server takes a new password only within 15 minutes of a proof. After that, what was typed waits for another.
+ * A wearer who has forgotten their password has just signed in by code, and any further proof is a code too.
+ */
+export function useNewPassword(onSaved: () => void, { isForgotten = false } = {}): NewPassword {
+  const user = useTracker(({ account }) => account?.user);
+  const [wasProved, setProved] = useState(isForgotten);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { password: '' },
@@ -34,40 +44,46 @@ export function useNewPassword(onSaved: () => void): NewPassword {
     mutationFn: (password: string) => refusePassphraseAsPassword(password).then(() => setPassword(password)),
     onSuccess: onSaved,
   });
-  const submit = handleSubmit(({ password }) => saving.mutate(password));
-  const needsProof = saving.error instanceof ApiError && saving.error.code === 'proof_required';
-  const problem = needsProof ? undefined : saving.error?.message;
-  return { control, dirty: formState.isDirty, busy: saving.isPending, problem, needsProof, submit };
+  const submit = (): Promise<void> => handleSubmit(({ password }) => saving.mutate(password))();
+  const hasLapsed = saving.error instanceof ApiError && saving.error.code === 'proof_required';
+  const canSave = wasProved && !hasLapsed;
+
+  const field =
+    user && !canSave ? (
+      <IdentityCheck
+        user={isForgotten ? { ...user, hasPassword: false } : user}
+        onProved={hasLapsed ? submit : () => setProved(true)}
+      />
+    ) : (
+      <FormTextField
+        control={control}
+        name="password"
+        label={t('New password')}
+        keypad="password"
+        hint={sentences(
+          t('At least {min} characters.', { min: PASSWORD_LENGTH.min }),
+          t('Your other devices will ask you to sign in again.'),
+        )}
+        autoComplete="new-password"
+        autoFocus
+        enterKeyHint="done"
+        onSubmitEditing={submit}
+        testID="new-password"
+      />
+    );
+  const problem = hasLapsed ? undefined : saving.error?.message;
+  return { field, isDirty: formState.isDirty, canSave, busy: saving.isPending, problem, submit };
 }
 
-interface NewPasswordFieldProps {
-  form: NewPassword;
-  /** The wearer has forgotten their password, so a proof is a code. */
-  isForgotten?: boolean;
-}
-
-export function NewPasswordField({
-  form: { control, needsProof, submit },
-  isForgotten,
-}: NewPasswordFieldProps): ReactNode {
-  const user = useTracker(({ account }) => account?.user);
-  if (needsProof && user)
-    return <IdentityCheck user={isForgotten ? { ...user, hasPassword: false } : user} onProved={() => submit()} />;
+export function PasswordSheet({ title, onClose }: { title: string; onClose(): void }): ReactNode {
+  const { field, isDirty, canSave, busy, problem, submit } = useNewPassword(() => {
+    Toast.show({ type: 'success', text1: t('Password saved') });
+    onClose();
+  });
+  const footer = canSave && <SaveFooter problem={problem} busy={busy} onSave={submit} />;
   return (
-    <FormTextField
-      control={control}
-      name="password"
-      label={t('New password')}
-      keypad="password"
-      hint={sentences(
-        t('At least {min} characters.', { min: PASSWORD_LENGTH.min }),
-        t('Your other devices will ask you to sign in again.'),
-      )}
-      autoComplete="new-password"
-      autoFocus
-      enterKeyHint="done"
-      onSubmitEditing={() => submit()}
-      testID="new-password"
-    />
+    <Sheet title={title} onClose={onClose} dirty={isDirty} footer={footer}>
+      {field}
+    </Sheet>
   );
 }

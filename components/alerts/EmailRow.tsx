@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { VerifyAddressSheet } from '@/components/account/VerifyAddressSheet';
+import { VerifyAddressSheet } from '@/components/account/Address';
 import { ListRow, SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
 import { useReminderSettings } from '@/hooks/useRecords';

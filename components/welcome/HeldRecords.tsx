@@ -1,12 +1,33 @@
 import type { ReactNode } from 'react';
 
-import { askToRemoveHeld } from '@/components/account/actions';
+import { lossWarnings } from '@/components/account/losses';
 import { Banner } from '@/components/ui/Banner';
+import { confirm } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
 import { t } from '@/lib/domain/language';
-import type { HeldAccount } from '@/lib/store/owners';
+import { keepDeviceProof } from '@/lib/store/device-proofs';
+import { type HeldAccount, withStore } from '@/lib/store/owners';
+import { wipeWearer } from '@/lib/store/wipe';
 import { DELETION_CHECK_INTERVAL, wipeIfDeleted } from '@/lib/sync/held-accounts';
+
+async function askToRemoveHeld({ id, email, ...home }: HeldAccount): Promise<void> {
+  const losses = await withStore(id, lossWarnings);
+  const effect = t(
+    'The records, photos and photo key of {email} leave this device. Only what its server still has would remain.',
+    { email },
+  );
+  const agreed = await confirm({
+    title: t('Remove from this device?'),
+    message: [effect, ...losses].join('\n\n'),
+    confirmLabel: t('Remove'),
+    cancelLabel: t('Keep them', { context: 'the records' }),
+    destructive: true,
+  });
+  if (!agreed) return;
+  await keepDeviceProof(home);
+  await wipeWearer(id);
+}
 
 /** Says that an account's records outlasted its sign-in, until the wearer removes them or deletes the account elsewhere. */
 export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): void }): ReactNode {

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
+import { ChooseServerSheet } from '@/components/account/ChooseServerSheet';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { SegmentedControl } from '@/components/ui/Choices';
@@ -15,8 +16,8 @@ import { useMutation } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
 import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
-import { useTracker } from '@/lib/store/state';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';
+import { useTracker } from '@/lib/store/state';
 import { requestCode, signInWithPassword, signUp } from '@/lib/sync/account';
 
 import { CodeForm } from './CodeForm';
@@ -29,19 +30,19 @@ type CodePurpose = 'sign-in' | 'reset';
 interface SignInFormProps {
   /** Otherwise its button stays quiet until something is typed. */
   isMainAction: boolean;
-  onChooseServer(): void;
   /** Other ways on, which step aside while a code is being entered. */
   above: ReactNode;
   below: ReactNode;
 }
 
-export function SignInForm({ isMainAction, onChooseServer, above, below }: SignInFormProps): ReactNode {
+export function SignInForm({ isMainAction, above, below }: SignInFormProps): ReactNode {
   const server = useTracker((state) => state.server);
   const invite = useInvite();
   const [chosenMode, setMode] = useState<Mode | null>(null);
   const mode = chosenMode ?? (invite ? 'sign-up' : 'sign-in');
   const isNew = mode === 'sign-up';
   const [needsInvite, setNeedsInvite] = useState(false);
+  const [isChoosingServer, setChoosingServer] = useState(false);
   const doubtAbout = useAddressDoubt();
   const { control, formState, handleSubmit, setFocus, setError, trigger, getValues, clearErrors } = useForm({
     resolver: zodResolver(isNew ? credentialsSchema : logInSchema),
@@ -69,7 +70,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
     return message !== null;
   };
   const submit = handleSubmit((credentials) => {
-    if (!server) return onChooseServer();
+    if (!server) return setChoosingServer(true);
     if (entry.isPending) return;
     forgetProblems();
     if (isNew && questionsAddress(credentials.email)) return;
@@ -77,7 +78,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
     entry.mutate(credentials);
   });
   const mailCode = async (purpose: CodePurpose): Promise<void> => {
-    if (!server) return onChooseServer();
+    if (!server) return setChoosingServer(true);
     forgetProblems();
     if (!(await trigger('email', { shouldFocus: true }))) return;
     const email = emailField.parse(getValues('email'));
@@ -116,7 +117,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
             variant="link"
             icon="dns"
             label={server ? t('Server: {name}', { name: serverName(server) }) : t('Choose your server')}
-            onPress={onChooseServer}
+            onPress={() => setChoosingServer(true)}
             testID="choose-server"
           />
         )}
@@ -173,6 +174,7 @@ export function SignInForm({ isMainAction, onChooseServer, above, below }: SignI
         </Stack>
       </Card>
       {below}
+      {isChoosingServer && <ChooseServerSheet onClose={() => setChoosingServer(false)} />}
     </>
   );
 }

@@ -1,6 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
-import { ChooseServerSheet } from '@/components/account/ChooseServerSheet';
 import { HomeScreenFirst } from '@/components/shell/HomeScreen';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -30,7 +29,6 @@ export function WaysIn({ onRestore }: { onRestore(): void }): ReactNode {
   useEffect(() => void readHeld().then(setHeld), []);
   const hasInvite = Boolean(useInvite());
   const start = useMutation({ mutationFn: startWithoutAccount });
-  const [isChoosingServer, setChoosingServer] = useState(false);
   // Held records change the layout, which must not move under a finger.
   if (!held) return null;
 
@@ -74,15 +72,5 @@ export function WaysIn({ onRestore }: { onRestore(): void }): ReactNode {
       )}
     </>
   );
-  return (
-    <>
-      <SignInForm
-        isMainAction={cameToSignIn}
-        onChooseServer={() => setChoosingServer(true)}
-        above={above}
-        below={cameToSignIn && withoutAccount}
-      />
-      {isChoosingServer && <ChooseServerSheet onClose={() => setChoosingServer(false)} />}
-    </>
-  );
+  return <SignInForm isMainAction={cameToSignIn} above={above} below={cameToSignIn && withoutAccount} />;
 }

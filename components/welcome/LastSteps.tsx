@@ -1,10 +1,20 @@
+// The steps that keep Welcome up once the wearer's records are open.
 import { type ReactNode, useState } from 'react';
 
-import { CodeOffer } from '@/components/account/CodeOffer';
-import { NewAddress } from '@/components/account/NewAddress';
+import { NewAddress } from '@/components/account/Address';
+import { CodeOffer } from '@/components/account/CodeEntry';
+import { useNewPassword } from '@/components/account/NewPassword';
 import { Button } from '@/components/ui/Button';
+import { ErrorText } from '@/components/ui/FieldFrame';
+import { Stack } from '@/components/ui/Layout';
+import { Text } from '@/components/ui/Text';
+import { save } from '@/hooks/save';
 import { setFollowUp } from '@/hooks/useEntryStep';
 import { t } from '@/lib/domain/language';
+import type { Edit } from '@/lib/domain/records/context';
+import { changeProfile } from '@/lib/domain/records/settings';
+import { toIso } from '@/lib/domain/time/units';
+import { notMedicalAdvice } from '@/lib/domain/wording';
 import { useTracker } from '@/lib/store/state';
 import { verifyAddress } from '@/lib/sync/account';
 
@@ -44,6 +54,34 @@ export function VerifyAddressForm(): ReactNode {
         />
         {later}
       </CodeOffer>
+    </WelcomeCard>
+  );
+}
+
+export function NewPasswordForm(): ReactNode {
+  const form = useNewPassword(carryOn, { isForgotten: true });
+  return (
+    <WelcomeCard title={t('Choose a new password')}>
+      {form.field}
+      <ErrorText message={form.problem} />
+      <Stack gap="xs">
+        {form.canSave && (
+          <Button label={t('Save password')} busy={form.busy} onPress={form.submit} testID="save-password" />
+        )}
+        <Button variant="link" label={t('Not now')} onPress={carryOn} />
+      </Stack>
+    </WelcomeCard>
+  );
+}
+
+const acknowledge: Edit = (records, occasion) =>
+  changeProfile({ disclaimerAckAt: toIso(occasion.now) })(records, occasion);
+
+export function Notice(): ReactNode {
+  return (
+    <WelcomeCard title={t('Before you begin')}>
+      <Text>{notMedicalAdvice()}</Text>
+      <Button label={t('I understand')} onPress={() => save(acknowledge)} testID="disclaimer-accept" />
     </WelcomeCard>
   );
 }

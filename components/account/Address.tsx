@@ -1,17 +1,20 @@
+// Verifying the account's address, and changing it.
 import { type ReactNode, useState } from 'react';
+import Toast from 'react-native-toast-message';
 
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
 import { TextField } from '@/components/ui/TextField';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { useMutation } from '@/hooks/useServerCall';
-import { checked, emailField } from '@/lib/domain/account/account';
+import { type AccountUser, checked, emailField } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';
-import { changeAddress, requestCode } from '@/lib/sync/account';
+import { changeAddress, requestCode, verifyAddress } from '@/lib/sync/account';
 import { ApiError } from '@/lib/sync/http';
 
-import { CodeEntry } from './CodeEntry';
+import { CodeEntry, CodeOffer } from './CodeEntry';
 import { IdentityCheck } from './IdentityCheck';
 
 interface NewAddressProps {
@@ -84,5 +87,50 @@ export function NewAddress({ initial = '', onType, onChanged, children }: NewAdd
         {children}
       </Stack>
     </>
+  );
+}
+
+interface AddressSheetProps {
+  user: AccountUser;
+  /** Called just before `onClose`, once the account has a verified address. */
+  onVerified?(): void;
+  onClose(): void;
+}
+
+export function AddressSheet({ user, onVerified, onClose }: AddressSheetProps): ReactNode {
+  const [isProved, setProved] = useState(false);
+  const [dirty, setDirty] = useState(false);
+  const finish = (): void => {
+    Toast.show({ type: 'success', text1: t('Address changed') });
+    onVerified?.();
+    onClose();
+  };
+  return (
+    <Sheet title={t('Change address')} onClose={onClose} dirty={dirty}>
+      {isProved ? (
+        <NewAddress onType={() => setDirty(true)} onChanged={finish} />
+      ) : (
+        <IdentityCheck user={user} onProved={() => setProved(true)} />
+      )}
+    </Sheet>
+  );
+}
+
+/** Gets the wearer a verified address: their own, or another if that has turned out to be someone else's. */
+export function VerifyAddressSheet({ user, onVerified, onClose }: AddressSheetProps): ReactNode {
+  if (user.needsAddress) return <AddressSheet user={user} onVerified={onVerified} onClose={onClose} />;
+  const verify = async (code: string): Promise<void> => {
+    await verifyAddress(user.email, code);
+    onVerified?.();
+    onClose();
+  };
+  return (
+    <Sheet title={t('Verify your address')} onClose={onClose}>
+      <CodeOffer
+        email={user.email}
+        reason={t('A six-digit code confirms that this address is yours:')}
+        verify={verify}
+      />
+    </Sheet>
   );
 }
