@@ -20,7 +20,7 @@ import { LineUpButton } from './LineUp';
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
 import { SharePicture } from './SharePicture';
-import { squareIn, StageFrame, StageRoom } from './StageFrame';
+import { squareIn, StageFrame } from './StageFrame';
 
 interface Pair {
   before: GalleryPhoto;
@@ -143,7 +143,6 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
       controls={controls}
       onClose={onClose}
     >
-      <StageRoom>
         {(room) =>
           layout === 'slider' ? (
             <Wipe before={before} after={after} square={squareIn(room)} percent={percent} onChange={setPercent} />
@@ -162,7 +161,6 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
             </View>
           )
         }
-      </StageRoom>
     </StageFrame>
   );
 }

@@ -1,5 +1,5 @@
 import { useFocusEffect } from 'expo-router';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
@@ -12,18 +12,47 @@ import { useTable } from '@/hooks/useRecords';
 import { hideFromRecentApps } from '@/lib/device/images/screen-privacy';
 import { t } from '@/lib/domain/language';
 import { type Choosing, startChoosing, toggleChosen } from '@/lib/domain/photos/choosing';
-import { inTreatmentOrder } from '@/lib/domain/photos/gallery';
+import { type GalleryPhoto, inTreatmentOrder } from '@/lib/domain/photos/gallery';
 import type { Treatment } from '@/lib/domain/treatment/treatment';
 import { space } from '@/theme';
 
 import { ChoosingBar } from './ChoosingBar';
+import { Comparison } from './Comparison';
 import { GalleryNotices } from './GalleryNotices';
 import { PassphraseSheet } from './PassphraseSheet';
 import { PhotoGrid } from './PhotoGrid';
-import { PhotoStage, type Showing } from './PhotoStage';
+import { PhotoViewer } from './PhotoViewer';
+import { Timelapse } from './Timelapse';
 import { usePhotoIntake } from './usePhotoIntake';
 
+type Showing = Choosing | { purpose: 'browse'; ids: [first: string] };
+
+interface PhotoStageProps {
+  showing: Showing;
+  /** Every photo, in treatment order. */
+  photos: GalleryPhoto[];
+  onClose(): void;
+}
+
+/** The three full-screen views. */
+function PhotoStage({ showing: { purpose, ids }, photos, onClose }: PhotoStageProps): ReactNode {
+  const shown = purpose === 'browse' ? [...photos].reverse() : photos.filter(({ id }) => ids.includes(id));
+  const nothingLeft = shown.length < (purpose === 'browse' ? 1 : 2);
+  useEffect(() => {
+    if (nothingLeft) onClose();
+  }, [nothingLeft, onClose]);
+  if (nothingLeft) return null;
+  if (purpose === 'browse') return <PhotoViewer photos={shown} firstId={ids[0]} onClose={onClose} />;
+  if (purpose === 'compare') return <Comparison before={shown[0]} after={shown[1]} onClose={onClose} />;
+  return <Timelapse photos={shown} onClose={onClose} />;
+}
+
 const NARROWEST_BUTTON = 140;
+
+/** Two to a line and of equal width, unless large text needs more. */
+function HalfButton(button: ButtonProps): ReactNode {
+  return <Button variant="secondary" {...button} style={[styles.half, useShareOfRow(NARROWEST_BUTTON)]} />;
+}
 
 export function Gallery({ title, treatment }: { title: ReactNode; treatment: Treatment }): ReactNode {
   useFocusEffect(hideFromRecentApps);
@@ -39,11 +68,10 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
   // Another device may delete a photo while it is chosen.
   const choosing = choice && { ...choice, ids: choice.ids.filter((id) => table.get(id)) };
 
-  // Two to a line and of equal width, unless large text needs more.
-  const half = [styles.half, useShareOfRow(NARROWEST_BUTTON)];
   const takeButton: ButtonProps = {
     label: t('Take a photo'),
     icon: 'photo-camera',
+    variant: 'primary',
     busy: intake.busyWith === 'camera',
     onPress: () => intake.add('camera'),
     testID: 'take-photo',
@@ -65,26 +93,14 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
       <GalleryNotices intake={intake} askForPassphrase={askForPassphrase} />
       {photos.length > 0 && !choosing && (
         <Row wrap align="stretch">
-          <Button style={half} {...takeButton} />
-          <Button style={half} {...importButton} />
-        </Row>
-      )}
-      {photos.length > 1 && !choosing && (
-        <Row wrap align="stretch">
-          <Button
-            style={half}
-            variant="secondary"
-            icon="compare"
-            label={t('Compare')}
-            onPress={() => choose('compare')}
-          />
-          <Button
-            style={half}
-            variant="secondary"
-            icon="movie"
-            label={t('Time-lapse')}
-            onPress={() => choose('timelapse')}
-          />
+<HalfButton {...takeButton} />
+<HalfButton {...importButton} />
+</Row>
+)}
+{photos.length > 1 && !choosing && (
+<Row wrap align="stretch">
+<HalfButton icon="compare" label={t('Compare')} onPress={() => choose('compare')} />
+<HalfButton icon="movie" label={t('Time-lapse')} onPress={() => choose('timelapse')} />
         </Row>
       )}
     </Stack>

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
+import { useUnloadWarning } from '@/components/ui/browser-back';
 import { useKeyring } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
 import { sentences, t } from '@/lib/domain/language';
 import { lockedPhotos, photosTiedToADevice, photosWithoutPassphrase } from '@/lib/domain/photos/keys';
+import { useUnsaved } from '@/lib/photos/intake';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { useUploads } from '@/lib/photos/uploads';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
@@ -22,6 +24,9 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
   const { data: keyring = {}, isSuccess, isError: keysUnreadable, refetch } = useKeyring();
   const uploadProblem = useUploads(({ problem }) => problem);
   const notUploaded = useUploads(({ states }) => Object.keys(states).length);
+  const held = useUnsaved(({ photos }) => photos.length);
+  useUnloadWarning(held > 0);
+  const unsaved = intake.busyWith ? 0 : held;
   const locked = isSuccess ? lockedPhotos(records, keyring).length : 0;
   const unprotected = intake.busyWith ? 0 : photosWithoutPassphrase(records, keyring).length;
   const isKeyringCurrent = isSuccess && !intake.busyWith;
@@ -38,14 +43,12 @@ export function GalleryNotices({ intake, askForPassphrase }: GalleryNoticesProps
           actions={[{ label: t('Try again'), onPress: refetch }]}
         />
       )}
-      {intake.unsavedCount > 0 && (
+      {unsaved > 0 && (
         <Banner
           tone="danger"
-          title={t('{count, plural, one {# photo not saved} other {# photos not saved}}', {
-            count: intake.unsavedCount,
-          })}
+          title={t('{count, plural, one {# photo not saved} other {# photos not saved}}', { count: unsaved })}
           message={t('Unsaved photos are lost when the app closes. If storage is short, free some first.')}
-          actions={[{ label: t('Save now'), onPress: intake.retrySaving }]}
+          actions={[{ label: t('Save now'), onPress: () => intake.add('unsaved') }]}
         />
       )}
       {locked > 0 && (

@@ -19,7 +19,7 @@ import { isSameValue } from '@/lib/domain/records/changed-fields';
 import type { Framing } from '@/lib/domain/records/photos';
 
 import { PhotoImage } from './PhotoImage';
-import { squareIn, StageFrame, StageRoom } from './StageFrame';
+import { squareIn, StageFrame } from './StageFrame';
 
 interface Lining {
   photo: GalleryPhoto;
@@ -147,9 +147,7 @@ function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNo
       controls={controls}
       onClose={close}
     >
-      <StageRoom>
         {(room) => <Overlay photo={photo} over={over} framing={framing} square={squareIn(room)} onStep={step} />}
-      </StageRoom>
     </StageFrame>
   );
 }

@@ -27,17 +27,15 @@ interface PhotoGridProps {
   onPress(id: string): void;
 }
 
-/** At the usual text size: the least width in which three dates fit on a line, and the heights of the parts with text. */
+/** At the usual text size, the least width in which three dates fit on a line. */
 const THREE_COLUMNS = 360;
-const TEXT_HEIGHTS = { header: 185, heading: 36, date: 26 } as const;
+
+/** The keys of the lines that even a small phone shows, so that decrypting need not wait until the list has measured them. */
+const FIRST_LINES = ['0', '1'];
 
 function columnsIn({ width, fontScale }: ScaledSize): number {
   if (width < THREE_COLUMNS * fontScale) return 2;
   return width >= size.column ? 4 : 3;
-}
-
-function hasHeadings(runs: GalleryRun[]): boolean {
-  return runs.some(({ isFirst }) => isFirst);
 }
 
 /** As wide as this many tiles, with the gaps between them. */
@@ -57,42 +55,26 @@ function RunHeading({ title, isFirst }: GalleryRun): ReactNode {
   );
 }
 
-/** The lines that will be in view, so that decrypting need not wait until the list has measured them. */
-function firstScreenOf(lines: GalleryLine[], window: ScaledSize): string[] {
-  const columns = columnsIn(window);
-  const tileWidth = (Math.min(window.width, size.column) - 2 * size.gutter + space.sm) / columns - space.sm;
-  const keys: string[] = [];
-  let top = TEXT_HEIGHTS.header * window.fontScale;
-  for (const { key, runs } of lines) {
-    if (top >= window.height) break;
-    keys.push(key);
-    top += (TEXT_HEIGHTS.date + (hasHeadings(runs) ? TEXT_HEIGHTS.heading : 0)) * window.fontScale + tileWidth;
-  }
-  return keys;
-}
-
 export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGridProps): ReactNode {
-  const window = useWindowDimensions();
-  const columns = columnsIn(window);
-  const lines = galleryLines(photos, columns);
+  const columns = columnsIn(useWindowDimensions());
   const column = useScreenColumn();
-  const [measured, setMeasured] = useState<string[] | null>(null);
-  const linesInView = measured ?? firstScreenOf(lines, window);
+  const [linesInView, setLinesInView] = useState(FIRST_LINES);
   // FlatList throws if this array changes after it has mounted.
   const [watchers] = useState<ViewabilityConfigCallbackPairs>([
     {
       viewabilityConfig: { itemVisiblePercentThreshold: 0 },
-      onViewableItemsChanged: ({ viewableItems }) => setMeasured(viewableItems.map(({ key }) => key)),
+      onViewableItemsChanged: ({ viewableItems }) => setLinesInView(viewableItems.map(({ key }) => key)),
     },
   ]);
 
   const drawLine = ({ item: { key, runs } }: { item: GalleryLine }): ReactElement => {
     const spare = runs.reduce((left, run) => left - run.photos.length, columns);
+    const hasHeadings = runs.some(({ isFirst }) => isFirst);
     return (
       <Row align="flex-end" style={styles.line}>
         {runs.map((run) => (
           <Stack key={placeKey(run.photos[0].place)} gap="sm" style={spanning(run.photos.length)}>
-            {hasHeadings(runs) && <RunHeading {...run} />}
+            {hasHeadings && <RunHeading {...run} />}
             <Row align="flex-start">
               {run.photos.map((photo) => (
                 <PhotoTile
@@ -113,7 +95,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
 
   return (
     <FlatList
-      data={lines}
+      data={galleryLines(photos, columns)}
       renderItem={drawLine}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}

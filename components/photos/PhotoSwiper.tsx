@@ -1,6 +1,6 @@
 import { Zoomable, type ZoomableRef } from '@likashefqet/react-native-image-zoom';
 import { type ReactNode, type Ref, useEffect, useRef, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type LayoutRectangle, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedReaction, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
@@ -17,21 +17,20 @@ interface PhotoSwiperProps {
   photos: GalleryPhoto[];
   index: number;
   /** The part of the screen that the bars leave clear. */
-  clear: { top: number; height: number };
+  room: LayoutRectangle;
   /** Takes the current photo's frame, if it has been lined up. */
   frameRef: Ref<View>;
   onIndexChange(index: number): void;
 }
 
-interface PageProps extends Pick<PhotoSwiperProps, 'clear' | 'frameRef'> {
+interface PageProps extends Pick<PhotoSwiperProps, 'room' | 'frameRef'> {
   photo: GalleryPhoto;
   isCurrent: boolean;
   onZoomChange(isZoomed: boolean): void;
 }
 
 /** The zoom library centres correctly only when it fills the screen, so the picture is inset within it. */
-function Page({ photo, isCurrent, clear, frameRef, onZoomChange }: PageProps): ReactNode {
-  const square = squareIn({ width: useWindowDimensions().width, height: clear.height });
+function Page({ photo, isCurrent, room, frameRef, onZoomChange }: PageProps): ReactNode {
   const zoomable = useRef<ZoomableRef>(null);
   const scale = useSharedValue(1);
   useAnimatedReaction(
@@ -45,9 +44,9 @@ function Page({ photo, isCurrent, clear, frameRef, onZoomChange }: PageProps): R
   }, [isCurrent]);
   return (
     <Zoomable ref={zoomable} scale={scale} isDoubleTapEnabled>
-      <View style={[clear, styles.centred]} testID={isCurrent ? 'current-photo' : undefined}>
+      <View style={[{ top: room.y, height: room.height }, styles.centred]} testID={isCurrent ? 'current-photo' : undefined}>
         {photo.data.framing ? (
-          <View ref={isCurrent ? frameRef : undefined} collapsable={false} style={square}>
+          <View ref={isCurrent ? frameRef : undefined} collapsable={false} style={squareIn(room)}>
             <PhotoImage photo={photo} fit="frame" />
           </View>
         ) : (
@@ -59,7 +58,7 @@ function Page({ photo, isCurrent, clear, frameRef, onZoomChange }: PageProps): R
 }
 
 /** Mounts, and so decrypts, only the current photo and its two neighbours. */
-export function PhotoSwiper({ photos, index, clear, frameRef, onIndexChange }: PhotoSwiperProps): ReactNode {
+export function PhotoSwiper({ photos, index, room, frameRef, onIndexChange }: PhotoSwiperProps): ReactNode {
   const { width } = useWindowDimensions();
   const [zoomedIndex, setZoomedIndex] = useState<number | null>(null);
   const position = useSharedValue(index);
@@ -98,7 +97,7 @@ export function PhotoSwiper({ photos, index, clear, frameRef, onIndexChange }: P
             <Page
               photo={photo}
               isCurrent={first + offset === index}
-              clear={clear}
+              room={room}
               frameRef={frameRef}
               onZoomChange={(isZoomed) => setZoomedIndex(isZoomed ? first + offset : null)}
             />

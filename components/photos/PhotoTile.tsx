@@ -1,5 +1,5 @@
-import { type ReactNode, useRef } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, type RefObject, useEffect, useRef, useState } from 'react';
+import { Platform, View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
@@ -14,7 +14,6 @@ import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { type ColorName, radius, space, themedStyles } from '@/theme';
 
 import { OBSTACLES, PhotoImage } from './PhotoImage';
-import { useInView } from './useInView';
 
 interface UploadMark {
   icon: IconName;
@@ -44,6 +43,18 @@ export function useUploadMark({ id, data: { keyId } }: GalleryPhoto): UploadMark
   return UPLOAD_MARKS[isKeyPending ? 'local' : state];
 }
 
+/** A browser tells the list when a line changes size but not when it moves, as after a notice above it has gone. */
+function useSeenByBrowser(view: RefObject<View | null>): boolean | undefined {
+  const [isSeen, setSeen] = useState<boolean>();
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    const observer = new IntersectionObserver((changes) => setSeen(changes.at(-1)!.isIntersecting));
+    observer.observe(view.current as unknown as Element);
+    return () => observer.disconnect();
+  }, [view]);
+  return isSeen;
+}
+
 interface PhotoTileProps {
   photo: GalleryPhoto;
   /** Left out unless photos are being chosen. */
@@ -55,7 +66,7 @@ interface PhotoTileProps {
 export function PhotoTile({ photo, chosen, inView: saidByList, onPress }: PhotoTileProps): ReactNode {
   const styles = useStyles();
   const frame = useRef<View>(null);
-  const inView = useInView(frame, saidByList);
+  const inView = useSeenByBrowser(frame) ?? saidByList;
   const { dateName, name } = photo;
   const { picture, obstacle } = usePicture(photo, inView);
   const mark = useUploadMark(photo);

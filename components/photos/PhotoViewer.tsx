@@ -1,24 +1,27 @@
 import { type ReactNode, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/Button';
 import { confirmDelete } from '@/components/ui/confirm';
+import { DateField } from '@/components/ui/DateTimeFields';
+import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Layout';
 import { Pager } from '@/components/ui/Pager';
 import { PickerField } from '@/components/ui/PickerField';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
+import { useToday } from '@/hooks/useClock';
+import { useFormSave } from '@/hooks/useFormSave';
 import { useKeyring, usePicture, useRecordStore } from '@/hooks/usePhotos';
 import { useTreatment } from '@/hooks/useRecords';
 import { jpegOfView } from '@/lib/device/images/picture-of-view';
 import { t } from '@/lib/domain/language';
-import { deletePhoto, movePhoto } from '@/lib/domain/photos/edits';
+import { deletePhoto, movePhoto, redatePhoto } from '@/lib/domain/photos/edits';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { everyPlace, placeKey, placeName } from '@/lib/domain/photos/place';
 import { openAsJpeg } from '@/lib/photos/vault';
 
 import { LineUpButton } from './LineUp';
-import { PhotoDateSheet } from './PhotoDateSheet';
 import { PhotoSwiper } from './PhotoSwiper';
 import { useUploadMark } from './PhotoTile';
 import { SharePicture } from './SharePicture';
@@ -52,6 +55,31 @@ function PlacePicker({ photo }: { photo: GalleryPhoto }): ReactNode {
   );
 }
 
+function DateSheet({ photo, onClose }: { photo: GalleryPhoto; onClose(): void }): ReactNode {
+  const [date, setDate] = useState(photo.date);
+  const { save, busy, problem } = useFormSave(onClose);
+  const today = useToday();
+  const isDirty = date !== photo.date;
+  const submit = (): unknown => save(isDirty ? redatePhoto(photo.id, date) : null);
+  return (
+    <FormSheet
+      title={t('Change the date')}
+      form={{ busy, problem, submit, isDirty }}
+      onClose={onClose}
+      saveID="save-photo-date"
+    >
+      <DateField
+        label={t('Taken on', { context: 'the date of a photo' })}
+        hint={t('The photo moves to the aligner that you wore that day.')}
+        value={date}
+        max={today}
+        onChange={setDate}
+        testID="photo-date"
+      />
+    </FormSheet>
+  );
+}
+
 export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): ReactNode {
   const indexOf = (id: string): number => photos.findIndex((photo) => photo.id === id);
   // The view follows a photo that moves to another aligner, and gives a deleted one's place to the next.
@@ -61,7 +89,6 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
   if (photo.id !== place.id || index !== place.index) setPlace({ id: photo.id, index });
   const goTo = (target: number): void => photos[target] && setPlace({ id: photos[target].id, index: target });
 
-  const [clear, setClear] = useState({ top: 0, height: 0 });
   const [redating, setRedating] = useState<GalleryPhoto | null>(null);
   const frame = useRef<View>(null);
   const store = useRecordStore();
@@ -102,6 +129,7 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
         </Row>
       </Row>
       <LineUpButton photo={photo} over={photos.at(index + 1)} />
+      {redating && <DateSheet photo={redating} onClose={() => setRedating(null)} />}
     </>
   );
 
@@ -111,16 +139,8 @@ export function PhotoViewer({ photos, firstId, onClose }: PhotoViewerProps): Rea
       title={photo.dateName}
       action={share}
       controls={controls}
-      behind={<PhotoSwiper photos={photos} index={index} clear={clear} frameRef={frame} onIndexChange={goTo} />}
+      behind={(room) => <PhotoSwiper photos={photos} index={index} room={room} frameRef={frame} onIndexChange={goTo} />}
       onClose={onClose}
-    >
-      <View
-        style={styles.opening}
-        onLayout={({ nativeEvent: { layout } }) => setClear({ top: layout.y, height: layout.height })}
-      />
-      {redating && <PhotoDateSheet photo={redating} onClose={() => setRedating(null)} />}
-    </StageFrame>
+    />
   );
 }
-
-const styles = StyleSheet.create({ opening: { flex: 1, pointerEvents: 'none' } });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -19,10 +19,10 @@ interface StageFrameProps {
   /** A button beside Close. */
   action?: ReactNode;
   controls: ReactNode;
-  /** Fills the screen under the title and the controls. Touches reach it between them. */
-  behind?: ReactNode;
-  /** Fills the room between the title and the controls. */
-  children: ReactNode;
+  /** Fills the screen under the title and the controls. Touches reach it in the room between them. */
+  behind?(room: LayoutRectangle): ReactNode;
+  /** Draws what is centred in that room. */
+  children?(room: Size): ReactNode;
 }
 
 /** Covers the screen. A modal is a window of its own on Android, so it needs its own gesture root. */
@@ -38,10 +38,11 @@ export function StageFrame({
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   const titleStyle = useTitleBesideButtons();
+  const [room, setRoom] = useState({ x: 0, y: 0, width: 0, height: 0 });
   return (
     <ModalLayer label={title} onRequestClose={onClose}>
       <GestureHandlerRootView style={styles.layer} onAccessibilityEscape={onClose}>
-        {behind}
+        {behind?.(room)}
         <View style={[styles.bar, { paddingTop: top }]}>
           <Row style={styles.column}>
             <Stack gap="none" grow>
@@ -54,7 +55,9 @@ export function StageFrame({
             <IconButton icon="close" label={t('Close')} variant="tile" onPress={onClose} testID="stage-close" />
           </Row>
         </View>
-        {children}
+<View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+{children && <View style={styles.centred}>{children(room)}</View>}
+</View>
         <View style={[styles.bar, styles.foot, { paddingBottom: bottom }]}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.controls]}>
             {controls}
@@ -62,18 +65,6 @@ export function StageFrame({
         </View>
       </GestureHandlerRootView>
     </ModalLayer>
-  );
-}
-
-/** Takes the stage's spare room, and centres what its children draw to fit that. */
-export function StageRoom({ children }: { children(room: Size): ReactNode }): ReactNode {
-  const [room, setRoom] = useState<Size>({ width: 0, height: 0 });
-  return (
-    <Stack grow onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
-        {children(room)}
-      </Stack>
-    </Stack>
   );
 }
 
@@ -85,6 +76,8 @@ export function squareIn({ width, height }: Size): Size {
 
 const useStyles = themedStyles((colors) => ({
   layer: { flex: 1, overflow: 'hidden', backgroundColor: colors.canvas },
+  room: { flex: 1, pointerEvents: 'box-none' },
+  centred: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
   bar: { backgroundColor: colors.canvas },
   foot: { maxHeight: '45%' },
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center', padding: size.gutter },

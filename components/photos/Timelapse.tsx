@@ -5,8 +5,8 @@ import { NeedsServer } from '@/components/account/NeedsServer';
 import { IconButton } from '@/components/ui/Button';
 import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
-import { usePicture } from '@/hooks/usePhotos';
 import { useReducedMotion } from '@/hooks/useMotion';
+import { usePicture } from '@/hooks/usePhotos';
 import { t } from '@/lib/domain/language';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import { FRAME_RATE } from '@/lib/domain/photos/limits';
@@ -14,7 +14,7 @@ import { SECOND } from '@/lib/domain/time/units';
 
 import { PhotoImage } from './PhotoImage';
 import { RangeSlider } from './RangeSlider';
-import { squareIn, StageFrame, StageRoom } from './StageFrame';
+import { squareIn, StageFrame } from './StageFrame';
 import { TimelapseExport } from './TimelapseExport';
 
 const USUAL_FRAME_RATE = 3;
@@ -68,7 +68,6 @@ export function Timelapse({ photos, onClose }: { photos: GalleryPhoto[]; onClose
       controls={controls}
       onClose={onClose}
     >
-      <StageRoom>
         {(room) => (
           <View style={squareIn(room)}>
             {upcoming.map((photo, ahead) => (
@@ -82,7 +81,6 @@ export function Timelapse({ photos, onClose }: { photos: GalleryPhoto[]; onClose
             ))}
           </View>
         )}
-      </StageRoom>
     </StageFrame>
   );
 }
