@@ -24,16 +24,9 @@ export function useRecordStore(): RecordStore | undefined {
   return useTracker(({ account }) => account?.store);
 }
 
-/** Keys, like pictures, leave memory as soon as no screen needs them. */
 export function useKeyring(): UseQueryResult<Keyring> {
   const userId = useUserId();
-  const query = useQuery({
-    queryKey: ['keyring', userId],
-    queryFn: () => readKeyring(userId),
-    gcTime: 0,
-    retry: false,
-    refetchOnMount: false,
-  });
+  const query = useQuery({ queryKey: ['keyring', userId], queryFn: () => readKeyring(userId), refetchOnMount: false });
   const { refetch } = query;
   useEffect(() => onKeyringChange(() => void refetch({ cancelRefetch: false })), [refetch]);
   return query;
@@ -60,7 +53,6 @@ export function usePicture(photo: PhotoRow, inView = true): Opened {
         (error: Error) => ({ obstacle: error instanceof PhotoUnavailable ? error.obstacle : 'damaged' }),
       ),
     enabled: inView && store !== undefined && !isLocked,
-    gcTime: 0,
     staleTime: Infinity,
     refetchInterval: ({ state }) =>
       state.data?.obstacle === 'offline' || state.data?.obstacle === 'not-uploaded' ? DOWNLOAD_RETRY : false,

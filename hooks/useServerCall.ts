@@ -10,10 +10,10 @@ import { Refusal } from '@/lib/domain/records/context';
 import { useTracker } from '@/lib/store/state';
 import { ApiError } from '@/lib/sync/http';
 
-// Offline, a call should fail with a message and not wait in silence for the network.
-const client = new QueryClient({
-  defaultOptions: { queries: { networkMode: 'always' }, mutations: { networkMode: 'always', gcTime: 0 } },
-});
+// A call fails at once with a message, and does not wait in silence for the network or for another try. Its answer
+// leaves memory as soon as no screen needs it, since it may be a photo or a key.
+const DEFAULTS = { networkMode: 'always', retry: false, gcTime: 0 } as const;
+const client = new QueryClient({ defaultOptions: { queries: DEFAULTS, mutations: DEFAULTS } });
 client.mount();
 
 // One wearer's cached replies must not greet the next.

@@ -19,8 +19,8 @@ import { SignOutRow } from './SignOutRow';
 export function AccountRows({ user }: { user: AccountUser }): ReactNode {
   const server = useTracker((state) => state.server);
   const [sheet, setSheet] = useState<'verify' | 'address' | 'password' | 'invite' | 'server' | null>(null);
-  // The answer goes into the store, and none stays in the cache for the next wearer.
-  useQuery({ queryKey: ['account', user.id], queryFn: refreshUser, gcTime: 0, retry: false });
+  // The answer goes into the store.
+  useQuery({ queryKey: ['account', user.id], queryFn: refreshUser });
 
   const { email, emailVerified, hasPassword, needsAddress } = user;
   const passwordTitle = hasPassword ? t('Change password') : t('Set a password');

@@ -72,9 +72,7 @@ export function ChooseServerSheet({ onClose }: { onClose(): void }): ReactNode {
       <TextField
         label={t('Address or invite link')}
         hint={t('Such as aligners.example.org or 192.168.1.20:3333')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        keypad="url"
         autoFocus
         selectTextOnFocus
         enterKeyHint="go"

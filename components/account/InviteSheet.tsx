@@ -14,13 +14,7 @@ import { fetchInvite } from '@/lib/sync/account';
 const LOOPBACK = /\/\/(localhost|127\.0\.0\.1|\[::1])[:/]/;
 
 export function InviteSheet({ onClose }: { onClose(): void }): ReactNode {
-  const { data: invite, error } = useQuery({
-    queryKey: ['invite'],
-    queryFn: fetchInvite,
-    gcTime: 0,
-    staleTime: Infinity,
-    retry: false,
-  });
+  const { data: invite, error } = useQuery({ queryKey: ['invite'], queryFn: fetchInvite, staleTime: Infinity });
   const sharing = useMutation({ mutationFn: async (link: string) => linkSharing?.share(link) });
   const footer = invite && linkSharing && (
     <Button

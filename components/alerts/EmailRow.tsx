@@ -19,7 +19,8 @@ export function EmailRow(): ReactNode {
   const { emailOn } = useReminderSettings();
   const [isVerifying, setVerifying] = useState(false);
   // Another device may have verified the address and switched email on.
-  useQuery({ queryKey: ['account', user?.id, emailOn], queryFn: refreshUser, enabled: user?.emailVerified === false });
+  const enabled = user?.emailVerified === false;
+  useQuery({ queryKey: ['account', user?.id, emailOn], queryFn: refreshUser, enabled, retry: 3 });
   if (!user)
     return (
       <ListRow

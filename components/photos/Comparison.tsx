@@ -143,24 +143,24 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
       controls={controls}
       onClose={onClose}
     >
-        {(room) =>
-          layout === 'slider' ? (
-            <Wipe before={before} after={after} square={squareIn(room)} percent={percent} onChange={setPercent} />
-          ) : (
-            <View
-              ref={pair}
-              collapsable={false}
-              style={[styles.pair, !isStacked && styles.beside]}
-              testID="compared-pair"
-            >
-              {[before, after].map((photo) => (
-                <View key={photo.id} style={squareIn(halfOf(room))}>
-                  <PhotoImage photo={photo} fit="frame" />
-                </View>
-              ))}
-            </View>
-          )
-        }
+      {(room) =>
+        layout === 'slider' ? (
+          <Wipe before={before} after={after} square={squareIn(room)} percent={percent} onChange={setPercent} />
+        ) : (
+          <View
+            ref={pair}
+            collapsable={false}
+            style={[styles.pair, !isStacked && styles.beside]}
+            testID="compared-pair"
+          >
+            {[before, after].map((photo) => (
+              <View key={photo.id} style={squareIn(halfOf(room))}>
+                <PhotoImage photo={photo} fit="frame" />
+              </View>
+            ))}
+          </View>
+        )
+      }
     </StageFrame>
   );
 }

@@ -93,14 +93,14 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
       <GalleryNotices intake={intake} askForPassphrase={askForPassphrase} />
       {photos.length > 0 && !choosing && (
         <Row wrap align="stretch">
-<HalfButton {...takeButton} />
-<HalfButton {...importButton} />
-</Row>
-)}
-{photos.length > 1 && !choosing && (
-<Row wrap align="stretch">
-<HalfButton icon="compare" label={t('Compare')} onPress={() => choose('compare')} />
-<HalfButton icon="movie" label={t('Time-lapse')} onPress={() => choose('timelapse')} />
+          <HalfButton {...takeButton} />
+          <HalfButton {...importButton} />
+        </Row>
+      )}
+      {photos.length > 1 && !choosing && (
+        <Row wrap align="stretch">
+          <HalfButton icon="compare" label={t('Compare')} onPress={() => choose('compare')} />
+          <HalfButton icon="movie" label={t('Time-lapse')} onPress={() => choose('timelapse')} />
         </Row>
       )}
     </Stack>

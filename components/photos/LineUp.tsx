@@ -147,7 +147,7 @@ function LineUp({ photo, over, onClose }: Lining & { onClose(): void }): ReactNo
       controls={controls}
       onClose={close}
     >
-        {(room) => <Overlay photo={photo} over={over} framing={framing} square={squareIn(room)} onStep={step} />}
+      {(room) => <Overlay photo={photo} over={over} framing={framing} square={squareIn(room)} onStep={step} />}
     </StageFrame>
   );
 }

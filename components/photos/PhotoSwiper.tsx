@@ -44,7 +44,10 @@ function Page({ photo, isCurrent, room, frameRef, onZoomChange }: PageProps): Re
   }, [isCurrent]);
   return (
     <Zoomable ref={zoomable} scale={scale} isDoubleTapEnabled>
-      <View style={[{ top: room.y, height: room.height }, styles.centred]} testID={isCurrent ? 'current-photo' : undefined}>
+      <View
+        style={[{ top: room.y, height: room.height }, styles.centred]}
+        testID={isCurrent ? 'current-photo' : undefined}
+      >
         {photo.data.framing ? (
           <View ref={isCurrent ? frameRef : undefined} collapsable={false} style={squareIn(room)}>
             <PhotoImage photo={photo} fit="frame" />

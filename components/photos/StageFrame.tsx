@@ -55,9 +55,9 @@ export function StageFrame({
             <IconButton icon="close" label={t('Close')} variant="tile" onPress={onClose} testID="stage-close" />
           </Row>
         </View>
-<View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-{children && <View style={styles.centred}>{children(room)}</View>}
-</View>
+        <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+          {children && <View style={styles.centred}>{children(room)}</View>}
+        </View>
         <View style={[styles.bar, styles.foot, { paddingBottom: bottom }]}>
           <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.column, styles.controls]}>
             {controls}

@@ -68,19 +68,15 @@ export function Timelapse({ photos, onClose }: { photos: GalleryPhoto[]; onClose
       controls={controls}
       onClose={onClose}
     >
-        {(room) => (
-          <View style={squareIn(room)}>
-            {upcoming.map((photo, ahead) => (
-              <View
-                key={photo.id}
-                aria-hidden={ahead > 0}
-                style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}
-              >
-                <PhotoImage photo={photo} fit="frame" />
-              </View>
-            ))}
-          </View>
-        )}
+      {(room) => (
+        <View style={squareIn(room)}>
+          {upcoming.map((photo, ahead) => (
+            <View key={photo.id} aria-hidden={ahead > 0} style={[StyleSheet.absoluteFill, ahead > 0 && styles.unseen]}>
+              <PhotoImage photo={photo} fit="frame" />
+            </View>
+          ))}
+        </View>
+      )}
     </StageFrame>
   );
 }

@@ -30,18 +30,20 @@ export function SeriesFilter({ series, chosenId = ALL, onChoose }: SeriesFilterP
         onPress={() => setIsOpen(true)}
         testID="choose-series"
       />
-      <Sheet visible={isOpen} title={t('Show stats for')} onClose={() => setIsOpen(false)}>
-        <ChoiceGroup
-          label={t('Part of the treatment')}
-          hideLabel
-          options={[
-            { value: ALL, label: t('My whole treatment') },
-            ...series.map(({ id, name }) => ({ value: id, label: name })),
-          ]}
-          value={chosenId}
-          onChange={choose}
-        />
-      </Sheet>
+      {isOpen && (
+        <Sheet title={t('Show stats for')} onClose={() => setIsOpen(false)}>
+          <ChoiceGroup
+            label={t('Part of the treatment')}
+            hideLabel
+            options={[
+              { value: ALL, label: t('My whole treatment') },
+              ...series.map(({ id, name }) => ({ value: id, label: name })),
+            ]}
+            value={chosenId}
+            onChange={choose}
+          />
+        </Sheet>
+      )}
     </>
   );
 }

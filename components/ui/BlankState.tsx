@@ -24,15 +24,10 @@ export function BlankState({ icon, busy, title, message, action, children, testI
   const { colors } = useTheme();
   return (
     <View testID={testID} style={styles.blank}>
-      {(busy || icon) && (
-        <View style={styles.disc}>
-          {busy ? (
-            <ActivityIndicator aria-hidden color={colors.sageText} />
-          ) : (
-            icon && <Icon name={icon} size={32} color="sageText" />
-          )}
-        </View>
-      )}
+      <View style={styles.disc}>
+        {busy && <ActivityIndicator aria-hidden color={colors.sageText} />}
+        {icon && <Icon name={icon} size={32} color="sageText" />}
+      </View>
       <Text variant="title" level={2} align="center">
         {title}
       </Text>

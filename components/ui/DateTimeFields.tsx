@@ -1,4 +1,4 @@
-import DateTimePicker, { DateTimePickerAndroid, type AndroidNativeProps } from '@react-native-community/datetimepicker';
+import DateTimePicker, { type AndroidNativeProps, DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { type ReactNode, useState } from 'react';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
 
@@ -11,7 +11,7 @@ import { type WallTime, wallTimeAt } from '@/lib/domain/time/zones';
 import { useTheme } from '@/theme';
 
 import { Button } from './Button';
-import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
+import { ChooserField, type FieldProps } from './FieldFrame';
 import { Sheet } from './Sheet';
 
 export interface DateFieldProps extends FieldProps {
@@ -46,7 +46,6 @@ function SystemPicker({ mode, text, value, minimumDate, maximumDate, onPick, ...
   const { uses24Hours, firstWeekday } = useConventions();
   const { colors, scheme } = useTheme();
   const [open, setOpen] = useState(false);
-  const { label, error, testID } = field;
   const picker = {
     mode,
     value,
@@ -66,27 +65,21 @@ function SystemPicker({ mode, text, value, minimumDate, maximumDate, onPick, ...
     else setOpen(true);
   };
   return (
-    <FieldFrame {...field}>
-      <FieldButton
-        label={label}
-        text={text}
-        icon={mode === 'date' ? 'event' : 'schedule'}
-        error={error}
-        testID={testID}
-        onPress={show}
-      />
-      <Sheet visible={open} title={label} onClose={() => setOpen(false)}>
-        <DateTimePicker
-          {...picker}
-          display={mode === 'date' ? 'inline' : 'spinner'}
-          themeVariant={scheme}
-          accentColor={colors.sage}
-          style={styles.centred}
-          testID="system-picker"
-        />
-        <Button label={t('Done')} onPress={() => setOpen(false)} />
-      </Sheet>
-    </FieldFrame>
+    <ChooserField {...field} text={text} icon={mode === 'date' ? 'event' : 'schedule'} onPress={show}>
+      {open && (
+        <Sheet title={field.label} onClose={() => setOpen(false)}>
+          <DateTimePicker
+            {...picker}
+            display={mode === 'date' ? 'inline' : 'spinner'}
+            themeVariant={scheme}
+            accentColor={colors.sage}
+            style={styles.centred}
+            testID="system-picker"
+          />
+          <Button label={t('Done')} onPress={() => setOpen(false)} />
+        </Sheet>
+      )}
+    </ChooserField>
   );
 }
 

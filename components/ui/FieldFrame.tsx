@@ -64,20 +64,26 @@ export function FieldFrame({ label, hint, error, grow, noteId, children }: Field
   );
 }
 
-interface FieldButtonProps extends Pick<FieldProps, 'label' | 'error' | 'testID'> {
+interface ChooserFieldProps extends FieldProps {
   text: string;
   icon: IconName;
   onPress(): void;
+  /** The chooser's sheet, while it is open. */
+  children: ReactNode;
 }
 
 /** Looks like a text box, and opens a chooser. */
-export function FieldButton({ label, text, icon, error, ...rest }: FieldButtonProps): ReactNode {
+export function ChooserField({ text, icon, onPress, testID, children, ...field }: ChooserFieldProps): ReactNode {
   const styles = useFieldStyles();
+  const box = [styles.box, styles.padded, !!field.error && styles.invalid];
   return (
-    <Tappable aria-label={`${label}: ${text}`} {...rest} style={[styles.box, styles.padded, !!error && styles.invalid]}>
-      <Text grow>{text}</Text>
-      <Icon name={icon} size={20} color="inkMuted" />
-    </Tappable>
+    <FieldFrame {...field}>
+      <Tappable aria-label={`${field.label}: ${text}`} onPress={onPress} testID={testID} style={box}>
+        <Text grow>{text}</Text>
+        <Icon name={icon} size={20} color="inkMuted" />
+      </Tappable>
+      {children}
+    </FieldFrame>
   );
 }
 

@@ -1,15 +1,15 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { Animated, Platform, Switch, useWindowDimensions, View } from 'react-native';
 
+import { useEased } from '@/hooks/useMotion';
 import { haptic } from '@/lib/device/alerts/haptics';
-import { radius, size, space, themedStyles } from '@/theme';
+import { radius, size, space, themedStyles, useTheme } from '@/theme';
 
 import { Card } from './Card';
 import { Icon, type IconName } from './Icon';
 import { Divider, Row, Stack } from './Layout';
 import { Sentence } from './Sentence';
-import { SwitchMark } from './SwitchMark';
-import { Tappable } from './Tappable';
+import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 
 interface ListGroupProps {
@@ -45,13 +45,16 @@ export function ListGroup({ title, footer, children }: ListGroupProps): ReactNod
   );
 }
 
-interface RowContent {
+export interface ListRowProps extends Pick<TappableProps, 'onPress' | 'disabled' | 'role' | 'aria-checked' | 'testID'> {
   title: string;
   subtitle?: string;
   icon?: IconName;
   danger?: boolean;
-  disabled?: boolean;
-  testID?: string;
+  /** A figure or a short state at the end of the row. */
+  value?: string;
+  /** Takes the chevron's place. False leaves it empty. */
+  trailing?: ReactNode;
+  'aria-label'?: string;
 }
 
 /** Past this, a row has no room for its icon, and its value moves under the title. */
@@ -59,12 +62,13 @@ const LARGE_TEXT = 1.3;
 /** A value also moves under the title when it would leave less than this, which is one long German word. */
 const LONG_WORD_WIDTH = 124;
 
-function RowWords({ title, subtitle, icon, danger, value }: RowContent & { value?: string }): ReactNode {
+export function ListRow({ title, subtitle, icon, danger, value, trailing, ...row }: ListRowProps): ReactNode {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const large = fontScale > LARGE_TEXT;
   const ink = danger ? 'danger' : 'ink';
-  return (
+  const { onPress, 'aria-label': label, testID } = row;
+  const content = (
     <>
       {icon && !large && (
         <View style={styles.iconTile}>
@@ -84,36 +88,11 @@ function RowWords({ title, subtitle, icon, danger, value }: RowContent & { value
           </Text>
         ) : null}
       </Row>
-    </>
-  );
-}
-
-export interface ListRowProps extends RowContent {
-  /** A figure or a short state at the end of the row. */
-  value?: string;
-  /** Takes the chevron's place. False leaves it empty. */
-  trailing?: ReactNode;
-  onPress?(): void;
-  'aria-label'?: string;
-}
-
-export function ListRow({
-  trailing,
-  onPress,
-  testID,
-  disabled,
-  'aria-label': label,
-  ...lead
-}: ListRowProps): ReactNode {
-  const styles = useStyles();
-  const content = (
-    <>
-      <RowWords {...lead} />
       {trailing ?? (onPress && <Icon name="chevron-right" size={20} color="inkMuted" />)}
     </>
   );
   return onPress ? (
-    <Tappable onPress={onPress} disabled={disabled} aria-label={label} testID={testID} style={styles.row}>
+    <Tappable {...row} style={styles.row}>
       {content}
     </Tappable>
   ) : (
@@ -129,24 +108,42 @@ export function ListRow({
   );
 }
 
-export interface SwitchRowProps extends RowContent {
+const KNOB_TRAVEL = 20;
+
+/** react-native-web's switch is a checkbox input, which may not sit inside the row that is the real control. */
+function DrawnSwitch({ on }: { on: boolean }): ReactNode {
+  const styles = useStyles();
+  const translateX = useEased(on ? KNOB_TRAVEL : 0, 150);
+  return (
+    <View style={[styles.track, on && styles.trackOn]}>
+      <Animated.View style={[styles.knob, { transform: [{ translateX }] }]} />
+    </View>
+  );
+}
+
+export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled' | 'testID'> {
   value: boolean;
   onChange(value: boolean): void;
 }
 
-/** The whole row is the switch. */
-export function SwitchRow({ value, onChange, testID, disabled, ...lead }: SwitchRowProps): ReactNode {
+/** The whole row is the switch. The one at its end is only a picture. */
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const { colors } = useTheme();
   const flip = (): void => {
     haptic('select');
     onChange(!value);
   };
-  return (
-    <Tappable role="switch" aria-checked={value} onPress={flip} disabled={disabled} testID={testID} style={styles.row}>
-      <RowWords {...lead} />
-      <SwitchMark on={value} />
-    </Tappable>
+  const picture = (
+    <View aria-hidden style={styles.inert}>
+      {Platform.OS === 'web' ? (
+        <DrawnSwitch on={value} />
+      ) : (
+        <Switch value={value} trackColor={{ true: colors.sage, false: colors.outline }} thumbColor={colors.knob} />
+      )}
+    </View>
   );
+  return <ListRow {...row} role="switch" aria-checked={value} onPress={flip} trailing={picture} />;
 }
 
 const useStyles = themedStyles((colors) => ({
@@ -163,4 +160,8 @@ const useStyles = themedStyles((colors) => ({
   },
   words: { flexGrow: 1, flexShrink: 1 },
   iconTile: { padding: space.sm, borderRadius: radius.control - 2, backgroundColor: colors.track },
+  inert: { pointerEvents: 'none' },
+  track: { width: 50, padding: 3, borderRadius: radius.pill, backgroundColor: colors.outline },
+  trackOn: { backgroundColor: colors.sage },
+  knob: { width: 24, height: 24, borderRadius: radius.pill, backgroundColor: colors.knob },
 }));

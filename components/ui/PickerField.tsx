@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { t } from '@/lib/domain/language';
 import { space } from '@/theme';
 
-import { FieldButton, FieldFrame, type FieldProps } from './FieldFrame';
+import { ChooserField, type FieldProps } from './FieldFrame';
 import { Icon } from './Icon';
 import { Divider } from './Layout';
 import { ListRow } from './List';
@@ -86,26 +86,19 @@ export function PickerField<Value extends string>({
   ...field
 }: PickerFieldProps<Value>): ReactNode {
   const [open, setOpen] = useState(false);
-  const { label, error, testID } = field;
   const text = options.find((option) => option.value === value)?.label ?? (value || placeholder);
   const choose = (chosen: Value): void => {
     setOpen(false);
     onChange(chosen);
   };
   return (
-    <FieldFrame {...field}>
-      <FieldButton
-        label={label}
-        text={text}
-        icon="expand-more"
-        error={error}
-        testID={testID}
-        onPress={() => setOpen(true)}
-      />
-      <Sheet visible={open} title={label} scroll={false} onClose={() => setOpen(false)}>
-        <OptionList options={options} value={value} onChange={choose} testID={testID} />
-      </Sheet>
-    </FieldFrame>
+    <ChooserField {...field} text={text} icon="expand-more" onPress={() => setOpen(true)}>
+      {open && (
+        <Sheet title={field.label} scroll={false} onClose={() => setOpen(false)}>
+          <OptionList options={options} value={value} onChange={choose} testID={field.testID} />
+        </Sheet>
+      )}
+    </ChooserField>
   );
 }
 

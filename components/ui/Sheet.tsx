@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Animated, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { type ReactNode, useRef, useState } from 'react';
+import { Animated, Platform, ScrollView, StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useEased } from '@/hooks/useMotion';
@@ -13,12 +13,46 @@ import { oncePerTap } from './double-tap';
 import { AboveKeyboard, useIsKeyboardUp } from './keyboard';
 import { Row, Stack } from './Layout';
 import { ModalLayer } from './ModalLayer';
-import { SheetBody } from './SheetBody';
 import { Text } from './Text';
 
+/** Room under a field for its hint or error. */
+const NOTE_ROOM = space.xxl;
+
+/** The part of a sheet that scrolls. Lines above and below show when there is more than fits. */
+function ScrollingBody({ children }: { children: ReactNode }): ReactNode {
+  const styles = useStyles();
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const [room, setRoom] = useState(Infinity);
+  const [needed, setNeeded] = useState(0);
+
+  // Android and browsers keep the focused field in view when the keyboard shrinks the sheet. iOS does not.
+  const revealFocusedField = (height: number): void => {
+    if (Platform.OS !== 'ios' || !content.current) return;
+    TextInput.State.currentlyFocusedInput()?.measureLayout(content.current, (_left, top, _width, fieldHeight) =>
+      scroller.current?.scrollTo({ y: Math.max(0, Math.min(top, top + fieldHeight + NOTE_ROOM - height)) }),
+    );
+  };
+  return (
+    <ScrollView
+      ref={scroller}
+      keyboardShouldPersistTaps="handled"
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (layout.height < room) revealFocusedField(layout.height);
+        setRoom(layout.height);
+      }}
+      onContentSizeChange={(_width, height) => setNeeded(height)}
+      style={[styles.body, styles.lined, needed > room + space.sm && styles.overflowing]}
+      testID="sheet-body"
+    >
+      <View ref={content} collapsable={false} style={styles.content}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+}
+
 export interface SheetProps {
-  /** A hidden sheet mounts nothing, so a form inside starts afresh each time. */
-  visible?: boolean;
   title: string;
   eyebrow?: string;
   onClose(): void;
@@ -32,7 +66,17 @@ export interface SheetProps {
   testID?: string;
 }
 
-function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, children, testID }: SheetProps): ReactNode {
+/** It is open for as long as it is mounted, so a form inside starts afresh each time. */
+export function Sheet({
+  title,
+  eyebrow,
+  onClose,
+  dirty,
+  footer,
+  scroll = true,
+  children,
+  testID,
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const { top, bottom } = useSafeAreaInsets();
   // On a tablet it floats in the middle, near what was tapped.
@@ -72,7 +116,7 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
             <IconButton icon="close" label={t('Close', { context: 'verb' })} onPress={close} testID="sheet-close" />
           </Row>
           {scroll ? (
-            <SheetBody style={styles.content}>{children}</SheetBody>
+            <ScrollingBody>{children}</ScrollingBody>
           ) : (
             <View style={[styles.body, styles.content]}>{children}</View>
           )}
@@ -81,10 +125,6 @@ function OpenSheet({ title, eyebrow, onClose, dirty, footer, scroll = true, chil
       </AboveKeyboard>
     </ModalLayer>
   );
-}
-
-export function Sheet({ visible = true, ...sheet }: SheetProps): ReactNode {
-  return visible ? <OpenSheet {...sheet} /> : null;
 }
 
 const SIDE = size.gutter + space.xs;
@@ -103,6 +143,8 @@ const useStyles = themedStyles((colors) => ({
   floating: { maxWidth: 520, marginBottom: space.xxl, borderRadius: radius.sheet },
   header: { paddingLeft: SIDE, paddingRight: space.sm, paddingTop: space.lg, paddingBottom: space.xs },
   body: { flexGrow: 0, flexShrink: 1 },
+  lined: { borderTopWidth: 1, borderBottomWidth: 1, borderColor: 'transparent' },
+  overflowing: { borderColor: colors.borderStrong },
   content: { gap: space.lg, paddingHorizontal: SIDE, paddingVertical: space.sm },
   footer: { gap: space.sm, paddingHorizontal: SIDE, paddingTop: space.sm, paddingBottom: space.xs },
 }));

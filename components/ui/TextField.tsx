@@ -16,10 +16,11 @@ const KEYPADS = {
   password: VERBATIM,
   number: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
+  url: { ...VERBATIM, inputMode: 'url' },
   search: { ...VERBATIM, inputMode: 'search' },
 } satisfies Record<string, TextInputProps>;
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus'> {
   /** `password` also hides the text, with a button to show it. */
   keypad?: keyof typeof KEYPADS;
   /** A unit, shown at the end of the box. */
@@ -36,7 +37,6 @@ export function TextField({
   keypad = 'text',
   suffix,
   hideLabel,
-  onFocus,
   onBlur,
   ...input
 }: TextFieldProps): ReactNode {
@@ -62,10 +62,7 @@ export function TextField({
           keyboardAppearance={scheme}
           {...KEYPADS[keypad]}
           {...input}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
+          onFocus={() => setFocused(true)}
           onBlur={(event) => {
             setFocused(false);
             onBlur?.(event);

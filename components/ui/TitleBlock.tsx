@@ -34,23 +34,25 @@ interface TitleBlockProps {
   eyebrow?: string;
   /** Shows a back button, and says where it leads after a direct link. */
   back?: Href;
-  /** Replaces what the back button does, to ask first or to step back within the screen. */
-  onBack?(): void;
   trailing?: ReactNode;
   /** Sits beside the eyebrow. For a status whose words could crowd the title. */
   badge?: ReactNode;
   /** The browser tab's title, where the heading would make a poor one. */
   pageTitle?: string;
-  /** For a heading that is a sentence: smaller, and on a line of its own under the eyebrow and `trailing`. */
-  sentence?: boolean;
 }
 
 /** About 30 characters of the title's type span this many times its size. */
 const SENTENCE_EMS = 11;
 const EYEBROW_SCALE = 1.3;
 
-/** Keeps one height while its words change, so that nothing below it moves under a finger. */
-function SentenceTitle({ title, eyebrow, trailing }: TitleBlockProps): ReactNode {
+/** A heading that is a sentence. It keeps one height as its words change, so nothing below it moves under a finger. */
+export function SentenceTitle({
+  title,
+  eyebrow,
+  trailing,
+  pageTitle = title,
+}: Omit<TitleBlockProps, 'back' | 'badge'>): ReactNode {
+  usePageTitle(pageTitle);
   const { width, fontScale } = useWindowDimensions();
   const room = width - 2 * size.gutter;
   const fontSize = Math.min(typography.title.fontSize, Math.floor(room / SENTENCE_EMS));
@@ -72,29 +74,17 @@ function SentenceTitle({ title, eyebrow, trailing }: TitleBlockProps): ReactNode
   );
 }
 
-export function TitleBlock({
-  title,
-  eyebrow,
-  back,
-  onBack,
-  trailing,
-  badge,
-  pageTitle = title,
-  sentence,
-}: TitleBlockProps): ReactNode {
+export function TitleBlock({ title, eyebrow, back, trailing, badge, pageTitle = title }: TitleBlockProps): ReactNode {
   usePageTitle(pageTitle);
   const besideButtons = useTitleBesideButtons();
-
-  const leave = onBack ?? (back && (() => goBack(back)));
-  if (sentence) return <SentenceTitle title={title} eyebrow={eyebrow} trailing={trailing} />;
   return (
     <Row gap="md">
-      {leave ? (
+      {back ? (
         <IconButton
           icon="chevron-left"
           label={t('Back', { context: 'go back' })}
           variant="tile"
-          onPress={leave}
+          onPress={() => goBack(back)}
           testID="back"
         />
       ) : null}
@@ -107,7 +97,7 @@ export function TitleBlock({
             {badge}
           </Row>
         ) : null}
-        <Text variant={leave ? 'title' : 'display'} level={1} style={leave && besideButtons}>
+        <Text variant={back ? 'title' : 'display'} level={1} style={back ? besideButtons : undefined}>
           {title}
         </Text>
       </Stack>

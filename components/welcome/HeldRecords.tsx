@@ -39,7 +39,6 @@ export function HeldRecords({ held, onGone }: { held: HeldAccount; onGone(): voi
       return wasWiped;
     },
     refetchInterval: DELETION_CHECK_INTERVAL,
-    gcTime: 0,
   });
   const wiping = useMutation({ mutationFn: () => askToRemoveHeld(held), onSuccess: onGone });
   const { email, isLeaving } = held;

@@ -17,9 +17,7 @@ export function InviteField(): ReactNode {
     <TextField
       label={t('Invite link')}
       hint={t('Paste the whole link.')}
-      inputMode="url"
-      autoCapitalize="none"
-      autoCorrect={false}
+      keypad="url"
       value={typed}
       onChangeText={(text) => {
         setTyped(text);

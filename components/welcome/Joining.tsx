@@ -27,21 +27,11 @@ function optionFor(place: string, records: Records): PlanOption {
 /** Finishes a sign-in that brings this device's records along, also one that a restart cut short. */
 export function Joining(): ReactNode {
   const [chosen, setChosen] = useState<Arrival[]>([]);
-  const {
-    data: clash,
-    error,
-    isFetching,
-    refetch,
-  } = useQuery({
-    queryKey: ['joining', chosen],
-    queryFn: () => join(chosen),
-    gcTime: 0,
-    staleTime: Infinity,
-    retry: false,
-  });
+  const joining = useQuery({ queryKey: ['joining', chosen], queryFn: () => join(chosen), staleTime: Infinity });
+  const { data: clash, error } = joining;
   const givingUp = useMutation({ mutationFn: giveUpJoining });
 
-  if (isFetching || !(clash || error))
+  if (joining.isFetching || !(clash || error))
     return (
       <Card>
         <BlankState busy title={t('Bringing your records along')} />
@@ -65,7 +55,7 @@ export function Joining(): ReactNode {
                 : t('There is no room on this device to bring your records along. Free some storage and try again.')
             }
           />
-          <Button label={t('Try again')} onPress={() => refetch()} testID="retry-joining" />
+          <Button label={t('Try again')} onPress={() => joining.refetch()} testID="retry-joining" />
         </>
       )}
       <ErrorText message={givingUp.error?.message} />

@@ -206,6 +206,18 @@ test('of 300 photos only the first screen is decrypted, newest first', async () 
   expect(cipherLog.decrypted.filter((id) => records().Photo.get(id))).toHaveLength(pictures().length);
 });
 
+test('once the list has measured its lines, those in view are decrypted and the next is not', async () => {
+  await openGallery({ count: 20 });
+  const layOut = (element, y, height) =>
+    fireEvent(element, 'layout', { nativeEvent: { layout: { x: 0, y, width: 750, height } } });
+  layOut(screen.getByTestId('photo-grid'), 0, 700);
+  const tiles = screen.getAllByTestId('photo-tile');
+  for (const line of [0, 1, 2, 3]) layOut(tiles[4 * line], 200 + 200 * line, 200);
+  await settle(100);
+  await settle(100);
+  expect(pictures().map(textOf)).toEqual(Array.from({ length: 12 }, (_, index) => `photo ${20 - index}`));
+});
+
 test('a swipe moves one photo on, and a nudge does not', async () => {
   await openGallery({ count: 3 });
   await press(screen.getAllByTestId('photo-tile')[0]);

@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { SyncBadge } from '@/components/shell/SyncBadge';
 import { Screen } from '@/components/ui/Screen';
-import { TitleBlock } from '@/components/ui/TitleBlock';
+import { SentenceTitle } from '@/components/ui/TitleBlock';
 import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useMinutesSince, useCurrentBreak } from '@/hooks/useBreaks';
@@ -34,8 +34,7 @@ export default function TodayScreen(): ReactNode {
   const headline = wasAway ? t('Welcome back.') : (changeDay ?? (outlook && headlineOf(outlook, isOverLimit)));
   return (
     <Screen backdrop={isOverLimit ? 'flushed' : lastOut ? 'clay' : 'sage'}>
-      <TitleBlock
-        sentence
+      <SentenceTitle
         eyebrow={today}
         title={headline ?? t('Welcome.')}
         pageTitle={t('Today')}
