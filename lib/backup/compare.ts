@@ -10,15 +10,6 @@ interface Differences extends Missing {
   toMerge: SyncRecord[];
 }
 
-export async function stillMissing(store: RecordStore, deleted: SyncRecord[], photoIds: string[]): Promise<Missing> {
-  let missing!: Missing;
-  await store.perform((records, occasion) => {
-    missing = missingFrom(records, occasion, deleted, photoIds);
-    return [];
-  });
-  return missing;
-}
-
 export async function compareWithStore(
   store: RecordStore,
   { records, photoIds }: Backup,
@@ -34,5 +25,5 @@ export async function compareWithStore(
     }
     return { toMerge: await flatMapInSteps(records, ifNew, onWorkStep), deletedSince: deleted };
   }, onStep);
-  return { toMerge, ...(await stillMissing(store, deletedSince, photoIds)) };
+  return { toMerge, ...missingFrom(store.snapshot.records, store.occasion, deletedSince, photoIds) };
 }

@@ -1,6 +1,6 @@
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import type { Backup } from '@/lib/domain/backup/archive';
-import { bringBack, type Missing } from '@/lib/domain/backup/bring-back';
+import { bringBack, type Missing, missingFrom } from '@/lib/domain/backup/bring-back';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
@@ -11,7 +11,7 @@ import { adoptRecords, type PlanToKeep } from '@/lib/store/adopt';
 import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 
-import { compareWithStore, stillMissing } from './compare';
+import { compareWithStore } from './compare';
 import { countBackup } from './make';
 
 interface RestoreChoices {
@@ -93,6 +93,11 @@ export async function restoreBackup(
   // On a new phone, the file that holds everything is the last backup, so the wearer is not asked for one at once.
   if (LAST_BACKUP.read(records) === null && records.Photo.rows().length === backup.photoIds.length)
     await countBackup(store, backup.madeAt);
-  const skipped = await stillMissing(store, [...canComeBack, ...cannotComeBack], backup.photoIds);
+  const skipped = missingFrom(
+    store.snapshot.records,
+    store.occasion,
+    [...canComeBack, ...cannotComeBack],
+    backup.photoIds,
+  );
   return { skipped, repairedPhotos: repaired.length };
 }

@@ -10,10 +10,12 @@ import type { SyncState } from './header';
 import { type Author, nextVersion } from './next-version';
 import type { Repository } from './repository';
 import { recordsIn } from './shards';
-import { revisedSnapshot, tableOver } from './snapshot';
+import { revisedSnapshot } from './snapshot';
 import { isShown, type Replacement, type StoredRecord } from './stored-record';
 
 const RECORDS_IN_A_STEP = 100;
+
+export const ARCHIVE_NEEDED = new Error('This work needs the archive.');
 
 function timeChangedBy({ before, after }: Replacement): Instant {
   if (before?.data === after.data) return Infinity;
@@ -25,18 +27,33 @@ function timeChangedBy({ before, after }: Replacement): Instant {
 /** One write in the making. Nothing in it is visible outside until the repository has saved it. */
 export class Draft {
   private readonly unsaved = new Map<StoredRecord['entity'], Map<string, StoredRecord>>();
+  records: Records;
   sync: SyncState;
 
   constructor(
     private readonly repository: Repository,
-    public records: Records,
     readonly now: Instant,
   ) {
+    this.records = repository.records;
     this.sync = repository.header.sync;
   }
 
-  written(onStep: OnStep): Promise<StoredRecord[]> {
-    return recordsIn(this.unsaved.values(), onStep);
+  get changesNothing(): boolean {
+    return this.unsaved.size === 0 && this.sync === this.repository.header.sync;
+  }
+
+  /** False when another tab has written since this draft was begun. Nothing is saved then. */
+  async save(onStep: OnStep): Promise<boolean> {
+    if (!(await this.repository.write(await recordsIn(this.unsaved.values(), onStep), this.sync, onStep))) return false;
+    // This draft's tables live on, and must not hide the versions that later writes save beneath them.
+    for (const table of this.unsaved.values()) table.clear();
+    this.repository.records = this.records;
+    return true;
+  }
+
+  /** For work that learns only on the way that it needs older records. It is stopped, and run again once they are read. */
+  needArchive(): void {
+    if (!this.repository.isWhole) throw ARCHIVE_NEEDED;
   }
 
   /** Tombstones included. */
@@ -102,9 +119,7 @@ export class Draft {
       if (!this.unsaved.has(record.entity)) this.unsaved.set(record.entity, new Map());
       this.unsaved.get(record.entity)!.set(record.id, record);
     }
-    this.records = revisedSnapshot(this.records, replacements, (entity) =>
-      tableOver(this.repository.shards.table(entity), this.unsaved.get(entity)),
-    );
+    this.records = revisedSnapshot(this.records, replacements, this.repository.shards, this.unsaved);
     return replacements.reduce((earliest, change) => Math.min(earliest, timeChangedBy(change)), Infinity);
   }
 

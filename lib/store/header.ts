@@ -38,7 +38,7 @@ export interface Header {
   sync: SyncState;
 }
 
-const NO_ARCHIVE: ArchiveSummary = { shardCount: 0, before: 0, withPending: [], revision: 0 };
+export const NO_ARCHIVE: ArchiveSummary = { shardCount: 0, before: 0, withPending: [], revision: 0 };
 
 export function firstHeader(deviceId: string): Header {
   const sync = {

@@ -100,9 +100,5 @@ export async function withStore<Result>(
 export async function takeOwnDeviceId(userId: string): Promise<void> {
   const deviceId = (await deviceSecrets.read(SECRET_NAMES.deviceId(userId))) ?? newId();
   await deviceSecrets.write(SECRET_NAMES.deviceId(userId), deviceId);
-  await withStore(userId, (store) =>
-    store.transactOnRecent((draft) => {
-      draft.sync = { ...draft.sync, deviceId };
-    }),
-  );
+  await withStore(userId, (store) => store.changeSync({ deviceId }));
 }

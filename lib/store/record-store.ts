@@ -1,6 +1,6 @@
 import type { KeyValueStore } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
-import { type Edit, Refusal } from '@/lib/domain/records/context';
+import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
@@ -8,13 +8,12 @@ import type { Instant } from '@/lib/domain/time/units';
 import type { Zone } from '@/lib/domain/time/zones';
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 
-import { Draft } from './draft';
+import { ARCHIVE_NEEDED, Draft } from './draft';
 import type { SyncState } from './header';
 import { RightOfWay } from './long-work';
 import { archiveTest, recentFrom } from './recent';
 import { type Archive, Repository } from './repository';
 import { SHARD_CAPACITY } from './shards';
-import { type Indexes, indexesAfter, NO_INDEXES, revisedSnapshot, snapshotOf, tableOver } from './snapshot';
 import { STORE_FORMAT, type StoredRecord } from './stored-record';
 import { upgradeFrom } from './upgrade';
 
@@ -43,7 +42,6 @@ export interface StoreSnapshot {
 }
 
 type Work<Result = void> = (draft: Draft, onStep: OnStep) => Result | Promise<Result>;
-type SortedArchive = Archive & { indexes: Indexes };
 
 /** One wearer's records on this device. Every write is saved before anything is told of it. */
 export class RecordStore {
@@ -51,24 +49,20 @@ export class RecordStore {
   private readonly rightOfWay = new RightOfWay();
   private readonly listeners = new Set<(snapshot: StoreSnapshot) => void>();
   private closed = false;
-  private current: StoreSnapshot;
+  private current!: StoreSnapshot;
   private readingArchive: Promise<void> | null = null;
   private archiving: Promise<void> | null = null;
 
   private constructor(
     private readonly repository: Repository,
     private readonly device: StoreDevice,
-    userId: string,
-  ) {
-    this.current = this.snapshotWith(snapshotOf(repository, userId));
-  }
+  ) {}
 
   /** Reads the recent records. Throws if storage cannot be read, which is not the same as its being empty. */
   static async open(userId: string, device: StoreDevice): Promise<RecordStore> {
     const repository = new Repository(device.storage, userId, device.newId());
-    await repository.refresh();
-    const store = new RecordStore(repository, device, userId);
-    await store.coverRecentDays();
+    const store = new RecordStore(repository, device);
+    await store.readStorage();
     // On a full disk the records still open, and the upgrade goes with the first write that succeeds.
     if (repository.header.format < STORE_FORMAT) await store.transact(() => undefined).catch(() => undefined);
     return store;
@@ -76,6 +70,12 @@ export class RecordStore {
 
   get snapshot(): StoreSnapshot {
     return this.current;
+  }
+
+  /** What an edit that was asked for now would be told. */
+  get occasion(): Occasion {
+    const { deviceId, clockOffset } = this.current.sync;
+    return { now: this.device.now(), deviceZone: this.device.zone(), deviceId, clockOffset, newId: this.device.newId };
   }
 
   subscribe(listener: (snapshot: StoreSnapshot) => void): () => void {
@@ -86,8 +86,9 @@ export class RecordStore {
   /** Reads the archive, and resolves once the snapshot holds every record. Taps are saved meanwhile. */
   whenWhole(): Promise<void> {
     if (this.current.isWhole) return Promise.resolve();
-    return (this.readingArchive ??= this.readArchive()
-      .then((archive) => this.queue(() => this.readOthersWrites().then(() => this.addArchive(archive))))
+    return (this.readingArchive ??= this.repository
+      .readArchive()
+      .then((archive) => this.queue(() => this.readStorage(archive)))
       .finally(() => (this.readingArchive = null)));
   }
 
@@ -117,10 +118,17 @@ export class RecordStore {
     return this.whenWhole().then(() => this.transactOnRecent(work, onStep));
   }
 
-  /** As `transact`, for work that needs no archived record. */
+  /** As `transact`, for work that needs no archived record, or else calls `draft.needArchive`. */
   transactOnRecent<Result>(work: Work<Result>, onStep?: OnStep): Promise<Result> {
     const queueWrite = (step: OnStep): Promise<Result> => this.queue(() => this.write(work, step));
-    return onStep ? this.rightOfWay.afterTaps(onStep, queueWrite) : queueWrite(NO_PAUSES);
+    const written = onStep ? this.rightOfWay.afterTaps(onStep, queueWrite) : queueWrite(NO_PAUSES);
+    return written.catch((error: unknown) =>
+      error === ARCHIVE_NEEDED ? this.transact(work, onStep) : Promise.reject(error),
+    );
+  }
+
+  changeSync(change: Partial<SyncState>): Promise<void> {
+    return this.transactOnRecent((draft) => void (draft.sync = { ...draft.sync, ...change }));
   }
 
   /** Follows every write, and never rejects: if it fails, the records stay where they are until the next one. */
@@ -134,7 +142,7 @@ export class RecordStore {
 
   /** Picks up what another tab has written. */
   refresh(): Promise<void> {
-    return this.queue(async () => (this.closed ? undefined : this.readOthersWrites()));
+    return this.queue(async () => (this.closed ? undefined : this.readStorage()));
   }
 
   /** Resolves once the writes under way are done. None is accepted afterwards. */
@@ -147,26 +155,24 @@ export class RecordStore {
   private async write<Result>(work: Work<Result>, onStep: OnStep): Promise<Result> {
     if (this.closed) throw new Refusal(t('You are signed out, so this was not saved.'));
     for (;;) {
-      await this.readOthersWrites();
-      const { format, sync: savedSync } = this.repository.header;
-      const draft = new Draft(this.repository, this.current.records, this.device.now());
+      await this.readStorage();
+      const { format } = this.repository.header;
+      const draft = new Draft(this.repository, this.device.now());
       upgradeFrom(format, draft);
       const result = await work(draft, partOf(onStep, 0, 2 / 3));
-      const { sync, records } = draft;
-      const written = await draft.written(partOf(onStep, 2 / 3, 1));
-      if (written.length === 0 && sync === savedSync && format === STORE_FORMAT) return result;
-      if (!(await this.repository.write(written, sync, partOf(onStep, 2 / 3, 1)))) continue;
-      this.publish(this.withoutDraftLayer(records));
+      if (draft.changesNothing && format === STORE_FORMAT) return result;
+      if (!(await draft.save(partOf(onStep, 2 / 3, 1)))) continue;
+      this.publish();
       void this.archiveOldRecords();
       return result;
     }
   }
 
   private workOf(edits: Edit | Edit[], author: 'wearer' | 'app'): Work {
-    const [now, deviceZone] = [this.device.now(), this.device.zone()];
+    const asked = this.occasion;
     return async (draft, onStep) => {
-      const { deviceId, clockOffset } = draft.sync;
-      const occasion = { now, deviceZone, deviceId, clockOffset, newId: this.device.newId };
+      // A write that was ahead of this one in the queue may have changed these two.
+      const occasion = { ...asked, deviceId: draft.sync.deviceId, clockOffset: draft.sync.clockOffset };
       const all = [edits].flat();
       for (const [index, edit] of all.entries()) {
         const breakBefore = currentBreak(draft.records);
@@ -180,73 +186,29 @@ export class RecordStore {
   /** Answers whether any moved. They wait until they fill a shard. */
   private async archiveSome(): Promise<boolean> {
     if (this.closed) return false;
-    await this.readOthersWrites();
+    await this.readStorage();
     const now = this.device.now();
     const from = recentFrom(this.current.records, now);
     const old = this.repository.shards.findRecent(archiveTest(from, now), ARCHIVED_PER_TURN);
     return old.length >= SHARD_CAPACITY && this.repository.moveToArchive(old, from);
   }
 
-  private async readOthersWrites(): Promise<void> {
-    const changed = await this.repository.refresh();
-    const { records, sync } = this.current;
-    if (changed === 'all') this.publish(snapshotOf(this.repository, records.userId));
-    else if (changed.length > 0 || sync !== this.repository.header.sync)
-      this.publish(revisedSnapshot(records, changed, this.savedTable));
-    await this.coverRecentDays();
-  }
-
-  /** The archive holds some of the recent days after the clock has been put back, or the wear before them deleted. */
-  private async coverRecentDays(): Promise<void> {
-    const { isWhole, records } = this.current;
-    if (isWhole || this.repository.header.archive.before <= recentFrom(records, this.device.now())) return;
-    await this.addArchive(await this.readArchive());
-  }
-
-  /** Sorts each few shards as they arrive, since years of taps at once would hold up the screen. */
-  private async readArchive(): Promise<SortedArchive> {
+  /** Catches up with what storage holds, which another tab may have changed. `archive` is added if it is given. */
+  private async readStorage(archive?: Archive): Promise<void> {
     const { repository } = this;
-    let indexes = NO_INDEXES;
-    const read = await repository.readArchive(repository.header.archive, (added) => {
-      indexes = indexesAfter(indexes, added);
-    });
-    return { ...read, indexes };
+    await repository.refresh();
+    const { isWhole, header, records } = repository;
+    // The archive holds some of the recent days after the clock has been put back, or the wear before them deleted.
+    const lacksRecentDays = !isWhole && header.archive.before > recentFrom(records, this.device.now());
+    if (archive || lacksRecentDays) await repository.addArchive(archive);
+    if (repository.records !== this.current?.records || repository.header.sync !== this.current.sync) this.publish();
   }
 
-  private async addArchive(read: SortedArchive): Promise<void> {
-    if (this.current.isWhole) return;
-    const archive = read.revision === this.repository.header.archive.revision ? read : await this.readArchive();
-    const indexes = indexesAfter(archive.indexes, this.repository.addArchive(archive));
-    this.publish(snapshotOf(this.repository, this.current.records.userId, indexes));
-  }
-
-  private savedTable = (entity: string): unknown => tableOver(this.repository.shards.table(entity));
-
-  private withoutDraftLayer(drafted: Records): Records {
-    if (drafted === this.current.records) return drafted;
-    const tables = Object.entries(drafted).map(([name, value]) => {
-      const isNewTable =
-        name !== 'history' && name !== 'events' && value !== this.current.records[name as keyof Records];
-      return [name, isNewTable ? this.savedTable(name) : value];
-    });
-    return Object.fromEntries(tables);
-  }
-
-  private snapshotWith(records: Records): StoreSnapshot {
-    const { header, shards, isWhole } = this.repository;
-    const hasUnreadPending = !isWhole && header.archive.withPending.length > 0;
-    return {
-      records,
-      sync: header.sync,
-      pending: [...shards.pending],
-      revision: header.revision,
-      isWhole,
-      hasUnreadPending,
-    };
-  }
-
-  private publish(records: Records): void {
-    this.current = this.snapshotWith(records);
+  private publish(): void {
+    const { records, header, shards, isWhole } = this.repository;
+    const { sync, revision, archive } = header;
+    const hasUnreadPending = !isWhole && archive.withPending.length > 0;
+    this.current = { records, sync, pending: shards.pending(), revision, isWhole, hasUnreadPending };
     for (const listener of this.listeners) listener(this.current);
   }
 }

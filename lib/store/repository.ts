@@ -2,14 +2,24 @@
 import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
 import { Refusal } from '@/lib/domain/records/context';
-import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
+import type { Records } from '@/lib/domain/records/table';
+import { NO_PAUSES, type OnStep, partOf, piecesOf } from '@/lib/domain/steps';
 import type { Instant } from '@/lib/domain/time/units';
 
-import { firstHeader, type Header, noticingDamage, parseHeader, type SyncState } from './header';
+import { firstHeader, type Header, NO_ARCHIVE, noticingDamage, parseHeader, type SyncState } from './header';
 import { STORAGE_KEYS } from './keys';
 import { latestMomentOf } from './recent';
-import { inShards, isArchived, type ShardContents, Shards } from './shards';
-import { packShard, type Replacement, STORE_FORMAT, type StoredRecord, storedText, unpackShard } from './stored-record';
+import { FULL_SHARD, isArchived, type ReadShard, type ShardContents, Shards } from './shards';
+import { type Indexes, indexesAfter, NO_INDEXES, revisedSnapshot, snapshotOf } from './snapshot';
+import {
+  inBatches,
+  isPending,
+  packShard,
+  STORE_FORMAT,
+  type StoredRecord,
+  storedText,
+  unpackShard,
+} from './stored-record';
 
 const REMEMBERED_WRITES = 32;
 /** Few enough that a tap or a frame gets its turn between two reads. */
@@ -19,11 +29,14 @@ const SHARDS_PER_READ = 4;
 export interface Archive {
   revision: number;
   shards: Shards;
+  indexes: Indexes;
 }
 
 export class Repository {
   header: Header;
   shards = new Shards();
+  /** What the shards hold, as the rules read it. The first `refresh` sets it. */
+  records!: Records;
   /** Whether `shards` includes the archive. Once it does, it always will. */
   isWhole = false;
   /** Undefined until loaded, and again after a failed write, when the disk may differ from memory. */
@@ -32,7 +45,7 @@ export class Repository {
 
   constructor(
     private readonly storage: KeyValueStore,
-    userId: string,
+    private readonly userId: string,
     deviceId: string,
   ) {
     this.header = firstHeader(deviceId);
@@ -43,11 +56,11 @@ export class Repository {
     };
   }
 
-  /** Reads what is new on disk. Answers `all` after loading afresh, or else the records that another tab changed. */
-  async refresh(): Promise<'all' | Replacement[]> {
+  /** Reads what is new on disk. After another tab's write, that is only the shards which it wrote. */
+  async refresh(): Promise<void> {
     if (this.headerText === undefined) return this.load();
     const text = await this.readHeader();
-    if (text === this.headerText) return [];
+    if (text === this.headerText) return;
     // Another tab has wiped this wearer, and a write now would leave their data behind.
     if (text === null) throw new Refusal(t('You have been signed out in another tab, so this was not saved.'));
     const header = parseHeader(text);
@@ -61,30 +74,31 @@ export class Repository {
 
     const changed = this.shards.adoptAll(numbers.map((number, index) => [number, shards[index]]));
     [this.header, this.headerText] = [noticingDamage(header, this.shards.unreadable), text];
-    return changed;
+    this.records = revisedSnapshot(this.records, changed, this.shards);
   }
 
-  /** Changes nothing, so it may run beside writes. `onRead` is told what each read adds. `addArchive` takes the result. */
-  async readArchive(
-    { shardCount, revision } = this.header.archive,
-    onRead?: (added: Replacement[]) => void,
-  ): Promise<Archive> {
-    const unread = Array.from({ length: shardCount }, (_, index) => -1 - index);
+  /**
+   * Changes nothing, so it may run beside writes. `addArchive` takes the result.
+   * It sorts each few shards as they arrive, since years of taps at once would hold up the screen.
+   */
+  async readArchive({ shardCount, revision } = this.header.archive): Promise<Archive> {
+    const all = Array.from({ length: shardCount }, (_, index) => -1 - index);
     const shards = new Shards();
-    while (unread.length > 0) {
-      const numbers = unread.splice(0, SHARDS_PER_READ);
+    let indexes = NO_INDEXES;
+    for (const { content: numbers } of piecesOf(all, SHARDS_PER_READ)) {
       const texts = await this.storage.read(numbers.map(this.shardKey));
       const added = shards.adoptAll(numbers.map((number, index) => [number, unpackShard(texts[index])]));
-      onRead?.(added);
+      indexes = indexesAfter(indexes, added);
     }
-    return { revision, shards };
+    return { revision, shards, indexes };
   }
 
-  /** Answers with what the recent records add to it. The archive must not have changed since it was read. */
-  addArchive({ shards }: Archive): Replacement[] {
-    const recent = shards.adoptRecentOf(this.shards);
-    this.hold(shards, true);
-    return recent;
+  /** Reads the archive itself, unless it is given one that has not changed since. */
+  async addArchive(read?: Archive): Promise<void> {
+    if (this.isWhole) return;
+    const archive = read?.revision === this.header.archive.revision ? read : await this.readArchive();
+    this.isWhole = true;
+    this.hold(archive, this.shards.recent());
   }
 
   /** False when another tab has written since the last refresh; nothing is saved then. */
@@ -96,7 +110,8 @@ export class Repository {
   /** The recent copies go only once the header names the new shards, so an interruption loses nothing. */
   async moveToArchive(records: StoredRecord[], before: Instant): Promise<boolean> {
     const held = this.header.archive;
-    const added = new Map([...inShards(records)].map(({ content }, index) => [-1 - held.shardCount - index, content]));
+    const batches = [...inBatches(records, FULL_SHARD)];
+    const added = new Map(batches.map(({ content }, index) => [-1 - held.shardCount - index, content]));
     const archive = { ...held, shardCount: held.shardCount + added.size, before: Math.max(held.before, before) };
     if (!(await this.save(added, { ...this.header, archive }))) return false;
     return this.save(await this.shards.afterWriting(this.shards.leftBehind()), this.header, { changesArchive: true });
@@ -112,8 +127,7 @@ export class Repository {
     const header = { ...from, format: STORE_FORMAT, revision, written };
     if (changesArchive) {
       const withPending = from.archive.withPending.filter((number) => !shards.has(number));
-      for (const [number, kept] of shards)
-        if (isArchived(number) && kept.some(({ pending }) => pending)) withPending.push(number);
+      for (const [number, kept] of shards) if (isArchived(number) && kept.some(isPending)) withPending.push(number);
       header.archive = { ...from.archive, revision, withPending };
       // Other tabs cannot follow this shard by shard, and so load afresh.
       header.written = [];
@@ -141,45 +155,47 @@ export class Repository {
     return true;
   }
 
-  private async load(): Promise<'all'> {
+  private async load(): Promise<void> {
     const text = await this.readHeader();
     const recent = await this.readNumbered(this.keys.recent);
     const header = parseHeader(text) ?? (await this.rebuiltHeader());
-    const archive = this.isWhole || header.archive.shardCount === 0 ? await this.readArchive(header.archive) : null;
+    const archive = await this.readArchive(this.isWhole ? header.archive : NO_ARCHIVE);
     // Another tab wrote in between, so these parts may not belong together.
     if ((await this.readHeader()) !== text) return this.load();
 
-    const shards = archive?.shards ?? new Shards();
-    for (const { number, records } of recent) shards.adopt(number, records);
     [this.header, this.headerText] = [header, text];
-    this.hold(shards, archive !== null);
-    return 'all';
+    this.isWhole ||= header.archive.shardCount === 0;
+    this.hold(archive, recent);
   }
 
-  private hold(shards: Shards, isWhole: boolean): void {
+  /** Lays the recent shards over the archive's. Their records outrank the copies there. */
+  private hold({ shards, indexes }: Archive, recent: ReadShard[]): void {
     const { archive } = this.header;
+    const { history, events } = indexesAfter(indexes, shards.adoptAll(recent));
+    const loadedFrom = this.isWhole ? -Infinity : archive.before;
+    this.shards = shards;
+    this.records = snapshotOf(shards, this.userId, { history: { ...history, loadedFrom }, events });
     // A write that was cut short before its header may have left a shard on this list.
-    const withPending = archive.withPending.filter((number) => !isWhole || shards.holdsPending(number));
+    const withPending = archive.withPending.filter((number) => !this.isWhole || shards.pendingIn(number).length > 0);
     this.header = noticingDamage({ ...this.header, archive: { ...archive, withPending } }, shards.unreadable);
-    [this.shards, this.isWhole] = [shards, isWhole];
   }
 
   /** For a store whose header is missing or damaged: the archive speaks for itself, and the pull starts over. */
   private async rebuiltHeader(): Promise<Header> {
     const found = await this.readNumbered(this.keys.archive);
     const archive = {
-      shardCount: found.at(-1)?.number ?? 0,
-      before: latestMomentOf(found.flatMap(({ records }) => records ?? [])),
-      withPending: found.filter(({ records }) => records?.some(({ pending }) => pending)).map(({ number }) => -number),
+      shardCount: found.at(-1)?.[0] ?? 0,
+      before: latestMomentOf(found.flatMap(([, records]) => records ?? [])),
+      withPending: found.filter(([, records]) => records?.some(isPending)).map(([number]) => -number),
       revision: 0,
     };
     return { ...this.header, archive, sync: { ...this.header.sync, cursor: null } };
   }
 
-  private async readNumbered(prefix: string): Promise<{ number: number; records: StoredRecord[] | null }[]> {
+  private async readNumbered(prefix: string): Promise<ReadShard[]> {
     return [...(await this.storage.readPrefix(prefix))]
-      .map(([key, text]) => ({ number: Number(key.slice(prefix.length)), records: unpackShard(text) }))
-      .sort((a, b) => a.number - b.number);
+      .map(([key, text]): ReadShard => [Number(key.slice(prefix.length)), unpackShard(text)])
+      .sort(([a], [b]) => a - b);
   }
 
   private async readHeader(): Promise<string | null> {

@@ -1,32 +1,26 @@
 // Which record lies in which shard, in memory. Recent shards are numbered from 0 up, and the archive's from -1 down.
 // A record may be found twice after an interrupted write. A recent copy then outranks an archived one, and otherwise
 // the shard that was made later wins.
-import { NO_PAUSES, type Piece } from '@/lib/domain/steps';
+import { NO_PAUSES } from '@/lib/domain/steps';
 
-import type { Replacement, StoredRecord } from './stored-record';
+import { inBatches, isPending, type Replacement, type StoredRecord } from './stored-record';
 
 export const SHARD_CAPACITY = 128;
 /** At three bytes a character, and with each record's own marks, this stays under the 2 MB that Android can read. */
-const SHARD_CHARACTERS = 350_000;
+export const FULL_SHARD = { records: SHARD_CAPACITY, characters: 350_000 };
 const LISTED_IN_A_STEP = 2000;
 
 export type RecordMap = ReadonlyMap<string, StoredRecord>;
 /** The new content of each shard that a write touches, in the order in which they must be saved. */
 export type ShardContents = Map<number, StoredRecord[]>;
 
+/** A shard as storage holds it. A damaged one has null for its records. */
+export type ReadShard = readonly [number: number, records: StoredRecord[] | null];
+
 type Placed = StoredRecord & { shard?: number };
 
 export function isArchived(shard: number): boolean {
   return shard < 0;
-}
-
-export function* inShards(records: StoredRecord[]): Generator<Piece<StoredRecord[]>> {
-  for (let start = 0, end = 0; start < records.length; start = end) {
-    const limit = Math.min(start + SHARD_CAPACITY, records.length);
-    for (let characters = 0; end < limit && characters < SHARD_CHARACTERS; end += 1)
-      characters += JSON.stringify(records[end].data).length;
-    yield { content: records.slice(start, end), done: end / records.length };
-  }
 }
 
 export async function recordsIn(tables: Iterable<RecordMap>, onStep = NO_PAUSES): Promise<StoredRecord[]> {
@@ -40,14 +34,17 @@ export async function recordsIn(tables: Iterable<RecordMap>, onStep = NO_PAUSES)
 export class Shards {
   private readonly tables = new Map<string, Map<string, Placed>>();
   private readonly contents = new Map<number, Placed[]>();
+  /** Without an account every record stays pending. Listing them by shard spares each tap a walk through all of them. */
+  private readonly pendingAsAdopted = new Map<number, Placed[]>();
   /** Shards that still hold an outranked copy. The next write drops it. */
   private readonly untidy = new Set<number>();
   private newest = 0;
   readonly unreadable: number[] = [];
-  readonly pending = new Set<StoredRecord>();
 
-  table(entity: string): RecordMap {
-    return this.placed(entity);
+  table(entity: string): Map<string, Placed> {
+    let table = this.tables.get(entity);
+    if (!table) this.tables.set(entity, (table = new Map()));
+    return table;
   }
 
   syncedTables(): RecordMap[] {
@@ -64,57 +61,62 @@ export class Shards {
     return found;
   }
 
-  holdsPending(number: number): boolean {
-    return this.currentIn(number).some(({ pending }) => pending);
+  pending(): StoredRecord[] {
+    return ([] as StoredRecord[]).concat(...[...this.contents.keys()].map((number) => this.pendingIn(number)));
   }
 
-  /** Takes in a shard as storage holds it, or null for a damaged one. Its records outrank the copies held so far. */
+  pendingIn(number: number): StoredRecord[] {
+    return this.untidy.has(number)
+      ? this.currentIn(number).filter(isPending)
+      : (this.pendingAsAdopted.get(number) ?? []);
+  }
+
+  /** Takes in a shard, whose records outrank the copies held so far. */
   adopt(number: number, records: Placed[] | null): void {
     this.newest = Math.max(this.newest, number);
     if (!records) return void this.unreadable.push(number);
     this.untidy.delete(number);
     for (const record of records) {
-      const table = this.placed(record.entity);
+      const table = this.table(record.entity);
       const previous = table.get(record.id);
       if (previous && previous.shard !== number) this.untidy.add(previous.shard!);
-      if (previous) this.pending.delete(previous);
-      if (record.pending) this.pending.add(record);
       record.shard = number;
       table.set(record.id, record);
     }
+    this.pendingAsAdopted.set(number, records.filter(isPending));
     if (records.length > 0) this.contents.set(number, records);
     else this.contents.delete(number);
   }
 
   /** Adopts each shard in turn, and answers with what that changed, each record once. */
-  adoptAll(shards: (readonly [number: number, records: StoredRecord[] | null])[]): Replacement[] {
+  adoptAll(shards: ReadShard[]): Replacement[] {
     const found: Replacement[] = [];
     for (const [, records] of shards)
-      records?.forEach((after) => found.push({ before: this.placed(after.entity).get(after.id), after }));
+      records?.forEach((after) => found.push({ before: this.table(after.entity).get(after.id), after }));
     for (const [number, records] of shards) this.adopt(number, records);
-    return found.filter(({ after }) => this.placed(after.entity).get(after.id) === after);
+    return found.filter(({ after }) => this.table(after.entity).get(after.id) === after);
   }
 
-  /** Adds the recent shards of another `Shards`. Their records outrank the archived copies held here. */
-  adoptRecentOf({ contents, unreadable }: Shards): Replacement[] {
-    const numbers = [...contents.keys(), ...unreadable].filter((number) => !isArchived(number));
-    return this.adoptAll(numbers.sort((a, b) => a - b).map((number) => [number, contents.get(number) ?? null]));
+  /** The recent shards, oldest first, for another `Shards` to adopt. */
+  recent(): ReadShard[] {
+    const numbers = [...this.contents.keys(), ...this.unreadable].filter((number) => !isArchived(number));
+    return numbers.sort((a, b) => a - b).map((number) => [number, this.contents.get(number) ?? null]);
   }
 
   /** A write puts its records in the newest shard, or in new ones, and only then drops their old copies. */
   async afterWriting(records: StoredRecord[], onStep = NO_PAUSES): Promise<ShardContents> {
     const shards: ShardContents = new Map();
     const replaced = new Set<Placed>();
-    for (const { content, done } of inShards(records)) {
+    for (const { content, done } of inBatches(records, FULL_SHARD)) {
       shards.set(this.newest + shards.size + 1, content);
-      for (const old of content.map(({ entity, id }) => this.placed(entity).get(id))) if (old) replaced.add(old);
+      for (const old of content.map(({ entity, id }) => this.table(entity).get(id))) if (old) replaced.add(old);
       await onStep(done);
     }
     const survivors = (number: number): Placed[] => this.currentIn(number).filter((record) => !replaced.has(record));
 
     if (shards.size === 1 && !this.unreadable.includes(this.newest)) {
       const joined = [...survivors(this.newest), ...records];
-      if (joined.length <= SHARD_CAPACITY && [...inShards(joined)].length === 1) {
+      if (joined.length <= SHARD_CAPACITY && [...inBatches(joined, FULL_SHARD)].length === 1) {
         shards.clear();
         shards.set(this.newest, joined);
       }
@@ -135,11 +137,5 @@ export class Shards {
     return this.untidy.has(number)
       ? records.filter((record) => record.shard === number && this.table(record.entity).get(record.id) === record)
       : records;
-  }
-
-  private placed(entity: string): Map<string, Placed> {
-    let table = this.tables.get(entity);
-    if (!table) this.tables.set(entity, (table = new Map()));
-    return table;
   }
 }

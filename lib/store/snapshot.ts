@@ -1,11 +1,10 @@
 import { ENTITIES, type Entity, type Row } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
 import { revisedIndexes } from '@/lib/domain/records/with-changes';
-import { NO_EVENTS, reviseEventLog } from '@/lib/domain/records/history/events';
-import { buildHistory, NO_HISTORY, type Revision } from '@/lib/domain/records/history/history';
+import { NO_EVENTS } from '@/lib/domain/records/history/events';
+import { NO_HISTORY, type Revision } from '@/lib/domain/records/history/history';
 
-import type { Repository } from './repository';
-import type { RecordMap } from './shards';
+import type { RecordMap, Shards } from './shards';
 import { isShown, type Replacement, type StoredRecord } from './stored-record';
 
 /** The wear records in order of time. */
@@ -16,7 +15,7 @@ export const NO_INDEXES: Indexes = { history: NO_HISTORY, events: NO_EVENTS };
 const NOTHING: RecordMap = new Map();
 
 /** A view of the store's own map, so that a write copies no table. `unsaved` lies on top of it. */
-export function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unknown {
+function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unknown {
   let rows: StoredRecord[] | undefined;
   return {
     get(id: string) {
@@ -34,14 +33,9 @@ export function tableOver(saved: RecordMap, unsaved: RecordMap = NOTHING): unkno
   };
 }
 
-/** `indexes` saves sorting the wear records, for a caller that has done so already. */
-export function snapshotOf({ shards, isWhole, header }: Repository, userId: string, indexes?: Indexes): Records {
-  const tables = [...ENTITIES, 'Local' as const].map((entity) => [entity, tableOver(shards.table(entity))]);
-  const records = { ...Object.fromEntries(tables), userId } as Records;
-  if (indexes) return { ...records, ...indexes };
-  const events = reviseEventLog(NO_EVENTS, [], records.WearEvent.rows());
-  const history = buildHistory(records.WearSession.rows(), records.WearNote.rows(), records.WearImport.rows());
-  return { ...records, history: isWhole ? history : { ...history, loadedFrom: header.archive.before }, events };
+export function snapshotOf(shards: Shards, userId: string, indexes: Indexes): Records {
+  const tables = [...ENTITIES, 'Local'].map((entity) => [entity, tableOver(shards.table(entity))]);
+  return { ...Object.fromEntries(tables), userId, ...indexes };
 }
 
 function revisionOf<E extends Entity>(entity: E, changed: Replacement[]): Revision<Row<E>> {
@@ -59,11 +53,12 @@ export function indexesAfter(indexes: Indexes, changed: Replacement[]): Indexes 
 export function revisedSnapshot(
   records: Records,
   replacements: Replacement[],
-  tableOf: (entity: StoredRecord['entity']) => unknown,
+  shards: Shards,
+  unsaved?: ReadonlyMap<string, RecordMap>,
 ): Records {
   const changed = replacements.filter(({ before, after }) => before?.data !== after.data);
   if (changed.length === 0) return records;
   const entities = new Set(changed.map(({ after }) => after.entity));
-  const tables = Object.fromEntries([...entities].map((entity) => [entity, tableOf(entity)]));
-  return { ...records, ...tables, ...indexesAfter(records, changed) };
+  const tables = [...entities].map((entity) => [entity, tableOver(shards.table(entity), unsaved?.get(entity))]);
+  return { ...records, ...Object.fromEntries(tables), ...indexesAfter(records, changed) };
 }

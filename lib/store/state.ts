@@ -105,9 +105,7 @@ export async function performOnRecent(edit: Edit | Edit[], author: 'wearer' | 'a
 }
 
 export function dismissDamageNotice(): Promise<void> | undefined {
-  return useTracker.getState().account?.store.transact((draft) => {
-    draft.sync = { ...draft.sync, damaged: false };
-  });
+  return useTracker.getState().account?.store.changeSync({ damaged: false });
 }
 
 /** Calls `run` whenever one of the values that `inputsOf` lists has changed. Returns the function that stops it. */

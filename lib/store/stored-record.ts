@@ -2,6 +2,7 @@
 import { t } from '@/lib/domain/language';
 import { isReadable } from '@/lib/domain/records/content';
 import type { EditTimes, SyncRecord } from '@/lib/domain/records/sync-record';
+import type { Piece } from '@/lib/domain/steps';
 
 /** A number for each field that has a value. It tells whether the value has changed, and keeps no deleted text. */
 export type Fingerprints = Record<string, number>;
@@ -50,14 +51,25 @@ export function isShown({ deleted, unreadable }: StoredRecord): boolean {
   return !deleted && !unreadable;
 }
 
-/** Format 2 added edit times and the archive, and format 3 wear notes. One reader reads the shards of all three. */
-export const STORE_FORMAT = 3;
+export function isPending({ pending }: StoredRecord): boolean {
+  return pending !== undefined;
+}
 
-class NewerFormatError extends Error {
-  constructor() {
-    super(t('Your data was saved by a newer version of the app. Update the app to open it.'));
+/** Cuts the records into batches. One is full at that many records, or once their data has that many characters. */
+export function* inBatches(
+  records: StoredRecord[],
+  full: { records: number; characters: number },
+): Generator<Piece<StoredRecord[]>> {
+  for (let start = 0, end = 0; start < records.length; start = end) {
+    const limit = Math.min(start + full.records, records.length);
+    for (let characters = 0; end < limit && characters < full.characters; end += 1)
+      characters += JSON.stringify(records[end].data).length;
+    yield { content: records.slice(start, end), done: end / records.length };
   }
 }
+
+/** Format 2 added edit times and the archive, and format 3 wear notes. One reader reads the shards of all three. */
+export const STORE_FORMAT = 3;
 
 type Packed = [
   entity: StoredRecord['entity'],
@@ -97,7 +109,8 @@ export function parseStored<Stored extends object>(text: string): (Stored & { fo
     return null;
   }
   if (typeof stored?.format !== 'number') return null;
-  if (stored.format > STORE_FORMAT) throw new NewerFormatError();
+  if (stored.format > STORE_FORMAT)
+    throw new Error(t('Your data was saved by a newer version of the app. Update the app to open it.'));
   return stored;
 }
 

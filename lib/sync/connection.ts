@@ -49,10 +49,7 @@ export async function connect(owner: SavedOwner, phase: OpenPhase, onEnd: (reaso
   const store = await openStore(owner.id);
   if ('deviceOnly' in owner) {
     // Screens wait for a first pull before they offer Plan Setup, and here none will come.
-    if (!store.snapshot.sync.pulledOnce)
-      await store.transact((draft) => {
-        draft.sync = { ...draft.sync, pulledOnce: true };
-      });
+    if (!store.snapshot.sync.pulledOnce) await store.changeSync({ pulledOnce: true });
     return show(phase, { user: null, link: null, store, close: () => store.close() });
   }
 

@@ -1,17 +1,13 @@
 // Saves what the server answered to a push or a pull.
 import { isReadable } from '@/lib/domain/records/content';
-import {
-  compareVersions,
-  type PullReply,
-  type PushReply,
-  type PushResult,
-  type SyncRecord,
-} from '@/lib/domain/records/sync-record';
+import { compareVersions, type PushReply, type PushResult, type SyncRecord } from '@/lib/domain/records/sync-record';
 import { flatMapInSteps, type OnStep } from '@/lib/domain/steps';
 import { fromIso, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
 import { mergeVersions } from '@/lib/store/merge-versions';
 import type { StoredRecord } from '@/lib/store/stored-record';
+
+import { checkedRecord, type PullPage } from './replies';
 
 /** A smaller difference is the network's delay and not the clock's. */
 const OFFSET_NOISE = 2 * SECOND;
@@ -23,8 +19,11 @@ function isHeld(draft: Draft, version: SyncRecord): boolean {
 
 function merged(draft: Draft, incoming: SyncRecord[], onStep: OnStep): Promise<StoredRecord[]> {
   function keptOf(record: SyncRecord): StoredRecord | [] {
+    const isNews = !isHeld(draft, record);
+    // Most exchanges bring no news, so the one after a widget's tap leaves the archive unread.
+    if (isNews) draft.needArchive();
     const own = draft.stored(record.entity, record.id);
-    const unreadable = !record.deleted && !isHeld(draft, record) && !isReadable(record.entity, record.data);
+    const unreadable = isNews && !record.deleted && !isReadable(record.entity, record.data);
     const kept = mergeVersions(own, unreadable ? { ...record, unreadable } : record);
     return kept === own ? [] : kept;
   }
@@ -60,15 +59,6 @@ function heldByServer(sent: SyncRecord[], results: PushResult[]): SyncRecord[] {
   });
 }
 
-/** Whether the reply only acknowledges what the device holds. Saving such a one needs no archived record. */
-export function isQuietPush(draft: Draft, sent: SyncRecord[], { results }: PushReply): boolean {
-  return heldByServer(sent, results).every((version) => isHeld(draft, version));
-}
-
-export function isQuietPull(draft: Draft, { records, epoch }: PullReply): boolean {
-  return draft.sync.pulledOnce && epoch === draft.sync.epoch && records.every((version) => isHeld(draft, version));
-}
-
 /** A record stays pending unless the version that the server answered for is still its current one. */
 export async function mergePushReply(
   draft: Draft,
@@ -97,21 +87,19 @@ async function startOver(draft: Draft, epoch: string): Promise<void> {
 export async function mergePullReply(
   draft: Draft,
   since: string | null,
-  { records, next, hasMore, epoch }: PullReply,
+  { records, next, hasMore, epoch }: PullPage,
   onStep: OnStep,
 ): Promise<boolean> {
+  const { sync, now } = draft;
   // Another tab moved the cursor meanwhile, and this page may no longer follow on from it.
-  if (draft.sync.cursor !== since) return true;
-  if (draft.sync.epoch !== null && draft.sync.epoch !== epoch) {
+  if (sync.cursor !== since) return true;
+  if (!sync.pulledOnce || sync.epoch !== epoch) draft.needArchive();
+  if (sync.epoch !== null && sync.epoch !== epoch) {
     await startOver(draft, epoch);
     return true;
   }
-  const { sync, now } = draft;
-  await draft.takeIn(
-    await merged(draft, records, onStep),
-    onStep,
-    sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last',
-  );
+  const versions = await merged(draft, await flatMapInSteps(records, checkedRecord, onStep), onStep);
+  await draft.takeIn(versions, onStep, sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last');
   const pulledOnce = sync.pulledOnce || !hasMore;
   const lastSyncIsFresh = sync.lastSyncAt !== null && Math.abs(now - sync.lastSyncAt) < MINUTE;
   if (next !== sync.cursor || pulledOnce !== sync.pulledOnce || !lastSyncIsFresh) {

@@ -3,8 +3,7 @@
 import { z } from 'zod';
 
 import { isFields } from '@/lib/domain/records/content';
-import { envelopeSchema, type PullReply, type PushReply } from '@/lib/domain/records/sync-record';
-import { flatMapInSteps, type OnStep } from '@/lib/domain/steps';
+import { envelopeSchema, type PushReply, type SyncRecord } from '@/lib/domain/records/sync-record';
 
 import { unexpectedReply } from './http';
 
@@ -23,7 +22,7 @@ export const pushReplySchema = z.object({
   serverTime: instant,
 }) as z.ZodType<PushReply>;
 
-/** A first pull's page holds thousands of records, so `checkedPage` checks those, a few at a time. */
+/** A first pull's page holds thousands of records, so those go through `checkedRecord` a few at a time. */
 export const pullPageSchema = z.object({
   records: z.custom<unknown[]>(Array.isArray),
   next: instant,
@@ -32,11 +31,10 @@ export const pullPageSchema = z.object({
   serverTime: instant,
 });
 
-export async function checkedPage(page: z.output<typeof pullPageSchema>, onStep: OnStep): Promise<PullReply> {
-  const checked = (record: unknown): unknown => {
-    const { data } = recordSchema.safeParse(record);
-    if (!data) throw unexpectedReply();
-    return data;
-  };
-  return { ...page, records: await flatMapInSteps(page.records, checked, onStep) } as PullReply;
+export type PullPage = z.output<typeof pullPageSchema>;
+
+export function checkedRecord(input: unknown): SyncRecord {
+  const { data } = recordSchema.safeParse(input);
+  if (!data) throw unexpectedReply();
+  return data as SyncRecord;
 }

@@ -85,7 +85,8 @@ export async function readDocument(bytes: Uint8Array, onStep: OnStep): Promise<C
 
   const records: SyncRecord[] = [];
   const faults: string[] = [];
-  const places = new Map<string, number>();
+  // One map for each first digit of an id. A single one would hold up a phone each time that it had to grow.
+  const placesByDigit: Record<string, Map<string, number>> = {};
   let count = 0;
   for (const { content, done } of isInLines ? recordsInLines(bytes) : piecesOf(outline.records, RECORDS_IN_A_LINE)) {
     for (const input of content) {
@@ -96,7 +97,8 @@ export async function readDocument(bytes: Uint8Array, onStep: OnStep): Promise<C
         continue;
       }
       // Of a record that is there twice, the later copy stands.
-      const name = `${checked.record.entity} ${checked.record.id}`;
+      const { entity, id } = checked.record;
+      const [name, places] = [`${entity} ${id}`, (placesByDigit[id[0]] ??= new Map())];
       if (!places.has(name)) places.set(name, records.length);
       records[places.get(name)!] = syncRecordOf(checked.record);
     }
