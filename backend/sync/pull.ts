@@ -28,7 +28,7 @@ async function epochFor(context: Context, user: User, since: Instant): Promise<s
 }
 
 /** A PullReply, as JSON. */
-export async function pull(context: Context, userId: string, since: Instant): Promise<string> {
+export async function pull(context: Context, userId: string, since: Instant, limit: number): Promise<string> {
   const user = await signedInUser(context, userId);
   // Stamps follow commit order, so everything up to the last stamp is already there to be read.
   const rows =
@@ -41,11 +41,11 @@ export async function pull(context: Context, userId: string, since: Instant): Pr
           .where('stamp', '>', since)
           .where('stamp', '<=', user.last_stamp)
           .orderBy('stamp')
-          .limit(MAX_PULL_RECORDS + 1)
+          .limit(limit + 1)
           .execute();
 
   const bodies: string[] = [];
-  for (let characters = 0; bodies.length < Math.min(rows.length, MAX_PULL_RECORDS);) {
+  for (let characters = 0; bodies.length < Math.min(rows.length, limit);) {
     const { body } = rows[bodies.length];
     bodies.push(body);
     if ((characters += body.length) >= MAX_PULL_CHARACTERS) break;

@@ -10,7 +10,7 @@ import { fromIso } from '@/lib/domain/time/units';
 import type { Routes } from '../context';
 import { roomForBody, sendInRoom } from '../http/transfer-room';
 import { groupCommit } from './group-commit';
-import { pull } from './pull';
+import { MAX_PULL_RECORDS, pull } from './pull';
 import { push } from './push';
 
 /** Room for a full batch in which every note is as long as it may be. */
@@ -26,6 +26,9 @@ const sinceField = z.iso.datetime({
   offset: true,
   error: 'since must be an ISO instant, such as a pull gives as next.',
 });
+
+const LIMIT_RANGE = `limit must be a whole number from 1 to ${MAX_PULL_RECORDS}.`;
+const limitField = z.coerce.number(LIMIT_RANGE).int(LIMIT_RANGE).min(1, LIMIT_RANGE).max(MAX_PULL_RECORDS, LIMIT_RANGE);
 
 export const syncRoutes: Routes = async (app, { context }) => {
   const commit = groupCommit(context);
@@ -64,13 +67,14 @@ export const syncRoutes: Routes = async (app, { context }) => {
         summary: 'Get records changed since a cursor',
         description:
           'Replies `{records, next, hasMore, epoch, serverTime}`. Send `next` as the next `since`; with none, the ' +
-          'pull starts at the beginning. When `epoch` changes the database was restored: pull and push everything.',
-        querystring: z.object({ since: sinceField.or(z.literal('')).optional() }),
+          'pull starts at the beginning. `limit` asks for a smaller page. When `epoch` changes the database was ' +
+          'restored: pull and push everything.',
+        querystring: z.object({ since: sinceField.or(z.literal('')).optional(), limit: limitField.optional() }),
       },
     },
-    ({ userId, query: { since } }, reply) =>
+    ({ userId, query: { since, limit = MAX_PULL_RECORDS } }, reply) =>
       sendInRoom(context.takeRoom, reply.type('application/json; charset=utf-8'), () =>
-        pull(context, userId, since ? fromIso(since) : 0),
+        pull(context, userId, since ? fromIso(since) : 0, limit),
       ),
   );
 };

@@ -15,11 +15,15 @@ export interface Piece<Content> {
 interface Sliceable<Whole> {
   length: number;
   slice(start: number, end: number): Whole;
+  subarray?(start: number, end: number): Whole;
 }
 
 export function* piecesOf<Whole extends Sliceable<Whole>>(whole: Whole, size: number): Generator<Piece<Whole>> {
-  for (let start = 0; start < whole.length; start += size)
-    yield { content: whole.slice(start, start + size), done: Math.min(1, (start + size) / whole.length) };
+  for (let start = 0; start < whole.length; start += size) {
+    // A piece of bytes is a view of them. Copies of a backup's photos would pile up until the collector came.
+    const content = whole.subarray?.(start, start + size) ?? whole.slice(start, start + size);
+    yield { content, done: Math.min(1, (start + size) / whole.length) };
+  }
 }
 
 /** Few enough for a phone to check or merge that many records in a few milliseconds. */

@@ -1,3 +1,4 @@
+import { pause } from '@/lib/device/lifecycle/pause';
 import type { OnStep } from '@/lib/domain/steps';
 
 /** Half a frame, which leaves the other half for the step that is under way when the time is up. */
@@ -16,7 +17,7 @@ export function stepsOf({ signal, onProgress }: Partial<LongWork> = {}): OnStep 
     if (performance.now() - lastPause >= WORK_BETWEEN_PAUSES_MS) {
       // In whole percents, so that most pauses redraw nothing.
       onProgress?.(Math.floor(done * 100) / 100);
-      await new Promise((resolve) => setTimeout(resolve));
+      await pause();
       lastPause = performance.now();
     }
     if (signal?.aborted) throw new Error('The work was cancelled.');
@@ -42,14 +43,14 @@ export class RightOfWay {
   /** `write` must wait its turn in the store's queue, so that only one is ever paused. */
   async afterTaps<Result>(onStep: OnStep, write: (onStep: OnStep) => Promise<Result>): Promise<Result> {
     const tapsBefore = this.taps;
-    const pause = (done: number): Promise<void> =>
+    const stepUntilTap = (done: number): Promise<void> =>
       new Promise((resolve, reject) => {
         this.endPause = resolve;
         onStep(done).then(resolve, reject);
       });
     try {
       return await write(async (done) => {
-        if (this.taps === tapsBefore) await pause(done);
+        if (this.taps === tapsBefore) await stepUntilTap(done);
         if (this.taps !== tapsBefore) throw GAVE_WAY;
       });
     } catch (error) {

@@ -178,6 +178,17 @@ onBothEngines('sync', (engine) => {
     assert.deepEqual(JSON.parse(gunzipSync(zipped.bytes).toString()), page);
   });
 
+  test('a pull can ask for smaller pages', async (t) => {
+    const { wearer } = await start(t);
+    const events = many(3);
+    await wearer.push(events);
+    const { body: first } = await wearer.call('GET', '/sync/pull?limit=2');
+    assert.deepEqual([first.records, first.hasMore], [events.slice(0, 2), true]);
+    assert.deepEqual((await wearer.pull(first.next)).records, events.slice(2));
+    for (const limit of ['0', '1.5', 'all', MAX_PULL_RECORDS + 1])
+      assert.equal((await wearer.call('GET', `/sync/pull?limit=${limit}`)).status, 400);
+  });
+
   test('a full push of the longest notes fits, and comes back in shorter pages', async (t) => {
     const { wearer } = await start(t);
     const events = many(1000, '歯'.repeat(2000));

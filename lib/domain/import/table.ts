@@ -4,7 +4,7 @@
 // with `relax_quotes`) take the rows below for more of that note, and those days are lost. Papa Parse does so after
 // `"tight" today` too. Here a cell is quoted only if its quotes enclose all of it, and is plain text otherwise.
 import { t } from '../language';
-import type { OnStep } from '../steps';
+import { type OnStep, piecesOf } from '../steps';
 import { Refusal } from '../records/context';
 import { MB } from '../sizes';
 import { asciiDigits } from '../typed-numbers';
@@ -55,9 +55,9 @@ export async function eachRow(rows: TableRow[], onStep: OnStep, visit: (row: Tab
 
 async function textOf(bytes: Uint8Array, onStep: OnStep): Promise<string> {
   const [decoder, pieces] = [new TextDecoder(), [] as string[]];
-  for (let at = 0; at < bytes.length; at += BYTES_IN_A_STEP) {
+  for (const { content } of piecesOf(bytes, BYTES_IN_A_STEP)) {
     await onStep(0);
-    pieces.push(decoder.decode(bytes.subarray(at, at + BYTES_IN_A_STEP), { stream: true }));
+    pieces.push(decoder.decode(content, { stream: true }));
     if (pieces.at(-1)!.includes('\0')) {
       throw new Refusal(t('This file is not a backup or UTF-8 text. In a spreadsheet, save it as “CSV UTF-8”.'));
     }

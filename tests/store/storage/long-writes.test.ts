@@ -10,6 +10,7 @@ import { STORAGE_KEYS } from '@/lib/store/keys';
 
 import { generateHistory } from '../../support/history';
 import { TestDevice } from '../support/device';
+import { MemoryServer } from '../support/memory-server';
 
 const source = (async () => {
   const device = await TestDevice.withPlan();
@@ -76,5 +77,17 @@ test('a sign-out in another tab leaves nothing behind', async () => {
       await store.close();
       assert.deepEqual([...storage.values.keys()], []);
     },
+  );
+});
+
+test('a later pull is short, so it neither pauses nor starts again for a tap', async (t) => {
+  const phone = await TestDevice.withPlan();
+  const server = new MemoryServer(phone.userId);
+  await server.sync(phone);
+  const writes = t.mock.method(phone.store, 'transactOnRecent');
+  await server.sync(phone);
+  assert.deepEqual(
+    writes.mock.calls.map(({ arguments: [, onStep] }) => onStep),
+    [undefined],
   );
 });
