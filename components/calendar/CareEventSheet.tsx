@@ -1,29 +1,23 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
-import type { Choice } from '@/components/ui/Choices';
+import { type Choice, ChoiceGroup } from '@/components/ui/Choices';
 import { confirmDelete } from '@/components/ui/confirm';
-import { TimeField } from '@/components/ui/DateTimeFields';
-import { FormChoices, FormDateField } from '@/components/ui/FormFields';
+import { DateField, TimeField } from '@/components/ui/DateTimeFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/List';
 import { useToday } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
-import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
+import { addCareEvent, CARE_LABELS, careTypeOf, changeCareEvent } from '@/lib/domain/plan/care-events';
 import { CARE_TYPES, type CareEvent, careEventSchema, type CareType } from '@/lib/domain/records/care';
+import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import { NOON_MINUTE } from '@/lib/domain/time/units';
 
 import { CARE_ICONS } from './care-icons';
 
 const typeChoices = (): Choice<CareType>[] =>
-  CARE_TYPES.map((type) => ({
-    value: type,
-    label: CARE_LABELS[type](),
-    icon: CARE_ICONS[type],
-    testID: `care-${type}`,
-  }));
+  CARE_TYPES.map((type) => ({ value: type, label: CARE_LABELS[type](), icon: CARE_ICONS[type] }));
 
 interface CareEventSheetProps {
   /** Missing for a new event. */
@@ -41,11 +35,11 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
     editOf: (edited, opened) => (id ? changeCareEvent(id, opened, edited) : addCareEvent(edited)),
     onSaved: onClose,
   });
-  const { control, opened, typed } = form;
-  const { field: time } = useController({ control, name: 'minuteOfDay' });
+  const { field, text, opened, typed } = form;
+  const time = field('minuteOfDay');
 
   const remove = async (savedId: string): Promise<void> => {
-    if (await confirmDelete(t('Delete this care event?'))) await form.save(deleteCareEvent(savedId));
+    if (await confirmDelete(t('Delete this care event?'))) await form.save(deleteRecord('CareEvent', savedId));
   };
   return (
     <FormSheet
@@ -55,15 +49,14 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
       onClose={onClose}
       saveID="save-care"
     >
-      <FormChoices
-        control={control}
-        name="type"
+      <ChoiceGroup
+        {...field('type')}
         label={t('Type', { context: 'noun: kind of care event' })}
         options={typeChoices()}
+        testID="care"
       />
-      <FormDateField
-        control={control}
-        name="date"
+      <DateField
+        {...field('date')}
         label={t('Date')}
         hint={typed.date > today ? t('This is still to come, so Today shows it from the day before.') : undefined}
         testID="care-date"
@@ -83,7 +76,7 @@ export function CareEventSheet({ id, event, onClose }: CareEventSheetProps): Rea
           testID="care-time"
         />
       )}
-      <FormTextField control={control} name="note" label={t('Note (optional)')} multiline testID="care-note" />
+      <FormTextField {...text('note')} label={t('Note (optional)')} multiline testID="care-note" />
     </FormSheet>
   );
 }

@@ -8,14 +8,9 @@ import { Pager } from '@/components/ui/Pager';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
-import {
-  chewieProgress,
-  type ChewieRow,
-  chewieTargetOn,
-  deleteChewieSession,
-  formatChewieLength,
-} from '@/lib/domain/chewies/sessions';
+import { chewieProgress, type ChewieRow, chewieTargetOn, formatChewieLength } from '@/lib/domain/chewies/sessions';
 import { t } from '@/lib/domain/language';
+import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import type { ChewiePlan } from '@/lib/domain/records/chewies';
 import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { formatDate, formatTime, formatZone } from '@/lib/domain/time/format';
@@ -30,7 +25,7 @@ function SessionRow({ session: { id, data } }: { session: ChewieRow }): ReactNod
   const kind = data.retroactive ? t('Past session') : t('Timed', { context: 'a session done with the timer' });
   const askToDelete = async (): Promise<void> => {
     const message = t('It began at {time} and lasted {duration}.', { time, duration: length });
-    if (await confirmDelete(t('Delete this session?'), message)) await save(deleteChewieSession(id));
+    if (await confirmDelete(t('Delete this session?'), message)) await save(deleteRecord('ChewieSession', id));
   };
   return (
     <ListRow

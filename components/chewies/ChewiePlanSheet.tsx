@@ -33,8 +33,7 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
   return (
     <FormSheet title={t('Chewie plan')} form={form} onClose={onClose}>
       <FormTextField
-        control={form.control}
-        name="sessionsPerDay"
+        {...form.text('sessionsPerDay')}
         label={t('Sessions a day')}
         hint={t('From {min} to {max}. Earlier days keep the plan that they had.', {
           min: CHEWIE_SESSIONS_PER_DAY.min,
@@ -43,8 +42,7 @@ export function ChewiePlanSheet({ plan, onClose }: { plan: ChewiePlan; onClose()
         keypad="number"
       />
       <FormTextField
-        control={form.control}
-        name="secondsPerSession"
+        {...form.text('secondsPerSession')}
         label={t('Seconds a session')}
         hint={t('From {min} to {max}. Five minutes is 300.', {
           min: CHEWIE_PLAN_SECONDS.min,

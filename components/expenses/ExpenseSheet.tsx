@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
+import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirmDelete } from '@/components/ui/confirm';
-import { FormChoices, FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
+import { DateField } from '@/components/ui/DateTimeFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
+import { SwitchRow } from '@/components/ui/List';
 import { PickerField } from '@/components/ui/PickerField';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
@@ -13,7 +14,8 @@ import { t } from '@/lib/domain/language';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
 import { blankExpense, expenseAsTyped, instalmentsField, typedExpenseSchema } from '@/lib/domain/money/expense-form';
-import { addExpense, changeExpense, deleteExpense, type ExpenseRow } from '@/lib/domain/money/expenses';
+import { addExpense, changeExpense, type ExpenseRow } from '@/lib/domain/money/expenses';
+import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
 import { addMonths } from '@/lib/domain/time/dates';
 import { formatDate } from '@/lib/domain/time/format';
@@ -42,17 +44,15 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
         : null,
     onSaved: (): void => onSaved(form.typed.currency),
   });
-  const { control, typed } = form;
+  const { field, text, typed } = form;
   const { amount, currency, date, refund, repeats } = typed;
-  // An amount that one currency refuses may suit the next.
-  const { field: currencyField } = useController({ control, name: 'currency', rules: { deps: ['amount'] } });
   const reading = readAmount(amount, currency, conventions);
   const written = (amountMinor: number): string => formatAmount(amountMinor, currency, conventions);
   const count = instalmentsField.safeParse(typed.instalments).data;
   const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
 
   const askToDelete = async (id: string): Promise<void> => {
-    if (await confirmDelete(t('Delete this expense?'))) await form.save(deleteExpense(id));
+    if (await confirmDelete(t('Delete this expense?'))) await form.save(deleteRecord('Expense', id));
   };
 
   return (
@@ -63,8 +63,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
       onClose={onClose}
     >
       <FormTextField
-        control={control}
-        name="amount"
+        {...text('amount')}
         label={t('Amount', { context: 'of money' })}
         keypad="decimal"
         autoFocus={!expense}
@@ -79,36 +78,30 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
       <Row wrap gap="md">
         <PickerField
           grow
+          {...field('currency')}
           label={t('Currency')}
           options={CURRENCY_CODES.map(currencyOption)}
-          value={currency}
-          onChange={currencyField.onChange}
           testID="currency"
         />
-        <FormDateField grow control={control} name="date" label={t('Date')} />
+        <DateField grow {...field('date')} label={t('Date')} />
       </Row>
-      <FormChoices
-        control={control}
-        name="category"
+      <ChoiceGroup
+        {...field('category')}
         label={t('Category')}
         options={EXPENSE_CATEGORIES.map((value) => ({ value, label: CATEGORY_LOOKS[value].label() }))}
       />
       <Stack gap="none">
-        <FormSwitchRow
-          control={control}
-          name="refund"
+        <SwitchRow
+          {...field('refund')}
           title={t('Refund', { context: 'noun' })}
           subtitle={t('Money that came back to you')}
           testID="expense-refund"
         />
-        {!expense && (
-          <FormSwitchRow control={control} name="repeats" title={t('Repeat monthly')} testID="expense-repeats" />
-        )}
+        {!expense && <SwitchRow {...field('repeats')} title={t('Repeat monthly')} testID="expense-repeats" />}
       </Stack>
       {repeats && (
         <FormTextField
-          control={control}
-          name="instalments"
+          {...text('instalments')}
           label={t('Number of payments')}
           keypad="number"
           hint={
@@ -122,7 +115,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
           testID="expense-instalments"
         />
       )}
-      <FormTextField control={control} name="note" label={t('Note (optional)')} multiline />
+      <FormTextField {...text('note')} label={t('Note (optional)')} multiline />
     </FormSheet>
   );
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
+import { ChoiceGroup } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DateTimeFields';
-import { FormChoices } from '@/components/ui/FormFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
@@ -9,7 +9,6 @@ import { useToday } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { inSequence } from '@/lib/domain/records/with-changes';
-import type { LocalDate } from '@/lib/domain/time/dates';
 import {
   type AlignerAnswer,
   alignerAnswers,
@@ -54,31 +53,29 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
     done: () => t('Aligner dates updated'),
     onSaved: onClose,
   });
-  const { control, typed, opened, clearProblem } = form;
+  const { field, text, typed, opened, clearProblem } = form;
   const { kind, dateLabel, suggestedDate } = answerOf(typed.kind);
-  const setDate = (date: LocalDate | null): void => {
-    form.setValue('date', date);
+  const forgetDate = (): void => {
+    form.setValue('date', null);
     clearProblem();
   };
   // Choosing an answer is one tap, so closing asks only about a date or number that was typed.
   const isDirty = typed.date !== null || typed.number !== opened.number;
   return (
     <FormSheet title={t('Which aligner is in?')} form={{ ...form, isDirty }} onClose={onClose} saveID="save-aligner">
-      <FormChoices
-        control={control}
-        name="kind"
+      <ChoiceGroup
+        {...field('kind', forgetDate)}
         label={t('What happened')}
         hideLabel
-        options={answers.map(({ kind: value, label }) => ({ value, label, testID: `aligner-${value}` }))}
-        onChosen={() => setDate(null)}
+        options={answers.map(({ kind: value, label }) => ({ value, label }))}
+        testID="aligner"
       />
       {dateLabel && (
-        <Row wrap gap="md" align="flex-start">
+        <Row wrap gap="md">
           {kind === 'other' && (
             <FormTextField
               grow
-              control={control}
-              name="number"
+              {...text('number')}
               label={t('Aligner number')}
               keypad="number"
               onChange={clearProblem}
@@ -87,9 +84,9 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
           )}
           <DateField
             grow
+            {...field('date', clearProblem)}
             label={dateLabel}
             value={typed.date ?? suggestedDate(form.entry?.number ?? NaN)}
-            onChange={setDate}
             {...(kind === 'keep' ? { min: today } : { max: today })}
             testID="aligner-date"
           />

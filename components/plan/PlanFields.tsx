@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 
 import { Card } from '@/components/ui/Card';
+import { type Choice, ChoiceGroup } from '@/components/ui/Choices';
 import { DateField } from '@/components/ui/DateTimeFields';
 import { Disclosure } from '@/components/ui/Disclosure';
-import { FormChoices, FormDateField, FormSwitchRow, type HintedChoice } from '@/components/ui/FormFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/List';
+import { ListGroup, SwitchRow } from '@/components/ui/List';
 import { PickerField } from '@/components/ui/PickerField';
 import { useToday } from '@/hooks/useClock';
 import type { EditForm } from '@/hooks/useEditForm';
@@ -15,46 +14,27 @@ import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 import { BRAND_CHOICES, OTHER_BRAND, type PlanFormValues } from '@/lib/domain/plan/plan-form';
 import { type PlanEntry, planStartOf } from '@/lib/domain/plan/setup';
+import type { LocalDate } from '@/lib/domain/time/dates';
 import { currentSeries } from '@/lib/domain/treatment/day';
 
 import { NextChangePreview } from './NextChangePreview';
 import { CountAndDaysFields, GoalFromField } from './SeriesFields';
 import { ZoneField } from './ZoneField';
 
-const brands = (): HintedChoice<PlanFormValues['brandChoice']>[] =>
+const brands = (): Choice<PlanFormValues['brandChoice']>[] =>
   BRAND_CHOICES.map((brand) => ({
     value: brand,
     label: brand === OTHER_BRAND ? t('Other', { context: 'brand' }) : brand,
   }));
 
-const zoneModes = (): HintedChoice<PlanFormValues['tzMode']>[] => [
-  {
-    value: 'device',
-    label: t('Follow this device'),
-    hint: t('Days begin at midnight wherever you are.'),
-    testID: 'zone-device',
-  },
-  {
-    value: 'fixed',
-    label: t('Fixed zone'),
-    hint: t('Days begin at midnight in one zone, even when you travel.'),
-    testID: 'zone-fixed',
-  },
+const zoneModes = (): Choice<PlanFormValues['tzMode']>[] => [
+  { value: 'device', label: t('Follow this device'), hint: t('Days begin at midnight wherever you are.') },
+  { value: 'fixed', label: t('Fixed zone'), hint: t('Days begin at midnight in one zone, even when you travel.') },
 ];
 
-const countChoices = (): HintedChoice<PlanFormValues['countFrom']>[] => [
-  {
-    value: 'first-log',
-    label: t('My first log'),
-    hint: t('Days before you began logging are left out.'),
-    testID: 'count-first-log',
-  },
-  {
-    value: 'plan-start',
-    label: t('The start date'),
-    hint: t('Days with nothing logged count as 0 hours.'),
-    testID: 'count-plan-start',
-  },
+const countChoices = (): Choice<PlanFormValues['countFrom']>[] => [
+  { value: 'first-log', label: t('My first log'), hint: t('Days before you began logging are left out.') },
+  { value: 'plan-start', label: t('The start date'), hint: t('Days with nothing logged count as 0 hours.') },
 ];
 
 const GOAL_HINTS = {
@@ -70,46 +50,23 @@ interface FormProps {
 /** `editing` says that there is already a plan, so the fields ask how far back a change goes. */
 type FieldsProps = FormProps & { editing: boolean };
 
-/** For a wearer who is under way it shows an estimate, until they pick the day themselves. */
-function StartDateField({ form: { control, typed, entry } }: FormProps): ReactNode {
-  const { field, fieldState } = useController({ control, name: 'startDate' });
-  const knowsStart = useController({ control, name: 'knowsStart' }).field;
-  const isEstimate = typed.underWay && !typed.knowsStart;
-  return (
-    <DateField
-      grow
-      label={t('Start date')}
-      hint={isEstimate ? t('Estimated for you.', { context: 'a date' }) : undefined}
-      value={entry ? planStartOf(entry) : field.value}
-      onChange={(date) => {
-        knowsStart.onChange(true);
-        field.onChange(date);
-      }}
-      error={fieldState.error?.message}
-      testID="start-date"
-    />
-  );
-}
-
-function UnderWayFields({ form: { control, typed } }: FormProps): ReactNode {
+function UnderWayFields({ form: { field, text, typed } }: FormProps): ReactNode {
   const today = useToday();
   return (
     <>
-      <FormSwitchRow control={control} name="underWay" title={t('I have already started')} testID="under-way" />
+      <SwitchRow {...field('underWay')} title={t('I have already started')} testID="under-way" />
       {typed.underWay && (
-        <Row wrap gap="md" align="flex-start">
+        <Row wrap gap="md">
           <FormTextField
             grow
-            control={control}
-            name="currentNumber"
+            {...text('currentNumber')}
             label={t('I am on aligner', { context: 'label of a number' })}
             keypad="number"
             testID="current-number"
           />
-          <FormDateField
+          <DateField
             grow
-            control={control}
-            name="currentSince"
+            {...field('currentSince')}
             label={t('Since', { context: 'label of a date' })}
             max={today}
             testID="current-since"
@@ -121,25 +78,38 @@ function UnderWayFields({ form: { control, typed } }: FormProps): ReactNode {
 }
 
 export function AlignerFields({ form, editing }: FieldsProps): ReactNode {
-  const { control, typed, edit } = form;
-  const brand = useController({ control, name: 'brandChoice' }).field;
+  const { field, text, typed, entry, edit } = form;
+  // For a wearer who is under way the start date is an estimate, until they pick the day themselves.
+  const isEstimate = typed.underWay && !typed.knowsStart;
+  const start = field('startDate');
+  const pickStart = (date: LocalDate): void => {
+    field('knowsStart').onChange(true);
+    start.onChange(date);
+  };
   return (
     <Card gap="md">
       <CountAndDaysFields form={form} isRevising={editing} testIDs={['aligner-count', 'default-days']} />
       {!editing && <UnderWayFields form={form} />}
-      <Row wrap gap="md" align="flex-start">
+      <Row wrap gap="md">
         <PickerField
           grow
+          {...field('brandChoice')}
           label={t('Brand', { context: 'of aligners' })}
           options={brands()}
-          value={brand.value}
-          onChange={brand.onChange}
           testID="brand"
         />
-        <StartDateField form={form} />
+        <DateField
+          grow
+          label={t('Start date')}
+          hint={isEstimate ? t('Estimated for you.', { context: 'a date' }) : undefined}
+          value={entry ? planStartOf(entry) : start.value}
+          onChange={pickStart}
+          error={start.error}
+          testID="start-date"
+        />
       </Row>
       {typed.brandChoice === OTHER_BRAND && (
-        <FormTextField control={control} name="otherBrand" label={t('Brand name (optional)')} testID="other-brand" />
+        <FormTextField {...text('otherBrand')} label={t('Brand name (optional)')} testID="other-brand" />
       )}
       {edit && <NextChangePreview edit={edit} />}
     </Card>
@@ -147,16 +117,15 @@ export function AlignerFields({ form, editing }: FieldsProps): ReactNode {
 }
 
 export function DailyFields({ form, editing }: FieldsProps): ReactNode {
-  const { control } = form;
+  const { text } = form;
   const treatment = useTreatment();
   const series = treatment && currentSeries(treatment);
   return (
     <Card gap="md">
-      <Row wrap gap="md" align="flex-start">
+      <Row wrap gap="md">
         <FormTextField
           grow
-          control={control}
-          name="dailyGoalMin"
+          {...text('dailyGoalMin')}
           label={series?.kind === 'night-retainer' ? t('Nightly goal') : t('Daily goal')}
           hint={series && !series.isPlan ? GOAL_HINTS[series.kind]() : undefined}
           keypad="decimal"
@@ -165,8 +134,7 @@ export function DailyFields({ form, editing }: FieldsProps): ReactNode {
         />
         <FormTextField
           grow
-          control={control}
-          name="outLimitMin"
+          {...text('outLimitMin')}
           label={t('Alert me after')}
           keypad="number"
           suffix={t('min out', { context: 'unit after a number field: minutes with aligners out' })}
@@ -179,14 +147,18 @@ export function DailyFields({ form, editing }: FieldsProps): ReactNode {
 }
 
 /** Their defaults suit nearly everyone. */
-export function MoreOptions({ form: { control, typed } }: FormProps): ReactNode {
-  const zone = useController({ control, name: 'fixedTz' }).field;
+export function MoreOptions({ form: { field, typed } }: FormProps): ReactNode {
   return (
     <ListGroup>
       <Disclosure title={t('More options')} testID="more-options">
-        <FormChoices control={control} name="countFrom" label={t('Count my averages from')} options={countChoices()} />
-        <FormChoices control={control} name="tzMode" label={t('Time zone')} options={zoneModes()} />
-        {typed.tzMode === 'fixed' && <ZoneField value={zone.value} onChange={zone.onChange} />}
+        <ChoiceGroup
+          {...field('countFrom')}
+          label={t('Count my averages from')}
+          options={countChoices()}
+          testID="count"
+        />
+        <ChoiceGroup {...field('tzMode')} label={t('Time zone')} options={zoneModes()} testID="zone" />
+        {typed.tzMode === 'fixed' && <ZoneField {...field('fixedTz')} />}
       </Disclosure>
     </ListGroup>
   );

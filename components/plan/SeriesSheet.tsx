@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 
+import { type Choice, ChoiceGroup } from '@/components/ui/Choices';
 import { confirmRemove } from '@/components/ui/confirm';
-import { FormChoices, FormDateField, type HintedChoice } from '@/components/ui/FormFields';
+import { DateField } from '@/components/ui/DateTimeFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row } from '@/components/ui/Layout';
@@ -21,24 +22,21 @@ import { SERIES_NAMES, type Treatment, type TreatmentSeries } from '@/lib/domain
 import { EffectsPreview } from './NextChangePreview';
 import { CountAndDaysFields, GoalFromField } from './SeriesFields';
 
-const kinds = (): HintedChoice<SeriesKind>[] => [
+const kinds = (): Choice<SeriesKind>[] => [
   {
     value: 'aligners',
     label: t('Refinements'),
     hint: t('A new set of aligners, numbered from 1. Your history stays as it is.'),
-    testID: 'series-aligners',
   },
   {
     value: 'retainer',
     label: t('Full-time retainers'),
     hint: t('Tracked by the day, with the same alert as aligners.'),
-    testID: 'series-retainer',
   },
   {
     value: 'night-retainer',
     label: t('Night retainers'),
     hint: t('Tracked by the night. A bedtime reminder replaces the out-too-long alert.'),
-    testID: 'series-night-retainer',
   },
 ];
 
@@ -67,7 +65,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
       series ? t('{series} changed', { series: series.name }) : t('{series} added', { series: SERIES_NAMES[kind]() }),
     onSaved: onClose,
   });
-  const { control, opened } = form;
+  const { field, text, opened } = form;
   const { kind } = form.typed;
   const isRevising = series !== null && kind === opened.kind;
 
@@ -89,16 +87,15 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
       onClose={onClose}
       saveID="save-series"
     >
-      <FormChoices control={control} name="kind" label={t('Kind')} hideLabel options={kinds()} onChosen={suggestGoal} />
+      <ChoiceGroup {...field('kind', suggestGoal)} label={t('Kind')} hideLabel options={kinds()} testID="series" />
       {kind === 'aligners' && (
         <CountAndDaysFields form={form} isRevising={isRevising} testIDs={['series-count', 'series-days']} />
       )}
-      <Row wrap gap="md" align="flex-start">
-        <FormDateField grow control={control} name="startDate" label={t('Start date')} testID="series-start" />
+      <Row wrap gap="md">
+        <DateField grow {...field('startDate')} label={t('Start date')} testID="series-start" />
         <FormTextField
           grow
-          control={control}
-          name="dailyGoalMin"
+          {...text('dailyGoalMin')}
           label={kind === 'night-retainer' ? t('Nightly goal in hours') : t('Daily goal in hours')}
           hint={t('As you were advised.')}
           keypad="decimal"
@@ -108,8 +105,7 @@ export function SeriesSheet({ treatment, subject, onClose }: SeriesSheetProps): 
       </Row>
       {kind === 'night-retainer' && (
         <FormTextField
-          control={control}
-          name="nightsPerWeek"
+          {...text('nightsPerWeek')}
           label={t('Nights a week')}
           hint={t('The other nights do not count against you.')}
           keypad="number"

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { FormDateField, FormSwitchRow } from '@/components/ui/FormFields';
+import { DateField } from '@/components/ui/DateTimeFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { SwitchRow } from '@/components/ui/List';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
 import { sentences, t } from '@/lib/domain/language';
@@ -38,7 +39,7 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
       isDirty ? t('Aligner {number} changed', { number, context: 'its details were edited' }) : null,
     onSaved: onClose,
   });
-  const { control, opened, typed, edit } = form;
+  const { field, text, opened, typed, edit } = form;
 
   const nextMark = fixedStarts(series).find(({ startDate }) => startDate === stint?.endDate);
   const canSkip = stint ? stint.startDate > today : opened.skipped && !isBehind(series, number);
@@ -54,8 +55,7 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
     <FormSheet title={alignerName(series, number)} form={form} onClose={onClose} saveID="save-stage">
       {stint && (
         <FormTextField
-          control={control}
-          name="wearDays"
+          {...text('wearDays')}
           label={t('Wear days')}
           hint={sentences(t('From {min} to {max}.', { min: WEAR_DAYS.min, max: WEAR_DAYS.max }), effect)}
           keypad="number"
@@ -66,9 +66,8 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
         />
       )}
       {stint && opened.kept && (
-        <FormSwitchRow
-          control={control}
-          name="kept"
+        <SwitchRow
+          {...field('kept')}
           title={t('Keep it until {date}', {
             date: formatDate(stint.endDate, 'short', conventions),
             context: 'an aligner',
@@ -77,25 +76,12 @@ export function StageSheet({ series, number, stint, onClose }: StageSheetProps):
         />
       )}
       {canSkip && (
-        <FormSwitchRow
-          control={control}
-          name="skipped"
-          title={t('Skip it', { context: 'an aligner' })}
-          testID="stage-skipped"
-        />
+        <SwitchRow {...field('skipped')} title={t('Skip it', { context: 'an aligner' })} testID="stage-skipped" />
       )}
-      {canMark && (
-        <FormSwitchRow
-          control={control}
-          name="startMarked"
-          title={t('Mark the day I started it')}
-          testID="start-marked"
-        />
-      )}
+      {canMark && <SwitchRow {...field('startMarked')} title={t('Mark the day I started it')} testID="start-marked" />}
       {typed.startMarked && (
-        <FormDateField
-          control={control}
-          name="startDate"
+        <DateField
+          {...field('startDate')}
           label={t('Started on', { context: 'label of a date' })}
           max={today}
           testID="started-on"

@@ -1,37 +1,36 @@
 import type { ReactNode } from 'react';
 
 import { TIME_OFF_ICONS } from '@/components/calendar/care-icons';
-import { FormChoices, FormDateField, FormSwitchRow, type HintedChoice } from '@/components/ui/FormFields';
+import { type Choice, ChoiceGroup } from '@/components/ui/Choices';
+import { DateField } from '@/components/ui/DateTimeFields';
 import { FormSheet } from '@/components/ui/FormSheet';
 import { Row } from '@/components/ui/Layout';
-import { ListRow } from '@/components/ui/List';
+import { ListRow, SwitchRow } from '@/components/ui/List';
 import { useConventions, useToday } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
-import { changeRecord } from '@/lib/domain/records/changed-fields';
-import { TIME_OFF_KINDS, type TimeOff } from '@/lib/domain/records/time-off';
+import { changeRecord, deleteRecord } from '@/lib/domain/records/changed-fields';
+import { TIME_OFF_KINDS, type TimeOff, type TimeOffKind } from '@/lib/domain/records/time-off';
 import { knownOr } from '@/lib/domain/records/fields';
-import { addTimeOff, keepPause, removeTimeOff, timeOffFormSchema, timeOffOf } from '@/lib/domain/plan/time-off';
+import { addTimeOff, keepPause, timeOffFormSchema, timeOffOf } from '@/lib/domain/plan/time-off';
 import { datesInWords } from '@/lib/domain/treatment/progress-wording';
 import type { TimeOffEntry } from '@/lib/domain/treatment/treatment';
 import { inSequence } from '@/lib/domain/records/with-changes';
 
 import { EffectsPreview } from './NextChangePreview';
 
-const kinds = (): HintedChoice<(typeof TIME_OFF_KINDS)[number]>[] => [
+const kinds = (): Choice<TimeOffKind>[] => [
   {
     value: 'pause',
     label: t('Pause treatment'),
     hint: t(
       'These days are left out of your averages. Alerts, reminders and mail stop, and later changes move by as many days.',
     ),
-    testID: 'time-off-pause',
   },
   {
     value: 'untracked',
     label: t('Only leave days out'),
     hint: t('These days are left out of your averages. Changes, alerts and reminders carry on.'),
-    testID: 'time-off-untracked',
   },
 ];
 
@@ -54,29 +53,27 @@ export function TimeOffSheet({ entry, onClose }: { entry?: TimeOffEntry; onClose
     done: ({ kind }) => (kind === 'pause' ? t('Pause saved') : t('Days left out')),
     onSaved: onClose,
   });
-  const { control, typed } = form;
+  const { field, typed } = form;
   const remove = entry && {
     label: t('Remove'),
-    onPress: () => form.saveUndoable(removeTimeOff(entry.id), t('Time off removed')),
+    onPress: () => form.saveUndoable(deleteRecord('TimeOff', entry.id), t('Time off removed')),
     testID: 'remove-time-off',
   };
   return (
     <FormSheet title={t('Time off')} form={form} remove={remove} onClose={onClose} saveID="save-time-off">
-      <FormChoices
-        control={control}
-        name="kind"
+      <ChoiceGroup
+        {...field('kind', (kind) => kind === 'untracked' && form.setValue('hasEnd', true))}
         label={t('Kind')}
         hideLabel
         options={kinds()}
-        onChosen={(kind) => kind === 'untracked' && form.setValue('hasEnd', true)}
+        testID="time-off"
       />
-      <Row wrap gap="md" align="flex-start">
-        <FormDateField grow control={control} name="from" label={t('First day')} testID="time-off-from" />
-        {typed.hasEnd && <FormDateField grow control={control} name="to" label={t('Last day')} testID="time-off-to" />}
+      <Row wrap gap="md">
+        <DateField grow {...field('from')} label={t('First day')} testID="time-off-from" />
+        {typed.hasEnd && <DateField grow {...field('to')} label={t('Last day')} testID="time-off-to" />}
       </Row>
-      <FormSwitchRow
-        control={control}
-        name="hasEnd"
+      <SwitchRow
+        {...field('hasEnd')}
         title={t('I know the last day')}
         subtitle={t('Otherwise it lasts until you end it')}
         testID="time-off-ends"

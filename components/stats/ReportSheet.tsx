@@ -1,12 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { ChoiceGroup } from '@/components/ui/Choices';
 import { confirm } from '@/components/ui/confirm';
-import { FormDateField } from '@/components/ui/FormFields';
+import { DateField } from '@/components/ui/DateTimeFields';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { SwitchRow } from '@/components/ui/List';
 import { Sheet } from '@/components/ui/Sheet';
@@ -15,6 +13,7 @@ import { OpenQuestions } from '@/components/wear/OpenQuestions';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
+import { useTypedForm } from '@/hooks/useEditForm';
 import { useLocalValue, useTable } from '@/hooks/useRecords';
 import { shareFile } from '@/lib/device/files/share-file';
 import { sharePage } from '@/lib/device/files/share-page';
@@ -80,12 +79,9 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
   const [making, setMaking] = useState<Format | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const schema = reportFormSchema(view.today);
-  const { control, handleSubmit, reset } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { ...rangeOf(preset), name: savedName },
-  });
-  const [first, last] = useWatch({ control, name: ['first', 'last'] });
-  const end = { control, max: view.today, rules: { deps: ['first' as const, 'last' as const] } };
+  const form = useTypedForm(schema, () => ({ ...rangeOf(preset), name: savedName }));
+  const { field, text, handleSubmit, reset } = form;
+  const { first, last } = form.typed;
   const presetRange = rangeOf(preset);
   const careEvents = care.rows().map(({ data }) => data);
   const noted = notedIn(careEvents, view, { first, last });
@@ -136,7 +132,7 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
       {schema.safeParse({ first, last, name: '' }).success && <OpenQuestions first={first} last={last} />}
       <ChoiceGroup
         label={t('Range', { context: 'of dates' })}
-        options={presets.map(({ value, label }) => ({ value, label }))}
+        options={presets}
         hint={
           presets.some(({ value }) => value === 'checkup')
             ? undefined
@@ -156,11 +152,10 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
           testID="report-notes"
         />
       )}
-      <FormDateField {...end} name="first" label={t('First day')} testID="report-first" />
-      <FormDateField {...end} name="last" label={t('Last day')} testID="report-last" />
+      <DateField {...field('first')} max={view.today} label={t('First day')} testID="report-first" />
+      <DateField {...field('last')} max={view.today} label={t('Last day')} testID="report-last" />
       <FormTextField
-        control={control}
-        name="name"
+        {...text('name')}
         label={t('Name on the report (optional)')}
         autoComplete="name"
         autoCapitalize="words"

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { haptic } from '@/lib/device/alerts/haptics';
 import { radius, size, space, themedStyles } from '@/theme';
 
-import { FieldFrame } from './FieldFrame';
+import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
 import { Tappable, type TappableProps } from './Tappable';
@@ -14,6 +14,8 @@ export interface Choice<Value> {
   value: Value;
   label: string;
   icon?: IconName;
+  /** Shown below the chips while this one is chosen. */
+  hint?: string;
   testID?: string;
 }
 
@@ -53,28 +55,30 @@ function choose<Value>(value: Value, onChange: (value: Value) => void): void {
   onChange(value);
 }
 
+interface ChoiceGroupProps<Value> extends ChoiceProps<Value>, Pick<FieldProps, 'hint' | 'error'> {
+  hideLabel?: boolean;
+  fills?: boolean;
+  /** `zone` gives the chip for `fixed` the id `zone-fixed`. */
+  testID?: string;
+}
+
 /** One of several, as chips that wrap. */
-export function ChoiceGroup<Value extends string | number>({
-  label,
-  options,
-  value,
-  onChange,
-  hideLabel,
-  fills,
-  hint,
-  error,
-}: ChoiceProps<Value> & { hideLabel?: boolean; fills?: boolean; hint?: string; error?: string }): ReactNode {
+export function ChoiceGroup<Value extends string | number>(props: ChoiceGroupProps<Value>): ReactNode {
+  const { label, options, value, onChange, hideLabel, fills, hint, error, testID } = props;
+  const chosen = options.find((option) => option.value === value);
   return (
-    <FieldFrame label={hideLabel ? undefined : label} hint={hint} error={error}>
+    <FieldFrame label={hideLabel ? undefined : label} hint={chosen?.hint ?? hint} error={error}>
       <Row wrap role="radiogroup" aria-label={label}>
-        {options.map(({ value: option, ...chip }) => (
+        {options.map((option) => (
           <Chip
-            key={option}
-            {...chip}
+            key={option.value}
+            label={option.label}
+            icon={option.icon}
             role="radio"
-            selected={option === value}
-            onPress={() => choose(option, onChange)}
+            selected={option === chosen}
+            onPress={() => choose(option.value, onChange)}
             style={fills && { flexGrow: 1 }}
+            testID={option.testID ?? (testID && `${testID}-${option.value}`)}
           />
         ))}
       </Row>

@@ -32,6 +32,7 @@ export default function ChewiesScreen(): ReactNode {
   const date = otherDate ?? today;
   // After a flight west, a session can be dated tomorrow.
   const lastDate = [...days.keys()].reduce(laterOf, today);
+  const suggestedStart = suggestedChewieStart(daysBetween(date, today), secondsPerSession, now, zone);
   const show = (day: LocalDate): void => setOtherDate(day === today ? null : day);
   const closeSheet = (): void => setSheet(null);
 
@@ -57,8 +58,7 @@ export default function ChewiesScreen(): ReactNode {
       {sheet === 'plan' && <ChewiePlanSheet plan={chewiePlan} onClose={closeSheet} />}
       {sheet === 'past' && (
         <PastSessionSheet
-          suggestedStart={suggestedChewieStart(daysBetween(date, today), secondsPerSession, now, zone)}
-          suggestedSeconds={secondsPerSession}
+          suggested={{ start: suggestedStart, seconds: secondsPerSession }}
           onAdded={(start) => {
             show(todayFor(plan, start, zone));
             closeSheet();

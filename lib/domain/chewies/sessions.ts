@@ -55,10 +55,6 @@ export function addPastChewieSession(start: Instant, durationSec: number): Edit 
   };
 }
 
-export function deleteChewieSession(id: string): Edit {
-  return () => [{ entity: 'ChewieSession', id, data: null }];
-}
-
 /** Each day's sessions, earliest first. A session has the date that it began on where it was recorded, or in the fixed zone. */
 export function chewieDays(
   rows: readonly ChewieRow[],

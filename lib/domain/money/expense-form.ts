@@ -10,7 +10,8 @@ import { categoryOf } from './expenses';
 
 export const instalmentsField = typedNumber(wholeNumberField({ min: 2, max: 60 }, 'payments'));
 
-interface TypedExpense extends Pick<Expense, 'currency' | 'date' | 'note' | 'refund'> {
+interface TypedExpense extends Pick<Expense, 'currency' | 'date' | 'note'> {
+  refund: boolean;
   amount: string;
   category: ExpenseCategory;
   repeats: boolean;
@@ -38,7 +39,13 @@ export function typedExpenseSchema(
 ): z.ZodType<{ data: Expense; instalments: number }, TypedExpense> {
   return expenseSchema
     .omit({ amountMinor: true })
-    .extend({ amount: z.string(), category: z.enum(EXPENSE_CATEGORIES), repeats: z.boolean(), instalments: z.string() })
+    .extend({
+      amount: z.string(),
+      category: z.enum(EXPENSE_CATEGORIES),
+      refund: z.boolean(),
+      repeats: z.boolean(),
+      instalments: z.string(),
+    })
     .transform(({ amount, note, refund, repeats, instalments, ...rest }, context) => {
       const reading = readAmount(amount, rest.currency, conventions);
       const { data: count = 1, error } = repeats ? instalmentsField.safeParse(instalments) : {};

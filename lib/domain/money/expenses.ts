@@ -56,10 +56,6 @@ export function changeExpense({ id, data: opened }: ExpenseRow, edited: Expense)
   return changeRecord('Expense', id, { ...opened, category: categoryOf(opened) }, edited);
 }
 
-export function deleteExpense(id: string): Edit {
-  return () => [{ entity: 'Expense', id, data: null }];
-}
-
 export function newestFirst(rows: readonly ExpenseRow[]): ExpenseRow[] {
   const keyOf = ({ data, updatedAt, id }: ExpenseRow): string => data.date + updatedAt + id;
   return [...rows].sort((a, b) => (keyOf(a) < keyOf(b) ? 1 : -1));

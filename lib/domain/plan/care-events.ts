@@ -66,7 +66,3 @@ export function changeCareEvent(id: string, opened: CareEvent, edited: CareEvent
     return changeRecord('CareEvent', id, tidied(opened), { ...tidied(edited), done })(records, occasion);
   };
 }
-
-export function deleteCareEvent(id: string): Edit {
-  return () => [{ entity: 'CareEvent', id, data: null }];
-}

@@ -43,10 +43,6 @@ export function addTimeOff(timeOff: TimeOff): Edit {
   };
 }
 
-export function removeTimeOff(id: string): Edit {
-  return () => [{ entity: 'TimeOff', id, data: null }];
-}
-
 /** A pause that covers today, or days left out that have no end. */
 export function canEndToday(timeOff: TimeOff, today: LocalDate): boolean {
   return covers(timeOff, today) && (timeOff.kind === 'pause' || !timeOff.to);

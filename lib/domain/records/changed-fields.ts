@@ -31,3 +31,7 @@ export function changeRecord<E extends Entity>(
     return [{ entity, id, data: { ...current.data, ...changedFields(opened, edited) } } as Change];
   };
 }
+
+export function deleteRecord(entity: Entity, id: string): Edit {
+  return () => [{ entity, id, data: null } as Change];
+}

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addExpense, deleteExpense } from '@/lib/domain/money/expenses';
+import { addExpense } from '@/lib/domain/money/expenses';
+import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import { changeProfile } from '@/lib/domain/records/settings';
 import { describeRefused, describeUnsynced, unsyncedChangeCount } from '@/lib/sync/unsynced';
 import { tapIn, tapOut } from '../../support/taps';
@@ -16,7 +17,7 @@ test('names each kind of unsynced record, and leaves out the upkeep that goes wi
   await device.at('11:00').perform(tapOut());
   await device.store.perform(changeProfile({ zone: 'UTC' }), 'app');
   for (let count = 0; count < 3; count += 1) await device.perform(addExpense(EXPENSE));
-  await device.perform(deleteExpense(device.records.Expense.rows()[0].id));
+  await device.perform(deleteRecord('Expense', device.records.Expense.rows()[0].id));
   assert.deepEqual(describeUnsynced(device.store.snapshot.pending, 0), [
     '1 treatment plan',
     '1 wear session',

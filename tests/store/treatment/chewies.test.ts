@@ -10,7 +10,6 @@ import {
   chewieLengthAsTyped,
   chewieProgress,
   chewieTargetOn,
-  deleteChewieSession,
   formatChewieLength,
   suggestedChewieStart,
 } from '@/lib/domain/chewies/sessions';
@@ -24,6 +23,7 @@ import {
   runChewieTimer,
   stopChewieTimer,
 } from '@/lib/domain/chewies/timer';
+import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import { DAY, SECOND, toIso } from '@/lib/domain/time/units';
 import { readMinutesAsSeconds } from '@/lib/domain/typed-numbers';
 
@@ -143,7 +143,7 @@ test('a past session may end now, but neither start nor end later', async () => 
   await add('11:55', 300);
   const [{ id, data }] = device.records.ChewieSession.rows();
   assert.equal(data.retroactive, true);
-  await device.perform(deleteChewieSession(id));
+  await device.perform(deleteRecord('ChewieSession', id));
   assert.deepEqual(lengths(device), []);
 });
 

@@ -2,7 +2,8 @@ import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
 import { calendarDays, describeCalendarDay } from '@/lib/domain/stats/calendar-days';
-import { addCareEvent, changeCareEvent, deleteCareEvent } from '@/lib/domain/plan/care-events';
+import { addCareEvent, changeCareEvent } from '@/lib/domain/plan/care-events';
+import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import { planFormSchema, planFormValues } from '@/lib/domain/plan/plan-form';
 import { stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
@@ -294,7 +295,7 @@ describe('the calendar', () => {
       note: 'From elsewhere',
     });
     assert.deepEqual(described(device, 10), [['Other']]);
-    await device.perform(deleteCareEvent(id));
+    await device.perform(deleteRecord('CareEvent', id));
     assert.deepEqual(described(device, 10), [[]]);
   });
 });
