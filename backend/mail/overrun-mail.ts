@@ -81,7 +81,7 @@ async function judge(
 
   // Without the session, the Notification's own account of the break has to do.
   const statedOutAt = data.outAtUtc ? fromIso(data.outAtUtc) : null;
-  const outAt = session ? session.end : statedOutAt;
+  const outAt = session ? session.to : statedOutAt;
   const stillOut = state.side === 'none' || (state.side === 'out' && state.since <= (outAt ?? fireAt));
   if (!stillOut || stored?.deleted) return { key: id, dueAt: now + LOOK_AGAIN, lateness: 0, letter: null };
 
@@ -89,7 +89,7 @@ async function judge(
   const knownOutAt = outAt === Infinity && state.side === 'out' ? state.since : outAt;
   const running = {
     sessionId: id,
-    inAt: session?.start ?? knownOutAt ?? guessedOutAt,
+    inAt: session?.from ?? knownOutAt ?? guessedOutAt,
     outAt: knownOutAt ?? guessedOutAt,
   };
   if (wasMailed(recipient, running)) return null;

@@ -37,7 +37,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
   const conventions = useConventions();
   const field = useShareOfRow(FIELD_WIDTH);
   const [{ zone, opened, isUsual }] = useState(() => {
-    const span = gap ? { from: gap.start, to: gap.end, zone: gap.zone } : suggestedBreak(view, day);
+    const span = gap ?? suggestedBreak(view, day);
     const usual = !gap && likeliestMissedBreak(view, day) !== undefined;
     return { zone: span.zone, opened: breakTimesOf(span, span.zone, !gap), isUsual: usual };
   });
@@ -52,7 +52,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
   const from = readMoment(start, zone, conventions).instant;
   const to = gap?.isRunning ? Infinity : readMoment(end, zone, conventions).instant;
   const span = from === undefined || to === undefined ? null : { from, to };
-  const repair = span && (gap ? moveBreak(gap.start, span) : addBreak(span));
+  const repair = span && (gap ? moveBreak(gap.from, span) : addBreak(span));
   const save = (): Promise<void> => saving.submit(repair, gap ? t('Break changed') : t('Break added'));
 
   const [startDay, endDay] = [start, end].map(({ date }) => formatDate(date, 'withWeekday', conventions));
@@ -104,7 +104,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
         <Button
           variant="secondary"
           label={t('Remove this break')}
-          onPress={() => saving.submit(removeBreak(gap.start), t('Break removed'))}
+          onPress={() => saving.submit(removeBreak(gap.from), t('Break removed'))}
           testID="remove-break"
         />
       )}

@@ -39,13 +39,13 @@ export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
   const [form, setForm] = useState<OpenForm | null>(null);
   const close = (): void => setForm(null);
   const addBreak = (): void => setForm({ kind: 'break' });
-  const hasBegun = day.start <= view.now;
+  const hasBegun = day.from <= view.now;
   const hasWear = day.sessions.length > 0;
   const breaks = day.breaks.filter(isListed);
   const missed = day.kind === 'tapped' ? likeliestMissedBreak(view, day) : undefined;
   const { byNight, paused } = treatmentOn(view.treatment, date);
-  const { start, end } = dayBounds(date, view.fixedZone ?? zoneAround(view, date));
-  const hasUnlogged = !byNight && !paused && unloggedWithin(view, { from: start, to: end }).length > 0;
+  const bounds = dayBounds(date, view.fixedZone ?? zoneAround(view, date));
+  const hasUnlogged = !byNight && !paused && unloggedWithin(view, bounds).length > 0;
   const [forgotten] = forgottenBetween(view, date, date);
 
   return (
@@ -56,7 +56,7 @@ export function DayLog({ view, date, onStep }: DayLogProps): ReactNode {
         <ListGroup title={t('Breaks', { context: 'times with the aligners out' })}>
           {breaks.map((gap) => (
             <BreakRow
-              key={gap.start}
+              key={gap.from}
               gap={gap}
               date={date}
               view={view}

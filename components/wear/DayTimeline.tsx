@@ -22,9 +22,9 @@ export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] 
   // Only its total is known, and an empty track would say that the aligners were never in.
   if (worn.length === 0 && day.wornMs > 0) return null;
   // A day sleeper's night runs on past its noon.
-  const length = Math.max(day.end, day.worn.at(-1)?.to ?? 0) - day.start;
+  const length = Math.max(day.to, day.worn.at(-1)?.to ?? 0) - day.from;
   const placed = ({ from, to }: Span): { left: DimensionValue; width: DimensionValue } => ({
-    left: percent((from - day.start) / length),
+    left: percent((from - day.from) / length),
     width: percent((to - from) / length),
   });
   const marks = hourMarks(day, length);
@@ -38,7 +38,7 @@ export function DayTimeline({ day, ahead = [] }: { day: WearDay; ahead?: Span[] 
           />
         ))}
         {day.breaks.filter(isListed).map((gap) => (
-          <View key={gap.start} style={[styles.piece, styles.out, placed(gap.onDay)]} />
+          <View key={gap.from} style={[styles.piece, styles.out, placed(gap.onDay)]} />
         ))}
         {ahead.map((span) => (
           <View key={span.from} style={[styles.piece, styles.ahead, placed(span)]} />

@@ -17,7 +17,7 @@ import { formatDate, formatZone } from '@/lib/domain/time/format';
 import type { Span } from '@/lib/domain/time/spans';
 import { momentAt, readMoment, type TypedMoment } from '@/lib/domain/time/typed-moment';
 import { MINUTE } from '@/lib/domain/time/units';
-import { dayBounds, instantAt, type Zone } from '@/lib/domain/time/zones';
+import { dayBounds, instantAt } from '@/lib/domain/time/zones';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 import type { WearDay } from '@/lib/domain/wear/days/day';
 import { fillDay, suggestedBreaks } from '@/lib/domain/wear/questions/answers';
@@ -48,15 +48,12 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
   const conventions = useConventions();
   const { fontScale } = useWindowDimensions();
   const [zone, setZone] = useState(() => view.fixedZone ?? zoneAround(view, day.date));
-  const spanIn = (dayZone: Zone): Span => {
-    const { start, end } = dayBounds(day.date, dayZone);
-    return { from: start, to: end };
-  };
+  const bounds = dayBounds(day.date, zone);
   const asTyped = ({ from, to }: Span): TypedBreak => ({
     start: momentAt(from, zone),
     minutes: String(Math.round((to - from) / MINUTE)),
   });
-  const [defaultValues] = useState(() => ({ breaks: suggestedBreaks(view, spanIn(zone), zone).map(asTyped) }));
+  const [defaultValues] = useState(() => ({ breaks: suggestedBreaks(view, bounds, zone).map(asTyped) }));
   const { control, handleSubmit, formState } = useForm({ defaultValues, resolver: zodResolver(formSchema) });
   const { fields, append, remove } = useFieldArray({ control, name: 'breaks' });
   const saving = useRepairForm(onClose);
@@ -67,7 +64,7 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
     return instant === undefined ? [] : [{ from: instant, to: instant + minutes * MINUTE }];
   });
   const breaks = read?.length === typed?.length ? read : undefined;
-  const repair = breaks ? fillDay(spanIn(zone), breaks, zone) : null;
+  const repair = breaks ? fillDay(bounds, breaks, zone) : null;
   const submit = handleSubmit(() => saving.submit(repair, t('Filled in as an estimate')));
   const addAnother = (): void => {
     const from = instantAt({ date: day.date, minuteOfDay: ANOTHER_BREAK }, zone);

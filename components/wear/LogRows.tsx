@@ -32,9 +32,9 @@ interface RowProps {
 
 export function BreakRow({ gap, date, view, onPress }: RowProps & { gap: Break }): ReactNode {
   const conventions = useConventions();
-  const [from, to] = [gap.start, gap.end].map((at) => timeSeenFrom(date, at, gap.zone, conventions));
+  const [from, to] = [gap.from, gap.to].map((at) => timeSeenFrom(date, at, gap.zone, conventions));
   const notes = [
-    MEAL_NAMES[mealOf(gap.start, gap.zone)](),
+    MEAL_NAMES[mealOf(gap.from, gap.zone)](),
     breakDoubt(gap),
     isOverLimit(gap, useOutLimits()) && t('over your limit'),
     foreignZoneName(gap.zone, view.deviceZone),
@@ -69,8 +69,8 @@ export function SessionRow({
       />
     );
   }
-  const end = Math.max(spell.start, spell.end === Infinity ? view.now : spell.end);
-  const isWhole = wornMs === end - spell.start;
+  const end = Math.max(spell.from, spell.to === Infinity ? view.now : spell.to);
+  const isWhole = wornMs === end - spell.from;
   const notes = [
     !isWhole && t('{duration} on this day', { duration: formatBriefDuration(wornMs) }),
     (isWhole || isEstimate(spell.grounds)) && sessionOrigin(spell),
@@ -80,7 +80,7 @@ export function SessionRow({
     <ListRow
       title={withTimesWhole(sessionTimes(spell, date, conventions))}
       subtitle={notes.filter(Boolean).join(' · ')}
-      value={formatDuration(clockLength(spell.start, end))}
+      value={formatDuration(clockLength(spell.from, end))}
       onPress={onPress}
       testID="session-row"
     />

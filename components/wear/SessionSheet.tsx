@@ -31,16 +31,16 @@ interface SessionSheetProps {
 export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps): ReactNode {
   const conventions = useConventions();
   const [initial] = useState(() => {
-    const zone = spell?.zone ?? zoneAround(view, date);
-    return { ...(spell ? { from: spell.start, to: spell.end } : suggestedSession(view, date, zone)), zone };
+    const zone = zoneAround(view, date);
+    return spell ?? { ...suggestedSession(view, date, zone), zone };
   });
   const saving = useRepairForm(onClose);
   const form = useSpanForm({ initial, now: view.now, isNew: !spell, onEdit: saving.clearProblem });
   const zone = spell?.zone === form.zone ? undefined : form.zone;
-  const typed = form.span && { id: spell?.id ?? null, start: form.span.from, end: form.span.to, zone };
+  const typed = form.span && { ...form.span, id: spell?.id ?? null, zone };
   const times = spell && typed ? keepingUntouched(view, spell, typed) : typed;
   const newestOther = view.history.sessions.findLast((other) => other.id !== spell?.id && !isOutMarker(other));
-  const isNewest = !newestOther || (newestOther.end !== Infinity && newestOther.start < (form.span?.from ?? Infinity));
+  const isNewest = !newestOther || (newestOther.to !== Infinity && newestOther.from < (form.span?.from ?? Infinity));
 
   async function submit(): Promise<void> {
     if (!times) return;
@@ -51,7 +51,7 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
       const isMeant = await confirm({
         title: t('Longer than 24 hours?'),
         message: t('This session is {duration} long, with no break.', {
-          duration: formatBriefDuration(Math.min(check.end, view.now) - check.start),
+          duration: formatBriefDuration(Math.min(check.span.to, view.now) - check.span.from),
         }),
         confirmLabel: t('Save it'),
         cancelLabel: t('Go back'),

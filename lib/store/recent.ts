@@ -35,10 +35,10 @@ export function recentFrom({ history: { sessions }, Series }: Records, now: Inst
   const nights = Series.rows().filter(({ data }) => data.kind === 'night-retainer');
   const nightsBegan = Math.min(shownFrom, ...nights.map(({ data }) => toDayNumber(data.startDate) * DAY));
   const recentDays = Math.max(nightsBegan, shownFrom - LEARNT_FROM);
-  let index = firstIndexWhere(sessions, ({ start }) => start > recentDays) - 1;
-  while (index >= 0 && sessions[index].end - sessions[index].start < MINUTE) index -= 1;
+  let index = firstIndexWhere(sessions, ({ from }) => from > recentDays) - 1;
+  while (index >= 0 && sessions[index].to - sessions[index].from < MINUTE) index -= 1;
   const open = sessions.find(({ data }) => !data.endUtc);
-  return Math.min(recentDays, sessions[Math.max(index, 0)]?.start ?? Infinity, open?.start ?? Infinity) - MARGIN;
+  return Math.min(recentDays, sessions[Math.max(index, 0)]?.from ?? Infinity, open?.from ?? Infinity) - MARGIN;
 }
 
 /** A tombstone shows nothing, so it stays only for as long as its deletion is likely to be undone. */

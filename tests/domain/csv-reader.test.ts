@@ -20,7 +20,7 @@ async function read(file, answers = {}) {
   const rows = await rowsOf(sheet, { ...withOtherColumns(sheet, guessReading(sheet), answers), ...answers }, BERLIN);
   const found = rows?.totals ?? rows?.times;
   if (!found) return null;
-  const { start, end } = dayBounds('2026-06-14', 'Europe/Berlin');
+  const { from: start, to: end } = dayBounds('2026-06-14', 'Europe/Berlin');
   const on14June = found.entries.map(({ from, to }) => Math.max(0, Math.min(to, end) - Math.max(from, start)));
   return {
     ...found,

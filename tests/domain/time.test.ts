@@ -48,8 +48,8 @@ test('a fixed offset, as some phones report, is a zone', () => {
 });
 
 test('zone data holds after 2030', () => {
-  const { start, end } = dayBounds('2035-03-25', 'Europe/Berlin');
-  assert.equal(end - start, 23 * HOUR);
+  const { from, to } = dayBounds('2035-03-25', 'Europe/Berlin');
+  assert.equal(to - from, 23 * HOUR);
 });
 
 test('a typed time that does not exist gets a message', () => {

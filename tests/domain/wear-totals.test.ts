@@ -241,7 +241,7 @@ test('a day in full agrees with its total, and wear and breaks fill all tracked 
       );
       tracked += day.wornMs + day.outMs;
     }
-    assert.equal(tracked, Math.max(0, view.now - (view.history.sessions[0]?.start ?? Infinity)));
+    assert.equal(tracked, Math.max(0, view.now - (view.history.sessions[0]?.from ?? Infinity)));
   });
   fc.assert(property, SEEDED);
 });

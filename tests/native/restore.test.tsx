@@ -165,7 +165,7 @@ describe('what was deleted after the backup', () => {
     await perform(() => [lost, replaced]);
     const bytes = await backUp();
     await perform([deleteSession(lost.id), deleteSession(replaced.id)]);
-    const times = { id: null, start: Date.parse('2027-01-05T19:00Z'), end: Date.parse('2027-01-05T21:00Z') };
+    const times = { id: null, from: Date.parse('2027-01-05T19:00Z'), to: Date.parse('2027-01-05T21:00Z') };
     await perform(saveSession(times, NEUTRAL_CONVENTIONS));
     await pass();
 

@@ -102,13 +102,13 @@ export async function eventById(id: string, deviceZone: Zone): Promise<SavedEven
 }
 
 function nativeEvent({ date, title, notes }: DayEvent, deviceZone: Zone): Partial<Calendar.Event> {
-  const { start, end } = dayBounds(date, allDayZone(deviceZone));
+  const { from, to } = dayBounds(date, allDayZone(deviceZone));
   // On iOS an end at midnight takes in the next day as well.
   const times =
     Platform.OS === 'android'
-      ? { endDate: new Date(end), timeZone: 'UTC', endTimeZone: 'UTC' }
-      : { endDate: new Date(end - SECOND) };
-  return { title, notes, allDay: true, availability: Calendar.Availability.FREE, startDate: new Date(start), ...times };
+      ? { endDate: new Date(to), timeZone: 'UTC', endTimeZone: 'UTC' }
+      : { endDate: new Date(to - SECOND) };
+  return { title, notes, allDay: true, availability: Calendar.Availability.FREE, startDate: new Date(from), ...times };
 }
 
 export function createEvent(calendarId: string, event: DayEvent, deviceZone: Zone): Promise<string> {

@@ -29,7 +29,7 @@ function typedAgain({ startUtc, endUtc, startTz, estimated }: WearSession): Edit
   return (records, occasion) => {
     // A session with no end is an In that was undone, and an estimate must not come back as a fact.
     if (!endUtc || estimated) return [];
-    const times = { id: null, start: fromIso(startUtc), end: fromIso(endUtc), zone: startTz };
+    const times = { id: null, from: fromIso(startUtc), to: fromIso(endUtc), zone: startTz };
     try {
       return saveSession(times, NEUTRAL_CONVENTIONS, true)(records, occasion);
     } catch (error) {

@@ -33,7 +33,7 @@ function groupsOf({ totals, parts }: ImportedWear): Group[] {
 
 function spanOfDays({ treatment, now }: WearView, first: LocalDate, last: LocalDate): Span {
   const { zone } = treatment;
-  return { from: edgesOf(treatment, first, zone).start, to: Math.min(now, edgesOf(treatment, last, zone).end) };
+  return { from: edgesOf(treatment, first, zone).from, to: Math.min(now, edgesOf(treatment, last, zone).to) };
 }
 
 function spanOf(view: WearView, { totals, parts }: Group): Span {

@@ -45,16 +45,16 @@ function fromTotals(
 
   const totals: ImportedWear['totals'] = [];
   for (const [date, rows] of byDate) {
-    const { start, end } = edgesOf(treatment, date, treatment.zone);
+    const { from, to } = edgesOf(treatment, date, treatment.zone);
     // A sheet that ignores the clock change gives 24 hours to a day of 23.
-    const longest = Math.max(end - start, DAY);
+    const longest = Math.max(to - from, DAY);
     const sum = rows.reduce((total, { ms }) => total + ms, 0);
     const isRepeated = sum > longest && rows.every(({ ms }) => ms === rows[0].ms);
     const mayBeRepeated =
       meaning === 'wear' && rows.length === 2 && sum === 2 * rows[0].ms && rows[0].ms >= LEAST_LIKELY_WEAR;
     const given = isRepeated ? rows[0].ms : sum;
-    const elapsed = Math.min(end, now) - start;
-    const worn = Math.max(0, meaning === 'breaks' ? elapsed - given : Math.min(given, end - start));
+    const elapsed = Math.min(to, now) - from;
+    const worn = Math.max(0, meaning === 'breaks' ? elapsed - given : Math.min(given, to - from));
     const refuse = (reason: string): number => badRows.push({ row: rows.at(-1)!.row, reason });
 
     if (given > longest)
@@ -63,7 +63,7 @@ function fromTotals(
       );
     else if (mayBeRepeated && !isRepeated)
       refuse(t('It repeats row {row}. Remove one, or add them up.', { row: rows[0].row }));
-    else if (worn === 0 && end > now) continue;
+    else if (worn === 0 && to > now) continue;
     else if (worn > elapsed) refuse(t('It reaches into the future.'));
     else totals.push([date, Math.round(worn)]);
   }
@@ -88,7 +88,7 @@ function between(before: Listed, after: Listed, side: Side, read: TimeRows, badR
   if (badRows[firstIndexWhere(badRows, ({ row }) => row > firstRow)]?.row < lastRow) return [];
   const gap = { from: before.to, to: after.from };
   const [firstDate, lastDate] = [dateAt(gap.from, zone), dateAt(gap.to, zone)];
-  const emptyDays = { from: dayBounds(firstDate, zone).end, to: dayBounds(lastDate, zone).start };
+  const emptyDays = { from: dayBounds(firstDate, zone).to, to: dayBounds(lastDate, zone).from };
   const hasEmptyDay = lastDate > addDays(firstDate, 1);
   if (side === 'out' && (hasEmptyDay || read.untrackedDates.some((date) => date === firstDate || date === lastDate))) {
     return [];

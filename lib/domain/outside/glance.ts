@@ -77,8 +77,8 @@ export function glanceOf(view: WearView, { conventions }: Pick<AlertSituation, '
   const notCounted = reasonForNoGoal(day);
   const localDate = dateAt(now, deviceZone);
   const turns = [
-    edgesOf(treatment, date, foreignZone ?? fixedZone ?? deviceZone).end,
-    dayBounds(localDate, deviceZone).end,
+    edgesOf(treatment, date, foreignZone ?? fixedZone ?? deviceZone).to,
+    dayBounds(localDate, deviceZone).to,
   ];
   // By night, the ring also turns in the evening, and an In that is left running turns to Out.
   if (byNight) turns.push(instantAt({ date: localDate, minuteOfDay: EVENING_MINUTE }, deviceZone));

@@ -13,7 +13,7 @@ const COUNTED: Record<Entity, (count: number) => string> = {
   WearSession: (count) => t('{count, plural, one {# wear session} other {# wear sessions}}', { count }),
   WearEvent: (count) => t('{count, plural, one {# In or Out tap} other {# In or Out taps}}', { count }),
   WearNote: (count) =>
-    t('{count, plural, one {# wear estimate or correction} other {# wear estimate or corrections}}', { count }),
+    t('{count, plural, one {# wear estimate or correction} other {# wear estimates or corrections}}', { count }),
   WearImport: (count) => t('{count, plural, one {# imported file} other {# imported files}}', { count }),
   CareEvent: (count) => t('{count, plural, one {# care event} other {# care events}}', { count }),
   ChewiePlan: (count) => t('{count, plural, one {# chewie plan} other {# chewie plans}}', { count }),

@@ -38,7 +38,7 @@ export function upcomingReminders(
     if (reminders.length === limit) break;
     const fireAt = instantAt({ date: dueDate, minuteOfDay }, zone);
     if (fireAt <= after || treatmentOn(treatment, dueDate).paused) continue;
-    const expiresAt = namesTheDay ? dayBounds(dueDate, zone).end : fireAt + (holdsForMs ?? DAY);
+    const expiresAt = namesTheDay ? dayBounds(dueDate, zone).to : fireAt + (holdsForMs ?? DAY);
     if (!worded.has(wording)) worded.set(wording, wording(conventions));
     const { title, body } = worded.get(wording)!;
     reminders.push({ id, kind, dueDate, fireAt, expiresAt, title, body, change });

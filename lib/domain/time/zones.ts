@@ -1,6 +1,7 @@
 import moment from 'moment-timezone';
 
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from './dates';
+import type { Span } from './spans';
 import { DAY, type Instant, MINUTE } from './units';
 
 /** An IANA name, or a fixed offset such as `GMT+06:00`, which some Android phones report. */
@@ -118,9 +119,9 @@ export function startOfDayNumber(day: DayNumber, zone: Zone): Instant {
 }
 
 /** The half-open span of time that has this date in the zone: 23 or 25 hours on a clock change. */
-export function dayBounds(date: LocalDate, zone: Zone): { start: Instant; end: Instant } {
+export function dayBounds(date: LocalDate, zone: Zone): Span {
   const day = toDayNumber(date);
-  return { start: startOfDayNumber(day, zone), end: startOfDayNumber(day + 1, zone) };
+  return { from: startOfDayNumber(day, zone), to: startOfDayNumber(day + 1, zone) };
 }
 
 export function fixedOffsetZone(minutesAheadOfUtc: number): Zone {

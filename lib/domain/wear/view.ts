@@ -1,12 +1,12 @@
 import { t } from '../language';
-import { type Occasion, Refusal } from '../records/context';
+import { type Edit, type Occasion, Refusal } from '../records/context';
 import { notesWithin, type WearHistory } from '../records/history/history';
 import { isOutMarker, sessionsWithin } from '../records/history/sessions';
 import type { Plan } from '../records/plan';
 import type { Records } from '../records/table';
 import { rememberLast } from '../remember-last';
 import { firstIndexWhere } from '../search';
-import { addDays, type LocalDate, toDayNumber } from '../time/dates';
+import { addDays, type LocalDate } from '../time/dates';
 import { fixedZoneOf, todayFor, type Zone } from '../time/zones';
 import { fromIso, type Instant } from '../time/units';
 import { hasNights, treatmentOn } from '../treatment/day';
@@ -36,7 +36,7 @@ function nextWear({ history, fixedZone }: Log, after: Instant): { at: Instant; z
   const { sessions, imports } = history;
   let index = firstIndexWhere(sessions, ({ countedTo }) => countedTo > after);
   while (index < sessions.length && isOutMarker(sessions[index])) index += 1;
-  const starts = sessions.slice(index, index + 1).map(({ start, zone }) => ({ at: start, zone }));
+  const starts = sessions.slice(index, index + 1).map(({ from, zone }) => ({ at: from, zone }));
   for (const { from, data } of notesWithin(history, after, starts[0]?.at ?? Infinity)) {
     if (data.kind !== 'confirmed' && data.parts.some(([side]) => side === 'in'))
       starts.push({ at: from, zone: data.zone });
@@ -58,11 +58,11 @@ function firstFairDate(log: Log, currentDate: LocalDate): LocalDate {
     const { at, zone } = wear;
     const date = wearDateAt(treatment, at, zone);
     const { goalMs, byNight } = treatmentOn(treatment, date);
-    if (byNight || edgesOf(treatment, date, zone).end - at >= goalMs) return date;
+    if (byNight || edgesOf(treatment, date, zone).to - at >= goalMs) return date;
     const next = addDays(date, 1);
-    const { start, end } = edgesOf(treatment, next, zone);
-    wear = nextWear(log, start);
-    if (next >= currentDate || (wear && wear.at < end)) return next;
+    const { from, to } = edgesOf(treatment, next, zone);
+    wear = nextWear(log, from);
+    if (next >= currentDate || (wear && wear.at < to)) return next;
   }
   return currentDate;
 }
@@ -121,7 +121,12 @@ export function viewForEdit(records: Records, { now, deviceZone }: Occasion): We
   return view;
 }
 
+/** An edit that is chosen by how the wear stands when it runs. */
+export function fromView(choose: (view: WearView, records: Records, occasion: Occasion) => Edit): Edit {
+  return (records, occasion) => choose(viewForEdit(records, occasion), records, occasion)(records, occasion);
+}
+
 /** The app opens on its recent weeks. Asking for the wear of an earlier date fails until the rest has been read. */
 export function isLoaded({ history }: Pick<WearView, 'history'>, date: LocalDate): boolean {
-  return reachOf(toDayNumber(date), toDayNumber(date)).start >= history.loadedFrom;
+  return reachOf(date).from >= history.loadedFrom;
 }

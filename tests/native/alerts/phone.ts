@@ -189,7 +189,7 @@ export class Phone {
 
   get sessions() {
     return this.records.history.sessions.map(
-      ({ start, end }) => `${clockTime(start)}-${end < Infinity ? clockTime(end) : ''}`,
+      ({ from, to }) => `${clockTime(from)}-${to < Infinity ? clockTime(to) : ''}`,
     );
   }
 }

@@ -41,8 +41,8 @@ const mailTimes = (device) =>
 const setLimit = (outLimitMin) => (records) => [{ entity: 'Plan', id: records.userId, data: { ...PLAN, outLimitMin } }];
 
 function endLastSessionAt(device, end) {
-  const { id, start } = device.records.history.sessions.at(-1);
-  return device.perform(saveSession({ id, start, end: device.instant(end) }, NEUTRAL_CONVENTIONS, true));
+  const { id, from: start } = device.records.history.sessions.at(-1);
+  return device.perform(saveSession({ id, from: start, to: device.instant(end) }, NEUTRAL_CONVENTIONS, true));
 }
 
 async function wearing(options) {

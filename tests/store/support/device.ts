@@ -69,7 +69,7 @@ export class TestDevice {
   }
 
   addSession(start, end, longIsConfirmed = false) {
-    const times = { id: null, start: this.instant(start), end: end ? this.instant(end) : Infinity };
+    const times = { id: null, from: this.instant(start), to: end ? this.instant(end) : Infinity };
     return this.perform(saveSession(times, NEUTRAL_CONVENTIONS, longIsConfirmed));
   }
 
@@ -88,8 +88,8 @@ export class TestDevice {
   /** The wear that the timeline gives, as `times` gives the stored sessions, with `~` before an estimate. */
   get worn() {
     const clock = (instant) => (instant === Infinity ? '' : new Date(instant).toISOString().slice(11, 16));
-    return wearWithin(this.view, 0, Infinity).map(
-      ({ start, end, grounds }) => `${isEstimate(grounds) ? '~' : ''}${clock(start)}-${clock(end)}`,
+    return wearWithin(this.view, { from: 0, to: Infinity }).map(
+      ({ from, to, grounds }) => `${isEstimate(grounds) ? '~' : ''}${clock(from)}-${clock(to)}`,
     );
   }
 

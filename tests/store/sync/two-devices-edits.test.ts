@@ -17,8 +17,8 @@ apart(
   'a tap survives an edit by hand that had not seen it',
   async ({ a, b, does }) => {
     await does('13:00', b, tapOut());
-    const [{ id, start }] = a.records.history.sessions;
-    await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
+    const [{ id, from: start }] = a.records.history.sessions;
+    await does('15:00', a, saveSession({ id, from: start, to: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
   },
   ['08:00-13:00'],
 );
@@ -28,8 +28,8 @@ apart(
   async ({ a, b, does, settle }) => {
     await does('13:00', b, tapOut());
     await settle();
-    const [{ id, start }] = a.records.history.sessions;
-    await does('15:00', a, saveSession({ id, start, end: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
+    const [{ id, from: start }] = a.records.history.sessions;
+    await does('15:00', a, saveSession({ id, from: start, to: a.instant('14:00') }, NEUTRAL_CONVENTIONS));
   },
   ['08:00-14:00'],
 );
@@ -91,7 +91,7 @@ apart(
   async ({ a, b, does }) => {
     await does('13:00', a, tapOut());
     await does('13:30', a, tapIn());
-    await does('14:00', a, removeBreak(a.records.history.sessions[0].end));
+    await does('14:00', a, removeBreak(a.records.history.sessions[0].to));
     await does('16:00', b, tapOut());
   },
   ['08:00-16:00'],
@@ -103,7 +103,7 @@ apart(
     const opened = findWear(a.view, a.records.history.sessions[0].id);
     await does('13:00', b, tapOut());
     await settle();
-    const typed = { id: opened.id, start: a.instant('07:30'), end: opened.end };
+    const typed = { id: opened.id, from: a.instant('07:30'), to: opened.to };
     await does('13:01', a, saveSession(keepingUntouched(a.view, opened, typed), NEUTRAL_CONVENTIONS));
   },
   ['07:30-13:00'],
@@ -116,7 +116,7 @@ apart(
     await settle();
     await does('12:30', b, tapIn());
     await does('13:00', b, tapOut());
-    await does('14:00', a, removeBreak(a.records.history.sessions[0].end));
+    await does('14:00', a, removeBreak(a.records.history.sessions[0].to));
   },
   ['08:00-12:30', '12:30-13:00'],
   ({ b }) => assert.equal(currentBreak(b.records).outAt, b.instant('13:00')),
@@ -134,8 +134,8 @@ apart(
   ['08:00-12:00', '13:00-16:00', '13:05-16:00'],
   async ({ a, b, settle }) => {
     assert.deepEqual(a.worn, ['08:00-12:00', '13:00-16:00']);
-    const { id, start } = describeDay(a.view, '2026-06-11').sessions[1].spell;
-    await a.perform(saveSession({ id, start, end: a.instant('15:30') }, NEUTRAL_CONVENTIONS));
+    const { id, from } = describeDay(a.view, '2026-06-11').sessions[1].spell;
+    await a.perform(saveSession({ id, from, to: a.instant('15:30') }, NEUTRAL_CONVENTIONS));
     await settle();
     assert.deepEqual(b.times, ['08:00-12:00', '13:00-15:30']);
   },

@@ -50,9 +50,9 @@ function randomEdit(random, view) {
   const gap = random.pick(spells.filter(({ side }, index) => side === 'out' && spells[index - 1]?.side === 'in'));
   const from = START + steps(random, 0, (view.now - START) / STEP);
   const anywhere = { from, to: from + steps(random, 1, 12) };
-  const whole = ({ start, end }) => ({ from: start, to: end });
-  const nudged = ({ start, end }) => ({ from: start + steps(random, -6, 6), to: end + steps(random, -6, 6) });
-  const save = (id, span) => saveSession({ id, start: span.from, end: span.to }, NEUTRAL_CONVENTIONS, true);
+  const whole = ({ from, to }) => ({ from, to });
+  const nudged = ({ from, to }) => ({ from: from + steps(random, -6, 6), to: to + steps(random, -6, 6) });
+  const save = (id, span) => saveSession({ id, from: span.from, to: span.to }, NEUTRAL_CONVENTIONS, true);
   const [isIn, isOut] = ['in', 'out'].map((side) => (span) => ({ ...span, side }));
   const [newWear, newGap] = [worn && random.pick([nudged(worn), anywhere]), gap && nudged(gap)];
   return random.pick(
@@ -61,8 +61,8 @@ function randomEdit(random, view) {
       ['add a break', addBreak(anywhere), isOut(anywhere)],
       worn && ['move wear', save(worn.id, newWear), isOut(whole(worn)), isIn(newWear)],
       worn && ['delete wear', deleteSession(worn.id), isOut(whole(worn))],
-      gap && ['move a break', moveBreak(gap.start, newGap), isIn(whole(gap)), isOut(newGap)],
-      gap && ['remove a break', removeBreak(gap.start), isIn(whole(gap))],
+      gap && ['move a break', moveBreak(gap.from, newGap), isIn(whole(gap)), isOut(newGap)],
+      gap && ['remove a break', removeBreak(gap.from), isIn(whole(gap))],
     ].filter(Boolean),
   );
 }

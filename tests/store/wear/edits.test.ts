@@ -21,7 +21,7 @@ import { TestDevice } from '../support/device';
 
 const evening = () => TestDevice.withPlan({ now: '2026-06-11T20:00Z' });
 const sideOf = (device) => wearState(device.records.history).side;
-const daySpan = (date, zone) => ({ from: dayBounds(date, zone).start, to: dayBounds(date, zone).end });
+
 const stretch = (device, from, to) => ({ from: device.instant(from), to: device.instant(to) });
 
 async function tapped(...times) {
@@ -101,7 +101,7 @@ test('an overlap is refused with the other session named, and sessions that only
 test('a clash of under a minute snaps to the neighbour’s edge', async () => {
   const device = await tapped('08:00', '12:00:40', '12:59:20', '14:00');
   await device.addSession('12:00', '13:00');
-  const { start, end } = device.records.history.sessions[1];
+  const { from: start, to: end } = device.records.history.sessions[1];
   assert.deepEqual([start, end], [device.instant('12:00:40'), device.instant('12:59:20')]);
 });
 
@@ -126,9 +126,9 @@ test('the newest session can be made “still in”, over a hidden Out', async (
 
 test('an edit keeps the session’s zone, and a delete keeps none of its times', async () => {
   const device = await tapped('08:00', '13:00');
-  const [{ id, start }] = device.records.history.sessions;
+  const [{ id, from: start }] = device.records.history.sessions;
   device.zone = 'Asia/Dhaka';
-  await device.perform(saveSession({ id, start, end: device.instant('12:34') }, NEUTRAL_CONVENTIONS));
+  await device.perform(saveSession({ id, from: start, to: device.instant('12:34') }, NEUTRAL_CONVENTIONS));
   assert.deepEqual([device.times, device.records.history.sessions[0].zone], [['08:00-12:34'], 'UTC']);
   await device.perform(deleteSession(id));
   assert.doesNotMatch(JSON.stringify([device.records.WearSession.rows(), device.records.WearEvent.rows()]), /12:34/);
@@ -140,7 +140,7 @@ test('a break splits a session, and “I wore them” joins it again', async () 
   assert.deepEqual(device.times, ['08:00-12:00', '12:40-']);
   await assert.rejects(device.perform(addBreak(stretch(device, '12:10', '12:20'))), /already a break/);
   await assert.rejects(device.perform(addBreak(stretch(device, '19:50', '20:20'))), /future/);
-  await device.perform(removeBreak(device.records.history.sessions[0].end));
+  await device.perform(removeBreak(device.records.history.sessions[0].to));
   assert.deepEqual(device.times, ['08:00-']);
 });
 
@@ -148,7 +148,7 @@ test('closing a break between two zones keeps each session’s own', async () =>
   const device = await tapped('08:00', '13:00');
   device.zone = 'America/New_York';
   await device.at('14:00').perform(tapIn());
-  await device.perform(removeBreak(device.records.history.sessions[0].end));
+  await device.perform(removeBreak(device.records.history.sessions[0].to));
   assert.deepEqual(device.times, ['08:00-14:00', '14:00-']);
 });
 
@@ -159,22 +159,22 @@ test('a missed day is filled in from its breaks, around the wear that it has', a
     stretch(device, '2026-06-10T19:00Z', '2026-06-10T20:00Z'),
     stretch(device, '2026-06-10T07:00Z', '2026-06-10T07:30Z'),
   ];
-  await device.perform(fillDay(daySpan('2026-06-10', 'UTC'), breaks, 'UTC'));
+  await device.perform(fillDay(dayBounds('2026-06-10', 'UTC'), breaks, 'UTC'));
   assert.deepEqual(device.worn, ['22:00-07:00', '~07:30-19:00', '~20:00-00:00']);
   assert.equal(describeDay(device.view, '2026-06-10').wornMs, 22.5 * HOUR);
 });
 
 test('filling in keeps a tapped break, starts from the Out that no In followed, and ends still in', async () => {
   const device = await tapped('00:00', '07:30', '08:05', '12:10');
-  const breaks = suggestedBreaks(device.view, daySpan('2026-06-11', 'UTC'), 'UTC');
+  const breaks = suggestedBreaks(device.view, dayBounds('2026-06-11', 'UTC'), 'UTC');
   assert.deepEqual(breaks, [stretch(device, '12:10', '12:45'), stretch(device, '19:00', '19:30')]);
-  await device.perform(fillDay(daySpan('2026-06-11', 'UTC'), breaks, 'UTC'));
+  await device.perform(fillDay(dayBounds('2026-06-11', 'UTC'), breaks, 'UTC'));
   assert.deepEqual(device.worn, ['00:00-07:30', '08:05-12:10', '~12:45-19:00', '~19:30-20:00', '20:00-']);
 });
 
 test('filling in the morning leaves the running break alone', async () => {
   const device = await tapped('12:00', '19:45');
-  const today = daySpan('2026-06-11', 'UTC');
+  const today = dayBounds('2026-06-11', 'UTC');
   await device.perform(fillDay(today, [], 'UTC'));
   assert.deepEqual(device.worn, ['~00:00-12:00', '12:00-19:45']);
   assert.deepEqual(unloggedWithin(device.view, today), []);
@@ -220,7 +220,7 @@ test('a day missed in New York is filled in by New York time after a flight to B
   device.zone = 'Europe/Berlin';
   await device.perform(tapIn());
   const zone = zoneAround(device.view, '2026-10-19');
-  await device.perform(fillDay(daySpan('2026-10-19', zone), [], zone));
+  await device.perform(fillDay(dayBounds('2026-10-19', zone), [], zone));
   const { wornMs, oddLength, kind } = describeDay(device.view, '2026-10-19');
   assert.deepEqual([zone, wornMs, oddLength, kind], ['America/New_York', 24 * HOUR, null, 'estimated']);
 });
@@ -246,10 +246,10 @@ test('every repair is undone whole, taps included, and a tap made since then sta
   const repairs = [
     (device) => addBreak(stretch(device, '12:30', '15:00')),
     (device) => addBreak(stretch(device, '16:00', '16:30')),
-    (device) => removeBreak(device.records.history.sessions[0].end),
+    (device) => removeBreak(device.records.history.sessions[0].to),
     (device) => deleteSession(device.records.history.sessions[0].id),
     (device) => happenedInTurn({ out: device.instant('17:00'), in: device.instant('17:30') }, NEUTRAL_CONVENTIONS),
-    () => fillDay(daySpan('2026-06-10', 'UTC'), [], 'UTC'),
+    () => fillDay(dayBounds('2026-06-10', 'UTC'), [], 'UTC'),
   ];
   for (const repair of repairs) {
     const device = await tapped('08:00', '13:00', '13:30');
@@ -273,7 +273,7 @@ test('a session that is moved to another day leaves the sessions in between as t
   for (const [index, time] of ['08:00', '12:00', '13:00', '18:00', '19:00', '22:00'].entries())
     await device.at(time).perform(index % 2 ? tapOut() : tapIn());
   const [{ id }] = device.at('2026-06-11T12:00Z').records.history.sessions;
-  const times = { id, start: device.instant('07:00'), end: device.instant('11:00') };
+  const times = { id, from: device.instant('07:00'), to: device.instant('11:00') };
   await device.perform(saveSession(times, NEUTRAL_CONVENTIONS));
   assert.deepEqual(device.worn, ['13:00-18:00', '19:00-22:00', '07:00-11:00']);
 });
@@ -287,8 +287,8 @@ for (const [end, hours] of [
     const device = await TestDevice.withPlan();
     const dates = ['2026-06-07', '2026-06-08', '2026-06-09'];
     await device.perform(importWear({ totals: dates.map((date) => [date, 21 * HOUR]), parts: [] }, 'wear.csv').edits);
-    const { id, start } = describeDay(device.view, dates[1]).sessions[0].spell;
-    const shortened = { id, start, end: Date.parse(`${dates[1]}T${end}Z`) };
+    const { id, from: start } = describeDay(device.view, dates[1]).sessions[0].spell;
+    const shortened = { id, from: start, to: Date.parse(`${dates[1]}T${end}Z`) };
     await device.perform(end ? saveSession(shortened, NEUTRAL_CONVENTIONS) : deleteSession(id));
     assert.deepEqual(
       dates.map((date) => describeDay(device.view, date).wornMs / HOUR),

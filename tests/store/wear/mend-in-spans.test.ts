@@ -58,7 +58,7 @@ for (const seed of SEEDS) {
     assert.ok(mends.length > 20 && [...spansToMend(joined.history, -Infinity)].length > 2);
 
     let mended = joined;
-    const edges = [-Infinity, ...joined.history.sessions.map(({ start }) => start), Infinity];
+    const edges = [-Infinity, ...joined.history.sessions.map(({ from }) => from), Infinity];
     for (const [index, until] of edges.slice(1).entries())
       mended = withChanges(mended, mendWear(mended, edges[index], wasDeleted, until));
     assert.deepEqual(wearIn(mended), expected, 'with a span for each session');

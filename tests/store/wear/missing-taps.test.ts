@@ -218,7 +218,7 @@ async function twoBreaksAssumed() {
 }
 
 const typedWear = (device, id, start, end) =>
-  saveSession({ id, start: device.instant(start), end: device.instant(end) }, NEUTRAL_CONVENTIONS);
+  saveSession({ id, from: device.instant(start), to: device.instant(end) }, NEUTRAL_CONVENTIONS);
 
 const EDITS_BESIDE_A_GUESS = {
   'removing one assumed break': [(device) => removeBreak(device.instant('12:30')), '~07:50-13:05', '13:05-'],

@@ -114,8 +114,8 @@ test('one tap a night is enough: the usual waking is assumed, and the next remin
   );
   assert.equal(ring(device), 'Last night 510');
 
-  const { id, start } = describeDay(device.view, june(13)).sessions[0].spell;
-  await device.perform(saveSession({ id, start, end: Date.parse(`${june(14)}T08:00Z`) }, NEUTRAL_CONVENTIONS));
+  const { id, from } = describeDay(device.view, june(13)).sessions[0].spell;
+  await device.perform(saveSession({ id, from, to: Date.parse(`${june(14)}T08:00Z`) }, NEUTRAL_CONVENTIONS));
   assert.deepEqual(nights(device, 12, 14), ['495 estimated', '600 estimated', '510 estimated']);
 });
 

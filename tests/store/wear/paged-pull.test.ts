@@ -27,9 +27,9 @@ async function livedIn(random) {
     }
   }
   phone.now += HOUR;
-  for (const { id, start, end, session } of wearWithin(phone.view, 0, phone.now - DAY)) {
+  for (const { id, from, to, session } of wearWithin(phone.view, { from: 0, to: phone.now - DAY })) {
     if (session && random.chance(0.3))
-      await phone.perform(saveSession({ id, start: start + 5 * MINUTE, end }, NEUTRAL_CONVENTIONS, true));
+      await phone.perform(saveSession({ id, from: from + 5 * MINUTE, to }, NEUTRAL_CONVENTIONS, true));
   }
   await server.sync(phone);
   return { phone, server };

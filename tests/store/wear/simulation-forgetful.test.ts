@@ -93,7 +93,7 @@ async function liveForgetfully(t, seed) {
   await reunite();
   const spells = spellsAround(phones[0].view, firstMorning, clock.now);
   for (const { from, to } of tappedBreaks) {
-    const covering = spells.filter(({ side, start, end }) => side !== 'out' && start < to && end > from);
+    const covering = spells.filter(({ side, from: start, to: end }) => side !== 'out' && start < to && end > from);
     assert.deepEqual(covering, [], `the break from ${toIso(from)} to ${toIso(to)}`);
   }
   assert.ok(tappedBreaks.length > 0);

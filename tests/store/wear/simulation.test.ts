@@ -29,7 +29,7 @@ function untrueMinutes(worn, breaks, from, to) {
   const paint = (line, start, end, value) =>
     line.fill(value, Math.max(0, Math.ceil((start - from) / MINUTE)), Math.max(0, Math.ceil((end - from) / MINUTE)));
   const [stored, truth] = [new Array(minutes).fill('out'), new Array(minutes).fill('in')];
-  for (const { start, end } of worn) paint(stored, start, Math.min(end, to), 'in');
+  for (const span of worn) paint(stored, span.from, Math.min(span.to, to), 'in');
   for (const gap of breaks) paint(truth, gap.from, gap.to, 'out');
   for (const edge of [from, ...breaks.flatMap(Object.values)])
     paint(truth, edge - CLOCK_ERROR, edge + CLOCK_ERROR, null);
@@ -117,8 +117,11 @@ async function liveTrueStory(t, seed) {
   const records = await reunite();
   const sessions = records
     .filter(({ entity, deleted }) => entity === 'WearSession' && !deleted)
-    .map(({ data }) => ({ start: Date.parse(data.startUtc), end: data.endUtc ? Date.parse(data.endUtc) : Infinity }));
-  for (const [what, worn] of Object.entries({ sessions, timeline: wearWithin(phones[0].view, 0, Infinity) })) {
+    .map(({ data }) => ({ from: Date.parse(data.startUtc), to: data.endUtc ? Date.parse(data.endUtc) : Infinity }));
+  for (const [what, worn] of Object.entries({
+    sessions,
+    timeline: wearWithin(phones[0].view, { from: 0, to: Infinity }),
+  })) {
     const untrue = untrueMinutes(worn, breaks, firstMorning, clock.now);
     assert.equal(
       untrue.length,
@@ -130,7 +133,7 @@ async function liveTrueStory(t, seed) {
 
 function anyEdit(phone, random) {
   const { view, now } = phone;
-  const spell = random.pick(wearWithin(view, now - DAY, now));
+  const spell = random.pick(wearWithin(view, { from: now - DAY, to: now }));
   const gap = random.pick(gapsBetween(view, view.today, view.today));
   const earlier = now - Math.round(random.between(1, 90)) * MINUTE;
   const shifted = (instant) => instant + Math.round(random.between(-30, 30)) * MINUTE;
@@ -141,10 +144,8 @@ function anyEdit(phone, random) {
     happenedAt(random.pick(['in', 'out']), earlier, NEUTRAL_CONVENTIONS),
     addBreak({ from: earlier - 20 * MINUTE, to: earlier }),
     ...(spell ? [deleteSession(spell.id)] : []),
-    ...(gap ? [removeBreak(gap.start)] : []),
-    ...(gap
-      ? [moveBreak(gap.start, { from: shifted(gap.start), to: gap.isRunning ? Infinity : shifted(gap.end) })]
-      : []),
+    ...(gap ? [removeBreak(gap.from)] : []),
+    ...(gap ? [moveBreak(gap.from, { from: shifted(gap.from), to: gap.isRunning ? Infinity : shifted(gap.to) })] : []),
     ...(forgotten ? [answerForgotten(forgotten, random.pick(['usual', 'worn', 'not-worn']))] : []),
   ]);
 }

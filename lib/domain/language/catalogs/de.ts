@@ -1438,7 +1438,7 @@ export const catalog: Record<string, string> = {
   "{count, plural, one {# profile setting} other {# profile settings}}": "{count, plural, one {# Profileinstellung} other {# Profileinstellungen}}",
   "{count, plural, one {# wear session} other {# wear sessions}}": "{count, plural, one {# Tragephase} other {# Tragephasen}}",
   "{count, plural, one {# In or Out tap} other {# In or Out taps}}": "{count, plural, one {# Drin- oder Raus-Eintrag} other {# Drin- oder Raus-Einträge}}",
-  "{count, plural, one {# wear estimate or correction} other {# wear estimate or corrections}}": "{count, plural, one {# Schätzung oder Korrektur der Tragezeit} other {# Schätzungen oder Korrekturen der Tragezeit}}",
+  "{count, plural, one {# wear estimate or correction} other {# wear estimates or corrections}}": "{count, plural, one {# Schätzung oder Korrektur der Tragezeit} other {# Schätzungen oder Korrekturen der Tragezeit}}",
   "{count, plural, one {# imported file} other {# imported files}}": "{count, plural, one {# importierte Datei} other {# importierte Dateien}}",
   "{count, plural, one {# care event} other {# care events}}": "{count, plural, one {# Pflegetermin} other {# Pflegetermine}}",
   "{count, plural, one {# chewie plan} other {# chewie plans}}": "{count, plural, one {# Chewie-Plan} other {# Chewie-Pläne}}",

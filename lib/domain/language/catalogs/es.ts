@@ -1438,7 +1438,7 @@ export const catalog: Record<string, string> = {
   "{count, plural, one {# profile setting} other {# profile settings}}": "{count, plural, one {# ajuste de perfil} other {# ajustes de perfil}}",
   "{count, plural, one {# wear session} other {# wear sessions}}": "{count, plural, one {# sesión de uso} other {# sesiones de uso}}",
   "{count, plural, one {# In or Out tap} other {# In or Out taps}}": "{count, plural, one {# toque de «Puestos» o «Fuera»} other {# toques de «Puestos» o «Fuera»}}",
-  "{count, plural, one {# wear estimate or correction} other {# wear estimate or corrections}}": "{count, plural, one {# estimación o corrección de uso} other {# estimaciones o correcciones de uso}}",
+  "{count, plural, one {# wear estimate or correction} other {# wear estimates or corrections}}": "{count, plural, one {# estimación o corrección de uso} other {# estimaciones o correcciones de uso}}",
   "{count, plural, one {# imported file} other {# imported files}}": "{count, plural, one {# archivo importado} other {# archivos importados}}",
   "{count, plural, one {# care event} other {# care events}}": "{count, plural, one {# cuidado} other {# cuidados}}",
   "{count, plural, one {# chewie plan} other {# chewie plans}}": "{count, plural, one {# plan de mordedor} other {# planes de mordedor}}",

@@ -1438,7 +1438,7 @@ export const catalog: Record<string, string> = {
   "{count, plural, one {# profile setting} other {# profile settings}}": "{count, plural, one {# réglage} other {# réglages}} du profil",
   "{count, plural, one {# wear session} other {# wear sessions}}": "{count, plural, one {# période} other {# périodes}} de port",
   "{count, plural, one {# In or Out tap} other {# In or Out taps}}": "{count, plural, one {# appui} other {# appuis}} de pose ou de retrait",
-  "{count, plural, one {# wear estimate or correction} other {# wear estimate or corrections}}": "{count, plural, one {# estimation ou correction} other {# estimations ou corrections}} de port",
+  "{count, plural, one {# wear estimate or correction} other {# wear estimates or corrections}}": "{count, plural, one {# estimation ou correction} other {# estimations ou corrections}} de port",
   "{count, plural, one {# imported file} other {# imported files}}": "{count, plural, one {# fichier importé} other {# fichiers importés}}",
   "{count, plural, one {# care event} other {# care events}}": "{count, plural, one {# soin} other {# soins}}",
   "{count, plural, one {# chewie plan} other {# chewie plans}}": "{count, plural, one {# plan} other {# plans}} chewies",

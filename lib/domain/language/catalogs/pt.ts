@@ -1438,7 +1438,7 @@ export const catalog: Record<string, string> = {
   "{count, plural, one {# profile setting} other {# profile settings}}": "{count, plural, one {# ajuste de perfil} other {# ajustes de perfil}}",
   "{count, plural, one {# wear session} other {# wear sessions}}": "{count, plural, one {# sessão de uso} other {# sessões de uso}}",
   "{count, plural, one {# In or Out tap} other {# In or Out taps}}": "{count, plural, one {# toque em Coloquei ou Tirei} other {# toques em Coloquei ou Tirei}}",
-  "{count, plural, one {# wear estimate or correction} other {# wear estimate or corrections}}": "{count, plural, one {# estimativa ou correção de uso} other {# estimativas ou correções de uso}}",
+  "{count, plural, one {# wear estimate or correction} other {# wear estimates or corrections}}": "{count, plural, one {# estimativa ou correção de uso} other {# estimativas ou correções de uso}}",
   "{count, plural, one {# imported file} other {# imported files}}": "{count, plural, one {# arquivo importado} other {# arquivos importados}}",
   "{count, plural, one {# care event} other {# care events}}": "{count, plural, one {# cuidado} other {# cuidados}}",
   "{count, plural, one {# chewie plan} other {# chewie plans}}": "{count, plural, one {# plano do mordedor} other {# planos do mordedor}}",

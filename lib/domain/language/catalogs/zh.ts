@@ -1438,7 +1438,7 @@ export const catalog: Record<string, string> = {
   "{count, plural, one {# profile setting} other {# profile settings}}": "{count}项个人设置",
   "{count, plural, one {# wear session} other {# wear sessions}}": "{count}个佩戴时段",
   "{count, plural, one {# In or Out tap} other {# In or Out taps}}": "{count}次摘戴打卡",
-  "{count, plural, one {# wear estimate or correction} other {# wear estimate or corrections}}": "{count}项佩戴估算或更正",
+  "{count, plural, one {# wear estimate or correction} other {# wear estimates or corrections}}": "{count}项佩戴估算或更正",
   "{count, plural, one {# imported file} other {# imported files}}": "{count}个导入的文件",
   "{count, plural, one {# care event} other {# care events}}": "{count}个护理事项",
   "{count, plural, one {# chewie plan} other {# chewie plans}}": "{count}个咬胶计划",

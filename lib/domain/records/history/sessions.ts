@@ -12,9 +12,9 @@ export interface Session {
   readonly id: string;
   readonly data: WearSession;
   readonly zone: Zone;
-  readonly start: Instant;
+  readonly from: Instant;
   /** Infinity while still in. A session stored as open ends at the first Out after its start. */
-  readonly end: Instant;
+  readonly to: Instant;
   /** The part that no earlier session covers. Neither time decreases along the list, which allows a binary search. */
   readonly countedFrom: Instant;
   readonly countedTo: Instant;
@@ -46,39 +46,39 @@ export function endsWithOut(data: WearSession): boolean {
 
 /** An Out with no wear before it leaves a session of no length, only to mark when the break began. */
 export function isOutMarker(session: Session): boolean {
-  return session.end === session.start;
+  return session.to === session.from;
 }
 
 function draftOf({ id, data }: SessionRow): Draft {
-  const start = fromIso(data.startUtc);
-  const end = data.endUtc ? fromIso(data.endUtc) : Infinity;
-  return { id, data, zone: data.startTz, start, end, countedFrom: start, countedTo: end };
+  const from = fromIso(data.startUtc);
+  const to = data.endUtc ? fromIso(data.endUtc) : Infinity;
+  return { id, data, zone: data.startTz, from, to, countedFrom: from, countedTo: to };
 }
 
 /** The server reads sessions that no device has mended yet, so an open one is ended here by any later Out. */
 function endOpenSessions(drafts: Draft[]): void {
-  const open = drafts.filter(({ end }) => end === Infinity);
+  const open = drafts.filter(({ to }) => to === Infinity);
   if (open.length === 0) return;
-  const outs = drafts.filter(({ end, data }) => end > open[0].start && endsWithOut(data)).map(({ end }) => end);
+  const outs = drafts.filter(({ to, data }) => to > open[0].from && endsWithOut(data)).map(({ to }) => to);
   for (const draft of open) {
-    const after = Math.max(draft.start, overruledUntil(draft.data));
-    draft.end = outs.reduce((first, at) => (at > after && at < first ? at : first), Infinity);
+    const after = Math.max(draft.from, overruledUntil(draft.data));
+    draft.to = outs.reduce((first, at) => (at > after && at < first ? at : first), Infinity);
   }
 }
 
 /** As `draftOf`, without reading the times again. */
-function redraft({ id, data, zone, start, end: endSoFar }: Session): Draft {
-  const end = data.endUtc ? endSoFar : Infinity;
-  return { id, data, zone, start, end, countedFrom: start, countedTo: end };
+function redraft({ id, data, zone, from, to: endSoFar }: Session): Draft {
+  const to = data.endUtc ? endSoFar : Infinity;
+  return { id, data, zone, from, to, countedFrom: from, countedTo: to };
 }
 
 function placeSessions(unsorted: Draft[]): Session[] {
-  const drafts = mergeSorted(unsorted, (a, b) => a.start - b.start || (a.id < b.id ? -1 : 1));
+  const drafts = mergeSorted(unsorted, (a, b) => a.from - b.from || (a.id < b.id ? -1 : 1));
   endOpenSessions(drafts);
   let reach = -Infinity;
   for (const draft of drafts) {
-    draft.countedFrom = draft.start > reach ? draft.start : reach;
-    if (draft.end > reach) reach = draft.end;
+    draft.countedFrom = draft.from > reach ? draft.from : reach;
+    if (draft.to > reach) reach = draft.to;
     draft.countedTo = reach;
   }
   return drafts;
@@ -92,10 +92,10 @@ export function reviseSessions(
 ): readonly Session[] {
   const drafts = added.map(draftOf);
   if (sessions.length === 0) return placeSessions(drafts);
-  const earliest = drafts.concat(removed.map(draftOf)).reduce((first, { start }) => Math.min(first, start), Infinity);
+  const earliest = drafts.concat(removed.map(draftOf)).reduce((first, { from }) => Math.min(first, from), Infinity);
   if (earliest === Infinity) return sessions;
   let cut = firstIndexWhere(sessions, ({ countedTo }) => countedTo >= earliest);
-  while (cut > 0 && cut < sessions.length && sessions[cut - 1].countedTo > sessions[cut].start) cut -= 1;
+  while (cut > 0 && cut < sessions.length && sessions[cut - 1].countedTo > sessions[cut].from) cut -= 1;
 
   const removedIds = new Set(removed.map(({ id }) => id));
   const kept = sessions.slice(cut).filter(({ id }) => !removedIds.has(id));
@@ -105,6 +105,6 @@ export function reviseSessions(
 /** Sessions that share some time with the half-open span, zero-length ones inside it included. */
 export function sessionsWithin({ sessions }: { sessions: readonly Session[] }, from: Instant, to: Instant): Session[] {
   const first = firstIndexWhere(sessions, ({ countedTo }) => countedTo > from);
-  const last = firstIndexWhere(sessions, ({ start }) => start >= to);
-  return sessions.slice(first, last).filter(({ end }) => end > from);
+  const last = firstIndexWhere(sessions, ({ from }) => from >= to);
+  return sessions.slice(first, last).filter(({ to }) => to > from);
 }

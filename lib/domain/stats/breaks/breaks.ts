@@ -88,6 +88,6 @@ export function breaksLine(day: WearDay, conventions: Conventions): string | nul
     estimatedBreaksLine(own),
     !!carried &&
       t('{duration} out from the night before', { duration: formatBriefDuration(carried.to - carried.from) }),
-    !!running && t('Out since {time}', { time: timeSeenFrom(date, running.start, running.zone, conventions) }),
+    !!running && t('Out since {time}', { time: timeSeenFrom(date, running.from, running.zone, conventions) }),
   );
 }

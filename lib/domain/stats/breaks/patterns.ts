@@ -21,8 +21,8 @@ export const FEWEST_DAYS = 3;
 const CUTS_MIN = [5, 10, 15, 20, 30, 45, 60];
 
 /** A break goes whole to the part that holds its middle, so a dinner from 18:30 to 19:30 is never halved. */
-function partOf({ start, end, zone }: Break): PartOfDay {
-  const hour = wallTimeAt((start + end) / 2, zone).minuteOfDay / 60;
+function partOf({ from, to, zone }: Break): PartOfDay {
+  const hour = wallTimeAt((from + to) / 2, zone).minuteOfDay / 60;
   return PARTS_OF_DAY.findLast(({ fromHour }) => fromHour <= hour) ?? PARTS_OF_DAY[PARTS_OF_DAY.length - 1];
 }
 
@@ -109,7 +109,7 @@ export function cutThatClosesTheGap({ days }: BreakHabits): SmallerBreak | null 
   const options = PARTS_OF_DAY.flatMap((part) => {
     // What runs past midnight would add to the next day, and not to this one.
     const spare = missed.map((own) =>
-      sumOf(breaksIn(own, part).map(({ start, end, date, zone }) => Math.min(end, dayBounds(date, zone).end) - start)),
+      sumOf(breaksIn(own, part).map(({ from, to, date, zone }) => Math.min(to, dayBounds(date, zone).to) - from)),
     );
     return CUTS_MIN.map((minutes) => {
       const cutMs = minutes * MINUTE;

@@ -1,5 +1,5 @@
 /** The time out in the timeline, and the one rule for which of it is a break. */
-import { addDays, type LocalDate, toDayNumber } from '../../time/dates';
+import { addDays, type LocalDate } from '../../time/dates';
 import { clockLength } from '../../time/format';
 import { DAY, HOUR, type Instant, MINUTE } from '../../time/units';
 import type { Zone } from '../../time/zones';
@@ -19,12 +19,9 @@ import { edgesOf, reachOf, wearDateAt } from './edges';
  */
 type GapKind = 'break' | 'fumble' | 'unlogged' | 'off-hours' | 'estimated' | 'untimed';
 
-/** A spell of time out. */
-export interface Break extends Pick<Spell, 'startIsKnown' | 'endIsKnown'> {
+/** A spell of time out. One that is still running ends now. */
+export interface Break extends Pick<Spell, 'from' | 'to' | 'startIsKnown' | 'endIsKnown'> {
   kind: GapKind;
-  start: Instant;
-  /** Now, for the break that is still running. */
-  end: Instant;
   isRunning: boolean;
   /** As every screen and report gives it. */
   lengthMs: number;
@@ -36,56 +33,43 @@ export interface Break extends Pick<Spell, 'startIsKnown' | 'endIsKnown'> {
   wornFrom: Instant;
 }
 
-export type LimitOfBreak = (gap: Pick<Break, 'start' | 'end' | 'isRunning' | 'wornFrom'>) => number;
+export type LimitOfBreak = (gap: Pick<Break, 'from' | 'to' | 'isRunning' | 'wornFrom'>) => number;
 
 const SHORTEST_DAY = 22 * HOUR;
 
-function kindOf(treatment: Treatment, spell: Spell, { start, end, date, zone }: Break): GapKind {
-  if (end - start < MINUTE) return 'fumble';
+function kindOf(treatment: Treatment, spell: Spell, to: Instant, date: LocalDate, zone: Zone): GapKind {
+  const { from, grounds, startIsKnown, endIsKnown } = spell;
+  if (to - from < MINUTE) return 'fumble';
   const coversWhole = (day: LocalDate): boolean => {
     const edges = edgesOf(treatment, day, zone);
-    return start <= edges.start && end >= edges.end;
+    return from <= edges.from && to >= edges.to;
   };
-  if (end - start >= DAY || (end - start >= SHORTEST_DAY && [date, addDays(date, 1)].some(coversWhole))) {
+  if (to - from >= DAY || (to - from >= SHORTEST_DAY && [date, addDays(date, 1)].some(coversWhole))) {
     return 'unlogged';
   }
-  const endDate = wearDateAt(treatment, end - 1, zone);
+  const endDate = wearDateAt(treatment, to - 1, zone);
   if (!treatmentOn(treatment, date).overrunAlerts || !treatmentOn(treatment, endDate).overrunAlerts) return 'off-hours';
-  if (spell.grounds === 'imported-total') return 'untimed';
-  return spell.startIsKnown && spell.endIsKnown && spell.grounds !== 'imported' ? 'break' : 'estimated';
+  if (grounds === 'imported-total') return 'untimed';
+  return startIsKnown && endIsKnown && grounds !== 'imported' ? 'break' : 'estimated';
 }
 
 /** Every whole gap, in order, that has some of its time on these dates. Time before the first tap is no gap. */
 export function gapsBetween(view: WearView, first: LocalDate, last: LocalDate): Break[] {
   const { treatment, now, fixedZone } = view;
-  const reach = reachOf(toDayNumber(first), toDayNumber(last));
+  const reach = reachOf(first, last);
   const gaps: Break[] = [];
-  spellsAround(view, reach.start, reach.end).forEach((spell, index, spells) => {
-    const { start, startIsKnown, endIsKnown } = spell;
-    const end = Math.min(spell.end, now);
-    if (spell.side !== 'out' || start >= end || end <= reach.start || start >= reach.end) return;
+  spellsAround(view, reach.from, reach.to).forEach((spell, index, spells) => {
+    const { from, startIsKnown, endIsKnown } = spell;
+    const to = Math.min(spell.to, now);
+    if (spell.side !== 'out' || from >= to || to <= reach.from || from >= reach.to) return;
     const zone = fixedZone ?? spell.zone;
-    const date = wearDateAt(treatment, start, zone);
-    if (date > last || (date < first && end <= edgesOf(treatment, first, zone).start)) return;
-    const [isRunning, lengthMs, wornFrom] = [
-      spell.end > now,
-      clockLength(start, end),
-      spells[index - 1]?.start ?? start,
-    ];
-    const gap: Break = {
-      kind: 'break',
-      start,
-      end,
-      isRunning,
-      lengthMs,
-      date,
-      zone,
-      wornFrom,
-      startIsKnown,
-      endIsKnown,
-    };
-    gap.kind = kindOf(treatment, spell, gap);
-    gaps.push(gap);
+    const date = wearDateAt(treatment, from, zone);
+    if (date > last || (date < first && to <= edgesOf(treatment, first, zone).from)) return;
+    const kind = kindOf(treatment, spell, to, date, zone);
+    const isRunning = spell.to > now;
+    const lengthMs = clockLength(from, to);
+    const wornFrom = spells[index - 1]?.from ?? from;
+    gaps.push({ kind, from, to, isRunning, lengthMs, date, zone, wornFrom, startIsKnown, endIsKnown });
   });
   return gaps;
 }
@@ -96,5 +80,5 @@ export function isListed({ kind }: Break): boolean {
 }
 
 export function isOverLimit(gap: Break, limitOf: LimitOfBreak): boolean {
-  return gap.kind === 'break' && gap.end - gap.start > limitOf(gap) * MINUTE;
+  return gap.kind === 'break' && gap.to - gap.from > limitOf(gap) * MINUTE;
 }

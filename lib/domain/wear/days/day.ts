@@ -1,8 +1,8 @@
 /** One date in full: its total with the sessions and breaks behind it, for the log, the timelines and Today. */
 import { sessionsWithin } from '../../records/history/sessions';
-import { addDays, laterOf, type LocalDate, toDayNumber } from '../../time/dates';
+import { addDays, laterOf, type LocalDate } from '../../time/dates';
 import { lengthOf, overlapOf, type Span } from '../../time/spans';
-import { DAY, type Instant } from '../../time/units';
+import { DAY } from '../../time/units';
 import { dateAt, instantsAt, wallTimeAt, type Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
 import { beginsANight, type Grounds } from '../timeline/facts';
@@ -35,10 +35,8 @@ interface DayBreak extends Break {
   onDay: Span;
 }
 
-export interface WearDay extends DayTotal {
-  /** The day as it was lived, which travel or a clock change makes longer or shorter than 24 hours. */
-  start: Instant;
-  end: Instant;
+/** Its span is the day as it was lived, which travel or a clock change makes longer or shorter than 24 hours. */
+export interface WearDay extends DayTotal, Span {
   startZone: Zone;
   endZone: Zone;
   oddLength: 'travel' | 'clock-change' | null;
@@ -53,11 +51,10 @@ export interface WearDay extends DayTotal {
 /** A session that began in this very instant, or on a clock that is ahead, has no wear yet and is listed all the same. */
 function daySessions(view: WearView, date: LocalDate, worn: Span[]): DaySession[] {
   const { treatment, fixedZone, now } = view;
-  const { start, end } = reachOf(toDayNumber(date), toDayNumber(date));
-  return wearWithin(view, start, end).flatMap((spell) => {
-    const shares = worn.map((piece) => overlapOf(piece, { from: spell.start, to: spell.end }));
+  return wearWithin(view, reachOf(date)).flatMap((spell) => {
+    const shares = worn.map((piece) => overlapOf(piece, spell));
     const wornMs = lengthOf(shares.filter(({ from, to }) => from < to));
-    const isAhead = spell.start >= now && wearDateAt(treatment, spell.start, fixedZone ?? spell.zone) === date;
+    const isAhead = spell.from >= now && wearDateAt(treatment, spell.from, fixedZone ?? spell.zone) === date;
     return wornMs > 0 || isAhead ? [{ spell, wornMs }] : [];
   });
 }
@@ -73,8 +70,7 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   const zones: (Span & { zone: Zone })[] = [...worn];
   let outMs = 0;
   const gaps = gapsBetween(view, date, date).map((gap) => {
-    const { start, end } = edgesOf(view.treatment, date, gap.zone);
-    const onDay = { from: Math.max(gap.start, start), to: Math.min(gap.end, end) };
+    const onDay = overlapOf(gap, edgesOf(view.treatment, date, gap.zone));
     onDay.to = Math.max(onDay.from, onDay.to);
     zones.push({ ...onDay, zone: gap.zone });
     outMs += onDay.to - onDay.from;
@@ -85,13 +81,13 @@ export function describeDay(view: WearView, date: LocalDate): WearDay {
   const elsewhereMs = zones.slice(1).reduce((sum, { from }, index) => sum + Math.max(0, from - zones[index].to), 0);
   const startZone = zones[0]?.zone ?? view.fixedZone ?? view.deviceZone;
   const endZone = zones.at(-1)?.zone ?? startZone;
-  const { start, end: endInStartZone } = edgesOf(view.treatment, date, startZone);
-  const { end } = edgesOf(view.treatment, date, endZone);
-  const oddLength = end - start === DAY ? null : end === endInStartZone ? 'clock-change' : 'travel';
+  const { from, to: endInStartZone } = edgesOf(view.treatment, date, startZone);
+  const { to } = edgesOf(view.treatment, date, endZone);
+  const oddLength = to - from === DAY ? null : to === endInStartZone ? 'clock-change' : 'travel';
   const breaks = gaps.filter(({ kind }) => kind !== 'fumble');
   const sessions = daySessions(view, date, worn);
   const total = dayTotalOn(view, date);
-  return { ...total, start, end, startZone, endZone, oddLength, worn, sessions, breaks, outMs, elsewhereMs };
+  return { ...total, from, to, startZone, endZone, oddLength, worn, sessions, breaks, outMs, elsewhereMs };
 }
 
 /** The wear that can be drawn against the clock. An imported total is laid in the timeline at times that nobody gave. */
@@ -100,16 +96,16 @@ export function timedWear({ worn }: WearDay): WornPiece[] {
 }
 
 /** Where every sixth hour falls along `length` of time from the day's start, from 0 to 1. A travel day has only its ends. */
-export function hourMarks(day: WearDay, length = day.end - day.start): { hour: number; position: number }[] {
+export function hourMarks(day: WearDay, length = day.to - day.from): { hour: number; position: number }[] {
   const firstHour = day.byNight ? 12 : 0;
   const inner = day.oddLength === 'travel' ? [] : [6, 12, 18].map((hours) => firstHour + hours);
   const marks = inner.flatMap((hours) => {
     const [date, hour] = [addDays(day.date, Math.floor(hours / 24)), hours % 24];
     return instantsAt({ date, minuteOfDay: hour * 60 }, day.startZone)
       .slice(0, 1)
-      .map((instant) => ({ hour, position: (instant - day.start) / length }));
+      .map((instant) => ({ hour, position: (instant - day.from) / length }));
   });
-  const last = { hour: day.byNight ? 12 : 24, position: (day.end - day.start) / length };
+  const last = { hour: day.byNight ? 12 : 24, position: (day.to - day.from) / length };
   return [{ hour: firstHour, position: 0 }, ...marks, last];
 }
 
@@ -140,6 +136,6 @@ export function runningDate(view: WearView): { date: LocalDate; foreignZone: Zon
 export function lastLogDate({ history, now, fixedZone, today }: WearView): LocalDate {
   // After a flight west, an earlier session can reach a later date than the newest does.
   return sessionsWithin(history, now - 2 * DAY, Infinity)
-    .map(({ start, end, zone }) => dateAt(end === Infinity ? Math.max(now, start) : end, fixedZone ?? zone))
+    .map(({ from, to, zone }) => dateAt(to === Infinity ? Math.max(now, from) : to, fixedZone ?? zone))
     .reduce(laterOf, today);
 }

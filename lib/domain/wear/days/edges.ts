@@ -1,14 +1,10 @@
 /** Where a date's wear begins and ends: midnight to midnight, or with night retainers from its noon to the next. */
 import { addDays, type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../../time/dates';
+import type { Span } from '../../time/spans';
 import { DAY, type Instant, MINUTE, NOON_MINUTE } from '../../time/units';
 import { instantAt, startOfDayNumber, wallTimeAt, type Zone } from '../../time/zones';
 import { treatmentOn } from '../../treatment/day';
 import type { Treatment } from '../../treatment/treatment';
-
-export interface Edges {
-  start: Instant;
-  end: Instant;
-}
 
 export function startOfWearDay(day: DayNumber, zone: Zone, byNight: boolean): Instant {
   const midnight = startOfDayNumber(day, zone);
@@ -19,10 +15,10 @@ export function startOfWearDay(day: DayNumber, zone: Zone, byNight: boolean): In
     : midnight + NOON_MINUTE * MINUTE;
 }
 
-export function edgesOf(treatment: Treatment, date: LocalDate, zone: Zone): Edges {
+export function edgesOf(treatment: Treatment, date: LocalDate, zone: Zone): Span {
   const { byNight } = treatmentOn(treatment, date);
   const day = toDayNumber(date);
-  return { start: startOfWearDay(day, zone, byNight), end: startOfWearDay(day + 1, zone, byNight) };
+  return { from: startOfWearDay(day, zone, byNight), to: startOfWearDay(day + 1, zone, byNight) };
 }
 
 /** The date that an instant's wear goes to. Between two nights, a morning belongs to the evening before it. */
@@ -34,6 +30,6 @@ export function wearDateAt(treatment: Treatment, instant: Instant, zone: Zone): 
 }
 
 /** Holds every instant that can belong to these dates, in any zone, by day or by night. */
-export function reachOf(firstDay: DayNumber, lastDay: DayNumber): Edges {
-  return { start: (firstDay - 1) * DAY, end: (lastDay + 3) * DAY };
+export function reachOf(first: LocalDate, last = first): Span {
+  return { from: (toDayNumber(first) - 1) * DAY, to: (toDayNumber(last) + 3) * DAY };
 }

@@ -1,6 +1,7 @@
 import { type Phrase, sentences, t } from '../../language';
 import { daysBetween, type LocalDate } from '../../time/dates';
 import { type Conventions, formatBriefDuration, formatDate, formatTime, formatZone } from '../../time/format';
+import type { Span } from '../../time/spans';
 import { DAY, type Instant, MINUTE } from '../../time/units';
 import { dateAt, offsetAt, wallTimeAt, type Zone } from '../../time/zones';
 import { type Break, isListed } from './breaks';
@@ -42,15 +43,10 @@ export function timeSeenFrom(date: LocalDate, instant: Instant, zone: Zone, conv
 }
 
 /** `Sun 21:40 – 07:30`, in the zone that the session was recorded in. */
-export function sessionTimes(
-  { start, end, zone }: Pick<Spell, 'start' | 'end' | 'zone'>,
-  date: LocalDate,
-  conventions: Conventions,
-): string {
-  const from = timeSeenFrom(date, start, zone, conventions);
-  return end === Infinity
-    ? t('{from} – still in', { from })
-    : `${from} – ${timeSeenFrom(date, end, zone, conventions)}`;
+export function sessionTimes(session: Span & { zone: Zone }, date: LocalDate, conventions: Conventions): string {
+  const time = (at: Instant): string => timeSeenFrom(date, at, session.zone, conventions);
+  const from = time(session.from);
+  return session.to === Infinity ? t('{from} – still in', { from }) : `${from} – ${time(session.to)}`;
 }
 
 /** `Berlin time`, or null where the device is in the same zone. */
@@ -80,9 +76,10 @@ export function breakDoubt({ kind, startIsKnown, endIsKnown }: Break): string | 
 }
 
 /** Why a day is not 24 hours long, or null when it is. */
-export function oddLengthNote({ oddLength, start, end, startZone, endZone, elsewhereMs }: WearDay): string | null {
+export function oddLengthNote(day: WearDay): string | null {
+  const { oddLength, startZone, endZone, elsewhereMs } = day;
   if (!oddLength) return null;
-  const length = formatBriefDuration(end - start);
+  const length = formatBriefDuration(day.to - day.from);
   if (oddLength === 'travel') {
     const [from, to] = [formatZone(startZone), formatZone(endZone)];
     return sentences(
@@ -91,7 +88,7 @@ export function oddLengthNote({ oddLength, start, end, startZone, endZone, elsew
         t('{duration} of it counts on another date.', { duration: formatBriefDuration(elsewhereMs) }),
     );
   }
-  const wentBack = offsetAt(start - DAY, startZone) > offsetAt(end, startZone);
+  const wentBack = offsetAt(day.from - DAY, startZone) > offsetAt(day.to, startZone);
   return wentBack
     ? t('This day is {duration} long, as the clocks go back.', { duration: length })
     : t('This day is {duration} long, as the clocks go forward.', { duration: length });

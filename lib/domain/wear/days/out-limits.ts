@@ -25,10 +25,10 @@ export function breakLimits(plan: PlanLimits, notifications: Pick<Table<'Notific
     .flatMap(({ data: { limitMin, outAtUtc } }) => (limitMin && outAtUtc ? { outAt: fromIso(outAtUtc), limitMin } : []))
     .sort((a, b) => a.outAt - b.outAt);
 
-  return ({ start, end, wornFrom, isRunning }) => {
-    const own = chosen[firstIndexWhere(chosen, ({ outAt }) => outAt >= end) - 1];
+  return ({ from, to, wornFrom, isRunning }) => {
+    const own = chosen[firstIndexWhere(chosen, ({ outAt }) => outAt >= to) - 1];
     // The break's start may have been corrected since, to either side of the Out at which its limit was chosen.
-    if (own && own.outAt >= wornFrom && start < own.outAt + own.limitMin * MINUTE) return own.limitMin;
-    return (isRunning ? null : earlier.find(({ until }) => end <= until)?.limitMin) ?? plan.outLimitMin;
+    if (own && own.outAt >= wornFrom && from < own.outAt + own.limitMin * MINUTE) return own.limitMin;
+    return (isRunning ? null : earlier.find(({ until }) => to <= until)?.limitMin) ?? plan.outLimitMin;
   };
 }

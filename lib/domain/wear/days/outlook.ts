@@ -48,7 +48,7 @@ export interface Outlook {
  * So the rest of the day is measured by the device's clock already, and that tap changes no forecast.
  */
 function reachableOn({ treatment, now, fixedZone, deviceZone }: WearView, { date, wornMs }: DayTotal): number {
-  return wornMs + Math.max(0, edgesOf(treatment, date, fixedZone ?? deviceZone).end - now);
+  return wornMs + Math.max(0, edgesOf(treatment, date, fixedZone ?? deviceZone).to - now);
 }
 
 /**
@@ -63,8 +63,8 @@ export function outTimeLeftMs(view: WearView): number | null {
 
 /** The usual breaks of a day that none of its own breaks accounts for, in order. */
 export function usualBreaksLeft(view: WearView, day: WearDay): Span[] {
-  const meals = day.byNight ? [] : habitsBefore(view, day.start).breaksOn(day.date, day.endZone);
-  const starts = day.breaks.map(({ start }) => start);
+  const meals = day.byNight ? [] : habitsBefore(view, day.from).breaksOn(day.date, day.endZone);
+  const starts = day.breaks.map(({ from }) => from);
   // In its first minute the running break is not yet among the day's, and that is just when the wearer looks.
   const state = shownState(view);
   if (state.side === 'out') starts.push(state.since);
@@ -81,11 +81,10 @@ export function usualBreaksLeft(view: WearView, day: WearDay): Span[] {
 /** At 17:00, with 1 h 50 m out so far and a usual dinner of 50 minutes, the day is heading for 21 h 20 m. */
 function forecastOf(view: WearView, day: WearDay, reachableMs: number): Forecast | null {
   const { now, treatment } = view;
-  if (day.byNight || treatmentOn(treatment, day.date).notCounted || !habitsBefore(view, day.start).areKnown)
-    return null;
+  if (day.byNight || treatmentOn(treatment, day.date).notCounted || !habitsBefore(view, day.from).areKnown) return null;
   const ahead = usualBreaksLeft(view, day)
     .filter(({ from }) => now < from + LATEST_MEAL)
-    .map(({ from, to }) => ({ from: Math.max(from, now), to: Math.min(day.end, to + Math.max(0, now - from)) }))
+    .map(({ from, to }) => ({ from: Math.max(from, now), to: Math.min(day.to, to + Math.max(0, now - from)) }))
     .filter(({ from, to }) => from < to);
   return { ahead, wornMs: Math.max(day.wornMs, reachableMs - lengthOf(ahead)) };
 }
@@ -93,9 +92,9 @@ function forecastOf(view: WearView, day: WearDay, reachableMs: number): Forecast
 function totalWithoutTap(view: WearView, state: WearState, current: DayTotal): Outlook['withoutTap'] {
   if (state.side !== 'in' || view.fixedZone) return null;
   const { zone } = state.session;
-  const { start, end } = edgesOf(view.treatment, current.date, zone);
-  if (end === edgesOf(view.treatment, current.date, view.deviceZone).end) return null;
-  return { zone, wornMs: current.wornMs + Math.max(0, end - Math.max(start, view.now)) };
+  const { from, to } = edgesOf(view.treatment, current.date, zone);
+  if (to === edgesOf(view.treatment, current.date, view.deviceZone).to) return null;
+  return { zone, wornMs: current.wornMs + Math.max(0, to - Math.max(from, view.now)) };
 }
 
 export function outlookOf(view: WearView): Outlook {
@@ -105,7 +104,7 @@ export function outlookOf(view: WearView): Outlook {
   const reachableMs = reachableOn(view, current);
   const state = shownState(view);
   const withoutTap = totalWithoutTap(view, state, current);
-  const isFirstDay = (view.history.sessions[0]?.start ?? Infinity) > day.start;
+  const isFirstDay = (view.history.sessions[0]?.from ?? Infinity) > day.from;
   const forecast = foreignZone || withoutTap || state.side === 'none' ? null : forecastOf(view, day, reachableMs);
   const spareMs = reachableMs - current.goalMs;
   return { state, day, foreignZone, current, reachableMs, spareMs, forecast, withoutTap, isFirstDay };

@@ -1,25 +1,26 @@
 /** Shares the timeline out among dates. */
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from '../../time/dates';
+import type { Span } from '../../time/spans';
 import { DAY, type Instant } from '../../time/units';
 import { startOfDayNumber, type Zone } from '../../time/zones';
 import { hasNights, treatmentOn } from '../../treatment/day';
 import { LEFT_RUNNING, type Stretch } from '../timeline/facts';
 import { timelineBetween } from '../timeline/timeline';
 import type { WearView } from '../view';
-import { type Edges, edgesOf, reachOf, startOfWearDay } from './edges';
+import { edgesOf, reachOf, startOfWearDay } from './edges';
 
 /** Some dates in a row, with all of the timeline that can fall on them. */
 interface Days {
   firstDay: DayNumber;
   lastDay: DayNumber;
-  reach: Edges;
+  reach: Span;
   timeline: Stretch[];
 }
 
 export function daysFrom(view: WearView, first: LocalDate, last: LocalDate): Days {
   const [firstDay, lastDay] = [toDayNumber(first), toDayNumber(last)];
-  const reach = reachOf(firstDay, lastDay);
-  return { firstDay, lastDay, reach, timeline: timelineBetween(view, reach.start, reach.end) };
+  const reach = reachOf(first, last);
+  return { firstDay, lastDay, reach, timeline: timelineBetween(view, reach.from, reach.to) };
 }
 
 type VisitPiece = (day: DayNumber, from: Instant, to: Instant, stretch: Stretch) => void;
@@ -35,7 +36,7 @@ export function eachPiece(view: WearView, { firstDay, lastDay, reach, timeline }
   const { now, fixedZone, treatment } = view;
   const anyNights = hasNights(treatment);
   const isNight = (day: DayNumber): boolean => treatmentOn(treatment, fromDayNumber(day)).byNight;
-  const limit = Math.min(now, reach.end);
+  const limit = Math.min(now, reach.to);
   // Most stretches fall on the same day as the one before, so that day's end is kept from one to the next.
   let zone: Zone | null = null;
   let day = firstDay;
@@ -44,7 +45,7 @@ export function eachPiece(view: WearView, { firstDay, lastDay, reach, timeline }
 
   for (const stretch of timeline) {
     if (stretch.side !== 'in' && stretch.side !== 'unknown') continue;
-    let from = stretch.from > reach.start ? stretch.from : reach.start;
+    let from = stretch.from > reach.from ? stretch.from : reach.from;
     const to = stretch.to < limit ? stretch.to : limit;
     if (zone !== (fixedZone ?? stretch.zone)) {
       zone = fixedZone ?? stretch.zone;
@@ -84,7 +85,7 @@ export function timeLostToTravel({ treatment, fixedZone }: WearView, { timeline 
     const { from: at, zone } = timeline[index];
     const zoneLeft = timeline[index - 1].zone;
     if (zone === zoneLeft) continue;
-    const stillToRun = ({ start, end }: Edges): number => Math.max(0, end - Math.max(start, at));
+    const stillToRun = ({ from, to }: Span): number => Math.max(0, to - Math.max(from, at));
     for (const days of [-2, -1, 0, 1]) {
       const date = fromDayNumber(Math.floor(at / DAY) + days);
       const loss = stillToRun(edgesOf(treatment, date, zoneLeft)) - stillToRun(edgesOf(treatment, date, zone));

@@ -14,7 +14,6 @@ import type { Side, WearSession } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
 import type { Span } from '../../time/spans';
 import { type Instant, toIso } from '../../time/units';
-import type { Zone } from '../../time/zones';
 import { eventChange, overrule, pressTimeOf, quieten, sessionChange, type Tap, tapsSince } from '../taps/standing';
 
 /** A session as it is to become. `to` is Infinity for one that is still in. */
@@ -28,22 +27,18 @@ export interface Piece extends Span {
   resumes?: Instant;
 }
 
-export function manualSession(from: Instant, zone: Zone): WearSession {
-  return { startUtc: toIso(from), startTz: zone, source: 'manual' };
-}
-
 /** The stored sessions that make up the wear at an instant. Sync can leave several that overlap. */
 export function sessionsAt({ history }: Records, at: Instant): Session[] {
   let run = sessionsWithin(history, at, at + 1);
   for (let count = 0; run.length > count;) {
     count = run.length;
-    run = sessionsWithin(history, run[0].start, Math.max(...run.map(({ end }) => end)));
+    run = sessionsWithin(history, run[0].from, Math.max(...run.map(({ to }) => to)));
   }
   return run;
 }
 
 export function spanOf(run: Session[]): Span {
-  return { from: run[0].start, to: Math.max(...run.map(({ end }) => end)) };
+  return { from: run[0].from, to: Math.max(...run.map(({ to }) => to)) };
 }
 
 /** What becomes of a tap that this device had, within the time that is rewritten. */
@@ -55,10 +50,10 @@ function verdictOn(tap: Tap, replaced: Session[], pieces: Piece[], endsEarlierWe
     return [eventChange(tap.id, { ...tap.data, spare: null })];
   const isWorn = pieces.some(({ from, to }) => from < at && at < to);
   // A break that was typed into an estimate stays, as the estimate does.
-  if (isWorn && tap.data.source === 'estimate' && replaced.some(({ start, end }) => start < at && at < end)) return [];
+  if (isWorn && tap.data.source === 'estimate' && replaced.some(({ from, to }) => from < at && at < to)) return [];
   if (isWorn !== (side === 'in')) return pieces.some(({ from }) => from === at) ? [] : [overrule(tap)];
   // The tap is still true of its moment. If another device's tap cuts the new session, the wear goes on from this In.
-  const isEdgeOfOld = side === 'out' && !tap.wasPressed && replaced.some(({ end }) => end === at);
+  const isEdgeOfOld = side === 'out' && !tap.wasPressed && replaced.some(({ to }) => to === at);
   return [isEdgeOfOld ? overrule(tap) : quieten(tap)];
 }
 
@@ -68,8 +63,8 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     // A hidden marker inside the new times would read as an Out.
     const markers = pieces.flatMap(({ from, to }) => sessionsWithin(records.history, from - 1, to).filter(isOutMarker));
     const replaced = [...new Set([...sessions, ...markers])];
-    const earliest = Math.min(...replaced.map(({ start }) => start), ...pieces.map(({ from }) => from));
-    const latest = Math.max(...replaced.map(({ end }) => end), ...pieces.map(({ to }) => to));
+    const earliest = Math.min(...replaced.map(({ from }) => from), ...pieces.map(({ from }) => from));
+    const latest = Math.max(...replaced.map(({ to }) => to), ...pieces.map(({ to }) => to));
     // An Out at the very start ended what came before, and an In at the very end began what follows.
     const seen = tapsSince(records, earliest).filter(({ side, at }) =>
       side === 'in' ? at < latest : at > earliest && at <= latest,
@@ -77,7 +72,7 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     // An Out that the old wear ran past had been overruled already, though 1.0.0 did not mark it so.
     const passed = seen.filter(
       ({ side, at, wasPressed }) =>
-        side === 'out' && wasPressed && replaced.some(({ start, end }) => start < at && at < end),
+        side === 'out' && wasPressed && replaced.some(({ from, to }) => from < at && at < to),
     );
     const taps = seen.filter((tap) => !passed.includes(tap));
 
@@ -87,7 +82,7 @@ export function replaceSessions(sessions: Session[], pieces: Piece[]): Edit {
     const written = pieces.flatMap(({ id, base, from, to, endsWithOut, resumes }): Change[] => {
       const [startUtc, endUtc] = [toIso(from), to === Infinity ? null : toIso(to)];
       const implied = { zone: base.startTz, source: 'manual', madeAt: toIso(now) } as const;
-      const sameEnd = replaced.find(({ end }) => end === to)?.data;
+      const sameEnd = replaced.find(({ to: end }) => end === to)?.data;
       const events: Change[] = [];
       let outEventId = taps.find(({ side, at }) => side === 'out' && at === to)?.id ?? sameEnd?.outEventId;
       if (endUtc && !outEventId && endsWithOut) {
@@ -136,7 +131,7 @@ export function moveEdge(side: Side, at: Instant, to: Instant): Edit {
   return (records, occasion) => {
     if (to === at) return [];
     const run = sessionsAt(records, side === 'in' ? at : Math.min(at - 1, occasion.now));
-    const marker = sessionsWithin(records.history, at - 1, at + 1).find((s) => isOutMarker(s) && s.start === at);
+    const marker = sessionsWithin(records.history, at - 1, at + 1).find((s) => isOutMarker(s) && s.from === at);
     const edge = side === 'in' ? 'from' : 'to';
     const sessions = run.length > 0 && spanOf(run)[edge] === at ? run : marker && side === 'out' ? [marker] : [];
     const [tap] =

@@ -38,7 +38,7 @@ export function needsTapBetween(state: WearState, side: Side, at: Instant): bool
 
 /** The spell that ends at a tap, if any does. */
 function spellUntil(view: WearView, at: Instant): Spell | undefined {
-  return spellsAround(view, at - 1, at).find(({ end, side }) => end === at && (side === 'in' || side === 'out'));
+  return spellsAround(view, at - 1, at).find(({ to, side }) => to === at && (side === 'in' || side === 'out'));
 }
 
 /** Adds the tap that never came. The state holds from then on, so a slip of the thumb since then is overruled. */
@@ -57,7 +57,8 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
     if (at > occasion.now) throw new Refusal(inTheFuture());
     if (needsTapBetween(state, side, at)) throw new Refusal(WHEN_WAS[OTHER_SIDE[side]]());
     if (state.side === 'none' || (state.side !== side && at > state.since)) {
-      const vouched = state.side === 'out' ? [vouchedIfLong({ from: state.since, to: at }, state.session.zone)] : [];
+      const vouched =
+        state.side === 'out' ? [vouchedIfLong({ side: 'out', from: state.since, to: at }, state.session.zone)] : [];
       return inSequence(forgottenTap(side, at), ...vouched)(records, occasion);
     }
 
@@ -71,13 +72,13 @@ export function happenedAt(side: Side, at: Instant, conventions: Conventions): E
       );
     };
     const last = spellUntil(view, state.since);
-    if (state.side !== side && (last?.side !== side || (at >= last.start + MINUTE && side === 'in'))) {
+    if (state.side !== side && (last?.side !== side || (at >= last.from + MINUTE && side === 'in'))) {
       refuseBefore(state.since, state.side);
     }
-    const edge = state.side === side ? state.since : last!.start;
+    const edge = state.side === side ? state.since : last!.from;
     const before = state.side === side ? last : spellUntil(view, edge);
     // An In may go back to the very Out before it, and a clash of under a minute snaps to that.
-    const earliest = before && (before.startIsKnown || side === 'out') ? before.start : -Infinity;
+    const earliest = before && (before.startIsKnown || side === 'out') ? before.from : -Infinity;
     if (side === 'in' ? earliest - at >= MINUTE : at <= earliest) refuseBefore(earliest, before!.side);
     const to = Math.max(at, earliest);
     const moved = partsMoved(side, { from: edge, to: Infinity }, { from: to, to: Infinity });
@@ -90,12 +91,12 @@ export function happenedInTurn(times: Partial<Record<Side, Instant>>, convention
   return (records, occasion) => {
     const state = wearState(records.history);
     const last = state.side === 'in' ? spellUntil(viewForEdit(records, occasion), state.since) : undefined;
-    if (last?.side === 'out' && last.startIsKnown && times.out && last.end - last.start > TAPPED_TOGETHER) {
-      if (times.in && times.out < times.in && times.in <= last.start) {
+    if (last?.side === 'out' && last.startIsKnown && times.out && last.to - last.from > TAPPED_TOGETHER) {
+      if (times.in && times.out < times.in && times.in <= last.from) {
         return addBreak({ from: times.out, to: times.in })(records, occasion);
       }
-      if (!times.in && last.start < times.out && times.out <= last.end) {
-        const [from, to] = [last.start, last.end].map((instant) => timeOf(instant, occasion, conventions));
+      if (!times.in && last.from < times.out && times.out <= last.to) {
+        const [from, to] = [last.from, last.to].map((instant) => timeOf(instant, occasion, conventions));
         throw new Refusal(
           t('They were already out from {from} to {to}. Choose a time before or after that.', { from, to }),
         );

@@ -4,16 +4,16 @@ import { notesWithin } from '../../records/history/history';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
 import { inSequence } from '../../records/with-changes';
 import { meeting, overlapOf, type Span, spansLeft } from '../../time/spans';
-import { DAY } from '../../time/units';
+import { DAY, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { mended } from '../taps/mend';
 import { factsBetween, type Stretch } from '../timeline/facts';
 import { newNote, type Part, partsLeft, partsWithin } from '../timeline/notes';
 import { type Spell, spellsAround } from '../timeline/spells';
 import { timelineBetween } from '../timeline/timeline';
-import { viewForEdit, type WearView } from '../view';
+import { fromView, type WearView } from '../view';
 import { asTyped, keepingGuesses } from './as-typed';
-import { manualSession, moveEdge, type Piece, replaceSessions, sessionsAt } from './by-hand';
+import { moveEdge, type Piece, replaceSessions, sessionsAt } from './by-hand';
 
 /**
  * Stores a span as sessions, but for two kinds of time that can only be noted:
@@ -22,41 +22,33 @@ import { manualSession, moveEdge, type Piece, replaceSessions, sessionsAt } from
  *   tapped break. Wear that is still going on is stored all the same, since a note cannot change the side.
  */
 export function storeWear(span: Span, zone: Zone): Edit {
-  return (records, occasion) => {
-    const under = sessionsWithin(records.history, span.from, span.to).filter((session) => !isOutMarker(session));
-    const around =
-      span.to < Infinity ? timelineBetween(viewForEdit(records, occasion), span.from - DAY, span.to + DAY) : [];
-    const taken = [
-      ...under.map(({ start, end }) => ({ from: start, to: end })),
-      ...around.flatMap(({ grounds, partOf }) =>
-        partOf && partOf.to < Infinity && (grounds === 'assumed' || grounds === 'answered') ? partOf : [],
-      ),
-    ];
-    const pieces = spansLeft(span, taken).map((free) => ({
-      id: occasion.newId(),
-      base: manualSession(free.from, zone),
-      ...free,
-    }));
-    return inSequence(...pieces.map((piece) => replaceSessions([], [piece])))(records, occasion);
-  };
+  return fromView((view, _, { newId }) => {
+    const under = sessionsWithin(view.history, span.from, span.to).filter((session) => !isOutMarker(session));
+    const around = span.to < Infinity ? timelineBetween(view, span.from - DAY, span.to + DAY) : [];
+    const guessed = around.flatMap(({ grounds, partOf }) =>
+      partOf && partOf.to < Infinity && (grounds === 'assumed' || grounds === 'answered') ? partOf : [],
+    );
+    const stored = (free: Span): Edit =>
+      replaceSessions(
+        [],
+        [{ ...free, id: newId(), base: { startUtc: toIso(free.from), startTz: zone, source: 'manual' } }],
+      );
+    return inSequence(...spansLeft(span, [...under, ...guessed]).map(stored));
+  });
 }
 
 /** Takes some time out of the stored sessions under a spell of wear. */
-export function cutFrom({ start, end, session }: Spell, cut: Span): Edit {
+export function cutFrom({ from, to, session }: Spell, cut: Span): Edit {
+  // A note cannot change the side, so the session under the last part of an estimate has to end.
+  if (!session) return cut.to === Infinity ? moveEdge('out', to, cut.from) : () => [];
   return (records, occasion) => {
-    if (!session) {
-      // A note cannot change the side, so the session under the last part of an estimate has to end.
-      return cut.to === Infinity ? moveEdge('out', end, cut.from)(records, occasion) : [];
-    }
-    const run = sessionsAt(records, start);
+    const run = sessionsAt(records, from);
     const [{ id, data: base }] = run;
-    const [before, after] = [
-      { id, base, from: start, to: cut.from, endsWithOut: true },
-      { id, base, from: cut.to, to: end },
-    ];
-    const left: Piece[] = [before, after].filter(({ from, to }) => from < to);
+    const before = { id, base, from, to: cut.from, endsWithOut: true };
+    const after = { id, base, from: cut.to, to };
+    const left: Piece[] = [before, after].filter((piece) => piece.from < piece.to);
     // The break gets an Out and an In of its own, so that it stands beside one that another device adds.
-    if (left.length === 2) left[1] = { ...after, id: occasion.newId(), resumes: start };
+    if (left.length === 2) left[1] = { ...after, id: occasion.newId(), resumes: from };
     return replaceSessions(run, left)(records, occasion);
   };
 }
@@ -66,16 +58,16 @@ export function cutFrom({ start, end, session }: Spell, cut: Span): Edit {
  * 12:20 has no tap to move. Lengthened to 12:40, past a tapped Out at 12:30, its last ten minutes become a session.
  */
 function overruleTapped(part: Part, zone: Zone): Edit {
-  return (records, occasion) => {
-    const until = Math.min(part.to, occasion.now);
-    const rewrites = spellsAround(viewForEdit(records, occasion), part.from, until).flatMap((spell) => {
-      const clash = overlapOf(part, { from: spell.start, to: spell.end });
+  return fromView((view) => {
+    const until = Math.min(part.to, view.now);
+    const rewrites = spellsAround(view, part.from, until).flatMap((spell) => {
+      const clash = overlapOf(part, spell);
       const isFirm = spell.grounds === 'tapped' || (spell.grounds === 'typed' && spell.session);
       if (!isFirm || spell.side === part.side || clash.from >= Math.min(clash.to, until)) return [];
       return part.side === 'in' ? storeWear(clash, zone) : cutFrom(spell, clash);
     });
-    return inSequence(...rewrites)(records, occasion);
-  };
+    return inSequence(...rewrites);
+  });
 }
 
 /** Whether some time has changed sides, or has lost the guess or answer that spoke for it. A total is meant to move. */
@@ -107,8 +99,7 @@ function timeAtRisk(typed: Part[], view: WearView): Span[] {
  * An edit can also take away one of the two taps that a guess rests on. The rest of that guess becomes an answer.
  */
 function restoringAround(typed: Part[], before: WearView): Edit {
-  return (records, occasion) => {
-    const after = viewForEdit(records, occasion);
+  return fromView((after) => {
     const restores = timeAtRisk(typed, before).flatMap((span) => {
       const shown = timelineBetween(before, span.from, span.to);
       return timelineBetween(after, span.from, span.to).flatMap((is) => {
@@ -122,8 +113,8 @@ function restoringAround(typed: Part[], before: WearView): Edit {
         return newNote(lost.every(({ grounds }) => grounds === 'confirmed') ? 'confirmed' : 'answered', parts, is.zone);
       });
     });
-    return inSequence(...restores)(records, occasion);
-  };
+    return inSequence(...restores);
+  });
 }
 
 /** `parts` is what the wearer typed, and `edits` are what that does to the stored sessions and taps. */
@@ -131,8 +122,5 @@ export function typedInLog(parts: Part[], zone: Zone, ...edits: Edit[]): Edit {
   const steps = [mended(inSequence(...edits)), ...parts.map((part) => overruleTapped(part, zone))];
   const edit = keepingGuesses(asTyped(parts, zone, inSequence(...steps)));
   if (parts.length === 0) return edit;
-  return (records, occasion) => {
-    const restore = restoringAround(parts, viewForEdit(records, occasion));
-    return inSequence(edit, keepingGuesses(mended(restore)))(records, occasion);
-  };
+  return fromView((before) => inSequence(edit, keepingGuesses(mended(restoringAround(parts, before)))));
 }

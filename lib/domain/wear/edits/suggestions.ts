@@ -19,22 +19,20 @@ const wholeMinuteOf = (instant: Instant): Instant => Math.floor(instant / MINUTE
 export function zoneAround({ history: { sessions }, now, deviceZone, today }: WearView, date: LocalDate): Zone {
   if (date >= today) return deviceZone;
   const noon = instantAt({ date, minuteOfDay: 12 * 60 }, deviceZone);
-  const index = firstIndexWhere(sessions, ({ start }) => start > noon);
+  const index = firstIndexWhere(sessions, ({ from }) => from > noon);
   const [before, after]: (Session | undefined)[] = [sessions[index - 1], sessions[index]];
   // People stay where they were until a tap says otherwise, so the session before is preferred unless it is much further off.
-  const isBeforeNearer = before && noon - before.end - 2 * DAY <= (after?.start ?? now) - noon;
+  const isBeforeNearer = before && noon - before.to - 2 * DAY <= (after?.from ?? now) - noon;
   return isBeforeNearer ? before.zone : (after?.zone ?? deviceZone);
 }
 
 /** What a new session's form opens with: the usual night, or the longest part of the date with no wear. */
 export function suggestedSession(view: WearView, date: LocalDate, zone: Zone): Span {
-  const { start, end } = edgesOf(view.treatment, date, zone);
-  const likely = treatmentOn(view.treatment, date).byNight
-    ? habitsBefore(view, start).nightOn(date, zone)
-    : { from: start, to: end - MINUTE };
-  const worn = wearWithin(view, start, end).map((spell) => ({ from: spell.start, to: spell.end }));
+  const day = edgesOf(view.treatment, date, zone);
+  const { byNight } = treatmentOn(view.treatment, date);
+  const likely = byNight ? habitsBefore(view, day.from).nightOn(date, zone) : { ...day, to: day.to - MINUTE };
   const noon = instantAt({ date, minuteOfDay: 12 * 60 }, zone);
-  const free = longest(spansLeft({ ...likely, to: Math.min(likely.to, view.now) }, worn));
+  const free = longest(spansLeft({ ...likely, to: Math.min(likely.to, view.now) }, wearWithin(view, day)));
   return free ? { from: wholeMinuteOf(free.from), to: wholeMinuteOf(free.to) } : { from: noon, to: noon + HOUR };
 }
 
@@ -48,7 +46,7 @@ export function likeliestMissedBreak(view: WearView, day: WearDay): Span | undef
 export function suggestedBreak(view: WearView, day: WearDay): Span & { zone: Zone } {
   const missed = likeliestMissedBreak(view, day);
   if (missed) return { ...missed, zone: day.endZone };
-  const waking = { from: day.start + 7 * HOUR, to: day.end - 2 * HOUR };
+  const waking = { from: day.from + 7 * HOUR, to: day.to - 2 * HOUR };
   const awake = day.worn.map((span) => overlapOf(span, waking)).filter(({ from, to }) => to - from >= PLAIN_BREAK);
   const part = (day.date === view.currentDate ? awake.at(-1) : longest(awake)) ?? day.worn.at(-1) ?? waking;
   const length = Math.max(MINUTE, wholeMinuteOf(Math.min(PLAIN_BREAK, (part.to - part.from) / 3)));

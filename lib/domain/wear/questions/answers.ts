@@ -12,7 +12,7 @@ import { impliedTap } from '../taps/taps';
 import { newNote, type Part, partsAround, partsLeft } from '../timeline/notes';
 import { wearState } from '../timeline/state';
 import { usualTimeOut } from '../timeline/usual';
-import { viewForEdit, type WearView } from '../view';
+import { fromView, type WearView } from '../view';
 import { type Forgotten, type ForgottenPart, unloggedWithin } from './forgotten';
 
 export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
@@ -20,8 +20,8 @@ export type Answer = 'usual' | 'not-worn' | 'worn' | 'uncounted';
 /** The days that lie wholly inside the stretch. Those at its two edges have taps, and so still give a fair total. */
 export function daysToLeaveOut({ treatment }: WearView, { parts, zone }: Forgotten): ForgottenPart[] {
   return parts.filter(({ date, from, to, byNight }) => {
-    const { start, end } = edgesOf(treatment, date, zone);
-    return byNight || (from === start && to === end);
+    const day = edgesOf(treatment, date, zone);
+    return byNight || (from === day.from && to === day.to);
   });
 }
 
@@ -60,9 +60,8 @@ function sideNow(view: WearView, side: Side, zone: Zone): Edit {
 
 /** A stretch that was still running when it was shown is answered for up to now, unless a tap has ended it since. */
 export function answerForgotten(shown: Forgotten, answer: Answer): Edit {
-  return (records, occasion) => {
-    const view = viewForEdit(records, occasion);
-    const state = wearState(records.history);
+  return fromView((view) => {
+    const state = wearState(view.history);
     const isRunning = shown.isRunning && state.side !== 'none' && state.since <= shown.from;
     const to = isRunning ? Math.max(shown.to, view.now) : shown.to;
     const lastDue = shown.parts[shown.parts.length - 1];
@@ -70,21 +69,19 @@ export function answerForgotten(shown: Forgotten, answer: Answer): Edit {
     const answered = partsFor(view, { ...shown, to, parts }, answer);
 
     const agreesWithTaps = answered.every(({ side }) => side === shown.side);
-    const note = newNote(agreesWithTaps ? 'confirmed' : 'answered', answered, shown.zone)(records, occasion);
+    const note = newNote(agreesWithTaps ? 'confirmed' : 'answered', answered, shown.zone);
     const { byNight } = treatmentOn(view.treatment, wearDateAt(view.treatment, view.now, shown.zone));
     if (!isRunning || byNight) return note;
     // A usual break may be under way, but whoever is in the midst of one taps Out for it.
     const isIn = answer !== 'not-worn' && lastDue.to === shown.to;
-    return [...note, ...sideNow(view, isIn ? 'in' : 'out', view.deviceZone)(records, occasion)];
-  };
+    return inSequence(note, sideNow(view, isIn ? 'in' : 'out', view.deviceZone));
+  });
 }
 
 /** "Fill in this day": the time in it that has nothing logged was worn, but for these breaks. */
 export function fillDay(day: Span, breaks: Span[], zone: Zone): Edit {
-  return (records, occasion) => {
-    const view = viewForEdit(records, occasion);
-    const unlogged = unloggedWithin(view, day);
-    const answers = unlogged.map((span) => partsAround(span, 'in', breaks));
+  return fromView((view) => {
+    const answers = unloggedWithin(view, day).map((span) => partsAround(span, 'in', breaks));
     if (!answers.flat().some(({ side }) => side === 'in'))
       throw new Refusal(t('There is no time left to fill in on this day.'));
     const last = answers.flat().at(-1)!;
@@ -92,8 +89,8 @@ export function fillDay(day: Span, breaks: Span[], zone: Zone): Edit {
     return inSequence(
       ...answers.map((parts) => newNote('answered', parts, zone)),
       isStillIn ? sideNow(view, 'in', zone) : () => [],
-    )(records, occasion);
-  };
+    );
+  });
 }
 
 /** The breaks that a day to fill in most likely had. */

@@ -1,7 +1,7 @@
 // Finds the time that is still `running` once all evidence is in, and long enough to ask about.
 import { endsWithOut } from '../../records/history/sessions';
 import type { Side } from '../../records/wear';
-import { addDays, eachDate, type LocalDate, toDayNumber } from '../../time/dates';
+import { addDays, eachDate, type LocalDate } from '../../time/dates';
 import { lengthOf, overlapOf, type Span } from '../../time/spans';
 import { DAY, HOUR, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
@@ -39,12 +39,12 @@ function partsDue(view: WearView, span: Span, side: Side, zone: Zone): Forgotten
   const { treatment } = view;
   return eachDate(wearDateAt(treatment, span.from, zone), wearDateAt(treatment, span.to - 1, zone)).flatMap((date) => {
     const { notCounted, byNight } = treatmentOn(treatment, date);
-    const { start, end } = edgesOf(treatment, date, zone);
-    const part = { date, byNight, ...overlapOf(span, { from: start, to: end }) };
+    const day = edgesOf(treatment, date, zone);
+    const part = { date, byNight, ...overlapOf(span, day) };
     if (notCounted || part.from >= part.to) return [];
     if (!byNight || side === 'in') return [part];
     const night = dayTotalOn(view, date);
-    const coversNight = span.from < end - REST_OF_NIGHT && span.to >= end - REST_OF_NIGHT;
+    const coversNight = span.from < day.to - REST_OF_NIGHT && span.to >= day.to - REST_OF_NIGHT;
     return coversNight && night.wornMs === 0 && night.notCounted !== 'night-off' ? [part] : [];
   });
 }
@@ -61,7 +61,7 @@ function describe(view: WearView, stretch: Stretch, next: Stretch | undefined): 
   const to = Math.min(stretch.to, view.now);
   if (to - from <= LEFT_RUNNING[side]) return [];
   const zone = view.fixedZone ?? session?.zone ?? stretch.zone;
-  const isAfterTypedEnd = side === 'out' && session?.end === from && !endsWithOut(session.data);
+  const isAfterTypedEnd = side === 'out' && session?.to === from && !endsWithOut(session.data);
   const beganWith = from === whole.from && !isAfterTypedEnd ? side : null;
   const nextSide = to === whole.to && next ? (next.partOf ?? next).side : null;
   const endedWith = nextSide === 'in' || nextSide === 'out' ? nextSide : null;
@@ -77,7 +77,7 @@ function describe(view: WearView, stretch: Stretch, next: Stretch | undefined): 
 
 /** Every forgotten stretch that the wearer has not answered for and that touches these dates, in order. */
 export function forgottenBetween(view: WearView, first: LocalDate, last: LocalDate): Forgotten[] {
-  const { start, end } = reachOf(toDayNumber(first), toDayNumber(last));
+  const { from: start, to: end } = reachOf(first, last);
   // A stretch is asked about whole, so the timeline is read out to the far ends of those at the edges.
   const edges = timelineBetween(view, start, end);
   const from = Math.max(view.history.loadedFrom, edges[0].side === 'none' ? start : Math.min(start, edges[0].from));

@@ -80,7 +80,7 @@ export function addMissingTap({ side, from, to, zone }: MissingTap, at: Instant,
       throw new Refusal(t('Choose a time between {from} and {to}.', { from: time(from), to: time(to) }));
     // A tap left from a deleted session, or from a double tap, would undo the new one too soon.
     const strays = tapsSince(records, at).filter((tap) => tap.side !== side && tap.at < to);
-    const vouched = vouchedIfLong(side === 'in' ? { from, to: at } : { from: at, to }, zone);
+    const vouched = vouchedIfLong({ side: 'out', from: side === 'in' ? from : at, to: side === 'in' ? at : to }, zone);
     const added = inSequence(() => strays.map(overrule), impliedTap(side, at, zone, from, 'manual'), vouched);
     // With the mend as part of the edit, Undo brings back the very guess that was there.
     return mended(added)(records, occasion);

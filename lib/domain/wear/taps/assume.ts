@@ -47,8 +47,8 @@ export function isNewZone({ at, data }: Tap, zone: Zone): boolean {
 function pairEndingAtIn({ history }: Records, second: Tap): Pair | null {
   const ended = sessionsWithin(history, second.at - 1, second.at).find(({ data }) => data.outEventId === second.id);
   if (!ended || isNewZone(second, ended.zone)) return null;
-  const { id, start, zone } = ended;
-  return { from: start, to: second.at, second, alertId: id, lastSeen: start, zone };
+  const { id, from, zone } = ended;
+  return { from, to: second.at, second, alertId: id, lastSeen: from, zone };
 }
 
 /**
@@ -58,14 +58,14 @@ function pairEndingAtIn({ history }: Records, second: Tap): Pair | null {
  */
 function pairEndingAtOut({ history }: Records, second: Tap, taps: Tap[], earlier?: SecondOut): Pair | null {
   const ended = sessionsWithin(history, second.at - 1, second.at + 1).filter(
-    (session) => session.start < second.at || isOutMarker(session),
+    (session) => session.from < second.at || isOutMarker(session),
   );
-  const isFleeting = ended.length === 1 && ended[0].end === second.at && second.at - ended[0].start < MINUTE;
+  const isFleeting = ended.length === 1 && ended[0].to === second.at && second.at - ended[0].from < MINUTE;
   if (ended.length > 0 && !(isFleeting && ended[0].data.source === 'toggle')) return null;
   if (isFleeting && taps.some(({ side, at }) => side === 'in' && at > second.at && at - second.at < MINUTE))
     return null;
-  const to = ended[0]?.start ?? second.at;
-  const before = history.sessions[firstIndexWhere(history.sessions, ({ start }) => start >= to) - 1];
+  const to = ended[0]?.from ?? second.at;
+  const before = history.sessions[firstIndexWhere(history.sessions, ({ from }) => from >= to) - 1];
   if (!before) return null;
   const isThirdOut = earlier !== undefined && earlier.to > before.countedTo;
   const from = isThirdOut ? earlier.to : before.countedTo;

@@ -122,9 +122,9 @@ function hasLostItsIn(id: string, { startUtc }: WearSession, standing: Tap[], gi
  * Each holds a few dozen sessions, and the last has no end. An ordinary write needs only that one.
  */
 export function* spansToMend({ sessions }: WearHistory, disturbedAt: Instant): Generator<Piece<Span>> {
-  const first = firstIndexWhere(sessions, ({ start }) => start >= disturbedAt);
+  const first = firstIndexWhere(sessions, ({ from }) => from >= disturbedAt);
   for (let from = disturbedAt, next = first + SESSIONS_IN_A_SPAN; from < Infinity; next += SESSIONS_IN_A_SPAN) {
-    const to = sessions[next]?.start ?? Infinity;
+    const to = sessions[next]?.from ?? Infinity;
     yield { content: { from, to }, done: Math.min(1, (next - first) / (sessions.length - first)) };
     from = to;
   }
@@ -138,17 +138,17 @@ export function* spansToMend({ sessions }: WearHistory, disturbedAt: Instant): G
 export function mendWear(records: Records, disturbedAt: Instant, wasDeleted: WasDeleted, until = Infinity): Change[] {
   const since = disturbedAt - DAY;
   const all = records.history.sessions;
-  const readUntil = (all[firstIndexWhere(all, ({ start }) => start >= until)]?.countedTo ?? Infinity) + 7 * DAY;
+  const readUntil = (all[firstIndexWhere(all, ({ from }) => from >= until)]?.countedTo ?? Infinity) + 7 * DAY;
   const stored = all.slice(
     firstIndexWhere(all, ({ countedTo }) => countedTo >= since),
-    firstIndexWhere(all, ({ start }) => start >= readUntil),
+    firstIndexWhere(all, ({ from }) => from >= readUntil),
   );
-  const readSince = Math.min(since, stored[0]?.start ?? since) - DAY;
+  const readSince = Math.min(since, stored[0]?.from ?? since) - DAY;
   const { standing, givenWay } = weighTaps(tapsSince(records, readSince, readUntil));
   const changes = new Set(changesOfSide(standing));
   const enders: Ender[] = [
     ...standing.filter(({ side, provesChange }) => side === 'out' || provesChange).map((tap) => ({ at: tap.at, tap })),
-    ...stored.filter(({ data }) => endsWithOut(data) && !data.outEventId).map(({ end }) => ({ at: end })),
+    ...stored.filter(({ data }) => endsWithOut(data) && !data.outEventId).map(({ to }) => ({ at: to })),
   ].sort(inOrder);
 
   const candidates = [

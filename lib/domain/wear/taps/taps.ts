@@ -49,7 +49,7 @@ function record({ id, side, at, madeAt, zone }: NewTap): Edit {
     else if (history.sessions.length === 0)
       sessions = [sessionChange(newId(), { ...sessionStartedBy(event), ...ending })];
     else {
-      const open = worn.filter(({ end }) => end === Infinity);
+      const open = worn.filter(({ to }) => to === Infinity);
       sessions = open.map((session) => sessionChange(session.id, { ...session.data, ...ending }));
     }
     return [eventChange(id, event), ...sessions];

@@ -25,7 +25,7 @@ export interface MistimedTap {
 }
 
 function sessionsAhead({ history }: WearRecords, limit: Instant): Session[] {
-  return sessionsWithin(history, limit, Infinity).filter(({ start, end }) => start > limit || end !== Infinity);
+  return sessionsWithin(history, limit, Infinity).filter(({ from, to }) => from > limit || to !== Infinity);
 }
 
 /** The Ins and Outs that are dated later than now, in order. */
@@ -36,11 +36,11 @@ export function tapsAhead(records: WearRecords, now: Instant): MistimedTap[] {
     .map(({ id, side, at, data }) => ({ id, side, at, zone: data.zone }));
   const tapped = new Set(taps.map(({ side, at }) => `${side} ${at}`));
   const edges = sessionsAhead(records, limit).flatMap((session): MistimedTap[] => {
-    const { start, end, zone, data } = session;
+    const { from, to, zone, data } = session;
     if (isOldEstimate(data)) return [];
-    const out = { id: null, side: 'out', at: end, zone } as const;
+    const out = { id: null, side: 'out', at: to, zone } as const;
     const ends = taps.some(({ id }) => id === data.outEventId) ? [] : [out];
-    return isOutMarker(session) ? ends : [{ id: null, side: 'in', at: start, zone }, ...ends];
+    return isOutMarker(session) ? ends : [{ id: null, side: 'in', at: from, zone }, ...ends];
   });
   const untapped = edges.filter(({ side, at }) => at > limit && at !== Infinity && !tapped.has(`${side} ${at}`));
   return [...taps, ...untapped].sort((a, b) => a.at - b.at);
@@ -82,7 +82,7 @@ export function clockIsBehind(records: Records, ahead: MistimedTap[], side: Side
   if (ahead[0].at <= trueNow(occasion)) return true;
   if (!wereStampedAhead(records, ahead, now)) return false;
   const plan = records.Plan.get(records.userId);
-  const began = Math.min(plan ? fromIso(plan.updatedAt) : -Infinity, records.history.sessions[0]?.start ?? Infinity);
+  const began = Math.min(plan ? fromIso(plan.updatedAt) : -Infinity, records.history.sessions[0]?.from ?? Infinity);
   if (ahead.length <= 2) return side === 'out' && now < began;
   const [first, last] = [ahead[0].at, ahead[ahead.length - 1].at];
   return now < began || last - first > Math.min(first - now, NOTICED_WITHIN);
@@ -100,8 +100,8 @@ export function clearAhead(records: Records, ahead: MistimedTap[], { now, newId 
     // What was said of time that has not come yet was said by the wrong clock too.
     ...guesses.map(({ id }): Change => ({ entity: 'WearNote', id, data: null })),
     ...ahead.map((tap) => setAside(tap.id ?? newId(), tap)),
-    ...sessionsAhead(records, limit).map(({ id, start, data }) =>
-      sessionChange(id, start > limit ? null : { ...data, endUtc: null, outEventId: null, typedEndUtc: null }),
+    ...sessionsAhead(records, limit).map(({ id, from, data }) =>
+      sessionChange(id, from > limit ? null : { ...data, endUtc: null, outEventId: null, typedEndUtc: null }),
     ),
   ];
 }

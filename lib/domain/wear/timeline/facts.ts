@@ -78,23 +78,23 @@ function groundsOf({ data }: Session): Grounds {
 /** Wear and the time between it, from the session before `from` to the one after `to`. Overlaps read as one. */
 function fromSessions({ history: { sessions }, deviceZone }: Evidence, from: Instant, to: Instant): Stretch[] {
   let index = Math.max(0, firstIndexWhere(sessions, ({ countedTo }) => countedTo > from) - 1);
-  while (index > 0 && sessions[index].countedFrom > sessions[index].start) index -= 1;
+  while (index > 0 && sessions[index].countedFrom > sessions[index].from) index -= 1;
   const stretches: Stretch[] = [];
   let before: Session | null = null;
-  let reach = index === 0 ? -Infinity : sessions[index].start;
+  let reach = index === 0 ? -Infinity : sessions[index].from;
   const addTimeOut = (until: Instant, zone: Zone, grounds: Grounds): number =>
     stretches.push({ side: before ? 'out' : 'none', from: reach, to: until, zone, grounds, session: before });
 
   for (; index < sessions.length; index += 1) {
     const session = sessions[index];
-    const { start, countedFrom, countedTo, zone } = session;
-    if (reach >= to && start >= reach) return stretches;
-    if (start <= reach && countedFrom === countedTo && before) continue;
+    const { from, countedFrom, countedTo, zone } = session;
+    if (reach >= to && from >= reach) return stretches;
+    if (from <= reach && countedFrom === countedTo && before) continue;
     const grounds = groundsOf(session);
     const last = stretches[stretches.length - 1];
     const isBetweenTaps = before && grounds !== 'answered' && !endsWithinOldGuess(before.data);
-    if (start > reach) addTimeOut(start, zone, isBetweenTaps ? 'tapped' : 'running');
-    if (start < reach && last.zone === zone) last.to = countedTo;
+    if (from > reach) addTimeOut(from, zone, isBetweenTaps ? 'tapped' : 'running');
+    if (from < reach && last.zone === zone) last.to = countedTo;
     else if (countedFrom < countedTo)
       stretches.push({ side: 'in', from: countedFrom, to: countedTo, zone, grounds, session });
     before = session;

@@ -65,7 +65,11 @@ export function newNote(kind: WearNote['kind'], allParts: Part[], zone: Zone): E
   };
 }
 
-/** Whoever types that they came out at 23:00, before an In at 06:45, need not be asked if they were out so long. */
-export function vouchedIfLong(timeOut: Span, zone: Zone): Edit {
-  return newNote('confirmed', timeOut.to - timeOut.from > LEFT_RUNNING.out ? [{ side: 'out', ...timeOut }] : [], zone);
+/**
+ * Whoever types that they came out at 23:00, before an In at 06:45, need not be asked if they were out so long.
+ * Nor is a waking assumed in long wear that was typed.
+ */
+export function vouchedIfLong(typed: Part, zone: Zone): Edit {
+  const isLong = typed.to - typed.from > (typed.side === 'in' ? LEFT_RUNNING.night : LEFT_RUNNING.out);
+  return newNote('confirmed', isLong ? [typed] : [], zone);
 }

@@ -1,5 +1,6 @@
 // The timeline as a wearer sees it: a spell of wear, or of time out, whatever mix of evidence lies behind it.
 import type { Session } from '../../records/history/sessions';
+import { meeting, type Span } from '../../time/spans';
 import { DAY, type Instant } from '../../time/units';
 import type { Zone } from '../../time/zones';
 import { type Evidence, type Grounds, isEstimate, type Stretch } from './facts';
@@ -8,13 +9,11 @@ import { timelineBetween } from './timeline';
 /** Far enough to see the whole of any spell that is not left running. */
 const AROUND = 2 * DAY;
 
-export interface Spell {
+/** `to` is Infinity while it is under way. */
+export interface Spell extends Span {
   /** Its session's id. A spell that is no stored session goes by its start. */
   id: string;
   side: Stretch['side'];
-  start: Instant;
-  /** Infinity while it is under way. */
-  end: Instant;
   zone: Zone;
   /** If any of it is an estimate, that estimate's. */
   grounds: Grounds;
@@ -37,8 +36,8 @@ function spellOf(stretches: Stretch[]): Spell {
   return {
     id: session?.id ?? String(first.from),
     side: first.side,
-    start: first.from,
-    end: last.to,
+    from: first.from,
+    to: last.to,
     zone: first.zone,
     grounds: (stretches.find(({ grounds }) => isEstimate(grounds)) ?? last).grounds,
     session,
@@ -61,6 +60,6 @@ export function spellsAround(evidence: Evidence, from: Instant, to: Instant): Sp
 }
 
 /** The spells of wear that share time with a span. */
-export function wearWithin(evidence: Evidence, from: Instant, to: Instant): Spell[] {
-  return spellsAround(evidence, from, to).filter(({ side, start, end }) => side === 'in' && start < to && end > from);
+export function wearWithin(evidence: Evidence, span: Span): Spell[] {
+  return meeting(spellsAround(evidence, span.from, span.to), span).filter(({ side }) => side === 'in');
 }

@@ -18,7 +18,7 @@ export function wearState({ sessions, notes }: WearHistory): WearState {
   const reach = sessions.at(-1)?.countedTo;
   if (reach === undefined) return { side: 'none' };
   const session = sessions[firstIndexWhere(sessions, ({ countedTo }) => countedTo === reach)];
-  if (reach === Infinity) return { side: 'in', since: session.start, session };
+  if (reach === Infinity) return { side: 'in', since: session.from, session };
   const later = notes.slice(firstIndexWhere(notes, ({ to }) => to > reach));
   const secondOut = later.findLast(({ data }) => data.kind === 'assumed' && data.repeated === 'out');
   return secondOut
@@ -39,11 +39,11 @@ export function shownState(evidence: Evidence): WearState {
 export function historyBefore(history: WearHistory, at: Instant): WearHistory {
   const sessions = history.sessions.slice(
     0,
-    firstIndexWhere(history.sessions, ({ start }) => start >= at),
+    firstIndexWhere(history.sessions, ({ from }) => from >= at),
   );
   const stillIn = firstIndexWhere(sessions, ({ countedTo }) => countedTo >= at);
   for (let index = stillIn; index < sessions.length; index += 1)
-    sessions[index] = { ...sessions[index], end: Infinity, countedTo: Infinity };
+    sessions[index] = { ...sessions[index], to: Infinity, countedTo: Infinity };
   const notes = history.notes.slice(
     0,
     firstIndexWhere(history.notes, ({ to }) => to >= at),

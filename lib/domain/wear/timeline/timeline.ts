@@ -94,8 +94,8 @@ function fillFromNote({ treatment }: Evidence, facts: Stretch[], openings: Openi
   for (const part of partsOf(note))
     for (const opening of meeting(open, part)) fill(opening, part, kind as Grounds, zone);
   for (const [date, totalMs] of totals ?? []) {
-    const { start, end } = edgesOf(treatment, date, zone);
-    const day = { from: start, to: Math.min(end, note.to) };
+    const { from, to } = edgesOf(treatment, date, zone);
+    const day = { from, to: Math.min(to, note.to) };
     fillTotal(facts, open, day, totalMs, zone, treatmentOn(treatment, date).byNight);
   }
 }
@@ -121,9 +121,9 @@ function fillUnknown({ history, now }: Evidence, opening: Opening): void {
   for (const { data } of history.imports) {
     const end = fromIso(data.toUtc);
     const firstOwn = history.sessions.find(
-      (session) => !isOutMarker(session) && (session.data.source !== 'manual' || session.end > end),
+      (session) => !isOutMarker(session) && (session.data.source !== 'manual' || session.to > end),
     );
-    const reach = { from: fromIso(data.fromUtc), to: Math.max(end, firstOwn?.start ?? Infinity) };
+    const reach = { from: fromIso(data.fromUtc), to: Math.max(end, firstOwn?.from ?? Infinity) };
     fill(opening, { side: 'unknown', ...reach }, 'imported', data.zone);
   }
 }

@@ -51,10 +51,7 @@ export function usualTimeOut(evidence: Evidence, untapped: Untapped): Span[] {
   const meals = dates.flatMap((date) => (treatmentOn(treatment, date).byNight ? [] : habits.breaksOn(date, zone)));
   const daytimes = dates
     .filter((date) => treatmentOn(treatment, date).byNight)
-    .flatMap((date) => {
-      const { start, end } = edgesOf(treatment, date, zone);
-      return spansLeft({ from: start, to: end }, [habits.nightOn(date, zone)]);
-    });
+    .flatMap((date) => spansLeft(edgesOf(treatment, date, zone), [habits.nightOn(date, zone)]));
 
   const tapped = [beganWith && mealAt(meals, beganWith, from), endedWith && mealAt(meals, endedWith, to)];
   // Where no tap began the stretch, as after a typed end at 19:00, a meal that is under way by then keeps the rest of its time.

@@ -96,8 +96,8 @@ function datesOf({ allDay, startDate, endDate, timeZone }) {
 }
 
 function serialised({ first, last, ...event }) {
-  const end = dayBounds(addDays(last, 1), allDayZone()).start - (isAndroid() ? 0 : SECOND);
-  return { ...event, allDay: true, startDate: toIso(dayBounds(first, allDayZone()).start), endDate: toIso(end) };
+  const end = dayBounds(addDays(last, 1), allDayZone()).from - (isAndroid() ? 0 : SECOND);
+  return { ...event, allDay: true, startDate: toIso(dayBounds(first, allDayZone()).from), endDate: toIso(end) };
 }
 
 function storedEvent(id) {
