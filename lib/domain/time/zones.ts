@@ -1,5 +1,6 @@
 import moment from 'moment-timezone';
 
+import { firstIndexWhere } from '../search';
 import { type DayNumber, fromDayNumber, type LocalDate, toDayNumber } from './dates';
 import type { Span } from './spans';
 import { DAY, type Instant, MINUTE } from './units';
@@ -32,7 +33,18 @@ function offsetLookup(zone: Zone): ZoneRules['offsetAt'] | null {
   }
   // moment-timezone keeps zones in a plain object, where `__proto__` and `constructor` find something else.
   const named = IANA_NAME.test(zone) && zone.toLowerCase() !== 'constructor' ? moment.tz.zone(zone) : null;
-  return named && ((instant) => 0 - Math.round(named.utcOffset(instant) * MINUTE));
+  if (!named) return null;
+  // A history asks about one summer or winter thousands of times in a row, so the last one is tried first.
+  const { untils, offsets } = named;
+  let index = 0;
+  return (instant) => {
+    if (instant >= untils[index] || instant < untils[index - 1])
+      index = Math.min(
+        firstIndexWhere(untils, (until) => until > instant),
+        untils.length - 1,
+      );
+    return 0 - Math.round(offsets[index] * MINUTE);
+  };
 }
 
 /** A zone that is newer than this release's data is read as UTC, so its lengths of time stay right. */

@@ -80,17 +80,16 @@ export function eachPiece(view: WearView, { firstDay, lastDay, reach, timeline }
  */
 export function timeLostToTravel({ treatment, fixedZone }: WearView, { timeline }: Days): Map<LocalDate, number> {
   const lost = new Map<LocalDate, number>();
-  if (fixedZone) return lost;
-  for (let index = 1; index < timeline.length; index += 1) {
-    const { from: at, zone } = timeline[index];
-    const zoneLeft = timeline[index - 1].zone;
-    if (zone === zoneLeft) continue;
+  const flights = fixedZone ? [] : timeline.filter(({ zone }, index) => index > 0 && zone !== timeline[index - 1].zone);
+  let zoneLeft = timeline[0]?.zone;
+  for (const { from: at, zone } of flights) {
     const stillToRun = ({ from, to }: Span): number => Math.max(0, to - Math.max(from, at));
     for (const days of [-2, -1, 0, 1]) {
       const date = fromDayNumber(Math.floor(at / DAY) + days);
       const loss = stillToRun(edgesOf(treatment, date, zoneLeft)) - stillToRun(edgesOf(treatment, date, zone));
       lost.set(date, (lost.get(date) ?? 0) + loss);
     }
+    zoneLeft = zone;
   }
   return lost;
 }

@@ -9,6 +9,7 @@
 import { type Note, notesWithin } from '../../records/history/history';
 import { OLD_IMPORTS_ID } from '../../records/history/old-formats';
 import { isOutMarker } from '../../records/history/sessions';
+import { rememberLast } from '../../remember-last';
 import { firstIndexWhere } from '../../search';
 import { lengthOf, meeting, overlapOf, type Span } from '../../time/spans';
 import { DAY, fromIso, HOUR, type Instant } from '../../time/units';
@@ -140,12 +141,7 @@ function strongestFirst(a: Note, b: Note): number {
   return byRank || Number(madeA < madeB) - Number(madeA > madeB) || a.from - b.from || (a.id < b.id ? -1 : 1);
 }
 
-/**
- * The stretches that share time with a span, in order and with no gaps. The first and last reach beyond it, and what
- * they say of time more than two days outside it cannot be relied on.
- */
-export function timelineBetween(evidence: Evidence, from: Instant, to: Instant): Stretch[] {
-  if (from < evidence.history.loadedFrom) throw new Error('That part of the history has not been read yet.');
+function layOut(evidence: Evidence, { from, to }: Span): Stretch[] {
   const facts = factsBetween(evidence, from - MARGIN, to + MARGIN);
   const openings = facts
     .filter(({ grounds }) => grounds === 'running')
@@ -158,11 +154,28 @@ export function timelineBetween(evidence: Evidence, from: Instant, to: Instant):
     fillNight(evidence, opening);
     fillUnknown(evidence, opening);
   }
+  let next = 0;
+  return meeting(
+    facts.flatMap((fact) => (fact.grounds === 'running' ? openings[next++].pieces : fact)),
+    { from, to },
+  );
+}
 
-  const timeline: Stretch[] = [];
-  for (const fact of meeting(facts, { from, to })) {
-    if (fact.grounds !== 'running') timeline.push(fact);
-    else for (const piece of meeting(meeting(openings, fact)[0].pieces, { from, to })) timeline.push(piece);
+/** A screen's totals, spells, breaks and questions all ask about much the same time, so it is laid out once for them. */
+const remembered = rememberLast<(Span & { stretches: Stretch[] })[]>();
+
+/**
+ * The stretches that share time with a span, in order and with no gaps. The first and last reach beyond it, and what
+ * they say of time more than two days outside it cannot be relied on.
+ */
+export function timelineBetween(evidence: Evidence, from: Instant, to: Instant): Stretch[] {
+  const { history, treatment, now, deviceZone } = evidence;
+  if (from < history.loadedFrom) throw new Error('That part of the history has not been read yet.');
+  const laidOut = remembered([history, treatment, now, deviceZone], () => []);
+  let known = laidOut.find((span) => span.from <= from && to <= span.to);
+  if (!known) {
+    const span = { from: from - MARGIN, to: to + MARGIN };
+    laidOut.push((known = { ...span, stretches: layOut(evidence, span) }));
   }
-  return timeline;
+  return meeting(known.stretches, { from, to });
 }
