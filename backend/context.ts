@@ -6,8 +6,8 @@ import type { FindSignIn } from './auth/sign-ins';
 import type { Tokens } from './auth/tokens';
 import type { Database } from './db/database';
 import type { TakeRoom } from './http/transfer-room';
-import type { Mailer } from './mail/mailer';
-import type { MediaLibrary } from './media/library';
+import type { SendMail } from './mail/mailer';
+import type { MediaStore } from './media/store';
 import type { Settings } from './settings';
 
 /** What the routes and the background work share. */
@@ -15,8 +15,8 @@ export interface Context extends Database {
   settings: Settings;
   tokens: Tokens;
   findSignIn: FindSignIn;
-  mailer: Mailer;
-  media: MediaLibrary;
+  sendMail: SendMail;
+  mediaStore: MediaStore;
   takeRoom: TakeRoom;
   log: FastifyBaseLogger;
   now(): Instant;
@@ -25,8 +25,6 @@ export interface Context extends Database {
   epoch: string;
   /** Where wearers reach the server, with no trailing slash. */
   publicUrl(): string;
-  /** Deletes the bytes of deleted photos and accounts. It never rejects: what fails is tried again later. */
-  sweepMedia(userId?: string): Promise<void>;
 }
 
 export type Routes = FastifyPluginAsyncZod<{ context: Context }>;

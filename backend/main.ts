@@ -11,6 +11,7 @@ import { backUp } from './db/backup';
 import { type Database, sqliteFileIn } from './db/database';
 import { forgetEpoch } from './db/identity';
 import { openDatabase } from './db/open';
+import { outboxOf } from './mail/outbox';
 import { createServer } from './server';
 import { readSettings, SETTING_HELP, type Settings, SetupError } from './settings';
 
@@ -44,8 +45,7 @@ async function serve(settings: Settings): Promise<void> {
   console.log(`Aligner Tracker is running at ${address}`);
   if (settings.signUp === 'invite') console.log(inviteNotice(server.context));
   if (!hasWebApp) console.log('The web app is not built, so only the API is served. Run "npm run build".');
-  if (!settings.SMTP_URL)
-    console.log(`SMTP_URL is not set, so mail is saved in ${path.join(settings.DATA_DIR, 'outbox')}`);
+  if (!settings.SMTP_URL) console.log(`SMTP_URL is not set, so mail is saved in ${outboxOf(settings)}`);
   else if (!settings.PUBLIC_URL) console.log('PUBLIC_URL is not set, so links in mail point to that address.');
 }
 

@@ -15,9 +15,7 @@ import { transferRoom } from './http/transfer-room';
 import { serveWebApp } from './http/web-app';
 import { type DueMail, dueMail } from './mail/due-mail';
 import { createMailer } from './mail/mailer';
-import { createMediaLibrary } from './media/library';
-import { openMediaStore } from './media/open';
-import type { MediaStore } from './media/store';
+import { type MediaStore, openMediaStore } from './media/store';
 import { apiRoutes } from './routes';
 import type { Settings } from './settings';
 
@@ -57,8 +55,6 @@ export async function createServer(options: ServerOptions): Promise<Server> {
   const app = await createApp(settings, print);
   const report = (what: string) => (err: unknown) => app.log.error({ err }, what);
   const database = await openDatabase(settings, report('A database connection was lost'), options.sqliteFile);
-  const store = options.mediaStore ?? (await openMediaStore(settings));
-  const media = createMediaLibrary({ db: database.db, store });
   const context: Context = {
     ...database,
     settings,
@@ -68,11 +64,10 @@ export async function createServer(options: ServerOptions): Promise<Server> {
     epoch: await readEpoch(database),
     tokens: await createTokens(await readSigningSecret(database, settings), now),
     findSignIn: signInFinder(database),
-    mailer: createMailer(settings, app.log, print),
-    media,
+    sendMail: createMailer(settings, app.log, print),
+    mediaStore: options.mediaStore ?? (await openMediaStore(settings)),
     takeRoom: transferRoom(),
     publicUrl: () => settings.PUBLIC_URL ?? addressOf(app, settings),
-    sweepMedia: (userId) => media.sweep(userId).catch(report('Deleted photos could not be removed yet')),
   };
   await app.register(apiRoutes, { context });
   await serveWebApp(app, options.webRoot);

@@ -5,7 +5,7 @@ import { toIso } from '@/lib/domain/time/units';
 import type { Context } from '../context';
 import type { RecordRow, User } from '../db/schema';
 import { accountUser } from '../db/users';
-import { readLive, readTreatment } from '../sync/record-rows';
+import { LiveRecords } from '../sync/record-rows';
 
 const PAGE_RECORDS = 2000;
 /** About what an export holds at a time: the page that is being sent, and the next. */
@@ -30,11 +30,8 @@ function pageAfter({ db }: Context, userId: string, last: Omit<PageRow, 'body'>)
 
 /** A stage's record keeps the start that it was written with, which an edit to an earlier stage may have shifted. */
 async function stageRedater(context: Context, userId: string): Promise<(body: string) => string> {
-  const [profile] = await readLive(context, userId, 'Profile');
-  const treatment = await readTreatment(context, userId, {
-    now: context.now(),
-    deviceZone: profile?.data.zone ?? 'UTC',
-  });
+  const records = new LiveRecords(context, userId);
+  const treatment = await records.treatment(context.now(), (await records.only('Profile'))?.zone ?? 'UTC');
   return (body) => {
     const { data, ...record } = JSON.parse(body);
     const series = treatment?.series.find(({ id }) => id === (data.planId ?? userId));

@@ -10,6 +10,7 @@ import { type Database, inTransaction } from '../db/database';
 import type { User } from '../db/schema';
 import { accountUser, createUser, findUser, lockUsers, updateUser } from '../db/users';
 import { HttpError } from '../http/errors';
+import { forgetMailTo } from '../mail/outbox';
 import { type MailedCode, withCode } from './codes';
 import { checkInvite } from './invites';
 import { ownerOfPassword } from './passwords';
@@ -89,6 +90,6 @@ export async function changeAddress(context: Context, bearer: Bearer, mailed: Ma
     }),
   );
   // A later deletion would no longer know to look for this mail.
-  if (before.email_verified && before.email !== after.email) await context.mailer.forget(before.email);
+  if (before.email_verified && before.email !== after.email) await forgetMailTo(context.settings, before.email);
   return accountUser(after);
 }

@@ -26,7 +26,7 @@ async function mailCode(context: Context, email: string): Promise<void> {
   const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
   const row = { ...hashesOf(context, { email, code }), expires_at: context.now() + CODE_LIFE };
   await putRow(context, 'codes', ['address_hash'], row);
-  const delivery = await context.mailer.send(email, codeLetter(code, CODE_LIFE));
+  const delivery = await context.sendMail(email, codeLetter(code, CODE_LIFE));
   if (delivery === 'sent') return;
   if (delivery === 'refused') throw new HttpError(400, 'undeliverable', t('Mail cannot be sent to that address.'));
   if (delivery === 'deferred') await refundTry(context, 'codeRequests', email);

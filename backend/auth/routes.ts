@@ -27,127 +27,102 @@ const refreshBody = z.object({ refreshToken: z.string().max(512) });
 export const authRoutes: Routes = async (app, { context }) => {
   app.addHook('onRequest', (request) => spendIpCall(context, request.ip ?? ''));
 
-  app.get(
-    '/auth/server',
-    {
-      schema: {
-        summary: 'Check that this is an Aligner Tracker server',
-        description: `Replies \`{product: "${SERVER_PRODUCT}", signUp}\`, where \`signUp\` is \`open\` or \`invite\`.`,
-      },
+  app.get('/auth/server', {
+    schema: {
+      summary: 'Check that this is an Aligner Tracker server',
+      description: `Replies \`{product: "${SERVER_PRODUCT}", signUp}\`, where \`signUp\` is \`open\` or \`invite\`.`,
     },
-    () => ({ product: SERVER_PRODUCT, signUp: context.settings.signUp }),
-  );
+    handler: () => ({ product: SERVER_PRODUCT, signUp: context.settings.signUp }),
+  });
 
-  app.get(
-    '/auth/deleted/:id',
-    {
-      schema: {
-        summary: 'Ask whether an account was deleted',
-        description: 'For a device whose sign-in has ended. Replies 410 `account_deleted`, or `{deleted: false}`.',
-        params: z.object({ id: idField }),
-      },
+  app.get('/auth/deleted/:id', {
+    schema: {
+      summary: 'Ask whether an account was deleted',
+      description: 'For a device whose sign-in has ended. Replies 410 `account_deleted`, or `{deleted: false}`.',
+      params: z.object({ id: idField }),
     },
-    async ({ params: { id } }) => {
+    handler: async ({ params: { id } }) => {
       if (await wasDeleted(context, id)) throw accountDeleted();
       return { deleted: false };
     },
-  );
+  });
 
-  app.post(
-    '/auth/signup',
-    {
-      schema: {
-        summary: 'Create an account with a password',
-        description: `${SIGN_IN_REPLY} An address that has an account gets 409 \`email_taken\`. ${NEEDS_INVITE}`,
-        body: signUpSchema,
-      },
+  app.post('/auth/signup', {
+    schema: {
+      summary: 'Create an account with a password',
+      description: `${SIGN_IN_REPLY} An address that has an account gets 409 \`email_taken\`. ${NEEDS_INVITE}`,
+      body: signUpSchema,
     },
-    ({ body }) => signUp(context, body),
-  );
+    handler: ({ body }) => signUp(context, body),
+  });
 
-  app.post(
-    '/auth/login',
-    {
-      schema: {
-        summary: 'Sign in with a password',
-        description: `${SIGN_IN_REPLY} A wrong password or an unknown address gets 401 \`wrong_credentials\`.`,
-        body: logInSchema,
-      },
+  app.post('/auth/login', {
+    schema: {
+      summary: 'Sign in with a password',
+      description: `${SIGN_IN_REPLY} A wrong password or an unknown address gets 401 \`wrong_credentials\`.`,
+      body: logInSchema,
     },
-    ({ body }) => logIn(context, body.email, body.password),
-  );
+    handler: ({ body }) => logIn(context, body.email, body.password),
+  });
 
-  app.post(
-    '/auth/otp/request',
-    {
-      schema: {
-        summary: 'Mail a one-time code',
-        description:
-          'Replies `{sent: true}`, whether or not the address has an account. The code is in the subject, and replaces ' +
-          'any earlier one. While the mail server is down, the reply is 503 `mail_unavailable`. Past the cap on mail ' +
-          'to unconfirmed addresses, only confirmed ones get a code, and the reply for any is `{sent: "if-confirmed"}`.',
-        body: z.object({ email: emailField }),
-      },
+  app.post('/auth/otp/request', {
+    schema: {
+      summary: 'Mail a one-time code',
+      description:
+        'Replies `{sent: true}`, whether or not the address has an account. The code is in the subject, and replaces ' +
+        'any earlier one. While the mail server is down, the reply is 503 `mail_unavailable`. Past the cap on mail ' +
+        'to unconfirmed addresses, only confirmed ones get a code, and the reply for any is `{sent: "if-confirmed"}`.',
+      body: z.object({ email: emailField }),
     },
-    ({ body, ip }) => sendCode(context, body.email, ip ?? ''),
-  );
+    handler: ({ body, ip }) => sendCode(context, body.email, ip ?? ''),
+  });
 
-  app.post(
-    '/auth/otp/verify',
-    {
-      schema: {
-        summary: 'Sign in, or verify an address, with a code',
-        description:
-          `${SIGN_IN_REPLY} A wrong code gets 401 \`wrong_code\`; after any other refusal the code stays valid. ` +
-          `A new address gets an account, or with \`existingOnly\` 404 \`no_account\`. ${NEEDS_INVITE} ` +
-          "An unconfirmed account also needs its bearer token, its `password` or one of its sign-ins' `deviceProof`; " +
-          'else the reply is 409 `unconfirmed_account`. With `startEmpty` the address gets a new account instead, ' +
-          'and the unconfirmed one keeps its records, password and sign-ins.',
-        body: codeSignInSchema,
-      },
+  app.post('/auth/otp/verify', {
+    schema: {
+      summary: 'Sign in, or verify an address, with a code',
+      description:
+        `${SIGN_IN_REPLY} A wrong code gets 401 \`wrong_code\`; after any other refusal the code stays valid. ` +
+        `A new address gets an account, or with \`existingOnly\` 404 \`no_account\`. ${NEEDS_INVITE} ` +
+        "An unconfirmed account also needs its bearer token, its `password` or one of its sign-ins' `deviceProof`; " +
+        'else the reply is 409 `unconfirmed_account`. With `startEmpty` the address gets a new account instead, ' +
+        'and the unconfirmed one keeps its records, password and sign-ins.',
+      body: codeSignInSchema,
     },
-    async (request) => {
+    handler: async (request) => {
       // A stale token is refused first, so that the app refreshes it and is not taken for a stranger.
       const bearer = request.headers.authorization ? await authenticate(context, request) : null;
       return signInWithCode(context, request.body, bearer);
     },
-  );
+  });
 
-  app.post(
-    '/auth/refresh',
-    {
-      schema: {
-        summary: 'Get new tokens',
-        description: `${SIGN_IN_REPLY} A refresh token works until its successor is first used.`,
-        body: refreshBody,
-      },
+  app.post('/auth/refresh', {
+    schema: {
+      summary: 'Get new tokens',
+      description: `${SIGN_IN_REPLY} A refresh token works until its successor is first used.`,
+      body: refreshBody,
     },
-    ({ body }) => refreshSignIn(context, body.refreshToken),
-  );
+    handler: ({ body }) => refreshSignIn(context, body.refreshToken),
+  });
 
-  app.post(
-    '/auth/logout',
-    { schema: { summary: 'End a sign-in', description: 'Replies `{signedOut: true}`.', body: refreshBody } },
-    async ({ body }) => {
+  app.post('/auth/logout', {
+    schema: { summary: 'End a sign-in', description: 'Replies `{signedOut: true}`.', body: refreshBody },
+    handler: async ({ body }) => {
       await endSignIn(context, body.refreshToken);
       return { signedOut: true };
     },
-  );
+  });
 
-  app.post(
-    '/auth/password',
-    {
-      schema: {
-        summary: 'Set a password',
-        description: `${SIGN_IN_REPLY} Every other sign-in ends at once, and the caller's old tokens when a new one is first used. ${NEEDS_RECENT_PROOF}`,
-        security: [{ bearer: [] }],
-        body: z.object({ password: passwordField }),
-      },
+  app.post('/auth/password', {
+    schema: {
+      summary: 'Set a password',
+      description: `${SIGN_IN_REPLY} Every other sign-in ends at once, and the caller's old tokens when a new one is first used. ${NEEDS_RECENT_PROOF}`,
+      security: [{ bearer: [] }],
+      body: z.object({ password: passwordField }),
     },
-    async (request) => {
+    handler: async (request) => {
       const bearer = await authenticate(context, request);
       await checkRecentProof(context, bearer);
       return setPassword(context, bearer, request.body.password);
     },
-  );
+  });
 };

@@ -1,4 +1,6 @@
 // Starts, refreshes, checks and ends sign-ins. Each is one device's access to an account.
+import { randomBytes } from 'node:crypto';
+
 import type { FastifyRequest } from 'fastify';
 
 import type { SignInReply } from '@/lib/domain/account/account';
@@ -9,7 +11,7 @@ import { type Database, inTransaction } from '../db/database';
 import type { SignIn, User } from '../db/schema';
 import { accountUser, findUser, lockUser, sha256, wasDeleted } from '../db/users';
 import { accountDeleted, type HttpError, signedOut } from '../http/errors';
-import { type Bearer, newSeed, type RefreshClaims } from './tokens';
+import type { Bearer } from './tokens';
 
 /** Counted from the last refresh. */
 export const SIGN_IN_LIFE = 365 * DAY;
@@ -18,6 +20,21 @@ const MAX_LOOKUPS_AT_ONCE = 200;
 
 type SignInRow = Pick<SignIn, 'id' | 'replaces'>;
 export type FindSignIn = (id: string) => Promise<SignInRow | undefined>;
+
+/**
+ * A refresh token is these three with a signature. Its successor differs only in the generation, so two tabs
+ * that refresh at once get the same one, and a restored database still knows tokens issued after its backup.
+ */
+interface RefreshClaims {
+  userId: string;
+  seed: string;
+  generation: number;
+}
+
+function readRefreshToken({ tokens }: Context, token: string): RefreshClaims | null {
+  const [userId, seed, generation] = tokens.unseal('refresh', token)?.split('.') ?? [];
+  return userId ? { userId, seed, generation: Number(generation) } : null;
+}
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -38,10 +55,10 @@ export async function signedInUser(database: Database, userId: string): Promise<
   return user;
 }
 
-async function replyFor({ tokens }: Context, user: User, claims: RefreshClaims): Promise<SignInReply> {
+async function replyFor({ tokens }: Context, user: User, seed: string, generation: number): Promise<SignInReply> {
   return {
-    accessToken: await tokens.signAccess({ userId: user.id, signInId: sha256(claims.seed) }),
-    refreshToken: tokens.signRefresh(claims),
+    accessToken: await tokens.signAccess({ userId: user.id, signInId: sha256(seed) }),
+    refreshToken: tokens.seal('refresh', `${user.id}.${seed}.${generation}`),
     user: accountUser(user),
     deviceProof: user.email_verified ? undefined : tokens.digest('device', user.id),
   };
@@ -56,7 +73,7 @@ export async function startSignIn(
   admit: (transaction: Database) => Promise<User>,
   replaces: string | null = null,
 ): Promise<SignInReply> {
-  const seed = newSeed();
+  const seed = randomBytes(24).toString('base64url');
   const user = await inTransaction(context, async (transaction) => {
     const admitted = await admit(transaction);
     const row = { id: sha256(seed), user_id: admitted.id, generation: 0, replaces, proved_at: context.now() };
@@ -67,7 +84,7 @@ export async function startSignIn(
     return admitted;
   });
   // Signing waits for a thread behind any password hashes, which a transaction must not do.
-  return replyFor(context, user, { userId: user.id, seed, generation: 0 });
+  return replyFor(context, user, seed, 0);
 }
 
 async function endReplaced({ db }: Database, { id, replaces }: SignInRow): Promise<void> {
@@ -78,8 +95,8 @@ async function endReplaced({ db }: Database, { id, replaces }: SignInRow): Promi
 
 /** A token works until a later one has been used, so a reply that never arrives costs nothing. */
 export async function refreshSignIn(context: Context, refreshToken: string): Promise<SignInReply> {
-  const { db, tokens, now } = context;
-  const claims = tokens.readRefresh(refreshToken);
+  const { db, now } = context;
+  const claims = readRefreshToken(context, refreshToken);
   if (!claims) throw signedOut();
   const signIn = await db
     .updateTable('sign_ins')
@@ -92,11 +109,11 @@ export async function refreshSignIn(context: Context, refreshToken: string): Pro
   const user = signIn && (await findUser(context, 'id', claims.userId));
   if (!user) throw await refusalFor(context, claims.userId);
   await endReplaced(context, signIn);
-  return replyFor(context, user, { ...claims, generation: claims.generation + 1 });
+  return replyFor(context, user, claims.seed, claims.generation + 1);
 }
 
 export async function endSignIn(context: Context, refreshToken: string): Promise<void> {
-  const claims = context.tokens.readRefresh(refreshToken);
+  const claims = readRefreshToken(context, refreshToken);
   if (!claims) return;
   const ending = context.db.deleteFrom('sign_ins').where('id', '=', sha256(claims.seed));
   for (const signIn of await ending.returning(['id', 'replaces']).execute()) await endReplaced(context, signIn);

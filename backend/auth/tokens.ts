@@ -12,16 +12,7 @@ export interface Bearer {
   signInId: string;
 }
 
-/**
- * A refresh token is these three with a signature. Its successor differs only in the generation, so two tabs
- * that refresh at once get the same one, and a restored database still knows tokens issued after its backup.
- */
-export interface RefreshClaims {
-  userId: string;
-  seed: string;
-  generation: number;
-}
-
+type AccessClaims = { sub: string; sid: string; exp: number };
 type Purpose = 'access' | 'refresh' | 'unsubscribe' | 'code' | 'address' | 'ip' | 'invite' | 'device';
 
 export interface Tokens {
@@ -32,12 +23,6 @@ export interface Tokens {
   unseal(purpose: Purpose, sealed: string): string | null;
   signAccess(bearer: Bearer): Promise<string>;
   readAccess(token: string): Promise<Bearer | null>;
-  signRefresh(claims: RefreshClaims): string;
-  readRefresh(token: string): RefreshClaims | null;
-}
-
-export function newSeed(): string {
-  return randomBytes(24).toString('base64url');
 }
 
 export async function createTokens(secret: string, now: () => Instant): Promise<Tokens> {
@@ -70,9 +55,7 @@ export async function createTokens(secret: string, now: () => Instant): Promise<
       let bearer = verified.get(token);
       if (!bearer) {
         const options = { algorithms: ['HS256'], currentDate: new Date(now()) };
-        const result = await jwtVerify<{ sub: string; sid: string; exp: number }>(token, key, options).catch(
-          () => null,
-        );
+        const result = await jwtVerify<AccessClaims>(token, key, options).catch(() => null);
         if (!result) return null;
         const { sub, sid, exp } = result.payload;
         bearer = { userId: sub, signInId: sid, expiresAt: exp * SECOND };
@@ -80,11 +63,6 @@ export async function createTokens(secret: string, now: () => Instant): Promise<
         verified.set(token, bearer);
       }
       return bearer.expiresAt > now() ? bearer : null;
-    },
-    signRefresh: ({ userId, seed, generation }) => seal('refresh', `${userId}.${seed}.${generation}`),
-    readRefresh(token) {
-      const [userId, seed, generation] = unseal('refresh', token)?.split('.') ?? [];
-      return userId ? { userId, seed, generation: Number(generation) } : null;
     },
   };
 }

@@ -1,6 +1,6 @@
 // Sends one wearer's due mail, and logs each attempt so that no mail goes twice.
 import { bestLanguage, type Language } from '@/lib/domain/language/languages';
-import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';
+import { fromIso, type Instant, SECOND, toIso } from '@/lib/domain/time/units';
 
 import type { Context } from '../context';
 import { type Database, putRow } from '../db/database';
@@ -8,14 +8,23 @@ import type { Tables, User } from '../db/schema';
 import { sha256, withUserLocked } from '../db/users';
 import { inLanguage } from '../language';
 import { applyWrites } from '../sync/apply';
-import { readLive } from '../sync/record-rows';
+import { LiveRecords } from '../sync/record-rows';
 import type { Letter } from './letters';
 import type { Delivery } from './mailer';
+import { forgetMailTo } from './outbox';
 import { OVERRUN_KEY_PREFIX, wantedOverrunMail } from './overrun-mail';
 import { wantedReminderMail } from './reminder-mail';
-import { MAX_ATTEMPTS, MAX_UNCONFIRMED_ATTEMPTS, retryDelay } from './timing';
 import { unsubscribeLink } from './unsubscribe';
 import type { Recipient, WantedMail } from './wanted-mail';
+
+export const MAX_ATTEMPTS = 15;
+/** Each attempt that goes unconfirmed may have arrived, and not every mailbox drops a repeat. */
+const MAX_UNCONFIRMED_ATTEMPTS = 3;
+
+/** Five seconds, doubling, up to a tenth of how late the mail may be. */
+function retryDelay(attempts: number, lateness: number): number {
+  return Math.min(5 * SECOND * 2 ** (attempts - 1), lateness / 10);
+}
 
 interface Attempt {
   email: string;
@@ -27,17 +36,12 @@ interface Attempt {
 }
 
 async function readRecipient(database: Database, { id: userId, email_verified }: User): Promise<Recipient | null> {
-  const settings = (await readLive(database, userId, 'ReminderSettings')).at(0)?.data;
+  const records = new LiveRecords(database, userId);
+  const settings = await records.only('ReminderSettings');
   if (!email_verified || !settings?.emailOn) return null;
-  const profile = (await readLive(database, userId, 'Profile')).at(0)?.data;
-  return {
-    userId,
-    settings,
-    plan: (await readLive(database, userId, 'Plan')).at(0)?.data ?? null,
-    zone: profile?.zone ?? null,
-    language: bestLanguage([profile?.language]),
-    log: await database.db.selectFrom('mail_log').selectAll().where('user_id', '=', userId).execute(),
-  };
+  const profile = await records.only('Profile');
+  const log = await database.db.selectFrom('mail_log').selectAll().where('user_id', '=', userId).execute();
+  return { records, settings, zone: profile?.zone, language: bestLanguage([profile?.language]), log };
 }
 
 /** The mail to send now, or else when to look again. */
@@ -47,7 +51,7 @@ async function review(database: Database, user: User, now: Instant): Promise<Att
   const { language } = recipient;
   let nextLook = Infinity;
   for (const wantedMail of [wantedOverrunMail, wantedReminderMail]) {
-    for (const mail of await inLanguage(language, () => wantedMail(database, recipient, now))) {
+    for (const mail of await inLanguage(language, () => wantedMail(recipient, now))) {
       const logged = recipient.log.find(({ key }) => key === mail.key);
       if (logged && logged.state !== 'retrying') continue;
       const at = Math.max(mail.dueAt, logged ? logged.at + retryDelay(logged.attempts, mail.lateness) : 0);
@@ -126,7 +130,7 @@ function logAttempt(
       // The smallest later stamp, so that whatever the wearer did meanwhile outranks it.
       const { id, updatedAt, data } = notification;
       const marked = { id, updatedAt: toIso(fromIso(updatedAt) + 1), deleted: false, data: { ...data, state } };
-      await applyWrites(context, transaction, [{ user, records: [{ entity: 'Notification', ...marked }] }]);
+      await applyWrites(context, transaction, [{ user, record: { entity: 'Notification', ...marked } }]);
     }
     return true;
   });
@@ -137,12 +141,13 @@ async function send(context: Context, userId: string, attempt: Attempt): Promise
   const links = { app: `${context.publicUrl()}/`, unsubscribe: unsubscribeLink(context, userId) };
   const id = sha256(`${userId} ${mail.key}`).slice(0, 32);
   let committing: Promise<boolean> | undefined;
-  const delivery = await context.mailer.send(email, { ...letter, links, id }, async () => {
+  const delivery = await context.sendMail(email, { ...letter, links, id }, async () => {
     if (!(await (committing = commitTo(context, userId, attempt)))) throw new Error('The mail is no longer wanted.');
   });
   const committed = await committing;
   if (committed === false) return;
-  if (!(await logAttempt(context, userId, attempt, delivery, committed ?? false))) await context.mailer.forget(email);
+  if (!(await logAttempt(context, userId, attempt, delivery, committed ?? false)))
+    await forgetMailTo(context.settings, email);
 }
 
 /** Sends what is due to a wearer whose lease the caller holds. */

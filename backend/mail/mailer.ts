@@ -7,8 +7,7 @@ import { createTransport, type SendMailOptions } from 'nodemailer';
 import { SECOND } from '@/lib/domain/time/units';
 import type { Settings } from '../settings';
 import { type Letter, letterHtml, letterText } from './letters';
-import { type Outbox, outboxIn } from './outbox';
-import { blamesTheAddress, enhancedStatusOf, type SmtpError } from './smtp-faults';
+import { saveToOutbox } from './outbox';
 
 /**
  * `refused` is the mail server's final word on the address, and `deferred` is worth another try.
@@ -20,9 +19,7 @@ export type Delivery = 'sent' | 'unconfirmed' | 'deferred' | 'refused';
 type HandOver = () => Promise<void>;
 type Message = SendMailOptions & { handOver: HandOver };
 
-export interface Mailer extends Pick<Outbox, 'forget' | 'prune'> {
-  send(email: string, letter: Letter, handOver?: HandOver): Promise<Delivery>;
-}
+export type SendMail = (email: string, letter: Letter, handOver?: HandOver) => Promise<Delivery>;
 
 const SMTP_TIMEOUTS = { connectionTimeout: 8 * SECOND, greetingTimeout: 8 * SECOND, socketTimeout: 30 * SECOND };
 
@@ -31,6 +28,31 @@ const LOG_LINES = {
   refused: 'The mail server refused an address',
   deferred: 'A mail could not be sent. If this lasts, check SMTP_URL and MAIL_FROM',
 } as const;
+
+/** What nodemailer adds to an error. `response` can quote the address, so it is never logged. */
+interface SmtpError {
+  code?: string;
+  command?: string;
+  response?: string;
+  responseCode?: number;
+}
+
+/** RFC 3463's codes for a mailbox that does not exist, has moved or is disabled. */
+const BAD_MAILBOX = ['5.1.0', '5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'];
+const BAD_MAILBOX_REPLIES = [550, 551, 553];
+const ABOUT_THE_SENDER = /relay|auth|sender|spam|block|polic/i;
+
+function enhancedStatusOf({ response = '' }: SmtpError): string | undefined {
+  return /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response)?.[1];
+}
+
+/** Mail servers also answer the recipient's line when it is the sender that they refuse, which the operator can mend. */
+function blamesTheAddress(error: SmtpError): boolean {
+  const { command, responseCode = 0, response = '' } = error;
+  if (command !== 'RCPT TO' || ABOUT_THE_SENDER.test(response.replace(/\S+@\S+/g, ''))) return false;
+  const status = enhancedStatusOf(error);
+  return status ? BAD_MAILBOX.includes(status) : BAD_MAILBOX_REPLIES.includes(responseCode);
+}
 
 function messageFor({ MAIL_FROM, PUBLIC_URL }: Settings, email: string, letter: Letter): SendMailOptions {
   const host = PUBLIC_URL ? new URL(PUBLIC_URL).hostname : 'localhost';
@@ -58,8 +80,7 @@ async function* endingAfter(handOver: HandOver, text: Readable): AsyncGenerator<
   await handOver();
 }
 
-export function createMailer(settings: Settings, log: FastifyBaseLogger, print: (line: string) => void): Mailer {
-  const outbox = outboxIn(settings.DATA_DIR);
+export function createMailer(settings: Settings, log: FastifyBaseLogger, print: (line: string) => void): SendMail {
   const smtp = settings.SMTP_URL ? createTransport({ url: settings.SMTP_URL, ...SMTP_TIMEOUTS }) : null;
   const composer = createTransport({ streamTransport: true, buffer: true, newline: 'windows' });
   for (const transport of [smtp, composer]) {
@@ -69,34 +90,30 @@ export function createMailer(settings: Settings, log: FastifyBaseLogger, print: 
     });
   }
 
-  async function saveToOutbox(email: string, message: SendMailOptions): Promise<void> {
-    const file = await outbox.save(email, (await composer.sendMail(message)).message as Buffer);
+  async function saveAsFile(email: string, message: SendMailOptions): Promise<void> {
+    const file = await saveToOutbox(settings, email, (await composer.sendMail(message)).message as Buffer);
     print(`Mail saved as ${file}`);
   }
 
-  return {
-    async send(email, letter, handOver = async () => undefined) {
-      let handedOver = false;
-      const message: Message = {
-        ...messageFor(settings, email, letter),
-        async handOver() {
-          await handOver();
-          handedOver = true;
-        },
-      };
-      try {
-        await (smtp ? smtp.sendMail(message) : saveToOutbox(email, message));
-        return 'sent';
-      } catch (error) {
-        const fault = error as SmtpError;
-        const { code, command, responseCode } = fault;
-        const unanswered = smtp && handedOver && !responseCode;
-        const delivery = unanswered ? 'unconfirmed' : blamesTheAddress(fault) ? 'refused' : 'deferred';
-        log.warn({ code, command, responseCode, status: enhancedStatusOf(fault) }, LOG_LINES[delivery]);
-        return delivery;
-      }
-    },
-    forget: outbox.forget,
-    prune: outbox.prune,
+  return async (email, letter, handOver) => {
+    let handedOver = false;
+    const message: Message = {
+      ...messageFor(settings, email, letter),
+      async handOver() {
+        await handOver?.();
+        handedOver = true;
+      },
+    };
+    try {
+      await (smtp ? smtp.sendMail(message) : saveAsFile(email, message));
+      return 'sent';
+    } catch (error) {
+      const fault = error as SmtpError;
+      const { code, command, responseCode } = fault;
+      const unanswered = smtp && handedOver && !responseCode;
+      const delivery = unanswered ? 'unconfirmed' : blamesTheAddress(fault) ? 'refused' : 'deferred';
+      log.warn({ code, command, responseCode, status: enhancedStatusOf(fault) }, LOG_LINES[delivery]);
+      return delivery;
+    }
   };
 }

@@ -11,15 +11,14 @@ import { wornNoun } from '@/lib/domain/treatment/wording';
 import { buildHistory } from '@/lib/domain/records/history/history';
 import { type WearState, wearState } from '@/lib/domain/wear/timeline/state';
 
-import type { Database } from '../db/database';
 import { readBodies } from '../sync/keyed-rows';
-import { liveRecords, parsed, readLatest, readTreatment, STILL_OPEN } from '../sync/record-rows';
+import { type LiveRecords, STILL_OPEN } from '../sync/record-rows';
 import { overrunLetter } from './letters';
-import { OVERRUN_GRACE, OVERRUN_LATENESS } from './timing';
-import type { Recipient, WantedMail } from './wanted-mail';
+import { OVERRUN_GRACE, type Recipient, type WantedMail } from './wanted-mail';
 
 export const OVERRUN_KEY_PREFIX = 'overrun ';
 
+const OVERRUN_LATENESS = 30 * MINUTE;
 /** The app keeps one scheduled at a time. */
 const MAX_CANDIDATES = 20;
 /** The session that an Out closed can arrive in a later push than its Notification. */
@@ -36,17 +35,15 @@ interface RunningBreak {
  * In or out follows from three sessions: the last to end, the last that a tap ended, and the open ones.
  * A second Out ends no session, and is known by its note.
  */
-async function readWearState(database: Database, userId: string): Promise<WearState> {
-  const open = liveRecords(database, userId, 'WearSession')
-    .where('moment', '=', STILL_OPEN)
-    // As a sum, or the planner would walk all of the wearer's records in this order.
-    .orderBy(sql`stamp + 0 desc`);
-  const rows = [
-    ...(await parsed<'WearSession'>(open.limit(1000))),
-    ...(await readLatest(database, userId, 'WearSession', 1)),
-  ];
-  if (rows.length > 1) rows.push(...(await readLatest(database, userId, 'WearSession', 1, { source: 'toggle' })));
-  return wearState(buildHistory(rows, await readLatest(database, userId, 'WearNote', 1)));
+async function readWearState(records: LiveRecords): Promise<WearState> {
+  // As a sum, or the planner would walk all of the wearer's records in this order.
+  const newest = sql`stamp + 0 desc`;
+  const rows = await records.all('WearSession', (all) =>
+    all.where('moment', '=', STILL_OPEN).orderBy(newest).limit(1000),
+  );
+  rows.push(...(await records.latest('WearSession', 1)));
+  if (rows.length > 1) rows.push(...(await records.latest('WearSession', 1, { source: 'toggle' })));
+  return wearState(buildHistory(rows, await records.latest('WearNote', 1)));
 }
 
 /**
@@ -67,7 +64,6 @@ function wasMailed({ log }: Recipient, running: RunningBreak): boolean {
 }
 
 async function judge(
-  database: Database,
   recipient: Recipient,
   notification: Row<'Notification'>,
   state: WearState,
@@ -75,7 +71,8 @@ async function judge(
 ): Promise<WantedMail | null> {
   const { id, data } = notification;
   const fireAt = fromIso(data.fireAtUtc);
-  const [body] = await readBodies(database, [{ user_id: recipient.userId, entity: 'WearSession', id }]);
+  const { records } = recipient;
+  const [body] = await readBodies(records.database, [{ user_id: records.userId, entity: 'WearSession', id }]);
   const stored: SyncRecord | null = JSON.parse(body ?? 'null');
   const [session] = stored && !stored.deleted ? buildHistory([stored as Row<'WearSession'>]).sessions : [];
 
@@ -85,7 +82,7 @@ async function judge(
   const stillOut = state.side === 'none' || (state.side === 'out' && state.since <= (outAt ?? fireAt));
   if (!stillOut || stored?.deleted) return { key: id, dueAt: now + LOOK_AGAIN, lateness: 0, letter: null };
 
-  const guessedOutAt = fireAt - (recipient.plan?.outLimitMin ?? DEFAULT_OUT_LIMIT_MIN) * MINUTE;
+  const guessedOutAt = fireAt - ((await records.only('Plan'))?.outLimitMin ?? DEFAULT_OUT_LIMIT_MIN) * MINUTE;
   const knownOutAt = outAt === Infinity && state.side === 'out' ? state.since : outAt;
   const running = {
     sessionId: id,
@@ -95,7 +92,7 @@ async function judge(
   if (wasMailed(recipient, running)) return null;
 
   const deviceZone = recipient.zone ?? session?.zone ?? 'UTC';
-  const treatment = await readTreatment(database, recipient.userId, { now, deviceZone });
+  const treatment = await records.treatment(now, deviceZone);
   const days = treatment
     ? [fireAt, now].map((at) => treatmentOn(treatment, todayFor(treatment.plan, at, deviceZone)))
     : [];
@@ -110,17 +107,18 @@ async function judge(
 }
 
 /** Overruns that are due and not too late, and the next that is still to come. */
-export async function wantedOverrunMail(database: Database, recipient: Recipient, now: Instant): Promise<WantedMail[]> {
-  const scheduled = liveRecords(database, recipient.userId, 'Notification')
-    .where('moment', '>', now - OVERRUN_GRACE - OVERRUN_LATENESS)
-    .orderBy('moment');
+export async function wantedOverrunMail(recipient: Recipient, now: Instant): Promise<WantedMail[]> {
+  const tooLate = now - OVERRUN_GRACE - OVERRUN_LATENESS;
+  const scheduled = await recipient.records.all('Notification', (query) =>
+    query.where('moment', '>', tooLate).orderBy('moment').limit(MAX_CANDIDATES),
+  );
   const wanted: WantedMail[] = [];
   let state: WearState | undefined;
-  for (const notification of await parsed<'Notification'>(scheduled.limit(MAX_CANDIDATES))) {
+  for (const notification of scheduled) {
     const dueAt = fromIso(notification.data.fireAtUtc) + OVERRUN_GRACE;
     if (dueAt > now) return [...wanted, { key: notification.id, dueAt, lateness: 0, letter: null }];
-    state ??= await readWearState(database, recipient.userId);
-    const mail = await judge(database, recipient, notification, state, now);
+    state ??= await readWearState(recipient.records);
+    const mail = await judge(recipient, notification, state, now);
     if (mail) wanted.push(mail);
   }
   return wanted;

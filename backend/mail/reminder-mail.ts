@@ -5,46 +5,39 @@ import { upcomingReminders } from '@/lib/domain/reminders/upcoming';
 import { DAY, type Instant } from '@/lib/domain/time/units';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 
-import type { Database } from '../db/database';
-import { liveRecords, parsed, readLatest, readTreatment } from '../sync/record-rows';
-import { REMINDER_LATENESS } from './timing';
+import type { LiveRecords } from '../sync/record-rows';
 import type { Recipient, WantedMail } from './wanted-mail';
 
+const REMINDER_LATENESS = DAY;
 /** Five reminders on each of two days can be due together. One more says when to look again. */
 const REMINDERS_AHEAD = 11;
 /** Reaches back past yesterday in every zone. */
 const RECENT = 3 * DAY;
 
 /** The events from a few days ago onwards, and the latest earlier one of each kind that recurs. */
-async function readCareEvents(database: Database, userId: string, now: Instant): Promise<CareEvent[]> {
-  const events = await parsed<'CareEvent'>(
-    liveRecords(database, userId, 'CareEvent').where('moment', '>=', now - RECENT),
-  );
+async function readCareEvents(records: LiveRecords, now: Instant): Promise<CareEvent[]> {
+  const events = await records.all('CareEvent', (query) => query.where('moment', '>=', now - RECENT));
   for (const type of RECURRING_CARE) {
     const known = events.filter(({ data }) => data.type === type).length;
-    events.push(...(await readLatest(database, userId, 'CareEvent', known + 1, { type })).slice(known));
+    events.push(...(await records.latest('CareEvent', known + 1, { type })).slice(known));
   }
   return events.map(({ data }) => data);
 }
 
 /** The same reminders that the device shows, for as long as their words are true. */
-export async function wantedReminderMail(
-  database: Database,
-  recipient: Recipient,
-  now: Instant,
-): Promise<WantedMail[]> {
-  const { userId, plan } = recipient;
+export async function wantedReminderMail(recipient: Recipient, now: Instant): Promise<WantedMail[]> {
+  const { records } = recipient;
   // A client that sends no Profile still names a zone on each session.
   const zone =
     recipient.zone ??
-    plan?.fixedTz ??
-    (await readLatest(database, userId, 'WearSession', 1)).at(0)?.data.startTz ??
+    (await records.only('Plan'))?.fixedTz ??
+    (await records.latest('WearSession', 1)).at(0)?.data.startTz ??
     'UTC';
-  const treatment = await readTreatment(database, userId, { now, deviceZone: zone });
+  const treatment = await records.treatment(now, zone);
   if (!treatment) return [];
 
   const settings = withDefaultSettings(recipient.settings);
-  const careEvents = await readCareEvents(database, userId, now);
+  const careEvents = await readCareEvents(records, now);
   // During a pause, not even a reminder that came due before it is mailed.
   const after = treatmentOn(treatment, treatment.today).paused ? now : now - REMINDER_LATENESS;
   return upcomingReminders({ treatment, settings, careEvents }, zone, after, REMINDERS_AHEAD)

@@ -1,32 +1,22 @@
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
 import { t } from '@/lib/domain/language';
-import { html } from '@/lib/domain/markup';
+import { html, type Markup } from '@/lib/domain/markup';
 import { fromIso, toIso } from '@/lib/domain/time/units';
 
 import type { Context, Routes } from '../context';
 import { withUserLocked } from '../db/users';
 import { HttpError } from '../http/errors';
 import { applyWrites } from '../sync/apply';
-import { readLive } from '../sync/record-rows';
-import { BUTTON_STYLE, htmlPage } from './html';
+import { LiveRecords } from '../sync/record-rows';
+import { BUTTON_STYLE, htmlPage } from './letters';
 
 const PATH = '/mail/unsubscribe';
 const querystring = z.object({ token: z.string().max(200) });
 
-function questionPage(): string {
-  return htmlPage(
-    t('Stop reminder emails?'),
-    html`<p>${t('This stops overrun, change and care emails. Alerts on your phone are not affected.')}</p>
-      <form method="post"><button style="${BUTTON_STYLE}">${t('Stop these emails')}</button></form>`,
-  );
-}
-
-function donePage(): string {
-  return htmlPage(
-    t('Emails are off'),
-    html`<p>${t('You can turn them on again in the app, under More, then Reminders.')}</p>`,
-  );
+function sendPage(reply: FastifyReply, heading: string, content: Markup): FastifyReply {
+  return reply.type('text/html; charset=utf-8').send(htmlPage(heading, content));
 }
 
 export function unsubscribeLink({ publicUrl, tokens }: Context, userId: string): string {
@@ -36,11 +26,11 @@ export function unsubscribeLink({ publicUrl, tokens }: Context, userId: string):
 /** An ordinary write, which the wearer's devices pull. */
 async function turnEmailOff(context: Context, userId: string): Promise<void> {
   await withUserLocked(context, userId, async (transaction, user) => {
-    const settings = (await readLive(transaction, userId, 'ReminderSettings')).at(0);
+    const settings = (await new LiveRecords(transaction, userId).all('ReminderSettings')).at(0);
     if (!settings?.data.emailOn) return;
     const updatedAt = toIso(Math.max(context.now(), fromIso(settings.updatedAt) + 1));
     const record = { id: userId, updatedAt, deleted: false, data: { ...settings.data, emailOn: false } };
-    await applyWrites(context, transaction, [{ user, records: [{ entity: 'ReminderSettings', ...record }] }]);
+    await applyWrites(context, transaction, [{ user, record: { entity: 'ReminderSettings', ...record } }]);
   });
 }
 
@@ -59,33 +49,32 @@ export const unsubscribeRoutes: Routes = async (app, { context }) => {
     );
   }
 
-  app.get(
-    PATH,
-    {
-      schema: {
-        summary: 'Ask whether to stop reminder mail',
-        description: 'A page with one button. It changes nothing, since mail scanners follow links.',
-        querystring,
-      },
+  app.get(PATH, {
+    schema: {
+      summary: 'Ask whether to stop reminder mail',
+      description: 'A page with one button. It changes nothing, since mail scanners follow links.',
+      querystring,
     },
-    ({ query }, reply) => {
+    handler: ({ query }, reply) => {
       userIdIn(query.token);
-      return reply.type('text/html; charset=utf-8').send(questionPage());
+      const question = html`<p>
+          ${t('This stops overrun, change and care emails. Alerts on your phone are not affected.')}
+        </p>
+        <form method="post"><button style="${BUTTON_STYLE}">${t('Stop these emails')}</button></form>`;
+      return sendPage(reply, t('Stop reminder emails?'), question);
     },
-  );
+  });
 
-  app.post(
-    PATH,
-    {
-      schema: {
-        summary: 'Stop reminder mail',
-        description: 'One-click unsubscribe (RFC 8058). It turns `emailOn` off as a synced write.',
-        querystring,
-      },
+  app.post(PATH, {
+    schema: {
+      summary: 'Stop reminder mail',
+      description: 'One-click unsubscribe (RFC 8058). It turns `emailOn` off as a synced write.',
+      querystring,
     },
-    async ({ query }, reply) => {
+    handler: async ({ query }, reply) => {
       await turnEmailOff(context, userIdIn(query.token));
-      return reply.type('text/html; charset=utf-8').send(donePage());
+      const wayBack = t('You can turn them on again in the app, under More, then Reminders.');
+      return sendPage(reply, t('Emails are off'), html`<p>${wayBack}</p>`);
     },
-  );
+  });
 };

@@ -34,11 +34,8 @@ function asTable<Row>({ sqlite }: Database, types: Record<keyof Row, string>, ro
 /** The stored JSON for each key, in the keys' order. */
 export async function readBodies(database: Database, keys: RecordKey[]): Promise<(string | null)[]> {
   if (keys.length === 0) return [];
-  const wanted = asTable(
-    database,
-    { place: 'integer', ...KEY },
-    keys.map(({ user_id, entity, id }, place) => ({ place, user_id, entity, id })),
-  );
+  const placed = keys.map(({ user_id, entity, id }, place) => ({ place, user_id, entity, id }));
+  const wanted = asTable(database, { place: 'integer', ...KEY }, placed);
   // A subquery looks each key up. Given a join or an `in`, the planner may choose to read the whole table instead.
   const { rows } = await sql<{ body: string | null }>`
     with wanted (place, user_id, entity, id) as (${wanted})

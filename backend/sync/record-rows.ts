@@ -1,10 +1,10 @@
 // Records as rows of the database, and the reading of those that mail and the export need.
 import type { SelectQueryBuilder } from 'kysely';
 
-import type { Occasion } from '@/lib/domain/records/context';
 import type { Entity, EntityData, Row } from '@/lib/domain/records/entities';
 import type { SyncRecord } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
+import type { Zone } from '@/lib/domain/time/zones';
 import { buildTreatment, type Treatment } from '@/lib/domain/treatment/treatment';
 import type { Database } from '../db/database';
 import type { RecordRow, Tables } from '../db/schema';
@@ -35,46 +35,37 @@ export function rowOf(userId: string, record: SyncRecord, body: string, stamp: I
   return { user_id: userId, entity, id, stamp, deleted: deleted ? 1 : 0, moment: momentOf(record), body };
 }
 
-/** The query for a wearer's records of one entity that are not deleted. */
-export function liveRecords({ db }: Database, userId: string, entity: Entity): BodyQuery {
-  return db
-    .selectFrom('records')
-    .select('body')
-    .where((row) => row.and({ user_id: userId, entity, deleted: 0 }));
-}
+/** One wearer's records that are not deleted. */
+export class LiveRecords {
+  constructor(
+    readonly database: Database,
+    readonly userId: string,
+  ) {}
 
-export async function parsed<E extends Entity>(query: BodyQuery): Promise<Row<E>[]> {
-  return (await query.execute()).map(({ body }) => JSON.parse(body));
-}
+  async all<E extends Entity>(entity: E, narrow = (query: BodyQuery) => query): Promise<Row<E>[]> {
+    const bodies = this.database.db.selectFrom('records').select('body');
+    const live = bodies.where((row) => row.and({ user_id: this.userId, entity, deleted: 0 }));
+    return (await narrow(live).execute()).map(({ body }) => JSON.parse(body));
+  }
 
-export function readLive<E extends Entity>(database: Database, userId: string, entity: E): Promise<Row<E>[]> {
-  return parsed(liveRecords(database, userId, entity));
-}
+  /** For an entity of which a wearer has only one. */
+  async only<E extends Entity>(entity: E): Promise<EntityData<E> | undefined> {
+    return (await this.all(entity)).at(0)?.data;
+  }
 
-/** The few records with the latest moments. `holding` narrows them to those with that field and value. */
-export function readLatest<E extends Entity>(
-  database: Database,
-  userId: string,
-  entity: E,
-  count: number,
-  holding?: Partial<EntityData<E>>,
-): Promise<Row<E>[]> {
-  const query = liveRecords(database, userId, entity)
-    .where('moment', '<', STILL_OPEN)
-    .$if(holding !== undefined, (all) => all.where('body', 'like', `%${JSON.stringify(holding).slice(1, -1)}%`));
-  return parsed(query.orderBy('moment', 'desc').limit(count));
-}
+  /** The few with the latest moments. `holding` narrows them to those with that field and value. */
+  latest<E extends Entity>(entity: E, count: number, holding?: Partial<EntityData<E>>): Promise<Row<E>[]> {
+    return this.all(entity, (query) => {
+      const matching = holding ? query.where('body', 'like', `%${JSON.stringify(holding).slice(1, -1)}%`) : query;
+      return matching.where('moment', '<', STILL_OPEN).orderBy('moment', 'desc').limit(count);
+    });
+  }
 
-/** The same treatment that the wearer's devices work out. Null until there is a plan. */
-export async function readTreatment(
-  database: Database,
-  userId: string,
-  moment: Pick<Occasion, 'now' | 'deviceZone'>,
-): Promise<Treatment | null> {
-  const [plan] = await readLive(database, userId, 'Plan');
-  if (!plan) return null;
-  const stages = await readLive(database, userId, 'Stage');
-  const series = await readLive(database, userId, 'Series');
-  const timeOff = await readLive(database, userId, 'TimeOff');
-  return buildTreatment({ planId: userId, plan: plan.data, stages, series, timeOff }, moment);
+  /** The same treatment that the wearer's devices work out. Null until there is a plan. */
+  async treatment(now: Instant, deviceZone: Zone): Promise<Treatment | null> {
+    const plan = await this.only('Plan');
+    if (!plan) return null;
+    const [stages, series, timeOff] = [await this.all('Stage'), await this.all('Series'), await this.all('TimeOff')];
+    return buildTreatment({ planId: this.userId, plan, stages, series, timeOff }, { now, deviceZone });
+  }
 }

@@ -9,9 +9,8 @@ import { KB, MB } from '@/lib/domain/sizes';
 import { fromIso } from '@/lib/domain/time/units';
 import type { Routes } from '../context';
 import { roomForBody, sendInRoom } from '../http/transfer-room';
-import { groupCommit } from './group-commit';
 import { MAX_PULL_RECORDS, pull } from './pull';
-import { push } from './push';
+import { groupCommit, push } from './push';
 
 /** Room for a full batch in which every note is as long as it may be. */
 export const MAX_PUSH_BYTES = 8 * MB;
@@ -39,42 +38,36 @@ export const syncRoutes: Routes = async (app, { context }) => {
     globalDecompression: false,
   });
 
-  app.post(
-    '/sync/push',
-    {
-      bodyLimit: MAX_PUSH_BYTES,
-      onRequest: roomForBody(context.takeRoom),
-      schema: {
-        summary: 'Send changed records',
-        description:
-          'Replies `{results, serverTime}` once the records are on the disk, with one `{entity, id, status}` for ' +
-          'each record, in order. `applied`: this version is the current one, also on a repeat. `stale`: a later ' +
-          'version won, and is given as `record`. `rejected`: with a `message`, and the `code` `invalid_record`, ' +
-          '`stamp_ahead` or `too_many_records`. A record may name as `base` the `updatedAt` that it was made from, or ' +
-          'null if it is new. It is then `stale` whenever the server holds another version, and its `editTimes`, by ' +
-          'which devices merge fields, are kept. Unknown entities, fields and choices are stored as they are, up to ' +
-          `${MAX_UNKNOWN_CHARACTERS} characters in a record.`,
-        body: pushBody,
-      },
+  app.post('/sync/push', {
+    bodyLimit: MAX_PUSH_BYTES,
+    onRequest: roomForBody(context.takeRoom),
+    schema: {
+      summary: 'Send changed records',
+      description:
+        'Replies `{results, serverTime}` once the records are on the disk, with one `{entity, id, status}` for ' +
+        'each record, in order. `applied`: this version is the current one, also on a repeat. `stale`: a later ' +
+        'version won, and is given as `record`. `rejected`: with a `message`, and the `code` `invalid_record`, ' +
+        '`stamp_ahead` or `too_many_records`. A record may name as `base` the `updatedAt` that it was made from, or ' +
+        'null if it is new. It is then `stale` whenever the server holds another version, and its `editTimes`, by ' +
+        'which devices merge fields, are kept. Unknown entities, fields and choices are stored as they are, up to ' +
+        `${MAX_UNKNOWN_CHARACTERS} characters in a record.`,
+      body: pushBody,
     },
-    ({ userId, body }) => push(context, commit, userId, body.records),
-  );
+    handler: ({ userId, body }) => push(context, commit, userId, body.records),
+  });
 
-  app.get(
-    '/sync/pull',
-    {
-      schema: {
-        summary: 'Get records changed since a cursor',
-        description:
-          'Replies `{records, next, hasMore, epoch, serverTime}`. Send `next` as the next `since`; with none, the ' +
-          'pull starts at the beginning. `limit` asks for a smaller page. When `epoch` changes the database was ' +
-          'restored: pull and push everything.',
-        querystring: z.object({ since: sinceField.or(z.literal('')).optional(), limit: limitField.optional() }),
-      },
+  app.get('/sync/pull', {
+    schema: {
+      summary: 'Get records changed since a cursor',
+      description:
+        'Replies `{records, next, hasMore, epoch, serverTime}`. Send `next` as the next `since`; with none, the ' +
+        'pull starts at the beginning. `limit` asks for a smaller page. When `epoch` changes the database was ' +
+        'restored: pull and push everything.',
+      querystring: z.object({ since: sinceField.or(z.literal('')).optional(), limit: limitField.optional() }),
     },
-    ({ userId, query: { since, limit = MAX_PULL_RECORDS } }, reply) =>
+    handler: ({ userId, query: { since, limit = MAX_PULL_RECORDS } }, reply) =>
       sendInRoom(context.takeRoom, reply.type('application/json; charset=utf-8'), () =>
         pull(context, userId, since ? fromIso(since) : 0, limit),
       ),
-  );
+  });
 };

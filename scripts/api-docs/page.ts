@@ -9,7 +9,7 @@ import { ADDRESS_LIMITS } from '@/backend/auth/throttle';
 import { ACCESS_TOKEN_LIFE } from '@/backend/auth/tokens';
 import { MAX_BODY_BYTES } from '@/backend/http/app';
 import { readSettings } from '@/backend/settings';
-import { MAX_ACCOUNT_BYTES, MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/quota';
+import { MAX_ACCOUNT_BYTES, MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/apply';
 import { MAX_PULL_CHARACTERS, MAX_PULL_RECORDS } from '@/backend/sync/pull';
 import { MAX_PUSH_BYTES } from '@/backend/sync/routes';
 import { EXPORTS } from '@/backend/timelapse/turns';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/quota';
+import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/apply';
 import { addCatalog } from '@/lib/domain/language';
 import { catalog as german } from '@/lib/domain/language/catalogs/de';
 import { notMedicalAdvice } from '@/lib/domain/wording';

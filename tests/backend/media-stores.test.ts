@@ -6,8 +6,7 @@ import { createServer } from 'node:http';
 import path from 'node:path';
 import { after, before, describe, test } from 'node:test';
 
-import { diskStore } from '@/backend/media/disk-store';
-import { s3Store } from '@/backend/media/s3-store';
+import { diskStore, s3Store } from '@/backend/media/store';
 
 import { SQLITE, temporaryFolder } from './support';
 import { skipWithoutS3, startBucket } from './support/bucket';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { createMediaLibrary } from '@/backend/media/library';
+import { saveMedia, sweepMedia } from '@/backend/media/library';
 import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '@/lib/domain/photos/limits';
 
 import { onBothEngines } from './support';
@@ -17,8 +17,7 @@ onBothEngines('media', (engine) => {
     const mediaStore = memoryStore(objects);
     const server = await engine.start(t, { mediaStore });
     const [wearer, id] = [await server.signUp(), randomUUID()];
-    const library = (quota) => createMediaLibrary({ db: server.context.db, store: mediaStore, quota });
-    return { server, objects, mediaStore, wearer, id, url: `/media/${id}`, library };
+    return { server, objects, mediaStore, wearer, id, url: `/media/${id}` };
   }
 
   test('gives back exactly the bytes that were last put', async (t) => {
@@ -86,9 +85,11 @@ onBothEngines('media', (engine) => {
   });
 
   test('uploads side by side never pass the number allowed', async (t) => {
-    const { wearer, objects, library } = await start(t);
-    const media = library({ bytes: 1000, count: 3 });
-    const save = () => media.save(wearer.id, randomUUID(), Buffer.from('x'));
+    const { server, wearer, objects } = await start(t);
+    const newName = () => ({ user_id: wearer.id, media_key: randomUUID() });
+    const allButThree = Array.from({ length: MEDIA_QUOTA.count - 3 }, () => ({ ...newName(), size: 1 }));
+    await server.context.db.insertInto('media').values(allButThree).execute();
+    const save = () => saveMedia(server.context, newName(), Buffer.from('x'));
     await Promise.allSettled(Array.from({ length: 8 }, save));
     assert.ok(objects.size <= 3);
     while (objects.size < 3) await save();
@@ -119,7 +120,7 @@ onBothEngines('media', (engine) => {
     });
 
     test(`${code}: bytes that an outage kept are never served, and the next sweep takes them`, async (t) => {
-      const { server, wearer, id, url, objects, mediaStore, library } = await start(t);
+      const { server, wearer, id, url, objects, mediaStore } = await start(t);
       await (await server.signUp()).call('PUT', url, Buffer.from('kept'));
       await wearer.call('PUT', url, Buffer.from('x'));
       const outage = t.mock.method(mediaStore, 'remove', () => Promise.reject(new Error('The bucket is down.')));
@@ -127,7 +128,7 @@ onBothEngines('media', (engine) => {
       assert.equal(objects.size, 2);
       assert.notEqual((await wearer.call('GET', url)).status, 200);
       outage.mock.restore();
-      await library(MEDIA_QUOTA).sweep();
+      await sweepMedia(server.context);
       assert.deepEqual([...objects.values()].map(String), ['kept']);
     });
   }

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { tidy } from '@/backend/housekeeping';
-import { MAX_ATTEMPTS } from '@/backend/mail/timing';
+import { MAX_ATTEMPTS } from '@/backend/mail/deliver';
 import { snoozeOverrun } from '@/lib/domain/alerts/break-edits';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
 import { MINUTE, toIso } from '@/lib/domain/time/units';

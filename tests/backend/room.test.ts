@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { backUp } from '@/backend/db/backup';
 import { SECRET_FILE } from '@/backend/db/identity';
-import { MAX_ACCOUNT_BYTES } from '@/backend/sync/quota';
+import { MAX_ACCOUNT_BYTES } from '@/backend/sync/apply';
 import { SECOND } from '@/lib/domain/time/units';
 
 import { onBothEngines, SQLITE, temporaryFolder } from './support';

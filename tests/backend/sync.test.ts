@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 
-import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/quota';
+import { MAX_RECORDS_PER_ACCOUNT } from '@/backend/sync/apply';
 import { MAX_PULL_RECORDS } from '@/backend/sync/pull';
 import { MAX_PUSH_BYTES } from '@/backend/sync/routes';
 import { compareVersions } from '@/lib/domain/records/sync-record';
