@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useQuery } from '@/hooks/useServerCall';
-import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
+import { CAN_CHOOSE_SERVER } from '@/lib/device/network/network';
 import { type AccountUser, serverName } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { useTracker } from '@/lib/store/state';

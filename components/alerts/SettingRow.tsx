@@ -22,13 +22,14 @@ export interface Setting {
 interface SettingRowProps extends Setting {
   title: string;
   hint: string;
-  /** How a number is typed and shown. A setting without it is a minute of the day. */
-  asNumber?: { label: string; inWords(value: number): string };
+  /** How a number is typed and shown. A setting without these two is a minute of the day. */
+  label?: string;
+  inWords?(value: number): string;
   testID: string;
 }
 
 function SettingSheet(props: SettingRowProps & { onClose(): void }): ReactNode {
-  const { title, hint, asNumber, onClose } = props;
+  const { title, hint, label, onClose } = props;
   const form = useEditForm({
     schema: z.object({ value: typedNumber(props.field) }),
     opensWith: () => ({ value: String(props.value) }),
@@ -38,11 +39,11 @@ function SettingSheet(props: SettingRowProps & { onClose(): void }): ReactNode {
   });
   return (
     <FormSheet title={title} form={form} onClose={onClose} saveID="save-setting">
-      {asNumber ? (
+      {label ? (
         <FormTextField
           control={form.control}
           name="value"
-          label={asNumber.label}
+          label={label}
           hint={hint}
           keypad="number"
           autoFocus
@@ -65,10 +66,10 @@ function SettingSheet(props: SettingRowProps & { onClose(): void }): ReactNode {
 
 /** Shows a number or a time of day, and opens a sheet to change it. */
 export function SettingRow(props: SettingRowProps): ReactNode {
-  const { title, value, asNumber, testID } = props;
+  const { title, value, inWords, testID } = props;
   const [isOpen, setOpen] = useState(false);
   const conventions = useConventions();
-  const shown = asNumber ? asNumber.inWords(value) : formatMinuteOfDay(value, conventions);
+  const shown = inWords?.(value) ?? formatMinuteOfDay(value, conventions);
   return (
     <>
       <ListRow title={title} value={shown} onPress={() => setOpen(true)} testID={testID} />

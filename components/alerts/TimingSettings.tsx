@@ -57,10 +57,8 @@ export function TimingSettings({ treatment }: { treatment: Treatment }): ReactNo
           change={changeOutLimit}
           title={t('Out limit')}
           hint={t('It also applies to a break that is running now.')}
-          asNumber={{
-            label: t('Minutes out before the alert'),
-            inWords: (minutes) => formatBriefDuration(minutes * MINUTE),
-          }}
+          label={t('Minutes out before the alert')}
+          inWords={(minutes) => formatBriefDuration(minutes * MINUTE)}
           testID="out-limit"
         />
         <SwitchRow
@@ -89,34 +87,29 @@ export function TimingSettings({ treatment }: { treatment: Treatment }): ReactNo
           {...stored('changeLeadDays')}
           title={t('Change notice', { context: 'advance notice of an aligner change' })}
           hint={t('There is always a reminder on the day itself. With 0, that is the only one.')}
-          asNumber={{
-            label: t('Days before an aligner change'),
-            inWords: (days) =>
-              t('{days, plural, =0 {On the day} one {# day before} other {# days before}}', {
-                days,
-                context: 'before an aligner change',
-              }),
-          }}
+          label={t('Days before an aligner change')}
+          inWords={(days) =>
+            t('{days, plural, =0 {On the day} one {# day before} other {# days before}}', {
+              days,
+              context: 'before an aligner change',
+            })
+          }
           testID="lead-days"
         />
         <SettingRow
           {...stored('toothbrushCycleDays')}
           title={t('New toothbrush')}
           hint={careHint}
-          asNumber={{
-            label: t('Days between toothbrushes'),
-            inWords: (days) => t('{days, plural, one {Every # day} other {Every # days}}', { days }),
-          }}
+          label={t('Days between toothbrushes')}
+          inWords={(days) => t('{days, plural, one {Every # day} other {Every # days}}', { days })}
           testID="toothbrush-cycle"
         />
         <SettingRow
           {...stored('cleaningCycleMonths')}
           title={t('Dental cleaning')}
           hint={careHint}
-          asNumber={{
-            label: t('Months between cleanings'),
-            inWords: (months) => t('{months, plural, one {Every # month} other {Every # months}}', { months }),
-          }}
+          label={t('Months between cleanings')}
+          inWords={(months) => t('{months, plural, one {Every # month} other {Every # months}}', { months })}
           testID="cleaning-cycle"
         />
       </ListGroup>

@@ -13,7 +13,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
 import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
-import { CAN_CHOOSE_SERVER } from '@/lib/device/network/server-address';
+import { CAN_CHOOSE_SERVER } from '@/lib/device/network/network';
 import { credentialsSchema, emailField, logInSchema, PASSWORD_LENGTH, serverName } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { refusePassphraseAsPassword } from '@/lib/photos/apart-from-password';

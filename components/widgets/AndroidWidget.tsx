@@ -2,9 +2,8 @@
 'use no memo';
 
 import type { JSX } from 'react';
-import { FlexWidget, OverlapWidget, SvgWidget, TextWidget } from 'react-native-android-widget';
+import { FlexWidget, OverlapWidget, SvgWidget, TextWidget, type WidgetInfo } from 'react-native-android-widget';
 
-import type { WidgetSize } from '@/lib/device/outside/android-widget';
 import { t } from '@/lib/domain/language';
 import type { Glance, WornSoFar } from '@/lib/domain/outside/glance';
 import { radius, size, space } from '@/theme/tokens';
@@ -90,7 +89,7 @@ function NextTap({ glance, colors, userId }: PartProps & { userId: string }): JS
   );
 }
 
-interface AndroidWidgetProps extends WidgetSize {
+interface AndroidWidgetProps extends Pick<WidgetInfo, 'width' | 'height'> {
   wearer: { userId: string; glance: Required<Glance> } | null;
   colors: WidgetColors;
 }

@@ -8,12 +8,11 @@ import { type ChangeEvent, changeEvents } from '@/lib/domain/plan/change-events'
 import { reminderSettingsOf } from '@/lib/domain/records/settings';
 import type { Records } from '@/lib/domain/records/table';
 import { serialQueue } from '@/lib/domain/serial-queue';
-import { dateAt } from '@/lib/domain/time/zones';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { isStorageRead, type TrackerState, useTracker, whenChanged } from '@/lib/store/state';
 
-import { applyCalendarWish, type CalendarWish } from './calendar-events';
+import { type Claim, showEvents } from './calendar-events';
 
 interface CalendarStatus {
   /** This device's own answer, which is never saved with the settings. Null until it has been read. */
@@ -24,14 +23,6 @@ interface CalendarStatus {
 export const useCalendarStatus = create<CalendarStatus>(() => ({ access: null, failed: false }));
 
 const inTurn = serialQueue();
-
-/** Whose events may be in the calendar. It is stored apart from their records, so that it outlasts a sign-out. */
-interface Claim {
-  userId: string;
-  ids: string[];
-  /** As the app wrote them. Releases before 3.0.0 kept none, and wrote English. */
-  titles?: string[];
-}
 
 async function readClaim(): Promise<Claim | null> {
   const [saved] = await keyValue.read([STORAGE_KEYS.calendarEvents]);
@@ -44,21 +35,12 @@ async function writeClaim(claim: Claim | null): Promise<void> {
 
 const titlesOf = (events: readonly ChangeEvent[]): string[] => events.map(({ title }) => title);
 
-/** The claim is saved before the first event and dropped after the last, so that a kill in between strands none. */
-async function showEvents(wish: CalendarWish, claim: Claim | null): Promise<void> {
-  const { userId, events } = wish;
-  const titles = titlesOf(events);
-  if (!claim && events.length > 0) await writeClaim({ userId, ids: [], titles });
-  const ids = await applyCalendarWish(wish, claim?.ids ?? []);
-  const next = ids.length > 0 ? { userId, ids, titles } : null;
-  if (JSON.stringify(next) !== JSON.stringify(claim)) await writeClaim(next);
-}
-
 /** Before the first pull the settings are only defaults, and acting on them would remove events that are wanted. */
 function settledRecords({ account }: TrackerState): Records | null {
   return account?.sync.pulledOnce ? account.records : null;
 }
 
+/** The claim is saved before the first event and dropped after the last, so that a kill in between strands none. */
 async function matchStore(): Promise<void> {
   const access = await readCalendarAccess();
   useCalendarStatus.setState({ access });
@@ -67,10 +49,9 @@ async function matchStore(): Promise<void> {
   let claim = await readClaim();
   const state = useTracker.getState();
   if (!isStorageRead(state)) return;
-  const { deviceZone } = state;
-  const today = dateAt(state.now, deviceZone);
   if (claim && claim.userId !== state.account?.records.userId) {
-    await showEvents({ userId: claim.userId, events: [], today, deviceZone, ownTitles: [] }, claim);
+    await showEvents([], claim);
+    await writeClaim(null);
     claim = null;
   }
 
@@ -78,8 +59,16 @@ async function matchStore(): Promise<void> {
   if (!records) return;
   const treatment = reminderSettingsOf(records).calendarSync ? treatmentOf(records, state) : null;
   const wantedEvents = (): ChangeEvent[] => (treatment ? changeEvents(treatment) : []);
-  const ownTitles = claim?.titles ?? titlesOf(inEnglish(wantedEvents));
-  await showEvents({ userId: records.userId, events: wantedEvents(), today, deviceZone, ownTitles }, claim);
+  const events = wantedEvents();
+  const fresh: Claim = { userId: records.userId, ids: [], titles: titlesOf(events) };
+  if (!claim && events.length > 0) await writeClaim(fresh);
+  // Releases before 3.0.0 kept no titles, and wrote English.
+  const ids = await showEvents(events, {
+    ...(claim ?? fresh),
+    titles: claim?.titles ?? titlesOf(inEnglish(wantedEvents)),
+  });
+  const next = ids.length > 0 ? { ...fresh, ids } : null;
+  if (JSON.stringify(next) !== JSON.stringify(claim)) await writeClaim(next);
 }
 
 /** Resolves once the calendar matches the store, or the failure has been noted. */

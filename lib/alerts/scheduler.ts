@@ -9,7 +9,7 @@ import { t } from '@/lib/domain/language';
 import type { Language } from '@/lib/domain/language/languages';
 import { coalescing, serialQueue } from '@/lib/domain/serial-queue';
 import { HOUR, type Instant, MINUTE, SECOND } from '@/lib/domain/time/units';
-import { isStorageRead, useTracker, whenChanged } from '@/lib/store/state';
+import { isStorageRead, type TrackerState, useTracker, whenChanged } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
 import { DeviceAlerts } from './device-alerts';
@@ -82,17 +82,7 @@ export function wakeAppAt(fireAt: Instant | null): Promise<void> {
 
 /** Follows the store for the life of the process: its opening, each write and pull, the zone and the minute. */
 export function runScheduler(): void {
-  whenChanged(
-    ({ phase, account, now, deviceZone, conventions, language }) => [
-      phase,
-      account?.records,
-      now,
-      deviceZone,
-      conventions,
-      language,
-    ],
-    settleAlerts,
-  );
+  whenSituationChanges(settleAlerts);
   useAlertReach.subscribe(() => void settleAlerts());
   onForeground(() => {
     void inTurn(async () => (needsReview = true));
@@ -106,4 +96,12 @@ export function situationNow(): AlertSituation | null {
   const { account, conventions } = useTracker.getState();
   if (!account) return null;
   return { records: account.records, deviceId: account.sync.deviceId, now: Date.now(), zone: readZone(), conventions };
+}
+
+/** Calls `run` after each change to what `situationNow` is made from. The clock counts once in each `clockStep`. */
+export function whenSituationChanges(run: () => unknown, clockStep = 1): void {
+  function inputsOf({ phase, account, now, deviceZone, conventions, language }: TrackerState): unknown[] {
+    return [phase, account?.records, Math.floor(now / clockStep), deviceZone, conventions, language];
+  }
+  whenChanged(inputsOf, run);
 }

@@ -1,52 +1,53 @@
 /** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
+import { spareSlot } from '@/lib/device/storage/spare-slot';
 import { t } from '@/lib/domain/language';
-import { type Press, pressEdit, sideOf } from '@/lib/domain/outside/press';
-import { type Edit, Refusal } from '@/lib/domain/records/context';
+import { type Press, pressEdit } from '@/lib/domain/outside/press';
+import { Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
-import type { Side } from '@/lib/domain/records/wear';
-import { serialQueue } from '@/lib/domain/serial-queue';
-import { wearState } from '@/lib/domain/wear/timeline/state';
-import { LEFT_RUNNING } from '@/lib/domain/wear/timeline/facts';
 import { undoable } from '@/lib/domain/records/undo';
+import { serialQueue } from '@/lib/domain/serial-queue';
 import { isStorageRead, useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
-import { setWaitingPresses, waitingPresses } from './waiting';
+import { type PressReport, savedReport, unsavedReport } from './reports';
 
-export interface SavedPress {
-  side: Side | null;
-  /** The aligners were already on that side. */
-  isRepeat: boolean;
-  /** They had been out for so long that an In has likely been forgotten. */
-  followsLongOut: boolean;
-  undo: Edit;
-}
-
-export interface UnsavedPress {
-  /** What the wearer can do about it. */
-  advice: string;
-  /** It will be saved, with its own time, as soon as it can be. */
-  isKept: boolean;
-}
-
-const signedOut = (): UnsavedPress => ({
-  advice:
-    iosWebPlace === 'browser'
-      ? t('Links cannot reach the app on your Home Screen. Tap there, or sign in here too.')
-      : t('Sign in, or start without an account, then tap again.'),
-  isKept: false,
-});
-const noPlan = (): UnsavedPress => ({ advice: t('It will be added when you have set up your plan.'), isKept: true });
-const noStorage = (): UnsavedPress => ({
-  advice: t('Free some storage and open Aligner Tracker, and it will be added.'),
-  isKept: true,
-});
-
-const mustWait = (outcome: SavedPress | UnsavedPress): boolean => 'isKept' in outcome && outcome.isKept;
+/** A phone's keystore takes 2 KB, which is about twenty presses. */
+const MAX_STORED_LENGTH = 2000;
 
 const queued = serialQueue();
+/** Those that could not be saved yet, as there is no plan or storage has failed. They outlast the process. */
+let waiting: Press[] | undefined;
+
+async function waitingPresses(): Promise<Press[]> {
+  return (waiting ??= await spareSlot
+    .read()
+    .then((text): Press[] => JSON.parse(text ?? '[]'))
+    .catch(() => []));
+}
+
+async function setWaitingPresses(presses: Press[]): Promise<void> {
+  waiting = presses;
+  const stored = [...presses];
+  while (JSON.stringify(stored).length > MAX_STORED_LENGTH) stored.shift();
+  // Should this fail too, they are still in memory, and the wearer has been told each one's time.
+  await spareSlot.write(stored.length > 0 ? JSON.stringify(stored) : null).catch(() => undefined);
+}
+
+const mustWait = (report: PressReport | null): boolean => report?.kind === 'unsaved' && report.isKept;
+
+function noStorage(press: Press): PressReport {
+  return unsavedReport(press, 'kept', t('Free some storage and open Aligner Tracker, and it will be added.'));
+}
+
+function signedOut(press: Press): PressReport {
+  const advice =
+    iosWebPlace === 'browser'
+      ? t('Links cannot reach the app on your Home Screen. Tap there, or sign in here too.')
+      : t('Sign in, or start without an account, then tap again.');
+  return unsavedReport(press, 'dropped', advice);
+}
 
 /** A device that has only just signed in must pull before it knows the plan, or which side the aligners are on. */
 export async function openRecords(): Promise<void> {
@@ -55,31 +56,30 @@ export async function openRecords(): Promise<void> {
   if (account && !account.sync.pulledOnce && !planOf(account.records)) await syncNow();
 }
 
-async function trySaving(press: Press): Promise<SavedPress | UnsavedPress> {
+async function trySaving(press: Press): Promise<PressReport | null> {
   const { account } = useTracker.getState();
-  if (!account) return isStorageRead(useTracker.getState()) ? signedOut() : noStorage();
-  if (!planOf(account.records)) return noPlan();
+  if (!account) return isStorageRead(useTracker.getState()) ? signedOut(press) : noStorage(press);
+  if (!planOf(account.records))
+    return unsavedReport(press, 'kept', t('It will be added when you have set up your plan.'));
   const { edit, undo } = undoable(pressEdit(press));
-  let saved: SavedPress = { side: null, isRepeat: false, followsLongOut: false, undo };
+  let report: PressReport | null = null;
   try {
     await account.store.performOnRecent((records, occasion) => {
-      const [side, before] = [sideOf(press, records, occasion.deviceZone), wearState(records.history)];
-      const followsLongOut = before.side === 'out' && press.at - before.since > LEFT_RUNNING.out;
-      saved = { side, isRepeat: side === before.side, followsLongOut, undo };
+      report = savedReport(press, records, occasion.deviceZone, undo);
       return edit(records, occasion);
     });
-    return saved;
+    return report;
   } catch (error) {
-    return error instanceof Refusal ? { advice: error.message, isKept: false } : noStorage();
+    return error instanceof Refusal ? unsavedReport(press, 'dropped', error.message) : noStorage(press);
   }
 }
 
-export function savePress(press: Press): Promise<SavedPress | UnsavedPress> {
+export function savePress(press: Press): Promise<PressReport | null> {
   return queued(async () => {
     await openRecords();
-    const outcome = await trySaving(press);
-    if (mustWait(outcome)) await setWaitingPresses([...(await waitingPresses()), press]);
-    return outcome;
+    const report = await trySaving(press);
+    if (mustWait(report)) await setWaitingPresses([...(await waitingPresses()), press]);
+    return report;
   });
 }
 

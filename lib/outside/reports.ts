@@ -1,21 +1,23 @@
-/** Tells the wearer what became of a press: on screen if the app is showing, and else by a notification if it failed. */
+/** What the wearer is told of a press. */
 import { create } from 'zustand';
 
 import { readZone } from '@/lib/device/region/locale';
-import { notifications } from '@/lib/device/alerts/notifications';
 import type { AlertRoute } from '@/lib/domain/alerts/alert';
 import { t } from '@/lib/domain/language';
 import type { LinkAction } from '@/lib/domain/outside/links';
-import type { Press } from '@/lib/domain/outside/press';
+import { type Press, sideOf } from '@/lib/domain/outside/press';
 import type { Edit } from '@/lib/domain/records/context';
+import type { Records } from '@/lib/domain/records/table';
 import { formatTime } from '@/lib/domain/time/format';
+import type { Zone } from '@/lib/domain/time/zones';
+import { LEFT_RUNNING } from '@/lib/domain/wear/timeline/facts';
+import { wearState } from '@/lib/domain/wear/timeline/state';
 import { useTracker } from '@/lib/store/state';
 
-import type { SavedPress, UnsavedPress } from './presses';
-
-type PressReport =
+export type PressReport =
   | { kind: 'saved'; message: string; detail?: string; undo: Edit }
-  | { kind: 'unsaved'; title: string; body: string }
+  /** One that `isKept` will be saved, with its own time, as soon as it can be. */
+  | { kind: 'unsaved'; title: string; body: string; isKept: boolean }
   /** Nothing is saved until the wearer agrees. */
   | { kind: 'foreign-link'; action: LinkAction };
 
@@ -31,27 +33,24 @@ function timeOf({ at }: Press): string {
   return formatTime(at, readZone(), useTracker.getState().conventions);
 }
 
-function unsavedWords(press: Press, { advice, isKept }: UnsavedPress): { title: string; body: string } {
-  const time = timeOf(press);
-  return {
-    title: isKept
-      ? t('Your tap at {time} is not saved yet', { time })
-      : t('Your tap at {time} was not saved', { time }),
-    body: advice,
-  };
-}
-
-export function reportOnScreen(press: Press, outcome: SavedPress | UnsavedPress): void {
-  if ('advice' in outcome) return usePressReport.setState({ kind: 'unsaved', ...unsavedWords(press, outcome) }, true);
-  const { side, isRepeat, followsLongOut, undo } = outcome;
-  if (!side) return;
+/** From the records as they were before the press. Null for one that is no tap, of which nothing is said. */
+export function savedReport(press: Press, records: Records, zone: Zone, undo: Edit): PressReport | null {
+  const [side, before] = [sideOf(press, records, zone), wearState(records.history)];
+  if (!side) return null;
   const time = timeOf(press);
   const message = side === 'in' ? t('In recorded at {time}', { time }) : t('Out recorded at {time}', { time });
-  const mayBeReversed = press.action === 'toggle' && followsLongOut;
-  const detail = isRepeat ? REPEATED[side]() : mayBeReversed ? t('Taking them out instead? Tap Out now.') : undefined;
-  usePressReport.setState({ kind: 'saved', message, detail, undo }, true);
+  // After so long out, an In has likely been forgotten, and a toggle then goes the wrong way.
+  const mayBeReversed =
+    press.action === 'toggle' && before.side === 'out' && press.at - before.since > LEFT_RUNNING.out;
+  const hint = mayBeReversed ? t('Taking them out instead? Tap Out now.') : undefined;
+  return { kind: 'saved', message, detail: side === before.side ? REPEATED[side]() : hint, undo };
 }
 
-export async function reportByNotification(press: Press, outcome: UnsavedPress): Promise<void> {
-  await notifications.show({ id: 'not-saved', kind: 'overrun', fireAt: Date.now(), ...unsavedWords(press, outcome) });
+/** `advice` is what the wearer can do about it. */
+export function unsavedReport(press: Press, fate: 'kept' | 'dropped', advice: string): PressReport {
+  const [time, isKept] = [timeOf(press), fate === 'kept'];
+  const title = isKept
+    ? t('Your tap at {time} is not saved yet', { time })
+    : t('Your tap at {time} was not saved', { time });
+  return { kind: 'unsaved', title, body: advice, isKept };
 }

@@ -2,14 +2,13 @@
 import { settleAlerts } from '@/lib/alerts/scheduler';
 import { isInForeground } from '@/lib/device/lifecycle/lifecycle';
 import { type FollowedLink, tapLinks } from '@/lib/device/outside/links';
-import { notifications } from '@/lib/device/alerts/notifications';
-import type { AlertEvent } from '@/lib/device/alerts/notifications-types';
+import { type AlertEvent, notifications } from '@/lib/device/alerts/notifications';
 import type { Press } from '@/lib/domain/outside/press';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
 import { openRecords, retryWaitingPresses, savePress, saveWaitingPresses } from './presses';
-import { reportByNotification, reportOnScreen, usePressReport, useTappedRoute } from './reports';
+import { usePressReport, useTappedRoute } from './reports';
 import { type PhoneWidgets, runWidgets } from './widgets';
 
 let settleWidgets: (() => Promise<void>) | undefined;
@@ -28,13 +27,15 @@ async function catchUp(): Promise<void> {
   await settleDevice();
 }
 
+/** The wearer is told on screen if the app is showing, and else by a notification if the press failed. */
 async function pressButton(press: Press): Promise<void> {
-  const outcome = await savePress(press);
-  if (isInForeground()) reportOnScreen(press, outcome);
-  else if ('advice' in outcome && useTracker.getState().phase !== 'signed-out') {
+  const report = await savePress(press);
+  if (report && isInForeground()) usePressReport.setState(report, true);
+  else if (report?.kind === 'unsaved' && useTracker.getState().phase !== 'signed-out') {
     // The scheduler's first turn takes down every notification that it does not know.
     await settleAlerts();
-    await reportByNotification(press, outcome);
+    const { title, body } = report;
+    await notifications.show({ id: 'not-saved', kind: 'overrun', fireAt: Date.now(), title, body });
   }
   await catchUp();
 }
@@ -45,10 +46,9 @@ export async function followLink({ action, at, isForeign }: FollowedLink): Promi
     await openRecords();
     return usePressReport.setState({ kind: 'foreign-link', action }, true);
   }
-  const press = { action, at };
-  const outcome = await savePress(press);
-  if ('undo' in outcome) useTappedRoute.setState('/', true);
-  reportOnScreen(press, outcome);
+  const report = await savePress({ action, at });
+  if (report?.kind !== 'unsaved') useTappedRoute.setState('/', true);
+  if (report) usePressReport.setState(report, true);
 }
 
 async function handleAlertEvent(event: AlertEvent): Promise<void> {

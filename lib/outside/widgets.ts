@@ -1,12 +1,12 @@
 /** Keeps the phone's widgets in step with the store. */
-import { situationNow } from '@/lib/alerts/scheduler';
+import { situationNow, whenSituationChanges } from '@/lib/alerts/scheduler';
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import type { AlertSituation } from '@/lib/domain/alerts/situation';
 import type { Press } from '@/lib/domain/outside/press';
 import { coalescing } from '@/lib/domain/serial-queue';
 import { MINUTE } from '@/lib/domain/time/units';
 import { type WearView, wearViewOf } from '@/lib/domain/wear/view';
-import { useTracker, whenChanged } from '@/lib/store/state';
+import { useTracker } from '@/lib/store/state';
 
 export interface PhoneWidgets {
   /** Null when there is nothing to show: nobody is signed in, there is no plan, or storage cannot be read. */
@@ -30,17 +30,7 @@ export function runWidgets(widgets: PhoneWidgets): () => Promise<void> {
     draw().catch((error: unknown) => console.warn('The widgets could not be drawn.', error)),
   );
 
-  whenChanged(
-    ({ phase, account, now, deviceZone, conventions, language }) => [
-      phase,
-      account?.records,
-      Math.floor(now / REDRAW_EVERY),
-      deviceZone,
-      conventions,
-      language,
-    ],
-    settle,
-  );
+  whenSituationChanges(settle, REDRAW_EVERY);
   onForeground(settle);
   return settle;
 }

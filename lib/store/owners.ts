@@ -2,7 +2,7 @@
 import { keyValue } from '@/lib/device/storage/key-value';
 import { readZone } from '@/lib/device/region/locale';
 import { newId } from '@/lib/device/crypto/random';
-import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
+import { SUGGESTED_SERVER } from '@/lib/device/network/network';
 import { deviceSecrets } from '@/lib/device/storage/secrets';
 import type { AccountUser } from '@/lib/domain/account/account';
 

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { readConventions, readZone } from '@/lib/device/region/locale';
-import { SUGGESTED_SERVER } from '@/lib/device/network/server-address';
+import { SUGGESTED_SERVER } from '@/lib/device/network/network';
 import type { AccountUser } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import type { Language } from '@/lib/domain/language/languages';

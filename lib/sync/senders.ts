@@ -1,5 +1,5 @@
 /** Which server a call goes to, and the tokens that it may carry. */
-import { refuseExposed } from '@/lib/device/network/server-address';
+import { refuseExposed } from '@/lib/device/network/network';
 import { deviceSecrets } from '@/lib/device/storage/secrets';
 import { SECRET_NAMES } from '@/lib/store/keys';
 import { BUILT_IN_SERVER, homeOf, saveHome } from '@/lib/store/owners';

@@ -5,6 +5,8 @@ import { addDays, type LocalDate } from '@/lib/domain/time/dates';
 import { SECOND } from '@/lib/domain/time/units';
 import { dateAt, dayBounds, type Zone } from '@/lib/domain/time/zones';
 
+import { readZone } from '../region/locale';
+
 export type CalendarAccess = 'granted' | 'denied' | 'unasked';
 
 interface DayEvent {
@@ -65,44 +67,39 @@ export async function createCalendar(title: string): Promise<string> {
 }
 
 /** Android keeps an all-day event between UTC midnights. iOS keeps it between those of the zone that the phone is in. */
-function allDayZone(deviceZone: Zone): Zone {
-  return Platform.OS === 'android' ? 'UTC' : deviceZone;
+function allDayZone(): Zone {
+  return Platform.OS === 'android' ? 'UTC' : readZone();
 }
 
-function savedEvent(event: Calendar.Event, deviceZone: Zone): SavedEvent {
+function savedEvent(event: Calendar.Event): SavedEvent {
   const { id, title, notes, allDay, alarms, location } = event;
-  const date = dateAt(new Date(event.startDate).getTime(), allDayZone(deviceZone));
+  const date = dateAt(new Date(event.startDate).getTime(), allDayZone());
   return { id, date, title, notes: notes ?? '', allDay, additions: { alarms: alarms ?? [], location: location ?? '' } };
 }
 
 /** Android leaves out the events of a calendar that the wearer has hidden. */
-export async function eventsBetween(
-  calendarIds: string[],
-  first: LocalDate,
-  last: LocalDate,
-  deviceZone: Zone,
-): Promise<SavedEvent[]> {
+export async function eventsBetween(calendarIds: string[], first: LocalDate, last: LocalDate): Promise<SavedEvent[]> {
   const found = new Map<string, SavedEvent>();
   // Searches overlap, as Android finds only the events that lie wholly inside one.
   for (let from = first; calendarIds.length > 0 && from <= last; from = addDays(from, SEARCH_DAYS - 2)) {
     const events = await Calendar.getEventsAsync(calendarIds, new Date(from), new Date(addDays(from, SEARCH_DAYS)));
-    for (const event of events) found.set(event.id, savedEvent(event, deviceZone));
+    for (const event of events) found.set(event.id, savedEvent(event));
   }
   return [...found.values()];
 }
 
 /** Null if it has been deleted. */
-export async function eventById(id: string, deviceZone: Zone): Promise<SavedEvent | null> {
+export async function eventById(id: string): Promise<SavedEvent | null> {
   try {
-    return savedEvent(await Calendar.getEventAsync(id), deviceZone);
+    return savedEvent(await Calendar.getEventAsync(id));
   } catch (error) {
     if ((error as { code?: string }).code?.endsWith('EVENT_NOT_FOUND')) return null;
     throw error;
   }
 }
 
-function nativeEvent({ date, title, notes }: DayEvent, deviceZone: Zone): Partial<Calendar.Event> {
-  const { from, to } = dayBounds(date, allDayZone(deviceZone));
+function nativeEvent({ date, title, notes }: DayEvent): Partial<Calendar.Event> {
+  const { from, to } = dayBounds(date, allDayZone());
   // On iOS an end at midnight takes in the next day as well.
   const times =
     Platform.OS === 'android'
@@ -111,12 +108,12 @@ function nativeEvent({ date, title, notes }: DayEvent, deviceZone: Zone): Partia
   return { title, notes, allDay: true, availability: Calendar.Availability.FREE, startDate: new Date(from), ...times };
 }
 
-export function createEvent(calendarId: string, event: DayEvent, deviceZone: Zone): Promise<string> {
-  return Calendar.createEventAsync(calendarId, nativeEvent(event, deviceZone));
+export function createEvent(calendarId: string, event: DayEvent): Promise<string> {
+  return Calendar.createEventAsync(calendarId, nativeEvent(event));
 }
 
-export function updateEvent(event: SavedEvent, deviceZone: Zone): Promise<string> {
-  return Calendar.updateEventAsync(event.id, { ...event.additions, ...nativeEvent(event, deviceZone) });
+export function updateEvent(event: SavedEvent): Promise<string> {
+  return Calendar.updateEventAsync(event.id, { ...event.additions, ...nativeEvent(event) });
 }
 
 export function deleteEvent(id: string): Promise<void> {

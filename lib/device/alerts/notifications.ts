@@ -20,6 +20,7 @@ import { Linking, Platform } from 'react-native';
 import {
   type Alert,
   type AlertKind,
+  type AlertRoute,
   BUTTON_SETS,
   type ButtonSet,
   buttonsOf,
@@ -28,43 +29,58 @@ import {
 } from '@/lib/domain/alerts/alert';
 import type { AlertReach } from '@/lib/domain/alerts/reach';
 import { type Phrase, t } from '@/lib/domain/language';
+import type { Press } from '@/lib/domain/outside/press';
 import { SECOND } from '@/lib/domain/time/units';
 
-import type { AlertEvent, Notifications, SystemSetting } from './notifications-types';
+export type AlertEvent =
+  | { type: 'opened'; route: AlertRoute }
+  | { type: 'pressed'; press: Press }
+  /** The system showed an alert while the app was closed. Only Android tells. */
+  | { type: 'delivered' };
+
+export type SystemSetting = 'notifications' | 'overrun-channel' | 'exact-alarms' | 'battery';
+
+export interface Notifications {
+  /** A browser has no alarms, and no settings page that a site can open. */
+  readonly worksWhenClosed: boolean;
+  readonly hasShadeTimer: boolean;
+  /** How long past its time the system may take to deliver, before the open app does it instead. */
+  readonly deliveryGrace: number;
+  /** Makes the channels and buttons that alerts refer to. */
+  prepare(): Promise<void>;
+  readReach(): Promise<AlertReach>;
+  requestPermission(): Promise<void>;
+  openSetting(setting: SystemSetting): Promise<void>;
+  /** Replaces any pending alert of that id. Rejects if its time has passed. */
+  schedule(alert: Alert, reach: AlertReach): Promise<void>;
+  /** Shows it now, in place of any pending alert of that id. A `timer` then stays until it is withdrawn. */
+  show(alert: Alert): Promise<void>;
+  /** Both pending and on show. */
+  withdraw(ids: string[]): Promise<void>;
+  list(): Promise<{ pending: string[]; shown: string[] }>;
+  /** For the life of the process. The system keeps a closed app running until the handler resolves. */
+  listen(handler: (event: AlertEvent) => Promise<void>): void;
+}
 
 const IS_ANDROID = Platform.OS === 'android';
 /** A restart clears the shade but not WorkManager's list, so this brings the timer back. Android allows no shorter interval. */
 const KEEP_SHOWING = { type: TriggerType.INTERVAL, interval: 15, timeUnit: TimeUnit.MINUTES } as const;
 
-const CHANNELS: Record<AlertKind, Omit<AndroidChannel, 'name'> & { name: Phrase }> = {
-  overrun: { id: 'overrun', name: () => t('Out too long'), importance: AndroidImportance.HIGH, sound: 'default' },
-  reminder: {
-    id: 'reminder',
-    name: () => t('Changes and care'),
-    importance: AndroidImportance.DEFAULT,
-    sound: 'default',
-  },
-  chewie: { id: 'chewie', name: () => t('Chewie timer'), importance: AndroidImportance.DEFAULT, sound: 'default' },
-  notice: { id: 'notice', name: () => t('Out time used up'), importance: AndroidImportance.DEFAULT },
-  timer: {
-    id: 'timer',
-    name: () => t('In and Out timer'),
-    importance: AndroidImportance.LOW,
-    vibration: false,
-    badge: false,
-  },
-  wake: {
-    id: 'wake',
-    name: () => t('Widget’s new day'),
-    importance: AndroidImportance.MIN,
-    vibration: false,
-    badge: false,
-  },
+const UNOBTRUSIVE = { vibration: false, badge: false };
+
+/** Each kind of alert has a channel, with the kind as its id. */
+const CHANNELS: Record<AlertKind, Omit<AndroidChannel, 'id' | 'name'> & { name: Phrase }> = {
+  overrun: { name: () => t('Out too long'), importance: AndroidImportance.HIGH, sound: 'default' },
+  reminder: { name: () => t('Changes and care'), importance: AndroidImportance.DEFAULT, sound: 'default' },
+  chewie: { name: () => t('Chewie timer'), importance: AndroidImportance.DEFAULT, sound: 'default' },
+  notice: { name: () => t('Out time used up'), importance: AndroidImportance.DEFAULT },
+  timer: { name: () => t('In and Out timer'), importance: AndroidImportance.LOW, ...UNOBTRUSIVE },
+  wake: { name: () => t('Widget’s new day'), importance: AndroidImportance.MIN, ...UNOBTRUSIVE },
 };
 
 function androidOptions({ kind, fireAt, body, buttons }: Alert): NotificationAndroid {
   const common: NotificationAndroid = {
-    channelId: CHANNELS[kind].id,
+    channelId: kind,
     // Before Android 8 there are no channels, and each notification has its own importance.
     importance: CHANNELS[kind].importance,
     smallIcon: 'notification_icon',
@@ -126,7 +142,7 @@ function eventOf({ type, detail: { notification, pressAction } }: Event): AlertE
 const SETTINGS_PAGES: Record<SystemSetting, () => Promise<void>> = {
   // Notifee's own call does nothing on iOS.
   notifications: () => (IS_ANDROID ? notifee.openNotificationSettings() : Linking.openSettings()),
-  'overrun-channel': () => notifee.openNotificationSettings(CHANNELS.overrun.id),
+  'overrun-channel': () => notifee.openNotificationSettings('overrun'),
   'exact-alarms': () => notifee.openAlarmPermissionSettings(),
   battery: () => notifee.openBatteryOptimizationSettings(),
 };
@@ -137,14 +153,14 @@ export const notifications: Notifications = {
   deliveryGrace: 2 * SECOND,
 
   async prepare() {
-    await notifee.createChannels(Object.values(CHANNELS).map((channel) => ({ ...channel, name: channel.name() })));
+    await notifee.createChannels(Object.entries(CHANNELS).map(([id, it]) => ({ ...it, id, name: it.name() })));
     await notifee.setNotificationCategories((Object.keys(BUTTON_SETS) as ButtonSet[]).map(iosCategoryOf));
   },
 
   async readReach() {
     const [{ authorizationStatus, android }, channelBlocked, batteryOptimised] = await Promise.all([
       notifee.getNotificationSettings(),
-      notifee.isChannelBlocked(CHANNELS.overrun.id),
+      notifee.isChannelBlocked('overrun'),
       notifee.isBatteryOptimizationEnabled(),
     ]);
     const exactAlarms = android.alarm !== AndroidNotificationSetting.DISABLED;

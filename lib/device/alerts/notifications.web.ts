@@ -1,6 +1,6 @@
 import { type Alert, buttonsOf, isAlertButton, routeNamed } from '@/lib/domain/alerts/alert';
 
-import type { AlertEvent, Notifications } from './notifications-types';
+import type { AlertEvent, Notifications } from './notifications';
 
 const PERMISSIONS = { default: 'unasked', granted: 'granted', denied: 'denied' } as const;
 

@@ -1,7 +1,0 @@
-export const SUGGESTED_SERVER: string | null = window.location.origin;
-
-/** The web app talks to the server that it came from, and to no other. */
-export const CAN_CHOOSE_SERVER: boolean = false;
-
-/** The page itself came this way, and the browser says so if that is not secure. */
-export function refuseExposed(): void {}
