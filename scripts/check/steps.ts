@@ -52,10 +52,11 @@ function nodeTests(run: Run, folders: string[], settings?: Parameters<Run>[2]): 
   return allEnded(Array.from({ length: processes }, (_, share) => runShare(share)));
 }
 
-/** One process to a platform, since each further one would compile React Native for that platform again. */
-function nativeTests(run: Run, platform: string): Promise<void> {
+/** One process for both platforms, since a second would compile the app again. */
+function nativeTests(run: Run): Promise<void> {
+  const command = ['--runInBand', '--testMatch=**/support/run-files.ts', '--json'];
   return withoutSkips(
-    (reportFile) => run('jest', ['--runInBand', '--json', `--outputFile=${reportFile}`, '--selectProjects', platform]),
+    (reportFile) => run('jest', [...command, `--outputFile=${reportFile}`]),
     (report) => JSON.parse(report).numPendingTests,
   );
 }
@@ -94,7 +95,7 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
     await nodeTests(run, ['domain', 'store', 'backend', 'project'], settings).finally(postgres?.stop);
   },
 
-  native: (run) => allEnded([nativeTests(run, 'ios'), nativeTests(run, 'android')]),
+  native: nativeTests,
 
   async browser(run) {
     await installBrowser(run);

@@ -21,7 +21,7 @@ async function press(name) {
 }
 
 beforeEach(async () => {
-  buzz = jest.spyOn(Haptics, 'notificationAsync').mockClear();
+  buzz = jest.mocked(Haptics.notificationAsync).mockClear();
   await signIn();
 });
 

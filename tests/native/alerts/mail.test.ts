@@ -1,17 +1,15 @@
-import { startAlerts } from '@/lib/alerts/start';
 import { changeReminderSettings } from '@/lib/domain/records/settings';
-import { startOutsideTaps } from '@/lib/outside/start';
 import { perform } from '@/lib/store/state';
 import { requestCode, verifyAddress } from '@/lib/sync/account';
 import { syncNow } from '@/lib/sync/signed-in';
 import { tapIn, tapOut } from '../../support/taps';
 
+import { runAlerts } from '../support/alerts';
 import { system } from '../support/fakes/@notifee/react-native';
 import { server, signInOnline } from '../support/server';
 
 test('the buttons on the alert hold back the real server’s mail, and silence brings it', async () => {
-  startAlerts();
-  startOutsideTaps(null);
+  runAlerts();
   const { email } = await signInOnline();
   await requestCode(email);
   await verifyAddress(email, /^Subject: .*(\d{6})/m.exec(server.mailTo(email)[0])[1]);

@@ -1,10 +1,9 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 
-import { startAlerts } from '@/lib/alerts/start';
 import { MINUTE, SECOND } from '@/lib/domain/time/units';
-import { startOutsideTaps } from '@/lib/outside/start';
 
+import { runAlerts } from '../support/alerts';
 import { setAppState } from '../support/app-state';
 import { system } from '../support/fakes/@notifee/react-native';
 import { currentPath, openApp, settle } from '../support/screens';
@@ -12,20 +11,11 @@ import { signIn } from '../support/wearer';
 
 const IS_ANDROID = Platform.OS === 'android';
 
-let channels;
-let categories;
-
-/** The scheduler lasts as long as the process, and with it what it has told the system. */
 async function openSignedIn(route) {
-  if (channels) Object.assign(system, { channels, categories });
-  else {
-    startAlerts();
-    startOutsideTaps(null);
-  }
+  runAlerts();
   await signIn();
   const view = await openApp(route);
   await comeBack();
-  ({ channels, categories } = system);
   return view;
 }
 

@@ -24,6 +24,8 @@ let thread;
 /** Blocks until the server has answered, so a reply takes no time on the test's clock, which the server shares. */
 function ask(method, ...args) {
   thread ??= new Worker(script, { eval: true, workerData: { port: port2, answered }, transferList: [port2] });
+  // It ends with the process.
+  thread.unref();
   Atomics.store(answered, 0, 0);
   port.postMessage({ at: Date.now(), method, args });
   if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === 'timed-out') throw new Error('The server did not answer.');
@@ -32,13 +34,7 @@ function ask(method, ...args) {
   return result;
 }
 
-afterAll(async () => {
-  if (!thread) return;
-  ask('close');
-  await thread.terminate();
-});
-
-/** The real server, on a database in memory that the tests of one file share. */
+/** The real server, on a database in memory that all the tests share. */
 export const server = {
   /** As the wearer who is signed in to the app. */
   async call(method, url, body?) {

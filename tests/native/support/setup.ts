@@ -1,4 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
+// As it loads, it arranges to unmount after each test. Loaded by a test file, it would do so for that file alone.
+import '@testing-library/react-native';
 
 import path from 'node:path';
 
@@ -11,12 +13,18 @@ import { resetNetwork } from './network';
 
 // React takes a stack trace for each element that it makes, and jest has raised their depth to 100.
 Error.stackTraceLimit = 10;
+// React reads this clock for each component that it draws, and the preset's mock would keep a record of every call.
+performance.now = Date.now;
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  notificationAsync: jest.fn(async () => {}),
+}));
 
 /**
  * Each file in fakes/ stands in for the package that its path names, such as `@notifee/react-native.ts`.
