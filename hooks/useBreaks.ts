@@ -28,6 +28,11 @@ export function useMinutesSince(instant: Instant): number {
   return useSyncExternalStore(eachSecond, () => wholeMinutes(Date.now() - instant));
 }
 
+/** Redraws only as the instant passes. */
+export function useHasCome(instant: Instant): boolean {
+  return useSyncExternalStore(eachSecond, () => Date.now() >= instant);
+}
+
 export function useOutLimits(): LimitOfBreak {
   const plan = usePlan();
   const notifications = useTable('Notification');

@@ -1,4 +1,4 @@
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { planOf } from '@/lib/domain/records/settings';
 import type { LocalDate } from '@/lib/domain/time/dates';
@@ -16,16 +16,13 @@ export function useNow(): Instant {
 
 /** The present, each second. Only a running timer's own small component should use it. */
 export function useTickingNow(): Instant {
-  const coarse = useNow();
-  const [now, setNow] = useState(Date.now);
-  useLayoutEffect(() => {
-    const tick = (): void => setNow(Date.now());
-    // At once, since an app that was in the background has missed its ticks.
-    tick();
-    const timer = setInterval(tick, SECOND);
+  const [lastTick, setLastTick] = useState(Date.now);
+  useEffect(() => {
+    const timer = setInterval(() => setLastTick(Date.now()), SECOND);
     return () => clearInterval(timer);
-  }, [coarse]);
-  return now;
+  }, []);
+  // An app that was in the background has missed its ticks, but the store's clock catches up at once.
+  return Math.max(lastTick, useNow());
 }
 
 export function useToday(): LocalDate {

@@ -24,11 +24,17 @@ export function useTrackerInView<Value>(select: (state: TrackerState) => Value):
   const screen = useContext(NavigationContext);
   const subscribe = useCallback(
     (check: () => void) => {
+      // Kept here, since asking the navigator is slow, and every hook on every screen would ask at each change.
+      let isInView = screen?.isFocused() ?? true;
       const stops = [
-        screen?.addListener('focus', check),
+        screen?.addListener('blur', () => (isInView = false)),
+        screen?.addListener('focus', () => {
+          isInView = true;
+          check();
+        }),
         useTracker.subscribe(({ account }, { account: before }) => {
           const isOtherHistory = account?.store !== before?.store || account?.isWhole !== before?.isWhole;
-          if (!screen || screen.isFocused() || isOtherHistory) check();
+          if (isInView || isOtherHistory) check();
         }),
       ];
       return () => stops.forEach((stop) => stop?.());

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactNode, type RefObject, useRef, useState } from 'react';
+import { type ReactNode, type RefObject, useDeferredValue, useRef, useState } from 'react';
 import { type ScrollView, StyleSheet, View } from 'react-native';
 
 import { BlankState } from '@/components/ui/BlankState';
@@ -71,6 +71,8 @@ export function Trend({ view, plotHeight, scrollRef }: TrendProps): ReactNode {
 
   const tracked = trackedRange(view);
   const page = usePage(view, place);
+  // The key and the rhythm follow a frame later, so that the bars are drawn first. The zoom button holds the key's row open.
+  const laterPage = useDeferredValue<PreparedPage | null>(page, null);
   const selected = barToRead(page.bars, chosen);
   const isByDay = page.grain === 'day';
   const reachable = { first: earlierOf(page.first, tracked.first), last: tracked.last };
@@ -150,13 +152,14 @@ export function Trend({ view, plotHeight, scrollRef }: TrendProps): ReactNode {
             onPress={press}
             onTurn={turn}
           />
-          <Row gap="none" justify="space-between" style={styles.key}>
-            <ChartKey page={page} />
+          <Row gap="none" style={styles.key}>
+            {laterPage && <ChartKey page={laterPage} />}
             <IconButton
               icon={closeUp ? 'zoom-out' : 'zoom-in'}
               color="inkMuted"
               label={closeUp ? t('Show an even axis') : t('Show a close-up of the goal')}
               onPress={() => setCloseUp(!closeUp)}
+              style={styles.zoom}
               testID="chart-zoom"
             />
           </Row>
@@ -177,11 +180,13 @@ export function Trend({ view, plotHeight, scrollRef }: TrendProps): ReactNode {
         )}
         <ScrollToFit block={block} scrollRef={scrollRef} requests={presses} />
       </View>
-      <ListGroup>
-        <Disclosure title={t('Daily rhythm')} testID="open-rhythm">
-          <Rhythm view={view} first={rhythm.first} last={rhythm.last} chosen={isByDay ? selected.first : null} />
-        </Disclosure>
-      </ListGroup>
+      {laterPage && (
+        <ListGroup>
+          <Disclosure title={t('Daily rhythm')} testID="open-rhythm">
+            <Rhythm view={view} first={rhythm.first} last={rhythm.last} chosen={isByDay ? selected.first : null} />
+          </Disclosure>
+        </ListGroup>
+      )}
     </>
   );
 }
@@ -190,5 +195,6 @@ const styles = StyleSheet.create({
   block: { gap: space.md },
   pager: { marginHorizontal: -space.lg + 1 },
   key: { marginRight: -space.md, marginBottom: -space.sm },
+  zoom: { marginLeft: 'auto' },
   back: { marginTop: space.sm },
 });

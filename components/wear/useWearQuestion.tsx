@@ -1,9 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 
 import { isPullCutShort } from '@/components/shell/sync-summary';
 import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
-import { DAYS_IN_UNDO_BAR, useUndoOffer } from '@/hooks/useUndo';
+import { DAYS_IN_UNDO_BAR, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
+import type { Records } from '@/lib/domain/records/table';
 import { DAY } from '@/lib/domain/time/units';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';
@@ -23,18 +24,17 @@ interface WearQuestion {
   isOld?: boolean;
 }
 
-/** What the wear log would like to know, or null. No figure and no alert waits for the answer. */
-export function useWearQuestion(view: WearView): WearQuestion | null {
-  const records = useAllRecords();
-  const offer = useUndoOffer((state) => state.offer);
-  const isWhole = useWholeHistory();
-  const clock = { now: view.now, clockOffset: useTracker(({ account }) => account?.sync.clockOffset) };
-  // On a device that has lain unused, the first pull usually brings the taps that seem to be missing.
-  const hasTriedSync = useTracker(
-    (state) => isDeviceOnly(state) || (state.connection !== 'unknown' && !isPullCutShort(state)),
-  );
-  if (!records || !isWhole) return null;
+interface Situation {
+  view: WearView;
+  records: Records;
+  offer: UndoOffer | null;
+  clockOffset: number | undefined;
+  /** On a device that has lain unused, the first pull usually brings the taps that seem to be missing. */
+  hasTriedSync: boolean;
+}
 
+function questionIn({ view, records, offer, clockOffset, hasTriedSync }: Situation): WearQuestion | null {
+  const clock = { now: view.now, clockOffset };
   const mistimed = mistimedTaps(records, clock);
   if (mistimed.length > 0) return { card: <WrongClockQuestion view={view} taps={mistimed} trueNow={trueNow(clock)} /> };
   const missing = missingTapToOffer(view);
@@ -46,4 +46,18 @@ export function useWearQuestion(view: WearView): WearQuestion | null {
     card: <ForgottenQuestion view={view} forgotten={forgotten} linksToLog />,
     isOld: view.now - forgotten.to > DAY,
   };
+}
+
+/** What the wear log would like to know, or null. No figure and no alert waits for the answer. */
+export function useWearQuestion(view: WearView): WearQuestion | null {
+  const records = useAllRecords();
+  const isWhole = useWholeHistory();
+  const offer = useUndoOffer((state) => state.offer);
+  const clockOffset = useTracker(({ account }) => account?.sync.clockOffset);
+  const hasTriedSync = useTracker(
+    (state) => isDeviceOnly(state) || (state.connection !== 'unknown' && !isPullCutShort(state)),
+  );
+  // A tap is drawn first. These lag as one, since an old view with new records would ask about the tap just made.
+  const situation = useDeferredValue(records && isWhole ? { view, records, offer, clockOffset, hasTriedSync } : null);
+  return situation && questionIn(situation);
 }

@@ -7,8 +7,9 @@ import { Screen } from '@/components/ui/Screen';
 import { SentenceTitle } from '@/components/ui/TitleBlock';
 import { Dashboard } from '@/components/wear/Dashboard';
 import { useConventions, useToday } from '@/hooks/useClock';
-import { useMinutesSince, useCurrentBreak } from '@/hooks/useBreaks';
+import { useCurrentBreak, useHasCome } from '@/hooks/useBreaks';
 import { useWearView } from '@/hooks/useRecords';
+import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { t } from '@/lib/domain/language';
 import { formatDate } from '@/lib/domain/time/format';
 import { DAY } from '@/lib/domain/time/units';
@@ -19,21 +20,31 @@ import { outlookOf } from '@/lib/domain/wear/days/outlook';
 /** On a narrower screen the date would wrap whenever the badge beside it grew. */
 const LONG_DATE_WIDTH = 375;
 
-export default function TodayScreen(): ReactNode {
+interface ShownBreak {
+  lastOut: RunningBreak | null;
+  /** Null a day after its alert too. The side shown then means little, and the question below will settle it. */
+  running: RunningBreak | null;
+  isOverLimit: boolean;
+}
+
+function useShownBreak(): ShownBreak {
+  const lastOut = useCurrentBreak();
+  const running = useHasCome((lastOut?.alertAt ?? Infinity) + DAY) ? null : lastOut;
+  return { lastOut, running, isOverLimit: useHasCome(running?.limitAt ?? Infinity) };
+}
+
+function Today(): ReactNode {
   const view = useWearView();
   const { width, fontScale } = useWindowDimensions();
   const today = formatDate(useToday(), width < LONG_DATE_WIDTH * fontScale ? 'withWeekday' : 'long', useConventions());
   const outlook = view && outlookOf(view);
-  const lastOut = useCurrentBreak();
-  // A day after a tap, the side shown means little, and the question below will settle it.
+  const { lastOut, running, isOverLimit } = useShownBreak();
   const isLeftIn = outlook?.state.side === 'in' && outlook.day.kind === 'unconfirmed' && !outlook.day.notCounted;
-  const wasAway = isLeftIn || (view && lastOut && view.now - lastOut.alertAt >= DAY);
-  const running = wasAway ? null : lastOut;
-  const isOverLimit = useMinutesSince(running?.limitAt ?? Infinity) >= 0;
+  const wasAway = isLeftIn || (lastOut && !running);
   const changeDay = view && outlook?.state.side === 'in' ? changeDayHeadline(view.treatment) : null;
   const headline = wasAway ? t('Welcome back.') : (changeDay ?? (outlook && headlineOf(outlook, isOverLimit)));
   return (
-    <Screen backdrop={isOverLimit ? 'flushed' : lastOut ? 'clay' : 'sage'}>
+    <>
       <SentenceTitle
         eyebrow={today}
         title={headline ?? t('Welcome.')}
@@ -41,6 +52,16 @@ export default function TodayScreen(): ReactNode {
         trailing={<SyncBadge />}
       />
       <NeedsPlan recent>{view && outlook && <Dashboard view={view} outlook={outlook} running={running} />}</NeedsPlan>
+    </>
+  );
+}
+
+/** The content reads the store for itself, so that a tap does not redraw the scroll view around it. */
+export default function TodayScreen(): ReactNode {
+  const { lastOut, isOverLimit } = useShownBreak();
+  return (
+    <Screen backdrop={isOverLimit ? 'flushed' : lastOut ? 'clay' : 'sage'}>
+      <Today />
     </Screen>
   );
 }
