@@ -2,7 +2,7 @@
  * What a right code does. It proves that someone owns an address, but not that they made the unconfirmed account
  * which has that address: its author may have mistyped their own.
  */
-import type { AccountUser, CodeSignIn, SignInReply } from '@/lib/domain/account/account';
+import type { AccountUser, CodeSignIn, MailedCode, SignInReply } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import type { Instant } from '@/lib/domain/time/units';
 import type { Context } from '../context';
@@ -11,7 +11,7 @@ import type { User } from '../db/schema';
 import { accountUser, createUser, findUser, lockUsers, updateUser } from '../db/users';
 import { HttpError } from '../http/errors';
 import { forgetMailTo } from '../mail/outbox';
-import { type MailedCode, withCode } from './codes';
+import { withCode } from './codes';
 import { checkInvite } from './invites';
 import { ownerOfPassword } from './passwords';
 import { lockSignedInUser, startSignIn } from './sign-ins';

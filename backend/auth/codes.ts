@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 
-import { CODE_LENGTH, type CodeReply } from '@/lib/domain/account/account';
+import { CODE_LENGTH, type CodeReply, type MailedCode } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { Context } from '../context';
@@ -11,11 +11,6 @@ import { codeLetter } from '../mail/letters';
 import { areNewAddressesPaused, refundTry, spendNewAddressMail, spendTry } from './throttle';
 
 export const CODE_LIFE = 10 * MINUTE;
-
-export interface MailedCode {
-  email: string;
-  code: string;
-}
 
 function hashesOf({ tokens }: Context, { email, code }: MailedCode): { address_hash: string; code_hash: string } {
   return { address_hash: tokens.digest('address', email), code_hash: tokens.digest('code', `${email} ${code}`) };

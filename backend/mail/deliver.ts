@@ -26,14 +26,15 @@ function retryDelay(attempts: number, lateness: number): number {
   return Math.min(5 * SECOND * 2 ** (attempts - 1), lateness / 10);
 }
 
-interface Attempt {
-  email: string;
+interface Attempt extends WantedMail {
+  user: User;
   language: Language;
-  mail: WantedMail;
   letter: Letter;
   /** Counting this one. */
   attempts: number;
 }
+
+type LogState = Tables['mail_log']['state'];
 
 async function readRecipient(database: Database, { id: userId, email_verified }: User): Promise<Recipient | null> {
   const records = new LiveRecords(database, userId);
@@ -56,8 +57,7 @@ async function review(database: Database, user: User, now: Instant): Promise<Att
       if (logged && logged.state !== 'retrying') continue;
       const at = Math.max(mail.dueAt, logged ? logged.at + retryDelay(logged.attempts, mail.lateness) : 0);
       const { letter } = mail;
-      if (letter && at <= now)
-        return { email: user.email, language, mail, letter, attempts: (logged?.attempts ?? 0) + 1 };
+      if (letter && at <= now) return { ...mail, letter, user, language, attempts: (logged?.attempts ?? 0) + 1 };
       nextLook = Math.min(nextLook, at);
     }
   }
@@ -75,57 +75,53 @@ function nextAttempt(context: Context, userId: string): Promise<Attempt | null> 
   });
 }
 
-function stateAfter({ mail, attempts }: Attempt, delivery: Delivery, now: Instant): Tables['mail_log']['state'] {
+function stateAfter({ dueAt, lateness, attempts }: Attempt, delivery: Delivery, now: Instant): LogState {
   if (delivery === 'sent') return 'sent';
-  const retryIsInTime = now + retryDelay(attempts, mail.lateness) < mail.dueAt + mail.lateness;
+  const retryIsInTime = now + retryDelay(attempts, lateness) < dueAt + lateness;
   const allowed = { deferred: MAX_ATTEMPTS, unconfirmed: MAX_UNCONFIRMED_ATTEMPTS, refused: 1 }[delivery];
   return attempts < allowed && retryIsInTime ? 'retrying' : 'failed';
 }
 
-function writeLog(transaction: Database, entry: Tables['mail_log']): Promise<void> {
-  return putRow(transaction, 'mail_log', ['user_id', 'key'], entry);
+function writeLog(
+  transaction: Database,
+  { user, key, attempts }: Attempt,
+  state: LogState,
+  at: Instant,
+): Promise<void> {
+  return putRow(transaction, 'mail_log', ['user_id', 'key'], { user_id: user.id, key, state, attempts, at });
 }
 
 /**
  * Judges the mail once more, as reaching the mail server can take seconds, and answers whether it is to go.
  * It is logged as sent before it is, so that neither a crash nor a second server can send it again.
  */
-async function commitTo(context: Context, userId: string, { mail: { key }, attempts }: Attempt): Promise<boolean> {
-  const isToGo = await withUserLocked(context, userId, async (transaction, user) => {
+async function commitTo(context: Context, attempt: Attempt): Promise<boolean> {
+  const isToGo = await withUserLocked(context, attempt.user.id, async (transaction, user) => {
     const at = context.now();
     const next = await review(transaction, user, at);
-    if (typeof next === 'number' || next.mail.key !== key) return false;
-    await writeLog(transaction, { user_id: userId, key, state: 'sent', attempts, at });
+    if (typeof next === 'number' || next.key !== attempt.key) return false;
+    await writeLog(transaction, attempt, 'sent', at);
     return true;
   });
   return isToGo ?? false;
 }
 
 /** Answers null if the account has gone. */
-function logAttempt(
-  context: Context,
-  userId: string,
-  attempt: Attempt,
-  delivery: Delivery,
-  committed: boolean,
-): Promise<true | null> {
-  const { key, notification } = attempt.mail;
+function logAttempt(context: Context, attempt: Attempt, delivery: Delivery, committed = false): Promise<true | null> {
+  const { key, notification } = attempt;
   const at = context.now();
   const state = stateAfter(attempt, delivery, at);
-  return withUserLocked<true>(context, userId, async (transaction, user) => {
-    const logged = await transaction.db
-      .selectFrom('mail_log')
-      .select('state')
-      .where((row) => row.and({ user_id: userId, key }))
-      .executeTakeFirst();
+  return withUserLocked<true>(context, attempt.user.id, async (transaction, user) => {
+    const log = transaction.db.selectFrom('mail_log').select('state').where('user_id', '=', user.id);
+    const logged = await log.where('key', '=', key).executeTakeFirst();
     // Another server took the mail over while this one was stalled.
     if (logged?.state === 'sent' && !committed) return true;
     if (notification && state === 'sent') {
       // Only the last overrun that was mailed decides whether the next is a new one.
       const overruns = transaction.db.deleteFrom('mail_log').where('key', 'like', `${OVERRUN_KEY_PREFIX}%`);
-      await overruns.where('user_id', '=', userId).execute();
+      await overruns.where('user_id', '=', user.id).execute();
     }
-    await writeLog(transaction, { user_id: userId, key, state, attempts: attempt.attempts, at });
+    await writeLog(transaction, attempt, state, at);
     if (notification && state !== 'retrying') {
       // The smallest later stamp, so that whatever the wearer did meanwhile outranks it.
       const { id, updatedAt, data } = notification;
@@ -136,18 +132,17 @@ function logAttempt(
   });
 }
 
-async function send(context: Context, userId: string, attempt: Attempt): Promise<void> {
-  const { email, mail, letter } = attempt;
-  const links = { app: `${context.publicUrl()}/`, unsubscribe: unsubscribeLink(context, userId) };
-  const id = sha256(`${userId} ${mail.key}`).slice(0, 32);
+async function send(context: Context, attempt: Attempt): Promise<void> {
+  const { user, key, letter } = attempt;
+  const links = { app: `${context.publicUrl()}/`, unsubscribe: unsubscribeLink(context, user.id) };
+  const id = sha256(`${user.id} ${key}`).slice(0, 32);
   let committing: Promise<boolean> | undefined;
-  const delivery = await context.sendMail(email, { ...letter, links, id }, async () => {
-    if (!(await (committing = commitTo(context, userId, attempt)))) throw new Error('The mail is no longer wanted.');
+  const delivery = await context.sendMail(user.email, { ...letter, links, id }, async () => {
+    if (!(await (committing = commitTo(context, attempt)))) throw new Error('The mail is no longer wanted.');
   });
   const committed = await committing;
   if (committed === false) return;
-  if (!(await logAttempt(context, userId, attempt, delivery, committed ?? false)))
-    await forgetMailTo(context.settings, email);
+  if (!(await logAttempt(context, attempt, delivery, committed))) await forgetMailTo(context.settings, user.email);
 }
 
 /** Sends what is due to a wearer whose lease the caller holds. */
@@ -155,6 +150,6 @@ export async function deliverTo(context: Context, userId: string): Promise<void>
   for (;;) {
     const attempt = await nextAttempt(context, userId);
     if (!attempt) return;
-    await inLanguage(attempt.language, () => send(context, userId, attempt));
+    await inLanguage(attempt.language, () => send(context, attempt));
   }
 }

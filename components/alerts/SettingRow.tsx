@@ -41,8 +41,7 @@ function SettingSheet(props: SettingRowProps & { onClose(): void }): ReactNode {
     <FormSheet title={title} form={form} onClose={onClose} saveID="save-setting">
       {label ? (
         <FormTextField
-          control={form.control}
-          name="value"
+          {...form.text('value')}
           label={label}
           hint={hint}
           keypad="number"

@@ -1,17 +1,38 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { quickTapWays } from '@/components/alerts/quick-tap-ways';
 import { ShadeTimerRow } from '@/components/alerts/ShadeTimerRow';
-import { TapLinkRow } from '@/components/alerts/TapLinkRow';
 import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { TitleBlock } from '@/components/ui/TitleBlock';
 import { notifications } from '@/lib/device/alerts/notifications';
+import { tapLinks } from '@/lib/device/outside/links';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
-import { t } from '@/lib/domain/language';
-import { LINK_ACTIONS } from '@/lib/domain/outside/links';
+import { type Phrase, t } from '@/lib/domain/language';
+import { LINK_ACTIONS, type LinkAction } from '@/lib/domain/outside/links';
+import { space } from '@/theme/tokens';
+
+const PURPOSES: Record<LinkAction, Phrase> = {
+  in: () => t('In', { context: 'aligners are in' }),
+  out: () => t('Out', { context: 'aligners are out' }),
+  toggle: () => t('Toggle: whichever is next'),
+};
+
+/** A link to copy. It is no button, since following it would record a tap. */
+function TapLinkRow({ action }: { action: LinkAction }): ReactNode {
+  return (
+    <View style={{ paddingVertical: space.md }}>
+      <Text variant="caption">{PURPOSES[action]()}</Text>
+      <Text variant="label" selectable testID={`link-${action}`}>
+        {tapLinks.root + action}
+      </Text>
+    </View>
+  );
+}
 
 export default function QuickTapsScreen(): ReactNode {
   const { builtIn, byLink } = quickTapWays();

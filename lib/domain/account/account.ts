@@ -104,6 +104,7 @@ export function inviteIn(text: string): string | undefined {
 }
 
 export type SignUp = z.output<typeof signUpSchema>;
+export type MailedCode = z.output<typeof mailedCodeSchema>;
 export type CodeSignIn = z.output<typeof codeSignInSchema>;
 export type IdentityProof = z.output<typeof identityProofSchema>;
 export type AccountUser = z.output<typeof accountUserSchema>;

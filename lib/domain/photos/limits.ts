@@ -20,13 +20,8 @@ export const MAX_IMPORT = 50;
 
 export const MAX_MEDIA_BYTES = 15 * MB;
 
-export interface Quota {
-  bytes: number;
-  count: number;
-}
-
 /** A photo every day for five years takes about a quarter of this. */
-export const MEDIA_QUOTA: Quota = { bytes: 2048 * MB, count: 10_000 };
+export const MEDIA_QUOTA = { bytes: 2048 * MB, count: 10_000 } as const;
 
 export const FRAME_RATE = { min: 1, max: 30 } as const;
 export const MAX_FRAMES = 300;

@@ -45,7 +45,7 @@ function morningBefore(date: LocalDate, events: readonly DatedCare[]): PlannedRe
     };
   };
   const id = `appointment-${dueDate}`;
-  return { id, kind: 'appointment', dueDate, minuteOfDay: REMINDER_MINUTE_OF_DAY, namesTheDay: true, wording };
+  return { id, kind: 'appointment', dueDate, minuteOfDay: REMINDER_MINUTE_OF_DAY, holdsFor: 'its-date', wording };
 }
 
 /** Before an appointment at 00:30, this falls on the evening before. */
@@ -56,8 +56,7 @@ function shortlyBefore(date: LocalDate, time: number, events: readonly DatedCare
     kind: 'appointment',
     dueDate: minute < 0 ? addDays(date, -1) : date,
     minuteOfDay: minute < 0 ? minute + DAY / MINUTE : minute,
-    namesTheDay: false,
-    holdsForMs: APPOINTMENT_LEAD,
+    holdsFor: APPOINTMENT_LEAD,
     wording: (conventions) => ({
       title: t('{appointment} at {time}', {
         appointment: appointmentName(events),

@@ -3,6 +3,7 @@ import { sentences, t } from '../language';
 import type { ReminderSettings } from '../records/reminders';
 import { addDays, addMonths, daysBetween, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
 import { formatDate } from '../time/format';
+import { DAY } from '../time/units';
 import { afterWearing } from '../treatment/pauses';
 import type { Treatment } from '../treatment/treatment';
 import type { DatedCare } from './appointments';
@@ -87,7 +88,7 @@ export function careReminders(
       if (nextAnchor && dueDate >= nextAnchor) return;
       if (dueDate < from) continue;
       const id = `${kind}-${dueDate}`;
-      reminders.set(dueDate, { id, kind, dueDate, minuteOfDay: REMINDER_MINUTE_OF_DAY, namesTheDay: false, wording });
+      reminders.set(dueDate, { id, kind, dueDate, minuteOfDay: REMINDER_MINUTE_OF_DAY, holdsFor: DAY, wording });
     }
   });
   return [...reminders.values()];

@@ -76,7 +76,7 @@ function reminderOf(id: string, dueDate: LocalDate, minuteOfDay: number, changes
     kind: 'change_due',
     dueDate,
     minuteOfDay,
-    namesTheDay: true,
+    holdsFor: 'its-date',
     // A series begins by its date, so its first day has nothing to mark.
     ...(date === dueDate &&
       number !== null &&

@@ -25,9 +25,7 @@ export interface Reminder {
 /** A reminder before it has a zone. Its words wait until it is known to be wanted, as formatting dates is slow. */
 export interface PlannedReminder extends Pick<Reminder, 'id' | 'kind' | 'dueDate' | 'change'> {
   minuteOfDay: number;
-  /** Its words hold only on its own date. */
-  namesTheDay: boolean;
-  /** Otherwise they hold for this long after it fires, or for a day. */
-  holdsForMs?: number;
+  /** How long after it fires its words are true. Those that say "today" or "tomorrow" hold only on its own date. */
+  holdsFor: number | 'its-date';
   wording(conventions: Conventions): Pick<Reminder, 'title' | 'body'>;
 }

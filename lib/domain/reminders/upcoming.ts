@@ -1,6 +1,6 @@
 /** The change, care and appointment reminders that are wanted. The device and the server's mail both use this list. */
 import { type Conventions, NEUTRAL_CONVENTIONS } from '../time/format';
-import { DAY, type Instant } from '../time/units';
+import type { Instant } from '../time/units';
 import { dateAt, dayBounds, instantAt, type Zone } from '../time/zones';
 import { treatmentOn } from '../treatment/day';
 import { appointmentReminders } from './appointments';
@@ -34,11 +34,11 @@ export function upcomingReminders(
   const reminders: Reminder[] = [];
   // Every later toothbrush or cleaning shares the first one's wording, so it is worked out once.
   const worded = new Map<PlannedReminder['wording'], Pick<Reminder, 'title' | 'body'>>();
-  for (const { id, kind, dueDate, change, minuteOfDay, namesTheDay, holdsForMs, wording } of planned) {
+  for (const { id, kind, dueDate, change, minuteOfDay, holdsFor, wording } of planned) {
     if (reminders.length === limit) break;
     const fireAt = instantAt({ date: dueDate, minuteOfDay }, zone);
     if (fireAt <= after || treatmentOn(treatment, dueDate).paused) continue;
-    const expiresAt = namesTheDay ? dayBounds(dueDate, zone).to : fireAt + (holdsForMs ?? DAY);
+    const expiresAt = holdsFor === 'its-date' ? dayBounds(dueDate, zone).to : fireAt + holdsFor;
     if (!worded.has(wording)) worded.set(wording, wording(conventions));
     const { title, body } = worded.get(wording)!;
     reminders.push({ id, kind, dueDate, fireAt, expiresAt, title, body, change });
