@@ -1,5 +1,6 @@
 // Every repair of the wear log is saved through here, so that each shows its days before and after and can be undone.
 import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
+import type { Change } from '@/lib/domain/records/entities';
 import type { Records } from '@/lib/domain/records/table';
 import { type DayChange, dayChanges } from '@/lib/domain/wear/days/changes';
 
@@ -31,21 +32,34 @@ export function useRepairForm(onSaved: () => void): RepairForm {
   };
 }
 
-function tryOut(repair: Edit, records: Records, moment: Pick<Occasion, 'now' | 'deviceZone'>): DayChange[] {
+type Outcome<Result> = (records: Records, changes: Change[], occasion: Occasion) => Result;
+
+function tryOut<Result>(
+  edit: Edit,
+  records: Records,
+  moment: Pick<Occasion, 'now' | 'deviceZone'>,
+  read: Outcome<Result>,
+): Result | null {
   let ids = 0;
-  const occasion = { ...moment, deviceId: '', newId: () => `unsaved-${ids++}` };
+  // Any id will do for a record that is never saved, but stages take theirs from it, so it has to be a UUID.
+  const newId = (): string => `ffffffff-ffff-4fff-8fff-${String(ids++).padStart(12, '0')}`;
+  const occasion = { ...moment, deviceId: '', newId };
   try {
-    return dayChanges(records, repair(records, occasion), occasion);
+    return read(records, edit(records, occasion), occasion);
   } catch (error) {
     // A form that is half filled in is often refused. Save says why.
-    if (error instanceof Refusal) return [];
+    if (error instanceof Refusal) return null;
     throw error;
   }
 }
 
-/** What a repair would do if it were saved now. */
-export function usePreview(repair: Edit | null): DayChange[] {
+/** What any edit would do if it were saved now, as `read` tells it from the changes. Null if it would be refused. */
+export function useTrial<Result>(edit: Edit | null | undefined, read: Outcome<Result>): Result | null {
   const records = useAllRecords();
   const moment = { now: useNow(), deviceZone: useDeviceZone() };
-  return repair && records ? tryOut(repair, records, moment) : [];
+  return edit && records ? tryOut(edit, records, moment, read) : null;
+}
+
+export function usePreview(repair: Edit | null): DayChange[] {
+  return useTrial(repair, dayChanges) ?? [];
 }

@@ -13,7 +13,7 @@ import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
 import { formatAmount, readAmount } from '@/lib/domain/money/amounts';
 import { CURRENCY_CODES } from '@/lib/domain/money/currencies';
-import { blankExpense, expenseAsTyped, instalmentsField, typedExpenseSchema } from '@/lib/domain/money/expense-form';
+import { blankExpense, expenseAsTyped, typedExpenseSchema } from '@/lib/domain/money/expense-form';
 import { addExpense, changeExpense, type ExpenseRow } from '@/lib/domain/money/expenses';
 import { deleteRecord } from '@/lib/domain/records/changed-fields';
 import { EXPENSE_CATEGORIES } from '@/lib/domain/records/expenses';
@@ -48,8 +48,7 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
   const { amount, currency, date, refund, repeats } = typed;
   const reading = readAmount(amount, currency, conventions);
   const written = (amountMinor: number): string => formatAmount(amountMinor, currency, conventions);
-  const count = instalmentsField.safeParse(typed.instalments).data;
-  const lastDate = count && formatDate(addMonths(date, count - 1), 'withYear', conventions);
+  const count = form.entry?.instalments;
 
   const askToDelete = async (id: string): Promise<void> => {
     if (await confirmDelete(t('Delete this expense?'))) await form.save(deleteRecord('Expense', id));
@@ -105,10 +104,10 @@ export function ExpenseSheet({ expense, usualCurrency, onSaved, onClose }: Expen
           label={t('Number of payments')}
           keypad="number"
           hint={
-            lastDate && reading.ok
+            count && reading.ok
               ? t('{amount} in all. The last is on {date}.', {
                   amount: written(count * reading.amountMinor),
-                  date: lastDate,
+                  date: formatDate(addMonths(date, count - 1), 'withYear', conventions),
                 })
               : t('Count this one too.', { context: 'a payment' })
           }

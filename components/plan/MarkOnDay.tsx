@@ -14,7 +14,7 @@ import { isJoiningStart, markStarted, unmarkStarted } from '@/lib/domain/treatme
 import { saveMove } from '@/lib/domain/treatment/edits/stage-patches';
 import type { TreatmentSeries } from '@/lib/domain/treatment/treatment';
 
-import { useOutcome } from './NextChangePreview';
+import { useEffectsOf } from './NextChangePreview';
 import { markChange } from './one-tap-edits';
 
 interface MarkButtonProps {
@@ -24,7 +24,7 @@ interface MarkButtonProps {
 }
 
 export function MarkButton({ series, number, date }: MarkButtonProps): ReactNode {
-  const { effects } = useOutcome(saveMove(series.id, markStarted(number, date)));
+  const effects = useEffectsOf(saveMove(series.id, markStarted(number, date)));
   return (
     <Stack gap="xs">
       <Button
@@ -47,7 +47,7 @@ export function StartRow({ day }: { day: CalendarDay }): ReactNode {
   const title = describeStart(day);
   const unmark =
     aligner?.startMarked && !isJoiningStart(series, aligner) && saveMove(series.id, unmarkStarted(aligner));
-  const { effects } = useOutcome(unmark || (() => []));
+  const effects = useEffectsOf(unmark || null);
   if (!unmark) {
     const unmarked = aligner?.estimated ? t('Estimated') : t('As planned');
     return (

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
+import { FIGURE, WithFigure } from '@/components/ui/Sentence';
 import { Tappable } from '@/components/ui/Tappable';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
@@ -27,30 +28,6 @@ interface SummaryProps {
   treatment: Treatment;
   /** Keeps the figures' test ids apart from Today's, which stays mounted under other screens. */
   idPrefix: string;
-}
-
-/** Holds a figure's place in a message, wherever the language puts it. */
-const FIGURE = '\uFFFC';
-
-interface WithFigureProps {
-  variant: 'label' | 'caption';
-  words: string;
-  figure: number;
-  testID: string;
-}
-
-/** A line in which one figure has an id of its own. */
-function WithFigure({ variant, words, figure, testID }: WithFigureProps): ReactNode {
-  const [before, after] = words.split(FIGURE);
-  return (
-    <Text variant={variant}>
-      {before}
-      <Text variant={variant} testID={testID}>
-        {figure}
-      </Text>
-      {after}
-    </Text>
-  );
 }
 
 function SeriesProgress({

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
-import { Sentence } from '@/components/ui/Sentence';
+import { FIGURE, Sentence, WithFigure } from '@/components/ui/Sentence';
 import { LARGE_TYPE_SCALE, Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
@@ -22,8 +22,6 @@ import { type Working, WorkingSheet } from './WorkingSheet';
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */
 const NARROWEST_CARD = 136;
 const NARROW_FIGURE = 22;
-/** Holds the rate's place in its sentence, wherever the language puts it, as the rate is an element of its own. */
-const RATE_SLOT = '\uFFFC';
 
 interface CardProps {
   view: WearView;
@@ -75,21 +73,15 @@ function AverageCard({ view, comparison, onPress, isDense }: CardProps & { isDen
 function DaysCard({ view, comparison: { current }, onPress }: CardProps): ReactNode {
   const { colors } = useTheme();
   const shares = sharesOf(view, current);
-  const [beforeRate, afterRate] = t('{unit, select, night {{rate} of nights met} other {{rate} of days met}}', {
+  const daysMet = t('{unit, select, night {{rate} of nights met} other {{rate} of days met}}', {
     unit: unitOf(current),
-    rate: RATE_SLOT,
+    rate: FIGURE,
     context: 'share of days with the goal met',
-  }).split(RATE_SLOT);
+  });
   return (
     <Card onPress={onPress} accessibilityHint={t('Shows how this is worked out')} testID="days-card">
       <Row wrap gap="xs" align="baseline" justify="space-between">
-        <Text variant="label">
-          {beforeRate}
-          <Text variant="label" testID="hit-rate">
-            {formatRate(hitRate(current))}
-          </Text>
-          {afterRate}
-        </Text>
+        <WithFigure variant="label" words={daysMet} figure={formatRate(hitRate(current))} testID="hit-rate" />
         {/* The 30-day card counts the days that were not logged. */}
         <Text variant="caption">{sharesLine(shares.filter(({ standing }) => standing !== 'unlogged'))}</Text>
       </Row>

@@ -25,3 +25,27 @@ export function Sentence({ children, ...rest }: Omit<TextProps, 'children'> & { 
     </Text>
   );
 }
+
+/** Holds a figure's place in a message, wherever the language puts it. */
+export const FIGURE = '\uFFFC';
+
+interface WithFigureProps {
+  variant: 'label' | 'caption';
+  words: string;
+  figure: number | string;
+  testID: string;
+}
+
+/** A line in which one figure has an id of its own. */
+export function WithFigure({ variant, words, figure, testID }: WithFigureProps): ReactNode {
+  const [before, after] = words.split(FIGURE);
+  return (
+    <Text variant={variant}>
+      {before}
+      <Text variant={variant} testID={testID}>
+        {figure}
+      </Text>
+      {after}
+    </Text>
+  );
+}

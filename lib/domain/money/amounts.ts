@@ -34,38 +34,28 @@ function isSignOf(text: string, { code, signs }: Currency): boolean {
   return signs.some((known) => sign.endsWith(known) && name.startsWith(sign.slice(0, -known.length)));
 }
 
-/** The digits before and after the decimal mark, or null when only the device could say which mark it is and does not. */
-function splitAtDecimalMark(digits: string, currency: Currency, style: NumberStyle): [string, string] | null {
+function readDigits(digits: string, { code, decimals }: Currency, style: NumberStyle): AmountReading {
   const at = Math.max(digits.lastIndexOf('.'), digits.lastIndexOf(','));
-  if (ONE_GROUP_OR_FRACTION.test(digits) && currency.decimals === 3) {
-    const mark = decimalMarkOf(style);
-    if (!mark) return null;
-    if (mark !== digits[at]) return [digits, ''];
-  } else if (at < 0 || GROUPED.test(digits)) {
-    return [digits, ''];
+  let hasFraction = at >= 0 && !GROUPED.test(digits);
+  if (ONE_GROUP_OR_FRACTION.test(digits)) {
+    const [mark, larger] = [decimalMarkOf(style), digits.replace(/\D/, '')];
+    // With the device's own decimal mark, `19.999` is as likely a slip for 19.99 as it is thousands.
+    if (decimals === 2 && digits[at] === mark)
+      return refused(
+        t('Did you mean {smaller} or {larger}? Type the one that you mean.', { smaller: digits.slice(0, -1), larger }),
+      );
+    // With three decimal places both readings are good, and only the device can say which mark this is.
+    if (decimals === 3 && !mark)
+      return refused(
+        t('{typed} could mean two amounts. Type {larger} for the larger or {smaller} for the smaller.', {
+          typed: digits,
+          larger,
+          smaller: `${digits}0`,
+        }),
+      );
+    hasFraction = decimals === 3 && digits[at] === mark;
   }
-  return [digits.slice(0, at), digits.slice(at + 1)];
-}
-
-function readDigits(digits: string, currency: Currency, style: NumberStyle): AmountReading {
-  const { code, decimals } = currency;
-  // With the device's own decimal mark, `19.999` is as likely a slip for 19.99 as it is thousands.
-  if (decimals === 2 && ONE_GROUP_OR_FRACTION.test(digits) && digits.at(-4) === decimalMarkOf(style)) {
-    const [smaller, larger] = [digits.slice(0, -1), digits.replace(/\D/, '')];
-    return refused(t('Did you mean {smaller} or {larger}? Type the one that you mean.', { smaller, larger }));
-  }
-  const split = splitAtDecimalMark(digits, currency, style);
-  if (!split) {
-    const larger = digits.replace(/\D/, '');
-    return refused(
-      t('{typed} could mean two amounts. Type {larger} for the larger or {smaller} for the smaller.', {
-        typed: digits,
-        larger,
-        smaller: `${digits}0`,
-      }),
-    );
-  }
-  const [whole, fraction] = split;
+  const [whole, fraction] = hasFraction ? [digits.slice(0, at), digits.slice(at + 1)] : [digits, ''];
   if (!GROUPED.test(whole) || /\D/.test(fraction) || (fraction && whole.includes(digits[whole.length])))
     return refused(t('The separators in that amount are unclear. Type it without thousands separators.'));
   if (/[1-9]/.test(fraction.slice(decimals)))
@@ -78,10 +68,6 @@ function readDigits(digits: string, currency: Currency, style: NumberStyle): Amo
 
   // Joined as text, since 19.99 * 100 is not 1999 in floating point.
   const minor = Number(whole.replace(/\D/g, '') + fraction.padEnd(decimals, '0').slice(0, decimals));
-  return checkedAmount(minor);
-}
-
-function checkedAmount(minor: number): AmountReading {
   const checked = expenseSchema.shape.amountMinor.safeParse(minor);
   return checked.success ? { ok: true, amountMinor: checked.data } : refused(checked.error.issues[0].message);
 }

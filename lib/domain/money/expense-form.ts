@@ -4,11 +4,11 @@ import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory, expenseSchema }
 import { wholeNumberField } from '../records/fields';
 import type { LocalDate } from '../time/dates';
 import type { Conventions } from '../time/format';
-import { typedNumber } from '../typed-numbers';
+import { readShown } from '../typed-numbers';
 import { amountAsTyped, readAmount } from './amounts';
 import { categoryOf } from './expenses';
 
-export const instalmentsField = typedNumber(wholeNumberField({ min: 2, max: 60 }, 'payments'));
+const instalmentsField = wholeNumberField({ min: 2, max: 60 }, 'payments');
 
 interface TypedExpense extends Pick<Expense, 'currency' | 'date' | 'note'> {
   refund: boolean;
@@ -48,10 +48,9 @@ export function typedExpenseSchema(
     })
     .transform(({ amount, note, refund, repeats, instalments, ...rest }, context) => {
       const reading = readAmount(amount, rest.currency, conventions);
-      const { data: count = 1, error } = repeats ? instalmentsField.safeParse(instalments) : {};
+      const count = repeats ? readShown(instalmentsField, 'instalments', instalments, context) : 1;
       if (!reading.ok) context.addIssue({ code: 'custom', path: ['amount'], message: reading.message });
-      if (error) context.addIssue({ code: 'custom', path: ['instalments'], message: error.issues[0].message });
-      if (!reading.ok || error) return z.NEVER;
+      if (!reading.ok) return z.NEVER;
       const data = { ...rest, amountMinor: reading.amountMinor, note: note || null, refund: refund || undefined };
       return { data, instalments: count };
     });

@@ -106,6 +106,21 @@ function finishTitle({ kind, stints, alignerCount }: TreatmentSeries): string {
     : t('By the plan, you have finished all {count}.', { count: alignerCount, context: 'aligners' });
 }
 
+function averagedLines(average: Average & { averageMs: number }): string[] {
+  const [worn, count] = [formatDuration(average.averageMs), average.days.length];
+  if (average.byNight)
+    return [
+      t('You averaged {worn} a night over {count, plural, one {# counted night} other {# counted nights}}.', {
+        worn,
+        count,
+      }),
+    ];
+  return [
+    t('You averaged {worn} a day over {count, plural, one {# counted day} other {# counted days}}.', { worn, count }),
+    ...doubtsAbout(average, []),
+  ];
+}
+
 /** For a series that ended on `end`. With no view, which needs the whole history, it gives the days alone. */
 export function finishFacts(
   treatment: Treatment,
@@ -115,30 +130,9 @@ export function finishFacts(
 ): Facts {
   const { startDate, stints } = series;
   const days = unpausedDays(treatment, startDate, end);
-  const lines = [
-    stints[0]?.estimated
-      ? t('It took about {days, plural, one {# day} other {# days}}.', { days })
-      : t('It took {days, plural, one {# day} other {# days}}.', { days }),
-  ];
+  const took = stints[0]?.estimated
+    ? t('It took about {days, plural, one {# day} other {# days}}.', { days })
+    : t('It took {days, plural, one {# day} other {# days}}.', { days });
   const average = view && averageDuring(view, [{ startDate, until: end }]);
-  if (average) {
-    const [worn, count] = [formatDuration(average.averageMs), average.days.length];
-    if (average.byNight) {
-      lines.push(
-        t('You averaged {worn} a night over {count, plural, one {# counted night} other {# counted nights}}.', {
-          worn,
-          count,
-        }),
-      );
-    } else {
-      lines.push(
-        t('You averaged {worn} a day over {count, plural, one {# counted day} other {# counted days}}.', {
-          worn,
-          count,
-        }),
-        ...doubtsAbout(average, []),
-      );
-    }
-  }
-  return { title: finishTitle(series), lines };
+  return { title: finishTitle(series), lines: [took, ...(average ? averagedLines(average) : [])] };
 }

@@ -44,7 +44,7 @@ function effectsIn(device, edit) {
     deviceZone: device.zone,
     newId: () => device.userId.replace(/^.{8}/, 'ffffffff'),
   };
-  const after = treatmentAfter(edit(device.records, occasion), device.records, occasion);
+  const after = treatmentAfter(device.records, edit(device.records, occasion), occasion);
   return [effectsOf, marksLost].flatMap((describeAll) => describeAll(treatmentIn(device), after));
 }
 

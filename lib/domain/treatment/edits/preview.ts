@@ -10,7 +10,7 @@ import { type Treatment, treatmentFrom, type TreatmentSeries } from '../treatmen
 import { alignersName } from '../wording';
 
 /** The treatment as it would be once the changes were saved. */
-export function treatmentAfter(changes: Change[], records: Records, occasion: Occasion): Treatment | null {
+export function treatmentAfter(records: Records, changes: Change[], occasion: Occasion): Treatment | null {
   return treatmentFrom(withChanges(records, changes), occasion);
 }
 

@@ -53,7 +53,7 @@ export function withStages(change: Change, reach: DaysReach = 'from-now'): Edit 
     const isChanged = ({ id }: TreatmentSeries): boolean => id === change.id;
     const before = treatmentOf(records, occasion);
     const fixed = before ? fixBegunStarts(before, records).filter(({ id }) => id !== change.id) : [];
-    const treatment = treatmentAfter([...fixed, change], records, occasion)!;
+    const treatment = treatmentAfter(records, [...fixed, change], occasion)!;
     const context = { treatment, series: treatment.series.find(isChanged)!, now: occasion.now };
     const patches = defaultDaysPatches(context, before?.series.find(isChanged), reach);
     return [...fixed, change, ...stageChanges(context, patches)];
@@ -120,7 +120,7 @@ function clashProblem(treatment: Treatment, id: string, startDate: LocalDate): s
 /** A start in the future can slip, unless the wearer chose a day that cuts the aligners short or lies in a pause. */
 function withNewStart(id: string, series: Series, records: Records, occasion: Occasion): Series {
   const slipping: Change = { entity: 'Series', id, data: { ...series, startCanSlip: true } };
-  const treatment = treatmentAfter([slipping], records, occasion)!;
+  const treatment = treatmentAfter(records, [slipping], occasion)!;
   const keepsDate = treatment.series.some((other) => other.id === id && other.startDate === series.startDate);
   const startMarked = series.startDate <= treatment.today;
   return { ...series, startMarked, startCanSlip: keepsDate && !startMarked };
