@@ -15,7 +15,7 @@ interface BoundField<Value> {
 }
 
 /** `Values` are as the wearer types them. An `Entry` is what the schema reads from them. */
-interface TypedForm<Values extends FieldValues, Entry> extends UseFormReturn<Values, unknown, Entry> {
+export interface TypedForm<Values extends FieldValues, Entry> extends UseFormReturn<Values, unknown, Entry> {
   opened: Values;
   typed: Values;
   /** Missing while what is typed is not valid. */
@@ -73,7 +73,7 @@ export function useEditForm<Values extends FieldValues, Entry>(
 ): EditForm<Values, Entry> {
   const { schema, opensWith, editOf, done, onSaved } = options;
   const form = useTypedForm(schema, opensWith);
-  const saving = useFormSave(onSaved);
+  const saving = useFormSave(onSaved, { typed: form.typed });
   const { opened, entry, formState, handleSubmit } = form;
   const { isDirty } = formState;
   const save = handleSubmit((valid) => saving.saveUndoable(editOf(valid, opened), done?.(valid, isDirty) ?? null));

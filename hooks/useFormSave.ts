@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 
 import { haptic } from '@/lib/device/alerts/haptics';
+import { isSameValue } from '@/lib/domain/records/changed-fields';
 import type { Edit } from '@/lib/domain/records/context';
 
 import { type SaveOptions, trySave } from './save';
@@ -13,12 +14,16 @@ export interface FormSave {
   busy: boolean;
   /** Why the last save failed. */
   problem: string | undefined;
-  clearProblem(): void;
+}
+
+interface FormSaveOptions extends SaveOptions {
+  /** What the form holds. A problem goes as soon as that changes. */
+  typed?: unknown;
 }
 
 /** Saves a form, one save at a time. After a failure the form stays open with what was typed, and shows `problem`. */
-export function useFormSave(onSaved?: () => void, options?: SaveOptions): FormSave {
-  const [problem, setProblem] = useState<string>();
+export function useFormSave(onSaved?: () => void, { typed, ...options }: FormSaveOptions = {}): FormSave {
+  const [failed, setFailed] = useState<{ problem: string; typed: unknown }>();
   const [busy, setBusy] = useState(false);
   // A second submit can arrive before React has drawn `busy`.
   const isSaving = useRef(false);
@@ -30,16 +35,11 @@ export function useFormSave(onSaved?: () => void, options?: SaveOptions): FormSa
     const failure = edit && (await trySave(edit, options));
     isSaving.current = false;
     setBusy(false);
-    setProblem(failure ?? undefined);
+    setFailed(failure ? { problem: failure, typed } : undefined);
     haptic(failure ? 'warning' : 'success');
     if (!failure) onSaved?.();
     return !failure;
   };
-  return {
-    save,
-    saveUndoable: (edit, done) => saveUndoable(edit, done, save),
-    busy,
-    problem,
-    clearProblem: () => setProblem(undefined),
-  };
+  const problem = isSameValue(failed?.typed, typed) ? failed?.problem : undefined;
+  return { save, saveUndoable: (edit, done) => saveUndoable(edit, done, save), busy, problem };
 }

@@ -24,8 +24,8 @@ export interface RepairForm extends Omit<FormSave, 'save' | 'saveUndoable'> {
   submit(repair: Edit | null, message: string): Promise<void>;
 }
 
-export function useRepairForm(onSaved: () => void): RepairForm {
-  const form = useFormSave(onSaved);
+export function useRepairForm(onSaved: () => void, typed?: unknown): RepairForm {
+  const form = useFormSave(onSaved, { typed });
   return {
     ...form,
     submit: async (repair, message) => void (repair && (await form.saveUndoable(repair, withDaysChanged(message)))),

@@ -53,18 +53,14 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
     done: () => t('Aligner dates updated'),
     onSaved: onClose,
   });
-  const { field, text, typed, opened, clearProblem } = form;
+  const { field, text, typed, opened } = form;
   const { kind, dateLabel, suggestedDate } = answerOf(typed.kind);
-  const forgetDate = (): void => {
-    form.setValue('date', null);
-    clearProblem();
-  };
   // Choosing an answer is one tap, so closing asks only about a date or number that was typed.
   const isDirty = typed.date !== null || typed.number !== opened.number;
   return (
     <FormSheet title={t('Which aligner is in?')} form={{ ...form, isDirty }} onClose={onClose} saveID="save-aligner">
       <ChoiceGroup
-        {...field('kind', forgetDate)}
+        {...field('kind', () => form.setValue('date', null))}
         label={t('What happened')}
         hideLabel
         options={answers.map(({ kind: value, label }) => ({ value, label }))}
@@ -78,13 +74,12 @@ export function AlignerSheet({ progress, opensOn, onClose }: AlignerSheetProps):
               {...text('number')}
               label={t('Aligner number')}
               keypad="number"
-              onChange={clearProblem}
               testID="aligner-number"
             />
           )}
           <DateField
             grow
-            {...field('date', clearProblem)}
+            {...field('date')}
             label={dateLabel}
             value={typed.date ?? suggestedDate(form.entry?.number ?? NaN)}
             {...(kind === 'keep' ? { min: today } : { max: today })}

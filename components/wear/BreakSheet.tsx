@@ -13,7 +13,7 @@ import { readMoment } from '@/lib/domain/time/typed-moment';
 import type { Break } from '@/lib/domain/wear/days/breaks';
 import type { WearDay } from '@/lib/domain/wear/days/day';
 import { foreignZoneName } from '@/lib/domain/wear/days/labels';
-import { type BreakTimes, breakTimesOf, datedBreak, withStart } from '@/lib/domain/wear/edits/break-times';
+import { breakTimesOf, datedBreak, withStart } from '@/lib/domain/wear/edits/break-times';
 import { addBreak, moveBreak, removeBreak } from '@/lib/domain/wear/edits/log-edits';
 import { likeliestMissedBreak, suggestedBreak } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
@@ -42,11 +42,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
     return { zone: span.zone, opened: breakTimesOf(span, span.zone, !gap), isUsual: usual };
   });
   const [times, setTimes] = useState(opened);
-  const saving = useRepairForm(onClose);
-  const change = (changed: BreakTimes): void => {
-    setTimes(changed);
-    saving.clearProblem();
-  };
+  const saving = useRepairForm(onClose, times);
 
   const { start, end } = datedBreak(times, zone, view.now);
   const from = readMoment(start, zone, conventions).instant;
@@ -80,7 +76,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
           <MomentField
             timeLabel={t('Out time', { context: 'clock time of taking them out' })}
             value={start}
-            onChange={(typed) => change(withStart(times, typed, zone))}
+            onChange={(typed) => setTimes(withStart(times, typed, zone))}
             zone={zone}
             testID="start"
           />
@@ -90,7 +86,7 @@ export function BreakSheet({ view, day, gap, onClose }: BreakSheetProps): ReactN
             <MomentField
               timeLabel={t('In time', { context: 'clock time of putting them in' })}
               value={end}
-              onChange={(typed) => change({ ...times, end: typed, isEndSet: true })}
+              onChange={(typed) => setTimes({ ...times, end: typed, isEndSet: true })}
               zone={zone}
               testID="end"
             />

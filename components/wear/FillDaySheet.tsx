@@ -1,6 +1,5 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { Controller, useFieldArray, useForm, useWatch } from 'react-hook-form';
+import { Controller, useFieldArray } from 'react-hook-form';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { z } from 'zod';
 
@@ -10,6 +9,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
+import { useTypedForm } from '@/hooks/useEditForm';
 import { useRepairForm } from '@/hooks/useRepair';
 import { t } from '@/lib/domain/language';
 import { wholeNumberField } from '@/lib/domain/records/fields';
@@ -28,7 +28,7 @@ import { space } from '@/theme';
 
 import { MomentField } from './MomentField';
 import { RepairFooter } from './RepairFooter';
-import { ZoneChoice } from './SpanFields';
+import { ZoneChoice } from './SessionFields';
 
 const ANOTHER_BREAK = 16 * 60;
 const [TIME_WIDTH, MINUTES_WIDTH] = [140, 80];
@@ -53,12 +53,12 @@ export function FillDaySheet({ view, day, onClose }: { view: WearView; day: Wear
     start: momentAt(from, zone),
     minutes: String(Math.round((to - from) / MINUTE)),
   });
-  const [defaultValues] = useState(() => ({ breaks: suggestedBreaks(view, bounds, zone).map(asTyped) }));
-  const { control, handleSubmit, formState } = useForm({ defaultValues, resolver: zodResolver(formSchema) });
+  const form = useTypedForm(formSchema, () => ({ breaks: suggestedBreaks(view, bounds, zone).map(asTyped) }));
+  const { control, handleSubmit, formState } = form;
   const { fields, append, remove } = useFieldArray({ control, name: 'breaks' });
-  const saving = useRepairForm(onClose);
+  const saving = useRepairForm(onClose, [form.typed, zone]);
 
-  const typed = formSchema.safeParse(useWatch({ control })).data?.breaks;
+  const typed = form.entry?.breaks;
   const read = typed?.flatMap(({ start, minutes }): Span[] => {
     const { instant } = readMoment(start, zone, conventions);
     return instant === undefined ? [] : [{ from: instant, to: instant + minutes * MINUTE }];

@@ -4,6 +4,7 @@ import { ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useOutLimits } from '@/hooks/useBreaks';
 import { t } from '@/lib/domain/language';
+import { dotted } from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { clockLength, formatBriefDuration, formatDuration } from '@/lib/domain/time/format';
 import { type Break, isOverLimit } from '@/lib/domain/wear/days/breaks';
@@ -33,16 +34,16 @@ interface RowProps {
 export function BreakRow({ gap, date, view, onPress }: RowProps & { gap: Break }): ReactNode {
   const conventions = useConventions();
   const [from, to] = [gap.from, gap.to].map((at) => timeSeenFrom(date, at, gap.zone, conventions));
-  const notes = [
+  const notes = dotted(
     MEAL_NAMES[mealOf(gap.from, gap.zone)](),
     breakDoubt(gap),
     isOverLimit(gap, useOutLimits()) && t('over your limit'),
     foreignZoneName(gap.zone, view.deviceZone),
-  ];
+  );
   return (
     <ListRow
       title={withTimesWhole(gap.isRunning ? t('{from} – still out', { from }) : `${from} – ${to}`)}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={notes ?? undefined}
       value={formatBriefDuration(gap.lengthMs)}
       onPress={onPress}
       testID="break-row"
@@ -71,15 +72,15 @@ export function SessionRow({
   }
   const end = Math.max(spell.from, spell.to === Infinity ? view.now : spell.to);
   const isWhole = wornMs === end - spell.from;
-  const notes = [
+  const notes = dotted(
     !isWhole && t('{duration} on this day', { duration: formatBriefDuration(wornMs) }),
     (isWhole || isEstimate(spell.grounds)) && sessionOrigin(spell),
     foreignZoneName(spell.zone, view.deviceZone),
-  ];
+  );
   return (
     <ListRow
       title={withTimesWhole(sessionTimes(spell, date, conventions))}
-      subtitle={notes.filter(Boolean).join(' · ')}
+      subtitle={notes ?? undefined}
       value={formatDuration(clockLength(spell.from, end))}
       onPress={onPress}
       testID="session-row"

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { confirm, confirmDelete } from '@/components/ui/confirm';
@@ -13,12 +13,11 @@ import type { Spell } from '@/lib/domain/wear/timeline/spells';
 import { isOutMarker } from '@/lib/domain/records/history/sessions';
 import { sessionTimes } from '@/lib/domain/wear/days/labels';
 import { checkSession, keepingUntouched } from '@/lib/domain/wear/edits/session-check';
-import { suggestedSession, zoneAround } from '@/lib/domain/wear/edits/suggestions';
+import { suggestedSession } from '@/lib/domain/wear/edits/suggestions';
 import type { WearView } from '@/lib/domain/wear/view';
 
 import { RepairFooter } from './RepairFooter';
-import { SpanFields } from './SpanFields';
-import { useSpanForm } from './useSpanForm';
+import { SessionFields, useSessionForm } from './SessionFields';
 
 interface SessionSheetProps {
   view: WearView;
@@ -30,13 +29,10 @@ interface SessionSheetProps {
 
 export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps): ReactNode {
   const conventions = useConventions();
-  const [initial] = useState(() => {
-    const zone = zoneAround(view, date);
-    return spell ?? { ...suggestedSession(view, date, zone), zone };
-  });
-  const saving = useRepairForm(onClose);
-  const form = useSpanForm({ initial, now: view.now, isNew: !spell, onEdit: saving.clearProblem });
-  const zone = spell?.zone === form.zone ? undefined : form.zone;
+  const form = useSessionForm(() => spell ?? suggestedSession(view, date), !spell);
+  const saving = useRepairForm(onClose, form.typed);
+  const { isDirty } = form.formState;
+  const zone = spell?.zone === form.typed.zone ? undefined : form.typed.zone;
   const typed = form.span && { ...form.span, id: spell?.id ?? null, zone };
   const times = spell && typed ? keepingUntouched(view, spell, typed) : typed;
   const newestOther = view.history.sessions.findLast((other) => other.id !== spell?.id && !isOutMarker(other));
@@ -44,7 +40,7 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
 
   async function submit(): Promise<void> {
     if (!times) return;
-    if (spell && !form.isDirty) return onClose();
+    if (spell && !isDirty) return onClose();
     const check = checkSession(view, times, conventions);
     const isLong = !check.problem && check.isLong;
     if (isLong) {
@@ -71,7 +67,7 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
     <Sheet
       title={spell ? t('Edit session') : t('Add wear time')}
       onClose={onClose}
-      dirty={form.isDirty}
+      dirty={isDirty}
       footer={
         <RepairFooter
           form={saving}
@@ -81,9 +77,9 @@ export function SessionSheet({ view, date, spell, onClose }: SessionSheetProps):
         />
       }
     >
-      <SpanFields
+      <SessionFields
         form={form}
-        offerStillIn={isNewest || form.isOpenEnded}
+        offerStillIn={isNewest}
         offerZone={!spell || spell.session?.data.source === 'manual'}
       />
       {spell && (

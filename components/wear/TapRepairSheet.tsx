@@ -44,8 +44,8 @@ interface EarlierSectionProps extends RepairProps {
 
 function EarlierSection({ side, view, state, typedTimes, onType, onClose }: EarlierSectionProps): ReactNode {
   const conventions = useConventions();
-  const form = useRepairForm(onClose);
   const [typedBetween, setTypedBetween] = useState<PastTime>();
+  const form = useRepairForm(onClose, [typedTimes, typedBetween]);
   const { deviceZone: zone, today, now } = view;
   const otherSide = OTHER_SIDE[side];
   const typed = typedTimes[side];
@@ -66,10 +66,6 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
   };
   const submit = (repair: Edit | null): Promise<void> => form.submit(repair, t('Time changed'));
   const typedRepair = repairAt(typedAt, between);
-  const correcting = (setTime: (time: PastTime) => void) => (time: PastTime) => {
-    setTime(time);
-    form.clearProblem();
-  };
 
   return (
     <Stack gap="sm" role="group" aria-label={HEADINGS[side]()}>
@@ -98,7 +94,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
       <PastTimeField
         label={side === 'in' ? t('Exact In time') : t('Exact Out time')}
         value={typed ?? momentAt(tappedAt ?? now, zone)}
-        onChange={correcting(onType)}
+        onChange={onType}
         latest={now}
         showsDate={typed !== undefined}
         testID={side}
@@ -115,7 +111,7 @@ function EarlierSection({ side, view, state, typedTimes, onType, onClose }: Earl
                 : t('Out time', { context: 'clock time of taking them out' })
             }
             value={between}
-            onChange={correcting(setTypedBetween)}
+            onChange={setTypedBetween}
             latest={typedAt ?? now}
             showsDate={between.date !== typed?.date}
             testID="between"

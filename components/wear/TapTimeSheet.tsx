@@ -27,27 +27,14 @@ interface TapTimeSheetProps {
 }
 
 /** Asks for the time of one tap. */
-export function TapTimeSheet({
-  title,
-  hint,
-  suggested,
-  latest,
-  asksDate = true,
-  repairAt,
-  done,
-  onClose,
-  children,
-}: TapTimeSheetProps): ReactNode {
+export function TapTimeSheet(props: TapTimeSheetProps): ReactNode {
+  const { title, hint, suggested, latest, asksDate = true, repairAt, done, onClose, children } = props;
   const zone = useDeviceZone();
-  const form = useRepairForm(onClose);
   const [typed, setTyped] = useState<PastTime>();
+  const form = useRepairForm(onClose, typed);
   const time = typed ?? momentAt(suggested, zone);
   const { instant } = readMoment(time, zone, useConventions());
   const repair = instant === undefined ? null : repairAt(instant);
-  const change = (changed: PastTime): void => {
-    setTyped(changed);
-    form.clearProblem();
-  };
   const footer = (
     <RepairFooter form={form} repair={repair} onSave={() => form.submit(repair, done)} testID="save-tap-time" />
   );
@@ -57,7 +44,7 @@ export function TapTimeSheet({
       <PastTimeField
         label={t('Exact time')}
         value={time}
-        onChange={change}
+        onChange={setTyped}
         latest={latest}
         showsDate={asksDate}
         testID="tap"

@@ -11,7 +11,7 @@ import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
 import { doubtLine, loggedCount } from '@/lib/domain/stats/figures/basis';
 import { type Bar, barsIn, isBlank, verdictOf } from '@/lib/domain/stats/periods/bars';
-import { dotted, spokenBar } from '@/lib/domain/stats/wording';
+import { dotted, perUnit, spokenBar } from '@/lib/domain/stats/wording';
 import { addDays } from '@/lib/domain/time/dates';
 import { formatWeekdayInitial, formatDuration } from '@/lib/domain/time/format';
 import { type Average, lastCompleteDate, trailingAverage } from '@/lib/domain/wear/days/averages';
@@ -74,9 +74,7 @@ export function WeekGlance({ view }: { view: WearView }): ReactNode {
         </Text>
         {!!average.averageMs && (
           <Text variant="label" tabular>
-            {average.byNight
-              ? t('{duration} a night', { duration: formatDuration(average.averageMs) })
-              : t('{duration} a day', { duration: formatDuration(average.averageMs) })}
+            {perUnit(formatDuration(average.averageMs), average)}
           </Text>
         )}
       </Row>

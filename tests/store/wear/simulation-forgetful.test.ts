@@ -7,6 +7,7 @@ import { importsIn, importWear, removeImport } from '@/lib/domain/import/edit';
 import { addDays, eachDate } from '@/lib/domain/time/dates';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
+import { dayTotalOn, dayTotals } from '@/lib/domain/wear/days/totals';
 import { answerForgotten } from '@/lib/domain/wear/questions/answers';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { acceptAssumption, missingTapToOffer, removeAssumption } from '@/lib/domain/wear/questions/missing-tap';
@@ -93,10 +94,16 @@ async function liveForgetfully(t, seed) {
   await reunite();
   const spells = spellsAround(phones[0].view, firstMorning, clock.now);
   for (const { from, to } of tappedBreaks) {
-    const covering = spells.filter(({ side, from: start, to: end }) => side !== 'out' && start < to && end > from);
+    const covering = spells.filter((spell) => spell.side !== 'out' && spell.from < to && spell.to > from);
     assert.deepEqual(covering, [], `the break from ${toIso(from)} to ${toIso(to)}`);
   }
   assert.ok(tappedBreaks.length > 0);
+
+  const { view } = phones[0];
+  const together = dayTotals(view, addDays(view.today, -DAYS_LIVED), view.today);
+  // With a copy of the history, nothing that was laid out for the others is reused.
+  const alone = together.map(({ date }) => dayTotalOn({ ...view, history: { ...view.history } }, date));
+  assert.deepEqual(alone, together, 'a day reads the same whatever was asked before it');
 }
 
 for (const seed of SEEDS) {

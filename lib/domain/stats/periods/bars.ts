@@ -130,8 +130,8 @@ export interface Chart {
 }
 
 export function chartOf(view: WearView, range: DateRange, grain: Grain, firstWeekday: Weekday): Chart {
-  const bars = barsIn(view, range, grain, firstWeekday);
   const counted = countedDays(view, addDays(range.first, 1 - ROLLING_DAYS), range.last);
+  const bars = barsIn(view, range, grain, firstWeekday);
   const averageOver = (part: DateRange, byNight?: boolean): Average =>
     averageOf(
       counted.filter(({ date }) => includesDate(part, date)),

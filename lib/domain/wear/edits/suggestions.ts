@@ -27,13 +27,15 @@ export function zoneAround({ history: { sessions }, now, deviceZone, today }: We
 }
 
 /** What a new session's form opens with: the usual night, or the longest part of the date with no wear. */
-export function suggestedSession(view: WearView, date: LocalDate, zone: Zone): Span {
+export function suggestedSession(view: WearView, date: LocalDate): Span & { zone: Zone } {
+  const zone = zoneAround(view, date);
   const day = edgesOf(view.treatment, date, zone);
   const { byNight } = treatmentOn(view.treatment, date);
   const likely = byNight ? habitsBefore(view, day.from).nightOn(date, zone) : { ...day, to: day.to - MINUTE };
   const noon = instantAt({ date, minuteOfDay: 12 * 60 }, zone);
   const free = longest(spansLeft({ ...likely, to: Math.min(likely.to, view.now) }, wearWithin(view, day)));
-  return free ? { from: wholeMinuteOf(free.from), to: wholeMinuteOf(free.to) } : { from: noon, to: noon + HOUR };
+  const { from, to } = free ?? { from: noon, to: noon + HOUR };
+  return { from: wholeMinuteOf(from), to: wholeMinuteOf(to), zone };
 }
 
 /** The break that was most likely taken and not tapped: the latest usual one that lies in wear and is over by now. */

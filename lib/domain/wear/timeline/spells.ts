@@ -29,7 +29,8 @@ function edgeIsKnown(stretch: Stretch, edge: 'from' | 'to'): boolean {
 }
 
 function spellOf(stretches: Stretch[]): Spell {
-  const [first, last] = [stretches[0], stretches[stretches.length - 1]];
+  const first = stretches[0];
+  const last = stretches[stretches.length - 1];
   const whole = first.partOf ?? first;
   const isWhole = first.side === whole.side && first.from === whole.from && last.to === whole.to;
   const session = isWhole && first.side === 'in' ? whole.session : null;
