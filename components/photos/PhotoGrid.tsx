@@ -100,8 +100,9 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       viewabilityConfigCallbackPairs={watchers}
+      // As many as a large phone shows. Any further line is drawn only after a pause, and decrypted later still.
+      initialNumToRender={5}
       // A tile holds its picture until it unmounts, so the list keeps only the screen and half of one either side.
-      initialNumToRender={4}
       windowSize={2}
       contentContainerStyle={[column, chosenIds && styles.aboveBar]}
       testID="photo-grid"
