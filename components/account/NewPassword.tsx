@@ -1,11 +1,10 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import Toast from 'react-native-toast-message';
 
+import { SaveFooter } from '@/components/ui/FormSheet';
 import { FormTextField } from '@/components/ui/FormTextField';
-import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Sheet } from '@/components/ui/Sheet';
+import { useTypedForm } from '@/hooks/useEditForm';
 import { useMutation } from '@/hooks/useServerCall';
 import { credentialsSchema, PASSWORD_LENGTH } from '@/lib/domain/account/account';
 import { sentences, t } from '@/lib/domain/language';
@@ -36,10 +35,7 @@ interface NewPassword {
 export function useNewPassword(onSaved: () => void, { isForgotten = false } = {}): NewPassword {
   const user = useTracker(({ account }) => account?.user);
   const [wasProved, setProved] = useState(isForgotten);
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(schema),
-    defaultValues: { password: '' },
-  });
+  const { text, handleSubmit, formState } = useTypedForm(schema, () => ({ password: '' }));
   const saving = useMutation({
     mutationFn: (password: string) => refusePassphraseAsPassword(password).then(() => setPassword(password)),
     onSuccess: onSaved,
@@ -56,8 +52,7 @@ export function useNewPassword(onSaved: () => void, { isForgotten = false } = {}
       />
     ) : (
       <FormTextField
-        control={control}
-        name="password"
+        {...text('password')}
         label={t('New password')}
         keypad="password"
         hint={sentences(

@@ -75,25 +75,6 @@ function Wipe({ before, after, square, percent, onChange }: WipeProps): ReactNod
   );
 }
 
-interface CaptionProps {
-  photo: GalleryPhoto;
-  position: string | false;
-  align: 'left' | 'right';
-}
-
-function Caption({ photo, position, align }: CaptionProps): ReactNode {
-  return (
-    <Stack gap="none" grow>
-      <Text variant="label" align={align}>
-        {photo.placeName}
-      </Text>
-      <Text variant="caption" align={align}>
-        {position ? `${photo.dateName} · ${position}` : photo.dateName}
-      </Text>
-    </Stack>
-  );
-}
-
 export function Comparison({ before, after, onClose }: Pair & { onClose(): void }): ReactNode {
   const styles = useStyles();
   const window = useWindowDimensions();
@@ -107,6 +88,16 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
   const halfOf = ({ width, height }: Size): Size =>
     isStacked ? { width, height: Math.max(0, height - GAP) / 2 } : { width: Math.max(0, width - GAP) / 2, height };
 
+  const caption = (photo: GalleryPhoto, align: 'left' | 'right', whenStacked: string): ReactNode => (
+    <Stack gap="none" grow>
+      <Text variant="label" align={align}>
+        {photo.placeName}
+      </Text>
+      <Text variant="caption" align={align}>
+        {isStacked ? `${photo.dateName} · ${whenStacked}` : photo.dateName}
+      </Text>
+    </Stack>
+  );
   const share = areOpen && layout !== 'slider' && (
     <SharePicture
       name={`smile-${before.date}-and-${after.date}`}
@@ -117,8 +108,8 @@ export function Comparison({ before, after, onClose }: Pair & { onClose(): void 
   const controls = (
     <>
       <Row align="flex-start">
-        <Caption position={isStacked && t('above', { context: 'where a photo is' })} photo={before} align="left" />
-        <Caption position={isStacked && t('below', { context: 'where a photo is' })} photo={after} align="right" />
+        {caption(before, 'left', t('above', { context: 'where a photo is' }))}
+        {caption(after, 'right', t('below', { context: 'where a photo is' }))}
       </Row>
       {layout === 'slider' && (
         <RangeSlider

@@ -122,8 +122,11 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
     </BlankState>
   );
 
+  const bar = choosing && (
+    <ChoosingBar choosing={choosing} onChange={setChoosing} onDone={() => setShowing(choosing)} />
+  );
   return (
-    <Screen scroll={false}>
+    <Screen scroll={false} footer={bar}>
       <PhotoGrid
         photos={[...photos].reverse()}
         chosenIds={choosing?.ids ?? null}
@@ -133,14 +136,6 @@ export function Gallery({ title, treatment }: { title: ReactNode; treatment: Tre
           choosing ? setChoosing(toggleChosen(choosing, id)) : setShowing({ purpose: 'browse', ids: [id] })
         }
       />
-      {choosing && (
-        <ChoosingBar
-          choosing={choosing}
-          onClear={() => setChoosing({ ...choosing, ids: [] })}
-          onCancel={() => setChoosing(null)}
-          onDone={() => setShowing(choosing)}
-        />
-      )}
       {isAsking && <PassphraseSheet onClose={() => setAsking(false)} />}
       {showing && isInView && <PhotoStage showing={showing} photos={photos} onClose={() => setShowing(null)} />}
     </Screen>

@@ -4,9 +4,9 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { Button, IconButton } from '@/components/ui/Button';
 import { confirmDiscard } from '@/components/ui/confirm';
+import { SaveFooter } from '@/components/ui/FormSheet';
 import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Layout';
-import { SaveFooter } from '@/components/ui/SaveFooter';
 import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
 import { usePicture } from '@/hooks/usePhotos';

@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button, type ButtonProps } from '@/components/ui/Button';
@@ -9,6 +7,7 @@ import { FormTextField } from '@/components/ui/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
+import { useTypedForm } from '@/hooks/useEditForm';
 import { useKeyring, useRecordStore } from '@/hooks/usePhotos';
 import { useTable } from '@/hooks/useRecords';
 import { messageOf } from '@/hooks/useServerCall';
@@ -38,10 +37,8 @@ interface FormProps {
 
 export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: FormProps): ReactNode {
   const store = useRecordStore();
-  const { control, handleSubmit, formState, setError } = useForm({
-    resolver: zodResolver(newPassphraseSchema),
-    defaultValues: { passphrase: '', repeated: '' },
-  });
+  const blank = { passphrase: '', repeated: '' };
+  const { text, handleSubmit, formState, setError } = useTypedForm(newPassphraseSchema, () => blank);
   const submit = handleSubmit(({ passphrase }) =>
     refusePasswordAsPassphrase(passphrase)
       .then(() => setPassphrase(store!, passphrase))
@@ -71,8 +68,7 @@ export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: 
         )}
       />
       <FormTextField
-        control={control}
-        name="passphrase"
+        {...text('passphrase')}
         label={t('Passphrase')}
         hint={t('At least {min} characters, and not your account’s password.', { min: PASSPHRASE_LENGTH.min })}
         keypad="password"
@@ -80,8 +76,7 @@ export function NewPassphraseSheet({ onClose, onDone = onClose, reason, skip }: 
         testID="passphrase"
       />
       <FormTextField
-        control={control}
-        name="repeated"
+        {...text('repeated')}
         label={t('Type it again', { context: 'the passphrase' })}
         keypad="password"
         autoComplete="off"
@@ -119,10 +114,7 @@ type UnlockProps = FormProps & { photoKey: Row<'PhotoKey'>; onForgotten(): void 
 
 function UnlockSheet({ photoKey, onForgotten, onClose, onDone = onClose, reason, skip }: UnlockProps): ReactNode {
   const store = useRecordStore();
-  const { control, handleSubmit, formState, setError } = useForm({
-    resolver: zodResolver(unlockSchema),
-    defaultValues: { passphrase: '' },
-  });
+  const { text, handleSubmit, formState, setError } = useTypedForm(unlockSchema, () => ({ passphrase: '' }));
   const submit = handleSubmit(({ passphrase }) =>
     unlockKeys(store!, passphrase).then(onDone, (error) => setError('passphrase', refusalOf(error))),
   );
@@ -148,8 +140,7 @@ function UnlockSheet({ photoKey, onForgotten, onClose, onDone = onClose, reason,
       {reason && <Text>{reason}</Text>}
       <WhichPassphrase photoKey={photoKey} />
       <FormTextField
-        control={control}
-        name="passphrase"
+        {...text('passphrase')}
         label={t('Recovery passphrase')}
         keypad="password"
         autoComplete="off"

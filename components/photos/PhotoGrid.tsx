@@ -1,6 +1,7 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   FlatList,
+  type ListRenderItemInfo,
   type ScaledSize,
   StyleSheet,
   useWindowDimensions,
@@ -12,7 +13,7 @@ import {
 import { Divider, Row, Stack } from '@/components/ui/Layout';
 import { useScreenColumn } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
-import { type GalleryLine, galleryLines, type GalleryPhoto, type GalleryRun } from '@/lib/domain/photos/gallery';
+import { galleryLines, type GalleryPhoto, type GalleryRun } from '@/lib/domain/photos/gallery';
 import { placeKey } from '@/lib/domain/photos/place';
 import { size, space } from '@/theme';
 
@@ -30,8 +31,8 @@ interface PhotoGridProps {
 /** At the usual text size, the least width in which three dates fit on a line. */
 const THREE_COLUMNS = 360;
 
-/** The keys of the lines that even a small phone shows, so that decrypting need not wait until the list has measured them. */
-const FIRST_LINES = ['0', '1'];
+/** The lines that even a small phone shows, so that decrypting need not wait until the list has measured them. */
+const FIRST_LINES = [0, 1];
 
 function columnsIn({ width, fontScale }: ScaledSize): number {
   if (width < THREE_COLUMNS * fontScale) return 2;
@@ -63,11 +64,11 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
   const [watchers] = useState<ViewabilityConfigCallbackPairs>([
     {
       viewabilityConfig: { itemVisiblePercentThreshold: 0 },
-      onViewableItemsChanged: ({ viewableItems }) => setLinesInView(viewableItems.map(({ key }) => key)),
+      onViewableItemsChanged: ({ viewableItems }) => setLinesInView(viewableItems.map(({ index }) => index!)),
     },
   ]);
 
-  const drawLine = ({ item: { key, runs } }: { item: GalleryLine }): ReactElement => {
+  const drawLine = ({ item: runs, index }: ListRenderItemInfo<GalleryRun[]>): ReactElement => {
     const spare = runs.reduce((left, run) => left - run.photos.length, columns);
     const hasHeadings = runs.some(({ isFirst }) => isFirst);
     return (
@@ -81,7 +82,7 @@ export function PhotoGrid({ photos, chosenIds, header, empty, onPress }: PhotoGr
                   key={photo.id}
                   photo={photo}
                   chosen={chosenIds?.includes(photo.id)}
-                  inView={linesInView.includes(key)}
+                  inView={linesInView.includes(index)}
                   onPress={onPress}
                 />
               ))}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 
-import { SaveFooter } from '@/components/ui/SaveFooter';
+import { SaveFooter } from '@/components/ui/FormSheet';
 import { type RepairForm, usePreview } from '@/hooks/useRepair';
 import type { Edit } from '@/lib/domain/records/context';
 

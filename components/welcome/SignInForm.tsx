@@ -1,6 +1,4 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
 import type { z } from 'zod';
 
 import { ChooseServerSheet } from '@/components/account/ChooseServerSheet';
@@ -11,6 +9,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Row, Stack } from '@/components/ui/Layout';
 import { useAddressDoubt } from '@/hooks/useAddressDoubt';
+import { useTypedForm } from '@/hooks/useEditForm';
 import { setFollowUp, useInvite } from '@/hooks/useEntryStep';
 import { useMutation } from '@/hooks/useServerCall';
 import { CAN_CHOOSE_SERVER } from '@/lib/device/network/network';
@@ -44,10 +43,7 @@ export function SignInForm({ isMainAction, above, below }: SignInFormProps): Rea
   const [needsInvite, setNeedsInvite] = useState(false);
   const [isChoosingServer, setChoosingServer] = useState(false);
   const doubtAbout = useAddressDoubt();
-  const { control, formState, handleSubmit, setFocus, setError, trigger, getValues, clearErrors } = useForm({
-    resolver: zodResolver(isNew ? credentialsSchema : logInSchema),
-    defaultValues: { email: '', password: '' },
-  });
+  const form = useTypedForm(isNew ? credentialsSchema : logInSchema, () => ({ email: '', password: '' }));
   const entry = useMutation({
     mutationFn: ({ email, password }: Credentials) =>
       isNew
@@ -62,14 +58,14 @@ export function SignInForm({ isMainAction, above, below }: SignInFormProps): Rea
   const forgetProblems = (): void => {
     entry.reset();
     mailing.reset();
-    clearErrors();
+    form.clearErrors();
   };
   const questionsAddress = (email: string): boolean => {
     const message = doubtAbout(email);
-    if (message) setError('email', { message });
+    if (message) form.setError('email', { message });
     return message !== null;
   };
-  const submit = handleSubmit((credentials) => {
+  const submit = form.handleSubmit((credentials) => {
     if (!server) return setChoosingServer(true);
     if (entry.isPending) return;
     forgetProblems();
@@ -80,8 +76,8 @@ export function SignInForm({ isMainAction, above, below }: SignInFormProps): Rea
   const mailCode = async (purpose: CodePurpose): Promise<void> => {
     if (!server) return setChoosingServer(true);
     forgetProblems();
-    if (!(await trigger('email', { shouldFocus: true }))) return;
-    const email = emailField.parse(getValues('email'));
+    if (!(await form.trigger('email', { shouldFocus: true }))) return;
+    const email = emailField.parse(form.getValues('email'));
     if (!questionsAddress(email)) mailing.mutate({ email, purpose });
   };
   const isMailing = (purpose: CodePurpose): boolean => mailing.isPending && mailing.variables.purpose === purpose;
@@ -122,19 +118,17 @@ export function SignInForm({ isMainAction, above, below }: SignInFormProps): Rea
           />
         )}
         <FormTextField
-          control={control}
-          name="email"
+          {...form.text('email')}
           label={t('Email', { context: 'field for an email address' })}
           keypad="email"
           textContentType="username"
           enterKeyHint="next"
           submitBehavior="submit"
-          onSubmitEditing={() => setFocus('password')}
+          onSubmitEditing={() => form.setFocus('password')}
           testID="email"
         />
         <FormTextField
-          control={control}
-          name="password"
+          {...form.text('password')}
           label={t('Password')}
           keypad="password"
           hint={isNew ? t('At least {min} characters.', { min: PASSWORD_LENGTH.min }) : undefined}
@@ -147,7 +141,7 @@ export function SignInForm({ isMainAction, above, below }: SignInFormProps): Rea
         <ErrorText message={(entry.error ?? mailing.error)?.message} testID="sign-in-error" />
         <Stack gap="xs">
           <Button
-            variant={isMainAction || formState.isDirty ? 'primary' : 'secondary'}
+            variant={isMainAction || form.formState.isDirty ? 'primary' : 'secondary'}
             label={isNew ? t('Create account') : t('Sign in')}
             busy={entry.isPending}
             onPress={submit}

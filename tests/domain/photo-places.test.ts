@@ -35,7 +35,7 @@ test('the gallery is grouped by aligner, in order of time, and fills its lines',
     ['c', 2, 4],
     ['a', 2, 2],
   ].map(([id, stageNumber, day]) => photo(id, `2026-02-0${day}`, { stageNumber }));
-  const lines = galleryLines(gallery(photos), 2).map(({ runs }) =>
+  const lines = galleryLines(gallery(photos), 2).map((runs) =>
     runs.map((run) => `${run.isFirst ? run.title : 'More'}: ${run.photos.map(({ id }) => id).join('')}`),
   );
   assert.deepEqual(lines, [['Aligner 2: ab'], ['More: c', 'Aligner 10: d']]);

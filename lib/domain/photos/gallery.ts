@@ -27,11 +27,6 @@ export interface GalleryRun {
   photos: GalleryPhoto[];
 }
 
-export interface GalleryLine {
-  key: string;
-  runs: GalleryRun[];
-}
-
 function groupedBy<Item>(items: Item[], keyOf: (item: Item) => string): [string, Item[]][] {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
@@ -69,14 +64,11 @@ export function inTreatmentOrder(
 }
 
 /** Full lines of `columns`, in the order given. One place follows another on the same line, so that none is half empty. */
-export function galleryLines(photos: GalleryPhoto[], columns: number): GalleryLine[] {
+export function galleryLines(photos: GalleryPhoto[], columns: number): GalleryRun[][] {
   return Array.from({ length: Math.ceil(photos.length / columns) }, (_, line) => {
     const start = line * columns;
     const runs = groupedBy(photos.slice(start, start + columns), (photo) => placeKey(photo.place));
     const previous = start > 0 && placeKey(photos[start - 1].place);
-    return {
-      key: String(line),
-      runs: runs.map(([key, own]) => ({ title: own[0].placeName, isFirst: key !== previous, photos: own })),
-    };
+    return runs.map(([key, own]) => ({ title: own[0].placeName, isFirst: key !== previous, photos: own }));
   });
 }
