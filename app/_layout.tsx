@@ -6,20 +6,46 @@ import { Platform } from 'react-native';
 
 import { PressReporter } from '@/components/alerts/Arrivals';
 import { Gate } from '@/components/shell/Gate';
-import { Trouble } from '@/components/shell/Trouble';
+import { BlankState } from '@/components/ui/BlankState';
 import { ConfirmHost } from '@/components/ui/confirm';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
 import { ToastHost } from '@/components/ui/ToastHost';
 import { forgetSharedFiles } from '@/lib/device/files/share-file';
 import { t } from '@/lib/domain/language';
 import { runClock } from '@/lib/store/clock';
 import { useTracker } from '@/lib/store/state';
 import { resumeSession } from '@/lib/sync/signed-in';
-import { SystemTheme, useTheme } from '@/theme';
-import { useAppFonts } from '@/theme/useAppFonts';
+import { SystemTheme, useAppFonts, useTheme } from '@/theme';
 
 void SplashScreen.preventAutoHideAsync();
 // Storage is read while React is still starting.
 void resumeSession();
+
+interface TroubleProps {
+  title: string;
+  message: string;
+  /** The error's own words, for whoever is asked to help. */
+  detail: string | null;
+  onRetry(): void;
+}
+
+/** Stands in for the whole app when it cannot go on. */
+function Trouble({ title, message, detail, onRetry }: TroubleProps): ReactNode {
+  return (
+    <Screen>
+      <BlankState
+        icon="error-outline"
+        title={title}
+        message={message}
+        action={{ label: t('Retry'), onPress: onRetry, testID: 'retry' }}
+      />
+      <Text variant="caption" align="center" selectable>
+        {detail}
+      </Text>
+    </Screen>
+  );
+}
 
 function App(): ReactNode {
   const { scheme, colors } = useTheme();

@@ -4,7 +4,7 @@ import { StyleSheet, useColorScheme } from 'react-native';
 import { type Colors, PALETTES, type Scheme } from './tokens';
 
 export { type ColorName, type Colors, radius, size, type Space, space, TONE_COLORS } from './tokens';
-export { fonts, type TextVariant, typography } from './typography';
+export { fonts, type TextVariant, typography, useAppFonts } from './typography';
 
 interface Theme {
   scheme: Scheme;

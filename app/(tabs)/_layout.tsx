@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
-import { InLanguage } from '@/components/shell/InLanguage';
+import { InLanguage } from '@/components/shell/navigators';
 import { TabBar, TABS, useTabBarLift } from '@/components/shell/TabBar';
 import { FootClearance } from '@/components/ui/Screen';
 import { WithUndoBar } from '@/components/wear/UndoBar';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useSyncSummary } from '@/components/shell/sync-summary';
+import { useSyncSummary } from '@/components/shell/SyncBadge';
 import { Banner } from '@/components/ui/Banner';
 import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { VerifyAddressSheet } from '@/components/account/Address';
 import { ListGroup, ListRow, SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
-import { useReachProblem } from '@/hooks/useReachProblem';
+import { useReachProblem } from '@/hooks/useAlerts';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { useQuery } from '@/hooks/useServerCall';
 import { askForAlerts, useAlertReach } from '@/lib/alerts/reach';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { SwitchRow } from '@/components/ui/List';
 import { save } from '@/hooks/save';
-import { useReachProblem } from '@/hooks/useReachProblem';
+import { useReachProblem } from '@/hooks/useAlerts';
 import { useReminderSettings } from '@/hooks/useRecords';
 import { askForAlerts } from '@/lib/alerts/reach';
 import { t } from '@/lib/domain/language';

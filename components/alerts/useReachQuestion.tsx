@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 
 import { save } from '@/hooks/save';
 import { useNow } from '@/hooks/useClock';
-import { useReachProblem } from '@/hooks/useReachProblem';
+import { useCurrentBreak, useReachProblem } from '@/hooks/useAlerts';
 import { useLocalValue, useReminderSettings, useTreatment } from '@/hooks/useRecords';
-import { useCurrentBreak } from '@/hooks/useBreaks';
 import { isWorthRaising, putOffProblem, reachPutOff } from '@/lib/domain/alerts/reach';
 import { t } from '@/lib/domain/language';
 import { treatmentOn } from '@/lib/domain/treatment/day';

@@ -7,7 +7,7 @@ import { Row, Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { useTickingNow } from '@/hooks/useClock';
-import { useReachProblem } from '@/hooks/useReachProblem';
+import { useReachProblem } from '@/hooks/useAlerts';
 import { useLocalValue } from '@/hooks/useRecords';
 import { askForAlerts } from '@/lib/alerts/reach';
 import { haptic } from '@/lib/device/alerts/haptics';

@@ -12,7 +12,7 @@ import { planOf } from '@/lib/domain/records/settings';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { watchHeldAccounts } from '@/lib/sync/held-accounts';
 
-import { screenInLanguage } from './InLanguage';
+import { screenInLanguage } from './navigators';
 
 /** The page that a browser was sent to, read before the navigator can turn it into Welcome. */
 function linkedPage(): string | null {

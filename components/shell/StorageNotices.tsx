@@ -6,7 +6,7 @@ import { t } from '@/lib/domain/language';
 import { dismissDamageNotice, isDeviceOnly, useTracker } from '@/lib/store/state';
 import { syncNow } from '@/lib/sync/signed-in';
 
-import { isPullCutShort } from './sync-summary';
+import { isPullCutShort } from './SyncBadge';
 
 export function DamageNotice(): ReactNode {
   const damaged = useTracker(({ account }) => account?.sync.damaged);

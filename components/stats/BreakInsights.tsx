@@ -7,7 +7,7 @@ import { Row } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/List';
 import { Sentence } from '@/components/ui/Sentence';
 import { useConventions } from '@/hooks/useClock';
-import { useOutLimits } from '@/hooks/useBreaks';
+import { useOutLimits } from '@/hooks/useAlerts';
 import { t } from '@/lib/domain/language';
 import { type BreakHabits, breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import { breaksPerDay, habitsBasis, outByPartChart, outByWeekdayChart } from '@/lib/domain/stats/breaks/wording';

@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { OpenQuestions } from '@/components/wear/OpenQuestions';
 import { save } from '@/hooks/save';
 import { useConventions } from '@/hooks/useClock';
-import { useOutLimits } from '@/hooks/useBreaks';
+import { useOutLimits } from '@/hooks/useAlerts';
 import { useTypedForm } from '@/hooks/useEditForm';
 import { useLocalValue, useTable } from '@/hooks/useRecords';
 import { shareFile } from '@/lib/device/files/share-file';

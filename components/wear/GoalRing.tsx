@@ -3,8 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { Text, type TextProps, useAnnouncement } from '@/components/ui/Text';
-import { useTickingNow } from '@/hooks/useClock';
-import { useMinutesSince } from '@/hooks/useBreaks';
+import { useMinutesSince, useTickingNow } from '@/hooks/useClock';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { t } from '@/lib/domain/language';
 import { durationWidth, formatBriefDuration, formatDuration, formatElapsed } from '@/lib/domain/time/format';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
-import { useOutLimits } from '@/hooks/useBreaks';
+import { useOutLimits } from '@/hooks/useAlerts';
 import { t } from '@/lib/domain/language';
 import { dotted } from '@/lib/domain/stats/wording';
 import type { LocalDate } from '@/lib/domain/time/dates';

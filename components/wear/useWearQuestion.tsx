@@ -1,6 +1,6 @@
 import { type ReactNode, useDeferredValue } from 'react';
 
-import { isPullCutShort } from '@/components/shell/sync-summary';
+import { isPullCutShort } from '@/components/shell/SyncBadge';
 import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
 import { DAYS_IN_UNDO_BAR, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
 import { currentBreak } from '@/lib/domain/alerts/overrun';

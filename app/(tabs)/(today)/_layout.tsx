@@ -1,1 +1,1 @@
-export { TabStack as default } from '@/components/shell/TabStack';
+export { TabStack as default } from '@/components/shell/navigators';

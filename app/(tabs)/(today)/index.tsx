@@ -6,8 +6,8 @@ import { SyncBadge } from '@/components/shell/SyncBadge';
 import { Screen } from '@/components/ui/Screen';
 import { SentenceTitle } from '@/components/ui/TitleBlock';
 import { Dashboard } from '@/components/wear/Dashboard';
-import { useConventions, useToday } from '@/hooks/useClock';
-import { useCurrentBreak, useHasCome } from '@/hooks/useBreaks';
+import { useConventions, useMinutesSince, useToday } from '@/hooks/useClock';
+import { useCurrentBreak } from '@/hooks/useAlerts';
 import { useWearView } from '@/hooks/useRecords';
 import type { RunningBreak } from '@/lib/domain/alerts/overrun';
 import { t } from '@/lib/domain/language';
@@ -29,8 +29,8 @@ interface ShownBreak {
 
 function useShownBreak(): ShownBreak {
   const lastOut = useCurrentBreak();
-  const running = useHasCome((lastOut?.alertAt ?? Infinity) + DAY) ? null : lastOut;
-  return { lastOut, running, isOverLimit: useHasCome(running?.limitAt ?? Infinity) };
+  const running = useMinutesSince((lastOut?.alertAt ?? Infinity) + DAY) >= 0 ? null : lastOut;
+  return { lastOut, running, isOverLimit: useMinutesSince(running?.limitAt ?? Infinity) >= 0 };
 }
 
 function Today(): ReactNode {

@@ -9,7 +9,7 @@ import { NeedsPlan } from '@/components/shell/NeedsPlan';
 import { ListGroup } from '@/components/ui/List';
 import { Screen } from '@/components/ui/Screen';
 import { TitleBlock } from '@/components/ui/TitleBlock';
-import { useReachProblem } from '@/hooks/useReachProblem';
+import { useReachProblem } from '@/hooks/useAlerts';
 import { useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
 

@@ -23,50 +23,33 @@ export const NEUTRAL_CONVENTIONS: Conventions = {
   decimalSeparator: null,
 };
 
-/** Each style's English pattern with the day first, then with the month first. */
-const DATE_PATTERNS = {
-  short: ['D MMM', 'MMM D'],
-  withYear: ['D MMM YYYY', 'MMM D, YYYY'],
-  withWeekday: ['ddd D MMM', 'ddd, MMM D'],
-  withFullWeekday: ['dddd D MMM', 'dddd, MMM D'],
-  long: ['dddd D MMMM', 'dddd, MMMM D'],
-  weekday: ['ddd', 'ddd'],
-  fullWeekday: ['dddd', 'dddd'],
-  month: ['MMM', 'MMM'],
-  monthAndYear: ['MMMM YYYY', 'MMMM YYYY'],
-} as const;
-
-type DateStyle = keyof typeof DATE_PATTERNS;
-
-/** Any other language has one order of its own, which `Intl` knows. */
-const INTL_STYLES = {
-  short: { day: 'numeric', month: 'short' },
-  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
-  withWeekday: { weekday: 'short', day: 'numeric', month: 'short' },
-  withFullWeekday: { weekday: 'long', day: 'numeric', month: 'short' },
-  long: { weekday: 'long', day: 'numeric', month: 'long' },
-  weekday: { weekday: 'short' },
-  fullWeekday: { weekday: 'long' },
-  month: { month: 'short' },
-  monthAndYear: { month: 'long', year: 'numeric' },
-  weekdayInitial: { weekday: 'narrow' },
-  twelveHours: { hour: 'numeric', minute: '2-digit', hour12: true },
-} satisfies Record<DateStyle | 'weekdayInitial' | 'twelveHours', Intl.DateTimeFormatOptions>;
+/** English has a pattern with the day first, and one with the month first. Any other language has one order, which `Intl` knows. */
+const DATE_STYLES = {
+  short: ['D MMM', 'MMM D', { day: 'numeric', month: 'short' }],
+  withYear: ['D MMM YYYY', 'MMM D, YYYY', { day: 'numeric', month: 'short', year: 'numeric' }],
+  withWeekday: ['ddd D MMM', 'ddd, MMM D', { weekday: 'short', day: 'numeric', month: 'short' }],
+  withFullWeekday: ['dddd D MMM', 'dddd, MMM D', { weekday: 'long', day: 'numeric', month: 'short' }],
+  long: ['dddd D MMMM', 'dddd, MMMM D', { weekday: 'long', day: 'numeric', month: 'long' }],
+  weekday: ['ddd', 'ddd', { weekday: 'short' }],
+  fullWeekday: ['dddd', 'dddd', { weekday: 'long' }],
+  month: ['MMM', 'MMM', { month: 'short' }],
+  monthAndYear: ['MMMM YYYY', 'MMMM YYYY', { month: 'long', year: 'numeric' }],
+} satisfies Record<string, [dayFirst: string, monthFirst: string, byIntl: Intl.DateTimeFormatOptions]>;
 
 /** Making one takes far longer than using it. */
 const intlFormats = new Map<string, Intl.DateTimeFormat>();
 
-function formatByIntl(utc: number, style: keyof typeof INTL_STYLES): string {
+function formatByIntl(utc: number, options: Intl.DateTimeFormatOptions): string {
   const { tag } = languageHabits();
-  const key = `${tag} ${style}`;
-  if (!intlFormats.has(key))
-    intlFormats.set(key, new Intl.DateTimeFormat(tag, { ...INTL_STYLES[style], timeZone: 'UTC' }));
+  const key = tag + JSON.stringify(options);
+  if (!intlFormats.has(key)) intlFormats.set(key, new Intl.DateTimeFormat(tag, { ...options, timeZone: 'UTC' }));
   return intlFormats.get(key)!.format(utc);
 }
 
-export function formatDate(date: LocalDate, style: DateStyle, conventions: Conventions): string {
-  if (currentLanguage() !== 'en') return formatByIntl(Date.parse(date), style);
-  return moment.utc(Date.parse(date)).format(DATE_PATTERNS[style][conventions.monthFirst ? 1 : 0]);
+export function formatDate(date: LocalDate, style: keyof typeof DATE_STYLES, conventions: Conventions): string {
+  const [dayFirst, monthFirst, byIntl] = DATE_STYLES[style];
+  if (currentLanguage() !== 'en') return formatByIntl(Date.parse(date), byIntl);
+  return moment.utc(Date.parse(date)).format(conventions.monthFirst ? monthFirst : dayFirst);
 }
 
 /** `Mon`, or `Monday` in full. */
@@ -77,7 +60,7 @@ export function formatWeekday(weekday: Weekday, style: 'weekday' | 'fullWeekday'
 
 /** `M` for a Monday. Not every language takes the first letter: in Chinese all seven share it. */
 export function formatWeekdayInitial(date: LocalDate): string {
-  if (currentLanguage() !== 'en') return formatByIntl(Date.parse(date), 'weekdayInitial');
+  if (currentLanguage() !== 'en') return formatByIntl(Date.parse(date), { weekday: 'narrow' });
   return formatDate(date, 'weekday', NEUTRAL_CONVENTIONS)[0];
 }
 
@@ -87,7 +70,8 @@ export function formatNearDate(date: LocalDate, today: LocalDate, conventions: C
 }
 
 export function formatMinuteOfDay(minuteOfDay: number, conventions: Conventions): string {
-  if (!conventions.uses24Hours && currentLanguage() !== 'en') return formatByIntl(minuteOfDay * MINUTE, 'twelveHours');
+  if (!conventions.uses24Hours && currentLanguage() !== 'en')
+    return formatByIntl(minuteOfDay * MINUTE, { hour: 'numeric', minute: '2-digit', hour12: true });
   return moment.utc(minuteOfDay * MINUTE).format(conventions.uses24Hours ? 'HH:mm' : 'h:mm A');
 }
 

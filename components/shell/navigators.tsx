@@ -1,5 +1,7 @@
+import { Stack } from 'expo-router';
 import { Fragment, type ReactElement, type ReactNode } from 'react';
 
+import { useReducedMotion } from '@/hooks/useMotion';
 import { useTracker } from '@/lib/store/state';
 
 /**
@@ -20,4 +22,12 @@ export function screenInLanguage({
   children: ReactElement;
 }): ReactElement {
   return route.name === '(tabs)' ? children : <InLanguage>{children}</InLanguage>;
+}
+
+/** The stack inside each tab. */
+export function TabStack(): ReactNode {
+  const animation = useReducedMotion() ? 'fade' : 'default';
+  return (
+    <Stack screenLayout={screenInLanguage} screenOptions={{ headerShown: false, freezeOnBlur: true, animation }} />
+  );
 }
