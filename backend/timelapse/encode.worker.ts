@@ -3,6 +3,8 @@ import { setFlagsFromString } from 'node:v8';
 import { runInNewContext } from 'node:vm';
 import { parentPort, workerData } from 'node:worker_threads';
 
+import { MB } from '@/lib/domain/sizes';
+
 import type { EncoderJob, EncoderResult } from './encoder';
 import { pixelsOf } from './frames';
 import type { Frames } from './upload';
@@ -13,6 +15,7 @@ const h264: typeof import('h264-mp4-encoder') = createRequire(import.meta.url)('
 // Each frame's pixels take 6 MB outside the JavaScript heap. Left to itself, V8 lets 200 MB of them pile up.
 setFlagsFromString('--expose-gc');
 const collectGarbage: () => void = runInNewContext('gc');
+const MAX_GARBAGE_BYTES = MB;
 
 /**
  * Gives each frame's memory back as it is taken, so that the frames make way for the growing video. A block can only
@@ -33,12 +36,16 @@ async function encode({ frames, format }: EncoderJob, stop: AbortSignal): Promis
   const encoder = await h264.createH264MP4Encoder();
   Object.assign(encoder, format, { speed: 5 });
   encoder.initialize();
+  let garbageBytes = 0;
   for (const [index, jpeg] of drain(frames)) {
     stop.throwIfAborted();
     const pixels = await pixelsOf(jpeg, format, frames.framings[index]);
     if (!pixels) return { damagedFrame: index };
     encoder.addFrameRgba(pixels);
+    garbageBytes += jpeg.length + pixels.length;
+    if (garbageBytes < MAX_GARBAGE_BYTES) continue;
     collectGarbage();
+    garbageBytes = 0;
   }
   encoder.finalize();
   return { video: encoder.FS.readFile(encoder.outputFilename).buffer as ArrayBuffer };
