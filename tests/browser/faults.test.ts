@@ -53,7 +53,7 @@ test.describe('with a history', () => {
     secondDevice,
   }) => {
     await account.seed(generateHistory({ sessions: 1400, now: Date.now() - 40 * 86_400_000, seed: 2 }).changes);
-    await page.route(/\/sync\/(pull\?since|push)/, (route) => route.abort());
+    await page.route(/\/sync\/(pull\?.*since|push)/, (route) => route.abort());
     await app.open('/');
     await expect(page.getByTestId('pull-cut-short')).toContainText('has not arrived yet');
     await expect(badge(page)).toHaveText('Not synced');
