@@ -1,15 +1,21 @@
 import { defineConfig } from '@playwright/test';
 
-import { PHONE, SHORT_LIVED_LAUNCH_OPTIONS } from './tests/browser/support/chromium';
+import { findBrowser, findHeadlessShell, PHONE, SHORT_LIVED_LAUNCH_OPTIONS } from './tests/browser/support/chromium';
 
-/** These start first, so that no worker is left alone with one at the end. */
-const LONGEST = /whole-treatment|every-route/;
+/** It starts first, so that no worker is left alone with it at the end. */
+const LONGEST = /whole-treatment/;
+/** These show real notifications, which takes the whole browser. */
+const NOTIFYING = /(alert-delivery|overrun-alert|reminder-settings|reminders)\.test/;
+/** Where no browser is installed, the channel picks Playwright's whole Chromium over its headless shell. */
+const WHOLE_BROWSER = { channel: 'chromium', launchOptions: SHORT_LIVED_LAUNCH_OPTIONS };
 
 export default defineConfig({
   testDir: 'tests/browser',
   projects: [
     { name: 'long', testMatch: LONGEST },
-    { name: 'short', testIgnore: LONGEST },
+    // One worker, since each would start a browser and a server for this project alone.
+    { name: 'notifying', testMatch: NOTIFYING, workers: 1, use: WHOLE_BROWSER },
+    { name: 'short', testIgnore: [LONGEST, NOTIFYING] },
   ],
   fullyParallel: true,
   workers: 1,
@@ -19,7 +25,7 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: SHORT_LIVED_LAUNCH_OPTIONS,
+    launchOptions: { ...SHORT_LIVED_LAUNCH_OPTIONS, executablePath: findHeadlessShell() ?? findBrowser() },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     // Each test has a new profile, so a service worker would fetch the whole app again. Tests of it allow it.

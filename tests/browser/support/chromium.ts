@@ -35,4 +35,12 @@ export const SHORT_LIVED_LAUNCH_OPTIONS = launchOptions(
   ['--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions --min-semi-space-size=16'],
 );
 
+/**
+ * Chromium's headless shell draws the same pages with no window around them, which saves about a seventh of the work.
+ * It cannot show notifications. The manual's pictures always come from the whole browser.
+ */
+export function findHeadlessShell(): string | undefined {
+  return process.env.SCREENSHOT_DIR ? undefined : findProgram('chromium-headless-shell');
+}
+
 export const PHONE: BrowserContextOptions = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };

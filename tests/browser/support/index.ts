@@ -37,7 +37,16 @@ interface Fixtures {
   faults: string[];
 }
 
-async function deviceAround(page, zone, now) {
+/** Runs in the page. The headless shell always answers "denied", and Today's notice of that would displace its others. */
+function answerAsWholeBrowser(permission) {
+  if (window.Notification?.permission === 'denied')
+    Object.defineProperty(Notification, 'permission', { value: permission, configurable: true });
+}
+
+async function deviceAround(page, { zone, now, permissions }) {
+  await page
+    .context()
+    .addInitScript(answerAsWholeBrowser, permissions?.includes('notifications') ? 'granted' : 'default');
   if (now) await page.clock.install({ time: fromIso(now) });
   return Device.around(page, zone);
 }
@@ -79,17 +88,20 @@ export const test = base.extend<Options & Fixtures, { workerServer: BuiltServer 
     await provide(account);
   },
 
-  device: [async ({ page, zone, now }, provide) => provide(await deviceAround(page, zone, now)), { auto: true }],
+  device: [
+    async ({ page, zone, now, permissions }, provide) => provide(await deviceAround(page, { zone, now, permissions })),
+    { auto: true },
+  ],
 
   async app({ device, account }, provide) {
     await device.signIn(account);
     await provide(device);
   },
 
-  async secondDevice({ browser, baseURL, account, faults, zone, now }, provide) {
+  async secondDevice({ browser, baseURL, account, faults, zone, now, permissions }, provide) {
     const context = await browser.newContext();
     watchForFaults(context, baseURL, faults);
-    const device = await deviceAround(await context.newPage(), zone, now);
+    const device = await deviceAround(await context.newPage(), { zone, now, permissions });
     await device.signIn(account);
     await provide(device);
     await context.close();
