@@ -10,8 +10,7 @@ import { shareFile } from '@/lib/device/files/share-file';
 import { t } from '@/lib/domain/language';
 import type { LocalDate } from '@/lib/domain/time/dates';
 import { type OpenAccount, useTracker } from '@/lib/store/state';
-import { deleteAccount, signOut } from '@/lib/sync/account';
-import { exportAccount } from '@/lib/sync/account-export';
+import { deleteAccount, signOut, exportAccount } from '@/lib/sync/account';
 
 import { ActionRow } from './ActionRow';
 import { IdentityCheck } from './IdentityCheck';

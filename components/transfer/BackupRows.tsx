@@ -10,8 +10,8 @@ import { ListGroup, ListRow } from '@/components/ui/List';
 import { useConventions, useDeviceZone, useToday } from '@/hooks/useClock';
 import { useRecordStore } from '@/hooks/usePhotos';
 import { useLocalValue } from '@/hooks/useRecords';
-import { backupLabel, countBackup, type MadeBackup, makeBackup } from '@/lib/backup/make';
-import { type FileLabel, type GrowingFile, startFileInFolder, startSharedFile } from '@/lib/device/files/share-file';
+import { countBackup, type MadeBackup, makeBackup } from '@/lib/backup/make';
+import { type HandOver, saveInFolder, shareFile } from '@/lib/device/files/share-file';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
 import { t } from '@/lib/domain/language';
 import { formatNearDate } from '@/lib/domain/time/format';
@@ -34,21 +34,19 @@ export function BackupRows(): ReactNode {
   const restore = useFileRestore();
   const [passphrase, setPassphrase] = useState<'missing' | 'asking' | null>(null);
   const [photosLeftOut, setPhotosLeftOut] = useState(0);
-  const [unconfirmed, setUnconfirmed] = useState<(MadeBackup & FileLabel) | null>(null);
+  const [unconfirmed, setUnconfirmed] = useState<MadeBackup | null>(null);
 
-  const backUp = (startFile: (label: FileLabel) => GrowingFile | Promise<GrowingFile | null>): Promise<void> =>
-    run(async (work) => {
+  const backUp = (handOver: HandOver): Promise<void> =>
+    run(async (onStep, signal) => {
       setPhotosLeftOut(0);
       setUnconfirmed(null);
       const isMissing = await needsPassphrase(store!);
       setPassphrase(isMissing ? 'missing' : null);
-      const label = backupLabel(Date.now(), zone);
-      const file = isMissing ? null : await startFile(label);
-      if (!file) return;
-      const backup = await makeBackup(store!, file, work);
+      if (isMissing) return;
+      const backup = await makeBackup(store!, handOver, onStep, signal);
       setPhotosLeftOut(backup.photosLeftOut);
-      if (backup.isKnownSaved) Toast.show({ type: 'success', text1: t('Your backup is saved') });
-      else setUnconfirmed({ ...backup, ...label });
+      if (backup.outcome === 'saved') Toast.show({ type: 'success', text1: t('Your backup is saved') });
+      if (backup.outcome === 'unconfirmed') setUnconfirmed(backup);
     }, t('The file could not be written. Free some storage or choose another place, and try again.'));
 
   const made = lastMade && formatNearDate(dateAt(lastMade, zone), today, conventions);
@@ -103,15 +101,15 @@ export function BackupRows(): ReactNode {
                 ? t('Every record and photo in one file. Last made {date}', { date: made })
                 : t('Every record and photo in one file')
             }
-            onPress={() => backUp(startFileInFolder ?? startSharedFile)}
+            onPress={() => backUp(saveInFolder ?? shareFile)}
           />
-          {startFileInFolder && (
+          {saveInFolder && (
             <ListRow
               testID="send-backup"
               icon="ios-share"
               title={t('Send a backup')}
               subtitle={t('To another app or device')}
-              onPress={() => backUp(startSharedFile)}
+              onPress={() => backUp(shareFile)}
             />
           )}
           <ListRow

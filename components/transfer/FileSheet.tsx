@@ -28,10 +28,10 @@ export function FileSheet({ file, onSaved, onClose }: FileSheetProps): ReactNode
   const [opened, setOpened] = useState<OpenedFile | null>(null);
   const store = useRecordStore();
   const open = useEffectEvent(() =>
-    run(async (work) => {
+    run(async (onStep) => {
       // What a file adds depends on all that is logged, and the store opens with only the recent weeks.
       await store!.whenWhole();
-      setOpened(await openFile(store!, file, work).finally(file.discard));
+      setOpened(await openFile(store!, file, onStep).finally(file.discard));
     }, t('This file could not be read. If it is very large, close other apps and try again.')),
   );
   useEffect(() => void open(), []);

@@ -49,8 +49,8 @@ function notesOn({ wear: { skippedRows }, effect, treatment }: ImportPreviewProp
   ].filter((note) => note !== false);
 }
 
-function averageName(length: number): string {
-  const unit = 'day';
+function averageName(length: number, { byNight }: Average): string {
+  const unit = byNight ? 'night' : 'day';
   return t('{unit, select, night {{length}-night average} other {{length}-day average}}', { unit, length });
 }
 
@@ -105,7 +105,7 @@ export function ImportPreview(props: ImportPreviewProps): ReactNode {
           averages.map(({ length, before, after }) => (
             <FigureRow
               key={length}
-              name={averageName(length)}
+              name={averageName(length, after)}
               figure={`${figureOf(before)} → ${figureOf(after)}`}
               testID={`import-average-${length}`}
             />

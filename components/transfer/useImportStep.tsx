@@ -7,7 +7,6 @@ import { Text } from '@/components/ui/Text';
 import { useFormSave } from '@/hooks/useFormSave';
 import { useAllRecords, useWearView } from '@/hooks/useRecords';
 import { offerUndo } from '@/hooks/useUndo';
-import { stepsOf } from '@/lib/store/long-work';
 import { effectOf, type ImportEffect, importWear } from '@/lib/domain/import/edit';
 import { type ImportedWear, importedWear } from '@/lib/domain/import/imported-wear';
 import type { Reading } from '@/lib/domain/import/reading';
@@ -43,17 +42,13 @@ export function useImportStep(
   const [latest, setPreview] = useState<Preview | null>(null);
   const makePreview = useEffectEvent(() => {
     if (!csv || !reading || !view || !records) return;
-    void run(async (work) => {
-      const onStep = stepsOf(work);
-      const rows = await readRows(csv.sheet, reading, {
-        zone: view.treatment.zone,
-        now: view.now,
-        onStep: partOf(onStep, 0, 0.5),
-      });
+    void run(async (onStep, signal) => {
+      const setting = { zone: view.treatment.zone, now: view.now, onStep: partOf(onStep, 0, 0.5) };
+      const rows = await readRows(csv.sheet, reading, setting);
       if (!rows) return;
       const wear = await importedWear(rows, view.treatment, view.now, partOf(onStep, 0.5, 0.6));
       const effect = await effectOf(wear, records, view, partOf(onStep, 0.6, 1));
-      if (!work.signal.aborted) setPreview({ reading, wear, effect });
+      if (!signal.aborted) setPreview({ reading, wear, effect });
     }, t('These columns could not be read. Choose others.'));
   });
   const hasPlan = view !== null;

@@ -1,7 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
-import type { LongWork } from '@/lib/store/long-work';
 import { Refusal } from '@/lib/domain/records/context';
+import type { OnStep } from '@/lib/domain/steps';
+import { stepsOf } from '@/lib/store/long-work';
 
 export interface WorkState {
   /** From 0 to 1 while work runs, and otherwise null. */
@@ -9,7 +10,7 @@ export interface WorkState {
   /** Why the last work failed. */
   problem: string | null;
   /** `failure` is said of an error that has no words of its own for the wearer. */
-  run(job: (work: LongWork) => Promise<void>, failure: string): Promise<void>;
+  run(job: (onStep: OnStep, signal: AbortSignal) => Promise<void>, failure: string): Promise<void>;
   /** Stops the work, and forgets its problem. */
   cancel(): void;
 }
@@ -32,7 +33,8 @@ export function useLongWork(): WorkState {
     running.current = new AbortController();
     const { signal } = running.current;
     setProgress(0);
-    const outcome = await job({ signal, onProgress: (done) => signal.aborted || setProgress(done) }).then(
+    const onStep = stepsOf(signal, (done) => signal.aborted || setProgress(done));
+    const outcome = await job(onStep, signal).then(
       () => null,
       (error: unknown) => (error instanceof Refusal ? error.message : failure),
     );

@@ -94,8 +94,8 @@ export function useRestoreStep(
   const { backup, canComeBack, cannotComeBack } = opened;
 
   const restore = (keepPlan: PlanToKeep): Promise<void> =>
-    run(async (work) => {
-      const restored = await restoreBackup(account.store, backup, { keepPlan, bringsBackDeleted }, work);
+    run(async (onStep) => {
+      const restored = await restoreBackup(account.store, backup, { keepPlan, bringsBackDeleted }, onStep);
       onSaved();
       announce(restored);
     }, t('The backup could not be saved on this device. Free some storage and try again.'));

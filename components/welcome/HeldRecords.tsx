@@ -6,9 +6,7 @@ import { confirm } from '@/components/ui/confirm';
 import { ErrorText } from '@/components/ui/FieldFrame';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
 import { t } from '@/lib/domain/language';
-import { keepDeviceProof } from '@/lib/store/device-proofs';
-import { type HeldAccount, withStore } from '@/lib/store/owners';
-import { wipeWearer } from '@/lib/store/wipe';
+import { type HeldAccount, keepDeviceProof, wipeWearer, withStore } from '@/lib/store/owners';
 import { DELETION_CHECK_INTERVAL, wipeIfDeleted } from '@/lib/sync/held-accounts';
 
 async function askToRemoveHeld({ id, email, ...home }: HeldAccount): Promise<void> {

@@ -1,11 +1,11 @@
 import { photoFiles } from '@/lib/device/storage/photo-files';
-import type { FileLabel, GrowingFile } from '@/lib/device/files/share-file';
+import type { HandOver, SharedFile } from '@/lib/device/files/share-file';
 import { writeArchive } from '@/lib/domain/backup/archive';
 import { LAST_BACKUP } from '@/lib/domain/backup/reminder';
+import type { OnStep } from '@/lib/domain/steps';
 import { type Instant, toIso } from '@/lib/domain/time/units';
 import { offsetAt, type Zone } from '@/lib/domain/time/zones';
 import { downloadCiphertext } from '@/lib/photos/media';
-import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 import { ApiError } from '@/lib/sync/http';
 
@@ -26,16 +26,17 @@ function photoReader(userId: string, signal: AbortSignal): (id: string) => Promi
 }
 
 /** With the time to the second, so that a backup never takes the place of an earlier one. */
-export function backupLabel(now: Instant, zone: Zone): FileLabel {
+function backupName(now: Instant, zone: Zone): string {
   const [date, time] = toIso(now + offsetAt(now, zone)).split(/[T.]/);
-  return { name: `aligner-tracker-backup-${date}-${time.replace(/:/g, '')}.zip`, mimeType: 'application/zip' };
+  return `aligner-tracker-backup-${date}-${time.replace(/:/g, '')}.zip`;
 }
 
 export interface MadeBackup {
+  name: string;
   madeAt: Instant;
   photosLeftOut: number;
-  /** False when only the wearer can say whether the file was saved. It does not count as a backup until they do. */
-  isKnownSaved: boolean;
+  /** An unconfirmed file does not count as a backup until the wearer says that it was saved. */
+  outcome: Awaited<ReturnType<HandOver>>;
 }
 
 /** Puts off the reminder to make another. */
@@ -44,19 +45,24 @@ export async function countBackup(store: RecordStore, madeAt: Instant): Promise<
   await store.perform(() => [LAST_BACKUP.set(madeAt)], 'app').catch(() => undefined);
 }
 
-/** Writes a backup into the file, and hands that over. */
-export async function makeBackup(store: RecordStore, file: GrowingFile, work: LongWork): Promise<MadeBackup> {
-  let made: Omit<MadeBackup, 'isKnownSaved'>;
-  try {
-    const onStep = stepsOf(work);
+export async function makeBackup(
+  store: RecordStore,
+  handOver: HandOver,
+  onStep: OnStep,
+  signal: AbortSignal,
+): Promise<MadeBackup> {
+  const { now, deviceZone } = store.occasion;
+  const made = { name: backupName(now, deviceZone), madeAt: now, photosLeftOut: 0 };
+  const content: SharedFile['content'] = async (append) => {
     const document = await documentOf(store, onStep);
-    const source = { document, readPhoto: photoReader(document.ownerId, work.signal) };
-    made = { madeAt: document.madeAt, photosLeftOut: await writeArchive(source, file.append, onStep) };
-  } catch (error) {
-    file.discard();
-    throw error;
-  }
-  const isKnownSaved = await file.handOver();
-  if (isKnownSaved) await countBackup(store, made.madeAt);
-  return { ...made, isKnownSaved };
+    made.madeAt = document.madeAt;
+    made.photosLeftOut = await writeArchive(
+      { document, readPhoto: photoReader(document.ownerId, signal) },
+      append,
+      onStep,
+    );
+  };
+  const outcome = await handOver({ name: made.name, mimeType: 'application/zip', content });
+  if (outcome === 'saved') await countBackup(store, made.madeAt);
+  return { ...made, outcome };
 }

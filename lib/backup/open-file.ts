@@ -3,17 +3,16 @@ import { type Backup, MAX_BACKUP_BYTES, MAX_DOCUMENT_BYTES, openArchive } from '
 import type { Missing } from '@/lib/domain/backup/bring-back';
 import { readDocument } from '@/lib/domain/backup/document';
 import { t } from '@/lib/domain/language';
-import { partOf } from '@/lib/domain/steps';
+import { type OnStep, partOf } from '@/lib/domain/steps';
 import { guessReading } from '@/lib/domain/import/guess';
 import type { Reading } from '@/lib/domain/import/reading';
 import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
 import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
 import { Refusal } from '@/lib/domain/records/context';
 import { formatMegabytes } from '@/lib/domain/sizes';
-import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 
-import { compareWithStore } from './compare';
+import { compareWithStore } from './document';
 
 export interface OpenedBackup extends Missing {
   kind: 'backup';
@@ -35,10 +34,8 @@ function readUpTo(file: PickedFile, limit: number, kind: 'backup' | 'json' | 'cs
 }
 
 /** Reads and checks a backup, a JSON export or a CSV, and saves nothing. Apps rename files, so its content says which. */
-export async function openFile(store: RecordStore, file: PickedFile, work: LongWork): Promise<OpenedFile> {
-  const textOf = (bytes: Uint8Array): string => new TextDecoder().decode(bytes);
-  const opening = textOf(await file.read(Math.min(file.size, OPENING_BYTES)));
-  const onStep = stepsOf(work);
+export async function openFile(store: RecordStore, file: PickedFile, onStep: OnStep): Promise<OpenedFile> {
+  const opening = new TextDecoder().decode(await file.read(Math.min(file.size, OPENING_BYTES)));
   const onReadingStep = partOf(onStep, 0, 0.9);
   async function compared(backup: Backup): Promise<OpenedBackup> {
     const { canComeBack, cannotComeBack } = await compareWithStore(store, backup, partOf(onStep, 0.9, 1));

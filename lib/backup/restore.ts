@@ -8,10 +8,9 @@ import { readKeyring } from '@/lib/photos/keyring';
 import { flushPhotoUploads } from '@/lib/photos/sync';
 import { opensWith } from '@/lib/photos/vault';
 import { adoptRecords, type PlanToKeep } from '@/lib/store/adopt';
-import { type LongWork, stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 
-import { compareWithStore } from './compare';
+import { compareWithStore } from './document';
 import { countBackup } from './make';
 
 interface RestoreChoices {
@@ -59,9 +58,8 @@ export async function restoreBackup(
   store: RecordStore,
   backup: Backup,
   { keepPlan, bringsBackDeleted }: RestoreChoices,
-  work: LongWork,
+  onStep: OnStep,
 ): Promise<Restored> {
-  const onStep = stepsOf(work);
   const { userId } = store.snapshot.records;
   const { toMerge, canComeBack, cannotComeBack } = await compareWithStore(store, backup, partOf(onStep, 0, 0.2));
   const held = new Set(await photoFiles.ids(userId));

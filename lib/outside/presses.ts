@@ -1,13 +1,14 @@
 /** Saves a press from outside the app, open or closed. It goes through the app's own store, so neither overwrites the other. */
 import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
-import { spareSlot } from '@/lib/device/storage/spare-slot';
+import { spareStorage } from '@/lib/device/storage/secrets';
 import { t } from '@/lib/domain/language';
 import { type Press, pressEdit } from '@/lib/domain/outside/press';
 import { Refusal } from '@/lib/domain/records/context';
 import { planOf } from '@/lib/domain/records/settings';
 import { undoable } from '@/lib/domain/records/undo';
 import { serialQueue } from '@/lib/domain/serial-queue';
+import { SECRET_NAMES } from '@/lib/store/keys';
 import { isStorageRead, useTracker } from '@/lib/store/state';
 import { resumeSession, syncNow } from '@/lib/sync/signed-in';
 
@@ -21,8 +22,8 @@ const queued = serialQueue();
 let waiting: Press[] | undefined;
 
 async function waitingPresses(): Promise<Press[]> {
-  return (waiting ??= await spareSlot
-    .read()
+  return (waiting ??= await spareStorage
+    .read(SECRET_NAMES.waitingPresses)
     .then((text): Press[] => JSON.parse(text ?? '[]'))
     .catch(() => []));
 }
@@ -31,8 +32,10 @@ async function setWaitingPresses(presses: Press[]): Promise<void> {
   waiting = presses;
   const stored = [...presses];
   while (JSON.stringify(stored).length > MAX_STORED_LENGTH) stored.shift();
+  const name = SECRET_NAMES.waitingPresses;
+  const saving = stored.length > 0 ? spareStorage.write(name, JSON.stringify(stored)) : spareStorage.remove(name);
   // Should this fail too, they are still in memory, and the wearer has been told each one's time.
-  await spareSlot.write(stored.length > 0 ? JSON.stringify(stored) : null).catch(() => undefined);
+  await saving.catch(() => undefined);
 }
 
 const mustWait = (report: PressReport | null): boolean => report?.kind === 'unsaved' && report.isKept;

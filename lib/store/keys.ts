@@ -24,6 +24,8 @@ export const STORAGE_KEYS = {
 export const SECRET_NAMES = {
   tokens: 'tokens',
   deviceProofs: 'device-proofs',
+  /** Presses that could not be saved yet. A browser keeps these in localStorage. */
+  waitingPresses: 'spare-slot',
   /** This device's id in that account. */
   deviceId: (userId: string): string => `device-id.${userId}`,
   /** All of a wearer's photo keys in one entry, since a keystore cannot be listed for a wipe. */

@@ -4,14 +4,8 @@ import type { OnStep } from '@/lib/domain/steps';
 /** Half a frame, which leaves the other half for the step that is under way when the time is up. */
 const WORK_BETWEEN_PAUSES_MS = 8;
 
-export interface LongWork {
-  signal: AbortSignal;
-  /** From 0 to 1. */
-  onProgress(done: number): void;
-}
-
-/** Now and then reports progress and lets the screen draw. Rejects once the work has been cancelled. */
-export function stepsOf({ signal, onProgress }: Partial<LongWork> = {}): OnStep {
+/** Now and then reports progress, from 0 to 1, and lets the screen draw. Rejects once the work has been cancelled. */
+export function stepsOf(signal?: AbortSignal, onProgress?: (done: number) => void): OnStep {
   let lastPause = performance.now();
   return async (done) => {
     if (performance.now() - lastPause >= WORK_BETWEEN_PAUSES_MS) {

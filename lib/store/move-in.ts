@@ -13,9 +13,8 @@ import type { AccountUser } from '@/lib/domain/account/account';
 
 import { adoptRecords, type Belongings, belongingsIn, type PlanToKeep } from './adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';
-import { type Arrival, openStore } from './owners';
+import { type Arrival, openStore, wipeWearer } from './owners';
 import type { RecordStore } from './record-store';
-import { wipeWearer } from './wipe';
 
 async function copyPhotoKeys(from: string, to: string): Promise<void> {
   const [held, own] = await Promise.all([from, to].map((ownerId) => secrets.read(SECRET_NAMES.photoKeys(ownerId))));

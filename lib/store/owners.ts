@@ -1,10 +1,12 @@
 /** What the device keeps about the owners of its records: whose are open, and where each account lives. */
+import { forgetSharedFiles } from '@/lib/device/files/share-file';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { readZone } from '@/lib/device/region/locale';
 import { newId } from '@/lib/device/crypto/random';
 import { SUGGESTED_SERVER } from '@/lib/device/network/network';
-import { deviceSecrets } from '@/lib/device/storage/secrets';
-import type { AccountUser } from '@/lib/domain/account/account';
+import { photoFiles } from '@/lib/device/storage/photo-files';
+import { deviceSecrets, secrets } from '@/lib/device/storage/secrets';
+import { type AccountUser, MAX_DEVICE_PROOFS } from '@/lib/domain/account/account';
 
 import type { PlanToKeep } from './adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from './keys';
@@ -77,6 +79,32 @@ export async function heldAccounts(): Promise<HeldAccount[]> {
   return held;
 }
 
+/**
+ * A proof shows its server that this device has been signed in to an unconfirmed account, so that a first code keeps
+ * that account. It names nobody and opens nothing without the code, so it may outlast a sign-out.
+ */
+async function keptProofs(): Promise<AccountHome[]> {
+  return JSON.parse((await secrets.read(SECRET_NAMES.deviceProofs)) ?? '[]');
+}
+
+export async function keepDeviceProof({ server, deviceProof }: AccountHome): Promise<void> {
+  if (!deviceProof) return;
+  try {
+    const proofs = [
+      { server, deviceProof },
+      ...(await keptProofs()).filter((kept) => kept.deviceProof !== deviceProof),
+    ];
+    await secrets.write(SECRET_NAMES.deviceProofs, JSON.stringify(proofs.slice(0, MAX_DEVICE_PROOFS)));
+  } catch {
+    // A first code then needs the password too, which is no reason to leave the records on the device.
+  }
+}
+
+export async function deviceProofsFor(server: string): Promise<string[]> {
+  const homes = [...(await heldAccounts()), ...(await keptProofs())].filter((home) => home.server === server);
+  return homes.flatMap(({ deviceProof }) => deviceProof ?? []).slice(0, MAX_DEVICE_PROOFS);
+}
+
 export function openStore(ownerId: string): Promise<RecordStore> {
   return RecordStore.open(ownerId, { storage: keyValue, now: () => Date.now(), zone: readZone, newId });
 }
@@ -101,4 +129,19 @@ export async function takeOwnDeviceId(userId: string): Promise<void> {
   const deviceId = (await deviceSecrets.read(SECRET_NAMES.deviceId(userId))) ?? newId();
   await deviceSecrets.write(SECRET_NAMES.deviceId(userId), deviceId);
   await withStore(userId, (store) => store.changeSync({ deviceId }));
+}
+
+/** Removes all that this device holds for one wearer. A part that fails does not spare the others. */
+export async function wipeWearer(userId: string): Promise<void> {
+  const outcomes = await Promise.allSettled([
+    secrets.remove(SECRET_NAMES.photoKeys(userId)),
+    deviceSecrets.remove(SECRET_NAMES.deviceId(userId)),
+    photoFiles.removeAll(userId),
+    // The header goes first, so that a wipe cut short leaves no cursor that outlives its records.
+    keyValue
+      .removePrefix(STORAGE_KEYS.header(userId))
+      .then(() => keyValue.removePrefix(STORAGE_KEYS.wearerPrefix(userId))),
+    Promise.resolve().then(forgetSharedFiles),
+  ]);
+  for (const outcome of outcomes) if (outcome.status === 'rejected') throw outcome.reason;
 }

@@ -183,14 +183,21 @@ export class RecordStore {
     };
   }
 
-  /** Answers whether any moved. They wait until they fill a shard. */
+  /** Answers whether any moved. */
   private async archiveSome(): Promise<boolean> {
-    if (this.closed) return false;
+    // After most writes none are due, which memory can tell without a read of storage.
+    if (this.closed || !this.dueForArchive()) return false;
     await this.readStorage();
+    const due = this.dueForArchive();
+    return due !== null && this.repository.moveToArchive(due.records, due.before);
+  }
+
+  /** Old records wait until they fill a shard. */
+  private dueForArchive(): { records: StoredRecord[]; before: Instant } | null {
     const now = this.device.now();
-    const from = recentFrom(this.current.records, now);
-    const old = this.repository.shards.findRecent(archiveTest(from, now), ARCHIVED_PER_TURN);
-    return old.length >= SHARD_CAPACITY && this.repository.moveToArchive(old, from);
+    const before = recentFrom(this.current.records, now);
+    const records = this.repository.shards.findRecent(archiveTest(before, now), ARCHIVED_PER_TURN);
+    return records.length >= SHARD_CAPACITY ? { records, before } : null;
   }
 
   /** Catches up with what storage holds, which another tab may have changed. `archive` is added if it is given. */

@@ -156,8 +156,7 @@ export class Repository {
   }
 
   private async load(): Promise<void> {
-    const text = await this.readHeader();
-    const recent = await this.readNumbered(this.keys.recent);
+    const [text, recent] = await Promise.all([this.readHeader(), this.readNumbered(this.keys.recent)]);
     const header = parseHeader(text) ?? (await this.rebuiltHeader());
     const archive = await this.readArchive(this.isWhole ? header.archive : NO_ARCHIVE);
     // Another tab wrote in between, so these parts may not belong together.

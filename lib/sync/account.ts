@@ -12,11 +12,13 @@ import {
   inviteLink,
 } from '@/lib/domain/account/account';
 import { sentences, t } from '@/lib/domain/language';
-import { deviceProofsFor } from '@/lib/store/device-proofs';
+import { type SyncRecord, syncRecordOf } from '@/lib/domain/records/sync-record';
+import { MINUTE } from '@/lib/domain/time/units';
+import { deviceProofsFor } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
 
 import { accountsHeldFor } from './held-accounts';
-import { ApiError } from './http';
+import { ApiError, posting, type Send } from './http';
 import { requeueRefused } from './merge';
 import { currentServer, senderTo, tokenVault } from './senders';
 import { beginSignIn, endSignIn, rememberUser, sendSignedIn, syncNow } from './signed-in';
@@ -31,14 +33,10 @@ async function holdsRecordsFor(email: string): Promise<boolean> {
   return (await accountsHeldFor(email, server)).some((held) => held.server === server);
 }
 
-async function signInThrough(url: string, data: object): Promise<void> {
+/** A wearer who is signed in already passes `sendSignedIn`, and gets new tokens for the same account. */
+async function signInThrough(url: string, data: object, send?: Send): Promise<void> {
   const server = currentServer();
-  await beginSignIn(await senderTo(server)({ method: 'POST', url, data, reply: signInReplySchema }), server);
-}
-
-async function renewSignInThrough(url: string, data: object): Promise<void> {
-  const server = currentServer();
-  await beginSignIn(await sendSignedIn({ method: 'POST', url, data, reply: signInReplySchema }), server);
+  await beginSignIn(await (send ?? senderTo(server))(posting(url, data, signInReplySchema)), server);
 }
 
 export async function signUp(email: string, password: string, invite?: string): Promise<void> {
@@ -65,31 +63,25 @@ export async function signInWithCode(email: string, code: string, options: CodeO
 }
 
 export function requestCode(email: string): Promise<CodeReply> {
-  return senderTo(currentServer())({
-    method: 'POST',
-    url: '/auth/otp/request',
-    data: { email },
-    reply: codeReplySchema,
-  });
+  return senderTo(currentServer())(posting('/auth/otp/request', { email }, codeReplySchema));
 }
 
 /** Proves the address of the wearer who is signed in. */
 export function verifyAddress(email: string, code: string): Promise<void> {
-  return renewSignInThrough('/auth/otp/verify', { email, code });
+  return signInThrough('/auth/otp/verify', { email, code }, sendSignedIn);
 }
 
 /** The server then allows a new password or address, or deletion, for a few minutes. */
 export async function proveIdentity(data: IdentityProof): Promise<void> {
-  await sendSignedIn({ method: 'POST', url: '/account/proof', data, reply: z.object({ proved: z.literal(true) }) });
+  await sendSignedIn(posting('/account/proof', data, z.object({ proved: z.literal(true) })));
 }
 
 export async function changeAddress(email: string, code: string): Promise<void> {
-  const data = { email, code };
-  await rememberUser(await sendSignedIn({ method: 'POST', url: '/account/address', data, reply: accountUserSchema }));
+  await rememberUser(await sendSignedIn(posting('/account/address', { email, code }, accountUserSchema)));
 }
 
 export function setPassword(password: string): Promise<void> {
-  return renewSignInThrough('/auth/password', { password });
+  return signInThrough('/auth/password', { password }, sendSignedIn);
 }
 
 /** Another device may have changed the address or set a password. */
@@ -110,6 +102,29 @@ export async function retryRefused(): Promise<void> {
   await syncNow();
 }
 
+/** Years of wear are several megabytes. */
+const EXPORT_TIMEOUT = 2 * MINUTE;
+
+const exportSchema = z.looseObject({
+  exportedAt: z.string(),
+  user: z.looseObject({ id: z.string() }),
+  records: z.array(z.looseObject({ entity: z.string(), id: z.string(), updatedAt: z.string() })),
+});
+
+/** The server's copy as JSON text, once this device's changes have reached it. */
+export async function exportAccount(): Promise<string> {
+  if ((await syncNow()) !== 'online')
+    throw new Error(
+      t('Your latest changes could not be synced, so the export would miss them. Check your connection and try again.'),
+    );
+  const reply = await sendSignedIn({ url: '/account/export', reply: exportSchema, timeout: EXPORT_TIMEOUT });
+  // Kind by kind and oldest first, for a person to read.
+  reply.records.sort((a, b) => ((a.entity === b.entity ? a.updatedAt < b.updatedAt : a.entity < b.entity) ? -1 : 1));
+  // Records that the server refused are the wearer's data too.
+  const unsyncedRecords = ((useTracker.getState().account?.pending ?? []) as SyncRecord[]).map(syncRecordOf);
+  return JSON.stringify({ ...reply, ...(unsyncedRecords.length > 0 && { unsyncedRecords }) }, null, 2);
+}
+
 /** Wipes the records that are open, with or without an account. The caller warns of what would be lost. */
 export async function signOut(): Promise<void> {
   const { account } = useTracker.getState();
@@ -118,12 +133,7 @@ export async function signOut(): Promise<void> {
   await endSignIn(account.records.userId, 'chosen');
   // An iPhone's keystore can still hold the tokens of an earlier installation.
   if (tokens?.userId !== account.records.userId) return;
-  const request = {
-    method: 'POST',
-    url: '/auth/logout',
-    data: { refreshToken: tokens.refreshToken },
-    reply: z.unknown(),
-  };
+  const request = posting('/auth/logout', { refreshToken: tokens.refreshToken }, z.unknown());
   // Signing out works offline too. The token is gone from the device either way.
   senderTo(server)(request).catch(() => undefined);
 }

@@ -1,7 +1,7 @@
 import { signInReplySchema } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 
-import { ApiError, type ApiRequest, type Send } from './http';
+import { ApiError, type ApiRequest, posting, saysDeleted, type Send } from './http';
 
 export interface Tokens {
   userId: string;
@@ -19,7 +19,7 @@ export type SignInEnd = 'expired' | 'deleted';
 const renewedTokensSchema = signInReplySchema.omit({ user: true });
 
 /** Only our own server's 401 counts: a proxy's or a hotel portal's says nothing about the sign-in. */
-function isRefusedToken(error: unknown): boolean {
+function isRefusedToken(error: unknown): error is ApiError {
   return error instanceof ApiError && error.status === 401 && error.code !== 'unexpected_reply';
 }
 
@@ -43,26 +43,20 @@ export function authorizedSender(
   async function refresh(refused: Tokens): Promise<Tokens> {
     const current = await ownTokens();
     if (current.accessToken !== refused.accessToken) return current;
-    try {
-      const data = { refreshToken: current.refreshToken };
-      const { accessToken, refreshToken, deviceProof } = await send({
-        method: 'POST',
-        url: '/auth/refresh',
-        data,
-        reply: renewedTokensSchema,
-      });
-      const latest = await ownTokens();
-      // A password change brought a new sign-in meanwhile, and the one that was refreshed is about to end.
-      if (latest.refreshToken !== current.refreshToken) return latest;
-      await vault.write({ userId, accessToken, refreshToken }, deviceProof);
-      return { userId, accessToken, refreshToken };
-    } catch (error) {
-      if (!isRefusedToken(error)) throw error;
-      const latest = await ownTokens();
-      if (latest.refreshToken !== current.refreshToken) return latest;
+    const data = { refreshToken: current.refreshToken };
+    const reply = await send(posting('/auth/refresh', data, renewedTokensSchema)).catch((error: unknown) =>
+      isRefusedToken(error) ? error : Promise.reject(error),
+    );
+    const latest = await ownTokens();
+    // Another tab refreshed meanwhile, or a password change brought a new sign-in. Either outranks this answer.
+    if (latest.refreshToken !== current.refreshToken) return latest;
+    if (reply instanceof ApiError) {
       onEnd('expired');
-      throw error;
+      throw reply;
     }
+    const { deviceProof, ...renewed } = reply;
+    await vault.write({ userId, ...renewed }, deviceProof);
+    return { userId, ...renewed };
   }
 
   async function sendWithRefresh<Reply>(request: ApiRequest<Reply>): Promise<Reply> {
@@ -72,7 +66,7 @@ export function authorizedSender(
     try {
       return await sendAs(tokens);
     } catch (error) {
-      if (!isRefusedToken(error) || (error as ApiError).code === 'wrong_code') throw error;
+      if (!isRefusedToken(error) || error.code === 'wrong_code') throw error;
       refreshing ??= refresh(tokens).finally(() => (refreshing = null));
       return sendAs(await refreshing);
     }
@@ -80,7 +74,7 @@ export function authorizedSender(
 
   return (request) =>
     sendWithRefresh(request).catch((error: unknown) => {
-      if (error instanceof ApiError && error.status === 410 && error.code === 'account_deleted') onEnd('deleted');
+      if (saysDeleted(error)) onEnd('deleted');
       throw error;
     });
 }

@@ -46,29 +46,24 @@ function reportSurroundings(): () => void {
 }
 
 export async function connect(owner: SavedOwner, phase: OpenPhase, onEnd: (reason: SignInEnd) => void): Promise<void> {
-  const store = await openStore(owner.id);
   if ('deviceOnly' in owner) {
+    const store = await openStore(owner.id);
     // Screens wait for a first pull before they offer Plan Setup, and here none will come.
     if (!store.snapshot.sync.pulledOnce) await store.changeSync({ pulledOnce: true });
     return show(phase, { user: null, link: null, store, close: () => store.close() });
   }
 
   const { arrivals = [], ...user } = owner;
+  const [store, { server }] = await Promise.all([openStore(user.id), homeOf(user)]);
   await moveIn(store, user, arrivals).catch(async (error: unknown) => {
     await store.close();
     throw error;
   });
-  const { server } = await homeOf(user);
   useTracker.setState({ server });
   const send = authorizedSender(senderTo(server), user.id, tokenVault, onEnd);
   const onOutcome = (outcome: SyncOutcome): void => useTracker.setState({ connection: outcome });
-  const { syncNow, retryRefused, stop } = startSyncLoop({
-    store,
-    send,
-    now: () => Date.now(),
-    isOpen: isInForeground,
-    onOutcome,
-  });
+  const options = { store, send, now: () => Date.now(), isOpen: isInForeground, onOutcome };
+  const { syncNow, retryRefused, stop } = startSyncLoop(options);
   // Only the server can word why it refused a record, so it is asked again in the new language.
   const stopRewording = whenChanged(({ language }) => [language], retryRefused);
   const stops = [stop, stopRewording, onForeground(syncNow), onReconnect(syncNow)];

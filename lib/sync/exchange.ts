@@ -6,7 +6,7 @@ import { stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 import { inBatches, type StoredRecord } from '@/lib/store/stored-record';
 
-import type { ApiRequest, Send } from './http';
+import { type ApiRequest, posting, type Send } from './http';
 import { mergePullReply, mergePushReply, noteServerClock } from './merge';
 import { pullPageSchema, pushReplySchema } from './replies';
 
@@ -44,7 +44,7 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
       const sent = (batch as SyncRecord[]).map(syncRecordOf);
       const records = sent.map((record, index) => ({ ...record, base: batch[index].pending?.base ?? null }));
       const schema = pushReplySchema.refine(({ results }) => results.length === sent.length);
-      const request = { method: 'POST', url: '/sync/push', data: { records }, reply: schema };
+      const request = posting('/sync/push', { records }, schema);
       await callAndSave(request, (draft, reply, onStep) => mergePushReply(draft, sent, reply, onStep));
     }
   }

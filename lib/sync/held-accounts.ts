@@ -5,11 +5,10 @@ import { isInForeground, onForeground } from '@/lib/device/lifecycle/lifecycle';
 import type { AccountUser } from '@/lib/domain/account/account';
 import { coalescing } from '@/lib/domain/serial-queue';
 import { SECOND } from '@/lib/domain/time/units';
-import { type HeldAccount, heldAccounts } from '@/lib/store/owners';
+import { type HeldAccount, heldAccounts, wipeWearer } from '@/lib/store/owners';
 import { useTracker, whenChanged } from '@/lib/store/state';
-import { wipeWearer } from '@/lib/store/wipe';
 
-import { ApiError, type Send } from './http';
+import { saysDeleted, type Send } from './http';
 import { senderTo } from './senders';
 
 export const DELETION_CHECK_INTERVAL = 20 * SECOND;
@@ -42,13 +41,9 @@ export async function lostAccountsOf(user: AccountUser, server: string, send: Se
   return lost;
 }
 
-/** Only the server's own word that the account was deleted counts. Any other failure leaves the records alone. */
 export async function wipeIfDeleted({ id, server }: HeldAccount): Promise<boolean> {
-  const wasDeleted = await senderTo(server)({ url: `/auth/deleted/${id}`, reply: notDeletedSchema }).then(
-    () => false,
-    (error: unknown) => error instanceof ApiError && error.status === 410 && error.code === 'account_deleted',
-  );
-  if (!wasDeleted) return false;
+  const asking = senderTo(server)({ url: `/auth/deleted/${id}`, reply: notDeletedSchema });
+  if (!(await asking.then(() => false, saysDeleted))) return false;
   await wipeWearer(id);
   if (useTracker.getState().phase === 'signed-out') useTracker.setState({ signedOutBecause: 'deleted' });
   return true;

@@ -26,6 +26,15 @@ export interface ApiRequest<Reply> extends AxiosRequestConfig {
 
 export type Send = <Reply>(request: ApiRequest<Reply>) => Promise<Reply>;
 
+export function posting<Reply>(url: string, data: object, reply: z.ZodType<Reply>): ApiRequest<Reply> {
+  return { method: 'POST', url, data, reply };
+}
+
+/** Only the server's own word that an account was deleted counts. Any other failure leaves its records alone. */
+export function saysDeleted(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 410 && error.code === 'account_deleted';
+}
+
 /** A 204. A proxy's blank 200 is no receipt. */
 export const EMPTY_REPLY = z.undefined();
 export const BYTES_REPLY = z.custom<ArrayBuffer>((data) => Boolean((data as ArrayBuffer | null)?.byteLength));

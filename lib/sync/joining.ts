@@ -12,9 +12,8 @@ import type { Records } from '@/lib/domain/records/table';
 import { belongingsIn, plansClash, type PlanToKeep } from '@/lib/store/adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
 import { copyIn } from '@/lib/store/move-in';
-import { type Arrival, homeOf, type SavedOwner, saveOwner, withStore } from '@/lib/store/owners';
+import { type Arrival, homeOf, type SavedOwner, saveOwner, wipeWearer, withStore } from '@/lib/store/owners';
 import { useTracker } from '@/lib/store/state';
-import { wipeWearer } from '@/lib/store/wipe';
 
 import { authorizedSender } from './authorized';
 import { exchange } from './exchange';

@@ -8,12 +8,19 @@ import { newId } from '@/lib/device/crypto/random';
 import type { AccountUser, SignInReply } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import { serialQueue } from '@/lib/domain/serial-queue';
-import { keepDeviceProof } from '@/lib/store/device-proofs';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { followLanguage } from '@/lib/store/language';
-import { homeOf, type SavedOwner, savedOwner, saveHome, saveOwner, takeOwnDeviceId } from '@/lib/store/owners';
+import {
+  homeOf,
+  keepDeviceProof,
+  type SavedOwner,
+  savedOwner,
+  saveHome,
+  saveOwner,
+  takeOwnDeviceId,
+  wipeWearer,
+} from '@/lib/store/owners';
 import { type SignIn, type SyncOutcome, useTracker } from '@/lib/store/state';
-import { wipeWearer } from '@/lib/store/wipe';
 
 import type { SignInEnd } from './authorized';
 import { connect, type OpenPhase } from './connection';

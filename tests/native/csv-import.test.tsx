@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
@@ -7,7 +9,7 @@ import { region } from './support/fakes/expo-localization';
 import { storedFiles } from './support/photos';
 import { openApp, settle } from './support/screens';
 import { server, signInOnline } from './support/server';
-import { records, signIn } from './support/wearer';
+import { records, seed, signIn } from './support/wearer';
 
 test('a CSV is shown before it is saved, and no copy of it stays on the phone', async () => {
   await signIn({ startDate: '2026-06-01' });
@@ -35,6 +37,16 @@ test('a CSV whose numbers could be hours or hours and minutes waits for the answ
   fireEvent.press(screen.getByText('Hours and minutes'));
   await settle(10);
   expect(screen.getByTestId('import-day')).toHaveTextContent(/21 h 30 m/);
+});
+
+test('with night retainers, the preview names the averages by nights', async () => {
+  await signIn({ startDate: '2026-06-01' });
+  const nights = { kind: 'night-retainer', startDate: '2026-12-01', dailyGoalMin: 480 };
+  await seed([{ entity: 'Series', id: randomUUID(), data: nights }]);
+  await openApp('/more/account');
+  documentPicker.chosen = { name: 'nights.csv', bytes: Buffer.from('Date,Hours\n2027-01-02,8\n2027-01-03,9') };
+  await press('restore');
+  expect(screen.getByTestId('import-average-7')).toHaveTextContent(/7-night average/);
 });
 
 test('a CSV of breaks is undone whole, never added twice, and leaves the log when it is removed', async () => {

@@ -126,7 +126,7 @@ test('a photo with no passphrase is raised on both phones, and opens once the ol
   await setPassphrase(store(), PASSPHRASE);
   const backup = { ...(await documentOf(store())), faults: [], photoIds: [], eachPhoto: async () => undefined };
   await pickUp(newPhone);
-  await restoreBackup(store(), backup, { keepPlan: 'own' }, { signal: new AbortController().signal });
+  await restoreBackup(store(), backup, { keepPlan: 'own' }, async () => undefined);
   await unlockKeys(store(), PASSPHRASE);
   expect([...(await openAsJpeg(store(), await readKeyring(userId), records().Photo.rows()[0]))]).toEqual([7, 8]);
 });

@@ -3,6 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import { MB } from '@/lib/domain/sizes';
 
+import { removeIfThere } from './disk';
 import { untilPickerHasLeft } from './picker-exit';
 
 export interface PickedFile {
@@ -30,10 +31,7 @@ async function readStart(file: File, length: number): Promise<Uint8Array> {
 }
 
 /** Also those of earlier picks, which the app's closing may have left. */
-function removeCopies(): void {
-  const folder = new Directory(Paths.cache, 'DocumentPicker');
-  if (folder.exists) folder.delete();
-}
+const removeCopies = (): void => removeIfThere(new Directory(Paths.cache, 'DocumentPicker'));
 
 /** Null when the wearer backs out. Any type can be chosen, since Android's apps disagree on what a CSV's is. */
 export async function pickFile(): Promise<PickedFile | null> {

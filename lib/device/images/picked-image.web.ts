@@ -3,7 +3,7 @@ import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
 import { shrunkToFit } from '@/lib/domain/photos/limits';
 
 import { drawJpeg } from './canvas-jpeg';
-import { askForFiles } from '../files/file-input';
+import { askForFiles } from '../files/pick-file.web';
 import type { ChosenImage, PhotoSource, PickedPhoto } from './picked-image';
 
 // In a browser, Expo's picker drops a whole batch for one file of unknown type. Its manipulator takes half a file

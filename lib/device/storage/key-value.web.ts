@@ -55,7 +55,10 @@ export const keyValue: KeyValueStore = {
       const { store } = transaction;
       const apply = async (): Promise<boolean> => {
         if (guard && ((await store.get(guard[0])) ?? null) !== guard[1]) return false;
-        await Promise.all(entries.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key))));
+        const writes = entries.map(([key, value]) => (value === null ? store.delete(key) : store.put(value, key)));
+        // Left to itself, it would commit only after each of those had answered.
+        transaction.commit();
+        await Promise.all(writes);
         return true;
       };
       const [written] = await Promise.all([apply(), transaction.done]);

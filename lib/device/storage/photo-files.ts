@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-import { appendToFile } from '../files/append-to-file';
+import { appendToFile, removeIfThere } from '../files/disk';
 
 /** Each wearer's photos on this device, as ciphertext. */
 export interface PhotoFiles {
@@ -22,10 +22,6 @@ const PLAIN_FOLDERS = [PICKER_FOLDER, 'ImageManipulator'];
 // Worked out at each use: iOS moves the app's folders when it is updated.
 const folderOf = (userId: string): Directory => new Directory(Paths.document, 'photos', userId);
 
-function discard(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
-
 export const photoFiles: PhotoFiles = {
   async ids(userId) {
     const folder = folderOf(userId);
@@ -44,7 +40,7 @@ export const photoFiles: PhotoFiles = {
     draft.moveSync(file, { overwrite: true });
   },
 
-  remove: async (userId, id) => discard(new File(folderOf(userId), id)),
-  removeAll: async (userId) => discard(folderOf(userId)),
-  removePlainCopies: async () => PLAIN_FOLDERS.forEach((name) => discard(new Directory(Paths.cache, name))),
+  remove: async (userId, id) => removeIfThere(new File(folderOf(userId), id)),
+  removeAll: async (userId) => removeIfThere(folderOf(userId)),
+  removePlainCopies: async () => PLAIN_FOLDERS.forEach((name) => removeIfThere(new Directory(Paths.cache, name))),
 };

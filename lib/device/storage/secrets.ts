@@ -31,3 +31,6 @@ export const deviceSecrets: Secrets = {
   write: (name, value) => SecureStore.setItemAsync(here(name), value, HERE_ONLY).then(() => secrets.remove(name)),
   remove: (name) => secrets.remove(name).then(() => SecureStore.deleteItemAsync(here(name), HERE_ONLY)),
 };
+
+/** Room for a short text that must not depend on the storage which holds the records. */
+export const spareStorage: Secrets = secrets;

@@ -11,3 +11,9 @@ export const secrets: Secrets = {
 };
 
 export const deviceSecrets = secrets;
+
+export const spareStorage: Secrets = {
+  read: async (name) => localStorage.getItem(name),
+  write: async (name, value) => localStorage.setItem(name, value),
+  remove: async (name) => localStorage.removeItem(name),
+};

@@ -9,7 +9,7 @@ import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
 import { Refusal } from '../records/context';
 import { formatMegabytes, MB } from '../sizes';
 import { type CheckedDocument, documentLines, parseJson, readDocument, type RecordsDocument } from './document';
-import { type OnStep, partOf, type Piece, piecesOf } from '../steps';
+import { flatMapInSteps, type OnStep, partOf, type Piece, piecesOf } from '../steps';
 
 const BACKUP_FORMAT = 1;
 
@@ -44,8 +44,8 @@ interface ArchiveSource {
   readPhoto(id: string): Promise<Uint8Array | null>;
 }
 
-function livePhotoIds({ records }: RecordsDocument): string[] {
-  return records.filter(({ entity, deleted }) => entity === 'Photo' && !deleted).map(({ id }) => id);
+function livePhotoIds({ records }: RecordsDocument, onStep: OnStep): Promise<string[]> {
+  return flatMapInSteps(records, ({ entity, deleted, id }) => (entity === 'Photo' && !deleted ? id : []), onStep);
 }
 
 /**
@@ -87,8 +87,7 @@ export async function writeArchive(
     checksums[name] = entry.crc >>> 0;
   }
 
-  await onStep(0);
-  const ids = livePhotoIds(document);
+  const ids = await livePhotoIds(document, partOf(onStep, 0, 0));
   const onRecordStep = partOf(onStep, 0, ids.length > 0 ? 1 / 2 : 1);
   await add(RECORDS, documentLines(document), onRecordStep);
   let leftOut = 0;
@@ -180,6 +179,7 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
     }
   };
 
+  await onStep(0);
   const recordBytes = await checked(RECORDS, extract([RECORDS])[0], partOf(onStep, 0, 0.1));
   const document = await readDocument(recordBytes, partOf(onStep, 0.1, 0.6));
   // The list has no checksum of its own, so a name that has changed in it is found by looking for every entry.
@@ -189,7 +189,8 @@ export async function openArchive(bytes: Uint8Array, onStep: OnStep): Promise<Ba
     (id, ciphertext, onPartStep) => checked(PHOTOS + id, ciphertext, onPartStep),
     partOf(onStep, 0.6, 1),
   );
-  await onStep(1);
-  const photoIds = livePhotoIds(document).filter((id) => PHOTOS + id in manifest.checksums);
+  const photoIds = (await livePhotoIds(document, partOf(onStep, 1, 1))).filter(
+    (id) => PHOTOS + id in manifest.checksums,
+  );
   return { ...document, photoIds, eachPhoto };
 }

@@ -3,18 +3,19 @@ import path from 'node:path';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { backupLabel, makeBackup } from '@/lib/backup/make';
+import { makeBackup } from '@/lib/backup/make';
 import { openFile } from '@/lib/backup/open-file';
 import { restoreBackup } from '@/lib/backup/restore';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { pickFile } from '@/lib/device/files/pick-file';
-import { startFileInFolder } from '@/lib/device/files/share-file';
+import { saveInFolder as handOver } from '@/lib/device/files/share-file';
 import { importWear } from '@/lib/domain/import/edit';
 import { guessReading } from '@/lib/domain/import/guess';
 import { importedWear } from '@/lib/domain/import/imported-wear';
 import { HOUR } from '@/lib/domain/time/units';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { wearViewOf } from '@/lib/domain/wear/view';
+import { stepsOf } from '@/lib/store/long-work';
 import { perform } from '@/lib/store/state';
 
 import { rowsOf, sheetOf } from '../../support/csv-import';
@@ -25,12 +26,14 @@ import { settle } from './screens';
 import { records } from './wearer';
 
 export const fixture = (name) => readFileSync(path.join(__dirname, '../../fixtures', name));
-export const work = (signal = new AbortController().signal) => ({ signal, onProgress: () => undefined });
+export const work = stepsOf;
 export const heldPhotos = () => photoFiles.ids(records().userId);
 
-export async function saveInFolder(signal?) {
-  const [file] = await Promise.all([startFileInFolder(backupLabel(Date.now(), 'Europe/Berlin')), pass(1000)]);
-  return makeBackup(store(), file, work(signal));
+export async function saveInFolder(signal = new AbortController().signal) {
+  // The fake clock waits out the picker's exit, and would never end a pause.
+  const making = makeBackup(store(), handOver, async () => (signal.aborted ? work(signal)(0) : undefined), signal);
+  await Promise.allSettled([making, pass(1000)]);
+  return making;
 }
 
 export async function backUp() {
