@@ -40,7 +40,7 @@ async function applyWanted(): Promise<void> {
   const wanted = situation ? [...wantedAlerts(situation, REMINDER_COUNT), ...wakeUps] : [];
   if (needsReview) await device.review(wanted);
   needsReview = false;
-  await device.apply(wanted, readZone(), Date.now());
+  await device.apply(wanted, situation?.zone ?? readZone(), Date.now());
 }
 
 function setTimer(): void {
