@@ -4,7 +4,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import Calendar from 'react-native-calendars/src/calendar';
 import type { DayProps } from 'react-native-calendars/src/calendar/day';
 
-import { barPaint } from '@/components/stats/chart-look';
 import { Key, type KeyEntry } from '@/components/stats/Key';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
@@ -17,7 +16,7 @@ import { KEY_NAMES } from '@/lib/domain/stats/wording';
 import { addDays, addMonths, eachDate, type LocalDate, startOfWeek } from '@/lib/domain/time/dates';
 import { formatDate, formatWeekdayInitial } from '@/lib/domain/time/format';
 import { GOAL_TONES } from '@/lib/domain/wear/days/goal';
-import { size, space, useTheme } from '@/theme';
+import { size, space } from '@/theme';
 
 import { DayCell, GRID_TEXT_SCALE } from './DayCell';
 
@@ -39,19 +38,14 @@ function NoHeader(): null {
 
 /** One line. The marks of estimates and of unconfirmed days are named only in a month that has them. */
 function MonthKey({ days }: { days: CalendarDay[] }): ReactNode {
-  const { colors } = useTheme();
   const has = (kind: CalendarDay['kind']): boolean => days.some((day) => day.percent !== null && day.kind === kind);
-  const tones = GOAL_TONES.map((tone): KeyEntry => ({
-    label: KEY_NAMES[tone](),
-    marks: [['swatch', barPaint(tone, colors)]],
-  }));
   return (
     <Row style={styles.key}>
       <Key
         entries={[
-          ...tones,
-          has('estimated') && { label: `* ${t('Estimated')}`, marks: [] },
-          has('unconfirmed') && { label: `? ${t('Unconfirmed')}`, marks: [] },
+          ...GOAL_TONES.map((tone): KeyEntry => [KEY_NAMES[tone](), tone]),
+          has('estimated') && [`* ${t('Estimated')}`],
+          has('unconfirmed') && [`? ${t('Unconfirmed')}`],
         ]}
       />
     </Row>

@@ -5,32 +5,12 @@ import { useConventions } from '@/hooks/useClock';
 import { axisLabels } from '@/lib/domain/stats/chart/axis';
 import { layOutBand } from '@/lib/domain/stats/chart/band';
 import { layOutChart } from '@/lib/domain/stats/chart/layout';
-import {
-  barCaptions,
-  barPath,
-  blankCaptions,
-  foldsPath,
-  gridPath,
-  lookOf,
-  signsPath,
-  stripesPath,
-} from '@/lib/domain/stats/chart/shapes';
-import { VERDICTS } from '@/lib/domain/stats/periods/bars';
+import { barCaptions, blankCaptions, chartShapes } from '@/lib/domain/stats/chart/shapes';
 import type { PreparedPage } from '@/lib/domain/stats/periods/pages';
 import { fonts, typography, useTheme } from '@/theme';
 
 import { chartFrame } from './chart-frame';
-import {
-  AVERAGE_INK,
-  BAR_LOOKS,
-  barPaint,
-  Captions,
-  goalPaint,
-  linePaint,
-  Shape,
-  signPaint,
-  stripePaint,
-} from './chart-look';
+import { AVERAGE_INK, Captions, Shapes } from './chart-look';
 
 interface DrawingProps {
   page: PreparedPage;
@@ -40,17 +20,15 @@ interface DrawingProps {
   closeUp: boolean;
 }
 
-/** Bars that look alike share a path, which keeps a page to a handful of shapes. */
 export function ChartDrawing({ page, width, plotHeight, textScale, closeUp }: DrawingProps): ReactNode {
   const { colors } = useTheme();
   const conventions = useConventions();
   const { plot, height, foot } = chartFrame(width, plotHeight, textScale, page.spans.length > 0);
   const layout = layOutChart(page.bars, page.averages, plot, closeUp);
-  const { columns, ticks, baseline, slotWidth, averageEnd, averagePath, goalPath } = layout;
+  const { columns, ticks, baseline, slotWidth, averageEnd } = layout;
   const fontSize = typography.small.fontSize * textScale;
   const band = layOutBand(page.spans, layout, { top: baseline + foot.labels + 3, height: foot.band - 3, fontSize });
   const overBars = barCaptions(layout, fontSize);
-  const folds = foldsPath(layout);
 
   const labels = axisLabels(columns, page.grain, slotWidth / fontSize, conventions);
   const hourCaptions = ticks.map(({ label, y }) => ({ x: plot.left - 4, y: y + fontSize * 0.35, text: label }));
@@ -61,29 +39,7 @@ export function ChartDrawing({ page, width, plotHeight, textScale, closeUp }: Dr
 
   return (
     <Svg width={width} height={height} testID="chart-drawing">
-      <Shape d={gridPath(layout)} paint={linePaint(colors.border)} />
-      <Shape d={band.changesPath} paint={linePaint(colors.borderStrong)} />
-      <Shape d={band.path} paint={{ fill: colors.track }} />
-      {BAR_LOOKS.map((look) => (
-        <Shape
-          key={look}
-          d={columns.map((column) => (lookOf(column.bar) === look ? barPath(column, layout) : '')).join('')}
-          paint={barPaint(look, colors)}
-        />
-      ))}
-      <Shape d={stripesPath(layout)} paint={stripePaint(colors)} />
-      <G strokeLinecap="round" strokeLinejoin="round">
-        <Shape d={folds} paint={linePaint(colors.surface, 3.5)} />
-        <Shape d={folds} paint={linePaint(colors.outline, 0.7)} />
-        {VERDICTS.map((verdict) => (
-          <Shape key={verdict} d={signsPath(layout, verdict)} paint={signPaint(verdict, colors)} />
-        ))}
-        {/* A pale edge keeps the lines clear where they cross a solid bar. */}
-        <Shape d={averagePath + band.flagsPath} paint={{ ...linePaint(colors.surface, 3.4), strokeOpacity: 0.6 }} />
-        <Shape d={averagePath} paint={linePaint(colors[AVERAGE_INK], 2.2)} />
-        <Shape d={goalPath} paint={goalPaint(colors)} />
-        <Shape d={band.flagsPath} paint={{ fill: colors.ink, stroke: colors.ink }} />
-      </G>
+      <Shapes paths={chartShapes(layout, band)} />
       {averageEnd && (
         <Circle
           cx={averageEnd.x}

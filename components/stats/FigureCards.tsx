@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { Row, Stack, useShareOfRow } from '@/components/ui/Layout';
@@ -10,13 +10,12 @@ import { t } from '@/lib/domain/language';
 import { breakHabits } from '@/lib/domain/stats/breaks/breaks';
 import { coverageLine } from '@/lib/domain/stats/figures/basis';
 import { changeLine, type Comparison, comparisonOf, hitRate } from '@/lib/domain/stats/figures/comparison';
-import { mainFinding, sharesLine, sharesOf } from '@/lib/domain/stats/figures/verdicts';
+import { mainFinding, type Share, sharesLine, sharesOf } from '@/lib/domain/stats/figures/verdicts';
 import { formatFigure, formatRate, trailingAverageName, unitOf } from '@/lib/domain/stats/wording';
 import { durationWidth } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
-import { radius, size, space, typography, useTheme } from '@/theme';
+import { type Colors, radius, size, space, TONE_COLORS, typography, useTheme } from '@/theme';
 
-import { shareStyle } from './chart-look';
 import { type Working, WorkingSheet } from './WorkingSheet';
 
 /** At ordinary text size, two cards of this width fit side by side on the narrowest phone. */
@@ -67,6 +66,12 @@ function AverageCard({ view, comparison, onPress, isDense }: CardProps & { isDen
       {coverage && <Sentence variant={variant}>{coverage}</Sentence>}
     </Card>
   );
+}
+
+function shareStyle(standing: Share['standing'], colors: Colors): ViewStyle {
+  if (standing === 'unlogged') return { borderColor: colors.outline, borderStyle: 'dashed' };
+  const { fill, edge } = TONE_COLORS[standing];
+  return { backgroundColor: colors[fill], borderColor: colors[edge] };
 }
 
 /** The hit rate, how the other days fell, and what made the most difference to them. */

@@ -21,12 +21,12 @@ import { t } from '@/lib/domain/language';
 import type { DateRange } from '@/lib/domain/stats/periods/periods';
 import {
   NAME_ON_REPORT,
+  notedIn,
   reportFileName,
   reportFormSchema,
   reportPresets,
   type ReportSource,
 } from '@/lib/domain/stats/report/report';
-import { notedIn } from '@/lib/domain/stats/report/care-notes';
 import { reportCsv } from '@/lib/domain/stats/report/csv';
 import { reportPage } from '@/lib/domain/stats/report/page';
 import { countedDays } from '@/lib/domain/wear/days/averages';
@@ -72,7 +72,8 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
   const limits = useOutLimits();
   const savedName = useLocalValue(NAME_ON_REPORT) ?? '';
   const care = useTable('CareEvent');
-  const presets = reportPresets(view, care);
+  const careEvents = care.rows().map(({ data }) => data);
+  const presets = reportPresets(view, careEvents);
   const rangeOf = (chosen: string): DateRange => (presets.find(({ value }) => value === chosen) ?? presets[0]).range;
   const [preset, setPreset] = useState(presets.some(({ value }) => value === opensOn) ? opensOn : 'all');
   const [addsNotes, setAddsNotes] = useState(false);
@@ -83,7 +84,6 @@ export function ReportSheet({ view, opensOn = USUAL_PRESET, onClose }: ReportShe
   const { field, text, handleSubmit, reset } = form;
   const { first, last } = form.typed;
   const presetRange = rangeOf(preset);
-  const careEvents = care.rows().map(({ data }) => data);
   const noted = notedIn(careEvents, view, { first, last });
 
   const choosePreset = (chosen: string): void => {

@@ -1,44 +1,27 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import Svg, { G, type PathProps } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 
 import { Stack } from '@/components/ui/Layout';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
-import { type Phrase, t } from '@/lib/domain/language';
+import { t } from '@/lib/domain/language';
 import { isBlank } from '@/lib/domain/stats/periods/bars';
-import { RHYTHM_KINDS, type RhythmKind, rhythmOf, type RhythmRow, spokenRow } from '@/lib/domain/stats/breaks/rhythm';
+import { rhythmOf, type RhythmRow, spokenRow } from '@/lib/domain/stats/breaks/rhythm';
 import { layOutRhythm } from '@/lib/domain/stats/breaks/rhythm-layout';
 import { formatRange, NO_FIGURE } from '@/lib/domain/stats/wording';
 import { isWeekend, type LocalDate, weekdayOf } from '@/lib/domain/time/dates';
 import { durationWidth, formatDate, formatDuration } from '@/lib/domain/time/format';
 import type { WearView } from '@/lib/domain/wear/view';
 import { fonts, space, themedStyles, typography, useTheme } from '@/theme';
-import type { Colors } from '@/theme/tokens';
 
 import { useChartWidth } from './chart-frame';
-import { Captions, LARGEST_CHART_TEXT, linePaint, Shape, stripePaint } from './chart-look';
-import { Key, type KeyEntry } from './Key';
+import { Captions, LARGEST_CHART_TEXT, Shapes } from './chart-look';
+import { Key } from './Key';
 
 const ROW_HEIGHT = 19;
 const DATE_WIDTH = 46;
 const GAP_BEFORE_TOTAL = 6;
-
-const LABELS: Record<RhythmKind, Phrase> = {
-  tapped: () => t('Worn'),
-  estimated: () => t('Estimated'),
-  unconfirmed: () => t('Unconfirmed'),
-  break: () => t('Break', { context: 'noun: time with aligners out' }),
-};
-
-function paintsOf(colors: Colors): Record<RhythmKind, PathProps> {
-  return {
-    tapped: { fill: colors.sageSoft },
-    estimated: { fill: colors.sageSoft },
-    unconfirmed: { fill: colors.track, stroke: colors.outline, strokeWidth: 0.8, strokeDasharray: '3 2.5' },
-    break: { fill: colors.clay },
-  };
-}
 
 /** The words at either end of a row. Weekends are in bold, so that their pattern is easy to pick out. */
 function RowWords({ row, height, isChosen }: { row: RhythmRow; height: number; isChosen: boolean }): ReactNode {
@@ -89,11 +72,15 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
     height: rows.length * rowHeight,
   };
   const layout = layOutRhythm(rows, plot, fontSize, conventions);
-  const paints = paintsOf(colors);
-  const entries = RHYTHM_KINDS.filter((kind) => layout.paths[kind] !== '').map((kind): KeyEntry => {
-    const stripes: KeyEntry['marks'] = kind === 'estimated' ? [['stripes', stripePaint(colors)]] : [];
-    return { label: LABELS[kind](), marks: [['swatch', paints[kind]], ...stripes] };
-  });
+  const { tapped, estimated, unconfirmed, break: breaks } = layout.paths;
+  const paths = {
+    rule: layout.tracksPath,
+    worn: tapped + estimated,
+    stripes: layout.stripesPath,
+    'worn-unconfirmed': unconfirmed,
+    change: layout.gridPath,
+    break: breaks,
+  };
 
   return (
     <Stack gap="xs" testID="rhythm">
@@ -106,19 +93,21 @@ export function Rhythm({ view, first, last, chosen }: RhythmProps): ReactNode {
         ))}
         <View aria-hidden style={styles.picture}>
           <Svg width={width} height={plot.height + 2 * rowHeight}>
-            <Shape d={layout.tracksPath} paint={linePaint(colors.border)} />
-            <Shape d={layout.paths.tapped + layout.paths.estimated} paint={paints.tapped} />
-            <Shape d={layout.stripesPath} paint={stripePaint(colors)} />
-            <Shape d={layout.paths.unconfirmed} paint={paints.unconfirmed} />
-            <Shape d={layout.gridPath} paint={linePaint(colors.borderStrong)} />
-            <Shape d={layout.paths.break} paint={paints.break} />
+            <Shapes paths={paths} />
             <G fontFamily={fonts.regular} fontSize={fontSize} fill={colors.inkMuted} textAnchor="middle">
               <Captions captions={layout.captions} />
             </G>
           </Svg>
         </View>
       </View>
-      <Key entries={entries} />
+      <Key
+        entries={[
+          tapped !== '' && [t('Worn'), 'worn'],
+          estimated !== '' && [t('Estimated'), 'worn', 'stripes'],
+          unconfirmed !== '' && [t('Unconfirmed'), 'worn-unconfirmed'],
+          breaks !== '' && [t('Break', { context: 'noun: time with aligners out' }), 'break'],
+        ]}
+      />
     </Stack>
   );
 }

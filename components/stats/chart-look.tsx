@@ -1,60 +1,67 @@
 // The paints of the charts and their keys, and the two SVG parts that take them.
 import type { ReactNode } from 'react';
-import type { ViewStyle } from 'react-native';
 import { Path, type PathProps, Text } from 'react-native-svg';
 
 import type { Caption } from '@/lib/domain/stats/chart/layout';
-import type { BarLook } from '@/lib/domain/stats/chart/shapes';
-import type { Share } from '@/lib/domain/stats/figures/verdicts';
+import type { ShapeName } from '@/lib/domain/stats/chart/shapes';
 import type { Verdict } from '@/lib/domain/stats/periods/bars';
-import { type ColorName, type Colors, TONE_COLORS } from '@/theme/tokens';
+import { type ColorName, TONE_COLORS, useTheme } from '@/theme';
 
-/** Each has a sign, a question mark or a broken edge too, so that no two differ by colour alone. */
-const BAR_INKS: Record<BarLook, { fill: ColorName | null; edge: ColorName; dashes?: string }> = {
-  ...TONE_COLORS,
-  running: { fill: 'surface', edge: 'sage', dashes: '3 2.5' },
-  unconfirmed: { fill: 'borderStrong', edge: 'outline' },
-  'not-counted': { fill: null, edge: 'outline', dashes: '1 2' },
-};
+type Paint = Omit<PathProps, 'fill' | 'stroke'> & { fill?: ColorName; stroke?: ColorName };
 
-export const BAR_LOOKS = Object.keys(BAR_INKS) as BarLook[];
+const ROUND = { strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
 
-export function barPaint(look: BarLook, colors: Colors): PathProps {
-  const { fill, edge, dashes } = BAR_INKS[look];
-  return { fill: fill ? colors[fill] : 'none', stroke: colors[edge], strokeDasharray: dashes };
-}
+const bar = (verdict: Verdict): Paint => ({ fill: TONE_COLORS[verdict].fill, stroke: TONE_COLORS[verdict].edge });
+const sign = (verdict: Verdict): Paint => ({ stroke: TONE_COLORS[verdict].ink, strokeWidth: 1.2, ...ROUND });
 
-export function signPaint(verdict: Verdict, colors: Colors): PathProps {
-  return { ...linePaint(colors[TONE_COLORS[verdict].ink], verdict === 'met' ? 1.6 : 1.2), strokeLinecap: 'round' };
-}
-
-export function shareStyle(standing: Share['standing'], colors: Colors): ViewStyle {
-  if (standing === 'unlogged') return { borderColor: colors.outline, borderStyle: 'dashed' };
-  const { fill, edge } = TONE_COLORS[standing];
-  return { backgroundColor: colors[fill], borderColor: colors[edge] };
-}
-
-export function linePaint(stroke: string, strokeWidth = 1): PathProps {
-  return { fill: 'none', stroke, strokeWidth };
-}
-
-export function goalPaint(colors: Colors): PathProps {
-  return { ...linePaint(colors.ink, 1.2), strokeLinecap: 'butt', strokeDasharray: '4 3' };
-}
-
-export function stripePaint(colors: Colors): PathProps {
-  return { ...linePaint(colors.surface, 1.6), strokeOpacity: 0.8 };
-}
+/** The chart's shapes, and the rhythm's own. */
+export type PaintName = ShapeName | 'worn' | 'worn-unconfirmed' | 'break';
 
 /** A hue of its own, since a good habit keeps this line right on top of the goal's. */
 export const AVERAGE_INK: ColorName = 'chart5';
 
+/** Each kind of bar has a sign, a question mark or a broken edge too, so that no two differ by colour alone. */
+const PAINTS: Record<PaintName, Paint> = {
+  rule: { stroke: 'border' },
+  change: { stroke: 'borderStrong' },
+  band: { fill: 'track' },
+  met: bar('met'),
+  close: bar('close'),
+  under: bar('under'),
+  travel: bar('travel'),
+  running: { fill: 'surface', stroke: 'sage', strokeDasharray: '3 2.5' },
+  unconfirmed: { fill: 'borderStrong', stroke: 'outline' },
+  'not-counted': { stroke: 'outline', strokeDasharray: '1 2' },
+  stripes: { stroke: 'surface', strokeWidth: 1.6, strokeOpacity: 0.8 },
+  'fold-gap': { stroke: 'surface', strokeWidth: 3.5, ...ROUND },
+  fold: { stroke: 'outline', strokeWidth: 0.7, ...ROUND },
+  'met-sign': { ...sign('met'), strokeWidth: 1.6 },
+  'close-sign': sign('close'),
+  'under-sign': sign('under'),
+  'travel-sign': sign('travel'),
+  edge: { stroke: 'surface', strokeWidth: 3.4, strokeOpacity: 0.6, ...ROUND },
+  average: { stroke: AVERAGE_INK, strokeWidth: 2.2, ...ROUND },
+  goal: { stroke: 'ink', strokeWidth: 1.2, strokeDasharray: '4 3', strokeLinejoin: 'round' },
+  flag: { fill: 'ink', stroke: 'ink', ...ROUND },
+  worn: { fill: 'sageSoft' },
+  'worn-unconfirmed': { fill: 'track', stroke: 'outline', strokeWidth: 0.8, strokeDasharray: '3 2.5' },
+  break: { fill: 'clay' },
+};
+
 /** Text inside a chart grows this far. Every figure in it is also written out below, at any size. */
 export const LARGEST_CHART_TEXT = 1.4;
 
-/** A path that is left out when there is nothing to draw. */
-export function Shape({ d, paint }: { d: string; paint: PathProps }): ReactNode {
-  return d !== '' && <Path d={d} {...paint} />;
+/** Draws each path in the paint of its name, from back to front. An empty one is left out. */
+export function Shapes({ paths }: { paths: Partial<Record<PaintName, string>> }): ReactNode {
+  const { colors } = useTheme();
+  return Object.entries(paths).map(([name, d]) => {
+    const { fill, stroke, ...rest } = PAINTS[name as PaintName];
+    return (
+      d !== '' && (
+        <Path key={name} d={d} fill={fill ? colors[fill] : 'none'} stroke={stroke && colors[stroke]} {...rest} />
+      )
+    );
+  });
 }
 
 /** Their font, ink and alignment come from the group around them. */

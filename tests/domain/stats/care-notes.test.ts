@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { notedIn } from '@/lib/domain/stats/report/care-notes';
 import { reportPage } from '@/lib/domain/stats/report/page';
+import { notedIn } from '@/lib/domain/stats/report/report';
 
 import { days, reportOf, viewOf } from './histories';
 

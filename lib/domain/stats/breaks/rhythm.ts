@@ -13,8 +13,7 @@ import { trackedRange } from '../periods/paging';
 import type { DateRange } from '../periods/periods';
 import { spokenBar } from '../wording';
 
-export const RHYTHM_KINDS = ['tapped', 'estimated', 'unconfirmed', 'break'] as const;
-export type RhythmKind = (typeof RHYTHM_KINDS)[number];
+export type RhythmKind = 'tapped' | 'estimated' | 'unconfirmed' | 'break';
 
 /** `from` and `to` run from 0 to 1 along the row. */
 interface RhythmPiece {

@@ -1,7 +1,7 @@
 /** The outlines that make up a laid-out chart, as SVG paths. The screen and the report each give them their own inks. */
 import { t } from '../../language';
 import { HOUR } from '../../time/units';
-import { type Bar, isBlank, isVerdict, type Verdict } from '../periods/bars';
+import { type Bar, isBlank, isVerdict, type Verdict, VERDICTS } from '../periods/bars';
 import { type Caption, type ChartLayout, type Column, fittingText } from './layout';
 import { rounded } from '../numbers';
 import { runsOf } from '../periods/periods';
@@ -9,7 +9,11 @@ import { drawnMs } from './scale';
 import { signPath } from './signs';
 import { LEFT_OUT_NAMES } from '../wording';
 
-export type BarLook = Verdict | 'running' | 'unconfirmed' | 'not-counted';
+const BAR_LOOKS = [...VERDICTS, 'running', 'unconfirmed', 'not-counted'] as const;
+export type BarLook = (typeof BAR_LOOKS)[number];
+
+type Line = 'rule' | 'change' | 'stripes' | 'fold-gap' | 'fold' | 'edge' | 'average' | 'goal' | 'flag';
+export type ShapeName = Line | 'band' | BarLook | `${Verdict}-sign`;
 
 /** A bar needs this much height to hold a sign or a question mark. */
 const MARK_ROOM = 16;
@@ -39,7 +43,7 @@ export function roundedBox(x: number, y: number, width: number, height: number, 
 }
 
 /** A bar with rounded shoulders, standing on the baseline. */
-export function barPath({ centre, top, height }: Column, { baseline, barWidth }: ChartLayout): string {
+function barPath({ centre, top, height }: Column, { baseline, barWidth }: ChartLayout): string {
   if (height === 0) return '';
   const radius = rounded(Math.min(3.5, barWidth / 3, height));
   const [left, right] = [rounded(centre - barWidth / 2), rounded(centre + barWidth / 2)];
@@ -48,7 +52,7 @@ export function barPath({ centre, top, height }: Column, { baseline, barWidth }:
 }
 
 /** The sign near the foot of each bar that has this verdict. */
-export function signsPath({ columns, baseline, barWidth }: ChartLayout, verdict: Verdict): string {
+function signsPath({ columns, baseline, barWidth }: ChartLayout, verdict: Verdict): string {
   return columns
     .filter(({ bar, height }) => lookOf(bar) === verdict && height >= MARK_ROOM)
     .map(({ centre }) => signPath(verdict, centre, baseline - MARK_ROOM / 2, Math.min(9, barWidth * 0.62)))
@@ -56,7 +60,7 @@ export function signsPath({ columns, baseline, barWidth }: ChartLayout, verdict:
 }
 
 /** Slanted lines across each estimated bar, which leave its sign clear. */
-export function stripesPath({ columns, baseline, barWidth }: ChartLayout): string {
+function stripesPath({ columns, baseline, barWidth }: ChartLayout): string {
   const rise = rounded(Math.min(barWidth * 0.6, 10));
   let path = '';
   for (const { centre, top } of columns.filter((column) => isStriped(column.bar))) {
@@ -68,7 +72,7 @@ export function stripesPath({ columns, baseline, barWidth }: ChartLayout): strin
 }
 
 /** A zigzag across the plot wherever the axis changes its scale, just inside the squeezed part. */
-export function foldsPath({ plot, lowerFold, upperFold }: ChartLayout): string {
+function foldsPath({ plot, lowerFold, upperFold }: ChartLayout): string {
   const { step, rise } = ZIGZAG;
   const teeth = `l${step} ${rise}l${step} -${rise}`.repeat(Math.floor(plot.width / (2 * step)));
   return [lowerFold && lowerFold.y + rise, upperFold && upperFold.y - 2 * rise]
@@ -76,8 +80,30 @@ export function foldsPath({ plot, lowerFold, upperFold }: ChartLayout): string {
     .join('');
 }
 
-export function gridPath({ plot, ticks }: ChartLayout): string {
-  return ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join('');
+/** From back to front. Bars that look alike share a path, which keeps a page to a handful of shapes. */
+export function chartShapes(
+  layout: ChartLayout,
+  band: Record<'path' | 'changesPath' | 'flagsPath', string>,
+): Record<ShapeName, string> {
+  const { plot, ticks, columns, averagePath, goalPath } = layout;
+  const barsPath = (look: BarLook): string =>
+    columns.map((column) => (lookOf(column.bar) === look ? barPath(column, layout) : '')).join('');
+  const folds = foldsPath(layout);
+  return {
+    rule: ticks.map(({ y }) => `M${plot.left} ${y}h${plot.width}`).join(''),
+    change: band.changesPath,
+    band: band.path,
+    ...Object.fromEntries(BAR_LOOKS.map((look) => [look, barsPath(look)])),
+    stripes: stripesPath(layout),
+    'fold-gap': folds,
+    fold: folds,
+    ...Object.fromEntries(VERDICTS.map((verdict) => [`${verdict}-sign`, signsPath(layout, verdict)])),
+    // A pale edge keeps the lines clear where they cross a solid bar.
+    edge: averagePath + band.flagsPath,
+    average: averagePath,
+    goal: goalPath,
+    flag: band.flagsPath,
+  } as Record<ShapeName, string>;
 }
 
 /** A question mark for a bar with unconfirmed wear, and the hours of one that ends where the axis is squeezed. */

@@ -3,23 +3,13 @@ import { html, type Markup } from '../../markup';
 import { daysBetween } from '../../time/dates';
 import { formatDate } from '../../time/format';
 import { bandSpans, layOutBand } from '../chart/band';
-import { type Bar, chartOf, isBlank, ROLLING_DAYS, VERDICTS } from '../periods/bars';
+import { type Bar, chartOf, isBlank, ROLLING_DAYS } from '../periods/bars';
 import { type Caption, type ChartLayout, layOutChart } from '../chart/layout';
-import {
-  barCaptions,
-  barPath,
-  blankCaptions,
-  foldsPath,
-  gridPath,
-  isInQuestion,
-  isStriped,
-  lookOf,
-  signsPath,
-  stripesPath,
-} from '../chart/shapes';
+import { barCaptions, blankCaptions, chartShapes, isInQuestion, isStriped, lookOf } from '../chart/shapes';
 import type { Grain } from '../periods/periods';
 import type { ReportSource } from './report';
 import { drawnMs } from '../chart/scale';
+import { painted } from './style';
 import { unitOf } from '../wording';
 
 const SIZE = { width: 680, height: 204 };
@@ -58,7 +48,7 @@ function dateCaptions({ columns, baseline }: ChartLayout, grain: Grain, { conven
     });
 }
 
-function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
+function keyOf(bars: Bar[], { average, flag, fold }: Record<'average' | 'flag' | 'fold', string>): string {
   const looks = bars.filter(drawnMs).map(lookOf);
   return sentences(
     t('A tick means that the goal was met, ≈ that it was close (95% or more), and a dash that it was under.'),
@@ -68,13 +58,12 @@ function keyOf(bars: Bar[], layout: ChartLayout, hasFlag: boolean): string {
     looks.includes('running') && t('A dashed bar is unfinished.'),
     (looks.includes('not-counted') || bars.some(isBlank)) && t('Blanks and empty outlines are not counted.'),
     t('The dashed line is the goal.'),
-    layout.averagePath !== '' && t('The solid line is the {length}-day average.', { length: ROLLING_DAYS }),
-    hasFlag && t('A flag marks a new series.'),
-    foldsPath(layout) !== '' && t('The axis is squeezed beyond a zigzag.'),
+    average !== '' && t('The solid line is the {length}-day average.', { length: ROLLING_DAYS }),
+    flag !== '' && t('A flag marks a new series.'),
+    fold !== '' && t('The axis is squeezed beyond a zigzag.'),
   );
 }
 
-/** Bars differ in fill and outline as well as colour, so the chart survives a black and white printer. */
 export function reportChart(source: ReportSource): Markup {
   const { view, range, conventions } = source;
   const dayCount = daysBetween(range.first, range.last) + 1;
@@ -89,30 +78,15 @@ export function reportChart(source: ReportSource): Markup {
     ...barCaptions(layout, FONT_SIZE),
     ...blankCaptions(layout, FONT_SIZE),
   ];
-  const shape = (name: string, d: string): Markup => html`<path class="${name}" d="${d}" />`;
-  const shapes = [
-    shape('rule', gridPath(layout)),
-    shape('change', band.changesPath),
-    shape('band', band.path),
-    ...layout.columns.map((column) => shape(`bar ${lookOf(column.bar)}`, barPath(column, layout))),
-    shape('stripe-gap', stripesPath(layout)),
-    shape('stripe', stripesPath(layout)),
-    ...VERDICTS.map((verdict) => shape(`sign on-${verdict}`, signsPath(layout, verdict))),
-    shape('fold-gap', foldsPath(layout)),
-    shape('fold', foldsPath(layout)),
-    shape('edge', layout.averagePath + band.flagsPath),
-    shape('goal', layout.goalPath),
-    shape('average', layout.averagePath),
-    shape('flag', band.flagsPath),
-  ];
+  const shapes = chartShapes(layout, band);
 
   return html`<h2>${caption}</h2>
     <svg viewBox="0 0 ${SIZE.width} ${band.path ? SIZE.height : BAND.top}" role="img" aria-label="${caption}">
-      ${shapes}
+      ${painted(shapes)}
       <g text-anchor="end">
         ${layout.ticks.map(({ label, y }) => html`<text x="${PLOT.left - 6}" y="${y + 3}">${label}</text>`)}
       </g>
       <g text-anchor="middle">${words.map(({ x, y, text }) => html`<text x="${x}" y="${y}">${text}</text>`)}</g>
     </svg>
-    <p class="note">${keyOf(bars, layout, band.flagsPath !== '')}</p>`;
+    <p class="note">${keyOf(bars, shapes)}</p>`;
 }

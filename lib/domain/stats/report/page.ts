@@ -1,6 +1,7 @@
 /** The printable report: one self-contained page, with no script and nothing to fetch. */
 import { languageHabits, sentences, t } from '../../language';
 import { html, type Markup } from '../../markup';
+import { careTitle } from '../../plan/care-events';
 import { earlierOf } from '../../time/dates';
 import { formatBriefDuration, formatDate } from '../../time/format';
 import { type Average, averageOf, countedDays, lastCompleteDate, trailingAverage } from '../../wear/days/averages';
@@ -14,7 +15,6 @@ import { breakHabits, countOverLimit, estimatedBreaksLine } from '../breaks/brea
 import { countedRange, hitRate } from '../figures/comparison';
 import type { ReportSource } from './report';
 import { daysLine, goalsLine, treatmentLine } from './basis';
-import { careNotes } from './care-notes';
 import { reportChart } from './chart';
 import { REPORT_STYLE } from './style';
 import { streaksIn } from '../figures/streaks';
@@ -121,6 +121,22 @@ function alignerList({ view, range }: ReportSource, most: number): Markup | null
       ${rows}
     </ul>
     <p class="note">${withFiguresWhole(notes)}</p>`;
+}
+
+/** They come after the summary, which so stays on its one sheet however long they are. */
+function careNotes({ noted = [], conventions }: ReportSource): Markup | null {
+  if (noted.length === 0) return null;
+  const notes = noted.map(
+    (event) =>
+      html`<p class="care">
+        <b>${formatDate(event.date, 'withYear', conventions)} · ${careTitle(event, conventions)}</b><br />
+        <bdi>${event.note!}</bdi>
+      </p>`,
+  );
+  return html`<section class="notes">
+    <h2>${t('The wearer’s notes')}</h2>
+    ${notes}
+  </section>`;
 }
 
 export function reportPage(source: ReportSource): string {

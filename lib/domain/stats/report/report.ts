@@ -3,10 +3,10 @@ import { z } from 'zod';
 
 import { t } from '../../language';
 import type { LimitOfBreak } from '../../wear/days/breaks';
+import { byCareTime } from '../../plan/care-events';
 import type { CareEvent } from '../../records/care';
 import { dateField, textField } from '../../records/fields';
 import { localValue } from '../../records/local-value';
-import type { Table } from '../../records/table';
 import { addDays, daysBetween, earlierOf, laterOf, type LocalDate } from '../../time/dates';
 import type { Conventions } from '../../time/format';
 import { lastCompleteDate } from '../../wear/days/averages';
@@ -63,23 +63,16 @@ function recentRange(view: WearView, length: number): DateRange {
 }
 
 /** A checkup dated today is the one that the report is for, so the range goes back to the one before. */
-function sinceLastCheckup(view: WearView, careEvents: Pick<Table<'CareEvent'>, 'rows'>): ReportPreset[] {
-  const dates = careEvents
-    .rows()
-    .flatMap(({ data }) => (data.type === 'checkup' && data.date < view.today ? data.date : []));
+function sinceLastCheckup(view: WearView, careEvents: readonly CareEvent[]): ReportPreset[] {
+  const dates = careEvents.flatMap(({ type, date }) => (type === 'checkup' && date < view.today ? date : []));
   if (dates.length === 0) return [];
   const first = dates.reduce(laterOf);
-  return [
-    {
-      value: 'checkup',
-      label: t('Since my last checkup'),
-      range: { first, last: laterOf(first, lastCompleteDate(view)) },
-    },
-  ];
+  const range = { first, last: laterOf(first, lastCompleteDate(view)) };
+  return [{ value: 'checkup', label: t('Since my last checkup'), range }];
 }
 
 /** A series goes by its id. */
-export function reportPresets(view: WearView, careEvents: Pick<Table<'CareEvent'>, 'rows'>): ReportPreset[] {
+export function reportPresets(view: WearView, careEvents: readonly CareEvent[]): ReportPreset[] {
   return [
     ...[7, 30, 90].map((length) => ({
       value: `${length}`,
@@ -94,4 +87,13 @@ export function reportPresets(view: WearView, careEvents: Pick<Table<'CareEvent'
       range: recentRange({ ...view, onlySeries }, Infinity),
     })),
   ];
+}
+
+/**
+ * The events in a range that have a note, earliest first. The usual ranges stop at yesterday only because today's wear
+ * is unfinished, so they take today's notes too: this morning's lost attachment is what the checkup needs to hear of.
+ */
+export function notedIn(events: readonly CareEvent[], view: WearView, { first, last }: DateRange): CareEvent[] {
+  const end = last >= lastCompleteDate(view) ? view.today : last;
+  return events.filter(({ date, note }) => date >= first && date <= end && note?.trim()).sort(byCareTime);
 }

@@ -1,6 +1,48 @@
-import { html } from '../../markup';
+/** The report is ink on white whatever the app's theme, since it is for paper. */
+import { html, type Markup } from '../../markup';
+import type { ShapeName } from '../chart/shapes';
 
-/** Ink on white whatever the app's theme, since this is for paper. */
+type Paint = Record<string, string | number>;
+
+const SIGN = { stroke: '#2c362a', 'stroke-linecap': 'round' };
+
+/** Bars differ in fill and outline as well as colour, so the chart survives a black and white printer. */
+const PAINTS: Record<ShapeName, Paint | Paint[]> = {
+  rule: { stroke: '#e4e5df' },
+  change: { stroke: '#aab0a4' },
+  band: { fill: '#eeefe9' },
+  met: { fill: '#5b7a3e' },
+  close: { fill: '#dde6cb', stroke: '#5b7a3e' },
+  under: { fill: '#f0d9c8', stroke: '#9a5634' },
+  travel: { fill: '#fff', stroke: '#5e6858' },
+  running: { fill: '#fff', stroke: '#5b7a3e', 'stroke-dasharray': '3 2' },
+  unconfirmed: { fill: '#e4e5df', stroke: '#5e6858' },
+  'not-counted': { stroke: '#aab0a4' },
+  stripes: [
+    { stroke: '#fff', 'stroke-width': 2.4 },
+    { stroke: '#5e6858', 'stroke-width': 0.6 },
+  ],
+  'fold-gap': { stroke: '#fff', 'stroke-width': 4 },
+  fold: { stroke: '#828878', 'stroke-width': 0.7 },
+  'met-sign': { ...SIGN, stroke: '#fff', 'stroke-width': 1.4 },
+  'close-sign': SIGN,
+  'under-sign': SIGN,
+  'travel-sign': SIGN,
+  edge: { stroke: '#fff', 'stroke-width': 3, 'stroke-opacity': 0.75 },
+  average: { stroke: '#2c362a', 'stroke-width': 1.6 },
+  goal: { stroke: '#2c362a', 'stroke-width': 1.2, 'stroke-dasharray': '5 4' },
+  flag: { fill: '#2c362a', stroke: '#2c362a' },
+};
+
+export function painted(shapes: Record<ShapeName, string>): Markup[] {
+  return Object.entries(shapes).flatMap(([name, d]) =>
+    [PAINTS[name as ShapeName]].flat().map((paint) => {
+      const attributes = Object.entries(paint).map(([key, value]) => html` ${key}="${value}"`);
+      return html`<path class="${name}" d="${d}" ${attributes} />`;
+    }),
+  );
+}
+
 export const REPORT_STYLE = html`<style>
   @page {
     margin: 14mm;
@@ -97,92 +139,12 @@ export const REPORT_STYLE = html`<style>
   svg {
     display: block;
     width: 100%;
+    fill: none;
+    stroke-linejoin: round;
   }
   text {
     fill: #5e6858;
     font-size: 10px;
-  }
-  path {
-    fill: none;
-    stroke-linejoin: round;
-  }
-  .rule {
-    stroke: #e4e5df;
-  }
-  .change {
-    stroke: #aab0a4;
-  }
-  .met {
-    fill: #5b7a3e;
-  }
-  .close {
-    fill: #dde6cb;
-    stroke: #5b7a3e;
-  }
-  .travel {
-    fill: #fff;
-    stroke: #5e6858;
-  }
-  .under {
-    fill: #f0d9c8;
-    stroke: #9a5634;
-  }
-  .unconfirmed {
-    fill: #e4e5df;
-    stroke: #5e6858;
-  }
-  .not-counted {
-    stroke: #aab0a4;
-  }
-  .band {
-    fill: #eeefe9;
-  }
-  .flag {
-    fill: #2c362a;
-    stroke: #2c362a;
-  }
-  .stripe {
-    stroke: #5e6858;
-    stroke-width: 0.6;
-  }
-  .stripe-gap {
-    stroke: #fff;
-    stroke-width: 2.4;
-  }
-  .fold-gap {
-    stroke: #fff;
-    stroke-width: 4;
-  }
-  .fold {
-    stroke: #828878;
-    stroke-width: 0.7;
-  }
-  .running {
-    fill: #fff;
-    stroke: #5b7a3e;
-    stroke-dasharray: 3 2;
-  }
-  .sign {
-    stroke: #2c362a;
-    stroke-linecap: round;
-  }
-  .on-met {
-    stroke: #fff;
-    stroke-width: 1.4;
-  }
-  .edge {
-    stroke: #fff;
-    stroke-width: 3;
-    stroke-opacity: 0.75;
-  }
-  .goal {
-    stroke: #2c362a;
-    stroke-width: 1.2;
-    stroke-dasharray: 5 4;
-  }
-  .average {
-    stroke: #2c362a;
-    stroke-width: 1.6;
   }
   ul {
     columns: 150pt 3;
@@ -211,5 +173,16 @@ export const REPORT_STYLE = html`<style>
     margin-top: 10pt;
     padding-top: 7pt;
     border-top: 1px solid #d5d7cf;
+  }
+  .notes h2 {
+    break-after: avoid;
+  }
+  .care {
+    break-inside: avoid;
+    margin-top: 4pt;
+    overflow-wrap: anywhere;
+  }
+  .care bdi {
+    white-space: pre-wrap;
   }
 </style>`;
