@@ -3,11 +3,10 @@ import type { ReactNode } from 'react';
 
 import { MarkButton, StartRow } from '@/components/plan/MarkOnDay';
 import { TimeOffRow, TimeOffSheet } from '@/components/plan/TimeOffSheet';
-import { useSheetSlot } from '@/components/plan/useSheetSlot';
 import { Button } from '@/components/ui/Button';
 import { Stack } from '@/components/ui/Layout';
 import { ListGroup, ListRow } from '@/components/ui/List';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, useSheetSlot } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';

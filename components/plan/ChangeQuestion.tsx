@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { Button, type ButtonProps } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row, Stack } from '@/components/ui/Layout';
+import { useSheetSlot } from '@/components/ui/Sheet';
 import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { saveUndoable } from '@/hooks/useUndo';
@@ -21,7 +22,6 @@ import { space, themedStyles } from '@/theme';
 
 import { AlignerSheet, type OpensOn } from './AlignerSheet';
 import { markChange } from './one-tap-edits';
-import { useSheetSlot } from './useSheetSlot';
 
 /** In a shorter window, there is room above the tab bar for a card's words or for its buttons, but not for both. */
 const ROOMY_HEIGHT = 640;

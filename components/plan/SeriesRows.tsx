@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { ListGroup, ListRow } from '@/components/ui/List';
-import { Sheet } from '@/components/ui/Sheet';
+import { Sheet, useSheetSlot } from '@/components/ui/Sheet';
 import { useConventions } from '@/hooks/useClock';
 import { t } from '@/lib/domain/language';
 import { averageDuring, stintsOn } from '@/lib/domain/plan/aligner-facts';
@@ -16,7 +16,6 @@ import type { WearView } from '@/lib/domain/wear/view';
 
 import { SeriesSheet } from './SeriesSheet';
 import { StageSheet } from './StageSheet';
-import { useSheetSlot } from './useSheetSlot';
 import { Finish } from './useTreatmentQuestion';
 
 const SERIES_ICONS = { aligners: 'layers', retainer: 'wb-sunny', 'night-retainer': 'bedtime' } as const;

@@ -3,6 +3,7 @@ import { lazy, type ReactNode, Suspense } from 'react';
 
 import { Banner } from '@/components/ui/Banner';
 import type { ButtonProps } from '@/components/ui/Button';
+import { type SheetSlot, useSheetSlot } from '@/components/ui/Sheet';
 import { save } from '@/hooks/save';
 import { useAllRecords, useTreatment } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
@@ -24,7 +25,6 @@ import { ChangeQuestion } from './ChangeQuestion';
 import type { FinishCardProps } from './FinishCard';
 import { finishTimeOff } from './one-tap-edits';
 import { SeriesSheet } from './SeriesSheet';
-import { type SheetSlot, useSheetSlot } from './useSheetSlot';
 
 const LoadedFinishCard = lazy(async () => ({ default: (await import('./FinishCard')).FinishCard }));
 

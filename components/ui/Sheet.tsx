@@ -127,6 +127,18 @@ export function Sheet({
   );
 }
 
+export interface SheetSlot {
+  sheet: ReactNode;
+  open(sheet: ReactNode): void;
+  close(): void;
+}
+
+/** Holds whichever of several sheets is open, with the props that it was opened with. */
+export function useSheetSlot(): SheetSlot {
+  const [sheet, open] = useState<ReactNode>(null);
+  return { sheet, open, close: () => open(null) };
+}
+
 const SIDE = size.gutter + space.xs;
 
 const useStyles = themedStyles((colors) => ({
