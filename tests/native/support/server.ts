@@ -28,7 +28,10 @@ function ask(method, ...args) {
   thread.unref();
   Atomics.store(answered, 0, 0);
   port.postMessage({ at: Date.now(), method, args });
-  if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === 'timed-out') throw new Error('The server did not answer.');
+  // On a busy machine, the call to wake up for the last answer can come as late as this.
+  while (Atomics.load(answered, 0) === 0) {
+    if (Atomics.wait(answered, 0, 0, PATIENCE_MS) === 'timed-out') throw new Error('The server did not answer.');
+  }
   const { result, error } = receiveMessageOnPort(port).message;
   if (error) throw new Error(error);
   return result;
