@@ -17,8 +17,9 @@ const project = (platform) => ({
   testPathIgnorePatterns: [platform === 'ios' ? '\\.android\\.test\\.' : '\\.ios\\.test\\.'],
   setupFilesAfterEnv: ['<rootDir>/tests/native/support/setup.ts'],
   transform: { '\\.[jt]sx?$': ['<rootDir>/tests/native/support/transform.js', { platform }] },
+  resolver: '<rootDir>/tests/native/support/resolver.js',
   // Reading a global is very slow inside jest's sandbox, so each module is handed these.
-  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Number', 'Object', 'String'],
+  sandboxInjectedGlobals: ['Array', 'Error', 'Infinity', 'JSON', 'Map', 'Math', 'Number', 'Object', 'Set', 'String'],
   transformIgnorePatterns: [
     `/node_modules/(?!${UNCOMPILED_PACKAGES.join('|')})`,
     '/react-native-(reanimated|worklets)/plugin/',

@@ -15,9 +15,10 @@ const clockTime = (instant) => toIso(instant).slice(11, 16);
 export const today = (time) => Date.parse(`2027-01-06T${time}Z`);
 
 /** These hold nothing of the app's, and loading them again for each start would be most of a test's time. */
-for (const name of ['axios', 'ipaddr.js', 'moment', 'moment-timezone', 'zod']) {
-  const library = jest.requireActual(name);
-  jest.doMock(name, () => library);
+const LIBRARIES = ['@expo/ui/swift-ui', 'axios', 'ipaddr.js', 'moment', 'moment-timezone', 'uuid', 'zod'];
+for (const name of LIBRARIES) {
+  let library;
+  jest.doMock(name, () => (library ??= jest.requireActual(name)));
 }
 
 const finishPromises = () => new Promise(setImmediate);
