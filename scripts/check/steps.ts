@@ -30,26 +30,38 @@ async function withoutSkips(
   if (skips > 0 && process.env.REQUIRE_ALL_TESTS === '1') throw new Error(`${skips} skipped, and all are required`);
 }
 
-/** Deals the folders' files out to a few processes. A process for each would spend a third of the time on loading. */
-function nodeTests(run: Run, folders: string[], settings?: Parameters<Run>[2]): Promise<void> {
-  const files = folders
-    .flatMap((folder) => filesUnder(path.join(ROOT, 'tests', folder)))
-    .filter((file) => file.endsWith('.test.ts'));
-  const processes = Math.min(WORKERS, files.length);
+/**
+ * The `node` files, as paths under tests/, in shares that take about as long as each other. A file goes to the first
+ * share that it matches. Files of one subject stay together, since they load and warm up the same code.
+ */
+const NODE_SHARES = [
+  ['domain/', 'store/'],
+  ['backend/crashes'],
+  ['backend/overrun-mail', 'backend/reminder-mail', 'backend/timelapse', 'project/'],
+  ['backend/'],
+];
+
+/** Runs each share in one process. A process for each file would spend a third of the time on loading. */
+function nodeTests(run: Run, shares: string[][], settings?: Parameters<Run>[2]): Promise<void> {
+  const folder = path.join(ROOT, 'tests');
+  const files = filesUnder(folder).filter((file) => file.endsWith('.test.ts'));
+  const shareOf = (file: string): number =>
+    shares.findIndex((paths) => paths.some((start) => file.startsWith(path.join(folder, start))));
+  const processes = Math.min(WORKERS, shares.length);
   const reporter = (name: string, to: string): string[] => [
     `--test-reporter=${name}`,
     `--test-reporter-destination=${to}`,
   ];
-  const runShare = (share: number): Promise<void> =>
+  const runProcess = (index: number): Promise<void> =>
     withoutSkips(
       (reportFile) => {
         const options = ['--import', 'tsx', ...reporter('spec', 'stdout'), ...reporter('tap', reportFile)];
-        const own = files.filter((_, index) => index % processes === share);
+        const own = files.filter((file) => shareOf(file) >= 0 && shareOf(file) % processes === index);
         return run('node', [...options, 'tests/support/run-files.ts', ...own], settings);
       },
       (report) => report.match(/^\s*ok .* # (SKIP|TODO)/gm)?.length ?? 0,
     );
-  return allEnded(Array.from({ length: processes }, (_, share) => runShare(share)));
+  return allEnded(Array.from({ length: processes }, (_, index) => runProcess(index)));
 }
 
 /** One process for both platforms, since a second would compile the app again. */
@@ -92,7 +104,7 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
   async node(run) {
     const postgres = postgresProgram('initdb') ? await startPostgres() : undefined;
     const settings = { TEST_POSTGRES_PORT: postgres?.port.toString() };
-    await nodeTests(run, ['domain', 'store', 'backend', 'project'], settings).finally(postgres?.stop);
+    await nodeTests(run, NODE_SHARES, settings).finally(postgres?.stop);
   },
 
   native: nativeTests,
@@ -109,10 +121,10 @@ export const STEPS: Record<string, (run: Run) => Promise<void>> = {
 
   async webkit(run) {
     await build(run);
-    await nodeTests(run, ['webkit']);
+    await nodeTests(run, [['webkit/']]);
   },
 
-  release: (run) => nodeTests(run, ['release']),
+  release: (run) => nodeTests(run, [['release/package'], ['release/']]),
 };
 
 /** `webkit` needs Linux. `release` compiles the phone bundles and installs the package twice, which is slow. */
