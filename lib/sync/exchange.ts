@@ -57,6 +57,8 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
       // A pause waits for a timer, which may not run in the background. Only a first pull is long enough to need one.
       const pauses = pulledOnce ? undefined : stepsOf();
       hasMore = await callAndSave(request, (draft, page, onStep) => mergePullReply(draft, since, page, onStep), pauses);
+      // Pages come faster than they are archived. An app that was closed after them would next open on years of records.
+      if (hasMore) await store.archiveOldRecords();
     }
   }
 

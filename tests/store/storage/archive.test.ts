@@ -3,13 +3,15 @@ import { test } from 'node:test';
 
 import { eventsSince, NO_EVENTS, reviseEventLog } from '@/lib/domain/records/history/events';
 import { buildHistory } from '@/lib/domain/records/history/history';
+import { piecesOf } from '@/lib/domain/steps';
 import { addDays } from '@/lib/domain/time/dates';
-import { DAY, HOUR } from '@/lib/domain/time/units';
+import { DAY, HOUR, toIso } from '@/lib/domain/time/units';
 import { trailingAverage } from '@/lib/domain/wear/days/averages';
 import { forgetFinishedAlerts } from '@/lib/domain/alerts/overrun';
 import { dayTotals } from '@/lib/domain/wear/days/totals';
 import { STORAGE_KEYS } from '@/lib/store/keys';
 import { SHARD_CAPACITY } from '@/lib/store/shards';
+import { exchange } from '@/lib/sync/exchange';
 
 import { generateHistory } from '../../support/history';
 import { MemoryStorage } from '../../support/memory-storage';
@@ -238,4 +240,24 @@ test('a cold start assumes the same wakings as the whole history, though their h
     assert.deepEqual(recentFigures(await device.coldStart()), whole, `night ${night}`);
   }
   assert.equal((await device.coldStart()).store.snapshot.isWhole, false);
+});
+
+test('a first pull archives each page before the next, so the following start reads little', async () => {
+  const device = await new TestDevice().restart();
+  const records = asSyncRecords(generateHistory({ days: 365, now: device.now }).changes, device.now);
+  const pages = [...piecesOf(records, 2000)];
+  const recentShards = [];
+  const send = async () => {
+    recentShards.push((await device.storage.keysUnder(STORAGE_KEYS.shardPrefix(device.userId))).length);
+    const { content, done } = pages.shift();
+    return {
+      records: content,
+      next: toIso(pages.length),
+      hasMore: done < 1,
+      epoch: 'first',
+      serverTime: toIso(device.now),
+    };
+  };
+  await exchange(device.store, send, () => device.now);
+  assert.ok(recentShards.length > 2 && Math.max(...recentShards) < 6, String(recentShards));
 });
