@@ -1,20 +1,19 @@
 import { defineConfig } from '@playwright/test';
 
-import { findBrowser, findHeadlessShell, PHONE, SHORT_LIVED_LAUNCH_OPTIONS } from './tests/browser/support/chromium';
+import { lightestBrowser, PHONE, WHOLE_BROWSER } from './tests/browser/support/chromium';
 
 /** It starts first, so that no worker is left alone with it at the end. */
 const LONGEST = /whole-treatment/;
 /** These show real notifications, which takes the whole browser. */
 const NOTIFYING = /(alert-delivery|overrun-alert|reminder-settings|reminders)\.test/;
-/** Where no browser is installed, the channel picks Playwright's whole Chromium over its headless shell. */
-const WHOLE_BROWSER = { channel: 'chromium', launchOptions: SHORT_LIVED_LAUNCH_OPTIONS };
 
 export default defineConfig({
   testDir: 'tests/browser',
   projects: [
     { name: 'long', testMatch: LONGEST },
-    // One worker, since each would start a browser and a server for this project alone.
-    { name: 'notifying', testMatch: NOTIFYING, workers: 1, use: WHOLE_BROWSER },
+    // One worker, since each would start a browser and a server for this project alone. Where no browser is
+    // installed, the channel picks Playwright's whole Chromium over its headless shell.
+    { name: 'notifying', testMatch: NOTIFYING, workers: 1, use: { channel: 'chromium', launchOptions: WHOLE_BROWSER } },
     { name: 'short', testIgnore: [LONGEST, NOTIFYING] },
   ],
   fullyParallel: true,
@@ -25,7 +24,9 @@ export default defineConfig({
   reporter: 'list',
   use: {
     ...PHONE,
-    launchOptions: { ...SHORT_LIVED_LAUNCH_OPTIONS, executablePath: findHeadlessShell() ?? findBrowser() },
+    launchOptions: lightestBrowser(),
+    // Frames are dear with no graphics card. Tests of gestures, quick taps and moving between screens allow motion.
+    reducedMotion: 'reduce',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
     // Each test has a new profile, so a service worker would fetch the whole app again. Tests of it allow it.

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from './support';
 
 // Just past a whole minute, so that no tick of the clock redraws a stale screen in time to pass.
-test.use({ now: '2026-12-16T12:00:01Z', plan: { startDate: '2026-12-10' } });
+test.use({ reducedMotion: 'no-preference', now: '2026-12-16T12:00:01Z', plan: { startDate: '2026-12-10' } });
 
 /** Reaches a tab from under a sheet too, as a tapped alert does. */
 async function switchTo(page, tab) {

@@ -1,6 +1,6 @@
 import { expect, test } from './support';
 
-test.use({ now: '2026-12-16T12:00Z', plan: { startDate: '2026-08-01' } });
+test.use({ reducedMotion: 'no-preference', now: '2026-12-16T12:00Z', plan: { startDate: '2026-08-01' } });
 
 /** Two taps on one spot, whatever is there by the second. A locator's own click would wait until it can act. */
 async function doubleTap(control) {

@@ -29,41 +29,43 @@ async function install(app) {
   await app.waitUntilInstalled();
 }
 
-test('after one visit, every screen opens with the server gone', async ({ app, page, server }) => {
+test('after one visit the app is installed, and works with the server gone', async ({ app, page, server }) => {
   await install(app);
-  await server.stop();
-  await (await app.context.newCDPSession(page)).send('Network.clearBrowserCache');
-  const failed = [];
-  page.on('requestfailed', (request) => ['script', 'font'].includes(request.resourceType()) && failed.push(request));
+  const session = await app.context.newCDPSession(page);
 
-  for (const [route, title] of Object.entries(SCREENS)) {
-    await app.open(route);
-    await expect(page, route).toHaveTitle(title);
-  }
-  expect(failed.filter((request) => !request.failure().errorText.includes('ABORTED'))).toEqual([]);
-});
-
-test("the server's own answers never come from the cache", async ({ app, page, server }) => {
-  await install(app);
-  expect((await page.goto('/health')).fromServiceWorker()).toBe(false);
-  await app.open('/');
-  await server.stop();
-  expect(await page.evaluate(() => fetch('/health').catch(() => 'unreachable'))).toBe('unreachable');
-  const cached = await page.evaluate(async () => {
-    const [release] = await caches.keys();
-    return (await (await caches.open(release)).keys()).map(({ url }) => new URL(url).pathname);
+  await test.step('the browser finds nothing wrong with the manifest, and every icon in it is there', async () => {
+    const { errors, data } = await session.send('Page.getAppManifest');
+    expect(errors).toEqual([]);
+    const { display, icons } = JSON.parse(data);
+    expect(display).toBe('standalone');
+    for (const { src } of icons) expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
   });
-  expect(cached).toContain('/');
-  expect(cached.filter((file) => /^\/(sync|auth|account|media|health)/.test(file))).toEqual([]);
-});
 
-test('the browser finds nothing wrong with the manifest, and every icon in it is there', async ({ app, page }) => {
-  await install(app);
-  const { errors, data } = await (await app.context.newCDPSession(page)).send('Page.getAppManifest');
-  expect(errors).toEqual([]);
-  const { display, icons } = JSON.parse(data);
-  expect(display).toBe('standalone');
-  for (const { src } of icons) expect((await page.request.get(src)).headers()['content-type']).toBe('image/png');
+  await test.step('every screen opens with the server gone', async () => {
+    await server.stop();
+    await session.send('Network.clearBrowserCache');
+    const failed = [];
+    page.on('requestfailed', (request) => ['script', 'font'].includes(request.resourceType()) && failed.push(request));
+    for (const [route, title] of Object.entries(SCREENS)) {
+      await app.open(route);
+      await expect(page, route).toHaveTitle(title);
+    }
+    expect(failed.filter((request) => !request.failure().errorText.includes('ABORTED'))).toEqual([]);
+  });
+
+  await test.step("the server's own answers never come from the cache", async () => {
+    await server.start();
+    expect((await page.goto('/health')).fromServiceWorker()).toBe(false);
+    await app.open('/');
+    await server.stop();
+    expect(await page.evaluate(() => fetch('/health').catch(() => 'unreachable'))).toBe('unreachable');
+    const cached = await page.evaluate(async () => {
+      const [release] = await caches.keys();
+      return (await (await caches.open(release)).keys()).map(({ url }) => new URL(url).pathname);
+    });
+    expect(cached).toContain('/');
+    expect(cached.filter((file) => /^\/(sync|auth|account|media|health)/.test(file))).toEqual([]);
+  });
 });
 
 /** Renames every script, as a new release does, so the server no longer has any of the old ones. */

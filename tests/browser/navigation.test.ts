@@ -1,5 +1,7 @@
 import { expect, expectAccessible, test } from './support';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('from a direct link to More', async ({ app, page }) => {
   await page.setViewportSize({ width: 390, height: 420 });
 

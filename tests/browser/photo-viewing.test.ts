@@ -8,6 +8,8 @@ import { expect, expectAccessible, screenshot, test } from './support';
 import { callMedia, seedPhotos, unlockGallery } from './support/gallery';
 import { deviceCopies, GALLERY, openWithPhotos, tiles } from './support/gallery-screen';
 
+test.use({ reducedMotion: 'no-preference' });
+
 test('the viewer swipes, zooms, moves a photo to another aligner and deletes it', async ({ app, page, account }) => {
   const photos = await openWithPhotos(app, account, [1, 1, 2, 2, 2]);
   await expectAccessible(page);

@@ -50,9 +50,7 @@ async function isClearOfTabBar(page) {
   return detail.y + detail.height < tab.y;
 }
 
-test.use({ now: NOW });
-
-test.use({ plan: HUNDRED_DAYS.plan, hasTouch: true });
+test.use({ reducedMotion: 'no-preference', now: NOW, plan: HUNDRED_DAYS.plan, hasTouch: true });
 test.beforeEach(async ({ app, account }) => {
   await account.seed(HUNDRED_DAYS.changes);
   await app.open('/stats');

@@ -1,6 +1,6 @@
 import { expect, expectAccessible, generateHistory, test, wornBetween } from './support';
 
-test.use({ now: '2026-06-11T14:00+01:00', plan: { startDate: '2026-06-01' } });
+test.use({ reducedMotion: 'no-preference', now: '2026-06-11T14:00+01:00', plan: { startDate: '2026-06-01' } });
 
 test('acceptance 1: In, two minutes, Out gives one session in the log, the ring and a second device', async ({
   app,

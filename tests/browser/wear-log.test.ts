@@ -1,6 +1,6 @@
 import { expect, expectAccessible, test, wornBetween } from './support';
 
-test.use({ now: '2026-11-02T15:00Z', plan: { startDate: '2026-01-01' } });
+test.use({ reducedMotion: 'no-preference', now: '2026-11-02T15:00Z', plan: { startDate: '2026-01-01' } });
 
 async function typeTimes(page, start, end) {
   await page.getByTestId('start-time').fill(start);

@@ -10,8 +10,7 @@ import { expect, expectAccessible, test, wornBetween } from './support';
 const ZONE = 'Europe/Berlin';
 const JOINED = '2026-01-06';
 
-// It opens some fifty sheets, and a tap waits for each to stop sliding.
-test.use({ reducedMotion: 'reduce', permissions: ['notifications'], plan: null, zone: ZONE, now: `${JOINED}T12:05Z` });
+test.use({ permissions: ['notifications'], plan: null, zone: ZONE, now: `${JOINED}T12:05Z` });
 
 const dayOfWear = (date) => wornBetween(`${addDays(date, -1)}T13:30Z`, `${date}T12:00Z`, ZONE);
 const nightOfWear = (date) => wornBetween(`${addDays(date, -1)}T22:00Z`, `${date}T06:30Z`, ZONE);

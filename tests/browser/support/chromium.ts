@@ -28,19 +28,26 @@ export const LAUNCH_OPTIONS = launchOptions();
 
 /**
  * A test's page lives for a few seconds, so work that pays off later is wasted on it: a spare process for the next
- * page, optimising the app's code, and saving memory at the cost of parsing and collecting again.
+ * page, a new frame for each address, optimising the app's code, and saving memory at the cost of parsing and
+ * collecting again.
  */
-export const SHORT_LIVED_LAUNCH_OPTIONS = launchOptions(
-  ['SpareRendererForSitePerProcess'],
-  ['--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions --min-semi-space-size=16'],
-);
+const NO_USE_TO_TESTS = ['SpareRendererForSitePerProcess', 'RenderDocument'];
+const SHORT_LIVED_SCRIPTS =
+  '--js-flags=--no-maglev --no-turbofan --no-enable-lazy-source-positions --min-semi-space-size=16';
+
+export const WHOLE_BROWSER = launchOptions(NO_USE_TO_TESTS, [SHORT_LIVED_SCRIPTS]);
+
+/** Fewer processes pass fewer messages. The first feature is Playwright's own choice, given again. */
+const FEWER_PROCESSES = ['--in-process-gpu', '--enable-features=CDPScreenshotNewSurface,NetworkServiceInProcess2'];
 
 /**
- * Chromium's headless shell draws the same pages with no window around them, which saves about a seventh of the work.
- * It cannot show notifications. The manual's pictures always come from the whole browser.
+ * Chromium's headless shell, where it is installed. It draws the same pages with no window around them, which saves
+ * about a fifth of the work, but cannot show notifications. The manual's pictures always come from the whole browser.
  */
-export function findHeadlessShell(): string | undefined {
-  return process.env.SCREENSHOT_DIR ? undefined : findProgram('chromium-headless-shell');
+export function lightestBrowser(): LaunchOptions {
+  const executablePath = findProgram('chromium-headless-shell');
+  if (!executablePath || process.env.SCREENSHOT_DIR) return WHOLE_BROWSER;
+  return { ...launchOptions(NO_USE_TO_TESTS, [SHORT_LIVED_SCRIPTS, ...FEWER_PROCESSES]), executablePath };
 }
 
 export const PHONE: BrowserContextOptions = { viewport: { width: 390, height: 844 }, locale: 'en-GB' };
