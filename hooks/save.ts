@@ -2,7 +2,7 @@ import Toast from 'react-native-toast-message';
 
 import { stepsOf } from '@/lib/store/long-work';
 import { t } from '@/lib/domain/language';
-import { type Edit, Refusal } from '@/lib/domain/records/context';
+import { type Edit, Refusal } from '@/lib/domain/records/records';
 import { perform, performOnRecent } from '@/lib/store/state';
 
 export interface SaveOptions {

@@ -4,7 +4,7 @@ import type { Control, DefaultValues, FieldValues, Path, UseFormReturn } from 'r
 import { useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 
 import { type FormSave, useFormSave } from './useFormSave';
 

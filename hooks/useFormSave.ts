@@ -2,7 +2,7 @@ import { useRef, useState } from 'react';
 
 import { haptic } from '@/lib/device/alerts/haptics';
 import { isSameValue } from '@/lib/domain/records/changed-fields';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 
 import { type SaveOptions, trySave } from './save';
 import { type Done, saveUndoable } from './useUndo';

@@ -2,11 +2,10 @@ import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { Entity } from '@/lib/domain/records/entities';
-import type { LocalValue } from '@/lib/domain/records/local-value';
 import type { Plan } from '@/lib/domain/records/plan';
 import type { ReminderSettings } from '@/lib/domain/records/reminders';
 import { DEFAULT_REMINDER_SETTINGS, planOf, reminderSettingsOf } from '@/lib/domain/records/settings';
-import type { Records, Table } from '@/lib/domain/records/table';
+import type { LocalValue, Records, Table } from '@/lib/domain/records/records';
 import { type Treatment, treatmentOf } from '@/lib/domain/treatment/treatment';
 import { type WearView, wearViewOf } from '@/lib/domain/wear/view';
 

@@ -1,7 +1,6 @@
 // Every repair of the wear log is saved through here, so that each shows its days before and after and can be undone.
-import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
 import type { Change } from '@/lib/domain/records/entities';
-import type { Records } from '@/lib/domain/records/table';
+import { type Edit, type Occasion, type Records, Refusal } from '@/lib/domain/records/records';
 import { type DayChange, dayChanges } from '@/lib/domain/wear/days/changes';
 
 import { useDeviceZone, useNow } from './useClock';

@@ -6,7 +6,7 @@ import {
 } from '@tanstack/react-query';
 import Toast from 'react-native-toast-message';
 
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { useTracker } from '@/lib/store/state';
 import { ApiError } from '@/lib/sync/http';
 

@@ -1,8 +1,7 @@
 import { create } from 'zustand';
 
-import type { Edit, Occasion } from '@/lib/domain/records/context';
 import type { Change } from '@/lib/domain/records/entities';
-import type { Records } from '@/lib/domain/records/table';
+import type { Edit, Occasion, Records } from '@/lib/domain/records/records';
 import { undoable } from '@/lib/domain/records/undo';
 import type { DayChange } from '@/lib/domain/wear/days/changes';
 

@@ -5,7 +5,7 @@ import { Banner, type BannerProps } from '@/components/ui/Banner';
 import { save } from '@/hooks/save';
 import { useLocalValue } from '@/hooks/useRecords';
 import { t } from '@/lib/domain/language';
-import { localValue } from '@/lib/domain/records/local-value';
+import { localValue } from '@/lib/domain/records/records';
 import { useTracker } from '@/lib/store/state';
 import { refreshUser } from '@/lib/sync/account';
 

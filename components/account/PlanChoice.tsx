@@ -9,7 +9,7 @@ import { t } from '@/lib/domain/language';
 import { isSameValue } from '@/lib/domain/records/changed-fields';
 import type { Plan, Stage } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { formatBriefDuration, formatDate } from '@/lib/domain/time/format';
 import { MINUTE } from '@/lib/domain/time/units';
 import type { PlanToKeep } from '@/lib/store/adopt';

@@ -8,7 +8,7 @@ import { ListRow } from '@/components/ui/List';
 import { useConventions } from '@/hooks/useClock';
 import { useEditForm } from '@/hooks/useEditForm';
 import { t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import { formatMinuteOfDay } from '@/lib/domain/time/format';
 import { typedNumber } from '@/lib/domain/typed-numbers';
 

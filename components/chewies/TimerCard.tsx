@@ -21,7 +21,7 @@ import {
   stopChewieTimer,
 } from '@/lib/domain/chewies/timer';
 import { t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import { formatStopwatch } from '@/lib/domain/time/format';
 import { SECOND } from '@/lib/domain/time/units';
 import { radius, space, themedStyles } from '@/theme';

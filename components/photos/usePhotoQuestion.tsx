@@ -7,7 +7,7 @@ import { useTable } from '@/hooks/useRecords';
 import { photoFiles } from '@/lib/device/storage/photo-files';
 import { t } from '@/lib/domain/language';
 import { photosTiedToADevice } from '@/lib/domain/photos/keys';
-import { localValue } from '@/lib/domain/records/local-value';
+import { localValue } from '@/lib/domain/records/records';
 import { DAY, type Instant } from '@/lib/domain/time/units';
 import { needsPassphrase } from '@/lib/photos/keyring';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';

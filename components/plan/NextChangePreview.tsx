@@ -4,7 +4,7 @@ import { Banner } from '@/components/ui/Banner';
 import { useConventions } from '@/hooks/useClock';
 import { useTreatment } from '@/hooks/useRecords';
 import { useTrial } from '@/hooks/useRepair';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import { effectsOf, marksLost, treatmentAfter } from '@/lib/domain/treatment/edits/preview';
 import { nextChangeSentence } from '@/lib/domain/treatment/progress-wording';
 

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { iosWebPlace } from '@/lib/device/storage/keep-storage';
 import { t } from '@/lib/domain/language';
-import { localValue } from '@/lib/domain/records/local-value';
+import { localValue } from '@/lib/domain/records/records';
 import { DAY, type Instant } from '@/lib/domain/time/units';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 

@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import type { OnStep } from '@/lib/domain/steps';
 import { stepsOf } from '@/lib/store/long-work';
 

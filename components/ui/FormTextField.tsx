@@ -4,7 +4,7 @@ import { type Control, type FieldPath, type FieldValues, useController } from 'r
 import { TextField, type TextFieldProps } from './TextField';
 
 /** Ties a control to one value of a form. */
-export interface Bound<Values extends FieldValues, Output> {
+interface Bound<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
 }

@@ -121,7 +121,7 @@ function DrawnSwitch({ on }: { on: boolean }): ReactNode {
   );
 }
 
-export interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled' | 'testID'> {
+interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'disabled' | 'testID'> {
   value: boolean;
   onChange(value: boolean): void;
 }

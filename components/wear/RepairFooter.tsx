@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { SaveFooter } from '@/components/ui/FormSheet';
 import { type RepairForm, usePreview } from '@/hooks/useRepair';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 
 import { DayChanges } from './DayChanges';
 

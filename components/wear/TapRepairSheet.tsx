@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
 import { t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import type { Side } from '@/lib/domain/records/wear';
 import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
 import { type Instant, MINUTE } from '@/lib/domain/time/units';

@@ -5,7 +5,7 @@ import { Text } from '@/components/ui/Text';
 import { useConventions, useDeviceZone } from '@/hooks/useClock';
 import { useRepairForm } from '@/hooks/useRepair';
 import { t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import { momentAt, readMoment } from '@/lib/domain/time/typed-moment';
 import type { Instant } from '@/lib/domain/time/units';
 

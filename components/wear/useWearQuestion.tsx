@@ -4,7 +4,7 @@ import { isPullCutShort } from '@/components/shell/SyncBadge';
 import { useAllRecords, useWholeHistory } from '@/hooks/useRecords';
 import { DAYS_IN_UNDO_BAR, type UndoOffer, useUndoOffer } from '@/hooks/useUndo';
 import { currentBreak } from '@/lib/domain/alerts/overrun';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { DAY } from '@/lib/domain/time/units';
 import { forgottenToAskAbout } from '@/lib/domain/wear/questions/forgotten';
 import { missingTapToOffer } from '@/lib/domain/wear/questions/missing-tap';

@@ -8,7 +8,7 @@ import { ErrorText } from '@/components/ui/FieldFrame';
 import { Text } from '@/components/ui/Text';
 import { useMutation, useQuery } from '@/hooks/useServerCall';
 import { t } from '@/lib/domain/language';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { treatmentOn } from '@/lib/domain/treatment/day';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
 import { whatIsWorn } from '@/lib/domain/treatment/wording';

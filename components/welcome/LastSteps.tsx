@@ -11,7 +11,7 @@ import { Text } from '@/components/ui/Text';
 import { save } from '@/hooks/save';
 import { setFollowUp } from '@/hooks/useEntryStep';
 import { t } from '@/lib/domain/language';
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import { changeProfile } from '@/lib/domain/records/settings';
 import { toIso } from '@/lib/domain/time/units';
 import { notMedicalAdvice } from '@/lib/domain/wording';

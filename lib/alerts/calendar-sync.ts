@@ -6,7 +6,7 @@ import { onForeground } from '@/lib/device/lifecycle/lifecycle';
 import { inEnglish } from '@/lib/domain/language';
 import { type ChangeEvent, changeEvents } from '@/lib/domain/plan/change-events';
 import { reminderSettingsOf } from '@/lib/domain/records/settings';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { treatmentOf } from '@/lib/domain/treatment/treatment';
 import { STORAGE_KEYS } from '@/lib/store/keys';

@@ -8,7 +8,7 @@ import { guessReading } from '@/lib/domain/import/guess';
 import type { Reading } from '@/lib/domain/import/reading';
 import { type HistorySheet, readSheet } from '@/lib/domain/import/sheet';
 import { MAX_CSV_BYTES } from '@/lib/domain/import/table';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { formatMegabytes } from '@/lib/domain/sizes';
 import type { RecordStore } from '@/lib/store/record-store';
 

@@ -4,7 +4,7 @@ import { iosWebPlace } from '@/lib/device/storage/keep-storage';
 import { spareStorage } from '@/lib/device/storage/secrets';
 import { t } from '@/lib/domain/language';
 import { type Press, pressEdit } from '@/lib/domain/outside/press';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { planOf } from '@/lib/domain/records/settings';
 import { undoable } from '@/lib/domain/records/undo';
 import { serialQueue } from '@/lib/domain/serial-queue';

@@ -7,7 +7,7 @@ import { t } from '@/lib/domain/language';
 import { fromBase64, toBase64 } from '@/lib/domain/photos/bytes';
 import { newestKeysFirst } from '@/lib/domain/photos/keys';
 import type { PasswordCheck } from '@/lib/domain/photos/passphrase';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { photoKeySchema } from '@/lib/domain/records/photos';
 import { SECOND } from '@/lib/domain/time/units';
 import { useTracker } from '@/lib/store/state';

@@ -13,7 +13,7 @@ import {
 } from '@/lib/device/images/picked-image';
 import { t } from '@/lib/domain/language';
 import { MAX_IMPORT } from '@/lib/domain/photos/limits';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import type { RecordStore } from '@/lib/store/record-store';
 import { useTracker, whenChanged } from '@/lib/store/state';

@@ -14,7 +14,7 @@ import {
   sealingKeyId,
 } from '@/lib/domain/photos/keys';
 import { canonicalPassphrase, KEY_DERIVATION } from '@/lib/domain/photos/passphrase';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import type { Change, Row } from '@/lib/domain/records/entities';
 import type { PhotoKey } from '@/lib/domain/records/photos';
 import { serialQueue } from '@/lib/domain/serial-queue';

@@ -6,7 +6,7 @@ import { framingOf } from '@/lib/domain/photos/framing';
 import type { GalleryPhoto } from '@/lib/domain/photos/gallery';
 import type { Keyring } from '@/lib/domain/photos/keys';
 import { MAX_TIMELAPSE_BYTES } from '@/lib/domain/photos/limits';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import type { Framing } from '@/lib/domain/records/photos';
 import { formatMegabytes } from '@/lib/domain/sizes';
 import { MINUTE } from '@/lib/domain/time/units';

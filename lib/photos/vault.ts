@@ -10,7 +10,7 @@ import { addPhoto } from '@/lib/domain/photos/edits';
 import type { PhotoRow } from '@/lib/domain/photos/gallery';
 import type { Keyring } from '@/lib/domain/photos/keys';
 import { uploadedIn } from '@/lib/domain/photos/uploads';
-import type { Table } from '@/lib/domain/records/table';
+import type { Table } from '@/lib/domain/records/records';
 import type { RecordStore } from '@/lib/store/record-store';
 import { isDeviceOnly, useTracker } from '@/lib/store/state';
 import { ApiError } from '@/lib/sync/http';

@@ -8,7 +8,7 @@ import type { Change } from '@/lib/domain/records/entities';
 import { ALIGNER_COUNT, stageId } from '@/lib/domain/records/plan';
 import { planOf } from '@/lib/domain/records/settings';
 import { contentKey } from '@/lib/domain/records/sync-record';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { rememberLast } from '@/lib/domain/remember-last';
 import { flatMapInSteps, type OnStep, partOf } from '@/lib/domain/steps';
 

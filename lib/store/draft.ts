@@ -1,6 +1,6 @@
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 import type { Change } from '@/lib/domain/records/entities';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { type OnStep, piecesOf } from '@/lib/domain/steps';
 import type { Span } from '@/lib/domain/time/spans';
 import type { Instant } from '@/lib/domain/time/units';

@@ -1,7 +1,7 @@
 // Turns a change into the record's next version: checked, stamped, and with a note of when each field was edited.
 import { isSameValue, namesThatDiffer } from '@/lib/domain/records/changed-fields';
 import { checkEdit, type Fields, mergeRulesOf, withoutUndefined } from '@/lib/domain/records/content';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import type { Change, Entity } from '@/lib/domain/records/entities';
 import { type EditTimes, MAX_UNDONE_DELETIONS } from '@/lib/domain/records/sync-record';
 import { fromIso, type Instant, toIso } from '@/lib/domain/time/units';

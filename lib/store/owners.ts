@@ -22,7 +22,7 @@ export interface Arrival {
 /** Whose records are open. `arrivals` is there only while they are being moved in. */
 export type SavedOwner = (AccountUser & { arrivals?: Arrival[] }) | { id: string; deviceOnly: true };
 
-export interface AccountHome {
+interface AccountHome {
   /** The only server that is ever sent this account's tokens or id. */
   server: string;
   deviceProof?: string;

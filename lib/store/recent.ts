@@ -2,7 +2,7 @@
 import { firstIndexWhere } from '@/lib/domain/search';
 import { toDayNumber } from '@/lib/domain/time/dates';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '@/lib/domain/time/units';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { LEARNT_FROM } from '@/lib/domain/wear/timeline/habits';
 
 import type { StoredRecord } from './stored-record';

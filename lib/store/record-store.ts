@@ -1,7 +1,6 @@
 import type { KeyValueStore } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
-import { type Edit, type Occasion, Refusal } from '@/lib/domain/records/context';
-import type { Records } from '@/lib/domain/records/table';
+import { type Edit, type Occasion, type Records, Refusal } from '@/lib/domain/records/records';
 import { serialQueue } from '@/lib/domain/serial-queue';
 import { NO_PAUSES, type OnStep, partOf } from '@/lib/domain/steps';
 import type { Instant } from '@/lib/domain/time/units';

@@ -1,8 +1,7 @@
 // Reads and writes one wearer's shards. It opens on the recent ones, and reads the archive when asked.
 import type { Entry, KeyValueStore } from '@/lib/device/storage/key-value';
 import { t } from '@/lib/domain/language';
-import { Refusal } from '@/lib/domain/records/context';
-import type { Records } from '@/lib/domain/records/table';
+import { type Records, Refusal } from '@/lib/domain/records/records';
 import { NO_PAUSES, type OnStep, partOf, piecesOf } from '@/lib/domain/steps';
 import type { Instant } from '@/lib/domain/time/units';
 

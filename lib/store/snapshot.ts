@@ -1,5 +1,5 @@
 import { ENTITIES, type Entity, type Row } from '@/lib/domain/records/entities';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { revisedIndexes } from '@/lib/domain/records/with-changes';
 import { NO_EVENTS } from '@/lib/domain/records/history/events';
 import { NO_HISTORY, type Revision } from '@/lib/domain/records/history/history';

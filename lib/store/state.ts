@@ -7,7 +7,7 @@ import { SUGGESTED_SERVER } from '@/lib/device/network/network';
 import type { AccountUser } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
 import type { Language } from '@/lib/domain/language/languages';
-import { type Edit, Refusal } from '@/lib/domain/records/context';
+import { type Edit, Refusal } from '@/lib/domain/records/records';
 import type { OnStep } from '@/lib/domain/steps';
 import type { Conventions } from '@/lib/domain/time/format';
 import type { Instant } from '@/lib/domain/time/units';

@@ -3,7 +3,7 @@
 import { currentBreak, settleOverrun } from '@/lib/domain/alerts/overrun';
 import type { Change } from '@/lib/domain/records/entities';
 import { isUnansweredRepeat, withOldConfirmation } from '@/lib/domain/records/history/old-formats';
-import { localValue } from '@/lib/domain/records/local-value';
+import { localValue } from '@/lib/domain/records/records';
 import { planOf } from '@/lib/domain/records/settings';
 import { fromIso } from '@/lib/domain/time/units';
 

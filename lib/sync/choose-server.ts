@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { keyValue } from '@/lib/device/storage/key-value';
 import { SERVER_PRODUCT, serverName } from '@/lib/domain/account/account';
 import { t } from '@/lib/domain/language';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { originsFor } from '@/lib/domain/account/server-address';
 import { SECOND } from '@/lib/domain/time/units';
 import { STORAGE_KEYS } from '@/lib/store/keys';

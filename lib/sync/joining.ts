@@ -8,7 +8,7 @@ import { photoFiles } from '@/lib/device/storage/photo-files';
 import { secrets } from '@/lib/device/storage/secrets';
 import type { AccountUser } from '@/lib/domain/account/account';
 import { planOf } from '@/lib/domain/records/settings';
-import type { Records } from '@/lib/domain/records/table';
+import type { Records } from '@/lib/domain/records/records';
 import { belongingsIn, plansClash, type PlanToKeep } from '@/lib/store/adopt';
 import { SECRET_NAMES, STORAGE_KEYS } from '@/lib/store/keys';
 import { copyIn } from '@/lib/store/move-in';

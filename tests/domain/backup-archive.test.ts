@@ -8,7 +8,7 @@ import { strToU8, unzipSync, zipSync } from 'fflate';
 
 import { openArchive, writeArchive } from '@/lib/domain/backup/archive';
 import { documentLines, readDocument } from '@/lib/domain/backup/document';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 
 import { FIXTURE } from '../support/photos';
 import { asSyncRecords } from '../support/records';

@@ -8,7 +8,7 @@ import fc from 'fast-check';
 
 import { guessReading } from '@/lib/domain/import/guess';
 import { MAX_CSV_ROWS } from '@/lib/domain/import/table';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { toIso } from '@/lib/domain/time/units';
 
 import { previewOf, rowsOf, sheetOf, viewInBerlin } from '../support/csv-import';

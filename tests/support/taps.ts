@@ -1,4 +1,4 @@
-import type { Edit } from '@/lib/domain/records/context';
+import type { Edit } from '@/lib/domain/records/records';
 import type { Instant } from '@/lib/domain/time/units';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 

@@ -6,7 +6,7 @@ import { type Phrase, t } from '@/lib/domain/language';
 import { METADATA_BYTES, readExifDates } from '@/lib/domain/photos/exif';
 import { JPEG_QUALITY, MAX_IMPORT, shrunkToFit, type Size } from '@/lib/domain/photos/limits';
 import type { DateClues } from '@/lib/domain/photos/taken';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 
 import { PICKER_FOLDER } from '../storage/photo-files';
 

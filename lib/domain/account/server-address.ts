@@ -2,7 +2,7 @@
 import ipaddr from 'ipaddr.js';
 
 import { sentences, t } from '../language';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { asciiDigits } from '../typed-numbers';
 
 const USUAL_PORT = 3333;

@@ -1,5 +1,5 @@
 import { t } from '../language';
-import { type Edit, Refusal } from '../records/context';
+import { type Edit, Refusal } from '../records/records';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
 import { type Instant, MINUTE, toIso } from '../time/units';

@@ -4,12 +4,11 @@
  * The break itself is worked out from the taps. The record adds what they cannot say: which device alerts, a snooze,
  * and a limit chosen for this break alone. The server mails from it, so `settleOverrun` updates it after every write.
  */
-import type { Edit, Occasion } from '../records/context';
 import type { Change, Row } from '../records/entities';
 import type { Plan } from '../records/plan';
 import type { Notification } from '../records/reminders';
 import { planOf } from '../records/settings';
-import type { Records } from '../records/table';
+import type { Edit, Occasion, Records } from '../records/records';
 import { todayFor } from '../time/zones';
 import { DAY, fromIso, type Instant, MINUTE, toIso } from '../time/units';
 import { wearState } from '../wear/timeline/state';

@@ -1,5 +1,4 @@
-import type { Edit } from '../records/context';
-import { localValue } from '../records/local-value';
+import { type Edit, localValue } from '../records/records';
 import { DAY, type Instant } from '../time/units';
 
 /** What the system says about this app's notifications. */

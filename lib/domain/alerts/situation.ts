@@ -1,4 +1,4 @@
-import type { Records } from '../records/table';
+import type { Records } from '../records/records';
 import type { Conventions } from '../time/format';
 import { todayFor, type Zone } from '../time/zones';
 import type { Instant } from '../time/units';

@@ -2,8 +2,7 @@
 import { chewieTimer, chewieTimerEnd } from '../chewies/timer';
 import { sentences, t } from '../language';
 import { factsForAlert } from '../plan/aligner-facts';
-import type { Edit } from '../records/context';
-import { localValue } from '../records/local-value';
+import { type Edit, localValue } from '../records/records';
 import { reminderSettingsOf } from '../records/settings';
 import { rememberLast } from '../remember-last';
 import type { Reminder } from '../reminders/reminder';

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { t } from '../language';
 import { MAX_MEDIA_BYTES, MEDIA_QUOTA } from '../photos/limits';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { formatMegabytes, MB } from '../sizes';
 import { type CheckedDocument, documentLines, parseJson, readDocument, type RecordsDocument } from './document';
 import { flatMapInSteps, type OnStep, partOf, type Piece, piecesOf } from '../steps';

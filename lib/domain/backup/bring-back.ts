@@ -1,8 +1,7 @@
 // A deletion stands through a restore, as it does through a sync, unless the wearer asks to have it undone.
-import { type Edit, type Occasion, Refusal } from '../records/context';
 import type { Change, Entity } from '../records/entities';
 import type { SyncRecord } from '../records/sync-record';
-import type { Records } from '../records/table';
+import { type Edit, type Occasion, type Records, Refusal } from '../records/records';
 import { isKnown } from '../records/fields';
 import type { WearNote, WearSession } from '../records/wear';
 import { NEUTRAL_CONVENTIONS } from '../time/format';

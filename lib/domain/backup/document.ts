@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { sentences, t } from '../language';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { idField, instantField } from '../records/fields';
 import { checkRecord, type SyncRecord, syncRecordOf } from '../records/sync-record';
 import { fromIso, type Instant, toIso } from '../time/units';

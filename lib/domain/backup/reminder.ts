@@ -1,6 +1,5 @@
 import { passphraseSetAt } from '../photos/keys';
-import { localValue } from '../records/local-value';
-import type { Records } from '../records/table';
+import { localValue, type Records } from '../records/records';
 import { DAY, fromIso, type Instant } from '../time/units';
 
 const USUAL = { firstAfter: 7 * DAY, oldAfter: 30 * DAY, putOffFor: 14 * DAY };

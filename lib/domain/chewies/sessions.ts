@@ -1,6 +1,6 @@
 import { formatNumber, t } from '../language';
 import type { ChewiePlan, ChewieTarget } from '../records/chewies';
-import { type Edit, Refusal } from '../records/context';
+import { type Edit, Refusal } from '../records/records';
 import type { Row } from '../records/entities';
 import type { Plan } from '../records/plan';
 import { addDays, type LocalDate } from '../time/dates';

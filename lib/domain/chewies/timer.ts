@@ -1,9 +1,7 @@
 import { type ChewiePlan, MAX_CHEWIE_RUNS } from '../records/chewies';
-import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
-import { localValue } from '../records/local-value';
 import { DEFAULT_CHEWIE_PLAN } from '../records/settings';
-import type { Records } from '../records/table';
+import { type Edit, localValue, type Records } from '../records/records';
 import type { Span } from '../time/spans';
 import { type Instant, SECOND, toIso } from '../time/units';
 import { dateAt, type Zone } from '../time/zones';

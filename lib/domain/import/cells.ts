@@ -1,7 +1,7 @@
 // What every shape of sheet shares: going through its rows, naming those that cannot be read, and dating their cells.
 import { t } from '../language';
 import type { OnStep } from '../steps';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { addDays, fromDayNumber, type LocalDate, toDayNumber } from '../time/dates';
 import { DAY, HOUR, type Instant, MINUTE } from '../time/units';
 import { instantAt, instantsAt, type Zone } from '../time/zones';

@@ -1,9 +1,8 @@
 // Saves an import, shows what it would do, and removes one.
-import type { Edit, Occasion } from '../records/context';
 import type { Change } from '../records/entities';
 import type { WearHistory } from '../records/history/history';
 import { OLD_IMPORTS_ID } from '../records/history/old-formats';
-import type { Records } from '../records/table';
+import type { Edit, Occasion, Records } from '../records/records';
 import { MAX_IMPORT_NAME_LENGTH, type WearNote } from '../records/wear';
 import { withChanges } from '../records/with-changes';
 import { type OnStep, partOf, piecesOf } from '../steps';

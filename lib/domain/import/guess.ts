@@ -1,6 +1,6 @@
 // Guesses which columns of a sheet hold the wear. Where two guesses would fit, it makes none, and the wearer is asked.
 import { t } from '../language';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { DAY, MINUTE } from '../time/units';
 import type { Column } from './columns';
 import { type Clue, unitNamedBy } from './headings';

@@ -1,7 +1,7 @@
 // Finds the table in a CSV file: below any titles, and without the remarks and totals in it or after it.
 import { t } from '../language';
 import { type OnStep, partOf } from '../steps';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { type Column, describeColumns } from './columns';
 import { cluesIn } from './headings';
 import { readLength } from './lengths';

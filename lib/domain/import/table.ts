@@ -5,7 +5,7 @@
 // `"tight" today` too. Here a cell is quoted only if its quotes enclose all of it, and is plain text otherwise.
 import { t } from '../language';
 import { type OnStep, piecesOf } from '../steps';
-import { Refusal } from '../records/context';
+import { Refusal } from '../records/records';
 import { MB } from '../sizes';
 import { asciiDigits } from '../typed-numbers';
 

@@ -1,6 +1,6 @@
 import { formatNumber, t } from '../language';
 import { changeRecord } from '../records/changed-fields';
-import type { Edit } from '../records/context';
+import type { Edit } from '../records/records';
 import type { Row } from '../records/entities';
 import { type Expense, EXPENSE_CATEGORIES, type ExpenseCategory } from '../records/expenses';
 import { knownOr } from '../records/fields';

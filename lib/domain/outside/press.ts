@@ -1,10 +1,8 @@
 /** The one way in from outside the app. Every link, shortcut, widget and notification button becomes a `Press`. */
 import { type AlertButton, type Mark, SNOOZE_MINUTES } from '../alerts/alert';
 import { snoozeOverrun } from '../alerts/break-edits';
-import type { Edit } from '../records/context';
-import { localValue } from '../records/local-value';
 import { planOf } from '../records/settings';
-import type { Records } from '../records/table';
+import { type Edit, localValue, type Records } from '../records/records';
 import type { Side } from '../records/wear';
 import { todayFor, type Zone } from '../time/zones';
 import { type Instant, SECOND } from '../time/units';

@@ -1,7 +1,6 @@
 import { t } from '../language';
-import { type Edit, Refusal } from '../records/context';
 import type { Framing, Photo } from '../records/photos';
-import type { Records } from '../records/table';
+import { type Edit, type Records, Refusal } from '../records/records';
 import type { LocalDate } from '../time/dates';
 import { fromIso, toIso } from '../time/units';
 import { dateAt, instantAt, wallTimeAt } from '../time/zones';

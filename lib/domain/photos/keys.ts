@@ -1,7 +1,7 @@
 // A photo key is made with the first photo and lives in the device's keystore. Setting a recovery passphrase adds a
 // PhotoKey record: a copy of the key, wrapped under that passphrase, from which other devices can get it.
 import type { Row } from '../records/entities';
-import type { Records } from '../records/table';
+import type { Records } from '../records/records';
 
 /** The keys that this device holds, in base64, by id. */
 export type Keyring = Readonly<Record<string, string>>;

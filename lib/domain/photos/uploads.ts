@@ -1,5 +1,4 @@
-import { type LocalValue, localValue } from '../records/local-value';
-import type { Records } from '../records/table';
+import { type LocalValue, localValue, type Records } from '../records/records';
 
 /** The server's epoch when it was last known to hold this photo's bytes. A restore changes the epoch. */
 export function uploadedIn(photoId: string): LocalValue<string> {

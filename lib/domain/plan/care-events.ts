@@ -1,9 +1,8 @@
 import { type Phrase, t } from '../language';
 import { CARE_TYPES, type CareEvent, type CareType } from '../records/care';
 import { changeRecord } from '../records/changed-fields';
-import type { Edit, Occasion } from '../records/context';
 import { planOf } from '../records/settings';
-import type { Records } from '../records/table';
+import type { Edit, Occasion, Records } from '../records/records';
 import { knownOr } from '../records/fields';
 import { type Conventions, formatMinuteOfDay } from '../time/format';
 import { fixedZoneOf, type WallTime, wallTimeAt } from '../time/zones';

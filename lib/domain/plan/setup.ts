@@ -1,7 +1,7 @@
 import { t } from '../language';
 import { withOutLimit } from '../wear/days/out-limits';
 import { changedFields } from '../records/changed-fields';
-import type { Edit } from '../records/context';
+import type { Edit } from '../records/records';
 import { type CountFrom, DEFAULT_DAILY_GOAL_MIN, DEFAULT_OUT_LIMIT_MIN, type Plan } from '../records/plan';
 import { planOf } from '../records/settings';
 import { addDays, type LocalDate } from '../time/dates';

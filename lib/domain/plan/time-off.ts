@@ -2,11 +2,9 @@
 import { z } from 'zod';
 
 import { t } from '../language';
-import type { Edit } from '../records/context';
 import type { Change } from '../records/entities';
 import { dateField } from '../records/fields';
-import { localValue } from '../records/local-value';
-import type { Records } from '../records/table';
+import { type Edit, localValue, type Records } from '../records/records';
 import { TIME_OFF_KINDS, type TimeOff } from '../records/time-off';
 import { withChanges } from '../records/with-changes';
 import { addDays, type LocalDate } from '../time/dates';

@@ -1,6 +1,6 @@
 // How a form saves only what the wearer changed in it, so that an edit from elsewhere meanwhile still stands.
 import { t } from '../language';
-import { type Edit, Refusal } from './context';
+import { type Edit, Refusal } from './records';
 import type { Change, Entity, EntityData } from './entities';
 
 /** An empty field is the same whether it is null or missing. */

@@ -1,7 +1,6 @@
-import type { Edit } from './context';
 import type { Plan, Profile } from './plan';
 import type { ReminderSettings } from './reminders';
-import type { Records } from './table';
+import type { Edit, Records } from './records';
 
 /** In force until the wearer changes a setting. Never saved as it stands, or a new phone would overwrite the real ones. */
 export const DEFAULT_REMINDER_SETTINGS = {

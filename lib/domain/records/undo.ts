@@ -1,7 +1,6 @@
 // Makes any edit undoable, by remembering what each record that it changes held before.
-import type { Edit } from './context';
 import type { Change } from './entities';
-import type { Records } from './table';
+import type { Edit, Records } from './records';
 
 type Fields = Record<string, unknown>;
 

@@ -1,6 +1,5 @@
-import type { Edit } from './context';
 import type { Change, Entity, Row } from './entities';
-import type { Records } from './table';
+import type { Edit, Records } from './records';
 import { reviseEventLog } from './history/events';
 import { reviseHistory, type Revision } from './history/history';
 

@@ -1,7 +1,5 @@
 /** The two things that Today offers once and never insists on. Each device keeps its own note of them. */
-import type { Edit } from '../records/context';
-import { localValue } from '../records/local-value';
-import type { Records } from '../records/table';
+import { type Edit, localValue, type Records } from '../records/records';
 import { fromIso, type Instant } from '../time/units';
 import { dateAt } from '../time/zones';
 import { justFinished } from './progress';

@@ -3,11 +3,10 @@
  * It reads no wear, and the order of the records makes no difference. Ask it about a date with `treatmentOn`.
  */
 import { type Phrase, t } from '../language';
-import type { Occasion } from '../records/context';
 import type { Plan, Stage } from '../records/plan';
 import { EVERY_NIGHT, type Series, SERIES_KINDS, type SeriesKind } from '../records/series';
 import { planOf } from '../records/settings';
-import type { Records } from '../records/table';
+import type { Occasion, Records } from '../records/records';
 import type { TimeOff } from '../records/time-off';
 import { isKnown, knownOr } from '../records/fields';
 import { rememberLast } from '../remember-last';

@@ -1,9 +1,8 @@
 import { t } from '../language';
-import { type Edit, type Occasion, Refusal } from '../records/context';
 import { notesWithin, type WearHistory } from '../records/history/history';
 import { isOutMarker, sessionsWithin } from '../records/history/sessions';
 import type { Plan } from '../records/plan';
-import type { Records } from '../records/table';
+import { type Edit, type Occasion, type Records, Refusal } from '../records/records';
 import { rememberLast } from '../remember-last';
 import { firstIndexWhere } from '../search';
 import { addDays, type LocalDate } from '../time/dates';

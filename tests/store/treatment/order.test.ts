@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { SERIES_KINDS } from '@/lib/domain/records/series';
 import { TIME_OFF_KINDS } from '@/lib/domain/records/time-off';
 import { changeRecord } from '@/lib/domain/records/changed-fields';

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { importWear } from '@/lib/domain/import/edit';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { undoable } from '@/lib/domain/records/undo';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, MINUTE, toIso } from '@/lib/domain/time/units';

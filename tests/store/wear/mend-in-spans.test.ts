@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { withChanges } from '@/lib/domain/records/with-changes';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, MINUTE } from '@/lib/domain/time/units';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { currentBreak } from '@/lib/domain/alerts/overrun';
-import { Refusal } from '@/lib/domain/records/context';
+import { Refusal } from '@/lib/domain/records/records';
 import { NEUTRAL_CONVENTIONS } from '@/lib/domain/time/format';
 import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
 import { gapsBetween } from '@/lib/domain/wear/days/breaks';

@@ -10,7 +10,7 @@ import { signPath } from './signs';
 import { LEFT_OUT_NAMES } from '../wording';
 
 const BAR_LOOKS = [...VERDICTS, 'running', 'unconfirmed', 'not-counted'] as const;
-export type BarLook = (typeof BAR_LOOKS)[number];
+type BarLook = (typeof BAR_LOOKS)[number];
 
 type Line = 'rule' | 'change' | 'stripes' | 'fold-gap' | 'fold' | 'edge' | 'average' | 'goal' | 'flag';
 export type ShapeName = Line | 'band' | BarLook | `${Verdict}-sign`;

@@ -6,7 +6,7 @@ import type { LimitOfBreak } from '../../wear/days/breaks';
 import { byCareTime } from '../../plan/care-events';
 import type { CareEvent } from '../../records/care';
 import { dateField, textField } from '../../records/fields';
-import { localValue } from '../../records/local-value';
+import { localValue } from '../../records/records';
 import { addDays, daysBetween, earlierOf, laterOf, type LocalDate } from '../../time/dates';
 import type { Conventions } from '../../time/format';
 import { lastCompleteDate } from '../../wear/days/averages';

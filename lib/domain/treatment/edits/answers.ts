@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 import { t } from '../../language';
-import type { Edit } from '../../records/context';
+import type { Edit } from '../../records/records';
 import { dateField } from '../../records/fields';
 import { alignerNumberField } from '../../records/plan';
 import { addDays, laterOf, type LocalDate } from '../../time/dates';

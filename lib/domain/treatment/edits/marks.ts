@@ -6,7 +6,7 @@
  * own aligner's `restartedOn`.
  */
 import { t } from '../../language';
-import { type Edit, Refusal } from '../../records/context';
+import { type Edit, Refusal } from '../../records/records';
 import { addDays, type LocalDate } from '../../time/dates';
 import { toIso } from '../../time/units';
 import { offerPhoto } from '../invitations';

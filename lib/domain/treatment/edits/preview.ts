@@ -1,8 +1,7 @@
 /** What an edit would do to the treatment, for a form to show before it is saved. */
 import { t } from '../../language';
-import type { Occasion } from '../../records/context';
 import type { Change } from '../../records/entities';
-import type { Records } from '../../records/table';
+import type { Occasion, Records } from '../../records/records';
 import { withChanges } from '../../records/with-changes';
 import { earlierOf } from '../../time/dates';
 import { unpausedDays } from '../pauses';

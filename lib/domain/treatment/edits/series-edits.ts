@@ -1,10 +1,9 @@
 /** Adding, changing and removing a series. The Plan is the first series, so Setup shares the rules for days and goals. */
 import { t } from '../../language';
 import { changedFields } from '../../records/changed-fields';
-import type { Edit, Occasion } from '../../records/context';
 import type { Change } from '../../records/entities';
 import type { Series } from '../../records/series';
-import type { Records } from '../../records/table';
+import type { Edit, Occasion, Records } from '../../records/records';
 import type { LocalDate } from '../../time/dates';
 import { currentSeries } from '../day';
 import { type Goals, withGoal } from '../goals';

@@ -3,7 +3,7 @@
  * set, so the others keep whatever another device gave them.
  */
 import { t } from '../../language';
-import { type Edit, type Occasion, Refusal } from '../../records/context';
+import { type Edit, type Occasion, Refusal } from '../../records/records';
 import type { Change } from '../../records/entities';
 import { type Stage, stageId } from '../../records/plan';
 import type { Instant } from '../../time/units';

@@ -1,8 +1,7 @@
 import { t } from '../../language';
-import type { Occasion } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { dateField } from '../../records/fields';
-import type { Records } from '../../records/table';
+import type { Occasion, Records } from '../../records/records';
 import { addDays, type LocalDate } from '../../time/dates';
 import { formatDuration } from '../../time/format';
 import { wholeMinutes } from '../../time/units';

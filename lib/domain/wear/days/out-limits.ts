@@ -1,6 +1,6 @@
 /** Which out limit a break is held to. A finished break keeps the one that it had, whatever the plan says later. */
 import type { Plan } from '../../records/plan';
-import type { Table } from '../../records/table';
+import type { Table } from '../../records/records';
 import { firstIndexWhere } from '../../search';
 import { fromIso, type Instant, MINUTE, toIso } from '../../time/units';
 import type { LimitOfBreak } from './breaks';

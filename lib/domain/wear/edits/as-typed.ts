@@ -1,5 +1,5 @@
 // Holds an edit by hand to what the wearer typed: that time reads as they said, and the time around it as before.
-import type { Edit } from '../../records/context';
+import type { Edit } from '../../records/records';
 import type { Change } from '../../records/entities';
 import { type Note, notesWithin } from '../../records/history/history';
 import { withChanges } from '../../records/with-changes';

@@ -7,7 +7,7 @@ import { dateAt, instantAt, type Zone } from '../../time/zones';
 
 const DAY_MINUTES = DAY / MINUTE;
 
-export interface BreakTimes {
+interface BreakTimes {
   start: TypedMoment;
   end: TypedMoment;
   isNew: boolean;

@@ -5,11 +5,10 @@
  * it contradicts, and no others, so a tap that arrives later from another device still counts. Estimated time has no
  * sessions, so an edit of it is only the note that `as-typed.ts` lays on top of the estimate.
  */
-import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { editCopyId, retyped } from '../../records/history/old-formats';
 import { isOutMarker, type Session, sessionsWithin } from '../../records/history/sessions';
-import type { Records } from '../../records/table';
+import type { Edit, Records } from '../../records/records';
 import type { Side, WearSession } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
 import type { Span } from '../../time/spans';

@@ -1,6 +1,6 @@
 // "I put them in earlier" and "I took them out earlier": a tap that came late, or never came.
 import { type Phrase, t } from '../../language';
-import { type Edit, type Occasion, Refusal } from '../../records/context';
+import { type Edit, type Occasion, Refusal } from '../../records/records';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
 import type { Conventions } from '../../time/format';

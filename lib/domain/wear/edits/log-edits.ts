@@ -1,7 +1,6 @@
 // What the wear log can do to sessions and breaks.
 import { t } from '../../language';
-import { type Edit, Refusal } from '../../records/context';
-import type { Records } from '../../records/table';
+import { type Edit, type Records, Refusal } from '../../records/records';
 import { inSequence } from '../../records/with-changes';
 import type { Conventions } from '../../time/format';
 import { type Span, spansLeft } from '../../time/spans';

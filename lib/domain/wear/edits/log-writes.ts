@@ -1,5 +1,5 @@
 // The steps that the log's edits share.
-import type { Edit } from '../../records/context';
+import type { Edit } from '../../records/records';
 import { notesWithin } from '../../records/history/history';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
 import { inSequence } from '../../records/with-changes';

@@ -1,6 +1,6 @@
 // The answers to "what happened while nothing was tapped?". Each is one note, which lies beneath any taps.
 import { t } from '../../language';
-import { type Edit, Refusal } from '../../records/context';
+import { type Edit, Refusal } from '../../records/records';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
 import { type Span, spansLeft } from '../../time/spans';

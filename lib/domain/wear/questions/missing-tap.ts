@@ -1,6 +1,6 @@
 // The one quiet correction that is offered for a tap which the app has assumed.
 import { t } from '../../language';
-import { type Edit, Refusal } from '../../records/context';
+import { type Edit, Refusal } from '../../records/records';
 import { notesWithin } from '../../records/history/history';
 import type { Side } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';

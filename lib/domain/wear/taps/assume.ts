@@ -8,7 +8,7 @@
 import type { Change } from '../../records/entities';
 import { notesWithin } from '../../records/history/history';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
-import type { Records } from '../../records/table';
+import type { Records } from '../../records/records';
 import type { WearNote } from '../../records/wear';
 import { firstIndexWhere } from '../../search';
 import { type Span, spansLeft } from '../../time/spans';

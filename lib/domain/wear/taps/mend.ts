@@ -10,12 +10,11 @@
  *
  * The result depends on the records alone, so every device mends alike.
  */
-import type { Edit } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { notesWithin, type WearHistory } from '../../records/history/history';
 import { isOldInWithinEstimate, overruledUntil } from '../../records/history/old-formats';
 import { endingOf, endsWithOut } from '../../records/history/sessions';
-import type { Records } from '../../records/table';
+import type { Edit, Records } from '../../records/records';
 import type { WearSession } from '../../records/wear';
 import { withChanges } from '../../records/with-changes';
 import { firstIndexWhere } from '../../search';

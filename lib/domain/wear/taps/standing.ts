@@ -2,7 +2,7 @@
 import type { Change } from '../../records/entities';
 import { eventsSince } from '../../records/history/events';
 import { isUnansweredRepeat, withoutRepeatMark } from '../../records/history/old-formats';
-import type { Records } from '../../records/table';
+import type { Records } from '../../records/records';
 import type { Side, TapEvent, WearEvent, WearSession } from '../../records/wear';
 import { firstIndexWhere } from '../../search';
 import { DAY, fromIso, type Instant, MINUTE } from '../../time/units';

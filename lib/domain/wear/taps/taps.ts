@@ -2,10 +2,9 @@
 import { v5 as uuidv5 } from 'uuid';
 
 import { t } from '../../language';
-import { type Edit, type Occasion, Refusal } from '../../records/context';
 import type { Change } from '../../records/entities';
 import { isOutMarker, sessionsWithin } from '../../records/history/sessions';
-import type { Records } from '../../records/table';
+import { type Edit, type Occasion, type Records, Refusal } from '../../records/records';
 import type { Side, TapEvent } from '../../records/wear';
 import { inSequence } from '../../records/with-changes';
 import { type Instant, toIso } from '../../time/units';

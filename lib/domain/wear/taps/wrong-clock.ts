@@ -1,7 +1,6 @@
 // Taps made while a clock was wrong. They keep their time, but are set aside until the wearer says when they really were.
-import type { Occasion } from '../../records/context';
 import type { Change } from '../../records/entities';
-import type { Records } from '../../records/table';
+import type { Occasion, Records } from '../../records/records';
 import type { Side } from '../../records/wear';
 import { DAY, fromIso, type Instant, toIso } from '../../time/units';
 import type { Zone } from '../../time/zones';

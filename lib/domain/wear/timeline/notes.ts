@@ -1,5 +1,5 @@
 // Writes and reads a note: what something other than the taps says about a span of time.
-import type { Edit, Occasion } from '../../records/context';
+import type { Edit, Occasion } from '../../records/records';
 import { type Note, notesWithin, type WearHistory } from '../../records/history/history';
 import type { NotePart, WearNote } from '../../records/wear';
 import { overlapOf, type Span, spansLeft } from '../../time/spans';
