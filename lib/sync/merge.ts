@@ -94,11 +94,12 @@ export async function mergePullReply(
   // Another tab moved the cursor meanwhile, and this page may no longer follow on from it.
   if (sync.cursor !== since) return true;
   if (!sync.pulledOnce || sync.epoch !== epoch) draft.needArchive();
+  const checked = await flatMapInSteps(records, checkedRecord, onStep);
   if (sync.epoch !== null && sync.epoch !== epoch) {
     await startOver(draft, epoch);
     return true;
   }
-  const versions = await merged(draft, await flatMapInSteps(records, checkedRecord, onStep), onStep);
+  const versions = await merged(draft, checked, onStep);
   await draft.takeIn(versions, onStep, sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last');
   const pulledOnce = sync.pulledOnce || !hasMore;
   const lastSyncIsFresh = sync.lastSyncAt !== null && Math.abs(now - sync.lastSyncAt) < MINUTE;

@@ -9,6 +9,7 @@ import { BYTES_REPLY, EMPTY_REPLY, senderOver } from '@/lib/sync/http';
 import { tapIn } from '../../support/taps';
 
 import { TestDevice } from '../support/device';
+import { MemoryServer } from '../support/memory-server';
 
 const JSON_TYPE = 'application/json';
 const WRONG_REPLIES = {
@@ -70,3 +71,16 @@ for (const [name, wrong] of Object.entries(WRONG_REPLIES)) {
     }
   });
 }
+
+test('a page with a wrong record is not believed when it says that the server was restored', async () => {
+  const device = await TestDevice.withPlan();
+  const server = new MemoryServer(device.userId);
+  await server.sync(device);
+  const before = device.store.snapshot;
+  const send = async (request) => ({ ...server.answer(request, device.now), epoch: 'another', records: [7] });
+  await assert.rejects(
+    exchange(device.store, send, () => device.now),
+    FAILED_CALL,
+  );
+  assert.equal(device.store.snapshot, before);
+});
