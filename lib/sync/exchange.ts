@@ -14,7 +14,10 @@ import { pullPageSchema, pushReplySchema } from './replies';
 const MAX_ROUNDS = 4;
 /** Keeps a push small enough to finish on a slow connection, even when every record has a long note. */
 const FULL_PUSH = { records: MAX_PUSH_RECORDS, characters: 500_000 };
-/** A page is parsed in one step, and a phone parses this many records within a frame. */
+/**
+ * For a first pull. A page is parsed in one step, and a phone parses this many records within a frame.
+ * A later pull takes the server's larger pages: each is mended as it comes, so every cut can cause a guess to be redone.
+ */
 export const RECORDS_IN_A_PAGE = 2000;
 
 export function awaitingPush(store: RecordStore): StoredRecord[] {
@@ -52,7 +55,7 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
   async function pull(): Promise<void> {
     for (let hasMore = true; hasMore;) {
       const { cursor: since, pulledOnce } = store.snapshot.sync;
-      const params = { limit: RECORDS_IN_A_PAGE, ...(since && { since }) };
+      const params = { ...(!pulledOnce && { limit: RECORDS_IN_A_PAGE }), ...(since && { since }) };
       const request = { url: '/sync/pull', params, reply: pullPageSchema };
       // A pause waits for a timer, which may not run in the background. Only a first pull is long enough to need one.
       const pauses = pulledOnce ? undefined : stepsOf();

@@ -7,7 +7,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
 import { saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 import { wearWithin } from '@/lib/domain/wear/timeline/spells';
-import { exchange } from '@/lib/sync/exchange';
+import { exchange, RECORDS_IN_A_PAGE } from '@/lib/sync/exchange';
 
 import { seededRandom } from '../../support/random';
 import { TestDevice } from '../support/device';
@@ -65,3 +65,16 @@ for (const seed of new Set([...SEEDS, 17])) {
     assert.deepEqual([shownOn(tablet), shownOn(phone)], [expected, expected]);
   });
 }
+
+test('a later pull, which is mended page by page, asks for pages as large as the server gives', async () => {
+  const device = await new TestDevice().restart();
+  const server = new MemoryServer(device.userId);
+  const limits = [];
+  const send = async (request) => {
+    limits.push(request.params.limit);
+    return request.reply.parse(server.answer(request, device.now));
+  };
+  await exchange(device.store, send, () => device.now);
+  await exchange(device.store, send, () => device.now);
+  assert.deepEqual(limits, [RECORDS_IN_A_PAGE, undefined]);
+});
