@@ -105,6 +105,6 @@ export function reviseSessions(
 /** Sessions that share some time with the half-open span, zero-length ones inside it included. */
 export function sessionsWithin({ sessions }: { sessions: readonly Session[] }, from: Instant, to: Instant): Session[] {
   const first = firstIndexWhere(sessions, ({ countedTo }) => countedTo > from);
-  const last = firstIndexWhere(sessions, ({ from }) => from >= to);
-  return sessions.slice(first, last).filter(({ to }) => to > from);
+  const last = firstIndexWhere(sessions, (session) => session.from >= to);
+  return sessions.slice(first, last).filter((session) => session.to > from);
 }

@@ -87,14 +87,14 @@ function fromSessions({ history: { sessions }, deviceZone }: Evidence, from: Ins
 
   for (; index < sessions.length; index += 1) {
     const session = sessions[index];
-    const { from, countedFrom, countedTo, zone } = session;
-    if (reach >= to && from >= reach) return stretches;
-    if (from <= reach && countedFrom === countedTo && before) continue;
+    const { from: start, countedFrom, countedTo, zone } = session;
+    if (reach >= to && start >= reach) return stretches;
+    if (start <= reach && countedFrom === countedTo && before) continue;
     const grounds = groundsOf(session);
     const last = stretches[stretches.length - 1];
     const isBetweenTaps = before && grounds !== 'answered' && !endsWithinOldGuess(before.data);
-    if (from > reach) addTimeOut(from, zone, isBetweenTaps ? 'tapped' : 'running');
-    if (from < reach && last.zone === zone) last.to = countedTo;
+    if (start > reach) addTimeOut(start, zone, isBetweenTaps ? 'tapped' : 'running');
+    if (start < reach && last.zone === zone) last.to = countedTo;
     else if (countedFrom < countedTo)
       stretches.push({ side: 'in', from: countedFrom, to: countedTo, zone, grounds, session });
     before = session;
