@@ -48,7 +48,8 @@ export function useTypedForm<Values extends FieldValues, Entry>(
     },
   });
   const text: TypedForm<Values, Entry>['text'] = (name) => ({ control, name: name as Path<Values> });
-  return { ...form, opened, typed, entry: schema.safeParse(typed).data, field, text };
+  // `form` is always the same object, so React Compiler sees a new `formState` only because it is named here.
+  return { ...form, formState, opened, typed, entry: schema.safeParse(typed).data, field, text };
 }
 
 interface EditFormOptions<Values, Entry> {
