@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/Text';
 import { useIsInView, useTrackerInView } from '@/hooks/useIsInView';
 import { type Phrase, t } from '@/lib/domain/language';
 import { useUploads } from '@/lib/photos/uploads';
+import { isCatchingUp } from '@/lib/store/header';
 import { isDeviceOnly, type TrackerState } from '@/lib/store/state';
 import { unsyncedChangeCount } from '@/lib/sync/unsynced';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -26,9 +27,9 @@ function hasFailed({ connection }: TrackerState): boolean {
   return connection === 'offline' || connection === 'storage-failed';
 }
 
-/** The first pull has stopped short, so this device holds only part of the wearer's data. */
+/** A long pull has stopped short, so this device holds only part of the wearer's data. */
 export function isPullCutShort(state: TrackerState): boolean {
-  return !state.account?.sync.pulledOnce && hasFailed(state);
+  return (!state.account || isCatchingUp(state.account.sync)) && hasFailed(state);
 }
 
 /** The number of changes that wait, if any do. `synced` needs the last exchange to have gone through. */
@@ -39,7 +40,7 @@ function standingOf(state: TrackerState, photosNotUploaded: string[]): Standing 
   const pending = isCounted ? unsyncedChangeCount(account.pending, photosNotUploaded) : 0;
   if (pending > 0) return pending;
   if (hasFailed(state) || account?.pending.some(({ pending: mark }) => mark?.refusal)) return 'not-synced';
-  return isCounted && connection === 'online' && account.sync.pulledOnce ? 'synced' : 'syncing';
+  return isCounted && connection === 'online' && !isCatchingUp(account.sync) ? 'synced' : 'syncing';
 }
 
 /** Where the sync stands, in the same words on the badge and the Account screen. */

@@ -83,18 +83,18 @@ export class Draft {
    * For versions that were made elsewhere, which may be years' worth, and may have begun or ended a break.
    * All are held before any is mended, or the mend would act on taps whose neighbours had yet to arrive.
    *
-   * That holds for the pages of a first pull too. A session that was corrected last week comes long after the taps
+   * That holds for the pages of a long pull too. A session that was corrected last week comes long after the taps
    * around it. Mended page by page, those taps would seem to lack one, and this device would redo every device's
    * guesses. So the whole history is mended with the last page.
    */
-  async takeIn(records: StoredRecord[], onStep: OnStep, pageOfFirstPull?: 'earlier' | 'last'): Promise<void> {
+  async takeIn(records: StoredRecord[], onStep: OnStep, pageOfLongPull?: 'earlier' | 'last'): Promise<void> {
     const breakBefore = currentBreak(this.records);
     let disturbedAt = Infinity;
     for (const { content, done } of piecesOf(records, RECORDS_IN_A_STEP)) {
       disturbedAt = Math.min(disturbedAt, this.hold(content));
       await onStep(done / 2);
     }
-    if (pageOfFirstPull) disturbedAt = pageOfFirstPull === 'last' ? -Infinity : Infinity;
+    if (pageOfLongPull) disturbedAt = pageOfLongPull === 'last' ? -Infinity : Infinity;
     for (const { content, done } of spansToMend(this.records.history, disturbedAt)) {
       this.mend(content);
       await onStep((1 + done) / 2);

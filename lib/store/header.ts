@@ -9,11 +9,18 @@ export interface SyncState {
   cursor: string | null;
   epoch: string | null;
   pulledOnce: boolean;
+  /** The last page said that there was more, so the wear that it brought has yet to be mended. */
+  isMidPull?: boolean;
   /** How far the server's clock is ahead of this one. It corrects stamps and nothing else. */
   clockOffset: number;
   lastSyncAt: number | null;
   /** Part of the store could not be read, and the wearer has yet to dismiss the notice. */
   damaged: boolean;
+}
+
+/** The server is known to have more, or has never been asked. */
+export function isCatchingUp({ pulledOnce, isMidPull }: SyncState): boolean {
+  return !pulledOnce || Boolean(isMidPull);
 }
 
 /** What can be said of the archive without reading it. */

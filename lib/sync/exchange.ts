@@ -2,6 +2,7 @@ import { MAX_PUSH_RECORDS, type SyncRecord, syncRecordOf } from '@/lib/domain/re
 import type { OnStep } from '@/lib/domain/steps';
 import { fromIso, type Instant } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
+import { isCatchingUp } from '@/lib/store/header';
 import { stepsOf } from '@/lib/store/long-work';
 import type { RecordStore } from '@/lib/store/record-store';
 import { inBatches, type StoredRecord } from '@/lib/store/stored-record';
@@ -14,10 +15,7 @@ import { pullPageSchema, pushReplySchema } from './replies';
 const MAX_ROUNDS = 4;
 /** Keeps a push small enough to finish on a slow connection, even when every record has a long note. */
 const FULL_PUSH = { records: MAX_PUSH_RECORDS, characters: 500_000 };
-/**
- * For a first pull. A page is parsed in one step, and a phone parses this many records within a frame.
- * A later pull takes the server's larger pages: each is mended as it comes, so every cut can cause a guess to be redone.
- */
+/** A page is parsed in one step, and a phone parses this many records within a frame. */
 export const RECORDS_IN_A_PAGE = 2000;
 
 export function awaitingPush(store: RecordStore): StoredRecord[] {
@@ -54,11 +52,12 @@ export async function exchange(store: RecordStore, send: Send, now: () => Instan
 
   async function pull(): Promise<void> {
     for (let hasMore = true; hasMore;) {
-      const { cursor: since, pulledOnce } = store.snapshot.sync;
-      const params = { ...(!pulledOnce && { limit: RECORDS_IN_A_PAGE }), ...(since && { since }) };
+      const { sync } = store.snapshot;
+      const since = sync.cursor;
+      const params = { limit: RECORDS_IN_A_PAGE, ...(since && { since }) };
       const request = { url: '/sync/pull', params, reply: pullPageSchema };
-      // A pause waits for a timer, which may not run in the background. Only a first pull is long enough to need one.
-      const pauses = pulledOnce ? undefined : stepsOf();
+      // A pause waits for a timer, which may not run in the background. Only a long pull needs one.
+      const pauses = isCatchingUp(sync) ? stepsOf() : undefined;
       hasMore = await callAndSave(request, (draft, page, onStep) => mergePullReply(draft, since, page, onStep), pauses);
       // Pages come faster than they are archived. An app that was closed after them would next open on years of records.
       if (hasMore) await store.archiveOldRecords();

@@ -4,6 +4,7 @@ import { compareVersions, type PushReply, type PushResult, type SyncRecord } fro
 import { flatMapInSteps, type OnStep } from '@/lib/domain/steps';
 import { fromIso, MINUTE, SECOND, toIso } from '@/lib/domain/time/units';
 import type { Draft } from '@/lib/store/draft';
+import { isCatchingUp } from '@/lib/store/header';
 import { mergeVersions } from '@/lib/store/merge-versions';
 import type { StoredRecord } from '@/lib/store/stored-record';
 
@@ -93,18 +94,20 @@ export async function mergePullReply(
   const { sync, now } = draft;
   // Another tab moved the cursor meanwhile, and this page may no longer follow on from it.
   if (sync.cursor !== since) return true;
-  if (!sync.pulledOnce || sync.epoch !== epoch) draft.needArchive();
+  const isLong = hasMore || isCatchingUp(sync);
+  if (isLong || sync.epoch !== epoch) draft.needArchive();
   const checked = await flatMapInSteps(records, checkedRecord, onStep);
   if (sync.epoch !== null && sync.epoch !== epoch) {
     await startOver(draft, epoch);
     return true;
   }
   const versions = await merged(draft, checked, onStep);
-  await draft.takeIn(versions, onStep, sync.pulledOnce ? undefined : hasMore ? 'earlier' : 'last');
+  await draft.takeIn(versions, onStep, isLong ? (hasMore ? 'earlier' : 'last') : undefined);
   const pulledOnce = sync.pulledOnce || !hasMore;
   const lastSyncIsFresh = sync.lastSyncAt !== null && Math.abs(now - sync.lastSyncAt) < MINUTE;
-  if (next !== sync.cursor || pulledOnce !== sync.pulledOnce || !lastSyncIsFresh) {
-    draft.sync = { ...sync, cursor: next, epoch, pulledOnce, lastSyncAt: hasMore ? sync.lastSyncAt : now };
+  if (next !== sync.cursor || isLong || !lastSyncIsFresh) {
+    const lastSyncAt = hasMore ? sync.lastSyncAt : now;
+    draft.sync = { ...sync, cursor: next, epoch, pulledOnce, isMidPull: hasMore, lastSyncAt };
   }
   return hasMore;
 }

@@ -7,7 +7,7 @@ import { DAY, HOUR, MINUTE, toIso } from '@/lib/domain/time/units';
 import { saveSession } from '@/lib/domain/wear/edits/log-edits';
 import { tapSide } from '@/lib/domain/wear/taps/taps';
 import { wearWithin } from '@/lib/domain/wear/timeline/spells';
-import { exchange, RECORDS_IN_A_PAGE } from '@/lib/sync/exchange';
+import { exchange } from '@/lib/sync/exchange';
 
 import { seededRandom } from '../../support/random';
 import { TestDevice } from '../support/device';
@@ -15,9 +15,11 @@ import { MemoryServer } from '../support/memory-server';
 import { SEEDS, trueBreaks } from '../support/simulation';
 
 /** Forgets a tap in five, and corrects some sessions days later, which moves them to a later page than their taps. */
-async function livedIn(random) {
+async function livedIn(random, tabletHasSynced) {
   const phone = await TestDevice.withPlan({ newId: random.id });
   const server = new MemoryServer(phone.userId);
+  const tablet = await new TestDevice({ userId: phone.userId, now: toIso(phone.now), newId: random.id }).restart();
+  if (tabletHasSynced) for (const device of [phone, tablet]) await server.sync(device);
   await phone.perform(tapSide('in'));
   for (const { from, to } of trueBreaks(random, phone.now, 8)) {
     for (const side of ['out', 'in'] as const) {
@@ -32,7 +34,8 @@ async function livedIn(random) {
       await phone.perform(saveSession({ id, from: from + 5 * MINUTE, to }, NEUTRAL_CONVENTIONS, true));
   }
   await server.sync(phone);
-  return { phone, server };
+  tablet.now = phone.now;
+  return { phone, tablet, server };
 }
 
 /** A sync whose pulls bring a few records each. It is cut off, and begun again, after every few pages. */
@@ -53,28 +56,16 @@ async function syncInPages(server, device, random) {
   }
 }
 
-for (const seed of new Set([...SEEDS, 17])) {
-  test(`a first pull in pages gives the same wear and guesses, and changes none elsewhere (seed ${seed})`, async () => {
-    const random = seededRandom(seed);
-    const { phone, server } = await livedIn(random);
-    const shownOn = (device) => [device.worn, currentBreak(device.records)?.alertAt];
-    const expected = shownOn(phone);
-    const tablet = await new TestDevice({ userId: phone.userId, now: toIso(phone.now), newId: random.id }).restart();
-    await syncInPages(server, tablet, random);
-    for (const device of [phone, tablet]) await server.sync(device);
-    assert.deepEqual([shownOn(tablet), shownOn(phone)], [expected, expected]);
-  });
+for (const seed of new Set([...SEEDS, 16, 17])) {
+  for (const pull of ['first', 'later']) {
+    test(`a ${pull} pull in pages gives the same wear and guesses, and changes none elsewhere (seed ${seed})`, async () => {
+      const random = seededRandom(seed);
+      const { phone, tablet, server } = await livedIn(random, pull === 'later');
+      const shownOn = (device) => [device.worn, currentBreak(device.records)?.alertAt];
+      const expected = shownOn(phone);
+      await syncInPages(server, tablet, random);
+      for (const device of [phone, tablet]) await server.sync(device);
+      assert.deepEqual([shownOn(tablet), shownOn(phone)], [expected, expected]);
+    });
+  }
 }
-
-test('a later pull, which is mended page by page, asks for pages as large as the server gives', async () => {
-  const device = await new TestDevice().restart();
-  const server = new MemoryServer(device.userId);
-  const limits = [];
-  const send = async (request) => {
-    limits.push(request.params.limit);
-    return request.reply.parse(server.answer(request, device.now));
-  };
-  await exchange(device.store, send, () => device.now);
-  await exchange(device.store, send, () => device.now);
-  assert.deepEqual(limits, [RECORDS_IN_A_PAGE, undefined]);
-});
